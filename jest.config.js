@@ -1,0 +1,43 @@
+// Packages that ship only ES modules or untranspiled source, which Jest must pass through Babel.
+const untranspiled = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'lucide-react-native',
+  'moti',
+  'p-limit',
+  'yocto-queue',
+  'sql-template-tag',
+];
+
+const shared = {
+  testEnvironment: '<rootDir>/test/support/environment.js',
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${untranspiled.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  setupFiles: ['<rootDir>/test/support/native-modules.js'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'core',
+      testMatch: ['<rootDir>/test/{catalogue,db,domain,ui}/**/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,21 @@
+import type { Nutrients } from './nutrients';
+
+/** One serving of a food, such as 茶碗1杯 or 並盛, with what that serving holds. */
+export interface Portion extends Nutrients {
+  label: string;
+  /** `null` when the source gives no weight; the food then cannot be logged in grams. */
+  grams: number | null;
+}
+
+/** A food as the app shows it, already in the user's language. */
+export interface Food {
+  /** Made from the source's own key, so it survives a rebuild of the catalogue. */
+  id: string;
+  name: string;
+  brand: string | null;
+  source: 'bundled' | 'custom';
+  /** The figures are computed from a typical recipe rather than measured. */
+  isEstimate: boolean;
+  /** The usual portion comes first. */
+  portions: readonly [Portion, ...Portion[]];
+}

@@ -1,0 +1,22 @@
+/** The values that a figure may take. */
+export interface NumberRange {
+  min: number;
+  max: number;
+  decimals: number;
+}
+
+/** Drops floating-point noise, so that 1420.0000000000002 and 24.949999999999996 round as meant. */
+const withoutNoise = (value: number) => Math.round(value * 1e6) / 1e6;
+
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  // Adding zero turns −0, which would be shown with its sign, into 0.
+  return Math.round(withoutNoise(value * scale)) / scale + 0;
+}
+
+export const roundUp = (value: number) => Math.ceil(withoutNoise(value));
+
+export const sum = (values: readonly number[]) => values.reduce((total, each) => total + each, 0);
+
+export const clamp = (value: number, min: number, max: number) =>
+  Math.min(max, Math.max(min, value));

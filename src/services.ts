@@ -1,0 +1,30 @@
+export type SqlValue = string | number | null;
+
+/** One open SQLite file. Each call runs a single statement. */
+export interface SqlConnection {
+  execute(sql: string, values: SqlValue[]): Promise<unknown[]>;
+  close(): Promise<void>;
+}
+
+/** The catalogue that ships with the app, and the working copy that SQLite can open. */
+export interface CatalogueFile {
+  /** Identifies the shipped file; a copy with another edition is out of date. */
+  edition: string;
+  /** Opens the working copy, read-only. */
+  open(): Promise<SqlConnection>;
+  /** Replaces the working copy with the shipped file. */
+  copy(): Promise<void>;
+}
+
+export interface Clock {
+  now(): Date;
+}
+
+/** Everything the app needs from the device. An entry point builds it and hands it to `App`. */
+export interface Services {
+  openDiary: () => Promise<SqlConnection>;
+  catalogueFile: CatalogueFile;
+  clock: Clock;
+  /** The user's preferred languages as BCP 47 tags, best first. */
+  deviceLanguages: () => readonly string[];
+}
