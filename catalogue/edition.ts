@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { PROJECT_DIR, type Inputs } from './inputs';
+
+/** The build, the app's rules that it shares, and the versions of the libraries beneath them. */
+const CODE = [
+  'catalogue',
+  'src/domain/search',
+  'src/domain/numbers.ts',
+  'src/domain/nutrients.ts',
+  'package-lock.json',
+];
+
+const EDITION_LENGTH = 12;
+
+function filesUnder(entry: string): string[] {
+  if (statSync(entry).isFile()) return [entry];
+
+  return readdirSync(entry)
+    .filter((name) => !name.startsWith('.'))
+    .sort()
+    .flatMap((name) => filesUnder(path.join(entry, name)));
+}
+
+/** A hash of everything that decides the catalogue's content, wherever the files are kept. */
+export function editionOf({ listFiles, mextWorkbook }: Inputs): string {
+  const codeFiles = CODE.flatMap((entry) => filesUnder(path.join(PROJECT_DIR, entry)));
+  const dataFiles = mextWorkbook ? [...listFiles, mextWorkbook] : listFiles;
+
+  const hash = createHash('sha256');
+  for (const file of new Set([...codeFiles, ...dataFiles])) hash.update(readFileSync(file));
+  return hash.digest('hex').slice(0, EDITION_LENGTH);
+}

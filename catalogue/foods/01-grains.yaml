@@ -1,0 +1,437 @@
+# Rice, bread, noodles, cereals and flours.
+
+rice:
+  ja: ごはん
+  en: Rice
+  also:
+    [
+      ご飯,
+      御飯,
+      白ごはん,
+      白ご飯,
+      しろごはん,
+      白米,
+      はくまい,
+      白飯,
+      ライス,
+      めし,
+      米,
+      こめ,
+      お米,
+      white rice,
+      steamed rice,
+      cooked rice,
+    ]
+  staple: true
+  mext: '01088'
+  per100g: { kcal: 156, proteinG: 2.5, fatG: 0.3, carbG: 37.1, saltG: 0 }
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: 小盛り, en: Small serving, grams: 100 }
+    - { ja: 大盛り, en: Large serving, grams: 200 }
+    - { ja: 丼1杯, en: 1 donburi bowl, grams: 250 }
+
+brown-rice:
+  ja: 玄米ごはん
+  reading: げんまいごはん
+  en: Brown rice
+  also: [玄米, げんまい, 玄米ご飯]
+  mext: '01085'
+  per100g: { kcal: 152, proteinG: 2.8, fatG: 1, carbG: 35.6, saltG: 0 }
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: 小盛り, en: Small serving, grams: 100 }
+    - { ja: 大盛り, en: Large serving, grams: 200 }
+
+sprouted-brown-rice:
+  ja: 発芽玄米ごはん
+  reading: はつがげんまいごはん
+  en: Sprouted brown rice
+  also: [発芽玄米]
+  mext: '01155'
+  per100g: { kcal: 161, proteinG: 3, fatG: 1.4, carbG: 35, saltG: 0 }
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: 小盛り, en: Small serving, grams: 100 }
+
+rice-porridge:
+  ja: おかゆ
+  en: Rice porridge
+  also: [お粥, 粥, かゆ, 白がゆ, 全がゆ, okayu, congee]
+  mext: '01093'
+  per100g: { kcal: 65, proteinG: 1.1, fatG: 0.1, carbG: 15.7, saltG: 0 }
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 200, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 250 }
+
+sekihan:
+  ja: 赤飯
+  reading: せきはん
+  en: Red bean rice
+  also: [お赤飯, おせきはん, sekihan]
+  mext: '01118'
+  per100g: { kcal: 186, proteinG: 4.3, fatG: 0.6, carbG: 41.9, saltG: 0 }
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: おにぎり1個, en: 1 rice ball, grams: 110 }
+
+grilled-onigiri:
+  ja: 焼きおにぎり
+  reading: やきおにぎり
+  en: Grilled rice ball
+  also: [yaki onigiri]
+  mext: '01112'
+  per100g: { kcal: 166, proteinG: 3.1, fatG: 0.3, carbG: 39.5, saltG: 1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+    - { ja: 小1個, en: 1 small, grams: 50 }
+
+mochi:
+  ja: もち
+  en: Mochi
+  also: [餅, お餅, おもち, 切り餅, きりもち, rice cake]
+  mext: '01117'
+  per100g: { kcal: 223, proteinG: 4, fatG: 0.6, carbG: 50.8, saltG: 0 }
+  portions:
+    - { ja: 切り餅1個, en: 1 block, grams: 50, usual: true }
+    - { ja: 丸餅1個, en: 1 round cake, grams: 35 }
+
+bread:
+  ja: 食パン
+  reading: しょくぱん
+  en: White bread
+  also: [パン, bread, sliced bread]
+  staple: true
+  mext: '01026'
+  per100g: { kcal: 248, proteinG: 8.9, fatG: 4.1, carbG: 46.4, saltG: 1.2 }
+  portions:
+    - { ja: 6枚切り1枚, en: 1 slice (6 per loaf), grams: 60, usual: true }
+    - { ja: 8枚切り1枚, en: 1 slice (8 per loaf), grams: 45 }
+    - { ja: 5枚切り1枚, en: 1 slice (5 per loaf), grams: 72 }
+    - { ja: 4枚切り1枚, en: 1 slice (4 per loaf), grams: 90 }
+
+toast:
+  ja: トースト
+  en: Toast
+  keywords: [食パン, しょくぱん, bread]
+  mext: '01174'
+  per100g: { kcal: 269, proteinG: 9.7, fatG: 4.5, carbG: 50.6, saltG: 1.3 }
+  portions:
+    - { ja: 6枚切り1枚, en: 1 slice (6 per loaf), grams: 55, usual: true }
+    - { ja: 8枚切り1枚, en: 1 slice (8 per loaf), grams: 41 }
+
+bread-roll:
+  ja: ロールパン
+  en: Bread roll
+  also: [バターロール, butter roll]
+  mext: '01034'
+  per100g: { kcal: 309, proteinG: 10.1, fatG: 9, carbG: 48.6, saltG: 1.2 }
+  portions:
+    - { ja: 1個, en: 1 roll, grams: 30, usual: true }
+
+baguette:
+  ja: フランスパン
+  en: Baguette
+  also: [バゲット, バケット, French bread]
+  mext: '01031'
+  per100g: { kcal: 289, proteinG: 9.4, fatG: 1.3, carbG: 57.5, saltG: 1.6 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 30, usual: true }
+    - { ja: 1本, en: 1 loaf, grams: 250 }
+
+croissant:
+  ja: クロワッサン
+  en: Croissant
+  keywords: [パン]
+  mext: '01209'
+  per100g: { kcal: 406, proteinG: 6.5, fatG: 20.4, carbG: 51.5, saltG: 1.4 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 45, usual: true }
+    - { ja: ミニ1個, en: 1 mini, grams: 20 }
+
+bagel:
+  ja: ベーグル
+  en: Bagel
+  keywords: [パン]
+  mext: '01148'
+  per100g: { kcal: 270, proteinG: 9.6, fatG: 2, carbG: 54.6, saltG: 1.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 90, usual: true }
+
+rye-bread:
+  ja: ライ麦パン
+  reading: らいむぎぱん
+  en: Rye bread
+  mext: '01032'
+  per100g: { kcal: 252, proteinG: 8.4, fatG: 2.2, carbG: 52.7, saltG: 1.2 }
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 60, usual: true }
+
+wholemeal-bread:
+  ja: 全粒粉パン
+  reading: ぜんりゅうふんぱん
+  en: Whole wheat bread
+  also: [wholemeal bread]
+  mext: '01208'
+  per100g: { kcal: 251, proteinG: 7.9, fatG: 5.7, carbG: 45.5, saltG: 1 }
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 60, usual: true }
+
+raisin-bread:
+  ja: レーズンパン
+  en: Raisin bread
+  also: [ぶどうパン, レーズンロール]
+  mext: '01033'
+  per100g: { kcal: 263, proteinG: 8.2, fatG: 3.5, carbG: 51.1, saltG: 1 }
+  portions:
+    - { ja: 1個, en: 1 roll, grams: 35, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 60 }
+
+walnut-bread:
+  ja: くるみパン
+  en: Walnut bread
+  mext: '01210'
+  per100g: { kcal: 292, proteinG: 8.2, fatG: 12.6, carbG: 38.7, saltG: 0.8 }
+  portions:
+    - { ja: 1個, en: 1 roll, grams: 70, usual: true }
+
+koppepan:
+  ja: コッペパン
+  en: Hot dog bun
+  also: [koppepan]
+  mext: '01028'
+  per100g: { kcal: 273, proteinG: 9.2, fatG: 3.8, carbG: 54.7, saltG: 1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+burger-bun:
+  ja: バンズ
+  en: Burger bun
+  mext: '01213'
+  per100g: { kcal: 274, proteinG: 10.4, fatG: 4.8, carbG: 50.6, saltG: 1.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 55, usual: true }
+
+english-muffin:
+  ja: イングリッシュマフィン
+  en: English muffin
+  keywords: [パン]
+  mext: '01036'
+  per100g: { kcal: 224, proteinG: 8.1, fatG: 3.6, carbG: 40.8, saltG: 1.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 65, usual: true }
+
+naan:
+  ja: ナン
+  en: Naan
+  mext: '01037'
+  per100g: { kcal: 257, proteinG: 10.3, fatG: 3.4, carbG: 47.6, saltG: 1.3 }
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 100, usual: true }
+    - { ja: 大1枚, en: 1 large, grams: 160 }
+
+oatmeal:
+  ja: オートミール
+  en: Oatmeal (dry)
+  also: [オーツ麦, oatmeal, oats, rolled oats]
+  mext: '01004'
+  per100g: { kcal: 350, proteinG: 13.7, fatG: 5.7, carbG: 69.1, saltG: 0 }
+  portions:
+    - { ja: 1食, en: 1 serving, grams: 30, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 6 }
+
+cornflakes:
+  ja: コーンフレーク
+  en: Cornflakes
+  also: [シリアル, cereal]
+  mext: '01137'
+  per100g: { kcal: 380, proteinG: 7.8, fatG: 1.7, carbG: 83.6, saltG: 2.1 }
+  portions:
+    - { ja: 1食, en: 1 serving, grams: 40, usual: true }
+
+udon-noodles:
+  ja: うどん（ゆで麺）
+  reading: うどん ゆでめん
+  en: Udon noodles (boiled)
+  also: [ゆでうどん, 冷凍うどん, うどん玉]
+  mext: '01039'
+  per100g: { kcal: 95, proteinG: 2.6, fatG: 0.4, carbG: 21.6, saltG: 0.3 }
+  portions:
+    - { ja: 1玉, en: 1 portion, grams: 200, usual: true }
+
+soba-noodles:
+  ja: そば（ゆで麺）
+  reading: そば ゆでめん
+  en: Soba noodles (boiled)
+  also: [ゆでそば, buckwheat noodles]
+  keywords: [蕎麦]
+  mext: '01128'
+  per100g: { kcal: 130, proteinG: 4.8, fatG: 1, carbG: 26, saltG: 0 }
+  portions:
+    - { ja: 1玉, en: 1 portion, grams: 170, usual: true }
+
+somen-noodles:
+  ja: そうめん（ゆで麺）
+  reading: そうめん ゆでめん
+  en: Somen noodles (boiled)
+  also: [ひやむぎ, 冷麦]
+  keywords: [素麺]
+  mext: '01044'
+  per100g: { kcal: 114, proteinG: 3.5, fatG: 0.4, carbG: 25.8, saltG: 0.2 }
+  portions:
+    - { ja: 2束分, en: 2 bundles, grams: 270, usual: true }
+    - { ja: 1束分, en: 1 bundle, grams: 135 }
+
+chinese-noodles:
+  ja: 中華麺（ゆで）
+  reading: ちゅうかめん ゆで
+  en: Chinese noodles (boiled)
+  also: [中華麺, ちゅうかめん, 替え玉, かえだま]
+  mext: '01048'
+  per100g: { kcal: 133, proteinG: 4.9, fatG: 0.6, carbG: 29.2, saltG: 0.2 }
+  portions:
+    - { ja: 1玉, en: 1 portion, grams: 220, usual: true }
+
+steamed-noodles:
+  ja: 蒸し中華麺
+  reading: むしちゅうかめん
+  en: Chinese noodles (steamed)
+  also: [焼きそば麺, やきそばめん]
+  mext: '01049'
+  per100g: { kcal: 162, proteinG: 4.9, fatG: 1.7, carbG: 35.6, saltG: 0.3 }
+  portions:
+    - { ja: 1玉, en: 1 portion, grams: 150, usual: true }
+
+pasta:
+  ja: スパゲッティ（ゆで）
+  en: Spaghetti (boiled)
+  also: [スパゲッティ, パスタ, マカロニ, spaghetti, pasta, macaroni]
+  mext: '01064'
+  per100g: { kcal: 150, proteinG: 5.8, fatG: 0.9, carbG: 32.2, saltG: 1.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 220, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 330 }
+
+dry-pasta:
+  ja: スパゲッティ（乾麺）
+  reading: すぱげってぃ かんめん
+  en: Spaghetti (dry)
+  keywords: [パスタ, pasta]
+  mext: '01063'
+  per100g: { kcal: 347, proteinG: 12.9, fatG: 1.8, carbG: 73.1, saltG: 0 }
+  portions:
+    - { ja: 1束, en: 1 bundle, grams: 100, usual: true }
+
+rice-vermicelli:
+  ja: ビーフン（乾）
+  reading: びーふん かん
+  en: Rice vermicelli (dry)
+  mext: '01115'
+  per100g: { kcal: 360, proteinG: 7, fatG: 1.6, carbG: 79.9, saltG: 0 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+
+harusame:
+  ja: 春雨（ゆで）
+  reading: はるさめ ゆで
+  en: Glass noodles (boiled)
+  also: [春雨, はるさめ, harusame]
+  mext: '02062'
+  per100g: { kcal: 76, proteinG: 0, fatG: 0, carbG: 19.9, saltG: 0 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+
+cup-ramen:
+  ja: カップラーメン
+  en: Cup noodles
+  also: [カップ麺, かっぷめん, カップヌードル, cup ramen]
+  mext: '01191'
+  per100g: { kcal: 417, proteinG: 10, fatG: 19.1, carbG: 54.6, saltG: 6.3 }
+  portions:
+    - { ja: 1個（調理前）, en: '1 cup, before water', grams: 78, usual: true }
+    - { ja: 大1個（調理前）, en: '1 large cup, before water', grams: 100 }
+
+cup-yakisoba:
+  ja: カップ焼きそば
+  reading: かっぷやきそば
+  en: Instant yakisoba
+  also: [インスタント焼きそば]
+  mext: '01060'
+  per100g: { kcal: 418, proteinG: 8.2, fatG: 18.6, carbG: 57.5, saltG: 3.8 }
+  portions:
+    - { ja: 1個（調理前）, en: '1 pack, before water', grams: 120, usual: true }
+
+cup-udon:
+  ja: カップうどん
+  en: Instant udon
+  also: [カップそば]
+  mext: '01062'
+  per100g: { kcal: 437, proteinG: 10.9, fatG: 19.8, carbG: 56.1, saltG: 6.7 }
+  portions:
+    - { ja: 1個（調理前）, en: '1 cup, before water', grams: 95, usual: true }
+
+instant-ramen:
+  ja: インスタントラーメン
+  en: Instant ramen
+  also: [袋麺, ふくろめん, 袋ラーメン, 即席ラーメン, 即席麺, そくせきめん, instant noodles]
+  mext: '01057'
+  per100g: { kcal: 439, proteinG: 10.1, fatG: 19.1, carbG: 61.4, saltG: 5.6 }
+  portions:
+    - { ja: 1袋（調理前）, en: '1 packet, dry', grams: 100, usual: true }
+
+flour:
+  ja: 小麦粉
+  reading: こむぎこ
+  en: Wheat flour
+  also: [薄力粉, はくりきこ, flour]
+  mext: '01015'
+  per100g: { kcal: 349, proteinG: 8.3, fatG: 1.5, carbG: 75.8, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 110 }
+
+potato-starch:
+  ja: 片栗粉
+  reading: かたくりこ
+  en: Potato starch
+  mext: '02034'
+  per100g: { kcal: 338, proteinG: 0.1, fatG: 0.1, carbG: 81.6, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 3 }
+
+panko:
+  ja: パン粉
+  reading: ぱんこ
+  en: Panko breadcrumbs
+  mext: '01079'
+  per100g: { kcal: 349, proteinG: 14.9, fatG: 4.1, carbG: 67.4, saltG: 1.4 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 3, usual: true }
+
+gyoza-wrapper:
+  ja: 餃子の皮
+  reading: ぎょうざのかわ
+  en: Gyoza wrapper
+  mext: '01074'
+  per100g: { kcal: 275, proteinG: 9.3, fatG: 1.4, carbG: 57, saltG: 0 }
+  portions:
+    - { ja: 1枚, en: 1 wrapper, grams: 6, usual: true }
+
+pizza-crust:
+  ja: ピザ生地
+  reading: ぴざきじ
+  en: Pizza crust
+  also: [ピザクラスト]
+  mext: '01076'
+  per100g: { kcal: 265, proteinG: 9.1, fatG: 3, carbG: 51.1, saltG: 1.3 }
+  portions:
+    - { ja: 1枚, en: 1 crust, grams: 100, usual: true }
+
+rice-paper:
+  ja: ライスペーパー
+  en: Rice paper
+  mext: '01169'
+  per100g: { kcal: 339, proteinG: 0.5, fatG: 0.3, carbG: 84.3, saltG: 1.7 }
+  portions:
+    - { ja: 1枚, en: 1 sheet, grams: 9, usual: true }

@@ -1,0 +1,464 @@
+# Eggs, milk and its products, tofu and beans.
+
+egg:
+  ja: 卵
+  reading: たまご
+  en: Egg
+  also: [玉子, 生卵, なまたまご, 鶏卵, けいらん, 全卵, raw egg]
+  staple: true
+  mext: '12004'
+  per100g: { kcal: 142, proteinG: 12.2, fatG: 10.2, carbG: 0.4, saltG: 0.4 }
+  portions:
+    - { ja: M1個, en: 1 medium, grams: 50, usual: true }
+    - { ja: L1個, en: 1 large, grams: 60 }
+
+boiled-egg:
+  ja: ゆで卵
+  reading: ゆでたまご
+  en: Boiled egg
+  also: [ゆで玉子, 茹で卵, 半熟卵, はんじゅくたまご, hard-boiled egg]
+  staple: true
+  mext: '12005'
+  per100g: { kcal: 134, proteinG: 12.5, fatG: 10.4, carbG: 0.3, saltG: 0.3 }
+  portions:
+    - { ja: 1個, en: 1 egg, grams: 50, usual: true }
+
+fried-egg:
+  ja: 目玉焼き
+  reading: めだまやき
+  en: Fried egg
+  also: [sunny side up]
+  keywords: [卵, たまご]
+  mext: '12021'
+  per100g: { kcal: 205, proteinG: 14.8, fatG: 17.6, carbG: 0.3, saltG: 0.5 }
+  portions:
+    - { ja: 卵1個分, en: 1 egg, grams: 45, usual: true }
+
+rolled-omelette:
+  ja: 卵焼き
+  reading: たまごやき
+  en: Rolled omelette
+  also: [玉子焼き, 厚焼き卵, あつやきたまご, tamagoyaki]
+  mext: '12018'
+  per100g: { kcal: 146, proteinG: 10.5, fatG: 9.2, carbG: 6.5, saltG: 1.2 }
+  portions:
+    - { ja: 2切れ, en: 2 slices, grams: 60, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 30 }
+
+dashimaki:
+  ja: だし巻き卵
+  reading: だしまきたまご
+  en: Dashi rolled omelette
+  also: [だし巻き玉子, だし巻き, dashimaki]
+  mext: '12019'
+  per100g: { kcal: 123, proteinG: 11, fatG: 9.2, carbG: 0.5, saltG: 1.2 }
+  portions:
+    - { ja: 2切れ, en: 2 slices, grams: 70, usual: true }
+    - { ja: 1皿, en: 1 plate, grams: 150 }
+
+poached-egg:
+  ja: ポーチドエッグ
+  en: Poached egg
+  also: [落とし卵, おとしたまご]
+  mext: '12006'
+  per100g: { kcal: 145, proteinG: 12.3, fatG: 11.7, carbG: 0.2, saltG: 0.3 }
+  portions:
+    - { ja: 1個, en: 1 egg, grams: 48, usual: true }
+
+egg-yolk:
+  ja: 卵黄
+  reading: らんおう
+  en: Egg yolk
+  also: [黄身, きみ]
+  mext: '12010'
+  per100g: { kcal: 336, proteinG: 16.5, fatG: 34.3, carbG: 0.2, saltG: 0.1 }
+  portions:
+    - { ja: 1個分, en: 1 yolk, grams: 16, usual: true }
+
+egg-white:
+  ja: 卵白
+  reading: らんぱく
+  en: Egg white
+  also: [卵の白身]
+  mext: '12014'
+  per100g: { kcal: 44, proteinG: 10.1, fatG: 0, carbG: 0.5, saltG: 0.5 }
+  portions:
+    - { ja: 1個分, en: 1 white, grams: 34, usual: true }
+
+quail-egg:
+  ja: うずらの卵
+  reading: うずらのたまご
+  en: Quail egg
+  also: [うずら卵, うずら]
+  mext: '12003'
+  per100g: { kcal: 162, proteinG: 11, fatG: 14.1, carbG: 0.6, saltG: 0.5 }
+  portions:
+    - { ja: 3個, en: 3 eggs, grams: 30, usual: true }
+    - { ja: 1個, en: 1 egg, grams: 10 }
+
+egg-tofu:
+  ja: 卵豆腐
+  reading: たまごどうふ
+  en: Egg tofu
+  also: [玉子豆腐]
+  mext: '12017'
+  per100g: { kcal: 76, proteinG: 6.5, fatG: 5.3, carbG: 0.9, saltG: 1 }
+  portions:
+    - { ja: 1パック, en: 1 pack, grams: 80, usual: true }
+
+natto:
+  ja: 納豆
+  reading: なっとう
+  en: Natto
+  also: [fermented soybeans]
+  staple: true
+  mext: '04046'
+  per100g: { kcal: 184, proteinG: 16.5, fatG: 10, carbG: 12.1, saltG: 0 }
+  portions:
+    - { ja: 1パック, en: 1 pack, grams: 45, usual: true }
+    - { ja: 小1カップ, en: 1 small cup, grams: 30 }
+
+chopped-natto:
+  ja: ひきわり納豆
+  reading: ひきわりなっとう
+  en: Chopped natto
+  mext: '04047'
+  per100g: { kcal: 185, proteinG: 16.6, fatG: 10, carbG: 10.5, saltG: 0 }
+  portions:
+    - { ja: 1パック, en: 1 pack, grams: 45, usual: true }
+
+silken-tofu:
+  ja: 絹ごし豆腐
+  reading: きぬごしどうふ
+  en: Silken tofu
+  also: [豆腐, とうふ, 絹豆腐, きぬどうふ, tofu]
+  mext: '04033'
+  per100g: { kcal: 56, proteinG: 5.3, fatG: 3.5, carbG: 2, saltG: 0 }
+  portions:
+    - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
+    - { ja: 1丁, en: 1 block, grams: 300 }
+
+firm-tofu:
+  ja: 木綿豆腐
+  reading: もめんどうふ
+  en: Firm tofu
+  also: [もめんとうふ]
+  mext: '04032'
+  per100g: { kcal: 73, proteinG: 7, fatG: 4.9, carbG: 1.5, saltG: 0 }
+  portions:
+    - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
+    - { ja: 1丁, en: 1 block, grams: 300 }
+
+grilled-tofu:
+  ja: 焼き豆腐
+  reading: やきどうふ
+  en: Grilled tofu
+  keywords: [とうふ]
+  mext: '04038'
+  per100g: { kcal: 82, proteinG: 7.8, fatG: 5.7, carbG: 1, saltG: 0 }
+  portions:
+    - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
+
+atsuage:
+  ja: 厚揚げ
+  reading: あつあげ
+  en: Thick fried tofu
+  also: [生揚げ, なまあげ, atsuage]
+  mext: '04039'
+  per100g: { kcal: 143, proteinG: 10.7, fatG: 11.3, carbG: 0.9, saltG: 0 }
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 150, usual: true }
+    - { ja: 1/2枚, en: Half, grams: 75 }
+
+aburaage:
+  ja: 油揚げ
+  reading: あぶらあげ
+  en: Thin fried tofu
+  also: [薄揚げ, うすあげ, お揚げ, aburaage]
+  mext: '04040'
+  per100g: { kcal: 377, proteinG: 23.4, fatG: 34.4, carbG: 0.4, saltG: 0 }
+  portions:
+    - { ja: 1枚, en: 1 sheet, grams: 30, usual: true }
+
+sweet-aburaage:
+  ja: 味付け油揚げ
+  reading: あじつけあぶらあげ
+  en: Sweet simmered fried tofu
+  also: [きつね揚げ]
+  mext: '04095'
+  per100g: { kcal: 231, proteinG: 11.2, fatG: 13, carbG: 19.1, saltG: 1.2 }
+  portions:
+    - { ja: 1枚, en: 1 sheet, grams: 30, usual: true }
+
+ganmodoki:
+  ja: がんもどき
+  en: Tofu fritter
+  also: [がんも, ganmodoki]
+  mext: '04041'
+  per100g: { kcal: 223, proteinG: 15.3, fatG: 17.8, carbG: 1.6, saltG: 0.5 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 60, usual: true }
+
+koya-tofu:
+  ja: 高野豆腐（乾）
+  reading: こうやどうふ かん
+  en: Freeze-dried tofu
+  also: [高野豆腐, こうやどうふ, 凍り豆腐]
+  mext: '04042'
+  per100g: { kcal: 496, proteinG: 50.5, fatG: 34.1, carbG: 4.2, saltG: 1.1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 17, usual: true }
+
+okara:
+  ja: おから
+  en: Okara
+  also: [soy pulp]
+  mext: '04051'
+  per100g: { kcal: 88, proteinG: 6.1, fatG: 3.6, carbG: 13.8, saltG: 0 }
+  portions:
+    - { ja: 1カップ, en: 1 cup, grams: 70, usual: true }
+
+yuba:
+  ja: 湯葉
+  reading: ゆば
+  en: Yuba
+  also: [生湯葉, tofu skin]
+  mext: '04059'
+  per100g: { kcal: 218, proteinG: 21.8, fatG: 13.7, carbG: 4.1, saltG: 0 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 30, usual: true }
+
+soy-milk:
+  ja: 調製豆乳
+  reading: ちょうせいとうにゅう
+  en: Soy milk
+  also: [豆乳, とうにゅう, 調整豆乳, ソイミルク]
+  mext: '04053'
+  per100g: { kcal: 61, proteinG: 3.2, fatG: 3.6, carbG: 4.8, saltG: 0.1 }
+  portions:
+    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+
+plain-soy-milk:
+  ja: 無調整豆乳
+  reading: むちょうせいとうにゅう
+  en: Unsweetened soy milk
+  mext: '04052'
+  per100g: { kcal: 43, proteinG: 3.6, fatG: 2.8, carbG: 2.3, saltG: 0 }
+  portions:
+    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+
+soybeans:
+  ja: 蒸し大豆
+  reading: むしだいず
+  en: Steamed soybeans
+  also: [大豆, だいず, soybeans]
+  mext: '04081'
+  per100g: { kcal: 186, proteinG: 16.6, fatG: 9.8, carbG: 13.8, saltG: 0.6 }
+  portions:
+    - { ja: 1/2袋, en: Half a bag, grams: 50, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
+
+chickpeas:
+  ja: ひよこ豆
+  reading: ひよこまめ
+  en: Chickpeas
+  also: [ガルバンゾ]
+  mext: '04066'
+  per100g: { kcal: 149, proteinG: 9.5, fatG: 2.5, carbG: 27.4, saltG: 0 }
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 50, usual: true }
+
+kinako:
+  ja: きな粉
+  reading: きなこ
+  en: Roasted soybean flour
+  also: [kinako]
+  mext: '04029'
+  per100g: { kcal: 451, proteinG: 36.7, fatG: 25.7, carbG: 28.5, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 6, usual: true }
+
+milk:
+  ja: 牛乳
+  reading: ぎゅうにゅう
+  en: Milk
+  also: [ミルク, ホットミルク, whole milk]
+  staple: true
+  mext: '13003'
+  per100g: { kcal: 61, proteinG: 3.3, fatG: 3.8, carbG: 4.8, saltG: 0.1 }
+  portions:
+    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+
+low-fat-milk:
+  ja: 低脂肪乳
+  reading: ていしぼうにゅう
+  en: Low-fat milk
+  also: [低脂肪牛乳, ていしぼうぎゅうにゅう]
+  mext: '13005'
+  per100g: { kcal: 42, proteinG: 3.8, fatG: 1, carbG: 5.5, saltG: 0.2 }
+  portions:
+    - { ja: コップ1杯, en: 1 glass, grams: 208, usual: true }
+
+skim-milk-powder:
+  ja: スキムミルク
+  en: Skim milk powder
+  also: [脱脂粉乳]
+  mext: '13010'
+  per100g: { kcal: 354, proteinG: 34, fatG: 1, carbG: 53.3, saltG: 1.4 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 6, usual: true }
+
+yogurt:
+  ja: ヨーグルト（無糖）
+  reading: よーぐると むとう
+  en: Plain yogurt
+  also: [ヨーグルト, プレーンヨーグルト, 無糖ヨーグルト, yogurt, yoghurt]
+  staple: true
+  mext: '13025'
+  per100g: { kcal: 56, proteinG: 3.6, fatG: 3, carbG: 4.9, saltG: 0.1 }
+  portions:
+    - { ja: 1食, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1パック, en: 1 tub, grams: 400 }
+
+sweet-yogurt:
+  ja: ヨーグルト（加糖）
+  reading: よーぐると かとう
+  en: Sweetened yogurt
+  also: [加糖ヨーグルト]
+  mext: '13026'
+  per100g: { kcal: 65, proteinG: 4.3, fatG: 0.2, carbG: 11.9, saltG: 0.2 }
+  portions:
+    - { ja: 1個, en: 1 pot, grams: 75, usual: true }
+    - { ja: 大1個, en: 1 large pot, grams: 180 }
+
+fat-free-yogurt:
+  ja: 無脂肪ヨーグルト
+  reading: むしぼうよーぐると
+  en: Fat-free yogurt
+  also: [脂肪ゼロヨーグルト]
+  mext: '13054'
+  per100g: { kcal: 37, proteinG: 4, fatG: 0.3, carbG: 5.7, saltG: 0.1 }
+  portions:
+    - { ja: 1食, en: 1 serving, grams: 100, usual: true }
+
+drinking-yogurt:
+  ja: 飲むヨーグルト
+  reading: のむよーぐると
+  en: Drinking yogurt
+  also: [ヨーグルトドリンク]
+  mext: '13027'
+  per100g: { kcal: 64, proteinG: 2.9, fatG: 0.5, carbG: 12.2, saltG: 0.1 }
+  portions:
+    - { ja: コップ1杯, en: 1 glass, grams: 216, usual: true }
+    - { ja: 小1本, en: 1 small bottle, grams: 120 }
+
+processed-cheese:
+  ja: プロセスチーズ
+  en: Processed cheese
+  also: [チーズ, スライスチーズ, ベビーチーズ, 6Pチーズ, cheese, sliced cheese]
+  mext: '13040'
+  per100g: { kcal: 313, proteinG: 22.7, fatG: 26, carbG: 1.3, saltG: 2.8 }
+  portions:
+    - { ja: スライス1枚, en: 1 slice, grams: 18, usual: true }
+    - { ja: ベビーチーズ1個, en: 1 mini block, grams: 14 }
+
+camembert:
+  ja: カマンベールチーズ
+  en: Camembert cheese
+  also: [カマンベール]
+  mext: '13034'
+  per100g: { kcal: 291, proteinG: 19.1, fatG: 24.7, carbG: 0.9, saltG: 2 }
+  portions:
+    - { ja: 1切れ, en: 1 wedge, grams: 17, usual: true }
+    - { ja: 1個, en: 1 wheel, grams: 100 }
+
+cream-cheese:
+  ja: クリームチーズ
+  en: Cream cheese
+  mext: '13035'
+  per100g: { kcal: 313, proteinG: 8.2, fatG: 33, carbG: 2.3, saltG: 0.7 }
+  portions:
+    - { ja: 1個, en: 1 portion, grams: 18, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+
+mozzarella:
+  ja: モッツァレラチーズ
+  en: Mozzarella cheese
+  also: [モッツァレラ]
+  mext: '13056'
+  per100g: { kcal: 269, proteinG: 18.4, fatG: 19.9, carbG: 4.2, saltG: 0.2 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 50, usual: true }
+    - { ja: 1個, en: 1 ball, grams: 100 }
+
+cheddar:
+  ja: チェダーチーズ
+  en: Cheddar cheese
+  mext: '13037'
+  per100g: { kcal: 390, proteinG: 25.7, fatG: 33.8, carbG: 1.4, saltG: 2 }
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 18, usual: true }
+
+gouda:
+  ja: ゴーダチーズ
+  en: Gouda cheese
+  mext: '13036'
+  per100g: { kcal: 356, proteinG: 25.8, fatG: 29, carbG: 1.4, saltG: 2 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 20, usual: true }
+
+parmesan:
+  ja: 粉チーズ
+  reading: こなちーず
+  en: Parmesan cheese
+  also: [パルメザンチーズ]
+  mext: '13038'
+  per100g: { kcal: 445, proteinG: 44, fatG: 30.8, carbG: 1.9, saltG: 3.8 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 6, usual: true }
+
+cottage-cheese:
+  ja: カッテージチーズ
+  en: Cottage cheese
+  mext: '13033'
+  per100g: { kcal: 99, proteinG: 13.3, fatG: 4.5, carbG: 1.9, saltG: 1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 100 }
+
+cream:
+  ja: 生クリーム
+  reading: なまくりーむ
+  en: Heavy cream
+  also: [cream]
+  mext: '13014'
+  per100g: { kcal: 404, proteinG: 1.9, fatG: 43, carbG: 6.5, saltG: 0.1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+whipped-cream:
+  ja: ホイップクリーム
+  en: Whipped cream
+  mext: '13017'
+  per100g: { kcal: 409, proteinG: 1.8, fatG: 40.7, carbG: 12.9, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 20, usual: true }
+
+coffee-creamer:
+  ja: コーヒーフレッシュ
+  en: Coffee creamer
+  mext: '13022'
+  per100g: { kcal: 244, proteinG: 4.3, fatG: 24.8, carbG: 1.8, saltG: 0.4 }
+  portions:
+    - { ja: 1個, en: 1 pot, grams: 5, usual: true }
+
+condensed-milk:
+  ja: 練乳
+  reading: れんにゅう
+  en: Condensed milk
+  also: [コンデンスミルク]
+  mext: '13013'
+  per100g: { kcal: 314, proteinG: 7.7, fatG: 8.5, carbG: 56, saltG: 0.2 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 20, usual: true }

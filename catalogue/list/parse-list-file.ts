@@ -1,0 +1,33 @@
+import { isMap, isNode, LineCounter, parseDocument } from 'yaml';
+import { InputError, type Place } from '../input-error';
+import { citedFoodSchema, dishSchema, type Entry } from './entry';
+
+const KEY = /^[a-z][a-z0-9]*(-[a-z0-9]+)*$/;
+
+export function parseListFile(file: string, source: string): Entry[] {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(source, { lineCounter, prettyErrors: false });
+
+  const placeAt = (offset = 0): Place => ({ file, line: lineCounter.linePos(offset).line });
+  const placeOf = (node: unknown) => placeAt(isNode(node) ? node.range?.[0] : 0);
+
+  const [error] = document.errors;
+  if (error) throw new InputError(placeAt(error.pos[0]), error.message);
+  if (!isMap(document.contents))
+    throw new InputError(placeAt(), 'expected foods, each under a key');
+
+  return document.contents.items.map(({ key: keyNode, value: fields }) => {
+    const key = String(keyNode);
+    const place = placeOf(keyNode);
+    if (!KEY.test(key)) throw new InputError(place, `${key}: expected a key such as miso-soup`);
+    if (!isMap(fields)) throw new InputError(place, `${key}: expected the fields of a food`);
+
+    const schema = fields.has('recipe') ? dishSchema : citedFoodSchema;
+    const result = schema.safeParse(fields.toJS(document));
+    if (result.success) return { ...result.data, key, place };
+
+    const { path = [], message = '' } = result.error.issues[0] ?? {};
+    const culprit: unknown = path.length > 0 ? fields.getIn(path, true) : null;
+    throw new InputError(placeOf(culprit ?? keyNode), `${[key, ...path].join('.')}: ${message}`);
+  });
+}

@@ -1,0 +1,35 @@
+// Runs the app's own search on the built catalogue. Each line of standard input is
+// "<ja|en><TAB><query>", or a query alone for Japanese, and is answered by one line of JSON.
+import { createInterface } from 'node:readline';
+import { openDatabase } from '../catalogue/open-database';
+import { OUTPUT_DIR, savedDatabase } from '../catalogue/output';
+import { wasmConnection } from '../dev/sqlite/wasm-connection';
+import { searchFoods } from '../src/db/catalogue/foods';
+import { createDatabase } from '../src/db/database';
+import type { Food } from '../src/domain/food';
+import { LANGUAGES, type Language } from '../src/domain/language';
+
+function parseLine(line: string): { language: Language; query: string } {
+  const language = LANGUAGES.find((each) => line.trimStart().startsWith(`${each}\t`));
+  if (!language) return { language: 'ja', query: line };
+
+  return { language, query: line.slice(line.indexOf('\t') + 1) };
+}
+
+function asListed({ name, brand, portions: [usual] }: Food) {
+  return { name, brand, portionText: usual.label, kcal: usual.kcal };
+}
+
+async function main(): Promise<void> {
+  const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
+  const db = openDatabase(await loadSqlite(), savedDatabase(OUTPUT_DIR));
+  const catalogue = createDatabase(wasmConnection(db));
+
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    const { language, query } = parseLine(line);
+    const foods = await searchFoods(catalogue, query, { language, customFoods: [] });
+    console.log(JSON.stringify(foods.map(asListed)));
+  }
+}
+
+void main();

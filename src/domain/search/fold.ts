@@ -1,0 +1,63 @@
+const KATAKANA_TO_HIRAGANA = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
+
+/** Ways to write one sound or word, each with the spelling that stands for them all. */
+const SPELLINGS: readonly (readonly [RegExp, string])[] = [
+  [/ゔぁ/g, 'ば'],
+  [/ゔぃ/g, 'び'],
+  [/ゔぇ/g, 'べ'],
+  [/ゔぉ/g, 'ぼ'],
+  [/ゔ/g, 'ぶ'],
+  [/ぢ/g, 'じ'],
+  [/づ/g, 'ず'],
+  [/うぃ/g, 'うい'],
+  [/うぇ/g, 'うえ'],
+  [/うぉ/g, 'うお'],
+  [/ぃー+/g, 'ぃ'],
+  [/っ+(?=てぃ|つぁ)/g, ''],
+  [/rries\b/g, 'rry'],
+  [/oes\b/g, 'o'],
+  [/([a-z]{2}[a-rt-z])s\b/g, '$1'],
+];
+
+/** The kana that each vowel lengthens. A long o is written with う, as in ぎょうざ. */
+const LENGTHENED_BY = Object.entries({
+  あ: 'あかがさざただなはばぱまやらわぁゃ',
+  い: 'いきぎしじちにひびぴみり',
+  う: 'うくぐすずつぬふぶぷむゆるぅゅおこごそぞとどのほぼぽもよろぉょ',
+  え: 'えけげせぜてでねへべぺめれぇ',
+});
+
+const withoutAccents = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]|['’]/g, '')
+    .normalize('NFC');
+
+const toHiragana = (text: string) =>
+  text.replace(/[ァ-ヶ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA),
+  );
+
+const respell = (text: string) =>
+  SPELLINGS.reduce((result, [pattern, spelling]) => result.replace(pattern, spelling), text);
+
+// Dropping ー would be simpler, but then コーラ would find ショコラ.
+const spellLongVowels = (text: string) =>
+  text.replace(/([ぁ-ゖ]?)ー+/g, (_, kana: string) => {
+    const vowel = kana && LENGTHENED_BY.find(([, row]) => row.includes(kana))?.[0];
+    return kana + (vowel ?? '');
+  });
+
+/**
+ * The words of a text, in the one spelling that the index and queries share. They hold only letters
+ * and digits, so nothing that a user types can be taken for search syntax.
+ */
+export function foldWords(text: string): string[] {
+  const folded = spellLongVowels(respell(toHiragana(withoutAccents(text).toLowerCase())));
+  return folded.match(/[a-z0-9]+|[^\P{L}a-z]+/gu) ?? [];
+}
+
+/** Japanese runs its words together, so any part of a folded word may be a word itself. */
+export const isCompound = (word: string) => !/^[a-z0-9]/.test(word);
+
+export const hasKanji = (text: string) => /[々\u3400-\u9fff]/.test(text);
