@@ -1,0 +1,428 @@
+# Fruit, nuts and seeds. Weights are of the part that is eaten.
+
+banana:
+  ja: バナナ
+  en: Banana
+  staple: true
+  mext: '07107'
+  per100g: { kcal: 93, proteinG: 1.1, fatG: 0.2, carbG: 22.5, saltG: 0 }
+  portions:
+    - { ja: 1本, en: 1 banana, grams: 100, usual: true }
+    - { ja: 1/2本, en: Half, grams: 50 }
+
+apple:
+  ja: りんご
+  en: Apple
+  also: [林檎, アップル]
+  staple: true
+  mext: '07148'
+  per100g: { kcal: 53, proteinG: 0.1, fatG: 0.2, carbG: 15.5, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 120, usual: true }
+    - { ja: 1個, en: 1 apple, grams: 240 }
+    - { ja: 1切れ, en: 1 wedge, grams: 30 }
+
+mandarin:
+  ja: みかん
+  en: Mandarin orange
+  also: [蜜柑, 温州みかん, mikan, tangerine]
+  mext: '07027'
+  per100g: { kcal: 49, proteinG: 0.7, fatG: 0.1, carbG: 12, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 80, usual: true }
+
+strawberry:
+  ja: いちご
+  en: Strawberries
+  also: [苺, ストロベリー]
+  mext: '07012'
+  per100g: { kcal: 31, proteinG: 0.9, fatG: 0.1, carbG: 8.5, saltG: 0 }
+  portions:
+    - { ja: 5粒, en: 5 berries, grams: 75, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 250 }
+
+kiwi:
+  ja: キウイ
+  en: Kiwifruit
+  also: [キウイフルーツ, kiwi]
+  mext: '07054'
+  per100g: { kcal: 51, proteinG: 1, fatG: 0.2, carbG: 13.4, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 85, usual: true }
+
+gold-kiwi:
+  ja: ゴールドキウイ
+  en: Gold kiwifruit
+  mext: '07168'
+  per100g: { kcal: 63, proteinG: 1.1, fatG: 0.2, carbG: 14.9, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 90, usual: true }
+
+grapes:
+  ja: ぶどう
+  en: Grapes
+  also: [葡萄, 巨峰, きょほう, デラウェア]
+  mext: '07116'
+  per100g: { kcal: 58, proteinG: 0.4, fatG: 0.1, carbG: 15.7, saltG: 0 }
+  portions:
+    - { ja: 10粒, en: 10 grapes, grams: 100, usual: true }
+    - { ja: 1房, en: 1 bunch, grams: 300 }
+
+shine-muscat:
+  ja: シャインマスカット
+  en: Shine Muscat grapes
+  also: [マスカット]
+  mext: '07187'
+  per100g: { kcal: 61, proteinG: 0.7, fatG: 0.2, carbG: 16.1, saltG: 0 }
+  portions:
+    - { ja: 10粒, en: 10 grapes, grams: 120, usual: true }
+
+peach:
+  ja: 桃
+  reading: もも
+  en: Peach
+  also: [白桃, ピーチ]
+  mext: '07136'
+  per100g: { kcal: 38, proteinG: 0.6, fatG: 0.1, carbG: 10.2, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 210, usual: true }
+    - { ja: 1/2個, en: Half, grams: 105 }
+
+nashi:
+  ja: 梨
+  reading: なし
+  en: Japanese pear
+  also: [和梨, nashi, Asian pear]
+  mext: '07088'
+  per100g: { kcal: 38, proteinG: 0.3, fatG: 0.1, carbG: 11.3, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 130, usual: true }
+    - { ja: 1個, en: 1 fruit, grams: 260 }
+
+pear:
+  ja: 洋梨
+  reading: ようなし
+  en: Pear
+  also: [ラフランス]
+  mext: '07091'
+  per100g: { kcal: 48, proteinG: 0.3, fatG: 0.1, carbG: 14.4, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 200, usual: true }
+
+persimmon:
+  ja: 柿
+  reading: かき
+  en: Persimmon
+  mext: '07049'
+  per100g: { kcal: 63, proteinG: 0.4, fatG: 0.2, carbG: 15.9, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 180, usual: true }
+    - { ja: 1/2個, en: Half, grams: 90 }
+
+dried-persimmon:
+  ja: 干し柿
+  reading: ほしがき
+  en: Dried persimmon
+  mext: '07051'
+  per100g: { kcal: 274, proteinG: 1.5, fatG: 1.7, carbG: 71.3, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 35, usual: true }
+
+watermelon:
+  ja: すいか
+  en: Watermelon
+  also: [西瓜]
+  mext: '07077'
+  per100g: { kcal: 41, proteinG: 0.6, fatG: 0.1, carbG: 9.5, saltG: 0 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 200, usual: true }
+
+melon:
+  ja: メロン
+  en: Melon
+  mext: '07135'
+  per100g: { kcal: 45, proteinG: 1, fatG: 0.1, carbG: 10.4, saltG: 0 }
+  portions:
+    - { ja: 1/8個, en: 1 wedge, grams: 90, usual: true }
+
+pineapple:
+  ja: パイナップル
+  en: Pineapple
+  also: [パイン]
+  mext: '07097'
+  per100g: { kcal: 54, proteinG: 0.6, fatG: 0.1, carbG: 13.7, saltG: 0 }
+  portions:
+    - { ja: 5切れ, en: 5 chunks, grams: 100, usual: true }
+
+orange:
+  ja: オレンジ
+  en: Orange
+  also: [ネーブル]
+  mext: '07040'
+  per100g: { kcal: 48, proteinG: 0.9, fatG: 0.1, carbG: 11.8, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 130, usual: true }
+
+grapefruit:
+  ja: グレープフルーツ
+  en: Grapefruit
+  mext: '07062'
+  per100g: { kcal: 40, proteinG: 0.9, fatG: 0.1, carbG: 9.6, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 105, usual: true }
+    - { ja: 1個, en: 1 fruit, grams: 210 }
+
+dekopon:
+  ja: デコポン
+  en: Dekopon orange
+  also: [不知火, しらぬい]
+  mext: '07165'
+  per100g: { kcal: 56, proteinG: 0.8, fatG: 0.2, carbG: 12.9, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 160, usual: true }
+
+lemon:
+  ja: レモン
+  en: Lemon
+  also: [檸檬]
+  mext: '07155'
+  per100g: { kcal: 43, proteinG: 0.9, fatG: 0.7, carbG: 12.5, saltG: 0 }
+  portions:
+    - { ja: 1切れ, en: 1 wedge, grams: 15, usual: true }
+    - { ja: 1個, en: 1 fruit, grams: 100 }
+
+cherry:
+  ja: さくらんぼ
+  en: Cherries
+  also: [チェリー]
+  mext: '07070'
+  per100g: { kcal: 64, proteinG: 1, fatG: 0.2, carbG: 15.2, saltG: 0 }
+  portions:
+    - { ja: 10粒, en: 10 cherries, grams: 60, usual: true }
+
+blueberry:
+  ja: ブルーベリー
+  en: Blueberries
+  mext: '07124'
+  per100g: { kcal: 48, proteinG: 0.5, fatG: 0.1, carbG: 12.9, saltG: 0 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 30, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 100 }
+
+mango:
+  ja: マンゴー
+  en: Mango
+  mext: '07132'
+  per100g: { kcal: 68, proteinG: 0.6, fatG: 0.1, carbG: 16.9, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 100, usual: true }
+
+fig:
+  ja: いちじく
+  en: Fig
+  also: [無花果]
+  mext: '07015'
+  per100g: { kcal: 57, proteinG: 0.6, fatG: 0.1, carbG: 14.3, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 70, usual: true }
+
+plum:
+  ja: すもも
+  en: Plum
+  also: [プラム]
+  mext: '07080'
+  per100g: { kcal: 46, proteinG: 0.6, fatG: 1, carbG: 9.4, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 60, usual: true }
+
+loquat:
+  ja: びわ
+  en: Loquat
+  also: [枇杷]
+  mext: '07114'
+  per100g: { kcal: 41, proteinG: 0.3, fatG: 0.1, carbG: 10.6, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 fruit, grams: 35, usual: true }
+
+avocado:
+  ja: アボカド
+  en: Avocado
+  also: [アボガド]
+  mext: '07006'
+  per100g: { kcal: 176, proteinG: 2.1, fatG: 17.5, carbG: 7.9, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 70, usual: true }
+    - { ja: 1個, en: 1 fruit, grams: 140 }
+
+canned-peach:
+  ja: 桃の缶詰
+  reading: もものかんづめ
+  en: Canned peaches
+  also: [桃缶, ももかん]
+  mext: '07138'
+  per100g: { kcal: 82, proteinG: 0.5, fatG: 0.1, carbG: 20.6, saltG: 0 }
+  portions:
+    - { ja: 1切れ, en: 1 half, grams: 50, usual: true }
+
+canned-mandarin:
+  ja: みかんの缶詰
+  reading: みかんのかんづめ
+  en: Canned mandarins
+  also: [みかん缶]
+  mext: '07035'
+  per100g: { kcal: 63, proteinG: 0.5, fatG: 0.1, carbG: 15.3, saltG: 0 }
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 60, usual: true }
+
+raisins:
+  ja: レーズン
+  en: Raisins
+  also: [干しぶどう]
+  keywords: [ドライフルーツ]
+  mext: '07117'
+  per100g: { kcal: 324, proteinG: 2.7, fatG: 0.2, carbG: 80.3, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
+
+prunes:
+  ja: プルーン（ドライ）
+  en: Prunes
+  also: [プルーン]
+  keywords: [ドライフルーツ]
+  mext: '07082'
+  per100g: { kcal: 211, proteinG: 2.4, fatG: 0.2, carbG: 62.3, saltG: 0 }
+  portions:
+    - { ja: 3粒, en: 3 pieces, grams: 25, usual: true }
+
+dates:
+  ja: デーツ
+  en: Dates
+  also: [なつめやし]
+  keywords: [ドライフルーツ]
+  mext: '07096'
+  per100g: { kcal: 281, proteinG: 2.2, fatG: 0.2, carbG: 71.3, saltG: 0 }
+  portions:
+    - { ja: 2粒, en: 2 pieces, grams: 16, usual: true }
+
+umeboshi:
+  ja: 梅干し
+  reading: うめぼし
+  en: Pickled plum
+  also: [梅, うめ, umeboshi]
+  mext: '07022'
+  per100g: { kcal: 29, proteinG: 0.9, fatG: 0.7, carbG: 8.6, saltG: 18.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 10, usual: true }
+
+almonds:
+  ja: アーモンド
+  en: Almonds
+  also: [素焼きアーモンド]
+  keywords: [ナッツ, nuts]
+  mext: '05040'
+  per100g: { kcal: 608, proteinG: 20.3, fatG: 54.1, carbG: 20.7, saltG: 0 }
+  portions:
+    - { ja: 10粒, en: 10 nuts, grams: 12, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
+
+walnuts:
+  ja: くるみ
+  en: Walnuts
+  also: [胡桃]
+  keywords: [ナッツ, nuts]
+  mext: '05014'
+  per100g: { kcal: 713, proteinG: 14.6, fatG: 68.8, carbG: 11.7, saltG: 0 }
+  portions:
+    - { ja: 5粒, en: 5 halves, grams: 15, usual: true }
+
+cashews:
+  ja: カシューナッツ
+  en: Cashew nuts
+  also: [cashews]
+  mext: '05005'
+  per100g: { kcal: 591, proteinG: 19.8, fatG: 47.6, carbG: 26.7, saltG: 0.6 }
+  portions:
+    - { ja: 10粒, en: 10 nuts, grams: 15, usual: true }
+
+peanuts:
+  ja: ピーナッツ
+  en: Peanuts
+  also: [ピーナツ, 落花生, らっかせい]
+  mext: '05035'
+  per100g: { kcal: 613, proteinG: 25, fatG: 49.6, carbG: 21.3, saltG: 0 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+
+pistachios:
+  ja: ピスタチオ
+  en: Pistachios
+  keywords: [ナッツ, nuts]
+  mext: '05026'
+  per100g: { kcal: 617, proteinG: 17.4, fatG: 56.1, carbG: 20.9, saltG: 0.7 }
+  portions:
+    - { ja: 10粒, en: 10 nuts, grams: 7, usual: true }
+
+macadamias:
+  ja: マカダミアナッツ
+  en: Macadamia nuts
+  also: [マカデミアナッツ]
+  mext: '05031'
+  per100g: { kcal: 751, proteinG: 8.3, fatG: 76.7, carbG: 12.2, saltG: 0.5 }
+  portions:
+    - { ja: 5粒, en: 5 nuts, grams: 12, usual: true }
+
+mixed-nuts:
+  ja: ミックスナッツ
+  en: Mixed nuts
+  also: [ナッツ, nuts]
+  recipe:
+    ingredientsG: { almonds: 10, walnuts: 7, cashews: 8 }
+    cookedG: 25
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 25, usual: true }
+
+chestnut:
+  ja: 栗
+  reading: くり
+  en: Chestnuts
+  also: [ゆで栗]
+  mext: '05011'
+  per100g: { kcal: 152, proteinG: 3.5, fatG: 0.6, carbG: 36.7, saltG: 0 }
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 45, usual: true }
+
+roasted-chestnut:
+  ja: 甘栗
+  reading: あまぐり
+  en: Sweet roasted chestnuts
+  also: [天津甘栗]
+  mext: '05013'
+  per100g: { kcal: 207, proteinG: 4.9, fatG: 0.9, carbG: 48.5, saltG: 0 }
+  portions:
+    - { ja: 5粒, en: 5 pieces, grams: 25, usual: true }
+
+sesame:
+  ja: ごま
+  en: Sesame seeds
+  also: [胡麻, いりごま, すりごま, 白ごま, 黒ごま]
+  mext: '05018'
+  per100g: { kcal: 605, proteinG: 20.3, fatG: 54.2, carbG: 18.5, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 2, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 6 }
+
+chia:
+  ja: チアシード
+  en: Chia seeds
+  mext: '05046'
+  per100g: { kcal: 446, proteinG: 19.4, fatG: 33.9, carbG: 34.5, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
+
+coconut-milk:
+  ja: ココナッツミルク
+  en: Coconut milk
+  mext: '07158'
+  per100g: { kcal: 157, proteinG: 1.9, fatG: 16, carbG: 2.8, saltG: 0 }
+  portions:
+    - { ja: 1/2カップ, en: Half a cup, grams: 100, usual: true }

@@ -1,0 +1,447 @@
+# Meat and its products. Cuts are weighed raw unless the name says otherwise.
+
+chicken-breast:
+  ja: 鶏むね肉（皮なし）
+  reading: とりむねにく かわなし
+  en: Chicken breast (skinless, raw)
+  also: [鶏むね肉, 鶏むね, 鶏胸肉, とりむね, とりむねにく, むね肉, chicken breast]
+  keywords: [鶏肉]
+  mext: '11220'
+  per100g: { kcal: 105, proteinG: 23.3, fatG: 1.9, carbG: 0.1, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 breast, grams: 230 }
+
+chicken-breast-skin-on:
+  ja: 鶏むね肉（皮つき）
+  reading: とりむねにく かわつき
+  en: Chicken breast (with skin, raw)
+  keywords: [鶏肉, 鶏胸肉]
+  mext: '11219'
+  per100g: { kcal: 133, proteinG: 21.3, fatG: 5.9, carbG: 0.1, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 breast, grams: 270 }
+
+grilled-chicken-breast:
+  ja: 鶏むね肉（皮なし・焼き）
+  reading: とりむねにく かわなし やき
+  en: Grilled chicken breast
+  also: [グリルチキン, grilled chicken]
+  mext: '11288'
+  per100g: { kcal: 177, proteinG: 38.8, fatG: 3.3, carbG: 0.1, saltG: 0.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+chicken-thigh:
+  ja: 鶏もも肉（皮つき）
+  reading: とりももにく かわつき
+  en: Chicken thigh (with skin, raw)
+  also: [鶏もも肉, 鶏もも, とりもも, 鶏肉, 鳥肉, とりにく, チキン, chicken, chicken thigh]
+  mext: '11221'
+  per100g: { kcal: 190, proteinG: 16.6, fatG: 14.2, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 thigh, grams: 250 }
+
+chicken-thigh-skinless:
+  ja: 鶏もも肉（皮なし）
+  reading: とりももにく かわなし
+  en: Chicken thigh (skinless, raw)
+  keywords: [鶏肉]
+  mext: '11224'
+  per100g: { kcal: 113, proteinG: 19, fatG: 5, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 thigh, grams: 200 }
+
+chicken-tender:
+  ja: ささみ
+  en: Chicken tender (raw)
+  also: [鶏ささみ, とりささみ, ささ身]
+  keywords: [鶏肉]
+  mext: '11227'
+  per100g: { kcal: 98, proteinG: 23.9, fatG: 0.8, carbG: 0.1, saltG: 0.1 }
+  portions:
+    - { ja: 2本, en: 2 pieces, grams: 90, usual: true }
+    - { ja: 1本, en: 1 piece, grams: 45 }
+
+chicken-wing:
+  ja: 手羽先
+  reading: てばさき
+  en: Chicken wings (raw)
+  also: [chicken wings]
+  keywords: [鶏肉]
+  mext: '11285'
+  per100g: { kcal: 207, proteinG: 17.4, fatG: 16.2, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 3本（骨なしの重さ）, en: '3 wings, less bone', grams: 105, usual: true }
+
+chicken-drumette:
+  ja: 手羽元
+  reading: てばもと
+  en: Chicken drumettes (raw)
+  keywords: [鶏肉]
+  mext: '11286'
+  per100g: { kcal: 175, proteinG: 18.2, fatG: 12.8, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 3本（骨なしの重さ）, en: '3 drumettes, less bone', grams: 120, usual: true }
+
+ground-chicken:
+  ja: 鶏ひき肉
+  reading: とりひきにく
+  en: Ground chicken (raw)
+  also: [鶏ミンチ]
+  mext: '11230'
+  per100g: { kcal: 171, proteinG: 17.5, fatG: 12, carbG: 0, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+
+chicken-liver:
+  ja: 鶏レバー
+  reading: とりればー
+  en: Chicken liver (raw)
+  also: [レバー, liver]
+  mext: '11232'
+  per100g: { kcal: 100, proteinG: 18.9, fatG: 3.1, carbG: 0.6, saltG: 0.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+
+gizzard:
+  ja: 砂肝
+  reading: すなぎも
+  en: Chicken gizzard (raw)
+  also: [砂ずり]
+  mext: '11233'
+  per100g: { kcal: 86, proteinG: 18.3, fatG: 1.8, carbG: 0, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+
+tsukune:
+  ja: つくね
+  en: Chicken meatball skewer
+  also: [鶏つくね, tsukune]
+  keywords: [焼き鳥]
+  mext: '11293'
+  per100g: { kcal: 235, proteinG: 15.2, fatG: 15.2, carbG: 9.3, saltG: 1.8 }
+  portions:
+    - { ja: 1串, en: 1 skewer, grams: 45, usual: true }
+
+nuggets:
+  ja: チキンナゲット
+  en: Chicken nuggets
+  also: [ナゲット]
+  mext: '11292'
+  per100g: { kcal: 235, proteinG: 15.5, fatG: 13.7, carbG: 14.9, saltG: 1.6 }
+  portions:
+    - { ja: 5個, en: 5 pieces, grams: 100, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 20 }
+
+pork-belly:
+  ja: 豚バラ肉
+  reading: ぶたばらにく
+  en: Pork belly (raw)
+  also: [豚バラ, ぶたばら]
+  keywords: [豚肉]
+  mext: '11129'
+  per100g: { kcal: 366, proteinG: 14.4, fatG: 35.4, carbG: 0.1, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 薄切り1枚, en: 1 thin slice, grams: 20 }
+
+pork-loin:
+  ja: 豚ロース肉
+  reading: ぶたろーすにく
+  en: Pork loin (raw)
+  also: [豚ロース]
+  keywords: [豚肉]
+  mext: '11123'
+  per100g: { kcal: 248, proteinG: 19.3, fatG: 19.2, carbG: 0.2, saltG: 0.1 }
+  portions:
+    - { ja: 厚切り1枚, en: 1 chop, grams: 100, usual: true }
+    - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
+
+pork-shoulder:
+  ja: 豚こま切れ肉（かた）
+  reading: ぶたこまぎれにく かた
+  en: Pork shoulder (raw)
+  also: [豚肉, ぶたにく, 豚こま, ぶたこま, 豚小間, pork]
+  mext: '11115'
+  per100g: { kcal: 201, proteinG: 18.5, fatG: 14.6, carbG: 0.2, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+pork-collar:
+  ja: 豚肩ロース肉
+  reading: ぶたかたろーすにく
+  en: Pork collar (raw)
+  keywords: [豚肉]
+  mext: '11119'
+  per100g: { kcal: 237, proteinG: 17.1, fatG: 19.2, carbG: 0.1, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+pork-leg:
+  ja: 豚もも肉
+  reading: ぶたももにく
+  en: Pork leg (raw)
+  keywords: [豚肉]
+  mext: '11130'
+  per100g: { kcal: 171, proteinG: 20.5, fatG: 10.2, carbG: 0.2, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
+
+pork-fillet:
+  ja: 豚ヒレ肉
+  reading: ぶたひれにく
+  en: Pork tenderloin (raw)
+  keywords: [豚肉]
+  mext: '11140'
+  per100g: { kcal: 118, proteinG: 22.2, fatG: 3.7, carbG: 0.3, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+ground-pork:
+  ja: 豚ひき肉
+  reading: ぶたひきにく
+  en: Ground pork (raw)
+  also: [ひき肉, ひきにく, 豚ミンチ]
+  mext: '11163'
+  per100g: { kcal: 209, proteinG: 17.7, fatG: 17.2, carbG: 0.1, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+
+pork-liver:
+  ja: 豚レバー
+  reading: ぶたればー
+  en: Pork liver (raw)
+  mext: '11166'
+  per100g: { kcal: 114, proteinG: 20.4, fatG: 3.4, carbG: 2.5, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+
+beef-belly:
+  ja: 牛バラ肉（輸入）
+  reading: ぎゅうばらにく ゆにゅう
+  en: Beef short plate (imported, raw)
+  also: [牛バラ肉, 牛バラ]
+  keywords: [牛肉]
+  mext: '11074'
+  per100g: { kcal: 338, proteinG: 14.4, fatG: 32.9, carbG: 0.2, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+beef-kalbi:
+  ja: 牛カルビ
+  reading: ぎゅうかるび
+  en: Beef short rib (raw)
+  also: [カルビ, kalbi]
+  keywords: [牛肉]
+  mext: '11046'
+  per100g: { kcal: 381, proteinG: 12.8, fatG: 39.4, carbG: 0.3, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 17 }
+
+beef-shoulder:
+  ja: 牛こま切れ肉（かた）
+  reading: ぎゅうこまぎれにく かた
+  en: Beef shoulder (raw)
+  also: [牛肉, ぎゅうにく, 牛こま, 牛切り落とし, beef]
+  mext: '11030'
+  per100g: { kcal: 231, proteinG: 17.1, fatG: 19.8, carbG: 0.3, saltG: 0.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+beef-chuck:
+  ja: 牛肩ロース肉
+  reading: ぎゅうかたろーすにく
+  en: Beef chuck (raw)
+  also: [牛ロース]
+  keywords: [牛肉]
+  mext: '11034'
+  per100g: { kcal: 295, proteinG: 16.2, fatG: 26.4, carbG: 0.2, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+beef-round:
+  ja: 牛もも肉
+  reading: ぎゅうももにく
+  en: Beef round (raw)
+  keywords: [牛肉]
+  mext: '11047'
+  per100g: { kcal: 196, proteinG: 19.5, fatG: 13.3, carbG: 0.4, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+beef-sirloin:
+  ja: 牛サーロイン（輸入）
+  reading: ぎゅうさーろいん ゆにゅう
+  en: Beef sirloin (imported, raw)
+  keywords: [牛肉]
+  mext: '11071'
+  per100g: { kcal: 273, proteinG: 17.4, fatG: 23.7, carbG: 0.4, saltG: 0.1 }
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 180, usual: true }
+
+beef-fillet:
+  ja: 牛ヒレ肉
+  reading: ぎゅうひれにく
+  en: Beef tenderloin (raw)
+  also: [牛フィレ]
+  keywords: [牛肉]
+  mext: '11059'
+  per100g: { kcal: 177, proteinG: 20.8, fatG: 11.2, carbG: 0.5, saltG: 0.1 }
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 130, usual: true }
+
+ground-beef:
+  ja: 牛ひき肉
+  reading: ぎゅうひきにく
+  en: Ground beef (raw)
+  also: [牛ミンチ]
+  mext: '11089'
+  per100g: { kcal: 251, proteinG: 17.1, fatG: 21.1, carbG: 0.3, saltG: 0.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+
+beef-tongue:
+  ja: 牛タン（焼き）
+  reading: ぎゅうたん やき
+  en: Grilled beef tongue
+  also: [牛タン, ぎゅうたん, タン塩]
+  mext: '11273'
+  per100g: { kcal: 401, proteinG: 20.2, fatG: 37.1, carbG: 0.2, saltG: 0.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 70, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 12 }
+
+beef-skirt:
+  ja: 牛ハラミ（焼き）
+  reading: ぎゅうはらみ やき
+  en: Grilled beef skirt
+  also: [ハラミ]
+  mext: '11297'
+  per100g: { kcal: 401, proteinG: 21.1, fatG: 37.2, carbG: 0.3, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 70, usual: true }
+
+lamb:
+  ja: ラム肉
+  reading: らむにく
+  en: Lamb (raw)
+  also: [ラム, 羊肉, ラムチョップ, lamb]
+  mext: '11202'
+  per100g: { kcal: 287, proteinG: 15.6, fatG: 25.9, carbG: 0.2, saltG: 0.2 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+horse-sashimi:
+  ja: 馬刺し
+  reading: ばさし
+  en: Horse sashimi
+  also: [馬肉]
+  mext: '11109'
+  per100g: { kcal: 102, proteinG: 20.1, fatG: 2.5, carbG: 0.3, saltG: 0.1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+
+roast-beef:
+  ja: ローストビーフ
+  en: Roast beef
+  mext: '11104'
+  per100g: { kcal: 190, proteinG: 21.7, fatG: 11.7, carbG: 0.9, saltG: 0.8 }
+  portions:
+    - { ja: 5枚, en: 5 slices, grams: 60, usual: true }
+
+corned-beef:
+  ja: コンビーフ
+  en: Corned beef
+  mext: '11105'
+  per100g: { kcal: 191, proteinG: 19.8, fatG: 13, carbG: 1.7, saltG: 1.8 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 80, usual: true }
+
+beef-jerky:
+  ja: ビーフジャーキー
+  en: Beef jerky
+  mext: '11107'
+  per100g: { kcal: 304, proteinG: 54.8, fatG: 7.8, carbG: 6.4, saltG: 4.8 }
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 20, usual: true }
+
+ham:
+  ja: ロースハム
+  en: Ham
+  also: [ハム]
+  mext: '11176'
+  per100g: { kcal: 211, proteinG: 18.6, fatG: 14.5, carbG: 2, saltG: 2.3 }
+  portions:
+    - { ja: 2枚, en: 2 slices, grams: 20, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 10 }
+
+raw-ham:
+  ja: 生ハム
+  reading: なまはむ
+  en: Cured ham
+  also: [prosciutto]
+  mext: '11181'
+  per100g: { kcal: 243, proteinG: 24, fatG: 16.6, carbG: 0.5, saltG: 5.8 }
+  portions:
+    - { ja: 3枚, en: 3 slices, grams: 21, usual: true }
+
+bacon:
+  ja: ベーコン
+  en: Bacon
+  mext: '11183'
+  per100g: { kcal: 241, proteinG: 15.4, fatG: 19.4, carbG: 3.2, saltG: 2.6 }
+  portions:
+    - { ja: 1枚, en: 1 rasher, grams: 17, usual: true }
+    - { ja: ハーフ1枚, en: 1 half rasher, grams: 9 }
+
+sausage:
+  ja: ウインナー
+  en: Sausage
+  also: [ソーセージ, ウインナーソーセージ, wiener]
+  mext: '11186'
+  per100g: { kcal: 319, proteinG: 11.5, fatG: 30.6, carbG: 3.3, saltG: 1.9 }
+  portions:
+    - { ja: 2本, en: 2 sausages, grams: 40, usual: true }
+    - { ja: 1本, en: 1 sausage, grams: 20 }
+
+frankfurter:
+  ja: フランクフルト
+  en: Frankfurter
+  mext: '11189'
+  per100g: { kcal: 295, proteinG: 12.7, fatG: 24.7, carbG: 6.2, saltG: 1.9 }
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 70, usual: true }
+
+salami:
+  ja: サラミ
+  en: Salami
+  also: [カルパス]
+  mext: '11188'
+  per100g: { kcal: 467, proteinG: 26.7, fatG: 42, carbG: 2.6, saltG: 4.4 }
+  portions:
+    - { ja: 5枚, en: 5 slices, grams: 20, usual: true }
+
+luncheon-meat:
+  ja: ランチョンミート
+  en: Luncheon meat
+  keywords: [スパム, spam]
+  mext: '11317'
+  per100g: { kcal: 279, proteinG: 14, fatG: 23.8, carbG: 0.7, saltG: 2.3 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 40, usual: true }
+
+char-siu:
+  ja: チャーシュー
+  en: Char siu pork
+  also: [焼き豚, 焼豚, やきぶた, 叉焼, chashu]
+  mext: '11195'
+  per100g: { kcal: 166, proteinG: 19.4, fatG: 8.2, carbG: 5.1, saltG: 2.4 }
+  portions:
+    - { ja: 3枚, en: 3 slices, grams: 45, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 15 }

@@ -1,0 +1,469 @@
+# Seasonings, stocks, oils and spreads.
+
+soy-sauce:
+  ja: しょうゆ
+  en: Soy sauce
+  also: [醤油, 濃口醤油]
+  mext: '17007'
+  per100g: { kcal: 76, proteinG: 7.7, fatG: 0, carbG: 7.9, saltG: 14.5 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
+
+miso:
+  ja: みそ
+  en: Miso
+  also: [味噌]
+  mext: '17045'
+  per100g: { kcal: 182, proteinG: 12.5, fatG: 6, carbG: 21.9, saltG: 12.4 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 6 }
+
+salt:
+  ja: 塩
+  reading: しお
+  en: Salt
+  also: [食塩]
+  mext: '17012'
+  per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 99.5 }
+  portions:
+    - { ja: ひとつまみ, en: 1 pinch, grams: 1, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 6 }
+
+sugar:
+  ja: 砂糖
+  reading: さとう
+  en: Sugar
+  also: [上白糖, シュガー]
+  mext: '03003'
+  per100g: { kcal: 391, proteinG: 0, fatG: 0, carbG: 99.3, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 3, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
+
+vinegar:
+  ja: 酢
+  reading: す
+  en: Vinegar
+  also: [お酢, 穀物酢]
+  mext: '17015'
+  per100g: { kcal: 25, proteinG: 0.1, fatG: 0, carbG: 2.4, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+mirin:
+  ja: みりん
+  en: Mirin
+  also: [味醂]
+  mext: '16025'
+  per100g: { kcal: 241, proteinG: 0.3, fatG: 0, carbG: 43.2, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+mentsuyu:
+  ja: めんつゆ（ストレート）
+  en: Noodle dipping sauce
+  also: [めんつゆ, mentsuyu]
+  mext: '17029'
+  per100g: { kcal: 44, proteinG: 2.2, fatG: 0, carbG: 8.7, saltG: 3.3 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+
+ponzu:
+  ja: ポン酢
+  reading: ぽんず
+  en: Ponzu sauce
+  mext: '17137'
+  per100g: { kcal: 59, proteinG: 3.7, fatG: 0, carbG: 10.8, saltG: 7.8 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+mayonnaise:
+  ja: マヨネーズ
+  en: Mayonnaise
+  also: [マヨ, mayo]
+  mext: '17043'
+  per100g: { kcal: 668, proteinG: 2.5, fatG: 74.7, carbG: 0.6, saltG: 2 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 4 }
+
+light-mayonnaise:
+  ja: マヨネーズ（低カロリー）
+  reading: まよねーず ていかろりー
+  en: Light mayonnaise
+  keywords: [カロリーハーフ]
+  mext: '17118'
+  per100g: { kcal: 262, proteinG: 2.9, fatG: 28.3, carbG: 3.3, saltG: 3.9 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
+
+ketchup:
+  ja: ケチャップ
+  en: Ketchup
+  also: [トマトケチャップ]
+  mext: '17036'
+  per100g: { kcal: 116, proteinG: 1.6, fatG: 0.2, carbG: 27.6, saltG: 3.1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+brown-sauce:
+  ja: 中濃ソース
+  reading: ちゅうのうそーす
+  en: Japanese brown sauce
+  also: [ソース]
+  mext: '17002'
+  per100g: { kcal: 129, proteinG: 0.8, fatG: 0.1, carbG: 30.9, saltG: 5.8 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+worcester-sauce:
+  ja: ウスターソース
+  en: Worcester sauce
+  mext: '17001'
+  per100g: { kcal: 117, proteinG: 1, fatG: 0.1, carbG: 27.1, saltG: 8.5 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+okonomi-sauce:
+  ja: お好み焼きソース
+  reading: おこのみやきそーす
+  en: Okonomiyaki sauce
+  mext: '17085'
+  per100g: { kcal: 144, proteinG: 1.6, fatG: 0.1, carbG: 33.7, saltG: 4.9 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 20, usual: true }
+
+oyster-sauce:
+  ja: オイスターソース
+  en: Oyster sauce
+  mext: '17031'
+  per100g: { kcal: 105, proteinG: 7.7, fatG: 0.3, carbG: 18.3, saltG: 11.4 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
+
+yakiniku-sauce:
+  ja: 焼肉のたれ
+  reading: やきにくのたれ
+  en: Yakiniku sauce
+  mext: '17113'
+  per100g: { kcal: 164, proteinG: 4.3, fatG: 2.2, carbG: 32.3, saltG: 8.3 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+sesame-sauce:
+  ja: ごまだれ
+  en: Sesame sauce
+  mext: '17098'
+  per100g: { kcal: 282, proteinG: 7.2, fatG: 15.1, carbG: 29.2, saltG: 4.3 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+chili-bean-paste:
+  ja: 豆板醤
+  reading: とうばんじゃん
+  en: Chili bean paste
+  mext: '17004'
+  per100g: { kcal: 49, proteinG: 2, fatG: 2.3, carbG: 7.9, saltG: 17.8 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
+
+fish-sauce:
+  ja: ナンプラー
+  en: Fish sauce
+  mext: '17107'
+  per100g: { kcal: 47, proteinG: 9.1, fatG: 0.1, carbG: 2.7, saltG: 22.9 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
+
+sesame-dressing:
+  ja: ごまドレッシング
+  en: Sesame dressing
+  also: [ごまドレ]
+  mext: '17117'
+  per100g: { kcal: 399, proteinG: 2.7, fatG: 38.3, carbG: 15, saltG: 4.4 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+japanese-dressing:
+  ja: 和風ドレッシング
+  reading: わふうどれっしんぐ
+  en: Japanese dressing
+  also: [ドレッシング, dressing]
+  mext: '17116'
+  per100g: { kcal: 179, proteinG: 1.9, fatG: 14.5, carbG: 9.3, saltG: 3.5 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+oil-free-dressing:
+  ja: ノンオイルドレッシング
+  en: Oil-free dressing
+  also: [青じそドレッシング]
+  mext: '17039'
+  per100g: { kcal: 83, proteinG: 3.1, fatG: 0.1, carbG: 16.1, saltG: 7.4 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+french-dressing:
+  ja: フレンチドレッシング
+  en: French dressing
+  mext: '17149'
+  per100g: { kcal: 376, proteinG: 0.1, fatG: 38.8, carbG: 9.3, saltG: 6.4 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+meat-sauce:
+  ja: ミートソース（ソースのみ）
+  en: Meat sauce
+  mext: '17033'
+  per100g: { kcal: 96, proteinG: 3.8, fatG: 5, carbG: 10.1, saltG: 1.5 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 140, usual: true }
+
+tomato-sauce:
+  ja: トマトソース
+  en: Tomato sauce
+  mext: '17037'
+  per100g: { kcal: 41, proteinG: 2, fatG: 0.2, carbG: 8.5, saltG: 0.6 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 140, usual: true }
+
+white-sauce:
+  ja: ホワイトソース
+  en: White sauce
+  mext: '17109'
+  per100g: { kcal: 99, proteinG: 1.8, fatG: 6.2, carbG: 9.2, saltG: 1 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+demi-glace:
+  ja: デミグラスソース
+  en: Demi-glace sauce
+  mext: '17105'
+  per100g: { kcal: 82, proteinG: 2.9, fatG: 3, carbG: 11, saltG: 1.3 }
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 50, usual: true }
+
+curry-roux:
+  ja: カレールウ
+  en: Curry roux
+  mext: '17051'
+  per100g: { kcal: 474, proteinG: 6.5, fatG: 34.1, carbG: 44.7, saltG: 10.6 }
+  portions:
+    - { ja: 1皿分, en: For 1 plate, grams: 20, usual: true }
+
+hayashi-roux:
+  ja: ハヤシルウ
+  en: Hayashi roux
+  mext: '17052'
+  per100g: { kcal: 501, proteinG: 5.8, fatG: 33.2, carbG: 47.5, saltG: 10.7 }
+  portions:
+    - { ja: 1皿分, en: For 1 plate, grams: 20, usual: true }
+
+dashi:
+  ja: だし汁
+  reading: だしじる
+  en: Dashi stock
+  also: [だし, 出汁]
+  mext: '17021'
+  per100g: { kcal: 2, proteinG: 0.3, fatG: 0, carbG: 0.3, saltG: 0.1 }
+  portions:
+    - { ja: 1カップ, en: 1 cup, grams: 200, usual: true }
+
+chicken-stock:
+  ja: 鶏がらスープ
+  reading: とりがらすーぷ
+  en: Chicken stock
+  mext: '17024'
+  per100g: { kcal: 7, proteinG: 0.9, fatG: 0.4, carbG: 0, saltG: 0.1 }
+  portions:
+    - { ja: 1カップ, en: 1 cup, grams: 200, usual: true }
+
+bouillon:
+  ja: コンソメ（固形）
+  reading: こんそめ こけい
+  en: Bouillon cube
+  mext: '17027'
+  per100g: { kcal: 233, proteinG: 7, fatG: 4.3, carbG: 42.1, saltG: 43.2 }
+  portions:
+    - { ja: 1個, en: 1 cube, grams: 5, usual: true }
+
+soy-ramen-base:
+  ja: ラーメンスープの素（しょうゆ）
+  reading: らーめんすーぷのもと しょうゆ
+  en: Ramen soup base (soy sauce)
+  mext: '17142'
+  per100g: { kcal: 157, proteinG: 3.3, fatG: 11.7, carbG: 9.9, saltG: 17.1 }
+  portions:
+    - { ja: 1袋, en: 1 sachet, grams: 40, usual: true }
+
+miso-ramen-base:
+  ja: ラーメンスープの素（みそ）
+  reading: らーめんすーぷのもと みそ
+  en: Ramen soup base (miso)
+  mext: '17143'
+  per100g: { kcal: 187, proteinG: 6.4, fatG: 11, carbG: 16.8, saltG: 16.5 }
+  portions:
+    - { ja: 1袋, en: 1 sachet, grams: 50, usual: true }
+
+furikake:
+  ja: ふりかけ
+  en: Furikake
+  mext: '17127'
+  per100g: { kcal: 428, proteinG: 23.4, fatG: 21.9, carbG: 39.7, saltG: 9.2 }
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 2.5, usual: true }
+
+ochazuke-mix:
+  ja: お茶漬けの素
+  reading: おちゃづけのもと
+  en: Ochazuke seasoning
+  mext: '17125'
+  per100g: { kcal: 251, proteinG: 20.2, fatG: 3.7, carbG: 37.1, saltG: 33.8 }
+  portions:
+    - { ja: 1袋, en: 1 sachet, grams: 6, usual: true }
+
+wasabi:
+  ja: わさび
+  en: Wasabi
+  also: [山葵]
+  mext: '17081'
+  per100g: { kcal: 265, proteinG: 3.3, fatG: 10.3, carbG: 39.8, saltG: 6.1 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+
+mustard:
+  ja: マスタード
+  en: Mustard
+  mext: '17059'
+  per100g: { kcal: 175, proteinG: 4.8, fatG: 10.6, carbG: 13.1, saltG: 3 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+
+vegetable-oil:
+  ja: サラダ油
+  reading: さらだあぶら
+  en: Vegetable oil
+  also: [油, あぶら, さらだゆ, oil]
+  mext: '14006'
+  per100g: { kcal: 886, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
+
+olive-oil:
+  ja: オリーブオイル
+  en: Olive oil
+  also: [オリーブ油]
+  mext: '14001'
+  per100g: { kcal: 894, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
+
+sesame-oil:
+  ja: ごま油
+  reading: ごまあぶら
+  en: Sesame oil
+  mext: '14002'
+  per100g: { kcal: 890, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
+
+chili-oil:
+  ja: ラー油
+  reading: らーゆ
+  en: Chili oil
+  mext: '17006'
+  per100g: { kcal: 887, proteinG: 0.1, fatG: 99.8, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+
+lard:
+  ja: ラード
+  en: Lard
+  mext: '14016'
+  per100g: { kcal: 885, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
+
+butter:
+  ja: バター
+  en: Butter
+  mext: '14017'
+  per100g: { kcal: 700, proteinG: 0.6, fatG: 81, carbG: 0.2, saltG: 1.9 }
+  portions:
+    - { ja: 1かけ, en: 1 pat, grams: 10, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 4 }
+
+margarine:
+  ja: マーガリン
+  en: Margarine
+  mext: '14020'
+  per100g: { kcal: 715, proteinG: 0.4, fatG: 83.1, carbG: 0.5, saltG: 1.3 }
+  portions:
+    - { ja: パン1枚分, en: For 1 slice, grams: 8, usual: true }
+
+jam:
+  ja: いちごジャム
+  en: Strawberry jam
+  also: [ジャム, jam]
+  mext: '07013'
+  per100g: { kcal: 250, proteinG: 0.4, fatG: 0.1, carbG: 63.3, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
+
+blueberry-jam:
+  ja: ブルーベリージャム
+  en: Blueberry jam
+  mext: '07125'
+  per100g: { kcal: 174, proteinG: 0.7, fatG: 0.3, carbG: 43.8, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
+
+marmalade:
+  ja: マーマレード
+  en: Marmalade
+  also: [ママレード]
+  mext: '07046'
+  per100g: { kcal: 233, proteinG: 0.2, fatG: 0.1, carbG: 63.2, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
+
+honey:
+  ja: はちみつ
+  en: Honey
+  also: [蜂蜜]
+  mext: '03022'
+  per100g: { kcal: 329, proteinG: 0.3, fatG: 0, carbG: 81.9, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 7, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 21 }
+
+maple-syrup:
+  ja: メープルシロップ
+  en: Maple syrup
+  mext: '03023'
+  per100g: { kcal: 266, proteinG: 0.1, fatG: 0, carbG: 66.3, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
+
+peanut-butter:
+  ja: ピーナッツバター
+  en: Peanut butter
+  mext: '05037'
+  per100g: { kcal: 599, proteinG: 20.6, fatG: 50.4, carbG: 24.9, saltG: 0.9 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 17, usual: true }
+
+sesame-paste:
+  ja: 練りごま
+  reading: ねりごま
+  en: Sesame paste
+  also: [tahini]
+  mext: '05042'
+  per100g: { kcal: 646, proteinG: 19, fatG: 61, carbG: 15.6, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
