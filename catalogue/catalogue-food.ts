@@ -1,6 +1,6 @@
 import type { Localized } from '../src/domain/language';
 import { roundTo } from '../src/domain/numbers';
-import { mapNutrients, scaleNutrients, type Nutrients } from '../src/domain/nutrients';
+import { mapNutrients, type Nutrients } from '../src/domain/nutrients';
 import type { Tier } from '../src/domain/search/rank';
 
 export interface CataloguePortion extends Nutrients {
@@ -25,17 +25,18 @@ export interface CatalogueFood {
   portions: CataloguePortion[];
 }
 
+/** The kcal keep a decimal, since the app scales a teaspoon up when the food is logged in grams. */
 export function weighedPortion(
   label: Partial<Localized>,
   grams: number,
   per100g: Nutrients,
 ): CataloguePortion {
-  const scaled = scaleNutrients(per100g, grams / 100);
+  const share = grams / 100;
 
   return {
     label,
     grams,
-    kcal: scaled.kcal,
-    ...mapNutrients((key) => (scaled[key] === null ? null : roundTo(scaled[key], 2))),
+    kcal: roundTo(per100g.kcal * share, 1),
+    ...mapNutrients((key) => (per100g[key] === null ? null : roundTo(per100g[key] * share, 2))),
   };
 }

@@ -14,10 +14,13 @@ async function main(): Promise<void> {
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
   const { buildCatalogue } = await import('./build');
 
-  const { database, notes, summary } = await buildCatalogue(await loadSqlite(), inputs, edition);
+  const { database, dropped, summary } = await buildCatalogue(await loadSqlite(), inputs, edition);
   saveCatalogue(OUTPUT_DIR, database, edition);
 
-  for (const note of notes) console.error(note);
+  if (!inputs.mextWorkbook) console.log('The data folder has no MEXT workbook: own list only.');
+  for (const [reason, count] of Object.entries(dropped)) {
+    if (count > 0) console.log(`Left out ${count} rows: ${reason}.`);
+  }
   console.log(JSON.stringify(summary));
 }
 

@@ -11,7 +11,9 @@ export const SCHEMA = `
     name_ja TEXT,
     name_en TEXT,
     is_estimate INTEGER NOT NULL CHECK (is_estimate IN (0, 1)),
-    names TEXT NOT NULL, -- folded, for ranking
+    -- Folded, for ranking
+    names TEXT NOT NULL,
+    spellings TEXT NOT NULL,
     keywords TEXT NOT NULL,
     CHECK (coalesce(name_ja, name_en) IS NOT NULL)
   ) STRICT;

@@ -8,7 +8,7 @@ type Row = Record<string, SqlValue>;
 
 function rowsOf(food: CatalogueFood, standing: number) {
   const { id, tier, name, readings, spellings, keywords, isEstimate, portions } = food;
-  const text = searchTextOf([...Object.values(name), ...readings, ...spellings], keywords);
+  const text = searchTextOf({ names: [...Object.values(name), ...readings], spellings, keywords });
 
   return {
     food: {

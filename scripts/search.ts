@@ -17,7 +17,7 @@ function parseLine(line: string): { language: Language; query: string } {
 }
 
 function asListed({ name, brand, portions: [usual] }: Food) {
-  return { name, brand, portionText: usual.label, kcal: usual.kcal };
+  return { name, brand, portionText: usual.label, kcal: Math.round(usual.kcal) };
 }
 
 async function main(): Promise<void> {

@@ -243,7 +243,6 @@ beer:
   ja: ビール
   en: Beer
   also: [生ビール, なまびーる, 缶ビール, かんびーる, 瓶ビール, 生中, draft beer, lager]
-  staple: true
   mext: '16006'
   per100g: { kcal: 39, proteinG: 0.3, fatG: 0, carbG: 3.1, saltG: 0 }
   portions:

@@ -4,7 +4,7 @@ egg:
   ja: 卵
   reading: たまご
   en: Egg
-  also: [玉子, 生卵, なまたまご, 鶏卵, けいらん, 全卵, raw egg]
+  also: [玉子, 生卵, なまたまご, raw egg]
   staple: true
   mext: '12004'
   per100g: { kcal: 142, proteinG: 12.2, fatG: 10.2, carbG: 0.4, saltG: 0.4 }

@@ -14,7 +14,6 @@ apple:
   ja: りんご
   en: Apple
   also: [林檎, アップル]
-  staple: true
   mext: '07148'
   per100g: { kcal: 53, proteinG: 0.1, fatG: 0.2, carbG: 15.5, saltG: 0 }
   portions:

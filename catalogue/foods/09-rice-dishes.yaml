@@ -139,7 +139,6 @@ curry-rice:
   ja: カレーライス
   en: Curry rice
   also: [カレー, ポークカレー, curry, Japanese curry, curry and rice]
-  staple: true
   recipe:
     ingredientsG: { rice: 230, curry-sauce: 260 }
     cookedG: 490

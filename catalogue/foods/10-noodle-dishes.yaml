@@ -8,17 +8,17 @@ shoyu-ramen:
   recipe:
     ingredientsG:
       chinese-noodles: 230
-      soy-ramen-base: 38
+      soy-ramen-base: 30
       chicken-stock: 330
       char-siu: 30
       menma: 15
       leek: 10
       lard: 4
       nori: 0.5
-    cookedG: 655
+    cookedG: 645
   portions:
-    - { ja: 1杯, en: 1 bowl, grams: 655, usual: true }
-    - { ja: 大盛り, en: Large serving, grams: 885 }
+    - { ja: 1杯, en: 1 bowl, grams: 645, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 870 }
 
 miso-ramen:
   ja: 味噌ラーメン
@@ -27,7 +27,7 @@ miso-ramen:
   recipe:
     ingredientsG:
       chinese-noodles: 230
-      miso-ramen-base: 48
+      miso-ramen-base: 38
       chicken-stock: 330
       ground-pork: 35
       bean-sprouts: 60
@@ -109,16 +109,16 @@ tsukemen:
   recipe:
     ingredientsG:
       chinese-noodles: 380
-      soy-ramen-base: 42
+      soy-ramen-base: 32
       chicken-stock: 180
       char-siu: 40
       menma: 20
       leek: 10
       lard: 10
       bonito-flakes: 2
-    cookedG: 680
+    cookedG: 670
   portions:
-    - { ja: 1人前, en: 1 serving, grams: 680, usual: true }
+    - { ja: 1人前, en: 1 serving, grams: 670, usual: true }
 
 champon:
   ja: ちゃんぽん

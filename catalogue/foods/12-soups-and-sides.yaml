@@ -69,7 +69,8 @@ egg-soup:
   ja: 卵スープ
   reading: たまごすーぷ
   en: Egg drop soup
-  also: [中華スープ, ちゅうかすーぷ, かきたま汁]
+  also: [かきたま汁, かきたまじる]
+  keywords: [中華スープ]
   recipe:
     ingredientsG:
       chicken-stock: 160

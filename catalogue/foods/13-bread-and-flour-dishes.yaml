@@ -39,7 +39,7 @@ french-toast:
 sandwich:
   ja: ミックスサンドイッチ
   en: Mixed sandwich
-  also: [サンドイッチ, サンド, ミックスサンド, sandwich]
+  also: [サンドイッチ, サンドウィッチ, サンド, ミックスサンド, sandwich]
   recipe:
     ingredientsG:
       bread: 60

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { mapNutrients } from '../../src/domain/nutrients';
 import { hasKanji } from '../../src/domain/search/fold';
 import type { Place } from '../input-error';
-import { foodNumberSchema } from '../mext/food-number';
+import { FOOD_NUMBER } from '../mext/food-number';
 
 const text = z.string().trim().min(1);
 const grams = z.number().positive();
@@ -37,7 +37,7 @@ const recipe = z.strictObject({
 });
 
 export const citedFoodSchema = description.safeExtend({
-  mext: foodNumberSchema,
+  mext: z.string('expected five digits in quotes').regex(FOOD_NUMBER),
   per100g: z.strictObject({
     kcal: z.number().min(0).max(900),
     ...mapNutrients(() => z.number().min(0).max(100).nullable()),

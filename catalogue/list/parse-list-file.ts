@@ -27,7 +27,7 @@ export function parseListFile(file: string, source: string): Entry[] {
     if (result.success) return { ...result.data, key, place };
 
     const { path = [], message = '' } = result.error.issues[0] ?? {};
-    const culprit: unknown = path.length > 0 ? fields.getIn(path, true) : null;
+    const culprit = path.length > 0 ? fields.getIn(path, true) : null;
     throw new InputError(placeOf(culprit ?? keyNode), `${[key, ...path].join('.')}: ${message}`);
   });
 }

@@ -13,7 +13,7 @@ function candidatesFor(catalogue: Statements, phrases: readonly Phrase[]) {
 
   // Whole names are looked up apart, so that an exact match is found however late its row.
   return catalogue.all<Candidate<string>>(sql`
-    SELECT id AS item, tier, names, keywords FROM foods
+    SELECT id AS item, tier, names, spellings, keywords FROM foods
     WHERE standing IN (
       SELECT * FROM (${firstMatches(wholeNameExpression(phrases), MAX_RESULTS)})
       UNION ALL

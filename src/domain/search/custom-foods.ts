@@ -11,7 +11,11 @@ function candidateOf(food: CustomFood): Candidate<CustomFood> {
   const candidate = candidateCache.get(food) ?? {
     item: food,
     tier: TIER.custom,
-    ...searchTextOf([food.name, food.reading, ...readText(food.name)], []),
+    ...searchTextOf({
+      names: [food.name, food.reading],
+      spellings: readText(food.name),
+      keywords: [],
+    }),
   };
   candidateCache.set(food, candidate);
   return candidate;

@@ -2,6 +2,7 @@ const KATAKANA_TO_HIRAGANA = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
 
 /** Ways to write one sound or word, each with the spelling that stands for them all. */
 const SPELLINGS: readonly (readonly [RegExp, string])[] = [
+  [/(?<=[ぁ-ゖー])[-‐–—―−~〜]+/g, 'ー'],
   [/ゔぁ/g, 'ば'],
   [/ゔぃ/g, 'び'],
   [/ゔぇ/g, 'べ'],
@@ -15,7 +16,7 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/ぃー+/g, 'ぃ'],
   [/っ+(?=てぃ|つぁ)/g, ''],
   [/rries\b/g, 'rry'],
-  [/oes\b/g, 'o'],
+  [/(o|ch|sh)es\b/g, '$1'],
   [/([a-z]{2}[a-rt-z])s\b/g, '$1'],
 ];
 
@@ -61,3 +62,6 @@ export function foldWords(text: string): string[] {
 export const isCompound = (word: string) => !/^[a-z0-9]/.test(word);
 
 export const hasKanji = (text: string) => /[々\u3400-\u9fff]/.test(text);
+
+/** One or two kana occur inside too many words to mean anything there, as なし does in 皮なし. */
+export const isTelling = (text: string) => text.length >= 3 || hasKanji(text);

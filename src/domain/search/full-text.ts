@@ -15,7 +15,9 @@ function suffixesOf(word: string): string[] {
 export function indexTokens(text: SearchText): string {
   const words = spacedWords(text).split(' ').filter(Boolean);
   const parts = words.flatMap((word) => (isCompound(word) ? suffixesOf(word) : word));
-  const names = wholeNames(text).map((name) => WHOLE_NAME_MARK + name);
+  const names = [text.names, text.spellings]
+    .flatMap(wholeNames)
+    .map((name) => WHOLE_NAME_MARK + name);
 
   return [...new Set([...names, ...parts])].join(' ');
 }

@@ -1,4 +1,4 @@
-import { foldWords, hasKanji, isCompound } from './fold';
+import { foldWords, hasKanji, isCompound, isTelling } from './fold';
 import { readText } from './readings';
 
 /** Folded words that a food must all have, in any order. */
@@ -6,13 +6,11 @@ export type Phrase = readonly string[];
 
 /** No name is this long, and a pasted page must not hold up the keyboard. */
 const MAX_QUERY_LENGTH = 80;
+const MAX_SPLIT_LENGTH = 24;
 const MAX_PHRASES = 40;
 
-/** Shorter readings are part of too many words: 梨 would find every 皮なし. */
-const MIN_TELLING_READING_LENGTH = 3;
-
 /** The consonants that a romaji keyboard shows until their vowel is typed, as in ぎゅうd. */
-const PENDING_ROMAJI = /(?<=[^ -~])[b-df-hj-np-tv-z]{1,3}$/i;
+const PENDING_ROMAJI = /(?<=[^ -~])[b-df-hj-np-tv-z]{1,3}$/;
 const TRAILING_AMOUNT = /(\d.*|[大並小]盛り?)$/;
 const LEADING_PARTICLE = /^(の|と|入り)/;
 
@@ -24,7 +22,8 @@ function distinct(phrases: readonly Phrase[]): Phrase[] {
 
 const readAloud = (phrase: Phrase) => readText(phrase.join(' ')).map(foldWords);
 
-const isTelling = (reading: Phrase) => reading.join('').length >= MIN_TELLING_READING_LENGTH;
+const withoutHonorific = (text: string) =>
+  text.startsWith('お') && isTelling(text.slice(1)) ? text.slice(1) : text;
 
 const canStandAlone = (part: string) => hasKanji(part) || part.length >= (isCompound(part) ? 2 : 3);
 
@@ -48,14 +47,17 @@ const withOneMoreSpace = (phrase: Phrase) =>
  */
 export function* interpret(query: string): Generator<Phrase[]> {
   const text = query.trim().slice(0, MAX_QUERY_LENGTH).normalize('NFKC');
-  const typed = foldWords(text);
-  const readings = readAloud(typed);
-  yield distinct([typed, ...readings.filter(isTelling)]);
+  const converted = text.replace(PENDING_ROMAJI, '');
+  const typed = [text, converted].map(foldWords);
+  const readings = typed.flatMap(readAloud).filter((reading) => isTelling(reading.join('')));
+  yield distinct([...typed, ...readings]);
 
-  const trimmed = foldWords(text.replace(PENDING_ROMAJI, '').replace(TRAILING_AMOUNT, ''));
-  yield distinct([trimmed, ...readAloud(trimmed)]);
+  const bare = converted.replace(TRAILING_AMOUNT, '');
+  const trimmed = [bare, withoutHonorific(bare)].map(foldWords);
+  yield distinct([...trimmed, ...trimmed.flatMap(readAloud)]);
 
-  const inTwo = distinct(withOneMoreSpace(trimmed));
+  if (bare.length > MAX_SPLIT_LENGTH) return;
+  const inTwo = distinct(withOneMoreSpace(foldWords(bare)));
   yield distinct([...inTwo, ...inTwo.flatMap(readAloud)]);
   yield distinct(inTwo.flatMap(withOneMoreSpace));
 }

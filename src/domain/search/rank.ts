@@ -24,14 +24,20 @@ export interface Hit<Item> extends Match {
  */
 const GROUP: Record<Fit, { familiar: number; reference: number }> = {
   name: { familiar: 0, reference: 1 },
-  word: { familiar: 2, reference: 4 },
-  start: { familiar: 2, reference: 6 },
-  end: { familiar: 3, reference: 6 },
-  inside: { familiar: 5, reference: 7 },
+  word: { familiar: 2, reference: 3 },
+  start: { familiar: 2, reference: 5 },
+  end: { familiar: 2, reference: 5 },
+  inside: { familiar: 4, reference: 6 },
 };
 
 const groupOf = ({ fit, tier }: Hit<unknown>) =>
   GROUP[fit][tier === TIER.reference ? 'reference' : 'familiar'];
+
+/** Taken off the distance of a food that is eaten most days, so that ご finds ごはん before ごま. */
+const HEAD_START = 2;
+
+const distanceOf = ({ distance, tier }: Hit<unknown>) =>
+  distance - (tier <= TIER.staple ? HEAD_START : 0);
 
 export function findHits<Item>(
   candidates: readonly Candidate<Item>[],
@@ -46,12 +52,6 @@ export function findHits<Item>(
 /** The items, best first. Equal hits keep their order. */
 export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
   return [...hits]
-    .sort(
-      (a, b) =>
-        groupOf(a) - groupOf(b) ||
-        a.tier - b.tier ||
-        a.untypedLength - b.untypedLength ||
-        a.nameIndex - b.nameIndex,
-    )
+    .sort((a, b) => groupOf(a) - groupOf(b) || distanceOf(a) - distanceOf(b) || a.tier - b.tier)
     .map((hit) => hit.item);
 }

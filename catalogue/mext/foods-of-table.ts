@@ -1,0 +1,43 @@
+import { TIER } from '../../src/domain/search/rank';
+import { weighedPortion, type CatalogueFood } from '../catalogue-food';
+import type { ReadAloud } from '../read-aloud';
+import { mextId } from './food-number';
+import { aliasesOf, everydayWordsOf } from './other-names';
+import type { MextTable } from './read-table';
+import { tidyName } from './tidy-name';
+
+/** Rows that differ from a neighbour only in a way that nobody at the table could know. */
+const LABORATORY_VARIANT = /陸稲|凝固剤|次亜塩素酸|鉄釜|[夏冬]採り|[23]等|業務用|学校給食用/;
+
+/** The table has no household portions. */
+const BARE_WEIGHT = { ja: '100 g', en: '100 g' };
+
+function repeatedIn(texts: readonly string[]): Set<string> {
+  const sorted = texts.toSorted();
+  return new Set(sorted.filter((text, index) => text === sorted[index + 1]));
+}
+
+export function foodsOfTable(table: MextTable, readAloud: ReadAloud): CatalogueFood[] {
+  const rows = [...table.values()].filter((row) => !LABORATORY_VARIANT.test(row.path));
+
+  // An alias that several rows share names their species, as さけ does for salmon roe.
+  const shared = repeatedIn(rows.flatMap((row) => aliasesOf(row.remarks)));
+  const withReadings = (texts: string[]) => texts.flatMap((text) => [text, ...readAloud(text)]);
+
+  return rows.map(({ foodNumber, path, remarks, per100g }) => {
+    const name = tidyName(path);
+    const aliases = aliasesOf(remarks);
+    const species = aliases.filter((alias) => shared.has(alias));
+
+    return {
+      id: mextId(foodNumber),
+      tier: TIER.reference,
+      name: { ja: name.full },
+      readings: readAloud(name.full),
+      spellings: withReadings(aliases.filter((alias) => !shared.has(alias))),
+      keywords: withReadings([name.head, ...species, ...everydayWordsOf(path)]),
+      isEstimate: false,
+      portions: [weighedPortion(BARE_WEIGHT, 100, per100g)],
+    };
+  });
+}

@@ -1,0 +1,6 @@
+const AppEnvironment = require('../support/environment');
+
+/** The build runs in Node, so its libraries must not resolve to their builds for React Native. */
+module.exports = class extends AppEnvironment {
+  customExportConditions = ['node', 'require'];
+};

@@ -1,0 +1,69 @@
+/** @jest-environment ./test/catalogue/environment.js */
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import sql from 'sql-template-tag';
+import { editionOf } from '../../catalogue/edition';
+import { findInputs } from '../../catalogue/inputs';
+import { saveCatalogue, savedDatabase, savedEdition } from '../../catalogue/output';
+import { built, scratchDir, scratchFile } from './fixtures';
+
+describe('the data folder', () => {
+  function dataDirWith(...names) {
+    const dir = scratchDir();
+    mkdirSync(path.join(dir, 'mext'));
+    for (const name of names) writeFileSync(path.join(dir, 'mext', name), '');
+    return dir;
+  }
+
+  test('need not hold a workbook', () => {
+    expect(findInputs(scratchDir()).mextWorkbook).toBeNull();
+  });
+
+  test('must exist when it is named', () => {
+    expect(() => findInputs(path.join(scratchDir(), 'typo'))).toThrow(/typo: FOOD_DATA_DIR is set/);
+  });
+
+  test('gives its workbook, even while Excel has it open', () => {
+    const dir = dataDirWith('table.xlsx', '~$table.xlsx', 'notes.txt');
+
+    expect(findInputs(dir).mextWorkbook).toBe(path.join(dir, 'mext', 'table.xlsx'));
+  });
+
+  test('cannot hold two workbooks', () => {
+    expect(() => findInputs(dataDirWith('old.xlsx', 'new.xlsx'))).toThrow('several workbooks');
+  });
+});
+
+describe('the edition', () => {
+  const editionWith = (list, workbook) =>
+    editionOf({
+      listFiles: [scratchFile('foods.yaml', list)],
+      mextWorkbook: workbook && scratchFile('table.xlsx', workbook),
+    });
+
+  test('follows the content of the files, not their place', () => {
+    const edition = editionWith('list', 'table');
+
+    expect(editionWith('list', 'table')).toBe(edition);
+    expect(editionWith('edited list', 'table')).not.toBe(edition);
+    expect(editionWith('list', 'corrected table')).not.toBe(edition);
+    expect(editionWith('list', null)).not.toBe(edition);
+  });
+
+  test('is stored in the database', async () => {
+    const { db } = await built([]);
+
+    expect(await db.all(sql`SELECT edition FROM about`)).toEqual([{ edition: 'test' }]);
+  });
+
+  test('counts as saved only while its database is there', () => {
+    const dir = path.join(scratchDir(), 'catalogue');
+    saveCatalogue(dir, Uint8Array.of(1, 2), 'abc');
+    expect(savedEdition(dir)).toBe('abc');
+    expect([...savedDatabase(dir)]).toEqual([1, 2]);
+
+    rmSync(path.join(dir, 'catalogue.db'));
+    expect(savedEdition(dir)).toBeNull();
+    expect(() => savedDatabase(dir)).toThrow('npm run catalogue');
+  });
+});

@@ -1,0 +1,66 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import writeExcelFile from 'write-excel-file/universal';
+import { stringify } from 'yaml';
+import { buildCatalogue } from '../../catalogue/build';
+import { openDatabase } from '../../catalogue/open-database';
+import { wasmConnection } from '../../dev/sqlite/wasm-connection';
+import { searchFoods } from '../../src/db/catalogue/foods';
+import { createDatabase } from '../../src/db/database';
+
+const root = mkdtempSync(path.join(tmpdir(), 'catalogue-'));
+afterAll(() => rmSync(root, { recursive: true }));
+
+export const scratchDir = () => mkdtempSync(path.join(root, 'case-'));
+
+export function scratchFile(name, content) {
+  const file = path.join(scratchDir(), name);
+  writeFileSync(file, content);
+  return file;
+}
+
+export const listFile = (foods) => scratchFile('foods.yaml', stringify(foods));
+
+const described = (name, grams) => ({
+  ja: name,
+  en: name,
+  portions: [{ ja: '1皿', en: '1 plate', grams, usual: true }],
+});
+
+export const cited = (name, mext, per100g = {}) => ({
+  ...described(name, 100),
+  mext,
+  per100g: { kcal: 100, proteinG: 1, fatG: 2, carbG: 3, saltG: 0.5, ...per100g },
+});
+
+export const dish = (name, recipe) => ({ ...described(name, recipe.cookedG), recipe });
+
+/** A workbook laid out like MEXT's, with its foods from row 13. */
+export async function workbookFile(foods, sheet = '表全体') {
+  const row = (cells) => Array.from({ length: 62 }, (_, column) => cells[column] ?? null);
+  const rows = [
+    row({}),
+    row({ 1: '食　品　番　号', 61: '備　　考' }),
+    row({ 3: '食　品　名' }),
+    ...Array.from({ length: 8 }, () => row({})),
+    row({ 6: 'ENERC_KCAL', 9: 'PROT-', 12: 'FAT-', 20: 'CHOCDF-', 60: 'NACL_EQ' }),
+    ...foods.map(({ number, name, kcal = 100, protein = 1, fat = 2, salt = 0.5, remarks }) =>
+      row({ 1: number, 3: name, 6: kcal, 9: protein, 12: fat, 20: 3, 60: salt, 61: remarks }),
+    ),
+  ];
+  const blob = await writeExcelFile(rows, { sheet }).toBlob();
+  return scratchFile('table.xlsx', Buffer.from(await blob.arrayBuffer()));
+}
+
+export async function built(listFiles, mextWorkbook = null) {
+  const build = await buildCatalogue(globalThis.sqlite3, { listFiles, mextWorkbook }, 'test');
+  const db = createDatabase(wasmConnection(openDatabase(globalThis.sqlite3, build.database)));
+
+  const search = (query, options = {}) =>
+    searchFoods(db, query, { language: 'ja', customFoods: [], ...options });
+  const namesFor = async (query, options = {}) =>
+    (await search(query, options)).map((food) => food.name);
+
+  return { ...build, db, search, namesFor };
+}

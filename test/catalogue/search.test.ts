@@ -1,0 +1,122 @@
+/** @jest-environment ./test/catalogue/environment.js */
+import fc from 'fast-check';
+import { findInputs } from '../../catalogue/inputs';
+import { foodsById, stapleFoods } from '../../src/db/catalogue/foods';
+import { built, cited, listFile, scratchDir } from './fixtures';
+
+let catalogue;
+beforeAll(async () => {
+  catalogue = await built(findInputs(scratchDir()).listFiles);
+});
+
+describe('searching the own list', () => {
+  test.each([
+    ['ja', 'ごはん', '茶碗1杯'],
+    ['en', 'Rice', '1 bowl'],
+  ])('ゴハン finds a bowl of rice in %s', async (language, name, label) => {
+    const [first] = await catalogue.search('ゴハン', { language });
+
+    expect(first).toMatchObject({ id: 'mext:01088', name, source: 'bundled', isEstimate: false });
+    expect(first.portions[0]).toMatchObject({ label, grams: 150, kcal: 234 });
+  });
+
+  test('hiragana, katakana and half-width give the same list', async () => {
+    const names = await catalogue.namesFor('らーめん');
+
+    expect(names).toEqual(expect.arrayContaining(['醤油ラーメン', 'カップラーメン']));
+    expect(await catalogue.namesFor('ラーメン')).toEqual(names);
+    expect(await catalogue.namesFor('ﾗｰﾒﾝ')).toEqual(names);
+  });
+
+  test.each([
+    ['the plain food', 'ばなな', 'バナナ'],
+    ['a reading', 'ぎゅうどん', '牛丼'],
+    ['the middle of a compound', 'かけごは', '卵かけごはん'],
+    ['words in another order', 'ラーメン 味噌', '味噌ラーメン'],
+    ['words run together in another order', 'ラーメン味噌', '味噌ラーメン'],
+    ['an added particle', '鮭のおにぎり', '鮭おにぎり'],
+    ['a dropped particle', '鶏唐揚げ', '鶏の唐揚げ'],
+    ['another mix of kanji and kana', '焼ソバ', '焼きそば'],
+    ['a half-typed word', 'はんば', 'ハンバーグ'],
+    ['one letter', 'ご', 'ごはん'],
+    ['a letter that is not converted yet', 'ごはｎ', 'ごはん'],
+    ['an amount', 'バナナ1本', 'バナナ'],
+    ['an honorific', 'お豆腐', '絹ごし豆腐'],
+    ['English', 'soup miso', 'みそ汁'],
+  ])('finds %s: %s', async (_, query, name) => {
+    expect((await catalogue.namesFor(query))[0]).toBe(name);
+  });
+
+  test.each([
+    ['牛丼 (', '牛丼'],
+    ['"', ''],
+    ['100%', '100'],
+    ['a*', 'a'],
+    ['NOT', 'not'],
+    ['rice OR egg', 'rice or egg'],
+  ])('%s is plain text', async (query, plain) => {
+    expect(await catalogue.search(query)).toEqual(await catalogue.search(plain));
+  });
+
+  test('finds nothing for a blank, an unknown word or a pasted page', async () => {
+    for (const query of ['', ' 　', 'ぬぬぬぬ', '今日は鮭の塩焼きを食べた。'.repeat(100_000)]) {
+      expect(await catalogue.search(query)).toEqual([]);
+    }
+  });
+
+  test('answers any text with up to 50 different foods', async () => {
+    const texts = fc.oneof(
+      fc.string(),
+      fc.string({ unit: 'binary' }),
+      fc.string({ unit: fc.constantFrom(...'のとおんかしー鮭丼 n1_'), maxLength: 5 }),
+    );
+    const property = fc.asyncProperty(texts, async (query) => {
+      const names = await catalogue.namesFor(query);
+      return names.length <= 50 && new Set(names).size === names.length;
+    });
+    await fc.assert(property, { seed: 20270107, numRuns: 300 });
+  });
+});
+
+test('an exact name comes first, however many earlier rows contain it', async () => {
+  const variants = Array.from({ length: 400 }, (_, index) => [
+    `variant-${index}`,
+    cited(`ほげ${index}`, `${90000 + index}`),
+  ]);
+  const list = { ...Object.fromEntries(variants), plain: cited('ほげ', '99999') };
+  const names = await (await built([listFile(list)])).namesFor('ホゲ');
+
+  expect(names).toHaveLength(50);
+  expect(names[0]).toBe('ほげ');
+});
+
+describe('custom foods', () => {
+  const portion = { label: '1個', grams: null, kcal: 1 };
+  const searchWith = (name, query) =>
+    catalogue.search(query, { customFoods: [{ id: 7, name, reading: '', portion }] });
+
+  test('lead on a tie', async () => {
+    const [first, second] = await searchWith('ごはん', 'ごはん');
+    expect([first.id, second.id]).toEqual(['custom:7', 'mext:01088']);
+  });
+
+  test('follow an exact match', async () => {
+    const [first, second] = await searchWith('バナナ蒸しパン', 'ばなな');
+    expect([first.name, second.id]).toEqual(['バナナ', 'custom:7']);
+  });
+});
+
+test('foods are fetched in the order of their ids, without the unknown ones', async () => {
+  const foods = await foodsById(catalogue.db, ['dish:gyudon', 'gone', 'mext:01088'], 'en');
+
+  expect(foods).toMatchObject([{ name: 'Beef bowl', isEstimate: true }, { name: 'Rice' }]);
+  expect(await foodsById(catalogue.db, [], 'en')).toEqual([]);
+});
+
+test('the staples are a short list that starts with rice', async () => {
+  const names = (await stapleFoods(catalogue.db, 'ja')).map((food) => food.name);
+
+  expect(names[0]).toBe('ごはん');
+  expect(names).toContain('みそ汁');
+  expect(names.length).toBeLessThanOrEqual(20);
+});
