@@ -19,3 +19,6 @@ export interface Food {
   /** The usual portion comes first. */
   portions: readonly [Portion, ...Portion[]];
 }
+
+/** A portion such as "100 g", from a table that gives no household measure. */
+export const isBareWeight = ({ label, grams }: Portion) => grams !== null && label === `${grams} g`;

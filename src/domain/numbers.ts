@@ -20,3 +20,9 @@ export const sum = (values: readonly number[]) => values.reduce((total, each) =>
 
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
+
+/** The next multiple of `step` above or below the value, kept within the range. */
+export function stepFrom(value: number, direction: -1 | 1, step: number, range: NumberRange) {
+  const steps = Math.floor(withoutNoise((direction * value) / step)) + 1;
+  return clamp(roundTo(direction * steps * step, range.decimals), range.min, range.max);
+}

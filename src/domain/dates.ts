@@ -1,0 +1,75 @@
+import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/**
+ * A wall-clock date, `YYYY-MM-DD`. It is never an instant, so a diary day stays put when the phone
+ * changes time zone. Keys compare and sort as text.
+ */
+export type DateKey = string;
+
+/** `YYYY-MM`. */
+export type MonthKey = string;
+
+/** Both ends are included. */
+export interface DateRange {
+  from: DateKey;
+  to: DateKey;
+}
+
+/** The days that the diary can show. The table of holidays ends with 2050. */
+export const DIARY_RANGE: DateRange = { from: '2000-01-01', to: '2050-12-31' };
+
+export const dateKeyOf = (instant: Date): DateKey => formatISO(instant, { representation: 'date' });
+
+/** The start of that day or month in the device's time zone. */
+export const toLocalDate = (key: DateKey): Date => parseISO(key);
+
+export const addDays = (date: DateKey, days: number) =>
+  dateKeyOf(addDaysToDate(toLocalDate(date), days));
+
+export const daysBetween = (from: DateKey, to: DateKey) =>
+  differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
+
+export const isWithin = (date: DateKey, { from, to }: DateRange) => from <= date && date <= to;
+
+export const datesIn = ({ from, to }: DateRange) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+/** 0 is Sunday. */
+export const weekdayOf = (date: DateKey) => toLocalDate(date).getDay();
+
+export const dayOfMonth = (date: DateKey) => Number(date.slice(8));
+
+export const monthOf = (date: DateKey): MonthKey => date.slice(0, 7);
+
+export const yearOf = (key: DateKey) => Number(key.slice(0, 4));
+
+export const addMonths = (month: MonthKey, months: number) =>
+  monthOf(dateKeyOf(addMonthsToDate(toLocalDate(month), months)));
+
+export const rangeOfMonth = (month: MonthKey): DateRange => ({
+  from: `${month}-01`,
+  to: addDays(`${addMonths(month, 1)}-01`, -1),
+});
+
+export const isMonthWithin = (month: MonthKey, { from, to }: DateRange) =>
+  monthOf(from) <= month && month <= monthOf(to);
+
+/** The month as rows of seven that start on Sunday, with `null` before and after its days. */
+export function weeksOf(month: MonthKey): (DateKey | null)[][] {
+  const range = rangeOfMonth(month);
+  const dates = datesIn(range);
+  const blanks = weekdayOf(range.from);
+
+  return Array.from({ length: Math.ceil((blanks + dates.length) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (_, weekday) => dates[week * 7 + weekday - blanks] ?? null),
+  );
+}
+
+export function ageOn(date: DateKey, birthDate: DateKey): number {
+  const hasHadBirthday = date.slice(5) >= birthDate.slice(5);
+  return yearOf(date) - yearOf(birthDate) - (hasHadBirthday ? 0 : 1);
+}

@@ -1,0 +1,74 @@
+import type { Draft } from './draft';
+import type { Swatch } from './swatches';
+import { atTime, shiftTime } from './time-of-day';
+
+export const PERIOD_NAME_MAX_LENGTH = 20;
+
+export type Meal = 'breakfast' | 'lunch' | 'snack' | 'dinner';
+
+/** Both ends are included. An end before the start wraps past midnight. */
+export interface TimeRange {
+  startMin: number;
+  endMin: number;
+}
+
+export interface Period extends TimeRange {
+  id: number;
+  /** Which default period this began as. It names the period, in any language, until renamed. */
+  meal: Meal | null;
+  name: string | null;
+  color: Swatch;
+}
+
+export const DEFAULT_PERIODS: readonly Draft<Period>[] = [
+  { meal: 'breakfast', name: null, color: 'orange', startMin: atTime(7, 0), endMin: atTime(9, 59) },
+  { meal: 'lunch', name: null, color: 'green', startMin: atTime(11, 0), endMin: atTime(13, 59) },
+  { meal: 'snack', name: null, color: 'pink', startMin: atTime(14, 0), endMin: atTime(16, 59) },
+  { meal: 'dinner', name: null, color: 'indigo', startMin: atTime(17, 0), endMin: atTime(21, 59) },
+];
+
+/** `null` is Other. */
+export const findPeriod = (periods: readonly Period[], id: number | null) =>
+  periods.find((period) => period.id === id) ?? null;
+
+export function includesTime({ startMin, endMin }: TimeRange, timeMin: number): boolean {
+  return startMin <= endMin
+    ? startMin <= timeMin && timeMin <= endMin
+    : startMin <= timeMin || timeMin <= endMin;
+}
+
+export const overlaps = (a: TimeRange, b: TimeRange) =>
+  includesTime(a, b.startMin) || includesTime(b, a.startMin);
+
+/** Where an entry sits in its day. A `periodId` of `null` is "Other". */
+export interface Slot {
+  timeMin: number;
+  periodId: number | null;
+}
+
+/** The clock decides the period. */
+export const slotAtTime = (timeMin: number, periods: readonly Period[]): Slot => ({
+  timeMin,
+  periodId: periods.find((period) => includesTime(period, timeMin))?.id ?? null,
+});
+
+/** A chosen period wins over the clock: a time outside it becomes the period's start. */
+export const slotInPeriod = (period: Period | null, timeMin: number): Slot => ({
+  timeMin: period && !includesTime(period, timeMin) ? period.startMin : timeMin,
+  periodId: period?.id ?? null,
+});
+
+/** A range for a new period: up to two hours of the last gap that follows another. */
+export function freeRange(periods: readonly Period[]): TimeRange {
+  const isFree = (timeMin: number) => slotAtTime(timeMin, periods).periodId === null;
+  const startMin =
+    periods
+      .map(({ endMin }) => shiftTime(endMin, 1))
+      .filter(isFree)
+      .at(-1) ?? atTime(7, 0);
+
+  let minutes = 1;
+  while (minutes < 120 && isFree(shiftTime(startMin, minutes))) minutes += 1;
+
+  return { startMin, endMin: shiftTime(startMin, minutes - 1) };
+}

@@ -1,0 +1,29 @@
+import type { DateKey } from './dates';
+import type { DaySummary } from './day';
+import { roundTo, sum } from './numbers';
+
+export interface RangeSummary {
+  /** Days that are over and fully logged. Only these enter the next two figures. */
+  countedDays: number;
+  daysWithinTarget: number;
+  averageIntakeKcal: number | null;
+  /** From the first weigh-in of the range to the last. */
+  weightChangeKg: number | null;
+}
+
+export function summarizeRange(days: readonly DaySummary[], today: DateKey): RangeSummary {
+  const counted = days.filter(
+    ({ date, status }) => date < today && (status === 'within' || status === 'over'),
+  );
+  const totalKcal = sum(counted.map((day) => day.intakeKcal));
+
+  const [firstKg, ...laterKg] = days.flatMap((day) => day.weightKg ?? []);
+  const lastKg = laterKg.at(-1);
+
+  return {
+    countedDays: counted.length,
+    daysWithinTarget: counted.filter((day) => day.status === 'within').length,
+    averageIntakeKcal: counted.length > 0 ? roundTo(totalKcal / counted.length, 0) : null,
+    weightChangeKg: firstKg && lastKg ? roundTo(lastKg - firstKg, 1) : null,
+  };
+}

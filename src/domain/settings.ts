@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { LANGUAGE_CHOICES } from './language';
+
+/** A setting that was never saved takes its default. */
+export const settingsSchema = z.object({
+  language: z.enum(LANGUAGE_CHOICES).catch('device'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
