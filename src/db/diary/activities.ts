@@ -1,0 +1,25 @@
+import sql from 'sql-template-tag';
+import type { ActivityChoices, CustomActivity } from '../../domain/activity';
+import type { Draft } from '../../domain/draft';
+import type { Statements } from '../database';
+import { deleteRow, saveRow } from './rows';
+
+export async function readActivityChoices(db: Statements): Promise<ActivityChoices> {
+  const custom = await db.all<CustomActivity>(sql`SELECT * FROM customActivities ORDER BY id`);
+  const hidden = await db.all<{ activityId: string }>(sql`SELECT activityId FROM hiddenActivities`);
+
+  return { custom, hiddenIds: hidden.map((row) => row.activityId) };
+}
+
+export const saveCustomActivity = (db: Statements, activity: Draft<CustomActivity>) =>
+  saveRow(db, 'customActivities', activity);
+
+export const deleteCustomActivity = (db: Statements, id: number) =>
+  deleteRow(db, 'customActivities', id);
+
+export const setActivityHidden = (db: Statements, activityId: string, isHidden: boolean) =>
+  db.run(
+    isHidden
+      ? sql`INSERT INTO hiddenActivities VALUES (${activityId}) ON CONFLICT DO NOTHING`
+      : sql`DELETE FROM hiddenActivities WHERE activityId = ${activityId}`,
+  );

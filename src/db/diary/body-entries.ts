@@ -1,0 +1,24 @@
+import sql from 'sql-template-tag';
+import type { BodyEntry } from '../../domain/body';
+import type { DateRange } from '../../domain/dates';
+import type { Draft } from '../../domain/draft';
+import { DiaryError } from '../../domain/failure';
+import type { Database, Statements } from '../database';
+import { deleteRow, saveRow } from './rows';
+
+export const readBodyEntries = (db: Statements, { from, to }: DateRange) =>
+  db.all<BodyEntry>(sql`SELECT * FROM bodyEntries WHERE date BETWEEN ${from} AND ${to}`);
+
+export const readLatestBodyEntry = (db: Statements) =>
+  db.first<BodyEntry>(sql`SELECT * FROM bodyEntries ORDER BY date DESC LIMIT 1`);
+
+/** Refuses to land on another weigh-in's date, which would lose that one. */
+export const saveBodyEntry = (db: Database, entry: Draft<BodyEntry>) =>
+  db.transaction(async (tx) => {
+    const [existing] = await readBodyEntries(tx, { from: entry.date, to: entry.date });
+    if (existing && existing.id !== entry.id) throw new DiaryError('dateHasWeighIn');
+
+    return saveRow(tx, 'bodyEntries', entry);
+  });
+
+export const deleteBodyEntry = (db: Statements, id: number) => deleteRow(db, 'bodyEntries', id);

@@ -1,0 +1,23 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { DiaryError } from '../../domain/failure';
+import type { Database } from '../database';
+import { createDiary } from './migrations/001-diary';
+
+type Migration = readonly Sql[];
+
+/** A diary's format version is the number of these that it has had. Append; never edit one. */
+export const MIGRATIONS: readonly Migration[] = [createDiary];
+
+/** Brings the diary up to date in one transaction, or leaves it exactly as it was. */
+export async function migrate(db: Database, migrations: readonly Migration[]): Promise<void> {
+  const header = await db.first<{ user_version: number }>(sql`PRAGMA user_version`);
+  const version = header?.user_version ?? 0;
+
+  if (version > migrations.length) throw new DiaryError('newerRelease');
+  if (version === migrations.length) return;
+
+  await db.transaction(async (tx) => {
+    for (const statement of migrations.slice(version).flat()) await tx.run(statement);
+    await tx.run(raw(`PRAGMA user_version = ${migrations.length}`));
+  });
+}
