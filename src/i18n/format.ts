@@ -1,0 +1,42 @@
+import { roundTo } from '../domain/numbers';
+import type { TimeRange } from '../domain/period';
+import { splitTime } from '../domain/time-of-day';
+
+// Japanese and English write figures and 24-hour times alike, so none of this takes a language.
+const figures = new Intl.NumberFormat('en-US');
+
+/** Stands where a figure is unknown. */
+export const NO_FIGURE = '–';
+
+/** With thousands grouped and at most that many decimals: `1,420`, `0.25`. */
+export const formatNumber = (value: number, decimals = 0) =>
+  figures.format(roundTo(value, decimals)).replace('-', '−');
+
+export const formatKcal = (kcal: number) => `${formatNumber(kcal)} kcal`;
+
+/** Always with one decimal: `25.0`. */
+export const formatTenths = (value: number) => roundTo(value, 1).toFixed(1);
+
+/** `+0.4`, `−1.3`, `±0.0`. */
+export function formatChange(value: number): string {
+  const sign = value > 0 ? '+' : '−';
+  return (value === 0 ? '±' : sign) + formatTenths(Math.abs(value));
+}
+
+export const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+export function formatTime(timeMin: number): string {
+  const { hour, minute } = splitTime(timeMin);
+  return `${twoDigits(hour)}:${twoDigits(minute)}`;
+}
+
+export const formatTimeRange = ({ startMin, endMin }: TimeRange) =>
+  `${formatTime(startMin)}–${formatTime(endMin)}`;
+
+type Part = string | null | undefined | false;
+
+/** A line of small print, from the parts that apply. */
+export const joinDetails = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
+
+/** What a screen reader says for a row, from the parts that apply. */
+export const joinSpoken = (...parts: Part[]) => parts.filter(Boolean).join(', ');

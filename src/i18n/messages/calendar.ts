@@ -1,0 +1,40 @@
+import { defineMessages } from '../define-messages';
+
+export const calendar = defineMessages({
+  en: {
+    hint: 'Tap a day to start logging',
+    welcome: 'Nice to see you!',
+    streak: (days: string) => `${days} days in a row!`,
+    leftToday: 'Left today',
+    overToday: 'Over today',
+    average: 'Daily average',
+    withinTarget: 'Within target',
+    daysUnit: 'days',
+    weightChange: 'Weight',
+    intakeOfTarget: (intake: string, target: string) => `${intake} of ${target} kcal`,
+    statuses: {
+      unlogged: 'no food logged',
+      incomplete: 'incomplete',
+      within: 'within target',
+      over: 'over target',
+    },
+  },
+  ja: {
+    hint: '日付をタップして記録をはじめよう',
+    welcome: 'きょうもよろしくね！',
+    streak: (days) => `${days}日つづいてるね！`,
+    leftToday: 'きょうは あと',
+    overToday: 'きょうは 超過',
+    average: '1日の平均',
+    withinTarget: '目標内',
+    daysUnit: '日',
+    weightChange: '体重',
+    intakeOfTarget: (intake, target) => `${intake} kcal、目標 ${target} kcal`,
+    statuses: {
+      unlogged: '食事の記録なし',
+      incomplete: '記録もれあり',
+      within: '目標内',
+      over: '目標超過',
+    },
+  },
+});

@@ -1,0 +1,53 @@
+import { defineMessages } from '../define-messages';
+
+export const goal = defineMessages({
+  en: {
+    title: 'Goal',
+    aims: { lose: 'Lose weight', maintain: 'Keep my weight' },
+    minorsMaintain: 'Under 18 your body is still growing, so the goal is to keep your weight.',
+    targetWeight: 'Goal weight',
+    targetDate: 'Goal date',
+    inDays: (days: number) => `In ${days} ${days === 1 ? 'day' : 'days'}`,
+    dailyTarget: 'Daily target',
+    targetPending: 'Appears once everything is filled in',
+    targetNow: (kcal: string) => `Until now: ${kcal} kcal`,
+    pace: (kg: string) => `About ${kg} kg a week`,
+    steady: 'To stay as you are',
+    tooFast: 'Goal too fast',
+    tooFastBody: (kcal: string) =>
+      `To keep you well, the target never goes under ${kcal} kcal, so this goal will take longer.`,
+    useDate: (date: string) => `Aim for ${date}`,
+    aboveCurrentWeight: 'Enter your current weight or less',
+    underweight: (kg: string) =>
+      `That is under BMI 18.5. The lowest goal for your height is ${kg} kg.`,
+    tooSoon: (days: number) => `Choose a date at least ${days} days ahead`,
+    outcomes: { reached: 'You reached your goal weight!', expired: 'Your goal date has passed' },
+    outcomeBody: 'What would you like to do next?',
+    maintainAt: (kcal: string) => `Keep my weight at ${kcal} kcal`,
+    newGoal: 'Set a new goal',
+  },
+  ja: {
+    title: '目標',
+    aims: { lose: '体重を減らす', maintain: '体重をキープ' },
+    minorsMaintain: '18歳未満は体が成長している時期なので、目標は体重のキープになります。',
+    targetWeight: '目標体重',
+    targetDate: '目標日',
+    inDays: (days) => `${days}日後`,
+    dailyTarget: '1日の目標',
+    targetPending: '入力がそろうと表示されます',
+    targetNow: (kcal) => `これまでは ${kcal} kcal`,
+    pace: (kg) => `1週間に約 ${kg} kg のペース`,
+    steady: 'いまの体重を保つ目安',
+    tooFast: '目標のペースが速すぎます',
+    tooFastBody: (kcal) =>
+      `健康のため、1日の目標は ${kcal} kcal より下げません。達成にはもう少し時間がかかります。`,
+    useDate: (date) => `${date}を目標日にする`,
+    aboveCurrentWeight: 'いまの体重以下で入力してください',
+    underweight: (kg) => `BMI 18.5 を下回ります。この身長で目標にできるのは ${kg} kg 以上です。`,
+    tooSoon: (days) => `${days}日以上先の日付を選んでください`,
+    outcomes: { reached: '目標体重を達成したよ！', expired: '目標日が過ぎました' },
+    outcomeBody: 'これからどうする？',
+    maintainAt: (kcal) => `${kcal} kcal で体重をキープ`,
+    newGoal: '新しい目標を立てる',
+  },
+});

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { Row } from '../layout';
+import { Text } from '../text';
+import { makeStyles } from '../theme/theme-context';
+import { radius, space } from '../theme/tokens';
+import { Character } from './character';
+import type { Mood } from './face';
+
+/** The character with a speech bubble. */
+export function Speech({ mood, text }: { mood: Mood; text: string }) {
+  const styles = useStyles();
+
+  return (
+    <Row gap="sm">
+      <Character mood={mood} size={60} />
+      <View style={styles.bubble}>
+        <Text variant="label">{text}</Text>
+      </View>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bubble: {
+    flexShrink: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    borderBottomLeftRadius: space.xs,
+    backgroundColor: colors.accentSoft,
+  },
+}));

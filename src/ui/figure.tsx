@@ -1,0 +1,24 @@
+import { NO_FIGURE } from '../i18n/format';
+import { Text, type TextVariant } from './text';
+import type { ColorRole } from './theme/themes';
+
+export interface FigureProps {
+  /** `null` when unknown. */
+  value: string | null;
+  unit?: string;
+  variant?: TextVariant;
+  color?: ColorRole;
+  bold?: boolean;
+}
+
+/** A number with its unit, small and grey, beside it. */
+export function Figure({ value, unit, variant = 'heading', color, bold = true }: FigureProps) {
+  return (
+    <Text bold={bold} variant={variant} color={value === null ? 'muted' : color}>
+      {value ?? NO_FIGURE}
+      {value !== null && unit !== undefined && (
+        <Text variant="caption" color="muted">{` ${unit}`}</Text>
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,111 @@
+import { useFormik, type FormikErrors, type FormikValues } from 'formik';
+import { useRef, useState } from 'react';
+import type { z } from 'zod';
+import { describeFailedSave } from '../../i18n/describe-failure';
+import { useMessages } from '../../i18n/language-context';
+import { isRefusal } from './schemas';
+
+/** What a form hands to one of its fields. */
+export interface FieldBinding<Value> {
+  value: Value;
+  error?: string;
+  onChange: (value: Value) => void;
+  onBlur?: () => void;
+}
+
+/** The part of a form that is the same whatever its fields are. */
+export interface FormControl {
+  isDirty: boolean;
+  /** Why the last attempt to save did not. */
+  problem: string | null;
+  submit: () => Promise<unknown>;
+  /** Runs work that ends the form, once. If it fails, the form stays as it was and says why. */
+  finishWith: (work: () => Promise<void>) => Promise<void>;
+  isFinishing: () => boolean;
+}
+
+export interface Form<Values, Output> extends FormControl {
+  values: Values;
+  /** What would be saved now, or `null` while something is wrong. */
+  output: Output | null;
+  field: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
+  change: (changes: Partial<Values>) => void;
+  /** Shows these fields' errors, and tells whether they have none. */
+  check: (names: readonly (keyof Values & string)[]) => boolean;
+}
+
+interface FormOptions<Values, Output> {
+  initialValues: Values;
+  schema: z.ZodType<Output>;
+  onSave: (output: Output) => Promise<void>;
+}
+
+/** Formik, validated by a zod schema that also turns what was typed into what is saved. */
+export function useForm<Values extends FormikValues, Output>({
+  initialValues,
+  schema,
+  onSave,
+}: FormOptions<Values, Output>): Form<Values, Output> {
+  const t = useMessages();
+  const [failure, setFailure] = useState<string | null>(null);
+  // A ref, because the second tap of a double tap can arrive before the next render.
+  const isFinishing = useRef(false);
+
+  async function finishWith(work: () => Promise<void>) {
+    if (isFinishing.current) return;
+
+    isFinishing.current = true;
+    setFailure(null);
+    await work().catch((error: unknown) => {
+      isFinishing.current = false;
+      setFailure(describeFailedSave(error, t));
+    });
+  }
+
+  const formik = useFormik({
+    initialValues,
+    validate: (values) => errorsOf<Values>(schema.safeParse(values).error),
+    onSubmit: (values) => finishWith(() => onSave(schema.parse(values))),
+    // Formik validates a render late. Live errors and output come from parsing below instead.
+    validateOnChange: false,
+    validateOnBlur: false,
+  });
+
+  const { values, touched } = formik;
+  const parsed = schema.safeParse(values);
+  const issueOf = (name: string) => parsed.error?.issues.find(({ path }) => path[0] === name);
+  const touch = (name: string) => void formik.setFieldTouched(name);
+
+  return {
+    values,
+    output: parsed.data ?? null,
+    isDirty: formik.dirty,
+    problem: formik.submitCount > 0 && !parsed.success ? t.forms.checkFields : failure,
+    submit: formik.submitForm,
+    finishWith,
+    isFinishing: () => isFinishing.current,
+
+    change: (changes) => void formik.setValues((current) => ({ ...current, ...changes })),
+
+    field(name) {
+      const issue = issueOf(name);
+      return {
+        value: values[name],
+        error: issue && (touched[name] || isRefusal(issue)) ? issue.message : undefined,
+        onChange: (value) => void formik.setFieldValue(name, value),
+        // Passing through an empty field is not yet a mistake.
+        onBlur: () => values[name] !== '' && touch(name),
+      };
+    },
+
+    check(names) {
+      names.forEach(touch);
+      return !names.some(issueOf);
+    },
+  };
+}
+
+function errorsOf<Values>(error: z.ZodError | undefined) {
+  const messages = error?.issues.map(({ path, message }) => [path[0], message]) ?? [];
+  return Object.fromEntries(messages) as FormikErrors<Values>;
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { space } from './theme/tokens';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  /** Takes an equal share of the room that is left. */
+  grow?: boolean;
+}
+
+export function Column({ gap, align, justify, grow, style, ...props }: StackProps) {
+  const arrangement = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
+
+  return <View {...props} style={[arrangement, grow && styles.grow, style]} />;
+}
+
+export function Row({ align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+  return <Column {...props} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinSpoken } from '../i18n/format';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { space } from './theme/tokens';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  /** Follows the title. */
+  badge?: ReactNode;
+  detail?: string;
+  /** What the trailing part shows, for a screen reader. */
+  spoken?: string;
+  leading?: ReactNode;
+  /** A chevron unless given. */
+  trailing?: ReactNode;
+  /** Makes the row a switch. */
+  checked?: boolean;
+  onPress: () => unknown;
+}
+
+export function ListRow({
+  title,
+  badge,
+  detail,
+  spoken,
+  leading,
+  trailing,
+  checked,
+  onPress,
+}: ListRowProps) {
+  return (
+    <Touchable
+      label={joinSpoken(title, detail, spoken)}
+      role={checked === undefined ? 'button' : 'switch'}
+      checked={checked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {leading}
+      <Column grow>
+        <View style={styles.titleLine}>
+          <Text style={styles.title}>{title}</Text>
+          {badge}
+        </View>
+        {detail !== undefined && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {trailing ?? <Icon name="next" color="muted" size={18} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 7,
+  },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  title: { flexShrink: 1 },
+});

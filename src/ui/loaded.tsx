@@ -1,0 +1,50 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { describeFailure } from '../i18n/describe-failure';
+import { useMessages } from '../i18n/language-context';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { Column } from './layout';
+import { useTheme } from './theme/theme-context';
+
+/** Most reads take a frame or two, and a spinner for those would only flicker. */
+const SPINNER_DELAY_MS = 400;
+
+function Waiting() {
+  const t = useMessages();
+  const { colors } = useTheme();
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Column grow justify="center">
+      {isSlow && <ActivityIndicator aria-label={t.common.loading} color={colors.accent} />}
+    </Column>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: UseQueryResult<Data>;
+  /** Which heading a failure gets. */
+  failure?: 'notLoaded' | 'notOpened';
+  children: (data: Data) => ReactNode;
+}
+
+/** Draws a query's data, or its loading state, or why it failed with a way to try again. */
+export function Loaded<Data>({ query, failure = 'notLoaded', children }: LoadedProps<Data>) {
+  const t = useMessages();
+
+  if (query.isSuccess) return children(query.data);
+  if (query.isPending) return <Waiting />;
+
+  return (
+    <EmptyState mood="worried" title={t.failures[failure]} body={describeFailure(query.error, t)}>
+      <Button label={t.common.retry} emphasis="soft" onPress={query.refetch} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,48 @@
+import { mapNutrients, NUTRIENT_KEYS, totalNutrient } from '../domain/nutrients';
+import { nutrientsOf, type Serving } from '../domain/serving';
+import { formatTenths } from '../i18n/format';
+import { useMessages } from '../i18n/language-context';
+import { Column, Row } from './layout';
+import { Stat } from './stat';
+import { Text } from './text';
+import { makeStyles } from './theme/theme-context';
+import { radius, space } from './theme/tokens';
+
+/** Protein, fat, carbohydrate and salt. An unknown figure shows as a dash, never as zero. */
+export function NutrientTotals({ servings }: { servings: readonly Serving[] }) {
+  const t = useMessages();
+  const styles = useStyles();
+  const eaten = servings.map(nutrientsOf);
+  const totals = mapNutrients((key) => totalNutrient(eaten, key));
+
+  return (
+    <Column gap="xs">
+      <Row align="flex-end" style={styles.strip}>
+        {NUTRIENT_KEYS.map((key) => {
+          const { grams, isPartial } = totals[key];
+          const value = grams === null ? null : formatTenths(grams) + (isPartial ? '+' : '');
+
+          return (
+            <Stat
+              key={key}
+              grow
+              variant="label"
+              label={t.food.nutrients[key]}
+              value={value}
+              unit="g"
+            />
+          );
+        })}
+      </Row>
+      {Object.values(totals).some((total) => total.isPartial) && (
+        <Text variant="caption" color="muted">
+          {t.day.partialNutrients}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  strip: { paddingVertical: space.sm, borderRadius: radius.field, backgroundColor: colors.page },
+}));

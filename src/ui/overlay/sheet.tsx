@@ -1,0 +1,98 @@
+import { MotiView } from 'moti';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMessages } from '../../i18n/language-context';
+import { IconButton } from '../icon-button';
+import { Column, Row } from '../layout';
+import { makeStyles } from '../theme/theme-context';
+import { radius, space, spring } from '../theme/tokens';
+import { TitleBlock } from '../title-block';
+import { hideToast } from '../toast';
+import { Backdrop } from './backdrop';
+import { Overlay } from './overlay-host';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel that rises from the bottom of the screen. It is open while it is rendered. */
+export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
+  const t = useMessages();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+
+  // A toast would lie across the sheet's controls.
+  useEffect(hideToast, []);
+
+  return (
+    <Overlay>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.stage}
+      >
+        <Backdrop onDismiss={onClose} />
+        <MotiView
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          from={{ translateY: 56 }}
+          animate={{ translateY: 0 }}
+          transition={{ ...spring, overshootClamping: true }}
+          style={[styles.panel, { marginTop: top + space.lg, paddingBottom: bottom + space.md }]}
+        >
+          <Row style={styles.header}>
+            <Column grow>
+              <TitleBlock title={title} subtitle={subtitle} />
+            </Column>
+            <IconButton
+              icon="close"
+              emphasis="neutral"
+              size={32}
+              label={t.common.close}
+              onPress={onClose}
+            />
+          </Row>
+          {children}
+        </MotiView>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+/** A sheet's contents, which scroll when room is short, above a footer that stays in view. */
+export function SheetBody({ footer, children }: { footer?: ReactNode; children: ReactNode }) {
+  const styles = useStyles();
+
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      {footer !== undefined && <Column style={styles.footer}>{footer}</Column>}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: {
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: 10,
+  },
+  body: { gap: space.md, paddingHorizontal: space.lg },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
+}));

@@ -1,0 +1,78 @@
+import { StyleSheet } from 'react-native';
+import { joinSpoken } from '../i18n/format';
+import { useMessages } from '../i18n/language-context';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { TOUCH_SIZE } from './theme/tokens';
+import { Touchable } from './touchable';
+
+export type Direction = -1 | 1;
+
+interface PagerProps {
+  unit: 'day' | 'month' | 'year' | 'years';
+  title: string;
+  subtitle?: string;
+  canStep: (direction: Direction) => boolean;
+  onStep: (direction: Direction) => void;
+  onTitlePress?: () => void;
+}
+
+/** A title between "previous" and "next". */
+export function Pager({ unit, title, subtitle, canStep, onStep, onTitlePress }: PagerProps) {
+  const t = useMessages();
+
+  const heading = (
+    <Column align="center">
+      <Row gap="xs" style={styles.line}>
+        <Text variant="title" centered maxFontSizeMultiplier={1.3} style={styles.title}>
+          {title}
+        </Text>
+        {onTitlePress && <Icon name="down" size={14} color="muted" />}
+      </Row>
+      {subtitle ? (
+        <Text variant="caption" color="muted" numberOfLines={1} style={styles.line}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+
+  return (
+    <Row style={styles.pager}>
+      <IconButton
+        icon="previous"
+        label={t.dates.previous[unit]}
+        disabled={!canStep(-1)}
+        onPress={() => onStep(-1)}
+      />
+      <Column grow>
+        {onTitlePress ? (
+          <Touchable
+            label={joinSpoken(title, subtitle)}
+            onPress={onTitlePress}
+            style={styles.target}
+          >
+            {heading}
+          </Touchable>
+        ) : (
+          heading
+        )}
+      </Column>
+      <IconButton
+        icon="next"
+        label={t.dates.next[unit]}
+        disabled={!canStep(1)}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { alignSelf: 'stretch' },
+  target: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  line: { maxWidth: '100%' },
+  title: { flexShrink: 1 },
+});

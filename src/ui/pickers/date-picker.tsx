@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  addMonths,
+  dayOfMonth,
+  isMonthWithin,
+  isWithin,
+  monthOf,
+  type DateKey,
+  type DateRange,
+} from '../../domain/dates';
+import { useMessages } from '../../i18n/language-context';
+import { dateColor, MonthGrid } from '../month-grid';
+import { Sheet, SheetBody } from '../overlay/sheet';
+import { Pager } from '../pager';
+import { Text } from '../text';
+import { makeStyles } from '../theme/theme-context';
+import { radius, TOUCH_SIZE } from '../theme/tokens';
+import { Touchable } from '../touchable';
+import { MonthChooser } from './month-chooser';
+
+interface DatePickerProps {
+  title: string;
+  /** With no date yet, the picker asks for the year, then the month, then the day. */
+  value: DateKey | null;
+  /** Where to start looking when there is no date yet. */
+  near?: DateKey;
+  range: DateRange;
+  onPick: (date: DateKey) => void;
+  onClose: () => void;
+}
+
+export function DatePicker({ title, value, near, range, onPick, onClose }: DatePickerProps) {
+  const t = useMessages();
+  const styles = useStyles();
+  const [month, setMonth] = useState(monthOf(value ?? near ?? range.to));
+  const [isChoosingMonth, setIsChoosingMonth] = useState(value === null);
+
+  const renderDay = (date: DateKey) => (
+    <Touchable
+      role="radio"
+      label={t.dates.spokenDay(date)}
+      checked={date === value}
+      disabled={!isWithin(date, range)}
+      style={[styles.day, date === value && styles.selected]}
+      onPress={() => {
+        onPick(date);
+        onClose();
+      }}
+    >
+      <Text color={date === value ? 'onInverse' : dateColor(date)} maxFontSizeMultiplier={1.5}>
+        {dayOfMonth(date)}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <SheetBody>
+        <View style={styles.pages}>
+          {isChoosingMonth ? (
+            <MonthChooser
+              near={month}
+              selected={value && month}
+              range={range}
+              onPick={(picked) => {
+                setMonth(picked);
+                setIsChoosingMonth(false);
+              }}
+            />
+          ) : (
+            <>
+              <Pager
+                unit="month"
+                title={t.dates.month(month)}
+                canStep={(direction) => isMonthWithin(addMonths(month, direction), range)}
+                onStep={(direction) => setMonth(addMonths(month, direction))}
+                onTitlePress={() => setIsChoosingMonth(true)}
+              />
+              <MonthGrid month={month} renderDay={renderDay} />
+            </>
+          )}
+        </View>
+      </SheetBody>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  // As tall as a six-week month, so that the arrows stay under the thumb from page to page.
+  pages: { minHeight: 340, gap: 6 },
+  day: {
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.cell,
+  },
+  selected: { backgroundColor: colors.inverse },
+}));

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { atTime, shiftTime, splitTime } from '../../domain/time-of-day';
+import { formatTime, twoDigits } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { Button } from '../button';
+import { Field } from '../form/field';
+import { IconButton } from '../icon-button';
+import { Row } from '../layout';
+import { Sheet, SheetBody } from '../overlay/sheet';
+import { Text } from '../text';
+import { OptionGrid } from './option-grid';
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
+
+interface TimePickerProps {
+  title: string;
+  value: number;
+  onPick: (timeMin: number) => void;
+  onClose: () => void;
+}
+
+export function TimePicker({ title, value, onPick, onClose }: TimePickerProps) {
+  const t = useMessages();
+  const [timeMin, setTimeMin] = useState(value);
+  const { hour, minute } = splitTime(timeMin);
+
+  function finish() {
+    onPick(timeMin);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <SheetBody footer={<Button label={t.common.done} onPress={finish} />}>
+        <Row justify="space-evenly">
+          <IconButton
+            icon="subtract"
+            emphasis="soft"
+            label={t.dates.minuteEarlier}
+            onPress={() => setTimeMin(shiftTime(timeMin, -1))}
+          />
+          <Text variant="hero">{formatTime(timeMin)}</Text>
+          <IconButton
+            icon="add"
+            emphasis="soft"
+            label={t.dates.minuteLater}
+            onPress={() => setTimeMin(shiftTime(timeMin, 1))}
+          />
+        </Row>
+        <Field label={t.dates.hour}>
+          <OptionGrid
+            label={t.dates.hour}
+            columns={6}
+            values={HOURS}
+            selected={hour}
+            labelOf={twoDigits}
+            onPick={(picked) => setTimeMin(atTime(picked, minute))}
+          />
+        </Field>
+        <Field label={t.dates.minute}>
+          <OptionGrid
+            label={t.dates.minute}
+            columns={6}
+            values={MINUTES}
+            selected={minute}
+            labelOf={twoDigits}
+            onPick={(picked) => setTimeMin(atTime(hour, picked))}
+          />
+        </Field>
+      </SheetBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useRef, useState } from 'react';
+import { useMessages } from '../i18n/language-context';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { TextInput, type TextInputHandle } from './text-input';
+import { makeStyles } from './theme/theme-context';
+import { radius, space } from './theme/tokens';
+
+interface SearchFieldProps {
+  label: string;
+  autoFocus?: boolean;
+  /** Gets the text without the spaces around it. */
+  onChange: (query: string) => void;
+}
+
+/** Uncontrolled, because writing text back while it is typed breaks kana composition on iOS. */
+export function SearchField({ label, autoFocus, onChange }: SearchFieldProps) {
+  const t = useMessages();
+  const styles = useStyles();
+  const input = useRef<TextInputHandle>(null);
+  const [hasText, setHasText] = useState(false);
+
+  function change(query: string) {
+    setHasText(query !== '');
+    onChange(query.trim());
+  }
+
+  function clear() {
+    input.current?.clear();
+    input.current?.focus();
+    change('');
+  }
+
+  return (
+    <Row gap="sm" style={styles.box}>
+      <Icon name="search" color="muted" />
+      <TextInput
+        ref={input}
+        role="searchbox"
+        label={label}
+        placeholder={label}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        onChangeText={change}
+      />
+      {hasText && <IconButton icon="close" size={30} label={t.common.clear} onPress={clear} />}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  box: {
+    marginHorizontal: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,15 @@
+import { Figure, type FigureProps } from './figure';
+import { Column } from './layout';
+import { Text } from './text';
+
+/** A figure under its label. */
+export function Stat({ label, grow, ...figure }: FigureProps & { label: string; grow?: boolean }) {
+  return (
+    <Column role="group" aria-label={label} align="center" grow={grow}>
+      <Text variant="caption" color="muted" centered>
+        {label}
+      </Text>
+      <Figure {...figure} />
+    </Column>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  StyleSheet,
+  type TextInputProps as NativeProps,
+} from 'react-native';
+import { useTheme } from './theme/theme-context';
+import { fontFamily, TOUCH_SIZE, typeScale } from './theme/tokens';
+
+export type TextInputHandle = NativeTextInput;
+
+// `maxLength` would cut kana off in mid-conversion. Length is judged afterwards, by the schema.
+export interface TextInputProps extends Omit<NativeProps, 'maxLength'> {
+  label: string;
+  ref?: Ref<TextInputHandle>;
+}
+
+/** Bare themed input. Whatever holds it draws the box and the focus ring. */
+export function TextInput({ label, style, ...props }: TextInputProps) {
+  const { colors, isDark } = useTheme();
+
+  return (
+    <NativeTextInput
+      aria-label={label}
+      autoComplete="off"
+      maxFontSizeMultiplier={2}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.accent}
+      {...props}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    padding: 0,
+    fontFamily: fontFamily.regular,
+    fontSize: typeScale.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,13 @@
+import { ZenMaruGothic_500Medium } from '@expo-google-fonts/zen-maru-gothic/500Medium';
+import { ZenMaruGothic_700Bold } from '@expo-google-fonts/zen-maru-gothic/700Bold';
+import { useFonts } from 'expo-font';
+import { fontFamily } from './tokens';
+
+/** True once text can be drawn. If the typeface fails to load, the system's serves instead. */
+export function useFontsSettled(): boolean {
+  const [isLoaded, error] = useFonts({
+    [fontFamily.regular]: ZenMaruGothic_500Medium,
+    [fontFamily.bold]: ZenMaruGothic_700Bold,
+  });
+  return isLoaded || error !== null;
+}

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { Text } from './text';
+
+interface TitleBlockProps {
+  title: string;
+  subtitle?: string | null;
+  centered?: boolean;
+}
+
+export function TitleBlock({ title, subtitle, centered }: TitleBlockProps) {
+  return (
+    <View>
+      <Text role="heading" variant="title" centered={centered} numberOfLines={3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="muted" centered={centered}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
