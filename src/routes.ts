@@ -1,0 +1,61 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CustomActivity } from './domain/activity';
+import type { BodyEntry } from './domain/body';
+import type { ColorGroup } from './domain/color-group';
+import type { CustomFood } from './domain/custom-food';
+import type { DateKey } from './domain/dates';
+import type { ExerciseEntry } from './domain/exercise';
+import type { Food } from './domain/food';
+import type { FoodEntry } from './domain/food-entry';
+import type { Period } from './domain/period';
+
+export interface AddFoodParams {
+  date: DateKey;
+  /** The period that was tapped, or `null` for Other. Left out, the clock decides. */
+  periodId?: number | null;
+  /** Set when no day is open underneath to go back to after saving. */
+  opensDay?: boolean;
+  /** A custom food that was just made, to be logged straight away. */
+  createdFood?: Food;
+}
+
+/**
+ * Features reach one another only through these routes. An editor is handed its record, which is
+ * just the form's starting point, so it opens without waiting for a read. Without one it adds.
+ */
+interface Routes {
+  Onboarding: undefined;
+  Tabs: undefined;
+  Day: { date: DateKey };
+  AddFood: AddFoodParams;
+  EditFood: { entry: FoodEntry };
+  CustomFood: { food: CustomFood } | { name: string; returnTo: AddFoodParams };
+  AddExercise: { date: DateKey };
+  EditExercise: { entry: ExerciseEntry };
+  BodyEntry: { date: DateKey; entry: BodyEntry | null };
+  Profile: undefined;
+  Periods: undefined;
+  Period: { period?: Period };
+  ColorGroups: undefined;
+  ColorGroup: { group?: ColorGroup };
+  Activities: undefined;
+  Activity: { activity?: CustomActivity; name?: string };
+  Sources: undefined;
+}
+
+export type RootStackParams = Pick<Routes, keyof Routes>;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<RootStackParams, Name>;
+
+export type TabParams = Record<'Calendar' | 'Log' | 'Settings', undefined>;
+
+export type TabProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   This is how React Navigation learns the routes, which types every `useNavigation`. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,44 @@
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { dateKeyOf, type DateKey } from '../domain/dates';
+import { timeMinOf } from '../domain/time-of-day';
+import type { Clock } from '../services';
+import { useServices } from './services-context';
+
+const MINUTE_MS = 60_000;
+
+/**
+ * Signals each full minute and each return to the app. One timer set for midnight would miss a
+ * change of time zone, and stands still while the phone sleeps.
+ */
+function watchClock(clock: Clock, onTick: () => void) {
+  let timer: ReturnType<typeof setTimeout>;
+
+  function tick() {
+    onTick();
+    timer = setTimeout(tick, MINUTE_MS - (clock.now().getTime() % MINUTE_MS));
+  }
+
+  tick();
+  const listener = AppState.addEventListener('change', onTick);
+
+  return () => {
+    clearTimeout(timer);
+    listener.remove();
+  };
+}
+
+/** Today's date, which moves on at midnight. */
+export function useToday(): DateKey {
+  const { clock } = useServices();
+  const subscribe = useCallback((onTick: () => void) => watchClock(clock, onTick), [clock]);
+
+  return useSyncExternalStore(subscribe, () => dateKeyOf(clock.now()));
+}
+
+/** The time of day at which the calling component appeared. */
+export function useOpeningTimeMin(): number {
+  const { clock } = useServices();
+  const [timeMin] = useState(() => timeMinOf(clock.now()));
+  return timeMin;
+}

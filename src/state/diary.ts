@@ -1,0 +1,61 @@
+import { keepPreviousData, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Database } from '../db/database';
+import { openDiary } from '../db/diary/open';
+import type { Undo } from '../db/diary/rows';
+import { createRequiredContext } from './required-context';
+import { useServices } from './services-context';
+
+export const [DiaryContext, useDiary] = createRequiredContext<Database>('The diary');
+
+export function useOpenedDiary() {
+  const services = useServices();
+
+  return useQuery({
+    queryKey: ['connection', 'diary'],
+    queryFn: async () => openDiary(await services.openDiary()),
+    gcTime: Infinity,
+  });
+}
+
+/** Every read that depends on the diary has a key under this one. */
+const DIARY_KEY = ['diary'];
+
+export const diaryQuery = <Data>(key: readonly unknown[], queryFn: () => Promise<Data>) =>
+  queryOptions({ queryKey: [...DIARY_KEY, ...key], queryFn });
+
+/** When the key changes, the last result stays for the frame or two that the next one takes. */
+export function useDiaryQuery<Data>(
+  key: readonly unknown[],
+  read: (diary: Database) => Promise<Data>,
+) {
+  const diary = useDiary();
+  return useQuery({ ...diaryQuery(key, () => read(diary)), placeholderData: keepPreviousData });
+}
+
+type Write<Args extends unknown[], Result> = (diary: Database, ...args: Args) => Promise<Result>;
+
+/** The one way to write. It resolves once everything on screen has been read again. */
+export function useWrite<Args extends unknown[], Result>(write: Write<Args, Result>) {
+  const diary = useDiary();
+  const queryClient = useQueryClient();
+
+  return async (...args: Args) => {
+    const result = await write(diary, ...args);
+
+    // What is not on screen is dropped, or it would show its old figures when it came back.
+    queryClient.removeQueries({ queryKey: DIARY_KEY, type: 'inactive' });
+    await queryClient.invalidateQueries({ queryKey: DIARY_KEY });
+    return result;
+  };
+}
+
+/** A deletion that resolves to its own Undo. */
+export function useUndoableDelete(remove: Write<[id: number], Undo>) {
+  const write = useWrite(remove);
+  const restore = useWrite((_, undo: Undo) => undo());
+
+  return async (id: number): Promise<Undo> => {
+    const undo = await write(id);
+    return () => restore(undo);
+  };
+}

@@ -1,0 +1,36 @@
+import {
+  deleteCustomActivity,
+  readActivityChoices,
+  saveCustomActivity,
+  setActivityHidden,
+} from '../db/diary/activities';
+import {
+  deleteExerciseEntry,
+  readExerciseWeightKg,
+  readRecentExerciseEntries,
+  saveExerciseEntry,
+} from '../db/diary/exercise-entries';
+import { listActivities } from '../domain/activity';
+import type { DateKey } from '../domain/dates';
+import { useLanguage } from '../i18n/language-context';
+import { useDiaryQuery, useUndoableDelete, useWrite } from './diary';
+
+export function useActivities() {
+  const language = useLanguage();
+
+  return useDiaryQuery(['activities', language], async (diary) => ({
+    activities: listActivities(await readActivityChoices(diary), language),
+    recentEntries: await readRecentExerciseEntries(diary),
+  }));
+}
+
+export const useExerciseWeightKg = (date: DateKey, entryId?: number) =>
+  useDiaryQuery(['exerciseWeight', date, entryId], (diary) =>
+    readExerciseWeightKg(diary, date, entryId),
+  );
+
+export const useSaveExerciseEntry = () => useWrite(saveExerciseEntry);
+export const useDeleteExerciseEntry = () => useUndoableDelete(deleteExerciseEntry);
+export const useSaveCustomActivity = () => useWrite(saveCustomActivity);
+export const useDeleteCustomActivity = () => useUndoableDelete(deleteCustomActivity);
+export const useSetActivityHidden = () => useWrite(setActivityHidden);
