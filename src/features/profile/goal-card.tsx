@@ -1,0 +1,71 @@
+import { addDays, daysBetween } from '../../domain/dates';
+import { goalDateRange } from '../../domain/goal-plan';
+import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../../state/clock';
+import { Card } from '../../ui/card';
+import { ChipGroup } from '../../ui/chip-group';
+import { DateField } from '../../ui/form/picker-fields';
+import { NumberField } from '../../ui/form/text-field';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { AIMS, isAimingToLose, isOfferedLoss } from './profile-schema';
+import type { ProfileForm } from './use-profile-form';
+
+const QUICK_GOAL_DAYS = [60, 100, 180];
+
+function LossFields({ form }: { form: ProfileForm }) {
+  const t = useMessages();
+  const today = useToday();
+  const date = form.field('targetDate');
+  const daysAhead = daysBetween(today, date.value);
+  const needsCount = daysAhead > 0 && !QUICK_GOAL_DAYS.includes(daysAhead);
+
+  return (
+    <>
+      <NumberField label={t.goal.targetWeight} unit="kg" {...form.field('targetWeightKg')} />
+      <Column gap="xs">
+        <DateField
+          label={t.goal.targetDate}
+          range={goalDateRange(today)}
+          hint={needsCount ? t.goal.inDays(daysAhead) : undefined}
+          {...date}
+        />
+        <ChipGroup
+          label={t.goal.targetDate}
+          options={QUICK_GOAL_DAYS.map((days) => ({
+            value: addDays(today, days),
+            label: t.goal.inDays(days),
+          }))}
+          {...date}
+        />
+      </Column>
+    </>
+  );
+}
+
+export function GoalCard({ form }: { form: ProfileForm }) {
+  const t = useMessages();
+  const today = useToday();
+
+  if (!isOfferedLoss(form.values, today)) {
+    return (
+      <Card>
+        <Text bold>{t.goal.aims.maintain}</Text>
+        <Text variant="label" color="muted">
+          {t.goal.minorsMaintain}
+        </Text>
+      </Card>
+    );
+  }
+
+  return (
+    <Card>
+      <ChipGroup
+        label={t.goal.title}
+        options={AIMS.map((aim) => ({ value: aim, label: t.goal.aims[aim] }))}
+        {...form.field('aim')}
+      />
+      {isAimingToLose(form.values, today) && <LossFields form={form} />}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useMessages } from '../../i18n/language-context';
+import { Button } from '../../ui/button';
+import { Speech } from '../../ui/character/speech';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { Screen, ScrollBody } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { AboutYouCard } from './about-you-card';
+import { ActivityCard } from './activity-card';
+import { GoalCard } from './goal-card';
+import { StepHeader } from './step-header';
+import { TargetPreview } from './target-preview';
+import { TooFastNotice } from './too-fast-notice';
+import { useProfileForm } from './use-profile-form';
+import { Welcome } from './welcome';
+
+const STEPS = [
+  {
+    name: 'aboutYou',
+    mood: 'happy',
+    Fields: AboutYouCard,
+    asks: ['sex', 'birthDate', 'heightCm', 'weightKg'],
+  },
+  { name: 'activity', mood: 'curious', Fields: ActivityCard, asks: ['activity'] },
+  { name: 'goal', mood: 'cheering', Fields: GoalCard, asks: ['targetWeightKg', 'targetDate'] },
+] as const;
+
+export function OnboardingScreen() {
+  const t = useMessages();
+  const form = useProfileForm();
+  const [stepNumber, setStepNumber] = useState(0);
+
+  const step = STEPS[stepNumber - 1];
+  if (!step) return <Welcome onStart={() => setStepNumber(1)} />;
+
+  const isLast = stepNumber === STEPS.length;
+  const { title, prompt } = t.profile.steps[step.name];
+
+  const footer = isLast ? (
+    <>
+      <TargetPreview form={form} />
+      <SubmitButton form={form} label={t.profile.finish} />
+    </>
+  ) : (
+    <Button
+      label={t.common.next}
+      onPress={() => form.check(step.asks) && setStepNumber(stepNumber + 1)}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <StepHeader
+          step={stepNumber}
+          steps={STEPS.length}
+          onBack={() => setStepNumber(stepNumber - 1)}
+        />
+      }
+      footer={footer}
+    >
+      <ScrollBody key={step.name}>
+        <Text role="heading" variant="figure" centered>
+          {title}
+        </Text>
+        <Speech mood={step.mood} text={prompt} />
+        <step.Fields form={form} />
+        {isLast && <TooFastNotice form={form} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

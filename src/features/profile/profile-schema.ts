@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { WEIGHT_KG } from '../../domain/body';
+import type { DateKey } from '../../domain/dates';
+import type { Goal } from '../../domain/goal';
+import {
+  mayAimToLose,
+  planGoal,
+  SHORTEST_GOAL_DAYS,
+  type GoalProblem,
+} from '../../domain/goal-plan';
+import { ACTIVITY_LEVELS, HEIGHT_CM, SEXES } from '../../domain/profile';
+import { formatTenths } from '../../i18n/format';
+import type { Messages } from '../../i18n/translations';
+import { refuse, requiredNumber } from '../../ui/form/schemas';
+
+export const AIMS = ['lose', 'maintain'] as const;
+
+function refusalOf(problem: GoalProblem, t: Messages): [field: string, message: string] {
+  switch (problem.kind) {
+    case 'aboveCurrentWeight':
+      return ['targetWeightKg', t.goal.aboveCurrentWeight];
+    case 'underweight':
+      return ['targetWeightKg', t.goal.underweight(formatTenths(problem.lowestKg))];
+    case 'tooSoon':
+      return ['targetDate', t.goal.tooSoon(SHORTEST_GOAL_DAYS)];
+  }
+}
+
+export interface AimValues {
+  aim: (typeof AIMS)[number];
+  birthDate: DateKey | null;
+}
+
+export const isOfferedLoss = ({ birthDate }: AimValues, today: DateKey) =>
+  birthDate === null || mayAimToLose(birthDate, today);
+
+export const isAimingToLose = (values: AimValues, today: DateKey) =>
+  values.aim === 'lose' && isOfferedLoss(values, today);
+
+/** Turns the form into a profile and the goal that would start today. */
+export function profileSchema(currentGoal: Goal | null, today: DateKey, t: Messages) {
+  const fields = z.object({
+    sex: z.enum(SEXES, t.forms.chooseOne),
+    birthDate: z.string(t.forms.required),
+    heightCm: requiredNumber(HEIGHT_CM, t),
+    weightKg: requiredNumber(WEIGHT_KG, t),
+    activity: z.enum(ACTIVITY_LEVELS),
+    targetWeightKg: requiredNumber(WEIGHT_KG, t).nullable(),
+    targetDate: z.string(),
+  });
+
+  // For maintenance the goal weight is hidden, and whatever was left in it must not be judged.
+  const shownOnly = (values: AimValues) =>
+    isAimingToLose(values, today) ? values : { ...values, targetWeightKg: null };
+
+  return z.preprocess(shownOnly, fields).transform((values, context) => {
+    const { targetWeightKg, targetDate, ...profile } = values;
+    const loss = targetWeightKg === null ? null : { targetWeightKg, targetDate };
+    const { goal, problem } = planGoal(profile, loss, currentGoal, today);
+
+    return goal ? { profile, goal } : refuse(context, ...refusalOf(problem, t));
+  });
+}

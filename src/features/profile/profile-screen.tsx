@@ -1,0 +1,36 @@
+import { goalOn } from '../../domain/goal';
+import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../../state/clock';
+import { useDieter } from '../../state/setup';
+import { FormScreen } from '../../ui/form/form-screen';
+import { useLeave } from '../../ui/form/use-leave';
+import { SectionTitle } from '../../ui/section-title';
+import { AboutYouCard } from './about-you-card';
+import { ActivityCard } from './activity-card';
+import { GoalCard } from './goal-card';
+import { TargetPreview } from './target-preview';
+import { TooFastNotice } from './too-fast-notice';
+import { useProfileForm } from './use-profile-form';
+
+export function ProfileScreen() {
+  const t = useMessages();
+  const leave = useLeave();
+  const goal = goalOn(useToday(), useDieter().goals);
+  const form = useProfileForm(leave.saved);
+
+  return (
+    <FormScreen
+      title={t.profile.title}
+      form={form}
+      summary={<TargetPreview form={form} currentKcal={goal.dailyTargetKcal} />}
+    >
+      <SectionTitle>{t.goal.title}</SectionTitle>
+      <GoalCard form={form} />
+      <TooFastNotice form={form} />
+      <SectionTitle>{t.profile.steps.aboutYou.title}</SectionTitle>
+      <AboutYouCard form={form} />
+      <SectionTitle>{t.profile.steps.activity.title}</SectionTitle>
+      <ActivityCard form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { addDays, type DateKey } from '../../domain/dates';
+import { goalOn } from '../../domain/goal';
+import type { ActivityLevel, Sex } from '../../domain/profile';
+import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../../state/clock';
+import { useSaveProfileAndGoal, useSetup } from '../../state/setup';
+import { numberText } from '../../ui/form/schemas';
+import { useForm } from '../../ui/form/use-form';
+import { profileSchema, type AimValues } from './profile-schema';
+
+const SUGGESTED_GOAL_DAYS = 100;
+
+interface ProfileValues extends AimValues {
+  sex: Sex | null;
+  heightCm: string;
+  weightKg: string;
+  activity: ActivityLevel;
+  targetWeightKg: string;
+  targetDate: DateKey;
+}
+
+/** The one form behind both onboarding and Profile and Goal. */
+export function useProfileForm(onSaved?: () => void) {
+  const t = useMessages();
+  const today = useToday();
+  const { dieter } = useSetup();
+  const save = useSaveProfileAndGoal();
+
+  const profile = dieter?.profile;
+  const goal = dieter && goalOn(today, dieter.goals);
+  const isMaintaining = goal?.targetDate === null;
+
+  const initialValues: ProfileValues = {
+    sex: profile?.sex ?? null,
+    birthDate: profile?.birthDate ?? null,
+    heightCm: numberText(profile?.heightCm),
+    weightKg: numberText(profile?.weightKg),
+    activity: profile?.activity ?? 'light',
+    aim: isMaintaining ? 'maintain' : 'lose',
+    targetWeightKg: isMaintaining ? '' : numberText(goal?.targetWeightKg),
+    targetDate: goal?.targetDate ?? addDays(today, SUGGESTED_GOAL_DAYS),
+  };
+
+  return useForm({
+    initialValues,
+    schema: profileSchema(goal, today, t),
+    async onSave(output) {
+      await save(output.profile, output.goal);
+      onSaved?.();
+    },
+  });
+}
+
+export type ProfileForm = ReturnType<typeof useProfileForm>;

@@ -1,0 +1,63 @@
+import { LANGUAGES } from '../../domain/language';
+import { useLanguage, useMessages } from '../../i18n/language-context';
+import { useSaveSettings } from '../../state/setup';
+import { Button } from '../../ui/button';
+import { Character } from '../../ui/character/character';
+import { ChipGroup } from '../../ui/chip-group';
+import { Column } from '../../ui/layout';
+import { Screen, ScrollBody } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius, space } from '../../ui/theme/tokens';
+import { useToast } from '../../ui/toast';
+
+export function Welcome({ onStart }: { onStart: () => void }) {
+  const t = useMessages();
+  const styles = useStyles();
+  const toast = useToast();
+  const language = useLanguage();
+  const saveSettings = useSaveSettings();
+
+  const footer = (
+    <>
+      <Text variant="caption" color="muted" centered>
+        {t.profile.privacy}
+      </Text>
+      <Button label={t.profile.start} onPress={onStart} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ScrollBody>
+        <Column gap="lg" align="center" justify="center" style={styles.stage}>
+          <Text bold color="accentText" centered>
+            {t.common.appName}
+          </Text>
+          <Column style={styles.halo}>
+            <Character mood="happy" size={168} />
+          </Column>
+          <Column gap="sm">
+            <Text role="heading" variant="title" centered>
+              {t.profile.greeting}
+            </Text>
+            <Text color="muted" centered>
+              {t.profile.pitch}
+            </Text>
+          </Column>
+          <ChipGroup
+            label={t.settings.language}
+            options={LANGUAGES.map((value) => ({ value, label: t.settings.languages[value] }))}
+            value={language}
+            onChange={(chosen) => saveSettings({ language: chosen }).catch(toast.failed)}
+          />
+        </Column>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  stage: { flexGrow: 1, paddingTop: space.lg },
+  halo: { padding: space.xl, borderRadius: radius.pill, backgroundColor: colors.accentSoft },
+}));
