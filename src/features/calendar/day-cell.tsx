@@ -1,0 +1,108 @@
+import { View } from 'react-native';
+import { dayOfMonth, type DateKey } from '../../domain/dates';
+import { summarizeDay, usedShare, type DayLog, type DayStatus } from '../../domain/day';
+import type { GoalHistory } from '../../domain/goal';
+import { clamp } from '../../domain/numbers';
+import { formatTenths } from '../../i18n/format';
+import { useLanguage } from '../../i18n/language-context';
+import { Icon } from '../../ui/icon';
+import { dateColor } from '../../ui/month-grid';
+import { Text } from '../../ui/text';
+import { makeStyles, useTheme } from '../../ui/theme/theme-context';
+import type { ColorRole } from '../../ui/theme/themes';
+import { radius } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/touchable';
+import { describeDay } from './describe-day';
+
+const LOOKS: Record<DayStatus, Record<'fill' | 'bar' | 'ink', ColorRole>> = {
+  unlogged: { fill: 'card', bar: 'card', ink: 'muted' },
+  incomplete: { fill: 'well', bar: 'outline', ink: 'muted' },
+  within: { fill: 'withinSoft', bar: 'within', ink: 'text' },
+  over: { fill: 'overSoft', bar: 'over', ink: 'overText' },
+};
+
+/** Seven columns leave little room to grow. Day Detail has the same figures at any size. */
+const CELL_TEXT = { maxFontSizeMultiplier: 1.15, numberOfLines: 1 };
+
+interface DayCellProps {
+  log: DayLog;
+  goals: GoalHistory;
+  isToday: boolean;
+  onOpen: (date: DateKey) => void;
+}
+
+export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
+  const language = useLanguage();
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  const day = summarizeDay(log, goals);
+  const look = LOOKS[day.status];
+  const barPercent = clamp(usedShare(day), 0, 1) * 100;
+
+  return (
+    <Touchable
+      label={describeDay(day, isToday, language)}
+      onPress={() => onOpen(day.date)}
+      style={styles.target}
+    >
+      <View style={[styles.cell, { backgroundColor: colors[look.fill] }]}>
+        {isToday && <View style={styles.todayRing} />}
+        <Text {...CELL_TEXT} variant="caption" color={dateColor(day.date)} bold={isToday}>
+          {dayOfMonth(day.date)}
+        </Text>
+
+        {day.status !== 'unlogged' && (
+          <>
+            <View style={styles.intake}>
+              {day.status === 'over' && <Icon name="over" filled size={7} color={look.ink} />}
+              {day.status === 'incomplete' && <Icon name="incomplete" size={9} color={look.ink} />}
+              <Text {...CELL_TEXT} variant="label" color={look.ink} bold>
+                {day.intakeKcal}
+              </Text>
+            </View>
+            <View style={styles.track}>
+              <View
+                style={[styles.bar, { width: `${barPercent}%`, backgroundColor: colors[look.bar] }]}
+              />
+            </View>
+          </>
+        )}
+
+        {day.weightKg !== null && (
+          <Text {...CELL_TEXT} variant="micro" color="muted" style={styles.weight}>
+            {`${formatTenths(day.weightKg)}kg`}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  target: { flexGrow: 1, padding: 1.5 },
+  cell: {
+    flexGrow: 1,
+    minHeight: 66,
+    alignItems: 'center',
+    paddingVertical: 4,
+    borderRadius: radius.cell,
+  },
+  todayRing: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: radius.cell,
+  },
+  intake: { flexDirection: 'row', alignItems: 'center', gap: 1 },
+  track: {
+    alignSelf: 'stretch',
+    marginHorizontal: 6,
+    marginTop: 1,
+    borderRadius: 2,
+    backgroundColor: colors.card,
+  },
+  bar: { height: 4, borderRadius: 2 },
+  weight: { marginTop: 'auto' },
+}));

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DateKey } from '../../domain/dates';
+import { goalOn, goalOutcome } from '../../domain/goal';
+import { maintenanceGoal } from '../../domain/goal-plan';
+import { formatNumber } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { useDieter, useSaveProfileAndGoal } from '../../state/setup';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Character } from '../../ui/character/character';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+
+/** When a goal has run its course the target stays as it is, and the user chooses what follows. */
+export function GoalReviewCard({ today }: { today: DateKey }) {
+  const t = useMessages();
+  const toast = useToast();
+  const navigation = useNavigation();
+  const { profile, goals } = useDieter();
+  const save = useSaveProfileAndGoal();
+
+  const outcome = goalOutcome(goalOn(today, goals), profile.weightKg, today);
+  if (!outcome) return null;
+
+  const maintenance = maintenanceGoal(profile, today);
+  const maintain = () =>
+    save(profile, maintenance).then(() => toast.saved(t.common.saved), toast.failed);
+
+  return (
+    <Card>
+      <Row gap="sm">
+        <Column grow>
+          <Text role="heading" variant="heading">
+            {t.goal.outcomes[outcome]}
+          </Text>
+          <Text variant="label" color="muted">
+            {t.goal.outcomeBody}
+          </Text>
+        </Column>
+        <Character mood={outcome === 'reached' ? 'cheering' : 'curious'} size={64} />
+      </Row>
+      <Column gap="sm">
+        <Button
+          label={t.goal.maintainAt(formatNumber(maintenance.dailyTargetKcal))}
+          onPress={maintain}
+        />
+        <Button
+          label={t.goal.newGoal}
+          emphasis="soft"
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import type { RangeSummary } from '../../domain/range-summary';
+import { formatChange, formatNumber } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { Stat } from '../../ui/stat';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+
+export function MonthSummary(summary: RangeSummary) {
+  const t = useMessages();
+  const { averageIntakeKcal, countedDays, daysWithinTarget, weightChangeKg } = summary;
+
+  return (
+    <Card style={styles.card}>
+      <Row align="flex-start">
+        <Stat
+          grow
+          label={t.calendar.average}
+          value={averageIntakeKcal === null ? null : formatNumber(averageIntakeKcal)}
+          unit="kcal"
+        />
+        <Stat
+          grow
+          label={t.calendar.withinTarget}
+          value={countedDays === 0 ? null : `${daysWithinTarget}/${countedDays}`}
+          unit={t.calendar.daysUnit}
+        />
+        <Stat
+          grow
+          label={t.calendar.weightChange}
+          value={weightChangeKg === null ? null : formatChange(weightChangeKg)}
+          unit="kg"
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** Stands in the summary's place while the month is blank. */
+export function EmptyMonthHint() {
+  const t = useMessages();
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="label" color="accentText" bold centered>
+        {t.calendar.hint}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 60, justifyContent: 'center', padding: space.sm },
+});

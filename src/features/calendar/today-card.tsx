@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import type { DateKey } from '../../domain/dates';
+import { summarizeDay } from '../../domain/day';
+import { formatNumber } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { useDay, useStreakDays } from '../../state/days';
+import { useDieter } from '../../state/setup';
+import { Card } from '../../ui/card';
+import { Character } from '../../ui/character/character';
+import { Figure } from '../../ui/figure';
+import { IconButton } from '../../ui/icon-button';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+
+const SHORTEST_STREAK_DAYS = 2;
+
+export function TodayCard({ today }: { today: DateKey }) {
+  const t = useMessages();
+  const navigation = useNavigation();
+  const { goals } = useDieter();
+  const { data: log } = useDay(today);
+  const { data: streakDays = 0 } = useStreakDays(today);
+
+  const day = log && summarizeDay(log, goals);
+  // The character is glad of the habit. How much was eaten never changes its mood.
+  const isOnStreak = streakDays >= SHORTEST_STREAK_DAYS;
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm">
+        <Character mood="happy" size={60} />
+        <Column grow>
+          <Text variant="caption" color="muted">
+            {isOnStreak ? t.calendar.streak(formatNumber(streakDays)) : t.calendar.welcome}
+          </Text>
+          <Row wrap align="baseline" style={styles.balance}>
+            <Text variant="label">{day?.isOver ? t.calendar.overToday : t.calendar.leftToday}</Text>
+            <Figure
+              variant="figure"
+              color={day?.isOver ? 'overText' : 'text'}
+              value={day ? formatNumber(Math.abs(day.remainingKcal)) : null}
+              unit="kcal"
+            />
+          </Row>
+        </Column>
+        <IconButton
+          icon="add"
+          emphasis="primary"
+          size={48}
+          label={t.food.add}
+          onPress={() => navigation.navigate('AddFood', { date: today, opensDay: true })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm, paddingRight: space.md },
+  balance: { columnGap: 6 },
+});

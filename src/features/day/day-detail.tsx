@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { addDays, DIARY_RANGE, isWithin, yearOf, type DateKey } from '../../domain/dates';
+import { holidayOn } from '../../domain/holidays';
+import { joinDetails } from '../../i18n/format';
+import { useLanguage, useMessages } from '../../i18n/language-context';
+import { useToday } from '../../state/clock';
+import { useDay } from '../../state/days';
+import { HeaderBar } from '../../ui/header';
+import { Loaded } from '../../ui/loaded';
+import { Pager, type Direction } from '../../ui/pager';
+import { DatePicker } from '../../ui/pickers/date-picker';
+import { Screen, ScrollBody } from '../../ui/screen';
+import { Swipeable } from '../../ui/swipeable';
+import { TodayButton } from '../../ui/today-button';
+import { DayActions } from './day-actions';
+import { DayPage } from './day-page';
+
+interface DayDetailProps {
+  date: DateKey;
+  onShow: (date: DateKey) => void;
+  leading?: ReactNode;
+}
+
+export function DayDetail({ date, onShow, leading }: DayDetailProps) {
+  const t = useMessages();
+  const language = useLanguage();
+  const today = useToday();
+  const dayQuery = useDay(date);
+  const [isJumping, setIsJumping] = useState(false);
+
+  const canStep = (direction: Direction) => isWithin(addDays(date, direction), DIARY_RANGE);
+
+  function step(direction: Direction) {
+    if (canStep(direction)) onShow(addDays(date, direction));
+  }
+
+  const subtitle = joinDetails(
+    date === today && t.dates.today,
+    yearOf(date) !== yearOf(today) && t.dates.year(yearOf(date)),
+    holidayOn(date)?.[language],
+  );
+
+  const header = (
+    <HeaderBar
+      leading={leading}
+      trailing={date !== today && <TodayButton onPress={() => onShow(today)} />}
+    >
+      <Pager
+        unit="day"
+        title={t.dates.day(date)}
+        subtitle={subtitle}
+        canStep={canStep}
+        onStep={step}
+        onTitlePress={() => setIsJumping(true)}
+      />
+    </HeaderBar>
+  );
+
+  return (
+    <Screen header={header} footer={dayQuery.data && <DayActions log={dayQuery.data} />}>
+      <ScrollBody>
+        <Swipeable onSwipe={step}>
+          <Loaded query={dayQuery}>{(log) => <DayPage log={log} />}</Loaded>
+        </Swipeable>
+      </ScrollBody>
+
+      {isJumping && (
+        <DatePicker
+          title={t.dates.date}
+          value={date}
+          range={DIARY_RANGE}
+          onPick={onShow}
+          onClose={() => setIsJumping(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ScreenProps } from '../../routes';
+import { BackButton } from '../../ui/header';
+import { DayDetail } from './day-detail';
+
+export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
+  return (
+    <DayDetail
+      date={route.params.date}
+      onShow={(date) => navigation.setParams({ date })}
+      leading={<BackButton />}
+    />
+  );
+}

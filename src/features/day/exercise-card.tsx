@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DayLog } from '../../domain/day';
+import { burnedKcal, exerciseKcalOf } from '../../domain/exercise';
+import { formatKcal } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { EntriesCard, EntryKcal } from './entries-card';
+
+export function ExerciseCard({ log: { date, exercises } }: { log: DayLog }) {
+  const t = useMessages();
+  const navigation = useNavigation();
+
+  return (
+    <EntriesCard
+      mark={<Icon name="exercise" size={16} color="accentText" />}
+      title={t.day.exercise}
+      totalKcal={exercises.length > 0 ? exerciseKcalOf(exercises) : null}
+      addLabel={t.day.addTo(t.day.exercise)}
+      onAdd={() => navigation.navigate('AddExercise', { date })}
+    >
+      {exercises.map((entry) => (
+        <ListRow
+          key={entry.id}
+          title={entry.name}
+          detail={t.exercise.minutes(entry.minutes)}
+          spoken={formatKcal(burnedKcal(entry))}
+          trailing={<EntryKcal kcal={burnedKcal(entry)} />}
+          onPress={() => navigation.navigate('EditExercise', { entry })}
+        />
+      ))}
+    </EntriesCard>
+  );
+}

@@ -1,0 +1,22 @@
+import { intakeKcalOf, type FoodEntry } from '../../domain/food-entry';
+import { formatNumber } from '../../i18n/format';
+import { useSetup } from '../../state/setup';
+import { Row } from '../../ui/layout';
+import { Tag } from '../../ui/tag';
+
+export function GroupTotals({ entries }: { entries: readonly FoodEntry[] }) {
+  const { groups } = useSetup();
+
+  const used = groups
+    .map((group) => ({ ...group, members: entries.filter(({ groupId }) => groupId === group.id) }))
+    .filter(({ members }) => members.length > 0);
+  if (used.length === 0) return null;
+
+  return (
+    <Row wrap gap="sm" justify="center">
+      {used.map(({ id, name, color, members }) => (
+        <Tag key={id} color={color} label={`${name} ${formatNumber(intakeKcalOf(members))} kcal`} />
+      ))}
+    </Row>
+  );
+}
