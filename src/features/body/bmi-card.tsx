@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+import { bandOf, BMI_BANDS, type BmiBand } from '../../domain/bmi';
+import { clamp } from '../../domain/numbers';
+import type { Swatch } from '../../domain/swatches';
+import { formatTenths } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { Card } from '../../ui/card';
+import { Stat } from '../../ui/stat';
+import { Text } from '../../ui/text';
+import { makeStyles, useTheme } from '../../ui/theme/theme-context';
+import { radius, space } from '../../ui/theme/tokens';
+
+const SCALE = { min: 14, max: 35 };
+const MARKER_SIZE = 20;
+const TICK_WIDTH = 60;
+
+const BAND_COLORS: Record<BmiBand, Swatch> = {
+  under: 'sky',
+  healthy: 'green',
+  over: 'yellow',
+  wellOver: 'orange',
+};
+
+const positionOf = (bmi: number) =>
+  `${clamp((bmi - SCALE.min) / (SCALE.max - SCALE.min), 0, 1) * 100}%` as const;
+
+function BmiScale({ bmi }: { bmi: number | null }) {
+  const styles = useStyles();
+  const { swatches } = useTheme();
+
+  return (
+    <View aria-hidden style={styles.scale}>
+      <View style={styles.bar}>
+        {BMI_BANDS.map(({ band, from }) => (
+          <View
+            key={band}
+            style={[
+              styles.band,
+              { left: positionOf(from), backgroundColor: swatches[BAND_COLORS[band]] },
+            ]}
+          />
+        ))}
+      </View>
+      {BMI_BANDS.slice(1).map(({ from }) => (
+        <Text
+          key={from}
+          centered
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.tick, { left: positionOf(from) }]}
+        >
+          {from}
+        </Text>
+      ))}
+      {bmi !== null && <View style={[styles.marker, { left: positionOf(bmi) }]} />}
+    </View>
+  );
+}
+
+export function BmiCard({ bmi }: { bmi: number | null }) {
+  const t = useMessages();
+
+  return (
+    <Card aria-live="polite">
+      <View>
+        <Stat label="BMI" variant="figure" value={bmi === null ? null : formatTenths(bmi)} />
+        <Text variant="label" color="muted" centered>
+          {bmi === null ? t.body.bmiPending : t.body.bands[bandOf(bmi)]}
+        </Text>
+      </View>
+      <BmiScale bmi={bmi} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scale: { height: 40, marginHorizontal: space.sm },
+  bar: { height: 10, marginTop: 5, borderRadius: radius.pill, overflow: 'hidden' },
+  band: { position: 'absolute', top: 0, right: 0, bottom: 0 },
+  tick: {
+    position: 'absolute',
+    top: MARKER_SIZE + 2,
+    width: TICK_WIDTH,
+    marginLeft: -TICK_WIDTH / 2,
+  },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginLeft: -MARKER_SIZE / 2,
+    borderWidth: 4,
+    borderColor: colors.text,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { bmiOf } from '../../domain/bmi';
+import { BODY_FAT_PCT, weighInRange, WEIGHT_KG } from '../../domain/body';
+import { formatTenths } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import type { ScreenProps } from '../../routes';
+import { useDeleteBodyEntry, useSaveBodyEntry } from '../../state/body';
+import { useToday } from '../../state/clock';
+import { useDieter } from '../../state/setup';
+import { Card } from '../../ui/card';
+import { FormScreen } from '../../ui/form/form-screen';
+import { DateField } from '../../ui/form/picker-fields';
+import { numberText, optionalNumber, requiredNumber } from '../../ui/form/schemas';
+import { StepperField } from '../../ui/form/stepper-field';
+import { NumberField } from '../../ui/form/text-field';
+import { useForm } from '../../ui/form/use-form';
+import { useLeave } from '../../ui/form/use-leave';
+import { BmiCard } from './bmi-card';
+
+export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
+  const { date, entry } = route.params;
+  const t = useMessages();
+  const today = useToday();
+  const leave = useLeave();
+  const { profile } = useDieter();
+  const saveEntry = useSaveBodyEntry();
+  const deleteEntry = useDeleteBodyEntry();
+
+  const schema = z.object({
+    date: z.string(),
+    weightKg: requiredNumber(WEIGHT_KG, t),
+    bodyFatPct: optionalNumber(BODY_FAT_PCT, t),
+  });
+
+  const form = useForm({
+    initialValues: {
+      date,
+      weightKg: formatTenths(entry?.weightKg ?? profile.weightKg),
+      bodyFatPct: numberText(entry?.bodyFatPct),
+    },
+    schema,
+    async onSave(draft) {
+      await saveEntry({ ...draft, id: entry?.id });
+      leave.saved(t.body.logged);
+    },
+  });
+
+  // The BMI follows the weight alone, even while the body fat is half typed.
+  const { data: weightKg } = schema.shape.weightKg.safeParse(form.values.weightKg);
+
+  return (
+    <FormScreen
+      title={t.body.add}
+      form={form}
+      deletion={
+        entry
+          ? { run: async () => leave.deleted(t.body.weighIn, await deleteEntry(entry.id)) }
+          : undefined
+      }
+    >
+      <Card>
+        <StepperField
+          autoFocus
+          isLarge
+          label={t.body.weight}
+          unit="kg"
+          range={WEIGHT_KG}
+          step={0.1}
+          format={formatTenths}
+          {...form.field('weightKg')}
+        />
+      </Card>
+      <BmiCard bmi={weightKg === undefined ? null : bmiOf(weightKg, profile.heightCm)} />
+      <Card>
+        <NumberField
+          label={t.common.optional(t.body.bodyFat)}
+          unit="%"
+          {...form.field('bodyFatPct')}
+        />
+        <DateField label={t.dates.date} range={weighInRange(today)} {...form.field('date')} />
+      </Card>
+    </FormScreen>
+  );
+}

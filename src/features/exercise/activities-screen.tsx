@@ -1,0 +1,57 @@
+import type { Activity } from '../../domain/activity';
+import { formatTenths } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import type { ScreenProps } from '../../routes';
+import { useActivities, useSetActivityHidden } from '../../state/exercise';
+import { Button } from '../../ui/button';
+import { Header } from '../../ui/header';
+import { ListRow } from '../../ui/list-row';
+import { Loaded } from '../../ui/loaded';
+import { Screen } from '../../ui/screen';
+import { SwitchRow } from '../../ui/switch-row';
+import { useToast } from '../../ui/toast';
+import { ActivityBrowser } from './activity-browser';
+
+/** The Exercise List. The Compendium's values may not be changed, so its rows only switch off. */
+export function ActivitiesScreen({ navigation }: ScreenProps<'Activities'>) {
+  const t = useMessages();
+  const toast = useToast();
+  const activitiesQuery = useActivities();
+  const setHidden = useSetActivityHidden();
+
+  function renderRow({ id, name, met, isHidden, custom }: Activity) {
+    const detail = t.exercise.met(formatTenths(met));
+
+    return custom ? (
+      <ListRow
+        title={name}
+        detail={detail}
+        onPress={() => navigation.navigate('Activity', { activity: custom })}
+      />
+    ) : (
+      <SwitchRow
+        title={name}
+        detail={detail}
+        isOn={!isHidden}
+        onChange={(isOn) => setHidden(id, !isOn).catch(toast.failed)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title={t.exercise.list} subtitle={t.exercise.listHint} />}
+      footer={
+        <Button
+          icon="add"
+          label={t.exercise.newActivity}
+          onPress={() => navigation.navigate('Activity', {})}
+        />
+      }
+    >
+      <Loaded query={activitiesQuery}>
+        {({ activities }) => <ActivityBrowser activities={activities} renderRow={renderRow} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import type { Activity } from '../../domain/activity';
+import { ACTIVITY_CATEGORIES } from '../../domain/built-in-activities';
+import { searchActivities } from '../../domain/search-activities';
+import { useMessages } from '../../i18n/language-context';
+import { Button } from '../../ui/button';
+import { CardList } from '../../ui/card-list';
+import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
+import { SearchField } from '../../ui/search-field';
+
+const SECTIONS = ['recent', 'custom', ...ACTIVITY_CATEGORIES] as const;
+
+interface ActivityBrowserProps {
+  activities: readonly Activity[];
+  /** Listed first, as well as in their categories. */
+  recent?: readonly Activity[];
+  renderRow: (activity: Activity) => ReactElement;
+}
+
+/** Activities by category, with a search over them. */
+export function ActivityBrowser({ activities, recent = [], renderRow }: ActivityBrowserProps) {
+  const t = useMessages();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+
+  const categories = SECTIONS.map((key) => ({
+    key,
+    title: t.exercise.sections[key],
+    data: key === 'recent' ? recent : activities.filter(({ category }) => category === key),
+  }));
+
+  const notFound = (
+    <EmptyState mood="curious" title={t.exercise.notFound} body={t.exercise.notFoundBody}>
+      <Button
+        icon="add"
+        emphasis="soft"
+        label={t.exercise.createActivity}
+        onPress={() => navigation.navigate('Activity', { name: query })}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Column grow gap="sm">
+      <SearchField label={t.exercise.search} onChange={setQuery} />
+      <CardList
+        sections={
+          query === ''
+            ? categories
+            : [{ key: 'results', data: searchActivities(activities, query) }]
+        }
+        query={query}
+        renderRow={renderRow}
+        empty={notFound}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ExerciseDraft } from '../../domain/exercise';
+import { useMessages } from '../../i18n/language-context';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { useLeave } from '../../ui/form/use-leave';
+import { Sheet, SheetBody } from '../../ui/overlay/sheet';
+import { MinutesFields } from './minutes-fields';
+import { useExerciseForm } from './use-exercise-form';
+
+function LogExerciseForm({ entry }: { entry: ExerciseDraft }) {
+  const t = useMessages();
+  const leave = useLeave();
+  const form = useExerciseForm(entry, () => leave.saved(t.exercise.logged(entry.name)));
+
+  return (
+    <SheetBody footer={<SubmitButton form={form} label={t.exercise.log} />}>
+      <MinutesFields form={form} entry={entry} />
+    </SheetBody>
+  );
+}
+
+export function LogExerciseSheet({
+  entry,
+  onClose,
+}: {
+  entry: ExerciseDraft;
+  onClose: () => void;
+}) {
+  return (
+    <Sheet title={entry.name} onClose={onClose}>
+      <LogExerciseForm entry={entry} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import { burnedKcal, EXERCISE_MINUTES, type ExerciseDraft } from '../../domain/exercise';
+import { formatNumber, formatTenths, joinDetails } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { useExerciseWeightKg } from '../../state/exercise';
+import { ChipGroup } from '../../ui/chip-group';
+import { Figure } from '../../ui/figure';
+import { numberText } from '../../ui/form/schemas';
+import { StepperField } from '../../ui/form/stepper-field';
+import { Text } from '../../ui/text';
+import type { ExerciseForm } from './use-exercise-form';
+
+const QUICK_MINUTES = [10, 20, 30, 60];
+
+/** How long the exercise lasted, with the kcal that it comes to. */
+export function MinutesFields({ form, entry }: { form: ExerciseForm; entry: ExerciseDraft }) {
+  const t = useMessages();
+  const { data: weightUsedKg } = useExerciseWeightKg(form.values.date, entry.id);
+
+  const minutes = form.output?.minutes;
+  const kcal =
+    minutes && weightUsedKg ? burnedKcal({ met: entry.met, minutes, weightUsedKg }) : null;
+
+  return (
+    <>
+      <StepperField
+        label={t.exercise.duration}
+        unit={t.exercise.minutesUnit}
+        range={EXERCISE_MINUTES}
+        step={5}
+        result={
+          <Figure variant="figure" value={kcal === null ? null : formatNumber(kcal)} unit="kcal" />
+        }
+        {...form.field('minutes')}
+      />
+      <ChipGroup
+        label={t.exercise.duration}
+        options={QUICK_MINUTES.map((each) => ({
+          value: numberText(each),
+          label: t.exercise.minutes(each),
+        }))}
+        {...form.field('minutes')}
+      />
+      <Text variant="caption" color="muted">
+        {joinDetails(
+          t.exercise.met(formatTenths(entry.met)),
+          weightUsedKg !== undefined && t.exercise.atWeight(formatTenths(weightUsedKg)),
+        )}
+      </Text>
+    </>
+  );
+}

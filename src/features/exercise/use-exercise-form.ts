@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { EXERCISE_MINUTES, type ExerciseDraft } from '../../domain/exercise';
+import { useMessages } from '../../i18n/language-context';
+import { useSaveExerciseEntry } from '../../state/exercise';
+import { numberText, requiredNumber } from '../../ui/form/schemas';
+import { useForm } from '../../ui/form/use-form';
+
+/** The one form behind both logging exercise and editing its entry. */
+export function useExerciseForm(entry: ExerciseDraft, onSaved: () => void) {
+  const t = useMessages();
+  const save = useSaveExerciseEntry();
+
+  return useForm({
+    initialValues: { date: entry.date, minutes: numberText(entry.minutes) },
+    schema: z.object({ date: z.string(), minutes: requiredNumber(EXERCISE_MINUTES, t) }),
+    async onSave(changes) {
+      await save({ ...entry, ...changes });
+      onSaved();
+    },
+  });
+}
+
+export type ExerciseForm = ReturnType<typeof useExerciseForm>;

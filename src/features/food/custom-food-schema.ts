@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import {
+  FOOD_NAME_MAX_LENGTH,
+  NUTRIENT_G,
+  PORTION_KCAL,
+  PORTION_LABEL_MAX_LENGTH,
+  type CustomFood,
+  type CustomFoodDraft,
+} from '../../domain/custom-food';
+import { mapNutrients } from '../../domain/nutrients';
+import { QUANTITY } from '../../domain/serving';
+import type { Messages } from '../../i18n/translations';
+import {
+  numberText,
+  optionalNumber,
+  optionalText,
+  requiredNumber,
+  requiredText,
+} from '../../ui/form/schemas';
+
+export const customFoodValues = ({ name = '', reading = '', portion }: Partial<CustomFood>) => ({
+  name,
+  reading,
+  label: portion?.label ?? '',
+  grams: numberText(portion?.grams),
+  kcal: numberText(portion?.kcal),
+  ...mapNutrients((key) => numberText(portion?.[key])),
+});
+
+export const customFoodSchema = (t: Messages) =>
+  z
+    .object({
+      name: requiredText(FOOD_NAME_MAX_LENGTH, t),
+      reading: optionalText(FOOD_NAME_MAX_LENGTH, t),
+      label: optionalText(PORTION_LABEL_MAX_LENGTH, t).transform(
+        (text) => text || t.food.oneServing,
+      ),
+      grams: optionalNumber(QUANTITY.gram, t),
+      kcal: requiredNumber(PORTION_KCAL, t),
+      ...mapNutrients(() => optionalNumber(NUTRIENT_G, t)),
+    })
+    .transform(({ name, reading, ...portion }): CustomFoodDraft => ({ name, reading, portion }));

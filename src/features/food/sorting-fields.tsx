@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { findPeriod, slotInPeriod } from '../../domain/period';
+import { useMessages } from '../../i18n/language-context';
+import { periodName } from '../../i18n/names';
+import { useSetup } from '../../state/setup';
+import { Chip } from '../../ui/chip';
+import { ChoiceField } from '../../ui/form/choice-field';
+import type { EntryForm } from './use-entry-form';
+
+/** The period and the colour group that an entry is sorted into. */
+export function SortingFields({ form }: { form: EntryForm }) {
+  const t = useMessages();
+  const navigation = useNavigation();
+  const { periods, groups } = useSetup();
+
+  return (
+    <>
+      <ChoiceField
+        label={t.food.period}
+        options={[...periods, null].map((period) => ({
+          value: period,
+          label: periodName(period, t),
+        }))}
+        value={findPeriod(periods, form.values.periodId)}
+        onChange={(period) => form.change(slotInPeriod(period, form.values.timeMin))}
+      />
+      <ChoiceField
+        label={t.food.group}
+        options={[
+          { value: null, label: t.food.noGroup },
+          ...groups.map(({ id, name, color }) => ({ value: id, label: name, color })),
+        ]}
+        {...form.field('groupId')}
+      >
+        <Chip
+          icon="add"
+          label={t.colorGroups.add}
+          onPress={() => navigation.navigate('ColorGroup', {})}
+        />
+      </ChoiceField>
+    </>
+  );
+}
