@@ -1,0 +1,20 @@
+import { formatTimeRange } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { periodName } from '../../i18n/names';
+import type { ScreenProps } from '../../routes';
+import { useSetup } from '../../state/setup';
+import { SwatchListScreen } from './swatch-list-screen';
+
+export function PeriodsScreen({ navigation }: ScreenProps<'Periods'>) {
+  const t = useMessages();
+  const { periods } = useSetup();
+
+  return (
+    <SwatchListScreen
+      words={t.periods}
+      items={periods}
+      describe={(period) => ({ title: periodName(period, t), detail: formatTimeRange(period) })}
+      onEdit={(period) => navigation.navigate('Period', { period })}
+    />
+  );
+}
