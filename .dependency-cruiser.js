@@ -39,7 +39,7 @@ module.exports = {
     ),
     forbid(
       'release-builds-without-stand-ins',
-      { path: '^(app\\.config\\.ts|catalogue/|plugins/)' },
+      { path: '^(catalogue|plugins)/' },
       { path: '^(dev|test)/' },
     ),
     forbid('no-cycles', {}, { circular: true }),

@@ -1,0 +1,50 @@
+import catalogueFile from '../assets/catalogue/catalogue.db';
+import editionFile from '../assets/catalogue/edition.txt';
+import { dateKeyOf } from '../src/domain/dates';
+import type { Clock, Services } from '../src/services';
+import { urlOf } from './asset-url';
+import type { Options } from './options';
+import { fillSampleDiary } from './sample/fill-diary';
+import { mountBrowserFiles } from './sqlite/browser-files';
+
+const CATALOGUE_PATH = '/catalogue.db';
+const DIARY_PATH = '/diary.db';
+const SAMPLE_PREFIX = '/sample-';
+
+/** A clock that starts at the given moment and then runs as usual. */
+function clockFrom(start = new Date()): Clock {
+  const offsetMs = start.getTime() - Date.now();
+  return { now: () => new Date(Date.now() + offsetMs) };
+}
+
+async function fetchEdition() {
+  const response = await fetch(urlOf(editionFile), { cache: 'no-cache' });
+  return (await response.text()).trim();
+}
+
+export async function createBrowserServices({ now, sample }: Options): Promise<Services> {
+  const [files, edition] = await Promise.all([mountBrowserFiles(), fetchEdition()]);
+  const clock = clockFrom(now);
+
+  // A sample has a file of its own, so trying one never touches the diary kept in this browser.
+  const diaryPath = sample ? `${SAMPLE_PREFIX}${sample}-${dateKeyOf(clock.now())}.db` : DIARY_PATH;
+
+  const services: Services = {
+    clock,
+    deviceLanguages: () => navigator.languages,
+    openDiary: () => files.open(diaryPath),
+    catalogueFile: {
+      edition,
+      open: () => files.open(CATALOGUE_PATH),
+      copy: () => files.download(CATALOGUE_PATH, urlOf(catalogueFile)),
+    },
+  };
+
+  if (sample) {
+    for (const path of await files.list()) {
+      if (path.startsWith(SAMPLE_PREFIX) && !path.startsWith(diaryPath)) await files.remove(path);
+    }
+    await fillSampleDiary(services, sample);
+  }
+  return services;
+}

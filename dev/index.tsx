@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import { useEffect, useState, type ReactNode } from 'react';
+import { App } from '../src/App';
+import { messageOf } from '../src/domain/failure';
+import { createBrowserServices } from './browser-services';
+import { parseOptions } from './options';
+
+async function start(): Promise<ReactNode> {
+  try {
+    const services = await createBrowserServices(parseOptions(location.search));
+    return <App services={services} />;
+  } catch (error) {
+    return <p role="alert">{messageOf(error)}</p>;
+  }
+}
+
+const started = start();
+
+function BrowserEntry() {
+  const [page, setPage] = useState<ReactNode>(null);
+  useEffect(() => void started.then(setPage), []);
+
+  return page;
+}
+
+registerRootComponent(BrowserEntry);

@@ -1,0 +1,16 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source is in the folder above, which Expo does not watch by default.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+config.resolver.assetExts.push('wasm', 'txt');
+
+// sqlite-wasm names its own worker file without "./", so Metro looks for it as for a package.
+config.resolver.nodeModulesPaths.push(
+  path.dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')),
+);
+
+module.exports = config;

@@ -1,0 +1,30 @@
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+
+const USUAL_SAMPLE_DAYS = 60;
+
+const optionsSchema = z.object({
+  /** Where the clock starts, such as `2027-01-21T19:05`. */
+  now: z
+    .string()
+    .transform((text) => parseISO(text))
+    .pipe(z.date('Write it as 2027-01-21T19:05'))
+    .optional(),
+
+  /** How many days of sample diary to open instead of the real one. */
+  sample: z
+    .string()
+    .transform((text) => (text === '' ? USUAL_SAMPLE_DAYS : Number(text)))
+    .pipe(z.int('Give a number of days').min(1).max(4000))
+    .optional(),
+});
+
+export type Options = z.infer<typeof optionsSchema>;
+
+/** Reads the options from the page's query string. */
+export function parseOptions(search: string): Options {
+  const parsed = optionsSchema.safeParse(Object.fromEntries(new URLSearchParams(search)));
+  if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
+
+  return parsed.data;
+}

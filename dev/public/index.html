@@ -1,0 +1,50 @@
+<!doctype html>
+<html lang="ja">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Calorie Calendar Diary</title>
+    <style>
+      :root {
+        color-scheme: light dark;
+      }
+      body {
+        height: 100dvh;
+        margin: 0;
+        display: flex;
+        align-items: center;
+        justify-content: center;
+        overflow: hidden;
+        background: light-dark(#e9e2df, #121012);
+        font-family: sans-serif;
+      }
+      #root {
+        width: 100%;
+        height: 100%;
+        display: flex;
+        overflow: hidden;
+      }
+      #root > p {
+        margin: auto;
+        padding: 32px;
+        text-align: center;
+        white-space: pre-line;
+        line-height: 1.6;
+      }
+
+      /* In a window wider than a phone, show the app at a phone's size. */
+      @media (min-width: 501px) {
+        #root {
+          width: 390px;
+          height: min(844px, 100dvh - 24px);
+          border-radius: 28px;
+          box-shadow: 0 8px 32px #0002;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <main id="root"></main>
+  </body>
+</html>

@@ -1,0 +1,45 @@
+import type { Localized } from '../../src/domain/language';
+import type { Meal } from '../../src/domain/period';
+import type { Swatch } from '../../src/domain/swatches';
+
+export const GROUPS = {
+  out: { name: { ja: '外食', en: 'Eating out' }, color: 'sky' },
+  sweets: { name: { ja: 'おやつ', en: 'Sweets' }, color: 'yellow' },
+} satisfies Record<string, { name: Localized; color: Swatch }>;
+
+export interface Menu {
+  /** Each is searched for, and the first result is eaten. */
+  dishes: readonly string[];
+  group?: keyof typeof GROUPS;
+}
+
+/** The lists differ in length, so that going round them gives a long run of different days. */
+export const MENUS: Record<Meal, readonly Menu[]> = {
+  breakfast: [
+    { dishes: ['ごはん', '納豆', 'みそ汁'] },
+    { dishes: ['食パン', 'ゆで卵', 'ヨーグルト', 'コーヒー'] },
+    { dishes: ['バナナ', 'ヨーグルト', '牛乳'] },
+  ],
+  lunch: [
+    { dishes: ['おにぎり', 'サラダ', '緑茶'] },
+    { dishes: ['親子丼', 'みそ汁', '緑茶'], group: 'out' },
+    { dishes: ['ざるそば', '枝豆'] },
+    { dishes: ['サンドイッチ', 'トマト', '紅茶'] },
+    { dishes: ['きつねうどん', 'みかん'] },
+  ],
+  snack: [
+    { dishes: ['みかん', '緑茶'] },
+    { dishes: ['プリン', '紅茶'], group: 'sweets' },
+    { dishes: ['コーヒー'] },
+    { dishes: ['どら焼き', '緑茶'], group: 'sweets' },
+  ],
+  dinner: [
+    { dishes: ['ごはん', '焼き鮭', 'ほうれん草', 'みそ汁'] },
+    { dishes: ['カレーライス', 'サラダ', '麦茶'] },
+    { dishes: ['ごはん', '冷奴', '刺身', 'みそ汁'] },
+    { dishes: ['ごはん', '肉じゃが', 'トマト', '麦茶'] },
+    { dishes: ['ラーメン', '餃子', 'ビール'], group: 'out' },
+    { dishes: ['ごはん', '野菜炒め', 'みそ汁', '麦茶'] },
+    { dishes: ['ごはん', '卵焼き', 'ブロッコリー', 'みそ汁'] },
+  ],
+};

@@ -1,0 +1,29 @@
+import wasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
+import { wrap } from 'comlink';
+import { urlOf } from '../asset-url';
+import type { Mount } from './worker';
+
+/** A reloaded page's predecessor may take a moment to let go of the files. */
+const HANDOVER_MS = 1500;
+
+const OTHER_TAB = `The diary is open in another tab. Close that one and reload.
+日記は別のタブで開かれています。そのタブを閉じてから再読み込みしてください。`;
+
+/** The files can be held by one tab at a time. This one keeps the lock for as long as it lives. */
+const claimFiles = () =>
+  new Promise((resolve, reject) => {
+    navigator.locks
+      .request('sqlite-files', { signal: AbortSignal.timeout(HANDOVER_MS) }, (lock) => {
+        resolve(lock);
+        return new Promise(() => undefined);
+      })
+      .catch(() => reject(new Error(OTHER_TAB)));
+  });
+
+/** SQLite files in the browser's private file system, which only a worker can hold open. */
+export async function mountBrowserFiles() {
+  await claimFiles();
+
+  const mount = wrap<Mount>(new Worker(new URL('./worker', window.location.href)));
+  return mount(urlOf(wasm));
+}

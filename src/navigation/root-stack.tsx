@@ -1,0 +1,65 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { BodyEntryScreen } from '../features/body/body-entry-screen';
+import { DayScreen } from '../features/day/day-screen';
+import { ActivitiesScreen } from '../features/exercise/activities-screen';
+import { ActivityScreen } from '../features/exercise/activity-screen';
+import { AddExerciseScreen } from '../features/exercise/add-exercise-screen';
+import { EditExerciseScreen } from '../features/exercise/edit-exercise-screen';
+import { AddFoodScreen } from '../features/food/add-food-screen';
+import { CustomFoodScreen } from '../features/food/custom-food-screen';
+import { EditFoodScreen } from '../features/food/edit-food-screen';
+import { OnboardingScreen } from '../features/profile/onboarding-screen';
+import { ProfileScreen } from '../features/profile/profile-screen';
+import { SourcesScreen } from '../features/settings/sources-screen';
+import { ColorGroupScreen } from '../features/sorting/color-group-screen';
+import { ColorGroupsScreen } from '../features/sorting/color-groups-screen';
+import { PeriodScreen } from '../features/sorting/period-screen';
+import { PeriodsScreen } from '../features/sorting/periods-screen';
+import type { RootStackParams } from '../routes';
+import { OverlayHost } from '../ui/overlay/overlay-host';
+import { useTheme } from '../ui/theme/theme-context';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
+  const { isDark, colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
+  };
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
+      >
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Day" component={DayScreen} />
+            <Stack.Screen name="AddFood" component={AddFoodScreen} />
+            <Stack.Screen name="EditFood" component={EditFoodScreen} />
+            <Stack.Screen name="CustomFood" component={CustomFoodScreen} />
+            <Stack.Screen name="AddExercise" component={AddExerciseScreen} />
+            <Stack.Screen name="EditExercise" component={EditExerciseScreen} />
+            <Stack.Screen name="BodyEntry" component={BodyEntryScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Periods" component={PeriodsScreen} />
+            <Stack.Screen name="Period" component={PeriodScreen} />
+            <Stack.Screen name="ColorGroups" component={ColorGroupsScreen} />
+            <Stack.Screen name="ColorGroup" component={ColorGroupScreen} />
+            <Stack.Screen name="Activities" component={ActivitiesScreen} />
+            <Stack.Screen name="Activity" component={ActivityScreen} />
+            <Stack.Screen name="Sources" component={SourcesScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CalendarScreen } from '../features/calendar/calendar-screen';
+import { LogScreen } from '../features/day/log-screen';
+import { SettingsScreen } from '../features/settings/settings-screen';
+import { useMessages } from '../i18n/language-context';
+import type { TabParams } from '../routes';
+import { Icon, type IconName } from '../ui/icon';
+import { Text } from '../ui/text';
+import { makeStyles } from '../ui/theme/theme-context';
+import { radius } from '../ui/theme/tokens';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const BAR_HEIGHT = 60;
+
+function TabIcon({ icon, focused }: { icon: IconName; focused: boolean }) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.pill, focused && styles.focusedPill]}>
+      <Icon name={icon} size={22} color={focused ? 'accentText' : 'muted'} />
+    </View>
+  );
+}
+
+const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+  title,
+  tabBarIcon: ({ focused }) => <TabIcon icon={icon} focused={focused} />,
+  tabBarLabel: ({ focused }) => (
+    <Text
+      variant="micro"
+      bold={focused}
+      color={focused ? 'accentText' : 'muted'}
+      maxFontSizeMultiplier={1.2}
+    >
+      {title}
+    </Text>
+  ),
+});
+
+export function Tabs() {
+  const t = useMessages();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarIconStyle: styles.iconSlot,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      }}
+    >
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={tabOptions(t.common.tabs.calendar, 'calendar')}
+      />
+      <Tab.Screen
+        name="Log"
+        component={LogScreen}
+        options={tabOptions(t.common.tabs.log, 'food')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tabOptions(t.common.tabs.settings, 'settings')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { borderTopWidth: 0, elevation: 0 },
+  iconSlot: { width: 58, height: 33 },
+  pill: {
+    width: 58,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  focusedPill: { backgroundColor: colors.accentSoft },
+}));

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { resolveLanguage, type LanguageChoice } from './domain/language';
+import { LanguageContext } from './i18n/language-context';
+import { RootStack } from './navigation/root-stack';
+import { usePrepareCatalogue } from './state/catalogue';
+import { DiaryContext, useOpenedDiary } from './state/diary';
+import { useServices } from './state/services-context';
+import { SetupContext, useSetupQuery } from './state/setup';
+import { Loaded } from './ui/loaded';
+import { useFontsSettled } from './ui/theme/fonts';
+import { ToastHost } from './ui/toast';
+
+function InLanguage({ choice, children }: { choice: LanguageChoice; children: ReactNode }) {
+  const { deviceLanguages } = useServices();
+
+  return (
+    <LanguageContext value={resolveLanguage(choice, deviceLanguages())}>{children}</LanguageContext>
+  );
+}
+
+function OpenDiary() {
+  const setupQuery = useSetupQuery();
+  usePrepareCatalogue();
+
+  return (
+    <Loaded query={setupQuery} failure="notOpened">
+      {(setup) => (
+        <SetupContext value={setup}>
+          <InLanguage choice={setup.settings.language}>
+            <RootStack isOnboarded={setup.dieter !== null} />
+            <ToastHost />
+          </InLanguage>
+        </SetupContext>
+      )}
+    </Loaded>
+  );
+}
+
+/** Opens the diary and reads its setup. Until then, a failure is told in the device's language. */
+export function StartUp() {
+  const diaryQuery = useOpenedDiary();
+  const areFontsSettled = useFontsSettled();
+  if (!areFontsSettled) return null;
+
+  return (
+    <InLanguage choice="device">
+      <Loaded query={diaryQuery} failure="notOpened">
+        {(diary) => (
+          <DiaryContext value={diary}>
+            <OpenDiary />
+          </DiaryContext>
+        )}
+      </Loaded>
+    </InLanguage>
+  );
+}
