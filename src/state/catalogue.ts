@@ -13,7 +13,7 @@ function useCatalogueQuery() {
 }
 
 /** Starts the first copy early. The diary neither waits for it nor depends on it. */
-export const usePrepareCatalogue = () => usePrequery(useCatalogueQuery());
+export const usePrepareCatalogue = () => usePrefetchQuery(useCatalogueQuery());
 
 /** Gives a way to await the catalogue, which tries again if it could not be opened before. */
 export function useGetCatalogue() {
