@@ -6,6 +6,8 @@ export type Phrase = readonly string[];
 
 /** No name is this long, and a pasted page must not hold up the keyboard. */
 const MAX_QUERY_LENGTH = 80;
+
+/** The ways to divide a text multiply with its length, and each costs look-ups in the index. */
 const MAX_SPLIT_LENGTH = 24;
 const MAX_PHRASES = 40;
 
@@ -52,10 +54,12 @@ export function* interpret(query: string): Generator<Phrase[]> {
   const readings = typed.flatMap(readAloud).filter((reading) => isTelling(reading.join('')));
   yield distinct([...typed, ...readings]);
 
+  // バナナ1本 and お豆腐 say more than the food's name.
   const bare = converted.replace(TRAILING_AMOUNT, '');
   const trimmed = [bare, withoutHonorific(bare)].map(foldWords);
   yield distinct([...trimmed, ...trimmed.flatMap(readAloud)]);
 
+  // ラーメン味噌 has the words of 味噌ラーメン, but no space to tell them apart.
   if (bare.length > MAX_SPLIT_LENGTH) return;
   const inTwo = distinct(withOneMoreSpace(foldWords(bare)));
   yield distinct([...inTwo, ...inTwo.flatMap(readAloud)]);
