@@ -10,10 +10,12 @@ import type { Food } from '../src/domain/food';
 import { LANGUAGES, type Language } from '../src/domain/language';
 
 function parseLine(line: string): { language: Language; query: string } {
-  const language = LANGUAGES.find((each) => line.trimStart().startsWith(`${each}\t`));
-  if (!language) return { language: 'ja', query: line };
+  const [tag = '', ...rest] = line.split('\t');
+  if (rest.length === 0) return { language: 'ja', query: line };
 
-  return { language, query: line.slice(line.indexOf('\t') + 1) };
+  const language = LANGUAGES.find((each) => each === tag.trim().toLowerCase());
+  if (!language) throw new Error(`Expected ja or en before the tab in the line "${line}"`);
+  return { language, query: rest.join(' ') };
 }
 
 function asListed({ name, brand, portions: [usual] }: Food) {
@@ -32,4 +34,7 @@ async function main(): Promise<void> {
   }
 }
 
-void main();
+main().catch((error: unknown) => {
+  console.error(String(error));
+  process.exitCode = 1;
+});
