@@ -64,6 +64,16 @@ rice-porridge:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 200, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 250 }
 
+sticky-rice:
+  ja: もち米ごはん
+  reading: もちごめごはん
+  en: Sticky rice
+  also: [白おこわ, おこわ]
+  mext: '01154'
+  per100g: { kcal: 188, proteinG: 3.5, fatG: 0.5, carbG: 43.9, saltG: 0 }
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+
 sekihan:
   ja: 赤飯
   reading: せきはん

@@ -637,6 +637,16 @@ red-bean-paste:
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 20, usual: true }
 
+ohagi:
+  ja: おはぎ
+  en: Ohagi
+  also: [ぼたもち, ぼた餅]
+  recipe:
+    ingredientsG: { sticky-rice: 45, red-bean-paste: 50 }
+    cookedG: 95
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 95, usual: true }
+
 zenzai:
   ja: ぜんざい
   en: Sweet red bean soup with mochi
