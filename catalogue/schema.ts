@@ -2,8 +2,6 @@ import { WHOLE_NAME_MARK } from '../src/domain/search/full-text';
 
 /** An update replaces the catalogue whole, so the schema can change freely and has no migrations. */
 export const SCHEMA = `
-  CREATE TABLE about (edition TEXT NOT NULL) STRICT;
-
   CREATE TABLE foods (
     standing INTEGER PRIMARY KEY, -- likeliest first, so that a search can stop early
     id TEXT NOT NULL UNIQUE,

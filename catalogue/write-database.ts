@@ -46,6 +46,15 @@ function insert(db: Database, table: string, rows: readonly Row[]): void {
   statement.finalize();
 }
 
+/**
+ * A table made after VACUUM gets the last page, and SQLite fills a page from its end. So the edition
+ * is the last bytes of the file, and a copy that was cut off anywhere cannot show it.
+ */
+function seal(db: Database, edition: string): void {
+  db.exec('CREATE TABLE about (edition TEXT NOT NULL) STRICT');
+  insert(db, 'about', [{ edition }]);
+}
+
 /** The bytes of a SQLite file that holds the foods, by tier and then in the order given. */
 export function writeDatabase(
   sqlite3: Sqlite3Static,
@@ -54,7 +63,6 @@ export function writeDatabase(
 ): Uint8Array {
   const rows = foods.toSorted((a, b) => a.tier - b.tier).map(rowsOf);
   const tables = {
-    about: [{ edition }],
     foods: rows.map((row) => row.food),
     portions: rows.flatMap((row) => row.portions),
     food_index: rows.map((row) => row.index),
@@ -67,6 +75,7 @@ export function writeDatabase(
       for (const [table, tableRows] of Object.entries(tables)) insert(db, table, tableRows);
     });
     db.exec(`INSERT INTO food_index (food_index) VALUES ('optimize'); VACUUM`);
+    seal(db, edition);
     return sqlite3.capi.sqlite3_js_db_export(db);
   } finally {
     db.close();

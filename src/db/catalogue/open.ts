@@ -3,8 +3,8 @@ import type { CatalogueFile } from '../../services';
 import { createDatabase, type Database } from '../database';
 
 /**
- * Opens the working copy if it is whole and current. SQLite refuses to read a file that is shorter
- * than its header says, so a copy that was cut off fails here like a missing or an old one.
+ * Opens the working copy if it is whole and current. The edition is stored at the very end of the
+ * file, so a copy that was cut off fails here like a missing or an old one.
  */
 async function openCurrent(file: CatalogueFile): Promise<Database> {
   const catalogue = createDatabase(await file.open());
