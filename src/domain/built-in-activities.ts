@@ -33,7 +33,7 @@ export interface BuiltInActivity {
 type Row = readonly [code: string, met: number, ja: string, en: string, keywords: string];
 
 const walking: readonly Row[] = [
-  ['17190', 3.8, 'ウォーキング', 'Walking', '歩く あるく 徒歩 とほ 散歩 さんぽ 歩行 ほこう'],
+  ['17190', 3.8, 'ウォーキング', 'Walking', '歩く あるく 徒歩 とほ 歩行 ほこう'],
   ['17160', 3.5, '散歩', 'Leisurely walk', 'さんぽ 散策 さんさく 歩く あるく stroll walking'],
   ['17270', 4.0, '徒歩通勤・通学', 'Walking to work or school', 'とほ つうきん つうがく commute'],
   ['17200', 4.8, '早歩き（6km/h）', 'Brisk walking (6 km/h)', 'はやあるき 速歩 ウォーキング fast'],
