@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { addMonths, DIARY_RANGE, isMonthWithin, monthOf, type MonthKey } from '../../domain/dates';
+import { isBlank } from '../../domain/day';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../state/clock';
 import { useMonth } from '../../state/days';
@@ -54,7 +55,7 @@ export function CalendarScreen() {
   return (
     <Screen header={header}>
       <ScrollBody>
-        <TodayCard today={today} />
+        <TodayCard today={today} isMonthBlank={monthQuery.data?.logs.every(isBlank) ?? false} />
         <GoalReviewCard today={today} />
         <Swipeable onSwipe={step}>
           <Loaded query={monthQuery}>{(page) => <MonthPage {...page} today={today} />}</Loaded>

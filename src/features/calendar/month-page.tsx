@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { dayOfMonth, type DateKey, type MonthKey } from '../../domain/dates';
-import { isBlank, summarizeDay, type DayLog } from '../../domain/day';
+import { summarizeDay, type DayLog } from '../../domain/day';
 import { summarizeRange } from '../../domain/range-summary';
 import { useDieter } from '../../state/setup';
 import { MonthGrid } from '../../ui/month-grid';
 import { space } from '../../ui/theme/tokens';
 import { DayCell } from './day-cell';
-import { EmptyMonthHint, MonthSummary } from './month-summary';
+import { MonthSummary } from './month-summary';
 
 interface MonthPageProps {
   month: MonthKey;
@@ -33,7 +33,7 @@ export function MonthPage({ month, logs, today }: MonthPageProps) {
       <View style={styles.grid}>
         <MonthGrid month={month} renderDay={renderDay} />
       </View>
-      {logs.every(isBlank) ? <EmptyMonthHint /> : <MonthSummary {...summarizeRange(days, today)} />}
+      <MonthSummary {...summarizeRange(days, today)} />
     </>
   );
 }

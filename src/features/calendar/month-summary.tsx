@@ -5,7 +5,6 @@ import { useMessages } from '../../i18n/language-context';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Stat } from '../../ui/stat';
-import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 
 export function MonthSummary(summary: RangeSummary) {
@@ -38,19 +37,6 @@ export function MonthSummary(summary: RangeSummary) {
   );
 }
 
-/** Stands in the summary's place while the month is blank. */
-export function EmptyMonthHint() {
-  const t = useMessages();
-
-  return (
-    <Card style={styles.card}>
-      <Text variant="label" color="accentText" bold centered>
-        {t.calendar.hint}
-      </Text>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { minHeight: 60, justifyContent: 'center', padding: space.sm },
+  card: { padding: space.sm },
 });

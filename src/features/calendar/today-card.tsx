@@ -16,7 +16,7 @@ import { space } from '../../ui/theme/tokens';
 
 const SHORTEST_STREAK_DAYS = 2;
 
-export function TodayCard({ today }: { today: DateKey }) {
+export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlank: boolean }) {
   const t = useMessages();
   const navigation = useNavigation();
   const { goals } = useDieter();
@@ -24,16 +24,19 @@ export function TodayCard({ today }: { today: DateKey }) {
   const { data: streakDays = 0 } = useStreakDays(today);
 
   const day = log && summarizeDay(log, goals);
-  // The character is glad of the habit. How much was eaten never changes its mood.
-  const isOnStreak = streakDays >= SHORTEST_STREAK_DAYS;
+  // The character praises the habit, and never how little was eaten.
+  const greeting =
+    streakDays >= SHORTEST_STREAK_DAYS
+      ? t.calendar.streak(formatNumber(streakDays))
+      : t.calendar.welcome;
 
   return (
     <Card style={styles.card}>
       <Row gap="sm">
         <Character mood="happy" size={60} />
         <Column grow>
-          <Text variant="caption" color="muted">
-            {isOnStreak ? t.calendar.streak(formatNumber(streakDays)) : t.calendar.welcome}
+          <Text variant="caption" color={isMonthBlank ? 'accentText' : 'muted'} bold={isMonthBlank}>
+            {isMonthBlank ? t.calendar.hint : greeting}
           </Text>
           <Row wrap align="baseline" style={styles.balance}>
             <Text variant="label">{day?.isOver ? t.calendar.overToday : t.calendar.leftToday}</Text>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { Activity } from '../../domain/activity';
 import { ACTIVITY_CATEGORIES } from '../../domain/built-in-activities';
-import { searchActivities } from '../../domain/search-activities';
+import { searchActivities } from '../../domain/search/activities';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card-list';

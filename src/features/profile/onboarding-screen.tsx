@@ -10,7 +10,6 @@ import { ActivityCard } from './activity-card';
 import { GoalCard } from './goal-card';
 import { StepHeader } from './step-header';
 import { TargetPreview } from './target-preview';
-import { TooFastNotice } from './too-fast-notice';
 import { useProfileForm } from './use-profile-form';
 import { Welcome } from './welcome';
 
@@ -65,7 +64,6 @@ export function OnboardingScreen() {
         </Text>
         <Speech mood={step.mood} text={prompt} />
         <step.Fields form={form} />
-        {isLast && <TooFastNotice form={form} />}
       </ScrollBody>
     </Screen>
   );

@@ -9,7 +9,6 @@ import { AboutYouCard } from './about-you-card';
 import { ActivityCard } from './activity-card';
 import { GoalCard } from './goal-card';
 import { TargetPreview } from './target-preview';
-import { TooFastNotice } from './too-fast-notice';
 import { useProfileForm } from './use-profile-form';
 
 export function ProfileScreen() {
@@ -26,7 +25,6 @@ export function ProfileScreen() {
     >
       <SectionTitle>{t.goal.title}</SectionTitle>
       <GoalCard form={form} />
-      <TooFastNotice form={form} />
       <SectionTitle>{t.profile.steps.aboutYou.title}</SectionTitle>
       <AboutYouCard form={form} />
       <SectionTitle>{t.profile.steps.activity.title}</SectionTitle>

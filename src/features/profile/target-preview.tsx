@@ -1,19 +1,23 @@
-import { StyleSheet } from 'react-native';
+import { earliestSafeDate } from '../../domain/goal-plan';
 import { weeklyLossKg } from '../../domain/target';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Figure } from '../../ui/figure';
+import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme/theme-context';
 import { space } from '../../ui/theme/tokens';
 import type { ProfileForm } from './use-profile-form';
 
 function captionOf(output: ProfileForm['output'], currentKcal: number | undefined, t: Messages) {
   if (!output) return t.goal.targetPending;
 
-  const { dailyTargetKcal, startDate, targetDate } = output.goal;
+  const { dailyTargetKcal, startDate, targetDate, warning } = output.goal;
+  if (warning === 'tooFast') return t.goal.floored;
   if (currentKcal !== undefined && currentKcal !== dailyTargetKcal) {
     return t.goal.targetNow(formatNumber(currentKcal));
   }
@@ -29,11 +33,33 @@ interface TargetPreviewProps {
 }
 
 /** The target that saving would set, following every keystroke. */
-export function TargetPreview({ form: { output }, currentKcal }: TargetPreviewProps) {
+export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
   const t = useMessages();
+  const styles = useStyles();
+
+  const { output } = form;
+  const isTooFast = output?.goal.warning === 'tooFast';
+  const safeDate = isTooFast
+    ? earliestSafeDate(output.profile, output.goal.targetWeightKg, output.goal.startDate)
+    : null;
 
   return (
-    <Card role="group" aria-label={t.goal.dailyTarget} aria-live="polite" style={styles.card}>
+    <Card
+      role="group"
+      aria-label={t.goal.dailyTarget}
+      aria-live="polite"
+      style={[styles.card, isTooFast && styles.warning]}
+    >
+      {isTooFast && (
+        <Row gap="xs">
+          <Icon name="warning" size={16} color="overText" />
+          <Column grow>
+            <Text bold color="overText">
+              {t.goal.tooFast}
+            </Text>
+          </Column>
+        </Row>
+      )}
       <Row gap="sm">
         <Column grow>
           <Text bold>{t.goal.dailyTarget}</Text>
@@ -43,13 +69,23 @@ export function TargetPreview({ form: { output }, currentKcal }: TargetPreviewPr
         </Column>
         <Figure
           variant="hero"
-          color={output?.goal.warning ? 'overText' : 'accentText'}
+          color={isTooFast ? 'overText' : 'accentText'}
           value={output && formatNumber(output.goal.dailyTargetKcal)}
           unit="kcal"
         />
       </Row>
+      {safeDate !== null && (
+        <Button
+          emphasis="raised"
+          label={t.goal.useDate(t.dates.dayWithYear(safeDate))}
+          onPress={() => form.change({ targetDate: safeDate })}
+        />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });
+const useStyles = makeStyles(({ colors }) => ({
+  card: { gap: space.xs, paddingVertical: space.sm },
+  warning: { paddingVertical: space.md, backgroundColor: colors.overSoft },
+}));

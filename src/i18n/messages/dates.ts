@@ -12,7 +12,7 @@ export const dates = defineMessages({
     day: english('EEE, MMM d'),
     dayWithYear: english('MMM d, y'),
     spokenDay: english('EEEE, MMMM d, y'),
-    month: english('MMMM y'),
+    month: english('MMM y'),
     monthAlone: english('MMM'),
     year: (year: number) => `${year}`,
     weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],

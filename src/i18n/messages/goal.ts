@@ -7,15 +7,14 @@ export const goal = defineMessages({
     minorsMaintain: 'Under 18 your body is still growing, so the goal is to keep your weight.',
     targetWeight: 'Goal weight',
     targetDate: 'Goal date',
-    inDays: (days: number) => `In ${days} ${days === 1 ? 'day' : 'days'}`,
+    inDays: (days: number) => `${days} ${days === 1 ? 'day' : 'days'}`,
     dailyTarget: 'Daily target',
     targetPending: 'Appears once everything is filled in',
     targetNow: (kcal: string) => `Until now: ${kcal} kcal`,
     pace: (kg: string) => `About ${kg} kg a week`,
     steady: 'To stay as you are',
     tooFast: 'Goal too fast',
-    tooFastBody: (kcal: string) =>
-      `To keep you well, the target never goes under ${kcal} kcal, so this goal will take longer.`,
+    floored: 'Held at the lowest safe figure',
     useDate: (date: string) => `Aim for ${date}`,
     aboveCurrentWeight: 'Enter your current weight or less',
     underweight: (kg: string) =>
@@ -39,8 +38,7 @@ export const goal = defineMessages({
     pace: (kg) => `1週間に約 ${kg} kg のペース`,
     steady: 'いまの体重を保つ目安',
     tooFast: '目標のペースが速すぎます',
-    tooFastBody: (kcal) =>
-      `健康のため、1日の目標は ${kcal} kcal より下げません。達成にはもう少し時間がかかります。`,
+    floored: '健康のため、これより下げません',
     useDate: (date) => `${date}を目標日にする`,
     aboveCurrentWeight: 'いまの体重以下で入力してください',
     underweight: (kg) => `BMI 18.5 を下回ります。この身長で目標にできるのは ${kg} kg 以上です。`,

@@ -1,13 +1,19 @@
 import { useEffect } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { makeStyles } from '../theme/theme-context';
+import { hideToast } from '../toast';
 import { useAndroidBack } from '../use-android-back';
 
 /** Dims the screen. A tap on it, or Android's back button, dismisses what lies over it. */
 export function Backdrop({ onDismiss }: { onDismiss: () => void }) {
   const styles = useStyles();
 
-  useEffect(() => Keyboard.dismiss(), []);
+  // Both would lie across the controls that have just appeared.
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
+
   useAndroidBack(onDismiss);
 
   return <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />;

@@ -1,5 +1,5 @@
 import { MotiView } from 'moti';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../../i18n/language-context';
@@ -8,7 +8,6 @@ import { Column, Row } from '../layout';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space, spring } from '../theme/tokens';
 import { TitleBlock } from '../title-block';
-import { hideToast } from '../toast';
 import { Backdrop } from './backdrop';
 import { Overlay } from './overlay-host';
 
@@ -24,9 +23,6 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const t = useMessages();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-
-  // A toast would lie across the sheet's controls.
-  useEffect(hideToast, []);
 
   return (
     <Overlay>

@@ -77,7 +77,9 @@ export function DatePicker({ title, value, near, range, onPick, onClose }: DateP
                 onStep={(direction) => setMonth(addMonths(month, direction))}
                 onTitlePress={() => setIsChoosingMonth(true)}
               />
-              <MonthGrid month={month} renderDay={renderDay} />
+              <View style={styles.grid}>
+                <MonthGrid month={month} renderDay={renderDay} />
+              </View>
             </>
           )}
         </View>
@@ -89,6 +91,8 @@ export function DatePicker({ title, value, near, range, onPick, onClose }: DateP
 const useStyles = makeStyles(({ colors }) => ({
   // As tall as a six-week month, so that the arrows stay under the thumb from page to page.
   pages: { minHeight: 340, gap: 6 },
+  // Reaches into the sheet's margin, which keeps a day 44 pt wide on a 320 pt phone.
+  grid: { marginHorizontal: -10 },
   day: {
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
