@@ -36,6 +36,7 @@ module.exports = {
       ...shared,
       displayName: 'core',
       testMatch: ['<rootDir>/test/{catalogue,db,domain,ui}/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/seed.js'],
     },
     phone('ios'),
     phone('android'),

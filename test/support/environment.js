@@ -7,6 +7,8 @@ module.exports = class extends ReactNativeEnvironment {
 
     const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
     this.global.sqlite3 = await loadSqlite();
+    // It logs each error as well as throwing it, and tests cause many on purpose.
+    this.global.sqlite3.config.warn = () => undefined;
 
     this.global.setTimeZone = (zone) => {
       process.env.TZ = zone;

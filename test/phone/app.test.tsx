@@ -1,0 +1,100 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { device } from '../support/op-sqlite';
+import { find, findText, launch, onboard, tap, type } from './phone';
+
+test('a new user logs a day, and finds it on the calendar after a restart', async () => {
+  launch();
+  await onboard();
+  await tap(/January 7,/);
+
+  await tap('Add food');
+  await type('Search foods', 'ゴハン');
+  await tap(/^Rice, /);
+  await tap('Save');
+
+  await tap('Add exercise');
+  await tap(/^Walking to work/);
+  await tap('Save');
+
+  await tap('Log weight');
+  await type('Weight', '59,5');
+  await tap('Save');
+  await findText('Weight saved');
+
+  screen.unmount();
+  launch();
+
+  expect(
+    await find('button', /January 7, .*234 of 1,420 kcal, within target, 59.5 kg/),
+  ).toBeOnTheScreen();
+  expect(await findText('1,312 kcal')).toBeOnTheScreen();
+});
+
+test.each([
+  [[/^Profile and Goal/], 'Daily target'],
+  [['Periods', /^Breakfast/, /^Starts/], 'Minute'],
+  [['Colour Groups', 'New group'], 'Colour'],
+  [['Exercise List', 'New activity'], 'Intensity'],
+  [['Sources'], /Compendium/],
+])('Settings opens %p', async (path, text) => {
+  launch();
+  await onboard();
+  await tap(/^Settings/);
+
+  for (const name of path) await tap(name);
+
+  expect(await findText(text)).toBeOnTheScreen();
+});
+
+test('a failed save keeps the form and says why, and works once there is room', async () => {
+  launch();
+  await onboard();
+  await tap('Add food');
+  await tap(/^Rice, /);
+  await type('Quantity', '1.5');
+
+  device.isFull = true;
+  await tap('Save');
+  expect(await findText(/^Not saved. The phone’s storage is full/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('1.5')).toBeOnTheScreen();
+
+  device.isFull = false;
+  await tap('Save');
+  expect(await find('button', /^Rice, .*351 kcal/)).toBeOnTheScreen();
+});
+
+test('a diary from a newer release is refused with the reason', async () => {
+  device.file('diary.db').exec('PRAGMA user_version = 999');
+  launch();
+
+  expect(await findText(/written by a newer version/)).toBeOnTheScreen();
+});
+
+test('a catalogue that could not be copied at launch is copied when it is needed', async () => {
+  device.isFull = true;
+  launch();
+  await find('button', 'Get started');
+  device.isFull = false;
+
+  await onboard();
+  await tap('Add food');
+
+  expect(await find('button', /^Rice, /)).toBeOnTheScreen();
+});
+
+test('the Log tab moves on when the app returns on a later day', async () => {
+  launch();
+  await onboard();
+  await tap(/^Log/);
+  await findText('Thu, Jan 7');
+
+  jest.setSystemTime(new Date('2027-01-09T07:00+09:00'));
+  act(() => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) {
+      if (event === 'change') listener('active');
+    }
+  });
+
+  expect(await find('button', 'Sat, Jan 9, Today')).toBeOnTheScreen();
+});

@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { addDays } from '../../src/domain/dates';
+import { planGoal } from '../../src/domain/goal-plan';
+import { ACTIVITY_LEVELS, SEXES } from '../../src/domain/profile';
+
+export const TODAY = '2027-01-07';
+
+/** Thirty years old on `TODAY`. */
+export const PROFILE = {
+  sex: 'female',
+  birthDate: '1996-04-01',
+  heightCm: 160,
+  weightKg: 60,
+  activity: 'light',
+};
+
+export const lossOf = (targetWeightKg, days) => ({
+  targetWeightKg,
+  targetDate: addDays(TODAY, days),
+});
+
+/** 1,420 kcal a day. */
+export const GOAL = planGoal(PROFILE, lossOf(55, 100), null, TODAY).goal;
+
+export const portionOf = (kcal, rest = {}) => ({
+  label: '1 serving',
+  grams: null,
+  kcal,
+  proteinG: null,
+  fatG: null,
+  carbG: null,
+  saltG: null,
+  ...rest,
+});
+
+export const foodEntryOf = (kcal, rest = {}) => ({
+  date: TODAY,
+  timeMin: 720,
+  periodId: null,
+  groupId: null,
+  foodId: null,
+  name: 'Stew',
+  brand: null,
+  portion: portionOf(kcal),
+  unit: 'portion',
+  quantity: 1,
+  ...rest,
+});
+
+export const exerciseOf = (rest = {}) => ({
+  date: TODAY,
+  activityId: null,
+  name: 'Walk',
+  met: 4,
+  minutes: 30,
+  ...rest,
+});
+
+export const tenths = (min, max) =>
+  fc.integer({ min: min * 10, max: max * 10 }).map((value) => value / 10);
+
+export const anyDate = fc.integer({ min: -9000, max: 8000 }).map((days) => addDays(TODAY, days));
+
+export const anyAdult = fc.record({
+  sex: fc.constantFrom(...SEXES),
+  birthDate: fc.integer({ min: 7000, max: 33000 }).map((days) => addDays(TODAY, -days)),
+  heightCm: tenths(140, 200),
+  weightKg: tenths(35, 160),
+  activity: fc.constantFrom(...ACTIVITY_LEVELS),
+});

@@ -1,0 +1,34 @@
+import { wasmConnection } from '../../dev/sqlite/wasm-connection';
+import { openDiary } from '../../src/db/diary/open';
+import { saveProfileAndGoal } from '../../src/db/diary/profile';
+import { GOAL, PROFILE } from './examples';
+
+let filesMade = 0;
+
+/** A file in the memory of real SQLite, which outlives its connections as one on disk does. */
+export function sqliteFile() {
+  const path = `/test-${(filesMade += 1)}.db`;
+  const open = (flags = 'c') => new sqlite3.oo1.DB(path, flags);
+
+  function using(work) {
+    const db = open();
+    try {
+      return work(db);
+    } finally {
+      db.close();
+    }
+  }
+
+  return {
+    connect: (flags?) => wasmConnection(open(flags)),
+    exec: (script) => using((db) => void db.exec(script)),
+    bytes: () => using((db) => sqlite3.capi.sqlite3_js_db_export(db)),
+    write: (bytes) => sqlite3.capi.sqlite3_js_posix_create_file(path, bytes),
+  };
+}
+
+export async function onboardedDiary() {
+  const diary = await openDiary(sqliteFile().connect());
+  await saveProfileAndGoal(diary, PROFILE, GOAL);
+  return diary;
+}
