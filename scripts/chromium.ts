@@ -13,3 +13,5 @@ export function chromiumOptions() {
 
   return { executablePath, args: ['--disable-quic'] };
 }
+
+export const PHONE = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true };

@@ -1,0 +1,50 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './support/diary';
+
+/** Each is a tab, and then the buttons that lead on from it. */
+const PATHS = [
+  ['Calendar', 'Jan 2027'],
+  ['Log', 'Add food', 'Rice'],
+  ['Log', 'Add food', 'Custom food'],
+  ['Log', 'Rice', 'Time'],
+  ['Log', 'Add exercise', 'Walking'],
+  ['Log', 'Log weight', 'Date'],
+  ['Log', 'Delete this day'],
+  ['Settings', 'Profile and Goal'],
+  ['Settings', 'Periods', 'Lunch'],
+  ['Settings', 'Exercise List'],
+];
+
+async function seriousFaults(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+const smallTargets = (app) =>
+  app
+    .button(/./)
+    .or(app.find('radio', /./))
+    .evaluateAll((controls) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map((control) => control.ariaLabel),
+    );
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+for (const [tab, ...buttons] of PATHS) {
+  test(`${[tab, ...buttons].join(' › ')} is accessible at 320 pt`, async ({ app }) => {
+    await app.open('2027-01-21T19:05', '&sample=21');
+    await app.tab(tab);
+
+    for (const button of [null, ...buttons]) {
+      if (button) await app.tap(button);
+
+      expect(await seriousFaults(app.page)).toEqual([]);
+      expect(await smallTargets(app)).toEqual([]);
+    }
+  });
+}

@@ -1,0 +1,27 @@
+import { expect, test } from './support/diary';
+
+test('the sample diary leaves the real one alone', async ({ app }) => {
+  await app.onboard();
+
+  await app.open('2027-01-07T08:30', '&sample');
+  await expect(app.cell('2027-01-06')).toHaveAccessibleName(/of 1,420 kcal/);
+
+  await app.open();
+  await expect(app.cell('2027-01-06')).toHaveAccessibleName(/no food logged/);
+});
+
+test('a second tab says why it cannot open the diary', async ({ app, context }) => {
+  await app.open();
+  await expect(app.button('Get started')).toBeVisible();
+
+  const secondTab = await context.newPage();
+  await secondTab.goto(app.page.url());
+
+  await expect(secondTab.getByRole('alert')).toContainText('open in another tab');
+});
+
+test('a mistyped clock says how to write it', async ({ app }) => {
+  await app.open('tomorrow');
+
+  await expect(app.text('Write it as 2027-01-21T19:05')).toBeVisible();
+});

@@ -1,0 +1,64 @@
+import { expect, test } from './support/diary';
+
+test('months turn by swipe, and one tap returns to today', async ({ app }) => {
+  await app.onboard();
+  await expect(app.cell('2027-01-11')).toHaveAccessibleName(/Coming of Age Day/);
+
+  await app.swipe(320, 80);
+  await expect(app.cell('2027-02-01')).toBeVisible();
+  await app.tap('Today');
+  await expect(app.cell('2027-01-07')).toBeVisible();
+
+  await app.swipe(80, 320);
+  await expect(app.cell('2026-12-01')).toBeVisible();
+});
+
+test('dragging with a mouse turns the month without opening a day', async ({ app }) => {
+  await app.onboard();
+
+  await app.page.mouse.move(272, 300);
+  await app.page.mouse.down();
+  await app.page.mouse.move(190, 300, { steps: 8 });
+  await app.page.mouse.up();
+
+  await expect(app.cell('2027-02-01')).toBeVisible();
+});
+
+test('an entry from 400 days ago is reached by jumping to its month', async ({ app }) => {
+  await app.startLogging({ now: '2025-12-03T12:00' });
+  await app.logRice();
+
+  await app.open('2027-01-07T08:30');
+  await app.tap('Jan 2027');
+  await app.tap('2027');
+  await app.choose('2025');
+  await app.choose('Dec');
+  await app.cell('2025-12-03').tap();
+
+  await expect(app.card('Lunch')).toContainText('Rice');
+});
+
+test('the month’s summary counts neither today, nor gaps, nor incomplete days', async ({ app }) => {
+  await app.startLogging();
+  await app.logRice();
+  await app.logWeight('59.2');
+
+  await app.tap('Previous day');
+  await app.logCustomFood('Feast', '1500');
+  await app.logWalk();
+  await app.logWeight('60');
+
+  await app.tap('Previous day');
+  await app.logCustomFood('Banquet', '2000');
+
+  await app.tap('Previous day');
+  await app.logRice();
+  await app.find('switch', 'Mark as incomplete').tap();
+
+  await app.tab('Calendar');
+  await expect(app.cell('2027-01-04')).toHaveAccessibleName(/incomplete/);
+  await expect(app.figure('Daily average')).toContainText('1,750 kcal');
+  await expect(app.figure('Within target')).toContainText('1/2 days');
+  await expect(app.figure('Weight')).toContainText('−0.8 kg');
+  await expect(app.text('4 days in a row!')).toBeVisible();
+});

@@ -1,0 +1,116 @@
+import { expect, test } from './support/diary';
+
+test.beforeEach(({ app }) => app.startLogging());
+
+test('a food is logged by another portion or in grams, within the limits', async ({ app }) => {
+  await app.pickRice();
+  await app.choose('Large serving · 200 g');
+  await app.type('Quantity', '21');
+  await app.tap('Save');
+  await expect(app.text('Enter 0.1 to 20')).toBeVisible();
+
+  await app.type('Quantity', '2');
+  await app.choose('Grams');
+  await expect(app.field('Quantity')).toHaveValue('400');
+  await app.type('Quantity', '180');
+  await app.save();
+
+  await expect(app.button('Rice')).toHaveAccessibleName('Rice, 180 g, 281 kcal');
+  await expect(app.figure('Carbs')).toContainText('66.8 g');
+});
+
+test('unknown nutrients are not counted as zero', async ({ app }) => {
+  await app.logCustomFood('Stew', '200');
+  await expect(app.figure('Protein')).toHaveText('Protein–');
+
+  await app.logRice();
+  await expect(app.figure('Protein')).toHaveText('Protein3.8+ g');
+});
+
+test('tapping Save twice makes one entry', async ({ app }) => {
+  await app.pickRice();
+  await app.button('Save').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await expect(app.card('Breakfast')).toContainText('Rice');
+
+  await app.page.reload();
+  await expect(app.cell('2027-01-07')).toHaveAccessibleName(/ 234 of/);
+});
+
+test('a tapped period wins over the clock, and a changed time sorts the entry again', async ({
+  app,
+}) => {
+  await app.logRice('Add to Dinner');
+  await expect(app.card('Dinner')).toContainText('Rice');
+
+  await app.tap('Rice');
+  await expect(app.button('Time')).toHaveText('17:00');
+  await app.pickTime('Time', '12:15');
+  await app.save();
+
+  await expect(app.card('Lunch')).toContainText('Rice');
+});
+
+test('an entry stays at 200 kcal when its custom food is edited or deleted', async ({ app }) => {
+  await app.logCustomFood('Stew', '200');
+  await app.tap('Add food');
+  await app.choose('My foods');
+  await app.tap('Edit Stew');
+  await app.type('Calories', '300');
+  await app.save();
+  await expect(app.button('Stew')).toContainText('300 kcal');
+  await app.tap('Back');
+
+  await app.tap('Stew');
+  await app.save();
+  await expect(app.button('Stew')).toContainText('200 kcal');
+
+  await app.tap('Add food');
+  await app.choose('My foods');
+  await app.tap('Edit Stew');
+  await app.tap('Delete');
+  await expect(app.text('No foods of your own yet')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.button('Stew')).toContainText('200 kcal');
+});
+
+test('the calendar and the days agree through adding, editing, moving, deleting and Undo', async ({
+  app,
+}) => {
+  await app.logRice();
+  await app.logCustomFood('Stew', '1000');
+
+  await app.tap('Stew');
+  await app.tap('More');
+  await app.pickDate('Date', '2027-01-06');
+  await app.save();
+  await expect(app.figure('Intake')).toHaveText('Intake234');
+
+  await app.tap('Rice');
+  await app.tap('Delete');
+  await expect(app.figure('Intake')).toHaveText('Intake0');
+  await app.tap('Undo');
+  await expect(app.figure('Intake')).toHaveText('Intake234');
+
+  await app.tap('Previous day');
+  await expect(app.figure('Over by')).toContainText('80');
+
+  await app.tab('Calendar');
+  await expect(app.cell('2027-01-06')).toHaveAccessibleName(/1,500 of 1,420 kcal, over target/);
+  await expect(app.cell('2027-01-07')).toHaveAccessibleName(/ 234 of 1,420 kcal, within target/);
+});
+
+test('deleting a day asks first', async ({ app }) => {
+  await app.logRice();
+  await app.logWeight('59');
+
+  await app.tap('Delete this day');
+  await app.answer('Cancel');
+  await expect(app.button('Rice')).toBeVisible();
+
+  await app.tap('Delete this day');
+  await app.answer('Delete');
+  await expect(app.text('Nothing logged yet')).toBeVisible();
+});

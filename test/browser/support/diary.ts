@@ -1,0 +1,93 @@
+import { test as base, expect } from '@playwright/test';
+import { format, parseISO } from 'date-fns';
+import { Phone } from './phone';
+
+/** The diary's everyday tasks, done through its screens. */
+class Diary extends Phone {
+  cell = (date) => this.button(format(parseISO(date), 'EEEE, MMMM d, y'));
+  card = (name) => this.find('region', name);
+
+  /** Goes through onboarding as far as the goal, as a woman of 160 cm and 60 kg. */
+  async introduce(birthDate = '1996-04-01') {
+    await this.tap('Get started');
+    await this.choose('Female');
+    await this.pickDate('Birth date', birthDate);
+    await this.type('Height', '160');
+    await this.type('Current weight', '60');
+    await this.tap('Next');
+    await this.choose('Light');
+    await this.tap('Next');
+  }
+
+  /** Ends on the calendar, with a target of 1,420 kcal unless another goal weight is given. */
+  async onboard({ now, goalKg = '55', birthDate } = {}) {
+    await this.open(now);
+    await this.introduce(birthDate);
+    await this.type('Goal weight', goalKg);
+    await this.tap('Start my diary');
+    await expect(this.find('tab', 'Calendar')).toBeVisible();
+  }
+
+  async startLogging(options?) {
+    await this.onboard(options);
+    await this.tab('Log');
+  }
+
+  async pickRice(from = 'Add food') {
+    await this.tap(from);
+    await this.search('ゴハン');
+    await this.tap('Rice');
+  }
+
+  /** One bowl: 234 kcal. */
+  async logRice(from?) {
+    await this.pickRice(from);
+    await this.save();
+  }
+
+  async logCustomFood(name, kcal, group?) {
+    await this.tap('Add food');
+    await this.tap('Custom food');
+    await this.type('Name', name);
+    await this.type('Calories', kcal);
+    await this.save();
+    if (group) await this.choose(group);
+    await this.save();
+  }
+
+  /** At 4.0 MET. */
+  async logWalk(minutes = '30') {
+    await this.tap('Add exercise');
+    await this.tap('Walking to work or school, 4.0 MET');
+    await this.type('Minutes', minutes);
+    await this.save();
+  }
+
+  async logWeight(kg) {
+    await this.tap('Log weight');
+    await this.type('Weight', kg);
+    await this.save();
+  }
+
+  async openSetting(name) {
+    await this.tab('Settings');
+    await this.tap(name);
+  }
+}
+
+/** Each test gets a fresh install in Tokyo, and fails if the page reports any error. */
+export const test = base.extend({
+  app: async ({ page, context }, use) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+
+    const app = new Diary(page, await context.newCDPSession(page));
+    await app.moveTo('Asia/Tokyo');
+    await use(app);
+
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,76 @@
+import { expect } from '@playwright/test';
+import { format, parseISO } from 'date-fns';
+
+/** A control's label is its name and then, after commas, its details. Text matches the name. */
+const named = (name) => ({
+  name: typeof name === 'string' ? new RegExp(`^${name.replace(/[()?.*+]/g, '\\$&')}(,|$)`) : name,
+});
+
+/** What a user can see and do, by role and label alone. */
+export class Phone {
+  constructor(page, devTools) {
+    this.page = page;
+    this.devTools = devTools;
+  }
+
+  /** Starts the app, or starts it again, with the clock at that local time. */
+  open = (now = '2027-01-07T08:30', more = '') =>
+    this.page.goto(`${process.env.APP_URL}?now=${now}${more}`);
+  moveTo = (timezoneId) => this.devTools.send('Emulation.setTimezoneOverride', { timezoneId });
+
+  find = (role, name) => this.page.getByRole(role, named(name));
+  button = (name) => this.find('button', name);
+  field = (name) => this.find('textbox', name);
+  figure = (name) => this.find('group', name);
+  text = (text) => this.page.getByText(text).filter({ visible: true });
+
+  tap = (name) => this.button(name).first().tap();
+  choose = (name) => this.find('radio', name).tap();
+  tab = (name) => this.find('tab', name).tap();
+  type = (name, text) => this.field(name).fill(text);
+  search = (query) => this.page.getByRole('searchbox').fill(query);
+  answer = (name) => this.page.getByRole('alertdialog').getByRole('button', { name }).tap();
+
+  /** Saves the open form and waits until it has closed. */
+  async save() {
+    const button = await this.button('Save').elementHandle();
+    await button.tap();
+    await button.waitForElementState('hidden');
+  }
+
+  async pickDate(field, date) {
+    const day = parseISO(date);
+    const picker = this.page.getByRole('dialog');
+    await this.tap(field);
+    await expect(picker).toBeVisible();
+
+    if (await this.button('Previous month').isVisible()) {
+      await this.tap(/^\w{3} \d{4}$/);
+      await this.tap(/^\d{4}$/);
+    }
+    while (!(await this.find('radio', date.slice(0, 4)).isVisible())) {
+      const firstShown = await picker.getByRole('radio').first().innerText();
+      await this.tap(date < firstShown ? 'Earlier years' : 'Later years');
+    }
+    for (const pattern of ['y', 'MMM', 'EEEE, MMMM d']) await this.choose(format(day, pattern));
+  }
+
+  async pickTime(field, time) {
+    const [hour, minute] = time.split(':');
+    await this.tap(field);
+    await this.find('radiogroup', 'Hour').getByRole('radio', { name: hour }).tap();
+    await this.find('radiogroup', 'Minute').getByRole('radio', { name: minute }).tap();
+    await this.tap('Done');
+  }
+
+  async swipe(fromX, toX) {
+    const touch = (type, touchPoints) =>
+      this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+    await touch('touchStart', [{ x: fromX, y: 300 }]);
+    for (let step = 1; step <= 8; step += 1) {
+      await touch('touchMove', [{ x: fromX + ((toX - fromX) * step) / 8, y: 300 }]);
+    }
+    await touch('touchEnd', []);
+  }
+}
