@@ -3,7 +3,10 @@ import { findHits, type Candidate, type Hit, type Tier } from './rank';
 import { searchTextOf, type Wording } from './search-text';
 
 /** Makes a search, by the catalogue's rules, for a list that is short enough to need no index. */
-export function shortListSearch<Item extends object>(tier: Tier, wordingOf: (item: Item) => Wording) {
+export function shortListSearch<Item extends object>(
+  tier: Tier,
+  wordingOf: (item: Item) => Wording,
+) {
   // The same items are searched at every keystroke, and folding them costs more than matching.
   const cache = new WeakMap<Item, Candidate<Item>>();
 
