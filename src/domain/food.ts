@@ -22,3 +22,7 @@ export interface Food {
 
 /** A portion such as "100 g", from a table that gives no household measure. */
 export const isBareWeight = ({ label, grams }: Portion) => grams !== null && label === `${grams} g`;
+
+/** One portion of a food keeps its label when its figures are edited, and its figures in translation. */
+export const isSamePortion = (a: Portion, b: Portion) =>
+  a.label === b.label || (a.grams === b.grams && a.kcal === b.kcal);

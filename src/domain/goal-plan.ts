@@ -30,6 +30,7 @@ function startGoal(profile: Profile, loss: Loss | null, deficitKcal: number, tod
   const target = dailyTarget(profile, deficitKcal, today);
 
   return {
+    appliesFrom: today,
     startDate: today,
     startWeightKg: profile.weightKg,
     targetWeightKg: loss?.targetWeightKg ?? profile.weightKg,
@@ -69,7 +70,9 @@ export function planGoal(
 
   // An untouched goal is not judged again, so a correction to the profile always saves.
   if (current?.targetWeightKg === loss.targetWeightKg && current.targetDate === loss.targetDate) {
-    return { goal: startGoal(profile, loss, current.dailyDeficitKcal, today) };
+    const { startDate, startWeightKg } = current;
+    const corrected = startGoal(profile, loss, current.dailyDeficitKcal, today);
+    return { goal: { ...corrected, startDate, startWeightKg } };
   }
 
   const lossKg = profile.weightKg - loss.targetWeightKg;
@@ -85,7 +88,7 @@ export function planGoal(
 /** The first goal date that needs no floor, if there is one. */
 export function earliestSafeDate(profile: Profile, targetWeightKg: number, today: DateKey) {
   const days = fewestDaysAboveFloor(profile, profile.weightKg - targetWeightKg, today);
-  if (days > LONGEST_GOAL_DAYS) return null;
+  if (targetWeightKg >= profile.weightKg || days > LONGEST_GOAL_DAYS) return null;
 
   return addDays(today, Math.max(days, SHORTEST_GOAL_DAYS));
 }

@@ -1,8 +1,9 @@
 import { deleteColorGroup, readColorGroups, saveColorGroup } from '../db/diary/color-groups';
 import { deletePeriod, readPeriods, savePeriod } from '../db/diary/periods';
-import { readDieter, saveProfileAndGoal, type Dieter } from '../db/diary/profile';
+import { readDieter, saveProfileAndGoal } from '../db/diary/profile';
 import { readSettings, saveSettings } from '../db/diary/settings';
 import type { ColorGroup } from '../domain/color-group';
+import type { Dieter } from '../domain/dieter';
 import type { Period } from '../domain/period';
 import type { Settings } from '../domain/settings';
 import { useDiaryQuery, useWrite } from './diary';
@@ -17,12 +18,15 @@ export interface Setup {
 }
 
 export const useSetupQuery = () =>
-  useDiaryQuery(['setup'], async (diary): Promise<Setup> => ({
-    settings: await readSettings(diary),
-    dieter: await readDieter(diary),
-    periods: await readPeriods(diary),
-    groups: await readColorGroups(diary),
-  }));
+  useDiaryQuery(['setup'], async (diary): Promise<Setup> => {
+    const [settings, dieter, periods, groups] = await Promise.all([
+      readSettings(diary),
+      readDieter(diary),
+      readPeriods(diary),
+      readColorGroups(diary),
+    ]);
+    return { settings, dieter, periods, groups };
+  });
 
 export const [SetupContext, useSetup] = createRequiredContext<Setup>('The setup');
 

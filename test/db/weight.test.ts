@@ -23,7 +23,7 @@ test('onboarding makes the four periods, once, and no weigh-in', async () => {
   expect(await readDieter(diary)).toEqual({
     profile: PROFILE,
     goals: [GOAL, GOAL],
-    hasWeighedIn: false,
+    weighedOn: null,
   });
   expect((await readPeriods(diary)).map(({ meal }) => meal)).toEqual([
     'breakfast',

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { addDays, daysBetween } from '../../src/domain/dates';
+import { goalOutcome } from '../../src/domain/dieter';
 import { expenditureKcal } from '../../src/domain/expenditure';
-import { goalOn, goalOutcome } from '../../src/domain/goal';
+import { goalOn } from '../../src/domain/goal';
 import { earliestSafeDate, maintenanceGoal, planGoal } from '../../src/domain/goal-plan';
 import { anyAdult, GOAL, lossOf, PROFILE, tenths, TODAY } from '../support/examples';
 
@@ -65,6 +66,10 @@ test('the offered date is the first that needs no floor', () => {
   );
 });
 
+test('no date is offered for a goal that is already reached', () => {
+  expect(earliestSafeDate(PROFILE, 60.2, TODAY)).toBeNull();
+});
+
 describe('the safety rules', () => {
   test.each([
     [lossOf(60.1, 100), { kind: 'aboveCurrentWeight' }],
@@ -93,7 +98,13 @@ describe('the safety rules', () => {
       fc.property(anyAdult, fc.nat(400), (corrected, daysLater) => {
         const { goal } = planGoal(corrected, lossOf(55, 100), GOAL, addDays(TODAY, daysLater));
 
-        expect(goal).toMatchObject({ ...lossOf(55, 100), dailyDeficitKcal: 360 });
+        expect(goal).toMatchObject({
+          ...lossOf(55, 100),
+          dailyDeficitKcal: 360,
+          startDate: TODAY,
+          startWeightKg: 60,
+          appliesFrom: addDays(TODAY, daysLater),
+        });
       }),
     );
   });
@@ -107,17 +118,20 @@ test.each([
   ['2027-02-01', 1700],
 ])('%s has the target of %i from the history', (date, kcal) => {
   const history = [
-    { startDate: '2027-01-07', dailyTargetKcal: 1600 },
-    { startDate: '2027-01-07', dailyTargetKcal: 1400 },
-    { startDate: '2027-02-01', dailyTargetKcal: 1700 },
+    { appliesFrom: '2027-01-07', dailyTargetKcal: 1600 },
+    { appliesFrom: '2027-01-07', dailyTargetKcal: 1400 },
+    { appliesFrom: '2027-02-01', dailyTargetKcal: 1700 },
   ];
 
   expect(goalOn(date, history).dailyTargetKcal).toBe(kcal);
 });
 
-test('a loss goal ends when it is reached or its date has passed, and maintenance never', () => {
-  expect(goalOutcome(GOAL, 55.1, GOAL.targetDate)).toBeNull();
-  expect(goalOutcome(GOAL, 55, TODAY)).toBe('reached');
-  expect(goalOutcome(GOAL, 57, addDays(GOAL.targetDate, 1))).toBe('expired');
-  expect(goalOutcome(maintenanceGoal(PROFILE, TODAY), 50, '2040-01-01')).toBeNull();
+test.each([
+  ['goes on through its last day', GOAL, 55.1, TODAY, '2027-04-17', null],
+  ['has expired the day after', GOAL, 55.1, TODAY, '2027-04-18', 'expired'],
+  ['is reached at its weight', GOAL, 55, TODAY, TODAY, 'reached'],
+  ['is not reached by a weight from before it was set', GOAL, 52, '2010-05-01', TODAY, null],
+  ['of maintenance never ends', maintenanceGoal(PROFILE, TODAY), 50, TODAY, '2040-01-01', null],
+])('a goal %s', (_, goal, weightKg, weighedOn, today, outcome) => {
+  expect(goalOutcome({ profile: { weightKg }, goals: [goal], weighedOn }, today)).toBe(outcome);
 });

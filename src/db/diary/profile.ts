@@ -1,18 +1,12 @@
 import sql from 'sql-template-tag';
-import type { Goal, GoalHistory } from '../../domain/goal';
+import type { Dieter } from '../../domain/dieter';
+import type { Goal } from '../../domain/goal';
 import { DEFAULT_PERIODS } from '../../domain/period';
 import type { Profile } from '../../domain/profile';
 import type { Database, Statements } from '../database';
 import { readLatestBodyEntry } from './body-entries';
 import { savePeriod } from './periods';
 import { saveRow } from './rows';
-
-export interface Dieter {
-  profile: Profile;
-  goals: GoalHistory;
-  /** Once there is a weigh-in, it decides the profile's weight. */
-  hasWeighedIn: boolean;
-}
 
 type ProfileRow = Omit<Profile, 'weightKg'> & { onboardingWeightKg: number };
 
@@ -21,21 +15,26 @@ const readProfileRow = (db: Statements) =>
     sql`SELECT sex, birthDate, heightCm, activity, onboardingWeightKg FROM profile`,
   );
 
-/** `null` until onboarding is done. */
-export async function readDieter(db: Statements): Promise<Dieter | null> {
-  const row = await readProfileRow(db);
-  const weighIn = await readLatestBodyEntry(db);
-  const [firstGoal, ...laterGoals] = await db.all<Goal>(sql`
-    SELECT startDate, startWeightKg, targetWeightKg, targetDate,
+const readGoals = (db: Statements) =>
+  db.all<Goal>(sql`
+    SELECT appliesFrom, startDate, startWeightKg, targetWeightKg, targetDate,
       dailyDeficitKcal, dailyTargetKcal, warning
     FROM goals ORDER BY id`);
+
+/** `null` until onboarding is done. */
+export async function readDieter(db: Statements): Promise<Dieter | null> {
+  const [row, weighIn, [firstGoal, ...laterGoals]] = await Promise.all([
+    readProfileRow(db),
+    readLatestBodyEntry(db),
+    readGoals(db),
+  ]);
   if (!row || !firstGoal) return null;
 
   const { onboardingWeightKg, ...traits } = row;
   return {
     profile: { ...traits, weightKg: weighIn?.weightKg ?? onboardingWeightKg },
     goals: [firstGoal, ...laterGoals],
-    hasWeighedIn: weighIn !== null,
+    weighedOn: weighIn?.date ?? null,
   };
 }
 

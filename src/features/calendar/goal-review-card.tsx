@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DateKey } from '../../domain/dates';
-import { goalOn, goalOutcome } from '../../domain/goal';
+import { goalOutcome } from '../../domain/dieter';
 import { maintenanceGoal } from '../../domain/goal-plan';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -17,15 +17,15 @@ export function GoalReviewCard({ today }: { today: DateKey }) {
   const t = useMessages();
   const toast = useToast();
   const navigation = useNavigation();
-  const { profile, goals } = useDieter();
+  const dieter = useDieter();
   const save = useSaveProfileAndGoal();
 
-  const outcome = goalOutcome(goalOn(today, goals), profile.weightKg, today);
+  const outcome = goalOutcome(dieter, today);
   if (!outcome) return null;
 
-  const maintenance = maintenanceGoal(profile, today);
+  const maintenance = maintenanceGoal(dieter.profile, today);
   const maintain = () =>
-    save(profile, maintenance).then(() => toast.saved(t.common.saved), toast.failed);
+    save(dieter.profile, maintenance).then(() => toast.saved(t.common.saved), toast.failed);
 
   return (
     <Card>

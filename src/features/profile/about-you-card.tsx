@@ -36,7 +36,7 @@ export function AboutYouCard({ form }: { form: ProfileForm }) {
       />
       <FieldPairs>
         <NumberField label={t.profile.height} unit="cm" {...form.field('heightCm')} />
-        {dieter?.hasWeighedIn ? (
+        {dieter?.weighedOn ? (
           <Field label={t.profile.weight} hint={t.profile.weightFromLog}>
             <Figure variant="title" value={formatTenths(dieter.profile.weightKg)} unit="kg" />
           </Field>

@@ -18,13 +18,14 @@ export const createDiary = [
 
   sql`CREATE TABLE goals (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
+    appliesFrom TEXT NOT NULL CHECK (appliesFrom IS date(appliesFrom)),
     startDate TEXT NOT NULL CHECK (startDate IS date(startDate)),
     startWeightKg REAL NOT NULL CHECK (startWeightKg BETWEEN 20 AND 300),
     targetWeightKg REAL NOT NULL CHECK (targetWeightKg BETWEEN 20 AND 300),
     targetDate TEXT CHECK (targetDate IS date(targetDate)),
     dailyDeficitKcal REAL NOT NULL CHECK (dailyDeficitKcal >= 0),
-    dailyTargetKcal INTEGER NOT NULL CHECK (dailyTargetKcal >= 1200),
-    warning TEXT CHECK (warning IN ('tooFast'))
+    dailyTargetKcal INTEGER NOT NULL CHECK (dailyTargetKcal > 0),
+    warning TEXT
   ) STRICT`,
 
   sql`CREATE TABLE periods (
