@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** One open SQLite file. Each call runs a single statement. */
+/** One open SQLite file. Each call runs a single statement, in the order of the calls. */
 export interface SqlConnection {
   execute(sql: string, values: SqlValue[]): Promise<unknown[]>;
   close(): Promise<void>;

@@ -34,8 +34,14 @@ export function createDatabase(connection: SqlConnection): Database {
   // A connection has one transaction at a time, so other work waits rather than joining it.
   const inTurn = pLimit(1);
 
+  // A lone statement's turn ends once it is sent, so reads made together share one wait.
+  async function send(query: Sql) {
+    const { rows } = await inTurn(() => ({ rows: execute(query) }));
+    return rows;
+  }
+
   return {
-    ...statementsOver((query) => inTurn(execute, query)),
+    ...statementsOver(send),
 
     transaction: (work) =>
       inTurn(async () => {

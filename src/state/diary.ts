@@ -1,4 +1,10 @@
-import { keepPreviousData, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Database } from '../db/database';
 import { openDiary } from '../db/diary/open';
 import type { Undo } from '../db/diary/rows';
@@ -23,13 +29,23 @@ const DIARY_KEY = ['diary'];
 export const diaryQuery = <Data>(key: readonly unknown[], queryFn: () => Promise<Data>) =>
   queryOptions({ queryKey: [...DIARY_KEY, ...key], queryFn });
 
-/** When the key changes, the last result stays for the frame or two that the next one takes. */
+/**
+ * When the key changes, the last result stays for the frame or two that the next one takes.
+ * @param known Finds the answer in what is already loaded, which spares the read.
+ */
 export function useDiaryQuery<Data>(
   key: readonly unknown[],
   read: (diary: Database) => Promise<Data>,
-) {
+  known?: () => Data | undefined,
+): UseQueryResult<Data> {
   const diary = useDiary();
-  return useQuery({ ...diaryQuery(key, () => read(diary)), placeholderData: keepPreviousData });
+
+  return useQuery({
+    queryKey: [...DIARY_KEY, ...key],
+    queryFn: () => read(diary),
+    initialData: known,
+    placeholderData: keepPreviousData,
+  });
 }
 
 type Write<Args extends unknown[], Result> = (diary: Database, ...args: Args) => Promise<Result>;

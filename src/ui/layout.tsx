@@ -9,14 +9,21 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-export function Column({ gap, align, justify, grow, style, ...props }: StackProps) {
+function viewProps({ gap, align, justify, grow, style, ...props }: StackProps): ViewProps {
   const arrangement = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-
-  return <View {...props} style={[arrangement, grow && styles.grow, style]} />;
+  return { ...props, style: [arrangement, grow && styles.grow, style] };
 }
 
-export function Row({ align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return <Column {...props} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Column(props: StackProps) {
+  return <View {...viewProps(props)} />;
+}
+
+export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+  return (
+    <View
+      {...viewProps({ align: 'center', ...props, style: [styles.row, wrap && styles.wrap, style] })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

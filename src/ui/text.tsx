@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme } from './theme/theme-context';
+import { makeStyles } from './theme/theme-context';
 import type { ColorRole } from './theme/themes';
 import { fontFamily, typeScale } from './theme/tokens';
 
@@ -20,7 +20,7 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const inks = useInks();
 
   return (
     <NativeText
@@ -28,14 +28,18 @@ export function Text({
       {...props}
       style={[
         styles[variant],
+        inks[color],
         bold && styles.bold,
         centered && styles.centered,
-        { color: colors[color] },
         style,
       ]}
     />
   );
 }
+
+const useInks = makeStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,4 +1,4 @@
-import type { DayLog } from '../../domain/day';
+import { isBlank, type DayLog } from '../../domain/day';
 import { useMessages } from '../../i18n/language-context';
 import { useDeleteDay, useSetDayIncomplete } from '../../state/days';
 import { Button } from '../../ui/button';
@@ -7,12 +7,14 @@ import { useConfirm } from '../../ui/overlay/confirm';
 import { SwitchRow } from '../../ui/switch-row';
 import { useToast } from '../../ui/toast';
 
-export function DayOptions({ log: { date, foods, isIncomplete } }: { log: DayLog }) {
+export function DayOptions({ log }: { log: DayLog }) {
+  const { date, foods, isIncomplete } = log;
   const t = useMessages();
   const toast = useToast();
   const confirm = useConfirm();
   const setIncomplete = useSetDayIncomplete();
   const deleteDay = useDeleteDay();
+  if (isBlank(log) && !isIncomplete) return null;
 
   async function askToDelete() {
     const title = t.day.deleteTitle(t.dates.day(date));
@@ -23,7 +25,7 @@ export function DayOptions({ log: { date, foods, isIncomplete } }: { log: DayLog
 
   return (
     <>
-      {foods.length > 0 && (
+      {(foods.length > 0 || isIncomplete) && (
         <Card flush>
           <SwitchRow
             title={t.day.incomplete}

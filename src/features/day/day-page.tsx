@@ -1,22 +1,31 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isBlank, summarizeDay, type DayLog } from '../../domain/day';
 import { useMessages } from '../../i18n/language-context';
 import { useDieter, useSetup } from '../../state/setup';
 import { Card } from '../../ui/card';
 import { Speech } from '../../ui/character/speech';
+import { NutrientTotals } from '../../ui/nutrient-totals';
 import { CARD_GAP } from '../../ui/theme/tokens';
 import { BodyCard } from './body-card';
 import { DayOptions } from './day-options';
 import { EnergyBalance } from './energy-balance';
 import { ExerciseCard } from './exercise-card';
 import { GroupTotals } from './group-totals';
-import { NutrientTotals } from '../../ui/nutrient-totals';
 import { PeriodCard } from './period-card';
+
+/** About as many as show under the day's figures before scrolling. */
+const PERIODS_IN_VIEW = 2;
 
 export function DayPage({ log }: { log: DayLog }) {
   const t = useMessages();
   const { goals } = useDieter();
   const { periods } = useSetup();
+
+  // The screen opens with what is in view, and the rest follows without holding it up.
+  const isWhole = useDeferredValue(true, false);
+  const hasOther = log.foods.some(({ periodId }) => periodId === null);
+  const cards = hasOther ? [...periods, null] : periods;
 
   return (
     <View style={styles.page}>
@@ -28,15 +37,11 @@ export function DayPage({ log }: { log: DayLog }) {
       <BodyCard log={log} />
       {isBlank(log) && <Speech mood="curious" text={t.day.blank} />}
 
-      {periods.map((period) => (
-        <PeriodCard key={period.id} log={log} period={period} />
+      {(isWhole ? cards : cards.slice(0, PERIODS_IN_VIEW)).map((period) => (
+        <PeriodCard key={period?.id ?? 'other'} log={log} period={period} />
       ))}
-      {log.foods.some(({ periodId }) => periodId === null) && (
-        <PeriodCard log={log} period={null} />
-      )}
-
-      <ExerciseCard log={log} />
-      {!isBlank(log) && <DayOptions log={log} />}
+      {isWhole && <ExerciseCard log={log} />}
+      {isWhole && <DayOptions log={log} />}
     </View>
   );
 }
