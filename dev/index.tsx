@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { App } from '../src/App';
 import { messageOf } from '../src/domain/failure';
 import { createBrowserServices } from './browser-services';
+import { treatMouseAsFinger } from './mouse-as-finger';
 import { parseOptions } from './options';
 
 async function start(): Promise<ReactNode> {
@@ -14,6 +15,7 @@ async function start(): Promise<ReactNode> {
   }
 }
 
+treatMouseAsFinger();
 const started = start();
 
 function BrowserEntry() {

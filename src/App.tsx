@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from './services';
 import { StartUp } from './start-up';
@@ -22,7 +23,9 @@ export function App({ services }: { services: Services }) {
           <GestureHandlerRootView>
             <SafeAreaProvider style={{ backgroundColor: theme.colors.page }}>
               <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-              <StartUp />
+              <KeyboardProvider>
+                <StartUp />
+              </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </ThemeContext>

@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CustomActivity } from './domain/activity';
 import type { BodyEntry } from './domain/body';
@@ -14,10 +15,17 @@ export interface AddFoodParams {
   date: DateKey;
   /** The period that was tapped, or `null` for Other. Left out, the clock decides. */
   periodId?: number | null;
-  /** Set when no day is open underneath to go back to after saving. */
-  opensDay?: boolean;
+  /** No day is open underneath, so saving leads to the Log tab. */
+  endsOnLog?: boolean;
   /** A custom food that was just made, to be logged straight away. */
   createdFood?: Food;
+}
+
+interface Tabs {
+  Calendar: undefined;
+  /** `turned` is the day that the user turned to, and the day on which they did. */
+  Log: { turned?: { on: DateKey; to: DateKey } } | undefined;
+  Settings: undefined;
 }
 
 /**
@@ -26,7 +34,7 @@ export interface AddFoodParams {
  */
 interface Routes {
   Onboarding: undefined;
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
   Day: { date: DateKey };
   AddFood: AddFoodParams;
   EditFood: { entry: FoodEntry };
@@ -48,7 +56,7 @@ export type RootStackParams = Pick<Routes, keyof Routes>;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<RootStackParams, Name>;
 
-export type TabParams = Record<'Calendar' | 'Log' | 'Settings', undefined>;
+export type TabParams = Pick<Tabs, keyof Tabs>;
 
 export type TabProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;
 

@@ -34,7 +34,8 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // Going back starts at the screen's edge, which leaves other swipes to turn the day.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
       >
         {isOnboarded ? (

@@ -10,9 +10,8 @@ import { SettingsScreen } from '../features/settings/settings-screen';
 import { useMessages } from '../i18n/language-context';
 import type { TabParams } from '../routes';
 import { Icon, type IconName } from '../ui/icon';
-import { Text } from '../ui/text';
-import { makeStyles } from '../ui/theme/theme-context';
-import { radius } from '../ui/theme/tokens';
+import { makeStyles, useTheme } from '../ui/theme/theme-context';
+import { fontFamily, radius, typeScale } from '../ui/theme/tokens';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -31,21 +30,12 @@ function TabIcon({ icon, focused }: { icon: IconName; focused: boolean }) {
 const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
   title,
   tabBarIcon: ({ focused }) => <TabIcon icon={icon} focused={focused} />,
-  tabBarLabel: ({ focused }) => (
-    <Text
-      variant="micro"
-      bold={focused}
-      color={focused ? 'accentText' : 'muted'}
-      maxFontSizeMultiplier={1.2}
-    >
-      {title}
-    </Text>
-  ),
 });
 
 export function Tabs() {
   const t = useMessages();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -53,6 +43,10 @@ export function Tabs() {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+        tabBarActiveTintColor: colors.accentText,
+        tabBarInactiveTintColor: colors.muted,
         tabBarIconStyle: styles.iconSlot,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
       }}
@@ -78,6 +72,7 @@ export function Tabs() {
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { borderTopWidth: 0, elevation: 0 },
+  label: { ...typeScale.micro, fontFamily: fontFamily.bold, fontWeight: 'normal' },
   iconSlot: { width: 58, height: 33 },
   pill: {
     width: 58,

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { foodsById, searchFoods, stapleFoods } from '../db/catalogue/foods';
+import type { Database } from '../db/database';
 import { deleteCustomFood, readCustomFoods, saveCustomFood } from '../db/diary/custom-foods';
 import { deleteFoodEntry, readRecentFoodIds, saveFoodEntry } from '../db/diary/food-entries';
 import { foodOfCustom } from '../domain/custom-food';
@@ -38,28 +39,30 @@ function useFoodShelf() {
   };
 }
 
-export interface FoodOffer {
-  kind: 'recent' | 'staples' | 'results';
-  foods: readonly Food[];
+export interface FoodOffers {
+  query: string;
+  groups: readonly { kind: 'recent' | 'staples' | 'results'; foods: readonly Food[] }[];
 }
 
 /** What Add Food lists: the results of the query or, before there is one, the likeliest foods. */
 export function useFoodOffers(query: string) {
   const shelf = useFoodShelf();
 
-  return useDiaryQuery(
-    ['foodOffers', shelf.language, query],
-    async (diary): Promise<FoodOffer[]> => {
-      if (query !== '') return [{ kind: 'results', foods: await shelf.search(query) }];
+  async function readGroups(diary: Database): Promise<FoodOffers['groups']> {
+    if (query !== '') return [{ kind: 'results', foods: await shelf.search(query) }];
 
-      const recentIds = (await readRecentFoodIds(diary)).slice(0, MAX_RECENT_FOODS);
-      const staples = await shelf.staples();
-      return [
-        { kind: 'recent', foods: await shelf.byId(recentIds) },
-        { kind: 'staples', foods: staples.filter(({ id }) => !recentIds.includes(id)) },
-      ];
-    },
-  );
+    const [recentIds, staples] = await Promise.all([readRecentFoodIds(diary), shelf.staples()]);
+    const shownIds = recentIds.slice(0, MAX_RECENT_FOODS);
+    return [
+      { kind: 'recent', foods: await shelf.byId(shownIds) },
+      { kind: 'staples', foods: staples.filter(({ id }) => !shownIds.includes(id)) },
+    ];
+  }
+
+  return useDiaryQuery(['foodOffers', shelf.language, query], async (diary) => ({
+    query,
+    groups: await readGroups(diary),
+  }));
 }
 
 /** The portions in which a food comes today. There are none if it no longer exists. */

@@ -4,8 +4,7 @@ import { SectionTitle } from './section-title';
 import { makeStyles } from './theme/theme-context';
 import { radius, space } from './theme/tokens';
 
-export interface CardSection<Item> {
-  key: string;
+interface CardSection<Item> {
   title?: string;
   data: readonly Item[];
 }

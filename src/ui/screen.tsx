@@ -1,6 +1,7 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import { makeStyles } from './theme/theme-context';
@@ -35,19 +36,22 @@ export function Screen({ header, footer, children }: ScreenProps) {
   );
 }
 
+export const scrollBodyProps = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: {
+    flexGrow: 1,
+    gap: CARD_GAP,
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+  },
+} satisfies ScrollViewProps;
+
 /** A screen's column of cards. */
 export function ScrollBody({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-      {children}
-    </ScrollView>
-  );
+  return <ScrollView {...scrollBodyProps}>{children}</ScrollView>;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  body: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: space.md, paddingBottom: space.md },
   footer: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
 }));

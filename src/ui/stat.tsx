@@ -1,3 +1,4 @@
+import { joinSpoken } from '../i18n/format';
 import { Figure, type FigureProps } from './figure';
 import { Column } from './layout';
 import { Text } from './text';
@@ -5,7 +6,13 @@ import { Text } from './text';
 /** A figure under its label. */
 export function Stat({ label, grow, ...figure }: FigureProps & { label: string; grow?: boolean }) {
   return (
-    <Column role="group" aria-label={label} align="center" grow={grow}>
+    <Column
+      accessible
+      role="group"
+      aria-label={joinSpoken(label, figure.value, figure.value && figure.unit)}
+      align="center"
+      grow={grow}
+    >
       <Text variant="caption" color="muted" centered>
         {label}
       </Text>

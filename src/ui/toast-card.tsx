@@ -22,7 +22,12 @@ export function ToastCard({ mood, text, action }: Notice) {
         {text}
       </Text>
       {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+        <Touchable
+          label={action.label}
+          cancelable={false}
+          onPress={action.onPress}
+          style={styles.action}
+        >
           <Text variant="label" color="onInverse" bold style={styles.actionLabel}>
             {action.label}
           </Text>

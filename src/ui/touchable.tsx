@@ -7,6 +7,8 @@ interface TouchableProps {
   role?: 'button' | 'radio' | 'switch';
   checked?: boolean;
   disabled?: boolean;
+  /** `false` keeps a touch that a draggable parent would take at the slightest movement. */
+  cancelable?: boolean;
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -17,6 +19,7 @@ export function Touchable({
   role = 'button',
   checked,
   disabled,
+  cancelable,
   onPress,
   style,
   children,
@@ -27,6 +30,7 @@ export function Touchable({
       aria-label={label}
       aria-checked={checked}
       disabled={disabled}
+      cancelable={cancelable}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     >

@@ -16,9 +16,9 @@ test('months turn by swipe, and one tap returns to today', async ({ app }) => {
 test('dragging with a mouse turns the month without opening a day', async ({ app }) => {
   await app.onboard();
 
-  await app.page.mouse.move(272, 300);
+  await app.cell('2027-01-14').hover();
   await app.page.mouse.down();
-  await app.page.mouse.move(190, 300, { steps: 8 });
+  await app.page.mouse.move(150, 400, { steps: 8 });
   await app.page.mouse.up();
 
   await expect(app.cell('2027-02-01')).toBeVisible();

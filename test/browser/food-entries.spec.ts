@@ -114,3 +114,29 @@ test('deleting a day asks first', async ({ app }) => {
   await app.answer('Delete');
   await expect(app.text('Nothing logged yet')).toBeVisible();
 });
+
+test('a period chosen by mistake does not cost the entry its time', async ({ app }) => {
+  await app.pickRice();
+  await app.choose('Lunch');
+  await app.choose('Breakfast');
+  await app.save();
+
+  await app.tap('Rice');
+  await expect(app.button('Time')).toHaveText(/^08:3/);
+});
+
+test('food added from the calendar ends on today, wherever the Log tab was left', async ({
+  app,
+}) => {
+  await app.tap('Previous day');
+  await app.tab('Calendar');
+  await app.tab('Log');
+  await expect(app.button('Thu, Jan 7, Today')).toBeVisible();
+
+  for (const intake of ['234', '468']) {
+    await app.tap('Previous day');
+    await app.tab('Calendar');
+    await app.logRice();
+    await expect(app.figure('Intake')).toContainText(intake);
+  }
+});

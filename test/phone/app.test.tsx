@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { device } from '../support/op-sqlite';
-import { find, findText, launch, onboard, tap, type } from './phone';
+import { find, findText, launch, onboard, openTab, tap, type } from './phone';
 
 test('a new user logs a day, and finds it on the calendar after a restart', async () => {
   launch();
@@ -40,7 +40,7 @@ test.each([
 ])('Settings opens %p', async (path, text) => {
   launch();
   await onboard();
-  await tap(/^Settings/);
+  await openTab('Settings');
 
   for (const name of path) await tap(name);
 
@@ -86,7 +86,7 @@ test('a catalogue that could not be copied at launch is copied when it is needed
 test('the Log tab moves on when the app returns on a later day', async () => {
   launch();
   await onboard();
-  await tap(/^Log/);
+  await openTab('Log');
   await findText('Thu, Jan 7');
 
   jest.setSystemTime(new Date('2027-01-09T07:00+09:00'));

@@ -1,25 +1,26 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { createPhoneServices } from '../../src/adapters/phone-services';
-import { shippedCatalogue } from '../../src/adapters/sqlite';
 import { App } from '../../src/App';
-import { device, shippedEdition } from '../support/op-sqlite';
+import { device } from '../support/op-sqlite';
 
 beforeEach(() => {
   device.reset();
+  // React Native's own mock of the input lacks this method of the real one.
+  TextInput.prototype.setSelection = jest.fn();
   jest.useFakeTimers({ now: new Date('2027-01-07T08:30+09:00') });
 });
 
 /** Starts the app on the phone's own adapters. */
-export function launch() {
-  const services = { ...createPhoneServices(), catalogueFile: shippedCatalogue(shippedEdition()) };
-  render(<App services={services} />);
-}
+export const launch = () => render(<App services={createPhoneServices()} />);
 
 const PATIENCE = { timeout: 5000 };
 
 export const find = (role, name) => screen.findByRole(role, { name }, PATIENCE);
 export const findText = (text) => screen.findByText(text, {}, PATIENCE);
 export const tap = async (name) => userEvent.press(await find('button', name));
+/** iOS has no role for a tab, and Android gives it no label, so it is found by its text. */
+export const openTab = async (name) => userEvent.press(await findText(name));
 export const choose = async (name) => userEvent.press(await find('radio', name));
 
 export async function type(label, text) {

@@ -6,3 +6,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@op-engineering/op-sqlite', () => require('./op-sqlite'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { catalogueEdition: require('./op-sqlite').shippedEdition() } },
+}));

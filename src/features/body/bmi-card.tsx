@@ -62,7 +62,7 @@ export function BmiCard({ bmi }: { bmi: number | null }) {
   const t = useMessages();
 
   return (
-    <Card aria-live="polite">
+    <Card>
       <View>
         <Stat label="BMI" variant="figure" value={bmi === null ? null : formatTenths(bmi)} />
         <Text variant="label" color="muted" centered>

@@ -25,6 +25,7 @@ const LOOKS: Record<DayStatus, Record<'fill' | 'bar' | 'ink', ColorRole>> = {
 const CELL_TEXT = { maxFontSizeMultiplier: 1.15, numberOfLines: 1 };
 
 interface DayCellProps {
+  /** Not its summary: a log keeps its identity until it changes, so a save redraws one cell. */
   log: DayLog;
   goals: GoalHistory;
   isToday: boolean;

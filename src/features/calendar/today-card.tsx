@@ -53,7 +53,7 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
           emphasis="primary"
           size={48}
           label={t.food.add}
-          onPress={() => navigation.navigate('AddFood', { date: today, opensDay: true })}
+          onPress={() => navigation.navigate('AddFood', { date: today, endsOnLog: true })}
         />
       </Row>
     </Card>

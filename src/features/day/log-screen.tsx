@@ -1,20 +1,27 @@
-import { useEffect, useState } from 'react';
-import type { DateKey } from '../../domain/dates';
+import { useEffect } from 'react';
 import type { TabProps } from '../../routes';
 import { useToday } from '../../state/clock';
 import { DayDetail } from './day-detail';
 
-function LogFrom({ today, navigation }: Pick<TabProps<'Log'>, 'navigation'> & { today: DateKey }) {
-  const [date, setDate] = useState(today);
-
-  useEffect(() => navigation.addListener('tabPress', () => setDate(today)), [navigation, today]);
-
-  return <DayDetail date={date} onShow={setDate} />;
-}
-
 /** Today's Day Detail. It returns to today when its tab is pressed, and when a new day begins. */
-export function LogScreen({ navigation }: TabProps<'Log'>) {
+export function LogScreen({ route, navigation }: TabProps<'Log'>) {
   const today = useToday();
+  const turned = route.params?.turned;
 
-  return <LogFrom key={today} today={today} navigation={navigation} />;
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', (event) => {
+        // The tab bar would come back with the parameters that the tab had.
+        event.preventDefault();
+        navigation.navigate('Log', {});
+      }),
+    [navigation],
+  );
+
+  return (
+    <DayDetail
+      date={turned?.on === today ? turned.to : today}
+      onShow={(date) => navigation.setParams({ turned: { on: today, to: date } })}
+    />
+  );
 }

@@ -26,7 +26,6 @@ export function ActivityBrowser({ activities, recent = [], renderRow }: Activity
   const [query, setQuery] = useState('');
 
   const categories = SECTIONS.map((key) => ({
-    key,
     title: t.exercise.sections[key],
     data: key === 'recent' ? recent : activities.filter(({ category }) => category === key),
   }));
@@ -46,11 +45,7 @@ export function ActivityBrowser({ activities, recent = [], renderRow }: Activity
     <Column grow gap="sm">
       <SearchField label={t.exercise.search} onChange={setQuery} />
       <CardList
-        sections={
-          query === ''
-            ? categories
-            : [{ key: 'results', data: searchActivities(activities, query) }]
-        }
+        sections={query === '' ? categories : [{ data: searchActivities(activities, query) }]}
         query={query}
         renderRow={renderRow}
         empty={notFound}

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Draft } from '../../domain/draft';
 import type { Food } from '../../domain/food';
-import type { FoodEntry } from '../../domain/food-entry';
 import { findPeriod } from '../../domain/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
@@ -10,21 +8,22 @@ import type { ScreenProps } from '../../routes';
 import { useSetup } from '../../state/setup';
 import { Chip } from '../../ui/chip';
 import { ChipGroup } from '../../ui/chip-group';
+import { useLeave } from '../../ui/form/use-leave';
 import { Header } from '../../ui/header';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { space } from '../../ui/theme/tokens';
-import { useToast } from '../../ui/toast';
 import { AllFoods, MyFoods } from './food-lists';
 import { LogFoodSheet } from './log-food-sheet';
 
 const SHELVES = ['all', 'mine'] as const;
 
 export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
-  const { date, periodId, opensDay, createdFood } = route.params;
+  const { date, periodId, endsOnLog, createdFood } = route.params;
   const t = useMessages();
-  const toast = useToast();
+  const showLog = () => navigation.popTo('Tabs', { screen: 'Log', params: {} });
+  const leave = useLeave(endsOnLog ? showLog : undefined);
   const { periods } = useSetup();
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('all');
@@ -34,18 +33,12 @@ export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
   const Foods = shelf === 'all' ? AllFoods : MyFoods;
   const nameOf = (id: number | null) => periodName(findPeriod(periods, id), t);
 
-  const create = () => navigation.navigate('CustomFood', { name: query, returnTo: route.params });
+  const create = (name: string) =>
+    navigation.navigate('CustomFood', { name, returnTo: route.params });
 
   function closeSheet() {
     setTappedFood(undefined);
     if (createdFood) navigation.setParams({ createdFood: undefined });
-  }
-
-  function showDay(entry: Draft<FoodEntry>) {
-    if (opensDay) navigation.replace('Day', { date });
-    else navigation.goBack();
-
-    toast.saved(t.food.logged(entry.name, nameOf(entry.periodId)));
   }
 
   return (
@@ -65,7 +58,7 @@ export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
           value={shelf}
           onChange={setShelf}
         />
-        <Chip icon="add" label={t.food.custom} onPress={create} />
+        <Chip icon="add" label={t.food.custom} onPress={() => create(query)} />
       </Row>
       <Foods query={query} onPick={setTappedFood} onCreate={create} />
 
@@ -74,7 +67,7 @@ export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
           food={food}
           date={date}
           periodId={periodId}
-          onLogged={showDay}
+          onLogged={(entry) => leave.saved(t.food.logged(entry.name, nameOf(entry.periodId)))}
           onClose={closeSheet}
         />
       )}

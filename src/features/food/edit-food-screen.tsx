@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { DIARY_RANGE } from '../../domain/dates';
+import { isSamePortion } from '../../domain/food';
 import { slotAtTime } from '../../domain/period';
 import { useMessages } from '../../i18n/language-context';
 import type { ScreenProps } from '../../routes';
@@ -25,7 +26,7 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
 
   // The entry's own copy stands for its portion, whatever the food's figures have become since.
   const otherPortions = usePortionsOf(entry.foodId).filter(
-    ({ label }) => label !== entry.portion.label,
+    (portion) => !isSamePortion(portion, entry.portion),
   );
 
   const remove = async () => leave.deleted(entry.name, await deleteEntry(entry.id));
@@ -45,7 +46,9 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
             <TimeField
               label={t.dates.time}
               value={form.values.timeMin}
-              onChange={(timeMin) => form.change(slotAtTime(timeMin, periods))}
+              onChange={(timeMin) =>
+                form.change({ ...slotAtTime(timeMin, periods), ownTimeMin: timeMin })
+              }
             />
           </Column>
         </Row>

@@ -4,7 +4,7 @@ import { foodOfCustom } from '../../domain/custom-food';
 import type { Food } from '../../domain/food';
 import { searchCustomFoods } from '../../domain/search/custom-foods';
 import { useMessages } from '../../i18n/language-context';
-import { useCustomFoods, useFoodOffers } from '../../state/foods';
+import { useCustomFoods, useFoodOffers, type FoodOffers } from '../../state/foods';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
@@ -17,7 +17,7 @@ import { FoodRow } from './food-row';
 interface FoodListProps {
   query: string;
   onPick: (food: Food) => void;
-  onCreate: () => void;
+  onCreate: (name: string) => void;
 }
 
 function NoFoods({ query, onCreate }: Omit<FoodListProps, 'onPick'>) {
@@ -26,28 +26,32 @@ function NoFoods({ query, onCreate }: Omit<FoodListProps, 'onPick'>) {
 
   return (
     <EmptyState mood="curious" title={title} body={body}>
-      <Button icon="add" label={t.food.createCustom} onPress={onCreate} />
+      <Button icon="add" label={t.food.createCustom} onPress={() => onCreate(query)} />
     </EmptyState>
   );
 }
 
-export function AllFoods({ query, onPick, onCreate }: FoodListProps) {
+function OfferedFoods({ query, groups, onPick, onCreate }: FoodListProps & FoodOffers) {
   const t = useMessages();
 
   return (
+    <CardList
+      sections={groups.map(({ kind, foods }) => ({
+        title: kind === 'results' ? undefined : t.food[kind],
+        data: foods,
+      }))}
+      query={query}
+      renderRow={(food) => <FoodRow food={food} onPick={onPick} />}
+      empty={<NoFoods query={query} onCreate={onCreate} />}
+    />
+  );
+}
+
+/** The list takes its query from the results, so it is drawn once a keystroke and not twice. */
+export function AllFoods({ query, onPick, onCreate }: FoodListProps) {
+  return (
     <Loaded query={useFoodOffers(query)}>
-      {(offers) => (
-        <CardList
-          sections={offers.map(({ kind, foods }) => ({
-            key: kind,
-            title: kind === 'results' ? undefined : t.food[kind],
-            data: foods,
-          }))}
-          query={query}
-          renderRow={(food) => <FoodRow food={food} onPick={onPick} />}
-          empty={<NoFoods query={query} onCreate={onCreate} />}
-        />
-      )}
+      {(offers) => <OfferedFoods {...offers} onPick={onPick} onCreate={onCreate} />}
     </Loaded>
   );
 }
@@ -60,7 +64,7 @@ export function MyFoods({ query, onPick, onCreate }: FoodListProps) {
     <Loaded query={useCustomFoods()}>
       {(foods) => (
         <CardList
-          sections={[{ key: 'mine', data: searchCustomFoods(foods, query) }]}
+          sections={[{ data: searchCustomFoods(foods, query) }]}
           query={query}
           renderRow={(food) => (
             <Row style={styles.editableRow}>

@@ -22,7 +22,7 @@ export function SortingFields({ form }: { form: EntryForm }) {
           label: periodName(period, t),
         }))}
         value={findPeriod(periods, form.values.periodId)}
-        onChange={(period) => form.change(slotInPeriod(period, form.values.timeMin))}
+        onChange={(period) => form.change(slotInPeriod(period, form.values.ownTimeMin))}
       />
       <ChoiceField
         label={t.food.group}

@@ -31,7 +31,8 @@ export function useEntryForm(entry: Draft<FoodEntry>, onSaved: (saved: Draft<Foo
   const save = useSaveFoodEntry();
 
   return useForm({
-    initialValues: { ...entry, quantity: numberText(entry.quantity) },
+    // Choosing a period may move the time. `ownTimeMin` lets a mistaken choice be taken back.
+    initialValues: { ...entry, quantity: numberText(entry.quantity), ownTimeMin: entry.timeMin },
     schema: entrySchema(t),
     async onSave(changes) {
       const changed = { ...entry, ...changes };

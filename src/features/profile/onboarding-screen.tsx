@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { Speech } from '../../ui/character/speech';
+import { FormLayout } from '../../ui/form/form-layout';
 import { SubmitButton } from '../../ui/form/submit-button';
-import { Screen, ScrollBody } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { AboutYouCard } from './about-you-card';
 import { ActivityCard } from './activity-card';
@@ -48,7 +48,8 @@ export function OnboardingScreen() {
   );
 
   return (
-    <Screen
+    <FormLayout
+      key={step.name}
       header={
         <StepHeader
           step={stepNumber}
@@ -58,13 +59,11 @@ export function OnboardingScreen() {
       }
       footer={footer}
     >
-      <ScrollBody key={step.name}>
-        <Text role="heading" variant="figure" centered>
-          {title}
-        </Text>
-        <Speech mood={step.mood} text={prompt} />
-        <step.Fields form={form} />
-      </ScrollBody>
-    </Screen>
+      <Text role="heading" variant="figure" centered>
+        {title}
+      </Text>
+      <Speech mood={step.mood} text={prompt} />
+      <step.Fields form={form} />
+    </FormLayout>
   );
 }

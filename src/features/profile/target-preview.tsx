@@ -11,19 +11,20 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { space } from '../../ui/theme/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 import type { ProfileForm } from './use-profile-form';
 
 function captionOf(output: ProfileForm['output'], currentKcal: number | undefined, t: Messages) {
   if (!output) return t.goal.targetPending;
 
-  const { dailyTargetKcal, startDate, targetDate, warning } = output.goal;
+  const { dailyTargetKcal, appliesFrom, targetDate, warning } = output.goal;
   if (warning === 'tooFast') return t.goal.floored;
   if (currentKcal !== undefined && currentKcal !== dailyTargetKcal) {
     return t.goal.targetNow(formatNumber(currentKcal));
   }
   if (targetDate === null) return t.goal.steady;
 
-  return t.goal.pace(formatNumber(weeklyLossKg(output.profile, dailyTargetKcal, startDate), 2));
+  return t.goal.pace(formatNumber(weeklyLossKg(output.profile, dailyTargetKcal, appliesFrom), 2));
 }
 
 interface TargetPreviewProps {
@@ -40,14 +41,14 @@ export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
   const { output } = form;
   const isTooFast = output?.goal.warning === 'tooFast';
   const safeDate = isTooFast
-    ? earliestSafeDate(output.profile, output.goal.targetWeightKg, output.goal.startDate)
+    ? earliestSafeDate(output.profile, output.goal.targetWeightKg, output.goal.appliesFrom)
     : null;
+  useAnnouncement(isTooFast ? t.goal.tooFast : null);
 
   return (
     <Card
       role="group"
       aria-label={t.goal.dailyTarget}
-      aria-live="polite"
       style={[styles.card, isTooFast && styles.warning]}
     >
       {isTooFast && (
@@ -77,7 +78,7 @@ export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
       {safeDate !== null && (
         <Button
           emphasis="raised"
-          label={t.goal.useDate(t.dates.dayWithYear(safeDate))}
+          label={t.goal.aimFor(t.dates.dayWithYear(safeDate))}
           onPress={() => form.change({ targetDate: safeDate })}
         />
       )}

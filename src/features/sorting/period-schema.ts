@@ -7,7 +7,7 @@ import type { Messages } from '../../i18n/translations';
 import { refuse, uniqueName } from '../../ui/form/schemas';
 
 export function periodSchema(period: Period | undefined, others: readonly Period[], t: Messages) {
-  const takenNames = others.map((other) => periodName(other, t));
+  const takenNames = [...others, null].map((other) => periodName(other, t));
   const meal = period?.meal ?? null;
 
   return z

@@ -15,7 +15,7 @@ export const goal = defineMessages({
     steady: 'To stay as you are',
     tooFast: 'Goal too fast',
     floored: 'Held at the lowest safe figure',
-    useDate: (date: string) => `Aim for ${date}`,
+    aimFor: (date: string) => `Aim for ${date}`,
     aboveCurrentWeight: 'Enter your current weight or less',
     underweight: (kg: string) =>
       `That is under BMI 18.5. The lowest goal for your height is ${kg} kg.`,
@@ -39,7 +39,7 @@ export const goal = defineMessages({
     steady: 'いまの体重を保つ目安',
     tooFast: '目標のペースが速すぎます',
     floored: '健康のため、これより下げません',
-    useDate: (date) => `${date}を目標日にする`,
+    aimFor: (date) => `${date}を目標日にする`,
     aboveCurrentWeight: 'いまの体重以下で入力してください',
     underweight: (kg) => `BMI 18.5 を下回ります。この身長で目標にできるのは ${kg} kg 以上です。`,
     tooSoon: (days) => `${days}日以上先の日付を選んでください`,

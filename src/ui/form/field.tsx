@@ -3,6 +3,7 @@ import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space } from '../theme/tokens';
+import { useAnnouncement } from '../use-announcement';
 
 interface FieldProps {
   /** Left out where the control speaks for itself. */
@@ -14,6 +15,8 @@ interface FieldProps {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps) {
+  useAnnouncement(error);
+
   return (
     <Column gap="xs">
       {label !== undefined && (

@@ -4,7 +4,7 @@ import { useMessages } from '../../i18n/language-context';
 import { Header } from '../header';
 import { IconButton } from '../icon-button';
 import { useConfirm, type Question } from '../overlay/confirm';
-import { Screen, ScrollBody } from '../screen';
+import { FormLayout } from './form-layout';
 import { SubmitButton } from './submit-button';
 import type { FormControl } from './use-form';
 
@@ -53,7 +53,7 @@ export function FormScreen({ title, form, deletion, summary, children }: FormScr
   );
 
   return (
-    <Screen
+    <FormLayout
       header={<Header title={title} trailing={deleteButton} />}
       footer={
         <>
@@ -62,7 +62,7 @@ export function FormScreen({ title, form, deletion, summary, children }: FormScr
         </>
       }
     >
-      <ScrollBody>{children}</ScrollBody>
-    </Screen>
+      {children}
+    </FormLayout>
   );
 }

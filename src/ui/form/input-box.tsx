@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { Text } from '../text';
-import { TextInput, type TextInputProps } from '../text-input';
+import { TextInput, type TextInputHandle, type TextInputProps } from '../text-input';
 import { FieldBox } from './field';
 
 interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -12,12 +13,23 @@ interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 /** A text input in a box that shows focus and error, with its unit. */
 export function InputBox({ unit, error, onBlur, ...input }: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const handle = useRef<TextInputHandle>(null);
+
+  function focus() {
+    setIsFocused(true);
+
+    // iOS ignores `selectTextOnFocus` unless the focus was asked for from JavaScript.
+    if (Platform.OS === 'ios' && input.selectTextOnFocus) {
+      handle.current?.setSelection(0, input.value?.length ?? 0);
+    }
+  }
 
   return (
     <FieldBox isFocused={isFocused} hasError={error !== undefined}>
       <TextInput
         {...input}
-        onFocus={() => setIsFocused(true)}
+        ref={handle}
+        onFocus={focus}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();

@@ -1,17 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Button } from '../button';
 import { Column } from '../layout';
 import { Text } from '../text';
+import { useAnnouncement } from '../use-announcement';
 import type { FormControl } from './use-form';
 
 /** Saves the form. When that fails, the reason stays right above the button. */
 export function SubmitButton({ form, label }: { form: FormControl; label: string }) {
   const { problem } = form;
-
-  useEffect(() => {
-    if (problem !== null) AccessibilityInfo.announceForAccessibility(problem);
-  }, [problem]);
+  useAnnouncement(problem);
 
   return (
     <Column gap="sm">

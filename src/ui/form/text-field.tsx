@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from '../theme/theme-context';
 import { Field } from './field';
 import { InputBox } from './input-box';
 import type { FieldBinding } from './use-form';
@@ -12,13 +14,21 @@ interface TextFieldProps extends FieldBinding<string> {
   autoFocus?: boolean;
 }
 
-/** Uncontrolled, because writing text back while it is typed breaks kana composition on iOS. */
-export function TextField({ hint, value, onChange, ...input }: TextFieldProps) {
+/** Writing text back while it is typed breaks kana composition on iOS. */
+function UncontrolledBox({ value, onChange, ...input }: Omit<TextFieldProps, 'hint'>) {
   const [initialValue] = useState(value);
+
+  return <InputBox {...input} defaultValue={initialValue} onChangeText={onChange} />;
+}
+
+export function TextField({ hint, ...input }: TextFieldProps) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Field label={input.label} hint={hint} error={input.error}>
-      <InputBox {...input} defaultValue={initialValue} onChangeText={onChange} />
+      {/* iOS puts `defaultValue` back when the text's style changes, so start again from here. */}
+      <UncontrolledBox key={`${colors.text} ${fontScale}`} {...input} />
     </Field>
   );
 }

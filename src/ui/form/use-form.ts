@@ -1,8 +1,9 @@
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { z } from 'zod';
 import { describeFailedSave } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
+import { useToast } from '../toast';
 import { isRefusal } from './schemas';
 
 /** What a form hands to one of its fields. */
@@ -47,9 +48,18 @@ export function useForm<Values extends FormikValues, Output>({
   onSave,
 }: FormOptions<Values, Output>): Form<Values, Output> {
   const t = useMessages();
+  const toast = useToast();
   const [failure, setFailure] = useState<string | null>(null);
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isFinishing = useRef(false);
+  const isOpen = useRef(true);
+
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   async function finishWith(work: () => Promise<void>) {
     if (isFinishing.current) return;
@@ -58,7 +68,10 @@ export function useForm<Values extends FormikValues, Output>({
     setFailure(null);
     await work().catch((error: unknown) => {
       isFinishing.current = false;
-      setFailure(describeFailedSave(error, t));
+
+      // A form that was closed in the meantime has no place to show it.
+      if (isOpen.current) setFailure(describeFailedSave(error, t));
+      else toast.failed(error);
     });
   }
 

@@ -2,22 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import { useMessages } from '../../i18n/language-context';
 import { useToast } from '../toast';
 
-/** The ways in which a finished form goes back, each with its toast. */
-export function useLeave() {
+/**
+ * The ways in which a finished form closes, each with its toast.
+ * @param goOn Leads somewhere other than back.
+ */
+export function useLeave(goOn?: () => void) {
   const t = useMessages();
   const toast = useToast();
   const navigation = useNavigation();
 
-  // The user may have gone back while the write was under way.
-  const goBack = () => navigation.isFocused() && navigation.goBack();
+  function close() {
+    // The user may have gone back while the write was under way.
+    if (!navigation.isFocused()) return;
+
+    if (goOn) goOn();
+    else navigation.goBack();
+  }
 
   return {
-    saved: (text = t.common.saved) => {
-      goBack();
-      toast.saved(text);
+    saved: (text?: string) => {
+      close();
+      toast.saved(text ?? t.common.saved);
     },
     deleted: (name: string, undo?: () => Promise<void>) => {
-      goBack();
+      close();
       toast.deleted(t.common.deleted(name), undo);
     },
   };

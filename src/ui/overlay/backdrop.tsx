@@ -16,7 +16,10 @@ export function Backdrop({ onDismiss }: { onDismiss: () => void }) {
 
   useAndroidBack(onDismiss);
 
-  return <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />;
+  // A number pad has no Done key, so a tap outside it must not cost what was typed.
+  const putAway = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss());
+
+  return <Pressable aria-hidden tabIndex={-1} onPress={putAway} style={styles.scrim} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -5,6 +5,7 @@ import { Card } from '../card';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { space } from '../theme/tokens';
+import { useAnnouncement } from '../use-announcement';
 import { Backdrop } from './backdrop';
 import { useLayer } from './overlay-host';
 
@@ -23,6 +24,7 @@ function ConfirmDialog({
 }: Question & { onAnswer: (isConfirmed: boolean) => void }) {
   const t = useMessages();
   const cancel = () => onAnswer(false);
+  useAnnouncement(title);
 
   return (
     <Column grow justify="center">
@@ -30,6 +32,7 @@ function ConfirmDialog({
       <Card
         role="alertdialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={cancel}
         style={styles.dialog}

@@ -1,6 +1,7 @@
 import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../../i18n/language-context';
 import { IconButton } from '../icon-button';
@@ -8,6 +9,7 @@ import { Column, Row } from '../layout';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space, spring } from '../theme/tokens';
 import { TitleBlock } from '../title-block';
+import { useAnnouncement } from '../use-announcement';
 import { Backdrop } from './backdrop';
 import { Overlay } from './overlay-host';
 
@@ -23,6 +25,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const t = useMessages();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useAnnouncement(title);
 
   return (
     <Overlay>
@@ -35,6 +38,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
         <MotiView
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-label={title}
           onAccessibilityEscape={onClose}
           from={{ translateY: 56 }}

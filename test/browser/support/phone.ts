@@ -71,6 +71,8 @@ export class Phone {
     for (let step = 1; step <= 8; step += 1) {
       await touch('touchMove', [{ x: fromX + ((toX - fromX) * step) / 8, y: 300 }]);
     }
+    // Lifting in motion starts a fling, and Chromium spends the next tap on stopping it.
+    await this.page.waitForTimeout(200);
     await touch('touchEnd', []);
   }
 }

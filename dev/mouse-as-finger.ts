@@ -1,0 +1,17 @@
+const DRAG_DISTANCE = 14;
+
+/** A finger that drags does not tap, but a mouse still clicks, so a swipe would also open a day. */
+export function treatMouseAsFinger() {
+  let downX = 0;
+
+  addEventListener('pointerdown', (event) => (downX = event.clientX), { capture: true });
+  addEventListener(
+    'click',
+    (event) => {
+      const wasDragged =
+        event.pointerType === 'mouse' && Math.abs(event.clientX - downX) > DRAG_DISTANCE;
+      if (wasDragged) event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
