@@ -21,6 +21,7 @@ rice:
       white rice,
       steamed rice,
       cooked rice,
+      gohan,
     ]
   staple: true
   mext: '01088'

@@ -9,6 +9,7 @@ test.each([
   ['ja', 'さんぽ', '散歩'],
   ['ja', 'たっきゅう', '卓球'],
   ['ja', 'ケン玉', 'けん玉'],
+  ['ja', '歩く', 'ウォーキング'],
   ['en', 'walk', 'Walking'],
   ['en', 'ping pong', 'Table tennis'],
   ['en', '卓球', 'Table tennis'],
