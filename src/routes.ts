@@ -42,7 +42,8 @@ interface Routes {
   AddExercise: { date: DateKey };
   EditExercise: { entry: ExerciseEntry };
   BodyEntry: { date: DateKey; entry: BodyEntry | null };
-  Profile: undefined;
+  /** `isNewGoal` leaves the old goal's weight and date behind. */
+  Profile: { isNewGoal: boolean } | undefined;
   Periods: undefined;
   Period: { period?: Period };
   ColorGroups: undefined;

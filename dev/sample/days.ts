@@ -17,7 +17,7 @@ export interface Pantry {
 }
 
 /** Falls towards today, with the wobble of a real scale. */
-export const weightKgAt = (daysAgo: number) =>
+const weightKgAt = (daysAgo: number) =>
   roundTo(59 + 4 * Math.tanh(daysAgo / 90) + 0.25 * Math.sin(daysAgo * 2.3), 1);
 
 /** Writes one made-up day, up to `untilMin`. Now and then a day or a weigh-in is skipped. */

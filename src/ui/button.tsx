@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.pill,
   },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flex: 1 },
   label: { flexShrink: 1 },
 });

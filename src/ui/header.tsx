@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useMessages } from '../i18n/language-context';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
-import { space, TOUCH_SIZE } from './theme/tokens';
+import { TOUCH_SIZE } from './theme/tokens';
 import { TitleBlock } from './title-block';
 
 interface HeaderBarProps {
@@ -49,6 +49,6 @@ export function Header({ title, subtitle, isRoot, trailing }: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 60, paddingHorizontal: space.sm },
+  bar: { minHeight: 60, paddingHorizontal: 6 },
   side: { minWidth: TOUCH_SIZE },
 });

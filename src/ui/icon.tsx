@@ -17,7 +17,6 @@ import Tags from 'lucide-react-native/icons/tags';
 import Target from 'lucide-react-native/icons/target';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Triangle from 'lucide-react-native/icons/triangle';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Weight from 'lucide-react-native/icons/weight';
 import X from 'lucide-react-native/icons/x';
@@ -47,7 +46,6 @@ const ICONS = {
   settings: Settings,
   sources: BookOpen,
   subtract: Minus,
-  warning: TriangleAlert,
   weight: Weight,
 };
 

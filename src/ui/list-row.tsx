@@ -43,7 +43,9 @@ export function ListRow({
       {leading}
       <Column grow>
         <View style={styles.titleLine}>
-          <Text style={styles.title}>{title}</Text>
+          <Text numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
           {badge}
         </View>
         {detail !== undefined && (

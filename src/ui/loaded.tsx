@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { describeFailure } from '../i18n/describe-failure';
 import { useMessages } from '../i18n/language-context';
@@ -7,6 +7,7 @@ import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { Column } from './layout';
 import { useTheme } from './theme/theme-context';
+import { useHasElapsed } from './use-has-elapsed';
 
 /** Most reads take a frame or two, and a spinner for those would only flicker. */
 const SPINNER_DELAY_MS = 400;
@@ -14,12 +15,7 @@ const SPINNER_DELAY_MS = 400;
 function Waiting() {
   const t = useMessages();
   const { colors } = useTheme();
-  const [isSlow, setIsSlow] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useHasElapsed(SPINNER_DELAY_MS);
 
   return (
     <Column grow justify="center">

@@ -44,5 +44,10 @@ export function NutrientTotals({ servings }: { servings: readonly Serving[] }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  strip: { paddingVertical: space.sm, borderRadius: radius.field, backgroundColor: colors.page },
+  strip: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.field,
+    backgroundColor: colors.page,
+  },
 }));

@@ -26,7 +26,13 @@ export function Pager({ unit, title, subtitle, canStep, onStep, onTitlePress }: 
   const heading = (
     <Column align="center">
       <Row gap="xs" style={styles.line}>
-        <Text variant="title" centered maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          variant="title"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
         {onTitlePress && <Icon name="down" size={14} color="muted" />}
@@ -74,5 +80,6 @@ const styles = StyleSheet.create({
   pager: { alignSelf: 'stretch' },
   target: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
   line: { maxWidth: '100%' },
-  title: { flexShrink: 1 },
+  // A size down, so that the longest date fits between the arrows at 320 pt.
+  title: { flexShrink: 1, fontSize: 18 },
 });

@@ -20,6 +20,7 @@ export function SearchField({ label, autoFocus, onChange }: SearchFieldProps) {
   const styles = useStyles();
   const input = useRef<TextInputHandle>(null);
   const [hasText, setHasText] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
 
   function change(query: string) {
     setHasText(query !== '');
@@ -33,7 +34,7 @@ export function SearchField({ label, autoFocus, onChange }: SearchFieldProps) {
   }
 
   return (
-    <Row gap="sm" style={styles.box}>
+    <Row gap="sm" style={[styles.box, isFocused && styles.focused]}>
       <Icon name="search" color="muted" />
       <TextInput
         ref={input}
@@ -44,6 +45,8 @@ export function SearchField({ label, autoFocus, onChange }: SearchFieldProps) {
         autoCapitalize="none"
         enterKeyHint="search"
         onChangeText={change}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
       {hasText && <IconButton icon="close" size={30} label={t.common.clear} onPress={clear} />}
     </Row>
@@ -56,8 +59,9 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingLeft: space.lg,
     paddingRight: space.xs,
     borderWidth: 2,
-    borderColor: colors.accent,
+    borderColor: colors.line,
     borderRadius: radius.pill,
     backgroundColor: colors.card,
   },
+  focused: { borderColor: colors.accent },
 }));

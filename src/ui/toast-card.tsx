@@ -18,7 +18,7 @@ export function ToastCard({ mood, text, action }: Notice) {
   return (
     <Row role="status" gap="sm" style={[styles.card, !action && styles.untouchable]}>
       <Character mood={mood} size={40} />
-      <Text variant="label" color="onInverse" style={styles.text}>
+      <Text variant="label" color="onInverse" numberOfLines={3} style={styles.text}>
         {text}
       </Text>
       {action && (

@@ -59,6 +59,6 @@ test('the month’s summary counts neither today, nor gaps, nor incomplete days'
   await expect(app.cell('2027-01-04')).toHaveAccessibleName(/incomplete/);
   await expect(app.figure('Daily average')).toContainText('1,750 kcal');
   await expect(app.figure('Within target')).toContainText('1/2 days');
-  await expect(app.figure('Weight')).toContainText('−0.8 kg');
+  await expect(app.figure('Weight change')).toContainText('−0.8 kg');
   await expect(app.text('4 days in a row!')).toBeVisible();
 });

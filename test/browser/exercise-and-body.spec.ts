@@ -6,7 +6,7 @@ test('exercise keeps its weight after a weigh-in, and is edited, deleted and bro
   app,
 }) => {
   await app.logWalk('30');
-  await app.logWeight('70');
+  await app.logWeight('65');
 
   await app.tap('Walking to work or school');
   await app.choose('60 min');
@@ -63,6 +63,32 @@ test('a weigh-in that cannot be saved keeps its figures and says why', async ({ 
   await app.save();
   await expect(app.button('Weight 61.0 kg, BMI 23.8, Body fat 27.4 %')).toBeVisible();
 
+  await app.openSetting('Profile and Goal');
+  await expect(app.text('59.0 kg')).toBeVisible();
+});
+
+test('a weight that looks mistyped is asked about', async ({ app }) => {
+  await app.tap('Log weight');
+  await app.type('Weight', '29');
+  await app.tap('Save');
+  await expect(app.text('Is 29.0 kg right?')).toBeVisible();
+  await app.answer('Cancel');
+
+  await app.type('Weight', '72');
+  await app.tap('Save');
+  await app.answer('Yes, save');
+  await expect(app.button('Weight 72.0 kg')).toBeVisible();
+});
+
+test('a weigh-in from 2010 replaces neither today’s weight nor the goal', async ({ app }) => {
+  await app.logWeight('59');
+  await app.pickDate('Thu, Jan 7', '2010-05-01');
+  await expect(app.button('No weight logged')).toBeVisible();
+  await app.logWeight('54');
+  await expect(app.button('Weight 54.0 kg')).toBeVisible();
+
+  await app.tab('Calendar');
+  await expect(app.text('You reached your goal weight!')).toBeHidden();
   await app.openSetting('Profile and Goal');
   await expect(app.text('59.0 kg')).toBeVisible();
 });

@@ -7,7 +7,7 @@ test('a food is logged by another portion or in grams, within the limits', async
   await app.choose('Large serving · 200 g');
   await app.type('Quantity', '21');
   await app.tap('Save');
-  await expect(app.text('Enter 0.1 to 20')).toBeVisible();
+  await expect(app.text('Enter a number from 0.1 to 20')).toBeVisible();
 
   await app.type('Quantity', '2');
   await app.choose('Grams');
@@ -139,4 +139,26 @@ test('food added from the calendar ends on today, wherever the Log tab was left'
     await app.logRice();
     await expect(app.figure('Intake')).toContainText(intake);
   }
+});
+
+test('a double tap on a food opens its sheet and does no more', async ({ app }) => {
+  await app.tap('Add food');
+  await expect(app.button('Rice')).toBeVisible();
+
+  // With the page's timers stopped, the two taps are quick however slow the machine is.
+  await app.page.clock.pauseAt(Date.now() + 60_000);
+  await app.button('Rice').dblclick();
+
+  await expect(app.field('Quantity')).toBeVisible();
+});
+
+test('Add another saves, and stays ready for the next dish of the same meal', async ({ app }) => {
+  await app.pickRice('Add to Dinner');
+  await app.tap('Add another');
+  await expect(app.page.getByRole('searchbox')).toHaveValue('');
+  await expect(app.page.getByRole('searchbox')).toBeFocused();
+
+  await app.tap('Natto');
+  await app.save();
+  await expect(app.card('Dinner')).toContainText(/Rice.*Natto/);
 });

@@ -64,7 +64,8 @@ test('reaching the goal changes nothing until maintenance is accepted', async ({
 
   await app.tab('Calendar');
   await expect(app.text('You reached your goal weight!')).toBeVisible();
-  await app.tap('Keep my weight at 1,710 kcal');
+  await expect(app.text('Maintain on 1,710 kcal a day')).toBeVisible();
+  await app.tap('Maintain');
   await expect(app.text('You reached your goal weight!')).toBeHidden();
 
   await app.tab('Log');
@@ -77,7 +78,7 @@ test('after the goal date a profile correction still saves, with the same defici
   await app.onboard();
   await app.open('2027-04-18T08:30');
   await expect(app.text('Your goal date has passed')).toBeVisible();
-  await app.tap('Set a new goal');
+  await app.openSetting('Profile and Goal');
 
   await app.type('Goal weight', '54');
   await expect(app.text('Choose a date at least 7 days ahead')).toBeVisible();
@@ -88,4 +89,16 @@ test('after the goal date a profile correction still saves, with the same defici
   // (600 + 1,031.25 − 155 − 161) × 1.375 − 360 = 1,448.5
   await app.tab('Log');
   await expect(app.figure('Target')).toContainText('1,450');
+});
+
+test('a new goal starts from a blank weight and a fresh date', async ({ app }) => {
+  await app.onboard();
+  await app.open('2027-04-18T08:30');
+  await app.tap('New goal');
+  await expect(app.field('Goal weight')).toHaveValue('');
+  await expect(app.button('Goal date')).toHaveText('Jul 27, 2027');
+
+  await app.type('Goal weight', '57');
+  await app.save();
+  await expect(app.text('Your goal date has passed')).toBeHidden();
 });

@@ -9,6 +9,8 @@ test('a colour group is totalled, and deleting it keeps its entries', async ({ a
   await app.choose('Purple');
   await app.save();
   await expect(app.field('Quantity')).toHaveValue('2');
+  await expect(app.find('radio', 'Party')).toBeChecked();
+  await app.choose('None');
   await app.save();
 
   await app.logCustomFood('Pizza', '300', 'Party');

@@ -29,8 +29,8 @@ test('a number that cannot be right gets its reason and is not saved', async ({ 
 
   for (const [typed, message] of [
     ['', 'Please fill this in'],
-    ['heavy', 'Enter a number'],
-    ['605', 'Enter 20 to 300'],
+    ['heavy', /^Enter a number$/],
+    ['605', 'Enter a number from 20 to 300'],
     ['60.55', 'Use at most 1 decimal place'],
   ]) {
     await app.type('Weight', typed);

@@ -26,7 +26,10 @@ test('a new user logs a day, and finds it on the calendar after a restart', asyn
   launch();
 
   expect(
-    await find('button', /January 7, .*234 of 1,420 kcal, within target, 59.5 kg/),
+    await find(
+      'button',
+      /January 7, .*234 of 1,420 kcal, Exercise 126 kcal, within target, 59.5 kg/,
+    ),
   ).toBeOnTheScreen();
   expect(await findText('1,312 kcal')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export const findText = (text) => screen.findByText(text, {}, PATIENCE);
 export const tap = async (name) => userEvent.press(await find('button', name));
 /** iOS has no role for a tab, and Android gives it no label, so it is found by its text. */
 export const openTab = async (name) => userEvent.press(await findText(name));
-export const choose = async (name) => userEvent.press(await find('radio', name));
+const choose = async (name) => userEvent.press(await find('radio', name));
 
 export async function type(label, text) {
   const labelled = await screen.findAllByLabelText(label, {}, PATIENCE);

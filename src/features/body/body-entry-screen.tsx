@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bmiOf } from '../../domain/bmi';
-import { BODY_FAT_PCT, weighInRange, WEIGHT_KG } from '../../domain/body';
+import { BODY_FAT_PCT, looksMistyped, weighInRange, WEIGHT_KG } from '../../domain/body';
 import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import type { ScreenProps } from '../../routes';
@@ -15,6 +15,7 @@ import { StepperField } from '../../ui/form/stepper-field';
 import { NumberField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { useLeave } from '../../ui/form/use-leave';
+import { useConfirm } from '../../ui/overlay/confirm';
 import { BmiCard } from './bmi-card';
 
 export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
@@ -22,10 +23,12 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   const t = useMessages();
   const today = useToday();
   const leave = useLeave();
+  const confirm = useConfirm();
   const { profile } = useDieter();
   const saveEntry = useSaveBodyEntry();
   const deleteEntry = useDeleteBodyEntry();
 
+  const knownKg = entry?.weightKg ?? profile.weightKg;
   const schema = z.object({
     date: z.string(),
     weightKg: requiredNumber(WEIGHT_KG, t),
@@ -35,10 +38,17 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   const form = useForm({
     initialValues: {
       date,
-      weightKg: formatTenths(entry?.weightKg ?? profile.weightKg),
+      weightKg: formatTenths(knownKg),
       bodyFatPct: numberText(entry?.bodyFatPct),
     },
     schema,
+    confirmSave: ({ weightKg }) =>
+      !looksMistyped(weightKg, knownKg) ||
+      confirm({
+        title: t.body.isItRight(formatTenths(weightKg)),
+        body: t.body.farFrom(formatTenths(knownKg)),
+        confirmLabel: t.body.saveAnyway,
+      }),
     async onSave(draft) {
       await saveEntry({ ...draft, id: entry?.id });
       leave.saved(t.body.logged);

@@ -49,19 +49,25 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
     >
       <View style={[styles.cell, { backgroundColor: colors[look.fill] }]}>
         {isToday && <View style={styles.todayRing} />}
+        {(day.status === 'over' || day.status === 'incomplete') && (
+          <View style={styles.statusMark}>
+            <Icon name={day.status} filled={day.status === 'over'} size={8} color={look.ink} />
+          </View>
+        )}
+        {day.exerciseKcal > 0 && (
+          <View style={styles.exerciseMark}>
+            <Icon name="exercise" size={10} color="accentText" />
+          </View>
+        )}
         <Text {...CELL_TEXT} variant="caption" color={dateColor(day.date)} bold={isToday}>
           {dayOfMonth(day.date)}
         </Text>
 
         {day.status !== 'unlogged' && (
           <>
-            <View style={styles.intake}>
-              {day.status === 'over' && <Icon name="over" filled size={7} color={look.ink} />}
-              {day.status === 'incomplete' && <Icon name="incomplete" size={9} color={look.ink} />}
-              <Text {...CELL_TEXT} variant="label" color={look.ink} bold>
-                {day.intakeKcal}
-              </Text>
-            </View>
+            <Text {...CELL_TEXT} variant="label" color={look.ink} bold>
+              {day.intakeKcal}
+            </Text>
             <View style={styles.track}>
               <View
                 style={[styles.bar, { width: `${barPercent}%`, backgroundColor: colors[look.bar] }]}
@@ -96,7 +102,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.accent,
     borderRadius: radius.cell,
   },
-  intake: { flexDirection: 'row', alignItems: 'center', gap: 1 },
+  statusMark: { position: 'absolute', top: 9, left: '10%' },
+  exerciseMark: { position: 'absolute', top: 8, right: '8%' },
   track: {
     alignSelf: 'stretch',
     marginHorizontal: 6,

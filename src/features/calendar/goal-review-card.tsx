@@ -7,7 +7,6 @@ import { useMessages } from '../../i18n/language-context';
 import { useDieter, useSaveProfileAndGoal } from '../../state/setup';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Character } from '../../ui/character/character';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
@@ -29,28 +28,23 @@ export function GoalReviewCard({ today }: { today: DateKey }) {
 
   return (
     <Card>
+      <Column>
+        <Text role="heading" variant="heading" color="accentText">
+          {t.goal.outcomes[outcome]}
+        </Text>
+        <Text variant="label" color="muted">
+          {t.goal.outcomeBody(formatNumber(maintenance.dailyTargetKcal))}
+        </Text>
+      </Column>
       <Row gap="sm">
-        <Column grow>
-          <Text role="heading" variant="heading">
-            {t.goal.outcomes[outcome]}
-          </Text>
-          <Text variant="label" color="muted">
-            {t.goal.outcomeBody}
-          </Text>
-        </Column>
-        <Character mood={outcome === 'reached' ? 'cheering' : 'curious'} size={64} />
-      </Row>
-      <Column gap="sm">
         <Button
-          label={t.goal.maintainAt(formatNumber(maintenance.dailyTargetKcal))}
-          onPress={maintain}
-        />
-        <Button
+          grow
           label={t.goal.newGoal}
           emphasis="soft"
-          onPress={() => navigation.navigate('Profile')}
+          onPress={() => navigation.navigate('Profile', { isNewGoal: true })}
         />
-      </Column>
+        <Button grow label={t.goal.maintain} onPress={maintain} />
+      </Row>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { DateKey } from '../../domain/dates';
 import { summarizeDay } from '../../domain/day';
+import { goalOutcome } from '../../domain/dieter';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useDay, useStreakDays } from '../../state/days';
@@ -19,11 +20,11 @@ const SHORTEST_STREAK_DAYS = 2;
 export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlank: boolean }) {
   const t = useMessages();
   const navigation = useNavigation();
-  const { goals } = useDieter();
+  const dieter = useDieter();
   const { data: log } = useDay(today);
   const { data: streakDays = 0 } = useStreakDays(today);
 
-  const day = log && summarizeDay(log, goals);
+  const day = log && summarizeDay(log, dieter.goals);
   // The character praises the habit, and never how little was eaten.
   const greeting =
     streakDays >= SHORTEST_STREAK_DAYS
@@ -33,7 +34,10 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
   return (
     <Card style={styles.card}>
       <Row gap="sm">
-        <Character mood="happy" size={60} />
+        <Character
+          mood={goalOutcome(dieter, today) === 'reached' ? 'cheering' : 'happy'}
+          size={60}
+        />
         <Column grow>
           <Text variant="caption" color={isMonthBlank ? 'accentText' : 'muted'} bold={isMonthBlank}>
             {isMonthBlank ? t.calendar.hint : greeting}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../ui/theme/theme-context';
 
-const WIDTH = 150;
-const HEIGHT = 130;
-const STROKE = 13;
+const WIDTH = 142;
+const HEIGHT = 124;
+const STROKE = 12;
 const CENTRE = WIDTH / 2;
 const RADIUS = CENTRE - STROKE / 2;
 

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Draft } from '../../domain/draft';
 import type { Food } from '../../domain/food';
+import type { FoodEntry } from '../../domain/food-entry';
 import { findPeriod } from '../../domain/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
@@ -14,6 +16,7 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { space } from '../../ui/theme/tokens';
+import { useToast } from '../../ui/toast';
 import { AllFoods, MyFoods } from './food-lists';
 import { LogFoodSheet } from './log-food-sheet';
 
@@ -22,12 +25,14 @@ const SHELVES = ['all', 'mine'] as const;
 export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
   const { date, periodId, endsOnLog, createdFood } = route.params;
   const t = useMessages();
+  const toast = useToast();
   const showLog = () => navigation.popTo('Tabs', { screen: 'Log', params: {} });
   const leave = useLeave(endsOnLog ? showLog : undefined);
   const { periods } = useSetup();
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('all');
   const [tappedFood, setTappedFood] = useState<Food>();
+  const [loggedCount, setLoggedCount] = useState(0);
 
   const food = tappedFood ?? createdFood;
   const Foods = shelf === 'all' ? AllFoods : MyFoods;
@@ -41,6 +46,19 @@ export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
     if (createdFood) navigation.setParams({ createdFood: undefined });
   }
 
+  function finish(entry: Draft<FoodEntry>, wantsMore: boolean) {
+    const text = t.food.logged(entry.name, nameOf(entry.periodId));
+
+    if (wantsMore) {
+      closeSheet();
+      setQuery('');
+      setLoggedCount(loggedCount + 1);
+      toast.saved(text);
+    } else {
+      leave.saved(text);
+    }
+  }
+
   return (
     <Screen
       header={
@@ -50,7 +68,7 @@ export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
         />
       }
     >
-      <SearchField autoFocus label={t.food.search} onChange={setQuery} />
+      <SearchField key={loggedCount} autoFocus label={t.food.search} onChange={setQuery} />
       <Row wrap justify="space-between" style={styles.shelves}>
         <ChipGroup
           label={t.food.shelf}
@@ -67,7 +85,7 @@ export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
           food={food}
           date={date}
           periodId={periodId}
-          onLogged={(entry) => leave.saved(t.food.logged(entry.name, nameOf(entry.periodId)))}
+          onLogged={finish}
           onClose={closeSheet}
         />
       )}

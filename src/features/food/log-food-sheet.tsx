@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import type { DateKey } from '../../domain/dates';
 import type { Draft } from '../../domain/draft';
 import type { Food } from '../../domain/food';
@@ -7,6 +8,7 @@ import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useOpeningTimeMin } from '../../state/clock';
 import { useSetup } from '../../state/setup';
+import { Button } from '../../ui/button';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { Sheet, SheetBody } from '../../ui/overlay/sheet';
 import { ServingFields } from './serving-fields';
@@ -18,7 +20,7 @@ interface LogFoodProps {
   date: DateKey;
   /** Left out, the clock decides. */
   periodId?: number | null;
-  onLogged: (entry: Draft<FoodEntry>) => void;
+  onLogged: (entry: Draft<FoodEntry>, wantsMore: boolean) => void;
 }
 
 function LogFoodForm({ food, date, periodId, onLogged }: LogFoodProps) {
@@ -30,10 +32,25 @@ function LogFoodForm({ food, date, periodId, onLogged }: LogFoodProps) {
     periodId === undefined
       ? slotAtTime(timeMin, periods)
       : slotInPeriod(findPeriod(periods, periodId), timeMin);
-  const form = useEntryForm(newFoodEntry(food, date, slot), onLogged);
+  const wantsMore = useRef(false);
+  const form = useEntryForm(newFoodEntry(food, date, slot), (entry) =>
+    onLogged(entry, wantsMore.current),
+  );
+
+  async function saveAndAddMore() {
+    wantsMore.current = true;
+    await form.submit();
+    wantsMore.current = false;
+  }
+
+  const footer = (
+    <SubmitButton form={form} label={t.food.log}>
+      <Button grow emphasis="soft" label={t.food.logAndAddMore} onPress={saveAndAddMore} />
+    </SubmitButton>
+  );
 
   return (
-    <SheetBody footer={<SubmitButton form={form} label={t.food.log} />}>
+    <SheetBody footer={footer}>
       <ServingFields form={form} portions={food.portions} />
       <SortingFields form={form} />
     </SheetBody>

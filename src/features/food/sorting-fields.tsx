@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { findPeriod, slotInPeriod } from '../../domain/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
@@ -12,6 +13,14 @@ export function SortingFields({ form }: { form: EntryForm }) {
   const t = useMessages();
   const navigation = useNavigation();
   const { periods, groups } = useSetup();
+
+  // A group that appears while the form is open was made for this entry.
+  const [groupsAtFirst] = useState(groups.length);
+  const newGroupId = groups[groupsAtFirst] && groups.at(-1)?.id;
+  const chooseGroup = useEffectEvent((groupId: number) => form.change({ groupId }));
+  useEffect(() => {
+    if (newGroupId !== undefined) chooseGroup(newGroupId);
+  }, [newGroupId]);
 
   return (
     <>

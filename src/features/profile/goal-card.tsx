@@ -1,7 +1,8 @@
 import { addDays, daysBetween } from '../../domain/dates';
-import { goalDateRange } from '../../domain/goal-plan';
+import { earliestSafeDate, goalDateRange } from '../../domain/goal-plan';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../state/clock';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip-group';
 import { DateField } from '../../ui/form/picker-fields';
@@ -20,9 +21,22 @@ function LossFields({ form }: { form: ProfileForm }) {
   const daysAhead = daysBetween(today, date.value);
   const needsCount = daysAhead > 0 && !QUICK_GOAL_DAYS.includes(daysAhead);
 
+  const { output } = form;
+  const safeDate =
+    output?.goal.warning === 'tooFast'
+      ? earliestSafeDate(output.profile, output.goal.targetWeightKg, today)
+      : null;
+
   return (
     <>
       <NumberField label={t.goal.targetWeight} unit="kg" {...form.field('targetWeightKg')} />
+      {safeDate !== null && (
+        <Button
+          emphasis="soft"
+          label={t.goal.aimFor(t.dates.dayWithYear(safeDate))}
+          onPress={() => date.onChange(safeDate)}
+        />
+      )}
       <Column gap="xs">
         <DateField
           label={t.goal.targetDate}

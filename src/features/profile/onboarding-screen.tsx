@@ -26,7 +26,7 @@ const STEPS = [
 
 export function OnboardingScreen() {
   const t = useMessages();
-  const form = useProfileForm();
+  const form = useProfileForm(null);
   const [stepNumber, setStepNumber] = useState(0);
 
   const step = STEPS[stepNumber - 1];

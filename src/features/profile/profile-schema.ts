@@ -41,7 +41,7 @@ export const isAimingToLose = (values: AimValues, today: DateKey) =>
 export function profileSchema(currentGoal: Goal | null, today: DateKey, t: Messages) {
   const fields = z.object({
     sex: z.enum(SEXES, t.forms.chooseOne),
-    birthDate: z.string(t.forms.required),
+    birthDate: z.string(t.forms.chooseDate),
     heightCm: requiredNumber(HEIGHT_CM, t),
     weightKg: requiredNumber(WEIGHT_KG, t),
     activity: z.enum(ACTIVITY_LEVELS),

@@ -1,5 +1,6 @@
 import { goalOn } from '../../domain/goal';
 import { useMessages } from '../../i18n/language-context';
+import type { ScreenProps } from '../../routes';
 import { useToday } from '../../state/clock';
 import { useDieter } from '../../state/setup';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -11,11 +12,11 @@ import { GoalCard } from './goal-card';
 import { TargetPreview } from './target-preview';
 import { useProfileForm } from './use-profile-form';
 
-export function ProfileScreen() {
+export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
   const t = useMessages();
   const leave = useLeave();
   const goal = goalOn(useToday(), useDieter().goals);
-  const form = useProfileForm(leave.saved);
+  const form = useProfileForm(route.params?.isNewGoal ? null : goal, leave.saved);
 
   return (
     <FormScreen

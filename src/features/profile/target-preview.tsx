@@ -1,12 +1,9 @@
-import { earliestSafeDate } from '../../domain/goal-plan';
 import { weeklyLossKg } from '../../domain/target';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Figure } from '../../ui/figure';
-import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme/theme-context';
@@ -40,9 +37,6 @@ export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
 
   const { output } = form;
   const isTooFast = output?.goal.warning === 'tooFast';
-  const safeDate = isTooFast
-    ? earliestSafeDate(output.profile, output.goal.targetWeightKg, output.goal.appliesFrom)
-    : null;
   useAnnouncement(isTooFast ? t.goal.tooFast : null);
 
   return (
@@ -51,19 +45,11 @@ export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
       aria-label={t.goal.dailyTarget}
       style={[styles.card, isTooFast && styles.warning]}
     >
-      {isTooFast && (
-        <Row gap="xs">
-          <Icon name="warning" size={16} color="overText" />
-          <Column grow>
-            <Text bold color="overText">
-              {t.goal.tooFast}
-            </Text>
-          </Column>
-        </Row>
-      )}
       <Row gap="sm">
         <Column grow>
-          <Text bold>{t.goal.dailyTarget}</Text>
+          <Text bold color={isTooFast ? 'overText' : 'text'}>
+            {isTooFast ? t.goal.tooFast : t.goal.dailyTarget}
+          </Text>
           <Text variant="caption" color="muted">
             {captionOf(output, currentKcal, t)}
           </Text>
@@ -75,18 +61,11 @@ export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
           unit="kcal"
         />
       </Row>
-      {safeDate !== null && (
-        <Button
-          emphasis="raised"
-          label={t.goal.aimFor(t.dates.dayWithYear(safeDate))}
-          onPress={() => form.change({ targetDate: safeDate })}
-        />
-      )}
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { gap: space.xs, paddingVertical: space.sm },
-  warning: { paddingVertical: space.md, backgroundColor: colors.overSoft },
+  card: { paddingVertical: space.sm },
+  warning: { backgroundColor: colors.overSoft },
 }));

@@ -1,5 +1,5 @@
 import { addDays, type DateKey } from '../../domain/dates';
-import { goalOn } from '../../domain/goal';
+import type { Goal } from '../../domain/goal';
 import type { ActivityLevel, Sex } from '../../domain/profile';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../state/clock';
@@ -19,15 +19,14 @@ interface ProfileValues extends AimValues {
   targetDate: DateKey;
 }
 
-/** The one form behind both onboarding and Profile and Goal. */
-export function useProfileForm(onSaved?: () => void) {
+/** The one form behind both onboarding and Profile and Goal. Without a goal, it asks for one. */
+export function useProfileForm(goal: Goal | null, onSaved?: () => void) {
   const t = useMessages();
   const today = useToday();
   const { dieter } = useSetup();
   const save = useSaveProfileAndGoal();
 
   const profile = dieter?.profile;
-  const goal = dieter && goalOn(today, dieter.goals);
   const isMaintaining = goal?.targetDate === null;
 
   const initialValues: ProfileValues = {

@@ -37,7 +37,7 @@ export const common = defineMessages({
     close: '閉じる',
     next: 'つぎへ',
     done: '決定',
-    clear: '消去',
+    clear: 'クリア',
     retry: 'もう一度',
     loading: '読み込み中',
     name: '名前',

@@ -65,7 +65,7 @@ export const exercise = defineMessages({
       cycling: '自転車',
       training: 'トレーニング',
       sports: 'スポーツ',
-      water: '水泳・マリン',
+      water: '水泳・水上スポーツ',
       outdoors: 'アウトドア',
       dance: 'ダンス',
       daily: '生活・家事',

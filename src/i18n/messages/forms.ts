@@ -4,8 +4,9 @@ export const forms = defineMessages({
   en: {
     required: 'Please fill this in',
     chooseOne: 'Please choose one',
+    chooseDate: 'Please choose a date',
     notANumber: 'Enter a number',
-    outOfRange: (min: string, max: string) => `Enter ${min} to ${max}`,
+    outOfRange: (min: string, max: string) => `Enter a number from ${min} to ${max}`,
     notWhole: 'Enter a whole number',
     tooPrecise: (decimals: number) =>
       `Use at most ${decimals} decimal ${decimals === 1 ? 'place' : 'places'}`,
@@ -36,10 +37,11 @@ export const forms = defineMessages({
   ja: {
     required: '入力してください',
     chooseOne: '選んでください',
+    chooseDate: '日付を選んでください',
     notANumber: '数字で入力してください',
-    outOfRange: (min, max) => `${min}〜${max}で入力してください`,
+    outOfRange: (min, max) => `${min}〜${max}の範囲で入力してください`,
     notWhole: '整数で入力してください',
-    tooPrecise: (decimals) => `小数第${decimals}位までで入力してください`,
+    tooPrecise: (decimals) => `小数点以下は${decimals}桁までにしてください`,
     tooLong: (max) => `${max}文字以内で入力してください`,
     nameTaken: 'この名前はすでに使われています',
     checkFields: '入力内容を確認してください',

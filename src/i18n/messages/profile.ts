@@ -42,9 +42,18 @@ export const profile = defineMessages({
     finish: '日記をはじめる',
     step: (step, steps) => `ステップ ${step}/${steps}`,
     steps: {
-      aboutYou: { title: 'あなたのこと', prompt: '1日の目標を計算するために、少しだけ教えてね。' },
-      activity: { title: 'ふだんの活動量', prompt: '記録する運動はのぞいて、ふだんはどんな1日？' },
-      goal: { title: '目標を決めよう', prompt: '無理のないペースでいこう。あとから変えられるよ。' },
+      aboutYou: {
+        title: 'あなたのこと',
+        prompt: '1日の目標を計算するために、\n少しだけ教えてね。',
+      },
+      activity: {
+        title: 'ふだんの活動量',
+        prompt: 'ふだんはどんな1日？\n運動の時間は入れずに選んでね。',
+      },
+      goal: {
+        title: '目標を決めよう',
+        prompt: '無理のないペースでいこう。\nあとから変えられるよ。',
+      },
     },
     sex: '性別',
     sexes: { female: '女性', male: '男性' },
@@ -54,7 +63,7 @@ export const profile = defineMessages({
     weightFromLog: '最新の記録より',
     activities: {
       low: { name: '少ない', detail: '座っていることがほとんど' },
-      light: { name: '軽め', detail: 'デスクワーク中心で、通勤や家事をする' },
+      light: { name: 'やや少ない', detail: 'デスクワーク中心で、通勤や家事をする' },
       moderate: { name: 'やや多い', detail: '立ち仕事や移動が多い' },
       high: { name: '多い', detail: 'ほぼ毎日、体を使う仕事をする' },
     },

@@ -9,7 +9,7 @@ export const settings = defineMessages({
     credits: [
       {
         subject: 'Foods',
-        text: 'Figures are cited from the Standard Tables of Food Composition in Japan, published by MEXT (日本食品標準成分表(八訂)増補2023年から引用). Portion sizes, and the recipes behind dishes marked “estimate”, are model-written.',
+        text: 'Figures are cited from the Standard Tables of Food Composition in Japan, published by MEXT (日本食品標準成分表(八訂)増補2023年から引用). Portion sizes, and the recipes behind dishes marked “estimate”, were written by an AI model.',
       },
       {
         subject: 'Exercise',

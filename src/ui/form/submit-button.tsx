@@ -1,11 +1,19 @@
+import type { ReactNode } from 'react';
 import { Button } from '../button';
-import { Column } from '../layout';
+import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { useAnnouncement } from '../use-announcement';
 import type { FormControl } from './use-form';
 
+interface SubmitButtonProps {
+  form: FormControl;
+  label: string;
+  /** Another way to save, beside the main one. */
+  children?: ReactNode;
+}
+
 /** Saves the form. When that fails, the reason stays right above the button. */
-export function SubmitButton({ form, label }: { form: FormControl; label: string }) {
+export function SubmitButton({ form, label, children }: SubmitButtonProps) {
   const { problem } = form;
   useAnnouncement(problem);
 
@@ -16,7 +24,10 @@ export function SubmitButton({ form, label }: { form: FormControl; label: string
           {problem}
         </Text>
       )}
-      <Button label={label} onPress={form.submit} />
+      <Row gap="sm">
+        {children}
+        <Button grow label={label} onPress={form.submit} />
+      </Row>
     </Column>
   );
 }

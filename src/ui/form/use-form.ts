@@ -38,6 +38,8 @@ export interface Form<Values, Output> extends FormControl {
 interface FormOptions<Values, Output> {
   initialValues: Values;
   schema: z.ZodType<Output>;
+  /** May ask the user, and call the save off. */
+  confirmSave?: (output: Output) => Promise<boolean> | boolean;
   onSave: (output: Output) => Promise<void>;
 }
 
@@ -45,6 +47,7 @@ interface FormOptions<Values, Output> {
 export function useForm<Values extends FormikValues, Output>({
   initialValues,
   schema,
+  confirmSave,
   onSave,
 }: FormOptions<Values, Output>): Form<Values, Output> {
   const t = useMessages();
@@ -78,7 +81,10 @@ export function useForm<Values extends FormikValues, Output>({
   const formik = useFormik({
     initialValues,
     validate: (values) => errorsOf<Values>(schema.safeParse(values).error),
-    onSubmit: (values) => finishWith(() => onSave(schema.parse(values))),
+    async onSubmit(values) {
+      const output = schema.parse(values);
+      if (!confirmSave || (await confirmSave(output))) await finishWith(() => onSave(output));
+    },
     // Formik validates a render late. Live errors and output come from parsing below instead.
     validateOnChange: false,
     validateOnBlur: false,

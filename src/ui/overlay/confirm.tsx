@@ -44,12 +44,8 @@ function ConfirmDialog({
           {body}
         </Text>
         <Row gap="sm">
-          <Column grow>
-            <Button label={t.common.cancel} emphasis="neutral" onPress={cancel} />
-          </Column>
-          <Column grow>
-            <Button label={confirmLabel} onPress={() => onAnswer(true)} />
-          </Column>
+          <Button grow label={t.common.cancel} emphasis="neutral" onPress={cancel} />
+          <Button grow label={confirmLabel} onPress={() => onAnswer(true)} />
         </Row>
       </Card>
     </Column>

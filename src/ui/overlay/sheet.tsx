@@ -1,6 +1,6 @@
 import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../../i18n/language-context';
@@ -10,8 +10,12 @@ import { makeStyles } from '../theme/theme-context';
 import { radius, space, spring } from '../theme/tokens';
 import { TitleBlock } from '../title-block';
 import { useAnnouncement } from '../use-announcement';
+import { useHasElapsed } from '../use-has-elapsed';
 import { Backdrop } from './backdrop';
 import { Overlay } from './overlay-host';
+
+/** A sheet rises under the finger, where the rest of a double tap would save or dismiss it. */
+const DOUBLE_TAP_MS = 300;
 
 interface SheetProps {
   title: string;
@@ -25,6 +29,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const t = useMessages();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const takesTaps = useHasElapsed(DOUBLE_TAP_MS);
   useAnnouncement(title);
 
   return (
@@ -60,6 +65,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
           </Row>
           {children}
         </MotiView>
+        {!takesTaps && <View collapsable={false} style={styles.shield} />}
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -81,6 +87,7 @@ export function SheetBody({ footer, children }: { footer?: ReactNode; children: 
 
 const useStyles = makeStyles(({ colors }) => ({
   stage: { flex: 1, justifyContent: 'flex-end' },
+  shield: { position: 'absolute', inset: 0 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
