@@ -10,7 +10,6 @@ export const EMPHASES = {
   primary: { fill: 'accent', ink: 'onAccent' },
   soft: { fill: 'accentSoft', ink: 'accentText' },
   neutral: { fill: 'well', ink: 'text' },
-  raised: { fill: 'card', ink: 'text' },
   plain: { fill: null, ink: 'text' },
   danger: { fill: null, ink: 'danger' },
 } satisfies Record<string, { fill: ColorRole | null; ink: ColorRole }>;

@@ -1,5 +1,5 @@
 import { intakeKcalOf, type FoodEntry } from '../../domain/food-entry';
-import { formatNumber } from '../../i18n/format';
+import { formatKcal } from '../../i18n/format';
 import { useSetup } from '../../state/setup';
 import { Row } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
@@ -15,7 +15,7 @@ export function GroupTotals({ entries }: { entries: readonly FoodEntry[] }) {
   return (
     <Row wrap gap="sm" justify="center">
       {used.map(({ id, name, color, members }) => (
-        <Tag key={id} color={color} label={`${name} ${formatNumber(intakeKcalOf(members))} kcal`} />
+        <Tag key={id} color={color} label={`${name} ${formatKcal(intakeKcalOf(members))}`} />
       ))}
     </Row>
   );

@@ -6,8 +6,7 @@ import { radius, space } from '../theme/tokens';
 import { useAnnouncement } from '../use-announcement';
 
 interface FieldProps {
-  /** Left out where the control speaks for itself. */
-  label?: string;
+  label: string;
   hint?: string;
   error?: string;
   children: ReactNode;
@@ -19,11 +18,9 @@ export function Field({ label, hint, error, children }: FieldProps) {
 
   return (
     <Column gap="xs">
-      {label !== undefined && (
-        <Text variant="caption" color="muted" bold>
-          {label}
-        </Text>
-      )}
+      <Text variant="caption" color="muted" bold>
+        {label}
+      </Text>
       {children}
       {error !== undefined && (
         <Text role="alert" variant="label" color="danger">
