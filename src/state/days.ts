@@ -3,11 +3,17 @@ import type { Database } from '../db/database';
 import { deleteDay, readDay, readDays, setDayIncomplete } from '../db/diary/days';
 import { readStreakDays } from '../db/diary/food-entries';
 import { monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
-import { diaryQuery, useDiary, useDiaryQuery, useWrite } from './diary';
+import type { DayLog } from '../domain/day';
+import { diaryKey, useDiaryQuery, useWrite } from './diary';
+
+interface MonthLog {
+  month: MonthKey;
+  logs: readonly DayLog[];
+}
 
 const monthKey = (month: MonthKey) => ['month', month];
 
-const readMonth = async (diary: Database, month: MonthKey) => ({
+const readMonth = async (diary: Database, month: MonthKey): Promise<MonthLog> => ({
   month,
   logs: await readDays(diary, rangeOfMonth(month)),
 });
@@ -17,18 +23,15 @@ export const useMonth = (month: MonthKey) =>
 
 /** A day opened from the calendar is drawn at once, from the month that is on screen. */
 export function useDay(date: DateKey) {
-  const diary = useDiary();
   const queryClient = useQueryClient();
 
   function fromMonth() {
-    const month = monthOf(date);
-    const { queryKey } = diaryQuery(monthKey(month), () => readMonth(diary, month));
-    const state = queryClient.getQueryState(queryKey);
+    const state = queryClient.getQueryState<MonthLog>(diaryKey(monthKey(monthOf(date))));
 
     return state?.isInvalidated ? undefined : state?.data?.logs.find((log) => log.date === date);
   }
 
-  return useDiaryQuery(['day', date], () => readDay(diary, date), fromMonth);
+  return useDiaryQuery(['day', date], (diary) => readDay(diary, date), fromMonth);
 }
 
 export const useStreakDays = (today: DateKey) =>

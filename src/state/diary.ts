@@ -1,6 +1,5 @@
 import {
   keepPreviousData,
-  queryOptions,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -26,8 +25,7 @@ export function useOpenedDiary() {
 /** Every read that depends on the diary has a key under this one. */
 const DIARY_KEY = ['diary'];
 
-export const diaryQuery = <Data>(key: readonly unknown[], queryFn: () => Promise<Data>) =>
-  queryOptions({ queryKey: [...DIARY_KEY, ...key], queryFn });
+export const diaryKey = (key: readonly unknown[]) => [...DIARY_KEY, ...key];
 
 /**
  * When the key changes, the last result stays for the frame or two that the next one takes.
@@ -41,7 +39,7 @@ export function useDiaryQuery<Data>(
   const diary = useDiary();
 
   return useQuery({
-    queryKey: [...DIARY_KEY, ...key],
+    queryKey: diaryKey(key),
     queryFn: () => read(diary),
     initialData: known,
     placeholderData: keepPreviousData,

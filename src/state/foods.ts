@@ -7,7 +7,7 @@ import { foodOfCustom } from '../domain/custom-food';
 import type { Food } from '../domain/food';
 import { useLanguage } from '../i18n/language-context';
 import { useGetCatalogue } from './catalogue';
-import { diaryQuery, useDiary, useDiaryQuery, useUndoableDelete, useWrite } from './diary';
+import { diaryKey, useDiary, useDiaryQuery, useUndoableDelete, useWrite } from './diary';
 
 const CUSTOM_FOODS_KEY = ['customFoods'];
 const MAX_RECENT_FOODS = 12;
@@ -23,7 +23,10 @@ function useFoodShelf() {
 
   // Through the cache, so that a keystroke does not read and fold them all again.
   const customFoods = () =>
-    queryClient.query(diaryQuery(CUSTOM_FOODS_KEY, () => readCustomFoods(diary)));
+    queryClient.query({
+      queryKey: diaryKey(CUSTOM_FOODS_KEY),
+      queryFn: () => readCustomFoods(diary),
+    });
 
   return {
     language,
