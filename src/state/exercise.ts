@@ -18,10 +18,13 @@ import { useDiaryQuery, useUndoableDelete, useWrite } from './diary';
 export function useActivities() {
   const language = useLanguage();
 
-  return useDiaryQuery(['activities', language], async (diary) => ({
-    activities: listActivities(await readActivityChoices(diary), language),
-    recentEntries: await readRecentExerciseEntries(diary),
-  }));
+  return useDiaryQuery(['activities', language], async (diary) => {
+    const [choices, recentEntries] = await Promise.all([
+      readActivityChoices(diary),
+      readRecentExerciseEntries(diary),
+    ]);
+    return { activities: listActivities(choices, language), recentEntries };
+  });
 }
 
 export const useExerciseWeightKg = (date: DateKey, entryId?: number) =>

@@ -5,8 +5,10 @@ import type { Statements } from '../database';
 import { deleteRow, saveRow } from './rows';
 
 export async function readActivityChoices(db: Statements): Promise<ActivityChoices> {
-  const custom = await db.all<CustomActivity>(sql`SELECT * FROM customActivities ORDER BY id`);
-  const hidden = await db.all<{ activityId: string }>(sql`SELECT activityId FROM hiddenActivities`);
+  const [custom, hidden] = await Promise.all([
+    db.all<CustomActivity>(sql`SELECT * FROM customActivities ORDER BY id`),
+    db.all<{ activityId: string }>(sql`SELECT activityId FROM hiddenActivities`),
+  ]);
 
   return { custom, hiddenIds: hidden.map((row) => row.activityId) };
 }
