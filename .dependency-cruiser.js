@@ -11,6 +11,7 @@ const layer = (name, ...beneath) =>
 module.exports = {
   forbidden: [
     layer('domain'),
+    layer('services', 'domain'),
     layer('db', 'domain', 'services'),
     layer('adapters', 'domain', 'services'),
     layer('i18n', 'domain'),
@@ -35,11 +36,11 @@ module.exports = {
     forbid(
       'app-ships-without-tooling',
       { path: '^(index\\.ts|src/)' },
-      { path: '^(bench|catalogue|dev|scripts|test)/' },
+      { path: '^(bench|catalogue|dev|scripts|server|test)/' },
     ),
     forbid(
       'release-builds-without-stand-ins',
-      { path: '^(catalogue|plugins)/' },
+      { path: '^(catalogue|plugins|server)/' },
       { path: '^(dev|test)/' },
     ),
     forbid('no-cycles', {}, { circular: true }),
