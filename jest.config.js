@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 // Packages that ship only ES modules or untranspiled source, which Jest must pass through Babel.
 const untranspiled = [
   '@?react-native',
@@ -6,6 +8,11 @@ const untranspiled = [
   'standard-navigation',
   'lucide-react-native',
   'moti',
+  '@noble',
+  '@wuba',
+  'echarts',
+  'zrender',
+  'react-error-boundary',
   'p-limit',
   'yocto-queue',
   'sql-template-tag',
@@ -26,7 +33,9 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
   transform: { '\\.mjs$': 'babel-jest' },
-  setupFiles: ['<rootDir>/test/support/native-modules.js'],
+  setupFiles: readdirSync(`${__dirname}/test/support/native`).map(
+    (file) => `<rootDir>/test/support/native/${file}`,
+  ),
 });
 
 module.exports = {
@@ -35,7 +44,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'core',
-      testMatch: ['<rootDir>/test/{catalogue,db,domain,ui}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/!(browser|phone)/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/seed.js'],
     },
     phone('ios'),

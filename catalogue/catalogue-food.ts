@@ -1,3 +1,4 @@
+import type { Origin } from '../src/domain/food';
 import type { Localized } from '../src/domain/language';
 import { roundTo } from '../src/domain/numbers';
 import { mapNutrients, type Nutrients } from '../src/domain/nutrients';
@@ -6,6 +7,14 @@ import type { Tier } from '../src/domain/search/rank';
 export interface CataloguePortion extends Nutrients {
   label: Partial<Localized>;
   grams: number | null;
+}
+
+/** A restaurant chain, a convenience store or the maker of a packaged food. */
+export interface CatalogueBrand {
+  kind: 'chain' | 'store' | 'maker';
+  name: Partial<Localized>;
+  /** Readings and nicknames, such as マック. */
+  spellings: string[];
 }
 
 /** A food as every source hands it to the build. */
@@ -20,7 +29,12 @@ export interface CatalogueFood {
   spellings: string[];
   /** Words that should find the food although they do not name it. */
   keywords: string[];
-  isEstimate: boolean;
+  /** Where it is sold or eaten. */
+  market: 'jp' | 'us';
+  brand: CatalogueBrand | null;
+  /** In the form that `parseBarcode` gives. */
+  barcodes: string[];
+  origin: Origin;
   /** The usual portion comes first. */
   portions: CataloguePortion[];
 }

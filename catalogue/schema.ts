@@ -8,7 +8,8 @@ export const SCHEMA = `
     tier INTEGER NOT NULL,
     name_ja TEXT,
     name_en TEXT,
-    is_estimate INTEGER NOT NULL CHECK (is_estimate IN (0, 1)),
+    publisher TEXT NOT NULL,
+    as_of TEXT,
     -- Folded, for ranking
     names TEXT NOT NULL,
     spellings TEXT NOT NULL,

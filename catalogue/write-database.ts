@@ -7,7 +7,7 @@ import { SCHEMA } from './schema';
 type Row = Record<string, SqlValue>;
 
 function rowsOf(food: CatalogueFood, standing: number) {
-  const { id, tier, name, readings, spellings, keywords, isEstimate, portions } = food;
+  const { id, tier, name, readings, spellings, keywords, origin, portions } = food;
   const text = searchTextOf({ names: [...Object.values(name), ...readings], spellings, keywords });
 
   return {
@@ -17,7 +17,8 @@ function rowsOf(food: CatalogueFood, standing: number) {
       tier,
       name_ja: name.ja ?? null,
       name_en: name.en ?? null,
-      is_estimate: Number(isEstimate),
+      publisher: origin.publisher,
+      as_of: origin.asOf,
       ...text,
     },
     portions: portions.map((portion, position) => ({

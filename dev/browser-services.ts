@@ -1,10 +1,12 @@
 import catalogueFile from '../assets/catalogue/catalogue.db';
 import editionFile from '../assets/catalogue/edition.txt';
 import { dateKeyOf } from '../src/domain/dates';
-import type { Clock, Services } from '../src/services';
+import type { Services } from '../src/services';
+import type { Clock } from '../src/services/clock';
 import { urlOf } from './asset-url';
 import type { Options } from './options';
 import { fillSampleDiary } from './sample/fill-diary';
+import { browserSecrets } from './secrets';
 import { mountBrowserFiles } from './sqlite/browser-files';
 
 const CATALOGUE_PATH = '/catalogue.db';
@@ -32,6 +34,8 @@ export async function createBrowserServices({ now, sample }: Options): Promise<S
   const services: Services = {
     clock,
     deviceLanguages: () => navigator.languages,
+    secrets: browserSecrets,
+    randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     openDiary: () => files.open(diaryPath),
     catalogueFile: {
       edition,

@@ -51,6 +51,7 @@ interface Routes {
   Activities: undefined;
   Activity: { activity?: CustomActivity; name?: string };
   Sources: undefined;
+  Premium: undefined;
 }
 
 export type RootStackParams = Pick<Routes, keyof Routes>;

@@ -1,6 +1,6 @@
 import { TIER } from '../../src/domain/search/rank';
 import { weighedPortion, type CatalogueFood } from '../catalogue-food';
-import { mextId } from '../mext/food-number';
+import { MEXT_ORIGIN, mextId } from '../mext/food-number';
 import type { FoodList } from './entry';
 import { per100gOf } from './recipe';
 
@@ -15,7 +15,10 @@ export function foodsOfList(list: FoodList): CatalogueFood[] {
       readings: entry.reading ? [entry.reading] : [],
       spellings: entry.also,
       keywords: entry.keywords,
-      isEstimate: 'recipe' in entry,
+      market: 'jp',
+      brand: null,
+      barcodes: [],
+      origin: 'recipe' in entry ? { publisher: 'recipe', asOf: null } : MEXT_ORIGIN,
       portions: entry.portions
         .toSorted((a, b) => Number(b.usual) - Number(a.usual))
         .map(({ ja, en, grams }) => weighedPortion({ ja, en }, grams, per100g)),

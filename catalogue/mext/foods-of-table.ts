@@ -1,7 +1,7 @@
 import { TIER } from '../../src/domain/search/rank';
 import { weighedPortion, type CatalogueFood } from '../catalogue-food';
 import type { ReadAloud } from '../read-aloud';
-import { mextId } from './food-number';
+import { MEXT_ORIGIN, mextId } from './food-number';
 import { aliasesOf, everydayWordsOf } from './other-names';
 import type { MextTable } from './read-table';
 import { tidyName } from './tidy-name';
@@ -36,7 +36,10 @@ export function foodsOfTable(table: MextTable, readAloud: ReadAloud): CatalogueF
       readings: readAloud(name.full),
       spellings: withReadings(aliases.filter((alias) => !shared.has(alias))),
       keywords: withReadings([name.head, ...species, ...everydayWordsOf(path)]),
-      isEstimate: false,
+      market: 'jp',
+      brand: null,
+      barcodes: [],
+      origin: MEXT_ORIGIN,
       portions: [weighedPortion(BARE_WEIGHT, 100, per100g)],
     };
   });

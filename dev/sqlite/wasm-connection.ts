@@ -1,5 +1,5 @@
 import type { Database } from '@sqlite.org/sqlite-wasm';
-import type { SqlConnection } from '../../src/services';
+import type { SqlConnection } from '../../src/services/sqlite';
 
 const promised = <Result>(work: () => Result) => Promise.resolve().then(work);
 

@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
+import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import type { Services } from '../services';
+import { keychainSecrets } from './secrets';
 import { openDiaryFile, shippedCatalogue } from './sqlite';
 
 /** Written by plugins/with-catalogue. */
@@ -12,4 +14,6 @@ export const createPhoneServices = (): Services => ({
   catalogueFile: shippedCatalogue(configSchema.parse(Constants.expoConfig?.extra).catalogueEdition),
   clock: { now: () => new Date() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
+  secrets: keychainSecrets,
+  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
 });

@@ -1,5 +1,5 @@
 import { moveAssetsDatabase, openAsync } from '@op-engineering/op-sqlite';
-import type { CatalogueFile, SqlConnection } from '../services';
+import type { CatalogueFile, SqlConnection } from '../services/sqlite';
 
 const DIARY_FILE = 'diary.db';
 /** The name under which plugins/with-catalogue puts it into the app. */

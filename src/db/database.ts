@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import sql, { type Sql } from 'sql-template-tag';
-import type { SqlConnection, SqlValue } from '../services';
+import type { SqlConnection, SqlValue } from '../services/sqlite';
 
 /** Runs statements written with the `sql` tag, which binds every interpolated value. */
 export interface Statements {

@@ -23,7 +23,7 @@ export function foodOfCustom({ id, name, portion }: CustomFood): Food {
     name,
     brand: null,
     source: 'custom',
-    isEstimate: false,
+    origin: null,
     portions: [portion],
   };
 }

@@ -7,18 +7,30 @@ export interface Portion extends Nutrients {
   grams: number | null;
 }
 
+/** Whose figures a food of the catalogue has. `brand` is the chain's or maker's own table. */
+export type Publisher = 'mext' | 'recipe' | 'brand' | 'openFoodFacts' | 'fndds' | 'usdaBranded';
+
+export interface Origin {
+  publisher: Publisher;
+  /** `YYYY-MM-DD`, `YYYY-MM` or `YYYY`: as exactly as the source dates its figures, if it does. */
+  asOf: string | null;
+}
+
 /** A food as the app shows it, already in the user's language. */
 export interface Food {
   /** Made from the source's own key, so it survives a rebuild of the catalogue. */
   id: string;
   name: string;
   brand: string | null;
-  source: 'bundled' | 'custom';
-  /** The figures are computed from a typical recipe rather than measured. */
-  isEstimate: boolean;
+  source: 'bundled' | 'custom' | 'online';
+  /** `null` for the user's own foods. */
+  origin: Origin | null;
   /** The usual portion comes first. */
   portions: readonly [Portion, ...Portion[]];
 }
+
+/** The figures are computed from a typical recipe rather than measured. */
+export const isEstimate = ({ origin }: Food) => origin?.publisher === 'recipe';
 
 /** A portion such as "100 g", from a table that gives no household measure. */
 export const isBareWeight = ({ label, grams }: Portion) => grams !== null && label === `${grams} g`;

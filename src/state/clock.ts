@@ -2,7 +2,7 @@ import { useCallback, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { dateKeyOf, type DateKey } from '../domain/dates';
 import { timeMinOf } from '../domain/time-of-day';
-import type { Clock } from '../services';
+import type { Clock } from '../services/clock';
 import { useServices } from './services-context';
 
 const MINUTE_MS = 60_000;

@@ -1,6 +1,7 @@
 import { deleteColorGroup, readColorGroups, saveColorGroup } from '../db/diary/color-groups';
 import { deletePeriod, readPeriods, savePeriod } from '../db/diary/periods';
 import { readDieter, saveProfileAndGoal } from '../db/diary/profile';
+import { readIsPremium } from '../db/diary/purchases';
 import { readSettings, saveSettings } from '../db/diary/settings';
 import type { ColorGroup } from '../domain/color-group';
 import type { Dieter } from '../domain/dieter';
@@ -15,17 +16,19 @@ export interface Setup {
   dieter: Dieter | null;
   periods: readonly Period[];
   groups: readonly ColorGroup[];
+  isPremium: boolean;
 }
 
 export const useSetupQuery = () =>
   useDiaryQuery(['setup'], async (diary): Promise<Setup> => {
-    const [settings, dieter, periods, groups] = await Promise.all([
+    const [settings, dieter, periods, groups, isPremium] = await Promise.all([
       readSettings(diary),
       readDieter(diary),
       readPeriods(diary),
       readColorGroups(diary),
+      readIsPremium(diary),
     ]);
-    return { settings, dieter, periods, groups };
+    return { settings, dieter, periods, groups, isPremium };
   });
 
 export const [SetupContext, useSetup] = createRequiredContext<Setup>('The setup');

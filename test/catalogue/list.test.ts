@@ -20,7 +20,7 @@ describe('recipes', () => {
       await cooked({ ingredientsG: { grain: 100 }, absorbedOilG: 10, cookedG: 80 }),
     ).toMatchObject({
       id: 'dish:meal',
-      isEstimate: true,
+      origin: { publisher: 'recipe', asOf: null },
       portions: [{ grams: 80, kcal: 290, proteinG: 10, fatG: 12 }],
     });
   });

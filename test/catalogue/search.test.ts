@@ -16,7 +16,12 @@ describe('searching the own list', () => {
   ])('ゴハン finds a bowl of rice in %s', async (language, name, label) => {
     const [first] = await catalogue.search('ゴハン', { language });
 
-    expect(first).toMatchObject({ id: 'mext:01088', name, source: 'bundled', isEstimate: false });
+    expect(first).toMatchObject({
+      id: 'mext:01088',
+      name,
+      source: 'bundled',
+      origin: { publisher: 'mext' },
+    });
     expect(first.portions[0]).toMatchObject({ label, grams: 150, kcal: 234 });
   });
 
@@ -109,7 +114,10 @@ describe('custom foods', () => {
 test('foods are fetched in the order of their ids, without the unknown ones', async () => {
   const foods = await foodsById(catalogue.db, ['dish:gyudon', 'gone', 'mext:01088'], 'en');
 
-  expect(foods).toMatchObject([{ name: 'Beef bowl', isEstimate: true }, { name: 'Rice' }]);
+  expect(foods).toMatchObject([
+    { name: 'Beef bowl', origin: { publisher: 'recipe' } },
+    { name: 'Rice' },
+  ]);
   expect(await foodsById(catalogue.db, [], 'en')).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { CatalogueFile } from '../../services';
+import type { CatalogueFile } from '../../services/sqlite';
 import { createDatabase, type Database } from '../database';
 
 /**

@@ -24,7 +24,7 @@ export function selectFoods(
   const foods = sql`
     SELECT json_group_array(json_object(
       'id', id, 'name', ${localized('name', language)}, 'brand', NULL, 'source', 'bundled',
-      'isEstimate', json(iif(is_estimate, 'true', 'false')), 'portions', json((${portions}))
+      'origin', json_object('publisher', publisher, 'asOf', as_of), 'portions', json((${portions}))
     ) ORDER BY standing)
     FROM foods WHERE ${condition}`;
 

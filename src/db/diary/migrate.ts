@@ -2,11 +2,17 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import { DiaryError } from '../../domain/failure';
 import type { Database } from '../database';
 import { createDiary } from './migrations/001-diary';
+import { addOwnFoods } from './migrations/002/foods';
+import { addMemos } from './migrations/002/memos';
+import { addPurchases } from './migrations/002/purchases';
 
 type Migration = readonly Sql[];
 
 /** A diary's format version is the number of these that it has had. Append; never edit one. */
-export const MIGRATIONS: readonly Migration[] = [createDiary];
+export const MIGRATIONS: readonly Migration[] = [
+  createDiary,
+  [...addOwnFoods, ...addMemos, ...addPurchases],
+];
 
 /** Brings the diary up to date in one transaction, or leaves it exactly as it was. */
 export async function migrate(db: Database, migrations: readonly Migration[]): Promise<void> {

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { SqlConnection } from '../../services';
+import type { SqlConnection } from '../../services/sqlite';
 import { createDatabase, type Database } from '../database';
 import { migrate, MIGRATIONS } from './migrate';
 

@@ -1,5 +1,5 @@
 import sql, { join, raw } from 'sql-template-tag';
-import type { SqlValue } from '../../services';
+import type { SqlValue } from '../../services/sqlite';
 import type { Statements } from '../database';
 
 /** The tables whose rows have an integer `id`. */

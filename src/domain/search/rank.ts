@@ -5,7 +5,14 @@ import type { SearchText } from './search-text';
 export const MAX_RESULTS = 50;
 
 /** How likely a food is to be the one that was eaten, likeliest first. */
-export const TIER = { custom: 0, staple: 1, everyday: 2, reference: 3 } as const;
+export const TIER = {
+  custom: 0,
+  staple: 1,
+  everyday: 2,
+  reference: 3,
+  menu: 4,
+  product: 5,
+} as const;
 export type Tier = (typeof TIER)[keyof typeof TIER];
 
 export interface Candidate<Item> extends SearchText {
@@ -31,7 +38,7 @@ const GROUP: Record<Fit, { familiar: number; reference: number }> = {
 };
 
 const groupOf = ({ fit, tier }: Hit<unknown>) =>
-  GROUP[fit][tier === TIER.reference ? 'reference' : 'familiar'];
+  GROUP[fit][tier >= TIER.reference ? 'reference' : 'familiar'];
 
 /** Taken off the distance of a food that is eaten most days, so that ご finds ごはん before ごま. */
 const HEAD_START = 2;

@@ -1,4 +1,4 @@
-import type { Food } from '../../domain/food';
+import { isEstimate, type Food } from '../../domain/food';
 import { formatKcal, formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { portionText } from '../../i18n/names';
@@ -16,7 +16,7 @@ export function FoodRow({ food, onPick }: { food: Food; onPick: (food: Food) => 
         food.source === 'custom' && t.food.shelves.mine,
         food.brand,
         portionText(portion),
-        food.isEstimate && t.food.estimate,
+        isEstimate(food) && t.food.estimate,
       )}
       spoken={formatKcal(portion.kcal)}
       trailing={<Figure variant="body" value={formatNumber(portion.kcal)} unit="kcal" />}

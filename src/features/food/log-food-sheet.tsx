@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { DateKey } from '../../domain/dates';
 import type { Draft } from '../../domain/draft';
-import type { Food } from '../../domain/food';
+import { isEstimate, type Food } from '../../domain/food';
 import { newFoodEntry, type FoodEntry } from '../../domain/food-entry';
 import { findPeriod, slotAtTime, slotInPeriod } from '../../domain/period';
 import { joinDetails } from '../../i18n/format';
@@ -59,12 +59,12 @@ function LogFoodForm({ food, date, periodId, onLogged }: LogFoodProps) {
 
 export function LogFoodSheet({ onClose, ...props }: LogFoodProps & { onClose: () => void }) {
   const t = useMessages();
-  const { name, brand, isEstimate } = props.food;
+  const { name, brand } = props.food;
 
   return (
     <Sheet
       title={name}
-      subtitle={joinDetails(brand, isEstimate && t.food.estimateDetail)}
+      subtitle={joinDetails(brand, isEstimate(props.food) && t.food.estimateDetail)}
       onClose={onClose}
     >
       <LogFoodForm {...props} />

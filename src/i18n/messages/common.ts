@@ -3,7 +3,13 @@ import { defineMessages } from '../define-messages';
 export const common = defineMessages({
   en: {
     appName: 'Calorie Calendar Diary',
-    tabs: { calendar: 'Calendar', log: 'Log', settings: 'Settings' },
+    tabs: {
+      calendar: 'Calendar',
+      log: 'Log',
+      graphs: 'Graphs',
+      search: 'Search',
+      settings: 'Settings',
+    },
     save: 'Save',
     saved: 'Saved',
     cancel: 'Cancel',
@@ -24,7 +30,13 @@ export const common = defineMessages({
   },
   ja: {
     appName: 'カロリーカレンダー日記',
-    tabs: { calendar: 'カレンダー', log: 'きろく', settings: '設定' },
+    tabs: {
+      calendar: 'カレンダー',
+      log: 'きろく',
+      graphs: 'グラフ',
+      search: 'さがす',
+      settings: '設定',
+    },
     save: '保存',
     saved: '保存しました',
     cancel: 'キャンセル',

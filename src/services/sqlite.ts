@@ -15,16 +15,3 @@ export interface CatalogueFile {
   /** Replaces the working copy with the shipped file. */
   copy(): Promise<void>;
 }
-
-export interface Clock {
-  now(): Date;
-}
-
-/** Everything the app needs from the device. An entry point builds it and hands it to `App`. */
-export interface Services {
-  openDiary: () => Promise<SqlConnection>;
-  catalogueFile: CatalogueFile;
-  clock: Clock;
-  /** The user's preferred languages as BCP 47 tags, best first. */
-  deviceLanguages: () => readonly string[];
-}

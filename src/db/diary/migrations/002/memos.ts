@@ -1,0 +1,3 @@
+import type { Sql } from 'sql-template-tag';
+
+export const addMemos: Sql[] = [];

@@ -1,0 +1,15 @@
+import type { Clock } from './clock';
+import type { Secrets } from './secrets';
+import type { CatalogueFile, SqlConnection } from './sqlite';
+
+/** Everything the app needs from the device. An entry point builds it and hands it to `App`. */
+export interface Services {
+  openDiary: () => Promise<SqlConnection>;
+  catalogueFile: CatalogueFile;
+  clock: Clock;
+  /** The user's preferred languages as BCP 47 tags, best first. */
+  deviceLanguages: () => readonly string[];
+  secrets: Secrets;
+  /** From a source that is fit for keys and salts. */
+  randomBytes: (count: number) => Uint8Array;
+}
