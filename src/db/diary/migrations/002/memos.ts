@@ -1,3 +1,27 @@
-import type { Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 
-export const addMemos: Sql[] = [];
+export const addMemos = [
+  sql`CREATE TABLE memos (
+    date TEXT PRIMARY KEY CHECK (date IS date(date)),
+    text TEXT NOT NULL,
+    icons TEXT NOT NULL CHECK (json_type(icons) = 'array' AND json_array_length(icons) <= 5)
+  ) STRICT`,
+
+  sql`CREATE TABLE memoPhotos (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    date TEXT NOT NULL CHECK (date IS date(date)),
+    ${pathColumn()},
+    width INTEGER NOT NULL CHECK (width > 0),
+    height INTEGER NOT NULL CHECK (height > 0)
+  ) STRICT`,
+  sql`CREATE INDEX memoPhotosByDate ON memoPhotos (date)`,
+
+  // Files on their way into or out of a memo, so that a crash in between leaves none behind.
+  sql`CREATE TABLE loosePhotos (${pathColumn()}) STRICT`,
+];
+
+/** A plain file name, so that no row can point outside the photo folder. */
+function pathColumn() {
+  return sql`
+    path TEXT NOT NULL UNIQUE CHECK (path GLOB '?*.jpg' AND path NOT GLOB '*[^0-9a-z.-]*')`;
+}

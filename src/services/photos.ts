@@ -1,0 +1,12 @@
+/** The folder of memo photos. A `path` is a file's name in it, and stays right when it moves. */
+export interface PhotoFiles {
+  list(): Promise<string[]>;
+  /** Null when the file is missing. */
+  read(path: string): Promise<Uint8Array | null>;
+  /** Replaces any file of that name. */
+  write(path: string, jpeg: Uint8Array): Promise<void>;
+  /** A missing file is not a failure. */
+  remove(path: string): Promise<void>;
+  /** An address to show the file from until the app closes. Null when the file is missing. */
+  locate(path: string): Promise<string | null>;
+}
