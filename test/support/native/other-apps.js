@@ -1,0 +1,2 @@
+jest.mock('expo-document-picker', () => require('../other-apps'));
+jest.mock('expo-sharing', () => require('../other-apps'));
