@@ -1,15 +1,31 @@
 import { WHOLE_NAME_MARK } from '../src/domain/search/full-text';
+import { TIER } from '../src/domain/search/rank';
 
 /** An update replaces the catalogue whole, so the schema can change freely and has no migrations. */
 export const SCHEMA = `
+  CREATE TABLE brands (
+    number INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL,
+    market TEXT NOT NULL,
+    name_ja TEXT,
+    name_en TEXT,
+    food_count INTEGER NOT NULL,
+    words TEXT NOT NULL,
+    CHECK (coalesce(name_ja, name_en) IS NOT NULL)
+  ) STRICT;
+
   CREATE TABLE foods (
     standing INTEGER PRIMARY KEY, -- likeliest first, so that a search can stop early
     id TEXT NOT NULL UNIQUE,
     tier INTEGER NOT NULL,
+    brand INTEGER REFERENCES brands,
+    menu_position INTEGER, -- only for a chain's or a store's food
     name_ja TEXT,
     name_en TEXT,
     publisher TEXT NOT NULL,
     as_of TEXT,
+    portions TEXT NOT NULL, -- a JSON array of PackedPortion, the usual one first
     -- Folded, for ranking
     names TEXT NOT NULL,
     spellings TEXT NOT NULL,
@@ -17,22 +33,13 @@ export const SCHEMA = `
     CHECK (coalesce(name_ja, name_en) IS NOT NULL)
   ) STRICT;
 
-  CREATE INDEX foods_by_tier ON foods (tier);
+  CREATE INDEX staples ON foods (tier) WHERE tier = ${TIER.staple};
+  CREATE INDEX menus ON foods (brand) WHERE menu_position IS NOT NULL;
 
-  CREATE TABLE portions (
-    food INTEGER NOT NULL REFERENCES foods,
-    position INTEGER NOT NULL, -- 0 is the usual portion
-    label_ja TEXT,
-    label_en TEXT,
-    grams REAL CHECK (grams > 0),
-    kcal REAL NOT NULL CHECK (kcal >= 0),
-    protein_g REAL,
-    fat_g REAL,
-    carb_g REAL,
-    salt_g REAL,
-    PRIMARY KEY (food, position),
-    CHECK (coalesce(label_ja, label_en) IS NOT NULL)
-  ) STRICT, WITHOUT ROWID;
+  CREATE TABLE barcodes (
+    code INTEGER PRIMARY KEY,
+    food INTEGER NOT NULL REFERENCES foods
+  ) STRICT;
 
   -- Tokens arrive folded and the app does the ranking, so the index keeps nothing but rowids.
   CREATE VIRTUAL TABLE food_index USING fts5(

@@ -1,32 +1,25 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Food } from '../../domain/food';
 import type { Language } from '../../domain/language';
 import type { Statements } from '../database';
+import { foodOfRow, foodRowJson, FOODS_WITH_BRANDS, type FoodRow } from './food-row';
 import { selectJson } from './select-json';
 
-/** The text in the asked language, or else in the one that the source has. */
-const localized = (column: 'name' | 'label', language: Language) =>
-  raw(`coalesce(${column}_${language}, ${column}_ja, ${column}_en)`);
+export const hasIdIn = (ids: readonly string[]) =>
+  sql`foods.id IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`;
 
-/** The foods that meet a condition, likeliest first. */
-export function selectFoods(
+/** The foods that meet a condition, likeliest first unless another order is given. */
+export async function selectFoods(
   catalogue: Statements,
   condition: Sql,
   language: Language,
+  order = sql`standing`,
 ): Promise<Food[]> {
-  const portions = sql`
-    SELECT json_group_array(json_object(
-      'label', ${localized('label', language)}, 'grams', grams, 'kcal', kcal,
-      'proteinG', protein_g, 'fatG', fat_g, 'carbG', carb_g, 'saltG', salt_g
-    ) ORDER BY position)
-    FROM portions WHERE portions.food = foods.standing`;
-
-  const foods = sql`
-    SELECT json_group_array(json_object(
-      'id', id, 'name', ${localized('name', language)}, 'brand', NULL, 'source', 'bundled',
-      'origin', json_object('publisher', publisher, 'asOf', as_of), 'portions', json((${portions}))
-    ) ORDER BY standing)
-    FROM foods WHERE ${condition}`;
-
-  return selectJson(catalogue, foods);
+  const rows = await selectJson<FoodRow[]>(
+    catalogue,
+    sql`
+    SELECT json_group_array(${foodRowJson(language)} ORDER BY ${order})
+    FROM ${FOODS_WITH_BRANDS} WHERE ${condition}`,
+  );
+  return rows.map((row) => foodOfRow(row, language));
 }

@@ -12,18 +12,34 @@ function suffixesOf(word: string): string[] {
 }
 
 /** FTS5 finds a token only by its start, so a compound goes in once from each of its letters. */
-export function indexTokens(text: SearchText): string {
+export function indexTokens(text: SearchText): string[] {
   const words = spacedWords(text).split(' ').filter(Boolean);
   const parts = words.flatMap((word) => (isCompound(word) ? suffixesOf(word) : word));
   const names = [text.names, text.spellings]
     .flatMap(wholeNames)
     .map((name) => WHOLE_NAME_MARK + name);
 
-  return [...new Set([...names, ...parts])].join(' ');
+  return [...new Set([...names, ...parts])];
 }
 
-export const wholeNameExpression = (phrases: readonly Phrase[]) =>
-  phrases.map((phrase) => `"${WHOLE_NAME_MARK}${phrase.join('')}"`).join(' OR ');
+export interface Term {
+  token: string;
+  isPrefix: boolean;
+}
 
-export const allWordsExpression = (phrases: readonly Phrase[]) =>
-  phrases.map((phrase) => `(${phrase.map((word) => `"${word}"*`).join(' AND ')})`).join(' OR ');
+/** Asks for the first `limit` foods, in the catalogue's order, that have all the terms of any group. */
+export interface Lookup {
+  anyOf: Term[][];
+  limit: number;
+}
+
+export function lookupsFor(phrases: readonly Phrase[]): Lookup[] {
+  const names = phrases.map((phrase) => [
+    { token: WHOLE_NAME_MARK + phrase.join(''), isPrefix: false },
+  ]);
+  const words = phrases.map((phrase) => phrase.map((token) => ({ token, isPrefix: true })));
+  return [
+    { anyOf: names, limit: 50 },
+    { anyOf: words, limit: 150 },
+  ];
+}

@@ -15,9 +15,13 @@ export const TIER = {
 } as const;
 export type Tier = (typeof TIER)[keyof typeof TIER];
 
-export interface Candidate<Item> extends SearchText {
-  item: Item;
+/** All that search knows of a food. */
+export interface SearchEntry extends SearchText {
   tier: Tier;
+}
+
+export interface Candidate<Item> extends SearchEntry {
+  item: Item;
 }
 
 export interface Hit<Item> extends Match {

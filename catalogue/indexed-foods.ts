@@ -1,0 +1,61 @@
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import sql from 'sql-template-tag';
+import { CANDIDATE_JSON } from '../src/db/catalogue/candidates';
+import {
+  foodOfRow,
+  foodRowJson,
+  FOODS_WITH_BRANDS,
+  type FoodRow,
+} from '../src/db/catalogue/food-row';
+import type { Food } from '../src/domain/food';
+import type { Language } from '../src/domain/language';
+import { indexTokens } from '../src/domain/search/full-text';
+import type { Candidate } from '../src/domain/search/rank';
+import { openDatabase } from './open-database';
+
+/** A food with all that another store needs to search for it as the app does. */
+export interface IndexedFood {
+  /** Its place in the catalogue's order. */
+  standing: number;
+  tokens: string[];
+  /** What a lookup returns for the food. Its item is the food's id. */
+  candidate: Candidate<string>;
+  food: Record<Language, Food>;
+  barcodes: string[];
+}
+
+type Row = [
+  standing: number,
+  Candidate<string>,
+  ja: FoodRow,
+  en: FoodRow,
+  barcodes: string[] | null,
+];
+
+const EVERY_FOOD = sql`
+  SELECT json_array(standing, ${CANDIDATE_JSON}, ${foodRowJson('ja')}, ${foodRowJson('en')}, json(codes))
+  FROM ${FOODS_WITH_BRANDS}
+  LEFT JOIN (
+    SELECT food, json_group_array(format('%013d', code)) AS codes FROM barcodes GROUP BY food
+  ) ON food = standing
+  ORDER BY standing`;
+
+/** Reads a built catalogue back, one food at a time. */
+export function* indexedFoods(sqlite3: Sqlite3Static, bytes: Uint8Array): Generator<IndexedFood> {
+  const db = openDatabase(sqlite3, bytes);
+  try {
+    const rows = db.prepare(EVERY_FOOD.sql);
+    while (rows.step()) {
+      const [standing, candidate, ja, en, barcodes] = rows.getJSON(0) as Row;
+      yield {
+        standing,
+        tokens: indexTokens(candidate),
+        candidate,
+        food: { ja: foodOfRow(ja, 'ja'), en: foodOfRow(en, 'en') },
+        barcodes: barcodes ?? [],
+      };
+    }
+  } finally {
+    db.close();
+  }
+}
