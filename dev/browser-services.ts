@@ -4,6 +4,7 @@ import { dateKeyOf } from '../src/domain/dates';
 import type { Services } from '../src/services';
 import type { Clock } from '../src/services/clock';
 import { urlOf } from './asset-url';
+import { browserFiles } from './files';
 import type { Options } from './options';
 import { fillSampleDiary } from './sample/fill-diary';
 import { browserSecrets } from './secrets';
@@ -35,6 +36,7 @@ export async function createBrowserServices({ now, sample }: Options): Promise<S
     clock,
     deviceLanguages: () => navigator.languages,
     secrets: browserSecrets,
+    files: browserFiles,
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     openDiary: () => files.open(diaryPath),
     catalogueFile: {

@@ -3,6 +3,7 @@ import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import type { Services } from '../services';
+import { phoneFiles } from './files';
 import { keychainSecrets } from './secrets';
 import { openDiaryFile, shippedCatalogue } from './sqlite';
 
@@ -15,5 +16,6 @@ export const createPhoneServices = (): Services => ({
   clock: { now: () => new Date() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
   secrets: keychainSecrets,
+  files: phoneFiles,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
 });

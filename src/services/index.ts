@@ -1,4 +1,5 @@
 import type { Clock } from './clock';
+import type { Files } from './files';
 import type { Secrets } from './secrets';
 import type { CatalogueFile, SqlConnection } from './sqlite';
 
@@ -10,6 +11,7 @@ export interface Services {
   /** The user's preferred languages as BCP 47 tags, best first. */
   deviceLanguages: () => readonly string[];
   secrets: Secrets;
+  files: Files;
   /** From a source that is fit for keys and salts. */
   randomBytes: (count: number) => Uint8Array;
 }
