@@ -12,6 +12,7 @@ const untranspiled = [
   '@wuba',
   'echarts',
   'zrender',
+  'title-case',
   'react-error-boundary',
   'p-limit',
   'yocto-queue',
