@@ -1,0 +1,95 @@
+import { parseNumber } from './number-text';
+
+// The words of an amount, as patterns. Queries and the labels of portions are read with the same.
+
+const UNITS = {
+  kcal: 'k?cal|calories?|(?:キロ)?カロリー',
+  gram: 'k?g|grams?|グラム|ぐらむ',
+  ml: 'm?l|cc|ミリ|(?:ミリ)?リットル',
+  tablespoon: '大さじ|おおさじ|tbsp|tablespoons?',
+  teaspoon: '小さじ|こさじ|tsp|teaspoons?',
+  piece: '[個こコケヶ粒玉貫尾匹]|つぶ|ピース|pieces?|pcs?',
+  slice: '枚|まい|切れ?|きれ|(?:slice|fillet|sheet)s?',
+  stick: '[本串]|[ほぼぽ]ん|(?:stick|skewer|bottle)s?',
+  pack: '[袋缶箱丁]|パック|ぱっく|(?:pack|bag|can|block)s?',
+  bowl: '[杯膳]|[はばぱ]い|カップ|glass(?:es)?|(?:bowl|cup|mug)s?',
+  serving: '人[前分]|[食皿]|dish(?:es)?|(?:serving|portion|plate|meal|handful)s?',
+  times: '[倍x×*]',
+  half: '半分|はんぶん|half(?: an?)?',
+  /** As in 卵2つ and "2 eggs": whatever the food is counted in. */
+  any: 'つ',
+};
+
+const SIZES = {
+  mini: 'ミニ|mini',
+  small: '小盛り?|こもり|少なめ|小|s(?:サイズ)?|small',
+  regular: '並盛?り?|なみもり|普通盛?り?|regular',
+  medium: '中盛り?|中ジョッキ|中|m(?:サイズ)?|medium',
+  large: '大盛り?|おおもり|大ジョッキ|大|l(?:サイズ)?|large',
+  extraLarge: '特盛り?|とくもり|特大|extra large',
+  mega: 'メガ盛?り?|mega',
+  short: 'ショート|short',
+  tall: 'トール|tall',
+  grande: 'グランデ|grande',
+  venti: 'ベンティ|venti',
+  fourPerLoaf: '4枚切り?|4 per loaf',
+  fivePerLoaf: '5枚切り?|5 per loaf',
+  sixPerLoaf: '6枚切り?|6 per loaf',
+  eightPerLoaf: '8枚切り?|8 per loaf',
+};
+
+export type Unit = keyof typeof UNITS;
+export type Size = keyof typeof SIZES;
+
+export interface Count {
+  quantity: number;
+  unit: Unit;
+}
+
+const KANJI_NUMERALS = '一二三四五六七八九十';
+const ENGLISH_NUMERALS = ['one', 'two', 'three', 'four', 'five', 'six'];
+
+export const DIGITS = String.raw`\d{1,5}(?:[.,。/⁄]\d{1,3})?|\.\d{1,3}`;
+export const NUMBER = `${DIGITS}|${ENGLISH_NUMERALS.join('|')}`;
+const NUMERAL = `(?:${NUMBER}|[${KANJI_NUMERALS}半])`;
+
+const UNIT = Object.values(UNITS).join('|');
+const UNIT_FIRST = `(?:${UNITS.tablespoon}|${UNITS.teaspoon}|${UNITS.times}) ?${NUMERAL}`;
+
+/** A number with its unit: `150 g`, `二個`, `1杯半`, `大さじ1`, `×2`, or just `半分`. */
+export const COUNT = `${UNITS.half}|${UNIT_FIRST}|${NUMERAL} ?(?:${UNIT})半?`;
+export const SIZE = Object.values(SIZES).join('|');
+
+function lookUpIn<Name extends string>(words: Record<Name, string>) {
+  const patterns = (Object.keys(words) as Name[]).map((name) => ({
+    name,
+    pattern: new RegExp(`^(?:${words[name]})$`, 'i'),
+  }));
+  return (word: string) => patterns.find(({ pattern }) => pattern.test(word))?.name ?? null;
+}
+
+const unitOf = lookUpIn(UNITS);
+export const sizeOf = lookUpIn(SIZES);
+
+function valueOf(numeral: string): number {
+  if (numeral === '半') return 0.5;
+
+  const index = Math.max(KANJI_NUMERALS.indexOf(numeral), ENGLISH_NUMERALS.indexOf(numeral));
+  if (index >= 0) return index + 1;
+
+  const [numerator = '', denominator = '1'] = numeral.split(/[/⁄]/);
+  return (parseNumber(numerator) ?? NaN) / Number(denominator);
+}
+
+/** Reads what `COUNT` or `NUMBER` matched. */
+export function countOf(typed: string): Count {
+  const text = typed.toLowerCase();
+  if (unitOf(text) === 'half') return { quantity: 0.5, unit: 'half' };
+
+  const numeral = new RegExp(NUMERAL).exec(text)?.[0] ?? '';
+  const word = text.replace(numeral, '').replace(/半$/, '').trim();
+  const quantity = valueOf(numeral) + (text.endsWith('半') ? 0.5 : 0);
+  const isThousands = /^(kg|l|リットル)$/.test(word);
+
+  return { quantity: isThousands ? quantity * 1000 : quantity, unit: unitOf(word) ?? 'any' };
+}
