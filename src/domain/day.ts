@@ -3,6 +3,7 @@ import type { DateKey } from './dates';
 import { exerciseKcalOf, type ExerciseEntry } from './exercise';
 import { intakeKcalOf, type FoodEntry } from './food-entry';
 import { goalOn, type GoalHistory } from './goal';
+import type { Memo } from './memo';
 
 /** Everything that was logged on one day. */
 export interface DayLog {
@@ -10,6 +11,7 @@ export interface DayLog {
   foods: readonly FoodEntry[];
   exercises: readonly ExerciseEntry[];
   body: BodyEntry | null;
+  memo: Memo | null;
   /** The user said that some meals are missing. */
   isIncomplete: boolean;
 }
@@ -29,8 +31,8 @@ export interface DaySummary {
   weightKg: number | null;
 }
 
-export const isBlank = ({ foods, exercises, body }: DayLog) =>
-  foods.length === 0 && exercises.length === 0 && body === null;
+export const isBlank = ({ foods, exercises, body, memo }: DayLog) =>
+  foods.length === 0 && exercises.length === 0 && body === null && memo === null;
 
 function statusOf(log: DayLog, isOver: boolean): DayStatus {
   if (log.foods.length === 0) return 'unlogged';

@@ -1,3 +1,5 @@
+import type { NewPhoto, PhotoSource } from '../domain/photo';
+
 /** The folder of memo photos. A `path` is a file's name in it, and stays right when it moves. */
 export interface PhotoFiles {
   list(): Promise<string[]>;
@@ -9,4 +11,14 @@ export interface PhotoFiles {
   remove(path: string): Promise<void>;
   /** An address to show the file from until the app closes. Null when the file is missing. */
   locate(path: string): Promise<string | null>;
+}
+
+export interface PhotoPicker {
+  /**
+   * Up to `limit` pictures, or none if the user cancels. Each is upright, of its `storedSize`, and
+   * encoded afresh from its pixels, which leaves its location behind. No temporary copy remains.
+   */
+  pick(source: PhotoSource, limit: number): Promise<NewPhoto[] | 'denied'>;
+  /** Leads to where a denied permission can be given. */
+  openSettings(): Promise<void>;
 }

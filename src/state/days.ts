@@ -5,6 +5,7 @@ import { readStreakDays } from '../db/diary/food-entries';
 import { monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
 import type { DayLog } from '../domain/day';
 import { diaryKey, useDiaryQuery, useWrite } from './diary';
+import { usePhotoWrite } from './photos';
 
 interface MonthLog {
   month: MonthKey;
@@ -38,4 +39,4 @@ export const useStreakDays = (today: DateKey) =>
   useDiaryQuery(['streak', today], (diary) => readStreakDays(diary, today));
 
 export const useSetDayIncomplete = () => useWrite(setDayIncomplete);
-export const useDeleteDay = () => useWrite(deleteDay);
+export const useDeleteDay = () => usePhotoWrite(deleteDay);

@@ -18,6 +18,9 @@ export const addMemos = [
 
   // Files on their way into or out of a memo, so that a crash in between leaves none behind.
   sql`CREATE TABLE loosePhotos (${pathColumn()}) STRICT`,
+
+  // Has all that a search of the past needs to count and sort entries.
+  sql`CREATE INDEX foodEntriesByName ON foodEntries (name, brand, foodId, date, timeMin)`,
 ];
 
 /** A plain file name, so that no row can point outside the photo folder. */

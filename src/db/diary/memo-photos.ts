@@ -1,0 +1,63 @@
+// A file and its row cannot change in one step. So a file is listed in `loosePhotos` for as long as
+// it exists without a row, and only files on that list are ever removed here.
+import sql, { type Sql } from 'sql-template-tag';
+import type { DateKey, DateRange } from '../../domain/dates';
+import type { NewPhoto, Photo } from '../../domain/photo';
+import type { PhotoFiles } from '../../services/photos';
+import type { Database, Statements } from '../database';
+
+type DatedPhoto = Photo & { date: DateKey };
+
+export const readPhotos = (db: Statements, { from, to }: DateRange) =>
+  db.all<DatedPhoto>(sql`
+    SELECT date, path, width, height FROM memoPhotos
+    WHERE date BETWEEN ${from} AND ${to} ORDER BY date, id`);
+
+/** Every file that the diary shows. */
+export async function listPhotoPaths(db: Statements): Promise<string[]> {
+  const rows = await db.all<{ path: string }>(sql`SELECT path FROM memoPhotos`);
+  return rows.map(({ path }) => path);
+}
+
+const removeLooseFiles = (db: Database, files: PhotoFiles) =>
+  db.transaction(async (tx) => {
+    const loose = await tx.all<{ path: string }>(
+      sql`SELECT path FROM loosePhotos WHERE path NOT IN (SELECT path FROM memoPhotos)`,
+    );
+    for (const { path } of loose) await files.remove(path);
+    await tx.run(sql`DELETE FROM loosePhotos`);
+  });
+
+/** Runs a transaction and, whether or not it is kept, removes the files that it left loose. */
+export async function changePhotos(
+  db: Database,
+  files: PhotoFiles,
+  work: (tx: Statements) => Promise<void>,
+) {
+  try {
+    await db.transaction(work);
+  } finally {
+    // What cannot be removed now stays on the list for the next change.
+    await removeLooseFiles(db, files).catch(() => undefined);
+  }
+}
+
+export async function detachPhotos(tx: Statements, condition: Sql) {
+  await tx.run(sql`REPLACE INTO loosePhotos SELECT path FROM memoPhotos WHERE ${condition}`);
+  await tx.run(sql`DELETE FROM memoPhotos WHERE ${condition}`);
+}
+
+export async function addPhoto(db: Database, files: PhotoFiles, photo: DatedPhoto & NewPhoto) {
+  const { date, path, width, height, jpeg } = photo;
+  await db.run(sql`REPLACE INTO loosePhotos VALUES (${path})`);
+
+  await changePhotos(db, files, async (tx) => {
+    await files.write(path, jpeg);
+    await tx.run(sql`
+      INSERT INTO memoPhotos (date, path, width, height)
+      VALUES (${date}, ${path}, ${width}, ${height})`);
+  });
+}
+
+export const removePhoto = (db: Database, files: PhotoFiles, path: string) =>
+  changePhotos(db, files, (tx) => detachPhotos(tx, sql`path = ${path}`));
