@@ -1,0 +1,27 @@
+import { useMessages } from '../../i18n/language-context';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { PerkPicture, PERKS } from './perk-picture';
+
+export function PerksCard({ areUnlocked }: { areUnlocked: boolean }) {
+  const t = useMessages();
+
+  return (
+    <Card>
+      {PERKS.map((perk) => (
+        <Row key={perk} gap="md">
+          <PerkPicture perk={perk} />
+          <Column grow>
+            <Text bold>{t.premium.perks[perk].title}</Text>
+            <Text variant="label" color="muted">
+              {t.premium.perks[perk].body}
+            </Text>
+          </Column>
+          {areUnlocked && <Icon name="check" color="within" />}
+        </Row>
+      ))}
+    </Card>
+  );
+}

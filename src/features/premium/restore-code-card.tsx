@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { restoreCodeOf } from '../../domain/purchase-key';
+import { useMessages } from '../../i18n/language-context';
+import { usePurchaseKey } from '../../state/purchases';
+import { useServices } from '../../state/services-context';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Loaded } from '../../ui/loaded';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius, space } from '../../ui/theme/tokens';
+import { useToast } from '../../ui/toast';
+
+function Code({ code }: { code: string }) {
+  const t = useMessages();
+  const styles = useStyles();
+  const toast = useToast();
+  const { copyToClipboard } = useServices();
+  const copy = () => copyToClipboard(code).then(() => toast.saved(t.premium.copied), toast.failed);
+
+  return (
+    <>
+      <Text selectable variant="heading" centered style={styles.code}>
+        {code.replace(/^(.{19})-/, '$1\n')}
+      </Text>
+      <Text variant="label" color="muted">
+        {t.premium.codeBody}
+      </Text>
+      <Button label={t.premium.copy} icon="copy" emphasis="soft" onPress={copy} />
+    </>
+  );
+}
+
+/** Android's own backup carries the diary to a new phone, but not the keystore. */
+function MissingCode() {
+  const t = useMessages();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <Text variant="label" color="muted">
+        {t.premium.codeMissing}
+      </Text>
+      <Button
+        label={t.premium.enterCode}
+        emphasis="soft"
+        onPress={() => navigation.navigate('RestorePurchase')}
+      />
+    </>
+  );
+}
+
+export function RestoreCodeCard() {
+  const t = useMessages();
+  const keyQuery = usePurchaseKey();
+
+  return (
+    <Card>
+      <Text role="heading" bold>
+        {t.premium.code}
+      </Text>
+      <Loaded query={keyQuery}>
+        {(key) => (key ? <Code code={restoreCodeOf(key)} /> : <MissingCode />)}
+      </Loaded>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  code: {
+    padding: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.well,
+    letterSpacing: 1,
+  },
+}));

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { parseRestoreCode } from '../../domain/purchase-key';
+import { useMessages } from '../../i18n/language-context';
+import { usePurchases } from '../../state/purchases';
+import { Card } from '../../ui/card';
+import { Speech } from '../../ui/character/speech';
+import { FormScreen } from '../../ui/form/form-screen';
+import { TextField } from '../../ui/form/text-field';
+import { useForm } from '../../ui/form/use-form';
+import { useLeave } from '../../ui/form/use-leave';
+import { Notice } from './notice';
+import { useAttempt } from './use-attempt';
+import { Waiting } from './waiting';
+
+export function RestorePurchaseScreen() {
+  const t = useMessages();
+  const leave = useLeave();
+  const purchases = usePurchases();
+  const attempt = useAttempt();
+
+  const form = useForm({
+    initialValues: { code: '' },
+    schema: z.object({
+      code: z.string().transform(parseRestoreCode).pipe(z.string(t.premium.malformedCode)),
+    }),
+    confirmSave: ({ code }) =>
+      purchases !== null &&
+      attempt.run(() => purchases.restore(code), {
+        title: t.premium.notRestored,
+        body: t.premium.unknownCode,
+      }),
+    onSave: () => Promise.resolve(leave.saved(t.premium.restored)),
+  });
+
+  const notice = purchases ? attempt.failure : t.premium.unavailable;
+
+  return (
+    <FormScreen
+      title={t.premium.enterCode}
+      form={form}
+      submitLabel={t.premium.restore}
+      summary={attempt.isWaiting ? <Waiting /> : notice && <Notice {...notice} />}
+    >
+      <Speech mood="curious" text={t.premium.whereIsCode} />
+      <Card>
+        <TextField
+          label={t.premium.code}
+          hint={t.premium.codeHint}
+          autoFocus
+          {...form.field('code')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

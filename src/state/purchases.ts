@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { readPendingPurchase, readWasRefunded } from '../db/diary/purchases';
+import { useIsOnline } from './connectivity';
+import { useDiary, useDiaryQuery, useWrite } from './diary';
+import { buy, catchUp, restore } from './purchase-flow';
+import { useServices } from './services-context';
+
+export interface Purchases {
+  buy: (askUser: () => Promise<boolean>) => Promise<boolean>;
+  restore: (typedKey?: string) => Promise<boolean>;
+  catchUp: () => Promise<void>;
+}
+
+/** `null` in a build that has no backend. */
+export function usePurchases(): Purchases | null {
+  const diary = useDiary();
+  const refresh = useWrite(() => Promise.resolve());
+  const { purchases, ...services } = useServices();
+  if (!purchases) return null;
+
+  const shop = { purchases, ...services };
+
+  return {
+    buy: (askUser) => buy(diary, shop, askUser).finally(refresh),
+    restore: (typedKey) => restore(diary, shop, typedKey).finally(refresh),
+
+    async catchUp() {
+      // A failure changes nothing, and the next occasion tries again.
+      if (await catchUp(diary, shop).catch(() => false)) await refresh();
+    },
+  };
+}
+
+/** What became of the last purchase, for someone who does not have semi-premium. */
+export const usePurchaseStatus = () =>
+  useDiaryQuery(['purchaseStatus'], async (diary) => {
+    const pending = await readPendingPurchase(diary);
+    if (pending) return pending.confirmedOrderId ? 'confirmed' : 'unconfirmed';
+    return (await readWasRefunded(diary)) ? 'refunded' : 'none';
+  });
+
+export function usePurchaseKey() {
+  const { secrets } = useServices();
+  return useDiaryQuery(['purchaseKey'], () => secrets.read('purchaseKey'));
+}
+
+/** Catches up with the backend at launch, on coming online and on each return to the app. */
+export function useKeepPurchasesCurrent() {
+  const purchases = usePurchases();
+  const isOnline = useIsOnline();
+  const onOccasion = useEffectEvent(() => void purchases?.catchUp());
+
+  useEffect(() => {
+    if (!isOnline) return;
+
+    onOccasion();
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state === 'active') onOccasion();
+    });
+    return () => listener.remove();
+  }, [isOnline]);
+}
