@@ -10,7 +10,7 @@ export const localFoodLookup = (file: CatalogueFile): FoodLookup => ({
   async search(query, language) {
     const catalogue = await openCatalogue(file);
     try {
-      return await searchFoods(catalogue, query, { language, customFoods: [] });
+      return await searchFoods(catalogue, query, { language });
     } finally {
       await catalogue.close();
     }

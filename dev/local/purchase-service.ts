@@ -3,7 +3,7 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { PurchaseService } from '../../src/services/purchase-service';
 
 /** Remembers each key's order apart from the diary, as the backend does. */
-interface Ledger {
+export interface Ledger {
   getItem(name: string): string | null | undefined | Promise<string | undefined>;
   setItem(name: string, orderId: string): unknown;
 }
