@@ -9,29 +9,35 @@ import { readFoodEntries } from './food-entries';
 import { changePhotos } from './memo-photos';
 import { deleteMemoRows, readMemos } from './memos';
 
+function byDate<Row extends { date: DateKey }>(rows: readonly Row[]) {
+  const days = new Map<DateKey, Row[]>(rows.map(({ date }) => [date, []]));
+  for (const row of rows) days.get(row.date)?.push(row);
+  return days;
+}
+
+const readIncompleteDays = (db: Statements, { from, to }: DateRange) =>
+  db.all<{ date: DateKey }>(
+    sql`SELECT date FROM incompleteDays WHERE date BETWEEN ${from} AND ${to}`,
+  );
+
 /** Reads a range at once, and gives a way to pick any of its days out. */
 async function readRange(db: Statements, range: DateRange) {
-  const [foods, exercises, bodies, memos, incomplete] = await Promise.all([
-    readFoodEntries(db, range),
-    readExerciseEntries(db, range),
-    readBodyEntries(db, range),
+  const [foods, exercises, bodies, incomplete, memos] = await Promise.all([
+    readFoodEntries(db, range).then(byDate),
+    readExerciseEntries(db, range).then(byDate),
+    readBodyEntries(db, range).then(byDate),
+    readIncompleteDays(db, range).then(byDate),
     readMemos(db, range),
-    db.all<{ date: DateKey }>(
-      sql`SELECT date FROM incompleteDays WHERE date BETWEEN ${range.from} AND ${range.to}`,
-    ),
   ]);
 
-  return (date: DateKey): DayLog => {
-    const isThatDay = (row: { date: DateKey }) => row.date === date;
-    return {
-      date,
-      foods: foods.filter(isThatDay),
-      exercises: exercises.filter(isThatDay),
-      body: bodies.find(isThatDay) ?? null,
-      memo: memos.get(date) ?? null,
-      isIncomplete: incomplete.some(isThatDay),
-    };
-  };
+  return (date: DateKey): DayLog => ({
+    date,
+    foods: foods.get(date) ?? [],
+    exercises: exercises.get(date) ?? [],
+    body: bodies.get(date)?.[0] ?? null,
+    memo: memos.get(date) ?? null,
+    isIncomplete: incomplete.has(date),
+  });
 }
 
 export async function readDays(db: Statements, range: DateRange): Promise<DayLog[]> {
