@@ -14,11 +14,22 @@ interface CardListProps<Item> {
   /** What the list was searched for. Each new query starts again at the top. */
   query: string;
   renderRow: (item: Item) => ReactElement;
-  empty: ReactElement;
+  empty: ReactElement | null;
+  header?: ReactElement;
+  footer?: ReactElement;
+  onEndReached?: () => void;
 }
 
 /** A long list that draws each section as a card, and only the rows near the screen. */
-export function CardList<Item>({ sections, query, renderRow, empty }: CardListProps<Item>) {
+export function CardList<Item>({
+  sections,
+  query,
+  renderRow,
+  empty,
+  header,
+  footer,
+  onEndReached,
+}: CardListProps<Item>) {
   const styles = useStyles();
   const list = useRef<SectionList<Item, CardSection<Item>>>(null);
 
@@ -51,6 +62,9 @@ export function CardList<Item>({ sections, query, renderRow, empty }: CardListPr
         </View>
       )}
       ListEmptyComponent={empty}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
       initialNumToRender={12}
       windowSize={3}
       stickySectionHeadersEnabled={false}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useMessages } from '../i18n/language-context';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -7,7 +7,14 @@ import { TextInput, type TextInputHandle } from './text-input';
 import { makeStyles } from './theme/theme-context';
 import { radius, space } from './theme/tokens';
 
+export interface SearchFieldHandle {
+  query: string;
+  /** Empties the field and gives it the focus. */
+  clear: () => void;
+}
+
 interface SearchFieldProps {
+  ref?: Ref<SearchFieldHandle>;
   label: string;
   autoFocus?: boolean;
   /** Gets the text without the spaces around it. */
@@ -15,16 +22,16 @@ interface SearchFieldProps {
 }
 
 /** Uncontrolled, because writing text back while it is typed breaks kana composition on iOS. */
-export function SearchField({ label, autoFocus, onChange }: SearchFieldProps) {
+export function SearchField({ ref, label, autoFocus, onChange }: SearchFieldProps) {
   const t = useMessages();
   const styles = useStyles();
   const input = useRef<TextInputHandle>(null);
-  const [hasText, setHasText] = useState(false);
+  const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
 
-  function change(query: string) {
-    setHasText(query !== '');
-    onChange(query.trim());
+  function change(typed: string) {
+    setText(typed);
+    onChange(typed.trim());
   }
 
   function clear() {
@@ -32,6 +39,8 @@ export function SearchField({ label, autoFocus, onChange }: SearchFieldProps) {
     input.current?.focus();
     change('');
   }
+
+  useImperativeHandle(ref, () => ({ query: text.trim(), clear }));
 
   return (
     <Row gap="sm" style={[styles.box, isFocused && styles.focused]}>
@@ -48,7 +57,7 @@ export function SearchField({ label, autoFocus, onChange }: SearchFieldProps) {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
-      {hasText && <IconButton icon="close" size={30} label={t.common.clear} onPress={clear} />}
+      {text !== '' && <IconButton icon="close" size={30} label={t.common.clear} onPress={clear} />}
     </Row>
   );
 }

@@ -1,0 +1,9 @@
+jest.mock('expo-camera', () => {
+  const { createElement } = require('react');
+  const { View } = require('react-native');
+
+  return {
+    Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+    CameraView: (props) => createElement(View, { ...props, testID: 'camera' }),
+  };
+});
