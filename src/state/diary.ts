@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 import type { Database } from '../db/database';
 import { openDiary } from '../db/diary/open';
 import type { Undo } from '../db/diary/rows';
@@ -27,6 +28,9 @@ const DIARY_KEY = ['diary'];
 
 export const diaryKey = (key: readonly unknown[]) => [...DIARY_KEY, ...key];
 
+/** A screen with long reads gives `false` while it is covered, so that no write waits for them. */
+export const IsInViewContext = createContext(true);
+
 /**
  * When the key changes, the last result stays for the frame or two that the next one takes.
  * @param known Finds the answer in what is already loaded, which spares the read.
@@ -43,6 +47,7 @@ export function useDiaryQuery<Data>(
     queryFn: () => read(diary),
     initialData: known,
     placeholderData: keepPreviousData,
+    subscribed: use(IsInViewContext),
   });
 }
 
