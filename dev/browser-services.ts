@@ -36,6 +36,7 @@ export async function createBrowserServices({ now, sample }: Options): Promise<S
     clock,
     deviceLanguages: () => navigator.languages,
     secrets: browserSecrets,
+    barcodeCamera: null,
     files: browserFiles,
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     openDiary: () => files.open(diaryPath),

@@ -6,9 +6,11 @@ import type { BodyEntry } from './domain/body';
 import type { ColorGroup } from './domain/color-group';
 import type { CustomFood } from './domain/custom-food';
 import type { DateKey } from './domain/dates';
+import type { Draft } from './domain/draft';
 import type { ExerciseEntry } from './domain/exercise';
 import type { Food } from './domain/food';
-import type { FoodEntry } from './domain/food-entry';
+import type { FoodEntry, Helping } from './domain/food-entry';
+import type { FoodSet } from './domain/food-set';
 import type { Period } from './domain/period';
 
 export interface AddFoodParams {
@@ -19,6 +21,10 @@ export interface AddFoodParams {
   endsOnLog?: boolean;
   /** A custom food that was just made, to be logged straight away. */
   createdFood?: Food;
+  /** A food that was just made or scanned, to be logged straight away. */
+  openFood?: Food;
+  /** The code that was scanned. Without an `openFood`, the next food logged is given it. */
+  barcode?: string;
 }
 
 interface Tabs {
@@ -38,6 +44,10 @@ interface Routes {
   Day: { date: DateKey };
   AddFood: AddFoodParams;
   EditFood: { entry: FoodEntry };
+  Scan: { returnTo: AddFoodParams };
+  /** `picked` comes back from PickFood, and joins the set. */
+  FoodSet: { set: Draft<FoodSet>; picked?: readonly Helping[] };
+  PickFood: { set: Draft<FoodSet> };
   CustomFood: { food: CustomFood } | { name: string; returnTo: AddFoodParams };
   AddExercise: { date: DateKey };
   EditExercise: { entry: ExerciseEntry };

@@ -3,6 +3,7 @@ import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import type { Services } from '../services';
+import { phoneBarcodeCamera } from './barcode-camera';
 import { phoneFiles } from './files';
 import { keychainSecrets } from './secrets';
 import { openDiaryFile, shippedCatalogue } from './sqlite';
@@ -16,6 +17,7 @@ export const createPhoneServices = (): Services => ({
   clock: { now: () => new Date() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
   secrets: keychainSecrets,
+  barcodeCamera: phoneBarcodeCamera,
   files: phoneFiles,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
 });

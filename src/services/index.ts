@@ -1,3 +1,4 @@
+import type { BarcodeCamera } from './barcode-camera';
 import type { Clock } from './clock';
 import type { Files } from './files';
 import type { Secrets } from './secrets';
@@ -11,6 +12,8 @@ export interface Services {
   /** The user's preferred languages as BCP 47 tags, best first. */
   deviceLanguages: () => readonly string[];
   secrets: Secrets;
+  /** `null` where there is none, and barcodes are typed. */
+  barcodeCamera: BarcodeCamera | null;
   files: Files;
   /** From a source that is fit for keys and salts. */
   randomBytes: (count: number) => Uint8Array;

@@ -102,7 +102,7 @@ export const createDiary = [
   ) STRICT`,
 ];
 
-function portionColumns() {
+export function portionColumns() {
   return sql`
     portionLabel TEXT NOT NULL,
     portionGrams REAL CHECK (portionGrams > 0),
