@@ -1,10 +1,13 @@
-import catalogueFile from '../assets/catalogue/catalogue.db';
+import shippedCatalogue from '../assets/catalogue/catalogue.db';
 import editionFile from '../assets/catalogue/edition.txt';
+import { backendClients } from '../src/adapters/backend/clients';
 import { dateKeyOf } from '../src/domain/dates';
 import type { Services } from '../src/services';
 import type { Clock } from '../src/services/clock';
 import { urlOf } from './asset-url';
+import { browserConnectivity } from './connectivity';
 import { browserFiles } from './files';
+import { localBackend } from './local/backend';
 import type { Options } from './options';
 import { fillSampleDiary } from './sample/fill-diary';
 import { browserSecrets } from './secrets';
@@ -25,12 +28,18 @@ async function fetchEdition() {
   return (await response.text()).trim();
 }
 
-export async function createBrowserServices({ now, sample }: Options): Promise<Services> {
+export async function createBrowserServices({ backend, now, sample }: Options): Promise<Services> {
   const [files, edition] = await Promise.all([mountBrowserFiles(), fetchEdition()]);
   const clock = clockFrom(now);
 
   // A sample has a file of its own, so trying one never touches the diary kept in this browser.
   const diaryPath = sample ? `${SAMPLE_PREFIX}${sample}-${dateKeyOf(clock.now())}.db` : DIARY_PATH;
+
+  const catalogueFile = {
+    edition,
+    open: () => files.open(CATALOGUE_PATH),
+    copy: () => files.download(CATALOGUE_PATH, urlOf(shippedCatalogue)),
+  };
 
   const services: Services = {
     clock,
@@ -40,11 +49,10 @@ export async function createBrowserServices({ now, sample }: Options): Promise<S
     files: browserFiles,
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     openDiary: () => files.open(diaryPath),
-    catalogueFile: {
-      edition,
-      open: () => files.open(CATALOGUE_PATH),
-      copy: () => files.download(CATALOGUE_PATH, urlOf(catalogueFile)),
-    },
+    catalogueFile,
+    connectivity: browserConnectivity,
+    ...(backend ? backendClients(backend) : localBackend(catalogueFile, localStorage)),
+    copyToClipboard: (text) => navigator.clipboard.writeText(text),
   };
 
   if (sample) {

@@ -3,7 +3,15 @@ import { z } from 'zod';
 
 const USUAL_SAMPLE_DAYS = 60;
 
+declare const process: { env: { EXPO_PUBLIC_BACKEND_URL?: string } };
+
 const optionsSchema = z.object({
+  /** Only one on this computer, or a link could send the purchase key anywhere. */
+  backend: z
+    .url({ hostname: /^(localhost|127\.0\.0\.1)$/, error: 'Write it as http://localhost:3000' })
+    .optional()
+    .transform((url) => url ?? process.env.EXPO_PUBLIC_BACKEND_URL),
+
   /** Where the clock starts, such as `2027-01-21T19:05`. */
   now: z
     .string()

@@ -62,6 +62,7 @@ interface Routes {
   Activity: { activity?: CustomActivity; name?: string };
   Sources: undefined;
   Premium: undefined;
+  RestorePurchase: undefined;
 }
 
 export type RootStackParams = Pick<Routes, keyof Routes>;

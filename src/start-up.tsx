@@ -4,6 +4,7 @@ import { LanguageContext } from './i18n/language-context';
 import { RootStack } from './navigation/root-stack';
 import { usePrepareCatalogue } from './state/catalogue';
 import { DiaryContext, useOpenedDiary } from './state/diary';
+import { useKeepPurchasesCurrent } from './state/purchases';
 import { useServices } from './state/services-context';
 import { SetupContext, useSetupQuery } from './state/setup';
 import { Loaded } from './ui/loaded';
@@ -21,6 +22,7 @@ function InLanguage({ choice, children }: { choice: LanguageChoice; children: Re
 function OpenDiary() {
   const setupQuery = useSetupQuery();
   usePrepareCatalogue();
+  useKeepPurchasesCurrent();
 
   return (
     <Loaded query={setupQuery} failure="notOpened">

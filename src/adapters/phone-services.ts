@@ -1,22 +1,33 @@
+import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import type { Services } from '../services';
+import { backendClients } from './backend/clients';
+import { phoneConnectivity } from './connectivity';
 import { phoneBarcodeCamera } from './barcode-camera';
 import { phoneFiles } from './files';
 import { keychainSecrets } from './secrets';
 import { openDiaryFile, shippedCatalogue } from './sqlite';
 
-/** Written by plugins/with-catalogue. */
-const configSchema = z.object({ catalogueEdition: z.string() });
+const configSchema = z.object({
+  /** Written by plugins/with-catalogue. */
+  catalogueEdition: z.string(),
+  backendUrl: z.string().optional(),
+});
+
+const readConfig = () => configSchema.parse(Constants.expoConfig?.extra);
 
 export const createPhoneServices = (): Services => ({
   openDiary: openDiaryFile,
-  catalogueFile: shippedCatalogue(configSchema.parse(Constants.expoConfig?.extra).catalogueEdition),
+  catalogueFile: shippedCatalogue(readConfig().catalogueEdition),
   clock: { now: () => new Date() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
   secrets: keychainSecrets,
+  connectivity: phoneConnectivity,
+  ...backendClients(readConfig().backendUrl),
+  copyToClipboard: setStringAsync,
   barcodeCamera: phoneBarcodeCamera,
   files: phoneFiles,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),

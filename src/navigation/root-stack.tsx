@@ -9,6 +9,8 @@ import { EditExerciseScreen } from '../features/exercise/edit-exercise-screen';
 import { AddFoodScreen } from '../features/food/add-food-screen';
 import { CustomFoodScreen } from '../features/food/custom-food-screen';
 import { EditFoodScreen } from '../features/food/edit-food-screen';
+import { PremiumScreen } from '../features/premium/premium-screen';
+import { RestorePurchaseScreen } from '../features/premium/restore-purchase-screen';
 import { OnboardingScreen } from '../features/profile/onboarding-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { SourcesScreen } from '../features/settings/sources-screen';
@@ -56,6 +58,8 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="Activities" component={ActivitiesScreen} />
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
+            <Stack.Screen name="Premium" component={PremiumScreen} />
+            <Stack.Screen name="RestorePurchase" component={RestorePurchaseScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,6 +1,9 @@
 import type { BarcodeCamera } from './barcode-camera';
 import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
 import type { Files } from './files';
+import type { FoodLookup } from './food-lookup';
+import type { PurchaseService } from './purchase-service';
 import type { Secrets } from './secrets';
 import type { CatalogueFile, SqlConnection } from './sqlite';
 
@@ -12,6 +15,11 @@ export interface Services {
   /** The user's preferred languages as BCP 47 tags, best first. */
   deviceLanguages: () => readonly string[];
   secrets: Secrets;
+  connectivity: Connectivity;
+  /** This and `purchases` are `null` in a build that has no backend. */
+  foodLookup: FoodLookup | null;
+  purchases: PurchaseService | null;
+  copyToClipboard: (text: string) => Promise<unknown>;
   /** `null` where there is none, and barcodes are typed. */
   barcodeCamera: BarcodeCamera | null;
   files: Files;

@@ -18,7 +18,7 @@ interface SettingsLinkProps {
   icon: IconName;
   title: string;
   detail?: string;
-  to: 'Profile' | 'Periods' | 'ColorGroups' | 'Activities' | 'Sources';
+  to: 'Profile' | 'Periods' | 'ColorGroups' | 'Activities' | 'Premium' | 'Sources';
 }
 
 function SettingsLink({ icon, to, ...words }: SettingsLinkProps) {
@@ -68,6 +68,7 @@ export function SettingsScreen() {
           />
         </Card>
         <Card flush>
+          <SettingsLink icon="premium" title={t.premium.title} to="Premium" />
           <SettingsLink icon="sources" title={t.settings.sources} to="Sources" />
         </Card>
       </ScrollBody>

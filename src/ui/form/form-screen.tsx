@@ -17,6 +17,8 @@ interface Deletion {
 interface FormScreenProps {
   title: string;
   form: FormControl;
+  /** Save, unless given. */
+  submitLabel?: string;
   deletion?: Deletion;
   /** Stays in view above the Save button. */
   summary?: ReactNode;
@@ -24,7 +26,14 @@ interface FormScreenProps {
 }
 
 /** A form that fills the screen. It asks before anything typed into it is thrown away. */
-export function FormScreen({ title, form, deletion, summary, children }: FormScreenProps) {
+export function FormScreen({
+  title,
+  form,
+  submitLabel,
+  deletion,
+  summary,
+  children,
+}: FormScreenProps) {
   const t = useMessages();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -58,7 +67,7 @@ export function FormScreen({ title, form, deletion, summary, children }: FormScr
       footer={
         <>
           {summary}
-          <SubmitButton form={form} label={t.common.save} />
+          <SubmitButton form={form} label={submitLabel ?? t.common.save} />
         </>
       }
     >
