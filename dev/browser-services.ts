@@ -9,6 +9,8 @@ import { browserConnectivity } from './connectivity';
 import { browserFiles } from './files';
 import { localBackend } from './local/backend';
 import type { Options } from './options';
+import { openPhotoFolder } from './photo-files';
+import { browserPhotoPicker } from './photo-picker';
 import { fillSampleDiary } from './sample/fill-diary';
 import { browserSecrets } from './secrets';
 import { mountBrowserFiles } from './sqlite/browser-files';
@@ -47,6 +49,8 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
     secrets: browserSecrets,
     barcodeCamera: null,
     files: browserFiles,
+    photoFiles: await openPhotoFolder(sample ? 'sample-photos' : 'photos'),
+    photoPicker: browserPhotoPicker,
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     openDiary: () => files.open(diaryPath),
     catalogueFile,

@@ -8,6 +8,8 @@ import { backendClients } from './backend/clients';
 import { phoneConnectivity } from './connectivity';
 import { phoneBarcodeCamera } from './barcode-camera';
 import { phoneFiles } from './files';
+import { phonePhotoFiles } from './photo-files';
+import { phonePhotoPicker } from './photo-picker';
 import { keychainSecrets } from './secrets';
 import { openDiaryFile, shippedCatalogue } from './sqlite';
 
@@ -30,5 +32,7 @@ export const createPhoneServices = (): Services => ({
   copyToClipboard: setStringAsync,
   barcodeCamera: phoneBarcodeCamera,
   files: phoneFiles,
+  photoFiles: phonePhotoFiles,
+  photoPicker: phonePhotoPicker,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
 });

@@ -4,6 +4,7 @@ import type { Connectivity } from './connectivity';
 import type { Files } from './files';
 import type { FoodLookup } from './food-lookup';
 import type { PurchaseService } from './purchase-service';
+import type { PhotoFiles, PhotoPicker } from './photos';
 import type { Secrets } from './secrets';
 import type { CatalogueFile, SqlConnection } from './sqlite';
 
@@ -23,6 +24,8 @@ export interface Services {
   /** `null` where there is none, and barcodes are typed. */
   barcodeCamera: BarcodeCamera | null;
   files: Files;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
   /** From a source that is fit for keys and salts. */
   randomBytes: (count: number) => Uint8Array;
 }
