@@ -47,8 +47,11 @@ export const monthOf = (date: DateKey): MonthKey => date.slice(0, 7);
 
 export const yearOf = (key: DateKey) => Number(key.slice(0, 4));
 
-export const addMonths = (month: MonthKey, months: number) =>
-  monthOf(dateKeyOf(addMonthsToDate(toLocalDate(month), months)));
+/** The same day of another month, or that month's last if it is shorter. */
+export const monthsAfter = (date: DateKey, months: number) =>
+  dateKeyOf(addMonthsToDate(toLocalDate(date), months));
+
+export const addMonths = (month: MonthKey, months: number) => monthOf(monthsAfter(month, months));
 
 export const rangeOfMonth = (month: MonthKey): DateRange => ({
   from: `${month}-01`,

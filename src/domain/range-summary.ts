@@ -3,7 +3,7 @@ import type { DaySummary } from './day';
 import { roundTo, sum } from './numbers';
 
 export interface RangeSummary {
-  /** Days that are over and fully logged. Only these enter the next two figures. */
+  /** Only these days enter the next two figures. */
   countedDays: number;
   daysWithinTarget: number;
   averageIntakeKcal: number | null;
@@ -11,10 +11,12 @@ export interface RangeSummary {
   weightChangeKg: number | null;
 }
 
+/** The days that enter averages: those that are over and fully logged. */
+export const countedAmong = <Day extends DaySummary>(days: readonly Day[], today: DateKey) =>
+  days.filter(({ date, status }) => date < today && (status === 'within' || status === 'over'));
+
 export function summarizeRange(days: readonly DaySummary[], today: DateKey): RangeSummary {
-  const counted = days.filter(
-    ({ date, status }) => date < today && (status === 'within' || status === 'over'),
-  );
+  const counted = countedAmong(days, today);
   const totalKcal = sum(counted.map((day) => day.intakeKcal));
 
   const [firstKg, ...laterKg] = days.flatMap((day) => day.weightKg ?? []);
