@@ -1,3 +1,4 @@
+import type { DateKey } from '../domain/dates';
 import { roundTo } from '../domain/numbers';
 import type { TimeRange } from '../domain/period';
 import { splitTime } from '../domain/time-of-day';
@@ -20,8 +21,11 @@ export const formatTenths = (value: number) => roundTo(value, 1).toFixed(1);
 /** `+0.4`, `−1.3`, `±0.0`. */
 export function formatChange(value: number): string {
   const sign = value > 0 ? '+' : '−';
-  return (value === 0 ? '±' : sign) + formatTenths(Math.abs(value));
+  return (roundTo(Math.abs(value), 1) === 0 ? '±' : sign) + formatTenths(Math.abs(value));
 }
+
+/** `1/21`, where room is short. */
+export const formatShortDate = (date: DateKey) => date.split('-').slice(1).map(Number).join('/');
 
 export const twoDigits = (value: number) => String(value).padStart(2, '0');
 

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { joinSpoken } from '../i18n/format';
 import { useMessages } from '../i18n/language-context';
+import type { Messages } from '../i18n/translations';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -11,16 +12,26 @@ import { Touchable } from './touchable';
 export type Direction = -1 | 1;
 
 interface PagerProps {
-  unit: 'day' | 'month' | 'year' | 'years';
+  unit: keyof Messages['dates']['next'];
   title: string;
   subtitle?: string;
+  /** For a pager that is not the screen's title. */
+  isSmall?: boolean;
   canStep: (direction: Direction) => boolean;
   onStep: (direction: Direction) => void;
   onTitlePress?: () => void;
 }
 
 /** A title between "previous" and "next". */
-export function Pager({ unit, title, subtitle, canStep, onStep, onTitlePress }: PagerProps) {
+export function Pager({
+  unit,
+  title,
+  subtitle,
+  isSmall,
+  canStep,
+  onStep,
+  onTitlePress,
+}: PagerProps) {
   const t = useMessages();
 
   const heading = (
@@ -31,7 +42,7 @@ export function Pager({ unit, title, subtitle, canStep, onStep, onTitlePress }: 
           centered
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
-          style={styles.title}
+          style={[styles.title, isSmall && styles.small]}
         >
           {title}
         </Text>
@@ -82,4 +93,5 @@ const styles = StyleSheet.create({
   line: { maxWidth: '100%' },
   // A size down, so that the longest date fits between the arrows at 320 pt.
   title: { flexShrink: 1, fontSize: 18 },
+  small: { fontSize: 15, lineHeight: 20 },
 });

@@ -2,12 +2,13 @@ import { bmiOf } from '../bmi';
 import { daysBetween, type DateKey } from '../dates';
 import { goalOn, type Goal } from '../goal';
 import { averageOf, dayRow, highestOf, lowestOf, rangeOf, type Column } from './columns';
-import { leadValue, type Graph, type GraphSource } from './graph';
+import { leadValue, type Graph } from './graph';
+import type { GraphSource } from './source';
 import { inWeeks, WEEK_DAYS } from './spans';
 
 function readings({ days }: GraphSource, measured: Column, ...lines: Column[]): Graph {
   const { unit, of } = measured;
-  const columns = [{ ...measured, mark: 'reading' }, ...lines] as const;
+  const columns = [{ ...measured, mark: 'reading', color: 'accent' }, ...lines] as const;
   const values = days.flatMap((day) => of(day) ?? []);
   const [first = 0] = values;
   const latest = values.at(-1) ?? null;
@@ -44,7 +45,15 @@ const WEIGHT: Column = { label: 'weight', unit: 'kg', of: (day) => day.weightKg 
 /** No line and no column until there is a trend to show. */
 const trendIn = ({ days, trendKgOn }: GraphSource): Column[] =>
   days.some(({ date }) => trendKgOn.has(date))
-    ? [{ label: 'trend', unit: 'kg', mark: 'trend', of: ({ date }) => trendKgOn.get(date) ?? null }]
+    ? [
+        {
+          label: 'trend',
+          unit: 'kg',
+          mark: 'trend',
+          color: 'accent',
+          of: ({ date }) => trendKgOn.get(date) ?? null,
+        },
+      ]
     : [];
 
 export const weight = (source: GraphSource) => readings(source, WEIGHT, ...trendIn(source));
@@ -65,8 +74,8 @@ export function weightGoal(source: GraphSource): Graph {
     source,
     WEIGHT,
     ...trendIn(source),
-    { label: 'plan', unit: 'kg', mark: 'plan', of: ({ date }) => planKg(date) },
-    { label: 'goal', unit: 'kg', mark: 'target', of: ({ date }) => goalKg(date) },
+    { label: 'plan', unit: 'kg', mark: 'plan', color: 'within', of: ({ date }) => planKg(date) },
+    { label: 'goal', unit: 'kg', mark: 'target', color: 'text', of: ({ date }) => goalKg(date) },
   );
   const latestKg = graph.headline.value;
   const toGoalKg = latestKg && Math.max(0, latestKg - goalKg(rangeOf(source.days).to));
@@ -86,7 +95,7 @@ export function weightChange({ days, earlierWeighIn }: GraphSource): Graph {
     previous = to ?? previous;
     if (!from || !to || from === to) return { label, values: [null] };
 
-    const weeks = Math.max(1, Math.floor(daysBetween(from.date, label.to) / WEEK_DAYS));
+    const weeks = Math.max(1, Math.round(daysBetween(from.date, to.date) / WEEK_DAYS));
     return { label, values: [(to.weightKg - from.weightKg) / weeks] };
   });
 

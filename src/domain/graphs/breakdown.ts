@@ -2,7 +2,8 @@ import { intakeKcalOf, type FoodEntry } from '../food-entry';
 import { sum } from '../numbers';
 import type { Swatch } from '../swatches';
 import { dailyAverage, foodByDay, type Column } from './columns';
-import type { Graph, GraphSource, Label } from './graph';
+import type { Graph, Label } from './graph';
+import type { GraphSource } from './source';
 
 /** A period or a colour group. */
 interface Part {

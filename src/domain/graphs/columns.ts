@@ -1,7 +1,8 @@
 import type { DateRange } from '../dates';
 import { sum } from '../numbers';
 import { countedAmong } from '../range-summary';
-import type { Graph, GraphDay, GraphRow, GraphSource, KeyFigure, Series, Value } from './graph';
+import type { Graph, GraphRow, KeyFigure, Series, Value } from './graph';
+import type { GraphDay, GraphSource } from './source';
 import { inWeeks } from './spans';
 import type { Term } from './terms';
 

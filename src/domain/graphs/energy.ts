@@ -1,7 +1,8 @@
 import { weekdayOf } from '../dates';
 import { countedAmong, summarizeRange } from '../range-summary';
 import { averageRow, dailyAverage, dayCount, foodByDay, type Column } from './columns';
-import type { Graph, GraphDay, GraphSource } from './graph';
+import type { Graph } from './graph';
+import type { GraphDay, GraphSource } from './source';
 import { inMonths, WEEK_DAYS } from './spans';
 
 const INTAKE: Column = { label: 'intake', unit: 'kcal', of: (day) => day.intakeKcal };
@@ -10,8 +11,8 @@ const NET: Column = { label: 'net', unit: 'kcal', of: (day) => day.netKcal };
 const REMAINING: Column = { label: 'remaining', unit: 'kcal', of: (day) => day.remainingKcal };
 const TARGET: Column = { label: 'target', unit: 'kcal', of: (day) => day.targetKcal };
 
-const TARGET_LINE: Column = { ...TARGET, mark: 'target' };
-const drawn = (column: Column): Column => ({ ...column, mark: 'amount' });
+const TARGET_LINE: Column = { ...TARGET, mark: 'target', color: 'text' };
+const drawn = (column: Column): Column => ({ ...column, mark: 'amount', color: 'status' });
 
 function keyFigures(source: GraphSource, column: Column) {
   const { countedDays, daysWithinTarget } = summarizeRange(source.days, source.today);

@@ -1,6 +1,7 @@
 import { sum } from '../numbers';
 import { averageOf, dayCount, dayRow, rangeOf, totalOf, type Column } from './columns';
-import type { Graph, GraphDay, GraphSource } from './graph';
+import type { Graph } from './graph';
+import type { GraphDay, GraphSource } from './source';
 import { inWeeks } from './spans';
 
 const isActive = ({ exercises }: GraphDay) => exercises.length > 0;

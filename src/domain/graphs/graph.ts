@@ -1,29 +1,10 @@
-import type { DateKey, DateRange } from '../dates';
-import type { DayLog, DayStatus, DaySummary } from '../day';
+import type { DateRange } from '../dates';
+import type { DayStatus } from '../day';
 import type { ColorGroup } from '../color-group';
-import type { Dieter } from '../dieter';
 import type { NutrientKey } from '../nutrients';
 import type { Period } from '../period';
 import type { Swatch } from '../swatches';
-import type { Span } from './spans';
 import type { Term } from './terms';
-
-export type GraphDay = DayLog & DaySummary;
-
-/** What every graph is made from. */
-export interface GraphSource extends Pick<Dieter, 'profile' | 'goals'> {
-  /** Each day of the range, logged or not. */
-  days: readonly GraphDay[];
-  span: Span;
-  today: DateKey;
-  periods: readonly Period[];
-  groups: readonly ColorGroup[];
-  trendKgOn: ReadonlyMap<DateKey, number>;
-  /** The run of logged days as it stood on the first day of the range. */
-  openingStreakDays: number;
-  /** The last weigh-in before the range. */
-  earlierWeighIn: DayLog['body'];
-}
 
 /** Names something without choosing a language. */
 export type Label =
@@ -50,6 +31,9 @@ export interface KeyFigure extends Measure {
   value: Value;
 }
 
+/** A swatch or one of the theme's roles. `status` is within or over target, row by row. */
+export type GraphColor = Swatch | 'accent' | 'text' | 'within' | 'over' | 'status';
+
 /** A column of the table, and how the chart draws it. Without a mark it is in the table alone. */
 export interface Series extends Measure {
   /**
@@ -57,7 +41,7 @@ export interface Series extends Measure {
    * left as dots under a trend. A target is level and labelled, and a plan slopes towards it.
    */
   mark?: 'amount' | 'reading' | 'trend' | 'target' | 'plan';
-  color?: Swatch | 'accent' | 'within' | 'over';
+  color?: GraphColor;
 }
 
 export interface GraphRow {
@@ -97,3 +81,9 @@ export const chartRows = ({ series, rows, weekly }: Graph): readonly GraphRow[] 
       row.status === 'incomplete' && series[column]?.mark !== 'target' ? null : value,
     ),
   }));
+
+/** Without the gaps, and with the latest date first. */
+export function tableRows({ rows }: Graph): GraphRow[] {
+  const filled = rows.filter(hasValue);
+  return filled.some(datesOf) ? filled.reverse() : filled;
+}

@@ -1,6 +1,7 @@
 import { summarizeRange } from '../range-summary';
 import { dayCount, highestOf, rangeOf } from './columns';
-import { hasValue, leadValue, type Graph, type GraphDay, type GraphSource } from './graph';
+import { hasValue, leadValue, type Graph } from './graph';
+import type { GraphDay, GraphSource } from './source';
 import { inMonths, inWeeks, type Span } from './spans';
 
 export function streak({ days, today, openingStreakDays }: GraphSource): Graph {

@@ -3,7 +3,8 @@ import { totalNutrient } from '../nutrients';
 import { nutrientsOf } from '../serving';
 import { entriesOf, percentOf, shares } from './breakdown';
 import { dailyAverage, foodByDay, totalOf, type Column } from './columns';
-import type { Graph, GraphSource, KeyFigure } from './graph';
+import type { Graph, KeyFigure } from './graph';
+import type { GraphSource } from './source';
 
 /** With Atwater's general factors. */
 const MACROS = [

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daysBetween, type DateRange } from '../dates';
-import { GRAPH_IDS, GRAPH_TYPES, type ChartStyle, type GraphId } from './graph-types';
+import { GRAPH_IDS, GRAPH_TYPES, isLocked, type ChartStyle, type GraphId } from './graph-types';
 import { SPANS, WEEK_DAYS } from './spans';
 
 const schema = z.object({
@@ -20,7 +20,7 @@ export const graphViewSchema = schema.catch(FIRST_VIEW);
 
 /** A remembered semi-premium graph gives way to a free one if the purchase is lost. */
 export const allowedView = (view: GraphView, isPremium: boolean): GraphView =>
-  isPremium || GRAPH_TYPES[view.id].isFree ? view : { ...view, id: FIRST_VIEW.id };
+  isLocked(view.id, isPremium) ? { ...view, id: FIRST_VIEW.id } : view;
 
 export function chartStyleOf({ id, style }: GraphView): ChartStyle {
   const { styles } = GRAPH_TYPES[id];

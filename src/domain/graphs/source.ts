@@ -1,0 +1,35 @@
+import type { BodyEntry } from '../body';
+import type { ColorGroup } from '../color-group';
+import type { DateKey } from '../dates';
+import { summarizeDay, type DayLog, type DaySummary } from '../day';
+import type { Dieter } from '../dieter';
+import type { Period } from '../period';
+import type { Span } from './spans';
+
+export interface GraphLogs {
+  span: Span;
+  /** Each day of the range, logged or not. */
+  logs: readonly DayLog[];
+  /** The run of logged days as it stood on the first day of the range. */
+  openingStreakDays: number;
+  /** The last weigh-in before the range. */
+  earlierWeighIn: BodyEntry | null;
+}
+
+interface GraphSetting extends Pick<Dieter, 'profile' | 'goals'> {
+  today: DateKey;
+  periods: readonly Period[];
+  groups: readonly ColorGroup[];
+  trendKgOn: ReadonlyMap<DateKey, number>;
+}
+
+export type GraphDay = DayLog & DaySummary;
+
+/** What every graph is made from. */
+export type GraphSource = ReturnType<typeof sourceOf>;
+
+export const sourceOf = ({ logs, ...range }: GraphLogs, setting: GraphSetting) => ({
+  ...range,
+  ...setting,
+  days: logs.map((log): GraphDay => ({ ...log, ...summarizeDay(log, setting.goals) })),
+});

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { leadValue, type GraphRow, type Series } from '../../domain/graphs/graph';
+import { NO_FIGURE } from '../../i18n/format';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius } from '../../ui/theme/tokens';
+import { numberText } from './graph-text';
+import { INSETS } from './plot-option';
+
+const BUBBLE_WIDTH = 52;
+const STEM_WIDTH = 1.5;
+
+interface CursorProps {
+  row: GraphRow;
+  series: Series;
+  x: number;
+}
+
+/** Points at a row of the chart, with its value where a finger does not cover it. */
+export function Cursor({ row, series, x }: CursorProps) {
+  const styles = useStyles();
+  const value = leadValue(row);
+
+  return (
+    <>
+      <View style={[styles.stem, { left: x - STEM_WIDTH / 2 }]} />
+      <View style={[styles.bubble, { left: Math.max(0, x - BUBBLE_WIDTH / 2) }]}>
+        <Text bold centered variant="caption" color="onInverse" maxFontSizeMultiplier={1.2}>
+          {value === null ? NO_FIGURE : numberText(series, value)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  stem: {
+    position: 'absolute',
+    top: 10,
+    bottom: INSETS.bottom,
+    width: STEM_WIDTH,
+    backgroundColor: colors.outline,
+  },
+  bubble: {
+    position: 'absolute',
+    width: BUBBLE_WIDTH,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inverse,
+  },
+}));

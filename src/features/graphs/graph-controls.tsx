@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { DIARY_RANGE, yearOf, type DateKey, type DateRange } from '../../domain/dates';
+import { endOfPage, SPANS } from '../../domain/graphs/spans';
+import type { GraphView } from '../../domain/graphs/view';
+import { useMessages } from '../../i18n/language-context';
+import { Chip } from '../../ui/chip';
+import { Row } from '../../ui/layout';
+import { Pager } from '../../ui/pager';
+import { space } from '../../ui/theme/tokens';
+import { rangeText } from './graph-text';
+import { Segments } from './segments';
+
+interface GraphControlsProps {
+  view: GraphView;
+  range: DateRange;
+  today: DateKey;
+  onChange: (changes: Partial<GraphView>) => unknown;
+  onEndOn: (date: DateKey) => void;
+}
+
+export function GraphControls({ view, range, today, onChange, onEndOn }: GraphControlsProps) {
+  const t = useMessages();
+  const { span, isTable } = view;
+  const { from, to } = range;
+
+  const titles =
+    span === 'year'
+      ? { title: t.dates.between(t.dates.month(from), t.dates.month(to)) }
+      : {
+          title: rangeText(range, t),
+          subtitle: yearOf(to) === yearOf(today) ? undefined : t.dates.year(yearOf(to)),
+        };
+
+  return (
+    <View style={styles.controls}>
+      <Row wrap justify="flex-end" style={styles.choices}>
+        <View style={styles.spans}>
+          <Segments
+            label={t.graphs.range}
+            options={SPANS.map((value) => ({ value, label: t.graphs.spans[value] }))}
+            value={span}
+            onChange={(next) => onChange({ span: next })}
+          />
+        </View>
+        <Chip
+          icon={isTable ? 'graphs' : 'table'}
+          label={isTable ? t.graphs.graph : t.graphs.table}
+          onPress={() => onChange({ isTable: !isTable })}
+        />
+      </Row>
+      <Pager
+        {...titles}
+        isSmall
+        unit={span}
+        canStep={(direction) => (direction < 0 ? from > DIARY_RANGE.from : to < today)}
+        onStep={(direction) => onEndOn(endOfPage(range, span, direction))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.md },
+  choices: { columnGap: space.xs },
+  spans: { flexGrow: 1 },
+});

@@ -1,0 +1,56 @@
+import type { DateRange } from '../../domain/dates';
+import type { GraphRow, Label, Measure, Series, Value } from '../../domain/graphs/graph';
+import { DECIMALS } from '../../domain/graphs/scale';
+import { formatChange, formatNumber, formatTenths, joinSpoken } from '../../i18n/format';
+import { periodName } from '../../i18n/names';
+import type { Messages } from '../../i18n/translations';
+
+export const rangeText = ({ from, to }: DateRange, { dates }: Messages) =>
+  from === to ? dates.day(from) : dates.between(dates.monthAndDay(from), dates.monthAndDay(to));
+
+export function labelText(label: Label, t: Messages): string {
+  if (typeof label === 'string') return t.graphs.terms[label];
+  if ('weekday' in label) return t.dates.weekdays[label.weekday] ?? '';
+  if ('period' in label) return periodName(label.period, t);
+  if ('group' in label) return label.group.name;
+  if ('nutrient' in label) return t.food.nutrients[label.nutrient];
+
+  return rangeText(label, t);
+}
+
+export function numberText({ unit, isChange }: Measure, value: number): string {
+  if (isChange) return formatChange(value);
+  return DECIMALS[unit] === 1 ? formatTenths(value) : formatNumber(value);
+}
+
+/** A value and its unit, as `Figure` takes them. */
+export function figureOf(measure: Measure, value: Value, t: Messages) {
+  const units = {
+    kcal: 'kcal',
+    kg: 'kg',
+    bmi: undefined,
+    bodyFat: '%',
+    share: '%',
+    grams: 'g',
+    minutes: t.graphs.minutes,
+    days: t.graphs.days(value),
+  };
+  return { value: value === null ? null : numberText(measure, value), unit: units[measure.unit] };
+}
+
+/** A row's value in each series, ready to show. */
+export const cellsOf = (row: GraphRow, series: readonly Series[], t: Messages) =>
+  series.map((each, column) => ({
+    series: each,
+    name: labelText(each.label, t),
+    ...figureOf(each, row.values[column] ?? null, t),
+  }));
+
+export const spokenRow = (row: GraphRow, series: readonly Series[], t: Messages) =>
+  joinSpoken(
+    labelText(row.label, t),
+    ...cellsOf(row, series, t).map(
+      ({ name, value, unit }) => value && [name, value, unit].join(' ').trim(),
+    ),
+    row.status && t.calendar.statuses[row.status],
+  );

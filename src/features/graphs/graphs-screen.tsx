@@ -1,0 +1,64 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { DateKey, DateRange } from '../../domain/dates';
+import { rangeEndingOn } from '../../domain/graphs/spans';
+import { zoomedInto, type GraphView } from '../../domain/graphs/view';
+import { useToday } from '../../state/clock';
+import { IsInViewContext } from '../../state/diary';
+import { useChartModule, useGraphLogs, useGraphView } from '../../state/graphs';
+import { HeaderBar } from '../../ui/header';
+import { Loaded } from '../../ui/loaded';
+import { Screen } from '../../ui/screen';
+import { useToast } from '../../ui/toast';
+import { TodayButton } from '../../ui/today-button';
+import { GraphControls } from './graph-controls';
+import { GraphPage } from './graph-page';
+import { GraphTitle } from './graph-title';
+
+function Graphs() {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const today = useToday();
+  const [view, changeView] = useGraphView();
+  const change = (changes: Partial<GraphView>) => void changeView(changes).catch(toast.failed);
+
+  // Until an earlier page is chosen, the range follows today.
+  const [pastEnd, setPastEnd] = useState<DateKey | null>(null);
+  const endOn = (date: DateKey) => setPastEnd(date < today ? date : null);
+  const range = rangeEndingOn(pastEnd ?? today, view.span);
+  const logsQuery = useGraphLogs(range, view.span);
+  // Loads while the days are read, rather than after them.
+  useChartModule();
+
+  function open(dates: DateRange) {
+    if (dates.from === dates.to) {
+      navigation.navigate('Day', { date: dates.to });
+    } else {
+      change(zoomedInto(dates, view.id));
+      endOn(dates.to);
+    }
+  }
+
+  const header = (
+    <HeaderBar trailing={pastEnd && <TodayButton onPress={() => endOn(today)} />}>
+      <GraphTitle id={view.id} onPick={(id) => change({ id })} />
+    </HeaderBar>
+  );
+
+  return (
+    <Screen header={header}>
+      <GraphControls view={view} range={range} today={today} onChange={change} onEndOn={endOn} />
+      <Loaded query={logsQuery}>
+        {(logs) => <GraphPage view={view} logs={logs} onChange={change} onOpen={open} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function GraphsScreen() {
+  return (
+    <IsInViewContext value={useIsFocused()}>
+      <Graphs />
+    </IsInViewContext>
+  );
+}

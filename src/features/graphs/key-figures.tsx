@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import type { KeyFigure } from '../../domain/graphs/graph';
+import { joinSpoken } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { Card } from '../../ui/card';
+import { Figure } from '../../ui/figure';
+import { Stat } from '../../ui/stat';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+import { figureOf, labelText } from './graph-text';
+
+export function Headline(headline: KeyFigure) {
+  const t = useMessages();
+  const label = labelText(headline.label, t);
+  const { value, unit } = figureOf(headline, headline.value, t);
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={joinSpoken(label, value, value && unit)}
+      style={styles.headline}
+    >
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Figure variant="figure" value={value} unit={unit} />
+    </View>
+  );
+}
+
+export function KeyFigures({ figures }: { figures: readonly KeyFigure[] }) {
+  const t = useMessages();
+  if (figures.length === 0) return null;
+
+  return (
+    <Card style={styles.figures}>
+      {figures.map((figure, index) => (
+        <Stat
+          key={index}
+          grow
+          label={labelText(figure.label, t)}
+          {...figureOf(figure, figure.value, t)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { maxWidth: '100%', paddingHorizontal: space.xs },
+  figures: { flexDirection: 'row', gap: 0, padding: 10 },
+});

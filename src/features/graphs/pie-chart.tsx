@@ -1,0 +1,88 @@
+import type { EChartsOption } from 'echarts';
+import { StyleSheet } from 'react-native';
+import { leadValue, type Graph, type GraphRow } from '../../domain/graphs/graph';
+import { sum } from '../../domain/numbers';
+import { useMessages } from '../../i18n/language-context';
+import { Figure } from '../../ui/figure';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme/theme-context';
+import type { Theme } from '../../ui/theme/themes';
+import { space } from '../../ui/theme/tokens';
+import { ChartSurface } from './chart-surface';
+import { inkOf } from './graph-colors';
+import { cellsOf, figureOf, labelText, spokenRow } from './graph-text';
+import { SeriesKey } from './series-key';
+import { useChosenRow } from './use-chosen-row';
+
+const SIZE = 220;
+
+const pieOption = (rows: readonly GraphRow[], theme: Theme): EChartsOption => ({
+  animation: false,
+  series: {
+    type: 'pie',
+    radius: ['62%', '98%'],
+    label: { show: false },
+    itemStyle: { borderRadius: 9, borderWidth: 3, borderColor: theme.colors.card },
+    data: rows.map((row) => ({
+      value: leadValue(row) ?? 0,
+      itemStyle: { color: inkOf(theme, row.color) },
+    })),
+  },
+});
+
+/** How far round the pie a point is, clockwise from the top. */
+const percentAround = (x: number, y: number) =>
+  50 + (50 * Math.atan2(SIZE / 2 - x, y - SIZE / 2)) / Math.PI;
+
+/** A ring with the slice that was last touched named in its middle, above a list of them all. */
+export function PieChart({ graph: { series, rows } }: { graph: Graph }) {
+  const t = useMessages();
+  const option = pieOption(rows, useTheme());
+  const percents = rows.map((row) => leadValue(row) ?? 0);
+  const [index, choose] = useChosenRow(rows, percents.indexOf(Math.max(...percents)));
+  const chosen = rows[index];
+
+  const touch = (x: number, y: number) =>
+    choose(
+      percents.findIndex((_, slice) => sum(percents.slice(0, slice + 1)) >= percentAround(x, y)),
+    );
+
+  return (
+    <Column gap="lg">
+      <ChartSurface option={option} width={SIZE} height={SIZE} onTouch={touch}>
+        {chosen && (
+          <Column align="center" justify="center" style={styles.middle}>
+            <Text centered variant="label" color="muted" numberOfLines={1}>
+              {labelText(chosen.label, t)}
+            </Text>
+            <Figure variant="figure" {...figureOf(series[0], leadValue(chosen), t)} />
+          </Column>
+        )}
+      </ChartSurface>
+
+      <Column gap="sm" style={styles.legend}>
+        {rows.map((row, slice) => (
+          <Row key={slice} accessible role="group" aria-label={spokenRow(row, series, t)} gap="sm">
+            <SeriesKey mark="amount" color={row.color} />
+            <Text variant="label" bold={row === chosen} style={styles.name}>
+              {labelText(row.label, t)}
+            </Text>
+            {cellsOf(row, series, t).map(({ value, unit }, column) => (
+              <Column key={column} align="flex-end" style={column > 0 && styles.kcal}>
+                <Figure variant="label" bold={column === 0} value={value} unit={unit} />
+              </Column>
+            ))}
+          </Row>
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { position: 'absolute', inset: SIZE * 0.22 },
+  legend: { padding: space.xs },
+  name: { flex: 1 },
+  kcal: { minWidth: 84 },
+});

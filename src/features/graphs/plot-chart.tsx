@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { chartRows, hasValue, type Graph } from '../../domain/graphs/graph';
+import { clamp } from '../../domain/numbers';
+import { useMessages } from '../../i18n/language-context';
+import { useTheme } from '../../ui/theme/theme-context';
+import { ChartSurface } from './chart-surface';
+import { Cursor } from './cursor';
+import { INSETS, plotOption } from './plot-option';
+import { Readout } from './readout';
+import type { OpenDates } from './row-link';
+import type { Plot } from './series-options';
+import { useChosenRow } from './use-chosen-row';
+
+interface PlotChartProps extends Pick<Plot, 'span' | 'style'> {
+  graph: Graph;
+  onOpen: OpenDates;
+}
+
+/** Bars or lines, above the figures of the row that was last touched. */
+export function PlotChart({ graph, span, style, onOpen }: PlotChartProps) {
+  const t = useMessages();
+  const theme = useTheme();
+  const [width, setWidth] = useState(0);
+  const height = Math.round(clamp(useWindowDimensions().height * 0.34, 220, 320));
+
+  const { series, weekly } = graph;
+  const { rows } = weekly ?? graph;
+  const option = plotOption({ series, rows: chartRows(graph), span, style, theme, t });
+
+  const [index, choose] = useChosenRow(rows, rows.map(hasValue).lastIndexOf(true));
+  const row = rows[index];
+  const rowWidth = (width - INSETS.left - INSETS.right) / rows.length;
+  const touch = (x: number) =>
+    choose(clamp(Math.floor((x - INSETS.left) / rowWidth), 0, rows.length - 1));
+  if (!row) return null;
+
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <ChartSurface option={option} width={width} height={height} onTouch={touch}>
+        <Cursor row={row} series={series[0]} x={INSETS.left + (index + 0.5) * rowWidth} />
+      </ChartSurface>
+      <Readout row={row} series={series} summary={weekly?.label} onOpen={onOpen} />
+    </View>
+  );
+}

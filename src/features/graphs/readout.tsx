@@ -1,0 +1,78 @@
+import { datesOf } from '../../domain/graphs/graph';
+import type { Term } from '../../domain/graphs/terms';
+import { joinDetails } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { Figure } from '../../ui/figure';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius, space } from '../../ui/theme/tokens';
+import { cellsOf, labelText } from './graph-text';
+import { RowLink, type RowProps } from './row-link';
+import { SeriesKey } from './series-key';
+
+interface ReadoutProps extends RowProps {
+  /** How a row of several days sums them up. */
+  summary?: Term;
+}
+
+/** One row's figures, which are also the chart's legend. */
+export function Readout({ summary, ...props }: ReadoutProps) {
+  const t = useMessages();
+  const styles = useStyles();
+  const { row } = props;
+  const dates = datesOf(row);
+
+  return (
+    <RowLink {...props} style={styles.readout}>
+      <Column grow gap="xs">
+        <Row wrap style={styles.title}>
+          <Text bold variant="label">
+            {labelText(row.label, t)}
+          </Text>
+          {row.status === 'over' && <Icon filled name="over" size={9} color="overText" />}
+          <Text variant="caption" color={row.status === 'over' ? 'overText' : 'muted'}>
+            {joinDetails(
+              row.status && t.calendar.statuses[row.status],
+              summary && dates?.from !== dates?.to && t.graphs.terms[summary],
+            )}
+          </Text>
+        </Row>
+        <Row wrap style={styles.cells}>
+          {cellsOf(row, props.series, t).map(({ series, name, value, unit }, column) => (
+            <Row key={column} gap="xs" style={styles.cell}>
+              <SeriesKey mark={series.mark} color={series.color} status={row.status} />
+              <Text variant="caption" color="muted" style={styles.name}>
+                {name}
+              </Text>
+              <Figure
+                variant="label"
+                value={value}
+                unit={column === 0 || series.unit !== props.series[0]?.unit ? unit : undefined}
+              />
+            </Row>
+          ))}
+        </Row>
+      </Column>
+      {dates && <Icon name="next" color="muted" size={18} />}
+    </RowLink>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  readout: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: space.xs,
+    paddingVertical: 10,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.page,
+  },
+  title: { columnGap: 6 },
+  cells: { columnGap: space.md },
+  cell: { maxWidth: '100%' },
+  name: { flexShrink: 1 },
+}));

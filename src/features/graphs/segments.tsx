@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { Icon, type IconName } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius, TOUCH_SIZE } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/touchable';
+
+interface SegmentsProps<Value> {
+  label: string;
+  /** An icon stands in place of its label. */
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
+
+/** A few choices in one pill, which takes less room than a chip for each. */
+export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>) {
+  const styles = useStyles();
+
+  return (
+    <Row role="radiogroup" aria-label={label}>
+      <View style={styles.pill} />
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        const ink = isChosen ? 'onInverse' : 'text';
+
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            {isChosen && <View style={[styles.pill, styles.chosen]} />}
+            <View>
+              {option.icon ? (
+                <Icon name={option.icon} size={17} color={ink} />
+              ) : (
+                <Text variant="label" color={ink} maxFontSizeMultiplier={1.3}>
+                  {option.label}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pill: {
+    position: 'absolute',
+    top: 4,
+    bottom: 4,
+    left: 0,
+    right: 0,
+    borderRadius: radius.pill,
+    backgroundColor: colors.well,
+  },
+  chosen: { backgroundColor: colors.inverse },
+  segment: {
+    flexGrow: 1,
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+  },
+}));

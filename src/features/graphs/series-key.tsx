@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import type { DayStatus } from '../../domain/day';
+import type { Series } from '../../domain/graphs/graph';
+import { useTheme } from '../../ui/theme/theme-context';
+import { inkOf } from './graph-colors';
+
+/** The dot or the dash by which a series is found in the chart. */
+export function SeriesKey({
+  mark,
+  color,
+  status,
+}: Pick<Series, 'mark' | 'color'> & { status?: DayStatus }) {
+  const backgroundColor = inkOf(useTheme(), color, status);
+  if (!mark) return null;
+
+  const isDot = mark === 'amount' || mark === 'reading';
+  return <View style={[isDot ? styles.dot : styles.dash, { backgroundColor }]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 9, height: 9, borderRadius: 5 },
+  dash: { width: 11, height: 3, borderRadius: 2 },
+});
