@@ -47,6 +47,7 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
     clock,
     deviceLanguages: () => navigator.languages,
     secrets: browserSecrets,
+    loadChart: () => import('./chart'),
     barcodeCamera: null,
     files: browserFiles,
     photoFiles: await openPhotoFolder(sample ? 'sample-photos' : 'photos'),

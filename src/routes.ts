@@ -31,6 +31,7 @@ interface Tabs {
   Calendar: undefined;
   /** `turned` is the day that the user turned to, and the day on which they did. */
   Log: { turned?: { on: DateKey; to: DateKey } } | undefined;
+  Graphs: undefined;
   Settings: undefined;
 }
 

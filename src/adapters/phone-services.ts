@@ -27,6 +27,7 @@ export const createPhoneServices = (): Services => ({
   clock: { now: () => new Date() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
   secrets: keychainSecrets,
+  loadChart: () => import('./chart'),
   connectivity: phoneConnectivity,
   ...backendClients(readConfig().backendUrl),
   copyToClipboard: setStringAsync,

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CalendarScreen } from '../features/calendar/calendar-screen';
 import { LogScreen } from '../features/day/log-screen';
+import { GraphsScreen } from '../features/graphs/graphs-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { useMessages } from '../i18n/language-context';
 import type { TabParams } from '../routes';
@@ -60,6 +61,11 @@ export function Tabs() {
         name="Log"
         component={LogScreen}
         options={tabOptions(t.common.tabs.log, 'food')}
+      />
+      <Tab.Screen
+        name="Graphs"
+        component={GraphsScreen}
+        options={tabOptions(t.common.tabs.graphs, 'graphs')}
       />
       <Tab.Screen
         name="Settings"

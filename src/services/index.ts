@@ -1,4 +1,5 @@
 import type { BarcodeCamera } from './barcode-camera';
+import type { LoadChart } from './chart';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { Files } from './files';
@@ -16,6 +17,7 @@ export interface Services {
   /** The user's preferred languages as BCP 47 tags, best first. */
   deviceLanguages: () => readonly string[];
   secrets: Secrets;
+  loadChart: LoadChart;
   connectivity: Connectivity;
   /** This and `purchases` are `null` in a build that has no backend. */
   foodLookup: FoodLookup | null;
