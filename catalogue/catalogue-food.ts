@@ -3,6 +3,7 @@ import type { Localized } from '../src/domain/language';
 import { roundTo } from '../src/domain/numbers';
 import { mapNutrients, type Nutrients } from '../src/domain/nutrients';
 import type { Tier } from '../src/domain/search/rank';
+import { nameKey } from './name-key';
 
 export interface CataloguePortion extends Nutrients {
   label: Partial<Localized>;
@@ -38,6 +39,13 @@ export interface CatalogueFood {
   /** The usual portion comes first. */
   portions: CataloguePortion[];
 }
+
+export const brandKey = (brand: CatalogueBrand | null) =>
+  nameKey(brand?.name.ja ?? brand?.name.en ?? '');
+
+export const ONE_SERVING: Localized = { ja: '1食分', en: '1 serving' };
+
+export const bareWeight = (grams: number): Localized => ({ ja: `${grams} g`, en: `${grams} g` });
 
 /** The kcal keep a decimal, since the app scales a teaspoon up when the food is logged in grams. */
 export function weighedPortion(

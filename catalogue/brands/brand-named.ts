@@ -1,6 +1,6 @@
 import type { CatalogueBrand } from '../catalogue-food';
-import { inItsLanguage } from '../in-its-language';
 import { nameKey } from '../name-key';
+import { inItsLanguage } from '../tidy-text';
 import { KNOWN_BRANDS } from './known-brands';
 
 const KINDS = ['store', 'chain', 'maker'] as const;

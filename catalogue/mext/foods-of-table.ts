@@ -1,5 +1,6 @@
 import { TIER } from '../../src/domain/search/rank';
-import { weighedPortion, type CatalogueFood } from '../catalogue-food';
+import { bareWeight, weighedPortion, type CatalogueFood } from '../catalogue-food';
+import type { LeaveOut } from '../left-out';
 import type { ReadAloud } from '../read-aloud';
 import { MEXT_ORIGIN, mextId } from './food-number';
 import { aliasesOf, everydayWordsOf } from './other-names';
@@ -9,16 +10,14 @@ import { tidyName } from './tidy-name';
 /** Rows that differ from a neighbour only in a way that nobody at the table could know. */
 const LABORATORY_VARIANT = /陸稲|凝固剤|次亜塩素酸|鉄釜|[夏冬]採り|[23]等|業務用|学校給食用/;
 
-/** The table has no household portions. */
-const BARE_WEIGHT = { ja: '100 g', en: '100 g' };
-
 function repeatedIn(texts: readonly string[]): Set<string> {
   const sorted = texts.toSorted();
   return new Set(sorted.filter((text, index) => text === sorted[index + 1]));
 }
 
-export function foodsOfTable(table: MextTable, readAloud: ReadAloud): CatalogueFood[] {
+export function foodsOfTable(table: MextTable, readAloud: ReadAloud, leaveOut: LeaveOut): CatalogueFood[] {
   const rows = [...table.values()].filter((row) => !LABORATORY_VARIANT.test(row.path));
+  leaveOut('a laboratory variant', table.size - rows.length);
 
   // An alias that several rows share names their species, as さけ does for salmon roe.
   const shared = repeatedIn(rows.flatMap((row) => aliasesOf(row.remarks)));
@@ -40,7 +39,7 @@ export function foodsOfTable(table: MextTable, readAloud: ReadAloud): CatalogueF
       brand: null,
       barcodes: [],
       origin: MEXT_ORIGIN,
-      portions: [weighedPortion(BARE_WEIGHT, 100, per100g)],
+      portions: [weighedPortion(bareWeight(100), 100, per100g)],
     };
   });
 }

@@ -1,5 +1,4 @@
-import { readSheet } from 'read-excel-file/node';
-import { InputError } from '../input-error';
+import { readWorkbook } from '../tables/workbook';
 import { parseSheet, type MextRow } from './parse-sheet';
 
 const SHEET = '表全体';
@@ -8,17 +7,9 @@ const SHEET = '表全体';
 export type MextTable = ReadonlyMap<string, MextRow>;
 
 export async function readMextTable(file: string): Promise<MextTable> {
-  const sheet = await readSheet(file, SHEET).catch((error: unknown) => {
-    throw new InputError({ file }, `cannot read the sheet ${SHEET} (${String(error)})`);
-  });
+  const sheet = await readWorkbook(file, SHEET);
 
   // The table mixes full- and half-width forms of brackets, spaces and digits.
-  const texts = sheet.map((cells) =>
-    cells.map((cell) =>
-      String(cell ?? '')
-        .normalize('NFKC')
-        .trim(),
-    ),
-  );
+  const texts = sheet.map((cells) => cells.map((cell) => cell.normalize('NFKC').trim()));
   return parseSheet(file, texts);
 }

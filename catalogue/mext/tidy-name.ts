@@ -1,5 +1,7 @@
+import { rewrite, type Rewrites } from '../rewrite';
+
 /** Turns a path in the table's taxonomy into the words that a shopper would use, step by step. */
-const REWRITES: readonly (readonly [RegExp, string])[] = [
+const REWRITES: Rewrites = [
   [/\s+/g, ' '],
   [/^<.*?> /, ''],
   // 缶詰 or 漬物 alone does not say of what, so here the group has to stay.
@@ -43,7 +45,7 @@ function withoutHeadings(words: readonly string[]): readonly string[] {
 }
 
 export function tidyName(path: string): TidyName {
-  const text = REWRITES.reduce((result, [from, to]) => result.replace(from, to), path);
+  const text = rewrite(path, REWRITES);
   const [head = path, ...details] = new Set(withoutHeadings(text.split(' ').filter(Boolean)));
 
   return { head, full: details.length > 0 ? `${head}（${details.join('・')}）` : head };

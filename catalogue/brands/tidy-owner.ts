@@ -1,0 +1,35 @@
+import { rewrite, type Rewrites } from '../rewrite';
+import { inTitleCase, plainText } from '../tidy-text';
+
+const LEGAL_FORM = String.raw`inc|incorporated|l\.?l\.?[cp]|l\.?p|ltd|limited|corp|corporation|(?:& |and )?(?:co|company)|companies|plc|pbc|pty|gmbh|ag|[bn]\.?v|s\.?a|s\.?p\.?a|s\.?r\.?l|de c\.?v`;
+const BRANCH = String.raw`u\.?s\.?a?|(?:of )?north america|international|holdings?|operating|operations|sales`;
+
+/** Groups that register each division under a name of its own, by the name that shoppers know. */
+const GROUPS: Rewrites = [
+  [/^(Conagra|Danone|Ferrero|Kellogg|Kraft Heinz|Mars|Mondelez|Nabisco|Smithfield|Unilever)\b.*/i, '$1'],
+  [/^Nestl[eé]( .*)?$|^Société des Produits Nestlé$/i, 'Nestlé'],
+  [/^Pepsi(co|-Cola)$/i, 'PepsiCo'],
+  [/^Quaker Oats\b.*/i, 'Quaker'],
+  [/^Lindt\b.*/i, 'Lindt'],
+  [/^Barilla\b.*/i, 'Barilla'],
+  [/^Wal-?Mart\b.*/i, 'Walmart'],
+  [/^Target Stores$/i, 'Target'],
+  [/^H E Butt\b.*/i, 'H-E-B'],
+];
+
+const WITHOUT_FORMALITIES: Rewrites = [
+  [/^(not a branded item|no brand owner.*|n\/a|none|unknown|不明|なし)$/i, ''],
+  [/\(.*?\)|[[\]]|(株式|有限|合同)会社/g, ' '],
+  [/^.* d\/?b\/?a | \/ .*$|^the /gi, ''],
+  [/ +/g, ' '],
+  [new RegExp(String.raw`([ ,.]+(${LEGAL_FORM}|${BRANCH}))*[ ,.]*$`, 'i'), ''],
+];
+
+/** A company as shoppers call it, or nothing if the text names none. */
+export function tidyOwner(text: string): string {
+  const name = rewrite(plainText(text), WITHOUT_FORMALITIES);
+  // A short name in capitals is likely to be initials.
+  const isShouted = /^[ -`]{5,}$/.test(name);
+
+  return rewrite(isShouted ? inTitleCase(name) : name, GROUPS);
+}

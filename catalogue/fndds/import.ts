@@ -1,0 +1,46 @@
+import { sortBy } from 'es-toolkit';
+import { TIER } from '../../src/domain/search/rank';
+import { weighedPortion, type CatalogueFood } from '../catalogue-food';
+import { withoutFaulty, withoutRepeats, type LeaveOut } from '../left-out';
+import { nameKey } from '../name-key';
+import { faultPer100g } from '../plausibility';
+import { plainText } from '../tidy-text';
+import { measuresOf } from './portions';
+import { readSurvey, type FnddsWorkbooks, type SurveyFood } from './read-survey';
+
+/** The survey's marks for "not further specified" and "not specified", which the plain name says too. */
+const UNSPECIFIED = /(,| or)? (NFS|NS as to fresh, frozen,? or canned|NS as to [^,]*)/g;
+
+const RECIPE_PART = /\bas ingredient\b|\bfor use (with|on|in)\b/;
+
+const nameOf = ({ description }: SurveyFood) => plainText(description).replace(UNSPECIFIED, '');
+
+const faultOf = ({ description, per100g }: SurveyFood) =>
+  RECIPE_PART.test(description) ? "a part of the survey's recipes" : faultPer100g(per100g);
+
+const foodOf = (food: SurveyFood): CatalogueFood => ({
+  id: `fndds:${food.code}`,
+  tier: TIER.reference,
+  name: { en: nameOf(food) },
+  readings: [],
+  spellings: [],
+  keywords: [],
+  market: 'us',
+  brand: null,
+  barcodes: [],
+  origin: { publisher: 'fndds', asOf: '2023' },
+  portions: measuresOf(food.portions).map(({ label, grams }) =>
+    weighedPortion(label, grams, food.per100g),
+  ),
+});
+
+export async function importFndds(
+  workbooks: FnddsWorkbooks | null,
+  leaveOut: LeaveOut,
+): Promise<CatalogueFood[]> {
+  if (workbooks === null) return [];
+
+  const foods = withoutFaulty(await readSurvey(workbooks), faultOf, leaveOut);
+  const plainestFirst = sortBy(foods, [(food) => nameOf(food).length]);
+  return withoutRepeats(plainestFirst, (food) => nameKey(nameOf(food)), leaveOut).map(foodOf);
+}

@@ -1,0 +1,58 @@
+import { compact, groupBy, sortBy } from 'es-toolkit';
+import { TIER } from '../../src/domain/search/rank';
+import { brandFoodId } from '../brands/brand-food-id';
+import { brandNamed } from '../brands/brand-named';
+import type { CatalogueFood } from '../catalogue-food';
+import { withoutFaulty, withoutRepeats, type LeaveOut } from '../left-out';
+import { nameKey } from '../name-key';
+import { faultOfServing } from '../plausibility';
+import { inItsLanguage } from '../tidy-text';
+import { splitSize, withoutOutlet, withTagsLast } from './name';
+import { readBrandSheet, type MenuRow } from './read-sheet';
+import { portionOf } from './size';
+import { usualFirst } from './usual-size';
+
+/** The rows of one food, with its usual size first. */
+type Sizes = [MenuRow, ...MenuRow[]];
+
+const idOf = ({ brand, market, name }: MenuRow) => brandFoodId(brand, market, name);
+
+/** Chains list a food again for each region, for breakfast and for taking away. */
+const identityOf = (sizes: Sizes) =>
+  idOf({ ...sizes[0], name: withoutOutlet(sizes[0].name) }) +
+  sizes.map((row) => row.serving.kcal).join();
+
+function foodOf(sizes: Sizes): CatalogueFood {
+  const [usual] = sizes;
+
+  return {
+    id: idOf(usual),
+    tier: TIER.menu,
+    name: inItsLanguage(withTagsLast(usual.name)),
+    readings: [],
+    spellings: [],
+    keywords: [],
+    market: usual.market,
+    brand: brandNamed(usual.brand, usual.kind),
+    barcodes: [],
+    origin: { publisher: 'brand', asOf: usual.asOf },
+    portions: sizes.map((row) => portionOf(row, sizes.length === 1)),
+  };
+}
+
+export async function importMenus(
+  sheets: readonly string[],
+  leaveOut: LeaveOut,
+): Promise<CatalogueFood[]> {
+  const listed = (await Promise.all(sheets.map(readBrandSheet))).flat();
+  const rows = compact(listed).map((row) => ({ ...row, ...splitSize(row) }));
+  leaveOut('no energy', listed.length - rows.length);
+
+  const plausible = withoutFaulty(rows, (row) => faultOfServing(row.serving), leaveOut);
+  const newestFirst = plausible.toSorted((a, b) => (b.asOf ?? '').localeCompare(a.asOf ?? ''));
+  const distinct = withoutRepeats(newestFirst, (row) => idOf(row) + nameKey(row.size), leaveOut);
+
+  const foods = Object.values(groupBy(distinct, idOf)).map((sizes) => usualFirst(sizes) as Sizes);
+  const plainestFirst = sortBy(foods, [([usual]) => usual.name.length]);
+  return withoutRepeats(plainestFirst, identityOf, leaveOut).map(foodOf);
+}

@@ -1,0 +1,26 @@
+import { sortBy } from 'es-toolkit';
+import type { MenuRow } from './read-sheet';
+
+/** What one gets without asking for a size, surest sign first. */
+const USUAL_SIZES = [
+  /^$|^[\d.]+ ?g$/,
+  /^(温 )?並|普通/,
+  /並/,
+  /^(レギュラー|Regular|R$)/i,
+  /^(トール|Tall|T$)/i,
+  /^(M$|Mサイズ|Medium|中)/i,
+  /^(Whole|Bowl|シングル|[1一]人前|グラス)/i,
+];
+
+/** Chains whose middle size is a double helping. */
+const USUAL_SIZE_AT = new Map([['はなまるうどん', /小/]]);
+
+/** The usual size, which is the smallest where nothing marks one, then the others from small to large. */
+export function usualFirst(sizes: readonly MenuRow[]): MenuRow[] {
+  const ascending = sortBy(sizes, [(row) => row.serving.kcal]);
+  const usual =
+    ascending.find((row) => USUAL_SIZE_AT.get(row.brand)?.test(row.size)) ??
+    USUAL_SIZES.flatMap((sign) => ascending.filter((row) => sign.test(row.size)))[0];
+
+  return sortBy(ascending, [(row) => row !== usual]);
+}

@@ -1,0 +1,45 @@
+import { readFile } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import Encoding from 'encoding-japanese';
+import Papa from 'papaparse';
+import { InputError } from '../input-error';
+import type { Table } from './table';
+
+type Dialect = Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>;
+
+/** A delimited text in UTF-8, of any length. Without a dialect, the separator is guessed. */
+export const streamedTable = (
+  file: string,
+  open: () => Readable | Promise<Readable>,
+  dialect: Dialect = {},
+): Table => ({
+  file,
+  async scan(onCells) {
+    const stream = (await open()).setEncoding('utf8');
+    let line = 0;
+
+    await new Promise((complete, reject) => {
+      Papa.parse<string[]>(stream, {
+        ...dialect,
+        step({ data, errors }) {
+          line += 1;
+          if (errors.some((error) => error.type === 'Quotes')) {
+            throw new InputError({ file, line }, 'a quotation mark is not closed');
+          }
+          onCells(data, line);
+        },
+        complete,
+        error(error) {
+          const cause = `cannot be read from here on (${error.message})`;
+          reject(error instanceof InputError ? error : new InputError({ file, line: line + 1 }, cause));
+        },
+      });
+    }).finally(() => stream.destroy());
+  },
+});
+
+/** A text that a spreadsheet saved, in whichever encoding and with whichever separator. */
+export const savedTextTable = (file: string): Table =>
+  streamedTable(file, async () =>
+    Readable.from(Encoding.convert(await readFile(file), { to: 'UNICODE', type: 'string' })),
+  );

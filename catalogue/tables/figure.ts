@@ -1,0 +1,20 @@
+import { parseNumber } from '../../src/domain/number-text';
+import type { Row } from './table';
+
+const UNKNOWN = /^([-−－–—―ー]|#?n\/?a|null|不明)?$/i;
+
+/** As a program writes a number, which for a very small one is with an exponent. */
+const PLAIN_NUMBER = /^-?\d+(\.\d+)?(e[-+]?\d+)?$/i;
+
+export const numberOf = (text: string) =>
+  PLAIN_NUMBER.test(text) ? Number(text) : parseNumber(text);
+
+/** A cell's number, or `null` when it is empty or marked as unknown. */
+export function figureIn<Field extends string>(row: Row<Field>, field: Field): number | null {
+  const text = row.text(field);
+  if (UNKNOWN.test(text)) return null;
+
+  const figure = numberOf(text);
+  if (figure === null) throw row.fault(field, 'a number or an empty cell');
+  return figure;
+}
