@@ -1,36 +1,28 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { CatalogueFood } from './catalogue-food';
 import type { Inputs } from './inputs';
-import type { FoodList } from './list/entry';
+import { createTally, NO_ROOM } from './left-out';
 import { foodsOfList } from './list/foods-of-list';
 import { readList } from './list/read-list';
 import { mergeDuplicates } from './merge-duplicates';
-import { checkCitations } from './mext/check-citations';
-import { foodsOfTable } from './mext/foods-of-table';
-import { readMextTable } from './mext/read-table';
-import { loadReadAloud } from './read-aloud';
+import { importersOf } from './sources';
+import { summaryOf, type Summary } from './summary';
 import { writeDatabase } from './write-database';
+
+/** US foods fill the catalogue up to this many, which bounds its size. */
+const ROOM_FOR_FOODS = 100_000;
 
 export interface Build {
   database: Uint8Array;
+  /** How many foods each source gave. */
+  kept: Record<string, number>;
   /** How many of the sources' rows were left out, by reason. */
   dropped: Record<string, number>;
-  summary: {
-    foods: number;
-    japaneseFoods: number;
-    ownFoods: number;
-    brands: number;
-    japaneseBrands: number;
-    bytes: number;
-  };
+  summary: Summary;
 }
 
-async function importMext(workbook: string | null, list: FoodList) {
-  if (workbook === null) return { foods: [], rowCount: 0 };
-
-  const table = await readMextTable(workbook);
-  checkCitations(list, table);
-  return { foods: foodsOfTable(table, await loadReadAloud()), rowCount: table.size };
-}
+export const withinRoom = (foods: readonly CatalogueFood[], room: number) =>
+  foods.filter((food, index) => food.market === 'jp' || index < room);
 
 export async function buildCatalogue(
   sqlite3: Sqlite3Static,
@@ -39,25 +31,23 @@ export async function buildCatalogue(
 ): Promise<Build> {
   const list = await readList(inputs.listFiles);
   const ownFoods = foodsOfList(list);
-  const mext = await importMext(inputs.mextWorkbook, list);
+  const kept: Build['kept'] = { 'Own list': ownFoods.length };
+  const tally = createTally();
+  let foods = ownFoods;
 
-  const foods = mergeDuplicates(ownFoods, mext.foods);
+  for (const [source, importFoods] of Object.entries(importersOf(inputs, list))) {
+    const leaveOut = tally.leaveOutOf(source);
+    const imported = await importFoods(leaveOut);
+    const merged = mergeDuplicates(foods, imported);
+    const fitted = withinRoom(merged, ROOM_FOR_FOODS);
+
+    leaveOut('already in an earlier source', foods.length + imported.length - merged.length);
+    leaveOut(NO_ROOM, merged.length - fitted.length);
+    kept[source] = fitted.length - foods.length;
+    foods = fitted;
+  }
+
   const database = writeDatabase(sqlite3, foods, edition);
-
-  return {
-    database,
-    dropped: {
-      'laboratory variants': mext.rowCount - mext.foods.length,
-      'already in the own list': ownFoods.length + mext.foods.length - foods.length,
-    },
-    // Both sources are Japanese, and neither has brands.
-    summary: {
-      foods: foods.length,
-      japaneseFoods: foods.length,
-      ownFoods: ownFoods.length,
-      brands: 0,
-      japaneseBrands: 0,
-      bytes: database.length,
-    },
-  };
+  const summary = summaryOf(foods, ownFoods.length, database.length);
+  return { database, kept, dropped: tally.counts, summary };
 }

@@ -7,12 +7,15 @@ import { PROJECT_DIR, type Inputs } from './inputs';
 const CODE = [
   'catalogue',
   'src/domain/search',
+  'src/domain/barcode.ts',
+  'src/domain/number-text.ts',
   'src/domain/numbers.ts',
   'src/domain/nutrients.ts',
   'package-lock.json',
 ];
 
 const EDITION_LENGTH = 12;
+const MAX_HASHED_BYTES = 20e6;
 
 function filesUnder(entry: string): string[] {
   if (statSync(entry).isFile()) return [entry];
@@ -23,12 +26,18 @@ function filesUnder(entry: string): string[] {
     .flatMap((name) => filesUnder(path.join(entry, name)));
 }
 
+/** A dump of gigabytes would hold up every `npm run dev`, so its size and date stand for it. */
+function fingerprintOf(file: string): Buffer | string {
+  const { size, mtimeMs } = statSync(file);
+  return size > MAX_HASHED_BYTES ? `${size} ${mtimeMs}` : readFileSync(file);
+}
+
 /** A hash of everything that decides the catalogue's content, wherever the files are kept. */
-export function editionOf({ listFiles, mextWorkbook }: Inputs): string {
+export function editionOf({ fnddsWorkbooks, ...others }: Inputs): string {
   const codeFiles = CODE.flatMap((entry) => filesUnder(path.join(PROJECT_DIR, entry)));
-  const dataFiles = mextWorkbook ? [...listFiles, mextWorkbook] : listFiles;
+  const dataFiles = Object.values({ ...others, ...fnddsWorkbooks }).flatMap((files) => files ?? []);
 
   const hash = createHash('sha256');
-  for (const file of new Set([...codeFiles, ...dataFiles])) hash.update(readFileSync(file));
+  for (const file of new Set([...codeFiles, ...dataFiles])) hash.update(fingerprintOf(file));
   return hash.digest('hex').slice(0, EDITION_LENGTH);
 }

@@ -4,6 +4,13 @@ import { InputError } from './input-error';
 import { findInputs } from './inputs';
 import { OUTPUT_DIR, saveCatalogue, savedEdition } from './output';
 
+function printCounts(title: string, counts: Record<string, number>): void {
+  const lines = Object.entries(counts).map(
+    ([what, count]) => `${count.toLocaleString('en').padStart(11)}  ${what}`,
+  );
+  if (lines.length > 0) console.log([title, ...lines].join('\n'));
+}
+
 async function main(): Promise<void> {
   const { values: options } = parseArgs({ options: { 'if-stale': { type: 'boolean' } } });
   const inputs = findInputs(process.env.FOOD_DATA_DIR);
@@ -14,13 +21,15 @@ async function main(): Promise<void> {
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
   const { buildCatalogue } = await import('./build');
 
-  const { database, dropped, summary } = await buildCatalogue(await loadSqlite(), inputs, edition);
+  const { database, kept, dropped, summary } = await buildCatalogue(
+    await loadSqlite(),
+    inputs,
+    edition,
+  );
   saveCatalogue(OUTPUT_DIR, database, edition);
 
-  if (!inputs.mextWorkbook) console.log('The data folder has no MEXT workbook: own list only.');
-  for (const [reason, count] of Object.entries(dropped)) {
-    if (count > 0) console.log(`Left out ${count} rows: ${reason}.`);
-  }
+  printCounts('Foods', kept);
+  printCounts('Rows left out', dropped);
   console.log(JSON.stringify(summary));
 }
 

@@ -28,11 +28,17 @@ const INITIALISMS = /\b(bbq|blt|ipa|usa|usda|pb&j|pb|m&m|a&w|gmo|dha|mct|ny|xl|i
 
 /** One width for each character, and one space between words. */
 export const plainText = (text: string) =>
-  text.replace(NOISE, '').normalize('NFKC').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  text
+    .replace(NOISE, '')
+    .normalize('NFKC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 
 /** A plain text under its language, punctuated as the catalogue writes that language. */
 export const inItsLanguage = (text: string): Partial<Localized> =>
-  JAPANESE.test(text) ? { ja: rewrite(text, JAPANESE_STYLE) } : { en: rewrite(text, ENGLISH_STYLE) };
+  JAPANESE.test(text)
+    ? { ja: rewrite(text, JAPANESE_STYLE) }
+    : { en: rewrite(text, ENGLISH_STYLE) };
 
 export const inTitleCase = (text: string) =>
   titleCase(text.toLowerCase()).replace(INITIALISMS, (letters) => letters.toUpperCase());

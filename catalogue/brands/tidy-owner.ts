@@ -6,7 +6,10 @@ const BRANCH = String.raw`u\.?s\.?a?|(?:of )?north america|international|holding
 
 /** Groups that register each division under a name of its own, by the name that shoppers know. */
 const GROUPS: Rewrites = [
-  [/^(Conagra|Danone|Ferrero|Kellogg|Kraft Heinz|Mars|Mondelez|Nabisco|Smithfield|Unilever)\b.*/i, '$1'],
+  [
+    /^(Conagra|Danone|Ferrero|Kellogg|Kraft Heinz|Mars|Mondelez|Nabisco|Smithfield|Unilever)\b.*/i,
+    '$1',
+  ],
   [/^Nestl[eé]( .*)?$|^Société des Produits Nestlé$/i, 'Nestlé'],
   [/^Pepsi(co|-Cola)$/i, 'PepsiCo'],
   [/^Quaker Oats\b.*/i, 'Quaker'],

@@ -41,7 +41,9 @@ const TAG_STYLE: Rewrites = [
 
 /** Tags such as 【関東】 go to the end, so that a list of results starts with what each food is. */
 export const withTagsLast = (name: string) =>
-  rewrite(name, TAG_STYLE).replace(/^((?:\([^()]*\) ?)+)(.+)$/, '$2$1').trim();
+  rewrite(name, TAG_STYLE)
+    .replace(/^((?:\([^()]*\) ?)+)(.+)$/, '$2$1')
+    .trim();
 
 const WHERE_OR_WHEN =
   /\([^()]*(限定|以外|一部|エリア|北海道|東北|関東|東海|北陸|関西|九州|沖縄|[東西]日本|朝食|単品|テイクアウト|イートイン)[^()]*\)/g;

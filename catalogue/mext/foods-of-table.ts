@@ -15,7 +15,11 @@ function repeatedIn(texts: readonly string[]): Set<string> {
   return new Set(sorted.filter((text, index) => text === sorted[index + 1]));
 }
 
-export function foodsOfTable(table: MextTable, readAloud: ReadAloud, leaveOut: LeaveOut): CatalogueFood[] {
+export function foodsOfTable(
+  table: MextTable,
+  readAloud: ReadAloud,
+  leaveOut: LeaveOut,
+): CatalogueFood[] {
   const rows = [...table.values()].filter((row) => !LABORATORY_VARIANT.test(row.path));
   leaveOut('a laboratory variant', table.size - rows.length);
 

@@ -52,7 +52,11 @@ export async function importOpenFoodFacts(
   leaveOut: LeaveOut,
 ): Promise<CatalogueFood[]> {
   const rows = (await Promise.all(dumps.map((file) => readJapaneseRows(file, leaveOut)))).flat();
-  const mostScannedFirst = orderBy(rows, [(row) => numberOf(row.scans) ?? 0, 'modifiedAt'], ['desc']);
+  const mostScannedFirst = orderBy(
+    rows,
+    [(row) => numberOf(row.scans) ?? 0, 'modifiedAt'],
+    ['desc'],
+  );
 
   const products = compact(mostScannedFirst.map(productOf));
   leaveOut('no energy', rows.length - products.length);

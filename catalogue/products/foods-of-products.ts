@@ -16,7 +16,10 @@ const isSameRecipe = ({ per100g: a }: Product, { per100g: b }: Product) =>
 const identityOf = ({ brand, name }: Product) =>
   `${brandKey(brand)}:${name.split(' ').map(nameKey).sort().join('')}`;
 
-function foodOf({ id, name, brand, market, origin }: Product, packages: readonly Product[]): CatalogueFood {
+function foodOf(
+  { id, name, brand, market, origin }: Product,
+  packages: readonly Product[],
+): CatalogueFood {
   const portions = packages.flatMap((product) => product.portions);
   const sizes = uniqBy(portions, ({ grams, label }) => grams ?? label.en);
 

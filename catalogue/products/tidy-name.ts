@@ -42,8 +42,10 @@ const isInOneCase = (name: string) => /^[ -ÿ]+$/.test(name) && !/[A-Z][a-z]/.te
 
 /** A name without the package's size or the owner, which is shown beside it. */
 export function tidyProductName(text: string, owner: string): string {
-  const unattributed = plainText(text).replace(ATTRIBUTION, (part, ...[first, bracketed, by]: (string | undefined)[]) =>
-    nameKey(first ?? bracketed ?? by ?? '') === nameKey(owner) ? '' : part,
+  const unattributed = plainText(text).replace(
+    ATTRIBUTION,
+    (part, ...[first, bracketed, by]: (string | undefined)[]) =>
+      nameKey(first ?? bracketed ?? by ?? '') === nameKey(owner) ? '' : part,
   );
   const name = withoutEchoes(rewrite(unattributed, WITHOUT_PACKAGING));
 

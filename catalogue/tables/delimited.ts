@@ -31,7 +31,9 @@ export const streamedTable = (
         complete,
         error(error) {
           const cause = `cannot be read from here on (${error.message})`;
-          reject(error instanceof InputError ? error : new InputError({ file, line: line + 1 }, cause));
+          reject(
+            error instanceof InputError ? error : new InputError({ file, line: line + 1 }, cause),
+          );
         },
       });
     }).finally(() => stream.destroy());

@@ -64,13 +64,17 @@ export async function forEachRow<Field extends string>(
 
     if (header.missing.length > 0) {
       const candidate = asHeader(cells, layout);
-      if (candidate.missing.length < header.missing.length) [header, headerLine] = [candidate, line];
+      if (candidate.missing.length < header.missing.length)
+        [header, headerLine] = [candidate, line];
     } else if (header.fits(cells)) {
       onRow(header.rowOf(cells, { file, line }));
     } else if (layout.onRaggedRow) {
       layout.onRaggedRow();
     } else {
-      throw new InputError({ file, line }, `has ${cells.length} cells under ${header.width} headings`);
+      throw new InputError(
+        { file, line },
+        `has ${cells.length} cells under ${header.width} headings`,
+      );
     }
   });
 

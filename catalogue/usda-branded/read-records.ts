@@ -40,7 +40,10 @@ const FOOD_HEADINGS = { fdcId: 'fdc_id', description: 'description' };
 const NUTRIENT_HEADINGS = { fdcId: 'fdc_id', nutrientId: 'nutrient_id', amount: 'amount' };
 
 /** Joins the tables for the given products alone, so that the rest never take up memory. */
-export async function readRecords(zipFile: string, fdcIds: ReadonlySet<number>): Promise<UsdaRecord[]> {
+export async function readRecords(
+  zipFile: string,
+  fdcIds: ReadonlySet<number>,
+): Promise<UsdaRecord[]> {
   const records = new Map<number, UsdaRecord>();
   const table = (name: string) => zippedTable(zipFile, name);
 

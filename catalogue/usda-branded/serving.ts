@@ -54,6 +54,9 @@ function asFraction(decimal: string): string {
 }
 
 export function servingLabelOf(text: string): Partial<Localized> {
-  const label = rewrite(plainText(text).toLowerCase(), SPELLINGS).replace(/^0\.\d+(?= (?!oz|fl))/, asFraction);
+  const label = rewrite(plainText(text).toLowerCase(), SPELLINGS).replace(
+    /^0\.\d+(?= (?!oz|fl))/,
+    asFraction,
+  );
   return HOUSEHOLD_MEASURE.test(label) ? { en: label } : ONE_SERVING;
 }

@@ -30,7 +30,7 @@ describe('the data folder', () => {
   });
 
   test('cannot hold two workbooks', () => {
-    expect(() => findInputs(dataDirWith('old.xlsx', 'new.xlsx'))).toThrow('several workbooks');
+    expect(() => findInputs(dataDirWith('old.xlsx', 'new.xlsx'))).toThrow('new.xlsx and old.xlsx');
   });
 });
 

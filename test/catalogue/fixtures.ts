@@ -4,6 +4,7 @@ import path from 'node:path';
 import writeExcelFile from 'write-excel-file/universal';
 import { stringify } from 'yaml';
 import { buildCatalogue } from '../../catalogue/build';
+import { findInputs } from '../../catalogue/inputs';
 import { openDatabase } from '../../catalogue/open-database';
 import { wasmConnection } from '../../dev/sqlite/wasm-connection';
 import { searchFoods } from '../../src/db/catalogue/foods';
@@ -53,8 +54,9 @@ export async function workbookFile(foods, sheet = '表全体') {
   return scratchFile('table.xlsx', Buffer.from(await blob.arrayBuffer()));
 }
 
-export async function built(listFiles, mextWorkbook = null) {
-  const build = await buildCatalogue(globalThis.sqlite3, { listFiles, mextWorkbook }, 'test');
+export async function built(listFiles, mextWorkbook = null, otherInputs = {}) {
+  const inputs = { ...findInputs(scratchDir()), listFiles, mextWorkbook, ...otherInputs };
+  const build = await buildCatalogue(globalThis.sqlite3, inputs, 'test');
   const db = createDatabase(wasmConnection(openDatabase(globalThis.sqlite3, build.database)));
 
   const search = (query, options = {}) =>

@@ -49,7 +49,10 @@ describe('an imported table', () => {
   });
 
   test('is counted, with what was left out', () => {
-    expect(catalogue.dropped).toEqual({ 'laboratory variants': 1, 'already in the own list': 2 });
+    expect(catalogue.dropped).toEqual({
+      'MEXT: a laboratory variant': 1,
+      'MEXT: already in an earlier source': 2,
+    });
     expect(catalogue.summary).toEqual({
       foods: 4,
       japaneseFoods: 4,

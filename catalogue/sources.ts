@@ -1,0 +1,45 @@
+import { once } from 'es-toolkit';
+import type { CatalogueFood } from './catalogue-food';
+import { importFndds } from './fndds/import';
+import type { Inputs } from './inputs';
+import type { LeaveOut } from './left-out';
+import type { FoodList } from './list/entry';
+import { importMenus } from './menus/import';
+import { checkCitations } from './mext/check-citations';
+import { foodsOfTable } from './mext/foods-of-table';
+import { readMextTable } from './mext/read-table';
+import { importOpenFoodFacts } from './open-food-facts/import';
+import { loadReadAloud } from './read-aloud';
+import { importUsdaBranded } from './usda-branded/import';
+
+/** Gives a source's foods, likeliest first, or none if the data folder lacks its files. */
+type Importer = (leaveOut: LeaveOut) => Promise<CatalogueFood[]>;
+
+/** The Japanese sources come first, since an earlier source wins a duplicate and gets the room. */
+export function importersOf(inputs: Inputs, list: FoodList): Record<string, Importer> {
+  const readAloudOnce = once(loadReadAloud);
+
+  async function importMext(leaveOut: LeaveOut) {
+    if (inputs.mextWorkbook === null) return [];
+
+    const table = await readMextTable(inputs.mextWorkbook);
+    checkCitations(list, table);
+    return foodsOfTable(table, await readAloudOnce(), leaveOut);
+  }
+
+  async function withReadings(foods: CatalogueFood[]) {
+    if (!foods.some((food) => food.name.ja)) return foods;
+
+    const readAloud = await readAloudOnce();
+    return foods.map((food) => ({ ...food, readings: readAloud(food.name.ja ?? '') }));
+  }
+
+  return {
+    MEXT: importMext,
+    'Brand sheets': (leaveOut) => importMenus(inputs.brandSheets, leaveOut).then(withReadings),
+    'Open Food Facts': (leaveOut) =>
+      importOpenFoodFacts(inputs.openFoodFactsDumps, leaveOut).then(withReadings),
+    FNDDS: (leaveOut) => importFndds(inputs.fnddsWorkbooks, leaveOut),
+    'USDA Branded': (leaveOut) => importUsdaBranded(inputs.usdaBrandedZip, leaveOut),
+  };
+}
