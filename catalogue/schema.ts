@@ -1,4 +1,4 @@
-import { WHOLE_NAME_MARK } from '../src/domain/search/full-text';
+import { TOKEN_MARKS } from '../src/domain/search/full-text';
 import { TIER } from '../src/domain/search/rank';
 
 /** An update replaces the catalogue whole, so the schema can change freely and has no migrations. */
@@ -11,7 +11,7 @@ export const SCHEMA = `
     name_ja TEXT,
     name_en TEXT,
     food_count INTEGER NOT NULL,
-    words TEXT NOT NULL,
+    names TEXT NOT NULL, -- folded, with nicknames
     CHECK (coalesce(name_ja, name_en) IS NOT NULL)
   ) STRICT;
 
@@ -19,6 +19,7 @@ export const SCHEMA = `
     standing INTEGER PRIMARY KEY, -- likeliest first, so that a search can stop early
     id TEXT NOT NULL UNIQUE,
     tier INTEGER NOT NULL,
+    market TEXT,
     brand INTEGER REFERENCES brands,
     menu_position INTEGER, -- only for a chain's or a store's food
     name_ja TEXT,
@@ -37,13 +38,14 @@ export const SCHEMA = `
   CREATE INDEX menus ON foods (brand) WHERE menu_position IS NOT NULL;
 
   CREATE TABLE barcodes (
-    code INTEGER PRIMARY KEY,
-    food INTEGER NOT NULL REFERENCES foods
-  ) STRICT;
+    code INTEGER NOT NULL,
+    food INTEGER NOT NULL REFERENCES foods,
+    PRIMARY KEY (code, food)
+  ) STRICT, WITHOUT ROWID;
 
   -- Tokens arrive folded and the app does the ranking, so the index keeps nothing but rowids.
   CREATE VIRTUAL TABLE food_index USING fts5(
     tokens, content = '', detail = none, columnsize = 0, prefix = '1 2',
-    tokenize = "ascii tokenchars '${WHOLE_NAME_MARK}'"
+    tokenize = "ascii tokenchars '${Object.values(TOKEN_MARKS).join('')}'"
   );
 `;

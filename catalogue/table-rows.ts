@@ -1,7 +1,8 @@
 import type { SqlValue } from '@sqlite.org/sqlite-wasm';
 import type { PackedPortion } from '../src/db/catalogue/food-row';
 import { indexTokens } from '../src/domain/search/full-text';
-import { searchTextOf } from '../src/domain/search/search-text';
+import { TIER } from '../src/domain/search/rank';
+import { foldBrand, searchTextOf } from '../src/domain/search/search-text';
 import type { CatalogueBrand, CatalogueFood, CataloguePortion } from './catalogue-food';
 
 export type Row = Record<string, SqlValue>;
@@ -50,55 +51,60 @@ const nameColumns = ({ ja, en }: CatalogueFood['name']) => ({
   name_en: en ?? null,
 });
 
-/** The rows of each table of the schema. */
-export function tableRows(foods: readonly CatalogueFood[]): Record<string, Row[]> {
+const isImported = ({ tier }: CatalogueFood) => tier > TIER.everyday;
+const isAmerican = (food: CatalogueFood) => Number(isImported(food) && food.market === 'us');
+
+/** The plain food has a shorter name than its variants. The own list is in a better order already. */
+const lengthOf = (food: CatalogueFood) =>
+  isImported(food) ? (food.name.ja ?? food.name.en ?? '').length : 0;
+
+const byStanding = (a: CatalogueFood, b: CatalogueFood) =>
+  isAmerican(a) - isAmerican(b) || a.tier - b.tier || lengthOf(a) - lengthOf(b);
+
+/** Every row of the catalogue, with the name of its table. */
+export function* tableRows(foods: readonly CatalogueFood[]): Generator<[table: string, Row]> {
   const brands = brandsOf(foods);
-  const placed = foods
-    .map((food, position) => {
-      const brand = brands.get(brandIdOf(food));
-      const text = searchTextOf({
-        names: [...Object.values(food.name), ...food.readings],
-        spellings: food.spellings,
-        keywords: [
-          ...food.keywords,
-          ...Object.values(brand?.name ?? {}),
-          ...(brand?.spellings ?? []),
-        ],
-      });
-      return { food, position, brand, text };
-    })
-    .sort((a, b) => a.food.tier - b.food.tier);
+  const brandNames = new Map<Brand | undefined, string>();
 
-  // Reversed, so that a barcode on several foods stays with the likeliest.
-  const barcodes = new Map(
-    placed
-      .flatMap(({ food }, standing) => food.barcodes.map((code) => [code, standing] as const))
-      .reverse(),
-  );
+  for (const [id, brand] of brands) {
+    const { number, kind, market, name, spellings, foodCount } = brand;
+    const names = foldBrand([...Object.values(name), ...spellings]);
+    brandNames.set(brand, names);
+    yield [
+      'brands',
+      { number, id, kind, market, ...nameColumns(name), food_count: foodCount, names },
+    ];
+  }
 
-  return {
-    brands: Array.from(brands, ([id, { number, kind, market, name, spellings, foodCount }]) => ({
-      number,
-      id,
-      kind,
-      market,
-      ...nameColumns(name),
-      food_count: foodCount,
-      words: [...Object.values(name), ...spellings].join('|'),
-    })),
-    foods: placed.map(({ food, position, brand, text }, standing) => ({
-      standing,
-      id: food.id,
-      tier: food.tier,
-      brand: brand?.number ?? null,
-      menu_position: brand && brand.kind !== 'maker' ? position : null,
-      ...nameColumns(food.name),
-      publisher: food.origin.publisher,
-      as_of: food.origin.asOf,
-      portions: JSON.stringify(food.portions.map(packPortion)),
-      ...text,
-    })),
-    barcodes: Array.from(barcodes, ([code, food]) => ({ code, food })),
-    food_index: placed.map(({ text }, rowid) => ({ rowid, tokens: indexTokens(text).join(' ') })),
-  };
+  const ordered = [...foods.entries()].sort(([, a], [, b]) => byStanding(a, b));
+  for (const [standing, [position, food]] of ordered.entries()) {
+    const { id, tier, name, readings, spellings, keywords, origin, portions } = food;
+    const brand = brands.get(brandIdOf(food));
+    const market = brand || isImported(food) ? food.market : null;
+    const text = searchTextOf({
+      names: [name.ja ?? '', name.en ?? '', ...readings],
+      spellings,
+      keywords,
+    });
+    const tokens = indexTokens({ ...text, tier, market, brand: brandNames.get(brand) ?? '' });
+
+    yield [
+      'foods',
+      {
+        standing,
+        id,
+        tier,
+        market,
+        ...text,
+        brand: brand?.number ?? null,
+        menu_position: brand && brand.kind !== 'maker' ? position : null,
+        ...nameColumns(name),
+        publisher: origin.publisher,
+        as_of: origin.asOf,
+        portions: JSON.stringify(portions.map(packPortion)),
+      },
+    ];
+    yield ['food_index', { rowid: standing, tokens: tokens.join(' ') }];
+    for (const code of new Set(food.barcodes)) yield ['barcodes', { code, food: standing }];
+  }
 }

@@ -1,16 +1,21 @@
-import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { CatalogueFood } from './catalogue-food';
 import { SCHEMA } from './schema';
 import { tableRows, type Row } from './table-rows';
 
-function insert(db: Database, table: string, rows: readonly Row[]): void {
-  if (!rows[0]) return;
+/** All the rows of one table must have the same columns in the same order. */
+function insert(db: Database, rows: Iterable<[table: string, Row]>): void {
+  const statements: Record<string, PreparedStatement> = {};
+  const prepare = (table: string, columns: readonly string[]) =>
+    db.prepare(
+      `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+    );
 
-  const columns = Object.keys(rows[0]);
-  const slots = columns.map(() => '?');
-  const statement = db.prepare(`INSERT INTO ${table} (${columns.join()}) VALUES (${slots.join()})`);
-  for (const row of rows) statement.bind(Object.values(row)).stepReset();
-  statement.finalize();
+  for (const [table, row] of rows) {
+    statements[table] ??= prepare(table, Object.keys(row));
+    statements[table].bind(Object.values(row)).stepReset();
+  }
+  for (const statement of Object.values(statements)) statement.finalize();
 }
 
 /**
@@ -19,7 +24,7 @@ function insert(db: Database, table: string, rows: readonly Row[]): void {
  */
 function seal(db: Database, edition: string): void {
   db.exec('CREATE TABLE about (edition TEXT NOT NULL) STRICT');
-  insert(db, 'about', [{ edition }]);
+  insert(db, [['about', { edition }]]);
 }
 
 /** The bytes of a SQLite file that holds the foods. */
@@ -31,9 +36,7 @@ export function writeDatabase(
   const db = new sqlite3.oo1.DB();
   try {
     db.exec(SCHEMA);
-    db.transaction(() => {
-      for (const [table, rows] of Object.entries(tableRows(foods))) insert(db, table, rows);
-    });
+    db.transaction(() => insert(db, tableRows(foods)));
     db.exec(`INSERT INTO food_index (food_index) VALUES ('optimize'); VACUUM`);
     seal(db, edition);
     return sqlite3.capi.sqlite3_js_db_export(db);

@@ -29,7 +29,7 @@ async function main(): Promise<void> {
 
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     const { language, query } = parseLine(line);
-    const foods = await searchFoods(catalogue, query, { language, customFoods: [] });
+    const foods = await searchFoods(catalogue, query, { language });
     console.log(JSON.stringify(foods.map(asListed)));
   }
 }

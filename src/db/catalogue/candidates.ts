@@ -1,14 +1,15 @@
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Lookup, Term } from '../../domain/search/full-text';
 import type { Candidate } from '../../domain/search/rank';
 import type { Statements } from '../database';
 import { FOODS_WITH_BRANDS } from './food-row';
-import { hasIdIn } from './select-foods';
+import { hasIdIn, isOnMenuOf } from './select-foods';
 import { selectJson } from './select-json';
 
 /** Makes a `Candidate` from `FOODS_WITH_BRANDS`, with the food's id as its item. */
 export const CANDIDATE_JSON = sql`json_object(
-  'item', foods.id, 'tier', tier, 'names', names, 'spellings', spellings, 'keywords', keywords
+  'item', foods.id, 'tier', tier, 'market', foods.market,
+  'names', foods.names, 'spellings', spellings, 'keywords', keywords, 'brand', coalesce(brands.names, '')
 )`;
 
 const selectCandidates = (catalogue: Statements, condition: Sql) =>
@@ -21,16 +22,35 @@ const selectCandidates = (catalogue: Statements, condition: Sql) =>
 
 const quoted = ({ token, isPrefix }: Term) => `"${token}"${isPrefix ? '*' : ''}`;
 
-function firstMatches({ anyOf, limit }: Lookup): Sql {
-  const expression = anyOf.map((terms) => `(${terms.map(quoted).join(' AND ')})`).join(' OR ');
+const expressionOf = ({ anyOf }: Lookup) =>
+  anyOf.map((terms) => `(${terms.map(quoted).join(' AND ')})`).join(' OR ');
 
-  return sql`SELECT * FROM (
-    SELECT rowid FROM food_index WHERE food_index MATCH ${expression} ORDER BY rowid LIMIT ${limit}
-  )`;
+export function lookUpCandidates(
+  catalogue: Statements,
+  lookups: readonly Lookup[],
+  chainId?: string,
+) {
+  // The + keeps SQLite from running the match again for each food on the menu.
+  const onMenu = chainId
+    ? sql`AND +rowid IN (SELECT standing FROM foods WHERE ${isOnMenuOf(chainId)})`
+    : empty;
+
+  const firstMatches = lookups.map(
+    (lookup) => sql`SELECT * FROM (
+      SELECT rowid FROM food_index WHERE food_index MATCH ${expressionOf(lookup)} ${onMenu}
+      ORDER BY rowid LIMIT ${lookup.limit}
+    )`,
+  );
+  return selectCandidates(catalogue, sql`standing IN (${join(firstMatches, ' UNION ALL ')})`);
 }
 
-export const lookUpCandidates = (catalogue: Statements, lookups: readonly Lookup[]) =>
-  selectCandidates(catalogue, sql`standing IN (${join(lookups.map(firstMatches), ' UNION ALL ')})`);
+export async function candidatesById(
+  catalogue: Statements,
+  ids: readonly string[],
+  chainId?: string,
+) {
+  if (ids.length === 0) return [];
 
-export const candidatesById = async (catalogue: Statements, ids: readonly string[]) =>
-  ids.length === 0 ? [] : selectCandidates(catalogue, hasIdIn(ids));
+  const onMenu = chainId ? sql`AND ${isOnMenuOf(chainId)}` : empty;
+  return selectCandidates(catalogue, sql`${hasIdIn(ids)} ${onMenu}`);
+}

@@ -3,11 +3,15 @@ import type { Chain } from '../../domain/chain';
 import type { Food } from '../../domain/food';
 import type { Language } from '../../domain/language';
 import { MARKET_OF } from '../../domain/search/market';
-import { rank, TIER } from '../../domain/search/rank';
+import { namesIn } from '../../domain/search/search-text';
 import { shortListSearch } from '../../domain/search/short-list';
 import type { Statements } from '../database';
 import { nameIn } from './food-row';
-import { selectFoods } from './select-foods';
+import { isOnMenuOf, selectFoods } from './select-foods';
+
+type ChainRow = Chain & { names: string };
+
+const searchChains = shortListSearch<ChainRow>(({ names }) => ({ names: namesIn(names) }));
 
 /** The chains and stores that answer a query, or all for a blank one, the user's market first. */
 export async function listChains(
@@ -15,18 +19,12 @@ export async function listChains(
   query: string,
   language: Language,
 ): Promise<Chain[]> {
-  const chains = await catalogue.all<Chain & { words: string }>(sql`
-    SELECT id, ${raw(nameIn('brands', language))} AS name, kind, market, food_count AS foodCount, words
+  const chains = await catalogue.all<ChainRow>(sql`
+    SELECT id, ${raw(nameIn('brands', language))} AS name, kind, market, food_count AS foodCount, names
     FROM brands WHERE kind != 'maker'
     ORDER BY market != ${MARKET_OF[language]}, number`);
-  if (query.trim() === '') return chains;
 
-  const find = shortListSearch<Chain & { words: string }>(TIER.menu, ({ words }) => ({
-    names: words.split('|'),
-    spellings: [],
-    keywords: [],
-  }));
-  return rank(find(chains, query));
+  return searchChains(chains, query);
 }
 
 /** A chain's whole menu: its best-known items, then the rest in the order of its own table. */
@@ -35,7 +33,5 @@ export function chainMenu(
   chainId: string,
   language: Language,
 ): Promise<Food[]> {
-  const isOnMenu = sql`
-    brand = (SELECT number FROM brands WHERE id = ${chainId}) AND menu_position IS NOT NULL`;
-  return selectFoods(catalogue, isOnMenu, language, sql`menu_position`);
+  return selectFoods(catalogue, isOnMenuOf(chainId), language, sql`menu_position`);
 }

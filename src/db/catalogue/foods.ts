@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { foodOfCustom, type CustomFood } from '../../domain/custom-food';
 import type { Food } from '../../domain/food';
 import type { Language } from '../../domain/language';
-import { findOwnHits, type OwnFood } from '../../domain/search/own-foods';
+import { ownCandidate, type OwnFood } from '../../domain/search/own-foods';
 import { TIER } from '../../domain/search/rank';
 import { search } from '../../domain/search/search';
 import { spacedWords } from '../../domain/search/search-text';
@@ -10,28 +10,27 @@ import type { Statements } from '../database';
 import { candidatesById, lookUpCandidates } from './candidates';
 import { hasIdIn, selectFoods } from './select-foods';
 
-/** A food of the catalogue, by its id, or one of the user's own. */
-type FoodReference = string | OwnFood;
-
-async function loadFoods(
+/** The foods in the order of their ids. An id that the catalogue does not have is left out. */
+export async function foodsById(
   catalogue: Statements,
-  references: readonly FoodReference[],
+  ids: readonly string[],
   language: Language,
 ): Promise<Food[]> {
-  const ids = references.filter((reference) => typeof reference === 'string');
-  const foods = await selectFoods(catalogue, hasIdIn(ids), language);
-  const byId = new Map(foods.map((food) => [food.id, food]));
-
-  return references.flatMap((reference) =>
-    typeof reference === 'string' ? (byId.get(reference) ?? []) : reference.food,
-  );
+  return inOrderOf(ids, await selectFoods(catalogue, hasIdIn(ids), language));
 }
 
-interface Searcher {
+function inOrderOf(ids: readonly string[], foods: readonly Food[]): Food[] {
+  const byId = new Map(foods.map((food) => [food.id, food]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+interface SearchOptions {
   language: Language;
   ownFoods?: readonly OwnFood[];
   /** How often each food was logged lately, by its id. */
   eaten?: ReadonlyMap<string, number>;
+  /** Of the catalogue, search only this chain's menu. */
+  chainId?: string;
   customFoods?: readonly CustomFood[];
 }
 
@@ -46,23 +45,23 @@ export async function searchFoods(
       food: foodOfCustom(custom),
       reading: custom.reading,
     })),
-  }: Searcher,
+    eaten = new Map(),
+    chainId,
+  }: SearchOptions,
 ): Promise<Food[]> {
-  const ranked = await search<FoodReference>(query, {
-    language,
-    lookUp: (lookups) => lookUpCandidates(catalogue, lookups),
-    ownHits: findOwnHits(ownFoods, query),
-  });
-  return loadFoods(catalogue, ranked, language);
-}
+  const familiar = [
+    ...ownFoods.map(ownCandidate),
+    ...(await candidatesById(catalogue, [...eaten.keys()], chainId)),
+  ];
 
-/** The foods in the order of their ids. An id that the catalogue does not have is left out. */
-export function foodsById(
-  catalogue: Statements,
-  ids: readonly string[],
-  language: Language,
-): Promise<Food[]> {
-  return loadFoods(catalogue, ids, language);
+  const ids = await search(query, {
+    language,
+    lookUp: (lookups) => lookUpCandidates(catalogue, lookups, chainId),
+    familiar: familiar.map((food) => ({ ...food, timesEaten: eaten.get(food.item) })),
+  });
+
+  const bundled = await selectFoods(catalogue, hasIdIn(ids), language);
+  return inOrderOf(ids, [...ownFoods.map((own) => own.food), ...bundled]);
 }
 
 /** The most commonly logged foods, to offer before anything is typed. */
@@ -76,16 +75,18 @@ export async function foodByBarcode(
   barcode: string,
   language: Language,
 ): Promise<Food | null> {
-  const hasBarcode = sql`standing = (SELECT food FROM barcodes WHERE code = ${barcode})`;
+  const hasBarcode = sql`standing = (SELECT min(food) FROM barcodes WHERE code = ${barcode})`;
   const [food] = await selectFoods(catalogue, hasBarcode, language);
   return food ?? null;
 }
 
-/** By id, the folded words that each food is found by, with a space on either side of each. */
+/** By id, the folded words of each food's names and brand, with a space on either side of each. */
 export async function foodWordsById(
   catalogue: Statements,
   ids: readonly string[],
 ): Promise<Map<string, string>> {
   const candidates = await candidatesById(catalogue, ids);
-  return new Map(candidates.map((candidate) => [candidate.item, spacedWords(candidate)]));
+  return new Map(
+    candidates.map((candidate) => [candidate.item, spacedWords({ ...candidate, keywords: '' })]),
+  );
 }

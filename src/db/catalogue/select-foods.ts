@@ -8,6 +8,9 @@ import { selectJson } from './select-json';
 export const hasIdIn = (ids: readonly string[]) =>
   sql`foods.id IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`;
 
+export const isOnMenuOf = (chainId: string) =>
+  sql`brand = (SELECT number FROM brands WHERE id = ${chainId}) AND menu_position IS NOT NULL`;
+
 /** The foods that meet a condition, likeliest first unless another order is given. */
 export async function selectFoods(
   catalogue: Statements,

@@ -15,7 +15,10 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/うぉ/g, 'うお'],
   [/ぃー+/g, 'ぃ'],
   [/っ+(?=てぃ|つぁ)/g, ''],
-  [/rries\b/g, 'rry'],
+  [/醬/g, '醤'],
+  [/麵/g, '麺'],
+  [/𠮷/g, '吉'],
+  [/(rr|nd|tt|ov|str)ies\b/g, '$1y'],
   [/(o|ch|sh)es\b/g, '$1'],
   [/([a-z]{2}[a-rt-z])s\b/g, '$1'],
 ];
@@ -58,8 +61,30 @@ export function foldWords(text: string): string[] {
   return folded.match(/[a-z0-9]+|[^\P{L}a-z]+/gu) ?? [];
 }
 
+const SMALL_KANA = /[ぁぃぅぇぉゃゅょ]/g;
+const FAINT_SOUNDS = new RegExp(
+  [
+    '[ っ]',
+    '(?<=[けげせぜてでねへべぺめれ])い',
+    '(?<=[こごそぞとどのほぼぽもよろょ])お',
+    ...LENGTHENED_BY.map(([vowel, row]) => `(?<=[${row}])${vowel}`),
+  ].join('|'),
+  'g',
+);
+
+/**
+ * Folded text without what people most often spell their own way: long vowels, doubled consonants,
+ * small kana, voicing and spaces. アボガド sounds like アボカド, and ゴーヤー like ゴーヤ.
+ */
+export const soundOf = (folded: string) =>
+  folded
+    .replace(FAINT_SOUNDS, '')
+    .replace(SMALL_KANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + 1))
+    .normalize('NFD')
+    .replace(/[\u3099\u309a]/g, '');
+
 /** Japanese runs its words together, so any part of a folded word may be a word itself. */
-export const isCompound = (word: string) => !/^[a-z0-9]/.test(word);
+export const isCompound = (word: string) => word.charAt(0) > 'z';
 
 export const hasKanji = (text: string) => /[々\u3400-\u9fff]/.test(text);
 

@@ -1,26 +1,9 @@
-// What goes into the FTS5 index and how it is asked, side by side because the two must agree.
-import { isCompound } from './fold';
+// What goes into the index and how it is asked, side by side because the two must agree.
+import { hasKanji, isCompound, isTelling, soundOf } from './fold';
+import type { Market } from './market';
 import type { Phrase } from './query';
-import { spacedWords, wholeNames, type SearchText } from './search-text';
-
-/** Tells the token of a whole name from that of a word. No folded word can contain it. */
-export const WHOLE_NAME_MARK = '_';
-
-function suffixesOf(word: string): string[] {
-  const letters = Array.from(word);
-  return letters.map((_, at) => letters.slice(at).join(''));
-}
-
-/** FTS5 finds a token only by its start, so a compound goes in once from each of its letters. */
-export function indexTokens(text: SearchText): string[] {
-  const words = spacedWords(text).split(' ').filter(Boolean);
-  const parts = words.flatMap((word) => (isCompound(word) ? suffixesOf(word) : word));
-  const names = [text.names, text.spellings]
-    .flatMap(wholeNames)
-    .map((name) => WHOLE_NAME_MARK + name);
-
-  return [...new Set([...names, ...parts])];
-}
+import type { Candidate } from './rank';
+import { headOf, namesIn, spacedWords } from './search-text';
 
 export interface Term {
   token: string;
@@ -33,13 +16,90 @@ export interface Lookup {
   limit: number;
 }
 
-export function lookupsFor(phrases: readonly Phrase[]): Lookup[] {
-  const names = phrases.map((phrase) => [
-    { token: WHOLE_NAME_MARK + phrase.join(''), isPrefix: false },
-  ]);
-  const words = phrases.map((phrase) => phrase.map((token) => ({ token, isPrefix: true })));
+/** These tell other tokens from those of words. No folded word can contain them. */
+export const TOKEN_MARKS = { name: '_', market: '@' };
+
+/** Longer tokens would add megabytes and sift out little, since ranking checks each candidate. */
+const MAX_SUFFIX_LENGTH = 6;
+const MAX_NAME_LENGTH = 16;
+
+/** Foods are stored likeliest first, so the first matches are the ones worth ranking. */
+const LIMIT = { names: 15, typed: 70, others: 35 };
+
+const suffixesOf = (word: string) =>
+  Array.from(word, (_, at) =>
+    Array.from(word)
+      .slice(at, at + MAX_SUFFIX_LENGTH)
+      .join(''),
+  );
+
+const nameToken = (name: string) => TOKEN_MARKS.name + soundOf(name);
+
+/** An index finds a token only by its start, so a compound goes in once from each of its letters. */
+export function indexTokens(food: Omit<Candidate<unknown>, 'item'>): string[] {
+  const words = spacedWords(food).match(/[^ |,]+/g) ?? [];
+  const heads = [food.names, food.spellings].flatMap(namesIn).map(headOf);
+
   return [
-    { anyOf: names, limit: 50 },
-    { anyOf: words, limit: 150 },
+    ...new Set([
+      ...words.flatMap((word) => (isCompound(word) ? suffixesOf(word) : word)),
+      ...heads.filter((head) => head.length <= MAX_NAME_LENGTH).map(nameToken),
+      ...(food.market ? [TOKEN_MARKS.market + food.market] : []),
+    ]),
   ];
+}
+
+const startOf = (word: string): Term => ({
+  token: isCompound(word) ? Array.from(word).slice(0, MAX_SUFFIX_LENGTH).join('') : word,
+  isPrefix: true,
+});
+
+const lookup = (anyOf: Term[][], limit: number): Lookup[] =>
+  anyOf.length > 0 ? [{ anyOf, limit }] : [];
+
+export const byWords = (groups: readonly (readonly string[])[], limit = LIMIT.typed) =>
+  lookup(
+    groups.map((words) => words.map(startOf)),
+    limit,
+  );
+
+export const byName = (phrases: readonly Phrase[], isPrefix = false) =>
+  lookup(
+    phrases.map(({ words }) => [{ token: nameToken(words.join('')), isPrefix }]),
+    isPrefix ? LIMIT.typed : LIMIT.names,
+  );
+
+/** Each kind of match is asked for apart, so that a common kind cannot crowd out a better one. */
+export function lookupsFor(phrases: readonly Phrase[], home: Market): Lookup[] {
+  const [typed = [], ...others] = phrases.map(({ words }) => words);
+  const isJapanese = typed.some(isCompound);
+  const isBrief = isJapanese && !isTelling(typed.join(''));
+  const atHome = [...typed.map(startOf), { token: TOKEN_MARKS.market + home, isPrefix: false }];
+
+  return [
+    ...byName(phrases),
+    ...(isBrief ? byName(phrases.slice(0, 1), true) : []),
+    ...byWords([typed], isBrief ? LIMIT.others : LIMIT.typed),
+    ...byWords(others, LIMIT.others),
+    // Japan's foods are stored first, so only the other market's can lie beyond the limit.
+    ...(home === 'jp' || isJapanese ? [] : lookup([atHome], LIMIT.others)),
+  ];
+}
+
+/** However a compound divides, a food that has its pieces has its first and its last letters. */
+export function byEnds(phrases: readonly Phrase[]): Lookup[] {
+  const ends = (word: string, length: number) => {
+    const letters = Array.from(word);
+    const lengthAt = (at: number) => (hasKanji(letters.at(at) ?? '') ? length - 1 : length);
+    return [letters.slice(0, lengthAt(0)).join(''), letters.slice(-lengthAt(-1)).join('')];
+  };
+  const divisible = phrases.filter(({ words }) => words.some(isCompound));
+
+  return [3, 2].flatMap((length) =>
+    byWords(
+      divisible.map(({ words }) =>
+        words.flatMap((word) => (isCompound(word) ? ends(word, length) : word)),
+      ),
+    ),
+  );
 }

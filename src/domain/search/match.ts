@@ -1,68 +1,80 @@
-import { isCompound, isTelling } from './fold';
+import { fitOfName, type Fit } from './fit';
+import { isCompound, isTelling, soundOf } from './fold';
+import { piecesOf } from './pieces';
 import type { Phrase } from './query';
-import { spacedWords, wholeNames, type SearchText } from './search-text';
+import { headOf, namesIn, spacedWords, type SearchText } from './search-text';
 
-/** How a query fits a food, best first: its whole name, or else where in a word it is found. */
-const FITS = ['name', 'word', 'start', 'end', 'inside'] as const;
-export type Fit = (typeof FITS)[number];
+const COST = {
+  otherSpelling: 2,
+  division: 2,
+  unaskedBrand: 5,
+  soundAlike: -6,
+  briefSoundAlike: 14,
+};
 
-export interface Match {
-  fit: Fit;
-  /** Roughly the letters of the name that were not typed. A plain food has fewer than a variant. */
-  distance: number;
+const better = (a: Fit | null, b: Fit | null) => (a && (!b || a.cost <= b.cost) ? a : b);
+const plus = (fit: Fit | null, cost: number) =>
+  fit && { isExact: fit.isExact, cost: fit.cost + cost };
+
+function fitOfWords(words: readonly string[], text: SearchText): Fit | null {
+  const pieces = piecesOf(words, spacedWords(text));
+  if (!pieces) return null;
+
+  const bestOf = (list: string) =>
+    namesIn(list).reduce<Fit | null>((best, name) => better(best, fitOfName(pieces, name)), null);
+
+  const fit = better(bestOf(text.names), plus(bestOf(text.spellings), COST.otherSpelling));
+  return plus(fit, (pieces.length - words.length) * COST.division);
 }
 
-/** What is added to the distance of a match that is less plain to see in the list of results. */
-const PENALTY = { otherSpelling: 2, endOfWord: 3, noSingleName: 1000 };
+/** The words that are left once a name of the brand is taken out, or `null` if they have none. */
+function withoutBrand(words: readonly string[], brand: string): string[] | null {
+  const typed = ` ${words.join(' ')} `;
 
-const compareFits = (a: Fit, b: Fit) => FITS.indexOf(a) - FITS.indexOf(b);
+  for (const name of namesIn(brand)) {
+    if (!typed.includes(name)) continue;
 
-function fitOfWord(word: string, words: string): Fit | null {
-  if (words.includes(` ${word} `)) return 'word';
-  if (words.includes(` ${word}`)) return 'start';
-  if (!isCompound(word)) return null;
-  if (isTelling(word) && words.includes(`${word} `)) return 'end';
-  return words.includes(word) ? 'inside' : null;
-}
-
-function worstFit(phrase: Phrase, words: string): Fit | null {
-  let worst: Fit = 'word';
-  for (const word of phrase) {
-    const fit = fitOfWord(word, words);
-    if (!fit) return null;
-    if (compareFits(fit, worst) > 0) worst = fit;
+    const places = isCompound(name) ? [` ${name} `, ` ${name}`, `${name} `] : [` ${name} `];
+    const place = places.find((each) => typed.includes(each));
+    if (place) return typed.replace(`${place}の`, place).replace(place, ' ').match(/\S+/g) ?? [];
   }
-  return worst;
+  return null;
 }
 
-function untypedLength(phrase: Phrase, name: string): number {
-  let rest = name;
-  for (const word of phrase) {
-    if (!rest.includes(word)) return PENALTY.noSingleName;
-    // The space keeps the letters on either side from joining into another word.
-    rest = rest.replace(word, ' ');
+function fitOfPhrase({ words, cost }: Phrase, text: SearchText): Fit | null {
+  // 鮭 is read さけ and so is 酒, so a brief reading counts only where a name is written in it.
+  const isBrief = cost > 0 && !isTelling(words.join(''));
+  if (isBrief && !namesIn(text.names)[0]?.includes(words.join(''))) return null;
+
+  const fit = plus(fitOfWords(words, text), cost);
+  if (text.brand === '') return fit;
+
+  const others = withoutBrand(words, text.brand);
+  if (!others) return plus(fit, COST.unaskedBrand);
+  if (others.length === 0) return better(fit, { cost, isExact: false });
+  return better(fit, plus(fitOfWords(others, text), cost));
+}
+
+/** Makes the test of how well a food answers the phrase that suits it best, if it answers any. */
+export function matcherOf(phrases: readonly Phrase[]): (text: SearchText) => Fit | null {
+  const sounds = phrases
+    .map(({ words, cost }) => ({ text: words.join(''), cost }))
+    .filter(({ text }) => isTelling(text))
+    .map((phrase) => ({ ...phrase, sound: soundOf(phrase.text) }));
+
+  function fitOfSound({ names, spellings, brand }: SearchText): Fit | null {
+    const heads = [names, spellings].flatMap(namesIn).map(headOf);
+    const alike = sounds.find(({ text, sound }) =>
+      heads.some((head) => Math.abs(head.length - text.length) <= 2 && soundOf(head) === sound),
+    );
+    if (!alike) return null;
+
+    const isExact = alike.sound.length > 3;
+    const cost = alike.cost + (isExact ? COST.soundAlike : COST.briefSoundAlike);
+    return { isExact, cost: brand === '' ? cost : cost + COST.unaskedBrand };
   }
-  return rest.length - phrase.length;
-}
 
-const leastUntyped = (phrase: Phrase, names: readonly string[]) =>
-  Math.min(PENALTY.noSingleName, ...names.map((name) => untypedLength(phrase, name)));
-
-/** How well a food answers the phrase that suits it best, or `null` if it answers none. */
-export function bestMatch(phrases: readonly Phrase[], text: SearchText): Match | null {
-  const names = wholeNames(text.names);
-  const spellings = wholeNames(text.spellings);
-  const words = spacedWords(text);
-
-  const matches = phrases.flatMap((phrase) => {
-    const ofName = leastUntyped(phrase, names);
-    const ofSpelling = leastUntyped(phrase, spellings);
-    const fit = ofName === 0 || ofSpelling === 0 ? 'name' : worstFit(phrase, words);
-    if (!fit) return [];
-
-    const distance = Math.min(ofName, ofSpelling + PENALTY.otherSpelling);
-    return { fit, distance: fit === 'end' ? distance + PENALTY.endOfWord : distance };
-  });
-
-  return matches.sort((a, b) => compareFits(a.fit, b.fit) || a.distance - b.distance)[0] ?? null;
+  return (text) =>
+    phrases.reduce<Fit | null>((best, phrase) => better(best, fitOfPhrase(phrase, text)), null) ??
+    fitOfSound(text);
 }

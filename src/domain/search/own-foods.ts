@@ -1,25 +1,34 @@
 import type { Food } from '../food';
-import { rank, TIER } from './rank';
+import { TIER, type Candidate } from './rank';
 import { readText } from './readings';
-import { shortListSearch } from './short-list';
+import type { Wording } from './search-text';
+import { foldedOnce, shortListSearch } from './short-list';
 
 /** A food that is kept in the diary rather than in the catalogue. */
 export interface OwnFood {
   food: Food;
-  /** Kana by which a name in kanji can be found. May be empty. */
+  /** Kana for a name in kanji or, for a food from the online lookup, the query that found it. */
   reading: string;
 }
 
-export const findOwnHits = shortListSearch<OwnFood>(TIER.custom, ({ food, reading }) => ({
-  names: [food.name, reading],
-  spellings: readText(food.name),
-  keywords: [food.brand ?? ''],
-}));
+const withReadings = (text: string) => [...new Set([text, ...readText(text)])];
 
-/** Filters the user's own foods by the catalogue's rules. A blank query keeps them all. */
-export function searchOwnFoods<Own extends OwnFood>(
-  ownFoods: readonly Own[],
-  query: string,
-): Own[] {
-  return query.trim() === '' ? [...ownFoods] : (rank(findOwnHits(ownFoods, query)) as Own[]);
+function wordingOf({ food, reading }: OwnFood): Wording {
+  const names = withReadings(food.name);
+  const brand = withReadings(food.brand ?? '');
+
+  return food.source === 'online'
+    ? { names, brand, keywords: [reading] }
+    : { names: [...names, reading], brand };
 }
+
+const textOf = foldedOnce(wordingOf);
+
+export const ownCandidate = (own: OwnFood): Candidate<string> => ({
+  ...textOf(own),
+  item: own.food.id,
+  tier: own.food.source === 'online' ? TIER.product : TIER.custom,
+  market: null,
+});
+
+export const searchOwnFoods = shortListSearch(wordingOf);

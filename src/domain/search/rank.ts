@@ -1,8 +1,8 @@
-import { bestMatch, type Fit, type Match } from './match';
+import type { Fit } from './fit';
+import type { Market } from './market';
+import { matcherOf } from './match';
 import type { Phrase } from './query';
 import type { SearchText } from './search-text';
-
-export const MAX_RESULTS = 50;
 
 /** How likely a food is to be the one that was eaten, likeliest first. */
 export const TIER = {
@@ -16,53 +16,56 @@ export const TIER = {
 export type Tier = (typeof TIER)[keyof typeof TIER];
 
 /** All that search knows of a food. */
-export interface SearchEntry extends SearchText {
+export interface Candidate<Item> extends SearchText {
+  item: Item;
   tier: Tier;
+  /** `null` for a food that is offered to everyone alike. */
+  market: Market | null;
+  /** How often this person logged it lately. */
+  timesEaten?: number;
 }
 
-export interface Candidate<Item> extends SearchEntry {
+export interface Hit<Item> extends Fit {
   item: Item;
 }
 
-export interface Hit<Item> extends Match {
-  item: Item;
-  tier: Tier;
+/** In the units of `Fit`, and in the order of `TIER`. */
+const TIER_COST = [-4, -3, 0, 11, 8, 14] as const;
+const OTHER_MARKET_COST = 12;
+const EATEN_COST = { once: -9, perDoubling: -1.5 };
+
+/** A dozen chains sell ごはん. Past the first few, namesakes compete with 玄米ごはん by cost. */
+const MAX_LEADING_EXACT = 3;
+
+function standingCost(candidate: Candidate<unknown>, home: Market | null): number {
+  const { tier, market, timesEaten } = candidate;
+  if (timesEaten) return EATEN_COST.once + EATEN_COST.perDoubling * Math.log2(timesEaten);
+  return TIER_COST[tier] + (market && market !== home ? OTHER_MARKET_COST : 0);
 }
-
-/**
- * The groups that results are listed in. Exact names lead and familiar foods follow, but a reference
- * row that has the very word beats a familiar food that only happens to have those letters in it.
- */
-const GROUP: Record<Fit, { familiar: number; reference: number }> = {
-  name: { familiar: 0, reference: 1 },
-  word: { familiar: 2, reference: 3 },
-  start: { familiar: 2, reference: 5 },
-  end: { familiar: 2, reference: 5 },
-  inside: { familiar: 4, reference: 6 },
-};
-
-const groupOf = ({ fit, tier }: Hit<unknown>) =>
-  GROUP[fit][tier >= TIER.reference ? 'reference' : 'familiar'];
-
-/** Taken off the distance of a food that is eaten most days, so that ご finds ごはん before ごま. */
-const HEAD_START = 2;
-
-const distanceOf = ({ distance, tier }: Hit<unknown>) =>
-  distance - (tier <= TIER.staple ? HEAD_START : 0);
 
 export function findHits<Item>(
   candidates: readonly Candidate<Item>[],
   phrases: readonly Phrase[],
+  home: Market | null = null,
 ): Hit<Item>[] {
+  const fitOf = matcherOf(phrases);
+
   return candidates.flatMap((candidate) => {
-    const match = bestMatch(phrases, candidate);
-    return match ? { item: candidate.item, tier: candidate.tier, ...match } : [];
+    const fit = fitOf(candidate);
+    if (!fit) return [];
+    return {
+      item: candidate.item,
+      isExact: fit.isExact,
+      cost: fit.cost + standingCost(candidate, home),
+    };
   });
 }
 
-/** The items, best first. Equal hits keep their order. */
+/** Each item once, exact matches first and then by cost. Equal hits keep their order. */
 export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
-  return [...hits]
-    .sort((a, b) => groupOf(a) - groupOf(b) || distanceOf(a) - distanceOf(b) || a.tier - b.tier)
-    .map((hit) => hit.item);
+  const byCost = [...hits].sort((a, b) => a.cost - b.cost);
+  const itemsOf = (some: readonly Hit<Item>[]) => [...new Set(some.map((hit) => hit.item))];
+
+  const leading = itemsOf(byCost.filter((hit) => hit.isExact)).slice(0, MAX_LEADING_EXACT);
+  return [...new Set([...leading, ...itemsOf(byCost)])];
 }

@@ -1,44 +1,71 @@
 import { foldWords } from './fold';
 
 /** What a food is found by. */
-export interface Wording<Text = readonly string[]> {
-  /** The names that the food is shown by, and their readings. */
-  names: Text;
+export interface Wording {
+  /** The names that the food is shown by, then their readings. */
+  names: readonly string[];
   /** Other names for the very same food. */
-  spellings: Text;
+  spellings?: readonly string[];
   /** Words that lead to the food without naming it, so that they never make an exact match. */
-  keywords: Text;
+  keywords?: readonly string[];
+  /** The names and nicknames of its brand. */
+  brand?: readonly string[];
 }
 
-/** A food's wording folded, in the form that the catalogue stores. */
-export type SearchText = Wording<string>;
+/** A wording folded, with each list as one text: the form that the catalogue stores. */
+export type SearchText = Record<keyof Wording, string>;
 
-const BETWEEN_NAMES = '|';
+const BETWEEN_NAMES = ' | ';
+
+/** Parts a name's head from what only qualifies it, as in さば（生） and "Egg, boiled". */
+export const QUALIFIER_MARK = ' ,';
+
+const QUALIFIERS = /[([【〈《<].*?[)\]】〉》>]|, .*/g;
+const SPACE_IN_JAPANESE = /(?<=[^ -~]) (?=[^ -~])/g;
 
 /** The の of 鶏の唐揚げ, which is left out as often as it is written. */
 const OPTIONAL_PARTICLE = /(?<=.)の(?=[^ぁ-ゖー])/g;
 
-const foldNames = (names: readonly string[]) => names.map((name) => foldWords(name).join(' '));
+const fold = (text: string) => foldWords(text).join(' ');
 
-const listed = (texts: readonly string[], separator: string) =>
+function foldName(written: string): string {
+  const name = written.replace(/[®™]/g, '').normalize('NFKC');
+  const head = fold(name.replace(QUALIFIERS, ' ')).replace(SPACE_IN_JAPANESE, '');
+  const qualifiers = fold(name.match(QUALIFIERS)?.join(' ') ?? '');
+
+  return head && qualifiers ? `${head}${QUALIFIER_MARK} ${qualifiers}` : head || qualifiers;
+}
+
+const listed = (texts: readonly string[], separator = BETWEEN_NAMES) =>
   [...new Set(texts)].filter(Boolean).join(separator);
 
-export function searchTextOf({ names, spellings, keywords }: Wording): SearchText {
-  const shown = foldNames(names);
-  const shortened = [...names, ...spellings].map((name) => name.replace(OPTIONAL_PARTICLE, ''));
-  const others = foldNames([...spellings, ...shortened]).filter((name) => !shown.includes(name));
+/** The longest name comes first, so that セブンイレブン is recognised before セブン. */
+export const foldBrand = (names: readonly string[]) =>
+  listed(names.map(foldName).sort((a, b) => b.length - a.length));
+
+export function searchTextOf(wording: Wording): SearchText {
+  const { names, spellings = [], keywords = [], brand = [] } = wording;
+  const shown = names.map(foldName);
+  const shortened = [...names, ...spellings]
+    .filter((name) => name.includes('の'))
+    .map((name) => name.replace(OPTIONAL_PARTICLE, ''));
+  const others = [...spellings, ...shortened].map(foldName).filter((name) => !shown.includes(name));
 
   return {
-    names: listed(shown, BETWEEN_NAMES),
-    spellings: listed(others, BETWEEN_NAMES),
+    names: listed(shown),
+    spellings: listed(others),
     keywords: listed(keywords.flatMap(foldWords), ' '),
+    brand: foldBrand(brand),
   };
 }
 
-/** Each of the folded names or spellings without its spaces, which people type as they please. */
-export const wholeNames = (folded: string) =>
-  folded === '' ? [] : folded.replaceAll(' ', '').split(BETWEEN_NAMES);
+export const namesIn = (list: string) => (list === '' ? [] : list.split(BETWEEN_NAMES));
+
+export function headOf(name: string): string {
+  const end = name.indexOf(QUALIFIER_MARK);
+  return end < 0 ? name : name.slice(0, end);
+}
 
 /** All the words, each with a space on either side. */
-export const spacedWords = ({ names, spellings, keywords }: SearchText) =>
-  ` ${names} ${spellings} ${keywords} `.replaceAll(BETWEEN_NAMES, ' ');
+export const spacedWords = ({ names, spellings, keywords, brand }: SearchText) =>
+  ` ${names} ${spellings} ${keywords} ${brand} `;

@@ -1,29 +1,34 @@
 import { interpret } from './query';
-import { findHits, type Candidate, type Hit, type Tier } from './rank';
-import { searchTextOf, type Wording } from './search-text';
+import { findHits, rank, TIER } from './rank';
+import { searchTextOf, type SearchText, type Wording } from './search-text';
 
-/** Makes a search, by the catalogue's rules, for a list that is short enough to need no index. */
-export function shortListSearch<Item extends object>(
-  tier: Tier,
-  wordingOf: (item: Item) => Wording,
-) {
-  // The same items are searched at every keystroke, and folding them costs more than matching.
-  const cache = new WeakMap<Item, Candidate<Item>>();
+/** The same items are searched at every keystroke, and folding them costs more than matching. */
+export function foldedOnce<Item extends object>(wordingOf: (item: Item) => Wording) {
+  const texts = new WeakMap<Item, SearchText>();
 
-  function candidateOf(item: Item): Candidate<Item> {
-    const candidate = cache.get(item) ?? { item, tier, ...searchTextOf(wordingOf(item)) };
-    cache.set(item, candidate);
-    return candidate;
-  }
+  return (item: Item): SearchText => {
+    const text = texts.get(item) ?? searchTextOf(wordingOf(item));
+    texts.set(item, text);
+    return text;
+  };
+}
 
-  return (items: readonly Item[], query: string): Hit<Item>[] => {
-    if (items.length === 0) return [];
+/**
+ * Makes a search, by the catalogue's rules, for a list that is short enough to need no index. A
+ * blank query keeps every item in its place.
+ */
+export function shortListSearch<Item extends object>(wordingOf: (item: Item) => Wording) {
+  const textOf = foldedOnce(wordingOf);
 
-    const candidates = items.map(candidateOf);
-    for (const phrases of interpret(query)) {
-      const hits = findHits(candidates, phrases);
-      if (hits.length > 0) return hits;
-    }
-    return [];
+  return <Each extends Item>(items: readonly Each[], query: string): Each[] => {
+    if (query.trim() === '') return [...items];
+
+    const candidates = items.map((item) => ({
+      ...textOf(item),
+      item,
+      tier: TIER.custom,
+      market: null,
+    }));
+    return rank(findHits(candidates, interpret(query)));
   };
 }

@@ -1,0 +1,75 @@
+import { isCompound, isTelling } from './fold';
+import { indexOfWord } from './pieces';
+import { headOf } from './search-text';
+
+/** How well words fit a food. */
+export interface Fit {
+  /** The lower the better. One unit is about one Japanese letter of the name that was not typed. */
+  cost: number;
+  /** The words are the whole of a name, or of its head. */
+  isExact: boolean;
+}
+
+const COST = {
+  verbatim: -12,
+  /** チーズ牛丼 is a 牛丼 and 牛丼の具 is not: both languages name the thing itself last. */
+  untypedEnding: 3,
+  unfinishedWord: 3,
+  laterInWord: 1,
+  /** For one or two kana, which are mostly there by chance. */
+  briefAtEnd: 7,
+  briefInside: 24,
+  outsideName: 10,
+};
+
+const COST_PER_LETTER = { japanese: 1, latin: 0.35, qualifier: 0.15 };
+
+/** Takes the place of what was typed, so that no letter of a name is counted twice. */
+const TYPED = '*';
+
+function placeCost(piece: string, startsWord: boolean, endsWord: boolean): number {
+  if (startsWord) return endsWord || isCompound(piece) ? 0 : COST.unfinishedWord;
+  if (isTelling(piece)) return COST.laterInWord;
+  return endsWord && piece.length > 1 ? COST.briefAtEnd : COST.briefInside;
+}
+
+function untypedCost(head: string): number {
+  let cost = 0;
+  for (const letter of head) {
+    if (letter > TYPED) cost += COST_PER_LETTER[isCompound(letter) ? 'japanese' : 'latin'];
+  }
+  return cost;
+}
+
+const isBreak = (letter: string) => letter <= TYPED;
+
+/** @param pieces Folded, in the order in which they were typed. */
+export function fitOfName(pieces: readonly string[], name: string): Fit {
+  const head = headOf(name);
+  let cost = 0;
+  let isAllInName = true;
+  let rest = ` ${name} `;
+
+  for (const piece of pieces) {
+    const atEnd = indexOfWord(rest, `${piece} `);
+    const start = atEnd >= 0 && piece.length > 2 ? atEnd : indexOfWord(rest, piece);
+    const end = start + piece.length;
+
+    if (start < 0) {
+      cost += isTelling(piece) ? COST.outsideName : COST.briefInside;
+      isAllInName = false;
+    } else {
+      cost += placeCost(piece, isBreak(rest.charAt(start - 1)), isBreak(rest.charAt(end)));
+      rest = rest.slice(0, start) + TYPED + rest.slice(end);
+    }
+  }
+
+  const restOfHead = headOf(rest);
+  const untyped = untypedCost(restOfHead);
+  cost += untyped + (rest.length - restOfHead.length) * COST_PER_LETTER.qualifier;
+  if (!restOfHead.trimEnd().endsWith(TYPED)) cost += COST.untypedEnding;
+
+  const isExact = isAllInName && untyped === 0;
+  const isVerbatim = isExact && pieces.join('').includes(head.replaceAll(' ', ''));
+  return { cost: isVerbatim ? cost + COST.verbatim : cost, isExact };
+}

@@ -1,0 +1,83 @@
+// What a query may have meant when, taken at its word, it finds little or nothing.
+import { isCompound, isTelling } from './fold';
+import { byWords, type Lookup } from './full-text';
+import type { Phrase } from './query';
+import { spacedWords, type SearchText } from './search-text';
+
+const COST = { slip: 10, droppedWord: 20, droppedLetter: 3, droppedEnding: 4 };
+const MAX_CORRECTIONS = 3;
+
+const maySlip = (word: string) => word.length >= (isCompound(word) ? 5 : 4);
+
+const replaced = (words: readonly string[], at: number, ...others: string[]) => [
+  ...words.slice(0, at),
+  ...others,
+  ...words.slice(at + 1),
+];
+
+/** Finds foods whose words may have been mistyped: a slip leaves the start or the end as it was. */
+export function byUnslippedParts(words: readonly string[]): Lookup[] {
+  const shortened = (shorten: (word: string) => string) =>
+    byWords(
+      words.flatMap((word, at) => (maySlip(word) ? [replaced(words, at, shorten(word))] : [])),
+    );
+
+  return [
+    ...shortened((word) => word.slice(0, Math.ceil(word.length / 2))),
+    ...shortened((word) => (isCompound(word) ? word.slice(-3) : word.slice(0, 2))),
+  ];
+}
+
+/** Matches the word with one letter added, dropped or changed, or with two letters swapped. */
+function slipPattern(word: string): RegExp {
+  const slips = Array.from(word.slice(1), (letter, index) => {
+    const [before, after] = [word.slice(0, index + 1), word.slice(index + 2)];
+    const swapped = after.slice(0, 1) + letter + after.slice(1);
+    return `${before}(?:.${letter}${after}|\\S?${after}|${swapped})`;
+  }).join('|');
+  return new RegExp(isCompound(word) ? slips : `\\b(?:${slips})\\b`);
+}
+
+/** The words with one slip mended, going by how the foods are spelt. */
+export function corrections(words: readonly string[], foods: readonly SearchText[]): Phrase[] {
+  const texts = foods.map(spacedWords);
+
+  return words.flatMap((word, at) => {
+    if (!maySlip(word)) return [];
+
+    const pattern = slipPattern(word);
+    const spellings = new Set(texts.flatMap((text) => pattern.exec(text)?.[0] ?? []));
+    spellings.delete(word);
+    return [...spellings]
+      .slice(0, MAX_CORRECTIONS)
+      .map((spelling) => ({ words: replaced(words, at, ...spelling.split(' ')), cost: COST.slip }));
+  });
+}
+
+/** The words less one. The last is the likeliest to be the food, as in "homemade curry". */
+export const withoutOneWord = (words: readonly string[]): Phrase[] =>
+  words
+    .map((_, at) => ({
+      words: replaced(words, at),
+      cost: COST.droppedWord + (at === words.length - 1 ? COST.droppedEnding : 0),
+    }))
+    .filter((phrase) => isTelling(phrase.words.join('')));
+
+/** Each beginning and ending of the words, one of which may name a food: 手作りハンバーグ. */
+export function endsOf(words: readonly string[]): Phrase[] {
+  const units = words.flatMap((word) => (isCompound(word) ? Array.from(word) : ` ${word} `));
+
+  return units
+    .flatMap((_, at) => [
+      { kept: units.slice(at), cost: at * COST.droppedLetter },
+      {
+        kept: units.slice(0, at),
+        cost: (units.length - at) * COST.droppedLetter + COST.droppedEnding,
+      },
+    ])
+    .map(({ kept, cost }) => ({
+      words: kept.join('').match(/\S+/g) ?? [],
+      cost: cost + COST.droppedWord,
+    }))
+    .filter((phrase) => phrase.words.join('').length > 1 && isTelling(phrase.words.join('')));
+}

@@ -1,0 +1,42 @@
+import { hasKanji, isCompound } from './fold';
+
+const LEADING_PARTICLE = /^(の|と|入り|いり|味|風)/;
+
+/** Where a word is in a spaced text, or -1. A word in Latin letters is found only by its start. */
+export function indexOfWord(text: string, word: string): number {
+  if (isCompound(word)) return text.indexOf(word);
+
+  const space = text.indexOf(` ${word}`);
+  return space < 0 ? space : space + 1;
+}
+
+const canStandAlone = (piece: string) => piece.length >= 2 || hasKanji(piece);
+
+/** ラーメン味噌 has the words of 味噌ラーメン, but no space to tell them apart. */
+function divide(compound: string, text: string): string[] | null {
+  let length = 0;
+  while (length < compound.length && text.includes(compound.slice(0, length + 1))) length++;
+  if (length === compound.length) return canStandAlone(compound) ? [compound] : null;
+
+  const piece = compound.slice(0, length);
+  if (!canStandAlone(piece)) return null;
+
+  const tail = compound.slice(length);
+  const rest = divide(
+    text.includes(tail.slice(0, 2)) ? tail : tail.replace(LEADING_PARTICLE, ''),
+    text,
+  );
+  return rest && [piece, ...rest];
+}
+
+/** The words, divided where a spaced text has them only in pieces, or `null` if it lacks any. */
+export function piecesOf(words: readonly string[], text: string): string[] | null {
+  const pieces: string[] = [];
+
+  for (const word of words) {
+    const found = indexOfWord(text, word) >= 0 ? [word] : isCompound(word) && divide(word, text);
+    if (!found) return null;
+    pieces.push(...found);
+  }
+  return pieces;
+}
