@@ -22,10 +22,16 @@ const COST = {
   outsideName: 10,
 };
 
-const COST_PER_LETTER = { japanese: 1, latin: 0.35, qualifier: 0.15 };
+const UNTYPED_COST = {
+  japaneseLetter: 1,
+  latinWord: 1.8,
+  latinLetter: 0.25,
+  qualifierLetter: 0.15,
+};
 
 /** Takes the place of what was typed, so that no letter of a name is counted twice. */
 const TYPED = '*';
+const TYPED_ENDING = /\*[a-z]* ?$/;
 
 function placeCost(piece: string, startsWord: boolean, endsWord: boolean): number {
   if (startsWord) return endsWord || isCompound(piece) ? 0 : COST.unfinishedWord;
@@ -33,15 +39,19 @@ function placeCost(piece: string, startsWord: boolean, endsWord: boolean): numbe
   return endsWord && piece.length > 1 ? COST.briefAtEnd : COST.briefInside;
 }
 
+const isBreak = (letter: string) => letter <= TYPED;
+
 function untypedCost(head: string): number {
   let cost = 0;
+  let previous = '';
   for (const letter of head) {
-    if (letter > TYPED) cost += COST_PER_LETTER[isCompound(letter) ? 'japanese' : 'latin'];
+    if (isCompound(letter)) cost += UNTYPED_COST.japaneseLetter;
+    else if (!isBreak(letter))
+      cost += previous === ' ' ? UNTYPED_COST.latinWord : UNTYPED_COST.latinLetter;
+    previous = letter;
   }
   return cost;
 }
-
-const isBreak = (letter: string) => letter <= TYPED;
 
 /** @param pieces Folded, in the order in which they were typed. */
 export function fitOfName(pieces: readonly string[], name: string): Fit {
@@ -66,8 +76,8 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
 
   const restOfHead = headOf(rest);
   const untyped = untypedCost(restOfHead);
-  cost += untyped + (rest.length - restOfHead.length) * COST_PER_LETTER.qualifier;
-  if (!restOfHead.trimEnd().endsWith(TYPED)) cost += COST.untypedEnding;
+  cost += untyped + (rest.length - restOfHead.length) * UNTYPED_COST.qualifierLetter;
+  if (!TYPED_ENDING.test(restOfHead)) cost += COST.untypedEnding;
 
   const isExact = isAllInName && untyped === 0;
   const isVerbatim = isExact && pieces.join('').includes(head.replaceAll(' ', ''));
