@@ -5,7 +5,7 @@ import {
   type TextInputProps as NativeProps,
 } from 'react-native';
 import { useTheme } from './theme/theme-context';
-import { fontFamily, TOUCH_SIZE, typeScale } from './theme/tokens';
+import { fontFamily, space, TOUCH_SIZE, typeScale } from './theme/tokens';
 
 export type TextInputHandle = NativeTextInput;
 
@@ -28,7 +28,7 @@ export function TextInput({ label, style, ...props }: TextInputProps) {
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       {...props}
-      style={[styles.input, { color: colors.text }, style]}
+      style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
     />
   );
 }
@@ -44,4 +44,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // It scrolls within, so that the line being typed stays clear of the keyboard on a small phone.
+  multiline: { height: 156, paddingVertical: space.md, textAlignVertical: 'top' },
 });

@@ -13,6 +13,7 @@ import type { ColorRole } from '../../ui/theme/themes';
 import { radius } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
 import { describeDay } from './describe-day';
+import { MemoMarks } from './memo-marks';
 
 const LOOKS: Record<DayStatus, Record<'fill' | 'bar' | 'ink', ColorRole>> = {
   unlogged: { fill: 'card', bar: 'card', ink: 'muted' },
@@ -43,7 +44,7 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
 
   return (
     <Touchable
-      label={describeDay(day, isToday, language)}
+      label={describeDay(day, log.memo, isToday, language)}
       onPress={() => onOpen(day.date)}
       style={styles.target}
     >
@@ -76,6 +77,7 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
           </>
         )}
 
+        {log.memo && <MemoMarks memo={log.memo} />}
         {day.weightKg !== null && (
           <Text {...CELL_TEXT} variant="micro" color="muted" style={styles.weight}>
             {`${formatTenths(day.weightKg)}kg`}

@@ -1,11 +1,19 @@
 import type { DaySummary } from '../../domain/day';
 import { holidayOn } from '../../domain/holidays';
 import type { Language } from '../../domain/language';
+import type { Memo } from '../../domain/memo';
 import { formatKcal, formatNumber, formatTenths, joinSpoken } from '../../i18n/format';
-import { translations } from '../../i18n/translations';
+import { translations, type Messages } from '../../i18n/translations';
+
+const describeMemo = ({ icons, photos }: Memo, t: Messages) =>
+  joinSpoken(
+    t.memo.onThisDay,
+    ...icons.map((icon) => t.memo.iconNames[icon]),
+    photos.length > 0 && t.memo.photoCount(photos.length),
+  );
 
 /** Everything that a calendar cell shows, in words for a screen reader. */
-export function describeDay(day: DaySummary, isToday: boolean, language: Language): string {
+export function describeDay(day: DaySummary, memo: Memo | null, isToday: boolean, language: Language): string {
   const t = translations[language];
 
   return joinSpoken(
@@ -17,5 +25,6 @@ export function describeDay(day: DaySummary, isToday: boolean, language: Languag
     day.exerciseKcal > 0 && `${t.day.exercise} ${formatKcal(day.exerciseKcal)}`,
     t.calendar.statuses[day.status],
     day.weightKg !== null && `${formatTenths(day.weightKg)} kg`,
+    memo && describeMemo(memo, t),
   );
 }

@@ -3,6 +3,7 @@ import type { DayLog } from '../../domain/day';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
+import { SideAction } from './side-action';
 import { useOpenBodyEntry } from './use-open-body-entry';
 
 export function DayActions({ log }: { log: DayLog }) {
@@ -12,20 +13,22 @@ export function DayActions({ log }: { log: DayLog }) {
   const { date } = log;
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
+      <SideAction
+        icon="memo"
+        label={t.memo.write}
+        shortLabel={t.day.actions.memo}
+        onPress={() => navigation.navigate('Memo', { date })}
+      />
       {openBodyEntry && (
-        <Button
-          grow
-          emphasis="soft"
+        <SideAction
           icon="weight"
           label={t.body.add}
           shortLabel={t.day.actions.weight}
           onPress={openBodyEntry}
         />
       )}
-      <Button
-        grow
-        emphasis="soft"
+      <SideAction
         icon="exercise"
         label={t.exercise.add}
         shortLabel={t.day.actions.exercise}

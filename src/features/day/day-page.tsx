@@ -12,6 +12,7 @@ import { DayOptions } from './day-options';
 import { EnergyBalance } from './energy-balance';
 import { ExerciseCard } from './exercise-card';
 import { GroupTotals } from './group-totals';
+import { MemoCard } from './memo-card';
 import { PeriodCard } from './period-card';
 
 /** About as many as show under the day's figures before scrolling. */
@@ -41,6 +42,7 @@ export function DayPage({ log }: { log: DayLog }) {
         <PeriodCard key={period?.id ?? 'other'} log={log} period={period} />
       ))}
       {isWhole && <ExerciseCard log={log} />}
+      {isWhole && log.memo && <MemoCard memo={log.memo} />}
       {isWhole && <DayOptions log={log} />}
     </View>
   );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { countCharacters } from '../../domain/characters';
 import { parseNumber } from '../../domain/number-text';
 import { roundTo, type NumberRange } from '../../domain/numbers';
 import { formatNumber } from '../../i18n/format';
@@ -30,12 +31,11 @@ export const optionalNumber = (range: NumberRange, t: Messages) =>
     .transform((text) => (text === '' ? null : (parseNumber(text) ?? NaN)))
     .pipe(numberIn(range, t).nullable());
 
-/** Counts in code points, so that an emoji or a rare kanji is one character and not two. */
 export const optionalText = (maxLength: number, t: Messages) =>
   z
     .string()
     .trim()
-    .refine((text) => Array.from(text).length <= maxLength, t.forms.tooLong(maxLength));
+    .refine((text) => countCharacters(text) <= maxLength, t.forms.tooLong(maxLength));
 
 export const requiredText = (maxLength: number, t: Messages) =>
   optionalText(maxLength, t).min(1, t.forms.required);

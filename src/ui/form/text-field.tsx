@@ -12,6 +12,7 @@ interface TextFieldProps extends FieldBinding<string> {
   placeholder?: string;
   inputMode?: 'text' | 'decimal';
   autoFocus?: boolean;
+  multiline?: boolean;
 }
 
 /** Writing text back while it is typed breaks kana composition on iOS. */

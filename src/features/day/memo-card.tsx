@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import type { Memo } from '../../domain/memo';
+import { useMessages } from '../../i18n/language-context';
+import { usePhotoUris } from '../../state/photos';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { Column, Row } from '../../ui/layout';
+import { MemoIcon } from '../../ui/memo/memo-icon';
+import { PhotoGrid } from '../../ui/memo/photo-grid';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+
+export function MemoCard({ memo: { date, text, icons, photos } }: { memo: Memo }) {
+  const t = useMessages();
+  const navigation = useNavigation();
+  const uris = usePhotoUris(photos);
+
+  return (
+    <Card flush role="region" aria-label={t.memo.title}>
+      <Row gap="sm" style={styles.heading}>
+        <Icon name="memo" size={16} color="accentText" />
+        <Column grow>
+          <Text role="heading" variant="heading">
+            {t.memo.title}
+          </Text>
+        </Column>
+        <IconButton
+          icon="edit"
+          emphasis="soft"
+          label={t.common.edit(t.memo.title)}
+          onPress={() => navigation.navigate('Memo', { date })}
+        />
+      </Row>
+
+      <Column gap="md" style={styles.body}>
+        {icons.length > 0 && (
+          <Row wrap gap="md" style={styles.icons}>
+            {icons.map((icon) => (
+              <Row key={icon} gap="xs">
+                <MemoIcon name={icon} size={26} />
+                <Text variant="label" color="muted">
+                  {t.memo.iconNames[icon]}
+                </Text>
+              </Row>
+            ))}
+          </Row>
+        )}
+        {text !== '' && <Text>{text}</Text>}
+        <PhotoGrid uris={uris} onOpen={(index) => navigation.navigate('Photos', { date, photos, index })} />
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingLeft: space.lg, paddingRight: space.sm },
+  body: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
+  icons: { rowGap: space.xs },
+});

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { emptyMemo, isEmptyNote, MEMO_MAX_LENGTH, type Memo } from '../../domain/memo';
+import { joinDetails } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import type { ScreenProps } from '../../routes';
+import { useDay } from '../../state/days';
+import { Card } from '../../ui/card';
+import { FormLayout } from '../../ui/form/form-layout';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { Header } from '../../ui/header';
+import { IconButton } from '../../ui/icon-button';
+import { Loaded } from '../../ui/loaded';
+import { useConfirm } from '../../ui/overlay/confirm';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { formatNumber } from '../../i18n/format';
+import { Column } from '../../ui/layout';
+import { IconsField } from './icons-field';
+import { PhotosField } from './photos-field';
+import { useNoteDraft } from './use-note-draft';
+import { useSaveOnLeaving } from './use-save-on-leaving';
+
+function MemoEditor({ memo }: { memo: Memo }) {
+  const t = useMessages();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const draft = useNoteDraft(memo);
+  useSaveOnLeaving(draft);
+
+  const close = () => navigation.isFocused() && navigation.goBack();
+
+  async function askToDelete() {
+    const { deleteTitle: title, deleteBody: body } = t.memo;
+    if ((await confirm({ title, body, confirmLabel: t.common.delete })) && (await draft.remove())) {
+      close();
+      toast.deleted(t.memo.deleted);
+    }
+  }
+
+  const isEmpty = isEmptyNote(draft.note) && memo.photos.length === 0;
+  const deleteButton = !isEmpty && (
+    <IconButton icon="delete" emphasis="danger" label={t.common.delete} onPress={askToDelete} />
+  );
+  const tally = `${formatNumber(draft.length)} / ${formatNumber(MEMO_MAX_LENGTH)}`;
+
+  return (
+    <FormLayout
+      header={<Header title={t.memo.title} subtitle={t.dates.day(memo.date)} trailing={deleteButton} />}
+      footer={<SubmitButton label={t.memo.done} form={{ problem: draft.problem, submit: close }} />}
+    >
+      <Card>
+        <Column gap="xs">
+          <TextField
+            multiline
+            label={t.memo.text}
+            placeholder={t.memo.placeholder}
+            value={draft.note.text}
+            error={draft.isTooLong ? t.forms.tooLong(MEMO_MAX_LENGTH) : undefined}
+            onChange={(text) => draft.change({ text })}
+          />
+          <Text variant="caption" color={draft.isTooLong ? 'danger' : 'muted'}>
+            {joinDetails(tally, !draft.isTooLong && t.memo.savesItself)}
+          </Text>
+        </Column>
+      </Card>
+      <Card>
+        <PhotosField date={memo.date} photos={memo.photos} />
+      </Card>
+      <Card>
+        <IconsField chosen={draft.note.icons} onChange={(icons) => draft.change({ icons })} />
+      </Card>
+    </FormLayout>
+  );
+}
+
+export function MemoScreen({ route }: ScreenProps<'Memo'>) {
+  const dayQuery = useDay(route.params.date);
+
+  return (
+    <Loaded query={dayQuery}>
+      {({ date, memo }) => <MemoEditor key={date} memo={memo ?? emptyMemo(date)} />}
+    </Loaded>
+  );
+}

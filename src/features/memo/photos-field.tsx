@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActivityIndicator } from 'react-native';
+import type { Memo } from '../../domain/memo';
+import { MAX_PHOTOS } from '../../domain/photo';
+import { useMessages } from '../../i18n/language-context';
+import { usePhotoPicker, usePhotoUris, useRemovePhoto } from '../../state/photos';
+import { Button } from '../../ui/button';
+import { Field } from '../../ui/form/field';
+import { Column, Row } from '../../ui/layout';
+import { PhotoGrid } from '../../ui/memo/photo-grid';
+import { useConfirm } from '../../ui/overlay/confirm';
+import { useTheme } from '../../ui/theme/theme-context';
+import { useToast } from '../../ui/toast';
+import { useAddPhotos } from './use-add-photos';
+
+const SOURCES = [
+  { source: 'camera', icon: 'camera' },
+  { source: 'library', icon: 'photo' },
+] as const;
+
+export function PhotosField({ date, photos }: Pick<Memo, 'date' | 'photos'>) {
+  const t = useMessages();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const picker = usePhotoPicker();
+  const uris = usePhotoUris(photos);
+  const removePhoto = useRemovePhoto();
+  const { addFrom, isAdding, problem } = useAddPhotos(date, photos.length);
+
+  async function askToRemove(index: number) {
+    const photo = photos[index];
+    const { removeTitle: title, removeBody: body, remove: confirmLabel } = t.memo;
+
+    if (photo && (await confirm({ title, body, confirmLabel }))) {
+      await removePhoto(photo.path).catch(toast.failed);
+    }
+  }
+
+  return (
+    <>
+      <Field label={t.memo.photos} error={problem ? t.memo.problems[problem] : undefined}>
+        <Column gap="sm">
+          <PhotoGrid
+            uris={uris}
+            onOpen={(index) => navigation.navigate('Photos', { date, photos, index })}
+            onRemove={askToRemove}
+          />
+          {photos.length < MAX_PHOTOS && (
+            <Row gap="sm">
+              {SOURCES.map(({ source, icon }) => (
+                <Button
+                  key={source}
+                  grow
+                  emphasis="soft"
+                  icon={icon}
+                  label={t.memo.addFrom[source]}
+                  shortLabel={t.memo.sources[source]}
+                  onPress={() => addFrom(source)}
+                />
+              ))}
+            </Row>
+          )}
+          {isAdding && <ActivityIndicator aria-label={t.memo.preparing} color={colors.accent} />}
+        </Column>
+      </Field>
+      {problem === 'denied' && (
+        <Button
+          emphasis="neutral"
+          icon="settings"
+          label={t.memo.openSettings}
+          onPress={() => picker.openSettings()}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+import type { DateKey } from '../../domain/dates';
+import { MAX_PHOTOS, roomForPhotos, type PhotoSource } from '../../domain/photo';
+import { useMessages } from '../../i18n/language-context';
+import { useAddPhoto, usePhotoPicker } from '../../state/photos';
+import { useSetup } from '../../state/setup';
+import { useToast } from '../../ui/toast';
+import { usePremiumPrompt } from '../../ui/use-premium-prompt';
+
+/** Picks photos and stores them at once, for a memo that has `count` of them. */
+export function useAddPhotos(date: DateKey, count: number) {
+  const t = useMessages();
+  const toast = useToast();
+  const picker = usePhotoPicker();
+  const addPhoto = useAddPhoto();
+  const promptPremium = usePremiumPrompt();
+  const room = roomForPhotos(count, useSetup().isPremium);
+
+  const [problem, setProblem] = useState<'denied' | 'unreadable' | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+  // A ref too, because the second tap of a double tap can arrive before the next render.
+  const isStarted = useRef(false);
+
+  async function pickAndStore(source: PhotoSource) {
+    const picked = await picker.pick(source, room).catch(() => 'unreadable' as const);
+    if (typeof picked === 'string') return setProblem(picked);
+
+    for (const photo of picked) await addPhoto(date, photo);
+  }
+
+  async function addFrom(source: PhotoSource) {
+    if (room === 0) return promptPremium(t.memo.morePhotos(MAX_PHOTOS));
+    if (isStarted.current) return;
+
+    isStarted.current = true;
+    setIsAdding(true);
+    setProblem(null);
+    await pickAndStore(source).catch(toast.failed);
+    isStarted.current = false;
+    setIsAdding(false);
+  }
+
+  return { addFrom, isAdding, problem };
+}

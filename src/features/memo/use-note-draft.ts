@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { countCharacters } from '../../domain/characters';
+import { MEMO_MAX_LENGTH, type MemoNote } from '../../domain/memo';
+import { describeFailedSave } from '../../i18n/describe-failure';
+import { useMessages } from '../../i18n/language-context';
+import { useDeleteMemo, useSaveMemoNote } from '../../state/memos';
+
+const PAUSE_MS = 1000;
+
+export type NoteDraft = ReturnType<typeof useNoteDraft>;
+
+/** A memo's text and icons while they are edited. They are saved at each pause. */
+export function useNoteDraft(initial: MemoNote) {
+  const t = useMessages();
+  const saveNote = useSaveMemoNote();
+  const deleteMemo = useDeleteMemo();
+
+  const [note, setNote] = useState(initial);
+  const [savedNote, setSavedNote] = useState(initial);
+  const [problem, setProblem] = useState<string | null>(null);
+  // A save that was already due must not bring a deleted memo back.
+  const isDeleted = useRef(false);
+
+  const length = countCharacters(note.text.trim());
+  const isTooLong = length > MEMO_MAX_LENGTH;
+
+  function fail(error: unknown) {
+    isDeleted.current = false;
+    setProblem(describeFailedSave(error, t));
+    return false;
+  }
+
+  /** Tells whether it worked. */
+  async function save(next = note) {
+    if (next === savedNote || isDeleted.current) return true;
+
+    return saveNote(next).then(() => {
+      setSavedNote(next);
+      setProblem(null);
+      return true;
+    }, fail);
+  }
+
+  function remove() {
+    isDeleted.current = true;
+    return deleteMemo(note.date).then(() => true, fail);
+  }
+
+  const saveNow = useEffectEvent(() => void save());
+
+  useEffect(() => {
+    if (isTooLong) return;
+
+    const timer = setTimeout(() => saveNow(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [note, isTooLong]);
+
+  // The system may end an app that is out of sight, so then even too long a text is kept.
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () => saveNow());
+    return () => listener.remove();
+  }, []);
+
+  return {
+    note,
+    length,
+    isTooLong,
+    isSaved: note === savedNote,
+    isDeleted: () => isDeleted.current,
+    problem,
+    change: (changes: Partial<MemoNote>) => setNote((current) => ({ ...current, ...changes })),
+    save,
+    remove,
+  };
+}
