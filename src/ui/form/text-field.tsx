@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import type { TextInputProps } from '../text-input';
 import { useTheme } from '../theme/theme-context';
 import { Field } from './field';
 import { InputBox } from './input-box';
 import type { FieldBinding } from './use-form';
 
-interface TextFieldProps extends FieldBinding<string> {
+type InputOptions = Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType' | 'multiline'>;
+
+interface TextFieldProps extends FieldBinding<string>, InputOptions {
   label: string;
   hint?: string;
   unit?: string;
-  placeholder?: string;
   inputMode?: 'text' | 'decimal';
-  autoFocus?: boolean;
-  multiline?: boolean;
 }
 
 /** Writing text back while it is typed breaks kana composition on iOS. */
