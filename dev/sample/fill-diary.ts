@@ -9,19 +9,12 @@ import { listActivities } from '../../src/domain/activity';
 import { addDays, dateKeyOf, type DateKey } from '../../src/domain/dates';
 import { planGoal } from '../../src/domain/goal-plan';
 import { resolveLanguage, type Language } from '../../src/domain/language';
-import type { Profile } from '../../src/domain/profile';
-import { MINUTES_PER_DAY, timeMinOf } from '../../src/domain/time-of-day';
+import { timeMinOf } from '../../src/domain/time-of-day';
 import type { Services } from '../../src/services';
 import { writeSampleDay } from './days';
 import { GROUPS, MENUS } from './menus';
-
-const PROFILE: Profile = {
-  sex: 'female',
-  birthDate: '1996-04-01',
-  heightCm: 160,
-  weightKg: 60,
-  activity: 'light',
-};
+import { addSamplePhotos } from './pictures';
+import { planDays, PROFILE } from './plan';
 
 async function onboard(diary: Database, today: DateKey) {
   const { goal } = planGoal(
@@ -66,11 +59,11 @@ async function fill(diary: Database, services: Services, days: number) {
     }
 
     const pantry = { foods, groupIds, walk, periods: await readPeriods(tx) };
-    for (let daysAgo = days - 1; daysAgo >= 0; daysAgo -= 1) {
-      const untilMin = daysAgo === 0 ? timeMinOf(now) : MINUTES_PER_DAY;
-      await writeSampleDay(tx, pantry, addDays(today, -daysAgo), daysAgo, untilMin);
+    for (const day of planDays(pantry, today, days)) {
+      await writeSampleDay(tx, day, { nowMin: timeMinOf(now), language });
     }
   });
+  await addSamplePhotos(diary, services.photoFiles, today, days);
 }
 
 /** Fills the diary with made-up days that end today, unless that was done before. */

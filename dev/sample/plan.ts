@@ -1,0 +1,91 @@
+import type { Activity } from '../../src/domain/activity';
+import { addDays, type DateKey } from '../../src/domain/dates';
+import type { Draft } from '../../src/domain/draft';
+import { exerciseKcalOf, type ExerciseEntry } from '../../src/domain/exercise';
+import { expenditureKcal } from '../../src/domain/expenditure';
+import type { Food } from '../../src/domain/food';
+import { intakeKcalOf, newFoodEntry, type FoodEntry } from '../../src/domain/food-entry';
+import { roundTo } from '../../src/domain/numbers';
+import { slotInPeriod, type Period } from '../../src/domain/period';
+import type { Profile } from '../../src/domain/profile';
+import { dailyDeficitKcal } from '../../src/domain/target';
+import { MENUS } from './menus';
+
+export const PROFILE: Profile = {
+  sex: 'female',
+  birthDate: '1996-04-01',
+  heightCm: 160,
+  weightKg: 60,
+  activity: 'light',
+};
+
+/** She has dieted for this long. Until then, large dinners held her weight where it was. */
+export const DIET_DAYS = 120;
+const LARGE_DINNER = 1.5;
+const WEIGHT_TODAY_KG = 59;
+/** She uses less than the formula says, which an estimate from the diary should find out. */
+const FORMULA_ERROR_KCAL = 200;
+const KCAL_PER_KG = dailyDeficitKcal(1, 1);
+
+export interface Pantry {
+  foods: ReadonlyMap<string, Food | undefined>;
+  groupIds: ReadonlyMap<string | undefined, number>;
+  periods: readonly Period[];
+  walk: Activity | undefined;
+}
+
+/** What really happened on a day, whether or not she logged it. */
+export interface SampleDay {
+  date: DateKey;
+  daysAgo: number;
+  foods: Draft<FoodEntry>[];
+  exercises: Draft<ExerciseEntry>[];
+  scaleKg: number;
+}
+
+function mealIn(period: Period, pantry: Pantry, date: DateKey, daysAgo: number, size: number) {
+  const menus = MENUS[period.meal ?? 'snack'];
+  const { dishes = [], group } = menus[daysAgo % menus.length] ?? {};
+  const slot = slotInPeriod(period, period.startMin + 45);
+  const groupId = pantry.groupIds.get(group) ?? null;
+
+  return dishes
+    .flatMap((dish) => pantry.foods.get(dish) ?? [])
+    .map((food) => newFoodEntry(food, date, slot))
+    .map((entry) => ({ ...entry, groupId, quantity: entry.quantity * size }));
+}
+
+function walksOn({ walk }: Pantry, date: DateKey, daysAgo: number, weightUsedKg: number) {
+  if (!walk || daysAgo % 3 !== 0) return [];
+  return [{ date, activityId: walk.id, name: walk.name, met: walk.met, minutes: 30, weightUsedKg }];
+}
+
+/** Comes and goes over a few days, and is the same at every run. */
+const waterKg = (daysAgo: number) =>
+  0.2 * Math.sin(daysAgo * 0.8) + 0.25 * Math.sin(daysAgo * daysAgo);
+
+/** The days up to today, oldest first. Weight is worked back from today's by energy balance. */
+export function planDays(pantry: Pantry, today: DateKey, count: number): SampleDay[] {
+  const days: SampleDay[] = [];
+  let weightKg = WEIGHT_TODAY_KG;
+  let beforeDietKg = Infinity;
+
+  for (let daysAgo = 0; daysAgo < count; daysAgo += 1) {
+    if (daysAgo === DIET_DAYS) beforeDietKg = weightKg;
+
+    const date = addDays(today, -daysAgo);
+    const dinnerSize = weightKg > beforeDietKg ? LARGE_DINNER : 1;
+    const exercises = walksOn(pantry, date, daysAgo, roundTo(weightKg, 1));
+    const foods = pantry.periods.flatMap((period) =>
+      mealIn(period, pantry, date, daysAgo, period.meal === 'dinner' ? dinnerSize : 1),
+    );
+
+    // She weighs herself in the morning, so a day's balance shows on the next.
+    const usedKcal = expenditureKcal({ ...PROFILE, weightKg }, today) - FORMULA_ERROR_KCAL;
+    const deficitKcal = usedKcal + exerciseKcalOf(exercises) - intakeKcalOf(foods);
+    if (daysAgo > 0) weightKg += deficitKcal / KCAL_PER_KG;
+
+    days.push({ date, daysAgo, foods, exercises, scaleKg: roundTo(weightKg + waterKg(daysAgo), 1) });
+  }
+  return days.reverse();
+}
