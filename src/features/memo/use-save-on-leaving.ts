@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { firstCharacters } from '../../domain/characters';
+import { charactersOf } from '../../domain/characters';
 import { MEMO_MAX_LENGTH } from '../../domain/memo';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -16,7 +16,7 @@ export function useSaveOnLeaving(draft: NoteDraft) {
     const body = t.memo.cutBody(formatNumber(MEMO_MAX_LENGTH));
     if (!(await confirm({ title: t.memo.cutTitle, body, confirmLabel: t.memo.cut }))) return false;
 
-    const text = firstCharacters(draft.note.text.trim(), MEMO_MAX_LENGTH);
+    const text = charactersOf(draft.note.text.trim()).slice(0, MEMO_MAX_LENGTH).join('');
     return draft.save({ ...draft.note, text });
   }
 

@@ -1,0 +1,45 @@
+import { foldWords, isTelling } from '../search/fold';
+import { interpret } from '../search/query';
+import { readText } from '../search/readings';
+import { literalPattern, wordPattern } from './word-pattern';
+
+/** One way to take a query. */
+export interface Terms {
+  /** Puts a text in the form in which the patterns are looked for. */
+  fold: (text: string) => string;
+  /** A text matches if it has every pattern of any one phrase. */
+  phrases: readonly (readonly RegExp[])[];
+}
+
+/** A pasted page must not hold up the keyboard. */
+const MAX_QUERY_LENGTH = 80;
+
+/** What folding drops, apart from the marks with which people join words as they please. */
+const SIGN = /[^\p{L}\p{N}\p{M}\p{Pd}\s'’~・]/u;
+
+export const foldText = (text: string) => foldWords(text).join(' ');
+
+const foldWidthAndCase = (text: string) => text.normalize('NFKC').toLowerCase();
+
+const telling = (phrases: readonly (readonly string[])[]) =>
+  phrases.filter((words) => isTelling(words.join('')));
+
+function termsOf(phrases: readonly (readonly string[])[]): Terms {
+  const distinct = new Map(phrases.map((words) => [words.join(' '), words]));
+  return { fold: foldText, phrases: [...distinct.values()].map((words) => words.map(wordPattern)) };
+}
+
+/** What a query may mean, from the literal to the loose. A search stops at the first that finds. */
+export function* meaningsOf(query: string): Generator<Terms> {
+  const text = foldWidthAndCase(query).slice(0, MAX_QUERY_LENGTH).trim();
+  const words = foldWords(text);
+  if (text === '') return;
+
+  if (words.length === 0 || SIGN.test(text)) {
+    yield { fold: foldWidthAndCase, phrases: [text.split(/\s+/).map(literalPattern)] };
+  }
+  if (words.length === 0) return;
+
+  yield termsOf([words, ...telling(readText(text).map(foldWords))]);
+  yield termsOf(telling([...interpret(text)].flat()));
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { weekdayOf, type DateKey } from '../../domain/dates';
+import { joinSpoken } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { Column } from '../../ui/layout';
+import { dateColor } from '../../ui/month-grid';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/touchable';
+
+interface ResultRowProps {
+  date: DateKey;
+  label: string;
+  trailing: ReactNode;
+  children: ReactNode;
+}
+
+/** Something that was found, beside its date. A tap opens that day. */
+export function ResultRow({ date, label, trailing, children }: ResultRowProps) {
+  const t = useMessages();
+  const navigation = useNavigation();
+
+  function open() {
+    Keyboard.dismiss();
+    navigation.navigate('Day', { date });
+  }
+
+  return (
+    <Touchable label={joinSpoken(label, t.dates.spokenDay(date))} onPress={open} style={styles.row}>
+      <Column align="center" style={styles.date}>
+        <Text bold variant="label" maxFontSizeMultiplier={1.3}>
+          {t.pastSearch.day(date)}
+        </Text>
+        <Text variant="caption" color={dateColor(date)} maxFontSizeMultiplier={1.3}>
+          {t.dates.weekdays[weekdayOf(date)]}
+        </Text>
+      </Column>
+      <Column grow>{children}</Column>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+    paddingVertical: space.sm,
+  },
+  date: { minWidth: 46 },
+});

@@ -1,0 +1,53 @@
+import type { FoodEntry } from '../../domain/food-entry';
+import type { MemoNote } from '../../domain/memo';
+import { highlight, snippet } from '../../domain/past/highlight';
+import type { Terms } from '../../domain/past/terms';
+import { nutrientsOf } from '../../domain/serving';
+import { formatKcal, formatNumber, joinDetails, joinSpoken } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { periodName, servingText } from '../../i18n/names';
+import { useSetup } from '../../state/setup';
+import { Figure } from '../../ui/figure';
+import { Icon } from '../../ui/icon';
+import { MemoIcon } from '../../ui/memo/memo-icon';
+import { Highlighted } from './highlighted';
+import { ResultRow } from './result-row';
+
+export function EntryResult({ entry, terms }: { entry: FoodEntry; terms: Terms }) {
+  const t = useMessages();
+  const period = useSetup().periods.find(({ id }) => id === entry.periodId) ?? null;
+  const { kcal } = nutrientsOf(entry);
+  const details = joinDetails(periodName(period, t), servingText(entry));
+
+  const name = highlight(entry.name, terms);
+  const brand = highlight(entry.brand ? `${entry.brand} · ` : '', terms);
+  // A food that was found by another of its names, such as its English one, is marked whole.
+  const showsMatch = [...name, ...brand].some(({ isMatch }) => isMatch);
+
+  return (
+    <ResultRow
+      date={entry.date}
+      label={joinSpoken(entry.name, entry.brand, details, formatKcal(kcal))}
+      trailing={<Figure variant="body" bold={false} value={formatNumber(kcal)} unit="kcal" />}
+    >
+      <Highlighted parts={showsMatch ? name : [{ text: entry.name, isMatch: true }]} variant="body" />
+      <Highlighted parts={[...brand, { text: details, isMatch: false }]} variant="caption" color="muted" />
+    </ResultRow>
+  );
+}
+
+export function MemoResult({ note, terms }: { note: MemoNote; terms: Terms }) {
+  const t = useMessages();
+  const text = snippet(note.text, terms);
+  const [icon] = note.icons;
+
+  return (
+    <ResultRow
+      date={note.date}
+      label={joinSpoken(t.memo.title, text)}
+      trailing={icon ? <MemoIcon name={icon} size={26} /> : <Icon name="memo" color="muted" />}
+    >
+      <Highlighted parts={highlight(text, terms)} variant="label" />
+    </ResultRow>
+  );
+}

@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../../state/clock';
+import { IsInViewContext } from '../../state/diary';
+import { usePastSearch } from '../../state/past';
+import { Header } from '../../ui/header';
+import { Loaded } from '../../ui/loaded';
+import { Screen } from '../../ui/screen';
+import { SearchField } from '../../ui/search-field';
+import { DateFilter, rangeOf, type Dates } from './date-filter';
+import { NoResults } from './no-results';
+import { ResultList } from './result-list';
+
+const FIRST_LIMIT = 30;
+
+function Search() {
+  const t = useMessages();
+  const today = useToday();
+  const [{ text, dates, limit }, setSearch] = useState({ text: '', dates: 'all' as Dates, limit: FIRST_LIMIT });
+  const searchQuery = usePastSearch({ text, range: rangeOf(dates, today), limit });
+
+  const change = (changes: { text: string } | { dates: Dates }) =>
+    setSearch((current) => ({ ...current, ...changes, limit: FIRST_LIMIT }));
+
+  // Each page is read from the top, so that the list keeps its place after a day is edited.
+  // Doubling keeps all those reads together under twice the last.
+  function showMore() {
+    const count = searchQuery.data?.results?.count ?? 0;
+    if (!searchQuery.isPlaceholderData && limit < count) setSearch({ text, dates, limit: 2 * limit });
+  }
+
+  return (
+    <Screen header={<Header isRoot title={t.common.tabs.search} />}>
+      <SearchField label={t.pastSearch.field} onChange={(typed) => change({ text: typed })} />
+      <DateFilter dates={dates} today={today} onChange={(chosen) => change({ dates: chosen })} />
+
+      <Loaded query={searchQuery}>
+        {({ query, results }) =>
+          results ? (
+            <ResultList
+              results={results}
+              searchKey={`${query.range.from} ${query.range.to} ${query.text}`}
+              onEndReached={showMore}
+            />
+          ) : (
+            <NoResults
+              hasQuery={query.text !== ''}
+              onSearchAll={dates === 'all' ? undefined : () => change({ dates: 'all' })}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function SearchScreen() {
+  return (
+    <IsInViewContext value={useIsFocused()}>
+      <Search />
+    </IsInViewContext>
+  );
+}

@@ -1,0 +1,36 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { foodWordsById } from '../db/catalogue/foods';
+import type { Database } from '../db/database';
+import { readPastIndex, searchPast, type PastQuery } from '../db/diary/past';
+import { joinDetails } from '../i18n/format';
+import { useLanguage, useMessages } from '../i18n/language-context';
+import { useGetCatalogue } from './catalogue';
+import { diaryKey, useDiaryQuery } from './diary';
+
+/** Even a blank query reads the index, so that it is ready for the first keystroke. */
+export function usePastSearch(query: PastQuery) {
+  const t = useMessages();
+  const language = useLanguage();
+  const queryClient = useQueryClient();
+  const getCatalogue = useGetCatalogue();
+
+  const readIndex = (diary: Database) =>
+    readPastIndex(diary, {
+      // Without the catalogue, foods are still found by the names in the diary.
+      ofFoods: (ids) =>
+        getCatalogue().then(
+          (catalogue) => foodWordsById(catalogue, ids),
+          () => new Map(),
+        ),
+      ofNote: ({ text, icons }) => joinDetails(text, ...icons.map((icon) => t.memo.iconNames[icon])),
+    });
+
+  return useDiaryQuery(['past', language, query], async (diary) => {
+    const index = await queryClient.query({
+      queryKey: diaryKey(['pastIndex', language]),
+      queryFn: () => readIndex(diary),
+      gcTime: Infinity,
+    });
+    return { query, results: await searchPast(diary, index, query) };
+  });
+}
