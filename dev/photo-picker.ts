@@ -4,7 +4,7 @@ import type { PhotoPicker } from '../src/services/photos';
 const SITE_SETTINGS = `Allow the camera in this site’s settings, beside the address.
 アドレスの横にあるサイトの設定で、カメラを許可してください。`;
 
-const chooseImages = (options: Partial<HTMLInputElement>) =>
+const chooseImages = (options: { capture: string } | { multiple: boolean }) =>
   new Promise<File[]>((resolve) => {
     const input = document.createElement('input');
     input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);

@@ -46,7 +46,12 @@ async function draw(shapes: string) {
   return photoOf(image);
 }
 
-export async function addSamplePhotos(diary: Database, files: PhotoFiles, today: DateKey, days: number) {
+export async function addSamplePhotos(
+  diary: Database,
+  files: PhotoFiles,
+  today: DateKey,
+  days: number,
+) {
   for (const { daysAgo, path, shapes } of PICTURES.filter(({ daysAgo }) => daysAgo < days)) {
     await addPhoto(diary, files, { ...(await draw(shapes)), path, date: addDays(today, -daysAgo) });
   }

@@ -85,7 +85,13 @@ export function planDays(pantry: Pantry, today: DateKey, count: number): SampleD
     const deficitKcal = usedKcal + exerciseKcalOf(exercises) - intakeKcalOf(foods);
     if (daysAgo > 0) weightKg += deficitKcal / KCAL_PER_KG;
 
-    days.push({ date, daysAgo, foods, exercises, scaleKg: roundTo(weightKg + waterKg(daysAgo), 1) });
+    days.push({
+      date,
+      daysAgo,
+      foods,
+      exercises,
+      scaleKg: roundTo(weightKg + waterKg(daysAgo), 1),
+    });
   }
   return days.reverse();
 }

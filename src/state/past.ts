@@ -22,7 +22,8 @@ export function usePastSearch(query: PastQuery) {
           (catalogue) => foodWordsById(catalogue, ids),
           () => new Map(),
         ),
-      ofNote: ({ text, icons }) => joinDetails(text, ...icons.map((icon) => t.memo.iconNames[icon])),
+      ofNote: ({ text, icons }) =>
+        joinDetails(text, ...icons.map((icon) => t.memo.iconNames[icon])),
     });
 
   return useDiaryQuery(['past', language, query], async (diary) => {

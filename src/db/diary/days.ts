@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { datesIn, type DateKey, type DateRange } from '../../domain/dates';
 import type { DayLog } from '../../domain/day';
+import { groupBy } from '../../domain/group-by';
 import type { PhotoFiles } from '../../services/photos';
 import type { Database, Statements } from '../database';
 import { readBodyEntries } from './body-entries';
@@ -9,11 +10,8 @@ import { readFoodEntries } from './food-entries';
 import { changePhotos } from './memo-photos';
 import { deleteMemoRows, readMemos } from './memos';
 
-function byDate<Row extends { date: DateKey }>(rows: readonly Row[]) {
-  const days = new Map<DateKey, Row[]>(rows.map(({ date }) => [date, []]));
-  for (const row of rows) days.get(row.date)?.push(row);
-  return days;
-}
+const byDate = <Row extends { date: DateKey }>(rows: readonly Row[]) =>
+  groupBy(rows, ({ date }) => date);
 
 const readIncompleteDays = (db: Statements, { from, to }: DateRange) =>
   db.all<{ date: DateKey }>(

@@ -3,7 +3,12 @@ import { foodOfCustom } from '../../domain/custom-food';
 import { DIARY_RANGE, isWithin, type DateRange } from '../../domain/dates';
 import type { FoodEntry } from '../../domain/food-entry';
 import type { MemoNote } from '../../domain/memo';
-import { findInPast, indexPast, type LoggedFood, type PastIndex } from '../../domain/past/past-index';
+import {
+  findInPast,
+  indexPast,
+  type LoggedFood,
+  type PastIndex,
+} from '../../domain/past/past-index';
 import type { PastResults } from '../../domain/past/results';
 import { foldText } from '../../domain/past/terms';
 import { readText } from '../../domain/search/readings';
@@ -40,7 +45,12 @@ export async function readPastIndex(db: Statements, wordings: Wordings): Promise
   );
 }
 
-async function findEntries(db: Statements, foods: readonly LoggedFood[], { from, to }: DateRange, limit: number) {
+async function findEntries(
+  db: Statements,
+  foods: readonly LoggedFood[],
+  { from, to }: DateRange,
+  limit: number,
+) {
   // CROSS JOIN has SQLite look each food up in the index, rather than go through the entries.
   const found = sql`
     json_each(${JSON.stringify(foods)}) AS food CROSS JOIN foodEntries AS entry

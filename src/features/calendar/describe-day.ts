@@ -13,7 +13,12 @@ const describeMemo = ({ icons, photos }: Memo, t: Messages) =>
   );
 
 /** Everything that a calendar cell shows, in words for a screen reader. */
-export function describeDay(day: DaySummary, memo: Memo | null, isToday: boolean, language: Language): string {
+export function describeDay(
+  day: DaySummary,
+  memo: Memo | null,
+  isToday: boolean,
+  language: Language,
+): string {
   const t = translations[language];
 
   return joinSpoken(

@@ -48,7 +48,10 @@ export function MemoCard({ memo: { date, text, icons, photos } }: { memo: Memo }
           </Row>
         )}
         {text !== '' && <Text>{text}</Text>}
-        <PhotoGrid uris={uris} onOpen={(index) => navigation.navigate('Photos', { date, photos, index })} />
+        <PhotoGrid
+          uris={uris}
+          onOpen={(index) => navigation.navigate('Photos', { date, photos, index })}
+        />
       </Column>
     </Card>
   );

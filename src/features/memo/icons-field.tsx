@@ -29,7 +29,9 @@ export function IconsField({ chosen, onChange }: IconsFieldProps) {
         label={t.memo.iconNames[icon]}
         checked={isChosen}
         disabled={isFull && !isChosen}
-        onPress={() => onChange(isChosen ? chosen.filter((each) => each !== icon) : [...chosen, icon])}
+        onPress={() =>
+          onChange(isChosen ? chosen.filter((each) => each !== icon) : [...chosen, icon])
+        }
         style={styles.choice}
       >
         <View style={[styles.ring, isChosen && styles.chosen]}>

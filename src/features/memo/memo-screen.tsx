@@ -46,7 +46,9 @@ function MemoEditor({ memo }: { memo: Memo }) {
 
   return (
     <FormLayout
-      header={<Header title={t.memo.title} subtitle={t.dates.day(memo.date)} trailing={deleteButton} />}
+      header={
+        <Header title={t.memo.title} subtitle={t.dates.day(memo.date)} trailing={deleteButton} />
+      }
       footer={<SubmitButton label={t.memo.done} form={{ problem: draft.problem, submit: close }} />}
     >
       <Card>

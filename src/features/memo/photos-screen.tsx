@@ -64,7 +64,12 @@ export function PhotosScreen({ route }: ScreenProps<'Photos'>) {
               setShown(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, photos.length - 1))
             }
             renderItem={({ index }) => (
-              <View accessible role="img" aria-label={t.memo.photo(index + 1, photos.length)} style={{ width, height }}>
+              <View
+                accessible
+                role="img"
+                aria-label={t.memo.photo(index + 1, photos.length)}
+                style={{ width, height }}
+              >
                 <Zoomable width={width} height={height}>
                   <Picture isWhole uri={uris[index]} />
                 </Zoomable>

@@ -24,7 +24,9 @@ export function Zoomable({ width, height, children }: ZoomableProps) {
   }));
 
   const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => fromCentre.set({ x: focalX - width / 2, y: focalY - height / 2 }))
+    .onStart(({ focalX, focalY }) =>
+      fromCentre.set({ x: focalX - width / 2, y: focalY - height / 2 }),
+    )
     .onUpdate((event) => scale.set(Math.max(1, event.scale)))
     .onEnd(() => scale.set(withSpring(1, spring)));
 

@@ -17,7 +17,11 @@ export function NoResults({ hasQuery, onSearchAll }: NoResultsProps) {
   return (
     <ScrollBody>
       {hasQuery ? (
-        <EmptyState mood="curious" title={t.noneTitle} body={onSearchAll ? t.noneInDates : t.noneBody}>
+        <EmptyState
+          mood="curious"
+          title={t.noneTitle}
+          body={onSearchAll ? t.noneInDates : t.noneBody}
+        >
           {onSearchAll && <Button emphasis="soft" label={t.searchAll} onPress={onSearchAll} />}
         </EmptyState>
       ) : (

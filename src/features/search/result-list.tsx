@@ -17,7 +17,11 @@ interface ResultListProps {
   onEndReached: () => void;
 }
 
-export function ResultList({ results: { newest, count, terms }, searchKey, onEndReached }: ResultListProps) {
+export function ResultList({
+  results: { newest, count, terms },
+  searchKey,
+  onEndReached,
+}: ResultListProps) {
   const t = useMessages();
   const countText = t.pastSearch.count(formatNumber(count));
   useAnnouncement(countText);
@@ -34,7 +38,11 @@ export function ResultList({ results: { newest, count, terms }, searchKey, onEnd
         </Text>
       }
       renderRow={(result) =>
-        'portion' in result ? <EntryResult entry={result} terms={terms} /> : <MemoResult note={result} terms={terms} />
+        'portion' in result ? (
+          <EntryResult entry={result} terms={terms} />
+        ) : (
+          <MemoResult note={result} terms={terms} />
+        )
       }
       empty={null}
       onEndReached={onEndReached}

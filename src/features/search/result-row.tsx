@@ -31,7 +31,7 @@ export function ResultRow({ date, label, trailing, children }: ResultRowProps) {
     <Touchable label={joinSpoken(label, t.dates.spokenDay(date))} onPress={open} style={styles.row}>
       <Column align="center" style={styles.date}>
         <Text bold variant="label" maxFontSizeMultiplier={1.3}>
-          {t.pastSearch.day(date)}
+          {t.dates.monthAndDay(date)}
         </Text>
         <Text variant="caption" color={dateColor(date)} maxFontSizeMultiplier={1.3}>
           {t.dates.weekdays[weekdayOf(date)]}
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingRight: space.lg,
     paddingVertical: space.sm,
   },
-  date: { minWidth: 46 },
+  date: { minWidth: 60 },
 });

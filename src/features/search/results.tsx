@@ -30,8 +30,15 @@ export function EntryResult({ entry, terms }: { entry: FoodEntry; terms: Terms }
       label={joinSpoken(entry.name, entry.brand, details, formatKcal(kcal))}
       trailing={<Figure variant="body" bold={false} value={formatNumber(kcal)} unit="kcal" />}
     >
-      <Highlighted parts={showsMatch ? name : [{ text: entry.name, isMatch: true }]} variant="body" />
-      <Highlighted parts={[...brand, { text: details, isMatch: false }]} variant="caption" color="muted" />
+      <Highlighted
+        parts={showsMatch ? name : [{ text: entry.name, isMatch: true }]}
+        variant="body"
+      />
+      <Highlighted
+        parts={[...brand, { text: details, isMatch: false }]}
+        variant="caption"
+        color="muted"
+      />
     </ResultRow>
   );
 }

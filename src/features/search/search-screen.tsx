@@ -17,7 +17,11 @@ const FIRST_LIMIT = 30;
 function Search() {
   const t = useMessages();
   const today = useToday();
-  const [{ text, dates, limit }, setSearch] = useState({ text: '', dates: 'all' as Dates, limit: FIRST_LIMIT });
+  const [{ text, dates, limit }, setSearch] = useState({
+    text: '',
+    dates: 'all' as Dates,
+    limit: FIRST_LIMIT,
+  });
   const searchQuery = usePastSearch({ text, range: rangeOf(dates, today), limit });
 
   const change = (changes: { text: string } | { dates: Dates }) =>
@@ -27,7 +31,8 @@ function Search() {
   // Doubling keeps all those reads together under twice the last.
   function showMore() {
     const count = searchQuery.data?.results?.count ?? 0;
-    if (!searchQuery.isPlaceholderData && limit < count) setSearch({ text, dates, limit: 2 * limit });
+    if (!searchQuery.isPlaceholderData && limit < count)
+      setSearch({ text, dates, limit: 2 * limit });
   }
 
   return (

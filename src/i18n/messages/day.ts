@@ -16,7 +16,8 @@ export const day = defineMessages({
     incompleteDetail: 'Leaves a half-logged day out of averages',
     delete: 'Delete this day',
     deleteTitle: (date: string) => `Delete everything on ${date}?`,
-    deleteBody: 'The day’s food, exercise, weight, memo and photos will be removed. This cannot be undone.',
+    deleteBody:
+      'The day’s food, exercise, weight, memo and photos will be removed. This cannot be undone.',
     deleted: 'The day was deleted',
   },
   ja: {

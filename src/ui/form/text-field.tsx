@@ -6,7 +6,10 @@ import { Field } from './field';
 import { InputBox } from './input-box';
 import type { FieldBinding } from './use-form';
 
-type InputOptions = Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType' | 'multiline'>;
+type InputOptions = Pick<
+  TextInputProps,
+  'placeholder' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType' | 'multiline'
+>;
 
 interface TextFieldProps extends FieldBinding<string>, InputOptions {
   label: string;

@@ -32,7 +32,10 @@ export const ICON_ART: Record<MemoIconName, readonly Stroke[]> = {
     fill('paper', 'M17.3 13.6l.6 1.4a.7 .7 0 1 1-1.2 0z'),
   ],
   irritated: face('red', 'M7 8.3l3 1.5M17 8.3l-3 1.5M8.7 12v.5M15.3 12v.5M9.5 16.7q2.5-1.8 5 0'),
-  tired: face('purple', 'M7 9l2.8 1.6L7 12.2M17 9l-2.8 1.6 2.8 1.6M8.5 16q1.2-1.3 2.3 0t2.4 0t2.3 0'),
+  tired: face(
+    'purple',
+    'M7 9l2.8 1.6L7 12.2M17 9l-2.8 1.6 2.8 1.6M8.5 16q1.2-1.3 2.3 0t2.4 0t2.3 0',
+  ),
 
   sick: [
     ...face('teal', 'M7.5 9.8l2.3-.8M16.5 9.8l-2.3-.8'),
@@ -48,7 +51,10 @@ export const ICON_ART: Record<MemoIconName, readonly Stroke[]> = {
     line('paper', 'M8 14.5q0 3 2.7 3.8'),
   ],
   bowel: [
-    fill('brown', 'M6 15h12a3 3 0 0 1 0 6H6a3 3 0 0 1 0-6zM8 9.5h8a2.6 2.6 0 0 1 0 5.2H8a2.6 2.6 0 0 1 0-5.2z'),
+    fill(
+      'brown',
+      'M6 15h12a3 3 0 0 1 0 6H6a3 3 0 0 1 0-6zM8 9.5h8a2.6 2.6 0 0 1 0 5.2H8a2.6 2.6 0 0 1 0-5.2z',
+    ),
     fill('brown', 'M9.5 9.5q-2-3 1.5-4q1.3-.7 1-2.5q5 3 2.5 6.5z'),
     line('ink', 'M9.3 13.5v.8M14.7 13.5v.8M10.3 17q1.7 1.5 3.4 0'),
   ],
@@ -93,7 +99,10 @@ export const ICON_ART: Record<MemoIconName, readonly Stroke[]> = {
     fill('indigo', 'M5.5 6.5H8v11H5.5zM16 6.5h2.5v11H16zM2 9.5h2v5H2zM20 9.5h2v5h-2z'),
   ],
   travel: [
-    fill('sky', 'M21 3q.5 2-1.5 4L16.5 10l2.5 9.5-1.5 1.5-4.5-7.5-4 3.5.3 3.3-1 1-2-3.6-3.6-2 1-1L7 15l3.5-4L3 6.5 4.5 5 14 7.5l3-3q2-2 4-1.5z'),
+    fill(
+      'sky',
+      'M21 3q.5 2-1.5 4L16.5 10l2.5 9.5-1.5 1.5-4.5-7.5-4 3.5.3 3.3-1 1-2-3.6-3.6-2 1-1L7 15l3.5-4L3 6.5 4.5 5 14 7.5l3-3q2-2 4-1.5z',
+    ),
   ],
   work: [
     line('teal', 'M8.5 8V5.5q0-1.5 1.5-1.5h4q1.5 0 1.5 1.5V8'),
@@ -101,7 +110,10 @@ export const ICON_ART: Record<MemoIconName, readonly Stroke[]> = {
     line('paper', 'M5.5 12.5q6.5 2.5 13 0M12 12.8v2.4'),
   ],
   heart: [
-    fill('pink', 'M12 20.5C6 16.5 2.5 13 2.5 9a4.9 4.9 0 0 1 9.5-1.7A4.9 4.9 0 0 1 21.5 9c0 4-3.5 7.5-9.5 11.5z'),
+    fill(
+      'pink',
+      'M12 20.5C6 16.5 2.5 13 2.5 9a4.9 4.9 0 0 1 9.5-1.7A4.9 4.9 0 0 1 21.5 9c0 4-3.5 7.5-9.5 11.5z',
+    ),
     line('paper', 'M5.3 9q.2-1.8 1.9-2'),
   ],
   star: [

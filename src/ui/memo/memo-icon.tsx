@@ -20,7 +20,12 @@ export function MemoIcon({ name, size }: { name: MemoIconName; size: number }) {
       strokeLinejoin="round"
     >
       {ICON_ART[name].map(({ paint, path, isFilled }, index) => (
-        <Path key={index} d={path} stroke={paints[paint]} fill={isFilled ? paints[paint] : 'none'} />
+        <Path
+          key={index}
+          d={path}
+          stroke={paints[paint]}
+          fill={isFilled ? paints[paint] : 'none'}
+        />
       ))}
     </Svg>
   );
