@@ -12,6 +12,7 @@ import type { Food } from './domain/food';
 import type { FoodEntry, Helping } from './domain/food-entry';
 import type { FoodSet } from './domain/food-set';
 import type { Period } from './domain/period';
+import type { Photo } from './domain/photo';
 
 export interface AddFoodParams {
   date: DateKey;
@@ -32,6 +33,7 @@ interface Tabs {
   /** `turned` is the day that the user turned to, and the day on which they did. */
   Log: { turned?: { on: DateKey; to: DateKey } } | undefined;
   Graphs: undefined;
+  Search: undefined;
   Settings: undefined;
 }
 
@@ -53,6 +55,8 @@ interface Routes {
   AddExercise: { date: DateKey };
   EditExercise: { entry: ExerciseEntry };
   BodyEntry: { date: DateKey; entry: BodyEntry | null };
+  Memo: { date: DateKey };
+  Photos: { date: DateKey; photos: readonly Photo[]; index: number };
   /** `isNewGoal` leaves the old goal's weight and date behind. */
   Profile: { isNewGoal: boolean } | undefined;
   Periods: undefined;

@@ -11,6 +11,8 @@ import { CustomFoodScreen } from '../features/food/custom-food-screen';
 import { EditFoodScreen } from '../features/food/edit-food-screen';
 import { PremiumScreen } from '../features/premium/premium-screen';
 import { RestorePurchaseScreen } from '../features/premium/restore-purchase-screen';
+import { MemoScreen } from '../features/memo/memo-screen';
+import { PhotosScreen } from '../features/memo/photos-screen';
 import { OnboardingScreen } from '../features/profile/onboarding-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { SourcesScreen } from '../features/settings/sources-screen';
@@ -50,6 +52,8 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="AddExercise" component={AddExerciseScreen} />
             <Stack.Screen name="EditExercise" component={EditExerciseScreen} />
             <Stack.Screen name="BodyEntry" component={BodyEntryScreen} />
+            <Stack.Screen name="Memo" component={MemoScreen} />
+            <Stack.Screen name="Photos" component={PhotosScreen} options={{ animation: 'fade' }} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="Periods" component={PeriodsScreen} />
             <Stack.Screen name="Period" component={PeriodScreen} />

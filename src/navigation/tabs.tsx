@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CalendarScreen } from '../features/calendar/calendar-screen';
 import { LogScreen } from '../features/day/log-screen';
 import { GraphsScreen } from '../features/graphs/graphs-screen';
+import { SearchScreen } from '../features/search/search-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { useMessages } from '../i18n/language-context';
 import type { TabParams } from '../routes';
@@ -66,6 +67,11 @@ export function Tabs() {
         name="Graphs"
         component={GraphsScreen}
         options={tabOptions(t.common.tabs.graphs, 'graphs')}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={tabOptions(t.common.tabs.search, 'search')}
       />
       <Tab.Screen
         name="Settings"

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-nat
 interface TouchableProps {
   /** What a screen reader says. No control can be written without it. */
   label: string;
-  role?: 'button' | 'radio' | 'switch';
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
   checked?: boolean;
   disabled?: boolean;
   /** `false` keeps a touch that a draggable parent would take at the slightest movement. */

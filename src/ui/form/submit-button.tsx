@@ -6,7 +6,7 @@ import { useAnnouncement } from '../use-announcement';
 import type { FormControl } from './use-form';
 
 interface SubmitButtonProps {
-  form: FormControl;
+  form: Pick<FormControl, 'problem' | 'submit'>;
   label: string;
   /** Another way to save, beside the main one. */
   children?: ReactNode;

@@ -19,7 +19,7 @@ export interface FormControl {
   isDirty: boolean;
   /** Why the last attempt to save did not. */
   problem: string | null;
-  submit: () => Promise<unknown>;
+  submit: () => unknown;
   /** Runs work that ends the form, once. If it fails, the form stays as it was and says why. */
   finishWith: (work: () => Promise<void>) => Promise<void>;
   isFinishing: () => boolean;
