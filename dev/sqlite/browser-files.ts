@@ -1,5 +1,6 @@
 import wasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { wrap } from 'comlink';
+import type { DiaryFiles } from '../../src/services/sqlite';
 import { urlOf } from '../asset-url';
 import type { Mount } from './worker';
 
@@ -27,3 +28,18 @@ export async function mountBrowserFiles() {
   const mount = wrap<Mount>(new Worker(new URL('./worker', window.location.href)));
   return mount(urlOf(wasm));
 }
+
+type BrowserFiles = Awaited<ReturnType<typeof mountBrowserFiles>>;
+
+/** @param folder Begins and ends with a slash. */
+export const diaryFilesIn = (files: BrowserFiles, folder: string): DiaryFiles => ({
+  open: (name) => files.open(folder + name),
+  pathOf: (name) => folder + name,
+  rename: (from, to) => files.rename(folder + from, folder + to),
+  remove: (name) => files.remove(folder + name),
+
+  list: async () =>
+    (await files.list())
+      .filter((path) => path.startsWith(`${folder}diary`))
+      .map((path) => path.slice(folder.length)),
+});

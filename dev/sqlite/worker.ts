@@ -3,11 +3,37 @@ import loadSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose, proxy } from 'comlink';
 import { wasmConnection } from './wasm-connection';
 
+/** The pool does not grow by itself. An open file may need a journal, and a copy with its own. */
+const SPARE_FILES = 6;
+
 function filesIn(pool: SAHPoolUtil) {
+  /** The pool takes in only what looks like a database, so other bytes are kept inside one. */
+  function keepUnreadable(path: string, bytes: Uint8Array) {
+    const db = new pool.OpfsSAHPoolDb(path);
+    db.exec({ sql: 'CREATE TABLE unreadable AS SELECT ? AS bytes', bind: [bytes] });
+    db.close();
+  }
+
   return {
     list: () => pool.getFileNames(),
-    remove: (path: string) => pool.unlink(path),
-    open: (path: string) => proxy(wasmConnection(new pool.OpfsSAHPoolDb(path))),
+    remove: (path: string) => void pool.unlink(path),
+
+    async open(path: string) {
+      await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
+      return proxy(wasmConnection(new pool.OpfsSAHPoolDb(path)));
+    },
+
+    /** The pool cannot rename, but it names an imported file only once all of it is written. */
+    async rename(from: string, to: string) {
+      const bytes = await pool.exportFile(from);
+
+      try {
+        await pool.importDb(to, bytes);
+      } catch {
+        keepUnreadable(to, bytes);
+      }
+      pool.unlink(from);
+    },
 
     async download(path: string, url: string) {
       const response = await fetch(url, { cache: 'no-cache' });

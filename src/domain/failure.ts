@@ -1,5 +1,5 @@
 /** The causes of failure that the app can put in the user's words. */
-export type FailureKind = 'storageFull' | 'damaged' | 'newerRelease' | 'dateHasWeighIn';
+export type FailureKind = 'storageFull' | 'damaged' | 'newerRelease' | 'dateHasWeighIn' | 'copyDamaged' | 'notABackup' | 'backupCutOff' | 'backupAltered' | 'backupNewer' | 'backupTooLarge' | 'backupUnsafePath';
 
 export class DiaryError extends Error {
   constructor(readonly kind: FailureKind) {
@@ -10,12 +10,17 @@ export class DiaryError extends Error {
 export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : String(error);
 
+const STORAGE_FULL = /disk is full|No space left|enough space|out of space|storage quota/;
+const DAMAGED = /disk image is malformed|not a database|malformed database|unsupported file format/;
+
 export function failureKindOf(error: unknown): FailureKind | null {
   if (error instanceof DiaryError) return error.kind;
 
-  // Drivers differ in how they report SQLite's result codes, but all pass on its wording.
+  // Drivers differ in how they report result codes, but all pass on SQLite's or the system's wording.
   const message = messageOf(error);
-  if (message.includes('disk is full')) return 'storageFull';
-  if (/disk image is malformed|not a database/.test(message)) return 'damaged';
+  if (STORAGE_FULL.test(message)) return 'storageFull';
+  if (DAMAGED.test(message)) return 'damaged';
   return null;
 }
+
+export const isDamage = (error: unknown) => failureKindOf(error) === 'damaged';

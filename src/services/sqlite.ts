@@ -6,6 +6,19 @@ export interface SqlConnection {
   close(): Promise<void>;
 }
 
+/** The folder that holds the diary and its copies. Every name begins with `diary`. */
+export interface DiaryFiles {
+  list(): Promise<string[]>;
+  /** Makes an empty file if there is none. */
+  open(name: string): Promise<SqlConnection>;
+  /** What a statement calls the file. */
+  pathOf(name: string): string;
+  /** In one step. The file is closed, and the new name is free. */
+  rename(from: string, to: string): Promise<void>;
+  /** A missing file is not a failure. */
+  remove(name: string): Promise<void>;
+}
+
 /** The catalogue that ships with the app, and the working copy that SQLite can open. */
 export interface CatalogueFile {
   /** Identifies the shipped file; a copy with another edition is out of date. */

@@ -1,20 +1,34 @@
+import { Directory, File } from 'expo-file-system';
 import { readFileSync } from 'node:fs';
 import { sqliteFile } from './sqlite';
 
 const SHIPPED = `${__dirname}/../../assets/catalogue`;
+const FOLDER = '/mock/databases';
+
+const folder = () => new Directory(`file://${FOLDER}`);
+const sqliteFiles = new Map();
 
 /** The phone's storage, for tests to look into and to break. */
 export const device = {
-  files: new Map(),
   isFull: false,
 
-  file(name) {
-    if (!this.files.has(name)) this.files.set(name, sqliteFile());
-    return this.files.get(name);
+  names: () => folder().list().map(({ name }) => name),
+
+  /** Its entry in Expo's file system points to real SQLite's file, so it can be moved and removed. */
+  file(...path) {
+    const entry = new File(folder(), ...path);
+
+    if (!entry.exists) {
+      const file = sqliteFile();
+      sqliteFiles.set(file.path, file);
+      entry.write(file.path);
+    }
+    return sqliteFiles.get(entry.textSync());
   },
 
   reset() {
-    this.files.clear();
+    if (folder().exists) folder().delete();
+    new Directory(folder(), 'Caches').create({ intermediates: true });
     this.isFull = false;
   },
 };
@@ -23,14 +37,22 @@ export const shippedEdition = () => readFileSync(`${SHIPPED}/edition.txt`, 'utf8
 
 // What follows stands in for op-sqlite's native module, over real SQLite.
 
-export async function openAsync({ name, readOnly }) {
-  const connection = device.file(name).connect(readOnly ? 'r' : 'c');
+export const IOS_LIBRARY_PATH = FOLDER;
+export const ANDROID_DATABASE_PATH = `${FOLDER}/`;
+
+const toSqlitePath = (path) => device.file(path.replace(`${FOLDER}/`, '')).path;
+
+export async function openAsync({ name, location = '', readOnly }) {
+  const connection = device.file(location, name).connect(readOnly ? 'r' : 'c');
 
   return {
     closeAsync: connection.close,
     async execute(sql, values) {
-      if (device.isFull && /^\s*INSERT/.test(sql)) throw new Error('database or disk is full');
-      return { rows: await connection.execute(sql, values) };
+      if (device.isFull && /^\s*(INSERT|VACUUM)/.test(sql)) {
+        throw new Error('database or disk is full');
+      }
+      const bound = sql.startsWith('VACUUM INTO') ? values.map(toSqlitePath) : values;
+      return { rows: await connection.execute(sql, bound) };
     },
   };
 }

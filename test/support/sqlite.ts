@@ -20,6 +20,7 @@ export function sqliteFile() {
   }
 
   return {
+    path,
     connect: (flags?) => wasmConnection(open(flags)),
     exec: (script) => using((db) => void db.exec(script)),
     bytes: () => using((db) => sqlite3.capi.sqlite3_js_db_export(db)),

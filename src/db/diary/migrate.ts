@@ -1,6 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { DiaryError } from '../../domain/failure';
-import type { Database } from '../database';
+import type { Database, Statements } from '../database';
 import { createDiary } from './migrations/001-diary';
 import { addOwnFoods } from './migrations/002/foods';
 import { addMemos } from './migrations/002/memos';
@@ -14,10 +14,15 @@ export const MIGRATIONS: readonly Migration[] = [
   [...addOwnFoods, ...addMemos, ...addPurchases],
 ];
 
+/** 0 for a file that is still empty. */
+export async function readFormat(db: Statements): Promise<number> {
+  const header = await db.first<{ user_version: number }>(sql`PRAGMA user_version`);
+  return header?.user_version ?? 0;
+}
+
 /** Brings the diary up to date in one transaction, or leaves it exactly as it was. */
 export async function migrate(db: Database, migrations: readonly Migration[]): Promise<void> {
-  const header = await db.first<{ user_version: number }>(sql`PRAGMA user_version`);
-  const version = header?.user_version ?? 0;
+  const version = await readFormat(db);
 
   if (version > migrations.length) throw new DiaryError('newerRelease');
   if (version === migrations.length) return;

@@ -1,0 +1,70 @@
+// The second half of a restore: the incoming diary takes the place of the one in use.
+import { countSteps, type OnProgress } from '../../domain/backup';
+import type { Database } from '../database';
+import { migrate, MIGRATIONS } from '../diary/migrate';
+import { takeCopy } from '../safety/copies';
+import { clearLeftovers } from '../safety/launch';
+import { sweepPhotos } from '../safety/photos';
+import { shelve } from '../safety/shelf';
+import { DIARY_FILE, ifPossible, INCOMING_FILE, withFile, type Storage } from '../safety/storage';
+import type { Incoming } from './incoming';
+import { listPages, replaceRows } from './tables';
+
+const isCutOff = (present: Uint8Array, whole: Uint8Array) =>
+  present.length < whole.length && present.every((byte, index) => byte === whole[index]);
+
+/** Only adds to the folder, so the diary in use and its copies keep every picture. */
+async function addPhotos({ photoFiles }: Storage, { photos }: Incoming, step: () => Promise<void>) {
+  for (const photo of photos) {
+    const jpeg = await photo.read();
+    const present = await photoFiles.read(photo.name);
+
+    if (!present || isCutOff(present, jpeg)) await photoFiles.write(photo.name, jpeg);
+    await step();
+  }
+}
+
+/** The diary changes in one transaction, and a copy of what it held is kept to go back to. */
+export async function restore(
+  diary: Database,
+  storage: Storage,
+  incoming: Incoming,
+  onProgress: OnProgress,
+) {
+  const wayBack = await takeCopy(diary, storage, incoming.source === 'backup' ? 'restore' : 'return');
+
+  try {
+    await withFile(storage.diaryFiles, INCOMING_FILE, async (db) => {
+      const pages = await listPages(db);
+      const step = countSteps(incoming.photos.length + pages.length, onProgress);
+
+      await addPhotos(storage, incoming, step);
+      await replaceRows(diary, pages, step);
+    });
+  } catch (error) {
+    await ifPossible(storage.diaryFiles.remove(wayBack));
+    await ifPossible(sweepPhotos(diary, storage));
+    throw error;
+  } finally {
+    await ifPossible(clearLeftovers(storage));
+  }
+}
+
+/** A kill between the two moves leaves no diary, which the next launch takes for a damaged one. */
+async function replaceDamagedFile(storage: Storage) {
+  await shelve(storage, DIARY_FILE, 'damaged');
+  await storage.diaryFiles.rename(INCOMING_FILE, DIARY_FILE);
+}
+
+/** Sets the damaged diary aside, which must be closed, and puts the incoming one in its place. */
+export async function recover(storage: Storage, incoming: Incoming, onProgress: OnProgress) {
+  await addPhotos(storage, incoming, countSteps(incoming.photos.length, onProgress));
+  await replaceDamagedFile(storage);
+}
+
+/** Sets the damaged diary aside for an empty one. */
+export async function startAfresh(storage: Storage) {
+  await storage.diaryFiles.remove(INCOMING_FILE);
+  await withFile(storage.diaryFiles, INCOMING_FILE, (db) => migrate(db, MIGRATIONS));
+  await replaceDamagedFile(storage);
+}
