@@ -1,5 +1,16 @@
 /** The causes of failure that the app can put in the user's words. */
-export type FailureKind = 'storageFull' | 'damaged' | 'newerRelease' | 'dateHasWeighIn' | 'copyDamaged' | 'notABackup' | 'backupCutOff' | 'backupAltered' | 'backupNewer' | 'backupTooLarge' | 'backupUnsafePath';
+export type FailureKind =
+  | 'storageFull'
+  | 'damaged'
+  | 'newerRelease'
+  | 'dateHasWeighIn'
+  | 'copyDamaged'
+  | 'notABackup'
+  | 'backupCutOff'
+  | 'backupAltered'
+  | 'backupNewer'
+  | 'backupTooLarge'
+  | 'backupUnsafePath';
 
 export class DiaryError extends Error {
   constructor(readonly kind: FailureKind) {

@@ -51,19 +51,27 @@ export function useDiaryQuery<Data>(
   });
 }
 
+/** Reads everything on screen again. */
+export function useRefresh() {
+  const queryClient = useQueryClient();
+
+  return async () => {
+    // What is not on screen is dropped, or it would show its old figures when it came back.
+    queryClient.removeQueries({ queryKey: DIARY_KEY, type: 'inactive' });
+    await queryClient.invalidateQueries({ queryKey: DIARY_KEY });
+  };
+}
+
 type Write<Args extends unknown[], Result> = (diary: Database, ...args: Args) => Promise<Result>;
 
 /** The one way to write. It resolves once everything on screen has been read again. */
 export function useWrite<Args extends unknown[], Result>(write: Write<Args, Result>) {
   const diary = useDiary();
-  const queryClient = useQueryClient();
+  const refresh = useRefresh();
 
   return async (...args: Args) => {
     const result = await write(diary, ...args);
-
-    // What is not on screen is dropped, or it would show its old figures when it came back.
-    queryClient.removeQueries({ queryKey: DIARY_KEY, type: 'inactive' });
-    await queryClient.invalidateQueries({ queryKey: DIARY_KEY });
+    await refresh();
     return result;
   };
 }

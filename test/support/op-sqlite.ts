@@ -12,7 +12,10 @@ const sqliteFiles = new Map();
 export const device = {
   isFull: false,
 
-  names: () => folder().list().map(({ name }) => name),
+  names: () =>
+    folder()
+      .list()
+      .map(({ name }) => name),
 
   /** Its entry in Expo's file system points to real SQLite's file, so it can be moved and removed. */
   file(...path) {

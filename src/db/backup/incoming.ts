@@ -29,7 +29,8 @@ export interface Incoming {
 
 type Step = () => Promise<void>;
 
-const REFUSED_BY_SCHEMA = /constraint failed|cannot store|datatype mismatch|malformed JSON|non-deterministic/;
+const REFUSED_BY_SCHEMA =
+  /constraint failed|cannot store|datatype mismatch|malformed JSON|non-deterministic/;
 
 async function loadTables(db: Database, entries: readonly Entry[], step: Step) {
   const pages = (await listTables(db)).flatMap((table) =>

@@ -31,7 +31,11 @@ export async function restore(
   incoming: Incoming,
   onProgress: OnProgress,
 ) {
-  const wayBack = await takeCopy(diary, storage, incoming.source === 'backup' ? 'restore' : 'return');
+  const wayBack = await takeCopy(
+    diary,
+    storage,
+    incoming.source === 'backup' ? 'restore' : 'return',
+  );
 
   try {
     await withFile(storage.diaryFiles, INCOMING_FILE, async (db) => {

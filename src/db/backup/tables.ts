@@ -78,7 +78,9 @@ async function insertPage(tx: Statements, page: Page) {
     throw new DiaryError('backupAltered');
   }
 
-  await tx.run(sql`INSERT INTO ${raw(page.table)} (${join(columns.map(raw))}) VALUES ${bulk(rows)}`);
+  await tx.run(
+    sql`INSERT INTO ${raw(page.table)} (${join(columns.map(raw))}) VALUES ${bulk(rows)}`,
+  );
 }
 
 /** Puts these rows in the place of all that the diary holds, in one transaction. */

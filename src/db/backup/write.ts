@@ -45,7 +45,10 @@ export async function shareBackup(diary: Database, storage: Storage, onProgress:
     await add(MANIFEST, utf8(JSON.stringify(manifest)));
 
     for (const [index, page] of pages.entries()) {
-      await add(`${folderOfTable(page.table)}${index}.json`, utf8(JSON.stringify(await page.read())));
+      await add(
+        `${folderOfTable(page.table)}${index}.json`,
+        utf8(JSON.stringify(await page.read())),
+      );
       await step();
     }
 

@@ -1,11 +1,11 @@
-import type { Storage } from './storage';
+import { ifPossible, type Storage } from './storage';
 
 /** An empty file. From the moment that it exists, the diary counts as erased. */
 const ERASED_MARK = 'diary-erased';
 
 export async function markErased({ diaryFiles }: Storage) {
   const mark = await diaryFiles.open(ERASED_MARK);
-  await mark.close();
+  await ifPossible(mark.close());
 }
 
 /** Whole files go, and so do their free pages. The mark goes last, so a kill only delays this. */

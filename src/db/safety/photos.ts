@@ -19,7 +19,7 @@ async function readHeldPhotos(db: Statements): Promise<string[]> {
 }
 
 /** A safety copy has no pictures of its own, so these files stay for as long as it does. */
-export async function readPhotosOfCopies(files: DiaryFiles): Promise<Set<string>> {
+async function readPhotosOfCopies(files: DiaryFiles): Promise<Set<string>> {
   const held = [];
   for (const copy of await listCopies(files)) {
     held.push((await readCopy(files, copy, readHeldPhotos)) ?? []);
@@ -35,7 +35,10 @@ export async function sweepPhotos(diary: Statements, { diaryFiles, photoFiles, c
 
   // The folder is read first, so that a photo which is added meanwhile is not among these.
   const paths = await photoFiles.list();
-  const held = new Set([...(await readHeldPhotos(diary)), ...(await readPhotosOfCopies(diaryFiles))]);
+  const held = new Set([
+    ...(await readHeldPhotos(diary)),
+    ...(await readPhotosOfCopies(diaryFiles)),
+  ]);
 
   for (const path of paths) if (!held.has(path)) await photoFiles.remove(path);
 }

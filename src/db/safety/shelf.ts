@@ -11,7 +11,9 @@ export async function listShelf(files: DiaryFiles) {
   return (await files.list())
     .flatMap((name) => {
       const [, serial, label, timeMs] = SHELVED_NAME.exec(name) ?? [];
-      return label ? { name, label, serial: Number(serial), takenAt: new Date(Number(timeMs)) } : [];
+      return label
+        ? { name, label, serial: Number(serial), takenAt: new Date(Number(timeMs)) }
+        : [];
     })
     .sort((one, other) => other.serial - one.serial);
 }

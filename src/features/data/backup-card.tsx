@@ -1,0 +1,38 @@
+import { useMessages } from '../../i18n/language-context';
+import { useBackupStatus, useShareBackup } from '../../state/backups';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Speech } from '../../ui/character/speech';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { useTask } from './use-task';
+
+export function BackupCard() {
+  const t = useMessages();
+  const toast = useToast();
+  const run = useTask();
+  const shareBackup = useShareBackup();
+  const { summary, isDue } = useBackupStatus();
+
+  const backUp = () =>
+    run('backUp', async (onProgress) => {
+      await shareBackup(onProgress);
+      toast.saved(t.backup.backedUp);
+    });
+
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        {summary}
+      </Text>
+      {isDue && <Speech mood="curious" text={t.backup.reminder} />}
+      <Text variant="label" color="muted">
+        {t.backup.about}
+      </Text>
+      <Button label={t.backup.backUp} icon="backup" onPress={backUp} />
+      <Text variant="caption" color="muted">
+        {t.backup.notLocked}
+      </Text>
+    </Card>
+  );
+}

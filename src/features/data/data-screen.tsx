@@ -1,0 +1,33 @@
+import { useMessages } from '../../i18n/language-context';
+import { useEraseEverything } from '../../state/connection';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Header } from '../../ui/header';
+import { useConfirm } from '../../ui/overlay/confirm';
+import { Screen, ScrollBody } from '../../ui/screen';
+import { BackupCard } from './backup-card';
+import { RestoreCard } from './restore-card';
+import { useTask } from './use-task';
+
+export function DataScreen() {
+  const t = useMessages();
+  const confirm = useConfirm();
+  const run = useTask();
+  const eraseEverything = useEraseEverything();
+
+  async function erase() {
+    if (await confirm(t.backup.eraseQuestion)) await run('erase', eraseEverything);
+  }
+
+  return (
+    <Screen header={<Header title={t.backup.title} />}>
+      <ScrollBody>
+        <BackupCard />
+        <RestoreCard />
+        <Card flush>
+          <Button label={t.backup.erase} icon="delete" emphasis="danger" onPress={erase} />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import type { OnProgress } from '../../domain/backup';
+import type { SafetyCopy } from '../../domain/safety-copy';
+import { useMessages } from '../../i18n/language-context';
+import { usePrepareRestore, type Incoming } from '../../state/backups';
+import { useToast } from '../../ui/toast';
+import { PreviewSheet } from './preview-sheet';
+import { useTask } from './use-task';
+
+type Restore = (incoming: Incoming, onProgress: OnProgress) => Promise<void>;
+
+/** Check, preview, restore. The caller starts with a file or a copy, and renders `preview`. */
+export function useRestoreSteps(restore: Restore, warning?: string) {
+  const t = useMessages();
+  const toast = useToast();
+  const run = useTask();
+  const prepare = usePrepareRestore();
+  const [incoming, setIncoming] = useState<Incoming | null>(null);
+
+  const accept = (accepted: Incoming) =>
+    run('restore', async (onProgress) => {
+      setIncoming(null);
+      await restore(accepted, onProgress);
+      toast.saved(t.backup.restored);
+    });
+
+  return {
+    fromFile: () =>
+      run('check', (onProgress) => prepare.fromPickedFile(onProgress).then(setIncoming)),
+    fromCopy: (copy: SafetyCopy) => run('check', () => prepare.fromCopy(copy).then(setIncoming)),
+    preview: incoming && (
+      <PreviewSheet
+        incoming={incoming}
+        warning={warning}
+        onRestore={() => accept(incoming)}
+        onClose={() => setIncoming(null)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,46 @@
+import { useRef } from 'react';
+import type { OnProgress } from '../../domain/backup';
+import { useMessages } from '../../i18n/language-context';
+import type { Messages } from '../../i18n/translations';
+import { useLayer } from '../../ui/overlay/overlay-host';
+import { FailureDialog, ProgressDialog } from './task-dialogs';
+
+const REDRAW_MS = 100;
+
+/** A phone reads and writes files on the app's own thread, so work pauses for the screen to be drawn. */
+function pausingToDraw(drawProgress: (share: number) => void): OnProgress {
+  let drawnAtMs = Date.now();
+
+  return async (share) => {
+    if (Date.now() - drawnAtMs < REDRAW_MS) return;
+
+    drawProgress(share);
+    await new Promise<void>((resume) => setTimeout(resume, 0));
+    drawnAtMs = Date.now();
+  };
+}
+
+/** Runs one long task at a time under a dialog, which shows its progress or why it failed. */
+export function useTask() {
+  const t = useMessages();
+  const draw = useLayer();
+  const isRunning = useRef(false);
+
+  return async (
+    name: keyof Messages['backup']['tasks'],
+    work: (onProgress: OnProgress) => Promise<void>,
+  ) => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+
+    const { doing, failed } = t.backup.tasks[name];
+    const close = () => draw(null);
+    const drawProgress = (share: number) => draw(<ProgressDialog title={doing} share={share} />);
+
+    drawProgress(0);
+    await work(pausingToDraw(drawProgress)).then(close, (error: unknown) =>
+      draw(<FailureDialog title={failed} error={error} onClose={close} />),
+    );
+    isRunning.current = false;
+  };
+}

@@ -1,0 +1,69 @@
+import { prepareBackup, prepareCopy, type Incoming } from '../db/backup/incoming';
+import { recover, restore, startAfresh } from '../db/backup/restore';
+import { shareBackup } from '../db/backup/write';
+import { isBackupDue, type OnProgress } from '../domain/backup';
+import type { SafetyCopy } from '../domain/safety-copy';
+import { useMessages } from '../i18n/language-context';
+import { useToday } from './clock';
+import { useFileWork, useReopenDiary } from './connection';
+import { useWrite } from './diary';
+import { useServices } from './services-context';
+import { useDieter, useSetup } from './setup';
+
+export type { Incoming };
+
+/** When the last backup was made, in words, and whether it is time for another. */
+export function useBackupStatus() {
+  const t = useMessages();
+  const { lastBackupOn } = useSetup().settings;
+  const [firstGoal] = useDieter().goals;
+
+  return {
+    summary: lastBackupOn ? t.backup.lastBackup(t.dates.dayWithYear(lastBackupOn)) : t.backup.never,
+    isDue: isBackupDue(lastBackupOn ?? firstGoal.appliesFrom, useToday()),
+  };
+}
+
+export function useShareBackup() {
+  const work = useFileWork();
+
+  return useWrite((diary, onProgress: OnProgress) =>
+    work((storage) => shareBackup(diary, storage, onProgress)),
+  );
+}
+
+/** Each checks a diary and gets it ready to be restored, without changing the one in use. */
+export function usePrepareRestore() {
+  const { files } = useServices();
+  const work = useFileWork();
+
+  return {
+    fromCopy: (copy: SafetyCopy) => work((storage) => prepareCopy(storage, copy)),
+
+    /** `null` if the user picks none. */
+    async fromPickedFile(onProgress: OnProgress) {
+      const file = await files.pick();
+      return file && work((storage) => prepareBackup(storage, file, onProgress));
+    },
+  };
+}
+
+export function useRestore() {
+  const work = useFileWork();
+
+  return useWrite((diary, incoming: Incoming, onProgress: OnProgress) =>
+    work((storage) => restore(diary, storage, incoming, onProgress)),
+  );
+}
+
+/** The ways on from a damaged diary. Both set it aside, and open what takes its place. */
+export function useRecovery() {
+  const work = useFileWork();
+  const reopen = useReopenDiary();
+
+  return {
+    recover: (incoming: Incoming, onProgress: OnProgress) =>
+      work((storage) => recover(storage, incoming, onProgress)).then(reopen),
+    startAfresh: () => work(startAfresh).then(reopen),
+  };
+}
