@@ -2,6 +2,8 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import { DiaryError } from '../../domain/failure';
 import type { Database, Statements } from '../database';
 import { createDiary } from './migrations/001-diary';
+import { addAdjustment } from './migrations/002/adjustment';
+import { addAlerts } from './migrations/002/alerts';
 import { addOwnFoods } from './migrations/002/foods';
 import { addMemos } from './migrations/002/memos';
 import { addPurchases } from './migrations/002/purchases';
@@ -11,7 +13,7 @@ type Migration = readonly Sql[];
 /** A diary's format version is the number of these that it has had. Append; never edit one. */
 export const MIGRATIONS: readonly Migration[] = [
   createDiary,
-  [...addOwnFoods, ...addMemos, ...addPurchases],
+  [...addOwnFoods, ...addMemos, ...addPurchases, ...addAdjustment, ...addAlerts],
 ];
 
 /** 0 for a file that is still empty. */
