@@ -1,0 +1,53 @@
+import type { Pool } from 'pg';
+import type { Language } from '../../src/domain/language';
+import type { Lookup } from '../../src/domain/search/full-text';
+import type { Candidate } from '../../src/domain/search/rank';
+import { search } from '../../src/domain/search/search';
+import { termKey } from './terms';
+
+// Both statements are named, and so prepared once: planning them takes longer than running them.
+
+const CANDIDATES = {
+  name: 'candidates',
+  text: `
+    WITH groups AS (
+      SELECT lookup, most, intersection_of(coalesce(standings, '{}')) AS standings
+      FROM json_to_recordset($1) AS asked (lookup integer, most integer, "group" integer, term text)
+      LEFT JOIN food_terms USING (term)
+      GROUP BY lookup, most, "group"
+    ), found AS (
+      SELECT unnest((union_of(standings[:most]))[:most]) FROM groups GROUP BY lookup, most
+    )
+    SELECT string_agg(candidate, ',' ORDER BY standing) AS items
+    FROM foods WHERE standing = ANY (ARRAY(TABLE found))`,
+};
+
+const RECORDS = {
+  name: 'records',
+  text: `
+    SELECT string_agg(CASE $2 WHEN 'ja' THEN record_ja ELSE record_en END, ',' ORDER BY place) AS items
+    FROM json_array_elements_text($1) WITH ORDINALITY AS ranked (id, place)
+    JOIN foods USING (id)`,
+};
+
+async function selectJsonArray(pool: Pool, statement: typeof RECORDS, ...values: string[]) {
+  const { rows } = await pool.query<{ items: string | null }>({ ...statement, values });
+  return `[${rows[0]?.items ?? ''}]`;
+}
+
+async function lookUp(pool: Pool, lookups: readonly Lookup[]) {
+  const asked = lookups.flatMap(({ anyOf, limit }, lookup) =>
+    anyOf.flatMap((terms, group) =>
+      terms.map((term) => ({ lookup, most: limit, group, term: termKey(term) })),
+    ),
+  );
+  const json = await selectJsonArray(pool, CANDIDATES, JSON.stringify(asked));
+  return JSON.parse(json) as Candidate<string>[];
+}
+
+/** The JSON of the foods that a phone with this catalogue would list for the query. */
+export async function searchRecords(pool: Pool, query: string, language: Language) {
+  const ids = await search(query, { language, lookUp: (lookups) => lookUp(pool, lookups) });
+  // By id and not by standing, which changes if a new catalogue has been loaded in between.
+  return selectJsonArray(pool, RECORDS, JSON.stringify(ids), language);
+}
