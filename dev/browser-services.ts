@@ -13,10 +13,9 @@ import { openPhotoFolder } from './photo-files';
 import { browserPhotoPicker } from './photo-picker';
 import { fillSampleDiary } from './sample/fill-diary';
 import { browserSecrets } from './secrets';
-import { mountBrowserFiles } from './sqlite/browser-files';
+import { diaryFilesIn, mountBrowserFiles } from './sqlite/browser-files';
 
 const CATALOGUE_PATH = '/catalogue.db';
-const DIARY_PATH = '/diary.db';
 const SAMPLE_PREFIX = '/sample-';
 
 /** A clock that starts at the given moment and then runs as usual. */
@@ -34,8 +33,8 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
   const [files, edition] = await Promise.all([mountBrowserFiles(), fetchEdition()]);
   const clock = clockFrom(now);
 
-  // A sample has a file of its own, so trying one never touches the diary kept in this browser.
-  const diaryPath = sample ? `${SAMPLE_PREFIX}${sample}-${dateKeyOf(clock.now())}.db` : DIARY_PATH;
+  // A sample has a folder of its own, so trying one never touches the diary kept in this browser.
+  const diaryFolder = sample ? `${SAMPLE_PREFIX}${sample}-${dateKeyOf(clock.now())}/` : '/';
 
   const catalogueFile = {
     edition,
@@ -53,7 +52,8 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
     photoFiles: await openPhotoFolder(sample ? 'sample-photos' : 'photos'),
     photoPicker: browserPhotoPicker,
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
-    openDiary: () => files.open(diaryPath),
+    sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice())),
+    diaryFiles: diaryFilesIn(files, diaryFolder),
     catalogueFile,
     connectivity: browserConnectivity,
     ...(backend ? backendClients(backend) : localBackend(catalogueFile, localStorage)),
@@ -62,7 +62,7 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
 
   if (sample) {
     for (const path of await files.list()) {
-      if (path.startsWith(SAMPLE_PREFIX) && !path.startsWith(diaryPath)) await files.remove(path);
+      if (path.startsWith(SAMPLE_PREFIX) && !path.startsWith(diaryFolder)) await files.remove(path);
     }
     await fillSampleDiary(services, sample);
   }

@@ -43,6 +43,7 @@ interface Tabs {
  */
 interface Routes {
   Onboarding: undefined;
+  RestoreBackup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Day: { date: DateKey };
   AddFood: AddFoodParams;
@@ -65,6 +66,7 @@ interface Routes {
   ColorGroup: { group?: ColorGroup };
   Activities: undefined;
   Activity: { activity?: CustomActivity; name?: string };
+  Data: undefined;
   Sources: undefined;
   Premium: undefined;
   RestorePurchase: undefined;

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { resolveLanguage, type LanguageChoice } from './domain/language';
+import { RecoveryStack } from './features/data/recovery-stack';
 import { LanguageContext } from './i18n/language-context';
 import { RootStack } from './navigation/root-stack';
 import { usePrepareCatalogue } from './state/catalogue';
-import { DiaryContext, useOpenedDiary } from './state/diary';
+import { useOpenedDiary } from './state/connection';
+import { DiaryContext } from './state/diary';
 import { useKeepPurchasesCurrent } from './state/purchases';
+import { useKeepSafetyCopies } from './state/safety-copies';
 import { useServices } from './state/services-context';
 import { SetupContext, useSetupQuery } from './state/setup';
 import { Loaded } from './ui/loaded';
@@ -22,6 +25,7 @@ function InLanguage({ choice, children }: { choice: LanguageChoice; children: Re
 function OpenDiary() {
   const setupQuery = useSetupQuery();
   usePrepareCatalogue();
+  useKeepSafetyCopies();
   useKeepPurchasesCurrent();
 
   return (
@@ -47,11 +51,15 @@ export function StartUp() {
   return (
     <InLanguage choice="device">
       <Loaded query={diaryQuery} failure="notOpened">
-        {(diary) => (
-          <DiaryContext value={diary}>
-            <OpenDiary />
-          </DiaryContext>
-        )}
+        {(diary) =>
+          diary ? (
+            <DiaryContext value={diary}>
+              <OpenDiary />
+            </DiaryContext>
+          ) : (
+            <RecoveryStack />
+          )
+        }
       </Loaded>
     </InLanguage>
   );

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { getRandomValues } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import type { Services } from '../services';
@@ -11,7 +11,7 @@ import { phoneFiles } from './files';
 import { phonePhotoFiles } from './photo-files';
 import { phonePhotoPicker } from './photo-picker';
 import { keychainSecrets } from './secrets';
-import { openDiaryFile, shippedCatalogue } from './sqlite';
+import { phoneDiaryFiles, shippedCatalogue } from './sqlite';
 
 const configSchema = z.object({
   /** Written by plugins/with-catalogue. */
@@ -22,7 +22,7 @@ const configSchema = z.object({
 const readConfig = () => configSchema.parse(Constants.expoConfig?.extra);
 
 export const createPhoneServices = (): Services => ({
-  openDiary: openDiaryFile,
+  diaryFiles: phoneDiaryFiles,
   catalogueFile: shippedCatalogue(readConfig().catalogueEdition),
   clock: { now: () => new Date() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
@@ -36,4 +36,5 @@ export const createPhoneServices = (): Services => ({
   photoFiles: phonePhotoFiles,
   photoPicker: phonePhotoPicker,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+  sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
 });

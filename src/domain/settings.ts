@@ -6,6 +6,7 @@ import { LANGUAGE_CHOICES } from './language';
 export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_CHOICES).catch('device'),
   graphView: graphViewSchema,
+  lastBackupOn: z.iso.date().nullable().catch(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BodyEntryScreen } from '../features/body/body-entry-screen';
+import { DataScreen } from '../features/data/data-screen';
+import { RestoreScreen } from '../features/data/restore-screen';
 import { DayScreen } from '../features/day/day-screen';
 import { ActivitiesScreen } from '../features/exercise/activities-screen';
 import { ActivityScreen } from '../features/exercise/activity-screen';
@@ -22,6 +24,7 @@ import { PeriodScreen } from '../features/sorting/period-screen';
 import { PeriodsScreen } from '../features/sorting/periods-screen';
 import type { RootStackParams } from '../routes';
 import { OverlayHost } from '../ui/overlay/overlay-host';
+import { ScreenBoundary } from '../ui/screen-boundary';
 import { useTheme } from '../ui/theme/theme-context';
 import { Tabs } from './tabs';
 
@@ -40,7 +43,11 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
       <Stack.Navigator
         // Going back starts at the screen's edge, which leaves other swipes to turn the day.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-        screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
+        screenLayout={({ children }) => (
+          <ScreenBoundary>
+            <OverlayHost>{children}</OverlayHost>
+          </ScreenBoundary>
+        )}
       >
         {isOnboarded ? (
           <>
@@ -61,12 +68,16 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="ColorGroup" component={ColorGroupScreen} />
             <Stack.Screen name="Activities" component={ActivitiesScreen} />
             <Stack.Screen name="Activity" component={ActivityScreen} />
+            <Stack.Screen name="Data" component={DataScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
             <Stack.Screen name="Premium" component={PremiumScreen} />
             <Stack.Screen name="RestorePurchase" component={RestorePurchaseScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <>
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            <Stack.Screen name="RestoreBackup" component={RestoreScreen} />
+          </>
         )}
       </Stack.Navigator>
     </NavigationContainer>

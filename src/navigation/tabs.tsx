@@ -12,6 +12,7 @@ import { SettingsScreen } from '../features/settings/settings-screen';
 import { useMessages } from '../i18n/language-context';
 import type { TabParams } from '../routes';
 import { Icon, type IconName } from '../ui/icon';
+import { ScreenBoundary } from '../ui/screen-boundary';
 import { makeStyles, useTheme } from '../ui/theme/theme-context';
 import { fontFamily, radius, typeScale } from '../ui/theme/tokens';
 
@@ -42,6 +43,7 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

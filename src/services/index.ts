@@ -7,11 +7,11 @@ import type { FoodLookup } from './food-lookup';
 import type { PurchaseService } from './purchase-service';
 import type { PhotoFiles, PhotoPicker } from './photos';
 import type { Secrets } from './secrets';
-import type { CatalogueFile, SqlConnection } from './sqlite';
+import type { CatalogueFile, DiaryFiles } from './sqlite';
 
 /** Everything the app needs from the device. An entry point builds it and hands it to `App`. */
 export interface Services {
-  openDiary: () => Promise<SqlConnection>;
+  diaryFiles: DiaryFiles;
   catalogueFile: CatalogueFile;
   clock: Clock;
   /** The user's preferred languages as BCP 47 tags, best first. */
@@ -30,4 +30,6 @@ export interface Services {
   photoPicker: PhotoPicker;
   /** From a source that is fit for keys and salts. */
   randomBytes: (count: number) => Uint8Array;
+  /** The system's own, as JavaScript without a JIT is too slow for a diary's photos. */
+  sha256: (bytes: Uint8Array) => Promise<Uint8Array>;
 }

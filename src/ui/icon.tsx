@@ -52,6 +52,7 @@ import Target from 'lucide-react-native/icons/target';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Triangle from 'lucide-react-native/icons/triangle';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Weight from 'lucide-react-native/icons/weight';
 import X from 'lucide-react-native/icons/x';
@@ -117,6 +118,7 @@ const ICONS = {
   theme: Palette,
   torch: Flashlight,
   trend: TrendingDown,
+  undo: Undo2,
   warning: CircleAlert,
   weight: Weight,
 };

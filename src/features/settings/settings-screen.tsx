@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { goalOn } from '../../domain/goal';
 import { LANGUAGE_CHOICES } from '../../domain/language';
-import { formatNumber } from '../../i18n/format';
+import { formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { useBackupStatus } from '../../state/backups';
 import { useToday } from '../../state/clock';
 import { useDieter, useSaveSettings, useSetup } from '../../state/setup';
 import { Card } from '../../ui/card';
@@ -18,7 +19,7 @@ interface SettingsLinkProps {
   icon: IconName;
   title: string;
   detail?: string;
-  to: 'Profile' | 'Periods' | 'ColorGroups' | 'Activities' | 'Premium' | 'Sources';
+  to: 'Profile' | 'Periods' | 'ColorGroups' | 'Activities' | 'Premium' | 'Data' | 'Sources';
 }
 
 function SettingsLink({ icon, to, ...words }: SettingsLinkProps) {
@@ -38,6 +39,7 @@ export function SettingsScreen() {
   const toast = useToast();
   const { settings } = useSetup();
   const saveSettings = useSaveSettings();
+  const backup = useBackupStatus();
   const goal = goalOn(useToday(), useDieter().goals);
 
   return (
@@ -65,6 +67,14 @@ export function SettingsScreen() {
             }))}
             value={settings.language}
             onChange={(language) => saveSettings({ language }).catch(toast.failed)}
+          />
+        </Card>
+        <Card flush>
+          <SettingsLink
+            icon="backup"
+            title={t.backup.title}
+            detail={joinDetails(backup.summary, backup.isDue && t.backup.due)}
+            to="Data"
           />
         </Card>
         <Card flush>

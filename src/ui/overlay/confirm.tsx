@@ -1,12 +1,8 @@
-import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../button';
-import { Card } from '../card';
-import { Column, Row } from '../layout';
+import { Row } from '../layout';
 import { Text } from '../text';
-import { space } from '../theme/tokens';
-import { useAnnouncement } from '../use-announcement';
-import { Backdrop } from './backdrop';
+import { Dialog } from './dialog';
 import { useLayer } from './overlay-host';
 
 export interface Question {
@@ -24,31 +20,17 @@ function ConfirmDialog({
 }: Question & { onAnswer: (isConfirmed: boolean) => void }) {
   const t = useMessages();
   const cancel = () => onAnswer(false);
-  useAnnouncement(title);
 
   return (
-    <Column grow justify="center">
-      <Backdrop onDismiss={cancel} />
-      <Card
-        role="alertdialog"
-        aria-modal
-        accessibilityViewIsModal
-        aria-label={title}
-        onAccessibilityEscape={cancel}
-        style={styles.dialog}
-      >
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text variant="label" color="muted">
-          {body}
-        </Text>
-        <Row gap="sm">
-          <Button grow label={t.common.cancel} emphasis="neutral" onPress={cancel} />
-          <Button grow label={confirmLabel} onPress={() => onAnswer(true)} />
-        </Row>
-      </Card>
-    </Column>
+    <Dialog title={title} onDismiss={cancel}>
+      <Text variant="label" color="muted">
+        {body}
+      </Text>
+      <Row gap="sm">
+        <Button grow label={t.common.cancel} emphasis="neutral" onPress={cancel} />
+        <Button grow label={confirmLabel} onPress={() => onAnswer(true)} />
+      </Row>
+    </Dialog>
   );
 }
 
@@ -64,5 +46,3 @@ export function useConfirm() {
     return isConfirmed;
   };
 }
-
-const styles = StyleSheet.create({ dialog: { margin: space.xl, padding: 20 } });
