@@ -14,10 +14,14 @@ const ACTIVITY_FACTOR: Record<ActivityLevel, number> = {
  * The energy that a person uses in a day: the resting rate of Mifflin, St Jeor et al.
  * (Am J Clin Nutr 1990;51:241–247) times an activity factor.
  */
-export function expenditureKcal(profile: Profile, date: DateKey): number {
+export function formulaKcal(profile: Profile, date: DateKey): number {
   const { sex, birthDate, heightCm, weightKg, activity } = profile;
   const restingKcal =
     10 * weightKg + 6.25 * heightCm - 5 * ageOn(date, birthDate) + SEX_TERM_KCAL[sex];
 
   return restingKcal * ACTIVITY_FACTOR[activity];
 }
+
+/** The formula, with the correction that the user accepted from their own records. */
+export const expenditureKcal = (profile: Profile, date: DateKey) =>
+  formulaKcal(profile, date) + (profile.adjustmentKcal ?? 0);

@@ -26,19 +26,29 @@ export const goalDateRange = (today: DateKey): DateRange => ({
 export const mayAimToLose = (birthDate: DateKey, today: DateKey) =>
   ageOn(today, birthDate) >= ADULT_AGE;
 
-function startGoal(profile: Profile, loss: Loss | null, deficitKcal: number, today: DateKey): Goal {
-  const target = dailyTarget(profile, deficitKcal, today);
+type Course = Omit<Goal, 'appliesFrom' | 'dailyTargetKcal' | 'warning'>;
+
+/** The same way to the same goal, with the target that the profile gives from today. */
+export function carryGoalOver(course: Course, profile: Profile, today: DateKey): Goal {
+  const target = dailyTarget(profile, course.dailyDeficitKcal, today);
 
   return {
+    ...course,
     appliesFrom: today,
+    dailyTargetKcal: target.kcal,
+    warning: course.targetDate !== null && target.isFloored ? 'tooFast' : null,
+  };
+}
+
+function startGoal(profile: Profile, loss: Loss | null, deficitKcal: number, today: DateKey): Goal {
+  const course = {
     startDate: today,
     startWeightKg: profile.weightKg,
     targetWeightKg: loss?.targetWeightKg ?? profile.weightKg,
     targetDate: loss?.targetDate ?? null,
     dailyDeficitKcal: deficitKcal,
-    dailyTargetKcal: target.kcal,
-    warning: loss && target.isFloored ? 'tooFast' : null,
   };
+  return carryGoalOver(course, profile, today);
 }
 
 export const maintenanceGoal = (profile: Profile, today: DateKey) =>
@@ -70,9 +80,7 @@ export function planGoal(
 
   // An untouched goal is not judged again, so a correction to the profile always saves.
   if (current?.targetWeightKg === loss.targetWeightKg && current.targetDate === loss.targetDate) {
-    const { startDate, startWeightKg } = current;
-    const corrected = startGoal(profile, loss, current.dailyDeficitKcal, today);
-    return { goal: { ...corrected, startDate, startWeightKg } };
+    return { goal: carryGoalOver(current, profile, today) };
   }
 
   const lossKg = profile.weightKg - loss.targetWeightKg;

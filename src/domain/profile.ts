@@ -21,4 +21,6 @@ export interface Profile {
   activity: ActivityLevel;
   /** The latest-dated weigh-in or, while there is none, the weight given at onboarding. */
   weightKg: number;
+  /** How far this person's records showed the formula to be off, once they have accepted it. */
+  adjustmentKcal?: number;
 }

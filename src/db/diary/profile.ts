@@ -12,7 +12,7 @@ type ProfileRow = Omit<Profile, 'weightKg'> & { onboardingWeightKg: number };
 
 const readProfileRow = (db: Statements) =>
   db.first<ProfileRow>(
-    sql`SELECT sex, birthDate, heightCm, activity, onboardingWeightKg FROM profile`,
+    sql`SELECT sex, birthDate, heightCm, activity, adjustmentKcal, onboardingWeightKg FROM profile`,
   );
 
 const readGoals = (db: Statements) =>

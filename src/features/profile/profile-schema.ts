@@ -8,7 +8,7 @@ import {
   SHORTEST_GOAL_DAYS,
   type GoalProblem,
 } from '../../domain/goal-plan';
-import { ACTIVITY_LEVELS, HEIGHT_CM, SEXES } from '../../domain/profile';
+import { ACTIVITY_LEVELS, HEIGHT_CM, SEXES, type Profile } from '../../domain/profile';
 import { formatTenths } from '../../i18n/format';
 import type { Messages } from '../../i18n/translations';
 import { refuse, requiredNumber } from '../../ui/form/schemas';
@@ -38,7 +38,11 @@ export const isAimingToLose = (values: AimValues, today: DateKey) =>
   values.aim === 'lose' && isOfferedLoss(values, today);
 
 /** Turns the form into a profile and the goal that would start today. */
-export function profileSchema(currentGoal: Goal | null, today: DateKey, t: Messages) {
+export function profileSchema(
+  current: { profile?: Profile; goal: Goal | null },
+  today: DateKey,
+  t: Messages,
+) {
   const fields = z.object({
     sex: z.enum(SEXES, t.forms.chooseOne),
     birthDate: z.string(t.forms.chooseDate),
@@ -54,9 +58,12 @@ export function profileSchema(currentGoal: Goal | null, today: DateKey, t: Messa
     isAimingToLose(values, today) ? values : { ...values, targetWeightKg: null };
 
   return z.preprocess(shownOnly, fields).transform((values, context) => {
-    const { targetWeightKg, targetDate, ...profile } = values;
+    const { targetWeightKg, targetDate, ...traits } = values;
+    // An adjustment makes up for what the activity level missed, so it goes when that changes.
+    const isAsActive = traits.activity === current.profile?.activity;
+    const profile = { ...traits, adjustmentKcal: isAsActive ? current.profile?.adjustmentKcal : 0 };
     const loss = targetWeightKg === null ? null : { targetWeightKg, targetDate };
-    const { goal, problem } = planGoal(profile, loss, currentGoal, today);
+    const { goal, problem } = planGoal(profile, loss, current.goal, today);
 
     return goal ? { profile, goal } : refuse(context, ...refusalOf(problem, t));
   });

@@ -42,7 +42,7 @@ export function useProfileForm(goal: Goal | null, onSaved?: () => void) {
 
   return useForm({
     initialValues,
-    schema: profileSchema(goal, today, t),
+    schema: profileSchema({ profile, goal }, today, t),
     async onSave(output) {
       await save(output.profile, output.goal);
       onSaved?.();
