@@ -39,12 +39,17 @@ const LEAST_TRUST = 0.05;
 const USUAL_HALF_LOGGED_SHARE = 0.12;
 const HABIT_DAYS = 30;
 
+function trendKgOf(belief: Belief) {
+  const { value, spread } = estimateOf(belief, trueKg);
+  return spread < WIDEST_SPREAD.kg ? value : null;
+}
+
 function follow<Day extends TrendDay>(days: readonly Day[], formulaKcal: number, water: Water) {
   const history: { day: Day; belief: Belief }[] = [];
   let belief = firstBelief(formulaKcal, water);
   let logLikelihood = 0;
   let halfLoggedShare = USUAL_HALF_LOGGED_SHARE;
-  let wasDoubted = true;
+  let wasDoubted = false;
 
   for (const day of days) {
     const { weightKg, intakeKcal, exerciseKcal = 0 } = day;
@@ -54,7 +59,7 @@ function follow<Day extends TrendDay>(days: readonly Day[], formulaKcal: number,
       const isDoubted = weighed.trust < LEAST_TRUST;
 
       // One wild weigh-in is a slip. A second in a row shows that the belief was wrong.
-      const startsAfresh: boolean = isDoubted && wasDoubted;
+      const startsAfresh: boolean = trendKgOf(belief) === null || (isDoubted && wasDoubted);
       belief = startsAfresh ? weighAfresh(belief, weightKg) : weighed.belief;
       wasDoubted = isDoubted && !startsAfresh;
       logLikelihood += Math.log(weighed.likelihood);
@@ -73,11 +78,10 @@ function follow<Day extends TrendDay>(days: readonly Day[], formulaKcal: number,
 }
 
 function estimateFrom(belief: Belief): TrendEstimate {
-  const weight = estimateOf(belief, trueKg);
   const expenditure = estimateOf(belief, expenditureKcal);
 
   return {
-    trendKg: weight.spread < WIDEST_SPREAD.kg ? weight.value : null,
+    trendKg: trendKgOf(belief),
     expenditureKcal: expenditure.spread < WIDEST_SPREAD.kcal ? expenditure.value : null,
     expenditureSpreadKcal: expenditure.spread,
   };

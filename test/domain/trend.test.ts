@@ -5,12 +5,13 @@ const FORMULA_KCAL = 1800;
 
 const wobble = (day, pace) => Math.sin(day * pace);
 
-/** Someone who burns 2,100 kcal and eats 1,740, and so loses 50 g a day. */
+/** Someone who eats 360 kcal less than they burn, and burns less as they get lighter. */
 const trueKg = (day) => 70 - 0.05 * day;
+const trueKcal = (day) => 2200 - day;
 const dieting = (length) =>
   Array.from({ length }, (_, day) => ({
     weightKg: trueKg(day) + 0.5 * wobble(day, 1.1),
-    intakeKcal: 1740 + 250 * wobble(day, 2.3),
+    intakeKcal: trueKcal(day) - 360 + 250 * wobble(day, 2.3),
   }));
 
 const changing = (days, change) => days.map((day, index) => ({ ...day, ...change(index, day) }));
@@ -19,7 +20,7 @@ function expectTheTruth(days) {
   const { trendKg, expenditureKcal } = estimateTrend(days, FORMULA_KCAL).at(-1);
 
   expect(Math.abs(trendKg - trueKg(days.length - 1))).toBeLessThan(0.25);
-  expect(Math.abs(expenditureKcal - 2100)).toBeLessThan(90);
+  expect(Math.abs(expenditureKcal - trueKcal(days.length - 1))).toBeLessThan(90);
 }
 
 test.each([
