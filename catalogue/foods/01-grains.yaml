@@ -22,6 +22,8 @@ rice:
       steamed rice,
       cooked rice,
       gohan,
+      白いごはん,
+      銀シャリ,
     ]
   staple: true
   mext: '01088'
@@ -111,7 +113,7 @@ bread:
   ja: 食パン
   reading: しょくぱん
   en: White bread
-  also: [パン, bread, sliced bread]
+  also: [パン, bread, sliced bread, 山型パン, shokupan]
   staple: true
   mext: '01026'
   per100g: { kcal: 248, proteinG: 8.9, fatG: 4.1, carbG: 46.4, saltG: 1.2 }
@@ -285,7 +287,6 @@ somen-noodles:
   ja: そうめん（ゆで麺）
   reading: そうめん ゆでめん
   en: Somen noodles (boiled)
-  also: [ひやむぎ, 冷麦]
   keywords: [素麺]
   mext: '01044'
   per100g: { kcal: 114, proteinG: 3.5, fatG: 0.4, carbG: 25.8, saltG: 0.2 }
@@ -316,7 +317,7 @@ steamed-noodles:
 pasta:
   ja: スパゲッティ（ゆで）
   en: Spaghetti (boiled)
-  also: [スパゲッティ, パスタ, マカロニ, spaghetti, pasta, macaroni]
+  also: [スパゲッティ, パスタ, spaghetti, pasta]
   mext: '01064'
   per100g: { kcal: 150, proteinG: 5.8, fatG: 0.9, carbG: 32.2, saltG: 1.2 }
   portions:
@@ -367,6 +368,7 @@ cup-yakisoba:
   reading: かっぷやきそば
   en: Instant yakisoba
   also: [インスタント焼きそば]
+  keywords: [ペヤング, UFO]
   mext: '01060'
   per100g: { kcal: 418, proteinG: 8.2, fatG: 18.6, carbG: 57.5, saltG: 3.8 }
   portions:
@@ -376,6 +378,7 @@ cup-udon:
   ja: カップうどん
   en: Instant udon
   also: [カップそば]
+  keywords: [どん兵衛, どんべえ, 赤いきつね, 緑のたぬき]
   mext: '01062'
   per100g: { kcal: 437, proteinG: 10.9, fatG: 19.8, carbG: 56.1, saltG: 6.7 }
   portions:
@@ -446,3 +449,337 @@ rice-paper:
   per100g: { kcal: 339, proteinG: 0.5, fatG: 0.3, carbG: 84.3, saltG: 1.7 }
   portions:
     - { ja: 1枚, en: 1 sheet, grams: 9, usual: true }
+
+multigrain-rice:
+  ja: 雑穀米
+  reading: ざっこくまい
+  en: Multigrain rice
+  also:
+    [
+      雑穀ごはん,
+      雑穀ご飯,
+      ざっこくごはん,
+      五穀米,
+      ごこくまい,
+      十六穀米,
+      じゅうろっこくまい,
+      zakkokumai,
+    ]
+  recipe:
+    ingredientsG: { rice: 125, cooked-barley: 10, black-rice: 8, millet: 3 }
+    waterG: 4
+    cookedG: 150
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: 小盛り, en: Small serving, grams: 100 }
+    - { ja: 大盛り, en: Large serving, grams: 200 }
+
+barley-rice:
+  ja: 麦ごはん（押し麦・もち麦）
+  reading: むぎごはん
+  en: Rice with barley
+  also:
+    [
+      麦ご飯,
+      麦飯,
+      むぎめし,
+      麦ごはん,
+      もち麦ごはん,
+      もち麦ご飯,
+      もちむぎごはん,
+      もち麦,
+      もちむぎ,
+      mugi gohan,
+    ]
+  recipe:
+    ingredientsG: { rice: 105, cooked-barley: 45 }
+    cookedG: 150
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: 小盛り, en: Small serving, grams: 100 }
+    - { ja: 大盛り, en: Large serving, grams: 200 }
+
+cooked-barley:
+  ja: 押し麦（炊いたもの）
+  reading: おしむぎ
+  en: Barley (cooked)
+  also: [押し麦, 押麦, 大麦, おおむぎ, barley]
+  mext: '01170'
+  per100g: { kcal: 118, proteinG: 2.2, fatG: 0.5, carbG: 28.5, saltG: 0 }
+  portions:
+    - { ja: 大さじ2, en: 2 tbsp, grams: 30, usual: true }
+
+black-rice:
+  ja: 黒米ごはん
+  reading: くろまいごはん
+  en: Black rice
+  also: [黒米, 古代米, こだいまい]
+  mext: '01184'
+  per100g: { kcal: 150, proteinG: 3.6, fatG: 1.4, carbG: 32.2, saltG: 0 }
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+
+millet:
+  ja: きび（乾）
+  reading: きび
+  en: Millet (dry)
+  also: [もちきび, millet]
+  mext: '01011'
+  per100g: { kcal: 353, proteinG: 11.3, fatG: 3.3, carbG: 70.9, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
+
+long-grain-rice:
+  ja: タイ米ごはん
+  reading: たいまいごはん
+  en: Long-grain rice
+  also: [タイ米, ジャスミンライス, インディカ米, バスマティライス, jasmine rice, basmati rice]
+  mext: '01168'
+  per100g: { kcal: 184, proteinG: 3.8, fatG: 0.4, carbG: 41.5, saltG: 0 }
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 200, usual: true }
+
+kiritanpo:
+  ja: きりたんぽ
+  en: Kiritanpo
+  mext: '01113'
+  per100g: { kcal: 200, proteinG: 3.2, fatG: 0.4, carbG: 46.2, saltG: 0 }
+  portions:
+    - { ja: 1本, en: 1 stick, grams: 80, usual: true }
+
+granola:
+  ja: グラノーラ
+  en: Granola
+  also: [グラノラ]
+  keywords: [フルグラ, フルーツグラノーラ, シリアル, ミューズリー]
+  fndds: '57227000'
+  per100g: { kcal: 420, proteinG: 9.82, fatG: 13.01, carbG: 67.35, saltG: 0.41 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
+
+bran-flakes:
+  ja: ブランフレーク
+  en: Bran flakes
+  also: [ブランシリアル]
+  keywords: [オールブラン]
+  fndds: '57207000'
+  per100g: { kcal: 361, proteinG: 9.65, fatG: 2.42, carbG: 75.03, saltG: 1.49 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 40, usual: true }
+
+rich-bread:
+  ja: 生食パン
+  reading: なましょくぱん
+  en: Rich milk bread
+  also: [高級食パン, こうきゅうしょくぱん, ミルクパン]
+  mext: '01207'
+  per100g: { kcal: 256, proteinG: 7.8, fatG: 6, carbG: 45.6, saltG: 1 }
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 70, usual: true }
+
+rice-flour-bread:
+  ja: 米粉パン
+  reading: こめこぱん
+  en: Rice flour bread
+  mext: '01211'
+  per100g: { kcal: 247, proteinG: 10.7, fatG: 5.1, carbG: 41.6, saltG: 1.1 }
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 60, usual: true }
+
+crustless-bread:
+  ja: サンドイッチ用食パン
+  reading: さんどいっちようしょくぱん
+  en: Crustless bread
+  also: [耳なし食パン]
+  mext: '01175'
+  per100g: { kcal: 226, proteinG: 8.2, fatG: 3.7, carbG: 42.6, saltG: 1.1 }
+  portions:
+    - { ja: 2枚, en: 2 slices, grams: 36, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 18 }
+
+tortilla:
+  ja: トルティーヤ
+  en: Flour tortilla
+  also: [tortilla]
+  fndds: '52215200'
+  per100g: { kcal: 306, proteinG: 8.2, fatG: 7.99, carbG: 49.38, saltG: 1.78 }
+  portions:
+    - { ja: 1枚, en: 1 tortilla, grams: 40, usual: true }
+
+pita:
+  ja: ピタパン
+  en: Pita bread
+  also: [ピタ, pita]
+  fndds: '51109100'
+  per100g: { kcal: 275, proteinG: 9.1, fatG: 1.2, carbG: 55.7, saltG: 1.36 }
+  portions:
+    - { ja: 1枚, en: 1 pita, grams: 60, usual: true }
+
+okinawa-noodles:
+  ja: 沖縄そば（ゆで麺）
+  reading: おきなわそばゆでめん
+  en: Okinawa noodles (boiled)
+  mext: '01053'
+  per100g: { kcal: 132, proteinG: 5.2, fatG: 0.8, carbG: 28, saltG: 0.4 }
+  portions:
+    - { ja: 1玉, en: 1 portion, grams: 200, usual: true }
+
+reimen-noodles:
+  ja: 冷麺（生麺）
+  reading: れいめんなまめん
+  en: Naengmyeon noodles (uncooked)
+  mext: '01150'
+  per100g: { kcal: 249, proteinG: 3.9, fatG: 0.7, carbG: 57.6, saltG: 1.3 }
+  portions:
+    - { ja: 1玉, en: 1 portion, grams: 150, usual: true }
+
+rice-noodles:
+  ja: 米粉麺
+  reading: こめこめん
+  en: Rice noodles
+  also: [ライスヌードル]
+  mext: '01160'
+  per100g: { kcal: 252, proteinG: 3.6, fatG: 0.7, carbG: 58.4, saltG: 0.1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 120, usual: true }
+
+fresh-pasta:
+  ja: 生パスタ（ゆでる前）
+  reading: なまぱすた
+  en: Fresh pasta (uncooked)
+  also: [生パスタ, フェットチーネ, fettuccine]
+  mext: '01149'
+  per100g: { kcal: 232, proteinG: 7.8, fatG: 1.9, carbG: 46.9, saltG: 1.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 120, usual: true }
+
+non-fried-cup-ramen:
+  ja: カップラーメン（ノンフライ）
+  en: Cup noodles (non-fried)
+  also: [ノンフライ麺]
+  mext: '01061'
+  per100g: { kcal: 314, proteinG: 9.2, fatG: 5.8, carbG: 62.6, saltG: 7.1 }
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 85, usual: true }
+
+fu:
+  ja: 焼き麩
+  reading: やきふ
+  en: Dried wheat gluten (fu)
+  also: [麩, お麩, おふ]
+  mext: '01066'
+  per100g: { kcal: 357, proteinG: 28.5, fatG: 2.7, carbG: 56.9, saltG: 0 }
+  portions:
+    - { ja: 5個, en: 5 pieces, grams: 3, usual: true }
+
+chikuwabu:
+  ja: ちくわぶ
+  en: Chikuwabu
+  mext: '01069'
+  per100g: { kcal: 160, proteinG: 7.1, fatG: 1.2, carbG: 31.1, saltG: 0 }
+  portions:
+    - { ja: 1切れ, en: 1 piece, grams: 40, usual: true }
+
+bread-flour:
+  ja: 強力粉
+  reading: きょうりきこ
+  en: Bread flour
+  mext: '01020'
+  per100g: { kcal: 337, proteinG: 11.8, fatG: 1.5, carbG: 71.7, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 110 }
+
+pancake-mix:
+  ja: ホットケーキミックス
+  en: Pancake mix
+  mext: '01024'
+  per100g: { kcal: 360, proteinG: 7.8, fatG: 4, carbG: 74.4, saltG: 1 }
+  portions:
+    - { ja: 1枚分, en: For 1 pancake, grams: 50, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 150 }
+
+rice-flour:
+  ja: 米粉
+  reading: こめこ
+  en: Rice flour
+  mext: '01158'
+  per100g: { kcal: 356, proteinG: 6, fatG: 0.7, carbG: 81.9, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+
+shiratama-flour:
+  ja: 白玉粉
+  reading: しらたまこ
+  en: Glutinous rice flour
+  mext: '01120'
+  per100g: { kcal: 347, proteinG: 6.3, fatG: 1, carbG: 80, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+
+tenkasu:
+  ja: 天かす
+  reading: てんかす
+  en: Tempura crumbs
+  also: [揚げ玉, あげだま, tenkasu]
+  mext: '01172'
+  per100g: { kcal: 588, proteinG: 4.3, fatG: 47.7, carbG: 37, saltG: 0.2 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 5, usual: true }
+
+pie-crust:
+  ja: パイ生地
+  reading: ぱいきじ
+  en: Puff pastry
+  also: [パイシート]
+  mext: '15079'
+  per100g: { kcal: 373, proteinG: 5, fatG: 25.4, carbG: 36.4, saltG: 1 }
+  portions:
+    - { ja: 1枚, en: 1 sheet, grams: 75, usual: true }
+
+spring-roll-wrapper:
+  ja: 春巻きの皮
+  reading: はるまきのかわ
+  en: Spring roll wrapper
+  mext: '01179'
+  per100g: { kcal: 288, proteinG: 8.3, fatG: 1.6, carbG: 62.2, saltG: 1.1 }
+  portions:
+    - { ja: 1枚, en: 1 sheet, grams: 13, usual: true }
+
+tapioca:
+  ja: タピオカパール（ゆで）
+  en: Tapioca pearls (boiled)
+  mext: '02057'
+  per100g: { kcal: 61, proteinG: 0, fatG: 0, carbG: 15.4, saltG: 0 }
+  portions:
+    - { ja: 大さじ2, en: 2 tbsp, grams: 30, usual: true }
+
+kuzukiri:
+  ja: くずきり（ゆで）
+  en: Kudzu noodles (boiled)
+  also: [くずきり, 葛切り]
+  mext: '02037'
+  per100g: { kcal: 133, proteinG: 0.1, fatG: 0.1, carbG: 33.3, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+
+buckwheat-flour:
+  ja: そば粉
+  reading: そばこ
+  en: Buckwheat flour
+  also: [蕎麦粉]
+  mext: '01122'
+  per100g: { kcal: 339, proteinG: 12, fatG: 3.1, carbG: 69.6, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+
+macaroni:
+  ja: マカロニ（ゆで）
+  en: Macaroni (boiled)
+  also: [マカロニ, macaroni]
+  recipe:
+    ingredientsG: { pasta: 70 }
+    cookedG: 70
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 70, usual: true }

@@ -1,39 +1,61 @@
-# Soft drinks, tea, coffee and alcohol. Weights allow for each drink's density.
+# Water, tea, coffee and soft drinks. Weights allow for each drink's density.
+
+water:
+  ja: 水
+  reading: みず
+  en: Water
+  also: [お水, おみず, ミネラルウォーター, 天然水, てんねんすい, お冷, mineral water]
+  fndds: '94000010'
+  per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 0.01 }
+  portions:
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
 
 coffee:
   ja: コーヒー
   en: Black coffee
   also:
-    [珈琲, ブラックコーヒー, ホットコーヒー, アイスコーヒー, ブレンドコーヒー, coffee, iced coffee]
+    [
+      珈琲,
+      ブラックコーヒー,
+      ホットコーヒー,
+      ブレンドコーヒー,
+      coffee,
+      ドリップコーヒー,
+      アメリカンコーヒー,
+      アメリカーノ,
+      americano,
+    ]
   staple: true
   mext: '16045'
   per100g: { kcal: 4, proteinG: 0.2, fatG: 0, carbG: 0.7, saltG: 0 }
   portions:
-    - { ja: カップ1杯, en: 1 cup, grams: 150, usual: true }
-    - { ja: マグカップ1杯, en: 1 mug, grams: 250 }
+    - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 150, usual: true }
+    - { ja: マグカップ1杯（240ml）, en: 1 mug (240 ml), grams: 250 }
 
 green-tea:
   ja: 緑茶
   reading: りょくちゃ
   en: Green tea
-  also: [お茶, おちゃ, 茶, 煎茶, せんちゃ, 日本茶, sencha]
+  also: [お茶, おちゃ, 茶, 煎茶, せんちゃ, 日本茶, sencha, 冷茶, ryokucha]
   staple: true
   mext: '16037'
   per100g: { kcal: 2, proteinG: 0.2, fatG: 0, carbG: 0.2, saltG: 0 }
   portions:
-    - { ja: 湯のみ1杯, en: 1 teacup, grams: 150, usual: true }
-    - { ja: ペットボトル1本, en: 1 bottle, grams: 500 }
+    - { ja: 湯のみ1杯（150ml）, en: 1 teacup (150 ml), grams: 150, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
 
 barley-tea:
   ja: 麦茶
   reading: むぎちゃ
   en: Barley tea
   also: [mugicha]
+  keywords: [そば茶, 黒豆茶, コーン茶, 十六茶, 爽健美茶]
   mext: '16055'
   per100g: { kcal: 1, proteinG: 0, fatG: 0, carbG: 0.3, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 200, usual: true }
-    - { ja: ペットボトル1本, en: 1 bottle, grams: 600 }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（600ml）, en: 1 bottle (600 ml), grams: 600 }
 
 hojicha:
   ja: ほうじ茶
@@ -43,8 +65,8 @@ hojicha:
   mext: '16040'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0.1, saltG: 0 }
   portions:
-    - { ja: 湯のみ1杯, en: 1 teacup, grams: 150, usual: true }
-    - { ja: ペットボトル1本, en: 1 bottle, grams: 500 }
+    - { ja: 湯のみ1杯（150ml）, en: 1 teacup (150 ml), grams: 150, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
 
 genmaicha:
   ja: 玄米茶
@@ -53,7 +75,7 @@ genmaicha:
   mext: '16041'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
   portions:
-    - { ja: 湯のみ1杯, en: 1 teacup, grams: 150, usual: true }
+    - { ja: 湯のみ1杯（150ml）, en: 1 teacup (150 ml), grams: 150, usual: true }
 
 oolong-tea:
   ja: ウーロン茶
@@ -63,19 +85,19 @@ oolong-tea:
   mext: '16042'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0.1, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 200, usual: true }
-    - { ja: ペットボトル1本, en: 1 bottle, grams: 500 }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
 
 black-tea:
   ja: 紅茶
   reading: こうちゃ
   en: Black tea
-  also: [ストレートティー, アイスティー, tea, iced tea]
+  also: [ストレートティー, tea]
   mext: '16044'
   per100g: { kcal: 1, proteinG: 0.1, fatG: 0, carbG: 0.1, saltG: 0 }
   portions:
-    - { ja: カップ1杯, en: 1 cup, grams: 150, usual: true }
-    - { ja: ペットボトル1本, en: 1 bottle, grams: 500 }
+    - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 150, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
 
 matcha:
   ja: 抹茶（粉）
@@ -121,7 +143,7 @@ coffee-milk:
   mext: '13007'
   per100g: { kcal: 56, proteinG: 2.2, fatG: 2, carbG: 7.2, saltG: 0.1 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 210, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
 
 probiotic-drink:
   ja: 乳酸菌飲料
@@ -140,7 +162,7 @@ orange-juice:
   mext: '07043'
   per100g: { kcal: 46, proteinG: 0.7, fatG: 0.1, carbG: 10.7, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 208, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
 
 apple-juice:
   ja: りんごジュース
@@ -149,7 +171,7 @@ apple-juice:
   mext: '07150'
   per100g: { kcal: 47, proteinG: 0.1, fatG: 0.2, carbG: 11.4, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 208, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
 
 grape-juice:
   ja: ぶどうジュース
@@ -158,7 +180,7 @@ grape-juice:
   mext: '07119'
   per100g: { kcal: 46, proteinG: 0.3, fatG: 0.3, carbG: 12, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 208, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
 
 grapefruit-juice:
   ja: グレープフルーツジュース
@@ -166,7 +188,7 @@ grapefruit-juice:
   mext: '07064'
   per100g: { kcal: 38, proteinG: 0.7, fatG: 0.1, carbG: 8.8, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 208, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
 
 vegetable-juice:
   ja: 野菜ジュース
@@ -175,7 +197,7 @@ vegetable-juice:
   mext: '06399'
   per100g: { kcal: 21, proteinG: 0.8, fatG: 0.1, carbG: 4.7, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
 
 tomato-juice:
   ja: トマトジュース（食塩無添加）
@@ -185,7 +207,7 @@ tomato-juice:
   mext: '06340'
   per100g: { kcal: 18, proteinG: 0.7, fatG: 0.1, carbG: 4, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
 
 aojiru:
   ja: 青汁
@@ -205,7 +227,7 @@ amazake:
   per100g: { kcal: 76, proteinG: 1.7, fatG: 0.1, carbG: 18.3, saltG: 0.2 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 190, usual: true }
-    - { ja: カップ1杯, en: 1 cup, grams: 150 }
+    - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 150 }
 
 cola:
   ja: コーラ
@@ -214,7 +236,7 @@ cola:
   mext: '16053'
   per100g: { kcal: 46, proteinG: 0.1, fatG: 0, carbG: 11.4, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 208, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: 350ml缶, en: 350 ml can, grams: 364 }
     - { ja: 500mlボトル, en: 500 ml bottle, grams: 520 }
 
@@ -225,7 +247,7 @@ cider:
   mext: '16054'
   per100g: { kcal: 41, proteinG: 0, fatG: 0, carbG: 10.2, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 208, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: 500mlボトル, en: 500 ml bottle, grams: 520 }
 
 sports-drink:
@@ -236,207 +258,247 @@ sports-drink:
   mext: '16057'
   per100g: { kcal: 21, proteinG: 0, fatG: 0, carbG: 5.1, saltG: 0.1 }
   portions:
-    - { ja: ペットボトル1本, en: 1 bottle, grams: 510, usual: true }
-    - { ja: コップ1杯, en: 1 glass, grams: 204 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 510, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 204 }
 
-beer:
-  ja: ビール
-  en: Beer
-  also: [生ビール, なまびーる, 缶ビール, かんびーる, 瓶ビール, 生中, draft beer, lager]
-  mext: '16006'
-  per100g: { kcal: 39, proteinG: 0.3, fatG: 0, carbG: 3.1, saltG: 0 }
+hot-water:
+  ja: 白湯
+  reading: さゆ
+  en: Hot water
+  also: [お湯, おゆ]
+  fndds: '94000100'
+  per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 0.01 }
   portions:
-    - { ja: 350ml缶, en: 350 ml can, grams: 353, usual: true }
-    - { ja: 500ml缶, en: 500 ml can, grams: 504 }
-    - { ja: 中ジョッキ, en: 1 medium mug, grams: 400 }
-    - { ja: グラス1杯, en: 1 glass, grams: 202 }
+    - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
 
-dark-beer:
-  ja: 黒ビール
-  reading: くろびーる
-  en: Dark beer
-  mext: '16007'
-  per100g: { kcal: 45, proteinG: 0.4, fatG: 0, carbG: 3.6, saltG: 0 }
+sparkling-water:
+  ja: 炭酸水
+  reading: たんさんすい
+  en: Sparkling water
+  also: [炭酸, ソーダ水, スパークリングウォーター, soda water, carbonated water]
+  fndds: '92410210'
+  per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 0.05 }
   portions:
-    - { ja: 350ml缶, en: 350 ml can, grams: 354, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
 
-happoshu:
-  ja: 発泡酒
-  reading: はっぽうしゅ
-  en: Low-malt beer
-  also: [happoshu]
-  mext: '16009'
-  per100g: { kcal: 44, proteinG: 0.1, fatG: 0, carbG: 3.6, saltG: 0 }
+diet-cola:
+  ja: ゼロカロリーコーラ
+  en: Diet cola
+  also: [コーラゼロ, ゼロコーラ, ダイエットコーラ, diet coke, coke zero]
+  fndds: '92410320'
+  per100g: { kcal: 2, proteinG: 0.11, fatG: 0.03, carbG: 0.29, saltG: 0.02 }
   portions:
-    - { ja: 350ml缶, en: 350 ml can, grams: 353, usual: true }
-    - { ja: 500ml缶, en: 500 ml can, grams: 505 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500, usual: true }
+    - { ja: 1缶（350ml）, en: 1 can (350 ml), grams: 350 }
 
-alcohol-free-beer:
-  ja: ノンアルコールビール
-  en: Alcohol-free beer
-  also: [ノンアル, ノンアルビール, non-alcoholic beer]
-  mext: '16058'
-  per100g: { kcal: 5, proteinG: 0.1, fatG: 0, carbG: 1.2, saltG: 0 }
+ginger-ale:
+  ja: ジンジャーエール
+  en: Ginger ale
+  also: [ジンジャエール]
+  fndds: '92410610'
+  per100g: { kcal: 34, proteinG: 0, fatG: 0, carbG: 8.76, saltG: 0.02 }
   portions:
-    - { ja: 350ml缶, en: 350 ml can, grams: 352, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 515 }
 
-chuhai:
-  ja: レモンサワー
-  en: Lemon sour
-  also: [チューハイ, 酎ハイ, 缶チューハイ, サワー, chuhai]
-  mext: '16059'
-  per100g: { kcal: 51, proteinG: 0, fatG: 0, carbG: 2.9, saltG: 0 }
+tonic-water:
+  ja: トニックウォーター
+  en: Tonic water
+  fndds: '92410110'
+  per100g: { kcal: 34, proteinG: 0, fatG: 0, carbG: 8.8, saltG: 0.03 }
   portions:
-    - { ja: 350ml缶, en: 350 ml can, grams: 350, usual: true }
-    - { ja: 500ml缶, en: 500 ml can, grams: 500 }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
 
-sake:
-  ja: 日本酒
-  reading: にほんしゅ
-  en: Sake
-  also: [酒, お酒, おさけ, 清酒, 熱燗, あつかん, 冷酒, れいしゅ]
-  mext: '16001'
-  per100g: { kcal: 107, proteinG: 0.4, fatG: 0, carbG: 4.9, saltG: 0 }
+melon-soda:
+  ja: メロンソーダ
+  en: Melon soda
+  keywords: [ファンタ, グレープソーダ, オレンジソーダ]
+  mext: '16052'
+  per100g: { kcal: 51, proteinG: 0, fatG: 0, carbG: 12.8, saltG: 0 }
   portions:
-    - { ja: 1合, en: 1 go (180 ml), grams: 180, usual: true }
-    - { ja: おちょこ1杯, en: 1 small cup, grams: 36 }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 520 }
 
-red-wine:
-  ja: 赤ワイン
-  reading: あかわいん
-  en: Red wine
-  also: [ワイン, wine]
-  mext: '16011'
-  per100g: { kcal: 68, proteinG: 0.2, fatG: 0, carbG: 1.5, saltG: 0 }
+energy-drink:
+  ja: エナジードリンク
+  en: Energy drink
+  also: [エナドリ]
+  keywords: [レッドブル, モンスター, 栄養ドリンク, えいようどりんく]
+  fndds: '95311000'
+  per100g: { kcal: 43, proteinG: 0.46, fatG: 0, carbG: 10.23, saltG: 0.1 }
   portions:
-    - { ja: グラス1杯, en: 1 glass, grams: 120, usual: true }
-    - { ja: ボトル1本, en: 1 bottle, grams: 747 }
+    - { ja: 1缶（250ml）, en: 1 can (250 ml), grams: 260, usual: true }
+    - { ja: 1缶（355ml）, en: 1 can (355 ml), grams: 370 }
 
-white-wine:
-  ja: 白ワイン
-  reading: しろわいん
-  en: White wine
-  mext: '16010'
-  per100g: { kcal: 75, proteinG: 0.1, fatG: 0, carbG: 2, saltG: 0 }
+black-canned-coffee:
+  ja: 缶コーヒー（無糖）
+  reading: かんこーひーむとう
+  en: Canned coffee (black)
+  also: [ブラック缶コーヒー, 無糖コーヒー]
+  mext: '16064'
+  per100g: { kcal: 3, proteinG: 0.1, fatG: 0, carbG: 0.5, saltG: 0.1 }
   portions:
-    - { ja: グラス1杯, en: 1 glass, grams: 120, usual: true }
-    - { ja: ボトル1本, en: 1 bottle, grams: 748 }
+    - { ja: 1缶, en: 1 can, grams: 185, usual: true }
 
-shochu:
-  ja: 焼酎
-  reading: しょうちゅう
-  en: Shochu
-  also: [芋焼酎, いもじょうちゅう, 麦焼酎, むぎじょうちゅう]
-  keywords: [水割り, お湯割り, ロック]
-  mext: '16015'
-  per100g: { kcal: 144, proteinG: 0, fatG: 0, carbG: 0, saltG: null }
+bancha:
+  ja: 番茶
+  reading: ばんちゃ
+  en: Bancha tea
+  also: [bancha]
+  mext: '16039'
+  per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0.1, saltG: 0 }
   portions:
-    - { ja: 1杯分（90ml）, en: 1 drink (90 ml), grams: 87, usual: true }
-    - { ja: 1合, en: 1 go (180 ml), grams: 175 }
+    - { ja: 湯のみ1杯（150ml）, en: 1 teacup (150 ml), grams: 150, usual: true }
 
-awamori:
-  ja: 泡盛
-  reading: あわもり
-  en: Awamori
-  mext: '16060'
-  per100g: { kcal: 206, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+gyokuro:
+  ja: 玉露
+  reading: ぎょくろ
+  en: Gyokuro tea
+  also: [gyokuro]
+  mext: '16034'
+  per100g: { kcal: 5, proteinG: 1.3, fatG: 0, carbG: 0, saltG: 0 }
   portions:
-    - { ja: 1杯分（60ml）, en: 1 drink (60 ml), grams: 58, usual: true }
+    - { ja: 湯のみ1杯（60ml）, en: 1 teacup (60 ml), grams: 60, usual: true }
 
-whisky:
-  ja: ウイスキー
-  en: Whisky
-  also: [whiskey]
-  mext: '16016'
-  per100g: { kcal: 234, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+kelp-tea:
+  ja: 昆布茶
+  reading: こんぶちゃ
+  en: Kelp tea
+  also: [こぶ茶, こぶちゃ, 梅昆布茶]
+  mext: '16051'
+  per100g: { kcal: 173, proteinG: 5.2, fatG: 0.2, carbG: 42, saltG: 51.3 }
   portions:
-    - { ja: シングル, en: Single, grams: 29, usual: true }
-    - { ja: ダブル, en: Double, grams: 57 }
+    - { ja: 1杯分, en: For 1 cup, grams: 2, usual: true }
 
-umeshu:
-  ja: 梅酒
-  reading: うめしゅ
-  en: Plum wine
-  also: [umeshu]
-  keywords: [ロック, ソーダ割り]
-  mext: '16022'
-  per100g: { kcal: 155, proteinG: 0.1, fatG: 0, carbG: 20.7, saltG: 0 }
+cocoa-powder:
+  ja: ピュアココア（粉）
+  reading: ぴゅあここあ
+  en: Cocoa powder
+  also: [純ココア, ココアパウダー]
+  mext: '16048'
+  per100g: { kcal: 386, proteinG: 18.5, fatG: 21.6, carbG: 42.4, saltG: 0 }
   portions:
-    - { ja: 1杯分（60ml）, en: 1 drink (60 ml), grams: 62, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 2, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 6 }
 
-highball:
-  ja: ハイボール
-  en: Highball
-  also: [whisky soda]
-  recipe:
-    ingredientsG: { whisky: 38 }
-    waterG: 262
-    cookedG: 300
+mandarin-juice:
+  ja: みかんジュース
+  en: Mandarin juice
+  mext: '07030'
+  per100g: { kcal: 45, proteinG: 0.5, fatG: 0.1, carbG: 10.6, saltG: 0 }
   portions:
-    - { ja: 1杯, en: 1 glass, grams: 300, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
 
-cafe-latte:
-  ja: カフェラテ
-  en: Caffè latte
-  also: [ラテ, カフェラッテ, アイスラテ, latte, cafe latte]
-  keywords: [コーヒー, coffee]
-  recipe:
-    ingredientsG: { milk: 190, coffee: 50 }
-    cookedG: 240
+pineapple-juice:
+  ja: パイナップルジュース
+  en: Pineapple juice
+  also: [パインジュース]
+  mext: '07099'
+  per100g: { kcal: 45, proteinG: 0.1, fatG: 0.1, carbG: 11.1, saltG: 0 }
   portions:
-    - { ja: カップ1杯, en: 1 cup, grams: 240, usual: true }
-    - { ja: Lサイズ, en: Large, grams: 360 }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
 
-cafe-au-lait:
-  ja: カフェオレ
-  en: Café au lait
-  also: [ミルクコーヒー]
-  keywords: [coffee]
-  recipe:
-    ingredientsG: { milk: 100, coffee: 100 }
-    cookedG: 200
+peach-nectar:
+  ja: 桃ジュース
+  reading: ももじゅーす
+  en: Peach nectar
+  also: [ピーチジュース, ネクター]
+  mext: '07137'
+  per100g: { kcal: 46, proteinG: 0.2, fatG: 0.1, carbG: 11.6, saltG: 0 }
   portions:
-    - { ja: カップ1杯, en: 1 cup, grams: 200, usual: true }
-    - { ja: マグカップ1杯, en: 1 mug, grams: 250 }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
 
-soy-latte:
-  ja: ソイラテ
-  en: Soy latte
-  also: [豆乳ラテ, とうにゅうらて]
-  recipe:
-    ingredientsG: { soy-milk: 190, coffee: 50 }
-    cookedG: 240
+carrot-juice:
+  ja: にんじんジュース
+  en: Carrot juice
+  also: [人参ジュース, キャロットジュース]
+  mext: '06217'
+  per100g: { kcal: 29, proteinG: 0.6, fatG: 0.1, carbG: 6.7, saltG: 0 }
   portions:
-    - { ja: カップ1杯, en: 1 cup, grams: 240, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
 
-matcha-latte:
-  ja: 抹茶ラテ
-  reading: まっちゃらて
-  en: Matcha latte
-  also: [抹茶オレ]
-  recipe:
-    ingredientsG: { milk: 200, matcha: 3, sugar: 12 }
-    waterG: 25
-    cookedG: 240
+acerola-drink:
+  ja: アセロラドリンク
+  en: Acerola drink
+  also: [アセロラジュース]
+  mext: '07004'
+  per100g: { kcal: 42, proteinG: 0.1, fatG: 0, carbG: 10.5, saltG: 0 }
   portions:
-    - { ja: カップ1杯, en: 1 cup, grams: 240, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
 
-milk-tea:
-  ja: ミルクティー
-  en: Milk tea
-  keywords: [紅茶]
-  recipe:
-    ingredientsG: { black-tea: 140, milk: 54, sugar: 6 }
-    cookedG: 200
+coconut-water:
+  ja: ココナッツウォーター
+  en: Coconut water
+  mext: '07157'
+  per100g: { kcal: 22, proteinG: 0.2, fatG: 0.1, carbG: 5, saltG: 0 }
   portions:
-    - { ja: カップ1杯, en: 1 cup, grams: 200, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 204, usual: true }
 
-hot-cocoa:
-  ja: ココア
-  en: Hot cocoa
-  also: [ホットココア, cocoa, hot chocolate]
-  recipe:
-    ingredientsG: { milk: 160, cocoa-mix: 20 }
-    cookedG: 180
+fruit-milk:
+  ja: フルーツ牛乳
+  reading: ふるーつぎゅうにゅう
+  en: Fruit milk
+  also: [フルーツオレ]
+  mext: '13008'
+  per100g: { kcal: 46, proteinG: 1.2, fatG: 0.2, carbG: 9.9, saltG: 0.1 }
   portions:
-    - { ja: カップ1杯, en: 1 cup, grams: 180, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+
+cultured-syrup:
+  ja: 乳酸菌飲料（希釈用の原液）
+  reading: にゅうさんきんいんりょうげんえき
+  en: Cultured milk drink concentrate
+  mext: '13029'
+  per100g: { kcal: 217, proteinG: 1.5, fatG: 0.1, carbG: 52.6, saltG: 0 }
+  portions:
+    - { ja: 1杯分（30ml）, en: For 1 glass (30 ml), grams: 37, usual: true }
+
+almond-milk:
+  ja: アーモンドミルク（砂糖不使用）
+  reading: あーもんどみるく
+  en: Almond milk (unsweetened)
+  also: [almond milk]
+  fndds: '11350020'
+  per100g: { kcal: 15, proteinG: 0.55, fatG: 1.22, carbG: 0.34, saltG: 0.15 }
+  portions:
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 204, usual: true }
+
+oat-milk:
+  ja: オーツミルク
+  en: Oat milk
+  also: [オートミルク]
+  fndds: '11360200'
+  per100g: { kcal: 45, proteinG: 0.66, fatG: 2.33, carbG: 5.37, saltG: 0.11 }
+  portions:
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 204, usual: true }
+
+protein-powder:
+  ja: プロテイン
+  en: Protein powder
+  also: [ホエイプロテイン, プロテインパウダー, protein, whey, whey protein]
+  keywords: [ザバス]
+  fndds: '95230030'
+  per100g: { kcal: 352, proteinG: 78.13, fatG: 1.56, carbG: 6.25, saltG: 0.4 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
+    - { ja: スプーン1杯, en: 1 small scoop, grams: 7 }
+
+soy-protein:
+  ja: ソイプロテイン
+  en: Soy protein powder
+  also: [大豆プロテイン, soy protein]
+  fndds: '95230010'
+  per100g: { kcal: 388, proteinG: 55.56, fatG: 5.56, carbG: 28.89, saltG: 1.86 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
+
+protein-drink:
+  ja: プロテインドリンク
+  en: Protein shake
+  also: [プロテイン飲料, プロテインシェイク, ミルクプロテイン, protein drink]
+  fndds: '95120010'
+  per100g: { kcal: 61, proteinG: 6.59, fatG: 3.38, carbG: 0.85, saltG: 0.18 }
+  portions:
+    - { ja: 1本（200ml）, en: 1 carton (200 ml), grams: 208, usual: true }
+    - { ja: 1本（430ml）, en: 1 bottle (430 ml), grams: 447 }

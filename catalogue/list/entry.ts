@@ -7,9 +7,23 @@ import { FOOD_NUMBER } from '../mext/food-number';
 const text = z.string().trim().min(1);
 const grams = z.number().positive();
 
-const portion = z.strictObject({ ja: text, en: text, grams, usual: z.boolean().default(false) });
+const nutrientsUpTo = (max: { kcal: number; grams: number }) =>
+  z.strictObject({
+    kcal: z.number().min(0).max(max.kcal),
+    ...mapNutrients(() => z.number().min(0).max(max.grams).nullable()),
+  });
 
-const description = z
+const portion = z.strictObject({ ja: text, en: text, usual: z.boolean().default(false) });
+
+const withOneUsual = <Portion extends { usual: boolean }>(each: z.ZodType<Portion>) =>
+  z
+    .array(each)
+    .refine(
+      (portions) => portions.filter(({ usual }) => usual).length === 1,
+      'mark exactly one portion with `usual: true`',
+    );
+
+const namedFood = z
   .strictObject({
     ja: text,
     reading: text.refine((reading) => !hasKanji(reading), 'expected kana').optional(),
@@ -17,17 +31,22 @@ const description = z
     also: z.array(text).default([]),
     keywords: z.array(text).default([]),
     staple: z.boolean().default(false),
-    portions: z
-      .array(portion)
-      .refine(
-        (portions) => portions.filter(({ usual }) => usual).length === 1,
-        'mark exactly one portion with `usual: true`',
-      ),
   })
   .refine(({ ja, reading }) => reading !== undefined || !hasKanji(ja), {
     path: ['ja'],
     error: 'a name with kanji needs a `reading`',
   });
+
+const weighedFood = namedFood.safeExtend({ portions: withOneUsual(portion.extend({ grams })) });
+const citedFood = weighedFood.safeExtend({ per100g: nutrientsUpTo({ kcal: 900, grams: 100 }) });
+
+const mextFood = citedFood.safeExtend({
+  mext: z.string('expected five digits in quotes').regex(FOOD_NUMBER),
+});
+
+const fnddsFood = citedFood.safeExtend({
+  fndds: z.string('expected eight digits in quotes').regex(/^\d{8}$/),
+});
 
 const recipe = z.strictObject({
   ingredientsG: z.record(text, grams),
@@ -36,22 +55,27 @@ const recipe = z.strictObject({
   cookedG: grams,
 });
 
-export const citedFoodSchema = description.safeExtend({
-  mext: z.string('expected five digits in quotes').regex(FOOD_NUMBER),
-  per100g: z.strictObject({
-    kcal: z.number().min(0).max(900),
-    ...mapNutrients(() => z.number().min(0).max(100).nullable()),
-  }),
+const dish = weighedFood.safeExtend({ recipe });
+
+const menuItem = namedFood.safeExtend({
+  brand: text,
+  menuName: text.optional(),
+  source: z.httpUrl('expected the address of the page that gives the figures'),
+  asOf: z.string('expected a month such as 2026-07').regex(/^\d{4}-(0[1-9]|1[0-2])$/),
+  portions: withOneUsual(
+    portion.extend({ grams: grams.optional(), figures: nutrientsUpTo({ kcal: 3000, grams: 400 }) }),
+  ),
 });
 
-export const dishSchema = description.safeExtend({ recipe });
+/** The kinds of entry, each under the field that only it has. */
+export const ENTRY_SCHEMAS = { mext: mextFood, fndds: fnddsFood, recipe: dish, brand: menuItem };
+
+type Listed<Schema> = z.infer<Schema> & { key: string; place: Place };
 
 export type Recipe = z.infer<typeof recipe>;
-
-export type Entry = z.infer<typeof citedFoodSchema | typeof dishSchema> & {
-  key: string;
-  place: Place;
-};
+export type WeighedEntry = Listed<typeof mextFood | typeof fnddsFood | typeof dish>;
+export type MenuItem = Listed<typeof menuItem>;
+export type Entry = WeighedEntry | MenuItem;
 
 /** The project's own foods by key, in the order of their files. */
 export type FoodList = ReadonlyMap<string, Entry>;

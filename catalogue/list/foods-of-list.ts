@@ -1,27 +1,46 @@
+import type { Origin } from '../../src/domain/food';
 import { TIER } from '../../src/domain/search/rank';
-import { weighedPortion, type CatalogueFood } from '../catalogue-food';
-import { MEXT_ORIGIN, mextId } from '../mext/food-number';
-import type { FoodList } from './entry';
+import { brandNamed } from '../brands/brand-named';
+import { weighedPortion, type CatalogueFood, type CataloguePortion } from '../catalogue-food';
+import { MEXT_ORIGIN } from '../mext/food-number';
+import type { Entry, FoodList } from './entry';
+import { idOf } from './entry-id';
 import { per100gOf } from './recipe';
 
-export function foodsOfList(list: FoodList): CatalogueFood[] {
-  return Array.from(list.values(), (entry) => {
-    const per100g = per100gOf(entry, list);
-
-    return {
-      id: 'mext' in entry ? mextId(entry.mext) : `dish:${entry.key}`,
-      tier: entry.staple ? TIER.staple : TIER.everyday,
-      name: { ja: entry.ja, en: entry.en },
-      readings: entry.reading ? [entry.reading] : [],
-      spellings: entry.also,
-      keywords: entry.keywords,
-      market: 'jp',
-      brand: null,
-      barcodes: [],
-      origin: 'recipe' in entry ? { publisher: 'recipe', asOf: null } : MEXT_ORIGIN,
-      portions: entry.portions
-        .toSorted((a, b) => Number(b.usual) - Number(a.usual))
-        .map(({ ja, en, grams }) => weighedPortion({ ja, en }, grams, per100g)),
-    };
-  });
+function originOf(entry: Entry): Origin {
+  if ('mext' in entry) return MEXT_ORIGIN;
+  if ('fndds' in entry) return { publisher: 'fndds', asOf: '2023' };
+  if ('brand' in entry) return { publisher: 'brand', asOf: entry.asOf };
+  return { publisher: 'recipe', asOf: null };
 }
+
+const usualFirst = (a: { usual: boolean }, b: { usual: boolean }) =>
+  Number(b.usual) - Number(a.usual);
+
+function portionsOf(entry: Entry, list: FoodList): CataloguePortion[] {
+  if ('brand' in entry) {
+    return entry.portions
+      .toSorted(usualFirst)
+      .map(({ ja, en, grams = null, figures }) => ({ label: { ja, en }, grams, ...figures }));
+  }
+
+  const per100g = per100gOf(entry, list);
+  return entry.portions
+    .toSorted(usualFirst)
+    .map(({ ja, en, grams }) => weighedPortion({ ja, en }, grams, per100g));
+}
+
+export const foodsOfList = (list: FoodList): CatalogueFood[] =>
+  Array.from(list.values(), (entry) => ({
+    id: idOf(entry),
+    tier: entry.staple ? TIER.staple : TIER.everyday,
+    name: { ja: entry.ja, en: entry.en },
+    readings: entry.reading ? [entry.reading] : [],
+    spellings: entry.also,
+    keywords: entry.keywords,
+    market: 'jp',
+    brand: 'brand' in entry ? brandNamed(entry.brand) : null,
+    barcodes: [],
+    origin: originOf(entry),
+    portions: portionsOf(entry, list),
+  }));

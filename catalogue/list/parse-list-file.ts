@@ -1,8 +1,9 @@
 import { isMap, isNode, LineCounter, parseDocument } from 'yaml';
 import { InputError, type Place } from '../input-error';
-import { citedFoodSchema, dishSchema, type Entry } from './entry';
+import { ENTRY_SCHEMAS, type Entry } from './entry';
 
 const KEY = /^[a-z][a-z0-9]*(-[a-z0-9]+)*$/;
+const KIND_FIELDS = Object.keys(ENTRY_SCHEMAS).join(', ');
 
 export function parseListFile(file: string, source: string): Entry[] {
   const lineCounter = new LineCounter();
@@ -22,7 +23,9 @@ export function parseListFile(file: string, source: string): Entry[] {
     if (!KEY.test(key)) throw new InputError(place, `${key}: expected a key such as miso-soup`);
     if (!isMap(fields)) throw new InputError(place, `${key}: expected the fields of a food`);
 
-    const schema = fields.has('recipe') ? dishSchema : citedFoodSchema;
+    const [, schema] = Object.entries(ENTRY_SCHEMAS).find(([field]) => fields.has(field)) ?? [];
+    if (!schema) throw new InputError(place, `${key}: expected one of ${KIND_FIELDS}`);
+
     const result = schema.safeParse(fields.toJS(document));
     if (result.success) return { ...result.data, key, place };
 

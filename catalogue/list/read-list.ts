@@ -2,6 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { describePlace, InputError, type Place } from '../input-error';
 import type { Entry, FoodList } from './entry';
+import { idOf } from './entry-id';
 import { parseListFile } from './parse-list-file';
 
 async function readListFile(file: string): Promise<Entry[]> {
@@ -11,13 +12,17 @@ async function readListFile(file: string): Promise<Entry[]> {
   return parseListFile(file, bytes.toString());
 }
 
-/** What no other food of the list may have. */
-const claimsOf = (entry: Entry) => [
-  `the key ${entry.key}`,
-  `the Japanese name ${entry.ja}`,
-  `the English name ${entry.en}`,
-  ...('mext' in entry ? [`the food number ${entry.mext}`] : []),
-];
+/** What no other food of the list may have. Each chain may sell a 牛丼 of its own. */
+function claimsOf(entry: Entry): string[] {
+  const seller = 'brand' in entry ? ` at ${entry.brand}` : '';
+
+  return [
+    `the key ${entry.key}`,
+    `the Japanese name ${entry.ja}${seller}`,
+    `the English name ${entry.en}${seller}`,
+    `the id ${idOf(entry)}`,
+  ];
+}
 
 function refuseRepeats(entries: readonly Entry[]): void {
   const claimed = new Map<string, Place>();

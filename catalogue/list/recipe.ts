@@ -1,7 +1,7 @@
 import { sum } from '../../src/domain/numbers';
 import { mapNutrients, type Nutrients } from '../../src/domain/nutrients';
 import { InputError } from '../input-error';
-import type { Entry, FoodList, Recipe } from './entry';
+import type { FoodList, Recipe, WeighedEntry } from './entry';
 
 /** The food of the list that `absorbedOilG` is counted as. */
 const FRYING_OIL = 'vegetable-oil';
@@ -18,7 +18,11 @@ function partsOf({ ingredientsG, absorbedOilG }: Recipe): [key: string, grams: n
  * What 100 g of a food holds as it is eaten. Cooking changes a dish's water and nothing else, so its
  * ingredients' nutrients are spread over its cooked weight. An ingredient may be a dish itself.
  */
-export function per100gOf(entry: Entry, list: FoodList, usedBy: readonly Entry[] = []): Nutrients {
+export function per100gOf(
+  entry: WeighedEntry,
+  list: FoodList,
+  usedBy: readonly WeighedEntry[] = [],
+): Nutrients {
   if ('per100g' in entry) return entry.per100g;
 
   const fault = (cause: string) => new InputError(entry.place, `${entry.key}: ${cause}`);
@@ -28,6 +32,7 @@ export function per100gOf(entry: Entry, list: FoodList, usedBy: readonly Entry[]
   const parts = partsOf(entry.recipe).map(([key, grams]) => {
     const ingredient = list.get(key);
     if (!ingredient) throw fault(`the list has no ingredient ${key}`);
+    if ('brand' in ingredient) throw fault(`${key} is a chain's item, not an ingredient`);
     return { grams, per100g: per100gOf(ingredient, list, [...usedBy, entry]) };
   });
 

@@ -48,6 +48,96 @@ describe('recipes', () => {
   });
 });
 
+test('a food that cites FNDDS has the id of that row', async () => {
+  const { mext, ...fields } = cited('powder', '90000001');
+  const { search } = await built([listFile({ powder: { ...fields, fndds: mext } })]);
+
+  expect(await search('powder')).toMatchObject([
+    { id: 'fndds:90000001', origin: { publisher: 'fndds' } },
+  ]);
+});
+
+describe("a chain's item", () => {
+  const figures = (kcal) => ({ kcal, proteinG: 20, fatG: null, carbG: null, saltG: 2 });
+  const item = {
+    brand: '吉野家',
+    ja: 'つきどん',
+    en: 'Moon bowl',
+    menuName: 'まんまる つきどん',
+    source: 'https://example.com/menu',
+    asOf: '2026-07',
+    portions: [
+      { ja: '大盛', en: 'Large', figures: figures(700) },
+      { ja: '並盛', en: 'Regular', usual: true, figures: figures(500) },
+    ],
+  };
+
+  function builtWithSheet(rows) {
+    const lines = [
+      'brand,category,market,name,size,kcal,protein_g,fat_g,carb_g,salt_g,as_of,source_url',
+      ...rows.map(
+        ([size, kcal, asOf]) => `吉野家,chain,JP,まんまる つきどん,${size},${kcal},20,,,2,${asOf},`,
+      ),
+    ];
+    const brandSheets = [scratchFile('menu.csv', lines.join('\n'))];
+    return built([listFile({ item })], null, { brandSheets });
+  }
+
+  test('has its own figures, with no weight made up', async () => {
+    const { search } = await built([listFile({ item })]);
+
+    expect((await search('つきどん'))[0]).toMatchObject({
+      brand: '吉野家',
+      origin: { publisher: 'brand', asOf: '2026-07' },
+      portions: [{ label: '並盛', grams: null, kcal: 500, fatG: null }, { kcal: 700 }],
+    });
+  });
+
+  test("is one food with its sheet's rows", async () => {
+    const { namesFor } = await builtWithSheet([
+      ['並盛', 500, '2026-07'],
+      ['大盛', 700, '2026-07'],
+    ]);
+
+    expect(await namesFor('つきどん')).toEqual(['つきどん']);
+  });
+
+  test('is refused if the sheet that it cites has other figures', async () => {
+    const build = builtWithSheet([
+      ['並盛', 500, '2026-07'],
+      ['大盛', 770, '2026-07'],
+    ]);
+
+    await expect(build).rejects.toThrow(/foods\.yaml:1: item: .*figures of 大盛/);
+  });
+
+  test('is not held to a sheet of another month', async () => {
+    const { summary } = await builtWithSheet([['並盛', 520, '2026-09']]);
+
+    expect(summary.foods).toBe(1);
+  });
+
+  test("may share its name with another chain's, but not with its own chain's", async () => {
+    const beside = (other) => built([listFile({ item, other: { ...item, ...other } })]);
+
+    expect((await beside({ brand: '松屋' })).summary.foods).toBe(2);
+    await expect(beside({ menuName: 'べつどん' })).rejects.toThrow('つきどん at 吉野家 is taken');
+  });
+
+  test('cannot be an ingredient', async () => {
+    const meal = dish('meal', { ingredientsG: { item: 100 }, cookedG: 100 });
+
+    await expect(built([listFile({ item, meal })])).rejects.toThrow('not an ingredient');
+  });
+
+  test.each([
+    [{ source: 'the menu' }, 'item.source: expected the address'],
+    [{ asOf: '7/2026' }, 'item.asOf: expected a month such as 2026-07'],
+  ])('is refused with %j', async (fault, message) => {
+    await expect(built([listFile({ item: { ...item, ...fault } })])).rejects.toThrow(message);
+  });
+});
+
 describe('a list file', () => {
   const source = `moon-bean:
   ja: つきまめ
@@ -77,6 +167,7 @@ describe('a list file', () => {
     ['fatG: 2', 'fatG: 2,5', /foods\.yaml:5: moon-bean\.per100g: /],
     [', usual: true', '', /foods\.yaml:7: moon-bean\.portions: mark exactly one/],
     ['grams: 50', 'grams: 0', /foods\.yaml:8: moon-bean\.portions\.1\.grams: /],
+    ['  mext', '  next', /foods\.yaml:1: moon-bean: expected one of mext, fndds, recipe, brand/],
     ['  mext', '  stapel: true\n  mext', /foods\.yaml:1: moon-bean: .*"stapel"/],
   ])('names the line and the cause when %j becomes %j', async (right, wrong, message) => {
     await expect(builtFrom(source.replace(right, wrong))).rejects.toThrow(message);
@@ -89,6 +180,6 @@ describe('a list file', () => {
   test('cannot repeat a food of another file', async () => {
     const files = [listFile({ one: cited('a', '90001') }), listFile({ two: cited('b', '90001') })];
 
-    await expect(built(files)).rejects.toThrow(/food number 90001 is taken by .*foods\.yaml:1/);
+    await expect(built(files)).rejects.toThrow(/id mext:90001 is taken by .*foods\.yaml:1/);
   });
 });

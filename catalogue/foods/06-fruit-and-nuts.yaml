@@ -24,7 +24,7 @@ apple:
 mandarin:
   ja: みかん
   en: Mandarin orange
-  also: [蜜柑, 温州みかん, mikan, tangerine]
+  also: [蜜柑, 温州みかん, mikan, tangerine, 柑橘, clementine, satsuma]
   mext: '07027'
   per100g: { kcal: 49, proteinG: 0.7, fatG: 0.1, carbG: 12, saltG: 0 }
   portions:
@@ -112,6 +112,7 @@ persimmon:
   ja: 柿
   reading: かき
   en: Persimmon
+  also: [kaki]
   mext: '07049'
   per100g: { kcal: 63, proteinG: 0.4, fatG: 0.2, carbG: 15.9, saltG: 0 }
   portions:
@@ -425,3 +426,308 @@ coconut-milk:
   per100g: { kcal: 157, proteinG: 1.9, fatG: 16, carbG: 2.8, saltG: 0 }
   portions:
     - { ja: 1/2カップ, en: Half a cup, grams: 100, usual: true }
+
+iyokan:
+  ja: いよかん
+  en: Iyokan citrus
+  also: [伊予柑]
+  mext: '07018'
+  per100g: { kcal: 50, proteinG: 0.9, fatG: 0.1, carbG: 11.8, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 150, usual: true }
+
+hassaku:
+  ja: はっさく
+  en: Hassaku citrus
+  also: [八朔]
+  mext: '07105'
+  per100g: { kcal: 47, proteinG: 0.8, fatG: 0.1, carbG: 11.5, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 160, usual: true }
+
+natsumikan:
+  ja: 夏みかん
+  reading: なつみかん
+  en: Natsumikan citrus
+  also: [甘夏, あまなつ]
+  mext: '07093'
+  per100g: { kcal: 42, proteinG: 0.9, fatG: 0.1, carbG: 10, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 180, usual: true }
+
+ponkan:
+  ja: ポンカン
+  en: Ponkan citrus
+  mext: '07129'
+  per100g: { kcal: 42, proteinG: 0.9, fatG: 0.1, carbG: 9.9, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+pomelo:
+  ja: 文旦
+  reading: ぶんたん
+  en: Pomelo
+  also: [ザボン]
+  mext: '07126'
+  per100g: { kcal: 41, proteinG: 0.7, fatG: 0.1, carbG: 9.8, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 125, usual: true }
+
+kumquat:
+  ja: きんかん
+  en: Kumquat
+  also: [金柑]
+  mext: '07056'
+  per100g: { kcal: 67, proteinG: 0.5, fatG: 0.7, carbG: 17.5, saltG: 0 }
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 45, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 15 }
+
+lemon-juice:
+  ja: レモン汁
+  reading: れもんじる
+  en: Lemon juice
+  also: [レモン果汁]
+  mext: '07156'
+  per100g: { kcal: 24, proteinG: 0.4, fatG: 0.2, carbG: 8.6, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 5 }
+
+yuzu-juice:
+  ja: ゆず（果汁）
+  reading: ゆずかじゅう
+  en: Yuzu juice
+  also: [ゆず, 柚子, yuzu]
+  mext: '07143'
+  per100g: { kcal: 30, proteinG: 0.5, fatG: 0.1, carbG: 7, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+
+american-cherry:
+  ja: アメリカンチェリー
+  en: Dark sweet cherries
+  mext: '07071'
+  per100g: { kcal: 64, proteinG: 1.2, fatG: 0.1, carbG: 17.1, saltG: 0 }
+  portions:
+    - { ja: 10粒, en: 10 pieces, grams: 80, usual: true }
+
+raspberry:
+  ja: ラズベリー
+  en: Raspberries
+  also: [フランボワーズ]
+  mext: '07146'
+  per100g: { kcal: 36, proteinG: 1.1, fatG: 0.1, carbG: 10.2, saltG: 0 }
+  portions:
+    - { ja: 10粒, en: 10 pieces, grams: 30, usual: true }
+
+lychee:
+  ja: ライチ
+  en: Lychee
+  mext: '07144'
+  per100g: { kcal: 61, proteinG: 1, fatG: 0.1, carbG: 16.4, saltG: 0 }
+  portions:
+    - { ja: 5個, en: 5 pieces, grams: 70, usual: true }
+
+papaya:
+  ja: パパイヤ
+  en: Papaya
+  also: [パパイア]
+  mext: '07109'
+  per100g: { kcal: 33, proteinG: 0.5, fatG: 0.2, carbG: 9.5, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 130, usual: true }
+
+pomegranate:
+  ja: ざくろ
+  en: Pomegranate
+  also: [柘榴]
+  mext: '07073'
+  per100g: { kcal: 63, proteinG: 0.2, fatG: 0, carbG: 15.5, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 55, usual: true }
+
+dragon-fruit:
+  ja: ドラゴンフルーツ
+  en: Dragon fruit
+  mext: '07111'
+  per100g: { kcal: 52, proteinG: 1.4, fatG: 0.3, carbG: 11.8, saltG: 0 }
+  portions:
+    - { ja: 1/2個, en: Half, grams: 110, usual: true }
+
+apricot:
+  ja: あんず
+  en: Apricot
+  also: [杏, アプリコット]
+  mext: '07007'
+  per100g: { kcal: 37, proteinG: 1, fatG: 0.3, carbG: 8.5, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 40, usual: true }
+
+acai:
+  ja: アサイー（冷凍・無糖）
+  reading: あさいー
+  en: Açaí (frozen, unsweetened)
+  mext: '07181'
+  per100g: { kcal: 62, proteinG: 0.9, fatG: 5.3, carbG: 5, saltG: 0 }
+  portions:
+    - { ja: 1袋, en: 1 bag, grams: 100, usual: true }
+
+canned-pineapple:
+  ja: パイナップルの缶詰
+  reading: ぱいなっぷるのかんづめ
+  en: Canned pineapple
+  also: [パイン缶]
+  mext: '07102'
+  per100g: { kcal: 76, proteinG: 0.4, fatG: 0.1, carbG: 20.3, saltG: 0 }
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 40, usual: true }
+
+dried-mango:
+  ja: ドライマンゴー
+  en: Dried mango
+  keywords: [ドライフルーツ]
+  mext: '07179'
+  per100g: { kcal: 339, proteinG: 3.1, fatG: 0.7, carbG: 84.9, saltG: 0 }
+  portions:
+    - { ja: 3枚, en: 3 slices, grams: 24, usual: true }
+
+dried-fig:
+  ja: ドライいちじく
+  en: Dried figs
+  also: [干しいちじく]
+  keywords: [ドライフルーツ]
+  mext: '07016'
+  per100g: { kcal: 272, proteinG: 3, fatG: 1.1, carbG: 75.3, saltG: 0.2 }
+  portions:
+    - { ja: 2個, en: 2 pieces, grams: 30, usual: true }
+
+dried-apricot:
+  ja: 干しあんず
+  reading: ほしあんず
+  en: Dried apricots
+  also: [ドライアプリコット]
+  keywords: [ドライフルーツ]
+  mext: '07008'
+  per100g: { kcal: 296, proteinG: 9.2, fatG: 0.4, carbG: 70.4, saltG: 0 }
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 24, usual: true }
+
+dried-cranberries:
+  ja: ドライクランベリー
+  en: Dried cranberries
+  also: [クランベリー]
+  keywords: [ドライフルーツ]
+  fndds: '62109100'
+  per100g: { kcal: 308, proteinG: 0.17, fatG: 1.09, carbG: 82.8, saltG: 0.01 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
+
+nata-de-coco:
+  ja: ナタデココ
+  en: Nata de coco
+  mext: '07170'
+  per100g: { kcal: 80, proteinG: 0, fatG: 0, carbG: 20.2, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
+
+olives:
+  ja: オリーブ
+  en: Olives
+  also: [グリーンオリーブ]
+  mext: '07037'
+  per100g: { kcal: 148, proteinG: 1, fatG: 15, carbG: 4.5, saltG: 3.6 }
+  portions:
+    - { ja: 5粒, en: 5 pieces, grams: 15, usual: true }
+
+honey-umeboshi:
+  ja: はちみつ梅
+  reading: はちみつうめ
+  en: Seasoned umeboshi
+  also: [はちみつ梅干し]
+  mext: '07023'
+  per100g: { kcal: 90, proteinG: 1.5, fatG: 0.6, carbG: 21.1, saltG: 7.6 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 14, usual: true }
+
+cut-fruit:
+  ja: カットフルーツ
+  en: Mixed fruit
+  also: [フルーツ, 果物, くだもの, フルーツ盛り合わせ, fruit, fruit salad]
+  recipe:
+    ingredientsG: { pineapple: 50, melon: 30, kiwi: 25, orange: 25, grapes: 20 }
+    cookedG: 150
+  portions:
+    - { ja: 1パック, en: 1 pack, grams: 150, usual: true }
+
+ginkgo:
+  ja: ぎんなん
+  en: Ginkgo nuts
+  also: [銀杏]
+  mext: '05009'
+  per100g: { kcal: 169, proteinG: 4.6, fatG: 1.5, carbG: 35.8, saltG: 0 }
+  portions:
+    - { ja: 6粒, en: 6 pieces, grams: 12, usual: true }
+
+hazelnuts:
+  ja: ヘーゼルナッツ
+  en: Hazelnuts
+  mext: '05029'
+  per100g: { kcal: 701, proteinG: 13.6, fatG: 69.3, carbG: 13.9, saltG: 0.1 }
+  portions:
+    - { ja: 10粒, en: 10 pieces, grams: 15, usual: true }
+
+pecans:
+  ja: ピーカンナッツ
+  en: Pecans
+  also: [ペカン]
+  mext: '05030'
+  per100g: { kcal: 716, proteinG: 9.6, fatG: 73.4, carbG: 13.3, saltG: 0.4 }
+  portions:
+    - { ja: 10粒, en: 10 pieces, grams: 18, usual: true }
+
+butter-peanuts:
+  ja: バターピーナッツ
+  en: Fried salted peanuts
+  also: [バタピー]
+  mext: '05036'
+  per100g: { kcal: 609, proteinG: 23.3, fatG: 53.2, carbG: 18.3, saltG: 0.3 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+
+pine-nuts:
+  ja: 松の実
+  reading: まつのみ
+  en: Pine nuts
+  mext: '05033'
+  per100g: { kcal: 724, proteinG: 14.6, fatG: 72.5, carbG: 8.1, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
+
+pumpkin-seeds:
+  ja: かぼちゃの種
+  reading: かぼちゃのたね
+  en: Pumpkin seeds
+  also: [パンプキンシード]
+  mext: '05006'
+  per100g: { kcal: 590, proteinG: 26.5, fatG: 51.8, carbG: 12, saltG: 0.1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
+
+sunflower-seeds:
+  ja: ひまわりの種
+  reading: ひまわりのたね
+  en: Sunflower seeds
+  mext: '05027'
+  per100g: { kcal: 603, proteinG: 20.1, fatG: 56.3, carbG: 17.2, saltG: 0.6 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+
+candied-chestnut:
+  ja: 栗の甘露煮
+  reading: くりのかんろに
+  en: Chestnuts in syrup
+  mext: '05012'
+  per100g: { kcal: 232, proteinG: 1.8, fatG: 0.4, carbG: 56.8, saltG: 0 }
+  portions:
+    - { ja: 2個, en: 2 pieces, grams: 30, usual: true }

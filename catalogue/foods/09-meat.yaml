@@ -70,7 +70,7 @@ chicken-wing:
   ja: 手羽先
   reading: てばさき
   en: Chicken wings (raw)
-  also: [chicken wings]
+  also: [chicken wings, 手羽, てば, 手羽中]
   keywords: [鶏肉]
   mext: '11285'
   per100g: { kcal: 207, proteinG: 17.4, fatG: 16.2, carbG: 0, saltG: 0.2 }
@@ -165,7 +165,8 @@ pork-shoulder:
   ja: 豚こま切れ肉（かた）
   reading: ぶたこまぎれにく かた
   en: Pork shoulder (raw)
-  also: [豚肉, ぶたにく, 豚こま, ぶたこま, 豚小間, pork]
+  also:
+    [豚肉, ぶたにく, 豚こま, ぶたこま, 豚小間, pork, 肉, にく, お肉, meat, 豚こま肉, 豚小間切れ肉]
   mext: '11115'
   per100g: { kcal: 201, proteinG: 18.5, fatG: 14.6, carbG: 0.2, saltG: 0.1 }
   portions:
@@ -206,7 +207,7 @@ ground-pork:
   ja: 豚ひき肉
   reading: ぶたひきにく
   en: Ground pork (raw)
-  also: [ひき肉, ひきにく, 豚ミンチ]
+  also: [ひき肉, ひきにく, 豚ミンチ, 挽肉, 挽き肉, ミンチ, minced meat]
   mext: '11163'
   per100g: { kcal: 209, proteinG: 17.7, fatG: 17.2, carbG: 0.1, saltG: 0.1 }
   portions:
@@ -403,7 +404,8 @@ bacon:
 sausage:
   ja: ウインナー
   en: Sausage
-  also: [ソーセージ, ウインナーソーセージ, wiener]
+  also: [ソーセージ, ウインナーソーセージ, wiener, あらびきウインナー]
+  keywords: [シャウエッセン]
   mext: '11186'
   per100g: { kcal: 319, proteinG: 11.5, fatG: 30.6, carbG: 3.3, saltG: 1.9 }
   portions:
@@ -445,3 +447,265 @@ char-siu:
   portions:
     - { ja: 3枚, en: 3 slices, grams: 45, usual: true }
     - { ja: 1枚, en: 1 slice, grams: 15 }
+
+boiled-chicken-tender:
+  ja: ささみ（ゆで）
+  en: Chicken tender (boiled)
+  also: [ゆでささみ, 茹でささみ]
+  mext: '11229'
+  per100g: { kcal: 121, proteinG: 29.6, fatG: 1, carbG: 0, saltG: 0.1 }
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 40, usual: true }
+
+grilled-chicken-thigh:
+  ja: 鶏もも肉（皮つき・焼き）
+  reading: とりももにくかわつきやき
+  en: Chicken thigh (with skin, grilled)
+  mext: '11222'
+  per100g: { kcal: 220, proteinG: 26.3, fatG: 13.9, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 1/2枚, en: 1/2 thigh, grams: 80, usual: true }
+    - { ja: 1枚, en: 1 thigh, grams: 160 }
+
+chicken-skin:
+  ja: 鶏皮
+  reading: とりかわ
+  en: Chicken skin
+  also: [とり皮, 鳥皮]
+  mext: '11235'
+  per100g: { kcal: 474, proteinG: 6.6, fatG: 51.6, carbG: 0, saltG: 0.1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
+
+chicken-heart:
+  ja: 鶏ハツ
+  reading: とりはつ
+  en: Chicken hearts
+  also: [ハツ]
+  mext: '11231'
+  per100g: { kcal: 186, proteinG: 14.5, fatG: 15.5, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
+
+chicken-cartilage:
+  ja: 鶏なんこつ
+  reading: とりなんこつ
+  en: Chicken cartilage
+  also: [なんこつ, 軟骨, やげん軟骨]
+  mext: '11236'
+  per100g: { kcal: 54, proteinG: 12.5, fatG: 0.4, carbG: 0.4, saltG: 1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
+
+mixed-mince:
+  ja: 合いびき肉
+  reading: あいびきにく
+  en: Ground beef and pork
+  also: [合挽き肉, 合い挽き肉, 合挽肉]
+  recipe:
+    ingredientsG: { ground-beef: 60, ground-pork: 40 }
+    cookedG: 100
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+
+duck:
+  ja: 合鴨肉
+  reading: あいがもにく
+  en: Duck
+  also: [鴨肉, かもにく, 鴨, 鴨ロース]
+  mext: '11205'
+  per100g: { kcal: 304, proteinG: 14.2, fatG: 29, carbG: 0.1, saltG: 0.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+
+wagyu-sirloin:
+  ja: 和牛サーロイン
+  reading: わぎゅうさーろいん
+  en: Wagyu sirloin
+  also: [和牛, わぎゅう, 霜降り肉, wagyu]
+  keywords: [牛肉]
+  mext: '11015'
+  per100g: { kcal: 460, proteinG: 11.7, fatG: 47.5, carbG: 0.3, saltG: 0.1 }
+  portions:
+    - { ja: 1枚, en: 1 steak, grams: 150, usual: true }
+
+beef-rib:
+  ja: 牛リブロース（輸入）
+  reading: ぎゅうりぶろーす
+  en: Rib eye (imported)
+  also: [リブロース, ribeye]
+  keywords: [牛肉]
+  mext: '11067'
+  per100g: { kcal: 212, proteinG: 20.1, fatG: 15.4, carbG: 0.4, saltG: 0.1 }
+  portions:
+    - { ja: 1枚, en: 1 steak, grams: 200, usual: true }
+
+beef-rump:
+  ja: 牛ランプ（赤身）
+  reading: ぎゅうらんぷ
+  en: Beef rump (lean)
+  also: [ランプ肉, 赤身肉, あかみにく, 牛赤身肉]
+  keywords: [牛肉]
+  mext: '11084'
+  per100g: { kcal: 112, proteinG: 21.6, fatG: 3, carbG: 0.5, saltG: 0.1 }
+  portions:
+    - { ja: 1枚, en: 1 steak, grams: 150, usual: true }
+
+beef-liver:
+  ja: 牛レバー
+  reading: ぎゅうればー
+  en: Beef liver
+  mext: '11092'
+  per100g: { kcal: 119, proteinG: 19.6, fatG: 3.7, carbG: 3.7, saltG: 0.1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+
+beef-tendon:
+  ja: 牛すじ（ゆで）
+  reading: ぎゅうすじ
+  en: Beef tendon (boiled)
+  also: [牛すじ, 牛すじ肉]
+  mext: '11101'
+  per100g: { kcal: 157, proteinG: 31, fatG: 5.1, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
+
+beef-intestine:
+  ja: 牛ホルモン（小腸）
+  reading: ぎゅうほるもん
+  en: Beef small intestine
+  also: [ホルモン, マルチョウ, もつ, 牛もつ]
+  mext: '11098'
+  per100g: { kcal: 268, proteinG: 9.9, fatG: 26.1, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+
+beef-large-intestine:
+  ja: シマチョウ
+  en: Beef large intestine
+  also: [テッチャン]
+  mext: '11099'
+  per100g: { kcal: 150, proteinG: 9.3, fatG: 13, carbG: 0, saltG: 0.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+
+tripe:
+  ja: ミノ（ゆで）
+  en: Beef tripe (boiled)
+  also: [ミノ, tripe]
+  mext: '11094'
+  per100g: { kcal: 166, proteinG: 24.5, fatG: 8.4, carbG: 0, saltG: 0.1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
+
+pork-intestine:
+  ja: 豚もつ（ゆで）
+  reading: ぶたもつ
+  en: Pork intestine (boiled)
+  also: [白もつ, 豚ホルモン]
+  mext: '11170'
+  per100g: { kcal: 166, proteinG: 11.7, fatG: 13.8, carbG: 0, saltG: 0.1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+
+pork-jowl:
+  ja: 豚トロ
+  reading: とんとろ
+  en: Pork jowl
+  also: [ピートロ]
+  mext: '11312'
+  per100g: { kcal: 256, proteinG: 17.4, fatG: 22.3, carbG: 0.1, saltG: 0.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+
+pork-tongue:
+  ja: 豚タン
+  reading: ぶたたん
+  en: Pork tongue
+  mext: '11164'
+  per100g: { kcal: 205, proteinG: 15.9, fatG: 16.3, carbG: 0.1, saltG: 0.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+
+pig-trotter:
+  ja: 豚足
+  reading: とんそく
+  en: Pig's trotter
+  also: [てびち]
+  mext: '11172'
+  per100g: { kcal: 227, proteinG: 20.1, fatG: 16.8, carbG: 0, saltG: 0.3 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+venison:
+  ja: 鹿肉
+  reading: しかにく
+  en: Venison
+  also: [ジビエ]
+  mext: '11275'
+  per100g: { kcal: 119, proteinG: 23.9, fatG: 4, carbG: 0.3, saltG: 0.1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+
+whale:
+  ja: くじら肉
+  reading: くじらにく
+  en: Whale meat
+  also: [くじら, 鯨]
+  mext: '11110'
+  per100g: { kcal: 100, proteinG: 24.1, fatG: 0.4, carbG: 0.2, saltG: 0.2 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
+
+turkey:
+  ja: 七面鳥
+  reading: しちめんちょう
+  en: Turkey
+  also: [ターキー]
+  mext: '11210'
+  per100g: { kcal: 99, proteinG: 23.5, fatG: 0.7, carbG: 0.1, saltG: 0.1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+
+foie-gras:
+  ja: フォアグラ
+  en: Foie gras
+  mext: '11239'
+  per100g: { kcal: 470, proteinG: 8.3, fatG: 49.9, carbG: 1.5, saltG: 0.1 }
+  portions:
+    - { ja: 1切れ, en: 1 piece, grams: 45, usual: true }
+
+liver-paste:
+  ja: レバーペースト
+  en: Liver pâté
+  also: [パテ]
+  mext: '11196'
+  per100g: { kcal: 370, proteinG: 12.9, fatG: 34.7, carbG: 3.6, saltG: 2.2 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+boneless-ham:
+  ja: ボンレスハム
+  en: Lean ham
+  mext: '11175'
+  per100g: { kcal: 115, proteinG: 18.7, fatG: 4, carbG: 1.8, saltG: 2.8 }
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 20, usual: true }
+
+shoulder-bacon:
+  ja: ショルダーベーコン
+  en: Shoulder bacon
+  mext: '11185'
+  per100g: { kcal: 178, proteinG: 17.2, fatG: 11.9, carbG: 2.5, saltG: 2.4 }
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 12, usual: true }
+
+canned-yakitori:
+  ja: 焼き鳥の缶詰
+  reading: やきとりのかんづめ
+  en: Canned yakitori
+  also: [焼き鳥缶]
+  mext: '11237'
+  per100g: { kcal: 173, proteinG: 18.4, fatG: 7.8, carbG: 8.2, saltG: 2.2 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 75, usual: true }

@@ -1,4 +1,4 @@
-# Fish, shellfish and fish cakes. Weights are without bones and shells.
+# Fish, fresh, dried and canned. Weights are without bones.
 
 grilled-salmon:
   ja: 焼き鮭
@@ -17,6 +17,12 @@ grilled-salmon:
       やきざかな,
       salmon,
       grilled fish,
+      魚,
+      さかな,
+      fish,
+      焼鮭,
+      焼きしゃけ,
+      焼魚,
     ]
   staple: true
   recipe:
@@ -115,7 +121,7 @@ sea-bream:
 bonito:
   ja: かつおのたたき
   en: Seared bonito
-  also: [かつお, 鰹, かつおの刺身, katsuo tataki]
+  also: [かつお, 鰹, かつおの刺身, katsuo tataki, bonito]
   mext: '10086'
   per100g: { kcal: 108, proteinG: 25.8, fatG: 0.5, carbG: 0.1, saltG: 0.1 }
   portions:
@@ -124,7 +130,7 @@ bonito:
 yellowtail:
   ja: ぶり
   en: Yellowtail (raw)
-  also: [鰤]
+  also: [鰤, yellowtail, buri]
   mext: '10241'
   per100g: { kcal: 222, proteinG: 21.4, fatG: 17.6, carbG: 0.3, saltG: 0.1 }
   portions:
@@ -133,7 +139,7 @@ yellowtail:
 mackerel:
   ja: さば
   en: Mackerel (raw)
-  also: [鯖, mackerel]
+  also: [鯖, mackerel, saba]
   mext: '10154'
   per100g: { kcal: 211, proteinG: 20.6, fatG: 16.8, carbG: 0.3, saltG: 0.3 }
   portions:
@@ -172,7 +178,7 @@ saury:
   reading: さんま やき
   en: Grilled saury
   also: [さんま, 秋刀魚, sanma]
-  keywords: [塩焼き, しおやき, 焼き魚]
+  keywords: [焼き魚]
   mext: '10174'
   per100g: { kcal: 281, proteinG: 23.3, fatG: 22.8, carbG: 0.2, saltG: 0.3 }
   portions:
@@ -181,7 +187,7 @@ saury:
 horse-mackerel:
   ja: あじ
   en: Horse mackerel (raw)
-  also: [鯵, あじの刺身, あじのたたき]
+  also: [鯵]
   mext: '10003'
   per100g: { kcal: 112, proteinG: 19.7, fatG: 4.5, carbG: 0.1, saltG: 0.3 }
   portions:
@@ -213,7 +219,7 @@ sardine:
   ja: いわし（焼き）
   reading: いわし やき
   en: Grilled sardine
-  also: [いわし, 鰯]
+  also: [いわし, 鰯, sardines, いわしの塩焼き]
   keywords: [焼き魚]
   mext: '10049'
   per100g: { kcal: 199, proteinG: 25.3, fatG: 9.4, carbG: 0.2, saltG: 0.3 }
@@ -327,203 +333,260 @@ bonito-flakes:
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 2.5, usual: true }
 
-shrimp:
-  ja: えび
-  en: Shrimp (raw)
-  also: [海老, むきえび, shrimp, prawn]
-  mext: '10415'
-  per100g: { kcal: 82, proteinG: 19.6, fatG: 0.6, carbG: 0.7, saltG: 0.3 }
+amberjack:
+  ja: かんぱちの刺身
+  reading: かんぱちのさしみ
+  en: Amberjack sashimi
+  also: [かんぱち, kanpachi]
+  mext: '10424'
+  per100g: { kcal: 95, proteinG: 22.2, fatG: 1.2, carbG: 0.1, saltG: 0.1 }
   portions:
-    - { ja: 5尾, en: 5 shrimp, grams: 60, usual: true }
+    - { ja: 5切れ, en: 5 pieces, grams: 60, usual: true }
 
-sweet-shrimp:
-  ja: 甘えび
-  reading: あまえび
-  en: Sweet shrimp
-  also: [甘海老]
-  mext: '10319'
-  per100g: { kcal: 85, proteinG: 19.8, fatG: 1.5, carbG: 0.1, saltG: 0.8 }
+hirame:
+  ja: ひらめの刺身
+  reading: ひらめのさしみ
+  en: Olive flounder sashimi
+  also: [ひらめ, 平目, 鮃]
+  mext: '10410'
+  per100g: { kcal: 100, proteinG: 21.2, fatG: 2.5, carbG: 0.1, saltG: 0.1 }
   portions:
-    - { ja: 5尾, en: 5 shrimp, grams: 30, usual: true }
+    - { ja: 5切れ, en: 5 pieces, grams: 40, usual: true }
 
-squid:
-  ja: いか
-  en: Squid (raw)
-  also: [烏賊, いかの刺身, いか刺し, squid]
-  mext: '10418'
-  per100g: { kcal: 80, proteinG: 18.6, fatG: 0.6, carbG: 0.1, saltG: 0.5 }
+albacore:
+  ja: びんちょうまぐろ
+  en: Albacore
+  also: [びんちょう, びんとろ]
+  mext: '10255'
+  per100g: { kcal: 111, proteinG: 26, fatG: 0.7, carbG: 0.2, saltG: 0.1 }
   portions:
-    - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+    - { ja: 5切れ, en: 5 pieces, grams: 60, usual: true }
 
-octopus:
-  ja: たこ（ゆで）
-  en: Octopus (boiled)
-  also: [たこ, 蛸, ゆでだこ, octopus]
-  mext: '10362'
-  per100g: { kcal: 91, proteinG: 21.7, fatG: 0.7, carbG: 0.1, saltG: 0.6 }
+fugu:
+  ja: ふぐ
+  en: Pufferfish
+  also: [河豚, ふぐ刺し, てっさ, fugu]
+  mext: '10236'
+  per100g: { kcal: 80, proteinG: 19.3, fatG: 0.3, carbG: 0.2, saltG: 0.3 }
   portions:
-    - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+    - { ja: 1人前, en: 1 serving, grams: 50, usual: true }
 
-crab:
-  ja: かに（ゆで）
-  en: Crab (boiled)
-  also: [かに, 蟹, ずわいがに, crab]
-  mext: '10336'
-  per100g: { kcal: 65, proteinG: 15, fatG: 0.6, carbG: 0.1, saltG: 0.6 }
+conger:
+  ja: あなご（蒸し）
+  reading: あなご
+  en: Conger eel (steamed)
+  also: [穴子, anago]
+  mext: '10016'
+  per100g: { kcal: 173, proteinG: 17.6, fatG: 12.7, carbG: 0, saltG: 0.3 }
   portions:
-    - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 50, usual: true }
 
-scallop:
-  ja: ほたて
-  en: Scallops (raw)
-  also: [帆立, ほたて貝柱]
-  mext: '10313'
-  per100g: { kcal: 82, proteinG: 16.9, fatG: 0.3, carbG: 3.5, saltG: 0.3 }
+sablefish:
+  ja: 銀だら
+  reading: ぎんだら
+  en: Sablefish
+  also: [銀鱈, black cod]
+  mext: '10115'
+  per100g: { kcal: 210, proteinG: 13.6, fatG: 18.6, carbG: 0, saltG: 0.2 }
   portions:
-    - { ja: 3個, en: 3 pieces, grams: 75, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
-clams:
-  ja: あさり
-  en: Clams (raw)
-  also: [浅蜊]
-  mext: '10281'
-  per100g: { kcal: 29, proteinG: 5.7, fatG: 0.7, carbG: 0.4, saltG: 2 }
+alfonsino:
+  ja: 金目鯛
+  reading: きんめだい
+  en: Splendid alfonsino
+  also: [きんめ]
+  mext: '10116'
+  per100g: { kcal: 147, proteinG: 17.8, fatG: 9, carbG: 0.1, saltG: 0.1 }
   portions:
-    - { ja: 10個, en: 10 clams, grams: 35, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
-freshwater-clams:
-  ja: しじみ
-  en: Freshwater clams (raw)
-  also: [蜆]
-  mext: '10297'
-  per100g: { kcal: 54, proteinG: 7.5, fatG: 1.4, carbG: 4.5, saltG: 0.4 }
+red-rockfish:
+  ja: 赤魚
+  reading: あかうお
+  en: Pacific ocean perch
+  mext: '10030'
+  per100g: { kcal: 96, proteinG: 17.2, fatG: 3.4, carbG: 0.1, saltG: 0.2 }
   portions:
-    - { ja: お椀1杯分, en: For 1 bowl, grams: 12, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
-oyster:
-  ja: 牡蠣
-  reading: かき
-  en: Oysters (raw)
-  also: [生牡蠣, なまがき, oysters]
-  mext: '10292'
-  per100g: { kcal: 58, proteinG: 6.9, fatG: 2.2, carbG: 4.9, saltG: 1.2 }
+sea-bass:
+  ja: すずき
+  en: Sea bass
+  also: [鱸]
+  mext: '10188'
+  per100g: { kcal: 113, proteinG: 19.8, fatG: 4.2, carbG: 0, saltG: 0.2 }
   portions:
-    - { ja: 3個, en: 3 pieces, grams: 50, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
-salmon-roe:
-  ja: いくら
-  en: Salmon roe
-  also: [ikura]
-  mext: '10140'
-  per100g: { kcal: 252, proteinG: 32.6, fatG: 15.6, carbG: 0.2, saltG: 2.3 }
+mebaru:
+  ja: めばる
+  en: Rockfish
+  mext: '10271'
+  per100g: { kcal: 100, proteinG: 18.1, fatG: 3.5, carbG: 0, saltG: 0.2 }
   portions:
-    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 90, usual: true }
 
-sea-urchin:
-  ja: うに
-  en: Sea urchin
-  also: [雲丹, uni]
-  mext: '10365'
-  per100g: { kcal: 109, proteinG: 16, fatG: 4.8, carbG: 3.3, saltG: 0.6 }
+cutlassfish:
+  ja: 太刀魚
+  reading: たちうお
+  en: Cutlassfish
+  mext: '10198'
+  per100g: { kcal: 238, proteinG: 16.5, fatG: 20.9, carbG: 0, saltG: 0.2 }
   portions:
-    - { ja: 3切れ, en: 3 lobes, grams: 20, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 80, usual: true }
 
-cod-roe:
-  ja: たらこ
-  en: Cod roe
-  also: [tarako]
-  mext: '10202'
-  per100g: { kcal: 131, proteinG: 24, fatG: 4.7, carbG: 0.4, saltG: 4.6 }
+ayu:
+  ja: あゆ（焼き）
+  reading: あゆ
+  en: Sweetfish (grilled)
+  also: [鮎, 鮎の塩焼き, あゆのしおやき, ayu]
+  mext: '10026'
+  per100g: { kcal: 202, proteinG: 22.6, fatG: 15.1, carbG: 0.8, saltG: 0.2 }
   portions:
-    - { ja: 1本, en: 1 piece, grams: 30, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 35, usual: true }
 
-mentaiko:
-  ja: 明太子
-  reading: めんたいこ
-  en: Spicy cod roe
-  also: [辛子明太子, mentaiko]
-  mext: '10204'
-  per100g: { kcal: 121, proteinG: 21, fatG: 3.3, carbG: 3, saltG: 5.6 }
+kamasu:
+  ja: かます（焼き）
+  reading: かます
+  en: Barracuda (grilled)
+  keywords: [焼き魚]
+  mext: '10099'
+  per100g: { kcal: 134, proteinG: 23.3, fatG: 4.9, carbG: 0.1, saltG: 0.4 }
   portions:
-    - { ja: 1本, en: 1 piece, grams: 30, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 70, usual: true }
 
-shiokara:
-  ja: いかの塩辛
-  reading: いかのしおから
-  en: Salted fermented squid
-  also: [塩辛, しおから]
-  mext: '10358'
-  per100g: { kcal: 114, proteinG: 15.2, fatG: 3.4, carbG: 6.5, saltG: 6.9 }
+wakasagi:
+  ja: わかさぎ
+  en: Pond smelt
+  mext: '10276'
+  per100g: { kcal: 71, proteinG: 14.4, fatG: 1.7, carbG: 0.1, saltG: 0.5 }
   portions:
-    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+    - { ja: 5尾, en: 5 fish, grams: 40, usual: true }
 
-dried-squid:
-  ja: するめ
-  en: Dried squid
-  also: [あたりめ]
-  mext: '10353'
-  per100g: { kcal: 304, proteinG: 69.2, fatG: 4.3, carbG: 0.4, saltG: 2.3 }
+raw-sardine:
+  ja: いわし（生）
+  reading: いわしなま
+  en: Sardine (raw)
+  also: [いわしの刺身]
+  mext: '10047'
+  per100g: { kcal: 156, proteinG: 19.2, fatG: 9.2, carbG: 0.2, saltG: 0.2 }
   portions:
-    - { ja: 小袋1袋, en: 1 small bag, grams: 20, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 50, usual: true }
 
-shredded-squid:
-  ja: さきいか
-  en: Shredded dried squid
-  mext: '10354'
-  per100g: { kcal: 268, proteinG: 45.5, fatG: 3.1, carbG: 17.3, saltG: 6.9 }
+raw-saury:
+  ja: さんま（生）
+  reading: さんまなま
+  en: Pacific saury (raw)
+  also: [さんまの刺身]
+  mext: '10173'
+  per100g: { kcal: 287, proteinG: 18.1, fatG: 25.6, carbG: 0.1, saltG: 0.4 }
   portions:
-    - { ja: 小袋1袋, en: 1 small bag, grams: 25, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 100, usual: true }
 
-chikuwa:
-  ja: ちくわ
-  en: Chikuwa fish cake
-  also: [竹輪]
-  mext: '10381'
-  per100g: { kcal: 107, proteinG: 13.2, fatG: 0.4, carbG: 13.3, saltG: 2.5 }
+salted-mackerel:
+  ja: 塩さば（焼く前）
+  reading: しおさばやくまえ
+  en: Salted mackerel (raw)
+  also: [塩鯖, 塩さば, しおさば]
+  mext: '10161'
+  per100g: { kcal: 263, proteinG: 26.2, fatG: 19.1, carbG: 0.1, saltG: 1.8 }
   portions:
-    - { ja: 1本, en: 1 piece, grams: 30, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 100, usual: true }
 
-kamaboko:
-  ja: かまぼこ
-  en: Kamaboko fish cake
-  also: [蒲鉾]
-  mext: '10379'
-  per100g: { kcal: 93, proteinG: 12, fatG: 0.9, carbG: 9.7, saltG: 2.5 }
+mezashi:
+  ja: めざし（焼き）
+  reading: めざし
+  en: Dried sardines (grilled)
+  also: [目刺し]
+  mext: '10054'
+  per100g: { kcal: 200, proteinG: 23.7, fatG: 15, carbG: 0.7, saltG: 3.6 }
   portions:
-    - { ja: 2切れ, en: 2 slices, grams: 25, usual: true }
+    - { ja: 3尾, en: 3 fish, grams: 33, usual: true }
 
-crab-stick:
-  ja: カニカマ
-  en: Crab sticks
-  also: [かにかまぼこ, imitation crab]
-  mext: '10376'
-  per100g: { kcal: 89, proteinG: 12.1, fatG: 0.5, carbG: 9.2, saltG: 2.2 }
+niboshi:
+  ja: 煮干し
+  reading: にぼし
+  en: Dried baby sardines
+  also: [いりこ, 小魚, こざかな, 食べる煮干し, niboshi]
+  mext: '10045'
+  per100g: { kcal: 298, proteinG: 64.5, fatG: 6.2, carbG: 0.3, saltG: 4.3 }
   portions:
-    - { ja: 3本, en: 3 sticks, grams: 30, usual: true }
+    - { ja: 10尾, en: 10 fish, grams: 10, usual: true }
 
-hanpen:
-  ja: はんぺん
-  en: Hanpen fish cake
-  mext: '10385'
-  per100g: { kcal: 93, proteinG: 9.9, fatG: 1, carbG: 11.4, saltG: 1.5 }
+boiled-whitebait:
+  ja: 釜揚げしらす
+  reading: かまあげしらす
+  en: Boiled whitebait
+  mext: '10445'
+  per100g: { kcal: 84, proteinG: 17.6, fatG: 1.7, carbG: 0, saltG: 2.1 }
   portions:
-    - { ja: 1枚, en: 1 piece, grams: 100, usual: true }
+    - { ja: 大さじ2, en: 2 tbsp, grams: 15, usual: true }
 
-satsuma-age:
-  ja: さつま揚げ
-  reading: さつまあげ
-  en: Fried fish cake
-  mext: '10386'
-  per100g: { kcal: 116, proteinG: 11.3, fatG: 2.4, carbG: 12.6, saltG: 2 }
+anchovy:
+  ja: アンチョビ
+  en: Anchovies
+  mext: '10397'
+  per100g: { kcal: 157, proteinG: 24.2, fatG: 6.8, carbG: 0.1, saltG: 13.1 }
   portions:
-    - { ja: 1枚, en: 1 piece, grams: 50, usual: true }
+    - { ja: 2枚, en: 2 fillets, grams: 8, usual: true }
 
-fish-sausage:
-  ja: 魚肉ソーセージ
-  reading: ぎょにくそーせーじ
-  en: Fish sausage
-  also: [ギョニソ]
-  mext: '10388'
-  per100g: { kcal: 158, proteinG: 11.5, fatG: 7.2, carbG: 12.6, saltG: 2.1 }
+oil-sardines:
+  ja: オイルサーディン
+  en: Sardines in oil
+  also: [canned sardines]
+  mext: '10063'
+  per100g: { kcal: 351, proteinG: 20.3, fatG: 30.7, carbG: 0.3, saltG: 0.8 }
   portions:
-    - { ja: 1本, en: 1 piece, grams: 70, usual: true }
+    - { ja: 1缶, en: 1 can, grams: 75, usual: true }
+
+canned-sardines:
+  ja: いわし缶（味付け）
+  reading: いわしかん
+  en: Canned sardines (in soy sauce)
+  also: [いわし缶]
+  mext: '10061'
+  per100g: { kcal: 203, proteinG: 20.4, fatG: 11.9, carbG: 5.7, saltG: 1.4 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 100, usual: true }
+
+canned-saury:
+  ja: さんまの蒲焼き（缶詰）
+  reading: さんまのかばやき
+  en: Canned saury kabayaki
+  also: [さんまの蒲焼き, さんま缶]
+  mext: '10178'
+  per100g: { kcal: 219, proteinG: 17.4, fatG: 13, carbG: 9.7, saltG: 1.5 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 100, usual: true }
+
+canned-salmon:
+  ja: 鮭缶（水煮）
+  reading: さけかん
+  en: Canned salmon
+  also: [鮭缶]
+  mext: '10143'
+  per100g: { kcal: 156, proteinG: 21.2, fatG: 8.5, carbG: 0.1, saltG: 0.6 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 90, usual: true }
+
+salmon-flakes:
+  ja: 鮭フレーク
+  reading: さけふれーく
+  en: Salmon flakes
+  also: [しゃけフレーク, 鮭そぼろ]
+  recipe:
+    ingredientsG: { salmon-unsalted: 14, vegetable-oil: 0.6, salt: 0.5 }
+    cookedG: 15
+  portions:
+    - { ja: 大さじ2, en: 2 tbsp, grams: 15, usual: true }
+
+dried-herring:
+  ja: 身欠きにしん
+  reading: みがきにしん
+  en: Dried herring
+  also: [にしん, 鰊]
+  mext: '10219'
+  per100g: { kcal: 224, proteinG: 20.9, fatG: 16.7, carbG: 0.2, saltG: 0.4 }
+  portions:
+    - { ja: 1本, en: 1 fillet, grams: 40, usual: true }

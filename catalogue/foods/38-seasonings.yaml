@@ -467,3 +467,369 @@ sesame-paste:
   per100g: { kcal: 646, proteinG: 19, fatG: 61, carbG: 15.6, saltG: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+light-soy-sauce:
+  ja: 薄口しょうゆ
+  reading: うすくちしょうゆ
+  en: Light soy sauce
+  also: [薄口醤油]
+  mext: '17008'
+  per100g: { kcal: 60, proteinG: 5.7, fatG: 0, carbG: 5.8, saltG: 16 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
+
+low-salt-soy-sauce:
+  ja: 減塩しょうゆ
+  reading: げんえんしょうゆ
+  en: Reduced-salt soy sauce
+  also: [減塩醤油]
+  mext: '17086'
+  per100g: { kcal: 68, proteinG: 8.1, fatG: 0, carbG: 9, saltG: 8.3 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
+
+white-miso:
+  ja: 白みそ
+  reading: しろみそ
+  en: Sweet white miso
+  also: [白味噌, 西京みそ]
+  mext: '17044'
+  per100g: { kcal: 206, proteinG: 9.7, fatG: 3, carbG: 37.9, saltG: 6.1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+red-miso:
+  ja: 豆みそ
+  reading: まめみそ
+  en: Soybean miso
+  also: [八丁味噌, はっちょうみそ, 赤味噌, あかみそ]
+  mext: '17048'
+  per100g: { kcal: 207, proteinG: 17.2, fatG: 10.5, carbG: 14.5, saltG: 10.9 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+vinegared-miso:
+  ja: 酢みそ
+  reading: すみそ
+  en: Vinegared miso
+  also: [酢味噌]
+  mext: '17123'
+  per100g: { kcal: 211, proteinG: 4.9, fatG: 1.5, carbG: 44.8, saltG: 3.1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+sweet-bean-sauce:
+  ja: 甜麺醤
+  reading: てんめんじゃん
+  en: Sweet bean sauce
+  mext: '17106'
+  per100g: { kcal: 249, proteinG: 8.5, fatG: 7.7, carbG: 38.1, saltG: 7.3 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 7, usual: true }
+
+tonkatsu-sauce:
+  ja: とんかつソース
+  en: Tonkatsu sauce
+  also: [濃厚ソース]
+  mext: '17003'
+  per100g: { kcal: 130, proteinG: 0.9, fatG: 0.1, carbG: 30.9, saltG: 5.6 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+hot-sauce:
+  ja: チリペッパーソース
+  en: Hot pepper sauce
+  also: [タバスコ, hot sauce]
+  mext: '17005'
+  per100g: { kcal: 58, proteinG: 0.7, fatG: 0.5, carbG: 12.8, saltG: 1.6 }
+  portions:
+    - { ja: 少々, en: A dash, grams: 1, usual: true }
+
+tartar-sauce:
+  ja: タルタルソース
+  en: Tartar sauce
+  also: [タルタル]
+  recipe:
+    ingredientsG: { mayonnaise: 9, boiled-egg: 3, onion: 2, gherkins: 1 }
+    cookedG: 15
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+caesar-dressing:
+  ja: シーザードレッシング
+  en: Caesar dressing
+  fndds: '83102000'
+  per100g: { kcal: 542, proteinG: 2.17, fatG: 57.85, carbG: 3.3, saltG: 3.07 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+thousand-island:
+  ja: サウザンアイランドドレッシング
+  en: Thousand Island dressing
+  also: [サウザンドレッシング]
+  mext: '17041'
+  per100g: { kcal: 392, proteinG: 0.3, fatG: 39.2, carbG: 12.8, saltG: 3 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+black-vinegar:
+  ja: 黒酢
+  reading: くろず
+  en: Black vinegar
+  mext: '17090'
+  per100g: { kcal: 54, proteinG: 1, fatG: 0, carbG: 9, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+apple-vinegar:
+  ja: りんご酢
+  reading: りんごす
+  en: Apple cider vinegar
+  mext: '17018'
+  per100g: { kcal: 26, proteinG: 0.1, fatG: 0, carbG: 2.4, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+balsamic:
+  ja: バルサミコ酢
+  reading: ばるさみこす
+  en: Balsamic vinegar
+  mext: '17091'
+  per100g: { kcal: 99, proteinG: 0.5, fatG: 0, carbG: 19.4, saltG: 0.1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 16, usual: true }
+
+cooking-sake:
+  ja: 料理酒
+  reading: りょうりしゅ
+  en: Cooking sake
+  mext: '17138'
+  per100g: { kcal: 88, proteinG: 0.2, fatG: 0, carbG: 4.7, saltG: 2.2 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+sake-lees:
+  ja: 酒粕
+  reading: さけかす
+  en: Sake lees
+  also: [酒かす]
+  mext: '17053'
+  per100g: { kcal: 215, proteinG: 14.9, fatG: 1.5, carbG: 23.8, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 25, usual: true }
+
+dashi-granules:
+  ja: 顆粒だし
+  reading: かりゅうだし
+  en: Dashi granules
+  also: [和風だし, だしの素]
+  keywords: [ほんだし]
+  mext: '17028'
+  per100g: { kcal: 223, proteinG: 24.2, fatG: 0.3, carbG: 31.1, saltG: 40.6 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 3, usual: true }
+
+chinese-stock-granules:
+  ja: 鶏がらスープの素
+  reading: とりがらすーぷのもと
+  en: Chinese stock granules
+  also: [中華だし]
+  mext: '17093'
+  per100g: { kcal: 210, proteinG: 12.6, fatG: 1.6, carbG: 36.6, saltG: 47.5 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 3, usual: true }
+
+curry-powder:
+  ja: カレー粉
+  reading: かれーこ
+  en: Curry powder
+  mext: '17061'
+  per100g: { kcal: 338, proteinG: 13, fatG: 12.2, carbG: 63.3, saltG: 0.1 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 2, usual: true }
+
+pepper:
+  ja: こしょう
+  en: Black pepper
+  also: [胡椒, ブラックペッパー]
+  mext: '17063'
+  per100g: { kcal: 362, proteinG: 11, fatG: 6, carbG: 66.6, saltG: 0.2 }
+  portions:
+    - { ja: 少々, en: A dash, grams: 0.1, usual: true }
+
+chili-powder:
+  ja: 一味唐辛子
+  reading: いちみとうがらし
+  en: Ground chili
+  also: [唐辛子, とうがらし, 一味]
+  keywords: [七味, しちみ]
+  mext: '17073'
+  per100g: { kcal: 412, proteinG: 16.2, fatG: 9.7, carbG: 66.8, saltG: 0 }
+  portions:
+    - { ja: 少々, en: A dash, grams: 0.2, usual: true }
+
+cinnamon:
+  ja: シナモン
+  en: Cinnamon
+  mext: '17067'
+  per100g: { kcal: 356, proteinG: 3.6, fatG: 3.5, carbG: 79.6, saltG: 0.1 }
+  portions:
+    - { ja: 少々, en: A dash, grams: 0.2, usual: true }
+
+karashi:
+  ja: からし
+  en: Japanese mustard
+  also: [辛子, 練りからし]
+  mext: '17058'
+  per100g: { kcal: 314, proteinG: 5.9, fatG: 14.5, carbG: 40.1, saltG: 7.4 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+
+grain-mustard:
+  ja: 粒マスタード
+  reading: つぶますたーど
+  en: Wholegrain mustard
+  mext: '17060'
+  per100g: { kcal: 229, proteinG: 7.6, fatG: 16, carbG: 12.7, saltG: 4.1 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+
+yuzu-kosho:
+  ja: ゆずこしょう
+  en: Yuzu kosho
+  also: [柚子胡椒]
+  mext: '17115'
+  per100g: { kcal: 37, proteinG: 1.3, fatG: 0.8, carbG: 9.3, saltG: 25.2 }
+  portions:
+    - { ja: 少々, en: A dash, grams: 2, usual: true }
+
+brown-sugar:
+  ja: 黒砂糖
+  reading: くろざとう
+  en: Brown sugar lump
+  also: [黒糖, こくとう]
+  mext: '03001'
+  per100g: { kcal: 352, proteinG: 1.7, fatG: 0, carbG: 90.3, saltG: 0.1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 5, usual: true }
+
+granulated-sugar:
+  ja: グラニュー糖
+  reading: ぐらにゅーとう
+  en: Granulated sugar
+  also: [スティックシュガー]
+  mext: '03005'
+  per100g: { kcal: 394, proteinG: 0, fatG: 0, carbG: 100, saltG: 0 }
+  portions:
+    - { ja: 1本, en: 1 stick, grams: 3, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 4 }
+
+gum-syrup:
+  ja: ガムシロップ
+  en: Sugar syrup
+  also: [ガムシロ, シロップ]
+  mext: '03027'
+  per100g: { kcal: 283, proteinG: 0, fatG: 0, carbG: 75, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 11, usual: true }
+
+brown-syrup:
+  ja: 黒蜜
+  reading: くろみつ
+  en: Brown sugar syrup
+  also: [黒みつ]
+  mext: '03029'
+  per100g: { kcal: 199, proteinG: 1, fatG: 0, carbG: 50.5, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+apple-jam:
+  ja: りんごジャム
+  en: Apple jam
+  mext: '07154'
+  per100g: { kcal: 203, proteinG: 0.2, fatG: 0.1, carbG: 52.7, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
+
+chocolate-spread:
+  ja: チョコレートクリーム
+  en: Chocolate spread
+  also: [チョコクリーム, チョコスプレッド]
+  mext: '15180'
+  per100g: { kcal: 481, proteinG: 4.6, fatG: 32, carbG: 47.3, saltG: 0.5 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+custard:
+  ja: カスタードクリーム
+  en: Custard cream
+  also: [カスタード]
+  mext: '15138'
+  per100g: { kcal: 174, proteinG: 5.1, fatG: 7.6, carbG: 24.8, saltG: 0.1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+unsalted-butter:
+  ja: 無塩バター
+  reading: むえんばたー
+  en: Unsalted butter
+  also: [食塩不使用バター]
+  mext: '14018'
+  per100g: { kcal: 720, proteinG: 0.5, fatG: 83, carbG: 0.2, saltG: 0 }
+  portions:
+    - { ja: 1切れ, en: 1 pat, grams: 10, usual: true }
+
+coconut-oil:
+  ja: ココナッツオイル
+  en: Coconut oil
+  also: [やし油]
+  keywords: [MCTオイル]
+  mext: '14013'
+  per100g: { kcal: 889, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
+
+flaxseed-oil:
+  ja: アマニ油
+  reading: あまにゆ
+  en: Flaxseed oil
+  also: [亜麻仁油, アマニオイル]
+  mext: '14023'
+  per100g: { kcal: 897, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+
+perilla-oil:
+  ja: えごま油
+  reading: えごまあぶら
+  en: Perilla oil
+  also: [えごまオイル]
+  mext: '14024'
+  per100g: { kcal: 897, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+
+rice-bran-oil:
+  ja: 米油
+  reading: こめあぶら
+  en: Rice bran oil
+  also: [こめ油]
+  mext: '14003'
+  per100g: { kcal: 880, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
+
+canola-oil:
+  ja: なたね油
+  reading: なたねあぶら
+  en: Canola oil
+  also: [キャノーラ油]
+  mext: '14008'
+  per100g: { kcal: 887, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }

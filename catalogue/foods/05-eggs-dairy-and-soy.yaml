@@ -4,7 +4,7 @@ egg:
   ja: 卵
   reading: たまご
   en: Egg
-  also: [玉子, 生卵, なまたまご, raw egg]
+  also: [玉子, 生卵, なまたまご, raw egg, 鶏卵, けいらん, tamago]
   staple: true
   mext: '12004'
   per100g: { kcal: 142, proteinG: 12.2, fatG: 10.2, carbG: 0.4, saltG: 0.4 }
@@ -16,7 +16,7 @@ boiled-egg:
   ja: ゆで卵
   reading: ゆでたまご
   en: Boiled egg
-  also: [ゆで玉子, 茹で卵, 半熟卵, はんじゅくたまご, hard-boiled egg]
+  also: [ゆで玉子, 茹で卵, 半熟卵, はんじゅくたまご, hard-boiled egg, 茹で玉子, soft-boiled egg]
   staple: true
   mext: '12005'
   per100g: { kcal: 134, proteinG: 12.5, fatG: 10.4, carbG: 0.3, saltG: 0.3 }
@@ -38,7 +38,8 @@ rolled-omelette:
   ja: 卵焼き
   reading: たまごやき
   en: Rolled omelette
-  also: [玉子焼き, 厚焼き卵, あつやきたまご, tamagoyaki]
+  also:
+    [玉子焼き, 厚焼き卵, あつやきたまご, tamagoyaki, 厚焼き玉子, 玉子焼, 卵焼, Japanese omelette]
   mext: '12018'
   per100g: { kcal: 146, proteinG: 10.5, fatG: 9.2, carbG: 6.5, saltG: 1.2 }
   portions:
@@ -236,7 +237,7 @@ soy-milk:
   mext: '04053'
   per100g: { kcal: 61, proteinG: 3.2, fatG: 3.6, carbG: 4.8, saltG: 0.1 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
 
 plain-soy-milk:
   ja: 無調整豆乳
@@ -245,7 +246,7 @@ plain-soy-milk:
   mext: '04052'
   per100g: { kcal: 43, proteinG: 3.6, fatG: 2.8, carbG: 2.3, saltG: 0 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
 
 soybeans:
   ja: 蒸し大豆
@@ -287,7 +288,7 @@ milk:
   mext: '13003'
   per100g: { kcal: 61, proteinG: 3.3, fatG: 3.8, carbG: 4.8, saltG: 0.1 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 low-fat-milk:
@@ -298,7 +299,7 @@ low-fat-milk:
   mext: '13005'
   per100g: { kcal: 42, proteinG: 3.8, fatG: 1, carbG: 5.5, saltG: 0.2 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 208, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
 
 skim-milk-powder:
   ja: スキムミルク
@@ -350,13 +351,13 @@ drinking-yogurt:
   mext: '13027'
   per100g: { kcal: 64, proteinG: 2.9, fatG: 0.5, carbG: 12.2, saltG: 0.1 }
   portions:
-    - { ja: コップ1杯, en: 1 glass, grams: 216, usual: true }
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 216, usual: true }
     - { ja: 小1本, en: 1 small bottle, grams: 120 }
 
 processed-cheese:
   ja: プロセスチーズ
   en: Processed cheese
-  also: [チーズ, スライスチーズ, ベビーチーズ, 6Pチーズ, cheese, sliced cheese]
+  also: [チーズ, ベビーチーズ, 6Pチーズ, cheese]
   mext: '13040'
   per100g: { kcal: 313, proteinG: 22.7, fatG: 26, carbG: 1.3, saltG: 2.8 }
   portions:
@@ -462,3 +463,212 @@ condensed-milk:
   per100g: { kcal: 314, proteinG: 7.7, fatG: 8.5, carbG: 56, saltG: 0.2 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 20, usual: true }
+
+greek-yogurt:
+  ja: ギリシャヨーグルト（無脂肪・無糖）
+  reading: ぎりしゃよーぐると
+  en: Greek yogurt (nonfat, plain)
+  also: [水切りヨーグルト, 高たんぱくヨーグルト, Greek yogurt]
+  keywords: [オイコス, パルテノ]
+  fndds: '11411420'
+  per100g: { kcal: 59, proteinG: 10.3, fatG: 0.37, carbG: 3.64, saltG: 0.09 }
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 110, usual: true }
+
+low-fat-yogurt:
+  ja: 低脂肪ヨーグルト
+  reading: ていしぼうよーぐると
+  en: Low-fat yogurt
+  mext: '13053'
+  per100g: { kcal: 40, proteinG: 3.7, fatG: 1, carbG: 5.2, saltG: 0.1 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+
+blue-cheese:
+  ja: ブルーチーズ
+  en: Blue cheese
+  also: [ゴルゴンゾーラ, gorgonzola]
+  mext: '13039'
+  per100g: { kcal: 326, proteinG: 18.8, fatG: 29, carbG: 1, saltG: 3.8 }
+  portions:
+    - { ja: 1切れ, en: 1 piece, grams: 20, usual: true }
+
+mascarpone:
+  ja: マスカルポーネ
+  en: Mascarpone
+  mext: '13055'
+  per100g: { kcal: 273, proteinG: 4.4, fatG: 28.2, carbG: 4.3, saltG: 0.1 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+
+ricotta:
+  ja: リコッタチーズ
+  en: Ricotta
+  also: [リコッタ]
+  mext: '13058'
+  per100g: { kcal: 159, proteinG: 7.1, fatG: 11.5, carbG: 6.7, saltG: 0.4 }
+  portions:
+    - { ja: 大さじ2, en: 2 tbsp, grams: 30, usual: true }
+
+century-egg:
+  ja: ピータン
+  en: Century egg
+  also: [皮蛋]
+  mext: '12020'
+  per100g: { kcal: 188, proteinG: 13.7, fatG: 16.5, carbG: 0, saltG: 2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 55, usual: true }
+
+okinawa-tofu:
+  ja: 島豆腐
+  reading: しまどうふ
+  en: Okinawan tofu
+  also: [沖縄豆腐]
+  mext: '04036'
+  per100g: { kcal: 99, proteinG: 9.1, fatG: 7.2, carbG: 0.7, saltG: 0.4 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+
+sesame-tofu:
+  ja: ごま豆腐
+  reading: ごまどうふ
+  en: Sesame tofu
+  also: [胡麻豆腐]
+  mext: '02056'
+  per100g: { kcal: 75, proteinG: 1.5, fatG: 4.3, carbG: 9.1, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+okara-powder:
+  ja: おからパウダー
+  en: Okara powder
+  also: [乾燥おから]
+  mext: '04089'
+  per100g: { kcal: 333, proteinG: 23.1, fatG: 13.6, carbG: 52.3, saltG: 0 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 5, usual: true }
+
+soy-meat:
+  ja: 大豆ミート（乾）
+  reading: だいずみーと
+  en: Soy meat (dry)
+  also: [大豆ミート, ソイミート]
+  mext: '04055'
+  per100g: { kcal: 318, proteinG: 46.3, fatG: 3, carbG: 36.7, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 25, usual: true }
+
+tempeh:
+  ja: テンペ
+  en: Tempeh
+  mext: '04063'
+  per100g: { kcal: 180, proteinG: 15.8, fatG: 9, carbG: 15.4, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
+
+roasted-soybeans:
+  ja: 炒り大豆
+  reading: いりだいず
+  en: Roasted soybeans
+  also: [煎り大豆, 福豆, ふくまめ, 節分豆]
+  mext: '04078'
+  per100g: { kcal: 429, proteinG: 37.5, fatG: 21.6, carbG: 33.3, saltG: 0 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+
+simmered-soybeans:
+  ja: 煮豆
+  reading: にまめ
+  en: Sweet simmered soybeans
+  also: [ぶどう豆]
+  mext: '04031'
+  per100g: { kcal: 265, proteinG: 14.1, fatG: 9.4, carbG: 37, saltG: 1.6 }
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 40, usual: true }
+
+sweet-kidney-beans:
+  ja: 金時豆の甘煮
+  reading: きんときまめのあまに
+  en: Sweet simmered kidney beans
+  also: [金時豆, うずら豆]
+  mext: '04009'
+  per100g: { kcal: 214, proteinG: 6.7, fatG: 1.3, carbG: 49.6, saltG: 0.3 }
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 40, usual: true }
+
+black-soybeans:
+  ja: 黒大豆（ゆで）
+  reading: くろだいず
+  en: Black soybeans (boiled)
+  mext: '04106'
+  per100g: { kcal: 155, proteinG: 14.7, fatG: 8.6, carbG: 9.8, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 40, usual: true }
+
+kidney-beans:
+  ja: いんげん豆（ゆで）
+  reading: いんげんまめ
+  en: Kidney beans (boiled)
+  also: [キドニービーンズ, kidney beans, beans]
+  mext: '04008'
+  per100g: { kcal: 127, proteinG: 9.3, fatG: 1.2, carbG: 24.5, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
+
+lentils:
+  ja: レンズ豆（ゆで）
+  reading: れんずまめ
+  en: Lentils (boiled)
+  also: [レンズ豆, lentils]
+  mext: '04094'
+  per100g: { kcal: 149, proteinG: 11.2, fatG: 0.8, carbG: 29.1, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
+
+sweet-azuki:
+  ja: ゆであずき（缶詰）
+  reading: ゆであずき
+  en: Sweet azuki beans (canned)
+  also: [あずき, 小豆, ゆで小豆]
+  mext: '04003'
+  per100g: { kcal: 202, proteinG: 4.4, fatG: 0.4, carbG: 49.2, saltG: 0.2 }
+  portions:
+    - { ja: 大さじ2, en: 2 tbsp, grams: 40, usual: true }
+
+hummus:
+  ja: フムス
+  en: Hummus
+  fndds: '41205070'
+  per100g: { kcal: 243, proteinG: 7.35, fatG: 17.1, carbG: 14.9, saltG: 1.11 }
+  portions:
+    - { ja: 大さじ2, en: 2 tbsp, grams: 30, usual: true }
+
+feta:
+  ja: フェタチーズ
+  en: Feta cheese
+  also: [feta]
+  fndds: '14104400'
+  per100g: { kcal: 273, proteinG: 19.71, fatG: 19.08, carbG: 5.58, saltG: 2.63 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 25, usual: true }
+
+sliced-cheese:
+  ja: スライスチーズ
+  en: Sliced cheese
+  also: [とろけるスライスチーズ]
+  recipe:
+    ingredientsG: { processed-cheese: 18 }
+    cookedG: 18
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 18, usual: true }
+
+shredded-cheese:
+  ja: ピザ用チーズ
+  reading: ぴざようちーず
+  en: Shredded cheese
+  also: [とろけるチーズ, シュレッドチーズ, ミックスチーズ, ナチュラルチーズ]
+  recipe:
+    ingredientsG: { gouda: 12, mozzarella: 8 }
+    cookedG: 20
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }

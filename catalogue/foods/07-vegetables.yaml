@@ -1,9 +1,8 @@
-# Vegetables, potatoes, mushrooms, seaweed and pickles. Raw unless the name says otherwise.
+# Vegetables and herbs. Raw unless the name says otherwise.
 
 cabbage:
   ja: キャベツ
   en: Cabbage
-  also: [千切りキャベツ, せんぎりきゃべつ, キャベツの千切り]
   mext: '06061'
   per100g: { kcal: 23, proteinG: 1.2, fatG: 0.1, carbG: 5.2, saltG: 0 }
   portions:
@@ -30,7 +29,6 @@ leaf-lettuce:
 tomato:
   ja: トマト
   en: Tomato
-  also: [冷やしトマト]
   mext: '06182'
   per100g: { kcal: 20, proteinG: 0.7, fatG: 0.1, carbG: 4.7, saltG: 0 }
   portions:
@@ -208,6 +206,7 @@ garlic-chives:
 bean-sprouts:
   ja: もやし
   en: Bean sprouts
+  also: [moyashi]
   mext: '06291'
   per100g: { kcal: 15, proteinG: 1.8, fatG: 0.1, carbG: 2.4, saltG: 0 }
   portions:
@@ -252,7 +251,7 @@ eggplant:
 pumpkin:
   ja: かぼちゃ
   en: Kabocha squash
-  also: [南瓜, pumpkin]
+  also: [南瓜, pumpkin, kabocha]
   mext: '06048'
   per100g: { kcal: 78, proteinG: 1.9, fatG: 0.3, carbG: 20.6, saltG: 0 }
   portions:
@@ -270,7 +269,7 @@ zucchini:
 bitter-melon:
   ja: ゴーヤ
   en: Bitter melon
-  also: [ゴーヤー, にがうり]
+  also: [ゴーヤー, にがうり, goya]
   mext: '06205'
   per100g: { kcal: 15, proteinG: 1, fatG: 0.1, carbG: 3.9, saltG: 0 }
   portions:
@@ -360,7 +359,7 @@ celery:
 burdock:
   ja: ごぼう
   en: Burdock root
-  also: [牛蒡]
+  also: [牛蒡, gobo]
   mext: '06084'
   per100g: { kcal: 58, proteinG: 1.8, fatG: 0.1, carbG: 15.4, saltG: 0 }
   portions:
@@ -369,7 +368,7 @@ burdock:
 lotus-root:
   ja: れんこん
   en: Lotus root
-  also: [蓮根]
+  also: [蓮根, renkon]
   mext: '06317'
   per100g: { kcal: 66, proteinG: 1.9, fatG: 0.1, carbG: 15.5, saltG: 0.1 }
   portions:
@@ -422,297 +421,324 @@ shiso:
   portions:
     - { ja: 5枚, en: 5 leaves, grams: 4, usual: true }
 
-potato:
-  ja: じゃがいも
-  en: Potato
-  also: [じゃが芋, 馬鈴薯]
-  mext: '02017'
-  per100g: { kcal: 59, proteinG: 1.8, fatG: 0.1, carbG: 17.3, saltG: 0 }
+canned-tomato:
+  ja: トマト缶（ホール）
+  reading: とまとかん
+  en: Canned tomatoes
+  also: [トマト缶, ホールトマト, カットトマト]
+  mext: '06184'
+  per100g: { kcal: 21, proteinG: 0.9, fatG: 0.2, carbG: 4.4, saltG: 0 }
   portions:
-    - { ja: 1個, en: 1 potato, grams: 135, usual: true }
+    - { ja: 1/2缶, en: 1/2 can, grams: 200, usual: true }
+    - { ja: 1缶, en: 1 can, grams: 400 }
 
-sweet-potato:
-  ja: さつまいも（蒸し）
-  reading: さつまいも むし
-  en: Sweet potato (steamed)
-  also: [さつまいも, さつま芋, ふかし芋, ふかしいも, sweet potato]
-  mext: '02046'
-  per100g: { kcal: 129, proteinG: 0.9, fatG: 0.2, carbG: 33.7, saltG: 0.1 }
+snow-peas:
+  ja: さやえんどう
+  en: Snow peas
+  also: [絹さや, きぬさや]
+  mext: '06020'
+  per100g: { kcal: 38, proteinG: 3.1, fatG: 0.2, carbG: 7.5, saltG: 0 }
   portions:
-    - { ja: 1/2本, en: Half, grams: 100, usual: true }
-    - { ja: 1本, en: 1 potato, grams: 200 }
+    - { ja: 10枚, en: 10 pods, grams: 20, usual: true }
 
-baked-sweet-potato:
-  ja: 焼き芋
-  reading: やきいも
-  en: Baked sweet potato
-  also: [石焼き芋, yakiimo]
-  mext: '02008'
-  per100g: { kcal: 151, proteinG: 1.4, fatG: 0.2, carbG: 39, saltG: 0 }
+broad-beans:
+  ja: そら豆（ゆで）
+  reading: そらまめ
+  en: Broad beans (boiled)
+  also: [そら豆, 空豆, fava beans]
+  mext: '06125'
+  per100g: { kcal: 103, proteinG: 10.5, fatG: 0.2, carbG: 16.9, saltG: 0 }
   portions:
-    - { ja: 1本, en: 1 potato, grams: 180, usual: true }
-    - { ja: 1/2本, en: Half, grams: 90 }
+    - { ja: 10粒, en: 10 pieces, grams: 40, usual: true }
 
-dried-sweet-potato:
-  ja: 干し芋
-  reading: ほしいも
-  en: Dried sweet potato
-  mext: '02009'
-  per100g: { kcal: 277, proteinG: 3.1, fatG: 0.6, carbG: 71.9, saltG: 0 }
+radish-sprouts:
+  ja: かいわれ大根
+  reading: かいわれだいこん
+  en: Radish sprouts
+  also: [かいわれ, 貝割れ]
+  mext: '06128'
+  per100g: { kcal: 21, proteinG: 2.1, fatG: 0.5, carbG: 3.3, saltG: 0 }
   portions:
-    - { ja: 1枚, en: 1 slice, grams: 25, usual: true }
-    - { ja: 1袋, en: 1 bag, grams: 100 }
+    - { ja: 1/2パック, en: 1/2 pack, grams: 20, usual: true }
 
-taro:
-  ja: 里芋
-  reading: さといも
-  en: Taro
-  mext: '02010'
-  per100g: { kcal: 53, proteinG: 1.5, fatG: 0.1, carbG: 13.1, saltG: 0 }
+broccoli-sprouts:
+  ja: ブロッコリースプラウト
+  en: Broccoli sprouts
+  also: [スプラウト]
+  mext: '06354'
+  per100g: { kcal: 18, proteinG: 1.9, fatG: 0.6, carbG: 2.6, saltG: 0 }
   portions:
-    - { ja: 2個, en: 2 pieces, grams: 80, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 20, usual: true }
 
-yam:
-  ja: 長芋
-  reading: ながいも
-  en: Japanese yam
-  also: [山芋, やまいも, とろろ]
-  mext: '02023'
-  per100g: { kcal: 64, proteinG: 2.2, fatG: 0.3, carbG: 13.9, saltG: 0 }
+soybean-sprouts:
+  ja: 豆もやし
+  reading: まめもやし
+  en: Soybean sprouts
+  also: [大豆もやし]
+  mext: '06287'
+  per100g: { kcal: 29, proteinG: 3.6, fatG: 1.4, carbG: 2.5, saltG: 0 }
   portions:
-    - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
+    - { ja: 1/2袋, en: 1/2 bag, grams: 100, usual: true }
 
-konjac:
-  ja: こんにゃく
-  en: Konjac
-  also: [蒟蒻]
-  mext: '02003'
-  per100g: { kcal: 5, proteinG: 0.1, fatG: 0, carbG: 2.3, saltG: 0 }
+red-onion:
+  ja: 紫玉ねぎ
+  reading: むらさきたまねぎ
+  en: Red onion
+  also: [赤玉ねぎ, レッドオニオン]
+  mext: '06156'
+  per100g: { kcal: 34, proteinG: 0.9, fatG: 0.1, carbG: 9, saltG: 0 }
   portions:
-    - { ja: 1/2枚, en: Half a block, grams: 125, usual: true }
+    - { ja: 1/4個, en: A quarter, grams: 45, usual: true }
 
-shirataki:
-  ja: しらたき
-  en: Shirataki noodles
-  also: [糸こんにゃく, 白滝]
-  mext: '02005'
-  per100g: { kcal: 7, proteinG: 0.2, fatG: 0, carbG: 3, saltG: 0 }
+red-cabbage:
+  ja: 紫キャベツ
+  reading: むらさききゃべつ
+  en: Red cabbage
+  mext: '06064'
+  per100g: { kcal: 30, proteinG: 2, fatG: 0.1, carbG: 6.7, saltG: 0 }
   portions:
-    - { ja: 1/2袋, en: Half a bag, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 leaf, grams: 40, usual: true }
 
-shiitake:
-  ja: しいたけ
-  en: Shiitake mushrooms
-  also: [椎茸]
-  keywords: [きのこ]
-  mext: '08039'
-  per100g: { kcal: 25, proteinG: 3.1, fatG: 0.3, carbG: 6.4, saltG: 0 }
+romaine:
+  ja: ロメインレタス
+  en: Romaine lettuce
+  mext: '06316'
+  per100g: { kcal: 16, proteinG: 1.2, fatG: 0.2, carbG: 3.4, saltG: 0 }
   portions:
-    - { ja: 2個, en: 2 pieces, grams: 30, usual: true }
+    - { ja: 2枚, en: 2 leaves, grams: 50, usual: true }
 
-shimeji:
-  ja: しめじ
-  en: Shimeji mushrooms
-  also: [ぶなしめじ, きのこ]
-  mext: '08016'
-  per100g: { kcal: 26, proteinG: 2.7, fatG: 0.5, carbG: 4.8, saltG: 0 }
+butter-lettuce:
+  ja: サラダ菜
+  reading: さらだな
+  en: Butter lettuce
+  mext: '06313'
+  per100g: { kcal: 10, proteinG: 1, fatG: 0.2, carbG: 2.7, saltG: 0 }
   portions:
-    - { ja: 1/2パック, en: Half a pack, grams: 45, usual: true }
+    - { ja: 3枚, en: 3 leaves, grams: 20, usual: true }
 
-enoki:
-  ja: えのき
-  en: Enoki mushrooms
-  also: [えのきたけ, えのき茸]
-  keywords: [きのこ]
-  mext: '08001'
-  per100g: { kcal: 34, proteinG: 2.7, fatG: 0.2, carbG: 7.6, saltG: 0 }
+sanchu:
+  ja: サンチュ
+  en: Korean lettuce
+  mext: '06362'
+  per100g: { kcal: 14, proteinG: 1.2, fatG: 0.4, carbG: 2.5, saltG: 0 }
   portions:
-    - { ja: 1/2袋, en: Half a bag, grams: 45, usual: true }
+    - { ja: 5枚, en: 5 leaves, grams: 30, usual: true }
 
-maitake:
-  ja: まいたけ
-  en: Maitake mushrooms
-  also: [舞茸]
-  keywords: [きのこ]
-  mext: '08028'
-  per100g: { kcal: 22, proteinG: 2, fatG: 0.5, carbG: 4.4, saltG: 0 }
+baby-corn:
+  ja: ヤングコーン
+  en: Baby corn
+  also: [ベビーコーン]
+  mext: '06181'
+  per100g: { kcal: 29, proteinG: 2.3, fatG: 0.2, carbG: 6, saltG: 0 }
   portions:
-    - { ja: 1/2パック, en: Half a pack, grams: 45, usual: true }
+    - { ja: 3本, en: 3 pieces, grams: 30, usual: true }
 
-eringi:
-  ja: エリンギ
-  en: King oyster mushroom
-  keywords: [きのこ]
-  mext: '08025'
-  per100g: { kcal: 31, proteinG: 2.8, fatG: 0.4, carbG: 6, saltG: 0 }
+shishito:
+  ja: ししとう
+  en: Shishito peppers
+  also: [獅子唐]
+  mext: '06093'
+  per100g: { kcal: 24, proteinG: 1.9, fatG: 0.3, carbG: 5.7, saltG: 0 }
   portions:
-    - { ja: 1本, en: 1 piece, grams: 40, usual: true }
+    - { ja: 5本, en: 5 pieces, grams: 20, usual: true }
 
-mushroom:
-  ja: マッシュルーム
-  en: Button mushrooms
-  also: [mushrooms]
-  keywords: [きのこ]
-  mext: '08031'
-  per100g: { kcal: 15, proteinG: 2.9, fatG: 0.3, carbG: 2.1, saltG: 0 }
+myoga:
+  ja: みょうが
+  en: Myoga ginger
+  also: [茗荷]
+  mext: '06280'
+  per100g: { kcal: 11, proteinG: 0.9, fatG: 0.1, carbG: 2.6, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 15, usual: true }
+
+mitsuba:
+  ja: 三つ葉
+  reading: みつば
+  en: Mitsuba
+  mext: '06278'
+  per100g: { kcal: 12, proteinG: 0.9, fatG: 0.1, carbG: 2.9, saltG: 0 }
+  portions:
+    - { ja: 5本, en: 5 sprigs, grams: 5, usual: true }
+
+seri:
+  ja: せり
+  en: Japanese parsley (seri)
+  also: [芹]
+  mext: '06117'
+  per100g: { kcal: 17, proteinG: 2, fatG: 0.1, carbG: 3.3, saltG: 0 }
+  portions:
+    - { ja: 1/2束, en: 1/2 bunch, grams: 35, usual: true }
+
+parsley:
+  ja: パセリ
+  en: Parsley
+  mext: '06239'
+  per100g: { kcal: 34, proteinG: 4, fatG: 0.7, carbG: 7.8, saltG: 0 }
+  portions:
+    - { ja: 1本, en: 1 sprig, grams: 5, usual: true }
+
+basil:
+  ja: バジル
+  en: Basil
+  mext: '06238'
+  per100g: { kcal: 21, proteinG: 2, fatG: 0.6, carbG: 4, saltG: 0 }
+  portions:
+    - { ja: 5枚, en: 5 leaves, grams: 3, usual: true }
+
+coriander:
+  ja: パクチー
+  en: Cilantro
+  also: [香菜, コリアンダー, coriander]
+  mext: '06385'
+  per100g: { kcal: 18, proteinG: 1.4, fatG: 0.4, carbG: 4.6, saltG: 0 }
+  portions:
+    - { ja: 1株, en: 1 bunch, grams: 10, usual: true }
+
+rocket:
+  ja: ルッコラ
+  en: Arugula
+  also: [rocket]
+  mext: '06319'
+  per100g: { kcal: 17, proteinG: 1.9, fatG: 0.4, carbG: 3.1, saltG: 0 }
+  portions:
+    - { ja: 1株, en: 1 bunch, grams: 15, usual: true }
+
+watercress:
+  ja: クレソン
+  en: Watercress
+  mext: '06077'
+  per100g: { kcal: 13, proteinG: 2.1, fatG: 0.1, carbG: 2.5, saltG: 0.1 }
+  portions:
+    - { ja: 3本, en: 3 sprigs, grams: 15, usual: true }
+
+kale:
+  ja: ケール
+  en: Kale
+  mext: '06080'
+  per100g: { kcal: 26, proteinG: 2.1, fatG: 0.4, carbG: 5.6, saltG: 0 }
+  portions:
+    - { ja: 1枚, en: 1 leaf, grams: 50, usual: true }
+
+mulukhiyah:
+  ja: モロヘイヤ
+  en: Mulukhiyah
+  mext: '06293'
+  per100g: { kcal: 36, proteinG: 4.8, fatG: 0.5, carbG: 6.3, saltG: 0 }
+  portions:
+    - { ja: 1/2袋, en: 1/2 bag, grams: 50, usual: true }
+
+water-spinach:
+  ja: 空心菜
+  reading: くうしんさい
+  en: Water spinach
+  also: [空芯菜]
+  mext: '06298'
+  per100g: { kcal: 17, proteinG: 2.2, fatG: 0.1, carbG: 3.1, saltG: 0.1 }
+  portions:
+    - { ja: 1/2束, en: 1/2 bunch, grams: 75, usual: true }
+
+nanohana:
+  ja: 菜の花（ゆで）
+  reading: なのはな
+  en: Rapeseed blossoms (boiled)
+  also: [菜の花, なばな]
+  mext: '06202'
+  per100g: { kcal: 28, proteinG: 4.7, fatG: 0.1, carbG: 4.3, saltG: 0 }
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 60, usual: true }
+
+garlic-shoots:
+  ja: にんにくの芽
+  reading: にんにくのめ
+  en: Garlic shoots
+  mext: '06224'
+  per100g: { kcal: 44, proteinG: 1.9, fatG: 0.3, carbG: 10.6, saltG: 0 }
+  portions:
+    - { ja: 1/2束, en: 1/2 bunch, grams: 50, usual: true }
+
+brussels-sprouts:
+  ja: 芽キャベツ（ゆで）
+  reading: めきゃべつ
+  en: Brussels sprouts (boiled)
+  also: [芽キャベツ, Brussels sprouts]
+  mext: '06284'
+  per100g: { kcal: 51, proteinG: 5.3, fatG: 0.1, carbG: 9.8, saltG: 0 }
+  portions:
+    - { ja: 4個, en: 4 pieces, grams: 50, usual: true }
+
+winter-melon:
+  ja: 冬瓜
+  reading: とうがん
+  en: Winter melon
+  mext: '06173'
+  per100g: { kcal: 15, proteinG: 0.5, fatG: 0.1, carbG: 3.8, saltG: 0 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+
+radish:
+  ja: ラディッシュ
+  en: Radish
+  also: [二十日大根]
+  mext: '06240'
+  per100g: { kcal: 13, proteinG: 0.8, fatG: 0.1, carbG: 3.1, saltG: 0 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 30, usual: true }
 
-nameko:
-  ja: なめこ
-  en: Nameko mushrooms
-  keywords: [きのこ]
-  mext: '08020'
-  per100g: { kcal: 21, proteinG: 1.8, fatG: 0.2, carbG: 5.4, saltG: 0 }
+beet:
+  ja: ビーツ（ゆで）
+  en: Beets (boiled)
+  also: [ビーツ, beets, beetroot]
+  mext: '06244'
+  per100g: { kcal: 42, proteinG: 1.5, fatG: 0.1, carbG: 10.2, saltG: 0.1 }
   portions:
-    - { ja: 1/2袋, en: Half a bag, grams: 50, usual: true }
+    - { ja: 1/2個, en: Half, grams: 70, usual: true }
 
-nori:
-  ja: 焼きのり
-  reading: やきのり
-  en: Nori seaweed
-  also: [のり, 海苔, 焼き海苔, nori, seaweed]
-  mext: '09004'
-  per100g: { kcal: 297, proteinG: 41.4, fatG: 3.7, carbG: 44.3, saltG: 1.3 }
+butterbur:
+  ja: ふき（ゆで）
+  en: Butterbur (boiled)
+  also: [ふき, 蕗]
+  mext: '06257'
+  per100g: { kcal: 7, proteinG: 0.3, fatG: 0, carbG: 1.9, saltG: 0.1 }
   portions:
-    - { ja: 全形1枚, en: 1 sheet, grams: 3, usual: true }
+    - { ja: 1本, en: 1 stalk, grams: 40, usual: true }
 
-seasoned-nori:
-  ja: 味付けのり
-  reading: あじつけのり
-  en: Seasoned nori
-  also: [味のり, 味付け海苔]
-  mext: '09005'
-  per100g: { kcal: 303, proteinG: 40, fatG: 3.5, carbG: 41.8, saltG: 4.3 }
+bracken:
+  ja: わらび（ゆで）
+  en: Bracken (boiled)
+  also: [わらび, 蕨, 山菜, さんさい]
+  mext: '06325'
+  per100g: { kcal: 13, proteinG: 1.5, fatG: 0.1, carbG: 3, saltG: 0 }
   portions:
-    - { ja: 小袋1袋, en: 1 small bag, grams: 2, usual: true }
+    - { ja: 5本, en: 5 stalks, grams: 50, usual: true }
 
-wakame:
-  ja: わかめ（もどし）
-  en: Wakame seaweed
-  also: [わかめ, 若布, wakame]
-  mext: '09058'
-  per100g: { kcal: 17, proteinG: 1.3, fatG: 0.8, carbG: 3.8, saltG: 0.8 }
+shredded-cabbage:
+  ja: 千切りキャベツ
+  reading: せんぎりきゃべつ
+  en: Shredded cabbage
+  also: [キャベツの千切り, きゃべつのせんぎり]
+  recipe:
+    ingredientsG: { cabbage: 50 }
+    cookedG: 50
   portions:
-    - { ja: 小鉢1杯, en: 1 small bowl, grams: 30, usual: true }
+    - { ja: 付け合わせ, en: Side serving, grams: 50, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 130 }
 
-mekabu:
-  ja: めかぶ
-  en: Mekabu seaweed
-  mext: '09047'
-  per100g: { kcal: 14, proteinG: 0.9, fatG: 0.6, carbG: 3.4, saltG: 0.4 }
+baby-leaf:
+  ja: ベビーリーフ
+  en: Baby greens
+  also: [サラダミックス, mixed greens]
+  recipe:
+    ingredientsG: { leaf-lettuce: 10, mizuna: 10, rocket: 10 }
+    cookedG: 30
   portions:
-    - { ja: 1パック, en: 1 pack, grams: 40, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 30, usual: true }
 
-mozuku:
-  ja: もずく
-  en: Mozuku seaweed
-  mext: '09038'
-  per100g: { kcal: 4, proteinG: 0.2, fatG: 0.1, carbG: 1.4, saltG: 0.2 }
+frozen-vegetables:
+  ja: ミックスベジタブル
+  en: Peas, corn and carrots
+  also: [mixed vegetables]
+  recipe:
+    ingredientsG: { canned-corn: 20, carrot: 18, green-peas: 12 }
+    cookedG: 50
   portions:
-    - { ja: 小鉢1杯, en: 1 small bowl, grams: 50, usual: true }
-
-salted-kelp:
-  ja: 塩昆布
-  reading: しおこんぶ
-  en: Salted kelp
-  mext: '09022'
-  per100g: { kcal: 193, proteinG: 16.9, fatG: 0.4, carbG: 37, saltG: 18 }
-  portions:
-    - { ja: ひとつまみ, en: 1 pinch, grams: 3, usual: true }
-
-kelp-tsukudani:
-  ja: 昆布の佃煮
-  reading: こんぶのつくだに
-  en: Kelp simmered in soy sauce
-  also: [kombu tsukudani]
-  mext: '09023'
-  per100g: { kcal: 150, proteinG: 6, fatG: 1, carbG: 33.3, saltG: 7.4 }
-  portions:
-    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
-
-tokoroten:
-  ja: ところてん
-  en: Tokoroten jelly noodles
-  mext: '09026'
-  per100g: { kcal: 2, proteinG: 0.2, fatG: 0, carbG: 0.6, saltG: 0 }
-  portions:
-    - { ja: 1パック, en: 1 pack, grams: 130, usual: true }
-
-kimchi:
-  ja: キムチ
-  en: Kimchi
-  also: [白菜キムチ]
-  mext: '06236'
-  per100g: { kcal: 27, proteinG: 2.3, fatG: 0.1, carbG: 5.4, saltG: 2.9 }
-  portions:
-    - { ja: 小皿1杯, en: 1 small dish, grams: 40, usual: true }
-
-takuan:
-  ja: たくあん
-  en: Pickled daikon
-  also: [沢庵, たくわん, takuan]
-  keywords: [漬物, つけもの]
-  mext: '06138'
-  per100g: { kcal: 43, proteinG: 0.6, fatG: 0.3, carbG: 10.8, saltG: 3.3 }
-  portions:
-    - { ja: 3切れ, en: 3 slices, grams: 20, usual: true }
-
-pickled-cabbage:
-  ja: 白菜の漬物
-  reading: はくさいのつけもの
-  en: Pickled napa cabbage
-  also: [漬物, 漬け物, つけもの, 浅漬け, あさづけ, お新香, おしんこ, pickles]
-  mext: '06235'
-  per100g: { kcal: 17, proteinG: 1.5, fatG: 0.1, carbG: 3.3, saltG: 2.1 }
-  portions:
-    - { ja: 小皿1杯, en: 1 small dish, grams: 40, usual: true }
-
-pickled-cucumber:
-  ja: きゅうりのぬか漬け
-  reading: きゅうりのぬかづけ
-  en: Bran-pickled cucumber
-  also: [ぬか漬け, ぬかづけ]
-  keywords: [漬物, つけもの]
-  mext: '06068'
-  per100g: { kcal: 28, proteinG: 1.5, fatG: 0.1, carbG: 6.2, saltG: 5.3 }
-  portions:
-    - { ja: 5切れ, en: 5 slices, grams: 30, usual: true }
-
-fukujinzuke:
-  ja: 福神漬け
-  reading: ふくじんづけ
-  en: Fukujinzuke relish
-  mext: '06143'
-  per100g: { kcal: 137, proteinG: 2.7, fatG: 0.1, carbG: 33.3, saltG: 5.1 }
-  portions:
-    - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
-
-rakkyo:
-  ja: らっきょう漬け
-  reading: らっきょうづけ
-  en: Pickled rakkyo
-  also: [らっきょう]
-  mext: '06306'
-  per100g: { kcal: 117, proteinG: 0.4, fatG: 0.3, carbG: 29.4, saltG: 1.9 }
-  portions:
-    - { ja: 5粒, en: 5 pieces, grams: 25, usual: true }
-
-red-ginger:
-  ja: 紅しょうが
-  reading: べにしょうが
-  en: Red pickled ginger
-  also: [紅生姜]
-  mext: '06104'
-  per100g: { kcal: 15, proteinG: 0.3, fatG: 0.2, carbG: 3.9, saltG: 5.6 }
-  portions:
-    - { ja: 付け合わせ, en: Side portion, grams: 10, usual: true }
-
-menma:
-  ja: メンマ
-  en: Menma bamboo shoots
-  also: [しなちく]
-  mext: '06152'
-  per100g: { kcal: 15, proteinG: 1, fatG: 0.5, carbG: 3.6, saltG: 0.9 }
-  portions:
-    - { ja: 付け合わせ, en: Side portion, grams: 20, usual: true }
+    - { ja: 1食分, en: 1 serving, grams: 50, usual: true }

@@ -1,0 +1,381 @@
+# Drinks that are made by the cup.
+
+cafe-latte:
+  ja: カフェラテ
+  en: Caffè latte
+  also: [ラテ, カフェラッテ, latte, cafe latte]
+  keywords: [コーヒー, coffee]
+  recipe:
+    ingredientsG: { milk: 190, coffee: 50 }
+    cookedG: 240
+  portions:
+    - { ja: カップ1杯（240ml）, en: 1 cup (240 ml), grams: 240, usual: true }
+    - { ja: Lサイズ（360ml）, en: Large (360 ml), grams: 360 }
+
+cafe-au-lait:
+  ja: カフェオレ
+  en: Café au lait
+  also: [ミルクコーヒー]
+  keywords: [coffee]
+  recipe:
+    ingredientsG: { milk: 100, coffee: 100 }
+    cookedG: 200
+  portions:
+    - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
+    - { ja: マグカップ1杯（240ml）, en: 1 mug (240 ml), grams: 250 }
+
+soy-latte:
+  ja: ソイラテ
+  en: Soy latte
+  also: [豆乳ラテ, とうにゅうらて]
+  recipe:
+    ingredientsG: { soy-milk: 190, coffee: 50 }
+    cookedG: 240
+  portions:
+    - { ja: カップ1杯（240ml）, en: 1 cup (240 ml), grams: 240, usual: true }
+
+matcha-latte:
+  ja: 抹茶ラテ
+  reading: まっちゃらて
+  en: Matcha latte
+  also: [抹茶オレ]
+  recipe:
+    ingredientsG: { milk: 200, matcha: 3, sugar: 12 }
+    waterG: 25
+    cookedG: 240
+  portions:
+    - { ja: カップ1杯（240ml）, en: 1 cup (240 ml), grams: 240, usual: true }
+
+milk-tea:
+  ja: ミルクティー
+  en: Milk tea
+  keywords: [紅茶]
+  recipe:
+    ingredientsG: { black-tea: 140, milk: 54, sugar: 6 }
+    cookedG: 200
+  portions:
+    - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
+
+hot-cocoa:
+  ja: ココア
+  en: Hot cocoa
+  also: [ホットココア, cocoa, hot chocolate]
+  recipe:
+    ingredientsG: { milk: 160, cocoa-mix: 20 }
+    cookedG: 180
+  portions:
+    - { ja: カップ1杯（180ml）, en: 1 cup (180 ml), grams: 180, usual: true }
+
+iced-coffee:
+  ja: アイスコーヒー
+  en: Iced coffee
+  also: [コールドブリュー, 水出しコーヒー, cold brew]
+  recipe:
+    ingredientsG: { coffee: 200 }
+    cookedG: 200
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+
+sweet-coffee:
+  ja: コーヒー（砂糖・ミルク入り）
+  reading: こーひーさとうみるくいり
+  en: Coffee with sugar and creamer
+  also: [微糖コーヒー, びとうこーひー, 加糖コーヒー]
+  recipe:
+    ingredientsG: { coffee: 150, sugar: 3, coffee-creamer: 5 }
+    cookedG: 155
+  portions:
+    - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 155, usual: true }
+
+cappuccino:
+  ja: カプチーノ
+  en: Cappuccino
+  recipe:
+    ingredientsG: { coffee: 40, milk: 130 }
+    cookedG: 170
+  portions:
+    - { ja: カップ1杯, en: 1 cup, grams: 170, usual: true }
+
+iced-latte:
+  ja: アイスカフェラテ
+  en: Iced latte
+  also: [アイスラテ, アイスカフェオレ]
+  recipe:
+    ingredientsG: { coffee: 50, milk: 155 }
+    cookedG: 205
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+
+cafe-mocha:
+  ja: カフェモカ
+  en: Caffè mocha
+  also: [モカ, mocha]
+  recipe:
+    ingredientsG: { coffee: 40, milk: 175, cocoa-powder: 4, sugar: 12, whipped-cream: 12 }
+    cookedG: 240
+  portions:
+    - { ja: カップ1杯（240ml）, en: 1 cup (240 ml), grams: 240, usual: true }
+
+caramel-latte:
+  ja: キャラメルラテ
+  en: Caramel latte
+  recipe:
+    ingredientsG: { coffee: 40, milk: 185, sugar: 12, caramel: 8 }
+    cookedG: 245
+  portions:
+    - { ja: カップ1杯（240ml）, en: 1 cup (240 ml), grams: 245, usual: true }
+
+vienna-coffee:
+  ja: ウインナーコーヒー
+  en: Vienna coffee
+  recipe:
+    ingredientsG: { coffee: 130, whipped-cream: 22 }
+    cookedG: 150
+  portions:
+    - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 150, usual: true }
+
+hojicha-latte:
+  ja: ほうじ茶ラテ
+  reading: ほうじちゃらて
+  en: Hojicha latte
+  recipe:
+    ingredientsG: { hojicha: 60, milk: 170, sugar: 10 }
+    cookedG: 240
+  portions:
+    - { ja: カップ1杯（240ml）, en: 1 cup (240 ml), grams: 240, usual: true }
+
+iced-tea:
+  ja: アイスティー
+  en: Iced tea
+  recipe:
+    ingredientsG: { black-tea: 200 }
+    cookedG: 200
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+
+lemon-tea:
+  ja: レモンティー
+  en: Lemon tea
+  recipe:
+    ingredientsG: { black-tea: 190, lemon-juice: 5, sugar: 6 }
+    cookedG: 200
+  portions:
+    - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
+
+royal-milk-tea:
+  ja: ロイヤルミルクティー
+  en: Royal milk tea
+  also: [ティーラテ, 紅茶ラテ]
+  recipe:
+    ingredientsG: { black-tea: 60, milk: 140, sugar: 7 }
+    cookedG: 205
+  portions:
+    - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 205, usual: true }
+
+chai:
+  ja: チャイ
+  en: Chai
+  also: [チャイラテ, マサラチャイ, chai latte]
+  recipe:
+    ingredientsG: { black-tea: 70, milk: 120, sugar: 10, ginger: 2 }
+    cookedG: 200
+  portions:
+    - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
+
+bubble-tea:
+  ja: タピオカミルクティー
+  en: Bubble tea
+  also: [タピオカ, タピオカドリンク, boba, tapioca milk tea]
+  recipe:
+    ingredientsG: { black-tea: 170, milk: 150, tapioca: 80, sugar: 18, brown-syrup: 20 }
+    cookedG: 435
+  portions:
+    - { ja: 1杯（430ml）, en: 1 cup (430 ml), grams: 435, usual: true }
+
+herbal-tea:
+  ja: ハーブティー
+  en: Herbal tea
+  keywords: [ルイボスティー, カモミールティー, rooibos]
+  fndds: '92306000'
+  per100g: { kcal: 1, proteinG: 0, fatG: 0, carbG: 0.2, saltG: 0 }
+  portions:
+    - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
+
+cultured-drink:
+  ja: 乳酸菌飲料（水割り）
+  reading: にゅうさんきんいんりょうみずわり
+  en: Cultured milk soft drink
+  keywords: [カルピス, カルピスウォーター, calpis]
+  recipe:
+    ingredientsG: { cultured-syrup: 45 }
+    waterG: 165
+    cookedG: 210
+  portions:
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+
+banana-juice:
+  ja: バナナジュース
+  en: Banana smoothie
+  also: [バナナスムージー, バナナミルク, バナナオレ]
+  recipe:
+    ingredientsG: { banana: 90, milk: 160, honey: 5 }
+    cookedG: 255
+  portions:
+    - { ja: グラス1杯（250ml）, en: 1 glass (250 ml), grams: 255, usual: true }
+
+strawberry-milk:
+  ja: いちごミルク
+  en: Strawberry milk
+  also: [いちごオレ, いちご牛乳]
+  recipe:
+    ingredientsG: { strawberry: 40, milk: 155, sugar: 12 }
+    cookedG: 205
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+
+green-smoothie:
+  ja: グリーンスムージー
+  en: Green smoothie
+  also: [野菜スムージー]
+  recipe:
+    ingredientsG: { komatsuna: 40, banana: 50, apple: 60 }
+    waterG: 55
+    cookedG: 205
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+
+fruit-smoothie:
+  ja: フルーツスムージー
+  en: Fruit smoothie
+  also: [スムージー, smoothie]
+  recipe:
+    ingredientsG: { banana: 50, strawberry: 50, blueberry: 25, yogurt: 75, honey: 7 }
+    cookedG: 205
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+
+mixed-juice:
+  ja: ミックスジュース
+  en: Mixed fruit juice with milk
+  also: [フルーツジュース]
+  recipe:
+    ingredientsG: { banana: 40, canned-mandarin: 40, canned-peach: 30, milk: 95, sugar: 3 }
+    cookedG: 205
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+
+lemonade:
+  ja: レモネード
+  en: Lemonade
+  also: [はちみつレモン, レモンスカッシュ]
+  recipe:
+    ingredientsG: { lemon-juice: 25, honey: 25 }
+    waterG: 160
+    cookedG: 210
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+
+lassi:
+  ja: ラッシー
+  en: Lassi
+  recipe:
+    ingredientsG: { yogurt: 100, milk: 90, sugar: 15, lemon-juice: 3 }
+    cookedG: 205
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+
+milkshake:
+  ja: バニラシェイク
+  en: Milkshake
+  also: [シェイク, シェーク, ミルクセーキ, shake]
+  recipe:
+    ingredientsG: { ice-cream: 100, milk: 110, sugar: 5 }
+    cookedG: 215
+  portions:
+    - { ja: グラス1杯（250ml）, en: 1 glass (250 ml), grams: 215, usual: true }
+
+cream-soda:
+  ja: クリームソーダ
+  en: Melon soda float
+  also: [メロンフロート, cream soda]
+  recipe:
+    ingredientsG: { melon-soda: 210, ice-cream: 50 }
+    cookedG: 260
+  portions:
+    - { ja: グラス1杯, en: 1 glass, grams: 260, usual: true }
+
+coffee-float:
+  ja: コーヒーフロート
+  en: Coffee float
+  recipe:
+    ingredientsG: { coffee: 180, ice-cream: 50, sugar: 8 }
+    cookedG: 235
+  portions:
+    - { ja: グラス1杯, en: 1 glass, grams: 235, usual: true }
+
+ginger-tea:
+  ja: しょうが湯
+  reading: しょうがゆ
+  en: Hot ginger drink
+  also: [生姜湯, ginger tea]
+  recipe:
+    ingredientsG: { ginger: 6, sugar: 14, potato-starch: 2 }
+    waterG: 135
+    cookedG: 155
+  portions:
+    - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 155, usual: true }
+
+vinegar-drink:
+  ja: 黒酢ドリンク
+  reading: くろずどりんく
+  en: Black vinegar drink
+  also: [お酢ドリンク, 飲むお酢]
+  recipe:
+    ingredientsG: { black-vinegar: 15, honey: 10 }
+    waterG: 180
+    cookedG: 205
+  portions:
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+
+protein-with-milk:
+  ja: プロテイン（牛乳割り）
+  reading: ぷろていんぎゅうにゅうわり
+  en: Protein powder with milk
+  recipe:
+    ingredientsG: { protein-powder: 30, milk: 206 }
+    cookedG: 235
+  portions:
+    - { ja: 1杯（牛乳200ml）, en: 1 shaker (200 ml of milk), grams: 235, usual: true }
+
+espresso:
+  ja: エスプレッソ
+  en: Espresso
+  fndds: '92101610'
+  per100g: { kcal: 9, proteinG: 0.12, fatG: 0.18, carbG: 1.67, saltG: 0.04 }
+  portions:
+    - { ja: シングル（30ml）, en: Single (30 ml), grams: 30, usual: true }
+
+jasmine-tea:
+  ja: ジャスミン茶
+  reading: じゃすみんちゃ
+  en: Jasmine tea
+  also: [ジャスミンティー, さんぴん茶]
+  recipe:
+    ingredientsG: { green-tea: 100 }
+    waterG: 100
+    cookedG: 200
+  portions:
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
+
+sweet-tea:
+  ja: 紅茶（加糖）
+  reading: こうちゃかとう
+  en: Sweetened black tea
+  keywords: [午後の紅茶]
+  recipe:
+    ingredientsG: { black-tea: 195, sugar: 8 }
+    cookedG: 200
+  portions:
+    - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }

@@ -1,0 +1,440 @@
+# Beer, wine, spirits and mixed drinks. Weights allow for each drink's density.
+
+beer:
+  ja: ビール
+  en: Beer
+  also:
+    [
+      生ビール,
+      なまびーる,
+      缶ビール,
+      かんびーる,
+      瓶ビール,
+      生中,
+      draft beer,
+      lager,
+      クラフトビール,
+      アルコール,
+      alcohol,
+    ]
+  mext: '16006'
+  per100g: { kcal: 39, proteinG: 0.3, fatG: 0, carbG: 3.1, saltG: 0 }
+  portions:
+    - { ja: 350ml缶, en: 350 ml can, grams: 353, usual: true }
+    - { ja: 500ml缶, en: 500 ml can, grams: 504 }
+    - { ja: 中ジョッキ（400ml）, en: 1 medium mug (400 ml), grams: 400 }
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 202 }
+
+dark-beer:
+  ja: 黒ビール
+  reading: くろびーる
+  en: Dark beer
+  mext: '16007'
+  per100g: { kcal: 45, proteinG: 0.4, fatG: 0, carbG: 3.6, saltG: 0 }
+  portions:
+    - { ja: 350ml缶, en: 350 ml can, grams: 354, usual: true }
+
+happoshu:
+  ja: 発泡酒
+  reading: はっぽうしゅ
+  en: Low-malt beer
+  also: [happoshu, 第三のビール]
+  mext: '16009'
+  per100g: { kcal: 44, proteinG: 0.1, fatG: 0, carbG: 3.6, saltG: 0 }
+  portions:
+    - { ja: 350ml缶, en: 350 ml can, grams: 353, usual: true }
+    - { ja: 500ml缶, en: 500 ml can, grams: 505 }
+
+alcohol-free-beer:
+  ja: ノンアルコールビール
+  en: Alcohol-free beer
+  also: [ノンアル, ノンアルビール, non-alcoholic beer]
+  mext: '16058'
+  per100g: { kcal: 5, proteinG: 0.1, fatG: 0, carbG: 1.2, saltG: 0 }
+  portions:
+    - { ja: 350ml缶, en: 350 ml can, grams: 352, usual: true }
+
+chuhai:
+  ja: レモンサワー
+  en: Lemon sour
+  also: [サワー, レモンチューハイ, レモンハイ]
+  mext: '16059'
+  per100g: { kcal: 51, proteinG: 0, fatG: 0, carbG: 2.9, saltG: 0 }
+  portions:
+    - { ja: 350ml缶, en: 350 ml can, grams: 350, usual: true }
+    - { ja: 500ml缶, en: 500 ml can, grams: 500 }
+
+sake:
+  ja: 日本酒
+  reading: にほんしゅ
+  en: Sake
+  also: [酒, お酒, おさけ, 清酒, 熱燗, あつかん, 冷酒, れいしゅ, nihonshu]
+  mext: '16001'
+  per100g: { kcal: 107, proteinG: 0.4, fatG: 0, carbG: 4.9, saltG: 0 }
+  portions:
+    - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
+    - { ja: おちょこ1杯, en: 1 small cup, grams: 36 }
+
+red-wine:
+  ja: 赤ワイン
+  reading: あかわいん
+  en: Red wine
+  also: [ワイン, wine]
+  mext: '16011'
+  per100g: { kcal: 68, proteinG: 0.2, fatG: 0, carbG: 1.5, saltG: 0 }
+  portions:
+    - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
+    - { ja: ボトル1本（750ml）, en: 1 bottle (750 ml), grams: 747 }
+
+white-wine:
+  ja: 白ワイン
+  reading: しろわいん
+  en: White wine
+  mext: '16010'
+  per100g: { kcal: 75, proteinG: 0.1, fatG: 0, carbG: 2, saltG: 0 }
+  portions:
+    - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
+    - { ja: ボトル1本（750ml）, en: 1 bottle (750 ml), grams: 748 }
+
+shochu:
+  ja: 焼酎
+  reading: しょうちゅう
+  en: Shochu
+  also: [芋焼酎, いもじょうちゅう, 麦焼酎, むぎじょうちゅう]
+  keywords: [ロック]
+  mext: '16015'
+  per100g: { kcal: 144, proteinG: 0, fatG: 0, carbG: 0, saltG: null }
+  portions:
+    - { ja: 1杯分（90ml）, en: 1 drink (90 ml), grams: 87, usual: true }
+    - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 175 }
+
+awamori:
+  ja: 泡盛
+  reading: あわもり
+  en: Awamori
+  mext: '16060'
+  per100g: { kcal: 206, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: 1杯分（60ml）, en: 1 drink (60 ml), grams: 58, usual: true }
+
+whisky:
+  ja: ウイスキー
+  en: Whisky
+  also: [whiskey]
+  mext: '16016'
+  per100g: { kcal: 234, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: シングル, en: Single, grams: 29, usual: true }
+    - { ja: ダブル, en: Double, grams: 57 }
+
+umeshu:
+  ja: 梅酒
+  reading: うめしゅ
+  en: Plum wine
+  also: [umeshu]
+  keywords: [ロック, ソーダ割り]
+  mext: '16022'
+  per100g: { kcal: 155, proteinG: 0.1, fatG: 0, carbG: 20.7, saltG: 0 }
+  portions:
+    - { ja: 1杯分（60ml）, en: 1 drink (60 ml), grams: 62, usual: true }
+
+highball:
+  ja: ハイボール
+  en: Highball
+  also: [whisky soda]
+  recipe:
+    ingredientsG: { whisky: 38 }
+    waterG: 262
+    cookedG: 300
+  portions:
+    - { ja: 1杯（300ml）, en: 1 glass (300 ml), grams: 300, usual: true }
+
+junmai:
+  ja: 純米酒
+  reading: じゅんまいしゅ
+  en: Junmai sake
+  keywords: [日本酒]
+  mext: '16002'
+  per100g: { kcal: 102, proteinG: 0.4, fatG: 0, carbG: 3.6, saltG: 0 }
+  portions:
+    - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
+    - { ja: おちょこ1杯（30ml）, en: 1 small cup (30 ml), grams: 30 }
+
+ginjo:
+  ja: 吟醸酒
+  reading: ぎんじょうしゅ
+  en: Ginjo sake
+  also: [大吟醸, だいぎんじょう]
+  keywords: [日本酒]
+  mext: '16004'
+  per100g: { kcal: 103, proteinG: 0.3, fatG: 0, carbG: 3.6, saltG: 0 }
+  portions:
+    - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
+    - { ja: おちょこ1杯（30ml）, en: 1 small cup (30 ml), grams: 30 }
+
+stout:
+  ja: スタウト
+  en: Stout
+  keywords: [ギネス, ビール]
+  mext: '16008'
+  per100g: { kcal: 62, proteinG: 0.5, fatG: 0, carbG: 4.9, saltG: 0 }
+  portions:
+    - { ja: グラス1杯（330ml）, en: 1 glass (330 ml), grams: 336, usual: true }
+
+rose-wine:
+  ja: ロゼワイン
+  en: Rosé wine
+  also: [ロゼ]
+  mext: '16012'
+  per100g: { kcal: 71, proteinG: 0.1, fatG: 0, carbG: 4, saltG: 0 }
+  portions:
+    - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
+
+shaoxing:
+  ja: 紹興酒
+  reading: しょうこうしゅ
+  en: Shaoxing wine
+  mext: '16013'
+  per100g: { kcal: 126, proteinG: 1.7, fatG: 0, carbG: 5.1, saltG: 0 }
+  portions:
+    - { ja: グラス1杯（90ml）, en: 1 glass (90 ml), grams: 91, usual: true }
+
+brandy:
+  ja: ブランデー
+  en: Brandy
+  also: [コニャック]
+  mext: '16017'
+  per100g: { kcal: 234, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: シングル（30ml）, en: Single (30 ml), grams: 29, usual: true }
+
+vodka:
+  ja: ウォッカ
+  en: Vodka
+  also: [ウオツカ]
+  mext: '16018'
+  per100g: { kcal: 237, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: シングル（30ml）, en: Single (30 ml), grams: 29, usual: true }
+
+gin:
+  ja: ジン
+  en: Gin
+  mext: '16019'
+  per100g: { kcal: 280, proteinG: 0, fatG: 0, carbG: 0.1, saltG: 0 }
+  portions:
+    - { ja: シングル（30ml）, en: Single (30 ml), grams: 28, usual: true }
+
+rum:
+  ja: ラム酒
+  reading: らむしゅ
+  en: Rum
+  mext: '16020'
+  per100g: { kcal: 237, proteinG: 0, fatG: 0, carbG: 0.1, saltG: 0 }
+  portions:
+    - { ja: シングル（30ml）, en: Single (30 ml), grams: 29, usual: true }
+
+curacao:
+  ja: キュラソー
+  en: Orange liqueur
+  also: [リキュール]
+  mext: '16028'
+  per100g: { kcal: 319, proteinG: 0, fatG: 0, carbG: 26.4, saltG: 0 }
+  portions:
+    - { ja: シングル（30ml）, en: Single (30 ml), grams: 32, usual: true }
+
+sparkling-wine:
+  ja: スパークリングワイン
+  en: Sparkling wine
+  also: [シャンパン, シャンパーニュ, champagne, prosecco]
+  fndds: '93401005'
+  per100g: { kcal: 75, proteinG: 0.07, fatG: 0, carbG: 2.31, saltG: 0.01 }
+  portions:
+    - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
+
+tequila:
+  ja: テキーラ
+  en: Tequila
+  fndds: '93505100'
+  per100g: { kcal: 231, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  portions:
+    - { ja: ショット1杯（30ml）, en: 1 shot (30 ml), grams: 28, usual: true }
+
+fruit-liqueur:
+  ja: 果実のリキュール
+  reading: かじつのりきゅーる
+  en: Sweet liqueur
+  also: [カシスリキュール]
+  fndds: '93201000'
+  per100g: { kcal: 279, proteinG: 0, fatG: 0.11, carbG: 33.2, saltG: 0 }
+  portions:
+    - { ja: シングル（30ml）, en: Single (30 ml), grams: 34, usual: true }
+
+coffee-liqueur:
+  ja: コーヒーリキュール
+  en: Coffee liqueur
+  fndds: '93202000'
+  per100g: { kcal: 336, proteinG: 0.1, fatG: 0.3, carbG: 46.8, saltG: 0.02 }
+  portions:
+    - { ja: シングル（30ml）, en: Single (30 ml), grams: 34, usual: true }
+
+shochu-and-water:
+  ja: 焼酎の水割り
+  reading: しょうちゅうのみずわり
+  en: Shochu with water
+  also:
+    [焼酎水割り, 水割り, みずわり, お湯割り, おゆわり, 焼酎お湯割り, 焼酎のお湯割り, 焼酎ソーダ割り]
+  recipe:
+    ingredientsG: { shochu: 87 }
+    waterG: 90
+    cookedG: 175
+  portions:
+    - { ja: グラス1杯（180ml）, en: 1 glass (180 ml), grams: 175, usual: true }
+
+oolong-hai:
+  ja: ウーロンハイ
+  en: Oolong highball
+  also: [烏龍ハイ, ウーロン割り, oolong hai]
+  recipe:
+    ingredientsG: { shochu: 68, oolong-tea: 230 }
+    cookedG: 295
+  portions:
+    - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 295, usual: true }
+
+green-tea-hai:
+  ja: 緑茶ハイ
+  reading: りょくちゃはい
+  en: Green tea highball
+  also: [お茶割り, おちゃわり, 緑茶割り]
+  recipe:
+    ingredientsG: { shochu: 68, green-tea: 230 }
+    cookedG: 295
+  portions:
+    - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 295, usual: true }
+
+plain-chuhai:
+  ja: チューハイ
+  en: Chuhai
+  also: [酎ハイ, 缶チューハイ, 焼酎ハイボール]
+  keywords: [ホッピー]
+  recipe:
+    ingredientsG: { shochu: 80, sparkling-water: 258, lemon-juice: 5, sugar: 9 }
+    cookedG: 350
+  portions:
+    - { ja: 1缶（350ml）, en: 1 can (350 ml), grams: 350, usual: true }
+    - { ja: 1缶（500ml）, en: 1 can (500 ml), grams: 500 }
+
+strong-chuhai:
+  ja: ストロング系チューハイ（9%・無糖）
+  reading: すとろんぐけいちゅーはい
+  en: Strong chuhai (9%, no sugar)
+  also: [ストロングチューハイ]
+  keywords: [ストロングゼロ, strong zero]
+  recipe:
+    ingredientsG: { vodka: 75, sparkling-water: 262, lemon-juice: 10 }
+    cookedG: 345
+  portions:
+    - { ja: 1缶（350ml）, en: 1 can (350 ml), grams: 345, usual: true }
+    - { ja: 1缶（500ml）, en: 1 can (500 ml), grams: 495 }
+
+grapefruit-sour:
+  ja: グレープフルーツサワー
+  en: Grapefruit sour
+  also: [グレフルサワー]
+  recipe:
+    ingredientsG: { shochu: 68, grapefruit-juice: 90, sparkling-water: 145 }
+    cookedG: 300
+  portions:
+    - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 300, usual: true }
+
+umeshu-soda:
+  ja: 梅酒ソーダ
+  reading: うめしゅそーだ
+  en: Umeshu and soda
+  also: [梅酒サワー, 梅サワー, 梅酒のソーダ割り]
+  recipe:
+    ingredientsG: { umeshu: 73, sparkling-water: 130 }
+    cookedG: 200
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+
+gin-and-tonic:
+  ja: ジントニック
+  en: Gin and tonic
+  keywords: [カクテル, cocktail]
+  recipe:
+    ingredientsG: { gin: 38, tonic-water: 160, lemon-juice: 4 }
+    cookedG: 200
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+
+cassis-orange:
+  ja: カシスオレンジ
+  en: Cassis and orange
+  also: [カシオレ]
+  keywords: [カクテル, cocktail]
+  recipe:
+    ingredientsG: { fruit-liqueur: 34, orange-juice: 155 }
+    cookedG: 185
+  portions:
+    - { ja: グラス1杯（180ml）, en: 1 glass (180 ml), grams: 185, usual: true }
+
+moscow-mule:
+  ja: モスコミュール
+  en: Moscow mule
+  keywords: [カクテル, cocktail]
+  recipe:
+    ingredientsG: { vodka: 40, ginger-ale: 150, lemon-juice: 10 }
+    cookedG: 200
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+
+mojito:
+  ja: モヒート
+  en: Mojito
+  keywords: [カクテル, cocktail]
+  recipe:
+    ingredientsG: { rum: 43, sparkling-water: 135, lemon-juice: 15, sugar: 9 }
+    cookedG: 200
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+
+kahlua-milk:
+  ja: カルーアミルク
+  en: Coffee liqueur and milk
+  also: [カルアミルク]
+  keywords: [カクテル, cocktail]
+  recipe:
+    ingredientsG: { coffee-liqueur: 34, milk: 124 }
+    cookedG: 155
+  portions:
+    - { ja: グラス1杯（150ml）, en: 1 glass (150 ml), grams: 155, usual: true }
+
+shandy:
+  ja: シャンディガフ
+  en: Shandy
+  keywords: [カクテル, cocktail]
+  recipe:
+    ingredientsG: { beer: 151, ginger-ale: 154 }
+    cookedG: 305
+  portions:
+    - { ja: グラス1杯（300ml）, en: 1 glass (300 ml), grams: 305, usual: true }
+
+sangria:
+  ja: サングリア
+  en: Sangria
+  recipe:
+    ingredientsG: { red-wine: 100, orange-juice: 45, sugar: 6 }
+    cookedG: 150
+  portions:
+    - { ja: グラス1杯（150ml）, en: 1 glass (150 ml), grams: 150, usual: true }
+
+whisky-cola:
+  ja: コークハイ
+  en: Whisky and cola
+  also: [コーラハイボール]
+  recipe:
+    ingredientsG: { whisky: 38, cola: 270 }
+    cookedG: 305
+  portions:
+    - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 305, usual: true }

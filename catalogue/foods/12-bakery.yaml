@@ -1,0 +1,400 @@
+# Sweet and savoury breads, steamed buns and doughnuts.
+
+anpan:
+  ja: あんパン
+  en: Red bean bun
+  also: [anpan]
+  keywords: [菓子パン, かしぱん]
+  mext: '15168'
+  per100g: { kcal: 266, proteinG: 7, fatG: 3.8, carbG: 53, saltG: 0.3 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 95, usual: true }
+
+melon-pan:
+  ja: メロンパン
+  en: Melon pan
+  also: [melon bread]
+  keywords: [菓子パン, かしぱん]
+  mext: '15132'
+  per100g: { kcal: 349, proteinG: 8, fatG: 10.5, carbG: 59.9, saltG: 0.5 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+cream-bun:
+  ja: クリームパン
+  en: Custard bun
+  keywords: [菓子パン, かしぱん]
+  mext: '15070'
+  per100g: { kcal: 286, proteinG: 7.9, fatG: 7.4, carbG: 48.3, saltG: 0.4 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 95, usual: true }
+
+jam-bun:
+  ja: ジャムパン
+  en: Jam bun
+  keywords: [菓子パン, かしぱん]
+  mext: '15071'
+  per100g: { kcal: 285, proteinG: 5.3, fatG: 3.9, carbG: 58.1, saltG: 0.3 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+curry-bun:
+  ja: カレーパン
+  en: Curry bun
+  also: [curry bread]
+  mext: '15127'
+  per100g: { kcal: 302, proteinG: 6.6, fatG: 18.3, carbG: 32.3, saltG: 1.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 105, usual: true }
+
+chocolate-cornet:
+  ja: チョココロネ
+  en: Chocolate cornet
+  also: [チョコパン]
+  keywords: [菓子パン, かしぱん]
+  mext: '15072'
+  per100g: { kcal: 320, proteinG: 5.8, fatG: 15.3, carbG: 44.4, saltG: 0.4 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+fried-bread:
+  ja: 揚げパン
+  reading: あげぱん
+  en: Sugared fried bread
+  mext: '15125'
+  per100g: { kcal: 369, proteinG: 8.7, fatG: 18.7, carbG: 43.5, saltG: 1.1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+danish:
+  ja: デニッシュ
+  en: Danish pastry
+  keywords: [菓子パン, かしぱん]
+  mext: '15182'
+  per100g: { kcal: 382, proteinG: 6.2, fatG: 26.3, carbG: 35.1, saltG: 0.8 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+pork-bun:
+  ja: 肉まん
+  reading: にくまん
+  en: Steamed pork bun
+  also: [豚まん, ぶたまん, 中華まん, nikuman]
+  mext: '15035'
+  per100g: { kcal: 242, proteinG: 10, fatG: 5.1, carbG: 43.4, saltG: 1.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+anman:
+  ja: あんまん
+  en: Steamed red bean bun
+  mext: '15034'
+  per100g: { kcal: 273, proteinG: 6.1, fatG: 5.6, carbG: 51.3, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+doughnut:
+  ja: ドーナツ
+  en: Doughnut
+  also: [ドーナッツ, donut]
+  mext: '15077'
+  per100g: { kcal: 379, proteinG: 7.2, fatG: 20.2, carbG: 43.9, saltG: 0.8 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 55, usual: true }
+
+cake-doughnut:
+  ja: ケーキドーナツ
+  en: Cake doughnut
+  also: [オールドファッション]
+  keywords: [donut]
+  mext: '15078'
+  per100g: { kcal: 367, proteinG: 7.2, fatG: 11.7, carbG: 60.2, saltG: 0.4 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 65, usual: true }
+
+sweet-dough:
+  ja: 菓子パン（具なし）
+  reading: かしぱんぐなし
+  en: Plain sweet bun
+  also: [菓子パン, かしぱん]
+  mext: '15181'
+  per100g: { kcal: 294, proteinG: 8.2, fatG: 6.1, carbG: 54.1, saltG: 0.5 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+scone:
+  ja: スコーン
+  en: Scone
+  fndds: '52105100'
+  per100g: { kcal: 382, proteinG: 6.67, fatG: 18.35, carbG: 48.07, saltG: 1.13 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 60, usual: true }
+
+muffin:
+  ja: マフィン
+  en: Muffin
+  fndds: '52301000'
+  per100g: { kcal: 375, proteinG: 4.49, fatG: 16.07, carbG: 53, saltG: 0.85 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+churros:
+  ja: チュロス
+  en: Churros
+  also: [チュリトス]
+  fndds: '53520200'
+  per100g: { kcal: 419, proteinG: 6.05, fatG: 22.21, carbG: 48.87, saltG: 0.78 }
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 50, usual: true }
+
+an-doughnut:
+  ja: あんドーナツ
+  en: Red bean doughnut
+  mext: '15174'
+  per100g: { kcal: 341, proteinG: 6.8, fatG: 12.6, carbG: 52.2, saltG: 0.5 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+cream-doughnut:
+  ja: クリームドーナツ
+  en: Custard doughnut
+  also: [生ドーナツ]
+  mext: '15176'
+  per100g: { kcal: 371, proteinG: 7.7, fatG: 18.9, carbG: 44.6, saltG: 0.6 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 75, usual: true }
+
+meat-pie:
+  ja: ミートパイ
+  en: Meat pie
+  mext: '15081'
+  per100g: { kcal: 381, proteinG: 9.7, fatG: 29.9, carbG: 22.2, saltG: 1.1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 85, usual: true }
+
+mini-anpan:
+  ja: 薄皮あんパン
+  reading: うすかわあんぱん
+  en: Mini anpan
+  also: [ミニあんパン]
+  mext: '15169'
+  per100g: { kcal: 258, proteinG: 6.8, fatG: 3.7, carbG: 51.4, saltG: 0.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 40, usual: true }
+
+yakisoba-bread:
+  ja: 焼きそばパン
+  reading: やきそばぱん
+  en: Yakisoba bun
+  also: [yakisoba pan]
+  recipe:
+    ingredientsG: { koppepan: 60, yakisoba: 70, brown-sauce: 5, red-ginger: 3 }
+    cookedG: 135
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 135, usual: true }
+
+croquette-bread:
+  ja: コロッケパン
+  en: Croquette bun
+  also: [コロッケサンド]
+  recipe:
+    ingredientsG: { koppepan: 60, croquette: 60, cabbage: 10, brown-sauce: 8 }
+    cookedG: 135
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 135, usual: true }
+
+sausage-bread:
+  ja: ウインナーパン
+  en: Sausage roll
+  also: [ソーセージパン, ウインナーロール]
+  recipe:
+    ingredientsG: { bread-roll: 55, sausage: 35, ketchup: 6, mayonnaise: 5 }
+    cookedG: 100
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+savoury-bread:
+  ja: 惣菜パン（ハム・マヨネーズ）
+  reading: そうざいぱん
+  en: Savory bun (ham and mayonnaise)
+  also: [惣菜パン, 総菜パン, 調理パン, ちょうりぱん, ハムロール, ハムマヨパン]
+  recipe:
+    ingredientsG: { bread-roll: 60, ham: 15, mayonnaise: 10, onion: 8 }
+    cookedG: 88
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 88, usual: true }
+
+corn-bread:
+  ja: コーンマヨパン
+  en: Corn and mayonnaise bun
+  also: [コーンパン]
+  recipe:
+    ingredientsG: { bread-roll: 60, canned-corn: 25, mayonnaise: 12 }
+    cookedG: 92
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 92, usual: true }
+
+cheese-bread:
+  ja: チーズパン
+  en: Cheese bread
+  also: [チーズフランス]
+  recipe:
+    ingredientsG: { baguette: 65, processed-cheese: 25 }
+    cookedG: 90
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 90, usual: true }
+
+salt-bread:
+  ja: 塩パン
+  reading: しおぱん
+  en: Salt butter roll
+  also: [塩バターロール, shio pan]
+  recipe:
+    ingredientsG: { bread-roll: 48, butter: 8, salt: 0.2 }
+    cookedG: 56
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 56, usual: true }
+
+mentaiko-baguette:
+  ja: 明太フランス
+  reading: めんたいふらんす
+  en: Mentaiko baguette
+  also: [明太子フランス]
+  recipe:
+    ingredientsG: { baguette: 80, mentaiko: 14, butter: 8, mayonnaise: 8 }
+    cookedG: 110
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 110, usual: true }
+
+bacon-epi:
+  ja: ベーコンエピ
+  en: Bacon épi
+  recipe:
+    ingredientsG: { baguette: 80, bacon: 18 }
+    cookedG: 98
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 98, usual: true }
+
+pain-au-chocolat:
+  ja: チョコクロワッサン
+  en: Pain au chocolat
+  also: [パンオショコラ, chocolate croissant]
+  recipe:
+    ingredientsG: { croissant: 50, chocolate: 12 }
+    cookedG: 62
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 62, usual: true }
+
+cinnamon-roll:
+  ja: シナモンロール
+  en: Cinnamon roll
+  recipe:
+    ingredientsG: { sweet-dough: 70, butter: 9, sugar: 16, cinnamon: 1 }
+    cookedG: 96
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 96, usual: true }
+
+steamed-bread:
+  ja: 蒸しパン
+  reading: むしぱん
+  en: Steamed cake
+  also: [蒸しケーキ, むしけーき]
+  recipe:
+    ingredientsG: { pancake-mix: 42, egg: 14, milk: 22, sugar: 7, vegetable-oil: 4 }
+    cookedG: 89
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 89, usual: true }
+
+milk-baguette:
+  ja: ミルクフランス
+  en: Milk cream baguette
+  recipe:
+    ingredientsG: { baguette: 60, unsalted-butter: 14, condensed-milk: 14 }
+    cookedG: 88
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 88, usual: true }
+
+an-butter:
+  ja: あんバターサンド
+  en: Red bean and butter sandwich
+  also: [あんバター]
+  recipe:
+    ingredientsG: { koppepan: 55, red-bean-paste: 45, butter: 12 }
+    cookedG: 110
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 110, usual: true }
+
+focaccia:
+  ja: フォカッチャ
+  en: Focaccia
+  recipe:
+    ingredientsG: { bread-flour: 42, olive-oil: 5, sugar: 1, salt: 0.8 }
+    waterG: 27
+    cookedG: 65
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 65, usual: true }
+
+pizza-bread:
+  ja: ピザパン
+  en: Pizza bun
+  recipe:
+    ingredientsG: { bread-roll: 60, tomato-sauce: 15, gouda: 18, sausage: 10, onion: 8 }
+    cookedG: 105
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 105, usual: true }
+
+pizza-man:
+  ja: ピザまん
+  en: Steamed pizza bun
+  also: [pizza man]
+  recipe:
+    ingredientsG:
+      flour: 36
+      sugar: 3
+      lard: 2
+      tomato-sauce: 15
+      ketchup: 5
+      gouda: 9
+      ground-pork: 6
+      salt: 0.4
+    waterG: 18
+    cookedG: 94
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 94, usual: true }
+
+curry-man:
+  ja: カレーまん
+  en: Steamed curry bun
+  recipe:
+    ingredientsG:
+      flour: 36
+      sugar: 3
+      lard: 2
+      ground-pork: 12
+      onion: 15
+      curry-roux: 5
+      salt: 0.3
+    waterG: 22
+    cookedG: 95
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 95, usual: true }
+
+piroshki:
+  ja: ピロシキ
+  en: Piroshki
+  recipe:
+    ingredientsG: { bread-roll: 45, mixed-mince: 22, onion: 15, harusame: 8, salt: 0.3 }
+    absorbedOilG: 7
+    cookedG: 89
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 89, usual: true }
+
+rusk:
+  ja: ラスク
+  en: Rusk
+  recipe:
+    ingredientsG: { baguette: 16, butter: 4, sugar: 4 }
+    cookedG: 20
+  portions:
+    - { ja: 2枚, en: 2 pieces, grams: 20, usual: true }
+    - { ja: 1枚, en: 1 piece, grams: 10 }

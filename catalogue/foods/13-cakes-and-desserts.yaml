@@ -1,0 +1,721 @@
+# Cakes, puddings, jellies and ices.
+
+shortcake:
+  ja: ショートケーキ
+  en: Strawberry shortcake
+  also:
+    [
+      ケーキ,
+      いちごのショートケーキ,
+      cake,
+      苺のショートケーキ,
+      いちごショート,
+      バースデーケーキ,
+      クリスマスケーキ,
+      デコレーションケーキ,
+    ]
+  mext: '15170'
+  per100g: { kcal: 314, proteinG: 6.9, fatG: 14.7, carbG: 42.7, saltG: 0.2 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 110, usual: true }
+
+cheesecake:
+  ja: ベイクドチーズケーキ
+  en: Baked cheesecake
+  also: [チーズケーキ, cheesecake]
+  mext: '15134'
+  per100g: { kcal: 299, proteinG: 8.5, fatG: 21.2, carbG: 23.3, saltG: 0.5 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
+
+no-bake-cheesecake:
+  ja: レアチーズケーキ
+  en: No-bake cheesecake
+  mext: '15135'
+  per100g: { kcal: 349, proteinG: 5.8, fatG: 27.5, carbG: 22.5, saltG: 0.5 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 95, usual: true }
+
+pound-cake:
+  ja: パウンドケーキ
+  en: Pound cake
+  also: [バターケーキ]
+  mext: '15082'
+  per100g: { kcal: 422, proteinG: 5.8, fatG: 25.3, carbG: 48, saltG: 0.6 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 40, usual: true }
+
+sponge-cake:
+  ja: スポンジケーキ
+  en: Sponge cake
+  mext: '15074'
+  per100g: { kcal: 283, proteinG: 7.9, fatG: 7.5, carbG: 52.1, saltG: 0.2 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 50, usual: true }
+
+fruit-tart:
+  ja: フルーツタルト
+  en: Fruit tart
+  also: [タルト, いちごタルト]
+  mext: '15133'
+  per100g: { kcal: 247, proteinG: 4.7, fatG: 13.5, carbG: 30.5, saltG: 0.2 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 110, usual: true }
+
+apple-pie:
+  ja: アップルパイ
+  en: Apple pie
+  mext: '15080'
+  per100g: { kcal: 294, proteinG: 4, fatG: 17.5, carbG: 32.8, saltG: 0.4 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
+
+cream-puff:
+  ja: シュークリーム
+  en: Cream puff
+  mext: '15073'
+  per100g: { kcal: 211, proteinG: 6, fatG: 11.4, carbG: 25.5, saltG: 0.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 90, usual: true }
+
+pancake:
+  ja: ホットケーキ
+  en: Pancakes
+  also: [hotcake]
+  mext: '15083'
+  per100g: { kcal: 253, proteinG: 7.7, fatG: 5.4, carbG: 45.3, saltG: 0.7 }
+  portions:
+    - { ja: 2枚, en: 2 pancakes, grams: 140, usual: true }
+    - { ja: 1枚, en: 1 pancake, grams: 70 }
+
+waffle:
+  ja: ワッフル（カスタード入り）
+  reading: わっふる かすたーどいり
+  en: Custard waffle
+  also: [ワッフル, waffles]
+  mext: '15084'
+  per100g: { kcal: 241, proteinG: 7.3, fatG: 7.9, carbG: 38.1, saltG: 0.2 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 45, usual: true }
+
+castella:
+  ja: カステラ
+  en: Castella cake
+  also: [castella, kasutera]
+  mext: '15009'
+  per100g: { kcal: 313, proteinG: 7.1, fatG: 5, carbG: 61.8, saltG: 0.2 }
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 45, usual: true }
+
+pudding:
+  ja: プリン
+  en: Custard pudding
+  also: [カスタードプリン, pudding, flan]
+  mext: '15086'
+  per100g: { kcal: 116, proteinG: 5.7, fatG: 5.5, carbG: 14, saltG: 0.2 }
+  portions:
+    - { ja: 1個, en: 1 pot, grams: 110, usual: true }
+
+jelly:
+  ja: オレンジゼリー
+  en: Orange jelly
+  also: [ゼリー, フルーツゼリー, jelly]
+  mext: '15087'
+  per100g: { kcal: 80, proteinG: 2.1, fatG: 0.1, carbG: 19.8, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 pot, grams: 130, usual: true }
+
+coffee-jelly:
+  ja: コーヒーゼリー
+  en: Coffee jelly
+  mext: '15088'
+  per100g: { kcal: 43, proteinG: 1.6, fatG: 0, carbG: 10.3, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 pot, grams: 110, usual: true }
+
+konjac-jelly:
+  ja: こんにゃくゼリー
+  en: Konjac jelly
+  also: [蒟蒻ゼリー]
+  mext: '15142'
+  per100g: { kcal: 65, proteinG: 0, fatG: 0.1, carbG: 16.4, saltG: 0.1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 25, usual: true }
+
+milk-agar:
+  ja: 牛乳寒天
+  reading: ぎゅうにゅうかんてん
+  en: Milk agar jelly
+  also: [ミルク寒天, 牛乳プリン, ミルクプリン]
+  mext: '15136'
+  per100g: { kcal: 61, proteinG: 1.1, fatG: 1.3, carbG: 12.2, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 pot, grams: 130, usual: true }
+
+ice-cream:
+  ja: アイスクリーム
+  en: Ice cream
+  also: [アイス, バニラアイス, vanilla ice cream]
+  mext: '13043'
+  per100g: { kcal: 178, proteinG: 3.9, fatG: 8, carbG: 23.2, saltG: 0.3 }
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 110, usual: true }
+
+premium-ice-cream:
+  ja: アイスクリーム（高脂肪）
+  reading: あいすくりーむ こうしぼう
+  en: Premium ice cream
+  keywords: [ハーゲンダッツ]
+  mext: '13042'
+  per100g: { kcal: 205, proteinG: 3.5, fatG: 12, carbG: 22.4, saltG: 0.2 }
+  portions:
+    - { ja: ミニカップ1個, en: 1 mini cup, grams: 100, usual: true }
+
+lacto-ice:
+  ja: ラクトアイス
+  en: Lacto ice
+  also: [カップアイス]
+  keywords: [スーパーカップ]
+  mext: '13045'
+  per100g: { kcal: 217, proteinG: 3.1, fatG: 13.6, carbG: 22.2, saltG: 0.2 }
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 150, usual: true }
+
+soft-serve:
+  ja: ソフトクリーム
+  en: Soft serve
+  keywords: [ice cream]
+  mext: '13047'
+  per100g: { kcal: 146, proteinG: 3.8, fatG: 5.6, carbG: 20.1, saltG: 0.2 }
+  portions:
+    - { ja: 1個（コーンを除く）, en: '1 serving, without cone', grams: 110, usual: true }
+
+sherbet:
+  ja: シャーベット
+  en: Sherbet
+  also: [sorbet]
+  keywords: [アイス]
+  mext: '13049'
+  per100g: { kcal: 128, proteinG: 0.9, fatG: 1, carbG: 28.7, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 100, usual: true }
+
+swiss-roll:
+  ja: ロールケーキ
+  en: Swiss roll
+  also: [roll cake]
+  recipe:
+    ingredientsG: { sponge-cake: 40, whipped-cream: 35 }
+    cookedG: 75
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 75, usual: true }
+
+chocolate-cake:
+  ja: チョコレートケーキ
+  en: Chocolate cake
+  also: [チョコケーキ, ザッハトルテ]
+  recipe:
+    ingredientsG: { sponge-cake: 40, whipped-cream: 35, chocolate: 20, cocoa-powder: 2 }
+    cookedG: 97
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 97, usual: true }
+
+gateau-chocolat:
+  ja: ガトーショコラ
+  en: Gâteau au chocolat
+  also: [フォンダンショコラ]
+  recipe:
+    ingredientsG:
+      sweet-chocolate: 24
+      unsalted-butter: 13
+      egg: 24
+      sugar: 14
+      flour: 6
+      cream: 8
+    cookedG: 78
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 78, usual: true }
+
+mont-blanc:
+  ja: モンブラン
+  en: Mont Blanc cake
+  also: [Mont Blanc]
+  recipe:
+    ingredientsG: { sponge-cake: 22, candied-chestnut: 42, whipped-cream: 32, unsalted-butter: 4 }
+    cookedG: 100
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+tiramisu:
+  ja: ティラミス
+  en: Tiramisu
+  recipe:
+    ingredientsG:
+      mascarpone: 35
+      cream: 18
+      egg: 14
+      sugar: 11
+      sponge-cake: 15
+      coffee: 12
+      cocoa-powder: 1
+    cookedG: 105
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 105, usual: true }
+
+mille-crepe:
+  ja: ミルクレープ
+  en: Mille crêpes
+  recipe:
+    ingredientsG: { flour: 13, egg: 16, milk: 38, sugar: 6, butter: 3, whipped-cream: 45 }
+    cookedG: 105
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 105, usual: true }
+
+mille-feuille:
+  ja: ミルフィーユ
+  en: Mille-feuille
+  recipe:
+    ingredientsG: { pie-crust: 45, custard: 45, whipped-cream: 15, strawberry: 15, sugar: 4 }
+    cookedG: 110
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 110, usual: true }
+
+chiffon-cake:
+  ja: シフォンケーキ
+  en: Chiffon cake
+  recipe:
+    ingredientsG: { egg: 32, flour: 15, sugar: 14, vegetable-oil: 7, milk: 10 }
+    cookedG: 66
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 66, usual: true }
+
+basque-cheesecake:
+  ja: バスクチーズケーキ
+  en: Basque cheesecake
+  also: [バスク風チーズケーキ]
+  recipe:
+    ingredientsG: { cream-cheese: 50, cream: 25, egg: 20, sugar: 15, flour: 2 }
+    cookedG: 100
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
+
+souffle-cheesecake:
+  ja: スフレチーズケーキ
+  en: Soufflé cheesecake
+  also: [チーズスフレ]
+  recipe:
+    ingredientsG: { cream-cheese: 30, egg: 28, milk: 18, sugar: 13, flour: 7, butter: 4 }
+    cookedG: 90
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 90, usual: true }
+
+baumkuchen:
+  ja: バウムクーヘン
+  en: Baumkuchen
+  also: [バームクーヘン]
+  recipe:
+    ingredientsG: { egg: 20, sugar: 13, flour: 11, unsalted-butter: 11 }
+    cookedG: 50
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 50, usual: true }
+
+madeleine:
+  ja: マドレーヌ
+  en: Madeleine
+  keywords: [焼き菓子, やきがし]
+  recipe:
+    ingredientsG: { egg: 9, sugar: 8, flour: 8, butter: 8 }
+    cookedG: 30
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 30, usual: true }
+
+financier:
+  ja: フィナンシェ
+  en: Financier
+  keywords: [焼き菓子, やきがし]
+  recipe:
+    ingredientsG: { egg-white: 9, sugar: 8, almonds: 4, flour: 4, butter: 8 }
+    cookedG: 30
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 30, usual: true }
+
+canele:
+  ja: カヌレ
+  en: Canelé
+  recipe:
+    ingredientsG: { milk: 40, sugar: 17, flour: 9, egg: 8, butter: 4, rum: 1 }
+    cookedG: 55
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 55, usual: true }
+
+macaron:
+  ja: マカロン
+  en: Macaron
+  recipe:
+    ingredientsG: { almonds: 4, sugar: 7, egg-white: 3, white-chocolate: 3, cream: 1.5 }
+    cookedG: 16
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 16, usual: true }
+
+brownie:
+  ja: ブラウニー
+  en: Brownie
+  fndds: '53204000'
+  per100g: { kcal: 405, proteinG: 4.8, fatG: 16.3, carbG: 63.9, saltG: 0.73 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 45, usual: true }
+
+cupcake:
+  ja: カップケーキ
+  en: Cupcake
+  recipe:
+    ingredientsG: { pound-cake: 45, whipped-cream: 15 }
+    cookedG: 60
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 60, usual: true }
+
+carrot-cake:
+  ja: キャロットケーキ
+  en: Carrot cake
+  recipe:
+    ingredientsG:
+      carrot: 25
+      flour: 20
+      egg: 15
+      sugar: 17
+      vegetable-oil: 12
+      walnuts: 5
+      cream-cheese: 12
+    cookedG: 97
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 97, usual: true }
+
+banana-cake:
+  ja: バナナケーキ
+  en: Banana bread
+  also: [バナナブレッド]
+  recipe:
+    ingredientsG: { banana: 22, flour: 16, egg: 12, sugar: 10, butter: 9 }
+    cookedG: 60
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 60, usual: true }
+
+eclair:
+  ja: エクレア
+  en: Éclair
+  also: [エクレール]
+  recipe:
+    ingredientsG: { cream-puff: 70, chocolate: 10 }
+    cookedG: 80
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 80, usual: true }
+
+egg-tart:
+  ja: エッグタルト
+  en: Egg tart
+  recipe:
+    ingredientsG: { pie-crust: 25, egg-yolk: 8, milk: 15, cream: 8, sugar: 7 }
+    cookedG: 55
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 55, usual: true }
+
+cheese-tart:
+  ja: チーズタルト
+  en: Cheese tart
+  recipe:
+    ingredientsG: { sable: 25, cheesecake: 45 }
+    cookedG: 70
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 70, usual: true }
+
+sweet-potato-cake:
+  ja: スイートポテト
+  en: Sweet potato cake
+  recipe:
+    ingredientsG: { sweet-potato: 48, sugar: 6, butter: 4, cream: 4, egg-yolk: 2 }
+    cookedG: 60
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 60, usual: true }
+
+crepe:
+  ja: クレープ（チョコバナナ）
+  en: Crêpe (chocolate and banana)
+  also: [クレープ, チョコバナナクレープ, crepe]
+  recipe:
+    ingredientsG:
+      flour: 20
+      egg: 18
+      milk: 45
+      sugar: 5
+      butter: 3
+      whipped-cream: 45
+      banana: 50
+      chocolate: 10
+    cookedG: 175
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 175, usual: true }
+
+belgian-waffle:
+  ja: ベルギーワッフル
+  en: Belgian waffle
+  recipe:
+    ingredientsG: { flour: 23, butter: 10, sugar: 11, egg: 8, milk: 6 }
+    cookedG: 50
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 50, usual: true }
+
+fluffy-pancakes:
+  ja: パンケーキ（クリームつき）
+  en: Pancakes with cream and fruit
+  also: [パンケーキ, スフレパンケーキ]
+  recipe:
+    ingredientsG: { pancake: 130, whipped-cream: 30, strawberry: 30, banana: 25, maple-syrup: 15 }
+    cookedG: 230
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 230, usual: true }
+
+chocolate-parfait:
+  ja: チョコレートパフェ
+  en: Chocolate parfait
+  also: [パフェ, チョコパフェ, サンデー, parfait, sundae]
+  recipe:
+    ingredientsG: { ice-cream: 110, whipped-cream: 30, banana: 40, cornflakes: 15, chocolate: 15 }
+    cookedG: 210
+  portions:
+    - { ja: 1個, en: 1 glass, grams: 210, usual: true }
+
+strawberry-parfait:
+  ja: いちごパフェ
+  en: Strawberry parfait
+  also: [苺パフェ, フルーツパフェ]
+  recipe:
+    ingredientsG: { ice-cream: 90, whipped-cream: 30, strawberry: 70, sponge-cake: 15, jam: 15 }
+    cookedG: 220
+  portions:
+    - { ja: 1個, en: 1 glass, grams: 220, usual: true }
+
+pudding-a-la-mode:
+  ja: プリンアラモード
+  en: Pudding à la mode
+  recipe:
+    ingredientsG: { pudding: 90, whipped-cream: 25, cut-fruit: 60, sponge-cake: 10 }
+    cookedG: 185
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 185, usual: true }
+
+creme-brulee:
+  ja: クレームブリュレ
+  en: Crème brûlée
+  also: [ブリュレ, カタラーナ]
+  recipe:
+    ingredientsG: { cream: 45, milk: 25, egg-yolk: 16, sugar: 13 }
+    cookedG: 92
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 92, usual: true }
+
+panna-cotta:
+  ja: パンナコッタ
+  en: Panna cotta
+  recipe:
+    ingredientsG: { cream: 40, milk: 48, sugar: 10, gelatin: 1.5 }
+    cookedG: 99
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 99, usual: true }
+
+almond-jelly:
+  ja: 杏仁豆腐
+  reading: あんにんどうふ
+  en: Almond jelly
+  also: [annin tofu]
+  recipe:
+    ingredientsG: { milk: 70, cream: 8, sugar: 14, gelatin: 1.5 }
+    waterG: 36
+    cookedG: 125
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 125, usual: true }
+
+mango-pudding:
+  ja: マンゴープリン
+  en: Mango pudding
+  recipe:
+    ingredientsG: { mango: 50, milk: 30, cream: 8, sugar: 11, gelatin: 1.5 }
+    cookedG: 100
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 100, usual: true }
+
+chocolate-mousse:
+  ja: チョコレートムース
+  en: Chocolate mousse
+  also: [ムース, チョコムース]
+  recipe:
+    ingredientsG: { sweet-chocolate: 18, cream: 25, milk: 22, egg: 10, sugar: 4 }
+    cookedG: 79
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 79, usual: true }
+
+bavarois:
+  ja: ババロア
+  en: Bavarian cream
+  mext: '15091'
+  per100g: { kcal: 204, proteinG: 5.6, fatG: 12.9, carbG: 19.9, saltG: 0.1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 85, usual: true }
+
+bread-pudding:
+  ja: パンプディング
+  en: Bread pudding
+  recipe:
+    ingredientsG: { bread: 35, egg: 35, milk: 90, sugar: 14, butter: 3 }
+    cookedG: 155
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 155, usual: true }
+
+fruit-punch:
+  ja: フルーツポンチ
+  en: Fruit in syrup
+  recipe:
+    ingredientsG:
+      canned-mandarin: 35
+      canned-pineapple: 25
+      canned-peach: 25
+      kiwi: 20
+      cider: 50
+    cookedG: 155
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 155, usual: true }
+
+fruit-yogurt:
+  ja: フルーツヨーグルト
+  en: Yogurt with fruit
+  keywords: [アロエヨーグルト, いちごヨーグルト, ブルーベリーヨーグルト]
+  recipe:
+    ingredientsG: { sweet-yogurt: 100, canned-peach: 15, canned-mandarin: 15 }
+    cookedG: 130
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 130, usual: true }
+
+banana-yogurt:
+  ja: バナナヨーグルト
+  en: Yogurt with banana
+  recipe:
+    ingredientsG: { yogurt: 100, banana: 60, honey: 5 }
+    cookedG: 165
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 165, usual: true }
+
+acai-bowl:
+  ja: アサイーボウル
+  en: Açaí bowl
+  recipe:
+    ingredientsG:
+      acai: 100
+      banana: 90
+      granola: 35
+      strawberry: 30
+      blueberry: 20
+      soy-milk: 40
+      honey: 10
+    cookedG: 325
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 325, usual: true }
+
+baked-apple:
+  ja: 焼きりんご
+  reading: やきりんご
+  en: Baked apple
+  also: [りんごのコンポート]
+  recipe:
+    ingredientsG: { apple: 120, butter: 5, sugar: 8 }
+    cookedG: 110
+  portions:
+    - { ja: 1/2個, en: Half, grams: 110, usual: true }
+
+chocolate-banana:
+  ja: チョコバナナ
+  en: Chocolate-dipped banana
+  recipe:
+    ingredientsG: { banana: 90, chocolate: 18 }
+    cookedG: 105
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 105, usual: true }
+
+shaved-ice:
+  ja: かき氷
+  reading: かきごおり
+  en: Shaved ice
+  also: [kakigori]
+  recipe:
+    ingredientsG: { gum-syrup: 40 }
+    waterG: 180
+    cookedG: 220
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 220, usual: true }
+
+ice-pop:
+  ja: アイスキャンディー
+  en: Ice pop
+  also: [アイスバー, 氷菓, popsicle]
+  keywords: [ガリガリ君]
+  fndds: '91611000'
+  per100g: { kcal: 79, proteinG: 0, fatG: 0.24, carbG: 19.23, saltG: 0.02 }
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 80, usual: true }
+
+ice-milk:
+  ja: ジェラート（アイスミルク）
+  en: Gelato (ice milk)
+  also: [ジェラート, アイスミルク, gelato]
+  mext: '13044'
+  per100g: { kcal: 167, proteinG: 3.4, fatG: 6.4, carbG: 23.9, saltG: 0.2 }
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 100, usual: true }
+
+chocolate-ice-cream:
+  ja: チョコレートアイス
+  en: Chocolate ice cream
+  also: [チョコアイス]
+  recipe:
+    ingredientsG: { ice-cream: 85, chocolate: 12, cocoa-powder: 2 }
+    cookedG: 99
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 99, usual: true }
+
+matcha-ice-cream:
+  ja: 抹茶アイス
+  reading: まっちゃあいす
+  en: Matcha ice cream
+  also: [抹茶アイスクリーム, green tea ice cream]
+  recipe:
+    ingredientsG: { ice-cream: 95, matcha: 2, sugar: 3 }
+    cookedG: 100
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 100, usual: true }
+
+monaka-ice:
+  ja: アイスモナカ
+  en: Ice cream wafer sandwich
+  also: [モナカアイス, チョコモナカ]
+  recipe:
+    ingredientsG: { ice-milk: 95, chocolate: 14, wafer: 10 }
+    cookedG: 115
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 115, usual: true }
+
+azuki-bar:
+  ja: あずきアイスバー
+  en: Red bean ice bar
+  also: [あずきバー, あずきアイス]
+  recipe:
+    ingredientsG: { sweet-azuki: 50, sugar: 3 }
+    waterG: 22
+    cookedG: 75
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 75, usual: true }
+
+gelatin:
+  ja: ゼラチン
+  en: Gelatin
+  mext: '11198'
+  per100g: { kcal: 347, proteinG: 87.6, fatG: 0.3, carbG: 0, saltG: 0.7 }
+  portions:
+    - { ja: 1袋, en: 1 sachet, grams: 5, usual: true }

@@ -1,0 +1,468 @@
+# Chocolate, biscuits, crisps, rice crackers and sweets.
+
+chocolate:
+  ja: ミルクチョコレート
+  en: Milk chocolate
+  also: [チョコレート, チョコ, 板チョコ, いたちょこ, chocolate]
+  mext: '15116'
+  per100g: { kcal: 550, proteinG: 6.9, fatG: 34.1, carbG: 55.8, saltG: 0.2 }
+  portions:
+    - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
+    - { ja: 板チョコ1枚, en: 1 bar, grams: 50 }
+
+dark-chocolate:
+  ja: 高カカオチョコレート
+  reading: こうかかおちょこれーと
+  en: Dark chocolate
+  also: [ハイカカオチョコレート, ダークチョコレート, ビターチョコレート]
+  mext: '15187'
+  per100g: { kcal: 539, proteinG: 8.9, fatG: 41.3, carbG: 43.3, saltG: 0 }
+  portions:
+    - { ja: 3枚, en: 3 squares, grams: 15, usual: true }
+    - { ja: 1枚, en: 1 square, grams: 5 }
+
+white-chocolate:
+  ja: ホワイトチョコレート
+  en: White chocolate
+  mext: '15115'
+  per100g: { kcal: 588, proteinG: 7.2, fatG: 39.5, carbG: 50.9, saltG: 0.2 }
+  portions:
+    - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
+    - { ja: 板チョコ1枚, en: 1 bar, grams: 40 }
+
+almond-chocolate:
+  ja: アーモンドチョコレート
+  en: Chocolate almonds
+  mext: '15137'
+  per100g: { kcal: 562, proteinG: 11.4, fatG: 40.4, carbG: 43.3, saltG: 0.1 }
+  portions:
+    - { ja: 5粒, en: 5 pieces, grams: 20, usual: true }
+
+cookie:
+  ja: クッキー
+  en: Cookies
+  also: [ソフトビスケット, お菓子, おかし, おやつ]
+  mext: '15098'
+  per100g: { kcal: 512, proteinG: 5.7, fatG: 27.6, carbG: 62.6, saltG: 0.6 }
+  portions:
+    - { ja: 3枚, en: 3 cookies, grams: 27, usual: true }
+    - { ja: 1枚, en: 1 cookie, grams: 9 }
+
+biscuit:
+  ja: ビスケット
+  en: Biscuits
+  mext: '15097'
+  per100g: { kcal: 422, proteinG: 7.6, fatG: 10, carbG: 77.8, saltG: 0.8 }
+  portions:
+    - { ja: 3枚, en: 3 biscuits, grams: 18, usual: true }
+
+sable:
+  ja: サブレ
+  en: Sablé biscuit
+  mext: '15095'
+  per100g: { kcal: 459, proteinG: 6.1, fatG: 16.6, carbG: 73.5, saltG: 0.2 }
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 25, usual: true }
+
+cracker:
+  ja: クラッカー
+  en: Crackers
+  mext: '15093'
+  per100g: { kcal: 481, proteinG: 8.5, fatG: 22.5, carbG: 63.9, saltG: 1.5 }
+  portions:
+    - { ja: 5枚, en: 5 crackers, grams: 17, usual: true }
+
+wafer:
+  ja: ウエハース
+  en: Cream wafers
+  mext: '15141'
+  per100g: { kcal: 492, proteinG: 7.5, fatG: 21.8, carbG: 65.5, saltG: 0.9 }
+  portions:
+    - { ja: 2枚, en: 2 pieces, grams: 14, usual: true }
+
+pretzel:
+  ja: プレッツェル
+  en: Pretzel sticks
+  mext: '15099'
+  per100g: { kcal: 465, proteinG: 9.9, fatG: 18.6, carbG: 68.2, saltG: 1.9 }
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
+
+potato-chips:
+  ja: ポテトチップス
+  en: Potato chips
+  also: [ポテチ, chips, crisps]
+  mext: '15103'
+  per100g: { kcal: 541, proteinG: 4.7, fatG: 35.2, carbG: 54.7, saltG: 1 }
+  portions:
+    - { ja: 1袋, en: 1 bag, grams: 60, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 15 }
+
+corn-snack:
+  ja: コーンスナック
+  en: Corn puffs
+  also: [スナック菓子, すなっくがし, snack]
+  keywords: [うまい棒, とんがりコーン]
+  mext: '15102'
+  per100g: { kcal: 516, proteinG: 5.2, fatG: 27.1, carbG: 65.3, saltG: 1.2 }
+  portions:
+    - { ja: 1袋, en: 1 bag, grams: 70, usual: true }
+
+popcorn:
+  ja: ポップコーン
+  en: Popcorn
+  mext: '01136'
+  per100g: { kcal: 472, proteinG: 10.2, fatG: 22.8, carbG: 59.6, saltG: 1.4 }
+  portions:
+    - { ja: 1袋, en: 1 bag, grams: 50, usual: true }
+
+rice-cracker:
+  ja: せんべい
+  en: Rice cracker
+  also: [煎餅, おせんべい, しょうゆせんべい, senbei, 米菓, べいか]
+  keywords: [ハッピーターン]
+  mext: '15060'
+  per100g: { kcal: 368, proteinG: 7.3, fatG: 1, carbG: 83.9, saltG: 1.3 }
+  portions:
+    - { ja: 1枚, en: 1 cracker, grams: 20, usual: true }
+
+fried-rice-cracker:
+  ja: 揚げせんべい
+  reading: あげせんべい
+  en: Deep-fried senbei
+  mext: '15057'
+  per100g: { kcal: 458, proteinG: 5.6, fatG: 17.4, carbG: 71.3, saltG: 1.2 }
+  portions:
+    - { ja: 2枚, en: 2 pieces, grams: 24, usual: true }
+
+arare:
+  ja: あられ
+  en: Arare rice crackers
+  also: [おかき]
+  mext: '15059'
+  per100g: { kcal: 378, proteinG: 7.5, fatG: 1, carbG: 84.9, saltG: 1.7 }
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25, usual: true }
+
+kaki-no-tane:
+  ja: 柿の種（ピーナッツ入り）
+  reading: かきのたね ぴーなっついり
+  en: Kaki-no-tane with peanuts
+  also: [柿の種, かきのたね, 柿ピー, かきぴー]
+  recipe:
+    ingredientsG: { arare: 21, peanuts: 9 }
+    cookedG: 30
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
+
+karinto:
+  ja: かりんとう
+  en: Karinto
+  mext: '15045'
+  per100g: { kcal: 420, proteinG: 7.5, fatG: 11.6, carbG: 76.3, saltG: 0 }
+  portions:
+    - { ja: 5本, en: 5 pieces, grams: 35, usual: true }
+
+imo-kenpi:
+  ja: 芋けんぴ
+  reading: いもけんぴ
+  en: Candied sweet potato sticks
+  mext: '15042'
+  per100g: { kcal: 465, proteinG: 1.4, fatG: 20.6, carbG: 71.3, saltG: 0 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 30, usual: true }
+
+candy:
+  ja: あめ
+  en: Hard candy
+  also: [飴, キャンディ, のど飴, candy]
+  mext: '15041'
+  per100g: { kcal: 385, proteinG: 0, fatG: 0, carbG: 97.5, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 4, usual: true }
+
+caramel:
+  ja: キャラメル
+  en: Caramel
+  mext: '15105'
+  per100g: { kcal: 426, proteinG: 4, fatG: 11.7, carbG: 77.9, saltG: 0.3 }
+  portions:
+    - { ja: 1粒, en: 1 piece, grams: 5, usual: true }
+
+marshmallow:
+  ja: マシュマロ
+  en: Marshmallows
+  mext: '15113'
+  per100g: { kcal: 324, proteinG: 2.1, fatG: 0, carbG: 79.3, saltG: 0 }
+  portions:
+    - { ja: 5個, en: 5 pieces, grams: 18, usual: true }
+
+ramune:
+  ja: ラムネ菓子
+  reading: らむねがし
+  en: Ramune candy
+  also: [ラムネ]
+  mext: '15106'
+  per100g: { kcal: 373, proteinG: 0, fatG: 0.5, carbG: 92.2, saltG: 0.2 }
+  portions:
+    - { ja: 10粒, en: 10 pieces, grams: 10, usual: true }
+
+gum:
+  ja: ガム
+  en: Chewing gum
+  mext: '15119'
+  per100g: { kcal: 390, proteinG: 0, fatG: 0, carbG: 97.6, saltG: 0 }
+  portions:
+    - { ja: 2粒, en: 2 pieces, grams: 3, usual: true }
+
+gummy:
+  ja: グミ
+  en: Gummy candy
+  also: [グミキャンディ, gummies, gummy bears]
+  keywords: [果汁グミ]
+  fndds: '91745010'
+  per100g: { kcal: 396, proteinG: 0, fatG: 0, carbG: 98.9, saltG: 0.11 }
+  portions:
+    - { ja: 5粒, en: 5 pieces, grams: 18, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 50 }
+
+sweet-chocolate:
+  ja: スイートチョコレート
+  en: Semisweet chocolate
+  also: [ブラックチョコレート]
+  mext: '15186'
+  per100g: { kcal: 530, proteinG: 5.8, fatG: 37.7, carbG: 52.6, saltG: 0 }
+  portions:
+    - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
+    - { ja: 1枚, en: 1 bar, grams: 50 }
+
+nama-chocolate:
+  ja: 生チョコレート
+  reading: なまちょこれーと
+  en: Chocolate ganache
+  also: [生チョコ, なまちょこ, トリュフチョコ]
+  recipe:
+    ingredientsG: { chocolate: 16, cream: 7, cocoa-powder: 1 }
+    cookedG: 24
+  portions:
+    - { ja: 3粒, en: 3 pieces, grams: 24, usual: true }
+    - { ja: 1粒, en: 1 piece, grams: 8 }
+
+chocolate-biscuit:
+  ja: チョコがけビスケット
+  en: Chocolate-coated biscuits
+  also: [チョコ菓子, チョコビスケット]
+  keywords: [ポッキー, キットカット, アルフォート, たけのこの里, きのこの山, pocky, kitkat]
+  mext: '15114'
+  per100g: { kcal: 488, proteinG: 7.1, fatG: 24.3, carbG: 64.2, saltG: 0.3 }
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 35, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 11 }
+
+chocolate-chip-cookie:
+  ja: チョコチップクッキー
+  en: Chocolate chip cookie
+  also: [チョコクッキー]
+  recipe:
+    ingredientsG: { cookie: 16, sweet-chocolate: 4 }
+    cookedG: 20
+  portions:
+    - { ja: 2枚, en: 2 cookies, grams: 20, usual: true }
+    - { ja: 1枚, en: 1 cookie, grams: 10 }
+
+chocolate-pie:
+  ja: チョコパイ
+  en: Chocolate-coated cream cake
+  also: [choco pie]
+  recipe:
+    ingredientsG: { sponge-cake: 12, chocolate: 12, whipped-cream: 9 }
+    cookedG: 33
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 33, usual: true }
+
+protein-bar:
+  ja: プロテインバー
+  en: Protein bar
+  fndds: '53720610'
+  per100g: { kcal: 412, proteinG: 30.34, fatG: 15.17, carbG: 38.4, saltG: 1.11 }
+  portions:
+    - { ja: 1本, en: 1 bar, grams: 45, usual: true }
+
+cereal-bar:
+  ja: シリアルバー
+  en: Cereal bar
+  also: [グラノーラバー, granola bar]
+  fndds: '53712100'
+  per100g: { kcal: 471, proteinG: 10.1, fatG: 19.8, carbG: 64.4, saltG: 0.75 }
+  portions:
+    - { ja: 1本, en: 1 bar, grams: 35, usual: true }
+
+nutrition-bar:
+  ja: 栄養調整バー
+  reading: えいようちょうせいばー
+  en: Meal replacement bar
+  also: [栄養補助食品, バランス栄養食, energy bar]
+  keywords: [カロリーメイト]
+  fndds: '53729000'
+  per100g: { kcal: 386, proteinG: 22.36, fatG: 9.94, carbG: 55.22, saltG: 0.81 }
+  portions:
+    - { ja: 1本, en: 1 bar, grams: 40, usual: true }
+
+jelly-drink:
+  ja: ゼリー飲料
+  reading: ぜりーいんりょう
+  en: Energy jelly drink
+  also: [エネルギーゼリー, 飲むゼリー]
+  keywords: [inゼリー, ウイダー]
+  recipe:
+    ingredientsG: { gum-syrup: 62, agar: 118 }
+    cookedG: 180
+  portions:
+    - { ja: 1個, en: 1 pouch, grams: 180, usual: true }
+
+stacked-chips:
+  ja: 成形ポテトチップス
+  reading: せいけいぽてとちっぷす
+  en: Stackable potato chips
+  keywords: [プリングルズ, チップスター, じゃがりこ]
+  mext: '15104'
+  per100g: { kcal: 515, proteinG: 5.8, fatG: 32, carbG: 57.3, saltG: 0.9 }
+  portions:
+    - { ja: 10枚, en: 10 chips, grams: 17, usual: true }
+    - { ja: 1箱, en: 1 box, grams: 50 }
+
+tortilla-chips:
+  ja: トルティーヤチップス
+  en: Tortilla chips
+  keywords: [ドリトス, ドンタコス]
+  fndds: '54401075'
+  per100g: { kcal: 472, proteinG: 7.1, fatG: 20.68, carbG: 67.78, saltG: 0.83 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 25, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 60 }
+
+soda-cracker:
+  ja: ソーダクラッカー
+  en: Soda crackers
+  mext: '15094'
+  per100g: { kcal: 421, proteinG: 10.4, fatG: 9.8, carbG: 74.4, saltG: 1.9 }
+  portions:
+    - { ja: 5枚, en: 5 crackers, grams: 16, usual: true }
+
+leaf-pie:
+  ja: リーフパイ
+  en: Leaf pie
+  also: [パイ菓子]
+  keywords: [源氏パイ]
+  mext: '15096'
+  per100g: { kcal: 558, proteinG: 5.8, fatG: 35.5, carbG: 55.8, saltG: 0.1 }
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 12, usual: true }
+
+boro:
+  ja: たまごボーロ
+  en: Egg bolo
+  also: [ボーロ, 卵ボーロ]
+  mext: '15061'
+  per100g: { kcal: 391, proteinG: 2.5, fatG: 2.1, carbG: 90.6, saltG: 0.1 }
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 15, usual: true }
+
+wheat-snack:
+  ja: 小麦粉あられ
+  reading: こむぎこあられ
+  en: Puffed wheat snack
+  keywords: [かっぱえびせん, えびせん]
+  mext: '15101'
+  per100g: { kcal: 472, proteinG: 7.6, fatG: 19.5, carbG: 68.8, saltG: 1.8 }
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 26, usual: true }
+
+sweet-rice-cracker:
+  ja: ざらめせんべい
+  en: Sugared rice cracker
+  also: [甘辛せんべい]
+  mext: '15058'
+  per100g: { kcal: 374, proteinG: 6.7, fatG: 0.9, carbG: 86.2, saltG: 1.2 }
+  portions:
+    - { ja: 1枚, en: 1 cracker, grams: 15, usual: true }
+
+nanbu-senbei:
+  ja: 南部せんべい
+  reading: なんぶせんべい
+  en: Nanbu wheat cracker
+  mext: '15051'
+  per100g: { kcal: 423, proteinG: 11.2, fatG: 11.1, carbG: 72, saltG: 1.1 }
+  portions:
+    - { ja: 1枚, en: 1 cracker, grams: 12, usual: true }
+
+bean-snack:
+  ja: 豆菓子
+  reading: まめがし
+  en: Coated peanuts
+  mext: '15044'
+  per100g: { kcal: 438, proteinG: 11.3, fatG: 13.6, carbG: 70.2, saltG: 1 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+
+okoshi:
+  ja: おこし
+  en: Puffed rice candy
+  also: [雷おこし]
+  mext: '15043'
+  per100g: { kcal: 376, proteinG: 3.8, fatG: 0.7, carbG: 90.2, saltG: 0.2 }
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 15, usual: true }
+
+giant-corn:
+  ja: ジャイアントコーン
+  en: Fried giant corn
+  mext: '01135'
+  per100g: { kcal: 409, proteinG: 5.7, fatG: 11.8, carbG: 76.6, saltG: 1.1 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+
+almond-fish:
+  ja: アーモンドフィッシュ
+  en: Almonds and dried fish
+  also: [小魚アーモンド, アーモンド小魚]
+  recipe:
+    ingredientsG: { almonds: 5, tazukuri: 4, sugar: 1 }
+    cookedG: 10
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 10, usual: true }
+
+cheese-cod:
+  ja: チーズたら
+  en: Cheese and cod strips
+  also: [チータラ, チーズ鱈]
+  recipe:
+    ingredientsG: { processed-cheese: 22, kamaboko: 4 }
+    cookedG: 24
+  portions:
+    - { ja: 8本, en: 8 strips, grams: 24, usual: true }
+
+marron-glace:
+  ja: マロングラッセ
+  en: Marron glacé
+  mext: '15117'
+  per100g: { kcal: 303, proteinG: 1.1, fatG: 0.3, carbG: 77.4, saltG: 0.1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 20, usual: true }
+
+jelly-beans:
+  ja: ゼリービーンズ
+  en: Jelly beans
+  mext: '15108'
+  per100g: { kcal: 358, proteinG: 0, fatG: 0, carbG: 90.4, saltG: 0 }
+  portions:
+    - { ja: 10粒, en: 10 pieces, grams: 25, usual: true }
+
+hardtack:
+  ja: 乾パン
+  reading: かんぱん
+  en: Hardtack
+  mext: '01030'
+  per100g: { kcal: 386, proteinG: 9.5, fatG: 4.4, carbG: 78.8, saltG: 1.2 }
+  portions:
+    - { ja: 10個, en: 10 pieces, grams: 28, usual: true }

@@ -1,0 +1,216 @@
+# Sautéed, grilled and fried vegetables and potatoes.
+
+namul:
+  ja: もやしのナムル
+  en: Bean sprout namul
+  also: [ナムル, namul]
+  mext: '18039'
+  per100g: { kcal: 70, proteinG: 3.1, fatG: 4.5, carbG: 5.7, saltG: 1.3 }
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
+
+french-fries:
+  ja: フライドポテト
+  en: French fries
+  also: [ポテト, ポテトフライ, fries]
+  recipe:
+    ingredientsG: { potato: 220, salt: 1 }
+    absorbedOilG: 17
+    cookedG: 125
+  portions:
+    - { ja: Mサイズ, en: Medium, grams: 125, usual: true }
+    - { ja: Sサイズ, en: Small, grams: 75 }
+    - { ja: Lサイズ, en: Large, grams: 170 }
+
+daigaku-imo:
+  ja: 大学芋
+  reading: だいがくいも
+  en: Candied sweet potato
+  recipe:
+    ingredientsG: { sweet-potato: 100, sugar: 12, soy-sauce: 2, sesame: 1 }
+    absorbedOilG: 5
+    cookedG: 100
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 100, usual: true }
+
+spinach-namul:
+  ja: ほうれん草のナムル
+  reading: ほうれんそうのなむる
+  en: Spinach namul
+  also: [小松菜のナムル]
+  recipe:
+    ingredientsG: { spinach: 60, sesame-oil: 3, soy-sauce: 3, sesame: 1, salt: 0.2 }
+    cookedG: 67
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 67, usual: true }
+
+sauteed-spinach:
+  ja: ほうれん草のソテー
+  reading: ほうれんそうのそてー
+  en: Sautéed spinach
+  also: [ほうれん草のバター炒め, ほうれん草炒め, ほうれん草とベーコンのソテー]
+  recipe:
+    ingredientsG: { spinach: 75, bacon: 10, butter: 4, salt: 0.3 }
+    cookedG: 83
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 83, usual: true }
+
+sauteed-mushrooms:
+  ja: きのこのソテー
+  en: Sautéed mushrooms
+  also: [きのこ炒め, きのこのバター炒め, エリンギのバター炒め]
+  recipe:
+    ingredientsG: { shimeji: 45, eringi: 45, butter: 6, soy-sauce: 4 }
+    cookedG: 80
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 80, usual: true }
+
+sauteed-sprouts:
+  ja: もやし炒め
+  reading: もやしいため
+  en: Stir-fried bean sprouts
+  recipe:
+    ingredientsG:
+      bean-sprouts: 130
+      garlic-chives: 10
+      vegetable-oil: 5
+      soy-sauce: 4
+      salt: 0.5
+    cookedG: 125
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 125, usual: true }
+
+sauteed-cabbage:
+  ja: キャベツ炒め
+  reading: きゃべついため
+  en: Stir-fried cabbage
+  also: [キャベツのソテー]
+  recipe:
+    ingredientsG: { cabbage: 120, vegetable-oil: 5, salt: 0.8 }
+    cookedG: 105
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 105, usual: true }
+
+butter-corn:
+  ja: コーンバター
+  en: Buttered corn
+  also: [バターコーン, コーンソテー]
+  recipe:
+    ingredientsG: { canned-corn: 80, butter: 6, soy-sauce: 1 }
+    cookedG: 81
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 81, usual: true }
+
+grilled-corn:
+  ja: 焼きとうもろこし
+  reading: やきとうもろこし
+  en: Grilled corn
+  also: [焼きもろこし]
+  recipe:
+    ingredientsG: { corn: 150, soy-sauce: 6, mirin: 3 }
+    cookedG: 145
+  portions:
+    - { ja: 1本, en: 1 ear, grams: 145, usual: true }
+
+buttered-potato:
+  ja: じゃがバター
+  en: Potato with butter
+  also: [じゃがバタ, ベイクドポテト, baked potato]
+  recipe:
+    ingredientsG: { steamed-potato: 140, butter: 10, salt: 0.4 }
+    cookedG: 150
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 150, usual: true }
+
+german-potato:
+  ja: ジャーマンポテト
+  en: Potatoes fried with bacon
+  recipe:
+    ingredientsG: { potato: 115, bacon: 22, onion: 32, olive-oil: 5, salt: 0.6 }
+    cookedG: 145
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 145, usual: true }
+
+mashed-potato:
+  ja: マッシュポテト
+  en: Mashed potatoes
+  recipe:
+    ingredientsG: { steamed-potato: 90, milk: 24, butter: 7, salt: 0.6 }
+    cookedG: 120
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 120, usual: true }
+
+potato-mochi:
+  ja: いももち
+  en: Potato mochi
+  also: [芋餅, じゃがいも餅]
+  recipe:
+    ingredientsG: { steamed-potato: 90, potato-starch: 15, butter: 5, soy-sauce: 5, sugar: 4 }
+    cookedG: 110
+  portions:
+    - { ja: 2個, en: 2 pieces, grams: 110, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 55 }
+
+yam-teppan:
+  ja: 山芋の鉄板焼き
+  reading: やまいものてっぱんやき
+  en: Griddled grated yam
+  also: [とろろ焼き, 山芋焼き]
+  recipe:
+    ingredientsG: { yam: 130, egg: 45, vegetable-oil: 4, mentsuyu: 16, mayonnaise: 8 }
+    cookedG: 175
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 175, usual: true }
+
+grilled-vegetables:
+  ja: 焼き野菜
+  reading: やきやさい
+  en: Grilled vegetables
+  also: [グリル野菜, 野菜のグリル, roasted vegetables]
+  recipe:
+    ingredientsG:
+      pumpkin: 35
+      zucchini: 40
+      red-pepper: 30
+      onion: 35
+      eringi: 25
+      olive-oil: 5
+      salt: 0.7
+    cookedG: 135
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 135, usual: true }
+
+ratatouille:
+  ja: ラタトゥイユ
+  en: Ratatouille
+  also: [カポナータ]
+  recipe:
+    ingredientsG:
+      eggplant: 45
+      zucchini: 38
+      red-pepper: 25
+      onion: 28
+      canned-tomato: 65
+      olive-oil: 7
+      salt: 0.9
+    cookedG: 155
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 155, usual: true }
+
+glazed-carrots:
+  ja: にんじんのグラッセ
+  en: Glazed carrots
+  mext: '06348'
+  per100g: { kcal: 53, proteinG: 0.7, fatG: 1.4, carbG: 12.7, saltG: 1 }
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 36, usual: true }
+
+guacamole:
+  ja: ワカモレ
+  en: Guacamole
+  also: [アボカドディップ]
+  recipe:
+    ingredientsG: { avocado: 45, tomato: 10, onion: 6, lemon-juice: 3, salt: 0.4 }
+    cookedG: 64
+  portions:
+    - { ja: 小皿1皿, en: 1 small dish, grams: 64, usual: true }
