@@ -48,8 +48,6 @@ export const phoneDiaryFiles: DiaryFiles = {
   },
 };
 
-export const openDiaryFile = () => connect({ name: 'diary.db' });
-
 export const shippedCatalogue = (edition: string): CatalogueFile => ({
   edition,
   open: () => connect({ name: CATALOGUE_FILE, location: CATALOGUE_SUBFOLDER, readOnly: true }),

@@ -6,22 +6,10 @@ import {
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Database } from '../db/database';
-import { openDiary } from '../db/diary/open';
 import type { Undo } from '../db/diary/rows';
 import { createRequiredContext } from './required-context';
-import { useServices } from './services-context';
 
 export const [DiaryContext, useDiary] = createRequiredContext<Database>('The diary');
-
-export function useOpenedDiary() {
-  const services = useServices();
-
-  return useQuery({
-    queryKey: ['connection', 'diary'],
-    queryFn: async () => openDiary(await services.openDiary()),
-    gcTime: Infinity,
-  });
-}
 
 /** Every read that depends on the diary has a key under this one. */
 const DIARY_KEY = ['diary'];

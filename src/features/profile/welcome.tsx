@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { LANGUAGES } from '../../domain/language';
 import { useLanguage, useMessages } from '../../i18n/language-context';
 import { useSaveSettings } from '../../state/setup';
@@ -14,6 +15,7 @@ import { useToast } from '../../ui/toast';
 export function Welcome({ onStart }: { onStart: () => void }) {
   const t = useMessages();
   const styles = useStyles();
+  const navigation = useNavigation();
   const toast = useToast();
   const language = useLanguage();
   const saveSettings = useSaveSettings();
@@ -24,6 +26,11 @@ export function Welcome({ onStart }: { onStart: () => void }) {
         {t.profile.privacy}
       </Text>
       <Button label={t.profile.start} onPress={onStart} />
+      <Button
+        label={t.backup.restoreFromFile}
+        emphasis="plain"
+        onPress={() => navigation.navigate('RestoreBackup')}
+      />
     </>
   );
 
