@@ -1,0 +1,23 @@
+// Reads what `npm run -s catalogue` printed, and fails unless it tells of a full catalogue.
+import { readFileSync } from 'node:fs';
+import { z } from 'zod';
+
+const STANDARD_INPUT = 0;
+
+const fullCatalogue = z.object({
+  foods: z.number().min(85_000),
+  japaneseFoods: z.number().min(12_000),
+  ownFoods: z.number().min(1500),
+  brands: z.number().min(1400),
+  japaneseBrands: z.number().min(48),
+  bytes: z.number().max(35e6),
+});
+
+const output = readFileSync(STANDARD_INPUT, 'utf8').trimEnd();
+console.log(output);
+
+const { error } = fullCatalogue.safeParse(JSON.parse(output.split('\n').at(-1) || '{}'));
+if (error) {
+  console.error(`This is not the full catalogue:\n${z.prettifyError(error)}`);
+  process.exitCode = 1;
+}
