@@ -4,6 +4,7 @@ import { Header } from '../../ui/header';
 import { Column } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { US_CHAINS_LICENCE } from './us-chains-licence';
 
 export function SourcesScreen() {
   const t = useMessages();
@@ -11,7 +12,7 @@ export function SourcesScreen() {
   return (
     <Screen header={<Header title={t.settings.sources} />}>
       <ScrollBody>
-        {t.settings.credits.map(({ subject, text }) => (
+        {[...t.sources.credits, US_CHAINS_LICENCE].map(({ subject, text }) => (
           <Card key={subject}>
             <Column gap="xs">
               <Text role="heading" bold>
