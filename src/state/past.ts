@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { foodWordsById } from '../db/catalogue/foods';
 import type { Database } from '../db/database';
 import { readPastIndex, searchPast, type PastQuery } from '../db/diary/past';
-import { joinDetails } from '../i18n/format';
 import { useLanguage, useMessages } from '../i18n/language-context';
 import { useGetCatalogue } from './catalogue';
 import { diaryKey, useDiaryQuery } from './diary';
@@ -23,7 +22,7 @@ export function usePastSearch(query: PastQuery) {
           () => new Map(),
         ),
       ofNote: ({ text, icons }) =>
-        joinDetails(text, ...icons.map((icon) => t.memo.iconNames[icon])),
+        [text, ...icons.map((icon) => `#${t.memo.iconNames[icon]}`)].join(' ').trim(),
     });
 
   return useDiaryQuery(['past', language, query], async (diary) => {

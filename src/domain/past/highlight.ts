@@ -52,18 +52,25 @@ export function highlight(text: string, terms: Terms): TextPart[] {
   return parts;
 }
 
-/** A line or two of a long text, from just before its first match. */
+/** A little before the match, and at the start of a word if the text has spaces. */
+function snippetStart(characters: readonly string[], matchAt: number): number {
+  const earliest = matchAt - LEAD_IN;
+  if (earliest <= 0) return 0;
+
+  return earliest + characters.slice(earliest, matchAt).indexOf(' ') + 1;
+}
+
+/** A few lines of a long text, around its first match. */
 export function snippet(text: string, terms: Terms): string {
   const line = text.replace(/\s+/g, ' ');
   const characters = charactersOf(line);
   const [first] = foldedSpans(line, terms);
 
   const matchAt = first ? countFoldingTo(first.start + 1, characters, terms) - 1 : 0;
-  if (matchAt <= LEAD_IN) return shortened(characters);
+  const start = snippetStart(characters, matchAt);
+  const end = start + SNIPPET_LENGTH;
 
-  const wordAt = characters.indexOf(' ', matchAt - LEAD_IN) + 1;
-  return `…${shortened(characters.slice(wordAt > 0 && wordAt <= matchAt ? wordAt : matchAt - LEAD_IN))}`;
+  return [start > 0 && '…', ...characters.slice(start, end), end < characters.length && '…']
+    .filter(Boolean)
+    .join('');
 }
-
-const shortened = (characters: readonly string[]) =>
-  characters.slice(0, SNIPPET_LENGTH).join('') + (characters.length > SNIPPET_LENGTH ? '…' : '');

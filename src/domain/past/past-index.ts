@@ -30,7 +30,7 @@ export function indexPast(
   return {
     foods: foods.map((item) => {
       const text = `${item.name} ${item.brand ?? ''}`;
-      return { item, text, words: `${foldText(text)} ${readingOf(item)}` };
+      return { item, text, words: ` ${foldText(text)} ${readingOf(item)}` };
     }),
     notes: notes.map((item) => ({ item, text: item.text, words: foldText(item.text) })),
   };
@@ -47,7 +47,9 @@ function matching<Item>(all: readonly Indexed<Item>[], { fold, phrases }: Terms)
 
 /** The foods and memos that answer a query, and the terms by which they do. */
 export function findInPast(index: PastIndex, query: string) {
-  for (const terms of meaningsOf(query)) {
+  const foodTexts = index.foods.map(({ words }) => words);
+
+  for (const terms of meaningsOf(query, foodTexts)) {
     const foods = matching(index.foods, terms);
     const notes = matching(index.notes, terms);
     if (foods.length + notes.length > 0) return { foods, notes, terms };

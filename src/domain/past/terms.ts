@@ -1,4 +1,5 @@
 import { foldWords, isTelling } from '../search/fold';
+import { piecesOf } from '../search/pieces';
 import { interpret } from '../search/query';
 import { readText } from '../search/readings';
 import { literalPattern, wordPattern } from './word-pattern';
@@ -21,16 +22,21 @@ export const foldText = (text: string) => foldWords(text).join(' ');
 
 const foldWidthAndCase = (text: string) => text.normalize('NFKC').toLowerCase();
 
-const telling = (phrases: readonly (readonly string[])[]) =>
-  phrases.filter((words) => isTelling(words.join('')));
+type Words = readonly string[];
 
-function termsOf(phrases: readonly (readonly string[])[]): Terms {
+const telling = (phrases: readonly Words[]) => phrases.filter((words) => isTelling(words.join('')));
+
+function termsOf(phrases: readonly Words[]): Terms {
   const distinct = new Map(phrases.map((words) => [words.join(' '), words]));
   return { fold: foldText, phrases: [...distinct.values()].map((words) => words.map(wordPattern)) };
 }
 
-/** What a query may mean, from the literal to the loose. A search stops at the first that finds. */
-export function* meaningsOf(query: string): Generator<Terms> {
+/**
+ * What a query may mean, from the literal to the loose. Results are not ranked, so a search stops
+ * at the first meaning that finds anything.
+ * @param foodTexts The folded foods, by which words that were run together are told apart.
+ */
+export function* meaningsOf(query: string, foodTexts: readonly string[]): Generator<Terms> {
   const text = foldWidthAndCase(query).slice(0, MAX_QUERY_LENGTH).trim();
   const words = foldWords(text);
   if (text === '') return;
@@ -41,5 +47,6 @@ export function* meaningsOf(query: string): Generator<Terms> {
   if (words.length === 0) return;
 
   yield termsOf([words, ...telling(readText(text).map(foldWords))]);
-  yield termsOf(telling([...interpret(text)].flat()));
+  yield termsOf(telling(interpret(text).map((phrase) => phrase.words)));
+  yield termsOf(foodTexts.map((food) => piecesOf(words, food)).filter((pieces) => pieces !== null));
 }

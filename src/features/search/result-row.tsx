@@ -48,10 +48,10 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.md,
+    gap: space.sm,
+    paddingLeft: space.sm,
     paddingRight: space.lg,
     paddingVertical: space.sm,
   },
-  date: { minWidth: 60 },
+  date: { minWidth: 62 },
 });

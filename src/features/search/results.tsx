@@ -7,8 +7,8 @@ import { formatKcal, formatNumber, joinDetails, joinSpoken } from '../../i18n/fo
 import { useMessages } from '../../i18n/language-context';
 import { periodName, servingText } from '../../i18n/names';
 import { useSetup } from '../../state/setup';
-import { Figure } from '../../ui/figure';
 import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
 import { MemoIcon } from '../../ui/memo/memo-icon';
 import { Highlighted } from './highlighted';
 import { ResultRow } from './result-row';
@@ -28,7 +28,14 @@ export function EntryResult({ entry, terms }: { entry: FoodEntry; terms: Terms }
     <ResultRow
       date={entry.date}
       label={joinSpoken(entry.name, entry.brand, details, formatKcal(kcal))}
-      trailing={<Figure variant="body" bold={false} value={formatNumber(kcal)} unit="kcal" />}
+      trailing={
+        <Column align="flex-end">
+          <Text>{formatNumber(kcal)}</Text>
+          <Text variant="micro" color="muted">
+            kcal
+          </Text>
+        </Column>
+      }
     >
       <Highlighted
         parts={showsMatch ? name : [{ text: entry.name, isMatch: true }]}

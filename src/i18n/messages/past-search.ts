@@ -4,7 +4,7 @@ export const pastSearch = defineMessages({
   en: {
     field: 'Search meals and memos',
     introTitle: 'Look back through your diary',
-    introBody: 'Find the days by a food, a shop, a word in a memo or the name of an icon.',
+    introBody: 'Find a day by a food, a shop, a word in a memo or the name of an icon.',
     dates: 'Dates to search',
     spans: { all: 'All', month: '30 days', year: '1 year', chosen: 'Dates…' },
     from: 'From',
@@ -18,7 +18,7 @@ export const pastSearch = defineMessages({
   ja: {
     field: '食事やメモをさがす',
     introTitle: 'これまでの記録をふりかえろう',
-    introBody: '食べたもの、お店、メモのことば、アイコンの名前でさがせます。',
+    introBody: '食べたものやお店の名前、\nメモのことばやアイコンでさがせます。',
     dates: 'さがす期間',
     spans: { all: 'すべて', month: '30日', year: '1年', chosen: '期間を指定' },
     from: '開始日',

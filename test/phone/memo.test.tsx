@@ -1,0 +1,102 @@
+import { act, screen } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { AppState, Linking } from 'react-native';
+import { phonePhotoFiles } from '../../src/adapters/photo-files';
+import { phonePhotoPicker } from '../../src/adapters/photo-picker';
+import { cameraRoll } from '../support/camera-roll';
+import { device } from '../support/op-sqlite';
+import { find, findText, launch, onboard, tap, type } from './phone';
+
+const LARGE = { width: 3024, height: 4032 };
+const SMALL = { width: 640, height: 480 };
+
+beforeEach(() => Object.assign(cameraRoll, { toPick: [LARGE], isCameraAllowed: true }));
+
+const hasCopies = () =>
+  ['ImagePicker', 'ImageManipulator'].some((name) => new Directory(Paths.cache, name).exists);
+
+async function openEditor() {
+  launch();
+  await onboard();
+  await tap(/January 7,/);
+  await tap('Write a memo');
+}
+
+async function restartOnTheDay() {
+  screen.unmount();
+  launch();
+  await tap(/January 7,/);
+}
+
+test('the picker shrinks large pictures only, and leaves no copies', async () => {
+  cameraRoll.toPick = [LARGE, SMALL, SMALL];
+
+  expect(await phonePhotoPicker.pick('library', 2)).toMatchObject([
+    { width: 960, height: 1280 },
+    SMALL,
+  ]);
+  expect(hasCopies()).toBe(false);
+});
+
+test('the picker gives nothing when cancelled, and leaves no copy of a bad picture', async () => {
+  cameraRoll.toPick = [];
+  expect(await phonePhotoPicker.pick('camera', 1)).toEqual([]);
+
+  cameraRoll.toPick = [null];
+  await expect(phonePhotoPicker.pick('library', 1)).rejects.toThrow('Could not load');
+  expect(hasCopies()).toBe(false);
+});
+
+test('a photo from the camera is there after a restart, and its file goes with it', async () => {
+  await openEditor();
+  await tap('Take a photo');
+  await find('button', 'Photo 1 of 1');
+
+  await restartOnTheDay();
+  await tap('Photo 1 of 1');
+  await tap('Back');
+  expect(await phonePhotoFiles.list()).toEqual([expect.stringMatching(/^[0-9a-f]+\.jpg$/)]);
+
+  await tap('Write a memo');
+  await tap('Delete');
+  await tap('Delete');
+  await findText('The memo was deleted');
+  expect(await phonePhotoFiles.list()).toEqual([]);
+});
+
+test('a denied camera leads to the system settings', async () => {
+  cameraRoll.isCameraAllowed = false;
+  await openEditor();
+  await tap('Take a photo');
+
+  expect(await findText('Allow photo access to add pictures')).toBeOnTheScreen();
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('even too long a text survives the app being ended in the background', async () => {
+  const text = 'あ'.repeat(2001);
+  await openEditor();
+  await type('Notes', text);
+
+  const [, onChange] = AppState.addEventListener.mock.calls.findLast(
+    ([event]) => event === 'change',
+  );
+  await act(async () => onChange('background'));
+  await restartOnTheDay();
+
+  expect(await findText(text)).toBeOnTheScreen();
+});
+
+test('a memo that cannot be saved says why, and is not left without a question', async () => {
+  await openEditor();
+  device.isFull = true;
+  await type('Notes', 'Worth keeping');
+  await tap('Done');
+  await tap('Cancel');
+  expect(await findText(/^Not saved. The phone’s storage is full/)).toBeOnTheScreen();
+
+  device.isFull = false;
+  await tap('Done');
+  expect(await findText('Worth keeping')).toBeOnTheScreen();
+});
