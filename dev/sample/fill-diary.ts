@@ -5,6 +5,7 @@ import { readColorGroups, saveColorGroup } from '../../src/db/diary/color-groups
 import { openDiary } from '../../src/db/diary/open';
 import { readPeriods } from '../../src/db/diary/periods';
 import { saveProfileAndGoal } from '../../src/db/diary/profile';
+import { DIARY_FILE } from '../../src/db/safety/storage';
 import { listActivities } from '../../src/domain/activity';
 import { addDays, dateKeyOf, type DateKey } from '../../src/domain/dates';
 import { planGoal } from '../../src/domain/goal-plan';
@@ -68,7 +69,7 @@ async function fill(diary: Database, services: Services, days: number) {
 
 /** Fills the diary with made-up days that end today, unless that was done before. */
 export async function fillSampleDiary(services: Services, days: number) {
-  const diary = await openDiary(await services.openDiary());
+  const diary = await openDiary(await services.diaryFiles.open(DIARY_FILE));
 
   // The groups are written in one transaction with the days, so they show that it finished.
   if ((await readColorGroups(diary)).length === 0) await fill(diary, services, days);

@@ -18,7 +18,13 @@ import { PeriodCard } from './period-card';
 /** About as many as show under the day's figures before scrolling. */
 const PERIODS_IN_VIEW = 2;
 
-export function DayPage({ log }: { log: DayLog }) {
+interface DayPageProps {
+  log: DayLog;
+  /** For someone who came for the memo, which is otherwise below all the meals. */
+  isMemoFirst?: boolean;
+}
+
+export function DayPage({ log, isMemoFirst }: DayPageProps) {
   const t = useMessages();
   const { goals } = useDieter();
   const { periods } = useSetup();
@@ -27,9 +33,11 @@ export function DayPage({ log }: { log: DayLog }) {
   const isWhole = useDeferredValue(true, false);
   const hasOther = log.foods.some(({ periodId }) => periodId === null);
   const cards = hasOther ? [...periods, null] : periods;
+  const memoCard = log.memo && <MemoCard memo={log.memo} />;
 
   return (
     <View style={styles.page}>
+      {isMemoFirst && memoCard}
       <Card>
         <EnergyBalance day={summarizeDay(log, goals)} />
         <NutrientTotals servings={log.foods} />
@@ -42,7 +50,7 @@ export function DayPage({ log }: { log: DayLog }) {
         <PeriodCard key={period?.id ?? 'other'} log={log} period={period} />
       ))}
       {isWhole && <ExerciseCard log={log} />}
-      {isWhole && log.memo && <MemoCard memo={log.memo} />}
+      {isWhole && !isMemoFirst && memoCard}
       {isWhole && <DayOptions log={log} />}
     </View>
   );

@@ -12,19 +12,20 @@ import { Touchable } from '../../ui/touchable';
 
 interface ResultRowProps {
   date: DateKey;
+  isMemo?: boolean;
   label: string;
   trailing: ReactNode;
   children: ReactNode;
 }
 
 /** Something that was found, beside its date. A tap opens that day. */
-export function ResultRow({ date, label, trailing, children }: ResultRowProps) {
+export function ResultRow({ date, isMemo, label, trailing, children }: ResultRowProps) {
   const t = useMessages();
   const navigation = useNavigation();
 
   function open() {
     Keyboard.dismiss();
-    navigation.navigate('Day', { date });
+    navigation.navigate('Day', { date, isMemoFirst: isMemo });
   }
 
   return (

@@ -10,6 +10,7 @@ import { useSetup } from '../../state/setup';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { MemoIcon } from '../../ui/memo/memo-icon';
+import { Text } from '../../ui/text';
 import { Highlighted } from './highlighted';
 import { ResultRow } from './result-row';
 
@@ -57,6 +58,7 @@ export function MemoResult({ note, terms }: { note: MemoNote; terms: Terms }) {
 
   return (
     <ResultRow
+      isMemo
       date={note.date}
       label={joinSpoken(t.memo.title, text)}
       trailing={icon ? <MemoIcon name={icon} size={26} /> : <Icon name="memo" color="muted" />}
