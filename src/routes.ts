@@ -45,7 +45,7 @@ interface Routes {
   Onboarding: undefined;
   RestoreBackup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Day: { date: DateKey };
+  Day: { date: DateKey; isMemoFirst?: boolean };
   AddFood: AddFoodParams;
   EditFood: { entry: FoodEntry };
   Scan: { returnTo: AddFoodParams };
