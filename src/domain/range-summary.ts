@@ -11,9 +11,11 @@ export interface RangeSummary {
   weightChangeKg: number | null;
 }
 
+export const isFullyLogged = ({ status }: DaySummary) => status === 'within' || status === 'over';
+
 /** The days that enter averages: those that are over and fully logged. */
 export const countedAmong = <Day extends DaySummary>(days: readonly Day[], today: DateKey) =>
-  days.filter(({ date, status }) => date < today && (status === 'within' || status === 'over'));
+  days.filter((day) => day.date < today && isFullyLogged(day));
 
 export function summarizeRange(days: readonly DaySummary[], today: DateKey): RangeSummary {
   const counted = countedAmong(days, today);

@@ -8,7 +8,8 @@ import { inWeeks, WEEK_DAYS } from './spans';
 
 function readings({ days }: GraphSource, measured: Column, ...lines: Column[]): Graph {
   const { unit, of } = measured;
-  const columns = [{ ...measured, mark: 'reading', color: 'accent' }, ...lines] as const;
+  const shown = lines.filter((line) => days.some((day) => line.of(day) !== null));
+  const columns = [{ ...measured, mark: 'reading', color: 'accent' }, ...shown] as const;
   const values = days.flatMap((day) => of(day) ?? []);
   const [first = 0] = values;
   const latest = values.at(-1) ?? null;
@@ -42,21 +43,15 @@ export const bodyFat = (source: GraphSource) =>
 
 const WEIGHT: Column = { label: 'weight', unit: 'kg', of: (day) => day.weightKg };
 
-/** No line and no column until there is a trend to show. */
-const trendIn = ({ days, trendKgOn }: GraphSource): Column[] =>
-  days.some(({ date }) => trendKgOn.has(date))
-    ? [
-        {
-          label: 'trend',
-          unit: 'kg',
-          mark: 'trend',
-          color: 'accent',
-          of: ({ date }) => trendKgOn.get(date) ?? null,
-        },
-      ]
-    : [];
+const trendIn = ({ trendKgOn }: GraphSource): Column => ({
+  label: 'trend',
+  unit: 'kg',
+  mark: 'trend',
+  color: 'accent',
+  of: ({ date }) => trendKgOn.get(date) ?? null,
+});
 
-export const weight = (source: GraphSource) => readings(source, WEIGHT, ...trendIn(source));
+export const weight = (source: GraphSource) => readings(source, WEIGHT, trendIn(source));
 
 /** Where an even pace from the goal's start to its date would be on that day. */
 function plannedKg(date: DateKey, { startDate, startWeightKg, targetDate, targetWeightKg }: Goal) {
@@ -73,7 +68,7 @@ export function weightGoal(source: GraphSource): Graph {
   const graph = readings(
     source,
     WEIGHT,
-    ...trendIn(source),
+    trendIn(source),
     { label: 'plan', unit: 'kg', mark: 'plan', color: 'within', of: ({ date }) => planKg(date) },
     { label: 'goal', unit: 'kg', mark: 'target', color: 'text', of: ({ date }) => goalKg(date) },
   );

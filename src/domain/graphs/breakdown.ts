@@ -1,8 +1,7 @@
 import { intakeKcalOf, type FoodEntry } from '../food-entry';
-import { sum } from '../numbers';
 import type { Swatch } from '../swatches';
 import { dailyAverage, foodByDay, type Column } from './columns';
-import type { Graph, Label } from './graph';
+import type { Graph, Label, Series } from './graph';
 import type { GraphSource } from './source';
 
 /** A period or a colour group. */
@@ -50,34 +49,26 @@ function stacked(source: GraphSource, parts: readonly Part[]): Graph {
 export const entriesOf = ({ days }: GraphSource) =>
   days.flatMap(({ foods, isIncomplete }) => (isIncomplete ? [] : foods));
 
+export const SHARE: Series = { label: 'share', unit: 'share', mark: 'amount' };
+
 export const percentOf = (part: number, whole: number) => (whole > 0 ? (100 * part) / whole : null);
 
-export function shares(slices: readonly { label: Label; color?: Swatch; kcal: number }[]): Graph {
-  const totalKcal = sum(slices.map(({ kcal }) => kcal));
+function shares(source: GraphSource, parts: readonly Part[]): Graph {
+  const entries = entriesOf(source);
+  const totalKcal = intakeKcalOf(entries);
 
   return {
-    series: [
-      { label: 'share', unit: 'share', mark: 'amount' },
-      { label: 'total', unit: 'kcal' },
-    ],
-    rows: slices
-      .filter(({ kcal }) => kcal > 0)
-      .map(({ kcal, label, color }) => ({
-        label,
-        color,
-        values: [percentOf(kcal, totalKcal), kcal],
-      })),
+    series: [SHARE, TOTAL],
+    rows: parts.flatMap(({ holds, ...part }) => {
+      const kcal = intakeKcalOf(entries.filter(holds));
+      return kcal > 0 ? { ...part, values: [percentOf(kcal, totalKcal), kcal] } : [];
+    }),
     headline: { label: 'total', unit: 'kcal', value: totalKcal },
     figures: [],
   };
 }
 
-function sharesOf(source: GraphSource, parts: readonly Part[]) {
-  const entries = entriesOf(source);
-  return shares(parts.map((part) => ({ ...part, kcal: intakeKcalOf(entries.filter(part.holds)) })));
-}
-
 export const periodStack = (source: GraphSource) => stacked(source, periodsOf(source));
-export const periodShare = (source: GraphSource) => sharesOf(source, periodsOf(source));
+export const periodShare = (source: GraphSource) => shares(source, periodsOf(source));
 export const groupStack = (source: GraphSource) => stacked(source, groupsOf(source));
-export const groupShare = (source: GraphSource) => sharesOf(source, groupsOf(source));
+export const groupShare = (source: GraphSource) => shares(source, groupsOf(source));

@@ -1,6 +1,6 @@
 import type { DateRange } from '../dates';
 import { sum } from '../numbers';
-import { countedAmong } from '../range-summary';
+import { countedAmong, isFullyLogged } from '../range-summary';
 import type { Graph, GraphRow, KeyFigure, Series, Value } from './graph';
 import type { GraphDay, GraphSource } from './source';
 import { inWeeks } from './spans';
@@ -52,11 +52,25 @@ export function averageRow(days: readonly GraphDay[], columns: Columns, source: 
   return row;
 }
 
-export const dailyAverage = ({ days, today }: GraphSource, { unit, of }: Column): KeyFigure => ({
-  label: 'dailyAverage',
-  unit,
-  value: averageOf(countedAmong(days, today).map(of)),
-});
+/** Today is in no average, so it stands in for one while no other day is fully logged. */
+function onlyToday(days: readonly GraphDay[], { today }: GraphSource) {
+  const first = days.find(isFullyLogged);
+  return first?.date === today ? first : null;
+}
+
+export function dailyAverage(source: GraphSource, { unit, of }: Column): KeyFigure {
+  const today = onlyToday(source.days, source);
+  if (today) return { label: 'soFarToday', unit, value: of(today) };
+
+  const value = averageOf(countedAmong(source.days, source.today).map(of));
+  return { label: 'dailyAverage', unit, value };
+}
+
+export const weeksOfYear = (
+  { span, days }: GraphSource,
+  label: Term,
+  rowOf: (week: GraphDay[]) => GraphRow,
+): Graph['weekly'] => (span === 'year' ? { label, rows: inWeeks(days).map(rowOf) } : undefined);
 
 /** Figures about food, day by day. A day with no food logged is a gap. */
 export function foodByDay(source: GraphSource, columns: Columns) {
@@ -66,16 +80,10 @@ export function foodByDay(source: GraphSource, columns: Columns) {
     status: day.status,
   });
 
-  // Today is in no average, so it stands for its week until another day can.
-  function weekRow(week: readonly GraphDay[]) {
-    const first = week.find(({ status }) => status === 'within' || status === 'over');
-    return first?.date === source.today ? rowOf(first) : averageRow(week, columns, source);
-  }
-
-  const weekly: Graph['weekly'] =
-    source.span === 'year'
-      ? { label: 'dailyAverage', rows: inWeeks(source.days).map(weekRow) }
-      : undefined;
+  const weekly = weeksOfYear(source, 'average', (week) => {
+    const today = onlyToday(week, source);
+    return today ? rowOf(today) : averageRow(week, columns, source);
+  });
 
   return { series: columns, rows: source.days.map(rowOf), weekly };
 }

@@ -26,6 +26,7 @@ function keyFigures(source: GraphSource, column: Column) {
 export const intake = (source: GraphSource): Graph => ({
   ...foodByDay(source, [drawn(INTAKE), EXERCISE, TARGET_LINE]),
   ...keyFigures(source, INTAKE),
+  note: 'afterExercise',
 });
 
 export const net = (source: GraphSource): Graph => ({
@@ -48,6 +49,7 @@ function averageIntake(source: GraphSource, sets: readonly GraphDay[][]): Graph 
       return { ...row, values: [...row.values, countedAmong(days, source.today).length] };
     }),
     ...keyFigures(source, INTAKE),
+    note: 'afterExercise',
   };
 }
 

@@ -1,12 +1,12 @@
 import { sum } from '../numbers';
-import { averageOf, dayCount, dayRow, rangeOf, totalOf, type Column } from './columns';
+import { averageOf, dayCount, dayRow, rangeOf, totalOf, weeksOfYear, type Column } from './columns';
 import type { Graph } from './graph';
 import type { GraphDay, GraphSource } from './source';
-import { inWeeks } from './spans';
 
 const isActive = ({ exercises }: GraphDay) => exercises.length > 0;
 
-function exerciseByDay({ days, span, today }: GraphSource, measured: Column): Graph {
+function exerciseByDay(source: GraphSource, measured: Column): Graph {
+  const { days, today } = source;
   const { unit } = measured;
   const of = (day: GraphDay) => (isActive(day) ? measured.of(day) : null);
   const column: Column = { ...measured, of, mark: 'amount', color: 'teal' };
@@ -16,7 +16,7 @@ function exerciseByDay({ days, span, today }: GraphSource, measured: Column): Gr
   return {
     series: [column],
     rows: days.map((day) => dayRow(day, [column])),
-    weekly: span === 'year' ? { label: 'total', rows: inWeeks(days).map(weekRow) } : undefined,
+    weekly: weeksOfYear(source, 'total', weekRow),
     headline: { label: 'total', unit, value: totalOf(days.map(of)) },
     figures: [
       dayCount('daysActive', days.filter(isActive).length),

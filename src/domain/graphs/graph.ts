@@ -63,6 +63,8 @@ export interface Graph {
   weekly?: { label: Term; rows: readonly GraphRow[] };
   headline: KeyFigure;
   figures: readonly KeyFigure[];
+  /** What a reader must know so as not to be misled. */
+  note?: 'afterExercise' | { knownPercent: number };
 }
 
 export const leadValue = ({ values }: GraphRow) => values[0] ?? null;

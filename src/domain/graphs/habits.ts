@@ -1,29 +1,30 @@
 import { summarizeRange } from '../range-summary';
-import { dayCount, highestOf, rangeOf } from './columns';
-import { hasValue, leadValue, type Graph } from './graph';
+import { dayCount, highestOf, rangeOf, weeksOfYear } from './columns';
+import type { Graph } from './graph';
 import type { GraphDay, GraphSource } from './source';
 import { inMonths, inWeeks, type Span } from './spans';
 
-export function streak({ days, today, openingStreakDays }: GraphSource): Graph {
+export function streak(source: GraphSource): Graph {
+  const { days, today, openingStreakDays } = source;
+  const runs = new Map<GraphDay, number>();
   let runDays = openingStreakDays - 1;
 
-  const rows = days.map((day) => {
-    const isLogged = day.status !== 'unlogged';
+  for (const day of days) {
     // Today adds to the run but, while it lasts, cannot break it.
-    if (isLogged) runDays += 1;
+    if (day.status !== 'unlogged') runs.set(day, (runDays += 1));
     else if (day.date !== today) runDays = 0;
+  }
 
-    return { label: rangeOf([day]), values: [isLogged ? runDays : null] };
-  });
+  const longestIn = (some: readonly GraphDay[]) =>
+    highestOf(some.map((day) => runs.get(day) ?? null));
+  const rowOf = (some: GraphDay[]) => ({ label: rangeOf(some), values: [longestIn(some)] });
 
   return {
     series: [{ label: 'streak', unit: 'days', mark: 'amount', color: 'purple' }],
-    rows,
+    rows: days.map((day) => rowOf([day])),
+    weekly: weeksOfYear(source, 'longest', rowOf),
     headline: dayCount('streak', runDays),
-    figures: [
-      dayCount('longest', highestOf(rows.map(leadValue))),
-      dayCount('daysLogged', rows.filter(hasValue).length),
-    ],
+    figures: [dayCount('longest', longestIn(days)), dayCount('daysLogged', runs.size)],
   };
 }
 

@@ -1,9 +1,10 @@
 import { intakeKcalOf, type FoodEntry } from '../food-entry';
+import { roundUp } from '../numbers';
 import { totalNutrient } from '../nutrients';
 import { nutrientsOf } from '../serving';
-import { entriesOf, percentOf, shares } from './breakdown';
+import { entriesOf, percentOf, SHARE } from './breakdown';
 import { dailyAverage, foodByDay, totalOf, type Column } from './columns';
-import type { Graph, KeyFigure } from './graph';
+import type { Graph } from './graph';
 import type { GraphSource } from './source';
 
 /** With Atwater's general factors. */
@@ -13,20 +14,16 @@ const MACROS = [
   { nutrient: 'carbG', color: 'sky', kcalPerGram: 4 },
 ] as const;
 
-const isKnown = ({ portion }: FoodEntry) =>
-  MACROS.every(({ nutrient }) => portion[nutrient] !== null);
+const lacksFigure = ({ portion }: FoodEntry) =>
+  MACROS.some(({ nutrient }) => portion[nutrient] === null);
 
-/** How much of the kcal came from foods that have all three figures. */
-const knownPercent = (entries: readonly FoodEntry[]) =>
-  percentOf(intakeKcalOf(entries.filter(isKnown)), intakeKcalOf(entries));
+/** How much of the kcal came from foods with all three figures. Rounded down, so 100 means all. */
+function knownPercent(entries: readonly FoodEntry[]): number {
+  const unknownKcal = intakeKcalOf(entries.filter(lacksFigure));
+  return unknownKcal > 0 ? 100 - roundUp((100 * unknownKcal) / intakeKcalOf(entries)) : 100;
+}
 
 const KNOWN: Column = { label: 'known', unit: 'share', of: ({ foods }) => knownPercent(foods) };
-
-const knownIn = (source: GraphSource): KeyFigure => ({
-  label: 'knownKcal',
-  unit: 'share',
-  value: knownPercent(entriesOf(source)),
-});
 
 export function pfcTotals(source: GraphSource): Graph {
   const gramsOn = new Map(
@@ -51,17 +48,30 @@ export function pfcTotals(source: GraphSource): Graph {
   return {
     ...foodByDay(source, [total, ...macros, KNOWN]),
     headline: dailyAverage(source, total),
-    figures: [knownIn(source)],
+    figures: macros.map((macro) => ({ ...dailyAverage(source, macro), label: macro.label })),
+    note: { knownPercent: knownPercent(entriesOf(source)) },
   };
 }
 
+/** Shares of the energy, which is how a PFC balance is stated. */
 export function pfcShare(source: GraphSource): Graph {
-  const eaten = entriesOf(source).map(nutrientsOf);
-  const slices = MACROS.map(({ nutrient, color, kcalPerGram }) => ({
-    label: { nutrient },
-    color,
-    kcal: (totalNutrient(eaten, nutrient).grams ?? 0) * kcalPerGram,
+  const entries = entriesOf(source);
+  const eaten = entries.map(nutrientsOf);
+  const slices = MACROS.map(({ nutrient, color, kcalPerGram }) => {
+    const { grams } = totalNutrient(eaten, nutrient);
+    return { label: { nutrient }, color, grams, kcal: grams && grams * kcalPerGram };
+  });
+  const totalKcal = totalOf(slices.map(({ kcal }) => kcal)) ?? 0;
+  const rows = slices.map(({ grams, kcal, ...slice }) => ({
+    ...slice,
+    values: [kcal === null ? null : percentOf(kcal, totalKcal), grams],
   }));
 
-  return { ...shares(slices), headline: knownIn(source) };
+  return {
+    series: [SHARE, { label: 'total', unit: 'grams' }],
+    rows,
+    headline: { label: { nutrient: 'proteinG' }, unit: 'share', value: rows[0]?.values[0] ?? null },
+    figures: [],
+    note: { knownPercent: knownPercent(entries) },
+  };
 }

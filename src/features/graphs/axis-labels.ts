@@ -1,13 +1,12 @@
 import { dayOfMonth, monthOf, weekdayOf, type DateRange } from '../../domain/dates';
 import { datesOf, type GraphRow } from '../../domain/graphs/graph';
-import type { Span } from '../../domain/graphs/spans';
+import { WEEK_DAYS, type Span } from '../../domain/graphs/spans';
 import { formatShortDate } from '../../i18n/format';
 import type { Messages } from '../../i18n/translations';
 import { labelText } from './graph-text';
 
 /** As many as stand upright side by side at 320 pt. */
 const MOST_LABELS = 7;
-const MOST_DATES = 5;
 
 function datesLabel({ from, to }: DateRange, span: Span, t: Messages): string {
   if (span === 'quarter' || span === 'year') {
@@ -22,18 +21,16 @@ function datesLabel({ from, to }: DateRange, span: Span, t: Messages): string {
 
 /** The text under each row of a chart, which for most rows of a long range is empty. */
 export function axisLabels(rows: readonly GraphRow[], span: Span, t: Messages): string[] {
+  const hasRoom = rows.length <= MOST_LABELS;
   const labels = rows.map((row) => {
     const dates = datesOf(row);
     if (!dates) return labelText(row.label, t);
 
-    const hasRoom = rows.length <= MOST_LABELS;
     return datesLabel(dates, span, t) || (hasRoom ? datesLabel(dates, 'month', t) : '');
   });
 
+  // Counted back from the latest, so that it always has its label. A month has one a week.
   const written = labels.filter(Boolean).reverse();
-  const step =
-    written.length <= MOST_LABELS
-      ? 1
-      : Math.ceil(written.length / (span === 'month' ? MOST_DATES : MOST_LABELS));
+  const step = span === 'month' && !hasRoom ? WEEK_DAYS : Math.ceil(written.length / MOST_LABELS);
   return labels.map((label) => (written.indexOf(label) % step === 0 ? label : ''));
 }

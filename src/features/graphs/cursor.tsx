@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { leadValue, type GraphRow, type Series } from '../../domain/graphs/graph';
+import { clamp } from '../../domain/numbers';
 import { NO_FIGURE } from '../../i18n/format';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme/theme-context';
@@ -8,22 +9,23 @@ import { numberText } from './graph-text';
 import { INSETS } from './plot-option';
 
 const BUBBLE_WIDTH = 52;
-const STEM_WIDTH = 1.5;
 
 interface CursorProps {
   row: GraphRow;
   series: Series;
   x: number;
+  rowWidth: number;
 }
 
 /** Points at a row of the chart, with its value where a finger does not cover it. */
-export function Cursor({ row, series, x }: CursorProps) {
+export function Cursor({ row, series, x, rowWidth }: CursorProps) {
   const styles = useStyles();
   const value = leadValue(row);
+  const width = clamp(rowWidth, 2, 38);
 
   return (
     <>
-      <View style={[styles.stem, { left: x - STEM_WIDTH / 2 }]} />
+      <View style={[styles.band, { width, left: x - width / 2 }]} />
       <View style={[styles.bubble, { left: Math.max(0, x - BUBBLE_WIDTH / 2) }]}>
         <Text bold centered variant="caption" color="onInverse" maxFontSizeMultiplier={1.2}>
           {value === null ? NO_FIGURE : numberText(series, value)}
@@ -34,13 +36,7 @@ export function Cursor({ row, series, x }: CursorProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  stem: {
-    position: 'absolute',
-    top: 10,
-    bottom: INSETS.bottom,
-    width: STEM_WIDTH,
-    backgroundColor: colors.outline,
-  },
+  band: { position: 'absolute', top: 10, bottom: INSETS.bottom, backgroundColor: colors.well },
   bubble: {
     position: 'absolute',
     width: BUBBLE_WIDTH,

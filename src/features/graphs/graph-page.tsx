@@ -10,10 +10,9 @@ import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { ScrollBody } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { GraphTable } from './graph-table';
-import { Headline, KeyFigures } from './key-figures';
+import { Headline, KeyFigures, Note } from './key-figures';
 import { PieChart } from './pie-chart';
 import { PlotChart } from './plot-chart';
 import type { OpenDates } from './row-link';
@@ -56,6 +55,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
     return (
       <Card style={[styles.card, styles.table]}>
         <Headline {...graph.headline} />
+        <Note note={graph.note} />
         <GraphTable key={view.id + (logs.logs[0]?.date ?? '')} graph={graph} onOpen={onOpen} />
       </Card>
     );
@@ -84,13 +84,9 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
         ) : (
           <PlotChart graph={graph} span={logs.span} style={style} onOpen={onOpen} />
         )}
+        <Note note={graph.note} />
       </Card>
       <KeyFigures figures={graph.figures} />
-      {graph.series[0].label === 'intake' && (
-        <Text centered variant="caption" color="muted">
-          {t.graphs.afterExercise}
-        </Text>
-      )}
     </ScrollBody>
   );
 }

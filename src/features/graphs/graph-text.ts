@@ -1,4 +1,4 @@
-import type { DateRange } from '../../domain/dates';
+import { dayOfMonth, monthOf, rangeOfMonth, type DateRange } from '../../domain/dates';
 import type { GraphRow, Label, Measure, Series, Value } from '../../domain/graphs/graph';
 import { DECIMALS } from '../../domain/graphs/scale';
 import { formatChange, formatNumber, formatTenths, joinSpoken } from '../../i18n/format';
@@ -15,7 +15,9 @@ export function labelText(label: Label, t: Messages): string {
   if ('group' in label) return label.group.name;
   if ('nutrient' in label) return t.food.nutrients[label.nutrient];
 
-  return rangeText(label, t);
+  const isWholeMonth =
+    dayOfMonth(label.from) === 1 && label.to === rangeOfMonth(monthOf(label.from)).to;
+  return isWholeMonth ? t.dates.month(label.from) : rangeText(label, t);
 }
 
 export function numberText({ unit, isChange }: Measure, value: number): string {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { KeyFigure } from '../../domain/graphs/graph';
+import type { Graph, KeyFigure } from '../../domain/graphs/graph';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Card } from '../../ui/card';
@@ -47,7 +47,19 @@ export function KeyFigures({ figures }: { figures: readonly KeyFigure[] }) {
   );
 }
 
+export function Note({ note }: Pick<Graph, 'note'>) {
+  const t = useMessages();
+  if (!note) return null;
+
+  return (
+    <Text variant="caption" color="muted" style={styles.note}>
+      {note === 'afterExercise' ? t.graphs.afterExercise : t.graphs.known(note.knownPercent)}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   headline: { maxWidth: '100%', paddingHorizontal: space.xs },
+  note: { padding: space.xs, paddingBottom: 0 },
   figures: { flexDirection: 'row', gap: 0, padding: 10 },
 });

@@ -1,6 +1,6 @@
 import type { EChartsOption } from 'echarts';
 import { StyleSheet } from 'react-native';
-import { leadValue, type Graph, type GraphRow } from '../../domain/graphs/graph';
+import { hasValue, leadValue, type Graph, type GraphRow } from '../../domain/graphs/graph';
 import { sum } from '../../domain/numbers';
 import { useMessages } from '../../i18n/language-context';
 import { Figure } from '../../ui/figure';
@@ -36,8 +36,10 @@ const percentAround = (x: number, y: number) =>
   50 + (50 * Math.atan2(SIZE / 2 - x, y - SIZE / 2)) / Math.PI;
 
 /** A ring with the slice that was last touched named in its middle, above a list of them all. */
-export function PieChart({ graph: { series, rows } }: { graph: Graph }) {
+export function PieChart({ graph }: { graph: Graph }) {
   const t = useMessages();
+  const { series } = graph;
+  const rows = graph.rows.filter(hasValue);
   const option = pieOption(rows, useTheme());
   const percents = rows.map((row) => leadValue(row) ?? 0);
   const [index, choose] = useChosenRow(rows, percents.indexOf(Math.max(...percents)));

@@ -38,7 +38,12 @@ export function PlotChart({ graph, span, style, onOpen }: PlotChartProps) {
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ChartSurface option={option} width={width} height={height} onTouch={touch}>
-        <Cursor row={row} series={series[0]} x={INSETS.left + (index + 0.5) * rowWidth} />
+        <Cursor
+          row={row}
+          series={series[0]}
+          x={INSETS.left + (index + 0.5) * rowWidth}
+          rowWidth={rowWidth}
+        />
       </ChartSurface>
       <Readout row={row} series={series} summary={weekly?.label} onOpen={onOpen} />
     </View>

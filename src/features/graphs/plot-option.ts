@@ -1,5 +1,6 @@
 import type { EChartsOption } from 'echarts';
 import { scaleOf } from '../../domain/graphs/scale';
+import { formatNumber } from '../../i18n/format';
 import { typeScale } from '../../ui/theme/tokens';
 import { axisLabels } from './axis-labels';
 import { numberText } from './graph-text';
@@ -20,6 +21,9 @@ export function plotOption(plot: Plot): EChartsOption {
   const target = rows.at(-1)?.values[series.findIndex(({ mark }) => mark === 'target')] ?? Infinity;
   const isCovered = (value: number) =>
     Math.abs(value - target) < (scale.max - scale.min) * TARGET_LABEL_SHARE;
+
+  const tickText = (value: number) =>
+    scale.interval < 1 ? numberText(series[0], value) : formatNumber(value);
 
   return {
     animation: false,
@@ -46,7 +50,7 @@ export function plotOption(plot: Plot): EChartsOption {
       axisLabel: {
         ...text,
         margin: 6,
-        formatter: (value) => (isCovered(value) ? '' : numberText(series[0], value)),
+        formatter: (value) => (isCovered(value) ? '' : tickText(value)),
       },
     },
     series: seriesOptions(plot),

@@ -1,6 +1,6 @@
+import type { DayStatus } from '../../domain/day';
 import { datesOf } from '../../domain/graphs/graph';
 import type { Term } from '../../domain/graphs/terms';
-import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Figure } from '../../ui/figure';
 import { Icon } from '../../ui/icon';
@@ -11,6 +11,19 @@ import { radius, space } from '../../ui/theme/tokens';
 import { cellsOf, labelText } from './graph-text';
 import { RowLink, type RowProps } from './row-link';
 import { SeriesKey } from './series-key';
+
+function Status({ status }: { status: DayStatus }) {
+  const t = useMessages();
+
+  return (
+    <Row gap="xs">
+      {status === 'over' && <Icon filled name="over" size={9} color="overText" />}
+      <Text variant="caption" color={status === 'over' ? 'overText' : 'muted'}>
+        {t.calendar.statuses[status]}
+      </Text>
+    </Row>
+  );
+}
 
 interface ReadoutProps extends RowProps {
   /** How a row of several days sums them up. */
@@ -31,13 +44,10 @@ export function Readout({ summary, ...props }: ReadoutProps) {
           <Text bold variant="label">
             {labelText(row.label, t)}
           </Text>
-          {row.status === 'over' && <Icon filled name="over" size={9} color="overText" />}
-          <Text variant="caption" color={row.status === 'over' ? 'overText' : 'muted'}>
-            {joinDetails(
-              row.status && t.calendar.statuses[row.status],
-              summary && dates?.from !== dates?.to && t.graphs.terms[summary],
-            )}
-          </Text>
+          {summary && dates?.from !== dates?.to && (
+            <Text variant="caption">{t.graphs.terms[summary]}</Text>
+          )}
+          {row.status && <Status status={row.status} />}
         </Row>
         <Row wrap style={styles.cells}>
           {cellsOf(row, props.series, t).map(({ series, name, value, unit }, column) => (

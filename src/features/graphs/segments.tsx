@@ -23,7 +23,6 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
       <View style={styles.pill} />
       {options.map((option) => {
         const isChosen = option.value === value;
-        const ink = isChosen ? 'onInverse' : 'text';
 
         return (
           <Touchable
@@ -34,12 +33,18 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            {isChosen && <View style={[styles.pill, styles.chosen]} />}
+            {isChosen && (
+              <View style={[styles.pill, option.icon ? styles.chosenIcon : styles.chosen]} />
+            )}
             <View>
               {option.icon ? (
-                <Icon name={option.icon} size={17} color={ink} />
+                <Icon name={option.icon} size={17} />
               ) : (
-                <Text variant="label" color={ink} maxFontSizeMultiplier={1.3}>
+                <Text
+                  variant="label"
+                  color={isChosen ? 'onInverse' : 'text'}
+                  maxFontSizeMultiplier={1.3}
+                >
                   {option.label}
                 </Text>
               )}
@@ -62,6 +67,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.well,
   },
   chosen: { backgroundColor: colors.inverse },
+  chosenIcon: { borderWidth: 1.5, borderColor: colors.outline, backgroundColor: colors.card },
   segment: {
     flexGrow: 1,
     minWidth: TOUCH_SIZE,

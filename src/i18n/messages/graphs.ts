@@ -25,7 +25,8 @@ export const graphs = defineMessages({
     zoomIn: 'See these days',
     minutes: 'min',
     days: (count: number | null): string => (count === 1 ? 'day' : 'days'),
-    afterExercise: 'A day is over target only if it still is after exercise.',
+    afterExercise: 'Exercise is taken off before a day counts as over target.',
+    known: (percent: number) => `Nutrients are known for ${percent}% of the kcal.`,
     empty: 'No data in this range',
     needs: {
       food: 'Log a meal, or try another range.',
@@ -55,6 +56,7 @@ export const graphs = defineMessages({
     minutes: '分',
     days: () => '日',
     afterExercise: '目標オーバーかどうかは、運動分を差し引いて判定します。',
+    known: (percent) => `栄養成分がわかるのは、カロリーの${percent}%分です。`,
     empty: 'この期間のデータはありません',
     needs: {
       food: '食事を記録するか、期間を変えてみてください。',
