@@ -5,6 +5,7 @@ import { splitTime } from '../domain/time-of-day';
 
 // Japanese and English write figures and 24-hour times alike, so none of this takes a language.
 const figures = new Intl.NumberFormat('en-US');
+const tenths = new Intl.NumberFormat('en-US', { minimumFractionDigits: 1 });
 
 /** Stands where a figure is unknown. */
 export const NO_FIGURE = '–';
@@ -16,7 +17,7 @@ export const formatNumber = (value: number, decimals = 0) =>
 export const formatKcal = (kcal: number) => `${formatNumber(kcal)} kcal`;
 
 /** Always with one decimal: `25.0`. */
-export const formatTenths = (value: number) => roundTo(value, 1).toFixed(1);
+export const formatTenths = (value: number) => tenths.format(roundTo(value, 1));
 
 /** `+0.4`, `−1.3`, `±0.0`. */
 export function formatChange(value: number): string {

@@ -1,4 +1,5 @@
 import { weekdayOf } from '../dates';
+import { groupBy } from '../group-by';
 import { countedAmong, summarizeRange } from '../range-summary';
 import { averageRow, dailyAverage, dayCount, foodByDay, type Column } from './columns';
 import type { Graph } from './graph';
@@ -56,8 +57,8 @@ function averageIntake(source: GraphSource, sets: readonly GraphDay[][]): Graph 
 export const monthlyAverage = (source: GraphSource) => averageIntake(source, inMonths(source.days));
 
 export function weekdayAverage(source: GraphSource): Graph {
-  const weekdays = Array.from({ length: WEEK_DAYS }, (): GraphDay[] => []);
-  for (const day of source.days) weekdays[weekdayOf(day.date)]?.push(day);
+  const byWeekday = groupBy(source.days, ({ date }) => weekdayOf(date));
+  const weekdays = Array.from({ length: WEEK_DAYS }, (_, weekday) => byWeekday.get(weekday) ?? []);
 
   const graph = averageIntake(source, weekdays);
   return { ...graph, rows: graph.rows.map((row, weekday) => ({ ...row, label: { weekday } })) };

@@ -8,10 +8,15 @@ const isActive = ({ exercises }: GraphDay) => exercises.length > 0;
 function exerciseByDay(source: GraphSource, measured: Column): Graph {
   const { days, today } = source;
   const { unit } = measured;
-  const of = (day: GraphDay) => (isActive(day) ? measured.of(day) : null);
+  const activeDays = days.filter(isActive);
+
+  // Beside days with exercise, a day that has only food logged is a day of rest and not a gap.
+  const isKnown = (day: GraphDay) =>
+    isActive(day) || (activeDays.length > 0 && day.status !== 'unlogged');
+  const of = (day: GraphDay) => (isKnown(day) ? measured.of(day) : null);
   const column: Column = { ...measured, of, mark: 'amount', color: 'teal' };
   const weekRow = (week: GraphDay[]) => ({ label: rangeOf(week), values: [totalOf(week.map(of))] });
-  const pastDays = days.filter(({ date }) => date < today);
+  const pastDays = activeDays.filter(({ date }) => date < today);
 
   return {
     series: [column],
@@ -19,7 +24,7 @@ function exerciseByDay(source: GraphSource, measured: Column): Graph {
     weekly: weeksOfYear(source, 'total', weekRow),
     headline: { label: 'total', unit, value: totalOf(days.map(of)) },
     figures: [
-      dayCount('daysActive', days.filter(isActive).length),
+      dayCount('daysActive', activeDays.length),
       { label: 'perActiveDay', unit, value: averageOf(pastDays.map(of)) },
     ],
   };

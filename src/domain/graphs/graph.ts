@@ -67,6 +67,9 @@ export interface Graph {
   note?: 'afterExercise' | { knownPercent: number };
 }
 
+export const isStacked = (series: readonly Series[]) =>
+  series.filter(({ mark }) => mark === 'amount').length > 1;
+
 export const leadValue = ({ values }: GraphRow) => values[0] ?? null;
 
 export const hasValue = (row: GraphRow) => leadValue(row) !== null;

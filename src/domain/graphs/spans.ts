@@ -7,6 +7,7 @@ import {
   type DateKey,
   type DateRange,
 } from '../dates';
+import { groupBy } from '../group-by';
 
 export const SPANS = ['week', 'month', 'quarter', 'year'] as const;
 export type Span = (typeof SPANS)[number];
@@ -42,7 +43,6 @@ export function inWeeks<Day>(days: readonly Day[]): Day[][] {
   return weeks;
 }
 
-export const inMonths = <Day extends { date: DateKey }>(days: readonly Day[]): Day[][] =>
-  [...new Set(days.map(({ date }) => monthOf(date)))].map((month) =>
-    days.filter(({ date }) => date.startsWith(month)),
-  );
+export const inMonths = <Day extends { date: DateKey }>(days: readonly Day[]): Day[][] => [
+  ...groupBy(days, ({ date }) => monthOf(date)).values(),
+];

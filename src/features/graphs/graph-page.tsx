@@ -55,7 +55,6 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
     return (
       <Card style={[styles.card, styles.table]}>
         <Headline {...graph.headline} />
-        <Note note={graph.note} />
         <GraphTable key={view.id + (logs.logs[0]?.date ?? '')} graph={graph} onOpen={onOpen} />
       </Card>
     );

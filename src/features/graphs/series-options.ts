@@ -1,5 +1,11 @@
 import type { BarSeriesOption, LineSeriesOption, SeriesOption } from 'echarts';
-import type { Graph, GraphRow, Series, Value } from '../../domain/graphs/graph';
+import {
+  isStacked,
+  type Graph,
+  type GraphRow,
+  type Series,
+  type Value,
+} from '../../domain/graphs/graph';
 import type { ChartStyle } from '../../domain/graphs/graph-types';
 import type { Span } from '../../domain/graphs/spans';
 import type { Messages } from '../../i18n/translations';
@@ -25,14 +31,12 @@ function sized({ rows }: Plot, few: number, some: number, many: number) {
   return rows.length <= 100 ? some : many;
 }
 
-const isStacked = ({ series }: Plot) => series.filter(({ mark }) => mark === 'amount').length > 1;
-
 const bars: Draw<BarSeriesOption> = ({ color }, values, plot) => ({
   type: 'bar',
   stack: 'amounts',
   barMaxWidth: 28,
   barCategoryGap: '28%',
-  itemStyle: isStacked(plot)
+  itemStyle: isStacked(plot.series)
     ? {
         borderRadius: sized(plot, 5, 1, 0),
         borderWidth: sized(plot, 1, 0, 0),
@@ -56,10 +60,10 @@ const amountLine: Draw<LineSeriesOption> = ({ color }, values, plot) => {
     showAllSymbol: true,
     symbolSize: sized(plot, 9, 5, 3),
     lineStyle: { color: ink, width: sized(plot, 2.5, 1.5, 1) },
-    areaStyle: { color: ink, opacity: isStacked(plot) ? 0.5 : 0.12 },
+    areaStyle: { color: ink, opacity: isStacked(plot.series) ? 0.5 : 0.12 },
     data: values.map((value, index) => ({
       value,
-      symbol: !isStacked(plot) || isAlone(index) ? 'circle' : 'none',
+      symbol: !isStacked(plot.series) || isAlone(index) ? 'circle' : 'none',
       itemStyle: { color: inkOf(plot.theme, color, plot.rows[index]?.status) },
     })),
   };

@@ -1,4 +1,8 @@
+import { weekdayOf } from '../../domain/dates';
+import { datesOf, type GraphRow } from '../../domain/graphs/graph';
+import { formatShortDate } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import type { Messages } from '../../i18n/translations';
 import { Figure } from '../../ui/figure';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -8,25 +12,31 @@ import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
 import { cellsOf, figureOf, labelText } from './graph-text';
 import { RowLink, type RowProps } from './row-link';
 import { SeriesKey } from './series-key';
+import { useColumnWidths } from './use-column-widths';
 
-/** How many columns of figures the first column is as wide as. */
-export const LABEL_COLUMNS = 1.6;
+function shortLabel(row: GraphRow, t: Messages): string {
+  const dates = datesOf(row);
+  if (!dates || dates.from !== dates.to) return labelText(row.label, t);
+
+  return `${formatShortDate(dates.to)} ${labelText({ weekday: weekdayOf(dates.to) }, t)}`;
+}
 
 /** Hidden from screen readers, because each row names its own figures. */
 export function TableHead({ series }: Pick<RowProps, 'series'>) {
   const t = useMessages();
   const styles = useStyles();
+  const columns = useColumnWidths(series);
 
   return (
     <Row aria-hidden align="flex-end" style={styles.head}>
-      <Column style={styles.label} />
+      <Column style={columns.label} />
       {series.map((each, column) => (
-        <Column key={column} grow align="flex-end">
+        <Column key={column} align="flex-end" style={columns.figure}>
           <Text bold variant="micro" numberOfLines={2} style={styles.name}>
             {labelText(each.label, t)}
           </Text>
           <Row gap="xs">
-            {each.mark === 'amount' && column > 0 && (
+            {each.mark === 'amount' && isStacked(series) && (
               <SeriesKey mark={each.mark} color={each.color} />
             )}
             <Text variant="micro" color="muted">
@@ -43,23 +53,21 @@ export function TableRow(props: RowProps) {
   const t = useMessages();
   const styles = useStyles();
   const { row, series } = props;
+  const columns = useColumnWidths(series);
 
   return (
     <RowLink {...props} style={styles.row}>
-      <Column style={styles.label}>
-        <Text variant="caption">{labelText(row.label, t)}</Text>
-        {row.status === 'incomplete' && (
-          <Text variant="micro" color="muted">
-            {t.calendar.statuses.incomplete}
-          </Text>
-        )}
-      </Column>
-      {cellsOf(row, series, t).map(({ value }, column) => {
-        const isOver = column === 0 && row.status === 'over';
+      <Text variant="caption" style={columns.label}>
+        {shortLabel(row, t)}
+      </Text>
+      {cellsOf(row, series, t).map(({ value, unit }, column) => {
+        const status = column === 0 ? row.status : undefined;
+        const isOver = status === 'over' && unit === 'kcal';
 
         return (
-          <Row key={column} grow justify="flex-end" style={styles.cell}>
+          <Row key={column} justify="flex-end" style={[styles.cell, columns.figure]}>
             {isOver && <Icon filled name="over" size={8} color="overText" />}
+            {status === 'incomplete' && <Icon name="incomplete" size={11} color="muted" />}
             <Figure
               variant="label"
               bold={column === 0}
@@ -74,16 +82,14 @@ export function TableRow(props: RowProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  head: { paddingBottom: space.sm, paddingHorizontal: space.xs },
+  head: { paddingBottom: space.sm },
   row: {
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.xs,
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  label: { flex: LABEL_COLUMNS },
   name: { maxWidth: '100%', textAlign: 'right' },
   cell: { gap: 2 },
 }));
