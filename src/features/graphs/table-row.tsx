@@ -1,5 +1,5 @@
 import { weekdayOf } from '../../domain/dates';
-import { datesOf, type GraphRow } from '../../domain/graphs/graph';
+import { datesOf, isStacked, type GraphRow } from '../../domain/graphs/graph';
 import { formatShortDate } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
