@@ -22,14 +22,20 @@ async function startBackend() {
   return startServer(settings);
 }
 
+/** Runs npm's own script rather than `npm`, which on Windows would need a shell and quoting. */
+function startExpo(options: string[]) {
+  const npm = process.env.npm_execpath;
+  if (!npm) throw new Error('Start this with `npm run dev`.');
+
+  const script = ['run', '-s', 'expo:offline', '--', 'start', 'dev', '--localhost', ...options];
+  return spawn(process.execPath, [npm, ...script], { stdio: 'inherit' });
+}
+
 runCommand(async () => {
   const backend = process.env.DATABASE_URL ? await startBackend() : null;
   if (backend) process.env.EXPO_PUBLIC_BACKEND_URL = backend.url;
 
-  const command = [require.resolve('expo/bin/cli'), 'start', 'dev', '--localhost'];
-  const expo = spawn(process.execPath, [...command, ...process.argv.slice(2)], {
-    stdio: 'inherit',
-  });
+  const expo = startExpo(process.argv.slice(2));
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
 
   await once(expo, 'exit');
