@@ -266,7 +266,7 @@ udon-noodles:
   ja: うどん（ゆで麺）
   reading: うどん ゆでめん
   en: Udon noodles (boiled)
-  also: [ゆでうどん, 冷凍うどん, うどん玉]
+  also: [ゆでうどん, 冷凍うどん, うどん玉, plain udon]
   mext: '01039'
   per100g: { kcal: 95, proteinG: 2.6, fatG: 0.4, carbG: 21.6, saltG: 0.3 }
   portions:

@@ -37,7 +37,7 @@ green-tea:
   ja: 緑茶
   reading: りょくちゃ
   en: Green tea
-  also: [お茶, おちゃ, 茶, 煎茶, せんちゃ, 日本茶, sencha, 冷茶, ryokucha]
+  also: [お茶, おちゃ, 茶, 煎茶, せんちゃ, 日本茶, sencha, 冷茶, ryokucha, 茶飲料]
   staple: true
   mext: '16037'
   per100g: { kcal: 2, proteinG: 0.2, fatG: 0, carbG: 0.2, saltG: 0 }
@@ -102,7 +102,7 @@ black-tea:
 matcha:
   ja: 抹茶（粉）
   reading: まっちゃ こな
-  en: Matcha powder
+  en: Matcha (powder)
   also: [抹茶, まっちゃ, matcha]
   mext: '16035'
   per100g: { kcal: 237, proteinG: 29.6, fatG: 5.3, carbG: 39.5, saltG: 0 }
@@ -158,7 +158,7 @@ probiotic-drink:
 orange-juice:
   ja: オレンジジュース
   en: Orange juice
-  also: [ジュース, juice]
+  also: [ジュース, juice, 果実ジュース, 果汁ジュース]
   mext: '07043'
   per100g: { kcal: 46, proteinG: 0.7, fatG: 0.1, carbG: 10.7, saltG: 0 }
   portions:

@@ -69,7 +69,7 @@ hot-cocoa:
 iced-coffee:
   ja: アイスコーヒー
   en: Iced coffee
-  also: [コールドブリュー, 水出しコーヒー, cold brew]
+  also: [コールドブリュー, 水出しコーヒー, cold brew, ice coffee]
   recipe:
     ingredientsG: { coffee: 200 }
     cookedG: 200
@@ -193,9 +193,10 @@ bubble-tea:
     - { ja: 1杯（430ml）, en: 1 cup (430 ml), grams: 435, usual: true }
 
 herbal-tea:
-  ja: ハーブティー
+  ja: ハーブティー（ルイボスなど）
   en: Herbal tea
-  keywords: [ルイボスティー, カモミールティー, rooibos]
+  also: [ハーブティー, ルイボスティー, ルイボス茶]
+  keywords: [カモミールティー, rooibos]
   fndds: '92306000'
   per100g: { kcal: 1, proteinG: 0, fatG: 0, carbG: 0.2, saltG: 0 }
   portions:
@@ -379,3 +380,15 @@ sweet-tea:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
     - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
+
+yuzu-tea:
+  ja: ゆず茶
+  reading: ゆずちゃ
+  en: Yuzu tea
+  also: [柚子茶]
+  recipe:
+    ingredientsG: { marmalade: 22, yuzu-juice: 3 }
+    waterG: 135
+    cookedG: 160
+  portions:
+    - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 160, usual: true }

@@ -361,7 +361,7 @@ umeshu-soda:
 gin-and-tonic:
   ja: ジントニック
   en: Gin and tonic
-  keywords: [カクテル, cocktail]
+  also: [カクテル, cocktail]
   recipe:
     ingredientsG: { gin: 38, tonic-water: 160, lemon-juice: 4 }
     cookedG: 200

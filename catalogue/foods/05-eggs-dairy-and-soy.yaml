@@ -37,9 +37,19 @@ fried-egg:
 rolled-omelette:
   ja: 卵焼き
   reading: たまごやき
-  en: Rolled omelette
+  en: Tamagoyaki (rolled omelette)
   also:
-    [玉子焼き, 厚焼き卵, あつやきたまご, tamagoyaki, 厚焼き玉子, 玉子焼, 卵焼, Japanese omelette]
+    [
+      玉子焼き,
+      厚焼き卵,
+      あつやきたまご,
+      tamagoyaki,
+      厚焼き玉子,
+      玉子焼,
+      卵焼,
+      Japanese omelette,
+      rolled omelette,
+    ]
   mext: '12018'
   per100g: { kcal: 146, proteinG: 10.5, fatG: 9.2, carbG: 6.5, saltG: 1.2 }
   portions:
@@ -348,6 +358,7 @@ drinking-yogurt:
   reading: のむよーぐると
   en: Drinking yogurt
   also: [ヨーグルトドリンク]
+  keywords: [R-1]
   mext: '13027'
   per100g: { kcal: 64, proteinG: 2.9, fatG: 0.5, carbG: 12.2, saltG: 0.1 }
   portions:
@@ -672,3 +683,21 @@ shredded-cheese:
     cookedG: 20
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+
+string-cheese:
+  ja: ストリングチーズ
+  en: String cheese
+  also: [さけるチーズ]
+  fndds: '14107030'
+  per100g: { kcal: 296, proteinG: 23.7, fatG: 20.4, carbG: 4.44, saltG: 1.78 }
+  portions:
+    - { ja: 1本, en: 1 stick, grams: 25, usual: true }
+
+infant-formula:
+  ja: 粉ミルク
+  reading: こなみるく
+  en: Infant formula
+  mext: '13011'
+  per100g: { kcal: 510, proteinG: 12.4, fatG: 26.8, carbG: 55.9, saltG: 0.4 }
+  portions:
+    - { ja: 100ml分, en: For 100 ml, grams: 13, usual: true }

@@ -296,7 +296,7 @@ asparagus:
 green-beans:
   ja: いんげん（ゆで）
   en: Green beans (boiled)
-  also: [いんげん, さやいんげん]
+  also: [いんげん, さやいんげん, さやまめ]
   mext: '06011'
   per100g: { kcal: 24, proteinG: 1.8, fatG: 0.2, carbG: 5.5, saltG: 0 }
   portions:
@@ -313,7 +313,7 @@ snap-peas:
 green-peas:
   ja: グリーンピース
   en: Green peas
-  also: [グリンピース]
+  also: [グリンピース, peas]
   mext: '06025'
   per100g: { kcal: 80, proteinG: 5.8, fatG: 0.7, carbG: 17.1, saltG: 0 }
   portions:
@@ -330,7 +330,7 @@ edamame:
 
 corn:
   ja: とうもろこし（ゆで）
-  en: Corn on the cob
+  en: Corn (on the cob)
   also: [とうもろこし, corn]
   mext: '06176'
   per100g: { kcal: 95, proteinG: 3.5, fatG: 1.7, carbG: 18.6, saltG: 0 }

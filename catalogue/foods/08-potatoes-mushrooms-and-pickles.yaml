@@ -13,7 +13,7 @@ sweet-potato:
   ja: さつまいも（蒸し）
   reading: さつまいも むし
   en: Sweet potato (steamed)
-  also: [さつまいも, さつま芋, ふかし芋, ふかしいも, sweet potato]
+  also: [さつまいも, さつま芋, ふかし芋, ふかしいも, sweet potato, 甘藷, かんしょ, 薩摩芋]
   mext: '02046'
   per100g: { kcal: 129, proteinG: 0.9, fatG: 0.2, carbG: 33.7, saltG: 0.1 }
   portions:
@@ -81,7 +81,7 @@ shirataki:
 shiitake:
   ja: しいたけ
   en: Shiitake mushrooms
-  also: [椎茸]
+  also: [椎茸, 生しいたけ]
   keywords: [きのこ]
   mext: '08039'
   per100g: { kcal: 25, proteinG: 3.1, fatG: 0.3, carbG: 6.4, saltG: 0 }
@@ -149,7 +149,7 @@ nori:
   ja: 焼きのり
   reading: やきのり
   en: Nori seaweed
-  also: [のり, 海苔, 焼き海苔, nori, seaweed]
+  also: [のり, 海苔, 焼き海苔, nori, seaweed, 干しのり]
   mext: '09004'
   per100g: { kcal: 297, proteinG: 41.4, fatG: 3.7, carbG: 44.3, saltG: 1.3 }
   portions:
@@ -203,7 +203,7 @@ kelp-tsukudani:
   ja: 昆布の佃煮
   reading: こんぶのつくだに
   en: Kelp simmered in soy sauce
-  also: [kombu tsukudani]
+  also: [kombu tsukudani, 佃煮, つくだに, つくだ煮]
   mext: '09023'
   per100g: { kcal: 150, proteinG: 6, fatG: 1, carbG: 33.3, saltG: 7.4 }
   portions:
@@ -229,7 +229,7 @@ kimchi:
 takuan:
   ja: たくあん
   en: Pickled daikon
-  also: [沢庵, たくわん, takuan]
+  also: [沢庵, たくわん, takuan, 大根の漬物, 大根漬け, だいこん漬]
   keywords: [漬物, つけもの]
   mext: '06138'
   per100g: { kcal: 43, proteinG: 0.6, fatG: 0.3, carbG: 10.8, saltG: 3.3 }
@@ -241,7 +241,18 @@ pickled-cabbage:
   reading: はくさいのつけもの
   en: Pickled napa cabbage
   also:
-    [漬物, 漬け物, つけもの, 浅漬け, あさづけ, お新香, おしんこ, pickles, tsukemono, 白菜の浅漬け]
+    [
+      漬物,
+      漬け物,
+      つけもの,
+      お新香,
+      おしんこ,
+      pickles,
+      tsukemono,
+      白菜の浅漬け,
+      白菜漬け,
+      はくさい漬,
+    ]
   mext: '06235'
   per100g: { kcal: 17, proteinG: 1.5, fatG: 0.1, carbG: 3.3, saltG: 2.1 }
   portions:
@@ -456,7 +467,7 @@ salted-cucumber:
   ja: きゅうりの浅漬け
   reading: きゅうりのあさづけ
   en: Lightly pickled cucumber
-  also: [きゅうりの漬物, きゅうりの一本漬け]
+  also: [きゅうりの漬物, きゅうりの一本漬け, 浅漬け, あさづけ]
   mext: '06066'
   per100g: { kcal: 17, proteinG: 1, fatG: 0.1, carbG: 3.7, saltG: 2.5 }
   portions:

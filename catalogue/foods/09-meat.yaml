@@ -402,9 +402,9 @@ bacon:
     - { ja: ハーフ1枚, en: 1 half rasher, grams: 9 }
 
 sausage:
-  ja: ウインナー
+  ja: ウインナー（ソーセージ）
   en: Sausage
-  also: [ソーセージ, ウインナーソーセージ, wiener, あらびきウインナー]
+  also: [ソーセージ, wiener, あらびきウインナー, ウインナー]
   keywords: [シャウエッセン]
   mext: '11186'
   per100g: { kcal: 319, proteinG: 11.5, fatG: 30.6, carbG: 3.3, saltG: 1.9 }

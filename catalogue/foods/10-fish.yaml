@@ -54,7 +54,7 @@ salted-salmon:
   ja: 塩鮭
   reading: しおざけ
   en: Salted salmon
-  also: [しおじゃけ]
+  also: [しおじゃけ, 塩さけ, 甘塩鮭]
   mext: '10139'
   per100g: { kcal: 183, proteinG: 22.4, fatG: 11.1, carbG: 0.1, saltG: 1.8 }
   portions:
@@ -121,7 +121,7 @@ sea-bream:
 bonito:
   ja: かつおのたたき
   en: Seared bonito
-  also: [かつお, 鰹, かつおの刺身, katsuo tataki, bonito]
+  also: [かつお, 鰹, かつおの刺身, katsuo tataki, bonito, たたき, 鰹のたたき]
   mext: '10086'
   per100g: { kcal: 108, proteinG: 25.8, fatG: 0.5, carbG: 0.1, saltG: 0.1 }
   portions:
@@ -197,7 +197,7 @@ dried-horse-mackerel:
   ja: あじの開き
   reading: あじのひらき
   en: Grilled dried horse mackerel
-  also: [鯵の開き, あじの干物, 干物, ひもの]
+  also: [鯵の開き, あじの干物, 干物, ひもの, 干しあじ]
   keywords: [焼き魚]
   mext: '10007'
   per100g: { kcal: 194, proteinG: 24.6, fatG: 12.3, carbG: 0.1, saltG: 2 }

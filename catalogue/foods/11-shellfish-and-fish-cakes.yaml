@@ -186,6 +186,7 @@ satsuma-age:
   ja: さつま揚げ
   reading: さつまあげ
   en: Fried fish cake
+  also: [揚げかまぼこ, 薩摩揚げ, 練り物, ねりもの, fish cake]
   mext: '10386'
   per100g: { kcal: 116, proteinG: 11.3, fatG: 2.4, carbG: 12.6, saltG: 2 }
   portions:
@@ -354,6 +355,7 @@ clam-tsukudani:
   ja: あさりの佃煮
   reading: あさりのつくだに
   en: Clam tsukudani
+  also: [魚介の佃煮]
   mext: '10282'
   per100g: { kcal: 218, proteinG: 20.8, fatG: 2.4, carbG: 30.1, saltG: 7.4 }
   portions:
@@ -396,3 +398,13 @@ tazukuri:
   per100g: { kcal: 304, proteinG: 66.6, fatG: 5.7, carbG: 0.3, saltG: 1.8 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 10, usual: true }
+
+cheese-kamaboko:
+  ja: チーズかまぼこ
+  en: Fish cake with cheese
+  also: [チーかま]
+  recipe:
+    ingredientsG: { kamaboko: 26, processed-cheese: 5 }
+    cookedG: 31
+  portions:
+    - { ja: 1本, en: 1 stick, grams: 31, usual: true }

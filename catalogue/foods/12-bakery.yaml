@@ -398,3 +398,13 @@ rusk:
   portions:
     - { ja: 2枚, en: 2 pieces, grams: 20, usual: true }
     - { ja: 1枚, en: 1 piece, grams: 10 }
+
+sata-andagi:
+  ja: サーターアンダギー
+  en: Sata andagi
+  recipe:
+    ingredientsG: { flour: 24, sugar: 12, egg: 12 }
+    absorbedOilG: 7
+    cookedG: 48
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 48, usual: true }

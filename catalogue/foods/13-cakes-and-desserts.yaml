@@ -65,6 +65,7 @@ fruit-tart:
 apple-pie:
   ja: アップルパイ
   en: Apple pie
+  also: [パイ, pie]
   mext: '15080'
   per100g: { kcal: 294, proteinG: 4, fatG: 17.5, carbG: 32.8, saltG: 0.4 }
   portions:
@@ -719,3 +720,48 @@ gelatin:
   per100g: { kcal: 347, proteinG: 87.6, fatG: 0.3, carbG: 0, saltG: 0.7 }
   portions:
     - { ja: 1袋, en: 1 sachet, grams: 5, usual: true }
+
+agar-jelly:
+  ja: 寒天ゼリー
+  reading: かんてんぜりー
+  en: Fruit agar jelly
+  also: [フルーツ寒天]
+  recipe:
+    ingredientsG: { agar: 70, mandarin-juice: 45, sugar: 8 }
+    cookedG: 120
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 120, usual: true }
+
+mochi-ice:
+  ja: アイス大福
+  reading: あいすだいふく
+  en: Mochi ice cream
+  also: [もちアイス]
+  keywords: [雪見だいふく, ゆきみだいふく]
+  recipe:
+    ingredientsG: { ice-milk: 28, gyuhi: 15 }
+    cookedG: 43
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 43, usual: true }
+    - { ja: 2個, en: 2 pieces, grams: 86 }
+
+bite-ice:
+  ja: ひとくちチョコアイス
+  en: Chocolate-coated ice cream bites
+  keywords: [ピノ]
+  recipe:
+    ingredientsG: { ice-cream: 46, chocolate: 16 }
+    cookedG: 60
+  portions:
+    - { ja: 6粒, en: 6 pieces, grams: 60, usual: true }
+    - { ja: 1粒, en: 1 piece, grams: 10 }
+
+chocolate-ice-bar:
+  ja: チョコアイスバー
+  en: Chocolate-coated ice cream bar
+  keywords: [パルム]
+  recipe:
+    ingredientsG: { ice-cream: 62, chocolate: 19 }
+    cookedG: 81
+  portions:
+    - { ja: 1本, en: 1 bar, grams: 81, usual: true }

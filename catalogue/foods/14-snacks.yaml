@@ -136,9 +136,9 @@ fried-rice-cracker:
     - { ja: 2枚, en: 2 pieces, grams: 24, usual: true }
 
 arare:
-  ja: あられ
+  ja: あられ（おかき）
   en: Arare rice crackers
-  also: [おかき]
+  also: [おかき, あられ]
   mext: '15059'
   per100g: { kcal: 378, proteinG: 7.5, fatG: 1, carbG: 84.9, saltG: 1.7 }
   portions:
@@ -263,6 +263,7 @@ chocolate-chip-cookie:
   ja: チョコチップクッキー
   en: Chocolate chip cookie
   also: [チョコクッキー]
+  keywords: [カントリーマアム]
   recipe:
     ingredientsG: { cookie: 16, sweet-chocolate: 4 }
     cookedG: 20
@@ -292,6 +293,7 @@ cereal-bar:
   ja: シリアルバー
   en: Cereal bar
   also: [グラノーラバー, granola bar]
+  keywords: [ソイジョイ]
   fndds: '53712100'
   per100g: { kcal: 471, proteinG: 10.1, fatG: 19.8, carbG: 64.4, saltG: 0.75 }
   portions:
@@ -466,3 +468,44 @@ hardtack:
   per100g: { kcal: 386, proteinG: 9.5, fatG: 4.4, carbG: 78.8, saltG: 1.2 }
   portions:
     - { ja: 10個, en: 10 pieces, grams: 28, usual: true }
+
+cotton-candy:
+  ja: わたあめ
+  en: Cotton candy
+  also: [綿あめ, 綿菓子, わたがし]
+  recipe:
+    ingredientsG: { granulated-sugar: 20 }
+    cookedG: 20
+  portions:
+    - { ja: 1本, en: 1 stick, grams: 20, usual: true }
+
+candy-apple:
+  ja: りんご飴
+  reading: りんごあめ
+  en: Candy apple
+  recipe:
+    ingredientsG: { apple: 190, granulated-sugar: 35 }
+    cookedG: 225
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 225, usual: true }
+
+konpeito:
+  ja: 金平糖
+  reading: こんぺいとう
+  en: Konpeito
+  recipe:
+    ingredientsG: { granulated-sugar: 10 }
+    cookedG: 10
+  portions:
+    - { ja: 10粒, en: 10 pieces, grams: 10, usual: true }
+
+crunch-chocolate:
+  ja: クランチチョコ
+  en: Chocolate crunch bar
+  also: [チョコバー, chocolate bar]
+  keywords: [ブラックサンダー]
+  recipe:
+    ingredientsG: { chocolate: 13, biscuit: 8 }
+    cookedG: 21
+  portions:
+    - { ja: 1本, en: 1 bar, grams: 21, usual: true }

@@ -465,3 +465,45 @@ imo-yokan:
     cookedG: 60
   portions:
     - { ja: 1本, en: 1 piece, grams: 60, usual: true }
+
+fried-mochi:
+  ja: 揚げ餅
+  reading: あげもち
+  en: Fried mochi
+  recipe:
+    ingredientsG: { mochi: 50, soy-sauce: 4 }
+    absorbedOilG: 5
+    cookedG: 54
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 54, usual: true }
+
+chinsuko:
+  ja: ちんすこう
+  en: Chinsuko
+  recipe:
+    ingredientsG: { flour: 11, sugar: 5, lard: 5 }
+    cookedG: 20
+  portions:
+    - { ja: 2個, en: 2 pieces, grams: 20, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 10 }
+
+baby-castella:
+  ja: ベビーカステラ
+  en: Baby castella
+  also: [鈴カステラ]
+  recipe:
+    ingredientsG: { flour: 22, egg: 18, sugar: 11, honey: 4, milk: 12, vegetable-oil: 2 }
+    cookedG: 60
+  portions:
+    - { ja: 5個, en: 5 pieces, grams: 60, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 12 }
+
+ningyoyaki:
+  ja: 人形焼
+  reading: にんぎょうやき
+  en: Castella manju
+  also: [人形焼き, カステラまんじゅう, もみじ饅頭, もみじまんじゅう]
+  mext: '15029'
+  per100g: { kcal: 292, proteinG: 6.7, fatG: 2.1, carbG: 62.6, saltG: 0.1 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 30, usual: true }

@@ -497,3 +497,14 @@ zoni:
     cookedG: 315
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 315, usual: true }
+
+meat-wrapped-onigiri:
+  ja: 肉巻きおにぎり
+  reading: にくまきおにぎり
+  en: Pork-wrapped rice ball
+  keywords: [おむすび, onigiri]
+  recipe:
+    ingredientsG: { rice: 85, pork-belly: 35, soy-sauce: 6, mirin: 5, sugar: 2 }
+    cookedG: 120
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 120, usual: true }

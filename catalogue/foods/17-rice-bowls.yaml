@@ -23,8 +23,8 @@ gyudon:
 oyakodon:
   ja: 親子丼
   reading: おやこどん
-  en: Chicken and egg bowl
-  also: [oyakodon]
+  en: Oyakodon (chicken and egg bowl)
+  also: [oyakodon, chicken and egg bowl]
   recipe:
     ingredientsG:
       rice: 250
@@ -43,8 +43,8 @@ oyakodon:
 katsudon:
   ja: カツ丼
   reading: かつどん
-  en: Pork cutlet bowl
-  also: [katsudon]
+  en: Katsudon (pork cutlet bowl)
+  also: [katsudon, pork cutlet bowl]
   recipe:
     ingredientsG:
       rice: 250

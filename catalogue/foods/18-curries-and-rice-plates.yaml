@@ -14,7 +14,7 @@ curry-rice:
 
 chicken-curry:
   ja: チキンカレー
-  en: Chicken curry with rice
+  en: Chicken curry (with rice)
   also: [chicken curry]
   recipe:
     ingredientsG:
@@ -32,7 +32,7 @@ chicken-curry:
 
 beef-curry:
   ja: ビーフカレー
-  en: Beef curry with rice
+  en: Beef curry (with rice)
   also: [beef curry]
   recipe:
     ingredientsG: { rice: 230, beef-shoulder: 65, onion: 70, carrot: 20, curry-roux: 22, butter: 5 }
@@ -54,7 +54,8 @@ katsu-curry:
 
 keema-curry:
   ja: キーマカレー
-  en: Keema curry with rice
+  en: Keema curry (with rice)
+  also: [keema curry]
   recipe:
     ingredientsG:
       rice: 220
@@ -102,8 +103,8 @@ fried-rice:
     cookedG: 350
   portions:
     - { ja: 1皿, en: 1 plate, grams: 350, usual: true }
-    - { ja: 半チャーハン, en: Half plate, grams: 175 }
-    - { ja: 大盛り, en: Large serving, grams: 490 }
+    - { ja: 半チャーハン, en: Half serving, grams: 175 }
+    - { ja: 大盛り, en: Large serving, grams: 455 }
 
 chicken-rice:
   ja: チキンライス
@@ -254,7 +255,7 @@ curry-sauce:
 vegetable-curry:
   ja: 野菜カレー
   reading: やさいかれー
-  en: Vegetable curry with rice
+  en: Vegetable curry (with rice)
   also: [夏野菜カレー, なすカレー, vegetable curry]
   recipe:
     ingredientsG:
@@ -273,7 +274,7 @@ vegetable-curry:
 
 seafood-curry:
   ja: シーフードカレー
-  en: Seafood curry with rice
+  en: Seafood curry (with rice)
   also: [えびカレー, 海老カレー, seafood curry]
   recipe:
     ingredientsG:
@@ -292,7 +293,7 @@ seafood-curry:
 
 cheese-curry:
   ja: チーズカレー
-  en: Cheese curry with rice
+  en: Cheese curry (with rice)
   recipe:
     ingredientsG: { curry-rice: 480, gouda: 35 }
     cookedG: 515
@@ -302,7 +303,7 @@ cheese-curry:
 
 hamburg-curry:
   ja: ハンバーグカレー
-  en: Hamburg steak curry with rice
+  en: Hamburg steak curry (with rice)
   recipe:
     ingredientsG: { rice: 230, curry-sauce: 190, hamburg-steak: 110 }
     cookedG: 530
@@ -343,7 +344,7 @@ dry-curry:
 
 soup-curry:
   ja: スープカレー（ライスつき）
-  en: Soup curry with rice
+  en: Soup curry (with rice)
   also: [スープカレー, soup curry]
   recipe:
     ingredientsG:
@@ -383,7 +384,7 @@ butter-chicken:
 
 butter-chicken-rice:
   ja: バターチキンカレー
-  en: Butter chicken with rice
+  en: Butter chicken (with rice)
   also: [バターチキン, butter chicken]
   recipe:
     ingredientsG: { rice: 200, butter-chicken: 210 }
@@ -405,7 +406,7 @@ curry-and-naan:
 saag-curry:
   ja: ほうれん草カレー
   reading: ほうれんそうかれー
-  en: Spinach curry with rice
+  en: Spinach curry (with rice)
   also: [サグカレー, サグチキン, saag]
   recipe:
     ingredientsG:
@@ -426,7 +427,7 @@ saag-curry:
 dal-curry:
   ja: 豆カレー
   reading: まめかれー
-  en: Dal with rice
+  en: Dal (with rice)
   also: [ダルカレー, ひよこ豆のカレー, dal]
   recipe:
     ingredientsG:
@@ -445,7 +446,7 @@ dal-curry:
 
 green-curry:
   ja: グリーンカレー
-  en: Green curry with rice
+  en: Green curry (with rice)
   also: [タイカレー, green curry, Thai curry]
   recipe:
     ingredientsG:
@@ -763,3 +764,12 @@ mushroom-risotto:
     cookedG: 350
   portions:
     - { ja: 1皿, en: 1 plate, grams: 350, usual: true }
+
+omu-curry:
+  ja: オムカレー
+  en: Omelette curry (with rice)
+  recipe:
+    ingredientsG: { curry-rice: 430, omelette: 105 }
+    cookedG: 535
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 535, usual: true }

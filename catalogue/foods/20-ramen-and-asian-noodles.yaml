@@ -4,7 +4,7 @@ shoyu-ramen:
   ja: 醤油ラーメン
   reading: しょうゆらーめん
   en: Shoyu ramen
-  also: [ラーメン, 拉麺, 中華そば, ちゅうかそば, ramen, soy sauce ramen]
+  also: [ラーメン, 拉麺, 中華そば, ちゅうかそば, ramen, soy sauce ramen, noodles]
   recipe:
     ingredientsG:
       chinese-noodles: 230

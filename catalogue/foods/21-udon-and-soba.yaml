@@ -2,8 +2,8 @@
 
 kake-udon:
   ja: かけうどん
-  en: Udon in broth
-  also: [うどん, 饂飩, 素うどん, udon, kake udon]
+  en: Udon (in broth)
+  also: [うどん, 饂飩, 素うどん, udon, kake udon, udon noodles]
   recipe:
     ingredientsG: { udon-noodles: 250, noodle-broth: 300, kamaboko: 10, scallion: 5 }
     cookedG: 565
@@ -98,7 +98,7 @@ zaru-soba:
 
 kake-soba:
   ja: かけそば
-  en: Soba in broth
+  en: Soba (in broth)
   also: [かけ蕎麦, kake soba]
   recipe:
     ingredientsG: { soba-noodles: 200, noodle-broth: 300, leek: 10 }

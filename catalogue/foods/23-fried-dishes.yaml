@@ -3,7 +3,7 @@
 karaage:
   ja: 鶏の唐揚げ
   reading: とりのからあげ
-  en: Karaage fried chicken
+  en: Karaage (fried chicken)
   also:
     [
       唐揚げ,
@@ -40,8 +40,8 @@ fried-chicken:
 
 tonkatsu:
   ja: とんかつ
-  en: Pork cutlet
-  also: [豚カツ, ロースカツ, カツ, tonkatsu]
+  en: Tonkatsu (pork cutlet)
+  also: [豚カツ, ロースカツ, カツ, tonkatsu, カツレツ, ポークカツレツ, pork cutlet, katsu]
   recipe:
     ingredientsG: { pork-loin: 100, flour: 6, egg: 10, panko: 12, salt: 0.7 }
     absorbedOilG: 14
@@ -147,7 +147,7 @@ fried-white-fish:
   ja: 白身魚のフライ
   reading: しろみざかなのふらい
   en: Breaded fried white fish
-  also: [白身フライ, 白身魚フライ]
+  also: [白身フライ, 白身魚フライ, 魚のフライ, 魚フライ, fried fish]
   mext: '18021'
   per100g: { kcal: 299, proteinG: 9.7, fatG: 21.8, carbG: 16.2, saltG: 0.9 }
   portions:
@@ -713,3 +713,15 @@ fried-burdock:
     cookedG: 62
   portions:
     - { ja: 1皿, en: 1 plate, grams: 62, usual: true }
+
+fried-cheese:
+  ja: カマンベールフライ
+  en: Fried cheese
+  also: [チーズフライ, mozzarella sticks]
+  recipe:
+    ingredientsG: { camembert: 48, flour: 4, egg: 6, panko: 7 }
+    absorbedOilG: 8
+    cookedG: 68
+  portions:
+    - { ja: 4個, en: 4 pieces, grams: 68, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 17 }

@@ -470,3 +470,22 @@ chicken-ham:
   portions:
     - { ja: 4枚, en: 4 slices, grams: 80, usual: true }
     - { ja: 1枚, en: 1 slice, grams: 20 }
+
+stuffed-shiitake:
+  ja: しいたけの肉詰め
+  reading: しいたけのにくづめ
+  en: Stuffed shiitake
+  also: [椎茸の肉詰め]
+  recipe:
+    ingredientsG:
+      shiitake: 48
+      ground-chicken: 60
+      leek: 8
+      potato-starch: 3
+      vegetable-oil: 3
+      soy-sauce: 7
+      mirin: 6
+    cookedG: 114
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 114, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 38 }

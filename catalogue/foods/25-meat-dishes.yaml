@@ -43,7 +43,7 @@ steak:
 yakiniku:
   ja: 焼肉
   reading: やきにく
-  en: Yakiniku grilled beef
+  en: Yakiniku (grilled beef)
   also: [焼き肉, yakiniku, Korean barbecue]
   recipe:
     ingredientsG: { beef-kalbi: 80, beef-chuck: 70, yakiniku-sauce: 25 }
@@ -713,3 +713,23 @@ pork-and-beans:
     cookedG: 210
   portions:
     - { ja: 1皿, en: 1 plate, grams: 210, usual: true }
+
+roast-pork:
+  ja: ローストポーク
+  en: Roast pork
+  recipe:
+    ingredientsG: { pork-collar: 125, olive-oil: 2, garlic: 2, salt: 1.2 }
+    cookedG: 100
+  portions:
+    - { ja: 4枚, en: 4 slices, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 25 }
+
+prime-rib:
+  ja: リブロースステーキ
+  en: Rib eye steak
+  also: [リブステーキ, prime rib]
+  recipe:
+    ingredientsG: { beef-rib: 200, vegetable-oil: 4, salt: 1.6 }
+    cookedG: 155
+  portions:
+    - { ja: 1枚, en: 1 steak, grams: 155, usual: true }

@@ -3,8 +3,8 @@
 gyoza:
   ja: 餃子
   reading: ぎょうざ
-  en: Gyoza dumplings
-  also: [焼き餃子, やきぎょうざ, gyoza, dumplings, potstickers, 焼餃子]
+  en: Gyoza (pan-fried dumplings)
+  also: [焼き餃子, やきぎょうざ, gyoza, potstickers, 焼餃子]
   recipe:
     ingredientsG:
       gyoza-wrapper: 36
@@ -23,7 +23,7 @@ gyoza:
 
 shumai:
   ja: シュウマイ
-  en: Shumai dumplings
+  en: Shumai (steamed dumplings)
   also: [焼売, シウマイ, shumai, siu mai]
   mext: '18012'
   per100g: { kcal: 191, proteinG: 9.1, fatG: 9.2, carbG: 19.5, saltG: 1.3 }
@@ -210,7 +210,7 @@ boiled-gyoza:
   ja: 水餃子
   reading: すいぎょうざ
   en: Boiled dumplings
-  also: [ゆで餃子, スープ餃子]
+  also: [ゆで餃子, スープ餃子, dumplings]
   recipe:
     ingredientsG:
       gyoza-wrapper: 42

@@ -44,7 +44,7 @@ teriyaki-yellowtail:
   ja: ぶりの照り焼き
   reading: ぶりのてりやき
   en: Teriyaki yellowtail
-  also: [ぶり照り]
+  also: [ぶり照り, 魚の照り焼き, さかなのてりやき]
   recipe:
     ingredientsG: { yellowtail: 90, soy-sauce: 9, mirin: 9, sugar: 2, vegetable-oil: 2 }
     cookedG: 88
@@ -486,3 +486,54 @@ squid-sashimi:
     cookedG: 61
   portions:
     - { ja: 1皿, en: 1 plate, grams: 61, usual: true }
+
+hanpen-cheese:
+  ja: はんぺんのチーズ焼き
+  reading: はんぺんのちーずやき
+  en: Hanpen grilled with cheese
+  also: [はんぺんチーズ]
+  recipe:
+    ingredientsG: { hanpen: 55, processed-cheese: 18, butter: 3 }
+    cookedG: 72
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 72, usual: true }
+
+salmon-nanban:
+  ja: 鮭の南蛮漬け
+  reading: さけのなんばんづけ
+  en: Marinated fried salmon
+  recipe:
+    ingredientsG:
+      raw-salmon: 80
+      potato-starch: 6
+      onion: 30
+      carrot: 10
+      vinegar: 16
+      soy-sauce: 9
+      sugar: 5
+    absorbedOilG: 6
+    cookedG: 145
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 145, usual: true }
+
+grilled-oysters:
+  ja: 焼き牡蠣
+  reading: やきがき
+  en: Grilled oysters
+  also: [蒸し牡蠣, 焼きがき]
+  recipe:
+    ingredientsG: { oyster: 66, lemon-juice: 3 }
+    cookedG: 54
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 54, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 18 }
+
+tuna-tartare:
+  ja: まぐろとアボカドのタルタル
+  en: Tuna tartare
+  also: [まぐろユッケ, まぐろアボカド]
+  recipe:
+    ingredientsG: { tuna-sashimi: 60, avocado: 40, onion: 8, soy-sauce: 6, sesame-oil: 3 }
+    cookedG: 115
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 115, usual: true }

@@ -38,6 +38,7 @@ sukiyaki:
   ja: すき焼き
   reading: すきやき
   en: Sukiyaki
+  also: [牛すき鍋, すき焼, すきやき鍋]
   recipe:
     ingredientsG:
       beef-chuck: 110
@@ -383,3 +384,21 @@ pork-shabu:
     cookedG: 275
   portions:
     - { ja: 1人前, en: 1 serving, grams: 275, usual: true }
+
+curry-nabe:
+  ja: カレー鍋
+  reading: かれーなべ
+  en: Curry hotpot
+  recipe:
+    ingredientsG:
+      chicken-thigh: 90
+      sausage: 30
+      cabbage: 100
+      onion: 45
+      carrot: 25
+      curry-roux: 18
+      dashi: 220
+      soy-sauce: 6
+    cookedG: 465
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 465, usual: true }

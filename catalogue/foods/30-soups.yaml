@@ -276,7 +276,6 @@ spinach-miso-soup:
   reading: ほうれんそうのみそしる
   en: Miso soup with spinach
   also: [ほうれん草のみそ汁]
-  keywords: [小松菜の味噌汁]
   recipe:
     ingredientsG: { dashi: 150, miso: 11, spinach: 28, aburaage: 3 }
     cookedG: 190
@@ -691,3 +690,88 @@ gazpacho:
     cookedG: 185
   portions:
     - { ja: 1杯, en: 1 cup, grams: 185, usual: true }
+
+sprout-miso-soup:
+  ja: もやしの味噌汁
+  reading: もやしのみそしる
+  en: Miso soup with bean sprouts
+  also: [もやしのみそ汁]
+  recipe:
+    ingredientsG: { dashi: 150, miso: 11, bean-sprouts: 35, garlic-chives: 5 }
+    cookedG: 190
+  portions:
+    - { ja: お椀1杯, en: 1 bowl, grams: 190, usual: true }
+
+pumpkin-miso-soup:
+  ja: かぼちゃの味噌汁
+  reading: かぼちゃのみそしる
+  en: Miso soup with kabocha
+  also: [かぼちゃのみそ汁]
+  recipe:
+    ingredientsG: { dashi: 150, miso: 11, pumpkin: 42, onion: 12 }
+    cookedG: 205
+  portions:
+    - { ja: お椀1杯, en: 1 bowl, grams: 205, usual: true }
+
+sweet-potato-miso-soup:
+  ja: さつまいもの味噌汁
+  reading: さつまいものみそしる
+  en: Miso soup with sweet potato
+  also: [さつまいものみそ汁, さつま汁]
+  recipe:
+    ingredientsG: { dashi: 150, miso: 11, sweet-potato: 40, leek: 6 }
+    cookedG: 200
+  portions:
+    - { ja: お椀1杯, en: 1 bowl, grams: 200, usual: true }
+
+komatsuna-miso-soup:
+  ja: 小松菜の味噌汁
+  reading: こまつなのみそしる
+  en: Miso soup with komatsuna
+  also: [小松菜のみそ汁]
+  recipe:
+    ingredientsG: { dashi: 150, miso: 11, komatsuna: 32, aburaage: 4 }
+    cookedG: 185
+  portions:
+    - { ja: お椀1杯, en: 1 bowl, grams: 185, usual: true }
+
+soy-milk-soup:
+  ja: 豆乳スープ
+  reading: とうにゅうすーぷ
+  en: Soy milk soup
+  recipe:
+    ingredientsG: { plain-soy-milk: 110, napa-cabbage: 40, shimeji: 18, bacon: 8, bouillon: 2.4 }
+    waterG: 50
+    cookedG: 210
+  portions:
+    - { ja: 1杯, en: 1 cup, grams: 210, usual: true }
+
+kimchi-soup:
+  ja: キムチスープ
+  en: Kimchi soup
+  recipe:
+    ingredientsG:
+      chicken-stock: 160
+      kimchi: 30
+      silken-tofu: 35
+      garlic-chives: 6
+      sesame-oil: 2
+      soy-sauce: 3
+    cookedG: 220
+  portions:
+    - { ja: 1杯, en: 1 cup, grams: 220, usual: true }
+
+mozuku-soup:
+  ja: もずくスープ
+  en: Mozuku soup
+  recipe:
+    ingredientsG:
+      chicken-stock: 150
+      mozuku: 35
+      egg: 12
+      soy-sauce: 6
+      vinegar: 3
+      sesame-oil: 1
+    cookedG: 205
+  portions:
+    - { ja: 1杯, en: 1 cup, grams: 205, usual: true }

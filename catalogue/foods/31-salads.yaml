@@ -3,7 +3,7 @@
 salad:
   ja: 野菜サラダ（ドレッシングつき）
   reading: やさいさらだ どれっしんぐつき
-  en: Green salad with dressing
+  en: Green salad (with dressing)
   also: [サラダ, 野菜サラダ, やさいさらだ, グリーンサラダ, salad, green salad]
   staple: true
   recipe:
@@ -16,7 +16,7 @@ salad:
 plain-salad:
   ja: 生野菜サラダ（ドレッシングなし）
   reading: なまやさいさらだ どれっしんぐなし
-  en: Green salad without dressing
+  en: Green salad (no dressing)
   also: [生野菜, なまやさい, 野菜, やさい, カット野菜, vegetables, raw vegetables]
   recipe:
     ingredientsG: { lettuce: 40, cabbage: 25, cucumber: 20, tomato: 30 }
@@ -482,3 +482,12 @@ bagna-cauda:
     cookedG: 160
   portions:
     - { ja: 1皿, en: 1 plate, grams: 160, usual: true }
+
+beet-salad:
+  ja: ビーツのサラダ
+  en: Beet salad
+  recipe:
+    ingredientsG: { beet: 75, rocket: 15, feta: 15, walnuts: 6, french-dressing: 10 }
+    cookedG: 120
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 120, usual: true }

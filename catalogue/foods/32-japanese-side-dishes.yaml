@@ -586,3 +586,24 @@ chilled-tomato:
     cookedG: 150
   portions:
     - { ja: 1皿, en: 1 plate, grams: 150, usual: true }
+
+chikuwa-cheese:
+  ja: ちくわチーズ
+  en: Chikuwa stuffed with cheese
+  also: [チーズちくわ, チーちく]
+  recipe:
+    ingredientsG: { chikuwa: 30, processed-cheese: 12 }
+    cookedG: 42
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 42, usual: true }
+
+tuna-peppers:
+  ja: 無限ピーマン
+  reading: むげんぴーまん
+  en: Green peppers with tuna
+  also: [ピーマンとツナの和え物]
+  recipe:
+    ingredientsG: { green-pepper: 65, canned-tuna: 22, sesame-oil: 2, chinese-stock-granules: 1 }
+    cookedG: 81
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 81, usual: true }

@@ -214,3 +214,15 @@ guacamole:
     cookedG: 64
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 64, usual: true }
+
+grilled-shiitake:
+  ja: 焼きしいたけ
+  reading: やきしいたけ
+  en: Grilled shiitake
+  also: [焼き椎茸]
+  recipe:
+    ingredientsG: { shiitake: 54, soy-sauce: 3 }
+    cookedG: 45
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 45, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 15 }

@@ -64,7 +64,7 @@ mirin:
 mentsuyu:
   ja: めんつゆ（ストレート）
   en: Noodle dipping sauce
-  also: [めんつゆ, mentsuyu]
+  also: [めんつゆ, mentsuyu, つゆ, 麺つゆ]
   mext: '17029'
   per100g: { kcal: 44, proteinG: 2.2, fatG: 0, carbG: 8.7, saltG: 3.3 }
   portions:
@@ -345,7 +345,7 @@ vegetable-oil:
   ja: サラダ油
   reading: さらだあぶら
   en: Vegetable oil
-  also: [油, あぶら, さらだゆ, oil]
+  also: [油, あぶら, さらだゆ, oil, 食用油, しょくようゆ, 植物油]
   mext: '14006'
   per100g: { kcal: 886, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
   portions:
