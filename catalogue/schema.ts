@@ -1,4 +1,4 @@
-import { TOKEN_MARKS } from '../src/domain/search/full-text';
+import { INDEXED_PREFIX_LENGTHS, TOKEN_MARKS } from '../src/domain/search/full-text';
 import { TIER } from '../src/domain/search/rank';
 
 /** An update replaces the catalogue whole, so the schema can change freely and has no migrations. */
@@ -45,7 +45,7 @@ export const SCHEMA = `
 
   -- Tokens arrive folded and the app does the ranking, so the index keeps nothing but rowids.
   CREATE VIRTUAL TABLE food_index USING fts5(
-    tokens, content = '', detail = none, columnsize = 0, prefix = '1 2',
+    tokens, content = '', detail = none, columnsize = 0, prefix = '${INDEXED_PREFIX_LENGTHS.join(' ')}',
     tokenize = "ascii tokenchars '${Object.values(TOKEN_MARKS).join('')}'"
   );
 `;

@@ -76,8 +76,8 @@ describe('searching the own list', () => {
       fc.string({ unit: fc.constantFrom(...'のとおんかしー鮭丼 n1_'), maxLength: 5 }),
     );
     const property = fc.asyncProperty(texts, async (query) => {
-      const names = await catalogue.namesFor(query);
-      return names.length <= 50 && new Set(names).size === names.length;
+      const ids = (await catalogue.search(query)).map((food) => food.id);
+      return ids.length <= 50 && new Set(ids).size === ids.length;
     });
     await fc.assert(property, { seed: 20270107, numRuns: 300 });
   });

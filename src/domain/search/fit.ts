@@ -6,8 +6,8 @@ import { headOf } from './search-text';
 export interface Fit {
   /** The lower the better. One unit is about one Japanese letter of the name that was not typed. */
   cost: number;
-  /** The words are the whole of a name, or of its head. */
-  isExact: boolean;
+  /** Whether the words spell a whole name, all of it but its qualifiers, or less. */
+  spells: 'name' | 'head' | 'part';
 }
 
 const COST = {
@@ -39,6 +39,7 @@ function placeCost(piece: string, startsWord: boolean, endsWord: boolean): numbe
   return endsWord && piece.length > 1 ? COST.briefAtEnd : COST.briefInside;
 }
 
+const lettersOf = (text: string) => text.replace(/[ ,*]/g, '');
 const isBreak = (letter: string) => letter <= TYPED;
 
 function untypedCost(head: string): number {
@@ -55,9 +56,8 @@ function untypedCost(head: string): number {
 
 /** @param pieces Folded, in the order in which they were typed. */
 export function fitOfName(pieces: readonly string[], name: string): Fit {
-  const head = headOf(name);
   let cost = 0;
-  let isAllInName = true;
+
   let rest = ` ${name} `;
 
   for (const piece of pieces) {
@@ -67,7 +67,6 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
 
     if (start < 0) {
       cost += isTelling(piece) ? COST.outsideName : COST.briefInside;
-      isAllInName = false;
     } else {
       cost += placeCost(piece, isBreak(rest.charAt(start - 1)), isBreak(rest.charAt(end)));
       rest = rest.slice(0, start) + TYPED + rest.slice(end);
@@ -79,7 +78,9 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
   cost += untyped + (rest.length - restOfHead.length) * UNTYPED_COST.qualifierLetter;
   if (!TYPED_ENDING.test(restOfHead)) cost += COST.untypedEnding;
 
-  const isExact = isAllInName && untyped === 0;
-  const isVerbatim = isExact && pieces.join('').includes(head.replaceAll(' ', ''));
-  return { cost: isVerbatim ? cost + COST.verbatim : cost, isExact };
+  const head = headOf(name);
+  const isVerbatim =
+    untyped === 0 && [head, name].some((each) => lettersOf(each) === pieces.join(''));
+  if (!isVerbatim) return { cost, spells: 'part' };
+  return { cost: cost + COST.verbatim, spells: lettersOf(rest) === '' ? 'name' : 'head' };
 }

@@ -20,39 +20,50 @@ export interface Lookup {
 export const TOKEN_MARKS = { name: '_', market: '@' };
 
 /** Longer tokens would add megabytes and sift out little, since ranking checks each candidate. */
-const MAX_SUFFIX_LENGTH = 6;
-const MAX_NAME_LENGTH = 16;
+const MAX_LENGTH = { japanese: 6, latin: 8, name: 16 };
+
+/** The store is expected to find a token quickly by this many of its first letters. */
+export const INDEXED_PREFIX_LENGTHS = [1, 2];
 
 /** Foods are stored likeliest first, so the first matches are the ones worth ranking. */
 const LIMIT = { names: 15, typed: 70, others: 35 };
 
-const suffixesOf = (word: string) =>
-  Array.from(word, (_, at) =>
-    Array.from(word)
-      .slice(at, at + MAX_SUFFIX_LENGTH)
-      .join(''),
-  );
+const part = (word: string, start: number, end?: number) =>
+  Array.from(word).slice(start, end).join('');
+
+/**
+ * An index finds a token only by its start, so a compound goes in once from each of its letters. A
+ * Latin word goes in with each of its beginnings, because a prefix query reads every food that
+ * matches before it gives the first, and ten thousand have "choc".
+ */
+function tokensOf(word: string): string[] {
+  return isCompound(word)
+    ? Array.from(word, (_, at) => part(word, at, at + MAX_LENGTH.japanese))
+    : Array.from(word.slice(0, MAX_LENGTH.latin), (_, at) => word.slice(0, Math.max(at + 1, 3)));
+}
+
+const startOf = (word: string): Term =>
+  isCompound(word)
+    ? { token: part(word, 0, MAX_LENGTH.japanese), isPrefix: true }
+    : {
+        token: word.slice(0, MAX_LENGTH.latin),
+        isPrefix: INDEXED_PREFIX_LENGTHS.includes(word.length),
+      };
 
 const nameToken = (name: string) => TOKEN_MARKS.name + soundOf(name);
 
-/** An index finds a token only by its start, so a compound goes in once from each of its letters. */
 export function indexTokens(food: Omit<Candidate<unknown>, 'item'>): string[] {
   const words = spacedWords(food).match(/[^ |,]+/g) ?? [];
   const heads = [food.names, food.spellings].flatMap(namesIn).map(headOf);
 
   return [
     ...new Set([
-      ...words.flatMap((word) => (isCompound(word) ? suffixesOf(word) : word)),
-      ...heads.filter((head) => head.length <= MAX_NAME_LENGTH).map(nameToken),
+      ...words.flatMap(tokensOf),
+      ...heads.filter((head) => head.length <= MAX_LENGTH.name).map(nameToken),
       ...(food.market ? [TOKEN_MARKS.market + food.market] : []),
     ]),
   ];
 }
-
-const startOf = (word: string): Term => ({
-  token: isCompound(word) ? Array.from(word).slice(0, MAX_SUFFIX_LENGTH).join('') : word,
-  isPrefix: true,
-});
 
 const lookup = (anyOf: Term[][], limit: number): Lookup[] =>
   anyOf.length > 0 ? [{ anyOf, limit }] : [];
@@ -65,7 +76,7 @@ export const byWords = (groups: readonly (readonly string[])[], limit = LIMIT.ty
 
 export const byName = (phrases: readonly Phrase[], isPrefix = false) =>
   lookup(
-    phrases.map(({ words }) => [{ token: nameToken(words.join('')), isPrefix }]),
+    phrases.map(({ sound }) => [{ token: TOKEN_MARKS.name + sound, isPrefix }]),
     isPrefix ? LIMIT.typed : LIMIT.names,
   );
 

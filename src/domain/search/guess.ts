@@ -1,10 +1,10 @@
 // What a query may have meant when, taken at its word, it finds little or nothing.
 import { isCompound, isTelling } from './fold';
 import { byWords, type Lookup } from './full-text';
-import type { Phrase } from './query';
+import { phraseOf, type Phrase } from './query';
 import { spacedWords, type SearchText } from './search-text';
 
-const COST = { slip: 10, droppedWord: 20, droppedLetter: 3, droppedEnding: 4 };
+const COST = { slip: 24, droppedWord: 40, droppedLetter: 1, droppedEnding: 4 };
 const MAX_CORRECTIONS = 3;
 
 const maySlip = (word: string) => word.length >= (isCompound(word) ? 5 : 4);
@@ -50,34 +50,32 @@ export function corrections(words: readonly string[], foods: readonly SearchText
     spellings.delete(word);
     return [...spellings]
       .slice(0, MAX_CORRECTIONS)
-      .map((spelling) => ({ words: replaced(words, at, ...spelling.split(' ')), cost: COST.slip }));
+      .map((spelling) => phraseOf(replaced(words, at, ...spelling.split(' ')), COST.slip));
   });
 }
 
+const saysSomething = ({ letters }: Phrase) => letters.length > 1 && isTelling(letters);
+
 /** The words less one. The last is the likeliest to be the food, as in "homemade curry". */
-export const withoutOneWord = (words: readonly string[]): Phrase[] =>
-  words
-    .map((_, at) => ({
-      words: replaced(words, at),
-      cost: COST.droppedWord + (at === words.length - 1 ? COST.droppedEnding : 0),
-    }))
-    .filter((phrase) => isTelling(phrase.words.join('')));
+export function withoutOneWord(words: readonly string[]): Phrase[] {
+  const costAt = (at: number) =>
+    COST.droppedWord + (at === words.length - 1 ? COST.droppedEnding : 0);
+  return words.map((_, at) => phraseOf(replaced(words, at), costAt(at))).filter(saysSomething);
+}
 
 /** Each beginning and ending of the words, one of which may name a food: 手作りハンバーグ. */
 export function endsOf(words: readonly string[]): Phrase[] {
   const units = words.flatMap((word) => (isCompound(word) ? Array.from(word) : ` ${word} `));
+  const keeping = (kept: readonly string[], cost: number) =>
+    phraseOf(
+      kept.join('').match(/\S+/g) ?? [],
+      cost + (units.length - kept.length) * COST.droppedLetter,
+    );
 
   return units
     .flatMap((_, at) => [
-      { kept: units.slice(at), cost: at * COST.droppedLetter },
-      {
-        kept: units.slice(0, at),
-        cost: (units.length - at) * COST.droppedLetter + COST.droppedEnding,
-      },
+      keeping(units.slice(at), COST.droppedWord),
+      keeping(units.slice(0, at), COST.droppedWord + COST.droppedEnding),
     ])
-    .map(({ kept, cost }) => ({
-      words: kept.join('').match(/\S+/g) ?? [],
-      cost: cost + COST.droppedWord,
-    }))
-    .filter((phrase) => phrase.words.join('').length > 1 && isTelling(phrase.words.join('')));
+    .filter(saysSomething);
 }

@@ -27,7 +27,7 @@ const textOf = foldedOnce(wordingOf);
 export const ownCandidate = (own: OwnFood): Candidate<string> => ({
   ...textOf(own),
   item: own.food.id,
-  tier: own.food.source === 'online' ? TIER.product : TIER.custom,
+  tier: TIER.custom,
   market: null,
 });
 

@@ -16,16 +16,14 @@ const canStandAlone = (piece: string) => piece.length >= 2 || hasKanji(piece);
 function divide(compound: string, text: string): string[] | null {
   let length = 0;
   while (length < compound.length && text.includes(compound.slice(0, length + 1))) length++;
-  if (length === compound.length) return canStandAlone(compound) ? [compound] : null;
 
   const piece = compound.slice(0, length);
-  if (!canStandAlone(piece)) return null;
-
-  const tail = compound.slice(length);
-  const rest = divide(
-    text.includes(tail.slice(0, 2)) ? tail : tail.replace(LEADING_PARTICLE, ''),
-    text,
-  );
+  if (!canStandAlone(piece)) {
+    return LEADING_PARTICLE.test(compound)
+      ? divide(compound.replace(LEADING_PARTICLE, ''), text)
+      : null;
+  }
+  const rest = piece === compound ? [] : divide(compound.slice(length), text);
   return rest && [piece, ...rest];
 }
 

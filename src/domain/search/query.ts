@@ -1,6 +1,6 @@
 import { toHiragana } from 'wanakana';
 import { splitAmount } from '../typed-amount';
-import { foldWords, hasKanji, isCompound, isTelling } from './fold';
+import { foldWords, hasKanji, isCompound, isTelling, soundOf } from './fold';
 import { readText } from './readings';
 import { withSynonyms } from './synonyms';
 
@@ -8,8 +8,16 @@ import { withSynonyms } from './synonyms';
 export interface Phrase {
   /** Folded words that a food must all have, in any order. */
   words: readonly string[];
-  /** How far it is from what was typed, in the units of `match.ts`. */
+  /** The words run together, and how that sounds. */
+  letters: string;
+  sound: string;
+  /** How far it is from what was typed, in the units of `Fit`. */
   cost: number;
+}
+
+export function phraseOf(words: readonly string[], cost: number): Phrase {
+  const letters = words.join('');
+  return { words, letters, sound: soundOf(letters), cost };
 }
 
 const COST = { typed: 0, trimmed: 1, reading: 1.5, synonym: 4, romaji: 6 };
@@ -45,7 +53,7 @@ export function interpret(query: string): Phrase[] {
   function add(texts: readonly string[], cost: number) {
     for (const words of texts.map(foldWords)) {
       const key = words.join(' ');
-      if (key !== '' && !phrases.has(key)) phrases.set(key, { words, cost });
+      if (key !== '' && !phrases.has(key)) phrases.set(key, phraseOf(words, cost));
     }
   }
 

@@ -1,6 +1,6 @@
 import type { Fit } from './fit';
 import type { Market } from './market';
-import { matcherOf } from './match';
+import { bestFit } from './match';
 import type { Phrase } from './query';
 import type { SearchText } from './search-text';
 
@@ -29,18 +29,28 @@ export interface Hit<Item> extends Fit {
   item: Item;
 }
 
-/** In the units of `Fit`, and in the order of `TIER`. */
-const TIER_COST = [-4, -3, 0, 11, 8, 14] as const;
-const OTHER_MARKET_COST = 12;
-const EATEN_COST = { once: -9, perDoubling: -1.5 };
+/** In the units of `Fit`. */
+const TIER_COST: Record<Tier, number> = {
+  [TIER.custom]: -4,
+  [TIER.staple]: -3,
+  [TIER.everyday]: 0,
+  [TIER.reference]: 10,
+  [TIER.menu]: 8,
+  [TIER.product]: 14,
+};
+const COST = { otherMarket: 12, noHouseholdPortion: 7, eaten: -9, eatenTwiceAsOften: -1.5 };
 
 /** A dozen chains sell ごはん. Past the first few, namesakes compete with 玄米ごはん by cost. */
 const MAX_LEADING_EXACT = 3;
 
-function standingCost(candidate: Candidate<unknown>, home: Market | null): number {
-  const { tier, market, timesEaten } = candidate;
-  if (timesEaten) return EATEN_COST.once + EATEN_COST.perDoubling * Math.log2(timesEaten);
-  return TIER_COST[tier] + (market && market !== home ? OTHER_MARKET_COST : 0);
+function standingCost({ tier, market, timesEaten }: Candidate<unknown>, home: Market | null) {
+  if (timesEaten) return COST.eaten + COST.eatenTwiceAsOften * Math.log2(timesEaten);
+
+  const isAbroad = market !== null && market !== home;
+  const isPer100g = tier === TIER.reference && market === 'jp';
+  return (
+    TIER_COST[tier] + (isAbroad ? COST.otherMarket : 0) + (isPer100g ? COST.noHouseholdPortion : 0)
+  );
 }
 
 export function findHits<Item>(
@@ -48,24 +58,26 @@ export function findHits<Item>(
   phrases: readonly Phrase[],
   home: Market | null = null,
 ): Hit<Item>[] {
-  const fitOf = matcherOf(phrases);
-
   return candidates.flatMap((candidate) => {
-    const fit = fitOf(candidate);
+    const fit = bestFit(phrases, candidate);
     if (!fit) return [];
     return {
       item: candidate.item,
-      isExact: fit.isExact,
+      spells: fit.spells,
       cost: fit.cost + standingCost(candidate, home),
     };
   });
 }
 
-/** Each item once, exact matches first and then by cost. Equal hits keep their order. */
+/**
+ * Each item once, by cost, with equal hits in their order. An exact name leads, along with the names
+ * that only add a qualifier to it: "Mango, raw" need not follow a drink that is called Mango.
+ */
 export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
   const byCost = [...hits].sort((a, b) => a.cost - b.cost);
   const itemsOf = (some: readonly Hit<Item>[]) => [...new Set(some.map((hit) => hit.item))];
 
-  const leading = itemsOf(byCost.filter((hit) => hit.isExact)).slice(0, MAX_LEADING_EXACT);
-  return [...new Set([...leading, ...itemsOf(byCost)])];
+  const hasExact = hits.some((hit) => hit.spells === 'name');
+  const leading = itemsOf(byCost.filter((hit) => hasExact && hit.spells !== 'part'));
+  return [...new Set([...leading.slice(0, MAX_LEADING_EXACT), ...itemsOf(byCost)])];
 }

@@ -7,8 +7,8 @@ import { findHits, rank, type Candidate, type Hit } from './rank';
 
 const MAX_RESULTS = 50;
 
-/** A search looks no further once it has a hit this cheap, an exact one, or this many. */
-const ENOUGH = { cost: 12, hits: 20 };
+/** Each looser way to search is tried only while the best hit costs more than this. */
+const TRY_ABOVE_COST = { dividing: 6, mending: 18, shortening: 28 };
 
 /** Guesses multiply with a query's length, and a sentence is no mistyped name. */
 const MAX_GUESSED_LENGTH = 32;
@@ -21,9 +21,6 @@ interface Shelf<Item> {
   familiar?: readonly Candidate<Item>[];
 }
 
-const isEnough = (hits: readonly Hit<unknown>[]) =>
-  hits.length >= ENOUGH.hits || hits.some(({ cost, isExact }) => isExact || cost <= ENOUGH.cost);
-
 /** The best answers to a query, from whatever store holds the index. */
 export async function search<Item>(
   query: string,
@@ -35,25 +32,28 @@ export async function search<Item>(
   if (!words) return [];
 
   const fetch = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
-  const find = async (phrases: readonly Phrase[], lookups: readonly Lookup[]) =>
-    findHits(await fetch(lookups), phrases, home);
-  const guess = async (phrases: readonly Phrase[]) => [
-    ...findHits(familiar, phrases, home),
-    ...(await find(phrases, [
-      ...byName(phrases),
-      ...byWords(phrases.map((phrase) => phrase.words)),
-    ])),
-  ];
+  const hits = findHits(await fetch(lookupsFor(meanings, home)), meanings, home);
+  const allCostOver = (cost: number) => hits.every((hit) => hit.cost > cost);
 
-  const hits = await find(meanings, lookupsFor(meanings, home));
-  if (!isEnough(hits)) hits.push(...(await find(meanings, byEnds(meanings))));
+  if (allCostOver(TRY_ABOVE_COST.dividing)) {
+    hits.push(...findHits(await fetch(byEnds(meanings)), meanings, home));
+  }
   hits.unshift(...findHits(familiar, meanings, home));
 
-  if (!isEnough(hits) && words.join('').length <= MAX_GUESSED_LENGTH) {
-    const spelt = [...familiar, ...(await fetch(byUnslippedParts(words)))];
-    hits.push(...(await guess(corrections(words, spelt))));
-    if (hits.length === 0) hits.push(...(await guess(withoutOneWord(words))));
-    if (hits.length === 0) hits.push(...(await find(endsOf(words), byName(endsOf(words)))));
+  async function guess(
+    phrases: readonly Phrase[],
+    lookups = [...byName(phrases), ...byWords(phrases.map((phrase) => phrase.words))],
+  ) {
+    const found = findHits([...familiar, ...(await fetch(lookups))], phrases, home);
+    hits.push(...found.map((hit): Hit<Item> => ({ ...hit, spells: 'part' })));
+  }
+
+  if (words.join('').length <= MAX_GUESSED_LENGTH) {
+    if (allCostOver(TRY_ABOVE_COST.mending)) {
+      await guess(corrections(words, [...familiar, ...(await fetch(byUnslippedParts(words)))]));
+    }
+    if (allCostOver(TRY_ABOVE_COST.shortening)) await guess(withoutOneWord(words));
+    if (allCostOver(TRY_ABOVE_COST.shortening)) await guess(endsOf(words), byName(endsOf(words)));
   }
   return rank(hits).slice(0, MAX_RESULTS);
 }

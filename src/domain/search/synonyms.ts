@@ -35,6 +35,7 @@ const GROUPS = [
   'ビビンパ ビビンバ',
   'ドック ドッグ',
   'フィレ ヒレ ヘレ',
+  'チーズイン チーズin',
   'hamburger burger',
   'doughnut donut',
   'yoghurt yogurt',
@@ -44,7 +45,7 @@ const GROUPS = [
   'courgette zucchini',
   'barbecue bbq',
   'coke cola',
-].map(foldWords);
+].map((group) => group.split(' ').map((word) => foldWords(word).join(' ')));
 
 /** A folded text with one word at a time exchanged for another of the same meaning. */
 export const withSynonyms = (text: string) =>
