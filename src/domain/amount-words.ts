@@ -46,18 +46,21 @@ export interface Count {
   unit: Unit;
 }
 
-const KANJI_NUMERALS = '一二三四五六七八九十';
+/** Each from one upwards. The native numerals come only before つ. */
 const ENGLISH_NUMERALS = ['one', 'two', 'three', 'four', 'five', 'six'];
+const NATIVE_NUMERALS = ['ひと', 'ふた', 'みっ', 'よっ'];
+const KANJI_NUMERALS = Array.from('一二三四五六七八九十');
 
 export const DIGITS = String.raw`\d{1,5}(?:[.,。/⁄]\d{1,3})?|\.\d{1,3}`;
-export const NUMBER = `${DIGITS}|${ENGLISH_NUMERALS.join('|')}`;
-const NUMERAL = `(?:${NUMBER}|[${KANJI_NUMERALS}半])`;
+export const NUMBER = [DIGITS, ...ENGLISH_NUMERALS].join('|');
+const NUMERAL = `(?:${NUMBER}|(?:${NATIVE_NUMERALS.join('|')})(?=つ(?!かみ|まみ))|(?<![一二三十])[${KANJI_NUMERALS.join('')}半])`;
 
 const UNIT = Object.values(UNITS).join('|');
 const UNIT_FIRST = `(?:${UNITS.tablespoon}|${UNITS.teaspoon}|${UNITS.times}) ?${NUMERAL}`;
 
 /** A number with its unit: `150 g`, `二個`, `1杯半`, `大さじ1`, `×2`, or just `半分`. */
 export const COUNT = `${UNITS.half}|${UNIT_FIRST}|${NUMERAL} ?(?:${UNIT})半?`;
+export const KCAL = UNITS.kcal;
 export const SIZE = Object.values(SIZES).join('|');
 
 function lookUpIn<Name extends string>(words: Record<Name, string>) {
@@ -74,8 +77,10 @@ export const sizeOf = lookUpIn(SIZES);
 function valueOf(numeral: string): number {
   if (numeral === '半') return 0.5;
 
-  const index = Math.max(KANJI_NUMERALS.indexOf(numeral), ENGLISH_NUMERALS.indexOf(numeral));
-  if (index >= 0) return index + 1;
+  const words = [ENGLISH_NUMERALS, NATIVE_NUMERALS, KANJI_NUMERALS].find((each) =>
+    each.includes(numeral),
+  );
+  if (words) return words.indexOf(numeral) + 1;
 
   const [numerator = '', denominator = '1'] = numeral.split(/[/⁄]/);
   return (parseNumber(numerator) ?? NaN) / Number(denominator);

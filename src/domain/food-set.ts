@@ -15,6 +15,9 @@ export interface FoodSet {
   helpings: readonly Helping[];
 }
 
+export const kindOfSet = ({ servings }: Pick<FoodSet, 'servings'>) =>
+  servings === null ? 'meal' : 'dish';
+
 /**
  * One serving of a dish. It has no weight, since cooking changes that, and a nutrient is unknown
  * if it is for any ingredient.

@@ -8,7 +8,15 @@ export interface Portion extends Nutrients {
 }
 
 /** Whose figures a food of the catalogue has. `brand` is the chain's or maker's own table. */
-export type Publisher = 'mext' | 'recipe' | 'brand' | 'openFoodFacts' | 'fndds' | 'usdaBranded';
+export const PUBLISHERS = [
+  'mext',
+  'recipe',
+  'brand',
+  'openFoodFacts',
+  'fndds',
+  'usdaBranded',
+] as const;
+export type Publisher = (typeof PUBLISHERS)[number];
 
 export interface Origin {
   publisher: Publisher;

@@ -18,14 +18,18 @@ export interface TypedAmount {
   countText: string;
 }
 
+const JAPANESE = '[ぁ-ヿ一-鿿]';
+
 /** Only Japanese runs into an amount without a space, so B12, R-1 and "ham" stay whole. */
-const BREAK = '(?: |(?<=[ぁ-ヿ一-鿿])(?![大中小]$))';
+const BREAK = `(?: |(?<=${JAPANESE})(?![大中小]$))`;
 
 const atEnd = (words: string) => new RegExp(`${BREAK}(${words})$`, 'i');
 const atStart = (words: string) => new RegExp(`^(${words}) (?:of )?`, 'i');
+/** As in 150gごはん and 8枚切り食パン, but not 大根 or 三つ葉. */
+const runningOn = (words: string) => new RegExp(`^(?=\\d)(${words})(?![切り])(?=${JAPANESE})`, 'i');
 
-const COUNT_PLACES = [atEnd(`${COUNT}|${DIGITS}`), atStart(`${COUNT}|${NUMBER}`)];
-const SIZE_PLACES = [atEnd(SIZE), atStart(SIZE)];
+const COUNT_PLACES = [atEnd(`${COUNT}|${DIGITS}`), atStart(`${COUNT}|${NUMBER}`), runningOn(COUNT)];
+const SIZE_PLACES = [atEnd(SIZE), atStart(SIZE), runningOn(SIZE)];
 const COUNT_ALONE = new RegExp(`^(?:${COUNT}|${DIGITS})$`, 'i');
 
 function takeOff(text: string, places: readonly RegExp[]): [taken: string, rest: string] {
@@ -40,9 +44,10 @@ function takeOff(text: string, places: readonly RegExp[]): [taken: string, rest:
 export function splitAmount(query: string): { words: string; amount: TypedAmount | null } {
   const text = query.normalize('NFKC').replace(/\s+/g, ' ').trim();
   const [countText, uncounted] = takeOff(text, COUNT_PLACES);
-  const [sizeText, words] = takeOff(uncounted, SIZE_PLACES);
+  const count = countText === '' ? null : countOf(countText);
+  // Beside kcal, a size is part of the name.
+  const [sizeText, words] = takeOff(uncounted, count?.unit === 'kcal' ? [] : SIZE_PLACES);
   if (words === text || COUNT_ALONE.test(text)) return { words: text, amount: null };
 
-  const count = countText === '' ? null : countOf(countText);
   return { words, amount: { size: sizeOf(sizeText), count, sizeText, countText } };
 }

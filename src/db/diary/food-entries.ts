@@ -1,8 +1,8 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import type { DateKey, DateRange } from '../../domain/dates';
 import type { Draft } from '../../domain/draft';
 import type { FoodEntry } from '../../domain/food-entry';
-import type { Statements } from '../database';
+import type { Database, Statements } from '../database';
 import { gatherPortion, spreadPortion, type WithPortionColumns } from './portion-columns';
 import { deleteRow, saveRow } from './rows';
 
@@ -14,14 +14,6 @@ export async function readFoodEntries(db: Statements, range: DateRange): Promise
     WHERE date BETWEEN ${range.from} AND ${range.to}
     ORDER BY date, timeMin, id`);
   return rows.map(gatherPortion);
-}
-
-/** The foods of the last hundred entries, the latest first. */
-export async function readRecentFoodIds(db: Statements): Promise<string[]> {
-  const rows = await db.all<{ foodId: string }>(
-    sql`SELECT foodId FROM foodEntries WHERE foodId IS NOT NULL ORDER BY id DESC LIMIT 100`,
-  );
-  return [...new Set(rows.map((row) => row.foodId))];
 }
 
 /** Days in a row with food logged. Today adds to the run but, while it lasts, cannot break it. */
@@ -42,3 +34,14 @@ export const saveFoodEntry = (db: Statements, entry: Draft<FoodEntry>) =>
   saveRow(db, 'foodEntries', spreadPortion(entry));
 
 export const deleteFoodEntry = (db: Statements, id: number) => deleteRow(db, 'foodEntries', id);
+
+/** Saves all of the entries or none, and gives their ids. */
+export const saveFoodEntries = (db: Database, entries: readonly Draft<FoodEntry>[]) =>
+  db.transaction(async (tx) => {
+    const ids = [];
+    for (const entry of entries) ids.push(await saveFoodEntry(tx, entry));
+    return ids;
+  });
+
+export const deleteFoodEntries = (db: Statements, ids: readonly number[]) =>
+  db.run(sql`DELETE FROM foodEntries WHERE id IN (${join(ids)})`);

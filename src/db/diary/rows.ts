@@ -9,6 +9,8 @@ type Table =
   | 'periods'
   | 'colorGroups'
   | 'customFoods'
+  | 'foodSets'
+  | 'foodSetHelpings'
   | 'customActivities'
   | 'foodEntries'
   | 'exerciseEntries'
@@ -30,7 +32,7 @@ export async function saveRow<Row extends Columns<Row>>(db: Statements, table: T
   return saved.id;
 }
 
-/** Puts back what was deleted. */
+/** Takes a change back. */
 export type Undo = () => Promise<void>;
 
 export async function deleteRow(db: Statements, table: Table, id: number): Promise<Undo> {

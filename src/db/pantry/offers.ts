@@ -1,0 +1,114 @@
+import { parseBarcode } from '../../domain/barcode';
+import { kcalIn } from '../../domain/bare-kcal';
+import type { Chain } from '../../domain/chain';
+import { addDays } from '../../domain/dates';
+import { entriesIn } from '../../domain/food-entry';
+import { habitualFoodIds } from '../../domain/habits';
+import {
+  foodOfferer,
+  mealOffer,
+  sift,
+  type Mealtime,
+  type Offer,
+  type OfferRequest,
+  type OfferSection,
+} from '../../domain/offer';
+import { searchOwnFoods } from '../../domain/search/own-foods';
+import { splitAmount } from '../../domain/typed-amount';
+import { chainMenu, listChains } from '../catalogue/chains';
+import { searchFoods, stapleFoods } from '../catalogue/foods';
+import { readFoodEntries } from '../diary/food-entries';
+import { findByBarcode, findById, findByQuery, type Pantry } from './foods';
+
+interface Browsing extends OfferRequest {
+  pantry: Pantry;
+  /** The query without its amount. */
+  words: string;
+  offer: ReturnType<typeof foodOfferer>;
+}
+
+async function sameAsYesterday({ diary }: Pantry, { date, periodId }: Mealtime): Promise<Offer[]> {
+  const yesterday = addDays(date, -1);
+  const entries = await readFoodEntries(diary, { from: yesterday, to: yesterday });
+  const helpings = entriesIn(entries, periodId);
+
+  return helpings.length > 0 ? [{ kind: 'meal', helpings }] : [];
+}
+
+async function likeliest({ pantry, mealtime, offer }: Browsing): Promise<OfferSection[]> {
+  const ids = habitualFoodIds(pantry.habits, mealtime?.periodId);
+  const [yesterday, usual, recent, staples] = await Promise.all([
+    mealtime ? sameAsYesterday(pantry, mealtime) : [],
+    findById(pantry, ids.usual),
+    findById(pantry, ids.recent),
+    pantry.catalogue().then((catalogue) => stapleFoods(catalogue, pantry.language)),
+  ]);
+
+  return [
+    { title: 'usual', offers: [...yesterday, ...usual.map(offer)] },
+    { title: 'recent', offers: recent.map(offer) },
+    { title: 'staples', offers: staples.map(offer) },
+  ];
+}
+
+async function results({ pantry, query, words, offer }: Browsing): Promise<OfferSection[]> {
+  const barcode = parseBarcode(query);
+  const coded = barcode && (await findByBarcode(pantry, barcode));
+  if (coded) return [{ offers: [offer(coded)] }];
+
+  const foods = await findByQuery(pantry, query);
+  const { meals, online } = pantry.own;
+  const typedKcal = kcalIn(query);
+
+  return [
+    { offers: typedKcal ? [{ kind: 'kcal', ...typedKcal }] : [] },
+    { offers: [...searchOwnFoods(meals, words).map(mealOffer), ...foods.map(offer)] },
+    { title: 'online', offers: searchOwnFoods(online, words).map(({ food }) => offer(food)) },
+  ];
+}
+
+async function favourites({ pantry, words, offer }: Browsing): Promise<OfferSection[]> {
+  const foods = await findById(pantry, pantry.own.favouriteIds);
+  const searchable = foods.map((food) => ({ food, reading: '' }));
+
+  return [{ offers: searchOwnFoods(searchable, words).map(({ food }) => offer(food)) }];
+}
+
+function mine({ pantry, words, offer }: Browsing): OfferSection[] {
+  const { meals, dishes, custom } = pantry.own;
+  const editable = (own: readonly (typeof dishes | typeof custom)[number][]) =>
+    searchOwnFoods(own, words).map(({ food, record }) => ({ ...offer(food), record }));
+
+  return [
+    { title: 'meals', offers: searchOwnFoods(meals, words).map(mealOffer) },
+    { title: 'dishes', offers: editable(dishes) },
+    { title: 'custom', offers: editable(custom) },
+  ];
+}
+
+async function chains({ pantry, query }: Browsing): Promise<OfferSection[]> {
+  const found = await listChains(await pantry.catalogue(), query, pantry.language);
+  return [{ offers: found.map((chain) => ({ kind: 'chain', chain })) }];
+}
+
+async function menu({ pantry, query, offer }: Browsing, { id }: Chain): Promise<OfferSection[]> {
+  const catalogue = await pantry.catalogue();
+  const { language } = pantry;
+  const foods = await (query === ''
+    ? chainMenu(catalogue, id, language)
+    : searchFoods(catalogue, query, { language, chainId: id }));
+
+  return [{ offers: foods.map(offer) }];
+}
+
+/** The rows of Add Food. */
+export async function readOffers(pantry: Pantry, request: OfferRequest): Promise<OfferSection[]> {
+  const { shelf, query, mealtime } = request;
+  const { words, amount } = splitAmount(query);
+  const offer = foodOfferer(amount, pantry.habits, mealtime);
+  const browsing = { ...request, pantry, words, offer };
+  if (typeof shelf === 'object') return menu(browsing, shelf);
+
+  const shelves = { all: query === '' ? likeliest : results, favourites, chains, mine };
+  return sift(await shelves[shelf](browsing), request);
+}
