@@ -1,12 +1,19 @@
+import { isBareKcal } from '../domain/bare-kcal';
 import { isBareWeight, type Portion } from '../domain/food';
+import { intakeKcalOf, type Helping } from '../domain/food-entry';
+import type { Choice } from '../domain/offer';
 import type { Period } from '../domain/period';
 import { gramsOf, oneOf, QUANTITY, type Serving } from '../domain/serving';
-import { formatNumber, joinDetails } from './format';
+import { formatKcal, formatNumber, joinDetails } from './format';
 import type { Messages } from './translations';
 
 export function periodName(period: Period | null, t: Messages): string {
   return period?.name ?? (period?.meal ? t.periods.meals[period.meal] : t.periods.other);
 }
+
+/** Every period and then Other, as choices. */
+export const periodOptions = (periods: readonly Period[], t: Messages) =>
+  [...periods, null].map((period) => ({ value: period?.id ?? null, label: periodName(period, t) }));
 
 const gramsText = (grams: number | null) => (grams === null ? null : `${formatNumber(grams, 1)} g`);
 
@@ -20,3 +27,14 @@ export function servingText(serving: Serving): string {
 }
 
 export const portionText = (portion: Portion) => servingText(oneOf(portion));
+
+/** The small print under a helping's name. */
+export const helpingText = (helping: Helping) =>
+  joinDetails(helping.brand, !isBareKcal(helping) && servingText(helping));
+
+/** `3 items · 520 kcal`. */
+export const tallyText = (helpings: readonly Helping[], t: Messages) =>
+  joinDetails(t.food.items(helpings.length), formatKcal(intakeKcalOf(helpings)));
+
+export const choiceName = (choice: Choice, t: Messages) =>
+  choice.kind === 'food' ? choice.food.name : (choice.record?.name ?? t.meals.sameAsYesterday);

@@ -17,6 +17,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A chevron unless given. */
   trailing?: ReactNode;
+  /** Controls of their own, at the end of the row. */
+  actions?: ReactNode;
   /** Makes the row a switch. */
   checked?: boolean;
   onPress: () => unknown;
@@ -29,16 +31,17 @@ export function ListRow({
   spoken,
   leading,
   trailing,
+  actions,
   checked,
   onPress,
 }: ListRowProps) {
-  return (
+  const row = (
     <Touchable
       label={joinSpoken(title, detail, spoken)}
       role={checked === undefined ? 'button' : 'switch'}
       checked={checked}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, actions !== undefined && styles.beforeActions]}
     >
       {leading}
       <Column grow>
@@ -48,7 +51,7 @@ export function ListRow({
           </Text>
           {badge}
         </View>
-        {detail !== undefined && (
+        {Boolean(detail) && (
           <Text variant="caption" color="muted">
             {detail}
           </Text>
@@ -56,6 +59,14 @@ export function ListRow({
       </Column>
       {trailing ?? <Icon name="next" color="muted" size={18} />}
     </Touchable>
+  );
+  if (actions === undefined) return row;
+
+  return (
+    <View style={styles.withActions}>
+      {row}
+      {actions}
+    </View>
   );
 }
 
@@ -68,6 +79,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 7,
   },
+  withActions: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  beforeActions: { flex: 1, gap: space.sm, paddingRight: space.xs },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   title: { flexShrink: 1 },
 });

@@ -24,8 +24,17 @@ export function ToastHost() {
   );
 }
 
-function show(notice: Notice, visibilityTime: number) {
-  Toast.show({ props: notice, visibilityTime });
+interface UndoOffer extends Notice {
+  undo: () => Promise<void>;
+  /** The offer that this one covered. It comes back once this one is taken up. */
+  earlier: UndoOffer | null;
+}
+
+let undoOnShow: UndoOffer | null = null;
+
+function show(notice: Notice, visibilityTime: number, offer = undoOnShow) {
+  undoOnShow = offer;
+  Toast.show({ props: notice, visibilityTime, onHide: () => (undoOnShow = null) });
   AccessibilityInfo.announceForAccessibility(notice.text);
 }
 
@@ -37,21 +46,19 @@ export function useToast() {
   const failed = (error: unknown) =>
     show({ mood: 'worried', text: describeFailedSave(error, t) }, READ_AND_ACT_MS);
 
-  const undoAction = (undo: () => Promise<void>) => ({
-    label: t.common.undo,
-    onPress: () => {
+  function offerUndo(offer: UndoOffer) {
+    const onPress = () => {
       hideToast();
-      undo().catch(failed);
-    },
-  });
+      offer.undo().then(() => offer.earlier && offerUndo(offer.earlier), failed);
+    };
 
-  return {
-    failed,
-    saved: (text: string) => show({ mood: 'cheering', text }, GLANCE_MS),
-    deleted: (text: string, undo?: () => Promise<void>) =>
-      show(
-        { mood: 'calm', text, action: undo && undoAction(undo) },
-        undo ? READ_AND_ACT_MS : GLANCE_MS,
-      ),
+    show({ ...offer, action: { label: t.common.undo, onPress } }, READ_AND_ACT_MS, offer);
+  }
+
+  const report = (mood: Notice['mood']) => (text: string, undo?: () => Promise<void>) => {
+    if (undo) offerUndo({ mood, text, undo, earlier: undoOnShow });
+    else show({ mood, text }, GLANCE_MS);
   };
+
+  return { failed, saved: report('cheering'), deleted: report('calm') };
 }

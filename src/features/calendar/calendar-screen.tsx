@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { addMonths, DIARY_RANGE, isMonthWithin, monthOf, type MonthKey } from '../../domain/dates';
 import { isBlank } from '../../domain/day';
@@ -5,6 +6,7 @@ import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../state/clock';
 import { useMonth } from '../../state/days';
 import { HeaderBar } from '../../ui/header';
+import { IconButton } from '../../ui/icon-button';
 import { Loaded } from '../../ui/loaded';
 import { Sheet, SheetBody } from '../../ui/overlay/sheet';
 import { Pager, type Direction } from '../../ui/pager';
@@ -18,6 +20,7 @@ import { TodayCard } from './today-card';
 
 export function CalendarScreen() {
   const t = useMessages();
+  const navigation = useNavigation();
   const today = useToday();
   const [isJumping, setIsJumping] = useState(false);
 
@@ -38,8 +41,11 @@ export function CalendarScreen() {
     setIsJumping(false);
   }
 
+  const scan = () => navigation.navigate('Scan', { returnTo: { date: today, endsOnLog: true } });
+
   const header = (
     <HeaderBar
+      leading={<IconButton icon="barcode" size={44} label={t.barcode.scan} onPress={scan} />}
       trailing={month !== monthOf(today) && <TodayButton onPress={() => setChosenMonth(null)} />}
     >
       <Pager

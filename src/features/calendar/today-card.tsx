@@ -33,7 +33,7 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
 
   return (
     <Card style={styles.card}>
-      <Row gap="sm">
+      <Row gap="xs">
         <Character
           mood={goalOutcome(dieter, today) === 'reached' ? 'cheering' : 'happy'}
           size={60}
@@ -52,6 +52,15 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
             />
           </Row>
         </Column>
+        <IconButton
+          icon="weight"
+          emphasis="soft"
+          size={40}
+          label={t.body.add}
+          onPress={() =>
+            navigation.navigate('BodyEntry', { date: today, entry: log?.body ?? null })
+          }
+        />
         <IconButton
           icon="add"
           emphasis="primary"

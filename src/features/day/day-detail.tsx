@@ -9,11 +9,12 @@ import { HeaderBar } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
 import { Pager, type Direction } from '../../ui/pager';
 import { DatePicker } from '../../ui/pickers/date-picker';
-import { Screen, ScrollBody } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { Swipeable } from '../../ui/swipeable';
 import { TodayButton } from '../../ui/today-button';
 import { DayActions } from './day-actions';
 import { DayPage } from './day-page';
+import { DayScroll } from './day-scroll';
 
 interface DayDetailProps {
   date: DateKey;
@@ -58,11 +59,11 @@ export function DayDetail({ date, onShow, leading }: DayDetailProps) {
 
   return (
     <Screen header={header} footer={dayQuery.data && <DayActions log={dayQuery.data} />}>
-      <ScrollBody>
+      <DayScroll>
         <Swipeable onSwipe={step}>
           <Loaded query={dayQuery}>{(log) => <DayPage log={log} />}</Loaded>
         </Swipeable>
-      </ScrollBody>
+      </DayScroll>
 
       {isJumping && (
         <DatePicker

@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Figure } from '../../ui/figure';
-import { IconButton } from '../../ui/icon-button';
+import { IconButton, IconDisc } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/touchable';
 
 interface EntriesCardProps {
   mark: ReactNode;
@@ -14,6 +15,8 @@ interface EntriesCardProps {
   detail?: string;
   /** `null` while the card has no entries. */
   totalKcal: number | null;
+  /** Makes the heading open a menu. */
+  menu?: { label: string; onOpen: () => void };
   addLabel: string;
   onAdd: () => void;
   children: ReactNode;
@@ -25,22 +28,34 @@ export function EntriesCard({
   title,
   detail,
   totalKcal,
+  menu,
   addLabel,
   onAdd,
   children,
 }: EntriesCardProps) {
+  const names = (
+    <Row wrap align="baseline" style={styles.names}>
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="caption" color="muted">
+        {detail}
+      </Text>
+    </Row>
+  );
+
   return (
     <Card flush role="region" aria-label={title}>
       <Row gap="sm" style={styles.heading}>
         {mark}
-        <Row grow wrap align="baseline" style={styles.names}>
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        </Row>
+        {menu ? (
+          <Touchable label={menu.label} onPress={menu.onOpen} style={styles.menu}>
+            {names}
+            <IconDisc icon="more" emphasis="neutral" size={26} />
+          </Touchable>
+        ) : (
+          <Row grow>{names}</Row>
+        )}
         {totalKcal !== null && <Figure value={formatNumber(totalKcal)} unit="kcal" />}
         <IconButton icon="add" emphasis="soft" label={addLabel} onPress={onAdd} />
       </Row>
@@ -60,7 +75,14 @@ export function EntryKcal({ kcal }: { kcal: number }) {
 
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.lg, paddingRight: space.sm },
-  names: { columnGap: space.sm },
+  menu: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  names: { flexShrink: 1, columnGap: space.sm },
   title: { flexShrink: 1 },
   kcal: { marginRight: TOUCH_SIZE },
 });

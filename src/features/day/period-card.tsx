@@ -1,66 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import type { DayLog } from '../../domain/day';
-import { intakeKcalOf, type FoodEntry } from '../../domain/food-entry';
+import { entriesIn, intakeKcalOf } from '../../domain/food-entry';
 import type { Period } from '../../domain/period';
-import { nutrientsOf } from '../../domain/serving';
-import {
-  formatKcal,
-  formatTime,
-  formatTimeRange,
-  joinDetails,
-  joinSpoken,
-} from '../../i18n/format';
+import { formatTimeRange } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { periodName, servingText } from '../../i18n/names';
-import { useSetup } from '../../state/setup';
-import { ListRow } from '../../ui/list-row';
+import { periodName } from '../../i18n/names';
+import { useUnseenEntryIds } from '../../state/food-entries';
 import { SwatchDot } from '../../ui/swatch-dot';
-import { Tag } from '../../ui/tag';
-import { EntriesCard, EntryKcal } from './entries-card';
-
-function FoodEntryRow({ entry }: { entry: FoodEntry }) {
-  const navigation = useNavigation();
-  const group = useSetup().groups.find(({ id }) => id === entry.groupId);
-  const { kcal } = nutrientsOf(entry);
-
-  return (
-    <ListRow
-      title={entry.name}
-      badge={group && <Tag label={group.name} color={group.color} />}
-      // Other has no range in its heading, so its entries tell their own time.
-      detail={joinDetails(
-        entry.periodId === null && formatTime(entry.timeMin),
-        entry.brand,
-        servingText(entry),
-      )}
-      spoken={joinSpoken(group?.name, formatKcal(kcal))}
-      trailing={<EntryKcal kcal={kcal} />}
-      onPress={() => navigation.navigate('EditFood', { entry })}
-    />
-  );
-}
+import { EntriesCard } from './entries-card';
+import { FoodEntryRow } from './food-entry-row';
+import { MealMenu } from './meal-menu';
+import { SameAsYesterday } from './same-as-yesterday';
 
 /** A `period` of `null` is Other. */
 export function PeriodCard({ log, period }: { log: DayLog; period: Period | null }) {
   const t = useMessages();
   const navigation = useNavigation();
+  const unseenIds = useUnseenEntryIds();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const periodId = period?.id ?? null;
+  const mealtime = { date: log.date, periodId: period?.id ?? null };
   const name = periodName(period, t);
-  const entries = log.foods.filter((entry) => entry.periodId === periodId);
+  const entries = entriesIn(log.foods, mealtime.periodId);
+  const isEmpty = entries.length === 0;
 
   return (
     <EntriesCard
       mark={<SwatchDot color={period?.color ?? 'grey'} />}
       title={name}
       detail={period ? formatTimeRange(period) : undefined}
-      totalKcal={entries.length > 0 ? intakeKcalOf(entries) : null}
+      totalKcal={isEmpty ? null : intakeKcalOf(entries)}
+      menu={isEmpty ? undefined : { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) }}
       addLabel={t.day.addTo(name)}
-      onAdd={() => navigation.navigate('AddFood', { date: log.date, periodId })}
+      onAdd={() => navigation.navigate('AddFood', mealtime)}
     >
       {entries.map((entry) => (
-        <FoodEntryRow key={entry.id} entry={entry} />
+        <FoodEntryRow key={entry.id} entry={entry} isNew={unseenIds.includes(entry.id)} />
       ))}
+      {isEmpty && <SameAsYesterday {...mealtime} />}
+      {isMenuOpen && (
+        <MealMenu
+          title={name}
+          from={mealtime}
+          entries={entries}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </EntriesCard>
   );
 }

@@ -1,98 +1,116 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
 import type { Draft } from '../../domain/draft';
-import type { Food } from '../../domain/food';
-import type { FoodEntry } from '../../domain/food-entry';
+import { entryOf, type FoodEntry, type Helping } from '../../domain/food-entry';
+import { plainOffer, type Choice } from '../../domain/offer';
 import { findPeriod } from '../../domain/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
 import type { ScreenProps } from '../../routes';
+import { useOccasion } from '../../state/food-entries';
+import { useAttachBarcode } from '../../state/own-foods';
 import { useSetup } from '../../state/setup';
-import { Chip } from '../../ui/chip';
-import { ChipGroup } from '../../ui/chip-group';
 import { useLeave } from '../../ui/form/use-leave';
-import { Header } from '../../ui/header';
-import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
-import { space } from '../../ui/theme/tokens';
+import type { SearchFieldHandle } from '../../ui/search-field';
 import { useToast } from '../../ui/toast';
-import { AllFoods, MyFoods } from './food-lists';
+import { AddFoodHeader } from './add-food-header';
+import { AdditionsTray } from './additions-tray';
+import { FoodBrowser } from './food-browser';
 import { LogFoodSheet } from './log-food-sheet';
+import { LogMealSheet } from './log-meal-sheet';
+import { UnknownBarcode } from './unknown-barcode';
+import { useAdditions } from './use-additions';
 
-const SHELVES = ['all', 'mine'] as const;
-
-export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>) {
-  const { date, periodId, endsOnLog, createdFood } = route.params;
+export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'AddFood'>) {
+  const { date, periodId, endsOnLog, openFood, barcode } = params;
   const t = useMessages();
   const toast = useToast();
   const showLog = () => navigation.popTo('Tabs', { screen: 'Log', params: {} });
-  const leave = useLeave(endsOnLog ? showLog : undefined);
+  const showDay = endsOnLog ? showLog : () => navigation.goBack();
+  const leave = useLeave(showDay);
   const { periods } = useSetup();
-  const [query, setQuery] = useState('');
-  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('all');
-  const [tappedFood, setTappedFood] = useState<Food>();
-  const [loggedCount, setLoggedCount] = useState(0);
+  const occasion = useOccasion(date, periodId);
+  const { additions, add, undoLast } = useAdditions();
+  const attachBarcode = useAttachBarcode();
+  const search = useRef<SearchFieldHandle>(null);
+  const [tapped, setTapped] = useState<Choice>();
 
-  const food = tappedFood ?? createdFood;
-  const Foods = shelf === 'all' ? AllFoods : MyFoods;
-  const nameOf = (id: number | null) => periodName(findPeriod(periods, id), t);
-
-  const create = (name: string) =>
-    navigation.navigate('CustomFood', { name, returnTo: route.params });
+  const opened = tapped ?? (openFood && plainOffer(openFood));
+  const unknownBarcode = openFood ? undefined : barcode;
+  const forgetScan = () => navigation.setParams({ openFood: undefined, barcode: undefined });
 
   function closeSheet() {
-    setTappedFood(undefined);
-    if (createdFood) navigation.setParams({ createdFood: undefined });
+    setTapped(undefined);
+    if (openFood) forgetScan();
   }
 
-  function finish(entry: Draft<FoodEntry>, wantsMore: boolean) {
-    const text = t.food.logged(entry.name, nameOf(entry.periodId));
+  async function save(name: string, entries: readonly Draft<FoodEntry>[], wantsMore: boolean) {
+    const [first] = entries;
+    const query = search.current?.query;
+
+    if (unknownBarcode && first?.foodId) await attachBarcode(unknownBarcode, first.foodId);
+    if (!(await add(name, entries))) return;
 
     if (wantsMore) {
-      closeSheet();
-      setQuery('');
-      setLoggedCount(loggedCount + 1);
-      toast.saved(text);
+      setTapped(undefined);
+      if (openFood ?? barcode) forgetScan();
+      // The next food may be half typed already.
+      if (query && query === search.current?.query) search.current.clear();
     } else {
-      leave.saved(text);
+      leave.saved(t.food.logged(name, periodName(findPeriod(periods, first?.periodId ?? null), t)));
     }
   }
+
+  const log = (name: string, helpings: readonly Helping[], wantsMore: boolean) =>
+    save(
+      name,
+      helpings.map((helping) => entryOf(helping, occasion)),
+      wantsMore,
+    ).catch(toast.failed);
 
   return (
     <Screen
       header={
-        <Header
-          title={periodId === undefined ? t.food.add : nameOf(periodId)}
-          subtitle={t.dates.day(date)}
+        <AddFoodHeader
+          occasion={occasion}
+          onChoosePeriod={(id) => navigation.setParams({ periodId: id })}
+          onScan={() => navigation.navigate('Scan', { returnTo: params })}
         />
       }
+      footer={
+        additions.length > 0 ? (
+          <AdditionsTray additions={additions} onUndo={undoLast} onDone={showDay} />
+        ) : undefined
+      }
     >
-      <SearchField key={loggedCount} autoFocus label={t.food.search} onChange={setQuery} />
-      <Row wrap justify="space-between" style={styles.shelves}>
-        <ChipGroup
-          label={t.food.shelf}
-          options={SHELVES.map((value) => ({ value, label: t.food.shelves[value] }))}
-          value={shelf}
-          onChange={setShelf}
+      {unknownBarcode && (
+        <UnknownBarcode
+          onCreate={() => navigation.navigate('CustomFood', { name: '', returnTo: params })}
+          onCancel={forgetScan}
         />
-        <Chip icon="add" label={t.food.custom} onPress={() => create(query)} />
-      </Row>
-      <Foods query={query} onPick={setTappedFood} onCreate={create} />
+      )}
+      <FoodBrowser
+        searchRef={search}
+        mealtime={{ date, periodId: occasion.periodId }}
+        isFoodsOnly={unknownBarcode !== undefined}
+        additions={additions}
+        onOpen={setTapped}
+        onAdd={log}
+        onCreate={(name) => navigation.navigate('CustomFood', { name, returnTo: params })}
+      />
 
-      {food && (
+      {opened?.kind === 'food' && (
         <LogFoodSheet
-          food={food}
-          date={date}
-          periodId={periodId}
-          onLogged={finish}
+          offer={opened}
+          occasion={occasion}
+          onWrongScan={
+            barcode && openFood ? () => navigation.setParams({ openFood: undefined }) : undefined
+          }
+          onSave={(entry, wantsMore) => save(entry.name, [entry], wantsMore)}
           onClose={closeSheet}
         />
       )}
+      {opened?.kind === 'meal' && <LogMealSheet offer={opened} onAdd={log} onClose={closeSheet} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  shelves: { paddingHorizontal: space.md, paddingVertical: space.xs },
-});

@@ -1,18 +1,20 @@
 import { StyleSheet } from 'react-native';
+import { isBareKcal } from '../../domain/bare-kcal';
 import { DIARY_RANGE } from '../../domain/dates';
-import { isSamePortion } from '../../domain/food';
 import { slotAtTime } from '../../domain/period';
 import { useMessages } from '../../i18n/language-context';
 import type { ScreenProps } from '../../routes';
-import { useDeleteFoodEntry, usePortionsOf } from '../../state/foods';
+import { useDeleteFoodEntry, useSaveFoodEntries } from '../../state/food-entries';
+import { usePortionsOf } from '../../state/pantry';
 import { useSetup } from '../../state/setup';
 import { Card } from '../../ui/card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { DateField, TimeField } from '../../ui/form/picker-fields';
+import { ServingFields } from '../../ui/form/serving-fields';
+import { NumberField, TextField } from '../../ui/form/text-field';
 import { useLeave } from '../../ui/form/use-leave';
 import { Column, Row } from '../../ui/layout';
 import { TitleBlock } from '../../ui/title-block';
-import { ServingFields } from './serving-fields';
 import { SortingFields } from './sorting-fields';
 import { useEntryForm } from './use-entry-form';
 
@@ -22,21 +24,28 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
   const leave = useLeave();
   const { periods } = useSetup();
   const deleteEntry = useDeleteFoodEntry();
-  const form = useEntryForm(entry, () => leave.saved());
+  const saveEntries = useSaveFoodEntries();
+  const portions = usePortionsOf(entry);
 
-  // The entry's own copy stands for its portion, whatever the food's figures have become since.
-  const otherPortions = usePortionsOf(entry.foodId).filter(
-    (portion) => !isSamePortion(portion, entry.portion),
-  );
-
+  const form = useEntryForm(entry, async (changed) => {
+    await saveEntries([changed]);
+    leave.saved();
+  });
   const remove = async () => leave.deleted(entry.name, await deleteEntry(entry.id));
 
   return (
     <FormScreen title={t.food.edit} form={form} deletion={{ run: remove }}>
-      <Card>
-        <TitleBlock title={entry.name} subtitle={entry.brand} />
-        <ServingFields form={form} portions={[entry.portion, ...otherPortions]} />
-      </Card>
+      {isBareKcal(entry) ? (
+        <Card>
+          <TextField label={t.common.name} {...form.field('name')} />
+          <NumberField label={t.food.energy} unit="kcal" {...form.field('kcal')} />
+        </Card>
+      ) : (
+        <Card>
+          <TitleBlock title={entry.name} subtitle={entry.brand} />
+          <ServingFields form={form} portions={portions} />
+        </Card>
+      )}
       <Card>
         <Row wrap gap="md">
           <Column style={styles.date}>

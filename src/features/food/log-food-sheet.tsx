@@ -1,40 +1,32 @@
 import { useRef } from 'react';
-import type { DateKey } from '../../domain/dates';
 import type { Draft } from '../../domain/draft';
-import { isEstimate, type Food } from '../../domain/food';
-import { newFoodEntry, type FoodEntry } from '../../domain/food-entry';
-import { findPeriod, slotAtTime, slotInPeriod } from '../../domain/period';
+import { entryOf, helpingOf, type FoodEntry, type Occasion } from '../../domain/food-entry';
+import type { FoodOffer } from '../../domain/offer';
 import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useOpeningTimeMin } from '../../state/clock';
-import { useSetup } from '../../state/setup';
 import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { ServingFields } from '../../ui/form/serving-fields';
 import { SubmitButton } from '../../ui/form/submit-button';
+import { Row } from '../../ui/layout';
 import { Sheet, SheetBody } from '../../ui/overlay/sheet';
-import { ServingFields } from './serving-fields';
+import { FavouriteButton } from './favourite-button';
 import { SortingFields } from './sorting-fields';
 import { useEntryForm } from './use-entry-form';
 
 interface LogFoodProps {
-  food: Food;
-  date: DateKey;
-  /** Left out, the clock decides. */
-  periodId?: number | null;
-  onLogged: (entry: Draft<FoodEntry>, wantsMore: boolean) => void;
+  offer: FoodOffer;
+  occasion: Occasion;
+  /** Given for a food that was scanned. Its amount is all that is left to say, so it has the focus. */
+  onWrongScan?: () => void;
+  onSave: (entry: Draft<FoodEntry>, wantsMore: boolean) => Promise<void>;
 }
 
-function LogFoodForm({ food, date, periodId, onLogged }: LogFoodProps) {
+function LogFoodForm({ offer: { food, serving }, occasion, onWrongScan, onSave }: LogFoodProps) {
   const t = useMessages();
-  const { periods } = useSetup();
-  const timeMin = useOpeningTimeMin();
-
-  const slot =
-    periodId === undefined
-      ? slotAtTime(timeMin, periods)
-      : slotInPeriod(findPeriod(periods, periodId), timeMin);
   const wantsMore = useRef(false);
-  const form = useEntryForm(newFoodEntry(food, date, slot), (entry) =>
-    onLogged(entry, wantsMore.current),
+  const form = useEntryForm(entryOf(helpingOf(food, serving), occasion), (entry) =>
+    onSave(entry, wantsMore.current),
   );
 
   async function saveAndAddMore() {
@@ -51,20 +43,26 @@ function LogFoodForm({ food, date, periodId, onLogged }: LogFoodProps) {
 
   return (
     <SheetBody footer={footer}>
-      <ServingFields form={form} portions={food.portions} />
+      <ServingFields form={form} portions={food.portions} autoFocus={onWrongScan !== undefined} />
       <SortingFields form={form} />
+      {onWrongScan && (
+        <Row>
+          <Chip icon="barcode" label={t.barcode.wrongFood} onPress={onWrongScan} />
+        </Row>
+      )}
     </SheetBody>
   );
 }
 
 export function LogFoodSheet({ onClose, ...props }: LogFoodProps & { onClose: () => void }) {
   const t = useMessages();
-  const { name, brand } = props.food;
+  const { id, name, brand, origin } = props.offer.food;
 
   return (
     <Sheet
       title={name}
-      subtitle={joinDetails(brand, isEstimate(props.food) && t.food.estimateDetail)}
+      subtitle={joinDetails(brand, origin?.publisher === 'recipe' && t.food.estimate)}
+      action={<FavouriteButton foodId={id} />}
       onClose={onClose}
     >
       <LogFoodForm {...props} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { findPeriod, slotInPeriod } from '../../domain/period';
 import { useMessages } from '../../i18n/language-context';
-import { periodName } from '../../i18n/names';
+import { periodOptions } from '../../i18n/names';
 import { useSetup } from '../../state/setup';
 import { Chip } from '../../ui/chip';
 import { ChoiceField } from '../../ui/form/choice-field';
@@ -26,12 +26,11 @@ export function SortingFields({ form }: { form: EntryForm }) {
     <>
       <ChoiceField
         label={t.food.period}
-        options={[...periods, null].map((period) => ({
-          value: period,
-          label: periodName(period, t),
-        }))}
-        value={findPeriod(periods, form.values.periodId)}
-        onChange={(period) => form.change(slotInPeriod(period, form.values.ownTimeMin))}
+        options={periodOptions(periods, t)}
+        value={form.values.periodId}
+        onChange={(id) =>
+          form.change(slotInPeriod(findPeriod(periods, id), form.values.ownTimeMin))
+        }
       />
       <ChoiceField
         label={t.food.group}

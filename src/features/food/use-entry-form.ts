@@ -1,44 +1,44 @@
 import { z } from 'zod';
+import { BARE_KCAL, isBareKcal } from '../../domain/bare-kcal';
+import { FOOD_NAME_MAX_LENGTH } from '../../domain/custom-food';
 import type { Draft } from '../../domain/draft';
-import type { Portion } from '../../domain/food';
 import type { FoodEntry } from '../../domain/food-entry';
-import { QUANTITY, type AmountUnit } from '../../domain/serving';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
-import { useSaveFoodEntry } from '../../state/foods';
-import { numberText, requiredNumber } from '../../ui/form/schemas';
+import { numberText, requiredNumber, requiredText } from '../../ui/form/schemas';
+import { servingSchema, servingValues } from '../../ui/form/serving-fields';
 import { useForm } from '../../ui/form/use-form';
 
-/** The quantity's limits depend on its unit. */
-function entrySchema(t: Messages) {
-  const countedIn = (unit: AmountUnit) =>
-    z.object({
-      unit: z.literal(unit),
-      quantity: requiredNumber(QUANTITY[unit], t),
-      portion: z.custom<Portion>(),
-      date: z.string(),
-      timeMin: z.number(),
-      periodId: z.number().nullable(),
-      groupId: z.number().nullable(),
-    });
+const sortingSchema = z.object({
+  date: z.string(),
+  timeMin: z.number(),
+  periodId: z.number().nullable(),
+  groupId: z.number().nullable(),
+});
 
-  return z.discriminatedUnion('unit', [countedIn('portion'), countedIn('gram')]);
-}
+/** Bare kcal come from no food, so the name and the figure are the entry's own to change. */
+const bareKcalSchema = ({ portion, unit, quantity }: Draft<FoodEntry>, t: Messages) =>
+  z
+    .object({ name: requiredText(FOOD_NAME_MAX_LENGTH, t), kcal: requiredNumber(BARE_KCAL, t) })
+    .transform(({ name, kcal }) => ({ name, portion: { ...portion, kcal }, unit, quantity }));
 
 /** The one form behind both logging a food and editing its entry. */
-export function useEntryForm(entry: Draft<FoodEntry>, onSaved: (saved: Draft<FoodEntry>) => void) {
+export function useEntryForm(
+  entry: Draft<FoodEntry>,
+  onSave: (changed: Draft<FoodEntry>) => Promise<void>,
+) {
   const t = useMessages();
-  const save = useSaveFoodEntry();
 
   return useForm({
-    // Choosing a period may move the time. `ownTimeMin` lets a mistaken choice be taken back.
-    initialValues: { ...entry, quantity: numberText(entry.quantity), ownTimeMin: entry.timeMin },
-    schema: entrySchema(t),
-    async onSave(changes) {
-      const changed = { ...entry, ...changes };
-      await save(changed);
-      onSaved(changed);
+    initialValues: {
+      ...entry,
+      ...servingValues(entry),
+      kcal: numberText(entry.portion.kcal),
+      // Choosing a period may move the time. This lets a mistaken choice be taken back.
+      ownTimeMin: entry.timeMin,
     },
+    schema: sortingSchema.and(isBareKcal(entry) ? bareKcalSchema(entry, t) : servingSchema(t)),
+    onSave: (changes) => onSave({ ...entry, ...changes }),
   });
 }
 

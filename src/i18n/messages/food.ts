@@ -1,4 +1,5 @@
 import { defineMessages } from '../define-messages';
+import { formatNumber } from '../format';
 
 export const food = defineMessages({
   en: {
@@ -6,18 +7,46 @@ export const food = defineMessages({
     edit: 'Edit entry',
     search: 'Search foods',
     shelf: 'Foods to show',
-    shelves: { all: 'All', mine: 'My foods' },
-    recent: 'Recent',
-    staples: 'Everyday foods',
+    shelves: { all: 'All', favourites: 'Favourites', chains: 'Chains', mine: 'My foods' },
+    searchChains: 'Search chains and stores',
+    searchAll: 'Search all foods',
+    markets: { jp: 'Japan', us: 'US' },
+    amountTip: 'Type the amount too: rice 150g, 2 eggs.',
+    kcalTip: 'A number alone, such as 300, adds that many kcal.',
+    sections: {
+      usual: 'Your usual',
+      recent: 'Recent',
+      staples: 'Everyday foods',
+      meals: 'Meals',
+      dishes: 'Dishes',
+      custom: 'Custom foods',
+      online: 'Found online',
+    },
     estimate: 'estimate',
-    estimateDetail: 'Estimated from a typical recipe',
+    needsAmount: 'choose the amount',
+    favourite: 'Favourite',
+    addNow: (name: string) => `Add ${name}`,
+    added: (name: string) => `Added ${name}`,
+    addedTimes: (times: number) => (times === 1 ? 'Added' : `Added × ${times}`),
+    items: (count: number) => `${formatNumber(count)} ${count === 1 ? 'item' : 'items'}`,
+    done: 'Done',
+    bareKcal: 'Calories only',
+    addKcal: (kcal: string) => `Add ${kcal}`,
+    kcalOutOfRange: (min: string, max: string) =>
+      `To add calories only, type a number from ${min} to ${max}.`,
     notFound: {
       title: 'No food matches that',
       body: 'Try another word, or add it as your own food.',
     },
-    noneOfMine: {
-      title: 'No foods of your own yet',
-      body: 'Add a home dish or a packet’s label once, and log it any time.',
+    empty: {
+      mine: {
+        title: 'No foods of your own yet',
+        body: 'Add a home dish or a packet’s label once, and log it any time.',
+      },
+      favourites: {
+        title: 'No favourites yet',
+        body: 'Open a food and tap its star to keep it here.',
+      },
     },
     portion: 'Portion',
     inGrams: 'Grams',
@@ -44,18 +73,46 @@ export const food = defineMessages({
     edit: '記録を編集',
     search: '食品をさがす',
     shelf: '表示する食品',
-    shelves: { all: 'すべて', mine: 'マイ食品' },
-    recent: '最近の記録',
-    staples: '定番',
+    shelves: { all: 'すべて', favourites: 'お気に入り', chains: 'お店', mine: 'マイ食品' },
+    searchChains: 'お店をさがす',
+    searchAll: 'すべての食品からさがす',
+    markets: { jp: '日本', us: 'アメリカ' },
+    amountTip: '「ごはん 150g」「卵 2個」と量も入力できます。',
+    kcalTip: '「300」と数字だけならカロリーを記録します。',
+    sections: {
+      usual: 'いつもの',
+      recent: '最近の記録',
+      staples: '定番',
+      meals: 'セット',
+      dishes: 'レシピ',
+      custom: '登録した食品',
+      online: 'オンラインで見つけた食品',
+    },
     estimate: '目安',
-    estimateDetail: '一般的なレシピから計算した目安です',
+    needsAmount: '量を選んでください',
+    favourite: 'お気に入り',
+    addNow: (name) => `${name}を追加`,
+    added: (name) => `${name}を記録`,
+    addedTimes: (times) => (times === 1 ? '記録済み' : `記録済み × ${times}`),
+    items: (count) => `${formatNumber(count)}品`,
+    done: '完了',
+    bareKcal: 'カロリーのみ',
+    addKcal: (kcal) => `${kcal} を記録する`,
+    kcalOutOfRange: (min, max) =>
+      `カロリーだけを記録するときは、${min}〜${max}で入力してください。`,
     notFound: {
       title: '見つかりませんでした',
       body: '別のことばでさがすか、マイ食品に登録してね。',
     },
-    noneOfMine: {
-      title: 'マイ食品はまだありません',
-      body: '手料理や商品を一度登録すれば、いつでも記録できます。',
+    empty: {
+      mine: {
+        title: 'マイ食品はまだありません',
+        body: '手料理や商品を一度登録すれば、いつでも記録できます。',
+      },
+      favourites: {
+        title: 'お気に入りはまだありません',
+        body: '食品を開いて星をタップすると、ここに並びます。',
+      },
     },
     portion: '分量',
     inGrams: 'グラム',

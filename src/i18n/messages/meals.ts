@@ -1,3 +1,82 @@
 import { defineMessages } from '../define-messages';
 
-export const meals = defineMessages({ en: {}, ja: {} });
+export const meals = defineMessages({
+  en: {
+    sameAsYesterday: 'Same as yesterday',
+    repeated: 'Logged the same as yesterday',
+    menu: (period: string) => `Copy, move or save ${period}`,
+    copy: {
+      title: 'Copy to another day',
+      confirm: 'Copy',
+      done: (day: string, period: string) => `Copied to ${period} on ${day}`,
+    },
+    move: {
+      title: 'Move to another day',
+      confirm: 'Move',
+      done: (day: string, period: string) => `Moved to ${period} on ${day}`,
+    },
+    saveAs: 'Save as a meal',
+    saved: (name: string) => `Saved ${name} to My foods`,
+    remove: (name: string) => `Remove ${name}`,
+    servings: 'Servings it makes',
+    meal: {
+      name: 'Meal',
+      add: 'New meal',
+      edit: 'Edit meal',
+      about: 'One tap logs all of a meal’s foods.',
+      foods: 'Foods',
+      addFood: 'Add a food',
+      needsFood: 'Add at least one food',
+      total: 'Total',
+    },
+    dish: {
+      name: 'Dish',
+      add: 'New dish',
+      edit: 'Edit dish',
+      about: 'A dish is worked out from its ingredients, and logged by the serving.',
+      foods: 'Ingredients',
+      addFood: 'Add an ingredient',
+      needsFood: 'Add at least one ingredient',
+      total: 'One serving',
+    },
+  },
+  ja: {
+    sameAsYesterday: 'きのうと同じ',
+    repeated: 'きのうと同じ内容を記録しました',
+    menu: (period) => `${period}をコピー・移動・保存`,
+    copy: {
+      title: '別の日にコピー',
+      confirm: 'コピーする',
+      done: (day, period) => `${day}の${period}にコピーしました`,
+    },
+    move: {
+      title: '別の日に移動',
+      confirm: '移動する',
+      done: (day, period) => `${day}の${period}に移動しました`,
+    },
+    saveAs: 'セットとして保存',
+    saved: (name) => `${name}をマイ食品に保存しました`,
+    remove: (name) => `${name}を外す`,
+    servings: 'できあがり（何人分）',
+    meal: {
+      name: 'セット',
+      add: 'セットを登録',
+      edit: 'セットを編集',
+      about: 'いつもの組み合わせを、1タップでまとめて記録できます。',
+      foods: 'セットの内容',
+      addFood: '食品を追加',
+      needsFood: '食品を1つ以上追加してください',
+      total: '合計',
+    },
+    dish: {
+      name: 'レシピ',
+      add: 'レシピを登録',
+      edit: 'レシピを編集',
+      about: '材料から1人前のカロリーを計算します。',
+      foods: '材料',
+      addFood: '材料を追加',
+      needsFood: '材料を1つ以上追加してください',
+      total: '1人前あたり',
+    },
+  },
+});

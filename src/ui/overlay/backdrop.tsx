@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { makeStyles } from '../theme/theme-context';
 import { hideToast } from '../toast';
@@ -8,8 +8,9 @@ import { useAndroidBack } from '../use-android-back';
 export function Backdrop({ onDismiss }: { onDismiss: () => void }) {
   const styles = useStyles();
 
-  // Both would lie across the controls that have just appeared.
-  useEffect(() => {
+  // Both would lie across the controls that have just appeared. A layout effect runs before a field
+  // among those takes the focus.
+  useLayoutEffect(() => {
     Keyboard.dismiss();
     hideToast();
   }, []);

@@ -1,35 +1,33 @@
 import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../../i18n/language-context';
 import { IconButton } from '../icon-button';
 import { Column, Row } from '../layout';
+import { TapShield } from '../tap-shield';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space, spring } from '../theme/tokens';
 import { TitleBlock } from '../title-block';
 import { useAnnouncement } from '../use-announcement';
-import { useHasElapsed } from '../use-has-elapsed';
 import { Backdrop } from './backdrop';
 import { Overlay } from './overlay-host';
-
-/** A sheet rises under the finger, where the rest of a double tap would save or dismiss it. */
-const DOUBLE_TAP_MS = 300;
 
 interface SheetProps {
   title: string;
   subtitle?: string;
+  /** A control beside the title. */
+  action?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A panel that rises from the bottom of the screen. It is open while it is rendered. */
-export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
+export function Sheet({ title, subtitle, action, onClose, children }: SheetProps) {
   const t = useMessages();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const takesTaps = useHasElapsed(DOUBLE_TAP_MS);
   useAnnouncement(title);
 
   return (
@@ -55,6 +53,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
             <Column grow>
               <TitleBlock title={title} subtitle={subtitle} />
             </Column>
+            {action}
             <IconButton
               icon="close"
               emphasis="neutral"
@@ -65,7 +64,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
           </Row>
           {children}
         </MotiView>
-        {!takesTaps && <View collapsable={false} style={styles.shield} />}
+        <TapShield />
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -87,7 +86,6 @@ export function SheetBody({ footer, children }: { footer?: ReactNode; children: 
 
 const useStyles = makeStyles(({ colors }) => ({
   stage: { flex: 1, justifyContent: 'flex-end' },
-  shield: { position: 'absolute', inset: 0 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -45,8 +45,32 @@ class Diary extends Phone {
     await this.save();
   }
 
+  /** Searches, and taps the ＋ of the food with that name. */
+  async addFound(query, name) {
+    await expect(this.text('Type the amount too')).toBeVisible();
+    await this.search(query);
+    await expect(this.text('Type the amount too')).toBeHidden();
+    await this.tap(`Add ${name}`);
+  }
+
+  /** Each food is a query and the name that it finds. */
+  async logFoods(...foods) {
+    await this.tap('Add food');
+    for (const [query, name] of foods) {
+      await this.addFound(query, name);
+      await expect(this.text(`Added ${name}`)).toBeVisible();
+    }
+    await this.tap('Done');
+  }
+
+  async scan(barcode) {
+    await this.tap('Scan a barcode');
+    await this.type('Barcode number', barcode);
+  }
+
   async logCustomFood(name, kcal, group?) {
     await this.tap('Add food');
+    await this.choose('My foods');
     await this.tap('Custom food');
     await this.type('Name', name);
     await this.type('Calories', kcal);

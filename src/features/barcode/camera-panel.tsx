@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { Linking, View } from 'react-native';
+import { useMessages } from '../../i18n/language-context';
+import type { useBarcodeCamera } from '../../state/barcode-camera';
+import { Button } from '../../ui/button';
+import { Speech } from '../../ui/character/speech';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius, space } from '../../ui/theme/tokens';
+
+interface CameraPanelProps {
+  camera: ReturnType<typeof useBarcodeCamera>;
+  onRead: (digits: string) => void;
+}
+
+/** The camera's picture with a frame to aim by, or why there is none. */
+export function CameraPanel({
+  camera: { status, Viewfinder, onFailure },
+  onRead,
+}: CameraPanelProps) {
+  const t = useMessages();
+  const styles = useStyles();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  if (status === 'absent') return <Speech mood="calm" text={t.barcode.noCamera} />;
+  if (status === 'denied') {
+    return (
+      <>
+        <Speech mood="calm" text={t.barcode.denied} />
+        <Button
+          emphasis="soft"
+          label={t.barcode.openSettings}
+          onPress={() => Linking.openSettings()}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.picture}>
+        {Viewfinder && <Viewfinder isTorchOn={isTorchOn} onRead={onRead} onFailure={onFailure} />}
+        <View style={styles.frame} />
+        <View style={styles.torch}>
+          <IconButton
+            icon="torch"
+            size={44}
+            emphasis={isTorchOn ? 'primary' : 'neutral'}
+            label={isTorchOn ? t.barcode.torchOff : t.barcode.torchOn}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        </View>
+      </View>
+      <Text variant="label" color="muted" centered>
+        {t.barcode.aim}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  picture: {
+    aspectRatio: 1.2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.scrim,
+  },
+  frame: {
+    width: '76%',
+    height: '44%',
+    borderWidth: 3,
+    borderColor: colors.accent,
+    borderRadius: radius.field,
+  },
+  torch: { position: 'absolute', right: space.md, bottom: space.md },
+}));

@@ -1,0 +1,72 @@
+import { useRef, useState } from 'react';
+import { BARCODE_LENGTH, barcodeDigits, parseBarcode } from '../../domain/barcode';
+import { describeFailure } from '../../i18n/describe-failure';
+import { useMessages } from '../../i18n/language-context';
+import type { ScreenProps } from '../../routes';
+import { useBarcodeCamera } from '../../state/barcode-camera';
+import { useFindByBarcode } from '../../state/pantry';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { FormLayout } from '../../ui/form/form-layout';
+import { NumberField } from '../../ui/form/text-field';
+import { Header } from '../../ui/header';
+import { CameraPanel } from './camera-panel';
+
+export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>) {
+  const t = useMessages();
+  const camera = useBarcodeCamera();
+  const findByBarcode = useFindByBarcode();
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+  const lastRead = useRef<string>(null);
+
+  const fail = (failure: unknown) => setError(describeFailure(failure, t));
+
+  /** @param isWhole `false` where more digits may follow, so that only a known code ends the scan. */
+  async function lookUp(text: string, isWhole: boolean) {
+    const barcode = parseBarcode(text);
+    setError(barcode === null && isWhole ? t.barcode.invalid : undefined);
+    if (barcode === null) return;
+
+    const openFood = (await findByBarcode(barcode)) ?? undefined;
+    if ((openFood ?? isWhole) && navigation.isFocused()) {
+      navigation.popTo('AddFood', { ...route.params.returnTo, barcode, openFood });
+    }
+  }
+
+  function type(text: string) {
+    setTyped(text);
+    lookUp(text, barcodeDigits(text).length >= BARCODE_LENGTH).catch(fail);
+  }
+
+  // The camera reports every frame. One that it misread is passed over in silence.
+  function read(digits: string) {
+    if (digits === lastRead.current || parseBarcode(digits) === null) return;
+
+    lastRead.current = digits;
+    lookUp(digits, true).catch(fail);
+  }
+
+  const mustType = camera.status === 'denied' || camera.status === 'absent';
+
+  return (
+    <FormLayout
+      header={<Header title={t.barcode.scan} />}
+      footer={<Button label={t.barcode.find} onPress={() => lookUp(typed, true).catch(fail)} />}
+    >
+      <CameraPanel camera={camera} onRead={read} />
+      {camera.status !== 'asking' && (
+        <Card>
+          <NumberField
+            label={t.barcode.number}
+            hint={t.barcode.numberHint}
+            autoFocus={mustType}
+            value={typed}
+            error={error}
+            onChange={type}
+          />
+        </Card>
+      )}
+    </FormLayout>
+  );
+}

@@ -1,0 +1,49 @@
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { addDays } from '../../domain/dates';
+import { entriesIn, entryOf, intakeKcalOf } from '../../domain/food-entry';
+import type { Mealtime } from '../../domain/offer';
+import { formatKcal, joinDetails } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { useDay } from '../../state/days';
+import { useAddFoodEntries } from '../../state/food-entries';
+import { Chip } from '../../ui/chip';
+import { Row } from '../../ui/layout';
+import { space } from '../../ui/theme/tokens';
+import { useToast } from '../../ui/toast';
+
+/** Fills an empty period with what it had the day before. */
+export function SameAsYesterday({ date, periodId }: Mealtime) {
+  const t = useMessages();
+  const toast = useToast();
+  const addEntries = useAddFoodEntries();
+  const isSaving = useRef(false);
+
+  const yesterday = addDays(date, -1);
+  const { data: log } = useDay(yesterday);
+  const entries = log?.date === yesterday ? entriesIn(log.foods, periodId) : [];
+  if (entries.length === 0) return null;
+
+  async function repeat() {
+    if (isSaving.current) return;
+
+    isSaving.current = true;
+    const copies = entries.map((entry) =>
+      entryOf(entry, { date, periodId, timeMin: entry.timeMin }),
+    );
+    await addEntries(copies).then((undo) => toast.saved(t.meals.repeated, undo), toast.failed);
+    isSaving.current = false;
+  }
+
+  return (
+    <Row style={styles.row}>
+      <Chip
+        icon="repeat"
+        label={joinDetails(t.meals.sameAsYesterday, formatKcal(intakeKcalOf(entries)))}
+        onPress={repeat}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingBottom: space.xs } });

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Occasion } from '../../domain/food-entry';
+import { findPeriod } from '../../domain/period';
+import { joinSpoken } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { periodName, periodOptions } from '../../i18n/names';
+import { useSetup } from '../../state/setup';
+import { ChipGroup } from '../../ui/chip-group';
+import { BackButton, HeaderBar } from '../../ui/header';
+import { Icon } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import { Sheet, SheetBody } from '../../ui/overlay/sheet';
+import { Text } from '../../ui/text';
+import { TOUCH_SIZE } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/touchable';
+
+interface AddFoodHeaderProps {
+  occasion: Occasion;
+  onChoosePeriod: (periodId: number | null) => void;
+  onScan: () => void;
+}
+
+/** Says where a ＋ will put its food, and lets that be changed. */
+export function AddFoodHeader({ occasion, onChoosePeriod, onScan }: AddFoodHeaderProps) {
+  const t = useMessages();
+  const { periods } = useSetup();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const name = periodName(findPeriod(periods, occasion.periodId), t);
+
+  function choose(periodId: number | null) {
+    onChoosePeriod(periodId);
+    setIsChoosing(false);
+  }
+
+  return (
+    <HeaderBar
+      leading={<BackButton />}
+      trailing={<IconButton icon="barcode" size={44} label={t.barcode.scan} onPress={onScan} />}
+    >
+      <Touchable
+        label={joinSpoken(t.food.period, name, t.dates.day(occasion.date))}
+        onPress={() => setIsChoosing(true)}
+        style={styles.title}
+      >
+        <Row gap="xs" style={styles.line}>
+          <Text variant="title" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Icon name="down" size={14} color="muted" />
+        </Row>
+        <Text variant="caption" color="muted">
+          {t.dates.day(occasion.date)}
+        </Text>
+      </Touchable>
+
+      {isChoosing && (
+        <Sheet title={t.food.period} onClose={() => setIsChoosing(false)}>
+          <SheetBody>
+            <ChipGroup
+              label={t.food.period}
+              options={periodOptions(periods, t)}
+              value={occasion.periodId}
+              onChange={choose}
+            />
+          </SheetBody>
+        </Sheet>
+      )}
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { minHeight: TOUCH_SIZE, alignSelf: 'stretch', alignItems: 'center' },
+  line: { maxWidth: '100%' },
+  name: { flexShrink: 1 },
+});

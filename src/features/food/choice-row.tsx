@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CustomFood } from '../../domain/custom-food';
+import { isEstimate } from '../../domain/food';
+import { intakeKcalOf, type Helping } from '../../domain/food-entry';
+import type { FoodSet } from '../../domain/food-set';
+import { helpingsOf, type Choice } from '../../domain/offer';
+import { formatKcal, formatNumber, joinDetails } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { choiceName, servingText } from '../../i18n/names';
+import type { Messages } from '../../i18n/translations';
+import { Figure } from '../../ui/figure';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { TapShield } from '../../ui/tap-shield';
+import { Text } from '../../ui/text';
+import { timesAdded, type Addition } from './use-additions';
+
+export interface ChoiceHandlers {
+  additions: readonly Addition[];
+  onOpen: (choice: Choice) => void;
+  onAdd: (name: string, helpings: readonly Helping[], wantsMore: boolean) => unknown;
+}
+
+function detailOf(choice: Choice, t: Messages): string {
+  if (choice.kind === 'meal') return joinDetails(...choice.helpings.map(({ name }) => name));
+
+  const { food, serving, record, needsAmount } = choice;
+  return joinDetails(
+    food.source === 'custom' && !record && t.food.shelves.mine,
+    food.brand,
+    servingText(serving),
+    isEstimate(food) && t.food.estimate,
+    needsAmount && t.food.needsAmount,
+  );
+}
+
+function EditButton({ record }: { record: CustomFood | FoodSet }) {
+  const t = useMessages();
+  const navigation = useNavigation();
+
+  const edit = () =>
+    'helpings' in record
+      ? navigation.navigate('FoodSet', { set: record })
+      : navigation.navigate('CustomFood', { food: record });
+
+  return (
+    <IconButton icon="edit" emphasis="neutral" label={t.common.edit(record.name)} onPress={edit} />
+  );
+}
+
+/** A food or a meal. The row opens it, and its ＋ adds it as it is shown. */
+export function ChoiceRow({
+  choice,
+  additions,
+  onOpen,
+  onAdd,
+}: ChoiceHandlers & { choice: Choice }) {
+  const t = useMessages();
+  const name = choiceName(choice, t);
+  const helpings = helpingsOf(choice);
+  const kcal = intakeKcalOf(helpings);
+  const addedCount = timesAdded(additions, helpings);
+  const needsAmount = choice.kind === 'food' && choice.needsAmount;
+
+  return (
+    <ListRow
+      title={name}
+      badge={
+        addedCount > 0 && (
+          <Text variant="caption" color="accentText" bold>
+            {t.food.addedTimes(addedCount)}
+          </Text>
+        )
+      }
+      detail={detailOf(choice, t)}
+      spoken={formatKcal(kcal)}
+      trailing={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
+      onPress={() => onOpen(choice)}
+      actions={
+        <Row>
+          {choice.record && <EditButton record={choice.record} />}
+          <IconButton
+            icon="add"
+            emphasis={addedCount > 0 ? 'primary' : 'soft'}
+            label={t.food.addNow(name)}
+            onPress={() => (needsAmount ? onOpen(choice) : onAdd(name, helpings, true))}
+          />
+          {addedCount > 0 && <TapShield key={addedCount} />}
+        </Row>
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { useMessages } from '../../i18n/language-context';
+import { useIsFavourite, useSetFavourite } from '../../state/own-foods';
+import { Icon } from '../../ui/icon';
+import { TOUCH_SIZE } from '../../ui/theme/tokens';
+import { useToast } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
+
+export function FavouriteButton({ foodId }: { foodId: string }) {
+  const t = useMessages();
+  const toast = useToast();
+  const isFavourite = useIsFavourite(foodId);
+  const setFavourite = useSetFavourite();
+
+  return (
+    <Touchable
+      role="switch"
+      label={t.food.favourite}
+      checked={isFavourite}
+      onPress={() => setFavourite(foodId, !isFavourite).catch(toast.failed)}
+      style={styles.target}
+    >
+      <Icon
+        name="favourite"
+        size={24}
+        color={isFavourite ? 'accent' : 'muted'}
+        filled={isFavourite}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

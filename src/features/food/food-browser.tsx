@@ -1,0 +1,56 @@
+import { useState, type RefObject } from 'react';
+import type { OfferRequest, Shelf } from '../../domain/offer';
+import { useMessages } from '../../i18n/language-context';
+import { useOffers } from '../../state/pantry';
+import { Column } from '../../ui/layout';
+import { Loaded } from '../../ui/loaded';
+import { SearchField, type SearchFieldHandle } from '../../ui/search-field';
+import { TapShield } from '../../ui/tap-shield';
+import { OfferList, type OfferListProps } from './offer-list';
+import { ShelfChips } from './shelf-chips';
+
+type FoodBrowserProps = Pick<OfferRequest, 'mealtime' | 'isFoodsOnly'> &
+  Omit<OfferListProps, 'offers' | 'onBrowse'> & { searchRef: RefObject<SearchFieldHandle | null> };
+
+/** The search field, the shelves and what they offer. */
+export function FoodBrowser({ searchRef, mealtime, isFoodsOnly, ...list }: FoodBrowserProps) {
+  const t = useMessages();
+  const [query, setQuery] = useState('');
+  const [shelf, setShelf] = useState<Shelf>('all');
+  const offersQuery = useOffers({ shelf, query, mealtime, isFoodsOnly });
+
+  // When the rows give way to others, the rest of a double tap would land on another food.
+  const [swapCount, setSwapCount] = useState(0);
+
+  function search(next: string) {
+    setQuery(next);
+    if (next === '') setSwapCount(swapCount + 1);
+  }
+
+  function browse(next: Shelf) {
+    setShelf(next);
+    if (typeof next === 'string') return;
+
+    setSwapCount(swapCount + 1);
+    // The query found the chain, and would find nothing on its menu.
+    if (searchRef.current?.query) searchRef.current.clear();
+  }
+
+  return (
+    <>
+      <SearchField
+        ref={searchRef}
+        autoFocus
+        label={shelf === 'chains' ? t.food.searchChains : t.food.search}
+        onChange={search}
+      />
+      <ShelfChips shelf={shelf} onChange={browse} />
+      <Column grow>
+        <Loaded query={offersQuery}>
+          {(offers) => <OfferList {...list} offers={offers} onBrowse={browse} />}
+        </Loaded>
+        {swapCount > 0 && <TapShield key={swapCount} />}
+      </Column>
+    </>
+  );
+}

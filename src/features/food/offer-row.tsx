@@ -1,0 +1,51 @@
+import { BARE_KCAL, kcalHelping, type TypedKcal } from '../../domain/bare-kcal';
+import type { Offer, Shelf } from '../../domain/offer';
+import { formatKcal, formatNumber, joinDetails } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { IconDisc } from '../../ui/icon-button';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+import { ChoiceRow, type ChoiceHandlers } from './choice-row';
+
+export interface OfferHandlers extends ChoiceHandlers {
+  onBrowse: (shelf: Shelf) => void;
+}
+
+function KcalRow({ kcal, name, onAdd }: TypedKcal & Pick<OfferHandlers, 'onAdd'>) {
+  const t = useMessages();
+
+  if (kcal === null) {
+    return (
+      <Text variant="label" color="muted" style={{ padding: space.lg }}>
+        {t.food.kcalOutOfRange(formatNumber(BARE_KCAL.min), formatNumber(BARE_KCAL.max))}
+      </Text>
+    );
+  }
+  const helping = kcalHelping(kcal, name ?? t.food.bareKcal, t.food.oneServing);
+
+  return (
+    <ListRow
+      title={t.food.addKcal(formatKcal(kcal))}
+      detail={helping.name}
+      leading={<IconDisc icon="quickAdd" emphasis="primary" />}
+      onPress={() => onAdd(helping.name, [helping], false)}
+    />
+  );
+}
+
+export function OfferRow({ offer, onBrowse, ...handlers }: OfferHandlers & { offer: Offer }) {
+  const t = useMessages();
+
+  if (offer.kind === 'kcal') return <KcalRow {...offer} onAdd={handlers.onAdd} />;
+  if (offer.kind !== 'chain') return <ChoiceRow choice={offer} {...handlers} />;
+
+  const { name, market, foodCount } = offer.chain;
+  return (
+    <ListRow
+      title={name}
+      detail={joinDetails(t.food.markets[market], t.food.items(foodCount))}
+      onPress={() => onBrowse(offer.chain)}
+    />
+  );
+}

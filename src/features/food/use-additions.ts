@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+import type { Draft } from '../../domain/draft';
+import type { FoodEntry, Helping } from '../../domain/food-entry';
+import { useAddFoodEntries } from '../../state/food-entries';
+import { useToast } from '../../ui/toast';
+
+/** A food, or a whole meal, that was logged in this visit to Add Food. */
+export interface Addition {
+  name: string;
+  helpings: readonly Helping[];
+  undo: () => Promise<void>;
+}
+
+const foodsKey = (helpings: readonly Helping[]) => helpings.map(({ foodId }) => foodId).join();
+
+export const timesAdded = (additions: readonly Addition[], helpings: readonly Helping[]) =>
+  additions.filter((addition) => foodsKey(addition.helpings) === foodsKey(helpings)).length;
+
+export function useAdditions() {
+  const toast = useToast();
+  const addEntries = useAddFoodEntries();
+  const [additions, setAdditions] = useState<readonly Addition[]>([]);
+  const keysBeingSaved = useRef(new Set<string>());
+
+  /** Resolves to `false` for the second half of a double tap, which adds nothing. */
+  async function add(name: string, entries: readonly Draft<FoodEntry>[]) {
+    const key = foodsKey(entries);
+    if (keysBeingSaved.current.has(key)) return false;
+
+    keysBeingSaved.current.add(key);
+    const undo = await addEntries(entries).finally(() => keysBeingSaved.current.delete(key));
+    setAdditions((earlier) => [...earlier, { name, helpings: entries, undo }]);
+    return true;
+  }
+
+  function undoLast() {
+    const last = additions.at(-1);
+    const forget = () => setAdditions((all) => all.filter((addition) => addition !== last));
+
+    last?.undo().then(forget, toast.failed);
+  }
+
+  return { additions, add, undoLast };
+}

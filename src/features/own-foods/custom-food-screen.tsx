@@ -1,0 +1,69 @@
+import { NUTRIENT_KEYS } from '../../domain/nutrients';
+import { useMessages } from '../../i18n/language-context';
+import type { ScreenProps } from '../../routes';
+import { useDeleteCustomFood, useSaveCustomFood } from '../../state/own-foods';
+import { Card } from '../../ui/card';
+import { FieldPairs } from '../../ui/form/field-pairs';
+import { FormScreen } from '../../ui/form/form-screen';
+import { NumberField, TextField } from '../../ui/form/text-field';
+import { useForm } from '../../ui/form/use-form';
+import { useLeave } from '../../ui/form/use-leave';
+import { SectionTitle } from '../../ui/section-title';
+import { Text } from '../../ui/text';
+import { customFoodSchema, customFoodValues } from './custom-food-schema';
+
+export function CustomFoodScreen({ route: { params }, navigation }: ScreenProps<'CustomFood'>) {
+  const food = 'food' in params ? params.food : undefined;
+  const returnTo = 'name' in params ? params.returnTo : undefined;
+  const t = useMessages();
+  const leave = useLeave();
+  const saveFood = useSaveCustomFood();
+  const deleteFood = useDeleteCustomFood();
+
+  const form = useForm({
+    initialValues: customFoodValues('food' in params ? params.food : { name: params.name }),
+    schema: customFoodSchema(t),
+    async onSave(draft) {
+      const openFood = await saveFood({ ...draft, id: food?.id }, returnTo?.barcode);
+
+      // The user may have gone back while the write was under way.
+      if (returnTo && navigation.isFocused())
+        navigation.popTo('AddFood', { ...returnTo, openFood });
+      else leave.saved();
+    },
+  });
+
+  return (
+    <FormScreen
+      title={food ? t.food.editCustom : t.food.custom}
+      form={form}
+      deletion={food && { run: async () => leave.deleted(food.name, await deleteFood(food.id)) }}
+    >
+      <Card>
+        <TextField label={t.common.name} autoFocus={!food} {...form.field('name')} />
+        <FieldPairs>
+          <NumberField label={t.food.energy} unit="kcal" {...form.field('kcal')} />
+          <TextField
+            label={t.food.portion}
+            placeholder={t.food.oneServing}
+            {...form.field('label')}
+          />
+        </FieldPairs>
+      </Card>
+
+      <SectionTitle>{t.food.details}</SectionTitle>
+      <Card>
+        <Text variant="caption" color="muted">
+          {t.food.detailsHint}
+        </Text>
+        <FieldPairs>
+          {NUTRIENT_KEYS.map((key) => (
+            <NumberField key={key} label={t.food.nutrients[key]} unit="g" {...form.field(key)} />
+          ))}
+          <NumberField label={t.food.portionWeight} unit="g" {...form.field('grams')} />
+          <TextField label={t.food.reading} {...form.field('reading')} />
+        </FieldPairs>
+      </Card>
+    </FormScreen>
+  );
+}

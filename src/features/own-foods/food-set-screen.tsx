@@ -1,0 +1,107 @@
+import { useEffect, useEffectEvent } from 'react';
+import { z } from 'zod';
+import { FOOD_NAME_MAX_LENGTH } from '../../domain/custom-food';
+import type { Helping } from '../../domain/food-entry';
+import { DISH_SERVINGS, dishPortion, kindOfSet } from '../../domain/food-set';
+import { oneOf } from '../../domain/serving';
+import { formatNumber } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import type { ScreenProps } from '../../routes';
+import { useDeleteFoodSet, useSaveFoodSet } from '../../state/own-foods';
+import { Card } from '../../ui/card';
+import { FormScreen } from '../../ui/form/form-screen';
+import { numberText, optionalNumber, requiredNumber, requiredText } from '../../ui/form/schemas';
+import { StepperField } from '../../ui/form/stepper-field';
+import { TextField } from '../../ui/form/text-field';
+import { useForm } from '../../ui/form/use-form';
+import { useLeave } from '../../ui/form/use-leave';
+import { NutrientTotals } from '../../ui/nutrient-totals';
+import { Stat } from '../../ui/stat';
+import { HelpingsField } from './helpings-field';
+
+/** Makes or edits a dish or a saved meal. */
+export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
+  const { set, picked } = route.params;
+  const t = useMessages();
+  const leave = useLeave();
+  const saveSet = useSaveFoodSet();
+  const deleteSet = useDeleteFoodSet();
+
+  const { id } = set;
+  const kind = kindOfSet(set);
+  const words = t.meals[kind];
+  const schema = z.object({
+    name: requiredText(FOOD_NAME_MAX_LENGTH, t),
+    servings: (kind === 'dish' ? requiredNumber : optionalNumber)(DISH_SERVINGS, t),
+    helpings: z.array(z.custom<Helping>()).min(1, words.needsFood),
+  });
+
+  const form = useForm({
+    initialValues: { ...set, servings: numberText(set.servings) },
+    schema,
+    async onSave(draft) {
+      await saveSet({ ...draft, id });
+      leave.saved(t.meals.saved(draft.name));
+    },
+  });
+
+  const append = useEffectEvent((more: readonly Helping[]) =>
+    form.change({ helpings: [...form.values.helpings, ...more] }),
+  );
+  useEffect(() => {
+    if (picked) append(picked);
+  }, [picked]);
+
+  // The figures follow the foods and the servings alone, even while the name is blank.
+  const { helpings } = form.values;
+  const servings = schema.shape.servings.safeParse(form.values.servings);
+  const portion = dishPortion(helpings, servings.data ?? 1, t.food.oneServing);
+
+  return (
+    <FormScreen
+      title={id === undefined ? words.add : words.edit}
+      form={form}
+      deletion={
+        id === undefined
+          ? undefined
+          : { run: async () => leave.deleted(set.name, await deleteSet(id)) }
+      }
+    >
+      <Card>
+        <TextField
+          label={t.common.name}
+          hint={words.about}
+          autoFocus={id === undefined}
+          {...form.field('name')}
+        />
+        {kind === 'dish' && (
+          <StepperField
+            label={t.meals.servings}
+            range={DISH_SERVINGS}
+            step={1}
+            {...form.field('servings')}
+          />
+        )}
+      </Card>
+
+      <HelpingsField
+        label={words.foods}
+        addLabel={words.addFood}
+        onAdd={() => navigation.navigate('PickFood', { set })}
+        {...form.field('helpings')}
+      />
+
+      {helpings.length > 0 && servings.success && (
+        <Card>
+          <Stat
+            variant="figure"
+            label={words.total}
+            value={formatNumber(portion.kcal)}
+            unit="kcal"
+          />
+          <NutrientTotals servings={kind === 'dish' ? [oneOf(portion)] : helpings} />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import type { Helping } from '../../domain/food-entry';
+import { nutrientsOf } from '../../domain/serving';
+import { formatKcal, formatNumber } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { helpingText } from '../../i18n/names';
+import { usePortionsOf } from '../../state/pantry';
+import { Card } from '../../ui/card';
+import { Figure } from '../../ui/figure';
+import { HelpingSheet } from '../../ui/form/helping-sheet';
+import type { FieldBinding } from '../../ui/form/use-form';
+import { IconButton, IconDisc } from '../../ui/icon-button';
+import { ListRow } from '../../ui/list-row';
+import { SectionTitle } from '../../ui/section-title';
+import { TapShield } from '../../ui/tap-shield';
+import { Text } from '../../ui/text';
+
+interface AmountSheetProps {
+  helping: Helping;
+  onDone: (helping: Helping) => void;
+}
+
+function AmountSheet({ helping, onDone }: AmountSheetProps) {
+  const portions = usePortionsOf(helping);
+
+  return (
+    <HelpingSheet
+      helping={helping}
+      portions={portions}
+      onDone={onDone}
+      onClose={() => onDone(helping)}
+    />
+  );
+}
+
+interface HelpingsFieldProps extends FieldBinding<readonly Helping[]> {
+  label: string;
+  addLabel: string;
+  onAdd: () => void;
+}
+
+/** The foods of a dish or a meal. A tap on one changes its amount. */
+export function HelpingsField({
+  label,
+  addLabel,
+  value,
+  error,
+  onChange,
+  onAdd,
+}: HelpingsFieldProps) {
+  const t = useMessages();
+  const [opened, setOpened] = useState<Helping>();
+
+  function replaceOpened(changed: Helping) {
+    onChange(value.map((helping) => (helping === opened ? changed : helping)));
+    setOpened(undefined);
+  }
+
+  function renderRow(helping: Helping, index: number) {
+    const { kcal } = nutrientsOf(helping);
+
+    return (
+      <ListRow
+        key={index}
+        title={helping.name}
+        detail={helpingText(helping)}
+        spoken={formatKcal(kcal)}
+        trailing={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
+        onPress={() => setOpened(helping)}
+        actions={
+          <IconButton
+            icon="close"
+            emphasis="neutral"
+            size={30}
+            label={t.meals.remove(helping.name)}
+            onPress={() => onChange(value.filter((each) => each !== helping))}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionTitle>{label}</SectionTitle>
+      <Card flush>
+        {value.map(renderRow)}
+        <ListRow
+          title={addLabel}
+          leading={<IconDisc icon="add" emphasis="soft" />}
+          onPress={onAdd}
+        />
+        <TapShield key={value.length} />
+      </Card>
+      {error !== undefined && (
+        <Text role="alert" variant="label" color="danger" centered>
+          {error}
+        </Text>
+      )}
+      {opened && <AmountSheet helping={opened} onDone={replaceOpened} />}
+    </>
+  );
+}

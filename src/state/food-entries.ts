@@ -1,0 +1,50 @@
+import { deleteFoodEntries, deleteFoodEntry, saveFoodEntries } from '../db/diary/food-entries';
+import type { Undo } from '../db/diary/rows';
+import type { DateKey } from '../domain/dates';
+import type { Draft } from '../domain/draft';
+import type { FoodEntry, Occasion } from '../domain/food-entry';
+import { findPeriod, slotAtTime, slotInPeriod } from '../domain/period';
+import { useOpeningTimeMin } from './clock';
+import { useUndoableDelete, useWrite } from './diary';
+import { createRemembered } from './remembered';
+import { useSetup } from './setup';
+
+/** Where a food logged now goes. With `periodId` left out, the clock decides. */
+export function useOccasion(date: DateKey, periodId?: number | null): Occasion {
+  const { periods } = useSetup();
+  const timeMin = useOpeningTimeMin();
+
+  return periodId === undefined
+    ? { date, ...slotAtTime(timeMin, periods) }
+    : { date, ...slotInPeriod(findPeriod(periods, periodId), timeMin) };
+}
+
+/** The ids of the entries that were saved, and that their day has not pointed out yet. */
+export const [useUnseenEntryIds, useUpdateUnseenEntryIds] = createRemembered<readonly number[]>(
+  'unseenEntryIds',
+  [],
+);
+
+export function useSaveFoodEntries() {
+  const save = useWrite(saveFoodEntries);
+  const updateUnseen = useUpdateUnseenEntryIds();
+
+  return async (entries: readonly Draft<FoodEntry>[]) => {
+    const ids = await save(entries);
+    updateUnseen((unseen) => [...unseen, ...ids]);
+    return ids;
+  };
+}
+
+/** Saves new entries, and resolves to their Undo. */
+export function useAddFoodEntries() {
+  const save = useSaveFoodEntries();
+  const remove = useWrite(deleteFoodEntries);
+
+  return async (entries: readonly Draft<FoodEntry>[]): Promise<Undo> => {
+    const ids = await save(entries);
+    return () => remove(ids);
+  };
+}
+
+export const useDeleteFoodEntry = () => useUndoableDelete(deleteFoodEntry);

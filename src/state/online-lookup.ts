@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { foodsById } from '../db/catalogue/foods';
+import { saveOnlineFoods } from '../db/diary/online-foods';
+import { BackendError } from '../domain/backend-error';
+import { useLanguage } from '../i18n/language-context';
+import type { FoodLookup } from '../services/food-lookup';
+import { useGetCatalogue } from './catalogue';
+import { useIsOnline } from './connectivity';
+import { useWrite } from './diary';
+import { createRemembered } from './remembered';
+import { useServices } from './services-context';
+
+const PAUSE_AFTER_REFUSAL_MS = 10 * 60_000;
+
+const [usePauseEndMs, useUpdatePauseEndMs] = createRemembered('lookupPauseEndMs', 0);
+
+function useIsPaused(): boolean {
+  const { clock } = useServices();
+  const endMs = usePauseEndMs();
+  const remainingMs = () => Math.max(0, endMs - clock.now().getTime());
+
+  function subscribe(onEnd: () => void) {
+    const timer = setTimeout(onEnd, remainingMs() + 1);
+    return () => clearTimeout(timer);
+  }
+
+  return useSyncExternalStore(subscribe, () => remainingMs() > 0);
+}
+
+/** Nothing is sent until `ask` is called. It is `null` while the lookup is not on offer. */
+export function useOnlineLookup(words: string) {
+  const { foodLookup, clock } = useServices();
+  const language = useLanguage();
+  const catalogue = useGetCatalogue();
+  const save = useWrite(saveOnlineFoods);
+  const isOnline = useIsOnline();
+  const isPaused = useIsPaused();
+  const updatePauseEndMs = useUpdatePauseEndMs();
+
+  const { mutate, isPending, data, error } = useMutation({
+    networkMode: 'always',
+
+    async mutationFn(lookup: FoodLookup) {
+      const found = await lookup.search(words, language);
+      const ids = found.map(({ id }) => id);
+      const bundled = await foodsById(await catalogue(), ids, language);
+      const extra = found.filter(({ id }) => !bundled.some((food) => food.id === id));
+
+      await save(extra, words);
+      return extra.length;
+    },
+
+    onError(failure) {
+      if (failure instanceof BackendError && failure.kind === 'refused') {
+        updatePauseEndMs(() => clock.now().getTime() + PAUSE_AFTER_REFUSAL_MS);
+      }
+    },
+  });
+
+  return {
+    ask: foodLookup?.isRemote && isOnline && !isPaused ? () => mutate(foodLookup) : null,
+    isPending,
+    /** How many foods it found that the catalogue does not have. */
+    extraCount: data,
+    error,
+  };
+}

@@ -1,0 +1,60 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useId } from 'react';
+import { readHabits } from '../db/diary/habits';
+import { findByBarcode, findById, type Pantry } from '../db/pantry/foods';
+import { readOffers } from '../db/pantry/offers';
+import { isSamePortion } from '../domain/food';
+import type { Helping } from '../domain/food-entry';
+import type { OfferRequest } from '../domain/offer';
+import { useLanguage } from '../i18n/language-context';
+import { useGetCatalogue } from './catalogue';
+import { useDiary, useDiaryQuery } from './diary';
+import { useGetOwnFoods } from './own-foods';
+
+/** `key` goes into the key of any query that is answered from the pantry. */
+function usePantry() {
+  const language = useLanguage();
+  const diary = useDiary();
+  const queryClient = useQueryClient();
+  const catalogue = useGetCatalogue();
+  const getOwnFoods = useGetOwnFoods();
+  const visitId = useId();
+
+  async function open(): Promise<Pantry> {
+    const [own, habits] = await Promise.all([
+      getOwnFoods(),
+      // Read once a visit and not after each write, or rows would move under the finger.
+      queryClient.query({ queryKey: ['habits', visitId], queryFn: () => readHabits(diary) }),
+    ]);
+    return { diary, catalogue, language, own, habits };
+  }
+
+  return { key: [visitId, language], open };
+}
+
+/** The result carries its request, so a list is drawn once a keystroke and not twice. */
+export function useOffers(request: OfferRequest) {
+  const pantry = usePantry();
+
+  return useDiaryQuery(['offers', pantry.key, request], async () => ({
+    ...request,
+    sections: await readOffers(await pantry.open(), request),
+  }));
+}
+
+/** The helping's own copy of its portion, and then the others in which its food comes today. */
+export function usePortionsOf({ foodId, portion }: Helping) {
+  const pantry = usePantry();
+
+  const { data } = useDiaryQuery(['food', pantry.key, foodId], async () =>
+    findById(await pantry.open(), foodId === null ? [] : [foodId]),
+  );
+  const others = data?.[0]?.portions.filter((each) => !isSamePortion(each, portion)) ?? [];
+  return [portion, ...others];
+}
+
+export function useFindByBarcode() {
+  const pantry = usePantry();
+
+  return async (barcode: string) => findByBarcode(await pantry.open(), barcode);
+}

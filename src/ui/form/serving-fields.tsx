@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { isBareWeight, type Portion } from '../../domain/food';
+import {
+  inGrams,
+  nutrientsOf,
+  oneOf,
+  QUANTITY,
+  type AmountUnit,
+  type Serving,
+} from '../../domain/serving';
+import { formatNumber } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { portionText } from '../../i18n/names';
+import type { Messages } from '../../i18n/translations';
+import { Chip } from '../chip';
+import { ChipGroup } from '../chip-group';
+import { Figure } from '../figure';
+import { NutrientTotals } from '../nutrient-totals';
+import { numberText, requiredNumber } from './schemas';
+import { StepperField } from './stepper-field';
+import type { FieldBinding } from './use-form';
+
+const STEP = { portion: 0.5, gram: 10 };
+
+export const servingValues = ({ portion, unit, quantity }: Serving) => ({
+  portion,
+  unit,
+  quantity: numberText(quantity),
+});
+
+type ServingValues = ReturnType<typeof servingValues>;
+
+/** The quantity's limits depend on its unit. */
+export function servingSchema(t: Messages) {
+  const countedIn = (unit: AmountUnit) =>
+    z.object({
+      unit: z.literal(unit),
+      quantity: requiredNumber(QUANTITY[unit], t),
+      portion: z.custom<Portion>(),
+    });
+
+  return z.discriminatedUnion('unit', [countedIn('portion'), countedIn('gram')]);
+}
+
+interface ServingFieldsProps {
+  form: {
+    values: ServingValues;
+    output: Serving | null;
+    field: (name: 'quantity') => FieldBinding<string>;
+    change: (changes: Partial<ServingValues>) => void;
+  };
+  portions: readonly Portion[];
+  autoFocus?: boolean;
+}
+
+/** Which portion and how many, or how many grams, with what that comes to. */
+export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps) {
+  const t = useMessages();
+  const { unit, portion } = form.values;
+  const serving = form.output;
+
+  const serve = (next: Serving) => form.change(servingValues(next));
+
+  function choosePortion(chosen: Portion) {
+    if (unit === 'portion') form.change({ portion: chosen });
+    else serve(oneOf(chosen));
+  }
+
+  return (
+    <>
+      <ChipGroup
+        label={t.food.portion}
+        options={portions
+          .filter((each) => !isBareWeight(each))
+          .map((each) => ({ value: each, label: portionText(each) }))}
+        value={portions.find(({ label }) => unit === 'portion' && label === portion.label) ?? null}
+        onChange={choosePortion}
+      >
+        {portion.grams !== null && (
+          <Chip
+            label={t.food.inGrams}
+            selected={unit === 'gram'}
+            onPress={() => serve(inGrams(serving ?? oneOf(portion)))}
+          />
+        )}
+      </ChipGroup>
+
+      <StepperField
+        autoFocus={autoFocus}
+        label={t.food.quantity}
+        unit={unit === 'gram' ? 'g' : undefined}
+        range={QUANTITY[unit]}
+        step={STEP[unit]}
+        result={
+          <Figure
+            variant="figure"
+            value={serving && formatNumber(nutrientsOf(serving).kcal)}
+            unit="kcal"
+          />
+        }
+        {...form.field('quantity')}
+      />
+      <NutrientTotals servings={serving ? [serving] : []} />
+    </>
+  );
+}
