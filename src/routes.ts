@@ -20,8 +20,6 @@ export interface AddFoodParams {
   periodId?: number | null;
   /** No day is open underneath, so saving leads to the Log tab. */
   endsOnLog?: boolean;
-  /** A custom food that was just made, to be logged straight away. */
-  createdFood?: Food;
   /** A food that was just made or scanned, to be logged straight away. */
   openFood?: Food;
   /** The code that was scanned. Without an `openFood`, the next food logged is given it. */
@@ -52,7 +50,7 @@ interface Routes {
   /** `picked` comes back from PickFood, and joins the set. */
   FoodSet: { set: Draft<FoodSet>; picked?: readonly Helping[] };
   PickFood: { set: Draft<FoodSet> };
-  CustomFood: { food: CustomFood } | { name: string; returnTo: AddFoodParams };
+  CustomFood: { food: CustomFood } | { name: string; returnTo?: AddFoodParams };
   AddExercise: { date: DateKey };
   EditExercise: { entry: ExerciseEntry };
   BodyEntry: { date: DateKey; entry: BodyEntry | null };

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ScanScreen } from '../features/barcode/scan-screen';
 import { BodyEntryScreen } from '../features/body/body-entry-screen';
 import { DataScreen } from '../features/data/data-screen';
 import { RestoreScreen } from '../features/data/restore-screen';
@@ -9,8 +10,11 @@ import { ActivityScreen } from '../features/exercise/activity-screen';
 import { AddExerciseScreen } from '../features/exercise/add-exercise-screen';
 import { EditExerciseScreen } from '../features/exercise/edit-exercise-screen';
 import { AddFoodScreen } from '../features/food/add-food-screen';
-import { CustomFoodScreen } from '../features/food/custom-food-screen';
+
 import { EditFoodScreen } from '../features/food/edit-food-screen';
+import { PickFoodScreen } from '../features/food/pick-food-screen';
+import { CustomFoodScreen } from '../features/own-foods/custom-food-screen';
+import { FoodSetScreen } from '../features/own-foods/food-set-screen';
 import { PremiumScreen } from '../features/premium/premium-screen';
 import { RestorePurchaseScreen } from '../features/premium/restore-purchase-screen';
 import { MemoScreen } from '../features/memo/memo-screen';
@@ -56,6 +60,9 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="AddFood" component={AddFoodScreen} />
             <Stack.Screen name="EditFood" component={EditFoodScreen} />
             <Stack.Screen name="CustomFood" component={CustomFoodScreen} />
+            <Stack.Screen name="FoodSet" component={FoodSetScreen} />
+            <Stack.Screen name="PickFood" component={PickFoodScreen} />
+            <Stack.Screen name="Scan" component={ScanScreen} />
             <Stack.Screen name="AddExercise" component={AddExerciseScreen} />
             <Stack.Screen name="EditExercise" component={EditExerciseScreen} />
             <Stack.Screen name="BodyEntry" component={BodyEntryScreen} />

@@ -5,7 +5,10 @@ import { expect, test } from './support/diary';
 const PATHS = [
   ['Calendar', 'Jan 2027'],
   ['Log', 'Add food', 'Rice'],
-  ['Log', 'Add food', 'Custom food'],
+  ['Log', 'Add food', 'Add Rice', 'Scan a barcode'],
+  ['Log', 'Add food', 'My foods', 'Custom food'],
+  ['Log', 'Copy, move or save Breakfast', 'Copy to another day'],
+  ['Log', 'Copy, move or save Breakfast', 'Save as a meal', 'Add a food'],
   ['Log', 'Rice', 'Time'],
   ['Log', 'Add exercise', 'Walking'],
   ['Log', 'Log weight', 'Date'],
@@ -43,7 +46,7 @@ for (const [tab, ...buttons] of PATHS) {
     await app.tab(tab);
 
     for (const button of [null, ...buttons]) {
-      if (button) await app.tap(button);
+      if (button) await app.button(button).or(app.find('radio', button)).first().tap();
 
       expect(await seriousFaults(app.page)).toEqual([]);
       expect(await smallTargets(app)).toEqual([]);
