@@ -2,7 +2,7 @@ import { titleCase } from 'title-case';
 import type { Localized } from '../src/domain/language';
 import { rewrite, type Rewrites } from './rewrite';
 
-const JAPANESE = /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u;
+export const isJapanese = (text: string) => /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u.test(text);
 
 /** Trade marks, invisible characters, and what an earlier conversion could not read. */
 const NOISE = /[®™©\p{Cf}\ufffd]/gu;
@@ -36,7 +36,7 @@ export const plainText = (text: string) =>
 
 /** A plain text under its language, punctuated as the catalogue writes that language. */
 export const inItsLanguage = (text: string): Partial<Localized> =>
-  JAPANESE.test(text)
+  isJapanese(text)
     ? { ja: rewrite(text, JAPANESE_STYLE) }
     : { en: rewrite(text, ENGLISH_STYLE) };
 

@@ -1,7 +1,8 @@
+import { memoize } from 'es-toolkit';
 import { rewrite, type Rewrites } from '../rewrite';
 import { inTitleCase, plainText } from '../tidy-text';
 
-const LEGAL_FORM = String.raw`inc|incorporated|l\.?l\.?[cp]|l\.?p|ltd|limited|corp|corporation|(?:& |and )?(?:co|company)|companies|plc|pbc|pty|gmbh|ag|[bn]\.?v|s\.?a|s\.?p\.?a|s\.?r\.?l|de c\.?v`;
+const LEGAL_FORM = String.raw`inc|incorporated|l\.?l\.?[cp]|l\.?p|ltd|limited|corp|corporation|(?:& |and )?(?:co|company)|companies|plc|pbc|pty|gmbh|kg|ag|[bn]\.?v|s\.?a|s\.?p\.?a|s\.?r\.?l|de c\.?v`;
 const BRANCH = String.raw`u\.?s\.?a?|(?:of )?north america|international|holdings?|operating|operations|sales`;
 
 /** Groups that register each division under a name of its own, by the name that shoppers know. */
@@ -29,10 +30,10 @@ const WITHOUT_FORMALITIES: Rewrites = [
 ];
 
 /** A company as shoppers call it, or nothing if the text names none. */
-export function tidyOwner(text: string): string {
+export const tidyOwner = memoize((text: string) => {
   const name = rewrite(plainText(text), WITHOUT_FORMALITIES);
   // A short name in capitals is likely to be initials.
   const isShouted = /^[ -`]{5,}$/.test(name);
 
   return rewrite(isShouted ? inTitleCase(name) : name, GROUPS);
-}
+});

@@ -23,8 +23,8 @@ const TYPICAL_HELPING = { ja: '標準的な1食分', en: 'Typical serving' };
 const TECHNICAL = /not specified|^guideline|(cubic|surface|linear) inch|yields|not eaten|with ice/i;
 
 const SPELLINGS: Rewrites = [
-  [/,? \(?(NFS|NS as to [^)]*|any size|no ice)\)?/g, ''],
-  [/^1 100 calorie/, '100-calorie'],
+  [/,? \(?(NFS|NS as to [^)]*|any size|no ice|yield after [^)]*)\)?/g, ''],
+  [/^1 (?=[\d.]+ )/, ''],
 ];
 
 const MAX_DISTANCE_FROM_TYPICAL = Math.log(1.2);

@@ -7,9 +7,10 @@ import { withoutFaulty, withoutRepeats, type LeaveOut } from '../left-out';
 import { nameKey } from '../name-key';
 import { faultOfServing } from '../plausibility';
 import { inItsLanguage } from '../tidy-text';
-import { splitSize, withoutOutlet, withTagsLast } from './name';
+import { shownName, withoutOutlet } from './name';
 import { readBrandSheet, type MenuRow } from './read-sheet';
 import { portionOf } from './size';
+import { splitSize } from './split-size';
 import { usualFirst } from './usual-size';
 
 /** The rows of one food, with its usual size first. */
@@ -19,7 +20,7 @@ const idOf = ({ brand, market, name }: MenuRow) => brandFoodId(brand, market, na
 
 /** Chains list a food again for each region, for breakfast and for taking away. */
 const identityOf = (sizes: Sizes) =>
-  idOf({ ...sizes[0], name: withoutOutlet(sizes[0].name) }) +
+  idOf({ ...sizes[0], name: withoutOutlet(shownName(sizes[0])) }) +
   sizes.map((row) => row.serving.kcal).join();
 
 function foodOf(sizes: Sizes): CatalogueFood {
@@ -28,7 +29,7 @@ function foodOf(sizes: Sizes): CatalogueFood {
   return {
     id: idOf(usual),
     tier: TIER.menu,
-    name: inItsLanguage(withTagsLast(usual.name)),
+    name: inItsLanguage(shownName(usual)),
     readings: [],
     spellings: [],
     keywords: [],
@@ -45,7 +46,7 @@ export async function importMenus(
   leaveOut: LeaveOut,
 ): Promise<CatalogueFood[]> {
   const listed = (await Promise.all(sheets.map(readBrandSheet))).flat();
-  const rows = compact(listed).map((row) => ({ ...row, ...splitSize(row) }));
+  const rows = compact(listed).map(splitSize);
   leaveOut('no energy', listed.length - rows.length);
 
   const plausible = withoutFaulty(rows, (row) => faultOfServing(row.serving), leaveOut);
@@ -53,6 +54,6 @@ export async function importMenus(
   const distinct = withoutRepeats(newestFirst, (row) => idOf(row) + nameKey(row.size), leaveOut);
 
   const foods = Object.values(groupBy(distinct, idOf)).map((sizes) => usualFirst(sizes) as Sizes);
-  const plainestFirst = sortBy(foods, [([usual]) => usual.name.length]);
+  const plainestFirst = sortBy(foods, [([usual]) => shownName(usual).length]);
   return withoutRepeats(plainestFirst, identityOf, leaveOut).map(foodOf);
 }

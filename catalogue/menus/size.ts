@@ -48,13 +48,13 @@ const SPELLINGS: Rewrites = [
   [/^([SML])サイズ$/, '$1'],
   [/^1 amount per/, 'Per'],
   [/^1 serv$/, '1 serving'],
-  [/^(\d) 0(?=\.\d)/, '$1'],
-  [/^0\.5 (?!g$)/, '1/2 '],
+  [/\b(\d) 0(?=\.\d)/, '$1'],
+  [/\b0\.5 (?!g\b)/, '1/2 '],
   [/(?<=\d) ?(ml|cc)\b/gi, ' ml'],
 ];
 
 /** ライス普通(300g) and 肉150g weigh only a part of the dish, so they do not match. */
-const WHOLE_WEIGHT = /^(?:約?|(?<label>[ -~]+) \()(?<grams>\d+(?:\.\d+)?) ?g\)?$/;
+const WHOLE_WEIGHT = /^(?:約?|(?<label>[ -~]+|.+サイズ|\d+[個本枚]) \()(?<grams>\d+(?:\.\d+)?) ?g\)?$/;
 
 function labelOf(size: string): Partial<Localized> {
   const [, count] = /^(\d+)(?:個|コ|本|枚|貫|ピース)(?:入り?)?$/.exec(size) ?? [];

@@ -3,17 +3,17 @@ import type { MenuRow } from './read-sheet';
 
 /** What one gets without asking for a size, surest sign first. */
 const USUAL_SIZES = [
-  /^$|^[\d.]+ ?g$/,
   /^(温 )?並|普通/,
   /並/,
   /^(レギュラー|Regular|R$)/i,
   /^(トール|Tall|T$)/i,
-  /^(M$|Mサイズ|Medium|中)/i,
-  /^(Whole|Bowl|シングル|[1一]人前|グラス)/i,
+  /^(M$|Mサイズ|Medium)/i,
+  /^$|^[\d.]+ ?g$/,
+  /^(中|Whole|Bowl|シングル|[1一]人前|グラス)/i,
 ];
 
-/** Chains whose middle size is a double helping. */
-const USUAL_SIZE_AT = new Map([['はなまるうどん', /小/]]);
+/** Chains whose small size is the standard one. */
+const USUAL_SIZE_AT = new Map([['はなまるうどん', /小/], ['びっくりドンキー', /^S$/]]);
 
 /** The usual size, which is the smallest where nothing marks one, then the others from small to large. */
 export function usualFirst(sizes: readonly MenuRow[]): MenuRow[] {

@@ -1,6 +1,6 @@
 import { nameKey } from '../name-key';
 import { rewrite, type Rewrites } from '../rewrite';
-import { inTitleCase, plainText } from '../tidy-text';
+import { inTitleCase, isJapanese, plainText } from '../tidy-text';
 
 const MAX_NAME_LENGTH = 100;
 
@@ -19,8 +19,15 @@ const WITHOUT_PACKAGING: Rewrites = [
   [/[ ,/-]+$/, ''],
 ];
 
-/** A part of a name that is only the brand's, as in 参鶏湯(業務スーパー) and いんげんby業務スーパー. */
-const ATTRIBUTION = /^([^,]+), | ?\(([^()]+)\)$| ?(?<![a-z])by ?(.+)$/gi;
+/** Where a name may give its brand: "Hannaford, Wafers", 参鶏湯(業務スーパー), いんげんby業務スーパー. */
+const ATTRIBUTIONS = [/^([^,]+), /, / ?\(([^()]+)\)$/, / ?(?<![a-z])by ?(.+)$/i];
+
+function withoutOwner(name: string, owner: string): string {
+  const isOwner = (text = '') => nameKey(text) !== '' && nameKey(owner).startsWith(nameKey(text));
+  const attribution = ATTRIBUTIONS.find((pattern) => isOwner(pattern.exec(name)?.[1]));
+
+  return attribution ? name.replace(attribution, '') : name;
+}
 
 const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\p{N}%]+/gu) ?? [];
 
@@ -38,18 +45,13 @@ function withoutEchoes(name: string): string {
     .join(', ');
 }
 
-const isInOneCase = (name: string) => /^[ -ÿ]+$/.test(name) && !/[A-Z][a-z]/.test(name);
+const needsTitleCase = (name: string) =>
+  !isJapanese(name) && (/[A-Z]{4}/.test(name) || !/[A-Z][a-z]/.test(name));
 
 /** A name without the package's size or the owner, which is shown beside it. */
 export function tidyProductName(text: string, owner: string): string {
-  const unattributed = plainText(text).replace(
-    ATTRIBUTION,
-    (part, ...[first, bracketed, by]: (string | undefined)[]) =>
-      nameKey(first ?? bracketed ?? by ?? '') === nameKey(owner) ? '' : part,
-  );
-  const name = withoutEchoes(rewrite(unattributed, WITHOUT_PACKAGING));
-
-  return isInOneCase(name) || /^[ -ÿ]*[A-Z]{4}[ -ÿ]*$/.test(name) ? inTitleCase(name) : name;
+  const name = withoutEchoes(withoutOwner(rewrite(plainText(text), WITHOUT_PACKAGING), owner));
+  return needsTitleCase(name) ? inTitleCase(name) : name;
 }
 
 export function faultOfName(name: string): string | null {

@@ -35,7 +35,8 @@ const SPELLINGS: Rewrites = [
   [/\bpc(s?)\b/, 'piece$1'],
   [/\bpkg\b/, 'package'],
   [/\b(ea|each)\b/, 'piece'],
-  [/(?<=oz) serving/, ''],
+  [/(?<=oz) serving| [a-z] ?$/, ''],
+  [/^((?:[2-9]|1[. ]\d)[\d./ ]*cup)\b/, '$1s'],
 ];
 
 /** A count and a few words, where the words are not just the metric amount again. */

@@ -1,0 +1,43 @@
+import { nameKey } from '../name-key';
+import type { MenuRow } from './read-sheet';
+
+const anyOf = (...patterns: RegExp[]) => patterns.map((pattern) => pattern.source).join('|');
+
+const SIZE = anyOf(
+  /(?:[小並中大特]|普通)盛り?|少なめ|\S{1,4}サイズ|グランデ|グラス/,
+  /\d+(?:個|本|枚|貫|ピース)(?:入り?)?/,
+  /[SML]|Mini|(?:X-|Extra )?(?:Small|Large)|Medium|RT 44|Wacky Pack/,
+  /[\d.]+ ?(?:fl )?oz|\d+ pc\./,
+);
+
+/** Without brackets, these may be part of a name. */
+const BRACKETED_SIZE = anyOf(
+  /[小並中大]|ミニ|ハーフ|レギュラー|ジャンボ|シングル|ダブル|トリプル|[小中大](?:ジョッキ|瓶)/,
+  /(?:グラス|デカンタ|デキャンタ)(?:\d+ml)?|(?:可食部)?\d+g(?:あた|当た?)り/,
+  /Short|Tall|Grande|Venti|Kid'?s|Half|Whole|Cup|Bowl|Bread Bowl|Sack|Cub Meal/,
+  /\d+ (?:pieces|slices?|liter|fl oz[^()]*)/,
+);
+
+/** `Fries Large`, `Fries (Large)` or `Pizza (Thin Crust, Large)`. */
+const SIZE_AT_END = new RegExp(
+  String.raw`(?: (?<bare>${SIZE})| ?\((?:(?<details>[^()]+), )?(?<bracketed>${SIZE}|${BRACKETED_SIZE})\))$`,
+  'i',
+);
+
+const WHOLE_MILK = /(latte|macchiato|milk|cappuccino|chocolate|cr[eè]me|steamer).*whole\)$/i;
+
+/** Moves a size that a sheet wrote into the name to where it belongs, before any measure there. */
+export function splitSize(row: MenuRow): MenuRow {
+  const found = SIZE_AT_END.exec(row.name);
+  const hasNamedSize = /^\D/.test(row.size);
+  if (!found?.index || hasNamedSize || WHOLE_MILK.test(row.name)) return row;
+
+  const { bare, bracketed, details } = found.groups ?? {};
+  const size = bare ?? bracketed ?? '';
+
+  return {
+    ...row,
+    name: row.name.slice(0, found.index) + (details ? ` (${details})` : ''),
+    size: nameKey(size).includes(nameKey(row.size)) ? size : `${size} (${row.size})`,
+  };
+}
