@@ -10,7 +10,7 @@ import { summaryOf, type Summary } from './summary';
 import { writeDatabase } from './write-database';
 
 /** US foods fill the catalogue up to this many, which bounds its size. */
-const ROOM_FOR_FOODS = 90_000;
+const ROOM_FOR_FOODS = 100_000;
 
 export interface Build {
   database: Uint8Array;

@@ -3,6 +3,7 @@ import type { CatalogueFood } from './catalogue-food';
 import { importFndds } from './fndds/import';
 import type { Inputs } from './inputs';
 import type { LeaveOut } from './left-out';
+import { checkMenuItems } from './list/check-menu-items';
 import type { FoodList } from './list/entry';
 import { importMenus } from './menus/import';
 import { checkCitations } from './mext/check-citations';
@@ -34,9 +35,15 @@ export function importersOf(inputs: Inputs, list: FoodList): Record<string, Impo
     return foods.map((food) => ({ ...food, readings: readAloud(food.name.ja ?? '') }));
   }
 
+  async function importSheets(leaveOut: LeaveOut) {
+    const foods = await importMenus(inputs.brandSheets, leaveOut);
+    checkMenuItems(list, foods);
+    return withReadings(foods);
+  }
+
   return {
     MEXT: importMext,
-    'Brand sheets': (leaveOut) => importMenus(inputs.brandSheets, leaveOut).then(withReadings),
+    'Brand sheets': importSheets,
     'Open Food Facts': (leaveOut) =>
       importOpenFoodFacts(inputs.openFoodFactsDumps, leaveOut).then(withReadings),
     FNDDS: (leaveOut) => importFndds(inputs.fnddsWorkbooks, leaveOut),

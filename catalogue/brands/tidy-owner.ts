@@ -3,19 +3,16 @@ import { rewrite, type Rewrites } from '../rewrite';
 import { inTitleCase, plainText } from '../tidy-text';
 
 const LEGAL_FORM = String.raw`inc|incorporated|l\.?l\.?[cp]|l\.?p|ltd|limited|corp|corporation|(?:& |and )?(?:co|company)|companies|plc|pbc|pty|gmbh|kg|ag|[bn]\.?v|s\.?a|s\.?p\.?a|s\.?r\.?l|de c\.?v`;
-const BRANCH = String.raw`u\.?s\.?a?|(?:of )?north america|international|holdings?|operating|operations|sales`;
+const BRANCH = String.raw`u\.?s\.?a?|(?:of )?(?:north )?americas?|international|holdings?|operating|operations|sales`;
 
-/** Groups that register each division under a name of its own, by the name that shoppers know. */
-const GROUPS: Rewrites = [
-  [
-    /^(Conagra|Danone|Ferrero|Kellogg|Kraft Heinz|Mars|Mondelez|Nabisco|Smithfield|Unilever)\b.*/i,
-    '$1',
-  ],
+const GROUP = `Abbott|Arla|Barilla|Cargill|Conagra|Danone|Del Monte|Dole|Ferrero|Heinz|Kellogg|Knouse|Kraft Heinz|Kraft|Lindt|Mars|Mondelez|Nabisco|Nature's Path|Smithfield|Unilever`;
+
+/** Groups register each division under a name of its own. */
+const FAMILIAR_NAMES: Rewrites = [
+  [new RegExp(`^(${GROUP}) .*`, 'i'), '$1'],
   [/^Nestl[eé]( .*)?$|^Société des Produits Nestlé$/i, 'Nestlé'],
   [/^Pepsi(co|-Cola)$/i, 'PepsiCo'],
   [/^Quaker Oats\b.*/i, 'Quaker'],
-  [/^Lindt\b.*/i, 'Lindt'],
-  [/^Barilla\b.*/i, 'Barilla'],
   [/^Wal-?Mart\b.*/i, 'Walmart'],
   [/^Target Stores$/i, 'Target'],
   [/^H E Butt\b.*/i, 'H-E-B'],
@@ -25,6 +22,7 @@ const WITHOUT_FORMALITIES: Rewrites = [
   [/^(not a branded item|no brand owner.*|n\/a|none|unknown|不明|なし)$/i, ''],
   [/\(.*?\)|[[\]]|(株式|有限|合同)会社/g, ' '],
   [/^.* d\/?b\/?a | \/ .*$|^the /gi, ''],
+  [/(?<=\b(inc|incorporated|corp|company))\b.+| a division of .*/i, ''],
   [/ +/g, ' '],
   [new RegExp(String.raw`([ ,.]+(${LEGAL_FORM}|${BRANCH}))*[ ,.]*$`, 'i'), ''],
 ];
@@ -35,5 +33,5 @@ export const tidyOwner = memoize((text: string) => {
   // A short name in capitals is likely to be initials.
   const isShouted = /^[ -`]{5,}$/.test(name);
 
-  return rewrite(isShouted ? inTitleCase(name) : name, GROUPS);
+  return rewrite(isShouted ? inTitleCase(name) : name, FAMILIAR_NAMES);
 });

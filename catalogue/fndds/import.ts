@@ -5,6 +5,7 @@ import { withoutFaulty, withoutRepeats, type LeaveOut } from '../left-out';
 import { nameKey } from '../name-key';
 import { faultPer100g } from '../plausibility';
 import { plainText } from '../tidy-text';
+import { FNDDS_ORIGIN, fnddsId } from './food-code';
 import { measuresOf } from './portions';
 import { readSurvey, type FnddsWorkbooks, type SurveyFood } from './read-survey';
 
@@ -19,7 +20,7 @@ const faultOf = ({ description, per100g }: SurveyFood) =>
   RECIPE_PART.test(description) ? "a part of the survey's recipes" : faultPer100g(per100g);
 
 const foodOf = (food: SurveyFood): CatalogueFood => ({
-  id: `fndds:${food.code}`,
+  id: fnddsId(food.code),
   tier: TIER.reference,
   name: { en: nameOf(food) },
   readings: [],
@@ -28,7 +29,7 @@ const foodOf = (food: SurveyFood): CatalogueFood => ({
   market: 'us',
   brand: null,
   barcodes: [],
-  origin: { publisher: 'fndds', asOf: '2023' },
+  origin: FNDDS_ORIGIN,
   portions: measuresOf(food.portions).map(({ label, grams }) =>
     weighedPortion(label, grams, food.per100g),
   ),

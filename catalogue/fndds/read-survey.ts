@@ -4,6 +4,7 @@ import { saltOfSodium } from '../salt';
 import { figureIn } from '../tables/figure';
 import { mapRows } from '../tables/table';
 import { workbookTable } from '../tables/workbook';
+import { FOOD_CODE } from './food-code';
 import type { SurveyPortion } from './portions';
 
 export interface FnddsWorkbooks {
@@ -46,7 +47,7 @@ export async function readSurvey(workbooks: FnddsWorkbooks): Promise<SurveyFood[
 
   return mapRows(workbookTable(workbooks.nutrients), { headings: NUTRIENT_HEADINGS }, (row) => {
     const code = row.text('code');
-    if (!/^\d{8}$/.test(code)) throw row.fault('code', 'eight digits');
+    if (!FOOD_CODE.test(code)) throw row.fault('code', 'eight digits');
 
     const kcal = figureIn(row, 'kcal');
     if (kcal === null) throw row.fault('kcal', 'a number');

@@ -13,23 +13,35 @@ import { portionOf } from './size';
 import { splitSize } from './split-size';
 import { usualFirst } from './usual-size';
 
-/** The rows of one food, with its usual size first. */
-type Sizes = [MenuRow, ...MenuRow[]];
+interface MenuItem {
+  name: string;
+  /** The usual size comes first. */
+  sizes: [MenuRow, ...MenuRow[]];
+}
 
 const idOf = ({ brand, market, name }: MenuRow) => brandFoodId(brand, market, name);
 
-/** Chains list a food again for each region, for breakfast and for taking away. */
-const identityOf = (sizes: Sizes) =>
-  idOf({ ...sizes[0], name: withoutOutlet(shownName(sizes[0])) }) +
-  sizes.map((row) => row.serving.kcal).join();
+function itemsOf(rows: readonly MenuRow[]): MenuItem[] {
+  const rowsById = groupBy(rows, idOf);
 
-function foodOf(sizes: Sizes): CatalogueFood {
+  return Object.values(rowsById).map((rowsOfItem) => {
+    const sizes = usualFirst(rowsOfItem) as MenuItem['sizes'];
+    const isListed = (name: string) => idOf({ ...sizes[0], name }) in rowsById;
+    return { name: shownName(sizes[0], isListed), sizes };
+  });
+}
+
+/** Chains list a food again for each region, for breakfast and for taking away. */
+const identityOf = ({ name, sizes }: MenuItem) =>
+  idOf({ ...sizes[0], name: withoutOutlet(name) }) + sizes.map((row) => row.serving.kcal).join();
+
+function foodOf({ name, sizes }: MenuItem): CatalogueFood {
   const [usual] = sizes;
 
   return {
     id: idOf(usual),
     tier: TIER.menu,
-    name: inItsLanguage(shownName(usual)),
+    name: inItsLanguage(name),
     readings: [],
     spellings: [],
     keywords: [],
@@ -53,7 +65,6 @@ export async function importMenus(
   const newestFirst = plausible.toSorted((a, b) => (b.asOf ?? '').localeCompare(a.asOf ?? ''));
   const distinct = withoutRepeats(newestFirst, (row) => idOf(row) + nameKey(row.size), leaveOut);
 
-  const foods = Object.values(groupBy(distinct, idOf)).map((sizes) => usualFirst(sizes) as Sizes);
-  const plainestFirst = sortBy(foods, [([usual]) => shownName(usual).length]);
+  const plainestFirst = sortBy(itemsOf(distinct), [({ name }) => name.length]);
   return withoutRepeats(plainestFirst, identityOf, leaveOut).map(foodOf);
 }

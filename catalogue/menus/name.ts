@@ -14,9 +14,10 @@ const HOUSE_STYLE: Rewrites = [
 /** Starbucks lists a drink once for each milk, and ミルク is what comes unasked. */
 const STANDARD_CHOICE_AT = new Map([['スターバックス', / ミルク$/]]);
 
-export function shownName({ brand, name }: MenuRow): string {
-  const standardChoice = STANDARD_CHOICE_AT.get(brand);
-  return rewrite(standardChoice ? name.replace(standardChoice, '') : name, HOUSE_STYLE);
+/** @param isListed Whether the brand's menu has a food of that name. */
+export function shownName({ brand, name }: MenuRow, isListed: (name: string) => boolean): string {
+  const plainName = name.replace(STANDARD_CHOICE_AT.get(brand) ?? '', '');
+  return rewrite(isListed(plainName) ? name : plainName, HOUSE_STYLE);
 }
 
 const WHERE_OR_WHEN =

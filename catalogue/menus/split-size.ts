@@ -14,7 +14,9 @@ const SIZE = anyOf(
 const BRACKETED_SIZE = anyOf(
   /[小並中大]|ミニ|ハーフ|レギュラー|ジャンボ|シングル|ダブル|トリプル|[小中大](?:ジョッキ|瓶)/,
   /(?:グラス|デカンタ|デキャンタ)(?:\d+ml)?|(?:可食部)?\d+g(?:あた|当た?)り/,
-  /Short|Tall|Grande|Venti|Kid'?s|Half|Whole|Cup|Bowl|Bread Bowl|Sack|Cub Meal/,
+  /Short|Tall|Grande|Venti|Kid'?s|Half|Cup|Bowl|Bread Bowl|Sack|Cub Meal/,
+  // After other details, Whole is a kind of milk.
+  /(?<=\()Whole/,
   /\d+ (?:pieces|slices?|liter|fl oz[^()]*)/,
 );
 
@@ -24,13 +26,11 @@ const SIZE_AT_END = new RegExp(
   'i',
 );
 
-const WHOLE_MILK = /(latte|macchiato|milk|cappuccino|chocolate|cr[eè]me|steamer).*whole\)$/i;
-
 /** Moves a size that a sheet wrote into the name to where it belongs, before any measure there. */
 export function splitSize(row: MenuRow): MenuRow {
   const found = SIZE_AT_END.exec(row.name);
   const hasNamedSize = /^\D/.test(row.size);
-  if (!found?.index || hasNamedSize || WHOLE_MILK.test(row.name)) return row;
+  if (!found?.index || hasNamedSize) return row;
 
   const { bare, bracketed, details } = found.groups ?? {};
   const size = bare ?? bracketed ?? '';

@@ -10,10 +10,14 @@ const USUAL_SIZES = [
   /^(M$|Mサイズ|Medium)/i,
   /^$|^[\d.]+ ?g$/,
   /^(中|Whole|Bowl|シングル|[1一]人前|グラス)/i,
+  /^(?!Kid|Child|キッズ|Half|ハーフ)/i,
 ];
 
 /** Chains whose small size is the standard one. */
-const USUAL_SIZE_AT = new Map([['はなまるうどん', /小/], ['びっくりドンキー', /^S$/]]);
+const USUAL_SIZE_AT = new Map([
+  ['はなまるうどん', /小/],
+  ['びっくりドンキー', /^S$/],
+]);
 
 /** The usual size, which is the smallest where nothing marks one, then the others from small to large. */
 export function usualFirst(sizes: readonly MenuRow[]): MenuRow[] {

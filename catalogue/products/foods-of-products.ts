@@ -1,4 +1,4 @@
-import { compact, groupBy, uniq, uniqBy } from 'es-toolkit';
+import { compact, groupBy, keyBy, uniq, uniqBy } from 'es-toolkit';
 import { TIER } from '../../src/domain/search/rank';
 import { brandKey, type CatalogueFood } from '../catalogue-food';
 import type { LeaveOut } from '../left-out';
@@ -43,12 +43,15 @@ function foodOf(
  * and barcodes. A namesake with other figures is left out, since nobody could tell the two apart.
  */
 export function foodsOfProducts(products: readonly Product[], leaveOut: LeaveOut): CatalogueFood[] {
+  // One spelling stands for Harris Teeter and HARRIS-TEETER.
+  const brands = keyBy(products.map(({ brand }) => brand).reverse(), brandKey);
+
   return Object.values(groupBy(products, identityOf)).map((namesakes) => {
     const [first] = namesakes as [Product];
     const packages = namesakes.filter((product) => isSameRecipe(first, product));
 
     leaveOut('folded into another package of the same food', packages.length - 1);
     leaveOut('named like a product with other figures', namesakes.length - packages.length);
-    return foodOf(first, packages);
+    return foodOf({ ...first, brand: brands[brandKey(first.brand)] ?? null }, packages);
   });
 }

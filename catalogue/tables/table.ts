@@ -37,14 +37,20 @@ function asHeader<Field extends string>(cells: Cells, { headings, optional = [] 
     .map((field) => headings[field]);
 
   const fits = (row: Cells) => row.length > lastColumn && isBlank(row.slice(cells.length));
+  const textIn = (row: Cells, field: Field) => row[columns[field]]?.trim() ?? '';
 
-  function rowOf(row: Cells, place: Place): Row<Field> {
-    const text = (field: Field) => row[columns[field]]?.trim() ?? '';
-    const fault = (field: Field, expected: string) =>
-      new InputError(place, `${headings[field]} is "${text(field)}"; expected ${expected}`);
-
-    return { text, copy: (field) => structuredClone(text(field)), fault };
-  }
+  const rowOf = (row: Cells, place: Place): Row<Field> => ({
+    text(field) {
+      return textIn(row, field);
+    },
+    copy(field) {
+      return structuredClone(textIn(row, field));
+    },
+    fault(field, expected) {
+      const found = `${headings[field]} is "${textIn(row, field)}"`;
+      return new InputError(place, `${found}; expected ${expected}`);
+    },
+  });
 
   return { width: cells.length, missing, fits, rowOf };
 }
