@@ -20,9 +20,10 @@ interface DayDetailProps {
   date: DateKey;
   onShow: (date: DateKey) => void;
   leading?: ReactNode;
+  isMemoFirst?: boolean;
 }
 
-export function DayDetail({ date, onShow, leading }: DayDetailProps) {
+export function DayDetail({ date, onShow, leading, isMemoFirst }: DayDetailProps) {
   const t = useMessages();
   const language = useLanguage();
   const today = useToday();
@@ -61,7 +62,9 @@ export function DayDetail({ date, onShow, leading }: DayDetailProps) {
     <Screen header={header} footer={dayQuery.data && <DayActions log={dayQuery.data} />}>
       <DayScroll>
         <Swipeable onSwipe={step}>
-          <Loaded query={dayQuery}>{(log) => <DayPage log={log} />}</Loaded>
+          <Loaded query={dayQuery}>
+            {(log) => <DayPage log={log} isMemoFirst={isMemoFirst} />}
+          </Loaded>
         </Swipeable>
       </DayScroll>
 

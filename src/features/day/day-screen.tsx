@@ -5,7 +5,7 @@ import { DayDetail } from './day-detail';
 export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
   return (
     <DayDetail
-      date={route.params.date}
+      {...route.params}
       onShow={(date) => navigation.setParams({ date })}
       leading={<BackButton />}
     />

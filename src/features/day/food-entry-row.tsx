@@ -7,7 +7,7 @@ import { helpingText } from '../../i18n/names';
 import { useSetup } from '../../state/setup';
 import { ListRow } from '../../ui/list-row';
 import { Tag } from '../../ui/tag';
-import { TapShield } from '../../ui/tap-shield';
+import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { EntryKcal } from './entries-card';
 import { EntryGlow } from './entry-glow';
 
@@ -31,7 +31,7 @@ export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolea
         trailing={<EntryKcal kcal={kcal} />}
         onPress={() => navigation.navigate('EditFood', { entry })}
       />
-      {isNew && <TapShield />}
+      {isNew && <DoubleTapShield />}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { tallyText } from '../../i18n/names';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { Column, Row } from '../../ui/layout';
-import { TapShield } from '../../ui/tap-shield';
+import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -38,7 +38,7 @@ export function AdditionsTray({ additions, onUndo, onDone }: AdditionsTrayProps)
       <Column style={styles.done}>
         <Button label={t.food.done} onPress={onDone} />
       </Column>
-      <TapShield key={additions.length} />
+      <DoubleTapShield key={additions.length} />
     </Row>
   );
 }

@@ -12,7 +12,7 @@ import { Figure } from '../../ui/figure';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { TapShield } from '../../ui/tap-shield';
+import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { Text } from '../../ui/text';
 import { timesAdded, type Addition } from './use-additions';
 
@@ -86,7 +86,7 @@ export function ChoiceRow({
             label={t.food.addNow(name)}
             onPress={() => (needsAmount ? onOpen(choice) : onAdd(name, helpings, true))}
           />
-          {addedCount > 0 && <TapShield key={addedCount} />}
+          {addedCount > 0 && <DoubleTapShield key={addedCount} />}
         </Row>
       }
     />

@@ -5,7 +5,7 @@ import { useOffers } from '../../state/pantry';
 import { Column } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { SearchField, type SearchFieldHandle } from '../../ui/search-field';
-import { TapShield } from '../../ui/tap-shield';
+import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { OfferList, type OfferListProps } from './offer-list';
 import { ShelfChips } from './shelf-chips';
 
@@ -49,7 +49,7 @@ export function FoodBrowser({ searchRef, mealtime, isFoodsOnly, ...list }: FoodB
         <Loaded query={offersQuery}>
           {(offers) => <OfferList {...list} offers={offers} onBrowse={browse} />}
         </Loaded>
-        {swapCount > 0 && <TapShield key={swapCount} />}
+        {swapCount > 0 && <DoubleTapShield key={swapCount} />}
       </Column>
     </>
   );

@@ -61,7 +61,11 @@ export function LogFoodSheet({ onClose, ...props }: LogFoodProps & { onClose: ()
   return (
     <Sheet
       title={name}
-      subtitle={joinDetails(brand, origin?.publisher === 'recipe' && t.food.estimate)}
+      // Figures from the brand's own table name it as their source.
+      subtitle={joinDetails(
+        origin?.publisher !== 'brand' && brand,
+        origin && t.sources.origin(origin, brand),
+      )}
       action={<FavouriteButton foodId={id} />}
       onClose={onClose}
     >

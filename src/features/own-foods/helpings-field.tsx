@@ -12,7 +12,7 @@ import type { FieldBinding } from '../../ui/form/use-form';
 import { IconButton, IconDisc } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { SectionTitle } from '../../ui/section-title';
-import { TapShield } from '../../ui/tap-shield';
+import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { Text } from '../../ui/text';
 
 interface AmountSheetProps {
@@ -90,7 +90,7 @@ export function HelpingsField({
           leading={<IconDisc icon="add" emphasis="soft" />}
           onPress={onAdd}
         />
-        <TapShield key={value.length} />
+        <DoubleTapShield key={value.length} />
       </Card>
       {error !== undefined && (
         <Text role="alert" variant="label" color="danger" centered>

@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../../i18n/language-context';
 import { IconButton } from '../icon-button';
 import { Column, Row } from '../layout';
-import { TapShield } from '../tap-shield';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space, spring } from '../theme/tokens';
 import { TitleBlock } from '../title-block';
 import { useAnnouncement } from '../use-announcement';
 import { Backdrop } from './backdrop';
+import { DoubleTapShield } from './double-tap-shield';
 import { Overlay } from './overlay-host';
 
 interface SheetProps {
@@ -64,7 +64,7 @@ export function Sheet({ title, subtitle, action, onClose, children }: SheetProps
           </Row>
           {children}
         </MotiView>
-        <TapShield />
+        <DoubleTapShield />
       </KeyboardAvoidingView>
     </Overlay>
   );

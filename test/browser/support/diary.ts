@@ -99,12 +99,16 @@ class Diary extends Phone {
   }
 }
 
+/** Chromium logs every request that the backend refuses, which some tests have it do. */
+const isFault = (message) =>
+  message.type() === 'error' && !/\/(foods\/search|purchases)/.test(message.location().url);
+
 /** Each test gets a fresh install in Tokyo, and fails if the page reports any error. */
 export const test = base.extend({
   app: async ({ page, context }, use) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    page.on('console', (message) => isFault(message) && errors.push(message.text()));
 
     const app = new Diary(page, await context.newCDPSession(page));
     await app.moveTo('Asia/Tokyo');

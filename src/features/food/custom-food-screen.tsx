@@ -1,1 +1,0 @@
-export { CustomFoodScreen } from '../own-foods/custom-food-screen';
