@@ -1,7 +1,7 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { CatalogueFood } from './catalogue-food';
 import type { Inputs } from './inputs';
-import { createTally, NO_ROOM } from './left-out';
+import { countingIn, NO_ROOM } from './left-out';
 import { foodsOfList } from './list/foods-of-list';
 import { readList } from './list/read-list';
 import { mergeDuplicates } from './merge-duplicates';
@@ -32,11 +32,11 @@ export async function buildCatalogue(
   const list = await readList(inputs.listFiles);
   const ownFoods = foodsOfList(list);
   const kept: Build['kept'] = { 'Own list': ownFoods.length };
-  const tally = createTally();
+  const dropped: Build['dropped'] = {};
   let foods = ownFoods;
 
   for (const [source, importFoods] of Object.entries(importersOf(inputs, list))) {
-    const leaveOut = tally.leaveOutOf(source);
+    const leaveOut = countingIn(dropped, `${source}: `);
     const imported = await importFoods(leaveOut);
     const merged = mergeDuplicates(foods, imported);
     const fitted = withinRoom(merged, ROOM_FOR_FOODS);
@@ -49,5 +49,5 @@ export async function buildCatalogue(
 
   const database = writeDatabase(sqlite3, foods, edition);
   const summary = summaryOf(foods, ownFoods.length, database.length);
-  return { database, kept, dropped: tally.counts, summary };
+  return { database, kept, dropped, summary };
 }

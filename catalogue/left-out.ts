@@ -5,18 +5,11 @@ export type LeaveOut = (reason: string, rowCount?: number) => void;
 
 export const NO_ROOM = 'no room in the catalogue';
 
-export function createTally() {
-  const counts: Record<string, number> = {};
-
-  const leaveOutOf =
-    (source: string): LeaveOut =>
-    (reason, rowCount = 1) => {
-      const key = `${source}: ${reason}`;
-      if (rowCount > 0) counts[key] = (counts[key] ?? 0) + rowCount;
-    };
-
-  return { counts, leaveOutOf };
-}
+export const countingIn =
+  (counts: Record<string, number>, prefix = ''): LeaveOut =>
+  (reason, rowCount = 1) => {
+    if (rowCount > 0) counts[prefix + reason] = (counts[prefix + reason] ?? 0) + rowCount;
+  };
 
 /** The items in which `faultOf` finds nothing. The others are counted under their fault. */
 export function withoutFaulty<Item>(

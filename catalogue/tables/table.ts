@@ -36,7 +36,7 @@ function asHeader<Field extends string>(cells: Cells, { headings, optional = [] 
     .filter((field) => columns[field] < 0 && !optional.includes(field))
     .map((field) => headings[field]);
 
-  const fits = (row: Cells) => row.length > lastColumn && isBlank(row.slice(cells.length));
+  const fits = (row: Cells) => row.length > lastColumn && row.length <= cells.length;
   const textIn = (row: Cells, field: Field) => row[columns[field]]?.trim() ?? '';
 
   const rowOf = (row: Cells, place: Place): Row<Field> => ({

@@ -10,8 +10,10 @@ import { built, scratchDir, scratchFile } from './fixtures';
 describe('the data folder', () => {
   function dataDirWith(...names) {
     const dir = scratchDir();
-    mkdirSync(path.join(dir, 'mext'));
-    for (const name of names) writeFileSync(path.join(dir, 'mext', name), '');
+    for (const file of names.map((name) => path.join(dir, name))) {
+      mkdirSync(path.dirname(file), { recursive: true });
+      writeFileSync(file, '');
+    }
     return dir;
   }
 
@@ -24,13 +26,26 @@ describe('the data folder', () => {
   });
 
   test('gives its workbook, even while Excel has it open', () => {
-    const dir = dataDirWith('table.xlsx', '~$table.xlsx', 'notes.txt');
+    const dir = dataDirWith('mext/table.xlsx', 'mext/~$table.xlsx', 'mext/notes.txt');
 
     expect(findInputs(dir).mextWorkbook).toBe(path.join(dir, 'mext', 'table.xlsx'));
   });
 
+  test('gives the brand sheets of every market, without their notes', () => {
+    const sheets = ['brands/jp/hoshi.CSV', 'brands/jp/tsuki.xlsx', 'brands/us/comet.txt'];
+    const dir = dataDirWith(...sheets, 'brands/us/LICENSE.txt', 'brands/README.md');
+
+    expect(findInputs(dir).brandSheets).toEqual(sheets.map((name) => path.join(dir, name)));
+  });
+
+  test('cannot hold half of FNDDS', () => {
+    expect(() => findInputs(dataDirWith('usda-fndds/Portions.xlsx'))).toThrow('needs both');
+  });
+
   test('cannot hold two workbooks', () => {
-    expect(() => findInputs(dataDirWith('old.xlsx', 'new.xlsx'))).toThrow('new.xlsx and old.xlsx');
+    expect(() => findInputs(dataDirWith('mext/old.xlsx', 'mext/new.xlsx'))).toThrow(
+      'new.xlsx and old.xlsx',
+    );
   });
 });
 

@@ -5,6 +5,7 @@ import writeExcelFile from 'write-excel-file/universal';
 import { stringify } from 'yaml';
 import { buildCatalogue } from '../../catalogue/build';
 import { findInputs } from '../../catalogue/inputs';
+import { countingIn } from '../../catalogue/left-out';
 import { openDatabase } from '../../catalogue/open-database';
 import { wasmConnection } from '../../dev/sqlite/wasm-connection';
 import { searchFoods } from '../../src/db/catalogue/foods';
@@ -37,8 +38,20 @@ export const cited = (name, mext, per100g = {}) => ({
 
 export const dish = (name, recipe) => ({ ...described(name, recipe.cookedG), recipe });
 
+export async function xlsxFile(rows, options = {}) {
+  const blob = await writeExcelFile(rows, options).toBlob();
+  return scratchFile('table.xlsx', Buffer.from(await blob.arrayBuffer()));
+}
+
+/** An importer's foods, and how many rows it left out for each reason. */
+export async function imported(importFoods, input) {
+  const dropped = {};
+  const foods = await importFoods(input, countingIn(dropped));
+  return { foods, dropped };
+}
+
 /** A workbook laid out like MEXT's, with its foods from row 13. */
-export async function workbookFile(foods, sheet = '表全体') {
+export function workbookFile(foods, sheet = '表全体') {
   const row = (cells) => Array.from({ length: 62 }, (_, column) => cells[column] ?? null);
   const rows = [
     row({}),
@@ -50,8 +63,7 @@ export async function workbookFile(foods, sheet = '表全体') {
       row({ 1: number, 3: name, 6: kcal, 9: protein, 12: fat, 20: 3, 60: salt, 61: remarks }),
     ),
   ];
-  const blob = await writeExcelFile(rows, { sheet }).toBlob();
-  return scratchFile('table.xlsx', Buffer.from(await blob.arrayBuffer()));
+  return xlsxFile(rows, { sheet });
 }
 
 export async function built(listFiles, mextWorkbook = null, otherInputs = {}) {
