@@ -33,5 +33,5 @@ export const browserPhotoPicker: PhotoPicker = {
     return Promise.all(files.slice(0, limit).map(photoOf));
   },
 
-  openSettings: () => Promise.resolve(alert(SITE_SETTINGS)),
+  openSettings: () => alert(SITE_SETTINGS),
 };

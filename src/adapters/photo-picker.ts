@@ -64,5 +64,5 @@ export const phonePhotoPicker: PhotoPicker = {
     }
   },
 
-  openSettings: () => Linking.openSettings(),
+  openSettings: () => void Linking.openSettings(),
 };

@@ -20,5 +20,5 @@ export interface PhotoPicker {
    */
   pick(source: PhotoSource, limit: number): Promise<NewPhoto[] | 'denied'>;
   /** Leads to where a denied permission can be given. */
-  openSettings(): Promise<void>;
+  openSettings(): void;
 }

@@ -43,13 +43,15 @@ export async function changePhotos(
 }
 
 export async function detachPhotos(tx: Statements, condition: Sql) {
-  await tx.run(sql`REPLACE INTO loosePhotos SELECT path FROM memoPhotos WHERE ${condition}`);
+  await tx.run(
+    sql`INSERT OR REPLACE INTO loosePhotos SELECT path FROM memoPhotos WHERE ${condition}`,
+  );
   await tx.run(sql`DELETE FROM memoPhotos WHERE ${condition}`);
 }
 
 export async function addPhoto(db: Database, files: PhotoFiles, photo: DatedPhoto & NewPhoto) {
   const { date, path, width, height, jpeg } = photo;
-  await db.run(sql`REPLACE INTO loosePhotos VALUES (${path})`);
+  await db.run(sql`INSERT OR REPLACE INTO loosePhotos VALUES (${path})`);
 
   await changePhotos(db, files, async (tx) => {
     await files.write(path, jpeg);

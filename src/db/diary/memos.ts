@@ -33,7 +33,7 @@ export const saveMemoNote = (db: Statements, note: MemoNote) =>
   db.run(
     isEmptyNote(note)
       ? sql`DELETE FROM memos WHERE date = ${note.date}`
-      : sql`REPLACE INTO memos (date, text, icons)
+      : sql`INSERT OR REPLACE INTO memos (date, text, icons)
           VALUES (${note.date}, ${note.text.trim()}, ${JSON.stringify(note.icons)})`,
   );
 

@@ -23,9 +23,9 @@ export function useAddPhotos(date: DateKey, count: number) {
 
   async function pickAndStore(source: PhotoSource) {
     const picked = await picker.pick(source, room).catch(() => 'unreadable' as const);
-    if (typeof picked === 'string') return setProblem(picked);
 
-    for (const photo of picked) await addPhoto(date, photo);
+    if (typeof picked === 'string') setProblem(picked);
+    else for (const photo of picked) await addPhoto(date, photo);
   }
 
   async function addFrom(source: PhotoSource) {
