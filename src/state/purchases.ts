@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { readPendingPurchase, readWasRefunded } from '../db/diary/purchases';
+import { readOrderId, readPendingPurchase } from '../db/diary/purchases';
 import { useIsOnline } from './connectivity';
-import { useDiary, useDiaryQuery, useWrite } from './diary';
+import { useDiary, useDiaryQuery, useRefresh } from './diary';
 import { buy, catchUp, restore } from './purchase-flow';
 import { useServices } from './services-context';
 
@@ -15,7 +15,7 @@ export interface Purchases {
 /** `null` in a build that has no backend. */
 export function usePurchases(): Purchases | null {
   const diary = useDiary();
-  const refresh = useWrite(() => Promise.resolve());
+  const refresh = useRefresh();
   const { purchases, ...services } = useServices();
   if (!purchases) return null;
 
@@ -37,12 +37,16 @@ export const usePurchaseStatus = () =>
   useDiaryQuery(['purchaseStatus'], async (diary) => {
     const pending = await readPendingPurchase(diary);
     if (pending) return pending.confirmedOrderId ? 'confirmed' : 'unconfirmed';
-    return (await readWasRefunded(diary)) ? 'refunded' : 'none';
+    return (await readOrderId(diary, 'refunded')) ? 'refunded' : 'none';
   });
 
-export function usePurchaseKey() {
+export function useReceipt() {
   const { secrets } = useServices();
-  return useDiaryQuery(['purchaseKey'], () => secrets.read('purchaseKey'));
+
+  return useDiaryQuery(['receipt'], async (diary) => ({
+    orderId: await readOrderId(diary, 'completed'),
+    key: await secrets.read('purchaseKey'),
+  }));
 }
 
 /** Catches up with the backend at launch, on coming online and on each return to the app. */

@@ -2,11 +2,15 @@ import sql from 'sql-template-tag';
 import { SEMI_PREMIUM, type Order, type PendingPurchase } from '../../domain/purchase';
 import type { Database, Statements } from '../database';
 
-const hasPurchase = async (db: Statements, status: 'completed' | 'refunded') =>
-  (await db.first(sql`SELECT 1 FROM purchases WHERE status = ${status}`)) !== null;
+export async function readOrderId(db: Statements, status: 'completed' | 'refunded') {
+  const row = await db.first<Pick<Order, 'orderId'>>(sql`
+    SELECT orderId FROM purchases WHERE status = ${status}`);
+  return row?.orderId ?? null;
+}
 
-export const readIsPremium = (db: Statements) => hasPurchase(db, 'completed');
-export const readWasRefunded = (db: Statements) => hasPurchase(db, 'refunded');
+export async function readIsPremium(db: Statements): Promise<boolean> {
+  return (await db.first(sql`SELECT 1 FROM purchases WHERE status = 'completed'`)) !== null;
+}
 
 export const readPendingPurchase = (db: Statements) =>
   db.first<PendingPurchase>(sql`

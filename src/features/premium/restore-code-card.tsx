@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { restoreCodeOf } from '../../domain/purchase-key';
 import { useMessages } from '../../i18n/language-context';
-import { usePurchaseKey } from '../../state/purchases';
+import { useReceipt } from '../../state/purchases';
 import { useServices } from '../../state/services-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -52,15 +52,22 @@ function MissingCode() {
 
 export function RestoreCodeCard() {
   const t = useMessages();
-  const keyQuery = usePurchaseKey();
+  const receiptQuery = useReceipt();
 
   return (
     <Card>
       <Text role="heading" bold>
         {t.premium.code}
       </Text>
-      <Loaded query={keyQuery}>
-        {(key) => (key ? <Code code={restoreCodeOf(key)} /> : <MissingCode />)}
+      <Loaded query={receiptQuery}>
+        {({ key, orderId }) => (
+          <>
+            {key ? <Code code={restoreCodeOf(key)} /> : <MissingCode />}
+            <Text selectable variant="caption" color="muted" centered>
+              {`${t.premium.orderNumber}\n${orderId ?? ''}`}
+            </Text>
+          </>
+        )}
       </Loaded>
     </Card>
   );

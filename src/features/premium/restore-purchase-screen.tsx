@@ -47,6 +47,9 @@ export function RestorePurchaseScreen() {
           label={t.premium.code}
           hint={t.premium.codeHint}
           autoFocus
+          autoCapitalize="characters"
+          autoCorrect={false}
+          keyboardType="ascii-capable"
           {...form.field('code')}
         />
       </Card>

@@ -1,0 +1,75 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { launch, scratchBackend } from '../../scripts/scratch-backend';
+import { buyer, search, send } from './client';
+import { databaseLink } from './database-link';
+
+let backend;
+
+beforeAll(async () => {
+  backend = await scratchBackend();
+});
+afterAll(() => backend?.remove());
+
+test.each([
+  [/^DATABASE_URL must be set to an address such as/, () => ({ DATABASE_URL: '' })],
+  [/^DATABASE_URL must be set to an address such as/, () => ({ DATABASE_URL: 'diary' })],
+  [
+    /^Cannot use the database.*_missing/,
+    (url) => ({ DATABASE_URL: url.replace(/diary_test_\w+/, '$&_missing') }),
+  ],
+  [/^PORT must be a whole number/, (url) => ({ DATABASE_URL: url, PORT: '70000' })],
+])('a wrong setting stops the server with %s', async (message, settingsFor) => {
+  expect(await launch(['serve'], settingsFor(backend.databaseUrl)).ended).toEqual({
+    code: 1,
+    output: expect.stringMatching(message),
+  });
+});
+
+test('it answers 503 while the database is away, and recovers by itself', async () => {
+  const link = await databaseLink(backend.databaseUrl);
+  const server = await backend.serve({ DATABASE_URL: link.url });
+  const user = buyer();
+  const statuses = async () => {
+    const requests = [send(server, '/health'), search(server, { q: 'rice' }), user.order(server)];
+    return (await Promise.all(requests)).map(({ status }) => status);
+  };
+
+  expect(await statuses()).toEqual([200, 200, 201]);
+  link.cut();
+  expect(await statuses()).toEqual([503, 503, 503]);
+  link.mend();
+  expect(await statuses()).toEqual([200, 200, 200]);
+});
+
+test('its log is JSON, without search text or keys', async () => {
+  const server = await backend.serve();
+  const user = buyer();
+  await search(server, { q: 'private' });
+  await search(server, { q: 'private', lang: 'private' });
+  await send(server, '/foods/serch?q=private');
+  await user.order(server, 'private', '{private');
+  await user.confirm(server, user.key);
+
+  const { output } = await server.stop();
+  const lines = output.trim().split('\n').map(JSON.parse);
+
+  expect(lines).toContainEqual(expect.objectContaining({ route: '/foods/search', status: 200 }));
+  expect(output).not.toMatch(new RegExp(`private|${user.key}`));
+});
+
+test('it finishes the request that is under way before it stops', async () => {
+  const server = await backend.serve();
+  const order = request(`${server.url}/purchases`, {
+    method: 'POST',
+    headers: { ...buyer().headers, 'Idempotency-Key': 'a', Expect: '100-continue' },
+  });
+  await once(order, 'continue');
+
+  const stopped = server.stop();
+  while (await send(server, '/health').catch(() => false));
+  const [response] = await once(order.end('{"productId":"semi-premium"}'), 'response');
+
+  expect(response.statusCode).toBe(201);
+  expect(await stopped).toMatchObject({ code: 0 });
+});
