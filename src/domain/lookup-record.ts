@@ -1,8 +1,6 @@
 // A food as the online lookup sends it, with the way there and back side by side.
 import { z } from 'zod';
-import type { Food } from './food';
-
-const PUBLISHERS = ['mext', 'recipe', 'brand', 'openFoodFacts', 'fndds', 'usdaBranded'] as const;
+import { PUBLISHERS, type Food } from './food';
 
 const amount = z.number().nonnegative();
 

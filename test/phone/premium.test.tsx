@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { keychain } from '../support/keychain';
 import { setOnline } from '../support/network';
@@ -57,4 +57,14 @@ test('nothing is ordered while the keychain cannot keep the key', async () => {
 
   expect(await findText('Purchase not completed')).toBeOnTheScreen();
   expect(requests).not.toHaveBeenCalled();
+});
+
+test('a reply whose body never ends is given up on after five seconds', async () => {
+  await openPremium('https://diary.example');
+  replyWith(new Promise(() => undefined));
+  await tap('Buy semi-premium');
+  await findText('One moment…');
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(screen.getByText(/won’t go through until you confirm it/)).toBeOnTheScreen();
 });
