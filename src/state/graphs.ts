@@ -1,21 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { readGraphRange } from '../db/diary/graph-range';
+import { readGraphLogs, type GraphRequest } from '../db/diary/graph-logs';
 import { saveSettings } from '../db/diary/settings';
-import type { DateRange } from '../domain/dates';
-import type { GraphLogs } from '../domain/graphs/source';
-import type { Span } from '../domain/graphs/spans';
 import { allowedView, type GraphView } from '../domain/graphs/view';
 import { useDiary, useDiaryQuery } from './diary';
 import { useServices } from './services-context';
 import { useSetup } from './setup';
 
-/** One read serves all twenty graphs of a range. */
-export const useGraphLogs = (range: DateRange, span: Span) =>
-  useDiaryQuery(['graph', range, span], async (diary): Promise<GraphLogs> => ({
-    span,
-    ...(await readGraphRange(diary, range)),
-  }));
+/** Graphs of the same range share one read. */
+export const useGraphLogs = (request: GraphRequest) =>
+  useDiaryQuery(['graph', request], (diary) => readGraphLogs(diary, request));
 
 export function useChartModule() {
   const { loadChart } = useServices();

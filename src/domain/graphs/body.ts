@@ -1,6 +1,8 @@
 import { bmiOf } from '../bmi';
 import { daysBetween, type DateKey } from '../dates';
+import { summarizeDay } from '../day';
 import { goalOn, type Goal } from '../goal';
+import { trendKgByDate, trendOf } from '../trend/diary-trend';
 import { averageOf, dayRow, highestOf, lowestOf, rangeOf, type Column } from './columns';
 import { leadValue, type Graph } from './graph';
 import type { GraphSource } from './source';
@@ -43,13 +45,18 @@ export const bodyFat = (source: GraphSource) =>
 
 const WEIGHT: Column = { label: 'weight', unit: 'kg', of: (day) => day.weightKg };
 
-const trendIn = ({ trendKgOn }: GraphSource): Column => ({
-  label: 'trend',
-  unit: 'kg',
-  mark: 'trend',
-  color: 'accent',
-  of: ({ date }) => trendKgOn.get(date) ?? null,
-});
+function trendIn({ runUp, days, profile, goals, today }: GraphSource): Column {
+  const earlier = runUp.map((log) => summarizeDay(log, goals));
+  const kgOn = trendKgByDate(trendOf([...earlier, ...days], profile, today));
+
+  return {
+    label: 'trend',
+    unit: 'kg',
+    mark: 'trend',
+    color: 'accent',
+    of: ({ date }) => kgOn.get(date) ?? null,
+  };
+}
 
 export const weight = (source: GraphSource) => readings(source, WEIGHT, trendIn(source));
 

@@ -70,3 +70,5 @@ const FREE: readonly GraphId[] = [
 ];
 
 export const isLocked = (id: GraphId, isPremium: boolean) => !isPremium && !FREE.includes(id);
+
+export const hasTrend = (id: GraphId) => id === 'weight' || id === 'weightGoal';

@@ -10,6 +10,8 @@ export interface GraphLogs {
   span: Span;
   /** Each day of the range, logged or not. */
   logs: readonly DayLog[];
+  /** The days before the range that a trend grows from, or none if no trend is wanted. */
+  runUp: readonly DayLog[];
   /** The run of logged days as it stood on the first day of the range. */
   openingStreakDays: number;
   /** The last weigh-in before the range. */
@@ -20,7 +22,6 @@ interface GraphSetting extends Pick<Dieter, 'profile' | 'goals'> {
   today: DateKey;
   periods: readonly Period[];
   groups: readonly ColorGroup[];
-  trendKgOn: ReadonlyMap<DateKey, number>;
 }
 
 export type GraphDay = DayLog & DaySummary;

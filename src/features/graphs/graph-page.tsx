@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { chartRows, hasValue, type Graph } from '../../domain/graphs/graph';
-import { GRAPH_TYPES } from '../../domain/graphs/graph-types';
+import { GRAPH_TYPES, hasTrend } from '../../domain/graphs/graph-types';
 import { sourceOf, type GraphLogs } from '../../domain/graphs/source';
 import { chartStyleOf, type GraphView } from '../../domain/graphs/view';
 import { useMessages } from '../../i18n/language-context';
@@ -17,6 +17,7 @@ import { PieChart } from './pie-chart';
 import { PlotChart } from './plot-chart';
 import type { OpenDates } from './row-link';
 import { Segments } from './segments';
+import { TrendCard } from './trend-card';
 
 interface GraphPageProps {
   view: GraphView;
@@ -25,16 +26,13 @@ interface GraphPageProps {
   onOpen: OpenDates;
 }
 
-const trendKgOn = new Map<string, number>();
-
 function useGraph(id: GraphView['id'], logs: GraphLogs): Graph {
   const today = useToday();
   const { periods, groups } = useSetup();
   const { profile, goals } = useDieter();
 
-  return GRAPH_TYPES[id].build(
-    sourceOf(logs, { today, periods, groups, profile, goals, trendKgOn }),
-  );
+  const source = sourceOf(logs, { today, periods, groups, profile, goals });
+  return GRAPH_TYPES[id].build(source);
 }
 
 export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
@@ -86,6 +84,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
         <Note note={graph.note} />
       </Card>
       <KeyFigures figures={graph.figures} />
+      {hasTrend(view.id) && <TrendCard />}
     </ScrollBody>
   );
 }

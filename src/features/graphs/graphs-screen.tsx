@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { DateKey, DateRange } from '../../domain/dates';
+import { hasTrend } from '../../domain/graphs/graph-types';
 import { rangeEndingOn } from '../../domain/graphs/spans';
 import { zoomedInto, type GraphView } from '../../domain/graphs/view';
 import { useToday } from '../../state/clock';
@@ -26,7 +27,12 @@ function Graphs() {
   const [pastEnd, setPastEnd] = useState<DateKey | null>(null);
   const endOn = (date: DateKey) => setPastEnd(date < today ? date : null);
   const range = rangeEndingOn(pastEnd ?? today, view.span);
-  const logsQuery = useGraphLogs(range, view.span);
+  const logsQuery = useGraphLogs({ range, span: view.span, hasTrend: hasTrend(view.id) });
+
+  // The last graph stays whole until the days of the next have been read.
+  const [shownId, setShownId] = useState(view.id);
+  if (shownId !== view.id && !logsQuery.isPlaceholderData) setShownId(view.id);
+
   // Loads while the days are read, rather than after them.
   useChartModule();
 
@@ -49,7 +55,9 @@ function Graphs() {
     <Screen header={header}>
       <GraphControls view={view} range={range} today={today} onChange={change} onEndOn={endOn} />
       <Loaded query={logsQuery}>
-        {(logs) => <GraphPage view={view} logs={logs} onChange={change} onOpen={open} />}
+        {(logs) => (
+          <GraphPage view={{ ...view, id: shownId }} logs={logs} onChange={change} onOpen={open} />
+        )}
       </Loaded>
     </Screen>
   );

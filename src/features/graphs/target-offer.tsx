@@ -6,6 +6,7 @@ import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useDieter, useSaveProfileAndGoal } from '../../state/setup';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { useConfirm } from '../../ui/overlay/confirm';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
@@ -39,13 +40,13 @@ export function TargetOffer({ estimate, today }: { estimate: Expenditure | null;
   }
 
   return (
-    <>
+    <Card>
       <Text variant="label">{offer ? t.trend.offer[direction](kcal) : t.trend.adjusted}</Text>
       <Button
         emphasis={offer ? 'soft' : 'neutral'}
         label={offer ? t.trend.accept(kcal) : t.trend.backToFormula(kcal)}
         onPress={() => change().catch(toast.failed)}
       />
-    </>
+    </Card>
   );
 }

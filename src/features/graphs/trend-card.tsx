@@ -2,50 +2,45 @@ import { goalOn } from '../../domain/goal';
 import { ENOUGH, type Outlook } from '../../domain/trend/outlook';
 import { formatNumber, formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import type { Messages } from '../../i18n/translations';
 import { useToday } from '../../state/clock';
 import { useDieter } from '../../state/setup';
 import { useOutlook } from '../../state/trend';
 import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
+import { Speech } from '../../ui/character/speech';
+import { Row } from '../../ui/layout';
+import { Loaded } from '../../ui/loaded';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { TargetOffer } from './target-offer';
 
+function paceText(weeklyChangeKg: number, { trend }: Messages): string {
+  if (weeklyChangeKg === 0) return trend.steady;
+
+  return trend[weeklyChangeKg < 0 ? 'falling' : 'rising'](formatTenths(Math.abs(weeklyChangeKg)));
+}
+
 function Findings({ outlook, goalKg }: { outlook: Outlook; goalKg: number }) {
   const t = useMessages();
   const { trendKg, weeklyChangeKg, likelyDate, expenditure } = outlook;
-  const describePace = weeklyChangeKg < 0 ? t.trend.falling : t.trend.rising;
+  const forecast = likelyDate
+    ? [t.trend.likely(formatTenths(goalKg), t.dates.dayWithYear(likelyDate))]
+    : [];
 
   return (
     <>
-      <Row>
-        <Stat
-          grow
-          variant="figure"
-          label={t.trend.weight}
-          value={formatTenths(trendKg)}
-          unit="kg"
-        />
-        <Stat
-          grow
-          variant="figure"
-          label={t.trend.expenditure}
-          value={expenditure && formatNumber(expenditure.kcal)}
-          unit="kcal"
-        />
-      </Row>
-      <Column>
-        <Text bold>
-          {weeklyChangeKg === 0
-            ? t.trend.steady
-            : describePace(formatTenths(Math.abs(weeklyChangeKg)))}
-        </Text>
-        {likelyDate !== null && (
-          <Text variant="label">
-            {t.trend.likely(formatTenths(goalKg), t.dates.dayWithYear(likelyDate))}
-          </Text>
+      <Speech mood="happy" text={[paceText(weeklyChangeKg, t), ...forecast].join('\n')} />
+      <Row wrap justify="space-around" gap="sm">
+        <Stat variant="figure" label={t.trend.weight} value={formatTenths(trendKg)} unit="kg" />
+        {expenditure && (
+          <Stat
+            variant="figure"
+            label={t.trend.expenditure}
+            value={formatNumber(expenditure.kcal)}
+            unit="kcal"
+          />
         )}
-      </Column>
+      </Row>
       <Text variant="caption" color="muted">
         {expenditure ? t.trend.method : t.trend.needsMeals(ENOUGH.loggedDays)}
       </Text>
@@ -57,22 +52,25 @@ export function TrendCard() {
   const t = useMessages();
   const today = useToday();
   const { goals } = useDieter();
-  const { data: outlook } = useOutlook(today);
-  if (outlook === undefined) return null;
+  const outlookQuery = useOutlook(today);
 
   return (
-    <Card>
-      <Text role="heading" variant="heading">
-        {t.trend.title}
-      </Text>
-      {outlook ? (
-        <Findings outlook={outlook} goalKg={goalOn(today, goals).targetWeightKg} />
-      ) : (
-        <Text variant="label" color="muted">
-          {t.trend.needsWeighIns(ENOUGH.weighIns)}
-        </Text>
+    <Loaded query={outlookQuery}>
+      {(outlook) => (
+        <>
+          <Card role="region" aria-label={t.trend.title}>
+            <Text role="heading" variant="heading">
+              {t.trend.title}
+            </Text>
+            {outlook ? (
+              <Findings outlook={outlook} goalKg={goalOn(today, goals).targetWeightKg} />
+            ) : (
+              <Speech mood="curious" text={t.trend.needsWeighIns(ENOUGH.weighIns)} />
+            )}
+          </Card>
+          <TargetOffer estimate={outlook?.expenditure ?? null} today={today} />
+        </>
       )}
-      <TargetOffer estimate={outlook?.expenditure ?? null} today={today} />
-    </Card>
+    </Loaded>
   );
 }

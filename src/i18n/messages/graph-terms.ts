@@ -48,7 +48,7 @@ export const graphTerms = defineMessages({
     known: 'カバー率',
     time: '時間',
     weight: '体重',
-    trend: '傾向',
+    trend: 'トレンド',
     plan: '予定',
     goal: '目標',
     toGoal: '目標まで',

@@ -35,13 +35,13 @@ export const trend = defineMessages({
     weight: 'トレンド体重',
     expenditure: '1日の消費',
     needsWeighIns: (count) =>
-      `2週間以上にわたって${count}回体重を記録すると、毎日の増減にかくれた本当のペースが見えてきます。`,
+      `2週間以上にわたって${count}回体重を記録すると、毎日の増減にかくれた本当のペースが見えてくるよ。`,
     needsMeals: (days) =>
       `4週間のうち${days}日分の食事がそろうと、実際の消費カロリーもわかります。`,
-    falling: (kg) => `1週間に約 ${kg} kg のペースで減っています。`,
-    rising: (kg) => `1週間に約 ${kg} kg のペースで増えています。`,
-    steady: '体重は安定しています。',
-    likely: (kg, date) => `このペースなら、${date}ごろに ${kg} kg になりそうです。`,
+    falling: (kg) => `1週間に約 ${kg} kg のペースで減っているよ。`,
+    rising: (kg) => `1週間に約 ${kg} kg のペースで増えているよ。`,
+    steady: '体重は安定しているよ。',
+    likely: (kg, date) => `このペースなら、${date}ごろに ${kg} kg になりそう。`,
     method:
       '体重と食事の記録からの推定です。トレンド体重は水分による増減を除いた値で、消費には記録した運動を含みません。',
     offer: {
@@ -49,12 +49,12 @@ export const trend = defineMessages({
       lower: (kcal) =>
         `見込みより消費が少ないようです。1日 ${kcal} kcal にすると目標に合いそうです。`,
     },
-    accept: (kcal) => `今日から ${kcal} kcal にする`,
+    accept: (kcal) => `きょうから ${kcal} kcal にする`,
     adjusted: '1日の目標は、あなたの記録に合わせて調整されています。',
     backToFormula: (kcal) => `計算式の ${kcal} kcal に戻す`,
     changeTitle: '1日の目標を変更しますか？',
     changeBody: (from, to) =>
-      `今日から ${from} kcal が ${to} kcal になります。これまでの日の目標は変わりません。`,
+      `きょうから ${from} kcal が ${to} kcal になります。これまでの日の目標は変わりません。`,
     change: '変更する',
     changed: (kcal) => `1日の目標を ${kcal} kcal にしました`,
   },
