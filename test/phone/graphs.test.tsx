@@ -1,0 +1,42 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Path, Text } from 'react-native-svg';
+import { find, findText, launch, onboard, openTab, tap, type } from './phone';
+
+/** Jest lays nothing out, so the chart is told its width. */
+async function layOutChart() {
+  const chart = await find('img', /^Graph/);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 342 } } });
+  return chart;
+}
+
+const textsOf = (chart) => chart.findAllByType(Text).map(({ props }) => props.children);
+
+test('the phone’s renderer draws bars, a labelled target and a weigh-in', async () => {
+  launch();
+  await onboard();
+  await openTab('Log');
+  await tap('Add food');
+  await type('Search foods', 'ゴハン');
+  await tap(/^Rice, /);
+  await tap('Save');
+  await tap('Log weight');
+  await type('Weight', '59.5');
+  await tap('Save');
+  await findText('Weight saved');
+
+  await openTab('Graphs');
+  const chart = await layOutChart();
+  await waitFor(() =>
+    expect(textsOf(chart)).toEqual(expect.arrayContaining(['Target', '1,420', 'Thu'])),
+  );
+  const filled = () => chart.findAllByType(Path).filter(({ props }) => props.fill !== 'none');
+  expect(filled()).toHaveLength(1);
+
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 10, locationY: 99 } });
+  expect(screen.getByRole('button', { name: /^Fri, Jan 1, .*no food logged/ })).toBeOnTheScreen();
+
+  await tap(/Choose a graph/);
+  await userEvent.press(await find('radio', 'Weight vs goal line'));
+  await waitFor(() => expect(textsOf(chart)).toEqual(expect.arrayContaining(['Goal', '55.0'])));
+  expect(filled()).toHaveLength(1);
+});
