@@ -22,7 +22,7 @@ test('8. Colour groups', async ({ app }) => {
   await expect(app.button('Thu, Jan 7')).toHaveAccessibleName(/Party 500 kcal/);
 
   await app.tap('Thu, Jan 7');
-  await app.logRice();
+  await app.logCustomFood('Soup', '234');
   await app.tap('Back');
   await expect(app.button('Thu, Jan 7')).toHaveAccessibleName(
     /Total 734 kcal, Party 500 kcal, No group 234 kcal/,

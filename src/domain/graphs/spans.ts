@@ -1,12 +1,4 @@
-import {
-  addDays,
-  addMonths,
-  monthOf,
-  monthsAfter,
-  rangeOfMonth,
-  type DateKey,
-  type DateRange,
-} from '../dates';
+import { addDays, addMonths, monthOf, monthsAfter, type DateKey, type DateRange } from '../dates';
 import { groupBy } from '../group-by';
 
 export const SPANS = ['week', 'month', 'quarter', 'year'] as const;
@@ -15,19 +7,16 @@ export type Span = (typeof SPANS)[number];
 export const WEEK_DAYS = 7;
 const MONTHS = { month: 1, quarter: 3, year: 12 };
 
-const shift = (date: DateKey, span: Span, direction: -1 | 1) =>
-  span === 'week'
-    ? addDays(date, direction * WEEK_DAYS)
-    : monthsAfter(date, direction * MONTHS[span]);
+/** Where the page before or after starts. A year is the calendar's months, so it starts on a 1st. */
+function shift(start: DateKey, span: Span, direction: -1 | 1): DateKey {
+  if (span === 'week') return addDays(start, direction * WEEK_DAYS);
 
-/** A year starts on the first of a month, so that its twelve months are the calendar's. */
+  return monthsAfter(span === 'year' ? monthOf(start) : start, direction * MONTHS[span]);
+}
+
 export function rangeEndingOn(to: DateKey, span: Span): DateRange {
-  const from =
-    span === 'year'
-      ? rangeOfMonth(addMonths(monthOf(to), 1 - MONTHS.year)).from
-      : shift(addDays(to, 1), span, -1);
-
-  return { from, to };
+  const nextStart = span === 'year' ? addMonths(monthOf(to), 1) : addDays(to, 1);
+  return { from: shift(nextStart, span, -1), to };
 }
 
 /** The last day of the page before or after that range. */
