@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import sql from 'sql-template-tag';
 import { createDatabase } from '../../src/db/database';
 import { readActivityChoices } from '../../src/db/diary/activities';
@@ -12,13 +11,13 @@ import { readDieter } from '../../src/db/diary/profile';
 import { readSettings } from '../../src/db/diary/settings';
 import { summarizeDay } from '../../src/domain/day';
 import { failureKindOf } from '../../src/domain/failure';
-import { sqliteFile } from '../support/sqlite';
+import { diaryScript, sqliteFile } from '../support/sqlite';
 
 const FORMATS = MIGRATIONS.map((_, index) => index + 1);
 
 function diaryOfFormat(format) {
   const file = sqliteFile();
-  file.exec(readFileSync(`${__dirname}/fixtures/diary-format-${format}.sql`, 'utf8'));
+  file.exec(diaryScript(format));
   return file;
 }
 

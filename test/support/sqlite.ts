@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { wasmConnection } from '../../dev/sqlite/wasm-connection';
 import { openDiary } from '../../src/db/diary/open';
 import { saveProfileAndGoal } from '../../src/db/diary/profile';
@@ -27,6 +28,10 @@ export function sqliteFile() {
     write: (bytes) => sqlite3.capi.sqlite3_js_posix_create_file(path, bytes),
   };
 }
+
+/** The SQL that makes a small diary as that format stored it. */
+export const diaryScript = (format) =>
+  readFileSync(`${__dirname}/../db/fixtures/diary-format-${format}.sql`, 'utf8');
 
 export async function onboardedDiary() {
   const diary = await openDiary(sqliteFile().connect());

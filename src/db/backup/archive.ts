@@ -1,6 +1,6 @@
 import { DiaryError } from '../../domain/failure';
 import type { Append, PickedFile } from '../../services/files';
-import { checkLimits } from './format';
+import { checkLimits, MANIFEST } from './format';
 import { BLOCK_BYTES, decodeHeader, encodeHeader, END_BYTES, paddingAfter } from './tar-header';
 
 export interface Entry {
@@ -40,7 +40,8 @@ async function readExactly(file: PickedFile, offset: number, length: number) {
 
 /** Checks everything around the entries, and reads none of them yet. */
 export async function listEntries(file: PickedFile): Promise<Entry[]> {
-  if (!decodeHeader(await file.read(0, BLOCK_BYTES)).isTar) throw new DiaryError('notABackup');
+  const opening = decodeHeader(await file.read(0, BLOCK_BYTES));
+  if (!opening.isTar && opening.name !== MANIFEST) throw new DiaryError('notABackup');
 
   const entries: Entry[] = [];
   let offset = 0;

@@ -1,0 +1,197 @@
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import sql, { join, raw } from 'sql-template-tag';
+import { BACKUP_VERSION } from '../../src/db/backup/format';
+import { prepareBackup } from '../../src/db/backup/incoming';
+import { restore } from '../../src/db/backup/restore';
+import { createDatabase } from '../../src/db/database';
+import { saveColorGroup } from '../../src/db/diary/color-groups';
+import { MIGRATIONS } from '../../src/db/diary/migrate';
+import { listPhotoPaths } from '../../src/db/diary/memo-photos';
+import { readIsPremium } from '../../src/db/diary/purchases';
+import { listCopies } from '../../src/db/safety/shelf';
+import { anyDate } from '../support/examples';
+import { diaryScript } from '../support/sqlite';
+import {
+  attachPhoto,
+  backUp,
+  check,
+  grantPremium,
+  launchedPhone,
+  phoneWith,
+  pickedFile,
+  restoreBackup,
+  returnTo,
+  stateOf,
+  undoRestore,
+} from './diaries';
+import { simulatedPhone } from './simulated-phone';
+
+const anyValue = fc.oneof(
+  fc.constant(null),
+  fc.nat(1500),
+  fc.double({ min: 0, max: 400, noNaN: true }),
+  fc.string({ unit: 'binary' }),
+  fc.json({ maxDepth: 1 }),
+  fc.stringMatching(/^[0-9a-z]{8}\.jpg$/),
+  anyDate,
+);
+
+const anyEdit = fc.record({
+  table: fc.nat(),
+  values: fc.array(anyValue, { minLength: 8, maxLength: 8 }),
+  isDeletion: fc.nat(9).map((roll) => roll === 0),
+});
+
+const listAllTables = (diary) =>
+  diary.all(sql`SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'`);
+
+/** Deletes a row, or adds a twin with whichever of the values the schema accepts in each column. */
+async function applyEdit(diary, { table, values, isDeletion }) {
+  const tables = await listAllTables(diary);
+  const name = raw(tables[table % tables.length].name);
+  const attempt = (statement) => diary.run(statement).catch(() => undefined);
+  const isLast = sql`rowid = (SELECT max(rowid) FROM ${name})`;
+
+  const original = await diary.first(sql`SELECT * FROM ${name} WHERE ${isLast}`);
+  if (!original) return;
+  if (isDeletion && !['profile', 'goals'].includes(name.sql)) {
+    return attempt(sql`DELETE FROM ${name} WHERE ${isLast}`);
+  }
+
+  for (const column of Object.keys(original)) {
+    for (const value of values) {
+      await attempt(sql`UPDATE ${name} SET ${raw(column)} = ${value} WHERE ${isLast}`);
+    }
+  }
+  await attempt(sql`INSERT INTO ${name} VALUES (${join(Object.values(original))})`);
+}
+
+async function restoredFrom(bytes) {
+  const phone = await launchedPhone();
+  await restoreBackup(phone, bytes);
+  return phone;
+}
+
+test('the latest fixture has a row in every table, so the property below reaches all', async () => {
+  const { diary } = await launchedPhone(MIGRATIONS.length);
+
+  for (const { name } of await listAllTables(diary)) {
+    expect([name, await diary.first(sql`SELECT 1 FROM ${raw(name)}`)]).not.toContain(null);
+  }
+});
+
+test('any diary comes back identical on a fresh install, photos included', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(anyEdit, { maxLength: 30, size: 'max' }),
+      fc.uint8Array({ maxLength: 1100, size: 'max' }),
+      async (edits, jpeg) => {
+        const phone = await launchedPhone(MIGRATIONS.length);
+        for (const edit of edits) await applyEdit(phone.diary, edit);
+        for (const [index, path] of (await listPhotoPaths(phone.diary)).entries()) {
+          await phone.photoFiles.write(path, jpeg.slice(index));
+        }
+
+        const restored = await restoredFrom(await backUp(phone));
+        expect(await stateOf(restored)).toEqual(await stateOf(phone));
+      },
+    ),
+    { numRuns: 60 },
+  ));
+
+test.each(Array.from({ length: BACKUP_VERSION }, (_, index) => index + 1))(
+  'a backup of version %i shows what it holds, and restores',
+  async (version) => {
+    const bytes = readFileSync(`${__dirname}/../db/fixtures/backup-version-${version}.tar`);
+
+    expect(await check(await launchedPhone(), bytes)).toMatchObject({
+      takenAt: new Date('2027-01-07T08:30+09:00'),
+      contents: {
+        firstDate: '2027-01-07',
+        foods: 2,
+        exercises: 1,
+        weighIns: 1,
+        memos: 1,
+        photos: 1,
+      },
+    });
+    expect(await stateOf(await restoredFrom(bytes))).toMatchObject({
+      foodEntries: [{ name: 'ごはん' }, { name: 'Stew' }],
+      'lunch.jpg': expect.stringMatching(/^255,216,/),
+    });
+  },
+);
+
+test('a backup of an older diary goes through the same migrations as the diary', async () => {
+  const older = simulatedPhone();
+  older.file('diary.db').exec(diaryScript(1));
+  older.diary = createDatabase(older.file('diary.db').connect());
+  await older.diary.run(sql`CREATE TEMP TABLE memoPhotos (path)`);
+
+  const restored = await restoredFrom(await backUp(older));
+
+  await older.launch();
+  expect(await stateOf(restored)).toEqual(await stateOf(older));
+});
+
+test('a purchase stays with its phone', async () => {
+  const [buyer, other] = [await phoneWith('buyer'), await phoneWith('other')];
+  await grantPremium(buyer, 'order-1');
+  const [buyersBackup, othersBackup] = [await backUp(buyer), await backUp(other)];
+
+  await restoreBackup(other, buyersBackup);
+  await restoreBackup(buyer, othersBackup);
+
+  expect(buyersBackup.toString()).not.toMatch(/purchases|order-1/);
+  expect(await readIsPremium(other.diary)).toBe(false);
+  expect(await readIsPremium(buyer.diary)).toBe(true);
+});
+
+test('a restore can be undone, and so can the undoing, with what was logged in between', async () => {
+  const phone = await phoneWith('old');
+  const original = await stateOf(phone);
+  await restoreBackup(phone, await backUp(await phoneWith('new')));
+  await saveColorGroup(phone.diary, { name: 'Since', color: 'red' });
+  const restored = await stateOf(phone);
+
+  await undoRestore(phone);
+  expect(await stateOf(phone)).toEqual(original);
+
+  await returnTo(phone, (await listCopies(phone.diaryFiles))[0]);
+  expect(await stateOf(phone)).toEqual(restored);
+});
+
+test('a photo whose file is missing stops no backup, and a restore brings it back', async () => {
+  const phone = await phoneWith('old');
+  const complete = await backUp(phone);
+  const whole = await stateOf(phone);
+  await phone.photoFiles.remove('old.jpg');
+
+  expect((await check(phone, await backUp(phone))).contents.photos).toBe(0);
+
+  await restoreBackup(phone, complete);
+  expect(await stateOf(phone)).toEqual(whole);
+});
+
+test('a thousand photos are read one at a time, with progress', async () => {
+  const PHOTO_BYTES = 100_000;
+  const [phone, fresh] = [await phoneWith('first'), await launchedPhone()];
+  const jpeg = new Uint8Array(PHOTO_BYTES).fill(1);
+  for (let count = 1; count < 1000; count += 1) await attachPhoto(phone, `${count}.jpg`, jpeg);
+
+  const reports = [jest.fn(), jest.fn(), jest.fn()];
+  const file = pickedFile(await backUp(phone, reports[0]));
+  const lengths = [];
+  const read = (offset, length) => lengths.push(length) && file.read(offset, length);
+  const incoming = await prepareBackup(fresh, { ...file, read }, reports[1]);
+  await restore(fresh.diary, fresh, incoming, reports[2]);
+
+  expect(await listPhotoPaths(fresh.diary)).toEqual(await listPhotoPaths(phone.diary));
+  expect(await fresh.photoFiles.list()).toHaveLength(1000);
+  expect(Math.max(...lengths)).toBe(PHOTO_BYTES);
+  for (const report of reports) {
+    expect(report.mock.calls.length).toBeGreaterThan(1000);
+    expect(report).toHaveBeenLastCalledWith(1);
+  }
+});
