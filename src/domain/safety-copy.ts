@@ -1,7 +1,7 @@
 import { dateKeyOf, daysBetween } from './dates';
 
-/** Each day, or just before an app update, a restore from a backup or a return to another copy. */
-export const COPY_REASONS = ['daily', 'update', 'restore', 'return'] as const;
+/** Each day, or just before an app update, a restore or the undoing of one. */
+export const COPY_REASONS = ['daily', 'update', 'restore', 'undo'] as const;
 
 export type CopyReason = (typeof COPY_REASONS)[number];
 
@@ -18,7 +18,7 @@ export const isRecent = (instant: Date, now: Date) =>
   daysBetween(dateKeyOf(instant), dateKeyOf(now)) <= COPY_KEPT_DAYS;
 
 /** Such a copy is all that is left of a diary that was replaced. */
-const isOfReplacedDiary = ({ reason }: SafetyCopy) => reason === 'restore' || reason === 'return';
+const isOfReplacedDiary = ({ reason }: SafetyCopy) => reason === 'restore' || reason === 'undo';
 
 const isSameRoutine = (one: SafetyCopy, other: SafetyCopy) =>
   one.reason === other.reason && dateKeyOf(one.takenAt) === dateKeyOf(other.takenAt);
@@ -36,8 +36,6 @@ export function copiesToKeep(newestFirst: readonly SafetyCopy[], now: Date): Saf
   ];
 }
 
-/** The copy that undoes the last restore, unless the diary has been replaced again since. */
-export function copyBeforeRestore(newestFirst: readonly SafetyCopy[]): SafetyCopy | null {
-  const latest = newestFirst.find(isOfReplacedDiary);
-  return latest?.reason === 'restore' ? latest : null;
-}
+/** The copy that undoes the last restore. */
+export const copyBeforeRestore = (newestFirst: readonly SafetyCopy[]) =>
+  newestFirst.find(({ reason }) => reason === 'restore');

@@ -20,7 +20,8 @@ import { listTables, replaceRows, rowsSchema } from './tables';
 
 /** Stands for the incoming file, until another is prepared. */
 export interface Incoming {
-  source: 'backup' | 'copy';
+  /** `null` when it comes from a backup. */
+  copy: SafetyCopy | null;
   takenAt: Date;
   contents: DiaryContents;
   /** Those that it brings along, named by their paths. */
@@ -84,7 +85,7 @@ export async function prepareBackup(
     return readContents(db);
   });
 
-  return { source: 'backup', takenAt, photos, contents: { ...contents, photos: photos.length } };
+  return { copy: null, takenAt, photos, contents: { ...contents, photos: photos.length } };
 }
 
 export async function prepareCopy({ diaryFiles }: Storage, copy: SafetyCopy): Promise<Incoming> {
@@ -96,5 +97,5 @@ export async function prepareCopy({ diaryFiles }: Storage, copy: SafetyCopy): Pr
     return readContents(db);
   });
 
-  return { source: 'copy', takenAt: copy.takenAt, photos: [], contents };
+  return { copy, takenAt: copy.takenAt, photos: [], contents };
 }

@@ -31,11 +31,8 @@ export async function restore(
   incoming: Incoming,
   onProgress: OnProgress,
 ) {
-  const wayBack = await takeCopy(
-    diary,
-    storage,
-    incoming.source === 'backup' ? 'restore' : 'return',
-  );
+  const undone = incoming.copy?.reason === 'restore' ? incoming.copy : null;
+  const wayBack = await takeCopy(diary, storage, undone ? 'undo' : 'restore');
 
   try {
     await withFile(storage.diaryFiles, INCOMING_FILE, async (db) => {
@@ -52,6 +49,8 @@ export async function restore(
   } finally {
     await ifPossible(clearLeftovers(storage));
   }
+
+  if (undone) await ifPossible(storage.diaryFiles.remove(undone.name));
 }
 
 /** A kill between the two moves leaves no diary, which the next launch takes for a damaged one. */

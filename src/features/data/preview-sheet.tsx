@@ -34,7 +34,7 @@ export function PreviewSheet({ incoming, warning, onRestore, onClose }: PreviewS
 
   return (
     <Sheet
-      title={words.titles[incoming.source]}
+      title={incoming.copy ? words.titles.copy : words.titles.backup}
       subtitle={t.backup.asItWas(describeMoment(incoming.takenAt, t))}
       onClose={onClose}
     >

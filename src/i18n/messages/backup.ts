@@ -30,8 +30,8 @@ export const backup = defineMessages({
     reasons: {
       daily: 'Daily copy',
       update: 'Before an app update',
-      restore: 'Before restoring a backup',
-      return: 'Before going back to a copy',
+      restore: 'Before a restore',
+      undo: 'Before undoing a restore',
     },
 
     preview: {
@@ -110,8 +110,8 @@ export const backup = defineMessages({
     reasons: {
       daily: '毎日のコピー',
       update: 'アプリの更新前',
-      restore: 'バックアップから復元する前',
-      return: '自動コピーに戻す前',
+      restore: '復元する前',
+      undo: '復元を取り消す前',
     },
 
     preview: {
