@@ -84,3 +84,36 @@ test('Settings shows the last backup, and reminds once it is thirty days old', a
     await expect(app.button('Backup and Data')).toHaveAccessibleName(ending);
   }
 });
+
+/** Overwrites the diary's header, which follows the pool's own 4 KB that begin with its name. */
+async function damageDiary() {
+  const root = await navigator.storage.getDirectory();
+  const pool = await (await root.getDirectoryHandle('.opfs-sahpool')).getDirectoryHandle('.opaque');
+
+  for await (const handle of pool.values()) {
+    if (!(await (await handle.getFile()).slice(0, 10).text()).startsWith('/diary.db\0')) continue;
+    const stream = await handle.createWritable({ keepExistingData: true });
+    await stream.write({ type: 'write', position: 4096, data: 'not a database' });
+    await stream.close();
+  }
+}
+
+test('a damaged diary says so, and a backup takes its place', async ({ app, page }) => {
+  await app.startLogging();
+  await app.logRice();
+  await app.openSetting('Backup and Data');
+  const backup = await backUp(app);
+
+  await page.route('**/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+  );
+  await page.goto(`${process.env.APP_URL}blank`);
+  await expect(() => page.evaluate(damageDiary)).toPass();
+
+  await app.open();
+  await expect(app.text('The diary’s file is damaged')).toBeVisible();
+  await offer(app, 'Restore from a backup', backup);
+  await app.tap('Restore');
+  await expect(app.find('tab', 'Calendar')).toBeVisible();
+  await expectIntake(app, 234);
+});

@@ -22,10 +22,10 @@ export function BackupCard() {
 
   return (
     <Card>
+      <Speech mood={isDue ? 'curious' : 'happy'} text={isDue ? t.backup.reminder : t.backup.tip} />
       <Text role="heading" variant="heading">
         {summary}
       </Text>
-      {isDue && <Speech mood="curious" text={t.backup.reminder} />}
       <Text variant="label" color="muted">
         {t.backup.about}
       </Text>

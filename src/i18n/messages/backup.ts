@@ -6,6 +6,7 @@ export const backup = defineMessages({
     lastBackup: (date: string) => `Last backup: ${date}`,
     never: 'No backup yet',
     due: 'A good time to back up',
+    tip: 'With a backup, your diary can follow you to a new phone.',
     reminder: 'It’s been a while. Shall we make a backup, just in case?',
     about:
       'Your diary lives on this phone. A backup is one file with all of it, photos and settings too. Keep it somewhere else, such as a cloud drive.',
@@ -86,6 +87,7 @@ export const backup = defineMessages({
     lastBackup: (date) => `前回のバックアップ：${date}`,
     never: 'バックアップはまだありません',
     due: 'そろそろバックアップしませんか？',
+    tip: 'バックアップがあれば、機種変更のときも安心だよ。',
     reminder: 'きろくがたまってきたね。念のため、バックアップしておこう！',
     about:
       '日記はこの端末に保存されています。写真や設定もまとめて1つのファイルにできるので、クラウドなど端末の外に保管しておくと安心です。',
