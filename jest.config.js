@@ -25,6 +25,8 @@ const shared = {
     `/node_modules/(?!(${untranspiled.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    // It runs outside the sandbox, and needs Node's own `import()`.
+    '/test/support/environment.js',
   ],
 };
 

@@ -14,6 +14,7 @@ const PATHS = [
   ['Log', 'Log weight', 'Date'],
   ['Log', 'Previous day', 'Write a memo', 'Photo 1 of 1'],
   ['Log', 'Delete this day'],
+  ['Graphs', 'Table', 'Intake vs target'],
   ['Search'],
   ['Settings', 'Profile and Goal'],
   ['Settings', 'Periods', 'Lunch'],
