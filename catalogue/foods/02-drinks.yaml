@@ -112,7 +112,7 @@ matcha:
 canned-coffee:
   ja: 缶コーヒー（ミルク・砂糖入り）
   reading: かんこーひー みるく さとういり
-  en: Canned coffee with milk and sugar
+  en: Canned coffee (with milk and sugar)
   also: [缶コーヒー, かんこーひー, canned coffee]
   mext: '16047'
   per100g: { kcal: 38, proteinG: 0.7, fatG: 0.3, carbG: 8.2, saltG: 0.1 }

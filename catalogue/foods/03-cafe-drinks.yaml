@@ -341,7 +341,7 @@ vinegar-drink:
 protein-with-milk:
   ja: プロテイン（牛乳割り）
   reading: ぷろていんぎゅうにゅうわり
-  en: Protein powder with milk
+  en: Protein powder (with milk)
   recipe:
     ingredientsG: { protein-powder: 30, milk: 206 }
     cookedG: 235

@@ -148,7 +148,7 @@ melon:
 pineapple:
   ja: パイナップル
   en: Pineapple
-  also: [パイン]
+  also: [パイン, パインアップル]
   mext: '07097'
   per100g: { kcal: 54, proteinG: 0.6, fatG: 0.1, carbG: 13.7, saltG: 0 }
   portions:

@@ -167,7 +167,7 @@ canned-mackerel:
 canned-miso-mackerel:
   ja: さば缶（みそ煮）
   reading: さばかん みそに
-  en: Canned mackerel in miso
+  en: Canned mackerel (in miso)
   mext: '10165'
   per100g: { kcal: 210, proteinG: 16.3, fatG: 13.9, carbG: 6.6, saltG: 1.1 }
   portions:
@@ -306,7 +306,7 @@ dried-whitebait:
 canned-tuna:
   ja: ツナ缶（油漬け）
   reading: つなかん あぶらづけ
-  en: Canned tuna in oil
+  en: Canned tuna (in oil)
   also: [ツナ, ツナ缶, つなかん, シーチキン, canned tuna]
   mext: '10263'
   per100g: { kcal: 265, proteinG: 17.7, fatG: 21.7, carbG: 0.1, saltG: 0.9 }
@@ -316,7 +316,7 @@ canned-tuna:
 canned-tuna-in-water:
   ja: ツナ缶（水煮）
   reading: つなかん みずに
-  en: Canned tuna in water
+  en: Canned tuna (in water)
   also: [ノンオイルツナ]
   mext: '10260'
   per100g: { kcal: 70, proteinG: 16, fatG: 0.7, carbG: 0.2, saltG: 0.5 }
@@ -533,7 +533,7 @@ anchovy:
 
 oil-sardines:
   ja: オイルサーディン
-  en: Sardines in oil
+  en: Sardines (in oil)
   also: [canned sardines]
   mext: '10063'
   per100g: { kcal: 351, proteinG: 20.3, fatG: 30.7, carbG: 0.3, saltG: 0.8 }

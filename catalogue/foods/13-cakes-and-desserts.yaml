@@ -467,7 +467,7 @@ belgian-waffle:
 
 fluffy-pancakes:
   ja: パンケーキ（クリームつき）
-  en: Pancakes with cream and fruit
+  en: Pancakes (with cream and fruit)
   also: [パンケーキ, スフレパンケーキ]
   recipe:
     ingredientsG: { pancake: 130, whipped-cream: 30, strawberry: 30, banana: 25, maple-syrup: 15 }

@@ -147,7 +147,7 @@ arare:
 kaki-no-tane:
   ja: 柿の種（ピーナッツ入り）
   reading: かきのたね ぴーなっついり
-  en: Kaki-no-tane with peanuts
+  en: Kaki-no-tane (with peanuts)
   also: [柿の種, かきのたね, 柿ピー, かきぴー]
   recipe:
     ingredientsG: { arare: 21, peanuts: 9 }

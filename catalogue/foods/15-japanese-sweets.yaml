@@ -135,7 +135,7 @@ ohagi:
 
 zenzai:
   ja: ぜんざい
-  en: Sweet red bean soup with mochi
+  en: Sweet red bean soup (with mochi)
   also: [zenzai]
   recipe:
     ingredientsG: { red-bean-paste: 90, mochi: 50 }
@@ -435,7 +435,7 @@ kuri-kinton:
 
 oshiruko:
   ja: おしるこ
-  en: Smooth red bean soup with mochi
+  en: Smooth red bean soup (with mochi)
   also: [お汁粉, 汁粉, しるこ, oshiruko]
   recipe:
     ingredientsG: { smooth-bean-paste: 75, mochi: 40 }

@@ -461,7 +461,7 @@ chinese-porridge:
 
 oat-porridge:
   ja: オートミールがゆ
-  en: Oat porridge with milk
+  en: Oat porridge (with milk)
   also: [オートミール粥, ポリッジ, porridge, overnight oats, オーバーナイトオーツ]
   recipe:
     ingredientsG: { oatmeal: 30, milk: 150, honey: 5 }

@@ -480,7 +480,7 @@ poke-bowl:
   ja: ポキ丼
   reading: ぽきどん
   en: Poke bowl
-  also: [ポケ丼, ポキ, ポキボウル, まぐろアボカド丼, poke]
+  also: [ポケ丼, ポキボウル, まぐろアボカド丼, poke]
   recipe:
     ingredientsG:
       rice: 220

@@ -3,7 +3,7 @@
 curry-rice:
   ja: カレーライス
   en: Curry rice
-  also: [カレー, ポークカレー, curry, Japanese curry, curry and rice, ライスカレー, kare raisu]
+  also: [カレー, curry, Japanese curry, curry and rice, ライスカレー, kare raisu]
   recipe:
     ingredientsG: { rice: 230, curry-sauce: 260 }
     cookedG: 490
@@ -73,7 +73,7 @@ keema-curry:
 hayashi-rice:
   ja: ハヤシライス
   en: Hayashi rice
-  also: [hashed beef rice]
+  also: [hashed beef rice, ハヤシ, ハッシュドビーフ]
   recipe:
     ingredientsG:
       rice: 230
@@ -395,7 +395,7 @@ butter-chicken-rice:
 
 curry-and-naan:
   ja: インドカレー（ナンつき）
-  en: Indian curry with naan
+  en: Indian curry (with naan)
   also: [インドカレー, ナンカレー, カレーとナン, Indian curry]
   recipe:
     ingredientsG: { naan: 160, butter-chicken: 190 }
@@ -773,3 +773,21 @@ omu-curry:
     cookedG: 535
   portions:
     - { ja: 1皿, en: 1 plate, grams: 535, usual: true }
+
+pork-curry:
+  ja: ポークカレー
+  en: Pork curry (with rice)
+  also: [pork curry]
+  recipe:
+    ingredientsG:
+      rice: 230
+      pork-collar: 80
+      onion: 70
+      carrot: 15
+      curry-roux: 22
+      vegetable-oil: 4
+    waterG: 120
+    cookedG: 475
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 475, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 620 }

@@ -116,7 +116,7 @@ nikujaga:
 stir-fried-vegetables:
   ja: 野菜炒め
   reading: やさいいため
-  en: Stir-fried vegetables with pork
+  en: Stir-fried vegetables (with pork)
   also: [肉野菜炒め, にくやさいいため, vegetable stir-fry, 野菜いため, stir-fry]
   recipe:
     ingredientsG:

@@ -46,7 +46,7 @@ mapo-tofu:
   ja: 麻婆豆腐
   reading: まーぼーどうふ
   en: Mapo tofu
-  also: [マーボー豆腐]
+  also: [マーボー豆腐, 麻婆, まーぼー]
   mext: '18049'
   per100g: { kcal: 104, proteinG: 7.8, fatG: 6.8, carbG: 3.8, saltG: 1 }
   portions:
@@ -458,7 +458,7 @@ tteokbokki:
 sundubu:
   ja: スンドゥブチゲ
   en: Sundubu jjigae
-  also: [スンドゥブ, 純豆腐, 豆腐チゲ, sundubu]
+  also: [スンドゥブ, 純豆腐, 豆腐チゲ, sundubu, スンズブ, スンドゥブ鍋]
   recipe:
     ingredientsG:
       silken-tofu: 150

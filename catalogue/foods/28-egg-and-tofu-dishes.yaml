@@ -69,7 +69,7 @@ hiyayakko:
   ja: 冷奴
   reading: ひややっこ
   en: Chilled tofu
-  also: [冷ややっこ, 冷や奴, hiyayakko]
+  also: [冷ややっこ, 冷や奴, hiyayakko, 冷やっこ, cold tofu]
   recipe:
     ingredientsG: { silken-tofu: 150, soy-sauce: 6, scallion: 3, ginger: 2, bonito-flakes: 0.5 }
     cookedG: 160

@@ -4,7 +4,7 @@ salad:
   ja: 野菜サラダ（ドレッシングつき）
   reading: やさいさらだ どれっしんぐつき
   en: Green salad (with dressing)
-  also: [サラダ, 野菜サラダ, やさいさらだ, グリーンサラダ, salad, green salad]
+  also: [サラダ, 野菜サラダ, やさいさらだ, salad, green salad]
   staple: true
   recipe:
     ingredientsG: { lettuce: 40, cabbage: 25, cucumber: 20, tomato: 30, japanese-dressing: 15 }
@@ -458,7 +458,7 @@ steamed-vegetables:
 vegetable-sticks:
   ja: 野菜スティック
   reading: やさいすてぃっく
-  en: Vegetable sticks with dip
+  en: Vegetable sticks (with dip)
   also: [スティックサラダ]
   recipe:
     ingredientsG: { cucumber: 40, daikon: 40, carrot: 30, mayonnaise: 11, miso: 4 }
@@ -491,3 +491,13 @@ beet-salad:
     cookedG: 120
   portions:
     - { ja: 1皿, en: 1 plate, grams: 120, usual: true }
+
+green-salad:
+  ja: グリーンサラダ
+  en: Leaf salad
+  also: [レタスサラダ, lettuce salad]
+  recipe:
+    ingredientsG: { lettuce: 40, leaf-lettuce: 25, cucumber: 25, french-dressing: 10 }
+    cookedG: 100
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 100, usual: true }

@@ -86,7 +86,7 @@ chikuzenni:
   ja: 筑前煮
   reading: ちくぜんに
   en: Simmered chicken and root vegetables
-  also: [煮物, にもの, がめ煮, chikuzenni]
+  also: [がめ煮, chikuzenni]
   mext: '18035'
   per100g: { kcal: 85, proteinG: 4.4, fatG: 3.5, carbG: 10.2, saltG: 1.1 }
   portions:
@@ -327,10 +327,10 @@ simmered-butterbur:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 81, usual: true }
 
 nishime:
-  ja: 煮しめ
-  reading: にしめ
+  ja: 野菜の煮物（煮しめ）
+  reading: やさいのにもの
   en: Simmered root vegetables
-  also: [お煮しめ, 野菜の煮物, やさいのにもの, 根菜の煮物, 炊き合わせ]
+  also: [お煮しめ, 野菜の煮物, 根菜の煮物, 炊き合わせ, 煮しめ, にしめ, 煮物, にもの, nimono]
   recipe:
     ingredientsG:
       taro: 40
@@ -579,7 +579,7 @@ tororo:
 chilled-tomato:
   ja: 冷やしトマト
   reading: ひやしとまと
-  en: Sliced tomato with salt
+  en: Sliced tomato (with salt)
   also: [トマトスライス]
   recipe:
     ingredientsG: { tomato: 150, salt: 0.4 }

@@ -218,7 +218,7 @@ bruschetta:
 hot-sandwich:
   ja: ホットサンド（ハム・チーズ）
   en: Grilled ham and cheese sandwich
-  also: [ホットサンド, grilled cheese, grilled cheese sandwich]
+  also: [ホットサンド, grilled cheese]
   recipe:
     ingredientsG: { bread: 90, ham: 20, processed-cheese: 20, butter: 5 }
     cookedG: 125
@@ -336,7 +336,7 @@ peanut-butter-sandwich:
 
 bagel-sandwich:
   ja: ベーグルサンド（サーモン・クリームチーズ）
-  en: Bagel with salmon and cream cheese
+  en: Bagel sandwich (salmon and cream cheese)
   also: [ベーグルサンド, bagel sandwich]
   recipe:
     ingredientsG: { bagel: 90, cream-cheese: 28, smoked-salmon: 28, onion: 8 }
@@ -460,3 +460,13 @@ gourmet-burger:
     cookedG: 270
   portions:
     - { ja: 1個, en: 1 piece, grams: 270, usual: true }
+
+grilled-cheese:
+  ja: グリルドチーズサンド
+  en: Grilled cheese sandwich
+  also: [チーズサンド, cheese sandwich]
+  recipe:
+    ingredientsG: { bread: 90, cheddar: 38, butter: 8 }
+    cookedG: 125
+  portions:
+    - { ja: 1組, en: 1 sandwich, grams: 125, usual: true }

@@ -2,7 +2,7 @@
 
 pizza:
   ja: ピザ（マルゲリータ）
-  en: Pizza (Margherita)
+  en: Margherita pizza
   also: [ピザ, ピッツァ, マルゲリータ, pizza]
   recipe:
     ingredientsG: { pizza-crust: 150, tomato-sauce: 70, mozzarella: 80, olive-oil: 8 }

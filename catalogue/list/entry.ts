@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { mapNutrients } from '../../src/domain/nutrients';
 import { hasKanji } from '../../src/domain/search/fold';
+import { FOOD_CODE } from '../fndds/food-code';
 import type { Place } from '../input-error';
 import { FOOD_NUMBER } from '../mext/food-number';
 
@@ -45,7 +46,7 @@ const mextFood = citedFood.safeExtend({
 });
 
 const fnddsFood = citedFood.safeExtend({
-  fndds: z.string('expected eight digits in quotes').regex(/^\d{8}$/),
+  fndds: z.string('expected eight digits in quotes').regex(FOOD_CODE),
 });
 
 const recipe = z.strictObject({

@@ -2,6 +2,7 @@ import type { Origin } from '../../src/domain/food';
 import { TIER } from '../../src/domain/search/rank';
 import { brandNamed } from '../brands/brand-named';
 import { weighedPortion, type CatalogueFood, type CataloguePortion } from '../catalogue-food';
+import { FNDDS_ORIGIN } from '../fndds/food-code';
 import { MEXT_ORIGIN } from '../mext/food-number';
 import type { Entry, FoodList } from './entry';
 import { idOf } from './entry-id';
@@ -9,7 +10,7 @@ import { per100gOf } from './recipe';
 
 function originOf(entry: Entry): Origin {
   if ('mext' in entry) return MEXT_ORIGIN;
-  if ('fndds' in entry) return { publisher: 'fndds', asOf: '2023' };
+  if ('fndds' in entry) return FNDDS_ORIGIN;
   if ('brand' in entry) return { publisher: 'brand', asOf: entry.asOf };
   return { publisher: 'recipe', asOf: null };
 }
