@@ -2,7 +2,6 @@ import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Lookup, Term } from '../../domain/search/full-text';
 import type { Candidate } from '../../domain/search/rank';
 import type { Statements } from '../database';
-import { FOODS_WITH_BRANDS } from './food-row';
 import { hasIdIn, isOnMenuOf } from './select-foods';
 import { selectJson } from './select-json';
 
@@ -13,12 +12,7 @@ export const CANDIDATE_JSON = sql`json_object(
 )`;
 
 const selectCandidates = (catalogue: Statements, condition: Sql) =>
-  selectJson<Candidate<string>[]>(
-    catalogue,
-    sql`
-    SELECT json_group_array(${CANDIDATE_JSON} ORDER BY standing)
-    FROM ${FOODS_WITH_BRANDS} WHERE ${condition}`,
-  );
+  selectJson<Candidate<string>>(catalogue, CANDIDATE_JSON, condition);
 
 const quoted = ({ token, isPrefix }: Term) => `"${token}"${isPrefix ? '*' : ''}`;
 

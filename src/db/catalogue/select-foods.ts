@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Food } from '../../domain/food';
 import type { Language } from '../../domain/language';
 import type { Statements } from '../database';
-import { foodOfRow, foodRowJson, FOODS_WITH_BRANDS, type FoodRow } from './food-row';
+import { foodOfRow, foodRowJson, type FoodRow } from './food-row';
 import { selectJson } from './select-json';
 
 export const hasIdIn = (ids: readonly string[]) =>
@@ -16,13 +16,8 @@ export async function selectFoods(
   catalogue: Statements,
   condition: Sql,
   language: Language,
-  order = sql`standing`,
+  order?: Sql,
 ): Promise<Food[]> {
-  const rows = await selectJson<FoodRow[]>(
-    catalogue,
-    sql`
-    SELECT json_group_array(${foodRowJson(language)} ORDER BY ${order})
-    FROM ${FOODS_WITH_BRANDS} WHERE ${condition}`,
-  );
+  const rows = await selectJson<FoodRow>(catalogue, foodRowJson(language), condition, order);
   return rows.map((row) => foodOfRow(row, language));
 }

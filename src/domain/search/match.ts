@@ -4,38 +4,44 @@ import { piecesOf } from './pieces';
 import type { Phrase } from './query';
 import { headOf, namesIn, spacedWords, type SearchText } from './search-text';
 
-const COST = { otherSpelling: 2, division: 2, unaskedBrand: 5, brandAlone: 6 };
+const COST = { otherSpelling: 2, division: 2, unaskedBrand: 5 };
 
-/** By the length of the sound, since short words sound alike by chance: カレー and かれい. */
-const SOUND_ALIKE_COST = { brief: 14, short: 8, long: -6 };
+const BRAND_ALONE = {
+  whole: { cost: 6, spells: 'part' },
+  begun: { cost: 16, spells: 'part' },
+} as const;
+
+/** Short words sound alike by chance, as コーンフ, on the way to コーンフレーク, does to 昆布. */
+const SOUND_ALIKE = {
+  short: { cost: 9, spells: 'part' },
+  long: { cost: -6, spells: 'head' },
+} as const;
 
 const better = (a: Fit | null, b: Fit | null) => (a && (!b || a.cost <= b.cost) ? a : b);
 const plus = (fit: Fit | null, cost: number) =>
   fit && { spells: fit.spells, cost: fit.cost + cost };
 
-interface Names {
-  names: readonly string[];
-  spellings: readonly string[];
+function bestOf<Each>(options: readonly Each[], fitOf: (option: Each) => Fit | null): Fit | null {
+  let best: Fit | null = null;
+  for (const option of options) best = better(best, fitOf(option));
+  return best;
 }
 
-function fitOfWords(words: readonly string[], allWords: string, { names, spellings }: Names) {
-  const pieces = piecesOf(words, allWords);
+const fitOfNames = (pieces: readonly string[], names: readonly string[]) =>
+  bestOf(names, (name) =>
+    pieces.some((piece) => name.includes(piece)) ? fitOfName(pieces, name) : null,
+  );
+
+function fitOfWords(words: readonly string[], text: SearchText, moreSpellings: string[] = []) {
+  const pieces = piecesOf(words, spacedWords(text));
   if (!pieces) return null;
 
-  function bestOf(list: readonly string[]) {
-    let best: Fit | null = null;
-    for (const name of list) {
-      if (pieces?.some((piece) => name.includes(piece)))
-        best = better(best, fitOfName(pieces, name));
-    }
-    return best;
-  }
-
-  const fit = better(bestOf(names), plus(bestOf(spellings), COST.otherSpelling));
-  return plus(
-    fit ?? fitOfName(pieces, names[0] ?? ''),
-    (pieces.length - words.length) * COST.division,
-  );
+  const names = namesIn(text.names);
+  const spellings = namesIn(text.spellings).concat(moreSpellings);
+  const fit =
+    better(fitOfNames(pieces, names), plus(fitOfNames(pieces, spellings), COST.otherSpelling)) ??
+    fitOfName(pieces, names[0] ?? '');
+  return plus(fit, (pieces.length - words.length) * COST.division);
 }
 
 /** A text without the brand's name that starts or ends one of its words, if there is one. */
@@ -53,23 +59,21 @@ function withoutBrand(text: string, brandNames: readonly string[]): string | nul
 }
 
 function fitOfPhrase(words: readonly string[], text: SearchText): Fit | null {
-  const allWords = spacedWords(text);
-  const names = namesIn(text.names);
-  const spellings = namesIn(text.spellings);
-  const fit = fitOfWords(words, allWords, { names, spellings });
+  const fit = fitOfWords(words, text);
   if (text.brand === '') return fit;
 
   const brandNames = namesIn(text.brand);
-  const others = withoutBrand(words.join(' '), brandNames);
+  const typed = words.join(' ');
+  const others = withoutBrand(typed, brandNames);
+  const startsBrand = isTelling(typed) && brandNames.some((name) => name.startsWith(typed));
+
+  if (others === '') return better(fit, BRAND_ALONE.whole);
+  if (startsBrand) return better(plus(fit, COST.unaskedBrand), BRAND_ALONE.begun);
   if (others === null) return plus(fit, COST.unaskedBrand);
-  if (others === '') return better(fit, { cost: COST.brandAlone, spells: 'part' });
 
   // スタバ ラテ names スターバックス ラテ.
-  const bareNames = names.flatMap((name) => withoutBrand(name, brandNames) ?? []);
-  return better(
-    fit,
-    fitOfWords(others.split(/ +/), allWords, { names, spellings: [...spellings, ...bareNames] }),
-  );
+  const bareNames = namesIn(text.names).flatMap((name) => withoutBrand(name, brandNames) ?? []);
+  return better(fit, fitOfWords(others.split(/ +/), text, bareNames));
 }
 
 /** 鮭 is read さけ and so is 酒, so a brief reading counts only where a name is written in it. */
@@ -77,32 +81,26 @@ function mayMean({ letters, cost }: Phrase, { names }: SearchText): boolean {
   return cost === 0 || isTelling(letters) || (namesIn(names)[0] ?? '').includes(letters);
 }
 
-function fitOfSound(
-  { letters, sound }: Phrase,
-  { names, spellings, brand }: SearchText,
-): Fit | null {
-  const isAlike = (head: string) =>
-    Math.abs(head.length - letters.length) <= 2 && soundOf(head) === sound;
-  if (!isTelling(letters) || ![names, spellings].flatMap(namesIn).map(headOf).some(isAlike))
+function soundsLike({ letters, sound }: Phrase, name: string): boolean {
+  const head = headOf(name);
+  return Math.abs(head.length - letters.length) <= 2 && soundOf(head) === sound;
+}
+
+function fitOfSound(phrase: Phrase, { names, spellings, brand }: SearchText): Fit | null {
+  if (!isTelling(phrase.letters)) return null;
+  if (
+    !namesIn(names)
+      .concat(namesIn(spellings))
+      .some((name) => soundsLike(phrase, name))
+  )
     return null;
 
-  const length = sound.length > 3 ? 'long' : sound.length === 3 ? 'short' : 'brief';
-  return {
-    spells: length === 'long' ? 'head' : 'part',
-    cost: SOUND_ALIKE_COST[length] + (brand === '' ? 0 : COST.unaskedBrand),
-  };
+  const fit = SOUND_ALIKE[phrase.sound.length > 3 ? 'long' : 'short'];
+  return plus(fit, phrase.cost + (brand === '' ? 0 : COST.unaskedBrand));
 }
 
 /** How well a food answers the phrase that suits it best, or `null` if it answers none. */
-export function bestFit(phrases: readonly Phrase[], text: SearchText): Fit | null {
-  const bestBy = (fitOf: (phrase: Phrase) => Fit | null) =>
-    phrases.reduce<Fit | null>(
-      (best, phrase) => better(best, plus(fitOf(phrase), phrase.cost)),
-      null,
-    );
-
-  return (
-    bestBy((phrase) => (mayMean(phrase, text) ? fitOfPhrase(phrase.words, text) : null)) ??
-    bestBy((phrase) => fitOfSound(phrase, text))
-  );
-}
+export const bestFit = (phrases: readonly Phrase[], text: SearchText) =>
+  bestOf(phrases, (phrase) =>
+    mayMean(phrase, text) ? plus(fitOfPhrase(phrase.words, text), phrase.cost) : null,
+  ) ?? bestOf(phrases, (phrase) => fitOfSound(phrase, text));
