@@ -1,10 +1,10 @@
 import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { CatalogueFood } from './catalogue-food';
 import { SCHEMA } from './schema';
-import { tableRows, type Row } from './table-rows';
+import { tableRows, type TableRow } from './table-rows';
 
 /** All the rows of one table must have the same columns in the same order. */
-function insert(db: Database, rows: Iterable<[table: string, Row]>): void {
+function insert(db: Database, rows: Iterable<TableRow>): void {
   const statements: Record<string, PreparedStatement> = {};
   const prepare = (table: string, columns: readonly string[]) =>
     db.prepare(

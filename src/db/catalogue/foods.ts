@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { foodOfCustom, type CustomFood } from '../../domain/custom-food';
 import type { Food } from '../../domain/food';
 import type { Language } from '../../domain/language';
 import { ownCandidate, type OwnFood } from '../../domain/search/own-foods';
@@ -31,23 +30,13 @@ interface SearchOptions {
   eaten?: ReadonlyMap<string, number>;
   /** Of the catalogue, search only this chain's menu. */
   chainId?: string;
-  customFoods?: readonly CustomFood[];
 }
 
 /** The best matches among the catalogue's foods and the user's own, exact ones first. */
 export async function searchFoods(
   catalogue: Statements,
   query: string,
-  {
-    language,
-    customFoods = [],
-    ownFoods = customFoods.map((custom) => ({
-      food: foodOfCustom(custom),
-      reading: custom.reading,
-    })),
-    eaten = new Map(),
-    chainId,
-  }: SearchOptions,
+  { language, ownFoods = [], eaten = new Map(), chainId }: SearchOptions,
 ): Promise<Food[]> {
   const familiar = [
     ...ownFoods.map(ownCandidate),

@@ -11,7 +11,8 @@ export interface Fit {
 }
 
 const COST = {
-  verbatim: -12,
+  name: -12,
+  head: -9,
   /** チーズ牛丼 is a 牛丼 and 牛丼の具 is not: both languages name the thing itself last. */
   untypedEnding: 3,
   unfinishedWord: 3,
@@ -28,6 +29,9 @@ const UNTYPED_COST = {
   latinLetter: 0.25,
   qualifierLetter: 0.15,
 };
+
+/** Menus pad their names with praise, so past this each further letter counts for little. */
+const LONG_NAME_COST = 8;
 
 /** Takes the place of what was typed, so that no letter of a name is counted twice. */
 const TYPED = '*';
@@ -51,7 +55,7 @@ function untypedCost(head: string): number {
       cost += previous === ' ' ? UNTYPED_COST.latinWord : UNTYPED_COST.latinLetter;
     previous = letter;
   }
-  return cost;
+  return cost > LONG_NAME_COST ? LONG_NAME_COST + (cost - LONG_NAME_COST) / 4 : cost;
 }
 
 /** @param pieces Folded, in the order in which they were typed. */
@@ -82,5 +86,7 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
   const isVerbatim =
     untyped === 0 && [head, name].some((each) => lettersOf(each) === pieces.join(''));
   if (!isVerbatim) return { cost, spells: 'part' };
-  return { cost: cost + COST.verbatim, spells: lettersOf(rest) === '' ? 'name' : 'head' };
+
+  const spells = lettersOf(rest) === '' ? 'name' : 'head';
+  return { cost: cost + COST[spells], spells };
 }

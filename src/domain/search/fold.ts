@@ -78,8 +78,9 @@ const FAINT_SOUNDS = new RegExp(
  */
 export const soundOf = (folded: string) =>
   folded
-    .replace(FAINT_SOUNDS, '')
     .replace(SMALL_KANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + 1))
+    .replace(FAINT_SOUNDS, '')
+    .replace(/(?<=[にり])や/g, 'あ')
     .normalize('NFD')
     .replace(/[\u3099\u309a]/g, '');
 

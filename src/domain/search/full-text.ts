@@ -26,7 +26,7 @@ const MAX_LENGTH = { japanese: 6, latin: 8, name: 16 };
 export const INDEXED_PREFIX_LENGTHS = [1, 2];
 
 /** Foods are stored likeliest first, so the first matches are the ones worth ranking. */
-const LIMIT = { names: 10, typed: 50, others: 20 };
+const LIMIT = { names: 10, nameStarts: 80, typed: 50, others: 20 };
 
 const part = (word: string, start: number, end?: number) =>
   Array.from(word).slice(start, end).join('');
@@ -52,7 +52,7 @@ const startOf = (word: string): Term =>
 
 const nameToken = (name: string) => TOKEN_MARKS.name + soundOf(name);
 
-export function indexTokens(food: Omit<Candidate<unknown>, 'item'>): string[] {
+export function indexTokens(food: Omit<Candidate<unknown>, 'item' | 'tier'>): string[] {
   const words = spacedWords(food).match(/[^ |,]+/g) ?? [];
   const heads = [food.names, food.spellings].flatMap(namesIn).map(headOf);
 
@@ -77,7 +77,7 @@ export const byWords = (groups: readonly (readonly string[])[], limit = LIMIT.ty
 export const byName = (phrases: readonly Phrase[], isPrefix = false) =>
   lookup(
     phrases.map(({ sound }) => [{ token: TOKEN_MARKS.name + sound, isPrefix }]),
-    isPrefix ? LIMIT.typed - LIMIT.names : LIMIT.names,
+    isPrefix ? LIMIT.nameStarts : LIMIT.names,
   );
 
 /** Each kind of match is asked for apart, so that a common kind cannot crowd out a better one. */

@@ -4,7 +4,7 @@ import { byWords, type Lookup } from './full-text';
 import { phraseOf, type Phrase } from './query';
 import { spacedWords, type SearchText } from './search-text';
 
-const COST = { slip: 24, droppedWord: 40, droppedLetter: 1, droppedEnding: 4 };
+const COST = { slip: 28, droppedWord: 45, droppedLetter: 1, droppedEnding: 4 };
 const MAX_CORRECTIONS = 3;
 
 const maySlip = (word: string) => word.length >= (isCompound(word) ? 5 : 4);

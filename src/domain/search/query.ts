@@ -20,7 +20,7 @@ export function phraseOf(words: readonly string[], cost: number): Phrase {
   return { words, letters, sound: soundOf(letters), cost };
 }
 
-const COST = { typed: 0, trimmed: 1, reading: 1.5, synonym: 4, romaji: 6 };
+const COST = { typed: 0, trimmed: 1, reading: 1.5, synonym: 5, romaji: 6 };
 
 /** No name is this long, and a pasted page must not hold up the keyboard. */
 const MAX_QUERY_LENGTH = 80;

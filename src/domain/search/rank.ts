@@ -34,11 +34,11 @@ const TIER_COST: Record<Tier, number> = {
   [TIER.custom]: -4,
   [TIER.staple]: -3,
   [TIER.everyday]: 0,
-  [TIER.reference]: 10,
-  [TIER.menu]: 8,
-  [TIER.product]: 14,
+  [TIER.reference]: 12,
+  [TIER.menu]: 12,
+  [TIER.product]: 18,
 };
-const COST = { otherMarket: 12, noHouseholdPortion: 7, eaten: -9, eatenTwiceAsOften: -1.5 };
+const COST = { otherMarket: 12, noHouseholdPortion: 5, eaten: -9, eatenTwiceAsOften: -1.5 };
 
 /** A dozen chains sell ごはん. Past the first few, namesakes compete with 玄米ごはん by cost. */
 const MAX_LEADING_EXACT = 3;

@@ -8,7 +8,7 @@ import { findHits, rank, type Candidate, type Hit } from './rank';
 const MAX_RESULTS = 50;
 
 /** Each looser way to search is tried only while the best hit costs more than this. */
-const TRY_ABOVE_COST = { dividing: 6, mending: 18, shortening: 28 };
+const TRY_ABOVE_COST = { dividing: 6, mending: 24, shortening: 33 };
 
 /** Guesses multiply with a query's length, and a sentence is no mistyped name. */
 const MAX_GUESSED_LENGTH = 32;
