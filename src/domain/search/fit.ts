@@ -1,4 +1,4 @@
-import { isCompound, isTelling } from './fold';
+import { hasKanji, isCompound, isTelling } from './fold';
 import { indexOfWord } from './pieces';
 import { headOf } from './search-text';
 
@@ -15,8 +15,11 @@ const COST = {
   head: -9,
   /** チーズ牛丼 is a 牛丼 and 牛丼の具 is not: both languages name the thing itself last. */
   untypedEnding: 3,
+  untypedHead: 3,
   unfinishedWord: 3,
-  laterInWord: 1,
+  laterKanji: 1,
+  /** Kana may be half of a word, so きゅう leads to きゅうり rather than to もろきゅう. */
+  laterKana: 3.5,
   /** For one or two kana, which are mostly there by chance. */
   briefAtEnd: 7,
   briefInside: 24,
@@ -39,7 +42,7 @@ const TYPED_ENDING = /\*[a-z]* ?$/;
 
 function placeCost(piece: string, startsWord: boolean, endsWord: boolean): number {
   if (startsWord) return endsWord || isCompound(piece) ? 0 : COST.unfinishedWord;
-  if (isTelling(piece)) return COST.laterInWord;
+  if (isTelling(piece)) return hasKanji(piece) ? COST.laterKanji : COST.laterKana;
   return endsWord && piece.length > 1 ? COST.briefAtEnd : COST.briefInside;
 }
 
@@ -81,6 +84,7 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
   const untyped = untypedCost(restOfHead);
   cost += untyped + (rest.length - restOfHead.length) * UNTYPED_COST.qualifierLetter;
   if (!TYPED_ENDING.test(restOfHead)) cost += COST.untypedEnding;
+  if (!restOfHead.includes(TYPED)) cost += COST.untypedHead;
 
   const head = headOf(name);
   const isVerbatim =

@@ -65,8 +65,10 @@ export function indexTokens(food: Omit<Candidate<unknown>, 'item' | 'tier'>): st
   ];
 }
 
-const lookup = (anyOf: Term[][], limit: number): Lookup[] =>
-  anyOf.length > 0 ? [{ anyOf, limit }] : [];
+function lookup(groups: readonly Term[][], limit: number): Lookup[] {
+  const distinct = new Map(groups.map((terms) => [terms.map((term) => term.token).join(), terms]));
+  return distinct.size > 0 ? [{ anyOf: [...distinct.values()], limit }] : [];
+}
 
 export const byWords = (groups: readonly (readonly string[])[], limit = LIMIT.typed) =>
   lookup(
@@ -97,20 +99,32 @@ export function lookupsFor(phrases: readonly Phrase[], home: Market): Lookup[] {
   ];
 }
 
+/** How many kana to take from each end. A kanji says more, so one letter fewer is taken there. */
+type Ends = readonly [first: number, last: number];
+
+const SHORTEST_ENDS: Ends[] = [[2, 2]];
+const LONGER_ENDS: Ends[] = [
+  [3, 3],
+  [2, 6],
+  [6, 2],
+];
+
+function endsOf(word: string, [first, last]: Ends): string[] {
+  if (!isCompound(word)) return [word];
+
+  return [
+    part(word, 0, hasKanji(word.charAt(0)) ? first - 1 : first),
+    part(word, hasKanji(word.slice(-1)) ? 1 - last : -last),
+  ];
+}
+
+const isDivisible = (word: string) => isCompound(word) && word.length > (hasKanji(word) ? 1 : 2);
+
 /** However a compound divides, a food that has its pieces has its first and its last letters. */
 export function byEnds(phrases: readonly Phrase[]): Lookup[] {
-  const ends = (word: string, length: number) => {
-    const letters = Array.from(word);
-    const lengthAt = (at: number) => (hasKanji(letters.at(at) ?? '') ? length - 1 : length);
-    return [letters.slice(0, lengthAt(0)).join(''), letters.slice(-lengthAt(-1)).join('')];
-  };
-  const divisible = phrases.filter(({ words }) => words.some(isCompound));
+  const divisible = phrases.filter(({ words }) => words.some(isDivisible));
+  const groupsBy = (ends: Ends) =>
+    divisible.map(({ words }) => words.flatMap((word) => endsOf(word, ends)));
 
-  return [3, 2].flatMap((length) =>
-    byWords(
-      divisible.map(({ words }) =>
-        words.flatMap((word) => (isCompound(word) ? ends(word, length) : word)),
-      ),
-    ),
-  );
+  return [LONGER_ENDS, SHORTEST_ENDS].flatMap((lengths) => byWords(lengths.flatMap(groupsBy)));
 }

@@ -4,11 +4,11 @@ import { piecesOf } from './pieces';
 import type { Phrase } from './query';
 import { headOf, namesIn, spacedWords, type SearchText } from './search-text';
 
-const COST = { otherSpelling: 2, division: 2, unaskedBrand: 5 };
+const COST = { otherSpelling: 2, division: 2, unaskedBrand: 4, brandAndName: -5 };
 
 const BRAND_ALONE = {
-  whole: { cost: 6, spells: 'part' },
-  begun: { cost: 16, spells: 'part' },
+  whole: { cost: 0, spells: 'part' },
+  begun: { cost: 12, spells: 'part' },
 } as const;
 
 /** Short words sound alike by chance, as コーンフ, on the way to コーンフレーク, does to 昆布. */
@@ -73,6 +73,8 @@ function fitOfPhrase(words: readonly string[], text: SearchText): Fit | null {
 
   // スタバ ラテ names スターバックス ラテ.
   const bareNames = namesIn(text.names).flatMap((name) => withoutBrand(name, brandNames) ?? []);
+  const named = fitOfNames(others.split(/ +/), namesIn(text.names));
+  if (named && named.spells !== 'part') return plus(named, COST.brandAndName);
   return better(fit, fitOfWords(others.split(/ +/), text, bareNames));
 }
 

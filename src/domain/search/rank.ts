@@ -38,7 +38,13 @@ const TIER_COST: Record<Tier, number> = {
   [TIER.menu]: 12,
   [TIER.product]: 18,
 };
-const COST = { otherMarket: 12, noHouseholdPortion: 5, eaten: -9, eatenTwiceAsOften: -1.5 };
+const COST = {
+  listedBrand: 6,
+  otherMarket: 12,
+  noHouseholdPortion: 5,
+  eaten: -9,
+  eatenTwiceAsOften: -1.5,
+};
 
 /** A dozen chains sell ごはん. Past the first few, namesakes compete with 玄米ごはん by cost. */
 const MAX_LEADING_EXACT = 3;
@@ -46,11 +52,13 @@ const MAX_LEADING_EXACT = 3;
 function standingCost({ tier, market, timesEaten }: Candidate<unknown>, home: Market | null) {
   if (timesEaten) return COST.eaten + COST.eatenTwiceAsOften * Math.log2(timesEaten);
 
-  const isAbroad = market !== null && market !== home;
-  const isPer100g = tier === TIER.reference && market === 'jp';
-  return (
-    TIER_COST[tier] + (isAbroad ? COST.otherMarket : 0) + (isPer100g ? COST.noHouseholdPortion : 0)
-  );
+  let cost = TIER_COST[tier];
+  if (market === null) return cost;
+
+  if (market !== home) cost += COST.otherMarket;
+  if (tier === TIER.everyday) cost += COST.listedBrand;
+  if (tier === TIER.reference && market === 'jp') cost += COST.noHouseholdPortion;
+  return cost;
 }
 
 export function findHits<Item>(
