@@ -98,7 +98,9 @@ test('an exact name comes first, however many earlier rows contain it', async ()
 describe('custom foods', () => {
   const portion = { label: '1個', grams: null, kcal: 1 };
   const searchWith = (name, query) =>
-    catalogue.search(query, { customFoods: [{ id: 7, name, reading: '', portion }] });
+    catalogue.search(query, {
+      ownFoods: [{ food: { id: 'custom:7', name, portions: [portion] }, reading: '' }],
+    });
 
   test('lead on a tie', async () => {
     const [first, second] = await searchWith('ごはん', 'ごはん');
