@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { foodWordsById } from '../db/catalogue/foods';
 import type { Database } from '../db/database';
-import { readPastIndex, searchPast, type PastQuery } from '../db/diary/past';
+import { readPastIndex, searchPast } from '../db/diary/past';
+import type { PastQuery } from '../domain/past/results';
 import { useLanguage, useMessages } from '../i18n/language-context';
 import { useGetCatalogue } from './catalogue';
 import { diaryKey, useDiaryQuery } from './diary';

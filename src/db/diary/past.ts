@@ -9,7 +9,7 @@ import {
   type LoggedFood,
   type PastIndex,
 } from '../../domain/past/past-index';
-import type { PastResults } from '../../domain/past/results';
+import type { PastQuery, PastResults } from '../../domain/past/results';
 import { foldText } from '../../domain/past/terms';
 import { readText } from '../../domain/search/readings';
 import type { Statements } from '../database';
@@ -67,12 +67,6 @@ async function findEntries(
       ORDER BY date DESC, timeMin DESC, id`),
   ]);
   return { count: total?.count ?? 0, newest: rows.map(gatherPortion) };
-}
-
-export interface PastQuery {
-  text: string;
-  range: DateRange;
-  limit: number;
 }
 
 /** Newest first, with a day's memo before its food. `null` if nothing is found. */

@@ -1,12 +1,17 @@
+import type { DateRange } from '../dates';
 import type { FoodEntry } from '../food-entry';
 import type { MemoNote } from '../memo';
 import type { Terms } from './terms';
 
-export type PastResult = FoodEntry | MemoNote;
+export interface PastQuery {
+  text: string;
+  range: DateRange;
+  limit: number;
+}
 
 export interface PastResults {
-  /** The newest ones, as many as were asked for. */
-  newest: readonly PastResult[];
+  /** The newest ones, up to the query's limit. */
+  newest: readonly (FoodEntry | MemoNote)[];
   count: number;
   terms: Terms;
 }

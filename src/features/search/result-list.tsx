@@ -1,42 +1,26 @@
-import { StyleSheet } from 'react-native';
-import { monthOf } from '../../domain/dates';
-import { groupBy } from '../../domain/group-by';
-import type { PastResults } from '../../domain/past/results';
+import type { PastQuery, PastResults } from '../../domain/past/results';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { CardList } from '../../ui/card-list';
-import { Text } from '../../ui/text';
-import { space } from '../../ui/theme/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { EntryResult, MemoResult } from './results';
 
 interface ResultListProps {
+  query: PastQuery;
   results: PastResults;
-  /** Changes with the search, but not with a further page of it. */
-  searchKey: string;
-  onEndReached: () => void;
+  onMore: (shown: PastQuery) => void;
 }
 
-export function ResultList({
-  results: { newest, count, terms },
-  searchKey,
-  onEndReached,
-}: ResultListProps) {
+export function ResultList({ query, results: { newest, count, terms }, onMore }: ResultListProps) {
   const t = useMessages();
-  const countText = t.pastSearch.count(formatNumber(count));
-  useAnnouncement(countText);
-
-  const months = [...groupBy(newest, ({ date }) => monthOf(date))];
+  const title = t.pastSearch.count(formatNumber(count));
+  useAnnouncement(title);
 
   return (
     <CardList
-      query={searchKey}
-      sections={months.map(([month, data]) => ({ title: t.dates.month(month), data }))}
-      header={
-        <Text bold color="accentText" variant="label" style={styles.count}>
-          {countText}
-        </Text>
-      }
+      query={`${query.range.from} ${query.range.to} ${query.text}`}
+      // One section, because rows that move between sections at a keystroke have to be remade.
+      sections={[{ title, data: newest }]}
       renderRow={(result) =>
         'portion' in result ? (
           <EntryResult entry={result} terms={terms} />
@@ -45,9 +29,7 @@ export function ResultList({
         )
       }
       empty={null}
-      onEndReached={onEndReached}
+      onEndReached={() => newest.length < count && onMore(query)}
     />
   );
 }
-
-const styles = StyleSheet.create({ count: { paddingHorizontal: space.lg, paddingTop: space.xs } });

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { weekdayOf, type DateKey } from '../../domain/dates';
+import { weekdayOf, yearOf, type DateKey } from '../../domain/dates';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Column } from '../../ui/layout';
-import { dateColor } from '../../ui/month-grid';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -34,8 +33,8 @@ export function ResultRow({ date, isMemo, label, trailing, children }: ResultRow
         <Text bold variant="label" maxFontSizeMultiplier={1.3}>
           {t.dates.monthAndDay(date)}
         </Text>
-        <Text variant="caption" color={dateColor(date)} maxFontSizeMultiplier={1.3}>
-          {t.dates.weekdays[weekdayOf(date)]}
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+          {t.pastSearch.yearAndWeekday(yearOf(date), t.dates.weekdays[weekdayOf(date)] ?? '')}
         </Text>
       </Column>
       <Column grow>{children}</Column>

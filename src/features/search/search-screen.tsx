@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import type { PastQuery } from '../../domain/past/results';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../state/clock';
 import { IsInViewContext } from '../../state/diary';
@@ -29,11 +30,10 @@ function Search() {
 
   // Each page is read from the top, so that the list keeps its place after a day is edited.
   // Doubling keeps all those reads together under twice the last.
-  function showMore() {
-    const count = searchQuery.data?.results?.count ?? 0;
-    if (!searchQuery.isPlaceholderData && limit < count)
-      setSearch({ text, dates, limit: 2 * limit });
-  }
+  const showMore = (shown: PastQuery) =>
+    setSearch((current) =>
+      current.text === shown.text ? { ...current, limit: 2 * shown.limit } : current,
+    );
 
   return (
     <Screen header={<Header isRoot title={t.common.tabs.search} />}>
@@ -43,11 +43,7 @@ function Search() {
       <Loaded query={searchQuery}>
         {({ query, results }) =>
           results ? (
-            <ResultList
-              results={results}
-              searchKey={`${query.range.from} ${query.range.to} ${query.text}`}
-              onEndReached={showMore}
-            />
+            <ResultList query={query} results={results} onMore={showMore} />
           ) : (
             <NoResults
               hasQuery={query.text !== ''}
