@@ -48,7 +48,7 @@ test('a slow backend leaves a purchase pending until the next launch', async ({ 
   await app.page.route('**/confirm', () => undefined, { times: 1 });
   await launchToPremium(app, backend);
   await confirmPurchase(app);
-  await expect(app.text('Your purchase is pending')).toBeVisible();
+  await expect(app.text('The purchase is pending')).toBeVisible();
   expect(await statusesIn(backend)).toEqual(['PENDING']);
 
   await launchToPremium(app, backend);

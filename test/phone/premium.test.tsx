@@ -66,5 +66,5 @@ test('a reply whose body never ends is given up on after five seconds', async ()
   await findText('One moment…');
   await act(() => jest.advanceTimersByTimeAsync(5000));
 
-  expect(screen.getByText(/won’t go through until you confirm it/)).toBeOnTheScreen();
+  expect(screen.getByText(/pending until you try again/)).toBeOnTheScreen();
 });

@@ -24,23 +24,18 @@ export function Checkout({ purchases }: { purchases: Purchases }) {
     return true;
   }
 
-  function noticeToShow() {
-    const isPending = status === 'confirmed' || status === 'unconfirmed';
-    if (isPending && failure?.title !== t.premium.notRestored) {
-      return { title: t.premium.notCompleted, body: t.premium.pending[status] };
-    }
-    return failure ?? (status === 'refunded' ? t.premium.refunded : null);
-  }
-
   if (isWaiting) return <Waiting />;
 
-  const notice = noticeToShow();
+  const notice =
+    status === 'confirmed' || status === 'unconfirmed'
+      ? { title: t.premium.notCompleted, body: t.premium.pending[status] }
+      : (failure ?? (status === 'refunded' && t.premium.refunded));
 
   return (
     <>
       {notice && <Notice {...notice} />}
       <Button
-        label={t.premium.buy}
+        label={status === 'confirmed' ? t.common.retry : t.premium.buy}
         icon="premium"
         onPress={() => run(buy, { title: t.premium.notCompleted })}
       />

@@ -8,7 +8,7 @@ export const premium = defineMessages({
 
     offer: {
       title: 'Three little extras',
-      body: 'Unlock them once and keep them. The rest of the diary is free.',
+      body: 'Unlock them once and keep them.\nThe rest of the diary is free.',
     },
     owned: { title: 'Semi-premium is unlocked', body: 'Thank you! All of these are yours.' },
     perks: {
@@ -31,9 +31,9 @@ export const premium = defineMessages({
     notCompleted: 'Purchase not completed',
     pending: {
       unconfirmed:
-        'The purchase is pending, and won’t go through until you confirm it. Check your connection and try again.',
+        'The server isn’t available. The purchase is pending until you try again and confirm it.',
       confirmed:
-        'Your purchase is pending because the server didn’t answer. It will be tried again the next time you open the app.',
+        'The server isn’t available. The purchase is pending, and is retried when you next open the app.',
     },
     refunded: {
       title: 'Your purchase was refunded',
@@ -68,16 +68,16 @@ export const premium = defineMessages({
 
     offer: {
       title: '3つのお楽しみをプラス',
-      body: '一度の購入でずっと使えます。ほかの機能はすべて無料です。',
+      body: '一度の購入でずっと使えます。\nほかの機能はすべて無料です。',
     },
     owned: {
       title: 'セミプレミアムを利用中',
-      body: 'ありがとうございます！すべての機能が使えます。',
+      body: 'ありがとうございます！\nすべての機能が使えます。',
     },
     perks: {
-      themes: { title: 'テーマを追加', body: '着せかえの色がもっと選べます。' },
-      graphs: { title: 'グラフを10種類追加', body: 'PFCや平均、連続記録など全20種類に。' },
-      photos: { title: 'メモの写真が4枚まで', body: '1日1枚から4枚に増えます。' },
+      themes: { title: 'テーマを追加', body: '気分に合わせて着せかえ' },
+      graphs: { title: 'グラフを10種類追加', body: 'PFCや平均など全20種類' },
+      photos: { title: 'メモの写真が4枚まで', body: '1日1枚から4枚に' },
     },
     noCharge: '料金はかかりません。アカウント登録も不要です。',
 
@@ -91,9 +91,8 @@ export const premium = defineMessages({
     notCompleted: '購入は完了していません',
     pending: {
       unconfirmed:
-        '手続きは保留中です。確定するまで購入されません。通信状況を確認して、もう一度お試しください。',
-      confirmed:
-        'サーバーから応答がないため、保留中です。次にアプリを開いたときに、自動で手続きを再開します。',
+        'サーバーに接続できず、保留中です。もう一度操作して確定するまで、購入されません。',
+      confirmed: 'サーバーに接続できず、保留中です。次回の起動時に、自動で手続きを再開します。',
     },
     refunded: { title: '購入は払い戻されました', body: '記録や写真はそのまま残っています。' },
     unavailable: {
@@ -113,8 +112,8 @@ export const premium = defineMessages({
     copy: 'コードをコピー',
     copied: 'コピーしました',
     orderNumber: '注文番号',
-    whereIsCode: 'コードは、購入した端末の「設定」→「セミプレミアム」にあるよ。',
-    codeHint: '32文字です。ハイフンや空白はなくてもかまいません。',
+    whereIsCode: '購入した端末のセミプレミアム画面にコードがあるよ。',
+    codeHint: '英数字32文字（ハイフンは省略できます）',
     malformedCode: '復元コードは、0〜9とA〜Fの32文字です。',
     unknownCode: 'このコードで復元できる購入はありません。コードをご確認ください。',
   },
