@@ -1,15 +1,9 @@
 import { JPEG_QUALITY, storedSize, type NewPhoto } from '../src/domain/photo';
 import type { PhotoPicker } from '../src/services/photos';
+import { chooseFiles } from './choose-files';
 
 const SITE_SETTINGS = `Allow the camera in this site’s settings, beside the address.
 アドレスの横にあるサイトの設定で、カメラを許可してください。`;
-
-const chooseImages = (options: { capture: string } | { multiple: boolean }) =>
-  new Promise<File[]>((resolve) => {
-    const input = document.createElement('input');
-    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
-    Object.assign(input, { type: 'file', accept: 'image/*' }, options).click();
-  });
 
 export async function photoOf(image: ImageBitmapSource): Promise<NewPhoto> {
   const upright = await createImageBitmap(image);
@@ -27,9 +21,10 @@ export const browserPhotoPicker: PhotoPicker = {
     const { state } = await navigator.permissions.query({ name: 'camera' });
     if (source === 'camera' && state === 'denied') return 'denied';
 
-    const files = await chooseImages(
-      source === 'camera' ? { capture: 'environment' } : { multiple: limit > 1 },
-    );
+    const files = await chooseFiles({
+      accept: 'image/*',
+      ...(source === 'camera' ? { capture: 'environment' } : { multiple: limit > 1 }),
+    });
     return Promise.all(files.slice(0, limit).map(photoOf));
   },
 

@@ -37,7 +37,7 @@ async function findDishes({ catalogueFile }: Services, language: Language) {
 
   const found = await Promise.all(
     [...dishes].map(async (dish) => {
-      const [food] = await searchFoods(catalogue, dish, { language, customFoods: [] });
+      const [food] = await searchFoods(catalogue, dish, { language });
       return [dish, food] as const;
     }),
   );
