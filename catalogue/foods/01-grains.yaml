@@ -114,6 +114,7 @@ bread:
   reading: しょくぱん
   en: White bread
   also: [パン, bread, sliced bread, 山型パン, shokupan]
+  keywords: [4枚切り, 5枚切り, 6枚切り, 8枚切り]
   staple: true
   mext: '01026'
   per100g: { kcal: 248, proteinG: 8.9, fatG: 4.1, carbG: 46.4, saltG: 1.2 }

@@ -89,6 +89,7 @@ tendon:
     cookedG: 430
   portions:
     - { ja: 並盛, en: Regular bowl, grams: 430, usual: true }
+    - { ja: 大盛, en: Large, grams: 560 }
 
 unadon:
   ja: うな丼
@@ -100,6 +101,7 @@ unadon:
     cookedG: 370
   portions:
     - { ja: 並盛, en: Regular bowl, grams: 370, usual: true }
+    - { ja: 大盛, en: Large, grams: 480 }
 
 kaisendon:
   ja: 海鮮丼
@@ -119,6 +121,7 @@ kaisendon:
     cookedG: 375
   portions:
     - { ja: 並盛, en: Regular bowl, grams: 375, usual: true }
+    - { ja: 大盛, en: Large, grams: 490 }
 
 tekkadon:
   ja: まぐろ丼
@@ -130,6 +133,7 @@ tekkadon:
     cookedG: 350
   portions:
     - { ja: 並盛, en: Regular bowl, grams: 350, usual: true }
+    - { ja: 大盛, en: Large, grams: 455 }
 
 negitoro-don:
   ja: ネギトロ丼
@@ -147,6 +151,7 @@ negitoro-don:
     cookedG: 345
   portions:
     - { ja: 並盛, en: Regular bowl, grams: 345, usual: true }
+    - { ja: 大盛, en: Large, grams: 450 }
 
 chukadon:
   ja: 中華丼
@@ -158,6 +163,7 @@ chukadon:
     cookedG: 510
   portions:
     - { ja: 並盛, en: Regular bowl, grams: 510, usual: true }
+    - { ja: 大盛, en: Large, grams: 665 }
 
 soboro-don:
   ja: そぼろ丼
@@ -176,6 +182,7 @@ soboro-don:
     cookedG: 360
   portions:
     - { ja: 並盛, en: Regular bowl, grams: 360, usual: true }
+    - { ja: 大盛, en: Large, grams: 470 }
 
 tanindon:
   ja: 他人丼

@@ -69,6 +69,7 @@ keema-curry:
     cookedG: 400
   portions:
     - { ja: 1皿, en: 1 plate, grams: 400, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 520 }
 
 hayashi-rice:
   ja: ハヤシライス
@@ -86,6 +87,7 @@ hayashi-rice:
     cookedG: 470
   portions:
     - { ja: 1皿, en: 1 plate, grams: 470, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 610 }
 
 fried-rice:
   ja: チャーハン
@@ -122,6 +124,7 @@ chicken-rice:
     cookedG: 295
   portions:
     - { ja: 1皿, en: 1 plate, grams: 295, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 385 }
 
 omurice:
   ja: オムライス
@@ -132,6 +135,7 @@ omurice:
     cookedG: 395
   portions:
     - { ja: 1皿, en: 1 plate, grams: 395, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 515 }
 
 pilaf:
   ja: えびピラフ
@@ -150,6 +154,7 @@ pilaf:
     cookedG: 320
   portions:
     - { ja: 1皿, en: 1 plate, grams: 320, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 415 }
 
 doria:
   ja: ドリア
@@ -197,6 +202,7 @@ bibimbap:
     cookedG: 480
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 480, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 625 }
 
 taco-rice:
   ja: タコライス
@@ -215,6 +221,7 @@ taco-rice:
     cookedG: 420
   portions:
     - { ja: 1皿, en: 1 plate, grams: 420, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 545 }
 
 gapao:
   ja: ガパオライス
@@ -234,10 +241,11 @@ gapao:
     cookedG: 420
   portions:
     - { ja: 1皿, en: 1 plate, grams: 420, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 545 }
 
 curry-sauce:
-  ja: カレー（ごはんなし）
-  en: Curry without rice
+  ja: カレーソース（ごはんなし）
+  en: Curry sauce (no rice)
   also: [レトルトカレー, カレーのルーのみ]
   recipe:
     ingredientsG:

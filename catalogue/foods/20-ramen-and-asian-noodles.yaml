@@ -99,6 +99,7 @@ tantanmen:
     cookedG: 680
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 680, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 885 }
 
 tsukemen:
   ja: つけ麺
@@ -119,6 +120,7 @@ tsukemen:
     cookedG: 670
   portions:
     - { ja: 1人前, en: 1 serving, grams: 670, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 870 }
 
 champon:
   ja: ちゃんぽん
@@ -141,6 +143,7 @@ champon:
     cookedG: 760
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 760, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 990 }
 
 hiyashi-chuka:
   ja: 冷やし中華
@@ -162,6 +165,7 @@ hiyashi-chuka:
     cookedG: 445
   portions:
     - { ja: 1皿, en: 1 plate, grams: 445, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 580 }
 
 yakisoba:
   ja: 焼きそば

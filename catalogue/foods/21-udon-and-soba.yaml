@@ -19,6 +19,7 @@ kitsune-udon:
     cookedG: 605
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 605, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 785 }
 
 tempura-udon:
   ja: 天ぷらうどん
@@ -29,6 +30,7 @@ tempura-udon:
     cookedG: 625
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 625, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 815 }
 
 beef-udon:
   ja: 肉うどん
@@ -40,6 +42,7 @@ beef-udon:
     cookedG: 635
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 635, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 825 }
 
 curry-udon:
   ja: カレーうどん
@@ -55,6 +58,7 @@ curry-udon:
     cookedG: 590
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 590, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 765 }
 
 zaru-udon:
   ja: ざるうどん
@@ -65,6 +69,7 @@ zaru-udon:
     cookedG: 355
   portions:
     - { ja: 1人前, en: 1 serving, grams: 355, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 460 }
 
 yaki-udon:
   ja: 焼きうどん
@@ -84,6 +89,7 @@ yaki-udon:
     cookedG: 360
   portions:
     - { ja: 1皿, en: 1 plate, grams: 360, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 470 }
 
 zaru-soba:
   ja: ざるそば
@@ -105,6 +111,7 @@ kake-soba:
     cookedG: 510
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 510, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 665 }
 
 tempura-soba:
   ja: 天ぷらそば
@@ -116,6 +123,7 @@ tempura-soba:
     cookedG: 570
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 570, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 740 }
 
 kakiage-soba:
   ja: かき揚げそば
@@ -126,6 +134,7 @@ kakiage-soba:
     cookedG: 580
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 580, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 755 }
 
 tororo-soba:
   ja: とろろそば
@@ -136,6 +145,7 @@ tororo-soba:
     cookedG: 380
   portions:
     - { ja: 1人前, en: 1 serving, grams: 380, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 495 }
 
 somen:
   ja: そうめん
@@ -146,6 +156,7 @@ somen:
     cookedG: 355
   portions:
     - { ja: 1人前, en: 1 serving, grams: 355, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 460 }
 
 noodle-broth:
   ja: かけつゆ

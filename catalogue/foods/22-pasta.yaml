@@ -73,6 +73,7 @@ tarako-pasta:
     cookedG: 275
   portions:
     - { ja: 1皿, en: 1 plate, grams: 275, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 360 }
 
 tomato-pasta:
   ja: トマトソースパスタ
@@ -84,6 +85,7 @@ tomato-pasta:
     cookedG: 380
   portions:
     - { ja: 1皿, en: 1 plate, grams: 380, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 495 }
 
 mushroom-pasta:
   ja: きのこの和風パスタ
@@ -96,6 +98,7 @@ mushroom-pasta:
     cookedG: 325
   portions:
     - { ja: 1皿, en: 1 plate, grams: 325, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 425 }
 
 mentaiko-pasta:
   ja: 明太子パスタ

@@ -14,7 +14,8 @@ sashimi:
       sweet-shrimp: 14
     cookedG: 130
   portions:
-    - { ja: 1人前, en: 1 serving, grams: 130, usual: true }
+    - { ja: 1人前（10切れ）, en: 1 serving (10 slices), grams: 130, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 13 }
 
 grilled-mackerel:
   ja: さばの塩焼き
