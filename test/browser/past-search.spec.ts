@@ -36,7 +36,7 @@ test('results follow what is logged while the tab is out of sight, by its readin
   await expect(app.text('2 results')).toBeVisible();
 
   await app.tap('Memo, 炊きたてのご飯');
-  await expect(app.card('Memo')).toBeInViewport();
+  await expect(app.card('Memo')).toBeInViewport({ ratio: 1 });
   await app.tap('Delete this day');
   await app.answer('Delete');
   await app.tap('Back');

@@ -5,7 +5,7 @@ import { phonePhotoFiles } from '../../src/adapters/photo-files';
 import { phonePhotoPicker } from '../../src/adapters/photo-picker';
 import { cameraRoll } from '../support/camera-roll';
 import { device } from '../support/op-sqlite';
-import { find, findText, launch, onboard, tap, type } from './phone';
+import { find, findText, launch, onboard, openTab, tap, type } from './phone';
 
 const LARGE = { width: 3024, height: 4032 };
 const SMALL = { width: 640, height: 480 };
@@ -92,11 +92,24 @@ test('a memo that cannot be saved says why, and is not left without a question',
   await openEditor();
   device.isFull = true;
   await type('Notes', 'Worth keeping');
-  await tap('Done');
+  await tap('Back');
   await tap('Cancel');
   expect(await findText(/^Not saved. The phone’s storage is full/)).toBeOnTheScreen();
 
   device.isFull = false;
   await tap('Done');
   expect(await findText('Worth keeping')).toBeOnTheScreen();
+});
+
+test('the Search tab finds a memo by its reading', async () => {
+  await openEditor();
+  await type('Notes', '夜は唐揚げ');
+  await tap('Done');
+  await findText('Saved');
+  await tap('Back');
+
+  await openTab('Search');
+  await type('Search meals and memos', 'からあげ');
+
+  expect(await find('button', /^Memo, 夜は唐揚げ, Thursday, January 7/)).toBeOnTheScreen();
 });

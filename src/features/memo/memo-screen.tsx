@@ -11,7 +11,6 @@ import { TextField } from '../../ui/form/text-field';
 import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
-import { Loaded } from '../../ui/loaded';
 import { useConfirm } from '../../ui/overlay/confirm';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
@@ -28,7 +27,17 @@ function MemoEditor({ memo }: { memo: Memo }) {
   const draft = useNoteDraft(memo);
   useSaveOnLeaving(draft);
 
+  const isEmpty = isEmptyNote(draft.note) && memo.photos.length === 0;
   const close = () => navigation.isFocused() && navigation.goBack();
+
+  async function finish() {
+    if (isEmpty || draft.isTooLong) {
+      close();
+    } else if (await draft.save()) {
+      close();
+      toast.saved(t.common.saved);
+    }
+  }
 
   async function askToDelete() {
     const { deleteTitle: title, deleteBody: body } = t.memo;
@@ -38,7 +47,6 @@ function MemoEditor({ memo }: { memo: Memo }) {
     }
   }
 
-  const isEmpty = isEmptyNote(draft.note) && memo.photos.length === 0;
   const deleteButton = !isEmpty && (
     <IconButton icon="delete" emphasis="danger" label={t.common.delete} onPress={askToDelete} />
   );
@@ -49,7 +57,9 @@ function MemoEditor({ memo }: { memo: Memo }) {
       header={
         <Header title={t.memo.title} subtitle={t.dates.day(memo.date)} trailing={deleteButton} />
       }
-      footer={<SubmitButton label={t.memo.done} form={{ problem: draft.problem, submit: close }} />}
+      footer={
+        <SubmitButton label={t.memo.done} form={{ problem: draft.problem, submit: finish }} />
+      }
     >
       <Card>
         <Column gap="xs">
@@ -76,12 +86,9 @@ function MemoEditor({ memo }: { memo: Memo }) {
   );
 }
 
+/** It opens over its day, which is therefore loaded already. */
 export function MemoScreen({ route }: ScreenProps<'Memo'>) {
-  const dayQuery = useDay(route.params.date);
+  const { data: log } = useDay(route.params.date);
 
-  return (
-    <Loaded query={dayQuery}>
-      {({ date, memo }) => <MemoEditor key={date} memo={memo ?? emptyMemo(date)} />}
-    </Loaded>
-  );
+  return log && <MemoEditor key={log.date} memo={log.memo ?? emptyMemo(log.date)} />;
 }

@@ -8,7 +8,13 @@ import type { FieldBinding } from './use-form';
 
 type InputOptions = Pick<
   TextInputProps,
-  'placeholder' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType' | 'multiline'
+  | 'placeholder'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'keyboardType'
+  | 'multiline'
+  | 'style'
 >;
 
 interface TextFieldProps extends FieldBinding<string>, InputOptions {
