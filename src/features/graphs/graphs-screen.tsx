@@ -47,7 +47,7 @@ function Graphs() {
 
   const header = (
     <HeaderBar trailing={pastEnd && <TodayButton onPress={() => endOn(today)} />}>
-      <GraphTitle id={view.id} onPick={(id) => change({ id })} />
+      <GraphTitle id={shownId} onPick={(id) => change({ id })} />
     </HeaderBar>
   );
 
