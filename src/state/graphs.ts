@@ -24,10 +24,13 @@ export function useGraphView() {
   const [chosen, setChosen] = useState(settings.graphView);
   const view = allowedView(chosen, isPremium);
 
-  function changeView(changes: Partial<GraphView>) {
+  async function changeView(changes: Partial<GraphView>) {
     const graphView = { ...view, ...changes };
     setChosen(graphView);
-    return saveSettings(diary, { graphView });
+
+    // Lets the new view's read go first, or it would wait for the disk.
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    await saveSettings(diary, { graphView });
   }
 
   return [view, changeView] as const;

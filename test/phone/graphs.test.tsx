@@ -11,6 +11,13 @@ async function layOutChart() {
 
 const textsOf = (chart) => chart.findAllByType(Text).map(({ props }) => props.children);
 
+/** The colours of the marks. A path that only clips is black. */
+const fillsOf = (chart) =>
+  chart
+    .findAllByType(Path)
+    .map(({ props }) => props.fill)
+    .filter((fill) => !['none', '#000'].includes(fill));
+
 test('the phone’s renderer draws bars, a labelled target and a weigh-in', async () => {
   launch();
   await onboard();
@@ -29,8 +36,8 @@ test('the phone’s renderer draws bars, a labelled target and a weigh-in', asyn
   await waitFor(() =>
     expect(textsOf(chart)).toEqual(expect.arrayContaining(['Target', '1,420', 'Thu'])),
   );
-  const filled = () => chart.findAllByType(Path).filter(({ props }) => props.fill !== 'none');
-  expect(filled()).toHaveLength(1);
+  const [barFill] = fillsOf(chart);
+  expect(fillsOf(chart)).toHaveLength(1);
 
   fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 10, locationY: 99 } });
   expect(screen.getByRole('button', { name: /^Fri, Jan 1, .*no food logged/ })).toBeOnTheScreen();
@@ -38,5 +45,6 @@ test('the phone’s renderer draws bars, a labelled target and a weigh-in', asyn
   await tap(/Choose a graph/);
   await userEvent.press(await find('radio', 'Weight vs goal line'));
   await waitFor(() => expect(textsOf(chart)).toEqual(expect.arrayContaining(['Goal', '55.0'])));
-  expect(filled()).toHaveLength(1);
+  expect(fillsOf(chart)).toHaveLength(1);
+  expect(fillsOf(chart)).not.toContain(barFill);
 });

@@ -27,7 +27,7 @@ export function GraphTable({ graph, onOpen }: { graph: Graph; onOpen: OpenDates 
         renderItem={({ item }) => <TableRow row={item} series={series} onOpen={onOpen} />}
         ListFooterComponent={<Note note={note} />}
         initialNumToRender={11}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={styles.rows}
       />
     </ScrollView>

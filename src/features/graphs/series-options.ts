@@ -103,7 +103,10 @@ const target: Draw<LineSeriesOption> = (series, values, { theme, t }) => ({
   xAxisIndex: 1,
   step: 'end',
   showSymbol: false,
-  data: [...values, values.at(-1)].map((value, edge) => [edge, value]),
+  data: [
+    ...values.flatMap((value, edge) => (value === values[edge - 1] ? [] : [[edge, value]])),
+    [values.length, values.at(-1)],
+  ],
   lineStyle: { color: inkOf(theme, series.color), width: 1.5, type: [4, 3] },
   endLabel: {
     show: true,

@@ -9,10 +9,10 @@ export const trend = defineMessages({
       `Weigh in ${count} times over two weeks or more, and your real pace will show through the daily ups and downs.`,
     needsMeals: (days: number) =>
       `With ${days} fully logged days in four weeks, you will also see what you really burn.`,
-    falling: (kg: string) => `You are losing about ${kg} kg a week.`,
-    rising: (kg: string) => `You are gaining about ${kg} kg a week.`,
+    falling: (kg: string) => `You are losing about ${kg}\u00a0kg a week.`,
+    rising: (kg: string) => `You are gaining about ${kg}\u00a0kg a week.`,
     steady: 'Your weight is holding steady.',
-    likely: (kg: string, date: string) => `At this pace you reach ${kg} kg around ${date}.`,
+    likely: (kg: string, date: string) => `At this pace you reach ${kg}\u00a0kg around ${date}.`,
     method:
       'Estimated from your weigh-ins and meals. Trend weight leaves out water, and logged exercise comes on top of what you burn.',
     offer: {
@@ -38,10 +38,10 @@ export const trend = defineMessages({
       `2週間以上にわたって${count}回体重を記録すると、毎日の増減にかくれた本当のペースが見えてくるよ。`,
     needsMeals: (days) =>
       `4週間のうち${days}日分の食事がそろうと、実際の消費カロリーもわかります。`,
-    falling: (kg) => `1週間に約 ${kg} kg のペースで減っているよ。`,
-    rising: (kg) => `1週間に約 ${kg} kg のペースで増えているよ。`,
+    falling: (kg) => `1週間に約 ${kg}\u00a0kg のペースで減っているよ。`,
+    rising: (kg) => `1週間に約 ${kg}\u00a0kg のペースで増えているよ。`,
     steady: '体重は安定しているよ。',
-    likely: (kg, date) => `このペースなら、${date}ごろに ${kg} kg になりそう。`,
+    likely: (kg, date) => `このペースなら、${date}ごろに ${kg}\u00a0kg になりそう。`,
     method:
       '体重と食事の記録からの推定です。トレンド体重は水分による増減を除いた値で、消費には記録した運動を含みません。',
     offer: {
