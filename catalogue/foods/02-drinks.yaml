@@ -92,7 +92,7 @@ black-tea:
   ja: 紅茶
   reading: こうちゃ
   en: Black tea
-  also: [ストレートティー, tea]
+  also: [ストレートティー, tea, ホットティー]
   mext: '16044'
   per100g: { kcal: 1, proteinG: 0.1, fatG: 0, carbG: 0.1, saltG: 0 }
   portions:
@@ -232,7 +232,8 @@ amazake:
 cola:
   ja: コーラ
   en: Cola
-  keywords: [コカコーラ, coke, soda]
+  also: [コカコーラ]
+  keywords: [coke, soda]
   mext: '16053'
   per100g: { kcal: 46, proteinG: 0.1, fatG: 0, carbG: 11.4, saltG: 0 }
   portions:

@@ -15,7 +15,7 @@ cafe-latte:
 cafe-au-lait:
   ja: カフェオレ
   en: Café au lait
-  also: [ミルクコーヒー]
+  also: [ミルクコーヒー, アイスカフェオレ]
   keywords: [coffee]
   recipe:
     ingredientsG: { milk: 100, coffee: 100 }
@@ -99,7 +99,7 @@ cappuccino:
 iced-latte:
   ja: アイスカフェラテ
   en: Iced latte
-  also: [アイスラテ, アイスカフェオレ]
+  also: [アイスラテ]
   recipe:
     ingredientsG: { coffee: 50, milk: 155 }
     cookedG: 205
@@ -392,3 +392,21 @@ yuzu-tea:
     cookedG: 160
   portions:
     - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 160, usual: true }
+
+hot-milk:
+  ja: ホットミルク
+  en: Hot milk
+  recipe:
+    ingredientsG: { milk: 206 }
+    cookedG: 205
+  portions:
+    - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 205, usual: true }
+
+iced-cocoa:
+  ja: アイスココア
+  en: Iced cocoa
+  recipe:
+    ingredientsG: { cocoa-mix: 20, milk: 185 }
+    cookedG: 205
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }

@@ -16,7 +16,7 @@ boiled-egg:
   ja: ゆで卵
   reading: ゆでたまご
   en: Boiled egg
-  also: [ゆで玉子, 茹で卵, 半熟卵, はんじゅくたまご, hard-boiled egg, 茹で玉子, soft-boiled egg]
+  also: [ゆで玉子, 茹で卵, hard-boiled egg, 茹で玉子]
   staple: true
   mext: '12005'
   per100g: { kcal: 134, proteinG: 12.5, fatG: 10.4, carbG: 0.3, saltG: 0.3 }
@@ -293,7 +293,7 @@ milk:
   ja: 牛乳
   reading: ぎゅうにゅう
   en: Milk
-  also: [ミルク, ホットミルク, whole milk]
+  also: [ミルク, whole milk]
   staple: true
   mext: '13003'
   per100g: { kcal: 61, proteinG: 3.3, fatG: 3.8, carbG: 4.8, saltG: 0.1 }

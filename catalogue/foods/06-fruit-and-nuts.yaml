@@ -653,7 +653,7 @@ honey-umeboshi:
 cut-fruit:
   ja: カットフルーツ
   en: Mixed fruit
-  also: [フルーツ, 果物, くだもの, フルーツ盛り合わせ, fruit, fruit salad]
+  also: [フルーツ, 果物, くだもの, フルーツ盛り合わせ, fruit]
   recipe:
     ingredientsG: { pineapple: 50, melon: 30, kiwi: 25, orange: 25, grapes: 20 }
     cookedG: 150
@@ -731,3 +731,13 @@ candied-chestnut:
   per100g: { kcal: 232, proteinG: 1.8, fatG: 0.4, carbG: 56.8, saltG: 0 }
   portions:
     - { ja: 2個, en: 2 pieces, grams: 30, usual: true }
+
+sudachi:
+  ja: すだち（果汁）
+  reading: すだち
+  en: Sudachi juice
+  also: [sudachi]
+  mext: '07079'
+  per100g: { kcal: 29, proteinG: 0.5, fatG: 0.1, carbG: 6.6, saltG: 0 }
+  portions:
+    - { ja: 1個分, en: Juice of 1, grams: 5, usual: true }

@@ -735,7 +735,7 @@ baby-leaf:
 
 frozen-vegetables:
   ja: ミックスベジタブル
-  en: Peas, corn and carrots
+  en: Mixed vegetables (peas, corn and carrots)
   also: [mixed vegetables]
   recipe:
     ingredientsG: { canned-corn: 20, carrot: 18, green-peas: 12 }

@@ -27,7 +27,7 @@ grilled-chicken-breast:
   ja: 鶏むね肉（皮なし・焼き）
   reading: とりむねにく かわなし やき
   en: Grilled chicken breast
-  also: [グリルチキン, grilled chicken]
+  also: [grilled chicken]
   mext: '11288'
   per100g: { kcal: 177, proteinG: 38.8, fatG: 3.3, carbG: 0.1, saltG: 0.2 }
   portions:
@@ -512,7 +512,7 @@ duck:
   ja: 合鴨肉
   reading: あいがもにく
   en: Duck
-  also: [鴨肉, かもにく, 鴨, 鴨ロース]
+  also: [鴨肉, かもにく, 鴨, 鴨ロース, 合鴨]
   mext: '11205'
   per100g: { kcal: 304, proteinG: 14.2, fatG: 29, carbG: 0.1, saltG: 0.2 }
   portions:

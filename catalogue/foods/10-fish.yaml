@@ -64,7 +64,7 @@ salmon-sashimi:
   ja: サーモンの刺身
   reading: さーもんのさしみ
   en: Salmon sashimi
-  also: [サーモン, サーモン刺身]
+  also: [サーモン, サーモン刺身, 生サーモン]
   mext: '10438'
   per100g: { kcal: 223, proteinG: 19.6, fatG: 17, carbG: 0.1, saltG: 0.1 }
   portions:
@@ -375,7 +375,7 @@ conger:
   ja: あなご（蒸し）
   reading: あなご
   en: Conger eel (steamed)
-  also: [穴子, anago]
+  also: [穴子, anago, 煮あなご, 煮穴子]
   mext: '10016'
   per100g: { kcal: 173, proteinG: 17.6, fatG: 12.7, carbG: 0, saltG: 0.3 }
   portions:

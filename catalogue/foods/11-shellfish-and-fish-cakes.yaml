@@ -150,7 +150,7 @@ shredded-squid:
 chikuwa:
   ja: ちくわ
   en: Chikuwa fish cake
-  also: [竹輪]
+  also: [竹輪, 焼きちくわ, 焼ちくわ]
   mext: '10381'
   per100g: { kcal: 107, proteinG: 13.2, fatG: 0.4, carbG: 13.3, saltG: 2.5 }
   portions:
@@ -408,3 +408,15 @@ cheese-kamaboko:
     cookedG: 31
   portions:
     - { ja: 1本, en: 1 stick, grams: 31, usual: true }
+
+burdock-roll:
+  ja: ごぼう巻き
+  reading: ごぼうまき
+  en: Fish cake with burdock
+  also: [ごぼう巻]
+  keywords: [おでん]
+  recipe:
+    ingredientsG: { satsuma-age: 30, burdock: 10 }
+    cookedG: 40
+  portions:
+    - { ja: 1本, en: 1 piece, grams: 40, usual: true }

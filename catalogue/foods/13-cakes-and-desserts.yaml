@@ -665,7 +665,7 @@ ice-pop:
 ice-milk:
   ja: ジェラート（アイスミルク）
   en: Gelato (ice milk)
-  also: [ジェラート, アイスミルク, gelato]
+  also: [ジェラート, gelato]
   mext: '13044'
   per100g: { kcal: 167, proteinG: 3.4, fatG: 6.4, carbG: 23.9, saltG: 0.2 }
   portions:
@@ -765,3 +765,13 @@ chocolate-ice-bar:
     cookedG: 81
   portions:
     - { ja: 1本, en: 1 bar, grams: 81, usual: true }
+
+omelette-cake:
+  ja: オムレット
+  en: Folded sponge with cream and banana
+  also: [バナナオムレット]
+  recipe:
+    ingredientsG: { sponge-cake: 35, whipped-cream: 28, banana: 45 }
+    cookedG: 105
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 105, usual: true }

@@ -407,7 +407,7 @@ kappamaki:
   ja: かっぱ巻き
   reading: かっぱまき
   en: Cucumber roll
-  also: [きゅうり巻き, 細巻き, ほそまき, kappamaki]
+  also: [きゅうり巻き, 細巻き, ほそまき, kappamaki, きゅうり巻]
   keywords: [寿司, すし, sushi]
   recipe:
     ingredientsG: { sushi-rice: 80, cucumber: 22, nori: 1.5 }

@@ -25,6 +25,7 @@ tempura-udon:
   ja: 天ぷらうどん
   reading: てんぷらうどん
   en: Tempura udon
+  also: [えび天うどん, 海老天うどん]
   recipe:
     ingredientsG: { kake-udon: 565, shrimp-tempura: 60 }
     cookedG: 625

@@ -717,7 +717,7 @@ fried-burdock:
 fried-cheese:
   ja: カマンベールフライ
   en: Fried cheese
-  also: [チーズフライ, mozzarella sticks]
+  also: [チーズフライ]
   recipe:
     ingredientsG: { camembert: 48, flour: 4, egg: 6, panko: 7 }
     absorbedOilG: 8

@@ -181,10 +181,10 @@ herb-chicken:
     - { ja: 1皿, en: 1 plate, grams: 105, usual: true }
 
 salt-grilled-chicken:
-  ja: 鶏の塩焼き
-  reading: とりのしおやき
+  ja: グリルチキン（鶏の塩焼き）
+  reading: ぐりるちきん
   en: Salt-grilled chicken
-  also: [鶏もも肉の塩焼き, 鶏の炭火焼き, 鶏の塩麹焼き]
+  also: [鶏もも肉の塩焼き, 鶏の炭火焼き, 鶏の塩麹焼き, 鶏の塩焼き, とりのしおやき]
   recipe:
     ingredientsG: { chicken-thigh: 140, salt: 1.3 }
     cookedG: 100
@@ -286,7 +286,6 @@ cashew-chicken:
   ja: 鶏肉のカシューナッツ炒め
   reading: とりにくのかしゅーなっついため
   en: Cashew chicken
-  also: [kung pao chicken]
   recipe:
     ingredientsG:
       chicken-thigh: 90

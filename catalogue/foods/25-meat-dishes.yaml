@@ -210,7 +210,7 @@ stewed-hamburg:
   ja: 煮込みハンバーグ
   reading: にこみはんばーぐ
   en: Stewed hamburg steak
-  also: [デミグラスハンバーグ, デミハンバーグ]
+  keywords: [デミグラスハンバーグ, デミハンバーグ]
   recipe:
     ingredientsG: { hamburg-steak: 150, demi-glace: 60, onion: 25, shimeji: 20 }
     cookedG: 235
@@ -698,7 +698,6 @@ chili-con-carne:
 pork-and-beans:
   ja: ポークビーンズ
   en: Pork and beans
-  also: [baked beans]
   recipe:
     ingredientsG:
       soybeans: 45
@@ -733,3 +732,12 @@ prime-rib:
     cookedG: 155
   portions:
     - { ja: 1枚, en: 1 steak, grams: 155, usual: true }
+
+mixed-grill:
+  ja: ミックスグリル
+  en: Mixed grill
+  recipe:
+    ingredientsG: { hamburg-steak: 140, chicken-saute: 80, sauteed-sausage: 36, butter-corn: 25 }
+    cookedG: 280
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 280, usual: true }

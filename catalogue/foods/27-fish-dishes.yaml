@@ -429,7 +429,7 @@ carpaccio:
 salmon-marinade:
   ja: サーモンのマリネ
   en: Marinated salmon
-  also: [マリネ, サーモンのカルパッチョ]
+  also: [マリネ]
   recipe:
     ingredientsG: { salmon-sashimi: 55, onion: 35, olive-oil: 6, vinegar: 8, sugar: 2, salt: 0.7 }
     cookedG: 105
@@ -532,9 +532,40 @@ grilled-oysters:
 tuna-tartare:
   ja: まぐろとアボカドのタルタル
   en: Tuna tartare
-  also: [まぐろユッケ, まぐろアボカド]
+  also: [まぐろアボカド]
   recipe:
     ingredientsG: { tuna-sashimi: 60, avocado: 40, onion: 8, soy-sauce: 6, sesame-oil: 3 }
     cookedG: 115
   portions:
     - { ja: 1皿, en: 1 plate, grams: 115, usual: true }
+
+tuna-yukhoe:
+  ja: まぐろユッケ
+  en: Tuna yukhoe
+  also: [まぐろのユッケ]
+  recipe:
+    ingredientsG:
+      tuna-sashimi: 65
+      egg-yolk: 17
+      cucumber: 15
+      soy-sauce: 7
+      sesame-oil: 3
+      sugar: 2
+    cookedG: 105
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 105, usual: true }
+
+salmon-carpaccio:
+  ja: サーモンのカルパッチョ
+  en: Salmon carpaccio
+  recipe:
+    ingredientsG:
+      salmon-sashimi: 60
+      onion: 15
+      rocket: 8
+      olive-oil: 7
+      lemon-juice: 4
+      salt: 0.7
+    cookedG: 94
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 94, usual: true }

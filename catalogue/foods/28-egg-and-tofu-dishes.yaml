@@ -357,3 +357,14 @@ bacon-and-eggs:
     cookedG: 61
   portions:
     - { ja: 1皿, en: 1 plate, grams: 61, usual: true }
+
+soft-boiled-egg:
+  ja: 半熟卵
+  reading: はんじゅくたまご
+  en: Soft-boiled egg
+  also: [半熟玉子, 半熟ゆで卵]
+  recipe:
+    ingredientsG: { boiled-egg: 50 }
+    cookedG: 50
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 50, usual: true }

@@ -95,7 +95,6 @@ kimchi-nabe:
   ja: キムチ鍋
   reading: きむちなべ
   en: Kimchi hotpot
-  also: [キムチチゲ, チゲ]
   recipe:
     ingredientsG:
       pork-belly: 75
@@ -402,3 +401,20 @@ curry-nabe:
     cookedG: 465
   portions:
     - { ja: 1人前, en: 1 serving, grams: 465, usual: true }
+
+kimchi-jjigae:
+  ja: キムチチゲ
+  en: Kimchi jjigae
+  also: [チゲ, kimchi stew]
+  recipe:
+    ingredientsG:
+      kimchi: 80
+      pork-belly: 50
+      firm-tofu: 90
+      leek: 20
+      chicken-stock: 180
+      sesame-oil: 4
+      miso: 6
+    cookedG: 385
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 385, usual: true }

@@ -106,7 +106,6 @@ vegetable-soup:
 minestrone:
   ja: ミネストローネ
   en: Minestrone
-  also: [トマトスープ, tomato soup]
   recipe:
     ingredientsG:
       tomato: 70
@@ -125,7 +124,7 @@ minestrone:
 corn-soup:
   ja: コーンスープ
   en: Corn soup
-  also: [コーンポタージュ]
+  also: [コーンポタージュ, コーンクリームスープ]
   mext: '18005'
   per100g: { kcal: 62, proteinG: 1.7, fatG: 2.6, carbG: 8.5, saltG: 0.9 }
   portions:
@@ -775,3 +774,13 @@ mozuku-soup:
     cookedG: 205
   portions:
     - { ja: 1杯, en: 1 cup, grams: 205, usual: true }
+
+tomato-soup:
+  ja: トマトスープ
+  en: Tomato soup
+  recipe:
+    ingredientsG: { canned-tomato: 90, onion: 30, olive-oil: 3, bouillon: 2.6 }
+    waterG: 90
+    cookedG: 185
+  portions:
+    - { ja: 1杯, en: 1 cup, grams: 185, usual: true }

@@ -84,6 +84,7 @@ tuna-salad:
 coleslaw:
   ja: コールスロー
   en: Coleslaw
+  also: [コールスローサラダ]
   keywords: [サラダ]
   recipe:
     ingredientsG:
@@ -385,7 +386,7 @@ hijiki-salad:
 spinach-salad:
   ja: ほうれん草とベーコンのサラダ
   reading: ほうれんそうとべーこんのさらだ
-  en: Spinach and bacon salad
+  en: Spinach salad (with bacon)
   also: [ほうれん草サラダ, spinach salad]
   recipe:
     ingredientsG: { spinach: 55, bacon: 16, mushroom: 12, french-dressing: 12 }
@@ -501,3 +502,13 @@ green-salad:
     cookedG: 100
   portions:
     - { ja: 1皿, en: 1 plate, grams: 100, usual: true }
+
+mini-salad:
+  ja: ミニサラダ
+  en: Side salad
+  also: [サイドサラダ]
+  recipe:
+    ingredientsG: { plain-salad: 55, japanese-dressing: 8 }
+    cookedG: 63
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 63, usual: true }

@@ -506,7 +506,7 @@ carrot-shirishiri:
 smashed-cucumber:
   ja: たたききゅうり
   en: Smashed cucumber
-  also: [きゅうりのたたき, やみつききゅうり, きゅうりの和え物, cucumber salad]
+  also: [きゅうりのたたき, やみつききゅうり, きゅうりの和え物]
   recipe:
     ingredientsG: { cucumber: 85, sesame-oil: 3, soy-sauce: 4, sesame: 1, salt: 0.3 }
     cookedG: 93

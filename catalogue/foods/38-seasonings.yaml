@@ -664,7 +664,7 @@ chili-powder:
   reading: いちみとうがらし
   en: Ground chili
   also: [唐辛子, とうがらし, 一味]
-  keywords: [七味, しちみ]
+  keywords: [七味, しちみ, 七味唐辛子]
   mext: '17073'
   per100g: { kcal: 412, proteinG: 16.2, fatG: 9.7, carbG: 66.8, saltG: 0 }
   portions:
@@ -833,3 +833,11 @@ canola-oil:
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
+
+chili-sauce:
+  ja: チリソース
+  en: Chili sauce
+  mext: '17038'
+  per100g: { kcal: 112, proteinG: 1.8, fatG: 0.1, carbG: 26.3, saltG: 3 }
+  portions:
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
