@@ -4,12 +4,15 @@ import { parseNumber } from './number-text';
 
 const UNITS = {
   kcal: 'k?cal|calories?|(?:キロ)?カロリー',
-  gram: 'k?g|grams?|グラム|ぐらむ',
-  ml: 'm?l|cc|ミリ|(?:ミリ)?リットル',
+  gram: 'k?g|grams?|グラム|ぐらむ|oz|lbs?',
+  ml: 'm?l|cc|fl oz|ミリ|(?:ミリ)?リットル',
   tablespoon: '大さじ|おおさじ|tbsp|tablespoons?',
   teaspoon: '小さじ|こさじ|tsp|teaspoons?',
+  /** The measure of rice and sake. */
+  go: '合|go',
   piece: '[個こコケヶ粒玉貫尾匹]|つぶ|ピース|pieces?|pcs?',
-  slice: '枚|まい|切れ?|きれ|(?:slice|fillet|sheet)s?',
+  slice: '切れ?|きれ|(?:slice|fillet|wedge)s?',
+  sheet: '枚|まい|sheets?',
   stick: '[本串]|[ほぼぽ]ん|(?:stick|skewer|bottle)s?',
   pack: '[袋缶箱丁]|パック|ぱっく|(?:pack|bag|can|block)s?',
   bowl: '[杯膳]|[はばぱ]い|カップ|glass(?:es)?|(?:bowl|cup|mug)s?',
@@ -46,20 +49,36 @@ export interface Count {
   unit: Unit;
 }
 
-/** Each from one upwards. The native numerals come only before つ. */
-const ENGLISH_NUMERALS = ['one', 'two', 'three', 'four', 'five', 'six'];
+/** How many grams or millilitres each of the larger units is. */
+const SCALES: Partial<Record<string, number>> = {
+  kg: 1000,
+  oz: 28.35,
+  lb: 453.6,
+  lbs: 453.6,
+  l: 1000,
+  リットル: 1000,
+  'fl oz': 29.57,
+};
+
+/** Each from one upwards. The native numerals come only before つ, and ひとつかみ is a handful. */
+const ENGLISH_NUMERALS = ['one', 'two', 'three'];
 const NATIVE_NUMERALS = ['ひと', 'ふた', 'みっ', 'よっ'];
 const KANJI_NUMERALS = Array.from('一二三四五六七八九十');
 
 export const DIGITS = String.raw`\d{1,5}(?:[.,。/⁄]\d{1,3})?|\.\d{1,3}`;
 export const NUMBER = [DIGITS, ...ENGLISH_NUMERALS].join('|');
-const NUMERAL = `(?:${NUMBER}|(?:${NATIVE_NUMERALS.join('|')})(?=つ(?!かみ|まみ))|(?<![一二三十])[${KANJI_NUMERALS.join('')}半])`;
+const NUMERAL = `(?:${[
+  NUMBER,
+  `(?:${NATIVE_NUMERALS.join('|')})(?=つ(?!かみ|まみ))`,
+  // Not the 二 of 十二.
+  `(?<![${KANJI_NUMERALS.join('')}])[${KANJI_NUMERALS.join('')}半]`,
+].join('|')})`;
 
 const UNIT = Object.values(UNITS).join('|');
-const UNIT_FIRST = `(?:${UNITS.tablespoon}|${UNITS.teaspoon}|${UNITS.times}) ?${NUMERAL}`;
+const UNIT_FIRST = `(?:${UNITS.tablespoon}|${UNITS.teaspoon}|${UNITS.times}) ?${NUMERAL}杯?`;
 
 /** A number with its unit: `150 g`, `二個`, `1杯半`, `大さじ1`, `×2`, or just `半分`. */
-export const COUNT = `${UNITS.half}|${UNIT_FIRST}|${NUMERAL} ?(?:${UNIT})半?`;
+export const COUNT = `${UNITS.half}|(?:${UNIT_FIRST}|${NUMERAL} ?(?:${UNIT}))半?`;
 export const KCAL = UNITS.kcal;
 export const SIZE = Object.values(SIZES).join('|');
 
@@ -92,9 +111,9 @@ export function countOf(typed: string): Count {
   if (unitOf(text) === 'half') return { quantity: 0.5, unit: 'half' };
 
   const numeral = new RegExp(NUMERAL).exec(text)?.[0] ?? '';
-  const word = text.replace(numeral, '').replace(/半$/, '').trim();
+  const [before = '', after = ''] = text.replace(/半$/, '').split(numeral);
+  const word = (before || after).trim();
   const quantity = valueOf(numeral) + (text.endsWith('半') ? 0.5 : 0);
-  const isThousands = /^(kg|l|リットル)$/.test(word);
 
-  return { quantity: isThousands ? quantity * 1000 : quantity, unit: unitOf(word) ?? 'any' };
+  return { quantity: quantity * (SCALES[word] ?? 1), unit: unitOf(word) ?? 'any' };
 }

@@ -1,7 +1,7 @@
 import { COUNT, countOf, DIGITS, SIZE, sizeOf, type Count, type Size } from './amount-words';
 
 const COUNTS = new RegExp(`(?:${COUNT})(?![a-z切])`, 'g');
-const LEADING_NUMBER = new RegExp(`^(?:${DIGITS})(?= [a-z])(?! (?:fl|oz))`);
+const LEADING_NUMBER = new RegExp(`^(?:${DIGITS})(?= [a-z])`);
 
 /** The 大 of 大さじ and the 小 of 小鉢 belong to a spoon and a bowl, and are not sizes. */
 const SIZES = new RegExp(`(?<![a-z'’])(?:${SIZE})(?![a-zさ鉢房])`, 'g');

@@ -6,7 +6,7 @@ import { inGrams, QUANTITY, type Serving } from './serving';
 import type { TypedAmount } from './typed-amount';
 
 /** People say 個 of what a label counts in 本 or パック, and 杯 of what it counts in 皿. */
-const THINGS: readonly Unit[] = ['piece', 'slice', 'stick', 'pack'];
+const THINGS: readonly Unit[] = ['piece', 'slice', 'sheet', 'stick', 'pack'];
 const DISHFULS: readonly Unit[] = ['bowl', 'serving'];
 
 type Portions = Food['portions'];
@@ -74,18 +74,22 @@ function servingOfCount(food: Food, portions: Portions, { quantity, unit }: Coun
       // Half an apple is half an apple, even if that is the usual portion already.
       return times(usual, quantity / Math.min(usualCount?.quantity ?? 1, 1));
     case 'any':
+      // ごはん 150 can only mean grams.
       if (quantity > QUANTITY.portion.max) return weighed(portions, quantity);
-      return (usualCount?.unit !== 'bowl' && inUnits(THINGS)) || times(usual, quantity);
+      return inUnits(usualCount?.unit === 'bowl' ? DISHFULS : THINGS) ?? times(usual, quantity);
     case 'tablespoon':
       return inUnits([unit]) ?? counted(portions, quantity * 3, ['teaspoon']);
     case 'teaspoon':
       return inUnits([unit]) ?? counted(portions, quantity / 3, ['tablespoon']);
+    case 'go':
+      return inUnits([unit]);
     case 'serving':
       return inUnits([unit]) ?? (isBareWeight(usual) ? null : times(usual, quantity));
     case 'bowl':
       return inUnits([unit]) ?? inUnits(DISHFULS) ?? asItems;
     case 'piece':
     case 'slice':
+    case 'sheet':
     case 'stick':
     case 'pack':
       return inUnits([unit]) ?? inUnits(THINGS) ?? asItems;

@@ -29,8 +29,8 @@ export function useSaveFoodEntries() {
   const save = useWrite(saveFoodEntries);
   const updateUnseen = useUpdateUnseenEntryIds();
 
-  return async (entries: readonly Draft<FoodEntry>[]) => {
-    const ids = await save(entries);
+  return async (entries: readonly Draft<FoodEntry>[], barcode?: string) => {
+    const ids = await save(entries, barcode);
     updateUnseen((unseen) => [...unseen, ...ids]);
     return ids;
   };
@@ -41,9 +41,9 @@ export function useAddFoodEntries() {
   const save = useSaveFoodEntries();
   const remove = useWrite(deleteFoodEntries);
 
-  return async (entries: readonly Draft<FoodEntry>[]): Promise<Undo> => {
-    const ids = await save(entries);
-    return () => remove(ids);
+  return async (entries: readonly Draft<FoodEntry>[], barcode?: string): Promise<Undo> => {
+    const ids = await save(entries, barcode);
+    return () => remove(ids, barcode);
   };
 }
 

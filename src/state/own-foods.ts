@@ -46,4 +46,3 @@ export const useDeleteCustomFood = () => useUndoableDelete(deleteCustomFood);
 export const useSaveFoodSet = () => useWrite(saveFoodSet);
 export const useDeleteFoodSet = () => useUndoableDelete(deleteFoodSet);
 export const useSetFavourite = () => useWrite(setFavourite);
-export const useAttachBarcode = () => useWrite(attachBarcode);

@@ -68,6 +68,11 @@ test.each([
   ['ビール 200cc', 'ビール', BEER, '201.7 g'],
   ['牛乳200ml', '牛乳', { コップ1杯: 206 }, '200 g'],
   ['しょうゆ 大さじ1', 'しょうゆ', SAUCE, '小さじ1 × 3'],
+  ['しょうゆ 小さじ1杯半', 'しょうゆ', SAUCE, '小さじ1 × 1.5'],
+  ['牛丼（大盛）', '牛丼', BOWL, '大盛 × 1'],
+  ['ピザ 2切れ', 'ピザ', { '1枚（25cm）': 280, '1切れ': 47 }, '1切れ × 2'],
+  ['日本酒 2合', '日本酒', { おちょこ1杯: 30, '1合': 180 }, '1合 × 2'],
+  ['8 oz steak', 'steak', { '1 steak': 145 }, '226.8 g'],
   ['鶏むね ×2', '鶏むね', { '100 g': 100 }, '200 g'],
 ])('%s searches for %s, and of %j takes %s', (query, words, portions, serving) => {
   expect(splitAmount(query).words).toBe(words);
@@ -82,6 +87,7 @@ test.each([
   ['鶏むね 1枚', { '100 g': 100 }],
   ['ごはん 6000g', RICE],
   ['卵 21個', EGG],
+  ['ごはん 1合', RICE],
   ['卵 0個', EGG],
   ['卵 1/0個', EGG],
 ])('%s is not guessed at for %j', (query, portions) => {
@@ -98,6 +104,8 @@ test.each([
   '十六茶',
   '最中',
   'ham',
+  'short ribs',
+  'five guys',
   '150g',
   '大根',
   '三つ葉',

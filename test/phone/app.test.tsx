@@ -101,3 +101,18 @@ test('the Log tab moves on when the app returns on a later day', async () => {
 
   expect(await find('button', 'Sat, Jan 9, Today')).toBeOnTheScreen();
 });
+
+test('a ＋ that fails says why, and can be tapped again', async () => {
+  launch();
+  await onboard();
+  await tap('Add food');
+  await find('button', 'Add Rice');
+
+  device.isFull = true;
+  await tap('Add Rice');
+  expect(await findText(/^Not saved/)).toBeOnTheScreen();
+
+  device.isFull = false;
+  await tap('Add Rice');
+  expect(await findText('1 item · 234 kcal')).toBeOnTheScreen();
+});

@@ -11,3 +11,6 @@ export async function readAttachedFoodId(db: Statements, barcode: string): Promi
 /** A code has one food, so attaching it again corrects a mistake. */
 export const attachBarcode = (db: Statements, barcode: string, foodId: string) =>
   db.run(sql`REPLACE INTO foodBarcodes VALUES (${barcode}, ${foodId})`);
+
+export const detachBarcode = (db: Statements, barcode: string) =>
+  db.run(sql`DELETE FROM foodBarcodes WHERE barcode = ${barcode}`);

@@ -3,6 +3,7 @@ import type { DateKey, DateRange } from '../../domain/dates';
 import type { Draft } from '../../domain/draft';
 import type { FoodEntry } from '../../domain/food-entry';
 import type { Database, Statements } from '../database';
+import { attachBarcode, detachBarcode } from './barcodes';
 import { gatherPortion, spreadPortion, type WithPortionColumns } from './portion-columns';
 import { deleteRow, saveRow } from './rows';
 
@@ -35,13 +36,27 @@ export const saveFoodEntry = (db: Statements, entry: Draft<FoodEntry>) =>
 
 export const deleteFoodEntry = (db: Statements, id: number) => deleteRow(db, 'foodEntries', id);
 
-/** Saves all of the entries or none, and gives their ids. */
-export const saveFoodEntries = (db: Database, entries: readonly Draft<FoodEntry>[]) =>
+/**
+ * Saves all of the entries or none, and gives their ids.
+ * @param barcode An unknown code, which means the entry's food from now on.
+ */
+export const saveFoodEntries = (
+  db: Database,
+  entries: readonly Draft<FoodEntry>[],
+  barcode?: string,
+) =>
   db.transaction(async (tx) => {
     const ids = [];
-    for (const entry of entries) ids.push(await saveFoodEntry(tx, entry));
+    for (const entry of entries) {
+      ids.push(await saveFoodEntry(tx, entry));
+      if (barcode && entry.foodId) await attachBarcode(tx, barcode, entry.foodId);
+    }
     return ids;
   });
 
-export const deleteFoodEntries = (db: Statements, ids: readonly number[]) =>
-  db.run(sql`DELETE FROM foodEntries WHERE id IN (${join(ids)})`);
+/** Takes back what `saveFoodEntries` added. */
+export const deleteFoodEntries = (db: Database, ids: readonly number[], barcode?: string) =>
+  db.transaction(async (tx) => {
+    await tx.run(sql`DELETE FROM foodEntries WHERE id IN (${join(ids)})`);
+    if (barcode) await detachBarcode(tx, barcode);
+  });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import type { useBarcodeCamera } from '../../state/barcode-camera';
 import { Button } from '../../ui/button';
@@ -16,7 +16,7 @@ interface CameraPanelProps {
 
 /** The camera's picture with a frame to aim by, or why there is none. */
 export function CameraPanel({
-  camera: { status, Viewfinder, onFailure },
+  camera: { status, Viewfinder, onFailure, visitSettings },
   onRead,
 }: CameraPanelProps) {
   const t = useMessages();
@@ -28,11 +28,7 @@ export function CameraPanel({
     return (
       <>
         <Speech mood="calm" text={t.barcode.denied} />
-        <Button
-          emphasis="soft"
-          label={t.barcode.openSettings}
-          onPress={() => Linking.openSettings()}
-        />
+        <Button emphasis="soft" label={t.barcode.openSettings} onPress={visitSettings} />
       </>
     );
   }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { Draft } from '../../domain/draft';
 import { entryOf, type FoodEntry, type Helping } from '../../domain/food-entry';
 import { plainOffer, type Choice } from '../../domain/offer';
@@ -7,7 +7,6 @@ import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
 import type { ScreenProps } from '../../routes';
 import { useOccasion } from '../../state/food-entries';
-import { useAttachBarcode } from '../../state/own-foods';
 import { useSetup } from '../../state/setup';
 import { useLeave } from '../../ui/form/use-leave';
 import { Screen } from '../../ui/screen';
@@ -31,7 +30,6 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
   const { periods } = useSetup();
   const occasion = useOccasion(date, periodId);
   const { additions, add, undoLast } = useAdditions();
-  const attachBarcode = useAttachBarcode();
   const search = useRef<SearchFieldHandle>(null);
   const [tapped, setTapped] = useState<Choice>();
 
@@ -39,25 +37,27 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
   const unknownBarcode = openFood ? undefined : barcode;
   const forgetScan = () => navigation.setParams({ openFood: undefined, barcode: undefined });
 
+  useEffect(() => {
+    if (unknownBarcode) search.current?.clear();
+  }, [unknownBarcode]);
+
   function closeSheet() {
     setTapped(undefined);
     if (openFood) forgetScan();
   }
 
   async function save(name: string, entries: readonly Draft<FoodEntry>[], wantsMore: boolean) {
-    const [first] = entries;
     const query = search.current?.query;
-
-    if (unknownBarcode && first?.foodId) await attachBarcode(unknownBarcode, first.foodId);
-    if (!(await add(name, entries))) return;
+    if (!(await add(name, entries, unknownBarcode))) return;
 
     if (wantsMore) {
-      setTapped(undefined);
-      if (openFood ?? barcode) forgetScan();
+      closeSheet();
+      if (unknownBarcode) forgetScan();
       // The next food may be half typed already.
       if (query && query === search.current?.query) search.current.clear();
     } else {
-      leave.saved(t.food.logged(name, periodName(findPeriod(periods, first?.periodId ?? null), t)));
+      const period = findPeriod(periods, entries[0]?.periodId ?? null);
+      leave.saved(t.food.logged(name, periodName(period, t)));
     }
   }
 

@@ -58,13 +58,12 @@ function ListHeader({ offers: { shelf, query, isFoodsOnly }, onCreate }: OfferLi
 function ListFooter({ offers: { shelf, query }, onCreate, onBrowse }: OfferListProps) {
   const t = useMessages();
   const { words } = splitAmount(query);
-  if (query === '') return null;
+  if (query === '' && shelf !== 'all') return null;
 
   return (
     <Column gap="sm" style={styles.footer}>
-      {shelf === 'all' ? (
-        <OnlineLookup key={words} words={words} />
-      ) : (
+      {shelf === 'all' && query !== '' && <OnlineLookup key={words} words={words} />}
+      {shelf !== 'all' && (
         <Button
           emphasis="soft"
           icon="search"

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Chain } from '../../domain/chain';
 import { SHELVES, type Shelf } from '../../domain/offer';
 import { useMessages } from '../../i18n/language-context';
@@ -14,7 +14,7 @@ function MenuHeading({ chain, onBack }: { chain: Chain; onBack: () => void }) {
   useAndroidBack(onBack);
 
   return (
-    <Row gap="md">
+    <Row gap="md" style={styles.bar}>
       <Chip icon="previous" label={t.food.shelves.chains} onPress={onBack} />
       <Column grow>
         <Text role="heading" variant="heading" numberOfLines={2}>
@@ -33,23 +33,29 @@ export function ShelfChips({
   onChange: (shelf: Shelf) => void;
 }) {
   const t = useMessages();
+  if (typeof shelf === 'object')
+    return <MenuHeading chain={shelf} onBack={() => onChange('chains')} />;
 
+  // One line however narrow the screen, since the keyboard leaves little room for rows.
   return (
-    <Column style={styles.bar}>
-      {typeof shelf === 'object' ? (
-        <MenuHeading chain={shelf} onBack={() => onChange('chains')} />
-      ) : (
-        <ChipGroup
-          label={t.food.shelf}
-          options={SHELVES.map((value) => ({ value, label: t.food.shelves[value] }))}
-          value={shelf}
-          onChange={onChange}
-        />
-      )}
-    </Column>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.line}
+      contentContainerStyle={styles.bar}
+    >
+      <ChipGroup
+        label={t.food.shelf}
+        options={SHELVES.map((value) => ({ value, label: t.food.shelves[value] }))}
+        value={shelf}
+        onChange={onChange}
+      />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { flexGrow: 0, flexShrink: 0 },
   bar: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

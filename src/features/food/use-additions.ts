@@ -23,12 +23,14 @@ export function useAdditions() {
   const keysBeingSaved = useRef(new Set<string>());
 
   /** Resolves to `false` for the second half of a double tap, which adds nothing. */
-  async function add(name: string, entries: readonly Draft<FoodEntry>[]) {
+  async function add(name: string, entries: readonly Draft<FoodEntry>[], barcode?: string) {
     const key = foodsKey(entries);
     if (keysBeingSaved.current.has(key)) return false;
 
     keysBeingSaved.current.add(key);
-    const undo = await addEntries(entries).finally(() => keysBeingSaved.current.delete(key));
+    const undo = await addEntries(entries, barcode).finally(() =>
+      keysBeingSaved.current.delete(key),
+    );
     setAdditions((earlier) => [...earlier, { name, helpings: entries, undo }]);
     return true;
   }

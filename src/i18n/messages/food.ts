@@ -12,7 +12,7 @@ export const food = defineMessages({
     searchAll: 'Search all foods',
     markets: { jp: 'Japan', us: 'US' },
     amountTip: 'Type the amount too: rice 150g, 2 eggs.',
-    kcalTip: 'A number alone, such as 300, adds that many kcal.',
+    kcalTip: 'Or just a number: 300 adds 300 kcal.',
     sections: {
       usual: 'Your usual',
       recent: 'Recent',
@@ -92,7 +92,7 @@ export const food = defineMessages({
     needsAmount: '量を選んでください',
     favourite: 'お気に入り',
     addNow: (name) => `${name}を追加`,
-    added: (name) => `${name}を記録`,
+    added: (name) => `${name}を記録しました`,
     addedTimes: (times) => (times === 1 ? '記録済み' : `記録済み × ${times}`),
     items: (count) => `${formatNumber(count)}品`,
     done: '完了',

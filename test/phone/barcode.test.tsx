@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { AppState, Linking } from 'react-native';
+import { find, findText, launch, onboard, tap, type } from './phone';
+
+const findCamera = () => screen.findByTestId('camera');
+
+/** The camera reports a code once for each frame that shows it. */
+async function holdUp(data) {
+  const camera = await findCamera();
+  for (let frame = 0; frame < 3; frame += 1) fireEvent(camera, 'barcodeScanned', { data });
+}
+
+beforeEach(async () => {
+  launch();
+  await onboard();
+});
+
+test('a code that the camera reads is attached once, and known in either of its lengths', async () => {
+  await tap('Scan a barcode');
+  await holdUp('012345678900');
+  await tap('Turn the light on');
+  expect(await findCamera()).toHaveProp('enableTorch', true);
+
+  await holdUp('012345678905');
+  await findText('Which food has this barcode?');
+  await tap('Add Natto');
+  await findText('Added Natto');
+
+  await tap('Scan a barcode');
+  await holdUp('0012345678905');
+  expect(await screen.findByDisplayValue('1')).toHaveProp('autoFocus', true);
+  await type('Quantity', '2');
+  await tap('Save');
+
+  expect(await find('button', /^Natto, .* × 2 /)).toBeOnTheScreen();
+});
+
+test('without permission the number is typed, until the settings allow the camera', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await tap('Scan a barcode');
+
+  expect(await findText(/^Allow camera access/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Barcode number')).toHaveProp('autoFocus', true);
+
+  await tap('Open settings');
+  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  await act(async () => onChange('active'));
+
+  expect(await findCamera()).toBeOnTheScreen();
+});
+
+test('a camera that cannot start gives way to typing', async () => {
+  await tap('Scan a barcode');
+  fireEvent(await findCamera(), 'mountError', { message: 'Camera could not be started' });
+
+  expect(await findText(/can’t use a camera/)).toBeOnTheScreen();
+  await type('Barcode number', '4901234567894');
+  expect(await findText('Which food has this barcode?')).toBeOnTheScreen();
+});
