@@ -106,6 +106,7 @@ test('deleting a day clears all of it and nothing of the next', async () => {
     date: TODAY,
     foods: [],
     exercises: [],
+    memo: null,
     body: null,
     isIncomplete: false,
   });

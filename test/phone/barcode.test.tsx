@@ -56,6 +56,6 @@ test('a camera that cannot start gives way to typing', async () => {
   fireEvent(await findCamera(), 'mountError', { message: 'Camera could not be started' });
 
   expect(await findText(/can’t use a camera/)).toBeOnTheScreen();
-  await type('Barcode number', '4901234567894');
+  fireEvent.changeText(screen.getByLabelText('Barcode number'), '4901234567894');
   expect(await findText('Which food has this barcode?')).toBeOnTheScreen();
 });

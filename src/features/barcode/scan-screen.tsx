@@ -58,6 +58,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>) {
       {camera.status !== 'asking' && (
         <Card>
           <NumberField
+            key={camera.status}
             label={t.barcode.number}
             hint={t.barcode.numberHint}
             autoFocus={mustType}
