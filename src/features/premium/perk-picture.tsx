@@ -8,9 +8,9 @@ function ThemeFan() {
   const { colors, swatches } = useTheme();
 
   return [swatches.teal, swatches.purple, swatches.yellow].map((fill, at) => (
-    <G key={fill} transform={`rotate(${(at - 1) * 26} 30 50)`}>
-      <Rect x={21} y={13} width={18} height={32} rx={6} fill={fill} stroke={colors.card} />
-      <Circle cx={30} cy={21} r={3} fill={colors.card} />
+    <G key={fill} transform={`rotate(${(at - 1) * 26} 30 50) translate(21 13)`}>
+      <Rect width={18} height={32} rx={6} fill={fill} stroke={colors.card} />
+      <Circle cx={9} cy={8} r={3} fill={colors.card} />
     </G>
   ));
 }
@@ -25,7 +25,13 @@ function Bars() {
   ];
 
   return bars.map((bar, at) => (
-    <Rect key={bar.fill} x={11 + at * 10} y={47 - bar.height} width={8} rx={4} {...bar} />
+    <Rect
+      key={bar.fill}
+      transform={`translate(${11 + at * 10} ${47 - bar.height})`}
+      width={8}
+      rx={4}
+      {...bar}
+    />
   ));
 }
 

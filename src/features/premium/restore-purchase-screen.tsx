@@ -23,13 +23,17 @@ export function RestorePurchaseScreen() {
     schema: z.object({
       code: z.string().transform(parseRestoreCode).pipe(z.string(t.premium.malformedCode)),
     }),
+    // Only the backend can tell whether the code is good, and the form stays open if it is not.
     confirmSave: ({ code }) =>
       purchases !== null &&
       attempt.run(() => purchases.restore(code), {
         title: t.premium.notRestored,
         body: t.premium.unknownCode,
       }),
-    onSave: () => Promise.resolve(leave.saved(t.premium.restored)),
+    onSave() {
+      leave.saved(t.premium.restored);
+      return Promise.resolve();
+    },
   });
 
   const notice = purchases ? attempt.failure : t.premium.unavailable;
