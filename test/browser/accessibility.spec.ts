@@ -16,6 +16,8 @@ const PATHS = [
   ['Log', 'Delete this day'],
   ['Graphs', 'Table', 'Intake vs target'],
   ['Search'],
+  ['Settings', 'Semi-premium', 'Restore purchase'],
+  ['Settings', 'Semi-premium', 'Buy semi-premium', 'Confirm'],
   ['Settings', 'Profile and Goal'],
   ['Settings', 'Periods', 'Lunch'],
   ['Settings', 'Exercise List'],
