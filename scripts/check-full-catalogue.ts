@@ -16,7 +16,8 @@ const fullCatalogue = z.object({
 const output = readFileSync(STANDARD_INPUT, 'utf8').trimEnd();
 console.log(output);
 
-const { error } = fullCatalogue.safeParse(JSON.parse(output.split('\n').at(-1) || '{}'));
+const [summary = '{}'] = /^\{.*\}$/m.exec(output) ?? [];
+const { error } = fullCatalogue.safeParse(JSON.parse(summary));
 if (error) {
   console.error(`This is not the full catalogue:\n${z.prettifyError(error)}`);
   process.exitCode = 1;

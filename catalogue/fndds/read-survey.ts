@@ -48,6 +48,7 @@ export async function readSurvey(workbooks: FnddsWorkbooks): Promise<SurveyFood[
   return mapRows(workbookTable(workbooks.nutrients), { headings: NUTRIENT_HEADINGS }, (row) => {
     const code = row.text('code');
     if (!FOOD_CODE.test(code)) throw row.fault('code', 'eight digits');
+    if (row.text('description') === '') throw row.fault('description', 'a name');
 
     const kcal = figureIn(row, 'kcal');
     if (kcal === null) throw row.fault('kcal', 'a number');

@@ -54,6 +54,9 @@ function parseRow(row: Row<Field>): MenuRow | null {
     name: named('name'),
     size: text('size'),
   };
+
+  // 1.200 is a thousand times more in some countries than in others.
+  if (/^[1-9]\.\d{3}$/.test(text('kcal'))) throw row.fault('kcal', 'no point between thousands');
   const kcal = figureIn(row, 'kcal');
   const nutrients = mapNutrients((key) => figureIn(row, key));
 

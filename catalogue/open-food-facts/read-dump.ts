@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { createGunzip } from 'node:zlib';
+import type { Readable } from 'node:stream';
+import { createGunzip, type Gunzip } from 'node:zlib';
 import { mapValues } from 'es-toolkit';
 import type { LeaveOut } from '../left-out';
 import { streamedTable } from '../tables/delimited';
@@ -40,11 +41,17 @@ export type DumpRow = Record<keyof typeof HEADINGS, string>;
 /** The dump quotes nothing, so a quotation mark is part of its cell. */
 const DIALECT = { delimiter: '\t', fastMode: true };
 
+const CHUNK_BYTES = 2 ** 20;
+
 /** A JAN code has 13 or 8 digits. A US code that lost its leading zero may begin alike. */
 const JAPANESE_CODE = /^(4[59]\d{11}|(00000)?4[59]\d{6})$/;
 
-const open = (file: string) =>
-  /\.gz$/i.test(file) ? createReadStream(file).compose(createGunzip()) : createReadStream(file);
+function open(file: string): Readable {
+  const bytes = createReadStream(file, { highWaterMark: CHUNK_BYTES });
+  return /\.gz$/i.test(file)
+    ? bytes.compose<Gunzip>(createGunzip({ chunkSize: CHUNK_BYTES }))
+    : bytes;
+}
 
 /** The rows of the products that are sold in Japan or come from there. */
 export async function readJapaneseRows(file: string, leaveOut: LeaveOut): Promise<DumpRow[]> {

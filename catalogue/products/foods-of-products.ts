@@ -17,14 +17,15 @@ const identityOf = ({ brand, name }: Product) =>
   `${brandKey(brand)}:${name.split(' ').map(nameKey).sort().join('')}`;
 
 function foodOf(
-  { id, name, brand, market, origin }: Product,
+  { name, brand, market, origin }: Product,
   packages: readonly Product[],
 ): CatalogueFood {
   const portions = packages.flatMap((product) => product.portions);
   const sizes = uniqBy(portions, ({ grams, label }) => grams ?? label.en);
 
   return {
-    id,
+    // The lowest, which stays the same when another package becomes the newest or most scanned.
+    id: packages.map(({ id }) => id).reduce((a, b) => (a < b ? a : b)),
     tier: TIER.product,
     name: inItsLanguage(name),
     readings: [],

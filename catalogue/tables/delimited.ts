@@ -40,8 +40,16 @@ export const streamedTable = (
   },
 });
 
+/** Left to choose among all encodings, the library takes half-width kana for EUC-JP. */
+const EXCEL_ENCODINGS: Encoding.Encoding[] = ['UTF16', 'UTF8', 'SJIS'];
+
 /** A text that a spreadsheet saved, in whichever encoding and with whichever separator. */
 export const savedTextTable = (file: string): Table =>
-  streamedTable(file, async () =>
-    Readable.from(Encoding.convert(await readFile(file), { to: 'UNICODE', type: 'string' })),
-  );
+  streamedTable(file, async () => {
+    const bytes = await readFile(file);
+    const from = Encoding.detect(bytes, EXCEL_ENCODINGS);
+    if (!from) throw new InputError({ file }, 'is not text in UTF-8, Shift_JIS or UTF-16');
+
+    const text = Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' });
+    return Readable.from(text.replace(/\r\n?/g, '\n'));
+  });

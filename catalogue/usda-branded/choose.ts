@@ -37,7 +37,10 @@ async function readLatestRecords(zipFile: string, leaveOut: LeaveOut) {
   await forEachRow(zippedTable(zipFile, 'branded_food.csv'), { headings: HEADINGS }, (row) => {
     const fdcId = fdcIdIn(row);
     const barcode = Number(barcodeOf(row.text('code')));
-    if (!barcode) return leaveOut('no barcode that a shop could scan');
+    if (!barcode) {
+      leaveOut('no barcode that a shop could scan');
+      return;
+    }
 
     const rival = latest.get(barcode);
     if (rival) leaveOut('replaced by a later record');
@@ -60,7 +63,7 @@ export async function chooseProducts(zipFile: string, leaveOut: LeaveOut): Promi
     leaveOut,
   );
 
-  const ranges = Object.values(groupBy(records, ({ ownerKey }) => `:${ownerKey}`));
+  const ranges = Object.values(groupBy(records, ({ ownerKey }) => ownerKey));
   const widestRanges = sortBy(ranges, [(range) => -range.length]).slice(0, MAX_OWNERS);
   const fdcIds = widestRanges.flat().map(({ fdcId }) => fdcId);
   const newest = fdcIds.sort((a, b) => b - a).slice(0, MAX_PRODUCTS);

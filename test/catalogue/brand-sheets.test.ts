@@ -52,6 +52,12 @@ describe('a sheet', () => {
     expect(await importText(content)).toEqual(await importText(clean));
   });
 
+  test('may be in half-width kana', async () => {
+    const { foods } = await importText(shiftJis(clean.replace(/\P{ASCII}+/gu, 'ｶﾚｰﾊﾟﾝ')));
+
+    expect(foods).toMatchObject([{ name: { ja: 'カレーパン' } }]);
+  });
+
   test('reads the same as a workbook', async () => {
     const date = { value: new Date('2026-07-01'), type: Date, format: 'mmm-yy' };
     const row = ['ほし屋', 'chain', 'JP', '流星丼', '並盛', 1200, 30.5, 40, 180, null, date];
@@ -63,6 +69,7 @@ describe('a sheet', () => {
 
   test.each([
     ['1200', 'たくさん', 'hoshi.csv:2: kcal is "たくさん"; expected a number'],
+    ['1200', '1.200', 'hoshi.csv:2: kcal is "1.200"'],
     ['1200', '1,200', 'hoshi.csv:2: has 13 cells under 12 headings'],
     [',40,180,,2026-07,', '', 'hoshi.csv:2: has 7 cells under 12 headings'],
     ['流星丼', '', 'hoshi.csv:2: name is ""'],

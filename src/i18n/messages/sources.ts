@@ -46,7 +46,7 @@ export const sources = defineMessages({
       },
       {
         subject: 'Packaged foods in Japan',
-        text: 'Contains information from Open Food Facts (openfoodfacts.org), which is made available here under the Open Database License (opendatacommons.org/licenses/odbl/1-0).',
+        text: 'Contains information from Open Food Facts (openfoodfacts.org), which is made available here under the Open Database License 1.0.\nopendatacommons.org/licenses/odbl',
       },
       {
         subject: 'US foods',
@@ -84,7 +84,7 @@ export const sources = defineMessages({
       },
       {
         subject: '日本の市販品',
-        text: 'Open Food Facts（openfoodfacts.org）の情報を含みます。この情報は Open Database License（opendatacommons.org/licenses/odbl/1-0）のもとで提供されています。',
+        text: 'Open Food Facts（openfoodfacts.org）の情報を含みます。この情報は Open Database License 1.0 のもとで提供されています。\nopendatacommons.org/licenses/odbl',
       },
       {
         subject: 'アメリカの食品',
