@@ -13,6 +13,7 @@ export const KNOWN_BRANDS: Record<CatalogueBrand['kind'], readonly Row[]> = {
       'セブンプレミアム',
       'Seven Eleven',
       '7-11',
+      '711',
     ],
     ['ファミリーマート', 'FamilyMart', 'ファミマ', 'ファミマル', 'Family Mart', 'Famima'],
     ['ローソン', 'Lawson', 'ナチュラルローソン'],

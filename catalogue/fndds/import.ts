@@ -13,11 +13,15 @@ import { readSurvey, type FnddsWorkbooks, type SurveyFood } from './read-survey'
 const UNSPECIFIED = /(,| or)? (NFS|NS as to fresh, frozen,? or canned|NS as to [^,]*)/g;
 
 const RECIPE_PART = /\bas ingredient\b|\bfor use (with|on|in)\b/;
+const CHAIN_ITEM = /\((McDonalds|Burger King|Wendy'?s)\)/;
 
 const nameOf = ({ description }: SurveyFood) => plainText(description).replace(UNSPECIFIED, '');
 
-const faultOf = ({ description, per100g }: SurveyFood) =>
-  RECIPE_PART.test(description) ? "a part of the survey's recipes" : faultPer100g(per100g);
+function faultOf({ description, per100g }: SurveyFood): string | null {
+  if (RECIPE_PART.test(description)) return "a part of the survey's recipes";
+  if (CHAIN_ITEM.test(description)) return "an estimate of a chain's item";
+  return faultPer100g(per100g);
+}
 
 const foodOf = (food: SurveyFood): CatalogueFood => ({
   id: fnddsId(food.code),

@@ -71,8 +71,7 @@ export async function built(listFiles, mextWorkbook = null, otherInputs = {}) {
   const build = await buildCatalogue(globalThis.sqlite3, inputs, 'test');
   const db = createDatabase(wasmConnection(openDatabase(globalThis.sqlite3, build.database)));
 
-  const search = (query, options = {}) =>
-    searchFoods(db, query, { language: 'ja', customFoods: [], ...options });
+  const search = (query, options = {}) => searchFoods(db, query, { language: 'ja', ...options });
   const namesFor = async (query, options = {}) =>
     (await search(query, options)).map((food) => food.name);
 

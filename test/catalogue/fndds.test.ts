@@ -9,6 +9,7 @@ test("a food loses the survey's jargon", async () => {
   const { foods, dropped } = await importFoods({
     'Moon pie, NS as to filling, baked': { '1 piece, NFS': 50 },
     'Moon dust as ingredient in pies': {},
+    'Moon burger (Burger King)': {},
   });
 
   expect(foods).toMatchObject([
@@ -18,7 +19,10 @@ test("a food loses the survey's jargon", async () => {
       portions: [{ label: { en: '1 piece' }, grams: 50, kcal: 100, fatG: 2, saltG: 0.13 }],
     },
   ]);
-  expect(dropped).toEqual({ "a part of the survey's recipes": 1 });
+  expect(dropped).toEqual({
+    "a part of the survey's recipes": 1,
+    "an estimate of a chain's item": 1,
+  });
 });
 
 test.each([
