@@ -5,12 +5,10 @@ import { countingIn, NO_ROOM } from './left-out';
 import { foodsOfList } from './list/foods-of-list';
 import { readList } from './list/read-list';
 import { mergeDuplicates } from './merge-duplicates';
+import { withinRoom } from './room';
 import { importersOf } from './sources';
 import { summaryOf, type Summary } from './summary';
 import { writeDatabase } from './write-database';
-
-/** US foods fill the catalogue up to this many, which bounds its size. */
-const ROOM_FOR_FOODS = 100_000;
 
 export interface Build {
   database: Uint8Array;
@@ -20,9 +18,6 @@ export interface Build {
   dropped: Record<string, number>;
   summary: Summary;
 }
-
-export const withinRoom = (foods: readonly CatalogueFood[], room: number) =>
-  foods.filter((food, index) => food.market === 'jp' || index < room);
 
 export async function buildCatalogue(
   sqlite3: Sqlite3Static,
@@ -39,7 +34,7 @@ export async function buildCatalogue(
     const leaveOut = countingIn(dropped, `${source}: `);
     const imported = await importFoods(leaveOut);
     const merged = mergeDuplicates(foods, imported);
-    const fitted = withinRoom(merged, ROOM_FOR_FOODS);
+    const fitted = withinRoom(merged);
 
     leaveOut('already in an earlier source', foods.length + imported.length - merged.length);
     leaveOut(NO_ROOM, merged.length - fitted.length);

@@ -1,5 +1,5 @@
 /** @jest-environment ./test/catalogue/environment.js */
-import { withinRoom } from '../../catalogue/build';
+import { withinRoom } from '../../catalogue/room';
 import { built, listFile } from './fixtures';
 import { brandSheet, dumpFile, fnddsWorkbooks, menuRow, usdaZip } from './source-files';
 
@@ -58,8 +58,11 @@ describe('a catalogue of every source', () => {
   });
 });
 
-test('Japanese foods go in even when the room is used up', () => {
+test.each([
+  [1400, ['jp', 'us', 'jp']],
+  [0, ['jp', 'jp']],
+])('%d bytes have room for %j', (roomBytes, markets) => {
   const foods = ['jp', 'us', 'us', 'jp'].map((market) => ({ market }));
 
-  expect(withinRoom(foods, 2).map(({ market }) => market)).toEqual(['jp', 'us', 'jp']);
+  expect(withinRoom(foods, roomBytes).map(({ market }) => market)).toEqual(markets);
 });
