@@ -64,8 +64,8 @@ test('dates narrow a search for an icon', async ({ app }) => {
   await expect(app.text('1 result')).toBeVisible();
 
   await app.choose('Dates…');
-  await app.pickDate('To', '2026-12-10');
+  await app.pickDate(/^To /, '2026-12-10');
   await expect(app.text('Nothing matches in these dates.')).toBeVisible();
-  await app.pickDate('From', '2026-12-02');
+  await app.pickDate(/^From /, '2026-12-02');
   await expect(app.button('Memo')).toContainText('Dec 2');
 });

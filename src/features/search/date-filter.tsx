@@ -2,10 +2,9 @@ import { StyleSheet } from 'react-native';
 import { addDays, DIARY_RANGE, type DateKey, type DateRange } from '../../domain/dates';
 import { useMessages } from '../../i18n/language-context';
 import { ChipGroup } from '../../ui/chip-group';
-import { FieldPairs } from '../../ui/form/field-pairs';
-import { DateField } from '../../ui/form/picker-fields';
 import { Column } from '../../ui/layout';
 import { space } from '../../ui/theme/tokens';
+import { RangeChips } from './range-chips';
 
 const SPANS = ['all', 'month', 'year', 'chosen'] as const;
 const DAYS = { month: 30, year: 365 };
@@ -37,24 +36,7 @@ export function DateFilter({ dates, today, onChange }: DateFilterProps) {
         value={isPreset ? dates : 'chosen'}
         onChange={(span) => onChange(span === 'chosen' ? startingRange : span)}
       />
-
-      {/* An end that is moved past the other takes it along, so either can be picked first. */}
-      {!isPreset && (
-        <FieldPairs>
-          <DateField
-            label={t.pastSearch.from}
-            value={dates.from}
-            range={DIARY_RANGE}
-            onChange={(from) => onChange({ from, to: from > dates.to ? from : dates.to })}
-          />
-          <DateField
-            label={t.pastSearch.to}
-            value={dates.to}
-            range={DIARY_RANGE}
-            onChange={(to) => onChange({ from: to < dates.from ? to : dates.from, to })}
-          />
-        </FieldPairs>
-      )}
+      {!isPreset && <RangeChips range={dates} onChange={onChange} />}
     </Column>
   );
 }

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingRight: space.lg,
     paddingVertical: space.sm,
   },
-  date: { minWidth: 62 },
+  date: { minWidth: 66 },
 });

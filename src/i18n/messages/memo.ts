@@ -52,7 +52,7 @@ export const memo = defineMessages({
     sources: { camera: 'Camera', library: 'Library' },
     preparing: 'Adding the photo',
     morePhotos: (max: number) =>
-      `A memo holds one photo for free. With semi-premium it holds up to ${max}.`,
+      `A memo holds 1 photo for free. With semi-premium it holds up to ${max}.`,
     problems: {
       denied: 'Allow photo access to add pictures',
       unreadable: 'The picture could not be read. Try again, or choose another.',
