@@ -2,14 +2,16 @@ import sql from 'sql-template-tag';
 import type { CustomFood } from '../../domain/custom-food';
 import type { Draft } from '../../domain/draft';
 import type { Statements } from '../database';
-import { gatherPortion, spreadPortion, type WithPortionColumns } from './portion-columns';
+import { jsonRows } from '../json-rows';
+import { PORTION_FIELD, spreadPortion } from './portion-columns';
 import { deleteRow, saveRow } from './rows';
 
-export async function readCustomFoods(db: Statements): Promise<CustomFood[]> {
-  const rows = await db.all<WithPortionColumns<CustomFood>>(
-    sql`SELECT * FROM customFoods ORDER BY id DESC`,
-  );
-  return rows.map(gatherPortion);
+export function readCustomFoods(db: Statements): Promise<CustomFood[]> {
+  const foods = sql`
+    SELECT json_object('id', id, 'name', name, 'reading', reading, ${PORTION_FIELD}) AS json
+    FROM customFoods ORDER BY id DESC`;
+
+  return jsonRows(db, foods);
 }
 
 export const saveCustomFood = (db: Statements, food: Draft<CustomFood>) =>

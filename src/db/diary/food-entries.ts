@@ -1,21 +1,30 @@
-import sql, { join } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import type { DateKey, DateRange } from '../../domain/dates';
 import type { Draft } from '../../domain/draft';
 import type { FoodEntry } from '../../domain/food-entry';
 import type { Database, Statements } from '../database';
+import { jsonRows } from '../json-rows';
 import { attachBarcode, detachBarcode } from './barcodes';
-import { gatherPortion, spreadPortion, type WithPortionColumns } from './portion-columns';
+import { HELPING_FIELDS, spreadPortion } from './portion-columns';
 import { deleteRow, saveRow } from './rows';
 
-export async function readFoodEntries(db: Statements, range: DateRange): Promise<FoodEntry[]> {
-  const rows = await db.all<WithPortionColumns<FoodEntry>>(sql`
-    SELECT id, date, timeMin, periodId, groupId, foodId, name, brand, unit, quantity,
-      portionLabel, portionGrams, kcal, proteinG, fatG, carbG, saltG
-    FROM foodEntries
-    WHERE date BETWEEN ${range.from} AND ${range.to}
-    ORDER BY date, timeMin, id`);
-  return rows.map(gatherPortion);
+export function selectFoodEntries(
+  db: Statements,
+  condition: Sql,
+  order: Sql,
+): Promise<FoodEntry[]> {
+  const entries = sql`
+    SELECT json_object(
+      'id', id, 'date', date, 'timeMin', timeMin, 'periodId', periodId, 'groupId', groupId,
+      'foodId', foodId, ${HELPING_FIELDS}
+    ) AS json
+    FROM foodEntries WHERE ${condition} ORDER BY ${order}`;
+
+  return jsonRows(db, entries);
 }
+
+export const readFoodEntries = (db: Statements, { from, to }: DateRange) =>
+  selectFoodEntries(db, sql`date BETWEEN ${from} AND ${to}`, sql`date, timeMin, id`);
 
 /** Days in a row with food logged. Today adds to the run but, while it lasts, cannot break it. */
 export async function readStreakDays(db: Statements, today: DateKey): Promise<number> {

@@ -1,26 +1,25 @@
 import sql from 'sql-template-tag';
 import type { Draft } from '../../domain/draft';
-import { bareHelping, type Helping } from '../../domain/food-entry';
+import { bareHelping } from '../../domain/food-entry';
 import type { FoodSet } from '../../domain/food-set';
 import type { Database, Statements } from '../database';
-import { gatherPortion, spreadPortion, type WithPortionColumns } from './portion-columns';
+import { jsonRows } from '../json-rows';
+import { HELPING_FIELDS, spreadPortion } from './portion-columns';
 import { deleteRow, saveRow, type Undo } from './rows';
 
 /** The latest comes first. */
-export async function readFoodSets(db: Statements): Promise<FoodSet[]> {
-  const [sets, helpings] = await Promise.all([
-    db.all<Omit<FoodSet, 'helpings'>>(sql`SELECT * FROM foodSets ORDER BY id DESC`),
-    db.all<WithPortionColumns<Helping> & { setId: number }>(
-      sql`SELECT * FROM foodSetHelpings ORDER BY id`,
-    ),
-  ]);
+export function readFoodSets(db: Statements): Promise<FoodSet[]> {
+  const helpings = sql`
+    SELECT json_group_array(json_object('foodId', foodId, ${HELPING_FIELDS}) ORDER BY id)
+    FROM foodSetHelpings WHERE setId = foodSets.id`;
 
-  return sets.map((set) => ({
-    ...set,
-    helpings: helpings
-      .filter(({ setId }) => setId === set.id)
-      .map((row) => bareHelping(gatherPortion(row))),
-  }));
+  const sets = sql`
+    SELECT json_object(
+      'id', id, 'name', name, 'servings', servings, 'helpings', json((${helpings}))
+    ) AS json
+    FROM foodSets ORDER BY id DESC`;
+
+  return jsonRows(db, sets);
 }
 
 export const saveFoodSet = (db: Database, { helpings, ...set }: Draft<FoodSet>) =>

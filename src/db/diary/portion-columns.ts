@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import type { Portion } from '../../domain/food';
 import type { Nutrients } from '../../domain/nutrients';
 
@@ -27,3 +28,14 @@ export function gatherPortion<Row extends PortionColumns>(row: Row) {
   } = row;
   return { ...rest, portion: { label, grams, kcal, proteinG, fatG, carbG, saltG } };
 }
+
+/** The way back, as arguments of `json_object`. */
+export const PORTION_FIELD = sql`
+  'portion', json_object(
+    'label', portionLabel, 'grams', portionGrams, 'kcal', kcal,
+    'proteinG', proteinG, 'fatG', fatG, 'carbG', carbG, 'saltG', saltG
+  )`;
+
+/** All of a helping but its `foodId`. */
+export const HELPING_FIELDS = sql`
+  'name', name, 'brand', brand, 'unit', unit, 'quantity', quantity, ${PORTION_FIELD}`;
