@@ -1,8 +1,8 @@
 // Tables and columns are asked of the schema, so a new one is carried without being named here.
-import sql, { bulk, empty, join, raw } from 'sql-template-tag';
+// SQLite packs and unpacks the rows as JSON, which is far quicker than passing each value across.
+import sql, { empty, join, raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { DiaryError } from '../../domain/failure';
-import type { SqlValue } from '../../services/sqlite';
 import type { Database, Statements } from '../database';
 
 /** These belong to the phone: no backup holds them, and a restore leaves them as they are. */
@@ -13,15 +13,11 @@ const LAST_IDS = 'sqlite_sequence';
 
 const PAGE_ROWS = 500;
 
-export const rowsSchema = z
-  .object({
-    columns: z.array(z.string()).nonempty(),
-    rows: z
-      .array(z.array(z.union([z.number(), z.string(), z.null()])))
-      .nonempty()
-      .max(PAGE_ROWS),
-  })
-  .refine(({ columns, rows }) => rows.every((row) => row.length === columns.length));
+/** Each row is a list of values, which the table's own constraints judge. */
+export const rowsSchema = z.object({
+  columns: z.array(z.string()).nonempty(),
+  rows: z.array(z.custom(Array.isArray)).max(PAGE_ROWS),
+});
 
 type Rows = z.infer<typeof rowsSchema>;
 
@@ -42,7 +38,13 @@ export async function listTables(db: Statements): Promise<string[]> {
   return [LAST_IDS, ...tables.map(({ name }) => name)];
 }
 
+async function listColumns(db: Statements, table: string): Promise<string[]> {
+  const columns = await db.all<{ name: string }>(sql`SELECT name FROM pragma_table_info(${table})`);
+  return columns.map(({ name }) => name);
+}
+
 async function listPagesOf(db: Statements, table: string): Promise<Page[]> {
+  const columns = await listColumns(db, table);
   const filter = table === LAST_IDS ? sql`WHERE name NOT IN (${join(PHONE_TABLES)})` : empty;
   const source = sql`${raw(table)} NOT INDEXED ${filter}`;
   const size = await db.first<{ count: number }>(sql`SELECT count(*) AS count FROM ${source}`);
@@ -50,13 +52,10 @@ async function listPagesOf(db: Statements, table: string): Promise<Page[]> {
   return Array.from({ length: Math.ceil((size?.count ?? 0) / PAGE_ROWS) }, (_, index) => ({
     table,
     async read() {
-      const records = await db.all<Record<string, SqlValue>>(
-        sql`SELECT * FROM ${source} LIMIT ${PAGE_ROWS} OFFSET ${index * PAGE_ROWS}`,
-      );
-      return {
-        columns: Object.keys(records[0] ?? {}),
-        rows: records.map((record) => Object.values(record)),
-      };
+      const page = await db.first<{ json: string }>(sql`
+        SELECT json_group_array(json_array(${join(columns.map(raw))})) AS json
+        FROM (SELECT * FROM ${source} LIMIT ${PAGE_ROWS} OFFSET ${index * PAGE_ROWS})`);
+      return { columns, rows: JSON.parse(page?.json ?? '[]') as unknown[] };
     },
   }));
 }
@@ -71,16 +70,13 @@ async function insertPage(tx: Statements, page: Page) {
   const { columns, rows } = await page.read();
 
   // The names may come from a file, and go into the statement as they are.
-  const known = await tx.all<{ name: string }>(
-    sql`SELECT name FROM pragma_table_info(${page.table})`,
-  );
-  if (known.filter(({ name }) => columns.includes(name)).length !== columns.length) {
-    throw new DiaryError('backupAltered');
-  }
+  const known = (await listColumns(tx, page.table)).filter((name) => columns.includes(name));
+  if (known.length !== columns.length) throw new DiaryError('backupAltered');
 
-  await tx.run(
-    sql`INSERT INTO ${raw(page.table)} (${join(columns.map(raw))}) VALUES ${bulk(rows)}`,
-  );
+  await tx.run(sql`
+    INSERT INTO ${raw(page.table)} (${join(columns.map(raw))})
+    SELECT ${join(columns.map((_, index) => raw(`value ->> ${index}`)))}
+    FROM jsonb_each(${JSON.stringify(rows)})`);
 }
 
 /** Puts these rows in the place of all that the diary holds, in one transaction. */

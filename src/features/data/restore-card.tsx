@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { COPY_KEPT_DAYS, copyBeforeRestore } from '../../domain/safety-copy';
 import { useMessages } from '../../i18n/language-context';
 import { useRestore } from '../../state/backups';
@@ -6,7 +5,7 @@ import { useSafetyCopies } from '../../state/safety-copies';
 import { Card } from '../../ui/card';
 import { IconDisc } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
-import { CopiesSheet } from './copies-sheet';
+import { CopiesRow } from './copies-row';
 import { describeMoment } from './describe-moment';
 import { useRestoreSteps } from './use-restore-steps';
 
@@ -15,7 +14,6 @@ export function RestoreCard() {
   const steps = useRestoreSteps(useRestore(), t.backup.preview.replaces(COPY_KEPT_DAYS));
   const copies = useSafetyCopies().data ?? [];
   const wayBack = copyBeforeRestore(copies);
-  const [isListOpen, setIsListOpen] = useState(false);
 
   return (
     <Card flush>
@@ -33,19 +31,7 @@ export function RestoreCard() {
           onPress={() => steps.fromCopy(wayBack)}
         />
       )}
-      <ListRow
-        title={t.backup.copies}
-        detail={t.backup.copiesHint}
-        leading={<IconDisc icon="copy" emphasis="soft" />}
-        onPress={() => setIsListOpen(true)}
-      />
-      {isListOpen && (
-        <CopiesSheet
-          copies={copies}
-          onChoose={steps.fromCopy}
-          onClose={() => setIsListOpen(false)}
-        />
-      )}
+      <CopiesRow copies={copies} onChoose={steps.fromCopy} />
       {steps.preview}
     </Card>
   );

@@ -1,15 +1,19 @@
 import { useMessages } from '../../i18n/language-context';
 import { useRestore } from '../../state/backups';
+import { useSafetyCopies } from '../../state/safety-copies';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Screen, ScrollBody } from '../../ui/screen';
+import { CopiesRow } from './copies-row';
 import { useRestoreSteps } from './use-restore-steps';
 
-/** For a fresh install, in place of onboarding. */
+/** For a diary that has not begun, in place of onboarding. */
 export function RestoreScreen() {
   const t = useMessages();
   const steps = useRestoreSteps(useRestore());
+  const copies = useSafetyCopies().data ?? [];
 
   return (
     <Screen
@@ -18,6 +22,11 @@ export function RestoreScreen() {
     >
       <ScrollBody>
         <EmptyState mood="happy" title={t.backup.welcomeBack} body={t.backup.welcomeBackHint} />
+        {copies.length > 0 && (
+          <Card flush>
+            <CopiesRow copies={copies} onChoose={steps.fromCopy} />
+          </Card>
+        )}
       </ScrollBody>
       {steps.preview}
     </Screen>
