@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { foldWords } from '../../src/domain/search/fold';
+import { foldWords, soundOf } from '../../src/domain/search/fold';
 import { readText } from '../../src/domain/search/readings';
 
 const SEEDED = { seed: 20270107, numRuns: 500 };
@@ -68,6 +68,17 @@ describe('folding', () => {
     );
     fc.assert(property, SEEDED);
   });
+});
+
+test.each([
+  ['アボカド', 'アボガド'],
+  ['ゴーヤーチャンプルー', 'ゴーヤチャンプル'],
+  ['モッツァレラ', 'モツアレラ'],
+  ['ミルクティー', 'ミルクテイー'],
+  ['ベーコン', 'ベイコン'],
+  ['パエリア', 'パエリヤ'],
+])('%s sounds like %s', (one, other) => {
+  expect(foldWords(one).map(soundOf)).toEqual(foldWords(other).map(soundOf));
 });
 
 describe('the food lexicon', () => {

@@ -1,0 +1,159 @@
+/** @jest-environment ./test/catalogue/environment.js */
+import { indexedFoods } from '../../catalogue/indexed-foods';
+import { openDatabase } from '../../catalogue/open-database';
+import { writeDatabase } from '../../catalogue/write-database';
+import { wasmConnection } from '../../dev/sqlite/wasm-connection';
+import { chainMenu, listChains } from '../../src/db/catalogue/chains';
+import { foodByBarcode, searchFoods } from '../../src/db/catalogue/foods';
+import { createDatabase } from '../../src/db/database';
+import { TIER } from '../../src/domain/search/rank';
+
+const BURGERS = {
+  kind: 'chain',
+  name: { ja: 'ホゲバーガー', en: 'Hoge Burger' },
+  spellings: ['ホゲ'],
+};
+const STORE = { kind: 'store', name: { ja: 'ピヨマート' }, spellings: ['ピヨマ'] };
+const MAKER = { kind: 'maker', name: { en: 'Fuga Foods' }, spellings: [] };
+
+const portion = { grams: null, kcal: 100, proteinG: null, fatG: null, carbG: null, saltG: null };
+
+const food = (id, name, details = {}) => ({
+  id,
+  name: { ja: name },
+  tier: details.brand ? TIER.menu : TIER.everyday,
+  market: 'jp',
+  brand: null,
+  readings: [],
+  spellings: [],
+  keywords: [],
+  barcodes: [],
+  origin: { publisher: 'brand', asOf: '2026' },
+  portions: [{ ...portion, label: { ja: '1個', en: '1 piece' } }],
+  ...details,
+});
+
+/** More than any lookup reads. */
+const crowd = (name, brand) =>
+  Array.from({ length: 200 }, (_, index) => food(`${name}${index}`, `${name}${index}`, { brand }));
+
+const bytes = writeDatabase(
+  globalThis.sqlite3,
+  [
+    food('plain', 'サラダチキン'),
+    food('variant', 'ハーブサラダチキン'),
+    food('sake', '酒', { readings: ['さけ'] }),
+    food('salmon', 'さけの塩焼き'),
+    food('latte', 'ホゲバーガー ラテ', { brand: BURGERS }),
+    food('soy-latte', 'ソイラテ', { brand: BURGERS }),
+    food('shake', '抹茶 クリーム シェイク', { brand: BURGERS }),
+    food('fries-jp', 'Fries', { brand: BURGERS }),
+    food('fries-us', 'Fries', { brand: BURGERS, market: 'us' }),
+    ...crowd('セット', BURGERS),
+    food('store', 'サラダチキン', { brand: STORE }),
+    food('rice-ball', '梅おむすび', { brand: STORE }),
+    ...crowd('プリン', STORE),
+    food('long-pudding', 'とろけるなめらかプリン', { brand: STORE }),
+    food('pudding', 'プリン', { brand: MAKER, tier: TIER.product, barcodes: ['0012345678905'] }),
+  ],
+  'test',
+);
+const catalogue = createDatabase(wasmConnection(openDatabase(globalThis.sqlite3, bytes)));
+
+const idsFor = async (query, options = {}) =>
+  (await searchFoods(catalogue, query, { language: 'ja', ...options })).map(({ id }) => id);
+
+test('the plain food leads, then its namesakes, then its variants', async () => {
+  expect(await idsFor('サラダチキン')).toEqual(['plain', 'store', 'variant']);
+});
+
+test('an exact name comes first, however many earlier rows contain it', async () => {
+  const ids = await idsFor('ぷりん');
+
+  expect(ids).toHaveLength(50);
+  expect(ids[0]).toBe('pudding');
+});
+
+test.each([
+  ['ピヨマ サラダチキン', 'store'],
+  ['サラダチキン　ピヨマート', 'store'],
+  ['ぴよまさらだちきん', 'store'],
+  ['サラダチキンピヨマ', 'store'],
+  ['ピヨマのサラダチキン', 'store'],
+  ['ピヨマさ', 'store'],
+  ['ピヨマ おにぎり', 'rice-ball'],
+  ['ホゲ ラテ', 'latte'],
+  ['ホゲ抹茶シェイク', 'shake'],
+  ['ホゲ クリーヌシェイク', 'shake'],
+])("%s finds the brand's food", async (query, id) => {
+  expect((await idsFor(query))[0]).toBe(id);
+});
+
+test('a kanji finds its kana, but not another kanji that is read alike', async () => {
+  expect(await idsFor('鮭')).toEqual(['salmon']);
+});
+
+test("the user's market comes first, and each says which it is", async () => {
+  expect(await idsFor('fries')).toEqual(['fries-jp', 'fries-us']);
+  expect(await searchFoods(catalogue, 'fries', { language: 'en' })).toMatchObject([
+    { id: 'fries-us', brand: 'Hoge Burger (US)' },
+    { id: 'fries-jp', brand: 'Hoge Burger (Japan)' },
+  ]);
+  expect((await idsFor('hoge burger', { language: 'en' }))[0]).toBe('fries-us');
+});
+
+test('foods that are eaten rise from anywhere, the most eaten highest, up to an exact match', async () => {
+  const eaten = new Map(Object.entries({ プリン199: 1, 'long-pudding': 30, plain: 9, gone: 9 }));
+  const ids = await idsFor('プリン', { eaten });
+
+  expect(ids.slice(0, 3)).toEqual(['pudding', 'long-pudding', 'プリン199']);
+  expect(ids).not.toContain('plain');
+});
+
+describe("the user's own foods", () => {
+  const withOwn = (name) => ({
+    ownFoods: [{ food: { id: 'own', name, brand: null }, reading: '' }],
+  });
+
+  test('lead on a tie, and follow an exact match', async () => {
+    expect((await idsFor('サラダチキン', withOwn('サラダチキン')))[0]).toBe('own');
+    expect((await idsFor('プリン', withOwn('豆乳プリン'))).slice(0, 2)).toEqual(['pudding', 'own']);
+  });
+
+  test('are found despite a slip', async () => {
+    expect(await idsFor('granloa', withOwn('Granola'))).toEqual(['own']);
+  });
+});
+
+describe('chains', () => {
+  const chainIds = async (query, language) =>
+    (await listChains(catalogue, query, language)).map(({ id }) => id);
+
+  test("are listed with the user's market first, and found by nickname", async () => {
+    expect(await chainIds('', 'en')).toEqual([
+      'us:ホゲバーガー',
+      'jp:ホゲバーガー',
+      'jp:ピヨマート',
+    ]);
+    expect(await chainIds('ﾎｹﾞ', 'ja')).toEqual(['jp:ホゲバーガー', 'us:ホゲバーガー']);
+  });
+
+  test('have a menu in their own order, which can be searched', async () => {
+    const [{ id: chainId, foodCount }] = await listChains(catalogue, 'ぴよま', 'ja');
+    const menu = await chainMenu(catalogue, chainId, 'ja');
+
+    expect(menu).toHaveLength(foodCount);
+    expect(menu.slice(0, 2)).toMatchObject([{ id: 'store' }, { id: 'rice-ball' }]);
+    expect(await idsFor('チキン', { chainId, eaten: new Map([['plain', 1]]) })).toEqual(['store']);
+  });
+});
+
+test('a barcode finds its food, and is read back with its leading zeros', async () => {
+  expect(await foodByBarcode(catalogue, '0012345678905', 'en')).toMatchObject({
+    id: 'pudding',
+    brand: 'Fuga Foods',
+    portions: [{ ...portion, label: '1 piece' }],
+  });
+  expect(await foodByBarcode(catalogue, '4900000000009', 'en')).toBeNull();
+  expect([...indexedFoods(globalThis.sqlite3, bytes)].at(-1).barcodes).toEqual(['0012345678905']);
+});

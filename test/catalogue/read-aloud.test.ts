@@ -1,0 +1,18 @@
+import { loadReadAloud } from '../../catalogue/read-aloud';
+import { foldWords } from '../../src/domain/search/fold';
+
+let readAloud;
+beforeAll(async () => {
+  readAloud = await loadReadAloud();
+}, 30_000);
+
+test.each([
+  ['牛丼', 'ぎゅうどん'],
+  ['唐揚げ', 'からあげ'],
+  ['麻婆豆腐', 'まーぼーどうふ'],
+  ['大海老天', 'おおえびてん'],
+  ['旨辛温玉うどん', 'うまからおんたまうどん'],
+  ['北海道産帆立の直火焼', 'ほっかいどうさんほたてのじかびやき'],
+])('%s is read %s', (name, reading) => {
+  expect(foldWords(readAloud(name)[0])).toEqual(foldWords(reading));
+});
