@@ -155,5 +155,7 @@ test('a barcode finds its food, and is read back with its leading zeros', async 
     portions: [{ ...portion, label: '1 piece' }],
   });
   expect(await foodByBarcode(catalogue, '4900000000009', 'en')).toBeNull();
-  expect([...indexedFoods(globalThis.sqlite3, bytes)].at(-1).barcodes).toEqual(['0012345678905']);
+  expect([...indexedFoods(globalThis.sqlite3, bytes)].flatMap(({ barcodes }) => barcodes)).toEqual([
+    '0012345678905',
+  ]);
 });

@@ -1,6 +1,7 @@
 // What a query may have meant when, taken at its word, it finds little or nothing.
 import { isCompound, isTelling } from './fold';
-import { byWords, type Lookup } from './full-text';
+import type { Lookup } from './full-text';
+import { byWords } from './lookups';
 import { phraseOf, type Phrase } from './query';
 import { spacedWords, type SearchText } from './search-text';
 
@@ -19,7 +20,9 @@ const replaced = (words: readonly string[], at: number, ...others: string[]) => 
 export function byUnslippedParts(words: readonly string[]): Lookup[] {
   const shortened = (shorten: (word: string) => string) =>
     byWords(
-      words.flatMap((word, at) => (maySlip(word) ? [replaced(words, at, shorten(word))] : [])),
+      words.flatMap((word, at) =>
+        maySlip(word) ? { words: replaced(words, at, shorten(word)) } : [],
+      ),
     );
 
   return [
@@ -64,7 +67,7 @@ export function withoutOneWord(words: readonly string[]): Phrase[] {
 }
 
 /** Each beginning and ending of the words, one of which may name a food: 手作りハンバーグ. */
-export function endsOf(words: readonly string[]): Phrase[] {
+export function shortenings(words: readonly string[]): Phrase[] {
   const units = words.flatMap((word) => (isCompound(word) ? Array.from(word) : ` ${word} `));
   const keeping = (kept: readonly string[], cost: number) =>
     phraseOf(

@@ -20,7 +20,7 @@ export function phraseOf(words: readonly string[], cost: number): Phrase {
   return { words, letters, sound: soundOf(letters), cost };
 }
 
-const COST = { typed: 0, trimmed: 1, reading: 1.5, synonym: 5, romaji: 6 };
+const COST = { typed: 0, plainer: 1, reading: 1.5, synonym: 5, romaji: 6 };
 
 /** No name is this long, and a pasted page must not hold up the keyboard. */
 const MAX_QUERY_LENGTH = 80;
@@ -33,9 +33,6 @@ const FILLERS = /(?<=\S )(and|with|of|in|from|the) (?=\S)/gi;
 const withoutHonorific = (text: string) =>
   text.startsWith('お') && isTelling(text.slice(1)) ? text.slice(1) : text;
 
-const trimmed = (text: string) =>
-  splitAmount(text.replace(PENDING_ROMAJI, '')).words.replace(FILLERS, '');
-
 function fromRomaji(text: string): string[] {
   if (!/^[a-z -]{4,}$/i.test(text)) return [];
 
@@ -43,10 +40,10 @@ function fromRomaji(text: string): string[] {
   return foldWords(kana).every(isCompound) ? [kana] : [];
 }
 
-/** What a query may mean, the literal first. A blank query means nothing. */
+/** What a query may mean, the likeliest first. A blank query means nothing. */
 export function interpret(query: string): Phrase[] {
   const typed = query.trim().slice(0, MAX_QUERY_LENGTH).normalize('NFKC');
-  const bare = trimmed(typed);
+  const bare = splitAmount(typed.replace(PENDING_ROMAJI, '')).words;
   const folded = foldWords(bare).join(' ');
   const phrases = new Map<string, Phrase>();
 
@@ -57,8 +54,9 @@ export function interpret(query: string): Phrase[] {
     }
   }
 
-  add([typed], COST.typed);
-  add([bare, withoutHonorific(bare)], COST.trimmed);
+  // An amount may belong to the name, as in "7 up".
+  add([bare, typed], COST.typed);
+  add([withoutHonorific(bare), bare.replace(FILLERS, '')], COST.plainer);
   add(hasKanji(bare) ? readText(bare) : [], COST.reading);
   add(withSynonyms(folded), COST.synonym);
   add(fromRomaji(bare), COST.romaji);

@@ -1,6 +1,6 @@
 import type { Fit } from './fit';
 import type { Market } from './market';
-import { bestFit } from './match';
+import { fitOfFood } from './fit-food';
 import type { Phrase } from './query';
 import type { SearchText } from './search-text';
 
@@ -67,7 +67,7 @@ export function findHits<Item>(
   home: Market | null = null,
 ): Hit<Item>[] {
   return candidates.flatMap((candidate) => {
-    const fit = bestFit(phrases, candidate);
+    const fit = fitOfFood(phrases, candidate);
     if (!fit) return [];
     return {
       item: candidate.item,

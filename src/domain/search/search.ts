@@ -1,6 +1,7 @@
 import type { Language } from '../language';
-import { byEnds, byName, byWords, lookupsFor, type Lookup } from './full-text';
-import { byUnslippedParts, corrections, endsOf, withoutOneWord } from './guess';
+import type { Lookup } from './full-text';
+import { byUnslippedParts, corrections, shortenings, withoutOneWord } from './guess';
+import { byEnds, byMeanings, byName, byWords } from './lookups';
 import { MARKET_OF } from './market';
 import { interpret, type Phrase } from './query';
 import { findHits, rank, type Candidate, type Hit } from './rank';
@@ -28,32 +29,29 @@ export async function search<Item>(
 ): Promise<Item[]> {
   const home = MARKET_OF[language];
   const meanings = interpret(query);
-  const words = meanings[0]?.words;
-  if (!words) return [];
+  const [typed, ...others] = meanings;
+  if (!typed) return [];
 
-  const fetch = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
-  const hits = findHits(await fetch(lookupsFor(meanings, home)), meanings, home);
-  const allCostOver = (cost: number) => hits.every((hit) => hit.cost > cost);
+  const find = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
+  const hits = findHits(await find(byMeanings(typed, others, home)), meanings, home);
+  const needs = (step: keyof typeof TRY_ABOVE_COST) =>
+    hits.every((hit) => hit.cost > TRY_ABOVE_COST[step]);
 
-  if (allCostOver(TRY_ABOVE_COST.dividing)) {
-    hits.push(...findHits(await fetch(byEnds(meanings)), meanings, home));
-  }
-  hits.unshift(...findHits(familiar, meanings, home));
-
-  async function guess(
-    phrases: readonly Phrase[],
-    lookups = [...byName(phrases), ...byWords(phrases.map((phrase) => phrase.words))],
-  ) {
-    const found = findHits([...familiar, ...(await fetch(lookups))], phrases, home);
+  async function guess(phrases: readonly Phrase[], lookups = byWords(phrases)) {
+    const candidates = [...familiar, ...(await find([...byName(phrases), ...lookups]))];
+    const found = findHits(candidates, phrases, home);
     hits.push(...found.map((hit): Hit<Item> => ({ ...hit, spells: 'part' })));
   }
 
-  if (words.join('').length <= MAX_GUESSED_LENGTH) {
-    if (allCostOver(TRY_ABOVE_COST.mending)) {
-      await guess(corrections(words, [...familiar, ...(await fetch(byUnslippedParts(words)))]));
-    }
-    if (allCostOver(TRY_ABOVE_COST.shortening)) await guess(withoutOneWord(words));
-    if (allCostOver(TRY_ABOVE_COST.shortening)) await guess(endsOf(words), byName(endsOf(words)));
+  if (needs('dividing')) hits.push(...findHits(await find(byEnds(meanings)), meanings, home));
+  hits.unshift(...findHits(familiar, meanings, home));
+
+  if (needs('mending') && typed.letters.length <= MAX_GUESSED_LENGTH) {
+    const alike = await find(byUnslippedParts(typed.words));
+    await guess(corrections(typed.words, [...familiar, ...alike]));
+
+    if (needs('shortening')) await guess(withoutOneWord(typed.words));
+    if (needs('shortening')) await guess(shortenings(typed.words), []);
   }
   return rank(hits).slice(0, MAX_RESULTS);
 }

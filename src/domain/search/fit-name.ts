@@ -1,0 +1,87 @@
+import type { Fit } from './fit';
+import { hasKanji, isCompound, isTelling } from './fold';
+import { indexOfWord } from './pieces';
+import { headOf } from './search-text';
+
+const SPELLING_COST: Record<Fit['spells'], number> = { name: -12, head: -9, part: 0 };
+
+/** For a typed piece, by where it is in the name. The start of a word is free. */
+const PLACE_COST = {
+  unfinishedLatin: 3,
+  laterKanji: 1,
+  /** Kana may be half of a word, so きゅう leads to きゅうり rather than to もろきゅう. */
+  laterKana: 3.5,
+  outsideName: 10,
+  /** One or two kana are mostly there by chance. */
+  briefAtEnd: 7,
+  briefInside: 24,
+};
+
+const UNTYPED_COST = {
+  japaneseLetter: 1,
+  latinInitial: 1.8,
+  latinLetter: 0.25,
+  qualifierLetter: 0.15,
+  /** チーズ牛丼 is a 牛丼 and 牛丼の具 is not: both languages name the thing itself last. */
+  ending: 3,
+  wholeHead: 3,
+};
+
+/** Menus pad their names with praise, so past this each further letter counts for a quarter. */
+const LONG_HEAD_COST = 8;
+
+/** Takes the place of what was typed, so that no letter of a name is counted twice. */
+const TYPED = '*';
+const TYPED_ENDING = /\*[a-z]* ?$/;
+
+const isBreak = (letter: string) => letter === ' ' || letter === TYPED;
+const lettersOf = (text: string) => text.replace(/[ ,]/g, '');
+
+function placeCost(piece: string, startsWord: boolean, endsWord: boolean): number {
+  if (startsWord) return endsWord || isCompound(piece) ? 0 : PLACE_COST.unfinishedLatin;
+  if (isTelling(piece)) return hasKanji(piece) ? PLACE_COST.laterKanji : PLACE_COST.laterKana;
+  return endsWord && piece.length > 1 ? PLACE_COST.briefAtEnd : PLACE_COST.briefInside;
+}
+
+function letterCost(letter: string, previous: string): number {
+  if (isBreak(letter)) return 0;
+  if (isCompound(letter)) return UNTYPED_COST.japaneseLetter;
+  return previous === ' ' ? UNTYPED_COST.latinInitial : UNTYPED_COST.latinLetter;
+}
+
+function untypedCost(rest: string): number {
+  const head = headOf(rest);
+  let cost = 0;
+  for (let at = 1; at < head.length; at++) cost += letterCost(head.charAt(at), head.charAt(at - 1));
+
+  if (cost > LONG_HEAD_COST) cost = LONG_HEAD_COST + (cost - LONG_HEAD_COST) / 4;
+  if (!TYPED_ENDING.test(head)) cost += UNTYPED_COST.ending;
+  if (!head.includes(TYPED)) cost += UNTYPED_COST.wholeHead;
+  return cost + (rest.length - head.length) * UNTYPED_COST.qualifierLetter;
+}
+
+function spellingOf(letters: string, name: string): Fit['spells'] {
+  if (letters === lettersOf(name)) return 'name';
+  return letters === lettersOf(headOf(name)) ? 'head' : 'part';
+}
+
+/** @param pieces Folded, in the order in which they were typed. */
+export function fitOfName(pieces: readonly string[], name: string): Fit {
+  const spells = spellingOf(pieces.join(''), name);
+  let cost = SPELLING_COST[spells];
+  let rest = ` ${name} `;
+
+  for (const piece of pieces) {
+    const atEnd = isTelling(piece) ? indexOfWord(rest, `${piece} `) : -1;
+    const start = atEnd >= 0 ? atEnd : indexOfWord(rest, piece);
+    const end = start + piece.length;
+
+    if (start < 0) {
+      cost += isTelling(piece) ? PLACE_COST.outsideName : PLACE_COST.briefInside;
+    } else {
+      cost += placeCost(piece, isBreak(rest.charAt(start - 1)), isBreak(rest.charAt(end)));
+      rest = rest.slice(0, start) + TYPED + rest.slice(end);
+    }
+  }
+  return { spells, cost: cost + untypedCost(rest) };
+}

@@ -1,0 +1,28 @@
+import type { Fit } from './fit';
+import { isTelling, soundOf } from './fold';
+import type { Phrase } from './query';
+import { headOf, namesIn, type SearchText } from './search-text';
+
+/** Short words sound alike by chance, as コーンフ, on the way to コーンフレーク, does to 昆布. */
+const LONGEST_CHANCE_SOUND = 3;
+const BY_CHANCE: Fit = { cost: 9, spells: 'part' };
+const SURE: Fit = { cost: -6, spells: 'head' };
+
+const isNear = (a: number, b: number) => Math.abs(a - b) <= 2;
+
+function soundsLike({ letters, sound }: Phrase, name: string): boolean {
+  // Working out a sound is slow, so most names are ruled out first. は, ば and ぱ are neighbours.
+  if (!isNear(name.charCodeAt(0), letters.charCodeAt(0))) return false;
+
+  const head = headOf(name);
+  return isNear(head.length, letters.length) && soundOf(head) === sound;
+}
+
+/** How well a phrase fits a food of whose whole name it may be another spelling. */
+export function fitOfSound(phrase: Phrase, { names, spellings }: SearchText): Fit | null {
+  if (!isTelling(phrase.letters)) return null;
+
+  const allNames = namesIn(names).concat(namesIn(spellings));
+  if (!allNames.some((name) => soundsLike(phrase, name))) return null;
+  return phrase.sound.length > LONGEST_CHANCE_SOUND ? SURE : BY_CHANCE;
+}
