@@ -17,19 +17,41 @@ export interface Lookup {
 /** These tell other tokens from those of words. No folded word can contain them. */
 export const TOKEN_MARKS = { name: '_', market: '@' };
 
-/** Prefixes this short match too much to be found without an index of their own. */
+/**
+ * The only prefixes that are asked for. One without an index of its own would read every food that
+ * matches before it gave the first, and thousands have "choc".
+ */
 export const INDEXED_PREFIX_LENGTHS = [1, 2];
 
 /** Longer tokens would add megabytes and sift out little, since ranking checks each candidate. */
-const MAX_LENGTH = { japanese: 6, latin: 8, name: 16 };
+const MAX_LENGTH = { japanese: 3, latin: 8, name: 16 };
 
-const isIndexedPrefix = (text: string) => INDEXED_PREFIX_LENGTHS.includes(text.length);
+const termOf = (token: string): Term => ({
+  token,
+  isPrefix: INDEXED_PREFIX_LENGTHS.includes(Array.from(token).length),
+});
 
-/** Finds a word by its start, or anywhere in a compound. */
-export const wordTerm = (word: string): Term =>
-  isCompound(word)
-    ? { token: Array.from(word).slice(0, MAX_LENGTH.japanese).join(''), isPrefix: true }
-    : { token: word.slice(0, MAX_LENGTH.latin), isPrefix: isIndexedPrefix(word) };
+/** The letters from each place in a compound on, so that 牛丼 is found inside チーズ牛丼. */
+const runsOf = (compound: string) =>
+  Array.from(compound).map((_, at, letters) =>
+    letters.slice(at, at + MAX_LENGTH.japanese).join(''),
+  );
+
+const beginningsOf = (word: string) =>
+  Array.from(word.slice(0, MAX_LENGTH.latin), (_, at) => word.slice(0, at + 1)).filter(
+    (beginning) => beginning === word || !termOf(beginning).isPrefix,
+  );
+
+/** Finds a Latin word by its start, and Japanese anywhere by enough runs to cover it. */
+export function wordTerms(word: string): Term[] {
+  if (!isCompound(word)) return [termOf(word.slice(0, MAX_LENGTH.latin))];
+
+  const runs = runsOf(word);
+  const last = Math.max(runs.length - MAX_LENGTH.japanese, 0);
+  return runs
+    .filter((_, at) => at === last || (at < last && at % MAX_LENGTH.japanese === 0))
+    .map(termOf);
+}
 
 /** Finds a whole name by its sound. */
 export const nameTerm = (sound: string): Term => ({
@@ -42,28 +64,15 @@ export const marketTerm = (market: Market): Term => ({
   isPrefix: false,
 });
 
-/**
- * An index finds a token only by its start, so a compound goes in once from each of its letters. A
- * Latin word goes in with each of its beginnings, because a prefix query reads every food that
- * matches before it gives the first, and thousands have "choc".
- */
-function partsOf(word: string): string[] {
-  const letters = Array.from(word);
-  if (isCompound(word)) return letters.map((_, at) => letters.slice(at).join(''));
-
-  const beginnings = letters.map((_, at) => word.slice(0, at + 1));
-  return [word, ...beginnings.filter((beginning) => !isIndexedPrefix(beginning))];
-}
-
 export function indexTokens(food: SearchText & { market: Market | null }): string[] {
   const words = spacedWords(food).match(/[^ |,]+/g) ?? [];
   const heads = [food.names, food.spellings].flatMap(namesIn).map(headOf);
   const sounds = heads.filter((head) => head.length <= MAX_LENGTH.name).map(soundOf);
 
-  const terms = [
-    ...words.flatMap(partsOf).map(wordTerm),
-    ...sounds.map(nameTerm),
-    ...(food.market ? [marketTerm(food.market)] : []),
-  ];
-  return [...new Set(terms.map((term) => term.token))];
+  const tokens = new Set([
+    ...words.flatMap((word) => (isCompound(word) ? runsOf(word) : beginningsOf(word))),
+    ...sounds.map((sound) => nameTerm(sound).token),
+  ]);
+  if (food.market) tokens.add(marketTerm(food.market).token);
+  return [...tokens];
 }

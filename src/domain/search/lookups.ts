@@ -1,6 +1,6 @@
 // Which foods are worth ranking. They are stored likeliest first, so each lookup takes the first few.
 import { hasKanji, isCompound, isTelling } from './fold';
-import { marketTerm, nameTerm, wordTerm, type Lookup, type Term } from './full-text';
+import { marketTerm, nameTerm, wordTerms, type Lookup, type Term } from './full-text';
 import type { Market } from './market';
 import type { Phrase } from './query';
 
@@ -12,7 +12,7 @@ function lookup(groups: readonly Term[][], limit: number): Lookup[] {
 }
 
 export function byWords(groups: readonly Pick<Phrase, 'words'>[], limit = LIMIT.words): Lookup[] {
-  const terms = groups.map(({ words }) => words.map(wordTerm));
+  const terms = groups.map(({ words }) => [...new Set(words)].flatMap(wordTerms));
   return lookup(terms, limit);
 }
 
@@ -33,45 +33,32 @@ export function byMeanings(typed: Phrase, others: readonly Phrase[], home: Marke
 
   // Japan's foods are stored first, so they could use up the limit of another market's user.
   const atHome =
-    home === 'jp' || isJapanese ? [] : [[...typed.words.map(wordTerm), marketTerm(home)]];
+    home === 'jp' || isJapanese ? [] : [[...typed.words.flatMap(wordTerms), marketTerm(home)]];
   return [...common, ...byWords([typed]), ...lookup(atHome, LIMIT.lesser)];
 }
 
-/** How many kana to take from each end of a compound. A kanji says as much as two. */
-interface Ends {
-  first: number;
-  last: number;
-}
-
-/** One lookup each: those that sift best, those that miss nothing, and a last word just begun. */
-const ENDS: Ends[][] = [
-  [
-    { first: 3, last: 3 },
-    { first: 2, last: 6 },
-    { first: 6, last: 2 },
-  ],
-  [{ first: 2, last: 2 }],
-  [{ first: 3, last: 1 }],
-];
-
-function endsOf(word: string, { first, last }: Ends): string[] {
-  if (!isCompound(word)) return [word];
-
-  return [
-    word.slice(0, hasKanji(word.charAt(0)) ? Math.ceil(first / 2) : first),
-    word.slice(-(hasKanji(word.slice(-1)) ? Math.ceil(last / 2) : last)),
+/** A phrase with only so many kana from each end of its compounds. A kanji says as much as two. */
+function endsOf({ words }: Phrase, first: number, last: number) {
+  const lengthAt = (letter: string, kana: number) =>
+    hasKanji(letter) ? Math.ceil(kana / 2) : kana;
+  const ends = (word: string) => [
+    word.slice(0, lengthAt(word.charAt(0), first)),
+    word.slice(-lengthAt(word.slice(-1), last)),
   ];
+  return { words: words.flatMap((word) => (isCompound(word) ? ends(word) : word)) };
 }
 
 const isDivisible = (word: string) => isCompound(word) && word.length > 1 && isTelling(word);
 
 /** However a compound divides, a food that has its pieces has its first and its last letters. */
-export function byEnds(phrases: readonly Phrase[]): Lookup[] {
-  const divisible = phrases.filter(({ words }) => words.some(isDivisible));
-  const groupsBy = (ends: Ends) =>
-    divisible.map(({ words }) => ({ words: words.flatMap((word) => endsOf(word, ends)) }));
+export function byEnds(typed: Phrase, others: readonly Phrase[]): Lookup[] {
+  if (!typed.words.some(isDivisible)) return [];
 
-  return ENDS.flatMap((ends, at) =>
-    byWords(ends.flatMap(groupsBy), at === 0 ? LIMIT.words : LIMIT.lesser),
-  );
+  return [
+    ...byWords([typed, ...others].map((phrase) => endsOf(phrase, 2, 2))),
+    // Longer ends get past a crowd, and a shorter one finds a word that is just begun: セブンサ.
+    ...byWords([endsOf(typed, 3, 3)], LIMIT.lesser),
+    ...byWords([endsOf(typed, 2, 6)], LIMIT.lesser),
+    ...byWords([endsOf(typed, 3, 1)], LIMIT.lesser),
+  ];
 }

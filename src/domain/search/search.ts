@@ -12,7 +12,7 @@ const MAX_RESULTS = 50;
 const TRY_ABOVE_COST = { dividing: 6, mending: 24, shortening: 33 };
 
 /** Guesses multiply with a query's length, and a sentence is no mistyped name. */
-const MAX_GUESSED_LENGTH = 32;
+const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && letters.length <= 32;
 
 interface Shelf<Item> {
   language: Language;
@@ -43,10 +43,10 @@ export async function search<Item>(
     hits.push(...found.map((hit): Hit<Item> => ({ ...hit, spells: 'part' })));
   }
 
-  if (needs('dividing')) hits.push(...findHits(await find(byEnds(meanings)), meanings, home));
+  if (needs('dividing')) hits.push(...findHits(await find(byEnds(typed, others)), meanings, home));
   hits.unshift(...findHits(familiar, meanings, home));
 
-  if (needs('mending') && typed.letters.length <= MAX_GUESSED_LENGTH) {
+  if (needs('mending') && isWorthGuessing(typed)) {
     const alike = await find(byUnslippedParts(typed.words));
     await guess(corrections(typed.words, [...familiar, ...alike]));
 
