@@ -6,12 +6,21 @@ const DATABASE_URL_HELP =
 const wholeNumber = (min: number, max: number) =>
   z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
 
+const proxy = z.union(
+  [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list addresses or ranges, such as loopback,10.0.0.0/8',
+);
+
 const settingsSchema = z.object({
   DATABASE_URL: z.string(DATABASE_URL_HELP).regex(/^postgres(ql)?:\/\//),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(3000),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(300),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(proxy))
+    .optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -22,5 +31,7 @@ export function readSettings(): Settings {
   const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
   if (data) return data;
 
-  throw new Error(error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('\n'));
+  throw new Error(
+    error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'),
+  );
 }

@@ -18,6 +18,7 @@ test.each([
     /^Cannot use the database.*_missing/,
     (url) => ({ DATABASE_URL: url.replace(/diary_test_\w+/, '$&_missing') }),
   ],
+  [/^TRUSTED_PROXIES must list/, (url) => ({ DATABASE_URL: url, TRUSTED_PROXIES: 'true' })],
   [/^PORT must be a whole number/, (url) => ({ DATABASE_URL: url, PORT: '70000' })],
 ])('a wrong setting stops the server with %s', async (message, settingsFor) => {
   expect(await launch(['serve'], settingsFor(backend.databaseUrl)).ended).toEqual({
