@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { parseRestoreCode } from '../../domain/purchase-key';
 import { useMessages } from '../../i18n/language-context';
@@ -50,6 +51,8 @@ export function RestorePurchaseScreen() {
         <TextField
           label={t.premium.code}
           hint={t.premium.codeHint}
+          multiline
+          style={styles.code}
           autoFocus
           autoCapitalize="characters"
           autoCorrect={false}
@@ -60,3 +63,5 @@ export function RestorePurchaseScreen() {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ code: { height: 'auto' } });
