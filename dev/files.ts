@@ -1,17 +1,10 @@
 import type { Files } from '../src/services/files';
+import { chooseFiles } from './choose-files';
 
 async function outgoingFolder() {
   const root = await navigator.storage.getDirectory();
   return root.getDirectoryHandle('outgoing', { create: true });
 }
-
-/** Opens the browser's file chooser. `null` if it is cancelled. */
-export const chooseFile = (accept = '') =>
-  new Promise<File | null>((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
-    input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
-    input.click();
-  });
 
 function download(file: File) {
   const link = { href: URL.createObjectURL(file), download: file.name };
@@ -21,7 +14,7 @@ function download(file: File) {
 /** A file input stands in for the document picker, and a download for the share sheet. */
 export const browserFiles: Files = {
   async pick() {
-    const file = await chooseFile();
+    const [file] = await chooseFiles();
     if (!file) return null;
 
     return {

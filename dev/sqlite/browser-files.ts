@@ -5,7 +5,7 @@ import { urlOf } from '../asset-url';
 import type { Mount } from './worker';
 
 /** A reloaded page's predecessor may take a moment to let go of the files. */
-const HANDOVER_MS = 1500;
+const HANDOVER_MS = 4000;
 
 const OTHER_TAB = `The diary is open in another tab. Close that one and reload.
 日記は別のタブで開かれています。そのタブを閉じてから再読み込みしてください。`;

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { findLatestSoundCopy } from '../db/safety/copies';
-import { ensureDailyCopy, renewDailyCopy } from '../db/safety/routine';
+import { renewDailyCopy } from '../db/safety/daily-copy';
 import { listCopies } from '../db/safety/shelf';
 import { ifPossible } from '../db/safety/storage';
 import { useFileWork } from './connection';
@@ -26,29 +26,21 @@ export function useLatestSoundCopy() {
   });
 }
 
-/** Long enough for what the app was opened for to have been logged. */
-const SETTLING_MS = 30_000;
-
-/** Copies the diary whenever the app is left, and once on a day when that has not happened yet. */
+/** Copies the diary whenever the app is left, which is when no tap has to wait for it. */
 export function useKeepSafetyCopies() {
   const diary = useDiary();
   const work = useFileWork();
   const queryClient = useQueryClient();
 
-  const keep = useEffectEvent(async (copy: typeof renewDailyCopy) => {
-    await ifPossible(work((storage) => copy(diary, storage)));
+  const renew = useEffectEvent(async () => {
+    await ifPossible(work((storage) => renewDailyCopy(diary, storage)));
     await queryClient.invalidateQueries({ queryKey: diaryKey(COPIES_KEY) });
   });
 
   useEffect(() => {
-    const timer = setTimeout(() => void keep(ensureDailyCopy), SETTLING_MS);
     const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'background') void keep(renewDailyCopy);
+      if (state === 'background') void renew();
     });
-
-    return () => {
-      clearTimeout(timer);
-      listener.remove();
-    };
+    return () => listener.remove();
   }, []);
 }

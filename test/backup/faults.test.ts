@@ -8,7 +8,7 @@ import { saveFoodEntry } from '../../src/db/diary/food-entries';
 import { saveProfileAndGoal } from '../../src/db/diary/profile';
 import { findLatestSoundCopy, isCopySound } from '../../src/db/safety/copies';
 import { markErased } from '../../src/db/safety/erase';
-import { renewDailyCopy } from '../../src/db/safety/routine';
+import { renewDailyCopy } from '../../src/db/safety/daily-copy';
 import { listCopies } from '../../src/db/safety/shelf';
 import { failureKindOf } from '../../src/domain/failure';
 import { foodEntryOf, GOAL, PROFILE, TODAY } from '../support/examples';

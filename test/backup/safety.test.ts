@@ -7,7 +7,7 @@ import { readDieter } from '../../src/db/diary/profile';
 import { readIsPremium } from '../../src/db/diary/purchases';
 import { findLatestSoundCopy, readCopy } from '../../src/db/safety/copies';
 import { markErased } from '../../src/db/safety/erase';
-import { ensureDailyCopy, renewDailyCopy } from '../../src/db/safety/routine';
+import { renewDailyCopy } from '../../src/db/safety/daily-copy';
 import { listCopies } from '../../src/db/safety/shelf';
 import { dateKeyOf } from '../../src/domain/dates';
 import { failureKindOf } from '../../src/domain/failure';
@@ -58,17 +58,6 @@ describe('safety copies', () => {
       'daily 2028-06-01',
       'daily 2027-01-08',
     ]);
-  });
-
-  test('an app that stays open takes one only if today has none', async () => {
-    const phone = await phoneWith('old');
-    await ensureDailyCopy(phone.diary, phone);
-    const copies = await listCopies(phone.diaryFiles);
-
-    await ensureDailyCopy(phone.diary, phone);
-
-    expect(copies).toHaveLength(1);
-    expect(await listCopies(phone.diaryFiles)).toEqual(copies);
   });
 
   test('the one before a migration has the old format, and can be gone back to', async () => {
