@@ -36,5 +36,6 @@ export const createPhoneServices = (): Services => ({
   photoFiles: phonePhotoFiles,
   photoPicker: phonePhotoPicker,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
-  sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
+  sha256: async (bytes) =>
+    new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes.slice())),
 });
