@@ -1,4 +1,5 @@
 import { addDays, format, isValid, parse } from 'date-fns';
+import { memoize } from 'es-toolkit';
 
 /** Excel turns 2026-07 into Jul-26 or 2026/7/1. A date such as 7/1/2026 could be either month. */
 const FORMATS = ['yyyy-M', 'yyyy-M-d', 'yyyyMMdd', 'MMM-yy', 'MMM-yyyy', 'MMMM-yyyy', 'd-MMM-yy'];
@@ -18,9 +19,9 @@ function datesOf(text: string): Date[] {
 }
 
 /** `YYYY-MM`, or a year alone. The day is dropped, since Excel adds one to a month unasked. */
-export function parseMonth(text: string): string | null {
+export const parseMonth = memoize((text: string) => {
   if (/^20\d\d$/.test(text)) return text;
 
   const date = datesOf(text).find((each) => isValid(each) && each.getFullYear() >= 2000);
   return date ? format(date, 'yyyy-MM') : null;
-}
+});
