@@ -14,10 +14,8 @@ import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { Text } from '../../ui/text';
-import { timesAdded, type Addition } from './use-additions';
 
 export interface ChoiceHandlers {
-  additions: readonly Addition[];
   onOpen: (choice: Choice) => void;
   onAdd: (name: string, helpings: readonly Helping[], wantsMore: boolean) => unknown;
 }
@@ -49,18 +47,17 @@ function EditButton({ record }: { record: CustomFood | FoodSet }) {
   );
 }
 
+interface ChoiceRowProps extends ChoiceHandlers {
+  choice: Choice;
+  addedCount: number;
+}
+
 /** A food or a meal. The row opens it, and its ＋ adds it as it is shown. */
-export function ChoiceRow({
-  choice,
-  additions,
-  onOpen,
-  onAdd,
-}: ChoiceHandlers & { choice: Choice }) {
+export function ChoiceRow({ choice, addedCount, onOpen, onAdd }: ChoiceRowProps) {
   const t = useMessages();
   const name = choiceName(choice, t);
   const helpings = helpingsOf(choice);
   const kcal = intakeKcalOf(helpings);
-  const addedCount = timesAdded(additions, helpings);
   const needsAmount = choice.kind === 'food' && choice.needsAmount;
 
   return (

@@ -1,5 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { BARE_KCAL, kcalHelping, type TypedKcal } from '../../domain/bare-kcal';
-import type { Offer, Shelf } from '../../domain/offer';
+import { helpingsOf, type Offer, type Shelf } from '../../domain/offer';
 import { formatKcal, formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { IconDisc } from '../../ui/icon-button';
@@ -7,8 +8,10 @@ import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { ChoiceRow, type ChoiceHandlers } from './choice-row';
+import { timesAdded, type Addition } from './use-additions';
 
 export interface OfferHandlers extends ChoiceHandlers {
+  additions: readonly Addition[];
   onBrowse: (shelf: Shelf) => void;
 }
 
@@ -17,7 +20,7 @@ function KcalRow({ kcal, name, onAdd }: TypedKcal & Pick<OfferHandlers, 'onAdd'>
 
   if (kcal === null) {
     return (
-      <Text variant="label" color="muted" style={{ padding: space.lg }}>
+      <Text variant="label" color="muted" style={styles.note}>
         {t.food.kcalOutOfRange(formatNumber(BARE_KCAL.min), formatNumber(BARE_KCAL.max))}
       </Text>
     );
@@ -34,11 +37,20 @@ function KcalRow({ kcal, name, onAdd }: TypedKcal & Pick<OfferHandlers, 'onAdd'>
   );
 }
 
-export function OfferRow({ offer, onBrowse, ...handlers }: OfferHandlers & { offer: Offer }) {
+export function OfferRow({
+  offer,
+  additions,
+  onAdd,
+  onOpen,
+  onBrowse,
+}: OfferHandlers & { offer: Offer }) {
   const t = useMessages();
 
-  if (offer.kind === 'kcal') return <KcalRow {...offer} onAdd={handlers.onAdd} />;
-  if (offer.kind !== 'chain') return <ChoiceRow choice={offer} {...handlers} />;
+  if (offer.kind === 'kcal') return <KcalRow {...offer} onAdd={onAdd} />;
+  if (offer.kind !== 'chain') {
+    const addedCount = timesAdded(additions, helpingsOf(offer));
+    return <ChoiceRow choice={offer} addedCount={addedCount} onAdd={onAdd} onOpen={onOpen} />;
+  }
 
   const { name, market, foodCount } = offer.chain;
   return (
@@ -49,3 +61,5 @@ export function OfferRow({ offer, onBrowse, ...handlers }: OfferHandlers & { off
     />
   );
 }
+
+const styles = StyleSheet.create({ note: { padding: space.lg } });
