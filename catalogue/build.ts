@@ -1,5 +1,4 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import type { CatalogueFood } from './catalogue-food';
 import type { Inputs } from './inputs';
 import { countingIn, NO_ROOM } from './left-out';
 import { foodsOfList } from './list/foods-of-list';

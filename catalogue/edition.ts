@@ -11,6 +11,7 @@ const CODE = [
   'src/domain/number-text.ts',
   'src/domain/numbers.ts',
   'src/domain/nutrients.ts',
+  'src/domain/salt.ts',
   'package-lock.json',
 ];
 

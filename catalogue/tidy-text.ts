@@ -2,7 +2,8 @@ import { titleCase } from 'title-case';
 import type { Localized } from '../src/domain/language';
 import { rewrite, type Rewrites } from './rewrite';
 
-export const isJapanese = (text: string) => /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u.test(text);
+export const isJapanese = (text: string) =>
+  /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u.test(text);
 
 /** Trade marks, invisible characters, and what an earlier conversion could not read. */
 const NOISE = /[®™©\p{Cf}\ufffd]/gu;
@@ -36,9 +37,7 @@ export const plainText = (text: string) =>
 
 /** A plain text under its language, punctuated as the catalogue writes that language. */
 export const inItsLanguage = (text: string): Partial<Localized> =>
-  isJapanese(text)
-    ? { ja: rewrite(text, JAPANESE_STYLE) }
-    : { en: rewrite(text, ENGLISH_STYLE) };
+  isJapanese(text) ? { ja: rewrite(text, JAPANESE_STYLE) } : { en: rewrite(text, ENGLISH_STYLE) };
 
 export const inTitleCase = (text: string) =>
   titleCase(text.toLowerCase()).replace(INITIALISMS, (letters) => letters.toUpperCase());

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import { mapNutrients, type Nutrients } from '../../src/domain/nutrients';
-import { saltOfSodium } from '../salt';
+import { saltOfSodium } from '../../src/domain/salt';
 import { figureIn } from '../tables/figure';
 import { mapRows } from '../tables/table';
 import { workbookTable } from '../tables/workbook';

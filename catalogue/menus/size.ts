@@ -54,7 +54,8 @@ const SPELLINGS: Rewrites = [
 ];
 
 /** ライス普通(300g) and 肉150g weigh only a part of the dish, so they do not match. */
-const WHOLE_WEIGHT = /^(?:約?|(?<label>[ -~]+|.+サイズ|\d+[個本枚]) \()(?<grams>\d+(?:\.\d+)?) ?g\)?$/;
+const WHOLE_WEIGHT =
+  /^(?:約?|(?<label>[ -~]+|.+サイズ|\d+[個本枚]) \()(?<grams>\d+(?:\.\d+)?) ?g\)?$/;
 
 function labelOf(size: string): Partial<Localized> {
   const [, count] = /^(\d+)(?:個|コ|本|枚|貫|ピース)(?:入り?)?$/.exec(size) ?? [];

@@ -1,4 +1,5 @@
 import { compact, sortBy } from 'es-toolkit';
+import { saltOfSodium } from '../../src/domain/salt';
 import { brandNamed } from '../brands/brand-named';
 import { tidyOwner } from '../brands/tidy-owner';
 import type { CatalogueFood } from '../catalogue-food';
@@ -8,7 +9,6 @@ import { faultOfServing, faultPer100g } from '../plausibility';
 import { foodsOfProducts } from '../products/foods-of-products';
 import { measuredPortion, monthOf, type Product } from '../products/product';
 import { faultOfName, tidyProductName } from '../products/tidy-name';
-import { saltOfSodium } from '../salt';
 import { chooseProducts } from './choose';
 import { readRecords, type UsdaRecord } from './read-records';
 import { amountOf, servingLabelOf } from './serving';
