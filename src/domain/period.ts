@@ -18,13 +18,24 @@ export interface Period extends TimeRange {
   meal: Meal | null;
   name: string | null;
   color: Swatch;
+  /** When to say that nothing is logged yet, or `null` for never. */
+  alertMin: number | null;
 }
 
+const defaultPeriod = (meal: Meal, color: Swatch, firstHour: number, lastHour: number) => ({
+  meal,
+  name: null,
+  color,
+  startMin: atTime(firstHour, 0),
+  endMin: atTime(lastHour, 59),
+  alertMin: null,
+});
+
 export const DEFAULT_PERIODS: readonly Draft<Period>[] = [
-  { meal: 'breakfast', name: null, color: 'orange', startMin: atTime(7, 0), endMin: atTime(9, 59) },
-  { meal: 'lunch', name: null, color: 'green', startMin: atTime(11, 0), endMin: atTime(13, 59) },
-  { meal: 'snack', name: null, color: 'pink', startMin: atTime(14, 0), endMin: atTime(16, 59) },
-  { meal: 'dinner', name: null, color: 'indigo', startMin: atTime(17, 0), endMin: atTime(21, 59) },
+  defaultPeriod('breakfast', 'orange', 7, 9),
+  defaultPeriod('lunch', 'green', 11, 13),
+  defaultPeriod('snack', 'pink', 14, 16),
+  defaultPeriod('dinner', 'indigo', 17, 21),
 ];
 
 /** `null` is Other. */

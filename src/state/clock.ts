@@ -28,13 +28,17 @@ function watchClock(clock: Clock, onTick: () => void) {
   };
 }
 
-/** Today's date, which moves on at midnight. */
-export function useToday(): DateKey {
+function useClock<Reading>(read: (now: Date) => Reading): Reading {
   const { clock } = useServices();
   const subscribe = useCallback((onTick: () => void) => watchClock(clock, onTick), [clock]);
 
-  return useSyncExternalStore(subscribe, () => dateKeyOf(clock.now()));
+  return useSyncExternalStore(subscribe, () => read(clock.now()));
 }
+
+/** Today's date, which moves on at midnight. */
+export const useToday = (): DateKey => useClock(dateKeyOf);
+
+export const useZoneOffsetMin = () => useClock((now) => now.getTimezoneOffset());
 
 /** The time of day at which the calling component appeared. */
 export function useOpeningTimeMin(): number {

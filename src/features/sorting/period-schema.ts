@@ -15,6 +15,7 @@ export function periodSchema(period: Period | undefined, others: readonly Period
       name: uniqueName(PERIOD_NAME_MAX_LENGTH, takenNames, t),
       startMin: z.number(),
       endMin: z.number(),
+      alertMin: z.number().nullable(),
       color: z.enum(SWATCHES),
     })
     .superRefine((range, context) => {

@@ -13,6 +13,7 @@ import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { useLeave } from '../../ui/form/use-leave';
 import { Text } from '../../ui/text';
+import { AlertCard } from './alert-card';
 import { periodSchema } from './period-schema';
 import { SwatchField } from './swatch-field';
 
@@ -30,7 +31,13 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>) {
   const { startMin, endMin } = period ?? freeRange(others);
 
   const form = useForm({
-    initialValues: { name, startMin, endMin, color: period?.color ?? freeSwatch(others) },
+    initialValues: {
+      name,
+      startMin,
+      endMin,
+      color: period?.color ?? freeSwatch(others),
+      alertMin: period?.alertMin ?? null,
+    },
     schema: periodSchema(period, others, t),
     async onSave(draft) {
       await savePeriod(draft);
@@ -63,6 +70,12 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>) {
         )}
         <SwatchField {...form.field('color')} />
       </Card>
+      <AlertCard
+        title={t.alerts.alert}
+        detail={t.alerts.alertDetail}
+        range={form.values}
+        {...form.field('alertMin')}
+      />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { formatTimeRange } from '../../i18n/format';
+import { formatTime, formatTimeRange, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
 import type { ScreenProps } from '../../routes';
@@ -13,7 +13,13 @@ export function PeriodsScreen({ navigation }: ScreenProps<'Periods'>) {
     <SwatchListScreen
       words={t.periods}
       items={periods}
-      describe={(period) => ({ title: periodName(period, t), detail: formatTimeRange(period) })}
+      describe={(period) => ({
+        title: periodName(period, t),
+        detail: joinDetails(
+          formatTimeRange(period),
+          period.alertMin !== null && t.alerts.at(formatTime(period.alertMin)),
+        ),
+      })}
       onEdit={(period) => navigation.navigate('Period', { period })}
     />
   );

@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+import { usualAlertMin } from '../../domain/alerts';
+import type { TimeRange } from '../../domain/period';
+import { useMessages } from '../../i18n/language-context';
+import { useAlertPermission } from '../../state/alerts';
+import { useServices } from '../../state/services-context';
+import { Card } from '../../ui/card';
+import { TimeField } from '../../ui/form/picker-fields';
+import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { SwitchRow } from '../../ui/switch-row';
+import { space } from '../../ui/theme/tokens';
+import { useToast } from '../../ui/toast';
+
+interface AlertCardProps {
+  title: string;
+  detail: string;
+  range: TimeRange;
+  /** `null` is off. */
+  value: number | null;
+  onChange: (alertMin: number | null) => unknown;
+}
+
+/** One period's alert: its switch, its time and, if the phone would not show it, the way to allow it. */
+export function AlertCard({ title, detail, range, value, onChange }: AlertCardProps) {
+  const t = useMessages();
+  const toast = useToast();
+  const { openSettings } = useServices();
+  const { isDenied, ask } = useAlertPermission();
+
+  async function turn(isOn: boolean) {
+    if (isOn) await ask();
+    onChange(isOn ? usualAlertMin(range) : null);
+  }
+
+  // A restored diary has alerts on a phone that has never been asked.
+  async function allow() {
+    if (!(await ask())) await openSettings();
+  }
+
+  return (
+    <Card flush role="region" aria-label={title}>
+      <SwitchRow
+        title={title}
+        detail={detail}
+        isOn={value !== null}
+        onChange={(isOn) => turn(isOn).catch(toast.failed)}
+      />
+      {value !== null && isDenied && (
+        <ListRow
+          title={t.alerts.denied}
+          leading={<Icon name="alertOff" color="overText" />}
+          onPress={() => allow().catch(toast.failed)}
+        />
+      )}
+      {value !== null && (
+        <Column style={styles.time}>
+          <TimeField label={t.alerts.time} value={value} onChange={onChange} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,25 @@
+import { useEffect, useEffectEvent } from 'react';
+import { dateToLog, type Sitting } from '../domain/alerts';
+import { findPeriod } from '../domain/period';
+import type { ScreenProps } from '../routes';
+import { useServices } from '../state/services-context';
+import { useSetup } from '../state/setup';
+
+/** Opens Add Food for the period of a tapped alert, over whatever the user was doing. */
+export function useTappedAlerts(navigation: ScreenProps<'Tabs'>['navigation']) {
+  const { clock, notifications } = useServices();
+  const { periods } = useSetup();
+
+  const onTap = useEffectEvent((sitting: Sitting) => {
+    const period = findPeriod(periods, sitting.periodId);
+    if (!period) return;
+
+    navigation.push('AddFood', {
+      date: dateToLog(period, sitting, clock.now()),
+      periodId: period.id,
+      endsOnLog: navigation.isFocused(),
+    });
+  });
+
+  useEffect(() => notifications.onTap((sitting) => onTap(sitting)), [notifications]);
+}
