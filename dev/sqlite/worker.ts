@@ -25,7 +25,7 @@ function filesIn(pool: SAHPoolUtil) {
 
     /** The pool cannot rename, but it names an imported file only once all of it is written. */
     async rename(from: string, to: string) {
-      const bytes = await pool.exportFile(from);
+      const bytes = pool.exportFile(from);
 
       try {
         await pool.importDb(to, bytes);

@@ -3,9 +3,9 @@ import { useBackupStatus, useShareBackup } from '../../state/backups';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Speech } from '../../ui/character/speech';
+import { useTask } from '../../ui/overlay/use-task';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
-import { useTask } from './use-task';
 
 export function BackupCard() {
   const t = useMessages();
@@ -15,7 +15,7 @@ export function BackupCard() {
   const { summary, isDue } = useBackupStatus();
 
   const backUp = () =>
-    run('backUp', async (onProgress) => {
+    run(t.backup.tasks.backUp, async (onProgress) => {
       await shareBackup(onProgress);
       toast.saved(t.backup.backedUp);
     });

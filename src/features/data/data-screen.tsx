@@ -4,10 +4,10 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Header } from '../../ui/header';
 import { useConfirm } from '../../ui/overlay/confirm';
+import { useTask } from '../../ui/overlay/use-task';
 import { Screen, ScrollBody } from '../../ui/screen';
 import { BackupCard } from './backup-card';
 import { RestoreCard } from './restore-card';
-import { useTask } from './use-task';
 
 export function DataScreen() {
   const t = useMessages();
@@ -16,7 +16,7 @@ export function DataScreen() {
   const eraseEverything = useEraseEverything();
 
   async function erase() {
-    if (await confirm(t.backup.eraseQuestion)) await run('erase', eraseEverything);
+    if (await confirm(t.backup.eraseQuestion)) await run(t.backup.tasks.erase, eraseEverything);
   }
 
   return (

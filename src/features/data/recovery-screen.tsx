@@ -7,11 +7,11 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { useConfirm } from '../../ui/overlay/confirm';
+import { useTask } from '../../ui/overlay/use-task';
 import { Screen, ScrollBody } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { describeMoment } from './describe-moment';
 import { useRestoreSteps } from './use-restore-steps';
-import { useTask } from './use-task';
 
 /** Takes the place of the whole app while the diary is damaged. */
 export function RecoveryScreen() {
@@ -25,7 +25,7 @@ export function RecoveryScreen() {
   const steps = useRestoreSteps(recover);
 
   async function askToStartAfresh() {
-    if (await confirm(words.afreshQuestion)) await run('start', startAfresh);
+    if (await confirm(words.afreshQuestion)) await run(t.backup.tasks.start, startAfresh);
   }
 
   return (

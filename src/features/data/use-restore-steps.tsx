@@ -3,9 +3,9 @@ import type { OnProgress } from '../../domain/backup';
 import type { SafetyCopy } from '../../domain/safety-copy';
 import { useMessages } from '../../i18n/language-context';
 import { usePrepareRestore, type Incoming } from '../../state/backups';
+import { useTask } from '../../ui/overlay/use-task';
 import { useToast } from '../../ui/toast';
 import { PreviewSheet } from './preview-sheet';
-import { useTask } from './use-task';
 
 type Restore = (incoming: Incoming, onProgress: OnProgress) => Promise<void>;
 
@@ -18,7 +18,7 @@ export function useRestoreSteps(restore: Restore, warning?: string) {
   const [incoming, setIncoming] = useState<Incoming | null>(null);
 
   const accept = (accepted: Incoming) =>
-    run('restore', async (onProgress) => {
+    run(t.backup.tasks.restore, async (onProgress) => {
       setIncoming(null);
       await restore(accepted, onProgress);
       toast.saved(t.backup.restored);
@@ -26,8 +26,11 @@ export function useRestoreSteps(restore: Restore, warning?: string) {
 
   return {
     fromFile: () =>
-      run('check', (onProgress) => prepare.fromPickedFile(onProgress).then(setIncoming)),
-    fromCopy: (copy: SafetyCopy) => run('check', () => prepare.fromCopy(copy).then(setIncoming)),
+      run(t.backup.tasks.check, (onProgress) =>
+        prepare.fromPickedFile(onProgress).then(setIncoming),
+      ),
+    fromCopy: (copy: SafetyCopy) =>
+      run(t.backup.tasks.check, () => prepare.fromCopy(copy).then(setIncoming)),
     preview: incoming && (
       <PreviewSheet
         incoming={incoming}

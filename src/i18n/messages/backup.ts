@@ -80,7 +80,6 @@ export const backup = defineMessages({
       erase: { doing: 'Erasing…', failed: 'The data could not be erased' },
       start: { doing: 'Getting ready…', failed: 'A new diary could not be started' },
     },
-    unchanged: 'Your diary has not been changed.',
   },
   ja: {
     title: 'バックアップとデータ',
@@ -159,6 +158,5 @@ export const backup = defineMessages({
       erase: { doing: '消去しています…', failed: '消去できませんでした' },
       start: { doing: '準備しています…', failed: '新しい日記を作れませんでした' },
     },
-    unchanged: 'いまの日記はそのままです。',
   },
 });

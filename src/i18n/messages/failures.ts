@@ -7,6 +7,7 @@ export const failures = defineMessages({
     notOpened: 'The diary could not be opened',
     notShown: 'This screen could not be shown',
     diaryIsSafe: 'Everything that you have saved is safe.',
+    unchanged: 'Your diary has not been changed.',
     causes: {
       storageFull: 'The phone’s storage is full. Free some space and try again.',
       damaged: 'The stored file is damaged.',
@@ -31,6 +32,7 @@ export const failures = defineMessages({
     notOpened: '日記を開けませんでした',
     notShown: 'この画面を表示できませんでした',
     diaryIsSafe: '保存した記録はそのまま残っています。',
+    unchanged: 'いまの日記はそのままです。',
     causes: {
       storageFull: '端末の空き容量が足りません。空きを作ってから、もう一度お試しください。',
       damaged: '保存されているファイルが壊れています。',

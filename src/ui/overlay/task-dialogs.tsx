@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
-import { Button } from '../../ui/button';
-import { Dialog } from '../../ui/overlay/dialog';
-import { ProgressBar } from '../../ui/progress-bar';
-import { Text } from '../../ui/text';
+import { Button } from '../button';
+import { ProgressBar } from '../progress-bar';
+import { Text } from '../text';
+import { Dialog } from './dialog';
 
 const stay = () => undefined;
 
@@ -31,7 +31,7 @@ export function FailureDialog({ title, error, onClose }: FailureDialogProps) {
     <Dialog title={title} onDismiss={onClose}>
       <Text variant="label">{describeFailure(error, t)}</Text>
       <Text variant="label" color="muted">
-        {t.backup.unchanged}
+        {t.failures.unchanged}
       </Text>
       <Button label={t.common.close} emphasis="neutral" onPress={onClose} />
     </Dialog>

@@ -1,9 +1,12 @@
 import { useRef } from 'react';
 import type { OnProgress } from '../../domain/backup';
-import { useMessages } from '../../i18n/language-context';
-import type { Messages } from '../../i18n/translations';
-import { useLayer } from '../../ui/overlay/overlay-host';
+import { useLayer } from './overlay-host';
 import { FailureDialog, ProgressDialog } from './task-dialogs';
+
+interface TaskTitles {
+  doing: string;
+  failed: string;
+}
 
 const REDRAW_MS = 100;
 
@@ -22,18 +25,13 @@ function pausingToDraw(drawProgress: (share: number) => void): OnProgress {
 
 /** Runs one long task at a time under a dialog, which shows its progress or why it failed. */
 export function useTask() {
-  const t = useMessages();
   const draw = useLayer();
   const isRunning = useRef(false);
 
-  return async (
-    name: keyof Messages['backup']['tasks'],
-    work: (onProgress: OnProgress) => Promise<void>,
-  ) => {
+  return async ({ doing, failed }: TaskTitles, work: (onProgress: OnProgress) => Promise<void>) => {
     if (isRunning.current) return;
     isRunning.current = true;
 
-    const { doing, failed } = t.backup.tasks[name];
     const close = () => draw(null);
     const drawProgress = (share: number) => draw(<ProgressDialog title={doing} share={share} />);
 
