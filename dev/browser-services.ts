@@ -8,6 +8,7 @@ import { urlOf } from './asset-url';
 import { browserConnectivity } from './connectivity';
 import { browserFiles } from './files';
 import { localBackend } from './local/backend';
+import { pageNotifications } from './notifications';
 import type { Options } from './options';
 import { openPhotoFolder } from './photo-files';
 import { browserPhotoPicker } from './photo-picker';
@@ -46,6 +47,8 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
     clock,
     deviceLanguages: () => navigator.languages,
     secrets: browserSecrets,
+    notifications: pageNotifications(clock),
+    openSettings: () => Promise.resolve(alert('A phone would open its settings here.')),
     loadChart: () => import('./chart'),
     barcodeCamera: null,
     files: browserFiles,

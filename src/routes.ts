@@ -64,6 +64,7 @@ interface Routes {
   ColorGroup: { group?: ColorGroup };
   Activities: undefined;
   Activity: { activity?: CustomActivity; name?: string };
+  Alerts: undefined;
   Data: undefined;
   Sources: undefined;
   Premium: undefined;

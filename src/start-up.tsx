@@ -3,6 +3,7 @@ import { resolveLanguage, type LanguageChoice } from './domain/language';
 import { RecoveryStack } from './features/data/recovery-stack';
 import { LanguageContext } from './i18n/language-context';
 import { RootStack } from './navigation/root-stack';
+import { useKeepAlertsPlanned } from './state/alerts';
 import { usePrepareCatalogue } from './state/catalogue';
 import { useOpenedDiary } from './state/connection';
 import { DiaryContext } from './state/diary';
@@ -22,6 +23,12 @@ function InLanguage({ choice, children }: { choice: LanguageChoice; children: Re
   );
 }
 
+/** A component of its own, so that planning draws nothing else again. */
+function AlertPlanner() {
+  useKeepAlertsPlanned();
+  return null;
+}
+
 function OpenDiary() {
   const setupQuery = useSetupQuery();
   usePrepareCatalogue();
@@ -35,6 +42,7 @@ function OpenDiary() {
           <InLanguage choice={setup.settings.language}>
             <RootStack isOnboarded={setup.dieter !== null} />
             <ToastHost />
+            <AlertPlanner />
           </InLanguage>
         </SetupContext>
       )}

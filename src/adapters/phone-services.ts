@@ -2,12 +2,14 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
 import { z } from 'zod';
 import type { Services } from '../services';
 import { backendClients } from './backend/clients';
 import { phoneConnectivity } from './connectivity';
 import { phoneBarcodeCamera } from './barcode-camera';
 import { phoneFiles } from './files';
+import { phoneNotifications } from './notifications';
 import { phonePhotoFiles } from './photo-files';
 import { phonePhotoPicker } from './photo-picker';
 import { keychainSecrets } from './secrets';
@@ -27,6 +29,8 @@ export const createPhoneServices = (): Services => ({
   clock: { now: () => new Date() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
   secrets: keychainSecrets,
+  notifications: phoneNotifications,
+  openSettings: () => Linking.openSettings(),
   loadChart: () => import('./chart'),
   connectivity: phoneConnectivity,
   ...backendClients(readConfig().backendUrl),

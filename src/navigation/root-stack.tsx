@@ -22,6 +22,7 @@ import { PhotosScreen } from '../features/memo/photos-screen';
 import { OnboardingScreen } from '../features/profile/onboarding-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { SourcesScreen } from '../features/settings/sources-screen';
+import { AlertsScreen } from '../features/sorting/alerts-screen';
 import { ColorGroupScreen } from '../features/sorting/color-group-screen';
 import { ColorGroupsScreen } from '../features/sorting/color-groups-screen';
 import { PeriodScreen } from '../features/sorting/period-screen';
@@ -75,6 +76,7 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="ColorGroup" component={ColorGroupScreen} />
             <Stack.Screen name="Activities" component={ActivitiesScreen} />
             <Stack.Screen name="Activity" component={ActivityScreen} />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="Data" component={DataScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
             <Stack.Screen name="Premium" component={PremiumScreen} />

@@ -10,11 +10,12 @@ import { GraphsScreen } from '../features/graphs/graphs-screen';
 import { SearchScreen } from '../features/search/search-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { useMessages } from '../i18n/language-context';
-import type { TabParams } from '../routes';
+import type { ScreenProps, TabParams } from '../routes';
 import { Icon, type IconName } from '../ui/icon';
 import { ScreenBoundary } from '../ui/screen-boundary';
 import { makeStyles, useTheme } from '../ui/theme/theme-context';
 import { fontFamily, radius, typeScale } from '../ui/theme/tokens';
+import { useTappedAlerts } from './use-tapped-alerts';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -35,11 +36,12 @@ const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions =
   tabBarIcon: ({ focused }) => <TabIcon icon={icon} focused={focused} />,
 });
 
-export function Tabs() {
+export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   const t = useMessages();
   const styles = useStyles();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  useTappedAlerts(navigation);
 
   return (
     <Tab.Navigator

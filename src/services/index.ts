@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { Files } from './files';
 import type { FoodLookup } from './food-lookup';
+import type { Notifications } from './notifications';
 import type { PurchaseService } from './purchase-service';
 import type { PhotoFiles, PhotoPicker } from './photos';
 import type { Secrets } from './secrets';
@@ -17,6 +18,9 @@ export interface Services {
   /** The user's preferred languages as BCP 47 tags, best first. */
   deviceLanguages: () => readonly string[];
   secrets: Secrets;
+  notifications: Notifications;
+  /** The app's page in the system settings, where a denied permission is given. */
+  openSettings: () => Promise<void>;
   loadChart: LoadChart;
   connectivity: Connectivity;
   /** This and `purchases` are `null` in a build that has no backend. */

@@ -19,7 +19,15 @@ interface SettingsLinkProps {
   icon: IconName;
   title: string;
   detail?: string;
-  to: 'Profile' | 'Periods' | 'ColorGroups' | 'Activities' | 'Premium' | 'Data' | 'Sources';
+  to:
+    | 'Profile'
+    | 'Periods'
+    | 'ColorGroups'
+    | 'Activities'
+    | 'Alerts'
+    | 'Premium'
+    | 'Data'
+    | 'Sources';
 }
 
 function SettingsLink({ icon, to, ...words }: SettingsLinkProps) {
@@ -55,6 +63,7 @@ export function SettingsScreen() {
         </Card>
         <Card flush>
           <SettingsLink icon="clock" title={t.periods.title} to="Periods" />
+          <SettingsLink icon="alert" title={t.alerts.title} to="Alerts" />
           <SettingsLink icon="groups" title={t.colorGroups.title} to="ColorGroups" />
           <SettingsLink icon="exercise" title={t.exercise.list} to="Activities" />
         </Card>
