@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-export type Mood = 'happy' | 'cheering' | 'calm' | 'curious' | 'worried';
+export type Mood = 'happy' | 'cheering' | 'calm' | 'curious' | 'worried' | 'sleeping';
 
 /** Characters keep their own colours in every theme. */
 export const INK = '#4A3538';
@@ -34,6 +34,7 @@ const EXPRESSIONS: Record<Mood, ReactElement> = {
       <Path d="M56 69q4 3.5 8 0" />
     </>
   ),
+  sleeping: <Path d="M39 60q5 6 10 0M71 60q5 6 10 0M58 70h4" strokeWidth={3} />,
   curious: (
     <>
       <OpenEyes glance={1.5} />

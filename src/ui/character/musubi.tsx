@@ -13,6 +13,7 @@ const ARMS: Record<Mood, string> = {
   happy: LEFT_ARM.down + RIGHT_ARM.up,
   cheering: LEFT_ARM.up + RIGHT_ARM.up,
   calm: LEFT_ARM.down + RIGHT_ARM.down,
+  sleeping: LEFT_ARM.down + RIGHT_ARM.down,
   curious: LEFT_ARM.down + RIGHT_ARM.down,
   worried: LEFT_ARM.down + RIGHT_ARM.down,
 };
