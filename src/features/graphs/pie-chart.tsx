@@ -1,4 +1,4 @@
-import type { EChartsOption } from 'echarts';
+import type { PieSeriesOption } from 'echarts';
 import { StyleSheet } from 'react-native';
 import { hasValue, leadValue, type Graph, type GraphRow } from '../../domain/graphs/graph';
 import { sum } from '../../domain/numbers';
@@ -17,18 +17,15 @@ import { useChosenRow } from './use-chosen-row';
 
 const SIZE = 220;
 
-const pieOption = (rows: readonly GraphRow[], theme: Theme): EChartsOption => ({
-  animation: false,
-  series: {
-    type: 'pie',
-    radius: ['62%', '98%'],
-    label: { show: false },
-    itemStyle: { borderRadius: 9, borderWidth: 3, borderColor: theme.colors.card },
-    data: rows.map((row) => ({
-      value: leadValue(row) ?? 0,
-      itemStyle: { color: inkOf(theme, row.color) },
-    })),
-  },
+const ring = (rows: readonly GraphRow[], theme: Theme): PieSeriesOption => ({
+  type: 'pie',
+  radius: ['62%', '98%'],
+  label: { show: false },
+  itemStyle: { borderRadius: 9, borderWidth: 3, borderColor: theme.colors.card },
+  data: rows.map((row) => ({
+    value: leadValue(row) ?? 0,
+    itemStyle: { color: inkOf(theme, row.color) },
+  })),
 });
 
 /** How far round the pie a point is, clockwise from the top. */
@@ -38,9 +35,10 @@ const percentAround = (x: number, y: number) =>
 /** A ring with the slice that was last touched named in its middle, above a list of them all. */
 export function PieChart({ graph }: { graph: Graph }) {
   const t = useMessages();
+  const theme = useTheme();
   const { series } = graph;
   const rows = graph.rows.filter(hasValue);
-  const option = pieOption(rows, useTheme());
+  const option = { animation: false, series: ring(rows, theme) };
   const percents = rows.map((row) => leadValue(row) ?? 0);
   const [index, choose] = useChosenRow(rows, percents.indexOf(Math.max(...percents)));
   const chosen = rows[index];

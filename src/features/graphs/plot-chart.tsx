@@ -6,10 +6,10 @@ import { useMessages } from '../../i18n/language-context';
 import { useTheme } from '../../ui/theme/theme-context';
 import { ChartSurface } from './chart-surface';
 import { Cursor } from './cursor';
+import type { Plot } from './plot';
 import { INSETS, plotOption } from './plot-option';
 import { Readout } from './readout';
 import type { OpenDates } from './row-link';
-import type { Plot } from './series-options';
 import { useChosenRow } from './use-chosen-row';
 
 interface PlotChartProps extends Pick<Plot, 'span' | 'style'> {

@@ -4,7 +4,8 @@ import { formatNumber } from '../../i18n/format';
 import { typeScale } from '../../ui/theme/tokens';
 import { axisLabels } from './axis-labels';
 import { numberText } from './graph-text';
-import { seriesOptions, type Plot } from './series-options';
+import type { Plot } from './plot';
+import { seriesOptions } from './series-options';
 
 /** The room around the marks is fixed, so that a touch can be placed without asking echarts. */
 export const INSETS = { top: 30, right: 42, bottom: 36, left: 6 };

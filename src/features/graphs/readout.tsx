@@ -36,6 +36,8 @@ export function Readout({ summary, ...props }: ReadoutProps) {
   const styles = useStyles();
   const { row } = props;
   const dates = datesOf(row);
+  const repeatsUnit = (column: number) =>
+    column > 0 && props.series[column]?.unit === props.series[0]?.unit;
 
   return (
     <RowLink {...props} style={styles.readout}>
@@ -56,11 +58,7 @@ export function Readout({ summary, ...props }: ReadoutProps) {
               <Text variant="caption" color="muted" style={styles.name}>
                 {name}
               </Text>
-              <Figure
-                variant="label"
-                value={value}
-                unit={column === 0 || series.unit !== props.series[0]?.unit ? unit : undefined}
-              />
+              <Figure variant="label" value={value} unit={repeatsUnit(column) ? undefined : unit} />
             </Row>
           ))}
         </Row>

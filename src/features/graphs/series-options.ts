@@ -1,73 +1,9 @@
-import type { BarSeriesOption, LineSeriesOption, SeriesOption } from 'echarts';
-import {
-  isStacked,
-  type Graph,
-  type GraphRow,
-  type Series,
-  type Value,
-} from '../../domain/graphs/graph';
-import type { ChartStyle } from '../../domain/graphs/graph-types';
-import type { Span } from '../../domain/graphs/spans';
-import type { Messages } from '../../i18n/translations';
-import type { Theme } from '../../ui/theme/themes';
+import type { LineSeriesOption, ScatterSeriesOption, SeriesOption } from 'echarts';
 import { fontFamily, typeScale } from '../../ui/theme/tokens';
+import { amountBars, amountLine } from './amount-options';
 import { inkOf } from './graph-colors';
 import { labelText, numberText } from './graph-text';
-
-export interface Plot {
-  series: Graph['series'];
-  rows: readonly GraphRow[];
-  span: Span;
-  style: ChartStyle;
-  theme: Theme;
-  t: Messages;
-}
-
-type Draw<Option> = (series: Series, values: Value[], plot: Plot) => Option;
-
-/** Marks shrink as the rows grow in number. */
-function sized({ rows }: Plot, few: number, some: number, many: number) {
-  if (rows.length <= 14) return few;
-  return rows.length <= 100 ? some : many;
-}
-
-const bars: Draw<BarSeriesOption> = ({ color }, values, plot) => ({
-  type: 'bar',
-  stack: 'amounts',
-  barMaxWidth: 28,
-  barCategoryGap: '28%',
-  itemStyle: isStacked(plot.series)
-    ? {
-        borderRadius: sized(plot, 5, 1, 0),
-        borderWidth: sized(plot, 1, 0, 0),
-        borderColor: plot.theme.colors.card,
-      }
-    : { borderRadius: 7 },
-  data: values.map((value, index) => ({
-    value,
-    itemStyle: { color: inkOf(plot.theme, color, plot.rows[index]?.status) },
-  })),
-});
-
-const amountLine: Draw<LineSeriesOption> = ({ color }, values, plot) => {
-  const ink = inkOf(plot.theme, color, 'within');
-  // Between two gaps there is no line, so only a dot can show the value.
-  const isAlone = (index: number) => (values[index - 1] ?? values[index + 1] ?? null) === null;
-
-  return {
-    type: 'line',
-    stack: 'amounts',
-    showAllSymbol: true,
-    symbolSize: sized(plot, 9, 5, 3),
-    lineStyle: { color: ink, width: sized(plot, 2.5, 1.5, 1) },
-    areaStyle: { color: ink, opacity: isStacked(plot.series) ? 0.5 : 0.12 },
-    data: values.map((value, index) => ({
-      value,
-      symbol: !isStacked(plot.series) || isAlone(index) ? 'circle' : 'none',
-      itemStyle: { color: inkOf(plot.theme, color, plot.rows[index]?.status) },
-    })),
-  };
-};
+import { sized, type Draw, type Plot } from './plot';
 
 const line: Draw<LineSeriesOption> = ({ color, mark }, data, plot) => ({
   type: 'line',
@@ -85,7 +21,7 @@ const line: Draw<LineSeriesOption> = ({ color, mark }, data, plot) => ({
 
 const readings: Draw<SeriesOption[]> = (series, values, plot) => {
   const hasTrend = plot.series.some(({ mark }) => mark === 'trend');
-  const dots: SeriesOption = {
+  const dots: ScatterSeriesOption = {
     type: 'scatter',
     data: values.flatMap((value, index) => (value === null ? [] : [[index, value]])),
     // One path for all the dots, where a year would otherwise be hundreds of native views.
@@ -121,7 +57,7 @@ const target: Draw<LineSeriesOption> = (series, values, { theme, t }) => ({
 
 export function seriesOptions(plot: Plot): SeriesOption[] {
   const draw = {
-    amount: plot.style === 'bar' ? bars : amountLine,
+    amount: plot.style === 'bar' ? amountBars : amountLine,
     reading: readings,
     trend: line,
     plan: line,

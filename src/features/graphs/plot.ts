@@ -1,0 +1,23 @@
+import type { Graph, GraphRow, Series, Value } from '../../domain/graphs/graph';
+import type { ChartStyle } from '../../domain/graphs/graph-types';
+import type { Span } from '../../domain/graphs/spans';
+import type { Messages } from '../../i18n/translations';
+import type { Theme } from '../../ui/theme/themes';
+
+/** All that a chart of bars or lines is drawn from. */
+export interface Plot {
+  series: Graph['series'];
+  rows: readonly GraphRow[];
+  span: Span;
+  style: ChartStyle;
+  theme: Theme;
+  t: Messages;
+}
+
+export type Draw<Option> = (series: Series, values: Value[], plot: Plot) => Option;
+
+/** Marks shrink as the rows grow in number. */
+export function sized({ rows }: Plot, few: number, some: number, many: number) {
+  if (rows.length <= 14) return few;
+  return rows.length <= 100 ? some : many;
+}
