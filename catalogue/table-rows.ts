@@ -1,7 +1,9 @@
 import type { SqlValue } from '@sqlite.org/sqlite-wasm';
 import type { PackedPortion } from '../src/db/catalogue/food-row';
+import { hasKanji, isTelling } from '../src/domain/search/fold';
 import { indexTokens } from '../src/domain/search/full-text';
 import { TIER } from '../src/domain/search/rank';
+import { readText } from '../src/domain/search/readings';
 import { searchTextOf } from '../src/domain/search/search-text';
 import { brandIdOf, brandRows } from './brand-rows';
 import type { CatalogueFood, CataloguePortion } from './catalogue-food';
@@ -12,6 +14,12 @@ function packPortion(portion: CataloguePortion): PackedPortion {
   const { label, grams, kcal, proteinG, fatG, carbG, saltG } = portion;
   const labelEn = label.en === label.ja ? null : label.en;
   return [label.ja ?? null, labelEn ?? null, grams, kcal, proteinG, fatG, carbG, saltG];
+}
+
+/** So that はくさいづけ finds what 白菜漬け does. A brief reading would belong to other words too. */
+function withReading(spelling: string): string[] {
+  const [reading = ''] = hasKanji(spelling) ? readText(spelling) : [];
+  return isTelling(reading) && !hasKanji(reading) ? [spelling, reading] : [spelling];
 }
 
 const isImported = ({ tier }: CatalogueFood) => tier > TIER.everyday;
@@ -37,7 +45,7 @@ export function* tableRows(foods: readonly CatalogueFood[]): Generator<TableRow>
     const market = brand || isImported(food) ? food.market : null;
 
     const names = [name.ja ?? '', name.en ?? '', ...readings];
-    const text = searchTextOf({ names, spellings, keywords });
+    const text = searchTextOf({ names, spellings: spellings.flatMap(withReading), keywords });
     const tokens = indexTokens({ ...text, market, brand: brand?.names ?? '' });
 
     const row = {

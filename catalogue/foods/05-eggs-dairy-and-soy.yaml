@@ -407,6 +407,7 @@ mozzarella:
 cheddar:
   ja: チェダーチーズ
   en: Cheddar cheese
+  also: [チェダー, cheddar]
   mext: '13037'
   per100g: { kcal: 390, proteinG: 25.7, fatG: 33.8, carbG: 1.4, saltG: 2 }
   portions:

@@ -43,7 +43,7 @@ strawberry:
 kiwi:
   ja: キウイ
   en: Kiwifruit
-  also: [キウイフルーツ, kiwi]
+  also: [キウイフルーツ, キュウイ, kiwi]
   mext: '07054'
   per100g: { kcal: 51, proteinG: 1, fatG: 0.2, carbG: 13.4, saltG: 0 }
   portions:

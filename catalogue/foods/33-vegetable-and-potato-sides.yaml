@@ -114,7 +114,7 @@ grilled-corn:
 
 buttered-potato:
   ja: じゃがバター
-  en: Potato with butter
+  en: Baked potato (with butter)
   also: [じゃがバタ, ベイクドポテト, baked potato]
   recipe:
     ingredientsG: { steamed-potato: 140, butter: 10, salt: 0.4 }

@@ -4,14 +4,14 @@ import type { Food } from '../../domain/food';
 import type { Language } from '../../domain/language';
 import { MARKET_OF } from '../../domain/search/market';
 import { namesIn } from '../../domain/search/search-text';
-import { shortListSearch } from '../../domain/search/short-list';
+import { shortList } from '../../domain/search/short-list';
 import type { Statements } from '../database';
 import { nameIn } from './food-row';
 import { isOnMenuOf, selectFoods } from './select-foods';
 
 type ChainRow = Chain & { names: string };
 
-const searchChains = shortListSearch<ChainRow>(({ names }) => ({ names: namesIn(names) }));
+const { search: searchChains } = shortList<ChainRow>(({ names }) => ({ names: namesIn(names) }));
 
 /** The chains and stores that answer a query, or all for a blank one, the user's market first. */
 export async function listChains(

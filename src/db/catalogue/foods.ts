@@ -9,18 +9,23 @@ import type { Statements } from '../database';
 import { candidatesById, lookUpCandidates } from './candidates';
 import { hasIdIn, selectFoods } from './select-foods';
 
-/** The foods in the order of their ids. An id that the catalogue does not have is left out. */
+/** A food of the catalogue, by its id, or one of the user's own. */
+type FoodReference = string | OwnFood;
+
+const isId = (reference: FoodReference) => typeof reference === 'string';
+
+/** The foods in the order given. An id that the catalogue does not have is left out. */
 export async function foodsById(
   catalogue: Statements,
-  ids: readonly string[],
+  references: readonly FoodReference[],
   language: Language,
 ): Promise<Food[]> {
-  return inOrderOf(ids, await selectFoods(catalogue, hasIdIn(ids), language));
-}
-
-function inOrderOf(ids: readonly string[], foods: readonly Food[]): Food[] {
+  const foods = await selectFoods(catalogue, hasIdIn(references.filter(isId)), language);
   const byId = new Map(foods.map((food) => [food.id, food]));
-  return ids.flatMap((id) => byId.get(id) ?? []);
+
+  return references.flatMap((reference) =>
+    isId(reference) ? (byId.get(reference) ?? []) : reference.food,
+  );
 }
 
 interface SearchOptions {
@@ -38,19 +43,15 @@ export async function searchFoods(
   query: string,
   { language, ownFoods = [], eaten = new Map(), chainId }: SearchOptions,
 ): Promise<Food[]> {
-  const familiar = [
-    ...ownFoods.map(ownCandidate),
-    ...(await candidatesById(catalogue, [...eaten.keys()], chainId)),
-  ];
+  const eatenFoods = await candidatesById(catalogue, [...eaten.keys()], chainId);
 
-  const ids = await search(query, {
+  const ranked = await search<FoodReference>(query, {
     language,
     lookUp: (lookups) => lookUpCandidates(catalogue, lookups, chainId),
-    familiar: familiar.map((food) => ({ ...food, timesEaten: eaten.get(food.item) })),
+    familiar: [...ownFoods.map(ownCandidate), ...eatenFoods],
+    timesEaten: (reference) => eaten.get(isId(reference) ? reference : reference.food.id),
   });
-
-  const bundled = await selectFoods(catalogue, hasIdIn(ids), language);
-  return inOrderOf(ids, [...ownFoods.map((own) => own.food), ...bundled]);
+  return foodsById(catalogue, ranked, language);
 }
 
 /** The most commonly logged foods, to offer before anything is typed. */

@@ -1,7 +1,7 @@
 import type { Activity } from '../activity';
-import { shortListSearch } from './short-list';
+import { shortList } from './short-list';
 
-export const searchActivities = shortListSearch<Activity>(({ name, keywords }) => ({
+export const { search: searchActivities } = shortList<Activity>(({ name, keywords }) => ({
   names: [name],
   // As spellings they count as exact, so 歩く leads to Walking rather than to a longer name with it.
   spellings: keywords,

@@ -39,7 +39,7 @@ const runsOf = (compound: string) =>
 
 const beginningsOf = (word: string) =>
   Array.from(word.slice(0, MAX_LENGTH.latin), (_, at) => word.slice(0, at + 1)).filter(
-    (beginning) => beginning === word || !termOf(beginning).isPrefix,
+    (beginning) => beginning === word || !INDEXED_PREFIX_LENGTHS.includes(beginning.length),
   );
 
 /** Finds a Latin word by its start, and Japanese anywhere by enough runs to cover it. */

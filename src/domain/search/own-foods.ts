@@ -1,8 +1,7 @@
 import type { Food } from '../food';
-import { TIER, type Candidate } from './rank';
 import { readText } from './readings';
 import type { Wording } from './search-text';
-import { foldedOnce, shortListSearch } from './short-list';
+import { shortList } from './short-list';
 
 /** A food that is kept in the diary rather than in the catalogue. */
 export interface OwnFood {
@@ -22,13 +21,4 @@ function wordingOf({ food, reading }: OwnFood): Wording {
     : { names: [...names, reading], brand };
 }
 
-const textOf = foldedOnce(wordingOf);
-
-export const ownCandidate = (own: OwnFood): Candidate<string> => ({
-  ...textOf(own),
-  item: own.food.id,
-  tier: TIER.custom,
-  market: null,
-});
-
-export const searchOwnFoods = shortListSearch(wordingOf);
+export const { candidateOf: ownCandidate, search: searchOwnFoods } = shortList(wordingOf);

@@ -21,8 +21,13 @@ export interface Candidate<Item> extends SearchText {
   tier: Tier;
   /** `null` for a food that is offered to everyone alike. */
   market: Market | null;
-  /** How often this person logged it lately. */
-  timesEaten?: number;
+}
+
+/** Who is searching. */
+interface Person<Item> {
+  home?: Market;
+  /** How often they logged a food lately. */
+  timesEaten?: (item: Item) => number | undefined;
 }
 
 export interface Hit<Item> extends Fit {
@@ -49,13 +54,14 @@ const COST = {
 /** A dozen chains sell ごはん. Past the first few, namesakes compete with 玄米ごはん by cost. */
 const MAX_LEADING_EXACT = 3;
 
-function standingCost({ tier, market, timesEaten }: Candidate<unknown>, home: Market | null) {
+function standingCost<Item>({ item, tier, market }: Candidate<Item>, person: Person<Item>) {
+  const timesEaten = person.timesEaten?.(item);
   if (timesEaten) return COST.eaten + COST.eatenTwiceAsOften * Math.log2(timesEaten);
 
   let cost = TIER_COST[tier];
   if (market === null) return cost;
 
-  if (market !== home) cost += COST.otherMarket;
+  if (market !== person.home) cost += COST.otherMarket;
   if (tier === TIER.everyday) cost += COST.listedBrand;
   if (tier === TIER.reference && market === 'jp') cost += COST.noHouseholdPortion;
   return cost;
@@ -64,7 +70,7 @@ function standingCost({ tier, market, timesEaten }: Candidate<unknown>, home: Ma
 export function findHits<Item>(
   candidates: readonly Candidate<Item>[],
   phrases: readonly Phrase[],
-  home: Market | null = null,
+  person: Person<Item> = {},
 ): Hit<Item>[] {
   return candidates.flatMap((candidate) => {
     const fit = fitOfFood(phrases, candidate);
@@ -72,7 +78,7 @@ export function findHits<Item>(
     return {
       item: candidate.item,
       spells: fit.spells,
-      cost: fit.cost + standingCost(candidate, home),
+      cost: fit.cost + standingCost(candidate, person),
     };
   });
 }

@@ -20,31 +20,33 @@ interface Shelf<Item> {
   lookUp: (lookups: readonly Lookup[]) => Promise<Candidate<Item>[]>;
   /** Foods to weigh whatever the lookups find: the user's own, and those that they eat. */
   familiar?: readonly Candidate<Item>[];
+  timesEaten?: (item: Item) => number | undefined;
 }
 
 /** The best answers to a query, from whatever store holds the index. */
 export async function search<Item>(
   query: string,
-  { language, lookUp, familiar = [] }: Shelf<Item>,
+  { language, lookUp, familiar = [], timesEaten }: Shelf<Item>,
 ): Promise<Item[]> {
-  const home = MARKET_OF[language];
+  const person = { home: MARKET_OF[language], timesEaten };
   const meanings = interpret(query);
   const [typed, ...others] = meanings;
   if (!typed) return [];
 
   const find = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
-  const hits = findHits(await find(byMeanings(typed, others, home)), meanings, home);
+  const hits = findHits(await find(byMeanings(typed, others, person.home)), meanings, person);
   const needs = (step: keyof typeof TRY_ABOVE_COST) =>
     hits.every((hit) => hit.cost > TRY_ABOVE_COST[step]);
 
   async function guess(phrases: readonly Phrase[], lookups = byWords(phrases)) {
     const candidates = [...familiar, ...(await find([...byName(phrases), ...lookups]))];
-    const found = findHits(candidates, phrases, home);
+    const found = findHits(candidates, phrases, person);
     hits.push(...found.map((hit): Hit<Item> => ({ ...hit, spells: 'part' })));
   }
 
-  if (needs('dividing')) hits.push(...findHits(await find(byEnds(typed, others)), meanings, home));
-  hits.unshift(...findHits(familiar, meanings, home));
+  if (needs('dividing'))
+    hits.push(...findHits(await find(byEnds(typed, others)), meanings, person));
+  hits.unshift(...findHits(familiar, meanings, person));
 
   if (needs('mending') && isWorthGuessing(typed)) {
     const alike = await find(byUnslippedParts(typed.words));
