@@ -39,6 +39,6 @@ runCommand(async () => {
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
 
   await once(expo, 'exit');
-  await backend?.close();
+  await backend?.app.close();
   process.exitCode = expo.exitCode ?? 1;
 });

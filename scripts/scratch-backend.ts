@@ -33,7 +33,7 @@ export function launch([name, ...args]: [string, ...string[]], env: Environment)
     ['--import', 'tsx', `server/commands/${name}.ts`, ...args],
     {
       cwd: path.join(__dirname, '..'),
-      env: { ...process.env, HOST: '', PORT: '0', ...env },
+      env: { ...process.env, HOST: '', PORT: '0', WORKERS: '1', ...env },
     },
   );
 

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { Pool } from 'pg';
 import { messageOf } from '../src/domain/failure';
 
+const MAX_CONNECTIONS = 5;
 const CONNECT_TIMEOUT_MS = 3000;
 
 async function migrate(pool: Pool) {
@@ -28,6 +29,7 @@ async function migrate(pool: Pool) {
 export async function openPool(url: string, queryTimeoutMs?: number): Promise<Pool> {
   const pool = new Pool({
     connectionString: url,
+    max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
   });

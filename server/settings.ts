@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
 const DATABASE_URL_HELP =
@@ -15,6 +16,7 @@ const settingsSchema = z.object({
   DATABASE_URL: z.string(DATABASE_URL_HELP).regex(/^postgres(ql)?:\/\//),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(3000),
+  WORKERS: wholeNumber(1, 64).default(Math.min(availableParallelism(), 4)),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(300),
   TRUSTED_PROXIES: z
     .string()

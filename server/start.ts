@@ -22,10 +22,10 @@ function shutDown(app: FastifyInstance, signal: NodeJS.Signals) {
 export async function startServer(settings: Settings) {
   const app = createApp(await openPool(settings.DATABASE_URL, QUERY_TIMEOUT_MS), settings);
 
-  // Not `once`: under npm, Ctrl-C arrives both from the terminal and from npm.
+  // Not `once`: Ctrl-C arrives both from the terminal and from the parent process.
   for (const signal of ['SIGINT', 'SIGTERM'] as const)
     process.on(signal, () => shutDown(app, signal));
 
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-  return { url, close: () => app.close() };
+  return { app, url };
 }

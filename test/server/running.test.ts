@@ -60,7 +60,7 @@ test('its log is JSON, without search text or keys', async () => {
 });
 
 test('it finishes the request that is under way before it stops', async () => {
-  const server = await backend.serve();
+  const server = await backend.serve({ WORKERS: '2' });
   const order = request(`${server.url}/purchases`, {
     method: 'POST',
     headers: { ...buyer().headers, 'Idempotency-Key': 'a', Expect: '100-continue' },
