@@ -2,9 +2,6 @@ import { JPEG_QUALITY, storedSize, type NewPhoto } from '../src/domain/photo';
 import type { PhotoPicker } from '../src/services/photos';
 import { chooseFiles } from './choose-files';
 
-const SITE_SETTINGS = `Allow the camera in this site’s settings, beside the address.
-アドレスの横にあるサイトの設定で、カメラを許可してください。`;
-
 export async function photoOf(image: ImageBitmapSource): Promise<NewPhoto> {
   const upright = await createImageBitmap(image);
   const { width, height } = storedSize(upright);
@@ -27,6 +24,4 @@ export const browserPhotoPicker: PhotoPicker = {
     });
     return Promise.all(files.slice(0, limit).map(photoOf));
   },
-
-  openSettings: () => alert(SITE_SETTINGS),
 };

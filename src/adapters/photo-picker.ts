@@ -5,7 +5,6 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Linking } from 'react-native';
 import { JPEG_QUALITY, storedSize, type NewPhoto, type PhotoSource } from '../domain/photo';
 import type { PhotoPicker } from '../services/photos';
 
@@ -63,6 +62,4 @@ export const phonePhotoPicker: PhotoPicker = {
       removeCopies();
     }
   },
-
-  openSettings: () => void Linking.openSettings(),
 };

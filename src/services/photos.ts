@@ -19,6 +19,4 @@ export interface PhotoPicker {
    * encoded afresh from its pixels, which leaves its location behind. No temporary copy remains.
    */
   pick(source: PhotoSource, limit: number): Promise<NewPhoto[] | 'denied'>;
-  /** Leads to where a denied permission can be given. */
-  openSettings(): void;
 }

@@ -38,4 +38,3 @@ export function useAddPhoto() {
 }
 
 export const useRemovePhoto = () => usePhotoWrite(removePhoto);
-export const usePhotoPicker = () => useServices().photoPicker;

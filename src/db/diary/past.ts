@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import { foodOfCustom } from '../../domain/custom-food';
 import { DIARY_RANGE, isWithin, type DateRange } from '../../domain/dates';
-import type { FoodEntry } from '../../domain/food-entry';
 import type { MemoNote } from '../../domain/memo';
 import {
   findInPast,
@@ -14,8 +13,8 @@ import { foldText } from '../../domain/past/terms';
 import { readText } from '../../domain/search/readings';
 import type { Statements } from '../database';
 import { readCustomFoods } from './custom-foods';
+import { selectFoodEntries } from './food-entries';
 import { readMemoNotes } from './memos';
-import { gatherPortion, type WithPortionColumns } from './portion-columns';
 
 interface Wordings {
   /** The catalogue's folded names and readings for those of the ids that it has. */
@@ -59,14 +58,14 @@ async function findEntries(
       AND foodId IS food.value ->> 'foodId'
       AND date BETWEEN ${from} AND ${to}`;
 
-  const [total, rows] = await Promise.all([
+  const newestIds = sql`
+    SELECT entry.id FROM ${found} ORDER BY date DESC, timeMin DESC, entry.id LIMIT ${limit}`;
+
+  const [total, newest] = await Promise.all([
     db.first<{ count: number }>(sql`SELECT count(*) AS count FROM ${found}`),
-    db.all<WithPortionColumns<FoodEntry>>(sql`
-      SELECT * FROM foodEntries
-      WHERE id IN (SELECT entry.id FROM ${found} ORDER BY date DESC, timeMin DESC, entry.id LIMIT ${limit})
-      ORDER BY date DESC, timeMin DESC, id`),
+    selectFoodEntries(db, sql`id IN (${newestIds})`, sql`date DESC, timeMin DESC, id`),
   ]);
-  return { count: total?.count ?? 0, newest: rows.map(gatherPortion) };
+  return { count: total?.count ?? 0, newest };
 }
 
 /** Newest first, with a day's memo before its food. `null` if nothing is found. */

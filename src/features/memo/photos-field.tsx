@@ -3,7 +3,8 @@ import { ActivityIndicator } from 'react-native';
 import type { Memo } from '../../domain/memo';
 import { MAX_PHOTOS } from '../../domain/photo';
 import { useMessages } from '../../i18n/language-context';
-import { usePhotoPicker, usePhotoUris, useRemovePhoto } from '../../state/photos';
+import { usePhotoUris, useRemovePhoto } from '../../state/photos';
+import { useServices } from '../../state/services-context';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/form/field';
 import { Column, Row } from '../../ui/layout';
@@ -24,7 +25,7 @@ export function PhotosField({ date, photos }: Pick<Memo, 'date' | 'photos'>) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
-  const picker = usePhotoPicker();
+  const { openSettings } = useServices();
   const uris = usePhotoUris(photos);
   const removePhoto = useRemovePhoto();
   const { addFrom, isAdding, problem } = useAddPhotos(date, photos.length);
@@ -69,8 +70,8 @@ export function PhotosField({ date, photos }: Pick<Memo, 'date' | 'photos'>) {
         <Button
           emphasis="neutral"
           icon="settings"
-          label={t.memo.openSettings}
-          onPress={() => picker.openSettings()}
+          label={t.common.openSettings}
+          onPress={openSettings}
         />
       )}
     </>

@@ -2,7 +2,8 @@ import { useRef, useState } from 'react';
 import type { DateKey } from '../../domain/dates';
 import { MAX_PHOTOS, roomForPhotos, type PhotoSource } from '../../domain/photo';
 import { useMessages } from '../../i18n/language-context';
-import { useAddPhoto, usePhotoPicker } from '../../state/photos';
+import { useAddPhoto } from '../../state/photos';
+import { useServices } from '../../state/services-context';
 import { useSetup } from '../../state/setup';
 import { useToast } from '../../ui/toast';
 import { usePremiumPrompt } from '../../ui/use-premium-prompt';
@@ -11,7 +12,7 @@ import { usePremiumPrompt } from '../../ui/use-premium-prompt';
 export function useAddPhotos(date: DateKey, count: number) {
   const t = useMessages();
   const toast = useToast();
-  const picker = usePhotoPicker();
+  const { photoPicker } = useServices();
   const addPhoto = useAddPhoto();
   const promptPremium = usePremiumPrompt();
   const room = roomForPhotos(count, useSetup().isPremium);
@@ -22,7 +23,7 @@ export function useAddPhotos(date: DateKey, count: number) {
   const isStarted = useRef(false);
 
   async function pickAndStore(source: PhotoSource) {
-    const picked = await picker.pick(source, room).catch(() => 'unreadable' as const);
+    const picked = await photoPicker.pick(source, room).catch(() => 'unreadable' as const);
 
     if (typeof picked === 'string') setProblem(picked);
     else for (const photo of picked) await addPhoto(date, photo);
