@@ -28,3 +28,7 @@ export const burnedKcal = ({ met, minutes, weightUsedKg }: Effort) =>
   roundTo(met * weightUsedKg * (minutes / 60) * KCAL_PER_MET_KG_HOUR, 0);
 
 export const exerciseKcalOf = (efforts: readonly Effort[]) => sum(efforts.map(burnedKcal));
+
+/** The MET at which that many kcal are burned. */
+export const metOf = (kcal: number, minutes: number, weightKg: number) =>
+  kcal / (weightKg * (minutes / 60) * KCAL_PER_MET_KG_HOUR);

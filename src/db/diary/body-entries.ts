@@ -7,7 +7,9 @@ import type { Database, Statements } from '../database';
 import { deleteRow, saveRow } from './rows';
 
 export const readBodyEntries = (db: Statements, { from, to }: DateRange) =>
-  db.all<BodyEntry>(sql`SELECT * FROM bodyEntries WHERE date BETWEEN ${from} AND ${to}`);
+  db.all<BodyEntry>(
+    sql`SELECT * FROM bodyEntries WHERE date BETWEEN ${from} AND ${to} ORDER BY date`,
+  );
 
 export const readLatestBodyEntry = (db: Statements) =>
   db.first<BodyEntry>(sql`SELECT * FROM bodyEntries ORDER BY date DESC LIMIT 1`);

@@ -1,0 +1,27 @@
+import type { OnProgress } from '../backup';
+
+const BATCH_ROWS = 1000;
+
+export type InBatches = <Item>(
+  items: readonly Item[],
+  work: (batch: Item[]) => unknown,
+) => Promise<void>;
+
+/** Works through lists that hold `total` items between them, and reports after each batch. */
+export function pace(total: number, onProgress: OnProgress): InBatches {
+  let done = 0;
+
+  return async (items, work) => {
+    for (let start = 0; start < items.length; start += BATCH_ROWS) {
+      const batch = items.slice(start, start + BATCH_ROWS);
+      await work(batch);
+      await onProgress((done += batch.length) / total);
+    }
+  };
+}
+
+/** Reports one step of a task as that stretch of the whole. */
+export const stretch =
+  (onProgress: OnProgress, from: number, to: number): OnProgress =>
+  (share) =>
+    onProgress(from + share * (to - from));

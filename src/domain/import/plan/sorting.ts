@@ -1,0 +1,78 @@
+import { countCharacters } from '../../characters';
+import { GROUP_NAME_MAX_LENGTH } from '../../color-group';
+import {
+  DEFAULT_PERIODS,
+  overlaps,
+  PERIOD_NAME_MAX_LENGTH,
+  slotAtTime,
+  slotInPeriod,
+  type Period,
+  type Slot,
+} from '../../period';
+import { freeSwatch } from '../../swatches';
+import { atTime } from '../../time-of-day';
+import { parseTime } from '../cells/time-text';
+import { mealNamed, plain, remembering } from '../cells/words';
+import type { FoundFood } from '../rows/read-food';
+import type { DiaryState } from './diary-state';
+
+const OTHER = /^(other|その他)$/i;
+
+/** The time that stands in for a missing one: the usual start of the meal, or else noon. */
+export const usualTimeMin = remembering((word) => {
+  const meal = mealNamed(word);
+  return DEFAULT_PERIODS.find((period) => period.meal === meal)?.startMin ?? atTime(12, 0);
+});
+
+/**
+ * Finds the period and the colour group of each food, and makes those that the diary lacks. They
+ * have negative ids until they are saved.
+ */
+export function createSorter(diary: DiaryState) {
+  const periods = [...diary.periods];
+  const groups = [...diary.groups];
+
+  function addPeriod(name: string, hours: string): Period | undefined {
+    const [startMin = null, endMin = null] = hours.split(/[-–~〜～]/).map(parseTime);
+    if (startMin === null || endMin === null) return undefined;
+
+    const range = { startMin: Math.floor(startMin), endMin: Math.floor(endMin) };
+    const fits = !periods.some((period) => overlaps(period, range));
+    if (!fits || !name || countCharacters(name) > PERIOD_NAME_MAX_LENGTH) return undefined;
+
+    const id = -periods.length - 1;
+    periods.push({ id, meal: null, name, color: freeSwatch(periods), alertMin: null, ...range });
+    return periods.at(-1);
+  }
+
+  const periodOf = remembering((name) =>
+    remembering(
+      (hours) =>
+        periods.find((period) => period.name !== null && plain(period.name) === plain(name)) ??
+        periods.find((period) => period.meal === mealNamed(name)) ??
+        addPeriod(name, hours),
+    ),
+  );
+
+  function slotOf({ meal, periodRange, timeMin: exactMin }: FoundFood): Slot {
+    const period = periodOf(meal)(periodRange);
+    const timeMin = Math.floor(exactMin ?? period?.startMin ?? usualTimeMin(meal));
+
+    // An exported entry keeps its time, though its period's range may have changed since.
+    if (period)
+      return periodRange ? { timeMin, periodId: period.id } : slotInPeriod(period, timeMin);
+    if (exactMin === null || OTHER.test(meal)) return { timeMin, periodId: null };
+    return slotAtTime(timeMin, periods);
+  }
+
+  const groupIdOf = remembering((name) => {
+    if (!name || countCharacters(name) > GROUP_NAME_MAX_LENGTH) return null;
+
+    const known = groups.find((group) => plain(group.name) === plain(name));
+    const id = known?.id ?? -groups.length - 1;
+    if (!known) groups.push({ id, name, color: freeSwatch(groups) });
+    return id;
+  });
+
+  return { slotOf, groupIdOf, periods, groups };
+}

@@ -1,0 +1,74 @@
+import type { DateKey } from '../../dates';
+import { roundTo, type NumberRange } from '../../numbers';
+import { parseFigure, type DecimalMark } from '../cells/figure-text';
+import { isBlank } from '../cells/words';
+import type { SkipReason } from '../outcomes';
+import { COLUMN_NAMES, type Field } from '../sheet/column-names';
+import type { Column } from '../sheet/heading';
+import type { DatedLine } from '../sheet/settle-dates';
+import { cellAt } from '../sheet/tables';
+
+/** A line whose date is good. */
+export interface Row extends DatedLine {
+  date: DateKey;
+  /** The meal or the time of day in words, such as Lunch or 朝. May be empty. */
+  meal: string;
+  decimalMark?: DecimalMark;
+  /** Notes what is left out. Without a text, the row stands for itself. */
+  skip(reason: SkipReason, text?: string): null;
+}
+
+/** Where in the file something was found. */
+export interface Found {
+  line: number;
+  date: DateKey;
+}
+
+/** Longer than any name in the catalogue. */
+export const NAME_MAX_LENGTH = 300;
+
+/** As many as a spreadsheet keeps when it saves a figure again. */
+export const DECIMALS = 4;
+
+export const textOf = (row: DatedLine, field: Field) => cellAt(row, row.table.columns[field]);
+
+/** Only these run into thousands, which settles `1.240` in a file that shows no decimal mark. */
+const LARGE: Field[] = ['kcal', 'burned', 'sodium'];
+
+export function groupMarksOf({ decimalMark }: Row, field: Field) {
+  if (decimalMark) return decimalMark === '.' ? ',' : '.';
+  return LARGE.includes(field) ? '.,' : '';
+}
+
+/** A cell in the diary's own unit. `null` if it is blank, and `NaN` if it is no such figure. */
+export function measure(row: Row, field: Field, column = row.table.columns[field]) {
+  const text = cellAt(row, column);
+  if (text === '') return null;
+
+  const figure = parseFigure(text, groupMarksOf(row, field));
+  if (!figure) return isBlank(text) ? null : NaN;
+
+  const unit = figure.unit ?? column?.unit;
+  return figure.value * (unit ? (COLUMN_NAMES[field].scale?.[unit] ?? NaN) : 1);
+}
+
+export function within(value: number, { min, max, decimals }: NumberRange): number | null {
+  const rounded = roundTo(value, decimals);
+  return rounded >= min && rounded <= max ? rounded : null;
+}
+
+const describe = (row: Row, column?: Column) => `${column?.title ?? ''}: ${cellAt(row, column)}`;
+
+/** A figure without which there is no entry. */
+export const essential = (row: Row, value: number, range: NumberRange, column?: Column) =>
+  within(value, range) ??
+  row.skip(Number.isNaN(value) ? 'notANumber' : 'outOfRange', describe(row, column));
+
+/** A figure that an entry can do without. */
+export const detail = (row: Row, value: number | null, range: NumberRange, column?: Column) =>
+  value === null
+    ? null
+    : (within(value, range) ?? row.skip('detailLeftOut', describe(row, column)));
+
+export const detailOf = (row: Row, field: Field, range: NumberRange) =>
+  detail(row, measure(row, field), range, row.table.columns[field]);

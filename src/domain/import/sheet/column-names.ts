@@ -1,0 +1,109 @@
+import {
+  GRAMS,
+  KILOCALORIES,
+  KILOGRAMS,
+  MILLIGRAMS,
+  MINUTES,
+  PERCENT,
+  type Scale,
+} from '../cells/units';
+
+const column = (names: string, scale?: Scale) => ({
+  names: names.split(/\s+/),
+  /** Only a column of figures has one. */
+  scale,
+});
+
+/**
+ * What apps and people call each column, without its unit, spaces or capitals. The best name comes
+ * first. Fields choose in this order, and none takes a heading whose unit is not on its scale.
+ */
+export const COLUMN_NAMES = {
+  date: column(`date datetime dateandtime measurementdate measurementdatetime timeofmeasurement measuredat
+    recordedat logdate entrydate timestamp day
+    日付 日時 年月日 測定日 測定日時 計測日 計測日時 記録日 記録日時 月日 日にち 日付け 日`),
+  year: column('year 年'),
+  month: column('month 月'),
+  time: column(`time timeofday measurementtime
+    時刻 測定時刻 測定時間 計測時刻 食事時間 時間`),
+  deleted: column('deleted isdeleted 削除 削除済み'),
+
+  weight: column(
+    `morningweight weightmorning weightam amweight weight bodyweight weighin wt bodymass kg st lb
+    朝体重 朝の体重 体重朝 起床時体重 体重 たいじゅう`,
+    KILOGRAMS,
+  ),
+  eveningWeight: column(
+    `eveningweight weightevening weightpm pmweight
+    夜体重 夜の体重 体重夜 体重晩`,
+    KILOGRAMS,
+  ),
+  morning: column('morning am 朝', KILOGRAMS),
+  evening: column('evening night pm 夜 晩 夕', KILOGRAMS),
+  pounds: column('lb', KILOGRAMS),
+  fatG: column('fat fats totalfat f 脂質 脂質量 脂肪', GRAMS),
+  bodyFat: column(
+    `bodyfat bodyfatrate fatratio fatrate bf pbf fat
+    体脂肪率 体脂肪 脂肪率 朝体脂肪率 朝の体脂肪率 脂肪`,
+    PERCENT,
+  ),
+  fatMass: column('fatmass bodyfatmass bodyfat fat 体脂肪量 脂肪量 体脂肪 脂肪', KILOGRAMS),
+  composition: column('lbm visceralfat bone'),
+  metric: column('metric measurement measurementtype 測定項目'),
+
+  meal: column(`period mealtype mealtime
+    時間帯 食事区分 区分 食事の種類 食事タイプ タイミング meal 食事 mealname group
+    type 種類 種別 category 分類`),
+  periodRange: column('periodrange 時間帯の範囲'),
+  group: column('colourgroup colorgroup カラーグループ 色グループ グループ'),
+  name: column(`foodname food fooditem foods dish menu item name description whatiate
+    食品名 食品 料理名 料理 メニュー メニュー名 品名 品目 商品名 食べたもの 食べた物 食べ物 食事内容
+    献立 内容 名前 名称 項目 meal 食事`),
+  brand: column('brand restaurant ブランド メーカー お店 店名'),
+  kcal: column(
+    `caloriesconsumed calorieseaten caloriesin calorieintake foodcalories intake calories calorie
+    energy kcal kj totalcalories
+    摂取カロリー 摂取エネルギー 摂取 カロリー エネルギー 熱量 合計カロリー 総カロリー 総摂取カロリー`,
+    KILOCALORIES,
+  ),
+  proteinG: column('protein proteins p たんぱく質 タンパク質 蛋白質 たん白質', GRAMS),
+  carbG: column('carbohydrate carbohydrates carbs carb totalcarbs c 炭水化物', GRAMS),
+  saltG: column('salt 食塩相当量 塩分 食塩', GRAMS),
+  sodium: column('sodium ナトリウム', MILLIGRAMS),
+  amount: column(
+    `amount quantity qty servings value weight g
+    数量 量 分量 個数 値 重さ 重量`,
+    {
+      g: 1,
+    },
+  ),
+  unit: column('unit units weightunit 単位'),
+
+  portion: column('portion servingsize serving 1食分'),
+  portionGrams: column('portionweight 1食分の重さ', GRAMS),
+  kcalEach: column('caloriesperportion 1食分のカロリー', KILOCALORIES),
+  proteinGEach: column('proteinperportion 1食分のたんぱく質', GRAMS),
+  fatGEach: column('fatperportion 1食分の脂質', GRAMS),
+  carbGEach: column('carbohydrateperportion 1食分の炭水化物', GRAMS),
+  saltGEach: column('saltperportion 1食分の食塩相当量', GRAMS),
+
+  exercise: column(`exercise exercisename activity workout
+    運動 運動名 運動内容 種目`),
+  minutes: column('min duration exercise time 運動時間 時間', MINUTES),
+  sets: column('sets reps'),
+  met: column('met mets メッツ', {}),
+  weightUsed: column('weightused 計算に使った体重', KILOGRAMS),
+  burned: column(
+    `caloriesburned caloriesburnt exercisecalories burned
+    消費カロリー 消費エネルギー 消費`,
+    KILOCALORIES,
+  ),
+
+  memo: column(`memo note notes comment comments log remarks
+    メモ 備考 コメント ひとこと 日記`),
+  icons: column('memoicons メモのアイコン'),
+};
+
+export type Field = keyof typeof COLUMN_NAMES;
+
+export const FIELDS = Object.keys(COLUMN_NAMES) as Field[];

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { groupBy } from '../../domain/group-by';
+import type { Skip, SkipReason } from '../../domain/import/outcomes';
+import { formatNumber } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { CardList } from '../../ui/card-list';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { SectionTitle } from '../../ui/section-title';
+import { Text } from '../../ui/text';
+import { CARD_GAP, space } from '../../ui/theme/tokens';
+import { FactRow } from './fact-row';
+
+/** A reason shows this many of its lines until it is opened. */
+const FIRST_LINES = 3;
+
+interface Heading {
+  reason: SkipReason;
+  count: number;
+}
+
+function SkippedLine({ line, text }: Skip) {
+  const t = useMessages();
+
+  return (
+    <Row accessible gap="sm" align="flex-start" style={styles.line}>
+      <Text variant="caption" bold>
+        {t.transfer.line(formatNumber(line))}
+      </Text>
+      <Column grow>
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** The skipped lines by their reason. `children` scroll above them. */
+export function SkippedList({
+  skipped,
+  children,
+}: {
+  skipped: readonly Skip[];
+  children: ReactNode;
+}) {
+  const t = useMessages();
+  const [opened, setOpened] = useState<SkipReason | null>(null);
+  const byReason = groupBy(skipped, ({ reason }) => reason);
+
+  const sections = [...byReason].map(([reason, skips]) => ({
+    data: [
+      { reason, count: skips.length },
+      ...(reason === opened ? skips : skips.slice(0, FIRST_LINES)),
+    ],
+  }));
+
+  function renderHeading({ reason, count }: Heading) {
+    const words = { title: t.transfer.reasons[reason], detail: t.transfer.rows(count) };
+
+    return count > FIRST_LINES ? (
+      <ListRow
+        {...words}
+        trailing={<Icon name={reason === opened ? 'subtract' : 'down'} color="muted" size={18} />}
+        onPress={() => setOpened(reason === opened ? null : reason)}
+      />
+    ) : (
+      <FactRow {...words} />
+    );
+  }
+
+  return (
+    <CardList<Heading | Skip>
+      query=""
+      sections={sections}
+      renderRow={(row) => ('line' in row ? <SkippedLine {...row} /> : renderHeading(row))}
+      empty={null}
+      header={
+        <Column style={styles.header}>
+          {children}
+          {skipped.length > 0 && <SectionTitle>{t.transfer.skipped}</SectionTitle>}
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  line: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

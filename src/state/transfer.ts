@@ -1,0 +1,94 @@
+import { countEntries, readDiaryState, readEntries } from '../db/transfer/read';
+import { saveImport } from '../db/transfer/save-import';
+import type { OnProgress } from '../domain/backup';
+import type { DateRange } from '../domain/dates';
+import type { Entries, Subject } from '../domain/entries';
+import type { Answers, Question, Refusal } from '../domain/import/outcomes';
+import { pace, stretch } from '../domain/import/pace';
+import type { ImportPlan } from '../domain/import/plan/plan';
+import { previewImport, type Destination } from '../domain/import/preview';
+import { openSheet } from '../domain/import/sheet/open-sheet';
+import type { Sheet } from '../domain/import/sheet/tables';
+import { csvHeader, csvRows } from '../i18n/export-tables';
+import { importWords } from '../i18n/import-text';
+import { useMessages } from '../i18n/language-context';
+import { useToday } from './clock';
+import { useDiary, useDiaryQuery, useWrite } from './diary';
+import { useServices } from './services-context';
+import { useSetup } from './setup';
+
+export const useEntryCounts = (range: DateRange) =>
+  useDiaryQuery(['entryCounts', range], (diary) => countEntries(diary, range));
+
+export function useShareCsv() {
+  const t = useMessages();
+  const diary = useDiary();
+  const today = useToday();
+  const { files } = useServices();
+  const { periods, groups } = useSetup();
+
+  return async (subject: Subject, range: DateRange, onProgress: OnProgress) => {
+    const entries: readonly Entries[Subject][number][] = await readEntries[subject](diary, range);
+    const inBatches = pace(entries.length, onProgress);
+    const utf8 = new TextEncoder();
+
+    await files.share({
+      name: `calorie-diary-${subject}-${today}.csv`,
+      mimeType: 'text/csv',
+      async write(append) {
+        await append(utf8.encode(csvHeader(subject, t)));
+        await inBatches(entries, (batch) =>
+          append(utf8.encode(csvRows(subject, batch, { periods, groups, t }))),
+        );
+      },
+    });
+  };
+}
+
+/** A file whose table was found, and what the answers so far make of it. */
+export interface OpenedFile {
+  name: string;
+  sheet: Sheet;
+  answers: Answers;
+  outcome: ImportPlan | Question;
+}
+
+export type ChosenFile = OpenedFile | { name: string; refusal: Refusal };
+
+/** Neither changes the diary. */
+export function usePreviewImport() {
+  const t = useMessages();
+  const diary = useDiary();
+  const today = useToday();
+  const { files } = useServices();
+
+  async function withAnswers(
+    { name, sheet }: Pick<OpenedFile, 'name' | 'sheet'>,
+    answers: Answers,
+    onProgress: OnProgress,
+  ): Promise<OpenedFile> {
+    const destination: Destination = {
+      readDiary: (found) => readDiaryState(diary, found),
+      today,
+      words: importWords(t),
+    };
+    const outcome = await previewImport(sheet, answers, destination, onProgress);
+    return { name, sheet, answers, outcome };
+  }
+
+  /** `null` if the user picks none. */
+  async function ofPickedFile(onProgress: OnProgress): Promise<ChosenFile | null> {
+    const file = await files.pick();
+    if (!file) return null;
+
+    const { name } = file;
+    const sheet = await openSheet(file, stretch(onProgress, 0, 0.25));
+    if ('cause' in sheet) return { name, refusal: sheet };
+
+    return withAnswers({ name, sheet }, {}, stretch(onProgress, 0.25, 1));
+  }
+
+  return { ofPickedFile, withAnswers };
+}
+
+export const useSaveImport = () => useWrite(saveImport);

@@ -1,0 +1,46 @@
+import Encoding from 'encoding-japanese';
+import { readDiaryState } from '../../src/db/transfer/read';
+import { saveImport } from '../../src/db/transfer/save-import';
+import { burnedKcal } from '../../src/domain/exercise';
+import { previewImport } from '../../src/domain/import/preview';
+import { openSheet } from '../../src/domain/import/sheet/open-sheet';
+import { nutrientsOf } from '../../src/domain/serving';
+import { importWords } from '../../src/i18n/import-text';
+import { translations } from '../../src/i18n/translations';
+import { pickedFile, unwatched } from '../backup/diaries';
+import { TODAY } from '../support/examples';
+import { onboardedDiary } from '../support/sqlite';
+
+export const shiftJis = (text) =>
+  Buffer.from(Encoding.convert(text, { to: 'SJIS', from: 'UNICODE', type: 'array' }));
+
+/** The plan, the question or the refusal for a file's text or bytes. */
+export async function preview(content, { diary, name = 'file.csv', ...answers } = {}) {
+  const sheet = await openSheet({ ...pickedFile(Buffer.from(content)), name }, unwatched);
+  if (sheet.cause) return sheet;
+
+  const readDiary = async (found) => readDiaryState(diary ?? (await onboardedDiary()), found);
+  const words = importWords(translations.en);
+  return previewImport(sheet, answers, { readDiary, today: TODAY, words }, unwatched);
+}
+
+export async function importInto(diary, content) {
+  const plan = await preview(content, { diary });
+  await saveImport(diary, plan, unwatched);
+  return plan;
+}
+
+/** A plan as short lines of text. */
+export const digest = ({ body, food, exercise, memos, skipped }) => [
+  ...body.map(({ date, weightKg, bodyFatPct }) =>
+    [date, `${weightKg} kg`, bodyFatPct && `${bodyFatPct}%`].filter(Boolean).join(' '),
+  ),
+  ...food.map((entry) => `${entry.date} ${entry.name} ${nutrientsOf(entry).kcal}`),
+  ...exercise.map(
+    (entry) => `${entry.date} ${entry.name} ${entry.minutes} min ${burnedKcal(entry)}`,
+  ),
+  ...memos.map(({ date, text }) => `${date} “${text}”`),
+  ...skipped.map(({ line, reason }) => `line ${line} ${reason}`),
+];
+
+export const read = async (lines, answers?) => digest(await preview(lines.join('\n'), answers));

@@ -1,0 +1,219 @@
+import { digest, preview, read, shiftJis } from './files';
+
+const WEIGHTS = '日付,体重\n2027/1/7,58.6\n';
+
+test.each([
+  ['Shift_JIS', shiftJis(WEIGHTS)],
+  ['UTF-16 with tabs', Buffer.from(`\uFEFF${WEIGHTS.replaceAll(',', '\t')}`, 'utf16le')],
+  ['old Mac line ends', WEIGHTS.replaceAll('\n', '\r')],
+  ['sep= and decimal commas', 'sep=;\r\nDATE;Weight [KG]\r\n2027-01-07;58,600\r\n'],
+  [
+    'titles and empty columns',
+    'わたしの記録, その1\n,,,\n,日　付,,体重（ｋｇ）\n,,,\n,2027/1/7,,５８．６',
+  ],
+  ['a goal beside the weight', '日付,体重(目標),目標体重,体重(実測)\n2027/1/7,50,50,58.6'],
+  ['an evening column first', '日付,夜の体重,体重(朝)\n2027/1/7,59.4,58.6'],
+  ['columns of year, month and day', '年,月,日,曜日,体重\n2027,1,7,木,58.6'],
+  ['a weekday called Day', 'Day,Date,weight_kg\nThu,2027-01-07,58.6'],
+  ['a unit column', 'Date,Weight,Unit\n2027-01-07,129.2,lbs'],
+  ['stones and pounds', 'Date,Weight\n2027-01-07,9 st 3.2 lb'],
+  ['stones beside pounds', 'Date,Stones,Pounds\n2027-01-07,9,3.2'],
+  ['kilograms beside pounds', 'Date,Weight (kg),Weight (lb)\n2027-01-07,58.6,129'],
+])('%s read as a clean file does', async (_, content) => {
+  expect(digest(await preview(content))).toEqual(['2027-01-07 58.6 kg']);
+});
+
+test.each([
+  '2027年1月7日(木)',
+  '２０２７年１月７日 木曜日',
+  '2027年1月7日 午後9時5分',
+  '2027/1/7 木',
+  '2027.01.07',
+  'R9.1.7',
+  '令和9年1月7日',
+  '27/1/7',
+  '20270107',
+  '202701070730',
+  '7-Jan-27',
+  '7th January 2027',
+  'Thu, Jan 7, 2027 at 7:05 am',
+  '46394',
+  '46394.3125',
+])('“%s” is 7 January 2027', async (date) => {
+  expect(await read(['日付,体重', `"${date}",60`])).toEqual(['2027-01-07 60 kg']);
+});
+
+test.each([
+  [
+    'a date on the first row of a day, with totals',
+    [
+      '日付,区分,メニュー,カロリー',
+      '2026/9/5,朝,パン,200',
+      ',,パン,200',
+      ',,合計,400',
+      '〃,昼,そば,約350kcal',
+      ',,,750',
+      '平均,,,750',
+    ],
+    [
+      '2026-09-05 パン 200',
+      '2026-09-05 パン 200',
+      '2026-09-05 そば 350',
+      'line 4 summary',
+      'line 6 summary',
+      'line 7 summary',
+    ],
+  ],
+  [
+    'a column of kcal for each meal',
+    ['日付,体重,朝,昼,夜,合計カロリー', '2026/9/5,60,300,-,700,1000', '2026/9/6,,,,,0'],
+    ['2026-09-05 60 kg', '2026-09-05 朝 300', '2026-09-05 夜 700', 'line 3 nothing'],
+  ],
+  [
+    'a name and kcal for each meal',
+    ['Date,Breakfast,kcal,Lunch,kcal', '2026-09-05,Toast,210,Soup,'],
+    ['2026-09-05 Toast 210', 'line 2 noKcal'],
+  ],
+  [
+    'kcal written after the names',
+    ['日付,朝食,昼食', '2026/9/5,パン 200kcal、卵(80kcal),そば３５０kcal'],
+    ['2026-09-05 パン 200', '2026-09-05 卵 80', '2026-09-05 そば 350'],
+  ],
+  [
+    'meals in words and one total',
+    ['日付,朝食,夕食,カロリー', '2026/9/5,パン,なべ,900'],
+    ['2026-09-05 パン / なべ 900'],
+  ],
+  [
+    'weight, kcal and remarks in one sheet',
+    [
+      'Date;Weight;Fat %;Calories;Notes',
+      '25.09.2026;61,5 kg;0,28;1.850;"Ran;\nslept"',
+      '26.09.2026;61;280;;',
+    ],
+    [
+      '2026-09-25 61.5 kg 28%',
+      '2026-09-26 61 kg',
+      '2026-09-25 Calories 1850',
+      '2026-09-25 “Ran;\nslept”',
+      'line 4 detailLeftOut',
+    ],
+  ],
+  [
+    'the weight of the food',
+    ['Date,Food,Weight (g),Calories', '2026-09-05,Rice,150,234'],
+    ['2026-09-05 Rice 234'],
+  ],
+  [
+    'a table for each month',
+    ['2026年9月の体重', '日,体重', '5,60', '2026年10月', '日,曜日,体重', '5日,月,59'],
+    ['2026-09-05 60 kg', '2026-10-05 59 kg', 'line 4 nothing'],
+  ],
+  [
+    'tables side by side',
+    ['日付,体重,,日付,体重', '2026/9/5,60,,2026/10/5,59'],
+    ['2026-09-05 60 kg', '2026-10-05 59 kg'],
+  ],
+  [
+    'exercise that the diary knows',
+    ['日付,運動,時間', '2026/9/5,Walking to work or school,0:30', '2026/9/5,なぞの体操,10分'],
+    ['2026-09-05 Walking to work or school 30 min 126', 'line 3 noEffort'],
+  ],
+  [
+    'mistakes',
+    [
+      '日付,体重',
+      '2026/2/30,60',
+      '1999/1/1,60',
+      '2027/1/8,60',
+      '2026/9/5,603',
+      '2026/9/6,6o',
+      '2026/9/7,60,5',
+      ',61',
+    ],
+    [
+      'line 2 badDate',
+      'line 3 outsideCalendar',
+      'line 4 futureWeight',
+      'line 5 outOfRange',
+      'line 6 notANumber',
+      'line 7 extraCells',
+      'line 8 noDate',
+    ],
+  ],
+])('%s', async (_, lines, expected) => {
+  expect(await read(lines)).toEqual(expected);
+});
+
+describe('questions', () => {
+  const weighedOn = (...dates) => ['Date,kg', ...dates.map((date) => `${date},60`)].join('\n');
+  const datesOf = async (...args) => (await preview(...args)).body.map(({ date }) => date);
+
+  test('a missing unit is asked about, unless one cell gives it and no other contradicts', async () => {
+    const lines = ['Date,Weight', '2026-09-05,132'];
+
+    expect(await preview(lines.join('\n'))).toEqual({
+      about: 'unit',
+      example: '132',
+      choices: ['kg', 'lb'],
+    });
+    expect(await read(lines, { unit: 'lb' })).toEqual(['2026-09-05 59.9 kg']);
+
+    lines.push('2026-09-06,131 lb');
+    expect(await read(lines)).toEqual(['2026-09-05 59.9 kg', '2026-09-06 59.4 kg']);
+
+    lines.push('2026-09-07,59 kg');
+    expect(await preview(lines.join('\n'))).toMatchObject({ about: 'unit' });
+  });
+
+  test('day and month are asked about, unless a date proves their order', async () => {
+    expect(await preview(weighedOn('6/7/26'))).toMatchObject({
+      choices: [
+        { order: 'mdy', date: '2026-06-07' },
+        { order: 'dmy', date: '2026-07-06' },
+      ],
+    });
+    expect(await datesOf(weighedOn('6/7/26'), { order: 'dmy' })).toEqual(['2026-07-06']);
+    expect(await datesOf(weighedOn('6/7/2026', '6/13/2026'))).toEqual(['2026-06-07', '2026-06-13']);
+    expect(await datesOf(weighedOn('6/6/2026'))).toEqual(['2026-06-06']);
+    expect(await preview(weighedOn('6/7/2026', '6/13/2026', '14/6/2026'))).toMatchObject({
+      about: 'order',
+    });
+  });
+
+  test('a missing year is asked about, and turns with the months', async () => {
+    expect(await preview(weighedOn('12/31', '1/1'))).toEqual({ about: 'year', example: '12/31' });
+    expect(await datesOf(weighedOn('12/31', '1/1'), { year: 2025 })).toEqual([
+      '2025-12-31',
+      '2026-01-01',
+    ]);
+    expect(await datesOf(weighedOn('1月1日', '12月31日'), { year: 2026 })).toEqual([
+      '2026-01-01',
+      '2025-12-31',
+    ]);
+    expect(await datesOf(`Weight 2024\n${weighedOn('Feb 29')}`)).toEqual(['2024-02-29']);
+    expect(await preview(`Printed 2027-01-05\n${weighedOn('Feb 2')}`)).toMatchObject({
+      about: 'year',
+    });
+  });
+});
+
+test.each([
+  ['weights.xlsx', 'PK\x03\x04', { cause: 'workbook' }],
+  ['weights.xls', Buffer.from('d0cf11e0a1b1', 'hex'), { cause: 'workbook' }],
+  ['export.zip', 'PK\x03\x04', { cause: 'zip' }],
+  ['report.pdf', '%PDF-1.7', { cause: 'pdf' }],
+  ['diary.tar', `${' '.repeat(257)}ustar\0`, { cause: 'backup' }],
+  ['nothing.csv', '', { cause: 'empty' }],
+  ['header.csv', '日付,体重\n', { cause: 'empty' }],
+  ['no-header.csv', '2026/9/5,60', { cause: 'noHeader' }],
+  [
+    'quote.csv',
+    'Date,Food,kcal\n2026-09-05,"Pie,300\n2026-09-06,Tea,2',
+    { cause: 'openQuote', line: 2 },
+  ],
+  ['heavy.csv', Buffer.alloc(25_000_001), { cause: 'tooLarge' }],
+  ['long.csv', WEIGHTS + '\n'.repeat(205_000), { cause: 'tooLarge' }],
+])('%s is refused with its cause', async (name, content, refusal) => {
+  expect(await preview(content, { name })).toEqual(refusal);
+});
