@@ -66,6 +66,8 @@ interface Routes {
   Activity: { activity?: CustomActivity; name?: string };
   Alerts: undefined;
   Data: undefined;
+  Export: undefined;
+  Import: undefined;
   Sources: undefined;
   Premium: undefined;
   RestorePurchase: undefined;

@@ -27,6 +27,8 @@ import { ColorGroupScreen } from '../features/sorting/color-group-screen';
 import { ColorGroupsScreen } from '../features/sorting/color-groups-screen';
 import { PeriodScreen } from '../features/sorting/period-screen';
 import { PeriodsScreen } from '../features/sorting/periods-screen';
+import { ExportScreen } from '../features/transfer/export-screen';
+import { ImportScreen } from '../features/transfer/import-screen';
 import type { RootStackParams } from '../routes';
 import { OverlayHost } from '../ui/overlay/overlay-host';
 import { ScreenBoundary } from '../ui/screen-boundary';
@@ -78,6 +80,8 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="Data" component={DataScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
             <Stack.Screen name="Premium" component={PremiumScreen} />
             <Stack.Screen name="RestorePurchase" component={RestorePurchaseScreen} />
