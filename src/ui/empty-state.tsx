@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Character } from './character/character';
-import type { Mood } from './character/face';
+import type { Mood } from './character/art/moods';
 import { Column } from './layout';
 import { Text } from './text';
 import { space } from './theme/tokens';

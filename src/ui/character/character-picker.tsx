@@ -30,7 +30,7 @@ export function CharacterPicker({ value, onChange }: CharacterPickerProps) {
             onPress={() => onChange(name)}
             style={[styles.option, isChosen && styles.chosen]}
           >
-            <Character name={name} mood={isChosen ? 'cheering' : 'happy'} size={72} />
+            <Character name={name} mood={isChosen ? 'greeting' : 'happy'} size={72} />
             <Text variant="label" color={isChosen ? 'accentText' : 'text'} bold={isChosen} centered>
               {t.characters[name].name}
             </Text>

@@ -1,8 +1,36 @@
 import { MotiView } from 'moti';
-import type { CharacterName } from '../../domain/appearance';
-import { spring } from '../theme/tokens';
-import type { Mood } from './face';
-import { Musubi } from './musubi';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DEFAULT_CHARACTER, type CharacterName } from '../../domain/appearance';
+import { CONFETTI } from './art/flourishes';
+import type { Mood } from './art/moods';
+import { pose } from './art/pose';
+import { CANVAS } from './art/shapes';
+import { Drawing } from './drawing';
+import { BODY_MOTIONS, BURST, WAVE, type Motion } from './motions';
+
+export const CharacterContext = createContext(DEFAULT_CHARACTER);
+
+interface MovingProps {
+  motion: Motion;
+  pivot: string;
+  children: ReactNode;
+}
+
+function Moving({ motion, pivot, children }: MovingProps) {
+  const isStill = useReducedMotion();
+  if (isStill) return children;
+
+  return (
+    <MotiView {...motion} style={[StyleSheet.absoluteFill, { transformOrigin: pivot }]}>
+      {children}
+    </MotiView>
+  );
+}
+
+/** React Native reads only whole numbers in a transform's origin. */
+const percentOfCanvas = (length: number) => `${Math.round((length / CANVAS) * 100)}%`;
 
 interface CharacterProps {
   /** Left out, it is the one that the user chose. */
@@ -11,17 +39,34 @@ interface CharacterProps {
   size: number;
 }
 
-/** The diary's companion. It hops when it appears and whenever its mood changes. */
+/** The diary's companion. It acts out its mood when it appears, and whenever that changes. */
 export function Character({ name, mood, size }: CharacterProps) {
+  const chosen = use(CharacterContext);
+  const shown = name ?? chosen;
+  const { layers, shoulder } = pose(shown, mood);
+  const [back, arm, front] = layers;
+
   return (
-    <MotiView
-      key={`${name} ${mood}`}
-      aria-hidden
-      from={{ scale: 0.85, translateY: size / 12 }}
-      animate={{ scale: 1, translateY: 0 }}
-      transition={{ ...spring, damping: 12 }}
-    >
-      <Musubi mood={mood} size={size} />
-    </MotiView>
+    <View key={`${shown} ${mood}`} aria-hidden style={{ width: size, height: size }}>
+      {mood === 'celebrating' && (
+        <Moving motion={BURST} pivot="center">
+          <Drawing shapes={CONFETTI} />
+        </Moving>
+      )}
+
+      <Moving motion={BODY_MOTIONS[mood](size)} pivot="bottom">
+        {mood === 'greeting' ? (
+          <>
+            <Drawing shapes={back} />
+            <Moving motion={WAVE} pivot={[shoulder.x, shoulder.y].map(percentOfCanvas).join(' ')}>
+              <Drawing shapes={arm} />
+            </Moving>
+            <Drawing shapes={front} />
+          </>
+        ) : (
+          <Drawing shapes={layers.flat()} />
+        )}
+      </Moving>
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import { Text } from '../text';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space } from '../theme/tokens';
 import { Character } from './character';
-import type { Mood } from './face';
+import type { Mood } from './art/moods';
 
 /** The character with a speech bubble. */
 export function Speech({ mood, text }: { mood: Mood; text: string }) {
