@@ -1,20 +1,30 @@
 import { hex as contrast } from 'wcag-contrast';
-import { darkTheme, lightTheme } from '../../src/ui/theme/themes';
+import { THEMES } from '../../src/ui/theme/themes';
 
-const SURFACES = ['page', 'card', 'well', 'accentSoft', 'withinSoft', 'overSoft'];
-const INKS = ['text', 'muted', 'accentText', 'overText', 'danger', 'saturday', 'holiday'];
+const pairs = (inks, grounds) => inks.flatMap((ink) => grounds.map((ground) => [ink, ground]));
 
-const PAIRS = [
-  ...INKS.flatMap((ink) => SURFACES.map((surface) => [ink, surface])),
+const TEXT = [
+  ...pairs(
+    ['text', 'muted', 'accentText', 'overText', 'danger', 'saturday', 'holiday'],
+    ['page', 'card', 'well', 'accentSoft', 'withinSoft', 'overSoft'],
+  ),
   ['onAccent', 'accent'],
   ['onInverse', 'inverse'],
 ];
 
-test.each([
-  ['light', lightTheme],
-  ['dark', darkTheme],
-])('all text in the %s theme meets WCAG AA', (_, { colors }) => {
-  expect(PAIRS.filter(([ink, surface]) => contrast(colors[ink], colors[surface]) < 4.5)).toEqual(
-    [],
-  );
+const CONTROLS = pairs(['accent', 'outline'], ['page', 'card']);
+
+describe.each(Object.entries(THEMES))('the %s theme', (_, { colors }) => {
+  const below =
+    (ratio) =>
+    ([ink, ground]) =>
+      contrast(colors[ink], colors[ground]) < ratio;
+
+  test('has all its text at WCAG AA', () => {
+    expect(TEXT.filter(below(4.5))).toEqual([]);
+  });
+
+  test('has the edges of its controls at WCAG AA', () => {
+    expect(CONTROLS.filter(below(3))).toEqual([]);
+  });
 });

@@ -7,6 +7,7 @@ import { useMessages } from '../../i18n/language-context';
 import { useDieter, useSaveProfileAndGoal } from '../../state/setup';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Character } from '../../ui/character/character';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
@@ -28,14 +29,17 @@ export function GoalReviewCard({ today }: { today: DateKey }) {
 
   return (
     <Card>
-      <Column>
-        <Text role="heading" variant="heading" color="accentText">
-          {t.goal.outcomes[outcome]}
-        </Text>
-        <Text variant="label" color="muted">
-          {t.goal.outcomeBody(formatNumber(maintenance.dailyTargetKcal))}
-        </Text>
-      </Column>
+      <Row gap="md">
+        <Character mood={outcome === 'reached' ? 'celebrating' : 'calm'} size={80} />
+        <Column grow>
+          <Text role="heading" variant="heading" color="accentText">
+            {t.goal.outcomes[outcome]}
+          </Text>
+          <Text variant="label" color="muted">
+            {t.goal.outcomeBody(formatNumber(maintenance.dailyTargetKcal))}
+          </Text>
+        </Column>
+      </Row>
       <Row gap="sm">
         <Button
           grow

@@ -1,10 +1,10 @@
-import type { MotiProps } from 'moti';
-import type { ViewStyle } from 'react-native';
+import type { MotiView } from 'moti';
+import type { ComponentProps } from 'react';
 import { spring } from '../theme/tokens';
 import type { Mood } from './art/moods';
 
 /** Each plays once and ends on the drawing as it is, which is all that reduced motion shows. */
-export type Motion = Pick<MotiProps<ViewStyle>, 'from' | 'animate' | 'transition'>;
+export type Motion = Pick<ComponentProps<typeof MotiView>, 'from' | 'animate' | 'transition'>;
 
 const steps = (stepMs: number) => ({ type: 'timing', duration: stepMs }) as const;
 

@@ -1,8 +1,9 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { lightTheme, type Theme } from './themes';
+import { DEFAULT_THEMES } from '../../domain/appearance';
+import { THEMES, type Theme } from './themes';
 
-export const ThemeContext = createContext(lightTheme);
+export const ThemeContext = createContext(THEMES[DEFAULT_THEMES.light]);
 
 export const useTheme = () => use(ThemeContext);
 

@@ -22,5 +22,5 @@ export const CONFETTI = [
   line(PINK, 'M9 30q-5-6 1-9t1-10M101 5l-3 5M114 42l3-2', 3.2),
   line(SKY, 'M108 29q7-1 5-7t4-9M22 5l3 4M3 44l3 2', 3.2),
   patch(GOLD, oval(38, 5, 2.6) + oval(104, 18, 2.6) + oval(4, 5, 2.2) + oval(114, 100, 2.4)),
-  patch(LILAC, oval(84, 5, 2.4) + oval(19, 18, 2.2) + oval(7, 98, 2.4)),
+  patch(LILAC, oval(84, 5, 2.4) + oval(19, 18, 2.2) + oval(6, 84, 2.4)),
 ];

@@ -25,6 +25,6 @@ export const chacha: Figure = {
     shoulder: { x: 89, y: 72 },
     right: outlined('#E3B98A', 'M0-3l23-3.5q4 0 4 6.5t-4 6.5l-23-3.5z'),
     left: outlined(GLAZE, 'M2-7q11 3 13-9q5-3 11 0q-1 26-24 28z'),
-    degrees: { down: -10, up: -30 },
+    degrees: { down: -4, up: -30 },
   },
 };

@@ -7,7 +7,6 @@ const SKIN = '#EC6A9A';
 /** A red turnip, balanced on its root. */
 export const kabu: Figure = {
   eyeLevel: 72,
-  feature: line('#D9789B', 'M-27 9h.1M-22 8h.1M-24 11.5h.1M27 9h.1M22 8h.1M24 11.5h.1', 1.6),
   body: [
     outlined(
       '#63B06E',
@@ -27,8 +26,8 @@ export const kabu: Figure = {
     ),
   ],
   arms: {
-    shoulder: { x: 90, y: 82 },
+    shoulder: { x: 88, y: 80 },
     right: outlined(FLESH, PAW),
-    degrees: { down: 40, up: -28 },
+    degrees: { down: 34, up: -30 },
   },
 };

@@ -1,7 +1,7 @@
 import type { Figure } from '../figure';
-import { marked, outlined, oval, patch, WHITE } from '../shapes';
+import { line, marked, outlined, patch } from '../shapes';
 
-const FEATHERS = '#C6DC7A';
+const FEATHERS = '#B9D66B';
 const WINGS = '#98BC5A';
 const BEAK = '#FFB347';
 
@@ -15,13 +15,17 @@ export const meji: Figure = {
     ...marked(
       FEATHERS,
       'M60 24c25 0 39 21 39 45c0 23-16 35-39 35s-39-12-39-35c0-24 14-45 39-45z',
-      patch('#FFFBEA', 'M24 85q14-12 36-12t36 12q-8 19-36 19t-36-19z'),
-      patch('#FBE77E', 'M42 80q2-14 18-14t18 14q-1 9-10 7q-8 8-16 0q-9 2-10-7z'),
-      patch(WHITE, oval(45, 60, 7.4, 7.8) + oval(75, 60, 7.4, 7.8)),
+      patch(
+        '#FFFDF2',
+        'M60 55q-5-10-16-10q-17 1-17 25q0 13 4 24q10 10 29 10t29-10q4-11 4-24q0-24-17-25q-11 0-16 10z',
+      ),
+      patch('#FDF0A6', 'M31 94q10-11 29-11t29 11q-10 10-29 10t-29-10z'),
+      line('#E3C24D', 'M47 91q3 4 6 0M57 95q3 4 6 0M67 91q3 4 6 0', 1.8),
+      line('#E6F2B5', 'M37 39q4-5 10-7'),
     ),
   ],
   arms: {
-    shoulder: { x: 87, y: 68 },
+    shoulder: { x: 88, y: 66 },
     right: outlined(WINGS, 'M0-9q14-3 27 3q2 6-5 7q1 6-6 6q-5 6-16 2z'),
     degrees: { down: 48, up: -30 },
   },

@@ -1,0 +1,30 @@
+import { useEffect, type ReactNode } from 'react';
+import { DEFAULT_THEMES } from '../../domain/appearance';
+import { useServices } from '../../state/services-context';
+import { useSetup } from '../../state/setup';
+import { CharacterContext } from '../../ui/character/character';
+import { THEMES } from '../../ui/theme/themes';
+import { Themed } from './themed';
+import { useSystemBrightness, useWornTheme } from './use-worn-theme';
+
+/** For what shows while the diary, which holds the user's choices, is not open. */
+export function DefaultLook({ children }: { children: ReactNode }) {
+  const system = useSystemBrightness();
+
+  return <Themed name={DEFAULT_THEMES[system]}>{children}</Themed>;
+}
+
+/** The user's theme and character. Both are constants, so no save redraws the app through them. */
+export function ChosenLook({ children }: { children: ReactNode }) {
+  const { appWindow } = useServices();
+  const { character } = useSetup().settings;
+  const theme = useWornTheme();
+
+  useEffect(() => appWindow.setBackground(THEMES[theme].colors.page), [appWindow, theme]);
+
+  return (
+    <CharacterContext value={character}>
+      <Themed name={theme}>{children}</Themed>
+    </CharacterContext>
+  );
+}

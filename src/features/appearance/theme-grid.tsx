@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+import { isThemeLocked, type ThemeName } from '../../domain/appearance';
+import { joinSpoken } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { useSetup } from '../../state/setup';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { makeStyles, ThemeContext } from '../../ui/theme/theme-context';
+import { THEMES } from '../../ui/theme/themes';
+import { radius, space } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/touchable';
+import { ThemePreview } from './theme-preview';
+
+interface TileProps {
+  name: ThemeName;
+  isChosen: boolean;
+  onPress: () => unknown;
+}
+
+function Tile({ name, isChosen, onPress }: TileProps) {
+  const t = useMessages().appearance;
+  const styles = useStyles();
+  const isLocked = isThemeLocked(name, useSetup().isPremium);
+
+  return (
+    <Touchable
+      role="radio"
+      label={joinSpoken(t.themes[name], isLocked && t.locked)}
+      checked={isChosen}
+      onPress={onPress}
+      style={[styles.ring, isChosen && styles.chosen]}
+    >
+      <View style={styles.tile}>
+        <ThemePreview name={name} />
+        <Row gap="xs" justify="center" style={styles.caption}>
+          {(isLocked || isChosen) && (
+            <Icon name={isLocked ? 'lock' : 'check'} size={14} color="accentText" />
+          )}
+          <Text variant="label" color="accentText" bold centered style={styles.name}>
+            {t.themes[name]}
+          </Text>
+        </Row>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ThemeGridProps {
+  label: string;
+  names: readonly ThemeName[];
+  value: ThemeName;
+  onChange: (name: ThemeName) => unknown;
+}
+
+/** Themes to choose from, each drawn in its own colours. */
+export function ThemeGrid({ label, names, value, onChange }: ThemeGridProps) {
+  return (
+    <Row wrap align="stretch" role="radiogroup" aria-label={label}>
+      {names.map((name) => (
+        <ThemeContext key={name} value={THEMES[name]}>
+          <Tile name={name} isChosen={name === value} onPress={() => onChange(name)} />
+        </ThemeContext>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  ring: {
+    width: '50%',
+    padding: 2,
+    borderWidth: 3,
+    borderColor: 'transparent',
+    borderRadius: radius.card,
+  },
+  chosen: { borderColor: colors.accent },
+  tile: {
+    flexGrow: 1,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.field,
+    backgroundColor: colors.page,
+  },
+  caption: { flexGrow: 1, paddingHorizontal: space.xs, paddingBottom: space.sm },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,18 @@
+import { useColorScheme } from 'react-native';
+import {
+  allowedTheme,
+  wornBrightness,
+  type Brightness,
+  type ThemeName,
+} from '../../domain/appearance';
+import { useSetup } from '../../state/setup';
+
+export const useSystemBrightness = (): Brightness =>
+  useColorScheme() === 'dark' ? 'dark' : 'light';
+
+export function useWornTheme(): ThemeName {
+  const { settings, isPremium } = useSetup();
+  const system = useSystemBrightness();
+
+  return allowedTheme(settings.theme, wornBrightness(settings.theme, system), isPremium);
+}

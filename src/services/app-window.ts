@@ -1,0 +1,7 @@
+/** What the system draws in front of the app and behind it. */
+export interface AppWindow {
+  /** The splash screen stays up from launch until this is called. */
+  hideSplash: () => void;
+  /** Shows at the edges while screens and the keyboard move. */
+  setBackground: (color: string) => void;
+}
