@@ -46,7 +46,11 @@ export function timesEaten(habits: Habits): Map<string, number> {
 export function lastServing(food: Food, habits: Habits, periodId?: number | null): Serving {
   const ofFood = habits.filter(({ foodId }) => foodId === food.id);
   const last = ofFood.find((habit) => habit.periodId === periodId) ?? ofFood[0];
-  const portion = last && food.portions.find((each) => isSamePortion(each, last.portion));
+  if (!last) return usualServing(food);
+
+  // By its label first, since every size of black coffee has the same figures.
+  const same = food.portions.filter((each) => isSamePortion(each, last.portion));
+  const portion = same.find(({ label }) => label === last.portion.label) ?? same[0];
   if (!portion || (last.unit === 'gram' && portion.grams === null)) return usualServing(food);
 
   return { portion, unit: last.unit, quantity: last.quantity };

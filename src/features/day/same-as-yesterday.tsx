@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { addDays } from '../../domain/dates';
 import { entriesIn, entryOf, intakeKcalOf } from '../../domain/food-entry';
@@ -11,13 +10,14 @@ import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { space } from '../../ui/theme/tokens';
 import { useToast } from '../../ui/toast';
+import { useOnceAtATime } from '../../ui/use-once-at-a-time';
 
 /** Fills an empty period with what it had the day before. */
 export function SameAsYesterday({ date, periodId }: Mealtime) {
   const t = useMessages();
   const toast = useToast();
   const addEntries = useAddFoodEntries();
-  const isSaving = useRef(false);
+  const once = useOnceAtATime();
 
   const yesterday = addDays(date, -1);
   const { data: log } = useDay(yesterday);
@@ -25,14 +25,10 @@ export function SameAsYesterday({ date, periodId }: Mealtime) {
   if (entries.length === 0) return null;
 
   async function repeat() {
-    if (isSaving.current) return;
-
-    isSaving.current = true;
     const copies = entries.map((entry) =>
       entryOf(entry, { date, periodId, timeMin: entry.timeMin }),
     );
     await addEntries(copies).then((undo) => toast.saved(t.meals.repeated, undo), toast.failed);
-    isSaving.current = false;
   }
 
   return (
@@ -40,7 +36,7 @@ export function SameAsYesterday({ date, periodId }: Mealtime) {
       <Chip
         icon="repeat"
         label={joinDetails(t.meals.sameAsYesterday, formatKcal(intakeKcalOf(entries)))}
-        onPress={repeat}
+        onPress={() => once(date, repeat)}
       />
     </Row>
   );

@@ -12,13 +12,14 @@ import { useLeave } from '../../ui/form/use-leave';
 import { Screen } from '../../ui/screen';
 import type { SearchFieldHandle } from '../../ui/search-field';
 import { useToast } from '../../ui/toast';
+import { useOnceAtATime } from '../../ui/use-once-at-a-time';
 import { AddFoodHeader } from './add-food-header';
 import { AdditionsTray } from './additions-tray';
 import { FoodBrowser } from './food-browser';
 import { LogFoodSheet } from './log-food-sheet';
 import { LogMealSheet } from './log-meal-sheet';
 import { UnknownBarcode } from './unknown-barcode';
-import { useAdditions } from './use-additions';
+import { foodsKey, useAdditions } from './use-additions';
 
 export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'AddFood'>) {
   const { date, periodId, endsOnLog, openFood, barcode } = params;
@@ -30,6 +31,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
   const { periods } = useSetup();
   const occasion = useOccasion(date, periodId);
   const { additions, add, undoLast } = useAdditions();
+  const once = useOnceAtATime();
   const search = useRef<SearchFieldHandle>(null);
   const [tapped, setTapped] = useState<Choice>();
 
@@ -48,10 +50,9 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
 
   async function save(name: string, entries: readonly Draft<FoodEntry>[], wantsMore: boolean) {
     const query = search.current?.query;
-    if (!(await add(name, entries, unknownBarcode))) return;
+    await add(name, entries, unknownBarcode);
 
     if (wantsMore) {
-      closeSheet();
       if (unknownBarcode) forgetScan();
       // The next food may be half typed already.
       if (query && query === search.current?.query) search.current.clear();
@@ -61,12 +62,10 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
     }
   }
 
-  const log = (name: string, helpings: readonly Helping[], wantsMore: boolean) =>
-    save(
-      name,
-      helpings.map((helping) => entryOf(helping, occasion)),
-      wantsMore,
-    ).catch(toast.failed);
+  function log(name: string, helpings: readonly Helping[], wantsMore: boolean) {
+    const entries = helpings.map((helping) => entryOf(helping, occasion));
+    return once(foodsKey(helpings), () => save(name, entries, wantsMore)).catch(toast.failed);
+  }
 
   return (
     <Screen

@@ -20,14 +20,18 @@ interface LogFoodProps {
   /** Given for a food that was scanned. Its amount is all that is left to say, so it has the focus. */
   onWrongScan?: () => void;
   onSave: (entry: Draft<FoodEntry>, wantsMore: boolean) => Promise<void>;
+  onClose: () => void;
 }
 
-function LogFoodForm({ offer: { food, serving }, occasion, onWrongScan, onSave }: LogFoodProps) {
+function LogFoodForm({ offer, occasion, onWrongScan, onSave, onClose }: LogFoodProps) {
+  const { food, serving } = offer;
   const t = useMessages();
   const wantsMore = useRef(false);
-  const form = useEntryForm(entryOf(helpingOf(food, serving), occasion), (entry) =>
-    onSave(entry, wantsMore.current),
-  );
+  const form = useEntryForm(entryOf(helpingOf(food, serving), occasion), async (entry) => {
+    const staysForMore = wantsMore.current;
+    await onSave(entry, staysForMore);
+    if (staysForMore) onClose();
+  });
 
   async function saveAndAddMore() {
     wantsMore.current = true;
@@ -54,7 +58,7 @@ function LogFoodForm({ offer: { food, serving }, occasion, onWrongScan, onSave }
   );
 }
 
-export function LogFoodSheet({ onClose, ...props }: LogFoodProps & { onClose: () => void }) {
+export function LogFoodSheet(props: LogFoodProps) {
   const t = useMessages();
   const { id, name, brand, origin } = props.offer.food;
 
@@ -67,7 +71,7 @@ export function LogFoodSheet({ onClose, ...props }: LogFoodProps & { onClose: ()
         origin && t.sources.origin(origin, brand),
       )}
       action={<FavouriteButton foodId={id} />}
-      onClose={onClose}
+      onClose={props.onClose}
     >
       <LogFoodForm {...props} />
     </Sheet>

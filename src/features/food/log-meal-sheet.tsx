@@ -21,15 +21,15 @@ export function LogMealSheet({ offer, onAdd, onClose }: LogMealSheetProps) {
   const { helpings } = offer;
   const name = choiceName(offer, t);
 
+  async function log(wantsMore: boolean) {
+    await onAdd(name, helpings, wantsMore);
+    onClose();
+  }
+
   const footer = (
     <Row gap="sm">
-      <Button
-        grow
-        emphasis="soft"
-        label={t.food.logAndAddMore}
-        onPress={() => onAdd(name, helpings, true)}
-      />
-      <Button grow label={t.food.log} onPress={() => onAdd(name, helpings, false)} />
+      <Button grow emphasis="soft" label={t.food.logAndAddMore} onPress={() => log(true)} />
+      <Button grow label={t.food.log} onPress={() => log(false)} />
     </Row>
   );
 

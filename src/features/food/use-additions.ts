@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { Draft } from '../../domain/draft';
 import type { FoodEntry, Helping } from '../../domain/food-entry';
 import { useAddFoodEntries } from '../../state/food-entries';
@@ -11,7 +11,8 @@ export interface Addition {
   undo: () => Promise<void>;
 }
 
-const foodsKey = (helpings: readonly Helping[]) => helpings.map(({ foodId }) => foodId).join();
+export const foodsKey = (helpings: readonly Helping[]) =>
+  helpings.map(({ foodId }) => foodId).join();
 
 export const timesAdded = (additions: readonly Addition[], helpings: readonly Helping[]) =>
   additions.filter((addition) => foodsKey(addition.helpings) === foodsKey(helpings)).length;
@@ -20,19 +21,10 @@ export function useAdditions() {
   const toast = useToast();
   const addEntries = useAddFoodEntries();
   const [additions, setAdditions] = useState<readonly Addition[]>([]);
-  const keysBeingSaved = useRef(new Set<string>());
 
-  /** Resolves to `false` for the second half of a double tap, which adds nothing. */
   async function add(name: string, entries: readonly Draft<FoodEntry>[], barcode?: string) {
-    const key = foodsKey(entries);
-    if (keysBeingSaved.current.has(key)) return false;
-
-    keysBeingSaved.current.add(key);
-    const undo = await addEntries(entries, barcode).finally(() =>
-      keysBeingSaved.current.delete(key),
-    );
+    const undo = await addEntries(entries, barcode);
     setAdditions((earlier) => [...earlier, { name, helpings: entries, undo }]);
-    return true;
   }
 
   function undoLast() {

@@ -45,9 +45,10 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
     },
   });
 
-  const append = useEffectEvent((more: readonly Helping[]) =>
-    form.change({ helpings: [...form.values.helpings, ...more] }),
-  );
+  const append = useEffectEvent((more: readonly Helping[]) => {
+    form.change({ helpings: [...form.values.helpings, ...more] });
+    navigation.setParams({ picked: undefined });
+  });
   useEffect(() => {
     if (picked) append(picked);
   }, [picked]);
