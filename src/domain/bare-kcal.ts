@@ -9,7 +9,7 @@ import { splitAmount } from './typed-amount';
 export const BARE_KCAL: NumberRange = { min: 1, max: 9999, decimals: 0 };
 
 /** No food has this id, so such an entry is never offered again. */
-const BARE_KCAL_ID = 'kcal';
+export const BARE_KCAL_ID = 'kcal';
 
 const KCAL_AT_END = new RegExp(`(?:${KCAL})$`, 'i');
 
