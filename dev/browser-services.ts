@@ -4,6 +4,7 @@ import { backendClients } from '../src/adapters/backend/clients';
 import { dateKeyOf } from '../src/domain/dates';
 import type { Services } from '../src/services';
 import type { Clock } from '../src/services/clock';
+import { pageWindow } from './app-window';
 import { urlOf } from './asset-url';
 import { browserConnectivity } from './connectivity';
 import { browserFiles } from './files';
@@ -45,6 +46,7 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
 
   const services: Services = {
     clock,
+    appWindow: pageWindow,
     deviceLanguages: () => navigator.languages,
     secrets: browserSecrets,
     notifications: pageNotifications(clock),

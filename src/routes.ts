@@ -68,6 +68,7 @@ interface Routes {
   Data: undefined;
   Export: undefined;
   Import: undefined;
+  Theme: undefined;
   Sources: undefined;
   Premium: undefined;
   RestorePurchase: undefined;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { resolveLanguage, type LanguageChoice } from './domain/language';
+import { ChosenLook } from './features/appearance/looks';
 import { RecoveryStack } from './features/data/recovery-stack';
 import { LanguageContext } from './i18n/language-context';
 import { RootStack } from './navigation/root-stack';
@@ -11,6 +12,7 @@ import { useKeepPurchasesCurrent } from './state/purchases';
 import { useKeepSafetyCopies } from './state/safety-copies';
 import { useServices } from './state/services-context';
 import { SetupContext, useSetupQuery } from './state/setup';
+import { useHideSplash } from './state/splash';
 import { Loaded } from './ui/loaded';
 import { useFontsSettled } from './ui/theme/fonts';
 import { ToastHost } from './ui/toast';
@@ -31,6 +33,7 @@ function AlertPlanner() {
 
 function OpenDiary() {
   const setupQuery = useSetupQuery();
+  useHideSplash(!setupQuery.isPending);
   usePrepareCatalogue();
   useKeepSafetyCopies();
   useKeepPurchasesCurrent();
@@ -40,8 +43,10 @@ function OpenDiary() {
       {(setup) => (
         <SetupContext value={setup}>
           <InLanguage choice={setup.settings.language}>
-            <RootStack isOnboarded={setup.dieter !== null} />
-            <ToastHost />
+            <ChosenLook>
+              <RootStack isOnboarded={setup.dieter !== null} />
+              <ToastHost />
+            </ChosenLook>
             <AlertPlanner />
           </InLanguage>
         </SetupContext>
@@ -54,6 +59,7 @@ function OpenDiary() {
 export function StartUp() {
   const diaryQuery = useOpenedDiary();
   const areFontsSettled = useFontsSettled();
+  useHideSplash(areFontsSettled && !diaryQuery.isPending && !diaryQuery.data);
   if (!areFontsSettled) return null;
 
   return (

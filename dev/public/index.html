@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/favicon.png" />
     <title>Calorie Calendar Diary</title>
     <style>
       :root {
@@ -19,7 +19,15 @@
         background: light-dark(#e9e2df, #121012);
         font-family: sans-serif;
       }
+      .splash #root:not(:has(> p))::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        background: light-dark(#fff5f2, #1f191f) url('/splash.png') center / 160px no-repeat;
+      }
       #root {
+        position: relative;
+        background: var(--window);
         width: 100%;
         height: 100%;
         display: flex;
@@ -44,7 +52,7 @@
       }
     </style>
   </head>
-  <body>
+  <body class="splash">
     <main id="root"></main>
   </body>
 </html>

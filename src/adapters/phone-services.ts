@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 import { z } from 'zod';
 import type { Services } from '../services';
+import { holdPhoneWindow } from './app-window';
 import { backendClients } from './backend/clients';
 import { phoneConnectivity } from './connectivity';
 import { phoneBarcodeCamera } from './barcode-camera';
@@ -26,6 +27,7 @@ const readConfig = () => configSchema.parse(Constants.expoConfig?.extra);
 export const createPhoneServices = (): Services => ({
   diaryFiles: phoneDiaryFiles,
   catalogueFile: shippedCatalogue(readConfig().catalogueEdition),
+  appWindow: holdPhoneWindow(),
   clock: { now: () => new Date() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
   secrets: keychainSecrets,

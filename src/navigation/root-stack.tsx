@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ThemeScreen } from '../features/appearance/theme-screen';
 import { ScanScreen } from '../features/barcode/scan-screen';
 import { BodyEntryScreen } from '../features/body/body-entry-screen';
 import { DataScreen } from '../features/data/data-screen';
@@ -82,6 +83,7 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="Data" component={DataScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Theme" component={ThemeScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
             <Stack.Screen name="Premium" component={PremiumScreen} />
             <Stack.Screen name="RestorePurchase" component={RestorePurchaseScreen} />

@@ -1,3 +1,4 @@
+import type { AppWindow } from './app-window';
 import type { BarcodeCamera } from './barcode-camera';
 import type { LoadChart } from './chart';
 import type { Clock } from './clock';
@@ -14,6 +15,7 @@ import type { CatalogueFile, DiaryFiles } from './sqlite';
 export interface Services {
   diaryFiles: DiaryFiles;
   catalogueFile: CatalogueFile;
+  appWindow: AppWindow;
   clock: Clock;
   /** The user's preferred languages as BCP 47 tags, best first. */
   deviceLanguages: () => readonly string[];

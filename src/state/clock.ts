@@ -1,6 +1,7 @@
 import { useCallback, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { dateKeyOf, type DateKey } from '../domain/dates';
+import { partOfDay } from '../domain/greeting';
 import { timeMinOf } from '../domain/time-of-day';
 import type { Clock } from '../services/clock';
 import { useServices } from './services-context';
@@ -37,6 +38,8 @@ function useClock<Reading>(read: (now: Date) => Reading): Reading {
 
 /** Today's date, which moves on at midnight. */
 export const useToday = (): DateKey => useClock(dateKeyOf);
+
+export const usePartOfDay = () => useClock(partOfDay);
 
 export const useZoneOffsetMin = () => useClock((now) => now.getTimezoneOffset());
 

@@ -25,6 +25,7 @@ interface SettingsLinkProps {
     | 'ColorGroups'
     | 'Activities'
     | 'Alerts'
+    | 'Theme'
     | 'Premium'
     | 'Data'
     | 'Sources';
@@ -62,6 +63,7 @@ export function SettingsScreen() {
           />
         </Card>
         <Card flush>
+          <SettingsLink icon="theme" title={t.appearance.title} to="Theme" />
           <SettingsLink icon="clock" title={t.periods.title} to="Periods" />
           <SettingsLink icon="alert" title={t.alerts.title} to="Alerts" />
           <SettingsLink icon="groups" title={t.colorGroups.title} to="ColorGroups" />
