@@ -1,5 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
-import { AppState, Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { BarcodeCamera, ViewfinderProps } from '../services/barcode-camera';
 
 function Viewfinder({ isTorchOn, onRead, onFailure }: ViewfinderProps) {
@@ -14,18 +14,8 @@ function Viewfinder({ isTorchOn, onRead, onFailure }: ViewfinderProps) {
   );
 }
 
-const returnToApp = () =>
-  new Promise<void>((resolve) => {
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-
-      listener.remove();
-      resolve();
-    });
-  });
-
 export const phoneBarcodeCamera: BarcodeCamera = {
   requestAccess: async () => (await Camera.requestCameraPermissionsAsync()).granted,
-  visitSettings: () => Linking.openSettings().then(returnToApp),
+  hasAccess: async () => (await Camera.getCameraPermissionsAsync()).granted,
   Viewfinder,
 };

@@ -11,8 +11,8 @@ export interface ViewfinderProps {
 export interface BarcodeCamera {
   /** Asks the user if they have not been asked yet, and tells whether the camera may be used. */
   requestAccess: () => Promise<boolean>;
-  /** Opens the place where a refusal can be taken back, and resolves on return to the app. */
-  visitSettings: () => Promise<void>;
+  /** The same without asking. */
+  hasAccess: () => Promise<boolean>;
   /** Fills its parent with the camera's picture, and reads EAN and UPC codes on the device. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useServices } from './services-context';
+import { useOnReturn } from './use-on-return';
 
 type CameraStatus = 'asking' | 'ready' | 'denied' | 'absent';
 
-/** Asks for the camera as the calling component appears, and again after a visit to the settings. */
+/** Asks for the camera as the calling component appears. */
 export function useBarcodeCamera() {
   const { barcodeCamera } = useServices();
   const [status, setStatus] = useState<CameraStatus>(barcodeCamera ? 'asking' : 'absent');
-  const [settingsVisits, setSettingsVisits] = useState(0);
   const onFailure = () => setStatus('absent');
 
   useEffect(() => {
@@ -15,13 +15,16 @@ export function useBarcodeCamera() {
       (isGranted) => setStatus(isGranted ? 'ready' : 'denied'),
       () => setStatus('absent'),
     );
-  }, [barcodeCamera, settingsVisits]);
+  }, [barcodeCamera]);
+
+  // The user may have allowed it in the system's settings.
+  useOnReturn(() => {
+    barcodeCamera?.hasAccess().then((isGranted) => isGranted && setStatus('ready'), onFailure);
+  });
 
   return {
     status,
     Viewfinder: status === 'ready' ? barcodeCamera?.Viewfinder : undefined,
     onFailure,
-    visitSettings: () =>
-      barcodeCamera?.visitSettings().then(() => setSettingsVisits(settingsVisits + 1), onFailure),
   };
 }

@@ -45,6 +45,7 @@ test('without permission the number is typed, until the settings allow the camer
   expect(screen.getByLabelText('Barcode number')).toHaveProp('autoFocus', true);
 
   await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
   const [, onChange] = AppState.addEventListener.mock.lastCall;
   await act(async () => onChange('active'));
 

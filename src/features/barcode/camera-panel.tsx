@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import type { useBarcodeCamera } from '../../state/barcode-camera';
+import { useServices } from '../../state/services-context';
 import { Button } from '../../ui/button';
 import { Speech } from '../../ui/character/speech';
 import { IconButton } from '../../ui/icon-button';
@@ -16,10 +17,11 @@ interface CameraPanelProps {
 
 /** The camera's picture with a frame to aim by, or why there is none. */
 export function CameraPanel({
-  camera: { status, Viewfinder, onFailure, visitSettings },
+  camera: { status, Viewfinder, onFailure },
   onRead,
 }: CameraPanelProps) {
   const t = useMessages();
+  const { openSettings } = useServices();
   const styles = useStyles();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -28,7 +30,7 @@ export function CameraPanel({
     return (
       <>
         <Speech mood="calm" text={t.barcode.denied} />
-        <Button emphasis="soft" label={t.barcode.openSettings} onPress={visitSettings} />
+        <Button emphasis="soft" label={t.common.openSettings} onPress={openSettings} />
       </>
     );
   }

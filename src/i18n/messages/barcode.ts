@@ -8,7 +8,6 @@ export const barcode = defineMessages({
     torchOff: 'Turn the light off',
     noCamera: 'I can’t use a camera here. Type the number instead.',
     denied: 'Allow camera access to scan, or type the number instead.',
-    openSettings: 'Open settings',
     number: 'Barcode number',
     numberHint: 'The 8, 12 or 13 digits under the bars',
     invalid: 'That is not a barcode’s number. Check the 8, 12 or 13 digits under the bars.',
@@ -27,7 +26,6 @@ export const barcode = defineMessages({
     torchOff: 'ライトを消す',
     noCamera: 'カメラが使えないみたい。\n番号を入力してね。',
     denied: 'カメラを許可すると読み取れるよ。番号の入力でもOK！',
-    openSettings: '設定を開く',
     number: 'バーコードの番号',
     numberHint: 'バーコードの下にある8桁・12桁・13桁の数字',
     invalid:

@@ -3,7 +3,10 @@ jest.mock('expo-camera', () => {
   const { View } = require('react-native');
 
   return {
-    Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+    Camera: {
+      getCameraPermissionsAsync: async () => ({ granted: true }),
+      requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    },
     CameraView: (props) => createElement(View, { ...props, testID: 'camera' }),
   };
 });
