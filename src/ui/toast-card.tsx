@@ -1,5 +1,5 @@
 import { Character } from './character/character';
-import type { Mood } from './character/face';
+import type { Mood } from './character/art/moods';
 import { Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme/theme-context';

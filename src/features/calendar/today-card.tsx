@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { DateKey } from '../../domain/dates';
 import { summarizeDay } from '../../domain/day';
-import { goalOutcome } from '../../domain/dieter';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useDay, useStreakDays } from '../../state/days';
+import { useDay } from '../../state/days';
 import { useDieter } from '../../state/setup';
 import { Card } from '../../ui/card';
 import { Character } from '../../ui/character/character';
@@ -14,33 +13,24 @@ import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
-
-const SHORTEST_STREAK_DAYS = 2;
+import { useGreeting } from './use-greeting';
 
 export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlank: boolean }) {
   const t = useMessages();
   const navigation = useNavigation();
   const dieter = useDieter();
   const { data: log } = useDay(today);
-  const { data: streakDays = 0 } = useStreakDays(today);
+  const greeting = useGreeting(today, Boolean(log?.foods.length));
 
   const day = log && summarizeDay(log, dieter.goals);
-  // The character praises the habit, and never how little was eaten.
-  const greeting =
-    streakDays >= SHORTEST_STREAK_DAYS
-      ? t.calendar.streak(formatNumber(streakDays))
-      : t.calendar.welcome;
 
   return (
     <Card style={styles.card}>
       <Row gap="xs">
-        <Character
-          mood={goalOutcome(dieter, today) === 'reached' ? 'cheering' : 'happy'}
-          size={60}
-        />
+        <Character mood={greeting.mood} size={60} />
         <Column grow>
           <Text variant="caption" color={isMonthBlank ? 'accentText' : 'muted'} bold={isMonthBlank}>
-            {isMonthBlank ? t.calendar.hint : greeting}
+            {isMonthBlank ? t.calendar.hint : greeting.text}
           </Text>
           <Row wrap align="baseline" style={styles.balance}>
             <Text variant="label">{day?.isOver ? t.calendar.overToday : t.calendar.leftToday}</Text>

@@ -42,7 +42,7 @@ export function Welcome({ onStart }: { onStart: () => void }) {
             {t.common.appName}
           </Text>
           <Column style={styles.halo}>
-            <Character mood="happy" size={152} />
+            <Character mood="greeting" size={160} />
           </Column>
           <Column gap="sm">
             <Text role="heading" variant="title" centered>

@@ -24,13 +24,6 @@ export const appearance = defineMessages({
     locked: 'needs semi-premium',
     tryHint: 'Tap one to try it on.',
     trying: (theme: string) => `You are trying on ${theme}. Semi-premium lets you keep it.`,
-    greetings: {
-      morning: 'Good morning!',
-      daytime: 'Hello!',
-      evening: 'Good evening!',
-      night: 'Rest well tonight.',
-    },
-    milestone: (days: string) => `Hooray, ${days} days in a row!`,
     character: 'Character',
     characters: {
       musubi: { name: 'Musubi', about: 'A rice ball who is always on your side.' },
@@ -64,13 +57,6 @@ export const appearance = defineMessages({
     locked: 'セミプレミアム限定',
     tryHint: 'タップすると、おためしできます。',
     trying: (theme) => `「${theme}」をおためし中です。セミプレミアムでずっと使えます。`,
-    greetings: {
-      morning: 'おはよう！',
-      daytime: 'こんにちは！',
-      evening: 'こんばんは！',
-      night: 'おつかれさま！',
-    },
-    milestone: (days) => `やったね、${days}日連続！`,
     character: 'キャラクター',
     characters: {
       musubi: { name: 'むすび', about: 'いつでも味方でいてくれる、おむすび。' },

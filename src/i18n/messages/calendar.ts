@@ -3,8 +3,14 @@ import { defineMessages } from '../define-messages';
 export const calendar = defineMessages({
   en: {
     hint: 'Tap a day to start logging',
-    welcome: 'Nice to see you!',
-    streak: (days: string) => `${days} days in a row!`,
+    greetings: {
+      morning: 'Good morning!',
+      daytime: 'Hello!',
+      evening: 'Good evening!',
+      night: 'Sleep well!',
+    },
+    streak: (greeting: string, days: string) => `${greeting} ${days} days in a row!`,
+    milestone: (days: string) => `Hooray, ${days} days in a row!`,
     leftToday: 'Left today',
     overToday: 'Today, over by',
     average: 'Daily average',
@@ -21,8 +27,14 @@ export const calendar = defineMessages({
   },
   ja: {
     hint: '日付をタップして記録をはじめよう',
-    welcome: 'きょうもよろしくね！',
-    streak: (days) => `${days}日つづいてるね！`,
+    greetings: {
+      morning: 'おはよう！',
+      daytime: 'こんにちは！',
+      evening: 'こんばんは！',
+      night: 'おつかれさま！',
+    },
+    streak: (greeting, days) => `${greeting}${days}日連続だね`,
+    milestone: (days) => `やったね、${days}日つづいたよ！`,
     leftToday: 'きょうは あと',
     overToday: 'きょうのオーバー',
     average: '1日の平均',

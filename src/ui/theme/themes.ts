@@ -65,5 +65,3 @@ export const THEMES: Record<ThemeName, Theme> = {
   hanabi: dark(DARK_PALETTES.hanabi),
   kurogoma: dark(DARK_PALETTES.kurogoma),
 };
-
-export const { sakura: lightTheme, yozakura: darkTheme } = THEMES;

@@ -1,1 +1,0 @@
-export type { Mood } from './art/moods';
