@@ -1,6 +1,6 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import sql from 'sql-template-tag';
-import { CANDIDATE_JSON } from '../src/db/catalogue/candidates';
+import { CANDIDATE_JSON, candidateOfRow, type CandidateRow } from '../src/db/catalogue/candidates';
 import {
   foodOfRow,
   foodRowJson,
@@ -26,7 +26,7 @@ export interface IndexedFood {
 
 type Row = [
   standing: number,
-  Candidate<string>,
+  candidate: CandidateRow,
   ja: FoodRow,
   en: FoodRow,
   barcodes: string[] | null,
@@ -46,7 +46,8 @@ export function* indexedFoods(sqlite3: Sqlite3Static, bytes: Uint8Array): Genera
   try {
     const rows = db.prepare(EVERY_FOOD.sql);
     while (rows.step()) {
-      const [standing, candidate, ja, en, barcodes] = rows.getJSON(0) as Row;
+      const [standing, candidateRow, ja, en, barcodes] = rows.getJSON(0) as Row;
+      const candidate = candidateOfRow(candidateRow);
       yield {
         standing,
         tokens: indexTokens(candidate),

@@ -1,18 +1,25 @@
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Lookup, Term } from '../../domain/search/full-text';
-import type { Candidate } from '../../domain/search/rank';
+import type { Market } from '../../domain/search/market';
+import type { Candidate, Tier } from '../../domain/search/rank';
 import type { Statements } from '../database';
 import { hasIdIn, isOnMenuOf } from './select-foods';
 import { selectJson } from './select-json';
 
-/** Makes a `Candidate` from `FOODS_WITH_BRANDS`, with the food's id as its item. */
-export const CANDIDATE_JSON = sql`json_object(
-  'item', foods.id, 'tier', tier, 'market', foods.market,
-  'names', foods.names, 'spellings', spellings, 'keywords', keywords, 'brand', coalesce(brands.names, '')
+export type CandidateRow = [string, Tier, Market | null, string, string, string, string | null];
+
+/** Makes a `CandidateRow` from `FOODS_WITH_BRANDS`. */
+export const CANDIDATE_JSON = sql`json_array(
+  foods.id, tier, foods.market, foods.names, spellings, keywords, brands.names
 )`;
 
-const selectCandidates = (catalogue: Statements, condition: Sql) =>
-  selectJson<Candidate<string>>(catalogue, CANDIDATE_JSON, condition);
+export function candidateOfRow(row: CandidateRow): Candidate<string> {
+  const [id, tier, market, names, spellings, keywords, brand] = row;
+  return { names, spellings, keywords, brand: brand ?? '', item: id, tier, market };
+}
+
+const selectCandidates = async (catalogue: Statements, condition: Sql) =>
+  (await selectJson<CandidateRow>(catalogue, CANDIDATE_JSON, condition)).map(candidateOfRow);
 
 const quoted = ({ token, isPrefix }: Term) => `"${token}"${isPrefix ? '*' : ''}`;
 

@@ -51,7 +51,6 @@ function unpackPortion(portion: PackedPortion, language: Language): Portion {
 
 export function foodOfRow(row: FoodRow, language: Language): Food {
   const [id, name, brand, publisher, asOf, [usual, ...others]] = row;
-  const unpack = (portion: PackedPortion) => unpackPortion(portion, language);
 
   return {
     id,
@@ -59,6 +58,9 @@ export function foodOfRow(row: FoodRow, language: Language): Food {
     brand,
     source: 'bundled',
     origin: { publisher, asOf },
-    portions: [unpack(usual), ...others.map(unpack)],
+    portions: [
+      unpackPortion(usual, language),
+      ...others.map((portion) => unpackPortion(portion, language)),
+    ],
   };
 }

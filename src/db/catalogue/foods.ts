@@ -20,7 +20,9 @@ export async function foodsById(
   references: readonly FoodReference[],
   language: Language,
 ): Promise<Food[]> {
-  const foods = await selectFoods(catalogue, hasIdIn(references.filter(isId)), language);
+  const ids = references.filter(isId);
+  // The order of the index, which saves SQLite a sort.
+  const foods = await selectFoods(catalogue, hasIdIn(ids), language, sql`foods.id`);
   const byId = new Map(foods.map((food) => [food.id, food]));
 
   return references.flatMap((reference) =>

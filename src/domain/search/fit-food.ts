@@ -11,17 +11,23 @@ const COST = { otherSpelling: 2, division: 2, unaskedBrand: 4, brandAndName: -5 
 const BRAND_ALONE: Fit = { cost: 0, spells: 'part' };
 const BRAND_BEGUN: Fit = { cost: 8, spells: 'part' };
 
+/** A `SearchText` taken apart, once for all the phrases. */
+interface Wordlists {
+  allWords: string;
+  names: string[];
+  spellings: string[];
+  brandNames: string[];
+}
+
 const fitOfNames = (pieces: readonly string[], names: readonly string[]) =>
   bestOf(names, (name) =>
     pieces.some((piece) => name.includes(piece)) ? fitOfName(pieces, name) : null,
   );
 
-function fitOfWords(words: readonly string[], text: SearchText, moreSpellings: string[] = []) {
-  const pieces = piecesOf(words, spacedWords(text));
+function fitOfWords(words: readonly string[], { allWords, names, spellings }: Wordlists) {
+  const pieces = piecesOf(words, allWords);
   if (!pieces) return null;
 
-  const names = namesIn(text.names);
-  const spellings = namesIn(text.spellings).concat(moreSpellings);
   const fit =
     better(fitOfNames(pieces, names), plus(fitOfNames(pieces, spellings), COST.otherSpelling)) ??
     fitOfName(pieces, names[0] ?? '');
@@ -40,11 +46,11 @@ function withoutBrand(text: string, brandNames: readonly string[]): string | nul
   return null;
 }
 
-function fitOfPhrase(phrase: Phrase, text: SearchText): Fit | null {
-  const fit = fitOfWords(phrase.words, text) ?? fitOfSound(phrase, text);
-  if (text.brand === '') return fit;
+function fitOfPhrase(phrase: Phrase, food: Wordlists): Fit | null {
+  const { names, spellings, brandNames } = food;
+  const fit = fitOfWords(phrase.words, food) ?? fitOfSound(phrase, names.concat(spellings));
+  if (brandNames.length === 0) return fit;
 
-  const brandNames = namesIn(text.brand);
   const typed = phrase.words.join(' ');
   const rest = withoutBrand(typed, brandNames);
   if (rest === '') return better(fit, BRAND_ALONE);
@@ -54,21 +60,27 @@ function fitOfPhrase(phrase: Phrase, text: SearchText): Fit | null {
   if (rest === null) return plus(fit, COST.unaskedBrand);
 
   const words = rest.split(/ +/);
-  const names = namesIn(text.names);
   const named = fitOfNames(words, names);
   if (named && named.spells !== 'part') return plus(named, COST.brandAndName);
 
   // スタバ ラテ names スターバックス ラテ.
   const bareNames = names.flatMap((name) => withoutBrand(name, brandNames) ?? []);
-  return better(fit, fitOfWords(words, text, bareNames));
+  return better(fit, fitOfWords(words, { ...food, spellings: spellings.concat(bareNames) }));
 }
 
 /** 鮭 is read さけ and so is 酒, so a brief reading counts only where a name is written in it. */
-const mayMean = ({ letters, cost }: Phrase, { names }: SearchText) =>
-  cost === 0 || isTelling(letters) || namesIn(names)[0]?.includes(letters);
+const mayMean = ({ letters, cost }: Phrase, { names }: Wordlists) =>
+  cost === 0 || isTelling(letters) || names[0]?.includes(letters);
 
 /** How well a food answers the phrase that suits it best, or `null` if it answers none. */
-export const fitOfFood = (phrases: readonly Phrase[], text: SearchText) =>
-  bestOf(phrases, (phrase) =>
-    mayMean(phrase, text) ? plus(fitOfPhrase(phrase, text), phrase.cost) : null,
+export function fitOfFood(phrases: readonly Phrase[], text: SearchText): Fit | null {
+  const food = {
+    allWords: spacedWords(text),
+    names: namesIn(text.names),
+    spellings: namesIn(text.spellings),
+    brandNames: namesIn(text.brand),
+  };
+  return bestOf(phrases, (phrase) =>
+    mayMean(phrase, food) ? plus(fitOfPhrase(phrase, food), phrase.cost) : null,
   );
+}

@@ -1,7 +1,7 @@
 import type { Fit } from './fit';
 import { isTelling, soundOf } from './fold';
 import type { Phrase } from './query';
-import { headOf, namesIn, type SearchText } from './search-text';
+import { headOf } from './search-text';
 
 /** Short words sound alike by chance, as コーンフ, on the way to コーンフレーク, does to 昆布. */
 const LONGEST_CHANCE_SOUND = 3;
@@ -19,10 +19,7 @@ function soundsLike({ letters, sound }: Phrase, name: string): boolean {
 }
 
 /** How well a phrase fits a food of whose whole name it may be another spelling. */
-export function fitOfSound(phrase: Phrase, { names, spellings }: SearchText): Fit | null {
-  if (!isTelling(phrase.letters)) return null;
-
-  const allNames = namesIn(names).concat(namesIn(spellings));
-  if (!allNames.some((name) => soundsLike(phrase, name))) return null;
+export function fitOfSound(phrase: Phrase, names: readonly string[]): Fit | null {
+  if (!isTelling(phrase.letters) || !names.some((name) => soundsLike(phrase, name))) return null;
   return phrase.sound.length > LONGEST_CHANCE_SOUND ? SURE : BY_CHANCE;
 }

@@ -4,7 +4,7 @@ import { marketTerm, nameTerm, wordTerms, type Lookup, type Term } from './full-
 import type { Market } from './market';
 import type { Phrase } from './query';
 
-const LIMIT = { names: 10, nameStarts: 80, words: 50, lesser: 20 };
+const LIMIT = { names: 10, nameStarts: 50, words: 50, lesser: 20 };
 
 function lookup(groups: readonly Term[][], limit: number): Lookup[] {
   const distinct = new Map(groups.map((terms) => [terms.map((term) => term.token).join(), terms]));
@@ -28,7 +28,11 @@ export function byMeanings(typed: Phrase, others: readonly Phrase[], home: Marke
 
   if (isJapanese && !isTelling(typed.letters)) {
     const startsName = { ...nameTerm(typed.sound), isPrefix: true };
-    return [...common, ...lookup([[startsName]], LIMIT.nameStarts), ...byWords([typed])];
+    return [
+      ...common,
+      ...lookup([[startsName]], LIMIT.nameStarts),
+      ...byWords([typed], LIMIT.lesser),
+    ];
   }
 
   // Japan's foods are stored first, so they could use up the limit of another market's user.

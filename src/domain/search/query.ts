@@ -40,25 +40,25 @@ function fromRomaji(text: string): string[] {
   return foldWords(kana).every(isCompound) ? [kana] : [];
 }
 
+const isNew = ({ letters }: Phrase, at: number, phrases: readonly Phrase[]) =>
+  letters !== '' && phrases.findIndex((phrase) => phrase.letters === letters) === at;
+
 /** What a query may mean, the likeliest first. A blank query means nothing. */
 export function interpret(query: string): Phrase[] {
   const typed = query.trim().slice(0, MAX_QUERY_LENGTH).normalize('NFKC');
   const bare = splitAmount(typed.replace(PENDING_ROMAJI, '')).words;
-  const folded = foldWords(bare).join(' ');
-  const phrases = new Map<string, Phrase>();
+  const words = foldWords(bare);
 
-  function add(texts: readonly string[], cost: number) {
-    for (const words of texts.map(foldWords)) {
-      const key = words.join(' ');
-      if (key !== '' && !phrases.has(key)) phrases.set(key, phraseOf(words, cost));
-    }
-  }
-
-  // An amount may belong to the name, as in "7 up".
-  add([bare, typed], COST.typed);
-  add([withoutHonorific(bare), bare.replace(FILLERS, '')], COST.plainer);
-  add(hasKanji(bare) ? readText(bare) : [], COST.reading);
-  add(withSynonyms(folded), COST.synonym);
-  add(fromRomaji(bare), COST.romaji);
-  return [...phrases.values()].slice(0, MAX_PHRASES);
+  const variants: [texts: string[], cost: number][] = [
+    // An amount may belong to the name, as in "7 up".
+    [[typed], COST.typed],
+    [[withoutHonorific(bare), bare.replace(FILLERS, '')], COST.plainer],
+    [hasKanji(bare) ? readText(bare) : [], COST.reading],
+    [withSynonyms(words.join(' ')), COST.synonym],
+    [fromRomaji(bare), COST.romaji],
+  ];
+  const others = variants.flatMap(([texts, cost]) =>
+    texts.filter((text) => text !== bare).map((text) => phraseOf(foldWords(text), cost)),
+  );
+  return [phraseOf(words, COST.typed), ...others].filter(isNew).slice(0, MAX_PHRASES);
 }
