@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+/** Both of a phone's clocks: the one that its user can set, and the one that stops while it sleeps. */
+export const momentSchema = z.object({ wallMs: z.number(), uptimeMs: z.number() });
+
+export type Moment = z.infer<typeof momentSchema>;
+
+/** Time that has passed for certain. A lower uptime means that the phone was restarted. */
+export const awakeMs = (since: Moment, now: Moment) =>
+  now.uptimeMs < since.uptimeMs ? now.uptimeMs : now.uptimeMs - since.uptimeMs;
+
+/** It goes on while the phone sleeps, and when the clock is set back. */
+export const elapsedMs = (since: Moment, now: Moment) =>
+  Math.max(now.wallMs - since.wallMs, awakeMs(since, now));

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useMessages } from '../../i18n/language-context';
+import type { ScreenProps } from '../../routes';
+import { useSensor } from '../../state/biometrics';
+import { useLock } from '../../state/lock';
+import { usePasscodeActions } from '../../state/passcode';
+import { useLeave } from '../../ui/form/use-leave';
+import { Header } from '../../ui/header';
+import { Screen, ScrollBody } from '../../ui/screen';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { CurrentCode } from './current-code';
+import { NewCode } from './new-code';
+import { useAttempt } from './use-attempt';
+
+/** Changes the lock, after asking for the code that it has now. */
+export function EnterPasscodeScreen({ route }: ScreenProps<'EnterPasscode'>) {
+  const t = useMessages().lock;
+  const leave = useLeave();
+  const sensor = useSensor();
+  const attempt = useAttempt();
+  const { passcode } = useLock();
+  const { remove, allowBiometrics } = usePasscodeActions();
+  const [isChoosing, setIsChoosing] = useState(passcode === null);
+  useAnnouncement(isChoosing ? t.enterNew : null);
+
+  const onRight = {
+    set: () => setIsChoosing(true),
+    remove: () => remove().then(() => leave.saved(t.removed)),
+    allowBiometrics: async () =>
+      (await sensor?.recognize())
+        ? allowBiometrics(true).then(() => leave.saved())
+        : t.notRecognized,
+  }[route.params.purpose];
+
+  return (
+    <Screen header={<Header title={t.title} />}>
+      <ScrollBody>
+        {isChoosing ? (
+          <NewCode onSaved={() => leave.saved(t.saved)} />
+        ) : (
+          <CurrentCode title={t.enterCurrent} attempt={attempt} onRight={onRight} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useWindowDimensions, View } from 'react-native';
+import { useMessages } from '../../i18n/language-context';
+import { Icon, type IconName } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius, TOUCH_SIZE } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const UPPER_ROWS = ['123', '456', '789'];
+const MAX_KEY_SIZE = 74;
+const KEY_SHARE_OF_HEIGHT = 0.092;
+
+export interface IconKey {
+  icon: IconName;
+  label: string;
+  disabled?: boolean;
+  onPress: () => unknown;
+}
+
+interface KeypadProps {
+  disabled: boolean;
+  /** Takes the free place beside 0. */
+  extraKey?: IconKey | null;
+  onDigit: (digit: string) => unknown;
+  onDelete: () => void;
+}
+
+export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps) {
+  const t = useMessages().lock;
+  const styles = useStyles();
+  const fitting = Math.round(useWindowDimensions().height * KEY_SHARE_OF_HEIGHT);
+  const size = Math.max(TOUCH_SIZE, Math.min(MAX_KEY_SIZE, fitting));
+  const place = [styles.key, { width: size, height: size }];
+
+  const digitKey = (digit: string) => (
+    <Touchable
+      key={digit}
+      label={digit}
+      disabled={disabled}
+      onPress={() => onDigit(digit)}
+      style={[place, styles.disc]}
+    >
+      <Text variant="figure" maxFontSizeMultiplier={1.3}>
+        {digit}
+      </Text>
+    </Touchable>
+  );
+
+  const iconKey = ({ icon, ...control }: IconKey) => (
+    <Touchable {...control} style={place}>
+      <Icon name={icon} size={28} />
+    </Touchable>
+  );
+
+  return (
+    <Column gap={size < MAX_KEY_SIZE ? 'sm' : 'md'} align="center">
+      {UPPER_ROWS.map((digits) => (
+        <Row key={digits} gap="xl">
+          {[...digits].map(digitKey)}
+        </Row>
+      ))}
+      <Row gap="xl">
+        {extraKey ? iconKey(extraKey) : <View style={place} />}
+        {digitKey('0')}
+        {iconKey({ icon: 'backspace', label: t.deleteDigit, disabled, onPress: onDelete })}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  key: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  disc: { backgroundColor: colors.well },
+}));

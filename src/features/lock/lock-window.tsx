@@ -1,0 +1,42 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useMessages } from '../../i18n/language-context';
+
+interface LockWindowProps {
+  /** Android's back button. */
+  onBack: () => void;
+  children: ReactNode;
+}
+
+/** Lies over all that the app has open, and takes every touch and key. */
+export function LockWindow({ onBack, children }: LockWindowProps) {
+  const t = useMessages().lock;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+
+    // A field that appears underneath may ask for it again.
+    const listener = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => listener.remove();
+  }, []);
+
+  // iOS presents no modal while a picker or a share sheet is up, and those must be covered too.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
+    );
+  }
+
+  return (
+    <Modal
+      aria-label={t.title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onBack}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMessages } from '../../i18n/language-context';
+import type { RootStackParams, ScreenProps } from '../../routes';
+import { useSensor } from '../../state/biometrics';
+import { useLock } from '../../state/lock';
+import { usePasscodeActions } from '../../state/passcode';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Header } from '../../ui/header';
+import { ListRow } from '../../ui/list-row';
+import { Screen, ScrollBody } from '../../ui/screen';
+import { SwitchRow } from '../../ui/switch-row';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { Guard } from './guard';
+
+export function PasscodeScreen({ navigation }: ScreenProps<'Passcode'>) {
+  const t = useMessages().lock;
+  const toast = useToast();
+  const sensor = useSensor();
+  const { passcode } = useLock();
+  const { allowBiometrics } = usePasscodeActions();
+
+  const enterCodeTo = (purpose: RootStackParams['EnterPasscode']['purpose']) =>
+    navigation.navigate('EnterPasscode', { purpose });
+
+  const footer = passcode ? undefined : (
+    <Button icon="lock" label={t.set} onPress={() => enterCodeTo('set')} />
+  );
+
+  return (
+    <Screen header={<Header title={t.title} />} footer={footer}>
+      <ScrollBody>
+        <Card>
+          <Guard mood="happy" words={passcode ? t.onTitle : t.offTitle} share={0.14} />
+          <Text variant="label" color="muted" centered>
+            {t.about}
+          </Text>
+        </Card>
+
+        {passcode && (
+          <Card flush>
+            {sensor && (
+              <SwitchRow
+                title={t.unlockWith(sensor.name)}
+                detail={t.sensorAbout}
+                isOn={passcode.allowsBiometrics}
+                onChange={(isOn) =>
+                  isOn ? enterCodeTo('allowBiometrics') : allowBiometrics(false).catch(toast.failed)
+                }
+              />
+            )}
+            <ListRow title={t.change} onPress={() => enterCodeTo('set')} />
+            <ListRow title={t.remove} onPress={() => enterCodeTo('remove')} />
+          </Card>
+        )}
+
+        <Card>
+          <Text role="heading" bold>
+            {t.ifForgottenTitle}
+          </Text>
+          <Text variant="label">{t.ifForgotten}</Text>
+        </Card>
+
+        <Card flush>
+          <ListRow title={t.design} onPress={() => navigation.navigate('LockDesign')} />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}

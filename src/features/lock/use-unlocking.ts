@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { Passcode } from '../../domain/lock/passcode';
+import { useMessages } from '../../i18n/language-context';
+import { useSensor } from '../../state/biometrics';
+import { useLock } from '../../state/lock';
+import { usePasscodeActions } from '../../state/passcode';
+import { useToast } from '../../ui/toast';
+import { useAttempt } from './use-attempt';
+
+/** The opening of the lock. Where the user allows the sensor, it is tried at once. */
+export function useUnlocking(passcode: Passcode) {
+  const t = useMessages().lock;
+  const toast = useToast();
+  const attempt = useAttempt();
+  const { unlock } = useLock();
+  const { recordUnlock } = usePasscodeActions();
+  const phoneSensor = useSensor();
+  const sensor = passcode.allowsBiometrics ? phoneSensor : null;
+  const hasSensor = sensor !== null;
+
+  function open() {
+    // The owner may be hearing only now that someone asked.
+    if (passcode.eraseAskedAt) toast.saved(t.eraseCancelled);
+    unlock();
+  }
+
+  async function trySensor() {
+    if (await sensor?.recognize()) await attempt.run(() => recordUnlock().then(open));
+  }
+
+  const onSensorReady = useEffectEvent(trySensor);
+  useEffect(() => {
+    if (hasSensor) void onSensorReady();
+  }, [hasSensor]);
+
+  const sensorKey = sensor && {
+    icon: sensor.icon,
+    label: t.unlockWith(sensor.name),
+    onPress: trySensor,
+  };
+
+  return { attempt, sensor, sensorKey, open };
+}

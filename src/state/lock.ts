@@ -1,0 +1,78 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { readMoment } from '../db/passcode';
+import type { Moment } from '../domain/lock/moment';
+import { locksOnReturn, type Passcode } from '../domain/lock/passcode';
+import { createRequiredContext } from './required-context';
+import { useServices } from './services-context';
+
+interface Lock {
+  passcode: Passcode | null;
+  isLocked: boolean;
+  /** How often the app has locked since it was last open. */
+  timesLocked: number;
+  /** Locked, or out of the foreground and so perhaps about to be. */
+  isCovered: boolean;
+  unlock: () => void;
+}
+
+export const [LockContext, useLock] = createRequiredContext<Lock>('The lock');
+
+function useHideInAppSwitcher(isHidden: boolean) {
+  const { hideInAppSwitcher } = useServices();
+
+  useEffect(() => {
+    if (!isHidden) return;
+
+    // Android refuses while the app has no window, and then there is nothing to hide.
+    const hide = (isOn: boolean) => void hideInAppSwitcher(isOn).catch(() => undefined);
+    hide(true);
+    return () => hide(false);
+  }, [hideInAppSwitcher, isHidden]);
+}
+
+/** With a passcode the app starts locked, and locks again after a while in the background. */
+export function useLockState(passcode: Passcode | null): Lock {
+  const { clock } = useServices();
+  const hasPasscode = passcode !== null;
+  const [timesLocked, setTimesLocked] = useState(hasPasscode ? 1 : 0);
+  const [isAway, setIsAway] = useState(false);
+  const isLocked = timesLocked > 0;
+
+  if (isLocked && !hasPasscode) setTimesLocked(0);
+  useHideInAppSwitcher(hasPasscode);
+
+  useEffect(() => {
+    if (!hasPasscode) return;
+
+    let leftAt: Moment | null = null;
+
+    function follow(state: string) {
+      const now = readMoment(clock);
+      setIsAway(state === 'inactive' || state === 'background');
+
+      if (state === 'background' && !leftAt) leftAt = now;
+      if (state === 'active') {
+        if (leftAt && locksOnReturn(leftAt, now)) setTimesLocked((times) => times + 1);
+        leftAt = null;
+      }
+    }
+
+    // The user may have left while the code was being saved.
+    follow(AppState.currentState);
+    const listener = AppState.addEventListener('change', follow);
+
+    return () => {
+      listener.remove();
+      setIsAway(false);
+    };
+  }, [clock, hasPasscode]);
+
+  return {
+    passcode,
+    isLocked,
+    timesLocked,
+    isCovered: isLocked || isAway,
+    unlock: () => setTimesLocked(0),
+  };
+}
