@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { readOrderId, readPendingPurchase } from '../db/diary/purchases';
 import { useIsOnline } from './connectivity';
 import { useDiary, useDiaryQuery, useRefresh } from './diary';
 import { buy, catchUp, restore } from './purchase-flow';
 import { useServices } from './services-context';
+import { useOnReturn } from './use-on-return';
 
 export interface Purchases {
   buy: (askUser: () => Promise<boolean>) => Promise<boolean>;
@@ -53,15 +53,12 @@ export function useReceipt() {
 export function useKeepPurchasesCurrent() {
   const purchases = usePurchases();
   const isOnline = useIsOnline();
-  const onOccasion = useEffectEvent(() => void purchases?.catchUp());
 
-  useEffect(() => {
-    if (!isOnline) return;
+  function catchUpIfOnline() {
+    if (isOnline) void purchases?.catchUp();
+  }
 
-    onOccasion();
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') onOccasion();
-    });
-    return () => listener.remove();
-  }, [isOnline]);
+  const onConnectionChange = useEffectEvent(catchUpIfOnline);
+  useEffect(() => onConnectionChange(), [isOnline]);
+  useOnReturn(catchUpIfOnline);
 }
