@@ -3,9 +3,10 @@ import editionFile from '../assets/catalogue/edition.txt';
 import { backendClients } from '../src/adapters/backend/clients';
 import { dateKeyOf } from '../src/domain/dates';
 import type { Services } from '../src/services';
-import type { Clock } from '../src/services/clock';
 import { pageWindow } from './app-window';
 import { urlOf } from './asset-url';
+import { pageBiometrics } from './biometrics';
+import { clockFrom } from './clock';
 import { browserConnectivity } from './connectivity';
 import { browserFiles } from './files';
 import { localBackend } from './local/backend';
@@ -19,12 +20,6 @@ import { diaryFilesIn, mountBrowserFiles } from './sqlite/browser-files';
 
 const CATALOGUE_PATH = '/catalogue.db';
 const SAMPLE_PREFIX = '/sample-';
-
-/** A clock that starts at the given moment and then runs as usual. */
-function clockFrom(start = new Date()): Clock {
-  const offsetMs = start.getTime() - Date.now();
-  return { now: () => new Date(Date.now() + offsetMs) };
-}
 
 async function fetchEdition() {
   const response = await fetch(urlOf(editionFile), { cache: 'no-cache' });
@@ -49,6 +44,8 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
     appWindow: pageWindow,
     deviceLanguages: () => navigator.languages,
     secrets: browserSecrets,
+    biometrics: pageBiometrics,
+    hideInAppSwitcher: () => Promise.resolve(),
     notifications: pageNotifications(clock),
     openSettings: () => Promise.resolve(alert('A phone would open its settings here.')),
     loadChart: () => import('./chart'),

@@ -69,6 +69,9 @@ interface Routes {
   Export: undefined;
   Import: undefined;
   Theme: undefined;
+  LockDesign: undefined;
+  Passcode: undefined;
+  EnterPasscode: { purpose: 'set' | 'remove' | 'allowBiometrics' };
   Sources: undefined;
   Premium: undefined;
   RestorePurchase: undefined;

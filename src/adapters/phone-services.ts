@@ -5,10 +5,12 @@ import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 import { z } from 'zod';
 import type { Services } from '../services';
+import { hideInAppSwitcher } from './app-switcher';
 import { holdPhoneWindow } from './app-window';
 import { backendClients } from './backend/clients';
 import { phoneConnectivity } from './connectivity';
 import { phoneBarcodeCamera } from './barcode-camera';
+import { phoneBiometrics } from './biometrics';
 import { phoneFiles } from './files';
 import { phoneNotifications } from './notifications';
 import { phonePhotoFiles } from './photo-files';
@@ -28,9 +30,12 @@ export const createPhoneServices = (): Services => ({
   diaryFiles: phoneDiaryFiles,
   catalogueFile: shippedCatalogue(readConfig().catalogueEdition),
   appWindow: holdPhoneWindow(),
-  clock: { now: () => new Date() },
+  // React Native counts `performance.now` from the phone's start, not from the app's.
+  clock: { now: () => new Date(), uptimeMs: () => performance.now() },
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
   secrets: keychainSecrets,
+  biometrics: phoneBiometrics,
+  hideInAppSwitcher,
   notifications: phoneNotifications,
   openSettings: () => Linking.openSettings(),
   loadChart: () => import('./chart'),

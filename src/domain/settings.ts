@@ -2,12 +2,14 @@ import { z } from 'zod';
 import { CHARACTER_NAMES, DEFAULT_CHARACTER, themeChoiceSchema } from './appearance';
 import { graphViewSchema } from './graphs/view';
 import { LANGUAGE_CHOICES } from './language';
+import { lockDesignSchema } from './lock/design';
 
 /** A setting that was never saved takes its default. */
 export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_CHOICES).catch('device'),
   theme: themeChoiceSchema,
   character: z.enum(CHARACTER_NAMES).catch(DEFAULT_CHARACTER),
+  lockDesign: lockDesignSchema,
   graphView: graphViewSchema,
   lastBackupOn: z.iso.date().nullable().catch(null),
 });

@@ -18,6 +18,9 @@ import { CustomFoodScreen } from '../features/own-foods/custom-food-screen';
 import { FoodSetScreen } from '../features/own-foods/food-set-screen';
 import { PremiumScreen } from '../features/premium/premium-screen';
 import { RestorePurchaseScreen } from '../features/premium/restore-purchase-screen';
+import { EnterPasscodeScreen } from '../features/lock/enter-passcode-screen';
+import { LockDesignScreen } from '../features/lock/lock-design-screen';
+import { PasscodeScreen } from '../features/lock/passcode-screen';
 import { MemoScreen } from '../features/memo/memo-screen';
 import { PhotosScreen } from '../features/memo/photos-screen';
 import { OnboardingScreen } from '../features/profile/onboarding-screen';
@@ -84,6 +87,9 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Theme" component={ThemeScreen} />
+            <Stack.Screen name="LockDesign" component={LockDesignScreen} />
+            <Stack.Screen name="Passcode" component={PasscodeScreen} />
+            <Stack.Screen name="EnterPasscode" component={EnterPasscodeScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
             <Stack.Screen name="Premium" component={PremiumScreen} />
             <Stack.Screen name="RestorePurchase" component={RestorePurchaseScreen} />

@@ -4,6 +4,7 @@ import { findPeriod } from '../domain/period';
 import type { ScreenProps } from '../routes';
 import { useServices } from '../state/services-context';
 import { useSetup } from '../state/setup';
+import { whenUncovered } from '../ui/when-uncovered';
 
 /** Opens Add Food for the period of a tapped alert, over whatever the user was doing. */
 export function useTappedAlerts(navigation: ScreenProps<'Tabs'>['navigation']) {
@@ -21,5 +22,8 @@ export function useTappedAlerts(navigation: ScreenProps<'Tabs'>['navigation']) {
     });
   });
 
-  useEffect(() => notifications.onTap((sitting) => onTap(sitting)), [notifications]);
+  useEffect(
+    () => notifications.onTap((sitting) => whenUncovered(() => onTap(sitting))),
+    [notifications],
+  );
 }

@@ -1,5 +1,6 @@
 import type { AppWindow } from './app-window';
 import type { BarcodeCamera } from './barcode-camera';
+import type { Biometrics } from './biometrics';
 import type { LoadChart } from './chart';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -20,6 +21,8 @@ export interface Services {
   /** The user's preferred languages as BCP 47 tags, best first. */
   deviceLanguages: () => readonly string[];
   secrets: Secrets;
+  biometrics: Biometrics;
+  hideInAppSwitcher: (isHidden: boolean) => Promise<void>;
   notifications: Notifications;
   /** The app's page in the system settings, where a denied permission is given. */
   openSettings: () => Promise<void>;

@@ -26,6 +26,7 @@ interface SettingsLinkProps {
     | 'Activities'
     | 'Alerts'
     | 'Theme'
+    | 'Passcode'
     | 'Premium'
     | 'Data'
     | 'Sources';
@@ -64,6 +65,7 @@ export function SettingsScreen() {
         </Card>
         <Card flush>
           <SettingsLink icon="theme" title={t.appearance.title} to="Theme" />
+          <SettingsLink icon="lock" title={t.lock.title} to="Passcode" />
           <SettingsLink icon="clock" title={t.periods.title} to="Periods" />
           <SettingsLink icon="alert" title={t.alerts.title} to="Alerts" />
           <SettingsLink icon="groups" title={t.colorGroups.title} to="ColorGroups" />
