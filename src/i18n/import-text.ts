@@ -14,7 +14,7 @@ export const importWords = (t: Messages): ImportWords => ({
 });
 
 export function describeRefusal(refusal: Refusal, { transfer: { refusals } }: Messages): string {
-  if (refusal.cause === 'openQuote') return refusals.openQuote(formatNumber(refusal.line));
+  if ('line' in refusal) return refusals[refusal.cause](formatNumber(refusal.line));
   if (refusal.cause === 'tooLarge') return refusals.tooLarge(MAX_FILE_MB, formatNumber(MAX_ROWS));
   return refusals[refusal.cause];
 }

@@ -51,9 +51,9 @@ test.each([
       '#Units: lbs',
       '',
       '#date;weight;weight trend;body fat;body fat trend;comment',
-      '2026-09-05 09:49:00;138.4;139;22;23;',
+      '2026-09-05 09:49:00;138.4;139;22;23;Late; tired',
     ],
-    ['2026-09-05 62.8 kg 22%'],
+    ['2026-09-05 62.8 kg 22%', '2026-09-05 “Late, tired”'],
   ],
   [
     'Cronometer’s biometrics',

@@ -14,6 +14,9 @@ test.each([
   ['a goal beside the weight', '日付,体重(目標),目標体重,体重(実測)\n2027/1/7,50,50,58.6'],
   ['an evening column first', '日付,夜の体重,体重(朝)\n2027/1/7,59.4,58.6'],
   ['columns of year, month and day', '年,月,日,曜日,体重\n2027,1,7,木,58.6'],
+  ['morning and evening alone', '日付,朝,夜\n2027/1/7,58.6,59.4'],
+  ['a wordy heading', '日付(曜日),今日の体重\n2027/1/7,5.86E+01'],
+  ['a heading that gives the order', 'Date (DD/MM/YYYY),kg\n07/01/2027,58.6'],
   ['a weekday called Day', 'Day,Date,weight_kg\nThu,2027-01-07,58.6'],
   ['a unit column', 'Date,Weight,Unit\n2027-01-07,129.2,lbs'],
   ['stones and pounds', 'Date,Weight\n2027-01-07,9 st 3.2 lb'],
@@ -60,7 +63,7 @@ test.each([
       '2026-09-05 パン 200',
       '2026-09-05 そば 350',
       'line 4 summary',
-      'line 6 summary',
+      'line 6 noDate',
       'line 7 summary',
     ],
   ],
@@ -108,6 +111,21 @@ test.each([
     'a table for each month',
     ['2026年9月の体重', '日,体重', '5,60', '2026年10月', '日,曜日,体重', '5日,月,59'],
     ['2026-09-05 60 kg', '2026-10-05 59 kg', 'line 4 nothing'],
+  ],
+  [
+    'days that run on into the next month',
+    ['2026年12月', '日,体重', '31,60', '1,61'],
+    ['2026-12-31 60 kg', '2027-01-01 61 kg'],
+  ],
+  [
+    'a table of steps under the weights',
+    ['Date,kg', '2026-09-05,60', 'Date,Steps', '2026-09-06,250'],
+    ['2026-09-05 60 kg', 'line 4 nothing'],
+  ],
+  [
+    'a lost date where every row has one',
+    ['Date,Food,Total kcal', '2026-09-05,Tea,2', '2026-09-05,Bun,90', ',Pie,300'],
+    ['2026-09-05 Tea 2', '2026-09-05 Bun 90', 'line 4 noDate'],
   ],
   [
     'tables side by side',
@@ -175,6 +193,7 @@ describe('questions', () => {
     });
     expect(await datesOf(weighedOn('6/7/26'), { order: 'dmy' })).toEqual(['2026-07-06']);
     expect(await datesOf(weighedOn('6/7/2026', '6/13/2026'))).toEqual(['2026-06-07', '2026-06-13']);
+    expect(await datesOf(weighedOn('02.11.26', '13.11.26'))).toEqual(['2026-11-02', '2026-11-13']);
     expect(await datesOf(weighedOn('6/6/2026'))).toEqual(['2026-06-06']);
     expect(await preview(weighedOn('6/7/2026', '6/13/2026', '14/6/2026'))).toMatchObject({
       about: 'order',
@@ -204,6 +223,7 @@ test.each([
   ['export.zip', 'PK\x03\x04', { cause: 'zip' }],
   ['report.pdf', '%PDF-1.7', { cause: 'pdf' }],
   ['diary.tar', `${' '.repeat(257)}ustar\0`, { cause: 'backup' }],
+  ['codes.csv', `${WEIGHTS}\x1b[0m`, { cause: 'notText', line: 3 }],
   ['nothing.csv', '', { cause: 'empty' }],
   ['header.csv', '日付,体重\n', { cause: 'empty' }],
   ['no-header.csv', '2026/9/5,60', { cause: 'noHeader' }],

@@ -7,12 +7,11 @@ export const MAX_ROWS = 200_000;
 /** Why a whole file cannot be read. */
 export type Refusal =
   | { cause: 'workbook' | 'zip' | 'pdf' | 'backup' | 'empty' | 'noHeader' | 'tooLarge' }
-  | { cause: 'openQuote'; line: number };
+  | { cause: 'openQuote' | 'notText'; line: number };
 
 export type SkipReason =
   | 'noDate'
   | 'badDate'
-  | 'badTime'
   | 'outsideCalendar'
   | 'futureWeight'
   | 'extraCells'

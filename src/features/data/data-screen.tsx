@@ -7,6 +7,7 @@ import { useConfirm } from '../../ui/overlay/confirm';
 import { useTask } from '../../ui/overlay/use-task';
 import { Screen, ScrollBody } from '../../ui/screen';
 import { BackupCard } from './backup-card';
+import { CsvCard } from './csv-card';
 import { RestoreCard } from './restore-card';
 
 export function DataScreen() {
@@ -24,6 +25,7 @@ export function DataScreen() {
       <ScrollBody>
         <BackupCard />
         <RestoreCard />
+        <CsvCard />
         <Card flush>
           <Button label={t.backup.erase} icon="delete" emphasis="danger" onPress={erase} />
         </Card>

@@ -14,6 +14,7 @@ import { SkippedList } from './skipped-list';
 interface ImportPreviewProps {
   header: ReactElement;
   offered: ImportPlan;
+  unusedColumns: readonly string[];
   onImported: () => void;
   onChooseAnother: () => unknown;
   onAnswerAgain?: () => unknown;
@@ -22,6 +23,7 @@ interface ImportPreviewProps {
 export function ImportPreview({
   header,
   offered,
+  unusedColumns,
   onImported,
   onChooseAnother,
   onAnswerAgain,
@@ -54,7 +56,7 @@ export function ImportPreview({
         </>
       }
     >
-      <SkippedList skipped={plan.skipped}>
+      <SkippedList skipped={plan.skipped} unusedColumns={unusedColumns}>
         <Additions plan={plan} />
         {onAnswerAgain && (
           <Button

@@ -44,6 +44,7 @@ export function ImportScreen() {
         <ImportPreview
           header={header}
           offered={outcome}
+          unusedColumns={[...new Set(file.sheet.tables.flatMap(({ unused }) => unused))]}
           onImported={() => setFile(null)}
           onChooseAnother={choose}
           onAnswerAgain={Object.keys(answers).length > 0 ? () => answer(file, {}) : undefined}

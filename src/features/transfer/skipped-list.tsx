@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { groupBy } from '../../domain/group-by';
 import type { Skip, SkipReason } from '../../domain/import/outcomes';
-import { formatNumber } from '../../i18n/format';
+import { formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { Card } from '../../ui/card';
 import { CardList } from '../../ui/card-list';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -38,14 +39,14 @@ function SkippedLine({ line, text }: Skip) {
   );
 }
 
-/** The skipped lines by their reason. `children` scroll above them. */
-export function SkippedList({
-  skipped,
-  children,
-}: {
+interface SkippedListProps {
   skipped: readonly Skip[];
+  unusedColumns: readonly string[];
+  /** These scroll above the list. */
   children: ReactNode;
-}) {
+}
+
+export function SkippedList({ skipped, unusedColumns, children }: SkippedListProps) {
   const t = useMessages();
   const [opened, setOpened] = useState<SkipReason | null>(null);
   const byReason = groupBy(skipped, ({ reason }) => reason);
@@ -77,6 +78,13 @@ export function SkippedList({
       sections={sections}
       renderRow={(row) => ('line' in row ? <SkippedLine {...row} /> : renderHeading(row))}
       empty={null}
+      footer={
+        unusedColumns.length === 0 ? undefined : (
+          <Card flush>
+            <FactRow title={t.transfer.unusedColumns} detail={joinDetails(...unusedColumns)} />
+          </Card>
+        )
+      }
       header={
         <Column style={styles.header}>
           {children}

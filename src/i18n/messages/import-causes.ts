@@ -13,13 +13,14 @@ export const importCauses = defineMessages({
         'No row of headings was found. The file needs to be a CSV whose columns are named at the top: Date, and Weight or Calories.',
       tooLarge: (megabytes: number, rows: string) =>
         `A file can hold up to ${megabytes} MB and ${rows} rows. Split it, for example by year.`,
+      notText: (line: string) =>
+        `This is not a CSV file, or line ${line} holds a code that is not text. Save it as CSV again.`,
       openQuote: (line: string) =>
         `A quotation mark (") on line ${line} is not closed. Mend that line, and choose the file again.`,
     },
     reasons: {
       noDate: 'No date',
       badDate: 'The date cannot be read',
-      badTime: 'The time cannot be read',
       outsideCalendar: 'The date is not between 2000 and 2050',
       futureWeight: 'A weight dated in the future',
       extraCells: 'More cells than headings, perhaps from a stray comma',
@@ -52,13 +53,14 @@ export const importCauses = defineMessages({
         '見出しの行が見つかりません。先頭に「日付」と、「体重」または「カロリー」の列名があるCSVファイルを選んでください。',
       tooLarge: (megabytes, rows) =>
         `取り込めるのは${megabytes} MB・${rows}行までです。年ごとなどにファイルを分けてください。`,
+      notText: (line) =>
+        `CSVファイルではないか、${line}行目に文字以外のデータが含まれています。CSV形式で保存し直してください。`,
       openQuote: (line) =>
         `${line}行目の引用符（"）が閉じられていません。その行を直してから、もう一度選んでください。`,
     },
     reasons: {
       noDate: '日付がありません',
       badDate: '日付を読み取れません',
-      badTime: '時刻を読み取れません',
       outsideCalendar: '2000〜2050年の範囲外の日付です',
       futureWeight: '未来の日付の体重です',
       extraCells: '見出しより列が多い行です（余分なカンマなど）',

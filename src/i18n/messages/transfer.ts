@@ -63,6 +63,7 @@ export const transfer = defineMessages({
     replaceHint: (count: number) =>
       `${counted(count, 'weigh-in or memo differs', 'weigh-ins or memos differ')} from the diary`,
     skipped: 'Skipped',
+    unusedColumns: 'Columns that are not imported',
     rows: (count: number) => counted(count, 'row'),
     line: (line: string) => `Line ${line}`,
     importEntries: (count: number) => `Import ${counted(count, 'entry', 'entries')}`,
@@ -132,6 +133,7 @@ export const transfer = defineMessages({
     replace: 'ファイルの内容で上書きする',
     replaceHint: (count) => `日記と内容が違う体重・メモが${formatNumber(count)}件あります`,
     skipped: '取り込まないもの',
+    unusedColumns: '取り込まない列',
     rows: (count) => `${formatNumber(count)}行`,
     line: (line) => `${line}行目`,
     importEntries: (count) => `${formatNumber(count)}件を取り込む`,

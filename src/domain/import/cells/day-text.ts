@@ -59,7 +59,7 @@ export function readDay(dayText: string): DayReadings {
     .replace(MONTH_NAME, ' $1 ');
   if (/[年月]$/.test(text)) return {};
 
-  const parts = text.split(/[\s,./年月日-]+/).filter(Boolean);
+  const parts = text.split(/[\s,./年月日ー-]+/).filter(Boolean);
   const [ymd, mdy, dmy] = DATE_ORDERS.map((order) =>
     inOrder(parts, ['d', order.replace('y', '')][parts.length - 1] ?? order),
   );

@@ -2,14 +2,12 @@ import { parseNumber } from '../../number-text';
 import { POUNDS_PER_STONE, unitNamed, type Unit } from './units';
 import { plain } from './words';
 
-export interface Figure {
+interface Figure {
   value: number;
   unit?: Unit;
 }
 
-export type DecimalMark = '.' | ',';
-
-const SIMPLE = /^\d+(\.\d\d?)?$/;
+const SIMPLE = /^(\d+(\.\d\d?)?|-?\d(\.\d+)?e[+-]?\d\d?)$/i;
 const WITH_UNIT = /^(?:約|~|about )?([+-]?[\d.,。、 ]*\d\.?) ?(\D*?)\.?$/;
 const STONES_AND_POUNDS = /^(\d+) ?st[a-z]* ?(\d+(?:\.\d+)?) ?(?:lbs?)?$/;
 const HOURS_AND_MINUTES = /^(\d+) ?(?::|時間|h[a-z]*) ?(\d\d?) ?(?::\d\d|分|m[a-z]*)?$/;
@@ -18,8 +16,7 @@ const HOURS_AND_MINUTES = /^(\d+) ?(?::|時間|h[a-z]*) ?(\d\d?) ?(?::\d\d|分|m
 const EITHER_WAY = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
 const PLAINLY_DECIMAL = /^(?:\d+(?=[.,](?:\d\d?|\d{4,})(?![\d.,]))|0|\d+[.,]\d{3})([.,])\d+\D*$/;
 
-export const decimalMarkIn = (text: string) =>
-  PLAINLY_DECIMAL.exec(text)?.[1] as DecimalMark | undefined;
+export const decimalMarkIn = (text: string) => PLAINLY_DECIMAL.exec(text)?.[1];
 
 /** @param groupMarks Those that group thousands where a figure could be read either way. */
 export function parseFigure(cell: string, groupMarks = ''): Figure | null {

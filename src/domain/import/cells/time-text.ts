@@ -10,14 +10,14 @@ const LAST_HOUR = 29;
 
 /** Minutes since midnight. Seconds are kept as a fraction, since they order weigh-ins. */
 export function parseTime(cell: string): number | null {
-  const text = plain(cell);
+  const text = plain(cell).replace(/頃|ごろ/, '');
   if (SHARE_OF_DAY.test(text)) return minutesOfShare(text.slice(2));
 
   const [, before, hours, minutes = 0, seconds = 0, after] = CLOCK.exec(text) ?? [];
   if (!hours || Number(hours) > LAST_HOUR) return null;
 
   const half = before ?? after;
-  const hour = half ? (Number(hours) % 12) + (/p|後/.test(half) ? 12 : 0) : Number(hours) % 24;
+  const hour = half ? (Number(hours) % 12) + (/p|後/.test(half) ? 12 : 0) : Number(hours);
   return atTime(hour, minutes === '半' ? 30 : Number(minutes)) + Number(seconds) / 60;
 }
 

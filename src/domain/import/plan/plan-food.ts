@@ -1,5 +1,5 @@
 import { countSteps, type OnProgress } from '../../backup';
-import { kcalHelping } from '../../bare-kcal';
+import { BARE_KCAL_ID } from '../../bare-kcal';
 import type { Draft } from '../../draft';
 import type { FoodEntry } from '../../food-entry';
 import { groupBy } from '../../group-by';
@@ -10,8 +10,6 @@ import { findKnown } from './known';
 import { createSorter } from './sorting';
 
 type Entry = Draft<FoodEntry>;
-
-const { foodId: BARE_KCAL_ID } = kcalHelping(0, '', '');
 
 const foodKey = (entry: Entry) => `${nutrientsOf(entry).kcal} ${entry.name}`;
 
@@ -46,7 +44,7 @@ export async function planFood(
       ...sorter.slotOf(row),
       groupId,
       foodId: isBareKcal ? BARE_KCAL_ID : null,
-      name,
+      name: name.replace(/\s*\n\s*/g, ' '),
       brand: brand || null,
       portion: portion.label ? portion : { ...portion, label: onePortion },
       unit,

@@ -10,13 +10,16 @@ import {
   type Slot,
 } from '../../period';
 import { freeSwatch } from '../../swatches';
-import { atTime } from '../../time-of-day';
+import { atTime, shiftTime } from '../../time-of-day';
 import { parseTime } from '../cells/time-text';
 import { mealNamed, plain, remembering } from '../cells/words';
 import type { FoundFood } from '../rows/read-food';
 import type { DiaryState } from './diary-state';
 
 const OTHER = /^(other|その他)$/i;
+
+/** Drops the seconds, and turns 25:00 into 01:00. */
+const onTheClock = (timeMin: number) => shiftTime(Math.floor(timeMin), 0);
 
 /** The time that stands in for a missing one: the usual start of the meal, or else noon. */
 export const usualTimeMin = remembering((word) => {
@@ -36,7 +39,7 @@ export function createSorter(diary: DiaryState) {
     const [startMin = null, endMin = null] = hours.split(/[-–~〜～]/).map(parseTime);
     if (startMin === null || endMin === null) return undefined;
 
-    const range = { startMin: Math.floor(startMin), endMin: Math.floor(endMin) };
+    const range = { startMin: onTheClock(startMin), endMin: onTheClock(endMin) };
     const fits = !periods.some((period) => overlaps(period, range));
     if (!fits || !name || countCharacters(name) > PERIOD_NAME_MAX_LENGTH) return undefined;
 
@@ -56,7 +59,7 @@ export function createSorter(diary: DiaryState) {
 
   function slotOf({ meal, periodRange, timeMin: exactMin }: FoundFood): Slot {
     const period = periodOf(meal)(periodRange);
-    const timeMin = Math.floor(exactMin ?? period?.startMin ?? usualTimeMin(meal));
+    const timeMin = onTheClock(exactMin ?? period?.startMin ?? usualTimeMin(meal));
 
     // An exported entry keeps its time, though its period's range may have changed since.
     if (period)

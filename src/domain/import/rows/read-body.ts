@@ -16,7 +16,7 @@ export interface FoundBody extends Found {
 function readWeightKg(row: Row, column?: Column) {
   if (!column) return null;
 
-  const unit = bodyUnitIn(textOf(row, 'unit')) ?? column.unit;
+  const unit = bodyUnitIn(textOf(row, 'weightUnit')) ?? column.unit;
   const weightKg = measure(row, 'weight', { ...column, unit });
   // Scales write 0 for what they did not measure.
   if (weightKg === null || weightKg === 0) return null;
@@ -46,13 +46,14 @@ function readFigures(row: Row) {
   }
 
   const weightKg = readWeightKg(row, weight) ?? readWeightKg(row, eveningWeight);
+  if (weightKg === null && textOf(row, 'weight')) return { weightKg, bodyFatPct: null };
+
   const fatKg = measure(row, 'fatMass');
   const fatShare = weightKg && fatKg ? (fatKg / weightKg) * 100 : null;
 
   return {
     weightKg,
-    bodyFatPct:
-      weightKg && (readFatPct(row, bodyFat) ?? detail(row, fatShare, BODY_FAT_PCT, fatMass)),
+    bodyFatPct: readFatPct(row, bodyFat) ?? detail(row, fatShare, BODY_FAT_PCT, fatMass),
   };
 }
 

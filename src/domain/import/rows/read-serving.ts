@@ -2,16 +2,7 @@ import { mapNutrients, type Nutrients } from '../../nutrients';
 import { roundTo } from '../../numbers';
 import { oneOf, QUANTITY, type Serving } from '../../serving';
 import { parseFigure } from '../cells/figure-text';
-import {
-  DECIMALS,
-  detailOf,
-  groupMarksOf,
-  measure,
-  NAME_MAX_LENGTH,
-  textOf,
-  within,
-  type Row,
-} from './row';
+import { DECIMALS, detailOf, measure, NAME_MAX_LENGTH, textOf, within, type Row } from './row';
 
 export const ANY_AMOUNT = { min: 0, max: 1e8, decimals: DECIMALS };
 
@@ -49,7 +40,7 @@ function countedServing(row: Row, totals: Nutrients): Serving | null {
 /** Other files give figures for all that was eaten, so that becomes one portion. */
 function wholeServing(row: Row, totals: Nutrients): Serving {
   const amount = `${textOf(row, 'amount')} ${textOf(row, 'unit')}`.trim();
-  const figure = amount ? parseFigure(amount, groupMarksOf(row, 'amount')) : null;
+  const figure = amount ? parseFigure(amount, ',') : null;
   const isWeighed = figure && (figure.unit ?? row.table.columns.amount?.unit) === 'g';
   const grams = isWeighed ? within(figure.value, QUANTITY.gram) : null;
   if (grams) {

@@ -1,9 +1,9 @@
 import type { DateKey } from '../../dates';
 import { roundTo, type NumberRange } from '../../numbers';
-import { parseFigure, type DecimalMark } from '../cells/figure-text';
+import { parseFigure } from '../cells/figure-text';
 import { isBlank } from '../cells/words';
 import type { SkipReason } from '../outcomes';
-import { COLUMN_NAMES, type Field } from '../sheet/column-names';
+import { COLUMN_NAMES, IN_THOUSANDS, type Field } from '../sheet/column-names';
 import type { Column } from '../sheet/heading';
 import type { DatedLine } from '../sheet/settle-dates';
 import { cellAt } from '../sheet/tables';
@@ -13,7 +13,6 @@ export interface Row extends DatedLine {
   date: DateKey;
   /** The meal or the time of day in words, such as Lunch or 朝. May be empty. */
   meal: string;
-  decimalMark?: DecimalMark;
   /** Notes what is left out. Without a text, the row stands for itself. */
   skip(reason: SkipReason, text?: string): null;
 }
@@ -32,20 +31,15 @@ export const DECIMALS = 4;
 
 export const textOf = (row: DatedLine, field: Field) => cellAt(row, row.table.columns[field]);
 
-/** Only these run into thousands, which settles `1.240` in a file that shows no decimal mark. */
-const LARGE: Field[] = ['kcal', 'burned', 'sodium'];
-
-export function groupMarksOf({ decimalMark }: Row, field: Field) {
-  if (decimalMark) return decimalMark === '.' ? ',' : '.';
-  return LARGE.includes(field) ? '.,' : '';
-}
-
 /** A cell in the diary's own unit. `null` if it is blank, and `NaN` if it is no such figure. */
 export function measure(row: Row, field: Field, column = row.table.columns[field]) {
   const text = cellAt(row, column);
   if (text === '') return null;
 
-  const figure = parseFigure(text, groupMarksOf(row, field));
+  const groupMarks = IN_THOUSANDS.includes(field)
+    ? '.,'.replace(column?.decimalMark ?? '', '')
+    : '';
+  const figure = parseFigure(text, groupMarks);
   if (!figure) return isBlank(text) ? null : NaN;
 
   const unit = figure.unit ?? column?.unit;

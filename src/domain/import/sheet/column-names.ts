@@ -41,7 +41,8 @@ export const COLUMN_NAMES = {
   morning: column('morning am 朝', KILOGRAMS),
   evening: column('evening night pm 夜 晩 夕', KILOGRAMS),
   pounds: column('lb', KILOGRAMS),
-  fatG: column('fat fats totalfat f 脂質 脂質量 脂肪', GRAMS),
+  weightUnit: column('weightunit'),
+  fatG: column('fat fats f 脂質 脂質量 脂肪', GRAMS),
   bodyFat: column(
     `bodyfat bodyfatrate fatratio fatrate bf pbf fat
     体脂肪率 体脂肪 脂肪率 朝体脂肪率 朝の体脂肪率 脂肪`,
@@ -62,12 +63,12 @@ export const COLUMN_NAMES = {
   brand: column('brand restaurant ブランド メーカー お店 店名'),
   kcal: column(
     `caloriesconsumed calorieseaten caloriesin calorieintake foodcalories intake calories calorie
-    energy kcal kj totalcalories
-    摂取カロリー 摂取エネルギー 摂取 カロリー エネルギー 熱量 合計カロリー 総カロリー 総摂取カロリー`,
+    energy kcal kj
+    摂取カロリー 摂取エネルギー 摂取 カロリー エネルギー 熱量`,
     KILOCALORIES,
   ),
   proteinG: column('protein proteins p たんぱく質 タンパク質 蛋白質 たん白質', GRAMS),
-  carbG: column('carbohydrate carbohydrates carbs carb totalcarbs c 炭水化物', GRAMS),
+  carbG: column('carbohydrate carbohydrates carbs carb c 炭水化物', GRAMS),
   saltG: column('salt 食塩相当量 塩分 食塩', GRAMS),
   sodium: column('sodium ナトリウム', MILLIGRAMS),
   amount: column(
@@ -77,7 +78,7 @@ export const COLUMN_NAMES = {
       g: 1,
     },
   ),
-  unit: column('unit units weightunit 単位'),
+  unit: column('unit units 単位'),
 
   portion: column('portion servingsize serving 1食分'),
   portionGrams: column('portionweight 1食分の重さ', GRAMS),
@@ -105,5 +106,8 @@ export const COLUMN_NAMES = {
 };
 
 export type Field = keyof typeof COLUMN_NAMES;
+
+/** Only these run into thousands, so only here can `1,240` or `1.240` be a whole number. */
+export const IN_THOUSANDS: readonly Field[] = ['kcal', 'burned', 'sodium'];
 
 export const FIELDS = Object.keys(COLUMN_NAMES) as Field[];

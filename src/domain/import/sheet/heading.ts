@@ -7,9 +7,10 @@ export interface Column {
   /** The heading as it is written, without its brackets. */
   title: string;
   name: string;
-  /** The name without a remark in brackets, as in "Weight (Google Fit)". */
+  /** The name without a remark, as in "Weight (Google Fit)" or 今日の体重. */
   shortName: string;
   unit?: Unit;
+  decimalMark?: string;
 }
 
 const BRACKETS = /[([（【].*[)\]）】]/s;
@@ -19,6 +20,9 @@ const UNIT_WORD =
 /** Remarks that make a column something other than what was weighed or eaten. */
 const DERIVED =
   /目標|前[日回週月]|差|増減|平均|消費|あたり|100|goal|target|change|diff|avg|average|trend|burn|saturated/;
+
+const FILLER =
+  /^(my|daily|total|current|actual|今日の|本日の|現在の|[1一]日の?|合計|総)+|(摂取量|の?記録)$/g;
 
 export const unitIn = (text: string) =>
   unitNamed([...plain(text).matchAll(UNIT_WORD)][0]?.[1] ?? '');
@@ -34,7 +38,9 @@ export function readHeading(cell: string, index = 0): Column {
   const unit = unitIn(text);
   const words = text.replace(UNIT_WORD, '');
   const name = squash(words) || (unit ?? '');
-  const shortName = DERIVED.test(words) ? name : squash(words.replace(BRACKETS, ''));
+  const shortName = DERIVED.test(words)
+    ? name
+    : squash(words.replace(BRACKETS, '')).replace(FILLER, '') || (unit ?? '');
 
   return { index, title: cell.replace(BRACKETS, '').trim() || cell, name, shortName, unit };
 }

@@ -9,10 +9,20 @@ export interface Layout {
   columns: Columns;
   meals: MealColumns[];
   isJapanese: boolean;
+  /** The headings that mean nothing to the diary. */
+  unused: string[];
 }
 
 const MAX_COLUMNS = 300;
-const SUBJECTS: Field[] = ['weight', 'eveningWeight', 'metric', 'name', 'kcal', 'exercise', 'memo'];
+const ENTRY_FIELDS: Field[] = [
+  'weight',
+  'eveningWeight',
+  'metric',
+  'name',
+  'kcal',
+  'exercise',
+  'memo',
+];
 const JAPANESE = /[ぁ-ヿ一-鿿]/;
 
 /** Some names mean one thing or another by the company that they keep. */
@@ -27,6 +37,7 @@ function inContext(found: Columns): Columns {
   if (!date) move('time', 'date');
   // In a log of workouts, the weight is a barbell's.
   if (found.sets && !/body|体重/.test(weight?.name ?? '')) columns.weight = undefined;
+  if (!name && (weight ?? found.metric)) move('unit', 'weightUnit');
   if (name ?? meal) return columns;
 
   if (!weight) {
@@ -36,7 +47,7 @@ function inContext(found: Columns): Columns {
   if (weight && !fatG?.unit && !found.proteinG) move('fatG', 'bodyFat');
   // A scale's "calories" are its estimate of what the body burns.
   if (composition && kcal?.name === 'calories') columns.kcal = undefined;
-  if (exercise && !weight) move('time', 'minutes');
+  if (exercise && Number(found.time?.index) > exercise.index) move('time', 'minutes');
   if (exercise && columns.minutes && kcal && kcal.index > exercise.index) {
     if (!/摂取|intake|eaten|consumed/.test(kcal.name)) move('kcal', 'burned');
   }
@@ -55,16 +66,23 @@ function layoutOf(headings: readonly Column[]): Layout {
   }
 
   const isJapanese = [...taken].some((column) => JAPANESE.test(column?.name ?? ''));
-  return { columns: inContext(columns), meals, isJapanese };
+  const unused = headings
+    .filter((heading) => heading.name && !taken.has(heading))
+    .map(({ title }) => title);
+
+  return { columns: inContext(columns), meals, isJapanese, unused };
 }
 
-/** None if the row is no header, and several where tables stand side by side. */
+/** None if the row names no date, and several where tables stand side by side. */
 export function readHeader(cells: readonly string[]): Layout[] {
   const headings = cells.slice(0, MAX_COLUMNS).map(readHeading);
   const date = findColumn('date', headings) ?? findColumn('time', headings);
   const starts = headings.filter(({ name }) => name === date?.name).map(({ index }) => index);
 
-  return starts
-    .map((start, nth) => layoutOf(headings.slice(nth === 0 ? 0 : start, starts[nth + 1])))
-    .filter(({ columns, meals }) => meals.length > 0 || SUBJECTS.some((field) => columns[field]));
+  return starts.map((start, nth) =>
+    layoutOf(headings.slice(nth === 0 ? 0 : start, starts[nth + 1])),
+  );
 }
+
+export const holdsEntries = ({ columns, meals }: Layout) =>
+  meals.length > 0 || ENTRY_FIELDS.some((field) => columns[field]);

@@ -10,7 +10,9 @@ export interface MealColumns {
   kcal?: Column;
 }
 
-const ENDING = /の?(カロリー|エネルギー|calories|メニュー|内容|food)$/;
+const ENDING = /の?(カロリー|エネルギー|calories|メニュー|内容|food|\d)$/;
+const TIME_OF_DAY = /^([朝夕夜晩]|morning|evening|night)$/;
+const EXTRA = /^(夜食|その他|飲み物|お酒|デザート|others?|drinks|dessert|brunch)$/;
 
 const mealOf = ({ name }: Column) => name.replace(ENDING, '');
 
@@ -19,10 +21,12 @@ const holdsKcal = ({ name, unit }: Column) =>
 
 export function findMealColumns(columns: readonly Column[]): MealColumns[] {
   const named = columns.filter(
-    (column) => mealNamed(mealOf(column)) && (!column.unit || KILOCALORIES[column.unit]),
+    (column) =>
+      (mealNamed(mealOf(column)) ?? EXTRA.test(mealOf(column))) &&
+      (!column.unit || KILOCALORIES[column.unit]),
   );
-  // Morning and evening alone are as likely to be two weigh-ins.
-  if (named.every(({ name }) => /^([朝夕夜晩]|morning|evening|night)$/.test(name))) return [];
+  // Morning and evening alone are two weigh-ins.
+  if (named.every(({ name }) => TIME_OF_DAY.test(name) || EXTRA.test(name))) return [];
 
   const kcalOf = (food: Column) =>
     named.find((each) => !holdsKcal(food) && holdsKcal(each) && mealOf(each) === mealOf(food));

@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 import type { OnProgress } from '../../backup';
+import { CONTROL_CODES } from '../../text-guard';
 import { MAX_FILE_MB, MAX_ROWS, type Refusal } from '../outcomes';
-import { readHeader } from './layout';
-import { findDecimalMark, splitTables, type Line, type Sheet } from './tables';
+import { holdsEntries, readHeader } from './layout';
+import { splitTables, type Line, type Sheet } from './tables';
 
 export interface SourceFile {
   name: string;
@@ -41,7 +42,9 @@ function findDelimiter(text: string) {
   const start = text.slice(0, HEADER_WITHIN.characters);
 
   return DELIMITERS.find((delimiter) =>
-    parseRows(start, delimiter, HEADER_WITHIN.rows).data.some((cells) => readHeader(cells)[0]),
+    parseRows(start, delimiter, HEADER_WITHIN.rows).data.some((cells) =>
+      readHeader(cells).some(holdsEntries),
+    ),
   );
 }
 
@@ -80,15 +83,15 @@ export async function openSheet(
   if (file.sizeBytes > MAX_FILE_MB * 1e6) return { cause: 'tooLarge' };
 
   const text = await readText(file);
+  const codeAt = text.search(CONTROL_CODES);
+  if (codeAt >= 0) return { cause: 'notText', line: text.slice(0, codeAt).split('\n').length };
+
   const delimiter = findDelimiter(text);
   if (!delimiter) return { cause: text.trim() ? 'noHeader' : 'empty' };
 
   const lines = await readLines(text, delimiter, onProgress);
   if ('cause' in lines) return lines;
 
-  const { titles, tables } = splitTables(lines);
-  if (tables.every((table) => table.lines.length === 0)) return { cause: 'empty' };
-
-  const decimalMark = findDecimalMark(tables) ?? (delimiter === ',' ? '.' : undefined);
-  return { titles, tables, decimalMark };
+  const sheet = splitTables(lines);
+  return sheet.tables.some((table) => table.lines.length > 0) ? sheet : { cause: 'empty' };
 }

@@ -1,13 +1,15 @@
-import { parseFigure } from '../cells/figure-text';
+import { decimalMarkIn, parseFigure } from '../cells/figure-text';
 import type { Unit } from '../cells/units';
 import type { Answers, Question, WeightUnit } from '../outcomes';
+import { IN_THOUSANDS } from './column-names';
 import { bodyUnitIn, unitIn, type Column } from './heading';
+import type { Columns } from './layout';
 import { metricOf } from './metrics';
 import { cellAt, type Line, type Table } from './tables';
 
 const MAX_STONES = 47;
 
-/** The one unit that the cells name, if they name one and no other. */
+/** The one unit that is named, if there is one and no other. */
 function onlyUnit(units: readonly (Unit | undefined)[]) {
   const named = [...new Set(units)].filter(Boolean);
   return named.length === 1 ? named[0] : undefined;
@@ -20,46 +22,54 @@ const textsOf = (lines: readonly Line[], column?: Column) => [
 const withUnit = (column?: Column, unit?: Unit) =>
   column && { ...column, unit: column.unit ?? unit };
 
-/** Gives the columns of weights and of kcal their units, or asks where nothing says kg or lb. */
-export function settleUnits(table: Table, titles: string[], answers: Answers): Table | Question {
-  const { weight, eveningWeight, fatMass, kcal, metric, amount, unit: units } = table.columns;
-  const weights = weight ?? eveningWeight ?? (metric && amount);
-  const lines = metric
-    ? table.lines.filter((line) => metricOf(cellAt(line, metric)) === 'weight')
-    : table.lines;
-  const unitsOf = (column?: Column) =>
-    textsOf(lines, column).map((text) => parseFigure(text)?.unit);
+/** The "st" of "1st" is no stone. */
+const unitInTitle = (title: string) => bodyUnitIn(title.replace(/1st/gi, ''));
 
+function settleWeights(table: Table, titles: string[], answers: Answers): Columns | Question {
+  const { weight, eveningWeight, weightUnit, fatMass, metric, amount, name } = table.columns;
+  const weights = weight ?? eveningWeight ?? (metric && amount);
+  if (!weights) return {};
+
+  const lines = table.lines.filter(
+    (line) => !metric || metricOf(cellAt(line, metric)) === 'weight',
+  );
   const unit =
-    weights?.unit ??
-    onlyUnit([...textsOf(lines, weights).map(unitIn), ...textsOf(lines, units).map(bodyUnitIn)]) ??
-    onlyUnit([fatMass?.unit, eveningWeight?.unit, ...titles.map(bodyUnitIn)]) ??
+    weights.unit ??
+    onlyUnit([...textsOf(lines, weights), ...textsOf(lines, weightUnit)].map(unitIn)) ??
+    onlyUnit([fatMass?.unit, eveningWeight?.unit, ...titles.map(unitInTitle)]) ??
     (table.isJapanese ? 'kg' : answers.unit);
 
-  const bare = textsOf(
-    unit ? [] : lines.filter((line) => weights && !bodyUnitIn(cellAt(line, units))),
-    weights,
-  ).find((text) => parseFigure(text)?.value && !unitIn(text));
+  const unsettled = unit ? [] : lines.filter((line) => !bodyUnitIn(cellAt(line, weightUnit)));
+  const example = textsOf(unsettled, weights).find(
+    (text) => parseFigure(text)?.value && !unitIn(text),
+  );
 
-  if (bare) {
+  if (example) {
     const choices: WeightUnit[] = ['kg', 'lb'];
-    if (Number(parseFigure(bare)?.value) <= MAX_STONES) choices.push('st');
-    if (table.columns.name) choices.push('g');
-    return { about: 'unit', example: bare, choices };
+    if (Number(parseFigure(example)?.value) <= MAX_STONES) choices.push('st');
+    if (name) choices.push('g');
+    return { about: 'unit', example, choices };
   }
 
-  const body =
-    unit === 'g'
-      ? { weight: undefined, amount: amount ?? withUnit(weights, unit) }
-      : { weight: withUnit(weights, unit), eveningWeight: withUnit(eveningWeight, unit) };
-
+  if (unit === 'g') return { weight: undefined, amount: amount ?? withUnit(weights, unit) };
   return {
-    ...table,
-    columns: {
-      ...table.columns,
-      ...body,
-      fatMass: withUnit(fatMass, unit),
-      kcal: withUnit(kcal, onlyUnit(unitsOf(kcal))),
-    },
+    weight: withUnit(weights, unit),
+    eveningWeight: weight && withUnit(eveningWeight, unit),
+    fatMass: withUnit(fatMass, unit),
   };
+}
+
+/** Gives columns the units and decimal marks that their cells show. Asks if nothing says kg or lb. */
+export function settleUnits(table: Table, titles: string[], answers: Answers): Table | Question {
+  const weights = settleWeights(table, titles, answers);
+  if ('about' in weights) return weights;
+
+  const columns = { ...table.columns, ...weights };
+
+  for (const field of IN_THOUSANDS) {
+    const texts = textsOf(table.lines, columns[field]);
+    const column = withUnit(columns[field], onlyUnit(texts.map((text) => parseFigure(text)?.unit)));
+    columns[field] = column && { ...column, decimalMark: texts.map(decimalMarkIn).find(Boolean) };
+  }
+  return { ...table, columns };
 }

@@ -1,8 +1,7 @@
 import { unguardText } from '../../text-guard';
-import { decimalMarkIn, type DecimalMark } from '../cells/figure-text';
-import { COLUMN_NAMES, FIELDS } from './column-names';
+import { remembering } from '../cells/words';
 import type { Column } from './heading';
-import { readHeader, type Layout } from './layout';
+import { holdsEntries, readHeader, type Layout } from './layout';
 
 export interface Line {
   /** Where it starts in the file, from 1. */
@@ -19,7 +18,6 @@ export interface Sheet {
   /** The lines above the first header, which may give a unit or a year. */
   titles: string[];
   tables: Table[];
-  decimalMark?: DecimalMark;
 }
 
 export const cellAt = ({ cells }: Line, column?: Column) =>
@@ -27,35 +25,33 @@ export const cellAt = ({ cells }: Line, column?: Column) =>
 
 const DATE_HEADING = /^[#\s]*(date|day|time|measure|[日年月測計記]\D*$)/i;
 
+/** Libra and people leave a closing remark unquoted, so a separator inside it makes more cells. */
+function withWholeRemark(line: Line, { columns: { memo }, width }: Table): Line {
+  const isSplit = line.cells.length > width && memo?.index === width - 1;
+  if (!isSplit || !/^\p{L}/u.test(cellAt(line, memo))) return line;
+
+  const remark = line.cells.slice(memo.index).filter(Boolean).join(',');
+  return { ...line, cells: [...line.cells.slice(0, memo.index), remark] };
+}
+
 /** A file may hold a table for each month or subject, one under another. */
-export function splitTables(lines: readonly Line[]): Pick<Sheet, 'titles' | 'tables'> {
+export function splitTables(lines: readonly Line[]): Sheet {
   const titles: string[] = [];
   const tables: Table[] = [];
+  const layoutsOf = remembering((header) => readHeader(header.split('\0')));
 
   for (const line of lines) {
     const last = tables.at(-1);
     const mayBeHeader = !last || DATE_HEADING.test(cellAt(line, last.columns.date));
-    const layouts = mayBeHeader ? readHeader(line.cells) : [];
+    const layouts = mayBeHeader ? layoutsOf(line.cells.join('\0')) : [];
 
-    if (layouts.length > 0) {
+    // A later table of something else, such as steps, still ends the one above it.
+    if (last ? layouts.length > 0 : layouts.some(holdsEntries)) {
       // Tables side by side share their lines.
       const body = { width: line.cells.length, lines: [] };
       tables.push(...layouts.map((layout) => ({ ...layout, ...body })));
-    } else if (last) last.lines.push(line);
+    } else if (last) last.lines.push(withWholeRemark(line, last));
     else titles.push(line.cells.join(' '));
   }
   return { titles, tables };
-}
-
-/** The mark of the first figure that can be read in only one way. */
-export function findDecimalMark(tables: readonly Table[]): DecimalMark | undefined {
-  for (const { columns, lines } of tables) {
-    const figures = FIELDS.flatMap((field) => (COLUMN_NAMES[field].scale && columns[field]) ?? []);
-
-    for (const line of lines) {
-      const mark = figures.map((column) => decimalMarkIn(cellAt(line, column))).find(Boolean);
-      if (mark) return mark;
-    }
-  }
-  return undefined;
 }

@@ -1,0 +1,28 @@
+import { device } from '../support/op-sqlite';
+import { otherApps } from '../support/other-apps';
+import { diaryScript } from '../support/sqlite';
+import { shiftJis } from '../transfer/files';
+import { findText, launch, openTab, tap } from './phone';
+
+test('a picked file is imported, and its weigh-in goes out again through the share sheet', async () => {
+  device.file('diary.db').exec(`${diaryScript(2)}; DELETE FROM settings; DELETE FROM bodyEntries`);
+  otherApps.toPick = { name: '体重.csv', bytes: shiftJis('日付,体重\n2026/9/5,５８．６') };
+  launch();
+  await openTab('Settings');
+  await tap(/^Backup and Data/);
+
+  await tap(/^Import from CSV/);
+  await tap('Choose a CSV file');
+  await tap('Import 1 entry');
+  await findText('Imported 1 entry');
+  await tap('Back');
+
+  await tap(/^Export as CSV/);
+  await tap('Weight and body fat, 1 entry');
+  await findText('CSV file made');
+
+  expect(otherApps.shared.name).toBe('calorie-diary-body-2027-01-07.csv');
+  expect(Buffer.from(otherApps.shared.bytes).toString()).toBe(
+    '\uFEFFDate,Weight (kg),Body fat (%)\r\n2026-09-05,58.6,\r\n',
+  );
+});
