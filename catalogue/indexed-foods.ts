@@ -33,7 +33,9 @@ type Row = [
 ];
 
 const EVERY_FOOD = sql`
-  SELECT json_array(standing, ${CANDIDATE_JSON}, ${foodRowJson('ja')}, ${foodRowJson('en')}, json(codes))
+  SELECT json_array(
+    standing, ${CANDIDATE_JSON}, json(${foodRowJson('ja')}), json(${foodRowJson('en')}), json(codes)
+  )
   FROM ${FOODS_WITH_BRANDS}
   LEFT JOIN (
     SELECT food, json_group_array(format('%013d', code)) AS codes FROM barcodes GROUP BY food

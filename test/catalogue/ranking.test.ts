@@ -148,14 +148,21 @@ describe('chains', () => {
   });
 });
 
-test('a barcode finds its food, and is read back with its leading zeros', async () => {
+test('a barcode finds its food', async () => {
   expect(await foodByBarcode(catalogue, '0012345678905', 'en')).toMatchObject({
     id: 'pudding',
     brand: 'Fuga Foods',
     portions: [{ ...portion, label: '1 piece' }],
   });
   expect(await foodByBarcode(catalogue, '4900000000009', 'en')).toBeNull();
-  expect([...indexedFoods(globalThis.sqlite3, bytes)].flatMap(({ barcodes }) => barcodes)).toEqual([
-    '0012345678905',
-  ]);
+});
+
+test('every food can be read back whole, for another store', () => {
+  const foods = [...indexedFoods(globalThis.sqlite3, bytes)];
+
+  expect(foods.find(({ candidate }) => candidate.item === 'pudding')).toMatchObject({
+    tokens: expect.arrayContaining(['ぷりん', 'fuga']),
+    food: { ja: { name: 'プリン' }, en: { portions: [{ label: '1 piece' }] } },
+    barcodes: ['0012345678905'],
+  });
 });

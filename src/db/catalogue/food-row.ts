@@ -15,11 +15,7 @@ export type PackedPortion = [
 ];
 
 export type FoodRow = [
-  id: string,
-  name: string,
-  brand: string | null,
-  publisher: Publisher,
-  asOf: string | null,
+  food: [id: string, name: string, brand: string | null, publisher: Publisher, asOf: string | null],
   portions: [PackedPortion, ...PackedPortion[]],
 ];
 
@@ -29,12 +25,12 @@ export const FOODS_WITH_BRANDS = raw('foods LEFT JOIN brands ON brands.number = 
 export const nameIn = (table: 'foods' | 'brands', language: Language) =>
   `coalesce(${table}.name_${language}, ${table}.name_ja, ${table}.name_en)`;
 
-/** Makes a `FoodRow` from `FOODS_WITH_BRANDS`. */
+/** Makes a `FoodRow` from `FOODS_WITH_BRANDS`. The portions are JSON already. */
 export const foodRowJson = (language: Language) =>
-  raw(`json_array(
+  raw(`'[' || json_array(
     foods.id, ${nameIn('foods', language)}, ${nameIn('brands', language)},
-    publisher, as_of, json(portions)
-  )`);
+    publisher, as_of
+  ) || ',' || portions || ']'`);
 
 function unpackPortion(portion: PackedPortion, language: Language): Portion {
   const [ja, en, grams, kcal, proteinG, fatG, carbG, saltG] = portion;
@@ -50,7 +46,7 @@ function unpackPortion(portion: PackedPortion, language: Language): Portion {
 }
 
 export function foodOfRow(row: FoodRow, language: Language): Food {
-  const [id, name, brand, publisher, asOf, [usual, ...others]] = row;
+  const [[id, name, brand, publisher, asOf], [usual, ...others]] = row;
 
   return {
     id,

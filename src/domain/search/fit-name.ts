@@ -61,7 +61,7 @@ function untypedCost(rest: string): number {
 }
 
 function spellingOf(letters: string, name: string): Fit['spells'] {
-  if (letters[0] !== name[0]) return 'part';
+  if (!name.startsWith(letters.charAt(0))) return 'part';
   if (letters === lettersOf(name)) return 'name';
   return letters === lettersOf(headOf(name)) ? 'head' : 'part';
 }
