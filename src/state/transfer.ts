@@ -53,7 +53,7 @@ export interface OpenedFile {
   outcome: ImportPlan | Question;
 }
 
-export type ChosenFile = OpenedFile | { name: string; refusal: Refusal };
+export type ChosenFile = OpenedFile | { refusal: Refusal };
 
 /** Neither changes the diary. */
 export function usePreviewImport() {
@@ -81,11 +81,10 @@ export function usePreviewImport() {
     const file = await files.pick();
     if (!file) return null;
 
-    const { name } = file;
     const sheet = await openSheet(file, stretch(onProgress, 0, 0.25));
-    if ('cause' in sheet) return { name, refusal: sheet };
+    if ('cause' in sheet) return { refusal: sheet };
 
-    return withAnswers({ name, sheet }, {}, stretch(onProgress, 0.25, 1));
+    return withAnswers({ name: file.name, sheet }, {}, stretch(onProgress, 0.25, 1));
   }
 
   return { ofPickedFile, withAnswers };

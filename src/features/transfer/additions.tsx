@@ -1,12 +1,11 @@
 import { SUBJECTS, type Subject } from '../../domain/entries';
 import { burnedKcal } from '../../domain/exercise';
-import { countAdditions, spanOf, type ImportPlan } from '../../domain/import/plan/plan';
+import { spanOf, type ImportPlan } from '../../domain/import/plan/plan';
 import { nutrientsOf } from '../../domain/serving';
 import { formatKcal, formatNumber, formatTenths, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
 import { Card } from '../../ui/card';
-import { Speech } from '../../ui/character/speech';
 import { Column, Row } from '../../ui/layout';
 import { SectionTitle } from '../../ui/section-title';
 import { Text } from '../../ui/text';
@@ -87,14 +86,6 @@ export function Additions({ plan }: { plan: ImportPlan }) {
     { icon: 'clock', title: t.periods.title, records: plan.periods },
     { icon: 'groups', title: t.colorGroups.title, records: plan.groups },
   ] as const;
-
-  if (countAdditions(plan) === 0) {
-    return (
-      <Card>
-        <Speech mood="calm" text={t.transfer.nothingNew} />
-      </Card>
-    );
-  }
 
   return (
     <>

@@ -1,9 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useState } from 'react';
 import { countAdditions, withReplacements, type ImportPlan } from '../../domain/import/plan/plan';
 import { useMessages } from '../../i18n/language-context';
-import { useSaveImport } from '../../state/transfer';
+import { useSaveImport, type OpenedFile } from '../../state/transfer';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Speech } from '../../ui/character/speech';
+import { Header } from '../../ui/header';
+import { ListRow } from '../../ui/list-row';
 import { useTask } from '../../ui/overlay/use-task';
 import { Screen } from '../../ui/screen';
 import { SwitchRow } from '../../ui/switch-row';
@@ -12,18 +15,16 @@ import { Additions } from './additions';
 import { SkippedList } from './skipped-list';
 
 interface ImportPreviewProps {
-  header: ReactElement;
+  file: OpenedFile;
   offered: ImportPlan;
-  unusedColumns: readonly string[];
   onImported: () => void;
   onChooseAnother: () => unknown;
-  onAnswerAgain?: () => unknown;
+  onAnswerAgain: () => unknown;
 }
 
 export function ImportPreview({
-  header,
+  file,
   offered,
-  unusedColumns,
   onImported,
   onChooseAnother,
   onAnswerAgain,
@@ -38,6 +39,8 @@ export function ImportPreview({
   const plan = approved === offered ? withReplacements(offered) : offered;
   const count = countAdditions(plan);
   const differing = plan.differing.body.length + plan.differing.memos.length;
+  const hasAnswers = Object.keys(file.answers).length > 0;
+  const unusedColumns = [...new Set(file.sheet.tables.flatMap(({ unused }) => unused))];
 
   const save = () =>
     run(t.transfer.tasks.save, async (onProgress) => {
@@ -48,34 +51,31 @@ export function ImportPreview({
 
   return (
     <Screen
-      header={header}
+      header={<Header title={t.transfer.import} />}
       footer={
-        <>
-          {count > 0 && <Button label={t.transfer.importEntries(count)} onPress={save} />}
-          <Button label={t.transfer.chooseAnother} emphasis="neutral" onPress={onChooseAnother} />
-        </>
+        count > 0 ? <Button label={t.transfer.importEntries(count)} onPress={save} /> : undefined
       }
     >
       <SkippedList skipped={plan.skipped} unusedColumns={unusedColumns}>
-        <Additions plan={plan} />
-        {onAnswerAgain && (
-          <Button
-            label={t.transfer.answerAgain}
-            icon="undo"
-            emphasis="soft"
-            onPress={onAnswerAgain}
+        <Card>
+          <Speech
+            mood={count > 0 ? 'happy' : 'calm'}
+            text={count > 0 ? t.transfer.found(count, plan.skipped.length) : t.transfer.nothingNew}
           />
-        )}
-        {differing > 0 && (
-          <Card flush>
+        </Card>
+        <Card flush>
+          <ListRow title={t.transfer.chooseAnother} detail={file.name} onPress={onChooseAnother} />
+          {hasAnswers && <ListRow title={t.transfer.answerAgain} onPress={onAnswerAgain} />}
+          {differing > 0 && (
             <SwitchRow
               title={t.transfer.replace}
               detail={t.transfer.replaceHint(differing)}
               isOn={plan.isReplacing}
               onChange={(isOn) => setApproved(isOn ? offered : null)}
             />
-          </Card>
-        )}
+          )}
+        </Card>
+        {count > 0 && <Additions plan={plan} />}
       </SkippedList>
     </Screen>
   );

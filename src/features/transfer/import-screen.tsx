@@ -1,11 +1,12 @@
-import { useState } from 'react';
-import type { Answers } from '../../domain/import/outcomes';
+import { useState, type ReactNode } from 'react';
+import type { Answers, Refusal } from '../../domain/import/outcomes';
 import { describeRefusal } from '../../i18n/import-text';
 import { useMessages } from '../../i18n/language-context';
-import { usePreviewImport, type ChosenFile, type OpenedFile } from '../../state/transfer';
-import { Button } from '../../ui/button';
+import { usePreviewImport, type ChosenFile } from '../../state/transfer';
+import { Button, type Emphasis } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
+import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { useTask } from '../../ui/overlay/use-task';
 import { Screen, ScrollBody } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -13,66 +14,68 @@ import { ImportIntro } from './import-intro';
 import { ImportPreview } from './import-preview';
 import { ImportQuestion } from './import-question';
 
+function Refused({ refusal }: { refusal: Refusal }) {
+  const t = useMessages();
+  const cause = describeRefusal(refusal, t);
+  useAnnouncement(cause);
+
+  return <EmptyState mood="worried" title={t.transfer.refused} body={cause} />;
+}
+
 export function ImportScreen() {
   const t = useMessages();
   const run = useTask();
   const preview = usePreviewImport();
   const [file, setFile] = useState<ChosenFile | null>(null);
-  const refusal = file && 'refusal' in file ? describeRefusal(file.refusal, t) : null;
-  useAnnouncement(refusal);
 
   const choose = () =>
     run(t.transfer.tasks.read, async (onProgress) => {
       setFile((await preview.ofPickedFile(onProgress)) ?? file);
     });
 
-  const answer = (opened: OpenedFile, answers: Answers) =>
-    run(t.transfer.tasks.read, async (onProgress) => {
-      setFile(await preview.withAnswers(opened, answers, onProgress));
-    });
-
-  const header = <Header title={t.transfer.import} subtitle={file?.name} />;
-  let body = <ImportIntro />;
-
-  if (refusal) body = <EmptyState mood="worried" title={t.transfer.refused} body={refusal} />;
-
-  if (file && 'outcome' in file) {
-    const { outcome, answers } = file;
-
-    if (!('about' in outcome)) {
-      return (
-        <ImportPreview
-          header={header}
-          offered={outcome}
-          unusedColumns={[...new Set(file.sheet.tables.flatMap(({ unused }) => unused))]}
-          onImported={() => setFile(null)}
-          onChooseAnother={choose}
-          onAnswerAgain={Object.keys(answers).length > 0 ? () => answer(file, {}) : undefined}
-        />
-      );
-    }
-    body = (
-      <ImportQuestion
-        key={outcome.about}
-        question={outcome}
-        onAnswer={(given) => answer(file, { ...answers, ...given })}
-      />
-    );
-  }
-
-  return (
+  const step = (body: ReactNode, emphasis?: Emphasis) => (
     <Screen
-      header={header}
+      header={<Header title={t.transfer.import} />}
       footer={
-        <Button
-          label={file ? t.transfer.chooseAnother : t.transfer.choose}
-          icon="import"
-          emphasis={file && !refusal ? 'neutral' : 'primary'}
-          onPress={choose}
-        />
+        <>
+          <Button
+            label={file ? t.transfer.chooseAnother : t.transfer.choose}
+            icon="import"
+            emphasis={emphasis}
+            onPress={choose}
+          />
+          <DoubleTapShield />
+        </>
       }
     >
       <ScrollBody>{body}</ScrollBody>
     </Screen>
+  );
+
+  if (!file) return step(<ImportIntro />);
+  if ('refusal' in file) return step(<Refused refusal={file.refusal} />);
+
+  const { outcome } = file;
+  const answer = (answers: Answers) =>
+    run(t.transfer.tasks.read, async (onProgress) => {
+      setFile(await preview.withAnswers(file, answers, onProgress));
+    });
+
+  if ('about' in outcome) {
+    const onAnswer = (given: Answers) => answer({ ...file.answers, ...given });
+    return step(
+      <ImportQuestion key={outcome.about} question={outcome} onAnswer={onAnswer} />,
+      'neutral',
+    );
+  }
+
+  return (
+    <ImportPreview
+      file={file}
+      offered={outcome}
+      onImported={() => setFile(null)}
+      onChooseAnother={choose}
+      onAnswerAgain={() => answer({})}
+    />
   );
 }

@@ -58,6 +58,11 @@ export const transfer = defineMessages({
     weightUnits: { kg: 'Kilograms (kg)', lb: 'Pounds (lb)', st: 'Stones (st)', g: 'Grams of food' },
     answerAgain: 'Change my answer',
     toAdd: 'To be added',
+    found: (count: number, skipped: number) =>
+      `I found ${counted(count, 'entry', 'entries')} to add!` +
+      (skipped > 0
+        ? ` The ${formatNumber(skipped)} that I’ll skip ${skipped === 1 ? 'is' : 'are'} listed below.`
+        : ''),
     nothingNew: 'There’s nothing to add from this file.',
     replace: 'Overwrite with the file',
     replaceHint: (count: number) =>
@@ -82,7 +87,7 @@ export const transfer = defineMessages({
 
     export: 'CSVに書き出す',
     exportHint: 'Excelなどの表計算アプリで開けます',
-    exportTip: 'ほしい記録を選んでね。表にするよ！',
+    exportTip: 'どの記録を表にする？',
     exportNote: '写真と設定は含まれません。機種変更にはバックアップをお使いください。',
     range: '期間',
     ranges: { all: 'すべて', year: '過去1年', quarter: '過去3か月', month: '過去1か月' },
@@ -98,7 +103,7 @@ export const transfer = defineMessages({
 
     import: 'CSVから取り込む',
     importHint: 'ほかのアプリや体重計、自作の表から',
-    importTip: 'これまでの記録もお引っ越ししよう！追加する前に中身を確認できるよ。',
+    importTip: 'これまでの記録もお引っ越し！\n追加する前に確認できるよ。',
     sources: {
       scales: { title: '体重計・体重アプリ', detail: 'OMRON connect、Withings、openScale、Libra' },
       diaries: {
@@ -129,6 +134,9 @@ export const transfer = defineMessages({
     },
     answerAgain: '答えを選び直す',
     toAdd: '追加される記録',
+    found: (count, skipped) =>
+      `${formatNumber(count)}件の記録を見つけたよ！` +
+      (skipped > 0 ? `\n取り込まない${formatNumber(skipped)}件は、下に理由をまとめたよ。` : ''),
     nothingNew: 'このファイルから追加する記録はないみたい。',
     replace: 'ファイルの内容で上書きする',
     replaceHint: (count) => `日記と内容が違う体重・メモが${formatNumber(count)}件あります`,
