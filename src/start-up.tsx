@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { resolveLanguage, type LanguageChoice } from './domain/language';
+import { DEFAULT_LOCK_DESIGN } from './domain/lock/design';
 import { ChosenLook } from './features/appearance/looks';
 import { RecoveryStack } from './features/data/recovery-stack';
+import { LockGate } from './features/lock/lock-gate';
+import { LockProvider } from './features/lock/lock-provider';
 import { LanguageContext } from './i18n/language-context';
 import { RootStack } from './navigation/root-stack';
 import { useKeepAlertsPlanned } from './state/alerts';
 import { usePrepareCatalogue } from './state/catalogue';
 import { useOpenedDiary } from './state/connection';
 import { DiaryContext } from './state/diary';
+import { useForgetErasedPasscode } from './state/passcode';
 import { useKeepPurchasesCurrent } from './state/purchases';
 import { useKeepSafetyCopies } from './state/safety-copies';
 import { useServices } from './state/services-context';
@@ -37,6 +41,7 @@ function OpenDiary() {
   usePrepareCatalogue();
   useKeepSafetyCopies();
   useKeepPurchasesCurrent();
+  useForgetErasedPasscode();
 
   return (
     <Loaded query={setupQuery} failure="notOpened">
@@ -44,8 +49,10 @@ function OpenDiary() {
         <SetupContext value={setup}>
           <InLanguage choice={setup.settings.language}>
             <ChosenLook>
-              <RootStack isOnboarded={setup.dieter !== null} />
-              <ToastHost />
+              <LockGate design={setup.settings.lockDesign}>
+                <RootStack isOnboarded={setup.dieter !== null} />
+                <ToastHost />
+              </LockGate>
             </ChosenLook>
             <AlertPlanner />
           </InLanguage>
@@ -55,26 +62,36 @@ function OpenDiary() {
   );
 }
 
-/** Opens the diary and reads its setup. Until then, a failure is told in the device's language. */
-export function StartUp() {
+function DiaryOrRecovery() {
   const diaryQuery = useOpenedDiary();
   const areFontsSettled = useFontsSettled();
   useHideSplash(areFontsSettled && !diaryQuery.isPending && !diaryQuery.data);
   if (!areFontsSettled) return null;
 
   return (
-    <InLanguage choice="device">
-      <Loaded query={diaryQuery} failure="notOpened">
-        {(diary) =>
-          diary ? (
-            <DiaryContext value={diary}>
-              <OpenDiary />
-            </DiaryContext>
-          ) : (
+    <Loaded query={diaryQuery} failure="notOpened">
+      {(diary) =>
+        diary ? (
+          <DiaryContext value={diary}>
+            <OpenDiary />
+          </DiaryContext>
+        ) : (
+          <LockGate design={DEFAULT_LOCK_DESIGN}>
             <RecoveryStack />
-          )
-        }
-      </Loaded>
+          </LockGate>
+        )
+      }
+    </Loaded>
+  );
+}
+
+/** Reads the passcode, opens the diary and reads its setup. Until then, it speaks the device's language. */
+export function StartUp() {
+  return (
+    <InLanguage choice="device">
+      <LockProvider>
+        <DiaryOrRecovery />
+      </LockProvider>
     </InLanguage>
   );
 }

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { phonePhotoFiles } from '../../src/adapters/photo-files';
 import { phonePhotoPicker } from '../../src/adapters/photo-picker';
 import { cameraRoll } from '../support/camera-roll';
 import { device } from '../support/op-sqlite';
-import { find, findText, launch, onboard, openTab, tap, type } from './phone';
+import { find, findText, launch, onboard, openTab, setAppState, tap, type } from './phone';
 
 const LARGE = { width: 3024, height: 4032 };
 const SMALL = { width: 640, height: 480 };
@@ -79,10 +79,7 @@ test('even too long a text survives the app being ended in the background', asyn
   await openEditor();
   await type('Notes', text);
 
-  const [, onChange] = AppState.addEventListener.mock.calls.findLast(
-    ([event]) => event === 'change',
-  );
-  await act(async () => onChange('background'));
+  await setAppState('background');
   await restartOnTheDay();
 
   expect(await findText(text)).toBeOnTheScreen();

@@ -1,11 +1,20 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { AppState, TextInput } from 'react-native';
 import { createPhoneServices } from '../../src/adapters/phone-services';
 import { App } from '../../src/App';
+import { keychain } from '../support/keychain';
 import { device } from '../support/op-sqlite';
+import { diaryScript } from '../support/sqlite';
+
+const appStateListeners = new Set();
 
 beforeEach(() => {
   device.reset();
+  keychain.reset();
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
   // React Native's own mock of the input lacks this method of the real one.
   TextInput.prototype.setSelection = jest.fn();
   jest.useFakeTimers({ now: new Date('2027-01-07T08:30+09:00') });
@@ -13,6 +22,14 @@ beforeEach(() => {
 
 /** Starts the app on the phone's own adapters. */
 export const launch = () => render(<App services={createPhoneServices()} />);
+
+/** Puts the fixture diary of that format on the phone. */
+export function install(format, ...edits) {
+  device.file('diary.db').exec([diaryScript(format), 'DELETE FROM settings', ...edits].join(';'));
+}
+
+export const setAppState = (state) =>
+  act(async () => [...appStateListeners].forEach((listener) => listener(state)));
 
 const PATIENCE = { timeout: 5000 };
 

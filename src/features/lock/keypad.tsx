@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { clamp } from '../../domain/numbers';
 import { useMessages } from '../../i18n/language-context';
 import { Icon, type IconName } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -30,7 +31,7 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps) {
   const t = useMessages().lock;
   const styles = useStyles();
   const fitting = Math.round(useWindowDimensions().height * KEY_SHARE_OF_HEIGHT);
-  const size = Math.max(TOUCH_SIZE, Math.min(MAX_KEY_SIZE, fitting));
+  const size = clamp(fitting, TOUCH_SIZE, MAX_KEY_SIZE);
   const place = [styles.key, { width: size, height: size }];
 
   const digitKey = (digit: string) => (

@@ -6,6 +6,7 @@ import { usePasscodeQuery } from '../../state/passcode';
 import { useHideSplash } from '../../state/splash';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { useFontsSettled } from '../../ui/theme/fonts';
 import { useHoldBackWhile } from '../../ui/when-uncovered';
 
 function KnownLock({ passcode, children }: { passcode: Passcode | null; children: ReactNode }) {
@@ -15,18 +16,23 @@ function KnownLock({ passcode, children }: { passcode: Passcode | null; children
   return <LockContext value={lock}>{children}</LockContext>;
 }
 
-/** Goes no further until the keychain has said whether there is a passcode. */
-export function LockProvider({ children }: { children: ReactNode }) {
+function KeychainFailure({ onRetry }: { onRetry: () => unknown }) {
   const t = useMessages();
-  const { data: passcode, isError, refetch } = usePasscodeQuery();
-  useHideSplash(isError);
-
-  if (passcode !== undefined) return <KnownLock passcode={passcode}>{children}</KnownLock>;
-  if (!isError) return null;
+  const areFontsSettled = useFontsSettled();
+  useHideSplash(areFontsSettled);
+  if (!areFontsSettled) return null;
 
   return (
     <EmptyState mood="worried" title={t.lock.staysLocked} body={t.lock.keychainFailed}>
-      <Button label={t.common.retry} emphasis="soft" onPress={refetch} />
+      <Button label={t.common.retry} emphasis="soft" onPress={onRetry} />
     </EmptyState>
   );
+}
+
+/** Goes no further until the keychain has said whether there is a passcode. */
+export function LockProvider({ children }: { children: ReactNode }) {
+  const { data: passcode, isError, refetch } = usePasscodeQuery();
+  if (passcode === undefined) return isError && <KeychainFailure onRetry={refetch} />;
+
+  return <KnownLock passcode={passcode}>{children}</KnownLock>;
 }
