@@ -14,6 +14,7 @@ import { useAttempt } from './use-attempt';
 
 /** Changes the lock, after asking for the code that it has now. */
 export function EnterPasscodeScreen({ route }: ScreenProps<'EnterPasscode'>) {
+  const { purpose } = route.params;
   const t = useMessages().lock;
   const leave = useLeave();
   const sensor = useSensor();
@@ -30,7 +31,15 @@ export function EnterPasscodeScreen({ route }: ScreenProps<'EnterPasscode'>) {
       (await sensor?.recognize())
         ? allowBiometrics(true).then(() => leave.saved())
         : t.notRecognized,
-  }[route.params.purpose];
+  }[purpose];
+
+  // A sensor can unlock too quickly for anyone to reach the lock screen's own reset.
+  const resetKey = sensor && {
+    icon: sensor.icon,
+    label: t.resetWith(sensor.name),
+    onPress: async () => (await sensor.recognize()) && setIsChoosing(true),
+  };
+  const canReset = purpose === 'set' && passcode?.allowsBiometrics;
 
   return (
     <Screen header={<Header title={t.title} />}>
@@ -38,7 +47,12 @@ export function EnterPasscodeScreen({ route }: ScreenProps<'EnterPasscode'>) {
         {isChoosing ? (
           <NewCode onSaved={() => leave.saved(t.saved)} />
         ) : (
-          <CurrentCode title={t.enterCurrent} attempt={attempt} onRight={onRight} />
+          <CurrentCode
+            title={t.enterCurrent}
+            extraKey={canReset ? resetKey : null}
+            attempt={attempt}
+            onRight={onRight}
+          />
         )}
       </ScrollBody>
     </Screen>

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useMessages } from '../../i18n/language-context';
 
@@ -36,7 +36,12 @@ export function LockWindow({ onBack, children }: LockWindowProps) {
       navigationBarTranslucent
       onRequestClose={onBack}
     >
-      {children}
+      {/* It takes the modal's first focus, which would otherwise ring a key. */}
+      <View tabIndex={-1} style={styles.content}>
+        {children}
+      </View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 } });

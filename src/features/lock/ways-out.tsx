@@ -33,7 +33,7 @@ export function WaysOut({ sensor, minutesLeft, onRecognized, onClose }: WaysOutP
     <Column gap="md" justify="center" style={{ flexGrow: 1 }}>
       <Guard mood={question ? 'worried' : 'curious'} words={question?.title ?? t.lock.forgot} />
 
-      {sensor && (
+      {sensor && !question && (
         <>
           <Text variant="label" centered>
             {t.lock.resetAbout}
