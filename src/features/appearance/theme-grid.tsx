@@ -10,6 +10,7 @@ import { makeStyles, ThemeContext } from '../../ui/theme/theme-context';
 import { THEMES } from '../../ui/theme/themes';
 import { radius, space } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
+import { EMBLEMS } from './emblems';
 import { ThemePreview } from './theme-preview';
 
 interface TileProps {
@@ -22,6 +23,7 @@ function Tile({ name, isChosen, onPress }: TileProps) {
   const t = useMessages().appearance;
   const styles = useStyles();
   const isLocked = isThemeLocked(name, useSetup().isPremium);
+  const Emblem = EMBLEMS[name];
 
   return (
     <Touchable
@@ -34,14 +36,17 @@ function Tile({ name, isChosen, onPress }: TileProps) {
       <View style={styles.tile}>
         <ThemePreview name={name} />
         <Row gap="xs" justify="center" style={styles.caption}>
-          {(isLocked || isChosen) && (
-            <Icon name={isLocked ? 'lock' : 'check'} size={14} color="accentText" />
-          )}
+          <Emblem aria-hidden size={17} color={THEMES[name].colors.accentText} />
           <Text variant="label" color="accentText" bold centered style={styles.name}>
             {t.themes[name]}
           </Text>
         </Row>
       </View>
+      {(isLocked || isChosen) && (
+        <View style={styles.badge}>
+          <Icon name={isLocked ? 'lock' : 'check'} size={13} color="onAccent" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -84,4 +89,12 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   caption: { flexGrow: 1, paddingHorizontal: space.xs, paddingBottom: space.sm },
   name: { flexShrink: 1 },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    left: -2,
+    padding: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
 }));

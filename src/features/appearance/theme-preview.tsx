@@ -35,8 +35,8 @@ export function ThemePreview({ name }: { name: ThemeName }) {
         strokeLinecap="round"
       >
         <Rect x={8} y={8} width={134} height={26} rx={10} fill={colors.card} />
-        <Path d="M18 16.5h26" stroke={colors.accentText} />
-        <Path d="M19 24.5h44" stroke={colors.text} strokeWidth={4.5} />
+        <Path d="M24 16.5h26" stroke={colors.accentText} />
+        <Path d="M25 24.5h44" stroke={colors.text} strokeWidth={4.5} />
         <Circle cx={108} cy={21} r={7.5} fill={colors.accentSoft} />
         <Circle cx={128} cy={21} r={9.5} fill={colors.accent} />
         <Path d="M124 21h8M128 17v8" stroke={colors.onAccent} strokeWidth={1.8} />

@@ -11,6 +11,7 @@ import { Character } from '../../ui/character/character';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { useCelebration } from './use-celebration';
 
 /** When a goal has run its course the target stays as it is, and the user chooses what follows. */
 export function GoalReviewCard({ today }: { today: DateKey }) {
@@ -19,6 +20,7 @@ export function GoalReviewCard({ today }: { today: DateKey }) {
   const navigation = useNavigation();
   const dieter = useDieter();
   const save = useSaveProfileAndGoal();
+  const celebration = useCelebration();
 
   const outcome = goalOutcome(dieter, today);
   if (!outcome) return null;
@@ -30,7 +32,7 @@ export function GoalReviewCard({ today }: { today: DateKey }) {
   return (
     <Card>
       <Row gap="md">
-        <Character mood={outcome === 'reached' ? 'celebrating' : 'calm'} size={80} />
+        <Character mood={outcome === 'reached' ? celebration : 'calm'} size={80} />
         <Column grow>
           <Text role="heading" variant="heading" color="accentText">
             {t.goal.outcomes[outcome]}

@@ -9,7 +9,7 @@ export const calendar = defineMessages({
       evening: 'Good evening!',
       night: 'Sleep well!',
     },
-    streak: (greeting: string, days: string) => `${greeting} ${days} days in a row!`,
+    streak: (greeting: string, days: string) => `${greeting} ${days}\u00a0days in a row!`,
     milestone: (days: string) => `Hooray, ${days} days in a row!`,
     leftToday: 'Left today',
     overToday: 'Today, over by',

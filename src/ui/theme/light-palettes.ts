@@ -39,9 +39,9 @@ export const LIGHT_PALETTES = {
     outline: '#9E7887',
     text: '#4A2433',
     muted: '#7A5262',
-    accent: '#D21F6F',
+    accent: '#70403C',
     accentSoft: '#FFDDEB',
-    accentText: '#B0125A',
+    accentText: '#70403C',
   },
   ajisai: {
     page: '#EAEEFE',
