@@ -1,7 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { device } from '../support/op-sqlite';
-import { find, findText, launch, onboard, openTab, tap, type } from './phone';
+import { find, findText, launch, onboard, openTab, setAppState, tap, type } from './phone';
 
 test('a new user logs a day, and finds it on the calendar after a restart', async () => {
   launch();
@@ -93,11 +92,7 @@ test('the Log tab moves on when the app returns on a later day', async () => {
   await findText('Thu, Jan 7');
 
   jest.setSystemTime(new Date('2027-01-09T07:00+09:00'));
-  act(() => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === 'change') listener('active');
-    }
-  });
+  await setAppState('active');
 
   expect(await find('button', 'Sat, Jan 9, Today')).toBeOnTheScreen();
 });

@@ -1,28 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { AppState, Platform, Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { phonePhotoFiles } from '../../src/adapters/photo-files';
 import { ScreenBoundary } from '../../src/ui/screen-boundary';
 import { keychain } from '../support/keychain';
 import { device } from '../support/op-sqlite';
 import { otherApps } from '../support/other-apps';
-import { diaryScript } from '../support/sqlite';
-import { find, findText, launch, openTab, tap } from './phone';
+import { find, findText, install, launch, openTab, setAppState, tap } from './phone';
 
 const JPEG = Uint8Array.of(255, 216, 255, 217);
 const LOGGED_DAY = /January 7,.* of 1,420 kcal/;
-
-function install(format, ...edits) {
-  device.file('diary.db').exec([diaryScript(format), 'DELETE FROM settings', ...edits].join(';'));
-}
-
-const leaveApp = () =>
-  act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
-  });
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 test('a diary is shared as a backup, erased, and restored before onboarding', async () => {
   install(2);
@@ -58,7 +46,7 @@ test.each([
   install(2);
   launch();
   await find('button', LOGGED_DAY);
-  await leaveApp();
+  await setAppState('background');
   await waitFor(() => expect(device.names().join()).toContain('daily'));
   screen.unmount();
 

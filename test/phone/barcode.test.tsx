@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { AppState, Linking } from 'react-native';
-import { find, findText, launch, onboard, tap, type } from './phone';
+import { Linking } from 'react-native';
+import { find, findText, launch, onboard, setAppState, tap, type } from './phone';
 
 const findCamera = () => screen.findByTestId('camera');
 
@@ -46,8 +46,7 @@ test('without permission the number is typed, until the settings allow the camer
 
   await tap('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
-  const [, onChange] = AppState.addEventListener.mock.lastCall;
-  await act(async () => onChange('active'));
+  await setAppState('active');
 
   expect(await findCamera()).toBeOnTheScreen();
 });
