@@ -4,6 +4,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { describeFailedSave } from '../i18n/describe-failure';
 import { useMessages } from '../i18n/language-context';
 import { ToastCard, type Notice } from './toast-card';
+import { whenUncovered } from './when-uncovered';
 
 /** Above the tab bar together with the buttons of the day. */
 const BOTTOM_OFFSET = 136;
@@ -33,9 +34,11 @@ interface UndoOffer extends Notice {
 let undoOnShow: UndoOffer | null = null;
 
 function show(notice: Notice, visibilityTime: number, offer = undoOnShow) {
-  undoOnShow = offer;
-  Toast.show({ props: notice, visibilityTime, onHide: () => (undoOnShow = null) });
-  AccessibilityInfo.announceForAccessibility(notice.text);
+  whenUncovered(() => {
+    undoOnShow = offer;
+    Toast.show({ props: notice, visibilityTime, onHide: () => (undoOnShow = null) });
+    AccessibilityInfo.announceForAccessibility(notice.text);
+  });
 }
 
 export const hideToast = () => Toast.hide();

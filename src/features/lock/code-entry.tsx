@@ -7,7 +7,7 @@ import { typeScale } from '../../ui/theme/tokens';
 import { CodeDots } from './code-dots';
 import { Guard } from './guard';
 import { Keypad, type IconKey } from './keypad';
-import type { Attempt, Outcome } from './use-attempt';
+import type { Attempt } from './use-attempt';
 
 export interface CodeEntryProps {
   title: string;
@@ -16,7 +16,7 @@ export interface CodeEntryProps {
   block?: string;
   extraKey?: IconKey | null;
   attempt: Attempt;
-  onEnter: (code: string) => Outcome;
+  onEnter: (code: string) => Promise<void>;
 }
 
 /** Takes a code, and hands it over at its last digit. */

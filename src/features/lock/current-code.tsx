@@ -4,10 +4,9 @@ import { useMessages } from '../../i18n/language-context';
 import { useLock } from '../../state/lock';
 import { useCountdown, usePasscodeActions } from '../../state/passcode';
 import { CodeEntry, type CodeEntryProps } from './code-entry';
-import type { Outcome } from './use-attempt';
 
 interface CurrentCodeProps extends Omit<CodeEntryProps, 'block' | 'onEnter'> {
-  onRight: () => Outcome | void;
+  onRight: () => unknown;
 }
 
 /** The one way to ask for the passcode, so that the limit on tries holds everywhere. */
@@ -19,11 +18,10 @@ export function CurrentCode({ onRight, ...entry }: CurrentCodeProps) {
 
   async function judge(code: string) {
     const verdict = await tryCode(code);
-    if (verdict.isRight) return onRight();
-    if (!verdict.passcode.blockedAt) return t.wrong(triesLeft(verdict.passcode));
 
-    // Said once, where the countdown would be said every second.
-    return AccessibilityInfo.announceForAccessibility(t.blocked);
+    if (verdict.isRight) await onRight();
+    else if (verdict.passcode.blockedAt) AccessibilityInfo.announceForAccessibility(t.blocked);
+    else entry.attempt.fail(t.wrong(triesLeft(verdict.passcode)));
   }
 
   return (

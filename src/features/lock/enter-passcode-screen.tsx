@@ -30,7 +30,7 @@ export function EnterPasscodeScreen({ route }: ScreenProps<'EnterPasscode'>) {
     allowBiometrics: async () =>
       (await sensor?.recognize())
         ? allowBiometrics(true).then(() => leave.saved())
-        : t.notRecognized,
+        : attempt.fail(t.notRecognized),
   }[purpose];
 
   // A sensor can unlock too quickly for anyone to reach the lock screen's own reset.

@@ -8,7 +8,11 @@ import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, TOUCH_SIZE } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
 
-const UPPER_ROWS = ['123', '456', '789'];
+const UPPER_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
 const MAX_KEY_SIZE = 74;
 const KEY_SHARE_OF_HEIGHT = 0.092;
 
@@ -57,8 +61,8 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps) {
   return (
     <Column gap={size < MAX_KEY_SIZE ? 'sm' : 'md'} align="center">
       {UPPER_ROWS.map((digits) => (
-        <Row key={digits} gap="xl">
-          {[...digits].map(digitKey)}
+        <Row key={digits[0]} gap="xl">
+          {digits.map(digitKey)}
         </Row>
       ))}
       <Row gap="xl">

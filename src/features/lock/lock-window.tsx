@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-imports -- Unlike a dialog, the lock needs its own window.
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useMessages } from '../../i18n/language-context';

@@ -13,10 +13,15 @@ export function NewCode({ onSaved }: { onSaved: () => void }) {
   const [first, setFirst] = useState<string | null>(null);
 
   async function take(code: string) {
-    if (code === first) return saveCode(code).then(onSaved);
-
-    setFirst(first ? null : code);
-    return first ? t.mismatch : AccessibilityInfo.announceForAccessibility(t.enterAgain);
+    if (first === null) {
+      setFirst(code);
+      AccessibilityInfo.announceForAccessibility(t.enterAgain);
+    } else if (code === first) {
+      await saveCode(code).then(onSaved);
+    } else {
+      setFirst(null);
+      attempt.fail(t.mismatch);
+    }
   }
 
   return <CodeEntry title={first ? t.enterAgain : t.enterNew} attempt={attempt} onEnter={take} />;

@@ -3,9 +3,6 @@ import { AccessibilityInfo } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import { useOnceAtATime } from '../../ui/use-once-at-a-time';
 
-/** What to tell the user, if it did not succeed. */
-export type Outcome = Promise<string | void>;
-
 export type Attempt = ReturnType<typeof useAttempt>;
 
 /** Runs work on the passcode, one piece at a time, and keeps what went wrong with the last. */
@@ -14,14 +11,14 @@ export function useAttempt() {
   const once = useOnceAtATime();
   const [problem, setProblem] = useState<string | null>(null);
 
-  const run = (work: () => Outcome) =>
-    once('attempt', async () => {
-      const found = (await work().catch(() => t.keychainFailed)) ?? null;
-      setProblem(found);
+  function fail(reason: string) {
+    setProblem(reason);
+    // Not `useAnnouncement`, which is silent while the app is locked.
+    AccessibilityInfo.announceForAccessibility(reason);
+  }
 
-      // Not `useAnnouncement`, which is silent while the app is locked.
-      if (found) AccessibilityInfo.announceForAccessibility(found);
-    });
+  const run = (work: () => Promise<void>) =>
+    once('attempt', () => work().catch(() => fail(t.keychainFailed)));
 
-  return { problem, run, clear: () => setProblem(null) };
+  return { problem, run, fail, clear: () => setProblem(null) };
 }

@@ -20,14 +20,15 @@ interface WaysOutProps {
 /** What can be done about a forgotten code. Once the wait is over, it asks whether to erase. */
 export function WaysOut({ sensor, minutesLeft, onRecognized, onClose }: WaysOutProps) {
   const t = useMessages();
-  const { problem, run } = useAttempt();
+  const { problem, run, fail } = useAttempt();
   const { askToErase } = usePasscodeActions();
   const eraseEverything = useEraseEverything();
   const question = minutesLeft === 0 ? t.backup.eraseQuestion : null;
 
-  const reset = async () => ((await sensor?.recognize()) ? onRecognized() : t.lock.notRecognized);
+  const reset = async () =>
+    (await sensor?.recognize()) ? onRecognized() : fail(t.lock.notRecognized);
   const startWait = () => askToErase().then(onClose);
-  const erase = () => eraseEverything().catch((error: unknown) => describeFailure(error, t));
+  const erase = () => eraseEverything().catch((error: unknown) => fail(describeFailure(error, t)));
 
   return (
     <Column gap="md" justify="center" style={{ flexGrow: 1 }}>
