@@ -88,7 +88,8 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { borderTopWidth: 0, elevation: 0 },
-  label: { ...typeScale.micro, fontFamily: fontFamily.bold, fontWeight: 'normal' },
+  // It reaches into the tab's own padding, without which カレンダー is cut at 320 pt.
+  label: { ...typeScale.micro, fontFamily: fontFamily.bold, fontWeight: 'normal', minWidth: 62 },
   iconSlot: { width: 58, height: 33 },
   pill: {
     width: 58,

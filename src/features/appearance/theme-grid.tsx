@@ -10,6 +10,7 @@ import { makeStyles, ThemeContext } from '../../ui/theme/theme-context';
 import { THEMES } from '../../ui/theme/themes';
 import { radius, space } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
+import { ChoicesCard } from './choices-card';
 import { EMBLEMS } from './emblems';
 import { ThemePreview } from './theme-preview';
 
@@ -52,22 +53,24 @@ function Tile({ name, isChosen, onPress }: TileProps) {
 }
 
 interface ThemeGridProps {
-  label: string;
+  title: string;
   names: readonly ThemeName[];
   value: ThemeName;
   onChange: (name: ThemeName) => unknown;
 }
 
 /** Themes to choose from, each drawn in its own colours. */
-export function ThemeGrid({ label, names, value, onChange }: ThemeGridProps) {
+export function ThemeGrid({ title, names, value, onChange }: ThemeGridProps) {
   return (
-    <Row wrap align="stretch" role="radiogroup" aria-label={label}>
-      {names.map((name) => (
-        <ThemeContext key={name} value={THEMES[name]}>
-          <Tile name={name} isChosen={name === value} onPress={() => onChange(name)} />
-        </ThemeContext>
-      ))}
-    </Row>
+    <ChoicesCard title={title}>
+      <Row wrap align="stretch" role="radiogroup" aria-label={title}>
+        {names.map((name) => (
+          <ThemeContext key={name} value={THEMES[name]}>
+            <Tile name={name} isChosen={name === value} onPress={() => onChange(name)} />
+          </ThemeContext>
+        ))}
+      </Row>
+    </ChoicesCard>
   );
 }
 

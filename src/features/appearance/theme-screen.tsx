@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
 import {
   FREE_THEMES,
   isThemeLocked,
@@ -15,18 +14,18 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { CharacterPicker } from '../../ui/character/character-picker';
 import { Header } from '../../ui/header';
+import { ListRow } from '../../ui/list-row';
 import { Screen, ScrollBody } from '../../ui/screen';
-import { SectionTitle } from '../../ui/section-title';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme/tokens';
 import { useToast } from '../../ui/toast';
+import { ChoicesCard } from './choices-card';
 import { FollowSystemRow } from './follow-system-row';
 import { ThemeGrid } from './theme-grid';
 import { Themed } from './themed';
 import { useSystemBrightness, useWornTheme } from './use-worn-theme';
 
 export function ThemeScreen() {
-  const { appearance: t, premium } = useMessages();
+  const { appearance: t, lock, premium } = useMessages();
   const toast = useToast();
   const navigation = useNavigation();
   const { settings, isPremium } = useSetup();
@@ -36,6 +35,7 @@ export function ThemeScreen() {
 
   // A locked theme is tried on by this screen alone, and is never saved.
   const [tried, setTried] = useState<ThemeName | null>(null);
+  useEffect(() => navigation.addListener('blur', () => setTried(null)), [navigation]);
   const shown = tried ?? worn;
 
   const wear = (theme: Settings['theme']) =>
@@ -44,17 +44,12 @@ export function ThemeScreen() {
   const pick = (name: ThemeName) =>
     isThemeLocked(name, isPremium) ? setTried(name) : wear(pickTheme(settings.theme, name, system));
 
-  function seePremium() {
-    setTried(null);
-    navigation.navigate('Premium');
-  }
-
   const footer = tried ? (
     <>
       <Text role="status" variant="label" centered>
         {t.trying(t.themes[tried])}
       </Text>
-      <Button label={premium.seeMore} onPress={seePremium} />
+      <Button label={premium.seeMore} onPress={() => navigation.navigate('Premium')} />
     </>
   ) : undefined;
 
@@ -62,45 +57,28 @@ export function ThemeScreen() {
     <Themed name={shown}>
       <Screen header={<Header title={t.title} />} footer={footer}>
         <ScrollBody>
-          <SectionTitle>{t.character}</SectionTitle>
-          <Card style={styles.choices}>
+          <ChoicesCard title={t.character} note={t.characters[settings.character].about}>
             <CharacterPicker
               value={settings.character}
               onChange={(character) => saveSettings({ character }).catch(toast.failed)}
             />
-            <Text variant="caption" color="muted" centered>
-              {t.characters[settings.character].about}
-            </Text>
-          </Card>
+          </ChoicesCard>
 
-          <SectionTitle>{t.freeThemes}</SectionTitle>
-          <Card style={styles.choices}>
-            <ThemeGrid label={t.freeThemes} names={FREE_THEMES} value={shown} onChange={pick} />
-          </Card>
+          <ThemeGrid title={t.freeThemes} names={FREE_THEMES} value={shown} onChange={pick} />
           <Card flush>
             <FollowSystemRow
               onChange={(isOn) => wear({ ...settings.theme, worn: isOn ? 'system' : system })}
             />
+            <ListRow title={lock.design} onPress={() => navigation.navigate('LockDesign')} />
           </Card>
-
-          <SectionTitle>{t.premiumThemes}</SectionTitle>
-          <Card style={styles.choices}>
-            {!isPremium && (
-              <Text variant="caption" color="muted" centered>
-                {t.tryHint}
-              </Text>
-            )}
-            <ThemeGrid
-              label={t.premiumThemes}
-              names={PREMIUM_THEMES}
-              value={shown}
-              onChange={pick}
-            />
-          </Card>
+          <ThemeGrid
+            title={isPremium ? t.premiumThemes : t.themesToTry}
+            names={PREMIUM_THEMES}
+            value={shown}
+            onChange={pick}
+          />
         </ScrollBody>
       </Screen>
     </Themed>
   );
 }
-
-const styles = StyleSheet.create({ choices: { padding: space.sm, gap: space.sm } });

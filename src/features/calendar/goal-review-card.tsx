@@ -31,8 +31,8 @@ export function GoalReviewCard({ today }: { today: DateKey }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <Character mood={outcome === 'reached' ? celebration : 'calm'} size={80} />
+      <Row gap="xs">
+        <Character mood={outcome === 'reached' ? celebration : 'calm'} size={72} />
         <Column grow>
           <Text role="heading" variant="heading" color="accentText">
             {t.goal.outcomes[outcome]}

@@ -5,6 +5,7 @@ export const appearance = defineMessages({
     title: 'Theme',
     freeThemes: 'Colours',
     premiumThemes: 'Semi-premium colours',
+    themesToTry: 'Try on a semi-premium colour',
     themes: {
       sakura: 'Cherry blossom',
       ramune: 'Ramune soda',
@@ -22,7 +23,6 @@ export const appearance = defineMessages({
     followSystem: 'Follow the system’s dark mode',
     pair: (light: string, dark: string) => `${light} when light, ${dark} when dark`,
     locked: 'needs semi-premium',
-    tryHint: 'Tap one to try it on.',
     trying: (theme: string) => `You are trying on ${theme}.\nSemi-premium lets you keep it.`,
     character: 'Character',
     characters: {
@@ -38,6 +38,7 @@ export const appearance = defineMessages({
     title: 'テーマ',
     freeThemes: 'カラー',
     premiumThemes: 'セミプレミアムのカラー',
+    themesToTry: 'セミプレミアムのカラーをためす',
     themes: {
       sakura: 'さくら',
       ramune: 'ラムネ',
@@ -52,10 +53,9 @@ export const appearance = defineMessages({
       hanabi: '花火',
       kurogoma: '黒ごま',
     },
-    followSystem: '端末のダークモードに合わせる',
-    pair: (light, dark) => `ライトは「${light}」、ダークは「${dark}」`,
+    followSystem: 'ダークモードと連動',
+    pair: (light, dark) => `ライト：${light}／ダーク：${dark}`,
     locked: 'セミプレミアム限定',
-    tryHint: 'タップすると、おためしできます。',
     trying: (theme) => `「${theme}」をおためし中です。\nセミプレミアムなら、ずっと使えます。`,
     character: 'キャラクター',
     characters: {

@@ -34,7 +34,7 @@ export const calendar = defineMessages({
       night: 'おつかれさま！',
     },
     streak: (greeting, days) => `${greeting}${days}日連続だね`,
-    milestone: (days) => `やったね、${days}日つづいたよ！`,
+    milestone: (days) => `${days}日連続、達成！`,
     leftToday: 'きょうは あと',
     overToday: 'きょうのオーバー',
     average: '1日の平均',

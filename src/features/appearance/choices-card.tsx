@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/card';
+import { SectionTitle } from '../../ui/section-title';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+
+interface ChoicesCardProps {
+  title: string;
+  note?: string;
+  children: ReactNode;
+}
+
+export function ChoicesCard({ title, note, children }: ChoicesCardProps) {
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <Card style={styles.card}>
+        {children}
+        {note !== undefined && (
+          <Text variant="caption" color="muted" centered>
+            {note}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.sm, gap: space.sm } });
