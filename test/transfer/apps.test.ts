@@ -19,6 +19,11 @@ test.each([
     ['2026-09-05 63.5 kg 24.5%'],
   ],
   [
+    'Withings, whose fat is a share of the unrounded weight',
+    ['Date,"Weight (kg)","Fat mass (kg)"', '"2026-09-05 07:00:00",50.04,15.03'],
+    ['2026-09-05 50 kg 30%'],
+  ],
+  [
     'Withings in pounds',
     [
       'Date,"Weight (lb)","Fat mass (lb)","Bone mass (lb)",Comments',

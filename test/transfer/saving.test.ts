@@ -66,3 +66,11 @@ test('a failure at the last row leaves nothing behind', async () => {
   expect(await counts()).toEqual({ food: 0, exercise: 0, body: 0, memos: 0 });
   expect(await diary.all(sql`SELECT * FROM colorGroups`)).toEqual([]);
 });
+
+test('no row is lost or misnumbered between the batches of a long file', async () => {
+  const rows = Array.from({ length: 4100 }, (_, index) => `2026-09-05,"Dish\n${index}",1`);
+  const { skipped } = await importInto(diary, ['Date,Food,kcal', ...rows, 'x,y,1'].join('\n'));
+
+  expect(await counts()).toMatchObject({ food: 4100 });
+  expect(skipped).toMatchObject([{ line: 8202, reason: 'badDate' }]);
+});

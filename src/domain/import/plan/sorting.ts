@@ -16,6 +16,9 @@ import { mealNamed, plain, remembering } from '../cells/words';
 import type { FoundFood } from '../rows/read-food';
 import type { DiaryState } from './diary-state';
 
+/** A column with more names than this holds something other than colour groups. */
+const MAX_GROUPS = 100;
+
 const OTHER = /^(other|その他)$/i;
 
 /** Drops the seconds, and turns 25:00 into 01:00. */
@@ -72,8 +75,11 @@ export function createSorter(diary: DiaryState) {
     if (!name || countCharacters(name) > GROUP_NAME_MAX_LENGTH) return null;
 
     const known = groups.find((group) => plain(group.name) === plain(name));
-    const id = known?.id ?? -groups.length - 1;
-    if (!known) groups.push({ id, name, color: freeSwatch(groups) });
+    if (known) return known.id;
+    if (groups.length >= MAX_GROUPS) return null;
+
+    const id = -groups.length - 1;
+    groups.push({ id, name, color: freeSwatch(groups) });
     return id;
   });
 

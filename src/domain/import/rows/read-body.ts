@@ -48,8 +48,8 @@ function readFigures(row: Row) {
   const weightKg = readWeightKg(row, weight) ?? readWeightKg(row, eveningWeight);
   if (weightKg === null && textOf(row, 'weight')) return { weightKg, bodyFatPct: null };
 
-  const fatKg = measure(row, 'fatMass');
-  const fatShare = weightKg && fatKg ? (fatKg / weightKg) * 100 : null;
+  const [fatKg, unroundedKg] = [measure(row, 'fatMass'), measure(row, 'weight')];
+  const fatShare = fatKg && unroundedKg ? (fatKg / unroundedKg) * 100 : null;
 
   return {
     weightKg,

@@ -1,8 +1,10 @@
 import { NUTRIENT_G, PORTION_KCAL } from '../../custom-food';
+import { sum } from '../../numbers';
 import { mapNutrients } from '../../nutrients';
 import { saltOfSodium } from '../../salt';
 import { oneOf, type Serving } from '../../serving';
 import { parseFigure } from '../cells/figure-text';
+import { parseMeal, type MealItem } from '../cells/meal-text';
 import { isBlank } from '../cells/words';
 import type { MealColumns } from '../sheet/meal-columns';
 import { cellAt } from '../sheet/tables';
@@ -65,49 +67,51 @@ function readEntry(row: Row, name: string): FoundFood | null {
   return foodOf(row, title, readServing(row, totals), isBareKcal);
 }
 
-const NAME_AND_KCAL =
-  /^(.*?)[\s(（:：]*([\d０-９][\d０-９,.]*)\s*(?:kcal|ｋｃａｌ|cal|キロカロリー)[)）]?$/is;
-const AFTER_KCAL = /(?<=(?:cal|ｃａｌ|カロリー)[)）]?)[\s,、・+/]+/i;
-
-/** A meal's cell holds its kcal, its foods with the kcal in the next cell, or `トースト 300kcal`. */
-function readMeal(row: Row, { meal, food, kcal: kcalColumn }: MealColumns) {
+/** A meal's cell holds its kcal, its foods with their kcal, or its foods with the kcal next door. */
+function itemsOf(row: Row, { food, kcal }: MealColumns): MealItem[] {
   const text = cellAt(row, food);
-  const words = isBlank(text) || parseFigure(text) ? '' : text;
-  const column = words || cellAt(row, kcalColumn) ? kcalColumn : food;
+  const isFigure = parseFigure(text) !== null;
+  const name = isFigure || isBlank(text) ? '' : text;
+  const total =
+    (kcal && measure(row, 'kcal', kcal)) ?? (isFigure ? measure(row, 'kcal', food) : null);
 
-  function entry(name: string, value: number) {
-    const kcal = essential(row, value, ROW_KCAL, column ?? food);
-    if (kcal === null || (kcal === 0 && !name)) return [];
+  if (total === null) return parseMeal(name);
+  return total === 0 && !name ? [] : [{ name, kcal: total }];
+}
 
-    const serving = oneOf({ label: '', grams: null, kcal, ...mapNutrients(() => null) });
-    return foodOf({ ...row, meal }, name || food.title, serving, !name) ?? [];
-  }
+function foodOfItem(row: Row, item: MealItem, { meal, food, kcal: column = food }: MealColumns) {
+  if (item.kcal === null) return row.skip('noKcal', item.name);
 
-  const value = column ? measure(row, 'kcal', column) : null;
-  if (value !== null) return { foods: [entry(words, value)].flat(), uncounted: [] };
+  const kcal = essential(row, item.kcal, ROW_KCAL, column);
+  if (kcal === null) return null;
 
-  const items = words.length > NAME_MAX_LENGTH ? [] : words.split(AFTER_KCAL);
-  const counted = items.map((item) => NAME_AND_KCAL.exec(item)).filter((match) => match !== null);
-
-  return {
-    foods: counted.flatMap(([, name = '', kcal = '']) =>
-      entry(name, parseFigure(kcal, '.,')?.value ?? NaN),
-    ),
-    uncounted: words && (counted.length === 0 || counted.length < items.length) ? [words] : [],
-  };
+  const serving = oneOf({ label: '', grams: null, kcal, ...mapNutrients(() => null) });
+  return foodOf({ ...row, meal }, item.name || food.title, serving, !item.name);
 }
 
 export function readFoods(row: Row): FoundFood[] {
-  const meals = row.table.meals.map((columns) => readMeal(row, columns));
-  const foods = meals.flatMap((meal) => meal.foods);
-  const uncounted = meals.flatMap((meal) => meal.uncounted);
+  const eaten = row.table.meals.flatMap((meal) =>
+    itemsOf(row, meal).map((item) => ({ item, meal })),
+  );
 
-  if (foods.length > 0) {
-    for (const words of uncounted) row.skip('noKcal', words);
-    return foods;
+  if (eaten.some(({ item }) => item.kcal !== null)) {
+    return eaten.flatMap(({ item, meal }) => foodOfItem(row, item, meal) ?? []);
   }
 
   // Where no meal has kcal of its own, the day's total stands for them all.
-  const entry = readEntry(row, textOf(row, 'name') || uncounted.join(' / '));
+  const name = textOf(row, 'name') || eaten.map(({ item }) => item.name).join(' / ');
+  const entry = readEntry(row, name);
   return entry ? [entry] : [];
+}
+
+/** No day has more foods than this. */
+const LONGEST_DAY = 100;
+
+/** A row that names nothing, and whose kcal are the sum of that day's foods above it. */
+export function isUnlabelledTotal(row: Row, earlier: readonly FoundFood[]) {
+  if (!row.table.columns.name || textOf(row, 'name') || row.meal) return false;
+
+  const day = earlier.slice(-LONGEST_DAY).filter(({ date }) => date === row.date);
+  const total = sum(day.map(({ serving }) => serving.portion.kcal));
+  return total > 0 && Math.abs(total - (measure(row, 'kcal') ?? 0)) < 1;
 }

@@ -10,7 +10,7 @@ import type { Sheet, Table } from '../sheet/tables';
 import { faultOf, filledCells } from './faults';
 import { readBody, type FoundBody } from './read-body';
 import { isExerciseAmongFoods, readExercise, type FoundExercise } from './read-exercise';
-import { readFoods, type FoundFood } from './read-food';
+import { isUnlabelledTotal, readFoods, type FoundFood } from './read-food';
 import { textOf, type Found, type Row } from './row';
 
 export interface FoundMemo extends Found {
@@ -31,9 +31,11 @@ function readRow(row: Row, findings: Findings) {
   const skippedBefore = findings.skipped.length;
   const body = readBody(row);
   const exercise = readExercise(row);
-  const foods = isExerciseAmongFoods(row) ? [] : readFoods(row);
+  const isTotal = isUnlabelledTotal(row, findings.food);
+  const foods = isTotal || isExerciseAmongFoods(row) ? [] : readFoods(row);
   const [text, icons] = [textOf(row, 'memo'), textOf(row, 'icons')];
 
+  if (isTotal) row.skip('summary');
   if (body) findings.body.push(body);
   if (exercise) findings.exercise.push(exercise);
   if (text || icons) findings.memos.push({ line: row.line, date: row.date, text, icons });

@@ -13,7 +13,7 @@ export interface Column {
   decimalMark?: string;
 }
 
-const BRACKETS = /[([（【].*[)\]）】]/s;
+const BRACKETS = /[([（【].{0,60}[)\]）】]/s;
 const UNIT_WORD =
   /(?:\bin )?(kgs?|kcals?|%|キロ(?:カロリー|グラム)?|ポンド|グラム|(?<=\()(?:[hs]|時間|秒)(?=\))|(?<=^|\()分(?=$|\))|(?<![a-z])(?:lbs?|pounds|kilograms|st|stones?|m?g|grams|cals?|kj|pct|percent(?:age)?|mins?|minutes|hours)(?![a-z]))/g;
 
