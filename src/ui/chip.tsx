@@ -44,6 +44,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minWidth: TOUCH_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
   },
   pill: {
     gap: 6,

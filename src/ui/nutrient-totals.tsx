@@ -2,8 +2,8 @@ import { mapNutrients, NUTRIENT_KEYS, totalNutrient } from '../domain/nutrients'
 import { nutrientsOf, type Serving } from '../domain/serving';
 import { formatTenths } from '../i18n/format';
 import { useMessages } from '../i18n/language-context';
-import { Column, Row } from './layout';
-import { Stat } from './stat';
+import { Column } from './layout';
+import { StatRow } from './stat';
 import { Text } from './text';
 import { makeStyles } from './theme/theme-context';
 import { radius, space } from './theme/tokens';
@@ -15,25 +15,17 @@ export function NutrientTotals({ servings }: { servings: readonly Serving[] }) {
   const eaten = servings.map(nutrientsOf);
   const totals = mapNutrients((key) => totalNutrient(eaten, key));
 
+  const stats = NUTRIENT_KEYS.map((key) => {
+    const { grams, isPartial } = totals[key];
+    const value = grams === null ? null : formatTenths(grams) + (isPartial ? '+' : '');
+    return { label: t.food.nutrients[key], value, unit: 'g', variant: 'label' as const };
+  });
+
   return (
     <Column gap="xs">
-      <Row align="flex-end" style={styles.strip}>
-        {NUTRIENT_KEYS.map((key) => {
-          const { grams, isPartial } = totals[key];
-          const value = grams === null ? null : formatTenths(grams) + (isPartial ? '+' : '');
-
-          return (
-            <Stat
-              key={key}
-              grow
-              variant="label"
-              label={t.food.nutrients[key]}
-              value={value}
-              unit="g"
-            />
-          );
-        })}
-      </Row>
+      <Column style={styles.strip}>
+        <StatRow stats={stats} />
+      </Column>
       {Object.values(totals).some((total) => total.isPartial) && (
         <Text variant="caption" color="muted">
           {t.day.partialNutrients}

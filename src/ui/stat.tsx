@@ -1,17 +1,25 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { joinSpoken } from '../i18n/format';
 import { Figure, type FigureProps } from './figure';
-import { Column } from './layout';
+import { useIsTextLarge } from './large-text';
+import { Column, Row } from './layout';
 import { Text } from './text';
+import { space } from './theme/tokens';
+
+interface StatProps extends FigureProps {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** A figure under its label. */
-export function Stat({ label, grow, ...figure }: FigureProps & { label: string; grow?: boolean }) {
+export function Stat({ label, style, ...figure }: StatProps) {
   return (
     <Column
       accessible
       role="group"
       aria-label={joinSpoken(label, figure.value, figure.value && figure.unit)}
       align="center"
-      grow={grow}
+      style={style}
     >
       <Text variant="caption" color="muted" centered>
         {label}
@@ -20,3 +28,22 @@ export function Stat({ label, grow, ...figure }: FigureProps & { label: string; 
     </Column>
   );
 }
+
+/** Figures in equal columns, or two to a line when text is large. */
+export function StatRow({ stats }: { stats: readonly StatProps[] }) {
+  const cell = useIsTextLarge() ? styles.half : styles.column;
+
+  return (
+    <Row wrap align="flex-end" style={styles.row}>
+      {stats.map((stat, index) => (
+        <Stat key={index} {...stat} style={cell} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: space.sm },
+  column: { flex: 1 },
+  half: { flexGrow: 1, flexBasis: '50%' },
+});

@@ -5,6 +5,9 @@ import { fontFamily, typeScale } from './theme/tokens';
 
 export type TextVariant = keyof typeof typeScale;
 
+/** As in the systems' own type scales, what is already large grows less than the rest's 200%. */
+const MAX_SCALE: Partial<Record<TextVariant, number>> = { hero: 1.25, figure: 1.5, title: 1.75 };
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;
@@ -24,7 +27,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
       {...props}
       style={[
         styles[variant],

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { BAR_TEXT } from './large-text';
 import { Text } from './text';
 
 interface TitleBlockProps {
@@ -10,11 +11,11 @@ interface TitleBlockProps {
 export function TitleBlock({ title, subtitle, centered }: TitleBlockProps) {
   return (
     <View>
-      <Text role="heading" variant="title" centered={centered} numberOfLines={3}>
+      <Text {...BAR_TEXT} role="heading" variant="title" centered={centered} numberOfLines={3}>
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" color="muted" centered={centered}>
+        <Text {...BAR_TEXT} variant="caption" color="muted" centered={centered}>
           {subtitle}
         </Text>
       ) : null}

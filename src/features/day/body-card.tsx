@@ -5,8 +5,7 @@ import { formatTenths, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useDieter } from '../../state/setup';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
-import { Stat } from '../../ui/stat';
+import { StatRow } from '../../ui/stat';
 import { Touchable } from '../../ui/touchable';
 import { useOpenBodyEntry } from './use-open-body-entry';
 
@@ -30,11 +29,7 @@ export function BodyCard({ log }: { log: DayLog }) {
   return (
     <Touchable label={body ? joinSpoken(...spoken) : t.body.none} onPress={open}>
       <Card style={styles.card}>
-        <Row align="flex-start">
-          {stats.map((stat) => (
-            <Stat key={stat.label} grow {...stat} />
-          ))}
-        </Row>
+        <StatRow stats={stats} />
       </Card>
     </Touchable>
   );

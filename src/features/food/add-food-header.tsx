@@ -10,6 +10,7 @@ import { ChipGroup } from '../../ui/chip-group';
 import { BackButton, HeaderBar } from '../../ui/header';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { BAR_TEXT } from '../../ui/large-text';
 import { Row } from '../../ui/layout';
 import { Sheet, SheetBody } from '../../ui/overlay/sheet';
 import { Text } from '../../ui/text';
@@ -45,12 +46,12 @@ export function AddFoodHeader({ occasion, onChoosePeriod, onScan }: AddFoodHeade
         style={styles.title}
       >
         <Row gap="xs" style={styles.line}>
-          <Text variant="title" numberOfLines={1} style={styles.name}>
+          <Text {...BAR_TEXT} variant="title" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           <Icon name="down" size={14} color="muted" />
         </Row>
-        <Text variant="caption" color="muted">
+        <Text {...BAR_TEXT} variant="caption" color="muted">
           {t.dates.day(occasion.date)}
         </Text>
       </Touchable>

@@ -3,6 +3,7 @@ import { useMessages } from '../../i18n/language-context';
 import { tallyText } from '../../i18n/names';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
+import { BAR_TEXT } from '../../ui/large-text';
 import { Column, Row } from '../../ui/layout';
 import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { Text } from '../../ui/text';
@@ -27,10 +28,10 @@ export function AdditionsTray({ additions, onUndo, onDone }: AdditionsTrayProps)
   return (
     <Row wrap gap="sm" justify="flex-end">
       <Column role="status" style={styles.summary}>
-        <Text variant="label" bold numberOfLines={1}>
+        <Text {...BAR_TEXT} variant="label" bold numberOfLines={1}>
           {latest}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text {...BAR_TEXT} variant="caption" color="muted">
           {tallyText(helpings, t)}
         </Text>
       </Column>

@@ -4,6 +4,7 @@ import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { choiceName, helpingText, tallyText } from '../../i18n/names';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { Figure } from '../../ui/figure';
 import { Column, Row } from '../../ui/layout';
 import { NutrientTotals } from '../../ui/nutrient-totals';
@@ -27,10 +28,10 @@ export function LogMealSheet({ offer, onAdd, onClose }: LogMealSheetProps) {
   }
 
   const footer = (
-    <Row gap="sm">
-      <Button grow emphasis="soft" label={t.food.logAndAddMore} onPress={() => log(true)} />
-      <Button grow label={t.food.log} onPress={() => log(false)} />
-    </Row>
+    <ButtonRow>
+      <Button emphasis="soft" label={t.food.logAndAddMore} onPress={() => log(true)} />
+      <Button label={t.food.log} onPress={() => log(false)} />
+    </ButtonRow>
   );
 
   return (

@@ -4,7 +4,7 @@ import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Card } from '../../ui/card';
 import { Figure } from '../../ui/figure';
-import { Stat } from '../../ui/stat';
+import { StatRow } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { figureOf, labelText } from './graph-text';
@@ -33,16 +33,14 @@ export function KeyFigures({ figures }: { figures: readonly KeyFigure[] }) {
   const t = useMessages();
   if (figures.length === 0) return null;
 
+  const stats = figures.map((figure) => ({
+    label: labelText(figure.label, t),
+    ...figureOf(figure, figure.value, t),
+  }));
+
   return (
     <Card style={styles.figures}>
-      {figures.map((figure, index) => (
-        <Stat
-          key={index}
-          grow
-          label={labelText(figure.label, t)}
-          {...figureOf(figure, figure.value, t)}
-        />
-      ))}
+      <StatRow stats={stats} />
     </Card>
   );
 }
@@ -61,5 +59,5 @@ export function Note({ note }: Pick<Graph, 'note'>) {
 const styles = StyleSheet.create({
   headline: { maxWidth: '100%', paddingHorizontal: space.xs },
   note: { padding: space.xs, paddingBottom: 0 },
-  figures: { flexDirection: 'row', gap: 0, padding: 10 },
+  figures: { padding: 10 },
 });

@@ -6,8 +6,9 @@ import { useMessages } from '../../i18n/language-context';
 import { usePhotoUris, useRemovePhoto } from '../../state/photos';
 import { useServices } from '../../state/services-context';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { Field } from '../../ui/form/field';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { PhotoGrid } from '../../ui/memo/photo-grid';
 import { useConfirm } from '../../ui/overlay/confirm';
 import { useTheme } from '../../ui/theme/theme-context';
@@ -49,11 +50,10 @@ export function PhotosField({ date, photos }: Pick<Memo, 'date' | 'photos'>) {
             onRemove={askToRemove}
           />
           {photos.length < MAX_PHOTOS && (
-            <Row gap="sm">
+            <ButtonRow>
               {SOURCES.map(({ source, icon }) => (
                 <Button
                   key={source}
-                  grow
                   emphasis="soft"
                   icon={icon}
                   label={t.memo.addFrom[source]}
@@ -61,7 +61,7 @@ export function PhotosField({ date, photos }: Pick<Memo, 'date' | 'photos'>) {
                   onPress={() => addFrom(source)}
                 />
               ))}
-            </Row>
+            </ButtonRow>
           )}
           {isAdding && <ActivityIndicator aria-label={t.memo.preparing} color={colors.accent} />}
         </Column>

@@ -4,6 +4,7 @@ import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
 import { Card } from '../../ui/card';
 import { Figure } from '../../ui/figure';
+import { BAR_TEXT, useIsTextLarge } from '../../ui/large-text';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme/theme-context';
@@ -34,6 +35,7 @@ interface TargetPreviewProps {
 export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
   const t = useMessages();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   const { output } = form;
   const isTooFast = output?.goal.warning === 'tooFast';
@@ -47,15 +49,15 @@ export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
     >
       <Row gap="sm">
         <Column grow>
-          <Text bold color={isTooFast ? 'overText' : 'text'}>
+          <Text {...BAR_TEXT} bold color={isTooFast ? 'overText' : 'text'}>
             {isTooFast ? t.goal.tooFast : t.goal.dailyTarget}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text {...BAR_TEXT} variant="caption" color="muted">
             {captionOf(output, currentKcal, t)}
           </Text>
         </Column>
         <Figure
-          variant="hero"
+          variant={isTextLarge ? 'body' : 'hero'}
           color={isTooFast ? 'overText' : 'accentText'}
           value={output && formatNumber(output.goal.dailyTargetKcal)}
           unit="kcal"

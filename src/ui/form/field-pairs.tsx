@@ -1,9 +1,12 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../layout';
+import { useIsTextLarge } from '../large-text';
+import { Column, Row } from '../layout';
 
 /** Lays short fields out two to a line. */
 export function FieldPairs({ children }: { children: ReactNode }) {
+  if (useIsTextLarge()) return <Column gap="md">{children}</Column>;
+
   return (
     <Row wrap gap="md" align="flex-start">
       {Children.map(children, (field) => (

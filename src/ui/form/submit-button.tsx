@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../button';
-import { Column, Row } from '../layout';
+import { ButtonRow } from '../button-row';
+import { Column } from '../layout';
 import { Text } from '../text';
 import { useAnnouncement } from '../use-announcement';
 import type { FormControl } from './use-form';
@@ -24,10 +25,10 @@ export function SubmitButton({ form, label, children }: SubmitButtonProps) {
           {problem}
         </Text>
       )}
-      <Row gap="sm">
+      <ButtonRow>
         {children}
-        <Button grow label={label} onPress={form.submit} />
-      </Row>
+        <Button label={label} onPress={form.submit} />
+      </ButtonRow>
     </Column>
   );
 }

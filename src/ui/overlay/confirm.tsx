@@ -1,6 +1,6 @@
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../button';
-import { Row } from '../layout';
+import { ButtonRow } from '../button-row';
 import { Text } from '../text';
 import { Dialog } from './dialog';
 import { useLayer } from './overlay-host';
@@ -26,10 +26,10 @@ function ConfirmDialog({
       <Text variant="label" color="muted">
         {body}
       </Text>
-      <Row gap="sm">
-        <Button grow label={t.common.cancel} emphasis="neutral" onPress={cancel} />
-        <Button grow label={confirmLabel} onPress={() => onAnswer(true)} />
-      </Row>
+      <ButtonRow>
+        <Button label={t.common.cancel} emphasis="neutral" onPress={cancel} />
+        <Button label={confirmLabel} onPress={() => onAnswer(true)} />
+      </ButtonRow>
     </Dialog>
   );
 }
