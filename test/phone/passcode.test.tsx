@@ -3,6 +3,7 @@ import { AccessibilityInfo, BackHandler, Keyboard, Modal, Platform } from 'react
 import { createPhoneServices } from '../../src/adapters/phone-services';
 import { saveCode } from '../../src/db/passcode';
 import { appSwitcher } from '../support/app-switcher';
+import { cameraRoll } from '../support/camera-roll';
 import { keychain } from '../support/keychain';
 import { notificationCentre } from '../support/notifications';
 import { device } from '../support/op-sqlite';
@@ -99,6 +100,26 @@ test('a save that ends under the lock is neither shown nor spoken until the unlo
 
   await enter(CODE);
   expect(await findText(spoken()[0])).toBeOnTheScreen();
+});
+
+test('a photo that took long enough to lock the app is kept', async () => {
+  const picker = jest.requireMock('expo-image-picker');
+  const camera = jest.spyOn(picker, 'launchCameraAsync');
+  let shoot;
+  camera.mockImplementationOnce(() => new Promise((resolve) => (shoot = resolve)));
+  cameraRoll.toPick = [{ width: 640, height: 480 }];
+
+  launch();
+  await enter(CODE);
+  await tap(/January 5,/);
+  await tap('Write a memo');
+  await tap('Take a photo');
+  await leaveFor(90);
+  await act(async () => shoot(picker.launchCameraAsync()));
+  await expectLocked();
+
+  await enter(CODE);
+  expect(await find('button', 'Photo 1 of 1')).toBeVisible();
 });
 
 test('a tapped alert opens Add Food after the unlock', async () => {
