@@ -1,88 +1,69 @@
-import { useNavigation } from '@react-navigation/native';
-import { goalOn } from '../../domain/goal';
+import { StyleSheet } from 'react-native';
 import { LANGUAGE_CHOICES } from '../../domain/language';
-import { formatNumber, joinDetails } from '../../i18n/format';
+import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useBackupStatus } from '../../state/backups';
-import { useToday } from '../../state/clock';
-import { useDieter, useSaveSettings, useSetup } from '../../state/setup';
+import { useLock } from '../../state/lock';
+import { useSaveSettings, useSetup } from '../../state/setup';
 import { Card } from '../../ui/card';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { Header } from '../../ui/header';
-import type { IconName } from '../../ui/icon';
-import { IconDisc } from '../../ui/icon-button';
-import { ListRow } from '../../ui/list-row';
+import { Column } from '../../ui/layout';
 import { Screen, ScrollBody } from '../../ui/screen';
+import { SectionTitle } from '../../ui/section-title';
+import { space } from '../../ui/theme/tokens';
 import { useToast } from '../../ui/toast';
+import { LoggingCard } from './logging-card';
+import { ProfileCard } from './profile-card';
+import { SettingsLink } from './settings-link';
 
-interface SettingsLinkProps {
-  icon: IconName;
-  title: string;
-  detail?: string;
-  to:
-    | 'Profile'
-    | 'Periods'
-    | 'ColorGroups'
-    | 'Activities'
-    | 'Alerts'
-    | 'Theme'
-    | 'Passcode'
-    | 'Premium'
-    | 'Data'
-    | 'Sources';
-}
-
-function SettingsLink({ icon, to, ...words }: SettingsLinkProps) {
-  const navigation = useNavigation();
+function LanguageField() {
+  const t = useMessages();
+  const toast = useToast();
+  const { settings } = useSetup();
+  const saveSettings = useSaveSettings();
 
   return (
-    <ListRow
-      {...words}
-      leading={<IconDisc icon={icon} emphasis="soft" />}
-      onPress={() => navigation.navigate(to)}
-    />
+    <Column style={styles.language}>
+      <ChoiceField
+        label={t.settings.language}
+        options={LANGUAGE_CHOICES.map((value) => ({ value, label: t.settings.languages[value] }))}
+        value={settings.language}
+        onChange={(language) => saveSettings({ language }).catch(toast.failed)}
+      />
+    </Column>
   );
 }
 
 export function SettingsScreen() {
   const t = useMessages();
-  const toast = useToast();
-  const { settings } = useSetup();
-  const saveSettings = useSaveSettings();
+  const { sections, on, off } = t.settings;
+  const { isPremium } = useSetup();
+  const { passcode } = useLock();
   const backup = useBackupStatus();
-  const goal = goalOn(useToday(), useDieter().goals);
 
   return (
     <Screen header={<Header isRoot title={t.common.tabs.settings} />}>
       <ScrollBody>
-        <Card flush>
-          <SettingsLink
-            icon="goal"
-            title={t.profile.title}
-            detail={t.settings.targetSummary(formatNumber(goal.dailyTargetKcal))}
-            to="Profile"
-          />
-        </Card>
+        <ProfileCard />
+
+        <SectionTitle>{sections.logging}</SectionTitle>
+        <LoggingCard />
+
+        <SectionTitle>{sections.look}</SectionTitle>
         <Card flush>
           <SettingsLink icon="theme" title={t.appearance.title} to="Theme" />
-          <SettingsLink icon="lock" title={t.lock.title} to="Passcode" />
-          <SettingsLink icon="clock" title={t.periods.title} to="Periods" />
-          <SettingsLink icon="alert" title={t.alerts.title} to="Alerts" />
-          <SettingsLink icon="groups" title={t.colorGroups.title} to="ColorGroups" />
-          <SettingsLink icon="exercise" title={t.exercise.list} to="Activities" />
+          <LanguageField />
         </Card>
-        <Card>
-          <ChoiceField
-            label={t.settings.language}
-            options={LANGUAGE_CHOICES.map((value) => ({
-              value,
-              label: t.settings.languages[value],
-            }))}
-            value={settings.language}
-            onChange={(language) => saveSettings({ language }).catch(toast.failed)}
-          />
-        </Card>
+
+        <SectionTitle>{sections.data}</SectionTitle>
         <Card flush>
+          <SettingsLink
+            icon="lock"
+            title={t.lock.title}
+            detail={passcode ? on : off}
+            to="Passcode"
+          />
           <SettingsLink
             icon="backup"
             title={t.backup.title}
@@ -90,11 +71,22 @@ export function SettingsScreen() {
             to="Data"
           />
         </Card>
+
+        <SectionTitle>{sections.about}</SectionTitle>
         <Card flush>
-          <SettingsLink icon="premium" title={t.premium.title} to="Premium" />
+          <SettingsLink
+            icon="premium"
+            title={t.premium.title}
+            detail={isPremium ? t.settings.purchased : t.settings.extras}
+            to="Premium"
+          />
           <SettingsLink icon="sources" title={t.settings.sources} to="Sources" />
         </Card>
       </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  language: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
