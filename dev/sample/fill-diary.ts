@@ -15,16 +15,17 @@ import type { Services } from '../../src/services';
 import { writeSampleDay } from './days';
 import { GROUPS, MENUS } from './menus';
 import { addSamplePhotos } from './pictures';
-import { planDays, PROFILE } from './plan';
+import { GOALS, planDays, PROFILE } from './plan';
 
-async function onboard(diary: Database, today: DateKey) {
-  const { goal } = planGoal(
-    PROFILE,
-    { targetWeightKg: 55, targetDate: addDays(today, 100) },
-    null,
-    today,
-  );
-  if (goal) await saveProfileAndGoal(diary, PROFILE, goal);
+async function setGoals(diary: Database, today: DateKey) {
+  for (const { daysAgo, fromKg, toKg, days } of GOALS) {
+    const date = addDays(today, -daysAgo);
+    const profile = { ...PROFILE, weightKg: fromKg };
+    const loss = { targetWeightKg: toKg, targetDate: addDays(date, days) };
+
+    const { goal } = planGoal(profile, loss, null, date);
+    if (goal) await saveProfileAndGoal(diary, profile, goal);
+  }
 }
 
 async function findDishes({ catalogueFile }: Services, language: Language) {
@@ -52,7 +53,7 @@ async function fill(diary: Database, services: Services, days: number) {
   const foods = await findDishes(services, language);
   const [walk] = listActivities({ custom: [], hiddenIds: [] }, language);
 
-  await onboard(diary, today);
+  await setGoals(diary, today);
   await diary.transaction(async (tx) => {
     const groupIds = new Map<string, number>();
     for (const [key, { name, color }] of Object.entries(GROUPS)) {

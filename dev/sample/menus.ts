@@ -18,11 +18,11 @@ export const MENUS: Record<Meal, readonly Menu[]> = {
   breakfast: [
     { dishes: ['ごはん', '納豆', 'みそ汁'] },
     { dishes: ['食パン', 'ゆで卵', 'ヨーグルト', 'コーヒー'] },
-    { dishes: ['バナナ', 'ヨーグルト', '牛乳'] },
+    { dishes: ['グラノーラ', 'ヨーグルト', 'バナナ'] },
   ],
   lunch: [
-    { dishes: ['おにぎり', 'サラダ', '緑茶'] },
-    { dishes: ['親子丼', 'みそ汁', '緑茶'], group: 'out' },
+    { dishes: ['おにぎり', 'サラダチキン', '豚汁'] },
+    { dishes: ['親子丼', '緑茶'], group: 'out' },
     { dishes: ['ざるそば', '枝豆'] },
     { dishes: ['サンドイッチ', 'トマト', '紅茶'] },
     { dishes: ['きつねうどん', 'みかん'] },
@@ -30,16 +30,16 @@ export const MENUS: Record<Meal, readonly Menu[]> = {
   snack: [
     { dishes: ['みかん', '緑茶'] },
     { dishes: ['プリン', '紅茶'], group: 'sweets' },
-    { dishes: ['コーヒー'] },
-    { dishes: ['どら焼き', '緑茶'], group: 'sweets' },
+    { dishes: ['カフェオレ'] },
+    { dishes: ['ようかん', '緑茶'], group: 'sweets' },
   ],
   dinner: [
-    { dishes: ['ごはん', '焼き鮭', 'ほうれん草', 'みそ汁'] },
-    { dishes: ['カレーライス', 'サラダ', '麦茶'] },
+    { dishes: ['ごはん', '焼き鮭', 'かぼちゃの煮物', 'みそ汁'] },
+    { dishes: ['カレーライス', 'トマト', '麦茶'] },
     { dishes: ['ごはん', '冷奴', '刺身', 'みそ汁'] },
     { dishes: ['ごはん', '肉じゃが', 'トマト', '麦茶'] },
     { dishes: ['ラーメン', '餃子', 'ビール'], group: 'out' },
     { dishes: ['ごはん', '野菜炒め', 'みそ汁', '麦茶'] },
-    { dishes: ['ごはん', '卵焼き', 'ブロッコリー', 'みそ汁'] },
+    { dishes: ['ごはん', 'さばの味噌煮', 'ブロッコリー', '麦茶'] },
   ],
 };

@@ -19,12 +19,18 @@ export const PROFILE: Profile = {
   activity: 'light',
 };
 
-/** She has dieted for this long. Until then, large dinners held her weight where it was. */
+/** She reached a first goal early, and then set another. */
+export const GOALS = [
+  { daysAgo: 59, fromKg: 63.3, toKg: 60, days: 75 },
+  { daysAgo: 14, fromKg: 60, toKg: 55, days: 100 },
+];
+
+/** She has dieted for this long. Until then, large helpings held her weight where it was. */
 export const DIET_DAYS = 120;
-const LARGE_DINNER = 1.5;
+const LARGE_HELPING = 1.75;
 const WEIGHT_TODAY_KG = 59;
-/** She uses less than the formula says, which an estimate from the diary should find out. */
-const FORMULA_ERROR_KCAL = 200;
+/** She uses more than the formula says, which an estimate from the diary should find out. */
+const FORMULA_ERROR_KCAL = 170;
 const KCAL_PER_KG = dailyDeficitKcal(1, 1);
 
 export interface Pantry {
@@ -74,14 +80,12 @@ export function planDays(pantry: Pantry, today: DateKey, count: number): SampleD
     if (daysAgo === DIET_DAYS) beforeDietKg = weightKg;
 
     const date = addDays(today, -daysAgo);
-    const dinnerSize = weightKg > beforeDietKg ? LARGE_DINNER : 1;
+    const size = weightKg > beforeDietKg ? LARGE_HELPING : 1;
     const exercises = walksOn(pantry, date, daysAgo, roundTo(weightKg, 1));
-    const foods = pantry.periods.flatMap((period) =>
-      mealIn(period, pantry, date, daysAgo, period.meal === 'dinner' ? dinnerSize : 1),
-    );
+    const foods = pantry.periods.flatMap((period) => mealIn(period, pantry, date, daysAgo, size));
 
     // She weighs herself in the morning, so a day's balance shows on the next.
-    const usedKcal = expenditureKcal({ ...PROFILE, weightKg }, today) - FORMULA_ERROR_KCAL;
+    const usedKcal = expenditureKcal({ ...PROFILE, weightKg }, today) + FORMULA_ERROR_KCAL;
     const deficitKcal = usedKcal + exerciseKcalOf(exercises) - intakeKcalOf(foods);
     if (daysAgo > 0) weightKg += deficitKcal / KCAL_PER_KG;
 
