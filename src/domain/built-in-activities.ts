@@ -76,8 +76,20 @@ const cycling: readonly Row[] = [
 ];
 
 const training: readonly Row[] = [
-  ['02054', 3.5, '筋トレ（ウエイト）', 'Weight training', 'きんとれ ダンベル マシン dumbbell gym'],
-  ['02056', 3.0, '筋トレ（自重）', 'Bodyweight training', 'きんとれ じじゅう スクワット squats'],
+  [
+    '02054',
+    3.5,
+    '筋トレ（ウエイト）',
+    'Weight training',
+    '筋トレ きんとれ ダンベル マシン dumbbell gym',
+  ],
+  [
+    '02056',
+    3.0,
+    '筋トレ（自重）',
+    'Bodyweight training',
+    '筋トレ きんとれ じじゅう スクワット squats',
+  ],
   ['02101', 2.3, 'ストレッチ', 'Stretching', '柔軟 じゅうなん flexibility mobility'],
   ['02175', 2.3, 'ヨガ', 'Yoga', 'ヨーガ ハタヨガ hatha'],
   ['02030', 3.5, '体操', 'Calisthenics', 'たいそう ラジオ体操 らじおたいそう radio taiso exercise'],

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListRow } from './list-row';
 import { makeStyles } from './theme/theme-context';
@@ -6,18 +7,18 @@ import { radius } from './theme/tokens';
 interface SwitchRowProps {
   title: string;
   detail?: string;
+  leading?: ReactNode;
   isOn: boolean;
   onChange: (isOn: boolean) => unknown;
 }
 
 /** The whole row is the switch, so that it is one large target and one stop for a screen reader. */
-export function SwitchRow({ title, detail, isOn, onChange }: SwitchRowProps) {
+export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps) {
   const styles = useStyles();
 
   return (
     <ListRow
-      title={title}
-      detail={detail}
+      {...row}
       checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={

@@ -4,6 +4,7 @@ import { searchActivities } from '../../src/domain/search/activities';
 const choices = { custom: [{ id: 1, name: 'けん玉', met: 2 }], hiddenIds: [] };
 
 test.each([
+  ['ja', '筋トレ', '筋トレ（ウエイト）'],
   ['ja', 'うぉーきんぐ', 'ウォーキング'],
   ['ja', 'ｳｫｰｷﾝｸﾞ', 'ウォーキング'],
   ['ja', 'さんぽ', '散歩'],

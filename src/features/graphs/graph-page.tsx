@@ -59,7 +59,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
   }
 
   return (
-    <ScrollBody>
+    <ScrollBody key={view.id}>
       <Card style={styles.card}>
         <Row wrap justify="space-between">
           <Headline {...graph.headline} />

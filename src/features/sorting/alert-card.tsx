@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { usualAlertMin } from '../../domain/alerts';
 import type { TimeRange } from '../../domain/period';
+import type { Swatch } from '../../domain/swatches';
 import { useMessages } from '../../i18n/language-context';
 import { useAlertPermission } from '../../state/alerts';
 import { useServices } from '../../state/services-context';
@@ -9,6 +10,7 @@ import { TimeField } from '../../ui/form/picker-fields';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { SwatchDot } from '../../ui/swatch-dot';
 import { SwitchRow } from '../../ui/switch-row';
 import { space } from '../../ui/theme/tokens';
 import { useToast } from '../../ui/toast';
@@ -16,6 +18,7 @@ import { useToast } from '../../ui/toast';
 interface AlertCardProps {
   title: string;
   detail: string;
+  color?: Swatch;
   range: TimeRange;
   /** `null` is off. */
   value: number | null;
@@ -23,7 +26,7 @@ interface AlertCardProps {
 }
 
 /** One period's alert: its switch, its time and, if the phone would not show it, the way to allow it. */
-export function AlertCard({ title, detail, range, value, onChange }: AlertCardProps) {
+export function AlertCard({ title, detail, color, range, value, onChange }: AlertCardProps) {
   const t = useMessages();
   const toast = useToast();
   const { openSettings } = useServices();
@@ -44,6 +47,7 @@ export function AlertCard({ title, detail, range, value, onChange }: AlertCardPr
       <SwitchRow
         title={title}
         detail={detail}
+        leading={color && <SwatchDot color={color} size={20} />}
         isOn={value !== null}
         onChange={(isOn) => turn(isOn).catch(toast.failed)}
       />
@@ -64,5 +68,5 @@ export function AlertCard({ title, detail, range, value, onChange }: AlertCardPr
 }
 
 const styles = StyleSheet.create({
-  time: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  time: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 });

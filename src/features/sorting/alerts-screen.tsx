@@ -27,6 +27,7 @@ export function AlertsScreen() {
             key={period.id}
             title={periodName(period, t)}
             detail={formatTimeRange(period)}
+            color={period.color}
             range={period}
             value={period.alertMin}
             onChange={(alertMin) => savePeriod({ ...period, alertMin }).catch(toast.failed)}

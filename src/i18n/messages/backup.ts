@@ -15,7 +15,7 @@ export const backup = defineMessages({
     backedUp: 'Backup file made',
 
     restoreFromFile: 'Restore from a backup',
-    restoreHint: 'You see what it holds before anything changes',
+    restoreHint: 'See what’s in it before anything changes',
     welcomeBack: 'Welcome back',
     welcomeBackHint:
       'Choose the backup file that you made before. Its name begins with “calorie-diary”.',
@@ -26,8 +26,8 @@ export const backup = defineMessages({
     restored: 'Diary restored',
 
     copies: 'Safety copies',
-    copiesHint: 'Taken for you, and kept on this phone',
-    noCopies: 'None yet. One is taken each time you leave the app.',
+    copiesHint: 'Made automatically on this phone',
+    noCopies: 'None yet. One is made each time you leave the app.',
     reasons: {
       daily: 'Daily copy',
       update: 'Before an app update',
@@ -87,7 +87,7 @@ export const backup = defineMessages({
     never: 'バックアップはまだありません',
     due: 'そろそろバックアップしませんか？',
     tip: 'バックアップがあれば、機種変更のときも安心だよ。',
-    reminder: 'きろくがたまってきたね。念のため、バックアップしておこう！',
+    reminder: '記録がたまってきたね。念のため、バックアップしておこう！',
     about:
       '日記はこの端末に保存されています。写真や設定もまとめて1つのファイルにできるので、クラウドなど端末の外に保管しておくと安心です。',
     notLocked: 'ファイルは暗号化されません。パスコードと購入情報は含まれません。',
@@ -106,7 +106,7 @@ export const backup = defineMessages({
     restored: '日記を復元しました',
 
     copies: '自動コピー',
-    copiesHint: '万一に備えて端末内に保存しています',
+    copiesHint: '万一に備えて端末内に保存',
     noCopies: 'まだありません。アプリを閉じるたびに自動で保存されます。',
     reasons: {
       daily: '毎日のコピー',

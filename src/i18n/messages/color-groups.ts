@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const colorGroups = defineMessages({
   en: {
     title: 'Colour Groups',
-    hint: 'Tag food as, say, Eating out or Sweets, and see each group’s total for the day.',
+    hint: 'Make groups like “Eating out” or “Sweets”, and I’ll add up each one for the day.',
     empty: 'No groups yet',
     add: 'New group',
     edit: 'Edit group',
@@ -11,7 +11,7 @@ export const colorGroups = defineMessages({
   },
   ja: {
     title: 'カラーグループ',
-    hint: '「外食」「おやつ」のように食事を色分けすると、グループごとの1日の合計がわかります。',
+    hint: '「外食」「おやつ」のように食事を色分けすると、グループごとの1日の合計がわかるよ。',
     empty: 'グループはまだありません',
     add: 'グループを追加',
     edit: 'グループを編集',

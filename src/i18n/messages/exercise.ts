@@ -41,7 +41,7 @@ export const exercise = defineMessages({
     edit: '運動を編集',
     search: '運動をさがす',
     notFound: '見つかりませんでした',
-    notFoundBody: '別のことばでさがすか、種目を追加してね。',
+    notFoundBody: '別のことばでさがすか、\nマイ種目に追加してください。',
     duration: '時間',
     minutesUnit: '分',
     minutes: (minutes) => `${minutes}分`,

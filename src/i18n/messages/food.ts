@@ -92,7 +92,7 @@ export const food = defineMessages({
     needsAmount: '量を選んでください',
     favourite: 'お気に入り',
     addNow: (name) => `${name}を追加`,
-    added: (name) => `${name}を記録しました`,
+    added: (name) => `追加：${name}`,
     addedTimes: (times) => (times === 1 ? '記録済み' : `記録済み × ${times}`),
     items: (count) => `${formatNumber(count)}品`,
     done: '完了',
@@ -102,7 +102,7 @@ export const food = defineMessages({
       `カロリーだけを記録するときは、${min}〜${max}で入力してください。`,
     notFound: {
       title: '見つかりませんでした',
-      body: '別のことばでさがすか、マイ食品に登録してね。',
+      body: '別のことばでさがすか、\nマイ食品に登録してください。',
     },
     empty: {
       mine: {

@@ -25,7 +25,7 @@ export const graphNames = defineMessages({
   },
   ja: {
     intake: '摂取と目標',
-    net: '差し引きカロリー',
+    net: '差し引き',
     remaining: '残りカロリー',
     weekdayAverage: '曜日別の平均',
     monthlyAverage: '月別の平均',

@@ -20,7 +20,7 @@ export const pastSearch = defineMessages({
   ja: {
     field: '食事やメモをさがす',
     introTitle: 'これまでの記録をふりかえろう',
-    introBody: '食べたものやお店の名前、\nメモのことばやアイコンでさがせます。',
+    introBody: '食べたもの、お店、メモのことばや\nアイコンの名前でさがせます。',
     dates: 'さがす期間',
     spans: { all: 'すべて', month: '30日', year: '1年', chosen: '期間を指定' },
     from: (date) => `${date}から`,

@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const periods = defineMessages({
   en: {
     title: 'Periods',
-    hint: 'Food is sorted into a period by its time. Anything between periods goes to Other.',
+    hint: 'I sort your food by the time you ate it. Anything between periods goes to Other.',
     empty: 'No periods',
     meals: { breakfast: 'Breakfast', lunch: 'Lunch', snack: 'Snack', dinner: 'Dinner' },
     other: 'Other',
@@ -18,7 +18,7 @@ export const periods = defineMessages({
   },
   ja: {
     title: '時間帯',
-    hint: '食事は時刻で自動的に振り分けられます。どの時間帯にも入らないものは「その他」になります。',
+    hint: '食事は時刻に合わせて振り分けるよ。どこにも入らないものは「その他」に入れるね。',
     empty: '時間帯がありません',
     meals: { breakfast: '朝食', lunch: '昼食', snack: '間食', dinner: '夕食' },
     other: 'その他',
@@ -27,7 +27,7 @@ export const periods = defineMessages({
     start: '開始',
     end: '終了',
     wraps: '翌日の時刻です',
-    rangeHint: '時刻を変えても、これまでの記録は移動しません。',
+    rangeHint: '時刻を変えても、過去の記録はそのままです。',
     overlaps: (name) => `${name}と重なっています`,
     deleteBody: 'この時間帯の記録は消えずに「その他」へ移ります。',
   },

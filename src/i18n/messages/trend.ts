@@ -12,9 +12,9 @@ export const trend = defineMessages({
     falling: (kg: string) => `You are losing about ${kg}\u00a0kg a week.`,
     rising: (kg: string) => `You are gaining about ${kg}\u00a0kg a week.`,
     steady: 'Your weight is holding steady.',
-    likely: (kg: string, date: string) => `At this pace you reach ${kg}\u00a0kg around ${date}.`,
+    likely: (kg: string, date: string) => `At this pace you’ll reach ${kg}\u00a0kg around ${date}.`,
     method:
-      'Estimated from your weigh-ins and meals. Trend weight leaves out water, and logged exercise comes on top of what you burn.',
+      'Estimated from your weigh-ins and meals. Trend weight evens out water swings, and logged exercise comes on top of what you burn.',
     offer: {
       higher: (kcal: string) =>
         `You burn more than your target assumes. You could eat ${kcal} kcal a day.`,

@@ -94,7 +94,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   header: {
     paddingTop: space.md,
-    paddingBottom: space.xs,
+    paddingBottom: space.sm,
     paddingLeft: space.lg,
     paddingRight: 10,
   },
