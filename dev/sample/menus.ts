@@ -22,7 +22,7 @@ export const MENUS: Record<Meal, readonly Menu[]> = {
   ],
   lunch: [
     { dishes: ['おにぎり', 'サラダチキン', '豚汁'] },
-    { dishes: ['親子丼', '緑茶'], group: 'out' },
+    { dishes: ['海鮮丼', '緑茶'], group: 'out' },
     { dishes: ['ざるそば', '枝豆'] },
     { dishes: ['サンドイッチ', 'トマト', '紅茶'] },
     { dishes: ['きつねうどん', 'みかん'] },

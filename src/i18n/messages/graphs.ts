@@ -25,7 +25,7 @@ export const graphs = defineMessages({
     zoomIn: 'See these days',
     minutes: 'min',
     days: (count: number | null): string => (count === 1 ? 'day' : 'days'),
-    afterExercise: 'Exercise is subtracted before a day is compared with its target.',
+    afterExercise: 'The target applies after subtracting exercise.',
     known: (percent: number) => `Nutrients are known for ${percent}% of the kcal.`,
     empty: 'No data in this range',
     needs: {
