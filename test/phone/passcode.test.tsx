@@ -19,7 +19,7 @@ const wait = (ms) => act(async () => jest.advanceTimersByTime(ms));
 
 async function enter(code) {
   for (const digit of code) {
-    const key = await find('button', digit);
+    const key = await findText(digit);
     await act(async () => fireEvent.press(key));
   }
 }
