@@ -18,6 +18,7 @@ test('a theme and a character are kept, and dark mode follows the system', async
   await app.openSetting('Theme');
   await app.choose('Kabu');
   await app.choose('Ramune soda');
+  await expect(app.text('Ramune soda when light, Night blossom when dark')).toBeVisible();
   await expectTheme(app, 'ramune');
 
   await app.open();

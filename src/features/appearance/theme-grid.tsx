@@ -36,7 +36,7 @@ function Tile({ name, isChosen, onPress }: TileProps) {
     >
       <View style={styles.tile}>
         <ThemePreview name={name} />
-        <Row gap="xs" justify="center" style={styles.caption}>
+        <Row wrap gap="xs" justify="center" style={styles.caption}>
           <Emblem aria-hidden size={17} color={THEMES[name].colors.accentText} />
           <Text variant="label" color="accentText" bold centered style={styles.name}>
             {t.themes[name]}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import type { ThemeName } from '../../domain/appearance';
 import { THEMES } from '../../ui/theme/themes';
 
@@ -16,7 +16,7 @@ const BAR = 'm4 12.5h9';
 /** One path that repeats a mark on each day of the given kinds. */
 const onDays = (kinds: string, mark: string) =>
   WEEKS.flatMap((week, row) =>
-    [...week].map((day, column) =>
+    Array.from(week, (day, column) =>
       kinds.includes(day) ? `M${8 + column * 19.5} ${39 + row * 20.5}${mark}` : '',
     ),
   ).join('');
@@ -34,7 +34,10 @@ export function ThemePreview({ name }: { name: ThemeName }) {
         strokeWidth={2.4}
         strokeLinecap="round"
       >
-        <Rect x={8} y={8} width={134} height={26} rx={10} fill={colors.card} />
+        <Path
+          d="M18 8h114q10 0 10 10v6q0 10-10 10h-114q-10 0-10-10v-6q0-10 10-10z"
+          fill={colors.card}
+        />
         <Path d="M24 16.5h26" stroke={colors.accentText} />
         <Path d="M25 24.5h44" stroke={colors.text} strokeWidth={4.5} />
         <Circle cx={108} cy={21} r={7.5} fill={colors.accentSoft} />

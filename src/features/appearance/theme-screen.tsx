@@ -10,22 +10,21 @@ import {
 import type { Settings } from '../../domain/settings';
 import { useMessages } from '../../i18n/language-context';
 import { useSaveSettings, useSetup } from '../../state/setup';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { CharacterPicker } from '../../ui/character/character-picker';
 import { Header } from '../../ui/header';
 import { ListRow } from '../../ui/list-row';
 import { Screen, ScrollBody } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { ChoicesCard } from './choices-card';
 import { FollowSystemRow } from './follow-system-row';
 import { ThemeGrid } from './theme-grid';
 import { Themed } from './themed';
+import { TryOnFooter } from './try-on-footer';
 import { useSystemBrightness, useWornTheme } from './use-worn-theme';
 
 export function ThemeScreen() {
-  const { appearance: t, lock, premium } = useMessages();
+  const { appearance: t, lock } = useMessages();
   const toast = useToast();
   const navigation = useNavigation();
   const { settings, isPremium } = useSetup();
@@ -33,25 +32,27 @@ export function ThemeScreen() {
   const system = useSystemBrightness();
   const worn = useWornTheme();
 
-  // A locked theme is tried on by this screen alone, and is never saved.
+  // This screen wears a theme ahead of the rest of the app. A locked one gets no further.
   const [tried, setTried] = useState<ThemeName | null>(null);
   useEffect(() => navigation.addListener('blur', () => setTried(null)), [navigation]);
   const shown = tried ?? worn;
 
-  const wear = (theme: Settings['theme']) =>
-    saveSettings({ theme }).then(() => setTried(null), toast.failed);
+  const save = (changes: Partial<Settings>) => saveSettings(changes).catch(toast.failed);
 
-  const pick = (name: ThemeName) =>
-    isThemeLocked(name, isPremium) ? setTried(name) : wear(pickTheme(settings.theme, name, system));
+  async function pick(name: ThemeName) {
+    setTried(name);
+    if (isThemeLocked(name, isPremium)) return;
 
-  const footer = tried ? (
-    <>
-      <Text role="status" variant="label" centered>
-        {t.trying(t.themes[tried])}
-      </Text>
-      <Button label={premium.seeMore} onPress={() => navigation.navigate('Premium')} />
-    </>
-  ) : undefined;
+    await save({ theme: pickTheme(settings.theme, name, system) });
+    setTried((latest) => (latest === name ? null : latest));
+  }
+
+  function followSystem(isOn: boolean) {
+    setTried(null);
+    return save({ theme: { ...settings.theme, worn: isOn ? 'system' : system } });
+  }
+
+  const footer = isThemeLocked(shown, isPremium) ? <TryOnFooter name={shown} /> : undefined;
 
   return (
     <Themed name={shown}>
@@ -60,15 +61,13 @@ export function ThemeScreen() {
           <ChoicesCard title={t.character} note={t.characters[settings.character].about}>
             <CharacterPicker
               value={settings.character}
-              onChange={(character) => saveSettings({ character }).catch(toast.failed)}
+              onChange={(character) => save({ character })}
             />
           </ChoicesCard>
 
           <ThemeGrid title={t.freeThemes} names={FREE_THEMES} value={shown} onChange={pick} />
           <Card flush>
-            <FollowSystemRow
-              onChange={(isOn) => wear({ ...settings.theme, worn: isOn ? 'system' : system })}
-            />
+            <FollowSystemRow onChange={followSystem} />
             <ListRow title={lock.design} onPress={() => navigation.navigate('LockDesign')} />
           </Card>
           <ThemeGrid
