@@ -24,4 +24,6 @@ export const browserPhotoPicker: PhotoPicker = {
     });
     return Promise.all(files.slice(0, limit).map(photoOf));
   },
+
+  takeInterrupted: () => Promise.resolve(null),
 };

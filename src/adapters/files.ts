@@ -1,12 +1,28 @@
 /* eslint-disable @typescript-eslint/require-await -- What expo-file-system throws must reject. */
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from '../services/files';
+import { needingRoom, removeIfPresent } from './disk';
 
-const OUTGOING_FOLDER = 'outgoing';
-/** Where expo-document-picker copies what is picked, on both phones. */
-const PICKED_FOLDER = 'DocumentPicker';
+const folder = () => new Directory(Paths.cache, 'transfers');
+
+function newFile(name: string) {
+  const file = new File(folder(), name);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+/** iOS hands over a copy that is the app's own, and Android an address in another app. */
+async function takeIn(uri: string) {
+  const file = newFile('picked');
+
+  if (uri.startsWith('file:')) await new File(uri).move(file, { overwrite: true });
+  // Not `File.copy`, which gives an empty file where the other app streams it.
+  else await copyAsync({ from: uri, to: file.uri });
+  return file;
+}
 
 async function readPart(file: File, offset: number, length: number) {
   const handle = file.open(FileMode.ReadOnly);
@@ -21,10 +37,11 @@ async function readPart(file: File, offset: number, length: number) {
 
 export const phoneFiles: Files = {
   async pick() {
-    const picked = (await getDocumentAsync()).assets?.[0];
+    // The picker would copy it on the UI thread, which a large backup would freeze.
+    const picked = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
     if (!picked) return null;
 
-    const file = new File(picked.uri);
+    const file = await needingRoom(() => takeIn(picked.uri));
     return {
       name: picked.name,
       sizeBytes: file.size,
@@ -33,12 +50,11 @@ export const phoneFiles: Files = {
   },
 
   async share(outgoing) {
-    const file = new File(Paths.cache, OUTGOING_FOLDER, outgoing.name);
-    file.create({ intermediates: true, overwrite: true });
-    const handle = file.open(FileMode.WriteOnly);
+    const file = await needingRoom(() => newFile(outgoing.name));
+    const handle = await needingRoom(() => file.open(FileMode.WriteOnly));
 
     try {
-      await outgoing.write(async (bytes) => handle.writeBytes(bytes));
+      await outgoing.write((bytes) => needingRoom(() => handle.writeBytes(bytes)));
     } catch (error) {
       file.delete();
       throw error;
@@ -50,10 +66,5 @@ export const phoneFiles: Files = {
     await shareAsync(file.uri, { mimeType: outgoing.mimeType });
   },
 
-  async clearTemporary() {
-    for (const name of [OUTGOING_FOLDER, PICKED_FOLDER]) {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
-    }
-  },
+  clearTemporary: async () => removeIfPresent(folder()),
 };

@@ -8,9 +8,10 @@ import type { Services } from '../services';
 import { hideInAppSwitcher } from './app-switcher';
 import { holdPhoneWindow } from './app-window';
 import { backendClients } from './backend/clients';
-import { phoneConnectivity } from './connectivity';
 import { phoneBarcodeCamera } from './barcode-camera';
 import { phoneBiometrics } from './biometrics';
+import { startPhoneClock } from './clock';
+import { phoneConnectivity } from './connectivity';
 import { phoneFiles } from './files';
 import { phoneNotifications } from './notifications';
 import { phonePhotoFiles } from './photo-files';
@@ -30,8 +31,7 @@ export const createPhoneServices = (): Services => ({
   diaryFiles: phoneDiaryFiles,
   catalogueFile: shippedCatalogue(readConfig().catalogueEdition),
   appWindow: holdPhoneWindow(),
-  // React Native counts `performance.now` from the phone's start, not from the app's.
-  clock: { now: () => new Date(), uptimeMs: () => performance.now() },
+  clock: startPhoneClock(),
   deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
   secrets: keychainSecrets,
   biometrics: phoneBiometrics,

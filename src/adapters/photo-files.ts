@@ -1,6 +1,7 @@
 /* eslint-disable @typescript-eslint/require-await -- What expo-file-system throws must reject. */
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFiles } from '../services/photos';
+import { needingRoom } from './disk';
 
 const folder = () => new Directory(Paths.document, 'photos');
 
@@ -15,8 +16,9 @@ export const phonePhotoFiles: PhotoFiles = {
   remove: async (path) => existing(path)?.delete(),
   locate: async (path) => existing(path)?.uri ?? null,
 
-  async write(path, jpeg) {
-    folder().create({ idempotent: true });
-    new File(folder(), path).write(jpeg);
-  },
+  write: (path, jpeg) =>
+    needingRoom(() => {
+      folder().create({ idempotent: true });
+      new File(folder(), path).write(jpeg);
+    }),
 };

@@ -7,13 +7,21 @@ import {
 } from 'expo-image-picker';
 import { JPEG_QUALITY, storedSize, type NewPhoto, type PhotoSource } from '../domain/photo';
 import type { PhotoPicker } from '../services/photos';
+import { needingRoom, removeIfPresent } from './disk';
 
-/** Where the two libraries put their copies, on both phones. The picker's still hold a location. */
-const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+// Where the two libraries put their copies, on both phones. The picker's still hold a location.
+const pickerFolder = () => new Directory(Paths.cache, 'ImagePicker');
+const manipulatorFolder = () => new Directory(Paths.cache, 'ImageManipulator');
+
+/** Holds the memo's date for as long as the camera is open. */
+const cameraNote = () => new File(Paths.cache, 'camera-date.txt');
 
 /** Before Android 10 the camera also asks for storage, and throws this when that is refused. */
-const isRefusal = (error: unknown) =>
-  error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+function deniedIfRefused(error: unknown) {
+  const code = error instanceof Error && 'code' in error && error.code;
+  if (code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied' as const;
+  throw error;
+}
 
 const launch = (source: PhotoSource, limit: number) =>
   source === 'camera'
@@ -37,29 +45,34 @@ async function shrink(uri: string): Promise<NewPhoto> {
 }
 
 function removeCopies() {
-  for (const name of CACHE_FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
+  [cameraNote(), pickerFolder(), manipulatorFolder()].forEach(removeIfPresent);
 }
 
 export const phonePhotoPicker: PhotoPicker = {
-  async pick(source, limit) {
+  async pick(source, limit, date) {
     // The library opens in the system's own picker, which needs no permission.
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
 
-    try {
-      const { assets } = await launch(source, limit);
+    return needingRoom(async () => {
+      if (source === 'camera') cameraNote().write(date);
+      const picked = await launch(source, limit).catch(deniedIfRefused);
+      if (picked === 'denied') return picked;
 
       // One at a time, since a decoded camera picture can take 200 MB.
       const photos = [];
-      for (const { uri } of assets ?? []) photos.push(await shrink(uri));
+      for (const { uri } of picked.assets ?? []) photos.push(await shrink(uri));
       return photos;
-    } catch (error) {
-      if (isRefusal(error)) return 'denied';
-      throw error;
-    } finally {
-      removeCopies();
-    }
+    }).finally(removeCopies);
   },
+
+  // `getPendingResultAsync` knows nothing once the process has ended, but the camera's file is there.
+  takeInterrupted: () =>
+    needingRoom(async () => {
+      if (!cameraNote().exists || !pickerFolder().exists) return null;
+
+      const picture = pickerFolder()
+        .list()
+        .find(({ size }) => size);
+      return picture ? { date: await cameraNote().text(), photo: await shrink(picture.uri) } : null;
+    }).finally(removeCopies),
 };

@@ -8,6 +8,7 @@ import {
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { CatalogueFile, DiaryFiles, SqlConnection } from '../services/sqlite';
+import { needingRoom, removeIfPresent } from './disk';
 
 /** op-sqlite's default folder. */
 const FOLDER_PATH = String(Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_DATABASE_PATH);
@@ -22,10 +23,20 @@ const folder = () => new Directory(`file://${FOLDER_PATH}`);
 
 async function connect(options: Parameters<typeof openAsync>[0]): Promise<SqlConnection> {
   const db = await openAsync(options);
+  // Before Android 13 SQLite finds no folder for temporary files, and a large statement would fail.
+  let latest = db.execute('PRAGMA temp_store = MEMORY');
 
   return {
-    execute: async (sql, values) => (await db.execute(sql, values)).rows,
-    close: () => db.closeAsync(),
+    async execute(sql, values) {
+      latest = db.execute(sql, values);
+      return (await latest).rows;
+    },
+
+    async close() {
+      // op-sqlite would interrupt a statement that is still running.
+      await Promise.allSettled([latest]);
+      await db.closeAsync();
+    },
   };
 }
 
@@ -41,25 +52,22 @@ export const phoneDiaryFiles: DiaryFiles = {
 
   // Not `move`, which on Android refuses a target in this folder that does not exist yet.
   rename: async (from, to) => new File(folder(), from).rename(to),
-
-  async remove(name) {
-    const file = new File(folder(), name);
-    if (file.exists) file.delete();
-  },
+  remove: async (name) => removeIfPresent(new File(folder(), name)),
 };
+
+async function copyCatalogue() {
+  // Without `overwrite`, any file of that name counts as copied, even half of one.
+  const isCopied = await moveAssetsDatabase({ filename: CATALOGUE_FILE, overwrite: true });
+  if (!isCopied) throw new Error('The food catalogue could not be copied');
+
+  if (CATALOGUE_SUBFOLDER) {
+    const target = new Directory(folder(), CATALOGUE_SUBFOLDER);
+    await new File(folder(), CATALOGUE_FILE).move(target, { overwrite: true });
+  }
+}
 
 export const shippedCatalogue = (edition: string): CatalogueFile => ({
   edition,
   open: () => connect({ name: CATALOGUE_FILE, location: CATALOGUE_SUBFOLDER, readOnly: true }),
-
-  async copy() {
-    // Without `overwrite`, any file of that name counts as copied, even half of one.
-    const isCopied = await moveAssetsDatabase({ filename: CATALOGUE_FILE, overwrite: true });
-    if (!isCopied) throw new Error('The food catalogue could not be copied');
-
-    if (CATALOGUE_SUBFOLDER) {
-      const target = new Directory(folder(), CATALOGUE_SUBFOLDER);
-      await new File(folder(), CATALOGUE_FILE).move(target, { overwrite: true });
-    }
-  },
+  copy: () => needingRoom(copyCatalogue),
 });

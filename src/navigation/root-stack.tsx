@@ -23,6 +23,7 @@ import { LockDesignScreen } from '../features/lock/lock-design-screen';
 import { PasscodeScreen } from '../features/lock/passcode-screen';
 import { MemoScreen } from '../features/memo/memo-screen';
 import { PhotosScreen } from '../features/memo/photos-screen';
+import { useRecoverPhoto } from '../features/memo/use-recover-photo';
 import { OnboardingScreen } from '../features/profile/onboarding-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { SourcesScreen } from '../features/settings/sources-screen';
@@ -43,6 +44,8 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
   const { isDark, colors } = useTheme();
+  useRecoverPhoto();
+
   const theme = {
     ...DefaultTheme,
     dark: isDark,

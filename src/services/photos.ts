@@ -1,3 +1,4 @@
+import type { DateKey } from '../domain/dates';
 import type { NewPhoto, PhotoSource } from '../domain/photo';
 
 /** The folder of memo photos. A `path` is a file's name in it, and stays right when it moves. */
@@ -18,5 +19,7 @@ export interface PhotoPicker {
    * Up to `limit` pictures, or none if the user cancels. Each is upright, of its `storedSize`, and
    * encoded afresh from its pixels, which leaves its location behind. No temporary copy remains.
    */
-  pick(source: PhotoSource, limit: number): Promise<NewPhoto[] | 'denied'>;
+  pick(source: PhotoSource, limit: number, date: DateKey): Promise<NewPhoto[] | 'denied'>;
+  /** Android may end the app while its camera is open. This gives the picture taken then, once. */
+  takeInterrupted(): Promise<{ date: DateKey; photo: NewPhoto } | null>;
 }

@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import {
   TextInput as NativeTextInput,
+  Platform,
   StyleSheet,
   type TextInputProps as NativeProps,
 } from 'react-native';
@@ -15,6 +16,9 @@ export interface TextInputProps extends Omit<NativeProps, 'maxLength'> {
   ref?: Ref<TextInputHandle>;
 }
 
+/** iOS draws its caret in the selection's colour and thins the highlight itself. Android does neither. */
+const SELECTION_ALPHA = Platform.OS === 'ios' ? 'ff' : '55';
+
 /** Bare themed input. Whatever holds it draws the box and the focus ring. */
 export function TextInput({ label, style, ...props }: TextInputProps) {
   const { colors, isDark } = useTheme();
@@ -27,6 +31,8 @@ export function TextInput({ label, style, ...props }: TextInputProps) {
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      selectionColor={colors.accent + SELECTION_ALPHA}
       {...props}
       style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
     />

@@ -5,6 +5,8 @@ export const cameraRoll = {
   /** Each is `{ width, height }`, or `null` if it cannot be decoded. With none, the user cancels. */
   toPick: [],
   isCameraAllowed: true,
+  /** The camera saves its picture, but the app never hears of it. */
+  endsApp: false,
 };
 
 let filesMade = 0;
@@ -27,7 +29,10 @@ export async function launchImageLibraryAsync({ selectionLimit }) {
   return { canceled: false, assets: pictures.map((picture) => cached('ImagePicker', picture)) };
 }
 
-export const launchCameraAsync = () => launchImageLibraryAsync({ selectionLimit: 1 });
+export async function launchCameraAsync() {
+  const result = await launchImageLibraryAsync({ selectionLimit: 1 });
+  return cameraRoll.endsApp ? new Promise(() => undefined) : result;
+}
 
 export const SaveFormat = { JPEG: 'jpeg' };
 

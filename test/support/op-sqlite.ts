@@ -50,7 +50,10 @@ export async function openAsync({ name, location = '', readOnly }) {
 
   return {
     closeAsync: connection.close,
-    async execute(sql, values) {
+    async execute(sql, values = []) {
+      // A statement runs on another thread, so closing does not wait for it.
+      await Promise.resolve();
+
       if (device.isFull && /^\s*(INSERT|VACUUM)/.test(sql)) {
         throw new Error('database or disk is full');
       }
@@ -65,4 +68,10 @@ export async function moveAssetsDatabase({ filename }) {
 
   device.file(filename).write(new Uint8Array(readFileSync(`${SHIPPED}/${filename}`)));
   return true;
+}
+
+export class Storage {
+  items = new Map();
+  getItem = async (key) => this.items.get(key);
+  setItem = async (key, value) => void this.items.set(key, value);
 }

@@ -1,4 +1,5 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 /** What the document picker will offer, and what the share sheet was given. */
 export const otherApps = {
@@ -8,15 +9,27 @@ export const otherApps = {
   shared: null,
 };
 
-// What follows stands in for expo-document-picker and expo-sharing.
+// What follows stands in for expo-document-picker, expo-file-system/legacy and expo-sharing.
+
+const PICKED_URI = Platform.select({
+  ios: 'file:///mock/tmp/Inbox/copy',
+  android: 'content://cloud.drive/document/1',
+});
 
 export async function getDocumentAsync() {
   if (!otherApps.toPick) return { canceled: true, assets: null };
 
-  const copy = new File(Paths.cache, 'DocumentPicker', 'copy');
-  copy.create({ intermediates: true, overwrite: true });
-  copy.write(otherApps.toPick.bytes);
-  return { canceled: false, assets: [{ name: otherApps.toPick.name, uri: copy.uri }] };
+  if (Platform.OS === 'ios') {
+    const copy = new File(PICKED_URI);
+    copy.create({ intermediates: true });
+    copy.write(otherApps.toPick.bytes);
+  }
+  return { canceled: false, assets: [{ name: otherApps.toPick.name, uri: PICKED_URI }] };
+}
+
+export async function copyAsync({ from, to }) {
+  if (from !== PICKED_URI) throw new Error(`Location '${from}' isn't readable.`);
+  new File(to).write(otherApps.toPick.bytes);
 }
 
 export async function shareAsync(uri, { mimeType }) {

@@ -1,5 +1,5 @@
 import { usedShare, type DaySummary } from '../../domain/day';
-import { formatNumber } from '../../i18n/format';
+import { formatNumber, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -20,7 +20,12 @@ export function EnergyBalance({ day }: { day: DaySummary }) {
       </Column>
 
       <Gauge share={usedShare(day)} isOver={day.isOver}>
-        <Column role="group" aria-label={label} align="center">
+        <Column
+          accessible
+          role="group"
+          aria-label={joinSpoken(label, figure, 'kcal')}
+          align="center"
+        >
           <Row gap="xs">
             {day.isOver && <Icon name="over" filled size={9} color="overText" />}
             <Text

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { DateKey } from '../../domain/dates';
+import { failureKindOf } from '../../domain/failure';
 import { MAX_PHOTOS, roomForPhotos, type PhotoSource } from '../../domain/photo';
 import { useMessages } from '../../i18n/language-context';
 import { useAddPhoto } from '../../state/photos';
@@ -7,6 +8,11 @@ import { useServices } from '../../state/services-context';
 import { useSetup } from '../../state/setup';
 import { useToast } from '../../ui/toast';
 import { usePremiumPrompt } from '../../ui/use-premium-prompt';
+
+function blamePicture(error: unknown) {
+  if (failureKindOf(error) === 'storageFull') throw error;
+  return 'unreadable' as const;
+}
 
 /** Picks photos and stores them at once, for a memo that has `count` of them. */
 export function useAddPhotos(date: DateKey, count: number) {
@@ -23,7 +29,7 @@ export function useAddPhotos(date: DateKey, count: number) {
   const isStarted = useRef(false);
 
   async function pickAndStore(source: PhotoSource) {
-    const picked = await photoPicker.pick(source, room).catch(() => 'unreadable' as const);
+    const picked = await photoPicker.pick(source, room, date).catch(blamePicture);
 
     if (typeof picked === 'string') setProblem(picked);
     else for (const photo of picked) await addPhoto(date, photo);

@@ -51,6 +51,7 @@ export const memo = defineMessages({
     addFrom: { camera: 'Take a photo', library: 'Choose a photo' },
     sources: { camera: 'Camera', library: 'Library' },
     preparing: 'Adding the photo',
+    recovered: (day: string) => `The photo you took was added to the memo for ${day}`,
     morePhotos: (max: number) =>
       `A memo holds 1 photo for free. With semi-premium it holds up to ${max}.`,
     problems: {
@@ -112,6 +113,7 @@ export const memo = defineMessages({
     addFrom: { camera: 'カメラで撮る', library: 'アルバムから選ぶ' },
     sources: { camera: 'カメラ', library: 'アルバム' },
     preparing: '写真を追加しています',
+    recovered: (day) => `撮った写真を${day}のメモに追加しました`,
     morePhotos: (max) =>
       `無料版で追加できる写真は1日1枚です。セミプレミアムなら${max}枚まで追加できます。`,
     problems: {

@@ -1,2 +1,3 @@
 jest.mock('expo-document-picker', () => require('../other-apps'));
 jest.mock('expo-sharing', () => require('../other-apps'));
+jest.mock('expo-file-system/legacy', () => require('../other-apps'));

@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useMessages } from '../../i18n/language-context';
+import { useAddPhoto } from '../../state/photos';
+import { useServices } from '../../state/services-context';
+import { useToast } from '../../ui/toast';
+
+/** Adds the photo that was being taken when the app was last ended to the memo that it was for. */
+export function useRecoverPhoto() {
+  const t = useMessages();
+  const toast = useToast();
+  const { photoPicker } = useServices();
+  const addPhoto = useAddPhoto();
+
+  async function recover() {
+    const taken = await photoPicker.takeInterrupted();
+    if (!taken) return;
+
+    await addPhoto(taken.date, taken.photo);
+    toast.saved(t.memo.recovered(t.dates.day(taken.date)));
+  }
+
+  const onLaunch = useEffectEvent(() => recover().catch(toast.failed));
+  useEffect(() => void onLaunch(), []);
+}
