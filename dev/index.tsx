@@ -8,8 +8,12 @@ import { parseOptions } from './options';
 
 async function start(): Promise<ReactNode> {
   try {
-    const services = await createBrowserServices(parseOptions(location.search));
-    return <App services={services} />;
+    const options = parseOptions(location.search);
+    const services = await createBrowserServices(options);
+    if (options.bare === undefined) return <App services={services} />;
+
+    Object.assign(globalThis, { services });
+    return null;
   } catch (error) {
     return <p role="alert">{messageOf(error)}</p>;
   }

@@ -12,6 +12,9 @@ const optionsSchema = z.object({
     .optional()
     .transform((url) => url ?? process.env.EXPO_PUBLIC_BACKEND_URL),
 
+  /** No app, and its services as the global `services`, for the contract tests. */
+  bare: z.literal('').optional(),
+
   /** Where the clock starts, such as `2027-01-21T19:05`. */
   now: z
     .string()

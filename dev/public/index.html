@@ -40,6 +40,29 @@
         white-space: pre-line;
         line-height: 1.6;
       }
+      #notification {
+        position: fixed;
+        top: 16px;
+        display: flex;
+        width: min(366px, 100vw - 24px);
+        border-radius: 20px;
+        background: light-dark(#fff, #3a333a);
+        box-shadow: 0 4px 24px #0004;
+      }
+      #notification button {
+        min-width: 44px;
+        padding: 14px 16px;
+        border: 0;
+        background: none;
+        font: inherit;
+      }
+      #notification button:first-child {
+        flex: 1;
+        text-align: start;
+        &::first-line {
+          font-weight: bold;
+        }
+      }
 
       /* In a window wider than a phone, show the app at a phone's size. */
       @media (min-width: 501px) {

@@ -1,4 +1,6 @@
+import { localPurchaseService } from '../../dev/local/purchase-service';
 import { scratchBackend } from '../../scripts/scratch-backend';
+import { httpPurchaseService } from '../../src/adapters/backend/purchase-service';
 import { buyer, send } from './client';
 
 let backend, one, two;
@@ -106,4 +108,27 @@ test.each([
     status,
     body: { message: expect.stringMatching(reason) },
   });
+});
+
+const ledgerIn = (orders) => ({
+  getItem: (name) => orders.get(name),
+  setItem: (name, orderId) => orders.set(name, orderId),
+});
+
+test.each([
+  ['the client', () => httpPurchaseService(one.url)],
+  ['its stand-in', () => localPurchaseService(ledgerIn(new Map()))],
+])('%s completes an order once it is agreed to, and restores it by its key', async (_, create) => {
+  const { buy, restore } = create();
+  const { key } = buyer();
+  const attempt = (isAgreed) => buy(key, { idempotencyKey: 'first', confirm: () => isAgreed });
+
+  const { orderId, status } = await attempt(false);
+  const completed = { orderId, status: 'COMPLETED' };
+  expect(status).toBe('PENDING');
+  expect(await restore(key)).not.toContainEqual(completed);
+
+  expect(await attempt(true)).toEqual(completed);
+  expect(await restore(key)).toEqual([completed]);
+  expect(await restore(buyer().key)).toEqual([]);
 });

@@ -1,0 +1,39 @@
+import { waitFor } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
+import { createPhoneServices } from '../../src/adapters/phone-services';
+import { CONTRACTS } from '../contracts/suite';
+import { cameraRoll } from '../support/camera-roll';
+import { setOnline } from '../support/network';
+import { notificationCentre } from '../support/notifications';
+import { device } from '../support/op-sqlite';
+import { otherApps } from '../support/other-apps';
+import { sensor } from '../support/sensor';
+
+const services = createPhoneServices();
+
+const phone = {
+  expect,
+  eventually: waitFor,
+  run: (work, argument) => work(services, argument),
+
+  offerFile: (file) => (otherApps.toPick = file),
+  offerPictures: (sizes) => (cameraRoll.toPick = sizes),
+  denyCamera: () => (cameraRoll.isCameraAllowed = false),
+  showFace: (isOwner) => (sensor.seesOwner = isOwner),
+  setOnline,
+  sharedFile: () => otherApps.shared,
+
+  tapNextNotification() {
+    const [request] = notificationCentre.pending.values();
+    notificationCentre.tap(request);
+    return request.content.title;
+  },
+};
+
+beforeEach(() => {
+  device.reset();
+  for (const entry of Paths.document.list()) entry.delete();
+  cameraRoll.isCameraAllowed = true;
+});
+
+test.each(CONTRACTS)('%s', (_, check) => check(phone));
