@@ -1,11 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useDeferredValue, useEffect } from 'react';
 import type { Database } from '../db/database';
-import { deleteDay, readDay, readDays, setDayIncomplete } from '../db/diary/days';
+import { deleteDay, readDays, setDayIncomplete } from '../db/diary/days';
 import { readStreakDays } from '../db/diary/food-entries';
-import { monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
+import { addMonths, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
 import type { DayLog } from '../domain/day';
-import { diaryKey, useDiaryQuery, useWrite } from './diary';
+import { diaryKey, useDiary, useWrite } from './diary';
 import { usePhotoWrite } from './photos';
+import { useScreenQuery } from './screen-queries';
 
 interface MonthLog {
   month: MonthKey;
@@ -19,24 +22,39 @@ const readMonth = async (diary: Database, month: MonthKey): Promise<MonthLog> =>
   logs: await readDays(diary, rangeOfMonth(month)),
 });
 
-export const useMonth = (month: MonthKey) =>
-  useDiaryQuery(monthKey(month), (diary) => readMonth(diary, month));
-
-/** A day opened from the calendar is drawn at once, from the month that is on screen. */
-export function useDay(date: DateKey) {
+/** The months on either side are read once this one is drawn, so that a turn needs no read. */
+export function useMonth(month: MonthKey) {
+  const diary = useDiary();
   const queryClient = useQueryClient();
+  const query = useScreenQuery(monthKey(month), () => readMonth(diary, month));
+  const inView = useDeferredValue(useIsFocused() ? query.data : undefined);
 
-  function fromMonth() {
-    const state = queryClient.getQueryState<MonthLog>(diaryKey(monthKey(monthOf(date))));
+  useEffect(() => {
+    if (!inView) return;
 
-    return state?.isInvalidated ? undefined : state?.data?.logs.find((log) => log.date === date);
-  }
+    for (const near of [addMonths(inView.month, -1), addMonths(inView.month, 1)]) {
+      void queryClient.prefetchQuery({
+        queryKey: diaryKey(monthKey(near)),
+        queryFn: () => readMonth(diary, near),
+      });
+    }
+  }, [inView, diary, queryClient]);
 
-  return useDiaryQuery(['day', date], (diary) => readDay(diary, date), fromMonth);
+  return query;
 }
 
+/** While another month is being read, the nearest day of the last one stands in. */
+const nearestDay = ({ logs }: MonthLog, date: DateKey) =>
+  logs.reduce((nearest, log) => (log.date <= date ? log : nearest));
+
+/** A day is taken from its month, so the calendar and every day in it share one read. */
+export const useDay = (date: DateKey) =>
+  useScreenQuery(monthKey(monthOf(date)), (diary) => readMonth(diary, monthOf(date)), {
+    select: (month) => nearestDay(month, date),
+  });
+
 export const useStreakDays = (today: DateKey) =>
-  useDiaryQuery(['streak', today], (diary) => readStreakDays(diary, today));
+  useScreenQuery(['streak', today], (diary) => readStreakDays(diary, today));
 
 export const useSetDayIncomplete = () => useWrite(setDayIncomplete);
 export const useDeleteDay = () => usePhotoWrite(deleteDay);

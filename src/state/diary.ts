@@ -2,9 +2,10 @@ import {
   keepPreviousData,
   useQuery,
   useQueryClient,
+  type QueryFilters,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, use } from 'react';
 import type { Database } from '../db/database';
 import type { Undo } from '../db/diary/rows';
 import { createRequiredContext } from './required-context';
@@ -16,46 +17,52 @@ const DIARY_KEY = ['diary'];
 
 export const diaryKey = (key: readonly unknown[]) => [...DIARY_KEY, ...key];
 
-/** A screen with long reads gives `false` while it is covered, so that no write waits for them. */
-export const IsInViewContext = createContext(true);
-
-/**
- * When the key changes, the last result stays for the frame or two that the next one takes.
- * @param known Finds the answer in what is already loaded, which spares the read.
- */
-export function useDiaryQuery<Data>(
+/** When the key changes, the last result stays for the frame or two that the next one takes. */
+export function useDiaryQuery<Read, Data = Read>(
   key: readonly unknown[],
-  read: (diary: Database) => Promise<Data>,
-  known?: () => Data | undefined,
+  read: (diary: Database) => Promise<Read>,
+  options?: Pick<UseQueryOptions<Read, Error, Data>, 'select' | 'subscribed'>,
 ): UseQueryResult<Data> {
   const diary = useDiary();
 
   return useQuery({
+    ...options,
     queryKey: diaryKey(key),
     queryFn: () => read(diary),
-    initialData: known,
     placeholderData: keepPreviousData,
-    subscribed: use(IsInViewContext),
   });
 }
 
+/** Names reads by the first word of their keys. */
+type ReadNames = readonly unknown[];
+
 /** Reads everything on screen again. */
-export function useRefresh() {
+export function useRefresh(except?: ReadNames) {
   const queryClient = useQueryClient();
+  const reads: QueryFilters = {
+    queryKey: DIARY_KEY,
+    predicate: ({ queryKey: [, name] }) => !except?.includes(name),
+  };
 
   return async () => {
     // What is not on screen is dropped, or it would show its old figures when it came back.
-    queryClient.removeQueries({ queryKey: DIARY_KEY, type: 'inactive' });
-    await queryClient.invalidateQueries({ queryKey: DIARY_KEY });
+    queryClient.removeQueries({ ...reads, type: 'inactive' });
+    await queryClient.invalidateQueries(reads);
   };
 }
 
 type Write<Args extends unknown[], Result> = (diary: Database, ...args: Args) => Promise<Result>;
 
-/** The one way to write. It resolves once everything on screen has been read again. */
-export function useWrite<Args extends unknown[], Result>(write: Write<Args, Result>) {
+/**
+ * The one way to write. It resolves once everything on screen has been read again.
+ * @param unaffected Reads that this write cannot change, and so does not wait for.
+ */
+export function useWrite<Args extends unknown[], Result>(
+  write: Write<Args, Result>,
+  unaffected?: ReadNames,
+) {
   const diary = useDiary();
-  const refresh = useRefresh();
+  const refresh = useRefresh(unaffected);
 
   return async (...args: Args) => {
     const result = await write(diary, ...args);

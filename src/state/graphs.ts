@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { readGraphLogs, type GraphRequest } from '../db/diary/graph-logs';
 import { saveSettings } from '../db/diary/settings';
 import { allowedView, type GraphView } from '../domain/graphs/view';
-import { useDiary, useDiaryQuery } from './diary';
+import { useDiary } from './diary';
+import { useLongQuery } from './screen-queries';
 import { useServices } from './services-context';
 import { useSetup } from './setup';
 
 /** Graphs of the same range share one read. */
 export const useGraphLogs = (request: GraphRequest) =>
-  useDiaryQuery(['graph', request], (diary) => readGraphLogs(diary, request));
+  useLongQuery(['graph', request], (diary) => readGraphLogs(diary, request));
 
 export function useChartModule() {
   const { loadChart } = useServices();

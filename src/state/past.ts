@@ -5,7 +5,8 @@ import { readPastIndex, searchPast } from '../db/diary/past';
 import type { PastQuery } from '../domain/past/results';
 import { useLanguage, useMessages } from '../i18n/language-context';
 import { useGetCatalogue } from './catalogue';
-import { diaryKey, useDiaryQuery } from './diary';
+import { diaryKey } from './diary';
+import { useLongQuery } from './screen-queries';
 
 /** Even a blank query reads the index, so that it is ready for the first keystroke. */
 export function usePastSearch(query: PastQuery) {
@@ -26,7 +27,7 @@ export function usePastSearch(query: PastQuery) {
         [text, ...icons.map((icon) => `#${t.memo.iconNames[icon]}`)].join(' ').trim(),
     });
 
-  return useDiaryQuery(['past', language, query], async (diary) => {
+  return useLongQuery(['past', language, query], async (diary) => {
     const index = await queryClient.query({
       queryKey: diaryKey(['pastIndex', language]),
       queryFn: () => readIndex(diary),

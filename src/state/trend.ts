@@ -6,7 +6,7 @@ import { summarizeDay } from '../domain/day';
 import { goalOn } from '../domain/goal';
 import { trendOf, withRunUp } from '../domain/trend/diary-trend';
 import { outlookOf } from '../domain/trend/outlook';
-import { useDiaryQuery } from './diary';
+import { useLongQuery } from './screen-queries';
 
 async function readOutlook(diary: Database, today: DateKey) {
   const [dieter, logs] = await Promise.all([
@@ -20,4 +20,4 @@ async function readOutlook(diary: Database, today: DateKey) {
 }
 
 export const useOutlook = (today: DateKey) =>
-  useDiaryQuery(['outlook', today], (diary) => readOutlook(diary, today));
+  useLongQuery(['outlook', today], (diary) => readOutlook(diary, today));

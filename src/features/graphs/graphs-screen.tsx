@@ -1,11 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { DateKey, DateRange } from '../../domain/dates';
 import { hasTrend } from '../../domain/graphs/graph-types';
 import { rangeEndingOn } from '../../domain/graphs/spans';
 import { zoomedInto, type GraphView } from '../../domain/graphs/view';
 import { useToday } from '../../state/clock';
-import { IsInViewContext } from '../../state/diary';
 import { useChartModule, useGraphLogs, useGraphView } from '../../state/graphs';
 import { HeaderBar } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
@@ -16,7 +15,7 @@ import { GraphControls } from './graph-controls';
 import { GraphPage } from './graph-page';
 import { GraphTitle } from './graph-title';
 
-function Graphs() {
+export function GraphsScreen() {
   const navigation = useNavigation();
   const toast = useToast();
   const today = useToday();
@@ -60,13 +59,5 @@ function Graphs() {
         )}
       </Loaded>
     </Screen>
-  );
-}
-
-export function GraphsScreen() {
-  return (
-    <IsInViewContext value={useIsFocused()}>
-      <Graphs />
-    </IsInViewContext>
   );
 }

@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { PastQuery } from '../../domain/past/results';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../state/clock';
-import { IsInViewContext } from '../../state/diary';
 import { usePastSearch } from '../../state/past';
 import { Header } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
@@ -15,7 +13,7 @@ import { ResultList } from './result-list';
 
 const FIRST_LIMIT = 30;
 
-function Search() {
+export function SearchScreen() {
   const t = useMessages();
   const today = useToday();
   const [{ text, dates, limit }, setSearch] = useState({
@@ -53,13 +51,5 @@ function Search() {
         }
       </Loaded>
     </Screen>
-  );
-}
-
-export function SearchScreen() {
-  return (
-    <IsInViewContext value={useIsFocused()}>
-      <Search />
-    </IsInViewContext>
   );
 }
