@@ -2,7 +2,6 @@ import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 /**
  * A wall-clock date, `YYYY-MM-DD`. It is never an instant, so a diary day stays put when the phone
@@ -25,7 +24,8 @@ export const DIARY_RANGE: DateRange = { from: '2000-01-01', to: '2050-12-31' };
 export const dateKeyOf = (instant: Date): DateKey => formatISO(instant, { representation: 'date' });
 
 /** The start of that day or month in the device's time zone. */
-export const toLocalDate = (key: DateKey): Date => parseISO(key);
+export const toLocalDate = (key: DateKey): Date =>
+  new Date(yearOf(key), Number(key.slice(5, 7)) - 1, dayOfMonth(key) || 1);
 
 export const addDays = (date: DateKey, days: number) =>
   dateKeyOf(addDaysToDate(toLocalDate(date), days));

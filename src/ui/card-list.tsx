@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { SectionList, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 import { SectionTitle } from './section-title';
 import { makeStyles } from './theme/theme-context';
 import { radius, space } from './theme/tokens';
@@ -20,6 +20,17 @@ interface CardListProps<Item> {
   onEndReached?: () => void;
 }
 
+/** One flat list, so that a row stays mounted when it falls into another section. */
+const rowsOf = <Item,>(sections: readonly CardSection<Item>[]) =>
+  sections.flatMap(({ title, data }) =>
+    data.map((item, index) => ({
+      item,
+      title: index === 0 ? title : undefined,
+      isFirst: index === 0,
+      isLast: index === data.length - 1,
+    })),
+  );
+
 /** A long list that draws each section as a card, and only the rows near the screen. */
 export function CardList<Item>({
   sections,
@@ -31,43 +42,40 @@ export function CardList<Item>({
   onEndReached,
 }: CardListProps<Item>) {
   const styles = useStyles();
-  const list = useRef<SectionList<Item, CardSection<Item>>>(null);
+  const list = useRef<FlatList>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
 
-  useEffect(() => {
-    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
-  }, [query]);
+  const rewind = useEffectEvent(() => {
+    if (isScrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => rewind(), [query]);
 
   return (
-    <SectionList
+    <FlatList
       ref={list}
-      sections={sections.filter((section) => section.data.length > 0)}
+      data={rowsOf(sections)}
       // Rows hold no state. Keyed by position, a keystroke updates them instead of remaking them.
       keyExtractor={(_, index) => String(index)}
-      renderSectionHeader={({ section }) =>
-        section.title === undefined ? null : (
-          <View style={styles.title}>
-            <SectionTitle>{section.title}</SectionTitle>
+      renderItem={({ item: { item, title, isFirst, isLast } }) => (
+        <>
+          {title !== undefined && (
+            <View style={styles.title}>
+              <SectionTitle>{title}</SectionTitle>
+            </View>
+          )}
+          <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+            {renderRow(item)}
           </View>
-        )
-      }
-      renderItem={({ item, index, section }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.first,
-            index === section.data.length - 1 && styles.last,
-          ]}
-        >
-          {renderRow(item)}
-        </View>
+        </>
       )}
       ListEmptyComponent={empty}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       initialNumToRender={12}
-      windowSize={3}
-      stickySectionHeadersEnabled={false}
+      // Until the list is scrolled, a keystroke has only the rows in view to draw.
+      windowSize={isScrolled ? 5 : 1}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

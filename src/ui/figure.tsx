@@ -1,3 +1,4 @@
+import type { TextStyle } from 'react-native';
 import { NO_FIGURE } from '../i18n/format';
 import { Text, type TextVariant } from './text';
 import type { ColorRole } from './theme/themes';
@@ -12,9 +13,16 @@ export interface FigureProps {
 }
 
 /** A number with its unit, small and grey, beside it. */
-export function Figure({ value, unit, variant = 'heading', color, bold = true }: FigureProps) {
+export function Figure({
+  value,
+  unit,
+  variant = 'heading',
+  color,
+  bold = true,
+  style,
+}: FigureProps & { style?: TextStyle }) {
   return (
-    <Text bold={bold} variant={variant} color={value === null ? 'muted' : color}>
+    <Text bold={bold} variant={variant} color={value === null ? 'muted' : color} style={style}>
       {value ?? NO_FIGURE}
       {value !== null && unit !== undefined && (
         <Text variant="caption" color="muted">{` ${unit}`}</Text>

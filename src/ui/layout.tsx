@@ -1,16 +1,16 @@
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './theme/tokens';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof aligned;
+  justify?: keyof typeof justified;
   /** Takes an equal share of the room that is left. */
   grow?: boolean;
 }
 
 function viewProps({ gap, align, justify, grow, style, ...props }: StackProps): ViewProps {
-  const arrangement = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
+  const arrangement = [gap && gaps[gap], align && aligned[align], justify && justified[justify]];
   return { ...props, style: [arrangement, grow && styles.grow, style] };
 }
 
@@ -30,4 +30,24 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+});
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
+const aligned = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justified = StyleSheet.create({
+  'flex-end': { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+  'space-around': { justifyContent: 'space-around' },
+  'space-between': { justifyContent: 'space-between' },
+  'space-evenly': { justifyContent: 'space-evenly' },
 });

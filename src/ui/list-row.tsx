@@ -35,6 +35,11 @@ export function ListRow({
   checked,
   onPress,
 }: ListRowProps) {
+  const titleText = (
+    <Text numberOfLines={3} style={styles.title}>
+      {title}
+    </Text>
+  );
   const row = (
     <Touchable
       label={joinSpoken(title, detail, spoken)}
@@ -45,12 +50,14 @@ export function ListRow({
     >
       {leading}
       <Column grow>
-        <View style={styles.titleLine}>
-          <Text numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
-          {badge}
-        </View>
+        {badge ? (
+          <View style={styles.titleLine}>
+            {titleText}
+            {badge}
+          </View>
+        ) : (
+          titleText
+        )}
         {Boolean(detail) && (
           <Text variant="caption" color="muted">
             {detail}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { weekdayOf, weeksOf, type DateKey, type MonthKey } from '../domain/dates';
 import { holidayOn } from '../domain/holidays';
@@ -12,8 +12,11 @@ const WEEKEND_COLORS: Partial<Record<number, ColorRole>> = { 0: 'holiday', 6: 's
 export const dateColor = (date: DateKey): ColorRole =>
   holidayOn(date) ? 'holiday' : (WEEKEND_COLORS[weekdayOf(date)] ?? 'text');
 
+export const DAY_WIDTH = `${100 / 7}%` as const;
+
 interface MonthGridProps {
   month: MonthKey;
+  /** Draws a day that is `DAY_WIDTH` wide. */
   renderDay: (date: DateKey) => ReactNode;
 }
 
@@ -41,9 +44,7 @@ export function MonthGrid({ month, renderDay }: MonthGridProps) {
       {weeksOf(month).map((week, row) => (
         <View key={row} style={styles.week}>
           {week.map((date, column) => (
-            <View key={column} style={styles.day}>
-              {date !== null && renderDay(date)}
-            </View>
+            <Fragment key={column}>{date ? renderDay(date) : <View style={styles.day} />}</Fragment>
           ))}
         </View>
       ))}
@@ -55,5 +56,5 @@ const styles = StyleSheet.create({
   grid: { flexGrow: 1 },
   weekdays: { flexDirection: 'row', paddingBottom: 2 },
   week: { flexGrow: 1, flexDirection: 'row' },
-  day: { flex: 1 },
+  day: { width: DAY_WIDTH },
 });

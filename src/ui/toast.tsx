@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -36,7 +37,10 @@ let undoOnShow: UndoOffer | null = null;
 function show(notice: Notice, visibilityTime: number, offer = undoOnShow) {
   whenUncovered(() => {
     undoOnShow = offer;
-    Toast.show({ props: notice, visibilityTime, onHide: () => (undoOnShow = null) });
+    // What the toast reports is drawn first.
+    startTransition(() =>
+      Toast.show({ props: notice, visibilityTime, onHide: () => (undoOnShow = null) }),
+    );
     AccessibilityInfo.announceForAccessibility(notice.text);
   });
 }

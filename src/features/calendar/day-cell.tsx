@@ -6,7 +6,7 @@ import { clamp } from '../../domain/numbers';
 import { formatTenths } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';
-import { dateColor } from '../../ui/month-grid';
+import { dateColor, DAY_WIDTH } from '../../ui/month-grid';
 import { Text } from '../../ui/text';
 import { makeStyles, useTheme } from '../../ui/theme/theme-context';
 import type { ColorRole } from '../../ui/theme/themes';
@@ -89,7 +89,7 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { flexGrow: 1, padding: 1.5 },
+  target: { width: DAY_WIDTH, padding: 1.5 },
   cell: {
     flexGrow: 1,
     minHeight: 66,

@@ -67,9 +67,13 @@ export function EntriesCard({
 /** An entry's kcal, in line with the total above it. */
 export function EntryKcal({ kcal }: { kcal: number }) {
   return (
-    <Row style={styles.kcal}>
-      <Figure variant="body" bold={false} value={formatNumber(kcal)} unit="kcal" />
-    </Row>
+    <Figure
+      variant="body"
+      bold={false}
+      value={formatNumber(kcal)}
+      unit="kcal"
+      style={styles.kcal}
+    />
   );
 }
 

@@ -20,9 +20,11 @@ export function PeriodCard({ log, period }: { log: DayLog; period: Period | null
   const unseenIds = useUnseenEntryIds();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const mealtime = { date: log.date, periodId: period?.id ?? null };
+  const periodId = period?.id ?? null;
+  const mealtime = { date: log.date, periodId };
   const name = periodName(period, t);
-  const entries = entriesIn(log.foods, mealtime.periodId);
+  const menu = { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) };
+  const entries = entriesIn(log.foods, periodId);
   const isEmpty = entries.length === 0;
 
   return (
@@ -31,7 +33,7 @@ export function PeriodCard({ log, period }: { log: DayLog; period: Period | null
       title={name}
       detail={period ? formatTimeRange(period) : undefined}
       totalKcal={isEmpty ? null : intakeKcalOf(entries)}
-      menu={isEmpty ? undefined : { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) }}
+      menu={isEmpty ? undefined : menu}
       addLabel={t.day.addTo(name)}
       onAdd={() => navigation.navigate('AddFood', mealtime)}
     >

@@ -10,7 +10,6 @@ import { choiceName, servingText } from '../../i18n/names';
 import type { Messages } from '../../i18n/translations';
 import { Figure } from '../../ui/figure';
 import { IconButton } from '../../ui/icon-button';
-import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { Text } from '../../ui/text';
@@ -75,7 +74,7 @@ export function ChoiceRow({ choice, addedCount, onOpen, onAdd }: ChoiceRowProps)
       trailing={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
       onPress={() => onOpen(choice)}
       actions={
-        <Row>
+        <>
           {choice.record && <EditButton record={choice.record} />}
           <IconButton
             icon="add"
@@ -84,7 +83,7 @@ export function ChoiceRow({ choice, addedCount, onOpen, onAdd }: ChoiceRowProps)
             onPress={() => (needsAmount ? onOpen(choice) : onAdd(name, helpings, true))}
           />
           {addedCount > 0 && <DoubleTapShield key={addedCount} />}
-        </Row>
+        </>
       }
     />
   );

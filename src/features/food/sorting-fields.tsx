@@ -13,11 +13,12 @@ export function SortingFields({ form }: { form: EntryForm }) {
   const t = useMessages();
   const navigation = useNavigation();
   const { periods, groups } = useSetup();
+  const { values, change } = form;
 
   // A group that appears while the form is open was made for this entry.
   const [groupsAtFirst] = useState(groups.length);
   const newGroupId = groups[groupsAtFirst] && groups.at(-1)?.id;
-  const chooseGroup = useEffectEvent((groupId: number) => form.change({ groupId }));
+  const chooseGroup = useEffectEvent((groupId: number) => change({ groupId }));
   useEffect(() => {
     if (newGroupId !== undefined) chooseGroup(newGroupId);
   }, [newGroupId]);
@@ -27,10 +28,8 @@ export function SortingFields({ form }: { form: EntryForm }) {
       <ChoiceField
         label={t.food.period}
         options={periodOptions(periods, t)}
-        value={form.values.periodId}
-        onChange={(id) =>
-          form.change(slotInPeriod(findPeriod(periods, id), form.values.ownTimeMin))
-        }
+        value={values.periodId}
+        onChange={(id) => change(slotInPeriod(findPeriod(periods, id), values.ownTimeMin))}
       />
       <ChoiceField
         label={t.food.group}
@@ -38,7 +37,8 @@ export function SortingFields({ form }: { form: EntryForm }) {
           { value: null, label: t.food.noGroup },
           ...groups.map(({ id, name, color }) => ({ value: id, label: name, color })),
         ]}
-        {...form.field('groupId')}
+        value={values.groupId}
+        onChange={(groupId) => change({ groupId })}
       >
         <Chip
           icon="add"

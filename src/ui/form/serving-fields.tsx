@@ -56,13 +56,13 @@ interface ServingFieldsProps {
 /** Which portion and how many, or how many grams, with what that comes to. */
 export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps) {
   const t = useMessages();
-  const { unit, portion } = form.values;
-  const serving = form.output;
+  const { values, output: serving, change } = form;
+  const { unit, portion } = values;
 
-  const serve = (next: Serving) => form.change(servingValues(next));
+  const serve = (next: Serving) => change(servingValues(next));
 
   function choosePortion(chosen: Portion) {
-    if (unit === 'portion') form.change({ portion: chosen });
+    if (unit === 'portion') change({ portion: chosen });
     else serve(oneOf(chosen));
   }
 

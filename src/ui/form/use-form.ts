@@ -90,10 +90,11 @@ export function useForm<Values extends FormikValues, Output>({
     validateOnBlur: false,
   });
 
-  const { values, touched } = formik;
+  // These keep their identity, whereas `formik` is new at every render.
+  const { values, touched, setValues, setFieldValue, setFieldTouched } = formik;
   const parsed = schema.safeParse(values);
   const issueOf = (name: string) => parsed.error?.issues.find(({ path }) => path[0] === name);
-  const touch = (name: string) => void formik.setFieldTouched(name);
+  const touch = (name: string) => void setFieldTouched(name);
 
   return {
     values,
@@ -104,14 +105,14 @@ export function useForm<Values extends FormikValues, Output>({
     finishWith,
     isFinishing: () => isFinishing.current,
 
-    change: (changes) => void formik.setValues((current) => ({ ...current, ...changes })),
+    change: (changes) => void setValues((current) => ({ ...current, ...changes })),
 
     field(name) {
       const issue = issueOf(name);
       return {
         value: values[name],
         error: issue && (touched[name] || isRefusal(issue)) ? issue.message : undefined,
-        onChange: (value) => void formik.setFieldValue(name, value),
+        onChange: (value) => void setFieldValue(name, value),
         // Passing through an empty field is not yet a mistake.
         onBlur: () => values[name] !== '' && touch(name),
       };

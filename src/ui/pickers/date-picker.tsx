@@ -10,7 +10,7 @@ import {
   type DateRange,
 } from '../../domain/dates';
 import { useMessages } from '../../i18n/language-context';
-import { dateColor, MonthGrid } from '../month-grid';
+import { dateColor, DAY_WIDTH, MonthGrid } from '../month-grid';
 import { Sheet, SheetBody } from '../overlay/sheet';
 import { Pager } from '../pager';
 import { Text } from '../text';
@@ -94,6 +94,7 @@ const useStyles = makeStyles(({ colors }) => ({
   // Reaches into the sheet's margin, which keeps a day 44 pt wide on a 320 pt phone.
   grid: { marginHorizontal: -10 },
   day: {
+    width: DAY_WIDTH,
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
