@@ -3,19 +3,19 @@ import { parseNumber } from './number-text';
 // The words of an amount, as patterns. Queries and the labels of portions are read with the same.
 
 const UNITS = {
-  kcal: 'k?cal|calories?|(?:キロ)?カロリー',
-  gram: 'k?g|grams?|グラム|ぐらむ|oz|lbs?',
-  ml: 'm?l|cc|fl oz|ミリ|(?:ミリ)?リットル',
-  tablespoon: '大さじ|おおさじ|tbsp|tablespoons?',
-  teaspoon: '小さじ|こさじ|tsp|teaspoons?',
+  kcal: 'k?cals?|calories?|(?:キロ)?カロリー|かろりー',
+  gram: 'k?g|gr|grams?|グラム|ぐらむ|oz|ounces?|lbs?',
+  ml: 'm?l|cc|fl oz|lit(?:er|re)s?|ミリ|(?:ミリ)?リットル',
+  tablespoon: '大さじ|大匙|おおさじ|tbsp|tablespoons?',
+  teaspoon: '小さじ|小匙|こさじ|tsp|teaspoons?',
   /** The measure of rice and sake. */
   go: '合|go',
-  piece: '[個こコケヶ粒玉貫尾匹]|つぶ|ピース|pieces?|pcs?',
+  piece: '[個こコケヶ粒玉貫尾匹]|つぶ|かけ|ピース|pieces?|pcs?',
   slice: '切れ?|きれ|(?:slice|fillet|wedge)s?',
   sheet: '枚|まい|sheets?',
   stick: '[本串]|[ほぼぽ]ん|(?:stick|skewer|bottle)s?',
-  pack: '[袋缶箱丁]|パック|ぱっく|(?:pack|bag|can|block)s?',
-  bowl: '[杯膳]|[はばぱ]い|カップ|glass(?:es)?|(?:bowl|cup|mug)s?',
+  pack: '[袋缶箱丁束]|パック|ぱっく|(?:pack|bag|can|block)s?',
+  bowl: '[杯膳]|[はばぱ]い|カップ|glass(?:es)?|(?:bowl|cup|mug|scoop)s?',
   serving: '人[前分]|[食皿]|dish(?:es)?|(?:serving|portion|plate|meal|handful)s?',
   times: '[倍x×*]',
   half: '半分|はんぶん|half(?: an?)?',
@@ -28,7 +28,7 @@ const SIZES = {
   small: '小盛り?|こもり|少なめ|小|s(?:サイズ)?|small',
   regular: '並盛?り?|なみもり|普通盛?り?|regular',
   medium: '中盛り?|中ジョッキ|中|m(?:サイズ)?|medium',
-  large: '大盛り?|おおもり|大ジョッキ|大|l(?:サイズ)?|large',
+  large: '大盛り?|おおもり|多め|大ジョッキ|大|l(?:サイズ)?|large',
   extraLarge: '特盛り?|とくもり|特大|extra large',
   mega: 'メガ盛?り?|mega',
   short: 'ショート|short',
@@ -53,9 +53,11 @@ export interface Count {
 const SCALES: Partial<Record<string, number>> = {
   kg: 1000,
   oz: 28.35,
+  ounce: 28.35,
   lb: 453.6,
-  lbs: 453.6,
   l: 1000,
+  liter: 1000,
+  litre: 1000,
   リットル: 1000,
   'fl oz': 29.57,
 };
@@ -65,7 +67,8 @@ const ENGLISH_NUMERALS = ['one', 'two', 'three'];
 const NATIVE_NUMERALS = ['ひと', 'ふた', 'みっ', 'よっ'];
 const KANJI_NUMERALS = Array.from('一二三四五六七八九十');
 
-export const DIGITS = String.raw`\d{1,5}(?:[.,。/⁄]\d{1,3})?|\.\d{1,3}`;
+/** `1 1/2`, `150`, `1.5`, `1/2` or `.5`. */
+export const DIGITS = String.raw`\d[ と]\d[/⁄]\d|\d{1,5}(?:[.,。/⁄]\d{1,3})?|\.\d{1,3}`;
 export const NUMBER = [DIGITS, ...ENGLISH_NUMERALS].join('|');
 const NUMERAL = `(?:${[
   NUMBER,
@@ -101,6 +104,9 @@ function valueOf(numeral: string): number {
   );
   if (words) return words.indexOf(numeral) + 1;
 
+  const [whole = '', fraction] = numeral.split(/[ と]/);
+  if (fraction) return Number(whole) + valueOf(fraction);
+
   const [numerator = '', denominator = '1'] = numeral.split(/[/⁄]/);
   return (parseNumber(numerator) ?? NaN) / Number(denominator);
 }
@@ -114,6 +120,7 @@ export function countOf(typed: string): Count {
   const [before = '', after = ''] = text.replace(/半$/, '').split(numeral);
   const word = (before || after).trim();
   const quantity = valueOf(numeral) + (text.endsWith('半') ? 0.5 : 0);
+  const scale = SCALES[word.replace(/s$/, '')] ?? 1;
 
-  return { quantity: quantity * (SCALES[word] ?? 1), unit: unitOf(word) ?? 'any' };
+  return { quantity: quantity * scale, unit: unitOf(word) ?? 'any' };
 }

@@ -1,3 +1,4 @@
+import { respellAmount } from './amount-spelling';
 import { KCAL } from './amount-words';
 import type { Helping } from './food-entry';
 import { parseNumber } from './number-text';
@@ -27,9 +28,11 @@ function typedKcal(typed: number, name: string | null): TypedKcal {
 /** The kcal that a query gives outright: `500`, `500kcal`, or `飲み会 800kcal` with a name. */
 export function kcalIn(query: string): TypedKcal | null {
   const { words, amount } = splitAmount(query);
-  if (amount?.count?.unit === 'kcal') return typedKcal(amount.count.quantity, words);
+  if (amount?.count?.unit === 'kcal') {
+    return typedKcal(amount.count.quantity * amount.repeats, words);
+  }
 
-  const digits = query.normalize('NFKC').replace(KCAL_AT_END, '');
+  const digits = respellAmount(query).replace(KCAL_AT_END, '');
   const number = /\p{L}|%/u.test(digits) ? null : parseNumber(digits);
   return number === null ? null : typedKcal(number, null);
 }

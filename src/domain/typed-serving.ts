@@ -104,6 +104,7 @@ function withinLimits(serving: Serving | null): Serving | null {
   return quantity >= min && quantity <= max ? { ...serving, quantity } : null;
 }
 
+/** Sets words and numbers apart, so that 2 is not found in 12 or 2%. */
 const spaced = (text: string) =>
   ` ${(
     text
@@ -112,11 +113,8 @@ const spaced = (text: string) =>
       .match(/[\d.%]+|[a-z]+|\p{L}/gu) ?? []
   ).join(' ')} `;
 
-/**
- * What a typed amount comes to for this food, or `null` if its portions cannot tell. What is part of
- * the food's own name, as in ナゲット 5ピース or 7 Up, is not an amount.
- */
-export function servingFor(food: Food, amount: TypedAmount): Serving | null {
+/** What is part of the food's own name, as in ナゲット 5ピース or 7 Up, is not an amount. */
+function singleServing(food: Food, amount: TypedAmount): Serving | null {
   const { size, count, sizeText, countText } = amount;
   const isInName = (text: string) =>
     spaced(`${food.brand ?? ''} ${food.name}`).includes(spaced(text));
@@ -133,4 +131,10 @@ export function servingFor(food: Food, amount: TypedAmount): Serving | null {
 
   // A weight in the name is the weight of the whole pack, which its figures may not be for.
   return count.unit === 'gram' || count.unit === 'ml' ? (serving ?? one) : one;
+}
+
+/** What a typed amount comes to for this food, or `null` if its portions cannot tell. */
+export function servingFor(food: Food, amount: TypedAmount): Serving | null {
+  const single = singleServing(food, amount);
+  return withinLimits(single && { ...single, quantity: single.quantity * amount.repeats });
 }

@@ -25,6 +25,7 @@ const EGG_EN = { '1 medium': 50, '1 large': 60 };
 const BOWL = { 並盛: null, アタマの大盛: null, 大盛: null, 特盛: null };
 const BREAD = { '6枚切り1枚': 60, '8枚切り1枚': 45 };
 const BEER = { '350ml缶': 353, '500ml缶': 504 };
+const MILK = { '1 cup': 244 };
 const SAUCE = { 小さじ1: 6 };
 
 test.each([
@@ -74,6 +75,29 @@ test.each([
   ['日本酒 2合', '日本酒', { おちょこ1杯: 30, '1合': 180 }, '1合 × 2'],
   ['8 oz steak', 'steak', { '1 steak': 145 }, '226.8 g'],
   ['鶏むね ×2', '鶏むね', { '100 g': 100 }, '200 g'],
+  ['ごはんを約150gくらい', 'ごはん', RICE, '150 g'],
+  ['ごはん：1,200g', 'ごはん', RICE, '1200 g'],
+  ['rice,150gr', 'rice', RICE, '150 g'],
+  ['rice150g', 'rice', RICE, '150 g'],
+  ['ライス大', 'ライス', RICE, '大盛り × 1'],
+  ['ごはん 多め', 'ごはん', RICE, '大盛り × 1'],
+  ['卵2個分', '卵', EGG, 'M1個 × 2'],
+  ['卵✕2', '卵', EGG, 'M1個 × 2'],
+  ['卵 2分の1', '卵', EGG, 'M1個 × 0.5'],
+  ['an egg', 'egg', EGG_EN, '1 medium × 1'],
+  ['しょうゆ 大匙1と1/2', 'しょうゆ', SAUCE, '小さじ1 × 4.5'],
+  ['1 1/2 cups milk', 'milk', MILK, '1 cup × 1.5'],
+  ['1½ cups of milk', 'milk', MILK, '1 cup × 1.5'],
+  ['half a cup of milk', 'milk', MILK, '1 cup × 0.5'],
+  ['2 litres milk', 'milk', MILK, '2000 g'],
+  ['3 cups cereal', 'cereal', { '1 1/2 cups': 40 }, '1 1/2 cups × 2'],
+  ['大盛り牛丼', '牛丼', BOWL, '大盛 × 1'],
+  ['牛丼 大盛 つきみ食堂', '牛丼 つきみ食堂', BOWL, '大盛 × 1'],
+  ['鶏むね 200g 皮なし', '鶏むね 皮なし', { '100 g': 100 }, '200 g'],
+  ['ビール 500ml 2本', 'ビール', BEER, '500ml缶 × 2'],
+  ['ごはん 120g×2', 'ごはん', RICE, '240 g'],
+  ['餃子 6個 2皿', '餃子', { '5個': 125 }, '5個 × 2.4'],
+  ['卵 2個 (110g)', '卵', EGG, '110 g'],
 ])('%s searches for %s, and of %j takes %s', (query, words, portions, serving) => {
   expect(splitAmount(query).words).toBe(words);
   expect(served(query, portions)).toBe(serving);
@@ -87,6 +111,7 @@ test.each([
   ['鶏むね 1枚', { '100 g': 100 }],
   ['ごはん 6000g', RICE],
   ['卵 21個', EGG],
+  ['ビール 350ml×24', BEER],
   ['ごはん 1合', RICE],
   ['卵 0個', EGG],
   ['卵 1/0個', EGG],
@@ -107,9 +132,12 @@ test.each([
   'short ribs',
   'five guys',
   '150g',
+  '150g×2',
   '大根',
   '三つ葉',
   '一本満足',
+  'an pan',
+  'beef short ribs',
 ])('%s holds no amount', (query) => {
   expect(splitAmount(query)).toEqual({ words: query, amount: null });
 });
@@ -131,6 +159,9 @@ test.each([
   ['250キロカロリー', { kcal: 250, name: null }],
   ['飲み会 800kcal', { kcal: 800, name: '飲み会' }],
   ['large fries 500 kcal', { kcal: 500, name: 'large fries' }],
+  ['約500kcal', { kcal: 500, name: null }],
+  ['300 cals', { kcal: 300, name: null }],
+  ['おにぎり 180kcal×2', { kcal: 360, name: 'おにぎり' }],
   ['10000', { kcal: null, name: null }],
   ['-5', { kcal: null, name: null }],
   ['150g', null],
