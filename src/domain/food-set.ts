@@ -1,10 +1,11 @@
 import type { Food, Portion } from './food';
 import { intakeKcalOf, type Helping } from './food-entry';
-import type { NumberRange } from './numbers';
+import { roundTo, type NumberRange } from './numbers';
 import { mapNutrients, totalNutrient } from './nutrients';
 import { nutrientsOf } from './serving';
 
 export const DISH_SERVINGS: NumberRange = { min: 1, max: 50, decimals: 1 };
+export const DISH_GRAMS: NumberRange = { min: 10, max: 20_000, decimals: 1 };
 
 /** Foods kept under one name. A meal logs each of them; a dish logs a share of their sum. */
 export interface FoodSet {
@@ -12,26 +13,23 @@ export interface FoodSet {
   name: string;
   /** How many servings a dish makes. `null` for a meal. */
   servings: number | null;
+  /** What a whole dish weighs, if that was given. Cooking makes it differ from its ingredients. */
+  cookedGrams?: number | null;
   helpings: readonly Helping[];
 }
 
 export const kindOfSet = ({ servings }: Pick<FoodSet, 'servings'>) =>
   servings === null ? 'meal' : 'dish';
 
-/**
- * One serving of a dish. It has no weight, since cooking changes that, and a nutrient is unknown
- * if it is for any ingredient.
- */
-export function dishPortion(
-  helpings: readonly Helping[],
-  servings: number,
-  label: string,
-): Portion {
+/** One serving of a dish, or all of a meal. A nutrient is unknown if it is for any ingredient. */
+export function portionOfSet(set: Omit<FoodSet, 'id' | 'name'>, label: string): Portion {
+  const { helpings, cookedGrams } = set;
+  const servings = set.servings ?? 1;
   const ingredients = helpings.map(nutrientsOf);
 
   return {
     label,
-    grams: null,
+    grams: cookedGrams ? roundTo(cookedGrams / servings, DISH_GRAMS.decimals) : null,
     kcal: intakeKcalOf(helpings) / servings,
     ...mapNutrients((key) => {
       const { grams, isPartial } = totalNutrient(ingredients, key);
@@ -41,11 +39,11 @@ export function dishPortion(
 }
 
 /** A dish as a food, or a meal as one that stands for it in a search. */
-export const foodOfSet = ({ id, name, servings, helpings }: FoodSet, label: string): Food => ({
-  id: `set:${id}`,
-  name,
+export const foodOfSet = (set: FoodSet, label: string): Food => ({
+  id: `set:${set.id}`,
+  name: set.name,
   brand: null,
   source: 'custom',
   origin: null,
-  portions: [dishPortion(helpings, servings ?? 1, label)],
+  portions: [portionOfSet(set, label)],
 });

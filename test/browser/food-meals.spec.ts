@@ -55,6 +55,7 @@ test('a dish is built from ingredients, logged by the serving, and deleted', asy
   await app.tap('Dish');
   await app.type('Name', 'Zosui');
   await app.type('Servings it makes', '4');
+  await app.type('Weight when cooked (optional)', '1,000');
   await app.tap('Save');
   await expect(app.text('Add at least one ingredient')).toBeVisible();
 
@@ -71,5 +72,5 @@ test('a dish is built from ingredients, logged by the serving, and deleted', asy
   await app.tap('Delete');
   await expect(app.text('No foods of your own yet')).toBeVisible();
   await app.tap('Done');
-  await expect(app.button('Zosui')).toHaveAccessibleName('Zosui, 1 serving, 149 kcal');
+  await expect(app.button('Zosui')).toHaveAccessibleName('Zosui, 1 serving · 250 g, 149 kcal');
 });

@@ -127,7 +127,7 @@ test('a dish shares out its ingredients, knows only what all of them know, and s
     portionOf(500, { proteinG: 30, fatG: 10 }),
     portionOf(200, { proteinG: 5 }),
   ].map((portion) => bareHelping(foodEntryOf(0, { portion, quantity: 2 })));
-  const dish = { name: 'Hotpot', servings: 4, helpings };
+  const dish = { name: 'Hotpot', servings: 4, cookedGrams: null, helpings };
   const id = await saveFoodSet(diary, dish);
 
   const [{ serving }] = (await offers({ query: 'hotpot' })).flatMap((section) => section.offers);
@@ -137,6 +137,13 @@ test('a dish shares out its ingredients, knows only what all of them know, and s
   expect(await readFoodSets(diary)).toEqual([]);
   await undo();
   expect(await readFoodSets(diary)).toEqual([{ ...dish, id }]);
+});
+
+test('grams of a dish go by its weight when cooked, and not by its ingredients’', async () => {
+  const helpings = [bareHelping(foodEntryOf(0, { portion: portionOf(700, { grams: 200 }) }))];
+  await saveFoodSet(diary, { name: 'Pasta', servings: 2, cookedGrams: 500, helpings });
+
+  expect(await rows({ query: 'pasta 100g' })).toEqual(['results: Pasta 140']);
 });
 
 test('a food from the online lookup is kept once, and found by each query that found it', async () => {

@@ -15,7 +15,8 @@ export function readFoodSets(db: Statements): Promise<FoodSet[]> {
 
   const sets = sql`
     SELECT json_object(
-      'id', id, 'name', name, 'servings', servings, 'helpings', json((${helpings}))
+      'id', id, 'name', name, 'servings', servings, 'cookedGrams', cookedGrams,
+      'helpings', json((${helpings}))
     ) AS json
     FROM foodSets ORDER BY id DESC`;
 

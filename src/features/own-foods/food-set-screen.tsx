@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { FOOD_NAME_MAX_LENGTH } from '../../domain/custom-food';
 import type { Helping } from '../../domain/food-entry';
-import { DISH_SERVINGS, dishPortion, kindOfSet } from '../../domain/food-set';
+import { DISH_GRAMS, DISH_SERVINGS, kindOfSet, portionOfSet } from '../../domain/food-set';
 import { oneOf } from '../../domain/serving';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -12,7 +12,7 @@ import { Card } from '../../ui/card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { numberText, optionalNumber, requiredNumber, requiredText } from '../../ui/form/schemas';
 import { StepperField } from '../../ui/form/stepper-field';
-import { TextField } from '../../ui/form/text-field';
+import { NumberField, TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { useLeave } from '../../ui/form/use-leave';
 import { NutrientTotals } from '../../ui/nutrient-totals';
@@ -33,11 +33,16 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
   const schema = z.object({
     name: requiredText(FOOD_NAME_MAX_LENGTH, t),
     servings: (kind === 'dish' ? requiredNumber : optionalNumber)(DISH_SERVINGS, t),
+    cookedGrams: optionalNumber(DISH_GRAMS, t),
     helpings: z.array(z.custom<Helping>()).min(1, words.needsFood),
   });
 
   const form = useForm({
-    initialValues: { ...set, servings: numberText(set.servings) },
+    initialValues: {
+      ...set,
+      servings: numberText(set.servings),
+      cookedGrams: numberText(set.cookedGrams),
+    },
     schema,
     async onSave(draft) {
       await saveSet({ ...draft, id });
@@ -56,7 +61,7 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
   // The figures follow the foods and the servings alone, even while the name is blank.
   const { helpings } = form.values;
   const servings = schema.shape.servings.safeParse(form.values.servings);
-  const portion = dishPortion(helpings, servings.data ?? 1, t.food.oneServing);
+  const portion = portionOfSet({ helpings, servings: servings.data ?? null }, t.food.oneServing);
 
   return (
     <FormScreen
@@ -76,12 +81,20 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
           {...form.field('name')}
         />
         {kind === 'dish' && (
-          <StepperField
-            label={t.meals.servings}
-            range={DISH_SERVINGS}
-            step={1}
-            {...form.field('servings')}
-          />
+          <>
+            <StepperField
+              label={t.meals.servings}
+              range={DISH_SERVINGS}
+              step={1}
+              {...form.field('servings')}
+            />
+            <NumberField
+              label={t.common.optional(t.meals.cookedWeight)}
+              hint={t.meals.cookedWeightHint}
+              unit="g"
+              {...form.field('cookedGrams')}
+            />
+          </>
         )}
       </Card>
 

@@ -19,6 +19,8 @@ export const meals = defineMessages({
     saved: (name: string) => `Saved ${name} to My foods`,
     remove: (name: string) => `Remove ${name}`,
     servings: 'Servings it makes',
+    cookedWeight: 'Weight when cooked',
+    cookedWeightHint: 'Weigh the whole dish, and you can log it in grams too.',
     meal: {
       name: 'Meal',
       add: 'New meal',
@@ -58,6 +60,8 @@ export const meals = defineMessages({
     saved: (name) => `${name}をマイ食品に保存しました`,
     remove: (name) => `${name}を外す`,
     servings: 'できあがり（何人分）',
+    cookedWeight: 'できあがりの重さ',
+    cookedWeightHint: '全体の重さを入れると、グラムでも記録できます。',
     meal: {
       name: 'セット',
       add: 'セットを登録',

@@ -19,7 +19,8 @@ export const addOwnFoods = [
   sql`CREATE TABLE foodSets (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     name TEXT NOT NULL CHECK (name <> ''),
-    servings REAL CHECK (servings >= 1)
+    servings REAL CHECK (servings >= 1),
+    cookedGrams REAL CHECK (cookedGrams > 0)
   ) STRICT`,
 
   sql`CREATE TABLE foodSetHelpings (
