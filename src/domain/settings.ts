@@ -12,6 +12,7 @@ export const settingsSchema = z.object({
   lockDesign: lockDesignSchema,
   graphView: graphViewSchema,
   lastBackupOn: z.iso.date().nullable().catch(null),
+  lookupRefusedAtMs: z.number().catch(0),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,3 +1,4 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { deleteFoodEntries, deleteFoodEntry, saveFoodEntries } from '../db/diary/food-entries';
 import type { Undo } from '../db/diary/rows';
 import type { DateKey } from '../domain/dates';
@@ -6,7 +7,6 @@ import type { FoodEntry, Occasion } from '../domain/food-entry';
 import { findPeriod, slotAtTime, slotInPeriod } from '../domain/period';
 import { useOpeningTimeMin } from './clock';
 import { useUndoableDelete, useWrite } from './diary';
-import { createRemembered } from './remembered';
 import { useSetup } from './setup';
 
 /** Where a food logged now goes. With `periodId` left out, the clock decides. */
@@ -19,11 +19,21 @@ export function useOccasion(date: DateKey, periodId?: number | null): Occasion {
     : { date, ...slotInPeriod(findPeriod(periods, periodId), timeMin) };
 }
 
+type Ids = readonly number[];
+
+const UNSEEN_KEY = ['unseenEntryIds'];
+const NO_IDS: Ids = [];
+
 /** The ids of the entries that were saved, and that their day has not pointed out yet. */
-export const [useUnseenEntryIds, useUpdateUnseenEntryIds] = createRemembered<readonly number[]>(
-  'unseenEntryIds',
-  [],
-);
+export const useUnseenEntryIds = () =>
+  useQuery<Ids>({ queryKey: UNSEEN_KEY, queryFn: skipToken, gcTime: Infinity }).data ?? NO_IDS;
+
+export function useUpdateUnseenEntryIds() {
+  const queryClient = useQueryClient();
+
+  return (update: (ids: Ids) => Ids) =>
+    void queryClient.setQueryData<Ids>(UNSEEN_KEY, (ids) => update(ids ?? NO_IDS));
+}
 
 export function useSaveFoodEntries() {
   const save = useWrite(saveFoodEntries);

@@ -8,24 +8,23 @@ import type { FoodLookup } from '../services/food-lookup';
 import { useGetCatalogue } from './catalogue';
 import { useIsOnline } from './connectivity';
 import { useWrite } from './diary';
-import { createRemembered } from './remembered';
 import { useServices } from './services-context';
+import { useSaveSettings, useSetup } from './setup';
 
 const PAUSE_AFTER_REFUSAL_MS = 10 * 60_000;
 
-const [usePauseEndMs, useUpdatePauseEndMs] = createRemembered('lookupPauseEndMs', 0);
-
 function useIsPaused(): boolean {
   const { clock } = useServices();
-  const endMs = usePauseEndMs();
-  const remainingMs = () => Math.max(0, endMs - clock.now().getTime());
+  const { lookupRefusedAtMs } = useSetup().settings;
+  const sinceRefusalMs = () => clock.now().getTime() - lookupRefusedAtMs;
 
   function subscribe(onEnd: () => void) {
-    const timer = setTimeout(onEnd, remainingMs() + 1);
+    const timer = setTimeout(onEnd, Math.max(0, PAUSE_AFTER_REFUSAL_MS - sinceRefusalMs()) + 1);
     return () => clearTimeout(timer);
   }
 
-  return useSyncExternalStore(subscribe, () => remainingMs() > 0);
+  // In either direction, or a clock that is set back a day would hide the lookup for a day.
+  return useSyncExternalStore(subscribe, () => Math.abs(sinceRefusalMs()) < PAUSE_AFTER_REFUSAL_MS);
 }
 
 /** Nothing is sent until `ask` is called. It is `null` while the lookup is not on offer. */
@@ -36,7 +35,7 @@ export function useOnlineLookup(words: string) {
   const save = useWrite(saveOnlineFoods);
   const isOnline = useIsOnline();
   const isPaused = useIsPaused();
-  const updatePauseEndMs = useUpdatePauseEndMs();
+  const saveSettings = useSaveSettings();
 
   const { mutate, isPending, data, error } = useMutation({
     networkMode: 'always',
@@ -51,9 +50,10 @@ export function useOnlineLookup(words: string) {
       return extra.length;
     },
 
-    onError(failure) {
+    async onError(failure) {
       if (failure instanceof BackendError && failure.kind === 'refused') {
-        updatePauseEndMs(() => clock.now().getTime() + PAUSE_AFTER_REFUSAL_MS);
+        // If this cannot be saved, the worst that follows is another refusal.
+        await saveSettings({ lookupRefusedAtMs: clock.now().getTime() }).catch(() => undefined);
       }
     },
   });

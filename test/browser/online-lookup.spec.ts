@@ -14,6 +14,8 @@ const SALAD = {
   carbG: 18,
 };
 
+const openWithBackend = (app, now?) => app.open(now, `&sample=1&backend=${process.env.APP_URL}`);
+
 async function searchFor(app, query) {
   await app.tab('Log');
   await app.tap('Add food');
@@ -23,7 +25,7 @@ async function searchFor(app, query) {
 /** Opens Add Food with one local result, and a backend that answers as the test says. */
 async function searchWithBackend(app, answer) {
   await app.page.route(LOOKUP, answer);
-  await app.open(undefined, `&sample=1&backend=${process.env.APP_URL}`);
+  await openWithBackend(app);
   await app.tab('Log');
   await app.logCustomFood('ぴよぴよ', '100');
   await searchFor(app, 'ぴよぴよ');
@@ -97,3 +99,20 @@ for (const status of [401, 429]) {
     await expect(app.button('Search online')).toBeVisible();
   });
 }
+
+test('the ten minutes outlast a restart, but not a clock that is set far back', async ({ app }) => {
+  await searchWithBackend(app, (route) => route.fulfill({ status: 429 }));
+  await app.tap('Search online');
+  await expect(app.text(UNAVAILABLE)).toBeVisible();
+
+  for (const [now, visible] of [
+    ['2027-01-07T08:35', false],
+    ['2027-01-07T06:00', true],
+  ]) {
+    await openWithBackend(app, now);
+    await searchFor(app, 'ぴよぴよ');
+    await expect(app.button('ぴよぴよ')).toBeVisible();
+    await expect(app.text('Everyday foods')).toBeHidden();
+    await expect(app.button('Search online')).toBeVisible({ visible });
+  }
+});
