@@ -4,7 +4,8 @@ import { once } from 'node:events';
 import { OUTPUT_DIR } from '../catalogue/output';
 import { runCommand } from '../server/commands/run';
 import { openPool } from '../server/database';
-import { hasCatalogue, loadCatalogue } from '../server/foods/load';
+import { loadCatalogue } from '../server/foods/load';
+import { hasCatalogue } from '../server/foods/search';
 import { readSettings } from '../server/settings';
 import { startServer } from '../server/start';
 

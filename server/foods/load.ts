@@ -59,8 +59,3 @@ export async function loadCatalogue(pool: Pool, dir: string): Promise<number> {
     client.release(true);
   }
 }
-
-export async function hasCatalogue(pool: Pool): Promise<boolean> {
-  const { rows } = await pool.query('SELECT 1 FROM foods LIMIT 1');
-  return rows.length > 0;
-}

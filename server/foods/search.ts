@@ -51,3 +51,8 @@ export async function searchRecords(pool: Pool, query: string, language: Languag
   // By id and not by standing, which changes if a new catalogue has been loaded in between.
   return selectJsonArray(pool, RECORDS, JSON.stringify(ids), language);
 }
+
+export async function hasCatalogue(pool: Pool): Promise<boolean> {
+  const { rows } = await pool.query('SELECT 1 FROM foods LIMIT 1');
+  return rows.length > 0;
+}

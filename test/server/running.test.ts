@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { launch, scratchBackend } from '../../scripts/scratch-backend';
@@ -56,6 +57,7 @@ test('its log is JSON, without search text or keys', async () => {
   const lines = output.trim().split('\n').map(JSON.parse);
 
   expect(lines).toContainEqual(expect.objectContaining({ route: '/foods/search', status: 200 }));
+  expect(output).toContain('Searches find nothing until `npm run server:load` is run.');
   expect(output).not.toMatch(new RegExp(`private|${user.key}`));
 });
 
@@ -73,4 +75,15 @@ test('it finishes the request that is under way before it stops', async () => {
 
   expect(response.statusCode).toBe(201);
   expect(await stopped).toMatchObject({ code: 0 });
+});
+
+test.each(['SIGTERM', 'SIGINT'])('%s to npm alone stops the server cleanly', async (signal) => {
+  const env = { ...process.env, DATABASE_URL: backend.databaseUrl, PORT: '0', WORKERS: '1' };
+  const npm = spawn('npm', ['run', '-s', 'server'], { env });
+  const [url] = /http:[^"]+/.exec(await once(npm.stdout, 'data'));
+
+  npm.kill(signal);
+
+  expect(await once(npm, 'exit')).toEqual([0, null]);
+  await expect(send({ url }, '/health')).rejects.toThrow();
 });
