@@ -1,13 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { useRef } from 'react';
 import { findLatestSoundCopy } from '../db/safety/copies';
-import { renewDailyCopy } from '../db/safety/daily-copy';
+import { countChanges, renewDailyCopy } from '../db/safety/daily-copy';
 import { listCopies } from '../db/safety/shelf';
-import { ifPossible } from '../db/safety/storage';
+import { ifPossible, type Storage } from '../db/safety/storage';
 import { useFileWork } from './connection';
 import { diaryKey, useDiary, useDiaryQuery } from './diary';
 import { useServices } from './services-context';
+import { useAppStateChange } from './use-app-state-change';
 
 const COPIES_KEY = ['safetyCopies'];
 
@@ -26,21 +26,24 @@ export function useLatestSoundCopy() {
   });
 }
 
-/** Copies the diary whenever the app is left, which is when no tap has to wait for it. */
+/**
+ * Copies a changed diary whenever the app is left, which is when no tap has to wait for it. That
+ * includes the app switcher on iOS, because an app that is swiped away there gets no more time.
+ */
 export function useKeepSafetyCopies() {
   const diary = useDiary();
   const work = useFileWork();
   const queryClient = useQueryClient();
+  const copiedChanges = useRef<number | null>(null);
 
-  const renew = useEffectEvent(async () => {
-    await ifPossible(work((storage) => renewDailyCopy(diary, storage)));
+  async function renewIfChanged(storage: Storage) {
+    const changes = await countChanges(diary);
+    if (changes === copiedChanges.current) return;
+
+    await renewDailyCopy(diary, storage);
+    copiedChanges.current = changes;
     await queryClient.invalidateQueries({ queryKey: diaryKey(COPIES_KEY) });
-  });
+  }
 
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'background') void renew();
-    });
-    return () => listener.remove();
-  }, []);
+  useAppStateChange((state) => state !== 'active' && ifPossible(work(renewIfChanged)));
 }

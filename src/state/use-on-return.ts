@@ -1,14 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { useAppStateChange } from './use-app-state-change';
 
 /** Calls back each time the user comes back to the app. */
 export function useOnReturn(callback: () => unknown) {
-  const onReturn = useEffectEvent(callback);
-
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') onReturn();
-    });
-    return () => listener.remove();
-  }, []);
+  useAppStateChange((state) => state === 'active' && callback());
 }

@@ -66,6 +66,26 @@ test.each([
   expect(device.file(device.names().find((name) => name.includes('damaged')))).toBe(file);
 });
 
+test('the app switcher is enough for a copy, and an unchanged diary is not copied again', async () => {
+  install(2);
+  launch();
+  await find('button', LOGGED_DAY);
+  await setAppState('inactive');
+  await waitFor(() => expect(device.names().join()).toContain('diary-1-daily'));
+
+  await setAppState('background');
+  await setAppState('active');
+  // Work on the diary's files takes turns, so a second copy would be there before the backup is.
+  await openTab('Settings');
+  await tap(/^Backup and Data/);
+  await tap('Back up now');
+  await find('heading', 'Last backup: Jan 7, 2027');
+  expect(device.names().join()).toContain('diary-1-daily');
+
+  await setAppState('background');
+  await waitFor(() => expect(device.names().join()).toContain('diary-2-daily'));
+});
+
 test('a released diary opens with a copy beside it, and iCloud is spared the catalogue', async () => {
   install(1);
   device.file('catalogue.db');

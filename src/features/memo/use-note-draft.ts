@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { countCharacters } from '../../domain/characters';
 import { MEMO_MAX_LENGTH, type MemoNote } from '../../domain/memo';
 import { describeFailedSave } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import { useDeleteMemo, useSaveMemoNote } from '../../state/memos';
+import { useAppStateChange } from '../../state/use-app-state-change';
 
 const PAUSE_MS = 1000;
 
@@ -57,10 +57,7 @@ export function useNoteDraft(initial: MemoNote) {
   }, [note, isTooLong]);
 
   // The system may end an app that is out of sight, so then even too long a text is kept.
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', () => saveNow());
-    return () => listener.remove();
-  }, []);
+  useAppStateChange(() => save());
 
   return {
     note,
