@@ -4,10 +4,10 @@ import { useRef } from 'react';
 export function useOnceAtATime() {
   const keysUnderWay = useRef(new Set<string>());
 
-  return async (key: string, work: () => Promise<void>) => {
-    if (keysUnderWay.current.has(key)) return;
+  return async <Result>(key: string, work: () => Promise<Result>) => {
+    if (keysUnderWay.current.has(key)) return undefined;
 
     keysUnderWay.current.add(key);
-    await work().finally(() => keysUnderWay.current.delete(key));
+    return work().finally(() => keysUnderWay.current.delete(key));
   };
 }

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
 import type { OnProgress } from '../../domain/backup';
+import { useOnceAtATime } from '../use-once-at-a-time';
 import { useLayer } from './overlay-host';
 import { FailureDialog, ProgressDialog } from './task-dialogs';
 
@@ -26,19 +26,16 @@ function pausingToDraw(drawProgress: (share: number) => void): OnProgress {
 /** Runs one long task at a time under a dialog, which shows its progress or why it failed. */
 export function useTask() {
   const draw = useLayer();
-  const isRunning = useRef(false);
+  const once = useOnceAtATime();
 
-  return async ({ doing, failed }: TaskTitles, work: (onProgress: OnProgress) => Promise<void>) => {
-    if (isRunning.current) return;
-    isRunning.current = true;
+  return ({ doing, failed }: TaskTitles, work: (onProgress: OnProgress) => Promise<void>) =>
+    once('task', async () => {
+      const close = () => draw(null);
+      const drawProgress = (share: number) => draw(<ProgressDialog title={doing} share={share} />);
 
-    const close = () => draw(null);
-    const drawProgress = (share: number) => draw(<ProgressDialog title={doing} share={share} />);
-
-    drawProgress(0);
-    await work(pausingToDraw(drawProgress)).then(close, (error: unknown) =>
-      draw(<FailureDialog title={failed} error={error} onClose={close} />),
-    );
-    isRunning.current = false;
-  };
+      drawProgress(0);
+      await work(pausingToDraw(drawProgress)).then(close, (error: unknown) =>
+        draw(<FailureDialog title={failed} error={error} onClose={close} />),
+      );
+    });
 }
