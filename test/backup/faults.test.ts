@@ -53,6 +53,7 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
 
       if (error && fault === 'full disk') expect(failureKindOf(error)).toBe('storageFull');
       await verify(phone, error);
+      await phone.discard();
     }
   }
 
@@ -65,13 +66,14 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
     ['a restore', oldPhone, (phone) => restoreBackup(phone, backup)],
     ['undoing a restore', restoredPhone, undoRestore],
   ])('of %s leaves the old diary if it is reported, and else the new', async (_, setUp, task) => {
-    const unharmed = await setUp();
+    const { twin } = await setUp();
+    const unharmed = await twin();
     const before = await comparable(unharmed);
     await task(unharmed);
     const after = await comparable(unharmed);
     expect(after).not.toBe(before);
 
-    await atEveryStep(setUp, task, async (phone, error) => {
+    await atEveryStep(twin, task, async (phone, error) => {
       if (fault === 'kill') await phone.launch();
       if (error) {
         expect(await comparable(phone)).toBe(before);
@@ -104,14 +106,10 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
 
   test('of the daily copy leaves a copy, only sound ones, and every photo', async () => {
     const renew = (phone) => renewDailyCopy(phone.diary, phone);
+    const copied = await restoredPhone();
+    await renew(copied);
 
-    async function copiedPhone() {
-      const phone = await restoredPhone();
-      await renew(phone);
-      return phone;
-    }
-
-    await atEveryStep(copiedPhone, renew, async ({ diaryFiles, photoFiles, launch }) => {
+    await atEveryStep(copied.twin, renew, async ({ diaryFiles, photoFiles, launch }) => {
       await launch();
       const copies = await listCopies(diaryFiles);
 
@@ -156,8 +154,10 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
       secrets: [...phone.keychain.keys()],
     });
 
+    const restored = await restoredPhone();
+
     async function lockedPhone() {
-      const phone = await restoredPhone();
+      const phone = await restored.twin();
       phone.keychain.set('passcode', 'hash');
       return phone;
     }

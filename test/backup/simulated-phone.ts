@@ -15,16 +15,28 @@ export function simulatedPhone() {
   const disk = new Map();
   const photos = photoFolder();
   const connections = new Set();
+  const everyFile = [];
   let fault = null;
 
-  const file = (name) => disk.get(name) ?? disk.set(name, sqliteFile()).get(name);
+  function file(name) {
+    if (!disk.has(name)) {
+      disk.set(name, sqliteFile());
+      everyFile.push(disk.get(name));
+    }
+    return disk.get(name);
+  }
+
+  async function endApp() {
+    for (const connection of connections) await connection.close();
+    connections.clear();
+  }
 
   async function step(work, { needsRoom = false, halfway = () => undefined } = {}) {
-    if (!fault || (fault.stepsLeft -= 1) >= 0) return work();
+    if (!fault || (fault.kind === 'full disk' && !needsRoom)) return work();
+    if ((fault.stepsLeft -= 1) >= 0) return work();
 
     const isFirst = fault.stepsLeft === -1;
     if (fault.kind === 'failure' && !isFirst) return work();
-    if (fault.kind === 'full disk' && !needsRoom) return work();
 
     if (isFirst) await halfway();
     throw new Error(fault.kind === 'full disk' ? 'database or disk is full' : 'disk I/O error');
@@ -111,10 +123,25 @@ export function simulatedPhone() {
 
     /** Ends the app wherever it is, and starts it again. `null` for a damaged diary. */
     async launch(onDamage = () => undefined) {
-      for (const connection of connections) await connection.close();
-      connections.clear();
+      await endApp();
       phone.diary = await launchDiary(phone, onDamage);
       return phone.diary;
+    },
+
+    /** A launched phone with the same files, which is quicker to make than by living its life again. */
+    async twin() {
+      const twin = simulatedPhone();
+      for (const [name, original] of disk) twin.file(name).write(original.bytes());
+      for (const path of await photos.list())
+        await twin.photoFiles.write(path, await photos.read(path));
+      await twin.launch();
+      return twin;
+    },
+
+    /** SQLite holds every file in memory, and thousands of phones would come to gigabytes. */
+    async discard() {
+      await endApp();
+      for (const each of everyFile) each.write(new Uint8Array());
     },
   };
 
