@@ -1,29 +1,40 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/diary';
+import { offerFile, reopenDamaged, sharedFile } from './support/files';
 
-/** Each is a tab, and then the buttons that lead on from it. */
+/** Each is a tab of the sample diary, and then the controls that lead on from it. */
 const PATHS = [
-  ['Calendar', 'Jan 2027'],
+  ['Calendar', 'Jan 2027', '2027'],
+  ['Calendar', 'Wednesday, January 20', 'Write a memo', 'Photo 1 of 1'],
   ['Log', 'Add food', 'Rice'],
+  ['Log', 'Add food', 'Period', 'Close', 'Same as yesterday'],
   ['Log', 'Add food', 'Add Rice', 'Scan a barcode'],
-  ['Log', 'Add food', 'My foods', 'Custom food'],
+  ['Log', 'Add food', 'Favourites', 'Chains', 'My foods', 'Custom food'],
   ['Log', 'Copy, move or save Breakfast', 'Copy to another day'],
   ['Log', 'Copy, move or save Breakfast', 'Save as a meal', 'Add a food'],
   ['Log', 'Rice', 'Time'],
   ['Log', 'Add exercise', 'Walking'],
+  ['Log', 'Walking', 'Back', 'Delete this day'],
   ['Log', 'Log weight', 'Date'],
-  ['Log', 'Previous day', 'Write a memo', 'Photo 1 of 1'],
-  ['Log', 'Delete this day'],
-  ['Graphs', 'Table', 'Intake vs target'],
-  ['Search'],
-  ['Settings', 'Semi-premium', 'Restore purchase'],
-  ['Settings', 'Semi-premium', 'Buy semi-premium', 'Confirm'],
+  ['Graphs', 'Table', 'Intake vs target', 'Weight', 'Graph'],
   ['Settings', 'Profile and Goal'],
   ['Settings', 'Periods', 'Lunch'],
-  ['Settings', 'Exercise List'],
+  ['Settings', 'Notifications', 'Lunch'],
+  ['Settings', 'Colour Groups', 'Sweets'],
+  ['Settings', 'Exercise List', 'New activity'],
+  ['Settings', 'Theme', 'Lock screen design'],
+  ['Settings', 'Backup and Data', 'Safety copies', 'Close', 'Export as CSV'],
+  ['Settings', 'Semi-premium', 'Restore purchase'],
+  ['Settings', 'Semi-premium', 'Buy semi-premium', 'Confirm'],
+  ['Settings', 'Sources'],
 ];
 
-async function seriousFaults(page) {
+const controls = (app, name) =>
+  ['button', 'radio', 'checkbox', 'switch']
+    .map((role) => app.find(role, name))
+    .reduce((all, next) => all.or(next));
+
+async function seriousFaults({ page }) {
   const { violations } = await new AxeBuilder({ page }).analyze();
 
   return violations
@@ -32,27 +43,97 @@ async function seriousFaults(page) {
 }
 
 const smallTargets = (app) =>
-  app
-    .button(/./)
-    .or(app.find('radio', /./))
-    .evaluateAll((controls) =>
-      controls
-        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-        .map((control) => control.ariaLabel),
-    );
+  controls(app, /./).evaluateAll((all) =>
+    all
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+      .map((control) => control.ariaLabel),
+  );
+
+/** Checks the screen, once that control is on it. */
+async function expectAccessible(app, control = /./) {
+  await expect(controls(app, control).first()).toBeVisible();
+
+  expect(await seriousFaults(app)).toEqual([]);
+  expect(await smallTargets(app)).toEqual([]);
+}
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-for (const [tab, ...buttons] of PATHS) {
-  test(`${[tab, ...buttons].join(' › ')} is accessible at 320 pt`, async ({ app }) => {
+for (const [tab, ...steps] of PATHS) {
+  test([tab, ...steps].join(' › '), async ({ app }) => {
     await app.open('2027-01-21T19:05', '&sample=21');
     await app.tab(tab);
 
-    for (const button of [null, ...buttons]) {
-      if (button) await app.button(button).or(app.find('radio', button)).first().tap();
-
-      expect(await seriousFaults(app.page)).toEqual([]);
-      expect(await smallTargets(app)).toEqual([]);
+    for (const step of steps) {
+      await expectAccessible(app, step);
+      await controls(app, step).first().tap();
     }
+    await expectAccessible(app);
   });
 }
+
+test('Search and its results', async ({ app }) => {
+  await app.open('2027-01-21T19:05', '&sample=21');
+  await app.tab('Search');
+  await expectAccessible(app, 'Dates…');
+
+  await app.choose('Dates…');
+  await app.search('ramen');
+  await expectAccessible(app, 'Memo');
+});
+
+test('Onboarding', async ({ app }) => {
+  await app.open();
+  await expectAccessible(app, 'Get started');
+  await app.tap('Restore from a backup');
+  await expectAccessible(app, 'Choose a backup file');
+  await app.tap('Back');
+
+  await app.introduce();
+  for (const control of ['Start my diary', 'Light', 'Female']) {
+    await expectAccessible(app, control);
+    await app.tap('Back');
+  }
+});
+
+test('The passcode and the lock', async ({ app }) => {
+  await app.onboard();
+  await app.openSetting('Passcode');
+  await expectAccessible(app, 'Set a passcode');
+  await app.tap('Set a passcode');
+
+  for (const prompt of ['Enter a new passcode', 'Enter it once more']) {
+    await expect(app.text(prompt)).toBeVisible();
+    await expectAccessible(app);
+    for (const digit of '0427') await app.tap(digit);
+  }
+  await expectAccessible(app, 'Change passcode');
+
+  await app.open();
+  await expectAccessible(app, 'Forgot your passcode?');
+  await app.tap('Forgot your passcode?');
+  await expectAccessible(app, 'Start the 24-hour wait');
+});
+
+test('An import', async ({ app }) => {
+  await app.onboard();
+  await app.openSetting('Backup and Data');
+  await app.tap('Import from CSV');
+  await expectAccessible(app, 'Choose a CSV file');
+
+  await offerFile(app, 'Choose a CSV file', 'Date,Weight\n2027-01-05,130\n2027-01-06,1300');
+  await expectAccessible(app, 'Pounds (lb)');
+  await app.tap('Pounds (lb)');
+  await expectAccessible(app, 'Import 1 entry');
+});
+
+test('Recovery and a restore', async ({ app }) => {
+  await app.onboard();
+  await app.openSetting('Backup and Data');
+  const backup = await sharedFile(app, 'Back up now');
+
+  await reopenDamaged(app);
+  await expectAccessible(app, 'Start a new diary');
+  await offerFile(app, 'Restore from a backup', backup);
+  await expectAccessible(app, 'Restore');
+});
