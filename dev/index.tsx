@@ -5,6 +5,7 @@ import { messageOf } from '../src/domain/failure';
 import { createBrowserServices } from './browser-services';
 import { treatMouseAsFinger } from './mouse-as-finger';
 import { parseOptions } from './options';
+import { handleOverlayKeys } from './overlay-keys';
 
 async function start(): Promise<ReactNode> {
   try {
@@ -20,6 +21,7 @@ async function start(): Promise<ReactNode> {
 }
 
 treatMouseAsFinger();
+handleOverlayKeys();
 const started = start();
 
 function BrowserEntry() {

@@ -25,3 +25,18 @@ test('a mistyped clock says how to write it', async ({ app }) => {
 
   await expect(app.text('Write it as 2027-01-21T19:05')).toBeVisible();
 });
+
+test('Tab stays within a dialog, and Escape closes it', async ({ app, page }) => {
+  await app.open('2027-01-21T19:05', '&sample=1');
+  await app.tab('Log');
+  await app.tap('Delete this day');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+
+  for (const button of ['Cancel', 'Delete', 'Cancel']) {
+    await page.keyboard.press('Tab');
+    await expect(app.button(button)).toBeFocused();
+  }
+  await page.keyboard.press('Escape');
+
+  await expect(app.button('Rice')).toBeVisible();
+});
