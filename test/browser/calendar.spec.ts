@@ -62,3 +62,14 @@ test('the month’s summary counts neither today, nor gaps, nor incomplete days'
   await expect(app.figure('Weight change')).toContainText('−0.8 kg');
   await expect(app.text('4 days in a row!')).toBeVisible();
 });
+
+test('a small phone shows the end of the month, with the main action still in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('2027-01-31T19:05', '&sample=31');
+
+  await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Add food')).toBeInViewport();
+});

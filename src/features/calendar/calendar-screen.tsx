@@ -11,7 +11,8 @@ import { Loaded } from '../../ui/loaded';
 import { Sheet, SheetBody } from '../../ui/overlay/sheet';
 import { Pager, type Direction } from '../../ui/pager';
 import { MonthChooser } from '../../ui/pickers/month-chooser';
-import { Screen, ScrollBody } from '../../ui/screen';
+import { RevealingScroll } from '../../ui/revealing-scroll';
+import { Screen } from '../../ui/screen';
 import { Swipeable } from '../../ui/swipeable';
 import { TodayButton } from '../../ui/today-button';
 import { GoalReviewCard } from './goal-review-card';
@@ -60,13 +61,13 @@ export function CalendarScreen() {
 
   return (
     <Screen header={header}>
-      <ScrollBody>
-        <TodayCard today={today} isMonthBlank={monthQuery.data?.logs.every(isBlank) ?? false} />
+      <TodayCard today={today} isMonthBlank={monthQuery.data?.logs.every(isBlank) ?? false} />
+      <RevealingScroll>
         <GoalReviewCard today={today} />
         <Swipeable onSwipe={step}>
           <Loaded query={monthQuery}>{(page) => <MonthPage {...page} today={today} />}</Loaded>
         </Swipeable>
-      </ScrollBody>
+      </RevealingScroll>
 
       {isJumping && (
         <Sheet title={t.dates.chooseMonth} onClose={() => setIsJumping(false)}>

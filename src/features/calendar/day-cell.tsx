@@ -14,6 +14,7 @@ import { radius } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
 import { describeDay } from './describe-day';
 import { MemoMarks } from './memo-marks';
+import { TodayRing } from './today-ring';
 
 const LOOKS: Record<DayStatus, Record<'fill' | 'bar' | 'ink', ColorRole>> = {
   unlogged: { fill: 'card', bar: 'card', ink: 'muted' },
@@ -49,7 +50,7 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
       style={styles.target}
     >
       <View style={[styles.cell, { backgroundColor: colors[look.fill] }]}>
-        {isToday && <View style={styles.todayRing} />}
+        {isToday && <TodayRing today={day.date} />}
         {(day.status === 'over' || day.status === 'incomplete') && (
           <View style={styles.statusMark}>
             <Icon name={day.status} filled={day.status === 'over'} size={8} color={look.ink} />
@@ -95,13 +96,6 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: 66,
     alignItems: 'center',
     paddingVertical: 4,
-    borderRadius: radius.cell,
-  },
-  todayRing: {
-    position: 'absolute',
-    inset: 0,
-    borderWidth: 2,
-    borderColor: colors.accent,
     borderRadius: radius.cell,
   },
   statusMark: { position: 'absolute', top: 9, left: '10%' },

@@ -10,6 +10,7 @@ import { Card } from '../../ui/card';
 import { Character } from '../../ui/character/character';
 import { Figure } from '../../ui/figure';
 import { IconButton } from '../../ui/icon-button';
+import { BAR_TEXT, useIsTextLarge } from '../../ui/large-text';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
@@ -18,22 +19,32 @@ import { useGreeting } from './use-greeting';
 export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlank: boolean }) {
   const t = useMessages();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const dieter = useDieter();
   const { data: log } = useDay(today);
   const greeting = useGreeting(today, Boolean(log?.foods.length));
 
   const day = log && summarizeDay(log, dieter.goals);
+  const weighIn = () => navigation.navigate('BodyEntry', { date: today, entry: log?.body ?? null });
+  const addFood = () => navigation.navigate('AddFood', { date: today, endsOnLog: true });
 
   return (
     <Card style={styles.card}>
-      <Row gap="xs">
-        <Character mood={greeting.mood} size={60} />
-        <Column grow>
-          <Text variant="caption" color={isMonthBlank ? 'accentText' : 'muted'} bold={isMonthBlank}>
-            {isMonthBlank ? t.calendar.hint : greeting.text}
-          </Text>
-          <Row wrap align="baseline" style={styles.balance}>
-            <Text variant="label">{day?.isOver ? t.calendar.overToday : t.calendar.leftToday}</Text>
+      {!isTextLarge && <Character mood={greeting.mood} size={60} />}
+      <Column grow style={isTextLarge && styles.alone}>
+        <Text
+          {...BAR_TEXT}
+          variant="caption"
+          color={isMonthBlank ? 'accentText' : 'muted'}
+          bold={isMonthBlank}
+        >
+          {isMonthBlank ? t.calendar.hint : greeting.text}
+        </Text>
+        <Row gap="xs">
+          <Row grow wrap align="baseline" style={styles.balance}>
+            <Text {...BAR_TEXT} variant="label">
+              {day?.isOver ? t.calendar.overToday : t.calendar.leftToday}
+            </Text>
             <Figure
               variant="figure"
               color={day?.isOver ? 'overText' : 'text'}
@@ -41,29 +52,36 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
               unit="kcal"
             />
           </Row>
-        </Column>
-        <IconButton
-          icon="weight"
-          emphasis="soft"
-          size={40}
-          label={t.body.add}
-          onPress={() =>
-            navigation.navigate('BodyEntry', { date: today, entry: log?.body ?? null })
-          }
-        />
-        <IconButton
-          icon="add"
-          emphasis="primary"
-          size={48}
-          label={t.food.add}
-          onPress={() => navigation.navigate('AddFood', { date: today, endsOnLog: true })}
-        />
-      </Row>
+          <IconButton
+            icon="weight"
+            emphasis="soft"
+            size={40}
+            label={t.body.add}
+            onPress={weighIn}
+          />
+          <IconButton
+            icon="add"
+            emphasis="primary"
+            size={46}
+            label={t.food.add}
+            onPress={addFood}
+          />
+        </Row>
+      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.sm, paddingRight: space.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+    padding: space.sm,
+    paddingRight: space.md,
+  },
+  alone: { paddingLeft: space.sm },
   balance: { columnGap: 6 },
 });

@@ -9,12 +9,12 @@ import { HeaderBar } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
 import { Pager, type Direction } from '../../ui/pager';
 import { DatePicker } from '../../ui/pickers/date-picker';
+import { RevealingScroll } from '../../ui/revealing-scroll';
 import { Screen } from '../../ui/screen';
 import { Swipeable } from '../../ui/swipeable';
 import { TodayButton } from '../../ui/today-button';
 import { DayActions } from './day-actions';
 import { DayPage } from './day-page';
-import { DayScroll } from './day-scroll';
 
 interface DayDetailProps {
   date: DateKey;
@@ -60,13 +60,13 @@ export function DayDetail({ date, onShow, leading, isMemoFirst }: DayDetailProps
 
   return (
     <Screen header={header} footer={dayQuery.data && <DayActions log={dayQuery.data} />}>
-      <DayScroll>
+      <RevealingScroll>
         <Swipeable onSwipe={step}>
           <Loaded query={dayQuery}>
             {(log) => <DayPage log={log} isMemoFirst={isMemoFirst} />}
           </Loaded>
         </Swipeable>
-      </DayScroll>
+      </RevealingScroll>
 
       {isJumping && (
         <DatePicker

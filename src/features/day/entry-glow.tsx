@@ -2,13 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 import { useUpdateUnseenEntryIds } from '../../state/food-entries';
+import { useReveal } from '../../ui/revealing-scroll';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
-import { useReveal } from './day-scroll';
 
 /** Lets the screen come back and the cards below the fold be drawn, before anything is measured. */
 const SETTLE_MS = 250;
 const GLOW_MS = 2200;
+
+/** Shows the heading above the entry, and keeps it clear of the toast. */
+const ROOM = { above: 72, below: 144 };
 
 /** Lies behind an entry that was just saved. Once its day is in front, it scrolls there and goes. */
 export function EntryGlow({ entryId }: { entryId: number }) {
@@ -18,7 +21,7 @@ export function EntryGlow({ entryId }: { entryId: number }) {
   const updateUnseen = useUpdateUnseenEntryIds();
   const view = useRef<View>(null);
 
-  const show = useEffectEvent(() => view.current && reveal(view.current));
+  const show = useEffectEvent(() => view.current && reveal(view.current, ROOM));
   const end = useEffectEvent(() => updateUnseen((ids) => ids.filter((id) => id !== entryId)));
 
   useEffect(() => {

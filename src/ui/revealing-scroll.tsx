@@ -1,25 +1,25 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { clamp } from '../../domain/numbers';
-import { createRequiredContext } from '../../state/required-context';
-import { scrollBodyProps } from '../../ui/screen';
+import { clamp } from '../domain/numbers';
+import { createRequiredContext } from '../state/required-context';
+import { scrollBodyProps } from './screen';
 
-/** Keeps what is revealed clear of the toast, and shows the heading above it. */
-const MARGIN = 72;
+/** Scrolls as little as leaves that much room around the view, in points. */
+type Reveal = (view: View, room: { above: number; below: number }) => void;
 
-export const [RevealContext, useReveal] = createRequiredContext<(view: View) => void>('DayScroll');
+export const [RevealContext, useReveal] = createRequiredContext<Reveal>('RevealingScroll');
 
-/** The day's column of cards. Anything in it can ask to be scrolled into view. */
-export function DayScroll({ children }: { children: ReactNode }) {
+/** A screen's column of cards. Anything in it can ask to be scrolled into view. */
+export function RevealingScroll({ children }: { children: ReactNode }) {
   const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
   const offset = useRef(0);
 
-  const reveal = (view: View) =>
+  const reveal: Reveal = (view, { above, below }) =>
     frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
       view.measureInWindow((_x, top, _width, height) => {
-        const roomAbove = top - frameTop - MARGIN;
-        const roomBelow = frameTop + frameHeight - (top + height) - 2 * MARGIN;
+        const roomAbove = top - frameTop - above;
+        const roomBelow = frameTop + frameHeight - (top + height) - below;
 
         scroll.current?.scrollTo({ y: offset.current + clamp(0, -roomBelow, roomAbove) });
       }),

@@ -1,0 +1,32 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import type { DateKey } from '../../domain/dates';
+import { goalOutcome } from '../../domain/dieter';
+import { useDieter } from '../../state/setup';
+import { useReveal } from '../../ui/revealing-scroll';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius, space } from '../../ui/theme/tokens';
+
+/** Marks today's cell and scrolls to it, unless a question about the goal waits above the month. */
+export function TodayRing({ today }: { today: DateKey }) {
+  const styles = useStyles();
+  const reveal = useReveal();
+  const outcome = goalOutcome(useDieter(), today);
+  const ring = useRef<View>(null);
+
+  function show() {
+    if (ring.current && !outcome) reveal(ring.current, { above: space.sm, below: space.sm });
+  }
+
+  return <View ref={ring} onLayout={show} style={styles.ring} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: radius.cell,
+  },
+}));
