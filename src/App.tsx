@@ -8,6 +8,7 @@ import type { Services } from './services';
 import { StartUp } from './start-up';
 import { createQueryClient } from './state/query-client';
 import { ServicesContext } from './state/services-context';
+import { LargeTextProvider } from './ui/large-text';
 
 export function App({ services }: { services: Services }) {
   const [queryClient] = useState(createQueryClient);
@@ -19,7 +20,9 @@ export function App({ services }: { services: Services }) {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <KeyboardProvider>
-                <StartUp />
+                <LargeTextProvider>
+                  <StartUp />
+                </LargeTextProvider>
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     padding: space.sm,
-    borderRadius: radius.pill,
+    // A pill on one line, without becoming an egg on two.
+    borderRadius: radius.sheet,
   },
   grow: { flex: 1 },
   label: { flexShrink: 1 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinSpoken } from '../i18n/format';
 import { Icon } from './icon';
+import { useIsTextLarge } from './large-text';
 import { Column } from './layout';
 import { Text } from './text';
 import { space } from './theme/tokens';
@@ -12,10 +13,12 @@ interface ListRowProps {
   /** Follows the title. */
   badge?: ReactNode;
   detail?: string;
-  /** What the trailing part shows, for a screen reader. */
+  /** What the row shows besides its words, for a screen reader. */
   spoken?: string;
   leading?: ReactNode;
-  /** A chevron unless given. */
+  /** Ends the row, or goes under its words when text is large. */
+  figure?: ReactNode;
+  /** A chevron unless this or a figure is given. */
   trailing?: ReactNode;
   /** Controls of their own, at the end of the row. */
   actions?: ReactNode;
@@ -30,13 +33,16 @@ export function ListRow({
   detail,
   spoken,
   leading,
+  figure,
   trailing,
   actions,
   checked,
   onPress,
 }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
+
   const titleText = (
-    <Text numberOfLines={3} style={styles.title}>
+    <Text numberOfLines={isTextLarge ? undefined : 3} style={styles.title}>
       {title}
     </Text>
   );
@@ -63,8 +69,10 @@ export function ListRow({
             {detail}
           </Text>
         )}
+        {isTextLarge && figure}
       </Column>
-      {trailing ?? <Icon name="next" color="muted" size={18} />}
+      {!isTextLarge && figure}
+      {!figure && (trailing ?? <Icon name="next" color="muted" size={18} />)}
     </Touchable>
   );
   if (actions === undefined) return row;

@@ -4,6 +4,7 @@ import { useMessages } from '../i18n/language-context';
 import type { Messages } from '../i18n/translations';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { BAR_TEXT, useIsTextLarge } from './large-text';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { TOUCH_SIZE } from './theme/tokens';
@@ -33,23 +34,23 @@ export function Pager({
   onTitlePress,
 }: PagerProps) {
   const t = useMessages();
+  const isTextLarge = useIsTextLarge();
 
   const heading = (
     <Column align="center">
       <Row gap="xs" style={styles.line}>
         <Text
+          {...BAR_TEXT}
           variant="title"
           centered
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
           style={[styles.title, isSmall && styles.small]}
         >
           {title}
         </Text>
-        {onTitlePress && <Icon name="down" size={14} color="muted" />}
+        {onTitlePress && !isTextLarge && <Icon name="down" size={14} color="muted" />}
       </Row>
       {subtitle ? (
-        <Text variant="caption" color="muted" numberOfLines={1} style={styles.line}>
+        <Text {...BAR_TEXT} centered variant="caption" color="muted" style={styles.line}>
           {subtitle}
         </Text>
       ) : null}

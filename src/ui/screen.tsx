@@ -46,9 +46,13 @@ export const scrollBodyProps = {
   },
 } satisfies ScrollViewProps;
 
-/** A screen's column of cards. */
+/** A screen's column of cards. It takes the focus, so that a keyboard can scroll one with no control. */
 export function ScrollBody({ children }: { children: ReactNode }) {
-  return <ScrollView {...scrollBodyProps}>{children}</ScrollView>;
+  return (
+    <ScrollView {...scrollBodyProps} tabIndex={0}>
+      {children}
+    </ScrollView>
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({

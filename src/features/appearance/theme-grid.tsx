@@ -38,7 +38,14 @@ function Tile({ name, isChosen, onPress }: TileProps) {
         <ThemePreview name={name} />
         <Row wrap gap="xs" justify="center" style={styles.caption}>
           <Emblem aria-hidden size={17} color={THEMES[name].colors.accentText} />
-          <Text variant="label" color="accentText" bold centered style={styles.name}>
+          <Text
+            variant="label"
+            color="accentText"
+            bold
+            centered
+            maxFontSizeMultiplier={1.5}
+            style={styles.name}
+          >
             {t.themes[name]}
           </Text>
         </Row>

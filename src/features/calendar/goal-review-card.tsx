@@ -6,6 +6,7 @@ import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useDieter, useSaveProfileAndGoal } from '../../state/setup';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { Card } from '../../ui/card';
 import { Character } from '../../ui/character/character';
 import { Column, Row } from '../../ui/layout';
@@ -42,15 +43,14 @@ export function GoalReviewCard({ today }: { today: DateKey }) {
           </Text>
         </Column>
       </Row>
-      <Row gap="sm">
+      <ButtonRow>
         <Button
-          grow
           label={t.goal.newGoal}
           emphasis="soft"
           onPress={() => navigation.navigate('Profile', { isNewGoal: true })}
         />
-        <Button grow label={t.goal.maintain} onPress={maintain} />
-      </Row>
+        <Button label={t.goal.maintain} onPress={maintain} />
+      </ButtonRow>
     </Card>
   );
 }

@@ -2,56 +2,75 @@ import { usedShare, type DaySummary } from '../../domain/day';
 import { formatNumber, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';
+import { useIsTextLarge } from '../../ui/large-text';
 import { Column, Row } from '../../ui/layout';
-import { Stat } from '../../ui/stat';
+import { Stat, StatRow } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { Gauge } from './gauge';
 
-export function EnergyBalance({ day }: { day: DaySummary }) {
+function Remaining({ day }: { day: DaySummary }) {
   const t = useMessages();
   const label = day.isOver ? t.day.over : t.day.remaining;
   const figure = formatNumber(Math.abs(day.remainingKcal));
 
   return (
+    <Gauge share={usedShare(day)} isOver={day.isOver}>
+      <Column accessible role="group" aria-label={joinSpoken(label, figure, 'kcal')} align="center">
+        <Row gap="xs">
+          {day.isOver && <Icon name="over" filled size={9} color="overText" />}
+          <Text
+            variant="caption"
+            color={day.isOver ? 'overText' : 'muted'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {label}
+          </Text>
+        </Row>
+        <Text
+          variant={figure.length > 5 ? 'figure' : 'hero'}
+          color={day.isOver ? 'overText' : 'text'}
+          maxFontSizeMultiplier={1}
+        >
+          {figure}
+        </Text>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+          kcal
+        </Text>
+      </Column>
+    </Gauge>
+  );
+}
+
+export function EnergyBalance({ day }: { day: DaySummary }) {
+  const t = useMessages();
+  const isTextLarge = useIsTextLarge();
+
+  const intake = { label: t.day.intake, value: formatNumber(day.intakeKcal) };
+  const exercise = { label: t.day.exercise, value: formatNumber(day.exerciseKcal) };
+  const target = { label: t.day.target, value: formatNumber(day.targetKcal) };
+  const net = { label: t.day.net, value: formatNumber(day.netKcal) };
+
+  if (isTextLarge) {
+    return (
+      <>
+        <Row justify="center">
+          <Remaining day={day} />
+        </Row>
+        <StatRow stats={[intake, target, exercise, net]} />
+      </>
+    );
+  }
+
+  return (
     <Row>
       <Column grow gap="md">
-        <Stat label={t.day.intake} value={formatNumber(day.intakeKcal)} />
-        <Stat label={t.day.exercise} value={formatNumber(day.exerciseKcal)} />
+        <Stat {...intake} />
+        <Stat {...exercise} />
       </Column>
-
-      <Gauge share={usedShare(day)} isOver={day.isOver}>
-        <Column
-          accessible
-          role="group"
-          aria-label={joinSpoken(label, figure, 'kcal')}
-          align="center"
-        >
-          <Row gap="xs">
-            {day.isOver && <Icon name="over" filled size={9} color="overText" />}
-            <Text
-              variant="caption"
-              color={day.isOver ? 'overText' : 'muted'}
-              maxFontSizeMultiplier={1.3}
-            >
-              {label}
-            </Text>
-          </Row>
-          <Text
-            variant={figure.length > 5 ? 'figure' : 'hero'}
-            color={day.isOver ? 'overText' : 'text'}
-            maxFontSizeMultiplier={1}
-          >
-            {figure}
-          </Text>
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-            kcal
-          </Text>
-        </Column>
-      </Gauge>
-
+      <Remaining day={day} />
       <Column grow gap="md">
-        <Stat label={t.day.target} value={formatNumber(day.targetKcal)} />
-        <Stat label={t.day.net} value={formatNumber(day.netKcal)} />
+        <Stat {...target} />
+        <Stat {...net} />
       </Column>
     </Row>
   );

@@ -4,6 +4,7 @@ import { formatNumber } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Figure } from '../../ui/figure';
 import { IconButton, IconDisc } from '../../ui/icon-button';
+import { useIsTextLarge } from '../../ui/large-text';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
@@ -33,6 +34,9 @@ export function EntriesCard({
   onAdd,
   children,
 }: EntriesCardProps) {
+  const isTextLarge = useIsTextLarge();
+
+  const total = totalKcal !== null && <Figure value={formatNumber(totalKcal)} unit="kcal" />;
   const names = (
     <Row wrap align="baseline" style={styles.names}>
       <Text role="heading" variant="heading" style={styles.title}>
@@ -41,6 +45,7 @@ export function EntriesCard({
       <Text variant="caption" color="muted">
         {detail}
       </Text>
+      {isTextLarge && total}
     </Row>
   );
 
@@ -56,7 +61,7 @@ export function EntriesCard({
         ) : (
           <Row grow>{names}</Row>
         )}
-        {totalKcal !== null && <Figure value={formatNumber(totalKcal)} unit="kcal" />}
+        {!isTextLarge && total}
         <IconButton icon="add" emphasis="soft" label={addLabel} onPress={onAdd} />
       </Row>
       {children}

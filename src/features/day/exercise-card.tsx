@@ -25,7 +25,7 @@ export function ExerciseCard({ log: { date, exercises } }: { log: DayLog }) {
           title={entry.name}
           detail={t.exercise.minutes(entry.minutes)}
           spoken={formatKcal(burnedKcal(entry))}
-          trailing={<EntryKcal kcal={burnedKcal(entry)} />}
+          figure={<EntryKcal kcal={burnedKcal(entry)} />}
           onPress={() => navigation.navigate('EditExercise', { entry })}
         />
       ))}

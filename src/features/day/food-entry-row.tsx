@@ -28,7 +28,7 @@ export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolea
           helpingText(entry),
         )}
         spoken={joinSpoken(group?.name, formatKcal(kcal))}
-        trailing={<EntryKcal kcal={kcal} />}
+        figure={<EntryKcal kcal={kcal} />}
         onPress={() => navigation.navigate('EditFood', { entry })}
       />
       {isNew && <DoubleTapShield />}

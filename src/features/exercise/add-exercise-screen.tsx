@@ -45,7 +45,7 @@ function ActivityPicker({ date, activities, recentEntries, onPick }: ActivityPic
         <ListRow
           title={activity.name}
           spoken={t.exercise.met(formatTenths(activity.met))}
-          trailing={
+          figure={
             <Figure variant="label" value={formatTenths(activity.met)} unit={t.exercise.metUnit} />
           }
           onPress={() => pick(activity)}

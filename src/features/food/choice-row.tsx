@@ -71,7 +71,7 @@ export function ChoiceRow({ choice, addedCount, onOpen, onAdd }: ChoiceRowProps)
       }
       detail={detailOf(choice, t)}
       spoken={formatKcal(kcal)}
-      trailing={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
+      figure={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
       onPress={() => onOpen(choice)}
       actions={
         <>

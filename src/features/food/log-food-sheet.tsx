@@ -41,7 +41,7 @@ function LogFoodForm({ offer, occasion, onWrongScan, onSave, onClose }: LogFoodP
 
   const footer = (
     <SubmitButton form={form} label={t.food.log}>
-      <Button grow emphasis="soft" label={t.food.logAndAddMore} onPress={saveAndAddMore} />
+      <Button emphasis="soft" label={t.food.logAndAddMore} onPress={saveAndAddMore} />
     </SubmitButton>
   );
 

@@ -65,7 +65,7 @@ export function HelpingsField({
         title={helping.name}
         detail={helpingText(helping)}
         spoken={formatKcal(kcal)}
-        trailing={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
+        figure={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
         onPress={() => setOpened(helping)}
         actions={
           <IconButton

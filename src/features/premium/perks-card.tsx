@@ -1,18 +1,20 @@
 import { useMessages } from '../../i18n/language-context';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { useIsTextLarge } from '../../ui/large-text';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { PerkPicture, PERKS } from './perk-picture';
 
 export function PerksCard({ areUnlocked }: { areUnlocked: boolean }) {
   const t = useMessages();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card>
       {PERKS.map((perk) => (
         <Row key={perk} gap="md">
-          <PerkPicture perk={perk} />
+          {!isTextLarge && <PerkPicture perk={perk} />}
           <Column grow>
             <Text bold>{t.premium.perks[perk].title}</Text>
             <Text variant="label" color="muted">

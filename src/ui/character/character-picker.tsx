@@ -31,7 +31,13 @@ export function CharacterPicker({ value, onChange }: CharacterPickerProps) {
             style={[styles.option, isChosen && styles.chosen]}
           >
             <Character name={name} mood={isChosen ? 'greeting' : 'happy'} size={72} />
-            <Text variant="label" color={isChosen ? 'accentText' : 'text'} bold={isChosen} centered>
+            <Text
+              variant="label"
+              color={isChosen ? 'accentText' : 'text'}
+              bold={isChosen}
+              centered
+              maxFontSizeMultiplier={1.5}
+            >
               {t.characters[name].name}
             </Text>
           </Touchable>

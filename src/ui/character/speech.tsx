@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsTextLarge } from '../large-text';
 import { Row } from '../layout';
 import { Text } from '../text';
 import { makeStyles } from '../theme/theme-context';
@@ -6,13 +7,14 @@ import { radius, space } from '../theme/tokens';
 import { Character } from './character';
 import type { Mood } from './art/moods';
 
-/** The character with a speech bubble. */
+/** The character with a speech bubble, to which it leaves the whole width when text is large. */
 export function Speech({ mood, text }: { mood: Mood; text: string }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Row gap="sm">
-      <Character mood={mood} size={60} />
+      {!isTextLarge && <Character mood={mood} size={60} />}
       <View style={styles.bubble}>
         <Text variant="label">{text}</Text>
       </View>
