@@ -73,6 +73,11 @@ test.each([
     ['2026-09-05 74.8 kg 21%', '2026-09-07 74 kg', 'line 4 nothing', 'line 5 noWeight'],
   ],
   [
+    'a metric of body fat that is no percentage',
+    ['Day,Metric,Unit,Amount', '2026-09-05,Weight,kg,74', '2026-09-05,Body Fat,kg,15'],
+    ['2026-09-05 74 kg', 'line 3 detailLeftOut'],
+  ],
+  [
     'Cronometer’s daily summary',
     [
       'Date,Group,Energy (kJ),Completed',
@@ -107,6 +112,11 @@ test.each([
       '09/05/2026,Skipping,Rope,Exercise,20,Minutes,-150,false,n/a',
     ],
     ['2026-09-25 Pie, whole 1310', '2026-09-05 Skipping 20 min 150', 'line 3 deleted'],
+  ],
+  [
+    'Lose It’s daily summary',
+    ['Date,Food cals,Exercise cals,Budget cals', '09/25/2026,1750,200,1900'],
+    ['2026-09-25 Food cals 1750'],
   ],
   [
     'Lose It’s weights',

@@ -14,12 +14,15 @@ import { onboardedDiary } from '../support/sqlite';
 export const shiftJis = (text) =>
   Buffer.from(Encoding.convert(text, { to: 'SJIS', from: 'UNICODE', type: 'array' }));
 
+/** A preview changes nothing, so one new diary serves them all. */
+const newDiary = onboardedDiary();
+
 /** The plan, the question or the refusal for a file's text or bytes. */
 export async function preview(content, { diary, name = 'file.csv', ...answers } = {}) {
   const sheet = await openSheet({ ...pickedFile(Buffer.from(content)), name }, unwatched);
   if (sheet.cause) return sheet;
 
-  const readDiary = async (found) => readDiaryState(diary ?? (await onboardedDiary()), found);
+  const readDiary = async (found) => readDiaryState(diary ?? (await newDiary), found);
   const words = importWords(translations.en);
   return previewImport(sheet, answers, { readDiary, today: TODAY, words }, unwatched);
 }

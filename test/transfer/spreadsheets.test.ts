@@ -18,6 +18,10 @@ test.each([
   ['a wordy heading', '日付(曜日),今日の体重\n2027/1/7,5.86E+01'],
   ['a heading that gives the order', 'Date (DD/MM/YYYY),kg\n07/01/2027,58.6'],
   ['a weekday called Day', 'Day,Date,weight_kg\nThu,2027-01-07,58.6'],
+  ['a form’s answers', 'タイムスタンプ,体重\n2027/01/07 7:05:12,58.6'],
+  ['a unit in the title', 'My weight in pounds\nDate,Weight\n2027-01-07,129.2'],
+  ['an item and its value', '日付,項目,値\n2027/1/7,体重,58.6'],
+  ['a type and its value', 'Date,Type,Value,Unit\n2027-01-07,Scale weight,129.2,lb'],
   ['a unit column', 'Date,Weight,Unit\n2027-01-07,129.2,lbs'],
   ['stones and pounds', 'Date,Weight\n2027-01-07,9 st 3.2 lb'],
   ['stones beside pounds', 'Date,Stones,Pounds\n2027-01-07,9,3.2'],
@@ -31,6 +35,7 @@ test.each([
   '２０２７年１月７日 木曜日',
   '2027年1月7日 午後9時5分',
   '2027/1/7 木',
+  '2027/1/7木',
   '2027.01.07',
   'R9.1.7',
   '令和9年1月7日',
@@ -39,6 +44,8 @@ test.each([
   '202701070730',
   '7-Jan-27',
   '7th January 2027',
+  '7th of January 2027',
+  '2027・1・7',
   'Thu, Jan 7, 2027 at 7:05 am',
   '46394',
   '46394.3125',
@@ -101,6 +108,31 @@ test.each([
       '2026-09-25 “Ran;\nslept”',
       'line 4 detailLeftOut',
     ],
+  ],
+  [
+    'the time of day after the date',
+    ['日付,体重', '2026/9/5(夜),61', '2026/9/5 朝,60'],
+    ['2026-09-05 60 kg', 'line 2 laterWeighIn'],
+  ],
+  [
+    'kcal to three decimals',
+    ['Date,Food,kcal', '2026-09-05,Coffee,2.375', '2026-09-05,Oats,152.000'],
+    ['2026-09-05 Coffee 2', '2026-09-05 Oats 152'],
+  ],
+  [
+    'a slip into the millions beside a figure in thousands',
+    ['Date,Food,kcal', '2026-09-05,Pie,"1,240"', '2026-09-05,Bun,"1,000,000"'],
+    ['2026-09-05 Pie 1240', 'line 3 outOfRange'],
+  ],
+  [
+    'kcal for one piece, where the row’s total proves it',
+    ['Date,Food,Qty,Calories,Total', '2026-09-05,Egg,2,80,160', '2026-09-05,Bun,2,180,340'],
+    ['2026-09-05 Egg 160', '2026-09-05 Bun 180'],
+  ],
+  [
+    'a tracker’s calories',
+    ['Date,kg,Distance (km),Calories', '2026-09-05,60,5,320'],
+    ['2026-09-05 60 kg'],
   ],
   [
     'the weight of the food',
@@ -168,6 +200,28 @@ test.each([
   expect(await read(lines)).toEqual(expected);
 });
 
+test.each(['Lunch Total', 'Total for the day', 'Remaining', '合計カロリー', '昼 小計', '【目標】'])(
+  '“%s” is no food',
+  async (label) => {
+    expect(await read(['Date,Food,kcal', `2026-09-05,${label},90`])).toEqual(['line 2 summary']);
+  },
+);
+
+test.each(['Total yoghurt', 'Dim sum', '夕食の残り'])('“%s” is a food', async (name) => {
+  expect(await read(['Date,Food,kcal', `2026-09-05,${name},90`])).toEqual([
+    `2026-09-05 ${name} 90`,
+  ]);
+});
+
+test.each(['Kilocalories', 'Est. calories', 'kcal eaten', 'カロリー合計', '推定カロリー'])(
+  '“%s” heads the kcal',
+  async (heading) => {
+    expect(await read([`Date,Food,${heading}`, '2026-09-05,Bun,90'])).toEqual([
+      '2026-09-05 Bun 90',
+    ]);
+  },
+);
+
 describe('questions', () => {
   const weighedOn = (...dates) => ['Date,kg', ...dates.map((date) => `${date},60`)].join('\n');
   const datesOf = async (...args) => (await preview(...args)).body.map(({ date }) => date);
@@ -188,6 +242,15 @@ describe('questions', () => {
     lines.push('2026-09-07,59 kg');
     expect(await preview(lines.join('\n'))).toMatchObject({ about: 'unit' });
   });
+
+  test.each(['Goal: lose 5 kg', 'St Mary’s club'])(
+    'the title “%s” gives no unit',
+    async (title) => {
+      expect(await preview(`${title}\nDate,Weight\n2026-09-05,132`)).toMatchObject({
+        about: 'unit',
+      });
+    },
+  );
 
   test('day and month are asked about, unless a date proves their order', async () => {
     expect(await preview(weighedOn('6/7/26'))).toMatchObject({
@@ -229,6 +292,8 @@ test.each([
   ['report.pdf', '%PDF-1.7', { cause: 'pdf' }],
   ['diary.tar', `${' '.repeat(257)}ustar\0`, { cause: 'backup' }],
   ['codes.csv', `${WEIGHTS}\x1b[0m`, { cause: 'notText', line: 3 }],
+  ['zero.csv', `${WEIGHTS}\0`, { cause: 'notText', line: 3 }],
+  ['zero-sjis.csv', shiftJis(`${WEIGHTS}\0`), { cause: 'notText', line: 3 }],
   ['nothing.csv', '', { cause: 'empty' }],
   ['header.csv', '日付,体重\n', { cause: 'empty' }],
   ['no-header.csv', '2026/9/5,60', { cause: 'noHeader' }],

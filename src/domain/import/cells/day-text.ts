@@ -24,7 +24,7 @@ export function dateOf({ year = 2000, month = 1, day = 0 }: WrittenDay): DateKey
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = new RegExp(`(${MONTHS.join('|')})[a-z]*`);
 const DECORATION =
-  /\(.*\)|[月火水木金土日]曜日?|(?<=[日 ])[月火水木金土日]$|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b/g;
+  /\(.*\)|[月火水木金土日]曜日?|(?<=[日 ]|[/.-]\d\d?)[月火水木金土日]$|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b( of)?/g;
 const ERA = /(令和|平成|^[rh])\.? ?(\d\d?|元)/;
 const RUN_TOGETHER = /^(\d{4})(\d\d)(\d\d)$/;
 
@@ -59,7 +59,7 @@ export function readDay(dayText: string): DayReadings {
     .replace(MONTH_NAME, ' $1 ');
   if (/[年月]$/.test(text)) return {};
 
-  const parts = text.split(/[\s,./年月日ー-]+/).filter(Boolean);
+  const parts = text.split(/[\s,./_・年月日ー-]+/).filter(Boolean);
   const [ymd, mdy, dmy] = DATE_ORDERS.map((order) =>
     inOrder(parts, ['d', order.replace('y', '')][parts.length - 1] ?? order),
   );

@@ -14,9 +14,17 @@ const HOURS_AND_MINUTES = /^(\d+) ?(?::|時間|h[a-z]*) ?(\d\d?) ?(?::\d\d|分|m
 
 /** `1,240` and `1.240` are over a thousand in one country and under two in another. */
 const EITHER_WAY = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
-const PLAINLY_DECIMAL = /^(?:\d+(?=[.,](?:\d\d?|\d{4,})(?![\d.,]))|0|\d+[.,]\d{3})([.,])\d+\D*$/;
 
-export const decimalMarkIn = (text: string) => PLAINLY_DECIMAL.exec(text)?.[1];
+/** `61,5`, `0.125`, `1,240.5` and, since nothing runs into hundreds of thousands, `152.000`. */
+const PLAINLY_DECIMAL = [
+  /^\d+([.,])(?:\d\d?|\d{4,})\D*$/,
+  /^0([.,])\d/,
+  /^\d+[.,]\d{3}([.,])\d\d?\D*$/,
+  /^\d{3,}(\.)\d+\D*$/,
+];
+
+export const decimalMarkIn = (text: string) =>
+  PLAINLY_DECIMAL.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
 
 /** @param groupMarks Those that group thousands where a figure could be read either way. */
 export function parseFigure(cell: string, groupMarks = ''): Figure | null {

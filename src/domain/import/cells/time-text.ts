@@ -1,5 +1,6 @@
+import { DEFAULT_PERIODS } from '../../period';
 import { atTime, MINUTES_PER_DAY } from '../../time-of-day';
-import { plain } from './words';
+import { mealNamed, plain, remembering } from './words';
 
 const CLOCK =
   /^(午前|午後|am|pm)? ?(\d\d?)(?:[:.h時]? ?([0-5]\d|(?<=[:時])\d|半)分?|時)?(?::?([0-5]\d)(?:[.,]\d+)?秒?)? ?(午前|午後|[ap]\.?m\.?)?$/;
@@ -25,6 +26,12 @@ export function parseTime(cell: string): number | null {
 const minutesOfShare = (decimals: string) =>
   Math.min(Math.round(Number(`0.${decimals}`) * MINUTES_PER_DAY), MINUTES_PER_DAY - 1);
 
+/** The time that stands in for a missing one: the usual start of the meal, or else noon. */
+export const usualTimeMin = remembering((word) => {
+  const meal = mealNamed(word);
+  return DEFAULT_PERIODS.find((period) => period.meal === meal)?.startMin ?? atTime(12, 0);
+});
+
 /** A date cell, taken apart. */
 export interface Stamp {
   dayText: string;
@@ -37,6 +44,7 @@ const SERIAL_WITH_TIME = /^(\d{5})[.,](\d+)$/;
 const RUN_TOGETHER = /^(20\d{6})[t ]?(\d{4}|\d{6})(z?)$/;
 const DAY_AND_TIME =
   /^(.+?)(?:t|,? (?:at )?|(?<=[日)]))((?:午[前後] ?)?\d\d?(?:[:時][\d:.分秒半]*|(?= ?[ap]m))(?: ?(?:[ap]\.?m\.?|午[前後]))?) ?([a-z]{0,4} ?(?:[+-][\d:]+)?)$/;
+const DAY_AND_WORD = /^(.*[\d日)]) ?\(?(\p{L}+)\)?$/u;
 const UTC = /^(z|utc|gmt|(utc|gmt)? ?[+-][0:]+)$/;
 
 export function splitStamp(cell: string): Stamp {
@@ -47,6 +55,9 @@ export function splitStamp(cell: string): Stamp {
 
   const [, serial, decimals = ''] = SERIAL_WITH_TIME.exec(text) ?? [];
   if (serial) return { dayText: serial, timeMin: minutesOfShare(decimals), isUtc: false };
+
+  const [, day, word = ''] = DAY_AND_WORD.exec(text) ?? [];
+  if (day && mealNamed(word)) return { dayText: day, timeMin: usualTimeMin(word), isUtc: false };
 
   const [, dayText, time, zone = ''] = RUN_TOGETHER.exec(text) ?? DAY_AND_TIME.exec(text) ?? [];
   const timeMin = time ? parseTime(time) : null;

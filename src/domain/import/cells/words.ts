@@ -42,11 +42,6 @@ const MEALS = byWord<Meal>({
 
 export const mealNamed = (text: string) => MEALS.get(squash(text));
 
-const SUMMARY =
-  /^[【[(（]?((grand|sub|daily|weekly|monthly|day|week|month)[ -]?)?(totals?|sum|average|avg\.?|mean|(.{0,8}[日週月年間の食])?(合\s*計|小\s*計|総計|計|平均値?))[】\])）:：]?$/i;
-
-export const isSummaryLabel = (text: string) => SUMMARY.test(text);
-
 const NO_VALUE =
   /^([-−–—―ー－*?？×/]*|n\/?a|null|nan|none|#.+[!?]|#n\/a|なし|不明|未測定|未計測)$/i;
 

@@ -2,9 +2,9 @@ import type { BodyEntry } from '../../body';
 import type { DateKey } from '../../dates';
 import type { Draft } from '../../draft';
 import { groupBy } from '../../group-by';
+import { usualTimeMin } from '../cells/time-text';
 import type { FoundBody } from '../rows/read-body';
 import type { DiaryState, OnSkip } from './diary-state';
-import { usualTimeMin } from './sorting';
 
 const timeOf = ({ timeMin, meal }: FoundBody) => timeMin ?? usualTimeMin(meal);
 

@@ -10,8 +10,8 @@ import {
   type Slot,
 } from '../../period';
 import { freeSwatch } from '../../swatches';
-import { atTime, shiftTime } from '../../time-of-day';
-import { parseTime } from '../cells/time-text';
+import { shiftTime } from '../../time-of-day';
+import { parseTime, usualTimeMin } from '../cells/time-text';
 import { mealNamed, plain, remembering } from '../cells/words';
 import type { FoundFood } from '../rows/read-food';
 import type { DiaryState } from './diary-state';
@@ -23,12 +23,6 @@ const OTHER = /^(other|その他)$/i;
 
 /** Drops the seconds, and turns 25:00 into 01:00. */
 const onTheClock = (timeMin: number) => shiftTime(Math.floor(timeMin), 0);
-
-/** The time that stands in for a missing one: the usual start of the meal, or else noon. */
-export const usualTimeMin = remembering((word) => {
-  const meal = mealNamed(word);
-  return DEFAULT_PERIODS.find((period) => period.meal === meal)?.startMin ?? atTime(12, 0);
-});
 
 /**
  * Finds the period and the colour group of each food, and makes those that the diary lacks. They
@@ -65,8 +59,8 @@ export function createSorter(diary: DiaryState) {
     const timeMin = onTheClock(exactMin ?? period?.startMin ?? usualTimeMin(meal));
 
     // An exported entry keeps its time, though its period's range may have changed since.
-    if (period)
-      return periodRange ? { timeMin, periodId: period.id } : slotInPeriod(period, timeMin);
+    if (period && periodRange) return { timeMin, periodId: period.id };
+    if (period) return slotInPeriod(period, timeMin);
     if (exactMin === null || OTHER.test(meal)) return { timeMin, periodId: null };
     return slotAtTime(timeMin, periods);
   }

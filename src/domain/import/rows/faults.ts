@@ -1,5 +1,5 @@
 import { DIARY_RANGE, isWithin } from '../../dates';
-import { isSummaryLabel } from '../cells/words';
+import { isSummaryLabel } from '../cells/summary-label';
 import type { SkipReason } from '../outcomes';
 import type { Field } from '../sheet/column-names';
 import type { DatedLine } from '../sheet/settle-dates';

@@ -1,5 +1,6 @@
 import { BODY_FAT_PCT, WEIGHT_KG } from '../../body';
-import { KILOGRAMS, POUNDS_PER_STONE } from '../cells/units';
+import { KILOGRAMS, POUNDS_PER_STONE, unitNamed } from '../cells/units';
+import { plain } from '../cells/words';
 import { bodyUnitIn, type Column } from '../sheet/heading';
 import { metricOf } from '../sheet/metrics';
 import { detail, essential, measure, textOf, type Found, type Row } from './row';
@@ -39,9 +40,11 @@ function readFigures(row: Row) {
 
   if (metric) {
     const measured = metricOf(textOf(row, 'metric'));
+    const unit = unitNamed(plain(textOf(row, 'weightUnit')));
+
     return {
       weightKg: measured === 'weight' ? readWeightKg(row, weight) : null,
-      bodyFatPct: measured === 'bodyFat' ? readFatPct(row, amount) : null,
+      bodyFatPct: measured === 'bodyFat' ? readFatPct(row, amount && { ...amount, unit }) : null,
     };
   }
 

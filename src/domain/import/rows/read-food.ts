@@ -1,18 +1,17 @@
 import { NUTRIENT_G, PORTION_KCAL } from '../../custom-food';
-import { sum } from '../../numbers';
 import { mapNutrients } from '../../nutrients';
 import { saltOfSodium } from '../../salt';
 import { oneOf, type Serving } from '../../serving';
 import { parseFigure } from '../cells/figure-text';
 import { parseMeal, type MealItem } from '../cells/meal-text';
 import { isBlank } from '../cells/words';
+import type { Field } from '../sheet/column-names';
 import type { MealColumns } from '../sheet/meal-columns';
 import { cellAt } from '../sheet/tables';
 import { ANY_AMOUNT, readServing } from './read-serving';
 import {
   DECIMALS,
   detail,
-  detailOf,
   essential,
   measure,
   NAME_MAX_LENGTH,
@@ -47,20 +46,33 @@ function foodOf(row: Row, name: string, serving: Serving, isBareKcal: boolean): 
   return { line, date, timeMin, meal, periodRange, group, name, isBareKcal, brand, serving };
 }
 
+/** A row's figures are for all that was eaten, unless its total shows them to be for one piece. */
+function piecesOf(row: Row, kcal: number) {
+  const totalKcal = measure(row, 'totalKcal');
+  if (!totalKcal) return 1;
+
+  const count = measure(row, 'amount') ?? 1;
+  return Math.abs(kcal * count - totalKcal) < 1 ? count : 1;
+}
+
 /** A row that is one food, one meal or one day's total. */
 function readEntry(row: Row, name: string): FoundFood | null {
-  const { kcal: column, kcalEach, sodium } = row.table.columns;
+  const { kcal: column, kcalEach } = row.table.columns;
   const value = measure(row, 'kcal');
   if (value === null) return name ? row.skip('noKcal', name) : null;
   if (value === 0 && !name) return null;
 
   // An exported row may hold twenty portions.
   const [kcalRange, gramsRange] = kcalEach ? [ANY_AMOUNT, ANY_AMOUNT] : [ROW_KCAL, NUTRIENT_G];
-  const kcal = essential(row, value, kcalRange, column);
+  const pieces = piecesOf(row, value);
+  const kcal = essential(row, value * pieces, kcalRange, column);
   if (kcal === null) return null;
 
-  const totals = { kcal, ...mapNutrients((key) => detailOf(row, key, gramsRange)) };
-  totals.saltG ??= detail(row, saltOfSodium(measure(row, 'sodium')), gramsRange, sodium);
+  const gramsEaten = (field: Field, grams = measure(row, field)) =>
+    detail(row, grams === null ? null : grams * pieces, gramsRange, row.table.columns[field]);
+
+  const totals = { kcal, ...mapNutrients((key) => gramsEaten(key)) };
+  totals.saltG ??= gramsEaten('sodium', saltOfSodium(measure(row, 'sodium')));
 
   const isBareKcal = !name || (kcalEach !== undefined && !textOf(row, 'unit'));
   const title = name || row.meal || (column?.title ?? '');
@@ -102,16 +114,4 @@ export function readFoods(row: Row): FoundFood[] {
   const name = textOf(row, 'name') || eaten.map(({ item }) => item.name).join(' / ');
   const entry = readEntry(row, name);
   return entry ? [entry] : [];
-}
-
-/** No day has more foods than this. */
-const LONGEST_DAY = 100;
-
-/** A row that names nothing, and whose kcal are the sum of that day's foods above it. */
-export function isUnlabelledTotal(row: Row, earlier: readonly FoundFood[]) {
-  if (!row.table.columns.name || textOf(row, 'name') || row.meal) return false;
-
-  const day = earlier.slice(-LONGEST_DAY).filter(({ date }) => date === row.date);
-  const total = sum(day.map(({ serving }) => serving.portion.kcal));
-  return total > 0 && Math.abs(total - (measure(row, 'kcal') ?? 0)) < 1;
 }

@@ -10,8 +10,9 @@ import type { Sheet, Table } from '../sheet/tables';
 import { faultOf, filledCells } from './faults';
 import { readBody, type FoundBody } from './read-body';
 import { isExerciseAmongFoods, readExercise, type FoundExercise } from './read-exercise';
-import { isUnlabelledTotal, readFoods, type FoundFood } from './read-food';
+import { readFoods, type FoundFood } from './read-food';
 import { textOf, type Found, type Row } from './row';
+import { isUnlabelledTotal } from './unlabelled-total';
 
 export interface FoundMemo extends Found {
   text: string;

@@ -20,8 +20,9 @@ const column = (names: string, scale?: Scale) => ({
  */
 export const COLUMN_NAMES = {
   date: column(`date datetime dateandtime measurementdate measurementdatetime timeofmeasurement measuredat
-    recordedat logdate entrydate timestamp day
-    日付 日時 年月日 測定日 測定日時 計測日 計測日時 記録日 記録日時 月日 日にち 日付け 日`),
+    recordedat logdate entrydate weighindate datelogged daterecorded timestamp day
+    日付 日時 年月日 測定日 測定日時 測定年月日 計測日 計測日時 記録日 記録日時 食事日 食べた日
+    月日 日にち 日付け 日 入力日 登録日 タイムスタンプ`),
   year: column('year 年'),
   month: column('month 月'),
   time: column(`time timeofday measurementtime
@@ -29,8 +30,8 @@ export const COLUMN_NAMES = {
   deleted: column('deleted isdeleted 削除 削除済み'),
 
   weight: column(
-    `morningweight weightmorning weightam amweight weight bodyweight weighin wt bodymass kg st lb
-    朝体重 朝の体重 体重朝 起床時体重 体重 たいじゅう`,
+    `morningweight weightmorning weightam amweight weight bodyweight weighin wt bodymass mass kg st lb
+    朝体重 朝の体重 体重朝 起床時体重 体重 たいじゅう ウェイト`,
     KILOGRAMS,
   ),
   eveningWeight: column(
@@ -49,7 +50,8 @@ export const COLUMN_NAMES = {
     PERCENT,
   ),
   fatMass: column('fatmass bodyfatmass bodyfat fat 体脂肪量 脂肪量 体脂肪 脂肪', KILOGRAMS),
-  composition: column('lbm visceralfat bone'),
+  /** Only a scale or a tracker gives these. */
+  deviceReading: column('lbm visceralfat bone distance 距離 歩行距離'),
   metric: column('metric measurement measurementtype 測定項目'),
 
   meal: column(`period mealtype mealtime
@@ -63,17 +65,19 @@ export const COLUMN_NAMES = {
   brand: column('brand restaurant ブランド メーカー お店 店名'),
   kcal: column(
     `caloriesconsumed calorieseaten caloriesin calorieintake foodcalories intake calories calorie
-    energy kcal kj
-    摂取カロリー 摂取エネルギー 摂取 カロリー エネルギー 熱量`,
+    kilocalories caloriecount energy kcal kj eaten food
+    摂取カロリー 摂取エネルギー 摂取 カロリー エネルギー 熱量
+    カロリー数 エネルギー量 カロリー合計 カロリー計`,
     KILOCALORIES,
   ),
+  totalKcal: column('totalcalories total subtotal 合計カロリー 総カロリー 合計 小計', KILOCALORIES),
   proteinG: column('protein proteins p たんぱく質 タンパク質 蛋白質 たん白質', GRAMS),
   carbG: column('carbohydrate carbohydrates carbs carb c 炭水化物', GRAMS),
   saltG: column('salt 食塩相当量 塩分 食塩', GRAMS),
   sodium: column('sodium ナトリウム', MILLIGRAMS),
   amount: column(
     `amount quantity qty servings value weight g
-    数量 量 分量 個数 値 重さ 重量`,
+    数量 量 分量 個数 値 数値 重さ 重量`,
     {
       g: 1,
     },

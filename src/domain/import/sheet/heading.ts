@@ -13,6 +13,8 @@ export interface Column {
   decimalMark?: string;
 }
 
+export type Columns = Partial<Record<Field, Column>>;
+
 const BRACKETS = /[([（【].{0,60}[)\]）】]/s;
 const UNIT_WORD =
   /(?:\bin )?(kgs?|kcals?|%|キロ(?:カロリー|グラム)?|ポンド|グラム|(?<=\()(?:[hs]|時間|秒)(?=\))|(?<=^|\()分(?=$|\))|(?<![a-z])(?:lbs?|pounds|kilograms|st|stones?|m?g|grams|cals?|kj|pct|percent(?:age)?|mins?|minutes|hours)(?![a-z]))/g;
@@ -22,7 +24,7 @@ const DERIVED =
   /目標|前[日回週月]|差|増減|平均|消費|あたり|100|goal|target|change|diff|avg|average|trend|burn|saturated/;
 
 const FILLER =
-  /^(my|daily|total|current|actual|今日の|本日の|現在の|[1一]日の?|合計|総)+|(摂取量|の?記録)$/g;
+  /^(my|daily|total|current|actual|scale|recorded|measured|estimated|est|測定|計測|推定|今日の|本日の|現在の|[1一]日の?|合計|総)+|(摂取量|の?記録)$/g;
 
 export const unitIn = (text: string) =>
   unitNamed([...plain(text).matchAll(UNIT_WORD)][0]?.[1] ?? '');

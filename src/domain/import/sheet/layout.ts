@@ -1,8 +1,7 @@
 import { FIELDS, type Field } from './column-names';
-import { findColumn, readHeading, type Column } from './heading';
+import { findColumn, readHeading, type Column, type Columns } from './heading';
+import { inContext } from './in-context';
 import { findMealColumns, type MealColumns } from './meal-columns';
-
-export type Columns = Partial<Record<Field, Column>>;
 
 /** What a header row says of the rows beneath it. */
 export interface Layout {
@@ -25,52 +24,29 @@ const ENTRY_FIELDS: Field[] = [
 ];
 const JAPANESE = /[ぁ-ヿ一-鿿]/;
 
-/** Some names mean one thing or another by the company that they keep. */
-function inContext(found: Columns): Columns {
-  const { date, weight, name, meal, kcal, fatG, exercise, composition } = found;
-  const columns = { ...found };
-
-  function move(from: Field, to: Field) {
-    if (!columns[to]) [columns[to], columns[from]] = [columns[from], undefined];
-  }
-
-  if (!date) move('time', 'date');
-  // In a log of workouts, the weight is a barbell's.
-  if (found.sets && !/body|体重/.test(weight?.name ?? '')) columns.weight = undefined;
-  if (!name && (weight ?? found.metric)) move('unit', 'weightUnit');
-  if (name ?? meal) return columns;
-
-  if (!weight) {
-    move('morning', 'weight');
-    move('evening', 'eveningWeight');
-  }
-  if (weight && !fatG?.unit && !found.proteinG) move('fatG', 'bodyFat');
-  // A scale's "calories" are its estimate of what the body burns.
-  if (composition && kcal?.name === 'calories') columns.kcal = undefined;
-  if (exercise && Number(found.time?.index) > exercise.index) move('time', 'minutes');
-  if (exercise && columns.minutes && kcal && kcal.index > exercise.index) {
-    if (!/摂取|intake|eaten|consumed/.test(kcal.name)) move('kcal', 'burned');
-  }
-  return columns;
-}
-
 function layoutOf(headings: readonly Column[]): Layout {
   const meals = findMealColumns(headings);
-  const taken = new Set(meals.flatMap(({ food, kcal }) => [food, kcal]));
-  const columns: Columns = {};
+  const ofMeals = meals.flatMap(({ food, kcal }) => [food, kcal]);
 
-  for (const field of FIELDS) {
-    const free = headings.filter((heading) => !taken.has(heading));
-    columns[field] = findColumn(field, free);
-    taken.add(columns[field]);
+  function leftOver(columns: Columns) {
+    const taken = new Set([...ofMeals, ...Object.values(columns)]);
+    return headings.filter((heading) => !taken.has(heading));
   }
 
-  const isJapanese = [...taken].some((column) => JAPANESE.test(column?.name ?? ''));
-  const unused = headings
-    .filter((heading) => heading.name && !taken.has(heading))
-    .map(({ title }) => title);
+  const named: Columns = {};
+  for (const field of FIELDS) named[field] = findColumn(field, leftOver(named));
 
-  return { columns: inContext(columns), meals, isJapanese, unused };
+  const columns = inContext(named);
+  const unused = leftOver(columns);
+
+  return {
+    columns,
+    meals,
+    isJapanese: headings.some(
+      (heading) => JAPANESE.test(heading.name) && !unused.includes(heading),
+    ),
+    unused: unused.filter(({ name }) => name).map(({ title }) => title),
+  };
 }
 
 /** None if the row names no date, and several where tables stand side by side. */

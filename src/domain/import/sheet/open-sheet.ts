@@ -1,3 +1,4 @@
+import type { Encoding as EncodingName } from 'encoding-japanese';
 import Papa from 'papaparse';
 import type { OnProgress } from '../../backup';
 import { CONTROL_CODES } from '../../text-guard';
@@ -25,11 +26,15 @@ async function otherKindOf(file: SourceFile) {
   return start.startsWith('ustar\0', 257) ? 'backup' : null;
 }
 
+/** In the library's own order UTF-16 comes first, and claims any file that has a zero byte. */
+const ENCODINGS: EncodingName[] = ['UTF8', 'EUCJP', 'SJIS', 'UTF16', 'UNICODE'];
+
 async function readText(file: SourceFile) {
   // Its tables of characters are too large to load at start-up.
   const { default: Encoding } = await import('encoding-japanese');
   const bytes = await file.read(0, file.sizeBytes);
-  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' });
+  const from = Encoding.detect(bytes, ENCODINGS);
+  const text = from ? Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }) : '';
 
   return text.replaceAll('\uFEFF', '').replace(/\r+\n?/g, '\n');
 }

@@ -1,9 +1,9 @@
 import { decimalMarkIn, parseFigure } from '../cells/figure-text';
 import type { Unit } from '../cells/units';
+import { plain } from '../cells/words';
 import type { Answers, Question, WeightUnit } from '../outcomes';
 import { IN_THOUSANDS } from './column-names';
-import { bodyUnitIn, unitIn, type Column } from './heading';
-import type { Columns } from './layout';
+import { bodyUnitIn, unitIn, type Column, type Columns } from './heading';
 import { metricOf } from './metrics';
 import { cellAt, type Line, type Table } from './tables';
 
@@ -22,8 +22,10 @@ const textsOf = (lines: readonly Line[], column?: Column) => [
 const withUnit = (column?: Column, unit?: Unit) =>
   column && { ...column, unit: column.unit ?? unit };
 
-/** The "st" of "1st" is no stone. */
-const unitInTitle = (title: string) => bodyUnitIn(title.replace(/1st/gi, ''));
+/** "Units: lb", "Weights (kg)" or "Weight in stones", but not "Goal: lose 5 kg" or "St Mary's". */
+const STATED_UNIT = /(?:units?|単位|\bin\b|[([])[\s:=]*(\p{L}+)(?:[)\]]|$)/u;
+
+const unitInTitle = (title: string) => bodyUnitIn(STATED_UNIT.exec(plain(title))?.[1] ?? '');
 
 function settleWeights(table: Table, titles: string[], answers: Answers): Columns | Question {
   const { weight, eveningWeight, weightUnit, fatMass, metric, amount, name } = table.columns;
