@@ -146,7 +146,7 @@ bread-roll:
 baguette:
   ja: フランスパン
   en: Baguette
-  also: [バゲット, バケット, French bread]
+  also: [バゲット, バケット, French bread, カンパーニュ]
   mext: '01031'
   per100g: { kcal: 289, proteinG: 9.4, fatG: 1.3, carbG: 57.5, saltG: 1.6 }
   portions:
@@ -389,6 +389,7 @@ instant-ramen:
   ja: インスタントラーメン
   en: Instant ramen
   also: [袋麺, ふくろめん, 袋ラーメン, 即席ラーメン, 即席麺, そくせきめん, instant noodles]
+  keywords: [サッポロ一番, チキンラーメン, 辛ラーメン]
   mext: '01057'
   per100g: { kcal: 439, proteinG: 10.1, fatG: 19.1, carbG: 61.4, saltG: 5.6 }
   portions:

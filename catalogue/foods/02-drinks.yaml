@@ -38,6 +38,7 @@ green-tea:
   reading: りょくちゃ
   en: Green tea
   also: [お茶, おちゃ, 茶, 煎茶, せんちゃ, 日本茶, sencha, 冷茶, ryokucha, 茶飲料]
+  keywords: [綾鷹, 伊右衛門, 生茶]
   staple: true
   mext: '16037'
   per100g: { kcal: 2, proteinG: 0.2, fatG: 0, carbG: 0.2, saltG: 0 }
@@ -325,7 +326,7 @@ energy-drink:
   ja: エナジードリンク
   en: Energy drink
   also: [エナドリ]
-  keywords: [レッドブル, モンスター, 栄養ドリンク, えいようどりんく]
+  keywords: [レッドブル, モンスター, 栄養ドリンク, えいようどりんく, オロナミンC, リポビタン]
   fndds: '95311000'
   per100g: { kcal: 43, proteinG: 0.46, fatG: 0, carbG: 10.23, saltG: 0.1 }
   portions:

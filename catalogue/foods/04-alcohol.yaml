@@ -3,20 +3,7 @@
 beer:
   ja: ビール
   en: Beer
-  also:
-    [
-      生ビール,
-      なまびーる,
-      缶ビール,
-      かんびーる,
-      瓶ビール,
-      生中,
-      draft beer,
-      lager,
-      クラフトビール,
-      アルコール,
-      alcohol,
-    ]
+  also: [缶ビール, かんびーる, 瓶ビール, lager, クラフトビール, アルコール, alcohol]
   mext: '16006'
   per100g: { kcal: 39, proteinG: 0.3, fatG: 0, carbG: 3.1, saltG: 0 }
   portions:
@@ -316,7 +303,7 @@ plain-chuhai:
   ja: チューハイ
   en: Chuhai
   also: [酎ハイ, 缶チューハイ, 焼酎ハイボール]
-  keywords: [ホッピー]
+  keywords: [ホッピー, 氷結, ほろよい]
   recipe:
     ingredientsG: { shochu: 80, sparkling-water: 258, lemon-juice: 5, sugar: 9 }
     cookedG: 350
@@ -438,3 +425,16 @@ whisky-cola:
     cookedG: 305
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 305, usual: true }
+
+draft-beer:
+  ja: 生ビール
+  reading: なまびーる
+  en: Draft beer
+  also: [生中, 中ジョッキ]
+  recipe:
+    ingredientsG: { beer: 400 }
+    cookedG: 400
+  portions:
+    - { ja: 中ジョッキ（400ml）, en: 1 medium mug (400 ml), grams: 400, usual: true }
+    - { ja: 大ジョッキ（600ml）, en: 1 large mug (600 ml), grams: 600 }
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200 }

@@ -378,7 +378,7 @@ processed-cheese:
 camembert:
   ja: カマンベールチーズ
   en: Camembert cheese
-  also: [カマンベール]
+  also: [カマンベール, camembert]
   mext: '13034'
   per100g: { kcal: 291, proteinG: 19.1, fatG: 24.7, carbG: 0.9, saltG: 2 }
   portions:
@@ -397,7 +397,7 @@ cream-cheese:
 mozzarella:
   ja: モッツァレラチーズ
   en: Mozzarella cheese
-  also: [モッツァレラ]
+  also: [モッツァレラ, mozzarella]
   mext: '13056'
   per100g: { kcal: 269, proteinG: 18.4, fatG: 19.9, carbG: 4.2, saltG: 0.2 }
   portions:
@@ -416,6 +416,7 @@ cheddar:
 gouda:
   ja: ゴーダチーズ
   en: Gouda cheese
+  also: [gouda]
   mext: '13036'
   per100g: { kcal: 356, proteinG: 25.8, fatG: 29, carbG: 1.4, saltG: 2 }
   portions:
@@ -425,7 +426,7 @@ parmesan:
   ja: 粉チーズ
   reading: こなちーず
   en: Parmesan cheese
-  also: [パルメザンチーズ]
+  also: [パルメザンチーズ, parmesan]
   mext: '13038'
   per100g: { kcal: 445, proteinG: 44, fatG: 30.8, carbG: 1.9, saltG: 3.8 }
   portions:

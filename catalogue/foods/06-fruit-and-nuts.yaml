@@ -17,14 +17,14 @@ apple:
   mext: '07148'
   per100g: { kcal: 53, proteinG: 0.1, fatG: 0.2, carbG: 15.5, saltG: 0 }
   portions:
-    - { ja: 1/2個, en: Half, grams: 120, usual: true }
-    - { ja: 1個, en: 1 apple, grams: 240 }
+    - { ja: 1/2個, en: Half, grams: 120 }
+    - { ja: 1個, en: 1 apple, grams: 240, usual: true }
     - { ja: 1切れ, en: 1 wedge, grams: 30 }
 
 mandarin:
   ja: みかん
   en: Mandarin orange
-  also: [蜜柑, 温州みかん, mikan, tangerine, 柑橘, clementine, satsuma]
+  also: [蜜柑, 温州みかん, mikan, tangerine, 柑橘, clementine, satsuma, mandarin]
   mext: '07027'
   per100g: { kcal: 49, proteinG: 0.7, fatG: 0.1, carbG: 12, saltG: 0 }
   portions:
@@ -95,8 +95,8 @@ nashi:
   mext: '07088'
   per100g: { kcal: 38, proteinG: 0.3, fatG: 0.1, carbG: 11.3, saltG: 0 }
   portions:
-    - { ja: 1/2個, en: Half, grams: 130, usual: true }
-    - { ja: 1個, en: 1 fruit, grams: 260 }
+    - { ja: 1/2個, en: Half, grams: 130 }
+    - { ja: 1個, en: 1 fruit, grams: 260, usual: true }
 
 pear:
   ja: 洋梨
@@ -741,3 +741,11 @@ sudachi:
   per100g: { kcal: 29, proteinG: 0.5, fatG: 0.1, carbG: 6.6, saltG: 0 }
   portions:
     - { ja: 1個分, en: Juice of 1, grams: 5, usual: true }
+
+dried-fruit:
+  ja: ドライフルーツ
+  en: Dried fruit
+  fndds: '62101050'
+  per100g: { kcal: 298, proteinG: 2.28, fatG: 0.62, carbG: 78.62, saltG: 0.08 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 25, usual: true }

@@ -311,7 +311,7 @@ steamed-potato:
   ja: じゃがいも（蒸し）
   reading: じゃがいもむし
   en: Potato (steamed)
-  also: [蒸しじゃがいも, ゆでじゃがいも, 粉ふきいも, こふきいも, boiled potato]
+  also: [蒸しじゃがいも, ゆでじゃがいも, boiled potato]
   mext: '02018'
   per100g: { kcal: 76, proteinG: 1.9, fatG: 0.3, carbG: 18.1, saltG: 0 }
   portions:

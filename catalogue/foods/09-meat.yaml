@@ -37,7 +37,7 @@ chicken-thigh:
   ja: 鶏もも肉（皮つき）
   reading: とりももにく かわつき
   en: Chicken thigh (with skin, raw)
-  also: [鶏もも肉, 鶏もも, とりもも, 鶏肉, 鳥肉, とりにく, チキン, chicken, chicken thigh]
+  also: [鶏もも肉, 鶏もも, とりもも, 鶏肉, 鳥肉, とりにく, チキン, chicken, chicken thigh, もも肉]
   mext: '11221'
   per100g: { kcal: 190, proteinG: 16.6, fatG: 14.2, carbG: 0, saltG: 0.2 }
   portions:
@@ -311,7 +311,7 @@ beef-tongue:
   ja: 牛タン（焼き）
   reading: ぎゅうたん やき
   en: Grilled beef tongue
-  also: [牛タン, ぎゅうたん, タン塩]
+  also: [牛タン, ぎゅうたん, タン塩, タン]
   mext: '11273'
   per100g: { kcal: 401, proteinG: 20.2, fatG: 37.1, carbG: 0.2, saltG: 0.2 }
   portions:
@@ -709,3 +709,12 @@ canned-yakitori:
   per100g: { kcal: 173, proteinG: 18.4, fatG: 7.8, carbG: 8.2, saltG: 2.2 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 75, usual: true }
+
+grilled-chicken-skin:
+  ja: 鶏皮（焼き）
+  reading: とりかわやき
+  en: Chicken skin (grilled)
+  fndds: '24198440'
+  per100g: { kcal: 450, proteinG: 20.19, fatG: 40.34, carbG: 0, saltG: 0.98 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 30, usual: true }

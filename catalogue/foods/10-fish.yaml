@@ -81,7 +81,7 @@ smoked-salmon:
 tuna-sashimi:
   ja: まぐろの刺身（赤身）
   reading: まぐろのさしみ あかみ
-  en: Tuna sashimi
+  en: Tuna (sashimi)
   also: [まぐろ, 鮪, まぐろの刺身, まぐろ刺身, tuna]
   mext: '10425'
   per100g: { kcal: 115, proteinG: 25.4, fatG: 2.3, carbG: 0.3, saltG: 0.1 }
@@ -111,7 +111,7 @@ yellowtail-sashimi:
 sea-bream:
   ja: 鯛の刺身
   reading: たいのさしみ
-  en: Sea bream sashimi
+  en: Sea bream (sashimi)
   also: [鯛, たい, 真鯛]
   mext: '10408'
   per100g: { kcal: 131, proteinG: 21.2, fatG: 5.9, carbG: 0.2, saltG: 0.1 }
@@ -336,7 +336,7 @@ bonito-flakes:
 amberjack:
   ja: かんぱちの刺身
   reading: かんぱちのさしみ
-  en: Amberjack sashimi
+  en: Amberjack (sashimi)
   also: [かんぱち, kanpachi]
   mext: '10424'
   per100g: { kcal: 95, proteinG: 22.2, fatG: 1.2, carbG: 0.1, saltG: 0.1 }

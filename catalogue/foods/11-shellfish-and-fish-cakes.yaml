@@ -186,7 +186,7 @@ satsuma-age:
   ja: さつま揚げ
   reading: さつまあげ
   en: Fried fish cake
-  also: [揚げかまぼこ, 薩摩揚げ, 練り物, ねりもの, fish cake]
+  also: [揚げかまぼこ, 薩摩揚げ, 練り物, ねりもの, fish cake, じゃこ天]
   mext: '10386'
   per100g: { kcal: 116, proteinG: 11.3, fatG: 2.4, carbG: 12.6, saltG: 2 }
   portions:
@@ -420,3 +420,13 @@ burdock-roll:
     cookedG: 40
   portions:
     - { ja: 1本, en: 1 piece, grams: 40, usual: true }
+
+sasa-kamaboko:
+  ja: 笹かまぼこ
+  reading: ささかまぼこ
+  en: Grilled kamaboko
+  also: [笹かま]
+  mext: '10380'
+  per100g: { kcal: 102, proteinG: 16.2, fatG: 1, carbG: 7.4, saltG: 2.4 }
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 30, usual: true }

@@ -408,3 +408,30 @@ sata-andagi:
     cookedG: 48
   portions:
     - { ja: 1個, en: 1 piece, grams: 48, usual: true }
+
+brioche:
+  ja: ブリオッシュ
+  en: Brioche
+  fndds: '51167000'
+  per100g: { kcal: 427, proteinG: 8.96, fatG: 27.46, carbG: 36.31, saltG: 1.11 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 50, usual: true }
+
+amashoku:
+  ja: 甘食
+  reading: あましょく
+  en: Amashoku
+  recipe:
+    ingredientsG: { flour: 24, sugar: 11, egg: 8, butter: 4, milk: 7 }
+    cookedG: 46
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 46, usual: true }
+
+maritozzo:
+  ja: マリトッツォ
+  en: Maritozzo
+  recipe:
+    ingredientsG: { brioche: 40, whipped-cream: 45 }
+    cookedG: 85
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 85, usual: true }

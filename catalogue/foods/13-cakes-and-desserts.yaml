@@ -14,6 +14,7 @@ shortcake:
       クリスマスケーキ,
       デコレーションケーキ,
     ]
+  keywords: [洋菓子]
   mext: '15170'
   per100g: { kcal: 314, proteinG: 6.9, fatG: 14.7, carbG: 42.7, saltG: 0.2 }
   portions:
@@ -195,7 +196,7 @@ sherbet:
   ja: シャーベット
   en: Sherbet
   also: [sorbet]
-  keywords: [アイス]
+  keywords: [アイス, パピコ]
   mext: '13049'
   per100g: { kcal: 128, proteinG: 0.9, fatG: 1, carbG: 28.7, saltG: 0 }
   portions:
@@ -574,6 +575,7 @@ bread-pudding:
 fruit-punch:
   ja: フルーツポンチ
   en: Fruit in syrup
+  also: [フルーツ缶]
   recipe:
     ingredientsG:
       canned-mandarin: 35
@@ -588,6 +590,7 @@ fruit-punch:
 fruit-yogurt:
   ja: フルーツヨーグルト
   en: Yogurt with fruit
+  also: [いちごヨーグルト, ブルーベリーヨーグルト, アロエヨーグルト]
   keywords: [アロエヨーグルト, いちごヨーグルト, ブルーベリーヨーグルト]
   recipe:
     ingredientsG: { sweet-yogurt: 100, canned-peach: 15, canned-mandarin: 15 }

@@ -42,6 +42,7 @@ cookie:
   ja: クッキー
   en: Cookies
   also: [ソフトビスケット, お菓子, おかし, おやつ]
+  keywords: [オレオ]
   mext: '15098'
   per100g: { kcal: 512, proteinG: 5.7, fatG: 27.6, carbG: 62.6, saltG: 0.6 }
   portions:
@@ -184,6 +185,7 @@ candy:
 caramel:
   ja: キャラメル
   en: Caramel
+  keywords: [ハイチュウ]
   mext: '15105'
   per100g: { kcal: 426, proteinG: 4, fatG: 11.7, carbG: 77.9, saltG: 0.3 }
   portions:
@@ -252,7 +254,8 @@ chocolate-biscuit:
   ja: チョコがけビスケット
   en: Chocolate-coated biscuits
   also: [チョコ菓子, チョコビスケット]
-  keywords: [ポッキー, キットカット, アルフォート, たけのこの里, きのこの山, pocky, kitkat]
+  keywords:
+    [ポッキー, キットカット, アルフォート, たけのこの里, きのこの山, pocky, kitkat, コアラのマーチ]
   mext: '15114'
   per100g: { kcal: 488, proteinG: 7.1, fatG: 24.3, carbG: 64.2, saltG: 0.3 }
   portions:
@@ -293,7 +296,7 @@ cereal-bar:
   ja: シリアルバー
   en: Cereal bar
   also: [グラノーラバー, granola bar]
-  keywords: [ソイジョイ]
+  keywords: [ソイジョイ, 一本満足]
   fndds: '53712100'
   per100g: { kcal: 471, proteinG: 10.1, fatG: 19.8, carbG: 64.4, saltG: 0.75 }
   portions:
@@ -374,7 +377,7 @@ wheat-snack:
   ja: 小麦粉あられ
   reading: こむぎこあられ
   en: Puffed wheat snack
-  keywords: [かっぱえびせん, えびせん]
+  keywords: [かっぱえびせん, えびせん, ベビースター]
   mext: '15101'
   per100g: { kcal: 472, proteinG: 7.6, fatG: 19.5, carbG: 68.8, saltG: 1.8 }
   portions:
@@ -509,3 +512,20 @@ crunch-chocolate:
     cookedG: 21
   portions:
     - { ja: 1本, en: 1 bar, grams: 21, usual: true }
+
+banana-chips:
+  ja: バナナチップス
+  en: Banana chips
+  fndds: '62107200'
+  per100g: { kcal: 519, proteinG: 2.3, fatG: 33.6, carbG: 58.4, saltG: 0.02 }
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+
+potato-sticks:
+  ja: ポテトスティック（スナック）
+  en: Potato sticks
+  keywords: [じゃがりこ, じゃがビー]
+  fndds: '71205030'
+  per100g: { kcal: 517, proteinG: 6.63, fatG: 34.06, carbG: 52.77, saltG: 2.57 }
+  portions:
+    - { ja: 1カップ, en: 1 cup, grams: 57, usual: true }

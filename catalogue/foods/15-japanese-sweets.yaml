@@ -226,7 +226,7 @@ isobe-mochi:
 anmitsu:
   ja: あんみつ
   en: Anmitsu
-  also: [餡蜜, みつ豆, みつまめ]
+  also: [餡蜜]
   recipe:
     ingredientsG:
       agar: 100
@@ -507,3 +507,50 @@ ningyoyaki:
   per100g: { kcal: 292, proteinG: 6.7, fatG: 2.1, carbG: 62.6, saltG: 0.1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 30, usual: true }
+
+rakugan:
+  ja: 落雁
+  reading: らくがん
+  en: Rakugan
+  mext: '15066'
+  per100g: { kcal: 384, proteinG: 2.4, fatG: 0.2, carbG: 94.3, saltG: 0 }
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 10, usual: true }
+
+oyaki:
+  ja: おやき
+  en: Oyaki dumpling
+  recipe:
+    ingredientsG: { flour: 40, nozawana: 40, sesame-oil: 2, miso: 3, sugar: 2 }
+    waterG: 24
+    cookedG: 100
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+suama:
+  ja: すあま
+  en: Suama
+  recipe:
+    ingredientsG: { rice-flour: 18, sugar: 14 }
+    waterG: 20
+    cookedG: 50
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 50, usual: true }
+
+mitsumame:
+  ja: みつ豆
+  reading: みつまめ
+  en: Mitsumame
+  recipe:
+    ingredientsG:
+      {
+        agar: 110,
+        canned-mandarin: 20,
+        canned-peach: 20,
+        kidney-beans: 10,
+        gyuhi: 10,
+        brown-syrup: 25,
+      }
+    cookedG: 195
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 195, usual: true }

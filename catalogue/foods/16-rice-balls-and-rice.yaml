@@ -508,3 +508,13 @@ meat-wrapped-onigiri:
     cookedG: 120
   portions:
     - { ja: 1個, en: 1 piece, grams: 120, usual: true }
+
+hijiki-rice:
+  ja: ひじきごはん
+  en: Hijiki rice
+  also: [ひじきご飯]
+  recipe:
+    ingredientsG: { rice: 140, hijiki: 15, carrot: 8, aburaage: 4, soy-sauce: 5, mirin: 3 }
+    cookedG: 170
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 170, usual: true }

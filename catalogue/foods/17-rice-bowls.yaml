@@ -95,7 +95,7 @@ unadon:
   ja: うな丼
   reading: うなどん
   en: Eel bowl
-  also: [鰻丼, unadon]
+  also: [鰻丼, unadon, eel on rice]
   recipe:
     ingredientsG: { rice: 250, eel: 100, soy-sauce: 9, mirin: 9, sugar: 3 }
     cookedG: 370
@@ -577,3 +577,14 @@ lu-rou-fan:
     - { ja: 並盛, en: Regular, grams: 385, usual: true }
     - { ja: 小盛, en: Small, grams: 290 }
     - { ja: 大盛, en: Large, grams: 500 }
+
+fukagawa-meshi:
+  ja: 深川めし
+  reading: ふかがわめし
+  en: Clam rice bowl
+  also: [深川飯, 深川丼, あさりごはん]
+  recipe:
+    ingredientsG: { rice: 250, clams: 60, leek: 25, aburaage: 8, miso: 12, mirin: 6, dashi: 60 }
+    cookedG: 400
+  portions:
+    - { ja: 並盛, en: Regular, grams: 400, usual: true }

@@ -504,7 +504,7 @@ shrimp-fried-rice:
 crab-fried-rice:
   ja: かにチャーハン
   en: Crab fried rice
-  also: [蟹チャーハン, レタスチャーハン]
+  also: [蟹チャーハン]
   recipe:
     ingredientsG:
       rice: 250
@@ -799,3 +799,31 @@ pork-curry:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 475, usual: true }
     - { ja: 大盛り, en: Large serving, grams: 620 }
+
+turkish-rice:
+  ja: トルコライス
+  en: Toruko rice
+  recipe:
+    ingredientsG: { pilaf: 200, napolitan: 130, tonkatsu: 90, demi-glace: 30, cabbage: 30 }
+    cookedG: 480
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 480, usual: true }
+
+lettuce-fried-rice:
+  ja: レタスチャーハン
+  en: Lettuce fried rice
+  recipe:
+    ingredientsG:
+      {
+        rice: 250,
+        egg: 50,
+        ham: 20,
+        lettuce: 50,
+        leek: 10,
+        vegetable-oil: 14,
+        soy-sauce: 5,
+        salt: 1.5,
+      }
+    cookedG: 370
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 370, usual: true }

@@ -558,3 +558,12 @@ hiyamugi:
     cookedG: 340
   portions:
     - { ja: 1人前, en: 1 serving, grams: 340, usual: true }
+
+nameko-soba:
+  ja: なめこそば
+  en: Nameko soba
+  recipe:
+    ingredientsG: { soba-noodles: 200, noodle-broth: 300, nameko: 45, leek: 8 }
+    cookedG: 553
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 553, usual: true }

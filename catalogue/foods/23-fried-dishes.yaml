@@ -725,3 +725,33 @@ fried-cheese:
   portions:
     - { ja: 4個, en: 4 pieces, grams: 68, usual: true }
     - { ja: 1個, en: 1 piece, grams: 17 }
+
+shrimp-cutlet:
+  ja: えびカツ
+  en: Shrimp cutlet
+  also: [海老カツ]
+  recipe:
+    ingredientsG: { shrimp: 50, hanpen: 15, flour: 4, egg: 6, panko: 8 }
+    absorbedOilG: 10
+    cookedG: 82
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 82, usual: true }
+
+fried-sardine:
+  ja: いわしフライ
+  en: Breaded fried sardine
+  mext: '10395'
+  per100g: { kcal: 384, proteinG: 20, fatG: 30.3, carbG: 10.7, saltG: 0.4 }
+  portions:
+    - { ja: 1枚, en: 1 piece, grams: 55, usual: true }
+
+shrimp-fritter:
+  ja: えびのフリッター
+  en: Shrimp fritters
+  also: [フリッター]
+  recipe:
+    ingredientsG: { shrimp: 70, flour: 14, egg: 14, milk: 10, salt: 0.5 }
+    absorbedOilG: 11
+    cookedG: 100
+  portions:
+    - { ja: 5個, en: 5 pieces, grams: 100, usual: true }

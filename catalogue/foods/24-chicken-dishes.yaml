@@ -84,7 +84,7 @@ skin-yakitori:
   en: Yakitori (skin)
   also: [皮串, とり皮串]
   recipe:
-    ingredientsG: { chicken-skin: 52, soy-sauce: 5, mirin: 4, sugar: 1 }
+    ingredientsG: { grilled-chicken-skin: 36, soy-sauce: 5, mirin: 4, sugar: 1 }
     cookedG: 44
   portions:
     - { ja: 2本, en: 2 skewers, grams: 44, usual: true }
@@ -488,3 +488,24 @@ stuffed-shiitake:
   portions:
     - { ja: 3個, en: 3 pieces, grams: 114, usual: true }
     - { ja: 1個, en: 1 piece, grams: 38 }
+
+chicken-dumplings:
+  ja: 鶏団子
+  reading: とりだんご
+  en: Poached chicken meatballs
+  recipe:
+    ingredientsG: { ground-chicken: 80, leek: 10, egg: 8, potato-starch: 4, ginger: 2, salt: 0.7 }
+    cookedG: 96
+  portions:
+    - { ja: 4個, en: 4 pieces, grams: 96, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 24 }
+
+sauteed-gizzard:
+  ja: 砂肝炒め
+  reading: すなぎもいため
+  en: Stir-fried gizzards
+  recipe:
+    ingredientsG: { gizzard: 100, leek: 20, garlic: 3, sesame-oil: 5, salt: 1 }
+    cookedG: 100
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 100, usual: true }

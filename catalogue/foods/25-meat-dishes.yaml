@@ -3,7 +3,7 @@
 hamburg-steak:
   ja: ハンバーグ
   en: Hamburg steak
-  also: [ハンバーグステーキ, hambagu, Salisbury steak]
+  also: [ハンバーグステーキ, hambagu, Salisbury steak, hamburger steak]
   recipe:
     ingredientsG:
       ground-beef: 65
@@ -110,14 +110,14 @@ nikujaga:
   mext: '18036'
   per100g: { kcal: 78, proteinG: 4.3, fatG: 1.3, carbG: 13, saltG: 1.2 }
   portions:
-    - { ja: 1人前, en: 1 serving, grams: 250, usual: true }
+    - { ja: 1人前, en: 1 serving, grams: 300, usual: true }
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 130 }
 
 stir-fried-vegetables:
   ja: 野菜炒め
   reading: やさいいため
   en: Stir-fried vegetables (with pork)
-  also: [肉野菜炒め, にくやさいいため, vegetable stir-fry, 野菜いため, stir-fry]
+  also: [肉野菜炒め, にくやさいいため, vegetable stir-fry, 野菜いため, stir-fry, 炒め物]
   recipe:
     ingredientsG:
       cabbage: 90
@@ -470,7 +470,7 @@ beef-in-wine:
 pork-saute:
   ja: ポークソテー
   en: Pork chop
-  also: [ポークステーキ, ポークチャップ, 豚肉のソテー]
+  also: [ポークステーキ, 豚肉のソテー]
   recipe:
     ingredientsG: { pork-loin: 120, flour: 4, vegetable-oil: 4, salt: 1.1 }
     cookedG: 100
@@ -741,3 +741,36 @@ mixed-grill:
     cookedG: 280
   portions:
     - { ja: 1皿, en: 1 plate, grams: 280, usual: true }
+
+pork-chap:
+  ja: ポークチャップ
+  en: Pork in ketchup sauce
+  also: [ポークケチャップ]
+  recipe:
+    ingredientsG:
+      { pork-loin: 100, onion: 50, flour: 4, vegetable-oil: 4, ketchup: 25, worcester-sauce: 6 }
+    cookedG: 155
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 155, usual: true }
+
+salt-grilled-pork:
+  ja: 豚肉の塩焼き
+  reading: ぶたにくのしおやき
+  en: Salt-grilled pork
+  also: [豚の塩焼き, 焼き豚肉]
+  recipe:
+    ingredientsG: { pork-collar: 120, vegetable-oil: 2, salt: 1.2 }
+    cookedG: 92
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 92, usual: true }
+
+sauteed-liver:
+  ja: レバー炒め
+  reading: ればーいため
+  en: Stir-fried liver
+  recipe:
+    ingredientsG:
+      { pork-liver: 90, onion: 40, potato-starch: 4, vegetable-oil: 7, soy-sauce: 9, mirin: 6 }
+    cookedG: 130
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 130, usual: true }

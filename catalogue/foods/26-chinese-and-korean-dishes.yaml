@@ -99,6 +99,7 @@ happosai:
   ja: 八宝菜
   reading: はっぽうさい
   en: Chop suey
+  also: [中華炒め]
   recipe:
     ingredientsG:
       napa-cabbage: 100
@@ -537,3 +538,39 @@ satay:
   portions:
     - { ja: 3本, en: 3 skewers, grams: 99, usual: true }
     - { ja: 1本, en: 1 skewer, grams: 33 }
+
+daikon-mochi:
+  ja: 大根餅
+  reading: だいこんもち
+  en: Daikon cake
+  recipe:
+    ingredientsG:
+      {
+        daikon: 90,
+        rice-flour: 22,
+        potato-starch: 8,
+        sakura-shrimp: 2,
+        sesame-oil: 5,
+        soy-sauce: 5,
+      }
+    cookedG: 110
+  portions:
+    - { ja: 2切れ, en: 2 slices, grams: 110, usual: true }
+
+chive-dumplings:
+  ja: ニラまんじゅう
+  en: Garlic chive dumplings
+  also: [ニラ饅頭]
+  recipe:
+    ingredientsG:
+      {
+        gyoza-wrapper: 27,
+        ground-pork: 35,
+        shrimp: 15,
+        garlic-chives: 25,
+        sesame-oil: 5,
+        soy-sauce: 4,
+      }
+    cookedG: 105
+  portions:
+    - { ja: 3個, en: 3 pieces, grams: 105, usual: true }

@@ -232,7 +232,7 @@ chanchan-yaki:
 salmon-steak:
   ja: サーモンのソテー
   en: Pan-fried salmon
-  also: [サーモンステーキ, 鮭のバター焼き]
+  also: [サーモンステーキ]
   recipe:
     ingredientsG: { salmon-sashimi: 110, butter: 5, salt: 0.9 }
     cookedG: 96
@@ -329,7 +329,7 @@ simmered-bream-head:
   ja: 鯛のあら煮
   reading: たいのあらに
   en: Simmered sea bream head
-  also: [あら煮, かぶと煮, 鯛の煮付け]
+  also: [あら煮, かぶと煮, 鯛の煮付け, あら炊き]
   recipe:
     ingredientsG: { sea-bream: 90, burdock: 25, soy-sauce: 14, mirin: 12, sugar: 6 }
     cookedG: 125
@@ -569,3 +569,35 @@ salmon-carpaccio:
     cookedG: 94
   portions:
     - { ja: 1皿, en: 1 plate, grams: 94, usual: true }
+
+sake-lees-fish:
+  ja: 鮭の粕漬け
+  reading: さけのかすづけ
+  en: Salmon marinated in sake lees
+  also: [粕漬け]
+  recipe:
+    ingredientsG: { raw-salmon: 90, sake-lees: 8, mirin: 4, miso: 3, salt: 0.8 }
+    cookedG: 82
+  portions:
+    - { ja: 1切れ, en: 1 fillet, grams: 82, usual: true }
+
+vinegared-octopus:
+  ja: 酢だこ
+  reading: すだこ
+  en: Vinegared octopus
+  recipe:
+    ingredientsG: { octopus: 55, vinegar: 8, sugar: 3, salt: 0.5 }
+    cookedG: 65
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 65, usual: true }
+
+salmon-in-butter:
+  ja: 鮭のバター焼き
+  reading: さけのばたーやき
+  en: Salmon fried in butter
+  also: [鮭のバターソテー]
+  recipe:
+    ingredientsG: { raw-salmon: 90, butter: 7, soy-sauce: 4, salt: 0.4 }
+    cookedG: 82
+  portions:
+    - { ja: 1切れ, en: 1 fillet, grams: 82, usual: true }

@@ -368,3 +368,13 @@ soft-boiled-egg:
     cookedG: 50
   portions:
     - { ja: 1個, en: 1 piece, grams: 50, usual: true }
+
+umaki:
+  ja: う巻き
+  reading: うまき
+  en: Eel omelette roll
+  recipe:
+    ingredientsG: { egg: 60, eel: 25, dashi: 18, mirin: 3, light-soy-sauce: 2, vegetable-oil: 2 }
+    cookedG: 100
+  portions:
+    - { ja: 2切れ, en: 2 slices, grams: 100, usual: true }

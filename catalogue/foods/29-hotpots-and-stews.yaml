@@ -418,3 +418,75 @@ kimchi-jjigae:
     cookedG: 385
   portions:
     - { ja: 1人前, en: 1 serving, grams: 385, usual: true }
+
+yellowtail-shabu:
+  ja: ぶりしゃぶ
+  en: Yellowtail shabu-shabu
+  recipe:
+    ingredientsG: { yellowtail: 120, mizuna: 50, leek: 40, enoki: 40, silken-tofu: 75, ponzu: 30 }
+    cookedG: 330
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 330, usual: true }
+
+duck-hotpot:
+  ja: 鴨鍋
+  reading: かもなべ
+  en: Duck hotpot
+  recipe:
+    ingredientsG:
+      {
+        duck: 90,
+        leek: 60,
+        napa-cabbage: 100,
+        grilled-tofu: 75,
+        shiitake: 25,
+        dashi: 200,
+        soy-sauce: 18,
+        mirin: 15,
+      }
+    cookedG: 520
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 520, usual: true }
+
+crab-hotpot:
+  ja: かに鍋
+  reading: かになべ
+  en: Crab hotpot
+  also: [かにすき]
+  recipe:
+    ingredientsG:
+      {
+        crab: 120,
+        napa-cabbage: 120,
+        leek: 40,
+        silken-tofu: 75,
+        shiitake: 25,
+        dashi: 200,
+        light-soy-sauce: 12,
+        mirin: 10,
+      }
+    cookedG: 540
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 540, usual: true }
+
+bouillabaisse:
+  ja: ブイヤベース
+  en: Bouillabaisse
+  recipe:
+    ingredientsG:
+      {
+        cod: 70,
+        shrimp: 40,
+        mussels: 25,
+        squid: 30,
+        onion: 40,
+        canned-tomato: 70,
+        white-wine: 20,
+        olive-oil: 8,
+        garlic: 3,
+        salt: 1.2,
+      }
+    waterG: 150
+    cookedG: 390
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 390, usual: true }

@@ -642,7 +642,7 @@ potato-soup:
 mushroom-soup:
   ja: きのこのポタージュ
   en: Cream of mushroom soup
-  also: [きのこスープ, マッシュルームスープ, mushroom soup]
+  also: [マッシュルームスープ, mushroom soup]
   recipe:
     ingredientsG: { mushroom: 45, onion: 22, milk: 110, butter: 5, flour: 4, bouillon: 2.2 }
     waterG: 30
@@ -784,3 +784,23 @@ tomato-soup:
     cookedG: 185
   portions:
     - { ja: 1杯, en: 1 cup, grams: 185, usual: true }
+
+clear-mushroom-soup:
+  ja: きのこスープ
+  en: Clear mushroom soup
+  recipe:
+    ingredientsG: { shimeji: 25, enoki: 20, onion: 15, bouillon: 2.5, butter: 2 }
+    waterG: 150
+    cookedG: 200
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 200, usual: true }
+
+curry-soup:
+  ja: カレースープ
+  en: Curry-flavored soup
+  recipe:
+    ingredientsG: { onion: 30, carrot: 15, potato: 25, bacon: 8, bouillon: 2.5, curry-powder: 1 }
+    waterG: 150
+    cookedG: 210
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 210, usual: true }

@@ -133,6 +133,7 @@ harusame-salad:
   ja: 春雨サラダ
   reading: はるさめさらだ
   en: Glass noodle salad
+  also: [中華サラダ]
   recipe:
     ingredientsG:
       harusame: 55

@@ -15,7 +15,7 @@ goma-ae:
   ja: ほうれん草のごま和え
   reading: ほうれんそうのごまあえ
   en: Spinach with sesame
-  also: [ごま和え, ごまあえ]
+  also: [ごま和え, ごまあえ, 和え物]
   recipe:
     ingredientsG: { spinach: 65, sesame: 6, soy-sauce: 5, sugar: 3 }
     cookedG: 75
@@ -36,7 +36,7 @@ sunomono:
   ja: きゅうりとわかめの酢の物
   reading: きゅうりとわかめのすのもの
   en: Vinegared cucumber and wakame
-  also: [酢の物, すのもの, sunomono]
+  also: [酢の物, すのもの, sunomono, きゅうりの酢の物, わかめの酢の物]
   recipe:
     ingredientsG: { cucumber: 50, wakame: 15, vinegar: 10, sugar: 3, salt: 0.6 }
     cookedG: 70
@@ -201,7 +201,7 @@ octopus-sunomono:
   ja: たこときゅうりの酢の物
   reading: たこときゅうりのすのもの
   en: Vinegared octopus and cucumber
-  also: [たこ酢, たこの酢の物, 酢だこ]
+  also: [たこ酢, たこの酢の物]
   recipe:
     ingredientsG: { octopus: 30, cucumber: 45, vinegar: 10, sugar: 3, soy-sauce: 2, salt: 0.3 }
     cookedG: 83
@@ -607,3 +607,55 @@ tuna-peppers:
     cookedG: 81
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 81, usual: true }
+
+shungiku-ohitashi:
+  ja: 春菊のおひたし
+  reading: しゅんぎくのおひたし
+  en: Chrysanthemum greens ohitashi
+  recipe:
+    ingredientsG: { shungiku: 75, dashi: 10, soy-sauce: 4, bonito-flakes: 0.5 }
+    cookedG: 75
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 75, usual: true }
+
+pickled-green-cabbage:
+  ja: キャベツの浅漬け
+  reading: きゃべつのあさづけ
+  en: Lightly pickled cabbage
+  also: [キャベツの塩もみ]
+  recipe:
+    ingredientsG: { cabbage: 55, carrot: 5, salt: 0.8 }
+    cookedG: 50
+  portions:
+    - { ja: 小皿1皿, en: 1 small dish, grams: 50, usual: true }
+
+tataki-gobo:
+  ja: たたきごぼう
+  en: Pounded burdock with sesame
+  recipe:
+    ingredientsG: { burdock: 50, sesame: 5, vinegar: 5, sugar: 3, soy-sauce: 4 }
+    cookedG: 62
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 62, usual: true }
+
+simmered-napa:
+  ja: 白菜の煮物
+  reading: はくさいのにもの
+  en: Simmered napa cabbage
+  also: [白菜の煮浸し]
+  recipe:
+    ingredientsG: { napa-cabbage: 110, aburaage: 8, dashi: 40, soy-sauce: 6, mirin: 5 }
+    cookedG: 135
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 135, usual: true }
+
+simmered-shiitake:
+  ja: しいたけの煮物
+  reading: しいたけのにもの
+  en: Simmered shiitake
+  also: [しいたけの含め煮]
+  recipe:
+    ingredientsG: { shiitake: 50, dashi: 15, soy-sauce: 6, mirin: 4, sugar: 3 }
+    cookedG: 55
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 55, usual: true }

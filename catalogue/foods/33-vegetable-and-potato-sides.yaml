@@ -226,3 +226,14 @@ grilled-shiitake:
   portions:
     - { ja: 3個, en: 3 pieces, grams: 45, usual: true }
     - { ja: 1個, en: 1 piece, grams: 15 }
+
+kofuki-imo:
+  ja: 粉ふきいも
+  reading: こふきいも
+  en: Floury boiled potatoes
+  also: [こなふきいも]
+  recipe:
+    ingredientsG: { potato: 110, salt: 0.5, parsley: 0.5 }
+    cookedG: 100
+  portions:
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 100, usual: true }

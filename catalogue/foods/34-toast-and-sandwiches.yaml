@@ -218,7 +218,7 @@ bruschetta:
 hot-sandwich:
   ja: ホットサンド（ハム・チーズ）
   en: Grilled ham and cheese sandwich
-  also: [ホットサンド, grilled cheese]
+  also: [ホットサンド]
   recipe:
     ingredientsG: { bread: 90, ham: 20, processed-cheese: 20, butter: 5 }
     cookedG: 125
@@ -464,9 +464,47 @@ gourmet-burger:
 grilled-cheese:
   ja: グリルドチーズサンド
   en: Grilled cheese sandwich
-  also: [チーズサンド, cheese sandwich]
+  also: [チーズサンド, cheese sandwich, grilled cheese]
   recipe:
     ingredientsG: { bread: 90, cheddar: 38, butter: 8 }
     cookedG: 125
   portions:
     - { ja: 1組, en: 1 sandwich, grams: 125, usual: true }
+
+croque-madame:
+  ja: クロックマダム
+  en: Croque madame
+  recipe:
+    ingredientsG: { croque-monsieur: 160, fried-egg: 45 }
+    cookedG: 205
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 205, usual: true }
+
+tuna-toast:
+  ja: ツナトースト
+  en: Tuna toast
+  also: [ツナマヨトースト]
+  recipe:
+    ingredientsG: { bread: 60, canned-tuna: 30, mayonnaise: 10, onion: 10 }
+    cookedG: 102
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 102, usual: true }
+
+natto-toast:
+  ja: 納豆トースト
+  reading: なっとうとーすと
+  en: Natto toast
+  recipe:
+    ingredientsG: { bread: 60, natto: 45, shredded-cheese: 12, soy-sauce: 3 }
+    cookedG: 112
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 112, usual: true }
+
+peanut-butter-toast:
+  ja: ピーナッツバタートースト
+  en: Peanut butter toast
+  recipe:
+    ingredientsG: { bread: 60, peanut-butter: 16 }
+    cookedG: 71
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 71, usual: true }

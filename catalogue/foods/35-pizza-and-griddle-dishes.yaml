@@ -336,7 +336,6 @@ burrito:
 quesadilla:
   ja: ケサディーヤ
   en: Quesadilla
-  also: [chicken quesadilla]
   recipe:
     ingredientsG: { tortilla: 80, salad-chicken: 45, cheddar: 42, onion: 14, vegetable-oil: 3 }
     cookedG: 170

@@ -507,6 +507,7 @@ mister-donut-pon-de-ring:
   brand: ミスタードーナツ
   ja: ポン・デ・リング
   en: Pon de Ring
+  also: [ポンデ]
   keywords: [ドーナツ, donut]
   source: https://www.misterdonut.jp/m_menu/eiyou/eiyou.pdf
   asOf: 2026-09
