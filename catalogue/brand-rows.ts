@@ -27,6 +27,7 @@ export function brandRows(foods: readonly CatalogueFood[]) {
     const { ja, en } = brand.name;
     const isInBoth = brands.has(brandIdOf(brand, 'jp')) && brands.has(brandIdOf(brand, 'us'));
     const note = isInBoth ? MARKET_NOTE[market] : { ja: '', en: '' };
+    const withMarket = isInBoth && en ? [en + note.en.replace(/[()]/g, '')] : [];
 
     return {
       number,
@@ -36,7 +37,7 @@ export function brandRows(foods: readonly CatalogueFood[]) {
       name_ja: ja ? ja + note.ja : null,
       name_en: en ? en + note.en : null,
       food_count: foodCount,
-      names: foldBrand([...Object.values(brand.name), ...brand.spellings]),
+      names: foldBrand([...Object.values(brand.name), ...brand.spellings, ...withMarket]),
     };
   });
   return new Map(rows.map((row) => [row.id, row]));

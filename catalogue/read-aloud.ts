@@ -1,8 +1,9 @@
 import path from 'node:path';
 import { promisify } from 'node:util';
 import kuromoji from 'kuromoji';
+import type { Token } from '../src/domain/search/dictionary';
 import { hasKanji } from '../src/domain/search/fold';
-import { readTokens, type Token } from '../src/domain/search/readings';
+import { readTokens } from '../src/domain/search/readings';
 
 /** The kana readings of a text, likeliest first. A text without kanji needs none. */
 export type ReadAloud = (text: string) => string[];

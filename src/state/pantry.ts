@@ -6,14 +6,17 @@ import { readOffers } from '../db/pantry/offers';
 import { isSamePortion } from '../domain/food';
 import type { Helping } from '../domain/food-entry';
 import type { OfferRequest } from '../domain/offer';
+import { homeMarket } from '../domain/search/market';
 import { useLanguage } from '../i18n/language-context';
 import { useGetCatalogue } from './catalogue';
 import { useDiary, useDiaryQuery } from './diary';
 import { useGetOwnFoods } from './own-foods';
+import { useServices } from './services-context';
 
 /** `key` goes into the key of any query that is answered from the pantry. */
 function usePantry() {
   const language = useLanguage();
+  const { clock } = useServices();
   const diary = useDiary();
   const queryClient = useQueryClient();
   const catalogue = useGetCatalogue();
@@ -26,7 +29,7 @@ function usePantry() {
       // Read once a visit and not after each write, or rows would move under the finger.
       queryClient.query({ queryKey: ['habits', visitId], queryFn: () => readHabits(diary) }),
     ]);
-    return { diary, catalogue, language, own, habits };
+    return { diary, catalogue, language, home: homeMarket(language, clock.now()), own, habits };
   }
 
   return { key: [visitId, language], open };

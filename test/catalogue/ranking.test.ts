@@ -3,7 +3,7 @@ import { indexedFoods } from '../../catalogue/indexed-foods';
 import { openDatabase } from '../../catalogue/open-database';
 import { writeDatabase } from '../../catalogue/write-database';
 import { wasmConnection } from '../../dev/sqlite/wasm-connection';
-import { chainMenu, listChains } from '../../src/db/catalogue/chains';
+import { listChains, searchMenu } from '../../src/db/catalogue/chains';
 import { foodByBarcode, searchFoods } from '../../src/db/catalogue/foods';
 import { createDatabase } from '../../src/db/database';
 import { TIER } from '../../src/domain/search/rank';
@@ -83,6 +83,8 @@ test.each([
   ['ピヨマさ', 'store'],
   ['ピヨマ おにぎり', 'rice-ball'],
   ['ホゲ ラテ', 'latte'],
+  ['hoge burger matcha shake', 'shake'],
+  ['hoge burger us fries', 'fries-us'],
   ['ホゲ抹茶シェイク', 'shake'],
   ['ホゲ クリーヌシェイク', 'shake'],
 ])("%s finds the brand's food", async (query, id) => {
@@ -100,6 +102,10 @@ test("the user's market comes first, and each says which it is", async () => {
     { id: 'fries-jp', brand: 'Hoge Burger (Japan)' },
   ]);
   expect((await idsFor('hoge burger', { language: 'en' }))[0]).toBe('fries-us');
+});
+
+test("an English speaker in Japan gets Japan's menu first", async () => {
+  expect(await idsFor('fries', { language: 'en', home: 'jp' })).toEqual(['fries-jp', 'fries-us']);
 });
 
 test('foods that are eaten rise from anywhere, the most eaten highest, up to an exact match', async () => {
@@ -120,31 +126,36 @@ describe("the user's own foods", () => {
     expect((await idsFor('プリン', withOwn('豆乳プリン'))).slice(0, 2)).toEqual(['pudding', 'own']);
   });
 
+  test('are found by their sound', async () => {
+    expect(await idsFor('ボテトパイ', withOwn('ポテトパイ'))).toEqual(['own']);
+  });
+
   test('are found despite a slip', async () => {
     expect(await idsFor('granloa', withOwn('Granola'))).toEqual(['own']);
   });
 });
 
 describe('chains', () => {
-  const chainIds = async (query, language) =>
-    (await listChains(catalogue, query, language)).map(({ id }) => id);
+  const chainIds = async (query, home) =>
+    (await listChains(catalogue, query, { language: 'en', home })).map(({ id }) => id);
 
   test("are listed with the user's market first, and found by nickname", async () => {
-    expect(await chainIds('', 'en')).toEqual([
+    expect(await chainIds('', 'us')).toEqual([
       'us:ホゲバーガー',
       'jp:ホゲバーガー',
       'jp:ピヨマート',
     ]);
-    expect(await chainIds('ﾎｹﾞ', 'ja')).toEqual(['jp:ホゲバーガー', 'us:ホゲバーガー']);
+    expect(await chainIds('ﾎｹﾞ', 'jp')).toEqual(['jp:ホゲバーガー', 'us:ホゲバーガー']);
   });
 
   test('have a menu in their own order, which can be searched', async () => {
-    const [{ id: chainId, foodCount }] = await listChains(catalogue, 'ぴよま', 'ja');
-    const menu = await chainMenu(catalogue, chainId, 'ja');
+    const [chain] = await listChains(catalogue, 'ぴよま', { language: 'ja', home: 'jp' });
+    const menu = await searchMenu(catalogue, chain, '', 'ja');
 
-    expect(menu).toHaveLength(foodCount);
+    expect(menu).toHaveLength(chain.foodCount);
     expect(menu.slice(0, 2)).toMatchObject([{ id: 'store' }, { id: 'rice-ball' }]);
-    expect(await idsFor('チキン', { chainId, eaten: new Map([['plain', 1]]) })).toEqual(['store']);
+    expect(await searchMenu(catalogue, chain, 'チキン', 'ja')).toMatchObject([{ id: 'store' }]);
+    expect(await searchMenu(catalogue, chain, 'chicken', 'en')).toMatchObject([{ id: 'store' }]);
   });
 });
 

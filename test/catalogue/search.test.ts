@@ -46,6 +46,7 @@ describe('searching the own list', () => {
     ['a dropped particle', '鶏唐揚げ', '鶏の唐揚げ'],
     ['another mix of kanji and kana', '焼ソバ', '焼きそば'],
     ['a half-typed word', 'はんば', 'ハンバーグ'],
+    ['half of a sound', 'すぱげっ', 'スパゲッティ'],
     ['one letter', 'ご', 'ごはん'],
     ['a letter that is not converted yet', 'ごはｎ', 'ごはん'],
     ['an amount', 'バナナ1本', 'バナナ'],

@@ -45,13 +45,7 @@ export function lookUpCandidates(
   return selectCandidates(catalogue, sql`standing IN (${join(firstMatches, ' UNION ALL ')})`);
 }
 
-export async function candidatesById(
-  catalogue: Statements,
-  ids: readonly string[],
-  chainId?: string,
-) {
-  if (ids.length === 0) return [];
-
-  const onMenu = chainId ? sql`AND ${isOnMenuOf(chainId)}` : empty;
-  return selectCandidates(catalogue, sql`${hasIdIn(ids)} ${onMenu}`);
+export async function candidatesById(catalogue: Statements, ids: readonly string[]) {
+  const candidates = await selectCandidates(catalogue, hasIdIn(ids));
+  return new Map(candidates.map((candidate) => [candidate.item, candidate]));
 }

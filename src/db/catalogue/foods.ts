@@ -1,12 +1,14 @@
 import sql from 'sql-template-tag';
 import type { Food } from '../../domain/food';
 import type { Language } from '../../domain/language';
+import type { Market } from '../../domain/search/market';
 import { ownCandidate, type OwnFood } from '../../domain/search/own-foods';
 import { TIER } from '../../domain/search/rank';
 import { search } from '../../domain/search/search';
 import { spacedWords } from '../../domain/search/search-text';
 import type { Statements } from '../database';
 import { candidatesById, lookUpCandidates } from './candidates';
+import { keepingLast } from './keeping-last';
 import { hasIdIn, selectFoods } from './select-foods';
 
 /** A food of the catalogue, by its id, or one of the user's own. */
@@ -14,43 +16,50 @@ type FoodReference = string | OwnFood;
 
 const isId = (reference: FoodReference) => typeof reference === 'string';
 
+const readerIn = (language: Language) =>
+  keepingLast(async (catalogue, ids) => {
+    // The order of the index, which saves SQLite a sort.
+    const foods = await selectFoods(catalogue, hasIdIn(ids), language, sql`foods.id`);
+    return new Map(foods.map((food) => [food.id, food]));
+  });
+
+const readFoods = { ja: readerIn('ja'), en: readerIn('en') };
+const readEaten = keepingLast(candidatesById);
+
 /** The foods in the order given. An id that the catalogue does not have is left out. */
 export async function foodsById(
   catalogue: Statements,
   references: readonly FoodReference[],
   language: Language,
 ): Promise<Food[]> {
-  const ids = references.filter(isId);
-  // The order of the index, which saves SQLite a sort.
-  const foods = await selectFoods(catalogue, hasIdIn(ids), language, sql`foods.id`);
-  const byId = new Map(foods.map((food) => [food.id, food]));
+  const byId = await readFoods[language](catalogue, references.filter(isId));
 
-  return references.flatMap((reference) =>
-    isId(reference) ? (byId.get(reference) ?? []) : reference.food,
-  );
+  return references
+    .map((reference) => (isId(reference) ? byId.get(reference) : reference.food))
+    .filter((food) => food !== undefined);
 }
 
 interface SearchOptions {
   language: Language;
+  home?: Market;
   ownFoods?: readonly OwnFood[];
   /** How often each food was logged lately, by its id. */
   eaten?: ReadonlyMap<string, number>;
-  /** Of the catalogue, search only this chain's menu. */
-  chainId?: string;
 }
 
 /** The best matches among the catalogue's foods and the user's own, exact ones first. */
 export async function searchFoods(
   catalogue: Statements,
   query: string,
-  { language, ownFoods = [], eaten = new Map(), chainId }: SearchOptions,
+  { language, home, ownFoods = [], eaten = new Map() }: SearchOptions,
 ): Promise<Food[]> {
-  const eatenFoods = await candidatesById(catalogue, [...eaten.keys()], chainId);
+  const eatenFoods = await readEaten(catalogue, [...eaten.keys()]);
 
   const ranked = await search<FoodReference>(query, {
     language,
-    lookUp: (lookups) => lookUpCandidates(catalogue, lookups, chainId),
-    familiar: [...ownFoods.map(ownCandidate), ...eatenFoods],
+    home,
+    lookUp: (lookups) => lookUpCandidates(catalogue, lookups),
+    familiar: [...ownFoods.map(ownCandidate), ...eatenFoods.values()].filter((food) => !!food),
     timesEaten: (reference) => eaten.get(isId(reference) ? reference : reference.food.id),
   });
   return foodsById(catalogue, ranked, language);
@@ -79,6 +88,6 @@ export async function foodWordsById(
 ): Promise<Map<string, string>> {
   const candidates = await candidatesById(catalogue, ids);
   return new Map(
-    candidates.map((candidate) => [candidate.item, spacedWords({ ...candidate, keywords: '' })]),
+    Array.from(candidates, ([id, candidate]) => [id, spacedWords({ ...candidate, keywords: '' })]),
   );
 }

@@ -1,6 +1,7 @@
 import type { Food } from '../../domain/food';
 import { namedFoods, timesEaten, type Habits } from '../../domain/habits';
 import type { Language } from '../../domain/language';
+import type { Market } from '../../domain/search/market';
 import { foodByBarcode, foodsById, searchFoods } from '../catalogue/foods';
 import type { Statements } from '../database';
 import { readAttachedFoodId } from '../diary/barcodes';
@@ -12,6 +13,7 @@ export interface Pantry {
   /** Opened when needed, so that the user's own foods can be logged without it. */
   catalogue: () => Promise<Statements>;
   language: Language;
+  home: Market;
   own: OwnFoods;
   habits: Habits;
 }
@@ -47,6 +49,7 @@ export async function findByQuery(pantry: Pantry, query: string): Promise<Food[]
 
   return searchFoods(await pantry.catalogue(), query, {
     language: pantry.language,
+    home: pantry.home,
     ownFoods: [...custom, ...dishes, ...online.filter(({ food }) => eaten.has(food.id))],
     eaten,
   });

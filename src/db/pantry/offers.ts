@@ -15,8 +15,8 @@ import {
 } from '../../domain/offer';
 import { searchOwnFoods } from '../../domain/search/own-foods';
 import { splitAmount } from '../../domain/typed-amount';
-import { chainMenu, listChains } from '../catalogue/chains';
-import { searchFoods, stapleFoods } from '../catalogue/foods';
+import { listChains, searchMenu } from '../catalogue/chains';
+import { stapleFoods } from '../catalogue/foods';
 import { readFoodEntries } from '../diary/food-entries';
 import { findByBarcode, findById, findByQuery, type Pantry } from './foods';
 
@@ -87,17 +87,12 @@ function mine({ pantry, words, offer }: Browsing): OfferSection[] {
 }
 
 async function chains({ pantry, query }: Browsing): Promise<OfferSection[]> {
-  const found = await listChains(await pantry.catalogue(), query, pantry.language);
+  const found = await listChains(await pantry.catalogue(), query, pantry);
   return [{ offers: found.map((chain) => ({ kind: 'chain', chain })) }];
 }
 
-async function menu({ pantry, query, offer }: Browsing, { id }: Chain): Promise<OfferSection[]> {
-  const catalogue = await pantry.catalogue();
-  const { language } = pantry;
-  const foods = await (query === ''
-    ? chainMenu(catalogue, id, language)
-    : searchFoods(catalogue, query, { language, chainId: id }));
-
+async function menu({ pantry, query, offer }: Browsing, chain: Chain): Promise<OfferSection[]> {
+  const foods = await searchMenu(await pantry.catalogue(), chain, query, pantry.language);
   return [{ offers: foods.map(offer) }];
 }
 

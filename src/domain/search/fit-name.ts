@@ -1,7 +1,7 @@
 import type { Fit } from './fit';
 import { hasKanji, isCompound, isTelling } from './fold';
 import { indexOfWord } from './pieces';
-import { headOf } from './search-text';
+import { headOf, QUALIFIER_MARK } from './search-text';
 
 const SPELLING_COST: Record<Fit['spells'], number> = { name: -12, head: -9, part: 0 };
 
@@ -34,8 +34,10 @@ const LONG_HEAD_COST = 8;
 const TYPED = '*';
 const TYPED_ENDING = /\*[a-z]* ?$/;
 
+const FIRST_LATIN_CODE = '0'.charCodeAt(0);
+const LAST_LATIN_CODE = 'z'.charCodeAt(0);
+
 const isBreak = (letter: string) => letter === ' ' || letter === TYPED;
-const lettersOf = (text: string) => text.replace(/[ ,]/g, '');
 
 function placeCost(piece: string, startsWord: boolean, endsWord: boolean): number {
   if (startsWord) return endsWord || isCompound(piece) ? 0 : PLACE_COST.unfinishedLatin;
@@ -43,16 +45,15 @@ function placeCost(piece: string, startsWord: boolean, endsWord: boolean): numbe
   return endsWord && piece.length > 1 ? PLACE_COST.briefAtEnd : PLACE_COST.briefInside;
 }
 
-function letterCost(letter: string, previous: string): number {
-  if (isBreak(letter)) return 0;
-  if (isCompound(letter)) return UNTYPED_COST.japaneseLetter;
-  return previous === ' ' ? UNTYPED_COST.latinInitial : UNTYPED_COST.latinLetter;
-}
-
 function untypedCost(rest: string): number {
   const head = headOf(rest);
   let cost = 0;
-  for (let at = 1; at < head.length; at++) cost += letterCost(head.charAt(at), head.charAt(at - 1));
+  for (let at = 1; at < head.length; at++) {
+    const code = head.charCodeAt(at);
+    if (code > LAST_LATIN_CODE) cost += UNTYPED_COST.japaneseLetter;
+    else if (code < FIRST_LATIN_CODE) continue;
+    else cost += head[at - 1] === ' ' ? UNTYPED_COST.latinInitial : UNTYPED_COST.latinLetter;
+  }
 
   if (cost > LONG_HEAD_COST) cost = LONG_HEAD_COST + (cost - LONG_HEAD_COST) / 4;
   if (!TYPED_ENDING.test(head)) cost += UNTYPED_COST.ending;
@@ -61,9 +62,13 @@ function untypedCost(rest: string): number {
 }
 
 function spellingOf(letters: string, name: string): Fit['spells'] {
-  if (!name.startsWith(letters.charAt(0))) return 'part';
-  if (letters === lettersOf(name)) return 'name';
-  return letters === lettersOf(headOf(name)) ? 'head' : 'part';
+  let at = 0;
+  for (let typed = 0; typed < letters.length; typed++, at++) {
+    while (name[at] === ' ' || name[at] === ',') at++;
+    if (name[at] !== letters[typed]) return 'part';
+  }
+  if (at === name.length) return 'name';
+  return name.startsWith(QUALIFIER_MARK, at) ? 'head' : 'part';
 }
 
 /** @param pieces Folded, in the order in which they were typed. */

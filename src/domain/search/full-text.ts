@@ -64,14 +64,19 @@ export const marketTerm = (market: Market): Term => ({
   isPrefix: false,
 });
 
+export const nameTokens = ({ names, spellings }: SearchText) =>
+  [names, spellings]
+    .flatMap(namesIn)
+    .map(headOf)
+    .filter((head) => head.length <= MAX_LENGTH.name)
+    .map((head) => nameTerm(soundOf(head)).token);
+
 export function indexTokens(food: SearchText & { market: Market | null }): string[] {
   const words = spacedWords(food).match(/[^ |,]+/g) ?? [];
-  const heads = [food.names, food.spellings].flatMap(namesIn).map(headOf);
-  const sounds = heads.filter((head) => head.length <= MAX_LENGTH.name).map(soundOf);
 
   const tokens = new Set([
     ...words.flatMap((word) => (isCompound(word) ? runsOf(word) : beginningsOf(word))),
-    ...sounds.map((sound) => nameTerm(sound).token),
+    ...nameTokens(food),
   ]);
   if (food.market) tokens.add(marketTerm(food.market).token);
   return [...tokens];

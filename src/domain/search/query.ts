@@ -28,6 +28,8 @@ const MAX_PHRASES = 8;
 
 /** The consonants that a romaji keyboard shows until their vowel is typed, as in ぎゅうd. */
 const PENDING_ROMAJI = /(?<=[^ -~])[b-df-hj-np-tv-z]{1,3}$/;
+/** Folding drops the ッ of スパゲッティ, but only once the ティ has been typed. */
+const PENDING_DOUBLE = /(?<=[ゲげ])[ッっ](?=[テて]?$)/;
 const FILLERS = /(?<=\S )(and|with|of|in|from|the) (?=\S)/gi;
 
 const withoutHonorific = (text: string) =>
@@ -52,7 +54,10 @@ export function interpret(query: string): Phrase[] {
   const variants: [texts: string[], cost: number][] = [
     // An amount may belong to the name, as in "7 up".
     [[typed], COST.typed],
-    [[withoutHonorific(bare), bare.replace(FILLERS, '')], COST.plainer],
+    [
+      [withoutHonorific(bare), bare.replace(FILLERS, ''), bare.replace(PENDING_DOUBLE, '')],
+      COST.plainer,
+    ],
     [hasKanji(bare) ? readText(bare) : [], COST.reading],
     [withSynonyms(words.join(' ')), COST.synonym],
     [fromRomaji(bare), COST.romaji],

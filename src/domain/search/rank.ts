@@ -39,14 +39,14 @@ const TIER_COST: Record<Tier, number> = {
   [TIER.custom]: -4,
   [TIER.staple]: -3,
   [TIER.everyday]: 0,
-  [TIER.reference]: 12,
+  [TIER.reference]: 9,
   [TIER.menu]: 12,
   [TIER.product]: 18,
 };
 const COST = {
   listedBrand: 6,
   otherMarket: 12,
-  noHouseholdPortion: 5,
+  noHouseholdPortion: 8,
   eaten: -9,
   eatenTwiceAsOften: -1.5,
 };
@@ -72,15 +72,16 @@ export function findHits<Item>(
   phrases: readonly Phrase[],
   person: Person<Item> = {},
 ): Hit<Item>[] {
-  return candidates.flatMap((candidate) => {
+  const hits: Hit<Item>[] = [];
+
+  for (const candidate of candidates) {
     const fit = fitOfFood(phrases, candidate);
-    if (!fit) return [];
-    return {
-      item: candidate.item,
-      spells: fit.spells,
-      cost: fit.cost + standingCost(candidate, person),
-    };
-  });
+    if (!fit) continue;
+
+    const cost = fit.cost + standingCost(candidate, person);
+    hits.push({ item: candidate.item, spells: fit.spells, cost });
+  }
+  return hits;
 }
 
 /**

@@ -2,9 +2,11 @@ import type { Language } from '../language';
 import type { Lookup } from './full-text';
 import { byUnslippedParts, corrections, shortenings, withoutOneWord } from './guess';
 import { byEnds, byMeanings, byName, byWords } from './lookups';
-import { MARKET_OF } from './market';
+import { MARKET_OF, type Market } from './market';
 import { interpret, type Phrase } from './query';
 import { findHits, rank, type Candidate, type Hit } from './rank';
+import { sieve } from './sieve';
+import { translations } from './translations';
 
 const MAX_RESULTS = 50;
 
@@ -16,6 +18,7 @@ const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && let
 
 interface Shelf<Item> {
   language: Language;
+  home?: Market;
   /** The foods that any of the lookups asks for, each once, in the catalogue's order. */
   lookUp: (lookups: readonly Lookup[]) => Promise<Candidate<Item>[]>;
   /** Foods to weigh whatever the lookups find: the user's own, and those that they eat. */
@@ -26,29 +29,35 @@ interface Shelf<Item> {
 /** The best answers to a query, from whatever store holds the index. */
 export async function search<Item>(
   query: string,
-  { language, lookUp, familiar = [], timesEaten }: Shelf<Item>,
+  { language, home = MARKET_OF[language], lookUp, familiar = [], timesEaten }: Shelf<Item>,
 ): Promise<Item[]> {
-  const person = { home: MARKET_OF[language], timesEaten };
+  const person = { home, timesEaten };
   const meanings = interpret(query);
   const [typed, ...others] = meanings;
   if (!typed) return [];
 
   const find = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
-  const hits = findHits(await find(byMeanings(typed, others, person.home)), meanings, person);
+  const hits = findHits(await find(byMeanings(typed, others, home)), meanings, person);
   const needs = (step: keyof typeof TRY_ABOVE_COST) =>
     hits.every((hit) => hit.cost > TRY_ABOVE_COST[step]);
 
+  /** Says whether the phrases found anything. */
   async function guess(phrases: readonly Phrase[], lookups = byWords(phrases)) {
-    const candidates = [...familiar, ...(await find([...byName(phrases), ...lookups]))];
-    const found = findHits(candidates, phrases, person);
+    if (phrases.length === 0) return false;
+
+    const indexed = await find([...byName(phrases), ...lookups]);
+    const found = findHits([...sieve(familiar, phrases), ...indexed], phrases, person);
     hits.push(...found.map((hit): Hit<Item> => ({ ...hit, spells: 'part' })));
+    return found.length > 0;
   }
 
   if (needs('dividing'))
     hits.push(...findHits(await find(byEnds(typed, others)), meanings, person));
-  hits.unshift(...findHits(familiar, meanings, person));
+  hits.unshift(...findHits(sieve(familiar, meanings), meanings, person));
 
-  if (needs('mending') && isWorthGuessing(typed)) {
+  const isTranslated = hits.length < MAX_RESULTS && (await guess(translations(typed)));
+
+  if (!isTranslated && needs('mending') && isWorthGuessing(typed)) {
     const alike = await find(byUnslippedParts(typed.words));
     await guess(corrections(typed.words, [...familiar, ...alike]));
 

@@ -1,6 +1,7 @@
 import { interpret } from './query';
 import { findHits, rank, TIER, type Candidate } from './rank';
 import { searchTextOf, type Wording } from './search-text';
+import { sieve } from './sieve';
 
 /** The catalogue's rules, for a list that is short enough to need no index. */
 export function shortList<Item extends object>(wordingOf: (item: Item) => Wording) {
@@ -8,7 +9,10 @@ export function shortList<Item extends object>(wordingOf: (item: Item) => Wordin
   const candidates = new WeakMap<Item, Candidate<Item>>();
 
   function candidateOf(item: Item): Candidate<Item> {
-    const candidate = candidates.get(item) ?? {
+    const known = candidates.get(item);
+    if (known) return known;
+
+    const candidate = {
       ...searchTextOf(wordingOf(item)),
       item,
       tier: TIER.custom,
@@ -21,7 +25,9 @@ export function shortList<Item extends object>(wordingOf: (item: Item) => Wordin
   /** A blank query keeps every item in its place. */
   function search<Each extends Item>(items: readonly Each[], query: string): Each[] {
     if (query.trim() === '') return [...items];
-    return rank(findHits(items.map(candidateOf), interpret(query))) as Each[];
+
+    const phrases = interpret(query);
+    return rank(findHits(sieve(items.map(candidateOf), phrases), phrases)) as Each[];
   }
 
   return { candidateOf, search };
