@@ -2,6 +2,7 @@ import type { Origin } from '../src/domain/food';
 import type { Localized } from '../src/domain/language';
 import { roundTo } from '../src/domain/numbers';
 import { mapNutrients, type Nutrients } from '../src/domain/nutrients';
+import type { Market } from '../src/domain/search/market';
 import type { Tier } from '../src/domain/search/rank';
 import { nameKey } from './name-key';
 
@@ -31,7 +32,7 @@ export interface CatalogueFood {
   /** Words that should find the food although they do not name it. */
   keywords: string[];
   /** Where it is sold or eaten. */
-  market: 'jp' | 'us';
+  market: Market;
   brand: CatalogueBrand | null;
   /** In the form that `parseBarcode` gives. */
   barcodes: string[];

@@ -17,6 +17,17 @@ const CHAIN_ITEM = /\((McDonalds|Burger King|Wendy'?s)\)/;
 
 const nameOf = ({ description }: SurveyFood) => plainText(description).replace(UNSPECIFIED, '');
 
+/** Kinds that go without saying, as in "Fish, tilapia". */
+const IMPLIED_KIND = /^(Beef|Fish|Cheese|Pastry|Cookie|Candy|Nuts)$/;
+
+/** The survey files pumpkin pie under "Pie, pumpkin". */
+function spokenNamesOf(name: string): string[] {
+  const [kind = '', variety, ...details] = name.split(', ');
+  if (!variety || details.length > 0) return [];
+
+  return [`${variety} ${kind}`, ...(IMPLIED_KIND.test(kind) ? [variety] : [])];
+}
+
 function faultOf({ description, per100g }: SurveyFood): string | null {
   if (RECIPE_PART.test(description)) return "a part of the survey's recipes";
   if (CHAIN_ITEM.test(description)) return "an estimate of a chain's item";
@@ -28,7 +39,7 @@ const foodOf = (food: SurveyFood): CatalogueFood => ({
   tier: TIER.reference,
   name: { en: nameOf(food) },
   readings: [],
-  spellings: [],
+  spellings: spokenNamesOf(nameOf(food)),
   keywords: [],
   market: 'us',
   brand: null,

@@ -3,7 +3,7 @@ import { mapNutrients, type Nutrients } from '../../src/domain/nutrients';
 import { saltOfSodium } from '../../src/domain/salt';
 import { figureIn } from '../tables/figure';
 import { mapRows } from '../tables/table';
-import { workbookTable } from '../tables/workbook';
+import { firstSheetTable } from '../tables/workbook';
 import { FOOD_CODE } from './food-code';
 import type { SurveyPortion } from './portions';
 
@@ -36,7 +36,7 @@ const PORTION_HEADINGS = {
 };
 
 const readPortions = (file: string) =>
-  mapRows(workbookTable(file), { headings: PORTION_HEADINGS }, (row) => ({
+  mapRows(firstSheetTable(file), { headings: PORTION_HEADINGS }, (row) => ({
     code: row.text('code'),
     description: row.text('description'),
     grams: figureIn(row, 'grams') ?? 0,
@@ -45,7 +45,7 @@ const readPortions = (file: string) =>
 export async function readSurvey(workbooks: FnddsWorkbooks): Promise<SurveyFood[]> {
   const portionsByCode = groupBy(await readPortions(workbooks.portions), ({ code }) => code);
 
-  return mapRows(workbookTable(workbooks.nutrients), { headings: NUTRIENT_HEADINGS }, (row) => {
+  return mapRows(firstSheetTable(workbooks.nutrients), { headings: NUTRIENT_HEADINGS }, (row) => {
     const code = row.text('code');
     if (!FOOD_CODE.test(code)) throw row.fault('code', 'eight digits');
     if (row.text('description') === '') throw row.fault('description', 'a name');

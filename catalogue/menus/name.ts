@@ -4,7 +4,7 @@ import type { MenuRow } from './read-sheet';
 const HOUSE_STYLE: Rewrites = [
   [/[【[<〈]/g, '('],
   [/[】\]>〉]/g, ')'],
-  [/^(テイクアウト|単品)[ :]/, '($1)'],
+  [/^(テイクアウト(?=[ :])|単品)[ :]?/, '($1)'],
   // Tags such as 【関東】 go to the end, so that each result starts with what the food is.
   [/^((?:\((?:[^()]|\([^()]*\))*\) ?)+)([^(].*)$/, '$2$1'],
   [/ - Specialties$| \(New\)$/, ''],

@@ -3,8 +3,8 @@ import type { CatalogueBrand, CatalogueFood } from '../catalogue-food';
 import { savedTextTable } from '../tables/delimited';
 import { figureIn } from '../tables/figure';
 import { mapRows, type Row } from '../tables/table';
-import { workbookTable } from '../tables/workbook';
-import { plainText } from '../tidy-text';
+import { sheetTables } from '../tables/workbook';
+import { isJapanese, plainText } from '../tidy-text';
 import { parseMonth } from './month';
 
 /** One size of one food. */
@@ -33,13 +33,11 @@ const HEADINGS = {
 };
 type Field = keyof typeof HEADINGS;
 
+/** Windows-1252 passes for Shift_JIS, which makes Wendy痴 of Wendy’s and Jalape? of Jalapeño. */
+const isGarbled = (name: string) => /[a-z]/i.test(name) && (isJapanese(name) || name.includes('?'));
+
 function parseRow(row: Row<Field>): MenuRow | null {
   const text = (field: Field) => plainText(row.text(field));
-
-  function named(field: Field) {
-    if (text(field) === '') throw row.fault(field, 'a name');
-    return text(field);
-  }
 
   function oneOf<const Choice extends string>(field: Field, choices: readonly Choice[]) {
     const choice = choices.find((each) => each === text(field).toLowerCase());
@@ -47,10 +45,20 @@ function parseRow(row: Row<Field>): MenuRow | null {
     return choice;
   }
 
+  const market = oneOf('market', ['jp', 'us']);
+
+  function named(field: Field) {
+    if (text(field) === '') throw row.fault(field, 'a name');
+    if (market === 'us' && isGarbled(text(field))) {
+      throw row.fault(field, 'English; if it had accents, save the sheet as UTF-8');
+    }
+    return text(field);
+  }
+
   const described = {
     brand: named('brand'),
     kind: oneOf('kind', ['chain', 'store', 'maker']),
-    market: oneOf('market', ['jp', 'us']),
+    market,
     name: named('name'),
     size: text('size'),
   };
@@ -67,7 +75,8 @@ function parseRow(row: Row<Field>): MenuRow | null {
 }
 
 /** The rows of a brand sheet, with `null` for one whose energy is unknown. */
-export function readBrandSheet(file: string): Promise<(MenuRow | null)[]> {
-  const table = /\.xlsx$/i.test(file) ? workbookTable(file) : savedTextTable(file);
-  return mapRows(table, { headings: HEADINGS }, parseRow);
+export async function readBrandSheet(file: string): Promise<(MenuRow | null)[]> {
+  const tables = /\.xlsx$/i.test(file) ? await sheetTables(file) : [savedTextTable(file)];
+  const rows = tables.map((table) => mapRows(table, { headings: HEADINGS }, parseRow));
+  return (await Promise.all(rows)).flat();
 }

@@ -14,7 +14,7 @@ const SIZE = anyOf(
 const BRACKETED_SIZE = anyOf(
   /[小並中大]|ミニ|ハーフ|レギュラー|ジャンボ|シングル|ダブル|トリプル|[小中大](?:ジョッキ|瓶)/,
   /(?:グラス|デカンタ|デキャンタ)(?:\d+ml)?|(?:可食部)?\d+g(?:あた|当た?)り/,
-  /Short|Tall|Grande|Venti|Kid'?s|Half|Cup|Bowl|Bread Bowl|Sack|Cub Meal/,
+  /Regular|Short|Tall|Grande|Venti|Kid'?s|Half|Cup|Bowl|Bread Bowl|Sack|Cub Meal/,
   // After other details, Whole is a kind of milk.
   /(?<=\()Whole/,
   /\d+ (?:pieces|slices?|liter|fl oz[^()]*)/,
@@ -26,9 +26,12 @@ const SIZE_AT_END = new RegExp(
   'i',
 );
 
+const SIZE_AT_START = /^(Small|Medium|Regular|Large) ([^()]+)$/;
+
 /** Moves a size that a sheet wrote into the name to where it belongs, before any measure there. */
 export function splitSize(row: MenuRow): MenuRow {
-  const found = SIZE_AT_END.exec(row.name);
+  const name = row.name.replace(SIZE_AT_START, '$2 ($1)');
+  const found = SIZE_AT_END.exec(name);
   const hasNamedSize = /^\D/.test(row.size);
   if (!found?.index || hasNamedSize) return row;
 
@@ -37,7 +40,7 @@ export function splitSize(row: MenuRow): MenuRow {
 
   return {
     ...row,
-    name: row.name.slice(0, found.index) + (details ? ` (${details})` : ''),
+    name: name.slice(0, found.index) + (details ? ` (${details})` : ''),
     size: nameKey(size).includes(nameKey(row.size)) ? size : `${size} (${row.size})`,
   };
 }

@@ -41,6 +41,10 @@ export type DumpRow = Record<keyof typeof HEADINGS, string>;
 /** The dump quotes nothing, so a quotation mark is part of its cell. */
 const DIALECT = { delimiter: '\t', fastMode: true };
 
+/** A copy that another program saved may have whole cells in quotation marks. */
+const unquoted = (cell: string) =>
+  /^"([^"]|"")*"$/.test(cell) ? cell.slice(1, -1).replaceAll('""', '"') : cell;
+
 const CHUNK_BYTES = 2 ** 20;
 
 /** A JAN code has 13 or 8 digits. A US code that lost its leading zero may begin alike. */
@@ -60,8 +64,9 @@ export async function readJapaneseRows(file: string, leaveOut: LeaveOut): Promis
   const onRaggedRow = () => leaveOut('a broken row');
 
   await forEachRow(table, { headings: HEADINGS, optional: OPTIONAL, onRaggedRow }, (row) => {
-    if (JAPANESE_CODE.test(row.text('code')) || /\ben:japan\b/i.test(row.text('countries'))) {
-      rows.push(mapValues(HEADINGS, (_, field) => row.copy(field)));
+    const code = unquoted(row.text('code'));
+    if (JAPANESE_CODE.test(code) || /\ben:japan\b/i.test(row.text('countries'))) {
+      rows.push(mapValues(HEADINGS, (_, field) => unquoted(row.copy(field))));
     } else {
       leaveOut('not Japanese');
     }

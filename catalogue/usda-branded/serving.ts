@@ -34,14 +34,15 @@ const SPELLINGS: Rewrites = [
   [/\bteaspoons?\b/, 'tsp'],
   [/\bpc(s?)\b/, 'piece$1'],
   [/\bpkg\b/, 'package'],
+  [/(?<=\d) of (an? |the )?/, ' '],
   [/\b(ea|each)\b/, 'piece'],
   [/(?<=oz) serving| [a-z] ?$/, ''],
-  [/^((?:[2-9]|1[. ]\d)[\d./ ]*cup)\b/, '$1s'],
+  [/^((?:[2-9](?!\/)|1[. ]\d)[\d./ ]*cup)\b/, '$1s'],
 ];
 
 /** A count and a few words, where the words are not just the metric amount again. */
 const HOUSEHOLD_MEASURE =
-  /^([1-9]\d*(\.\d+)?|0\.\d+|(\d )?[1-9]\/\d\d?) (?!(g|gr|grm|grams?|ml|mlt)\b)[a-z][a-z -]{1,24}$/;
+  /^([1-9]\d*(\.\d+)?|0\.[1-9]\d*|(\d )?[1-9]\/\d\d?) (?!(g|gr|grm|grams?|ml|mlt)\b)[a-z][a-z -]{1,24}$/;
 
 const DENOMINATORS = [2, 3, 4, 5, 6, 8, 9, 10, 12, 16];
 

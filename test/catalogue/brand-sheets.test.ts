@@ -67,6 +67,28 @@ describe('a sheet', () => {
     );
   });
 
+  test('is read from every sheet of a workbook, and a faulty one is named', async () => {
+    const sheet = (name, text) => ({
+      sheet: name,
+      data: text.split('\n').map((line) => line.split(',')),
+    });
+    const withSecond = async (text) =>
+      importFile(await xlsxFile([sheet('丼', clean), sheet('麺', text)]));
+
+    expect((await withSecond(clean.replace('流星丼', '流星麺'))).foods).toHaveLength(2);
+    expect((await withSecond('')).foods).toHaveLength(1);
+    await expect(withSecond('メモ')).rejects.toThrow('table.xlsx[麺]:1: no column is headed');
+  });
+
+  test.each(['Caffè Latte', 'Jalapeño Bites', 'Moon\x92s Pie', 'Comet® Shake', 'Crème Brûlée'])(
+    'in Windows-1252 is refused rather than garbled: %s',
+    async (name) => {
+      const text = `${SHEET_HEADER}\nMoon,chain,US,${name},,100,,,,,,`;
+
+      await expect(importText(Buffer.from(text, 'latin1'))).rejects.toThrow('UTF-8');
+    },
+  );
+
   test.each([
     ['1200', 'たくさん', 'hoshi.csv:2: kcal is "たくさん"; expected a number'],
     ['1200', '1.200', 'hoshi.csv:2: kcal is "1.200"'],
@@ -123,6 +145,7 @@ describe('sizes', () => {
     ['月だれ', '10gあたり', '月だれ', '10 g', 10],
     ['月カレー', 'ライス普通(300g)', '月カレー', 'ライス普通（300g）', null],
     ['Comet Shake Mini', '200 g', 'Comet Shake', 'ミニ', 200],
+    ['Medium Comet Fries', '111 g', 'Comet Fries', 'ミディアム', 111],
     ['Comet Pizza (Thin, Large)', '1 slice', 'Comet Pizza (Thin)', 'Large (1 slice)', null],
     ['Comet Latte (Whole)', 'Tall (354 mL)', 'Comet Latte (Whole)', 'Tall (354 ml)', null],
   ])('%s in "%s" is %s, %s', async (listedName, size, name, label, grams) => {

@@ -25,6 +25,15 @@ test("a food loses the survey's jargon", async () => {
   });
 });
 
+test('a food that is filed by its kind also has the name that people say', async () => {
+  const { foods } = await importFoods({ 'Pie, moon': {}, 'Fish, moonfish': {} });
+
+  expect(foods.map((food) => food.spellings)).toEqual([
+    ['moon Pie'],
+    ['moonfish Fish', 'moonfish'],
+  ]);
+});
+
 test.each([
   [
     {

@@ -1,4 +1,5 @@
 /** @jest-environment ./test/catalogue/environment.js */
+import { gunzipSync } from 'node:zlib';
 import { importOpenFoodFacts } from '../../catalogue/open-food-facts/import';
 import { imported, scratchFile } from './fixtures';
 import { dumpBytes, dumpFile } from './source-files';
@@ -58,6 +59,18 @@ test('only plausible Japanese products are taken, and the rest are counted', asy
     'more than 100 g can hold': 1,
     'energy at odds with the nutrients': 1,
   });
+});
+
+test('a copy with every cell in quotation marks reads the same', async () => {
+  const product = { product_name: '"月"せんべい' };
+  const quoted = String(gunzipSync(dumpBytes(product))).replace(
+    /[^\t\n]+/g,
+    (cell) => `"${cell.replaceAll('"', '""')}"`,
+  );
+
+  expect(await imported(importOpenFoodFacts, [scratchFile('products.csv', quoted)])).toEqual(
+    await importProducts(product),
+  );
 });
 
 test('a dump that was cut off stops the build', async () => {

@@ -84,6 +84,9 @@ test.each([
 test.each([
   ['8 OZA', '8 fl oz'],
   ['0.33 Cup (40g)', '1/3 cup'],
+  ['2/3 cup', '2/3 cup'],
+  ['0.25 OF PACKAGE', '1/4 package'],
+  ['0.041 OF PACKAGE', '1 serving'],
   ['2 PCS. | ABOUT', '2 pieces'],
   ['113 GRM', '1 serving'],
   ['Amount per serving', '1 serving'],
