@@ -35,10 +35,13 @@ async function selectJsonArray(pool: Pool, statement: typeof RECORDS, ...values:
   return `[${rows[0]?.items ?? ''}]`;
 }
 
+/** Guessing at a typo can cut a character such as 𩸽 in half, which PostgreSQL takes for bad JSON. */
+const wellFormed = (text: string) => text.replace(/\p{Surrogate}/gu, '\ufffd');
+
 async function lookUp(pool: Pool, lookups: readonly Lookup[]) {
   const asked = lookups.flatMap(({ anyOf, limit }, lookup) =>
     anyOf.flatMap((terms, group) =>
-      terms.map((term) => ({ lookup, most: limit, group, term: termKey(term) })),
+      terms.map((term) => ({ lookup, most: limit, group, term: wellFormed(termKey(term)) })),
     ),
   );
   const json = await selectJsonArray(pool, CANDIDATES, JSON.stringify(asked));

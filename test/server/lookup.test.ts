@@ -1,4 +1,5 @@
 /** @jest-environment ./test/catalogue/environment.js */
+import fc from 'fast-check';
 import { openDatabase } from '../../catalogue/open-database';
 import { saveCatalogue } from '../../catalogue/output';
 import { wasmConnection } from '../../dev/sqlite/wasm-connection';
@@ -84,12 +85,20 @@ test.each([
   '%ED%A0%80',
   '%E2%80%AE',
   `a${'𠮷'.repeat(60)}`,
+  '𩸽𩸽の開き定',
   'ﷺ'.repeat(200),
 ])('odd query %# is plain text', async (query) => {
   const { status, body } = await send(server, `/foods/search?q=${query}`);
 
   expect([status, Array.isArray(body)]).toEqual([200, true]);
 });
+
+test('any text is answered', () =>
+  fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary' }), async (text) => {
+      expect((await search(server, { q: `の${text}` })).status).toBe(200);
+    }),
+  ));
 
 test.each([
   ['no query', '', 400],
