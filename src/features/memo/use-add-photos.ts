@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { DateKey } from '../../domain/dates';
 import { failureKindOf } from '../../domain/failure';
 import { MAX_PHOTOS, roomForPhotos, type PhotoSource } from '../../domain/photo';
@@ -7,6 +7,7 @@ import { useAddPhoto } from '../../state/photos';
 import { useServices } from '../../state/services-context';
 import { useSetup } from '../../state/setup';
 import { useToast } from '../../ui/toast';
+import { useOnceAtATime } from '../../ui/use-once-at-a-time';
 import { usePremiumPrompt } from '../../ui/use-premium-prompt';
 
 function blamePicture(error: unknown) {
@@ -21,12 +22,11 @@ export function useAddPhotos(date: DateKey, count: number) {
   const { photoPicker } = useServices();
   const addPhoto = useAddPhoto();
   const promptPremium = usePremiumPrompt();
+  const once = useOnceAtATime();
   const room = roomForPhotos(count, useSetup().isPremium);
 
   const [problem, setProblem] = useState<'denied' | 'unreadable' | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  // A ref too, because the second tap of a double tap can arrive before the next render.
-  const isStarted = useRef(false);
 
   async function pickAndStore(source: PhotoSource) {
     const picked = await photoPicker.pick(source, room, date).catch(blamePicture);
@@ -37,14 +37,13 @@ export function useAddPhotos(date: DateKey, count: number) {
 
   async function addFrom(source: PhotoSource) {
     if (room === 0) return promptPremium(t.memo.morePhotos(MAX_PHOTOS));
-    if (isStarted.current) return;
 
-    isStarted.current = true;
-    setIsAdding(true);
-    setProblem(null);
-    await pickAndStore(source).catch(toast.failed);
-    isStarted.current = false;
-    setIsAdding(false);
+    await once('photos', async () => {
+      setIsAdding(true);
+      setProblem(null);
+      await pickAndStore(source).catch(toast.failed);
+      setIsAdding(false);
+    });
   }
 
   return { addFrom, isAdding, problem };
