@@ -4,3 +4,6 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 export const countCharacters = (text: string) => countGraphemes(text);
 
 export const charactersOf = (text: string) => [...splitGraphemes(text)];
+
+/** Makes `ＫＧ` and `kg` one text, and likewise `ﾊﾟﾝ` and `パン`. */
+export const foldWidthAndCase = (text: string) => text.normalize('NFKC').toLowerCase();

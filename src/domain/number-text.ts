@@ -1,3 +1,5 @@
+import { foldWidthAndCase } from './characters';
+
 const SIGN = /^[+-]/;
 const TRAILING_UNIT = /(kg|g|cm|kcal|%|min|mets?|分|キロ|グラム|センチ)$/;
 
@@ -14,12 +16,7 @@ const SPELLINGS = [
  * A comma before exactly three digits groups thousands; any other is a decimal point.
  */
 export function parseNumber(typed: string): number | null {
-  const text = typed
-    .normalize('NFKC')
-    .toLowerCase()
-    .replaceAll('。', '.')
-    .replaceAll('、', ',')
-    .trim();
+  const text = foldWidthAndCase(typed).replaceAll('。', '.').replaceAll('、', ',').trim();
   const digits = text.replace(SIGN, '').replace(TRAILING_UNIT, '').trim();
 
   const spelling = SPELLINGS.find(({ pattern }) => pattern.test(digits));

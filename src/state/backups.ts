@@ -1,7 +1,8 @@
 import { prepareBackup, prepareCopy, type Incoming } from '../db/backup/incoming';
 import { recover, restore, startAfresh } from '../db/backup/restore';
 import { shareBackup } from '../db/backup/write';
-import { isBackupDue, type OnProgress } from '../domain/backup';
+import { isBackupDue } from '../domain/backup';
+import type { OnProgress } from '../domain/progress';
 import type { SafetyCopy } from '../domain/safety-copy';
 import { useMessages } from '../i18n/language-context';
 import { useToday } from './clock';

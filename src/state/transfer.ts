@@ -1,10 +1,9 @@
 import { countEntries, readDiaryState, readEntries } from '../db/transfer/read';
 import { saveImport } from '../db/transfer/save-import';
-import type { OnProgress } from '../domain/backup';
+import { pace, stretch, type OnProgress } from '../domain/progress';
 import type { DateRange } from '../domain/dates';
 import type { Entries, Subject } from '../domain/entries';
 import type { Answers, Question, Refusal } from '../domain/import/outcomes';
-import { pace, stretch } from '../domain/import/pace';
 import type { ImportPlan } from '../domain/import/plan/plan';
 import { previewImport, type Destination } from '../domain/import/preview';
 import { openSheet } from '../domain/import/sheet/open-sheet';

@@ -1,6 +1,7 @@
 // The first half of a restore: a whole, current diary is built beside the one in use.
 import sql from 'sql-template-tag';
-import { countSteps, type DiaryContents, type OnProgress } from '../../domain/backup';
+import type { DiaryContents } from '../../domain/backup';
+import { countSteps, type OnProgress } from '../../domain/progress';
 import { dateKeyOf } from '../../domain/dates';
 import { DiaryError, messageOf } from '../../domain/failure';
 import type { SafetyCopy } from '../../domain/safety-copy';

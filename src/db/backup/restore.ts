@@ -1,5 +1,5 @@
 // The second half of a restore: the incoming diary takes the place of the one in use.
-import { countSteps, type OnProgress } from '../../domain/backup';
+import { countSteps, type OnProgress } from '../../domain/progress';
 import type { Database } from '../database';
 import { migrate, MIGRATIONS } from '../diary/migrate';
 import { takeCopy } from '../safety/copies';

@@ -1,4 +1,4 @@
-import { countSteps, type OnProgress } from '../../domain/backup';
+import { countSteps, type OnProgress } from '../../domain/progress';
 import { dateKeyOf } from '../../domain/dates';
 import type { Append } from '../../services/files';
 import type { Database, Statements } from '../database';

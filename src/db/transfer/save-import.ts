@@ -1,6 +1,5 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
-import type { OnProgress } from '../../domain/backup';
-import { pace } from '../../domain/import/pace';
+import { pace, type OnProgress } from '../../domain/progress';
 import { countAdditions, type ImportPlan } from '../../domain/import/plan/plan';
 import type { Database, Statements } from '../database';
 import { saveColorGroup } from '../diary/color-groups';

@@ -1,7 +1,6 @@
-import type { OnProgress } from '../backup';
+import { stretch, type OnProgress } from '../progress';
 import type { DateKey } from '../dates';
 import type { Answers, Question } from './outcomes';
-import { stretch } from './pace';
 import type { DiaryState, ImportWords } from './plan/diary-state';
 import { planImport, type ImportPlan } from './plan/plan';
 import { readRows, type Findings } from './rows/read-rows';

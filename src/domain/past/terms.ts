@@ -1,3 +1,4 @@
+import { foldWidthAndCase } from '../characters';
 import { foldWords, isTelling } from '../search/fold';
 import { piecesOf } from '../search/pieces';
 import { interpret } from '../search/query';
@@ -19,8 +20,6 @@ const MAX_QUERY_LENGTH = 80;
 const SIGN = /[^\p{L}\p{N}\p{M}\p{Pd}\s'’~・]/u;
 
 export const foldText = (text: string) => foldWords(text).join(' ');
-
-const foldWidthAndCase = (text: string) => text.normalize('NFKC').toLowerCase();
 
 type Words = readonly string[];
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { OnProgress } from '../../domain/backup';
+import type { OnProgress } from '../../domain/progress';
 import type { SafetyCopy } from '../../domain/safety-copy';
 import { useMessages } from '../../i18n/language-context';
 import { usePrepareRestore, type Incoming } from '../../state/backups';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countCharacters } from '../../domain/characters';
+import { countCharacters, foldWidthAndCase } from '../../domain/characters';
 import { parseNumber } from '../../domain/number-text';
 import { roundTo, type NumberRange } from '../../domain/numbers';
 import { formatNumber } from '../../i18n/format';
@@ -40,12 +40,10 @@ export const optionalText = (maxLength: number, t: Messages) =>
 export const requiredText = (maxLength: number, t: Messages) =>
   optionalText(maxLength, t).min(1, t.forms.required);
 
-const comparable = (name: string) => name.normalize('NFKC').toLowerCase();
-
 /** A name that can be told from those already taken. */
 export const uniqueName = (maxLength: number, taken: readonly string[], t: Messages) =>
   requiredText(maxLength, t).refine(
-    (name) => !taken.map(comparable).includes(comparable(name)),
+    (name) => !taken.map(foldWidthAndCase).includes(foldWidthAndCase(name)),
     t.forms.nameTaken,
   );
 

@@ -1,4 +1,4 @@
-import type { OnProgress } from '../../domain/backup';
+import type { OnProgress } from '../../domain/progress';
 import { useOnceAtATime } from '../use-once-at-a-time';
 import { useLayer } from './overlay-host';
 import { FailureDialog, ProgressDialog } from './task-dialogs';

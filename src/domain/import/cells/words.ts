@@ -1,13 +1,11 @@
+import { foldWidthAndCase } from '../../characters';
 import type { Meal } from '../../period';
 
 /** No heading, date or figure is longer, and the patterns that read them stay quick. */
 const MAX_LENGTH = 100;
 
 export const plain = (text: string) =>
-  text
-    .slice(0, MAX_LENGTH)
-    .normalize('NFKC')
-    .toLowerCase()
+  foldWidthAndCase(text.slice(0, MAX_LENGTH))
     .replace(/[−‐–—]/g, '-')
     .trim();
 

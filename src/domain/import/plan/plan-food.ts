@@ -1,4 +1,4 @@
-import { countSteps, type OnProgress } from '../../backup';
+import { countSteps, type OnProgress } from '../../progress';
 import { BARE_KCAL_ID } from '../../bare-kcal';
 import type { Draft } from '../../draft';
 import type { FoodEntry } from '../../food-entry';

@@ -1,4 +1,4 @@
-import type { OnProgress } from '../../backup';
+import type { OnProgress } from '../../progress';
 import type { BodyEntry } from '../../body';
 import type { ColorGroup } from '../../color-group';
 import type { DateKey, DateRange } from '../../dates';

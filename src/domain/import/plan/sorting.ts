@@ -1,7 +1,6 @@
 import { countCharacters } from '../../characters';
 import { GROUP_NAME_MAX_LENGTH } from '../../color-group';
 import {
-  DEFAULT_PERIODS,
   overlaps,
   PERIOD_NAME_MAX_LENGTH,
   slotAtTime,

@@ -1,9 +1,8 @@
-import type { OnProgress } from '../../backup';
+import { pace, type OnProgress } from '../../progress';
 import { sum } from '../../numbers';
 import { parseTime, splitStamp } from '../cells/time-text';
 import { remembering } from '../cells/words';
 import { skipOf, type Answers, type Question, type Skip, type SkipReason } from '../outcomes';
-import { pace } from '../pace';
 import { settleDates, type DatedLine } from '../sheet/settle-dates';
 import { settleUnits } from '../sheet/settle-units';
 import type { Sheet, Table } from '../sheet/tables';

@@ -1,6 +1,6 @@
 import type { Encoding as EncodingName } from 'encoding-japanese';
 import Papa from 'papaparse';
-import type { OnProgress } from '../../backup';
+import type { OnProgress } from '../../progress';
 import { CONTROL_CODES } from '../../text-guard';
 import { MAX_FILE_MB, MAX_ROWS, type Refusal } from '../outcomes';
 import { holdsEntries, readHeader } from './layout';

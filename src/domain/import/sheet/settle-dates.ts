@@ -3,7 +3,7 @@ import { timeMinOf } from '../../time-of-day';
 import { dateOf, readDay, readTitle, type DayReadings, type WrittenDay } from '../cells/day-text';
 import type { Stamp } from '../cells/time-text';
 import type { Answers, Question } from '../outcomes';
-import type { InBatches } from '../pace';
+import type { InBatches } from '../../progress';
 import { completeDay, directionOf } from './partial-days';
 import { settleOrder } from './settle-order';
 import { datesOnlyFirstRows, readStamps } from './stamps';

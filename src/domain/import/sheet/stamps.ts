@@ -1,6 +1,6 @@
 import { splitStamp, type Stamp } from '../cells/time-text';
 import { remembering } from '../cells/words';
-import type { InBatches } from '../pace';
+import type { InBatches } from '../../progress';
 import { cellAt, type Line, type Table } from './tables';
 
 interface StampedLine {

@@ -1,4 +1,11 @@
-import type { OnProgress } from '../backup';
+/** Is told the share of a long task that is done, from 0 to 1. The task waits for it. */
+export type OnProgress = (share: number) => Promise<void>;
+
+/** Gives the function to call after each of so many steps. */
+export function countSteps(total: number, onProgress: OnProgress) {
+  let done = 0;
+  return () => onProgress((done += 1) / total);
+}
 
 const BATCH_ROWS = 1000;
 
