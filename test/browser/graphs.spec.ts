@@ -115,12 +115,15 @@ test('the graph and range are remembered, and echarts is fetched only for them',
 
 test('an adjusted target applies only when accepted, and from today', async ({ app }) => {
   await openSample(app, 120);
+  await app.tab('Graphs');
+  const offer = app.button(/^Use .* from today/);
+  await expect(offer).toBeVisible();
+
   await openGraph(app, 'Weight');
   await expect(app.button('Thu, Jan 21')).toHaveAccessibleName(/Trend \d\d\.\d kg/);
   await expect(app.card('Your trend today')).toContainText(/losing about \d\.\d\skg a week/);
   await expect(app.figure('Burned a day')).toContainText(/\d,\d\d0 kcal/);
 
-  const offer = app.button(/^Use .* from today/);
   const [kcal] = /[\d,]+ kcal/.exec(await offer.innerText());
   await offer.tap();
   await app.answer('Cancel');

@@ -43,6 +43,7 @@ describe('the outlook', () => {
 
   test.each([
     ['ten days', diary(10)],
+    ['one week of weigh-ins, however long ago', diary(21, (ago) => ago < 14 && { weightKg: null })],
     ['weigh-ins that stopped a month ago', diary(90, (ago) => ago < 30 && { weightKg: null })],
   ])('is not given for %s', (_, days) => {
     expect(outlookFrom(days)).toBeNull();

@@ -1,4 +1,4 @@
-import { addDays, type DateKey } from '../dates';
+import { addDays, daysBetween, type DateKey } from '../dates';
 import type { Goal } from '../goal';
 import { roundTo, roundUp } from '../numbers';
 import type { TrendPoint } from './diary-trend';
@@ -32,13 +32,15 @@ export function outlookOf(trend: readonly TrendPoint[], goal: Goal): Outlook | n
   const recent = trend.slice(-1 - RECENT_DAYS);
   const weighed = recent.filter(({ weightKg }) => weightKg !== null);
   const [start] = weighed;
+  const latest = weighed.at(-1);
   const now = recent.at(-1);
-  if (!start?.trendKg || !now?.trendKg) return null;
+  if (!start?.trendKg || !latest?.trendKg || !now?.trendKg) return null;
 
-  const spanDays = recent.length - 1 - recent.indexOf(start);
+  const spanDays = daysBetween(start.date, latest.date);
   if (weighed.length < ENOUGH.weighIns || spanDays < ENOUGH.spanDays) return null;
 
-  const dailyKg = (now.trendKg - start.trendKg) / spanDays;
+  // Past the last weigh-in the trend is a forecast, which proves no pace.
+  const dailyKg = (latest.trendKg - start.trendKg) / spanDays;
   const isSteady = Math.abs(dailyKg * 7) < STEADY_KG_A_WEEK;
   const daysToGoal = (goal.targetWeightKg - now.trendKg) / dailyKg;
   const isOnTheWay =

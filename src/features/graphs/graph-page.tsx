@@ -17,6 +17,7 @@ import { PieChart } from './pie-chart';
 import { PlotChart } from './plot-chart';
 import type { OpenDates } from './row-link';
 import { Segments } from './segments';
+import { UnhurriedTargetOffer } from './target-offer';
 import { TrendCard } from './trend-card';
 
 interface GraphPageProps {
@@ -85,6 +86,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
       </Card>
       <KeyFigures figures={graph.figures} />
       {hasTrend(view.id) && <TrendCard />}
+      {view.id === 'intake' && <UnhurriedTargetOffer />}
     </ScrollBody>
   );
 }

@@ -1,51 +1,61 @@
-import type { DateKey } from '../../domain/dates';
-import { goalOn } from '../../domain/goal';
 import { adjust, offerAdjustment } from '../../domain/trend/adjustment';
-import type { Expenditure } from '../../domain/trend/outlook';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useDieter, useSaveProfileAndGoal } from '../../state/setup';
+import { useToday } from '../../state/clock';
+import { useDieter } from '../../state/setup';
+import { useOutlook } from '../../state/trend';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { useConfirm } from '../../ui/overlay/confirm';
 import { Text } from '../../ui/text';
-import { useToast } from '../../ui/toast';
+import { useHasElapsed } from '../../ui/use-has-elapsed';
+import { useChangeTarget } from './use-change-target';
 
-/** Offers the target that the records suggest or, once one is in use, the way back to the formula. */
-export function TargetOffer({ estimate, today }: { estimate: Expenditure | null; today: DateKey }) {
+/** Time for a graph to be drawn before four months of days are read. */
+const AFTER_DRAWING_MS = 600;
+
+/** The target that the records suggest, when it is not the one in use. */
+export function TargetOffer() {
   const t = useMessages();
-  const toast = useToast();
-  const confirm = useConfirm();
+  const today = useToday();
   const dieter = useDieter();
-  const save = useSaveProfileAndGoal();
+  const { currentKcal, changeTo } = useChangeTarget();
+  const estimate = useOutlook(today).data?.expenditure;
 
   const offer = estimate && offerAdjustment(dieter, estimate, today);
-  if (!offer && !dieter.profile.adjustmentKcal) return null;
+  if (!offer) return null;
 
-  const { profile, goal } = offer ?? adjust(dieter, 0, today);
-  const currentKcal = goalOn(today, dieter.goals).dailyTargetKcal;
-  const direction = goal.dailyTargetKcal > currentKcal ? 'higher' : 'lower';
-  const kcal = formatNumber(goal.dailyTargetKcal);
-
-  async function change() {
-    const isConfirmed = await confirm({
-      title: t.trend.changeTitle,
-      body: t.trend.changeBody(formatNumber(currentKcal), kcal),
-      confirmLabel: t.trend.change,
-    });
-    if (!isConfirmed) return;
-
-    await save(profile, goal);
-    toast.saved(t.trend.changed(kcal));
-  }
+  const direction = offer.goal.dailyTargetKcal > currentKcal ? 'higher' : 'lower';
+  const kcal = formatNumber(offer.goal.dailyTargetKcal);
 
   return (
     <Card>
-      <Text variant="label">{offer ? t.trend.offer[direction](kcal) : t.trend.adjusted}</Text>
+      <Text variant="label">{t.trend.offer[direction](kcal)}</Text>
+      <Button emphasis="soft" label={t.trend.accept(kcal)} onPress={() => changeTo(offer)} />
+    </Card>
+  );
+}
+
+/** For a graph that has no use for the trend itself. */
+export function UnhurriedTargetOffer() {
+  return useHasElapsed(AFTER_DRAWING_MS) && <TargetOffer />;
+}
+
+export function BackToFormula() {
+  const t = useMessages();
+  const today = useToday();
+  const dieter = useDieter();
+  const { changeTo } = useChangeTarget();
+  if (!dieter.profile.adjustmentKcal) return null;
+
+  const byFormula = adjust(dieter, 0, today);
+
+  return (
+    <Card>
+      <Text variant="label">{t.trend.adjusted}</Text>
       <Button
-        emphasis={offer ? 'soft' : 'neutral'}
-        label={offer ? t.trend.accept(kcal) : t.trend.backToFormula(kcal)}
-        onPress={() => change().catch(toast.failed)}
+        emphasis="neutral"
+        label={t.trend.backToFormula(formatNumber(byFormula.goal.dailyTargetKcal))}
+        onPress={() => changeTo(byFormula)}
       />
     </Card>
   );

@@ -12,7 +12,7 @@ import { Row } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
-import { TargetOffer } from './target-offer';
+import { BackToFormula, TargetOffer } from './target-offer';
 
 function paceText(weeklyChangeKg: number, { trend }: Messages): string {
   if (weeklyChangeKg === 0) return trend.steady;
@@ -68,7 +68,8 @@ export function TrendCard() {
               <Speech mood="curious" text={t.trend.needsWeighIns(ENOUGH.weighIns)} />
             )}
           </Card>
-          <TargetOffer estimate={outlook?.expenditure ?? null} today={today} />
+          <TargetOffer />
+          <BackToFormula />
         </>
       )}
     </Loaded>
