@@ -1,5 +1,6 @@
 import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { describeFailedSave } from '../i18n/describe-failure';
@@ -9,6 +10,8 @@ import { whenUncovered } from './when-uncovered';
 
 /** Above the tab bar together with the buttons of the day. */
 const BOTTOM_OFFSET = 136;
+/** Above the footer that rests on the keyboard. */
+const KEYBOARD_OFFSET = 76;
 const GLANCE_MS = 2200;
 const READ_AND_ACT_MS = 8000;
 
@@ -20,10 +23,11 @@ const config = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const offset = Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET);
 
-  return (
-    <Toast type="notice" config={config} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />
-  );
+  return <Toast type="notice" config={config} position="bottom" bottomOffset={offset} />;
 }
 
 interface UndoOffer extends Notice {

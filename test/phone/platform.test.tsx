@@ -1,9 +1,13 @@
 // What only a phone does, and so no contract with the stand-ins covers.
+import { render, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Toast from 'react-native-toast-message';
 import { createPhoneServices } from '../../src/adapters/phone-services';
 import { failureKindOf } from '../../src/domain/failure';
+import { ToastHost } from '../../src/ui/toast';
 import { device } from '../support/op-sqlite';
 
 jest.mock('expo-localization', () => ({
@@ -54,4 +58,11 @@ test('the app starts afresh when it is opened in another time zone, and only the
 
   changeState('active');
   expect(reload).toHaveBeenCalledTimes(1);
+});
+
+test('a toast is drawn above the keyboard', () => {
+  useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 300 }));
+  render(<ToastHost />);
+
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(300);
 });
