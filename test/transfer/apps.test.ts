@@ -165,7 +165,27 @@ test('a UTC instant takes the device’s date, and a local time keeps its own', 
       'date;weight (kg)',
       `${early.toISOString()};60`,
       `${late.getTime()};61`,
-      '2026-09-09T23:50:00-10:00;62',
+      '2026-09-09T23:50:00;62',
     ]),
   ).toEqual(['2026-09-05 60 kg', '2026-09-07 61 kg', '2026-09-09 62 kg']);
+});
+
+describe('a time zone', () => {
+  const entryAt = async (time, heading = 'Date') =>
+    (await preview(`${heading},Food,kcal\n${time},Stew,300`)).food;
+
+  test.each([
+    ['2026-09-05T12:30:00-10:00'],
+    ['2026-09-06 04:00 +0530'],
+    ['2026-09-06 7:30 AM GMT+9'],
+    ['2026-09-05 22:30', 'Date (UTC)'],
+  ])('makes “%s” an instant', async (...cell) => {
+    expect(await entryAt(...cell)).toEqual(await entryAt('2026-09-05T22:30:00Z'));
+  });
+
+  test('other than UTC in a heading leaves the times as written', async () => {
+    expect(await entryAt('2026-09-05 22:30', 'Date (UTC+9)')).toMatchObject([
+      { date: '2026-09-05', timeMin: 1350 },
+    ]);
+  });
 });

@@ -36,7 +36,8 @@ export const usualTimeMin = remembering((word) => {
 export interface Stamp {
   dayText: string;
   timeMin: number | null;
-  isUtc: boolean;
+  /** How far the time is ahead of UTC, where the cell says. */
+  offsetMin?: number;
 }
 
 const UNIX_TIME = /^(1\d{9})(\d{3})?$/;
@@ -45,7 +46,15 @@ const RUN_TOGETHER = /^(20\d{6})[t ]?(\d{4}|\d{6})(z?)$/;
 const DAY_AND_TIME =
   /^(.+?)(?:t|,? (?:at )?|(?<=[日)]))((?:午[前後] ?)?\d\d?(?:[:時][\d:.分秒半]*|(?= ?[ap]m))(?: ?(?:[ap]\.?m\.?|午[前後]))?) ?([a-z]{0,4} ?(?:[+-][\d:]+)?)$/;
 const DAY_AND_WORD = /^(.*[\d日)]) ?\(?(\p{L}+)\)?$/u;
-const UTC = /^(z|utc|gmt|(utc|gmt)? ?[+-][0:]+)$/;
+const UTC = /^(z|utc|gmt)$/;
+const OFFSET = /([+-])(\d\d?)(?::?(\d\d))?$/;
+
+function offsetMinOf(zone: string) {
+  if (UTC.test(zone)) return 0;
+
+  const [, sign, hours, minutes = 0] = OFFSET.exec(zone) ?? [];
+  return sign ? (sign === '-' ? -1 : 1) * atTime(Number(hours), Number(minutes)) : undefined;
+}
 
 export function splitStamp(cell: string): Stamp {
   const text = plain(cell);
@@ -54,15 +63,15 @@ export function splitStamp(cell: string): Stamp {
   if (unixSeconds) return splitStamp(new Date(Number(unixSeconds) * 1000).toISOString());
 
   const [, serial, decimals = ''] = SERIAL_WITH_TIME.exec(text) ?? [];
-  if (serial) return { dayText: serial, timeMin: minutesOfShare(decimals), isUtc: false };
+  if (serial) return { dayText: serial, timeMin: minutesOfShare(decimals) };
 
   const [, day, word = ''] = DAY_AND_WORD.exec(text) ?? [];
-  if (day && mealNamed(word)) return { dayText: day, timeMin: usualTimeMin(word), isUtc: false };
+  if (day && mealNamed(word)) return { dayText: day, timeMin: usualTimeMin(word) };
 
   const [, dayText, time, zone = ''] = RUN_TOGETHER.exec(text) ?? DAY_AND_TIME.exec(text) ?? [];
   const timeMin = time ? parseTime(time) : null;
 
   return dayText && timeMin !== null
-    ? { dayText, timeMin, isUtc: UTC.test(zone) }
-    : { dayText: text, timeMin: null, isUtc: false };
+    ? { dayText, timeMin, offsetMin: offsetMinOf(zone) }
+    : { dayText: text, timeMin: null };
 }

@@ -17,10 +17,10 @@ export interface DatedLine extends Line {
   timeMin: number | null;
 }
 
-function onThisDevice(date: DateKey | null, { timeMin, isUtc }: Stamp) {
-  if (!isUtc || !date || timeMin === null) return { date, timeMin };
+function onThisDevice(date: DateKey | null, { timeMin, offsetMin }: Stamp) {
+  if (offsetMin === undefined || !date || timeMin === null) return { date, timeMin };
 
-  const instant = new Date(Date.parse(date) + Math.floor(timeMin) * 60_000);
+  const instant = new Date(Date.parse(date) + (Math.floor(timeMin) - offsetMin) * 60_000);
   return { date: dateKeyOf(instant), timeMin: timeMinOf(instant) + (timeMin % 1) };
 }
 

@@ -11,6 +11,9 @@ interface StampedLine {
 
 const DITTO = /^(|〃|同上|同|↓|"|″)$/;
 
+/** "Date (UTC)", but not "Date (UTC+9)". */
+const UTC_HEADING = /(utc|gmt)0*$/;
+
 /** Joins the columns 年, 月 and 日, of which the first two are often written only as they change. */
 function dateCellReader({ columns }: Table) {
   let [year, month] = ['', ''];
@@ -31,7 +34,7 @@ export async function readStamps(tables: readonly Table[], inBatches: InBatches)
 
   for (const table of tables) {
     const dateCellOf = dateCellReader(table);
-    const zone = /utc|gmt/.test(table.columns.date?.name ?? '') ? { isUtc: true } : {};
+    const zone = UTC_HEADING.test(table.columns.date?.name ?? '') ? { offsetMin: 0 } : {};
     const stampOf = remembering((cell) => ({ ...splitStamp(cell), ...zone }));
 
     await inBatches(table.lines, (lines) => {
