@@ -4,7 +4,7 @@ import { findPeriod, includesTime, type Period, type Slot, type TimeRange } from
 import { MINUTES_PER_DAY, shiftTime, splitTime, timeMinOf } from './time-of-day';
 
 /** iOS keeps this many pending notifications, and drops the rest without a word. */
-export const MAX_ALERTS = 64;
+const MAX_ALERTS = 64;
 
 /** One occurrence of a period, dated by the day on which it starts. */
 export interface Sitting {

@@ -21,7 +21,7 @@ test('onboarding makes the four periods, once, and no weigh-in', async () => {
   await saveProfileAndGoal(diary, PROFILE, GOAL);
 
   expect(await readDieter(diary)).toEqual({
-    profile: PROFILE,
+    profile: { ...PROFILE, adjustmentKcal: 0 },
     goals: [GOAL, GOAL],
     weighedOn: null,
   });

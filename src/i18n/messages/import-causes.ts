@@ -14,7 +14,7 @@ export const importCauses = defineMessages({
       tooLarge: (megabytes: number, rows: string) =>
         `A file can hold up to ${megabytes} MB and ${rows} rows. Split it, for example by year.`,
       notText: (line: string) =>
-        `This is not a CSV file, or line ${line} holds a code that is not text. Save it as CSV again.`,
+        `This is not a CSV file, or line ${line} has characters that cannot be read. Save it again as “CSV UTF-8”.`,
       openQuote: (line: string) =>
         `A quotation mark (") on line ${line} is not closed. Mend that line, and choose the file again.`,
     },
@@ -54,7 +54,7 @@ export const importCauses = defineMessages({
       tooLarge: (megabytes, rows) =>
         `取り込めるのは${megabytes} MB・${rows}行までです。年ごとなどにファイルを分けてください。`,
       notText: (line) =>
-        `CSVファイルではないか、${line}行目に文字以外のデータが含まれています。CSV形式で保存し直してください。`,
+        `CSVファイルではないか、${line}行目に読み取れない文字があります。「CSV UTF-8」形式で保存し直してください。`,
       openQuote: (line) =>
         `${line}行目の引用符（"）が閉じられていません。その行を直してから、もう一度選んでください。`,
     },

@@ -29,14 +29,21 @@ async function otherKindOf(file: SourceFile) {
 /** In the library's own order UTF-16 comes first, and claims any file that has a zero byte. */
 const ENCODINGS: EncodingName[] = ['UTF8', 'EUCJP', 'SJIS', 'UTF16', 'UNICODE'];
 
+/** Windows-1252 can pass for Shift_JIS, which makes Cr鑪e of Crème. Real Japanese has kana too. */
+const garbledAt = (text: string) => (/[ぁ-ヶ]/.test(text) ? -1 : text.search(/[a-z][一-鿿][a-z ]/));
+
 async function readText(file: SourceFile) {
   // Its tables of characters are too large to load at start-up.
   const { default: Encoding } = await import('encoding-japanese');
   const bytes = await file.read(0, file.sizeBytes);
   const from = Encoding.detect(bytes, ENCODINGS);
-  const text = from ? Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }) : '';
+  const decoded = from ? Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }) : '';
+  const text = decoded.replaceAll('\uFEFF', '').replace(/\r+\n?/g, '\n');
 
-  return text.replaceAll('\uFEFF', '').replace(/\r+\n?/g, '\n');
+  const faultAt = Math.max(text.search(CONTROL_CODES), from === 'SJIS' ? garbledAt(text) : -1);
+  if (faultAt < 0) return text;
+
+  return { cause: 'notText', line: text.slice(0, faultAt).split('\n').length } as const;
 }
 
 const parseRows = (text: string, delimiter: string, count: number) =>
@@ -88,8 +95,7 @@ export async function openSheet(
   if (file.sizeBytes > MAX_FILE_MB * 1e6) return { cause: 'tooLarge' };
 
   const text = await readText(file);
-  const codeAt = text.search(CONTROL_CODES);
-  if (codeAt >= 0) return { cause: 'notText', line: text.slice(0, codeAt).split('\n').length };
+  if (typeof text !== 'string') return text;
 
   const delimiter = findDelimiter(text);
   if (!delimiter) return { cause: text.trim() ? 'noHeader' : 'empty' };
