@@ -54,9 +54,9 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Triangle from 'lucide-react-native/icons/triangle';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Utensils from 'lucide-react-native/icons/utensils';
-import Weight from 'lucide-react-native/icons/weight';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
+import { BathroomScale } from './bathroom-scale';
 import { useTheme } from './theme/theme-context';
 import type { ColorRole } from './theme/themes';
 
@@ -120,7 +120,7 @@ const ICONS = {
   trend: TrendingDown,
   undo: Undo2,
   warning: CircleAlert,
-  weight: Weight,
+  weight: BathroomScale,
 };
 
 export type IconName = keyof typeof ICONS;
