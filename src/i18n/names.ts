@@ -15,7 +15,8 @@ export function periodName(period: Period | null, t: Messages): string {
 export const periodOptions = (periods: readonly Period[], t: Messages) =>
   [...periods, null].map((period) => ({ value: period?.id ?? null, label: periodName(period, t) }));
 
-const gramsText = (grams: number | null) => (grams === null ? null : `${formatNumber(grams, 1)} g`);
+const gramsText = (grams: number | null) =>
+  grams === null ? null : `${formatNumber(grams, 1)}\u00a0g`;
 
 /** `茶碗1杯 · 150 g`, `茶碗1杯 × 1.5 · 225 g` or `180 g`. */
 export function servingText(serving: Serving): string {

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useMessages } from '../i18n/language-context';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { BAR_TEXT } from './large-text';
 import { Row } from './layout';
 import { TextInput, type TextInputHandle } from './text-input';
 import { makeStyles } from './theme/theme-context';
@@ -46,6 +47,7 @@ export function SearchField({ ref, label, autoFocus, onChange }: SearchFieldProp
     <Row gap="sm" style={[styles.box, isFocused && styles.focused]}>
       <Icon name="search" color="muted" />
       <TextInput
+        {...BAR_TEXT}
         ref={input}
         role="searchbox"
         label={label}

@@ -22,6 +22,7 @@ const PATHS = [
   ['Settings', 'Notifications', 'Lunch'],
   ['Settings', 'Colour Groups', 'Sweets'],
   ['Settings', 'Exercise List', 'New activity'],
+  ['Settings', 'Theme', 'Fireworks'],
   ['Settings', 'Theme', 'Lock screen design'],
   ['Settings', 'Backup and Data', 'Safety copies', 'Close', 'Export as CSV'],
   ['Settings', 'Semi-premium', 'Restore purchase'],

@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Chain } from '../../domain/chain';
 import { SHELVES, type Shelf } from '../../domain/offer';
 import { useMessages } from '../../i18n/language-context';
 import { Chip } from '../../ui/chip';
+import { ChipBar } from '../../ui/chip-bar';
 import { ChipGroup } from '../../ui/chip-group';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -36,26 +37,18 @@ export function ShelfChips({
   if (typeof shelf === 'object')
     return <MenuHeading chain={shelf} onBack={() => onChange('chains')} />;
 
-  // One line however narrow the screen, since the keyboard leaves little room for rows.
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.line}
-      contentContainerStyle={styles.bar}
-    >
+    <ChipBar>
       <ChipGroup
         label={t.food.shelf}
         options={SHELVES.map((value) => ({ value, label: t.food.shelves[value] }))}
         value={shelf}
         onChange={onChange}
       />
-    </ScrollView>
+    </ChipBar>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 0, flexShrink: 0 },
   bar: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

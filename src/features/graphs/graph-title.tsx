@@ -4,6 +4,7 @@ import type { GraphId } from '../../domain/graphs/graph-types';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';
+import { BAR_TEXT } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -26,7 +27,7 @@ export function GraphTitle({ id, onPick }: { id: GraphId; onPick: (id: GraphId) 
         onPress={() => setIsPicking(true)}
         style={styles.title}
       >
-        <Text centered variant="title" maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text centered variant="title" {...BAR_TEXT} style={styles.name}>
           {t.graphs.names[id]}
         </Text>
         <Icon name="down" size={16} color="muted" />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../ui/icon';
+import { BAR_TEXT } from '../../ui/large-text';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme/theme-context';
@@ -40,11 +41,7 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
               {option.icon ? (
                 <Icon name={option.icon} size={17} />
               ) : (
-                <Text
-                  variant="label"
-                  color={isChosen ? 'onInverse' : 'text'}
-                  maxFontSizeMultiplier={1.3}
-                >
+                <Text variant="label" color={isChosen ? 'onInverse' : 'text'} {...BAR_TEXT}>
                   {option.label}
                 </Text>
               )}

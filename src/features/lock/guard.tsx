@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { Mood } from '../../ui/character/art/moods';
 import { Character } from '../../ui/character/character';
+import { useIsTextLarge } from '../../ui/large-text';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme/theme-context';
@@ -28,20 +29,28 @@ interface GuardProps {
   share?: number;
 }
 
-/** The character before a full moon, with its words beneath. */
+/** The character before a full moon, with its words beneath. Large text takes the picture's room. */
 export function Guard({ mood, words, share = 0.18 }: GuardProps) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const size = Math.min(MAX_MOON_SIZE, Math.round(useWindowDimensions().height * share));
 
   return (
     <Column gap="sm" align="center">
-      <Column aria-hidden align="center" justify="center" style={{ width: 2 * size, height: size }}>
-        <Svg width="100%" height="100%" viewBox="0 0 200 100" style={StyleSheet.absoluteFill}>
-          <Circle cx={100} cy={50} r={50} fill={colors.well} />
-          <Path d={STARS} fill={colors.accent} opacity={0.4} />
-        </Svg>
-        <Character mood={mood} size={size * 0.8} />
-      </Column>
+      {!isTextLarge && (
+        <Column
+          aria-hidden
+          align="center"
+          justify="center"
+          style={{ width: 2 * size, height: size }}
+        >
+          <Svg width="100%" height="100%" viewBox="0 0 200 100" style={StyleSheet.absoluteFill}>
+            <Circle cx={100} cy={50} r={50} fill={colors.well} />
+            <Path d={STARS} fill={colors.accent} opacity={0.4} />
+          </Svg>
+          <Character mood={mood} size={size * 0.8} />
+        </Column>
+      )}
       <Text role="heading" variant="heading" centered style={styles.words}>
         {words}
       </Text>

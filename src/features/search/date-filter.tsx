@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { addDays, DIARY_RANGE, type DateKey, type DateRange } from '../../domain/dates';
 import { useMessages } from '../../i18n/language-context';
+import { ChipBar } from '../../ui/chip-bar';
 import { ChipGroup } from '../../ui/chip-group';
-import { Column } from '../../ui/layout';
-import { space } from '../../ui/theme/tokens';
 import { RangeChips } from './range-chips';
 
 const SPANS = ['all', 'month', 'year', 'chosen'] as const;
@@ -29,18 +27,16 @@ export function DateFilter({ dates, today, onChange }: DateFilterProps) {
   const startingRange = rangeOf(dates === 'all' ? 'month' : dates, today);
 
   return (
-    <Column style={styles.filter}>
-      <ChipGroup
-        label={t.pastSearch.dates}
-        options={SPANS.map((value) => ({ value, label: t.pastSearch.spans[value] }))}
-        value={isPreset ? dates : 'chosen'}
-        onChange={(span) => onChange(span === 'chosen' ? startingRange : span)}
-      />
+    <>
+      <ChipBar>
+        <ChipGroup
+          label={t.pastSearch.dates}
+          options={SPANS.map((value) => ({ value, label: t.pastSearch.spans[value] }))}
+          value={isPreset ? dates : 'chosen'}
+          onChange={(span) => onChange(span === 'chosen' ? startingRange : span)}
+        />
+      </ChipBar>
       {!isPreset && <RangeChips range={dates} onChange={onChange} />}
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { paddingHorizontal: space.md, paddingVertical: space.xs },
-});

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { DIARY_RANGE, type DateKey, type DateRange } from '../../domain/dates';
 import { useMessages } from '../../i18n/language-context';
 import { Chip } from '../../ui/chip';
+import { ChipBar } from '../../ui/chip-bar';
 import { Row } from '../../ui/layout';
 import { DatePicker } from '../../ui/pickers/date-picker';
 
@@ -24,15 +24,17 @@ export function RangeChips({ range, onChange }: RangeChipsProps) {
   const [picking, setPicking] = useState<keyof DateRange | null>(null);
 
   return (
-    <Row wrap style={styles.chips}>
-      {ENDS.map((end) => (
-        <Chip
-          key={end}
-          icon="calendar"
-          label={t.pastSearch[end](t.dates.dayWithYear(range[end]))}
-          onPress={() => setPicking(end)}
-        />
-      ))}
+    <ChipBar>
+      <Row gap="sm">
+        {ENDS.map((end) => (
+          <Chip
+            key={end}
+            icon="calendar"
+            label={t.pastSearch[end](t.dates.dayWithYear(range[end]))}
+            onPress={() => setPicking(end)}
+          />
+        ))}
+      </Row>
       {picking && (
         <DatePicker
           title={t.pastSearch.ends[picking]}
@@ -42,8 +44,6 @@ export function RangeChips({ range, onChange }: RangeChipsProps) {
           onClose={() => setPicking(null)}
         />
       )}
-    </Row>
+    </ChipBar>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: 6 } });

@@ -21,15 +21,18 @@ function ConfirmDialog({
   const t = useMessages();
   const cancel = () => onAnswer(false);
 
+  const buttons = (
+    <ButtonRow>
+      <Button label={t.common.cancel} emphasis="neutral" onPress={cancel} />
+      <Button label={confirmLabel} onPress={() => onAnswer(true)} />
+    </ButtonRow>
+  );
+
   return (
-    <Dialog title={title} onDismiss={cancel}>
+    <Dialog title={title} buttons={buttons} onDismiss={cancel}>
       <Text variant="label" color="muted">
         {body}
       </Text>
-      <ButtonRow>
-        <Button label={t.common.cancel} emphasis="neutral" onPress={cancel} />
-        <Button label={confirmLabel} onPress={() => onAnswer(true)} />
-      </ButtonRow>
     </Dialog>
   );
 }

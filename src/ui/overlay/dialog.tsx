@@ -11,12 +11,14 @@ import { DoubleTapShield } from './double-tap-shield';
 
 interface DialogProps {
   title: string;
+  /** Stay in view, however long the words above them. */
+  buttons?: ReactNode;
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** A card in the middle of the screen, to be drawn on a layer. */
-export function Dialog({ title, onDismiss, children }: DialogProps) {
+export function Dialog({ title, buttons, onDismiss, children }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
   useAnnouncement(title);
 
@@ -41,6 +43,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
           </Text>
           {children}
         </ScrollView>
+        {buttons}
       </Card>
       <DoubleTapShield />
     </Column>

@@ -28,12 +28,15 @@ export function FailureDialog({ title, error, onClose }: FailureDialogProps) {
   const t = useMessages();
 
   return (
-    <Dialog title={title} onDismiss={onClose}>
+    <Dialog
+      title={title}
+      buttons={<Button label={t.common.close} emphasis="neutral" onPress={onClose} />}
+      onDismiss={onClose}
+    >
       <Text variant="label">{describeFailure(error, t)}</Text>
       <Text variant="label" color="muted">
         {t.failures.unchanged}
       </Text>
-      <Button label={t.common.close} emphasis="neutral" onPress={onClose} />
     </Dialog>
   );
 }
