@@ -1,17 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from './support/diary';
+import { offerFile, reopenDamaged, sharedFile } from './support/files';
 
-async function backUp(app) {
-  const download = app.page.waitForEvent('download');
-  await app.tap('Back up now');
-  return readFileSync(await (await download).path());
-}
-
-async function offer(app, button, buffer) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tap(button);
-  await (await chooser).setFiles({ name: 'backup.tar', mimeType: 'application/x-tar', buffer });
-}
+const backUp = (app) => sharedFile(app, 'Back up now');
 
 async function expectIntake(app, kcal) {
   await app.open();
@@ -30,11 +20,11 @@ test('a restore is refused for a cut file, shows a whole one first, and can be u
   await app.logRice();
   await app.openSetting('Backup and Data');
 
-  await offer(app, 'Restore from a backup', backup.subarray(0, -2000));
+  await offerFile(app, 'Restore from a backup', backup.subarray(0, -2000));
   await expect(app.text('The end of the file is missing.')).toBeVisible();
   await app.answer('Close');
 
-  await offer(app, 'Restore from a backup', backup);
+  await offerFile(app, 'Restore from a backup', backup);
   await expect(app.figure('Food entries, 1')).toBeVisible();
   await app.tap('Restore');
   await expect(app.text('Diary restored')).toBeVisible();
@@ -64,7 +54,7 @@ test('erasing asks first and returns to onboarding, where a backup brings all ba
 
   await app.open();
   await app.tap('Restore from a backup');
-  await offer(app, 'Choose a backup file', backup);
+  await offerFile(app, 'Choose a backup file', backup);
   await app.tap('Restore');
   await expect(app.cell('2027-01-07')).toHaveAccessibleName(/234 of 1,420 kcal/);
 });
@@ -107,34 +97,15 @@ test('Settings shows the last backup, and reminds once it is thirty days old', a
   }
 });
 
-/** Overwrites the diary's header, which follows the pool's own 4 KB that begin with its name. */
-async function damageDiary() {
-  const root = await navigator.storage.getDirectory();
-  const pool = await (await root.getDirectoryHandle('.opfs-sahpool')).getDirectoryHandle('.opaque');
-
-  for await (const handle of pool.values()) {
-    if (!(await (await handle.getFile()).slice(0, 10).text()).startsWith('/diary.db\0')) continue;
-    const stream = await handle.createWritable({ keepExistingData: true });
-    await stream.write({ type: 'write', position: 4096, data: 'not a database' });
-    await stream.close();
-  }
-}
-
-test('a damaged diary says so, and a backup takes its place', async ({ app, page }) => {
+test('a damaged diary says so, and a backup takes its place', async ({ app }) => {
   await app.startLogging();
   await app.logRice();
   await app.openSetting('Backup and Data');
   const backup = await backUp(app);
 
-  await page.route('**/blank', (route) =>
-    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
-  );
-  await page.goto(`${process.env.APP_URL}blank`);
-  await expect(() => page.evaluate(damageDiary)).toPass();
-
-  await app.open();
+  await reopenDamaged(app);
   await expect(app.text('The diary’s file is damaged')).toBeVisible();
-  await offer(app, 'Restore from a backup', backup);
+  await offerFile(app, 'Restore from a backup', backup);
   await app.tap('Restore');
   await expect(app.find('tab', 'Calendar')).toBeVisible();
   await expectIntake(app, 234);

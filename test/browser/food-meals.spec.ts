@@ -45,7 +45,7 @@ test('a meal is saved under a name, edited, and logged as its foods', async ({ a
   await app.tap('いつもの朝');
   await app.save();
 
-  await expect(app.card('Lunch')).toContainText(/227 kcal.*Rice100 g.*Egg50 g/);
+  await expect(app.card('Lunch')).toContainText(/227 kcal.*Rice100\sg.*Egg50\sg/);
   await expect(app.card('Breakfast')).toContainText('298 kcal');
 });
 

@@ -62,7 +62,7 @@ test('two foods eaten before are logged in 4 actions, in the amounts last used',
   });
 
   expect(actions).toBe(4);
-  await expect(app.card('Breakfast')).toContainText(/Rice180 g.*Egg1 medium × 2/);
+  await expect(app.card('Breakfast')).toContainText(/Rice180\sg.*Egg1 medium × 2/);
 });
 
 test('a barcode and an amount are logged in 4 actions, even with the code typed', async ({

@@ -1,11 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from './support/diary';
+import { offerFile, sharedFile } from './support/files';
 
-async function offer(app, content, name = 'history.csv') {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tap(/^Choose a/);
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
+const offer = (app, content, name = 'history.csv') => offerFile(app, /^Choose a/, content, name);
 
 test('an import asks what the file leaves open, and overwrites only when told to', async ({
   app,
@@ -34,15 +30,13 @@ test('an import asks what the file leaves open, and overwrites only when told to
   await expect(app.cell('2027-01-07')).toHaveAccessibleName(/58\.1 kg/);
 });
 
-test('an export keeps a formula as text, and importing it adds nothing', async ({ app, page }) => {
+test('an export keeps a formula as text, and importing it adds nothing', async ({ app }) => {
   await app.startLogging();
   await app.logCustomFood('=1+1', '200');
   await app.openSetting('Backup and Data');
   await app.tap('Export as CSV');
 
-  const download = page.waitForEvent('download');
-  await app.tap('Food, 1 entry');
-  const csv = readFileSync(await (await download).path(), 'utf8');
+  const csv = String(await sharedFile(app, 'Food, 1 entry'));
   expect(csv).toMatch(/^\uFEFFDate,Time,.*\r\n2027-01-07,08:3\d,Breakfast,,'=1\+1,,200,,/);
 
   await app.tap('Back');

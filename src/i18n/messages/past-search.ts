@@ -11,7 +11,7 @@ export const pastSearch = defineMessages({
     to: (date: string) => `To ${date}`,
     ends: { from: 'First day', to: 'Last day' },
     count: (count: string) => (count === '1' ? '1 result' : `${count} results`),
-    yearAndWeekday: (year: number, weekday: string) => `${weekday}, ${year}`,
+    yearAndWeekday: (year: number, weekday: string) => `${year} · ${weekday}`,
     noneTitle: 'Nothing found',
     noneBody: 'Try a shorter word, or another way to write it.',
     noneInDates: 'Nothing matches in these dates.',

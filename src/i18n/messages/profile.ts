@@ -25,7 +25,7 @@ export const profile = defineMessages({
     birthDate: 'Birth date',
     height: 'Height',
     weight: 'Current weight',
-    weightFromLog: 'From your latest weigh-in',
+    weightFromLog: 'Your latest weigh-in',
     activities: {
       low: { name: 'Low', detail: 'Mostly sitting, with little walking' },
       light: { name: 'Light', detail: 'A desk job, plus commuting or housework' },
