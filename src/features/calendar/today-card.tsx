@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { DateKey } from '../../domain/dates';
 import { summarizeDay } from '../../domain/day';
 import { formatNumber } from '../../i18n/format';
@@ -16,10 +16,15 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { useGreeting } from './use-greeting';
 
+/** On a narrower screen the greeting takes a line above the buttons. */
+const GREETING_BESIDE_BUTTONS_WIDTH = 380;
+
 export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlank: boolean }) {
   const t = useMessages();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < GREETING_BESIDE_BUTTONS_WIDTH;
   const dieter = useDieter();
   const { data: log } = useDay(today);
   const greeting = useGreeting(today, Boolean(log?.foods.length));
@@ -28,30 +33,40 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
   const weighIn = () => navigation.navigate('BodyEntry', { date: today, entry: log?.body ?? null });
   const addFood = () => navigation.navigate('AddFood', { date: today, endsOnLog: true });
 
+  const words = (
+    <Text
+      {...BAR_TEXT}
+      variant="caption"
+      color={isMonthBlank ? 'accentText' : 'muted'}
+      bold={isMonthBlank}
+    >
+      {isMonthBlank ? t.calendar.hint : greeting.text}
+    </Text>
+  );
+  const balance = (
+    <Row wrap align="baseline" style={styles.balance}>
+      <Text {...BAR_TEXT} variant="label">
+        {day?.isOver ? t.calendar.overToday : t.calendar.leftToday}
+      </Text>
+      <Figure
+        variant="figure"
+        color={day?.isOver ? 'overText' : 'text'}
+        value={day ? formatNumber(Math.abs(day.remainingKcal)) : null}
+        unit="kcal"
+      />
+    </Row>
+  );
+
   return (
     <Card style={styles.card}>
       {!isTextLarge && <Character mood={greeting.mood} size={60} />}
       <Column grow style={isTextLarge && styles.alone}>
-        <Text
-          {...BAR_TEXT}
-          variant="caption"
-          color={isMonthBlank ? 'accentText' : 'muted'}
-          bold={isMonthBlank}
-        >
-          {isMonthBlank ? t.calendar.hint : greeting.text}
-        </Text>
+        {isNarrow && words}
         <Row gap="xs">
-          <Row grow wrap align="baseline" style={styles.balance}>
-            <Text {...BAR_TEXT} variant="label">
-              {day?.isOver ? t.calendar.overToday : t.calendar.leftToday}
-            </Text>
-            <Figure
-              variant="figure"
-              color={day?.isOver ? 'overText' : 'text'}
-              value={day ? formatNumber(Math.abs(day.remainingKcal)) : null}
-              unit="kcal"
-            />
-          </Row>
+          <Column grow>
+            {!isNarrow && words}
+            {balance}
+          </Column>
           <IconButton
             icon="weight"
             emphasis="soft"
@@ -62,7 +77,7 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
           <IconButton
             icon="add"
             emphasis="primary"
-            size={46}
+            size={48}
             label={t.food.add}
             onPress={addFood}
           />

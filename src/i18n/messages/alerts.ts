@@ -6,7 +6,7 @@ export const alerts = defineMessages({
     intro: 'If nothing is logged by the time you choose, I’ll give you a gentle nudge.',
     noPeriods: 'Add a period in Settings, and I can remind you to log it.',
     alert: 'Missed-entry alert',
-    alertDetail: 'Comes only if nothing is logged by then',
+    alertDetail: 'Only if nothing is logged yet',
     time: 'Alert time',
     at: (time: string) => `Alert at ${time}`,
     denied: 'Enable notifications in system settings',
@@ -20,7 +20,7 @@ export const alerts = defineMessages({
   },
   ja: {
     title: '通知',
-    intro: '決めた時間までに記録がなかったら、そっとお知らせするね。',
+    intro: '決めた時刻に記録がまだなら、\nそっとお知らせするね。',
     noPeriods: '設定で時間帯を作ると、記録忘れをお知らせできるよ。',
     alert: '記録忘れの通知',
     alertDetail: '記録がまだのときだけお知らせします',

@@ -26,7 +26,7 @@ export const calendar = defineMessages({
     },
   },
   ja: {
-    hint: '日付をタップして記録をはじめよう',
+    hint: '日付をタップして記録しよう',
     greetings: {
       morning: 'おはよう！',
       daytime: 'こんにちは！',

@@ -5,7 +5,7 @@ export const lock = defineMessages({
     title: 'Passcode',
     offTitle: 'Keep your diary to yourself',
     onTitle: 'Your diary has a passcode',
-    about: 'A 4-digit code is asked for when the app starts, and after 30 seconds away from it.',
+    about: 'You enter a 4-digit code when you open the app, or come back after 30 seconds or more.',
     set: 'Set a passcode',
     change: 'Change passcode',
     remove: 'Remove passcode',

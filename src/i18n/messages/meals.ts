@@ -25,7 +25,7 @@ export const meals = defineMessages({
       name: 'Meal',
       add: 'New meal',
       edit: 'Edit meal',
-      about: 'One tap logs all of a meal’s foods.',
+      about: 'Log the whole meal with one tap.',
       foods: 'Foods',
       addFood: 'Add a food',
       needsFood: 'Add at least one food',

@@ -17,7 +17,7 @@ export const premium = defineMessages({
         title: '10 more graphs',
         body: 'All 20 types, with PFC, averages and streaks.',
       },
-      photos: { title: 'Up to 4 photos a memo', body: 'Instead of one a day.' },
+      photos: { title: '4 photos per memo', body: 'Instead of just one.' },
     },
     noCharge: 'No payment is taken, and no account is needed.',
 

@@ -10,10 +10,13 @@ export const profile = defineMessages({
     finish: 'Start my diary',
     step: (step: number, steps: number) => `Step ${step} of ${steps}`,
     steps: {
-      aboutYou: { title: 'About you', prompt: 'A few figures, to work out your daily target.' },
+      aboutYou: {
+        title: 'About you',
+        prompt: 'Tell me a little, and I’ll work out your daily target.',
+      },
       activity: {
         title: 'Activity level',
-        prompt: 'What is a usual day like, leaving out workouts that you will log?',
+        prompt: 'What is your usual day like? Don’t count workouts.',
       },
       goal: {
         title: 'Your goal',

@@ -50,10 +50,10 @@ export const transfer = defineMessages({
     chooseAnother: 'Choose another file',
     refused: 'This file cannot be imported',
     questions: {
-      unit: (example: string) => `Which unit is a weight such as “${example}” in?`,
+      unit: (example: string) => `I found a weight of “${example}”. What unit is that?`,
       order: (example: string) => `Day or month first: which date is “${example}”?`,
       year: (example: string) =>
-        `The dates have no year. Which year is the first, “${example}”, in?`,
+        `The dates have no year. They start at “${example}”: what year was that?`,
     },
     weightUnits: { kg: 'Kilograms (kg)', lb: 'Pounds (lb)', st: 'Stones (st)', g: 'Grams of food' },
     answerAgain: 'Change my answer',
