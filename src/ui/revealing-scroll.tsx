@@ -1,13 +1,14 @@
-import { useRef, type ReactNode } from 'react';
+import { createContext, use, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { clamp } from '../domain/numbers';
-import { createRequiredContext } from '../state/required-context';
 import { scrollBodyProps } from './screen';
 
 /** Scrolls as little as leaves that much room around the view, in points. */
 type Reveal = (view: View, room: { above: number; below: number }) => void;
 
-export const [RevealContext, useReveal] = createRequiredContext<Reveal>('RevealingScroll');
+const RevealContext = createContext<Reveal>(() => undefined);
+
+export const useReveal = () => use(RevealContext);
 
 /** A screen's column of cards. Anything in it can ask to be scrolled into view. */
 export function RevealingScroll({ children }: { children: ReactNode }) {

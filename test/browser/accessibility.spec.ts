@@ -138,3 +138,15 @@ test('Recovery and a restore', async ({ app }) => {
   await offerFile(app, 'Restore from a backup', backup);
   await expectAccessible(app, 'Restore');
 });
+
+test('A row’s figure goes under its name when room is short', async ({ app, page }) => {
+  await app.open('2027-01-21T19:05', '&sample=1');
+  await app.tab('Log');
+  const leftOf = async (text) => (await app.button('Natto').getByText(text).boundingBox()).x;
+  const indent = async () => (await leftOf(/\d kcal/)) - (await leftOf('Natto'));
+  expect(await indent()).toBeGreaterThan(0);
+
+  // A browser has no text scale. This leaves the room that a 390 pt phone has at 150%.
+  await page.setViewportSize({ width: 260, height: 560 });
+  await expect.poll(indent).toBe(0);
+});

@@ -44,7 +44,7 @@ test('two foods are searched for and logged, one large and one as 150 g, in 6 ac
   });
 
   expect(actions).toBe(6);
-  await expect(app.card('Breakfast')).toContainText(/Beef bowl.*Large.*Rice150 g234 kcal/);
+  await expect(app.card('Breakfast')).toContainText(/Beef bowl.*Large.*Rice150\sg234 kcal/);
 });
 
 test('two foods eaten before are logged in 4 actions, in the amounts last used', async ({
