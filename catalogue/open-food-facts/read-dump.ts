@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
-import type { Readable } from 'node:stream';
-import { createGunzip, type Gunzip } from 'node:zlib';
+import { pipeline, type Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import { mapValues } from 'es-toolkit';
 import type { LeaveOut } from '../left-out';
 import { streamedTable } from '../tables/delimited';
@@ -52,9 +52,10 @@ const JAPANESE_CODE = /^(4[59]\d{11}|(00000)?4[59]\d{6})$/;
 
 function open(file: string): Readable {
   const bytes = createReadStream(file, { highWaterMark: CHUNK_BYTES });
-  return /\.gz$/i.test(file)
-    ? bytes.compose<Gunzip>(createGunzip({ chunkSize: CHUNK_BYTES }))
-    : bytes;
+  if (!/\.gz$/i.test(file)) return bytes;
+
+  // A failure reaches the reader through the stream that is returned. `compose` can lose one.
+  return pipeline(bytes, createGunzip({ chunkSize: CHUNK_BYTES }), () => undefined);
 }
 
 /** The rows of the products that are sold in Japan or come from there. */
