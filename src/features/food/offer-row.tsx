@@ -53,10 +53,14 @@ export function OfferRow({
   }
 
   const { name, market, foodCount } = offer.chain;
+  const country = t.food.markets[market];
+  // A brand that is in both markets has its country after its name already.
+  const isCountryNamed = name.normalize('NFKC').endsWith(`(${country})`);
+
   return (
     <ListRow
       title={name}
-      detail={joinDetails(t.food.markets[market], t.food.items(foodCount))}
+      detail={joinDetails(!isCountryNamed && country, t.food.items(foodCount))}
       onPress={() => onBrowse(offer.chain)}
     />
   );

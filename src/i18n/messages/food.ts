@@ -76,7 +76,7 @@ export const food = defineMessages({
     shelves: { all: 'すべて', favourites: 'お気に入り', chains: 'お店', mine: 'マイ食品' },
     searchChains: 'お店をさがす',
     searchAll: 'すべての食品からさがす',
-    markets: { jp: '日本', us: 'アメリカ' },
+    markets: { jp: '日本', us: '米国' },
     amountTip: '「ごはん 150g」「卵 2個」と量も入力できます。',
     kcalTip: '「300」と数字だけならカロリーを記録します。',
     sections: {
