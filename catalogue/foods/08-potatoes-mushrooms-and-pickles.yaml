@@ -417,7 +417,6 @@ kelp:
 hijiki:
   ja: ひじき（もどし）
   en: Hijiki (rehydrated)
-  also: [ひじき]
   mext: '09051'
   per100g: { kcal: 11, proteinG: 0.7, fatG: 0.3, carbG: 3.4, saltG: 0.1 }
   portions:

@@ -66,7 +66,7 @@ simmered-hijiki:
   ja: ひじきの煮物
   reading: ひじきのにもの
   en: Simmered hijiki
-  also: [ひじき煮]
+  also: [ひじき, ひじき煮]
   mext: '18037'
   per100g: { kcal: 75, proteinG: 3.1, fatG: 4, carbG: 9.9, saltG: 1.4 }
   portions:
