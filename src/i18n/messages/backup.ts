@@ -85,7 +85,7 @@ export const backup = defineMessages({
     title: 'バックアップとデータ',
     lastBackup: (date) => `前回のバックアップ：${date}`,
     never: 'バックアップはまだありません',
-    due: 'そろそろバックアップしませんか？',
+    due: 'そろそろ作りませんか？',
     tip: 'バックアップがあれば、機種変更のときも安心だよ。',
     reminder: '記録がたまってきたね。念のため、バックアップしておこう！',
     about:
