@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactNode } from 'react';
 import { App } from '../src/App';
 import { messageOf } from '../src/domain/failure';
+import { useFontsSettled } from '../src/ui/theme/fonts';
 import { createBrowserServices } from './browser-services';
 import { treatMouseAsFinger } from './mouse-as-finger';
 import { parseOptions } from './options';
@@ -27,6 +28,8 @@ const started = start();
 function BrowserEntry() {
   const [page, setPage] = useState<ReactNode>(null);
   useEffect(() => void started.then(setPage), []);
+  // A phone has its services at once. Here the fonts load while the worker starts.
+  useFontsSettled();
 
   return page;
 }

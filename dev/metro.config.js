@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
+const phoneConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,5 +13,7 @@ config.resolver.assetExts.push('wasm', 'txt');
 config.resolver.nodeModulesPaths.push(
   path.dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')),
 );
+
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;
