@@ -3,7 +3,7 @@ import type { Draft } from './draft';
 import type { Food } from './food';
 import { sum } from './numbers';
 import type { Slot } from './period';
-import { nutrientsOf, usualServing, type Serving } from './serving';
+import { kcalOf, usualServing, type Serving } from './serving';
 
 /** So much of a food. It has its own copy of the name and portion, so no later change alters it. */
 export interface Helping extends Serving {
@@ -40,8 +40,7 @@ export const entryOf = (
 export const newFoodEntry = (food: Food, date: DateKey, slot: Slot) =>
   entryOf(helpingOf(food, usualServing(food)), { date, ...slot });
 
-export const intakeKcalOf = (servings: readonly Serving[]) =>
-  sum(servings.map((serving) => nutrientsOf(serving).kcal));
+export const intakeKcalOf = (servings: readonly Serving[]) => sum(servings.map(kcalOf));
 
 /** A `periodId` of `null` is Other. */
 export const entriesIn = (entries: readonly FoodEntry[], periodId: number | null) =>

@@ -13,9 +13,11 @@ export function mapNutrients<Value>(of: (key: NutrientKey) => Value): Record<Nut
 }
 
 /** The kcal come out whole, so that the rows on a screen always add up to their total. */
+export const scaleKcal = ({ kcal }: Nutrients, factor: number) => roundTo(kcal * factor, 0);
+
 export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
   return {
-    kcal: roundTo(nutrients.kcal * factor, 0),
+    kcal: scaleKcal(nutrients, factor),
     ...mapNutrients((key) => {
       const grams = nutrients[key];
       return grams === null ? null : grams * factor;

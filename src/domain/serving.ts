@@ -1,6 +1,6 @@
 import { isBareWeight, type Food, type Portion } from './food';
 import { clamp, roundTo, type NumberRange } from './numbers';
-import { scaleNutrients, type Nutrients } from './nutrients';
+import { scaleKcal, scaleNutrients } from './nutrients';
 
 export type AmountUnit = 'portion' | 'gram';
 
@@ -16,12 +16,17 @@ export interface Serving {
   quantity: number;
 }
 
-export function nutrientsOf({ portion, unit, quantity }: Serving): Nutrients {
-  if (unit === 'portion') return scaleNutrients(portion, quantity);
+function portionCount({ portion, unit, quantity }: Serving): number {
+  if (unit === 'portion') return quantity;
   if (portion.grams === null) throw new Error('A portion with no weight cannot be served in grams');
 
-  return scaleNutrients(portion, quantity / portion.grams);
+  return quantity / portion.grams;
 }
+
+export const nutrientsOf = (serving: Serving) =>
+  scaleNutrients(serving.portion, portionCount(serving));
+
+export const kcalOf = (serving: Serving) => scaleKcal(serving.portion, portionCount(serving));
 
 export function gramsOf({ portion, unit, quantity }: Serving): number | null {
   if (unit === 'gram') return quantity;

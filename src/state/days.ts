@@ -1,45 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useDeferredValue, useEffect } from 'react';
 import type { Database } from '../db/database';
 import { deleteDay, readDays, setDayIncomplete } from '../db/diary/days';
 import { readStreakDays } from '../db/diary/food-entries';
 import { addMonths, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
 import type { DayLog } from '../domain/day';
-import { diaryKey, useDiary, useWrite } from './diary';
+import { useWrite } from './diary';
 import { usePhotoWrite } from './photos';
-import { useScreenQuery } from './screen-queries';
+import { useReadAhead, useScreenQuery } from './screen-queries';
 
 interface MonthLog {
   month: MonthKey;
   logs: readonly DayLog[];
 }
 
-const monthKey = (month: MonthKey) => ['month', month];
-
 const readMonth = async (diary: Database, month: MonthKey): Promise<MonthLog> => ({
   month,
   logs: await readDays(diary, rangeOfMonth(month)),
 });
 
-/** The months on either side are read once this one is drawn, so that a turn needs no read. */
 export function useMonth(month: MonthKey) {
-  const diary = useDiary();
-  const queryClient = useQueryClient();
-  const query = useScreenQuery(monthKey(month), () => readMonth(diary, month));
-  const inView = useDeferredValue(useIsFocused() ? query.data : undefined);
-
-  useEffect(() => {
-    if (!inView) return;
-
-    for (const near of [addMonths(inView.month, -1), addMonths(inView.month, 1)]) {
-      void queryClient.prefetchQuery({
-        queryKey: diaryKey(monthKey(near)),
-        queryFn: () => readMonth(diary, near),
-      });
-    }
-  }, [inView, diary, queryClient]);
-
+  const query = useScreenQuery(['month', month], (diary) => readMonth(diary, month));
+  useReadAhead(query, 'month', [addMonths(month, -1), addMonths(month, 1)], readMonth);
   return query;
 }
 
@@ -49,7 +29,7 @@ const nearestDay = ({ logs }: MonthLog, date: DateKey) =>
 
 /** A day is taken from its month, so the calendar and every day in it share one read. */
 export const useDay = (date: DateKey) =>
-  useScreenQuery(monthKey(monthOf(date)), (diary) => readMonth(diary, monthOf(date)), {
+  useScreenQuery(['month', monthOf(date)], (diary) => readMonth(diary, monthOf(date)), {
     select: (month) => nearestDay(month, date),
   });
 

@@ -35,8 +35,11 @@ export function useUpdateUnseenEntryIds() {
     void queryClient.setQueryData<Ids>(UNSEEN_KEY, (ids) => update(ids ?? NO_IDS));
 }
 
+/** Add Food's offers stay as they are for the length of a visit. */
+const UNAFFECTED_BY_ENTRIES = ['setup', 'ownFoods', 'offers'];
+
 export function useSaveFoodEntries() {
-  const save = useWrite(saveFoodEntries);
+  const save = useWrite(saveFoodEntries, UNAFFECTED_BY_ENTRIES);
   const updateUnseen = useUpdateUnseenEntryIds();
 
   return async (entries: readonly Draft<FoodEntry>[], barcode?: string) => {

@@ -2,15 +2,22 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readGraphLogs, type GraphRequest } from '../db/diary/graph-logs';
 import { saveSettings } from '../db/diary/settings';
+import { endOfPage, rangeEndingOn } from '../domain/graphs/spans';
 import { allowedView, type GraphView } from '../domain/graphs/view';
 import { useDiary } from './diary';
-import { useLongQuery } from './screen-queries';
+import { useLongQuery, useReadAhead } from './screen-queries';
 import { useServices } from './services-context';
 import { useSetup } from './setup';
 
 /** Graphs of the same range share one read. */
-export const useGraphLogs = (request: GraphRequest) =>
-  useLongQuery(['graph', request], (diary) => readGraphLogs(diary, request));
+export function useGraphLogs(request: GraphRequest) {
+  const { range, span, hasTrend } = request;
+  const earlier = { ...request, range: rangeEndingOn(endOfPage(range, span, -1), span) };
+
+  const query = useLongQuery(['graph', request], (diary) => readGraphLogs(diary, request));
+  useReadAhead(query, 'graph', [earlier, { ...request, hasTrend: !hasTrend }], readGraphLogs);
+  return query;
+}
 
 export function useChartModule() {
   const { loadChart } = useServices();

@@ -1,7 +1,9 @@
-// Covered screens stay mounted. These two keep them from holding up the screen in front.
+// Ways to read that keep the screen in front from waiting. Covered screens stay mounted.
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
-import { useDiaryQuery } from './diary';
+import { noop, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
+import type { Database } from '../db/database';
+import { diaryKey, useDiary, useDiaryQuery } from './diary';
 
 /** While its screen is covered, a new result is drawn once nothing more urgent is waiting. */
 export const useScreenQuery: typeof useDiaryQuery = (key, read, options) => {
@@ -14,3 +16,30 @@ export const useScreenQuery: typeof useDiaryQuery = (key, read, options) => {
 /** Too long for a write to wait for. A covered screen makes it again when it comes back. */
 export const useLongQuery: typeof useDiaryQuery = (key, read, options) =>
   useDiaryQuery(key, read, { ...options, subscribed: useIsFocused() });
+
+/**
+ * Once `shown` is drawn and in front, reads the pages that the user may turn to from it.
+ * @param name With a page, it makes the key by which that page will be asked for.
+ */
+export function useReadAhead<Page>(
+  shown: UseQueryResult,
+  name: string,
+  pages: readonly Page[],
+  read: (diary: Database, page: Page) => Promise<unknown>,
+) {
+  const diary = useDiary();
+  const queryClient = useQueryClient();
+  const drawn = useDeferredValue(useIsFocused() && shown.data);
+
+  const readAll = useEffectEvent(() => {
+    for (const page of pages) {
+      const queryKey = diaryKey([name, page]);
+      // A page that failed is read again when it is asked for, and shows its failure then.
+      queryClient.query({ queryKey, queryFn: () => read(diary, page) }).catch(noop);
+    }
+  });
+
+  useEffect(() => {
+    if (drawn) readAll();
+  }, [drawn]);
+}

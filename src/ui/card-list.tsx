@@ -20,8 +20,15 @@ interface CardListProps<Item> {
   onEndReached?: () => void;
 }
 
+interface CardRow<Item> {
+  item: Item;
+  title?: string;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 /** One flat list, so that a row stays mounted when it falls into another section. */
-const rowsOf = <Item,>(sections: readonly CardSection<Item>[]) =>
+const rowsOf = <Item,>(sections: readonly CardSection<Item>[]): CardRow<Item>[] =>
   sections.flatMap(({ title, data }) =>
     data.map((item, index) => ({
       item,
@@ -42,7 +49,7 @@ export function CardList<Item>({
   onEndReached,
 }: CardListProps<Item>) {
   const styles = useStyles();
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<CardRow<Item>>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
 
   const rewind = useEffectEvent(() => {

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import { prepareCopy } from '../../src/db/backup/incoming';
 import { recover, startAfresh } from '../../src/db/backup/restore';
-import { readDay } from '../../src/db/diary/days';
 import { readFormat } from '../../src/db/diary/migrate';
 import { readDieter } from '../../src/db/diary/profile';
 import { readIsPremium } from '../../src/db/diary/purchases';
@@ -11,6 +10,7 @@ import { renewDailyCopy } from '../../src/db/safety/daily-copy';
 import { listCopies } from '../../src/db/safety/shelf';
 import { dateKeyOf } from '../../src/domain/dates';
 import { failureKindOf } from '../../src/domain/failure';
+import { readDay } from '../support/days';
 import { TODAY } from '../support/examples';
 import {
   attachPhoto,

@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
-import { deleteDay, readDay } from '../../src/db/diary/days';
+import { deleteDay } from '../../src/db/diary/days';
 import { addPhoto, removePhoto } from '../../src/db/diary/memo-photos';
 import { deleteMemo, saveMemoNote } from '../../src/db/diary/memos';
+import { readDay } from '../support/days';
 import { TODAY } from '../support/examples';
 import { photoFolder } from '../support/photo-folder';
 import { onboardedDiary } from '../support/sqlite';

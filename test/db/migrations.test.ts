@@ -3,7 +3,6 @@ import { createDatabase } from '../../src/db/database';
 import { readActivityChoices } from '../../src/db/diary/activities';
 import { readColorGroups } from '../../src/db/diary/color-groups';
 import { readCustomFoods } from '../../src/db/diary/custom-foods';
-import { readDay } from '../../src/db/diary/days';
 import { migrate, MIGRATIONS } from '../../src/db/diary/migrate';
 import { openDiary } from '../../src/db/diary/open';
 import { readPeriods } from '../../src/db/diary/periods';
@@ -11,6 +10,7 @@ import { readDieter } from '../../src/db/diary/profile';
 import { readSettings } from '../../src/db/diary/settings';
 import { summarizeDay } from '../../src/domain/day';
 import { failureKindOf } from '../../src/domain/failure';
+import { readDay } from '../support/days';
 import { diaryScript, sqliteFile } from '../support/sqlite';
 
 const FORMATS = MIGRATIONS.map((_, index) => index + 1);

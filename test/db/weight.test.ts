@@ -1,9 +1,9 @@
 import { deleteBodyEntry, saveBodyEntry } from '../../src/db/diary/body-entries';
-import { readDay } from '../../src/db/diary/days';
 import { saveExerciseEntry } from '../../src/db/diary/exercise-entries';
 import { readPeriods } from '../../src/db/diary/periods';
 import { readDieter, saveProfileAndGoal } from '../../src/db/diary/profile';
 import { failureKindOf } from '../../src/domain/failure';
+import { readDay } from '../support/days';
 import { exerciseOf, GOAL, PROFILE } from '../support/examples';
 import { onboardedDiary } from '../support/sqlite';
 

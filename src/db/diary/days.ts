@@ -18,8 +18,7 @@ const readIncompleteDays = (db: Statements, { from, to }: DateRange) =>
     sql`SELECT date FROM incompleteDays WHERE date BETWEEN ${from} AND ${to}`,
   );
 
-/** Reads a range at once, and gives a way to pick any of its days out. */
-async function readRange(db: Statements, range: DateRange) {
+export async function readDays(db: Statements, range: DateRange): Promise<DayLog[]> {
   const [foods, exercises, bodies, incomplete, memos] = await Promise.all([
     readFoodEntries(db, range).then(byDate),
     readExerciseEntries(db, range).then(byDate),
@@ -28,23 +27,14 @@ async function readRange(db: Statements, range: DateRange) {
     readMemos(db, range),
   ]);
 
-  return (date: DateKey): DayLog => ({
+  return datesIn(range).map((date) => ({
     date,
     foods: foods.get(date) ?? [],
     exercises: exercises.get(date) ?? [],
     body: bodies.get(date)?.[0] ?? null,
     memo: memos.get(date) ?? null,
     isIncomplete: incomplete.has(date),
-  });
-}
-
-export async function readDays(db: Statements, range: DateRange): Promise<DayLog[]> {
-  return datesIn(range).map(await readRange(db, range));
-}
-
-export async function readDay(db: Statements, date: DateKey): Promise<DayLog> {
-  const logOf = await readRange(db, { from: date, to: date });
-  return logOf(date);
+  }));
 }
 
 export const setDayIncomplete = (db: Statements, date: DateKey, isIncomplete: boolean) =>

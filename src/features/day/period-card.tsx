@@ -23,6 +23,7 @@ export function PeriodCard({ log, period }: { log: DayLog; period: Period | null
   const periodId = period?.id ?? null;
   const mealtime = { date: log.date, periodId };
   const name = periodName(period, t);
+  const addLabel = t.day.addTo(name);
   const menu = { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) };
   const entries = entriesIn(log.foods, periodId);
   const isEmpty = entries.length === 0;
@@ -34,7 +35,7 @@ export function PeriodCard({ log, period }: { log: DayLog; period: Period | null
       detail={period ? formatTimeRange(period) : undefined}
       totalKcal={isEmpty ? null : intakeKcalOf(entries)}
       menu={isEmpty ? undefined : menu}
-      addLabel={t.day.addTo(name)}
+      addLabel={addLabel}
       onAdd={() => navigation.navigate('AddFood', mealtime)}
     >
       {entries.map((entry) => (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import type { Draft } from '../../domain/draft';
 import { entryOf, type FoodEntry, type Helping } from '../../domain/food-entry';
 import { plainOffer, type Choice } from '../../domain/offer';
@@ -54,8 +54,8 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
 
     if (wantsMore) {
       if (unknownBarcode) forgetScan();
-      // The next food may be half typed already.
-      if (query && query === search.current?.query) search.current.clear();
+      // Unless the next food is half typed already, the list starts afresh once the tray is drawn.
+      if (query && query === search.current?.query) startTransition(search.current.clear);
     } else {
       const period = findPeriod(periods, entries[0]?.periodId ?? null);
       leave.saved(t.food.logged(name, periodName(period, t)));

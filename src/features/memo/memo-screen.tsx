@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { emptyMemo, isEmptyNote, MEMO_MAX_LENGTH, type Memo } from '../../domain/memo';
 import { formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -26,6 +27,8 @@ function MemoEditor({ memo }: { memo: Memo }) {
   const toast = useToast();
   const draft = useNoteDraft(memo);
   useSaveOnLeaving(draft);
+  // The many icons follow, without holding up the text field.
+  const isWhole = useDeferredValue(true, false);
 
   const isEmpty = isEmptyNote(draft.note) && memo.photos.length === 0;
   const close = () => navigation.isFocused() && navigation.goBack();
@@ -79,9 +82,11 @@ function MemoEditor({ memo }: { memo: Memo }) {
       <Card>
         <PhotosField date={memo.date} photos={memo.photos} />
       </Card>
-      <Card>
-        <IconsField chosen={draft.note.icons} onChange={(icons) => draft.change({ icons })} />
-      </Card>
+      {isWhole && (
+        <Card>
+          <IconsField chosen={draft.note.icons} onChange={(icons) => draft.change({ icons })} />
+        </Card>
+      )}
     </FormLayout>
   );
 }
