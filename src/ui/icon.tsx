@@ -11,7 +11,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ChartNoAxesCombined from 'lucide-react-native/icons/chart-no-axes-combined';
-import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -29,8 +28,6 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Globe from 'lucide-react-native/icons/globe';
 import Image from 'lucide-react-native/icons/image';
-import Info from 'lucide-react-native/icons/info';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -91,8 +88,6 @@ const ICONS = {
   groups: Tags,
   import: FileInput,
   incomplete: CircleDashed,
-  info: Info,
-  keyboard: Keyboard,
   lineChart: ChartLine,
   lock: Lock,
   meal: Bookmark,
@@ -103,7 +98,6 @@ const ICONS = {
   online: Globe,
   over: Triangle,
   photo: Image,
-  pieChart: ChartPie,
   premium: Sparkles,
   previous: ChevronLeft,
   quickAdd: Zap,
