@@ -485,3 +485,8 @@ English:
   tomatoe: ^tomato
   tonkatsu: pork cutlet|tonkatsu
   oyakodon: chicken and egg.*|oyakodon
+
+Product names that divide into other words:
+  じゃがりこ: ポテト.*
+  ハイチュウ: キャラメル
+  チキンラーメン: インスタントラーメン

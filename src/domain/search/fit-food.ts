@@ -6,9 +6,10 @@ import { piecesOf } from './pieces';
 import type { Phrase } from './query';
 import { namesIn, spacedWords, type SearchText } from './search-text';
 
-const COST = { otherSpelling: 2, division: 2, unaskedBrand: 4, brandAndName: -5 };
+const COST = { otherSpelling: 2, division: 2, weakDivision: 12, unaskedBrand: 4, brandAndName: -5 };
 
 const BRAND_ALONE: Fit = { cost: 0, spells: 'part' };
+const WHOLE_KEYWORD: Fit = { cost: 12, spells: 'part' };
 const BRAND_BEGUN: Fit = { cost: 8, spells: 'part' };
 
 /** A `SearchText` taken apart, once for all the phrases. */
@@ -16,6 +17,7 @@ interface Wordlists {
   allWords: string;
   names: string[];
   spellings: string[];
+  keywords: string;
   brandNames: string[];
 }
 
@@ -24,14 +26,18 @@ const fitOfNames = (pieces: readonly string[], names: readonly string[]) =>
     pieces.some((piece) => name.includes(piece)) ? fitOfName(pieces, name) : null,
   );
 
-function fitOfWords(words: readonly string[], { allWords, names, spellings }: Wordlists) {
+function fitOfWords(words: readonly string[], { allWords, names, spellings, keywords }: Wordlists) {
   const pieces = piecesOf(words, allWords);
   if (!pieces) return null;
 
   const fit =
     better(fitOfNames(pieces, names), plus(fitOfNames(pieces, spellings), COST.otherSpelling)) ??
     fitOfName(pieces, names[0] ?? '');
-  return plus(fit, (pieces.length - words.length) * COST.division);
+
+  // ハイチュウ is not チューハイ, although it can be divided so.
+  const divisionCost = pieces.every(isTelling) ? COST.division : COST.weakDivision;
+  const divided = plus(fit, (pieces.length - words.length) * divisionCost);
+  return keywords.includes(` ${words.join('')} `) ? better(divided, WHOLE_KEYWORD) : divided;
 }
 
 /** A text without the brand's name that starts or ends one of its words, if there is one. */
@@ -78,6 +84,7 @@ export function fitOfFood(phrases: readonly Phrase[], text: SearchText): Fit | n
     allWords: spacedWords(text),
     names: namesIn(text.names),
     spellings: namesIn(text.spellings),
+    keywords: ` ${text.keywords} `,
     brandNames: namesIn(text.brand),
   };
   return bestOf(phrases, (phrase) =>
