@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,12 +47,8 @@ export const scrollBodyProps = {
 } satisfies ScrollViewProps;
 
 /** A screen's column of cards. It takes the focus, so that a keyboard can scroll one with no control. */
-export function ScrollBody({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView {...scrollBodyProps} tabIndex={0}>
-      {children}
-    </ScrollView>
-  );
+export function ScrollBody(props: { ref?: Ref<ScrollView>; children: ReactNode }) {
+  return <ScrollView {...scrollBodyProps} tabIndex={0} {...props} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

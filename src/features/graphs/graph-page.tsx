@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { chartRows, hasValue, type Graph } from '../../domain/graphs/graph';
 import { GRAPH_TYPES, hasTrend } from '../../domain/graphs/graph-types';
 import { sourceOf, type GraphLogs } from '../../domain/graphs/source';
@@ -42,6 +43,12 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
   const type = GRAPH_TYPES[view.id];
   const style = chartStyleOf(view);
 
+  // Another graph starts at the top. A `key` would do that too, but make the chart anew.
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [view.id]);
+
   if (!(view.isTable ? graph.rows : chartRows(graph)).some(hasValue)) {
     return (
       <ScrollBody>
@@ -60,7 +67,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
   }
 
   return (
-    <ScrollBody key={view.id}>
+    <ScrollBody ref={scroll}>
       <Card style={styles.card}>
         <Row wrap justify="space-between">
           <Headline {...graph.headline} />
