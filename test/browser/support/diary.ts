@@ -33,9 +33,16 @@ class Diary extends Phone {
     await this.tab('Log');
   }
 
+  /** Waits for the results, because a row that is found before them is reused for another food. */
+  async searchFoods(query) {
+    await expect(this.text('Type the amount too')).toBeVisible();
+    await this.search(query);
+    await expect(this.text('Type the amount too')).toBeHidden();
+  }
+
   async pickRice(from = 'Add food') {
     await this.tap(from);
-    await this.search('ゴハン');
+    await this.searchFoods('ゴハン');
     await this.tap('Rice');
   }
 
@@ -47,9 +54,7 @@ class Diary extends Phone {
 
   /** Searches, and taps the ＋ of the food with that name. */
   async addFound(query, name) {
-    await expect(this.text('Type the amount too')).toBeVisible();
-    await this.search(query);
-    await expect(this.text('Type the amount too')).toBeHidden();
+    await this.searchFoods(query);
     await this.tap(`Add ${name}`);
   }
 
