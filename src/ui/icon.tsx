@@ -11,6 +11,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ChartNoAxesCombined from 'lucide-react-native/icons/chart-no-axes-combined';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -98,6 +99,7 @@ const ICONS = {
   online: Globe,
   over: Triangle,
   photo: Image,
+  pieChart: ChartPie,
   premium: Sparkles,
   previous: ChevronLeft,
   quickAdd: Zap,
