@@ -7,8 +7,8 @@ import type { Connectivity } from './connectivity';
 import type { Files } from './files';
 import type { FoodLookup } from './food-lookup';
 import type { Notifications } from './notifications';
-import type { PurchaseService } from './purchase-service';
 import type { PhotoFiles, PhotoPicker } from './photos';
+import type { PurchaseService } from './purchase-service';
 import type { Secrets } from './secrets';
 import type { CatalogueFile, DiaryFiles } from './sqlite';
 
