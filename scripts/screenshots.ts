@@ -8,26 +8,48 @@ const SPRINGS_SETTLE_MS = 1500;
 
 const tap = (page: Page, name: RegExp) => page.getByRole('button', { name }).first().tap();
 
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
+
+async function searchForFood(page: Page) {
+  await tap(page, /^食事を記録/);
+  await page.getByRole('searchbox').fill('牛丼 大盛');
+  await page.getByText('吉野家').first().waitFor();
+}
+
+async function showWeightGraph(page: Page) {
+  await openTab(page, 'Graphs');
+  await page.getByRole('radio', { name: '3 months' }).tap();
+  await tap(page, /Choose a graph/);
+  await page.getByRole('radio', { name: 'Weight', exact: true }).tap();
+}
+
+async function lockDiary(page: Page) {
+  await openTab(page, 'Settings');
+  await tap(page, /^Passcode/);
+  await tap(page, /^Set a passcode/);
+
+  for (const code of ['0427', '0427']) {
+    await page.getByRole('img', { name: '0 of 4' }).waitFor();
+    for (const digit of code) await tap(page, new RegExp(`^${digit}$`));
+  }
+  await page.getByText('Change passcode').waitFor();
+  await page.reload();
+  await tap(page, /^0$/);
+}
+
 const SCENES: [BrowserContextOptions, (page: Page) => Promise<unknown>][] = [
   [{ locale: 'ja-JP' }, (page) => page.getByRole('tablist').waitFor()],
-  [{ locale: 'ja-JP' }, (page) => page.getByRole('tab', { name: 'きろく' }).tap()],
-  [
-    { locale: 'en-US' },
-    async (page) => {
-      await tap(page, /^Add food/);
-      await page.getByRole('searchbox').fill('rice');
-      await page.getByText('Brown rice').first().waitFor();
-      await tap(page, /^Rice,/);
-    },
-  ],
-  [{ locale: 'en-US', colorScheme: 'dark' }, (page) => page.getByRole('tablist').waitFor()],
+  [{ locale: 'ja-JP' }, (page) => openTab(page, 'きろく')],
+  [{ locale: 'ja-JP' }, searchForFood],
+  [{ locale: 'en-US', colorScheme: 'dark' }, showWeightGraph],
+  [{ locale: 'en-US' }, lockDiary],
 ];
 
 async function shootScenes(browser: Browser, url: string) {
   const images = [];
   for (const [options, play] of SCENES) {
     const page = await browser.newPage({ ...PHONE, ...options });
-    await page.goto(`${url}?now=2027-01-21T19:05&sample`);
+    await page.goto(`${url}?now=2027-01-21T19:05&sample=120`);
     await play(page);
     await page.waitForTimeout(SPRINGS_SETTLE_MS);
 
