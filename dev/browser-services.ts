@@ -47,7 +47,8 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
     biometrics: pageBiometrics,
     hideInAppSwitcher: () => Promise.resolve(),
     notifications: pageNotifications(clock),
-    openSettings: () => Promise.resolve(alert('A phone would open its settings here.')),
+    openSettings: () =>
+      Promise.resolve().then(() => alert('A phone would open its settings here.')),
     loadChart: () => import('./chart'),
     barcodeCamera: null,
     files: browserFiles,
