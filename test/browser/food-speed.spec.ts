@@ -21,6 +21,11 @@ async function countActions({ page }, task) {
 
   await task(async (label, text) => {
     await expect(page.locator('input:focus')).toHaveAccessibleName(label);
+    // react-native-web selects a field's text in a timer, which a machine's typing can beat.
+    await page.waitForFunction(() => {
+      const { selectionStart, selectionEnd, value } = document.activeElement;
+      return selectionEnd - selectionStart === value.length;
+    });
     await page.keyboard.type(text);
   });
 
