@@ -1,5 +1,5 @@
 import { startTransition } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Easing } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -15,6 +15,10 @@ const KEYBOARD_OFFSET = 76;
 const GLANCE_MS = 2200;
 const READ_AND_ACT_MS = 8000;
 
+// On Android the library animates in JavaScript, and its own spring takes over a second to rest.
+const SLIDE = { type: 'timing', duration: 160, easing: Easing.out(Easing.cubic) } as const;
+const ANIMATIONS = { enter: SLIDE, exit: { ...SLIDE, duration: 0 } };
+
 const config = {
   // The library parks a hidden toast off the screen, where a screen reader would still find it.
   notice: ({ props, isVisible }: ToastConfigParams<Notice>) =>
@@ -27,7 +31,15 @@ export function ToastHost() {
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const offset = Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET);
 
-  return <Toast type="notice" config={config} position="bottom" bottomOffset={offset} />;
+  return (
+    <Toast
+      type="notice"
+      config={config}
+      position="bottom"
+      bottomOffset={offset}
+      animationConfig={ANIMATIONS}
+    />
+  );
 }
 
 interface UndoOffer extends Notice {
