@@ -16,13 +16,11 @@ export function mapNutrients<Value>(of: (key: NutrientKey) => Value): Record<Nut
 export const scaleKcal = ({ kcal }: Nutrients, factor: number) => roundTo(kcal * factor, 0);
 
 export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
-  return {
-    kcal: scaleKcal(nutrients, factor),
-    ...mapNutrients((key) => {
-      const grams = nutrients[key];
-      return grams === null ? null : grams * factor;
-    }),
-  };
+  const scaled = mapNutrients((key) => {
+    const grams = nutrients[key];
+    return grams === null ? null : grams * factor;
+  });
+  return Object.assign(scaled, { kcal: scaleKcal(nutrients, factor) });
 }
 
 export interface NutrientTotal {
@@ -33,7 +31,7 @@ export interface NutrientTotal {
 }
 
 export function totalNutrient(foods: readonly Nutrients[], key: NutrientKey): NutrientTotal {
-  const known = foods.flatMap((food) => food[key] ?? []);
+  const known = foods.map((food) => food[key]).filter((grams) => grams !== null);
   if (known.length === 0) return { grams: null, isPartial: false };
 
   return { grams: sum(known), isPartial: known.length < foods.length };

@@ -1,24 +1,35 @@
 import type { BarSeriesOption, LineSeriesOption } from 'echarts';
-import { isStacked } from '../../domain/graphs/graph';
+import { isStacked, type Series } from '../../domain/graphs/graph';
 import { inkOf } from './graph-colors';
-import { sized, type Draw } from './plot';
+import { FEW_ROWS, pointsOf, sized, type Draw, type Plot } from './plot';
 
-export const amountBars: Draw<BarSeriesOption> = ({ color }, values, plot) => ({
+const stackedPart = ({ color }: Series, { theme, rows }: Plot): BarSeriesOption => ({
+  // Parts too thin to show their corners become one path, in place of a native view each.
+  large: rows.length > FEW_ROWS,
+  largeThreshold: 1,
+  itemStyle: {
+    color: inkOf(theme, color),
+    borderRadius: 5,
+    borderWidth: 1,
+    borderColor: theme.colors.card,
+  },
+});
+
+const wholeBar = ({ color }: Series, { theme, rows }: Plot): BarSeriesOption => ({
+  itemStyle: {
+    color: ({ dataIndex }) => inkOf(theme, color, rows[dataIndex]?.status),
+    borderRadius: 7,
+  },
+});
+
+export const amountBars: Draw<BarSeriesOption> = (series, values, plot) => ({
   type: 'bar',
   stack: 'amounts',
   barMaxWidth: 28,
   barCategoryGap: '28%',
-  itemStyle: isStacked(plot.series)
-    ? {
-        borderRadius: sized(plot, 5, 1, 0),
-        borderWidth: sized(plot, 1, 0, 0),
-        borderColor: plot.theme.colors.card,
-      }
-    : { borderRadius: 7 },
-  data: values.map((value, index) => ({
-    value,
-    itemStyle: { color: inkOf(plot.theme, color, plot.rows[index]?.status) },
-  })),
+  // Without the gaps, since one would spoil the whole of a shared path.
+  data: pointsOf(values),
+  ...(isStacked(plot.series) ? stackedPart : wholeBar)(series, plot),
 });
 
 export const amountLine: Draw<LineSeriesOption> = ({ color }, values, plot) => {

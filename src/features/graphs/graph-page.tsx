@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { chartRows, hasValue, type Graph } from '../../domain/graphs/graph';
 import { GRAPH_TYPES, hasTrend } from '../../domain/graphs/graph-types';
@@ -42,6 +42,9 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
   const graph = useGraph(view.id, logs);
   const type = GRAPH_TYPES[view.id];
   const style = chartStyleOf(view);
+
+  // Kept here, so that a chart which follows a table or a pie is drawn in its first frame.
+  const [plotWidth, setPlotWidth] = useState(0);
 
   // Another graph starts at the top. A `key` would do that too, but make the chart anew.
   const scroll = useRef<ScrollView>(null);
@@ -87,7 +90,14 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
         {style === 'pie' ? (
           <PieChart graph={graph} />
         ) : (
-          <PlotChart graph={graph} span={logs.span} style={style} onOpen={onOpen} />
+          <PlotChart
+            graph={graph}
+            span={logs.span}
+            style={style}
+            width={plotWidth}
+            onMeasure={setPlotWidth}
+            onOpen={onOpen}
+          />
         )}
         <Note note={graph.note} />
       </Card>

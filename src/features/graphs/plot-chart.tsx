@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { chartRows, hasValue, type Graph } from '../../domain/graphs/graph';
 import { clamp } from '../../domain/numbers';
@@ -14,14 +13,16 @@ import { useChosenRow } from './use-chosen-row';
 
 interface PlotChartProps extends Pick<Plot, 'span' | 'style'> {
   graph: Graph;
+  /** As last measured, or 0 before that. */
+  width: number;
+  onMeasure: (width: number) => void;
   onOpen: OpenDates;
 }
 
 /** Bars or lines, above the figures of the row that was last touched. */
-export function PlotChart({ graph, span, style, onOpen }: PlotChartProps) {
+export function PlotChart({ graph, span, style, width, onMeasure, onOpen }: PlotChartProps) {
   const t = useMessages();
   const theme = useTheme();
-  const [width, setWidth] = useState(0);
   const height = Math.round(clamp(useWindowDimensions().height * 0.34, 220, 320));
 
   const { series, weekly } = graph;
@@ -36,7 +37,7 @@ export function PlotChart({ graph, span, style, onOpen }: PlotChartProps) {
   if (!row) return null;
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.width)}>
       <ChartSurface option={option} width={width} height={height} onTouch={touch}>
         <Cursor
           row={row}

@@ -37,7 +37,10 @@ export function plotOption(plot: Plot): EChartsOption {
           lineStyle: { color: scale.min < 0 ? theme.colors.outline : theme.colors.line },
         },
         axisTick: { show: false },
-        axisLabel: { ...text, interval: (_, label) => label !== '' },
+        axisLabel: {
+          ...text,
+          customValues: labels.flatMap((label, index) => (label ? [index] : [])),
+        },
       },
       { type: 'value', show: false, min: 0, max: rows.length },
     ],

@@ -16,8 +16,14 @@ export interface Plot {
 
 export type Draw<Option> = (series: Series, values: Value[], plot: Plot) => Option;
 
+/** Each value with the index of its row. */
+export const pointsOf = (values: Value[]) =>
+  values.flatMap((value, index) => (value === null ? [] : [[index, value]]));
+
+export const FEW_ROWS = 14;
+
 /** Marks shrink as the rows grow in number. */
 export function sized({ rows }: Plot, few: number, some: number, many: number) {
-  if (rows.length <= 14) return few;
+  if (rows.length <= FEW_ROWS) return few;
   return rows.length <= 100 ? some : many;
 }

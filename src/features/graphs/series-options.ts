@@ -3,7 +3,7 @@ import { fontFamily, typeScale } from '../../ui/theme/tokens';
 import { amountBars, amountLine } from './amount-options';
 import { inkOf } from './graph-colors';
 import { labelText, numberText } from './graph-text';
-import { sized, type Draw, type Plot } from './plot';
+import { pointsOf, sized, type Draw, type Plot } from './plot';
 
 const line: Draw<LineSeriesOption> = ({ color, mark }, data, plot) => ({
   type: 'line',
@@ -23,7 +23,7 @@ const readings: Draw<SeriesOption[]> = (series, values, plot) => {
   const hasTrend = plot.series.some(({ mark }) => mark === 'trend');
   const dots: ScatterSeriesOption = {
     type: 'scatter',
-    data: values.flatMap((value, index) => (value === null ? [] : [[index, value]])),
+    data: pointsOf(values),
     // One path for all the dots, where a year would otherwise be hundreds of native views.
     large: true,
     largeThreshold: 1,
