@@ -6,7 +6,6 @@ const untranspiled = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  'lucide-react-native',
   'moti',
   '@noble',
   '@wuba',

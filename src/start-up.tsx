@@ -10,6 +10,7 @@ import { RootStack } from './navigation/root-stack';
 import { useKeepAlertsPlanned } from './state/alerts';
 import { usePrepareCatalogue } from './state/catalogue';
 import { useOpenedDiary } from './state/connection';
+import { usePrepareThisMonth } from './state/days';
 import { DiaryContext } from './state/diary';
 import { useForgetErasedPasscode } from './state/passcode';
 import { useKeepPurchasesCurrent } from './state/purchases';
@@ -36,6 +37,7 @@ function AlertPlanner() {
 }
 
 function OpenDiary() {
+  usePrepareThisMonth();
   const setupQuery = useSetupQuery();
   useHideSplash(!setupQuery.isPending);
   usePrepareCatalogue();

@@ -1,6 +1,7 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 
 /**
@@ -52,6 +53,9 @@ export const monthsAfter = (date: DateKey, months: number) =>
   dateKeyOf(addMonthsToDate(toLocalDate(date), months));
 
 export const addMonths = (month: MonthKey, months: number) => monthOf(monthsAfter(month, months));
+
+export const monthsBetween = (from: MonthKey, to: MonthKey) =>
+  differenceInCalendarMonths(toLocalDate(to), toLocalDate(from));
 
 export const rangeOfMonth = (month: MonthKey): DateRange => ({
   from: `${month}-01`,

@@ -1,5 +1,6 @@
 import { deleteBodyEntry, saveBodyEntry } from '../db/diary/body-entries';
-import { useUndoableDelete, useWrite } from './diary';
+import { useDayWrite } from './day-write';
+import { useUndoableDelete } from './diary';
 
-export const useSaveBodyEntry = () => useWrite(saveBodyEntry);
+export const useSaveBodyEntry = () => useDayWrite(saveBodyEntry, ({ date }) => date);
 export const useDeleteBodyEntry = () => useUndoableDelete(deleteBodyEntry);

@@ -1,27 +1,42 @@
+import { usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
 import type { Database } from '../db/database';
 import { deleteDay, readDays, setDayIncomplete } from '../db/diary/days';
 import { readStreakDays } from '../db/diary/food-entries';
-import { addMonths, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
-import type { DayLog } from '../domain/day';
-import { useWrite } from './diary';
+import { dateKeyOf, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
+import { isBlank, type DayLog } from '../domain/day';
+import { diaryKey, useDiary, useDiaryQuery, useWrite } from './diary';
 import { usePhotoWrite } from './photos';
-import { useReadAhead, useScreenQuery } from './screen-queries';
+import { useUnhurried } from './screen-queries';
+import { useServices } from './services-context';
 
 interface MonthLog {
   month: MonthKey;
   logs: readonly DayLog[];
 }
 
+const keyOf = (month: MonthKey) => ['month', month];
+
 const readMonth = async (diary: Database, month: MonthKey): Promise<MonthLog> => ({
   month,
   logs: await readDays(diary, rangeOfMonth(month)),
 });
 
-export function useMonth(month: MonthKey) {
-  const query = useScreenQuery(['month', month], (diary) => readMonth(diary, month));
-  useReadAhead(query, 'month', [addMonths(month, -1), addMonths(month, 1)], readMonth);
-  return query;
+const useMonthQuery = <Data = MonthLog>(month: MonthKey, select?: (log: MonthLog) => Data) =>
+  useDiaryQuery(keyOf(month), (diary) => readMonth(diary, month), { select });
+
+/** Reads it beside the setup, so that the calendar is drawn once and whole at launch. */
+export function usePrepareThisMonth() {
+  const diary = useDiary();
+  const month = monthOf(dateKeyOf(useServices().clock.now()));
+
+  usePrefetchQuery({ queryKey: diaryKey(keyOf(month)), queryFn: () => readMonth(diary, month) });
 }
+
+export const useMonth = (month: MonthKey, isInView: boolean) =>
+  useUnhurried(useMonthQuery(month), isInView);
+
+export const useIsMonthBlank = (month: MonthKey) =>
+  useMonthQuery(month, ({ logs }) => logs.every(isBlank)).data ?? false;
 
 /** While another month is being read, the nearest day of the last one stands in. */
 const nearestDay = ({ logs }: MonthLog, date: DateKey) =>
@@ -29,12 +44,26 @@ const nearestDay = ({ logs }: MonthLog, date: DateKey) =>
 
 /** A day is taken from its month, so the calendar and every day in it share one read. */
 export const useDay = (date: DateKey) =>
-  useScreenQuery(['month', monthOf(date)], (diary) => readMonth(diary, monthOf(date)), {
-    select: (month) => nearestDay(month, date),
-  });
+  useUnhurried(useMonthQuery(monthOf(date), (month) => nearestDay(month, date)));
+
+/** Gives a way to read one day again, into its month. */
+export function useRefreshDay() {
+  const diary = useDiary();
+  const queryClient = useQueryClient();
+
+  return async (date: DateKey) => {
+    const [day] = await readDays(diary, { from: date, to: date });
+
+    queryClient.setQueryData<MonthLog>(
+      diaryKey(keyOf(monthOf(date))),
+      (month) =>
+        month && { ...month, logs: month.logs.map((log) => (log.date === day?.date ? day : log)) },
+    );
+  };
+}
 
 export const useStreakDays = (today: DateKey) =>
-  useScreenQuery(['streak', today], (diary) => readStreakDays(diary, today));
+  useUnhurried(useDiaryQuery(['streak', today], (diary) => readStreakDays(diary, today)));
 
 export const useSetDayIncomplete = () => useWrite(setDayIncomplete);
 export const useDeleteDay = () => usePhotoWrite(deleteDay);

@@ -34,7 +34,7 @@ export function useDiaryQuery<Read, Data = Read>(
 }
 
 /** Names reads by the first word of their keys. */
-type ReadNames = readonly unknown[];
+export type ReadNames = readonly unknown[];
 
 /** Reads everything on screen again. */
 export function useRefresh(except?: ReadNames) {
@@ -51,18 +51,15 @@ export function useRefresh(except?: ReadNames) {
   };
 }
 
-type Write<Args extends unknown[], Result> = (diary: Database, ...args: Args) => Promise<Result>;
+export type Write<Args extends unknown[], Result> = (
+  diary: Database,
+  ...args: Args
+) => Promise<Result>;
 
-/**
- * The one way to write. It resolves once everything on screen has been read again.
- * @param unaffected Reads that this write cannot change, and so does not wait for.
- */
-export function useWrite<Args extends unknown[], Result>(
-  write: Write<Args, Result>,
-  unaffected?: ReadNames,
-) {
+/** It resolves once everything on screen has been read again. */
+export function useWrite<Args extends unknown[], Result>(write: Write<Args, Result>) {
   const diary = useDiary();
-  const refresh = useRefresh(unaffected);
+  const refresh = useRefresh();
 
   return async (...args: Args) => {
     const result = await write(diary, ...args);

@@ -13,6 +13,7 @@ import {
 import { listActivities } from '../domain/activity';
 import type { DateKey } from '../domain/dates';
 import { useLanguage } from '../i18n/language-context';
+import { useDayWrite } from './day-write';
 import { useDiaryQuery, useUndoableDelete, useWrite } from './diary';
 
 export function useActivities() {
@@ -32,7 +33,7 @@ export const useExerciseWeightKg = (date: DateKey, entryId?: number) =>
     readExerciseWeightKg(diary, date, entryId),
   );
 
-export const useSaveExerciseEntry = () => useWrite(saveExerciseEntry);
+export const useSaveExerciseEntry = () => useDayWrite(saveExerciseEntry, ({ date }) => date);
 export const useDeleteExerciseEntry = () => useUndoableDelete(deleteExerciseEntry);
 export const useSaveCustomActivity = () => useWrite(saveCustomActivity);
 export const useDeleteCustomActivity = () => useUndoableDelete(deleteCustomActivity);

@@ -6,7 +6,9 @@ import type { Draft } from '../domain/draft';
 import type { FoodEntry, Occasion } from '../domain/food-entry';
 import { findPeriod, slotAtTime, slotInPeriod } from '../domain/period';
 import { useOpeningTimeMin } from './clock';
+import { useDayWrite } from './day-write';
 import { useUndoableDelete, useWrite } from './diary';
+import { useUnhurried } from './screen-queries';
 import { useSetup } from './setup';
 
 /** Where a food logged now goes. With `periodId` left out, the clock decides. */
@@ -25,8 +27,10 @@ const UNSEEN_KEY = ['unseenEntryIds'];
 const NO_IDS: Ids = [];
 
 /** The ids of the entries that were saved, and that their day has not pointed out yet. */
-export const useUnseenEntryIds = () =>
-  useQuery<Ids>({ queryKey: UNSEEN_KEY, queryFn: skipToken, gcTime: Infinity }).data ?? NO_IDS;
+export function useUnseenEntryIds() {
+  const query = useQuery<Ids>({ queryKey: UNSEEN_KEY, queryFn: skipToken, gcTime: Infinity });
+  return useUnhurried(query).data ?? NO_IDS;
+}
 
 export function useUpdateUnseenEntryIds() {
   const queryClient = useQueryClient();
@@ -39,7 +43,7 @@ export function useUpdateUnseenEntryIds() {
 const UNAFFECTED_BY_ENTRIES = ['setup', 'ownFoods', 'offers'];
 
 export function useSaveFoodEntries() {
-  const save = useWrite(saveFoodEntries, UNAFFECTED_BY_ENTRIES);
+  const save = useDayWrite(saveFoodEntries, ([entry]) => entry?.date, UNAFFECTED_BY_ENTRIES);
   const updateUnseen = useUpdateUnseenEntryIds();
 
   return async (entries: readonly Draft<FoodEntry>[], barcode?: string) => {

@@ -1,17 +1,24 @@
 // Ways to read that keep the screen in front from waiting. Covered screens stay mounted.
 import { useIsFocused } from '@react-navigation/native';
 import { noop, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useEffectEvent } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
 import type { Database } from '../db/database';
 import { diaryKey, useDiary, useDiaryQuery } from './diary';
 
-/** While its screen is covered, a new result is drawn once nothing more urgent is waiting. */
-export const useScreenQuery: typeof useDiaryQuery = (key, read, options) => {
-  const query = useDiaryQuery(key, read, options);
-  const unhurried = useDeferredValue(query);
+/**
+ * While its screen is covered, a new result is drawn once nothing more urgent is waiting.
+ * @param isInView `false` for a page that lies beside the screen's own.
+ */
+export function useUnhurried<Data>(
+  { data, error, refetch }: UseQueryResult<Data>,
+  isInView = true,
+) {
+  const isFocused = useIsFocused();
+  const latest = useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
+  const unhurried = useDeferredValue(latest);
 
-  return useIsFocused() ? query : unhurried;
-};
+  return isFocused && isInView ? latest : unhurried;
+}
 
 /** Too long for a write to wait for. A covered screen makes it again when it comes back. */
 export const useLongQuery: typeof useDiaryQuery = (key, read, options) =>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { useTheme } from './theme/theme-context';
+import { useFills } from './theme/role-styles';
 import type { ColorRole } from './theme/themes';
 import { radius, space } from './theme/tokens';
 import { Touchable } from './touchable';
@@ -34,14 +34,14 @@ export function Button({
   grow,
   onPress,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const fills = useFills();
   const { fill, ink } = EMPHASES[emphasis];
 
   return (
     <Touchable
       label={label}
       onPress={onPress}
-      style={[styles.button, grow && styles.grow, fill && { backgroundColor: colors[fill] }]}
+      style={[styles.button, grow && styles.grow, fill && fills[fill]]}
     >
       {icon && <Icon name={icon} color={ink} size={18} />}
       <Text bold centered color={ink} variant={shortLabel ? 'label' : 'body'} style={styles.label}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { EMPHASES, type Emphasis } from './button';
 import { Icon, type IconName } from './icon';
-import { useTheme } from './theme/theme-context';
+import { useFills } from './theme/role-styles';
 import { radius, TOUCH_SIZE } from './theme/tokens';
 import { Touchable } from './touchable';
 
@@ -12,17 +12,11 @@ interface IconDiscProps {
 }
 
 export function IconDisc({ icon, emphasis = 'plain', size = 36 }: IconDiscProps) {
-  const { colors } = useTheme();
+  const fills = useFills();
   const { fill, ink } = EMPHASES[emphasis];
 
   return (
-    <View
-      style={[
-        styles.disc,
-        { width: size, height: size },
-        fill && { backgroundColor: colors[fill] },
-      ]}
-    >
+    <View style={[styles.disc, { width: size, height: size }, fill && fills[fill]]}>
       <Icon name={icon} color={ink} size={Math.round(size * 0.55)} />
     </View>
   );
@@ -35,10 +29,10 @@ interface IconButtonProps extends IconDiscProps {
 }
 
 /** However small its disc, the area that takes a tap is never under `TOUCH_SIZE`. */
-export function IconButton({ label, disabled, onPress, ...disc }: IconButtonProps) {
+export function IconButton({ icon, emphasis, size, label, disabled, onPress }: IconButtonProps) {
   return (
     <Touchable label={label} disabled={disabled} onPress={onPress} style={styles.target}>
-      <IconDisc {...disc} />
+      <IconDisc icon={icon} emphasis={emphasis} size={size} />
     </Touchable>
   );
 }

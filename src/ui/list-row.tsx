@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { joinSpoken } from '../i18n/format';
 import { Icon } from './icon';
 import { useIsTextLarge } from './large-text';
@@ -7,6 +8,9 @@ import { Column } from './layout';
 import { Text } from './text';
 import { space } from './theme/tokens';
 import { Touchable } from './touchable';
+
+/** The least that a row of any list takes, in points. */
+export const ROW_HEIGHT = 52;
 
 interface ListRowProps {
   title: string;
@@ -40,6 +44,7 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const isTextLarge = useIsTextLarge();
+  const press = useLatestCallback(onPress);
 
   const titleText = (
     <Text numberOfLines={isTextLarge ? undefined : 3} style={styles.title}>
@@ -51,7 +56,7 @@ export function ListRow({
       label={joinSpoken(title, detail, spoken)}
       role={checked === undefined ? 'button' : 'switch'}
       checked={checked}
-      onPress={onPress}
+      onPress={press}
       style={[styles.row, actions !== undefined && styles.beforeActions]}
     >
       {leading}
@@ -87,7 +92,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 52,
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

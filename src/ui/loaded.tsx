@@ -25,7 +25,7 @@ function Waiting() {
 }
 
 interface LoadedProps<Data> {
-  query: UseQueryResult<Data>;
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
   /** Which heading a failure gets. */
   failure?: 'notLoaded' | 'notOpened';
   children: (data: Data) => ReactNode;
@@ -35,8 +35,7 @@ interface LoadedProps<Data> {
 export function Loaded<Data>({ query, failure = 'notLoaded', children }: LoadedProps<Data>) {
   const t = useMessages();
 
-  if (query.isSuccess) return children(query.data);
-  if (query.isPending) return <Waiting />;
+  if (!query.error) return query.data === undefined ? <Waiting /> : children(query.data);
 
   return (
     <EmptyState mood="worried" title={t.failures[failure]} body={describeFailure(query.error, t)}>

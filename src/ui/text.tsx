@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles } from './theme/theme-context';
+import { useInks } from './theme/role-styles';
 import type { ColorRole } from './theme/themes';
 import { fontFamily, typeScale } from './theme/tokens';
 
@@ -39,10 +39,6 @@ export function Text({
     />
   );
 }
-
-const useInks = makeStyles(({ colors }) =>
-  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
-);
 
 const styles = StyleSheet.create({
   ...typeScale,

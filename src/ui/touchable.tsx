@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 interface TouchableProps {
   /** What a screen reader says. No control can be written without it. */
@@ -14,6 +15,12 @@ interface TouchableProps {
   children: ReactNode;
 }
 
+/** True for what is drawn beside the screen, where a keyboard's focus must not go. */
+export const OutOfReachContext = createContext(false);
+
+/** A phone shows a press at once, and react-native-web only when it is told to. */
+const AT_ONCE = { delayPressIn: 0 };
+
 export function Touchable({
   label,
   role = 'button',
@@ -24,14 +31,20 @@ export function Touchable({
   style,
   children,
 }: TouchableProps) {
+  const isOutOfReach = use(OutOfReachContext);
+  // A new handler alone then draws nothing again.
+  const press = useLatestCallback(() => onPress());
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       aria-checked={checked}
+      tabIndex={isOutOfReach ? -1 : undefined}
       disabled={disabled}
       cancelable={cancelable}
-      onPress={() => onPress()}
+      {...AT_ONCE}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     >
       {children}

@@ -49,19 +49,23 @@ export const deleteFoodEntry = (db: Statements, id: number) => deleteRow(db, 'fo
  * Saves all of the entries or none, and gives their ids.
  * @param barcode An unknown code, which means the entry's food from now on.
  */
-export const saveFoodEntries = (
+export function saveFoodEntries(
   db: Database,
   entries: readonly Draft<FoodEntry>[],
   barcode?: string,
-) =>
-  db.transaction(async (tx) => {
+) {
+  async function save(tx: Statements) {
     const ids = [];
     for (const entry of entries) {
       ids.push(await saveFoodEntry(tx, entry));
       if (barcode && entry.foodId) await attachBarcode(tx, barcode, entry.foodId);
     }
     return ids;
-  });
+  }
+
+  // One statement is all or nothing by itself, and spares two trips to the database.
+  return entries.length === 1 && !barcode ? save(db) : db.transaction(save);
+}
 
 /** Takes back what `saveFoodEntries` added. */
 export const deleteFoodEntries = (db: Database, ids: readonly number[], barcode?: string) =>

@@ -11,7 +11,6 @@ import { THEMES } from '../../ui/theme/themes';
 import { radius, space } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
 import { ChoicesCard } from './choices-card';
-import { EMBLEMS } from './emblems';
 import { ThemePreview } from './theme-preview';
 
 interface TileProps {
@@ -24,7 +23,6 @@ function Tile({ name, isChosen, onPress }: TileProps) {
   const t = useMessages().appearance;
   const styles = useStyles();
   const isLocked = isThemeLocked(name, useSetup().isPremium);
-  const Emblem = EMBLEMS[name];
 
   return (
     <Touchable
@@ -37,7 +35,7 @@ function Tile({ name, isChosen, onPress }: TileProps) {
       <View style={styles.tile}>
         <ThemePreview name={name} />
         <Row wrap gap="xs" justify="center" style={styles.caption}>
-          <Emblem aria-hidden size={17} color={THEMES[name].colors.accentText} />
+          <Icon name={name} size={17} color="accentText" />
           <Text
             variant="label"
             color="accentText"

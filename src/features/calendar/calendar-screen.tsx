@@ -1,23 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { addMonths, DIARY_RANGE, isMonthWithin, monthOf, type MonthKey } from '../../domain/dates';
-import { isBlank } from '../../domain/day';
+import {
+  addMonths,
+  DIARY_RANGE,
+  isMonthWithin,
+  monthOf,
+  monthsBetween,
+  type MonthKey,
+} from '../../domain/dates';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../state/clock';
-import { useMonth } from '../../state/days';
+import { useIsMonthBlank } from '../../state/days';
+import { Carousel } from '../../ui/carousel';
 import { HeaderBar } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
-import { Loaded } from '../../ui/loaded';
 import { Sheet, SheetBody } from '../../ui/overlay/sheet';
 import { Pager, type Direction } from '../../ui/pager';
 import { MonthChooser } from '../../ui/pickers/month-chooser';
-import { RevealingScroll } from '../../ui/revealing-scroll';
 import { Screen } from '../../ui/screen';
-import { Swipeable } from '../../ui/swipeable';
 import { TodayButton } from '../../ui/today-button';
-import { GoalReviewCard } from './goal-review-card';
 import { MonthPage } from './month-page';
 import { TodayCard } from './today-card';
+
+const FIRST_MONTH = monthOf(DIARY_RANGE.from);
+const MONTH_COUNT = monthsBetween(FIRST_MONTH, monthOf(DIARY_RANGE.to)) + 1;
 
 export function CalendarScreen() {
   const t = useMessages();
@@ -28,7 +34,7 @@ export function CalendarScreen() {
   // Until another month is chosen, the calendar follows today into each new one.
   const [chosenMonth, setChosenMonth] = useState<MonthKey | null>(null);
   const month = chosenMonth ?? monthOf(today);
-  const monthQuery = useMonth(month);
+  const isMonthBlank = useIsMonthBlank(month);
 
   const show = (next: MonthKey) => setChosenMonth(next === monthOf(today) ? null : next);
   const canStep = (direction: Direction) => isMonthWithin(addMonths(month, direction), DIARY_RANGE);
@@ -61,13 +67,15 @@ export function CalendarScreen() {
 
   return (
     <Screen header={header}>
-      <TodayCard today={today} isMonthBlank={monthQuery.data?.logs.every(isBlank) ?? false} />
-      <RevealingScroll>
-        <GoalReviewCard today={today} />
-        <Swipeable onSwipe={step}>
-          <Loaded query={monthQuery}>{(page) => <MonthPage {...page} today={today} />}</Loaded>
-        </Swipeable>
-      </RevealingScroll>
+      <TodayCard today={today} isMonthBlank={isMonthBlank} />
+      <Carousel
+        page={monthsBetween(FIRST_MONTH, month)}
+        pageCount={MONTH_COUNT}
+        onTurn={(page) => show(addMonths(FIRST_MONTH, page))}
+        renderPage={(page, isInView) => (
+          <MonthPage month={addMonths(FIRST_MONTH, page)} today={today} isInView={isInView} />
+        )}
+      />
 
       {isJumping && (
         <Sheet title={t.dates.chooseMonth} onClose={() => setIsJumping(false)}>

@@ -8,7 +8,8 @@ import { useLanguage } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';
 import { dateColor, DAY_WIDTH } from '../../ui/month-grid';
 import { Text } from '../../ui/text';
-import { makeStyles, useTheme } from '../../ui/theme/theme-context';
+import { useFills } from '../../ui/theme/role-styles';
+import { makeStyles } from '../../ui/theme/theme-context';
 import type { ColorRole } from '../../ui/theme/themes';
 import { radius } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -24,7 +25,7 @@ const LOOKS: Record<DayStatus, Record<'fill' | 'bar' | 'ink', ColorRole>> = {
 };
 
 /** Seven columns leave little room to grow. Day Detail has the same figures at any size. */
-const CELL_TEXT = { maxFontSizeMultiplier: 1.15, numberOfLines: 1 };
+const CELL_TEXT = { maxFontSizeMultiplier: 1.15 };
 
 interface DayCellProps {
   /** Not its summary: a log keeps its identity until it changes, so a save redraws one cell. */
@@ -37,7 +38,7 @@ interface DayCellProps {
 export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
   const language = useLanguage();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const fills = useFills();
 
   const day = summarizeDay(log, goals);
   const look = LOOKS[day.status];
@@ -49,17 +50,19 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
       onPress={() => onOpen(day.date)}
       style={styles.target}
     >
-      <View style={[styles.cell, { backgroundColor: colors[look.fill] }]}>
+      <View style={[styles.cell, fills[look.fill]]}>
         {isToday && <TodayRing today={day.date} />}
         {(day.status === 'over' || day.status === 'incomplete') && (
-          <View style={styles.statusMark}>
-            <Icon name={day.status} filled={day.status === 'over'} size={8} color={look.ink} />
-          </View>
+          <Icon
+            name={day.status}
+
+            size={8}
+            color={look.ink}
+            style={styles.statusMark}
+          />
         )}
         {day.exerciseKcal > 0 && (
-          <View style={styles.exerciseMark}>
-            <Icon name="exercise" size={10} color="accentText" />
-          </View>
+          <Icon name="exercise" size={10} color="accentText" style={styles.exerciseMark} />
         )}
         <Text {...CELL_TEXT} variant="caption" color={dateColor(day.date)} bold={isToday}>
           {dayOfMonth(day.date)}
@@ -71,16 +74,20 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
               {day.intakeKcal}
             </Text>
             <View style={styles.track}>
-              <View
-                style={[styles.bar, { width: `${barPercent}%`, backgroundColor: colors[look.bar] }]}
-              />
+              <View style={[styles.bar, fills[look.bar], { width: `${barPercent}%` }]} />
             </View>
           </>
         )}
 
         {log.memo && <MemoMarks memo={log.memo} />}
         {day.weightKg !== null && (
-          <Text {...CELL_TEXT} variant="micro" color="muted" style={styles.weight}>
+          <Text
+            {...CELL_TEXT}
+            variant="micro"
+            color="muted"
+            numberOfLines={1}
+            style={styles.weight}
+          >
             {`${formatTenths(day.weightKg)}kg`}
           </Text>
         )}

@@ -1,44 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { dayOfMonth, type DateKey, type MonthKey } from '../../domain/dates';
-import { summarizeDay, type DayLog } from '../../domain/day';
-import { summarizeRange } from '../../domain/range-summary';
-import { useDieter } from '../../state/setup';
-import { MonthGrid } from '../../ui/month-grid';
-import { space } from '../../ui/theme/tokens';
-import { DayCell } from './day-cell';
-import { MonthSummary } from './month-summary';
+import { monthOf, type DateKey, type MonthKey } from '../../domain/dates';
+import { useMonth } from '../../state/days';
+import { Loaded } from '../../ui/loaded';
+import { RevealingScroll } from '../../ui/revealing-scroll';
+import { GoalReviewCard } from './goal-review-card';
+import { MonthDays } from './month-days';
 
 interface MonthPageProps {
   month: MonthKey;
-  /** One for each day of the month. */
-  logs: readonly DayLog[];
   today: DateKey;
+  isInView: boolean;
 }
 
-export function MonthPage({ month, logs, today }: MonthPageProps) {
-  const navigation = useNavigation();
-  const { goals } = useDieter();
-
-  const openDay = (date: DateKey) => navigation.navigate('Day', { date });
-  const days = logs.map((log) => summarizeDay(log, goals));
-
-  function renderDay(date: DateKey) {
-    const log = logs[dayOfMonth(date) - 1];
-    return log && <DayCell log={log} goals={goals} isToday={date === today} onOpen={openDay} />;
-  }
+export function MonthPage({ month, today, isInView }: MonthPageProps) {
+  const monthQuery = useMonth(month, isInView);
 
   return (
-    <>
-      <View style={styles.grid}>
-        <MonthGrid month={month} renderDay={renderDay} />
-      </View>
-      <MonthSummary {...summarizeRange(days, today)} />
-    </>
+    <RevealingScroll>
+      {month === monthOf(today) && <GoalReviewCard today={today} />}
+      <Loaded query={monthQuery}>{(days) => <MonthDays {...days} today={today} />}</Loaded>
+    </RevealingScroll>
   );
 }
-
-const styles = StyleSheet.create({
-  // Reaches into the page's margin, which keeps a day 44 pt wide on a 320 pt phone.
-  grid: { flexGrow: 1, marginHorizontal: -6, marginBottom: space.sm },
-});

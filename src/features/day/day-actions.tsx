@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DayLog } from '../../domain/day';
+import type { DateKey } from '../../domain/dates';
 import { useMessages } from '../../i18n/language-context';
+import { useDay } from '../../state/days';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { SideAction } from './side-action';
 import { useOpenBodyEntry } from './use-open-body-entry';
 
-export function DayActions({ log }: { log: DayLog }) {
+export function DayActions({ date }: { date: DateKey }) {
   const t = useMessages();
   const navigation = useNavigation();
-  const openBodyEntry = useOpenBodyEntry(log);
-  const { date } = log;
+  const openBodyEntry = useOpenBodyEntry(useDay(date).data);
 
   return (
     <Row gap="sm" align="stretch">

@@ -4,9 +4,7 @@ import { holidayOn } from '../../domain/holidays';
 import { joinDetails } from '../../i18n/format';
 import { useLanguage, useMessages } from '../../i18n/language-context';
 import { useToday } from '../../state/clock';
-import { useDay } from '../../state/days';
 import { HeaderBar } from '../../ui/header';
-import { Loaded } from '../../ui/loaded';
 import { Pager, type Direction } from '../../ui/pager';
 import { DatePicker } from '../../ui/pickers/date-picker';
 import { RevealingScroll } from '../../ui/revealing-scroll';
@@ -27,7 +25,6 @@ export function DayDetail({ date, onShow, leading, isMemoFirst }: DayDetailProps
   const t = useMessages();
   const language = useLanguage();
   const today = useToday();
-  const dayQuery = useDay(date);
   const [isJumping, setIsJumping] = useState(false);
 
   const canStep = (direction: Direction) => isWithin(addDays(date, direction), DIARY_RANGE);
@@ -59,12 +56,10 @@ export function DayDetail({ date, onShow, leading, isMemoFirst }: DayDetailProps
   );
 
   return (
-    <Screen header={header} footer={dayQuery.data && <DayActions log={dayQuery.data} />}>
+    <Screen header={header} footer={<DayActions date={date} />}>
       <RevealingScroll>
         <Swipeable onSwipe={step}>
-          <Loaded query={dayQuery}>
-            {(log) => <DayPage log={log} isMemoFirst={isMemoFirst} />}
-          </Loaded>
+          <DayPage date={date} isMemoFirst={isMemoFirst} />
         </Swipeable>
       </RevealingScroll>
 

@@ -1,10 +1,14 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DateKey } from '../../domain/dates';
 import { isBlank, summarizeDay, type DayLog } from '../../domain/day';
 import { useMessages } from '../../i18n/language-context';
+import { useDay } from '../../state/days';
+import { useUnseenEntryIds } from '../../state/food-entries';
 import { useDieter, useSetup } from '../../state/setup';
 import { Card } from '../../ui/card';
 import { Speech } from '../../ui/character/speech';
+import { Loaded } from '../../ui/loaded';
 import { NutrientTotals } from '../../ui/nutrient-totals';
 import { CARD_GAP } from '../../ui/theme/tokens';
 import { BodyCard } from './body-card';
@@ -19,15 +23,16 @@ import { PeriodCard } from './period-card';
 const PERIODS_IN_VIEW = 2;
 
 interface DayPageProps {
-  log: DayLog;
+  date: DateKey;
   /** For someone who came for the memo, which is otherwise below all the meals. */
   isMemoFirst?: boolean;
 }
 
-export function DayPage({ log, isMemoFirst }: DayPageProps) {
+function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) {
   const t = useMessages();
   const { goals } = useDieter();
   const { periods } = useSetup();
+  const unseenIds = useUnseenEntryIds();
 
   // The screen opens with what is in view, and the rest follows without holding it up.
   const isWhole = useDeferredValue(true, false);
@@ -47,12 +52,20 @@ export function DayPage({ log, isMemoFirst }: DayPageProps) {
       {isBlank(log) && <Speech mood="curious" text={t.day.blank} />}
 
       {(isWhole ? cards : cards.slice(0, PERIODS_IN_VIEW)).map((period) => (
-        <PeriodCard key={period?.id ?? 'other'} log={log} period={period} />
+        <PeriodCard key={period?.id ?? 'other'} log={log} period={period} unseenIds={unseenIds} />
       ))}
       {isWhole && <ExerciseCard log={log} />}
       {isWhole && !isMemoFirst && memoCard}
       {isWhole && <DayOptions log={log} />}
     </View>
+  );
+}
+
+export function DayPage({ date, isMemoFirst }: DayPageProps) {
+  const dayQuery = useDay(date);
+
+  return (
+    <Loaded query={dayQuery}>{(log) => <DayCards log={log} isMemoFirst={isMemoFirst} />}</Loaded>
   );
 }
 

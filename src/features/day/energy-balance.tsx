@@ -17,7 +17,7 @@ function Remaining({ day }: { day: DaySummary }) {
     <Gauge share={usedShare(day)} isOver={day.isOver}>
       <Column accessible role="group" aria-label={joinSpoken(label, figure, 'kcal')} align="center">
         <Row gap="xs">
-          {day.isOver && <Icon name="over" filled size={9} color="overText" />}
+          {day.isOver && <Icon name="over" size={9} color="overText" />}
           <Text
             variant="caption"
             color={day.isOver ? 'overText' : 'muted'}

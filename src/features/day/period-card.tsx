@@ -6,18 +6,22 @@ import type { Period } from '../../domain/period';
 import { formatTimeRange } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
-import { useUnseenEntryIds } from '../../state/food-entries';
 import { SwatchDot } from '../../ui/swatch-dot';
 import { EntriesCard } from './entries-card';
 import { FoodEntryRow } from './food-entry-row';
 import { MealMenu } from './meal-menu';
 import { SameAsYesterday } from './same-as-yesterday';
 
-/** A `period` of `null` is Other. */
-export function PeriodCard({ log, period }: { log: DayLog; period: Period | null }) {
+interface PeriodCardProps {
+  log: DayLog;
+  /** `null` is Other. */
+  period: Period | null;
+  unseenIds: readonly number[];
+}
+
+export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
   const t = useMessages();
   const navigation = useNavigation();
-  const unseenIds = useUnseenEntryIds();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const periodId = period?.id ?? null;

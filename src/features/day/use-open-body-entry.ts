@@ -5,10 +5,10 @@ import type { DayLog } from '../../domain/day';
 import { useToday } from '../../state/clock';
 
 /** Opens the day's weigh-in, or a new one. `null` for a day that cannot have one yet. */
-export function useOpenBodyEntry({ date, body }: DayLog) {
+export function useOpenBodyEntry(log: DayLog | undefined) {
   const navigation = useNavigation();
   const today = useToday();
-  if (!body && !isWithin(date, weighInRange(today))) return null;
+  if (!log || (!log.body && !isWithin(log.date, weighInRange(today)))) return null;
 
-  return () => navigation.navigate('BodyEntry', { date, entry: body });
+  return () => navigation.navigate('BodyEntry', { date: log.date, entry: log.body });
 }

@@ -21,10 +21,9 @@ export function FavouriteButton({ foodId }: { foodId: string }) {
       style={styles.target}
     >
       <Icon
-        name="favourite"
+        name={isFavourite ? 'starred' : 'favourite'}
         size={24}
         color={isFavourite ? 'accent' : 'muted'}
-        filled={isFavourite}
       />
     </Touchable>
   );

@@ -17,7 +17,7 @@ function Status({ status }: { status: DayStatus }) {
 
   return (
     <Row gap="xs">
-      {status === 'over' && <Icon filled name="over" size={9} color="overText" />}
+      {status === 'over' && <Icon name="over" size={9} color="overText" />}
       <Text variant="caption" color={status === 'over' ? 'overText' : 'muted'}>
         {t.calendar.statuses[status]}
       </Text>

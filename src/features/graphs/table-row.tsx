@@ -66,7 +66,7 @@ export function TableRow(props: RowProps) {
 
         return (
           <Row key={column} justify="flex-end" style={[styles.cell, columns.figure]}>
-            {isOver && <Icon filled name="over" size={8} color="overText" />}
+            {isOver && <Icon name="over" size={8} color="overText" />}
             {status === 'incomplete' && <Icon name="incomplete" size={11} color="muted" />}
             <Figure
               variant="label"

@@ -15,9 +15,9 @@ export function Hero({ isPremium }: { isPremium: boolean }) {
   return (
     <Column gap="xs" align="center" style={styles.hero}>
       <Row gap="sm">
-        <Icon name="premium" color="over" size={20} filled />
+        <Icon name="premium" color="over" size={20} />
         <Character mood={isPremium ? 'cheering' : 'happy'} size={104} />
-        <Icon name="premium" color="accent" size={20} filled />
+        <Icon name="premium" color="accent" size={20} />
       </Row>
       <Text role="heading" variant="title" centered>
         {title}

@@ -65,6 +65,7 @@ export const sources = defineMessages({
         text: 'Estimated with the Mifflin–St Jeor equation. It is a guide, not medical advice.',
       },
       { subject: 'Typeface', text: 'Zen Maru Gothic, under the SIL Open Font License 1.1.' },
+      { subject: 'Icons', text: 'Lucide, under the ISC License.' },
     ],
   },
   ja: {
@@ -103,6 +104,7 @@ export const sources = defineMessages({
         text: 'Mifflin–St Jeor の式による推定値です。目安であり、医学的な助言ではありません。',
       },
       { subject: '書体', text: 'Zen Maru Gothic（SIL Open Font License 1.1）' },
+      { subject: 'アイコン', text: 'Lucide（ISC License）' },
     ],
   },
 });

@@ -1,6 +1,7 @@
 import { ZenMaruGothic_500Medium } from '@expo-google-fonts/zen-maru-gothic/500Medium';
 import { ZenMaruGothic_700Bold } from '@expo-google-fonts/zen-maru-gothic/700Bold';
 import { useFonts } from 'expo-font';
+import lucide from 'lucide-static/font/lucide.ttf';
 import { fontFamily } from './tokens';
 
 /** True once text can be drawn. If the typeface fails to load, the system's serves instead. */
@@ -8,6 +9,7 @@ export function useFontsSettled(): boolean {
   const [isLoaded, error] = useFonts({
     [fontFamily.regular]: ZenMaruGothic_500Medium,
     [fontFamily.bold]: ZenMaruGothic_700Bold,
+    [fontFamily.icons]: lucide,
   });
   return isLoaded || error !== null;
 }

@@ -10,6 +10,7 @@ export const TOUCH_SIZE = 44;
 export const fontFamily = {
   regular: 'ZenMaruGothic_500Medium',
   bold: 'ZenMaruGothic_700Bold',
+  icons: 'lucide',
 } as const;
 
 export const typeScale = {

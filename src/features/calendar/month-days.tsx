@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { dayOfMonth, type DateKey, type MonthKey } from '../../domain/dates';
+import { summarizeDay, type DayLog } from '../../domain/day';
+import { summarizeRange } from '../../domain/range-summary';
+import { useDieter } from '../../state/setup';
+import { MonthGrid } from '../../ui/month-grid';
+import { DayCell } from './day-cell';
+import { MonthSummary } from './month-summary';
+
+interface MonthDaysProps {
+  month: MonthKey;
+  /** One for each day of the month. */
+  logs: readonly DayLog[];
+  today: DateKey;
+}
+
+export function MonthDays({ month, logs, today }: MonthDaysProps) {
+  const navigation = useNavigation();
+  const { goals } = useDieter();
+
+  const openDay = (date: DateKey) => navigation.navigate('Day', { date });
+  const days = logs.map((log) => summarizeDay(log, goals));
+
+  function renderDay(date: DateKey) {
+    const log = logs[dayOfMonth(date) - 1];
+    return (
+      log && (
+        <DayCell
+          log={log}
+          goals={goals}
+          isToday={date === today}
+
+          onOpen={openDay}
+        />
+      )
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.grid}>
+        <MonthGrid month={month} renderDay={renderDay} />
+      </View>
+      <MonthSummary {...summarizeRange(days, today)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the page's margin, which keeps a day 44 pt wide on a 320 pt phone.
+  grid: { flexGrow: 1, marginHorizontal: -6 },
+});

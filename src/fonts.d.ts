@@ -1,0 +1,5 @@
+// Metro gives the number by which it knows the asset.
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
