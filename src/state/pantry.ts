@@ -1,7 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDeferredValue, useId } from 'react';
 import { readHabits } from '../db/diary/habits';
-import { findByBarcode, findById, type Pantry } from '../db/pantry/foods';
+import { findByBarcode, findById, findByQuery, type Pantry } from '../db/pantry/foods';
 import { readOffers } from '../db/pantry/offers';
 import { isSamePortion } from '../domain/food';
 import type { Helping } from '../domain/food-entry';
@@ -35,14 +35,26 @@ function usePantry() {
   return { key: [visitId, language], open };
 }
 
+const WARM_UP_QUERY = 'ごはん';
+
 /** The result carries its request, so a list is drawn once a keystroke and not twice. */
 export function useOffers(request: OfferRequest) {
   const pantry = usePantry();
 
-  return useDiaryQuery(['offers', pantry.key, request], async () => ({
+  const offersQuery = useDiaryQuery(['offers', pantry.key, request], async () => ({
     ...request,
     sections: await readOffers(await pantry.open(), request),
   }));
+
+  // The first search builds the tables of readings, so one is made before the user can begin.
+  useQuery({
+    queryKey: ['searchWarmUp'],
+    queryFn: async () => findByQuery(await pantry.open(), WARM_UP_QUERY),
+    enabled: useDeferredValue(offersQuery.isSuccess),
+    gcTime: Infinity,
+    notifyOnChangeProps: [],
+  });
+  return offersQuery;
 }
 
 /** The helping's own copy of its portion, and then the others in which its food comes today. */

@@ -1,5 +1,13 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { ROW_HEIGHT } from './list-row';
 import { SectionTitle } from './section-title';
 import { makeStyles } from './theme/theme-context';
 import { radius, space } from './theme/tokens';
@@ -25,7 +33,11 @@ interface CardRow<Item> {
   title?: string;
   isFirst: boolean;
   isLast: boolean;
+  isOutdated?: boolean;
 }
+
+/** As many as a tall phone shows between a search field and the keyboard. */
+const ROWS_ABOVE_KEYBOARD = 6;
 
 /** One flat list, so that a row stays mounted when it falls into another section. */
 const rowsOf = <Item,>(sections: readonly CardSection<Item>[]): CardRow<Item>[] =>
@@ -37,6 +49,18 @@ const rowsOf = <Item,>(sections: readonly CardSection<Item>[]): CardRow<Item>[] 
       isLast: index === data.length - 1,
     })),
   );
+
+/** The rows that can be seen while typing change at once, and the others just after. */
+function useTopFirst<Item>(rows: CardRow<Item>[]): CardRow<Item>[] {
+  const earlier = useDeferredValue(rows, []);
+  if (earlier === rows) return rows;
+
+  const rest = earlier.slice(ROWS_ABOVE_KEYBOARD, rows.length);
+  return [
+    ...rows.slice(0, ROWS_ABOVE_KEYBOARD),
+    ...rest.map((row) => ({ ...row, isOutdated: true })),
+  ];
+}
 
 /** A long list that draws each section as a card, and only the rows near the screen. */
 export function CardList<Item>({
@@ -52,6 +76,10 @@ export function CardList<Item>({
   const list = useRef<FlatList<CardRow<Item>>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
 
+  // Until the list is scrolled, a keystroke has only one screenful to draw.
+  const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
+  const rows = useTopFirst(rowsOf(sections));
+
   const rewind = useEffectEvent(() => {
     if (isScrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
   });
@@ -60,17 +88,20 @@ export function CardList<Item>({
   return (
     <FlatList
       ref={list}
-      data={rowsOf(sections)}
+      data={isScrolled ? rows : rows.slice(0, screenful)}
       // Rows hold no state. Keyed by position, a keystroke updates them instead of remaking them.
       keyExtractor={(_, index) => String(index)}
-      renderItem={({ item: { item, title, isFirst, isLast } }) => (
+      renderItem={({ item: { item, title, isFirst, isLast, isOutdated } }) => (
         <>
           {title !== undefined && (
             <View style={styles.title}>
               <SectionTitle>{title}</SectionTitle>
             </View>
           )}
-          <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+          <View
+            aria-hidden={isOutdated}
+            style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+          >
             {renderRow(item)}
           </View>
         </>
@@ -78,10 +109,9 @@ export function CardList<Item>({
       ListEmptyComponent={empty}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      onEndReached={onEndReached}
-      initialNumToRender={12}
-      // Until the list is scrolled, a keystroke has only the rows in view to draw.
-      windowSize={isScrolled ? 5 : 1}
+      onEndReached={isScrolled ? onEndReached : undefined}
+      initialNumToRender={screenful}
+      windowSize={5}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

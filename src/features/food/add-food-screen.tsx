@@ -19,7 +19,7 @@ import { FoodBrowser } from './food-browser';
 import { LogFoodSheet } from './log-food-sheet';
 import { LogMealSheet } from './log-meal-sheet';
 import { UnknownBarcode } from './unknown-barcode';
-import { foodsKey, useAdditions } from './use-additions';
+import { AdditionsContext, foodsKey, useAdditions } from './use-additions';
 
 export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'AddFood'>) {
   const { date, periodId, endsOnLog, openFood, barcode } = params;
@@ -88,15 +88,16 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
           onCancel={forgetScan}
         />
       )}
-      <FoodBrowser
-        searchRef={search}
-        mealtime={{ date, periodId: occasion.periodId }}
-        isFoodsOnly={unknownBarcode !== undefined}
-        additions={additions}
-        onOpen={setTapped}
-        onAdd={log}
-        onCreate={(name) => navigation.navigate('CustomFood', { name, returnTo: params })}
-      />
+      <AdditionsContext value={additions}>
+        <FoodBrowser
+          searchRef={search}
+          mealtime={{ date, periodId: occasion.periodId }}
+          isFoodsOnly={unknownBarcode !== undefined}
+          onOpen={setTapped}
+          onAdd={log}
+          onCreate={(name) => navigation.navigate('CustomFood', { name, returnTo: params })}
+        />
+      </AdditionsContext>
 
       {opened?.kind === 'food' && (
         <LogFoodSheet

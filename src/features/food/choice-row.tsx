@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { Text } from '../../ui/text';
+import { useTimesAdded } from './use-additions';
 
 export interface ChoiceHandlers {
   onOpen: (choice: Choice) => void;
@@ -48,14 +49,14 @@ function EditButton({ record }: { record: CustomFood | FoodSet }) {
 
 interface ChoiceRowProps extends ChoiceHandlers {
   choice: Choice;
-  addedCount: number;
 }
 
 /** A food or a meal. The row opens it, and its ＋ adds it as it is shown. */
-export function ChoiceRow({ choice, addedCount, onOpen, onAdd }: ChoiceRowProps) {
+export function ChoiceRow({ choice, onOpen, onAdd }: ChoiceRowProps) {
   const t = useMessages();
-  const name = choiceName(choice, t);
   const helpings = helpingsOf(choice);
+  const addedCount = useTimesAdded(helpings);
+  const name = choiceName(choice, t);
   const kcal = intakeKcalOf(helpings);
   const needsAmount = choice.kind === 'food' && choice.needsAmount;
 

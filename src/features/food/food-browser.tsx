@@ -1,4 +1,4 @@
-import { useState, type RefObject } from 'react';
+import { useReducer, useState, type RefObject } from 'react';
 import type { OfferRequest, Shelf } from '../../domain/offer';
 import { useMessages } from '../../i18n/language-context';
 import { useOffers } from '../../state/pantry';
@@ -20,18 +20,18 @@ export function FoodBrowser({ searchRef, mealtime, isFoodsOnly, ...list }: FoodB
   const offersQuery = useOffers({ shelf, query, mealtime, isFoodsOnly });
 
   // When the rows give way to others, the rest of a double tap would land on another food.
-  const [swapCount, setSwapCount] = useState(0);
+  const [swapCount, countSwap] = useReducer((count) => count + 1, 0);
 
   function search(next: string) {
     setQuery(next);
-    if (next === '') setSwapCount(swapCount + 1);
+    if (next === '') countSwap();
   }
 
   function browse(next: Shelf) {
     setShelf(next);
     if (typeof next === 'string') return;
 
-    setSwapCount(swapCount + 1);
+    countSwap();
     // The query found the chain, and would find nothing on its menu.
     if (searchRef.current?.query) searchRef.current.clear();
   }

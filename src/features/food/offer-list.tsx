@@ -82,7 +82,7 @@ function ListFooter({ offers: { shelf, query }, onCreate, onBrowse }: OfferListP
 }
 
 export function OfferList(props: OfferListProps) {
-  const { offers, additions, onAdd, onOpen, onBrowse } = props;
+  const { offers, onAdd, onOpen, onBrowse } = props;
   const { shelf, query, sections } = offers;
   const t = useMessages();
   const shelfId = typeof shelf === 'object' ? shelf.id : shelf;
@@ -96,13 +96,7 @@ export function OfferList(props: OfferListProps) {
       }))}
       query={`${shelfId} ${query}`}
       renderRow={(offer) => (
-        <OfferRow
-          offer={offer}
-          additions={additions}
-          onAdd={onAdd}
-          onOpen={onOpen}
-          onBrowse={onBrowse}
-        />
+        <OfferRow offer={offer} onAdd={onAdd} onOpen={onOpen} onBrowse={onBrowse} />
       )}
       header={<ListHeader {...props} />}
       footer={<ListFooter {...props} />}

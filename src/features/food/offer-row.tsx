@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { BARE_KCAL, kcalHelping, type TypedKcal } from '../../domain/bare-kcal';
-import { helpingsOf, type Offer, type Shelf } from '../../domain/offer';
+import type { Offer, Shelf } from '../../domain/offer';
 import { formatKcal, formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { IconDisc } from '../../ui/icon-button';
@@ -8,10 +8,8 @@ import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { ChoiceRow, type ChoiceHandlers } from './choice-row';
-import { timesAdded, type Addition } from './use-additions';
 
 export interface OfferHandlers extends ChoiceHandlers {
-  additions: readonly Addition[];
   onBrowse: (shelf: Shelf) => void;
 }
 
@@ -37,20 +35,11 @@ function KcalRow({ kcal, name, onAdd }: TypedKcal & Pick<OfferHandlers, 'onAdd'>
   );
 }
 
-export function OfferRow({
-  offer,
-  additions,
-  onAdd,
-  onOpen,
-  onBrowse,
-}: OfferHandlers & { offer: Offer }) {
+export function OfferRow({ offer, onAdd, onOpen, onBrowse }: OfferHandlers & { offer: Offer }) {
   const t = useMessages();
 
   if (offer.kind === 'kcal') return <KcalRow {...offer} onAdd={onAdd} />;
-  if (offer.kind !== 'chain') {
-    const addedCount = timesAdded(additions, helpingsOf(offer));
-    return <ChoiceRow choice={offer} addedCount={addedCount} onAdd={onAdd} onOpen={onOpen} />;
-  }
+  if (offer.kind !== 'chain') return <ChoiceRow choice={offer} onAdd={onAdd} onOpen={onOpen} />;
 
   const { name, market, foodCount } = offer.chain;
   const country = t.food.markets[market];

@@ -26,7 +26,6 @@ export function PickFoodScreen({ route, navigation }: ScreenProps<'PickFood'>) {
       <FoodBrowser
         searchRef={search}
         isFoodsOnly
-        additions={[]}
         onOpen={setOpened}
         onAdd={(_, helpings) => handBack(helpings)}
         onCreate={(name) => navigation.navigate('CustomFood', { name })}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, use, useState } from 'react';
 import type { Draft } from '../../domain/draft';
 import type { FoodEntry, Helping } from '../../domain/food-entry';
 import { useAddFoodEntries } from '../../state/food-entries';
@@ -14,8 +14,11 @@ export interface Addition {
 export const foodsKey = (helpings: readonly Helping[]) =>
   helpings.map(({ foodId }) => foodId).join();
 
-export const timesAdded = (additions: readonly Addition[], helpings: readonly Helping[]) =>
-  additions.filter((addition) => foodsKey(addition.helpings) === foodsKey(helpings)).length;
+/** Reaches the rows past their list, which an addition then does not draw again. */
+export const AdditionsContext = createContext<readonly Addition[]>([]);
+
+export const useTimesAdded = (helpings: readonly Helping[]) =>
+  use(AdditionsContext).filter((each) => foodsKey(each.helpings) === foodsKey(helpings)).length;
 
 export function useAdditions() {
   const toast = useToast();

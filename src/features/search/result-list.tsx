@@ -20,8 +20,8 @@ export function ResultList({ query, results: { newest, count, terms }, onMore }:
     <CardList
       query={`${query.range.from} ${query.range.to} ${query.text}`}
       // One section, because rows that move between sections at a keystroke have to be remade.
-      sections={[{ title, data: newest }]}
-      renderRow={(result) =>
+      sections={[{ title, data: newest.map((result) => ({ result, terms })) }]}
+      renderRow={({ result, terms }) =>
         'portion' in result ? (
           <EntryResult entry={result} terms={terms} />
         ) : (

@@ -16,7 +16,8 @@ import { ResultRow } from './result-row';
 
 export function EntryResult({ entry, terms }: { entry: FoodEntry; terms: Terms }) {
   const t = useMessages();
-  const period = useSetup().periods.find(({ id }) => id === entry.periodId) ?? null;
+  const { periods } = useSetup();
+  const period = periods.find(({ id }) => id === entry.periodId) ?? null;
   const { kcal } = nutrientsOf(entry);
   const details = joinDetails(periodName(period, t), servingText(entry));
 
