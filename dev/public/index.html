@@ -33,6 +33,12 @@
         display: flex;
         overflow: hidden;
       }
+      /* A phone keeps a covered screen's layout. `display: none` would throw it away. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+        z-index: -1;
+      }
       #root > p {
         margin: auto;
         padding: 32px;
