@@ -12,6 +12,10 @@ const MARKET_NOTE: Record<Market, Localized> = {
 export const brandIdOf = ({ name }: CatalogueBrand, market: Market) =>
   `${market}:${name.ja ?? name.en}`;
 
+/** As in "chickfila" and "tacobell". */
+const runTogether = ({ kind, name: { en } }: CatalogueBrand) =>
+  en && kind !== 'maker' ? [en.replace(/[ -]/g, '')] : [];
+
 /** The rows of the table of brands, by id. */
 export function brandRows(foods: readonly CatalogueFood[]) {
   const brands = new Map<string, { brand: CatalogueBrand; market: Market; foodCount: number }>();
@@ -37,7 +41,12 @@ export function brandRows(foods: readonly CatalogueFood[]) {
       name_ja: ja ? ja + note.ja : null,
       name_en: en ? en + note.en : null,
       food_count: foodCount,
-      names: foldBrand([...Object.values(brand.name), ...brand.spellings, ...withMarket]),
+      names: foldBrand([
+        ...Object.values(brand.name),
+        ...brand.spellings,
+        ...runTogether(brand),
+        ...withMarket,
+      ]),
     };
   });
   return new Map(rows.map((row) => [row.id, row]));

@@ -31,6 +31,8 @@ export interface CatalogueFood {
   spellings: string[];
   /** Words that should find the food although they do not name it. */
   keywords: string[];
+  /** Packaged products that it stands in for. Only the own list has them. */
+  products?: string[];
   /** Where it is sold or eaten. */
   market: Market;
   brand: CatalogueBrand | null;

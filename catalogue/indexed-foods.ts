@@ -9,7 +9,7 @@ import {
 } from '../src/db/catalogue/food-row';
 import type { Food } from '../src/domain/food';
 import type { Language } from '../src/domain/language';
-import { indexTokens } from '../src/domain/search/full-text';
+import { createIndexer } from '../src/domain/search/full-text';
 import type { Candidate } from '../src/domain/search/rank';
 import { openDatabase } from './open-database';
 
@@ -44,6 +44,7 @@ const EVERY_FOOD = sql`
 
 /** Reads a built catalogue back, one food at a time. */
 export function* indexedFoods(sqlite3: Sqlite3Static, bytes: Uint8Array): Generator<IndexedFood> {
+  const tokensOf = createIndexer();
   const db = openDatabase(sqlite3, bytes);
   try {
     const rows = db.prepare(EVERY_FOOD.sql);
@@ -52,7 +53,7 @@ export function* indexedFoods(sqlite3: Sqlite3Static, bytes: Uint8Array): Genera
       const candidate = candidateOfRow(candidateRow);
       yield {
         standing,
-        tokens: indexTokens(candidate),
+        tokens: tokensOf(candidate),
         candidate,
         food: { ja: foodOfRow(ja, 'ja'), en: foodOfRow(en, 'en') },
         barcodes: barcodes ?? [],

@@ -31,6 +31,7 @@ export const SCHEMA = `
     names TEXT NOT NULL,
     spellings TEXT NOT NULL,
     keywords TEXT NOT NULL,
+    products TEXT NOT NULL,
     CHECK (coalesce(name_ja, name_en) IS NOT NULL)
   ) STRICT;
 

@@ -1,7 +1,7 @@
 import type { SqlValue } from '@sqlite.org/sqlite-wasm';
 import type { PackedPortion } from '../src/db/catalogue/food-row';
 import { hasKanji, isTelling } from '../src/domain/search/fold';
-import { indexTokens } from '../src/domain/search/full-text';
+import { createIndexer } from '../src/domain/search/full-text';
 import { TIER } from '../src/domain/search/rank';
 import { readText } from '../src/domain/search/readings';
 import { searchTextOf } from '../src/domain/search/search-text';
@@ -38,15 +38,21 @@ export function* tableRows(foods: readonly CatalogueFood[]): Generator<TableRow>
   for (const brand of brands.values()) yield ['brands', brand];
 
   const ordered = [...foods.entries()].sort(([, a], [, b]) => byStanding(a, b));
+  const tokensOf = createIndexer();
 
   for (const [standing, [position, food]] of ordered.entries()) {
-    const { id, tier, name, readings, spellings, keywords, origin, portions } = food;
+    const { id, tier, name, readings, spellings, keywords, products = [], origin, portions } = food;
     const brand = food.brand && brands.get(brandIdOf(food.brand, food.market));
     const market = brand || isImported(food) ? food.market : null;
 
     const names = [name.ja ?? '', name.en ?? '', ...readings];
-    const text = searchTextOf({ names, spellings: spellings.flatMap(withReading), keywords });
-    const tokens = indexTokens({ ...text, market, brand: brand?.names ?? '' });
+    const text = searchTextOf({
+      names,
+      spellings: spellings.flatMap(withReading),
+      keywords,
+      products: products.flatMap(withReading),
+    });
+    const tokens = tokensOf({ ...text, tier, market, brand: brand?.names ?? '' });
 
     const row = {
       standing,

@@ -28,7 +28,7 @@ export const KNOWN_BRANDS: Record<CatalogueBrand['kind'], readonly Row[]> = {
 
   chain: [
     // Burgers, chicken and sandwiches
-    ['マクドナルド', "McDonald's", 'マック', 'マクド', 'McD'],
+    ['マクドナルド', "McDonald's", 'マック', 'マクド', 'McD', 'Maccas', "Mickey D's"],
     ['モスバーガー', 'MOS Burger', 'モス', 'MOS'],
     ['バーガーキング', 'Burger King', 'バーキン', 'BK'],
     ['フレッシュネスバーガー', 'Freshness Burger', 'フレッシュネス'],
@@ -37,6 +37,7 @@ export const KNOWN_BRANDS: Record<CatalogueBrand['kind'], readonly Row[]> = {
     ['サブウェイ', 'Subway'],
     ['ウェンディーズ', "Wendy's"],
     ['シェイクシャック', 'Shake Shack'],
+    ['チックフィレイ', 'Chick-fil-A', 'CFA'],
     ['タコベル', 'Taco Bell'],
     ['パンダエクスプレス', 'Panda Express'],
 
@@ -90,10 +91,11 @@ export const KNOWN_BRANDS: Record<CatalogueBrand['kind'], readonly Row[]> = {
     ['鳥貴族', 'Torikizoku', 'とりきぞく', 'トリキ'],
 
     // Cafés and sweets
-    ['スターバックス', 'Starbucks', 'スタバ', 'スターバックスコーヒー'],
+    ['スターバックス', 'Starbucks', 'スタバ', 'スターバックスコーヒー', 'Sbux'],
     ['ドトール', 'Doutor', 'ドトールコーヒー'],
     ['タリーズコーヒー', "Tully's Coffee", 'タリーズ', "Tully's"],
     ['コメダ珈琲店', "Komeda's Coffee", 'コメダ', 'コメダ珈琲', 'こめだこーひーてん', 'Komeda'],
+    ['デイリークイーン', 'Dairy Queen', 'DQ'],
     ['ミスタードーナツ', 'Mister Donut', 'ミスド', 'Misdo'],
     [
       'サーティワン',

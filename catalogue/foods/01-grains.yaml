@@ -25,6 +25,8 @@ rice:
       白いごはん,
       銀シャリ,
     ]
+  keywords: [半ライス]
+  products: [サトウのごはん]
   staple: true
   mext: '01088'
   per100g: { kcal: 156, proteinG: 2.5, fatG: 0.3, carbG: 37.1, saltG: 0 }
@@ -61,6 +63,7 @@ rice-porridge:
   ja: おかゆ
   en: Rice porridge
   also: [お粥, 粥, かゆ, 白がゆ, 全がゆ, okayu, congee]
+  keywords: [梅粥]
   mext: '01093'
   per100g: { kcal: 65, proteinG: 1.1, fatG: 0.1, carbG: 15.7, saltG: 0 }
   portions:
@@ -115,6 +118,7 @@ bread:
   en: White bread
   also: [パン, bread, sliced bread, 山型パン, shokupan]
   keywords: [4枚切り, 5枚切り, 6枚切り, 8枚切り]
+  products: [超熟, ちょうじゅく, 本仕込, ダブルソフト, ロイヤルブレッド, 超芳醇, 金の食パン]
   staple: true
   mext: '01026'
   per100g: { kcal: 248, proteinG: 8.9, fatG: 4.1, carbG: 46.4, saltG: 1.2 }
@@ -138,6 +142,8 @@ bread-roll:
   ja: ロールパン
   en: Bread roll
   also: [バターロール, butter roll]
+  keywords: [白パン, ちぎりパン, 黒糖パン, dinner roll]
+  products: [ネオバターロール]
   mext: '01034'
   per100g: { kcal: 309, proteinG: 10.1, fatG: 9, carbG: 48.6, saltG: 1.2 }
   portions:
@@ -186,6 +192,7 @@ wholemeal-bread:
   reading: ぜんりゅうふんぱん
   en: Whole wheat bread
   also: [wholemeal bread]
+  products: [ベースブレッド, base bread]
   mext: '01208'
   per100g: { kcal: 251, proteinG: 7.9, fatG: 5.7, carbG: 45.5, saltG: 1 }
   portions:
@@ -229,7 +236,7 @@ burger-bun:
 english-muffin:
   ja: イングリッシュマフィン
   en: English muffin
-  keywords: [パン]
+  keywords: [パン, crumpet]
   mext: '01036'
   per100g: { kcal: 224, proteinG: 8.1, fatG: 3.6, carbG: 40.8, saltG: 1.2 }
   portions:
@@ -258,6 +265,7 @@ cornflakes:
   ja: コーンフレーク
   en: Cornflakes
   also: [シリアル, cereal]
+  products: [コーンフロスティ, シスコーン, チョコワ, ココくん]
   mext: '01137'
   per100g: { kcal: 380, proteinG: 7.8, fatG: 1.7, carbG: 83.6, saltG: 2.1 }
   portions:
@@ -319,6 +327,7 @@ pasta:
   ja: スパゲッティ（ゆで）
   en: Spaghetti (boiled)
   also: [スパゲッティ, パスタ, spaghetti, pasta]
+  keywords: [penne, rigatoni, fettuccine, linguine, fusilli]
   mext: '01064'
   per100g: { kcal: 150, proteinG: 5.8, fatG: 0.9, carbG: 32.2, saltG: 1.2 }
   portions:
@@ -358,6 +367,8 @@ cup-ramen:
   ja: カップラーメン
   en: Cup noodles
   also: [カップ麺, かっぷめん, カップヌードル, cup ramen]
+  products:
+    [シーフードヌードル, カレーヌードル, カップスター, ブタメン, ホームラン軒, cup o noodles]
   mext: '01191'
   per100g: { kcal: 417, proteinG: 10, fatG: 19.1, carbG: 54.6, saltG: 6.3 }
   portions:
@@ -369,7 +380,7 @@ cup-yakisoba:
   reading: かっぷやきそば
   en: Instant yakisoba
   also: [インスタント焼きそば]
-  keywords: [ペヤング, UFO]
+  products: [ペヤング, UFO, ユーフォー, 一平ちゃん, ごつ盛り, 焼きそば弁当, バゴーン, peyoung]
   mext: '01060'
   per100g: { kcal: 418, proteinG: 8.2, fatG: 18.6, carbG: 57.5, saltG: 3.8 }
   portions:
@@ -379,7 +390,7 @@ cup-udon:
   ja: カップうどん
   en: Instant udon
   also: [カップそば]
-  keywords: [どん兵衛, どんべえ, 赤いきつね, 緑のたぬき]
+  products: [どん兵衛, どんべえ, 赤いきつね, 緑のたぬき, みどりのたぬき, ごんぶと]
   mext: '01062'
   per100g: { kcal: 437, proteinG: 10.9, fatG: 19.8, carbG: 56.1, saltG: 6.7 }
   portions:
@@ -389,7 +400,26 @@ instant-ramen:
   ja: インスタントラーメン
   en: Instant ramen
   also: [袋麺, ふくろめん, 袋ラーメン, 即席ラーメン, 即席麺, そくせきめん, instant noodles]
-  keywords: [サッポロ一番, チキンラーメン, 辛ラーメン]
+  products:
+    [
+      サッポロ一番,
+      さっぽろいちばん,
+      チキンラーメン,
+      辛ラーメン,
+      しんらーめん,
+      マルちゃん正麺,
+      ラ王,
+      チャルメラ,
+      出前一丁,
+      うまかっちゃん,
+      中華三昧,
+      ブルダック,
+      ノグリ,
+      shin ramyun,
+      buldak,
+      top ramen,
+      indomie,
+    ]
   mext: '01057'
   per100g: { kcal: 439, proteinG: 10.1, fatG: 19.1, carbG: 61.4, saltG: 5.6 }
   portions:
@@ -553,7 +583,8 @@ granola:
   ja: グラノーラ
   en: Granola
   also: [グラノラ]
-  keywords: [フルグラ, フルーツグラノーラ, シリアル, ミューズリー]
+  keywords: [フルーツグラノーラ, シリアル, ミューズリー]
+  products: [フルグラ, ごろグラ, frugra]
   fndds: '57227000'
   per100g: { kcal: 420, proteinG: 9.82, fatG: 13.01, carbG: 67.35, saltG: 0.41 }
   portions:
@@ -564,7 +595,7 @@ bran-flakes:
   ja: ブランフレーク
   en: Bran flakes
   also: [ブランシリアル]
-  keywords: [オールブラン]
+  products: [オールブラン, 玄米フレーク]
   fndds: '57207000'
   per100g: { kcal: 361, proteinG: 9.65, fatG: 2.42, carbG: 75.03, saltG: 1.49 }
   portions:
@@ -660,6 +691,7 @@ non-fried-cup-ramen:
   ja: カップラーメン（ノンフライ）
   en: Cup noodles (non-fried)
   also: [ノンフライ麺]
+  products: [麺づくり, 麺職人, 凄麺]
   mext: '01061'
   per100g: { kcal: 314, proteinG: 9.2, fatG: 5.8, carbG: 62.6, saltG: 7.1 }
   portions:

@@ -5,6 +5,8 @@ water:
   reading: みず
   en: Water
   also: [お水, おみず, ミネラルウォーター, 天然水, てんねんすい, お冷, mineral water]
+  keywords: [レモン水]
+  products: [いろはす, エビアン, ボルヴィック, クリスタルガイザー]
   fndds: '94000010'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 0.01 }
   portions:
@@ -38,7 +40,7 @@ green-tea:
   reading: りょくちゃ
   en: Green tea
   also: [お茶, おちゃ, 茶, 煎茶, せんちゃ, 日本茶, sencha, 冷茶, ryokucha, 茶飲料]
-  keywords: [綾鷹, 伊右衛門, 生茶]
+  products: [綾鷹, あやたか, 伊右衛門, いえもん, 生茶, 特茶, ヘルシア, 濃い茶]
   staple: true
   mext: '16037'
   per100g: { kcal: 2, proteinG: 0.2, fatG: 0, carbG: 0.2, saltG: 0 }
@@ -51,7 +53,8 @@ barley-tea:
   reading: むぎちゃ
   en: Barley tea
   also: [mugicha]
-  keywords: [そば茶, 黒豆茶, コーン茶, 十六茶, 爽健美茶]
+  keywords: [そば茶, 黒豆茶, コーン茶, どくだみ茶, ごぼう茶, 杜仲茶, はと麦茶]
+  products: [十六茶, 爽健美茶, そうけんびちゃ, 胡麻麦茶, からだすこやか茶]
   mext: '16055'
   per100g: { kcal: 1, proteinG: 0, fatG: 0, carbG: 0.3, saltG: 0 }
   portions:
@@ -83,6 +86,7 @@ oolong-tea:
   reading: うーろんちゃ
   en: Oolong tea
   also: [烏龍茶]
+  keywords: [プーアル茶, 黒烏龍茶]
   mext: '16042'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0.1, saltG: 0 }
   portions:
@@ -93,7 +97,7 @@ black-tea:
   ja: 紅茶
   reading: こうちゃ
   en: Black tea
-  also: [ストレートティー, tea, ホットティー]
+  also: [ストレートティー, tea, ホットティー, 無糖紅茶, アールグレイ, ダージリン, earl grey]
   mext: '16044'
   per100g: { kcal: 1, proteinG: 0.1, fatG: 0, carbG: 0.1, saltG: 0 }
   portions:
@@ -115,6 +119,7 @@ canned-coffee:
   reading: かんこーひー みるく さとういり
   en: Canned coffee (with milk and sugar)
   also: [缶コーヒー, かんこーひー, canned coffee]
+  products: [ジョージア, ボス, BOSS, ワンダ, マックスコーヒー, エメマン, 金の微糖]
   mext: '16047'
   per100g: { kcal: 38, proteinG: 0.7, fatG: 0.3, carbG: 8.2, saltG: 0.1 }
   portions:
@@ -123,6 +128,7 @@ canned-coffee:
 instant-coffee:
   ja: インスタントコーヒー
   en: Instant coffee
+  products: [ネスカフェ, ゴールドブレンド, nescafe]
   mext: '16046'
   per100g: { kcal: 287, proteinG: 14.7, fatG: 0.3, carbG: 56.5, saltG: 0.1 }
   portions:
@@ -132,6 +138,7 @@ cocoa-mix:
   ja: ミルクココア（粉）
   reading: みるくここあ こな
   en: Cocoa mix
+  products: [ミロ, milo]
   mext: '16049'
   per100g: { kcal: 400, proteinG: 7.4, fatG: 6.8, carbG: 80.4, saltG: 0.7 }
   portions:
@@ -141,6 +148,7 @@ coffee-milk:
   ja: コーヒー牛乳
   reading: こーひーぎゅうにゅう
   en: Coffee milk
+  products: [雪印コーヒー]
   mext: '13007'
   per100g: { kcal: 56, proteinG: 2.2, fatG: 2, carbG: 7.2, saltG: 0.1 }
   portions:
@@ -150,7 +158,7 @@ probiotic-drink:
   ja: 乳酸菌飲料
   reading: にゅうさんきんいんりょう
   en: Probiotic drink
-  keywords: [ヤクルト]
+  products: [ヤクルト, ヤクルト1000, Y1000, ピルクル, ラブレ, マミー, yakult]
   mext: '13028'
   per100g: { kcal: 64, proteinG: 1.1, fatG: 0.1, carbG: 16.4, saltG: 0 }
   portions:
@@ -160,6 +168,7 @@ orange-juice:
   ja: オレンジジュース
   en: Orange juice
   also: [ジュース, juice, 果実ジュース, 果汁ジュース]
+  products: [なっちゃん, バヤリース, トロピカーナ, Qoo]
   mext: '07043'
   per100g: { kcal: 46, proteinG: 0.7, fatG: 0.1, carbG: 10.7, saltG: 0 }
   portions:
@@ -195,6 +204,7 @@ vegetable-juice:
   ja: 野菜ジュース
   reading: やさいじゅーす
   en: Vegetable juice
+  products: [野菜生活, やさいせいかつ, 野菜一日これ一本, 1日分の野菜, 一日分の野菜, 充実野菜]
   mext: '06399'
   per100g: { kcal: 21, proteinG: 0.8, fatG: 0.1, carbG: 4.7, saltG: 0 }
   portions:
@@ -233,8 +243,9 @@ amazake:
 cola:
   ja: コーラ
   en: Cola
-  also: [コカコーラ]
-  keywords: [coke, soda]
+  also: [コカコーラ, coke]
+  keywords: [soda]
+  products: [ペプシ, ドクターペッパー, ドクペ]
   mext: '16053'
   per100g: { kcal: 46, proteinG: 0.1, fatG: 0, carbG: 11.4, saltG: 0 }
   portions:
@@ -246,6 +257,7 @@ cider:
   ja: サイダー
   en: Lemon-lime soda
   also: [ソーダ, 炭酸飲料, たんさんいんりょう, soda]
+  products: [スプライト, キリンレモン, マッチ, デカビタ, ドデカミン, ライフガード]
   mext: '16054'
   per100g: { kcal: 41, proteinG: 0, fatG: 0, carbG: 10.2, saltG: 0 }
   portions:
@@ -256,7 +268,19 @@ sports-drink:
   ja: スポーツドリンク
   en: Sports drink
   also: [スポドリ]
-  keywords: [ポカリスエット, アクエリアス]
+  keywords: [経口補水液]
+  products:
+    [
+      ポカリスエット,
+      ポカリ,
+      アクエリアス,
+      アクエリ,
+      ダカラ,
+      グリーンダカラ,
+      ソルティライチ,
+      pocari sweat,
+      aquarius,
+    ]
   mext: '16057'
   per100g: { kcal: 21, proteinG: 0, fatG: 0, carbG: 5.1, saltG: 0.1 }
   portions:
@@ -277,7 +301,8 @@ sparkling-water:
   ja: 炭酸水
   reading: たんさんすい
   en: Sparkling water
-  also: [炭酸, ソーダ水, スパークリングウォーター, soda water, carbonated water]
+  also: [炭酸, ソーダ水, スパークリングウォーター, soda water, carbonated water, seltzer]
+  products: [ウィルキンソン, ペリエ, perrier, topo chico]
   fndds: '92410210'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 0.05 }
   portions:
@@ -288,6 +313,7 @@ diet-cola:
   ja: ゼロカロリーコーラ
   en: Diet cola
   also: [コーラゼロ, ゼロコーラ, ダイエットコーラ, diet coke, coke zero]
+  products: [ペプシゼロ, メッツコーラ, pepsi max]
   fndds: '92410320'
   per100g: { kcal: 2, proteinG: 0.11, fatG: 0.03, carbG: 0.29, saltG: 0.02 }
   portions:
@@ -315,7 +341,8 @@ tonic-water:
 melon-soda:
   ja: メロンソーダ
   en: Melon soda
-  keywords: [ファンタ, グレープソーダ, オレンジソーダ]
+  keywords: [グレープソーダ, オレンジソーダ]
+  products: [ファンタ, CCレモン, キレートレモン, オランジーナ]
   mext: '16052'
   per100g: { kcal: 51, proteinG: 0, fatG: 0, carbG: 12.8, saltG: 0 }
   portions:
@@ -326,7 +353,21 @@ energy-drink:
   ja: エナジードリンク
   en: Energy drink
   also: [エナドリ]
-  keywords: [レッドブル, モンスター, 栄養ドリンク, えいようどりんく, オロナミンC, リポビタン]
+  keywords: [栄養ドリンク, えいようどりんく]
+  products:
+    [
+      レッドブル,
+      モンスター,
+      モンエナ,
+      オロナミンC,
+      リポビタン,
+      リポビタンD,
+      リポD,
+      リアルゴールド,
+      ZONe,
+      チオビタ,
+      アリナミン,
+    ]
   fndds: '95311000'
   per100g: { kcal: 43, proteinG: 0.46, fatG: 0, carbG: 10.23, saltG: 0.1 }
   portions:
@@ -387,6 +428,7 @@ cocoa-powder:
 mandarin-juice:
   ja: みかんジュース
   en: Mandarin juice
+  products: [ポンジュース]
   mext: '07030'
   per100g: { kcal: 45, proteinG: 0.5, fatG: 0.1, carbG: 10.6, saltG: 0 }
   portions:
@@ -461,6 +503,7 @@ almond-milk:
   reading: あーもんどみるく
   en: Almond milk (unsweetened)
   also: [almond milk]
+  products: [アーモンド効果, アーモンドブリーズ]
   fndds: '11350020'
   per100g: { kcal: 15, proteinG: 0.55, fatG: 1.22, carbG: 0.34, saltG: 0.15 }
   portions:
@@ -479,7 +522,7 @@ protein-powder:
   ja: プロテイン
   en: Protein powder
   also: [ホエイプロテイン, プロテインパウダー, protein, whey, whey protein]
-  keywords: [ザバス]
+  products: [ザバス, マイプロテイン, マイプロ, ビーレジェンド, savas, myprotein]
   fndds: '95230030'
   per100g: { kcal: 352, proteinG: 78.13, fatG: 1.56, carbG: 6.25, saltG: 0.4 }
   portions:
@@ -499,8 +542,27 @@ protein-drink:
   ja: プロテインドリンク
   en: Protein shake
   also: [プロテイン飲料, プロテインシェイク, ミルクプロテイン, protein drink]
+  products: [ザバスミルク, ミルクプロテイン, premier protein, core power]
   fndds: '95120010'
   per100g: { kcal: 61, proteinG: 6.59, fatG: 3.38, carbG: 0.85, saltG: 0.18 }
   portions:
     - { ja: 1本（200ml）, en: 1 carton (200 ml), grams: 208, usual: true }
     - { ja: 1本（430ml）, en: 1 bottle (430 ml), grams: 447 }
+
+sugar-free-energy-drink:
+  ja: エナジードリンク（ゼロカロリー）
+  en: Energy drink (sugar free)
+  products: [celsius, monster zero, monster ultra]
+  fndds: '95313200'
+  per100g: { kcal: 4, proteinG: 0.25, fatG: 0.08, carbG: 0.7, saltG: 0.17 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 360, usual: true }
+
+mango-juice:
+  ja: マンゴージュース
+  en: Mango nectar
+  also: [mango juice]
+  fndds: '64204010'
+  per100g: { kcal: 51, proteinG: 0.11, fatG: 0.06, carbG: 13.12, saltG: 0.01 }
+  portions:
+    - { ja: コップ1杯, en: 1 glass, grams: 200, usual: true }

@@ -5,6 +5,7 @@ cafe-latte:
   en: Caffè latte
   also: [ラテ, カフェラッテ, latte, cafe latte]
   keywords: [コーヒー, coffee]
+  products: [マウントレーニア, クラフトボス]
   recipe:
     ingredientsG: { milk: 190, coffee: 50 }
     cookedG: 240
@@ -15,8 +16,9 @@ cafe-latte:
 cafe-au-lait:
   ja: カフェオレ
   en: Café au lait
-  also: [ミルクコーヒー, アイスカフェオレ]
+  also: [ミルクコーヒー, アイスカフェオレ, coffee with milk]
   keywords: [coffee]
+  products: [ブレンディ]
   recipe:
     ingredientsG: { milk: 100, coffee: 100 }
     cookedG: 200
@@ -50,6 +52,7 @@ milk-tea:
   ja: ミルクティー
   en: Milk tea
   keywords: [紅茶]
+  products: [紅茶花伝]
   recipe:
     ingredientsG: { black-tea: 140, milk: 54, sugar: 6 }
     cookedG: 200
@@ -90,6 +93,7 @@ sweet-coffee:
 cappuccino:
   ja: カプチーノ
   en: Cappuccino
+  keywords: [cortado, flat white]
   recipe:
     ingredientsG: { coffee: 40, milk: 130 }
     cookedG: 170
@@ -156,6 +160,7 @@ iced-tea:
 lemon-tea:
   ja: レモンティー
   en: Lemon tea
+  products: [リプトン]
   recipe:
     ingredientsG: { black-tea: 190, lemon-juice: 5, sugar: 6 }
     cookedG: 200
@@ -196,7 +201,7 @@ herbal-tea:
   ja: ハーブティー（ルイボスなど）
   en: Herbal tea
   also: [ハーブティー, ルイボスティー, ルイボス茶]
-  keywords: [カモミールティー, rooibos]
+  keywords: [カモミールティー, rooibos, peppermint, chamomile, ミントティー]
   fndds: '92306000'
   per100g: { kcal: 1, proteinG: 0, fatG: 0, carbG: 0.2, saltG: 0 }
   portions:
@@ -206,7 +211,8 @@ cultured-drink:
   ja: 乳酸菌飲料（水割り）
   reading: にゅうさんきんいんりょうみずわり
   en: Cultured milk soft drink
-  keywords: [カルピス, カルピスウォーター, calpis]
+  products:
+    [カルピス, カルピスウォーター, カルピスソーダ, ぐんぐんグルト, ビックル, calpis, calpico]
   recipe:
     ingredientsG: { cultured-syrup: 45 }
     waterG: 165
@@ -269,6 +275,7 @@ lemonade:
   ja: レモネード
   en: Lemonade
   also: [はちみつレモン, レモンスカッシュ]
+  keywords: [ホットレモン]
   recipe:
     ingredientsG: { lemon-juice: 25, honey: 25 }
     waterG: 160
@@ -330,7 +337,8 @@ vinegar-drink:
   ja: 黒酢ドリンク
   reading: くろずどりんく
   en: Black vinegar drink
-  also: [お酢ドリンク, 飲むお酢]
+  also: [お酢ドリンク, 飲むお酢, りんご酢ドリンク]
+  products: [美酢, ミチョ]
   recipe:
     ingredientsG: { black-vinegar: 15, honey: 10 }
     waterG: 180
@@ -373,7 +381,7 @@ sweet-tea:
   ja: 紅茶（加糖）
   reading: こうちゃかとう
   en: Sweetened black tea
-  keywords: [午後の紅茶]
+  products: [午後の紅茶, ごごのこうちゃ, 午後ティー, ごごてぃー]
   recipe:
     ingredientsG: { black-tea: 195, sugar: 8 }
     cookedG: 200
@@ -410,3 +418,24 @@ iced-cocoa:
     cookedG: 205
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+
+oat-latte:
+  ja: オーツミルクラテ
+  en: Oat milk latte
+  also: [オーツラテ, oat latte]
+  recipe:
+    ingredientsG: { espresso: 40, oat-milk: 200 }
+    cookedG: 240
+  portions:
+    - { ja: 1杯, en: 1 cup, grams: 240, usual: true }
+
+kinako-milk:
+  ja: きなこ牛乳
+  reading: きなこぎゅうにゅう
+  en: Kinako milk
+  also: [きな粉牛乳]
+  recipe:
+    ingredientsG: { milk: 200, kinako: 10 }
+    cookedG: 210
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 210, usual: true }

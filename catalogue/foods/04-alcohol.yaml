@@ -4,6 +4,28 @@ beer:
   ja: ビール
   en: Beer
   also: [缶ビール, かんびーる, 瓶ビール, lager, クラフトビール, アルコール, alcohol]
+  keywords: [IPA, lager, ale, pilsner]
+  products:
+    [
+      スーパードライ,
+      一番搾り,
+      いちばんしぼり,
+      プレミアムモルツ,
+      プレモル,
+      黒ラベル,
+      エビス,
+      ヱビス,
+      マルエフ,
+      よなよなエール,
+      ハイネケン,
+      バドワイザー,
+      asahi super dry,
+      budweiser,
+      heineken,
+      corona,
+      modelo,
+      stella artois,
+    ]
   mext: '16006'
   per100g: { kcal: 39, proteinG: 0.3, fatG: 0, carbG: 3.1, saltG: 0 }
   portions:
@@ -26,6 +48,7 @@ happoshu:
   reading: はっぽうしゅ
   en: Low-malt beer
   also: [happoshu, 第三のビール]
+  products: [金麦, きんむぎ, 本麒麟, のどごし生, 淡麗, クリアアサヒ, 麦とホップ]
   mext: '16009'
   per100g: { kcal: 44, proteinG: 0.1, fatG: 0, carbG: 3.6, saltG: 0 }
   portions:
@@ -36,6 +59,7 @@ alcohol-free-beer:
   ja: ノンアルコールビール
   en: Alcohol-free beer
   also: [ノンアル, ノンアルビール, non-alcoholic beer]
+  products: [オールフリー, ドライゼロ, グリーンズフリー]
   mext: '16058'
   per100g: { kcal: 5, proteinG: 0.1, fatG: 0, carbG: 1.2, saltG: 0 }
   portions:
@@ -45,6 +69,7 @@ chuhai:
   ja: レモンサワー
   en: Lemon sour
   also: [サワー, レモンチューハイ, レモンハイ]
+  products: [檸檬堂, こだわり酒場]
   mext: '16059'
   per100g: { kcal: 51, proteinG: 0, fatG: 0, carbG: 2.9, saltG: 0 }
   portions:
@@ -67,6 +92,7 @@ red-wine:
   reading: あかわいん
   en: Red wine
   also: [ワイン, wine]
+  keywords: [merlot, cabernet, malbec, shiraz, pinot noir, ボジョレー]
   mext: '16011'
   per100g: { kcal: 68, proteinG: 0.2, fatG: 0, carbG: 1.5, saltG: 0 }
   portions:
@@ -77,6 +103,7 @@ white-wine:
   ja: 白ワイン
   reading: しろわいん
   en: White wine
+  keywords: [chardonnay, sauvignon blanc, riesling, pinot grigio, シャルドネ]
   mext: '16010'
   per100g: { kcal: 75, proteinG: 0.1, fatG: 0, carbG: 2, saltG: 0 }
   portions:
@@ -87,8 +114,9 @@ shochu:
   ja: 焼酎
   reading: しょうちゅう
   en: Shochu
-  also: [芋焼酎, いもじょうちゅう, 麦焼酎, むぎじょうちゅう]
+  also: [芋焼酎, いもじょうちゅう, 麦焼酎, むぎじょうちゅう, soju]
   keywords: [ロック]
+  products: [黒霧島, いいちこ, 鏡月, チャミスル]
   mext: '16015'
   per100g: { kcal: 144, proteinG: 0, fatG: 0, carbG: 0, saltG: null }
   portions:
@@ -107,7 +135,8 @@ awamori:
 whisky:
   ja: ウイスキー
   en: Whisky
-  also: [whiskey]
+  also: [whiskey, バーボン, スコッチ, bourbon, scotch]
+  products: [ブラックニッカ, ジムビーム, ジャックダニエル, jack daniels, jameson]
   mext: '16016'
   per100g: { kcal: 234, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
   portions:
@@ -119,7 +148,7 @@ umeshu:
   reading: うめしゅ
   en: Plum wine
   also: [umeshu]
-  keywords: [ロック, ソーダ割り]
+  keywords: [ロック, ソーダ割り, 杏露酒, ゆず酒, 果実酒]
   mext: '16022'
   per100g: { kcal: 155, proteinG: 0.1, fatG: 0, carbG: 20.7, saltG: 0 }
   portions:
@@ -129,6 +158,7 @@ highball:
   ja: ハイボール
   en: Highball
   also: [whisky soda]
+  products: [角ハイ, 角ハイボール, トリスハイボール]
   recipe:
     ingredientsG: { whisky: 38 }
     waterG: 262
@@ -162,7 +192,8 @@ ginjo:
 stout:
   ja: スタウト
   en: Stout
-  keywords: [ギネス, ビール]
+  keywords: [ビール]
+  products: [ギネス, guinness]
   mext: '16008'
   per100g: { kcal: 62, proteinG: 0.5, fatG: 0, carbG: 4.9, saltG: 0 }
   portions:
@@ -282,6 +313,7 @@ oolong-hai:
   ja: ウーロンハイ
   en: Oolong highball
   also: [烏龍ハイ, ウーロン割り, oolong hai]
+  keywords: [ジャスミンハイ, 紅茶ハイ]
   recipe:
     ingredientsG: { shochu: 68, oolong-tea: 230 }
     cookedG: 295
@@ -303,7 +335,8 @@ plain-chuhai:
   ja: チューハイ
   en: Chuhai
   also: [酎ハイ, 缶チューハイ, 焼酎ハイボール]
-  keywords: [ホッピー, 氷結, ほろよい]
+  keywords: [ホッピー]
+  products: [氷結, ひょうけつ, ほろよい, ほろ酔い, 本搾り, 贅沢搾り, タコハイ]
   recipe:
     ingredientsG: { shochu: 80, sparkling-water: 258, lemon-juice: 5, sugar: 9 }
     cookedG: 350
@@ -315,8 +348,8 @@ strong-chuhai:
   ja: ストロング系チューハイ（9%・無糖）
   reading: すとろんぐけいちゅーはい
   en: Strong chuhai (9%, no sugar)
-  also: [ストロングチューハイ]
-  keywords: [ストロングゼロ, strong zero]
+  also: [ストロングチューハイ, ストゼロ]
+  products: [ストロングゼロ, 氷結ストロング, strong zero]
   recipe:
     ingredientsG: { vodka: 75, sparkling-water: 262, lemon-juice: 10 }
     cookedG: 345
@@ -369,7 +402,7 @@ cassis-orange:
 moscow-mule:
   ja: モスコミュール
   en: Moscow mule
-  keywords: [カクテル, cocktail]
+  keywords: [カクテル, cocktail, ジンバック, ジンジャーハイボール]
   recipe:
     ingredientsG: { vodka: 40, ginger-ale: 150, lemon-juice: 10 }
     cookedG: 200
@@ -420,6 +453,7 @@ whisky-cola:
   ja: コークハイ
   en: Whisky and cola
   also: [コーラハイボール]
+  keywords: [ラムコーク]
   recipe:
     ingredientsG: { whisky: 38, cola: 270 }
     cookedG: 305
@@ -438,3 +472,126 @@ draft-beer:
     - { ja: 中ジョッキ（400ml）, en: 1 medium mug (400 ml), grams: 400, usual: true }
     - { ja: 大ジョッキ（600ml）, en: 1 large mug (600 ml), grams: 600 }
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200 }
+
+light-beer:
+  ja: ライトビール
+  en: Light beer
+  also: [糖質オフビール]
+  keywords: [糖質ゼロビール]
+  products:
+    [
+      パーフェクトサントリービール,
+      スタイルフリー,
+      淡麗グリーンラベル,
+      bud light,
+      coors light,
+      miller lite,
+      michelob ultra,
+    ]
+  fndds: '93102000'
+  per100g: { kcal: 29, proteinG: 0.24, fatG: 0, carbG: 1.64, saltG: 0.01 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 360, usual: true }
+
+hard-seltzer:
+  ja: ハードセルツァー
+  en: Hard seltzer
+  products: [white claw, truly]
+  fndds: '93106600'
+  per100g: { kcal: 24, proteinG: 0.07, fatG: 0, carbG: 0.55, saltG: 0.04 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 360, usual: true }
+
+makgeolli:
+  ja: マッコリ
+  en: Makgeolli
+  recipe:
+    ingredientsG: { sake: 60, amazake: 20 }
+    waterG: 70
+    cookedG: 150
+  portions:
+    - { ja: 1杯, en: 1 cup, grams: 150, usual: true }
+
+hard-cider:
+  ja: シードル
+  en: Hard cider
+  fndds: '93106500'
+  per100g: { kcal: 56, proteinG: 0, fatG: 0, carbG: 5.92, saltG: 0.01 }
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 200, usual: true }
+    - { ja: 1本, en: 1 bottle, grams: 360 }
+
+margarita:
+  ja: マルガリータ
+  en: Margarita
+  fndds: '93301100'
+  per100g: { kcal: 122, proteinG: 0.08, fatG: 0.08, carbG: 16.06, saltG: 0.52 }
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 120, usual: true }
+
+martini:
+  ja: マティーニ
+  en: Martini
+  fndds: '93301110'
+  per100g: { kcal: 201, proteinG: 0.07, fatG: 0, carbG: 0.15, saltG: 0.01 }
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 70, usual: true }
+
+screwdriver:
+  ja: スクリュードライバー
+  en: Screwdriver
+  recipe:
+    ingredientsG: { vodka: 40, orange-juice: 140 }
+    cookedG: 180
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
+
+salty-dog:
+  ja: ソルティドッグ
+  en: Salty dog
+  recipe:
+    ingredientsG: { vodka: 40, grapefruit-juice: 140, salt: 0.5 }
+    cookedG: 180
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
+
+fuzzy-navel:
+  ja: ファジーネーブル
+  en: Fuzzy navel
+  recipe:
+    ingredientsG: { fruit-liqueur: 45, orange-juice: 135 }
+    cookedG: 180
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
+
+cassis-soda:
+  ja: カシスソーダ
+  en: Cassis and soda
+  keywords: [カシスウーロン, ピーチウーロン, カンパリソーダ]
+  recipe:
+    ingredientsG: { fruit-liqueur: 45, sparkling-water: 135 }
+    cookedG: 180
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
+
+gin-soda:
+  ja: ジンソーダ
+  en: Gin and soda
+  also: [ジンリッキー]
+  recipe:
+    ingredientsG: { gin: 40, sparkling-water: 160 }
+    cookedG: 200
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 200, usual: true }
+
+cultured-sour:
+  ja: 乳酸菌サワー
+  reading: にゅうさんきんさわー
+  en: Cultured milk sour
+  also: [ヨーグルトサワー]
+  products: [カルピスサワー, カルピスハイ]
+  recipe:
+    ingredientsG: { shochu: 70, cultured-syrup: 40, sparkling-water: 240 }
+    cookedG: 350
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 350, usual: true }

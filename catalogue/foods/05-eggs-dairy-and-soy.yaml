@@ -294,6 +294,7 @@ milk:
   reading: ぎゅうにゅう
   en: Milk
   also: [ミルク, whole milk]
+  products: [おいしい牛乳]
   staple: true
   mext: '13003'
   per100g: { kcal: 61, proteinG: 3.3, fatG: 3.8, carbG: 4.8, saltG: 0.1 }
@@ -306,6 +307,7 @@ low-fat-milk:
   reading: ていしぼうにゅう
   en: Low-fat milk
   also: [低脂肪牛乳, ていしぼうぎゅうにゅう]
+  products: [fairlife]
   mext: '13005'
   per100g: { kcal: 42, proteinG: 3.8, fatG: 1, carbG: 5.5, saltG: 0.2 }
   portions:
@@ -325,6 +327,8 @@ yogurt:
   reading: よーぐると むとう
   en: Plain yogurt
   also: [ヨーグルト, プレーンヨーグルト, 無糖ヨーグルト, yogurt, yoghurt]
+  keywords: [カスピ海ヨーグルト]
+  products: [ナチュレ恵, ビヒダス]
   staple: true
   mext: '13025'
   per100g: { kcal: 56, proteinG: 3.6, fatG: 3, carbG: 4.9, saltG: 0.1 }
@@ -337,6 +341,7 @@ sweet-yogurt:
   reading: よーぐると かとう
   en: Sweetened yogurt
   also: [加糖ヨーグルト]
+  products: [ダノンビオ, ソフール, 牧場の朝]
   mext: '13026'
   per100g: { kcal: 65, proteinG: 4.3, fatG: 0.2, carbG: 11.9, saltG: 0.2 }
   portions:
@@ -358,7 +363,7 @@ drinking-yogurt:
   reading: のむよーぐると
   en: Drinking yogurt
   also: [ヨーグルトドリンク]
-  keywords: [R-1]
+  products: [R-1, LG21, ジョア, ミルミル]
   mext: '13027'
   per100g: { kcal: 64, proteinG: 2.9, fatG: 0.5, carbG: 12.2, saltG: 0.1 }
   portions:
@@ -369,6 +374,7 @@ processed-cheese:
   ja: プロセスチーズ
   en: Processed cheese
   also: [チーズ, ベビーチーズ, 6Pチーズ, cheese]
+  products: [ベビーベル, babybel, laughing cow]
   mext: '13040'
   per100g: { kcal: 313, proteinG: 22.7, fatG: 26, carbG: 1.3, saltG: 2.8 }
   portions:
@@ -388,6 +394,8 @@ camembert:
 cream-cheese:
   ja: クリームチーズ
   en: Cream cheese
+  also: [クリチ]
+  products: [キリ, kiri, フィラデルフィア]
   mext: '13035'
   per100g: { kcal: 313, proteinG: 8.2, fatG: 33, carbG: 2.3, saltG: 0.7 }
   portions:
@@ -481,8 +489,8 @@ greek-yogurt:
   ja: ギリシャヨーグルト（無脂肪・無糖）
   reading: ぎりしゃよーぐると
   en: Greek yogurt (nonfat, plain)
-  also: [水切りヨーグルト, 高たんぱくヨーグルト, Greek yogurt]
-  keywords: [オイコス, パルテノ]
+  also: [水切りヨーグルト, 高たんぱくヨーグルト, Greek yogurt, グリークヨーグルト]
+  products: [オイコス, パルテノ, oikos, fage]
   fndds: '11411420'
   per100g: { kcal: 59, proteinG: 10.3, fatG: 0.37, carbG: 3.64, saltG: 0.09 }
   portions:
@@ -703,3 +711,23 @@ infant-formula:
   per100g: { kcal: 510, proteinG: 12.4, fatG: 26.8, carbG: 55.9, saltG: 0.4 }
   portions:
     - { ja: 100ml分, en: For 100 ml, grams: 13, usual: true }
+
+fat-free-milk:
+  ja: 無脂肪乳
+  reading: むしぼうにゅう
+  en: Fat-free milk
+  also: [無脂肪牛乳]
+  mext: '13006'
+  per100g: { kcal: 31, proteinG: 3.4, fatG: 0.1, carbG: 4.8, saltG: 0.1 }
+  portions:
+    - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
+
+soy-yogurt:
+  ja: 豆乳ヨーグルト
+  reading: とうにゅうよーぐると
+  en: Soy yogurt
+  also: [豆乳グルト]
+  fndds: '41420380'
+  per100g: { kcal: 90, proteinG: 4.83, fatG: 2.63, carbG: 12.27, saltG: 0.08 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }

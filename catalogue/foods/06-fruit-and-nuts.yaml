@@ -309,6 +309,7 @@ umeboshi:
   reading: うめぼし
   en: Pickled plum
   also: [梅, うめ, umeboshi]
+  keywords: [カリカリ梅]
   mext: '07022'
   per100g: { kcal: 29, proteinG: 0.9, fatG: 0.7, carbG: 8.6, saltG: 18.2 }
   portions:
@@ -749,3 +750,13 @@ dried-fruit:
   per100g: { kcal: 298, proteinG: 2.28, fatG: 0.62, carbG: 78.62, saltG: 0.08 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 25, usual: true }
+
+mixed-berries:
+  ja: ミックスベリー
+  en: Mixed berries
+  also: [berries]
+  recipe:
+    ingredientsG: { strawberry: 20, blueberry: 20, raspberry: 10 }
+    cookedG: 50
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 50, usual: true }

@@ -21,6 +21,7 @@ lettuce:
 leaf-lettuce:
   ja: サニーレタス
   en: Red leaf lettuce
+  keywords: [グリーンリーフ]
   mext: '06315'
   per100g: { kcal: 15, proteinG: 1.2, fatG: 0.2, carbG: 3.2, saltG: 0 }
   portions:
@@ -60,6 +61,7 @@ onion:
   reading: たまねぎ
   en: Onion
   also: [玉葱, オニオン]
+  keywords: [新玉ねぎ]
   mext: '06153'
   per100g: { kcal: 33, proteinG: 1, fatG: 0.1, carbG: 8.4, saltG: 0 }
   portions:

@@ -4,6 +4,7 @@ potato:
   ja: じゃがいも
   en: Potato
   also: [じゃが芋, 馬鈴薯]
+  keywords: [新じゃが, 男爵, メークイン]
   mext: '02017'
   per100g: { kcal: 59, proteinG: 1.8, fatG: 0.1, carbG: 17.3, saltG: 0 }
   portions:
@@ -14,6 +15,7 @@ sweet-potato:
   reading: さつまいも むし
   en: Sweet potato (steamed)
   also: [さつまいも, さつま芋, ふかし芋, ふかしいも, sweet potato, 甘藷, かんしょ, 薩摩芋]
+  keywords: [紅はるか, 安納芋, シルクスイート]
   mext: '02046'
   per100g: { kcal: 129, proteinG: 0.9, fatG: 0.2, carbG: 33.7, saltG: 0.1 }
   portions:
@@ -427,7 +429,7 @@ nori-tsukudani:
   reading: のりのつくだに
   en: Nori paste
   also: [海苔の佃煮]
-  keywords: [ごはんですよ]
+  products: [ごはんですよ]
   mext: '09033'
   per100g: { kcal: 148, proteinG: 14.4, fatG: 1.3, carbG: 21.1, saltG: 5.8 }
   portions:
@@ -611,3 +613,22 @@ cucumber-kimchi:
     cookedG: 50
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 50, usual: true }
+
+sauerkraut:
+  ja: ザワークラウト
+  en: Sauerkraut
+  fndds: '75230000'
+  per100g: { kcal: 40, proteinG: 0.9, fatG: 2.53, carbG: 4.16, saltG: 1.67 }
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 50, usual: true }
+
+pickled-turnip:
+  ja: かぶの甘酢漬け
+  reading: かぶのあまずづけ
+  en: Sweet pickled turnip
+  also: [千枚漬け, かぶの漬物]
+  recipe:
+    ingredientsG: { turnip: 35, vinegar: 3, sugar: 2, salt: 0.6 }
+    cookedG: 30
+  portions:
+    - { ja: 小皿1枚, en: 1 small plate, grams: 30, usual: true }

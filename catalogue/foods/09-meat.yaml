@@ -166,7 +166,21 @@ pork-shoulder:
   reading: ぶたこまぎれにく かた
   en: Pork shoulder (raw)
   also:
-    [豚肉, ぶたにく, 豚こま, ぶたこま, 豚小間, pork, 肉, にく, お肉, meat, 豚こま肉, 豚小間切れ肉]
+    [
+      豚肉,
+      ぶたにく,
+      豚こま,
+      ぶたこま,
+      豚小間,
+      pork,
+      肉,
+      にく,
+      お肉,
+      meat,
+      豚こま肉,
+      豚小間切れ肉,
+      豚切り落とし,
+    ]
   mext: '11115'
   per100g: { kcal: 201, proteinG: 18.5, fatG: 14.6, carbG: 0.2, saltG: 0.1 }
   portions:
@@ -270,7 +284,7 @@ beef-round:
   ja: 牛もも肉
   reading: ぎゅうももにく
   en: Beef round (raw)
-  keywords: [牛肉]
+  keywords: [牛肉, 牛すね]
   mext: '11047'
   per100g: { kcal: 196, proteinG: 19.5, fatG: 13.3, carbG: 0.4, saltG: 0.1 }
   portions:
@@ -405,7 +419,7 @@ sausage:
   ja: ウインナー（ソーセージ）
   en: Sausage
   also: [ソーセージ, wiener, あらびきウインナー, ウインナー]
-  keywords: [シャウエッセン]
+  products: [シャウエッセン, アルトバイエルン, 香薫, ポークビッツ]
   mext: '11186'
   per100g: { kcal: 319, proteinG: 11.5, fatG: 30.6, carbG: 3.3, saltG: 1.9 }
   portions:
@@ -432,7 +446,7 @@ salami:
 luncheon-meat:
   ja: ランチョンミート
   en: Luncheon meat
-  keywords: [スパム, spam]
+  products: [スパム, spam]
   mext: '11317'
   per100g: { kcal: 279, proteinG: 14, fatG: 23.8, carbG: 0.7, saltG: 2.3 }
   portions:

@@ -488,7 +488,7 @@ salted-mackerel:
   ja: 塩さば（焼く前）
   reading: しおさばやくまえ
   en: Salted mackerel (raw)
-  also: [塩鯖, 塩さば, しおさば]
+  also: [塩鯖, 塩さば, しおさば, さばの文化干し]
   mext: '10161'
   per100g: { kcal: 263, proteinG: 26.2, fatG: 19.1, carbG: 0.1, saltG: 1.8 }
   portions:

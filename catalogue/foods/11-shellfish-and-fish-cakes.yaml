@@ -31,7 +31,7 @@ squid:
 octopus:
   ja: たこ（ゆで）
   en: Octopus (boiled)
-  also: [たこ, 蛸, ゆでだこ, octopus]
+  also: [たこ, 蛸, ゆでだこ, octopus, たこぶつ, たこの刺身]
   mext: '10362'
   per100g: { kcal: 91, proteinG: 21.7, fatG: 0.7, carbG: 0.1, saltG: 0.6 }
   portions:
@@ -49,7 +49,7 @@ crab:
 scallop:
   ja: ほたて
   en: Scallops (raw)
-  also: [帆立, ほたて貝柱]
+  also: [帆立, ほたて貝柱, ほたての刺身]
   mext: '10313'
   per100g: { kcal: 82, proteinG: 16.9, fatG: 0.3, carbG: 3.5, saltG: 0.3 }
   portions:
@@ -142,6 +142,7 @@ dried-squid:
 shredded-squid:
   ja: さきいか
   en: Shredded dried squid
+  keywords: [いかくん, エイヒレ]
   mext: '10354'
   per100g: { kcal: 268, proteinG: 45.5, fatG: 3.1, carbG: 17.3, saltG: 6.9 }
   portions:
@@ -430,3 +431,12 @@ sasa-kamaboko:
   per100g: { kcal: 102, proteinG: 16.2, fatG: 1, carbG: 7.4, saltG: 2.4 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 30, usual: true }
+
+seafood-mix:
+  ja: シーフードミックス
+  en: Mixed seafood
+  recipe:
+    ingredientsG: { shrimp: 35, squid: 45, clams: 20 }
+    cookedG: 100
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 100, usual: true }

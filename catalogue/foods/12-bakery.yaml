@@ -50,7 +50,6 @@ curry-bun:
 chocolate-cornet:
   ja: チョココロネ
   en: Chocolate cornet
-  also: [チョコパン]
   keywords: [菓子パン, かしぱん]
   mext: '15072'
   per100g: { kcal: 320, proteinG: 5.8, fatG: 15.3, carbG: 44.4, saltG: 0.4 }
@@ -80,6 +79,7 @@ pork-bun:
   reading: にくまん
   en: Steamed pork bun
   also: [豚まん, ぶたまん, 中華まん, nikuman]
+  keywords: [角煮まん]
   mext: '15035'
   per100g: { kcal: 242, proteinG: 10, fatG: 5.1, carbG: 43.4, saltG: 1.2 }
   portions:
@@ -97,6 +97,7 @@ doughnut:
   ja: ドーナツ
   en: Doughnut
   also: [ドーナッツ, donut]
+  keywords: [クリスピークリーム]
   mext: '15077'
   per100g: { kcal: 379, proteinG: 7.2, fatG: 20.2, carbG: 43.9, saltG: 0.8 }
   portions:
@@ -308,6 +309,7 @@ steamed-bread:
 milk-baguette:
   ja: ミルクフランス
   en: Milk cream baguette
+  products: [ナイススティック]
   recipe:
     ingredientsG: { baguette: 60, unsalted-butter: 14, condensed-milk: 14 }
     cookedG: 88
@@ -435,3 +437,52 @@ maritozzo:
     cookedG: 85
   portions:
     - { ja: 1個, en: 1 piece, grams: 85, usual: true }
+
+stick-bread:
+  ja: チョコチップスティックパン
+  en: Chocolate chip bread stick
+  also: [スティックパン, チョコチップパン]
+  products: [スナックパン, チョコチップスナック]
+  recipe:
+    ingredientsG: { sweet-dough: 27, chocolate: 3 }
+    cookedG: 30
+  portions:
+    - { ja: 1本, en: 1 stick, grams: 30, usual: true }
+
+chocolate-bun:
+  ja: チョコパン
+  en: Chocolate cream bun
+  mext: '15131'
+  per100g: { kcal: 340, proteinG: 4.7, fatG: 19.4, carbG: 40, saltG: 0.4 }
+  portions:
+    - { ja: 1個, en: 1 bun, grams: 80, usual: true }
+    - { ja: ミニ1個, en: 1 mini bun, grams: 40 }
+
+soft-serve-danish:
+  ja: デニッシュのソフトクリームのせ
+  en: Danish with soft serve
+  products: [シロノワール]
+  recipe:
+    ingredientsG: { danish: 130, soft-serve: 110, maple-syrup: 25 }
+    cookedG: 265
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 265, usual: true }
+
+tuna-bread:
+  ja: ツナマヨパン
+  en: Tuna mayo bun
+  also: [ツナパン]
+  recipe:
+    ingredientsG: { bread-roll: 55, canned-tuna: 20, mayonnaise: 10, onion: 5 }
+    cookedG: 88
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 88, usual: true }
+
+cheese-naan:
+  ja: チーズナン
+  en: Cheese naan
+  recipe:
+    ingredientsG: { naan: 150, shredded-cheese: 60, butter: 5 }
+    cookedG: 210
+  portions:
+    - { ja: 1枚, en: 1 naan, grams: 210, usual: true }

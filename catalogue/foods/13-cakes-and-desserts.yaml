@@ -14,7 +14,7 @@ shortcake:
       クリスマスケーキ,
       デコレーションケーキ,
     ]
-  keywords: [洋菓子]
+  keywords: [洋菓子, ホールケーキ]
   mext: '15170'
   per100g: { kcal: 314, proteinG: 6.9, fatG: 14.7, carbG: 42.7, saltG: 0.2 }
   portions:
@@ -75,6 +75,7 @@ apple-pie:
 cream-puff:
   ja: シュークリーム
   en: Cream puff
+  keywords: [ビアードパパ]
   mext: '15073'
   per100g: { kcal: 211, proteinG: 6, fatG: 11.4, carbG: 25.5, saltG: 0.2 }
   portions:
@@ -94,7 +95,6 @@ waffle:
   ja: ワッフル（カスタード入り）
   reading: わっふる かすたーどいり
   en: Custard waffle
-  also: [ワッフル, waffles]
   mext: '15084'
   per100g: { kcal: 241, proteinG: 7.3, fatG: 7.9, carbG: 38.1, saltG: 0.2 }
   portions:
@@ -112,7 +112,7 @@ castella:
 pudding:
   ja: プリン
   en: Custard pudding
-  also: [カスタードプリン, pudding, flan]
+  also: [カスタードプリン, pudding, flan, 焼きプリン]
   mext: '15086'
   per100g: { kcal: 116, proteinG: 5.7, fatG: 5.5, carbG: 14, saltG: 0.2 }
   portions:
@@ -121,7 +121,8 @@ pudding:
 jelly:
   ja: オレンジゼリー
   en: Orange jelly
-  also: [ゼリー, フルーツゼリー, jelly]
+  also: [ゼリー, フルーツゼリー, jelly, みかんゼリー]
+  keywords: [ぶどうゼリー, 桃ゼリー]
   mext: '15087'
   per100g: { kcal: 80, proteinG: 2.1, fatG: 0.1, carbG: 19.8, saltG: 0 }
   portions:
@@ -139,6 +140,7 @@ konjac-jelly:
   ja: こんにゃくゼリー
   en: Konjac jelly
   also: [蒟蒻ゼリー]
+  products: [蒟蒻畑, こんにゃく畑]
   mext: '15142'
   per100g: { kcal: 65, proteinG: 0, fatG: 0.1, carbG: 16.4, saltG: 0.1 }
   portions:
@@ -148,7 +150,7 @@ milk-agar:
   ja: 牛乳寒天
   reading: ぎゅうにゅうかんてん
   en: Milk agar jelly
-  also: [ミルク寒天, 牛乳プリン, ミルクプリン]
+  also: [ミルク寒天]
   mext: '15136'
   per100g: { kcal: 61, proteinG: 1.1, fatG: 1.3, carbG: 12.2, saltG: 0 }
   portions:
@@ -158,6 +160,7 @@ ice-cream:
   ja: アイスクリーム
   en: Ice cream
   also: [アイス, バニラアイス, vanilla ice cream]
+  products: [MOW, 牧場しぼり]
   mext: '13043'
   per100g: { kcal: 178, proteinG: 3.9, fatG: 8, carbG: 23.2, saltG: 0.3 }
   portions:
@@ -167,7 +170,7 @@ premium-ice-cream:
   ja: アイスクリーム（高脂肪）
   reading: あいすくりーむ こうしぼう
   en: Premium ice cream
-  keywords: [ハーゲンダッツ]
+  products: [ハーゲンダッツ, ダッツ, レディーボーデン]
   mext: '13042'
   per100g: { kcal: 205, proteinG: 3.5, fatG: 12, carbG: 22.4, saltG: 0.2 }
   portions:
@@ -177,7 +180,7 @@ lacto-ice:
   ja: ラクトアイス
   en: Lacto ice
   also: [カップアイス]
-  keywords: [スーパーカップ]
+  products: [スーパーカップ, 爽, クーリッシュ]
   mext: '13045'
   per100g: { kcal: 217, proteinG: 3.1, fatG: 13.6, carbG: 22.2, saltG: 0.2 }
   portions:
@@ -196,7 +199,8 @@ sherbet:
   ja: シャーベット
   en: Sherbet
   also: [sorbet]
-  keywords: [アイス, パピコ]
+  keywords: [アイス]
+  products: [パピコ, アイスの実, サクレ]
   mext: '13049'
   per100g: { kcal: 128, proteinG: 0.9, fatG: 1, carbG: 28.7, saltG: 0 }
   portions:
@@ -241,7 +245,7 @@ gateau-chocolat:
 mont-blanc:
   ja: モンブラン
   en: Mont Blanc cake
-  also: [Mont Blanc]
+  also: [Mont Blanc, モンブランケーキ]
   recipe:
     ingredientsG: { sponge-cake: 22, candied-chestnut: 42, whipped-cream: 32, unsalted-butter: 4 }
     cookedG: 100
@@ -659,7 +663,7 @@ ice-pop:
   ja: アイスキャンディー
   en: Ice pop
   also: [アイスバー, 氷菓, popsicle]
-  keywords: [ガリガリ君]
+  products: [ガリガリ君, ガリガリくん, スイカバー, ガツンとみかん, アイスボックス]
   fndds: '91611000'
   per100g: { kcal: 79, proteinG: 0, fatG: 0.24, carbG: 19.23, saltG: 0.02 }
   portions:
@@ -699,6 +703,7 @@ monaka-ice:
   ja: アイスモナカ
   en: Ice cream wafer sandwich
   also: [モナカアイス, チョコモナカ]
+  products: [モナ王]
   recipe:
     ingredientsG: { ice-milk: 95, chocolate: 14, wafer: 10 }
     cookedG: 115
@@ -740,7 +745,7 @@ mochi-ice:
   reading: あいすだいふく
   en: Mochi ice cream
   also: [もちアイス]
-  keywords: [雪見だいふく, ゆきみだいふく]
+  products: [雪見だいふく, 雪見大福, ゆきみだいふく]
   recipe:
     ingredientsG: { ice-milk: 28, gyuhi: 15 }
     cookedG: 43
@@ -751,7 +756,7 @@ mochi-ice:
 bite-ice:
   ja: ひとくちチョコアイス
   en: Chocolate-coated ice cream bites
-  keywords: [ピノ]
+  products: [ピノ, pino]
   recipe:
     ingredientsG: { ice-cream: 46, chocolate: 16 }
     cookedG: 60
@@ -762,7 +767,7 @@ bite-ice:
 chocolate-ice-bar:
   ja: チョコアイスバー
   en: Chocolate-coated ice cream bar
-  keywords: [パルム]
+  products: [パルム, ジャイアントコーンアイス, 板チョコアイス, ブラックモンブラン, magnum]
   recipe:
     ingredientsG: { ice-cream: 62, chocolate: 19 }
     cookedG: 81
@@ -773,8 +778,75 @@ omelette-cake:
   ja: オムレット
   en: Folded sponge with cream and banana
   also: [バナナオムレット]
+  products: [まるごとバナナ]
   recipe:
     ingredientsG: { sponge-cake: 35, whipped-cream: 28, banana: 45 }
     cookedG: 105
   portions:
     - { ja: 1個, en: 1 piece, grams: 105, usual: true }
+
+custard-sponge:
+  ja: カスタードケーキ
+  en: Custard-filled sponge cake
+  keywords: [ブッセ]
+  products: [東京ばな奈, 東京バナナ, 萩の月]
+  recipe:
+    ingredientsG: { sponge-cake: 18, custard: 17 }
+    cookedG: 35
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 35, usual: true }
+
+plain-waffle:
+  ja: ワッフル
+  en: Waffle
+  products: [eggo]
+  fndds: '55200010'
+  per100g: { kcal: 309, proteinG: 7.42, fatG: 9.49, carbG: 48.39, saltG: 1.17 }
+  portions:
+    - { ja: 1枚, en: 1 waffle, grams: 75, usual: true }
+    - { ja: 小1枚, en: 1 small waffle, grams: 40 }
+
+frozen-yogurt:
+  ja: フローズンヨーグルト
+  en: Frozen yogurt
+  fndds: '11459990'
+  per100g: { kcal: 127, proteinG: 3, fatG: 3.6, carbG: 21.6, saltG: 0.16 }
+  portions:
+    - { ja: 1カップ, en: 1 cup, grams: 100, usual: true }
+
+honey-yogurt:
+  ja: はちみつヨーグルト
+  en: Yogurt with honey
+  recipe:
+    ingredientsG: { yogurt: 100, honey: 10 }
+    cookedG: 110
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 110, usual: true }
+
+milk-pudding:
+  ja: ミルクプリン
+  en: Milk pudding
+  also: [牛乳プリン]
+  mext: '15089'
+  per100g: { kcal: 103, proteinG: 4.3, fatG: 3.7, carbG: 14.4, saltG: 0.1 }
+  portions:
+    - { ja: 1個, en: 1 cup, grams: 90, usual: true }
+
+pumpkin-pudding:
+  ja: かぼちゃプリン
+  en: Pumpkin pudding
+  recipe:
+    ingredientsG: { pumpkin: 40, milk: 45, egg: 20, sugar: 13 }
+    cookedG: 110
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 110, usual: true }
+
+zero-jelly:
+  ja: ゼロカロリーゼリー
+  en: Zero-calorie jelly
+  also: [0kcalゼリー]
+  recipe:
+    ingredientsG: { agar: 198, sweetener: 2 }
+    cookedG: 200
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 200, usual: true }

@@ -4,6 +4,21 @@ chocolate:
   ja: ミルクチョコレート
   en: Milk chocolate
   also: [チョコレート, チョコ, 板チョコ, いたちょこ, chocolate]
+  products:
+    [
+      ガーナ,
+      ダース,
+      DARS,
+      チロルチョコ,
+      メルティーキッス,
+      リンドール,
+      ゴディバ,
+      アポロ,
+      紗々,
+      hershey bar,
+      hershey kisses,
+      dairy milk,
+    ]
   mext: '15116'
   per100g: { kcal: 550, proteinG: 6.9, fatG: 34.1, carbG: 55.8, saltG: 0.2 }
   portions:
@@ -15,6 +30,7 @@ dark-chocolate:
   reading: こうかかおちょこれーと
   en: Dark chocolate
   also: [ハイカカオチョコレート, ダークチョコレート, ビターチョコレート]
+  products: [チョコレート効果, チョコ効果, カレドショコラ, カカオの恵み]
   mext: '15187'
   per100g: { kcal: 539, proteinG: 8.9, fatG: 41.3, carbG: 43.3, saltG: 0 }
   portions:
@@ -33,6 +49,7 @@ white-chocolate:
 almond-chocolate:
   ja: アーモンドチョコレート
   en: Chocolate almonds
+  products: [フェレロロシェ, ferrero rocher]
   mext: '15137'
   per100g: { kcal: 562, proteinG: 11.4, fatG: 40.4, carbG: 43.3, saltG: 0.1 }
   portions:
@@ -42,7 +59,7 @@ cookie:
   ja: クッキー
   en: Cookies
   also: [ソフトビスケット, お菓子, おかし, おやつ]
-  keywords: [オレオ]
+  products: [ムーンライト, ルマンド, チョイス, ホワイトロリータ, バームロール, ロータス]
   mext: '15098'
   per100g: { kcal: 512, proteinG: 5.7, fatG: 27.6, carbG: 62.6, saltG: 0.6 }
   portions:
@@ -52,6 +69,7 @@ cookie:
 biscuit:
   ja: ビスケット
   en: Biscuits
+  products: [ビスコ, マリー, たべっ子どうぶつ, ミレービスケット, ハーベスト]
   mext: '15097'
   per100g: { kcal: 422, proteinG: 7.6, fatG: 10, carbG: 77.8, saltG: 0.8 }
   portions:
@@ -60,6 +78,7 @@ biscuit:
 sable:
   ja: サブレ
   en: Sablé biscuit
+  products: [鳩サブレー, ココナッツサブレ]
   mext: '15095'
   per100g: { kcal: 459, proteinG: 6.1, fatG: 16.6, carbG: 73.5, saltG: 0.2 }
   portions:
@@ -68,6 +87,7 @@ sable:
 cracker:
   ja: クラッカー
   en: Crackers
+  products: [リッツ, ルヴァン, チーザ]
   mext: '15093'
   per100g: { kcal: 481, proteinG: 8.5, fatG: 22.5, carbG: 63.9, saltG: 1.5 }
   portions:
@@ -84,6 +104,7 @@ wafer:
 pretzel:
   ja: プレッツェル
   en: Pretzel sticks
+  products: [プリッツ, pretz]
   mext: '15099'
   per100g: { kcal: 465, proteinG: 9.9, fatG: 18.6, carbG: 68.2, saltG: 1.9 }
   portions:
@@ -93,6 +114,19 @@ potato-chips:
   ja: ポテトチップス
   en: Potato chips
   also: [ポテチ, chips, crisps]
+  products:
+    [
+      堅あげポテト,
+      かたあげぽてと,
+      ピザポテト,
+      カラムーチョ,
+      すっぱムーチョ,
+      わさビーフ,
+      プライドポテト,
+      コンソメパンチ,
+      Lay's,
+      ruffles,
+    ]
   mext: '15103'
   per100g: { kcal: 541, proteinG: 4.7, fatG: 35.2, carbG: 54.7, saltG: 1 }
   portions:
@@ -103,7 +137,17 @@ corn-snack:
   ja: コーンスナック
   en: Corn puffs
   also: [スナック菓子, すなっくがし, snack]
-  keywords: [うまい棒, とんがりコーン]
+  products:
+    [
+      うまい棒,
+      うまいぼう,
+      とんがりコーン,
+      カール,
+      キャラメルコーン,
+      キャベツ太郎,
+      チートス,
+      ポリンキー,
+    ]
   mext: '15102'
   per100g: { kcal: 516, proteinG: 5.2, fatG: 27.1, carbG: 65.3, saltG: 1.2 }
   portions:
@@ -121,7 +165,7 @@ rice-cracker:
   ja: せんべい
   en: Rice cracker
   also: [煎餅, おせんべい, しょうゆせんべい, senbei, 米菓, べいか]
-  keywords: [ハッピーターン]
+  products: [ハッピーターン, ばかうけ, ソフトサラダ]
   mext: '15060'
   per100g: { kcal: 368, proteinG: 7.3, fatG: 1, carbG: 83.9, saltG: 1.3 }
   portions:
@@ -131,6 +175,7 @@ fried-rice-cracker:
   ja: 揚げせんべい
   reading: あげせんべい
   en: Deep-fried senbei
+  products: [歌舞伎揚, 歌舞伎揚げ, かぶきあげ, ぼんち揚]
   mext: '15057'
   per100g: { kcal: 458, proteinG: 5.6, fatG: 17.4, carbG: 71.3, saltG: 1.2 }
   portions:
@@ -177,6 +222,7 @@ candy:
   ja: あめ
   en: Hard candy
   also: [飴, キャンディ, のど飴, candy]
+  products: [ミルキー, チュッパチャプス, 龍角散]
   mext: '15041'
   per100g: { kcal: 385, proteinG: 0, fatG: 0, carbG: 97.5, saltG: 0 }
   portions:
@@ -185,7 +231,6 @@ candy:
 caramel:
   ja: キャラメル
   en: Caramel
-  keywords: [ハイチュウ]
   mext: '15105'
   per100g: { kcal: 426, proteinG: 4, fatG: 11.7, carbG: 77.9, saltG: 0.3 }
   portions:
@@ -204,6 +249,7 @@ ramune:
   reading: らむねがし
   en: Ramune candy
   also: [ラムネ]
+  keywords: [塩分タブレット]
   mext: '15106'
   per100g: { kcal: 373, proteinG: 0, fatG: 0.5, carbG: 92.2, saltG: 0.2 }
   portions:
@@ -212,6 +258,7 @@ ramune:
 gum:
   ja: ガム
   en: Chewing gum
+  products: [キシリトール, クロレッツ]
   mext: '15119'
   per100g: { kcal: 390, proteinG: 0, fatG: 0, carbG: 97.6, saltG: 0 }
   portions:
@@ -221,7 +268,18 @@ gummy:
   ja: グミ
   en: Gummy candy
   also: [グミキャンディ, gummies, gummy bears]
-  keywords: [果汁グミ]
+  products:
+    [
+      果汁グミ,
+      ハリボー,
+      ピュレグミ,
+      コロロ,
+      フェットチーネグミ,
+      タフグミ,
+      忍者めし,
+      ポイフル,
+      sour patch kids,
+    ]
   fndds: '91745010'
   per100g: { kcal: 396, proteinG: 0, fatG: 0, carbG: 98.9, saltG: 0.11 }
   portions:
@@ -254,8 +312,19 @@ chocolate-biscuit:
   ja: チョコがけビスケット
   en: Chocolate-coated biscuits
   also: [チョコ菓子, チョコビスケット]
-  keywords:
-    [ポッキー, キットカット, アルフォート, たけのこの里, きのこの山, pocky, kitkat, コアラのマーチ]
+  products:
+    [
+      アルフォート,
+      たけのこの里,
+      たけのこのさと,
+      きのこの山,
+      きのこのやま,
+      コアラのマーチ,
+      パイの実,
+      ぱいのみ,
+      チョコあーんぱん,
+      tim tam,
+    ]
   mext: '15114'
   per100g: { kcal: 488, proteinG: 7.1, fatG: 24.3, carbG: 64.2, saltG: 0.3 }
   portions:
@@ -266,7 +335,7 @@ chocolate-chip-cookie:
   ja: チョコチップクッキー
   en: Chocolate chip cookie
   also: [チョコクッキー]
-  keywords: [カントリーマアム]
+  products: [カントリーマアム, チョコまみれ, chips ahoy]
   recipe:
     ingredientsG: { cookie: 16, sweet-chocolate: 4 }
     cookedG: 20
@@ -278,6 +347,7 @@ chocolate-pie:
   ja: チョコパイ
   en: Chocolate-coated cream cake
   also: [choco pie]
+  products: [エンゼルパイ]
   recipe:
     ingredientsG: { sponge-cake: 12, chocolate: 12, whipped-cream: 9 }
     cookedG: 33
@@ -287,6 +357,7 @@ chocolate-pie:
 protein-bar:
   ja: プロテインバー
   en: Protein bar
+  products: [inバー, インバー]
   fndds: '53720610'
   per100g: { kcal: 412, proteinG: 30.34, fatG: 15.17, carbG: 38.4, saltG: 1.11 }
   portions:
@@ -296,7 +367,7 @@ cereal-bar:
   ja: シリアルバー
   en: Cereal bar
   also: [グラノーラバー, granola bar]
-  keywords: [ソイジョイ, 一本満足]
+  products: [ソイジョイ, 一本満足, 1本満足, クリーム玄米ブラン, soyjoy]
   fndds: '53712100'
   per100g: { kcal: 471, proteinG: 10.1, fatG: 19.8, carbG: 64.4, saltG: 0.75 }
   portions:
@@ -307,7 +378,7 @@ nutrition-bar:
   reading: えいようちょうせいばー
   en: Meal replacement bar
   also: [栄養補助食品, バランス栄養食, energy bar]
-  keywords: [カロリーメイト]
+  products: [カロリーメイト, バランスパワー, スローバー, calorie mate]
   fndds: '53729000'
   per100g: { kcal: 386, proteinG: 22.36, fatG: 9.94, carbG: 55.22, saltG: 0.81 }
   portions:
@@ -318,7 +389,7 @@ jelly-drink:
   reading: ぜりーいんりょう
   en: Energy jelly drink
   also: [エネルギーゼリー, 飲むゼリー]
-  keywords: [inゼリー, ウイダー]
+  products: [inゼリー, インゼリー, ウイダー]
   recipe:
     ingredientsG: { gum-syrup: 62, agar: 118 }
     cookedG: 180
@@ -329,7 +400,7 @@ stacked-chips:
   ja: 成形ポテトチップス
   reading: せいけいぽてとちっぷす
   en: Stackable potato chips
-  keywords: [プリングルズ, チップスター, じゃがりこ]
+  products: [プリングルズ, プリングルス, チップスター, pringles]
   mext: '15104'
   per100g: { kcal: 515, proteinG: 5.8, fatG: 32, carbG: 57.3, saltG: 0.9 }
   portions:
@@ -339,7 +410,7 @@ stacked-chips:
 tortilla-chips:
   ja: トルティーヤチップス
   en: Tortilla chips
-  keywords: [ドリトス, ドンタコス]
+  products: [ドリトス, ドンタコス, doritos, tostitos, takis]
   fndds: '54401075'
   per100g: { kcal: 472, proteinG: 7.1, fatG: 20.68, carbG: 67.78, saltG: 0.83 }
   portions:
@@ -358,7 +429,7 @@ leaf-pie:
   ja: リーフパイ
   en: Leaf pie
   also: [パイ菓子]
-  keywords: [源氏パイ]
+  products: [源氏パイ, ホームパイ, うなぎパイ]
   mext: '15096'
   per100g: { kcal: 558, proteinG: 5.8, fatG: 35.5, carbG: 55.8, saltG: 0.1 }
   portions:
@@ -377,7 +448,8 @@ wheat-snack:
   ja: 小麦粉あられ
   reading: こむぎこあられ
   en: Puffed wheat snack
-  keywords: [かっぱえびせん, えびせん, ベビースター]
+  keywords: [えびせん]
+  products: [かっぱえびせん, サッポロポテト, おっとっと]
   mext: '15101'
   per100g: { kcal: 472, proteinG: 7.6, fatG: 19.5, carbG: 68.8, saltG: 1.8 }
   portions:
@@ -387,6 +459,7 @@ sweet-rice-cracker:
   ja: ざらめせんべい
   en: Sugared rice cracker
   also: [甘辛せんべい]
+  products: [雪の宿, ぽたぽた焼]
   mext: '15058'
   per100g: { kcal: 374, proteinG: 6.7, fatG: 0.9, carbG: 86.2, saltG: 1.2 }
   portions:
@@ -441,6 +514,7 @@ cheese-cod:
   ja: チーズたら
   en: Cheese and cod strips
   also: [チータラ, チーズ鱈]
+  products: [チータラ]
   recipe:
     ingredientsG: { processed-cheese: 22, kamaboko: 4 }
     cookedG: 24
@@ -506,7 +580,7 @@ crunch-chocolate:
   ja: クランチチョコ
   en: Chocolate crunch bar
   also: [チョコバー, chocolate bar]
-  keywords: [ブラックサンダー]
+  products: [ブラックサンダー, クランキー, 小枝, ガルボ, maltesers]
   recipe:
     ingredientsG: { chocolate: 13, biscuit: 8 }
     cookedG: 21
@@ -524,8 +598,142 @@ banana-chips:
 potato-sticks:
   ja: ポテトスティック（スナック）
   en: Potato sticks
-  keywords: [じゃがりこ, じゃがビー]
+  products: [じゃがりこ, じゃがビー, じゃがポックル, jagabee]
   fndds: '71205030'
   per100g: { kcal: 517, proteinG: 6.63, fatG: 34.06, carbG: 52.77, saltG: 2.57 }
   portions:
     - { ja: 1カップ, en: 1 cup, grams: 57, usual: true }
+
+chocolate-sandwich-cookie:
+  ja: ココアサンドクッキー
+  en: Chocolate sandwich cookie
+  also: [クリームサンドクッキー]
+  products: [オレオ, ノアール, oreo]
+  fndds: '53209015'
+  per100g: { kcal: 464, proteinG: 5.21, fatG: 19.14, carbG: 71, saltG: 0.99 }
+  portions:
+    - { ja: 3枚, en: 3 cookies, grams: 33, usual: true }
+    - { ja: 1枚, en: 1 cookie, grams: 11 }
+
+chocolate-wafer-bar:
+  ja: ウエハースチョコ
+  en: Chocolate wafer bar
+  also: [チョコウエハース]
+  products: [キットカット, ビックリマンチョコ, kit kat, twix, kinder bueno]
+  fndds: '91705080'
+  per100g: { kcal: 510, proteinG: 5.71, fatG: 25.42, carbG: 64.69, saltG: 0.32 }
+  portions:
+    - { ja: 小袋1個, en: 1 snack size, grams: 15, usual: true }
+    - { ja: 1本, en: 1 regular bar, grams: 45 }
+
+caramel-nut-bar:
+  ja: キャラメルナッツチョコバー
+  en: Caramel and nut chocolate bar
+  also: [candy bar]
+  products: [スニッカーズ, snickers, baby ruth, milky way, mars bar, butterfinger]
+  fndds: '91705460'
+  per100g: { kcal: 484, proteinG: 7.42, fatG: 23.11, carbG: 63.65, saltG: 0.34 }
+  portions:
+    - { ja: 1本, en: 1 bar, grams: 45, usual: true }
+    - { ja: ミニ1個, en: 1 fun size, grams: 15 }
+
+candy-coated-chocolate:
+  ja: 糖衣チョコ
+  reading: とういちょこ
+  en: Candy-coated chocolate
+  products: [マーブルチョコ, M&M's, M&M, mnms]
+  fndds: '91746100'
+  per100g: { kcal: 492, proteinG: 4.33, fatG: 21.13, carbG: 71.19, saltG: 0.15 }
+  portions:
+    - { ja: 1袋, en: 1 bag, grams: 45, usual: true }
+    - { ja: 小袋1袋, en: 1 fun size, grams: 15 }
+
+peanut-butter-cup:
+  ja: ピーナッツバターチョコ
+  en: Peanut butter cups
+  products: [Reese's, Reese's cup]
+  fndds: '91705530'
+  per100g: { kcal: 487, proteinG: 7.82, fatG: 24.72, carbG: 64.13, saltG: 0.75 }
+  portions:
+    - { ja: 1袋, en: 1 pack, grams: 45, usual: true }
+    - { ja: ミニ1個, en: 1 miniature, grams: 10 }
+
+chocolate-pretzel:
+  ja: チョコがけプレッツェル
+  en: Chocolate-coated pretzel sticks
+  also: [チョコプレッツェル]
+  products: [ポッキー, トッポ, フラン, pocky, pepero]
+  recipe:
+    ingredientsG: { pretzel: 17, chocolate: 17 }
+    cookedG: 34
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 34, usual: true }
+
+chewy-candy:
+  ja: ソフトキャンディ
+  en: Chewy candy
+  also: [taffy]
+  products: [ハイチュウ, ぷっちょ, メントス, hi-chew, starburst]
+  fndds: '91750000'
+  per100g: { kcal: 390, proteinG: 0.2, fatG: 4.12, carbG: 87.88, saltG: 0.02 }
+  portions:
+    - { ja: 1粒, en: 1 piece, grams: 5, usual: true }
+    - { ja: 1本, en: 1 pack, grams: 60 }
+
+mints:
+  ja: ミントタブレット
+  en: Mints
+  also: [タブレット菓子, breath mint]
+  products: [ミンティア, フリスク, tic tac, altoids]
+  fndds: '91745000'
+  per100g: { kcal: 394, proteinG: 0, fatG: 0.1, carbG: 98.3, saltG: 0.05 }
+  portions:
+    - { ja: 数粒, en: A few, grams: 2, usual: true }
+
+langue-de-chat:
+  ja: ラングドシャ
+  en: Langue de chat cookie
+  products: [白い恋人, シガール, ヨックモック]
+  recipe:
+    ingredientsG: { cookie: 7, white-chocolate: 4 }
+    cookedG: 11
+  portions:
+    - { ja: 1枚, en: 1 cookie, grams: 11, usual: true }
+
+ramen-snack:
+  ja: ラーメンスナック
+  en: Crispy noodle snack
+  products: [ベビースター, ベビースターラーメン]
+  mext: '01056'
+  per100g: { kcal: 424, proteinG: 10.1, fatG: 16.7, carbG: 63.5, saltG: 6.4 }
+  portions:
+    - { ja: 1袋, en: 1 bag, grams: 68, usual: true }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 21 }
+
+butter-sandwich-cookie:
+  ja: レーズンバターサンド
+  en: Raisin butter sandwich cookie
+  also: [バターサンド, レーズンサンド]
+  recipe:
+    ingredientsG: { sable: 18, unsalted-butter: 6, white-chocolate: 4, raisins: 7 }
+    cookedG: 35
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 35, usual: true }
+
+dacquoise:
+  ja: ダックワーズ
+  en: Dacquoise
+  recipe:
+    ingredientsG: { egg-white: 11, almonds: 7, sugar: 9, unsalted-butter: 3 }
+    cookedG: 25
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 25, usual: true }
+
+vegetable-chips:
+  ja: 野菜チップス
+  reading: やさいちっぷす
+  en: Vegetable chips
+  fndds: '71220000'
+  per100g: { kcal: 495, proteinG: 4.72, fatG: 26.56, carbG: 59.2, saltG: 0.84 }
+  portions:
+    - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }

@@ -5,6 +5,7 @@ daifuku:
   reading: だいふく
   en: Daifuku
   also: [大福もち]
+  products: [赤福]
   mext: '15155'
   per100g: { kcal: 223, proteinG: 4.7, fatG: 0.6, carbG: 52.8, saltG: 0.1 }
   portions:
@@ -52,6 +53,7 @@ manju:
   ja: まんじゅう
   en: Manju
   also: [饅頭, おまんじゅう, 温泉まんじゅう]
+  products: [もみじ饅頭, 博多通りもん]
   mext: '15033'
   per100g: { kcal: 254, proteinG: 4.6, fatG: 0.5, carbG: 59.5, saltG: 0.2 }
   portions:
@@ -127,6 +129,7 @@ ohagi:
   ja: おはぎ
   en: Ohagi
   also: [ぼたもち, ぼた餅]
+  keywords: [あんころ餅]
   recipe:
     ingredientsG: { sticky-rice: 45, red-bean-paste: 50 }
     cookedG: 95
@@ -204,6 +207,7 @@ kinako-mochi:
   reading: きなこもち
   en: Mochi with kinako
   also: [きなこ餅, 安倍川餅, あべかわもち]
+  products: [信玄餅]
   recipe:
     ingredientsG: { mochi: 50, kinako: 6, sugar: 5 }
     cookedG: 61
@@ -554,3 +558,14 @@ mitsumame:
     cookedG: 195
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 195, usual: true }
+
+fugashi:
+  ja: 麩菓子
+  reading: ふがし
+  en: Sugar-coated wheat gluten
+  also: [ふ菓子]
+  recipe:
+    ingredientsG: { fu: 3, brown-sugar: 9 }
+    cookedG: 12
+  portions:
+    - { ja: 1本, en: 1 stick, grams: 12, usual: true }

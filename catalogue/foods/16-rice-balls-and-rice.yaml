@@ -107,6 +107,7 @@ takikomi-rice:
       かやくご飯,
       炊込みご飯,
     ]
+  keywords: [たこ飯]
   recipe:
     ingredientsG:
       rice: 135
@@ -290,6 +291,7 @@ wakame-rice:
   ja: わかめごはん
   en: Wakame rice
   also: [わかめご飯]
+  keywords: [菜飯]
   recipe:
     ingredientsG: { rice: 150, wakame: 10, sesame: 1, salt: 1 }
     cookedG: 160
@@ -322,6 +324,7 @@ pea-rice:
   reading: まめごはん
   en: Green pea rice
   also: [豆ご飯, グリーンピースごはん]
+  keywords: [枝豆ごはん]
   recipe:
     ingredientsG: { rice: 140, green-peas: 20, salt: 0.9 }
     cookedG: 160
@@ -518,3 +521,44 @@ hijiki-rice:
     cookedG: 170
   portions:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 170, usual: true }
+
+corn-rice:
+  ja: とうもろこしごはん
+  en: Rice with corn
+  also: [コーンごはん]
+  recipe:
+    ingredientsG: { rice: 130, corn: 25, salt: 0.7 }
+    cookedG: 155
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 155, usual: true }
+
+brown-rice-onigiri:
+  ja: 玄米おにぎり
+  reading: げんまいおにぎり
+  en: Brown rice ball
+  recipe:
+    ingredientsG: { brown-rice: 100, salt: 0.5 }
+    cookedG: 100
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 100, usual: true }
+
+konjac-rice:
+  ja: こんにゃく米ごはん
+  reading: こんにゃくまいごはん
+  en: Rice with konjac
+  also: [しらたきごはん]
+  products: [マンナンごはん, マンナンヒカリ]
+  recipe:
+    ingredientsG: { rice: 105, shirataki: 45 }
+    cookedG: 150
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+
+onigirazu:
+  ja: おにぎらず
+  en: Onigirazu (rice sandwich)
+  recipe:
+    ingredientsG: { rice: 120, nori: 3, ham: 20, fried-egg: 40, lettuce: 10, mayonnaise: 5 }
+    cookedG: 198
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 198, usual: true }

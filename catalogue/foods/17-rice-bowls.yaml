@@ -379,7 +379,7 @@ tenshinhan:
   ja: 天津飯
   reading: てんしんはん
   en: Crab omelette on rice
-  also: [天津丼, てんしんどん, tenshinhan]
+  also: [天津丼, てんしんどん, tenshinhan, かに玉丼]
   recipe:
     ingredientsG:
       rice: 240

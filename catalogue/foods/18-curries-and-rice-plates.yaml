@@ -4,6 +4,7 @@ curry-rice:
   ja: カレーライス
   en: Curry rice
   also: [カレー, curry, Japanese curry, curry and rice, ライスカレー, kare raisu]
+  products: [カレーメシ]
   recipe:
     ingredientsG: { rice: 230, curry-sauce: 260 }
     cookedG: 490
@@ -247,6 +248,7 @@ curry-sauce:
   ja: カレーソース（ごはんなし）
   en: Curry sauce (no rice)
   also: [レトルトカレー, カレーのルーのみ]
+  products: [ボンカレー, カレーマルシェ, 銀座カリー, 咖喱屋カレー]
   recipe:
     ingredientsG:
       pork-shoulder: 50

@@ -62,6 +62,7 @@ tonkotsu-ramen:
   ja: とんこつラーメン
   en: Tonkotsu ramen
   also: [豚骨ラーメン, 博多ラーメン, はかたらーめん]
+  keywords: [一蘭, ichiran]
   recipe:
     ingredientsG:
       chinese-noodles: 210

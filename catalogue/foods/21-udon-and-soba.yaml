@@ -4,6 +4,7 @@ kake-udon:
   ja: かけうどん
   en: Udon (in broth)
   also: [うどん, 饂飩, 素うどん, udon, kake udon, udon noodles]
+  keywords: [カルグクス]
   recipe:
     ingredientsG: { udon-noodles: 250, noodle-broth: 300, kamaboko: 10, scallion: 5 }
     cookedG: 565
@@ -567,3 +568,22 @@ nameko-soba:
     cookedG: 553
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 553, usual: true }
+
+wakame-soba:
+  ja: わかめそば
+  en: Wakame soba
+  recipe:
+    ingredientsG: { kake-soba: 470, wakame: 30 }
+    cookedG: 500
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 500, usual: true }
+
+burdock-udon:
+  ja: ごぼう天うどん
+  reading: ごぼうてんうどん
+  en: Udon with burdock tempura
+  recipe:
+    ingredientsG: { kake-udon: 500, fried-burdock: 50 }
+    cookedG: 550
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 550, usual: true }

@@ -31,6 +31,7 @@ karaage:
 fried-chicken:
   ja: フライドチキン
   en: Fried chicken
+  products: [ななチキ, 揚げ鶏]
   recipe:
     ingredientsG: { chicken-thigh: 95, flour: 12, egg: 5, salt: 1.3 }
     absorbedOilG: 6
@@ -42,6 +43,7 @@ tonkatsu:
   ja: とんかつ
   en: Tonkatsu (pork cutlet)
   also: [豚カツ, ロースカツ, カツ, tonkatsu, カツレツ, ポークカツレツ, pork cutlet, katsu]
+  keywords: [schnitzel, ミルフィーユカツ]
   recipe:
     ingredientsG: { pork-loin: 100, flour: 6, egg: 10, panko: 12, salt: 0.7 }
     absorbedOilG: 14
@@ -529,7 +531,7 @@ onion-rings:
 hash-browns:
   ja: ハッシュドポテト
   en: Hash browns
-  also: [ハッシュブラウン]
+  also: [ハッシュブラウン, ハッシュポテト]
   recipe:
     ingredientsG: { potato: 70, potato-starch: 3, salt: 0.6 }
     absorbedOilG: 9
@@ -755,3 +757,14 @@ shrimp-fritter:
     cookedG: 100
   portions:
     - { ja: 5個, en: 5 pieces, grams: 100, usual: true }
+
+scotch-egg:
+  ja: スコッチエッグ
+  en: Scotch egg
+  recipe:
+    ingredientsG:
+      { boiled-egg: 50, mixed-mince: 60, onion: 15, panko: 10, flour: 4, egg: 6, salt: 0.7 }
+    absorbedOilG: 10
+    cookedG: 145
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 145, usual: true }

@@ -174,6 +174,7 @@ herb-chicken:
   reading: とりにくのこうそうやき
   en: Herb-roasted chicken
   also: [ハーブチキン, 香草焼き]
+  keywords: [ガーリックチキン, ジャークチキン, jerk chicken]
   recipe:
     ingredientsG: { chicken-thigh: 130, panko: 5, olive-oil: 4, parsley: 1, garlic: 2, salt: 1.1 }
     cookedG: 105
@@ -509,3 +510,106 @@ sauteed-gizzard:
     cookedG: 100
   portions:
     - { ja: 1皿, en: 1 plate, grams: 100, usual: true }
+
+chicken-mizore:
+  ja: 鶏のみぞれ煮
+  reading: とりのみぞれに
+  en: Chicken simmered with grated daikon
+  also: [鶏のおろし煮]
+  recipe:
+    ingredientsG:
+      { chicken-thigh: 100, grated-daikon: 80, potato-starch: 6, mentsuyu: 50, vegetable-oil: 4 }
+    cookedG: 200
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 200, usual: true }
+
+chicken-mayo:
+  ja: 鶏マヨ
+  reading: とりまよ
+  en: Chicken in mayonnaise sauce
+  recipe:
+    ingredientsG:
+      {
+        chicken-breast: 110,
+        potato-starch: 7,
+        mayonnaise: 18,
+        ketchup: 6,
+        sugar: 2,
+        vegetable-oil: 6,
+      }
+    cookedG: 125
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 125, usual: true }
+
+chicken-chili:
+  ja: 鶏チリ
+  reading: とりちり
+  en: Chicken in chili sauce
+  recipe:
+    ingredientsG:
+      {
+        chicken-breast: 110,
+        potato-starch: 7,
+        leek: 15,
+        ketchup: 20,
+        chili-bean-paste: 3,
+        sugar: 3,
+        vegetable-oil: 7,
+      }
+    waterG: 25
+    cookedG: 160
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 160, usual: true }
+
+oyako-ni:
+  ja: 親子煮
+  reading: おやこに
+  en: Simmered chicken and egg
+  also: [鶏肉の卵とじ]
+  recipe:
+    ingredientsG: { chicken-thigh: 70, egg: 75, onion: 50, mentsuyu: 60 }
+    cookedG: 220
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 220, usual: true }
+
+chicken-potato:
+  ja: 鶏じゃが
+  reading: とりじゃが
+  en: Simmered chicken and potatoes
+  also: [鶏肉じゃが]
+  recipe:
+    ingredientsG:
+      {
+        chicken-thigh: 60,
+        potato: 110,
+        onion: 45,
+        carrot: 25,
+        soy-sauce: 13,
+        mirin: 9,
+        sugar: 4,
+        vegetable-oil: 3,
+      }
+    waterG: 50
+    cookedG: 260
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 260, usual: true }
+
+chicken-cabbage:
+  ja: 鶏肉とキャベツの炒め物
+  reading: とりにくときゃべつのいためもの
+  en: Chicken and cabbage stir-fry
+  recipe:
+    ingredientsG: { chicken-thigh: 90, cabbage: 100, soy-sauce: 8, vegetable-oil: 5 }
+    cookedG: 170
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 170, usual: true }
+
+plum-tenders:
+  ja: ささみの梅しそ巻き
+  reading: ささみのうめしそまき
+  en: Chicken tenders with plum and shiso
+  recipe:
+    ingredientsG: { chicken-tender: 100, umeboshi: 8, shiso: 2, vegetable-oil: 3 }
+    cookedG: 90
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 90, usual: true }

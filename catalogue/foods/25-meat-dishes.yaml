@@ -117,7 +117,7 @@ stir-fried-vegetables:
   ja: 野菜炒め
   reading: やさいいため
   en: Stir-fried vegetables (with pork)
-  also: [肉野菜炒め, にくやさいいため, vegetable stir-fry, 野菜いため, stir-fry, 炒め物]
+  also: [肉野菜炒め, にくやさいいため, vegetable stir-fry, 野菜いため, stir-fry, 炒め物, 炒め]
   recipe:
     ingredientsG:
       cabbage: 90
@@ -521,6 +521,7 @@ simmered-pork:
   reading: にぶた
   en: Simmered pork
   also: [ゆで豚, ゆでぶた]
+  keywords: [ポッサム, ゆで豚]
   recipe:
     ingredientsG: { pork-collar: 100, soy-sauce: 9, sugar: 4, sake: 5 }
     cookedG: 80
@@ -774,3 +775,45 @@ sauteed-liver:
     cookedG: 130
   portions:
     - { ja: 1皿, en: 1 plate, grams: 130, usual: true }
+
+pork-onion:
+  ja: 豚肉と玉ねぎの炒め物
+  reading: ぶたにくとたまねぎのいためもの
+  en: Pork and onion stir-fry
+  also: [スタミナ炒め]
+  recipe:
+    ingredientsG: { pork-shoulder: 90, onion: 70, garlic: 3, yakiniku-sauce: 18, vegetable-oil: 5 }
+    cookedG: 160
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 160, usual: true }
+
+enoki-rolls:
+  ja: えのきの肉巻き
+  reading: えのきのにくまき
+  en: Pork-wrapped enoki
+  recipe:
+    ingredientsG: { pork-belly: 60, enoki: 60, soy-sauce: 7, mirin: 7 }
+    cookedG: 110
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 110, usual: true }
+
+pork-balls:
+  ja: 豚こま団子
+  reading: ぶたこまだんご
+  en: Sliced pork balls
+  also: [豚こまボール]
+  recipe:
+    ingredientsG:
+      { pork-shoulder: 100, potato-starch: 8, soy-sauce: 9, mirin: 9, sugar: 3, vegetable-oil: 5 }
+    cookedG: 110
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 110, usual: true }
+
+ham-steak:
+  ja: ハムステーキ
+  en: Ham steak
+  recipe:
+    ingredientsG: { ham: 80, vegetable-oil: 2 }
+    cookedG: 78
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 78, usual: true }

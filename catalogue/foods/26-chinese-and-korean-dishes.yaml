@@ -5,6 +5,7 @@ gyoza:
   reading: ぎょうざ
   en: Gyoza (pan-fried dumplings)
   also: [焼き餃子, やきぎょうざ, gyoza, potstickers, 焼餃子]
+  keywords: [王将]
   recipe:
     ingredientsG:
       gyoza-wrapper: 36
@@ -574,3 +575,14 @@ chive-dumplings:
     cookedG: 105
   portions:
     - { ja: 3個, en: 3 pieces, grams: 105, usual: true }
+
+budae-jjigae:
+  ja: プデチゲ
+  en: Budae jjigae
+  recipe:
+    ingredientsG:
+      { instant-ramen: 45, luncheon-meat: 40, sausage: 40, kimchi: 60, silken-tofu: 60, leek: 20 }
+    waterG: 300
+    cookedG: 500
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 500, usual: true }

@@ -382,6 +382,7 @@ butter-scallops:
 garlic-shrimp:
   ja: ガーリックシュリンプ
   en: Garlic shrimp
+  also: [えびのガーリック炒め]
   recipe:
     ingredientsG: { shrimp: 110, garlic: 7, olive-oil: 8, butter: 6, salt: 0.7 }
     cookedG: 105
@@ -601,3 +602,13 @@ salmon-in-butter:
     cookedG: 82
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 82, usual: true }
+
+ikameshi:
+  ja: いかめし
+  en: Squid stuffed with rice
+  also: [いか飯]
+  recipe:
+    ingredientsG: { squid: 80, sticky-rice: 60, soy-sauce: 8, sugar: 5, mirin: 5 }
+    cookedG: 135
+  portions:
+    - { ja: 1杯, en: 1 squid, grams: 135, usual: true }

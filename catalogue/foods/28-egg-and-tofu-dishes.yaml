@@ -114,6 +114,7 @@ seasoned-egg:
   reading: あじつけたまご
   en: Marinated egg
   also: [味玉, あじたま, 煮卵, にたまご, 煮玉子, 味付け玉子, ramen egg, ajitama]
+  keywords: [燻製卵, くんたま]
   recipe:
     ingredientsG: { boiled-egg: 50, soy-sauce: 3, mirin: 2 }
     cookedG: 52
@@ -143,7 +144,7 @@ meat-omelette:
 spanish-omelette:
   ja: スパニッシュオムレツ
   en: Spanish omelette
-  also: [スペイン風オムレツ, frittata]
+  also: [スペイン風オムレツ, frittata, フリッタータ]
   recipe:
     ingredientsG: { egg: 60, potato: 50, onion: 20, olive-oil: 7, salt: 0.7 }
     cookedG: 115

@@ -12,6 +12,7 @@ cream-stew:
 beef-stew:
   ja: ビーフシチュー
   en: Beef stew
+  keywords: [タンシチュー]
   mext: '18011'
   per100g: { kcal: 153, proteinG: 4.1, fatG: 12.6, carbG: 7.1, saltG: 1 }
   portions:
@@ -58,6 +59,7 @@ sukiyaki:
 shabu-shabu:
   ja: しゃぶしゃぶ
   en: Shabu-shabu
+  keywords: [しゃぶ葉]
   recipe:
     ingredientsG:
       beef-chuck: 120

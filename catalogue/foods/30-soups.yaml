@@ -29,6 +29,7 @@ instant-miso-soup:
   reading: いんすたんとみそしる
   en: Instant miso soup
   also: [即席みそ汁]
+  products: [あさげ, ゆうげ]
   mext: '17050'
   per100g: { kcal: 122, proteinG: 8.9, fatG: 3.7, carbG: 15.4, saltG: 9.6 }
   portions:
@@ -125,6 +126,7 @@ corn-soup:
   ja: コーンスープ
   en: Corn soup
   also: [コーンポタージュ, コーンクリームスープ]
+  products: [クノール, じっくりコトコト]
   mext: '18005'
   per100g: { kcal: 62, proteinG: 1.7, fatG: 2.6, carbG: 8.5, saltG: 0.9 }
   portions:
@@ -483,6 +485,7 @@ harusame-soup:
   reading: はるさめすーぷ
   en: Glass noodle soup
   also: [スープ春雨]
+  products: [スープはるさめ]
   recipe:
     ingredientsG:
       chicken-stock: 180

@@ -538,7 +538,7 @@ salted-cabbage:
   ja: 塩キャベツ
   reading: しおきゃべつ
   en: Cabbage with salt and sesame oil
-  also: [やみつきキャベツ, 塩だれキャベツ, 塩昆布キャベツ, 無限キャベツ]
+  also: [やみつきキャベツ, 塩だれキャベツ, 無限キャベツ]
   recipe:
     ingredientsG: { cabbage: 85, sesame-oil: 5, salted-kelp: 3, salt: 0.4 }
     cookedG: 93
@@ -659,3 +659,46 @@ simmered-shiitake:
     cookedG: 55
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 55, usual: true }
+
+broccoli-goma-ae:
+  ja: ブロッコリーのごま和え
+  reading: ぶろっこりーのごまあえ
+  en: Broccoli with sesame
+  recipe:
+    ingredientsG: { broccoli: 65, sesame: 5, soy-sauce: 4, sugar: 2 }
+    cookedG: 76
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 76, usual: true }
+
+kelp-cabbage:
+  ja: キャベツの塩昆布和え
+  reading: きゃべつのしおこんぶあえ
+  en: Cabbage with salted kelp
+  also: [塩昆布キャベツ]
+  recipe:
+    ingredientsG: { cabbage: 70, salted-kelp: 4, sesame-oil: 3 }
+    cookedG: 75
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 75, usual: true }
+
+vinegared-onion:
+  ja: 酢玉ねぎ
+  reading: すたまねぎ
+  en: Vinegared onion
+  also: [pickled onion]
+  recipe:
+    ingredientsG: { onion: 50, vinegar: 10, honey: 3, salt: 0.3 }
+    cookedG: 60
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 60, usual: true }
+
+daikon-soboro:
+  ja: 大根のそぼろ煮
+  reading: だいこんのそぼろに
+  en: Daikon simmered with ground chicken
+  recipe:
+    ingredientsG:
+      { daikon: 120, ground-chicken: 30, soy-sauce: 8, mirin: 8, potato-starch: 2, dashi: 50 }
+    cookedG: 170
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 170, usual: true }

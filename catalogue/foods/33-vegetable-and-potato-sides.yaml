@@ -59,6 +59,7 @@ sauteed-mushrooms:
   ja: きのこのソテー
   en: Sautéed mushrooms
   also: [きのこ炒め, きのこのバター炒め, エリンギのバター炒め]
+  keywords: [えのきバター]
   recipe:
     ingredientsG: { shimeji: 45, eringi: 45, butter: 6, soy-sauce: 4 }
     cookedG: 80
@@ -237,3 +238,60 @@ kofuki-imo:
     cookedG: 100
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 100, usual: true }
+
+marinated-tomato:
+  ja: トマトのマリネ
+  en: Marinated tomatoes
+  recipe:
+    ingredientsG: { tomato: 80, onion: 10, olive-oil: 4, vinegar: 5, sugar: 1.5, salt: 0.4 }
+    cookedG: 100
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 100, usual: true }
+
+marinated-mushrooms:
+  ja: きのこのマリネ
+  en: Marinated mushrooms
+  recipe:
+    ingredientsG: { shimeji: 45, eringi: 35, olive-oil: 5, vinegar: 6, salt: 0.6 }
+    cookedG: 75
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 75, usual: true }
+
+sauteed-pea-shoots:
+  ja: 豆苗炒め
+  reading: とうみょういため
+  en: Stir-fried pea shoots
+  recipe:
+    ingredientsG: { pea-shoots: 70, garlic: 2, sesame-oil: 4, salt: 0.6 }
+    cookedG: 65
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 65, usual: true }
+
+sauteed-asparagus:
+  ja: アスパラのソテー
+  en: Sautéed asparagus
+  also: [アスパラ炒め, アスパラバター]
+  recipe:
+    ingredientsG: { asparagus: 70, butter: 4, salt: 0.4 }
+    cookedG: 68
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 68, usual: true }
+
+sauteed-zucchini:
+  ja: ズッキーニのソテー
+  en: Sautéed zucchini
+  recipe:
+    ingredientsG: { zucchini: 90, olive-oil: 5, salt: 0.5 }
+    cookedG: 80
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 80, usual: true }
+
+daikon-steak:
+  ja: 大根ステーキ
+  reading: だいこんすてーき
+  en: Daikon steak
+  recipe:
+    ingredientsG: { daikon: 140, butter: 6, soy-sauce: 7, mirin: 5 }
+    cookedG: 130
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 130, usual: true }

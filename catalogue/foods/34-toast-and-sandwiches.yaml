@@ -3,6 +3,7 @@
 buttered-toast:
   ja: バタートースト
   en: Buttered toast
+  also: [toast with butter]
   recipe:
     ingredientsG: { toast: 55, butter: 8 }
     cookedG: 63
@@ -327,7 +328,7 @@ peanut-butter-sandwich:
   ja: ピーナッツバターサンド
   en: Peanut butter sandwich
   also: [ピーナッツサンド]
-  keywords: [ランチパック]
+  products: [ランチパック]
   recipe:
     ingredientsG: { crustless-bread: 54, peanut-butter: 24, sugar: 5 }
     cookedG: 83
@@ -393,6 +394,7 @@ kebab:
   ja: ケバブサンド
   en: Doner kebab
   also: [ケバブ, ドネルケバブ, kebab]
+  keywords: [シシカバブ, shawarma, souvlaki]
   recipe:
     ingredientsG:
       pita: 55
@@ -508,3 +510,24 @@ peanut-butter-toast:
     cookedG: 71
   portions:
     - { ja: 1枚, en: 1 slice, grams: 71, usual: true }
+
+croquette-burger:
+  ja: コロッケバーガー
+  en: Croquette burger
+  products: [グラコロ]
+  recipe:
+    ingredientsG:
+      { burger-bun: 55, cream-croquette: 80, cabbage: 15, brown-sauce: 8, mayonnaise: 7 }
+    cookedG: 165
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 165, usual: true }
+
+egg-burger:
+  ja: エッグバーガー
+  en: Egg burger
+  products: [月見バーガー, つきみばーがー]
+  recipe:
+    ingredientsG: { hamburger: 110, fried-egg: 45, bacon: 8, mayonnaise: 7 }
+    cookedG: 170
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 170, usual: true }

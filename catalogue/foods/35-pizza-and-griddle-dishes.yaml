@@ -37,6 +37,7 @@ takoyaki:
   reading: たこやき
   en: Takoyaki
   also: [octopus balls, たこ焼, 蛸焼き]
+  keywords: [銀だこ]
   recipe:
     ingredientsG:
       flour: 40

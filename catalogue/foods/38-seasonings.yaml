@@ -74,6 +74,7 @@ ponzu:
   ja: ポン酢
   reading: ぽんず
   en: Ponzu sauce
+  products: [味ぽん]
   mext: '17137'
   per100g: { kcal: 59, proteinG: 3.7, fatG: 0, carbG: 10.8, saltG: 7.8 }
   portions:
@@ -248,6 +249,7 @@ demi-glace:
 curry-roux:
   ja: カレールウ
   en: Curry roux
+  products: [バーモントカレー, ジャワカレー, こくまろ, ゴールデンカレー]
   mext: '17051'
   per100g: { kcal: 474, proteinG: 6.5, fatG: 34.1, carbG: 44.7, saltG: 10.6 }
   portions:
@@ -310,6 +312,7 @@ miso-ramen-base:
 furikake:
   ja: ふりかけ
   en: Furikake
+  products: [のりたま, ゆかり]
   mext: '17127'
   per100g: { kcal: 428, proteinG: 23.4, fatG: 21.9, carbG: 39.7, saltG: 9.2 }
   portions:
@@ -401,6 +404,7 @@ butter:
 margarine:
   ja: マーガリン
   en: Margarine
+  products: [ネオソフト]
   mext: '14020'
   per100g: { kcal: 715, proteinG: 0.4, fatG: 83.1, carbG: 0.5, saltG: 1.3 }
   portions:
@@ -625,7 +629,7 @@ dashi-granules:
   reading: かりゅうだし
   en: Dashi granules
   also: [和風だし, だしの素]
-  keywords: [ほんだし]
+  products: [ほんだし]
   mext: '17028'
   per100g: { kcal: 223, proteinG: 24.2, fatG: 0.3, carbG: 31.1, saltG: 40.6 }
   portions:
@@ -636,6 +640,7 @@ chinese-stock-granules:
   reading: とりがらすーぷのもと
   en: Chinese stock granules
   also: [中華だし]
+  products: [ウェイパー, 創味シャンタン]
   mext: '17093'
   per100g: { kcal: 210, proteinG: 12.6, fatG: 1.6, carbG: 36.6, saltG: 47.5 }
   portions:
@@ -757,6 +762,7 @@ chocolate-spread:
   ja: チョコレートクリーム
   en: Chocolate spread
   also: [チョコクリーム, チョコスプレッド]
+  products: [ヌテラ, nutella]
   mext: '15180'
   per100g: { kcal: 481, proteinG: 4.6, fatG: 32, carbG: 47.3, saltG: 0.5 }
   portions:
@@ -841,3 +847,15 @@ chili-sauce:
   per100g: { kcal: 112, proteinG: 1.8, fatG: 0.1, carbG: 26.3, saltG: 3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+
+sweetener:
+  ja: ゼロカロリー甘味料
+  reading: ぜろかろりーかんみりょう
+  en: Zero-calorie sweetener
+  also: [甘味料, ステビア, sweetener, stevia]
+  products: [ラカント, パルスイート, splenda, truvia]
+  fndds: '91108000'
+  per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 100, saltG: 0 }
+  portions:
+    - { ja: 小さじ1, en: 1 teaspoon, grams: 3, usual: true }
+    - { ja: 1袋, en: 1 packet, grams: 1 }

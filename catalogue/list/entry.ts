@@ -31,6 +31,7 @@ const namedFood = z
     en: text,
     also: z.array(text).default([]),
     keywords: z.array(text).default([]),
+    products: z.array(text).default([]),
     staple: z.boolean().default(false),
   })
   .refine(({ ja, reading }) => reading !== undefined || !hasKanji(ja), {

@@ -39,6 +39,7 @@ export const foodsOfList = (list: FoodList): CatalogueFood[] =>
     readings: entry.reading ? [entry.reading] : [],
     spellings: entry.also,
     keywords: entry.keywords,
+    products: entry.products,
     market: 'jp',
     brand: 'brand' in entry ? brandNamed(entry.brand) : null,
     barcodes: [],

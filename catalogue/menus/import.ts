@@ -7,6 +7,7 @@ import { withoutFaulty, withoutRepeats, type LeaveOut } from '../left-out';
 import { nameKey } from '../name-key';
 import { faultOfServing } from '../plausibility';
 import { inItsLanguage } from '../tidy-text';
+import { withExtrasBehind } from './extras';
 import { shownName, withoutOutlet } from './name';
 import { readBrandSheet, type MenuRow } from './read-sheet';
 import { portionOf } from './size';
@@ -66,5 +67,5 @@ export async function importMenus(
   const distinct = withoutRepeats(newestFirst, (row) => idOf(row) + nameKey(row.size), leaveOut);
 
   const plainestFirst = sortBy(itemsOf(distinct), [({ name }) => name.length]);
-  return withoutRepeats(plainestFirst, identityOf, leaveOut).map(foodOf);
+  return withExtrasBehind(withoutRepeats(plainestFirst, identityOf, leaveOut).map(foodOf));
 }

@@ -5,6 +5,7 @@ const HOUSE_STYLE: Rewrites = [
   [/[【[<〈]/g, '('],
   [/[】\]>〉]/g, ')'],
   [/^(テイクアウト(?=[ :])|単品)[ :]?/, '($1)'],
+  [/^(\d+)["”] /, '($1 inch)'],
   // Tags such as 【関東】 go to the end, so that each result starts with what the food is.
   [/^((?:\((?:[^()]|\([^()]*\))*\) ?)+)([^(].*)$/, '$2$1'],
   [/ - Specialties$| \(New\)$/, ''],

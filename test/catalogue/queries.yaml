@@ -488,5 +488,5 @@ English:
 
 Product names that divide into other words:
   じゃがりこ: ポテト.*
-  ハイチュウ: キャラメル
+  ハイチュウ: ソフトキャンディ
   チキンラーメン: インスタントラーメン

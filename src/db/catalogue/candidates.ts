@@ -6,16 +6,25 @@ import type { Statements } from '../database';
 import { hasIdIn, isOnMenuOf } from './select-foods';
 import { selectJson } from './select-json';
 
-export type CandidateRow = [string, Tier, Market | null, string, string, string, string | null];
+export type CandidateRow = [
+  id: string,
+  tier: Tier,
+  market: Market | null,
+  names: string,
+  spellings: string,
+  keywords: string,
+  products: string,
+  brand: string | null,
+];
 
 /** Makes a `CandidateRow` from `FOODS_WITH_BRANDS`. */
 export const CANDIDATE_JSON = sql`json_array(
-  foods.id, tier, foods.market, foods.names, spellings, keywords, brands.names
+  foods.id, tier, foods.market, foods.names, spellings, keywords, products, brands.names
 )`;
 
 export function candidateOfRow(row: CandidateRow): Candidate<string> {
-  const [id, tier, market, names, spellings, keywords, brand] = row;
-  return { names, spellings, keywords, brand: brand ?? '', item: id, tier, market };
+  const [id, tier, market, names, spellings, keywords, products, brand] = row;
+  return { names, spellings, keywords, products, brand: brand ?? '', item: id, tier, market };
 }
 
 const selectCandidates = async (catalogue: Statements, condition: Sql) =>

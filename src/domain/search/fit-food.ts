@@ -1,5 +1,6 @@
-import { bestOf, better, plus, type Fit } from './fit';
+import { better, plus, type Fit } from './fit';
 import { fitOfName } from './fit-name';
+import { fitOfProducts } from './fit-product';
 import { fitOfSound } from './fit-sound';
 import { isCompound, isTelling } from './fold';
 import { piecesOf } from './pieces';
@@ -21,10 +22,13 @@ interface Wordlists {
   brandNames: string[];
 }
 
-const fitOfNames = (pieces: readonly string[], names: readonly string[]) =>
-  bestOf(names, (name) =>
-    pieces.some((piece) => name.includes(piece)) ? fitOfName(pieces, name) : null,
-  );
+function fitOfNames(pieces: readonly string[], names: readonly string[]): Fit | null {
+  let best: Fit | null = null;
+  for (const name of names) {
+    if (pieces.some((piece) => name.includes(piece))) best = better(best, fitOfName(pieces, name));
+  }
+  return best;
+}
 
 function fitOfWords(words: readonly string[], { allWords, names, spellings, keywords }: Wordlists) {
   const pieces = piecesOf(words, allWords);
@@ -35,16 +39,28 @@ function fitOfWords(words: readonly string[], { allWords, names, spellings, keyw
     fitOfName(pieces, names[0] ?? '');
 
   // ハイチュウ is not チューハイ, although it can be divided so.
-  const divisionCost = pieces.every(isTelling) ? COST.division : COST.weakDivision;
-  const divided = plus(fit, (pieces.length - words.length) * divisionCost);
-  return keywords.includes(` ${words.join('')} `) ? better(divided, WHOLE_KEYWORD) : divided;
+  const divisions = pieces.length - words.length;
+  const isWeak = divisions > 0 && !pieces.every(isTelling);
+  const divided = plus(fit, divisions * (isWeak ? COST.weakDivision : COST.division));
+
+  const isKeyword = keywords !== '' && ` ${keywords} `.includes(` ${words.join('')} `);
+  return isKeyword ? better(divided, WHOLE_KEYWORD) : divided;
+}
+
+function fitAsWrittenOrHeard(phrase: Phrase, food: Wordlists): Fit | null {
+  const written = fitOfWords(phrase.words, food);
+  if (written && food.allWords.includes(phrase.text)) return written;
+
+  // ちゃはん is チャーハン misspelt, although it can be found in it as two pieces.
+  return better(written, fitOfSound(phrase, food.names) ?? fitOfSound(phrase, food.spellings));
 }
 
 /** A text without the brand's name that starts or ends one of its words, if there is one. */
 function withoutBrand(text: string, brandNames: readonly string[]): string | null {
-  const spaced = ` ${text} `;
+  for (const name of brandNames) {
+    if (!text.includes(name)) continue;
 
-  for (const name of brandNames.filter((each) => text.includes(each))) {
+    const spaced = ` ${text} `;
     const places = isCompound(name) ? [` ${name}`, `${name} `] : [` ${name} `];
     const place = places.find((each) => spaced.includes(each));
     if (place) return spaced.replace(place, ' ').trim();
@@ -54,14 +70,13 @@ function withoutBrand(text: string, brandNames: readonly string[]): string | nul
 
 function fitOfPhrase(phrase: Phrase, food: Wordlists): Fit | null {
   const { names, spellings, brandNames } = food;
-  const fit = fitOfWords(phrase.words, food) ?? fitOfSound(phrase, names.concat(spellings));
+  const fit = fitAsWrittenOrHeard(phrase, food);
   if (brandNames.length === 0) return fit;
 
-  const typed = phrase.words.join(' ');
-  const rest = withoutBrand(typed, brandNames);
+  const rest = withoutBrand(phrase.text, brandNames);
   if (rest === '') return better(fit, BRAND_ALONE);
 
-  const isBegun = isTelling(typed) && brandNames.some((name) => name.startsWith(typed));
+  const isBegun = phrase.isTelling && brandNames.some((name) => name.startsWith(phrase.text));
   if (isBegun) return plus(better(fit, BRAND_BEGUN), COST.unaskedBrand);
   if (rest === null) return plus(fit, COST.unaskedBrand);
 
@@ -75,8 +90,8 @@ function fitOfPhrase(phrase: Phrase, food: Wordlists): Fit | null {
 }
 
 /** 鮭 is read さけ and so is 酒, so a brief reading counts only where a name is written in it. */
-const mayMean = ({ letters, cost }: Phrase, { names }: Wordlists) =>
-  cost === 0 || isTelling(letters) || names[0]?.includes(letters);
+const mayMean = (phrase: Phrase, { names }: Wordlists) =>
+  phrase.cost === 0 || phrase.isTelling || names[0]?.includes(phrase.letters);
 
 /** How well a food answers the phrase that suits it best, or `null` if it answers none. */
 export function fitOfFood(phrases: readonly Phrase[], text: SearchText): Fit | null {
@@ -84,10 +99,17 @@ export function fitOfFood(phrases: readonly Phrase[], text: SearchText): Fit | n
     allWords: spacedWords(text),
     names: namesIn(text.names),
     spellings: namesIn(text.spellings),
-    keywords: ` ${text.keywords} `,
+    keywords: text.keywords,
     brandNames: namesIn(text.brand),
   };
-  return bestOf(phrases, (phrase) =>
-    mayMean(phrase, food) ? plus(fitOfPhrase(phrase, food), phrase.cost) : null,
-  );
+  const products = namesIn(text.products);
+
+  let best: Fit | null = null;
+  for (const phrase of phrases) {
+    if (!mayMean(phrase, food)) continue;
+
+    const asProduct = products.length > 0 ? fitOfProducts(phrase, products) : null;
+    best = better(best, plus(better(fitOfPhrase(phrase, food), asProduct), phrase.cost));
+  }
+  return best;
 }

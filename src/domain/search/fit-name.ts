@@ -1,5 +1,5 @@
 import type { Fit } from './fit';
-import { hasKanji, isCompound, isTelling } from './fold';
+import { hasKanji, isCompound, isTelling, LAST_LATIN_CODE } from './fold';
 import { indexOfWord } from './pieces';
 import { headOf, QUALIFIER_MARK } from './search-text';
 
@@ -8,6 +8,8 @@ const SPELLING_COST: Record<Fit['spells'], number> = { name: -12, head: -9, part
 /** For a typed piece, by where it is in the name. The start of a word is free. */
 const PLACE_COST = {
   unfinishedLatin: 3,
+  /** A word that another follows was meant as it stands: "coco curry" is no coconut curry. */
+  cutShortLatin: 9,
   laterKanji: 1,
   /** Kana may be half of a word, so きゅう leads to きゅうり rather than to もろきゅう. */
   laterKana: 3.5,
@@ -34,8 +36,9 @@ const LONG_HEAD_COST = 8;
 const TYPED = '*';
 const TYPED_ENDING = /\*[a-z]* ?$/;
 
+const MORE_THAN_A_SUFFIX = /^(?!ing)[a-z]{3}/;
+
 const FIRST_LATIN_CODE = '0'.charCodeAt(0);
-const LAST_LATIN_CODE = 'z'.charCodeAt(0);
 
 const isBreak = (letter: string) => letter === ' ' || letter === TYPED;
 
@@ -61,11 +64,13 @@ function untypedCost(rest: string): number {
   return cost + (rest.length - head.length) * UNTYPED_COST.qualifierLetter;
 }
 
-function spellingOf(letters: string, name: string): Fit['spells'] {
+function spellingOf(pieces: readonly string[], name: string): Fit['spells'] {
   let at = 0;
-  for (let typed = 0; typed < letters.length; typed++, at++) {
-    while (name[at] === ' ' || name[at] === ',') at++;
-    if (name[at] !== letters[typed]) return 'part';
+  for (const piece of pieces) {
+    for (let typed = 0; typed < piece.length; typed++, at++) {
+      while (name[at] === ' ' || name[at] === ',') at++;
+      if (name[at] !== piece[typed]) return 'part';
+    }
   }
   if (at === name.length) return 'name';
   return name.startsWith(QUALIFIER_MARK, at) ? 'head' : 'part';
@@ -73,7 +78,9 @@ function spellingOf(letters: string, name: string): Fit['spells'] {
 
 /** @param pieces Folded, in the order in which they were typed. */
 export function fitOfName(pieces: readonly string[], name: string): Fit {
-  const spells = spellingOf(pieces.join(''), name);
+  const spells = spellingOf(pieces, name);
+  if (spells === 'name') return { spells, cost: SPELLING_COST.name };
+
   let cost = SPELLING_COST[spells];
   let rest = ` ${name} `;
 
@@ -86,6 +93,13 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
       cost += isTelling(piece) ? PLACE_COST.outsideName : PLACE_COST.briefInside;
     } else {
       cost += placeCost(piece, isBreak(rest.charAt(start - 1)), isBreak(rest.charAt(end)));
+      if (
+        piece !== pieces.at(-1) &&
+        MORE_THAN_A_SUFFIX.test(rest.slice(end)) &&
+        !isCompound(piece)
+      ) {
+        cost += PLACE_COST.cutShortLatin;
+      }
       rest = rest.slice(0, start) + TYPED + rest.slice(end);
     }
   }

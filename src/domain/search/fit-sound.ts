@@ -1,5 +1,5 @@
 import type { Fit } from './fit';
-import { isTelling, soundOf } from './fold';
+import { soundOf } from './fold';
 import type { Phrase } from './query';
 import { headOf } from './search-text';
 
@@ -20,6 +20,9 @@ function soundsLike({ letters, sound }: Phrase, name: string): boolean {
 
 /** How well a phrase fits a food of whose whole name it may be another spelling. */
 export function fitOfSound(phrase: Phrase, names: readonly string[]): Fit | null {
-  if (!isTelling(phrase.letters) || !names.some((name) => soundsLike(phrase, name))) return null;
-  return phrase.sound.length > LONGEST_CHANCE_SOUND ? SURE : BY_CHANCE;
+  if (!phrase.isTelling || !names.some((name) => soundsLike(phrase, name))) return null;
+  if (phrase.sound.length > LONGEST_CHANCE_SOUND) return SURE;
+
+  // A guess that sounds like something by chance means nothing: プリッツ, cut short, is not ぶり.
+  return phrase.cost < BY_CHANCE.cost ? BY_CHANCE : null;
 }

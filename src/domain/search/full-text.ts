@@ -1,7 +1,8 @@
 // What goes into the index and the terms that find it, side by side because the two must agree.
 import { isCompound, soundOf } from './fold';
 import type { Market } from './market';
-import { headOf, namesIn, spacedWords, type SearchText } from './search-text';
+import { TIER, type Candidate } from './rank';
+import { headOf, indexedWords, namesIn, type SearchText } from './search-text';
 
 export interface Term {
   token: string;
@@ -15,7 +16,7 @@ export interface Lookup {
 }
 
 /** These tell other tokens from those of words. No folded word can contain them. */
-export const TOKEN_MARKS = { name: '_', market: '@' };
+export const TOKEN_MARKS = { name: '_', market: '@', outline: '~' };
 
 /**
  * The only prefixes that are asked for. One without an index of its own would read every food that
@@ -64,20 +65,50 @@ export const marketTerm = (market: Market): Term => ({
   isPrefix: false,
 });
 
-export const nameTokens = ({ names, spellings }: SearchText) =>
-  [names, spellings]
+export const MIN_OUTLINED_LENGTH = 4;
+
+/** The first two and the last two letters of a word, less each in turn. A slip leaves one intact. */
+export function outlineTerms(word: string): Term[] {
+  const letters = Array.from(word);
+  const ends = [...letters.slice(0, 2), ...letters.slice(-2)];
+
+  return ends.map((_, left) => ({
+    token: TOKEN_MARKS.outline + ends.filter((_, at) => at !== left).join(''),
+    isPrefix: false,
+  }));
+}
+
+export const nameTokens = ({ names, spellings, products }: SearchText) =>
+  [names, spellings, products]
     .flatMap(namesIn)
     .map(headOf)
     .filter((head) => head.length <= MAX_LENGTH.name)
     .map((head) => nameTerm(soundOf(head)).token);
 
-export function indexTokens(food: SearchText & { market: Market | null }): string[] {
-  const words = spacedWords(food).match(/[^ |,]+/g) ?? [];
+/**
+ * Gives each food's tokens, and must meet the foods in the catalogue's order. One food is enough to
+ * learn a spelling from, so only the first with a word gets its outlines, and none is crowded out.
+ */
+export function createIndexer() {
+  const outlined = new Set<string>();
 
-  const tokens = new Set([
-    ...words.flatMap((word) => (isCompound(word) ? runsOf(word) : beginningsOf(word))),
-    ...nameTokens(food),
-  ]);
-  if (food.market) tokens.add(marketTerm(food.market).token);
-  return [...tokens];
+  function newOutlines(word: string): string[] {
+    if (word.length < MIN_OUTLINED_LENGTH || outlined.has(word)) return [];
+
+    outlined.add(word);
+    return outlineTerms(word).map((term) => term.token);
+  }
+
+  return function tokensOf(food: Omit<Candidate<unknown>, 'item'>): string[] {
+    const words = indexedWords(food).match(/[^ |,]+/g) ?? [];
+
+    const tokens = new Set([
+      ...words.flatMap((word) => (isCompound(word) ? runsOf(word) : beginningsOf(word))),
+      ...nameTokens(food),
+      // Menus and packages have misspellings of their own.
+      ...(food.tier <= TIER.reference ? words.flatMap(newOutlines) : []),
+    ]);
+    if (food.market) tokens.add(marketTerm(food.market).token);
+    return [...tokens];
+  };
 }

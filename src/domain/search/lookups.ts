@@ -11,22 +11,30 @@ function lookup(groups: readonly Term[][], limit: number): Lookup[] {
   return distinct.size > 0 ? [{ anyOf: [...distinct.values()], limit }] : [];
 }
 
-export function byWords(groups: readonly Pick<Phrase, 'words'>[], limit = LIMIT.words): Lookup[] {
-  const terms = groups.map(({ words }) => [...new Set(words)].flatMap(wordTerms));
-  return lookup(terms, limit);
+/** So many foods have these that looking them up takes long and sifts out little. */
+const COMMONEST_WORDS = new Set(['with', 'and', 'of', 'in']);
+
+function termsOf({ words }: Pick<Phrase, 'words'>): Term[] {
+  const sifting = words.filter((word, at) => at === 0 || !COMMONEST_WORDS.has(word));
+  return [...new Set(sifting)].flatMap(wordTerms);
 }
+
+export const byWords = (groups: readonly Pick<Phrase, 'words'>[], limit = LIMIT.words) =>
+  lookup(groups.map(termsOf), limit);
 
 export function byName(phrases: readonly Phrase[]): Lookup[] {
   const terms = phrases.map(({ sound }) => [nameTerm(sound)]);
   return lookup(terms, LIMIT.names);
 }
 
+export const byGuesses = (phrases: readonly Phrase[]) => [...byName(phrases), ...byWords(phrases)];
+
 /** Each kind of match is asked for apart, so that a common kind cannot crowd out a better one. */
 export function byMeanings(typed: Phrase, others: readonly Phrase[], home: Market): Lookup[] {
   const common = [...byName([typed, ...others]), ...byWords(others, LIMIT.lesser)];
   const isJapanese = typed.words.some(isCompound);
 
-  if (isJapanese && !isTelling(typed.letters)) {
+  if (isJapanese && !typed.isTelling) {
     const startsName = { ...nameTerm(typed.sound), isPrefix: true };
     return [
       ...common,
@@ -36,8 +44,7 @@ export function byMeanings(typed: Phrase, others: readonly Phrase[], home: Marke
   }
 
   // Japan's foods are stored first, so they could use up the limit of another market's user.
-  const atHome =
-    home === 'jp' || isJapanese ? [] : [[...typed.words.flatMap(wordTerms), marketTerm(home)]];
+  const atHome = home === 'jp' || isJapanese ? [] : [[...termsOf(typed), marketTerm(home)]];
   return [...common, ...byWords([typed]), ...lookup(atHome, LIMIT.lesser)];
 }
 

@@ -10,7 +10,7 @@ export function indexOfWord(text: string, word: string): number {
   return space < 0 ? space : space + 1;
 }
 
-const canStandAlone = (piece: string) => piece.length >= 2 || hasKanji(piece);
+export const canStandAlone = (piece: string) => piece.length >= 2 || hasKanji(piece);
 
 /** ラーメン味噌 has the words of 味噌ラーメン, but no space to tell them apart. */
 function divide(compound: string, text: string): string[] | null {

@@ -1,6 +1,8 @@
 import { toHiragana } from 'wanakana';
 import { splitAmount } from '../typed-amount';
 import { foldWords, hasKanji, isCompound, isTelling, soundOf } from './fold';
+import { paraphrases } from './paraphrases';
+import { plainerForms } from './plainer';
 import { readText } from './readings';
 import { withSynonyms } from './synonyms';
 
@@ -8,19 +10,29 @@ import { withSynonyms } from './synonyms';
 export interface Phrase {
   /** Folded words that a food must all have, in any order. */
   words: readonly string[];
+  /** The words with spaces between them. */
+  text: string;
   /** The words run together, and how that sounds. */
   letters: string;
   sound: string;
+  isTelling: boolean;
   /** How far it is from what was typed, in the units of `Fit`. */
   cost: number;
 }
 
 export function phraseOf(words: readonly string[], cost: number): Phrase {
   const letters = words.join('');
-  return { words, letters, sound: soundOf(letters), cost };
+  return {
+    words,
+    text: words.join(' '),
+    letters,
+    sound: soundOf(letters),
+    isTelling: isTelling(letters),
+    cost,
+  };
 }
 
-const COST = { typed: 0, plainer: 1, reading: 1.5, synonym: 5, romaji: 6 };
+const COST = { typed: 0, plainer: 1, reading: 1.5, paraphrase: 3, synonym: 5, romaji: 6 };
 
 /** No name is this long, and a pasted page must not hold up the keyboard. */
 const MAX_QUERY_LENGTH = 80;
@@ -28,15 +40,12 @@ const MAX_PHRASES = 8;
 
 /** The consonants that a romaji keyboard shows until their vowel is typed, as in ぎゅうd. */
 const PENDING_ROMAJI = /(?<=[^ -~])[b-df-hj-np-tv-z]{1,3}$/;
-/** Folding drops the ッ of スパゲッティ, but only once the ティ has been typed. */
-const PENDING_DOUBLE = /(?<=[ゲげ])[ッっ](?=[テて]?$)/;
-const FILLERS = /(?<=\S )(and|with|of|in|from|the) (?=\S)/gi;
 
-const withoutHonorific = (text: string) =>
-  text.startsWith('お') && isTelling(text.slice(1)) ? text.slice(1) : text;
+/** Rules out most English, which takes long to convert. */
+const UNSOUNDED_CONSONANT = /([^aeioumn -])(?![aeiouyhsw]|ch|\1)/i;
 
 function fromRomaji(text: string): string[] {
-  if (!/^[a-z -]{4,}$/i.test(text)) return [];
+  if (!/^[a-z -]{4,}$/i.test(text) || UNSOUNDED_CONSONANT.test(text)) return [];
 
   const kana = toHiragana(text.replace(/m(?=[bp])/gi, 'n'));
   return foldWords(kana).every(isCompound) ? [kana] : [];
@@ -50,20 +59,21 @@ export function interpret(query: string): Phrase[] {
   const typed = query.trim().slice(0, MAX_QUERY_LENGTH).normalize('NFKC');
   const bare = splitAmount(typed.replace(PENDING_ROMAJI, '')).words;
   const words = foldWords(bare);
+  const folded = words.join(' ');
 
   const variants: [texts: string[], cost: number][] = [
     // An amount may belong to the name, as in "7 up".
     [[typed], COST.typed],
-    [
-      [withoutHonorific(bare), bare.replace(FILLERS, ''), bare.replace(PENDING_DOUBLE, '')],
-      COST.plainer,
-    ],
+    [plainerForms(bare), COST.plainer],
     [hasKanji(bare) ? readText(bare) : [], COST.reading],
-    [withSynonyms(words.join(' ')), COST.synonym],
+    [words.some(isCompound) ? [] : paraphrases(words), COST.paraphrase],
+    [withSynonyms(folded), COST.synonym],
     [fromRomaji(bare), COST.romaji],
   ];
   const others = variants.flatMap(([texts, cost]) =>
-    texts.filter((text) => text !== bare).map((text) => phraseOf(foldWords(text), cost)),
+    texts
+      .filter((text) => text !== bare && text !== folded)
+      .map((text) => phraseOf(foldWords(text), cost)),
   );
   return [phraseOf(words, COST.typed), ...others].filter(isNew).slice(0, MAX_PHRASES);
 }

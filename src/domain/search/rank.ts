@@ -12,6 +12,8 @@ export const TIER = {
   reference: 3,
   menu: 4,
   product: 5,
+  /** Seldom what its name is typed for: a topping, a catering tray or a baby food. */
+  marginal: 6,
 } as const;
 export type Tier = (typeof TIER)[keyof typeof TIER];
 
@@ -42,6 +44,7 @@ const TIER_COST: Record<Tier, number> = {
   [TIER.reference]: 9,
   [TIER.menu]: 12,
   [TIER.product]: 18,
+  [TIER.marginal]: 24,
 };
 const COST = {
   listedBrand: 6,
@@ -84,15 +87,16 @@ export function findHits<Item>(
   return hits;
 }
 
+const itemsOf = <Item>(hits: readonly Hit<Item>[]) => [...new Set(hits.map((hit) => hit.item))];
+
 /**
  * Each item once, by cost, with equal hits in their order. An exact name leads, along with the names
  * that only add a qualifier to it: "Mango, raw" need not follow a drink that is called Mango.
  */
 export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
   const byCost = [...hits].sort((a, b) => a.cost - b.cost);
-  const itemsOf = (some: readonly Hit<Item>[]) => [...new Set(some.map((hit) => hit.item))];
+  if (!hits.some((hit) => hit.spells === 'name')) return itemsOf(byCost);
 
-  const hasExact = hits.some((hit) => hit.spells === 'name');
-  const leading = itemsOf(byCost.filter((hit) => hasExact && hit.spells !== 'part'));
+  const leading = itemsOf(byCost.filter((hit) => hit.spells !== 'part'));
   return [...new Set([...leading.slice(0, MAX_LEADING_EXACT), ...itemsOf(byCost)])];
 }

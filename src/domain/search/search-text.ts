@@ -8,6 +8,8 @@ export interface Wording {
   spellings?: readonly string[];
   /** Words that lead to the food without naming it, so that they never make an exact match. */
   keywords?: readonly string[];
+  /** Packaged products that it stands in for, as a chocolate wafer does for キットカット. */
+  products?: readonly string[];
   /** The names and nicknames of its brand. */
   brand?: readonly string[];
 }
@@ -44,7 +46,7 @@ export const foldBrand = (names: readonly string[]) =>
   listed(names.map(foldName).sort((a, b) => b.length - a.length));
 
 export function searchTextOf(wording: Wording): SearchText {
-  const { names, spellings = [], keywords = [], brand = [] } = wording;
+  const { names, spellings = [], keywords = [], products = [], brand = [] } = wording;
   const shown = names.map(foldName);
   const shortened = [...names, ...spellings]
     .filter((name) => name.includes('の'))
@@ -55,17 +57,31 @@ export function searchTextOf(wording: Wording): SearchText {
     names: listed(shown),
     spellings: listed(others),
     keywords: listed(keywords.flatMap(foldWords), ' '),
+    products: listed(products.map(foldName)),
     brand: foldBrand(brand),
   };
 }
 
-export const namesIn = (list: string) => (list === '' ? [] : list.split(BETWEEN_NAMES));
+/** Faster than `split`, and every list of every candidate passes through it. */
+export function namesIn(list: string): string[] {
+  const names = [];
+  for (let start = 0; start < list.length;) {
+    const next = list.indexOf(BETWEEN_NAMES, start);
+    const end = next < 0 ? list.length : next;
+    names.push(list.slice(start, end));
+    start = end + BETWEEN_NAMES.length;
+  }
+  return names;
+}
 
 export function headOf(name: string): string {
   const end = name.indexOf(QUALIFIER_MARK);
   return end < 0 ? name : name.slice(0, end);
 }
 
-/** All the words, each with a space on either side. */
+/** The words that describe a food, each with a space on either side. */
 export const spacedWords = ({ names, spellings, keywords, brand }: SearchText) =>
   ` ${names} ${spellings} ${keywords} ${brand} `;
+
+/** Its products find a food too, but do not describe it: きのこの山 has no きのこ in it. */
+export const indexedWords = (text: SearchText) => `${spacedWords(text)}${text.products} `;

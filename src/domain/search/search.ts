@@ -1,11 +1,12 @@
 import type { Language } from '../language';
 import type { Lookup } from './full-text';
-import { byUnslippedParts, corrections, shortenings, withoutOneWord } from './guess';
-import { byEnds, byMeanings, byName, byWords } from './lookups';
+import { byEnds, byGuesses, byMeanings, byName } from './lookups';
 import { MARKET_OF, type Market } from './market';
+import { shortenings, withFewerWords, withoutAccompaniment } from './omissions';
 import { interpret, type Phrase } from './query';
 import { findHits, rank, type Candidate, type Hit } from './rank';
 import { sieve } from './sieve';
+import { byUnslippedParts, corrections } from './slips';
 import { translations } from './translations';
 
 const MAX_RESULTS = 50;
@@ -37,15 +38,16 @@ export async function search<Item>(
   if (!typed) return [];
 
   const find = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
-  const hits = findHits(await find(byMeanings(typed, others, home)), meanings, person);
+  const likeliest = await find(byMeanings(typed, others, home));
+  const hits = findHits(likeliest, meanings, person);
   const needs = (step: keyof typeof TRY_ABOVE_COST) =>
     hits.every((hit) => hit.cost > TRY_ABOVE_COST[step]);
 
   /** Says whether the phrases found anything. */
-  async function guess(phrases: readonly Phrase[], lookups = byWords(phrases)) {
+  async function guess(phrases: readonly Phrase[], lookups = byGuesses(phrases)) {
     if (phrases.length === 0) return false;
 
-    const indexed = await find([...byName(phrases), ...lookups]);
+    const indexed = await find(lookups);
     const found = findHits([...sieve(familiar, phrases), ...indexed], phrases, person);
     hits.push(...found.map((hit): Hit<Item> => ({ ...hit, spells: 'part' })));
     return found.length > 0;
@@ -59,10 +61,16 @@ export async function search<Item>(
 
   if (!isTranslated && needs('mending') && isWorthGuessing(typed)) {
     const alike = await find(byUnslippedParts(typed.words));
-    await guess(corrections(typed.words, [...familiar, ...alike]));
+    const mended = corrections(typed.words, [...familiar, ...alike, ...likeliest]);
+    const mayOmit = needs('shortening');
+    const fewer = [...withoutAccompaniment(typed.words), ...(mayOmit ? withFewerWords(typed) : [])];
+    // What was typed may mention a product that only a shortening looks up.
+    const wholeNames = mayOmit ? [typed, ...shortenings(typed.words)] : [];
 
-    if (needs('shortening')) await guess(withoutOneWord(typed.words));
-    if (needs('shortening')) await guess(shortenings(typed.words), []);
+    await guess(
+      [...mended, ...fewer, ...wholeNames],
+      [...byGuesses(mended), ...byGuesses(fewer), ...byName(wholeNames)],
+    );
   }
   return rank(hits).slice(0, MAX_RESULTS);
 }

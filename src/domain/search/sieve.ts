@@ -1,7 +1,7 @@
 import { hasKanji } from './fold';
 import { nameTerm, nameTokens } from './full-text';
 import type { Phrase } from './query';
-import { spacedWords, type SearchText } from './search-text';
+import { indexedWords, type SearchText } from './search-text';
 
 const texts = new WeakMap<SearchText, string>();
 
@@ -9,7 +9,7 @@ function textOf(food: SearchText): string {
   const known = texts.get(food);
   if (known) return known;
 
-  const text = spacedWords(food) + nameTokens(food).join(' ');
+  const text = indexedWords(food) + nameTokens(food).join(' ');
   texts.set(food, text);
   return text;
 }
@@ -19,6 +19,8 @@ const startOf = (word: string) => word.slice(0, hasKanji(word.charAt(0)) ? 1 : 2
 
 /** Stands in for the index with foods that are in memory: few are worth the time that ranking takes. */
 export function sieve<Food extends SearchText>(foods: readonly Food[], phrases: readonly Phrase[]) {
+  if (foods.length === 0) return [];
+
   const signs = phrases.flatMap(({ words: [first = ''], sound }) => [
     startOf(first),
     nameTerm(sound).token,

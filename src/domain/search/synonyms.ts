@@ -49,9 +49,11 @@ const GROUPS = [
   'coke cola',
 ].map((group) => group.split(' ').map((word) => foldWords(word).join(' ')));
 
+const ANY_WORD = new RegExp(GROUPS.flat().join('|'));
+
 /** A folded text with one word at a time exchanged for another of the same meaning. */
 export const withSynonyms = (text: string) =>
-  GROUPS.flatMap((group) => {
+  (ANY_WORD.test(text) ? GROUPS : []).flatMap((group) => {
     const used = group.find((word) => text.includes(word));
     return used
       ? group.filter((word) => word !== used).map((word) => text.replace(used, word))

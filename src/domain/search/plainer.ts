@@ -1,0 +1,27 @@
+import { isTelling } from './fold';
+
+/** Folding drops the ッ of スパゲッティ, but only once the ティ has been typed. */
+const PENDING_DOUBLE = /(?<=[ゲげ])[ッっ](?=[テて]?$)/;
+const FILLERS = /(?<=\S )(and|n|with|w\/?|of|in|on|from|the) (?=\S)/gi;
+
+/** How a food was served or come by. Few names say so, and those few are seldom what is meant. */
+const ASIDES = new RegExp(
+  [
+    '^(an?|some|my|strips?(?: of)?) ',
+    '\\b(slice|piece|cup|glass|bowl|plate|can|bottle|bag|pint|shot|scoop|handful|side)s? of ',
+    '\\b(homemade|leftover|fresh|organic|plain|footlong) ',
+    ' (slices?|footlong)$',
+    '^(手作り|手づくり|自家製|市販|コンビニ|スーパー(?=[の ])|残り物?|昨日)の?',
+    ' (グラス|コップ|ジョッキ|茶碗|小鉢)$',
+  ].join('|'),
+  'gi',
+);
+
+const withoutHonorific = (text: string) =>
+  text.startsWith('お') && isTelling(text.slice(1)) ? text.slice(1) : text;
+
+/** A query without each kind of thing that names mostly leave out. */
+export const plainerForms = (text: string) => [
+  withoutHonorific(text),
+  ...[ASIDES, FILLERS, PENDING_DOUBLE].map((pattern) => text.replace(pattern, '')),
+];
