@@ -13,7 +13,7 @@ import { readSurvey, type FnddsWorkbooks, type SurveyFood } from './read-survey'
 const UNSPECIFIED = /(,| or)? (NFS|NS as to fresh, frozen,? or canned|NS as to [^,]*)/g;
 
 const RECIPE_PART = /\bas ingredient\b|\bfor use (with|on|in)\b/;
-const FOR_BABIES = /^Baby Toddler /;
+const SELDOM_MEANT = /^Baby Toddler |^Topping from |\bschool\b|diet frozen meal/;
 const CHAIN_ITEM = /\((McDonalds|Burger King|Wendy'?s)\)/;
 
 const nameOf = ({ description }: SurveyFood) => plainText(description).replace(UNSPECIFIED, '');
@@ -37,7 +37,7 @@ function faultOf({ description, per100g }: SurveyFood): string | null {
 
 const foodOf = (food: SurveyFood): CatalogueFood => ({
   id: fnddsId(food.code),
-  tier: FOR_BABIES.test(food.description) ? TIER.marginal : TIER.reference,
+  tier: SELDOM_MEANT.test(food.description) ? TIER.marginal : TIER.reference,
   name: { en: nameOf(food) },
   readings: [],
   spellings: spokenNamesOf(nameOf(food)),

@@ -25,7 +25,7 @@ rice:
       白いごはん,
       銀シャリ,
     ]
-  keywords: [半ライス]
+  keywords: [半ライス, コシヒカリ]
   products: [サトウのごはん]
   staple: true
   mext: '01088'
@@ -255,6 +255,7 @@ oatmeal:
   ja: オートミール
   en: Oatmeal (dry)
   also: [オーツ麦, oatmeal, oats, rolled oats]
+  products: [クエーカー, quaker oats]
   mext: '01004'
   per100g: { kcal: 350, proteinG: 13.7, fatG: 5.7, carbG: 69.1, saltG: 0 }
   portions:
@@ -368,7 +369,15 @@ cup-ramen:
   en: Cup noodles
   also: [カップ麺, かっぷめん, カップヌードル, cup ramen]
   products:
-    [シーフードヌードル, カレーヌードル, カップスター, ブタメン, ホームラン軒, cup o noodles]
+    [
+      シーフードヌードル,
+      カレーヌードル,
+      カップスター,
+      ブタメン,
+      ホームラン軒,
+      cup o noodles,
+      蒙古タンメン中本,
+    ]
   mext: '01191'
   per100g: { kcal: 417, proteinG: 10, fatG: 19.1, carbG: 54.6, saltG: 6.3 }
   portions:
@@ -817,3 +826,13 @@ macaroni:
     cookedG: 70
   portions:
     - { ja: 1食分, en: 1 serving, grams: 70, usual: true }
+
+oat-rings:
+  ja: オーツ麦のリングシリアル
+  reading: おーつむぎのりんぐしりある
+  en: Oat ring cereal
+  products: [cheerios]
+  fndds: '57123000'
+  per100g: { kcal: 374, proteinG: 12.42, fatG: 6.17, carbG: 67.92, saltG: 1.29 }
+  portions:
+    - { ja: 1食分, en: 1 serving, grams: 30, usual: true }

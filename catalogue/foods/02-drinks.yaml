@@ -119,7 +119,8 @@ canned-coffee:
   reading: かんこーひー みるく さとういり
   en: Canned coffee (with milk and sugar)
   also: [缶コーヒー, かんこーひー, canned coffee]
-  products: [ジョージア, ボス, BOSS, ワンダ, マックスコーヒー, エメマン, 金の微糖]
+  products:
+    [ジョージア, ボス, BOSS, ワンダ, マックスコーヒー, エメマン, 金の微糖, モーニングショット]
   mext: '16047'
   per100g: { kcal: 38, proteinG: 0.7, fatG: 0.3, carbG: 8.2, saltG: 0.1 }
   portions:
@@ -168,7 +169,7 @@ orange-juice:
   ja: オレンジジュース
   en: Orange juice
   also: [ジュース, juice, 果実ジュース, 果汁ジュース]
-  products: [なっちゃん, バヤリース, トロピカーナ, Qoo]
+  products: [なっちゃん, バヤリース, トロピカーナ, Qoo, ミニッツメイド]
   mext: '07043'
   per100g: { kcal: 46, proteinG: 0.7, fatG: 0.1, carbG: 10.7, saltG: 0 }
   portions:
@@ -187,6 +188,7 @@ grape-juice:
   ja: ぶどうジュース
   en: Grape juice
   also: [グレープジュース]
+  products: [ウェルチ]
   mext: '07119'
   per100g: { kcal: 46, proteinG: 0.3, fatG: 0.3, carbG: 12, saltG: 0 }
   portions:
@@ -280,6 +282,8 @@ sports-drink:
       ソルティライチ,
       pocari sweat,
       aquarius,
+      ビタミンウォーター,
+      ヨーグリーナ,
     ]
   mext: '16057'
   per100g: { kcal: 21, proteinG: 0, fatG: 0, carbG: 5.1, saltG: 0.1 }

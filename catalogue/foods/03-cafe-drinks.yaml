@@ -40,7 +40,7 @@ matcha-latte:
   ja: 抹茶ラテ
   reading: まっちゃらて
   en: Matcha latte
-  also: [抹茶オレ]
+  also: [抹茶オレ, iced matcha]
   recipe:
     ingredientsG: { milk: 200, matcha: 3, sugar: 12 }
     waterG: 25
@@ -212,7 +212,17 @@ cultured-drink:
   reading: にゅうさんきんいんりょうみずわり
   en: Cultured milk soft drink
   products:
-    [カルピス, カルピスウォーター, カルピスソーダ, ぐんぐんグルト, ビックル, calpis, calpico]
+    [
+      カルピス,
+      カルピスウォーター,
+      カルピスソーダ,
+      ぐんぐんグルト,
+      ビックル,
+      calpis,
+      calpico,
+      スコール,
+      ヨーグルッペ,
+    ]
   recipe:
     ingredientsG: { cultured-syrup: 45 }
     waterG: 165
@@ -439,3 +449,13 @@ kinako-milk:
     cookedG: 210
   portions:
     - { ja: 1杯, en: 1 glass, grams: 210, usual: true }
+
+almond-latte:
+  ja: アーモンドミルクラテ
+  en: Almond milk latte
+  also: [アーモンドラテ, almond latte]
+  recipe:
+    ingredientsG: { espresso: 40, almond-milk: 200 }
+    cookedG: 240
+  portions:
+    - { ja: 1杯, en: 1 cup, grams: 240, usual: true }

@@ -302,6 +302,7 @@ shochu-and-water:
   en: Shochu with water
   also:
     [焼酎水割り, 水割り, みずわり, お湯割り, おゆわり, 焼酎お湯割り, 焼酎のお湯割り, 焼酎ソーダ割り]
+  keywords: [焼酎ソーダ割り, 麦ソーダ, 芋ソーダ]
   recipe:
     ingredientsG: { shochu: 87 }
     waterG: 90
@@ -537,29 +538,11 @@ martini:
   portions:
     - { ja: 1杯, en: 1 glass, grams: 70, usual: true }
 
-screwdriver:
-  ja: スクリュードライバー
-  en: Screwdriver
-  recipe:
-    ingredientsG: { vodka: 40, orange-juice: 140 }
-    cookedG: 180
-  portions:
-    - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
-
 salty-dog:
   ja: ソルティドッグ
   en: Salty dog
   recipe:
     ingredientsG: { vodka: 40, grapefruit-juice: 140, salt: 0.5 }
-    cookedG: 180
-  portions:
-    - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
-
-fuzzy-navel:
-  ja: ファジーネーブル
-  en: Fuzzy navel
-  recipe:
-    ingredientsG: { fruit-liqueur: 45, orange-juice: 135 }
     cookedG: 180
   portions:
     - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
@@ -595,3 +578,19 @@ cultured-sour:
     cookedG: 350
   portions:
     - { ja: 1杯, en: 1 glass, grams: 350, usual: true }
+
+screwdriver:
+  ja: スクリュードライバー
+  en: Screwdriver
+  fndds: '93301140'
+  per100g: { kcal: 92, proteinG: 0.58, fatG: 0.26, carbG: 7.66, saltG: 0.01 }
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
+
+fuzzy-navel:
+  ja: ファジーネーブル
+  en: Fuzzy navel
+  fndds: '93301370'
+  per100g: { kcal: 107, proteinG: 0.57, fatG: 0.28, carbG: 16.17, saltG: 0.01 }
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 180, usual: true }

@@ -341,7 +341,7 @@ sweet-yogurt:
   reading: よーぐると かとう
   en: Sweetened yogurt
   also: [加糖ヨーグルト]
-  products: [ダノンビオ, ソフール, 牧場の朝]
+  products: [ダノンビオ, ソフール, 牧場の朝, ガセリ菌, ビオ, BifiX]
   mext: '13026'
   per100g: { kcal: 65, proteinG: 4.3, fatG: 0.2, carbG: 11.9, saltG: 0.2 }
   portions:
@@ -731,3 +731,13 @@ soy-yogurt:
   per100g: { kcal: 90, proteinG: 4.83, fatG: 2.63, carbG: 12.27, saltG: 0.08 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+
+tofu-bar:
+  ja: 豆腐バー
+  reading: とうふばー
+  en: Tofu bar
+  recipe:
+    ingredientsG: { firm-tofu: 130, soy-sauce: 5 }
+    cookedG: 70
+  portions:
+    - { ja: 1本, en: 1 bar, grams: 70, usual: true }

@@ -14,6 +14,7 @@ apple:
   ja: りんご
   en: Apple
   also: [林檎, アップル]
+  keywords: [ふじ, 王林, granny smith, honeycrisp, gala]
   mext: '07148'
   per100g: { kcal: 53, proteinG: 0.1, fatG: 0.2, carbG: 15.5, saltG: 0 }
   portions:
@@ -34,6 +35,7 @@ strawberry:
   ja: いちご
   en: Strawberries
   also: [苺, ストロベリー]
+  keywords: [あまおう, とちおとめ]
   mext: '07012'
   per100g: { kcal: 31, proteinG: 0.9, fatG: 0.1, carbG: 8.5, saltG: 0 }
   portions:

@@ -44,7 +44,7 @@ raw-salmon:
   ja: 生鮭
   reading: なまざけ
   en: Salmon fillet (raw)
-  also: [秋鮭, あきざけ]
+  also: [秋鮭, あきざけ, 鮭の切り身]
   mext: '10134'
   per100g: { kcal: 124, proteinG: 22.3, fatG: 4.1, carbG: 0.1, saltG: 0.2 }
   portions:
@@ -140,6 +140,7 @@ mackerel:
   ja: さば
   en: Mackerel (raw)
   also: [鯖, mackerel, saba]
+  keywords: [青魚]
   mext: '10154'
   per100g: { kcal: 211, proteinG: 20.6, fatG: 16.8, carbG: 0.3, saltG: 0.3 }
   portions:

@@ -69,6 +69,7 @@ danish:
   ja: デニッシュ
   en: Danish pastry
   keywords: [菓子パン, かしぱん]
+  products: [ミニスナックゴールド]
   mext: '15182'
   per100g: { kcal: 382, proteinG: 6.2, fatG: 26.3, carbG: 35.1, saltG: 0.8 }
   portions:
@@ -394,6 +395,7 @@ piroshki:
 rusk:
   ja: ラスク
   en: Rusk
+  products: [ガトーフェスタハラダ, シュガーバターの木]
   recipe:
     ingredientsG: { baguette: 16, butter: 4, sugar: 4 }
     cookedG: 20

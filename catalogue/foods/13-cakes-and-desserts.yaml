@@ -14,7 +14,7 @@ shortcake:
       クリスマスケーキ,
       デコレーションケーキ,
     ]
-  keywords: [洋菓子, ホールケーキ]
+  keywords: [洋菓子, ホールケーキ, スイーツ, デザート]
   mext: '15170'
   per100g: { kcal: 314, proteinG: 6.9, fatG: 14.7, carbG: 42.7, saltG: 0.2 }
   portions:
@@ -123,6 +123,7 @@ jelly:
   en: Orange jelly
   also: [ゼリー, フルーツゼリー, jelly, みかんゼリー]
   keywords: [ぶどうゼリー, 桃ゼリー]
+  products: [たらみ]
   mext: '15087'
   per100g: { kcal: 80, proteinG: 2.1, fatG: 0.1, carbG: 19.8, saltG: 0 }
   portions:
@@ -180,7 +181,7 @@ lacto-ice:
   ja: ラクトアイス
   en: Lacto ice
   also: [カップアイス]
-  products: [スーパーカップ, 爽, クーリッシュ]
+  products: [スーパーカップ, 爽, クーリッシュ, エッセル]
   mext: '13045'
   per100g: { kcal: 217, proteinG: 3.1, fatG: 13.6, carbG: 22.2, saltG: 0.2 }
   portions:
@@ -210,6 +211,7 @@ swiss-roll:
   ja: ロールケーキ
   en: Swiss roll
   also: [roll cake]
+  products: [堂島ロール]
   recipe:
     ingredientsG: { sponge-cake: 40, whipped-cream: 35 }
     cookedG: 75
@@ -594,8 +596,9 @@ fruit-punch:
 fruit-yogurt:
   ja: フルーツヨーグルト
   en: Yogurt with fruit
-  also: [いちごヨーグルト, ブルーベリーヨーグルト, アロエヨーグルト]
+  also: [いちごヨーグルト, ブルーベリーヨーグルト, アロエヨーグルト, strawberry yogurt]
   keywords: [アロエヨーグルト, いちごヨーグルト, ブルーベリーヨーグルト]
+  products: [activia, yoplait]
   recipe:
     ingredientsG: { sweet-yogurt: 100, canned-peach: 15, canned-mandarin: 15 }
     cookedG: 130
@@ -663,7 +666,8 @@ ice-pop:
   ja: アイスキャンディー
   en: Ice pop
   also: [アイスバー, 氷菓, popsicle]
-  products: [ガリガリ君, ガリガリくん, スイカバー, ガツンとみかん, アイスボックス]
+  products:
+    [ガリガリ君, ガリガリくん, スイカバー, ガツンとみかん, アイスボックス, 白くま, チューペット]
   fndds: '91611000'
   per100g: { kcal: 79, proteinG: 0, fatG: 0.24, carbG: 19.23, saltG: 0.02 }
   portions:
@@ -703,7 +707,7 @@ monaka-ice:
   ja: アイスモナカ
   en: Ice cream wafer sandwich
   also: [モナカアイス, チョコモナカ]
-  products: [モナ王]
+  products: [モナ王, ジャンボモナカ]
   recipe:
     ingredientsG: { ice-milk: 95, chocolate: 14, wafer: 10 }
     cookedG: 115
@@ -767,7 +771,17 @@ bite-ice:
 chocolate-ice-bar:
   ja: チョコアイスバー
   en: Chocolate-coated ice cream bar
-  products: [パルム, ジャイアントコーンアイス, 板チョコアイス, ブラックモンブラン, magnum]
+  products:
+    [
+      パルム,
+      ジャイアントコーンアイス,
+      板チョコアイス,
+      ブラックモンブラン,
+      magnum,
+      チョコバッキー,
+      ホームランバー,
+      ザクリッチ,
+    ]
   recipe:
     ingredientsG: { ice-cream: 62, chocolate: 19 }
     cookedG: 81

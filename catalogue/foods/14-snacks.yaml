@@ -18,6 +18,16 @@ chocolate:
       hershey bar,
       hershey kisses,
       dairy milk,
+      Hershey's,
+      cadbury,
+      lindor,
+      ミルカ,
+      アルファベットチョコ,
+      ルック,
+      ラミー,
+      バッカス,
+      ギャバ,
+      霧の浮舟,
     ]
   mext: '15116'
   per100g: { kcal: 550, proteinG: 6.9, fatG: 34.1, carbG: 55.8, saltG: 0.2 }
@@ -59,7 +69,18 @@ cookie:
   ja: クッキー
   en: Cookies
   also: [ソフトビスケット, お菓子, おかし, おやつ]
-  products: [ムーンライト, ルマンド, チョイス, ホワイトロリータ, バームロール, ロータス]
+  products:
+    [
+      ムーンライト,
+      ルマンド,
+      チョイス,
+      ホワイトロリータ,
+      バームロール,
+      ロータス,
+      ブルボンプチ,
+      ステラおばさん,
+      チョコ&コーヒー,
+    ]
   mext: '15098'
   per100g: { kcal: 512, proteinG: 5.7, fatG: 27.6, carbG: 62.6, saltG: 0.6 }
   portions:
@@ -87,7 +108,7 @@ sable:
 cracker:
   ja: クラッカー
   en: Crackers
-  products: [リッツ, ルヴァン, チーザ]
+  products: [リッツ, ルヴァン, チーザ, プレミアムクラッカー, クラッツ]
   mext: '15093'
   per100g: { kcal: 481, proteinG: 8.5, fatG: 22.5, carbG: 63.9, saltG: 1.5 }
   portions:
@@ -126,6 +147,9 @@ potato-chips:
       コンソメパンチ,
       Lay's,
       ruffles,
+      オーザック,
+      ポテトデラックス,
+      ギザギザ,
     ]
   mext: '15103'
   per100g: { kcal: 541, proteinG: 4.7, fatG: 35.2, carbG: 54.7, saltG: 1 }
@@ -136,7 +160,7 @@ potato-chips:
 corn-snack:
   ja: コーンスナック
   en: Corn puffs
-  also: [スナック菓子, すなっくがし, snack]
+  also: [スナック菓子, すなっくがし, snack, スナック]
   products:
     [
       うまい棒,
@@ -147,6 +171,9 @@ corn-snack:
       キャベツ太郎,
       チートス,
       ポリンキー,
+      エアリアル,
+      チョコビ,
+      もろこし輪太郎,
     ]
   mext: '15102'
   per100g: { kcal: 516, proteinG: 5.2, fatG: 27.1, carbG: 65.3, saltG: 1.2 }
@@ -156,6 +183,7 @@ corn-snack:
 popcorn:
   ja: ポップコーン
   en: Popcorn
+  products: [マイクポップコーン]
   mext: '01136'
   per100g: { kcal: 472, proteinG: 10.2, fatG: 22.8, carbG: 59.6, saltG: 1.4 }
   portions:
@@ -165,7 +193,19 @@ rice-cracker:
   ja: せんべい
   en: Rice cracker
   also: [煎餅, おせんべい, しょうゆせんべい, senbei, 米菓, べいか]
-  products: [ハッピーターン, ばかうけ, ソフトサラダ]
+  products:
+    [
+      ハッピーターン,
+      ばかうけ,
+      ソフトサラダ,
+      瀬戸しお,
+      まがりせんべい,
+      味しらべ,
+      おにぎりせんべい,
+      チーズおかき,
+      チーズアーモンド,
+      ぱりんこ,
+    ]
   mext: '15060'
   per100g: { kcal: 368, proteinG: 7.3, fatG: 1, carbG: 83.9, saltG: 1.3 }
   portions:
@@ -175,7 +215,7 @@ fried-rice-cracker:
   ja: 揚げせんべい
   reading: あげせんべい
   en: Deep-fried senbei
-  products: [歌舞伎揚, 歌舞伎揚げ, かぶきあげ, ぼんち揚]
+  products: [歌舞伎揚, 歌舞伎揚げ, かぶきあげ, ぼんち揚, 揚一番]
   mext: '15057'
   per100g: { kcal: 458, proteinG: 5.6, fatG: 17.4, carbG: 71.3, saltG: 1.2 }
   portions:
@@ -222,7 +262,7 @@ candy:
   ja: あめ
   en: Hard candy
   also: [飴, キャンディ, のど飴, candy]
-  products: [ミルキー, チュッパチャプス, 龍角散]
+  products: [ミルキー, チュッパチャプス, 龍角散, パインアメ, サクマドロップス, 男梅, ヴェルタース]
   mext: '15041'
   per100g: { kcal: 385, proteinG: 0, fatG: 0, carbG: 97.5, saltG: 0 }
   portions:
@@ -250,6 +290,7 @@ ramune:
   en: Ramune candy
   also: [ラムネ]
   keywords: [塩分タブレット]
+  products: [ヨーグレット, ハイレモン]
   mext: '15106'
   per100g: { kcal: 373, proteinG: 0, fatG: 0.5, carbG: 92.2, saltG: 0.2 }
   portions:
@@ -279,6 +320,10 @@ gummy:
       忍者めし,
       ポイフル,
       sour patch kids,
+      シゲキックス,
+      つぶグミ,
+      カンデミーナ,
+      コーラアップ,
     ]
   fndds: '91745010'
   per100g: { kcal: 396, proteinG: 0, fatG: 0, carbG: 98.9, saltG: 0.11 }
@@ -301,6 +346,7 @@ nama-chocolate:
   reading: なまちょこれーと
   en: Chocolate ganache
   also: [生チョコ, なまちょこ, トリュフチョコ]
+  products: [ロイズ]
   recipe:
     ingredientsG: { chocolate: 16, cream: 7, cocoa-powder: 1 }
     cookedG: 24
@@ -324,6 +370,13 @@ chocolate-biscuit:
       ぱいのみ,
       チョコあーんぱん,
       tim tam,
+      エブリバーガー,
+      チョコリエール,
+      プッカ,
+      ブランチュール,
+      パックンチョ,
+      さくさくぱんだ,
+      ラングリー,
     ]
   mext: '15114'
   per100g: { kcal: 488, proteinG: 7.1, fatG: 24.3, carbG: 64.2, saltG: 0.3 }
@@ -400,7 +453,7 @@ stacked-chips:
   ja: 成形ポテトチップス
   reading: せいけいぽてとちっぷす
   en: Stackable potato chips
-  products: [プリングルズ, プリングルス, チップスター, pringles]
+  products: [プリングルズ, プリングルス, チップスター, pringles, ポテコ, なげわ, ポテロング]
   mext: '15104'
   per100g: { kcal: 515, proteinG: 5.8, fatG: 32, carbG: 57.3, saltG: 0.9 }
   portions:
@@ -449,7 +502,7 @@ wheat-snack:
   reading: こむぎこあられ
   en: Puffed wheat snack
   keywords: [えびせん]
-  products: [かっぱえびせん, サッポロポテト, おっとっと]
+  products: [かっぱえびせん, サッポロポテト, おっとっと, おさつスナック, ベジたべる]
   mext: '15101'
   per100g: { kcal: 472, proteinG: 7.6, fatG: 19.5, carbG: 68.8, saltG: 1.8 }
   portions:
@@ -580,7 +633,8 @@ crunch-chocolate:
   ja: クランチチョコ
   en: Chocolate crunch bar
   also: [チョコバー, chocolate bar]
-  products: [ブラックサンダー, クランキー, 小枝, ガルボ, maltesers]
+  products:
+    [ブラックサンダー, クランキー, 小枝, ガルボ, maltesers, カプリコ, チョコフレーク, 麦チョコ]
   recipe:
     ingredientsG: { chocolate: 13, biscuit: 8 }
     cookedG: 21
@@ -619,7 +673,17 @@ chocolate-wafer-bar:
   ja: ウエハースチョコ
   en: Chocolate wafer bar
   also: [チョコウエハース]
-  products: [キットカット, ビックリマンチョコ, kit kat, twix, kinder bueno]
+  products:
+    [
+      キットカット,
+      ビックリマンチョコ,
+      kit kat,
+      twix,
+      kinder bueno,
+      ぷくぷくたい,
+      エリーゼ,
+      ロアカー,
+    ]
   fndds: '91705080'
   per100g: { kcal: 510, proteinG: 5.71, fatG: 25.42, carbG: 64.69, saltG: 0.32 }
   portions:
@@ -673,7 +737,7 @@ chewy-candy:
   ja: ソフトキャンディ
   en: Chewy candy
   also: [taffy]
-  products: [ハイチュウ, ぷっちょ, メントス, hi-chew, starburst]
+  products: [ハイチュウ, ぷっちょ, メントス, hi-chew, starburst, かむかむレモン, ボンタンアメ]
   fndds: '91750000'
   per100g: { kcal: 390, proteinG: 0.2, fatG: 4.12, carbG: 87.88, saltG: 0.02 }
   portions:
@@ -714,6 +778,7 @@ butter-sandwich-cookie:
   ja: レーズンバターサンド
   en: Raisin butter sandwich cookie
   also: [バターサンド, レーズンサンド]
+  products: [マルセイバターサンド]
   recipe:
     ingredientsG: { sable: 18, unsalted-butter: 6, white-chocolate: 4, raisins: 7 }
     cookedG: 35
@@ -737,3 +802,12 @@ vegetable-chips:
   per100g: { kcal: 495, proteinG: 4.72, fatG: 26.56, carbG: 59.2, saltG: 0.84 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
+
+peanut-chocolate:
+  ja: ピーナッツチョコ
+  en: Chocolate-covered peanuts
+  products: [チョコボール, peanut M&M's]
+  fndds: '91731000'
+  per100g: { kcal: 556, proteinG: 14.33, fatG: 37.66, carbG: 44.14, saltG: 0.13 }
+  portions:
+    - { ja: 1箱, en: 1 box, grams: 28, usual: true }

@@ -53,7 +53,7 @@ manju:
   ja: まんじゅう
   en: Manju
   also: [饅頭, おまんじゅう, 温泉まんじゅう]
-  products: [もみじ饅頭, 博多通りもん]
+  products: [もみじ饅頭, 博多通りもん, ひよ子]
   mext: '15033'
   per100g: { kcal: 254, proteinG: 4.6, fatG: 0.5, carbG: 59.5, saltG: 0.2 }
   portions:

@@ -93,7 +93,7 @@ hayashi-rice:
 fried-rice:
   ja: チャーハン
   en: Fried rice
-  also: [炒飯, 焼き飯, やきめし, chahan]
+  also: [炒飯, 焼き飯, やきめし, chahan, 卵チャーハン]
   recipe:
     ingredientsG:
       rice: 250

@@ -149,7 +149,7 @@ fried-white-fish:
   ja: 白身魚のフライ
   reading: しろみざかなのふらい
   en: Breaded fried white fish
-  also: [白身フライ, 白身魚フライ, 魚のフライ, 魚フライ, fried fish]
+  also: [白身フライ, 白身魚フライ, 魚のフライ, 魚フライ, fried fish, たらのフライ]
   mext: '18021'
   per100g: { kcal: 299, proteinG: 9.7, fatG: 21.8, carbG: 16.2, saltG: 0.9 }
   portions:

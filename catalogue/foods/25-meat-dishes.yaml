@@ -508,7 +508,7 @@ miso-pork:
 spare-ribs:
   ja: スペアリブ
   en: Spare ribs
-  also: [ribs, baby back ribs]
+  also: [ribs, baby back ribs, bbq ribs]
   recipe:
     ingredientsG: { pork-belly: 120, soy-sauce: 12, marmalade: 12, garlic: 2 }
     cookedG: 110
@@ -817,3 +817,22 @@ ham-steak:
     cookedG: 78
   portions:
     - { ja: 1枚, en: 1 slice, grams: 78, usual: true }
+
+pork-napa:
+  ja: 豚肉と白菜のうま煮
+  reading: ぶたにくとはくさいのうまに
+  en: Pork simmered with napa cabbage
+  recipe:
+    ingredientsG:
+      {
+        pork-shoulder: 70,
+        napa-cabbage: 150,
+        soy-sauce: 10,
+        mirin: 8,
+        potato-starch: 4,
+        sesame-oil: 3,
+      }
+    waterG: 50
+    cookedG: 240
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 240, usual: true }

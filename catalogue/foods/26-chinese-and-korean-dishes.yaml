@@ -4,7 +4,7 @@ gyoza:
   ja: 餃子
   reading: ぎょうざ
   en: Gyoza (pan-fried dumplings)
-  also: [焼き餃子, やきぎょうざ, gyoza, potstickers, 焼餃子]
+  also: [焼き餃子, やきぎょうざ, gyoza, potstickers, 焼餃子, pork dumplings]
   keywords: [王将]
   recipe:
     ingredientsG:

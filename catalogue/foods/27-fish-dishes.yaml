@@ -351,6 +351,7 @@ squid-daikon:
   ja: いか大根
   reading: いかだいこん
   en: Simmered squid and daikon
+  also: [いかと大根の煮物]
   recipe:
     ingredientsG: { squid: 60, daikon: 130, dashi: 50, soy-sauce: 11, mirin: 8, sugar: 4 }
     cookedG: 205
@@ -612,3 +613,14 @@ ikameshi:
     cookedG: 135
   portions:
     - { ja: 1杯, en: 1 squid, grams: 135, usual: true }
+
+mayo-salmon:
+  ja: 鮭のマヨネーズ焼き
+  reading: さけのまよねーずやき
+  en: Salmon baked with mayonnaise
+  also: [鮭のマヨ焼き]
+  recipe:
+    ingredientsG: { raw-salmon: 80, mayonnaise: 12, onion: 20, salt: 0.5 }
+    cookedG: 95
+  portions:
+    - { ja: 1切れ, en: 1 fillet, grams: 95, usual: true }

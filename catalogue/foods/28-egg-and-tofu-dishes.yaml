@@ -281,7 +281,7 @@ tofu-champuru:
   ja: 豆腐チャンプルー
   reading: とうふちゃんぷるー
   en: Tofu champuru
-  also: [チャンプルー]
+  also: [チャンプルー, tofu stir-fry]
   recipe:
     ingredientsG:
       okinawa-tofu: 120

@@ -492,3 +492,23 @@ bouillabaisse:
     cookedG: 390
   portions:
     - { ja: 1皿, en: 1 plate, grams: 390, usual: true }
+
+mushroom-nabe:
+  ja: きのこ鍋
+  reading: きのこなべ
+  en: Mushroom hotpot
+  recipe:
+    ingredientsG:
+      {
+        shimeji: 50,
+        enoki: 50,
+        maitake: 40,
+        napa-cabbage: 100,
+        chicken-thigh: 60,
+        silken-tofu: 75,
+        mentsuyu: 70,
+      }
+    waterG: 180
+    cookedG: 560
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 560, usual: true }

@@ -70,7 +70,7 @@ egg-soup:
   ja: 卵スープ
   reading: たまごすーぷ
   en: Egg drop soup
-  also: [玉子スープ]
+  also: [玉子スープ, かき玉スープ]
   recipe:
     ingredientsG:
       chicken-stock: 160

@@ -531,3 +531,22 @@ egg-burger:
     cookedG: 170
   portions:
     - { ja: 1個, en: 1 piece, grams: 170, usual: true }
+
+shrimp-burger:
+  ja: えびバーガー
+  en: Shrimp burger
+  also: [えびカツバーガー]
+  recipe:
+    ingredientsG: { burger-bun: 55, shrimp-cutlet: 80, cabbage: 15, tartar-sauce: 18 }
+    cookedG: 168
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 168, usual: true }
+
+jam-sandwich:
+  ja: ジャムサンド
+  en: Jam sandwich
+  recipe:
+    ingredientsG: { crustless-bread: 50, jam: 20, margarine: 5 }
+    cookedG: 75
+  portions:
+    - { ja: 1組, en: 1 sandwich, grams: 75, usual: true }

@@ -4,6 +4,7 @@ pizza:
   ja: ピザ（マルゲリータ）
   en: Margherita pizza
   also: [ピザ, ピッツァ, マルゲリータ, pizza]
+  keywords: [ピザハット, ドミノピザ, ピザーラ]
   recipe:
     ingredientsG: { pizza-crust: 150, tomato-sauce: 70, mozzarella: 80, olive-oil: 8 }
     cookedG: 280

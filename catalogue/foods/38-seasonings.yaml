@@ -457,6 +457,7 @@ maple-syrup:
 peanut-butter:
   ja: ピーナッツバター
   en: Peanut butter
+  products: [jif]
   mext: '05037'
   per100g: { kcal: 599, proteinG: 20.6, fatG: 50.4, carbG: 24.9, saltG: 0.9 }
   portions:

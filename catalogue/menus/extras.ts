@@ -11,6 +11,9 @@ const fillingOf = (food: CatalogueFood) => FILLED_FOOD.exec(nameOf(food))?.[1];
 const keyOf = ({ market, brand }: CatalogueFood, name = '') =>
   `${market}:${brandKey(brand)}:${nameKey(name)}`;
 
+/** "Black Forest Ham" names a sandwich, but "Grilled Chicken" is mostly typed for the meat. */
+const isDistinctive = (filling: string) => filling.split(' ').length >= 3;
+
 /**
  * Puts toppings, trays and fillings behind what people order. A menu that has a Tuna Sandwich may
  * list its Tuna too, and whoever asks for the tuna there means the sandwich.
@@ -24,6 +27,9 @@ export function withExtrasBehind(foods: readonly CatalogueFood[]): CatalogueFood
       return { ...food, tier: TIER.marginal };
     }
     const filling = fillingOf(food);
-    return filling && names.has(keyOf(food, filling)) ? { ...food, spellings: [filling] } : food;
+    if (!filling) return food;
+
+    const goesByFilling = names.has(keyOf(food, filling)) || isDistinctive(filling);
+    return goesByFilling ? { ...food, spellings: [filling] } : food;
   });
 }

@@ -1,5 +1,6 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import { importFndds } from '../../catalogue/fndds/import';
+import { TIER } from '../../src/domain/search/rank';
 import { imported } from './fixtures';
 import { fnddsWorkbooks } from './source-files';
 
@@ -32,6 +33,16 @@ test('a food that is filed by its kind also has the name that people say', async
     ['moon Pie'],
     ['moonfish Fish', 'moonfish'],
   ]);
+});
+
+test("babies' and schools' foods are marginal", async () => {
+  const { foods } = await importFoods({
+    'Moon pie': {},
+    'Moon pie, school': {},
+    'Baby Toddler moon pie': {},
+  });
+
+  expect(foods.map((food) => food.tier)).toEqual([TIER.reference, TIER.marginal, TIER.marginal]);
 });
 
 test.each([

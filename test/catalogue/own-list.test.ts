@@ -63,6 +63,14 @@ test('no two foods of one seller answer to the same word', () => {
   expect(rivals).toEqual([['柿', '牡蠣']]);
 });
 
+test('one food stands in for each product', () => {
+  const products = foods.flatMap((food) =>
+    uniq(food.products.map((name) => foldWords(name).join(''))),
+  );
+
+  expect(products.filter((name, at) => products.indexOf(name) !== at)).toEqual([]);
+});
+
 test('every brand is a known one, with an English name', () => {
   expect(namesWhere(({ brand }) => brand && !(brand.name.ja && brand.name.en))).toEqual([]);
 });

@@ -490,3 +490,60 @@ Product names that divide into other words:
   じゃがりこ: ポテト.*
   ハイチュウ: ソフトキャンディ
   チキンラーメン: インスタントラーメン
+
+Products that a plain food stands in for:
+  プリッツ: ^プレッツェル
+  ポッキー: チョコがけプレッツェル
+  キットカット: ウエハースチョコ
+  カントリーマ: チョコチップクッキー
+  R-1: 飲むヨーグルト
+  じゃがりこサラダ: ポテトスティック
+  爽 バニラ: ラクトアイス
+  明治 オレオ ミニ袋: ココアサンドクッキー
+  カロリーメイド: 栄養調整バー
+
+Home dishes that the list lacks:
+  なすとピーマンの味噌炒め: なすの味噌炒め
+  キャベツとツナのパスタ: ツナの和風パスタ
+  きゅうりとトマトのサラダ: トマトサラダ
+  じゃがいもとウインナーの炒め物: ウインナー炒め
+  紫キャベツのマリネ: マリネ
+  バター付きトースト: バタートースト
+  納豆卵かけご飯: 卵かけごはん
+  日清焼そば: 焼きそば
+  柿の葉茶: 茶
+
+Asides:
+  家のカレー: カレーライス
+  コンビニのサンドイッチ: サンドイッチ
+  唐揚げ定食 ご飯少なめ: 唐揚げ定食
+
+Slips:
+  おにぎろ: おにぎり
+  みそしつ: みそ汁
+  おのこみやき: お好み焼き
+  ぶろっこるー: ブロッコリー
+  tyahan: チャーハン
+  mabodofu: 麻婆豆腐
+
+English products and slang:
+  oreo: Chocolate sandwich cookie
+  kit kat: Chocolate wafer bar
+  matcha kitkat: Chocolate wafer bar
+  waffles: ^Waffle
+  oj: Orange juice
+  pb toast: Peanut butter toast
+  evoo: Olive oil
+
+English with words to spare:
+  pepperoni pizza slice: Pepperoni pizza
+  glass of red wine: Red wine
+  oatmeal with banana: Oatmeal
+  roasted broccoli: ^Broccoli
+
+English slips:
+  vhicken breast: Chicken breast
+  ceasar salad: Caesar salad
+  brocolli: Broccoli
+  macoroni: Macaroni
+  peperoni piza: Pepperoni pizza

@@ -49,6 +49,12 @@ const bytes = writeDatabase(
     food('shake', '抹茶 クリーム シェイク', { brand: BURGERS }),
     food('fries-jp', 'Fries', { brand: BURGERS }),
     food('fries-us', 'Fries', { brand: BURGERS, market: 'us' }),
+    food('topping', 'Bacon (Topping)', { brand: BURGERS, tier: TIER.marginal }),
+    food('side', 'Bacon (Side Order)', { brand: BURGERS }),
+    food('toast', 'トースト'),
+    food('morning-set', '朝のジャムトーストと飲み物', { brand: BURGERS }),
+    food('peanut-soup', 'Peanut soup'),
+    food('pea-soup', 'Smoky yellow pea soup'),
     ...crowd('セット', BURGERS),
     food('store', 'サラダチキン', { brand: STORE }),
     food('rice-ball', '梅おむすび', { brand: STORE }),
@@ -89,6 +95,18 @@ test.each([
   ['ホゲ クリーヌシェイク', 'shake'],
 ])("%s finds the brand's food", async (query, id) => {
   expect((await idsFor(query))[0]).toBe(id);
+});
+
+test('a topping follows what can be ordered', async () => {
+  expect(await idsFor('bacon')).toEqual(['side', 'topping']);
+});
+
+test("a chain's dish is not left as the only choice where a plain food is near", async () => {
+  expect(await idsFor('ジャムトースト')).toEqual(['morning-set', 'toast']);
+});
+
+test('only the last word is taken to be half typed', async () => {
+  expect(await idsFor('pea soup')).toEqual(['pea-soup', 'peanut-soup']);
 });
 
 test('a kanji finds its kana, but not another kanji that is read alike', async () => {
@@ -156,6 +174,12 @@ describe('chains', () => {
     expect(menu.slice(0, 2)).toMatchObject([{ id: 'store' }, { id: 'rice-ball' }]);
     expect(await searchMenu(catalogue, chain, 'チキン', 'ja')).toMatchObject([{ id: 'store' }]);
     expect(await searchMenu(catalogue, chain, 'chicken', 'en')).toMatchObject([{ id: 'store' }]);
+  });
+
+  test('have a menu that is searched despite a slip', async () => {
+    const [chain] = await listChains(catalogue, 'hoge', { language: 'en', home: 'us' });
+
+    expect(await searchMenu(catalogue, chain, 'freis', 'en')).toMatchObject([{ id: 'fries-us' }]);
   });
 });
 

@@ -61,6 +61,12 @@ describe('searching the own list', () => {
     expect((await catalogue.namesFor(query))[0].split('（')[0]).toBe(name);
   });
 
+  test("a product's name does not describe the food that stands in for it", async () => {
+    expect(await catalogue.namesFor('きのこの山')).toContain('チョコがけビスケット');
+    expect(await catalogue.namesFor('マーチ')).not.toContain('チョコがけビスケット');
+    expect(await catalogue.namesFor('ピノノワール')).not.toContain('ひとくちチョコアイス');
+  });
+
   test.each([
     ['牛丼 (', '牛丼'],
     ['"', ''],
@@ -96,7 +102,7 @@ describe('model-labelled queries', () => {
   const labelled = parse(readFileSync(path.join(__dirname, 'queries.yaml'), 'utf8'));
 
   test.each(Object.keys(labelled))('%s: the right food comes first', async (kind) => {
-    const language = kind === 'English' ? 'en' : 'ja';
+    const language = kind.startsWith('English') ? 'en' : 'ja';
     const misses = {};
 
     for (const [query, pattern] of Object.entries(labelled[kind])) {

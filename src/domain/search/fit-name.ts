@@ -93,13 +93,8 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
       cost += isTelling(piece) ? PLACE_COST.outsideName : PLACE_COST.briefInside;
     } else {
       cost += placeCost(piece, isBreak(rest.charAt(start - 1)), isBreak(rest.charAt(end)));
-      if (
-        piece !== pieces.at(-1) &&
-        MORE_THAN_A_SUFFIX.test(rest.slice(end)) &&
-        !isCompound(piece)
-      ) {
-        cost += PLACE_COST.cutShortLatin;
-      }
+      const isCutShort = piece !== pieces.at(-1) && MORE_THAN_A_SUFFIX.test(rest.slice(end));
+      if (isCutShort) cost += PLACE_COST.cutShortLatin;
       rest = rest.slice(0, start) + TYPED + rest.slice(end);
     }
   }

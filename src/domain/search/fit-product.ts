@@ -22,5 +22,5 @@ export const fitOfProducts = (phrase: Phrase, products: readonly string[]) =>
     const letters = product.replaceAll(' ', '');
     if (letters === phrase.letters) return NAMED;
     if (letters.startsWith(phrase.letters)) return phrase.isTelling ? BEGUN : null;
-    return isMentioned(product, phrase) ? MENTIONED : null;
+    return isMentioned(product, phrase) || isMentioned(letters, phrase) ? MENTIONED : null;
   });

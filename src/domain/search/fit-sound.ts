@@ -8,7 +8,7 @@ const LONGEST_CHANCE_SOUND = 3;
 const BY_CHANCE: Fit = { cost: 9, spells: 'part' };
 const SURE: Fit = { cost: -6, spells: 'head' };
 
-const isNear = (a: number, b: number) => Math.abs(a - b) <= 2;
+const isNear = (a: number, b: number) => Math.abs(a - b) <= 3;
 
 function soundsLike({ letters, sound }: Phrase, name: string): boolean {
   // Working out a sound is slow, so most names are ruled out first. は, ば and ぱ are neighbours.

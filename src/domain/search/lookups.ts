@@ -27,8 +27,6 @@ export function byName(phrases: readonly Phrase[]): Lookup[] {
   return lookup(terms, LIMIT.names);
 }
 
-export const byGuesses = (phrases: readonly Phrase[]) => [...byName(phrases), ...byWords(phrases)];
-
 /** Each kind of match is asked for apart, so that a common kind cannot crowd out a better one. */
 export function byMeanings(typed: Phrase, others: readonly Phrase[], home: Market): Lookup[] {
   const common = [...byName([typed, ...others]), ...byWords(others, LIMIT.lesser)];

@@ -1,6 +1,6 @@
 import { hasKanji, isCompound } from './fold';
 
-const LEADING_PARTICLE = /^(の|と|入り|いり|味|風)/;
+const LEADING_PARTICLE = /^(の|と|入り|いり|付き|つき|のせ|乗せ|がけ|味|風)/;
 
 /** Where a word is in a spaced text, or -1. A word in Latin letters is found only by its start. */
 export function indexOfWord(text: string, word: string): number {

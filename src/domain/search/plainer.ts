@@ -9,9 +9,9 @@ const ASIDES = new RegExp(
   [
     '^(an?|some|my|strips?(?: of)?) ',
     '\\b(slice|piece|cup|glass|bowl|plate|can|bottle|bag|pint|shot|scoop|handful|side)s? of ',
-    '\\b(homemade|leftover|fresh|organic|plain|footlong) ',
+    '\\b(homemade|leftover|fresh|frozen|organic|plain|footlong) ',
     ' (slices?|footlong)$',
-    '^(手作り|手づくり|自家製|市販|コンビニ|スーパー(?=[の ])|残り物?|昨日)の?',
+    '^(手作り|手づくり|自家製|市販|冷凍|(?:家|うち)(?=の)|コンビニ|スーパー(?=[の ])|残り物?|昨日)の?',
     ' (グラス|コップ|ジョッキ|茶碗|小鉢)$',
   ].join('|'),
   'gi',
@@ -20,8 +20,11 @@ const ASIDES = new RegExp(
 const withoutHonorific = (text: string) =>
   text.startsWith('お') && isTelling(text.slice(1)) ? text.slice(1) : text;
 
+export const withoutAsides = (text: string) => text.replace(ASIDES, '');
+
 /** A query without each kind of thing that names mostly leave out. */
 export const plainerForms = (text: string) => [
   withoutHonorific(text),
-  ...[ASIDES, FILLERS, PENDING_DOUBLE].map((pattern) => text.replace(pattern, '')),
+  text.replace(FILLERS, ''),
+  text.replace(PENDING_DOUBLE, ''),
 ];

@@ -2,7 +2,7 @@ import { toHiragana } from 'wanakana';
 import { splitAmount } from '../typed-amount';
 import { foldWords, hasKanji, isCompound, isTelling, soundOf } from './fold';
 import { paraphrases } from './paraphrases';
-import { plainerForms } from './plainer';
+import { plainerForms, withoutAsides } from './plainer';
 import { readText } from './readings';
 import { withSynonyms } from './synonyms';
 
@@ -32,7 +32,7 @@ export function phraseOf(words: readonly string[], cost: number): Phrase {
   };
 }
 
-const COST = { typed: 0, plainer: 1, reading: 1.5, paraphrase: 3, synonym: 5, romaji: 6 };
+const COST = { typed: 0, plainer: 1, reading: 1.5, paraphrase: 3, aside: 4, synonym: 5, romaji: 6 };
 
 /** No name is this long, and a pasted page must not hold up the keyboard. */
 const MAX_QUERY_LENGTH = 80;
@@ -67,6 +67,7 @@ export function interpret(query: string): Phrase[] {
     [plainerForms(bare), COST.plainer],
     [hasKanji(bare) ? readText(bare) : [], COST.reading],
     [words.some(isCompound) ? [] : paraphrases(words), COST.paraphrase],
+    [[withoutAsides(bare)], COST.aside],
     [withSynonyms(folded), COST.synonym],
     [fromRomaji(bare), COST.romaji],
   ];

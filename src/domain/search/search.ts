@@ -1,8 +1,9 @@
 import type { Language } from '../language';
 import type { Lookup } from './full-text';
-import { byEnds, byGuesses, byMeanings, byName } from './lookups';
+import { guessOf, omissionGuesses, type Guess } from './guesses';
+import { byEnds, byMeanings } from './lookups';
 import { MARKET_OF, type Market } from './market';
-import { shortenings, withFewerWords, withoutAccompaniment } from './omissions';
+import { coreFood } from './omissions';
 import { interpret, type Phrase } from './query';
 import { findHits, rank, type Candidate, type Hit } from './rank';
 import { sieve } from './sieve';
@@ -12,7 +13,10 @@ import { translations } from './translations';
 const MAX_RESULTS = 50;
 
 /** Each looser way to search is tried only while the best hit costs more than this. */
-const TRY_ABOVE_COST = { dividing: 6, mending: 24, shortening: 33 };
+const TRY_ABOVE_COST = { dividing: 6, filling: 20, mending: 24, omitting: 33 };
+
+/** Fewer middling hits than this are likely to be some chain's dish where a plain one was meant. */
+const FEWEST_CHOICES = 3;
 
 /** Guesses multiply with a query's length, and a sentence is no mistyped name. */
 const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && letters.length <= 32;
@@ -43,33 +47,34 @@ export async function search<Item>(
   const needs = (step: keyof typeof TRY_ABOVE_COST) =>
     hits.every((hit) => hit.cost > TRY_ABOVE_COST[step]);
 
-  /** Says whether the phrases found anything. */
-  async function guess(phrases: readonly Phrase[], lookups = byGuesses(phrases)) {
+  /** Asks the store once for all the guesses, and says whether they found anything. */
+  async function tryGuesses(...guesses: Guess[]) {
+    const phrases = guesses.flatMap((guess) => guess.phrases);
     if (phrases.length === 0) return false;
 
-    const indexed = await find(lookups);
+    const indexed = await find(guesses.flatMap((guess) => guess.lookups));
     const found = findHits([...sieve(familiar, phrases), ...indexed], phrases, person);
     hits.push(...found.map((hit): Hit<Item> => ({ ...hit, spells: 'part' })));
     return found.length > 0;
   }
 
-  if (needs('dividing'))
+  if (needs('dividing')) {
     hits.push(...findHits(await find(byEnds(typed, others)), meanings, person));
+  }
   hits.unshift(...findHits(sieve(familiar, meanings), meanings, person));
 
-  const isTranslated = hits.length < MAX_RESULTS && (await guess(translations(typed)));
+  const isReworded = await tryGuesses(
+    guessOf(hits.length < MAX_RESULTS ? translations(typed) : []),
+    guessOf(needs('filling') ? coreFood(typed.words) : []),
+  );
+  const isThin = needs('filling') && new Set(hits.map((hit) => hit.item)).size < FEWEST_CHOICES;
 
-  if (!isTranslated && needs('mending') && isWorthGuessing(typed)) {
-    const alike = await find(byUnslippedParts(typed.words));
-    const mended = corrections(typed.words, [...familiar, ...alike, ...likeliest]);
-    const mayOmit = needs('shortening');
-    const fewer = [...withoutAccompaniment(typed.words), ...(mayOmit ? withFewerWords(typed) : [])];
-    // What was typed may mention a product that only a shortening looks up.
-    const wholeNames = mayOmit ? [typed, ...shortenings(typed.words)] : [];
+  if (!isReworded && (isThin || needs('mending')) && isWorthGuessing(typed)) {
+    const alike = needs('mending') ? await find(byUnslippedParts(typed.words)) : [];
 
-    await guess(
-      [...mended, ...fewer, ...wholeNames],
-      [...byGuesses(mended), ...byGuesses(fewer), ...byName(wholeNames)],
+    await tryGuesses(
+      guessOf(corrections(typed.words, [...familiar, ...alike, ...likeliest])),
+      ...(isThin || needs('omitting') ? omissionGuesses(typed) : []),
     );
   }
   return rank(hits).slice(0, MAX_RESULTS);

@@ -52,7 +52,9 @@ function slipPattern(word: string): RegExp {
     const [before, after] = [word.slice(0, at), word.slice(at + 1)];
     const swapped = after.slice(0, 1) + letter + after.slice(1);
     const slips = `[a-zぁ-ゖ]${letter}${after}|[a-zぁ-ゖ]?${after}|${swapped}`;
-    return hasKanji(letter) ? word : `${before}(?:${slips})`;
+    // Folding spells ー as the vowel before it, so there one slip changes two letters.
+    const held = at > 1 && /^[あいうえ]/.test(after) ? `|[ぁ-ゖ][あいうえ]${after.slice(1)}` : '';
+    return hasKanji(letter) ? word : `${before}(?:${slips}${held})`;
   });
 
   const whole = `(?<= )(?:${[atFirst, ...later].join('|')})(?= )`;
