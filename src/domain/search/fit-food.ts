@@ -22,10 +22,15 @@ interface Wordlists {
   brandNames: string[];
 }
 
+function hasAny(name: string, pieces: readonly string[]): boolean {
+  for (const piece of pieces) if (name.includes(piece)) return true;
+  return false;
+}
+
 function fitOfNames(pieces: readonly string[], names: readonly string[]): Fit | null {
   let best: Fit | null = null;
   for (const name of names) {
-    if (pieces.some((piece) => name.includes(piece))) best = better(best, fitOfName(pieces, name));
+    if (hasAny(name, pieces)) best = better(best, fitOfName(pieces, name));
   }
   return best;
 }
@@ -49,7 +54,7 @@ function fitOfWords(words: readonly string[], { allWords, names, spellings, keyw
 
 function fitAsWrittenOrHeard(phrase: Phrase, food: Wordlists): Fit | null {
   const written = fitOfWords(phrase.words, food);
-  if (written && food.allWords.includes(phrase.text)) return written;
+  if (!phrase.isTelling || (written && food.allWords.includes(phrase.text))) return written;
 
   // ちゃはん is チャーハン misspelt, although it can be found in it as two pieces.
   return better(written, fitOfSound(phrase, food.names) ?? fitOfSound(phrase, food.spellings));
@@ -108,8 +113,9 @@ export function fitOfFood(phrases: readonly Phrase[], text: SearchText): Fit | n
   for (const phrase of phrases) {
     if (!mayMean(phrase, food)) continue;
 
-    const asProduct = products.length > 0 ? fitOfProducts(phrase, products) : null;
-    best = better(best, plus(better(fitOfPhrase(phrase, food), asProduct), phrase.cost));
+    let fit = fitOfPhrase(phrase, food);
+    if (products.length > 0) fit = better(fit, fitOfProducts(phrase, products));
+    if (fit) best = better(best, plus(fit, phrase.cost));
   }
   return best;
 }

@@ -1,5 +1,5 @@
 import type { Fit } from './fit';
-import { hasKanji, isCompound, isTelling, LAST_LATIN_CODE } from './fold';
+import { hasKanji, isCompound, isTelling } from './fold';
 import { indexOfWord } from './pieces';
 import { headOf, QUALIFIER_MARK } from './search-text';
 
@@ -39,6 +39,7 @@ const TYPED_ENDING = /\*[a-z]* ?$/;
 const MORE_THAN_A_SUFFIX = /^(?!ing)[a-z]{3}/;
 
 const FIRST_LATIN_CODE = '0'.charCodeAt(0);
+const LAST_LATIN_CODE = 'z'.charCodeAt(0);
 
 const isBreak = (letter: string) => letter === ' ' || letter === TYPED;
 
@@ -76,6 +77,14 @@ function spellingOf(pieces: readonly string[], name: string): Fit['spells'] {
   return name.startsWith(QUALIFIER_MARK, at) ? 'head' : 'part';
 }
 
+/** Where a piece is in a spaced name, at the end of a word if it can be, or -1. */
+function placeOf(piece: string, name: string): number {
+  const first = indexOfWord(name, piece);
+  if (first < 0 || name[first + piece.length] === ' ' || !isTelling(piece)) return first;
+
+  return Math.max(first, indexOfWord(name, `${piece} `));
+}
+
 /** @param pieces Folded, in the order in which they were typed. */
 export function fitOfName(pieces: readonly string[], name: string): Fit {
   const spells = spellingOf(pieces, name);
@@ -85,8 +94,7 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
   let rest = ` ${name} `;
 
   for (const piece of pieces) {
-    const atEnd = isTelling(piece) ? indexOfWord(rest, `${piece} `) : -1;
-    const start = atEnd >= 0 ? atEnd : indexOfWord(rest, piece);
+    const start = placeOf(piece, rest);
     const end = start + piece.length;
 
     if (start < 0) {

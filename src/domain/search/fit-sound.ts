@@ -20,7 +20,7 @@ function soundsLike({ letters, sound }: Phrase, name: string): boolean {
 
 /** How well a phrase fits a food of whose whole name it may be another spelling. */
 export function fitOfSound(phrase: Phrase, names: readonly string[]): Fit | null {
-  if (!phrase.isTelling || !names.some((name) => soundsLike(phrase, name))) return null;
+  if (!names.some((name) => soundsLike(phrase, name))) return null;
   if (phrase.sound.length > LONGEST_CHANCE_SOUND) return SURE;
 
   // A guess that sounds like something by chance means nothing: プリッツ, cut short, is not ぶり.

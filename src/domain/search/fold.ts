@@ -84,10 +84,8 @@ export const soundOf = (folded: string) =>
     .normalize('NFD')
     .replace(/[\u3099\u309a]/g, '');
 
-export const LAST_LATIN_CODE = 'z'.charCodeAt(0);
-
 /** Japanese runs its words together, so any part of a folded word may be a word itself. */
-export const isCompound = (word: string) => word.charCodeAt(0) > LAST_LATIN_CODE;
+export const isCompound = (word: string) => word.charAt(0) > 'z';
 
 export const hasKanji = (text: string) => /[々\u3400-\u9fff]/.test(text);
 

@@ -15,7 +15,10 @@ export interface Wording {
 }
 
 /** A wording folded, with each list as one text: the form that the catalogue stores. */
-export type SearchText = Record<keyof Wording, string>;
+export interface SearchText extends Record<Exclude<keyof Wording, 'products'>, string> {
+  /** Missing from the foods that a server holds until it is loaded again after an upgrade. */
+  products?: string;
+}
 
 const BETWEEN_NAMES = ' | ';
 
@@ -45,7 +48,7 @@ const listed = (texts: readonly string[], separator = BETWEEN_NAMES) =>
 export const foldBrand = (names: readonly string[]) =>
   listed(names.map(foldName).sort((a, b) => b.length - a.length));
 
-export function searchTextOf(wording: Wording): SearchText {
+export function searchTextOf(wording: Wording): Required<SearchText> {
   const { names, spellings = [], keywords = [], products = [], brand = [] } = wording;
   const shown = names.map(foldName);
   const shortened = [...names, ...spellings]
@@ -63,7 +66,7 @@ export function searchTextOf(wording: Wording): SearchText {
 }
 
 /** Faster than `split`, and every list of every candidate passes through it. */
-export function namesIn(list: string): string[] {
+export function namesIn(list = ''): string[] {
   const names = [];
   for (let start = 0; start < list.length;) {
     const next = list.indexOf(BETWEEN_NAMES, start);
@@ -84,4 +87,4 @@ export const spacedWords = ({ names, spellings, keywords, brand }: SearchText) =
   ` ${names} ${spellings} ${keywords} ${brand} `;
 
 /** Its products find a food too, but do not describe it: きのこの山 has no きのこ in it. */
-export const indexedWords = (text: SearchText) => `${spacedWords(text)}${text.products} `;
+export const indexedWords = (text: SearchText) => `${spacedWords(text)}${text.products ?? ''} `;

@@ -58,7 +58,7 @@ export async function search<Item>(
     return found.length > 0;
   }
 
-  if (needs('dividing')) {
+  if (hits.length < MAX_RESULTS && needs('dividing')) {
     hits.push(...findHits(await find(byEnds(typed, others)), meanings, person));
   }
   hits.unshift(...findHits(sieve(familiar, meanings), meanings, person));
