@@ -14,6 +14,7 @@ apple:
   ja: りんご
   en: Apple
   also: [林檎, アップル]
+  keywords: [ふじ, 王林, granny smith, honeycrisp, gala]
   mext: '07148'
   per100g: { kcal: 53, proteinG: 0.1, fatG: 0.2, carbG: 15.5, saltG: 0 }
   portions:
@@ -34,6 +35,7 @@ strawberry:
   ja: いちご
   en: Strawberries
   also: [苺, ストロベリー]
+  keywords: [あまおう, とちおとめ]
   mext: '07012'
   per100g: { kcal: 31, proteinG: 0.9, fatG: 0.1, carbG: 8.5, saltG: 0 }
   portions:
@@ -309,6 +311,7 @@ umeboshi:
   reading: うめぼし
   en: Pickled plum
   also: [梅, うめ, umeboshi]
+  keywords: [カリカリ梅]
   mext: '07022'
   per100g: { kcal: 29, proteinG: 0.9, fatG: 0.7, carbG: 8.6, saltG: 18.2 }
   portions:
@@ -749,3 +752,13 @@ dried-fruit:
   per100g: { kcal: 298, proteinG: 2.28, fatG: 0.62, carbG: 78.62, saltG: 0.08 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 25, usual: true }
+
+mixed-berries:
+  ja: ミックスベリー
+  en: Mixed berries
+  also: [berries]
+  recipe:
+    ingredientsG: { strawberry: 20, blueberry: 20, raspberry: 10 }
+    cookedG: 50
+  portions:
+    - { ja: ひとつかみ, en: 1 handful, grams: 50, usual: true }

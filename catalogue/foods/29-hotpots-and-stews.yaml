@@ -12,6 +12,7 @@ cream-stew:
 beef-stew:
   ja: ビーフシチュー
   en: Beef stew
+  keywords: [タンシチュー]
   mext: '18011'
   per100g: { kcal: 153, proteinG: 4.1, fatG: 12.6, carbG: 7.1, saltG: 1 }
   portions:
@@ -58,6 +59,7 @@ sukiyaki:
 shabu-shabu:
   ja: しゃぶしゃぶ
   en: Shabu-shabu
+  keywords: [しゃぶ葉]
   recipe:
     ingredientsG:
       beef-chuck: 120
@@ -490,3 +492,23 @@ bouillabaisse:
     cookedG: 390
   portions:
     - { ja: 1皿, en: 1 plate, grams: 390, usual: true }
+
+mushroom-nabe:
+  ja: きのこ鍋
+  reading: きのこなべ
+  en: Mushroom hotpot
+  recipe:
+    ingredientsG:
+      {
+        shimeji: 50,
+        enoki: 50,
+        maitake: 40,
+        napa-cabbage: 100,
+        chicken-thigh: 60,
+        silken-tofu: 75,
+        mentsuyu: 70,
+      }
+    waterG: 180
+    cookedG: 560
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 560, usual: true }

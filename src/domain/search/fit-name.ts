@@ -8,6 +8,8 @@ const SPELLING_COST: Record<Fit['spells'], number> = { name: -12, head: -9, part
 /** For a typed piece, by where it is in the name. The start of a word is free. */
 const PLACE_COST = {
   unfinishedLatin: 3,
+  /** A word that another follows was meant as it stands: "coco curry" is no coconut curry. */
+  cutShortLatin: 9,
   laterKanji: 1,
   /** Kana may be half of a word, so きゅう leads to きゅうり rather than to もろきゅう. */
   laterKana: 3.5,
@@ -33,6 +35,8 @@ const LONG_HEAD_COST = 8;
 /** Takes the place of what was typed, so that no letter of a name is counted twice. */
 const TYPED = '*';
 const TYPED_ENDING = /\*[a-z]* ?$/;
+
+const MORE_THAN_A_SUFFIX = /^(?!ing)[a-z]{3}/;
 
 const FIRST_LATIN_CODE = '0'.charCodeAt(0);
 const LAST_LATIN_CODE = 'z'.charCodeAt(0);
@@ -61,31 +65,44 @@ function untypedCost(rest: string): number {
   return cost + (rest.length - head.length) * UNTYPED_COST.qualifierLetter;
 }
 
-function spellingOf(letters: string, name: string): Fit['spells'] {
+function spellingOf(pieces: readonly string[], name: string): Fit['spells'] {
   let at = 0;
-  for (let typed = 0; typed < letters.length; typed++, at++) {
-    while (name[at] === ' ' || name[at] === ',') at++;
-    if (name[at] !== letters[typed]) return 'part';
+  for (const piece of pieces) {
+    for (let typed = 0; typed < piece.length; typed++, at++) {
+      while (name[at] === ' ' || name[at] === ',') at++;
+      if (name[at] !== piece[typed]) return 'part';
+    }
   }
   if (at === name.length) return 'name';
   return name.startsWith(QUALIFIER_MARK, at) ? 'head' : 'part';
 }
 
+/** Where a piece is in a spaced name, at the end of a word if it can be, or -1. */
+function placeOf(piece: string, name: string): number {
+  const first = indexOfWord(name, piece);
+  if (first < 0 || name[first + piece.length] === ' ' || !isTelling(piece)) return first;
+
+  return Math.max(first, indexOfWord(name, `${piece} `));
+}
+
 /** @param pieces Folded, in the order in which they were typed. */
 export function fitOfName(pieces: readonly string[], name: string): Fit {
-  const spells = spellingOf(pieces.join(''), name);
+  const spells = spellingOf(pieces, name);
+  if (spells === 'name') return { spells, cost: SPELLING_COST.name };
+
   let cost = SPELLING_COST[spells];
   let rest = ` ${name} `;
 
   for (const piece of pieces) {
-    const atEnd = isTelling(piece) ? indexOfWord(rest, `${piece} `) : -1;
-    const start = atEnd >= 0 ? atEnd : indexOfWord(rest, piece);
+    const start = placeOf(piece, rest);
     const end = start + piece.length;
 
     if (start < 0) {
       cost += isTelling(piece) ? PLACE_COST.outsideName : PLACE_COST.briefInside;
     } else {
       cost += placeCost(piece, isBreak(rest.charAt(start - 1)), isBreak(rest.charAt(end)));
+      const isCutShort = piece !== pieces.at(-1) && MORE_THAN_A_SUFFIX.test(rest.slice(end));
+      if (isCutShort) cost += PLACE_COST.cutShortLatin;
       rest = rest.slice(0, start) + TYPED + rest.slice(end);
     }
   }

@@ -1,6 +1,6 @@
 import { hasKanji, isCompound } from './fold';
 
-const LEADING_PARTICLE = /^(の|と|入り|いり|味|風)/;
+const LEADING_PARTICLE = /^(の|と|入り|いり|付き|つき|のせ|乗せ|がけ|味|風)/;
 
 /** Where a word is in a spaced text, or -1. A word in Latin letters is found only by its start. */
 export function indexOfWord(text: string, word: string): number {
@@ -10,7 +10,7 @@ export function indexOfWord(text: string, word: string): number {
   return space < 0 ? space : space + 1;
 }
 
-const canStandAlone = (piece: string) => piece.length >= 2 || hasKanji(piece);
+export const canStandAlone = (piece: string) => piece.length >= 2 || hasKanji(piece);
 
 /** ラーメン味噌 has the words of 味噌ラーメン, but no space to tell them apart. */
 function divide(compound: string, text: string): string[] | null {

@@ -13,6 +13,8 @@ const GROUPS = [
   'ラーメン 中華そば',
   'チャーハン 焼き飯',
   '肉まん 豚まん',
+  '炒め物 炒め',
+  'ピッツァ ピザ',
   'チキン 鶏肉 鶏',
   'ポーク 豚肉',
   'ビーフ 牛肉',
@@ -49,9 +51,11 @@ const GROUPS = [
   'coke cola',
 ].map((group) => group.split(' ').map((word) => foldWords(word).join(' ')));
 
+const ANY_WORD = new RegExp(GROUPS.flat().join('|'));
+
 /** A folded text with one word at a time exchanged for another of the same meaning. */
 export const withSynonyms = (text: string) =>
-  GROUPS.flatMap((group) => {
+  (ANY_WORD.test(text) ? GROUPS : []).flatMap((group) => {
     const used = group.find((word) => text.includes(word));
     return used
       ? group.filter((word) => word !== used).map((word) => text.replace(used, word))
