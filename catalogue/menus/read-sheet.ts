@@ -4,7 +4,7 @@ import { savedTextTable } from '../tables/delimited';
 import { figureIn } from '../tables/figure';
 import { mapRows, type Row } from '../tables/table';
 import { sheetTables } from '../tables/workbook';
-import { isJapanese, plainText } from '../tidy-text';
+import { plainText } from '../tidy-text';
 import { parseMonth } from './month';
 
 /** One size of one food. */
@@ -33,9 +33,6 @@ const HEADINGS = {
 };
 type Field = keyof typeof HEADINGS;
 
-/** Windows-1252 passes for Shift_JIS, which makes Wendy痴 of Wendy’s and Jalape? of Jalapeño. */
-const isGarbled = (name: string) => /[a-z]/i.test(name) && (isJapanese(name) || name.includes('?'));
-
 function parseRow(row: Row<Field>): MenuRow | null {
   const text = (field: Field) => plainText(row.text(field));
 
@@ -45,20 +42,15 @@ function parseRow(row: Row<Field>): MenuRow | null {
     return choice;
   }
 
-  const market = oneOf('market', ['jp', 'us']);
-
   function named(field: Field) {
     if (text(field) === '') throw row.fault(field, 'a name');
-    if (market === 'us' && isGarbled(text(field))) {
-      throw row.fault(field, 'English; if it had accents, save the sheet as UTF-8');
-    }
     return text(field);
   }
 
   const described = {
     brand: named('brand'),
     kind: oneOf('kind', ['chain', 'store', 'maker']),
-    market,
+    market: oneOf('market', ['jp', 'us']),
     name: named('name'),
     size: text('size'),
   };

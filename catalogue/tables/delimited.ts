@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
+import { decodeText } from '../../src/domain/decode-text';
 import { InputError } from '../input-error';
 import type { Table } from './table';
 
@@ -40,16 +40,12 @@ export const streamedTable = (
   },
 });
 
-/** Left to choose among all encodings, the library takes half-width kana for EUC-JP. */
-const EXCEL_ENCODINGS: Encoding.Encoding[] = ['UTF16', 'UTF8', 'SJIS'];
-
 /** A text that a spreadsheet saved, in whichever encoding and with whichever separator. */
 export const savedTextTable = (file: string): Table =>
   streamedTable(file, async () => {
-    const bytes = await readFile(file);
-    const from = Encoding.detect(bytes, EXCEL_ENCODINGS);
-    if (!from) throw new InputError({ file }, 'is not text in UTF-8, Shift_JIS or UTF-16');
-
-    const text = Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' });
-    return Readable.from(text.replace(/\r\n?/g, '\n'));
+    const text = decodeText(await readFile(file));
+    if (text === null) {
+      throw new InputError({ file }, 'is in an unknown or a mixed encoding; save it as UTF-8');
+    }
+    return Readable.from(text);
   });

@@ -1,4 +1,4 @@
-import Encoding from 'encoding-japanese';
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import { readDiaryState } from '../../src/db/transfer/read';
 import { saveImport } from '../../src/db/transfer/save-import';
 import { burnedKcal } from '../../src/domain/exercise';
@@ -11,8 +11,7 @@ import { pickedFile, unwatched } from '../backup/diaries';
 import { TODAY } from '../support/examples';
 import { onboardedDiary } from '../support/sqlite';
 
-export const shiftJis = (text) =>
-  Buffer.from(Encoding.convert(text, { to: 'SJIS', from: 'UNICODE', type: 'array' }));
+export const shiftJis = createMultibyteEncoder('shift_jis');
 
 /** A preview changes nothing, so one new diary serves them all. */
 const newDiary = onboardedDiary();

@@ -6,7 +6,8 @@ export const MAX_ROWS = 200_000;
 
 /** Why a whole file cannot be read. */
 export type Refusal =
-  | { cause: 'workbook' | 'zip' | 'pdf' | 'backup' | 'empty' | 'noHeader' | 'tooLarge' }
+  | { cause: 'workbook' | 'zip' | 'pdf' | 'backup' }
+  | { cause: 'unknownEncoding' | 'empty' | 'noHeader' | 'tooLarge' }
   | { cause: 'openQuote' | 'notText'; line: number };
 
 export type SkipReason =

@@ -13,6 +13,8 @@ export const importCauses = defineMessages({
         'No row of headings was found. The file needs to be a CSV whose columns are named at the top: Date, and Weight or Calories.',
       tooLarge: (megabytes: number, rows: string) =>
         `A file can hold up to ${megabytes} MB and ${rows} rows. Split it, for example by year.`,
+      unknownEncoding:
+        'This is not a CSV file, or its text encoding is unknown or mixed. Save it again as “CSV UTF-8”.',
       notText: (line: string) =>
         `This is not a CSV file, or line ${line} has characters that cannot be read. Save it again as “CSV UTF-8”.`,
       openQuote: (line: string) =>
@@ -53,6 +55,8 @@ export const importCauses = defineMessages({
         '見出しの行が見つかりません。先頭に「日付」と、「体重」または「カロリー」の列名があるCSVファイルを選んでください。',
       tooLarge: (megabytes, rows) =>
         `取り込めるのは${megabytes} MB・${rows}行までです。年ごとなどにファイルを分けてください。`,
+      unknownEncoding:
+        'CSVファイルではないか、文字コードを判別できません。「CSV UTF-8」形式で保存し直してください。',
       notText: (line) =>
         `CSVファイルではないか、${line}行目に読み取れない文字があります。「CSV UTF-8」形式で保存し直してください。`,
       openQuote: (line) =>

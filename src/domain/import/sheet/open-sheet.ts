@@ -1,4 +1,3 @@
-import type { Encoding as EncodingName } from 'encoding-japanese';
 import Papa from 'papaparse';
 import type { OnProgress } from '../../progress';
 import { CONTROL_CODES } from '../../text-guard';
@@ -26,22 +25,15 @@ async function otherKindOf(file: SourceFile) {
   return start.startsWith('ustar\0', 257) ? 'backup' : null;
 }
 
-/** In the library's own order UTF-16 comes first, and claims any file that has a zero byte. */
-const ENCODINGS: EncodingName[] = ['UTF8', 'EUCJP', 'SJIS', 'UTF16', 'UNICODE'];
-
-/** Windows-1252 can pass for Shift_JIS, which makes Cr鑪e of Crème. Real Japanese has kana too. */
-const garbledAt = (text: string) => (/[ぁ-ヶ]/.test(text) ? -1 : text.search(/[a-z][一-鿿][a-z ]/));
-
 async function readText(file: SourceFile) {
   // Its tables of characters are too large to load at start-up.
-  const { default: Encoding } = await import('encoding-japanese');
-  const bytes = await file.read(0, file.sizeBytes);
-  const from = Encoding.detect(bytes, ENCODINGS);
-  const decoded = from ? Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }) : '';
-  const text = decoded.replaceAll('\uFEFF', '').replace(/\r+\n?/g, '\n');
+  const { decodeText } = await import('../../decode-text');
+  const text = decodeText(await file.read(0, file.sizeBytes));
+  if (text === null) return { cause: 'unknownEncoding' } as const;
 
-  const faultAt = Math.max(text.search(CONTROL_CODES), from === 'SJIS' ? garbledAt(text) : -1);
-  if (faultAt < 0) return text;
+  const faultAt = text.search(CONTROL_CODES);
+  // Files that were joined into one each bring their byte-order mark.
+  if (faultAt < 0) return text.replaceAll('\uFEFF', '');
 
   return { cause: 'notText', line: text.slice(0, faultAt).split('\n').length } as const;
 }

@@ -1,0 +1,46 @@
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
+import { windows1252fromString } from '@exodus/bytes/single-byte.js';
+import { decodeText } from '../../src/domain/decode-text';
+import { shiftJis } from './files';
+
+const eucJp = createMultibyteEncoder('euc-jp');
+const utf16 = (text) => Buffer.from(`\uFEFF${text}`, 'utf16le');
+const UNICODE = [
+  (text) => Buffer.from(text),
+  (text) => Buffer.from(`\uFEFF${text}`),
+  utf16,
+  (text) => utf16(text).swap16(),
+];
+
+const PROSE = '2027-01-04,Tea with the rest of the team at the end of the meeting,2\n';
+
+/** The name alone, far down a long file, and among prose. */
+const filesWith = (name) =>
+  [0, 3, 3000].map((rows) => `Date,Food,kcal\n${PROSE.repeat(rows)}2027-01-05,${name},300\n`);
+
+function expectReadBack(texts, encoders) {
+  for (const text of texts) {
+    for (const encode of [...UNICODE, ...encoders]) expect(decodeText(encode(text))).toBe(text);
+  }
+}
+
+test.each(['Éclair', 'Jalapeño', 'Crème brûlée', 'Wendy’s chili', 'Pâté', '½ bagel', '–'])(
+  '%s is spelt rightly in Unicode and Windows-1252',
+  (name) => expectReadBack(filesWith(name), [windows1252fromString]),
+);
+
+test.each(['ごはん', '納豆', '親子丼', '餃子', 'ｶﾚｰﾊﾟﾝ', 'サラダ①', '牛乳200ml', 'BLTサンド'])(
+  '%s is spelt rightly in Unicode and Shift_JIS',
+  (name) => expectReadBack(filesWith(name), [shiftJis]),
+);
+
+test.each(['日付,体重', '年月日,朝,夜', '日付,メニュー,カロリー'])(
+  'the headings %s are enough to tell Shift_JIS from EUC-JP',
+  (header) => expectReadBack([`${header}\n${'2027/1/7,58.6\n'.repeat(300)}`], [shiftJis, eucJp]),
+);
+
+test('a file that changes its encoding part of the way is no text', () => {
+  const parts = [Buffer.from('\uFEFF日付,メモ\n'), shiftJis('2027/1/7,ごはん\n')];
+
+  expect(decodeText(Buffer.concat(parts))).toBeNull();
+});
