@@ -1,6 +1,9 @@
 import sql from 'sql-template-tag';
 import { prepareCopy } from '../../src/db/backup/incoming';
 import { recover, startAfresh } from '../../src/db/backup/restore';
+import { deleteDay } from '../../src/db/diary/days';
+import { removePhoto } from '../../src/db/diary/memo-photos';
+import { deleteMemo } from '../../src/db/diary/memos';
 import { readFormat } from '../../src/db/diary/migrate';
 import { readDieter } from '../../src/db/diary/profile';
 import { readIsPremium } from '../../src/db/diary/purchases';
@@ -70,6 +73,35 @@ describe('safety copies', () => {
 
     expect(await stateOf(phone)).toEqual(migrated);
     expect(await readCopy(phone.diaryFiles, copy, readFormat)).toBe(1);
+  });
+
+  test.each([
+    ['by itself', removePhoto, 'old.jpg'],
+    ['with its memo', deleteMemo, TODAY],
+    ['with its day', deleteDay, TODAY],
+  ])('yesterday’s brings back a photo that was deleted %s', async (_, remove, target) => {
+    const phone = await phoneWith('old');
+    await leaveAppOn(phone, '2027-01-07');
+    const yesterday = await stateOf(phone);
+
+    await remove(phone.diary, phone.photoFiles, target);
+    await leaveAppOn(phone, '2027-01-08');
+    await returnTo(phone, (await listCopies(phone.diaryFiles))[1]);
+
+    expect(await stateOf(phone)).toEqual(yesterday);
+  });
+
+  test('a deleted photo goes with the last copy that shows it', async () => {
+    const phone = await phoneWith('old');
+    await leaveAppOn(phone, '2027-01-07');
+    await attachPhoto(phone, 'in-no-copy.jpg');
+    await deleteMemo(phone.diary, phone.photoFiles, TODAY);
+
+    await leaveAppOn(phone, '2027-01-08');
+    expect(await phone.photoFiles.list()).toEqual(['old.jpg']);
+
+    await leaveAppOn(phone, '2027-01-09', '2027-01-10');
+    expect(await phone.photoFiles.list()).toEqual([]);
   });
 
   test('a replaced diary keeps its photos for thirty days, and then both go', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { phonePhotoFiles } from '../../src/adapters/photo-files';
@@ -36,7 +36,7 @@ test.each([[LARGE], [null]])('the picker leaves no copy of the picture %j', asyn
   expect(hasCopies()).toBe(false);
 });
 
-test('a photo from the camera is there after a restart, and its file goes with it', async () => {
+test('a photo from the camera is there after a restart, and its file goes after it', async () => {
   await openEditor();
   await tap('Take a photo');
   await find('button', 'Photo 1 of 1');
@@ -50,7 +50,8 @@ test('a photo from the camera is there after a restart, and its file goes with i
   await tap('Delete');
   await tap('Delete');
   await findText('The memo was deleted');
-  expect(await phonePhotoFiles.list()).toEqual([]);
+  await setAppState('background');
+  await waitFor(async () => expect(await phonePhotoFiles.list()).toEqual([]));
 });
 
 test('a photo reaches its memo though the app was ended while the camera was open', async () => {

@@ -1,5 +1,5 @@
-// A file and its row cannot change in one step. So a file is listed in `loosePhotos` for as long as
-// it exists without a row, and only files on that list are ever removed here.
+// A file and its row cannot be added in one step. So a new file is listed in `loosePhotos` until it
+// has its row, and only files on that list are ever removed here.
 import sql, { type Sql } from 'sql-template-tag';
 import type { DateKey, DateRange } from '../../domain/dates';
 import type { NewPhoto, Photo } from '../../domain/photo';
@@ -42,10 +42,8 @@ export async function changePhotos(
   }
 }
 
+/** Their files are left to `sweepPhotos`, since a safety copy may still show them. */
 export async function detachPhotos(tx: Statements, condition: Sql) {
-  await tx.run(
-    sql`INSERT OR REPLACE INTO loosePhotos SELECT path FROM memoPhotos WHERE ${condition}`,
-  );
   await tx.run(sql`DELETE FROM memoPhotos WHERE ${condition}`);
 }
 
