@@ -7,7 +7,7 @@ import type { SafetyCopy } from '../domain/safety-copy';
 import { useMessages } from '../i18n/language-context';
 import { useToday } from './clock';
 import { useFileWork, useReopenDiary } from './connection';
-import { useWrite } from './diary';
+import { useDiary, useWrite } from './diary';
 import { useServices } from './services-context';
 import { useDieter, useSetup } from './setup';
 
@@ -26,11 +26,10 @@ export function useBackupStatus() {
 }
 
 export function useShareBackup() {
+  const diary = useDiary();
   const work = useFileWork();
 
-  return useWrite((diary, onProgress: OnProgress) =>
-    work((storage) => shareBackup(diary, storage, onProgress)),
-  );
+  return (onProgress: OnProgress) => work((storage) => shareBackup(diary, storage, onProgress));
 }
 
 /** Each checks a diary and gets it ready to be restored, without changing the one in use. */

@@ -1,7 +1,11 @@
 import { expect, test } from './support/diary';
 import { offerFile, reopenDamaged, sharedFile } from './support/files';
 
-const backUp = (app) => sharedFile(app, 'Back up now');
+async function backUp(app) {
+  const backup = await sharedFile(app, 'Back up now');
+  await app.answer('I saved it');
+  return backup;
+}
 
 async function expectIntake(app, kcal) {
   await app.open();
@@ -85,7 +89,7 @@ test('Settings shows the last backup, and reminds once it is thirty days old', a
   await app.onboard();
   await app.openSetting('Backup and Data, No backup yet');
   await backUp(app);
-  await expect(app.text('Backup file made')).toBeVisible();
+  await expect(app.text('Backup complete')).toBeVisible();
 
   for (const [now, ending] of [
     ['2027-02-05T08:30', /Last backup: Jan 7, 2027$/],

@@ -19,6 +19,7 @@ test('a diary is shared as a backup, erased, and restored before onboarding', as
   await openTab('Settings');
   await tap(/^Backup and Data, No backup yet/);
   await tap('Back up now');
+  await tap('I saved it');
   await find('heading', 'Last backup: Jan 7, 2027');
   expect(otherApps.shared.name).toBe('calorie-diary-2027-01-07.tar');
 
@@ -37,6 +38,20 @@ test('a diary is shared as a backup, erased, and restored before onboarding', as
 
   expect(await find('button', LOGGED_DAY)).toBeOnTheScreen();
   expect(await phonePhotoFiles.read('lunch.jpg')).toEqual(JPEG);
+});
+
+test('a share sheet that was closed without saving is no backup', async () => {
+  install(2);
+  launch();
+  await openTab('Settings');
+  await tap(/^Backup and Data/);
+  await tap('Back up now');
+  await tap('Cancel');
+  screen.unmount();
+
+  launch();
+  await openTab('Settings');
+  expect(await find('button', /^Backup and Data, No backup yet/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -79,6 +94,7 @@ test('the app switcher is enough for a copy, and an unchanged diary is not copie
   await openTab('Settings');
   await tap(/^Backup and Data/);
   await tap('Back up now');
+  await tap('I saved it');
   await find('heading', 'Last backup: Jan 7, 2027');
   expect(device.names().join()).toContain('diary-1-daily');
 

@@ -4,7 +4,6 @@ import type { Append } from '../../services/files';
 import type { Database, Statements } from '../database';
 import { listPhotoPaths } from '../diary/memo-photos';
 import { readFormat } from '../diary/migrate';
-import { saveSettings } from '../diary/settings';
 import type { Storage } from '../safety/storage';
 import { createArchiveWriter } from './archive';
 import {
@@ -20,7 +19,7 @@ import { listPages } from './tables';
 
 const utf8 = (text: string) => new TextEncoder().encode(text);
 
-/** Hands a backup of the whole diary to the share sheet, and notes the day. */
+/** Hands a backup of the whole diary to the share sheet. Returns the backup's day. */
 export async function shareBackup(diary: Database, storage: Storage, onProgress: OnProgress) {
   const now = storage.clock.now();
 
@@ -68,5 +67,5 @@ export async function shareBackup(diary: Database, storage: Storage, onProgress:
     // In a transaction, so that every page is of the same moment.
     write: (append) => diary.transaction((tx) => write(tx, append)),
   });
-  await saveSettings(diary, { lastBackupOn: dateKeyOf(now) });
+  return dateKeyOf(now);
 }

@@ -1,8 +1,11 @@
+import type { DateKey } from '../../domain/dates';
 import { useMessages } from '../../i18n/language-context';
 import { useBackupStatus, useShareBackup } from '../../state/backups';
+import { useSaveSettings } from '../../state/setup';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Speech } from '../../ui/character/speech';
+import { useConfirm } from '../../ui/overlay/confirm';
 import { useTask } from '../../ui/overlay/use-task';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
@@ -11,13 +14,23 @@ export function BackupCard() {
   const t = useMessages();
   const toast = useToast();
   const run = useTask();
+  const confirm = useConfirm();
   const shareBackup = useShareBackup();
+  const saveSettings = useSaveSettings();
   const { summary, isDue } = useBackupStatus();
+
+  // The share sheet closes in the same way whether the file was saved or not.
+  async function noteIfSaved(lastBackupOn: DateKey) {
+    if (!(await confirm(t.backup.savedQuestion))) return;
+
+    await saveSettings({ lastBackupOn });
+    toast.saved(t.backup.backedUp);
+  }
 
   const backUp = () =>
     run(t.backup.tasks.backUp, async (onProgress) => {
-      await shareBackup(onProgress);
-      toast.saved(t.backup.backedUp);
+      const madeOn = await shareBackup(onProgress);
+      noteIfSaved(madeOn).catch(toast.failed);
     });
 
   return (

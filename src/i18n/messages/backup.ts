@@ -12,7 +12,12 @@ export const backup = defineMessages({
       'Your diary lives on this phone. A backup is one file with all of it, photos and settings too. Keep it somewhere else, such as a cloud drive.',
     notLocked: 'Anyone who has the file can read it. It holds no passcode or purchase.',
     backUp: 'Back up now',
-    backedUp: 'Backup file made',
+    savedQuestion: {
+      title: 'Did you save the file?',
+      body: 'It counts as your last backup once it is saved or sent. If you closed the sheet without doing so, choose Cancel.',
+      confirmLabel: 'I saved it',
+    },
+    backedUp: 'Backup complete',
 
     restoreFromFile: 'Restore from a backup',
     restoreHint: 'See what’s in it before anything changes',
@@ -92,7 +97,12 @@ export const backup = defineMessages({
       '日記はこの端末に保存されています。写真や設定もまとめて1つのファイルにできるので、クラウドなど端末の外に保管しておくと安心です。',
     notLocked: 'ファイルは暗号化されません。パスコードと購入情報は含まれません。',
     backUp: 'バックアップを作る',
-    backedUp: 'バックアップを作りました',
+    savedQuestion: {
+      title: 'ファイルを保存しましたか？',
+      body: '保存または送信できていれば、バックアップした日として記録します。保存せずに閉じた場合は「キャンセル」を選んでください。',
+      confirmLabel: '保存した',
+    },
+    backedUp: 'バックアップが完了しました',
 
     restoreFromFile: 'バックアップから復元',
     restoreHint: '中身を確認してから復元できます',
