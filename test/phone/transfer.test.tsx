@@ -1,12 +1,14 @@
 import { device } from '../support/op-sqlite';
 import { otherApps } from '../support/other-apps';
 import { diaryScript } from '../support/sqlite';
-import { shiftJis } from '../transfer/files';
 import { findText, launch, openTab, tap } from './phone';
+
+/** `日付,体重` above `2026/9/5,５８．６`. */
+const SHIFT_JIS = Buffer.from('93fa95742c91cc8f640a323032362f392f352c8254825781448255', 'hex');
 
 test('a picked file is imported, and its weigh-in goes out again through the share sheet', async () => {
   device.file('diary.db').exec(`${diaryScript(2)}; DELETE FROM settings; DELETE FROM bodyEntries`);
-  otherApps.toPick = { name: '体重.csv', bytes: shiftJis('日付,体重\n2026/9/5,５８．６') };
+  otherApps.toPick = { name: '体重.csv', bytes: SHIFT_JIS };
   launch();
   await openTab('Settings');
   await tap(/^Backup and Data/);
