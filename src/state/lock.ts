@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
 import { readMoment } from '../db/passcode';
 import type { Moment } from '../domain/lock/moment';
 import { locksOnReturn, type Passcode } from '../domain/lock/passcode';
 import { createRequiredContext } from './required-context';
 import { useServices } from './services-context';
+import { useAppStateChange } from './use-app-state-change';
 
 interface Lock {
   passcode: Passcode | null;
@@ -37,42 +37,29 @@ export function useLockState(passcode: Passcode | null): Lock {
   const hasPasscode = passcode !== null;
   const [timesLocked, setTimesLocked] = useState(hasPasscode ? 1 : 0);
   const [isAway, setIsAway] = useState(false);
+  const leftAt = useRef<Moment | null>(null);
   const isLocked = timesLocked > 0;
 
   if (isLocked && !hasPasscode) setTimesLocked(0);
   useHideInAppSwitcher(hasPasscode);
 
-  useEffect(() => {
-    if (!hasPasscode) return;
+  // Also without a code, since the user may leave while one is being saved.
+  useAppStateChange((state) => {
+    const now = readMoment(clock);
+    setIsAway(state === 'inactive' || state === 'background');
 
-    let leftAt: Moment | null = null;
-
-    function follow(state: string) {
-      const now = readMoment(clock);
-      setIsAway(state === 'inactive' || state === 'background');
-
-      if (state === 'background' && !leftAt) leftAt = now;
-      if (state === 'active') {
-        if (leftAt && locksOnReturn(leftAt, now)) setTimesLocked((times) => times + 1);
-        leftAt = null;
-      }
+    if (state === 'background' && !leftAt.current) leftAt.current = now;
+    if (state === 'active' && leftAt.current) {
+      if (hasPasscode && locksOnReturn(leftAt.current, now)) setTimesLocked((times) => times + 1);
+      leftAt.current = null;
     }
-
-    // The user may have left while the code was being saved.
-    follow(AppState.currentState);
-    const listener = AppState.addEventListener('change', follow);
-
-    return () => {
-      listener.remove();
-      setIsAway(false);
-    };
-  }, [clock, hasPasscode]);
+  });
 
   return {
     passcode,
     isLocked,
     timesLocked,
-    isCovered: isLocked || isAway,
+    isCovered: isLocked || (hasPasscode && isAway),
     unlock: () => setTimesLocked(0),
   };
 }

@@ -158,6 +158,23 @@ test('the app switcher shows nothing of the diary, until the passcode is removed
   expect(appSwitcher.hidesApp).toBe(false);
 });
 
+test('leaving while the first code is being saved counts as time away', async () => {
+  keychain.items.delete('passcode');
+  launch();
+  await openTab('Settings');
+  await tap('Passcode');
+  await tap('Set a passcode');
+  await enter(CODE);
+
+  await setAppState('background');
+  await enter(CODE);
+  await waitFor(() => expect(appSwitcher.hidesApp).toBe(true));
+  jest.setSystemTime(Date.now() + 30_000);
+  await setAppState('active');
+
+  await expectLocked();
+});
+
 test('the tries and the block outlast a restart, and a clock set back', async () => {
   launch();
   for (const code of ['1111', '2222', '3333', '4444']) await enter(code);
