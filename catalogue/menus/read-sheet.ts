@@ -68,7 +68,9 @@ function parseRow(row: Row<Field>): MenuRow | null {
 
 /** The rows of a brand sheet, with `null` for one whose energy is unknown. */
 export async function readBrandSheet(file: string): Promise<(MenuRow | null)[]> {
-  const tables = /\.xlsx$/i.test(file) ? await sheetTables(file) : [savedTextTable(file)];
+  const tables = /\.xlsx$/i.test(file)
+    ? await sheetTables(file)
+    : [await savedTextTable(file, HEADINGS.market)];
   const rows = tables.map((table) => mapRows(table, { headings: HEADINGS }, parseRow));
   return (await Promise.all(rows)).flat();
 }

@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 import { decodeText } from '../../src/domain/decode-text';
+import { findDelimiter } from '../../src/domain/delimiters';
 import { InputError } from '../input-error';
+import { nameKey } from '../name-key';
 import type { Table } from './table';
 
 type Dialect = Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>;
@@ -40,12 +42,13 @@ export const streamedTable = (
   },
 });
 
-/** A text that a spreadsheet saved, in whichever encoding and with whichever separator. */
-export const savedTextTable = (file: string): Table =>
-  streamedTable(file, async () => {
-    const text = decodeText(await readFile(file));
-    if (text === null) {
-      throw new InputError({ file }, 'is in an unknown or a mixed encoding; save it as UTF-8');
-    }
-    return Readable.from(text);
-  });
+/** A text that a spreadsheet saved, in any encoding. Its separator is the one around `heading`. */
+export async function savedTextTable(file: string, heading: string): Promise<Table> {
+  const text = decodeText(await readFile(file));
+  if (text === null) {
+    throw new InputError({ file }, 'is in an unknown or a mixed encoding; save it as UTF-8');
+  }
+
+  const delimiter = findDelimiter(text, (cells) => cells.map(nameKey).includes(nameKey(heading)));
+  return streamedTable(file, () => Readable.from(text), { delimiter });
+}

@@ -45,6 +45,10 @@ describe('a sheet', () => {
     ['with a byte order mark', `\ufeff${clean}`],
     ['as Unicode text', Buffer.from(`\ufeff${clean.replaceAll(',', '\t')}`, 'utf16le')],
     ['with semicolons and decimal commas', clean.replaceAll(',', ';').replace('.', ',')],
+    [
+      'with a title above decimal commas',
+      `ほし屋, 2026, 夏\n${clean.replaceAll(',', ';').replace('30.5;40;180', '30,5;40,0;180,0')}`,
+    ],
     ['with full-width digits', clean.replace('30.5', '３０．５')],
     ['with grouped thousands', clean.replace('1200', '"1,200"')],
     ['with a title and blank rows', `栄養成分表\n\n${clean.replaceAll('\n', '\n,,,\n')}`],
