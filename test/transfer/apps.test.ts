@@ -114,6 +114,32 @@ test.each([
     ['2026-09-25 Pie, whole 1310', '2026-09-05 Skipping 20 min 150', 'line 3 deleted'],
   ],
   [
+    'Omron’s dash for no remark',
+    ['Date,Time,Weight (lbs),Body Fat (%),Notes', 'Oct 3 2026,06:41 am,159.6,--,-'],
+    ['2026-10-03 72.4 kg'],
+  ],
+  [
+    'Tanita Health Planet',
+    [
+      '測定日時,機種名,体重 (kg),体脂肪率 (%),筋肉量 (kg),基礎代謝量 (kcal)',
+      '2026/10/03 06:41:00,RD-907,58.40,27.80,39.70,"1,214"',
+      '2026/10/04 06:50:00,手入力,58.30,-,-,-',
+    ],
+    ['2026-10-03 58.4 kg 27.8%', '2026-10-04 58.3 kg'],
+  ],
+  [
+    'Fitbit’s sections',
+    [
+      'Body',
+      'Date,Weight,BMI,Fat',
+      '2026-10-03,61.2,23.9,27.5',
+      'Foods',
+      'Date,Calories In',
+      '2026-10-03,"1,105"',
+    ],
+    ['2026-10-03 61.2 kg 27.5%', '2026-10-03 Calories In 1105', 'line 4 nothing'],
+  ],
+  [
     'Lose It’s daily summary',
     ['Date,Food cals,Exercise cals,Budget cals', '09/25/2026,1750,200,1900'],
     ['2026-09-25 Food cals 1750'],

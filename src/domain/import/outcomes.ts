@@ -20,6 +20,8 @@ export type SkipReason =
   | 'deleted'
   | 'nothing'
   | 'notANumber'
+  | 'unclearMark'
+  | 'unclearFat'
   | 'outOfRange'
   | 'detailLeftOut'
   | 'noKcal'

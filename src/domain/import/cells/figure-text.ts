@@ -8,7 +8,8 @@ interface Figure {
 }
 
 const SIMPLE = /^(\d+(\.\d\d?)?|-?\d(\.\d+)?e[+-]?\d\d?)$/i;
-const WITH_UNIT = /^(?:約|~|about )?([+-]?[\d.,。、 ]*\d\.?) ?(\D*?)\.?$/;
+const WITH_UNIT =
+  /^(?:約|~|about )?([+-]?[\d.,。、 ]*\d\.?) ?(\D*?)(?:\.|[くぐ]らい|ほど|程度|位)?$/;
 const STONES_AND_POUNDS = /^(\d+) ?st[a-z]* ?(\d+(?:\.\d+)?) ?(?:lbs?)?$/;
 const HOURS_AND_MINUTES = /^(\d+) ?(?::|時間|h[a-z]*) ?(\d\d?) ?(?::\d\d|分|m[a-z]*)?$/;
 
@@ -25,6 +26,10 @@ const PLAINLY_DECIMAL = [
 
 export const decimalMarkIn = (text: string) =>
   PLAINLY_DECIMAL.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
+
+/** The mark of a figure that could be read either way. */
+export const doubtfulMarkIn = (text: string) =>
+  EITHER_WAY.exec(WITH_UNIT.exec(plain(text))?.[1] ?? '')?.[1];
 
 /** @param groupMarks Those that group thousands where a figure could be read either way. */
 export function parseFigure(cell: string, groupMarks = ''): Figure | null {

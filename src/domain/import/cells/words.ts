@@ -33,7 +33,7 @@ export function remembering<Value>(read: (text: string) => Value) {
 const MEALS = byWord<Meal>({
   breakfast: 'breakfast morning 朝食 朝 朝ごはん 朝ご飯 朝御飯 朝飯 あさ あさごはん モーニング',
   lunch: 'lunch noon midday 昼食 昼 お昼 昼ごはん 昼ご飯 昼御飯 昼飯 ひる ひるごはん ランチ',
-  snack: 'snack snacks morningsnack afternoonsnack eveningsnack 間食 おやつ',
+  snack: 'snack snacks snacksother morningsnack afternoonsnack eveningsnack 間食 おやつ',
   dinner:
     'dinner supper evening night 夕食 夕 夜 晩 夕飯 夕ごはん 夕ご飯 晩飯 晩ごはん 晩ご飯 晩御飯 夜ごはん 夜ご飯 よる ばんごはん ディナー',
 });

@@ -1,9 +1,9 @@
 import { BODY_FAT_PCT, WEIGHT_KG } from '../../body';
 import { KILOGRAMS, POUNDS_PER_STONE, unitNamed } from '../cells/units';
-import { plain } from '../cells/words';
+import { isBlank, plain } from '../cells/words';
 import { bodyUnitIn, type Column } from '../sheet/heading';
 import { metricOf } from '../sheet/metrics';
-import { detail, essential, measure, textOf, type Found, type Row } from './row';
+import { detail, essential, measure, skipCell, textOf, type Found, type Row } from './row';
 
 /** Some apps give body fat a row of its own, so either figure may be missing. */
 export interface FoundBody extends Found {
@@ -61,6 +61,8 @@ function readFigures(row: Row) {
 }
 
 export function readBody(row: Row): FoundBody | null {
+  if (!isBlank(textOf(row, 'bareFat'))) skipCell(row, 'unclearFat', row.table.columns.bareFat);
+
   const { weightKg, bodyFatPct } = readFigures(row);
   if (weightKg === null && bodyFatPct === null) return null;
 

@@ -1,10 +1,13 @@
 import { EXERCISE_MINUTES } from '../../exercise';
 import { WEIGHT_KG } from '../../body';
+import { parseExercise } from '../cells/exercise-text';
 import { isBlank, plain } from '../cells/words';
 import { unitNamed } from '../cells/units';
 import { cellAt } from '../sheet/tables';
+import { ANY_AMOUNT } from './read-serving';
 import {
   DECIMALS,
+  detail,
   detailOf,
   essential,
   measure,
@@ -39,15 +42,20 @@ function columnsOf(row: Row) {
 
 export function readExercise(row: Row): FoundExercise | null {
   const columns = columnsOf(row);
-  const name = cellAt(row, columns.name);
-  if (!name) return null;
-  if (name.length > NAME_MAX_LENGTH) return row.skip('tooLong');
+  const text = cellAt(row, columns.name);
+  if (!text) return null;
+  if (text.length > NAME_MAX_LENGTH) return row.skip('tooLong');
 
-  const length = measure(row, 'minutes', columns.minutes);
+  const written = columns.minutes ? null : parseExercise(text);
+  const name = written?.name ?? text;
+  const length = written?.minutes ?? measure(row, 'minutes', columns.minutes);
   if (length === null || length === 0) return isBlank(name) ? null : row.skip('noMinutes', name);
 
-  const minutes = essential(row, length, EXERCISE_MINUTES, columns.minutes);
+  const minutes = essential(row, length, EXERCISE_MINUTES, columns.minutes ?? columns.name);
   if (minutes === null) return null;
+
+  // Some apps write what is burned as a negative intake.
+  const kcal = Math.abs(measure(row, 'burned', columns.kcal) ?? written?.kcal ?? 0);
 
   return {
     line: row.line,
@@ -55,8 +63,7 @@ export function readExercise(row: Row): FoundExercise | null {
     name,
     minutes,
     met: detailOf(row, 'met', IMPORTED_MET),
-    // Some apps write what is burned as a negative intake.
-    kcal: Math.abs(measure(row, 'burned', columns.kcal) ?? 0) || null,
+    kcal: kcal === 0 ? null : detail(row, kcal, ANY_AMOUNT, columns.kcal),
     weightUsedKg: detailOf(row, 'weightUsed', WEIGHT_KG),
   };
 }

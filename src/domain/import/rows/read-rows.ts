@@ -1,7 +1,7 @@
 import { pace, type OnProgress } from '../../progress';
 import { sum } from '../../numbers';
 import { parseTime, splitStamp } from '../cells/time-text';
-import { remembering } from '../cells/words';
+import { isBlank, remembering } from '../cells/words';
 import { skipOf, type Answers, type Question, type Skip, type SkipReason } from '../outcomes';
 import { settleDates, type DatedLine } from '../sheet/settle-dates';
 import { settleUnits } from '../sheet/settle-units';
@@ -27,13 +27,19 @@ export interface Findings {
   skipped: Skip[];
 }
 
+/** Some apps write a dash for no remark. In the diary's own export, it is what the user wrote. */
+function remarkOf(row: Row) {
+  const text = textOf(row, 'memo');
+  return !row.table.columns.icons && isBlank(text) ? '' : text;
+}
+
 function readRow(row: Row, findings: Findings) {
   const skippedBefore = findings.skipped.length;
   const body = readBody(row);
   const exercise = readExercise(row);
   const isTotal = isUnlabelledTotal(row, findings.food);
   const foods = isTotal || isExerciseAmongFoods(row) ? [] : readFoods(row);
-  const [text, icons] = [textOf(row, 'memo'), textOf(row, 'icons')];
+  const [text, icons] = [remarkOf(row), textOf(row, 'icons')];
 
   if (isTotal) row.skip('summary');
   if (body) findings.body.push(body);

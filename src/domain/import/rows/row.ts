@@ -1,6 +1,6 @@
 import type { DateKey } from '../../dates';
 import { roundTo, type NumberRange } from '../../numbers';
-import { parseFigure } from '../cells/figure-text';
+import { doubtfulMarkIn, parseFigure } from '../cells/figure-text';
 import { isBlank } from '../cells/words';
 import type { SkipReason } from '../outcomes';
 import { COLUMN_NAMES, IN_THOUSANDS, type Field } from '../sheet/column-names';
@@ -31,10 +31,14 @@ export const DECIMALS = 4;
 
 export const textOf = (row: DatedLine, field: Field) => cellAt(row, row.table.columns[field]);
 
+const hasUnclearMark = (row: Row, column?: Column) =>
+  column?.unclearMarks?.includes(doubtfulMarkIn(cellAt(row, column)) ?? '');
+
 /** A cell in the diary's own unit. `null` if it is blank, and `NaN` if it is no such figure. */
 export function measure(row: Row, field: Field, column = row.table.columns[field]) {
   const text = cellAt(row, column);
   if (text === '') return null;
+  if (hasUnclearMark(row, column)) return NaN;
 
   const groupMarks = IN_THOUSANDS.includes(field)
     ? '.,'.replace(column?.decimalMark ?? '', '')
@@ -51,18 +55,20 @@ export function within(value: number, { min, max, decimals }: NumberRange): numb
   return rounded >= min && rounded <= max ? rounded : null;
 }
 
-const describe = (row: Row, column?: Column) => `${column?.title ?? ''}: ${cellAt(row, column)}`;
+/** Notes that a cell is left out, under its heading. */
+export const skipCell = (row: Row, reason: SkipReason, column?: Column) =>
+  row.skip(
+    hasUnclearMark(row, column) ? 'unclearMark' : reason,
+    `${column?.title ?? ''}: ${cellAt(row, column)}`,
+  );
 
 /** A figure without which there is no entry. */
 export const essential = (row: Row, value: number, range: NumberRange, column?: Column) =>
-  within(value, range) ??
-  row.skip(Number.isNaN(value) ? 'notANumber' : 'outOfRange', describe(row, column));
+  within(value, range) ?? skipCell(row, Number.isNaN(value) ? 'notANumber' : 'outOfRange', column);
 
 /** A figure that an entry can do without. */
 export const detail = (row: Row, value: number | null, range: NumberRange, column?: Column) =>
-  value === null
-    ? null
-    : (within(value, range) ?? row.skip('detailLeftOut', describe(row, column)));
+  value === null ? null : (within(value, range) ?? skipCell(row, 'detailLeftOut', column));
 
 export const detailOf = (row: Row, field: Field, range: NumberRange) =>
   detail(row, measure(row, field), range, row.table.columns[field]);

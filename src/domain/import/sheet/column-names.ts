@@ -43,10 +43,12 @@ export const COLUMN_NAMES = {
   evening: column('evening night pm 夜 晩 夕', KILOGRAMS),
   pounds: column('lb', KILOGRAMS),
   weightUnit: column('weightunit'),
+  /** Without a unit, this may have been eaten or measured. */
+  bareFat: column('fat 脂肪'),
   fatG: column('fat fats f 脂質 脂質量 脂肪', GRAMS),
   bodyFat: column(
     `bodyfat bodyfatrate fatratio fatrate bf pbf fat
-    体脂肪率 体脂肪 脂肪率 朝体脂肪率 朝の体脂肪率 脂肪`,
+    朝体脂肪率 朝の体脂肪率 体脂肪率朝 体脂肪率 体脂肪 脂肪率 脂肪`,
     PERCENT,
   ),
   fatMass: column('fatmass bodyfatmass bodyfat fat 体脂肪量 脂肪量 体脂肪 脂肪', KILOGRAMS),
@@ -71,10 +73,10 @@ export const COLUMN_NAMES = {
     KILOCALORIES,
   ),
   totalKcal: column('totalcalories total subtotal 合計カロリー 総カロリー 合計 小計', KILOCALORIES),
-  proteinG: column('protein proteins p たんぱく質 タンパク質 蛋白質 たん白質', GRAMS),
+  proteinG: column('protein proteins prot p たんぱく質 タンパク質 蛋白質 たん白質', GRAMS),
   carbG: column('carbohydrate carbohydrates carbs carb c 炭水化物', GRAMS),
   saltG: column('salt 食塩相当量 塩分 食塩', GRAMS),
-  sodium: column('sodium ナトリウム', MILLIGRAMS),
+  sodium: column('sodium sod ナトリウム', MILLIGRAMS),
   amount: column(
     `amount quantity qty servings value weight g
     数量 量 分量 個数 値 数値 重さ 重量`,
@@ -100,7 +102,7 @@ export const COLUMN_NAMES = {
   weightUsed: column('weightused 計算に使った体重', KILOGRAMS),
   burned: column(
     `caloriesburned caloriesburnt exercisecalories burned
-    消費カロリー 消費エネルギー 消費`,
+    消費カロリー 消費エネルギー 消費 運動カロリー`,
     KILOCALORIES,
   ),
 

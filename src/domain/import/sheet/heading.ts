@@ -11,6 +11,8 @@ export interface Column {
   shortName: string;
   unit?: Unit;
   decimalMark?: string;
+  /** Those of which the file does not say whether they mark decimals or thousands. */
+  unclearMarks?: string[];
 }
 
 export type Columns = Partial<Record<Field, Column>>;

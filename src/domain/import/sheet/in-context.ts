@@ -7,7 +7,7 @@ const follows = (column: Column | undefined, earlier: Column) =>
   column !== undefined && column.index > earlier.index;
 
 /** Some names mean one thing or another by the company that they keep. */
-export function inContext(found: Columns): Columns {
+export function inContext(found: Columns, headings: readonly Column[]): Columns {
   const { weight, kcal, exercise } = found;
   const columns = { ...found };
 
@@ -28,6 +28,10 @@ export function inContext(found: Columns): Columns {
   // In a log of workouts, the weight is a barbell's.
   if (found.sets && !isNamed(weight, /body|体重/)) columns.weight = undefined;
 
+  // Beside "Carbs %", "Fat %" is a share of the energy.
+  const hasShares = headings.some((each) => each.unit === 'percent' && isNamed(each, /^carb|炭水/));
+  if (hasShares && isNamed(found.bodyFat, /^(fat|脂肪)$/)) columns.bodyFat = undefined;
+
   // The rest holds only for a table that names no foods or meals.
   if (columns.name ?? columns.meal) return columns;
 
@@ -35,7 +39,6 @@ export function inContext(found: Columns): Columns {
     move('morning', 'weight');
     move('evening', 'eveningWeight');
   }
-  if (weight && !found.fatG?.unit && !found.proteinG) move('fatG', 'bodyFat');
 
   // A time or kcal to the right of an exercise belongs to it.
   if (exercise && follows(found.time, exercise)) move('time', 'minutes');

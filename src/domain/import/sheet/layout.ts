@@ -36,7 +36,7 @@ function layoutOf(headings: readonly Column[]): Layout {
   const named: Columns = {};
   for (const field of FIELDS) named[field] = findColumn(field, leftOver(named));
 
-  const columns = inContext(named);
+  const columns = inContext(named, headings);
   const unused = leftOver(columns);
 
   return {

@@ -1,8 +1,9 @@
-import Papa from 'papaparse';
+import { findDelimiter, parseRows } from '../../delimiters';
 import type { OnProgress } from '../../progress';
 import { CONTROL_CODES } from '../../text-guard';
 import { MAX_FILE_MB, MAX_ROWS, type Refusal } from '../outcomes';
 import { holdsEntries, readHeader } from './layout';
+import { flattenOutline } from './outline';
 import { splitTables, type Line, type Sheet } from './tables';
 
 export interface SourceFile {
@@ -11,8 +12,6 @@ export interface SourceFile {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
-const DELIMITERS = [',', '\t', ';', '|', '，', '、', ' '];
-const HEADER_WITHIN = { rows: 50, characters: 20_000 };
 const BATCH_ROWS = 2000;
 
 /** Files that get chosen by mistake, known by their first bytes. */
@@ -36,20 +35,6 @@ async function readText(file: SourceFile) {
   if (faultAt < 0) return text.replaceAll('\uFEFF', '');
 
   return { cause: 'notText', line: text.slice(0, faultAt).split('\n').length } as const;
-}
-
-const parseRows = (text: string, delimiter: string, count: number) =>
-  Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: count, fastMode: false });
-
-/** Titles and decimal commas mislead a count of separators, so the right one is the header's. */
-function findDelimiter(text: string) {
-  const start = text.slice(0, HEADER_WITHIN.characters);
-
-  return DELIMITERS.find((delimiter) =>
-    parseRows(start, delimiter, HEADER_WITHIN.rows).data.some((cells) =>
-      readHeader(cells).some(holdsEntries),
-    ),
-  );
 }
 
 async function readLines(text: string, delimiter: string, onProgress: OnProgress) {
@@ -89,12 +74,14 @@ export async function openSheet(
   const text = await readText(file);
   if (typeof text !== 'string') return text;
 
-  const delimiter = findDelimiter(text);
+  const delimiter = findDelimiter(text, (cells) => readHeader(cells).some(holdsEntries));
   if (!delimiter) return { cause: text.trim() ? 'noHeader' : 'empty' };
 
   const lines = await readLines(text, delimiter, onProgress);
   if ('cause' in lines) return lines;
 
-  const sheet = splitTables(lines);
-  return sheet.tables.some((table) => table.lines.length > 0) ? sheet : { cause: 'empty' };
+  const { titles, tables } = splitTables(lines);
+  if (tables.every((table) => table.lines.length === 0)) return { cause: 'empty' };
+
+  return { titles, tables: tables.map(flattenOutline) };
 }

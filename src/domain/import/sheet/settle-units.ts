@@ -1,23 +1,16 @@
-import { decimalMarkIn, parseFigure } from '../cells/figure-text';
+import { parseFigure } from '../cells/figure-text';
 import type { Unit } from '../cells/units';
 import { plain } from '../cells/words';
 import type { Answers, Question, WeightUnit } from '../outcomes';
 import { IN_THOUSANDS } from './column-names';
 import { bodyUnitIn, unitIn, type Column, type Columns } from './heading';
 import { metricOf } from './metrics';
-import { cellAt, type Line, type Table } from './tables';
+import { settleFat } from './settle-fat';
+import { settleMarks } from './settle-marks';
+import { cellAt, textsOf, type Table } from './tables';
+import { theOnly } from './the-only';
 
 const MAX_STONES = 47;
-
-/** The one unit that is named, if there is one and no other. */
-function onlyUnit(units: readonly (Unit | undefined)[]) {
-  const named = [...new Set(units)].filter(Boolean);
-  return named.length === 1 ? named[0] : undefined;
-}
-
-const textsOf = (lines: readonly Line[], column?: Column) => [
-  ...new Set(column && lines.map((line) => cellAt(line, column))),
-];
 
 const withUnit = (column?: Column, unit?: Unit) =>
   column && { ...column, unit: column.unit ?? unit };
@@ -37,8 +30,8 @@ function settleWeights(table: Table, titles: string[], answers: Answers): Column
   );
   const unit =
     weights.unit ??
-    onlyUnit([...textsOf(lines, weights), ...textsOf(lines, weightUnit)].map(unitIn)) ??
-    onlyUnit([fatMass?.unit, eveningWeight?.unit, ...titles.map(unitInTitle)]) ??
+    theOnly([...textsOf(lines, weights), ...textsOf(lines, weightUnit)].map(unitIn)) ??
+    theOnly([fatMass?.unit, eveningWeight?.unit, ...titles.map(unitInTitle)]) ??
     (table.isJapanese ? 'kg' : answers.unit);
 
   const unsettled = unit ? [] : lines.filter((line) => !bodyUnitIn(cellAt(line, weightUnit)));
@@ -66,12 +59,12 @@ export function settleUnits(table: Table, titles: string[], answers: Answers): T
   const weights = settleWeights(table, titles, answers);
   if ('about' in weights) return weights;
 
-  const columns = { ...table.columns, ...weights };
+  const columns = settleFat({ ...table.columns, ...weights }, table.lines);
 
   for (const field of IN_THOUSANDS) {
     const texts = textsOf(table.lines, columns[field]);
-    const column = withUnit(columns[field], onlyUnit(texts.map((text) => parseFigure(text)?.unit)));
-    columns[field] = column && { ...column, decimalMark: texts.map(decimalMarkIn).find(Boolean) };
+    const column = withUnit(columns[field], theOnly(texts.map((text) => parseFigure(text)?.unit)));
+    columns[field] = column && settleMarks(column, texts, table);
   }
   return { ...table, columns };
 }

@@ -1,0 +1,52 @@
+import { preview, read } from './files';
+
+test.each([
+  ['has nothing to go by', '2.375', '270', '3', 'line 2 unclearMark'],
+  ['follows its column', '2.375', '270.4', '3', '2026-09-05 Dish 2'],
+  ['follows another column’s point', '2.375', '270', '3.5', '2026-09-05 Dish 2'],
+  ['follows another column’s comma', '2.375', '270', '3,5', '2026-09-05 Dish 2375'],
+  ['follows another column’s comma', '2,375', '270', '3,5', '2026-09-05 Dish 2'],
+  ['is thousands, as in Japan', '2,375', '270', '3', '2026-09-05 Dish 2375'],
+  ['would have no last zero as a decimal', '1.850', '270', '3.5', '2026-09-05 Dish 1850'],
+  ['is a rough figure', '1700くらい', '270', '3', '2026-09-05 Dish 1700'],
+])('a figure of kcal %s: %s', async (_, kcal, otherKcal, protein, expected) => {
+  expect(
+    await read([
+      'Date;Food;kcal;Protein',
+      `2026-09-05;Dish;${kcal};`,
+      `2026-09-05;Bun;${otherKcal};${protein}`,
+    ]),
+  ).toEqual(expect.arrayContaining([expected, '2026-09-05 Bun 270']));
+});
+
+test('a comma is unclear in a file that writes decimals both ways', async () => {
+  expect(await read(['Date;Food;kcal;Protein;Fat', '2026-09-05;Dish;2,375;0,3;0.1'])).toEqual([
+    'line 2 unclearMark',
+  ]);
+});
+
+test('a whole day’s 2.375 kcal are thousands', async () => {
+  expect(await read(['Date,kcal', '2026-09-05,2.375'])).toEqual(['2026-09-05 kcal 2375']);
+});
+
+test.each([
+  ['kg,Fat,Protein,Muscle', '60,27,17,41', { bodyFatPct: 27 }],
+  ['kg,Fat,Calories,Protein', '60,27,1650,90', { bodyFatPct: 27 }],
+  ['kg,Calories,Protein,Fat', '60,1650,90,27%', { bodyFatPct: 27 }],
+  ['kg,Fat', '60,15 kg', { bodyFatPct: 25 }],
+  ['kg,Calories,Protein,Fat', '60,1650,90,27', { fatG: 27 }],
+  ['kg,Fat,Protein,Calories', '60,27 g,90,1650', { fatG: 27 }],
+  ['体重,カロリー,脂質', '60,1650,27', { fatG: 27 }],
+  ['kg,Body fat,Fat,Protein,Calories', '60,25,27,90,1650', { bodyFatPct: 25, fatG: 27 }],
+  ['kg,Fat,Protein,Calories', '60,27,90,1650', { reasons: ['unclearFat'] }],
+  ['kg,Calories,Fat', '60,1650,27', { reasons: ['unclearFat'] }],
+  ['kg,Calories,Protein %,Fat %,Carbs %', '60,1650,20,25,55', {}],
+])('the fat under %s in %s gives %j', async (headings, cells, expected) => {
+  const { body, food, skipped } = await preview(`Date,${headings}\n2026-09-05,${cells}`);
+
+  expect({
+    bodyFatPct: body[0].bodyFatPct,
+    fatG: food[0]?.portion.fatG ?? null,
+    reasons: skipped.map(({ reason }) => reason),
+  }).toEqual({ bodyFatPct: null, fatG: null, reasons: [], ...expected });
+});
