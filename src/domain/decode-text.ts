@@ -1,6 +1,12 @@
 import { isomorphicDecode, isomorphicEncode, TextDecoder } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 
+/** The library borrows the type of the global decoder, which on a phone takes no arguments. */
+const Decoder = TextDecoder as new (
+  encoding: string | undefined,
+  options: { fatal: boolean },
+) => { decode(bytes: Uint8Array): string };
+
 const JAPANESE = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'Shift_JIS', 'EUC-JP'];
 const WESTERN = ['windows-1252', 'ISO-8859-1'];
 
@@ -29,7 +35,7 @@ export function decodeText(bytes: Uint8Array): string | null {
   const encoding = analyse(isomorphicEncode(sample)).find(({ name }) => allowed.includes(name));
 
   try {
-    return new TextDecoder(encoding?.name, { fatal: true }).decode(bytes).replace(/\r+\n?/g, '\n');
+    return new Decoder(encoding?.name, { fatal: true }).decode(bytes).replace(/\r+\n?/g, '\n');
   } catch {
     return null;
   }

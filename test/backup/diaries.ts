@@ -5,6 +5,7 @@ import { shareBackup } from '../../src/db/backup/write';
 import { saveFoodEntry } from '../../src/db/diary/food-entries';
 import { addPhoto, listPhotoPaths } from '../../src/db/diary/memo-photos';
 import { saveProfileAndGoal } from '../../src/db/diary/profile';
+import { saveSettings } from '../../src/db/diary/settings';
 import { listCopies } from '../../src/db/safety/shelf';
 import { copyBeforeRestore } from '../../src/domain/safety-copy';
 import { foodEntryOf, GOAL, PROFILE, TODAY } from '../support/examples';
@@ -60,8 +61,10 @@ export const pickedFile = (bytes) => ({
   read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
 });
 
+/** Shares a backup, and confirms that it was saved. */
 export async function backUp(phone, onProgress = unwatched) {
-  await shareBackup(phone.diary, phone, onProgress);
+  const lastBackupOn = await shareBackup(phone.diary, phone, onProgress);
+  await saveSettings(phone.diary, { lastBackupOn });
   return phone.shared;
 }
 

@@ -64,7 +64,7 @@ export function settleUnits(table: Table, titles: string[], answers: Answers): T
   for (const field of IN_THOUSANDS) {
     const texts = textsOf(table.lines, columns[field]);
     const column = withUnit(columns[field], theOnly(texts.map((text) => parseFigure(text)?.unit)));
-    columns[field] = column && settleMarks(column, texts, table);
+    columns[field] = column && settleMarks(column, texts, { ...table, columns });
   }
   return { ...table, columns };
 }
