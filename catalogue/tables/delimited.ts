@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
+import { decodeText } from '../../src/domain/decode-text';
+import { findDelimiter } from '../../src/domain/delimiters';
 import { InputError } from '../input-error';
+import { nameKey } from '../name-key';
 import type { Table } from './table';
 
 type Dialect = Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>;
@@ -40,16 +42,13 @@ export const streamedTable = (
   },
 });
 
-/** Left to choose among all encodings, the library takes half-width kana for EUC-JP. */
-const EXCEL_ENCODINGS: Encoding.Encoding[] = ['UTF16', 'UTF8', 'SJIS'];
+/** A text that a spreadsheet saved, in any encoding. Its separator is the one around `heading`. */
+export async function savedTextTable(file: string, heading: string): Promise<Table> {
+  const text = decodeText(await readFile(file));
+  if (text === null) {
+    throw new InputError({ file }, 'is in an unknown or a mixed encoding; save it as UTF-8');
+  }
 
-/** A text that a spreadsheet saved, in whichever encoding and with whichever separator. */
-export const savedTextTable = (file: string): Table =>
-  streamedTable(file, async () => {
-    const bytes = await readFile(file);
-    const from = Encoding.detect(bytes, EXCEL_ENCODINGS);
-    if (!from) throw new InputError({ file }, 'is not text in UTF-8, Shift_JIS or UTF-16');
-
-    const text = Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' });
-    return Readable.from(text.replace(/\r\n?/g, '\n'));
-  });
+  const delimiter = findDelimiter(text, (cells) => cells.map(nameKey).includes(nameKey(heading)));
+  return streamedTable(file, () => Readable.from(text), { delimiter });
+}

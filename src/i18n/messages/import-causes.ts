@@ -13,6 +13,8 @@ export const importCauses = defineMessages({
         'No row of headings was found. The file needs to be a CSV whose columns are named at the top: Date, and Weight or Calories.',
       tooLarge: (megabytes: number, rows: string) =>
         `A file can hold up to ${megabytes} MB and ${rows} rows. Split it, for example by year.`,
+      unknownEncoding:
+        'This is not a CSV file, or its text encoding is unknown or mixed. Save it again as “CSV UTF-8”.',
       notText: (line: string) =>
         `This is not a CSV file, or line ${line} has characters that cannot be read. Save it again as “CSV UTF-8”.`,
       openQuote: (line: string) =>
@@ -28,6 +30,8 @@ export const importCauses = defineMessages({
       deleted: 'Deleted in the other app',
       nothing: 'Holds nothing that the diary records',
       notANumber: 'A figure cannot be read',
+      unclearMark: 'This may be decimals or thousands. Write it in digits alone',
+      unclearFat: 'This may be body fat or fat eaten. Add (%) or (g) to its heading',
       outOfRange: 'A figure is too large or too small',
       detailLeftOut: 'One cell cannot be used; the rest of the row can',
       noKcal: 'Food without calories',
@@ -53,6 +57,8 @@ export const importCauses = defineMessages({
         '見出しの行が見つかりません。先頭に「日付」と、「体重」または「カロリー」の列名があるCSVファイルを選んでください。',
       tooLarge: (megabytes, rows) =>
         `取り込めるのは${megabytes} MB・${rows}行までです。年ごとなどにファイルを分けてください。`,
+      unknownEncoding:
+        'CSVファイルではないか、文字コードを判別できません。「CSV UTF-8」形式で保存し直してください。',
       notText: (line) =>
         `CSVファイルではないか、${line}行目に読み取れない文字があります。「CSV UTF-8」形式で保存し直してください。`,
       openQuote: (line) =>
@@ -68,6 +74,8 @@ export const importCauses = defineMessages({
       deleted: '元のアプリで削除されています',
       nothing: '取り込める項目がありません',
       notANumber: '数値を読み取れません',
+      unclearMark: '小数点か桁区切りか判断できません。数字だけで書いてください',
+      unclearFat: '体脂肪率か脂質か判断できません。見出しに(%)か(g)をつけてください',
       outOfRange: '数値が大きすぎるか、小さすぎます',
       detailLeftOut: '使えない項目だけを除いて取り込みます',
       noKcal: 'カロリーのない食事です',
