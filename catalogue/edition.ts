@@ -8,6 +8,8 @@ const CODE = [
   'catalogue',
   'src/domain/search',
   'src/domain/barcode.ts',
+  'src/domain/decode-text.ts',
+  'src/domain/delimiters.ts',
   'src/domain/number-text.ts',
   'src/domain/numbers.ts',
   'src/domain/nutrients.ts',

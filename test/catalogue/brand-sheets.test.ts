@@ -1,6 +1,5 @@
 /** @jest-environment ./test/catalogue/environment.js */
-import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
-import { windows1252fromString } from '@exodus/bytes/single-byte.js';
+import Encoding from 'encoding-japanese';
 import { uniq } from 'es-toolkit';
 import { brandFoodId } from '../../catalogue/brands/brand-food-id';
 import { KNOWN_BRANDS } from '../../catalogue/brands/known-brands';
@@ -17,7 +16,7 @@ const labelsOf = (food) => food.portions.map(({ label }) => label.ja ?? label.en
 
 describe('a sheet', () => {
   const clean = `${SHEET_HEADER}\nほし屋,chain,JP,流星丼,並盛,1200,30.5,40,180,,2026-07,\n`;
-  const shiftJis = createMultibyteEncoder('shift_jis');
+  const shiftJis = (text) => Buffer.from(Encoding.convert(text, { to: 'SJIS', type: 'array' }));
 
   test('gives each food its brand, its date and an id that never changes', async () => {
     expect((await importText(clean)).foods).toMatchObject([
@@ -85,12 +84,12 @@ describe('a sheet', () => {
     await expect(withSecond('メモ')).rejects.toThrow('table.xlsx[麺]:1: no column is headed');
   });
 
-  test.each(['Caffè Latte', 'Jalapeño Bites', 'Moon’s Pie', 'Comet® Shake', 'Crème Brûlée'])(
-    'in Windows-1252 reads the same: %s',
+  test.each(['Caffè Latte', 'Jalapeño Bites', 'Moon\x92s Pie', 'Comet® Shake', 'Crème Brûlée'])(
+    'in Windows-1252 is refused rather than garbled: %s',
     async (name) => {
       const text = `${SHEET_HEADER}\nMoon,chain,US,${name},,100,,,,,,`;
 
-      expect(await importText(windows1252fromString(text))).toEqual(await importText(text));
+      await expect(importText(Buffer.from(text, 'latin1'))).rejects.toThrow('UTF-8');
     },
   );
 

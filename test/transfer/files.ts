@@ -1,4 +1,4 @@
-import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
+import Encoding from 'encoding-japanese';
 import { readDiaryState } from '../../src/db/transfer/read';
 import { saveImport } from '../../src/db/transfer/save-import';
 import { burnedKcal } from '../../src/domain/exercise';
@@ -11,7 +11,11 @@ import { pickedFile, unwatched } from '../backup/diaries';
 import { TODAY } from '../support/examples';
 import { onboardedDiary } from '../support/sqlite';
 
-export const shiftJis = createMultibyteEncoder('shift_jis');
+const encoder = (to) => (text) =>
+  Buffer.from(Encoding.convert(text, { from: 'UNICODE', to, type: 'array' }));
+
+export const shiftJis = encoder('SJIS');
+export const eucJp = encoder('EUCJP');
 
 /** A preview changes nothing, so one new diary serves them all. */
 const newDiary = onboardedDiary();

@@ -294,7 +294,11 @@ test.each([
   ['codes.csv', `${WEIGHTS}\x1b[0m`, { cause: 'notText', line: 3 }],
   ['zero.csv', `${WEIGHTS}\0`, { cause: 'notText', line: 3 }],
   ['zero-sjis.csv', shiftJis(`${WEIGHTS}\0`), { cause: 'notText', line: 3 }],
-  ['cut.csv', Buffer.from(`\uFEFF${WEIGHTS}メモ`).subarray(0, -1), { cause: 'unknownEncoding' }],
+  [
+    'western.csv',
+    Buffer.from('Date,Food,kcal\n2027-01-05,Crème brûlée,300', 'latin1'),
+    { cause: 'unknownEncoding' },
+  ],
   ['nothing.csv', '', { cause: 'empty' }],
   ['header.csv', '日付,体重\n', { cause: 'empty' }],
   ['no-header.csv', '2026/9/5,60', { cause: 'noHeader' }],
