@@ -68,7 +68,7 @@ test('a chain’s food is browsed, shows its source, and is kept as a favourite'
   await app.tap('Add food');
   await app.choose('Chains');
   await app.search('マック');
-  await app.tap(/^McDonald.s.*, Japan/);
+  await app.tap(/^McDonald.s.*Japan/);
   await app.tap(/^Big Mac, McDonald/);
   await expect(app.text(/^Source: .*McDonald.* 20\d\d$/)).toBeVisible();
 
