@@ -5,7 +5,6 @@ import { readStreakDays } from '../db/diary/food-entries';
 import { dateKeyOf, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
 import { isBlank, type DayLog } from '../domain/day';
 import { diaryKey, useDiary, useDiaryQuery, useWrite } from './diary';
-import { usePhotoWrite } from './photos';
 import { useUnhurried } from './screen-queries';
 import { useServices } from './services-context';
 
@@ -66,4 +65,4 @@ export const useStreakDays = (today: DateKey) =>
   useUnhurried(useDiaryQuery(['streak', today], (diary) => readStreakDays(diary, today)));
 
 export const useSetDayIncomplete = () => useWrite(setDayIncomplete);
-export const useDeleteDay = () => usePhotoWrite(deleteDay);
+export const useDeleteDay = () => useWrite(deleteDay);

@@ -1,6 +1,5 @@
 import { deleteMemo, saveMemoNote } from '../db/diary/memos';
 import { useWrite } from './diary';
-import { usePhotoWrite } from './photos';
 
 export const useSaveMemoNote = () => useWrite(saveMemoNote);
-export const useDeleteMemo = () => usePhotoWrite(deleteMemo);
+export const useDeleteMemo = () => useWrite(deleteMemo);

@@ -1,9 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import type { Database } from '../db/database';
 import { addPhoto, removePhoto } from '../db/diary/memo-photos';
 import type { DateKey } from '../domain/dates';
 import type { NewPhoto, Photo } from '../domain/photo';
-import type { PhotoFiles } from '../services/photos';
 import { useDiaryQuery, useWrite } from './diary';
 import { useServices } from './services-context';
 
@@ -21,20 +19,12 @@ export function usePhotoUris(photos: readonly Photo[]) {
   return paths.map((path) => (isError ? null : data?.find((each) => each.path === path)?.uri));
 }
 
-/** A write that also needs the photo folder. */
-export function usePhotoWrite<Args extends unknown[]>(
-  write: (diary: Database, files: PhotoFiles, ...args: Args) => Promise<void>,
-) {
-  const { photoFiles } = useServices();
-  return useWrite((diary, ...args: Args) => write(diary, photoFiles, ...args));
-}
-
 export function useAddPhoto() {
-  const { randomBytes } = useServices();
-  const add = usePhotoWrite(addPhoto);
+  const { photoFiles, randomBytes } = useServices();
+  const add = useWrite(addPhoto);
 
   return (date: DateKey, photo: NewPhoto) =>
-    add({ ...photo, date, path: `${bytesToHex(randomBytes(NAME_BYTES))}.jpg` });
+    add(photoFiles, { ...photo, date, path: `${bytesToHex(randomBytes(NAME_BYTES))}.jpg` });
 }
 
-export const useRemovePhoto = () => usePhotoWrite(removePhoto);
+export const useRemovePhoto = () => useWrite(removePhoto);

@@ -61,7 +61,7 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
     ['onboarding', launchedPhone, (phone) => saveProfileAndGoal(phone.diary, PROFILE, GOAL)],
     ['saving an entry', oldPhone, (phone) => saveFoodEntry(phone.diary, foodEntryOf(200))],
     ['adding a photo', oldPhone, (phone) => attachPhoto(phone, 'more.jpg')],
-    ['deleting a day', oldPhone, (phone) => deleteDay(phone.diary, phone.photoFiles, TODAY)],
+    ['deleting a day', oldPhone, (phone) => deleteDay(phone.diary, TODAY)],
     ['a backup', oldPhone, backUp],
     ['a restore', oldPhone, (phone) => restoreBackup(phone, backup)],
     ['undoing a restore', restoredPhone, undoRestore],

@@ -84,7 +84,7 @@ describe('safety copies', () => {
     await leaveAppOn(phone, '2027-01-07');
     const yesterday = await stateOf(phone);
 
-    await remove(phone.diary, phone.photoFiles, target);
+    await remove(phone.diary, target);
     await leaveAppOn(phone, '2027-01-08');
     await returnTo(phone, (await listCopies(phone.diaryFiles))[1]);
 
@@ -95,7 +95,7 @@ describe('safety copies', () => {
     const phone = await phoneWith('old');
     await leaveAppOn(phone, '2027-01-07');
     await attachPhoto(phone, 'in-no-copy.jpg');
-    await deleteMemo(phone.diary, phone.photoFiles, TODAY);
+    await deleteMemo(phone.diary, TODAY);
 
     await leaveAppOn(phone, '2027-01-08');
     expect(await phone.photoFiles.list()).toEqual(['old.jpg']);

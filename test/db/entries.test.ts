@@ -10,7 +10,6 @@ import { addDays } from '../../src/domain/dates';
 import { summarizeDay } from '../../src/domain/day';
 import { readDay } from '../support/days';
 import { exerciseOf, foodEntryOf, GOAL, TODAY } from '../support/examples';
-import { photoFolder } from '../support/photo-folder';
 import { onboardedDiary } from '../support/sqlite';
 
 let diary;
@@ -101,7 +100,7 @@ test('deleting a day clears all of it and nothing of the next', async () => {
   }
   const before = await readDay(diary, tomorrow);
 
-  await deleteDay(diary, photoFolder(), TODAY);
+  await deleteDay(diary, TODAY);
 
   expect(await readDay(diary, TODAY)).toEqual({
     date: TODAY,

@@ -35,7 +35,7 @@ test('a memo lasts until its text, icons and photos are all gone', async () => {
   await saveMemoNote(diary, { date: TODAY, text: ' \n', icons: [] });
   expect(await memo()).toMatchObject({ text: '', photos: [{ path: 'a.jpg' }] });
 
-  await removePhoto(diary, files, 'a.jpg');
+  await removePhoto(diary, 'a.jpg');
   expect(await memo()).toBeNull();
 });
 
@@ -47,7 +47,7 @@ test.each([
   await add('today.jpg');
   await add('earlier.jpg', '2027-01-01');
 
-  await remove(diary, files, TODAY);
+  await remove(diary, TODAY);
 
   expect(await memo()).toBeNull();
   expect(await listPhotoPaths(diary)).toEqual(['earlier.jpg']);

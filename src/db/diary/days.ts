@@ -2,12 +2,10 @@ import sql from 'sql-template-tag';
 import { datesIn, type DateKey, type DateRange } from '../../domain/dates';
 import type { DayLog } from '../../domain/day';
 import { groupBy } from '../../domain/group-by';
-import type { PhotoFiles } from '../../services/photos';
 import type { Database, Statements } from '../database';
 import { readBodyEntries } from './body-entries';
 import { readExerciseEntries } from './exercise-entries';
 import { readFoodEntries } from './food-entries';
-import { changePhotos } from './memo-photos';
 import { deleteMemoRows, readMemos } from './memos';
 
 const byDate = <Row extends { date: DateKey }>(rows: readonly Row[]) =>
@@ -44,8 +42,8 @@ export const setDayIncomplete = (db: Statements, date: DateKey, isIncomplete: bo
       : sql`DELETE FROM incompleteDays WHERE date = ${date}`,
   );
 
-export const deleteDay = (db: Database, files: PhotoFiles, date: DateKey) =>
-  changePhotos(db, files, async (tx) => {
+export const deleteDay = (db: Database, date: DateKey) =>
+  db.transaction(async (tx) => {
     await tx.run(sql`DELETE FROM foodEntries WHERE date = ${date}`);
     await tx.run(sql`DELETE FROM exerciseEntries WHERE date = ${date}`);
     await tx.run(sql`DELETE FROM bodyEntries WHERE date = ${date}`);

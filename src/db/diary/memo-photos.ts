@@ -1,6 +1,6 @@
 // A file and its row cannot be added in one step. So a new file is listed in `loosePhotos` until it
 // has its row, and only files on that list are ever removed here.
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { DateKey, DateRange } from '../../domain/dates';
 import type { NewPhoto, Photo } from '../../domain/photo';
 import type { PhotoFiles } from '../../services/photos';
@@ -28,36 +28,23 @@ const removeLooseFiles = (db: Database, files: PhotoFiles) =>
     await tx.run(sql`DELETE FROM loosePhotos`);
   });
 
-/** Runs a transaction and, whether or not it is kept, removes the files that it left loose. */
-export async function changePhotos(
-  db: Database,
-  files: PhotoFiles,
-  work: (tx: Statements) => Promise<void>,
-) {
-  try {
-    await db.transaction(work);
-  } finally {
-    // What cannot be removed now stays on the list for the next change.
-    await removeLooseFiles(db, files).catch(() => undefined);
-  }
-}
-
-/** Their files are left to `sweepPhotos`, since a safety copy may still show them. */
-export async function detachPhotos(tx: Statements, condition: Sql) {
-  await tx.run(sql`DELETE FROM memoPhotos WHERE ${condition}`);
-}
-
 export async function addPhoto(db: Database, files: PhotoFiles, photo: DatedPhoto & NewPhoto) {
   const { date, path, width, height, jpeg } = photo;
   await db.run(sql`INSERT OR REPLACE INTO loosePhotos VALUES (${path})`);
 
-  await changePhotos(db, files, async (tx) => {
-    await files.write(path, jpeg);
-    await tx.run(sql`
-      INSERT INTO memoPhotos (date, path, width, height)
-      VALUES (${date}, ${path}, ${width}, ${height})`);
-  });
+  try {
+    await db.transaction(async (tx) => {
+      await files.write(path, jpeg);
+      await tx.run(sql`
+        INSERT INTO memoPhotos (date, path, width, height)
+        VALUES (${date}, ${path}, ${width}, ${height})`);
+    });
+  } finally {
+    // What cannot be removed now stays on the list for the next photo.
+    await removeLooseFiles(db, files).catch(() => undefined);
+  }
 }
 
-export const removePhoto = (db: Database, files: PhotoFiles, path: string) =>
-  changePhotos(db, files, (tx) => detachPhotos(tx, sql`path = ${path}`));
+/** Its file is left to `sweepPhotos`, since a safety copy may still show it. */
+export const removePhoto = (db: Statements, path: string) =>
+  db.run(sql`DELETE FROM memoPhotos WHERE path = ${path}`);

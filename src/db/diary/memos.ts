@@ -1,9 +1,8 @@
 import sql from 'sql-template-tag';
 import type { DateKey, DateRange } from '../../domain/dates';
 import { emptyMemo, isEmptyNote, MEMO_ICONS, type Memo, type MemoNote } from '../../domain/memo';
-import type { PhotoFiles } from '../../services/photos';
 import type { Database, Statements } from '../database';
-import { changePhotos, detachPhotos, readPhotos } from './memo-photos';
+import { readPhotos } from './memo-photos';
 
 /** A restored file may name an icon that the app cannot draw. */
 const knownIcons = (json: string) =>
@@ -37,11 +36,10 @@ export const saveMemoNote = (db: Statements, note: MemoNote) =>
           VALUES (${note.date}, ${note.text.trim()}, ${JSON.stringify(note.icons)})`,
   );
 
-/** For use inside `changePhotos`, which removes the files. */
 export async function deleteMemoRows(tx: Statements, date: DateKey) {
   await saveMemoNote(tx, emptyMemo(date));
-  await detachPhotos(tx, sql`date = ${date}`);
+  await tx.run(sql`DELETE FROM memoPhotos WHERE date = ${date}`);
 }
 
-export const deleteMemo = (db: Database, files: PhotoFiles, date: DateKey) =>
-  changePhotos(db, files, (tx) => deleteMemoRows(tx, date));
+export const deleteMemo = (db: Database, date: DateKey) =>
+  db.transaction((tx) => deleteMemoRows(tx, date));
