@@ -6,11 +6,10 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, VirtualizedList } from 'react-native';
+import { CardRow, OutdatedFromContext, type RowPlace } from './card-row';
 import { ROW_HEIGHT } from './list-row';
-import { SectionTitle } from './section-title';
-import { makeStyles } from './theme/theme-context';
-import { radius, space } from './theme/tokens';
+import { space } from './theme/tokens';
 
 interface CardSection<Item> {
   title?: string;
@@ -28,19 +27,15 @@ interface CardListProps<Item> {
   onEndReached?: () => void;
 }
 
-interface CardRow<Item> {
+interface Row<Item> extends RowPlace {
   item: Item;
-  title?: string;
-  isFirst: boolean;
-  isLast: boolean;
-  isOutdated?: boolean;
 }
 
 /** As many as a tall phone shows between a search field and the keyboard. */
 const ROWS_ABOVE_KEYBOARD = 6;
 
 /** One flat list, so that a row stays mounted when it falls into another section. */
-const rowsOf = <Item,>(sections: readonly CardSection<Item>[]): CardRow<Item>[] =>
+const rowsOf = <Item,>(sections: readonly CardSection<Item>[]): Row<Item>[] =>
   sections.flatMap(({ title, data }) =>
     data.map((item, index) => ({
       item,
@@ -51,15 +46,14 @@ const rowsOf = <Item,>(sections: readonly CardSection<Item>[]): CardRow<Item>[] 
   );
 
 /** The rows that can be seen while typing change at once, and the others just after. */
-function useTopFirst<Item>(rows: CardRow<Item>[]): CardRow<Item>[] {
-  const earlier = useDeferredValue(rows, []);
-  if (earlier === rows) return rows;
+function useTopFirst<Item>(latest: Row<Item>[]) {
+  const earlier = useDeferredValue(latest, []);
+  const outdatedFrom = earlier === latest ? Infinity : ROWS_ABOVE_KEYBOARD;
 
-  const rest = earlier.slice(ROWS_ABOVE_KEYBOARD, rows.length);
-  return [
-    ...rows.slice(0, ROWS_ABOVE_KEYBOARD),
-    ...rest.map((row) => ({ ...row, isOutdated: true })),
-  ];
+  return {
+    outdatedFrom,
+    rows: [...latest.slice(0, outdatedFrom), ...earlier.slice(outdatedFrom, latest.length)],
+  };
 }
 
 /** A long list that draws each section as a card, and only the rows near the screen. */
@@ -72,13 +66,13 @@ export function CardList<Item>({
   footer,
   onEndReached,
 }: CardListProps<Item>) {
-  const styles = useStyles();
-  const list = useRef<FlatList<CardRow<Item>>>(null);
+  const list = useRef<VirtualizedList<Row<Item>>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
+  const { rows, outdatedFrom } = useTopFirst(rowsOf(sections));
 
   // Until the list is scrolled, a keystroke has only one screenful to draw.
   const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
-  const rows = useTopFirst(rowsOf(sections));
+  const count = isScrolled ? rows.length : Math.min(rows.length, screenful);
 
   const rewind = useEffectEvent(() => {
     if (isScrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -86,52 +80,32 @@ export function CardList<Item>({
   useEffect(() => rewind(), [query]);
 
   return (
-    <FlatList
-      ref={list}
-      data={isScrolled ? rows : rows.slice(0, screenful)}
-      // Rows hold no state. Keyed by position, a keystroke updates them instead of remaking them.
-      keyExtractor={(_, index) => String(index)}
-      renderItem={({ item: { item, title, isFirst, isLast, isOutdated } }) => (
-        <>
-          {title !== undefined && (
-            <View style={styles.title}>
-              <SectionTitle>{title}</SectionTitle>
-            </View>
-          )}
-          <View
-            aria-hidden={isOutdated}
-            style={[styles.row, isFirst && styles.first, isLast && styles.last]}
-          >
+    <OutdatedFromContext value={outdatedFrom}>
+      {/* FlatList would draw every row again whenever one of them changed. */}
+      <VirtualizedList<Row<Item>>
+        ref={list}
+        data={rows}
+        getItem={(_, index) => rows[index] as Row<Item>}
+        getItemCount={() => count}
+        // Rows hold no state. Keyed by position, a keystroke updates them instead of remaking them.
+        keyExtractor={(_, index) => String(index)}
+        renderItem={({ item: { item, ...place }, index }) => (
+          <CardRow {...place} index={index}>
             {renderRow(item)}
-          </View>
-        </>
-      )}
-      ListEmptyComponent={empty}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      onEndReached={isScrolled ? onEndReached : undefined}
-      initialNumToRender={screenful}
-      windowSize={5}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+          </CardRow>
+        )}
+        ListEmptyComponent={empty}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onEndReached={isScrolled ? onEndReached : undefined}
+        initialNumToRender={screenful}
+        windowSize={5}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </OutdatedFromContext>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  content: { paddingHorizontal: space.md },
-  title: { paddingBottom: space.sm },
-  row: { backgroundColor: colors.card },
-  first: {
-    paddingTop: space.xs,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  last: {
-    marginBottom: space.md,
-    paddingBottom: space.xs,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-}));
+const styles = StyleSheet.create({ content: { paddingHorizontal: space.md } });

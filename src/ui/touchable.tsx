@@ -18,8 +18,8 @@ interface TouchableProps {
 /** True for what is drawn beside the screen, where a keyboard's focus must not go. */
 export const OutOfReachContext = createContext(false);
 
-/** A phone shows a press at once, and react-native-web only when it is told to. */
-const AT_ONCE = { delayPressIn: 0 };
+/** Has react-native-web show a press as a phone does: at once, and for long enough to be seen. */
+const PRESS_TIMING = { delayPressIn: 0, delayPressOut: 100 };
 
 export function Touchable({
   label,
@@ -43,7 +43,7 @@ export function Touchable({
       tabIndex={isOutOfReach ? -1 : undefined}
       disabled={disabled}
       cancelable={cancelable}
-      {...AT_ONCE}
+      {...PRESS_TIMING}
       onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     >

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import type { OfferRequest, OfferSection } from '../../domain/offer';
 import { splitAmount } from '../../domain/typed-amount';
@@ -58,11 +59,13 @@ function ListHeader({ offers: { shelf, query, isFoodsOnly }, onCreate }: OfferLi
 function ListFooter({ offers: { shelf, query }, onCreate, onBrowse }: OfferListProps) {
   const t = useMessages();
   const { words } = splitAmount(query);
+  // A lookup starts afresh with each query, which can wait until the rows are drawn.
+  const lookupKey = useDeferredValue(words);
   if (query === '' && shelf !== 'all') return null;
 
   return (
     <Column gap="sm" style={styles.footer}>
-      {shelf === 'all' && query !== '' && <OnlineLookup key={words} words={words} />}
+      {shelf === 'all' && query !== '' && <OnlineLookup key={lookupKey} words={words} />}
       {shelf !== 'all' && (
         <Button
           emphasis="soft"
