@@ -6,6 +6,7 @@ const untranspiled = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
+  'lucide-static',
   'moti',
   '@noble',
   '@wuba',

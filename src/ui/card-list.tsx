@@ -66,7 +66,7 @@ export function CardList<Item>({
   footer,
   onEndReached,
 }: CardListProps<Item>) {
-  const list = useRef<VirtualizedList<Row<Item>>>(null);
+  const list = useRef<VirtualizedList<Row<Item> | undefined>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const { rows, outdatedFrom } = useTopFirst(rowsOf(sections));
 
@@ -82,18 +82,20 @@ export function CardList<Item>({
   return (
     <OutdatedFromContext value={outdatedFrom}>
       {/* FlatList would draw every row again whenever one of them changed. */}
-      <VirtualizedList<Row<Item>>
+      <VirtualizedList
         ref={list}
         data={rows}
-        getItem={(_, index) => rows[index] as Row<Item>}
+        getItem={(_, index) => rows[index]}
         getItemCount={() => count}
         // Rows hold no state. Keyed by position, a keystroke updates them instead of remaking them.
         keyExtractor={(_, index) => String(index)}
-        renderItem={({ item: { item, ...place }, index }) => (
-          <CardRow {...place} index={index}>
-            {renderRow(item)}
-          </CardRow>
-        )}
+        renderItem={({ item: row, index }) =>
+          row ? (
+            <CardRow {...row} index={index}>
+              {renderRow(row.item)}
+            </CardRow>
+          ) : null
+        }
         ListEmptyComponent={empty}
         ListHeaderComponent={header}
         ListFooterComponent={footer}

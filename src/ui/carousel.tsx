@@ -56,7 +56,7 @@ export function Carousel({ page, pageCount, onTurn, renderPage }: CarouselProps)
   const pan = sidewaysPan()
     .onChange(({ changeX }) => drag.set(drag.get() + changeX))
     .onEnd((swipe, isComplete) => {
-      const turn = (isComplete && turnOf(swipe)) || 0;
+      const turn = isComplete ? (turnOf(swipe) ?? 0) : 0;
       const next = front.get() + turn;
 
       if (turn !== 0 && next >= 0 && next < pageCount) {
