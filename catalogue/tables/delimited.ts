@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import Papa from 'papaparse';
-import { decodeText } from '../../src/domain/decode-text';
+import { decodeText, SPREADSHEET_ENCODINGS } from '../../src/domain/decode-text';
 import { findDelimiter } from '../../src/domain/delimiters';
 import { InputError } from '../input-error';
 import { nameKey } from '../name-key';
@@ -44,8 +44,8 @@ export const streamedTable = (
 
 /** A text that a spreadsheet saved, in any encoding. Its separator is the one around `heading`. */
 export async function savedTextTable(file: string, heading: string): Promise<Table> {
-  const text = decodeText(await readFile(file));
-  if (text === null) {
+  const { text, isGarbled } = decodeText(await readFile(file), SPREADSHEET_ENCODINGS);
+  if (isGarbled) {
     throw new InputError({ file }, 'is in an unknown or a mixed encoding; save it as UTF-8');
   }
 

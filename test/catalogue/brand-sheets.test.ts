@@ -84,7 +84,7 @@ describe('a sheet', () => {
     await expect(withSecond('メモ')).rejects.toThrow('table.xlsx[麺]:1: no column is headed');
   });
 
-  test.each(['Caffè Latte', 'Jalapeño Bites', 'Moon\x92s Pie', 'Comet® Shake', 'Crème Brûlée'])(
+  test.each(['Éclair', 'Jalapeño Bites', 'Moon\x92s Pie', 'Comet® Shake', 'Crème Brûlée'])(
     'in Windows-1252 is refused rather than garbled: %s',
     async (name) => {
       const text = `${SHEET_HEADER}\nMoon,chain,US,${name},,100,,,,,,`;

@@ -27,12 +27,10 @@ async function otherKindOf(file: SourceFile) {
 async function readText(file: SourceFile) {
   // Its tables of characters are too large to load at start-up.
   const { decodeText } = await import('../../decode-text');
-  const text = decodeText(await file.read(0, file.sizeBytes));
-  if (text === null) return { cause: 'unknownEncoding' } as const;
+  const { text, isGarbled } = decodeText(await file.read(0, file.sizeBytes));
 
   const faultAt = text.search(CONTROL_CODES);
-  // Files that were joined into one each bring their byte-order mark.
-  if (faultAt < 0) return text.replaceAll('\uFEFF', '');
+  if (faultAt < 0) return isGarbled ? ({ cause: 'unknownEncoding' } as const) : text;
 
   return { cause: 'notText', line: text.slice(0, faultAt).split('\n').length } as const;
 }
