@@ -7,8 +7,8 @@ const ENCODINGS: Encoding.Encoding[] = ['UTF8', 'EUCJP', 'SJIS', 'UTF16', 'UNICO
 export const SPREADSHEET_ENCODINGS = ENCODINGS.filter((encoding) => encoding !== 'EUCJP');
 
 const JAPANESE_WORD = /[ぁ-ヶ]|(?<![a-z])[一-鿿ｦ-ﾟ]{2}/i;
-/** What Shift_JIS makes of Crème and Éclair. Of Jalapeño it makes Jalape? */
-const BROKEN_WORD = /[a-z][一-鿿][a-z ]|[a-z]{2}[一-鿿]|[a-z][｡-ﾟ]|[｡-ﾟ] ?[a-z]/i;
+/** What Shift_JIS makes of Crème, Jerry’s and Éclair. Of Jalapeño it makes Jalape? */
+const BROKEN_WORD = /[a-z][一-鿿][a-z ]|[a-z][痴｡-ﾟ]|[｡-ﾟ] ?[a-z]/i;
 /** Windows-1252's quotation marks and dashes, which the library leaves as control codes. */
 const UNREAD = /[\x80-\x9f]/;
 const QUESTION_MARK = 0x3f;

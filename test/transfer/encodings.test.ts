@@ -23,7 +23,7 @@ function expectReadBack(texts, encoders) {
   }
 }
 
-test.each(['Éclair', 'Jalapeño', 'Crème brûlée', 'Wendy’s chili', 'Pâté', '½ bagel', '–'])(
+test.each(['Éclair', 'Jalapeño', 'Crème brûlée', 'Wendy’s', 'Pâté', '½ bagel', '–'])(
   '%s is spelt rightly in Unicode, and in Windows-1252 unless it is seen to be garbled',
   (name) => {
     expectReadBack(filesWith(name), []);
