@@ -54,8 +54,12 @@ export function Carousel({ page, pageCount, onTurn, renderPage }: CarouselProps)
   const drawn = [page, ...near.filter((each) => each >= 0 && each < pageCount)];
 
   const pan = sidewaysPan()
-    .onChange(({ changeX }) => drag.set(drag.get() + changeX))
+    .onChange(({ changeX }) => {
+      'worklet';
+      drag.set(drag.get() + changeX);
+    })
     .onEnd((swipe, isComplete) => {
+      'worklet';
       const turn = isComplete ? (turnOf(swipe) ?? 0) : 0;
       const next = front.get() + turn;
 

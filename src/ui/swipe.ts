@@ -7,7 +7,7 @@ const SLOP = 14;
 const TURN_DISTANCE = 60;
 const COAST_SECONDS = 0.1;
 
-/** Leaves vertical drags to scroll views. */
+/** Leaves vertical drags to scroll views. Babel cannot tell that its callbacks are worklets. */
 export const sidewaysPan = () =>
   Gesture.Pan()
     .activeOffsetX([-SLOP, SLOP])

@@ -21,8 +21,12 @@ export function Swipeable({ onSwipe, children }: SwipeableProps) {
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   const pan = sidewaysPan()
-    .onUpdate(({ translationX }) => offset.set(translationX * FOLLOW))
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      offset.set(translationX * FOLLOW);
+    })
     .onEnd((swipe, isComplete) => {
+      'worklet';
       const turn = isComplete && turnOf(swipe);
 
       if (turn) {

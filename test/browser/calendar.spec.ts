@@ -5,12 +5,37 @@ test('months turn by swipe, and one tap returns to today', async ({ app }) => {
   await expect(app.cell('2027-01-11')).toHaveAccessibleName(/Coming of Age Day/);
 
   await app.swipe(320, 80);
-  await expect(app.cell('2027-02-01')).toBeVisible();
+  await expect(app.cell('2027-02-01')).toBeInViewport({ ratio: 1 });
   await app.tap('Today');
-  await expect(app.cell('2027-01-07')).toBeVisible();
+  await expect(app.cell('2027-01-07')).toBeInViewport({ ratio: 1 });
 
   await app.swipe(80, 320);
-  await expect(app.cell('2026-12-01')).toBeVisible();
+  await expect(app.cell('2026-12-01')).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe past the last month springs back', async ({ app }) => {
+  await app.open('2050-12-07T08:30', '&sample=1');
+  await expect(app.cell('2050-12-31')).toBeVisible();
+
+  await app.swipe(320, 80);
+
+  await expect(app.cell('2050-12-04')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Dec 2050')).toBeVisible();
+});
+
+test('an entry moved to another month changes both, though they were drawn before', async ({
+  app,
+}) => {
+  await app.startLogging();
+  await app.logRice();
+  await app.tap('Rice');
+  await app.pickDate('Date', '2026-12-30');
+  await app.save();
+
+  await app.tab('Calendar');
+  await expect(app.cell('2027-01-07')).not.toContainText('234');
+  await app.tap('Previous month');
+  await expect(app.cell('2026-12-30')).toContainText('234');
 });
 
 test('dragging with a mouse turns the month without opening a day', async ({ app }) => {
