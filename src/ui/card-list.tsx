@@ -45,10 +45,11 @@ const rowsOf = <Item,>(sections: readonly CardSection<Item>[]): Row<Item>[] =>
     })),
   );
 
-/** The rows that can be seen while typing change at once, and the others just after. */
-function useTopFirst<Item>(latest: Row<Item>[]) {
+/** A new query changes the rows that can be seen while typing at once, and the others just after. */
+function useTopFirst<Item>(latest: Row<Item>[], query: string) {
   const earlier = useDeferredValue(latest, []);
-  const outdatedFrom = earlier === latest ? Infinity : ROWS_ABOVE_KEYBOARD;
+  const isSettled = useDeferredValue<string | null>(query, null) === query;
+  const outdatedFrom = isSettled ? Infinity : ROWS_ABOVE_KEYBOARD;
 
   return {
     outdatedFrom,
@@ -68,7 +69,7 @@ export function CardList<Item>({
 }: CardListProps<Item>) {
   const list = useRef<VirtualizedList<Row<Item> | undefined>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
-  const { rows, outdatedFrom } = useTopFirst(rowsOf(sections));
+  const { rows, outdatedFrom } = useTopFirst(rowsOf(sections), query);
 
   // Until the list is scrolled, a keystroke has only one screenful to draw.
   const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
