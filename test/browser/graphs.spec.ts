@@ -1,3 +1,4 @@
+import { THEMES } from '../../src/ui/theme/themes';
 import { graphNames } from '../../src/i18n/messages/graph-names';
 import { expect, test } from './support/diary';
 import { chartOf, openGraph } from './support/graphs';
@@ -137,4 +138,20 @@ test('an adjusted target applies only when accepted, and from today', async ({ a
   await app.tab('Calendar');
   await expect(app.cell('2027-01-21')).toHaveAccessibleName(new RegExp(`of ${kcal}`));
   await expect(app.cell('2027-01-20')).toHaveAccessibleName(/of 1,420 kcal/);
+});
+
+test('each bar has its own day’s colour, also after a gap', async ({ app }) => {
+  const { over, within } = THEMES.sakura.colors;
+  await app.startLogging();
+  await app.logRice();
+  await app.tap('Previous day');
+  await app.tap('Previous day');
+  await app.logCustomFood('Banquet', '2000');
+
+  await app.tab('Graphs');
+  const bars = chartOf(app).locator(`path[fill="${over}"], path[fill="${within}"]`);
+
+  await expect(bars).toHaveCount(2);
+  await expect(bars.first()).toHaveAttribute('fill', over);
+  await expect(bars.last()).toHaveAttribute('fill', within);
 });

@@ -1,12 +1,14 @@
 import type { BarSeriesOption, LineSeriesOption } from 'echarts';
-import { isStacked, type Series } from '../../domain/graphs/graph';
+import { isStacked } from '../../domain/graphs/graph';
 import { inkOf } from './graph-colors';
-import { FEW_ROWS, pointsOf, sized, type Draw, type Plot } from './plot';
+import { FEW_ROWS, pointsOf, sized, type Draw } from './plot';
 
-const stackedPart = ({ color }: Series, { theme, rows }: Plot): BarSeriesOption => ({
+const stackedPart: Draw<BarSeriesOption> = ({ color }, values, { theme, rows }) => ({
   // Parts too thin to show their corners become one path, in place of a native view each.
   large: rows.length > FEW_ROWS,
   largeThreshold: 1,
+  // Without the gaps, since one would spoil the whole of that path.
+  data: pointsOf(values),
   itemStyle: {
     color: inkOf(theme, color),
     borderRadius: 5,
@@ -15,7 +17,8 @@ const stackedPart = ({ color }: Series, { theme, rows }: Plot): BarSeriesOption 
   },
 });
 
-const wholeBar = ({ color }: Series, { theme, rows }: Plot): BarSeriesOption => ({
+const wholeBar: Draw<BarSeriesOption> = ({ color }, values, { theme, rows }) => ({
+  data: values,
   itemStyle: {
     color: ({ dataIndex }) => inkOf(theme, color, rows[dataIndex]?.status),
     borderRadius: 7,
@@ -27,9 +30,7 @@ export const amountBars: Draw<BarSeriesOption> = (series, values, plot) => ({
   stack: 'amounts',
   barMaxWidth: 28,
   barCategoryGap: '28%',
-  // Without the gaps, since one would spoil the whole of a shared path.
-  data: pointsOf(values),
-  ...(isStacked(plot.series) ? stackedPart : wholeBar)(series, plot),
+  ...(isStacked(plot.series) ? stackedPart : wholeBar)(series, values, plot),
 });
 
 export const amountLine: Draw<LineSeriesOption> = ({ color }, values, plot) => {
