@@ -33,7 +33,7 @@ export const useExerciseWeightKg = (date: DateKey, entryId?: number) =>
     readExerciseWeightKg(diary, date, entryId),
   );
 
-export const useSaveExerciseEntry = () => useDayWrite(saveExerciseEntry, ({ date }) => date);
+export const useSaveExerciseEntry = () => useDayWrite(saveExerciseEntry);
 export const useDeleteExerciseEntry = () => useUndoableDelete(deleteExerciseEntry);
 export const useSaveCustomActivity = () => useWrite(saveCustomActivity);
 export const useDeleteCustomActivity = () => useUndoableDelete(deleteCustomActivity);

@@ -43,7 +43,7 @@ export function useUpdateUnseenEntryIds() {
 const UNAFFECTED_BY_ENTRIES = ['setup', 'ownFoods', 'offers'];
 
 export function useSaveFoodEntries() {
-  const save = useDayWrite(saveFoodEntries, ([entry]) => entry?.date, UNAFFECTED_BY_ENTRIES);
+  const save = useDayWrite(saveFoodEntries, UNAFFECTED_BY_ENTRIES);
   const updateUnseen = useUpdateUnseenEntryIds();
 
   return async (entries: readonly Draft<FoodEntry>[], barcode?: string) => {
