@@ -46,7 +46,7 @@ test('a share sheet that was closed without saving is no backup', async () => {
   await openTab('Settings');
   await tap(/^Backup and Data/);
   await tap('Back up now');
-  await tap('Cancel');
+  await tap('Not saved');
   screen.unmount();
 
   launch();

@@ -14,8 +14,9 @@ export const backup = defineMessages({
     backUp: 'Back up now',
     savedQuestion: {
       title: 'Did you save the file?',
-      body: 'It counts as your last backup once it is saved or sent. If you closed the sheet without doing so, choose Cancel.',
+      body: 'It counts as your last backup once it is saved or sent.',
       confirmLabel: 'I saved it',
+      cancelLabel: 'Not saved',
     },
     backedUp: 'Backup complete',
 
@@ -99,8 +100,9 @@ export const backup = defineMessages({
     backUp: 'バックアップを作る',
     savedQuestion: {
       title: 'ファイルを保存しましたか？',
-      body: '保存または送信できていれば、バックアップした日として記録します。保存せずに閉じた場合は「キャンセル」を選んでください。',
+      body: '保存または送信できていれば、バックアップした日として記録します。',
       confirmLabel: '保存した',
+      cancelLabel: 'していない',
     },
     backedUp: 'バックアップが完了しました',
 

@@ -10,12 +10,14 @@ export interface Question {
   body: string;
   /** Names the act, such as "Delete". */
   confirmLabel: string;
+  cancelLabel?: string;
 }
 
 function ConfirmDialog({
   title,
   body,
   confirmLabel,
+  cancelLabel,
   onAnswer,
 }: Question & { onAnswer: (isConfirmed: boolean) => void }) {
   const t = useMessages();
@@ -23,7 +25,7 @@ function ConfirmDialog({
 
   const buttons = (
     <ButtonRow>
-      <Button label={t.common.cancel} emphasis="neutral" onPress={cancel} />
+      <Button label={cancelLabel ?? t.common.cancel} emphasis="neutral" onPress={cancel} />
       <Button label={confirmLabel} onPress={() => onAnswer(true)} />
     </ButtonRow>
   );
