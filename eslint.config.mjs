@@ -35,6 +35,15 @@ export default defineConfig(
     name: 'React',
     files: ['{src,dev}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone refuses text outside Text, even a space.',
+        },
+      ],
+    },
   },
   {
     name: 'features build on the primitives',

@@ -32,6 +32,7 @@ export function CardRow({ index, title, isFirst, isLast, children }: CardRowProp
         </View>
       )}
       <View
+        collapsable={false}
         aria-hidden={isOutdated}
         style={[styles.row, isFirst && styles.first, isLast && styles.last]}
       >

@@ -1,4 +1,4 @@
-import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -8,9 +8,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
+import { OutOfReachContext } from './reach';
 import { sidewaysPan, turnOf } from './swipe';
 import { spring } from './theme/tokens';
-import { OutOfReachContext } from './touchable';
 
 /** Pages take turns in these, so a new neighbour updates the views of the one that it replaces. */
 const SLOTS = [0, 1, 2];
@@ -23,13 +24,18 @@ interface SlotProps extends Record<'front' | 'drag' | 'width', SharedValue<numbe
 
 function Slot({ page, isInView, front, drag, width, children }: SlotProps) {
   const isOutOfReach = useDeferredValue(!isInView);
+
+  // It changes in the same frame as `front`, whereas a style would take the prop a frame later.
+  const place = useSharedValue(page);
+  useLayoutEffect(() => place.set(page), [place, page]);
+
   const placed = useAnimatedStyle(() => ({
-    transform: [{ translateX: (page - front.get()) * width.get() + drag.get() }],
+    transform: [{ translateX: (place.get() - front.get()) * width.get() + drag.get() }],
   }));
 
   return (
     <Animated.View aria-hidden={!isInView} style={[StyleSheet.absoluteFill, placed]}>
-      <OutOfReachContext value={isOutOfReach}>{children}</OutOfReachContext>{' '}
+      <OutOfReachContext value={isOutOfReach}>{children}</OutOfReachContext>
     </Animated.View>
   );
 }
@@ -47,7 +53,17 @@ export function Carousel({ page, pageCount, onTurn, renderPage }: CarouselProps)
   const width = useSharedValue(useWindowDimensions().width);
   const drag = useSharedValue(0);
   const front = useSharedValue(page);
-  useLayoutEffect(() => front.set(page), [front, page]);
+
+  // A swipe has moved the pages itself, and the next may have moved them on again by now.
+  const swipedTo = useRef<number>(null);
+  const reportSwipe = useLatestCallback((next: number) => {
+    swipedTo.current = next;
+    onTurn(next);
+  });
+  useLayoutEffect(() => {
+    if (swipedTo.current !== page) front.set(page);
+    swipedTo.current = null;
+  }, [front, page]);
 
   const settled = useDeferredValue<number | null>(page, null);
   const near = settled === null ? [] : [settled - 1, settled, settled + 1];
@@ -66,7 +82,7 @@ export function Carousel({ page, pageCount, onTurn, renderPage }: CarouselProps)
       if (turn !== 0 && next >= 0 && next < pageCount) {
         front.set(next);
         drag.set(drag.get() + turn * width.get());
-        scheduleOnRN(onTurn, next);
+        scheduleOnRN(reportSwipe, next);
       }
       drag.set(withSpring(0, { ...spring, overshootClamping: true }));
     });

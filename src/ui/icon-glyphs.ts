@@ -39,7 +39,6 @@ export const GLYPHS = {
   move: 'calendar-arrow-up',
   next: 'chevron-right',
   online: 'globe',
-  over: 'triangle',
   photo: 'image',
   pieChart: 'chart-pie',
   premium: 'sparkles',

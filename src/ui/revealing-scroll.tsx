@@ -1,6 +1,7 @@
-import { createContext, use, useRef, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { clamp } from '../domain/numbers';
+import { useTabIndex } from './reach';
 import { scrollBodyProps } from './screen';
 
 /** Scrolls as little as leaves that much room around the view, in points. */
@@ -10,11 +11,23 @@ const RevealContext = createContext<Reveal>(() => undefined);
 
 export const useReveal = () => use(RevealContext);
 
+interface RevealingScrollProps {
+  /** Names what is shown. Each new page starts at the top. */
+  page?: string;
+  children: ReactNode;
+}
+
 /** A screen's column of cards. Anything in it can ask to be scrolled into view. */
-export function RevealingScroll({ children }: { children: ReactNode }) {
+export function RevealingScroll({ page, children }: RevealingScrollProps) {
+  const tabIndex = useTabIndex();
   const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
   const offset = useRef(0);
+
+  useEffect(() => {
+    if (offset.current > 0) scroll.current?.scrollTo({ y: 0, animated: false });
+    offset.current = 0;
+  }, [page]);
 
   const reveal: Reveal = (view, { above, below }) =>
     frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
@@ -31,6 +44,8 @@ export function RevealingScroll({ children }: { children: ReactNode }) {
       <ScrollView
         {...scrollBodyProps}
         ref={scroll}
+        tabIndex={tabIndex}
+        scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       >
         <RevealContext value={reveal}>{children}</RevealContext>

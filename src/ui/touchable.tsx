@@ -1,6 +1,7 @@
-import { createContext, use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useTabIndex } from './reach';
 
 interface TouchableProps {
   /** What a screen reader says. No control can be written without it. */
@@ -15,9 +16,6 @@ interface TouchableProps {
   children: ReactNode;
 }
 
-/** True for what is drawn beside the screen, where a keyboard's focus must not go. */
-export const OutOfReachContext = createContext(false);
-
 /** Has react-native-web show a press as a phone does: at once, and for long enough to be seen. */
 const PRESS_TIMING = { delayPressIn: 0, delayPressOut: 100 };
 
@@ -31,7 +29,7 @@ export function Touchable({
   style,
   children,
 }: TouchableProps) {
-  const isOutOfReach = use(OutOfReachContext);
+  const tabIndex = useTabIndex();
   // A new handler alone then draws nothing again.
   const press = useLatestCallback(() => onPress());
 
@@ -40,7 +38,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       aria-checked={checked}
-      tabIndex={isOutOfReach ? -1 : undefined}
+      tabIndex={tabIndex}
       disabled={disabled}
       cancelable={cancelable}
       {...PRESS_TIMING}

@@ -53,13 +53,7 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
       <View style={[styles.cell, fills[look.fill]]}>
         {isToday && <TodayRing today={day.date} />}
         {(day.status === 'over' || day.status === 'incomplete') && (
-          <Icon
-            name={day.status}
-
-            size={8}
-            color={look.ink}
-            style={styles.statusMark}
-          />
+          <Icon name={day.status} size={8} color={look.ink} style={styles.statusMark} />
         )}
         {day.exerciseKcal > 0 && (
           <Icon name="exercise" size={10} color="accentText" style={styles.exerciseMark} />

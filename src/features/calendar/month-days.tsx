@@ -24,17 +24,7 @@ export function MonthDays({ month, logs, today }: MonthDaysProps) {
 
   function renderDay(date: DateKey) {
     const log = logs[dayOfMonth(date) - 1];
-    return (
-      log && (
-        <DayCell
-          log={log}
-          goals={goals}
-          isToday={date === today}
-
-          onOpen={openDay}
-        />
-      )
-    );
+    return log && <DayCell log={log} goals={goals} isToday={date === today} onOpen={openDay} />;
   }
 
   return (

@@ -15,9 +15,14 @@ export function MonthPage({ month, today, isInView }: MonthPageProps) {
   const monthQuery = useMonth(month, isInView);
 
   return (
-    <RevealingScroll>
+    <RevealingScroll page={month}>
       {month === monthOf(today) && <GoalReviewCard today={today} />}
-      <Loaded query={monthQuery}>{(days) => <MonthDays {...days} today={today} />}</Loaded>
+      <Loaded query={monthQuery}>
+        {(days) =>
+          // Another month's days keep their views for this one, but must never be seen in its place.
+          (days.month === month || !isInView) && <MonthDays {...days} today={today} />
+        }
+      </Loaded>
     </RevealingScroll>
   );
 }

@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 import { View } from 'react-native';
 import type { DateKey } from '../../domain/dates';
 import { goalOutcome } from '../../domain/dieter';
 import { useDieter } from '../../state/setup';
+import { OutOfReachContext } from '../../ui/reach';
 import { useReveal } from '../../ui/revealing-scroll';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
@@ -12,13 +13,16 @@ export function TodayRing({ today }: { today: DateKey }) {
   const styles = useStyles();
   const reveal = useReveal();
   const outcome = goalOutcome(useDieter(), today);
+  const isAside = use(OutOfReachContext);
   const ring = useRef<View>(null);
 
   function show() {
-    if (ring.current && !outcome) reveal(ring.current, { above: space.sm, below: space.sm });
+    if (ring.current && !outcome && !isAside)
+      reveal(ring.current, { above: space.sm, below: space.sm });
   }
 
-  return <View ref={ring} onLayout={show} style={styles.ring} />;
+  // A new view is laid out, and so shown again, whenever its month comes back to the screen.
+  return <View key={String(isAside)} ref={ring} onLayout={show} style={styles.ring} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -4,7 +4,7 @@ import { useFonts } from 'expo-font';
 import lucide from 'lucide-static/font/lucide.ttf';
 import { fontFamily } from './tokens';
 
-/** True once text can be drawn. If the typeface fails to load, the system's serves instead. */
+/** True once text can be drawn. A font that fails to load must not keep the diary shut. */
 export function useFontsSettled(): boolean {
   const [isLoaded, error] = useFonts({
     [fontFamily.regular]: ZenMaruGothic_500Medium,
