@@ -41,6 +41,7 @@ import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+/** With Metro's inline requires, `getComponent` keeps a screen's modules from running at launch. */
 export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
   const { isDark, colors } = useTheme();
   useRecoverPhoto();
@@ -66,40 +67,44 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Day" component={DayScreen} />
-            <Stack.Screen name="AddFood" component={AddFoodScreen} />
-            <Stack.Screen name="EditFood" component={EditFoodScreen} />
-            <Stack.Screen name="CustomFood" component={CustomFoodScreen} />
-            <Stack.Screen name="FoodSet" component={FoodSetScreen} />
-            <Stack.Screen name="PickFood" component={PickFoodScreen} />
-            <Stack.Screen name="Scan" component={ScanScreen} />
-            <Stack.Screen name="AddExercise" component={AddExerciseScreen} />
-            <Stack.Screen name="EditExercise" component={EditExerciseScreen} />
-            <Stack.Screen name="BodyEntry" component={BodyEntryScreen} />
-            <Stack.Screen name="Memo" component={MemoScreen} />
-            <Stack.Screen name="Photos" component={PhotosScreen} options={{ animation: 'fade' }} />
-            <Stack.Screen name="Profile" component={ProfileScreen} />
-            <Stack.Screen name="Periods" component={PeriodsScreen} />
-            <Stack.Screen name="Period" component={PeriodScreen} />
-            <Stack.Screen name="ColorGroups" component={ColorGroupsScreen} />
-            <Stack.Screen name="ColorGroup" component={ColorGroupScreen} />
-            <Stack.Screen name="Activities" component={ActivitiesScreen} />
-            <Stack.Screen name="Activity" component={ActivityScreen} />
-            <Stack.Screen name="Alerts" component={AlertsScreen} />
-            <Stack.Screen name="Data" component={DataScreen} />
-            <Stack.Screen name="Export" component={ExportScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="Theme" component={ThemeScreen} />
-            <Stack.Screen name="LockDesign" component={LockDesignScreen} />
-            <Stack.Screen name="Passcode" component={PasscodeScreen} />
-            <Stack.Screen name="EnterPasscode" component={EnterPasscodeScreen} />
-            <Stack.Screen name="Sources" component={SourcesScreen} />
-            <Stack.Screen name="Premium" component={PremiumScreen} />
-            <Stack.Screen name="RestorePurchase" component={RestorePurchaseScreen} />
+            <Stack.Screen name="AddFood" getComponent={() => AddFoodScreen} />
+            <Stack.Screen name="EditFood" getComponent={() => EditFoodScreen} />
+            <Stack.Screen name="CustomFood" getComponent={() => CustomFoodScreen} />
+            <Stack.Screen name="FoodSet" getComponent={() => FoodSetScreen} />
+            <Stack.Screen name="PickFood" getComponent={() => PickFoodScreen} />
+            <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+            <Stack.Screen name="AddExercise" getComponent={() => AddExerciseScreen} />
+            <Stack.Screen name="EditExercise" getComponent={() => EditExerciseScreen} />
+            <Stack.Screen name="BodyEntry" getComponent={() => BodyEntryScreen} />
+            <Stack.Screen name="Memo" getComponent={() => MemoScreen} />
+            <Stack.Screen
+              name="Photos"
+              getComponent={() => PhotosScreen}
+              options={{ animation: 'fade' }}
+            />
+            <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+            <Stack.Screen name="Periods" getComponent={() => PeriodsScreen} />
+            <Stack.Screen name="Period" getComponent={() => PeriodScreen} />
+            <Stack.Screen name="ColorGroups" getComponent={() => ColorGroupsScreen} />
+            <Stack.Screen name="ColorGroup" getComponent={() => ColorGroupScreen} />
+            <Stack.Screen name="Activities" getComponent={() => ActivitiesScreen} />
+            <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
+            <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+            <Stack.Screen name="Data" getComponent={() => DataScreen} />
+            <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+            <Stack.Screen name="Theme" getComponent={() => ThemeScreen} />
+            <Stack.Screen name="LockDesign" getComponent={() => LockDesignScreen} />
+            <Stack.Screen name="Passcode" getComponent={() => PasscodeScreen} />
+            <Stack.Screen name="EnterPasscode" getComponent={() => EnterPasscodeScreen} />
+            <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+            <Stack.Screen name="Premium" getComponent={() => PremiumScreen} />
+            <Stack.Screen name="RestorePurchase" getComponent={() => RestorePurchaseScreen} />
           </>
         ) : (
           <>
-            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-            <Stack.Screen name="RestoreBackup" component={RestoreScreen} />
+            <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+            <Stack.Screen name="RestoreBackup" getComponent={() => RestoreScreen} />
           </>
         )}
       </Stack.Navigator>

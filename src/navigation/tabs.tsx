@@ -69,17 +69,17 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
       />
       <Tab.Screen
         name="Graphs"
-        component={GraphsScreen}
+        getComponent={() => GraphsScreen}
         options={tabOptions(t.common.tabs.graphs, 'graphs')}
       />
       <Tab.Screen
         name="Search"
-        component={SearchScreen}
+        getComponent={() => SearchScreen}
         options={tabOptions(t.common.tabs.search, 'search')}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={tabOptions(t.common.tabs.settings, 'settings')}
       />
     </Tab.Navigator>
