@@ -68,6 +68,7 @@ test('a dish is built from ingredients, logged by the serving, and deleted', asy
   await app.save();
 
   await app.tap('Add Zosui');
+  await expect(app.text('Added Zosui')).toBeVisible();
   await app.tap('Edit Zosui');
   await app.tap('Delete');
   await expect(app.text('No foods of your own yet')).toBeVisible();
