@@ -42,7 +42,7 @@ export const streamedTable = (
   },
 });
 
-/** A text that a spreadsheet saved, in any encoding. Its separator is the one around `heading`. */
+/** A text that a spreadsheet saved. Its separator is the one around `heading`. */
 export async function savedTextTable(file: string, heading: string): Promise<Table> {
   const { text, isGarbled } = decodeText(await readFile(file), SPREADSHEET_ENCODINGS);
   if (isGarbled) {

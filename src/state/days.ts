@@ -2,11 +2,11 @@ import { usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
 import type { Database } from '../db/database';
 import { deleteDay, readDays, setDayIncomplete } from '../db/diary/days';
 import { readStreakDays } from '../db/diary/food-entries';
-import { dateKeyOf, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
+import { monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../domain/dates';
 import { isBlank, type DayLog } from '../domain/day';
+import { useToday } from './clock';
 import { diaryKey, useDiary, useDiaryQuery, useWrite } from './diary';
 import { useUnhurried } from './screen-queries';
-import { useServices } from './services-context';
 
 interface MonthLog {
   month: MonthKey;
@@ -26,7 +26,7 @@ const useMonthQuery = <Data = MonthLog>(month: MonthKey, select?: (log: MonthLog
 /** Reads it beside the setup, so that the calendar is drawn once and whole at launch. */
 export function usePrepareThisMonth() {
   const diary = useDiary();
-  const month = monthOf(dateKeyOf(useServices().clock.now()));
+  const month = monthOf(useToday());
 
   usePrefetchQuery({ queryKey: diaryKey(keyOf(month)), queryFn: () => readMonth(diary, month) });
 }

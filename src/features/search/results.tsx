@@ -2,6 +2,7 @@ import type { FoodEntry } from '../../domain/food-entry';
 import type { MemoNote } from '../../domain/memo';
 import { highlight, snippet } from '../../domain/past/highlight';
 import type { Terms } from '../../domain/past/terms';
+import { findPeriod } from '../../domain/period';
 import { nutrientsOf } from '../../domain/serving';
 import { formatKcal, formatNumber, joinDetails, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -17,7 +18,7 @@ import { ResultRow } from './result-row';
 export function EntryResult({ entry, terms }: { entry: FoodEntry; terms: Terms }) {
   const t = useMessages();
   const { periods } = useSetup();
-  const period = periods.find(({ id }) => id === entry.periodId) ?? null;
+  const period = findPeriod(periods, entry.periodId);
   const { kcal } = nutrientsOf(entry);
   const details = joinDetails(periodName(period, t), servingText(entry));
 
