@@ -88,34 +88,30 @@ test('the month’s summary counts neither today, nor gaps, nor incomplete days'
   await expect(app.text('4 days in a row!')).toBeVisible();
 });
 
-test('a small phone shows the end of the month, with the main action still in view', async ({
-  app,
-  page,
-}) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await app.open('2027-01-31T19:05', '&sample=31');
+test.describe('on a small phone', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open('2027-01-31T19:05', '&sample=31');
+  });
 
-  await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
-  await expect(app.button('Add food')).toBeInViewport();
-});
+  test('it shows the end of the month, with the main action still in view', async ({ app }) => {
+    await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
+    await expect(app.button('Add food')).toBeInViewport();
+  });
 
-test('on a small phone other months open at their top, and Today scrolls to its day', async ({
-  app,
-  page,
-}) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await app.open('2027-01-31T19:05', '&sample=31');
-  await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
+  test('other months open at their top, and Today scrolls to its day', async ({ app }) => {
+    await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
 
-  for (const first of ['2026-12-01', '2026-11-01', '2026-10-01']) {
-    await app.tap('Previous month');
-    await expect(app.cell(first)).toBeInViewport({ ratio: 1 });
-  }
-  await app.tap('Today');
-  await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
+    for (const first of ['2026-12-01', '2026-11-01', '2026-10-01']) {
+      await app.tap('Previous month');
+      await expect(app.cell(first)).toBeInViewport({ ratio: 1 });
+    }
+    await app.tap('Today');
+    await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
 
-  await app.cell('2027-01-01').scrollIntoViewIfNeeded();
-  await app.tap('Next month');
-  await app.tap('Today');
-  await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
+    await app.cell('2027-01-01').scrollIntoViewIfNeeded();
+    await app.tap('Next month');
+    await app.tap('Today');
+    await expect(app.cell('2027-01-31')).toBeInViewport({ ratio: 1 });
+  });
 });
