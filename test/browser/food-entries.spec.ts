@@ -46,7 +46,7 @@ test('a tapped period wins over the clock, and a changed time sorts the entry ag
   await expect(app.card('Dinner')).toContainText('Rice');
 
   await app.tap('Rice');
-  await expect(app.button('Time')).toContainText('17:00');
+  await expect(app.button('Time')).toHaveAccessibleName('Time, 17:00');
   await app.pickTime('Time', '12:15');
   await app.save();
 
@@ -122,7 +122,7 @@ test('a period chosen by mistake does not cost the entry its time', async ({ app
   await app.save();
 
   await app.tap('Rice');
-  await expect(app.button('Time')).toContainText('08:3');
+  await expect(app.button('Time')).toHaveAccessibleName(/^Time, 08:3/);
 });
 
 test('food added from the calendar ends on today, wherever the Log tab was left', async ({

@@ -11,8 +11,10 @@ async function resultsOf(app, query) {
   await expect(app.text('Everyday foods')).toBeVisible();
   await app.search(query);
   await expect(app.text('Everyday foods')).toBeHidden();
+  // The lower rows follow the first, and are hidden from a screen reader until then.
+  await expect(app.page.locator('[aria-hidden=true] [aria-label$=kcal]:visible')).toHaveCount(0);
 
-  return (await app.button(/kcal$/).allInnerTexts()).slice(0, 6);
+  return (await app.button(/kcal$/).allInnerTexts()).slice(0, 8);
 }
 
 test('hiragana, katakana and half-width give the same list', async ({ app }) => {

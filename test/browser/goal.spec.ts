@@ -11,7 +11,7 @@ test('a goal that is too fast gets the floor, and the first safe date in one tap
   await app.tap('Aim for May 11, 2027');
 
   await expect(app.text('Goal too fast')).toBeHidden();
-  await expect(app.button('Goal date')).toContainText('May 11, 2027');
+  await expect(app.button('Goal date')).toHaveAccessibleName('Goal date, May 11, 2027');
 });
 
 test('a goal under BMI 18.5 or above the current weight is refused', async ({ app }) => {
@@ -96,7 +96,7 @@ test('a new goal starts from a blank weight and a fresh date', async ({ app }) =
   await app.open('2027-04-18T08:30');
   await app.tap('New goal');
   await expect(app.field('Goal weight')).toHaveValue('');
-  await expect(app.button('Goal date')).toContainText('Jul 27, 2027');
+  await expect(app.button('Goal date')).toHaveAccessibleName('Goal date, Jul 27, 2027');
 
   await app.type('Goal weight', '57');
   await app.save();

@@ -20,7 +20,7 @@ for (const zone of ['Asia/Tokyo', 'America/Los_Angeles']) {
     }
 
     await app.openSetting('Profile and Goal');
-    await expect(app.button('Birth date')).toContainText('Apr 1, 1990');
+    await expect(app.button('Birth date')).toHaveAccessibleName('Birth date, Apr 1, 1990');
   });
 }
 
