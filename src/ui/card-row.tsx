@@ -1,28 +1,40 @@
-import { createContext, use, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SectionTitle } from './section-title';
 import { makeStyles } from './theme/theme-context';
 import { radius, space } from './theme/tokens';
 
-export interface RowPlace {
+export interface CardSection<Item> {
+  title?: string;
+  data: readonly Item[];
+}
+
+export interface Row<Item> {
+  item: Item;
   /** Given for the first row of a section that has one. */
   title?: string;
   isFirst: boolean;
   isLast: boolean;
 }
 
-/** The index from which a list's rows still show an earlier result. */
-export const OutdatedFromContext = createContext(Infinity);
+/** One flat list, so that a row stays mounted when it falls into another section. */
+export const rowsOf = <Item,>(sections: readonly CardSection<Item>[]): Row<Item>[] =>
+  sections.flatMap(({ title, data }) =>
+    data.map((item, index) => ({
+      item,
+      title: index === 0 ? title : undefined,
+      isFirst: index === 0,
+      isLast: index === data.length - 1,
+    })),
+  );
 
-interface CardRowProps extends RowPlace {
-  index: number;
-  children: ReactNode;
+interface CardRowProps<Item> extends Row<Item> {
+  renderRow: (item: Item) => ReactElement;
 }
 
 /** One row's slice of the card that its section is drawn as. */
-export function CardRow({ index, title, isFirst, isLast, children }: CardRowProps) {
+export function CardRow<Item>({ item, title, isFirst, isLast, renderRow }: CardRowProps<Item>) {
   const styles = useStyles();
-  const isOutdated = index >= use(OutdatedFromContext);
 
   return (
     <>
@@ -31,12 +43,8 @@ export function CardRow({ index, title, isFirst, isLast, children }: CardRowProp
           <SectionTitle>{title}</SectionTitle>
         </View>
       )}
-      <View
-        collapsable={false}
-        aria-hidden={isOutdated}
-        style={[styles.row, isFirst && styles.first, isLast && styles.last]}
-      >
-        {children}
+      <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+        {renderRow(item)}
       </View>
     </>
   );
