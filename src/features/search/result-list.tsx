@@ -3,7 +3,7 @@ import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { CardList } from '../../ui/card-list';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { EntryResult, MemoResult } from './results';
+import { Result } from './result';
 
 interface ResultListProps {
   query: PastQuery;
@@ -19,15 +19,8 @@ export function ResultList({ query, results: { newest, count, terms }, onMore }:
   return (
     <CardList
       query={`${query.range.from} ${query.range.to} ${query.text}`}
-      // One section, because rows that move between sections at a keystroke have to be remade.
-      sections={[{ title, data: newest.map((result) => ({ result, terms })) }]}
-      renderRow={({ result, terms }) =>
-        'portion' in result ? (
-          <EntryResult entry={result} terms={terms} />
-        ) : (
-          <MemoResult note={result} terms={terms} />
-        )
-      }
+      sections={[{ title, data: newest }]}
+      renderRow={(found) => <Result found={found} terms={terms} />}
       empty={null}
       onEndReached={() => newest.length < count && onMore(query)}
     />

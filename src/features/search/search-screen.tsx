@@ -13,7 +13,7 @@ import { ResultList } from './result-list';
 
 const FIRST_LIMIT = 30;
 
-export function SearchScreen() {
+function PastSearch() {
   const t = useMessages();
   const today = useToday();
   const [{ text, dates, limit }, setSearch] = useState({
@@ -34,7 +34,7 @@ export function SearchScreen() {
     );
 
   return (
-    <Screen header={<Header isRoot title={t.common.tabs.search} />}>
+    <>
       <SearchField label={t.pastSearch.field} onChange={(typed) => change({ text: typed })} />
       <DateFilter dates={dates} today={today} onChange={(chosen) => change({ dates: chosen })} />
 
@@ -50,6 +50,16 @@ export function SearchScreen() {
           )
         }
       </Loaded>
+    </>
+  );
+}
+
+export function SearchScreen() {
+  const t = useMessages();
+
+  return (
+    <Screen header={<Header isRoot title={t.common.tabs.search} />}>
+      <PastSearch />
     </Screen>
   );
 }

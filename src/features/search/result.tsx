@@ -2,11 +2,12 @@ import type { FoodEntry } from '../../domain/food-entry';
 import type { MemoNote } from '../../domain/memo';
 import { highlight, snippet } from '../../domain/past/highlight';
 import type { Terms } from '../../domain/past/terms';
-import { findPeriod } from '../../domain/period';
+import { findPeriod, type Period } from '../../domain/period';
 import { nutrientsOf } from '../../domain/serving';
 import { formatKcal, formatNumber, joinDetails, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { periodName, servingText } from '../../i18n/names';
+import type { Messages } from '../../i18n/translations';
 import { useSetup } from '../../state/setup';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
@@ -15,9 +16,7 @@ import { Text } from '../../ui/text';
 import { Highlighted } from './highlighted';
 import { ResultRow } from './result-row';
 
-export function EntryResult({ entry, terms }: { entry: FoodEntry; terms: Terms }) {
-  const t = useMessages();
-  const { periods } = useSetup();
+function entryRow(entry: FoodEntry, periods: readonly Period[], terms: Terms, t: Messages) {
   const period = findPeriod(periods, entry.periodId);
   const { kcal } = nutrientsOf(entry);
   const details = joinDetails(periodName(period, t), servingText(entry));
@@ -53,8 +52,7 @@ export function EntryResult({ entry, terms }: { entry: FoodEntry; terms: Terms }
   );
 }
 
-export function MemoResult({ note, terms }: { note: MemoNote; terms: Terms }) {
-  const t = useMessages();
+function memoRow(note: MemoNote, terms: Terms, t: Messages) {
   const text = snippet(note.text, terms);
   const [icon] = note.icons;
 
@@ -68,4 +66,12 @@ export function MemoResult({ note, terms }: { note: MemoNote; terms: Terms }) {
       <Highlighted parts={highlight(text, terms)} variant="label" />
     </ResultRow>
   );
+}
+
+/** One component for both kinds, so that a row keeps its views when a keystroke changes its kind. */
+export function Result({ found, terms }: { found: FoodEntry | MemoNote; terms: Terms }) {
+  const t = useMessages();
+  const { periods } = useSetup();
+
+  return 'portion' in found ? entryRow(found, periods, terms, t) : memoRow(found, terms, t);
 }
