@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { chartRows, hasValue, type Graph } from '../../domain/graphs/graph';
 import { GRAPH_TYPES, hasTrend } from '../../domain/graphs/graph-types';
 import { sourceOf, type GraphLogs } from '../../domain/graphs/source';
@@ -10,6 +10,7 @@ import { useDieter, useSetup } from '../../state/setup';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
+import { RevealingScroll } from '../../ui/revealing-scroll';
 import { ScrollBody } from '../../ui/screen';
 import { space } from '../../ui/theme/tokens';
 import { GraphTable } from './graph-table';
@@ -46,12 +47,6 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
   // Kept here, so that a chart which follows a table or a pie is drawn in its first frame.
   const [plotWidth, setPlotWidth] = useState(0);
 
-  // Another graph starts at the top. A `key` would do that too, but make the chart anew.
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [view.id]);
-
   if (!(view.isTable ? graph.rows : chartRows(graph)).some(hasValue)) {
     return (
       <ScrollBody>
@@ -70,7 +65,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
   }
 
   return (
-    <ScrollBody ref={scroll}>
+    <RevealingScroll page={view.id}>
       <Card style={styles.card}>
         <Row wrap justify="space-between">
           <Headline {...graph.headline} />
@@ -104,7 +99,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
       <KeyFigures figures={graph.figures} />
       {hasTrend(view.id) && <TrendCard />}
       {view.id === 'intake' && <UnhurriedTargetOffer />}
-    </ScrollBody>
+    </RevealingScroll>
   );
 }
 

@@ -8,7 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme/theme-context';
 import type { Theme } from '../../ui/theme/themes';
-import { space } from '../../ui/theme/tokens';
+import { fontFamily, space } from '../../ui/theme/tokens';
 import { ChartSurface } from './chart-surface';
 import { inkOf } from './graph-colors';
 import { cellsOf, figureOf, labelText, spokenRow } from './graph-text';
@@ -20,7 +20,8 @@ const SIZE = 220;
 const ring = (rows: readonly GraphRow[], theme: Theme): PieSeriesOption => ({
   type: 'pie',
   radius: ['62%', '98%'],
-  label: { show: false },
+  // echarts measures even a hidden label, which would load another font.
+  label: { show: false, fontFamily: fontFamily.regular },
   itemStyle: { borderRadius: 9, borderWidth: 3, borderColor: theme.colors.card },
   data: rows.map((row) => ({
     value: leadValue(row) ?? 0,
