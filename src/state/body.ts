@@ -1,6 +1,6 @@
 import { deleteBodyEntry, saveBodyEntry } from '../db/diary/body-entries';
-import { useDayWrite } from './day-write';
-import { useUndoableDelete } from './diary';
+import { useUndoableDelete, useWrite } from './diary';
+import { useEntryRefresh } from './entry-refresh';
 
-export const useSaveBodyEntry = () => useDayWrite(saveBodyEntry);
-export const useDeleteBodyEntry = () => useUndoableDelete(deleteBodyEntry);
+export const useSaveBodyEntry = () => useWrite(saveBodyEntry, useEntryRefresh('body'));
+export const useDeleteBodyEntry = () => useUndoableDelete(deleteBodyEntry, useEntryRefresh('body'));

@@ -1,4 +1,4 @@
-import { usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
+import { usePrefetchQuery } from '@tanstack/react-query';
 import type { Database } from '../db/database';
 import { deleteDay, readDays, setDayIncomplete } from '../db/diary/days';
 import { readStreakDays } from '../db/diary/food-entries';
@@ -8,12 +8,15 @@ import { useToday } from './clock';
 import { diaryKey, useDiary, useDiaryQuery, useWrite } from './diary';
 import { useUnhurried } from './screen-queries';
 
-interface MonthLog {
+export interface MonthLog {
   month: MonthKey;
   logs: readonly DayLog[];
 }
 
-const keyOf = (month: MonthKey) => ['month', month];
+/** The first word of a month's key. The month itself is the second. */
+export const MONTH_READ = 'month';
+
+const keyOf = (month: MonthKey) => [MONTH_READ, month];
 
 const readMonth = async (diary: Database, month: MonthKey): Promise<MonthLog> => ({
   month,
@@ -44,22 +47,6 @@ const nearestDay = ({ logs }: MonthLog, date: DateKey) =>
 /** A day is taken from its month, so the calendar and every day in it share one read. */
 export const useDay = (date: DateKey) =>
   useUnhurried(useMonthQuery(monthOf(date), (month) => nearestDay(month, date)));
-
-/** Gives a way to read one day again, into its month. */
-export function useRefreshDay() {
-  const diary = useDiary();
-  const queryClient = useQueryClient();
-
-  return async (date: DateKey) => {
-    const [day] = await readDays(diary, { from: date, to: date });
-
-    queryClient.setQueryData<MonthLog>(
-      diaryKey(keyOf(monthOf(date))),
-      (month) =>
-        month && { ...month, logs: month.logs.map((log) => (log.date === day?.date ? day : log)) },
-    );
-  };
-}
 
 export const useStreakDays = (today: DateKey) =>
   useUnhurried(useDiaryQuery(['streak', today], (diary) => readStreakDays(diary, today)));

@@ -33,44 +33,51 @@ export function useDiaryQuery<Read, Data = Read>(
   });
 }
 
-/** Names reads by the first word of their keys. */
-export type ReadNames = readonly unknown[];
+/** Tells by its key that a write cannot have changed a read. */
+type IsUnaffected = (key: readonly unknown[]) => boolean;
 
-/** Reads everything on screen again. */
-export function useRefresh(except?: ReadNames) {
+/** Gives a way to read everything on screen again. */
+export function useRefresh() {
   const queryClient = useQueryClient();
-  const reads: QueryFilters = {
-    queryKey: DIARY_KEY,
-    predicate: ({ queryKey: [, name] }) => !except?.includes(name),
-  };
 
-  return async () => {
+  return async (isUnaffected?: IsUnaffected) => {
+    const reads: QueryFilters = {
+      queryKey: DIARY_KEY,
+      predicate: ({ queryKey }) => !isUnaffected?.(queryKey.slice(DIARY_KEY.length)),
+    };
+
     // What is not on screen is dropped, or it would show its old figures when it came back.
     queryClient.removeQueries({ ...reads, type: 'inactive' });
     await queryClient.invalidateQueries(reads);
   };
 }
 
-export type Write<Args extends unknown[], Result> = (
-  diary: Database,
-  ...args: Args
-) => Promise<Result>;
+type Write<Args extends unknown[], Result> = (diary: Database, ...args: Args) => Promise<Result>;
 
-/** It resolves once everything on screen has been read again. */
-export function useWrite<Args extends unknown[], Result>(write: Write<Args, Result>) {
+/**
+ * It resolves once everything on screen has been read again.
+ * @param refresh Does less than that, for a write whose reach is known.
+ */
+export function useWrite<Args extends unknown[], Result>(
+  write: Write<Args, Result>,
+  refresh?: (written: Args[0]) => Promise<void>,
+) {
   const diary = useDiary();
-  const refresh = useRefresh();
+  const refreshAll = useRefresh();
 
   return async (...args: Args) => {
     const result = await write(diary, ...args);
-    await refresh();
+    await (refresh ? refresh(args[0]) : refreshAll());
     return result;
   };
 }
 
 /** A deletion that resolves to its own Undo. */
-export function useUndoableDelete(remove: Write<[id: number], Undo>) {
-  const write = useWrite(remove);
+export function useUndoableDelete(
+  remove: Write<[id: number], Undo>,
+  refresh?: (deleted: { id: number }) => Promise<void>,
+) {
+  const write = useWrite(remove, refresh && ((id) => refresh({ id })));
   const restore = useWrite((_, undo: Undo) => undo());
 
   return async (id: number): Promise<Undo> => {

@@ -13,8 +13,8 @@ import {
 import { listActivities } from '../domain/activity';
 import type { DateKey } from '../domain/dates';
 import { useLanguage } from '../i18n/language-context';
-import { useDayWrite } from './day-write';
 import { useDiaryQuery, useUndoableDelete, useWrite } from './diary';
+import { useEntryRefresh } from './entry-refresh';
 
 export function useActivities() {
   const language = useLanguage();
@@ -33,8 +33,9 @@ export const useExerciseWeightKg = (date: DateKey, entryId?: number) =>
     readExerciseWeightKg(diary, date, entryId),
   );
 
-export const useSaveExerciseEntry = () => useDayWrite(saveExerciseEntry);
-export const useDeleteExerciseEntry = () => useUndoableDelete(deleteExerciseEntry);
+export const useSaveExerciseEntry = () => useWrite(saveExerciseEntry, useEntryRefresh('exercises'));
+export const useDeleteExerciseEntry = () =>
+  useUndoableDelete(deleteExerciseEntry, useEntryRefresh('exercises'));
 export const useSaveCustomActivity = () => useWrite(saveCustomActivity);
 export const useDeleteCustomActivity = () => useUndoableDelete(deleteCustomActivity);
 export const useSetActivityHidden = () => useWrite(setActivityHidden);

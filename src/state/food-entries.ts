@@ -6,8 +6,8 @@ import type { Draft } from '../domain/draft';
 import type { FoodEntry, Occasion } from '../domain/food-entry';
 import { findPeriod, slotAtTime, slotInPeriod } from '../domain/period';
 import { useOpeningTimeMin } from './clock';
-import { useDayWrite } from './day-write';
 import { useUndoableDelete, useWrite } from './diary';
+import { useEntryRefresh } from './entry-refresh';
 import { useUnhurried } from './screen-queries';
 import { useSetup } from './setup';
 
@@ -42,8 +42,11 @@ export function useUpdateUnseenEntryIds() {
 /** Add Food's offers stay as they are for the length of a visit. */
 const UNAFFECTED_BY_ENTRIES = ['setup', 'ownFoods', 'offers'];
 
+const useFoodRefresh = () => useEntryRefresh('foods', UNAFFECTED_BY_ENTRIES);
+
 export function useSaveFoodEntries() {
-  const save = useDayWrite(saveFoodEntries, UNAFFECTED_BY_ENTRIES);
+  const refresh = useFoodRefresh();
+  const save = useWrite(saveFoodEntries, (entries) => refresh(...entries));
   const updateUnseen = useUpdateUnseenEntryIds();
 
   return async (entries: readonly Draft<FoodEntry>[], barcode?: string) => {
@@ -64,4 +67,4 @@ export function useAddFoodEntries() {
   };
 }
 
-export const useDeleteFoodEntry = () => useUndoableDelete(deleteFoodEntry);
+export const useDeleteFoodEntry = () => useUndoableDelete(deleteFoodEntry, useFoodRefresh());

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { datesIn, type DateKey, type DateRange } from '../../domain/dates';
-import type { DayLog } from '../../domain/day';
+import type { DayLog, EntryKind } from '../../domain/day';
 import { groupBy } from '../../domain/group-by';
 import type { Database, Statements } from '../database';
 import { readBodyEntries } from './body-entries';
@@ -33,6 +33,24 @@ export async function readDays(db: Statements, range: DateRange): Promise<DayLog
     memo: memos.get(date) ?? null,
     isIncomplete: incomplete.has(date),
   }));
+}
+
+/** A day's entries of one kind, in one statement where the whole day takes six. */
+export async function readDayPart(
+  db: Statements,
+  date: DateKey,
+  kind: EntryKind,
+): Promise<Partial<DayLog>> {
+  const day = { from: date, to: date };
+
+  switch (kind) {
+    case 'foods':
+      return { foods: await readFoodEntries(db, day) };
+    case 'exercises':
+      return { exercises: await readExerciseEntries(db, day) };
+    case 'body':
+      return { body: (await readBodyEntries(db, day))[0] ?? null };
+  }
 }
 
 export const setDayIncomplete = (db: Statements, date: DateKey, isIncomplete: boolean) =>
