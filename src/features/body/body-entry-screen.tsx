@@ -56,7 +56,7 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   });
 
   // The BMI follows the weight alone, even while the body fat is half typed.
-  const { data: weightKg } = schema.shape.weightKg.safeParse(form.values.weightKg);
+  const { data: weightKg } = requiredNumber(WEIGHT_KG, t).safeParse(form.values.weightKg);
 
   return (
     <FormScreen

@@ -1,5 +1,5 @@
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { z } from 'zod';
 import { describeFailedSave } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
@@ -91,17 +91,20 @@ export function useForm<Values extends FormikValues, Output>({
   });
 
   // These keep their identity, whereas `formik` is new at every render.
-  const { values, touched, setValues, setFieldValue, setFieldTouched } = formik;
-  const parsed = schema.safeParse(values);
+  const { values, dirty, setValues, setFieldValue, setFieldTouched, submitForm } = formik;
+  const parsed = useMemo(() => schema.safeParse(values), [schema, values]);
+  // Saving touches every field, which is no reason to draw a form without errors again.
+  const touched = parsed.success ? null : formik.touched;
+  const problem = formik.submitCount > 0 && !parsed.success ? t.forms.checkFields : failure;
   const issueOf = (name: string) => parsed.error?.issues.find(({ path }) => path[0] === name);
   const touch = (name: string) => void setFieldTouched(name);
 
   return {
     values,
     output: parsed.data ?? null,
-    isDirty: formik.dirty,
-    problem: formik.submitCount > 0 && !parsed.success ? t.forms.checkFields : failure,
-    submit: formik.submitForm,
+    isDirty: dirty,
+    problem,
+    submit: submitForm,
     finishWith,
     isFinishing: () => isFinishing.current,
 
@@ -111,7 +114,7 @@ export function useForm<Values extends FormikValues, Output>({
       const issue = issueOf(name);
       return {
         value: values[name],
-        error: issue && (touched[name] || isRefusal(issue)) ? issue.message : undefined,
+        error: issue && (touched?.[name] || isRefusal(issue)) ? issue.message : undefined,
         onChange: (value) => void setFieldValue(name, value),
         // Passing through an empty field is not yet a mistake.
         onBlur: () => values[name] !== '' && touch(name),
