@@ -5,14 +5,17 @@ test.beforeEach(async ({ app }) => {
   await app.tap('Add food');
 });
 
+/** They follow the first rows, ahead of any task of this priority. */
+const lowerRowsDrawn = ({ page }) =>
+  page.evaluate(() => scheduler.postTask(() => null, { priority: 'background' }));
+
 /** Goes by way of the opening list, so that what is read afterwards answers this query. */
 async function resultsOf(app, query) {
   await app.search('');
   await expect(app.text('Everyday foods')).toBeVisible();
   await app.search(query);
   await expect(app.text('Everyday foods')).toBeHidden();
-  // The lower rows follow the first, and are hidden from a screen reader until then.
-  await expect(app.page.locator('[aria-hidden=true] [aria-label$=kcal]:visible')).toHaveCount(0);
+  await lowerRowsDrawn(app);
 
   return (await app.button(/kcal$/).allInnerTexts()).slice(0, 8);
 }
@@ -50,4 +53,25 @@ test('a food that is not found is made from the query, and then found by its rea
   await app.tap('Close');
 
   expect((await resultsOf(app, 'ソボキン'))[0]).toContain('祖母謹製');
+});
+
+test('the rows of a long list never show under a short one that follows it', async ({ app }) => {
+  await app.searchFoods('うどん');
+  await lowerRowsDrawn(app);
+
+  const seenBeside = await app.page.evaluateHandle(() => {
+    const seen = new Set();
+
+    new MutationObserver(() => {
+      const labels = [...document.querySelectorAll('[role=button][aria-label*="kcal"]')]
+        .filter((row) => row.checkVisibility() && row.getBoundingClientRect().top < innerHeight)
+        .map((row) => row.ariaLabel.split(', ')[0]);
+      if (labels.includes('Add 4,321 kcal')) labels.forEach((label) => seen.add(label));
+    }).observe(document, { subtree: true, childList: true, attributes: true });
+    return seen;
+  });
+  await app.search('4321');
+
+  await expect(app.button('Add 4,321 kcal')).toBeVisible();
+  expect(await seenBeside.evaluate((seen) => [...seen])).toEqual(['Add 4,321 kcal']);
 });
