@@ -39,6 +39,10 @@
         content-visibility: hidden;
         z-index: -1;
       }
+      /* On a phone the other tabs are not painted, and nothing in them takes the focus. */
+      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+        content-visibility: hidden;
+      }
       #root > p {
         margin: auto;
         padding: 32px;

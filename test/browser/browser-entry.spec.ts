@@ -40,3 +40,20 @@ test('Tab stays within a dialog, and Escape closes it', async ({ app, page }) =>
 
   await expect(app.button('Rice')).toBeVisible();
 });
+
+test('Tab reaches neither another tab nor a neighbouring month', async ({ app, page }) => {
+  // So short that a month scrolls, which makes it a stop of its own.
+  await page.setViewportSize({ width: 390, height: 500 });
+  await app.open('2027-01-21T19:05', '&sample=2');
+  await app.tab('Settings');
+  await app.tab('Calendar');
+  await expect(app.cell('2027-01-21')).toBeVisible();
+
+  const reached = [];
+  for (let press = 0; press < 60; press += 1) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toContain('Next month');
+});
