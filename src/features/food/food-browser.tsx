@@ -1,19 +1,29 @@
 import { useReducer, useState, type RefObject } from 'react';
 import type { OfferRequest, Shelf } from '../../domain/offer';
+import { splitAmount } from '../../domain/typed-amount';
 import { useMessages } from '../../i18n/language-context';
 import { useOffers } from '../../state/pantry';
 import { Column } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { SearchField, type SearchFieldHandle } from '../../ui/search-field';
 import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
-import { OfferList, type OfferListProps } from './offer-list';
+import type { ChoiceHandlers } from './choice-row';
+import { OfferList } from './offer-list';
 import { ShelfChips } from './shelf-chips';
 
-type FoodBrowserProps = Pick<OfferRequest, 'mealtime' | 'isFoodsOnly'> &
-  Omit<OfferListProps, 'offers' | 'onBrowse'> & { searchRef: RefObject<SearchFieldHandle | null> };
+interface FoodBrowserProps extends Pick<OfferRequest, 'mealtime' | 'isFoodsOnly'>, ChoiceHandlers {
+  searchRef: RefObject<SearchFieldHandle | null>;
+  onCreate: (name: string) => void;
+}
 
 /** The search field, the shelves and what they offer. */
-export function FoodBrowser({ searchRef, mealtime, isFoodsOnly, ...list }: FoodBrowserProps) {
+export function FoodBrowser({
+  searchRef,
+  mealtime,
+  isFoodsOnly,
+  onCreate,
+  ...handlers
+}: FoodBrowserProps) {
   const t = useMessages();
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<Shelf>('all');
@@ -36,6 +46,9 @@ export function FoodBrowser({ searchRef, mealtime, isFoodsOnly, ...list }: FoodB
     if (searchRef.current?.query) searchRef.current.clear();
   }
 
+  // From the field, since the list may still be answering an earlier keystroke.
+  const create = () => onCreate(splitAmount(searchRef.current?.query ?? '').words);
+
   return (
     <>
       <SearchField
@@ -47,7 +60,9 @@ export function FoodBrowser({ searchRef, mealtime, isFoodsOnly, ...list }: FoodB
       <ShelfChips shelf={shelf} onChange={browse} />
       <Column grow>
         <Loaded query={offersQuery}>
-          {(offers) => <OfferList {...list} offers={offers} onBrowse={browse} />}
+          {(offers) => (
+            <OfferList {...handlers} offers={offers} onBrowse={browse} onCreate={create} />
+          )}
         </Loaded>
         {swapCount > 0 && <DoubleTapShield key={swapCount} />}
       </Column>

@@ -16,7 +16,7 @@ import { OnlineLookup } from './online-lookup';
 
 export interface OfferListProps extends OfferHandlers {
   offers: OfferRequest & { sections: readonly OfferSection[] };
-  onCreate: (name: string) => void;
+  onCreate: () => void;
 }
 
 const NEW_DISH_SERVINGS = 2;
@@ -31,7 +31,7 @@ function ListHeader({ offers: { shelf, query, isFoodsOnly }, onCreate }: OfferLi
   if (shelf === 'mine') {
     return (
       <Row wrap style={styles.makers}>
-        <Chip icon="add" label={t.food.custom} onPress={() => onCreate(query)} />
+        <Chip icon="add" label={t.food.custom} onPress={onCreate} />
         {!isFoodsOnly && (
           <>
             <Chip
@@ -74,12 +74,7 @@ function ListFooter({ offers: { shelf, query }, onCreate, onBrowse }: OfferListP
           onPress={() => onBrowse('all')}
         />
       )}
-      <Button
-        emphasis="soft"
-        icon="add"
-        label={t.food.createCustom}
-        onPress={() => onCreate(words)}
-      />
+      <Button emphasis="soft" icon="add" label={t.food.createCustom} onPress={onCreate} />
     </Column>
   );
 }
