@@ -38,6 +38,28 @@ test('an entry moved to another month changes both, though they were drawn befor
   await expect(app.cell('2026-12-30')).toContainText('234');
 });
 
+test('a moved weigh-in and a deleted walk leave their day, and Undo brings the walk back', async ({
+  app,
+}) => {
+  await app.startLogging();
+  await app.logWeight('59.2');
+  await app.logWalk();
+
+  await app.tap('Log weight');
+  await app.pickDate('Date', '2026-12-30');
+  await app.save();
+  await app.tap('Walking to work or school');
+  await app.tap('Delete');
+  await expect(app.figure('Exercise')).toHaveText('Exercise0');
+  await app.tap('Undo');
+  await expect(app.figure('Exercise')).toHaveText('Exercise124');
+
+  await app.tab('Calendar');
+  await expect(app.cell('2027-01-07')).not.toContainText('59.2');
+  await app.tap('Previous month');
+  await expect(app.cell('2026-12-30')).toContainText('59.2');
+});
+
 test('dragging with a mouse turns the month without opening a day', async ({ app }) => {
   await app.onboard();
 

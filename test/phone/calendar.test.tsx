@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { find, install, launch, openTab, tap } from './phone';
 
@@ -22,4 +22,17 @@ test('swipes of the month and the day run on the UI thread', async () => {
 
   const swipes = screen.UNSAFE_getAllByType(GestureDetector).map(({ props }) => props.gesture);
   expect(swipes.map(({ handlers }) => handlers.isWorklet.filter(Boolean).length)).toEqual([2, 2]);
+});
+
+test('two swipes before the next drawing turn two months', async () => {
+  launch();
+  await find('button', /January 1, 2027/);
+  const { onEnd } = screen.UNSAFE_getByType(GestureDetector).props.gesture.handlers;
+
+  await act(async () => {
+    onEnd({ translationX: -200, velocityX: 0 }, true);
+    onEnd({ translationX: -200, velocityX: 0 }, true);
+  });
+
+  expect(await find('button', /March 1, 2027/)).toBeOnTheScreen();
 });
