@@ -75,6 +75,9 @@ function takeOffCount(text: string) {
  * `卵2つ`, `牛丼 大盛`, `2 large eggs`. An amount with no words beside it is searched for itself.
  */
 export function splitAmount(query: string): { words: string; amount: TypedAmount | null } {
+  // Spares Add Food the compiling of the patterns while it opens.
+  if (query === '') return { words: '', amount: null };
+
   const text = respellAmount(query);
   const { countText, repeats, rest } = takeOffCount(text);
   const count = countText === '' ? null : countOf(countText);
