@@ -72,6 +72,16 @@ test('reaching the goal changes nothing until maintenance is accepted', async ({
   await expect(app.figure('Target')).toContainText('1,710');
 });
 
+test('a reached goal comes into view on a calendar that was scrolled to today', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.open('2027-01-28T08:30', '&sample');
+  await expect(app.cell('2027-01-28')).toBeInViewport();
+
+  await app.logWeight('55');
+
+  await expect(app.text('You reached your goal weight!')).toBeInViewport();
+});
+
 test('after the goal date a profile correction still saves, with the same deficit', async ({
   app,
 }) => {

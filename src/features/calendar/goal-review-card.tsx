@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DateKey } from '../../domain/dates';
-import { goalOutcome } from '../../domain/dieter';
 import { maintenanceGoal } from '../../domain/goal-plan';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import type { Messages } from '../../i18n/translations';
 import { useDieter, useSaveProfileAndGoal } from '../../state/setup';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
@@ -14,17 +14,19 @@ import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useCelebration } from './use-celebration';
 
+interface GoalReviewCardProps {
+  outcome: keyof Messages['goal']['outcomes'];
+  today: DateKey;
+}
+
 /** When a goal has run its course the target stays as it is, and the user chooses what follows. */
-export function GoalReviewCard({ today }: { today: DateKey }) {
+export function GoalReviewCard({ outcome, today }: GoalReviewCardProps) {
   const t = useMessages();
   const toast = useToast();
   const navigation = useNavigation();
   const dieter = useDieter();
   const save = useSaveProfileAndGoal();
   const celebration = useCelebration();
-
-  const outcome = goalOutcome(dieter, today);
-  if (!outcome) return null;
 
   const maintenance = maintenanceGoal(dieter.profile, today);
   const maintain = () =>

@@ -1,5 +1,7 @@
 import { monthOf, type DateKey, type MonthKey } from '../../domain/dates';
+import { goalOutcome } from '../../domain/dieter';
 import { useMonth } from '../../state/days';
+import { useDieter } from '../../state/setup';
 import { Loaded } from '../../ui/loaded';
 import { RevealingScroll } from '../../ui/revealing-scroll';
 import { GoalReviewCard } from './goal-review-card';
@@ -13,10 +15,13 @@ interface MonthPageProps {
 
 export function MonthPage({ month, today, isInView }: MonthPageProps) {
   const monthQuery = useMonth(month, isInView);
+  const dieter = useDieter();
+  const outcome = month === monthOf(today) && goalOutcome(dieter, today);
 
   return (
-    <RevealingScroll page={month}>
-      {month === monthOf(today) && <GoalReviewCard today={today} />}
+    // An outcome starts the page anew, or its card would arrive out of sight above a scrolled month.
+    <RevealingScroll page={`${month} ${outcome}`}>
+      {outcome && <GoalReviewCard outcome={outcome} today={today} />}
       <Loaded query={monthQuery}>
         {(days) =>
           // Another month's days keep their views for this one, but must never be seen in its place.
