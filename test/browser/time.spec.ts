@@ -48,3 +48,15 @@ test('the Log tab and the calendar move on at midnight', async ({ app }) => {
   await app.tab('Calendar');
   await expect(app.cell('2027-02-01')).toHaveAccessibleName(/Today/);
 });
+
+test('a new day starts at its gauge, wherever the last one was left', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.page.clock.install();
+  await app.startLogging({ now: '2027-01-07T23:50' });
+  await app.card('Dinner').scrollIntoViewIfNeeded();
+  await expect(app.figure('Remaining')).not.toBeInViewport();
+
+  await app.page.clock.fastForward('11:00');
+
+  await expect(app.figure('Remaining')).toBeInViewport();
+});
