@@ -67,6 +67,20 @@ test('a weigh-in that cannot be saved keeps its figures and says why', async ({ 
   await expect(app.text('59.0 kg')).toBeVisible();
 });
 
+test('exercise or a weight that is saved to another day says where it went', async ({ app }) => {
+  await app.logWalk();
+
+  for (const [editor, date, day] of [
+    ['Walking to work or school', '2027-01-06', 'Wed, Jan 6'],
+    ['Log weight', '2027-01-05', 'Tue, Jan 5'],
+  ]) {
+    await app.tap(editor);
+    await app.pickDate('Date', date);
+    await app.save();
+    await expect(app.text(`Saved to ${day}`)).toBeVisible();
+  }
+});
+
 test('a weight that looks mistyped is asked about', async ({ app }) => {
   await app.tap('Log weight');
   await app.type('Weight', '29');

@@ -86,6 +86,7 @@ test('the calendar and the days agree through adding, editing, moving, deleting 
   await app.tap('More');
   await app.pickDate('Date', '2027-01-06');
   await app.save();
+  await expect(app.text('Saved to Wed, Jan 6')).toBeVisible();
   await expect(app.figure('Intake')).toHaveText('Intake234');
 
   await app.tap('Rice');
@@ -161,4 +162,13 @@ test('Add another saves, and stays ready for the next dish of the same meal', as
   await app.tap('Natto');
   await app.save();
   await expect(app.card('Dinner')).toContainText(/Rice.*Natto/);
+});
+
+test('bare kcal are confirmed by their figure', async ({ app }) => {
+  await app.tap('Add food');
+  await app.searchFoods('350');
+  await app.tap('Add 350 kcal');
+
+  await expect(app.text('Added 350 kcal to Breakfast')).toBeVisible();
+  await expect(app.card('Breakfast')).toContainText('Calories only');
 });

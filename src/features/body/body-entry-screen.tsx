@@ -51,7 +51,7 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
       }),
     async onSave(draft) {
       await saveEntry({ ...draft, id: entry?.id });
-      leave.saved(t.body.logged);
+      leave.savedOn(draft.date, date, t.body.logged);
     },
   });
 

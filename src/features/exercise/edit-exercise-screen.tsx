@@ -15,7 +15,7 @@ export function EditExerciseScreen({ route }: ScreenProps<'EditExercise'>) {
   const t = useMessages();
   const leave = useLeave();
   const deleteEntry = useDeleteExerciseEntry();
-  const form = useExerciseForm(entry, leave.saved);
+  const form = useExerciseForm(entry, (date) => leave.savedOn(date, entry.date));
 
   const remove = async () => leave.deleted(entry.name, await deleteEntry(entry.id));
 

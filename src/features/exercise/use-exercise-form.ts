@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { DateKey } from '../../domain/dates';
 import { EXERCISE_MINUTES, type ExerciseDraft } from '../../domain/exercise';
 import { useMessages } from '../../i18n/language-context';
 import { useSaveExerciseEntry } from '../../state/exercise';
@@ -6,7 +7,7 @@ import { numberText, requiredNumber } from '../../ui/form/schemas';
 import { useForm } from '../../ui/form/use-form';
 
 /** The one form behind both logging exercise and editing its entry. */
-export function useExerciseForm(entry: ExerciseDraft, onSaved: () => void) {
+export function useExerciseForm(entry: ExerciseDraft, onSaved: (date: DateKey) => void) {
   const t = useMessages();
   const save = useSaveExerciseEntry();
 
@@ -15,7 +16,7 @@ export function useExerciseForm(entry: ExerciseDraft, onSaved: () => void) {
     schema: z.object({ date: z.string(), minutes: requiredNumber(EXERCISE_MINUTES, t) }),
     async onSave(changes) {
       await save({ ...entry, ...changes });
-      onSaved();
+      onSaved(changes.date);
     },
   });
 }

@@ -29,7 +29,7 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
 
   const form = useEntryForm(entry, async (changed) => {
     await saveEntries([changed]);
-    leave.saved();
+    leave.savedOn(changed.date, entry.date);
   });
   const remove = async () => leave.deleted(entry.name, await deleteEntry(entry.id));
 

@@ -30,7 +30,7 @@ function KcalRow({ kcal, name, onAdd }: TypedKcal & Pick<OfferHandlers, 'onAdd'>
       title={t.food.addKcal(formatKcal(kcal))}
       detail={helping.name}
       leading={<IconDisc icon="quickAdd" emphasis="primary" />}
-      onPress={() => onAdd(helping.name, [helping], false)}
+      onPress={() => onAdd(name ?? formatKcal(kcal), [helping], false)}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { DateKey } from '../../domain/dates';
 import { useMessages } from '../../i18n/language-context';
 import { useToast } from '../toast';
 
@@ -19,11 +20,16 @@ export function useLeave(goOn?: () => void) {
     else navigation.goBack();
   }
 
+  function saved(text?: string) {
+    close();
+    toast.saved(text ?? t.common.saved);
+  }
+
   return {
-    saved: (text?: string) => {
-      close();
-      toast.saved(text ?? t.common.saved);
-    },
+    saved,
+    /** An entry whose date was changed is missing from the day behind, so this says where it is. */
+    savedOn: (date: DateKey, openedOn: DateKey, text?: string) =>
+      saved(date === openedOn ? text : t.common.savedTo(t.dates.day(date))),
     deleted: (name: string, undo?: () => Promise<void>) => {
       close();
       toast.deleted(t.common.deleted(name), undo);
