@@ -30,6 +30,9 @@ const PATHS = [
   ['Settings', 'Sources'],
 ];
 
+/** A browser has no text scale. This leaves the room that a 390 pt phone has at 150%. */
+const LARGE_TEXT_ROOM = { width: 260, height: 560 };
+
 const controls = (app, name) =>
   ['button', 'radio', 'checkbox', 'switch']
     .map((role) => app.find(role, name))
@@ -146,7 +149,16 @@ test('A row’s figure goes under its name when room is short', async ({ app, pa
   const indent = async () => (await leftOf(/\d kcal/)) - (await leftOf('Natto'));
   expect(await indent()).toBeGreaterThan(0);
 
-  // A browser has no text scale. This leaves the room that a 390 pt phone has at 150%.
-  await page.setViewportSize({ width: 260, height: 560 });
+  await page.setViewportSize(LARGE_TEXT_ROOM);
   await expect.poll(indent).toBe(0);
+});
+
+test('A weight stays whole in its field when room is short', async ({ app, page }) => {
+  await page.setViewportSize(LARGE_TEXT_ROOM);
+  await app.open('2027-01-21T19:05', '&sample=1');
+  await app.tap('Log weight');
+  await app.type('Weight', '102.5');
+
+  const hidden = await app.field('Weight').evaluate((box) => box.scrollWidth - box.clientWidth);
+  expect(hidden).toBe(0);
 });

@@ -4,6 +4,7 @@ import { parseNumber } from '../../domain/number-text';
 import { stepFrom, type NumberRange } from '../../domain/numbers';
 import { useMessages } from '../../i18n/language-context';
 import { IconButton } from '../icon-button';
+import { useIsTextLarge } from '../large-text';
 import { Column, Row } from '../layout';
 import type { Direction } from '../pager';
 import { fontFamily, typeScale } from '../theme/tokens';
@@ -20,7 +21,7 @@ interface StepperFieldProps extends FieldBinding<string> {
   /** Writes the number after a nudge. */
   format?: (value: number) => string;
   autoFocus?: boolean;
-  /** For the figure that leads its screen. */
+  /** For the figure that leads its screen. Large text leaves it no room between the buttons. */
   isLarge?: boolean;
   /** What the number comes to, shown beside it. */
   result?: ReactNode;
@@ -37,6 +38,7 @@ export function StepperField({
   ...input
 }: StepperFieldProps) {
   const t = useMessages();
+  const isTextLarge = useIsTextLarge();
 
   const nudge = (direction: Direction) =>
     onChange(format(stepFrom(parseNumber(input.value) ?? 0, direction, step, range)));
@@ -59,7 +61,7 @@ export function StepperField({
               inputMode={range.decimals > 0 ? 'decimal' : 'numeric'}
               maxFontSizeMultiplier={1.3}
               onChangeText={onChange}
-              style={[styles.input, isLarge && styles.large]}
+              style={[styles.input, isLarge && !isTextLarge && styles.large]}
             />
           </Column>
           <IconButton
