@@ -11,7 +11,7 @@ import { seriesOptions } from './series-options';
 export const INSETS = { top: 30, right: 42, bottom: 36, left: 6 };
 
 /** The share of the value axis, on each side of the target, that its label covers. */
-const TARGET_LABEL_SHARE = 0.12;
+const TARGET_LABEL_SHARE = 0.14;
 
 export function plotOption(plot: Plot): EChartsOption {
   const { series, rows, span, theme, t } = plot;
