@@ -83,6 +83,11 @@ export function HelpingsField({
   return (
     <>
       <SectionTitle>{label}</SectionTitle>
+      {error !== undefined && (
+        <Text role="alert" variant="label" color="danger" centered>
+          {error}
+        </Text>
+      )}
       <Card flush>
         {value.map(renderRow)}
         <ListRow
@@ -92,11 +97,6 @@ export function HelpingsField({
         />
         <DoubleTapShield key={value.length} />
       </Card>
-      {error !== undefined && (
-        <Text role="alert" variant="label" color="danger" centered>
-          {error}
-        </Text>
-      )}
       {opened && <AmountSheet helping={opened} onDone={replaceOpened} />}
     </>
   );
