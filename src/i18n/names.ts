@@ -1,4 +1,5 @@
 import { isBareKcal } from '../domain/bare-kcal';
+import type { DateRange } from '../domain/dates';
 import { isBareWeight, type Portion } from '../domain/food';
 import { intakeKcalOf, type Helping } from '../domain/food-entry';
 import type { Choice } from '../domain/offer';
@@ -39,3 +40,9 @@ export const tallyText = (helpings: readonly Helping[], t: Messages) =>
 
 export const choiceName = (choice: Choice, t: Messages) =>
   choice.kind === 'food' ? choice.food.name : (choice.record?.name ?? t.meals.sameAsYesterday);
+
+/** `Jan 5, 2027 – Feb 7, 2027`, or the one date. */
+export const spanText = ({ from, to }: DateRange, { dates }: Messages) =>
+  from === to
+    ? dates.dayWithYear(from)
+    : dates.between(dates.dayWithYear(from), dates.dayWithYear(to));

@@ -123,7 +123,7 @@ test('an adjusted target applies only when accepted, and from today', async ({ a
   await openGraph(app, 'Weight');
   await expect(app.button('Thu, Jan 21')).toHaveAccessibleName(/Trend \d\d\.\d kg/);
   await expect(app.card('Your trend today')).toContainText(/losing about \d\.\d\skg a week/);
-  await expect(app.figure('Burned a day')).toContainText(/\d,\d\d0 kcal/);
+  await expect(app.figure('Daily burn')).toContainText(/\d,\d\d0 kcal/);
 
   const [kcal] = /[\d,]+ kcal/.exec(await offer.innerText());
   await offer.tap();

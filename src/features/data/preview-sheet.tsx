@@ -1,5 +1,6 @@
 import { formatNumber, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { spanText } from '../../i18n/names';
 import type { Incoming } from '../../state/backups';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -42,7 +43,7 @@ export function PreviewSheet({ incoming, warning, onRestore, onClose }: PreviewS
         <Column gap="sm" style={styles.contents}>
           <Text variant="label" bold>
             {firstDate && lastDate
-              ? words.span(t.dates.dayWithYear(firstDate), t.dates.dayWithYear(lastDate))
+              ? spanText({ from: firstDate, to: lastDate }, t)
               : words.noEntries}
           </Text>
           {COUNTED.map(([kind, icon]) => (

@@ -4,6 +4,7 @@ import { spanOf, type ImportPlan } from '../../domain/import/plan/plan';
 import { nutrientsOf } from '../../domain/serving';
 import { formatKcal, formatNumber, formatTenths, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { spanText } from '../../i18n/names';
 import type { Messages } from '../../i18n/translations';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
@@ -47,14 +48,12 @@ function Added<Kind extends Subject>({ subject, entries }: AddedProps<Kind>) {
   const span = spanOf(entries);
   if (!span) return null;
 
-  const [from, to] = [t.dates.dayWithYear(span.from), t.dates.dayWithYear(span.to)];
-
   return (
     <Card flush>
       <FactRow
         icon={SUBJECT_ICONS[subject]}
         title={t.transfer.subjects[subject]}
-        detail={from === to ? from : t.dates.between(from, to)}
+        detail={spanText(span, t)}
         figure={formatNumber(entries.length)}
       />
       <Column gap="xs" style={styles.samples}>

@@ -7,7 +7,7 @@ export const backup = defineMessages({
     never: 'No backup yet',
     due: 'A good time to back up',
     tip: 'With a backup, your diary can follow you to a new phone.',
-    reminder: 'It’s been a while. Shall we make a backup, just in case?',
+    reminder: 'Your diary is growing! Shall we back it up?',
     about:
       'Your diary lives on this phone. A backup is one file with all of it, photos and settings too. Keep it somewhere else, such as a cloud drive.',
     notLocked: 'Anyone who has the file can read it. It holds no passcode or purchase.',
@@ -23,8 +23,7 @@ export const backup = defineMessages({
     restoreFromFile: 'Restore from a backup',
     restoreHint: 'See what’s in it before anything changes',
     welcomeBack: 'Welcome back',
-    welcomeBackHint:
-      'Choose the backup file that you made before. Its name begins with “calorie-diary”.',
+    welcomeBackHint: 'Choose your backup file.\nIts name begins with “calorie-diary”.',
     chooseFile: 'Choose a backup file',
     undoRestore: 'Undo the restore',
     asItWas: (moment: string) => `The diary as it was on ${moment}`,
@@ -43,7 +42,6 @@ export const backup = defineMessages({
 
     preview: {
       titles: { backup: 'Restore this backup?', copy: 'Go back to this diary?' },
-      span: (first: string, last: string) => `${first} – ${last}`,
       noEntries: 'No entries yet',
       counts: {
         foods: 'Food entries',
@@ -89,10 +87,10 @@ export const backup = defineMessages({
   },
   ja: {
     title: 'バックアップとデータ',
-    lastBackup: (date) => `前回のバックアップ：${date}`,
+    lastBackup: (date) => `前回の作成：${date}`,
     never: 'バックアップはまだありません',
     due: 'そろそろ作りませんか？',
-    tip: 'バックアップがあれば、機種変更のときも安心だよ。',
+    tip: 'バックアップがあれば、\n機種変更も安心だよ。',
     reminder: '記録がたまってきたね。念のため、バックアップしておこう！',
     about:
       '日記はこの端末に保存されています。写真や設定もまとめて1つのファイルにできるので、クラウドなど端末の外に保管しておくと安心です。',
@@ -109,8 +107,7 @@ export const backup = defineMessages({
     restoreFromFile: 'バックアップから復元',
     restoreHint: '中身を確認してから復元できます',
     welcomeBack: 'おかえりなさい',
-    welcomeBackHint:
-      '以前に作ったバックアップを選んでください。名前が「calorie-diary」で始まるファイルです。',
+    welcomeBackHint: '名前が「calorie-diary」で始まる\nバックアップを選んでください。',
     chooseFile: 'ファイルを選ぶ',
     undoRestore: '復元を取り消す',
     asItWas: (moment) => `${moment} 時点の日記`,
@@ -129,7 +126,6 @@ export const backup = defineMessages({
 
     preview: {
       titles: { backup: 'この内容で復元しますか？', copy: 'この日記に戻しますか？' },
-      span: (first, last) => `${first}〜${last}`,
       noEntries: '記録はまだありません',
       counts: {
         foods: '食事の記録',
@@ -143,16 +139,16 @@ export const backup = defineMessages({
 
     erase: 'すべてのデータを消去',
     eraseQuestion: {
-      title: 'すべてのデータを消去しますか？',
+      title: 'すべて消去しますか？',
       body: '記録、写真、設定、自動コピー、通知、パスコードをこの端末から消去します。元には戻せません。ほかの場所に保存したバックアップは残り、購入もあとから復元できます。',
       confirmLabel: '消去する',
     },
 
     recovery: {
       title: '日記のファイルが壊れています',
-      withCopy: '自動コピーから再開できます。壊れたファイルは削除せず、別に保管します。',
+      withCopy: '自動コピーから再開できます。\n壊れたファイルも別に保管します。',
       withoutCopy:
-        '自動コピーはありませんが、バックアップがあれば復元できます。壊れたファイルは削除せず、別に保管します。',
+        '自動コピーはありませんが、\nバックアップがあれば復元できます。\n壊れたファイルも別に保管します。',
       useCopy: '最新の自動コピーを使う',
       retry: 'もう一度開いてみる',
       afresh: '新しい日記をはじめる',
@@ -165,7 +161,7 @@ export const backup = defineMessages({
 
     tasks: {
       backUp: { doing: 'バックアップを作っています…', failed: 'バックアップを作れませんでした' },
-      check: { doing: 'ファイルを確認しています…', failed: 'このファイルは復元できません' },
+      check: { doing: 'ファイルを確認しています…', failed: '復元できないファイルです' },
       restore: { doing: '復元しています…', failed: '復元できませんでした' },
       erase: { doing: '消去しています…', failed: '消去できませんでした' },
       start: { doing: '準備しています…', failed: '新しい日記を作れませんでした' },

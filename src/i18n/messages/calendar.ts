@@ -12,7 +12,7 @@ export const calendar = defineMessages({
     streak: (greeting: string, days: string) => `${greeting} ${days}\u00a0days in a row!`,
     milestone: (days: string) => `Hooray, ${days} days in a row!`,
     leftToday: 'Left today',
-    overToday: 'Today, over by',
+    overToday: 'Over today by',
     average: 'Daily average',
     withinTarget: 'Within target',
     daysUnit: 'days',

@@ -15,7 +15,7 @@ export const day = defineMessages({
     incomplete: 'Mark as incomplete',
     incompleteDetail: 'Leaves a half-logged day out of averages',
     delete: 'Delete this day',
-    deleteTitle: (date: string) => `Delete everything on ${date}?`,
+    deleteTitle: (date: string) => `Delete everything on\n${date}?`,
     deleteBody:
       'The day’s food, exercise, weight, memo and photos will be removed. This cannot be undone.',
     deleted: 'The day was deleted',
@@ -34,8 +34,8 @@ export const day = defineMessages({
     incomplete: '記録もれがある',
     incompleteDetail: 'この日を平均に含めません',
     delete: 'この日の記録を削除',
-    deleteTitle: (date) => `${date}の記録をすべて削除しますか？`,
-    deleteBody: 'この日の食事・運動・体重・メモ・写真が削除されます。元には戻せません。',
+    deleteTitle: (date) => `${date}の記録を\nすべて削除しますか？`,
+    deleteBody: 'この日の食事・運動・体重・メモ・写真が削除されます。\n元には戻せません。',
     deleted: 'この日の記録を削除しました',
   },
 });

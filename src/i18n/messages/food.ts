@@ -107,11 +107,11 @@ export const food = defineMessages({
     empty: {
       mine: {
         title: 'マイ食品はまだありません',
-        body: '手料理や商品を一度登録すれば、いつでも記録できます。',
+        body: '手料理や商品を一度登録すれば、\nいつでも記録できます。',
       },
       favourites: {
         title: 'お気に入りはまだありません',
-        body: '食品を開いて星をタップすると、ここに並びます。',
+        body: '食品を開いて星をタップすると、\nここに並びます。',
       },
     },
     portion: '分量',

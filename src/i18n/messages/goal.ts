@@ -44,7 +44,7 @@ export const goal = defineMessages({
     underweight: (kg) => `BMI 18.5 を下回ります。この身長で目標にできるのは ${kg} kg 以上です。`,
     tooSoon: (days) => `${days}日以上先の日付を選んでください`,
     outcomes: { reached: '目標達成、おめでとう！', expired: '目標日を過ぎたよ' },
-    outcomeBody: (kcal) => `これからどうする？ キープするなら1日 ${kcal} kcal だよ。`,
+    outcomeBody: (kcal) => `体重をキープするなら、\n1日 ${kcal} kcal だよ。`,
     maintain: 'キープする',
     newGoal: '新しい目標',
   },

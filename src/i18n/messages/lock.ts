@@ -70,7 +70,7 @@ export const lock = defineMessages({
   ja: {
     title: 'パスコード',
     offTitle: '日記にカギをかけられます',
-    onTitle: 'パスコードを設定しています',
+    onTitle: 'パスコードは設定済みです',
     about: 'アプリを起動したときと、30秒以上はなれて戻ったときに、4桁のパスコードを入力します。',
     set: 'パスコードを設定',
     change: 'パスコードを変更',

@@ -61,7 +61,7 @@ export const meals = defineMessages({
     remove: (name) => `${name}を外す`,
     servings: 'できあがり（何人分）',
     cookedWeight: 'できあがりの重さ',
-    cookedWeightHint: '全体の重さを入れると、グラムでも記録できます。',
+    cookedWeightHint: '入力すると、グラムでも記録できます。',
     meal: {
       name: 'セット',
       add: 'セットを登録',

@@ -51,7 +51,7 @@ export const profile = defineMessages({
       },
       activity: {
         title: 'ふだんの活動量',
-        prompt: 'ふだんはどんな1日？\n運動の時間は入れずに選んでね。',
+        prompt: 'ふだんはどんな1日？\n運動は入れずに選んでね。',
       },
       goal: {
         title: '目標を決めよう',
@@ -66,7 +66,7 @@ export const profile = defineMessages({
     weightFromLog: '最新の記録より',
     activities: {
       low: { name: '少ない', detail: '座っていることがほとんど' },
-      light: { name: 'やや少ない', detail: 'デスクワーク中心で、通勤や家事をする' },
+      light: { name: 'やや少ない', detail: 'デスクワークと、通勤や家事' },
       moderate: { name: 'やや多い', detail: '立ち仕事や移動が多い' },
       high: { name: '多い', detail: 'ほぼ毎日、体を使う仕事をする' },
     },

@@ -86,7 +86,7 @@ export const transfer = defineMessages({
     entries: (count) => `${formatNumber(count)}件`,
 
     export: 'CSVに書き出す',
-    exportHint: 'Excelなどの表計算アプリで開けます',
+    exportHint: 'Excelなどで開けます',
     exportTip: 'どの記録を表にする？',
     exportNote: '写真と設定は含まれません。機種変更にはバックアップをお使いください。',
     range: '期間',
@@ -102,8 +102,8 @@ export const transfer = defineMessages({
     },
 
     import: 'CSVから取り込む',
-    importHint: 'ほかのアプリや体重計、自作の表から',
-    importTip: 'これまでの記録もお引っ越し！\n追加する前に確認できるよ。',
+    importHint: 'アプリや体重計、自作の表から',
+    importTip: '記録のお引っ越しだね！\n追加前に確認できるよ。',
     sources: {
       scales: { title: '体重計・体重アプリ', detail: 'OMRON connect、Withings、openScale、Libra' },
       diaries: {
@@ -116,8 +116,7 @@ export const transfer = defineMessages({
           '「日付」「体重」「食品名」「カロリー」などの見出しをつけて、CSV形式で保存してください',
       },
     },
-    importNote:
-      '同じファイルを2回取り込んでも重複しません。いまの記録を勝手に上書きすることもありません。',
+    importNote: '同じファイルを2回取り込んでも重複しません。いまの記録も勝手には上書きしません。',
     choose: 'CSVファイルを選ぶ',
     chooseAnother: '別のファイルを選ぶ',
     refused: 'このファイルは取り込めません',
@@ -138,7 +137,7 @@ export const transfer = defineMessages({
       `${formatNumber(count)}件の記録を見つけたよ！` +
       (skipped > 0 ? `\n取り込まない${formatNumber(skipped)}件は、下に理由をまとめたよ。` : ''),
     nothingNew: 'このファイルから追加する記録はないみたい。',
-    replace: 'ファイルの内容で上書きする',
+    replace: 'ファイルの内容で上書き',
     replaceHint: (count) => `日記と内容が違う体重・メモが${formatNumber(count)}件あります`,
     skipped: '取り込まないもの',
     unusedColumns: '取り込まない列',

@@ -4,7 +4,7 @@ export const trend = defineMessages({
   en: {
     title: 'Your trend today',
     weight: 'Trend weight',
-    expenditure: 'Burned a day',
+    expenditure: 'Daily burn',
     needsWeighIns: (count: number) =>
       `Weigh in ${count} times over two weeks or more, and your real pace will show through the daily ups and downs.`,
     needsMeals: (days: number) =>
@@ -38,16 +38,16 @@ export const trend = defineMessages({
       `2週間以上にわたって${count}回体重を記録すると、毎日の増減にかくれた本当のペースが見えてくるよ。`,
     needsMeals: (days) =>
       `4週間のうち${days}日分の食事がそろうと、実際の消費カロリーもわかります。`,
-    falling: (kg) => `1週間に約 ${kg}\u00a0kg のペースで減っているよ。`,
-    rising: (kg) => `1週間に約 ${kg}\u00a0kg のペースで増えているよ。`,
+    falling: (kg) => `1週間に約 ${kg}\u00a0kg ずつ\n減っているよ。`,
+    rising: (kg) => `1週間に約 ${kg}\u00a0kg ずつ\n増えているよ。`,
     steady: '体重は安定しているよ。',
-    likely: (kg, date) => `このペースなら、${date}ごろに ${kg}\u00a0kg になりそう。`,
+    likely: (kg, date) => `このペースなら、\n${date}ごろに ${kg}\u00a0kg になりそう。`,
     method:
       '体重と食事の記録からの推定です。トレンド体重は水分による増減を除いた値で、消費には記録した運動を含みません。',
     offer: {
-      higher: (kcal) => `見込みより多く消費しているようです。1日 ${kcal} kcal 食べても大丈夫です。`,
-      lower: (kcal) =>
-        `見込みより消費が少ないようです。1日 ${kcal} kcal にすると目標に合いそうです。`,
+      higher: (kcal) =>
+        `見込みより多く消費しているようです。\n1日 ${kcal} kcal 食べても大丈夫です。`,
+      lower: (kcal) => `見込みより消費が少ないようです。\n1日 ${kcal} kcal が目標に合いそうです。`,
     },
     accept: (kcal) => `きょうから ${kcal} kcal にする`,
     adjusted: '1日の目標は、あなたの記録に合わせて調整されています。',
