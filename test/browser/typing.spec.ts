@@ -74,3 +74,20 @@ test('leaving a form asks before its text is lost', async ({ app }) => {
   await app.answer('Discard');
   await expect(app.button('No weight logged')).toBeVisible();
 });
+
+test('a refused save leads to its first wrong field, and then leaves the focus alone', async ({
+  app,
+}) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.tap('Add food');
+  await app.choose('My foods');
+  await app.tap('Custom food');
+  await app.type('Kana reading', 'しちゅー');
+  await expect(app.field('Name')).not.toBeInViewport({ ratio: 1 });
+
+  await app.tap('Save');
+  await expect(app.field('Name')).toBeInViewport({ ratio: 1 });
+  await app.page.keyboard.type('Stew');
+
+  await expect(app.field('Name')).toHaveValue('Stew');
+});

@@ -1,19 +1,26 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { Text } from '../text';
 import { TextInput, type TextInputHandle, type TextInputProps } from '../text-input';
 import { FieldBox } from './field';
+import type { FieldBinding } from './use-form';
 
-interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+interface InputBoxProps
+  extends
+    Omit<TextInputProps, 'onFocus' | 'onBlur'>,
+    Omit<FieldBinding<string>, 'value' | 'onChange'> {
   unit?: string;
-  error?: string;
-  onBlur?: () => void;
 }
 
 /** A text input in a box that shows focus and error, with its unit. */
-export function InputBox({ unit, error, onBlur, ...input }: InputBoxProps) {
+export function InputBox({ unit, error, obstacle, onBlur, ...input }: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
   const handle = useRef<TextInputHandle>(null);
+
+  // The focus also brings a field that is out of sight into view.
+  useEffect(() => {
+    if (obstacle) handle.current?.focus();
+  }, [obstacle]);
 
   function focus() {
     setIsFocused(true);

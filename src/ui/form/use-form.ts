@@ -6,10 +6,16 @@ import { useMessages } from '../../i18n/language-context';
 import { useToast } from '../toast';
 import { isRefusal } from './schemas';
 
+/** The first field to keep the form from going on. Each attempt makes a new one. */
+interface Obstacle {
+  name: string;
+}
+
 /** What a form hands to one of its fields. */
 export interface FieldBinding<Value> {
   value: Value;
   error?: string;
+  obstacle?: Obstacle;
   onChange: (value: Value) => void;
   onBlur?: () => void;
 }
@@ -53,6 +59,7 @@ export function useForm<Values extends FormikValues, Output>({
   const t = useMessages();
   const toast = useToast();
   const [failure, setFailure] = useState<string | null>(null);
+  const [obstacle, setObstacle] = useState<Obstacle>();
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isFinishing = useRef(false);
   const isOpen = useRef(true);
@@ -80,7 +87,12 @@ export function useForm<Values extends FormikValues, Output>({
 
   const formik = useFormik({
     initialValues,
-    validate: (values) => errorsOf<Values>(schema.safeParse(values).error),
+    validate(values) {
+      const errors = errorsOf<Values>(schema.safeParse(values).error);
+      const [name] = Object.keys(errors);
+      setObstacle(name ? { name } : undefined);
+      return errors;
+    },
     async onSubmit(values) {
       const output = schema.parse(values);
       if (!confirmSave || (await confirmSave(output))) await finishWith(() => onSave(output));
@@ -115,6 +127,7 @@ export function useForm<Values extends FormikValues, Output>({
       return {
         value: values[name],
         error: issue && (touched?.[name] || isRefusal(issue)) ? issue.message : undefined,
+        obstacle: obstacle?.name === name ? obstacle : undefined,
         onChange: (value) => void setFieldValue(name, value),
         // Passing through an empty field is not yet a mistake.
         onBlur: () => values[name] !== '' && touch(name),
@@ -123,7 +136,9 @@ export function useForm<Values extends FormikValues, Output>({
 
     check(names) {
       names.forEach(touch);
-      return !names.some(issueOf);
+      const name = names.find(issueOf);
+      setObstacle(name ? { name } : undefined);
+      return name === undefined;
     },
   };
 }
