@@ -142,7 +142,7 @@ bread-roll:
   ja: ロールパン
   en: Bread roll
   also: [バターロール, butter roll]
-  keywords: [白パン, ちぎりパン, 黒糖パン, dinner roll]
+  keywords: [白パン, ちぎりパン, 黒糖パン, dinner roll, 丸パン, テーブルロール]
   products: [ネオバターロール]
   mext: '01034'
   per100g: { kcal: 309, proteinG: 10.1, fatG: 9, carbG: 48.6, saltG: 1.2 }
@@ -219,7 +219,7 @@ walnut-bread:
 koppepan:
   ja: コッペパン
   en: Hot dog bun
-  also: [koppepan]
+  also: [koppepan, コッペ]
   mext: '01028'
   per100g: { kcal: 273, proteinG: 9.2, fatG: 3.8, carbG: 54.7, saltG: 1 }
   portions:

@@ -39,7 +39,7 @@ green-tea:
   ja: 緑茶
   reading: りょくちゃ
   en: Green tea
-  also: [お茶, おちゃ, 茶, 煎茶, せんちゃ, 日本茶, sencha, 冷茶, ryokucha, 茶飲料]
+  also: [お茶, おちゃ, 茶, 煎茶, せんちゃ, 日本茶, sencha, 冷茶, ryokucha, 茶飲料, hot green tea]
   products: [綾鷹, あやたか, 伊右衛門, いえもん, 生茶, 特茶, ヘルシア, 濃い茶]
   staple: true
   mext: '16037'

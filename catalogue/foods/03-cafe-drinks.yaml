@@ -191,6 +191,7 @@ bubble-tea:
   ja: タピオカミルクティー
   en: Bubble tea
   also: [タピオカ, タピオカドリンク, boba, tapioca milk tea]
+  keywords: [ゴンチャ]
   recipe:
     ingredientsG: { black-tea: 170, milk: 150, tapioca: 80, sugar: 18, brown-syrup: 20 }
     cookedG: 435

@@ -3,7 +3,7 @@
 beer:
   ja: ビール
   en: Beer
-  also: [缶ビール, かんびーる, 瓶ビール, lager, クラフトビール, アルコール, alcohol]
+  also: [缶ビール, かんびーる, 瓶ビール, lager, クラフトビール, アルコール, alcohol, 麦酒]
   keywords: [IPA, lager, ale, pilsner]
   products:
     [
@@ -336,7 +336,7 @@ plain-chuhai:
   ja: チューハイ
   en: Chuhai
   also: [酎ハイ, 缶チューハイ, 焼酎ハイボール]
-  keywords: [ホッピー]
+  keywords: [ホッピー, トマトハイ]
   products: [氷結, ひょうけつ, ほろよい, ほろ酔い, 本搾り, 贅沢搾り, タコハイ]
   recipe:
     ingredientsG: { shochu: 80, sparkling-water: 258, lemon-juice: 5, sugar: 9 }
@@ -594,3 +594,12 @@ fuzzy-navel:
   per100g: { kcal: 107, proteinG: 0.57, fatG: 0.28, carbG: 16.17, saltG: 0.01 }
   portions:
     - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
+
+red-eye:
+  ja: レッドアイ
+  en: Red eye (beer and tomato juice)
+  recipe:
+    ingredientsG: { beer: 150, tomato-juice: 150 }
+    cookedG: 300
+  portions:
+    - { ja: 1杯, en: 1 glass, grams: 300, usual: true }

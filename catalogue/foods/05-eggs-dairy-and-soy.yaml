@@ -374,6 +374,7 @@ processed-cheese:
   ja: プロセスチーズ
   en: Processed cheese
   also: [チーズ, ベビーチーズ, 6Pチーズ, cheese]
+  keywords: [スモークチーズ, キャンディチーズ]
   products: [ベビーベル, babybel, laughing cow]
   mext: '13040'
   per100g: { kcal: 313, proteinG: 22.7, fatG: 26, carbG: 1.3, saltG: 2.8 }

@@ -325,6 +325,7 @@ edamame:
   ja: 枝豆
   reading: えだまめ
   en: Edamame
+  keywords: [おつまみ, お通し]
   mext: '06016'
   per100g: { kcal: 118, proteinG: 11.5, fatG: 6.1, carbG: 8.9, saltG: 0 }
   portions:

@@ -161,7 +161,7 @@ seasoned-nori:
   ja: 味付けのり
   reading: あじつけのり
   en: Seasoned nori
-  also: [味のり, 味付け海苔]
+  also: [味のり, 味付け海苔, seaweed snack]
   mext: '09005'
   per100g: { kcal: 303, proteinG: 40, fatG: 3.5, carbG: 41.8, saltG: 4.3 }
   portions:
@@ -469,6 +469,7 @@ salted-cucumber:
   reading: きゅうりのあさづけ
   en: Lightly pickled cucumber
   also: [きゅうりの漬物, きゅうりの一本漬け, 浅漬け, あさづけ]
+  keywords: [塩もみ]
   mext: '06066'
   per100g: { kcal: 17, proteinG: 1, fatG: 0.1, carbG: 3.7, saltG: 2.5 }
   portions:
@@ -617,6 +618,7 @@ cucumber-kimchi:
 sauerkraut:
   ja: ザワークラウト
   en: Sauerkraut
+  keywords: [酢キャベツ, キャベツの酢漬け]
   fndds: '75230000'
   per100g: { kcal: 40, proteinG: 0.9, fatG: 2.53, carbG: 4.16, saltG: 1.67 }
   portions:

@@ -326,6 +326,7 @@ beef-tongue:
   reading: ぎゅうたん やき
   en: Grilled beef tongue
   also: [牛タン, ぎゅうたん, タン塩, タン]
+  keywords: [焼肉, ねぎ塩タン]
   mext: '11273'
   per100g: { kcal: 401, proteinG: 20.2, fatG: 37.1, carbG: 0.2, saltG: 0.2 }
   portions:
@@ -337,6 +338,7 @@ beef-skirt:
   reading: ぎゅうはらみ やき
   en: Grilled beef skirt
   also: [ハラミ]
+  keywords: [焼肉]
   mext: '11297'
   per100g: { kcal: 401, proteinG: 21.1, fatG: 37.2, carbG: 0.3, saltG: 0.1 }
   portions:
@@ -390,6 +392,7 @@ ham:
   ja: ロースハム
   en: Ham
   also: [ハム]
+  keywords: [パストラミ]
   mext: '11176'
   per100g: { kcal: 211, proteinG: 18.6, fatG: 14.5, carbG: 2, saltG: 2.3 }
   portions:
@@ -419,6 +422,7 @@ sausage:
   ja: ウインナー（ソーセージ）
   en: Sausage
   also: [ソーセージ, wiener, あらびきウインナー, ウインナー]
+  keywords: [チョリソー]
   products: [シャウエッセン, アルトバイエルン, 香薫, ポークビッツ]
   mext: '11186'
   per100g: { kcal: 319, proteinG: 11.5, fatG: 30.6, carbG: 3.3, saltG: 1.9 }
@@ -607,6 +611,7 @@ tripe:
   ja: ミノ（ゆで）
   en: Beef tripe (boiled)
   also: [ミノ, tripe]
+  keywords: [焼肉]
   mext: '11094'
   per100g: { kcal: 166, proteinG: 24.5, fatG: 8.4, carbG: 0, saltG: 0.1 }
   portions:
@@ -627,6 +632,7 @@ pork-jowl:
   reading: とんとろ
   en: Pork jowl
   also: [ピートロ]
+  keywords: [焼肉]
   mext: '11312'
   per100g: { kcal: 256, proteinG: 17.4, fatG: 22.3, carbG: 0.1, saltG: 0.2 }
   portions:

@@ -35,6 +35,7 @@ salmon-unsalted:
   ja: 鮭（素焼き）
   reading: さけ すやき
   en: Salmon (grilled, unsalted)
+  keywords: [鮭ハラス, ハラス]
   mext: '10136'
   per100g: { kcal: 160, proteinG: 29.1, fatG: 5.1, carbG: 0.1, saltG: 0.2 }
   portions:
@@ -299,6 +300,7 @@ dried-whitebait:
   ja: ちりめんじゃこ
   en: Dried whitebait
   also: [じゃこ]
+  keywords: [ちりめん山椒]
   mext: '10056'
   per100g: { kcal: 187, proteinG: 40.5, fatG: 3.5, carbG: 0.5, saltG: 6.6 }
   portions:

@@ -142,7 +142,7 @@ dried-squid:
 shredded-squid:
   ja: さきいか
   en: Shredded dried squid
-  keywords: [いかくん, エイヒレ]
+  keywords: [いかくん, エイヒレ, おつまみ]
   mext: '10354'
   per100g: { kcal: 268, proteinG: 45.5, fatG: 3.1, carbG: 17.3, saltG: 6.9 }
   portions:

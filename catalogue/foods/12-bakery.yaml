@@ -4,7 +4,7 @@ anpan:
   ja: あんパン
   en: Red bean bun
   also: [anpan]
-  keywords: [菓子パン, かしぱん]
+  keywords: [菓子パン, かしぱん, うぐいすパン]
   mext: '15168'
   per100g: { kcal: 266, proteinG: 7, fatG: 3.8, carbG: 53, saltG: 0.3 }
   portions:
@@ -68,7 +68,7 @@ fried-bread:
 danish:
   ja: デニッシュ
   en: Danish pastry
-  keywords: [菓子パン, かしぱん]
+  keywords: [菓子パン, かしぱん, クイニーアマン, アップルデニッシュ]
   products: [ミニスナックゴールド]
   mext: '15182'
   per100g: { kcal: 382, proteinG: 6.2, fatG: 26.3, carbG: 35.1, saltG: 0.8 }
@@ -488,3 +488,22 @@ cheese-naan:
     cookedG: 210
   portions:
     - { ja: 1枚, en: 1 naan, grams: 210, usual: true }
+
+bean-bread:
+  ja: 豆パン
+  reading: まめぱん
+  en: Bun with candied beans
+  recipe:
+    ingredientsG: { sweet-dough: 65, amanatto: 25 }
+    cookedG: 90
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 90, usual: true }
+
+chikuwa-bread:
+  ja: ちくわパン
+  en: Chikuwa bun
+  recipe:
+    ingredientsG: { bread-roll: 55, chikuwa: 28, canned-tuna: 8, mayonnaise: 8 }
+    cookedG: 99
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 99, usual: true }

@@ -41,6 +41,7 @@ pound-cake:
   ja: パウンドケーキ
   en: Pound cake
   also: [バターケーキ]
+  keywords: [フルーツケーキ, レモンケーキ, シュトーレン]
   mext: '15082'
   per100g: { kcal: 422, proteinG: 5.8, fatG: 25.3, carbG: 48, saltG: 0.6 }
   portions:
@@ -75,6 +76,7 @@ apple-pie:
 cream-puff:
   ja: シュークリーム
   en: Cream puff
+  also: [プチシュー]
   keywords: [ビアードパパ]
   mext: '15073'
   per100g: { kcal: 211, proteinG: 6, fatG: 11.4, carbG: 25.5, saltG: 0.2 }
@@ -535,6 +537,7 @@ almond-jelly:
   reading: あんにんどうふ
   en: Almond jelly
   also: [annin tofu]
+  keywords: [豆花, トウファ]
   recipe:
     ingredientsG: { milk: 70, cream: 8, sugar: 14, gelatin: 1.5 }
     waterG: 36
@@ -841,6 +844,7 @@ milk-pudding:
   ja: ミルクプリン
   en: Milk pudding
   also: [牛乳プリン]
+  products: [フルーチェ]
   mext: '15089'
   per100g: { kcal: 103, proteinG: 4.3, fatG: 3.7, carbG: 14.4, saltG: 0.1 }
   portions:
@@ -864,3 +868,23 @@ zero-jelly:
     cookedG: 200
   portions:
     - { ja: 1個, en: 1 piece, grams: 200, usual: true }
+
+matcha-cake:
+  ja: 抹茶ケーキ
+  reading: まっちゃけーき
+  en: Matcha cake
+  recipe:
+    ingredientsG: { sponge-cake: 45, whipped-cream: 40, matcha: 2 }
+    cookedG: 87
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 87, usual: true }
+
+pumpkin-pie:
+  ja: かぼちゃパイ
+  en: Kabocha pie
+  also: [パンプキンパイ]
+  recipe:
+    ingredientsG: { pie-crust: 40, pumpkin: 50, sugar: 8, cream: 8, egg: 4 }
+    cookedG: 92
+  portions:
+    - { ja: 1切れ, en: 1 slice, grams: 92, usual: true }

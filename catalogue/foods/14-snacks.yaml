@@ -99,6 +99,7 @@ biscuit:
 sable:
   ja: サブレ
   en: Sablé biscuit
+  keywords: [フロランタン]
   products: [鳩サブレー, ココナッツサブレ]
   mext: '15095'
   per100g: { kcal: 459, proteinG: 6.1, fatG: 16.6, carbG: 73.5, saltG: 0.2 }
@@ -235,6 +236,7 @@ kaki-no-tane:
   reading: かきのたね ぴーなっついり
   en: Kaki-no-tane (with peanuts)
   also: [柿の種, かきのたね, 柿ピー, かきぴー]
+  keywords: [おつまみ]
   recipe:
     ingredientsG: { arare: 21, peanuts: 9 }
     cookedG: 30
@@ -420,6 +422,7 @@ cereal-bar:
   ja: シリアルバー
   en: Cereal bar
   also: [グラノーラバー, granola bar]
+  keywords: [大豆バー]
   products: [ソイジョイ, 一本満足, 1本満足, クリーム玄米ブラン, soyjoy]
   fndds: '53712100'
   per100g: { kcal: 471, proteinG: 10.1, fatG: 19.8, carbG: 64.4, saltG: 0.75 }
@@ -567,6 +570,7 @@ cheese-cod:
   ja: チーズたら
   en: Cheese and cod strips
   also: [チータラ, チーズ鱈]
+  keywords: [おつまみ]
   products: [チータラ]
   recipe:
     ingredientsG: { processed-cheese: 22, kamaboko: 4 }
@@ -798,6 +802,7 @@ vegetable-chips:
   ja: 野菜チップス
   reading: やさいちっぷす
   en: Vegetable chips
+  keywords: [れんこんチップス, ごぼうチップス, さつまいもチップス]
   fndds: '71220000'
   per100g: { kcal: 495, proteinG: 4.72, fatG: 26.56, carbG: 59.2, saltG: 0.84 }
   portions:

@@ -5,6 +5,7 @@ daifuku:
   reading: だいふく
   en: Daifuku
   also: [大福もち]
+  keywords: [和菓子]
   products: [赤福]
   mext: '15155'
   per100g: { kcal: 223, proteinG: 4.7, fatG: 0.6, carbG: 52.8, saltG: 0.1 }
@@ -15,6 +16,7 @@ dorayaki:
   ja: どら焼き
   reading: どらやき
   en: Dorayaki
+  keywords: [和菓子]
   mext: '15027'
   per100g: { kcal: 292, proteinG: 6.6, fatG: 3.2, carbG: 57.9, saltG: 0.4 }
   portions:
@@ -34,7 +36,7 @@ mitarashi-dango:
   ja: みたらし団子
   reading: みたらしだんご
   en: Mitarashi dango
-  also: [団子, だんご, お団子, dango]
+  also: [団子, だんご, お団子, dango, rice dumpling]
   mext: '15019'
   per100g: { kcal: 194, proteinG: 3.2, fatG: 0.4, carbG: 44.9, saltG: 0.6 }
   portions:
@@ -151,7 +153,7 @@ taiyaki:
   ja: たい焼き
   reading: たいやき
   en: Taiyaki
-  also: [鯛焼き, たい焼, 鯛焼]
+  also: [鯛焼き, たい焼, 鯛焼, fish-shaped cake]
   recipe:
     ingredientsG: { flour: 28, sugar: 5, egg: 6, red-bean-paste: 45 }
     waterG: 28
@@ -174,6 +176,7 @@ strawberry-daifuku:
   reading: いちごだいふく
   en: Strawberry daifuku
   also: [苺大福, ichigo daifuku]
+  keywords: [フルーツ大福]
   recipe:
     ingredientsG: { daifuku: 60, strawberry: 20 }
     cookedG: 80
@@ -285,6 +288,7 @@ smooth-bean-paste:
   ja: こしあん
   en: Smooth red bean paste
   also: [こし餡]
+  keywords: [白あん, しろあん]
   mext: '04101'
   per100g: { kcal: 255, proteinG: 5.6, fatG: 0.3, carbG: 58.8, saltG: 0 }
   portions:
@@ -413,6 +417,7 @@ uguisu-mochi:
 yubeshi:
   ja: ゆべし
   en: Yubeshi
+  keywords: [くるみ餅]
   mext: '15037'
   per100g: { kcal: 321, proteinG: 2.4, fatG: 3.5, carbG: 71.2, saltG: 0.6 }
   portions:

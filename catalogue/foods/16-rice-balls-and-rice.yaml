@@ -17,6 +17,7 @@ salmon-onigiri:
   reading: さけおにぎり
   en: Salmon rice ball
   also: [しゃけおにぎり, salmon onigiri]
+  keywords: [鮭フレーク]
   recipe:
     ingredientsG: { onigiri: 100, salted-salmon: 12 }
     cookedG: 110
@@ -562,3 +563,56 @@ onigirazu:
     cookedG: 198
   portions:
     - { ja: 1個, en: 1 piece, grams: 198, usual: true }
+
+oyster-rice:
+  ja: 牡蠣ごはん
+  reading: かきごはん
+  en: Oyster rice
+  also: [かきめし]
+  recipe:
+    ingredientsG: { rice: 140, oyster: 40, soy-sauce: 5, mirin: 3, ginger: 2 }
+    cookedG: 175
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 175, usual: true }
+
+salmon-rice:
+  ja: 鮭ごはん
+  reading: さけごはん
+  en: Rice with salmon flakes
+  also: [鮭の混ぜごはん]
+  recipe:
+    ingredientsG: { rice: 150, salted-salmon: 25, sesame: 1 }
+    cookedG: 170
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 170, usual: true }
+
+barley-onigiri:
+  ja: もち麦おにぎり
+  reading: もちむぎおにぎり
+  en: Barley rice ball
+  keywords: [おむすび, 雑穀おにぎり]
+  recipe:
+    ingredientsG: { barley-rice: 105, salt: 0.6 }
+    cookedG: 105
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 105, usual: true }
+
+fried-rice-onigiri:
+  ja: チャーハンおにぎり
+  en: Fried rice ball
+  keywords: [おむすび]
+  recipe:
+    ingredientsG: { fried-rice: 110 }
+    cookedG: 110
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 110, usual: true }
+
+granola-yogurt:
+  ja: グラノーラヨーグルト
+  en: Yogurt with granola
+  also: [ヨーグルトグラノーラ]
+  recipe:
+    ingredientsG: { yogurt: 100, granola: 40 }
+    cookedG: 140
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 140, usual: true }

@@ -4,7 +4,7 @@ gyudon:
   ja: 牛丼
   reading: ぎゅうどん
   en: Beef bowl
-  also: [牛めし, ぎゅうめし, gyudon]
+  also: [牛めし, ぎゅうめし, gyudon, 牛肉丼]
   recipe:
     ingredientsG:
       rice: 250
@@ -45,6 +45,7 @@ katsudon:
   reading: かつどん
   en: Katsudon (pork cutlet bowl)
   also: [katsudon, pork cutlet bowl]
+  keywords: [かつや]
   recipe:
     ingredientsG:
       rice: 250
@@ -488,6 +489,7 @@ poke-bowl:
   reading: ぽきどん
   en: Poke bowl
   also: [ポケ丼, ポキボウル, まぐろアボカド丼, poke]
+  keywords: [サーモンアボカド丼]
   recipe:
     ingredientsG:
       rice: 220
@@ -588,3 +590,45 @@ fukagawa-meshi:
     cookedG: 400
   portions:
     - { ja: 並盛, en: Regular, grams: 400, usual: true }
+
+sticky-bowl:
+  ja: ネバネバ丼
+  reading: ねばねばどん
+  en: Natto, okra and yam bowl
+  also: [ばくだん丼]
+  recipe:
+    ingredientsG: { rice: 220, natto: 45, okra: 25, yam: 40, mekabu: 25, soy-sauce: 9 }
+    cookedG: 364
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 364, usual: true }
+
+ginger-pork-bowl:
+  ja: 生姜焼き丼
+  reading: しょうがやきどん
+  en: Ginger pork bowl
+  recipe:
+    ingredientsG: { rice: 250, ginger-pork: 130, cabbage: 25 }
+    cookedG: 405
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 405, usual: true }
+
+pork-kimchi-bowl:
+  ja: 豚キムチ丼
+  reading: ぶたきむちどん
+  en: Pork and kimchi bowl
+  recipe:
+    ingredientsG: { rice: 250, pork-kimchi: 150 }
+    cookedG: 400
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 400, usual: true }
+
+chicken-tendon:
+  ja: とり天丼
+  reading: とりてんどん
+  en: Chicken tempura bowl
+  also: [鶏天丼]
+  recipe:
+    ingredientsG: { rice: 250, toriten: 110, soy-sauce: 12, mirin: 12, sugar: 3 }
+    cookedG: 380
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 380, usual: true }

@@ -208,6 +208,7 @@ bibimbap:
 taco-rice:
   ja: タコライス
   en: Taco rice
+  also: [タコス丼]
   recipe:
     ingredientsG:
       rice: 220
@@ -247,7 +248,7 @@ gapao:
 curry-sauce:
   ja: カレーソース（ごはんなし）
   en: Curry sauce (no rice)
-  also: [レトルトカレー, カレーのルーのみ]
+  also: [レトルトカレー, カレーのルーのみ, カレー ルーだけ]
   products: [ボンカレー, カレーマルシェ, 銀座カリー, 咖喱屋カレー]
   recipe:
     ingredientsG:
@@ -575,7 +576,7 @@ ankake-fried-rice:
 garlic-rice:
   ja: ガーリックライス
   en: Garlic rice
-  also: [バターライス]
+  keywords: [ペッパーランチ, ペッパーライス]
   recipe:
     ingredientsG: { rice: 220, garlic: 8, butter: 10, vegetable-oil: 4, soy-sauce: 7, salt: 0.7 }
     cookedG: 235
@@ -829,3 +830,13 @@ lettuce-fried-rice:
     cookedG: 370
   portions:
     - { ja: 1皿, en: 1 plate, grams: 370, usual: true }
+
+butter-rice:
+  ja: バターライス
+  en: Buttered rice
+  keywords: [サフランライス, ターメリックライス]
+  recipe:
+    ingredientsG: { rice: 150, butter: 6, salt: 0.6 }
+    cookedG: 155
+  portions:
+    - { ja: 茶碗1杯, en: 1 bowl, grams: 155, usual: true }

@@ -5,6 +5,7 @@ sushi:
   reading: にぎりずし
   en: Nigiri sushi
   also: [寿司, すし, お寿司, おすし, 鮨, 握り寿司, 回転寿司, sushi, nigiri]
+  keywords: [銀のさら, 魚べい]
   recipe:
     ingredientsG:
       sushi-rice: 200
@@ -186,6 +187,7 @@ flounder-nigiri:
   ja: ひらめの握り
   reading: ひらめのにぎり
   en: Flounder nigiri
+  also: [えんがわ寿司]
   keywords: [寿司, すし, sushi, えんがわ]
   recipe:
     ingredientsG: { sushi-rice: 40, hirame: 20 }
@@ -441,7 +443,7 @@ negitoro-roll:
   ja: ねぎとろ巻き
   reading: ねぎとろまき
   en: Minced tuna roll
-  keywords: [寿司, すし, sushi]
+  keywords: [寿司, すし, sushi, トロたく]
   recipe:
     ingredientsG: { sushi-rice: 80, negitoro: 28, nori: 1.5 }
     cookedG: 105
@@ -603,3 +605,25 @@ gimbap:
   portions:
     - { ja: 8切れ, en: 8 pieces, grams: 265, usual: true }
     - { ja: 1切れ, en: 1 piece, grams: 33 }
+
+natto-gunkan:
+  ja: 納豆の軍艦
+  reading: なっとうのぐんかん
+  en: Natto gunkan
+  keywords: [寿司, すし, sushi]
+  recipe:
+    ingredientsG: { sushi-rice: 40, chopped-natto: 20, nori: 1, scallion: 1 }
+    cookedG: 62
+  portions:
+    - { ja: 2貫, en: 2 pieces, grams: 62, usual: true }
+
+amberjack-nigiri:
+  ja: かんぱちの握り
+  reading: かんぱちのにぎり
+  en: Amberjack nigiri
+  keywords: [寿司, すし, sushi]
+  recipe:
+    ingredientsG: { sushi-rice: 40, amberjack: 25 }
+    cookedG: 65
+  portions:
+    - { ja: 2貫, en: 2 pieces, grams: 65, usual: true }

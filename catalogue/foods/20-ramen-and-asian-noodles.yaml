@@ -5,6 +5,7 @@ shoyu-ramen:
   reading: しょうゆらーめん
   en: Shoyu ramen
   also: [ラーメン, 拉麺, 中華そば, ちゅうかそば, ramen, soy sauce ramen, noodles]
+  keywords: [日高屋, 幸楽苑]
   recipe:
     ingredientsG:
       chinese-noodles: 230
@@ -61,7 +62,7 @@ shio-ramen:
 tonkotsu-ramen:
   ja: とんこつラーメン
   en: Tonkotsu ramen
-  also: [豚骨ラーメン, 博多ラーメン, はかたらーめん]
+  also: [豚骨ラーメン, 博多ラーメン, はかたらーめん, pork bone ramen]
   keywords: [一蘭, ichiran]
   recipe:
     ingredientsG:
@@ -107,7 +108,7 @@ tsukemen:
   reading: つけめん
   en: Tsukemen
   also: [dipping ramen]
-  keywords: [ラーメン]
+  keywords: [ラーメン, 魚介豚骨]
   recipe:
     ingredientsG:
       chinese-noodles: 380
@@ -150,7 +151,7 @@ hiyashi-chuka:
   ja: 冷やし中華
   reading: ひやしちゅうか
   en: Chilled Chinese noodles
-  also: [hiyashi chuka]
+  also: [hiyashi chuka, cold ramen]
   recipe:
     ingredientsG:
       chinese-noodles: 230
@@ -283,6 +284,7 @@ iekei-ramen:
   reading: いえけいらーめん
   en: Iekei ramen
   also: [豚骨醤油ラーメン, とんこつしょうゆらーめん, 横浜家系ラーメン]
+  keywords: [山岡家, 町田商店]
   recipe:
     ingredientsG:
       chinese-noodles: 260
@@ -321,6 +323,7 @@ paitan-ramen:
   reading: とりぱいたんらーめん
   en: Creamy chicken ramen
   also: [鶏白湯, tori paitan]
+  keywords: [天下一品]
   recipe:
     ingredientsG:
       chinese-noodles: 220
@@ -672,3 +675,26 @@ okinawa-soba:
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 635, usual: true }
     - { ja: 大盛り, en: Large serving, grams: 825 }
+
+bibim-noodles:
+  ja: ビビン麺
+  reading: びびんめん
+  en: Bibim noodles
+  also: [ビビン冷麺]
+  recipe:
+    ingredientsG:
+      {
+        reimen-noodles: 150,
+        cucumber: 25,
+        kimchi: 30,
+        boiled-egg: 25,
+        miso: 10,
+        chili-powder: 1,
+        sugar: 8,
+        vinegar: 10,
+        sesame-oil: 5,
+      }
+    waterG: 90
+    cookedG: 354
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 354, usual: true }

@@ -587,3 +587,24 @@ burdock-udon:
     cookedG: 550
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 550, usual: true }
+
+mentaiko-udon:
+  ja: 明太うどん
+  reading: めんたいうどん
+  en: Udon with spicy cod roe
+  also: [明太子うどん, たらこうどん, 明太バターうどん]
+  recipe:
+    ingredientsG: { udon-noodles: 250, mentaiko: 25, butter: 8, mentsuyu: 5, nori: 0.5 }
+    cookedG: 288
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 288, usual: true }
+
+natto-soba:
+  ja: 納豆そば
+  reading: なっとうそば
+  en: Soba with natto
+  recipe:
+    ingredientsG: { zaru-soba: 310, natto: 45 }
+    cookedG: 355
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 355, usual: true }

@@ -92,7 +92,7 @@ mushroom-pasta:
   reading: きのこのわふうぱすた
   en: Japanese mushroom pasta
   also: [和風パスタ, きのこパスタ]
-  keywords: [スパゲッティ, spaghetti]
+  keywords: [スパゲッティ, spaghetti, バター醤油]
   recipe:
     ingredientsG: { pasta: 230, shimeji: 50, shiitake: 25, bacon: 20, butter: 10, soy-sauce: 6 }
     cookedG: 325

@@ -19,6 +19,7 @@ karaage:
       ザンギ,
       Japanese fried chicken,
     ]
+  keywords: [山賊焼き, からあげ棒]
   staple: true
   recipe:
     ingredientsG: { chicken-thigh: 140, soy-sauce: 10, sake: 5, ginger: 3, potato-starch: 12 }
@@ -31,6 +32,7 @@ karaage:
 fried-chicken:
   ja: フライドチキン
   en: Fried chicken
+  also: [骨なしチキン, ホットスナック]
   products: [ななチキ, 揚げ鶏]
   recipe:
     ingredientsG: { chicken-thigh: 95, flour: 12, egg: 5, salt: 1.3 }
@@ -111,7 +113,7 @@ cream-croquette:
 menchi-katsu:
   ja: メンチカツ
   en: Minced meat cutlet
-  also: [ミンチカツ, menchi katsu]
+  also: [ミンチカツ, menchi katsu, メンチ]
   mext: '18022'
   per100g: { kcal: 273, proteinG: 10.7, fatG: 18.7, carbG: 18.7, saltG: 0.9 }
   portions:
@@ -532,6 +534,7 @@ hash-browns:
   ja: ハッシュドポテト
   en: Hash browns
   also: [ハッシュブラウン, ハッシュポテト]
+  keywords: [じゃがいものガレット]
   recipe:
     ingredientsG: { potato: 70, potato-starch: 3, salt: 0.6 }
     absorbedOilG: 9
@@ -566,6 +569,7 @@ vegetable-tempura:
   reading: やさいのてんぷら
   en: Vegetable tempura
   also: [野菜天ぷら, 野菜天, 精進揚げ]
+  keywords: [にんじん, ごぼう, ピーマン, ししとう, 大葉, 山菜]
   recipe:
     ingredientsG:
       pumpkin: 25
@@ -768,3 +772,49 @@ scotch-egg:
     cookedG: 145
   portions:
     - { ja: 1個, en: 1 piece, grams: 145, usual: true }
+
+tuna-katsu:
+  ja: まぐろカツ
+  en: Tuna cutlet
+  also: [まぐろフライ]
+  recipe:
+    ingredientsG: { tuna-sashimi: 80, flour: 5, egg: 8, panko: 10, salt: 0.5 }
+    absorbedOilG: 11
+    cookedG: 100
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+eggplant-hasami-age:
+  ja: なすのはさみ揚げ
+  reading: なすのはさみあげ
+  en: Fried eggplant stuffed with pork
+  also: [なすの肉詰め]
+  recipe:
+    ingredientsG: { eggplant: 80, ground-pork: 45, onion: 10, potato-starch: 6, salt: 0.5 }
+    absorbedOilG: 13
+    cookedG: 125
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 125, usual: true }
+
+onion-tempura:
+  ja: 玉ねぎの天ぷら
+  reading: たまねぎのてんぷら
+  en: Onion tempura
+  recipe:
+    ingredientsG: { onion: 30, tempura-batter: 12 }
+    absorbedOilG: 5
+    cookedG: 36
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 36, usual: true }
+
+wakasagi-tempura:
+  ja: わかさぎの天ぷら
+  reading: わかさぎのてんぷら
+  en: Smelt tempura
+  keywords: [わかさぎの唐揚げ]
+  recipe:
+    ingredientsG: { wakasagi: 50, tempura-batter: 22 }
+    absorbedOilG: 10
+    cookedG: 62
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 62, usual: true }

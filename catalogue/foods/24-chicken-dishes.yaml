@@ -613,3 +613,71 @@ plum-tenders:
     cookedG: 90
   portions:
     - { ja: 1人前, en: 1 serving, grams: 90, usual: true }
+
+chicken-leek-stir-fry:
+  ja: 鶏肉のねぎ塩炒め
+  reading: とりにくのねぎしおいため
+  en: Stir-fried chicken and leek
+  keywords: [鶏ちゃん]
+  recipe:
+    ingredientsG:
+      { chicken-thigh: 120, leek: 40, sesame-oil: 4, sake: 5, lemon-juice: 3, salt: 1.2 }
+    cookedG: 135
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 135, usual: true }
+
+chicken-burdock:
+  ja: 鶏ごぼう
+  reading: とりごぼう
+  en: Chicken simmered with burdock
+  also: [鶏肉とごぼうの煮物]
+  recipe:
+    ingredientsG:
+      { chicken-thigh: 80, burdock: 50, soy-sauce: 10, mirin: 8, sugar: 3, vegetable-oil: 2 }
+    waterG: 20
+    cookedG: 135
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 135, usual: true }
+
+simmered-wings:
+  ja: 手羽先の甘辛煮
+  reading: てばさきのあまからに
+  en: Chicken wings simmered in sweet soy
+  also: [手羽先の煮物]
+  recipe:
+    ingredientsG: { chicken-wing: 105, soy-sauce: 10, mirin: 8, sugar: 4, sake: 8 }
+    cookedG: 105
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 105, usual: true }
+
+honey-mustard-chicken:
+  ja: ハニーマスタードチキン
+  en: Honey mustard chicken
+  also: [マスタードチキン]
+  recipe:
+    ingredientsG:
+      { chicken-thigh: 130, honey: 10, grain-mustard: 10, soy-sauce: 6, vegetable-oil: 2 }
+    cookedG: 125
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 125, usual: true }
+
+chicken-chap:
+  ja: チキンチャップ
+  en: Chicken in ketchup sauce
+  also: [鶏肉のケチャップ炒め]
+  recipe:
+    ingredientsG:
+      { chicken-thigh: 110, onion: 40, ketchup: 22, worcester-sauce: 5, flour: 3, vegetable-oil: 3 }
+    cookedG: 145
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 145, usual: true }
+
+yakitori-cartilage:
+  ja: 焼き鳥（なんこつ）
+  reading: やきとり（なんこつ）
+  en: Yakitori (cartilage)
+  recipe:
+    ingredientsG: { chicken-cartilage: 32, salt: 0.3 }
+    cookedG: 26
+  portions:
+    - { ja: 1本, en: 1 skewer, grams: 26, usual: true }

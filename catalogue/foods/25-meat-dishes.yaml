@@ -45,6 +45,7 @@ yakiniku:
   reading: やきにく
   en: Yakiniku (grilled beef)
   also: [焼き肉, yakiniku, Korean barbecue]
+  keywords: [ロース]
   recipe:
     ingredientsG: { beef-kalbi: 80, beef-chuck: 70, yakiniku-sauce: 25 }
     cookedG: 140
@@ -316,6 +317,7 @@ grilled-offal:
   reading: ほるもんやき
   en: Grilled offal
   also: [もつ焼き, ホルモン炒め, horumon]
+  keywords: [焼肉]
   recipe:
     ingredientsG: { beef-intestine: 50, beef-large-intestine: 55, yakiniku-sauce: 20 }
     cookedG: 90
@@ -836,3 +838,33 @@ pork-napa:
     cookedG: 240
   portions:
     - { ja: 1皿, en: 1 plate, grams: 240, usual: true }
+
+okara-hamburg:
+  ja: おからハンバーグ
+  en: Okara hamburg steak
+  recipe:
+    ingredientsG:
+      {
+        mixed-mince: 70,
+        okara: 35,
+        onion: 30,
+        egg: 12,
+        milk: 15,
+        salt: 0.8,
+        vegetable-oil: 3,
+        ketchup: 12,
+      }
+    cookedG: 150
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 150, usual: true }
+
+tuna-jaga:
+  ja: ツナじゃが
+  en: Potatoes simmered with tuna
+  recipe:
+    ingredientsG:
+      { potato: 110, onion: 40, carrot: 20, canned-tuna: 30, soy-sauce: 10, mirin: 8, sugar: 3 }
+    waterG: 20
+    cookedG: 215
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 215, usual: true }

@@ -624,3 +624,77 @@ mayo-salmon:
     cookedG: 95
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 95, usual: true }
+
+simmered-saury:
+  ja: さんまの煮付け
+  reading: さんまのにつけ
+  en: Simmered saury
+  also: [さんまの生姜煮, さんまの甘露煮]
+  recipe:
+    ingredientsG: { raw-saury: 90, soy-sauce: 10, mirin: 8, sugar: 4, sake: 10, ginger: 4 }
+    cookedG: 100
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+
+tuna-kakuni:
+  ja: まぐろの角煮
+  reading: まぐろのかくに
+  en: Tuna cubes simmered in soy
+  recipe:
+    ingredientsG: { tuna-sashimi: 70, soy-sauce: 9, mirin: 7, sugar: 4, ginger: 3 }
+    cookedG: 70
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 70, usual: true }
+
+tuna-steak:
+  ja: まぐろステーキ
+  en: Tuna steak with garlic soy
+  also: [tuna steak]
+  recipe:
+    ingredientsG: { tuna-sashimi: 110, olive-oil: 4, garlic: 2, soy-sauce: 7, mirin: 4 }
+    cookedG: 105
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 105, usual: true }
+
+squid-stir-fry:
+  ja: いかと野菜の炒め物
+  reading: いかとやさいのいためもの
+  en: Stir-fried squid and vegetables
+  also: [いかの炒め物, いか炒め]
+  keywords: [海鮮炒め]
+  recipe:
+    ingredientsG: { squid: 80, celery: 30, onion: 30, vegetable-oil: 5, sake: 5, salt: 0.8 }
+    cookedG: 120
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 120, usual: true }
+
+grilled-shrimp:
+  ja: えびの塩焼き
+  reading: えびのしおやき
+  en: Salt-grilled shrimp
+  also: [焼きえび]
+  recipe:
+    ingredientsG: { shrimp: 60, salt: 0.5 }
+    cookedG: 48
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 48, usual: true }
+
+octopus-marinade:
+  ja: たこのマリネ
+  en: Marinated octopus
+  also: [たこのカルパッチョ]
+  recipe:
+    ingredientsG: { octopus: 55, onion: 20, tomato: 20, olive-oil: 6, vinegar: 6, salt: 0.4 }
+    cookedG: 107
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 107, usual: true }
+
+firefly-squid-sumiso:
+  ja: ほたるいかの酢味噌和え
+  reading: ほたるいかのすみそあえ
+  en: Firefly squid with vinegared miso
+  recipe:
+    ingredientsG: { firefly-squid: 40, wakame: 15, vinegared-miso: 12 }
+    cookedG: 67
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 67, usual: true }

@@ -80,7 +80,7 @@ yudofu:
   ja: 湯豆腐
   reading: ゆどうふ
   en: Simmered tofu
-  also: [yudofu]
+  also: [yudofu, 温奴, 温やっこ]
   recipe:
     ingredientsG: { silken-tofu: 200, leek: 15, ponzu: 18 }
     cookedG: 225
@@ -212,6 +212,7 @@ potato-gratin:
   ja: ポテトグラタン
   en: Potato gratin
   also: [じゃがいものグラタン]
+  keywords: [ポテトチーズ焼き, じゃがいものチーズ焼き]
   recipe:
     ingredientsG: { potato: 120, white-sauce: 110, bacon: 15, onion: 25, gouda: 25 }
     cookedG: 255
@@ -248,6 +249,7 @@ tofu-steak:
   ja: 豆腐ステーキ
   reading: とうふすてーき
   en: Tofu steak
+  keywords: [照り焼き]
   recipe:
     ingredientsG:
       firm-tofu: 160
@@ -379,3 +381,79 @@ umaki:
     cookedG: 100
   portions:
     - { ja: 2切れ, en: 2 slices, grams: 100, usual: true }
+
+okra-natto:
+  ja: オクラ納豆
+  reading: おくらなっとう
+  en: Natto with okra
+  recipe:
+    ingredientsG: { natto: 45, okra: 25, soy-sauce: 4 }
+    cookedG: 74
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 74, usual: true }
+
+mekabu-natto:
+  ja: めかぶ納豆
+  reading: めかぶなっとう
+  en: Natto with mekabu seaweed
+  recipe:
+    ingredientsG: { natto: 45, mekabu: 40, soy-sauce: 4 }
+    cookedG: 89
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 89, usual: true }
+
+tuna-natto:
+  ja: まぐろ納豆
+  reading: まぐろなっとう
+  en: Natto with raw tuna
+  keywords: [いか納豆]
+  recipe:
+    ingredientsG: { natto: 45, tuna-sashimi: 50, scallion: 3, soy-sauce: 6 }
+    cookedG: 104
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 104, usual: true }
+
+kimchi-tofu:
+  ja: キムチ奴
+  reading: きむちやっこ
+  en: Chilled tofu with kimchi
+  also: [キムチ冷奴, キムチ豆腐]
+  recipe:
+    ingredientsG: { silken-tofu: 150, kimchi: 30, sesame-oil: 2 }
+    cookedG: 182
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 182, usual: true }
+
+egg-pouch:
+  ja: 卵の巾着煮
+  reading: たまごのきんちゃくに
+  en: Egg simmered in a tofu pouch
+  also: [卵巾着, 袋煮, 宝煮]
+  recipe:
+    ingredientsG: { egg: 50, aburaage: 15, soy-sauce: 5, mirin: 5, sugar: 1, dashi: 25 }
+    cookedG: 85
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 85, usual: true }
+
+atsuage-stir-fry:
+  ja: 厚揚げと野菜の炒め物
+  reading: あつあげとやさいのいためもの
+  en: Stir-fried atsuage and vegetables
+  also: [厚揚げ炒め]
+  recipe:
+    ingredientsG:
+      { atsuage: 100, komatsuna: 50, carrot: 15, vegetable-oil: 4, soy-sauce: 8, mirin: 6 }
+    cookedG: 160
+  portions:
+    - { ja: 1人前, en: 1 serving, grams: 160, usual: true }
+
+grilled-aburaage:
+  ja: 焼き油揚げ
+  reading: やきあぶらあげ
+  en: Grilled aburaage
+  also: [きつね焼き]
+  recipe:
+    ingredientsG: { aburaage: 30, scallion: 3, soy-sauce: 4 }
+    cookedG: 34
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 34, usual: true }

@@ -512,3 +512,22 @@ mushroom-nabe:
     cookedG: 560
   portions:
     - { ja: 1人前, en: 1 serving, grams: 560, usual: true }
+
+oden-chikuwa:
+  ja: おでんのちくわ
+  en: Oden chikuwa
+  recipe:
+    ingredientsG: { chikuwa: 40, dashi: 10, light-soy-sauce: 1 }
+    cookedG: 51
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 51, usual: true }
+
+oden-atsuage:
+  ja: おでんの厚揚げ
+  reading: おでんのあつあげ
+  en: Oden atsuage
+  recipe:
+    ingredientsG: { atsuage: 55, dashi: 10, light-soy-sauce: 2 }
+    cookedG: 67
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 67, usual: true }

@@ -807,3 +807,33 @@ curry-soup:
     cookedG: 210
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 210, usual: true }
+
+milk-soup:
+  ja: ミルクスープ
+  en: Milk soup with vegetables
+  also: [牛乳スープ, クリームスープ]
+  recipe:
+    ingredientsG: { milk: 100, napa-cabbage: 35, onion: 20, bacon: 8, bouillon: 2 }
+    waterG: 60
+    cookedG: 200
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 200, usual: true }
+
+meatball-soup:
+  ja: 肉団子スープ
+  reading: にくだんごすーぷ
+  en: Chicken meatball soup
+  also: [鶏団子スープ]
+  recipe:
+    ingredientsG:
+      {
+        ground-chicken: 50,
+        napa-cabbage: 40,
+        leek: 10,
+        potato-starch: 3,
+        chicken-stock: 160,
+        salt: 1,
+      }
+    cookedG: 240
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 240, usual: true }

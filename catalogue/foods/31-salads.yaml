@@ -513,3 +513,62 @@ mini-salad:
     cookedG: 63
   portions:
     - { ja: 1皿, en: 1 plate, grams: 63, usual: true }
+
+lotus-root-salad:
+  ja: れんこんサラダ
+  en: Lotus root salad
+  recipe:
+    ingredientsG: { lotus-root: 55, carrot: 10, mayonnaise: 10, sesame: 2, soy-sauce: 2 }
+    cookedG: 75
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 75, usual: true }
+
+crab-stick-salad:
+  ja: カニカマサラダ
+  en: Crab stick salad
+  also: [かにサラダ]
+  recipe:
+    ingredientsG: { crab-stick: 25, cucumber: 35, lettuce: 15, mayonnaise: 10 }
+    cookedG: 85
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 85, usual: true }
+
+sticky-salad:
+  ja: ネバネバサラダ
+  en: Okra, yam and seaweed salad
+  also: [オクラサラダ]
+  recipe:
+    ingredientsG: { okra: 30, yam: 30, mekabu: 25, lettuce: 25, oil-free-dressing: 15 }
+    cookedG: 125
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 125, usual: true }
+
+cucumber-salad:
+  ja: きゅうりの中華和え
+  reading: きゅうりのちゅうかあえ
+  en: Cucumber in sesame vinegar
+  also: [きゅうりサラダ]
+  recipe:
+    ingredientsG: { cucumber: 70, vinegar: 5, soy-sauce: 4, sesame-oil: 2, sugar: 1, sesame: 1 }
+    cookedG: 78
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 78, usual: true }
+
+taramo-salad:
+  ja: タラモサラダ
+  en: Potato salad with cod roe
+  also: [明太ポテトサラダ]
+  recipe:
+    ingredientsG: { steamed-potato: 70, cod-roe: 10, mayonnaise: 10 }
+    cookedG: 90
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 90, usual: true }
+
+roast-beef-salad:
+  ja: ローストビーフサラダ
+  en: Roast beef salad
+  recipe:
+    ingredientsG: { roast-beef: 50, lettuce: 50, onion: 15, tomato: 25, japanese-dressing: 15 }
+    cookedG: 155
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 155, usual: true }

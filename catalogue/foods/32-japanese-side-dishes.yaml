@@ -5,6 +5,7 @@ ohitashi:
   reading: ほうれんそうのおひたし
   en: Spinach ohitashi
   also: [おひたし, お浸し]
+  keywords: [小鉢, 副菜]
   recipe:
     ingredientsG: { spinach: 70, soy-sauce: 4, dashi: 10, bonito-flakes: 1 }
     cookedG: 85
@@ -57,6 +58,7 @@ kinpira:
   ja: きんぴらごぼう
   en: Kinpira burdock
   also: [きんぴら, 金平]
+  keywords: [甘辛炒め, 小鉢, 副菜]
   mext: '18033'
   per100g: { kcal: 84, proteinG: 1.4, fatG: 4.5, carbG: 11.3, saltG: 0.9 }
   portions:
@@ -67,6 +69,7 @@ simmered-hijiki:
   reading: ひじきのにもの
   en: Simmered hijiki
   also: [ひじき, ひじき煮]
+  keywords: [小鉢, 副菜]
   mext: '18037'
   per100g: { kcal: 75, proteinG: 3.1, fatG: 4, carbG: 9.9, saltG: 1.4 }
   portions:
@@ -415,6 +418,7 @@ lotus-kinpira:
   ja: れんこんのきんぴら
   en: Lotus root kinpira
   also: [きんぴられんこん, 蓮根のきんぴら]
+  keywords: [甘辛炒め]
   recipe:
     ingredientsG: { lotus-root: 60, sesame-oil: 3, soy-sauce: 5, mirin: 4, sugar: 2, sesame: 1 }
     cookedG: 63
@@ -702,3 +706,69 @@ daikon-soboro:
     cookedG: 170
   portions:
     - { ja: 小鉢1杯, en: 1 small dish, grams: 170, usual: true }
+
+whitebait-oroshi:
+  ja: しらすおろし
+  en: Whitebait with grated daikon
+  also: [じゃこおろし]
+  recipe:
+    ingredientsG: { grated-daikon: 60, whitebait: 10, soy-sauce: 3 }
+    cookedG: 73
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 73, usual: true }
+
+itoko-ni:
+  ja: かぼちゃのいとこ煮
+  reading: かぼちゃのいとこに
+  en: Pumpkin simmered with azuki
+  also: [いとこ煮]
+  recipe:
+    ingredientsG: { pumpkin: 80, sweet-azuki: 30, soy-sauce: 2 }
+    waterG: 20
+    cookedG: 115
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 115, usual: true }
+
+simmered-cut-kelp:
+  ja: 切り昆布の煮物
+  reading: きりこんぶのにもの
+  en: Simmered shredded kelp
+  also: [すき昆布の煮物, 昆布の煮物]
+  recipe:
+    ingredientsG:
+      { kelp: 6, carrot: 10, satsuma-age: 12, soy-sauce: 4, mirin: 4, sugar: 1, vegetable-oil: 1 }
+    waterG: 35
+    cookedG: 65
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 65, usual: true }
+
+simmered-burdock:
+  ja: ごぼうの煮物
+  reading: ごぼうのにもの
+  en: Simmered burdock
+  also: [ごぼうの甘辛煮]
+  recipe:
+    ingredientsG: { burdock: 60, soy-sauce: 6, mirin: 5, sugar: 2, dashi: 20 }
+    cookedG: 70
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 70, usual: true }
+
+vinegared-lotus-root:
+  ja: 酢れんこん
+  reading: すれんこん
+  en: Vinegared lotus root
+  also: [酢ばす, れんこんの甘酢漬け]
+  recipe:
+    ingredientsG: { lotus-root: 45, vinegar: 7, sugar: 3, salt: 0.3 }
+    cookedG: 50
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 50, usual: true }
+
+uzaku:
+  ja: うざく
+  en: Eel and cucumber in vinegar
+  recipe:
+    ingredientsG: { eel: 30, cucumber: 50, vinegar: 10, sugar: 3, light-soy-sauce: 3 }
+    cookedG: 85
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 85, usual: true }

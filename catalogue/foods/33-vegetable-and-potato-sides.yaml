@@ -126,6 +126,7 @@ buttered-potato:
 german-potato:
   ja: ジャーマンポテト
   en: Potatoes fried with bacon
+  also: [ベーコンポテト]
   recipe:
     ingredientsG: { potato: 115, bacon: 22, onion: 32, olive-oil: 5, salt: 0.6 }
     cookedG: 145
@@ -156,7 +157,8 @@ yam-teppan:
   ja: 山芋の鉄板焼き
   reading: やまいものてっぱんやき
   en: Griddled grated yam
-  also: [とろろ焼き, 山芋焼き]
+  also: [とろろ焼き, 山芋焼き, 山芋ステーキ, 長芋ステーキ]
+  keywords: [長芋のソテー]
   recipe:
     ingredientsG: { yam: 130, egg: 45, vegetable-oil: 4, mentsuyu: 16, mayonnaise: 8 }
     cookedG: 175
@@ -295,3 +297,24 @@ daikon-steak:
     cookedG: 130
   portions:
     - { ja: 1皿, en: 1 plate, grams: 130, usual: true }
+
+potato-stir-fry:
+  ja: じゃがいもの炒め物
+  reading: じゃがいものいためもの
+  en: Stir-fried shredded potato
+  also: [じゃがいも炒め, じゃがいものきんぴら]
+  recipe:
+    ingredientsG: { potato: 90, vegetable-oil: 4, soy-sauce: 4, mirin: 3 }
+    cookedG: 85
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 85, usual: true }
+
+steamed-eggplant:
+  ja: 蒸しなす
+  reading: むしなす
+  en: Steamed eggplant with ponzu
+  recipe:
+    ingredientsG: { eggplant: 90, ponzu: 8, sesame-oil: 1 }
+    cookedG: 90
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 90, usual: true }

@@ -88,7 +88,7 @@ tuna-sandwich:
 katsu-sandwich:
   ja: カツサンド
   en: Pork cutlet sandwich
-  also: [katsu sando]
+  also: [katsu sando, カツパン]
   keywords: [サンドイッチ]
   recipe:
     ingredientsG: { bread: 60, tonkatsu: 80, brown-sauce: 15, margarine: 4 }
@@ -100,6 +100,7 @@ hamburger:
   ja: ハンバーガー
   en: Hamburger
   also: [バーガー, burger]
+  keywords: [ドムドム, ロッテリア]
   recipe:
     ingredientsG: { burger-bun: 55, ground-beef: 55, onion: 8, ketchup: 12, mustard: 3, salt: 0.6 }
     cookedG: 118
@@ -109,7 +110,7 @@ hamburger:
 cheeseburger:
   ja: チーズバーガー
   en: Cheeseburger
-  keywords: [burger]
+  keywords: [burger, ロッテリア, 絶品チーズ]
   recipe:
     ingredientsG: { hamburger: 118, processed-cheese: 17 }
     cookedG: 135
@@ -550,3 +551,62 @@ jam-sandwich:
     cookedG: 75
   portions:
     - { ja: 1組, en: 1 sandwich, grams: 75, usual: true }
+
+chocolate-toast:
+  ja: チョコトースト
+  en: Toast with chocolate spread
+  recipe:
+    ingredientsG: { toast: 55, chocolate-spread: 15 }
+    cookedG: 70
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 70, usual: true }
+
+kinako-toast:
+  ja: きなこトースト
+  en: Kinako toast
+  recipe:
+    ingredientsG: { buttered-toast: 63, kinako: 5, sugar: 5 }
+    cookedG: 73
+  portions:
+    - { ja: 1枚, en: 1 slice, grams: 73, usual: true }
+
+shrimp-katsu-sandwich:
+  ja: えびカツサンド
+  en: Shrimp cutlet sandwich
+  keywords: [サンドイッチ]
+  recipe:
+    ingredientsG: { bread: 60, shrimp-cutlet: 70, cabbage: 10, tartar-sauce: 12 }
+    cookedG: 152
+  portions:
+    - { ja: 1パック, en: 1 pack, grams: 152, usual: true }
+
+croissant-sandwich:
+  ja: クロワッサンサンド
+  en: Ham and cheese croissant
+  keywords: [サンドイッチ]
+  recipe:
+    ingredientsG: { croissant: 45, ham: 20, processed-cheese: 18, lettuce: 10, mayonnaise: 5 }
+    cookedG: 98
+  portions:
+    - { ja: 1個, en: 1 piece, grams: 98, usual: true }
+
+roast-beef-sandwich:
+  ja: ローストビーフサンド
+  en: Roast beef and lettuce sandwich
+  keywords: [サンドイッチ]
+  recipe:
+    ingredientsG: { bread: 60, roast-beef: 40, lettuce: 15, onion: 8, mayonnaise: 8 }
+    cookedG: 131
+  portions:
+    - { ja: 1パック, en: 1 pack, grams: 131, usual: true }
+
+potato-sandwich:
+  ja: ポテトサラダサンド
+  en: Potato salad sandwich
+  also: [ポテサラサンド, ポテトサンド]
+  keywords: [サンドイッチ]
+  recipe:
+    ingredientsG: { crustless-bread: 45, potato-salad: 70, margarine: 4 }
+    cookedG: 119
+  portions:
+    - { ja: 1パック, en: 1 pack, grams: 119, usual: true }

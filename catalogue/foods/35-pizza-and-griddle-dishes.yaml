@@ -16,7 +16,7 @@ okonomiyaki:
   ja: お好み焼き
   reading: おこのみやき
   en: Okonomiyaki
-  also: [豚玉, ぶたたま, お好み焼]
+  also: [豚玉, ぶたたま, お好み焼, cabbage pancake]
   recipe:
     ingredientsG:
       flour: 50
@@ -78,6 +78,7 @@ mixed-pizza:
   ja: ミックスピザ
   en: Mixed pizza
   also: [宅配ピザ]
+  keywords: [ピザハット, ドミノピザ, ピザーラ, マヨコーンピザ]
   recipe:
     ingredientsG:
       pizza-crust: 190
@@ -98,6 +99,7 @@ pepperoni-pizza:
   ja: ペパロニピザ
   en: Pepperoni pizza
   also: [サラミピザ]
+  keywords: [ピザハット, ドミノピザ, ピザーラ]
   recipe:
     ingredientsG: { pizza-crust: 190, tomato-sauce: 70, gouda: 100, salami: 55 }
     cookedG: 384
@@ -109,6 +111,7 @@ pepperoni-pizza:
 seafood-pizza:
   ja: シーフードピザ
   en: Seafood pizza
+  keywords: [ピザハット, ドミノピザ, ピザーラ]
   recipe:
     ingredientsG:
       pizza-crust: 190
@@ -128,6 +131,7 @@ teriyaki-pizza:
   reading: てりやきちきんぴざ
   en: Teriyaki chicken pizza
   also: [てりやきピザ]
+  keywords: [ピザハット, ドミノピザ, ピザーラ]
   recipe:
     ingredientsG:
       pizza-crust: 190

@@ -42,7 +42,17 @@ grilled-fish-set:
   ja: 焼き魚定食（さば）
   reading: やきざかなていしょく さば
   en: Grilled mackerel set meal
-  also: [焼き魚定食, さばの塩焼き定食, 定食, ていしょく, さば定食, teishoku, set meal]
+  also:
+    [
+      焼き魚定食,
+      さばの塩焼き定食,
+      定食,
+      ていしょく,
+      さば定食,
+      teishoku,
+      set meal,
+      grilled fish set meal,
+    ]
   recipe:
     ingredientsG:
       rice: 200
@@ -362,6 +372,7 @@ beef-tongue-set:
   ja: 牛タン定食
   reading: ぎゅうたんていしょく
   en: Beef tongue set meal
+  keywords: [ねぎし]
   recipe:
     ingredientsG:
       barley-rice: 210
@@ -517,3 +528,13 @@ osechi:
     cookedG: 275
   portions:
     - { ja: 1人前, en: 1 serving, grams: 275, usual: true }
+
+pork-kimchi-set:
+  ja: 豚キムチ定食
+  reading: ぶたきむちていしょく
+  en: Pork and kimchi set meal
+  recipe:
+    ingredientsG: { rice: 200, pork-kimchi: 180, miso-soup: 190, pickled-cabbage: 20 }
+    cookedG: 590
+  portions:
+    - { ja: 1食, en: 1 meal, grams: 590, usual: true }

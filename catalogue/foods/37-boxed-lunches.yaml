@@ -195,3 +195,13 @@ homemade-bento:
     cookedG: 320
   portions:
     - { ja: 1食, en: 1 meal, grams: 320, usual: true }
+
+sweet-sour-pork-bento:
+  ja: 酢豚弁当
+  reading: すぶたべんとう
+  en: Sweet and sour pork bento
+  recipe:
+    ingredientsG: { rice: 220, sweet-and-sour-pork: 170, zha-cai: 8 }
+    cookedG: 398
+  portions:
+    - { ja: 1食, en: 1 meal, grams: 398, usual: true }

@@ -94,6 +94,7 @@ light-mayonnaise:
   ja: マヨネーズ（低カロリー）
   reading: まよねーず ていかろりー
   en: Light mayonnaise
+  also: [カロリーオフマヨネーズ]
   keywords: [カロリーハーフ]
   mext: '17118'
   per100g: { kcal: 262, proteinG: 2.9, fatG: 28.3, carbG: 3.3, saltG: 3.9 }
