@@ -512,15 +512,34 @@ Home dishes that the list lacks:
   納豆卵かけご飯: 卵かけごはん
   日清焼そば: 焼きそば
   柿の葉茶: 茶
+  なすの甘辛炒め: なすの味噌炒め
+  もやしとにらのいためもの: もやし炒め
+  さばのカレー焼き: さばの塩焼き
+  さわらの塩焼き: ^さわら
+  鮭の唐揚げ: 鮭フライ
+  豚ニラ炒め: 豚肉と.*炒め物?
+  しらす入り卵焼き: 卵焼き
+  蒸しかぶ: ^かぶ
+  チェリーパイ: パイ
+
+Chains without a sheet:
+  山岡家: 家系ラーメン
+  ゴンチャ: タピオカミルクティー
+  ピザーラ テリヤキ: 照り焼きチキンピザ
 
 Asides:
   家のカレー: カレーライス
+  カットパイン: パイナップル
+  薄切りハム: ロースハム
+  プレーンベーグル: ベーグル
+  ハンバーグランチ: ハンバーグ定食
   コンビニのサンドイッチ: サンドイッチ
   唐揚げ定食 ご飯少なめ: 唐揚げ定食
 
 Slips:
   おにぎろ: おにぎり
   みそしつ: みそ汁
+  とおふ: 豆腐
   おのこみやき: お好み焼き
   ぶろっこるー: ブロッコリー
   tyahan: チャーハン
@@ -539,6 +558,10 @@ English with words to spare:
   pepperoni pizza slice: Pepperoni pizza
   glass of red wine: Red wine
   oatmeal with banana: Oatmeal
+  tuna and corn salad: (Tuna|Corn) salad.*
+  tofu and seaweed soup: soup.*
+  big bowl of ramen: ramen
+  iced hojicha latte: Hojicha latte
   roasted broccoli: ^Broccoli
 
 English slips:

@@ -53,6 +53,12 @@ const bytes = writeDatabase(
     food('side', 'Bacon (Side Order)', { brand: BURGERS }),
     food('toast', 'トースト'),
     food('morning-set', '朝のジャムトーストと飲み物', { brand: BURGERS }),
+    food('croquette', 'コロッケ'),
+    ...['朝', '昼', '夜'].map((time) =>
+      food(`${time}-plate`, `${time}のカレーコロッケと飲み物`, { brand: BURGERS }),
+    ),
+    food('beef-bowl', '明太牛丼', { readings: ['めんたいぎゅうどん'] }),
+    food('udon', '明太クリームのあったかうどん'),
     food('peanut-soup', 'Peanut soup'),
     food('pea-soup', 'Smoky yellow pea soup'),
     ...crowd('セット', BURGERS),
@@ -103,6 +109,23 @@ test('a topping follows what can be ordered', async () => {
 
 test("a chain's dish is not left as the only choice where a plain food is near", async () => {
   expect(await idsFor('ジャムトースト')).toEqual(['morning-set', 'toast']);
+});
+
+test("a plain food is third among a chain's loose matches, unless the chain is named", async () => {
+  expect(await idsFor('カレーコロッケ')).toEqual(['朝-plate', '昼-plate', 'croquette', '夜-plate']);
+  expect(await idsFor('ホゲ カレーコロッケ')).toEqual(['朝-plate', '昼-plate', '夜-plate']);
+});
+
+test("an item that a store's list lacks finds the plain food before the rest of that list", async () => {
+  expect((await idsFor('ピヨマ コロッケ棒'))[0]).toBe('croquette');
+});
+
+test('one word of a query does not take all the first places from another', async () => {
+  expect((await idsFor('ピヨマート 焼き')).slice(0, 3)).toContain('salmon');
+});
+
+test('うどん is not heard in ぎゅうどん', async () => {
+  expect((await idsFor('明太うどん'))[0]).toBe('udon');
 });
 
 test('only the last word is taken to be half typed', async () => {

@@ -73,6 +73,9 @@ function withoutBrand(text: string, brandNames: readonly string[]): string | nul
   return null;
 }
 
+export const namesBrand = ({ text }: Phrase, brand: SearchText['brand']) =>
+  withoutBrand(text, namesIn(brand)) !== null;
+
 function fitOfPhrase(phrase: Phrase, food: Wordlists): Fit | null {
   const { names, spellings, brandNames } = food;
   const fit = fitAsWrittenOrHeard(phrase, food);
@@ -98,8 +101,12 @@ function fitOfPhrase(phrase: Phrase, food: Wordlists): Fit | null {
 const mayMean = (phrase: Phrase, { names }: Wordlists) =>
   phrase.cost === 0 || phrase.isTelling || names[0]?.includes(phrase.letters);
 
+export interface PhraseFit extends Fit {
+  phrase: Phrase;
+}
+
 /** How well a food answers the phrase that suits it best, or `null` if it answers none. */
-export function fitOfFood(phrases: readonly Phrase[], text: SearchText): Fit | null {
+export function fitOfFood(phrases: readonly Phrase[], text: SearchText): PhraseFit | null {
   const food = {
     allWords: spacedWords(text),
     names: namesIn(text.names),
@@ -109,13 +116,13 @@ export function fitOfFood(phrases: readonly Phrase[], text: SearchText): Fit | n
   };
   const products = namesIn(text.products);
 
-  let best: Fit | null = null;
+  let best: PhraseFit | null = null;
   for (const phrase of phrases) {
     if (!mayMean(phrase, food)) continue;
 
     let fit = fitOfPhrase(phrase, food);
     if (products.length > 0) fit = better(fit, fitOfProducts(phrase, products));
-    if (fit) best = better(best, plus(fit, phrase.cost));
+    if (fit) best = better(best, { spells: fit.spells, cost: fit.cost + phrase.cost, phrase });
   }
   return best;
 }

@@ -43,8 +43,13 @@ const LAST_LATIN_CODE = 'z'.charCodeAt(0);
 
 const isBreak = (letter: string) => letter === ' ' || letter === TYPED;
 
-function placeCost(piece: string, startsWord: boolean, endsWord: boolean): number {
-  if (startsWord) return endsWord || isCompound(piece) ? 0 : PLACE_COST.unfinishedLatin;
+/** The う of ぎゅうどん only lengthens a vowel, so it starts no うどん. */
+const splitsVowel = (piece: string, before: string) =>
+  (before === 'ゅ' || before === 'ょ') && piece.startsWith('う');
+
+function placeCost(piece: string, before: string, endsWord: boolean): number {
+  if (isBreak(before)) return endsWord || isCompound(piece) ? 0 : PLACE_COST.unfinishedLatin;
+  if (splitsVowel(piece, before)) return PLACE_COST.briefInside;
   if (isTelling(piece)) return hasKanji(piece) ? PLACE_COST.laterKanji : PLACE_COST.laterKana;
   return endsWord && piece.length > 1 ? PLACE_COST.briefAtEnd : PLACE_COST.briefInside;
 }
@@ -100,7 +105,7 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
     if (start < 0) {
       cost += isTelling(piece) ? PLACE_COST.outsideName : PLACE_COST.briefInside;
     } else {
-      cost += placeCost(piece, isBreak(rest.charAt(start - 1)), isBreak(rest.charAt(end)));
+      cost += placeCost(piece, rest.charAt(start - 1), isBreak(rest.charAt(end)));
       const isCutShort = piece !== pieces.at(-1) && MORE_THAN_A_SUFFIX.test(rest.slice(end));
       if (isCutShort) cost += PLACE_COST.cutShortLatin;
       rest = rest.slice(0, start) + TYPED + rest.slice(end);

@@ -6,7 +6,8 @@ export interface Fit {
   spells: 'name' | 'head' | 'part';
 }
 
-export const better = (a: Fit | null, b: Fit | null) => (a && (!b || a.cost <= b.cost) ? a : b);
+export const better = <Each extends Fit>(a: Each | null, b: Each | null) =>
+  a && (!b || a.cost <= b.cost) ? a : b;
 
 export const plus = (fit: Fit | null, cost: number): Fit | null =>
   fit && { spells: fit.spells, cost: fit.cost + cost };

@@ -66,7 +66,7 @@ const FAINT_SOUNDS = new RegExp(
   [
     '[ っ]',
     '(?<=[けげせぜてでねへべぺめれ])い',
-
+    '(?<=[おこごそぞとどほぼもよろ])お',
     ...LENGTHENED_BY.map(([vowel, row]) => `(?<=[${row}])${vowel}`),
   ].join('|'),
   'g',

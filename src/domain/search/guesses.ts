@@ -1,8 +1,10 @@
 import { foldWords, hasKanji, isTelling } from './fold';
 import type { Lookup } from './full-text';
+import { nearestDishes } from './home-dishes';
 import { byName, byWords } from './lookups';
-import { withFewerWords } from './omissions';
+import { OMISSION_COST, withoutOneWord } from './omissions';
 import { phraseOf, type Phrase } from './query';
+import type { Hit } from './rank';
 import { readText } from './readings';
 import { shortenings } from './shortenings';
 
@@ -30,9 +32,27 @@ export function omissionGuesses(typed: Phrase): Guess[] {
   const eachWord = typed.words.map((word) => phraseOf([word], typed.cost));
 
   return [
-    guessOf(withFewerWords(typed)),
+    guessOf([...withoutOneWord(typed.words), ...nearestDishes(typed)]),
     { phrases: names, lookups: byName(names) },
     // What was typed may mention a product, which only a part of it looks up.
     { phrases: [typed], lookups: byName(eachWord) },
   ];
+}
+
+/** Any part of a query may be the one that matters, so no part takes all of the first places. */
+const CROWDING = { freeHits: 2, cost: 16 };
+
+/** A guess never spells an exact name, however well a food answers it. */
+export function asGuessed<Item>(hits: readonly Hit<Item>[]): Hit<Item>[] {
+  const counts = new Map<string, number>();
+
+  return [...hits]
+    .sort((a, b) => a.cost - b.cost)
+    .map((hit) => {
+      const count = (counts.get(hit.phrase.text) ?? 0) + 1;
+      counts.set(hit.phrase.text, count);
+
+      const isCrowding = count > CROWDING.freeHits && hit.phrase.cost >= OMISSION_COST.any;
+      return { ...hit, spells: 'part', cost: hit.cost + (isCrowding ? CROWDING.cost : 0) };
+    });
 }

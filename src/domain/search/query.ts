@@ -51,7 +51,7 @@ function fromRomaji(text: string): string[] {
   return foldWords(kana).every(isCompound) ? [kana] : [];
 }
 
-const isNew = ({ letters }: Phrase, at: number, phrases: readonly Phrase[]) =>
+export const isNew = ({ letters }: Phrase, at: number, phrases: readonly Phrase[]) =>
   letters !== '' && phrases.findIndex((phrase) => phrase.letters === letters) === at;
 
 /** What a query may mean, the likeliest first. A blank query means nothing. */

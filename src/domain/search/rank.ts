@@ -1,6 +1,5 @@
-import type { Fit } from './fit';
 import type { Market } from './market';
-import { fitOfFood } from './fit-food';
+import { fitOfFood, type PhraseFit } from './fit-food';
 import type { Phrase } from './query';
 import type { SearchText } from './search-text';
 
@@ -32,9 +31,7 @@ interface Person<Item> {
   timesEaten?: (item: Item) => number | undefined;
 }
 
-export interface Hit<Item> extends Fit {
-  item: Item;
-}
+export interface Hit<Item> extends PhraseFit, Pick<Candidate<Item>, 'item' | 'brand'> {}
 
 /** In the units of `Fit`. */
 const TIER_COST: Record<Tier, number> = {
@@ -82,7 +79,8 @@ export function findHits<Item>(
     if (!fit) continue;
 
     const cost = fit.cost + standingCost(candidate, person);
-    hits.push({ item: candidate.item, spells: fit.spells, cost });
+    const { item, brand } = candidate;
+    hits.push({ item, brand, phrase: fit.phrase, spells: fit.spells, cost });
   }
   return hits;
 }
@@ -99,4 +97,11 @@ export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
 
   const leading = itemsOf(byCost.filter((hit) => hit.spells !== 'part'));
   return [...new Set([...leading.slice(0, MAX_LEADING_EXACT), ...itemsOf(byCost)])];
+}
+
+/** Ranks the hits, but with the best food that has no brand third at the latest. */
+export function rankWithPlainFood<Item>(hits: readonly Hit<Item>[]): Item[] {
+  const ranked = rank(hits);
+  const plain = rank(hits.filter((hit) => hit.brand === '')).slice(0, 1);
+  return [...new Set([...ranked.slice(0, 2), ...plain, ...ranked])];
 }

@@ -1,11 +1,12 @@
 import type { Language } from '../language';
+import { namesBrand } from './fit-food';
 import type { Lookup } from './full-text';
-import { guessOf, omissionGuesses, type Guess } from './guesses';
+import { asGuessed, guessOf, omissionGuesses, type Guess } from './guesses';
 import { byEnds, byMeanings } from './lookups';
 import { MARKET_OF, type Market } from './market';
 import { coreFood } from './omissions';
 import { interpret, type Phrase } from './query';
-import { findHits, rank, type Candidate, type Hit } from './rank';
+import { findHits, rank, rankWithPlainFood, type Candidate, type Hit } from './rank';
 import { sieve } from './sieve';
 import { byUnslippedParts, corrections } from './slips';
 import { translations } from './translations';
@@ -54,7 +55,7 @@ export async function search<Item>(
 
     const indexed = await find(guesses.flatMap((guess) => guess.lookups));
     const found = findHits([...sieve(familiar, phrases), ...indexed], phrases, person);
-    hits.push(...found.map((hit): Hit<Item> => ({ ...hit, spells: 'part' })));
+    hits.push(...asGuessed(found));
     return found.length > 0;
   }
 
@@ -67,7 +68,12 @@ export async function search<Item>(
     guessOf(hits.length < MAX_RESULTS ? translations(typed) : []),
     guessOf(needs('filling') ? coreFood(typed.words) : []),
   );
-  const isThin = needs('filling') && new Set(hits.map((hit) => hit.item)).size < FEWEST_CHOICES;
+  const isUnasked = ({ brand }: Hit<Item>) =>
+    brand !== '' && !meanings.some((phrase) => namesBrand(phrase, brand));
+  const lacksPlainFood = hits.length > 0 && needs('filling') && hits.every(isUnasked);
+  const isThin =
+    lacksPlainFood ||
+    (needs('filling') && new Set(hits.map((hit) => hit.item)).size < FEWEST_CHOICES);
 
   if (!isReworded && (isThin || needs('mending')) && isWorthGuessing(typed)) {
     const alike = needs('mending') ? await find(byUnslippedParts(typed.words)) : [];
@@ -77,5 +83,5 @@ export async function search<Item>(
       ...(isThin || needs('omitting') ? omissionGuesses(typed) : []),
     );
   }
-  return rank(hits).slice(0, MAX_RESULTS);
+  return (lacksPlainFood ? rankWithPlainFood(hits) : rank(hits)).slice(0, MAX_RESULTS);
 }

@@ -1,0 +1,50 @@
+// Home cooking is named AとBのC, in more ways than any list can hold.
+import { foldWords, isTelling } from './fold';
+import { OMISSION_COST } from './omissions';
+import { canStandAlone } from './pieces';
+import { isNew, phraseOf, type Phrase } from './query';
+
+const COST = { sameDish: 30, sameIngredients: 31, sameMethod: 33, likeMethod: 37 };
+
+/** Ways to cook that give much the same dish. The first two of each end the most names. */
+const METHODS = [
+  '炒め ソテー いため',
+  '焼き ソテー 焼 やき ステーキ グリル ムニエル',
+  '揚げ フライ 揚 あげ 天ぷら カツ',
+  '和え サラダ あえ おひたし マリネ',
+  '煮 煮付け 煮つけ 煮込み にもの につけ',
+  '蒸し ゆで むし',
+  '巻き',
+].map(foldWords);
+
+const ENDING_METHOD = new RegExp(`(${METHODS.flat().join('|')})(?:物|もの)?$`);
+
+/** Any cut of an animal will do, and a name need not part it from what follows: 豚ニラ炒め. */
+const kindOf = (ingredient: string) => /^[鶏豚牛](?![乳蒡])/.exec(ingredient)?.[0] ?? ingredient;
+
+/** Any と may be the one that joins two ingredients, or a part of とまと. */
+const pairsIn = (text: string) =>
+  Array.from(text.matchAll(/(?!^)と(?!$)/g), ({ index }) =>
+    [text.slice(0, index), text.slice(index + 1)].map(kindOf),
+  ).filter((pair) => pair.every(canStandAlone));
+
+/** The nearest dish is a C with A or B, then one with both or cooked like it, then any C. */
+export function nearestDishes({ letters }: Phrase): Phrase[] {
+  const [ending = '', method = ''] = ENDING_METHOD.exec(letters) ?? [];
+  const [, contents = letters.slice(0, -ending.length), dish = ''] =
+    /^(.+)の(.{2,}?)(?:物|もの)?$/.exec(letters) ?? [];
+  const alike = METHODS.find((group) => group.includes(method))?.slice(0, 2) ?? [];
+
+  const pairs = pairsIn(contents);
+  const ingredients = [...pairs.flat(), kindOf(contents)].filter(canStandAlone);
+  const madeInto = (word: string, cost: number) =>
+    word === '' ? [] : ingredients.map((ingredient) => phraseOf([ingredient, word], cost));
+
+  return [
+    ...madeInto(dish, COST.sameDish),
+    ...pairs.map((pair) => phraseOf(pair, COST.sameIngredients)),
+    ...madeInto(method, COST.sameMethod),
+    ...alike.flatMap((word) => madeInto(word, COST.likeMethod)),
+    ...(isTelling(dish) ? [phraseOf([dish], OMISSION_COST.any)] : []),
+  ].filter(isNew);
+}
