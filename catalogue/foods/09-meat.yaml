@@ -433,6 +433,7 @@ sausage:
 frankfurter:
   ja: フランクフルト
   en: Frankfurter
+  also: [フランク]
   mext: '11189'
   per100g: { kcal: 295, proteinG: 12.7, fatG: 24.7, carbG: 6.2, saltG: 1.9 }
   portions:

@@ -76,7 +76,7 @@ apple-pie:
 cream-puff:
   ja: シュークリーム
   en: Cream puff
-  also: [プチシュー]
+  also: [プチシュー, シュー]
   keywords: [ビアードパパ]
   mext: '15073'
   per100g: { kcal: 211, proteinG: 6, fatG: 11.4, carbG: 25.5, saltG: 0.2 }

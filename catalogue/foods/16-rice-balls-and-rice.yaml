@@ -336,6 +336,7 @@ mushroom-rice:
   ja: きのこごはん
   en: Mushroom rice
   also: [きのこご飯, きのこの炊き込みご飯, 松茸ごはん, 松茸ご飯]
+  keywords: [まいたけ, 舞茸, しめじ, しいたけ]
   recipe:
     ingredientsG: { rice: 135, shimeji: 18, maitake: 14, aburaage: 3, soy-sauce: 6, mirin: 3 }
     cookedG: 165

@@ -569,7 +569,7 @@ vegetable-tempura:
   reading: やさいのてんぷら
   en: Vegetable tempura
   also: [野菜天ぷら, 野菜天, 精進揚げ]
-  keywords: [にんじん, ごぼう, ピーマン, ししとう, 大葉, 山菜]
+  keywords: [にんじん, ごぼう, ピーマン, ししとう, 大葉, 山菜, たけのこ]
   recipe:
     ingredientsG:
       pumpkin: 25

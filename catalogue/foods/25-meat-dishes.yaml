@@ -108,6 +108,7 @@ nikujaga:
   reading: にくじゃが
   en: Meat and potato stew
   also: [nikujaga]
+  keywords: [牛肉とじゃがいもの煮物, 豚肉とじゃがいもの煮物]
   mext: '18036'
   per100g: { kcal: 78, proteinG: 4.3, fatG: 1.3, carbG: 13, saltG: 1.2 }
   portions:
@@ -374,6 +375,7 @@ niku-dofu:
   ja: 肉豆腐
   reading: にくどうふ
   en: Simmered beef and tofu
+  keywords: [豆腐の煮物]
   recipe:
     ingredientsG:
       beef-shoulder: 60
@@ -701,6 +703,7 @@ chili-con-carne:
 pork-and-beans:
   ja: ポークビーンズ
   en: Pork and beans
+  keywords: [大豆のトマト煮]
   recipe:
     ingredientsG:
       soybeans: 45
@@ -748,7 +751,7 @@ mixed-grill:
 pork-chap:
   ja: ポークチャップ
   en: Pork in ketchup sauce
-  also: [ポークケチャップ]
+  also: [ポークケチャップ, 豚肉のケチャップ炒め]
   recipe:
     ingredientsG:
       { pork-loin: 100, onion: 50, flour: 4, vegetable-oil: 4, ketchup: 25, worcester-sauce: 6 }

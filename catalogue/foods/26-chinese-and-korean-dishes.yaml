@@ -425,6 +425,7 @@ creamed-napa:
 japchae:
   ja: チャプチェ
   en: Japchae
+  keywords: [春雨炒め, 春雨の炒め物]
   recipe:
     ingredientsG:
       harusame: 105

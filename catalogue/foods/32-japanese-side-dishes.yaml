@@ -451,6 +451,7 @@ eggplant-agebitashi:
   reading: なすのあげびたし
   en: Fried eggplant in broth
   also: [揚げなす, 揚げ浸し, なすの揚げびたし]
+  keywords: [南蛮漬け]
   recipe:
     ingredientsG: { eggplant: 95, mentsuyu: 30, ginger: 2 }
     absorbedOilG: 11

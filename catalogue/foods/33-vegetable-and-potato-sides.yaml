@@ -59,7 +59,7 @@ sauteed-mushrooms:
   ja: きのこのソテー
   en: Sautéed mushrooms
   also: [きのこ炒め, きのこのバター炒め, エリンギのバター炒め]
-  keywords: [えのきバター]
+  keywords: [えのきバター, バター焼き]
   recipe:
     ingredientsG: { shimeji: 45, eringi: 45, butter: 6, soy-sauce: 4 }
     cookedG: 80
@@ -187,6 +187,7 @@ ratatouille:
   ja: ラタトゥイユ
   en: Ratatouille
   also: [カポナータ]
+  keywords: [なすのトマト煮, 野菜のトマト煮]
   recipe:
     ingredientsG:
       eggplant: 45

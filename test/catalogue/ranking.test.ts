@@ -54,9 +54,10 @@ const bytes = writeDatabase(
     food('toast', 'トースト'),
     food('morning-set', '朝のジャムトーストと飲み物', { brand: BURGERS }),
     food('croquette', 'コロッケ'),
-    ...['朝', '昼', '夜'].map((time) =>
-      food(`${time}-plate`, `${time}のカレーコロッケと飲み物`, { brand: BURGERS }),
-    ),
+    ...['朝', '昼', '夜'].flatMap((time) => [
+      food(`${time}-plate`, `${time}のカレーコロッケ皿`, { brand: BURGERS }),
+      food(`${time}-box`, `${time}のコーンコロッケと日替わりおかずの箱`, { brand: BURGERS }),
+    ]),
     food('beef-bowl', '明太牛丼', { readings: ['めんたいぎゅうどん'] }),
     food('udon', '明太クリームのあったかうどん'),
     food('peanut-soup', 'Peanut soup'),
@@ -114,6 +115,10 @@ test("a chain's dish is not left as the only choice where a plain food is near",
 test("a plain food is third among a chain's loose matches, unless the chain is named", async () => {
   expect(await idsFor('カレーコロッケ')).toEqual(['朝-plate', '昼-plate', 'croquette', '夜-plate']);
   expect(await idsFor('ホゲ カレーコロッケ')).toEqual(['朝-plate', '昼-plate', '夜-plate']);
+});
+
+test("a plain food is third too where the named chain's items only mention it", async () => {
+  expect(await idsFor('ホゲ コーンコロッケ')).toEqual(['朝-box', '昼-box', 'croquette', '夜-box']);
 });
 
 test("an item that a store's list lacks finds the plain food before the rest of that list", async () => {

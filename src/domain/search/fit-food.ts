@@ -73,8 +73,11 @@ function withoutBrand(text: string, brandNames: readonly string[]): string | nul
   return null;
 }
 
-export const namesBrand = ({ text }: Phrase, brand: SearchText['brand']) =>
-  withoutBrand(text, namesIn(brand)) !== null;
+/** Whether a phrase has a name of the brand, or may be one that is half typed. */
+export function asksForBrand({ text }: Phrase, brand: SearchText['brand']): boolean {
+  const names = namesIn(brand);
+  return names.some((name) => name.startsWith(text)) || withoutBrand(text, names) !== null;
+}
 
 function fitOfPhrase(phrase: Phrase, food: Wordlists): Fit | null {
   const { names, spellings, brandNames } = food;

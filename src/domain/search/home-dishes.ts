@@ -4,7 +4,9 @@ import { OMISSION_COST } from './omissions';
 import { canStandAlone } from './pieces';
 import { isNew, phraseOf, type Phrase } from './query';
 
-const COST = { sameDish: 30, sameIngredients: 31, sameMethod: 33, likeMethod: 37 };
+const COST = { sameDish: 30, sameIngredients: 31, sameMethod: 33, likeMethod: 37, sameStart: 39 };
+
+const MIN_LENGTH_OF_PAIR = 4;
 
 /** Ways to cook that give much the same dish. The first two of each end the most names. */
 const METHODS = [
@@ -19,6 +21,9 @@ const METHODS = [
 
 const ENDING_METHOD = new RegExp(`(${METHODS.flat().join('|')})(?:物|もの)?$`);
 
+/** The の of きのこ, たけのこ and えのき is no particle. */
+const CONTENTS_AND_DISH = /^(.+)の(?!(?<=きの|たけの)こ|(?<=えの)き)(.{2,}?|[鍋汁丼])(?:物|もの)?$/;
+
 /** Any cut of an animal will do, and a name need not part it from what follows: 豚ニラ炒め. */
 const kindOf = (ingredient: string) => /^[鶏豚牛](?![乳蒡])/.exec(ingredient)?.[0] ?? ingredient;
 
@@ -32,11 +37,13 @@ const pairsIn = (text: string) =>
 export function nearestDishes({ letters }: Phrase): Phrase[] {
   const [ending = '', method = ''] = ENDING_METHOD.exec(letters) ?? [];
   const [, contents = letters.slice(0, -ending.length), dish = ''] =
-    /^(.+)の(.{2,}?)(?:物|もの)?$/.exec(letters) ?? [];
+    CONTENTS_AND_DISH.exec(letters) ?? [];
   const alike = METHODS.find((group) => group.includes(method))?.slice(0, 2) ?? [];
 
   const pairs = pairsIn(contents);
   const ingredients = [...pairs.flat(), kindOf(contents)].filter(canStandAlone);
+  // With no particle to part them, as in なすひき肉炒め, only the first ingredient's start is sure.
+  const isRunTogether = dish === '' && contents.length >= MIN_LENGTH_OF_PAIR;
   const madeInto = (word: string, cost: number) =>
     word === '' ? [] : ingredients.map((ingredient) => phraseOf([ingredient, word], cost));
 
@@ -45,6 +52,7 @@ export function nearestDishes({ letters }: Phrase): Phrase[] {
     ...pairs.map((pair) => phraseOf(pair, COST.sameIngredients)),
     ...madeInto(method, COST.sameMethod),
     ...alike.flatMap((word) => madeInto(word, COST.likeMethod)),
+    ...(isRunTogether ? [phraseOf([contents.slice(0, 2), method], COST.sameStart)] : []),
     ...(isTelling(dish) ? [phraseOf([dish], OMISSION_COST.any)] : []),
   ].filter(isNew);
 }

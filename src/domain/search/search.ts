@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import { namesBrand } from './fit-food';
+import { asksForBrand } from './fit-food';
 import type { Lookup } from './full-text';
 import { asGuessed, guessOf, omissionGuesses, type Guess } from './guesses';
 import { byEnds, byMeanings } from './lookups';
@@ -21,6 +21,10 @@ const FEWEST_CHOICES = 3;
 
 /** Guesses multiply with a query's length, and a sentence is no mistyped name. */
 const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && letters.length <= 32;
+
+/** A brand's item that hardly fits, or whose brand was not asked for. */
+const isStrayItem = ({ brand, phrase, cost }: Hit<unknown>) =>
+  brand !== '' && (cost > TRY_ABOVE_COST.mending || !asksForBrand(phrase, brand));
 
 interface Shelf<Item> {
   language: Language;
@@ -68,9 +72,7 @@ export async function search<Item>(
     guessOf(hits.length < MAX_RESULTS ? translations(typed) : []),
     guessOf(needs('filling') ? coreFood(typed.words) : []),
   );
-  const isUnasked = ({ brand }: Hit<Item>) =>
-    brand !== '' && !meanings.some((phrase) => namesBrand(phrase, brand));
-  const lacksPlainFood = hits.length > 0 && needs('filling') && hits.every(isUnasked);
+  const lacksPlainFood = hits.length > 0 && needs('filling') && hits.every(isStrayItem);
   const isThin =
     lacksPlainFood ||
     (needs('filling') && new Set(hits.map((hit) => hit.item)).size < FEWEST_CHOICES);
