@@ -632,3 +632,25 @@ chicken-tendon:
     cookedG: 380
   portions:
     - { ja: 1杯, en: 1 bowl, grams: 380, usual: true }
+
+tuna-mayo-bowl:
+  ja: ツナマヨ丼
+  reading: つなまよどん
+  en: Tuna mayo bowl
+  also: [ツナ丼]
+  recipe:
+    ingredientsG: { rice: 220, canned-tuna: 50, mayonnaise: 12, soy-sauce: 4, nori: 0.5 }
+    cookedG: 286
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 286, usual: true }
+
+fried-egg-bowl:
+  ja: 目玉焼き丼
+  reading: めだまやきどん
+  en: Fried egg on rice
+  also: [目玉焼きごはん]
+  recipe:
+    ingredientsG: { rice: 200, fried-egg: 50, soy-sauce: 5 }
+    cookedG: 255
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 255, usual: true }

@@ -608,3 +608,13 @@ natto-soba:
     cookedG: 355
   portions:
     - { ja: 1人前, en: 1 serving, grams: 355, usual: true }
+
+oyako-udon:
+  ja: 親子うどん
+  reading: おやこうどん
+  en: Udon with chicken and egg
+  recipe:
+    ingredientsG: { udon-noodles: 250, noodle-broth: 300, chicken-thigh: 50, egg: 50, leek: 15 }
+    cookedG: 640
+  portions:
+    - { ja: 1杯, en: 1 bowl, grams: 640, usual: true }

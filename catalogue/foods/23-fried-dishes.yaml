@@ -241,6 +241,7 @@ fried-wings:
   reading: てばさきのからあげ
   en: Fried chicken wings
   also: [手羽先唐揚げ, 手羽先揚げ, tebasaki, buffalo wings]
+  keywords: [手羽中]
   recipe:
     ingredientsG:
       chicken-wing: 105
@@ -569,7 +570,7 @@ vegetable-tempura:
   reading: やさいのてんぷら
   en: Vegetable tempura
   also: [野菜天ぷら, 野菜天, 精進揚げ]
-  keywords: [にんじん, ごぼう, ピーマン, ししとう, 大葉, 山菜, たけのこ]
+  keywords: [にんじん, ごぼう, ピーマン, ししとう, 大葉, 山菜, たけのこ, アスパラ]
   recipe:
     ingredientsG:
       pumpkin: 25

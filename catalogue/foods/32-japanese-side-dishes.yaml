@@ -450,7 +450,7 @@ eggplant-agebitashi:
   ja: なすの揚げ浸し
   reading: なすのあげびたし
   en: Fried eggplant in broth
-  also: [揚げなす, 揚げ浸し, なすの揚げびたし]
+  also: [揚げなす, 揚げ浸し, なすの揚げびたし, 揚げ出しなす, あげだしなす]
   keywords: [南蛮漬け]
   recipe:
     ingredientsG: { eggplant: 95, mentsuyu: 30, ginger: 2 }
@@ -773,3 +773,12 @@ uzaku:
     cookedG: 85
   portions:
     - { ja: 小鉢1杯, en: 1 small dish, grams: 85, usual: true }
+
+nameko-oroshi:
+  ja: なめこおろし
+  en: Nameko with grated daikon
+  recipe:
+    ingredientsG: { grated-daikon: 60, nameko: 25, soy-sauce: 4 }
+    cookedG: 89
+  portions:
+    - { ja: 小鉢1杯, en: 1 small dish, grams: 89, usual: true }
