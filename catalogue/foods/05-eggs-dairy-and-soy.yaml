@@ -16,7 +16,7 @@ boiled-egg:
   ja: ゆで卵
   reading: ゆでたまご
   en: Boiled egg
-  also: [ゆで玉子, 茹で卵, hard-boiled egg, 茹で玉子]
+  also: [ゆで玉子, 茹で卵, hard-boiled egg, 茹で玉子, ボイルドエッグ]
   staple: true
   mext: '12005'
   per100g: { kcal: 134, proteinG: 12.5, fatG: 10.4, carbG: 0.3, saltG: 0.3 }

@@ -521,6 +521,9 @@ Home dishes that the list lacks:
   豚ニラ炒め: 豚肉と.*炒め物?
   しらす入り卵焼き: 卵焼き
   なすひき肉炒め: なすの味噌炒め
+  鶏ささみの梅しそ焼き: ささみ
+  鶏むね肉の味噌焼き: 鶏むね肉.*
+  牛すじと大根の煮込み: 牛すじ煮込み
   きのこベーコンソテー: きのこのソテー
   たらと春菊の鍋: たらちり鍋
   まいたけご飯: きのこごはん
@@ -546,6 +549,7 @@ Slips:
   おにぎろ: おにぎり
   みそしつ: みそ汁
   とおふ: 豆腐
+  ミニッツ: オレンジジュース
   おのこみやき: お好み焼き
   ぶろっこるー: ブロッコリー
   tyahan: チャーハン
@@ -565,6 +569,8 @@ English with words to spare:
   glass of red wine: Red wine
   oatmeal with banana: Oatmeal
   tuna and corn salad: (Tuna|Corn) salad.*
+  pancakes and maple syrup: ^Pancakes?
+  pizza and diet coke: pizza
   tofu and seaweed soup: soup.*
   big bowl of ramen: ramen
   iced hojicha latte: Hojicha latte

@@ -24,8 +24,12 @@ const ENDING_METHOD = new RegExp(`(${METHODS.flat().join('|')})(?:物|もの)?$`
 /** The の of きのこ, たけのこ and えのき is no particle. */
 const CONTENTS_AND_DISH = /^(.+)の(?!(?<=きの|たけの)こ|(?<=えの)き)(.{2,}?|[鍋汁丼])(?:物|もの)?$/;
 
-/** Any cut of an animal will do, and a name need not part it from what follows: 豚ニラ炒め. */
-const kindOf = (ingredient: string) => /^[鶏豚牛](?![乳蒡])/.exec(ingredient)?.[0] ?? ingredient;
+/** Lean cuts and offal have figures of their own, and 牛乳 and 牛蒡 are no beef. */
+const DISTINCT = foldWords('ささ むね 胸 ヒレ 皮 すじ 筋 レバ タン もつ ホルモン 軟骨 砂 乳 蒡');
+const MEAT = new RegExp(`^[鶏豚牛](?!${DISTINCT.join('|')})`);
+
+/** Any other cut will do, and a name need not part it from what follows: 豚ニラ炒め. */
+const kindOf = (ingredient: string) => MEAT.exec(ingredient)?.[0] ?? ingredient;
 
 /** Any と may be the one that joins two ingredients, or a part of とまと. */
 const pairsIn = (text: string) =>

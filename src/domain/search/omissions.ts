@@ -1,10 +1,13 @@
 // What a query may have meant when no food answers all of it.
-import { isCompound } from './fold';
+import { foldWords, isCompound } from './fold';
 import { phraseOf, type Phrase } from './query';
 
 export const OMISSION_COST = { core: 28, any: 45, ending: 4 };
 
 const COOKING = /^(raw|cooked|baked|roasted|grilled|steamed|boiled|sauteed|chopped|sliced|iced)$/;
+const MIXED_DISHES = foldWords(
+  'salad soup sandwich omelet omelette pasta pizza pie stew curry wrap bowl',
+);
 const STARTS_ACCOMPANIMENT = new Set(['with', 'w', 'without', 'no', 'on', 'in', 'and']);
 
 export const saysSomething = (phrase: Phrase) => phrase.letters.length > 1 && phrase.isTelling;
@@ -12,11 +15,10 @@ export const saysSomething = (phrase: Phrase) => phrase.letters.length > 1 && ph
 /** A "tuna and corn salad" is more like a tuna salad or a corn salad than like tuna. */
 function withOneIngredient(words: readonly string[], at: number): Phrase[] {
   const rest = words.slice(at + 1);
-  if (at < 1 || words[at] !== 'and' || rest.length < 2) return [];
+  const dish = MIXED_DISHES.find((each) => each === rest.at(-1));
+  if (at < 1 || words[at] !== 'and' || rest.length < 2 || !dish) return [];
 
-  return [[...words.slice(0, at), ...rest.slice(-1)], rest].map((kept) =>
-    phraseOf(kept, OMISSION_COST.core),
-  );
+  return [[...words.slice(0, at), dish], rest].map((kept) => phraseOf(kept, OMISSION_COST.core));
 }
 
 /** English without how the food was cooked and what it came with: "roasted broccoli with garlic". */
