@@ -62,6 +62,8 @@ export function WindowedRows<Item>({
       onEndReached={isScrolled ? onEndReached : undefined}
       initialNumToRender={screenful}
       windowSize={5}
+      // Android's clipping can lose rows whose heights have just changed.
+      removeClippedSubviews={false}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
