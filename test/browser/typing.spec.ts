@@ -90,4 +90,11 @@ test('a refused save leads to its first wrong field, and then leaves the focus a
   await app.page.keyboard.type('Stew');
 
   await expect(app.field('Name')).toHaveValue('Stew');
+
+  // Another theme makes the text fields anew.
+  await app.type('Calories', '300');
+  const name = await app.field('Name').elementHandle();
+  await app.page.emulateMedia({ colorScheme: 'dark' });
+  await name.waitForElementState('hidden');
+  await expect(app.field('Name')).not.toBeFocused();
 });

@@ -31,12 +31,12 @@ export const customFoodSchema = (t: Messages) =>
   z
     .object({
       name: requiredText(FOOD_NAME_MAX_LENGTH, t),
-      reading: optionalText(FOOD_NAME_MAX_LENGTH, t),
+      kcal: requiredNumber(PORTION_KCAL, t),
       label: optionalText(PORTION_LABEL_MAX_LENGTH, t).transform(
         (text) => text || t.food.oneServing,
       ),
-      grams: optionalNumber(QUANTITY.gram, t),
-      kcal: requiredNumber(PORTION_KCAL, t),
       ...mapNutrients(() => optionalNumber(NUTRIENT_G, t)),
+      grams: optionalNumber(QUANTITY.gram, t),
+      reading: optionalText(FOOD_NAME_MAX_LENGTH, t),
     })
     .transform(({ name, reading, ...portion }): CustomFoodDraft => ({ name, reading, portion }));

@@ -129,8 +129,11 @@ export function useForm<Values extends FormikValues, Output>({
         error: issue && (touched?.[name] || isRefusal(issue)) ? issue.message : undefined,
         obstacle: obstacle?.name === name ? obstacle : undefined,
         onChange: (value) => void setFieldValue(name, value),
-        // Passing through an empty field is not yet a mistake.
-        onBlur: () => values[name] !== '' && touch(name),
+        onBlur() {
+          setObstacle((current) => (current?.name === name ? undefined : current));
+          // Passing through an empty field is not yet a mistake.
+          if (values[name] !== '') touch(name);
+        },
       };
     },
 
