@@ -31,14 +31,16 @@ function UncontrolledBox({ value, onChange, ...input }: Omit<TextFieldProps, 'hi
   return <InputBox {...input} defaultValue={initialValue} onChangeText={onChange} />;
 }
 
-export function TextField({ hint, ...input }: TextFieldProps) {
+export function TextField({ hint, autoFocus, ...input }: TextFieldProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const look = `${colors.text} ${fontScale}`;
+  const [firstLook] = useState(look);
 
   return (
     <Field label={input.label} hint={hint} error={input.error}>
       {/* iOS puts `defaultValue` back when the text's style changes, so start again from here. */}
-      <UncontrolledBox key={`${colors.text} ${fontScale}`} {...input} />
+      <UncontrolledBox key={look} {...input} autoFocus={autoFocus && look === firstLook} />
     </Field>
   );
 }
