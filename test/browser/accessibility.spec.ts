@@ -145,7 +145,7 @@ test('Recovery and a restore', async ({ app }) => {
 test('A row’s figure goes under its name when room is short', async ({ app, page }) => {
   await app.open('2027-01-21T19:05', '&sample=1');
   await app.tab('Log');
-  const leftOf = async (text) => (await app.button('Natto').getByText(text).boundingBox()).x;
+  const leftOf = async (text) => (await app.button('Natto').getByText(text).boundingBox())?.x;
   const indent = async () => (await leftOf(/\d kcal/)) - (await leftOf('Natto'));
   expect(await indent()).toBeGreaterThan(0);
 
