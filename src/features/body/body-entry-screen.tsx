@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { z } from 'zod';
 import { bmiOf } from '../../domain/bmi';
 import { BODY_FAT_PCT, looksMistyped, weighInRange, WEIGHT_KG } from '../../domain/body';
@@ -29,11 +30,15 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   const deleteEntry = useDeleteBodyEntry();
 
   const knownKg = entry?.weightKg ?? profile.weightKg;
-  const schema = z.object({
-    date: z.string(),
-    weightKg: requiredNumber(WEIGHT_KG, t),
-    bodyFatPct: optionalNumber(BODY_FAT_PCT, t),
-  });
+  const schema = useMemo(
+    () =>
+      z.object({
+        date: z.string(),
+        weightKg: requiredNumber(WEIGHT_KG, t),
+        bodyFatPct: optionalNumber(BODY_FAT_PCT, t),
+      }),
+    [t],
+  );
 
   const form = useForm({
     initialValues: {
@@ -56,7 +61,7 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   });
 
   // The BMI follows the weight alone, even while the body fat is half typed.
-  const { data: weightKg } = requiredNumber(WEIGHT_KG, t).safeParse(form.values.weightKg);
+  const { data: weightKg } = schema.shape.weightKg.safeParse(form.values.weightKg);
 
   return (
     <FormScreen

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { z } from 'zod';
 import { FOOD_NAME_MAX_LENGTH } from '../../domain/custom-food';
 import type { Helping } from '../../domain/food-entry';
@@ -30,13 +30,16 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
   const { id } = set;
   const kind = kindOfSet(set);
   const words = t.meals[kind];
-  const servingsRule = kind === 'dish' ? requiredNumber : optionalNumber;
-  const schema = z.object({
-    name: requiredText(FOOD_NAME_MAX_LENGTH, t),
-    servings: servingsRule(DISH_SERVINGS, t),
-    cookedGrams: optionalNumber(DISH_GRAMS, t),
-    helpings: z.array(z.custom<Helping>()).min(1, words.needsFood),
-  });
+  const schema = useMemo(
+    () =>
+      z.object({
+        name: requiredText(FOOD_NAME_MAX_LENGTH, t),
+        servings: (kind === 'dish' ? requiredNumber : optionalNumber)(DISH_SERVINGS, t),
+        cookedGrams: optionalNumber(DISH_GRAMS, t),
+        helpings: z.array(z.custom<Helping>()).min(1, t.meals[kind].needsFood),
+      }),
+    [kind, t],
+  );
 
   const form = useForm({
     initialValues: {
@@ -61,7 +64,7 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
 
   // The figures follow the foods and the servings alone, even while the name is blank.
   const { helpings } = form.values;
-  const servings = servingsRule(DISH_SERVINGS, t).safeParse(form.values.servings);
+  const servings = schema.shape.servings.safeParse(form.values.servings);
   const portion = portionOfSet({ helpings, servings: servings.data ?? null }, t.food.oneServing);
 
   return (

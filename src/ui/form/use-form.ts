@@ -60,6 +60,7 @@ export function useForm<Values extends FormikValues, Output>({
   const toast = useToast();
   const [failure, setFailure] = useState<string | null>(null);
   const [obstacle, setObstacle] = useState<Obstacle>();
+  const leadTo = (name?: string) => setObstacle(name ? { name } : undefined);
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isFinishing = useRef(false);
   const isOpen = useRef(true);
@@ -89,8 +90,7 @@ export function useForm<Values extends FormikValues, Output>({
     initialValues,
     validate(values) {
       const errors = errorsOf<Values>(schema.safeParse(values).error);
-      const [name] = Object.keys(errors);
-      setObstacle(name ? { name } : undefined);
+      leadTo(Object.keys(errors)[0]);
       return errors;
     },
     async onSubmit(values) {
@@ -140,7 +140,7 @@ export function useForm<Values extends FormikValues, Output>({
     check(names) {
       names.forEach(touch);
       const name = names.find(issueOf);
-      setObstacle(name ? { name } : undefined);
+      leadTo(name);
       return name === undefined;
     },
   };
