@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
 import type { CatalogueFood } from './catalogue-food';
 
-/** A little under the 35 MB that the catalogue may add to the app. */
-const ROOM_BYTES = 34_700_000;
+/** A little under the 50 MB that the catalogue may add to the app. */
+const ROOM_BYTES = 49_500_000;
 
 /** Measured in the built file. A Japanese name is indexed by every suffix of each reading. */
 const BYTES_PER_FOOD = { jp: 525, us: 275 };

@@ -10,7 +10,7 @@ const fullCatalogue = z.object({
   ownFoods: z.number().min(1500),
   brands: z.number().min(1400),
   japaneseBrands: z.number().min(48),
-  bytes: z.number().max(35e6),
+  bytes: z.number().max(50e6),
 });
 
 const output = readFileSync(STANDARD_INPUT, 'utf8').trimEnd();
