@@ -1,3 +1,5 @@
+import { foldWidth } from './characters';
+
 /** Applied in this order, so that an amount has few forms left to be read in. */
 const RESPELLINGS: readonly [typed: RegExp, plain: string][] = [
   // Punctuation, except in 1,200 and 0,5.
@@ -16,7 +18,7 @@ const RESPELLINGS: readonly [typed: RegExp, plain: string][] = [
 /** A query with its amount in the plainest spelling. */
 export function respellAmount(query: string): string {
   // Without the space, 1½ would be normalised to 11⁄2.
-  const text = query.replace(/(?<=\p{Nd})(?=[¼-¾⅐-⅞])/gu, ' ').normalize('NFKC');
+  const text = foldWidth(query.replace(/(?<=\p{Nd})(?=[¼-¾⅐-⅞])/gu, ' '));
 
   return RESPELLINGS.reduce((soFar, [typed, plain]) => soFar.replace(typed, plain), text).trim();
 }

@@ -1,3 +1,4 @@
+import { foldWidth } from './characters';
 import { sum } from './numbers';
 
 /** The length of EAN-13. Shorter kinds are stored with zeros in front. */
@@ -15,7 +16,7 @@ const UPC_E_FORMS = [
 ];
 
 /** A code as it is printed or typed, without its spaces and dashes. */
-export const barcodeDigits = (text: string) => text.normalize('NFKC').replace(/[\s\-‐−ー]/g, '');
+export const barcodeDigits = (text: string) => foldWidth(text).replace(/[\s\-‐−ー]/g, '');
 
 function expandUpcE(digits: string): string {
   const form = UPC_E_FORMS.find(({ short }) => short.test(digits));

@@ -5,5 +5,8 @@ export const countCharacters = (text: string) => countGraphemes(text);
 
 export const charactersOf = (text: string) => [...splitGraphemes(text)];
 
+/** Unicode's NFKC, in two steps because iOS's own leaves the voicing mark of `ｸﾞ` apart from `ク`. */
+export const foldWidth = (text: string) => text.normalize('NFKD').normalize('NFC');
+
 /** Makes `ＫＧ` and `kg` one text, and likewise `ﾊﾟﾝ` and `パン`. */
-export const foldWidthAndCase = (text: string) => text.normalize('NFKC').toLowerCase();
+export const foldWidthAndCase = (text: string) => foldWidth(text).toLowerCase();

@@ -1,4 +1,5 @@
 // There are no accounts: whoever has this random key owns its orders.
+import { foldWidthAndCase } from './characters';
 
 export const PURCHASE_KEY_BYTES = 16;
 
@@ -12,9 +13,7 @@ export const restoreCodeOf = (key: string) => key.toUpperCase().replace(/.{4}(?!
 
 /** The key in a restore code as it was typed or pasted, or `null` if it is not one. */
 export function parseRestoreCode(text: string): string | null {
-  const key = text
-    .normalize('NFKC')
-    .toLowerCase()
+  const key = foldWidthAndCase(text)
     .replace(SEPARATORS, '')
     .replace(/o/g, '0')
     .replace(/[il]/g, '1');

@@ -1,4 +1,5 @@
 import type { Count, Size, Unit } from './amount-words';
+import { foldWidthAndCase } from './characters';
 import { isBareWeight, type Food, type Portion } from './food';
 import { roundTo } from './numbers';
 import { countsIn, hasSize } from './portion-label';
@@ -106,12 +107,7 @@ function withinLimits(serving: Serving | null): Serving | null {
 
 /** Sets words and numbers apart, so that 2 is not found in 12 or 2%. */
 const spaced = (text: string) =>
-  ` ${(
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .match(/[\d.%]+|[a-z]+|\p{L}/gu) ?? []
-  ).join(' ')} `;
+  ` ${(foldWidthAndCase(text).match(/[\d.%]+|[a-z]+|\p{L}/gu) ?? []).join(' ')} `;
 
 /** What is part of the food's own name, as in ナゲット 5ピース or 7 Up, is not an amount. */
 function singleServing(food: Food, amount: TypedAmount): Serving | null {

@@ -58,7 +58,7 @@ const spellLongVowels = (text: string) =>
  */
 export function foldWords(text: string): string[] {
   const folded = spellLongVowels(respell(toHiragana(withoutAccents(text).toLowerCase())));
-  return folded.match(/[a-z0-9]+|[^\P{L}a-z]+/gu) ?? [];
+  return folded.match(/[a-z0-9]+|(?:(?![a-z])\p{L})+/gu) ?? [];
 }
 
 const SMALL_KANA = /[ぁぃぅぇぉゃゅょ]/g;

@@ -1,4 +1,5 @@
 import { toHiragana } from 'wanakana';
+import { foldWidth } from '../characters';
 import { splitAmount } from '../typed-amount';
 import { foldWords, hasKanji, isCompound, isTelling, soundOf } from './fold';
 import { paraphrases } from './paraphrases';
@@ -56,7 +57,7 @@ export const isNew = ({ letters }: Phrase, at: number, phrases: readonly Phrase[
 
 /** What a query may mean, the likeliest first. A blank query means nothing. */
 export function interpret(query: string): Phrase[] {
-  const typed = query.trim().slice(0, MAX_QUERY_LENGTH).normalize('NFKC');
+  const typed = foldWidth(query.trim().slice(0, MAX_QUERY_LENGTH));
   const bare = splitAmount(typed.replace(PENDING_ROMAJI, '')).words;
   const words = foldWords(bare);
   const folded = words.join(' ');

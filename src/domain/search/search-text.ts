@@ -1,3 +1,4 @@
+import { foldWidth } from '../characters';
 import { foldWords } from './fold';
 
 /** What a food is found by. */
@@ -34,7 +35,7 @@ const OPTIONAL_PARTICLE = /(?<=.)の(?=[^ぁ-ゖー])/g;
 const fold = (text: string) => foldWords(text).join(' ');
 
 function foldName(written: string): string {
-  const name = written.replace(/[®™]/g, '').normalize('NFKC');
+  const name = foldWidth(written.replace(/[®™]/g, ''));
   const head = fold(name.replace(QUALIFIERS, ' ')).replace(SPACE_IN_JAPANESE, '');
   const qualifiers = fold(name.match(QUALIFIERS)?.join(' ') ?? '');
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { BARE_KCAL, kcalHelping, type TypedKcal } from '../../domain/bare-kcal';
+import { foldWidth } from '../../domain/characters';
 import type { Offer, Shelf } from '../../domain/offer';
 import { formatKcal, formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -44,7 +45,7 @@ export function OfferRow({ offer, onAdd, onOpen, onBrowse }: OfferHandlers & { o
   const { name, market, foodCount } = offer.chain;
   const country = t.food.markets[market];
   // A brand that is in both markets has its country after its name already.
-  const isCountryNamed = name.normalize('NFKC').endsWith(`(${country})`);
+  const isCountryNamed = foldWidth(name).endsWith(`(${country})`);
 
   return (
     <ListRow

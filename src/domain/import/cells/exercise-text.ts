@@ -3,7 +3,7 @@ import { parseMeal } from './meal-text';
 import { MINUTES } from './units';
 
 const NAME_AND_LENGTH =
-  /^(\P{Nd}+?)[\s(（:：]*(\p{Nd}[\p{Nd}. ]*(?:時間(?:\p{Nd}+分)?|分間?|min[a-z]*|h(?:ou)?rs?))[)）]?$/iu;
+  /^([^\p{Nd}]+?)[\s(（:：]*(\p{Nd}[\p{Nd}. ]*(?:時間(?:\p{Nd}+分)?|分間?|min[a-z]*|h(?:ou)?rs?))[)）]?$/iu;
 
 /** The parts of a cell such as `ヨガ 20分 60kcal`. `null` unless it is one activity with its length. */
 export function parseExercise(cell: string) {
