@@ -21,6 +21,7 @@ const untranspiled = [
 
 const shared = {
   testEnvironment: '<rootDir>/test/support/environment.js',
+  setupFiles: ['<rootDir>/test/support/set-up-host.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -36,9 +37,12 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
   transform: { '\\.mjs$': 'babel-jest' },
-  setupFiles: readdirSync(`${__dirname}/test/support/native`).map(
-    (file) => `<rootDir>/test/support/native/${file}`,
-  ),
+  setupFiles: [
+    ...shared.setupFiles,
+    ...readdirSync(`${__dirname}/test/support/native`).map(
+      (file) => `<rootDir>/test/support/native/${file}`,
+    ),
+  ],
 });
 
 module.exports = {
@@ -48,7 +52,7 @@ module.exports = {
       ...shared,
       displayName: 'core',
       testMatch: ['<rootDir>/test/!(browser|phone)/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/seed.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/seed.js', '<rootDir>/test/support/home-zone.js'],
     },
     phone('ios'),
     phone('android'),

@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { writeDatabase } from '../../catalogue/write-database';
 import { prepareCopy } from '../../src/db/backup/incoming';
 import { recover } from '../../src/db/backup/restore';
 import { openCatalogue } from '../../src/db/catalogue/open';
@@ -171,7 +170,7 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
   });
 
   test('of the catalogue’s first copy is made good at the next opening', async () => {
-    const shipped = writeDatabase(sqlite3, [], 'new');
+    const shipped = host.catalogueBytes([], 'new');
     let file;
 
     function freshInstall() {

@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import fc from 'fast-check';
 import { createArchiveWriter, listEntries } from '../../src/db/backup/archive';
 import { checksumLine, CHECKSUMS, MANIFEST } from '../../src/db/backup/format';

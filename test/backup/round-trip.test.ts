@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { readFileSync } from 'node:fs';
 import sql, { join, raw } from 'sql-template-tag';
 import { BACKUP_VERSION } from '../../src/db/backup/format';
 import { prepareBackup } from '../../src/db/backup/incoming';
@@ -116,7 +115,7 @@ test('any diary comes back identical on a fresh install, photos included', () =>
 test.each(Array.from({ length: BACKUP_VERSION }, (_, index) => index + 1))(
   'a backup of version %i shows what it holds, and restores',
   async (version) => {
-    const bytes = readFileSync(`${__dirname}/../db/fixtures/backup-version-${version}.tar`);
+    const bytes = host.readFile(`test/db/fixtures/backup-version-${version}.tar`);
 
     expect(await check(await launchedPhone(), bytes)).toMatchObject({
       takenAt: new Date('2027-01-07T08:30+09:00'),

@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import sql from 'sql-template-tag';
 import { prepareCopy } from '../../src/db/backup/incoming';
 import { recover, startAfresh } from '../../src/db/backup/restore';

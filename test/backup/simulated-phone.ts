@@ -1,4 +1,5 @@
-import { createHash } from 'node:crypto';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { Buffer } from 'buffer';
 import { launchDiary } from '../../src/db/safety/launch';
 import { photoFolder } from '../support/photo-folder';
 import { sqliteFile } from '../support/sqlite';
@@ -74,7 +75,7 @@ export function simulatedPhone() {
     file,
 
     clock: { now: () => phone.now },
-    sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()),
+    sha256: async (bytes) => sha256(bytes),
     secrets: { remove: (name) => step(() => phone.keychain.delete(name)) },
 
     diaryFiles: {

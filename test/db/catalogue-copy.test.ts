@@ -1,9 +1,8 @@
 import sql from 'sql-template-tag';
-import { writeDatabase } from '../../catalogue/write-database';
 import { openCatalogue } from '../../src/db/catalogue/open';
 import { sqliteFile } from '../support/sqlite';
 
-const catalogueBytes = (edition) => writeDatabase(sqlite3, [], edition);
+const catalogueBytes = (edition) => host.catalogueBytes([], edition);
 
 function phoneWith(existingBytes, shippedBytes = catalogueBytes('new')) {
   const copy = sqliteFile();

@@ -14,7 +14,6 @@ let diary;
 beforeEach(async () => {
   diary = await onboardedDiary();
 });
-afterEach(() => setTimeZone('Asia/Tokyo'));
 
 async function weekOf(id, today = TODAY) {
   const range = rangeEndingOn(today, 'week');

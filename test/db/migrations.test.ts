@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import sql from 'sql-template-tag';
 import { createDatabase } from '../../src/db/database';
 import { readActivityChoices } from '../../src/db/diary/activities';

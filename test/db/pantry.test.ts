@@ -1,4 +1,3 @@
-/** @jest-environment ./test/catalogue/environment.js */
 import { attachBarcode } from '../../src/db/diary/barcodes';
 import { deleteCustomFood, saveCustomFood } from '../../src/db/diary/custom-foods';
 import { setFavourite } from '../../src/db/diary/favourites';
@@ -13,24 +12,24 @@ import { kcalHelping } from '../../src/domain/bare-kcal';
 import { addDays } from '../../src/domain/dates';
 import { bareHelping, intakeKcalOf } from '../../src/domain/food-entry';
 import { helpingsOf } from '../../src/domain/offer';
-import { built, cited, listFile } from '../catalogue/fixtures';
+import { TIER } from '../../src/domain/search/rank';
+import { catalogueFood, catalogueOf, PORTION } from '../support/catalogue';
 import { foodEntryOf, portionOf, TODAY } from '../support/examples';
 import { onboardedDiary } from '../support/sqlite';
 
 const [BREAKFAST, LUNCH] = [1, 2];
 const [TEA, MILK_TEA, LEMON_TEA] = ['mext:00001', 'mext:00002', 'mext:00003'];
 
-let catalogue;
-let diary;
+const plate = { ...PORTION, grams: 100, label: { ja: '1皿', en: '1 plate' } };
+const listed = (id, name, tier = TIER.everyday) =>
+  catalogueFood(id, name, { name: { ja: name, en: name }, tier, portions: [plate] });
 
-beforeAll(async () => {
-  const foods = {
-    tea: { ...cited('Tea', '00001'), staple: true },
-    milk: cited('Milk tea', '00002'),
-    lemon: cited('Lemon tea', '00003'),
-  };
-  catalogue = (await built([listFile(foods)])).db;
-});
+const catalogue = catalogueOf([
+  listed(TEA, 'Tea', TIER.staple),
+  listed(MILK_TEA, 'Milk tea'),
+  listed(LEMON_TEA, 'Lemon tea'),
+]);
+let diary;
 
 beforeEach(async () => {
   diary = await onboardedDiary();

@@ -53,13 +53,13 @@ describe.each(ZONES)('in %s', (zone) => {
   });
 });
 
-test('an instant takes the date on the local wall', () => {
-  const instant = new Date('2027-01-01T00:30+09:00');
+test.each([
+  ['Asia/Tokyo', '2027-01-01'],
+  ['Pacific/Honolulu', '2026-12-31'],
+])('an instant takes the date on the wall in %s', (zone, date) => {
+  setTimeZone(zone);
 
-  setTimeZone('Asia/Tokyo');
-  expect(dateKeyOf(instant)).toBe('2027-01-01');
-  setTimeZone('Pacific/Honolulu');
-  expect(dateKeyOf(instant)).toBe('2026-12-31');
+  expect(dateKeyOf(new Date('2027-01-01T00:30+09:00'))).toBe(date);
 });
 
 test('months know their length and their neighbours', () => {

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { pbkdf2Sync } from 'node:crypto';
 import { hashCode, matchesHash } from '../../src/domain/lock/code-hash';
 import {
   afterUnlock,
@@ -35,7 +34,8 @@ describe('the hash', () => {
   });
 
   test('is checked at the cost that is stored with it', async () => {
-    const digest = pbkdf2Sync('0042', Uint8Array.of(255), 7, 32, 'sha256').toString('hex');
+    // OpenSSL's PBKDF2-HMAC-SHA256 of the same code, salt and cost.
+    const digest = '2be60acf2c2b86526769fd6705d8444720f47f5727a0f42d430af8ed77069c70';
 
     expect(await matchesHash('0042', { salt: 'ff', iterations: 7, digest })).toBe(true);
   });

@@ -4,8 +4,6 @@ import informal from '../../src/domain/search/informal-english.json';
 import { homeMarket } from '../../src/domain/search/market';
 import { interpret } from '../../src/domain/search/query';
 
-afterEach(() => setTimeZone('Asia/Tokyo'));
-
 test.each([
   ['en', 'Asia/Tokyo', 'jp'],
   ['en', 'America/Los_Angeles', 'us'],

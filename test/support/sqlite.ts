@@ -1,37 +1,37 @@
-import { readFileSync } from 'node:fs';
-import { wasmConnection } from '../../dev/sqlite/wasm-connection';
 import { openDiary } from '../../src/db/diary/open';
 import { saveProfileAndGoal } from '../../src/db/diary/profile';
 import { GOAL, PROFILE } from './examples';
+import { projectText } from './project-text';
 
 let filesMade = 0;
+
+const connectionOf = (id) => ({
+  execute: (sql, values) => host.execute(id, sql, values),
+  close: () => host.close(id),
+});
 
 /** A file in the memory of real SQLite, which outlives its connections as one on disk does. */
 export function sqliteFile() {
   const path = `/test-${(filesMade += 1)}.db`;
-  const open = (flags = 'c') => new sqlite3.oo1.DB(path, flags);
-
-  function using(work) {
-    const db = open();
-    try {
-      return work(db);
-    } finally {
-      db.close();
-    }
-  }
 
   return {
     path,
-    connect: (flags?) => wasmConnection(open(flags)),
-    exec: (script) => using((db) => void db.exec(script)),
-    bytes: () => using((db) => sqlite3.capi.sqlite3_js_db_export(db)),
-    write: (bytes) => sqlite3.capi.sqlite3_js_posix_create_file(path, bytes),
+    connect: (flags = 'c') => connectionOf(host.connect(path, flags)),
+    exec: (script) => host.runScript(path, script),
+    bytes: () => host.readDatabase(path),
+    write: (bytes) => host.writeDatabase(path, bytes),
   };
 }
 
+/** What `npm run catalogue` built, as the app's `CatalogueFile`. */
+export const builtCatalogueFile = () => ({
+  edition: host.builtEdition(),
+  open: async () => connectionOf(host.connectToBuiltCatalogue()),
+  copy: async () => undefined,
+});
+
 /** The SQL that makes a small diary as that format stored it. */
-export const diaryScript = (format) =>
-  readFileSync(`${__dirname}/../db/fixtures/diary-format-${format}.sql`, 'utf8');
+export const diaryScript = (format) => projectText(`test/db/fixtures/diary-format-${format}.sql`);
 
 export async function onboardedDiary() {
   const diary = await openDiary(sqliteFile().connect());

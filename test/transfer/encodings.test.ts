@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { decodeText } from '../../src/domain/decode-text';
 import { eucJp, shiftJis } from './files';
 

@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import Encoding from 'encoding-japanese';
 import { readDiaryState } from '../../src/db/transfer/read';
 import { saveImport } from '../../src/db/transfer/save-import';

@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { digest, preview, read, shiftJis } from './files';
 
 const WEIGHTS = '日付,体重\n2027/1/7,58.6\n';

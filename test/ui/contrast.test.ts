@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { hex as contrast, rgb as rgbContrast } from 'wcag-contrast';
 import { THEMES } from '../../src/ui/theme/themes';
 

@@ -1,12 +1,7 @@
-/** @jest-environment ./test/catalogue/environment.js */
-import { indexedFoods } from '../../catalogue/indexed-foods';
-import { openDatabase } from '../../catalogue/open-database';
-import { writeDatabase } from '../../catalogue/write-database';
-import { wasmConnection } from '../../dev/sqlite/wasm-connection';
 import { listChains, searchMenu } from '../../src/db/catalogue/chains';
 import { foodByBarcode, searchFoods } from '../../src/db/catalogue/foods';
-import { createDatabase } from '../../src/db/database';
 import { TIER } from '../../src/domain/search/rank';
+import { catalogueFood as food, catalogueOf, PORTION } from '../support/catalogue';
 
 const BURGERS = {
   kind: 'chain',
@@ -16,62 +11,40 @@ const BURGERS = {
 const STORE = { kind: 'store', name: { ja: 'ピヨマート' }, spellings: ['ピヨマ'] };
 const MAKER = { kind: 'maker', name: { en: 'Fuga Foods' }, spellings: [] };
 
-const portion = { grams: null, kcal: 100, proteinG: null, fatG: null, carbG: null, saltG: null };
-
-const food = (id, name, details = {}) => ({
-  id,
-  name: { ja: name },
-  tier: details.brand ? TIER.menu : TIER.everyday,
-  market: 'jp',
-  brand: null,
-  readings: [],
-  spellings: [],
-  keywords: [],
-  barcodes: [],
-  origin: { publisher: 'brand', asOf: '2026' },
-  portions: [{ ...portion, label: { ja: '1個', en: '1 piece' } }],
-  ...details,
-});
-
 /** More than any lookup reads. */
 const crowd = (name, brand) =>
   Array.from({ length: 200 }, (_, index) => food(`${name}${index}`, `${name}${index}`, { brand }));
 
-const bytes = writeDatabase(
-  globalThis.sqlite3,
-  [
-    food('plain', 'サラダチキン'),
-    food('variant', 'ハーブサラダチキン'),
-    food('sake', '酒', { readings: ['さけ'] }),
-    food('salmon', 'さけの塩焼き'),
-    food('latte', 'ホゲバーガー ラテ', { brand: BURGERS }),
-    food('soy-latte', 'ソイラテ', { brand: BURGERS }),
-    food('shake', '抹茶 クリーム シェイク', { brand: BURGERS }),
-    food('fries-jp', 'Fries', { brand: BURGERS }),
-    food('fries-us', 'Fries', { brand: BURGERS, market: 'us' }),
-    food('topping', 'Bacon (Topping)', { brand: BURGERS, tier: TIER.marginal }),
-    food('side', 'Bacon (Side Order)', { brand: BURGERS }),
-    food('toast', 'トースト'),
-    food('morning-set', '朝のジャムトーストと飲み物', { brand: BURGERS }),
-    food('croquette', 'コロッケ'),
-    ...['朝', '昼', '夜'].flatMap((time) => [
-      food(`${time}-plate`, `${time}のカレーコロッケ皿`, { brand: BURGERS }),
-      food(`${time}-box`, `${time}のコーンコロッケと日替わりおかずの箱`, { brand: BURGERS }),
-    ]),
-    food('beef-bowl', '明太牛丼', { readings: ['めんたいぎゅうどん'] }),
-    food('udon', '明太クリームのあったかうどん'),
-    food('peanut-soup', 'Peanut soup'),
-    food('pea-soup', 'Smoky yellow pea soup'),
-    ...crowd('セット', BURGERS),
-    food('store', 'サラダチキン', { brand: STORE }),
-    food('rice-ball', '梅おむすび', { brand: STORE }),
-    ...crowd('プリン', STORE),
-    food('long-pudding', 'とろけるなめらかプリン', { brand: STORE }),
-    food('pudding', 'プリン', { brand: MAKER, tier: TIER.product, barcodes: ['0012345678905'] }),
-  ],
-  'test',
-);
-const catalogue = createDatabase(wasmConnection(openDatabase(globalThis.sqlite3, bytes)));
+const catalogue = catalogueOf([
+  food('plain', 'サラダチキン'),
+  food('variant', 'ハーブサラダチキン'),
+  food('sake', '酒', { readings: ['さけ'] }),
+  food('salmon', 'さけの塩焼き'),
+  food('latte', 'ホゲバーガー ラテ', { brand: BURGERS }),
+  food('soy-latte', 'ソイラテ', { brand: BURGERS }),
+  food('shake', '抹茶 クリーム シェイク', { brand: BURGERS }),
+  food('fries-jp', 'Fries', { brand: BURGERS }),
+  food('fries-us', 'Fries', { brand: BURGERS, market: 'us' }),
+  food('topping', 'Bacon (Topping)', { brand: BURGERS, tier: TIER.marginal }),
+  food('side', 'Bacon (Side Order)', { brand: BURGERS }),
+  food('toast', 'トースト'),
+  food('morning-set', '朝のジャムトーストと飲み物', { brand: BURGERS }),
+  food('croquette', 'コロッケ'),
+  ...['朝', '昼', '夜'].flatMap((time) => [
+    food(`${time}-plate`, `${time}のカレーコロッケ皿`, { brand: BURGERS }),
+    food(`${time}-box`, `${time}のコーンコロッケと日替わりおかずの箱`, { brand: BURGERS }),
+  ]),
+  food('beef-bowl', '明太牛丼', { readings: ['めんたいぎゅうどん'] }),
+  food('udon', '明太クリームのあったかうどん'),
+  food('peanut-soup', 'Peanut soup'),
+  food('pea-soup', 'Smoky yellow pea soup'),
+  ...crowd('セット', BURGERS),
+  food('store', 'サラダチキン', { brand: STORE }),
+  food('rice-ball', '梅おむすび', { brand: STORE }),
+  ...crowd('プリン', STORE),
+  food('long-pudding', 'とろけるなめらかプリン', { brand: STORE }),
+  food('pudding', 'プリン', { brand: MAKER, tier: TIER.product, barcodes: ['0012345678905'] }),
+]);
 
 const idsFor = async (query, options = {}) =>
   (await searchFoods(catalogue, query, { language: 'ja', ...options })).map(({ id }) => id);
@@ -215,17 +188,7 @@ test('a barcode finds its food', async () => {
   expect(await foodByBarcode(catalogue, '0012345678905', 'en')).toMatchObject({
     id: 'pudding',
     brand: 'Fuga Foods',
-    portions: [{ ...portion, label: '1 piece' }],
+    portions: [{ ...PORTION, label: '1 piece' }],
   });
   expect(await foodByBarcode(catalogue, '4900000000009', 'en')).toBeNull();
-});
-
-test('every food can be read back whole, for another store', () => {
-  const foods = [...indexedFoods(globalThis.sqlite3, bytes)];
-
-  expect(foods.find(({ candidate }) => candidate.item === 'pudding')).toMatchObject({
-    tokens: expect.arrayContaining(['ぷりん', 'fuga']),
-    food: { ja: { name: 'プリン' }, en: { portions: [{ label: '1 piece' }] } },
-    barcodes: ['0012345678905'],
-  });
 });

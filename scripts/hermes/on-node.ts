@@ -1,0 +1,60 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { createContext, runInContext } from 'node:vm';
+import { createHost } from '../../test/support/host';
+import type { Program } from './bundle';
+import { OUTCOME_MARK, resultOf } from './outcome';
+import { createRecorder } from './recording';
+
+async function emptyHost() {
+  const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
+  const sqlite3 = await loadSqlite();
+  // It logs each error as well as throwing it, and tests cause many on purpose.
+  Object.assign(sqlite3.config, { warn: () => undefined });
+  return createHost(sqlite3);
+}
+
+/** Timers as the Hermes VM has them: in the order of the calls, whatever their delays. */
+function taskQueue() {
+  const tasks = new Map<number, () => void>();
+  let lastId = 0;
+
+  function add(task: () => void): number {
+    tasks.set((lastId += 1), task);
+    return lastId;
+  }
+
+  return {
+    timers: { setTimeout: add, setImmediate: add, clearTimeout: (id: number) => tasks.delete(id) },
+
+    async runUntil(isDone: () => boolean): Promise<void> {
+      await nextTurn();
+      for (const [id, task] of tasks) {
+        if (isDone()) return;
+        tasks.delete(id);
+        task();
+        await nextTurn();
+      }
+    },
+  };
+}
+
+/** Runs a program on V8 with no more globals than the Hermes VM has, and records the host. */
+export async function runOnNode(program: Program, input: unknown, zone: string) {
+  const recorder = createRecorder(await emptyHost());
+  const queue = taskQueue();
+  const lines: string[] = [];
+  const print = (...words: unknown[]) => void lines.push(words.map(String).join(' '));
+
+  const context = createContext({ ...queue.timers, print, atob, btoa });
+  const Bytes = runInContext('Uint8Array', context) as Uint8ArrayConstructor;
+  context.TextEncoder = class extends TextEncoder {
+    override encode = (text?: string) => new Bytes(super.encode(text));
+  };
+  context.recorder = { inputJson: JSON.stringify(input), ask: recorder.ask };
+
+  process.env.TZ = zone;
+  program.script.runInContext(context);
+  await queue.runUntil(() => lines.some((line) => line.startsWith(OUTCOME_MARK)));
+
+  return { result: resultOf(program, 'Node', lines), recording: recorder.recording(input) };
+}
