@@ -21,7 +21,6 @@ const untranspiled = [
 
 const shared = {
   testEnvironment: '<rootDir>/test/support/environment.js',
-  setupFiles: ['<rootDir>/test/support/set-up-host.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -37,12 +36,10 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
   transform: { '\\.mjs$': 'babel-jest' },
-  setupFiles: [
-    ...shared.setupFiles,
-    ...readdirSync(`${__dirname}/test/support/native`).map(
-      (file) => `<rootDir>/test/support/native/${file}`,
-    ),
-  ],
+  setupFiles: readdirSync(`${__dirname}/test/support/native`).map(
+    (file) => `<rootDir>/test/support/native/${file}`,
+  ),
+  setupFilesAfterEnv: ['<rootDir>/test/support/set-up-host.js'],
 });
 
 module.exports = {
@@ -52,7 +49,11 @@ module.exports = {
       ...shared,
       displayName: 'core',
       testMatch: ['<rootDir>/test/!(browser|phone)/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/seed.js', '<rootDir>/test/support/home-zone.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/set-up-host.js',
+        '<rootDir>/test/support/seed.js',
+        '<rootDir>/test/support/home-zone.js',
+      ],
     },
     phone('ios'),
     phone('android'),
