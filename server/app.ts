@@ -14,6 +14,7 @@ import type { Settings } from './settings';
 
 const BODY_LIMIT_BYTES = 1024;
 const RECEIVE_TIMEOUT_MS = 10_000;
+const RECEIVE_CHECK_MS = 1000;
 
 /** Hands a client's fault on to Fastify's own handler. Any other cause is for the log alone. */
 function handleError(error: FastifyError, request: FastifyRequest): never {
@@ -42,6 +43,8 @@ export function createApp(pool: Pool, settings: Settings) {
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: RECEIVE_TIMEOUT_MS,
+    // Node gives a body the longer of its two timeouts, and by default looks only every 30 s.
+    http: { headersTimeout: RECEIVE_TIMEOUT_MS, connectionsCheckingInterval: RECEIVE_CHECK_MS },
   })
     .setValidatorCompiler(validatorCompiler)
     .setErrorHandler(handleError)

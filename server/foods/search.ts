@@ -1,8 +1,9 @@
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { Language } from '../../src/domain/language';
 import type { Lookup } from '../../src/domain/search/full-text';
 import type { Candidate } from '../../src/domain/search/rank';
 import { search } from '../../src/domain/search/search';
+import { inOneSnapshot } from '../database';
 import { termKey } from './terms';
 
 // Both statements are named, and so prepared once: planning them takes longer than running them.
@@ -30,29 +31,31 @@ const RECORDS = {
     JOIN foods USING (id)`,
 };
 
-async function selectJsonArray(pool: Pool, statement: typeof RECORDS, ...values: string[]) {
-  const { rows } = await pool.query<{ items: string | null }>({ ...statement, values });
+async function selectJsonArray(client: PoolClient, statement: typeof RECORDS, ...values: string[]) {
+  const { rows } = await client.query<{ items: string | null }>({ ...statement, values });
   return `[${rows[0]?.items ?? ''}]`;
 }
 
 /** Guessing at a typo can cut a character such as 𩸽 in half, which PostgreSQL takes for bad JSON. */
 const wellFormed = (text: string) => text.replace(/\p{Surrogate}/gu, '\ufffd');
 
-async function lookUp(pool: Pool, lookups: readonly Lookup[]) {
+async function lookUp(client: PoolClient, lookups: readonly Lookup[]) {
   const asked = lookups.flatMap(({ anyOf, limit }, lookup) =>
     anyOf.flatMap((terms, group) =>
       terms.map((term) => ({ lookup, most: limit, group, term: wellFormed(termKey(term)) })),
     ),
   );
-  const json = await selectJsonArray(pool, CANDIDATES, JSON.stringify(asked));
+  const json = await selectJsonArray(client, CANDIDATES, JSON.stringify(asked));
   return JSON.parse(json) as Candidate<string>[];
 }
 
 /** The JSON of the foods that a phone with this catalogue would list for the query. */
-export async function searchRecords(pool: Pool, query: string, language: Language) {
-  const ids = await search(query, { language, lookUp: (lookups) => lookUp(pool, lookups) });
-  // By id and not by standing, which changes if a new catalogue has been loaded in between.
-  return selectJsonArray(pool, RECORDS, JSON.stringify(ids), language);
+export function searchRecords(pool: Pool, query: string, language: Language) {
+  // A new catalogue may be loaded between two statements, without the foods found so far.
+  return inOneSnapshot(pool, async (client) => {
+    const ids = await search(query, { language, lookUp: (lookups) => lookUp(client, lookups) });
+    return selectJsonArray(client, RECORDS, JSON.stringify(ids), language);
+  });
 }
 
 export async function hasCatalogue(pool: Pool): Promise<boolean> {

@@ -9,6 +9,7 @@ import { httpFoodLookup } from '../../src/adapters/backend/food-lookup';
 import { scratchDir } from '../catalogue/fixtures';
 import { publishBrandSheet } from '../support/brand-sheet';
 import { search, send } from './client';
+import { lockTable } from './table-lock';
 
 const ROWS = ['ほしぞら丼,並盛,640,22,18,95,2.8', 'ほしぞら丼,大盛,820,27,,125,3.4'];
 
@@ -137,4 +138,25 @@ test('a new catalogue replaces the last with no gap in service', async () => {
   await loading.then(ask);
 
   expect([...answers]).toEqual(['ほしぞら丼', 'ゆうやけ丼']);
+});
+
+test('a search ends in the catalogue that it began in', async () => {
+  const { body: before } = await search(server, { q: 'banana' });
+  // The search's first statement now takes its snapshot, and then stops at the gate.
+  await backend.query(`
+    CREATE TABLE gate ();
+    CREATE FUNCTION pass_gate() RETURNS boolean LANGUAGE plpgsql
+      AS 'BEGIN PERFORM FROM gate; RETURN true; END';
+    ALTER TABLE food_terms RENAME TO gated_terms;
+    CREATE VIEW food_terms AS SELECT * FROM gated_terms WHERE (SELECT pass_gate())`);
+  const gate = await lockTable(backend, 'gate');
+
+  const reply = search(server, { q: 'banana' });
+  await gate.untilWaiting(1);
+  await backend.query('DELETE FROM foods');
+  await gate.release();
+
+  expect(before).not.toEqual([]);
+  expect((await reply).body).toEqual(before);
+  expect((await search(server, { q: 'banana' })).body).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { request } from 'node:http';
 import { launch, scratchBackend } from '../../scripts/scratch-backend';
 import { buyer, search, send } from './client';
 import { databaseLink } from './database-link';
+import { lockTable } from './table-lock';
 
 let backend;
 
@@ -42,6 +43,21 @@ test('it answers 503 while the database is away, and recovers by itself', async 
   expect(await statuses()).toEqual([503, 503, 503]);
   link.mend();
   expect(await statuses()).toEqual([200, 200, 200]);
+});
+
+test('it outlives a connection that breaks in the middle of a search', async () => {
+  const link = await databaseLink(backend.databaseUrl);
+  const server = await backend.serve({ DATABASE_URL: link.url });
+  const lock = await lockTable(backend, 'food_terms');
+
+  const reply = search(server, { q: 'rice' });
+  await lock.untilWaiting(1);
+  link.cut();
+  await lock.release();
+
+  expect((await reply).status).toBe(503);
+  link.mend();
+  expect((await search(server, { q: 'rice' })).status).toBe(200);
 });
 
 test('its log is JSON, without search text or keys', async () => {
