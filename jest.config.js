@@ -51,7 +51,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/!(browser|phone)/**/*.test.ts'],
       setupFilesAfterEnv: [
         '<rootDir>/test/support/set-up-host.js',
-        '<rootDir>/test/support/seed.js',
+        '<rootDir>/test/support/seed.ts',
         '<rootDir>/test/support/home-zone.js',
       ],
     },

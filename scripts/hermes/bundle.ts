@@ -1,4 +1,4 @@
-import { mergeConfig, runBuild } from 'metro';
+import { loadConfig, runBuild } from 'metro';
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
@@ -6,7 +6,6 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { Script } from 'node:vm';
 import app from '../../app.json';
-import appMetroConfig from '../../metro.config';
 
 export const PROJECT_DIR = path.join(__dirname, '../..');
 
@@ -47,12 +46,11 @@ function entryCode({ main, modules = [] }: Sources): string {
 }
 
 /** With the options that Expo's CLI gives Metro for a release build. */
-function transform(entry: string) {
+async function transform(entry: string) {
+  const appConfig = await loadConfig({ cwd: PROJECT_DIR });
   // React Native's start-up needs native modules, so it is left to a program that stands them in.
-  const config = mergeConfig(appMetroConfig, {
-    watchFolders: [PROJECT_DIR],
-    serializer: { getModulesRunBeforeMainModule: () => [] },
-  });
+  const serializer = { ...appConfig.serializer, getModulesRunBeforeMainModule: () => [] };
+  const config = { ...appConfig, serializer };
 
   return runBuild(config, {
     entry,

@@ -26,14 +26,15 @@ function taskQueue() {
   return {
     timers: { setTimeout: add, setImmediate: add, clearTimeout: (id: number) => tasks.delete(id) },
 
-    async runUntil(isDone: () => boolean): Promise<void> {
-      await nextTurn();
-      for (const [id, task] of tasks) {
-        if (isDone()) return;
-        tasks.delete(id);
-        task();
-        await nextTurn();
-      }
+    /** False if no task was waiting. */
+    runNext(): boolean {
+      const [next] = tasks;
+      if (!next) return false;
+
+      const [id, task] = next;
+      tasks.delete(id);
+      task();
+      return true;
     },
   };
 }
@@ -54,7 +55,10 @@ export async function runOnNode(program: Program, input: unknown, zone: string) 
 
   process.env.TZ = zone;
   program.script.runInContext(context);
-  await queue.runUntil(() => lines.some((line) => line.startsWith(OUTCOME_MARK)));
+  const hasEnded = () => lines.some((line) => line.startsWith(OUTCOME_MARK));
+  do {
+    await nextTurn();
+  } while (!hasEnded() && ((await recorder.settle()) || queue.runNext()));
 
   return { result: resultOf(program, 'Node', lines), recording: recorder.recording(input) };
 }

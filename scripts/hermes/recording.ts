@@ -36,6 +36,7 @@ export function createRecorder(host: Host) {
   const calls: Call[] = [];
   const parts: Uint8Array[] = [];
   const spans = new Map<string, Span>();
+  const underWay: Promise<Reply>[] = [];
   let sizeBytes = 0;
 
   function keep(data: Uint8Array): Span {
@@ -68,11 +69,16 @@ export function createRecorder(host: Host) {
         if (!(result instanceof Promise)) return record(replyOf(result));
 
         call.isAsync = true;
-        return result.then(replyOf, refusalOf).then(record);
+        const reply = result.then(replyOf, refusalOf).then(record);
+        underWay.push(reply);
+        return reply;
       } catch (error) {
         return record(refusalOf(error));
       }
     },
+
+    /** Resolves once every call so far has its answer, to whether there were any. */
+    settle: async () => (await Promise.all(underWay.splice(0))).length > 0,
 
     /** The size of an index, the index of the input and the calls, and the data. */
     recording(input: unknown): Buffer {

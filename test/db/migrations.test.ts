@@ -66,7 +66,7 @@ test('a diary from a newer release is refused, and not a byte of it changes', as
   const before = Buffer.from(file.bytes());
 
   expect(await openDiary(file.connect()).catch(failureKindOf)).toBe('newerRelease');
-  expect(before.equals(file.bytes())).toBe(true);
+  expect(before.equals(Buffer.from(file.bytes()))).toBe(true);
 });
 
 test('a file that is not a database is reported as damaged', async () => {
@@ -85,7 +85,7 @@ test('migrations that fail partway leave the old format, and can be run again', 
   await expect(
     migrate(db, [...MIGRATIONS, sound, [sql`DROP TABLE missing`]]),
   ).rejects.toMatchObject({ message: expect.stringContaining('no such table') });
-  expect(before.equals(file.bytes())).toBe(true);
+  expect(before.equals(Buffer.from(file.bytes()))).toBe(true);
 
   await migrate(db, [...MIGRATIONS, sound]);
   expect(await db.first(sql`PRAGMA user_version`)).toEqual({ user_version: MIGRATIONS.length + 1 });

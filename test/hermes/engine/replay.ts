@@ -1,7 +1,7 @@
 import { textOf } from './text';
 
 const HEADER_BYTES = 4;
-const SHOWN_LENGTH = 600;
+const SHOWN_LENGTH = 2000;
 
 const shown = (request = 'nothing more') => request.slice(0, SHOWN_LENGTH);
 
