@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import patterns from './scripts/phone-bundles/pattern-lint-rule.js';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
@@ -35,12 +36,22 @@ export default defineConfig(
     name: 'React',
     files: ['{src,dev}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    name: 'what fails only on a phone',
+    files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
+    plugins: { hermes: { rules: { patterns } } },
     rules: {
+      'hermes/patterns': 'error',
       'no-restricted-syntax': [
         'error',
         {
           selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
           message: 'A phone refuses text outside Text, even a space.',
+        },
+        {
+          selector: 'Literal[value="NFKC"]',
+          message: "iOS's NFKC leaves half-width voiced kana uncomposed. Use foldWidth.",
         },
       ],
     },
