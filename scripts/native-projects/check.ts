@@ -4,9 +4,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { permissionFaults, permissionTextFaults } from './permission-faults';
 import { generateProjects } from './project';
+import { reanimatedFaults } from './reanimated-faults';
+import { sceneFaults } from './scene-faults';
 import { backupFaults, catalogueFaults } from './storage-faults';
 
-const CHECKS = [catalogueFaults, backupFaults, permissionFaults, permissionTextFaults];
+const CHECKS = [
+  catalogueFaults,
+  backupFaults,
+  permissionFaults,
+  permissionTextFaults,
+  sceneFaults,
+  reanimatedFaults,
+];
 
 const folder = mkdtempSync(path.join(tmpdir(), 'native-projects-'));
 
@@ -16,7 +25,7 @@ try {
   for (const fault of faults) console.error(`${fault}.`);
 
   if (faults.length > 0) process.exitCode = 1;
-  else console.log('Both native projects have the right catalogue, backup rules and permissions.');
+  else console.log('Both native projects hold what the app relies on.');
 } finally {
   rmSync(folder, { recursive: true });
 }
