@@ -4,6 +4,7 @@ import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import type { DatedNotification, Notifications } from '../services/notifications';
+import { obtainPermission } from './permission';
 
 const CHANNEL_ID = 'missed-entries';
 const ANDROID_12 = 31;
@@ -50,7 +51,9 @@ export const phoneNotifications: Notifications = {
   isAllowed: async () => (await Expo.getPermissionsAsync()).granted,
 
   async askPermission() {
-    await Expo.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    await obtainPermission(Expo.getPermissionsAsync, () =>
+      Expo.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+    );
   },
 
   // Scheduling replaces one with the same identifier, so no moment passes with none pending.

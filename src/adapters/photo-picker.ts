@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getCameraPermissionsAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -8,6 +9,7 @@ import {
 import { JPEG_QUALITY, storedSize, type NewPhoto, type PhotoSource } from '../domain/photo';
 import type { PhotoPicker } from '../services/photos';
 import { needingRoom, removeIfPresent } from './disk';
+import { obtainPermission } from './permission';
 
 // Where the two libraries put their copies, on both phones. The picker's still hold a location.
 const pickerFolder = () => new Directory(Paths.cache, 'ImagePicker');
@@ -15,6 +17,9 @@ const manipulatorFolder = () => new Directory(Paths.cache, 'ImageManipulator');
 
 /** Holds the memo's date for as long as the camera is open. */
 const cameraNote = () => new File(Paths.cache, 'camera-date.txt');
+
+const obtainCamera = () =>
+  obtainPermission(getCameraPermissionsAsync, requestCameraPermissionsAsync);
 
 /** Before Android 10 the camera also asks for storage, and throws this when that is refused. */
 function deniedIfRefused(error: unknown) {
@@ -51,7 +56,7 @@ function removeCopies() {
 export const phonePhotoPicker: PhotoPicker = {
   async pick(source, limit, date) {
     // The library opens in the system's own picker, which needs no permission.
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+    if (source === 'camera' && !(await obtainCamera())) return 'denied';
 
     return needingRoom(async () => {
       if (source === 'camera') cameraNote().write(date);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { find, findText, launch, onboard, setAppState, tap, type } from './phone';
 
 const findCamera = () => screen.findByTestId('camera');
@@ -37,6 +37,7 @@ test('a code that the camera reads is attached once, and known in either of its 
 });
 
 test('without permission the number is typed, until the settings allow the camera', async () => {
+  jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValueOnce({ granted: false });
   Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
   jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await tap('Scan a barcode');
@@ -49,6 +50,24 @@ test('without permission the number is typed, until the settings allow the camer
   await setAppState('active');
 
   expect(await findCamera()).toBeOnTheScreen();
+});
+
+test('a code fills the frame from as far away as the lens needs to focus', async () => {
+  const CODE_WIDTH_CM = 3.7;
+  // A 24 mm lens, filming 16:9 upright.
+  const WIDTH_SEEN_PER_CM = 0.82;
+  const { nearestCm, greatestZoom } = Platform.select({
+    ios: { nearestCm: 20, greatestZoom: 120 },
+    android: { nearestCm: 10, greatestZoom: 1 },
+  });
+
+  await tap('Scan a barcode');
+  const magnification = greatestZoom ** (await findCamera()).props.zoom;
+  const frameShare = parseFloat(screen.getByTestId('aiming-frame').props.style.width) / 100;
+
+  expect((CODE_WIDTH_CM * magnification) / (frameShare * WIDTH_SEEN_PER_CM)).toBeGreaterThan(
+    nearestCm,
+  );
 });
 
 test('a camera that cannot start gives way to typing', async () => {

@@ -20,7 +20,8 @@ function cached(folder, picture) {
 
 // What follows stands in for expo-image-picker and expo-image-manipulator.
 
-export const requestCameraPermissionsAsync = async () => ({ granted: cameraRoll.isCameraAllowed });
+export const getCameraPermissionsAsync = async () => ({ granted: cameraRoll.isCameraAllowed });
+export const requestCameraPermissionsAsync = jest.fn(getCameraPermissionsAsync);
 
 export async function launchImageLibraryAsync({ selectionLimit }) {
   const pictures = cameraRoll.toPick.slice(0, selectionLimit);

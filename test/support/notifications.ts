@@ -27,10 +27,11 @@ export const setNotificationChannelAsync = async (id, channel) => centre.channel
 export const getPermissionsAsync = async () => ({ granted: centre.granted });
 
 export async function requestPermissionsAsync() {
-  if (Platform.OS === 'android' && centre.channels.size === 0) return;
-
-  centre.timesAsked += 1;
-  centre.granted = centre.userAllows;
+  if (Platform.OS !== 'android' || centre.channels.size > 0) {
+    centre.timesAsked += 1;
+    centre.granted = centre.userAllows;
+  }
+  return getPermissionsAsync();
 }
 
 export const getAllScheduledNotificationsAsync = async () => [...centre.pending.values()];

@@ -39,7 +39,7 @@ export function CameraPanel({
     <>
       <View style={styles.picture}>
         {Viewfinder && <Viewfinder isTorchOn={isTorchOn} onRead={onRead} onFailure={onFailure} />}
-        <View style={styles.frame} />
+        <View testID="aiming-frame" style={styles.frame} />
         <View style={styles.torch}>
           <IconButton
             icon="torch"
@@ -66,9 +66,10 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.scrim,
   },
+  // To fill a larger one, the code would be held nearer than some lenses can focus.
   frame: {
-    width: '76%',
-    height: '44%',
+    width: '44%',
+    height: '32%',
     borderWidth: 3,
     borderColor: colors.accent,
     borderRadius: radius.field,
