@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DefaultLook } from './features/appearance/looks';
+import { ZoneFollower } from './features/time-zone/zone-follower';
 import type { Services } from './services';
 import { StartUp } from './start-up';
 import { createQueryClient } from './state/query-client';
@@ -15,6 +16,7 @@ export function App({ services }: { services: Services }) {
 
   return (
     <ServicesContext value={services}>
+      <ZoneFollower />
       <QueryClientProvider client={queryClient}>
         <DefaultLook>
           <GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
@@ -14,24 +14,42 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** The home bar's height, where no tab bar keeps clear of it. An open keyboard takes its place. */
+export function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return use(TabBarLayoutContext) === undefined ? bottom : 0;
+}
+
+/** The ground of a screen, clear of the system's bars. It knows nothing of the keyboard. */
+export function ScreenFrame({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top;
+  const paddingBottom = useBottomInset();
+
+  return <View style={[styles.page, { paddingTop, paddingBottom }]}>{children}</View>;
+}
+
+export function ScreenFooter(props: Pick<ViewProps, 'onLayout' | 'children'>) {
+  const styles = useStyles();
+  return <View {...props} style={styles.footer} />;
+}
+
+/** A screen that shrinks to the room above the keyboard. One with fields to scroll to is a `FormLayout`. */
 export function Screen({ header, footer, children }: ScreenProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
 
   return (
-    // The keyboard covers the home bar, so it takes the place of that inset.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
       style={styles.page}
     >
-      <Column grow style={{ paddingTop: insets.top, paddingBottom: bottomInset }}>
+      <ScreenFrame>
         {header}
         <Column grow>{children}</Column>
-        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-      </Column>
+        {footer !== undefined && <ScreenFooter>{footer}</ScreenFooter>}
+      </ScreenFrame>
     </KeyboardAvoidingView>
   );
 }
@@ -53,5 +71,10 @@ export function ScrollBody(props: { ref?: Ref<ScrollView>; children: ReactNode }
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  footer: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: colors.page,
+  },
 }));

@@ -1,4 +1,4 @@
-import { startTransition } from 'react';
+import { startTransition, useEffect } from 'react';
 import { AccessibilityInfo, Easing } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { describeFailedSave } from '../i18n/describe-failure';
 import { useMessages } from '../i18n/language-context';
 import { ToastCard, type Notice } from './toast-card';
+import { runAsUnfinished, setUnfinished } from './unfinished-work';
 import { whenUncovered } from './when-uncovered';
 
 /** Above the tab bar together with the buttons of the day. */
@@ -30,6 +31,7 @@ export function ToastHost() {
   // The library avoids the keyboard only on iOS.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const offset = Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET);
+  useEffect(() => () => setUndoOnShow(null), []);
 
   return (
     <Toast
@@ -48,14 +50,20 @@ interface UndoOffer extends Notice {
   earlier: UndoOffer | null;
 }
 
+const UNDO = Symbol('undo');
 let undoOnShow: UndoOffer | null = null;
+
+function setUndoOnShow(offer: UndoOffer | null) {
+  undoOnShow = offer;
+  setUnfinished(UNDO, offer !== null);
+}
 
 function show(notice: Notice, visibilityTime: number, offer = undoOnShow) {
   whenUncovered(() => {
-    undoOnShow = offer;
+    setUndoOnShow(offer);
     // What the toast reports is drawn first.
     startTransition(() =>
-      Toast.show({ props: notice, visibilityTime, onHide: () => (undoOnShow = null) }),
+      Toast.show({ props: notice, visibilityTime, onHide: () => setUndoOnShow(null) }),
     );
     AccessibilityInfo.announceForAccessibility(notice.text);
   });
@@ -72,7 +80,7 @@ export function useToast() {
   function offerUndo(offer: UndoOffer) {
     const onPress = () => {
       hideToast();
-      offer.undo().then(() => offer.earlier && offerUndo(offer.earlier), failed);
+      runAsUnfinished(offer.undo).then(() => offer.earlier && offerUndo(offer.earlier), failed);
     };
 
     show({ ...offer, action: { label: t.common.undo, onPress } }, READ_AND_ACT_MS, offer);

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { runAsUnfinished } from './unfinished-work';
 
 /** Runs work unless work with the same key is still under way, as it is within a double tap. */
 export function useOnceAtATime() {
@@ -8,6 +9,6 @@ export function useOnceAtATime() {
     if (keysUnderWay.current.has(key)) return undefined;
 
     keysUnderWay.current.add(key);
-    return work().finally(() => keysUnderWay.current.delete(key));
+    return runAsUnfinished(work).finally(() => keysUnderWay.current.delete(key));
   };
 }

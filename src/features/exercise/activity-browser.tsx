@@ -9,6 +9,7 @@ import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { SearchField } from '../../ui/search-field';
+import { useUnfinishedWork } from '../../ui/unfinished-work';
 
 const SECTIONS = ['recent', 'custom', ...ACTIVITY_CATEGORIES] as const;
 
@@ -24,6 +25,7 @@ export function ActivityBrowser({ activities, recent = [], renderRow }: Activity
   const t = useMessages();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
+  useUnfinishedWork(query !== '');
 
   const categories = SECTIONS.map((key) => ({
     title: t.exercise.sections[key],

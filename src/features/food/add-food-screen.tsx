@@ -12,6 +12,7 @@ import { useLeave } from '../../ui/form/use-leave';
 import { Screen } from '../../ui/screen';
 import type { SearchFieldHandle } from '../../ui/search-field';
 import { useToast } from '../../ui/toast';
+import { useUnfinishedWork } from '../../ui/unfinished-work';
 import { useOnceAtATime } from '../../ui/use-once-at-a-time';
 import { AddFoodHeader } from './add-food-header';
 import { AdditionsTray } from './additions-tray';
@@ -34,6 +35,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
   const once = useOnceAtATime();
   const search = useRef<SearchFieldHandle>(null);
   const [tapped, setTapped] = useState<Choice>();
+  useUnfinishedWork((openFood ?? barcode) !== undefined);
 
   const opened = tapped ?? (openFood && plainOffer(openFood));
   const unknownBarcode = openFood ? undefined : barcode;

@@ -7,6 +7,7 @@ import { Column } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { SearchField, type SearchFieldHandle } from '../../ui/search-field';
 import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
+import { useUnfinishedWork } from '../../ui/unfinished-work';
 import type { ChoiceHandlers } from './choice-row';
 import { OfferList } from './offer-list';
 import { ShelfChips } from './shelf-chips';
@@ -28,6 +29,7 @@ export function FoodBrowser({
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<Shelf>('all');
   const offersQuery = useOffers({ shelf, query, mealtime, isFoodsOnly });
+  useUnfinishedWork(query !== '');
 
   // When the rows give way to others, the rest of a double tap would land on another food.
   const [swapCount, countSwap] = useReducer((count) => count + 1, 0);

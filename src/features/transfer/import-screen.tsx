@@ -9,6 +9,7 @@ import { Header } from '../../ui/header';
 import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
 import { useTask } from '../../ui/overlay/use-task';
 import { Screen, ScrollBody } from '../../ui/screen';
+import { useUnfinishedWork } from '../../ui/unfinished-work';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { ImportIntro } from './import-intro';
 import { ImportPreview } from './import-preview';
@@ -27,6 +28,7 @@ export function ImportScreen() {
   const run = useTask();
   const preview = usePreviewImport();
   const [file, setFile] = useState<ChosenFile | null>(null);
+  useUnfinishedWork(file !== null);
 
   const choose = () =>
     run(t.transfer.tasks.read, async (onProgress) => {

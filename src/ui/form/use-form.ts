@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { describeFailedSave } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import { useToast } from '../toast';
+import { runAsUnfinished } from '../unfinished-work';
 import { isRefusal } from './schemas';
 
 /** The first field to keep the form from going on. Each attempt makes a new one. */
@@ -77,7 +78,7 @@ export function useForm<Values extends FormikValues, Output>({
 
     isFinishing.current = true;
     setFailure(null);
-    await work().catch((error: unknown) => {
+    await runAsUnfinished(work).catch((error: unknown) => {
       isFinishing.current = false;
 
       // A form that was closed in the meantime has no place to show it.

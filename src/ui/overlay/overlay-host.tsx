@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useUnfinishedWork } from '../unfinished-work';
 
 interface Layer {
   id: string;
@@ -34,6 +35,7 @@ const SetLayerContext = createContext<(layer: Layer) => void>(() => {
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [layers, setLayer] = useReducer(withLayer, []);
+  useUnfinishedWork(layers.length > 0);
 
   return (
     <SetLayerContext value={setLayer}>
