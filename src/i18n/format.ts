@@ -4,20 +4,22 @@ import type { TimeRange } from '../domain/period';
 import { splitTime } from '../domain/time-of-day';
 
 // Japanese and English write figures and 24-hour times alike, so none of this takes a language.
-const figures = new Intl.NumberFormat('en-US');
-const tenths = new Intl.NumberFormat('en-US', { minimumFractionDigits: 1 });
+
+/** Not by `Intl`, which Hermes borrows from each phone's system, where no test can run it. */
+const groupThousands = (figure: string) =>
+  figure.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
 /** Stands where a figure is unknown. */
 export const NO_FIGURE = '–';
 
 /** With thousands grouped and at most that many decimals: `1,420`, `0.25`. */
 export const formatNumber = (value: number, decimals = 0) =>
-  figures.format(roundTo(value, decimals)).replace('-', '−');
+  groupThousands(String(roundTo(value, decimals))).replace('-', '−');
 
 export const formatKcal = (kcal: number) => `${formatNumber(kcal)} kcal`;
 
 /** Always with one decimal: `25.0`. */
-export const formatTenths = (value: number) => tenths.format(roundTo(value, 1));
+export const formatTenths = (value: number) => groupThousands(roundTo(value, 1).toFixed(1));
 
 /** `+0.4`, `−1.3`, `±0.0`. */
 export function formatChange(value: number): string {
