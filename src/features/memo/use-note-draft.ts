@@ -19,6 +19,8 @@ export function useNoteDraft(initial: MemoNote) {
   const [note, setNote] = useState(initial);
   const [savedNote, setSavedNote] = useState(initial);
   const [problem, setProblem] = useState<string | null>(null);
+  // The editor also saves as it closes, which after Done comes before the next render.
+  const lastSaved = useRef(initial);
   // A save that was already due must not bring a deleted memo back.
   const isDeleted = useRef(false);
 
@@ -33,9 +35,10 @@ export function useNoteDraft(initial: MemoNote) {
 
   /** Tells whether it worked. */
   async function save(next = note) {
-    if (next === savedNote || isDeleted.current) return true;
+    if (next === lastSaved.current || isDeleted.current) return true;
 
     return saveNote(next).then(() => {
+      lastSaved.current = next;
       setSavedNote(next);
       setProblem(null);
       return true;
