@@ -1,0 +1,79 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { localBackend } from '../../../dev/local/backend';
+import { simulatedPhone } from '../../backup/simulated-phone';
+import { builtCatalogueFile } from '../../support/sqlite';
+
+const done = async () => undefined;
+const nothing = () => undefined;
+
+/** The file that the picker gives next, and the one that was last shared. */
+export const otherApps = { toPick: null, shared: null };
+
+const files = {
+  async pick() {
+    const { name, bytes } = otherApps.toPick;
+    const read = async (offset, length) => bytes.slice(offset, offset + length);
+    return { name, sizeBytes: bytes.length, read };
+  },
+  async share({ name, write }) {
+    const parts = [];
+    await write(async (part) => void parts.push(part));
+    otherApps.shared = { name, bytes: concatBytes(...parts) };
+  },
+  clearTemporary: done,
+};
+
+const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+
+/** A phone's SQLite answers from another thread, so never within the turn that asked. */
+const onOtherThread = ({ execute, close }) => ({
+  execute: (sql, values) => nextTurn().then(() => execute(sql, values)),
+  close: () => nextTurn().then(close),
+});
+
+export function createServices() {
+  const { diaryFiles, photoFiles, sha256 } = simulatedPhone();
+  const catalogueFile = builtCatalogueFile();
+  const secrets = new Map();
+  const orders = new Map();
+  let bytesDrawn = 0;
+
+  return {
+    diaryFiles: { ...diaryFiles, open: (name) => diaryFiles.open(name).then(onOtherThread) },
+    catalogueFile: { ...catalogueFile, open: () => catalogueFile.open().then(onOtherThread) },
+    files,
+    loadChart: () => import('../../../src/adapters/chart'),
+    clock: { now: () => new Date(), uptimeMs: () => performance.now() },
+    deviceLanguages: () => ['en-JP'],
+    photoFiles,
+    sha256,
+    randomBytes: (count) => Uint8Array.from({ length: count }, () => (bytesDrawn += 1)),
+    secrets: {
+      read: async (name) => secrets.get(name) ?? null,
+      write: async (name, value) => void secrets.set(name, value),
+      remove: async (name) => void secrets.delete(name),
+    },
+    ...localBackend(catalogueFile, {
+      getItem: (name) => orders.get(name),
+      setItem: (name, orderId) => orders.set(name, orderId),
+    }),
+    connectivity: {
+      watch(onChange) {
+        onChange(true);
+        return nothing;
+      },
+    },
+
+    appWindow: { hideSplash: nothing, setBackground: nothing },
+    barcodeCamera: null,
+    biometrics: { kind: async () => null },
+    hideInAppSwitcher: done,
+    notifications: {
+      nameChannel: done,
+      isAllowed: async () => false,
+      schedule: done,
+      onTap: () => nothing,
+    },
+    photoPicker: { takeInterrupted: async () => null },
+  };
+}

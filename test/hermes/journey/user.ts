@@ -1,0 +1,90 @@
+import { pass } from './phone/time';
+import { root, send, viewsIn } from './phone/views';
+
+const PATIENCE_MS = 5000;
+const GLANCE_MS = 100;
+/** Long enough that the next tap is not the rest of a double tap. */
+const PAUSE_MS = 400;
+
+const isHidden = ({ props }) =>
+  props.accessibilityElementsHidden || props.display === 'none' || props.activityState === 0;
+
+const roleOf = ({ type, props }) =>
+  type.includes('TextInput') ? 'textbox' : (props.role ?? props.accessibilityRole);
+
+const textOf = ({ type, props, children }) =>
+  props.text ??
+  children
+    .map(textOf)
+    .filter(Boolean)
+    .join(type.endsWith('Text') ? '' : ' ');
+
+const nameOf = (view) => view.props.accessibilityLabel ?? textOf(view);
+
+function shown() {
+  const stacks = viewsIn(root).filter(({ type }) => type === 'RNSScreenStack');
+  const covered = stacks.flatMap(({ children }) => children.slice(0, -1));
+
+  return viewsIn(root, (view) => isHidden(view) || covered.includes(view));
+}
+
+const isText = ({ type }) => type === 'RCTText';
+const all = (role) => shown().filter(role === 'text' ? isText : (view) => roleOf(view) === role);
+
+/** The screen as a screen reader meets it, a line for each control and each text. */
+const readScreen = () =>
+  shown()
+    .filter((view) => roleOf(view) || isText(view))
+    .map((view) => `${roleOf(view) ?? 'text'}: ${nameOf(view)}`);
+
+/** Waits for a view with that role, or `text`. A string is its whole name. */
+export async function see(role, name) {
+  const isNamed = (view) => (name.test ? name.test(nameOf(view)) : name === nameOf(view));
+
+  for (let waitedMs = 0; waitedMs < PATIENCE_MS; waitedMs += GLANCE_MS) {
+    const view = all(role).find(isNamed);
+    if (view) return view;
+    await pass(GLANCE_MS);
+  }
+  throw new Error(`No ${role} is named ${name}. The screen has:\n${readScreen().join('\n')}`);
+}
+
+/** Each action and what appeared after it, for the two engines to agree on. */
+export const observations = [];
+let lastRead = [];
+
+async function watchAfter(action) {
+  await pass(PAUSE_MS);
+  const lines = readScreen();
+
+  observations.push(`> ${action}`, ...lines.filter((line) => !lastRead.includes(line)));
+  lastRead = lines;
+}
+
+export async function tap(name, role = 'button') {
+  const view = await see(role, name);
+  const touch = { identifier: 0, target: view.tag, pageX: 1, pageY: 1, timestamp: Date.now() };
+
+  send(view, 'TouchStart', { ...touch, changedTouches: [touch], touches: [touch] }, 'discrete');
+  send(view, 'TouchEnd', { ...touch, changedTouches: [touch], touches: [] }, 'discrete');
+  await watchAfter(`tap ${nameOf(view)}`);
+}
+
+export const choose = (name) => tap(name, 'radio');
+
+/** iOS has no role for a tab, so its name says that it is one. */
+export const openTab = (name) => tap(new RegExp(`^${name}, tab`));
+
+/** Replaces the field's text, a character at a time. */
+export async function type(label, text) {
+  let typed = '';
+
+  for (const character of text) {
+    const field = await see('textbox', label);
+    const eventCount = field.props.mostRecentEventCount + 1;
+
+    typed += character;
+    send(field, 'Change', { text: typed, eventCount }, 'discrete');
+    await watchAfter(`type ${typed} in ${nameOf(field)}`);
+  }
+}
