@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { createContext, runInContext } from 'node:vm';
+import { constants, createContext, runInContext } from 'node:vm';
 import { createHost } from '../../test/support/host';
 import type { Program } from './bundle';
 import { OUTCOME_MARK, resultOf } from './outcome';
@@ -46,7 +46,9 @@ export async function runOnNode(program: Program, input: unknown, zone: string) 
   const lines: string[] = [];
   const print = (...words: unknown[]) => void lines.push(words.map(String).join(' '));
 
-  const context = createContext({ ...queue.timers, print, atob, btoa });
+  // In a context made from an object, every use of a global is many times slower.
+  const context = createContext(constants.DONT_CONTEXTIFY);
+  Object.assign(context, queue.timers, { print, atob, btoa });
   const Bytes = runInContext('Uint8Array', context) as Uint8ArrayConstructor;
   context.TextEncoder = class extends TextEncoder {
     override encode = (text?: string) => new Bytes(super.encode(text));

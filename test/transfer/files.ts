@@ -19,14 +19,15 @@ export const shiftJis = encoder('SJIS');
 export const eucJp = encoder('EUCJP');
 
 /** A preview changes nothing, so one new diary serves them all. */
-const newDiary = onboardedDiary();
+let newDiary;
 
 /** The plan, the question or the refusal for a file's text or bytes. */
 export async function preview(content, { diary, name = 'file.csv', ...answers } = {}) {
   const sheet = await openSheet({ ...pickedFile(Buffer.from(content)), name }, unwatched);
   if (sheet.cause) return sheet;
 
-  const readDiary = async (found) => readDiaryState(diary ?? (await newDiary), found);
+  const readDiary = async (found) =>
+    readDiaryState(diary ?? (newDiary ??= await onboardedDiary()), found);
   const words = importWords(translations.en);
   return previewImport(sheet, answers, { readDiary, today: TODAY, words }, unwatched);
 }

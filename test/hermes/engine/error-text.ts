@@ -2,6 +2,6 @@
 export function errorText(error) {
   const frames = String(error?.stack)
     .split('\n')
-    .filter((line) => /^\s+at /.test(line));
+    .filter((line) => /^\s+at .*bundle\.js/.test(line));
   return [String(error), ...frames].join('\n');
 }

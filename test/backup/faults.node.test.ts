@@ -1,3 +1,4 @@
+// Its thousands of phones make too many statements to record for Hermes.
 import sql from 'sql-template-tag';
 import { prepareCopy } from '../../src/db/backup/incoming';
 import { recover } from '../../src/db/backup/restore';
