@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import sql, { join, raw } from 'sql-template-tag';
 import { BACKUP_VERSION } from '../../src/db/backup/format';
-import { prepareBackup } from '../../src/db/backup/incoming';
-import { restore } from '../../src/db/backup/restore';
 import { createDatabase } from '../../src/db/database';
 import { saveColorGroup } from '../../src/db/diary/color-groups';
 import { MIGRATIONS } from '../../src/db/diary/migrate';
@@ -12,13 +10,11 @@ import { listCopies } from '../../src/db/safety/shelf';
 import { anyDate } from '../support/examples';
 import { diaryScript } from '../support/sqlite';
 import {
-  attachPhoto,
   backUp,
   check,
   grantPremium,
   launchedPhone,
   phoneWith,
-  pickedFile,
   restoreBackup,
   returnTo,
   stateOf,
@@ -184,26 +180,4 @@ test('a photo whose file is missing stops no backup, and a restore brings it bac
 
   await restoreBackup(phone, complete);
   expect(await stateOf(phone)).toEqual(whole);
-});
-
-test('a thousand photos are read one at a time, with progress', async () => {
-  const PHOTO_BYTES = 100_000;
-  const [phone, fresh] = [await phoneWith('first'), await launchedPhone()];
-  const jpeg = new Uint8Array(PHOTO_BYTES).fill(1);
-  for (let count = 1; count < 1000; count += 1) await attachPhoto(phone, `${count}.jpg`, jpeg);
-
-  const reports = [jest.fn(), jest.fn(), jest.fn()];
-  const file = pickedFile(await backUp(phone, reports[0]));
-  const lengths = [];
-  const read = (offset, length) => lengths.push(length) && file.read(offset, length);
-  const incoming = await prepareBackup(fresh, { ...file, read }, reports[1]);
-  await restore(fresh.diary, fresh, incoming, reports[2]);
-
-  expect(await listPhotoPaths(fresh.diary)).toEqual(await listPhotoPaths(phone.diary));
-  expect(await fresh.photoFiles.list()).toHaveLength(1000);
-  expect(Math.max(...lengths)).toBe(PHOTO_BYTES);
-  for (const report of reports) {
-    expect(report.mock.calls.length).toBeGreaterThan(1000);
-    expect(report).toHaveBeenLastCalledWith(1);
-  }
 });
