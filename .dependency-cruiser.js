@@ -8,16 +8,20 @@ const layer = (name, ...beneath) =>
     { path: '^src/', pathNot: `^src/(${[name, ...beneath].join('|')})[/.]` },
   );
 
+const ADAPTER = '^src/platform/.*((phone|http)-[^/]+|use-echarts\\.ts)$';
+const STORE = '^src/core/(db/(?!draft)|.*store[/.])';
+/** What `core` knows that is not about the diary. */
+const GENERAL = 'core/(appearance|numbers|tasks|text|time)';
+
 module.exports = {
   forbidden: [
-    layer('domain'),
-    layer('services', 'domain'),
-    layer('db', 'domain', 'services'),
-    layer('adapters', 'domain', 'services'),
-    layer('i18n', 'domain'),
-    layer('ui', 'i18n', 'domain'),
-    layer('state', 'db', 'i18n', 'domain', 'services'),
-    layer('features', 'state', 'ui', 'i18n', 'domain', 'routes'),
+    layer('core', 'platform'),
+    layer('platform', 'core'),
+    layer('i18n', 'core'),
+    layer('ui', 'i18n', GENERAL),
+    layer('queries', 'i18n', 'core', 'platform'),
+    layer('parts', 'queries', 'ui', 'i18n', 'core'),
+    layer('features', 'parts', 'queries', 'ui', 'i18n', 'core', 'app/routes'),
     forbid(
       'features-stand-alone',
       { path: '^src/features/([^/]+)/' },
@@ -25,13 +29,31 @@ module.exports = {
     ),
     forbid(
       'core-has-no-react',
-      { path: '^src/(domain|db)/' },
+      { path: '^src/core/' },
       { path: '^node_modules/(react|expo|@tanstack)' },
     ),
     forbid(
-      'drivers-stay-in-adapters',
-      { path: '^src/', pathNot: '^src/adapters/' },
-      { path: '^(src/adapters/|node_modules/(@op-engineering|@sqlite\\.org)/)' },
+      'only-stores-and-queries-reach-sql',
+      { path: '^src/', pathNot: [STORE, '^src/queries/'] },
+      { path: STORE },
+    ),
+    forbid(
+      'sql-is-written-in-stores',
+      { path: '^src/', pathNot: STORE },
+      { path: '^node_modules/sql-template-tag/' },
+    ),
+    {
+      ...forbid(
+        'subjects-form-no-circle',
+        { path: '^src/core/[^/]+$' },
+        { path: '^src/core/[^/]+$', circular: true },
+      ),
+      scope: 'folder',
+    },
+    forbid(
+      'adapters-are-handed-in',
+      { path: '^src/', pathNot: ADAPTER },
+      { path: [ADAPTER, '^node_modules/(@op-engineering|@sqlite\\.org)/'] },
     ),
     forbid(
       'app-ships-without-tooling',
@@ -42,6 +64,11 @@ module.exports = {
       'release-builds-without-stand-ins',
       { path: '^(catalogue|plugins|server)/' },
       { path: '^(dev|test)/' },
+    ),
+    forbid(
+      'server-and-build-share-only-core',
+      { path: '^(catalogue|server)/' },
+      { path: '^src/', pathNot: '^src/core/' },
     ),
     forbid('no-cycles', {}, { circular: true }),
   ],

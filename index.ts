@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { createPhoneServices } from './src/adapters/phone-services';
-import { App } from './src/App';
+import { App } from './src/app/app';
+import { createPhoneServices } from './src/platform/phone-services';
 
 const services = createPhoneServices();
 

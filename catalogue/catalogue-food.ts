@@ -1,10 +1,10 @@
-import type { Origin } from '../src/domain/food';
-import type { Localized } from '../src/domain/language';
-import { roundTo } from '../src/domain/numbers';
-import { mapNutrients, type Nutrients } from '../src/domain/nutrients';
-import type { Market } from '../src/domain/search/market';
-import type { Tier } from '../src/domain/search/rank';
-import { nameKey } from './name-key';
+import type { Origin } from '../src/core/foods/food';
+import type { Market } from '../src/core/foods/market';
+import { roundTo } from '../src/core/numbers/numbers';
+import { mapNutrients, type Nutrients } from '../src/core/nutrients/nutrients';
+import type { Tier } from '../src/core/search/ranking/rank';
+import type { Localized } from '../src/core/text/language';
+import { nameKey } from './names/name-key';
 
 export interface CataloguePortion extends Nutrients {
   label: Partial<Localized>;

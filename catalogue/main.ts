@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
-import { editionOf } from './edition';
-import { InputError } from './input-error';
-import { findInputs } from './inputs';
-import { OUTPUT_DIR, saveCatalogue, savedEdition } from './output';
+import { editionOf } from './build/edition';
+import { findInputs } from './build/inputs';
+import { OUTPUT_DIR, saveCatalogue, savedEdition } from './build/output';
+import { InputError } from './checks/input-error';
 
 function printCounts(title: string, counts: Record<string, number>): void {
   const lines = Object.entries(counts).map(
@@ -19,7 +19,7 @@ async function main(): Promise<void> {
 
   // Loaded only now, so that the check above adds little to each `npm run dev`.
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
-  const { buildCatalogue } = await import('./build');
+  const { buildCatalogue } = await import('./build/build');
 
   const { database, kept, dropped, summary } = await buildCatalogue(
     await loadSqlite(),

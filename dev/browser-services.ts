@@ -1,21 +1,21 @@
 import shippedCatalogue from '../assets/catalogue/catalogue.db';
 import editionFile from '../assets/catalogue/edition.txt';
-import { backendClients } from '../src/adapters/backend/clients';
-import { dateKeyOf } from '../src/domain/dates';
-import type { Services } from '../src/services';
-import { pageWindow } from './app-window';
-import { urlOf } from './asset-url';
-import { pageBiometrics } from './biometrics';
-import { clockFrom } from './clock';
-import { browserConnectivity } from './connectivity';
-import { browserFiles } from './files';
+import { dateKeyOf } from '../src/core/time/dates';
+import { backendClients } from '../src/platform/backend/http-clients';
+import type { Services } from '../src/platform/services';
+import { pageWindow } from './browser/app-window';
+import { urlOf } from './browser/asset-url';
+import { pageBiometrics } from './browser/biometrics';
+import { clockFrom } from './browser/clock';
+import { browserConnectivity } from './browser/connectivity';
+import { browserFiles } from './browser/files';
+import { pageNotifications } from './browser/notifications';
+import { openPhotoFolder } from './browser/photo-files';
+import { browserPhotoPicker } from './browser/photo-picker';
+import { browserSecrets } from './browser/secrets';
 import { localBackend } from './local/backend';
-import { pageNotifications } from './notifications';
 import type { Options } from './options';
-import { openPhotoFolder } from './photo-files';
-import { browserPhotoPicker } from './photo-picker';
 import { fillSampleDiary } from './sample/fill-diary';
-import { browserSecrets } from './secrets';
 import { diaryFilesIn, mountBrowserFiles } from './sqlite/browser-files';
 
 const CATALOGUE_PATH = '/catalogue.db';
@@ -49,7 +49,7 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
     notifications: pageNotifications(clock),
     openSettings: () =>
       Promise.resolve().then(() => alert('A phone would open its settings here.')),
-    loadChart: () => import('./chart'),
+    loadChart: () => import('./browser/chart'),
     barcodeCamera: null,
     files: browserFiles,
     photoFiles: await openPhotoFolder(sample ? 'sample-photos' : 'photos'),

@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactNode } from 'react';
-import { App } from '../src/App';
-import { messageOf } from '../src/domain/failure';
+import { App } from '../src/app/app';
+import { messageOf } from '../src/core/failures/failure';
 import { useFontsSettled } from '../src/ui/theme/fonts';
+import { treatMouseAsFinger } from './browser/mouse-as-finger';
+import { handleOverlayKeys } from './browser/overlay-keys';
 import { createBrowserServices } from './browser-services';
-import { treatMouseAsFinger } from './mouse-as-finger';
 import { parseOptions } from './options';
-import { handleOverlayKeys } from './overlay-keys';
 
 async function start(): Promise<ReactNode> {
   try {

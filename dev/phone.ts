@@ -2,8 +2,8 @@
 import { Storage } from '@op-engineering/op-sqlite';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { createPhoneServices } from '../src/adapters/phone-services';
-import { App } from '../src/App';
+import { App } from '../src/app/app';
+import { createPhoneServices } from '../src/platform/phone-services';
 import { localBackend } from './local/backend';
 
 const phone = createPhoneServices();

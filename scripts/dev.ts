@@ -1,7 +1,7 @@
 // Runs the app in a browser: with DATABASE_URL against the backend, and otherwise on its stand-ins.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { OUTPUT_DIR } from '../catalogue/output';
+import { OUTPUT_DIR } from '../catalogue/build/output';
 import { runCommand } from '../server/commands/run';
 import { openPool } from '../server/database';
 import { loadCatalogue } from '../server/foods/load';

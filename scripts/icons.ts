@@ -1,9 +1,9 @@
 // Renders the app's icons and splash picture from the drawing of Musubi that the app itself uses.
 import { chromium } from '@playwright/test';
 import path from 'node:path';
-import { NORI } from '../src/ui/character/art/cast/musubi';
-import { pose } from '../src/ui/character/art/pose';
-import { CANVAS, INK, line, patch, WHITE, type Shape } from '../src/ui/character/art/shapes';
+import { NORI } from '../src/ui/characters/art/cast/musubi';
+import { pose } from '../src/ui/characters/art/pose';
+import { CANVAS, INK, line, patch, WHITE, type Shape } from '../src/ui/characters/art/shapes';
 import { chromiumOptions } from './chromium';
 
 const PINK = '#F77FA1';

@@ -2,17 +2,17 @@
 import { openAsBlob, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { dateKeyOf } from '../src/domain/dates';
-import { burnedKcal } from '../src/domain/exercise';
-import { DATE_ORDERS } from '../src/domain/import/cells/day-text';
-import { WEIGHT_UNITS } from '../src/domain/import/outcomes';
-import type { DiaryState } from '../src/domain/import/plan/diary-state';
-import type { ImportPlan } from '../src/domain/import/plan/plan';
-import { previewImport } from '../src/domain/import/preview';
-import { openSheet, type SourceFile } from '../src/domain/import/sheet/open-sheet';
-import { messageOf } from '../src/domain/failure';
-import { DEFAULT_PERIODS } from '../src/domain/period';
-import { nutrientsOf } from '../src/domain/serving';
+import { burnedKcal } from '../src/core/exercise/exercise';
+import { messageOf } from '../src/core/failures/failure';
+import { nutrientsOf } from '../src/core/foods/serving';
+import { DATE_ORDERS } from '../src/core/import/cells/day-text';
+import { WEIGHT_UNITS } from '../src/core/import/outcomes';
+import type { DiaryState } from '../src/core/import/plan/diary-state';
+import type { ImportPlan } from '../src/core/import/plan/plan';
+import { previewImport } from '../src/core/import/preview';
+import { openSheet, type SourceFile } from '../src/core/import/sheet/open-sheet';
+import { DEFAULT_PERIODS } from '../src/core/periods/period';
+import { dateKeyOf } from '../src/core/time/dates';
 import { describeRefusal, importWords } from '../src/i18n/import-text';
 import { translations } from '../src/i18n/translations';
 

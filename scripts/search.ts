@@ -1,13 +1,13 @@
 // Runs the app's own search on the built catalogue. Each line of standard input is
 // "<ja|en><TAB><query>", or a query alone for Japanese, and is answered by one line of JSON.
 import { createInterface } from 'node:readline';
-import { openDatabase } from '../catalogue/open-database';
-import { OUTPUT_DIR, savedDatabase } from '../catalogue/output';
+import { OUTPUT_DIR, savedDatabase } from '../catalogue/build/output';
+import { openDatabase } from '../catalogue/database/open-database';
 import { wasmConnection } from '../dev/sqlite/wasm-connection';
-import { searchFoods } from '../src/db/catalogue/foods';
-import { createDatabase } from '../src/db/database';
-import type { Food } from '../src/domain/food';
-import { LANGUAGES, type Language } from '../src/domain/language';
+import { searchFoods } from '../src/core/catalogue/store/foods';
+import { createDatabase } from '../src/core/db/database';
+import type { Food } from '../src/core/foods/food';
+import { LANGUAGES, type Language } from '../src/core/text/language';
 
 function parseLine(line: string): { language: Language; query: string } {
   const [tag = '', ...rest] = line.split('\t');

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { Pool, type PoolClient } from 'pg';
-import { messageOf } from '../src/domain/failure';
+import { messageOf } from '../src/core/failures/failure';
 
 const MAX_CONNECTIONS = 5;
 const CONNECT_TIMEOUT_MS = 3000;

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { CatalogueFood } from '../catalogue-food';
-import { nameKey } from '../name-key';
+import { nameKey } from '../names/name-key';
 import { brandNamed } from './brand-named';
 
 const HASH_LENGTH = 11;

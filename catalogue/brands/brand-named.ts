@@ -1,6 +1,6 @@
 import type { CatalogueBrand } from '../catalogue-food';
-import { nameKey } from '../name-key';
-import { inItsLanguage } from '../tidy-text';
+import { nameKey } from '../names/name-key';
+import { inItsLanguage } from '../names/tidy-text';
 import { KNOWN_BRANDS } from './known-brands';
 
 const KINDS = ['store', 'chain', 'maker'] as const;

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
-import { rewrite, type Rewrites } from '../rewrite';
-import { inTitleCase, plainText } from '../tidy-text';
+import { rewrite, type Rewrites } from '../names/rewrite';
+import { inTitleCase, plainText } from '../names/tidy-text';
 
 const LEGAL_FORM = String.raw`inc|incorporated|l\.?l\.?[cp]|l\.?p|ltd|limited|corp|corporation|(?:& |and )?(?:co|company)|companies|plc|pbc|pty|gmbh|kg|ag|[bn]\.?v|s\.?a|s\.?p\.?a|s\.?r\.?l|de c\.?v`;
 const BRANCH = String.raw`u\.?s\.?a?|(?:of )?(?:north )?americas?|international|holdings?|operating|operations|sales`;

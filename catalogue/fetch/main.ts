@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { difference, uniq } from 'es-toolkit';
-import { DEFAULT_DATA_DIR } from '../inputs';
+import { DEFAULT_DATA_DIR } from '../build/inputs';
 import { download } from './download';
 import { createProgressBar } from './progress-bar';
 import { PUBLICATIONS } from './publications';

@@ -1,9 +1,9 @@
 import { compact, groupBy, keyBy, uniq, uniqBy } from 'es-toolkit';
-import { TIER } from '../../src/domain/search/rank';
+import { TIER } from '../../src/core/search/ranking/rank';
 import { brandKey, type CatalogueFood } from '../catalogue-food';
-import type { LeaveOut } from '../left-out';
-import { nameKey } from '../name-key';
-import { inItsLanguage } from '../tidy-text';
+import type { LeaveOut } from '../checks/left-out';
+import { nameKey } from '../names/name-key';
+import { inItsLanguage } from '../names/tidy-text';
 import type { Product } from './product';
 
 const MAX_PORTIONS = 4;

@@ -1,7 +1,7 @@
-import type { Origin } from '../../src/domain/food';
-import type { Localized } from '../../src/domain/language';
-import { roundTo } from '../../src/domain/numbers';
-import type { Nutrients } from '../../src/domain/nutrients';
+import type { Origin } from '../../src/core/foods/food';
+import { roundTo } from '../../src/core/numbers/numbers';
+import type { Nutrients } from '../../src/core/nutrients/nutrients';
+import type { Localized } from '../../src/core/text/language';
 import {
   weighedPortion,
   type CatalogueBrand,

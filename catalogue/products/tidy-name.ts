@@ -1,6 +1,6 @@
-import { nameKey } from '../name-key';
-import { rewrite, type Rewrites } from '../rewrite';
-import { inTitleCase, isJapanese, plainText } from '../tidy-text';
+import { nameKey } from '../names/name-key';
+import { rewrite, type Rewrites } from '../names/rewrite';
+import { inTitleCase, isJapanese, plainText } from '../names/tidy-text';
 
 const MAX_NAME_LENGTH = 100;
 

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import Papa from 'papaparse';
-import { decodeText, SPREADSHEET_ENCODINGS } from '../../src/domain/decode-text';
-import { findDelimiter } from '../../src/domain/delimiters';
-import { InputError } from '../input-error';
-import { nameKey } from '../name-key';
+import { decodeText, SPREADSHEET_ENCODINGS } from '../../src/core/text/decode-text';
+import { findDelimiter } from '../../src/core/text/delimiters';
+import { InputError } from '../checks/input-error';
+import { nameKey } from '../names/name-key';
 import type { Table } from './table';
 
 type Dialect = Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>;

@@ -1,4 +1,4 @@
-import { parseNumber } from '../../src/domain/number-text';
+import { parseNumber } from '../../src/core/text/number-text';
 import type { Row } from './table';
 
 const UNKNOWN = /^([-−－–—―ー]|#?n\/?a|null|不明)?$/i;

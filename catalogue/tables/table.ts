@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
-import { InputError, type Place } from '../input-error';
-import { nameKey } from '../name-key';
+import { InputError, type Place } from '../checks/input-error';
+import { nameKey } from '../names/name-key';
 
 export type Cells = readonly string[];
 

@@ -1,5 +1,5 @@
 import readExcelFile, { readSheet } from 'read-excel-file/node';
-import { InputError } from '../input-error';
+import { InputError } from '../checks/input-error';
 import type { Cells, Table } from './table';
 
 const textOf = (cell: unknown) =>

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import yauzl from 'yauzl';
-import { InputError } from '../input-error';
+import { InputError } from '../checks/input-error';
 import { streamedTable } from './delimited';
 import type { Table } from './table';
 

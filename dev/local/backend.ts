@@ -1,4 +1,4 @@
-import type { CatalogueFile } from '../../src/services/sqlite';
+import type { CatalogueFile } from '../../src/platform/sqlite/sqlite';
 import { localFoodLookup } from './food-lookup';
 import { localPurchaseService, type Ledger } from './purchase-service';
 

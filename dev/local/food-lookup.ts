@@ -1,7 +1,7 @@
-import { searchFoods } from '../../src/db/catalogue/foods';
-import { openCatalogue } from '../../src/db/catalogue/open';
-import type { FoodLookup } from '../../src/services/food-lookup';
-import type { CatalogueFile } from '../../src/services/sqlite';
+import { searchFoods } from '../../src/core/catalogue/store/foods';
+import { openCatalogue } from '../../src/core/catalogue/store/open';
+import type { FoodLookup } from '../../src/platform/backend/food-lookup';
+import type { CatalogueFile } from '../../src/platform/sqlite/sqlite';
 
 /** Searches the bundled catalogue, and so finds nothing extra. */
 export const localFoodLookup = (file: CatalogueFile): FoodLookup => ({

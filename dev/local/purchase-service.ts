@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import type { PurchaseService } from '../../src/services/purchase-service';
+import type { PurchaseService } from '../../src/platform/backend/purchase-service';
 
 /** Remembers each key's order apart from the diary, as the backend does. */
 export interface Ledger {

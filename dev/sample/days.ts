@@ -1,9 +1,9 @@
-import type { Statements } from '../../src/db/database';
-import { saveFoodEntry } from '../../src/db/diary/food-entries';
-import { saveMemoNote } from '../../src/db/diary/memos';
-import { saveRow } from '../../src/db/diary/rows';
-import type { Language } from '../../src/domain/language';
-import { roundTo } from '../../src/domain/numbers';
+import type { Statements } from '../../src/core/db/database';
+import { saveRow } from '../../src/core/db/rows';
+import { saveFoodEntry } from '../../src/core/entries/food-entry-store';
+import { saveMemoNote } from '../../src/core/memos/memo-store';
+import { roundTo } from '../../src/core/numbers/numbers';
+import type { Language } from '../../src/core/text/language';
 import { noteOn } from './notes';
 import { DIET_DAYS, type SampleDay } from './plan';
 

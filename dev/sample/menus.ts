@@ -1,6 +1,6 @@
-import type { Localized } from '../../src/domain/language';
-import type { Meal } from '../../src/domain/period';
-import type { Swatch } from '../../src/domain/swatches';
+import type { Swatch } from '../../src/core/appearance/swatches';
+import type { Meal } from '../../src/core/periods/period';
+import type { Localized } from '../../src/core/text/language';
 
 export const GROUPS = {
   out: { name: { ja: '外食', en: 'Eating out' }, color: 'sky' },

@@ -1,5 +1,5 @@
-import type { Localized } from '../../src/domain/language';
-import type { MemoIconName } from '../../src/domain/memo';
+import type { MemoIconName } from '../../src/core/memos/memo';
+import type { Localized } from '../../src/core/text/language';
 
 type Note = Localized & { icons: readonly MemoIconName[] };
 

@@ -1,8 +1,8 @@
-import type { Database } from '../../src/db/database';
-import { addPhoto } from '../../src/db/diary/memo-photos';
-import { addDays, type DateKey } from '../../src/domain/dates';
-import type { PhotoFiles } from '../../src/services/photos';
-import { photoOf } from '../photo-picker';
+import type { Database } from '../../src/core/db/database';
+import { addPhoto } from '../../src/core/memos/photo-store';
+import { addDays, type DateKey } from '../../src/core/time/dates';
+import type { PhotoFiles } from '../../src/platform/photos/photos';
+import { photoOf } from '../browser/photo-picker';
 
 const PUDDING = `
   <rect width="160" height="120" fill="#CFE8E0"/><rect y="78" width="160" height="42" fill="#E4C59E"/>

@@ -1,14 +1,14 @@
-import type { Activity } from '../../src/domain/activity';
-import { addDays, type DateKey } from '../../src/domain/dates';
-import type { Draft } from '../../src/domain/draft';
-import { exerciseKcalOf, type ExerciseEntry } from '../../src/domain/exercise';
-import { expenditureKcal } from '../../src/domain/expenditure';
-import type { Food } from '../../src/domain/food';
-import { intakeKcalOf, newFoodEntry, type FoodEntry } from '../../src/domain/food-entry';
-import { roundTo } from '../../src/domain/numbers';
-import { slotInPeriod, type Period } from '../../src/domain/period';
-import type { Profile } from '../../src/domain/profile';
-import { dailyDeficitKcal } from '../../src/domain/target';
+import type { Draft } from '../../src/core/db/draft';
+import { intakeKcalOf, newFoodEntry, type FoodEntry } from '../../src/core/entries/food-entry';
+import type { Activity } from '../../src/core/exercise/activity';
+import { exerciseKcalOf, type ExerciseEntry } from '../../src/core/exercise/exercise';
+import type { Food } from '../../src/core/foods/food';
+import { expenditureKcal } from '../../src/core/goals/expenditure';
+import type { Profile } from '../../src/core/goals/profile';
+import { dailyDeficitKcal } from '../../src/core/goals/target';
+import { roundTo } from '../../src/core/numbers/numbers';
+import { slotInPeriod, type Period } from '../../src/core/periods/period';
+import { addDays, type DateKey } from '../../src/core/time/dates';
 import { MENUS } from './menus';
 
 export const PROFILE: Profile = {

@@ -1,7 +1,7 @@
 import wasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { wrap } from 'comlink';
-import type { DiaryFiles } from '../../src/services/sqlite';
-import { urlOf } from '../asset-url';
+import type { DiaryFiles } from '../../src/platform/sqlite/sqlite';
+import { urlOf } from '../browser/asset-url';
 import type { Mount } from './worker';
 
 /** A reloaded page's predecessor may take a moment to let go of the files. */

@@ -1,5 +1,5 @@
 import type { Database, PreparedStatement } from '@sqlite.org/sqlite-wasm';
-import type { SqlConnection, SqlValue } from '../../src/services/sqlite';
+import type { SqlConnection, SqlValue } from '../../src/platform/sqlite/sqlite';
 
 const promised = <Result>(work: () => Result) => Promise.resolve().then(work);
 

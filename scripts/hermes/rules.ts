@@ -4,7 +4,7 @@ import { bundle, PROJECT_DIR, type Program } from './bundle';
 import { HOME_ZONE, runOnBoth } from './on-both';
 
 /** Every test in these folders runs on Hermes, unless its file ends in `.node.test.ts`. */
-const FOLDERS = ['test/domain', 'test/db', 'test/backup', 'test/transfer', 'test/ui'];
+const FOLDERS = ['test/core', 'test/ui'];
 const RULE_TEST = /(?<!\.node)\.test\.ts$/;
 
 interface TestResult {

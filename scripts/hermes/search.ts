@@ -3,7 +3,7 @@ import path from 'node:path';
 import Papa from 'papaparse';
 import { parse as parseYaml } from 'yaml';
 import { z } from 'zod';
-import { LANGUAGES } from '../../src/domain/language';
+import { LANGUAGES } from '../../src/core/text/language';
 import { bundle, PROJECT_DIR } from './bundle';
 import { runOnBoth } from './on-both';
 

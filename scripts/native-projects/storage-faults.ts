@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { DIARY_FILE } from '../../src/db/safety/storage';
+import { DIARY_FILE } from '../../src/core/safety/store/storage';
 import { findAll, read, ROOT, type Projects } from './project';
 
 const SHIPPED = path.join(ROOT, 'assets/catalogue');

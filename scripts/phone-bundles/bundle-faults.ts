@@ -19,7 +19,7 @@ export function bundleFaults(bundle: Buffer, sourceMap: unknown): string[] {
     code: sourcesContent[at] ?? '',
   }));
   // If the map held its files in some other way, the tests below would pass whatever was in it.
-  if (!modules.some(({ file, code }) => file === '/src/App.tsx' && code !== '')) {
+  if (!modules.some(({ file, code }) => file === '/src/app/app.tsx' && code !== '')) {
     return ['Its source map does not hold the app.'];
   }
 

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { OUTPUT_DIR } from '../../catalogue/output';
+import { OUTPUT_DIR } from '../../catalogue/build/output';
 import { openPool } from '../database';
 import { loadCatalogue } from '../foods/load';
 import { readSettings } from '../settings';

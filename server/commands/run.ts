@@ -1,4 +1,4 @@
-import { messageOf } from '../../src/domain/failure';
+import { messageOf } from '../../src/core/failures/failure';
 
 /** A command that fails says why in a line, and exits with 1. */
 export function runCommand(command: () => Promise<unknown>): void {

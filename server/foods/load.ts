@@ -1,9 +1,9 @@
 import type { Pool, PoolClient } from 'pg';
 import sql, { raw } from 'sql-template-tag';
-import { indexedFoods, type IndexedFood } from '../../catalogue/indexed-foods';
-import { savedDatabase } from '../../catalogue/output';
-import { messageOf } from '../../src/domain/failure';
-import { recordOfFood } from '../../src/domain/lookup-record';
+import { savedDatabase } from '../../catalogue/build/output';
+import { indexedFoods, type IndexedFood } from '../../catalogue/database/indexed-foods';
+import { messageOf } from '../../src/core/failures/failure';
+import { recordOfFood } from '../../src/core/foods/lookup-record';
 import { invertedIndex } from './terms';
 
 const ROWS_PER_INSERT = 5000;

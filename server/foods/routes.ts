@@ -1,6 +1,6 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { LANGUAGES, type Language } from '../../src/domain/language';
+import { LANGUAGES, type Language } from '../../src/core/text/language';
 import { rateLimit, type RouteOptions } from '../rate-limit';
 import { searchRecords } from './search';
 

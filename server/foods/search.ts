@@ -1,8 +1,8 @@
 import type { Pool, PoolClient } from 'pg';
-import type { Language } from '../../src/domain/language';
-import type { Lookup } from '../../src/domain/search/full-text';
-import type { Candidate } from '../../src/domain/search/rank';
-import { search } from '../../src/domain/search/search';
+import type { Lookup } from '../../src/core/search/full-text';
+import type { Candidate } from '../../src/core/search/ranking/rank';
+import { search } from '../../src/core/search/search';
+import type { Language } from '../../src/core/text/language';
 import { inOneSnapshot } from '../database';
 import { termKey } from './terms';
 

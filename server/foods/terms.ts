@@ -1,5 +1,5 @@
-import type { IndexedFood } from '../../catalogue/indexed-foods';
-import type { Term } from '../../src/domain/search/full-text';
+import type { IndexedFood } from '../../catalogue/database/indexed-foods';
+import type { Term } from '../../src/core/search/full-text';
 
 /** How a term is written in `food_terms`. No token can contain the asterisk. */
 export const termKey = ({ token, isPrefix }: Term) => (isPrefix ? `${token}*` : token);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import type { Order } from '../../src/domain/purchase';
+import type { Order } from '../../src/core/purchases/purchase';
 
 const ORDER = sql`id AS "orderId", status, product_id AS "productId", created_at AS "createdAt"`;
 

@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
-import { isCompleted, SEMI_PREMIUM } from '../../src/domain/purchase';
+import { isCompleted, SEMI_PREMIUM } from '../../src/core/purchases/purchase';
 import { HttpError } from '../http-error';
 import { rateLimit, type RouteOptions } from '../rate-limit';
 import { completeOrder, isOrderId, listOrders, placeOrder } from './orders';

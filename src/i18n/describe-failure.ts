@@ -1,4 +1,4 @@
-import { failureKindOf, messageOf } from '../domain/failure';
+import { failureKindOf, messageOf } from '../core/failures/failure';
 import type { Messages } from './translations';
 
 /** Why something failed, in the user's words where the cause is a known one. */

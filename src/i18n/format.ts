@@ -1,7 +1,7 @@
-import type { DateKey } from '../domain/dates';
-import { roundTo } from '../domain/numbers';
-import type { TimeRange } from '../domain/period';
-import { splitTime } from '../domain/time-of-day';
+import { roundTo } from '../core/numbers/numbers';
+import type { TimeRange } from '../core/periods/period';
+import type { DateKey } from '../core/time/dates';
+import { splitTime } from '../core/time/time-of-day';
 
 // Japanese and English write figures and 24-hour times alike, so none of this takes a language.
 

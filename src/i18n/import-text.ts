@@ -1,6 +1,6 @@
-import { MAX_FILE_MB, MAX_ROWS, type Refusal } from '../domain/import/outcomes';
-import type { ImportWords } from '../domain/import/plan/diary-state';
-import { MEMO_ICONS } from '../domain/memo';
+import { MAX_FILE_MB, MAX_ROWS, type Refusal } from '../core/import/outcomes';
+import type { ImportWords } from '../core/import/plan/diary-state';
+import { MEMO_ICONS } from '../core/memos/memo';
 import { formatNumber } from './format';
 import { translations, type Messages } from './translations';
 

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { Language } from '../domain/language';
+import type { Language } from '../core/text/language';
 import { translations } from './translations';
 
 export const LanguageContext = createContext<Language>('en');

@@ -1,10 +1,10 @@
-import { isBareKcal } from '../domain/bare-kcal';
-import type { DateRange } from '../domain/dates';
-import { isBareWeight, type Portion } from '../domain/food';
-import { intakeKcalOf, type Helping } from '../domain/food-entry';
-import type { Choice } from '../domain/offer';
-import type { Period } from '../domain/period';
-import { gramsOf, oneOf, QUANTITY, type Serving } from '../domain/serving';
+import { isBareKcal } from '../core/entries/bare-kcal';
+import { intakeKcalOf, type Helping } from '../core/entries/food-entry';
+import { isBareWeight, type Portion } from '../core/foods/food';
+import { gramsOf, oneOf, QUANTITY, type Serving } from '../core/foods/serving';
+import type { Choice } from '../core/offers/offer';
+import type { Period } from '../core/periods/period';
+import type { DateRange } from '../core/time/dates';
 import { formatKcal, formatNumber, joinDetails } from './format';
 import type { Messages } from './translations';
 

@@ -3,9 +3,9 @@ import Encoding from 'encoding-japanese';
 import { uniq } from 'es-toolkit';
 import { brandFoodId } from '../../catalogue/brands/brand-food-id';
 import { KNOWN_BRANDS } from '../../catalogue/brands/known-brands';
-import { importMenus } from '../../catalogue/menus/import';
-import { parseMonth } from '../../catalogue/menus/month';
-import { nameKey } from '../../catalogue/name-key';
+import { nameKey } from '../../catalogue/names/name-key';
+import { importMenus } from '../../catalogue/sources/menus/import';
+import { parseMonth } from '../../catalogue/sources/menus/month';
 import { imported, scratchFile, xlsxFile } from './fixtures';
 import { brandSheet, menuRow, SHEET_HEADER } from './source-files';
 

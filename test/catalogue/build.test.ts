@@ -1,5 +1,5 @@
 /** @jest-environment ./test/catalogue/environment.js */
-import { withinRoom } from '../../catalogue/room';
+import { withinRoom } from '../../catalogue/build/room';
 import { built, listFile } from './fixtures';
 import { brandSheet, dumpFile, fnddsWorkbooks, menuRow, usdaZip } from './source-files';
 

@@ -2,9 +2,9 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sql from 'sql-template-tag';
-import { editionOf } from '../../catalogue/edition';
-import { findInputs } from '../../catalogue/inputs';
-import { saveCatalogue, savedDatabase, savedEdition } from '../../catalogue/output';
+import { editionOf } from '../../catalogue/build/edition';
+import { findInputs } from '../../catalogue/build/inputs';
+import { saveCatalogue, savedDatabase, savedEdition } from '../../catalogue/build/output';
 import { built, scratchDir, scratchFile } from './fixtures';
 
 describe('the data folder', () => {

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/catalogue/environment.js */
-import { importFndds } from '../../catalogue/fndds/import';
-import { TIER } from '../../src/domain/search/rank';
+import { importFndds } from '../../catalogue/sources/fndds/import';
+import { TIER } from '../../src/core/search/ranking/rank';
 import { imported } from './fixtures';
 import { fnddsWorkbooks } from './source-files';
 

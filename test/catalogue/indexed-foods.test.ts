@@ -1,6 +1,6 @@
 /** @jest-environment ./test/catalogue/environment.js */
-import { indexedFoods } from '../../catalogue/indexed-foods';
-import { writeDatabase } from '../../catalogue/write-database';
+import { indexedFoods } from '../../catalogue/database/indexed-foods';
+import { writeDatabase } from '../../catalogue/database/write-database';
 import { catalogueFood } from '../support/catalogue';
 
 test('every food can be read back whole, for another store', () => {

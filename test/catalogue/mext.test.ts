@@ -1,6 +1,6 @@
 /** @jest-environment ./test/catalogue/environment.js */
-import { aliasesOf } from '../../catalogue/mext/other-names';
-import { tidyName } from '../../catalogue/mext/tidy-name';
+import { aliasesOf } from '../../catalogue/sources/mext/other-names';
+import { tidyName } from '../../catalogue/sources/mext/tidy-name';
 import { built, cited, listFile, scratchFile, workbookFile } from './fixtures';
 
 describe('an imported table', () => {

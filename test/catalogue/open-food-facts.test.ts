@@ -1,6 +1,6 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import { gunzipSync } from 'node:zlib';
-import { importOpenFoodFacts } from '../../catalogue/open-food-facts/import';
+import { importOpenFoodFacts } from '../../catalogue/sources/open-food-facts/import';
 import { imported, scratchFile } from './fixtures';
 import { dumpBytes, dumpFile } from './source-files';
 

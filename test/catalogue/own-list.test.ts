@@ -1,10 +1,10 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import { countBy, groupBy, uniq } from 'es-toolkit';
-import { findInputs } from '../../catalogue/inputs';
-import { foodsOfList } from '../../catalogue/list/foods-of-list';
-import { readList } from '../../catalogue/list/read-list';
-import { faultOfServing } from '../../catalogue/plausibility';
-import { foldWords } from '../../src/domain/search/fold';
+import { findInputs } from '../../catalogue/build/inputs';
+import { faultOfServing } from '../../catalogue/checks/plausibility';
+import { foodsOfList } from '../../catalogue/sources/list/foods-of-list';
+import { readList } from '../../catalogue/sources/list/read-list';
+import { foldWords } from '../../src/core/search/words/fold';
 import { built, scratchDir } from './fixtures';
 
 const { listFiles } = findInputs(scratchDir());

@@ -1,5 +1,5 @@
-import { loadReadAloud } from '../../catalogue/read-aloud';
-import { foldWords } from '../../src/domain/search/fold';
+import { loadReadAloud } from '../../catalogue/names/read-aloud';
+import { foldWords } from '../../src/core/search/words/fold';
 
 let readAloud;
 beforeAll(async () => {

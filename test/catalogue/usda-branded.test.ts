@@ -1,8 +1,8 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import { tidyOwner } from '../../catalogue/brands/tidy-owner';
 import { tidyProductName } from '../../catalogue/products/tidy-name';
-import { importUsdaBranded } from '../../catalogue/usda-branded/import';
-import { servingLabelOf } from '../../catalogue/usda-branded/serving';
+import { importUsdaBranded } from '../../catalogue/sources/usda-branded/import';
+import { servingLabelOf } from '../../catalogue/sources/usda-branded/serving';
 import { imported, scratchFile } from './fixtures';
 import { usdaZip } from './source-files';
 

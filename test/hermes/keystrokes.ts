@@ -1,5 +1,5 @@
-import { searchFoods } from '../../src/db/catalogue/foods';
-import { openCatalogue } from '../../src/db/catalogue/open';
+import { searchFoods } from '../../src/core/catalogue/store/foods';
+import { openCatalogue } from '../../src/core/catalogue/store/open';
 import { builtCatalogueFile } from '../support/sqlite';
 
 const asListed = ({ id, name, brand, portions: [usual] }) =>

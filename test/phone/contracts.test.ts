@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
-import { createPhoneServices } from '../../src/adapters/phone-services';
+import { createPhoneServices } from '../../src/platform/phone-services';
 import { CONTRACTS } from '../contracts/suite';
 import { cameraRoll } from '../support/camera-roll';
 import { setOnline } from '../support/network';

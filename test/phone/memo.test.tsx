@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
-import { phonePhotoFiles } from '../../src/adapters/photo-files';
-import { phonePhotoPicker } from '../../src/adapters/photo-picker';
+import { phonePhotoFiles } from '../../src/platform/photos/phone-photo-files';
+import { phonePhotoPicker } from '../../src/platform/photos/phone-photo-picker';
 import { cameraRoll } from '../support/camera-roll';
 import { device } from '../support/op-sqlite';
 import { find, findText, launch, onboard, openTab, setAppState, tap, type } from './phone';

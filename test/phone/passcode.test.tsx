@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Keyboard, Modal, Platform } from 'react-native';
-import { createPhoneServices } from '../../src/adapters/phone-services';
-import { saveCode } from '../../src/db/passcode';
+import { saveCode } from '../../src/core/lock/passcode-store';
+import { createPhoneServices } from '../../src/platform/phone-services';
 import { appSwitcher } from '../support/app-switcher';
 import { cameraRoll } from '../support/camera-roll';
 import { keychain } from '../support/keychain';

@@ -1,7 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, TextInput } from 'react-native';
-import { createPhoneServices } from '../../src/adapters/phone-services';
-import { App } from '../../src/App';
+import { App } from '../../src/app/app';
+import { createPhoneServices } from '../../src/platform/phone-services';
 import { keychain } from '../support/keychain';
 import { device } from '../support/op-sqlite';
 import { diaryScript } from '../support/sqlite';

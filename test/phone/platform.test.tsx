@@ -5,9 +5,9 @@ import { File, Paths } from 'expo-file-system';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
-import { createPhoneServices } from '../../src/adapters/phone-services';
-import { failureKindOf } from '../../src/domain/failure';
-import { ToastHost } from '../../src/ui/toast';
+import { failureKindOf } from '../../src/core/failures/failure';
+import { createPhoneServices } from '../../src/platform/phone-services';
+import { ToastHost } from '../../src/ui/overlays/toast';
 import { notificationCentre } from '../support/notifications';
 import { device } from '../support/op-sqlite';
 

@@ -7,7 +7,7 @@ const LIBRARY = '/node_modules/words/index.js';
 const { raw } = String;
 
 function faultsWith(modules, bundle = BYTECODE) {
-  const all = { '/src/App.tsx': 'export const App = (): Element => <></>;', ...modules };
+  const all = { '/src/app/app.tsx': 'export const App = (): Element => <></>;', ...modules };
   return bundleFaults(bundle, { sources: Object.keys(all), sourcesContent: Object.values(all) });
 }
 
@@ -65,7 +65,9 @@ test.each([
 });
 
 test('a stand-in is refused', () => {
-  expect(faultsWith({ '/dev/clock.ts': '' })).toEqual(['/dev/clock.ts is not for phones.']);
+  expect(faultsWith({ '/dev/browser/clock.ts': '' })).toEqual([
+    '/dev/browser/clock.ts is not for phones.',
+  ]);
 });
 
 test('plain JavaScript is refused', () => {
@@ -73,5 +75,5 @@ test('plain JavaScript is refused', () => {
 });
 
 test('a source map without the code proves nothing, and is refused', () => {
-  expect(faultsWith({ '/src/App.tsx': '' })).toEqual(['Its source map does not hold the app.']);
+  expect(faultsWith({ '/src/app/app.tsx': '' })).toEqual(['Its source map does not hold the app.']);
 });

@@ -1,11 +1,11 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import fc from 'fast-check';
-import { openDatabase } from '../../catalogue/open-database';
-import { saveCatalogue } from '../../catalogue/output';
-import { wasmConnection } from '../../dev/sqlite/wasm-connection';
+import { saveCatalogue } from '../../catalogue/build/output';
+import { openDatabase } from '../../catalogue/database/open-database';
 import { localFoodLookup } from '../../dev/local/food-lookup';
+import { wasmConnection } from '../../dev/sqlite/wasm-connection';
 import { scratchBackend } from '../../scripts/scratch-backend';
-import { httpFoodLookup } from '../../src/adapters/backend/food-lookup';
+import { httpFoodLookup } from '../../src/platform/backend/http-food-lookup';
 import { scratchDir } from '../catalogue/fixtures';
 import { publishBrandSheet } from '../support/brand-sheet';
 import { search, send } from './client';

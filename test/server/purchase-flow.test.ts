@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { scratchBackend } from '../../scripts/scratch-backend';
-import { backendClients } from '../../src/adapters/backend/clients';
-import { readIsPremium, readPendingPurchase } from '../../src/db/diary/purchases';
-import { BackendError } from '../../src/domain/backend-error';
-import { buy, catchUp, restore } from '../../src/state/purchase-flow';
+import { BackendError } from '../../src/core/failures/backend-error';
+import { buy, catchUp, restore } from '../../src/core/purchases/store/purchase-flow';
+import { readIsPremium, readPendingPurchase } from '../../src/core/purchases/store/purchases';
+import { backendClients } from '../../src/platform/backend/http-clients';
 import { onboardedDiary } from '../support/sqlite';
 
 const realFetch = fetch;

@@ -1,6 +1,6 @@
 import { localPurchaseService } from '../../dev/local/purchase-service';
 import { scratchBackend } from '../../scripts/scratch-backend';
-import { httpPurchaseService } from '../../src/adapters/backend/purchase-service';
+import { httpPurchaseService } from '../../src/platform/backend/http-purchase-service';
 import { buyer, send } from './client';
 
 let backend, one, two;

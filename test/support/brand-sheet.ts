@@ -1,9 +1,9 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { buildCatalogue } from '../../catalogue/build';
-import { findInputs } from '../../catalogue/inputs';
-import { saveCatalogue } from '../../catalogue/output';
+import { buildCatalogue } from '../../catalogue/build/build';
+import { findInputs } from '../../catalogue/build/inputs';
+import { saveCatalogue } from '../../catalogue/build/output';
 
 const HEADER = 'brand,category,market,name,size,kcal,protein_g,fat_g,carb_g,salt_g,as_of';
 

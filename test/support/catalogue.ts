@@ -1,5 +1,5 @@
-import { createDatabase } from '../../src/db/database';
-import { TIER } from '../../src/domain/search/rank';
+import { createDatabase } from '../../src/core/db/database';
+import { TIER } from '../../src/core/search/ranking/rank';
 import { sqliteFile } from './sqlite';
 
 export const PORTION = {

@@ -1,4 +1,4 @@
-import { readDays } from '../../src/db/diary/days';
+import { readDays } from '../../src/core/days/day-store';
 
 export async function readDay(diary, date) {
   const [log] = await readDays(diary, { from: date, to: date });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { addDays } from '../../src/domain/dates';
-import { planGoal } from '../../src/domain/goal-plan';
-import { ACTIVITY_LEVELS, SEXES } from '../../src/domain/profile';
+import { planGoal } from '../../src/core/goals/goal-plan';
+import { ACTIVITY_LEVELS, SEXES } from '../../src/core/goals/profile';
+import { addDays } from '../../src/core/time/dates';
 
 export const TODAY = '2027-01-07';
 

@@ -1,8 +1,8 @@
-import { datesIn } from '../../src/domain/dates';
-import { GRAPH_TYPES } from '../../src/domain/graphs/graph-types';
-import { sourceOf } from '../../src/domain/graphs/source';
-import { rangeEndingOn } from '../../src/domain/graphs/spans';
-import { DEFAULT_PERIODS } from '../../src/domain/period';
+import { GRAPH_TYPES } from '../../src/core/graphs/graph-types';
+import { sourceOf } from '../../src/core/graphs/source';
+import { rangeEndingOn } from '../../src/core/graphs/spans';
+import { DEFAULT_PERIODS } from '../../src/core/periods/period';
+import { datesIn } from '../../src/core/time/dates';
 import { GOAL, PROFILE, TODAY } from './examples';
 
 export const SETTING = {

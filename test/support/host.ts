@@ -1,13 +1,13 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { findInputs, PROJECT_DIR } from '../../catalogue/build/inputs';
+import { OUTPUT_DIR, savedDatabase, savedEdition } from '../../catalogue/build/output';
 import type { CatalogueFood } from '../../catalogue/catalogue-food';
-import { findInputs, PROJECT_DIR } from '../../catalogue/inputs';
-import { openDatabase } from '../../catalogue/open-database';
-import { OUTPUT_DIR, savedDatabase, savedEdition } from '../../catalogue/output';
-import { writeDatabase } from '../../catalogue/write-database';
+import { openDatabase } from '../../catalogue/database/open-database';
+import { writeDatabase } from '../../catalogue/database/write-database';
 import { wasmConnection } from '../../dev/sqlite/wasm-connection';
-import type { SqlConnection, SqlValue } from '../../src/services/sqlite';
+import type { SqlConnection, SqlValue } from '../../src/platform/sqlite/sqlite';
 
 /**
  * SQLite and the disk, which tests reach as the global `host`. Hermes has neither, and is given
@@ -41,7 +41,7 @@ export function createHost(sqlite3: Sqlite3Static) {
     /** The catalogue of the project's own list alone. */
     async ownListBytes() {
       // Few tests need the build, and its libraries are slow to load.
-      const { buildCatalogue } = await import('../../catalogue/build');
+      const { buildCatalogue } = await import('../../catalogue/build/build');
       // Any folder without publishers' files will do.
       const inputs = findInputs(__dirname);
       return (await buildCatalogue(sqlite3, inputs, 'test')).database;

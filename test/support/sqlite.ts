@@ -1,5 +1,5 @@
-import { openDiary } from '../../src/db/diary/open';
-import { saveProfileAndGoal } from '../../src/db/diary/profile';
+import { openDiary } from '../../src/core/db/open';
+import { saveProfileAndGoal } from '../../src/core/goals/dieter-store';
 import { GOAL, PROFILE } from './examples';
 import { projectText } from './project-text';
 
@@ -31,7 +31,8 @@ export const builtCatalogueFile = () => ({
 });
 
 /** The SQL that makes a small diary as that format stored it. */
-export const diaryScript = (format) => projectText(`test/db/fixtures/diary-format-${format}.sql`);
+export const diaryScript = (format) =>
+  projectText(`test/core/db/fixtures/diary-format-${format}.sql`);
 
 export async function onboardedDiary() {
   const diary = await openDiary(sqliteFile().connect());

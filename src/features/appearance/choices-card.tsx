@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../ui/card';
-import { SectionTitle } from '../../ui/section-title';
-import { Text } from '../../ui/text';
+import { Card } from '../../ui/layout/card';
+import { SectionTitle } from '../../ui/lists/section-title';
+import { Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 
 interface ChoicesCardProps {

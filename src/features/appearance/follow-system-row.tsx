@@ -1,7 +1,7 @@
-import { allowedTheme, type Brightness } from '../../domain/appearance';
+import { allowedTheme, type Brightness } from '../../core/appearance/appearance';
 import { useMessages } from '../../i18n/language-context';
-import { useSetup } from '../../state/setup';
-import { SwitchRow } from '../../ui/switch-row';
+import { useSetup } from '../../queries/setup';
+import { SwitchRow } from '../../ui/controls/switch-row';
 
 export function FollowSystemRow({ onChange }: { onChange: (isOn: boolean) => unknown }) {
   const t = useMessages().appearance;

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { DEFAULT_THEMES } from '../../domain/appearance';
-import { useServices } from '../../state/services-context';
-import { useSetup } from '../../state/setup';
-import { CharacterContext } from '../../ui/character/character';
+import { DEFAULT_THEMES } from '../../core/appearance/appearance';
+import { useServices } from '../../queries/device/services-context';
+import { useSetup } from '../../queries/setup';
+import { CharacterContext } from '../../ui/characters/character';
 import { THEMES } from '../../ui/theme/themes';
 import { Themed } from './themed';
 import { useSystemBrightness, useWornTheme } from './use-worn-theme';

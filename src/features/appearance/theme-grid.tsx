@@ -1,15 +1,15 @@
 import { View } from 'react-native';
-import { isThemeLocked, type ThemeName } from '../../domain/appearance';
+import { isThemeLocked, type ThemeName } from '../../core/appearance/appearance';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useSetup } from '../../state/setup';
-import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { useSetup } from '../../queries/setup';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { Row } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { makeStyles, ThemeContext } from '../../ui/theme/theme-context';
 import { THEMES } from '../../ui/theme/themes';
 import { radius, space } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 import { ChoicesCard } from './choices-card';
 import { ThemePreview } from './theme-preview';
 

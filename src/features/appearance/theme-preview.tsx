@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import type { ThemeName } from '../../domain/appearance';
+import type { ThemeName } from '../../core/appearance/appearance';
 import { THEMES } from '../../ui/theme/themes';
 
 const WIDTH = 150;

@@ -6,16 +6,16 @@ import {
   pickTheme,
   PREMIUM_THEMES,
   type ThemeName,
-} from '../../domain/appearance';
-import type { Settings } from '../../domain/settings';
+} from '../../core/appearance/appearance';
+import type { Settings } from '../../core/settings/settings';
 import { useMessages } from '../../i18n/language-context';
-import { useSaveSettings, useSetup } from '../../state/setup';
-import { Card } from '../../ui/card';
-import { CharacterPicker } from '../../ui/character/character-picker';
-import { Header } from '../../ui/header';
-import { ListRow } from '../../ui/list-row';
-import { Screen, ScrollBody } from '../../ui/screen';
-import { useToast } from '../../ui/toast';
+import { useSaveSettings, useSetup } from '../../queries/setup';
+import { CharacterPicker } from '../../ui/characters/character-picker';
+import { Card } from '../../ui/layout/card';
+import { Header } from '../../ui/layout/header';
+import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ListRow } from '../../ui/lists/list-row';
+import { useToast } from '../../ui/overlays/toast';
 import { ChoicesCard } from './choices-card';
 import { FollowSystemRow } from './follow-system-row';
 import { ThemeGrid } from './theme-grid';

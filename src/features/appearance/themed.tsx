@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import type { ThemeName } from '../../domain/appearance';
-import { Column } from '../../ui/layout';
+import type { ThemeName } from '../../core/appearance/appearance';
+import { Column } from '../../ui/layout/layout';
 import { ThemeContext } from '../../ui/theme/theme-context';
 import { THEMES } from '../../ui/theme/themes';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ThemeName } from '../../domain/appearance';
+import type { ThemeName } from '../../core/appearance/appearance';
 import { useMessages } from '../../i18n/language-context';
-import { Button } from '../../ui/button';
-import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
-import { Text } from '../../ui/text';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { Button } from '../../ui/controls/button';
+import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
+import { useAnnouncement } from '../../ui/status/use-announcement';
+import { Text } from '../../ui/text/text';
 
 export function TryOnFooter({ name }: { name: ThemeName }) {
   const t = useMessages();

@@ -4,8 +4,8 @@ import {
   wornBrightness,
   type Brightness,
   type ThemeName,
-} from '../../domain/appearance';
-import { useSetup } from '../../state/setup';
+} from '../../core/appearance/appearance';
+import { useSetup } from '../../queries/setup';
 
 export const useSystemBrightness = (): Brightness =>
   useColorScheme() === 'dark' ? 'dark' : 'light';

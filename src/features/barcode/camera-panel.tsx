@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import type { useBarcodeCamera } from '../../state/barcode-camera';
-import { useServices } from '../../state/services-context';
-import { Button } from '../../ui/button';
-import { Speech } from '../../ui/character/speech';
-import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
+import type { useBarcodeCamera } from '../../queries/device/barcode-camera';
+import { useServices } from '../../queries/device/services-context';
+import { Speech } from '../../ui/characters/speech';
+import { Button } from '../../ui/controls/button';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 

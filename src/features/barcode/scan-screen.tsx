@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
-import { BARCODE_LENGTH, barcodeDigits, parseBarcode } from '../../domain/barcode';
+import type { ScreenProps } from '../../app/routes';
+import { BARCODE_LENGTH, barcodeDigits, parseBarcode } from '../../core/foods/barcode';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useBarcodeCamera } from '../../state/barcode-camera';
-import { useFindByBarcode } from '../../state/pantry';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { FormLayout } from '../../ui/form/form-layout';
-import { NumberField } from '../../ui/form/text-field';
-import { Header } from '../../ui/header';
+import { useBarcodeCamera } from '../../queries/device/barcode-camera';
+import { useFindByBarcode } from '../../queries/offers';
+import { Button } from '../../ui/controls/button';
+import { FormLayout } from '../../ui/forms/form-layout';
+import { NumberField } from '../../ui/forms/text-field';
+import { Card } from '../../ui/layout/card';
+import { Header } from '../../ui/layout/header';
 import { CameraPanel } from './camera-panel';
 
 export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>) {

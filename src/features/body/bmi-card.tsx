@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { bandOf, BMI_BANDS, type BmiBand } from '../../domain/bmi';
-import { clamp } from '../../domain/numbers';
-import type { Swatch } from '../../domain/swatches';
+import type { Swatch } from '../../core/appearance/swatches';
+import { bandOf, BMI_BANDS, type BmiBand } from '../../core/body/bmi';
+import { clamp } from '../../core/numbers/numbers';
 import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Card } from '../../ui/card';
-import { Stat } from '../../ui/stat';
-import { Text } from '../../ui/text';
+import { Card } from '../../ui/layout/card';
+import { Stat } from '../../ui/text/stat';
+import { Text } from '../../ui/text/text';
 import { makeStyles, useTheme } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 

@@ -1,22 +1,22 @@
 import { useMemo } from 'react';
 import { z } from 'zod';
-import { bmiOf } from '../../domain/bmi';
-import { BODY_FAT_PCT, looksMistyped, weighInRange, WEIGHT_KG } from '../../domain/body';
+import type { ScreenProps } from '../../app/routes';
+import { bmiOf } from '../../core/body/bmi';
+import { BODY_FAT_PCT, looksMistyped, weighInRange, WEIGHT_KG } from '../../core/body/body';
 import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useDeleteBodyEntry, useSaveBodyEntry } from '../../state/body';
-import { useToday } from '../../state/clock';
-import { useDieter } from '../../state/setup';
-import { Card } from '../../ui/card';
-import { FormScreen } from '../../ui/form/form-screen';
-import { DateField } from '../../ui/form/picker-fields';
-import { numberText, optionalNumber, requiredNumber } from '../../ui/form/schemas';
-import { StepperField } from '../../ui/form/stepper-field';
-import { NumberField } from '../../ui/form/text-field';
-import { useForm } from '../../ui/form/use-form';
-import { useLeave } from '../../ui/form/use-leave';
-import { useConfirm } from '../../ui/overlay/confirm';
+import { useDeleteBodyEntry, useSaveBodyEntry } from '../../queries/body';
+import { useToday } from '../../queries/device/clock';
+import { useDieter } from '../../queries/setup';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { DateField } from '../../ui/forms/picker-fields';
+import { numberText, optionalNumber, requiredNumber } from '../../ui/forms/schemas';
+import { StepperField } from '../../ui/forms/stepper-field';
+import { NumberField } from '../../ui/forms/text-field';
+import { useForm } from '../../ui/forms/use-form';
+import { useLeave } from '../../ui/forms/use-leave';
+import { Card } from '../../ui/layout/card';
+import { useConfirm } from '../../ui/overlays/confirm';
 import { BmiCard } from './bmi-card';
 
 export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {

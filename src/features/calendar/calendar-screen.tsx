@@ -7,18 +7,18 @@ import {
   monthOf,
   monthsBetween,
   type MonthKey,
-} from '../../domain/dates';
+} from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useToday } from '../../state/clock';
-import { useIsMonthBlank } from '../../state/days';
-import { Carousel } from '../../ui/carousel';
-import { HeaderBar } from '../../ui/header';
-import { IconButton } from '../../ui/icon-button';
-import { Sheet, SheetBody } from '../../ui/overlay/sheet';
-import { Pager, type Direction } from '../../ui/pager';
+import { useIsMonthBlank } from '../../queries/days';
+import { useToday } from '../../queries/device/clock';
+import { IconButton } from '../../ui/controls/icon-button';
+import { TodayButton } from '../../ui/controls/today-button';
+import { HeaderBar } from '../../ui/layout/header';
+import { Screen } from '../../ui/layout/screen';
+import { Sheet, SheetBody } from '../../ui/overlays/sheet';
+import { Carousel } from '../../ui/paging/carousel';
+import { Pager, type Direction } from '../../ui/paging/pager';
 import { MonthChooser } from '../../ui/pickers/month-chooser';
-import { Screen } from '../../ui/screen';
-import { TodayButton } from '../../ui/today-button';
 import { MonthPage } from './month-page';
 import { TodayCard } from './today-card';
 

@@ -1,7 +1,7 @@
-import type { DaySummary } from '../../domain/day';
-import { holidayOn } from '../../domain/holidays';
-import type { Language } from '../../domain/language';
-import type { Memo } from '../../domain/memo';
+import type { DaySummary } from '../../core/days/day';
+import type { Memo } from '../../core/memos/memo';
+import type { Language } from '../../core/text/language';
+import { holidayOn } from '../../core/time/holidays';
 import { formatKcal, formatNumber, formatTenths, joinSpoken } from '../../i18n/format';
 import { translations, type Messages } from '../../i18n/translations';
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DateKey } from '../../domain/dates';
-import { maintenanceGoal } from '../../domain/goal-plan';
+import { maintenanceGoal } from '../../core/goals/goal-plan';
+import type { DateKey } from '../../core/time/dates';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
-import { useDieter, useSaveProfileAndGoal } from '../../state/setup';
-import { Button } from '../../ui/button';
-import { ButtonRow } from '../../ui/button-row';
-import { Card } from '../../ui/card';
-import { Character } from '../../ui/character/character';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { useToast } from '../../ui/toast';
+import { useDieter, useSaveProfileAndGoal } from '../../queries/setup';
+import { Character } from '../../ui/characters/character';
+import { Button } from '../../ui/controls/button';
+import { ButtonRow } from '../../ui/controls/button-row';
+import { Card } from '../../ui/layout/card';
+import { Column, Row } from '../../ui/layout/layout';
+import { useToast } from '../../ui/overlays/toast';
+import { Text } from '../../ui/text/text';
 import { useCelebration } from './use-celebration';
 
 interface GoalReviewCardProps {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import type { Memo } from '../../domain/memo';
-import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
-import { MemoIcon } from '../../ui/memo/memo-icon';
+import type { Memo } from '../../core/memos/memo';
+import { MemoIcon } from '../../parts/memos/memo-icon';
+import { Icon } from '../../ui/icons/icon';
+import { Row } from '../../ui/layout/layout';
 import { makeStyles } from '../../ui/theme/theme-context';
 
 /** A memo's icons, or a pen if it has only text, and a dot on the cell's corner for its photos. */

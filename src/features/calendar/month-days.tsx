@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { dayOfMonth, type DateKey, type MonthKey } from '../../domain/dates';
-import { summarizeDay, type DayLog } from '../../domain/day';
-import { summarizeRange } from '../../domain/range-summary';
-import { useDieter } from '../../state/setup';
-import { MonthGrid } from '../../ui/month-grid';
+import { summarizeDay, type DayLog } from '../../core/days/day';
+import { summarizeRange } from '../../core/days/range-summary';
+import { dayOfMonth, type DateKey, type MonthKey } from '../../core/time/dates';
+import { useDieter } from '../../queries/setup';
+import { MonthGrid } from '../../ui/pickers/month-grid';
 import { DayCell } from './day-cell';
 import { MonthSummary } from './month-summary';
 

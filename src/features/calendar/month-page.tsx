@@ -1,9 +1,9 @@
-import { monthOf, type DateKey, type MonthKey } from '../../domain/dates';
-import { goalOutcome } from '../../domain/dieter';
-import { useMonth } from '../../state/days';
-import { useDieter } from '../../state/setup';
-import { Loaded } from '../../ui/loaded';
-import { RevealingScroll } from '../../ui/revealing-scroll';
+import { goalOutcome } from '../../core/goals/dieter';
+import { monthOf, type DateKey, type MonthKey } from '../../core/time/dates';
+import { useMonth } from '../../queries/days';
+import { useDieter } from '../../queries/setup';
+import { RevealingScroll } from '../../ui/layout/revealing-scroll';
+import { Loaded } from '../../ui/status/loaded';
 import { GoalReviewCard } from './goal-review-card';
 import { MonthDays } from './month-days';
 

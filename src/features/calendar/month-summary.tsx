@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import type { RangeSummary } from '../../domain/range-summary';
+import type { RangeSummary } from '../../core/days/range-summary';
 import { formatChange, formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Card } from '../../ui/card';
-import { StatRow } from '../../ui/stat';
+import { Card } from '../../ui/layout/card';
+import { StatRow } from '../../ui/text/stat';
 import { space } from '../../ui/theme/tokens';
 
 export function MonthSummary(summary: RangeSummary) {

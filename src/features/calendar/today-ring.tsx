@@ -1,10 +1,10 @@
 import { use, useRef } from 'react';
 import { View } from 'react-native';
-import type { DateKey } from '../../domain/dates';
-import { goalOutcome } from '../../domain/dieter';
-import { useDieter } from '../../state/setup';
-import { OutOfReachContext } from '../../ui/reach';
-import { useReveal } from '../../ui/revealing-scroll';
+import { goalOutcome } from '../../core/goals/dieter';
+import type { DateKey } from '../../core/time/dates';
+import { useDieter } from '../../queries/setup';
+import { OutOfReachContext } from '../../ui/controls/reach';
+import { useReveal } from '../../ui/layout/revealing-scroll';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 

@@ -1,10 +1,10 @@
-import type { DateKey } from '../../domain/dates';
-import { isStreakMilestone } from '../../domain/greeting';
+import { isStreakMilestone } from '../../core/days/greeting';
+import type { DateKey } from '../../core/time/dates';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { usePartOfDay } from '../../state/clock';
-import { useStreakDays } from '../../state/days';
-import type { Mood } from '../../ui/character/art/moods';
+import { useStreakDays } from '../../queries/days';
+import { usePartOfDay } from '../../queries/device/clock';
+import type { Mood } from '../../ui/characters/art/moods';
 import { useCelebration } from './use-celebration';
 
 const SHORTEST_STREAK_DAYS = 2;

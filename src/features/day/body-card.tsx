@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { bmiOf } from '../../domain/bmi';
-import type { DayLog } from '../../domain/day';
+import { bmiOf } from '../../core/body/bmi';
+import type { DayLog } from '../../core/days/day';
 import { formatTenths, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useDieter } from '../../state/setup';
-import { Card } from '../../ui/card';
-import { StatRow } from '../../ui/stat';
-import { Touchable } from '../../ui/touchable';
+import { useDieter } from '../../queries/setup';
+import { Touchable } from '../../ui/controls/touchable';
+import { Card } from '../../ui/layout/card';
+import { StatRow } from '../../ui/text/stat';
 import { useOpenBodyEntry } from './use-open-body-entry';
 
 export function BodyCard({ log }: { log: DayLog }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DateKey } from '../../domain/dates';
+import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useDay } from '../../state/days';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { useDay } from '../../queries/days';
+import { Button } from '../../ui/controls/button';
+import { Row } from '../../ui/layout/layout';
 import { SideAction } from './side-action';
 import { useOpenBodyEntry } from './use-open-body-entry';
 

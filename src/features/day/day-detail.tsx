@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { addDays, DIARY_RANGE, isWithin, yearOf, type DateKey } from '../../domain/dates';
-import { holidayOn } from '../../domain/holidays';
+import { addDays, DIARY_RANGE, isWithin, yearOf, type DateKey } from '../../core/time/dates';
+import { holidayOn } from '../../core/time/holidays';
 import { joinDetails } from '../../i18n/format';
 import { useLanguage, useMessages } from '../../i18n/language-context';
-import { useToday } from '../../state/clock';
-import { HeaderBar } from '../../ui/header';
-import { Pager, type Direction } from '../../ui/pager';
+import { useToday } from '../../queries/device/clock';
+import { TodayButton } from '../../ui/controls/today-button';
+import { HeaderBar } from '../../ui/layout/header';
+import { RevealingScroll } from '../../ui/layout/revealing-scroll';
+import { Screen } from '../../ui/layout/screen';
+import { Pager, type Direction } from '../../ui/paging/pager';
+import { Swipeable } from '../../ui/paging/swipeable';
 import { DatePicker } from '../../ui/pickers/date-picker';
-import { RevealingScroll } from '../../ui/revealing-scroll';
-import { Screen } from '../../ui/screen';
-import { Swipeable } from '../../ui/swipeable';
-import { TodayButton } from '../../ui/today-button';
 import { DayActions } from './day-actions';
 import { DayPage } from './day-page';
 

@@ -1,11 +1,11 @@
-import { isBlank, type DayLog } from '../../domain/day';
+import { isBlank, type DayLog } from '../../core/days/day';
 import { useMessages } from '../../i18n/language-context';
-import { useDeleteDay, useSetDayIncomplete } from '../../state/days';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { useConfirm } from '../../ui/overlay/confirm';
-import { SwitchRow } from '../../ui/switch-row';
-import { useToast } from '../../ui/toast';
+import { useDeleteDay, useSetDayIncomplete } from '../../queries/days';
+import { Button } from '../../ui/controls/button';
+import { SwitchRow } from '../../ui/controls/switch-row';
+import { Card } from '../../ui/layout/card';
+import { useConfirm } from '../../ui/overlays/confirm';
+import { useToast } from '../../ui/overlays/toast';
 
 export function DayOptions({ log }: { log: DayLog }) {
   const { date, foods, isIncomplete } = log;

@@ -1,23 +1,23 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DateKey } from '../../domain/dates';
-import { isBlank, summarizeDay, type DayLog } from '../../domain/day';
+import { isBlank, summarizeDay, type DayLog } from '../../core/days/day';
+import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useDay } from '../../state/days';
-import { useUnseenEntryIds } from '../../state/food-entries';
-import { useDieter, useSetup } from '../../state/setup';
-import { Card } from '../../ui/card';
-import { Speech } from '../../ui/character/speech';
-import { Loaded } from '../../ui/loaded';
-import { NutrientTotals } from '../../ui/nutrient-totals';
+import { NutrientTotals } from '../../parts/foods/nutrient-totals';
+import { useDay } from '../../queries/days';
+import { useUnseenEntryIds } from '../../queries/food-entries';
+import { useDieter, useSetup } from '../../queries/setup';
+import { Speech } from '../../ui/characters/speech';
+import { Card } from '../../ui/layout/card';
+import { Loaded } from '../../ui/status/loaded';
 import { CARD_GAP } from '../../ui/theme/tokens';
 import { BodyCard } from './body-card';
 import { DayOptions } from './day-options';
 import { EnergyBalance } from './energy-balance';
 import { ExerciseCard } from './exercise-card';
 import { GroupTotals } from './group-totals';
+import { PeriodCard } from './meals/period-card';
 import { MemoCard } from './memo-card';
-import { PeriodCard } from './period-card';
 
 /** About as many as show under the day's figures before scrolling. */
 const PERIODS_IN_VIEW = 2;

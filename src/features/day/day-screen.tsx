@@ -1,5 +1,5 @@
-import type { ScreenProps } from '../../routes';
-import { BackButton } from '../../ui/header';
+import type { ScreenProps } from '../../app/routes';
+import { BackButton } from '../../ui/layout/header';
 import { DayDetail } from './day-detail';
 
 export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {

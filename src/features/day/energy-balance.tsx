@@ -1,11 +1,11 @@
-import { usedShare, type DaySummary } from '../../domain/day';
+import { usedShare, type DaySummary } from '../../core/days/day';
 import { formatNumber, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Icon } from '../../ui/icon';
-import { useIsTextLarge } from '../../ui/large-text';
-import { Column, Row } from '../../ui/layout';
-import { Stat, StatRow } from '../../ui/stat';
-import { Text } from '../../ui/text';
+import { Icon } from '../../ui/icons/icon';
+import { useIsTextLarge } from '../../ui/layout/large-text';
+import { Column, Row } from '../../ui/layout/layout';
+import { Stat, StatRow } from '../../ui/text/stat';
+import { Text } from '../../ui/text/text';
 import { Gauge } from './gauge';
 
 function Remaining({ day }: { day: DaySummary }) {

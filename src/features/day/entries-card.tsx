@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../i18n/format';
-import { Card } from '../../ui/card';
-import { Figure } from '../../ui/figure';
-import { IconButton, IconDisc } from '../../ui/icon-button';
-import { useIsTextLarge } from '../../ui/large-text';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { IconButton, IconDisc } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { Card } from '../../ui/layout/card';
+import { useIsTextLarge } from '../../ui/layout/large-text';
+import { Row } from '../../ui/layout/layout';
+import { Figure } from '../../ui/text/figure';
+import { Text } from '../../ui/text/text';
 import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 
 interface EntriesCardProps {
   mark: ReactNode;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DayLog } from '../../domain/day';
-import { burnedKcal, exerciseKcalOf } from '../../domain/exercise';
+import type { DayLog } from '../../core/days/day';
+import { burnedKcal, exerciseKcalOf } from '../../core/exercise/exercise';
 import { formatKcal } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Icon } from '../../ui/icon';
-import { ListRow } from '../../ui/list-row';
+import { Icon } from '../../ui/icons/icon';
+import { ListRow } from '../../ui/lists/list-row';
 import { EntriesCard, EntryKcal } from './entries-card';
 
 export function ExerciseCard({ log: { date, exercises } }: { log: DayLog }) {

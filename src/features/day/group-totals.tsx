@@ -1,8 +1,8 @@
-import { intakeKcalOf, type FoodEntry } from '../../domain/food-entry';
+import { intakeKcalOf, type FoodEntry } from '../../core/entries/food-entry';
 import { formatKcal } from '../../i18n/format';
-import { useSetup } from '../../state/setup';
-import { Row } from '../../ui/layout';
-import { Tag } from '../../ui/tag';
+import { useSetup } from '../../queries/setup';
+import { Row } from '../../ui/layout/layout';
+import { Tag } from '../../ui/text/tag';
 
 export function GroupTotals({ entries }: { entries: readonly FoodEntry[] }) {
   const { groups } = useSetup();

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import type { TabProps } from '../../routes';
-import { useToday } from '../../state/clock';
+import type { TabProps } from '../../app/routes';
+import { useToday } from '../../queries/device/clock';
 import { DayDetail } from './day-detail';
 
 /** Today's Day Detail. It returns to today when its tab is pressed, and when a new day begins. */

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import type { Memo } from '../../domain/memo';
+import type { Memo } from '../../core/memos/memo';
 import { useMessages } from '../../i18n/language-context';
-import { usePhotoUris } from '../../state/photos';
-import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
-import { IconButton } from '../../ui/icon-button';
-import { Column, Row } from '../../ui/layout';
-import { MemoIcon } from '../../ui/memo/memo-icon';
-import { PhotoGrid } from '../../ui/memo/photo-grid';
-import { Text } from '../../ui/text';
+import { MemoIcon } from '../../parts/memos/memo-icon';
+import { PhotoGrid } from '../../parts/memos/photo-grid';
+import { usePhotoUris } from '../../queries/photos';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Icon } from '../../ui/icons/icon';
+import { Card } from '../../ui/layout/card';
+import { Column, Row } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 
 export function MemoCard({ memo: { date, text, icons, photos } }: { memo: Memo }) {

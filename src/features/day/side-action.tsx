@@ -1,8 +1,8 @@
-import { Icon, type IconName } from '../../ui/icon';
-import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type IconName } from '../../ui/icons/icon';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 
 interface SideActionProps {
   icon: IconName;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { weighInRange } from '../../domain/body';
-import { isWithin } from '../../domain/dates';
-import type { DayLog } from '../../domain/day';
-import { useToday } from '../../state/clock';
+import { weighInRange } from '../../core/body/body';
+import type { DayLog } from '../../core/days/day';
+import { isWithin } from '../../core/time/dates';
+import { useToday } from '../../queries/device/clock';
 
 /** Opens the day's weigh-in, or a new one. `null` for a day that cannot have one yet. */
 export function useOpenBodyEntry(log: DayLog | undefined) {

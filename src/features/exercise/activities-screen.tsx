@@ -1,15 +1,15 @@
-import type { Activity } from '../../domain/activity';
+import type { ScreenProps } from '../../app/routes';
+import type { Activity } from '../../core/exercise/activity';
 import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useActivities, useSetActivityHidden } from '../../state/exercise';
-import { Button } from '../../ui/button';
-import { Header } from '../../ui/header';
-import { ListRow } from '../../ui/list-row';
-import { Loaded } from '../../ui/loaded';
-import { Screen } from '../../ui/screen';
-import { SwitchRow } from '../../ui/switch-row';
-import { useToast } from '../../ui/toast';
+import { useActivities, useSetActivityHidden } from '../../queries/exercise';
+import { Button } from '../../ui/controls/button';
+import { SwitchRow } from '../../ui/controls/switch-row';
+import { Header } from '../../ui/layout/header';
+import { Screen } from '../../ui/layout/screen';
+import { ListRow } from '../../ui/lists/list-row';
+import { useToast } from '../../ui/overlays/toast';
+import { Loaded } from '../../ui/status/loaded';
 import { ActivityBrowser } from './activity-browser';
 
 /** The Exercise List. The Compendium's values may not be changed, so its rows only switch off. */

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { Activity } from '../../domain/activity';
-import { ACTIVITY_CATEGORIES } from '../../domain/built-in-activities';
-import { searchActivities } from '../../domain/search/activities';
+import type { Activity } from '../../core/exercise/activity';
+import { ACTIVITY_CATEGORIES } from '../../core/exercise/built-in-activities';
+import { searchActivities } from '../../core/exercise/search-activities';
 import { useMessages } from '../../i18n/language-context';
-import { Button } from '../../ui/button';
-import { CardList } from '../../ui/card-list';
-import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
-import { SearchField } from '../../ui/search-field';
-import { useUnfinishedWork } from '../../ui/unfinished-work';
+import { Button } from '../../ui/controls/button';
+import { SearchField } from '../../ui/controls/search-field';
+import { useUnfinishedWork } from '../../ui/forms/unfinished-work';
+import { Column } from '../../ui/layout/layout';
+import { CardList } from '../../ui/lists/card-list';
+import { EmptyState } from '../../ui/status/empty-state';
 
 const SECTIONS = ['recent', 'custom', ...ACTIVITY_CATEGORIES] as const;
 

@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { ACTIVITY_NAME_MAX_LENGTH, MET } from '../../domain/activity';
+import type { ScreenProps } from '../../app/routes';
+import { ACTIVITY_NAME_MAX_LENGTH, MET } from '../../core/exercise/activity';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useDeleteCustomActivity, useSaveCustomActivity } from '../../state/exercise';
-import { Card } from '../../ui/card';
-import { FormScreen } from '../../ui/form/form-screen';
-import { numberText, requiredNumber, requiredText } from '../../ui/form/schemas';
-import { NumberField, TextField } from '../../ui/form/text-field';
-import { useForm } from '../../ui/form/use-form';
-import { useLeave } from '../../ui/form/use-leave';
+import { useDeleteCustomActivity, useSaveCustomActivity } from '../../queries/exercise';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { numberText, requiredNumber, requiredText } from '../../ui/forms/schemas';
+import { NumberField, TextField } from '../../ui/forms/text-field';
+import { useForm } from '../../ui/forms/use-form';
+import { useLeave } from '../../ui/forms/use-leave';
+import { Card } from '../../ui/layout/card';
 
 export function ActivityScreen({ route }: ScreenProps<'Activity'>) {
   const { activity, name = '' } = route.params;

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import type { Activity } from '../../domain/activity';
-import type { DateKey } from '../../domain/dates';
-import type { ExerciseDraft, ExerciseEntry } from '../../domain/exercise';
+import type { ScreenProps } from '../../app/routes';
+import type { Activity } from '../../core/exercise/activity';
+import type { ExerciseDraft, ExerciseEntry } from '../../core/exercise/exercise';
+import type { DateKey } from '../../core/time/dates';
 import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useActivities } from '../../state/exercise';
-import { Figure } from '../../ui/figure';
-import { Header } from '../../ui/header';
-import { ListRow } from '../../ui/list-row';
-import { Loaded } from '../../ui/loaded';
-import { Screen } from '../../ui/screen';
+import { useActivities } from '../../queries/exercise';
+import { Header } from '../../ui/layout/header';
+import { Screen } from '../../ui/layout/screen';
+import { ListRow } from '../../ui/lists/list-row';
+import { Loaded } from '../../ui/status/loaded';
+import { Figure } from '../../ui/text/figure';
 import { ActivityBrowser } from './activity-browser';
 import { LogExerciseSheet } from './log-exercise-sheet';
 

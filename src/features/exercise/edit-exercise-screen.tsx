@@ -1,12 +1,12 @@
-import { DIARY_RANGE } from '../../domain/dates';
+import type { ScreenProps } from '../../app/routes';
+import { DIARY_RANGE } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useDeleteExerciseEntry } from '../../state/exercise';
-import { Card } from '../../ui/card';
-import { FormScreen } from '../../ui/form/form-screen';
-import { DateField } from '../../ui/form/picker-fields';
-import { useLeave } from '../../ui/form/use-leave';
-import { TitleBlock } from '../../ui/title-block';
+import { useDeleteExerciseEntry } from '../../queries/exercise';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { DateField } from '../../ui/forms/picker-fields';
+import { useLeave } from '../../ui/forms/use-leave';
+import { Card } from '../../ui/layout/card';
+import { TitleBlock } from '../../ui/layout/title-block';
 import { MinutesFields } from './minutes-fields';
 import { useExerciseForm } from './use-exercise-form';
 

@@ -1,8 +1,8 @@
-import type { ExerciseDraft } from '../../domain/exercise';
+import type { ExerciseDraft } from '../../core/exercise/exercise';
 import { useMessages } from '../../i18n/language-context';
-import { SubmitButton } from '../../ui/form/submit-button';
-import { useLeave } from '../../ui/form/use-leave';
-import { Sheet, SheetBody } from '../../ui/overlay/sheet';
+import { SubmitButton } from '../../ui/forms/submit-button';
+import { useLeave } from '../../ui/forms/use-leave';
+import { Sheet, SheetBody } from '../../ui/overlays/sheet';
 import { MinutesFields } from './minutes-fields';
 import { useExerciseForm } from './use-exercise-form';
 

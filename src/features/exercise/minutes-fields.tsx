@@ -1,12 +1,12 @@
-import { burnedKcal, EXERCISE_MINUTES, type ExerciseDraft } from '../../domain/exercise';
+import { burnedKcal, EXERCISE_MINUTES, type ExerciseDraft } from '../../core/exercise/exercise';
 import { formatNumber, formatTenths, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useExerciseWeightKg } from '../../state/exercise';
-import { ChipGroup } from '../../ui/chip-group';
-import { Figure } from '../../ui/figure';
-import { numberText } from '../../ui/form/schemas';
-import { StepperField } from '../../ui/form/stepper-field';
-import { Text } from '../../ui/text';
+import { useExerciseWeightKg } from '../../queries/exercise';
+import { ChipGroup } from '../../ui/controls/chip-group';
+import { numberText } from '../../ui/forms/schemas';
+import { StepperField } from '../../ui/forms/stepper-field';
+import { Figure } from '../../ui/text/figure';
+import { Text } from '../../ui/text/text';
 import type { ExerciseForm } from './use-exercise-form';
 
 const QUICK_MINUTES = [10, 20, 30, 60];

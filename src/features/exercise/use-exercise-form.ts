@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import type { DateKey } from '../../domain/dates';
-import { EXERCISE_MINUTES, type ExerciseDraft } from '../../domain/exercise';
+import { EXERCISE_MINUTES, type ExerciseDraft } from '../../core/exercise/exercise';
+import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useSaveExerciseEntry } from '../../state/exercise';
-import { numberText, requiredNumber } from '../../ui/form/schemas';
-import { useForm } from '../../ui/form/use-form';
+import { useSaveExerciseEntry } from '../../queries/exercise';
+import { numberText, requiredNumber } from '../../ui/forms/schemas';
+import { useForm } from '../../ui/forms/use-form';
 
 /** The one form behind both logging exercise and editing its entry. */
 export function useExerciseForm(entry: ExerciseDraft, onSaved: (date: DateKey) => void) {

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Occasion } from '../../domain/food-entry';
-import { findPeriod } from '../../domain/period';
+import type { Occasion } from '../../core/entries/food-entry';
+import { findPeriod } from '../../core/periods/period';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { periodName, periodOptions } from '../../i18n/names';
-import { useSetup } from '../../state/setup';
-import { ChipGroup } from '../../ui/chip-group';
-import { BackButton, HeaderBar } from '../../ui/header';
-import { Icon } from '../../ui/icon';
-import { IconButton } from '../../ui/icon-button';
-import { BAR_TEXT } from '../../ui/large-text';
-import { Row } from '../../ui/layout';
-import { Sheet, SheetBody } from '../../ui/overlay/sheet';
-import { Text } from '../../ui/text';
+import { useSetup } from '../../queries/setup';
+import { ChipGroup } from '../../ui/controls/chip-group';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { BackButton, HeaderBar } from '../../ui/layout/header';
+import { BAR_TEXT } from '../../ui/layout/large-text';
+import { Row } from '../../ui/layout/layout';
+import { Sheet, SheetBody } from '../../ui/overlays/sheet';
+import { Text } from '../../ui/text/text';
 import { TOUCH_SIZE } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 
 interface AddFoodHeaderProps {
   occasion: Occasion;

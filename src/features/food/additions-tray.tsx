@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import { tallyText } from '../../i18n/names';
-import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
-import { BAR_TEXT } from '../../ui/large-text';
-import { Column, Row } from '../../ui/layout';
-import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
-import { Text } from '../../ui/text';
+import { Button } from '../../ui/controls/button';
+import { Chip } from '../../ui/controls/chip';
+import { BAR_TEXT } from '../../ui/layout/large-text';
+import { Column, Row } from '../../ui/layout/layout';
+import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
+import { useAnnouncement } from '../../ui/status/use-announcement';
+import { Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
-import { useAnnouncement } from '../../ui/use-announcement';
 import type { Addition } from './use-additions';
 
 interface AdditionsTrayProps {

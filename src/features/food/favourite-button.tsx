@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import { useIsFavourite, useSetFavourite } from '../../state/own-foods';
-import { Icon } from '../../ui/icon';
+import { useIsFavourite, useSetFavourite } from '../../queries/own-foods';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { useToast } from '../../ui/overlays/toast';
 import { TOUCH_SIZE } from '../../ui/theme/tokens';
-import { useToast } from '../../ui/toast';
-import { Touchable } from '../../ui/touchable';
 
 export function FavouriteButton({ foodId }: { foodId: string }) {
   const t = useMessages();

@@ -1,16 +1,16 @@
-import type { MealOffer } from '../../domain/offer';
-import { nutrientsOf } from '../../domain/serving';
+import { nutrientsOf } from '../../core/foods/serving';
+import type { MealOffer } from '../../core/offers/offer';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { choiceName, helpingText, tallyText } from '../../i18n/names';
-import { Button } from '../../ui/button';
-import { ButtonRow } from '../../ui/button-row';
-import { Figure } from '../../ui/figure';
-import { Column, Row } from '../../ui/layout';
-import { NutrientTotals } from '../../ui/nutrient-totals';
-import { Sheet, SheetBody } from '../../ui/overlay/sheet';
-import { Text } from '../../ui/text';
-import type { ChoiceHandlers } from './choice-row';
+import { NutrientTotals } from '../../parts/foods/nutrient-totals';
+import { Button } from '../../ui/controls/button';
+import { ButtonRow } from '../../ui/controls/button-row';
+import { Column, Row } from '../../ui/layout/layout';
+import { Sheet, SheetBody } from '../../ui/overlays/sheet';
+import { Figure } from '../../ui/text/figure';
+import { Text } from '../../ui/text/text';
+import type { ChoiceHandlers } from './browser/choice-row';
 
 interface LogMealSheetProps extends Pick<ChoiceHandlers, 'onAdd'> {
   offer: MealOffer;

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
-import { helpingOf, type Helping } from '../../domain/food-entry';
-import { kindOfSet } from '../../domain/food-set';
-import type { Choice } from '../../domain/offer';
+import type { ScreenProps } from '../../app/routes';
+import { helpingOf, type Helping } from '../../core/entries/food-entry';
+import type { Choice } from '../../core/offers/offer';
+import { kindOfSet } from '../../core/own-foods/food-set';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { HelpingSheet } from '../../ui/form/helping-sheet';
-import { Header } from '../../ui/header';
-import { Screen } from '../../ui/screen';
-import type { SearchFieldHandle } from '../../ui/search-field';
-import { FoodBrowser } from './food-browser';
+import { HelpingSheet } from '../../parts/foods/helping-sheet';
+import type { SearchFieldHandle } from '../../ui/controls/search-field';
+import { Header } from '../../ui/layout/header';
+import { Screen } from '../../ui/layout/screen';
+import { FoodBrowser } from './browser/food-browser';
 
 /** Finds a food for a dish or a saved meal, and hands it back to the editor. */
 export function PickFoodScreen({ route, navigation }: ScreenProps<'PickFood'>) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { findPeriod, slotInPeriod } from '../../domain/period';
+import { findPeriod, slotInPeriod } from '../../core/periods/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodOptions } from '../../i18n/names';
-import { useSetup } from '../../state/setup';
-import { Chip } from '../../ui/chip';
-import { ChoiceField } from '../../ui/form/choice-field';
+import { useSetup } from '../../queries/setup';
+import { Chip } from '../../ui/controls/chip';
+import { ChoiceField } from '../../ui/forms/choice-field';
 import type { EntryForm } from './use-entry-form';
 
 /** The period and the colour group that an entry is sorted into. */

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import { Card } from '../../ui/card';
-import { Chip } from '../../ui/chip';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Chip } from '../../ui/controls/chip';
+import { Card } from '../../ui/layout/card';
+import { Column, Row } from '../../ui/layout/layout';
+import { useAnnouncement } from '../../ui/status/use-announcement';
+import { Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
-import { useAnnouncement } from '../../ui/use-announcement';
 
 interface UnknownBarcodeProps {
   onCreate: () => void;

@@ -1,8 +1,8 @@
 import { createContext, use, useState } from 'react';
-import type { Draft } from '../../domain/draft';
-import type { FoodEntry, Helping } from '../../domain/food-entry';
-import { useAddFoodEntries } from '../../state/food-entries';
-import { useToast } from '../../ui/toast';
+import type { Draft } from '../../core/db/draft';
+import type { FoodEntry, Helping } from '../../core/entries/food-entry';
+import { useAddFoodEntries } from '../../queries/food-entries';
+import { useToast } from '../../ui/overlays/toast';
 
 /** A food, or a whole meal, that was logged in this visit to Add Food. */
 export interface Addition {

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { BARE_KCAL, isBareKcal } from '../../domain/bare-kcal';
-import { FOOD_NAME_MAX_LENGTH } from '../../domain/custom-food';
-import type { Draft } from '../../domain/draft';
-import type { FoodEntry } from '../../domain/food-entry';
+import type { Draft } from '../../core/db/draft';
+import { BARE_KCAL, isBareKcal } from '../../core/entries/bare-kcal';
+import type { FoodEntry } from '../../core/entries/food-entry';
+import { FOOD_NAME_MAX_LENGTH } from '../../core/own-foods/custom-food';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
-import { numberText, requiredNumber, requiredText } from '../../ui/form/schemas';
-import { servingSchema, servingValues } from '../../ui/form/serving-fields';
-import { useForm } from '../../ui/form/use-form';
+import { servingSchema, servingValues } from '../../parts/foods/serving-fields';
+import { numberText, requiredNumber, requiredText } from '../../ui/forms/schemas';
+import { useForm } from '../../ui/forms/use-form';
 
 const sortingSchema = z.object({
   date: z.string(),

@@ -1,6 +1,6 @@
-import type { DayStatus } from '../../domain/day';
-import type { GraphColor } from '../../domain/graphs/graph';
-import { SWATCHES, type Swatch } from '../../domain/swatches';
+import { SWATCHES, type Swatch } from '../../core/appearance/swatches';
+import type { DayStatus } from '../../core/days/day';
+import type { GraphColor } from '../../core/graphs/graph';
 import type { Theme } from '../../ui/theme/themes';
 
 const FAINT_ALPHA = '66';

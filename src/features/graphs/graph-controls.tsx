@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { DIARY_RANGE, yearOf, type DateKey, type DateRange } from '../../domain/dates';
-import { endOfPage, SPANS } from '../../domain/graphs/spans';
-import type { GraphView } from '../../domain/graphs/view';
+import { endOfPage, SPANS } from '../../core/graphs/spans';
+import type { GraphView } from '../../core/graphs/view';
+import { DIARY_RANGE, yearOf, type DateKey, type DateRange } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { Chip } from '../../ui/chip';
-import { Row } from '../../ui/layout';
-import { Pager } from '../../ui/pager';
+import { Chip } from '../../ui/controls/chip';
+import { Row } from '../../ui/layout/layout';
+import { Pager } from '../../ui/paging/pager';
 import { space } from '../../ui/theme/tokens';
 import { rangeText } from './graph-text';
 import { Segments } from './segments';

@@ -5,18 +5,18 @@ import {
   isLocked,
   SECTIONS,
   type GraphId,
-} from '../../domain/graphs/graph-types';
+} from '../../core/graphs/graph-types';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useSetup } from '../../state/setup';
-import { IconDisc } from '../../ui/icon-button';
-import { Column, Row } from '../../ui/layout';
-import { Sheet, SheetBody } from '../../ui/overlay/sheet';
-import { Text } from '../../ui/text';
+import { usePremiumPrompt } from '../../parts/purchases/use-premium-prompt';
+import { useSetup } from '../../queries/setup';
+import { IconDisc } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { Column, Row } from '../../ui/layout/layout';
+import { Sheet, SheetBody } from '../../ui/overlays/sheet';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
-import { usePremiumPrompt } from '../../ui/use-premium-prompt';
 import { GraphPicture } from './graph-picture';
 
 interface Choice {

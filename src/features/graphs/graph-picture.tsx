@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
-import type { GraphColor } from '../../domain/graphs/graph';
-import type { GraphId } from '../../domain/graphs/graph-types';
+import type { GraphColor } from '../../core/graphs/graph';
+import type { GraphId } from '../../core/graphs/graph-types';
 import { useTheme } from '../../ui/theme/theme-context';
 import { inkOf } from './graph-colors';
 

@@ -1,6 +1,6 @@
-import { dayOfMonth, monthOf, rangeOfMonth, type DateRange } from '../../domain/dates';
-import type { GraphRow, Label, Measure, Series, Value } from '../../domain/graphs/graph';
-import { DECIMALS } from '../../domain/graphs/scale';
+import type { GraphRow, Label, Measure, Series, Value } from '../../core/graphs/graph';
+import { DECIMALS } from '../../core/graphs/scale';
+import { dayOfMonth, monthOf, rangeOfMonth, type DateRange } from '../../core/time/dates';
 import { formatChange, formatNumber, formatTenths, joinSpoken } from '../../i18n/format';
 import { periodName } from '../../i18n/names';
 import type { Messages } from '../../i18n/translations';

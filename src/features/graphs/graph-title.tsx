@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { GraphId } from '../../domain/graphs/graph-types';
+import type { GraphId } from '../../core/graphs/graph-types';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Icon } from '../../ui/icon';
-import { BAR_TEXT } from '../../ui/large-text';
-import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { BAR_TEXT } from '../../ui/layout/large-text';
+import { Text } from '../../ui/text/text';
 import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 import { GraphPicker } from './graph-picker';
 
 /** The graph's name, which opens the list of them all. */

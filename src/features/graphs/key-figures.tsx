@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import type { Graph, KeyFigure } from '../../domain/graphs/graph';
+import type { Graph, KeyFigure } from '../../core/graphs/graph';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Card } from '../../ui/card';
-import { Figure } from '../../ui/figure';
-import { StatRow } from '../../ui/stat';
-import { Text } from '../../ui/text';
+import { Card } from '../../ui/layout/card';
+import { Figure } from '../../ui/text/figure';
+import { StatRow } from '../../ui/text/stat';
+import { Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 import { figureOf, labelText } from './graph-text';
 

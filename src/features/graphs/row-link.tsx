@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { DateRange } from '../../domain/dates';
-import { datesOf, type GraphRow, type Series } from '../../domain/graphs/graph';
+import { datesOf, type GraphRow, type Series } from '../../core/graphs/graph';
+import type { DateRange } from '../../core/time/dates';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/controls/touchable';
 import { spokenRow } from './graph-text';
 
 export type OpenDates = (dates: DateRange) => void;

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Icon, type IconName } from '../../ui/icon';
-import { BAR_TEXT } from '../../ui/large-text';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type IconName } from '../../ui/icons/icon';
+import { BAR_TEXT } from '../../ui/layout/large-text';
+import { Row } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, TOUCH_SIZE } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 
 interface SegmentsProps<Value> {
   label: string;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import type { DayStatus } from '../../domain/day';
-import type { Series } from '../../domain/graphs/graph';
+import type { DayStatus } from '../../core/days/day';
+import type { Series } from '../../core/graphs/graph';
 import { useTheme } from '../../ui/theme/theme-context';
 import { inkOf } from './graph-colors';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { CODE_LENGTH } from '../../domain/lock/passcode';
+import { CODE_LENGTH } from '../../core/lock/passcode';
 import { useMessages } from '../../i18n/language-context';
-import { Row } from '../../ui/layout';
+import { Row } from '../../ui/layout/layout';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius } from '../../ui/theme/tokens';
 

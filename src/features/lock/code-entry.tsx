@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CODE_LENGTH } from '../../domain/lock/passcode';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { CODE_LENGTH } from '../../core/lock/passcode';
+import { Column } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { typeScale } from '../../ui/theme/tokens';
 import { CodeDots } from './code-dots';
 import { Guard } from './guard';

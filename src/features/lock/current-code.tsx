@@ -1,8 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
-import { blockSecondsLeft, triesLeft } from '../../domain/lock/passcode';
+import { blockSecondsLeft, triesLeft } from '../../core/lock/passcode';
 import { useMessages } from '../../i18n/language-context';
-import { useLock } from '../../state/lock';
-import { useCountdown, usePasscodeActions } from '../../state/passcode';
+import { useLock } from '../../queries/lock';
+import { useCountdown, usePasscodeActions } from '../../queries/passcode';
 import { CodeEntry, type CodeEntryProps } from './code-entry';
 
 interface CurrentCodeProps extends Omit<CodeEntryProps, 'block' | 'onEnter'> {

@@ -1,8 +1,8 @@
 import { useMessages } from '../../i18n/language-context';
-import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/controls/touchable';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space, TOUCH_SIZE } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 
 interface ForgotLinkProps {
   /** Until the diary can be erased, once that has been asked for. */

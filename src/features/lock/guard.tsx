@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import type { Mood } from '../../ui/character/art/moods';
-import { Character } from '../../ui/character/character';
-import { useIsTextLarge } from '../../ui/large-text';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import type { Mood } from '../../ui/characters/art/moods';
+import { Character } from '../../ui/characters/character';
+import { useIsTextLarge } from '../../ui/layout/large-text';
+import { Column } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme/theme-context';
 
 const MAX_MOON_SIZE = 168;

@@ -1,12 +1,12 @@
 import { useWindowDimensions, View } from 'react-native';
-import { clamp } from '../../domain/numbers';
+import { clamp } from '../../core/numbers/numbers';
 import { useMessages } from '../../i18n/language-context';
-import { Icon, type IconName } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type IconName } from '../../ui/icons/icon';
+import { Column, Row } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, TOUCH_SIZE } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 
 const UPPER_ROWS = [
   ['1', '2', '3'],

@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import type { LockDesign } from '../../domain/lock/design';
+import type { LockDesign } from '../../core/lock/design';
 import { useMessages } from '../../i18n/language-context';
-import { useLock } from '../../state/lock';
-import { Column } from '../../ui/layout';
+import { useLock } from '../../queries/lock';
+import { Column } from '../../ui/layout/layout';
 import { Guard } from './guard';
 import { LockGround } from './lock-ground';
 import { LockScreen } from './lock-screen';

@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { LockDesign } from '../../domain/lock/design';
-import { CharacterContext } from '../../ui/character/character';
+import type { LockDesign } from '../../core/lock/design';
+import { CharacterContext } from '../../ui/characters/character';
 import { ThemeContext } from '../../ui/theme/theme-context';
 import { LOCK_THEMES } from './lock-themes';
 

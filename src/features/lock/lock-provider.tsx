@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import type { Passcode } from '../../domain/lock/passcode';
+import type { Passcode } from '../../core/lock/passcode';
 import { useMessages } from '../../i18n/language-context';
-import { LockContext, useLockState } from '../../state/lock';
-import { usePasscodeQuery } from '../../state/passcode';
-import { useHideSplash } from '../../state/splash';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { useHideSplash } from '../../queries/device/splash';
+import { LockContext, useLockState } from '../../queries/lock';
+import { usePasscodeQuery } from '../../queries/passcode';
+import { Button } from '../../ui/controls/button';
+import { useHoldBackWhile } from '../../ui/overlays/when-uncovered';
+import { EmptyState } from '../../ui/status/empty-state';
 import { useFontsSettled } from '../../ui/theme/fonts';
-import { useHoldBackWhile } from '../../ui/when-uncovered';
 
 function KnownLock({ passcode, children }: { passcode: Passcode | null; children: ReactNode }) {
   const lock = useLockState(passcode);

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { BackHandler, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { LockDesign } from '../../domain/lock/design';
-import { eraseMinutesLeft, type Passcode } from '../../domain/lock/passcode';
+import type { LockDesign } from '../../core/lock/design';
+import { eraseMinutesLeft, type Passcode } from '../../core/lock/passcode';
 import { useMessages } from '../../i18n/language-context';
-import { useCountdown } from '../../state/passcode';
+import { useCountdown } from '../../queries/passcode';
 import { space } from '../../ui/theme/tokens';
 import { CurrentCode } from './current-code';
 import { ForgotLink } from './forgot-link';

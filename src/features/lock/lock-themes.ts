@@ -1,5 +1,5 @@
-import { DEFAULT_THEMES, type Brightness } from '../../domain/appearance';
-import type { LockColor } from '../../domain/lock/design';
+import { DEFAULT_THEMES, type Brightness } from '../../core/appearance/appearance';
+import type { LockColor } from '../../core/lock/design';
 import { THEMES, type Theme } from '../../ui/theme/themes';
 
 /** A ground, a colour for the keys, and one ink that also serves as the accent. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import { usePasscodeActions } from '../../state/passcode';
+import { usePasscodeActions } from '../../queries/passcode';
 import { CodeEntry } from './code-entry';
 import { useAttempt } from './use-attempt';
 

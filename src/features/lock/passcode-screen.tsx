@@ -1,16 +1,16 @@
+import type { RootStackParams, ScreenProps } from '../../app/routes';
 import { useMessages } from '../../i18n/language-context';
-import type { RootStackParams, ScreenProps } from '../../routes';
-import { useSensor } from '../../state/biometrics';
-import { useLock } from '../../state/lock';
-import { usePasscodeActions } from '../../state/passcode';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Header } from '../../ui/header';
-import { ListRow } from '../../ui/list-row';
-import { Screen, ScrollBody } from '../../ui/screen';
-import { SwitchRow } from '../../ui/switch-row';
-import { Text } from '../../ui/text';
-import { useToast } from '../../ui/toast';
+import { useSensor } from '../../queries/device/biometrics';
+import { useLock } from '../../queries/lock';
+import { usePasscodeActions } from '../../queries/passcode';
+import { Button } from '../../ui/controls/button';
+import { SwitchRow } from '../../ui/controls/switch-row';
+import { Card } from '../../ui/layout/card';
+import { Header } from '../../ui/layout/header';
+import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ListRow } from '../../ui/lists/list-row';
+import { useToast } from '../../ui/overlays/toast';
+import { Text } from '../../ui/text/text';
 import { Guard } from './guard';
 
 export function PasscodeScreen({ navigation }: ScreenProps<'Passcode'>) {

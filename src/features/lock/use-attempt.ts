@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import { useOnceAtATime } from '../../ui/use-once-at-a-time';
+import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
 
 export type Attempt = ReturnType<typeof useAttempt>;
 

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { Passcode } from '../../domain/lock/passcode';
+import type { Passcode } from '../../core/lock/passcode';
 import { useMessages } from '../../i18n/language-context';
-import { useSensor } from '../../state/biometrics';
-import { useLock } from '../../state/lock';
-import { usePasscodeActions } from '../../state/passcode';
-import { useToast } from '../../ui/toast';
+import { useSensor } from '../../queries/device/biometrics';
+import { useLock } from '../../queries/lock';
+import { usePasscodeActions } from '../../queries/passcode';
+import { useToast } from '../../ui/overlays/toast';
 import { useAttempt } from './use-attempt';
 
 /** The opening of the lock. Where the user allows the sensor, it is tried at once. */

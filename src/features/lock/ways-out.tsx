@@ -1,12 +1,12 @@
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
-import type { Sensor } from '../../state/biometrics';
-import { useEraseEverything } from '../../state/connection';
-import { usePasscodeActions } from '../../state/passcode';
-import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
-import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
-import { Text } from '../../ui/text';
+import type { Sensor } from '../../queries/device/biometrics';
+import { useEraseEverything } from '../../queries/live/connection';
+import { usePasscodeActions } from '../../queries/passcode';
+import { Button } from '../../ui/controls/button';
+import { Column } from '../../ui/layout/layout';
+import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
+import { Text } from '../../ui/text/text';
 import { Guard } from './guard';
 import { useAttempt } from './use-attempt';
 

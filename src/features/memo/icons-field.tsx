@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { MAX_MEMO_ICONS, MEMO_ICONS, type MemoIconName } from '../../domain/memo';
+import { MAX_MEMO_ICONS, MEMO_ICONS, type MemoIconName } from '../../core/memos/memo';
 import { useMessages } from '../../i18n/language-context';
-import { Field } from '../../ui/form/field';
-import { Row } from '../../ui/layout';
-import { MemoIcon } from '../../ui/memo/memo-icon';
-import { Text } from '../../ui/text';
+import { MemoIcon } from '../../parts/memos/memo-icon';
+import { Touchable } from '../../ui/controls/touchable';
+import { Field } from '../../ui/forms/field';
+import { Row } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space, TOUCH_SIZE } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 
 interface IconsFieldProps {
   chosen: readonly MemoIconName[];

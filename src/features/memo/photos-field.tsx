@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native';
-import type { Memo } from '../../domain/memo';
-import { MAX_PHOTOS } from '../../domain/photo';
+import type { Memo } from '../../core/memos/memo';
+import { MAX_PHOTOS } from '../../core/memos/photo';
 import { useMessages } from '../../i18n/language-context';
-import { usePhotoUris, useRemovePhoto } from '../../state/photos';
-import { useServices } from '../../state/services-context';
-import { Button } from '../../ui/button';
-import { ButtonRow } from '../../ui/button-row';
-import { Field } from '../../ui/form/field';
-import { Column } from '../../ui/layout';
-import { PhotoGrid } from '../../ui/memo/photo-grid';
-import { useConfirm } from '../../ui/overlay/confirm';
+import { PhotoGrid } from '../../parts/memos/photo-grid';
+import { useServices } from '../../queries/device/services-context';
+import { usePhotoUris, useRemovePhoto } from '../../queries/photos';
+import { Button } from '../../ui/controls/button';
+import { ButtonRow } from '../../ui/controls/button-row';
+import { Field } from '../../ui/forms/field';
+import { Column } from '../../ui/layout/layout';
+import { useConfirm } from '../../ui/overlays/confirm';
+import { useToast } from '../../ui/overlays/toast';
 import { useTheme } from '../../ui/theme/theme-context';
-import { useToast } from '../../ui/toast';
 import { useAddPhotos } from './use-add-photos';
 
 const SOURCES = [

@@ -1,17 +1,17 @@
 import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { clamp } from '../../domain/numbers';
-import type { Photo } from '../../domain/photo';
+import type { ScreenProps } from '../../app/routes';
+import type { Photo } from '../../core/memos/photo';
+import { clamp } from '../../core/numbers/numbers';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { usePhotoUris } from '../../state/photos';
-import { Header } from '../../ui/header';
-import { IconButton } from '../../ui/icon-button';
-import { Column, Row } from '../../ui/layout';
-import { Picture } from '../../ui/memo/picture';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { Picture } from '../../parts/memos/picture';
+import { usePhotoUris } from '../../queries/photos';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Header } from '../../ui/layout/header';
+import { Column, Row } from '../../ui/layout/layout';
+import { Screen } from '../../ui/layout/screen';
+import { useAnnouncement } from '../../ui/status/use-announcement';
+import { Text } from '../../ui/text/text';
 import { Zoomable } from './zoomable';
 
 /** A memo's photos, each filling the screen. */

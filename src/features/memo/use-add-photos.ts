@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import type { DateKey } from '../../domain/dates';
-import { failureKindOf } from '../../domain/failure';
-import { MAX_PHOTOS, roomForPhotos, type PhotoSource } from '../../domain/photo';
+import { failureKindOf } from '../../core/failures/failure';
+import { MAX_PHOTOS, roomForPhotos, type PhotoSource } from '../../core/memos/photo';
+import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useAddPhoto } from '../../state/photos';
-import { useServices } from '../../state/services-context';
-import { useSetup } from '../../state/setup';
-import { useToast } from '../../ui/toast';
-import { useOnceAtATime } from '../../ui/use-once-at-a-time';
-import { usePremiumPrompt } from '../../ui/use-premium-prompt';
+import { usePremiumPrompt } from '../../parts/purchases/use-premium-prompt';
+import { useServices } from '../../queries/device/services-context';
+import { useAddPhoto } from '../../queries/photos';
+import { useSetup } from '../../queries/setup';
+import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
+import { useToast } from '../../ui/overlays/toast';
 
 function blamePicture(error: unknown) {
   if (failureKindOf(error) === 'storageFull') throw error;

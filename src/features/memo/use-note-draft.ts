@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { countCharacters } from '../../domain/characters';
-import { MEMO_MAX_LENGTH, type MemoNote } from '../../domain/memo';
+import { MEMO_MAX_LENGTH, type MemoNote } from '../../core/memos/memo';
+import { countCharacters } from '../../core/text/characters';
 import { describeFailedSave } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
-import { useDeleteMemo, useSaveMemoNote } from '../../state/memos';
-import { useAppStateChange } from '../../state/use-app-state-change';
+import { useAppStateChange } from '../../queries/device/use-app-state-change';
+import { useDeleteMemo, useSaveMemoNote } from '../../queries/memos';
 
 const PAUSE_MS = 1000;
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useMessages } from '../../i18n/language-context';
-import { useAddPhoto } from '../../state/photos';
-import { useServices } from '../../state/services-context';
-import { useToast } from '../../ui/toast';
+import { useServices } from '../../queries/device/services-context';
+import { useAddPhoto } from '../../queries/photos';
+import { useToast } from '../../ui/overlays/toast';
 
 /** Adds the photo that was being taken when the app was last ended to the memo that it was for. */
 export function useRecoverPhoto() {

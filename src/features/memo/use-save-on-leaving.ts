@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { charactersOf } from '../../domain/characters';
-import { MEMO_MAX_LENGTH } from '../../domain/memo';
+import { MEMO_MAX_LENGTH } from '../../core/memos/memo';
+import { charactersOf } from '../../core/text/characters';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useConfirm } from '../../ui/overlay/confirm';
+import { useConfirm } from '../../ui/overlays/confirm';
 import type { NoteDraft } from './use-note-draft';
 
 /** Holds the editor open until its text is saved, or the user has agreed to lose some of it. */

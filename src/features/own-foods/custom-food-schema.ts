@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { QUANTITY } from '../../core/foods/serving';
+import { mapNutrients } from '../../core/nutrients/nutrients';
 import {
   FOOD_NAME_MAX_LENGTH,
   NUTRIENT_G,
@@ -6,9 +8,7 @@ import {
   PORTION_LABEL_MAX_LENGTH,
   type CustomFood,
   type CustomFoodDraft,
-} from '../../domain/custom-food';
-import { mapNutrients } from '../../domain/nutrients';
-import { QUANTITY } from '../../domain/serving';
+} from '../../core/own-foods/custom-food';
 import type { Messages } from '../../i18n/translations';
 import {
   numberText,
@@ -16,7 +16,7 @@ import {
   optionalText,
   requiredNumber,
   requiredText,
-} from '../../ui/form/schemas';
+} from '../../ui/forms/schemas';
 
 export const customFoodValues = ({ name = '', reading = '', portion }: Partial<CustomFood>) => ({
   name,

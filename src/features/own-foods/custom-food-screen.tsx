@@ -1,15 +1,15 @@
-import { NUTRIENT_KEYS } from '../../domain/nutrients';
+import type { ScreenProps } from '../../app/routes';
+import { NUTRIENT_KEYS } from '../../core/nutrients/nutrients';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useDeleteCustomFood, useSaveCustomFood } from '../../state/own-foods';
-import { Card } from '../../ui/card';
-import { FieldPairs } from '../../ui/form/field-pairs';
-import { FormScreen } from '../../ui/form/form-screen';
-import { NumberField, TextField } from '../../ui/form/text-field';
-import { useForm } from '../../ui/form/use-form';
-import { useLeave } from '../../ui/form/use-leave';
-import { SectionTitle } from '../../ui/section-title';
-import { Text } from '../../ui/text';
+import { useDeleteCustomFood, useSaveCustomFood } from '../../queries/own-foods';
+import { FieldPairs } from '../../ui/forms/field-pairs';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { NumberField, TextField } from '../../ui/forms/text-field';
+import { useForm } from '../../ui/forms/use-form';
+import { useLeave } from '../../ui/forms/use-leave';
+import { Card } from '../../ui/layout/card';
+import { SectionTitle } from '../../ui/lists/section-title';
+import { Text } from '../../ui/text/text';
 import { customFoodSchema, customFoodValues } from './custom-food-schema';
 
 export function CustomFoodScreen({ route: { params }, navigation }: ScreenProps<'CustomFood'>) {

@@ -1,22 +1,22 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { z } from 'zod';
-import { FOOD_NAME_MAX_LENGTH } from '../../domain/custom-food';
-import type { Helping } from '../../domain/food-entry';
-import { DISH_GRAMS, DISH_SERVINGS, kindOfSet, portionOfSet } from '../../domain/food-set';
-import { oneOf } from '../../domain/serving';
+import type { ScreenProps } from '../../app/routes';
+import type { Helping } from '../../core/entries/food-entry';
+import { oneOf } from '../../core/foods/serving';
+import { FOOD_NAME_MAX_LENGTH } from '../../core/own-foods/custom-food';
+import { DISH_GRAMS, DISH_SERVINGS, kindOfSet, portionOfSet } from '../../core/own-foods/food-set';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useDeleteFoodSet, useSaveFoodSet } from '../../state/own-foods';
-import { Card } from '../../ui/card';
-import { FormScreen } from '../../ui/form/form-screen';
-import { numberText, optionalNumber, requiredNumber, requiredText } from '../../ui/form/schemas';
-import { StepperField } from '../../ui/form/stepper-field';
-import { NumberField, TextField } from '../../ui/form/text-field';
-import { useForm } from '../../ui/form/use-form';
-import { useLeave } from '../../ui/form/use-leave';
-import { NutrientTotals } from '../../ui/nutrient-totals';
-import { Stat } from '../../ui/stat';
+import { NutrientTotals } from '../../parts/foods/nutrient-totals';
+import { useDeleteFoodSet, useSaveFoodSet } from '../../queries/own-foods';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { numberText, optionalNumber, requiredNumber, requiredText } from '../../ui/forms/schemas';
+import { StepperField } from '../../ui/forms/stepper-field';
+import { NumberField, TextField } from '../../ui/forms/text-field';
+import { useForm } from '../../ui/forms/use-form';
+import { useLeave } from '../../ui/forms/use-leave';
+import { Card } from '../../ui/layout/card';
+import { Stat } from '../../ui/text/stat';
 import { HelpingsField } from './helpings-field';
 
 /** Makes or edits a dish or a saved meal. */

@@ -1,19 +1,19 @@
 import { useState } from 'react';
-import type { Helping } from '../../domain/food-entry';
-import { nutrientsOf } from '../../domain/serving';
+import type { Helping } from '../../core/entries/food-entry';
+import { nutrientsOf } from '../../core/foods/serving';
 import { formatKcal, formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { helpingText } from '../../i18n/names';
-import { usePortionsOf } from '../../state/pantry';
-import { Card } from '../../ui/card';
-import { Figure } from '../../ui/figure';
-import { HelpingSheet } from '../../ui/form/helping-sheet';
-import type { FieldBinding } from '../../ui/form/use-form';
-import { IconButton, IconDisc } from '../../ui/icon-button';
-import { ListRow } from '../../ui/list-row';
-import { SectionTitle } from '../../ui/section-title';
-import { DoubleTapShield } from '../../ui/overlay/double-tap-shield';
-import { Text } from '../../ui/text';
+import { HelpingSheet } from '../../parts/foods/helping-sheet';
+import { usePortionsOf } from '../../queries/offers';
+import { IconButton, IconDisc } from '../../ui/controls/icon-button';
+import type { FieldBinding } from '../../ui/forms/use-form';
+import { Card } from '../../ui/layout/card';
+import { ListRow } from '../../ui/lists/list-row';
+import { SectionTitle } from '../../ui/lists/section-title';
+import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
+import { Figure } from '../../ui/text/figure';
+import { Text } from '../../ui/text/text';
 
 interface AmountSheetProps {
   helping: Helping;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMessages } from '../../i18n/language-context';
-import { usePurchaseStatus, type Purchases } from '../../state/purchases';
-import { Button } from '../../ui/button';
-import { useConfirm } from '../../ui/overlay/confirm';
-import { useToast } from '../../ui/toast';
+import { usePurchaseStatus, type Purchases } from '../../queries/purchases';
+import { Button } from '../../ui/controls/button';
+import { useConfirm } from '../../ui/overlays/confirm';
+import { useToast } from '../../ui/overlays/toast';
 import { Notice } from './notice';
 import { useAttempt } from './use-attempt';
 import { Waiting } from './waiting';

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import { Character } from '../../ui/character/character';
-import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Character } from '../../ui/characters/character';
+import { Icon } from '../../ui/icons/icon';
+import { Column, Row } from '../../ui/layout/layout';
+import { useAnnouncement } from '../../ui/status/use-announcement';
+import { Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
-import { useAnnouncement } from '../../ui/use-announcement';
 
 export function Hero({ isPremium }: { isPremium: boolean }) {
   const t = useMessages();

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/status/use-announcement';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
-import { useAnnouncement } from '../../ui/use-announcement';
 
 export interface NoticeProps {
   title: string;

@@ -1,9 +1,9 @@
 import { useMessages } from '../../i18n/language-context';
-import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
-import { useIsTextLarge } from '../../ui/large-text';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Icon } from '../../ui/icons/icon';
+import { Card } from '../../ui/layout/card';
+import { useIsTextLarge } from '../../ui/layout/large-text';
+import { Column, Row } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { PerkPicture, PERKS } from './perk-picture';
 
 export function PerksCard({ areUnlocked }: { areUnlocked: boolean }) {

@@ -1,9 +1,9 @@
 import { useMessages } from '../../i18n/language-context';
-import { usePurchases } from '../../state/purchases';
-import { useSetup } from '../../state/setup';
-import { Header } from '../../ui/header';
-import { Screen, ScrollBody } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { usePurchases } from '../../queries/purchases';
+import { useSetup } from '../../queries/setup';
+import { Header } from '../../ui/layout/header';
+import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { Text } from '../../ui/text/text';
 import { Checkout } from './checkout';
 import { Hero } from './hero';
 import { Notice } from './notice';

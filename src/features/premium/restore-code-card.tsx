@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { restoreCodeOf } from '../../domain/purchase-key';
+import { restoreCodeOf } from '../../core/purchases/purchase-key';
 import { useMessages } from '../../i18n/language-context';
-import { useReceipt } from '../../state/purchases';
-import { useServices } from '../../state/services-context';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Loaded } from '../../ui/loaded';
-import { Text } from '../../ui/text';
+import { useServices } from '../../queries/device/services-context';
+import { useReceipt } from '../../queries/purchases';
+import { Button } from '../../ui/controls/button';
+import { Card } from '../../ui/layout/card';
+import { useToast } from '../../ui/overlays/toast';
+import { Loaded } from '../../ui/status/loaded';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
-import { useToast } from '../../ui/toast';
 
 function Code({ code }: { code: string }) {
   const t = useMessages();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { BackendError } from '../../domain/backend-error';
+import { BackendError } from '../../core/failures/backend-error';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
-import { useOnceAtATime } from '../../ui/use-once-at-a-time';
+import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
 import type { NoticeProps } from './notice';
 
 /** Runs one purchase or restore at a time, and keeps what to say if it did not succeed. */

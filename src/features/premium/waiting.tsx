@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Row } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme/theme-context';
 import { space } from '../../ui/theme/tokens';
 

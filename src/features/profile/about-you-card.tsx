@@ -1,16 +1,16 @@
-import { yearOf } from '../../domain/dates';
-import { birthDateRange, SEXES } from '../../domain/profile';
+import { birthDateRange, SEXES } from '../../core/goals/profile';
+import { yearOf } from '../../core/time/dates';
 import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useToday } from '../../state/clock';
-import { useSetup } from '../../state/setup';
-import { Card } from '../../ui/card';
-import { Figure } from '../../ui/figure';
-import { ChoiceField } from '../../ui/form/choice-field';
-import { Field } from '../../ui/form/field';
-import { FieldPairs } from '../../ui/form/field-pairs';
-import { DateField } from '../../ui/form/picker-fields';
-import { NumberField } from '../../ui/form/text-field';
+import { useToday } from '../../queries/device/clock';
+import { useSetup } from '../../queries/setup';
+import { ChoiceField } from '../../ui/forms/choice-field';
+import { Field } from '../../ui/forms/field';
+import { FieldPairs } from '../../ui/forms/field-pairs';
+import { DateField } from '../../ui/forms/picker-fields';
+import { NumberField } from '../../ui/forms/text-field';
+import { Card } from '../../ui/layout/card';
+import { Figure } from '../../ui/text/figure';
 import type { ProfileForm } from './use-profile-form';
 
 /** The birth date picker opens on the years around this age. */

@@ -1,13 +1,13 @@
-import { ACTIVITY_LEVELS } from '../../domain/profile';
+import { ACTIVITY_LEVELS } from '../../core/goals/profile';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { Card } from '../../ui/layout/card';
+import { Column } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/touchable';
 import type { ProfileForm } from './use-profile-form';
 
 export function ActivityCard({ form }: { form: ProfileForm }) {

@@ -1,14 +1,14 @@
-import { addDays, daysBetween } from '../../domain/dates';
-import { earliestSafeDate, goalDateRange } from '../../domain/goal-plan';
+import { earliestSafeDate, goalDateRange } from '../../core/goals/goal-plan';
+import { addDays, daysBetween } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useToday } from '../../state/clock';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { ChipGroup } from '../../ui/chip-group';
-import { DateField } from '../../ui/form/picker-fields';
-import { NumberField } from '../../ui/form/text-field';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { useToday } from '../../queries/device/clock';
+import { Button } from '../../ui/controls/button';
+import { ChipGroup } from '../../ui/controls/chip-group';
+import { DateField } from '../../ui/forms/picker-fields';
+import { NumberField } from '../../ui/forms/text-field';
+import { Card } from '../../ui/layout/card';
+import { Column } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
 import { AIMS, isAimingToLose, isOfferedLoss } from './profile-schema';
 import type { ProfileForm } from './use-profile-form';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useMessages } from '../../i18n/language-context';
-import { Button } from '../../ui/button';
-import { Speech } from '../../ui/character/speech';
-import { FormLayout } from '../../ui/form/form-layout';
-import { SubmitButton } from '../../ui/form/submit-button';
-import { Text } from '../../ui/text';
+import { Speech } from '../../ui/characters/speech';
+import { Button } from '../../ui/controls/button';
+import { FormLayout } from '../../ui/forms/form-layout';
+import { SubmitButton } from '../../ui/forms/submit-button';
+import { Text } from '../../ui/text/text';
 import { AboutYouCard } from './about-you-card';
 import { ActivityCard } from './activity-card';
 import { GoalCard } from './goal-card';

@@ -1,17 +1,17 @@
 import { z } from 'zod';
-import { WEIGHT_KG } from '../../domain/body';
-import type { DateKey } from '../../domain/dates';
-import type { Goal } from '../../domain/goal';
+import { WEIGHT_KG } from '../../core/body/body';
+import type { Goal } from '../../core/goals/goal';
 import {
   mayAimToLose,
   planGoal,
   SHORTEST_GOAL_DAYS,
   type GoalProblem,
-} from '../../domain/goal-plan';
-import { ACTIVITY_LEVELS, HEIGHT_CM, SEXES, type Profile } from '../../domain/profile';
+} from '../../core/goals/goal-plan';
+import { ACTIVITY_LEVELS, HEIGHT_CM, SEXES, type Profile } from '../../core/goals/profile';
+import type { DateKey } from '../../core/time/dates';
 import { formatTenths } from '../../i18n/format';
 import type { Messages } from '../../i18n/translations';
-import { refuse, requiredNumber } from '../../ui/form/schemas';
+import { refuse, requiredNumber } from '../../ui/forms/schemas';
 
 export const AIMS = ['lose', 'maintain'] as const;
 

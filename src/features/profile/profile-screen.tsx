@@ -1,11 +1,11 @@
-import { goalOn } from '../../domain/goal';
+import type { ScreenProps } from '../../app/routes';
+import { goalOn } from '../../core/goals/goal';
 import { useMessages } from '../../i18n/language-context';
-import type { ScreenProps } from '../../routes';
-import { useToday } from '../../state/clock';
-import { useDieter } from '../../state/setup';
-import { FormScreen } from '../../ui/form/form-screen';
-import { useLeave } from '../../ui/form/use-leave';
-import { SectionTitle } from '../../ui/section-title';
+import { useToday } from '../../queries/device/clock';
+import { useDieter } from '../../queries/setup';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { useLeave } from '../../ui/forms/use-leave';
+import { SectionTitle } from '../../ui/lists/section-title';
 import { AboutYouCard } from './about-you-card';
 import { ActivityCard } from './activity-card';
 import { GoalCard } from './goal-card';

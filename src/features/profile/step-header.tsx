@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import { HeaderBar } from '../../ui/header';
-import { IconButton } from '../../ui/icon-button';
-import { Row } from '../../ui/layout';
+import { IconButton } from '../../ui/controls/icon-button';
+import { HeaderBar } from '../../ui/layout/header';
+import { Row } from '../../ui/layout/layout';
+import { useAndroidBack } from '../../ui/overlays/use-android-back';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius } from '../../ui/theme/tokens';
-import { useAndroidBack } from '../../ui/use-android-back';
 
 interface StepHeaderProps {
   /** Counted from 1. */

@@ -1,15 +1,15 @@
-import { weeklyLossKg } from '../../domain/target';
+import { weeklyLossKg } from '../../core/goals/target';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
-import { Card } from '../../ui/card';
-import { Figure } from '../../ui/figure';
-import { BAR_TEXT, useIsTextLarge } from '../../ui/large-text';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Card } from '../../ui/layout/card';
+import { BAR_TEXT, useIsTextLarge } from '../../ui/layout/large-text';
+import { Column, Row } from '../../ui/layout/layout';
+import { useAnnouncement } from '../../ui/status/use-announcement';
+import { Figure } from '../../ui/text/figure';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { space } from '../../ui/theme/tokens';
-import { useAnnouncement } from '../../ui/use-announcement';
 import type { ProfileForm } from './use-profile-form';
 
 function captionOf(output: ProfileForm['output'], currentKcal: number | undefined, t: Messages) {

@@ -1,11 +1,11 @@
-import { addDays, type DateKey } from '../../domain/dates';
-import type { Goal } from '../../domain/goal';
-import type { ActivityLevel, Sex } from '../../domain/profile';
+import type { Goal } from '../../core/goals/goal';
+import type { ActivityLevel, Sex } from '../../core/goals/profile';
+import { addDays, type DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useToday } from '../../state/clock';
-import { useSaveProfileAndGoal, useSetup } from '../../state/setup';
-import { numberText } from '../../ui/form/schemas';
-import { useForm } from '../../ui/form/use-form';
+import { useToday } from '../../queries/device/clock';
+import { useSaveProfileAndGoal, useSetup } from '../../queries/setup';
+import { numberText } from '../../ui/forms/schemas';
+import { useForm } from '../../ui/forms/use-form';
 import { profileSchema, type AimValues } from './profile-schema';
 
 const SUGGESTED_GOAL_DAYS = 100;

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { LANGUAGES } from '../../domain/language';
+import { LANGUAGES } from '../../core/text/language';
 import { useLanguage, useMessages } from '../../i18n/language-context';
-import { useSaveSettings } from '../../state/setup';
-import { Button } from '../../ui/button';
-import { Character } from '../../ui/character/character';
-import { ChipGroup } from '../../ui/chip-group';
-import { Column } from '../../ui/layout';
-import { Screen, ScrollBody } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { useSaveSettings } from '../../queries/setup';
+import { Character } from '../../ui/characters/character';
+import { Button } from '../../ui/controls/button';
+import { ChipGroup } from '../../ui/controls/chip-group';
+import { Column } from '../../ui/layout/layout';
+import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { useToast } from '../../ui/overlays/toast';
+import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
-import { useToast } from '../../ui/toast';
 
 export function Welcome({ onStart }: { onStart: () => void }) {
   const t = useMessages();

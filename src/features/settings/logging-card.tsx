@@ -1,9 +1,9 @@
-import type { Period } from '../../domain/period';
+import type { Period } from '../../core/periods/period';
 import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
-import { useSetup } from '../../state/setup';
-import { Card } from '../../ui/card';
+import { useSetup } from '../../queries/setup';
+import { Card } from '../../ui/layout/card';
 import { SettingsLink } from './settings-link';
 
 export function LoggingCard() {

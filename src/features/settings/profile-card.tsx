@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { goalOn } from '../../domain/goal';
+import { goalOn } from '../../core/goals/goal';
 import { formatNumber, formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useToday } from '../../state/clock';
-import { useDieter } from '../../state/setup';
-import { Card } from '../../ui/card';
-import { Character } from '../../ui/character/character';
-import { ListRow } from '../../ui/list-row';
+import { useToday } from '../../queries/device/clock';
+import { useDieter } from '../../queries/setup';
+import { Character } from '../../ui/characters/character';
+import { Card } from '../../ui/layout/card';
+import { ListRow } from '../../ui/lists/list-row';
 
 export function ProfileCard() {
   const t = useMessages();

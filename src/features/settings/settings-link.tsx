@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { IconName } from '../../ui/icon';
-import { IconDisc } from '../../ui/icon-button';
-import { ListRow } from '../../ui/list-row';
+import { IconDisc } from '../../ui/controls/icon-button';
+import type { IconName } from '../../ui/icons/icon';
+import { ListRow } from '../../ui/lists/list-row';
 
 interface SettingsLinkProps {
   icon: IconName;

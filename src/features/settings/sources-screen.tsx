@@ -1,9 +1,9 @@
 import { useMessages } from '../../i18n/language-context';
-import { Card } from '../../ui/card';
-import { Header } from '../../ui/header';
-import { Column } from '../../ui/layout';
-import { Screen, ScrollBody } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { Card } from '../../ui/layout/card';
+import { Header } from '../../ui/layout/header';
+import { Column } from '../../ui/layout/layout';
+import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { Text } from '../../ui/text/text';
 import { US_CHAINS_LICENCE } from './us-chains-licence';
 
 export function SourcesScreen() {

@@ -8,16 +8,16 @@ import {
   monthOf,
   type DateKey,
   type DateRange,
-} from '../../domain/dates';
+} from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { dateColor, DAY_WIDTH, MonthGrid } from '../month-grid';
-import { Sheet, SheetBody } from '../overlay/sheet';
-import { Pager } from '../pager';
-import { Text } from '../text';
+import { Touchable } from '../controls/touchable';
+import { Sheet, SheetBody } from '../overlays/sheet';
+import { Pager } from '../paging/pager';
+import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme-context';
 import { radius, TOUCH_SIZE } from '../theme/tokens';
-import { Touchable } from '../touchable';
 import { MonthChooser } from './month-chooser';
+import { dateColor, DAY_WIDTH, MonthGrid } from './month-grid';
 
 interface DatePickerProps {
   title: string;

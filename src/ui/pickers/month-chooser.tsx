@@ -5,9 +5,9 @@ import {
   yearOf,
   type DateRange,
   type MonthKey,
-} from '../../domain/dates';
+} from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { Pager } from '../pager';
+import { Pager } from '../paging/pager';
 import { OptionGrid } from './option-grid';
 import { YearChooser } from './year-chooser';
 

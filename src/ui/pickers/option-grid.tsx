@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Row } from '../layout';
-import { Text } from '../text';
+import { Touchable } from '../controls/touchable';
+import { Row } from '../layout/layout';
+import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme-context';
 import { radius, TOUCH_SIZE } from '../theme/tokens';
-import { Touchable } from '../touchable';
 
 interface OptionGridProps<Value> {
   label: string;

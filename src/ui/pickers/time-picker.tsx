@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { atTime, shiftTime, splitTime } from '../../domain/time-of-day';
+import { atTime, shiftTime, splitTime } from '../../core/time/time-of-day';
 import { formatTime, twoDigits } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { Button } from '../button';
-import { Field } from '../form/field';
-import { IconButton } from '../icon-button';
-import { Row } from '../layout';
-import { Sheet, SheetBody } from '../overlay/sheet';
-import { Text } from '../text';
+import { Button } from '../controls/button';
+import { IconButton } from '../controls/icon-button';
+import { Field } from '../forms/field';
+import { Row } from '../layout/layout';
+import { Sheet, SheetBody } from '../overlays/sheet';
+import { Text } from '../text/text';
 import { OptionGrid } from './option-grid';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);

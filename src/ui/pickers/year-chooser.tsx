@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { yearOf, type DateRange } from '../../domain/dates';
-import { Pager } from '../pager';
+import { yearOf, type DateRange } from '../../core/time/dates';
+import { Pager } from '../paging/pager';
 import { OptionGrid } from './option-grid';
 
 const YEARS_PER_PAGE = 20;

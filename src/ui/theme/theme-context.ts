@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { DEFAULT_THEMES } from '../../domain/appearance';
+import { DEFAULT_THEMES } from '../../core/appearance/appearance';
 import { THEMES, type Theme } from './themes';
 
 export const ThemeContext = createContext(THEMES[DEFAULT_THEMES.light]);

@@ -1,5 +1,5 @@
-import type { ThemeName } from '../../domain/appearance';
-import type { Swatch } from '../../domain/swatches';
+import type { ThemeName } from '../../core/appearance/appearance';
+import type { Swatch } from '../../core/appearance/swatches';
 import { DARK_PALETTES } from './dark-palettes';
 import { LIGHT_PALETTES } from './light-palettes';
 import { DARK_SIGNALS, LIGHT_SIGNALS, SWATCH_COLORS } from './signals';

@@ -4,7 +4,7 @@ import './phone/views';
 import './phone/native-modules';
 import 'expo';
 import { AppRegistry } from 'react-native';
-import { App } from '../../../src/App';
+import { App } from '../../../src/app/app';
 import { errorText } from '../engine/error-text';
 import { createServices } from './services';
 import { backUpAndRestore } from './steps/backup';

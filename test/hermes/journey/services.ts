@@ -1,6 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { localBackend } from '../../../dev/local/backend';
-import { simulatedPhone } from '../../backup/simulated-phone';
+import { simulatedPhone } from '../../core/backup/simulated-phone';
 import { builtCatalogueFile } from '../../support/sqlite';
 
 const done = async () => undefined;
@@ -42,7 +42,7 @@ export function createServices() {
     diaryFiles: { ...diaryFiles, open: (name) => diaryFiles.open(name).then(onOtherThread) },
     catalogueFile: { ...catalogueFile, open: () => catalogueFile.open().then(onOtherThread) },
     files,
-    loadChart: () => import('../../../src/adapters/chart'),
+    loadChart: () => import('../../../src/platform/chart/phone-chart'),
     clock: { now: () => new Date(), uptimeMs: () => performance.now() },
     deviceLanguages: () => ['en-JP'],
     photoFiles,

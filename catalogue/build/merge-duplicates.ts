@@ -1,0 +1,57 @@
+import { difference, union } from 'es-toolkit';
+import { foldWords } from '../../src/core/search/words/fold';
+import { brandKey, type CatalogueFood, type CataloguePortion } from '../catalogue-food';
+
+function identitiesOf({ id, name, readings, brand, market }: CatalogueFood): string[] {
+  // A chain's US figures do not describe its Japanese menu.
+  const seller = brand ? `${market}:${brandKey(brand)}` : '';
+  const names = [...Object.values(name), ...readings];
+  return [id, ...names.map((text) => `${seller} ${foldWords(text).join('')}`)];
+}
+
+const isSameSize = (a: CataloguePortion, b: CataloguePortion) =>
+  Math.round(a.kcal) === Math.round(b.kcal) ||
+  Object.values(a.label).some((text) => Object.values(b.label).includes(text));
+
+function absorb(food: CatalogueFood, duplicate: CatalogueFood): CatalogueFood {
+  const keywords = [...food.keywords, ...duplicate.spellings, ...duplicate.keywords];
+  // A reference table's name and portions add nothing to an everyday food's.
+  if (!duplicate.brand) return { ...food, keywords };
+
+  const otherNames = difference(Object.values(duplicate.name), Object.values(food.name));
+  // A food names one source, so it takes no figures from another.
+  const otherSizes = duplicate.portions.filter(
+    (size) =>
+      duplicate.origin.publisher === food.origin.publisher &&
+      !food.portions.some((portion) => isSameSize(portion, size)),
+  );
+
+  return {
+    ...food,
+    keywords,
+    spellings: union(food.spellings, otherNames),
+    barcodes: union(food.barcodes, duplicate.barcodes),
+    portions: [...food.portions, ...otherSizes],
+  };
+}
+
+/**
+ * The earlier foods, then the later ones that share neither id nor name with one of them. An earlier
+ * food takes over the words, sizes and barcodes of its duplicate.
+ */
+export function mergeDuplicates(
+  earlierFoods: readonly CatalogueFood[],
+  laterFoods: readonly CatalogueFood[],
+): CatalogueFood[] {
+  const slots = earlierFoods.map((food) => ({ food }));
+  const slotsByIdentity = new Map(
+    slots.flatMap((slot) => identitiesOf(slot.food).map((identity) => [identity, slot])),
+  );
+
+  for (const food of laterFoods) {
+    const [slot] = identitiesOf(food).flatMap((identity) => slotsByIdentity.get(identity) ?? []);
+    if (slot) slot.food = absorb(slot.food, food);
+    else slots.push({ food });
+  }
+  return slots.map((slot) => slot.food);
+}

@@ -1,0 +1,44 @@
+import { sum } from '../../src/core/numbers/numbers';
+import { NUTRIENT_KEYS, type Nutrients } from '../../src/core/nutrients/nutrients';
+
+/** Pure oil, as a label may round it. */
+const MAX_KCAL_PER_100G = 935;
+const MAX_NUTRIENTS_G_PER_100G = 110;
+
+/** Above a family's party platter. */
+const MAX_SERVING_KCAL = 5000;
+const MAX_SERVING_SALT_G = 100;
+
+/** Labels round, and count fibre and sugar alcohols in ways of their own. */
+const ENERGY_TOLERANCE = { share: 0.3, kcal: 20 };
+
+const gramsIn = (nutrients: Nutrients) => NUTRIENT_KEYS.map((key) => nutrients[key] ?? 0);
+
+export function faultPer100g(per100g: Nutrients): string | null {
+  const isTooMuch =
+    per100g.kcal > MAX_KCAL_PER_100G || sum(gramsIn(per100g)) > MAX_NUTRIENTS_G_PER_100G;
+
+  return isTooMuch ? 'more than 100 g can hold' : null;
+}
+
+/** By Atwater's factors. A carbohydrate gives 4 kcal a gram, or about 2 if it is fibre. */
+function isEnergyExplained(serving: Nutrients, mayBeAlcoholic: boolean): boolean {
+  const { kcal, proteinG, fatG, carbG } = serving;
+  const energyAt = (kcalPerCarbG: number) =>
+    4 * (proteinG ?? 0) + 9 * (fatG ?? 0) + kcalPerCarbG * (carbG ?? 0);
+
+  if (kcal < energyAt(2) * (1 - ENERGY_TOLERANCE.share) - ENERGY_TOLERANCE.kcal) return false;
+  if (proteinG === null || fatG === null || carbG === null) return true;
+
+  // No source lists alcohol, so a drink's energy may come from nowhere.
+  if (mayBeAlcoholic && fatG < 2) return true;
+  return kcal <= energyAt(4) * (1 + ENERGY_TOLERANCE.share) + ENERGY_TOLERANCE.kcal;
+}
+
+export function faultOfServing(serving: Nutrients, { mayBeAlcoholic = true } = {}): string | null {
+  if (Math.min(serving.kcal, ...gramsIn(serving)) < 0) return 'a figure below zero';
+  if (serving.kcal > MAX_SERVING_KCAL || (serving.saltG ?? 0) > MAX_SERVING_SALT_G) {
+    return 'too much for a serving';
+  }
+  return isEnergyExplained(serving, mayBeAlcoholic) ? null : 'energy at odds with the nutrients';
+}

@@ -1,0 +1,53 @@
+import type { Market } from '../../src/core/foods/market';
+import { foldBrand } from '../../src/core/search/words/search-text';
+import type { Localized } from '../../src/core/text/language';
+import type { CatalogueBrand, CatalogueFood } from '../catalogue-food';
+
+/** A chain's figures differ between markets, so a brand that is in both says which it is. */
+const MARKET_NOTE: Record<Market, Localized> = {
+  jp: { ja: '', en: ' (Japan)' },
+  us: { ja: '（米国）', en: ' (US)' },
+};
+
+export const brandIdOf = ({ name }: CatalogueBrand, market: Market) =>
+  `${market}:${name.ja ?? name.en}`;
+
+/** As in "chickfila" and "tacobell". */
+const runTogether = ({ kind, name: { en } }: CatalogueBrand) =>
+  en && kind !== 'maker' ? [en.replace(/[ -]/g, '')] : [];
+
+/** The rows of the table of brands, by id. */
+export function brandRows(foods: readonly CatalogueFood[]) {
+  const brands = new Map<string, { brand: CatalogueBrand; market: Market; foodCount: number }>();
+  for (const { brand, market } of foods) {
+    if (!brand) continue;
+
+    const id = brandIdOf(brand, market);
+    const known = brands.get(id) ?? { brand, market, foodCount: 0 };
+    brands.set(id, { ...known, foodCount: known.foodCount + 1 });
+  }
+
+  const rows = Array.from(brands, ([id, { brand, market, foodCount }], number) => {
+    const { ja, en } = brand.name;
+    const isInBoth = brands.has(brandIdOf(brand, 'jp')) && brands.has(brandIdOf(brand, 'us'));
+    const note = isInBoth ? MARKET_NOTE[market] : { ja: '', en: '' };
+    const withMarket = isInBoth && en ? [en + note.en.replace(/[()]/g, '')] : [];
+
+    return {
+      number,
+      id,
+      kind: brand.kind,
+      market,
+      name_ja: ja ? ja + note.ja : null,
+      name_en: en ? en + note.en : null,
+      food_count: foodCount,
+      names: foldBrand([
+        ...Object.values(brand.name),
+        ...brand.spellings,
+        ...runTogether(brand),
+        ...withMarket,
+      ]),
+    };
+  });
+  return new Map(rows.map((row) => [row.id, row]));
+}

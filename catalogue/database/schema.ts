@@ -1,0 +1,52 @@
+import { INDEXED_PREFIX_LENGTHS, TOKEN_MARKS } from '../../src/core/search/full-text';
+import { TIER } from '../../src/core/search/ranking/rank';
+
+/** An update replaces the catalogue whole, so the schema can change freely and has no migrations. */
+export const SCHEMA = `
+  CREATE TABLE brands (
+    number INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL,
+    market TEXT NOT NULL,
+    name_ja TEXT,
+    name_en TEXT,
+    food_count INTEGER NOT NULL,
+    names TEXT NOT NULL, -- folded, with nicknames
+    CHECK (coalesce(name_ja, name_en) IS NOT NULL)
+  ) STRICT;
+
+  CREATE TABLE foods (
+    standing INTEGER PRIMARY KEY, -- likeliest first, so that a search can stop early
+    id TEXT NOT NULL UNIQUE,
+    tier INTEGER NOT NULL,
+    market TEXT,
+    brand INTEGER REFERENCES brands,
+    menu_position INTEGER, -- only for a chain's or a store's food
+    name_ja TEXT,
+    name_en TEXT,
+    publisher TEXT NOT NULL,
+    as_of TEXT,
+    portions TEXT NOT NULL, -- a JSON array of PackedPortion, the usual one first
+    -- Folded, for ranking
+    names TEXT NOT NULL,
+    spellings TEXT NOT NULL,
+    keywords TEXT NOT NULL,
+    products TEXT NOT NULL,
+    CHECK (coalesce(name_ja, name_en) IS NOT NULL)
+  ) STRICT;
+
+  CREATE INDEX staples ON foods (tier) WHERE tier = ${TIER.staple};
+  CREATE INDEX menus ON foods (brand) WHERE menu_position IS NOT NULL;
+
+  CREATE TABLE barcodes (
+    code INTEGER NOT NULL,
+    food INTEGER NOT NULL REFERENCES foods,
+    PRIMARY KEY (code, food)
+  ) STRICT, WITHOUT ROWID;
+
+  -- Tokens arrive folded and the app does the ranking, so the index keeps nothing but rowids.
+  CREATE VIRTUAL TABLE food_index USING fts5(
+    tokens, content = '', detail = none, columnsize = 0, prefix = '${INDEXED_PREFIX_LENGTHS.join(' ')}',
+    tokenize = "ascii tokenchars '${Object.values(TOKEN_MARKS).join('')}'"
+  );
+`;

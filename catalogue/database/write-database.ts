@@ -1,0 +1,46 @@
+import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { CatalogueFood } from '../catalogue-food';
+import { SCHEMA } from './schema';
+import { tableRows, type TableRow } from './table-rows';
+
+/** All the rows of one table must have the same columns in the same order. */
+function insert(db: Database, rows: Iterable<TableRow>): void {
+  const statements: Record<string, PreparedStatement> = {};
+  const prepare = (table: string, columns: readonly string[]) =>
+    db.prepare(
+      `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+    );
+
+  for (const [table, row] of rows) {
+    statements[table] ??= prepare(table, Object.keys(row));
+    statements[table].bind(Object.values(row)).stepReset();
+  }
+  for (const statement of Object.values(statements)) statement.finalize();
+}
+
+/**
+ * A table made after VACUUM gets the last page, and SQLite fills a page from its end. So the edition
+ * is the last bytes of the file, and a copy that was cut off anywhere cannot show it.
+ */
+function seal(db: Database, edition: string): void {
+  db.exec('CREATE TABLE about (edition TEXT NOT NULL) STRICT');
+  insert(db, [['about', { edition }]]);
+}
+
+/** The bytes of a SQLite file that holds the foods. */
+export function writeDatabase(
+  sqlite3: Sqlite3Static,
+  foods: readonly CatalogueFood[],
+  edition: string,
+): Uint8Array {
+  const db = new sqlite3.oo1.DB();
+  try {
+    db.exec(SCHEMA);
+    db.transaction(() => insert(db, tableRows(foods)));
+    db.exec(`INSERT INTO food_index (food_index) VALUES ('optimize'); VACUUM`);
+    seal(db, edition);
+    return sqlite3.capi.sqlite3_js_db_export(db);
+  } finally {
+    db.close();
+  }
+}

@@ -1,0 +1,66 @@
+import { groupBy } from 'es-toolkit';
+import { mapNutrients, type Nutrients } from '../../../src/core/nutrients/nutrients';
+import { saltOfSodium } from '../../../src/core/nutrients/salt';
+import { figureIn } from '../../tables/figure';
+import { mapRows } from '../../tables/table';
+import { firstSheetTable } from '../../tables/workbook';
+import { FOOD_CODE } from './food-code';
+import type { SurveyPortion } from './portions';
+
+export interface FnddsWorkbooks {
+  nutrients: string;
+  portions: string;
+}
+
+export interface SurveyFood {
+  code: string;
+  description: string;
+  per100g: Nutrients;
+  portions: SurveyPortion[];
+}
+
+const NUTRIENT_HEADINGS = {
+  code: 'Food code',
+  description: 'Main food description',
+  kcal: 'Energy (kcal)',
+  proteinG: 'Protein (g)',
+  fatG: 'Total Fat (g)',
+  carbG: 'Carbohydrate (g)',
+  sodiumMg: 'Sodium (mg)',
+};
+
+const PORTION_HEADINGS = {
+  code: 'Food code',
+  description: 'Portion description',
+  grams: 'Portion weight (g)',
+};
+
+const readPortions = (file: string) =>
+  mapRows(firstSheetTable(file), { headings: PORTION_HEADINGS }, (row) => ({
+    code: row.text('code'),
+    description: row.text('description'),
+    grams: figureIn(row, 'grams') ?? 0,
+  }));
+
+export async function readSurvey(workbooks: FnddsWorkbooks): Promise<SurveyFood[]> {
+  const portionsByCode = groupBy(await readPortions(workbooks.portions), ({ code }) => code);
+
+  return mapRows(firstSheetTable(workbooks.nutrients), { headings: NUTRIENT_HEADINGS }, (row) => {
+    const code = row.text('code');
+    if (!FOOD_CODE.test(code)) throw row.fault('code', 'eight digits');
+    if (row.text('description') === '') throw row.fault('description', 'a name');
+
+    const kcal = figureIn(row, 'kcal');
+    if (kcal === null) throw row.fault('kcal', 'a number');
+
+    const nutrients = mapNutrients((key) =>
+      key === 'saltG' ? saltOfSodium(figureIn(row, 'sodiumMg')) : figureIn(row, key),
+    );
+    return {
+      code,
+      description: row.text('description'),
+      per100g: { kcal, ...nutrients },
+      portions: portionsByCode[code] ?? [],
+    };
+  });
+}

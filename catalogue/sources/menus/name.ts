@@ -1,0 +1,28 @@
+import { rewrite, type Rewrites } from '../../names/rewrite';
+import type { MenuRow } from './read-sheet';
+
+const HOUSE_STYLE: Rewrites = [
+  [/[【[<〈]/g, '('],
+  [/[】\]>〉]/g, ')'],
+  [/^(テイクアウト(?=[ :])|単品)[ :]?/, '($1)'],
+  [/^(\d+)["”] /, '($1 inch)'],
+  // Tags such as 【関東】 go to the end, so that each result starts with what the food is.
+  [/^((?:\((?:[^()]|\([^()]*\))*\) ?)+)([^(].*)$/, '$2$1'],
+  [/ - Specialties$| \(New\)$/, ''],
+  [/(?<=[a-z]['’])S\b/g, 's'],
+];
+
+/** Starbucks lists a drink once for each milk, and ミルク is what comes unasked. */
+const STANDARD_CHOICE_AT = new Map([['スターバックス', / ミルク$/]]);
+
+/** @param isListed Whether the brand's menu has a food of that name. */
+export function shownName({ brand, name }: MenuRow, isListed: (name: string) => boolean): string {
+  const plainName = name.replace(STANDARD_CHOICE_AT.get(brand) ?? '', '');
+  return rewrite(isListed(plainName) ? name : plainName, HOUSE_STYLE);
+}
+
+const WHERE_OR_WHEN =
+  /\([^()]*(限定|以外|一部|エリア|北海道|東北|関東|東海|北陸|関西|九州|沖縄|[東西]日本|朝食|単品|テイクアウト|イートイン)[^()]*\)/g;
+
+/** Without the tags that say only where or when the food is sold. */
+export const withoutOutlet = (name: string) => name.replace(WHERE_OR_WHEN, '');

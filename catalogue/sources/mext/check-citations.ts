@@ -1,0 +1,25 @@
+import { NUTRIENT_KEYS } from '../../../src/core/nutrients/nutrients';
+import { InputError } from '../../checks/input-error';
+import type { FoodList } from '../list/entry';
+import type { MextTable } from './read-table';
+
+/** Refuses a list whose figures are not those of the rows that it cites. */
+export function checkCitations(list: FoodList, table: MextTable): void {
+  for (const entry of list.values()) {
+    if (!('mext' in entry)) continue;
+
+    const { key, place, mext, per100g } = entry;
+    const row = table.get(mext);
+    if (!row) throw new InputError(place, `${key}: the MEXT table has no food ${mext}`);
+
+    for (const nutrient of ['kcal', ...NUTRIENT_KEYS] as const) {
+      if (per100g[nutrient] === row.per100g[nutrient]) continue;
+
+      const [listed, published] = [String(per100g[nutrient]), String(row.per100g[nutrient])];
+      throw new InputError(
+        place,
+        `${key}: ${nutrient} is ${listed}, but ${published} in MEXT ${mext}`,
+      );
+    }
+  }
+}

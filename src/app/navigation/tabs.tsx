@@ -1,0 +1,102 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CalendarScreen } from '../../features/calendar/calendar-screen';
+import { LogScreen } from '../../features/day/log-screen';
+import { GraphsScreen } from '../../features/graphs/graphs-screen';
+import { SearchScreen } from '../../features/past-search/search-screen';
+import { SettingsScreen } from '../../features/settings/settings-screen';
+import { useMessages } from '../../i18n/language-context';
+import { Icon, type IconName } from '../../ui/icons/icon';
+import { ScreenBoundary } from '../../ui/status/screen-boundary';
+import { makeStyles, useTheme } from '../../ui/theme/theme-context';
+import { fontFamily, radius, typeScale } from '../../ui/theme/tokens';
+import type { ScreenProps, TabParams } from '../routes';
+import { useTappedAlerts } from './use-tapped-alerts';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const BAR_HEIGHT = 60;
+
+function TabIcon({ icon, focused }: { icon: IconName; focused: boolean }) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.pill, focused && styles.focusedPill]}>
+      <Icon name={icon} size={22} color={focused ? 'accentText' : 'muted'} />
+    </View>
+  );
+}
+
+const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+  title,
+  tabBarIcon: ({ focused }) => <TabIcon icon={icon} focused={focused} />,
+});
+
+export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
+  const t = useMessages();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  useTappedAlerts(navigation);
+
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+        tabBarActiveTintColor: colors.accentText,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarIconStyle: styles.iconSlot,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      }}
+    >
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={tabOptions(t.common.tabs.calendar, 'calendar')}
+      />
+      <Tab.Screen
+        name="Log"
+        component={LogScreen}
+        options={tabOptions(t.common.tabs.log, 'food')}
+      />
+      <Tab.Screen
+        name="Graphs"
+        getComponent={() => GraphsScreen}
+        options={tabOptions(t.common.tabs.graphs, 'graphs')}
+      />
+      <Tab.Screen
+        name="Search"
+        getComponent={() => SearchScreen}
+        options={tabOptions(t.common.tabs.search, 'search')}
+      />
+      <Tab.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={tabOptions(t.common.tabs.settings, 'settings')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { borderTopWidth: 0, elevation: 0 },
+  // It reaches into the tab's own padding, without which カレンダー is cut at 320 pt.
+  label: { ...typeScale.micro, fontFamily: fontFamily.bold, fontWeight: 'normal', minWidth: 62 },
+  iconSlot: { width: 58, height: 33 },
+  pill: {
+    width: 58,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  focusedPill: { backgroundColor: colors.accentSoft },
+}));

@@ -1,0 +1,94 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BodyEntry } from '../core/body/body';
+import type { Draft } from '../core/db/draft';
+import type { FoodEntry, Helping } from '../core/entries/food-entry';
+import type { CustomActivity } from '../core/exercise/activity';
+import type { ExerciseEntry } from '../core/exercise/exercise';
+import type { Food } from '../core/foods/food';
+import type { ColorGroup } from '../core/groups/color-group';
+import type { Photo } from '../core/memos/photo';
+import type { CustomFood } from '../core/own-foods/custom-food';
+import type { FoodSet } from '../core/own-foods/food-set';
+import type { Period } from '../core/periods/period';
+import type { DateKey } from '../core/time/dates';
+
+export interface AddFoodParams {
+  date: DateKey;
+  /** The period that was tapped, or `null` for Other. Left out, the clock decides. */
+  periodId?: number | null;
+  /** No day is open underneath, so saving leads to the Log tab. */
+  endsOnLog?: boolean;
+  /** A food that was just made or scanned, to be logged straight away. */
+  openFood?: Food;
+  /** The code that was scanned. Without an `openFood`, the next food logged is given it. */
+  barcode?: string;
+}
+
+interface Tabs {
+  Calendar: undefined;
+  /** `turned` is the day that the user turned to, and the day on which they did. */
+  Log: { turned?: { on: DateKey; to: DateKey } } | undefined;
+  Graphs: undefined;
+  Search: undefined;
+  Settings: undefined;
+}
+
+/**
+ * Features reach one another only through these routes. An editor is handed its record, which is
+ * just the form's starting point, so it opens without waiting for a read. Without one it adds.
+ */
+interface Routes {
+  Onboarding: undefined;
+  RestoreBackup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Day: { date: DateKey; isMemoFirst?: boolean };
+  AddFood: AddFoodParams;
+  EditFood: { entry: FoodEntry };
+  Scan: { returnTo: AddFoodParams };
+  /** `picked` comes back from PickFood, and joins the set. */
+  FoodSet: { set: Draft<FoodSet>; picked?: readonly Helping[] };
+  PickFood: { set: Draft<FoodSet> };
+  CustomFood: { food: CustomFood } | { name: string; returnTo?: AddFoodParams };
+  AddExercise: { date: DateKey };
+  EditExercise: { entry: ExerciseEntry };
+  BodyEntry: { date: DateKey; entry: BodyEntry | null };
+  Memo: { date: DateKey };
+  Photos: { date: DateKey; photos: readonly Photo[]; index: number };
+  /** `isNewGoal` leaves the old goal's weight and date behind. */
+  Profile: { isNewGoal: boolean } | undefined;
+  Periods: undefined;
+  Period: { period?: Period };
+  ColorGroups: undefined;
+  ColorGroup: { group?: ColorGroup };
+  Activities: undefined;
+  Activity: { activity?: CustomActivity; name?: string };
+  Alerts: undefined;
+  Data: undefined;
+  Export: undefined;
+  Import: undefined;
+  Theme: undefined;
+  LockDesign: undefined;
+  Passcode: undefined;
+  EnterPasscode: { purpose: 'set' | 'remove' | 'allowBiometrics' };
+  Sources: undefined;
+  Premium: undefined;
+  RestorePurchase: undefined;
+}
+
+export type RootStackParams = Pick<Routes, keyof Routes>;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<RootStackParams, Name>;
+
+export type TabParams = Pick<Tabs, keyof Tabs>;
+
+export type TabProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   This is how React Navigation learns the routes, which types every `useNavigation`. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { DEFAULT_LOCK_DESIGN } from '../core/lock/design';
+import { resolveLanguage, type LanguageChoice } from '../core/text/language';
+import { ChosenLook } from '../features/appearance/looks';
+import { RecoveryStack } from '../features/backup/recovery-stack';
+import { LockGate } from '../features/lock/lock-gate';
+import { LockProvider } from '../features/lock/lock-provider';
+import { LanguageContext } from '../i18n/language-context';
+import { useKeepAlertsPlanned } from '../queries/alerts';
+import { usePrepareCatalogue } from '../queries/catalogue';
+import { usePrepareThisMonth } from '../queries/days';
+import { useServices } from '../queries/device/services-context';
+import { useHideSplash } from '../queries/device/splash';
+import { useOpenedDiary } from '../queries/live/connection';
+import { DiaryContext } from '../queries/live/diary';
+import { useForgetErasedPasscode } from '../queries/passcode';
+import { useKeepPurchasesCurrent } from '../queries/purchases';
+import { useKeepSafetyCopies } from '../queries/safety-copies';
+import { SetupContext, useSetupQuery } from '../queries/setup';
+import { ToastHost } from '../ui/overlays/toast';
+import { Loaded } from '../ui/status/loaded';
+import { useFontsSettled } from '../ui/theme/fonts';
+import { RootStack } from './navigation/root-stack';
+
+function InLanguage({ choice, children }: { choice: LanguageChoice; children: ReactNode }) {
+  const { deviceLanguages } = useServices();
+
+  return (
+    <LanguageContext value={resolveLanguage(choice, deviceLanguages())}>{children}</LanguageContext>
+  );
+}
+
+/** A component of its own, so that planning draws nothing else again. */
+function AlertPlanner() {
+  useKeepAlertsPlanned();
+  return null;
+}
+
+function OpenDiary() {
+  usePrepareThisMonth();
+  const setupQuery = useSetupQuery();
+  useHideSplash(!setupQuery.isPending);
+  usePrepareCatalogue();
+  useKeepSafetyCopies();
+  useKeepPurchasesCurrent();
+  useForgetErasedPasscode();
+
+  return (
+    <Loaded query={setupQuery} failure="notOpened">
+      {(setup) => (
+        <SetupContext value={setup}>
+          <InLanguage choice={setup.settings.language}>
+            <ChosenLook>
+              <LockGate design={setup.settings.lockDesign}>
+                <RootStack isOnboarded={setup.dieter !== null} />
+                <ToastHost />
+              </LockGate>
+            </ChosenLook>
+            <AlertPlanner />
+          </InLanguage>
+        </SetupContext>
+      )}
+    </Loaded>
+  );
+}
+
+function DiaryOrRecovery() {
+  const diaryQuery = useOpenedDiary();
+  const areFontsSettled = useFontsSettled();
+  useHideSplash(areFontsSettled && !diaryQuery.isPending && !diaryQuery.data);
+  if (!areFontsSettled) return null;
+
+  return (
+    <Loaded query={diaryQuery} failure="notOpened">
+      {(diary) =>
+        diary ? (
+          <DiaryContext value={diary}>
+            <OpenDiary />
+          </DiaryContext>
+        ) : (
+          <LockGate design={DEFAULT_LOCK_DESIGN}>
+            <RecoveryStack />
+          </LockGate>
+        )
+      }
+    </Loaded>
+  );
+}
+
+/** Reads the passcode, opens the diary and reads its setup. Until then, it speaks the device's language. */
+export function StartUp() {
+  return (
+    <InLanguage choice="device">
+      <LockProvider>
+        <DiaryOrRecovery />
+      </LockProvider>
+    </InLanguage>
+  );
+}

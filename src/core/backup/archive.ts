@@ -1,0 +1,72 @@
+import type { Append, PickedFile } from '../../platform/files/files';
+import { DiaryError } from '../failures/failure';
+import { checkLimits, MANIFEST } from './format';
+import { BLOCK_BYTES, decodeHeader, encodeHeader, END_BYTES, paddingAfter } from './tar-header';
+
+export interface Entry {
+  name: string;
+  read(): Promise<Uint8Array>;
+}
+
+export function createArchiveWriter(append: Append, time: Date) {
+  let entries = 0;
+  let totalBytes = END_BYTES;
+
+  return {
+    async add(name: string, bytes: Uint8Array) {
+      const padding = new Uint8Array(paddingAfter(bytes.length));
+      entries += 1;
+      totalBytes += BLOCK_BYTES + bytes.length + padding.length;
+      checkLimits({ entries, entryBytes: bytes.length, totalBytes });
+
+      for (const part of [encodeHeader(name, bytes.length, time), bytes, padding]) {
+        if (part.length > 0) await append(part);
+      }
+    },
+
+    end: () => append(new Uint8Array(END_BYTES)),
+  };
+}
+
+const isBlank = (bytes: Uint8Array) => bytes.every((byte) => byte === 0);
+
+const leavesFolder = (path: string) =>
+  /^([/\\]|[a-z]:)/i.test(path) || path.split(/[/\\]/).includes('..');
+
+async function readExactly(file: PickedFile, offset: number, length: number) {
+  if (offset + length > file.sizeBytes) throw new DiaryError('backupCutOff');
+  return file.read(offset, length);
+}
+
+/** Checks everything around the entries, and reads none of them yet. */
+export async function listEntries(file: PickedFile): Promise<Entry[]> {
+  const opening = decodeHeader(await file.read(0, BLOCK_BYTES));
+  if (!opening.isTar && opening.name !== MANIFEST) throw new DiaryError('notABackup');
+
+  const entries: Entry[] = [];
+  let offset = 0;
+  let block = await readExactly(file, offset, BLOCK_BYTES);
+
+  while (!isBlank(block)) {
+    const { name, sizeBytes, isLink, isSound } = decodeHeader(block);
+    if (!isSound) throw new DiaryError('backupAltered');
+    if (isLink || leavesFolder(name)) throw new DiaryError('backupUnsafePath');
+
+    const start = offset + BLOCK_BYTES;
+    entries.push({ name, read: () => readExactly(file, start, sizeBytes) });
+    checkLimits({ entries: entries.length, entryBytes: sizeBytes, totalBytes: file.sizeBytes });
+
+    const padding = paddingAfter(sizeBytes);
+    const following = await readExactly(file, start + sizeBytes, padding + BLOCK_BYTES);
+    if (!isBlank(following.subarray(0, padding))) throw new DiaryError('backupAltered');
+
+    offset = start + sizeBytes + padding;
+    block = following.subarray(padding);
+  }
+
+  const rest = await file.read(offset, END_BYTES + BLOCK_BYTES);
+  if (rest.length < END_BYTES) throw new DiaryError('backupCutOff');
+  if (!isBlank(rest)) throw new DiaryError('backupAltered');
+
+  return entries;
+}

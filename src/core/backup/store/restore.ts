@@ -1,0 +1,79 @@
+// The second half of a restore: the incoming diary takes the place of the one in use.
+import type { Database } from '../../db/database';
+import { migrate, MIGRATIONS } from '../../db/migrate';
+import { takeCopy } from '../../safety/store/copies';
+import { clearLeftovers } from '../../safety/store/launch';
+import { sweepPhotos } from '../../safety/store/photos';
+import { shelve } from '../../safety/store/set-aside';
+import {
+  DIARY_FILE,
+  ifPossible,
+  INCOMING_FILE,
+  withFile,
+  type Storage,
+} from '../../safety/store/storage';
+import { countSteps, type OnProgress } from '../../tasks/progress';
+import type { Incoming } from './incoming';
+import { listPages, replaceRows } from './tables';
+
+const isCutOff = (present: Uint8Array, whole: Uint8Array) =>
+  present.length < whole.length && present.every((byte, index) => byte === whole[index]);
+
+/** Only adds to the folder, so the diary in use and its copies keep every picture. */
+async function addPhotos({ photoFiles }: Storage, { photos }: Incoming, step: () => Promise<void>) {
+  for (const photo of photos) {
+    const jpeg = await photo.read();
+    const present = await photoFiles.read(photo.name);
+
+    if (!present || isCutOff(present, jpeg)) await photoFiles.write(photo.name, jpeg);
+    await step();
+  }
+}
+
+/** The diary changes in one transaction, and a copy of what it held is kept to go back to. */
+export async function restore(
+  diary: Database,
+  storage: Storage,
+  incoming: Incoming,
+  onProgress: OnProgress,
+) {
+  const undone = incoming.copy?.reason === 'restore' ? incoming.copy : null;
+  const wayBack = await takeCopy(diary, storage, undone ? 'undo' : 'restore');
+
+  try {
+    await withFile(storage.diaryFiles, INCOMING_FILE, async (db) => {
+      const pages = await listPages(db);
+      const step = countSteps(incoming.photos.length + pages.length, onProgress);
+
+      await addPhotos(storage, incoming, step);
+      await replaceRows(diary, pages, step);
+    });
+  } catch (error) {
+    await ifPossible(storage.diaryFiles.remove(wayBack));
+    await ifPossible(sweepPhotos(diary, storage));
+    throw error;
+  } finally {
+    await ifPossible(clearLeftovers(storage));
+  }
+
+  if (undone) await ifPossible(storage.diaryFiles.remove(undone.name));
+}
+
+/** A kill between the two moves leaves no diary, which the next launch takes for a damaged one. */
+async function replaceDamagedFile(storage: Storage) {
+  await shelve(storage, DIARY_FILE, 'damaged');
+  await storage.diaryFiles.rename(INCOMING_FILE, DIARY_FILE);
+}
+
+/** Sets the damaged diary aside, which must be closed, and puts the incoming one in its place. */
+export async function recover(storage: Storage, incoming: Incoming, onProgress: OnProgress) {
+  await addPhotos(storage, incoming, countSteps(incoming.photos.length, onProgress));
+  await replaceDamagedFile(storage);
+}
+
+/** Sets the damaged diary aside for an empty one. */
+export async function startAfresh(storage: Storage) {
+  await storage.diaryFiles.remove(INCOMING_FILE);
+  await withFile(storage.diaryFiles, INCOMING_FILE, (db) => migrate(db, MIGRATIONS));
+  await replaceDamagedFile(storage);
+}

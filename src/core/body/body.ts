@@ -1,0 +1,22 @@
+import type { NumberRange } from '../numbers/numbers';
+import { DIARY_RANGE, type DateKey, type DateRange } from '../time/dates';
+
+export const WEIGHT_KG: NumberRange = { min: 20, max: 300, decimals: 1 };
+export const BODY_FAT_PCT: NumberRange = { min: 3, max: 70, decimals: 1 };
+
+/** A weigh-in. A day has at most one. */
+export interface BodyEntry {
+  id: number;
+  date: DateKey;
+  weightKg: number;
+  bodyFatPct: number | null;
+}
+
+/** Meals can be planned ahead, but a weight dated ahead would pass for the current one. */
+export const weighInRange = (today: DateKey): DateRange => ({ from: DIARY_RANGE.from, to: today });
+
+/** A wrong first digit is further off than this share, and a real change seldom is. */
+const UNLIKELY_CHANGE = 0.15;
+
+export const looksMistyped = (weightKg: number, knownKg: number) =>
+  Math.abs(weightKg - knownKg) > knownKg * UNLIKELY_CHANGE;

@@ -1,0 +1,93 @@
+import sql from 'sql-template-tag';
+import type { Statements } from '../../db/database';
+import type { Food } from '../../foods/food';
+import type { Market } from '../../foods/market';
+import { ownCandidate, type OwnFood } from '../../search/own-foods';
+import { TIER } from '../../search/ranking/rank';
+import { search } from '../../search/search';
+import { spacedWords } from '../../search/words/search-text';
+import type { Language } from '../../text/language';
+import { candidatesById, lookUpCandidates } from './candidates';
+import { keepingLast } from './keeping-last';
+import { hasIdIn, selectFoods } from './select-foods';
+
+/** A food of the catalogue, by its id, or one of the user's own. */
+type FoodReference = string | OwnFood;
+
+const isId = (reference: FoodReference) => typeof reference === 'string';
+
+const readerIn = (language: Language) =>
+  keepingLast(async (catalogue, ids) => {
+    // The order of the index, which saves SQLite a sort.
+    const foods = await selectFoods(catalogue, hasIdIn(ids), language, sql`foods.id`);
+    return new Map(foods.map((food) => [food.id, food]));
+  });
+
+const readFoods = { ja: readerIn('ja'), en: readerIn('en') };
+const readEaten = keepingLast(candidatesById);
+
+/** The foods in the order given. An id that the catalogue does not have is left out. */
+export async function foodsById(
+  catalogue: Statements,
+  references: readonly FoodReference[],
+  language: Language,
+): Promise<Food[]> {
+  const byId = await readFoods[language](catalogue, references.filter(isId));
+
+  return references
+    .map((reference) => (isId(reference) ? byId.get(reference) : reference.food))
+    .filter((food) => food !== undefined);
+}
+
+interface SearchOptions {
+  language: Language;
+  home?: Market;
+  ownFoods?: readonly OwnFood[];
+  /** How often each food was logged lately, by its id. */
+  eaten?: ReadonlyMap<string, number>;
+}
+
+/** The best matches among the catalogue's foods and the user's own, exact ones first. */
+export async function searchFoods(
+  catalogue: Statements,
+  query: string,
+  { language, home, ownFoods = [], eaten = new Map() }: SearchOptions,
+): Promise<Food[]> {
+  const eatenFoods = await readEaten(catalogue, [...eaten.keys()]);
+
+  const ranked = await search<FoodReference>(query, {
+    language,
+    home,
+    lookUp: (lookups) => lookUpCandidates(catalogue, lookups),
+    familiar: [...ownFoods.map(ownCandidate), ...eatenFoods.values()].filter((food) => !!food),
+    timesEaten: (reference) => eaten.get(isId(reference) ? reference : reference.food.id),
+  });
+  return foodsById(catalogue, ranked, language);
+}
+
+/** The most commonly logged foods, to offer before anything is typed. */
+export function stapleFoods(catalogue: Statements, language: Language): Promise<Food[]> {
+  return selectFoods(catalogue, sql`tier = ${TIER.staple}`, language);
+}
+
+/** @param barcode In the form that `parseBarcode` gives. */
+export async function foodByBarcode(
+  catalogue: Statements,
+  barcode: string,
+  language: Language,
+): Promise<Food | null> {
+  const hasBarcode = sql`standing = (SELECT min(food) FROM barcodes WHERE code = ${barcode})`;
+  const [food] = await selectFoods(catalogue, hasBarcode, language);
+  return food ?? null;
+}
+
+/** By id, the folded words of each food's names and brand, with a space on either side of each. */
+export async function foodWordsById(
+  catalogue: Statements,
+  ids: readonly string[],
+): Promise<Map<string, string>> {
+  const candidates = await candidatesById(catalogue, ids);
+  return new Map(
+    Array.from(candidates, ([id, candidate]) => [id, spacedWords({ ...candidate, keywords: '' })]),
+  );
+}

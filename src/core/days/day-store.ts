@@ -1,0 +1,70 @@
+import sql from 'sql-template-tag';
+import { readBodyEntries } from '../body/body-store';
+import type { Database, Statements } from '../db/database';
+import { readFoodEntries } from '../entries/food-entry-store';
+import { readExerciseEntries } from '../exercise/exercise-store';
+import { deleteMemoRows, readMemos } from '../memos/memo-store';
+import { groupBy } from '../numbers/group-by';
+import { datesIn, type DateKey, type DateRange } from '../time/dates';
+import type { DayLog, EntryKind } from './day';
+
+const byDate = <Row extends { date: DateKey }>(rows: readonly Row[]) =>
+  groupBy(rows, ({ date }) => date);
+
+const readIncompleteDays = (db: Statements, { from, to }: DateRange) =>
+  db.all<{ date: DateKey }>(
+    sql`SELECT date FROM incompleteDays WHERE date BETWEEN ${from} AND ${to}`,
+  );
+
+export async function readDays(db: Statements, range: DateRange): Promise<DayLog[]> {
+  const [foods, exercises, bodies, incomplete, memos] = await Promise.all([
+    readFoodEntries(db, range).then(byDate),
+    readExerciseEntries(db, range).then(byDate),
+    readBodyEntries(db, range).then(byDate),
+    readIncompleteDays(db, range).then(byDate),
+    readMemos(db, range),
+  ]);
+
+  return datesIn(range).map((date) => ({
+    date,
+    foods: foods.get(date) ?? [],
+    exercises: exercises.get(date) ?? [],
+    body: bodies.get(date)?.[0] ?? null,
+    memo: memos.get(date) ?? null,
+    isIncomplete: incomplete.has(date),
+  }));
+}
+
+/** A day's entries of one kind, in one statement where the whole day takes six. */
+export async function readDayPart(
+  db: Statements,
+  date: DateKey,
+  kind: EntryKind,
+): Promise<Partial<DayLog>> {
+  const day = { from: date, to: date };
+
+  switch (kind) {
+    case 'foods':
+      return { foods: await readFoodEntries(db, day) };
+    case 'exercises':
+      return { exercises: await readExerciseEntries(db, day) };
+    case 'body':
+      return { body: (await readBodyEntries(db, day))[0] ?? null };
+  }
+}
+
+export const setDayIncomplete = (db: Statements, date: DateKey, isIncomplete: boolean) =>
+  db.run(
+    isIncomplete
+      ? sql`INSERT INTO incompleteDays VALUES (${date}) ON CONFLICT DO NOTHING`
+      : sql`DELETE FROM incompleteDays WHERE date = ${date}`,
+  );
+
+export const deleteDay = (db: Database, date: DateKey) =>
+  db.transaction(async (tx) => {
+    await tx.run(sql`DELETE FROM foodEntries WHERE date = ${date}`);
+    await tx.run(sql`DELETE FROM exerciseEntries WHERE date = ${date}`);
+    await tx.run(sql`DELETE FROM bodyEntries WHERE date = ${date}`);
+    await deleteMemoRows(tx, date);
+    await setDayIncomplete(tx, date, false);
+  });

@@ -1,0 +1,70 @@
+import type { BodyEntry } from '../body/body';
+import { intakeKcalOf, type FoodEntry } from '../entries/food-entry';
+import { exerciseKcalOf, type ExerciseEntry } from '../exercise/exercise';
+import { goalOn, type GoalHistory } from '../goals/goal';
+import type { Memo } from '../memos/memo';
+import type { DateKey } from '../time/dates';
+
+/** Everything that was logged on one day. */
+export interface DayLog {
+  date: DateKey;
+  foods: readonly FoodEntry[];
+  exercises: readonly ExerciseEntry[];
+  body: BodyEntry | null;
+  memo: Memo | null;
+  /** The user said that some meals are missing. */
+  isIncomplete: boolean;
+}
+
+/** The parts of a day that are made of entries with ids. */
+export type EntryKind = 'foods' | 'exercises' | 'body';
+
+/** `unlogged` and `incomplete` days are gaps: not 0 kcal, and not within target. */
+export type DayStatus = 'unlogged' | 'incomplete' | 'within' | 'over';
+
+export interface DaySummary {
+  date: DateKey;
+  status: DayStatus;
+  targetKcal: number;
+  intakeKcal: number;
+  exerciseKcal: number;
+  netKcal: number;
+  remainingKcal: number;
+  isOver: boolean;
+  weightKg: number | null;
+}
+
+export const isBlank = ({ foods, exercises, body, memo }: DayLog) =>
+  foods.length === 0 && exercises.length === 0 && body === null && memo === null;
+
+function statusOf(log: DayLog, isOver: boolean): DayStatus {
+  if (log.foods.length === 0) return 'unlogged';
+  if (log.isIncomplete) return 'incomplete';
+
+  return isOver ? 'over' : 'within';
+}
+
+/** The one place where a day is added up, so that every screen agrees. */
+export function summarizeDay(log: DayLog, goals: GoalHistory): DaySummary {
+  const targetKcal = goalOn(log.date, goals).dailyTargetKcal;
+  const intakeKcal = intakeKcalOf(log.foods);
+  const exerciseKcal = exerciseKcalOf(log.exercises);
+  const netKcal = intakeKcal - exerciseKcal;
+  const remainingKcal = targetKcal - netKcal;
+  const isOver = remainingKcal < 0;
+
+  return {
+    date: log.date,
+    status: statusOf(log, isOver),
+    targetKcal,
+    intakeKcal,
+    exerciseKcal,
+    netKcal,
+    remainingKcal,
+    isOver,
+    weightKg: log.body?.weightKg ?? null,
+  };
+}
+
+/** The share of the target that the day has used. Above 1 it is over. */
+export const usedShare = ({ netKcal, targetKcal }: DaySummary) => netKcal / targetKcal;

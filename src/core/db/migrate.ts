@@ -1,0 +1,36 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { DiaryError } from '../failures/failure';
+import type { Database, Statements } from './database';
+import { createDiary } from './migrations/001-diary';
+import { addAdjustment } from './migrations/002/adjustment';
+import { addAlerts } from './migrations/002/alerts';
+import { addOwnFoods } from './migrations/002/foods';
+import { addMemos } from './migrations/002/memos';
+import { addPurchases } from './migrations/002/purchases';
+
+type Migration = readonly Sql[];
+
+/** A diary's format version is the number of these that it has had. Append; never edit one. */
+export const MIGRATIONS: readonly Migration[] = [
+  createDiary,
+  [...addOwnFoods, ...addMemos, ...addPurchases, ...addAdjustment, ...addAlerts],
+];
+
+/** 0 for a file that is still empty. */
+export async function readFormat(db: Statements): Promise<number> {
+  const header = await db.first<{ user_version: number }>(sql`PRAGMA user_version`);
+  return header?.user_version ?? 0;
+}
+
+/** Brings the diary up to date in one transaction, or leaves it exactly as it was. */
+export async function migrate(db: Database, migrations: readonly Migration[]): Promise<void> {
+  const version = await readFormat(db);
+
+  if (version > migrations.length) throw new DiaryError('newerRelease');
+  if (version === migrations.length) return;
+
+  await db.transaction(async (tx) => {
+    for (const statement of migrations.slice(version).flat()) await tx.run(statement);
+    await tx.run(raw(`PRAGMA user_version = ${migrations.length}`));
+  });
+}

@@ -1,0 +1,75 @@
+import sql, { join, type Sql } from 'sql-template-tag';
+import type { Database, Statements } from '../db/database';
+import type { Draft } from '../db/draft';
+import { jsonRows } from '../db/json-rows';
+import { deleteRow, saveRow } from '../db/rows';
+import { attachBarcode, detachBarcode } from '../foods/barcode-store';
+import { HELPING_FIELDS, spreadPortion } from '../foods/portion-store';
+import type { DateKey, DateRange } from '../time/dates';
+import type { FoodEntry } from './food-entry';
+
+export function selectFoodEntries(
+  db: Statements,
+  condition: Sql,
+  order: Sql,
+): Promise<FoodEntry[]> {
+  const entries = sql`
+    SELECT json_object(
+      'id', id, 'date', date, 'timeMin', timeMin, 'periodId', periodId, 'groupId', groupId,
+      'foodId', foodId, ${HELPING_FIELDS}
+    ) AS json
+    FROM foodEntries WHERE ${condition} ORDER BY ${order}`;
+
+  return jsonRows(db, entries);
+}
+
+export const readFoodEntries = (db: Statements, { from, to }: DateRange) =>
+  selectFoodEntries(db, sql`date BETWEEN ${from} AND ${to}`, sql`date, timeMin, id`);
+
+/** Days in a row with food logged. Today adds to the run but, while it lasts, cannot break it. */
+export async function readStreakDays(db: Statements, today: DateKey): Promise<number> {
+  const row = await db.first<{ days: number }>(sql`
+    WITH RECURSIVE run (day) AS (
+      SELECT ${today}
+      UNION ALL
+      SELECT date(day, '-1 day') FROM run
+      WHERE EXISTS (SELECT 1 FROM foodEntries WHERE date = date(day, '-1 day'))
+    )
+    SELECT count(*) - 1 + EXISTS (SELECT 1 FROM foodEntries WHERE date = ${today}) AS days
+    FROM run`);
+  return row?.days ?? 0;
+}
+
+export const saveFoodEntry = (db: Statements, entry: Draft<FoodEntry>) =>
+  saveRow(db, 'foodEntries', spreadPortion(entry));
+
+export const deleteFoodEntry = (db: Statements, id: number) => deleteRow(db, 'foodEntries', id);
+
+/**
+ * Saves all of the entries or none, and gives their ids.
+ * @param barcode An unknown code, which means the entry's food from now on.
+ */
+export function saveFoodEntries(
+  db: Database,
+  entries: readonly Draft<FoodEntry>[],
+  barcode?: string,
+) {
+  async function save(tx: Statements) {
+    const ids = [];
+    for (const entry of entries) {
+      ids.push(await saveFoodEntry(tx, entry));
+      if (barcode && entry.foodId) await attachBarcode(tx, barcode, entry.foodId);
+    }
+    return ids;
+  }
+
+  // One statement is all or nothing by itself, and spares two trips to the database.
+  return entries.length === 1 && !barcode ? save(db) : db.transaction(save);
+}
+
+/** Takes back what `saveFoodEntries` added. */
+export const deleteFoodEntries = (db: Database, ids: readonly number[], barcode?: string) =>
+  db.transaction(async (tx) => {
+    await tx.run(sql`DELETE FROM foodEntries WHERE id IN (${join(ids)})`);
+    if (barcode) await detachBarcode(tx, barcode);
+  });

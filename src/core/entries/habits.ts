@@ -1,0 +1,70 @@
+import { isSamePortion, type Food } from '../foods/food';
+import { usualServing, type Serving } from '../foods/serving';
+import type { Helping } from './food-entry';
+
+const MAX_USUAL_FOODS = 12;
+const MAX_EATEN_FOODS = 200;
+
+/** An entry that came from no food, as an imported one does, is known by its name. */
+export const NAMED_FOOD_PREFIX = 'named:';
+
+/** A food eaten lately in one period, in the amount last used there. */
+export interface Habit extends Helping {
+  foodId: string;
+  periodId: number | null;
+  times: number;
+  /** Like `times`, but an older entry counts for less. */
+  weight: number;
+}
+
+/** The latest comes first. */
+export type Habits = readonly Habit[];
+
+const byWeight = (habits: Habits) => [...habits].sort((a, b) => b.weight - a.weight);
+
+/** What is most eaten in that period, and then what else was eaten last. */
+export function habitualFoodIds(habits: Habits, periodId?: number | null) {
+  const usual = byWeight(habits.filter((habit) => habit.periodId === periodId))
+    .map(({ foodId }) => foodId)
+    .slice(0, MAX_USUAL_FOODS);
+  const recent = [...new Set(habits.map(({ foodId }) => foodId))]
+    .filter((id) => !usual.includes(id))
+    .slice(0, MAX_USUAL_FOODS);
+
+  return { usual, recent };
+}
+
+export function timesEaten(habits: Habits): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { foodId, times } of byWeight(habits).slice(0, MAX_EATEN_FOODS)) {
+    counts.set(foodId, (counts.get(foodId) ?? 0) + times);
+  }
+  return counts;
+}
+
+/** The amount last used, in that period if possible, with the figures that the food has now. */
+export function lastServing(food: Food, habits: Habits, periodId?: number | null): Serving {
+  const ofFood = habits.filter(({ foodId }) => foodId === food.id);
+  const last = ofFood.find((habit) => habit.periodId === periodId) ?? ofFood[0];
+  if (!last) return usualServing(food);
+
+  // By its label first, since every size of black coffee has the same figures.
+  const same = food.portions.filter((each) => isSamePortion(each, last.portion));
+  const portion = same.find(({ label }) => label === last.portion.label) ?? same[0];
+  if (!portion || (last.unit === 'gram' && portion.grams === null)) return usualServing(food);
+
+  return { portion, unit: last.unit, quantity: last.quantity };
+}
+
+/** The foods that exist only as entries. */
+export const namedFoods = (habits: Habits) =>
+  habits
+    .filter(({ foodId }) => foodId.startsWith(NAMED_FOOD_PREFIX))
+    .map(({ foodId: id, name, brand, portion }): Food => ({
+      id,
+      name,
+      brand,
+      source: 'custom',
+      origin: null,
+      portions: [portion],
+    }));

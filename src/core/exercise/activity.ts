@@ -1,0 +1,57 @@
+import type { NumberRange } from '../numbers/numbers';
+import type { Language } from '../text/language';
+import { BUILT_IN_ACTIVITIES, type ActivityCategory } from './built-in-activities';
+
+export const ACTIVITY_NAME_MAX_LENGTH = 40;
+export const MET: NumberRange = { min: 1, max: 25, decimals: 1 };
+
+export interface CustomActivity {
+  id: number;
+  name: string;
+  met: number;
+}
+
+/** How the user has shaped the exercise list. */
+export interface ActivityChoices {
+  custom: readonly CustomActivity[];
+  hiddenIds: readonly string[];
+}
+
+/** An activity as the app shows it, already in the user's language. */
+export interface Activity {
+  id: string;
+  name: string;
+  met: number;
+  category: ActivityCategory | 'custom';
+  /** Other words that find it. */
+  keywords: readonly string[];
+  isHidden: boolean;
+  /** The record to edit, for one of the user's own. */
+  custom: CustomActivity | null;
+}
+
+export function listActivities({ custom, hiddenIds }: ActivityChoices, language: Language) {
+  const own = custom.map((activity): Activity => ({
+    ...activity,
+    id: `custom:${activity.id}`,
+    category: 'custom',
+    keywords: [],
+    isHidden: false,
+    custom: activity,
+  }));
+
+  const builtIn = BUILT_IN_ACTIVITIES.map(({ code, name, met, category, keywords }): Activity => {
+    const id = `compendium:${code}`;
+    return {
+      id,
+      name: name[language],
+      met,
+      category,
+      keywords: [...keywords, ...Object.values(name)],
+      isHidden: hiddenIds.includes(id),
+      custom: null,
+    };
+  });
+
+  return [...own, ...builtIn];
+}

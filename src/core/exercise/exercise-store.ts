@@ -1,0 +1,40 @@
+import sql from 'sql-template-tag';
+import type { Database, Statements } from '../db/database';
+import { deleteRow, saveRow } from '../db/rows';
+import type { DateKey, DateRange } from '../time/dates';
+import type { ExerciseDraft, ExerciseEntry } from './exercise';
+
+export const readExerciseEntries = (db: Statements, { from, to }: DateRange) =>
+  db.all<ExerciseEntry>(
+    sql`SELECT * FROM exerciseEntries WHERE date BETWEEN ${from} AND ${to} ORDER BY date, id`,
+  );
+
+/** The last fifty entries, the latest first. */
+export const readRecentExerciseEntries = (db: Statements) =>
+  db.all<ExerciseEntry>(sql`SELECT * FROM exerciseEntries ORDER BY id DESC LIMIT 50`);
+
+/**
+ * The weight that exercise on that date is worked out from: the latest weigh-in up to then, or
+ * else the onboarding weight. An entry that stays on its date keeps the weight that it has.
+ */
+export async function readExerciseWeightKg(db: Statements, date: DateKey, entryId?: number) {
+  const row = await db.first<{ weightKg: number }>(sql`
+    SELECT coalesce(
+      (SELECT weightUsedKg FROM exerciseEntries WHERE id = ${entryId ?? null} AND date = ${date}),
+      (SELECT weightKg FROM bodyEntries WHERE date <= ${date} ORDER BY date DESC LIMIT 1),
+      onboardingWeightKg
+    ) AS weightKg
+    FROM profile`);
+  if (!row) throw new Error('The diary has no profile yet');
+
+  return row.weightKg;
+}
+
+export const saveExerciseEntry = (db: Database, entry: ExerciseDraft) =>
+  db.transaction(async (tx) => {
+    const weightUsedKg = await readExerciseWeightKg(tx, entry.date, entry.id);
+    return saveRow(tx, 'exerciseEntries', { ...entry, weightUsedKg });
+  });
+
+export const deleteExerciseEntry = (db: Statements, id: number) =>
+  deleteRow(db, 'exerciseEntries', id);

@@ -1,0 +1,50 @@
+import { clamp, roundTo, type NumberRange } from '../numbers/numbers';
+import { scaleKcal, scaleNutrients } from '../nutrients/nutrients';
+import { isBareWeight, type Food, type Portion } from './food';
+
+export type AmountUnit = 'portion' | 'gram';
+
+export const QUANTITY: Record<AmountUnit, NumberRange> = {
+  portion: { min: 0.1, max: 20, decimals: 3 },
+  gram: { min: 1, max: 5000, decimals: 1 },
+};
+
+/** How much of a food was eaten: a number of portions or, if the portion has a weight, grams. */
+export interface Serving {
+  portion: Portion;
+  unit: AmountUnit;
+  quantity: number;
+}
+
+function portionCount({ portion, unit, quantity }: Serving): number {
+  if (unit === 'portion') return quantity;
+  if (portion.grams === null) throw new Error('A portion with no weight cannot be served in grams');
+
+  return quantity / portion.grams;
+}
+
+export const nutrientsOf = (serving: Serving) =>
+  scaleNutrients(serving.portion, portionCount(serving));
+
+export const kcalOf = (serving: Serving) => scaleKcal(serving.portion, portionCount(serving));
+
+export function gramsOf({ portion, unit, quantity }: Serving): number | null {
+  if (unit === 'gram') return quantity;
+  return portion.grams === null ? null : roundTo(portion.grams * quantity, QUANTITY.gram.decimals);
+}
+
+export const oneOf = (portion: Portion): Serving => ({ portion, unit: 'portion', quantity: 1 });
+
+/** The same amount counted in grams, where the portion has a weight. */
+export function inGrams(serving: Serving): Serving {
+  const grams = gramsOf(serving);
+  if (grams === null) return serving;
+
+  const { min, max } = QUANTITY.gram;
+  return { portion: serving.portion, unit: 'gram', quantity: clamp(grams, min, max) };
+}
+
+/** What logging a food starts from. */
+export function usualServing({ portions: [portion] }: Food): Serving {
+  return isBareWeight(portion) ? inGrams(oneOf(portion)) : oneOf(portion);
+}

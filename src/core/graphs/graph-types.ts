@@ -1,0 +1,74 @@
+import type { Graph } from './graph';
+import type { GraphSource } from './source';
+import { bmi, bodyFat, weight, weightChange, weightGoal } from './types/body';
+import { groupShare, groupStack, periodShare, periodStack } from './types/breakdown';
+import { intake, monthlyAverage, net, remaining, weekdayAverage } from './types/energy';
+import { exerciseKcal, exerciseMinutes } from './types/exercise';
+import { daysOver, streak } from './types/habits';
+import { pfcShare, pfcTotals } from './types/pfc';
+
+export const SECTIONS = ['energy', 'body', 'breakdown', 'habits'] as const;
+
+export type ChartStyle = 'bar' | 'line' | 'pie';
+
+interface GraphType {
+  build: (source: GraphSource) => Graph;
+  section: (typeof SECTIONS)[number];
+  /** The usual one first. A weight has no bars, because its axis does not start from zero. */
+  styles: readonly [ChartStyle, ...ChartStyle[]];
+  /** What must be logged before there is anything to draw. */
+  needs: 'food' | 'pastDays' | 'nutrients' | 'exercise' | 'weight' | 'twoWeights' | 'bodyFat';
+}
+
+const BAR = ['bar'] as const;
+const LINE = ['line'] as const;
+const PIE = ['pie'] as const;
+const EITHER = ['bar', 'line'] as const;
+
+const types = {
+  intake: { build: intake, section: 'energy', styles: EITHER, needs: 'food' },
+  net: { build: net, section: 'energy', styles: EITHER, needs: 'food' },
+  remaining: { build: remaining, section: 'energy', styles: EITHER, needs: 'food' },
+  weekdayAverage: { build: weekdayAverage, section: 'energy', styles: EITHER, needs: 'pastDays' },
+  monthlyAverage: { build: monthlyAverage, section: 'energy', styles: EITHER, needs: 'pastDays' },
+
+  weight: { build: weight, section: 'body', styles: LINE, needs: 'weight' },
+  weightGoal: { build: weightGoal, section: 'body', styles: LINE, needs: 'weight' },
+  bmi: { build: bmi, section: 'body', styles: LINE, needs: 'weight' },
+  bodyFat: { build: bodyFat, section: 'body', styles: LINE, needs: 'bodyFat' },
+  weightChange: { build: weightChange, section: 'body', styles: EITHER, needs: 'twoWeights' },
+
+  periodStack: { build: periodStack, section: 'breakdown', styles: EITHER, needs: 'food' },
+  groupStack: { build: groupStack, section: 'breakdown', styles: EITHER, needs: 'food' },
+  pfcTotals: { build: pfcTotals, section: 'breakdown', styles: EITHER, needs: 'nutrients' },
+  periodShare: { build: periodShare, section: 'breakdown', styles: PIE, needs: 'food' },
+  groupShare: { build: groupShare, section: 'breakdown', styles: PIE, needs: 'food' },
+  pfcShare: { build: pfcShare, section: 'breakdown', styles: PIE, needs: 'nutrients' },
+
+  exerciseKcal: { build: exerciseKcal, section: 'habits', styles: EITHER, needs: 'exercise' },
+  exerciseMinutes: { build: exerciseMinutes, section: 'habits', styles: EITHER, needs: 'exercise' },
+  streak: { build: streak, section: 'habits', styles: EITHER, needs: 'food' },
+  daysOver: { build: daysOver, section: 'habits', styles: BAR, needs: 'pastDays' },
+} satisfies Record<string, GraphType>;
+
+export type GraphId = keyof typeof types;
+
+export const GRAPH_TYPES: Record<GraphId, GraphType> = types;
+export const GRAPH_IDS = Object.keys(types) as GraphId[];
+
+const FREE: readonly GraphId[] = [
+  'intake',
+  'net',
+  'remaining',
+  'weight',
+  'weightGoal',
+  'bmi',
+  'bodyFat',
+  'periodStack',
+  'groupStack',
+  'exerciseKcal',
+];
+
+export const isLocked = (id: GraphId, isPremium: boolean) => !isPremium && !FREE.includes(id);
+
+export const hasTrend = (id: GraphId) => id === 'weight' || id === 'weightGoal';

@@ -1,0 +1,41 @@
+import { roundTo, sum } from '../numbers/numbers';
+import type { GraphRow, Series, Unit } from './graph';
+
+export const DECIMALS: Record<Unit, 0 | 1> = {
+  kcal: 0,
+  kg: 1,
+  bmi: 1,
+  bodyFat: 1,
+  share: 0,
+  grams: 1,
+  minutes: 0,
+  days: 0,
+};
+
+const MOST_STEPS = 5;
+/** Keeps a reading off the edge, and a wobble of a tenth from filling the chart. */
+const READING_MARGIN = 0.3;
+
+/** The value axis, in round steps: from zero for amounts, and fitted to readings. */
+export function scaleOf(series: readonly [Series, ...Series[]], rows: readonly GraphRow[]) {
+  const hasAmounts = series.some(({ mark }) => mark === 'amount');
+
+  const heights = rows.flatMap(({ values }) => {
+    const marked = (isWanted: (mark: Series['mark']) => boolean) =>
+      series.flatMap(({ mark }, column) => (mark && isWanted(mark) ? (values[column] ?? []) : []));
+    const lines = marked((mark) => mark !== 'amount');
+
+    return hasAmounts ? [0, sum(marked((mark) => mark === 'amount')), ...lines] : lines;
+  });
+  const margin = hasAmounts ? 0 : READING_MARGIN;
+  const low = Math.min(...heights) - margin;
+  const high = Math.max(...heights) + margin;
+
+  const rough = Math.max((high - low) / MOST_STEPS, 10 ** -DECIMALS[series[0].unit]);
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const interval = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
+  const lowStep = Math.floor(low / interval);
+  const highStep = Math.max(lowStep + 1, Math.ceil(high / interval));
+
+  return { interval, min: roundTo(lowStep * interval, 1), max: roundTo(highStep * interval, 1) };
+}

@@ -1,0 +1,111 @@
+import { bmiOf } from '../../body/bmi';
+import { summarizeDay } from '../../days/day';
+import { goalOn, type Goal } from '../../goals/goal';
+import { daysBetween, type DateKey } from '../../time/dates';
+import { trendKgByDate, trendOf } from '../../trend/diary-trend';
+import { averageOf, dayRow, highestOf, lowestOf, rangeOf, type Column } from '../columns';
+import { leadValue, type Graph } from '../graph';
+import type { GraphSource } from '../source';
+import { inWeeks, WEEK_DAYS } from '../spans';
+
+function readings({ days }: GraphSource, measured: Column, ...lines: Column[]): Graph {
+  const { unit, of } = measured;
+  const shown = lines.filter((line) => days.some((day) => line.of(day) !== null));
+  const columns = [{ ...measured, mark: 'reading', color: 'accent' }, ...shown] as const;
+  const values = days.flatMap((day) => of(day) ?? []);
+  const [first = 0] = values;
+  const latest = values.at(-1) ?? null;
+  const change = latest !== null && values.length > 1 ? latest - first : null;
+
+  return {
+    series: columns,
+    rows: days.map((day) => dayRow(day, columns)),
+    headline: { label: 'latest', unit, value: latest },
+    figures: [
+      { label: 'change', unit, isChange: true, value: change },
+      { label: 'lowest', unit, value: lowestOf(values) },
+      { label: 'highest', unit, value: highestOf(values) },
+    ],
+  };
+}
+
+export const bmi = (source: GraphSource) =>
+  readings(source, {
+    label: 'bmi',
+    unit: 'bmi',
+    of: ({ body }) => body && bmiOf(body.weightKg, source.profile.heightCm),
+  });
+
+export const bodyFat = (source: GraphSource) =>
+  readings(source, {
+    label: 'bodyFat',
+    unit: 'bodyFat',
+    of: ({ body }) => body?.bodyFatPct ?? null,
+  });
+
+const WEIGHT: Column = { label: 'weight', unit: 'kg', of: (day) => day.weightKg };
+
+function trendIn({ runUp, days, profile, goals, today }: GraphSource): Column {
+  const earlier = runUp.map((log) => summarizeDay(log, goals));
+  const kgOn = trendKgByDate(trendOf([...earlier, ...days], profile, today));
+
+  return {
+    label: 'trend',
+    unit: 'kg',
+    mark: 'trend',
+    color: 'accent',
+    of: ({ date }) => kgOn.get(date) ?? null,
+  };
+}
+
+export const weight = (source: GraphSource) => readings(source, WEIGHT, trendIn(source));
+
+/** Where an even pace from the goal's start to its date would be on that day. */
+function plannedKg(date: DateKey, { startDate, startWeightKg, targetDate, targetWeightKg }: Goal) {
+  if (targetDate === null || date < startDate || date > targetDate) return null;
+
+  const progress = daysBetween(startDate, date) / daysBetween(startDate, targetDate);
+  return startWeightKg + (targetWeightKg - startWeightKg) * progress;
+}
+
+export function weightGoal(source: GraphSource): Graph {
+  const goalKg = (date: DateKey) => goalOn(date, source.goals).targetWeightKg;
+  const planKg = (date: DateKey) => plannedKg(date, goalOn(date, source.goals));
+
+  const graph = readings(
+    source,
+    WEIGHT,
+    trendIn(source),
+    { label: 'plan', unit: 'kg', mark: 'plan', color: 'within', of: ({ date }) => planKg(date) },
+    { label: 'goal', unit: 'kg', mark: 'target', color: 'text', of: ({ date }) => goalKg(date) },
+  );
+  const latestKg = graph.headline.value;
+  const toGoalKg = latestKg && Math.max(0, latestKg - goalKg(rangeOf(source.days).to));
+
+  return { ...graph, headline: { label: 'toGoal', unit: 'kg', value: toGoalKg } };
+}
+
+/** From one week's last weigh-in to the next one's. Weeks with none share the change evenly. */
+export function weightChange({ days, earlierWeighIn }: GraphSource): Graph {
+  let previous = earlierWeighIn;
+
+  const rows = inWeeks(days).map((week) => {
+    const label = rangeOf(week);
+    const weighIns = week.flatMap(({ body }) => body ?? []);
+    const from = previous ?? weighIns[0];
+    const to = weighIns.at(-1);
+    previous = to ?? previous;
+    if (!from || !to || from === to) return { label, values: [null] };
+
+    const weeks = Math.max(1, Math.round(daysBetween(from.date, to.date) / WEEK_DAYS));
+    return { label, values: [(to.weightKg - from.weightKg) / weeks] };
+  });
+
+  const change = { unit: 'kg', isChange: true } as const;
+  return {
+    series: [{ ...change, label: 'change', mark: 'amount', color: 'accent' }],
+    rows,
+    headline: { ...change, label: 'weeklyAverage', value: averageOf(rows.map(leadValue)) },
+    figures: [],
+  };
+}

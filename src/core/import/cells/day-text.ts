@@ -1,0 +1,85 @@
+import { isExists } from 'date-fns/isExists';
+import type { DateKey } from '../../time/dates';
+import { plain } from './words';
+
+export const DATE_ORDERS = ['ymd', 'mdy', 'dmy'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** As much of a date as a cell gives. */
+export interface WrittenDay {
+  year?: number;
+  month?: number;
+  day?: number;
+}
+
+/** The day that a text means in each order in which it makes sense. */
+export type DayReadings = Partial<Record<DateOrder, WrittenDay>>;
+
+/** A leap year and a long month stand in for those not written. `null` if there is no such day. */
+export function dateOf({ year = 2000, month = 1, day = 0 }: WrittenDay): DateKey | null {
+  if (!isExists(year, month - 1, day)) return null;
+  return [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH_NAME = new RegExp(`(${MONTHS.join('|')})[a-z]*`);
+const DECORATION =
+  /\(.*\)|[月火水木金土日]曜日?|(?<=[日 ]|[/.-]\d\d?)[月火水木金土日]$|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b( of)?/g;
+const ERA = /(令和|平成|^[rh])\.? ?(\d\d?|元)/;
+const RUN_TOGETHER = /^(\d{4})(\d\d)(\d\d)$/;
+
+const monthNumber = (text: string) => MONTHS.indexOf(text) + 1 || Number(text);
+
+const westernYears = (text: string) =>
+  text.replace(ERA, (_, era: string, year: string) =>
+    String((/令|r/.test(era) ? 2018 : 1988) + (year === '元' ? 1 : Number(year))),
+  );
+
+/** Spreadsheets count days from 30 December 1899. */
+const fromSerial = (days: string) =>
+  new Date(Date.UTC(1899, 11, 30 + Number(days))).toISOString().slice(0, 10);
+
+/** @param order A letter for each of the parts. */
+function inOrder(parts: string[], order: string): WrittenDay | undefined {
+  const [year, month, day] = ['y', 'm', 'd'].map((letter) => parts[order.indexOf(letter)]);
+  if (parts.length !== order.length || (year && !/^(\d\d){1,2}$/.test(year))) return undefined;
+
+  const written = {
+    year: year ? Number(year.padStart(4, '20')) : undefined,
+    month: month ? monthNumber(month) : undefined,
+    day: Number(day),
+  };
+  return dateOf(written) ? written : undefined;
+}
+
+export function readDay(dayText: string): DayReadings {
+  const text = westernYears(dayText.replace(DECORATION, '').trim())
+    .replace(/^\d{5}$/, fromSerial)
+    .replace(RUN_TOGETHER, '$1-$2-$3')
+    .replace(MONTH_NAME, ' $1 ');
+  if (/[年月]$/.test(text)) return {};
+
+  const parts = text.split(/[\s,./_・年月日ー-]+/).filter(Boolean);
+  const [ymd, mdy, dmy] = DATE_ORDERS.map((order) =>
+    inOrder(parts, ['d', order.replace('y', '')][parts.length - 1] ?? order),
+  );
+
+  // 月 or a month's name leaves no doubt, whatever the order of the file's other dates.
+  const named = MONTH_NAME.test(text) ? (dmy ?? mdy ?? ymd) : undefined;
+  const certain = /月|^\d{4}/.test(text) ? ymd : named;
+  return certain ? { ymd: certain, mdy: certain, dmy: certain } : { ymd, mdy, dmy };
+}
+
+const MONTH_ALONE = new RegExp(`^(\\d\\d?(?=月)|${MONTHS.join('|')})(月|[a-z]*)$`);
+const YEAR_AND_MONTH = /^\D*(20\d\d)(?!年度)(?:(?:年 ?|[/-])(\d\d?))?\D*$/;
+const WORD_BEFORE_YEAR = /\b([a-z]{3})[a-z]* 20/;
+
+/** The year or month of a title such as 2026年11月の体重 or "Weight 2026". */
+export function readTitle(title: string): WrittenDay | undefined {
+  const text = westernYears(plain(title));
+  const alone = MONTH_ALONE.exec(text)?.[1];
+  if (alone) return { month: monthNumber(alone) };
+
+  const [, year, month = WORD_BEFORE_YEAR.exec(text)?.[1] ?? ''] = YEAR_AND_MONTH.exec(text) ?? [];
+  return year ? { year: Number(year), month: monthNumber(month) || undefined } : undefined;
+}

@@ -1,0 +1,57 @@
+import { oneOf, QUANTITY, type Serving } from '../../foods/serving';
+import { roundTo } from '../../numbers/numbers';
+import { mapNutrients, type Nutrients } from '../../nutrients/nutrients';
+import { parseFigure } from '../cells/figure-text';
+import { DECIMALS, detailOf, measure, NAME_MAX_LENGTH, textOf, within, type Row } from './row';
+
+export const ANY_AMOUNT = { min: 0, max: 1e8, decimals: DECIMALS };
+
+/** How far a total may be from its portion's figure through the export's rounding alone. */
+const ROUNDING = { kcal: 0.501, grams: 0.0501 };
+
+/** The amount as a count of portions or of grams, which is how the diary's own export gives it. */
+function countedServing(row: Row, totals: Nutrients): Serving | null {
+  const grams = detailOf(row, 'portionGrams', { ...ANY_AMOUNT, min: 0.001 });
+  const unit = grams && textOf(row, 'unit') === 'g' ? 'gram' : 'portion';
+  const quantity = within(measure(row, 'amount') ?? 1, QUANTITY[unit]);
+  if (quantity === null) return null;
+
+  const portions = grams && unit === 'gram' ? quantity / grams : quantity;
+
+  // A total that was changed in a spreadsheet wins over the portion's figure.
+  function perPortion(key: keyof Nutrients, total: number, rounding: number) {
+    const each = detailOf(row, `${key}Each`, ANY_AMOUNT);
+    const agrees = each !== null && Math.abs(each * portions - total) <= rounding;
+    return agrees ? each : roundTo(total / portions, DECIMALS);
+  }
+
+  const portion = {
+    label: textOf(row, 'portion'),
+    grams,
+    kcal: perPortion('kcal', totals.kcal, ROUNDING.kcal),
+    ...mapNutrients((key) => {
+      const total = totals[key];
+      return total === null ? null : perPortion(key, total, ROUNDING.grams);
+    }),
+  };
+  return { portion, unit, quantity };
+}
+
+/** Other files give figures for all that was eaten, so that becomes one portion. */
+function wholeServing(row: Row, totals: Nutrients): Serving {
+  const amount = `${textOf(row, 'amount')} ${textOf(row, 'unit')}`.trim();
+  const figure = amount ? parseFigure(amount, ',') : null;
+  const isWeighed = figure && (figure.unit ?? row.table.columns.amount?.unit) === 'g';
+  const grams = isWeighed ? within(figure.value, QUANTITY.gram) : null;
+  if (grams) {
+    return { portion: { label: `${grams} g`, grams, ...totals }, unit: 'gram', quantity: grams };
+  }
+
+  const parts = [textOf(row, 'portion'), amount.replace(/\.0+\b/, '')];
+  const label = parts.filter(Boolean).join(' × ').slice(0, NAME_MAX_LENGTH);
+  return oneOf({ label, grams: null, ...totals });
+}
+
+/** Its portion's label is empty if the file gives no amount. */
+export const readServing = (row: Row, totals: Nutrients): Serving =>
+  (row.table.columns.kcalEach && countedServing(row, totals)) ?? wholeServing(row, totals);

@@ -1,0 +1,39 @@
+import type { Statements } from '../../db/database';
+import { foodOfCustom } from '../custom-food';
+import { foodOfSet } from '../food-set';
+import { readCustomFoods } from './custom-foods';
+import { readFavouriteIds } from './favourites';
+import { readFoodSets } from './food-sets';
+import { readOnlineFoods } from './online-foods';
+
+/**
+ * Every food that the diary keeps, ready to be searched.
+ * @param servingLabel Names one serving of a dish.
+ */
+export async function readOwnFoods(db: Statements, servingLabel: string) {
+  const [customFoods, foodSets, online, favouriteIds] = await Promise.all([
+    readCustomFoods(db),
+    readFoodSets(db),
+    readOnlineFoods(db),
+    readFavouriteIds(db),
+  ]);
+  const sets = foodSets.map((record) => ({
+    food: foodOfSet(record, servingLabel),
+    reading: '',
+    record,
+  }));
+
+  return {
+    custom: customFoods.map((record) => ({
+      food: foodOfCustom(record),
+      reading: record.reading,
+      record,
+    })),
+    dishes: sets.filter(({ record }) => record.servings !== null),
+    meals: sets.filter(({ record }) => record.servings === null),
+    online,
+    favouriteIds,
+  };
+}
+
+export type OwnFoods = Awaited<ReturnType<typeof readOwnFoods>>;

@@ -1,0 +1,50 @@
+// Food search reads each name aloud in advance. Memos are too long for that, and a reading does not
+// tell where in the text it matched, so here the lexicon is read the other way round.
+import { foldWords, isCompound } from '../search/words/fold';
+import lexicon from '../search/words/lexicon.json';
+
+/** The ways to divide a word multiply with its length. Letters past this must match as they are. */
+const MAX_RESPELT_LENGTH = 12;
+
+const writingsByReading = new Map<string, string[]>();
+
+/** Built at first use rather than at launch. */
+export function loadWritings(): ReadonlyMap<string, readonly string[]> {
+  if (writingsByReading.size > 0) return writingsByReading;
+
+  for (const [written, readings] of Object.entries(lexicon)) {
+    const writing = foldWords(written).join('');
+
+    for (const reading of readings.flatMap(foldWords)) {
+      writingsByReading.set(reading, [...(writingsByReading.get(reading) ?? []), writing]);
+    }
+  }
+  return writingsByReading;
+}
+
+/** Longest first, so that a match takes in all of 唐揚げ and not just 唐揚. */
+const anyOf = (texts: readonly string[]) =>
+  `(?:${[...texts].sort((a, b) => b.length - a.length).join('|')})`;
+
+function anyWritingOf(word: string): string {
+  const branches = [];
+
+  for (let length = word.length; length > 0; length -= 1) {
+    const head = word.slice(0, length);
+    const writings = [...(loadWritings().get(head) ?? []), ...(length === 1 ? [head] : [])];
+    if (writings.length > 0) branches.push(anyOf(writings) + anyWritingOf(word.slice(length)));
+  }
+  return `(?:${branches.join('|')})`;
+}
+
+/** Finds a folded word in folded text: からあげ also as 唐揚げ or から揚げ, and rice not in price. */
+export const wordPattern = (word: string) =>
+  new RegExp(
+    isCompound(word)
+      ? anyWritingOf(word.slice(0, MAX_RESPELT_LENGTH)) + word.slice(MAX_RESPELT_LENGTH)
+      : `\\b${word}`,
+    'g',
+  );
+
+export const literalPattern = (text: string) =>
+  new RegExp(text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'g');

@@ -1,0 +1,85 @@
+import type { Swatch } from '../appearance/swatches';
+import type { Draft } from '../db/draft';
+import { atTime, shiftTime } from '../time/time-of-day';
+
+export const PERIOD_NAME_MAX_LENGTH = 20;
+
+export type Meal = 'breakfast' | 'lunch' | 'snack' | 'dinner';
+
+/** Both ends are included. An end before the start wraps past midnight. */
+export interface TimeRange {
+  startMin: number;
+  endMin: number;
+}
+
+export interface Period extends TimeRange {
+  id: number;
+  /** Which default period this began as. It names the period, in any language, until renamed. */
+  meal: Meal | null;
+  name: string | null;
+  color: Swatch;
+  /** When to say that nothing is logged yet, or `null` for never. */
+  alertMin: number | null;
+}
+
+const defaultPeriod = (meal: Meal, color: Swatch, firstHour: number, lastHour: number) => ({
+  meal,
+  name: null,
+  color,
+  startMin: atTime(firstHour, 0),
+  endMin: atTime(lastHour, 59),
+  alertMin: null,
+});
+
+export const DEFAULT_PERIODS: readonly Draft<Period>[] = [
+  defaultPeriod('breakfast', 'orange', 7, 9),
+  defaultPeriod('lunch', 'green', 11, 13),
+  defaultPeriod('snack', 'pink', 14, 16),
+  defaultPeriod('dinner', 'indigo', 17, 21),
+];
+
+/** `null` is Other. */
+export const findPeriod = (periods: readonly Period[], id: number | null) =>
+  periods.find((period) => period.id === id) ?? null;
+
+export function includesTime({ startMin, endMin }: TimeRange, timeMin: number): boolean {
+  return startMin <= endMin
+    ? startMin <= timeMin && timeMin <= endMin
+    : startMin <= timeMin || timeMin <= endMin;
+}
+
+export const overlaps = (a: TimeRange, b: TimeRange) =>
+  includesTime(a, b.startMin) || includesTime(b, a.startMin);
+
+/** Where an entry sits in its day. A `periodId` of `null` is "Other". */
+export interface Slot {
+  timeMin: number;
+  periodId: number | null;
+}
+
+/** The clock decides the period. */
+export const slotAtTime = (timeMin: number, periods: readonly Period[]): Slot => ({
+  timeMin,
+  periodId: periods.find((period) => includesTime(period, timeMin))?.id ?? null,
+});
+
+/** A chosen period wins over the clock: a time outside it becomes the period's start. */
+export const slotInPeriod = (period: Period | null, timeMin: number): Slot => ({
+  timeMin: period && !includesTime(period, timeMin) ? period.startMin : timeMin,
+  periodId: period?.id ?? null,
+});
+
+/** A range for a new period: up to two hours of the last gap that follows another. */
+export function freeRange(periods: readonly Period[]): TimeRange {
+  const isFree = (timeMin: number) => slotAtTime(timeMin, periods).periodId === null;
+  const startMin =
+    periods
+      .map(({ endMin }) => shiftTime(endMin, 1))
+      .filter(isFree)
+      .at(-1) ?? atTime(7, 0);
+
+  let minutes = 1;
+  while (minutes < 120 && isFree(shiftTime(startMin, minutes))) minutes += 1;
+
+  return { startMin, endMin: shiftTime(startMin, minutes - 1) };
+}

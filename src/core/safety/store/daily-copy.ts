@@ -1,0 +1,20 @@
+import sql from 'sql-template-tag';
+import type { Statements } from '../../db/database';
+import { readDieter } from '../../goals/dieter-store';
+import { takeCopy } from './copies';
+import { sweepPhotos } from './photos';
+import type { Storage } from './storage';
+
+/** How many rows have been written since the diary was opened. */
+export async function countChanges(diary: Statements): Promise<number> {
+  const row = await diary.first<{ changes: number }>(sql`SELECT total_changes() AS changes`);
+  return row?.changes ?? 0;
+}
+
+/** Takes today's copy afresh. A diary that has not begun must not push out the copies of another. */
+export async function renewDailyCopy(diary: Statements, storage: Storage) {
+  if (!(await readDieter(diary))) return;
+
+  await takeCopy(diary, storage, 'daily');
+  await sweepPhotos(diary, storage);
+}

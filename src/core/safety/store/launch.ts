@@ -1,0 +1,55 @@
+import type { SqlConnection } from '../../../platform/sqlite/sqlite';
+import type { Database, Statements } from '../../db/database';
+import { MIGRATIONS, readFormat } from '../../db/migrate';
+import { openDiary } from '../../db/open';
+import { DiaryError, isDamage } from '../../failures/failure';
+import { takeCopy } from './copies';
+import { eraseIfMarked } from './erase';
+import { listShelf } from './set-aside';
+import { DIARY_FILE, ifPossible, INCOMING_FILE, withFile, type Storage } from './storage';
+
+async function prepareToMigrate(diary: Statements, storage: Storage) {
+  const format = await readFormat(diary);
+
+  if (format === 0) {
+    // With something on the shelf this is no first launch: the diary's file has been lost.
+    if ((await listShelf(storage.diaryFiles)).length > 0) throw new DiaryError('damaged');
+  } else if (format < MIGRATIONS.length) {
+    await takeCopy(diary, storage, 'update');
+  }
+}
+
+const watchForDamage = (connection: SqlConnection, onDamage: () => void): SqlConnection => ({
+  close: () => connection.close(),
+  execute: (sql, values) =>
+    connection.execute(sql, values).catch((error: unknown) => {
+      if (isDamage(error)) onDamage();
+      throw error;
+    }),
+});
+
+/** Removes what a backup, a restore or an export has left behind. */
+export async function clearLeftovers({ diaryFiles, files }: Storage) {
+  await diaryFiles.remove(INCOMING_FILE);
+  await files.clearTemporary();
+}
+
+/**
+ * Opens the diary for the app, or gives `null` if it is damaged.
+ * @param onDamage Called when a later statement comes upon damage.
+ */
+export async function launchDiary(
+  storage: Storage,
+  onDamage: () => void,
+): Promise<Database | null> {
+  await eraseIfMarked(storage);
+  await ifPossible(clearLeftovers(storage));
+
+  try {
+    await withFile(storage.diaryFiles, DIARY_FILE, (diary) => prepareToMigrate(diary, storage));
+    return await openDiary(watchForDamage(await storage.diaryFiles.open(DIARY_FILE), onDamage));
+  } catch (error) {
+    if (isDamage(error)) return null;
+    throw error;
+  }
+}

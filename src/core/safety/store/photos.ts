@@ -1,0 +1,44 @@
+import sql from 'sql-template-tag';
+import type { DiaryFiles } from '../../../platform/sqlite/sqlite';
+import type { Statements } from '../../db/database';
+import { readFormat } from '../../db/migrate';
+import { isRecent } from '../safety-copy';
+import { readCopy } from './copies';
+import { listCopies, listShelf } from './set-aside';
+import type { Storage } from './storage';
+
+const FIRST_FORMAT_WITH_PHOTOS = 2;
+
+async function readHeldPhotos(db: Statements): Promise<string[]> {
+  if ((await readFormat(db)) < FIRST_FORMAT_WITH_PHOTOS) return [];
+
+  const rows = await db.all<{ path: string }>(
+    sql`SELECT path FROM memoPhotos UNION SELECT path FROM loosePhotos`,
+  );
+  return rows.map(({ path }) => path);
+}
+
+/** A safety copy has no pictures of its own, so these files stay for as long as it does. */
+async function readPhotosOfCopies(files: DiaryFiles): Promise<Set<string>> {
+  const held = [];
+  for (const copy of await listCopies(files)) {
+    held.push((await readCopy(files, copy, readHeldPhotos)) ?? []);
+  }
+  return new Set(held.flat());
+}
+
+/** Removes the photos that neither the diary nor any of its copies holds. */
+export async function sweepPhotos(diary: Statements, { diaryFiles, photoFiles, clock }: Storage) {
+  // There is no telling which photos a damaged diary holds, and it may yet be mended.
+  const damaged = (await listShelf(diaryFiles)).find(({ label }) => label === 'damaged');
+  if (damaged && isRecent(damaged.takenAt, clock.now())) return;
+
+  // The folder is read first, so that a photo which is added meanwhile is not among these.
+  const paths = await photoFiles.list();
+  const held = new Set([
+    ...(await readHeldPhotos(diary)),
+    ...(await readPhotosOfCopies(diaryFiles)),
+  ]);
+
+  for (const path of paths) if (!held.has(path)) await photoFiles.remove(path);
+}

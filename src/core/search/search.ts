@@ -1,0 +1,89 @@
+import { MARKET_OF, type Market } from '../foods/market';
+import type { Language } from '../text/language';
+import type { Lookup } from './full-text';
+import { asGuessed, guessOf, omissionGuesses, type Guess } from './guesses/guesses';
+import { coreFood } from './guesses/omissions';
+import { byUnslippedParts, corrections } from './guesses/slips';
+import { byEnds, byMeanings } from './lookups';
+import { interpret, type Phrase } from './meanings/query';
+import { translations } from './meanings/translations';
+import { asksForBrand } from './ranking/fit-food';
+import { findHits, rank, rankWithPlainFood, type Candidate, type Hit } from './ranking/rank';
+import { sieve } from './sieve';
+
+const MAX_RESULTS = 50;
+
+/** Each looser way to search is tried only while the best hit costs more than this. */
+const TRY_ABOVE_COST = { dividing: 6, filling: 20, mending: 24, omitting: 33 };
+
+/** Fewer middling hits than this are likely to be some chain's dish where a plain one was meant. */
+const FEWEST_CHOICES = 3;
+
+/** Guesses multiply with a query's length, and a sentence is no mistyped name. */
+const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && letters.length <= 32;
+
+/** A brand's item that hardly fits, or whose brand was not asked for. */
+const isStrayItem = ({ brand, phrase, cost }: Hit<unknown>) =>
+  brand !== '' && (cost > TRY_ABOVE_COST.mending || !asksForBrand(phrase, brand));
+
+interface Shelf<Item> {
+  language: Language;
+  home?: Market;
+  /** The foods that any of the lookups asks for, each once, in the catalogue's order. */
+  lookUp: (lookups: readonly Lookup[]) => Promise<Candidate<Item>[]>;
+  /** Foods to weigh whatever the lookups find: the user's own, and those that they eat. */
+  familiar?: readonly Candidate<Item>[];
+  timesEaten?: (item: Item) => number | undefined;
+}
+
+/** The best answers to a query, from whatever store holds the index. */
+export async function search<Item>(
+  query: string,
+  { language, home = MARKET_OF[language], lookUp, familiar = [], timesEaten }: Shelf<Item>,
+): Promise<Item[]> {
+  const person = { home, timesEaten };
+  const meanings = interpret(query);
+  const [typed, ...others] = meanings;
+  if (!typed) return [];
+
+  const find = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
+  const likeliest = await find(byMeanings(typed, others, home));
+  const hits = findHits(likeliest, meanings, person);
+  const needs = (step: keyof typeof TRY_ABOVE_COST) =>
+    hits.every((hit) => hit.cost > TRY_ABOVE_COST[step]);
+
+  /** Asks the store once for all the guesses, and says whether they found anything. */
+  async function tryGuesses(...guesses: Guess[]) {
+    const phrases = guesses.flatMap((guess) => guess.phrases);
+    if (phrases.length === 0) return false;
+
+    const indexed = await find(guesses.flatMap((guess) => guess.lookups));
+    const found = findHits([...sieve(familiar, phrases), ...indexed], phrases, person);
+    hits.push(...asGuessed(found));
+    return found.length > 0;
+  }
+
+  if (hits.length < MAX_RESULTS && needs('dividing')) {
+    hits.push(...findHits(await find(byEnds(typed, others)), meanings, person));
+  }
+  hits.unshift(...findHits(sieve(familiar, meanings), meanings, person));
+
+  const isReworded = await tryGuesses(
+    guessOf(hits.length < MAX_RESULTS ? translations(typed) : []),
+    guessOf(needs('filling') ? coreFood(typed.words) : []),
+  );
+  const lacksPlainFood = hits.length > 0 && needs('filling') && hits.every(isStrayItem);
+  const isThin =
+    lacksPlainFood ||
+    (needs('filling') && new Set(hits.map((hit) => hit.item)).size < FEWEST_CHOICES);
+
+  if (!isReworded && (isThin || needs('mending')) && isWorthGuessing(typed)) {
+    const alike = needs('mending') ? await find(byUnslippedParts(typed.words)) : [];
+
+    await tryGuesses(
+      guessOf(corrections(typed.words, [...familiar, ...alike, ...likeliest])),
+      ...(isThin || needs('omitting') ? omissionGuesses(typed) : []),
+    );
+  }
+  return (lacksPlainFood ? rankWithPlainFood(hits) : rank(hits)).slice(0, MAX_RESULTS);
+}

@@ -1,0 +1,127 @@
+import { KCAL_PER_KG } from '../goals/target';
+import { independent, measure, transform, widen, type Belief, type Vector } from './kalman';
+
+/** What cannot be seen, as of one morning. */
+interface Body {
+  trueKg: number;
+  /** What the scale shows on top of that. */
+  waterKg: number;
+  expenditureKcal: number;
+  usualIntakeKcal: number;
+  intakeKcal: number;
+}
+
+/** How a person's water weight behaves. */
+export interface Water {
+  spreadKg: number;
+  /** The share of it that is still there the next morning. */
+  memory: number;
+}
+
+const vectorOf = (body: Partial<Body>): Vector => [
+  body.trueKg ?? 0,
+  body.waterKg ?? 0,
+  body.expenditureKcal ?? 0,
+  body.usualIntakeKcal ?? 0,
+  body.intakeKcal ?? 0,
+];
+
+export const trueKg = (state: Vector) => state[0] ?? 0;
+const waterKg = (state: Vector) => state[1] ?? 0;
+export const expenditureKcal = (state: Vector) => state[2] ?? 0;
+const usualIntakeKcal = (state: Vector) => state[3] ?? 0;
+const intakeKcal = (state: Vector) => state[4] ?? 0;
+
+const UNKNOWN_KG = 20;
+/** The formula misses by about this share. */
+const FORMULA_SPREAD = 0.15;
+/** Until it is logged, intake is taken to lie within about this share of the formula. */
+const INTAKE_SPREAD = 0.25;
+/** A kilogram less of body uses about 100 kJ less a day (Hall et al., Lancet 2011;378:826–837). */
+const EXPENDITURE_KCAL_PER_KG = 24;
+/** With no news, a diet is taken to fade back to maintenance over about this long. */
+const DIET_FADES_DAYS = 120;
+
+/** How much each may change from one day to the next, for reasons that no diary holds. */
+const DAILY_SPREAD = { trueKg: 0.025, expenditureKcal: 12, usualIntakeKcal: 50, intakeKcal: 350 };
+
+const SCALE_SPREAD_KG = 0.1;
+/** One weigh-in in a hundred is a slip, anywhere within 20 kg. */
+const SLIP_DENSITY = 0.01 / 20;
+
+/** Portions are misjudged by about this share of a day's food. */
+const LOG_SPREAD = 0.12;
+/** A day that misses a meal has at most about this share of the usual intake. */
+const HALF_LOGGED_UP_TO = 0.65;
+const LEAST_USUAL_KCAL = 500;
+/** One log in a thousand is a slip, anywhere within 10,000 kcal. */
+const LOG_SLIP_DENSITY = 0.001 / 10_000;
+
+export const firstBelief = (kcal: number, water: Water): Belief =>
+  independent(
+    vectorOf({ expenditureKcal: kcal, usualIntakeKcal: kcal, intakeKcal: kcal }),
+    vectorOf({
+      trueKg: UNKNOWN_KG,
+      waterKg: water.spreadKg,
+      expenditureKcal: FORMULA_SPREAD * kcal,
+      usualIntakeKcal: INTAKE_SPREAD * kcal,
+      intakeKcal: INTAKE_SPREAD * kcal,
+    }),
+  );
+
+export const weigh = (belief: Belief, weightKg: number, falseDensity = SLIP_DENSITY) =>
+  measure(belief, {
+    value: weightKg,
+    of: (state) => trueKg(state) + waterKg(state),
+    spread: SCALE_SPREAD_KG,
+    falseDensity,
+  });
+
+/** Takes a weigh-in at its word, whatever the weight was believed to be. */
+export const weighAfresh = (belief: Belief, weightKg: number) =>
+  weigh(
+    widen(
+      { ...belief, mean: [weightKg, ...belief.mean.slice(1)] },
+      vectorOf({ trueKg: UNKNOWN_KG }),
+    ),
+    weightKg,
+    0,
+  ).belief;
+
+/** @param halfLoggedShare The share of this person's logged days that miss meals. */
+export function eat(belief: Belief, loggedKcal: number, halfLoggedShare: number) {
+  const usualKcal = Math.max(usualIntakeKcal(belief.mean), LEAST_USUAL_KCAL);
+  const edgeKcal = HALF_LOGGED_UP_TO * usualKcal;
+  // Flat up to the edge, and falling steeply past it.
+  const halfLoggedDensity = 1 / edgeKcal / (1 + (loggedKcal / edgeKcal) ** 16);
+
+  return measure(belief, {
+    value: loggedKcal,
+    of: intakeKcal,
+    spread: LOG_SPREAD * usualKcal,
+    falseDensity: halfLoggedShare * halfLoggedDensity + LOG_SLIP_DENSITY,
+  });
+}
+
+/** What was eaten and not used becomes weight by the next morning. */
+export function sleep(belief: Belief, exerciseKcal: number, water: Water): Belief {
+  function step(state: Vector, burnedKcal: number) {
+    const gainKg = (intakeKcal(state) - expenditureKcal(state) - burnedKcal) / KCAL_PER_KG;
+    const deficitKcal = expenditureKcal(state) - usualIntakeKcal(state);
+    const usualKcal = usualIntakeKcal(state) + deficitKcal / DIET_FADES_DAYS;
+
+    return vectorOf({
+      trueKg: trueKg(state) + gainKg,
+      waterKg: waterKg(state) * water.memory,
+      expenditureKcal: expenditureKcal(state) + gainKg * EXPENDITURE_KCAL_PER_KG,
+      usualIntakeKcal: usualKcal,
+      intakeKcal: usualKcal,
+    });
+  }
+
+  const { covariance } = transform(belief, (state) => step(state, 0));
+  return widen(
+    { mean: step(belief.mean, exerciseKcal), covariance },
+    vectorOf({ ...DAILY_SPREAD, waterKg: water.spreadKg * Math.sqrt(1 - water.memory ** 2) }),
+  );
+}

@@ -1,8 +1,0 @@
-import type { Activity } from '../activity';
-import { shortList } from './short-list';
-
-export const { search: searchActivities } = shortList<Activity>(({ name, keywords }) => ({
-  names: [name],
-  // As spellings they count as exact, so 歩く leads to Walking rather than to a longer name with it.
-  spellings: keywords,
-}));

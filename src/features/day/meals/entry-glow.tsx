@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { View } from 'react-native';
+import { useUpdateUnseenEntryIds } from '../../../queries/food-entries';
+import { useReveal } from '../../../ui/layout/revealing-scroll';
+import { makeStyles } from '../../../ui/theme/theme-context';
+import { radius, space } from '../../../ui/theme/tokens';
+
+/** Lets the screen come back and the cards below the fold be drawn, before anything is measured. */
+const SETTLE_MS = 250;
+const GLOW_MS = 2200;
+
+/** Shows the heading above the entry, and keeps it clear of the toast. */
+const ROOM = { above: 72, below: 144 };
+
+/** Lies behind an entry that was just saved. Once its day is in front, it scrolls there and goes. */
+export function EntryGlow({ entryId }: { entryId: number }) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const reveal = useReveal();
+  const updateUnseen = useUpdateUnseenEntryIds();
+  const view = useRef<View>(null);
+
+  const show = useEffectEvent(() => view.current && reveal(view.current, ROOM));
+  const end = useEffectEvent(() => updateUnseen((ids) => ids.filter((id) => id !== entryId)));
+
+  useEffect(() => {
+    if (!isFocused) return;
+
+    const timers = [setTimeout(show, SETTLE_MS), setTimeout(end, GLOW_MS)];
+    return () => timers.forEach(clearTimeout);
+  }, [isFocused]);
+
+  return <View ref={view} style={styles.glow} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  glow: {
+    position: 'absolute',
+    top: 1,
+    bottom: 1,
+    left: space.sm,
+    right: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.accentSoft,
+  },
+}));

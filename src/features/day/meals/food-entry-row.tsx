@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import type { FoodEntry } from '../../../core/entries/food-entry';
+import { nutrientsOf } from '../../../core/foods/serving';
+import { formatKcal, formatTime, joinDetails, joinSpoken } from '../../../i18n/format';
+import { helpingText } from '../../../i18n/names';
+import { useSetup } from '../../../queries/setup';
+import { ListRow } from '../../../ui/lists/list-row';
+import { DoubleTapShield } from '../../../ui/overlays/double-tap-shield';
+import { Tag } from '../../../ui/text/tag';
+import { EntryKcal } from '../entries-card';
+import { EntryGlow } from './entry-glow';
+
+export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolean }) {
+  const navigation = useNavigation();
+  const group = useSetup().groups.find(({ id }) => id === entry.groupId);
+  const { kcal } = nutrientsOf(entry);
+
+  return (
+    <View>
+      {isNew && <EntryGlow entryId={entry.id} />}
+      <ListRow
+        title={entry.name}
+        badge={group && <Tag label={group.name} color={group.color} />}
+        // Other has no range in its heading, so its entries tell their own time.
+        detail={joinDetails(
+          entry.periodId === null && formatTime(entry.timeMin),
+          helpingText(entry),
+        )}
+        spoken={joinSpoken(group?.name, formatKcal(kcal))}
+        figure={<EntryKcal kcal={kcal} />}
+        onPress={() => navigation.navigate('EditFood', { entry })}
+      />
+      {isNew && <DoubleTapShield />}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { entryOf, type FoodEntry } from '../../../core/entries/food-entry';
+import type { Mealtime } from '../../../core/offers/offer';
+import { findPeriod, slotInPeriod } from '../../../core/periods/period';
+import { addDays, DIARY_RANGE } from '../../../core/time/dates';
+import { useMessages } from '../../../i18n/language-context';
+import { periodName, periodOptions } from '../../../i18n/names';
+import { useToday } from '../../../queries/device/clock';
+import { useAddFoodEntries, useSaveFoodEntries } from '../../../queries/food-entries';
+import { useSetup } from '../../../queries/setup';
+import { ChoiceField } from '../../../ui/forms/choice-field';
+import { DateField } from '../../../ui/forms/picker-fields';
+import { SubmitButton } from '../../../ui/forms/submit-button';
+import { useForm } from '../../../ui/forms/use-form';
+import { SheetBody } from '../../../ui/overlays/sheet';
+import { useToast } from '../../../ui/overlays/toast';
+
+export const TRANSFERS = ['copy', 'move'] as const;
+
+export interface MealTransferProps {
+  transfer: (typeof TRANSFERS)[number];
+  from: Mealtime;
+  entries: readonly FoodEntry[];
+  onClose: () => void;
+}
+
+export function MealTransferForm({ transfer, from, entries, onClose }: MealTransferProps) {
+  const t = useMessages();
+  const toast = useToast();
+  const today = useToday();
+  const { periods } = useSetup();
+  const addEntries = useAddFoodEntries();
+  const saveEntries = useSaveFoodEntries();
+
+  async function carryTo({ date, periodId }: Mealtime) {
+    const period = findPeriod(periods, periodId);
+    const carried = (entry: FoodEntry) =>
+      entryOf(entry, { date, ...slotInPeriod(period, entry.timeMin) });
+    if (transfer === 'copy') return addEntries(entries.map(carried));
+
+    await saveEntries(entries.map((entry) => ({ ...carried(entry), id: entry.id })));
+    return async () => {
+      await saveEntries(entries);
+    };
+  }
+
+  // Today's meal is mostly copied ahead, or moved back because it was logged after midnight.
+  const likeliestDate = from.date === today ? addDays(today, transfer === 'copy' ? 1 : -1) : today;
+
+  const form = useForm({
+    initialValues: { ...from, date: likeliestDate },
+    schema: z.custom<Mealtime>(),
+    async onSave(to) {
+      const undo = await carryTo(to);
+      const period = periodName(findPeriod(periods, to.periodId), t);
+
+      onClose();
+      toast.saved(t.meals[transfer].done(t.dates.day(to.date), period), undo);
+    },
+  });
+
+  return (
+    <SheetBody footer={<SubmitButton form={form} label={t.meals[transfer].confirm} />}>
+      <DateField label={t.dates.date} range={DIARY_RANGE} {...form.field('date')} />
+      <ChoiceField
+        label={t.food.period}
+        options={periodOptions(periods, t)}
+        {...form.field('periodId')}
+      />
+    </SheetBody>
+  );
+}

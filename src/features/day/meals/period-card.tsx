@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { DayLog } from '../../../core/days/day';
+import { entriesIn, intakeKcalOf } from '../../../core/entries/food-entry';
+import type { Period } from '../../../core/periods/period';
+import { formatTimeRange } from '../../../i18n/format';
+import { useMessages } from '../../../i18n/language-context';
+import { periodName } from '../../../i18n/names';
+import { SwatchDot } from '../../../ui/text/swatch-dot';
+import { EntriesCard } from '../entries-card';
+import { FoodEntryRow } from './food-entry-row';
+import { MealMenu } from './meal-menu';
+import { SameAsYesterday } from './same-as-yesterday';
+
+interface PeriodCardProps {
+  log: DayLog;
+  /** `null` is Other. */
+  period: Period | null;
+  unseenIds: readonly number[];
+}
+
+export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
+  const t = useMessages();
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const periodId = period?.id ?? null;
+  const mealtime = { date: log.date, periodId };
+  const name = periodName(period, t);
+  const addLabel = t.day.addTo(name);
+  const menu = { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) };
+  const entries = entriesIn(log.foods, periodId);
+  const isEmpty = entries.length === 0;
+
+  return (
+    <EntriesCard
+      mark={<SwatchDot color={period?.color ?? 'grey'} />}
+      title={name}
+      detail={period ? formatTimeRange(period) : undefined}
+      totalKcal={isEmpty ? null : intakeKcalOf(entries)}
+      menu={isEmpty ? undefined : menu}
+      addLabel={addLabel}
+      onAdd={() => navigation.navigate('AddFood', mealtime)}
+    >
+      {entries.map((entry) => (
+        <FoodEntryRow key={entry.id} entry={entry} isNew={unseenIds.includes(entry.id)} />
+      ))}
+      {isEmpty && <SameAsYesterday {...mealtime} />}
+      {isMenuOpen && (
+        <MealMenu
+          title={name}
+          from={mealtime}
+          entries={entries}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </EntriesCard>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { entriesIn, entryOf, intakeKcalOf } from '../../../core/entries/food-entry';
+import type { Mealtime } from '../../../core/offers/offer';
+import { addDays } from '../../../core/time/dates';
+import { formatKcal, joinDetails } from '../../../i18n/format';
+import { useMessages } from '../../../i18n/language-context';
+import { useDay } from '../../../queries/days';
+import { useAddFoodEntries } from '../../../queries/food-entries';
+import { Chip } from '../../../ui/controls/chip';
+import { useOnceAtATime } from '../../../ui/controls/use-once-at-a-time';
+import { Row } from '../../../ui/layout/layout';
+import { useToast } from '../../../ui/overlays/toast';
+import { space } from '../../../ui/theme/tokens';
+
+/** Fills an empty period with what it had the day before. */
+export function SameAsYesterday({ date, periodId }: Mealtime) {
+  const t = useMessages();
+  const toast = useToast();
+  const addEntries = useAddFoodEntries();
+  const once = useOnceAtATime();
+
+  const yesterday = addDays(date, -1);
+  const { data: log } = useDay(yesterday);
+  const entries = log?.date === yesterday ? entriesIn(log.foods, periodId) : [];
+  if (entries.length === 0) return null;
+
+  async function repeat() {
+    const copies = entries.map((entry) =>
+      entryOf(entry, { date, periodId, timeMin: entry.timeMin }),
+    );
+    await addEntries(copies).then((undo) => toast.saved(t.meals.repeated, undo), toast.failed);
+  }
+
+  return (
+    <Row style={styles.row}>
+      <Chip
+        icon="repeat"
+        label={joinDetails(t.meals.sameAsYesterday, formatKcal(intakeKcalOf(entries)))}
+        onPress={() => once(date, repeat)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingBottom: space.xs } });

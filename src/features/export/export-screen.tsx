@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { SUBJECTS, type Subject } from '../../core/export/subjects';
+import { DIARY_RANGE, monthsAfter, type DateRange } from '../../core/time/dates';
+import { useMessages } from '../../i18n/language-context';
+import { SUBJECT_ICONS } from '../../parts/export/subject-icons';
+import { useToday } from '../../queries/device/clock';
+import { useEntryCounts, useShareCsv } from '../../queries/transfer';
+import { Speech } from '../../ui/characters/speech';
+import { ChipGroup } from '../../ui/controls/chip-group';
+import { IconDisc } from '../../ui/controls/icon-button';
+import { Icon } from '../../ui/icons/icon';
+import { Card } from '../../ui/layout/card';
+import { Header } from '../../ui/layout/header';
+import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { FactRow } from '../../ui/lists/fact-row';
+import { ListRow } from '../../ui/lists/list-row';
+import { useToast } from '../../ui/overlays/toast';
+import { useTask } from '../../ui/overlays/use-task';
+import { Loaded } from '../../ui/status/loaded';
+import { Text } from '../../ui/text/text';
+
+const RANGES = [
+  { name: 'all', months: 0 },
+  { name: 'year', months: 12 },
+  { name: 'quarter', months: 3 },
+  { name: 'month', months: 1 },
+] as const;
+
+function SubjectRow({
+  subject,
+  count,
+  range,
+}: {
+  subject: Subject;
+  count: number;
+  range: DateRange;
+}) {
+  const t = useMessages();
+  const toast = useToast();
+  const run = useTask();
+  const shareCsv = useShareCsv();
+  const [icon, title] = [SUBJECT_ICONS[subject], t.transfer.subjects[subject]];
+
+  const share = () =>
+    run(t.transfer.tasks.export, async (onProgress) => {
+      await shareCsv(subject, range, onProgress);
+      toast.saved(t.transfer.exported);
+    });
+
+  return count === 0 ? (
+    <FactRow icon={icon} emphasis="neutral" title={title} detail={t.transfer.noEntries} />
+  ) : (
+    <ListRow
+      title={title}
+      detail={t.transfer.entries(count)}
+      leading={<IconDisc icon={icon} emphasis="soft" />}
+      trailing={<Icon name="export" color="accentText" />}
+      onPress={share}
+    />
+  );
+}
+
+export function ExportScreen() {
+  const t = useMessages();
+  const today = useToday();
+  const [months, setMonths] = useState<(typeof RANGES)[number]['months']>(0);
+  const range = months === 0 ? DIARY_RANGE : { from: monthsAfter(today, -months), to: today };
+  const counts = useEntryCounts(range);
+
+  return (
+    <Screen header={<Header title={t.transfer.export} />}>
+      <ScrollBody>
+        <Card>
+          <Speech mood="happy" text={t.transfer.exportTip} />
+          <ChipGroup
+            label={t.transfer.range}
+            options={RANGES.map(({ name, months: value }) => ({
+              value,
+              label: t.transfer.ranges[name],
+            }))}
+            value={months}
+            onChange={setMonths}
+          />
+          <Text variant="caption" color="muted">
+            {t.transfer.exportNote}
+          </Text>
+        </Card>
+        <Loaded query={counts}>
+          {(counted) => (
+            <Card flush>
+              {SUBJECTS.map((subject) => (
+                <SubjectRow
+                  key={subject}
+                  subject={subject}
+                  count={counted?.[subject] ?? 0}
+                  range={range}
+                />
+              ))}
+            </Card>
+          )}
+        </Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}

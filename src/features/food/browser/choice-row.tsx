@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { intakeKcalOf, type Helping } from '../../../core/entries/food-entry';
+import { isEstimate } from '../../../core/foods/food';
+import { helpingsOf, type Choice } from '../../../core/offers/offer';
+import type { CustomFood } from '../../../core/own-foods/custom-food';
+import type { FoodSet } from '../../../core/own-foods/food-set';
+import { formatKcal, formatNumber, joinDetails } from '../../../i18n/format';
+import { useMessages } from '../../../i18n/language-context';
+import { choiceName, servingText } from '../../../i18n/names';
+import type { Messages } from '../../../i18n/translations';
+import { IconButton } from '../../../ui/controls/icon-button';
+import { ListRow } from '../../../ui/lists/list-row';
+import { DoubleTapShield } from '../../../ui/overlays/double-tap-shield';
+import { Figure } from '../../../ui/text/figure';
+import { Text } from '../../../ui/text/text';
+import { useTimesAdded } from '../use-additions';
+
+export interface ChoiceHandlers {
+  onOpen: (choice: Choice) => void;
+  onAdd: (name: string, helpings: readonly Helping[], wantsMore: boolean) => unknown;
+}
+
+function detailOf(choice: Choice, t: Messages): string {
+  if (choice.kind === 'meal') return joinDetails(...choice.helpings.map(({ name }) => name));
+
+  const { food, serving, record, needsAmount } = choice;
+  return joinDetails(
+    food.source === 'custom' && !record && t.food.shelves.mine,
+    food.brand,
+    servingText(serving),
+    isEstimate(food) && t.food.estimate,
+    needsAmount && t.food.needsAmount,
+  );
+}
+
+function EditButton({ record }: { record: CustomFood | FoodSet }) {
+  const t = useMessages();
+  const navigation = useNavigation();
+
+  const edit = () =>
+    'helpings' in record
+      ? navigation.navigate('FoodSet', { set: record })
+      : navigation.navigate('CustomFood', { food: record });
+
+  return (
+    <IconButton icon="edit" emphasis="neutral" label={t.common.edit(record.name)} onPress={edit} />
+  );
+}
+
+interface ChoiceRowProps extends ChoiceHandlers {
+  choice: Choice;
+}
+
+/** A food or a meal. The row opens it, and its ＋ adds it as it is shown. */
+export function ChoiceRow({ choice, onOpen, onAdd }: ChoiceRowProps) {
+  const t = useMessages();
+  const helpings = helpingsOf(choice);
+  const addedCount = useTimesAdded(helpings);
+  const name = choiceName(choice, t);
+  const kcal = intakeKcalOf(helpings);
+  const needsAmount = choice.kind === 'food' && choice.needsAmount;
+
+  return (
+    <ListRow
+      title={name}
+      badge={
+        addedCount > 0 && (
+          <Text variant="caption" color="accentText" bold>
+            {t.food.addedTimes(addedCount)}
+          </Text>
+        )
+      }
+      detail={detailOf(choice, t)}
+      spoken={formatKcal(kcal)}
+      figure={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
+      onPress={() => onOpen(choice)}
+      actions={
+        <>
+          {choice.record && <EditButton record={choice.record} />}
+          <IconButton
+            icon="add"
+            emphasis={addedCount > 0 ? 'primary' : 'soft'}
+            label={t.food.addNow(name)}
+            onPress={() => (needsAmount ? onOpen(choice) : onAdd(name, helpings, true))}
+          />
+          {addedCount > 0 && <DoubleTapShield key={addedCount} />}
+        </>
+      }
+    />
+  );
+}

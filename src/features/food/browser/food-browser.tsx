@@ -1,0 +1,73 @@
+import { useReducer, useState, type RefObject } from 'react';
+import { splitAmount } from '../../../core/amounts/typed-amount';
+import type { OfferRequest, Shelf } from '../../../core/offers/offer';
+import { useMessages } from '../../../i18n/language-context';
+import { useOffers } from '../../../queries/offers';
+import { SearchField, type SearchFieldHandle } from '../../../ui/controls/search-field';
+import { useUnfinishedWork } from '../../../ui/forms/unfinished-work';
+import { Column } from '../../../ui/layout/layout';
+import { DoubleTapShield } from '../../../ui/overlays/double-tap-shield';
+import { Loaded } from '../../../ui/status/loaded';
+import type { ChoiceHandlers } from './choice-row';
+import { OfferList } from './offer-list';
+import { ShelfChips } from './shelf-chips';
+
+interface FoodBrowserProps extends Pick<OfferRequest, 'mealtime' | 'isFoodsOnly'>, ChoiceHandlers {
+  searchRef: RefObject<SearchFieldHandle | null>;
+  onCreate: (name: string) => void;
+}
+
+/** The search field, the shelves and what they offer. */
+export function FoodBrowser({
+  searchRef,
+  mealtime,
+  isFoodsOnly,
+  onCreate,
+  ...handlers
+}: FoodBrowserProps) {
+  const t = useMessages();
+  const [query, setQuery] = useState('');
+  const [shelf, setShelf] = useState<Shelf>('all');
+  const offersQuery = useOffers({ shelf, query, mealtime, isFoodsOnly });
+  useUnfinishedWork(query !== '');
+
+  // When the rows give way to others, the rest of a double tap would land on another food.
+  const [swapCount, countSwap] = useReducer((count) => count + 1, 0);
+
+  function search(next: string) {
+    setQuery(next);
+    if (next === '') countSwap();
+  }
+
+  function browse(next: Shelf) {
+    setShelf(next);
+    if (typeof next === 'string') return;
+
+    countSwap();
+    // The query found the chain, and would find nothing on its menu.
+    if (searchRef.current?.query) searchRef.current.clear();
+  }
+
+  // From the field, since the list may still be answering an earlier keystroke.
+  const create = () => onCreate(splitAmount(searchRef.current?.query ?? '').words);
+
+  return (
+    <>
+      <SearchField
+        ref={searchRef}
+        autoFocus
+        label={shelf === 'chains' ? t.food.searchChains : t.food.search}
+        onChange={search}
+      />
+      <ShelfChips shelf={shelf} onChange={browse} />
+      <Column grow>
+        <Loaded query={offersQuery}>
+          {(offers) => (
+            <OfferList {...handlers} offers={offers} onBrowse={browse} onCreate={create} />
+          )}
+        </Loaded>
+        {swapCount > 0 && <DoubleTapShield key={swapCount} />}
+      </Column>
+    </>
+  );
+}

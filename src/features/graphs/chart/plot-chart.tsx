@@ -1,0 +1,52 @@
+import { useWindowDimensions, View } from 'react-native';
+import { chartRows, hasValue, type Graph } from '../../../core/graphs/graph';
+import { clamp } from '../../../core/numbers/numbers';
+import { useMessages } from '../../../i18n/language-context';
+import { useTheme } from '../../../ui/theme/theme-context';
+import type { OpenDates } from '../row-link';
+import { ChartSurface } from './chart-surface';
+import { Cursor } from './cursor';
+import type { Plot } from './plot';
+import { INSETS, plotOption } from './plot-option';
+import { Readout } from './readout';
+import { useChosenRow } from './use-chosen-row';
+
+interface PlotChartProps extends Pick<Plot, 'span' | 'style'> {
+  graph: Graph;
+  /** As last measured, or 0 before that. */
+  width: number;
+  onMeasure: (width: number) => void;
+  onOpen: OpenDates;
+}
+
+/** Bars or lines, above the figures of the row that was last touched. */
+export function PlotChart({ graph, span, style, width, onMeasure, onOpen }: PlotChartProps) {
+  const t = useMessages();
+  const theme = useTheme();
+  const height = Math.round(clamp(useWindowDimensions().height * 0.34, 220, 320));
+
+  const { series, weekly } = graph;
+  const { rows } = weekly ?? graph;
+  const option = plotOption({ series, rows: chartRows(graph), span, style, theme, t });
+
+  const [index, choose] = useChosenRow(rows, rows.map(hasValue).lastIndexOf(true));
+  const row = rows[index];
+  const rowWidth = (width - INSETS.left - INSETS.right) / rows.length;
+  const touch = (x: number) =>
+    choose(clamp(Math.floor((x - INSETS.left) / rowWidth), 0, rows.length - 1));
+  if (!row) return null;
+
+  return (
+    <View onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.width)}>
+      <ChartSurface option={option} width={width} height={height} onTouch={touch}>
+        <Cursor
+          row={row}
+          series={series[0]}
+          x={INSETS.left + (index + 0.5) * rowWidth}
+          rowWidth={rowWidth}
+        />
+      </ChartSurface>
+      <Readout row={row} series={series} summary={weekly?.label} onOpen={onOpen} />
+    </View>
+  );
+}

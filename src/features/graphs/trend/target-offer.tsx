@@ -1,0 +1,62 @@
+import { adjust, offerAdjustment } from '../../../core/trend/adjustment';
+import { formatNumber } from '../../../i18n/format';
+import { useMessages } from '../../../i18n/language-context';
+import { useToday } from '../../../queries/device/clock';
+import { useDieter } from '../../../queries/setup';
+import { useOutlook } from '../../../queries/trend';
+import { Button } from '../../../ui/controls/button';
+import { Card } from '../../../ui/layout/card';
+import { useHasElapsed } from '../../../ui/status/use-has-elapsed';
+import { Text } from '../../../ui/text/text';
+import { useChangeTarget } from './use-change-target';
+
+/** Time for a graph to be drawn before four months of days are read. */
+const AFTER_DRAWING_MS = 600;
+
+/** The target that the records suggest, when it is not the one in use. */
+export function TargetOffer() {
+  const t = useMessages();
+  const today = useToday();
+  const dieter = useDieter();
+  const { currentKcal, changeTo } = useChangeTarget();
+  const estimate = useOutlook(today).data?.expenditure;
+
+  const offer = estimate && offerAdjustment(dieter, estimate, today);
+  if (!offer) return null;
+
+  const direction = offer.goal.dailyTargetKcal > currentKcal ? 'higher' : 'lower';
+  const kcal = formatNumber(offer.goal.dailyTargetKcal);
+
+  return (
+    <Card>
+      <Text variant="label">{t.trend.offer[direction](kcal)}</Text>
+      <Button emphasis="soft" label={t.trend.accept(kcal)} onPress={() => changeTo(offer)} />
+    </Card>
+  );
+}
+
+/** For a graph that has no use for the trend itself. */
+export function UnhurriedTargetOffer() {
+  return useHasElapsed(AFTER_DRAWING_MS) && <TargetOffer />;
+}
+
+export function BackToFormula() {
+  const t = useMessages();
+  const today = useToday();
+  const dieter = useDieter();
+  const { changeTo } = useChangeTarget();
+  if (!dieter.profile.adjustmentKcal) return null;
+
+  const byFormula = adjust(dieter, 0, today);
+
+  return (
+    <Card>
+      <Text variant="label">{t.trend.adjusted}</Text>
+      <Button
+        emphasis="neutral"
+        label={t.trend.backToFormula(formatNumber(byFormula.goal.dailyTargetKcal))}
+        onPress={() => changeTo(byFormula)}
+      />
+    </Card>
+  );
+}

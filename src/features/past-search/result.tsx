@@ -1,0 +1,77 @@
+import type { FoodEntry } from '../../core/entries/food-entry';
+import { nutrientsOf } from '../../core/foods/serving';
+import type { MemoNote } from '../../core/memos/memo';
+import { highlight, snippet } from '../../core/past/highlight';
+import type { Terms } from '../../core/past/terms';
+import { findPeriod, type Period } from '../../core/periods/period';
+import { formatKcal, formatNumber, joinDetails, joinSpoken } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { periodName, servingText } from '../../i18n/names';
+import type { Messages } from '../../i18n/translations';
+import { MemoIcon } from '../../parts/memos/memo-icon';
+import { useSetup } from '../../queries/setup';
+import { Icon } from '../../ui/icons/icon';
+import { Column } from '../../ui/layout/layout';
+import { Text } from '../../ui/text/text';
+import { Highlighted } from './highlighted';
+import { ResultRow } from './result-row';
+
+function entryRow(entry: FoodEntry, periods: readonly Period[], terms: Terms, t: Messages) {
+  const period = findPeriod(periods, entry.periodId);
+  const { kcal } = nutrientsOf(entry);
+  const details = joinDetails(periodName(period, t), servingText(entry));
+
+  const name = highlight(entry.name, terms);
+  const brand = highlight(entry.brand ? `${entry.brand} · ` : '', terms);
+  // A food that was found by another of its names, such as its English one, is marked whole.
+  const showsMatch = [...name, ...brand].some(({ isMatch }) => isMatch);
+
+  return (
+    <ResultRow
+      date={entry.date}
+      label={joinSpoken(entry.name, entry.brand, details, formatKcal(kcal))}
+      trailing={
+        <Column align="flex-end">
+          <Text>{formatNumber(kcal)}</Text>
+          <Text variant="micro" color="muted">
+            kcal
+          </Text>
+        </Column>
+      }
+    >
+      <Highlighted
+        parts={showsMatch ? name : [{ text: entry.name, isMatch: true }]}
+        variant="body"
+      />
+      <Highlighted
+        parts={[...brand, { text: details, isMatch: false }]}
+        variant="caption"
+        color="muted"
+      />
+    </ResultRow>
+  );
+}
+
+function memoRow(note: MemoNote, terms: Terms, t: Messages) {
+  const text = snippet(note.text, terms);
+  const [icon] = note.icons;
+
+  return (
+    <ResultRow
+      isMemo
+      date={note.date}
+      label={joinSpoken(t.memo.title, text)}
+      trailing={icon ? <MemoIcon name={icon} size={26} /> : <Icon name="memo" color="muted" />}
+    >
+      <Highlighted parts={highlight(text, terms)} variant="label" />
+    </ResultRow>
+  );
+}
+
+/** One component for both kinds, so that a row keeps its views when a keystroke changes its kind. */
+export function Result({ found, terms }: { found: FoodEntry | MemoNote; terms: Terms }) {
+  const t = useMessages();
+  const { periods } = useSetup();
+
+  return 'portion' in found ? entryRow(found, periods, terms, t) : memoRow(found, terms, t);
+}

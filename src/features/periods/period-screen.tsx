@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import type { ScreenProps } from '../../app/routes';
+import { freeSwatch } from '../../core/appearance/swatches';
+import { freeRange } from '../../core/periods/period';
+import { useMessages } from '../../i18n/language-context';
+import { periodName } from '../../i18n/names';
+import { AlertCard } from '../../parts/alerts/alert-card';
+import { useDeletePeriod, useSavePeriod, useSetup } from '../../queries/setup';
+import { FieldPairs } from '../../ui/forms/field-pairs';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { TimeField } from '../../ui/forms/picker-fields';
+import { SwatchField } from '../../ui/forms/swatch-field';
+import { TextField } from '../../ui/forms/text-field';
+import { useForm } from '../../ui/forms/use-form';
+import { useLeave } from '../../ui/forms/use-leave';
+import { Card } from '../../ui/layout/card';
+import { Text } from '../../ui/text/text';
+import { periodSchema } from './period-schema';
+
+export function PeriodScreen({ route }: ScreenProps<'Period'>) {
+  const { period } = route.params;
+  const t = useMessages();
+  const leave = useLeave();
+  const { periods } = useSetup();
+  const savePeriod = useSavePeriod();
+  const deletePeriod = useDeletePeriod();
+
+  // As they were on opening, or a new period would clash with itself in the moment after saving.
+  const [others] = useState(periods.filter(({ id }) => id !== period?.id));
+  const name = period ? periodName(period, t) : '';
+  const { startMin, endMin } = period ?? freeRange(others);
+
+  const form = useForm({
+    initialValues: {
+      name,
+      startMin,
+      endMin,
+      color: period?.color ?? freeSwatch(others),
+      alertMin: period?.alertMin ?? null,
+    },
+    schema: periodSchema(period, others, t),
+    async onSave(draft) {
+      await savePeriod(draft);
+      leave.saved();
+    },
+  });
+
+  const deletion = period && {
+    question: { title: t.common.deleteTitle(name), body: t.periods.deleteBody },
+    run: () => deletePeriod(period.id).then(() => leave.deleted(name)),
+  };
+  const wrapsMidnight = form.values.endMin < form.values.startMin;
+
+  return (
+    <FormScreen title={period ? t.periods.edit : t.periods.add} form={form} deletion={deletion}>
+      <Card>
+        <TextField label={t.common.name} autoFocus={!period} {...form.field('name')} />
+        <FieldPairs>
+          <TimeField label={t.periods.start} {...form.field('startMin')} />
+          <TimeField
+            label={t.periods.end}
+            hint={wrapsMidnight ? t.periods.wraps : undefined}
+            {...form.field('endMin')}
+          />
+        </FieldPairs>
+        {period && (
+          <Text variant="caption" color="muted">
+            {t.periods.rangeHint}
+          </Text>
+        )}
+        <SwatchField {...form.field('color')} />
+      </Card>
+      <AlertCard
+        title={t.alerts.alert}
+        detail={t.alerts.alertDetail}
+        range={form.values}
+        {...form.field('alertMin')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { defineMessages } from '../../define-messages';
+
+export const day = defineMessages({
+  en: {
+    target: 'Target',
+    intake: 'Intake',
+    exercise: 'Exercise',
+    net: 'Net',
+    remaining: 'Remaining',
+    over: 'Over by',
+    partialNutrients: '+ Some foods have no figure, so the real total may be higher.',
+    addTo: (period: string) => `Add to ${period}`,
+    actions: { food: 'Food', exercise: 'Exercise', weight: 'Weight', memo: 'Memo' },
+    blank: 'Nothing logged yet. Tap ＋ to add a meal.',
+    incomplete: 'Mark as incomplete',
+    incompleteDetail: 'Leaves a half-logged day out of averages',
+    delete: 'Delete this day',
+    deleteTitle: (date: string) => `Delete everything on\n${date}?`,
+    deleteBody:
+      'The day’s food, exercise, weight, memo and photos will be removed. This cannot be undone.',
+    deleted: 'The day was deleted',
+  },
+  ja: {
+    target: '目標',
+    intake: '食べた',
+    exercise: '運動',
+    net: '差し引き',
+    remaining: 'あと',
+    over: 'オーバー',
+    partialNutrients: '「+」は栄養成分が不明な食品を含む合計です。',
+    addTo: (period) => `${period}に追加`,
+    actions: { food: '食事', exercise: '運動', weight: '体重', memo: 'メモ' },
+    blank: 'まだ記録がないよ。＋から追加してね。',
+    incomplete: '記録もれがある',
+    incompleteDetail: 'この日を平均に含めません',
+    delete: 'この日の記録を削除',
+    deleteTitle: (date) => `${date}の記録を\nすべて削除しますか？`,
+    deleteBody: 'この日の食事・運動・体重・メモ・写真が削除されます。\n元には戻せません。',
+    deleted: 'この日の記録を削除しました',
+  },
+});

@@ -1,0 +1,39 @@
+import type { Helping } from '../../core/entries/food-entry';
+import type { Portion } from '../../core/foods/food';
+import { useMessages } from '../../i18n/language-context';
+import { SubmitButton } from '../../ui/forms/submit-button';
+import { useForm } from '../../ui/forms/use-form';
+import { Sheet, SheetBody } from '../../ui/overlays/sheet';
+import { ServingFields, servingSchema, servingValues } from './serving-fields';
+
+interface HelpingFormProps {
+  helping: Helping;
+  portions: readonly Portion[];
+  onDone: (helping: Helping) => void;
+}
+
+function HelpingForm({ helping, portions, onDone }: HelpingFormProps) {
+  const t = useMessages();
+  const form = useForm({
+    initialValues: servingValues(helping),
+    schema: servingSchema(t),
+    onSave: (serving) => Promise.resolve({ ...helping, ...serving }).then(onDone),
+  });
+
+  return (
+    <SheetBody footer={<SubmitButton form={form} label={t.common.done} />}>
+      <ServingFields form={form} portions={portions} />
+    </SheetBody>
+  );
+}
+
+/** Asks how much of a food goes into a dish or a saved meal. */
+export function HelpingSheet({ onClose, ...props }: HelpingFormProps & { onClose: () => void }) {
+  const { name, brand } = props.helping;
+
+  return (
+    <Sheet title={name} subtitle={brand ?? undefined} onClose={onClose}>
+      <HelpingForm {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { isBareWeight, type Portion } from '../../core/foods/food';
+import {
+  inGrams,
+  nutrientsOf,
+  oneOf,
+  QUANTITY,
+  type AmountUnit,
+  type Serving,
+} from '../../core/foods/serving';
+import { formatNumber } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { portionText } from '../../i18n/names';
+import type { Messages } from '../../i18n/translations';
+import { Chip } from '../../ui/controls/chip';
+import { ChipGroup } from '../../ui/controls/chip-group';
+import { numberText, requiredNumber } from '../../ui/forms/schemas';
+import { StepperField } from '../../ui/forms/stepper-field';
+import type { FieldBinding } from '../../ui/forms/use-form';
+import { Figure } from '../../ui/text/figure';
+import { NutrientTotals } from './nutrient-totals';
+
+const STEP = { portion: 0.5, gram: 10 };
+
+export const servingValues = ({ portion, unit, quantity }: Serving) => ({
+  portion,
+  unit,
+  quantity: numberText(quantity),
+});
+
+type ServingValues = ReturnType<typeof servingValues>;
+
+/** The quantity's limits depend on its unit. */
+export function servingSchema(t: Messages) {
+  const countedIn = (unit: AmountUnit) =>
+    z.object({
+      unit: z.literal(unit),
+      quantity: requiredNumber(QUANTITY[unit], t),
+      portion: z.custom<Portion>(),
+    });
+
+  return z.discriminatedUnion('unit', [countedIn('portion'), countedIn('gram')]);
+}
+
+interface ServingFieldsProps {
+  form: {
+    values: ServingValues;
+    output: Serving | null;
+    field: (name: 'quantity') => FieldBinding<string>;
+    change: (changes: Partial<ServingValues>) => void;
+  };
+  portions: readonly Portion[];
+  autoFocus?: boolean;
+}
+
+/** Which portion and how many, or how many grams, with what that comes to. */
+export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps) {
+  const t = useMessages();
+  const { values, output: serving, change } = form;
+  const { unit, portion } = values;
+
+  const serve = (next: Serving) => change(servingValues(next));
+
+  function choosePortion(chosen: Portion) {
+    if (unit === 'portion') change({ portion: chosen });
+    else serve(oneOf(chosen));
+  }
+
+  return (
+    <>
+      <ChipGroup
+        label={t.food.portion}
+        options={portions
+          .filter((each) => !isBareWeight(each))
+          .map((each) => ({ value: each, label: portionText(each) }))}
+        value={portions.find(({ label }) => unit === 'portion' && label === portion.label) ?? null}
+        onChange={choosePortion}
+      >
+        {portion.grams !== null && (
+          <Chip
+            label={t.food.inGrams}
+            selected={unit === 'gram'}
+            onPress={() => serve(inGrams(serving ?? oneOf(portion)))}
+          />
+        )}
+      </ChipGroup>
+
+      <StepperField
+        autoFocus={autoFocus}
+        label={t.food.quantity}
+        unit={unit === 'gram' ? 'g' : undefined}
+        range={QUANTITY[unit]}
+        step={STEP[unit]}
+        result={
+          <Figure
+            variant="figure"
+            value={serving && formatNumber(nutrientsOf(serving).kcal)}
+            unit="kcal"
+          />
+        }
+        {...form.field('quantity')}
+      />
+      <NutrientTotals servings={serving ? [serving] : []} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Sitting } from '../../core/alerts/alerts';
+
+export interface DatedNotification {
+  at: Date;
+  title: string;
+  body: string;
+  sitting: Sitting;
+}
+
+export interface Notifications {
+  /** Makes the category under which Android lists them. It asks no permission until there is one. */
+  nameChannel(name: string): Promise<void>;
+  isAllowed(): Promise<boolean>;
+  askPermission(): Promise<void>;
+  /** Makes these the only pending ones. */
+  schedule(notifications: readonly DatedNotification[]): Promise<void>;
+  /** Signals each tap, and also the one that launched the app. Returns the way to stop. */
+  onTap(listener: (sitting: Sitting) => void): () => void;
+  /** Where the user lets them come on the minute. `null` where they always do. */
+  openExactTimeSettings: (() => Promise<unknown>) | null;
+}

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMessages } from '../../i18n/language-context';
+import { useServices } from './services-context';
+import { useOnReturn } from './use-on-return';
+
+export interface Sensor {
+  name: string;
+  icon: 'face' | 'fingerprint';
+  recognize: () => Promise<boolean>;
+}
+
+/** Face ID or its like, while the phone has one that is set up and allowed. */
+export function useSensor(): Sensor | null {
+  const t = useMessages();
+  const { biometrics } = useServices();
+  const { data: kind, refetch } = useQuery({
+    queryKey: ['biometrics'],
+    queryFn: () => biometrics.kind(),
+    staleTime: 0,
+  });
+  useOnReturn(refetch);
+  if (!kind) return null;
+
+  const words = { prompt: t.lock.sensorPrompt, cancel: t.common.cancel };
+
+  return {
+    name: t.lock.sensors[kind],
+    icon: kind === 'faceId' ? 'face' : 'fingerprint',
+    recognize: () => biometrics.recognize(words).catch(() => false),
+  };
+}

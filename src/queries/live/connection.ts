@@ -1,0 +1,72 @@
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import type { Database } from '../../core/db/database';
+import { isDamage } from '../../core/failures/failure';
+import { markErased } from '../../core/safety/store/erase';
+import { launchDiary } from '../../core/safety/store/launch';
+import { ifPossible, type Storage } from '../../core/safety/store/storage';
+import { useServices } from '../device/services-context';
+import { diaryKey } from './diary';
+
+const CONNECTION_KEY = ['connection', 'diary'];
+
+/** Work on the diary's files takes turns, or a sweep could take the photos of a restore under way. */
+const inTurn = pLimit(1);
+
+async function closeDiary(queryClient: QueryClient) {
+  await queryClient.getQueryData<Database | null>(CONNECTION_KEY)?.close();
+}
+
+/** Nothing more is written to a damaged diary, since that could spread the damage. */
+function giveUpDiary(queryClient: QueryClient) {
+  void ifPossible(closeDiary(queryClient));
+  queryClient.setQueryData<Database | null>(CONNECTION_KEY, (diary) => diary && null);
+}
+
+/** Its data is `null` once the diary is found damaged, at launch or by any statement after it. */
+export function useOpenedDiary() {
+  const services = useServices();
+
+  return useQuery({
+    queryKey: CONNECTION_KEY,
+    gcTime: Infinity,
+    async queryFn({ client }) {
+      const diary = await launchDiary(services, () => giveUpDiary(client));
+      client.removeQueries({ queryKey: diaryKey([]) });
+      return diary;
+    },
+  });
+}
+
+/** Starts again from the opening of the diary, as a launch does. */
+export function useReopenDiary() {
+  const queryClient = useQueryClient();
+
+  return async () => {
+    await ifPossible(closeDiary(queryClient));
+    await queryClient.resetQueries({ queryKey: CONNECTION_KEY });
+  };
+}
+
+/** The one way to work on the diary's files. */
+export function useFileWork() {
+  const services = useServices();
+  const queryClient = useQueryClient();
+
+  return <Result>(work: (storage: Storage) => Promise<Result>) =>
+    inTurn(work, services).catch((error: unknown) => {
+      if (isDamage(error)) giveUpDiary(queryClient);
+      throw error;
+    });
+}
+
+/**
+ * Removes all but the purchase key, and returns to onboarding. It asks nothing and needs no open
+ * diary. If it rejects, nothing has been removed.
+ */
+export function useEraseEverything() {
+  const work = useFileWork();
+  const reopen = useReopenDiary();
+
+  return () => work((storage) => markErased(storage).then(reopen));
+}

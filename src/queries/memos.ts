@@ -1,0 +1,5 @@
+import { deleteMemo, saveMemoNote } from '../core/memos/memo-store';
+import { useWrite } from './live/diary';
+
+export const useSaveMemoNote = () => useWrite(saveMemoNote);
+export const useDeleteMemo = () => useWrite(deleteMemo);

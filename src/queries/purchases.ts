@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent } from 'react';
+import { buy, catchUp, restore } from '../core/purchases/store/purchase-flow';
+import { readOrderId, readPendingPurchase } from '../core/purchases/store/purchases';
+import { useIsOnline } from './device/connectivity';
+import { useServices } from './device/services-context';
+import { useOnReturn } from './device/use-on-return';
+import { useDiary, useDiaryQuery, useRefresh } from './live/diary';
+
+export interface Purchases {
+  buy: (askUser: () => Promise<boolean>) => Promise<boolean>;
+  restore: (typedKey?: string) => Promise<boolean>;
+  catchUp: () => Promise<void>;
+}
+
+/** `null` in a build that has no backend. */
+export function usePurchases(): Purchases | null {
+  const diary = useDiary();
+  const refresh = useRefresh();
+  const { purchases, ...services } = useServices();
+  if (!purchases) return null;
+
+  const shop = { purchases, ...services };
+
+  return {
+    buy: (askUser) => buy(diary, shop, askUser).finally(refresh),
+    restore: (typedKey) => restore(diary, shop, typedKey).finally(refresh),
+
+    async catchUp() {
+      // A failure changes nothing, and the next occasion tries again.
+      if (await catchUp(diary, shop).catch(() => false)) await refresh();
+    },
+  };
+}
+
+/** What became of the last purchase, for someone who does not have semi-premium. */
+export const usePurchaseStatus = () =>
+  useDiaryQuery(['purchaseStatus'], async (diary) => {
+    const pending = await readPendingPurchase(diary);
+    if (pending) return pending.confirmedOrderId ? 'confirmed' : 'unconfirmed';
+    return (await readOrderId(diary, 'refunded')) ? 'refunded' : 'none';
+  });
+
+export function useReceipt() {
+  const { secrets } = useServices();
+
+  return useDiaryQuery(['receipt'], async (diary) => ({
+    orderId: await readOrderId(diary, 'completed'),
+    key: await secrets.read('purchaseKey'),
+  }));
+}
+
+/** Catches up with the backend at launch, on coming online and on each return to the app. */
+export function useKeepPurchasesCurrent() {
+  const purchases = usePurchases();
+  const isOnline = useIsOnline();
+
+  function catchUpIfOnline() {
+    if (isOnline) void purchases?.catchUp();
+  }
+
+  const onConnectionChange = useEffectEvent(catchUpIfOnline);
+  useEffect(() => onConnectionChange(), [isOnline]);
+  useOnReturn(catchUpIfOnline);
+}

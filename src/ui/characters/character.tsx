@@ -1,0 +1,72 @@
+import { MotiView } from 'moti';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DEFAULT_CHARACTER, type CharacterName } from '../../core/appearance/appearance';
+import { CONFETTI } from './art/flourishes';
+import type { Mood } from './art/moods';
+import { pose } from './art/pose';
+import { CANVAS } from './art/shapes';
+import { Drawing } from './drawing';
+import { BODY_MOTIONS, BURST, WAVE, type Motion } from './motions';
+
+export const CharacterContext = createContext(DEFAULT_CHARACTER);
+
+interface MovingProps {
+  motion: Motion;
+  pivot: string;
+  children: ReactNode;
+}
+
+function Moving({ motion, pivot, children }: MovingProps) {
+  const isStill = useReducedMotion();
+  if (isStill) return children;
+
+  return (
+    <MotiView {...motion} style={[StyleSheet.absoluteFill, { transformOrigin: pivot }]}>
+      {children}
+    </MotiView>
+  );
+}
+
+/** React Native reads only whole numbers in a transform's origin. */
+const percentOfCanvas = (length: number) => `${Math.round((length / CANVAS) * 100)}%`;
+
+interface CharacterProps {
+  /** Left out, it is the one that the user chose. */
+  name?: CharacterName;
+  mood: Mood;
+  size: number;
+}
+
+/** The diary's companion. It acts out its mood when it appears, and whenever that changes. */
+export function Character({ name, mood, size }: CharacterProps) {
+  const chosen = use(CharacterContext);
+  const shown = name ?? chosen;
+  const { layers, shoulder } = pose(shown, mood);
+  const [back, arm, front] = layers;
+
+  return (
+    <View key={`${shown} ${mood}`} aria-hidden style={{ width: size, height: size }}>
+      {mood === 'celebrating' && (
+        <Moving motion={BURST} pivot="center">
+          <Drawing shapes={CONFETTI} />
+        </Moving>
+      )}
+
+      <Moving motion={BODY_MOTIONS[mood](size)} pivot="bottom">
+        {mood === 'greeting' ? (
+          <>
+            <Drawing shapes={back} />
+            <Moving motion={WAVE} pivot={[shoulder.x, shoulder.y].map(percentOfCanvas).join(' ')}>
+              <Drawing shapes={arm} />
+            </Moving>
+            <Drawing shapes={front} />
+          </>
+        ) : (
+          <Drawing shapes={layers.flat()} />
+        )}
+      </Moving>
+    </View>
+  );
+}

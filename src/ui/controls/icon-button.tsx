@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../icons/icon';
+import { useFills } from '../theme/role-styles';
+import { radius, TOUCH_SIZE } from '../theme/tokens';
+import { EMPHASES, type Emphasis } from './button';
+import { Touchable } from './touchable';
+
+interface IconDiscProps {
+  icon: IconName;
+  emphasis?: Emphasis;
+  size?: number;
+}
+
+export function IconDisc({ icon, emphasis = 'plain', size = 36 }: IconDiscProps) {
+  const fills = useFills();
+  const { fill, ink } = EMPHASES[emphasis];
+
+  return (
+    <View style={[styles.disc, { width: size, height: size }, fill && fills[fill]]}>
+      <Icon name={icon} color={ink} size={Math.round(size * 0.55)} />
+    </View>
+  );
+}
+
+interface IconButtonProps extends IconDiscProps {
+  label: string;
+  disabled?: boolean;
+  onPress: () => unknown;
+}
+
+/** However small its disc, the area that takes a tap is never under `TOUCH_SIZE`. */
+export function IconButton({ icon, emphasis, size, label, disabled, onPress }: IconButtonProps) {
+  return (
+    <Touchable label={label} disabled={disabled} onPress={onPress} style={styles.target}>
+      <IconDisc icon={icon} emphasis={emphasis} size={size} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+});

@@ -1,0 +1,14 @@
+import { useRef } from 'react';
+import { runAsUnfinished } from '../forms/unfinished-work';
+
+/** Runs work unless work with the same key is still under way, as it is within a double tap. */
+export function useOnceAtATime() {
+  const keysUnderWay = useRef(new Set<string>());
+
+  return async <Result>(key: string, work: () => Promise<Result>) => {
+    if (keysUnderWay.current.has(key)) return undefined;
+
+    keysUnderWay.current.add(key);
+    return runAsUnfinished(work).finally(() => keysUnderWay.current.delete(key));
+  };
+}

@@ -1,0 +1,57 @@
+import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { clamp } from '../../core/numbers/numbers';
+import { useTabIndex } from '../controls/reach';
+import { scrollBodyProps } from './screen';
+
+/** Scrolls as little as leaves that much room around the view, in points. */
+type Reveal = (view: View, room: { above: number; below: number }) => void;
+
+const RevealContext = createContext<Reveal>(() => undefined);
+
+export const useReveal = () => use(RevealContext);
+
+interface RevealingScrollProps {
+  /** Names what is shown. Each new page starts at the top. */
+  page?: string;
+  children: ReactNode;
+}
+
+/** A screen's column of cards. Anything in it can ask to be scrolled into view. */
+export function RevealingScroll({ page, children }: RevealingScrollProps) {
+  const tabIndex = useTabIndex();
+  const frame = useRef<View>(null);
+  const scroll = useRef<ScrollView>(null);
+  const offset = useRef(0);
+
+  useEffect(() => {
+    if (offset.current > 0) scroll.current?.scrollTo({ y: 0, animated: false });
+    offset.current = 0;
+  }, [page]);
+
+  const reveal: Reveal = (view, { above, below }) =>
+    frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
+      view.measureInWindow((_x, top, _width, height) => {
+        const roomAbove = top - frameTop - above;
+        const roomBelow = frameTop + frameHeight - (top + height) - below;
+
+        scroll.current?.scrollTo({ y: offset.current + clamp(0, -roomBelow, roomAbove) });
+      }),
+    );
+
+  return (
+    <View ref={frame} collapsable={false} style={styles.frame}>
+      <ScrollView
+        {...scrollBodyProps}
+        ref={scroll}
+        tabIndex={tabIndex}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+      >
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

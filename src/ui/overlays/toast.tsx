@@ -1,0 +1,95 @@
+import { startTransition, useEffect } from 'react';
+import { AccessibilityInfo, Easing } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { describeFailedSave } from '../../i18n/describe-failure';
+import { useMessages } from '../../i18n/language-context';
+import { runAsUnfinished, setUnfinished } from '../forms/unfinished-work';
+import { ToastCard, type Notice } from './toast-card';
+import { whenUncovered } from './when-uncovered';
+
+/** Above the tab bar together with the buttons of the day. */
+const BOTTOM_OFFSET = 136;
+/** Above the footer that rests on the keyboard. */
+const KEYBOARD_OFFSET = 76;
+const GLANCE_MS = 2200;
+const READ_AND_ACT_MS = 8000;
+
+// On Android the library animates in JavaScript, and its own spring takes over a second to rest.
+const SLIDE = { type: 'timing', duration: 160, easing: Easing.out(Easing.cubic) } as const;
+const ANIMATIONS = { enter: SLIDE, exit: { ...SLIDE, duration: 0 } };
+
+const config = {
+  // The library parks a hidden toast off the screen, where a screen reader would still find it.
+  notice: ({ props, isVisible }: ToastConfigParams<Notice>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const offset = Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET);
+  useEffect(() => () => setUndoOnShow(null), []);
+
+  return (
+    <Toast
+      type="notice"
+      config={config}
+      position="bottom"
+      bottomOffset={offset}
+      animationConfig={ANIMATIONS}
+    />
+  );
+}
+
+interface UndoOffer extends Notice {
+  undo: () => Promise<void>;
+  /** The offer that this one covered. It comes back once this one is taken up. */
+  earlier: UndoOffer | null;
+}
+
+const UNDO = Symbol('undo');
+let undoOnShow: UndoOffer | null = null;
+
+function setUndoOnShow(offer: UndoOffer | null) {
+  undoOnShow = offer;
+  setUnfinished(UNDO, offer !== null);
+}
+
+function show(notice: Notice, visibilityTime: number, offer = undoOnShow) {
+  whenUncovered(() => {
+    setUndoOnShow(offer);
+    // What the toast reports is drawn first.
+    startTransition(() =>
+      Toast.show({ props: notice, visibilityTime, onHide: () => setUndoOnShow(null) }),
+    );
+    AccessibilityInfo.announceForAccessibility(notice.text);
+  });
+}
+
+export const hideToast = () => Toast.hide();
+
+export function useToast() {
+  const t = useMessages();
+
+  const failed = (error: unknown) =>
+    show({ mood: 'worried', text: describeFailedSave(error, t) }, READ_AND_ACT_MS);
+
+  function offerUndo(offer: UndoOffer) {
+    const onPress = () => {
+      hideToast();
+      runAsUnfinished(offer.undo).then(() => offer.earlier && offerUndo(offer.earlier), failed);
+    };
+
+    show({ ...offer, action: { label: t.common.undo, onPress } }, READ_AND_ACT_MS, offer);
+  }
+
+  const report = (mood: Notice['mood']) => (text: string, undo?: () => Promise<void>) => {
+    if (undo) offerUndo({ mood, text, undo, earlier: undoOnShow });
+    else show({ mood, text }, GLANCE_MS);
+  };
+
+  return { failed, saved: report('cheering'), deleted: report('calm') };
+}

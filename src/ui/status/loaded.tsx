@@ -1,0 +1,45 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { describeFailure } from '../../i18n/describe-failure';
+import { useMessages } from '../../i18n/language-context';
+import { Button } from '../controls/button';
+import { Column } from '../layout/layout';
+import { useTheme } from '../theme/theme-context';
+import { EmptyState } from './empty-state';
+import { useHasElapsed } from './use-has-elapsed';
+
+/** Most reads take a frame or two, and a spinner for those would only flicker. */
+const SPINNER_DELAY_MS = 400;
+
+function Waiting() {
+  const t = useMessages();
+  const { colors } = useTheme();
+  const isSlow = useHasElapsed(SPINNER_DELAY_MS);
+
+  return (
+    <Column grow justify="center">
+      {isSlow && <ActivityIndicator aria-label={t.common.loading} color={colors.accent} />}
+    </Column>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  /** Which heading a failure gets. */
+  failure?: 'notLoaded' | 'notOpened';
+  children: (data: Data) => ReactNode;
+}
+
+/** Draws a query's data, or its loading state, or why it failed with a way to try again. */
+export function Loaded<Data>({ query, failure = 'notLoaded', children }: LoadedProps<Data>) {
+  const t = useMessages();
+
+  if (!query.error) return query.data === undefined ? <Waiting /> : children(query.data);
+
+  return (
+    <EmptyState mood="worried" title={t.failures[failure]} body={describeFailure(query.error, t)}>
+      <Button label={t.common.retry} emphasis="soft" onPress={query.refetch} />
+    </EmptyState>
+  );
+}

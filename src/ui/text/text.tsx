@@ -1,0 +1,47 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useInks } from '../theme/role-styles';
+import type { ColorRole } from '../theme/themes';
+import { fontFamily, typeScale } from '../theme/tokens';
+
+export type TextVariant = keyof typeof typeScale;
+
+/** As in the systems' own type scales, what is already large grows less than the rest's 200%. */
+const MAX_SCALE: Partial<Record<TextVariant, number>> = { hero: 1.25, figure: 1.5, title: 1.75 };
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  bold?: boolean;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  bold,
+  centered,
+  style,
+  ...props
+}: TextProps) {
+  const inks = useInks();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
+      {...props}
+      style={[
+        styles[variant],
+        inks[color],
+        bold && styles.bold,
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  bold: { fontFamily: fontFamily.bold },
+  centered: { textAlign: 'center' },
+});

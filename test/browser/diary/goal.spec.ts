@@ -1,0 +1,114 @@
+import { expect, test } from '../support/diary';
+
+test('a goal that is too fast gets the floor, and the first safe date in one tap', async ({
+  app,
+}) => {
+  await app.open();
+  await app.introduce();
+  await app.type('Goal weight', '50');
+  await expect(app.figure('Daily target')).toContainText(/Goal too fast.*1,200 kcal/);
+
+  await app.tap('Aim for May 11, 2027');
+
+  await expect(app.text('Goal too fast')).toBeHidden();
+  await expect(app.button('Goal date')).toHaveAccessibleName('Goal date, May 11, 2027');
+});
+
+test('a goal under BMI 18.5 or above the current weight is refused', async ({ app }) => {
+  await app.open();
+  await app.introduce();
+
+  await app.type('Goal weight', '45');
+  await app.tap('Start my diary');
+  await expect(app.text('The lowest goal for your height is 47.4 kg')).toBeVisible();
+
+  await app.type('Goal weight', '61');
+  await expect(app.text('Enter your current weight or less')).toBeVisible();
+
+  await app.choose('Keep my weight');
+  await app.tap('Start my diary');
+  await app.tab('Log');
+  await expect(app.figure('Target')).toContainText('1,780');
+});
+
+test('under 18 only maintenance is offered', async ({ app }) => {
+  await app.open();
+  await app.introduce('2010-04-01');
+  await expect(app.text('Under 18')).toBeVisible();
+  await expect(app.field('Goal weight')).toBeHidden();
+
+  await app.tap('Start my diary');
+  await app.tab('Log');
+  await expect(app.figure('Target')).toContainText('1,870');
+});
+
+test('yesterday stays within its target when today’s is lowered', async ({ app }) => {
+  await app.startLogging({ now: '2027-01-06T19:00', goalKg: '57.6' });
+  await app.logCustomFood('Feast', '1500');
+
+  await app.open('2027-01-07T08:30');
+  await app.openSetting('Profile and Goal');
+  await app.type('Goal weight', '54.8');
+  await app.save();
+
+  await app.tab('Calendar');
+  await expect(app.cell('2027-01-06')).toHaveAccessibleName(/1,500 of 1,600 kcal, within target/);
+  await app.tab('Log');
+  await expect(app.figure('Target')).toContainText('1,400');
+});
+
+test('reaching the goal changes nothing until maintenance is accepted', async ({ app }) => {
+  await app.startLogging();
+  await app.logWeight('55');
+  await expect(app.figure('Target')).toContainText('1,420');
+
+  await app.tab('Calendar');
+  await expect(app.text('You reached your goal weight!')).toBeVisible();
+  await expect(app.text('Maintain on 1,710 kcal a day')).toBeVisible();
+  await app.tap('Maintain');
+  await expect(app.text('You reached your goal weight!')).toBeHidden();
+
+  await app.tab('Log');
+  await expect(app.figure('Target')).toContainText('1,710');
+});
+
+test('a reached goal comes into view on a calendar that was scrolled to today', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.open('2027-01-28T08:30', '&sample');
+  await expect(app.cell('2027-01-28')).toBeInViewport();
+
+  await app.logWeight('55');
+
+  await expect(app.text('You reached your goal weight!')).toBeInViewport();
+});
+
+test('after the goal date a profile correction still saves, with the same deficit', async ({
+  app,
+}) => {
+  await app.onboard();
+  await app.open('2027-04-18T08:30');
+  await expect(app.text('Your goal date has passed')).toBeVisible();
+  await app.openSetting('Profile and Goal');
+
+  await app.type('Goal weight', '54');
+  await expect(app.text('Choose a date at least 7 days ahead')).toBeVisible();
+  await app.type('Goal weight', '55');
+  await app.type('Height', '165');
+  await app.save();
+
+  // (600 + 1,031.25 − 155 − 161) × 1.375 − 360 = 1,448.5
+  await app.tab('Log');
+  await expect(app.figure('Target')).toContainText('1,450');
+});
+
+test('a new goal starts from a blank weight and a fresh date', async ({ app }) => {
+  await app.onboard();
+  await app.open('2027-04-18T08:30');
+  await app.tap('New goal');
+  await expect(app.field('Goal weight')).toHaveValue('');
+  await expect(app.button('Goal date')).toHaveAccessibleName('Goal date, Jul 27, 2027');
+
+  await app.type('Goal weight', '57');
+  await app.save();
+  await expect(app.text('Your goal date has passed')).toBeHidden();
+});

@@ -1,0 +1,92 @@
+import { Buffer } from 'buffer';
+import sql from 'sql-template-tag';
+import { summarizeDay } from '../../../src/core/days/day';
+import { createDatabase } from '../../../src/core/db/database';
+import { migrate, MIGRATIONS } from '../../../src/core/db/migrate';
+import { openDiary } from '../../../src/core/db/open';
+import { readActivityChoices } from '../../../src/core/exercise/activity-store';
+import { failureKindOf } from '../../../src/core/failures/failure';
+import { readDieter } from '../../../src/core/goals/dieter-store';
+import { readColorGroups } from '../../../src/core/groups/color-group-store';
+import { readCustomFoods } from '../../../src/core/own-foods/store/custom-foods';
+import { readPeriods } from '../../../src/core/periods/period-store';
+import { readSettings } from '../../../src/core/settings/settings-store';
+import { readDay } from '../../support/days';
+import { diaryScript, sqliteFile } from '../../support/sqlite';
+
+const FORMATS = MIGRATIONS.map((_, index) => index + 1);
+
+function diaryOfFormat(format) {
+  const file = sqliteFile();
+  file.exec(diaryScript(format));
+  return file;
+}
+
+async function schemaOf(file) {
+  const diary = await openDiary(file.connect());
+  const rows = await diary.all(sql`SELECT sql FROM sqlite_schema WHERE sql NOTNULL ORDER BY name`);
+  return rows.map((row) => row.sql.replace(/\s+/g, ' '));
+}
+
+describe.each(FORMATS)('a diary of format %i', (format) => {
+  test('opens whole', async () => {
+    const diary = await openDiary(diaryOfFormat(format).connect());
+    const { profile, goals } = await readDieter(diary);
+    const log = await readDay(diary, '2027-01-07');
+
+    expect(profile).toMatchObject({ birthDate: '1996-04-01', weightKg: 59.5 });
+    expect(summarizeDay(log, goals)).toMatchObject({
+      targetKcal: 1420,
+      intakeKcal: 481,
+      exerciseKcal: 125,
+      status: 'incomplete',
+    });
+    expect(log.foods).toMatchObject([
+      { name: 'ごはん', periodId: 1, unit: 'gram', portion: { saltG: 0 } },
+      { name: 'Stew', periodId: 5, groupId: 1, portion: { saltG: null } },
+    ]);
+    expect(await readPeriods(diary)).toHaveLength(5);
+    expect(await readColorGroups(diary)).toEqual([{ id: 1, name: 'Party', color: 'red' }]);
+    expect(await readCustomFoods(diary)).toMatchObject([{ name: 'Stew', portion: { kcal: 200 } }]);
+    expect(await readActivityChoices(diary)).toEqual({
+      custom: [{ id: 1, name: 'Kendama', met: 2 }],
+      hiddenIds: ['compendium:15660'],
+    });
+    expect(await readSettings(diary)).toMatchObject({ language: 'ja' });
+  });
+
+  test('ends up with the schema of a new diary', async () => {
+    expect(await schemaOf(diaryOfFormat(format))).toEqual(await schemaOf(sqliteFile()));
+  });
+});
+
+test('a diary from a newer release is refused, and not a byte of it changes', async () => {
+  const file = diaryOfFormat(1);
+  file.exec(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+  const before = Buffer.from(file.bytes());
+
+  expect(await openDiary(file.connect()).catch(failureKindOf)).toBe('newerRelease');
+  expect(before.equals(Buffer.from(file.bytes()))).toBe(true);
+});
+
+test('a file that is not a database is reported as damaged', async () => {
+  const file = sqliteFile();
+  file.write(diaryOfFormat(1).bytes().fill(7, 0, 100));
+
+  expect(await openDiary(file.connect()).catch(failureKindOf)).toBe('damaged');
+});
+
+test('migrations that fail partway leave the old format, and can be run again', async () => {
+  const file = diaryOfFormat(MIGRATIONS.length);
+  const before = Buffer.from(file.bytes());
+  const db = createDatabase(file.connect());
+  const sound = [sql`CREATE TABLE extra (id INTEGER)`];
+
+  await expect(
+    migrate(db, [...MIGRATIONS, sound, [sql`DROP TABLE missing`]]),
+  ).rejects.toMatchObject({ message: expect.stringContaining('no such table') });
+  expect(before.equals(Buffer.from(file.bytes()))).toBe(true);
+
+  await migrate(db, [...MIGRATIONS, sound]);
+  expect(await db.first(sql`PRAGMA user_version`)).toEqual({ user_version: MIGRATIONS.length + 1 });
+});

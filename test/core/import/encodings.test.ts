@@ -1,0 +1,52 @@
+import { Buffer } from 'buffer';
+import { decodeText } from '../../../src/core/text/decode-text';
+import { eucJp, shiftJis } from './files';
+
+const windows1252 = (text) => Buffer.from(text.replace('’', '\x92').replace('–', '\x96'), 'latin1');
+const utf16 = (text) => Buffer.from(`\uFEFF${text}`, 'utf16le');
+const UNICODE = [
+  (text) => Buffer.from(text),
+  (text) => Buffer.from(`\uFEFF${text}`),
+  utf16,
+  (text) => utf16(text).swap16(),
+];
+
+const PROSE = '2027-01-04,Tea with the rest of the team at the end of the meeting,2\n';
+
+/** The name alone, far down a long file, and among prose. */
+const filesWith = (name) =>
+  [0, 3, 3000].map((rows) => `Date,Food,kcal\n${PROSE.repeat(rows)}2027-01-05,${name},300\n`);
+
+function expectReadBack(texts, encoders) {
+  for (const text of texts) {
+    for (const encode of [...UNICODE, ...encoders])
+      expect(decodeText(encode(text))).toEqual({ text, isGarbled: false });
+  }
+}
+
+test.each(['Éclair', 'Jalapeño', 'Crème brûlée', 'Wendy’s', 'Pâté', '½ bagel', '–'])(
+  '%s is spelt rightly in Unicode, and in Windows-1252 unless it is seen to be garbled',
+  (name) => {
+    expectReadBack(filesWith(name), []);
+    for (const text of filesWith(name)) {
+      const read = decodeText(windows1252(text));
+      expect(read.isGarbled).toBe(read.text !== text);
+    }
+  },
+);
+
+test.each(['ごはん', '納豆', '親子丼', '餃子', 'ｶﾚｰ', 'サラダ①', '牛乳200ml', 'BLTサンド'])(
+  '%s is spelt rightly in Unicode and Shift_JIS',
+  (name) => expectReadBack(filesWith(name), [shiftJis]),
+);
+
+test.each(['日付,体重', '年月日,朝,夜', '日付,メニュー,カロリー'])(
+  'the headings %s are enough to tell Shift_JIS from EUC-JP',
+  (header) => expectReadBack([`${header}\n${'2027/1/7,58.6\n'.repeat(300)}`], [shiftJis, eucJp]),
+);
+
+test('a file that changes its encoding part of the way is seen to be garbled', () => {
+  const parts = [Buffer.from('\uFEFF日付,メモ\n'), shiftJis('2027/1/7,ごはん\n')];
+
+  expect(decodeText(Buffer.concat(parts)).isGarbled).toBe(true);
+});

@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { saveFoodEntry } from '../../../src/core/entries/food-entry-store';
+import { saveMemoNote } from '../../../src/core/memos/memo-store';
+import { saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
+import { readPastIndex, searchPast } from '../../../src/core/past/past-store';
+import { addDays, DIARY_RANGE } from '../../../src/core/time/dates';
+import { foodEntryOf, portionOf, TODAY } from '../../support/examples';
+import { onboardedDiary } from '../../support/sqlite';
+
+const WORDINGS = {
+  ofFoods: async () => new Map([['list:stew', ' 筑前煮 ちくぜんに がめに ']]),
+  ofNote: ({ text }) => text,
+};
+
+let diary;
+
+beforeEach(async () => {
+  diary = await onboardedDiary();
+});
+
+const log = (name, rest?) => saveFoodEntry(diary, foodEntryOf(100, { name, ...rest }));
+const note = (text, date = TODAY) => saveMemoNote(diary, { date, text, icons: [] });
+
+const search = async (text, rest?) =>
+  searchPast(diary, await readPastIndex(diary, WORDINGS), {
+    text,
+    range: DIARY_RANGE,
+    limit: 50,
+    ...rest,
+  });
+
+const found = async (text, rest?) =>
+  (await search(text, rest))?.newest.map((result) => result.name ?? result.text) ?? [];
+
+test.each([
+  ['らーめん', '味噌ラーメン'],
+  ['ﾗｰﾒﾝ', '味噌ラーメン'],
+  ['ラーメン みそ', '味噌ラーメン'],
+  ['からあげ', '鶏の唐揚げ'],
+  ['から揚げ', '鶏の唐揚げ'],
+  ['唐揚げ', 'カラアゲ弁当'],
+  ['ぎゅうd', '牛丼'],
+  ['EGGS', 'Boiled egg'],
+  ['creme', 'Crème brûlée'],
+])('%s finds %s, as a food with no id and in a memo', async (query, text) => {
+  await log(text);
+  await log('Water');
+  await note(`Today: ${text}!`);
+
+  expect(await found(query)).toEqual([`Today: ${text}!`, text]);
+});
+
+test('a food is found by the catalogue’s words, its own reading, its brand, or in pieces', async () => {
+  const own = { name: '祖母の一皿', reading: 'ソボノヒトサラ', portion: portionOf(100) };
+  await log(own.name, { foodId: `custom:${await saveCustomFood(diary, own)}` });
+  await log('筑前煮', { foodId: 'list:stew' });
+  await log('味噌ラーメン', { brand: 'チェーンA' });
+
+  expect(await found('そぼの')).toEqual(['祖母の一皿']);
+  expect(await found('ガメニ')).toEqual(['筑前煮']);
+  expect(await found('ちぇーん')).toEqual(['味噌ラーメン']);
+  expect(await found('ラーメン味噌')).toEqual(['味噌ラーメン']);
+});
+
+test.each([
+  ['(', ['牛丼（並）']],
+  ['牛丼 (', ['牛丼（並）']],
+  ['"', ['6" sub']],
+  ['100%', ['100% juice']],
+  ['a*', ['Grade A* beef']],
+  ['NOT', ['Not cola']],
+  ['🍰', ['🍰']],
+  ['_', []],
+  ['rice', []],
+  ['', []],
+])('%j is plain text', async (query, expected) => {
+  const names = [
+    '牛丼（並）',
+    '牛丼',
+    '6" sub',
+    '100% juice',
+    '1000 island',
+    'Grade A* beef',
+    'Apple',
+  ];
+  for (const name of [...names, 'Not cola', '🍰', 'Half-price bun']) await log(name);
+
+  expect(await found(query)).toEqual(expected);
+});
+
+test('whatever was written is found by typing it', () =>
+  fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'grapheme', minLength: 1 }), async (text) => {
+      fc.pre(text.trim() !== '' && !text.includes('\0'));
+      await note(text);
+
+      expect(await found(text)).toEqual([text.trim()]);
+    }),
+  ));
+
+test('results come newest first, are all counted, and can be narrowed to dates', async () => {
+  for (const daysAgo of [400, 0, 30])
+    await log(`Tea ${daysAgo}`, { date: addDays(TODAY, -daysAgo) });
+  await log('Tea at night', { timeMin: 1300 });
+  await note('Tea party', addDays(TODAY, -30));
+  await note('More tea', addDays(TODAY, -500));
+  const all = ['Tea at night', 'Tea 0', 'Tea party', 'Tea 30', 'Tea 400', 'More tea'];
+
+  for (const limit of [1, 3, 50]) {
+    expect(await found('tea', { limit })).toEqual(all.slice(0, limit));
+    expect((await search('tea', { limit })).count).toBe(6);
+  }
+
+  const range = { from: addDays(TODAY, -400), to: addDays(TODAY, -30) };
+  expect(await found('tea', { range })).toEqual(['Tea party', 'Tea 30', 'Tea 400']);
+  expect(await search('night', { range })).toBeNull();
+});
