@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Sitting } from '../../src/core/alerts/alerts';
+import type { DayPeriod } from '../../src/core/periods/mealtime';
 import type { Clock } from '../../src/platform/clock/clock';
 import type {
   DatedNotification,
@@ -14,7 +14,7 @@ const pendingSchema = z.array(
     at: z.coerce.date(),
     title: z.string(),
     body: z.string(),
-    sitting: z.custom<Sitting>(),
+    dayPeriod: z.custom<DayPeriod>(),
   }),
 );
 
@@ -47,7 +47,7 @@ function showBanner({ title, body }: DatedNotification, onTap: () => void) {
 
 /** Shows a notification on the page when it is due by the clock, also if the page was closed then. */
 export function pageNotifications(clock: Clock): Notifications {
-  const listeners = new Set<(sitting: Sitting) => void>();
+  const listeners = new Set<(dayPeriod: DayPeriod) => void>();
 
   function showDue() {
     const now = clock.now();
@@ -56,7 +56,7 @@ export function pageNotifications(clock: Clock): Notifications {
     if (!due) return;
 
     savePending(pending.filter(({ at }) => at > now));
-    showBanner(due, () => listeners.forEach((listener) => listener(due.sitting)));
+    showBanner(due, () => listeners.forEach((listener) => listener(due.dayPeriod)));
   }
 
   showDue();

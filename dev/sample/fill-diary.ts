@@ -9,8 +9,8 @@ import { readColorGroups, saveColorGroup } from '../../src/core/groups/color-gro
 import { readPeriods } from '../../src/core/periods/period-store';
 import { DIARY_FILE } from '../../src/core/safety/store/storage';
 import { resolveLanguage, type Language } from '../../src/core/text/language';
-import { addDays, dateKeyOf, type DateKey } from '../../src/core/time/dates';
-import { timeMinOf } from '../../src/core/time/time-of-day';
+import { addDays, type DateKey } from '../../src/core/time/dates';
+import { diaryTimeOf } from '../../src/core/time/diary-time';
 import type { Services } from '../../src/platform/services';
 import { writeSampleDay } from './days';
 import { GROUPS, MENUS } from './menus';
@@ -47,8 +47,7 @@ async function findDishes({ catalogueFile }: Services, language: Language) {
 }
 
 async function fill(diary: Database, services: Services, days: number) {
-  const now = services.clock.now();
-  const today = dateKeyOf(now);
+  const { date: today, timeMin: nowMin } = diaryTimeOf(services.clock.now());
   const language = resolveLanguage('device', services.deviceLanguages());
   const foods = await findDishes(services, language);
   const [walk] = listActivities({ custom: [], hiddenIds: [] }, language);
@@ -62,7 +61,7 @@ async function fill(diary: Database, services: Services, days: number) {
 
     const pantry = { foods, groupIds, walk, periods: await readPeriods(tx) };
     for (const day of planDays(pantry, today, days)) {
-      await writeSampleDay(tx, day, { nowMin: timeMinOf(now), language });
+      await writeSampleDay(tx, day, { nowMin, language });
     }
   });
   await addSamplePhotos(diary, services.photoFiles, today, days);

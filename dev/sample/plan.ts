@@ -7,7 +7,8 @@ import { expenditureKcal } from '../../src/core/goals/expenditure';
 import type { Profile } from '../../src/core/goals/profile';
 import { dailyDeficitKcal } from '../../src/core/goals/target';
 import { roundTo } from '../../src/core/numbers/numbers';
-import { slotInPeriod, type Period } from '../../src/core/periods/period';
+import { mealtimeIn } from '../../src/core/periods/mealtime';
+import type { Period } from '../../src/core/periods/period';
 import { addDays, type DateKey } from '../../src/core/time/dates';
 import { MENUS } from './menus';
 
@@ -52,12 +53,12 @@ export interface SampleDay {
 function mealIn(period: Period, pantry: Pantry, date: DateKey, daysAgo: number, size: number) {
   const menus = MENUS[period.meal ?? 'snack'];
   const { dishes = [], group } = menus[daysAgo % menus.length] ?? {};
-  const slot = slotInPeriod(period, period.startMin + 45);
+  const mealtime = mealtimeIn(period, { date, timeMin: period.startMin + 45 });
   const groupId = pantry.groupIds.get(group) ?? null;
 
   return dishes
     .flatMap((dish) => pantry.foods.get(dish) ?? [])
-    .map((food) => newFoodEntry(food, date, slot))
+    .map((food) => newFoodEntry(food, mealtime))
     .map((entry) => ({ ...entry, groupId, quantity: entry.quantity * size }));
 }
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useEffect } from 'react';
-import { alertRange, loggedSittings, planAlerts } from '../core/alerts/alerts';
+import { alertRange, loggedPeriods, planAlerts } from '../core/alerts/alerts';
 import { readFoodEntries } from '../core/entries/food-entry-store';
 import { findPeriod } from '../core/periods/period';
 import { readPeriods } from '../core/periods/period-store';
@@ -43,7 +43,7 @@ function useAlertFacts() {
   return useDiaryQuery(['alertFacts', today], async (diary) => {
     const periods = (await readPeriods(diary)).filter(({ alertMin }) => alertMin !== null);
     const entries = periods.length > 0 ? await readFoodEntries(diary, alertRange(today)) : [];
-    return { today, periods, logged: loggedSittings(periods, entries) };
+    return { today, periods, logged: loggedPeriods(periods, entries) };
   }).data;
 }
 
@@ -61,9 +61,9 @@ export function useKeepAlertsPlanned() {
 
     const { periods, logged } = facts;
     inTurn(async () => {
-      const planned = planAlerts(periods, logged, clock.now()).map(({ at, ...sitting }) => {
-        const title = t.alerts.notice(periodName(findPeriod(periods, sitting.periodId), t));
-        return { at, sitting, title, body: t.alerts.noticeBody };
+      const planned = planAlerts(periods, logged, clock.now()).map(({ at, ...dayPeriod }) => {
+        const title = t.alerts.notice(periodName(findPeriod(periods, dayPeriod.periodId), t));
+        return { at, dayPeriod, title, body: t.alerts.noticeBody };
       });
 
       if (planned.length > 0) await notifications.nameChannel(t.alerts.channel);

@@ -1,28 +1,29 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Draft } from '../core/db/draft';
 import type { Undo } from '../core/db/rows';
-import type { FoodEntry, Occasion } from '../core/entries/food-entry';
+import type { FoodEntry } from '../core/entries/food-entry';
 import {
   deleteFoodEntries,
   deleteFoodEntry,
   saveFoodEntries,
 } from '../core/entries/food-entry-store';
-import { findPeriod, slotAtTime, slotInPeriod } from '../core/periods/period';
+import { mealtimeAt, mealtimeIn, type Mealtime } from '../core/periods/mealtime';
+import { findPeriod } from '../core/periods/period';
 import type { DateKey } from '../core/time/dates';
-import { useOpeningTimeMin } from './device/clock';
+import { useNowMin } from './device/clock';
 import { useUndoableDelete, useWrite } from './live/diary';
 import { useEntryRefresh } from './live/entry-refresh';
 import { useUnhurried } from './live/screen-queries';
 import { useSetup } from './setup';
 
 /** Where a food logged now goes. With `periodId` left out, the clock decides. */
-export function useOccasion(date: DateKey, periodId?: number | null): Occasion {
+export function useMealtime(date: DateKey, periodId?: number | null): Mealtime {
   const { periods } = useSetup();
-  const timeMin = useOpeningTimeMin();
+  const timeMin = useNowMin();
 
   return periodId === undefined
-    ? { date, ...slotAtTime(timeMin, periods) }
-    : { date, ...slotInPeriod(findPeriod(periods, periodId), timeMin) };
+    ? mealtimeAt({ date, timeMin }, periods)
+    : mealtimeIn(findPeriod(periods, periodId), { date, timeMin });
 }
 
 type Ids = readonly number[];

@@ -60,17 +60,21 @@ export const connectivity = {
 };
 
 export const notifications = {
-  async 'come as last planned, and a tap names the sitting'({ run, expect, tapNextNotification }) {
+  async 'come as last planned, and a tap names the day and period'({
+    run,
+    expect,
+    tapNextNotification,
+  }) {
     await run(async ({ notifications, clock }) => {
       const alert = (title, periodId) => ({
         title,
         body: '',
         at: new Date(clock.now().getTime() + periodId * 1000),
-        sitting: { periodId, date: '2027-01-07' },
+        dayPeriod: { periodId, date: '2027-01-07' },
       });
 
       globalThis.tapped = [];
-      notifications.onTap((sitting) => tapped.push(sitting));
+      notifications.onTap((dayPeriod) => tapped.push(dayPeriod));
       await notifications.schedule([alert('Breakfast', 1), alert('Dinner', 3)]);
       await notifications.schedule([alert('夕食', 3)]);
     });

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { dateToLog, type Sitting } from '../../core/alerts/alerts';
+import { dateToLog } from '../../core/alerts/alerts';
+import type { DayPeriod } from '../../core/periods/mealtime';
 import { findPeriod } from '../../core/periods/period';
 import { useServices } from '../../queries/device/services-context';
 import { useSetup } from '../../queries/setup';
@@ -11,19 +12,19 @@ export function useTappedAlerts(navigation: ScreenProps<'Tabs'>['navigation']) {
   const { clock, notifications } = useServices();
   const { periods } = useSetup();
 
-  const onTap = useEffectEvent((sitting: Sitting) => {
-    const period = findPeriod(periods, sitting.periodId);
+  const onTap = useEffectEvent((dayPeriod: DayPeriod) => {
+    const period = findPeriod(periods, dayPeriod.periodId);
     if (!period) return;
 
     navigation.push('AddFood', {
-      date: dateToLog(period, sitting, clock.now()),
+      date: dateToLog(period, dayPeriod, clock.now()),
       periodId: period.id,
       endsOnLog: navigation.isFocused(),
     });
   });
 
   useEffect(
-    () => notifications.onTap((sitting) => whenUncovered(() => onTap(sitting))),
+    () => notifications.onTap((dayPeriod) => whenUncovered(() => onTap(dayPeriod))),
     [notifications],
   );
 }

@@ -1,31 +1,15 @@
 import { set } from 'date-fns/set';
-import {
-  findPeriod,
-  includesTime,
-  type Period,
-  type Slot,
-  type TimeRange,
-} from '../periods/period';
-import {
-  addDays,
-  dateKeyOf,
-  datesIn,
-  toLocalDate,
-  type DateKey,
-  type DateRange,
-} from '../time/dates';
-import { MINUTES_PER_DAY, shiftTime, splitTime, timeMinOf } from '../time/time-of-day';
+import type { DayPeriod, Mealtime } from '../periods/mealtime';
+import { findPeriod, includesTime, type Period, type TimeRange } from '../periods/period';
+import { addDays, datesIn, toLocalDate, type DateKey, type DateRange } from '../time/dates';
+import { diaryTimeOf } from '../time/diary-time';
+import { MINUTES_PER_DAY, shiftTime, splitTime } from '../time/time-of-day';
 
 /** iOS keeps this many pending notifications, and drops the rest without a word. */
 const MAX_ALERTS = 64;
 
-/** One occurrence of a period, dated by the day on which it starts. */
-export interface Sitting {
-  periodId: number;
-  date: DateKey;
-}
-
-export interface PlannedAlert extends Sitting {
+/** Its period is dated by the day on which that starts. */
+export interface PlannedAlert extends DayPeriod {
   at: Date;
 }
 
@@ -39,18 +23,15 @@ export const alertRange = (today: DateKey): DateRange => ({
 });
 
 /** The small hours belong to the evening before, for as long as its end is nearer than the next start. */
-function sittingDate({ startMin, endMin }: TimeRange, date: DateKey, timeMin: number): DateKey {
+function startDateOf({ startMin, endMin }: TimeRange, date: DateKey, timeMin: number): DateKey {
   const lastEndMin = endMin < startMin ? endMin : endMin - MINUTES_PER_DAY;
   return timeMin - lastEndMin < startMin - timeMin ? addDays(date, -1) : date;
 }
 
-const keyOf = ({ periodId, date }: Sitting) => `${periodId} ${date}`;
+const keyOf = ({ periodId, date }: DayPeriod) => `${periodId} ${date}`;
 
-/** The sittings that need no alert, in a form that stays equal while more is logged in them. */
-export function loggedSittings(
-  periods: readonly Period[],
-  entries: readonly (Slot & { date: DateKey })[],
-): string[] {
+/** The periods that need no alert, in a form that stays equal while more is logged in them. */
+export function loggedPeriods(periods: readonly Period[], entries: readonly Mealtime[]): string[] {
   const keys = entries.flatMap(({ periodId, date, timeMin }) => {
     const period = findPeriod(periods, periodId);
     if (!period) return [];
@@ -58,7 +39,7 @@ export function loggedSittings(
     const isInside = includesTime(period, timeMin);
     return keyOf({
       periodId: period.id,
-      date: isInside ? sittingDate(period, date, timeMin) : date,
+      date: isInside ? startDateOf(period, date, timeMin) : date,
     });
   });
   return [...new Set(keys)];
@@ -75,9 +56,9 @@ export function planAlerts(
     if (alertMin === null) return [];
 
     const { hour: hours, minute: minutes } = splitTime(alertMin);
-    return datesIn(alertRange(dateKeyOf(now))).map((date) => ({
+    return datesIn(alertRange(diaryTimeOf(now).date)).map((date) => ({
       periodId,
-      date: sittingDate(period, date, alertMin),
+      date: startDateOf(period, date, alertMin),
       at: set(toLocalDate(date), { hours, minutes }),
     }));
   }
@@ -89,12 +70,11 @@ export function planAlerts(
     .slice(0, MAX_ALERTS);
 }
 
-/** The day to log on for a tapped alert: today while its sitting lasts, and afterwards its own. */
-export function dateToLog(period: Period, { date }: Sitting, now: Date): DateKey {
-  const today = dateKeyOf(now);
-  const timeMin = timeMinOf(now);
+/** The day to log on for a tapped alert: today while its period lasts, and afterwards its own. */
+export function dateToLog(period: Period, { date }: DayPeriod, now: Date): DateKey {
+  const { date: today, timeMin } = diaryTimeOf(now);
 
-  return includesTime(period, timeMin) && sittingDate(period, today, timeMin) === date
+  return includesTime(period, timeMin) && startDateOf(period, today, timeMin) === date
     ? today
     : date;
 }

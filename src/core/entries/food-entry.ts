@@ -2,8 +2,8 @@ import type { Draft } from '../db/draft';
 import type { Food } from '../foods/food';
 import { kcalOf, usualServing, type Serving } from '../foods/serving';
 import { sum } from '../numbers/numbers';
-import type { Slot } from '../periods/period';
-import type { DateKey } from '../time/dates';
+import type { DayPeriod, Mealtime } from '../periods/mealtime';
+import { addDays } from '../time/dates';
 
 /** So much of a food. It has its own copy of the name and portion, so no later change alters it. */
 export interface Helping extends Serving {
@@ -13,12 +13,7 @@ export interface Helping extends Serving {
   brand: string | null;
 }
 
-/** When something was eaten. */
-export interface Occasion extends Slot {
-  date: DateKey;
-}
-
-export interface FoodEntry extends Helping, Occasion {
+export interface FoodEntry extends Helping, Mealtime {
   id: number;
   groupId: number | null;
 }
@@ -34,14 +29,18 @@ export function bareHelping({ foodId, name, brand, portion, unit, quantity }: He
 /** A new entry. One that repeats an earlier entry keeps its colour group. */
 export const entryOf = (
   helping: Helping & Partial<Pick<FoodEntry, 'groupId'>>,
-  occasion: Occasion,
-): Draft<FoodEntry> => ({ ...bareHelping(helping), ...occasion, groupId: helping.groupId ?? null });
+  mealtime: Mealtime,
+): Draft<FoodEntry> => ({ ...bareHelping(helping), ...mealtime, groupId: helping.groupId ?? null });
 
-export const newFoodEntry = (food: Food, date: DateKey, slot: Slot) =>
-  entryOf(helpingOf(food, usualServing(food)), { date, ...slot });
+export const newFoodEntry = (food: Food, mealtime: Mealtime) =>
+  entryOf(helpingOf(food, usualServing(food)), mealtime);
 
 export const intakeKcalOf = (servings: readonly Serving[]) => sum(servings.map(kcalOf));
 
 /** A `periodId` of `null` is Other. */
 export const entriesIn = (entries: readonly FoodEntry[], periodId: number | null) =>
   entries.filter((entry) => entry.periodId === periodId);
+
+/** What "same as yesterday" logs: the helpings of that period on the day before. */
+export const sameAsYesterday = (entries: readonly FoodEntry[], { date, periodId }: DayPeriod) =>
+  entriesIn(entries, periodId).filter((entry) => entry.date === addDays(date, -1));

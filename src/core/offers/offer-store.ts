@@ -3,17 +3,17 @@ import type { Chain } from '../catalogue/chain';
 import { listChains, searchMenu } from '../catalogue/store/chains';
 import { stapleFoods } from '../catalogue/store/foods';
 import { kcalIn } from '../entries/bare-kcal';
-import { entriesIn } from '../entries/food-entry';
+import { sameAsYesterday } from '../entries/food-entry';
 import { readFoodEntries } from '../entries/food-entry-store';
 import { habitualFoodIds } from '../entries/habits';
 import { parseBarcode } from '../foods/barcode';
+import type { DayPeriod } from '../periods/mealtime';
 import { searchOwnFoods } from '../search/own-foods';
 import { addDays } from '../time/dates';
 import {
   foodOfferer,
   mealOffer,
   sift,
-  type Mealtime,
   type Offer,
   type OfferRequest,
   type OfferSection,
@@ -27,18 +27,18 @@ interface Browsing extends OfferRequest {
   offer: ReturnType<typeof foodOfferer>;
 }
 
-async function sameAsYesterday({ diary }: Pantry, { date, periodId }: Mealtime): Promise<Offer[]> {
-  const yesterday = addDays(date, -1);
+async function yesterdaysMeal({ diary }: Pantry, dayPeriod: DayPeriod): Promise<Offer[]> {
+  const yesterday = addDays(dayPeriod.date, -1);
   const entries = await readFoodEntries(diary, { from: yesterday, to: yesterday });
-  const helpings = entriesIn(entries, periodId);
+  const helpings = sameAsYesterday(entries, dayPeriod);
 
   return helpings.length > 0 ? [{ kind: 'meal', helpings }] : [];
 }
 
-async function likeliest({ pantry, mealtime, offer }: Browsing): Promise<OfferSection[]> {
-  const ids = habitualFoodIds(pantry.habits, mealtime?.periodId);
+async function likeliest({ pantry, dayPeriod, offer }: Browsing): Promise<OfferSection[]> {
+  const ids = habitualFoodIds(pantry.habits, dayPeriod?.periodId);
   const [yesterday, usual, recent, staples] = await Promise.all([
-    mealtime ? sameAsYesterday(pantry, mealtime) : [],
+    dayPeriod ? yesterdaysMeal(pantry, dayPeriod) : [],
     findById(pantry, ids.usual),
     findById(pantry, ids.recent),
     pantry.catalogue().then((catalogue) => stapleFoods(catalogue, pantry.language)),
@@ -98,9 +98,9 @@ async function menu({ pantry, query, offer }: Browsing, chain: Chain): Promise<O
 
 /** The rows of Add Food. */
 export async function readOffers(pantry: Pantry, request: OfferRequest): Promise<OfferSection[]> {
-  const { shelf, query, mealtime } = request;
+  const { shelf, query, dayPeriod } = request;
   const { words, amount } = splitAmount(query);
-  const offer = foodOfferer(amount, pantry.habits, mealtime);
+  const offer = foodOfferer(amount, pantry.habits, dayPeriod);
   const browsing = { ...request, pantry, words, offer };
   if (typeof shelf === 'object') return menu(browsing, shelf);
 

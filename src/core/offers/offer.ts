@@ -8,24 +8,18 @@ import type { Food } from '../foods/food';
 import { usualServing, type Serving } from '../foods/serving';
 import type { CustomFood } from '../own-foods/custom-food';
 import type { FoodSet } from '../own-foods/food-set';
-import type { DateKey } from '../time/dates';
+import type { DayPeriod } from '../periods/mealtime';
 
 export const SHELVES = ['all', 'favourites', 'chains', 'mine'] as const;
 
 /** A list that can be browsed: one of `SHELVES`, or a chain's menu. */
 export type Shelf = (typeof SHELVES)[number] | Chain;
 
-/** One period of one day. A `periodId` of `null` is Other. */
-export interface Mealtime {
-  date: DateKey;
-  periodId: number | null;
-}
-
 export interface OfferRequest {
   shelf: Shelf;
   query: string;
   /** Left out when the food is for a dish or a saved meal. */
-  mealtime?: Mealtime;
+  dayPeriod?: DayPeriod;
   /** Leaves out meals and bare kcal, which can be no ingredient and have no barcode. */
   isFoodsOnly: boolean;
 }
@@ -59,11 +53,11 @@ export interface OfferSection {
 
 /** Offers each food in the amount that was typed or, with none, in the amount last used. */
 export const foodOfferer =
-  (amount: TypedAmount | null, habits: Habits, mealtime?: Mealtime) =>
+  (amount: TypedAmount | null, habits: Habits, dayPeriod?: DayPeriod) =>
   (food: Food): FoodOffer => {
     const serving = amount
       ? servingFor(food, amount)
-      : lastServing(food, habits, mealtime?.periodId);
+      : lastServing(food, habits, dayPeriod?.periodId);
 
     return { kind: 'food', food, serving: serving ?? usualServing(food), needsAmount: !serving };
   };

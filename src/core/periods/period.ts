@@ -51,27 +51,12 @@ export function includesTime({ startMin, endMin }: TimeRange, timeMin: number): 
 export const overlaps = (a: TimeRange, b: TimeRange) =>
   includesTime(a, b.startMin) || includesTime(b, a.startMin);
 
-/** Where an entry sits in its day. A `periodId` of `null` is "Other". */
-export interface Slot {
-  timeMin: number;
-  periodId: number | null;
-}
-
-/** The clock decides the period. */
-export const slotAtTime = (timeMin: number, periods: readonly Period[]): Slot => ({
-  timeMin,
-  periodId: periods.find((period) => includesTime(period, timeMin))?.id ?? null,
-});
-
-/** A chosen period wins over the clock: a time outside it becomes the period's start. */
-export const slotInPeriod = (period: Period | null, timeMin: number): Slot => ({
-  timeMin: period && !includesTime(period, timeMin) ? period.startMin : timeMin,
-  periodId: period?.id ?? null,
-});
+export const periodAt = (timeMin: number, periods: readonly Period[]) =>
+  periods.find((period) => includesTime(period, timeMin)) ?? null;
 
 /** A range for a new period: up to two hours of the last gap that follows another. */
 export function freeRange(periods: readonly Period[]): TimeRange {
-  const isFree = (timeMin: number) => slotAtTime(timeMin, periods).periodId === null;
+  const isFree = (timeMin: number) => periodAt(timeMin, periods) === null;
   const startMin =
     periods
       .map(({ endMin }) => shiftTime(endMin, 1))

@@ -26,7 +26,7 @@ const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && let
 const isStrayItem = ({ brand, phrase, cost }: Hit<unknown>) =>
   brand !== '' && (cost > TRY_ABOVE_COST.mending || !asksForBrand(phrase, brand));
 
-interface Shelf<Item> {
+interface SearchScope<Item> {
   language: Language;
   home?: Market;
   /** The foods that any of the lookups asks for, each once, in the catalogue's order. */
@@ -39,7 +39,7 @@ interface Shelf<Item> {
 /** The best answers to a query, from whatever store holds the index. */
 export async function search<Item>(
   query: string,
-  { language, home = MARKET_OF[language], lookUp, familiar = [], timesEaten }: Shelf<Item>,
+  { language, home = MARKET_OF[language], lookUp, familiar = [], timesEaten }: SearchScope<Item>,
 ): Promise<Item[]> {
   const person = { home, timesEaten };
   const meanings = interpret(query);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Occasion } from '../../core/entries/food-entry';
+import type { Mealtime } from '../../core/periods/mealtime';
 import { findPeriod } from '../../core/periods/period';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -18,17 +18,17 @@ import { Text } from '../../ui/text/text';
 import { TOUCH_SIZE } from '../../ui/theme/tokens';
 
 interface AddFoodHeaderProps {
-  occasion: Occasion;
+  mealtime: Mealtime;
   onChoosePeriod: (periodId: number | null) => void;
   onScan: () => void;
 }
 
 /** Says where a ＋ will put its food, and lets that be changed. */
-export function AddFoodHeader({ occasion, onChoosePeriod, onScan }: AddFoodHeaderProps) {
+export function AddFoodHeader({ mealtime, onChoosePeriod, onScan }: AddFoodHeaderProps) {
   const t = useMessages();
   const { periods } = useSetup();
   const [isChoosing, setIsChoosing] = useState(false);
-  const name = periodName(findPeriod(periods, occasion.periodId), t);
+  const name = periodName(findPeriod(periods, mealtime.periodId), t);
 
   function choose(periodId: number | null) {
     onChoosePeriod(periodId);
@@ -41,7 +41,7 @@ export function AddFoodHeader({ occasion, onChoosePeriod, onScan }: AddFoodHeade
       trailing={<IconButton icon="barcode" size={44} label={t.barcode.scan} onPress={onScan} />}
     >
       <Touchable
-        label={joinSpoken(t.food.period, name, t.dates.day(occasion.date))}
+        label={joinSpoken(t.food.period, name, t.dates.day(mealtime.date))}
         onPress={() => setIsChoosing(true)}
         style={styles.title}
       >
@@ -52,7 +52,7 @@ export function AddFoodHeader({ occasion, onChoosePeriod, onScan }: AddFoodHeade
           <Icon name="down" size={14} color="muted" />
         </Row>
         <Text {...BAR_TEXT} variant="caption" color="muted">
-          {t.dates.day(occasion.date)}
+          {t.dates.day(mealtime.date)}
         </Text>
       </Touchable>
 
@@ -62,7 +62,7 @@ export function AddFoodHeader({ occasion, onChoosePeriod, onScan }: AddFoodHeade
             <ChipGroup
               label={t.food.period}
               options={periodOptions(periods, t)}
-              value={occasion.periodId}
+              value={mealtime.periodId}
               onChange={choose}
             />
           </SheetBody>

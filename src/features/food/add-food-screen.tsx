@@ -6,7 +6,7 @@ import { plainOffer, type Choice } from '../../core/offers/offer';
 import { findPeriod } from '../../core/periods/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
-import { useOccasion } from '../../queries/food-entries';
+import { useMealtime } from '../../queries/food-entries';
 import { useSetup } from '../../queries/setup';
 import type { SearchFieldHandle } from '../../ui/controls/search-field';
 import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
@@ -30,7 +30,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
   const showDay = endsOnLog ? showLog : () => navigation.goBack();
   const leave = useLeave(showDay);
   const { periods } = useSetup();
-  const occasion = useOccasion(date, periodId);
+  const mealtime = useMealtime(date, periodId);
   const { additions, add, undoLast } = useAdditions();
   const once = useOnceAtATime();
   const search = useRef<SearchFieldHandle>(null);
@@ -65,7 +65,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
   }
 
   function log(name: string, helpings: readonly Helping[], wantsMore: boolean) {
-    const entries = helpings.map((helping) => entryOf(helping, occasion));
+    const entries = helpings.map((helping) => entryOf(helping, mealtime));
     return once(foodsKey(helpings), () => save(name, entries, wantsMore)).catch(toast.failed);
   }
 
@@ -73,7 +73,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
     <Screen
       header={
         <AddFoodHeader
-          occasion={occasion}
+          mealtime={mealtime}
           onChoosePeriod={(id) => navigation.setParams({ periodId: id })}
           onScan={() => navigation.navigate('Scan', { returnTo: params })}
         />
@@ -93,7 +93,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
       <AdditionsContext value={additions}>
         <FoodBrowser
           searchRef={search}
-          mealtime={{ date, periodId: occasion.periodId }}
+          dayPeriod={{ date, periodId: mealtime.periodId }}
           isFoodsOnly={unknownBarcode !== undefined}
           onOpen={setTapped}
           onAdd={log}
@@ -104,7 +104,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
       {opened?.kind === 'food' && (
         <LogFoodSheet
           offer={opened}
-          occasion={occasion}
+          mealtime={mealtime}
           onWrongScan={
             barcode && openFood ? () => navigation.setParams({ openFood: undefined }) : undefined
           }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { isBareKcal } from '../../core/entries/bare-kcal';
-import { slotAtTime } from '../../core/periods/period';
+import { mealtimeAt } from '../../core/periods/mealtime';
 import { DIARY_RANGE } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { ServingFields } from '../../parts/foods/serving-fields';
@@ -56,7 +56,10 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
               label={t.dates.time}
               value={form.values.timeMin}
               onChange={(timeMin) =>
-                form.change({ ...slotAtTime(timeMin, periods), ownTimeMin: timeMin })
+                form.change({
+                  ...mealtimeAt({ date: form.values.date, timeMin }, periods),
+                  ownTimeMin: timeMin,
+                })
               }
             />
           </Column>

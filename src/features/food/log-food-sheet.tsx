@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 import type { Draft } from '../../core/db/draft';
-import { entryOf, helpingOf, type FoodEntry, type Occasion } from '../../core/entries/food-entry';
+import { entryOf, helpingOf, type FoodEntry } from '../../core/entries/food-entry';
 import type { FoodOffer } from '../../core/offers/offer';
+import type { Mealtime } from '../../core/periods/mealtime';
 import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { ServingFields } from '../../parts/foods/serving-fields';
@@ -16,18 +17,18 @@ import { useEntryForm } from './use-entry-form';
 
 interface LogFoodProps {
   offer: FoodOffer;
-  occasion: Occasion;
+  mealtime: Mealtime;
   /** Given for a food that was scanned. Its amount is all that is left to say, so it has the focus. */
   onWrongScan?: () => void;
   onSave: (entry: Draft<FoodEntry>, wantsMore: boolean) => Promise<void>;
   onClose: () => void;
 }
 
-function LogFoodForm({ offer, occasion, onWrongScan, onSave, onClose }: LogFoodProps) {
+function LogFoodForm({ offer, mealtime, onWrongScan, onSave, onClose }: LogFoodProps) {
   const { food, serving } = offer;
   const t = useMessages();
   const wantsMore = useRef(false);
-  const form = useEntryForm(entryOf(helpingOf(food, serving), occasion), async (entry) => {
+  const form = useEntryForm(entryOf(helpingOf(food, serving), mealtime), async (entry) => {
     const staysForMore = wantsMore.current;
     await onSave(entry, staysForMore);
     if (staysForMore) onClose();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { findPeriod, slotInPeriod } from '../../core/periods/period';
+import { mealtimeIn } from '../../core/periods/mealtime';
+import { findPeriod } from '../../core/periods/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodOptions } from '../../i18n/names';
 import { useSetup } from '../../queries/setup';
@@ -29,7 +30,11 @@ export function SortingFields({ form }: { form: EntryForm }) {
         label={t.food.period}
         options={periodOptions(periods, t)}
         value={values.periodId}
-        onChange={(id) => change(slotInPeriod(findPeriod(periods, id), values.ownTimeMin))}
+        onChange={(id) =>
+          change(
+            mealtimeIn(findPeriod(periods, id), { date: values.date, timeMin: values.ownTimeMin }),
+          )
+        }
       />
       <ChoiceField
         label={t.food.group}

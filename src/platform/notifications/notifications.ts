@@ -1,10 +1,10 @@
-import type { Sitting } from '../../core/alerts/alerts';
+import type { DayPeriod } from '../../core/periods/mealtime';
 
 export interface DatedNotification {
   at: Date;
   title: string;
   body: string;
-  sitting: Sitting;
+  dayPeriod: DayPeriod;
 }
 
 export interface Notifications {
@@ -15,7 +15,7 @@ export interface Notifications {
   /** Makes these the only pending ones. */
   schedule(notifications: readonly DatedNotification[]): Promise<void>;
   /** Signals each tap, and also the one that launched the app. Returns the way to stop. */
-  onTap(listener: (sitting: Sitting) => void): () => void;
+  onTap(listener: (dayPeriod: DayPeriod) => void): () => void;
   /** Where the user lets them come on the minute. `null` where they always do. */
   openExactTimeSettings: (() => Promise<unknown>) | null;
 }

@@ -9,7 +9,7 @@ import type { DatedNotification, Notifications } from './notifications';
 const CHANNEL_ID = 'missed-entries';
 const ANDROID_12 = 31;
 
-const sittingSchema = z.object({ periodId: z.int(), date: z.iso.date() });
+const dayPeriodSchema = z.object({ periodId: z.int(), date: z.iso.date() });
 
 // Without a handler, nothing shows while the app is open.
 Expo.setNotificationHandler({
@@ -26,10 +26,10 @@ const requestOf = ({
   at,
   title,
   body,
-  sitting,
+  dayPeriod,
 }: DatedNotification): Expo.NotificationRequestInput => ({
-  identifier: `${sitting.periodId}-${sitting.date}`,
-  content: { title, body, sound: true, data: { ...sitting } },
+  identifier: `${dayPeriod.periodId}-${dayPeriod.date}`,
+  content: { title, body, sound: true, data: { ...dayPeriod } },
   trigger: { type: Expo.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
 });
 
@@ -71,11 +71,11 @@ export const phoneNotifications: Notifications = {
 
   onTap(listener) {
     function takeTap(response: Expo.NotificationResponse | null) {
-      const { data: sitting } = sittingSchema.safeParse(
+      const { data: dayPeriod } = dayPeriodSchema.safeParse(
         response?.notification.request.content.data,
       );
       Expo.clearLastNotificationResponse();
-      if (sitting) listener(sitting);
+      if (dayPeriod) listener(dayPeriod);
     }
 
     const subscription = Expo.addNotificationResponseReceivedListener(takeTap);

@@ -1,8 +1,8 @@
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { partOfDay } from '../../core/days/greeting';
-import { dateKeyOf, type DateKey } from '../../core/time/dates';
-import { timeMinOf } from '../../core/time/time-of-day';
+import type { DateKey } from '../../core/time/dates';
+import { diaryTimeOf } from '../../core/time/diary-time';
 import type { Clock } from '../../platform/clock/clock';
 import { useServices } from './services-context';
 
@@ -37,15 +37,11 @@ function useClock<Reading>(read: (now: Date) => Reading): Reading {
 }
 
 /** Today's date, which moves on at midnight. */
-export const useToday = (): DateKey => useClock(dateKeyOf);
+export const useToday = (): DateKey => useClock((now) => diaryTimeOf(now).date);
 
 export const usePartOfDay = () => useClock(partOfDay);
 
 export const useZoneOffsetMin = () => useClock((now) => now.getTimezoneOffset());
 
-/** The time of day at which the calling component appeared. */
-export function useOpeningTimeMin(): number {
-  const { clock } = useServices();
-  const [timeMin] = useState(() => timeMinOf(clock.now()));
-  return timeMin;
-}
+/** The minute on the clock. */
+export const useNowMin = () => useClock((now) => diaryTimeOf(now).timeMin);

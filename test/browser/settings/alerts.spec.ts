@@ -21,7 +21,7 @@ test('5. Missed-entry alert', async ({ app }) => {
 
   await app.open('2027-01-08T12:10');
   await app.logRice();
-  await nextAlert(app).toMatchObject({ sitting: { date: '2027-01-09' } });
+  await nextAlert(app).toMatchObject({ dayPeriod: { date: '2027-01-09' } });
   await app.open('2027-01-08T13:30:01');
   await expect(app.find('tab', 'Calendar')).toBeVisible();
   await expect(banner(app)).toBeHidden();

@@ -1,6 +1,6 @@
 import { format, parseISO } from 'date-fns';
 import fc from 'fast-check';
-import { dateToLog, loggedSittings, planAlerts } from '../../../src/core/alerts/alerts';
+import { dateToLog, loggedPeriods, planAlerts } from '../../../src/core/alerts/alerts';
 import { atTime } from '../../../src/core/time/time-of-day';
 
 const LUNCH = { id: 1, startMin: atTime(11, 0), endMin: atTime(13, 59), alertMin: atTime(13, 30) };
@@ -10,7 +10,7 @@ const NIGHT = { id: 3, startMin: atTime(22, 0), endMin: atTime(1, 59), alertMin:
 const entry = (period, date, hour) => ({ periodId: period.id, date, timeMin: atTime(hour, 0) });
 
 const timesOf = (periods, entries, now = '2027-01-07T08:30') =>
-  planAlerts(periods, loggedSittings(periods, entries), parseISO(now)).map(({ at }) =>
+  planAlerts(periods, loggedPeriods(periods, entries), parseISO(now)).map(({ at }) =>
     format(at, 'MM-dd HH:mm'),
   );
 
@@ -35,7 +35,7 @@ test.each([
   expect(timesOf([period], [entry(period, date, hour)], '2027-01-08T00:10')[0]).toBe(next);
 });
 
-test('any plan has the 64 soonest alerts, all in the future and one a sitting', () => {
+test('any plan has the 64 soonest alerts, all in the future and one a period a day', () => {
   const anyTime = fc.integer({ min: 0, max: 1439 });
   const anyPeriod = fc.record({ startMin: anyTime, endMin: anyTime, alertMin: anyTime });
   const now = parseISO('2027-03-20T12:00');

@@ -51,7 +51,7 @@ const offers = async (request = {}) =>
   readOffers(await pantry(), {
     shelf: 'all',
     query: '',
-    mealtime: { date: TODAY, periodId: BREAKFAST },
+    dayPeriod: { date: TODAY, periodId: BREAKFAST },
     ...request,
   });
 

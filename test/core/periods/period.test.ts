@@ -1,14 +1,14 @@
 import fc from 'fast-check';
+import { mealtimeAt, mealtimeIn } from '../../../src/core/periods/mealtime';
 import {
   DEFAULT_PERIODS,
   freeRange,
   includesTime,
   overlaps,
-  slotAtTime,
-  slotInPeriod,
 } from '../../../src/core/periods/period';
 import { atTime } from '../../../src/core/time/time-of-day';
 
+const date = '2027-01-07';
 const PERIODS = DEFAULT_PERIODS.map((period) => ({ ...period, id: period.meal }));
 const EVERY_MINUTE = Array.from({ length: 1440 }, (_, minute) => minute);
 
@@ -25,7 +25,7 @@ test.each([
   [21, 59, 'dinner'],
   [22, 0, null],
 ])('%i:%i is sorted into %s', (hour, minute, meal) => {
-  expect(slotAtTime(atTime(hour, minute), PERIODS).periodId).toBe(meal);
+  expect(mealtimeAt({ date, timeMin: atTime(hour, minute) }, PERIODS).periodId).toBe(meal);
 });
 
 test('a range may wrap past midnight', () => {
@@ -53,15 +53,21 @@ test('two ranges overlap exactly when they share a minute', () => {
 test('a chosen period keeps a time inside it, and otherwise gives its start', () => {
   const [breakfast] = PERIODS;
 
-  expect(slotInPeriod(breakfast, atTime(8, 30))).toEqual({
+  expect(mealtimeIn(breakfast, { date, timeMin: atTime(8, 30) })).toEqual({
+    date,
     periodId: 'breakfast',
     timeMin: atTime(8, 30),
   });
-  expect(slotInPeriod(breakfast, atTime(20, 0))).toEqual({
+  expect(mealtimeIn(breakfast, { date, timeMin: atTime(20, 0) })).toEqual({
+    date,
     periodId: 'breakfast',
     timeMin: atTime(7, 0),
   });
-  expect(slotInPeriod(null, atTime(8, 30))).toEqual({ periodId: null, timeMin: atTime(8, 30) });
+  expect(mealtimeIn(null, { date, timeMin: atTime(8, 30) })).toEqual({
+    date,
+    periodId: null,
+    timeMin: atTime(8, 30),
+  });
 });
 
 test('a new period is offered time that is free', () => {

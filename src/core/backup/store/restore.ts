@@ -4,7 +4,7 @@ import { migrate, MIGRATIONS } from '../../db/migrate';
 import { takeCopy } from '../../safety/store/copies';
 import { clearLeftovers } from '../../safety/store/launch';
 import { sweepPhotos } from '../../safety/store/photos';
-import { shelve } from '../../safety/store/set-aside';
+import { setAside } from '../../safety/store/set-aside';
 import {
   DIARY_FILE,
   ifPossible,
@@ -61,7 +61,7 @@ export async function restore(
 
 /** A kill between the two moves leaves no diary, which the next launch takes for a damaged one. */
 async function replaceDamagedFile(storage: Storage) {
-  await shelve(storage, DIARY_FILE, 'damaged');
+  await setAside(storage, DIARY_FILE, 'damaged');
   await storage.diaryFiles.rename(INCOMING_FILE, DIARY_FILE);
 }
 

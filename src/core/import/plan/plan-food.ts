@@ -40,8 +40,7 @@ export async function planFood(
     if (group && groupId === null) onSkip(row, 'detailLeftOut', group);
 
     return {
-      date,
-      ...sorter.slotOf(row),
+      ...sorter.mealtimeOf(row),
       groupId,
       foodId: isBareKcal ? BARE_KCAL_ID : null,
       name: name.replace(/\s*\n\s*/g, ' '),

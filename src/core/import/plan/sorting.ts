@@ -1,13 +1,7 @@
 import { freeSwatch } from '../../appearance/swatches';
 import { GROUP_NAME_MAX_LENGTH } from '../../groups/color-group';
-import {
-  overlaps,
-  PERIOD_NAME_MAX_LENGTH,
-  slotAtTime,
-  slotInPeriod,
-  type Period,
-  type Slot,
-} from '../../periods/period';
+import { mealtimeAt, mealtimeIn, type Mealtime } from '../../periods/mealtime';
+import { overlaps, PERIOD_NAME_MAX_LENGTH, type Period } from '../../periods/period';
 import { countCharacters } from '../../text/characters';
 import { shiftTime } from '../../time/time-of-day';
 import { parseTime, usualTimeMin } from '../cells/time-text';
@@ -53,15 +47,15 @@ export function createSorter(diary: DiaryState) {
     ),
   );
 
-  function slotOf({ meal, periodRange, timeMin: exactMin }: FoundFood): Slot {
+  function mealtimeOf({ date, meal, periodRange, timeMin: exactMin }: FoundFood): Mealtime {
     const period = periodOf(meal)(periodRange);
     const timeMin = onTheClock(exactMin ?? period?.startMin ?? usualTimeMin(meal));
 
     // An exported entry keeps its time, though its period's range may have changed since.
-    if (period && periodRange) return { timeMin, periodId: period.id };
-    if (period) return slotInPeriod(period, timeMin);
-    if (exactMin === null || OTHER.test(meal)) return { timeMin, periodId: null };
-    return slotAtTime(timeMin, periods);
+    if (period && periodRange) return { date, timeMin, periodId: period.id };
+    if (period) return mealtimeIn(period, { date, timeMin });
+    if (exactMin === null || OTHER.test(meal)) return { date, timeMin, periodId: null };
+    return mealtimeAt({ date, timeMin }, periods);
   }
 
   const groupIdOf = remembering((name) => {
@@ -76,5 +70,5 @@ export function createSorter(diary: DiaryState) {
     return id;
   });
 
-  return { slotOf, groupIdOf, periods, groups };
+  return { mealtimeOf, groupIdOf, periods, groups };
 }

@@ -56,7 +56,7 @@ export const COLUMN_NAMES = {
   deviceReading: column('lbm visceralfat bone distance 距離 歩行距離'),
   metric: column('metric measurement measurementtype 測定項目'),
 
-  meal: column(`period mealtype mealtime
+  meal: column(`period mealtype dayPeriod
     時間帯 食事区分 区分 食事の種類 食事タイプ タイミング meal 食事 mealname group
     type 種類 種別 category 分類`),
   periodRange: column('periodrange 時間帯の範囲'),

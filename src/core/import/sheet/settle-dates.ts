@@ -1,6 +1,6 @@
 import type { InBatches } from '../../tasks/progress';
-import { dateKeyOf, type DateKey } from '../../time/dates';
-import { timeMinOf } from '../../time/time-of-day';
+import type { DateKey } from '../../time/dates';
+import { diaryTimeOf } from '../../time/diary-time';
 import { dateOf, readDay, readTitle, type DayReadings, type WrittenDay } from '../cells/day-text';
 import type { Stamp } from '../cells/time-text';
 import type { Answers, Question } from '../outcomes';
@@ -21,7 +21,8 @@ function onThisDevice(date: DateKey | null, { timeMin, offsetMin }: Stamp) {
   if (offsetMin === undefined || !date || timeMin === null) return { date, timeMin };
 
   const instant = new Date(Date.parse(date) + (Math.floor(timeMin) - offsetMin) * 60_000);
-  return { date: dateKeyOf(instant), timeMin: timeMinOf(instant) + (timeMin % 1) };
+  const here = diaryTimeOf(instant);
+  return { date: here.date, timeMin: here.timeMin + (timeMin % 1) };
 }
 
 export async function settleDates(

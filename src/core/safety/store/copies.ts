@@ -3,7 +3,7 @@ import type { Statements } from '../../db/database';
 import { readFormat } from '../../db/migrate';
 import { isDamage } from '../../failures/failure';
 import { copiesToKeep, type CopyReason, type SafetyCopy } from '../safety-copy';
-import { listCopies, shelve } from './set-aside';
+import { listCopies, setAside } from './set-aside';
 import { checkSoundness, copyInto, ifPossible, withFile, type Storage } from './storage';
 
 /** A copy has this name until it is known to be whole and sound. */
@@ -26,7 +26,7 @@ export async function takeCopy(diary: Statements, storage: Storage, reason: Copy
     throw error;
   }
 
-  const name = await shelve(storage, UNFINISHED_FILE, reason);
+  const name = await setAside(storage, UNFINISHED_FILE, reason);
   await ifPossible(removeOldCopies(storage));
   return name;
 }

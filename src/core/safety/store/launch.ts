@@ -5,15 +5,15 @@ import { openDiary } from '../../db/open';
 import { DiaryError, isDamage } from '../../failures/failure';
 import { takeCopy } from './copies';
 import { eraseIfMarked } from './erase';
-import { listShelf } from './set-aside';
+import { listSetAside } from './set-aside';
 import { DIARY_FILE, ifPossible, INCOMING_FILE, withFile, type Storage } from './storage';
 
 async function prepareToMigrate(diary: Statements, storage: Storage) {
   const format = await readFormat(diary);
 
   if (format === 0) {
-    // With something on the shelf this is no first launch: the diary's file has been lost.
-    if ((await listShelf(storage.diaryFiles)).length > 0) throw new DiaryError('damaged');
+    // With something set aside this is no first launch: the diary's file has been lost.
+    if ((await listSetAside(storage.diaryFiles)).length > 0) throw new DiaryError('damaged');
   } else if (format < MIGRATIONS.length) {
     await takeCopy(diary, storage, 'update');
   }

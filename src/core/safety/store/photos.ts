@@ -4,7 +4,7 @@ import type { Statements } from '../../db/database';
 import { readFormat } from '../../db/migrate';
 import { isRecent } from '../safety-copy';
 import { readCopy } from './copies';
-import { listCopies, listShelf } from './set-aside';
+import { listCopies, listSetAside } from './set-aside';
 import type { Storage } from './storage';
 
 const FIRST_FORMAT_WITH_PHOTOS = 2;
@@ -30,7 +30,7 @@ async function readPhotosOfCopies(files: DiaryFiles): Promise<Set<string>> {
 /** Removes the photos that neither the diary nor any of its copies holds. */
 export async function sweepPhotos(diary: Statements, { diaryFiles, photoFiles, clock }: Storage) {
   // There is no telling which photos a damaged diary holds, and it may yet be mended.
-  const damaged = (await listShelf(diaryFiles)).find(({ label }) => label === 'damaged');
+  const damaged = (await listSetAside(diaryFiles)).find(({ label }) => label === 'damaged');
   if (damaged && isRecent(damaged.takenAt, clock.now())) return;
 
   // The folder is read first, so that a photo which is added meanwhile is not among these.

@@ -4,13 +4,13 @@ import { COPY_REASONS, type CopyReason, type SafetyCopy } from '../safety-copy';
 import type { Storage } from './storage';
 
 /** The serial number gives the order, because a clock can be set back. */
-const SHELVED_NAME = /^diary-(\d+)-([a-z]+)-(\d+)\.db$/;
+const SET_ASIDE_NAME = /^diary-(\d+)-([a-z]+)-(\d+)\.db$/;
 
 /** Newest first. */
-export async function listShelf(files: DiaryFiles) {
+export async function listSetAside(files: DiaryFiles) {
   return (await files.list())
     .flatMap((name) => {
-      const [, serial, label, timeMs] = SHELVED_NAME.exec(name) ?? [];
+      const [, serial, label, timeMs] = SET_ASIDE_NAME.exec(name) ?? [];
       return label
         ? { name, label, serial: Number(serial), takenAt: new Date(Number(timeMs)) }
         : [];
@@ -20,23 +20,23 @@ export async function listShelf(files: DiaryFiles) {
 
 /** Newest first. */
 export async function listCopies(files: DiaryFiles): Promise<SafetyCopy[]> {
-  return (await listShelf(files)).flatMap(({ name, label, takenAt }) => {
+  return (await listSetAside(files)).flatMap(({ name, label, takenAt }) => {
     const reason = COPY_REASONS.find((each) => each === label);
     return reason ? { name, reason, takenAt } : [];
   });
 }
 
-/** Moves a file, and its journal if it has one, onto the shelf. Returns its name there. */
-export async function shelve(
+/** Renames a file, and its journal if it has one. Returns the new name. */
+export async function setAside(
   { diaryFiles, clock }: Storage,
   name: string,
   label: CopyReason | 'damaged',
 ) {
-  const [newest] = await listShelf(diaryFiles);
-  const shelved = `diary-${(newest?.serial ?? 0) + 1}-${label}-${clock.now().getTime()}.db`;
+  const [newest] = await listSetAside(diaryFiles);
+  const newName = `diary-${(newest?.serial ?? 0) + 1}-${label}-${clock.now().getTime()}.db`;
 
   for (const part of await diaryFiles.list()) {
-    if (part.startsWith(name)) await diaryFiles.rename(part, part.replace(name, shelved));
+    if (part.startsWith(name)) await diaryFiles.rename(part, part.replace(name, newName));
   }
-  return shelved;
+  return newName;
 }

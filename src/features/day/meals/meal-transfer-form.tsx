@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { entryOf, type FoodEntry } from '../../../core/entries/food-entry';
-import type { Mealtime } from '../../../core/offers/offer';
-import { findPeriod, slotInPeriod } from '../../../core/periods/period';
+import { mealtimeIn, type DayPeriod } from '../../../core/periods/mealtime';
+import { findPeriod } from '../../../core/periods/period';
 import { addDays, DIARY_RANGE } from '../../../core/time/dates';
 import { useMessages } from '../../../i18n/language-context';
 import { periodName, periodOptions } from '../../../i18n/names';
@@ -19,7 +19,7 @@ export const TRANSFERS = ['copy', 'move'] as const;
 
 export interface MealTransferProps {
   transfer: (typeof TRANSFERS)[number];
-  from: Mealtime;
+  from: DayPeriod;
   entries: readonly FoodEntry[];
   onClose: () => void;
 }
@@ -32,10 +32,10 @@ export function MealTransferForm({ transfer, from, entries, onClose }: MealTrans
   const addEntries = useAddFoodEntries();
   const saveEntries = useSaveFoodEntries();
 
-  async function carryTo({ date, periodId }: Mealtime) {
+  async function carryTo({ date, periodId }: DayPeriod) {
     const period = findPeriod(periods, periodId);
     const carried = (entry: FoodEntry) =>
-      entryOf(entry, { date, ...slotInPeriod(period, entry.timeMin) });
+      entryOf(entry, mealtimeIn(period, { date, timeMin: entry.timeMin }));
     if (transfer === 'copy') return addEntries(entries.map(carried));
 
     await saveEntries(entries.map((entry) => ({ ...carried(entry), id: entry.id })));
@@ -49,7 +49,7 @@ export function MealTransferForm({ transfer, from, entries, onClose }: MealTrans
 
   const form = useForm({
     initialValues: { ...from, date: likeliestDate },
-    schema: z.custom<Mealtime>(),
+    schema: z.custom<DayPeriod>(),
     async onSave(to) {
       const undo = await carryTo(to);
       const period = periodName(findPeriod(periods, to.periodId), t);

@@ -25,7 +25,7 @@ export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const periodId = period?.id ?? null;
-  const mealtime = { date: log.date, periodId };
+  const dayPeriod = { date: log.date, periodId };
   const name = periodName(period, t);
   const addLabel = t.day.addTo(name);
   const menu = { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) };
@@ -40,16 +40,16 @@ export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
       totalKcal={isEmpty ? null : intakeKcalOf(entries)}
       menu={isEmpty ? undefined : menu}
       addLabel={addLabel}
-      onAdd={() => navigation.navigate('AddFood', mealtime)}
+      onAdd={() => navigation.navigate('AddFood', dayPeriod)}
     >
       {entries.map((entry) => (
         <FoodEntryRow key={entry.id} entry={entry} isNew={unseenIds.includes(entry.id)} />
       ))}
-      {isEmpty && <SameAsYesterday {...mealtime} />}
+      {isEmpty && <SameAsYesterday {...dayPeriod} />}
       {isMenuOpen && (
         <MealMenu
           title={name}
-          from={mealtime}
+          from={dayPeriod}
           entries={entries}
           onClose={() => setIsMenuOpen(false)}
         />

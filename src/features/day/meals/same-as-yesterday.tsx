@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { entriesIn, entryOf, intakeKcalOf } from '../../../core/entries/food-entry';
-import type { Mealtime } from '../../../core/offers/offer';
+import { entryOf, intakeKcalOf, sameAsYesterday } from '../../../core/entries/food-entry';
+import type { DayPeriod } from '../../../core/periods/mealtime';
 import { addDays } from '../../../core/time/dates';
 import { formatKcal, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { useDay } from '../../../queries/days';
-import { useAddFoodEntries } from '../../../queries/food-entries';
+import { useAddFoodEntries, useMealtime } from '../../../queries/food-entries';
 import { Chip } from '../../../ui/controls/chip';
 import { useOnceAtATime } from '../../../ui/controls/use-once-at-a-time';
 import { Row } from '../../../ui/layout/layout';
@@ -13,21 +13,19 @@ import { useToast } from '../../../ui/overlays/toast';
 import { space } from '../../../ui/theme/tokens';
 
 /** Fills an empty period with what it had the day before. */
-export function SameAsYesterday({ date, periodId }: Mealtime) {
+export function SameAsYesterday({ date, periodId }: DayPeriod) {
   const t = useMessages();
   const toast = useToast();
   const addEntries = useAddFoodEntries();
   const once = useOnceAtATime();
+  const mealtime = useMealtime(date, periodId);
 
-  const yesterday = addDays(date, -1);
-  const { data: log } = useDay(yesterday);
-  const entries = log?.date === yesterday ? entriesIn(log.foods, periodId) : [];
+  const { data: yesterday } = useDay(addDays(date, -1));
+  const entries = sameAsYesterday(yesterday?.foods ?? [], mealtime);
   if (entries.length === 0) return null;
 
   async function repeat() {
-    const copies = entries.map((entry) =>
-      entryOf(entry, { date, periodId, timeMin: entry.timeMin }),
-    );
+    const copies = entries.map((entry) => entryOf(entry, mealtime));
     await addEntries(copies).then((undo) => toast.saved(t.meals.repeated, undo), toast.failed);
   }
 

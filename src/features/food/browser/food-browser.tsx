@@ -12,7 +12,7 @@ import type { ChoiceHandlers } from './choice-row';
 import { OfferList } from './offer-list';
 import { ShelfChips } from './shelf-chips';
 
-interface FoodBrowserProps extends Pick<OfferRequest, 'mealtime' | 'isFoodsOnly'>, ChoiceHandlers {
+interface FoodBrowserProps extends Pick<OfferRequest, 'dayPeriod' | 'isFoodsOnly'>, ChoiceHandlers {
   searchRef: RefObject<SearchFieldHandle | null>;
   onCreate: (name: string) => void;
 }
@@ -20,7 +20,7 @@ interface FoodBrowserProps extends Pick<OfferRequest, 'mealtime' | 'isFoodsOnly'
 /** The search field, the shelves and what they offer. */
 export function FoodBrowser({
   searchRef,
-  mealtime,
+  dayPeriod,
   isFoodsOnly,
   onCreate,
   ...handlers
@@ -28,7 +28,7 @@ export function FoodBrowser({
   const t = useMessages();
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<Shelf>('all');
-  const offersQuery = useOffers({ shelf, query, mealtime, isFoodsOnly });
+  const offersQuery = useOffers({ shelf, query, dayPeriod, isFoodsOnly });
   useUnfinishedWork(query !== '');
 
   // When the rows give way to others, the rest of a double tap would land on another food.
