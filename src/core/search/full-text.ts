@@ -15,7 +15,7 @@ export interface Lookup {
   limit: number;
 }
 
-/** These tell other tokens from those of words. No folded word can contain them. */
+/** The first character of each token that is not a word. No folded word can contain one. */
 export const TOKEN_MARKS = { name: '_', market: '@', outline: '~' };
 
 /**
@@ -67,7 +67,7 @@ export const marketTerm = (market: Market): Term => ({
 
 export const MIN_OUTLINED_LENGTH = 4;
 
-/** The first two and the last two letters of a word, less each in turn. A slip leaves one intact. */
+/** A word's outlines: its outer four letters, less each in turn. One of them survives any slip. */
 export function outlineTerms(word: string): Term[] {
   const letters = Array.from(word);
   const ends = [...letters.slice(0, 2), ...letters.slice(-2)];

@@ -3,6 +3,7 @@ import type { Market } from '../foods/market';
 import { marketTerm, nameTerm, wordTerms, type Lookup, type Term } from './full-text';
 import type { Phrase } from './meanings/query';
 import { hasKanji, isCompound, isTelling } from './words/fold';
+import vocabulary from './words/vocabulary.json';
 
 const LIMIT = { names: 10, nameStarts: 50, words: 50, lesser: 20 };
 
@@ -12,7 +13,7 @@ function lookup(groups: readonly Term[][], limit: number): Lookup[] {
 }
 
 /** So many foods have these that looking them up takes long and sifts out little. */
-const COMMONEST_WORDS = new Set(['with', 'and', 'of', 'in']);
+const COMMONEST_WORDS = new Set(vocabulary.commonestWords.split(' '));
 
 function termsOf({ words }: Pick<Phrase, 'words'>): Term[] {
   const sifting = words.filter((word, at) => at === 0 || !COMMONEST_WORDS.has(word));
@@ -65,7 +66,7 @@ export function byEnds(typed: Phrase, others: readonly Phrase[]): Lookup[] {
 
   return [
     ...byWords([typed, ...others].map((phrase) => endsOf(phrase, 2, 2))),
-    // Longer ends get past a crowd, and a shorter one finds a word that is just begun: セブンサ.
+    // Longer ends help where short ones match too many, and one letter finds a word just begun.
     ...byWords([endsOf(typed, 3, 3)], LIMIT.lesser),
     ...byWords([endsOf(typed, 2, 6)], LIMIT.lesser),
     ...byWords([endsOf(typed, 3, 1)], LIMIT.lesser),

@@ -1,23 +1,17 @@
 import { MARKET_OF, type Market } from '../foods/market';
 import type { Language } from '../text/language';
 import type { Lookup } from './full-text';
-import { asGuessed, guessOf, omissionGuesses, type Guess } from './guesses/guesses';
+import { asGuessed, guessOf, omissionGuesses, translations, type Guess } from './guesses/guesses';
 import { coreFood } from './guesses/omissions';
 import { byUnslippedParts, corrections } from './guesses/slips';
 import { byEnds, byMeanings } from './lookups';
 import { interpret, type Phrase } from './meanings/query';
-import { translations } from './meanings/translations';
 import { asksForBrand } from './ranking/fit-food';
 import { findHits, rank, rankWithPlainFood, type Candidate, type Hit } from './ranking/rank';
-import { sieve } from './sieve';
+import { sieve } from './short-list';
+import { PLACES, TRY_ABOVE_COST } from './weights';
 
 const MAX_RESULTS = 50;
-
-/** Each looser way to search is tried only while the best hit costs more than this. */
-const TRY_ABOVE_COST = { dividing: 6, filling: 20, mending: 24, omitting: 33 };
-
-/** Fewer middling hits than this are likely to be some chain's dish where a plain one was meant. */
-const FEWEST_CHOICES = 3;
 
 /** Guesses multiply with a query's length, and a sentence is no mistyped name. */
 const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && letters.length <= 32;
@@ -47,6 +41,8 @@ export async function search<Item>(
   if (!typed) return [];
 
   const find = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
+
+  // 1. The query as typed, and its other meanings.
   const likeliest = await find(byMeanings(typed, others, home));
   const hits = findHits(likeliest, meanings, person);
   const needs = (step: keyof typeof TRY_ABOVE_COST) =>
@@ -63,11 +59,15 @@ export async function search<Item>(
     return found.length > 0;
   }
 
+  // 2. Foods that have a typed compound only in pieces.
   if (hits.length < MAX_RESULTS && needs('dividing')) {
     hits.push(...findHits(await find(byEnds(typed, others)), meanings, person));
   }
+
+  // 3. The user's own foods, put first so that they win ties.
   hits.unshift(...findHits(sieve(familiar, meanings), meanings, person));
 
+  // 4. English put into Japanese, or cut down to the food alone.
   const isReworded = await tryGuesses(
     guessOf(hits.length < MAX_RESULTS ? translations(typed) : []),
     guessOf(needs('filling') ? coreFood(typed.words) : []),
@@ -75,8 +75,9 @@ export async function search<Item>(
   const lacksPlainFood = hits.length > 0 && needs('filling') && hits.every(isStrayItem);
   const isThin =
     lacksPlainFood ||
-    (needs('filling') && new Set(hits.map((hit) => hit.item)).size < FEWEST_CHOICES);
+    (needs('filling') && new Set(hits.map((hit) => hit.item)).size < PLACES.fewestChoices);
 
+  // 5. Slips mended, and parts of the query left out.
   if (!isReworded && (isThin || needs('mending')) && isWorthGuessing(typed)) {
     const alike = needs('mending') ? await find(byUnslippedParts(typed.words)) : [];
 

@@ -1,7 +1,36 @@
-import { interpret } from './meanings/query';
+// Searching foods that are held in memory, and so have no index.
+import { nameTerm, nameTokens } from './full-text';
+import { interpret, type Phrase } from './meanings/query';
 import { findHits, rank, TIER, type Candidate } from './ranking/rank';
-import { sieve } from './sieve';
-import { searchTextOf, type Wording } from './words/search-text';
+import { hasKanji } from './words/fold';
+import { indexedWords, searchTextOf, type SearchText, type Wording } from './words/search-text';
+
+const texts = new WeakMap<SearchText, string>();
+
+function textOf(food: SearchText): string {
+  const known = texts.get(food);
+  if (known) return known;
+
+  const text = indexedWords(food) + nameTokens(food).join(' ');
+  texts.set(food, text);
+  return text;
+}
+
+/** The least that is left in one piece, however a word is divided. */
+const startOf = (word: string) => word.slice(0, hasKanji(word.charAt(0)) ? 1 : 2);
+
+/** Quickly drops the foods that cannot match, since ranking them all would be slow. */
+export function sieve<Food extends SearchText>(foods: readonly Food[], phrases: readonly Phrase[]) {
+  if (foods.length === 0) return [];
+
+  const signs = phrases.flatMap(({ words: [first = ''], sound }) => [
+    startOf(first),
+    nameTerm(sound).token,
+  ]);
+  const pattern = new RegExp([...new Set(signs)].join('|'));
+
+  return foods.filter((food) => pattern.test(textOf(food)));
+}
 
 /** The catalogue's rules, for a list that is short enough to need no index. */
 export function shortList<Item extends object>(wordingOf: (item: Item) => Wording) {

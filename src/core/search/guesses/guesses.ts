@@ -1,12 +1,14 @@
 import type { Lookup } from '../full-text';
 import { byName, byWords } from '../lookups';
+import glossary from '../meanings/glossary.json';
 import { phraseOf, type Phrase } from '../meanings/query';
 import type { Hit } from '../ranking/rank';
+import { OMISSION_COST, PHRASE_COST, PLACES } from '../weights';
+import { plainTokens, readerOf } from '../words/dictionary';
 import { foldWords, hasKanji, isTelling } from '../words/fold';
 import { readText } from '../words/readings';
 import { nearestDishes } from './home-dishes';
-import { OMISSION_COST, withoutOneWord } from './omissions';
-import { shortenings } from './shortenings';
+import { shortenings, withoutOneWord } from './omissions';
 
 /** Phrases that were not typed, and how to find their foods. */
 export interface Guess {
@@ -18,6 +20,14 @@ export const guessOf = (phrases: readonly Phrase[]): Guess => ({
   phrases,
   lookups: [...byName(phrases), ...byWords(phrases)],
 });
+
+const translate = readerOf(glossary);
+
+/** English words as a Japanese menu would have them, since most of its items have no other name. */
+export const translations = ({ words, letters }: Phrase): Phrase[] =>
+  translate(plainTokens(words))
+    .filter((translation) => translation.join('') !== letters)
+    .map((translation) => phraseOf(foldWords(translation.join(' ')), PHRASE_COST.translation));
 
 /** The 焼そば of 日清焼そば is a food's name only once it is read aloud. */
 function withReading(phrase: Phrase): Phrase[] {
@@ -39,10 +49,7 @@ export function omissionGuesses(typed: Phrase): Guess[] {
   ];
 }
 
-/** Any part of a query may be the one that matters, so no part takes all of the first places. */
-const CROWDING = { freeHits: 2, cost: 16 };
-
-/** A guess never spells an exact name, however well a food answers it. */
+/** A guess's hits never count as exact names, and no one omission may fill the first places. */
 export function asGuessed<Item>(hits: readonly Hit<Item>[]): Hit<Item>[] {
   const counts = new Map<string, number>();
 
@@ -52,7 +59,7 @@ export function asGuessed<Item>(hits: readonly Hit<Item>[]): Hit<Item>[] {
       const count = (counts.get(hit.phrase.text) ?? 0) + 1;
       counts.set(hit.phrase.text, count);
 
-      const isCrowding = count > CROWDING.freeHits && hit.phrase.cost >= OMISSION_COST.any;
-      return { ...hit, spells: 'part', cost: hit.cost + (isCrowding ? CROWDING.cost : 0) };
+      const isCrowding = count > PLACES.perOmission && hit.phrase.cost >= OMISSION_COST.any;
+      return { ...hit, spells: 'part', cost: hit.cost + (isCrowding ? OMISSION_COST.crowding : 0) };
     });
 }

@@ -1,34 +1,32 @@
 // Home cooking is named AとBのC, in more ways than any list can hold.
 import { isNew, phraseOf, type Phrase } from '../meanings/query';
+import { HOME_DISH_COST, OMISSION_COST } from '../weights';
+import { oneOf } from '../words/dictionary';
 import { foldWords, isTelling } from '../words/fold';
 import { canStandAlone } from '../words/pieces';
-import { OMISSION_COST } from './omissions';
+import vocabulary from '../words/vocabulary.json';
 
-const COST = { sameDish: 30, sameIngredients: 31, sameMethod: 33, likeMethod: 37, sameStart: 39 };
+const words = vocabulary.homeDishes;
 
 const MIN_LENGTH_OF_PAIR = 4;
 
-/** Ways to cook that give much the same dish. The first two of each end the most names. */
-const METHODS = [
-  '炒め ソテー いため',
-  '焼き ソテー 焼 やき ステーキ グリル ムニエル',
-  '揚げ フライ 揚 あげ 天ぷら カツ',
-  '和え サラダ あえ おひたし マリネ',
-  '煮 煮付け 煮つけ 煮込み にもの につけ',
-  '蒸し ゆで むし',
-  '巻き',
-].map(foldWords);
+/** Groups of ways to cook that give much the same dish, each with its two commonest first. */
+const METHODS = words.methods.map(foldWords);
+const END = `${oneOf(words.suffixes)}?$`;
+const ENDING_METHOD = new RegExp(`(${METHODS.flat().join('|')})${END}`);
 
-const ENDING_METHOD = new RegExp(`(${METHODS.flat().join('|')})(?:物|もの)?$`);
-
-/** The の of きのこ, たけのこ and えのき is no particle. */
-const CONTENTS_AND_DISH = /^(.+)の(?!(?<=きの|たけの)こ|(?<=えの)き)(.{2,}?|[鍋汁丼])(?:物|もの)?$/;
+/** The の of a food such as きのこ is no particle. */
+const INSIDE_FOOD = foldWords(words.foodsWithNo).map((food) =>
+  food.replace(/(.+の)(.+)/, '(?<=$1)$2'),
+);
+const CONTENTS_AND_DISH = new RegExp(
+  `^(.+)の(?!${INSIDE_FOOD.join('|')})(.{2,}?|${oneOf(words.oneLetterDishes)})${END}`,
+);
 
 /** Lean cuts and offal have figures of their own, and 牛乳 and 牛蒡 are no beef. */
-const DISTINCT = foldWords('ささ むね 胸 ヒレ 皮 すじ 筋 レバ タン もつ ホルモン 軟骨 砂 乳 蒡');
-const MEAT = new RegExp(`^[鶏豚牛](?!${DISTINCT.join('|')})`);
+const MEAT = new RegExp(`^${oneOf(words.meats)}(?!${foldWords(words.notPlainMeat).join('|')})`);
 
-/** Any other cut will do, and a name need not part it from what follows: 豚ニラ炒め. */
+/** Any other cut is reduced to its animal, so that 豚こま finds 豚ニラ炒め. */
 const kindOf = (ingredient: string) => MEAT.exec(ingredient)?.[0] ?? ingredient;
 
 /** Any と may be the one that joins two ingredients, or a part of とまと. */
@@ -52,11 +50,11 @@ export function nearestDishes({ letters }: Phrase): Phrase[] {
     word === '' ? [] : ingredients.map((ingredient) => phraseOf([ingredient, word], cost));
 
   return [
-    ...madeInto(dish, COST.sameDish),
-    ...pairs.map((pair) => phraseOf(pair, COST.sameIngredients)),
-    ...madeInto(method, COST.sameMethod),
-    ...alike.flatMap((word) => madeInto(word, COST.likeMethod)),
-    ...(isRunTogether ? [phraseOf([contents.slice(0, 2), method], COST.sameStart)] : []),
+    ...madeInto(dish, HOME_DISH_COST.sameDish),
+    ...pairs.map((pair) => phraseOf(pair, HOME_DISH_COST.sameIngredients)),
+    ...madeInto(method, HOME_DISH_COST.sameMethod),
+    ...alike.flatMap((word) => madeInto(word, HOME_DISH_COST.likeMethod)),
+    ...(isRunTogether ? [phraseOf([contents.slice(0, 2), method], HOME_DISH_COST.sameStart)] : []),
     ...(isTelling(dish) ? [phraseOf([dish], OMISSION_COST.any)] : []),
   ].filter(isNew);
 }

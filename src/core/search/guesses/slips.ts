@@ -1,7 +1,8 @@
-// Mends mistyped words. The foods themselves are the dictionary.
+// Mends slips, which are mistyped words. The foods themselves are the dictionary.
 import { MIN_OUTLINED_LENGTH, outlineTerms, type Lookup } from '../full-text';
 import { byWords } from '../lookups';
 import { phraseOf, type Phrase } from '../meanings/query';
+import { SLIP_COST } from '../weights';
 import { hasKanji, isCompound } from '../words/fold';
 import { indexedWords, type SearchText } from '../words/search-text';
 
@@ -10,8 +11,6 @@ interface Spelling {
   cost: number;
 }
 
-/** A slip is sure where no food has the word, except in Japanese, which makes new compounds freely. */
-const COST = { sureSlip: 14, possibleSlip: 28, byEar: 4 };
 const MAX_SPELLINGS = 3;
 const LIMIT = { outline: 10, part: 20 };
 
@@ -84,13 +83,13 @@ function spellingsOf(word: string, text: string): Spelling[] {
   if (!maySlip(word)) return [];
 
   const isSure = !isCompound(word) && !text.includes(` ${word}`);
-  const cost = isSure ? COST.sureSlip : COST.possibleSlip;
+  const cost = isSure ? SLIP_COST.sure : SLIP_COST.possible;
   const slips: string[] = text.match(slipPattern(word)) ?? [];
 
   return [...new Set([...slips, ...(isSure ? speltByEar(word, text) : [])])]
     .filter((other) => other !== word)
     .slice(0, MAX_SPELLINGS)
-    .map((other) => ({ word: other, cost: slips.includes(other) ? cost : cost + COST.byEar }));
+    .map((other) => ({ word: other, cost: slips.includes(other) ? cost : cost + SLIP_COST.byEar }));
 }
 
 /** The words with any one of them mended, and with all the sure slips mended at once. */
@@ -101,9 +100,11 @@ export function corrections(words: readonly string[], foods: readonly SearchText
   const mended = spellings.flatMap((others, at) =>
     others.map(({ word, cost }) => phraseOf(replaced(words, at, word), cost)),
   );
-  const sure = spellings.map(([first]) => (first && first.cost < COST.possibleSlip ? first : null));
+  const sure = spellings.map(([first]) =>
+    first && first.cost < SLIP_COST.possible ? first : null,
+  );
   if (sure.filter(Boolean).length < 2) return mended;
 
   const allMended = words.map((word, at) => sure[at]?.word ?? word);
-  return [phraseOf(allMended, COST.sureSlip), ...mended];
+  return [phraseOf(allMended, SLIP_COST.sure), ...mended];
 }

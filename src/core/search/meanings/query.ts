@@ -1,11 +1,10 @@
 import { toHiragana } from 'wanakana';
 import { splitAmount } from '../../amounts/typed-amount';
 import { foldWidth } from '../../text/characters';
+import { PHRASE_COST } from '../weights';
 import { foldWords, hasKanji, isCompound, isTelling, soundOf } from '../words/fold';
 import { readText } from '../words/readings';
-import { paraphrases } from './paraphrases';
-import { plainerForms, withoutAsides } from './plainer';
-import { withSynonyms } from './synonyms';
+import { paraphrases, plainerForms, withoutAsides, withSynonyms } from './rewordings';
 
 /** One thing that a query may mean. */
 export interface Phrase {
@@ -17,7 +16,7 @@ export interface Phrase {
   letters: string;
   sound: string;
   isTelling: boolean;
-  /** How far it is from what was typed, in the units of `Fit`. */
+  /** How far it is from what was typed. */
   cost: number;
 }
 
@@ -32,8 +31,6 @@ export function phraseOf(words: readonly string[], cost: number): Phrase {
     cost,
   };
 }
-
-const COST = { typed: 0, plainer: 1, reading: 1.5, paraphrase: 3, aside: 4, synonym: 5, romaji: 6 };
 
 /** No name is this long, and a pasted page must not hold up the keyboard. */
 const MAX_QUERY_LENGTH = 80;
@@ -64,18 +61,18 @@ export function interpret(query: string): Phrase[] {
 
   const variants: [texts: string[], cost: number][] = [
     // An amount may belong to the name, as in "7 up".
-    [[typed], COST.typed],
-    [plainerForms(bare), COST.plainer],
-    [hasKanji(bare) ? readText(bare) : [], COST.reading],
-    [words.some(isCompound) ? [] : paraphrases(words), COST.paraphrase],
-    [[withoutAsides(bare)], COST.aside],
-    [withSynonyms(folded), COST.synonym],
-    [fromRomaji(bare), COST.romaji],
+    [[typed], PHRASE_COST.typed],
+    [plainerForms(bare), PHRASE_COST.plainer],
+    [hasKanji(bare) ? readText(bare) : [], PHRASE_COST.reading],
+    [words.some(isCompound) ? [] : paraphrases(words), PHRASE_COST.paraphrase],
+    [[withoutAsides(bare)], PHRASE_COST.withoutAsides],
+    [withSynonyms(folded), PHRASE_COST.synonym],
+    [fromRomaji(bare), PHRASE_COST.romaji],
   ];
   const others = variants.flatMap(([texts, cost]) =>
     texts
       .filter((text) => text !== bare && text !== folded)
       .map((text) => phraseOf(foldWords(text), cost)),
   );
-  return [phraseOf(words, COST.typed), ...others].filter(isNew).slice(0, MAX_PHRASES);
+  return [phraseOf(words, PHRASE_COST.typed), ...others].filter(isNew).slice(0, MAX_PHRASES);
 }

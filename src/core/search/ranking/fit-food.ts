@@ -1,17 +1,15 @@
 import type { Phrase } from '../meanings/query';
+import { BRAND_COST, MATCH_COST, PRODUCT_COST } from '../weights';
 import { isCompound, isTelling } from '../words/fold';
 import { piecesOf } from '../words/pieces';
 import { namesIn, spacedWords, type SearchText } from '../words/search-text';
-import { better, plus, type Fit } from './fit';
-import { fitOfName } from './fit-name';
-import { fitOfProducts } from './fit-product';
-import { fitOfSound } from './fit-sound';
+import { fitOfName, fitOfSound, partialFit, type Fit } from './fit-name';
 
-const COST = { otherSpelling: 2, division: 2, weakDivision: 12, unaskedBrand: 4, brandAndName: -5 };
+const better = <Each extends Fit>(a: Each | null, b: Each | null) =>
+  a && (!b || a.cost <= b.cost) ? a : b;
 
-const BRAND_ALONE: Fit = { cost: 0, spells: 'part' };
-const WHOLE_KEYWORD: Fit = { cost: 12, spells: 'part' };
-const BRAND_BEGUN: Fit = { cost: 8, spells: 'part' };
+const plus = (fit: Fit | null, cost: number): Fit | null =>
+  fit && { spells: fit.spells, cost: fit.cost + cost };
 
 /** A `SearchText` taken apart, once for all the phrases. */
 interface Wordlists {
@@ -40,16 +38,18 @@ function fitOfWords(words: readonly string[], { allWords, names, spellings, keyw
   if (!pieces) return null;
 
   const fit =
-    better(fitOfNames(pieces, names), plus(fitOfNames(pieces, spellings), COST.otherSpelling)) ??
-    fitOfName(pieces, names[0] ?? '');
+    better(
+      fitOfNames(pieces, names),
+      plus(fitOfNames(pieces, spellings), MATCH_COST.otherSpelling),
+    ) ?? fitOfName(pieces, names[0] ?? '');
 
   // ハイチュウ is not チューハイ, although it can be divided so.
   const divisions = pieces.length - words.length;
   const isWeak = divisions > 0 && !pieces.every(isTelling);
-  const divided = plus(fit, divisions * (isWeak ? COST.weakDivision : COST.division));
+  const divided = plus(fit, divisions * (isWeak ? MATCH_COST.weakDivision : MATCH_COST.division));
 
   const isKeyword = keywords !== '' && ` ${keywords} `.includes(` ${words.join('')} `);
-  return isKeyword ? better(divided, WHOLE_KEYWORD) : divided;
+  return isKeyword ? better(divided, partialFit(MATCH_COST.keyword)) : divided;
 }
 
 function fitAsWrittenOrHeard(phrase: Phrase, food: Wordlists): Fit | null {
@@ -85,19 +85,38 @@ function fitOfPhrase(phrase: Phrase, food: Wordlists): Fit | null {
   if (brandNames.length === 0) return fit;
 
   const rest = withoutBrand(phrase.text, brandNames);
-  if (rest === '') return better(fit, BRAND_ALONE);
+  if (rest === '') return better(fit, partialFit(BRAND_COST.alone));
 
   const isBegun = phrase.isTelling && brandNames.some((name) => name.startsWith(phrase.text));
-  if (isBegun) return plus(better(fit, BRAND_BEGUN), COST.unaskedBrand);
-  if (rest === null) return plus(fit, COST.unaskedBrand);
+  if (isBegun) return plus(better(fit, partialFit(BRAND_COST.begun)), BRAND_COST.unasked);
+  if (rest === null) return plus(fit, BRAND_COST.unasked);
 
   const words = rest.split(/ +/);
   const named = fitOfNames(words, names);
-  if (named && named.spells !== 'part') return plus(named, COST.brandAndName);
+  if (named && named.spells !== 'part') return plus(named, BRAND_COST.withName);
 
   // スタバ ラテ names スターバックス ラテ.
   const bareNames = names.flatMap((name) => withoutBrand(name, brandNames) ?? []);
   return better(fit, fitOfWords(words, { ...food, spellings: spellings.concat(bareNames) }));
+}
+
+/** A shorter product name is inside other words by chance, as ピノ is in ピノノワール. */
+const MIN_LENGTH_INSIDE = 4;
+
+function isMentioned(product: string, { text }: Phrase): boolean {
+  const mayBeInside = isCompound(product) && product.length >= MIN_LENGTH_INSIDE;
+  return ` ${text} `.includes(mayBeInside ? product : ` ${product} `);
+}
+
+/** How well a phrase fits a plain food that stands in for this product. */
+function fitOfProduct(phrase: Phrase, product: string): Fit | null {
+  const letters = product.replaceAll(' ', '');
+  if (letters === phrase.letters) return partialFit(PRODUCT_COST.named);
+  if (letters.startsWith(phrase.letters)) {
+    return phrase.isTelling ? partialFit(PRODUCT_COST.begun) : null;
+  }
+  const isInPhrase = isMentioned(product, phrase) || isMentioned(letters, phrase);
+  return isInPhrase ? partialFit(PRODUCT_COST.mentioned) : null;
 }
 
 /** 鮭 is read さけ and so is 酒, so a brief reading counts only where a name is written in it. */
@@ -124,7 +143,7 @@ export function fitOfFood(phrases: readonly Phrase[], text: SearchText): PhraseF
     if (!mayMean(phrase, food)) continue;
 
     let fit = fitOfPhrase(phrase, food);
-    if (products.length > 0) fit = better(fit, fitOfProducts(phrase, products));
+    for (const product of products) fit = better(fit, fitOfProduct(phrase, product));
     if (fit) best = better(best, { spells: fit.spells, cost: fit.cost + phrase.cost, phrase });
   }
   return best;

@@ -1,36 +1,17 @@
-import { hasKanji, isCompound, isTelling } from '../words/fold';
+import type { Phrase } from '../meanings/query';
+import { LONG_NAME, MATCH_COST, PLACE_COST, SPELLING_COST, UNTYPED_COST } from '../weights';
+import { hasKanji, isCompound, isTelling, soundOf } from '../words/fold';
 import { indexOfWord } from '../words/pieces';
 import { headOf, QUALIFIER_MARK } from '../words/search-text';
-import type { Fit } from './fit';
 
-const SPELLING_COST: Record<Fit['spells'], number> = { name: -12, head: -9, part: 0 };
+/** How well words fit a food. */
+export interface Fit {
+  cost: number;
+  /** Whether the words spell a whole name, all of it but its qualifiers, or less. */
+  spells: 'name' | 'head' | 'part';
+}
 
-/** For a typed piece, by where it is in the name. The start of a word is free. */
-const PLACE_COST = {
-  unfinishedLatin: 3,
-  /** A word that another follows was meant as it stands: "coco curry" is no coconut curry. */
-  cutShortLatin: 9,
-  laterKanji: 1,
-  /** Kana may be half of a word, so きゅう leads to きゅうり rather than to もろきゅう. */
-  laterKana: 3.5,
-  outsideName: 10,
-  /** One or two kana are mostly there by chance. */
-  briefAtEnd: 7,
-  briefInside: 24,
-};
-
-const UNTYPED_COST = {
-  japaneseLetter: 1,
-  latinInitial: 1.8,
-  latinLetter: 0.25,
-  qualifierLetter: 0.15,
-  /** チーズ牛丼 is a 牛丼 and 牛丼の具 is not: both languages name the thing itself last. */
-  ending: 3,
-  wholeHead: 3,
-};
-
-/** Menus pad their names with praise, so past this each further letter counts for a quarter. */
-const LONG_HEAD_COST = 8;
+export const partialFit = (cost: number): Fit => ({ spells: 'part', cost });
 
 /** Takes the place of what was typed, so that no letter of a name is counted twice. */
 const TYPED = '*';
@@ -55,16 +36,17 @@ function placeCost(piece: string, before: string, endsWord: boolean): number {
 }
 
 function untypedCost(rest: string): number {
+  const { japaneseLetter, latinInitial, latinLetter } = UNTYPED_COST;
   const head = headOf(rest);
   let cost = 0;
   for (let at = 1; at < head.length; at++) {
     const code = head.charCodeAt(at);
-    if (code > LAST_LATIN_CODE) cost += UNTYPED_COST.japaneseLetter;
+    if (code > LAST_LATIN_CODE) cost += japaneseLetter;
     else if (code < FIRST_LATIN_CODE) continue;
-    else cost += head[at - 1] === ' ' ? UNTYPED_COST.latinInitial : UNTYPED_COST.latinLetter;
+    else cost += head[at - 1] === ' ' ? latinInitial : latinLetter;
   }
 
-  if (cost > LONG_HEAD_COST) cost = LONG_HEAD_COST + (cost - LONG_HEAD_COST) / 4;
+  if (cost > LONG_NAME.cost) cost = LONG_NAME.cost + (cost - LONG_NAME.cost) * LONG_NAME.share;
   if (!TYPED_ENDING.test(head)) cost += UNTYPED_COST.ending;
   if (!head.includes(TYPED)) cost += UNTYPED_COST.wholeHead;
   return cost + (rest.length - head.length) * UNTYPED_COST.qualifierLetter;
@@ -112,4 +94,27 @@ export function fitOfName(pieces: readonly string[], name: string): Fit {
     }
   }
   return { spells, cost: cost + untypedCost(rest) };
+}
+
+const MAX_SHORT_SOUND_LENGTH = 3;
+
+const isNear = (a: number, b: number) => Math.abs(a - b) <= 3;
+
+function soundsLike({ letters, sound }: Phrase, name: string): boolean {
+  // Working out a sound is slow, so most names are ruled out first. は, ば and ぱ are neighbours.
+  if (!isNear(name.charCodeAt(0), letters.charCodeAt(0))) return false;
+
+  const head = headOf(name);
+  return isNear(head.length, letters.length) && soundOf(head) === sound;
+}
+
+/** How well a phrase fits a food of whose whole name it may be another spelling. */
+export function fitOfSound(phrase: Phrase, names: readonly string[]): Fit | null {
+  if (!names.some((name) => soundsLike(phrase, name))) return null;
+  if (phrase.sound.length > MAX_SHORT_SOUND_LENGTH) {
+    return { spells: 'head', cost: MATCH_COST.sameSound };
+  }
+
+  // A guess that sounds like something by chance means nothing: プリッツ, cut short, is not ぶり.
+  return phrase.cost < MATCH_COST.shortSound ? partialFit(MATCH_COST.shortSound) : null;
 }

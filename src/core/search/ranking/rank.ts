@@ -1,5 +1,6 @@
 import type { Market } from '../../foods/market';
 import type { Phrase } from '../meanings/query';
+import { FOOD_COST, PLACES, TIER_COST } from '../weights';
 import type { SearchText } from '../words/search-text';
 import { fitOfFood, type PhraseFit } from './fit-food';
 
@@ -33,37 +34,16 @@ interface Person<Item> {
 
 export interface Hit<Item> extends PhraseFit, Pick<Candidate<Item>, 'item' | 'brand'> {}
 
-/** In the units of `Fit`. */
-const TIER_COST: Record<Tier, number> = {
-  [TIER.custom]: -4,
-  [TIER.staple]: -3,
-  [TIER.everyday]: 0,
-  [TIER.reference]: 9,
-  [TIER.menu]: 12,
-  [TIER.product]: 18,
-  [TIER.marginal]: 24,
-};
-const COST = {
-  listedBrand: 6,
-  otherMarket: 12,
-  noHouseholdPortion: 8,
-  eaten: -9,
-  eatenTwiceAsOften: -1.5,
-};
-
-/** A dozen chains sell ごはん. Past the first few, namesakes compete with 玄米ごはん by cost. */
-const MAX_LEADING_EXACT = 3;
-
-function standingCost<Item>({ item, tier, market }: Candidate<Item>, person: Person<Item>) {
+function foodCost<Item>({ item, tier, market }: Candidate<Item>, person: Person<Item>) {
   const timesEaten = person.timesEaten?.(item);
-  if (timesEaten) return COST.eaten + COST.eatenTwiceAsOften * Math.log2(timesEaten);
+  if (timesEaten) return FOOD_COST.eaten + FOOD_COST.eatenTwiceAsOften * Math.log2(timesEaten);
 
   let cost = TIER_COST[tier];
   if (market === null) return cost;
 
-  if (market !== person.home) cost += COST.otherMarket;
-  if (tier === TIER.everyday) cost += COST.listedBrand;
-  if (tier === TIER.reference && market === 'jp') cost += COST.noHouseholdPortion;
+  if (market !== person.home) cost += FOOD_COST.otherMarket;
+  if (tier === TIER.everyday) cost += FOOD_COST.listedBrand;
+  if (tier === TIER.reference && market === 'jp') cost += FOOD_COST.noHouseholdPortion;
   return cost;
 }
 
@@ -78,7 +58,7 @@ export function findHits<Item>(
     const fit = fitOfFood(phrases, candidate);
     if (!fit) continue;
 
-    const cost = fit.cost + standingCost(candidate, person);
+    const cost = fit.cost + foodCost(candidate, person);
     const { item, brand } = candidate;
     hits.push({ item, brand, phrase: fit.phrase, spells: fit.spells, cost });
   }
@@ -96,12 +76,12 @@ export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
   if (!hits.some((hit) => hit.spells === 'name')) return itemsOf(byCost);
 
   const leading = itemsOf(byCost.filter((hit) => hit.spells !== 'part'));
-  return [...new Set([...leading.slice(0, MAX_LEADING_EXACT), ...itemsOf(byCost)])];
+  return [...new Set([...leading.slice(0, PLACES.exactNames), ...itemsOf(byCost)])];
 }
 
-/** Ranks the hits, but with the best food that has no brand third at the latest. */
+/** Ranks the hits, and lifts the best food that has no brand to near the top. */
 export function rankWithPlainFood<Item>(hits: readonly Hit<Item>[]): Item[] {
   const ranked = rank(hits);
   const plain = rank(hits.filter((hit) => hit.brand === '')).slice(0, 1);
-  return [...new Set([...ranked.slice(0, 2), ...plain, ...ranked])];
+  return [...new Set([...ranked.slice(0, PLACES.beforePlainFood), ...plain, ...ranked])];
 }

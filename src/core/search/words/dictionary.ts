@@ -38,3 +38,6 @@ export function readerOf(entries: Record<string, readonly string[]>) {
 /** Tokens that stay as they are unless the dictionary has them. */
 export const plainTokens = (texts: Iterable<string>): Token[] =>
   Array.from(texts, (text) => ({ written: text, reading: text }));
+
+/** A pattern for any one word of a list in vocabulary.json. */
+export const oneOf = (list: string) => `(?:${list.replaceAll(' ', '|')})`;

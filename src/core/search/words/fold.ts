@@ -89,5 +89,5 @@ export const isCompound = (word: string) => word.charAt(0) > 'z';
 
 export const hasKanji = (text: string) => /[々\u3400-\u9fff]/.test(text);
 
-/** One or two kana occur inside too many words to mean anything there, as なし does in 皮なし. */
+/** Whether a text is long enough to mean something inside a word. The なし of 皮なし is no pear. */
 export const isTelling = (text: string) => text.length >= 3 || hasKanji(text);

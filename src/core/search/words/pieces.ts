@@ -1,6 +1,8 @@
+import { oneOf } from './dictionary';
 import { hasKanji, isCompound } from './fold';
+import vocabulary from './vocabulary.json';
 
-const LEADING_PARTICLE = /^(の|と|入り|いり|付き|つき|のせ|乗せ|がけ|味|風)/;
+const LEADING_PARTICLE = new RegExp(`^${oneOf(vocabulary.particles)}`);
 
 /** Where a word is in a spaced text, or -1. A word in Latin letters is found only by its start. */
 export function indexOfWord(text: string, word: string): number {
