@@ -32,12 +32,12 @@ export interface Services {
   foodLookup: FoodLookup | null;
   purchases: PurchaseService | null;
   copyToClipboard: (text: string) => Promise<unknown>;
-  /** `null` where there is none, and barcodes are typed. */
+  /** `null` without a camera, in which case barcodes are typed. */
   barcodeCamera: BarcodeCamera | null;
   files: Files;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
-  /** From a source that is fit for keys and salts. */
+  /** Cryptographically secure, for keys and salts. */
   randomBytes: (count: number) => Uint8Array;
   /** The system's own, as JavaScript without a JIT is too slow for a diary's photos. */
   sha256: (bytes: Uint8Array) => Promise<Uint8Array>;

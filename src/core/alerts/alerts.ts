@@ -8,12 +8,12 @@ import { MINUTES_PER_DAY, shiftTime, splitTime } from '../time/time-of-day';
 /** iOS keeps this many pending notifications, and drops the rest without a word. */
 const MAX_ALERTS = 64;
 
-/** Its period is dated by the day on which that starts. */
+/** `date` is the day on which the alert's period starts. */
 export interface PlannedAlert extends DayPeriod {
   at: Date;
 }
 
-/** When the period is just over. */
+/** The default time of an alert: the minute after its period ends. */
 export const usualAlertMin = ({ endMin }: TimeRange) => shiftTime(endMin, 1);
 
 /** The days whose entries can silence an alert that is planned today. */
@@ -22,7 +22,7 @@ export const alertRange = (today: DateKey): DateRange => ({
   to: addDays(today, MAX_ALERTS),
 });
 
-/** The small hours belong to the evening before, for as long as its end is nearer than the next start. */
+/** The day on which the nearest run of a period starts. Soon after a late one, that is yesterday. */
 function startDateOf({ startMin, endMin }: TimeRange, date: DateKey, timeMin: number): DateKey {
   const lastEndMin = endMin < startMin ? endMin : endMin - MINUTES_PER_DAY;
   return timeMin - lastEndMin < startMin - timeMin ? addDays(date, -1) : date;
@@ -30,7 +30,7 @@ function startDateOf({ startMin, endMin }: TimeRange, date: DateKey, timeMin: nu
 
 const keyOf = ({ periodId, date }: DayPeriod) => `${periodId} ${date}`;
 
-/** The periods that need no alert, in a form that stays equal while more is logged in them. */
+/** Keys of the periods that have food. More food in them changes no key, so nothing is replanned. */
 export function loggedPeriods(periods: readonly Period[], entries: readonly Mealtime[]): string[] {
   const keys = entries.flatMap(({ periodId, date, timeMin }) => {
     const period = findPeriod(periods, periodId);

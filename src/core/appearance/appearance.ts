@@ -27,7 +27,7 @@ export const PREMIUM_THEMES = Object.values(THEMES_BY_BRIGHTNESS)
 export const isThemeLocked = (name: ThemeName, isPremium: boolean) =>
   !isPremium && PREMIUM_THEMES.includes(name);
 
-/** A light theme, a dark theme, and which of the two is worn. */
+/** A light theme, a dark theme, and which of the two is in use. */
 export const themeChoiceSchema = z
   .object({
     light: z.enum(THEMES_BY_BRIGHTNESS.light),
@@ -47,7 +47,7 @@ export function allowedTheme(choice: ThemeChoice, brightness: Brightness, isPrem
   return isThemeLocked(name, isPremium) ? DEFAULT_THEMES[brightness] : name;
 }
 
-/** A picked theme always shows at once, so the system is followed only while it agrees. */
+/** A picked theme must show at once, so a dark one picked in light mode stops following the system. */
 export function pickTheme(choice: ThemeChoice, name: ThemeName, system: Brightness): ThemeChoice {
   const brightness = THEMES_BY_BRIGHTNESS.dark.some((dark) => dark === name) ? 'dark' : 'light';
   const keepsFollowing = choice.worn === 'system' && brightness === system;

@@ -38,7 +38,7 @@ async function readExactly(file: PickedFile, offset: number, length: number) {
   return file.read(offset, length);
 }
 
-/** Checks everything around the entries, and reads none of them yet. */
+/** Checks the archive's structure. Each entry's contents are read only when asked for. */
 export async function listEntries(file: PickedFile): Promise<Entry[]> {
   const opening = decodeHeader(await file.read(0, BLOCK_BYTES));
   if (!opening.isTar && opening.name !== MANIFEST) throw new DiaryError('notABackup');

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Services } from '../../platform/services';
 import { DiaryError } from '../failures/failure';
 
-/** Of the file's layout. The tables inside have the diary's own format version. */
+/** The version of the file's layout. The tables inside have the diary's own format version. */
 export const BACKUP_VERSION = 1;
 
 export const MANIFEST = 'calorie-diary.json';
@@ -31,12 +31,12 @@ const MEGABYTE = 2 ** 20;
 
 const LIMITS = {
   entries: 50_000,
-  /** One entry is in memory at a time. */
+  /** An entry is read into memory whole. */
   entryBytes: 16 * MEGABYTE,
   totalBytes: 16_384 * MEGABYTE,
 };
 
-/** Writing is held to these too, so that no backup is made that could not be restored. */
+/** Also checked when writing, so that no backup is made that could not be restored. */
 export function checkLimits({ entries, entryBytes, totalBytes }: typeof LIMITS) {
   if (
     entries > LIMITS.entries ||

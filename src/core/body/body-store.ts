@@ -14,7 +14,7 @@ export const readBodyEntries = (db: Statements, { from, to }: DateRange) =>
 export const readLatestBodyEntry = (db: Statements) =>
   db.first<BodyEntry>(sql`SELECT * FROM bodyEntries ORDER BY date DESC LIMIT 1`);
 
-/** Refuses to land on another weigh-in's date, which would lose that one. */
+/** Refuses a date that already has another weigh-in, which would be lost. */
 export const saveBodyEntry = (db: Database, entry: Draft<BodyEntry>) =>
   db.transaction(async (tx) => {
     const [existing] = await readBodyEntries(tx, { from: entry.date, to: entry.date });

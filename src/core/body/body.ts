@@ -15,7 +15,7 @@ export interface BodyEntry {
 /** Meals can be planned ahead, but a weight dated ahead would pass for the current one. */
 export const weighInRange = (today: DateKey): DateRange => ({ from: DIARY_RANGE.from, to: today });
 
-/** A wrong first digit is further off than this share, and a real change seldom is. */
+/** A mistyped first digit changes a weight by more than this share. A real change seldom does. */
 const UNLIKELY_CHANGE = 0.15;
 
 export const looksMistyped = (weightKg: number, knownKg: number) =>

@@ -11,7 +11,7 @@ export interface CustomActivity {
   met: number;
 }
 
-/** How the user has shaped the exercise list. */
+/** The user's changes to the exercise list. */
 export interface ActivityChoices {
   custom: readonly CustomActivity[];
   hiddenIds: readonly string[];
@@ -26,7 +26,7 @@ export interface Activity {
   /** Other words that find it. */
   keywords: readonly string[];
   isHidden: boolean;
-  /** The record to edit, for one of the user's own. */
+  /** The record to edit, if the user made this activity. */
   custom: CustomActivity | null;
 }
 

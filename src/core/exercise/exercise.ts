@@ -16,12 +16,12 @@ export interface Effort {
 export interface ExerciseEntry extends Effort {
   id: number;
   date: DateKey;
-  /** Where the copy came from. That activity may no longer exist. */
+  /** The activity that was logged, which may no longer exist. */
   activityId: string | null;
   name: string;
 }
 
-/** The diary fills the weight in. */
+/** An entry before it is saved, when its weight is looked up. */
 export type ExerciseDraft = Omit<Draft<ExerciseEntry>, 'weightUsedKg'>;
 
 export const burnedKcal = ({ met, minutes, weightUsedKg }: Effort) =>

@@ -3,6 +3,6 @@ import type { Activity } from './activity';
 
 export const { search: searchActivities } = shortList<Activity>(({ name, keywords }) => ({
   names: [name],
-  // As spellings they count as exact, so 歩く leads to Walking rather than to a longer name with it.
+  // Keywords count as exact names here, so 歩く finds Walking before a longer name that has 歩く.
   spellings: keywords,
 }));

@@ -9,12 +9,12 @@ export interface Dieter {
   weighedOn: DateKey | null;
 }
 
-/** Why a loss goal has run its course, or `null` while it goes on. */
+/** Why a loss goal has ended, or `null` while it goes on. */
 export function goalOutcome({ profile, goals, weighedOn }: Dieter, today: DateKey) {
   const { startDate, targetDate, targetWeightKg } = goalOn(today, goals);
   if (targetDate === null) return null;
 
-  // A weight remembered from before the goal was set does not reach it.
+  // A weigh-in from before the goal was set does not count as reaching it.
   const isSinceStart = weighedOn === null || weighedOn >= startDate;
   if (isSinceStart && profile.weightKg <= targetWeightKg) return 'reached';
 

@@ -28,7 +28,7 @@ export const mayAimToLose = (birthDate: DateKey, today: DateKey) =>
 
 type Course = Omit<Goal, 'appliesFrom' | 'dailyTargetKcal' | 'warning'>;
 
-/** The same way to the same goal, with the target that the profile gives from today. */
+/** Keeps a goal's weight, dates and deficit, and works its daily target out again from today. */
 export function carryGoalOver(course: Course, profile: Profile, today: DateKey): Goal {
   const target = dailyTarget(profile, course.dailyDeficitKcal, today);
 
@@ -78,7 +78,7 @@ export function planGoal(
     return { goal: maintenanceGoal(profile, today) };
   }
 
-  // An untouched goal is not judged again, so a correction to the profile always saves.
+  // An unchanged goal skips the safety rules, so a correction to the profile always saves.
   if (current?.targetWeightKg === loss.targetWeightKg && current.targetDate === loss.targetDate) {
     return { goal: carryGoalOver(current, profile, today) };
   }
@@ -93,7 +93,7 @@ export function planGoal(
   return { goal: startGoal(profile, loss, deficitKcal, today) };
 }
 
-/** The first goal date that needs no floor, if there is one. */
+/** The first goal date that the lowest safe daily target can meet, if there is one. */
 export function earliestSafeDate(profile: Profile, targetWeightKg: number, today: DateKey) {
   const days = fewestDaysAboveFloor(profile, profile.weightKg - targetWeightKg, today);
   if (targetWeightKg >= profile.weightKg || days > LONGEST_GOAL_DAYS) return null;

@@ -3,7 +3,7 @@ import type { DateKey } from '../time/dates';
 export interface Goal {
   /** The first day that has this target. */
   appliesFrom: DateKey;
-  /** Where the way to the goal began. A correction to the profile leaves these two alone. */
+  /** The date and weight at which the goal was set. Correcting the profile changes neither. */
   startDate: DateKey;
   startWeightKg: number;
   targetWeightKg: number;

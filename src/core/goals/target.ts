@@ -18,7 +18,7 @@ export function dailyTarget(profile: Profile, deficitKcal: number, date: DateKey
   return { kcal: Math.max(wantedKcal, floorKcal), isFloored: wantedKcal < floorKcal };
 }
 
-/** The fewest days in which `lossKg` can go without the floor, or `Infinity` if it never can. */
+/** The fewest days in which `lossKg` can be lost without eating under the floor, or `Infinity`. */
 export function fewestDaysAboveFloor(profile: Profile, lossKg: number, date: DateKey): number {
   // Whatever is above this rounds up to the floor by itself.
   const flooredUpToKcal = FLOOR_KCAL[profile.sex] - STEP_KCAL;

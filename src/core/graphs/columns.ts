@@ -6,7 +6,7 @@ import type { GraphDay, GraphSource } from './source';
 import { inWeeks } from './spans';
 import type { Term } from './terms';
 
-/** A series, with the way to read it off a day. */
+/** A series, with the function that gives its value for a day. */
 export interface Column extends Series {
   of: (day: GraphDay) => Value;
 }
@@ -52,7 +52,7 @@ export function averageRow(days: readonly GraphDay[], columns: Columns, source: 
   return row;
 }
 
-/** Today is in no average, so it stands in for one while no other day is fully logged. */
+/** Averages leave today out, so today's own figure is shown until another day is fully logged. */
 function onlyToday(days: readonly GraphDay[], { today }: GraphSource) {
   const first = days.find(isFullyLogged);
   return first?.date === today ? first : null;

@@ -48,7 +48,7 @@ export interface GraphRow {
   label: Label;
   /** One for each series. */
   values: readonly Value[];
-  /** How the row's day stands, where the graph is about food. */
+  /** Whether the row's day is within target, in a graph about food. */
   status?: DayStatus;
   /** For a slice of a pie. */
   color?: Swatch;

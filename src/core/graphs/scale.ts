@@ -13,7 +13,7 @@ export const DECIMALS: Record<Unit, 0 | 1> = {
 };
 
 const MOST_STEPS = 5;
-/** Keeps a reading off the edge, and a wobble of a tenth from filling the chart. */
+/** Keeps readings off the chart's edge, and keeps a change of 0.1 from filling its height. */
 const READING_MARGIN = 0.3;
 
 /** The value axis, in round steps: from zero for amounts, and fitted to readings. */

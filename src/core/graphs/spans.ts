@@ -30,7 +30,7 @@ export function rangeEndingOn(to: DateKey, span: Span): DateRange {
 export const endOfPage = ({ from, to }: DateRange, span: Span, direction: -1 | 1) =>
   addDays(direction < 0 ? from : shift(addDays(to, 1), span, 1), -1);
 
-/** Sevens, counted back from the last, so that only the oldest week can be short. */
+/** Groups of seven days, counted back from the last, so that only the oldest can be short. */
 export function inWeeks<Day>(days: readonly Day[]): Day[][] {
   const weeks = [];
   for (let end = days.length; end > 0; end -= WEEK_DAYS) {

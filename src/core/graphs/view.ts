@@ -27,7 +27,7 @@ export function chartStyleOf({ id, style }: GraphView): ChartStyle {
   return styles.includes(style) ? style : styles[0];
 }
 
-/** For the graphs that never show single days, the one that does. */
+/** For each graph that never shows single days, the graph that shows the same thing by day. */
 const BY_DAY: Partial<Record<GraphId, GraphId>> = {
   monthlyAverage: 'intake',
   weightChange: 'weight',

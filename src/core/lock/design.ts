@@ -26,9 +26,9 @@ export const DEFAULT_LOCK_DESIGN = { color: 'navy', character: null, greeting: '
 export const lockDesignSchema = z
   .object({
     color: z.enum(LOCK_COLORS),
-    /** Until one is picked, the diary's own character stands guard. */
+    /** Until one is picked, the lock shows the diary's own character. */
     character: z.enum(CHARACTER_NAMES).nullable(),
-    /** Left empty, it is a welcome in the app's language. */
+    /** If empty, the lock shows a welcome in the app's language. */
     greeting: z.string().refine((text) => countCharacters(text) <= GREETING_MAX_LENGTH),
   })
   .catch(DEFAULT_LOCK_DESIGN);

@@ -9,6 +9,6 @@ export type Moment = z.infer<typeof momentSchema>;
 export const awakeMs = (since: Moment, now: Moment) =>
   now.uptimeMs < since.uptimeMs ? now.uptimeMs : now.uptimeMs - since.uptimeMs;
 
-/** It goes on while the phone sleeps, and when the clock is set back. */
+/** Time passed, sleep included. Setting the clock back cannot make it less than the time awake. */
 export const elapsedMs = (since: Moment, now: Moment) =>
   Math.max(now.wallMs - since.wallMs, awakeMs(since, now));

@@ -11,7 +11,7 @@ import {
   type Passcode,
 } from './passcode';
 
-// All that the lock knows is one keychain item, so each change to it is made whole or not at all.
+// The lock's whole state is one keychain item, so no change to it can be left half made.
 
 type Device = Pick<Services, 'secrets' | 'clock' | 'diaryFiles' | 'randomBytes'>;
 
@@ -35,7 +35,7 @@ export async function removePasscode({ secrets }: Device) {
   return null;
 }
 
-/** iOS keeps the item after an uninstall, so it goes if there is no diary, not even a damaged one. */
+/** iOS keeps the keychain after an uninstall, so the passcode is removed if there is no diary at all. */
 export async function loadPasscode(device: Device) {
   const isFirstLaunch = (await device.diaryFiles.list()).length === 0;
   return isFirstLaunch ? removePasscode(device) : read(device);
@@ -51,7 +51,7 @@ export async function changePasscode(device: Device, change: (passcode: Passcode
   return passcode && write(device, change(passcode));
 }
 
-/** The try is stored as wrong before it is judged, so that killing the app gains no free one. */
+/** A try is counted as wrong before it is checked, so that killing the app gives no free try. */
 export async function tryCode(device: Device, code: string) {
   const passcode = await read(device);
   if (!passcode) return { isRight: true, passcode } as const;

@@ -12,7 +12,7 @@ const TRIES_BEFORE_BLOCK = 5;
 const BLOCK_MS = 60 * SECOND_MS;
 const LOCK_AFTER_MS = 30 * SECOND_MS;
 const ERASE_WAIT_MS = 24 * HOUR_MS;
-/** A clock set forward looks just like a phone asleep, so this much of the wait is spent awake. */
+/** This much of the wait must be uptime, since a clock set forward looks just like a sleeping phone. */
 const ERASE_WAIT_AWAKE_MS = HOUR_MS;
 
 export const passcodeSchema = z.object({
@@ -61,6 +61,6 @@ export function eraseMinutesLeft({ eraseAskedAt }: Passcode, now: Moment): numbe
   return Math.ceil(leftMs / MINUTE_MS);
 }
 
-/** A clock that has gone back may hide any length of sleep. */
+/** Also locks if the clock was set back, since the time away is then unknown. */
 export const locksOnReturn = (leftAt: Moment, now: Moment) =>
   now.wallMs < leftAt.wallMs || elapsedMs(leftAt, now) >= LOCK_AFTER_MS;

@@ -20,7 +20,7 @@ export interface OfferRequest {
   query: string;
   /** Left out when the food is for a dish or a saved meal. */
   dayPeriod?: DayPeriod;
-  /** Leaves out meals and bare kcal, which can be no ingredient and have no barcode. */
+  /** Leaves out meals and bare kcal, which cannot be an ingredient or have a barcode. */
   isFoodsOnly: boolean;
 }
 

@@ -7,7 +7,7 @@ import type { Market } from '../foods/market';
 import type { OwnFoods } from '../own-foods/store/own-foods';
 import type { Language } from '../text/language';
 
-/** The catalogue and the diary's own foods as one, with what the user tends to eat. */
+/** Every food that the user can log: the catalogue and their own, with what they tend to eat. */
 export interface Pantry {
   diary: Statements;
   /** Opened when needed, so that the user's own foods can be logged without it. */
@@ -39,7 +39,7 @@ export async function findByBarcode(pantry: Pantry, barcode: string): Promise<Fo
   return attached ?? foodByBarcode(await pantry.catalogue(), barcode, pantry.language);
 }
 
-/** A favourite rises as if it had been eaten, and a food found online joins in once it has been. */
+/** Favourites rank like foods that were eaten. A food found online is included once it is eaten. */
 export async function findByQuery(pantry: Pantry, query: string): Promise<Food[]> {
   const { custom, dishes, online, favouriteIds } = pantry.own;
   const eaten = new Map([

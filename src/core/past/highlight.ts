@@ -8,10 +8,10 @@ export interface TextPart {
 }
 
 const SNIPPET_LENGTH = 80;
-/** Few enough that the match stays in view on a narrow screen. */
+/** Characters shown before a match: few enough that it stays in view on a narrow screen. */
 const LEAD_IN = 12;
 
-/** Folding changes lengths, so a place is traced back by how much text folds to that length. */
+/** Turns a position in folded text into one in the original, since folding changes lengths. */
 function countFoldingTo(length: number, characters: readonly string[], { fold }: Terms) {
   let [low, high] = [0, characters.length];
 

@@ -3,7 +3,7 @@ import type { MemoNote } from '../memos/memo';
 import { foldText, meaningsOf, type Terms } from './terms';
 import { loadWritings } from './word-pattern';
 
-/** What all the entries of one food share. Ten years of entries come to few of these. */
+/** A food as its entries name it. Even ten years of entries have few enough of these to scan. */
 export type LoggedFood = Pick<FoodEntry, 'name' | 'brand' | 'foodId'>;
 
 interface Indexed<Item> {
@@ -24,7 +24,7 @@ export function indexPast(
   notes: readonly MemoNote[],
   readingOf: (food: LoggedFood) => string,
 ): PastIndex {
-  // Now, so that the first keystroke does not wait for it.
+  // Loaded here, so that the first keystroke does not wait for it.
   loadWritings();
 
   return {

@@ -5,7 +5,7 @@ import { readText } from '../search/words/readings';
 import { foldWidthAndCase } from '../text/characters';
 import { literalPattern, wordPattern } from './word-pattern';
 
-/** One way to take a query. */
+/** One interpretation of a query. */
 export interface Terms {
   /** Puts a text in the form in which the patterns are looked for. */
   fold: (text: string) => string;
@@ -16,7 +16,7 @@ export interface Terms {
 /** A pasted page must not hold up the keyboard. */
 const MAX_QUERY_LENGTH = 80;
 
-/** What folding drops, apart from the marks with which people join words as they please. */
+/** Symbols that folding would drop, other than the dashes and marks that only join words. */
 const SIGN = /[^\p{L}\p{N}\p{M}\p{Pd}\s'’~・]/u;
 
 export const foldText = (text: string) => foldWords(text).join(' ');

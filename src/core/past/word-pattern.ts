@@ -1,5 +1,5 @@
-// Food search reads each name aloud in advance. Memos are too long for that, and a reading does not
-// tell where in the text it matched, so here the lexicon is read the other way round.
+// Food search turns each name into kana in advance. Memos are too long for that, and the match could
+// not be highlighted, so here the query's kana are turned into the kanji that they may be.
 import { foldWords, isCompound } from '../search/words/fold';
 import lexicon from '../search/words/lexicon.json';
 

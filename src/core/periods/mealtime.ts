@@ -8,10 +8,10 @@ export interface DayPeriod {
   periodId: number | null;
 }
 
-/** When something is eaten. */
+/** When something is eaten: its day, its minute and its period. */
 export type Mealtime = DayPeriod & DiaryTime;
 
-/** The clock decides the period. */
+/** The mealtime in whichever period includes that time. */
 export const mealtimeAt = ({ date, timeMin }: DiaryTime, periods: readonly Period[]): Mealtime => ({
   date,
   timeMin,

@@ -38,7 +38,7 @@ export const DEFAULT_PERIODS: readonly Draft<Period>[] = [
   defaultPeriod('dinner', 'indigo', 17, 21),
 ];
 
-/** `null` is Other. */
+/** Gives `null` for Other. */
 export const findPeriod = (periods: readonly Period[], id: number | null) =>
   periods.find((period) => period.id === id) ?? null;
 

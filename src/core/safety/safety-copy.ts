@@ -1,6 +1,6 @@
 import { dateKeyOf, daysBetween } from '../time/dates';
 
-/** Each day, or just before an app update, a restore or the undoing of one. */
+/** A copy is taken each day, and just before an app update, a restore or the undoing of one. */
 export const COPY_REASONS = ['daily', 'update', 'restore', 'undo'] as const;
 
 export type CopyReason = (typeof COPY_REASONS)[number];
@@ -23,7 +23,7 @@ const isOfReplacedDiary = ({ reason }: SafetyCopy) => reason === 'restore' || re
 const isSameRoutine = (one: SafetyCopy, other: SafetyCopy) =>
   one.reason === other.reason && dateKeyOf(one.takenAt) === dateKeyOf(other.takenAt);
 
-/** Daily copies go by count and not by age, so that a long break does not leave the diary none. */
+/** Daily copies are kept by count and not by age, so that some remain after a long break. */
 export function copiesToKeep(newestFirst: readonly SafetyCopy[], now: Date): SafetyCopy[] {
   const distinct = newestFirst.filter(
     (copy) =>

@@ -1,7 +1,7 @@
-/** Is told the share of a long task that is done, from 0 to 1. The task waits for it. */
+/** Called with the share of a long task that is done, from 0 to 1. The task waits for it. */
 export type OnProgress = (share: number) => Promise<void>;
 
-/** Gives the function to call after each of so many steps. */
+/** Returns a function to call after each of `total` steps. */
 export function countSteps(total: number, onProgress: OnProgress) {
   let done = 0;
   return () => onProgress((done += 1) / total);
@@ -27,7 +27,7 @@ export function pace(total: number, onProgress: OnProgress): InBatches {
   };
 }
 
-/** Reports one step of a task as that stretch of the whole. */
+/** Maps one step's progress onto its part of the whole task. */
 export const stretch =
   (onProgress: OnProgress, from: number, to: number): OnProgress =>
   (share) =>

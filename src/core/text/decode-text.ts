@@ -7,7 +7,7 @@ const ENCODINGS: Encoding.Encoding[] = ['UTF8', 'EUCJP', 'SJIS', 'UTF16', 'UNICO
 export const SPREADSHEET_ENCODINGS = ENCODINGS.filter((encoding) => encoding !== 'EUCJP');
 
 const JAPANESE_WORD = /[ぁ-ヶ]|(?<![a-z])[一-鿿ｦ-ﾟ]{2}/i;
-/** What Shift_JIS makes of Crème, Jerry’s and Éclair. Of Jalapeño it makes Jalape? */
+/** Western text misread as Shift_JIS, which puts kanji or kana into Crème, Jerry’s and Éclair. */
 const BROKEN_WORD = /[a-z][一-鿿][a-z ]|[a-z][痴｡-ﾟ]|[｡-ﾟ] ?[a-z]/i;
 /** Windows-1252's quotation marks and dashes, which the library leaves as control codes. */
 const UNREAD = /[\x80-\x9f]/;

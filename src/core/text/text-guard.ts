@@ -1,4 +1,4 @@
-/** A file that holds one of these invisible codes is not taken for text. */
+/** A file with one of these control codes is treated as binary. */
 // eslint-disable-next-line no-control-regex
 export const CONTROL_CODES = /[\0-\x07\x1b]/g;
 

@@ -10,6 +10,6 @@ export const splitTime = (timeMin: number) => ({
   minute: timeMin % 60,
 });
 
-/** Moves round the clock face: a minute before 00:00 is 23:59. */
+/** Wraps at midnight: a minute before 00:00 is 23:59. */
 export const shiftTime = (timeMin: number, minutes: number) =>
   (timeMin + minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;

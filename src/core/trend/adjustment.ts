@@ -7,9 +7,9 @@ import type { Profile } from '../goals/profile';
 import type { DateKey } from '../time/dates';
 import type { Expenditure } from './outlook';
 
-/** A difference counts as clear from this size, and from twice the estimate's own spread. */
+/** A difference is offered only if it is at least this, and at least twice the estimate's spread. */
 const LEAST_DIFFERENCE_KCAL = 100;
-/** Bodies do not differ from the formula by more than this share; unlogged food does. */
+/** A larger difference from the formula comes from unlogged food, and not from the body. */
 const MOST_DIFFERENCE = 0.4;
 
 /** The profile and the goal from today on, if the user accepts them. */

@@ -1,10 +1,10 @@
 import { KCAL_PER_KG } from '../goals/target';
 import { independent, measure, transform, widen, type Belief, type Vector } from './kalman';
 
-/** What cannot be seen, as of one morning. */
+/** The unknowns that the filter estimates, as of one morning. */
 interface Body {
   trueKg: number;
-  /** What the scale shows on top of that. */
+  /** Passing water weight, which the scale adds to `trueKg`. */
   waterKg: number;
   expenditureKcal: number;
   usualIntakeKcal: number;
@@ -39,14 +39,14 @@ const FORMULA_SPREAD = 0.15;
 const INTAKE_SPREAD = 0.25;
 /** A kilogram less of body uses about 100 kJ less a day (Hall et al., Lancet 2011;378:826–837). */
 const EXPENDITURE_KCAL_PER_KG = 24;
-/** With no news, a diet is taken to fade back to maintenance over about this long. */
+/** With nothing logged, intake is assumed to return to maintenance over about this long. */
 const DIET_FADES_DAYS = 120;
 
-/** How much each may change from one day to the next, for reasons that no diary holds. */
+/** How much each unknown may drift from one day to the next, for reasons that are not logged. */
 const DAILY_SPREAD = { trueKg: 0.025, expenditureKcal: 12, usualIntakeKcal: 50, intakeKcal: 350 };
 
 const SCALE_SPREAD_KG = 0.1;
-/** One weigh-in in a hundred is a slip, anywhere within 20 kg. */
+/** One weigh-in in a hundred is assumed to be mistyped, by anything within 20 kg. */
 const SLIP_DENSITY = 0.01 / 20;
 
 /** Portions are misjudged by about this share of a day's food. */
@@ -54,7 +54,7 @@ const LOG_SPREAD = 0.12;
 /** A day that misses a meal has at most about this share of the usual intake. */
 const HALF_LOGGED_UP_TO = 0.65;
 const LEAST_USUAL_KCAL = 500;
-/** One log in a thousand is a slip, anywhere within 10,000 kcal. */
+/** One day's log in a thousand is assumed to be mistyped, by anything within 10,000 kcal. */
 const LOG_SLIP_DENSITY = 0.001 / 10_000;
 
 export const firstBelief = (kcal: number, water: Water): Belief =>
@@ -77,7 +77,7 @@ export const weigh = (belief: Belief, weightKg: number, falseDensity = SLIP_DENS
     falseDensity,
   });
 
-/** Takes a weigh-in at its word, whatever the weight was believed to be. */
+/** Restarts the weight's estimate from this weigh-in. */
 export const weighAfresh = (belief: Belief, weightKg: number) =>
   weigh(
     widen(

@@ -5,7 +5,7 @@ import type { Profile } from '../goals/profile';
 import { addDays, type DateKey, type DateRange } from '../time/dates';
 import { estimateTrend, type TrendDay, type TrendEstimate } from './trend';
 
-/** Older days make no difference that would show. */
+/** Days before these have no visible effect on the trend. */
 const RUN_UP_DAYS = 120;
 const FEWEST_WEIGH_INS = 5;
 

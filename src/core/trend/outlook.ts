@@ -5,7 +5,7 @@ import type { TrendPoint } from './diary-trend';
 
 const RECENT_DAYS = 28;
 
-/** What the last four weeks must hold before anything is said. */
+/** The least that the last four weeks must hold for an outlook to be given. */
 export const ENOUGH = { weighIns: 6, spanDays: 14, loggedDays: 14 };
 
 /** Slower than this, weight is called steady. */
@@ -39,7 +39,7 @@ export function outlookOf(trend: readonly TrendPoint[], goal: Goal): Outlook | n
   const spanDays = daysBetween(start.date, latest.date);
   if (weighed.length < ENOUGH.weighIns || spanDays < ENOUGH.spanDays) return null;
 
-  // Past the last weigh-in the trend is a forecast, which proves no pace.
+  // The pace ends at the last weigh-in, since the trend after it is only a forecast.
   const dailyKg = (latest.trendKg - start.trendKg) / spanDays;
   const isSteady = Math.abs(dailyKg * 7) < STEADY_KG_A_WEEK;
   const daysToGoal = (goal.targetWeightKg - now.trendKg) / dailyKg;

@@ -58,7 +58,8 @@ function follow<Day extends TrendDay>(days: readonly Day[], formulaKcal: number,
       const weighed = weigh(belief, weightKg);
       const isDoubted = weighed.trust < LEAST_TRUST;
 
-      // One wild weigh-in is a slip. A second in a row shows that the belief was wrong.
+      // One far-off weigh-in is taken as mistyped. A second in a row shows that the estimate was
+      // wrong.
       const startsAfresh: boolean = trendKgOf(belief) === null || (isDoubted && wasDoubted);
       belief = startsAfresh ? weighAfresh(belief, weightKg) : weighed.belief;
       wasDoubted = isDoubted && !startsAfresh;

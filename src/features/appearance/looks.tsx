@@ -7,14 +7,14 @@ import { THEMES } from '../../ui/theme/themes';
 import { Themed } from './themed';
 import { useSystemBrightness, useWornTheme } from './use-worn-theme';
 
-/** For what shows while the diary, which holds the user's choices, is not open. */
+/** The default theme, for screens that show before the diary with the user's choice is open. */
 export function DefaultLook({ children }: { children: ReactNode }) {
   const system = useSystemBrightness();
 
   return <Themed name={DEFAULT_THEMES[system]}>{children}</Themed>;
 }
 
-/** The user's theme and character. Both are constants, so no save redraws the app through them. */
+/** The user's theme and character. Both values keep their identity, so a save redraws nothing here. */
 export function ChosenLook({ children }: { children: ReactNode }) {
   const { appWindow } = useServices();
   const { character } = useSetup().settings;

@@ -32,7 +32,7 @@ export function ThemeScreen() {
   const system = useSystemBrightness();
   const worn = useWornTheme();
 
-  // This screen wears a theme ahead of the rest of the app. A locked one gets no further.
+  // A tapped theme shows on this screen at once. A locked one is only previewed, and never saved.
   const [tried, setTried] = useState<ThemeName | null>(null);
   useEffect(() => navigation.addListener('blur', () => setTried(null)), [navigation]);
   const shown = tried ?? worn;

@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui/status/empty-state';
 import { CopiesRow } from './copies-row';
 import { useRestoreSteps } from './use-restore-steps';
 
-/** For a diary that has not begun, in place of onboarding. */
+/** Restores a backup on a new phone, instead of going through onboarding. */
 export function RestoreScreen() {
   const t = useMessages();
   const steps = useRestoreSteps(useRestore());

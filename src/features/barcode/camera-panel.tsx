@@ -66,7 +66,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.scrim,
   },
-  // To fill a larger one, the code would be held nearer than some lenses can focus.
+  // To fill a larger frame, users would hold the code nearer than some lenses can focus.
   frame: {
     width: '44%',
     height: '32%',

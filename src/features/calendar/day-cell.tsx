@@ -28,7 +28,7 @@ const LOOKS: Record<DayStatus, Record<'fill' | 'bar' | 'ink', ColorRole>> = {
 const CELL_TEXT = { maxFontSizeMultiplier: 1.15 };
 
 interface DayCellProps {
-  /** Not its summary: a log keeps its identity until it changes, so a save redraws one cell. */
+  /** The log and not its summary, since a log keeps its identity and so a save redraws one cell. */
   log: DayLog;
   goals: GoalHistory;
   isToday: boolean;

@@ -19,12 +19,12 @@ export function MonthPage({ month, today, isInView }: MonthPageProps) {
   const outcome = month === monthOf(today) && goalOutcome(dieter, today);
 
   return (
-    // An outcome starts the page anew, or its card would arrive out of sight above a scrolled month.
+    // A goal's end scrolls the page to the top, or its card would appear out of sight.
     <RevealingScroll page={`${month} ${outcome}`}>
       {outcome && <GoalReviewCard outcome={outcome} today={today} />}
       <Loaded query={monthQuery}>
         {(days) =>
-          // Another month's days keep their views for this one, but must never be seen in its place.
+          // The last month's cells stay mounted for reuse while this one loads, but only out of view.
           (days.month === month || !isInView) && <MonthDays {...days} today={today} />
         }
       </Loaded>

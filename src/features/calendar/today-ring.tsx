@@ -21,7 +21,7 @@ export function TodayRing({ today }: { today: DateKey }) {
       reveal(ring.current, { above: space.sm, below: space.sm });
   }
 
-  // A new view is laid out, and so shown again, whenever its month comes back to the screen.
+  // Mounted anew each time that its month returns, so that `onLayout` scrolls to it again.
   return <View key={String(isAside)} ref={ring} onLayout={show} style={styles.ring} />;
 }
 

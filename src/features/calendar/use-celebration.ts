@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Mood } from '../../ui/characters/art/moods';
 
-/** Good news is logged on another screen, so the jumping waits until the calendar is in view. */
+/** The character celebrates only once the calendar is in view, since the cause is logged elsewhere. */
 export const useCelebration = (): Mood => (useIsFocused() ? 'celebrating' : 'happy');

@@ -7,5 +7,5 @@ export interface ChartProps {
   height: number;
 }
 
-/** Brings in echarts, which is too large to load at start-up. Its chart draws and takes no touch. */
+/** Loads echarts, which is too large to load at start-up. The chart only draws, and ignores touches. */
 export type LoadChart = () => Promise<{ Chart: ComponentType<ChartProps> }>;

@@ -2,9 +2,9 @@ export interface Clock {
   now(): Date;
   /** How long the device has been awake since it was switched on. Nobody can set this. */
   uptimeMs(): number;
-  /** Present where dates keep the time zone in which the app started. */
+  /** Present only on engines whose dates stay in the time zone in which the app started. */
   fixedZone?: {
-    /** The device has since moved to another. */
+    /** Whether the device has since moved to another time zone. */
     isOutdated(): boolean;
     restartApp(): void;
   };

@@ -1,10 +1,10 @@
 import { Paths, type Directory, type File } from 'expo-file-system';
 import { DiaryError } from '../../core/failures/failure';
 
-/** More than the catalogue, since a failed copy of it gives its room back. */
+/** Larger than the catalogue, since a failed copy of that frees its space before this is checked. */
 const NEARLY_FULL_BYTES = 50e6;
 
-/** Tells a full phone by the room that is left, since iOS words the failure in the user's language. */
+/** Detects a full phone by its free space, since iOS words the failure in the user's language. */
 export async function needingRoom<Result>(write: () => Result | Promise<Result>): Promise<Result> {
   try {
     return await write();

@@ -8,7 +8,7 @@ export interface DatedNotification {
 }
 
 export interface Notifications {
-  /** Makes the category under which Android lists them. It asks no permission until there is one. */
+  /** Creates Android's notification channel, without which it does not ask for permission. */
   nameChannel(name: string): Promise<void>;
   isAllowed(): Promise<boolean>;
   askPermission(): Promise<void>;
@@ -16,6 +16,6 @@ export interface Notifications {
   schedule(notifications: readonly DatedNotification[]): Promise<void>;
   /** Signals each tap, and also the one that launched the app. Returns the way to stop. */
   onTap(listener: (dayPeriod: DayPeriod) => void): () => void;
-  /** Where the user lets them come on the minute. `null` where they always do. */
+  /** Opens the system's setting for exact alarms. `null` where alerts are always on time. */
   openExactTimeSettings: (() => Promise<unknown>) | null;
 }

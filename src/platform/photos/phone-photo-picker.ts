@@ -11,11 +11,11 @@ import { needingRoom, removeIfPresent } from '../files/phone-disk';
 import { obtainPermission } from '../phone-permission';
 import type { PhotoPicker } from './photos';
 
-// Where the two libraries put their copies, on both phones. The picker's still hold a location.
+// The two libraries' temporary folders on both phones. The picker's copies still have GPS data.
 const pickerFolder = () => new Directory(Paths.cache, 'ImagePicker');
 const manipulatorFolder = () => new Directory(Paths.cache, 'ImageManipulator');
 
-/** Holds the memo's date for as long as the camera is open. */
+/** A file with the memo's date, in case Android ends the app while the camera is open. */
 const cameraNote = () => new File(Paths.cache, 'camera-date.txt');
 
 const obtainCamera = () =>

@@ -11,9 +11,9 @@ export interface DiaryFiles {
   list(): Promise<string[]>;
   /** Makes an empty file if there is none. */
   open(name: string): Promise<SqlConnection>;
-  /** What a statement calls the file. */
+  /** The path by which SQL statements refer to the file. */
   pathOf(name: string): string;
-  /** In one step. The file is closed, and the new name is free. */
+  /** Atomic. The file must be closed, and the new name unused. */
   rename(from: string, to: string): Promise<void>;
   /** A missing file is not a failure. */
   remove(name: string): Promise<void>;

@@ -1,4 +1,4 @@
-/** What the system draws in front of the app and behind it. */
+/** The splash screen and the window's background, which the system draws. */
 export interface AppWindow {
   /** The splash screen stays up from launch until this is called. */
   hideSplash: () => void;

@@ -33,7 +33,7 @@ function Moving({ motion, pivot, children }: MovingProps) {
 const percentOfCanvas = (length: number) => `${Math.round((length / CANVAS) * 100)}%`;
 
 interface CharacterProps {
-  /** Left out, it is the one that the user chose. */
+  /** Defaults to the character that the user chose. */
   name?: CharacterName;
   mood: Mood;
   size: number;

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme/theme-context';
 import type { ColorRole } from '../theme/themes';
 
-/** On Lucide's grid, which has no filled shapes and no bathroom scale. */
+/** Icons that Lucide lacks, drawn on its grid: filled shapes and a bathroom scale. */
 const DRAWINGS = {
   over: { isFilled: true, path: 'M12 3 22 21H2z' },
   starred: {

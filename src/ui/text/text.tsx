@@ -5,7 +5,7 @@ import { fontFamily, typeScale } from '../theme/tokens';
 
 export type TextVariant = keyof typeof typeScale;
 
-/** As in the systems' own type scales, what is already large grows less than the rest's 200%. */
+/** Body text grows to 200%. Large variants grow less, as they do in the systems' own type scales. */
 const MAX_SCALE: Partial<Record<TextVariant, number>> = { hero: 1.25, figure: 1.5, title: 1.75 };
 
 interface TextProps extends NativeTextProps {

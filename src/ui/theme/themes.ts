@@ -4,7 +4,7 @@ import { DARK_PALETTES } from './dark-palettes';
 import { LIGHT_PALETTES } from './light-palettes';
 import { DARK_SIGNALS, LIGHT_SIGNALS, SWATCH_COLORS } from './signals';
 
-/** The roles that give a theme its character. */
+/** The colours that differ from theme to theme. */
 type Palette = typeof LIGHT_PALETTES.sakura;
 
 export type ColorRole =

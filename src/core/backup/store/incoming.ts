@@ -19,13 +19,13 @@ import { readContents } from './contents';
 import { openBackup, readJson } from './read';
 import { listTables, replaceRows, rowsSchema } from './tables';
 
-/** Stands for the incoming file, until another is prepared. */
+/** A checked diary that is ready to be restored. Preparing another replaces it. */
 export interface Incoming {
   /** `null` when it comes from a backup. */
   copy: SafetyCopy | null;
   takenAt: Date;
   contents: DiaryContents;
-  /** Those that it brings along, named by their paths. */
+  /** The backup's photos, each named by its path. */
   photos: readonly Entry[];
 }
 
@@ -48,7 +48,7 @@ async function loadTables(db: Database, entries: readonly Entry[], step: Step) {
   if (await db.first(sql`PRAGMA foreign_key_check`)) throw new DiaryError('backupAltered');
 }
 
-/** A photo must have a row, whose path the schema has held to a plain name. */
+/** Each photo must have a row, since the schema allows only plain file names in those. */
 async function checkPhotos(db: Database, photos: readonly Entry[], step: Step) {
   const expected = new Set(await listPhotoPaths(db));
 

@@ -18,7 +18,7 @@ export async function readJson<Value>(entry: Entry, schema: z.ZodType<Value>): P
   }
 }
 
-/** Gives all entries but the checksums. Reading one then fails unless it matches its line. */
+/** Gives all entries but the checksum file. Reading one fails unless its checksum matches. */
 async function withChecksums(entries: readonly Entry[], storage: Storage): Promise<Entry[]> {
   const last = entries.at(-1);
   const lines = last?.name === CHECKSUMS ? (await readText(last)).match(/.*\n/g) : null;
@@ -40,7 +40,7 @@ export async function openBackup(file: PickedFile, storage: Storage) {
   const unchecked = await listEntries(file);
   if (unchecked[0]?.name !== MANIFEST) throw new DiaryError('notABackup');
 
-  // Before all else, since a newer layout may keep its checksums in another way.
+  // The version is checked first, since a newer layout may keep its checksums in another way.
   const { version } = await readJson(unchecked[0], manifestSchema.pick({ version: true }));
   if (version > BACKUP_VERSION) throw new DiaryError('backupNewer');
 

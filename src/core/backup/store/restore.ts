@@ -59,7 +59,7 @@ export async function restore(
   if (undone) await ifPossible(storage.diaryFiles.remove(undone.name));
 }
 
-/** A kill between the two moves leaves no diary, which the next launch takes for a damaged one. */
+/** If the app is killed between the two moves, the next launch finds no diary and offers recovery. */
 async function replaceDamagedFile(storage: Storage) {
   await setAside(storage, DIARY_FILE, 'damaged');
   await storage.diaryFiles.rename(INCOMING_FILE, DIARY_FILE);

@@ -13,7 +13,7 @@ const LAST_IDS = 'sqlite_sequence';
 
 const PAGE_ROWS = 500;
 
-/** Each row is a list of values, which the table's own constraints judge. */
+/** Each row is a list of values. The table's own constraints check them. */
 export const rowsSchema = z.object({
   columns: z.array(z.string()).nonempty(),
   rows: z.array(z.custom(Array.isArray)).max(PAGE_ROWS),

@@ -64,7 +64,7 @@ export async function shareBackup(diary: Database, storage: Storage, onProgress:
   await storage.files.share({
     name: `calorie-diary-${dateKeyOf(now)}.tar`,
     mimeType: 'application/x-tar',
-    // In a transaction, so that every page is of the same moment.
+    // In a transaction, so that all pages show the diary as it was at one moment.
     write: (append) => diary.transaction((tx) => write(tx, append)),
   });
   return dateKeyOf(now);

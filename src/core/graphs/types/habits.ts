@@ -10,7 +10,7 @@ export function streak(source: GraphSource): Graph {
   let runDays = openingStreakDays - 1;
 
   for (const day of days) {
-    // Today adds to the run but, while it lasts, cannot break it.
+    // Today can extend the streak, but cannot break it until the day is over.
     if (day.status !== 'unlogged') runs.set(day, (runDays += 1));
     else if (day.date !== today) runDays = 0;
   }

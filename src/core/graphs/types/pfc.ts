@@ -7,7 +7,7 @@ import type { Graph } from '../graph';
 import type { GraphSource } from '../source';
 import { entriesOf, percentOf, SHARE } from './breakdown';
 
-/** With Atwater's general factors. */
+/** The kcal in a gram are Atwater's general factors. */
 const MACROS = [
   { nutrient: 'proteinG', color: 'red', kcalPerGram: 4 },
   { nutrient: 'fatG', color: 'yellow', kcalPerGram: 9 },

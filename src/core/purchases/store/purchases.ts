@@ -34,7 +34,7 @@ export async function recordOrders(db: Statements, orders: readonly Order[], at:
   }
 }
 
-/** Records the orders that leave nothing to wait for. */
+/** Records the final orders, and ends the pending purchase. */
 export const settlePurchase = (db: Database, orders: readonly Order[], at: Date) =>
   db.transaction(async (tx) => {
     await recordOrders(tx, orders, at);

@@ -48,7 +48,7 @@ export async function readCopy<Result>(
 export const isCopySound = (files: DiaryFiles, copy: SafetyCopy) =>
   readCopy(files, copy, async (db) => {
     await checkSoundness(db);
-    // To SQLite, a file that has lost every byte is a sound one.
+    // An emptied file passes SQLite's own check.
     return (await readFormat(db)) > 0;
   });
 

@@ -11,7 +11,7 @@ export async function countChanges(diary: Statements): Promise<number> {
   return row?.changes ?? 0;
 }
 
-/** Takes today's copy afresh. A diary that has not begun must not push out the copies of another. */
+/** Replaces today's copy. None is taken before onboarding, or it could push out a real diary's. */
 export async function renewDailyCopy(diary: Statements, storage: Storage) {
   if (!(await readDieter(diary))) return;
 

@@ -8,7 +8,7 @@ export async function markErased({ diaryFiles }: Storage) {
   await ifPossible(mark.close());
 }
 
-/** Whole files go, and so do their free pages. The mark goes last, so a kill only delays this. */
+/** Deletes whole files, so no data stays in free pages. If interrupted, the next launch finishes it. */
 export async function eraseIfMarked({ diaryFiles, photoFiles, files, secrets }: Storage) {
   const names = await diaryFiles.list();
   if (!names.includes(ERASED_MARK)) return;

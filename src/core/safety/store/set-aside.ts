@@ -1,4 +1,4 @@
-// Copies and damaged diaries lie beside the diary, and their names are the only record of them.
+// Copies and damaged diaries are files beside the diary. All that is known of them is in their names.
 import type { DiaryFiles } from '../../../platform/sqlite/sqlite';
 import { COPY_REASONS, type CopyReason, type SafetyCopy } from '../safety-copy';
 import type { Storage } from './storage';

@@ -4,17 +4,17 @@ import type { DiaryFiles } from '../../../platform/sqlite/sqlite';
 import { createDatabase, type Database, type Statements } from '../../db/database';
 import { DiaryError } from '../../failures/failure';
 
-/** Every place that holds a part of the diary, and what it takes to look after them. */
+/** The services that backup, restore and erasing need, with every place that holds diary data. */
 export type Storage = Pick<
   Services,
   'diaryFiles' | 'photoFiles' | 'files' | 'secrets' | 'clock' | 'sha256'
 >;
 
 export const DIARY_FILE = 'diary.db';
-/** A diary that has been checked, and waits for the user's word to replace the one in use. */
+/** A checked diary that replaces the one in use once the user confirms. */
 export const INCOMING_FILE = 'diary-incoming.db';
 
-/** For tidying up, whose failure must not hide the outcome. The next tidying makes up for it. */
+/** Ignores a failed clean-up, which must not hide the real outcome and is tried again next time. */
 export const ifPossible = (tidying: Promise<void>) => tidying.catch(() => undefined);
 
 export async function withFile<Result>(

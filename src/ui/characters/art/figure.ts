@@ -8,7 +8,7 @@ export interface Figure {
   /** A nose, a beak or freckles. It lies over the face, and is measured from between the eyes. */
   feature?: Shape;
   arms: {
-    /** Of the arm on the right of the picture, which the other mirrors. */
+    /** The shoulder on the right of the picture. The other arm mirrors it. */
     shoulder: { x: number; y: number };
     /** Drawn from the shoulder, pointing right. */
     right: Shape;
