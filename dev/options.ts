@@ -6,13 +6,13 @@ const USUAL_SAMPLE_DAYS = 60;
 declare const process: { env: { EXPO_PUBLIC_BACKEND_URL?: string } };
 
 const optionsSchema = z.object({
-  /** Only one on this computer, or a link could send the purchase key anywhere. */
+  /** Must be on this computer. Otherwise a link could send the purchase key anywhere. */
   backend: z
     .url({ hostname: /^(localhost|127\.0\.0\.1)$/, error: 'Write it as http://localhost:3000' })
     .optional()
     .transform((url) => url ?? process.env.EXPO_PUBLIC_BACKEND_URL),
 
-  /** No app, and its services as the global `services`, for the contract tests. */
+  /** Renders no app and exposes the global `services`, for the contract tests. */
   bare: z.literal('').optional(),
 
   /** Where the clock starts, such as `2027-01-21T19:05`. */

@@ -13,7 +13,7 @@ async function startBackend() {
   const settings = readSettings();
   const pool = await openPool(settings.DATABASE_URL);
 
-  // One that is already there may be newer than the app's, which is what the lookup is for.
+  // A catalogue that is already loaded is kept, since it may be newer than the app's.
   if (!(await hasCatalogue(pool))) {
     console.log('Loading the catalogue into the database…');
     await loadCatalogue(pool, OUTPUT_DIR);

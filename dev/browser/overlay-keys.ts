@@ -18,7 +18,7 @@ export function handleOverlayKeys() {
     if (event.isComposing || (event.key !== 'Tab' && event.key !== 'Escape')) return;
 
     const overlay = findInFront(document, '[aria-modal="true"]').at(-1);
-    // The lock is a window of its own outside the app's root, and sees to its own keys.
+    // The lock is a modal outside the app's root, and handles its own keys.
     if (!overlay?.closest('#root')) return;
 
     event.preventDefault();

@@ -7,7 +7,7 @@ import type { Language } from '../../src/core/text/language';
 import { noteOn } from './notes';
 import { DIET_DAYS, type SampleDay } from './plan';
 
-/** How long after a meal she gets round to logging it. */
+/** How long after a meal the sample's user logs it. */
 const DELAY_MIN = 105;
 
 /** Writes a day, and today only up to `nowMin`. Lately she has skipped the odd day or weigh-in. */

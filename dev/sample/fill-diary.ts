@@ -71,7 +71,7 @@ async function fill(diary: Database, services: Services, days: number) {
 export async function fillSampleDiary(services: Services, days: number) {
   const diary = await openDiary(await services.diaryFiles.open(DIARY_FILE));
 
-  // The groups are written in one transaction with the days, so they show that it finished.
+  // The groups are written in the same transaction as the days, so having any means it is filled.
   if ((await readColorGroups(diary)).length === 0) await fill(diary, services, days);
   await diary.close();
 }

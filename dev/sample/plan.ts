@@ -20,7 +20,7 @@ export const PROFILE: Profile = {
   activity: 'light',
 };
 
-/** She reached a first goal early, and then set another. */
+/** The sample's user reached a first goal early, and then set another. */
 export const GOALS = [
   { daysAgo: 59, fromKg: 63.5, toKg: 60, days: 90 },
   { daysAgo: 14, fromKg: 60, toKg: 55, days: 100 },

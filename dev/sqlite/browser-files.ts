@@ -4,7 +4,7 @@ import type { DiaryFiles } from '../../src/platform/sqlite/sqlite';
 import { urlOf } from '../browser/asset-url';
 import type { Mount } from './worker';
 
-/** A reloaded page's predecessor may take a moment to let go of the files. */
+/** After a reload, the old page may take a moment to release the files. */
 const HANDOVER_MS = 4000;
 
 const OTHER_TAB = `The diary is open in another tab. Close that one and reload.

@@ -7,7 +7,7 @@ import { runOnNode } from './on-node';
 export const HOME_ZONE = 'Asia/Tokyo';
 
 const onFreeCore = pLimit(availableParallelism());
-// This process has one time zone at a time.
+// Runs are queued, since this process can be in only one time zone at a time.
 const inTurn = pLimit(1);
 
 /** Runs a program on Node, then on Hermes with the answers that the host gave it on Node. */

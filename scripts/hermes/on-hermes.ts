@@ -19,7 +19,7 @@ function printedLines(file: string, zone: string): Promise<string[]> {
   });
 }
 
-/** The VM reads no files, but shows a program whatever follows its bytecode. */
+/** The VM cannot read files, so the recording is appended to the bytecode, where a program can. */
 export async function runOnHermes(program: Program, recording: Uint8Array, zone: string) {
   const dir = await mkdtemp(path.join(tmpdir(), 'hermes-'));
   try {

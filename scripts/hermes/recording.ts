@@ -77,10 +77,10 @@ export function createRecorder(host: Host) {
       }
     },
 
-    /** Resolves once every call so far has its answer, to whether there were any. */
+    /** Waits for the calls that are under way, and tells whether there were any. */
     settle: async () => (await Promise.all(underWay.splice(0))).length > 0,
 
-    /** The size of an index, the index of the input and the calls, and the data. */
+    /** Four bytes for the index's size, a JSON index of the input and the calls, then their data. */
     recording(input: unknown): Buffer {
       const index = textBytes(JSON.stringify({ input, calls }));
       const header = Buffer.alloc(4);

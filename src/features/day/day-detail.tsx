@@ -57,7 +57,7 @@ export function DayDetail({ date, onShow, leading, isMemoFirst }: DayDetailProps
 
   return (
     <Screen header={header} footer={<DayActions date={date} />}>
-      {/* Turning the day keeps the place, to compare meals. Only a new today starts at the top. */}
+      {/* Days share a scroll position, to compare meals. Only a new today starts at the top. */}
       <RevealingScroll page={today}>
         <Swipeable onSwipe={step}>
           <DayPage date={date} isMemoFirst={isMemoFirst} />

@@ -24,7 +24,7 @@ const PERIODS_IN_VIEW = 2;
 
 interface DayPageProps {
   date: DateKey;
-  /** For someone who came for the memo, which is otherwise below all the meals. */
+  /** Puts the memo above the meals, for a user who opened the day to read it. */
   isMemoFirst?: boolean;
 }
 
@@ -34,7 +34,7 @@ function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) 
   const { periods } = useSetup();
   const unseenIds = useUnseenEntryIds();
 
-  // The screen opens with what is in view, and the rest follows without holding it up.
+  // The first render has only what is in view, so that the screen opens sooner.
   const isWhole = useDeferredValue(true, false);
   const hasOther = log.foods.some(({ periodId }) => periodId === null);
   const cards = hasOther ? [...periods, null] : periods;

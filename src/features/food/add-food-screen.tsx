@@ -56,7 +56,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
 
     if (wantsMore) {
       if (unknownBarcode) forgetScan();
-      // Unless the next food is half typed already, the list starts afresh once the tray is drawn.
+      // Clears the search after the tray is drawn, unless the user has begun typing the next food.
       if (query && query === search.current?.query) startTransition(search.current.clear);
     } else {
       const period = findPeriod(periods, entries[0]?.periodId ?? null);

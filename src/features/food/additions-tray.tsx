@@ -13,7 +13,7 @@ import type { Addition } from './use-additions';
 
 interface AdditionsTrayProps {
   additions: readonly Addition[];
-  /** Takes the latest back, and so each of them in turn. */
+  /** Removes the latest addition. Calling it again removes the one before. */
   onUndo: () => void;
   onDone: () => void;
 }

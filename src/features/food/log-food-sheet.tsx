@@ -18,7 +18,7 @@ import { useEntryForm } from './use-entry-form';
 interface LogFoodProps {
   offer: FoodOffer;
   mealtime: Mealtime;
-  /** Given for a food that was scanned. Its amount is all that is left to say, so it has the focus. */
+  /** Given for a scanned food, whose amount field then opens with the focus. */
   onWrongScan?: () => void;
   onSave: (entry: Draft<FoodEntry>, wantsMore: boolean) => Promise<void>;
   onClose: () => void;

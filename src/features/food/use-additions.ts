@@ -14,7 +14,7 @@ export interface Addition {
 export const foodsKey = (helpings: readonly Helping[]) =>
   helpings.map(({ foodId }) => foodId).join();
 
-/** Reaches the rows past their list, which an addition then does not draw again. */
+/** A context rather than a prop, so that an addition redraws the rows' counts and not the list. */
 export const AdditionsContext = createContext<readonly Addition[]>([]);
 
 export const useTimesAdded = (helpings: readonly Helping[]) =>

@@ -16,7 +16,7 @@ const sortingSchema = z.object({
   groupId: z.number().nullable(),
 });
 
-/** Bare kcal come from no food, so the name and the figure are the entry's own to change. */
+/** An entry of bare kcal has no food behind it, so its name and kcal are edited directly. */
 const bareKcalSchema = ({ portion, unit, quantity }: Draft<FoodEntry>, t: Messages) =>
   z
     .object({ name: requiredText(FOOD_NAME_MAX_LENGTH, t), kcal: requiredNumber(BARE_KCAL, t) })
@@ -34,7 +34,7 @@ export function useEntryForm(
       ...entry,
       ...servingValues(entry),
       kcal: numberText(entry.portion.kcal),
-      // Choosing a period may move the time. This lets a mistaken choice be taken back.
+      // The time before a choice of period moved it, kept so that the choice can be taken back.
       ownTimeMin: entry.timeMin,
     },
     schema: sortingSchema.and(isBareKcal(entry) ? bareKcalSchema(entry, t) : servingSchema(t)),

@@ -7,7 +7,7 @@ const FAINT_ALPHA = '66';
 
 const isSwatch = (name: string): name is Swatch => SWATCHES.some((swatch) => swatch === name);
 
-/** What has no colour of its own is fainter than the grey that a period or a group can have. */
+/** A series with no colour is a faint grey, unlike the grey that a period or a group can be given. */
 export function inkOf({ colors, swatches }: Theme, color?: GraphColor, status?: DayStatus): string {
   const statusColor = status === 'within' || status === 'over' ? status : undefined;
   const name = color === 'status' ? statusColor : color;

@@ -4,7 +4,7 @@ import type { Series } from '../../core/graphs/graph';
 import { useTheme } from '../../ui/theme/theme-context';
 import { inkOf } from './graph-colors';
 
-/** The dot or the dash by which a series is found in the chart. */
+/** A series' dot or dash in the legend. */
 export function SeriesKey({
   mark,
   color,

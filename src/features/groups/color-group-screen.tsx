@@ -21,7 +21,7 @@ export function ColorGroupScreen({ route }: ScreenProps<'ColorGroup'>) {
   const saveGroup = useSaveColorGroup();
   const deleteGroup = useDeleteColorGroup();
 
-  // As they were on opening, or a new group would clash with itself in the moment after saving.
+  // The groups as of opening. Otherwise a new one would clash with itself just after saving.
   const [others] = useState(groups.filter(({ id }) => id !== group?.id));
   const takenNames = others.map(({ name }) => name);
 

@@ -34,7 +34,7 @@ export function ImportPreview({
   const toast = useToast();
   const saveImport = useSaveImport();
 
-  // Leave to overwrite is given for one plan, and does not pass to the next file's.
+  // The user's consent to overwrite holds for this plan only, and not for the next file's.
   const [approved, setApproved] = useState<ImportPlan | null>(null);
   const plan = approved === offered ? withReplacements(offered) : offered;
   const count = countAdditions(plan);

@@ -33,7 +33,7 @@ export function EnterPasscodeScreen({ route }: ScreenProps<'EnterPasscode'>) {
         : attempt.fail(t.notRecognized),
   }[purpose];
 
-  // A sensor can unlock too quickly for anyone to reach the lock screen's own reset.
+  // Reset is offered here too, since a face or finger unlocks before the lock's own can be tapped.
   const resetKey = sensor && {
     icon: sensor.icon,
     label: t.resetWith(sensor.name),

@@ -10,7 +10,7 @@ interface ForgotLinkProps {
   onPress: () => void;
 }
 
-/** Leads to the ways out. During the wait it stands out, so that the owner cannot miss it. */
+/** The link for a forgotten code. It stands out while an erase is pending, so the owner sees that. */
 export function ForgotLink({ minutesLeft, onPress }: ForgotLinkProps) {
   const t = useMessages().lock;
   const styles = useStyles();

@@ -10,7 +10,7 @@ import { LockScreen } from './lock-screen';
 import { LOCK_THEMES } from './lock-themes';
 
 /**
- * What it holds is not drawn before the first unlock. From then on it stays mounted under a cover,
+ * Its children are not drawn before the first unlock. After that they stay mounted under a cover,
  * which keeps the user's place, what they typed, and a picker's pending result.
  */
 export function LockGate({ design, children }: { design: LockDesign; children: ReactNode }) {

@@ -7,12 +7,12 @@ import { LOCK_THEMES } from './lock-themes';
 
 interface LockGroundProps {
   design: LockDesign;
-  /** It fills its parent unless given. */
+  /** By default it fills its parent. */
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Dresses what it holds in a design's colour and character. */
+/** Gives its children the colour and character of a lock design. */
 export function LockGround({ design, style, children }: LockGroundProps) {
   const companion = use(CharacterContext);
   const theme = LOCK_THEMES[design.color];

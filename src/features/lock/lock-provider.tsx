@@ -29,7 +29,7 @@ function KeychainFailure({ onRetry }: { onRetry: () => unknown }) {
   );
 }
 
-/** Goes no further until the keychain has said whether there is a passcode. */
+/** Renders its children only once the keychain has said whether there is a passcode. */
 export function LockProvider({ children }: { children: ReactNode }) {
   const { data: passcode, isError, refetch } = usePasscodeQuery();
   if (passcode === undefined) return isError && <KeychainFailure onRetry={refetch} />;

@@ -17,7 +17,7 @@ export function LockWindow({ onBack, children }: LockWindowProps) {
   useEffect(() => {
     Keyboard.dismiss();
 
-    // A field that appears underneath may ask for it again.
+    // A field that appears under the lock may open the keyboard again.
     const listener = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
     return () => listener.remove();
   }, []);

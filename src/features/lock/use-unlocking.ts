@@ -7,7 +7,7 @@ import { usePasscodeActions } from '../../queries/passcode';
 import { useToast } from '../../ui/overlays/toast';
 import { useAttempt } from './use-attempt';
 
-/** The opening of the lock. Where the user allows the sensor, it is tried at once. */
+/** Unlocking by code or biometrics. If the user allows biometrics, they are tried at once. */
 export function useUnlocking(passcode: Passcode) {
   const t = useMessages().lock;
   const toast = useToast();
@@ -19,7 +19,7 @@ export function useUnlocking(passcode: Passcode) {
   const hasSensor = sensor !== null;
 
   function open() {
-    // The owner may be hearing only now that someone asked.
+    // Someone else may have asked to erase the diary, so the owner is told.
     if (passcode.eraseAskedAt) toast.saved(t.eraseCancelled);
     unlock();
   }

@@ -27,7 +27,7 @@ function MemoEditor({ memo }: { memo: Memo }) {
   const toast = useToast();
   const draft = useNoteDraft(memo);
   useSaveOnLeaving(draft);
-  // The many icons follow, without holding up the text field.
+  // The icons are drawn in a second render, so that the text field shows sooner.
   const isWhole = useDeferredValue(true, false);
 
   const isEmpty = isEmptyNote(draft.note) && memo.photos.length === 0;

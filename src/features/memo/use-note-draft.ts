@@ -19,7 +19,7 @@ export function useNoteDraft(initial: MemoNote) {
   const [note, setNote] = useState(initial);
   const [savedNote, setSavedNote] = useState(initial);
   const [problem, setProblem] = useState<string | null>(null);
-  // The editor also saves as it closes, which after Done comes before the next render.
+  // A ref, since closing saves too, and after Done that happens before the next render.
   const lastSaved = useRef(initial);
   // A save that was already due must not bring a deleted memo back.
   const isDeleted = useRef(false);

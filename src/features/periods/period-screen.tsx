@@ -25,7 +25,7 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>) {
   const savePeriod = useSavePeriod();
   const deletePeriod = useDeletePeriod();
 
-  // As they were on opening, or a new period would clash with itself in the moment after saving.
+  // The periods as of opening. Otherwise a new one would clash with itself just after saving.
   const [others] = useState(periods.filter(({ id }) => id !== period?.id));
   const name = period ? periodName(period, t) : '';
   const { startMin, endMin } = period ?? freeRange(others);

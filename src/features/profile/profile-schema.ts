@@ -59,7 +59,7 @@ export function profileSchema(
 
   return z.preprocess(shownOnly, fields).transform((values, context) => {
     const { targetWeightKg, targetDate, ...traits } = values;
-    // An adjustment makes up for what the activity level missed, so it goes when that changes.
+    // The adjustment corrects the old activity level, so a new level resets it.
     const isAsActive = traits.activity === current.profile?.activity;
     const profile = { ...traits, adjustmentKcal: isAsActive ? current.profile?.adjustmentKcal : 0 };
     const loss = targetWeightKg === null ? null : { targetWeightKg, targetDate };

@@ -10,10 +10,10 @@ import { radius, space } from '../../../ui/theme/tokens';
 const SETTLE_MS = 250;
 const GLOW_MS = 2200;
 
-/** Shows the heading above the entry, and keeps it clear of the toast. */
+/** Space to scroll into view around the entry: its heading above, and room for the toast below. */
 const ROOM = { above: 72, below: 144 };
 
-/** Lies behind an entry that was just saved. Once its day is in front, it scrolls there and goes. */
+/** Highlights an entry that was just saved: once its day is shown, scrolls to it and fades out. */
 export function EntryGlow({ entryId }: { entryId: number }) {
   const styles = useStyles();
   const isFocused = useIsFocused();

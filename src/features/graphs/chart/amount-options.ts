@@ -4,10 +4,10 @@ import { inkOf } from '../graph-colors';
 import { FEW_ROWS, pointsOf, sized, type Draw } from './plot';
 
 const stackedPart: Draw<BarSeriesOption> = ({ color }, values, { theme, rows }) => ({
-  // Parts too thin to show their corners become one path, in place of a native view each.
+  // Bars too thin for round corners are drawn as one path, instead of one native view each.
   large: rows.length > FEW_ROWS,
   largeThreshold: 1,
-  // Without the gaps, since one would spoil the whole of that path.
+  // Gaps are left out, since a single one would break that path.
   data: pointsOf(values),
   itemStyle: {
     color: inkOf(theme, color),

@@ -9,7 +9,7 @@ const line: Draw<LineSeriesOption> = ({ color, mark }, data, plot) => ({
   type: 'line',
   data,
   showSymbol: false,
-  // A body weighs something on the days between weigh-ins too.
+  // The line runs through the days between weigh-ins.
   connectNulls: mark === 'reading',
   lineStyle: {
     color: inkOf(plot.theme, color),
