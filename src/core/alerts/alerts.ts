@@ -9,7 +9,7 @@ import { MINUTES_PER_DAY, shiftTime, splitTime } from '../time/time-of-day';
 const MAX_ALERTS = 64;
 
 /** `date` is the day on which the alert's period starts. */
-export interface PlannedAlert extends DayPeriod {
+interface PlannedAlert extends DayPeriod {
   at: Date;
 }
 

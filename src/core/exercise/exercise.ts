@@ -6,7 +6,7 @@ export const EXERCISE_MINUTES: NumberRange = { min: 1, max: 600, decimals: 0 };
 
 const KCAL_PER_MET_KG_HOUR = 1.05;
 
-export interface Effort {
+interface Effort {
   met: number;
   minutes: number;
   weightUsedKg: number;

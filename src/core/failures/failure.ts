@@ -1,5 +1,5 @@
 /** The causes of failure that the app can put in the user's words. */
-export type FailureKind =
+type FailureKind =
   | 'storageFull'
   | 'damaged'
   | 'newerRelease'

@@ -8,7 +8,7 @@ export const SHORTEST_GOAL_DAYS = 7;
 const LONGEST_GOAL_DAYS = 3650;
 const ADULT_AGE = 18;
 
-export interface Loss {
+interface Loss {
   targetWeightKg: number;
   targetDate: DateKey;
 }
@@ -16,7 +16,7 @@ export interface Loss {
 export type GoalProblem =
   { kind: 'aboveCurrentWeight' } | { kind: 'underweight'; lowestKg: number } | { kind: 'tooSoon' };
 
-export type GoalPlan = { goal: Goal; problem?: never } | { goal?: never; problem: GoalProblem };
+type GoalPlan = { goal: Goal; problem?: never } | { goal?: never; problem: GoalProblem };
 
 export const goalDateRange = (today: DateKey): DateRange => ({
   from: addDays(today, SHORTEST_GOAL_DAYS),

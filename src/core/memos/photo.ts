@@ -7,7 +7,7 @@ export const JPEG_QUALITY = 0.8;
 export type PhotoSource = 'camera' | 'library';
 
 /** In pixels. */
-export interface PhotoSize {
+interface PhotoSize {
   width: number;
   height: number;
 }

@@ -1,27 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
+  allowedTheme,
   FREE_THEMES,
   isThemeLocked,
   pickTheme,
   PREMIUM_THEMES,
+  type Brightness,
   type ThemeName,
 } from '../../core/appearance/appearance';
 import type { Settings } from '../../core/settings/settings';
 import { useMessages } from '../../i18n/language-context';
 import { useSaveSettings, useSetup } from '../../queries/setup';
 import { CharacterPicker } from '../../ui/characters/character-picker';
+import { SwitchRow } from '../../ui/controls/switch-row';
 import { Card } from '../../ui/layout/card';
 import { Header } from '../../ui/layout/header';
 import { Screen, ScrollBody } from '../../ui/layout/screen';
 import { ListRow } from '../../ui/lists/list-row';
 import { useToast } from '../../ui/overlays/toast';
 import { ChoicesCard } from './choices-card';
-import { FollowSystemRow } from './follow-system-row';
 import { ThemeGrid } from './theme-grid';
 import { Themed } from './themed';
 import { TryOnFooter } from './try-on-footer';
 import { useSystemBrightness, useWornTheme } from './use-worn-theme';
+
+function FollowSystemRow({ onChange }: { onChange: (isOn: boolean) => unknown }) {
+  const t = useMessages().appearance;
+  const { settings, isPremium } = useSetup();
+
+  const nameWhen = (brightness: Brightness) =>
+    t.themes[allowedTheme(settings.theme, brightness, isPremium)];
+
+  return (
+    <SwitchRow
+      title={t.followSystem}
+      detail={t.pair(nameWhen('light'), nameWhen('dark'))}
+      isOn={settings.theme.worn === 'system'}
+      onChange={onChange}
+    />
+  );
+}
 
 export function ThemeScreen() {
   const { appearance: t, lock } = useMessages();

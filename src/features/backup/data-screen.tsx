@@ -1,14 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { COPY_KEPT_DAYS, copyBeforeRestore } from '../../core/safety/safety-copy';
 import { useMessages } from '../../i18n/language-context';
+import { useRestore } from '../../queries/backups';
 import { useEraseEverything } from '../../queries/live/connection';
+import { useSafetyCopies } from '../../queries/safety-copies';
 import { Button } from '../../ui/controls/button';
+import { IconDisc } from '../../ui/controls/icon-button';
 import { Card } from '../../ui/layout/card';
 import { Header } from '../../ui/layout/header';
 import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ListRow } from '../../ui/lists/list-row';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useTask } from '../../ui/overlays/use-task';
 import { BackupCard } from './backup-card';
-import { CsvCard } from './csv-card';
-import { RestoreCard } from './restore-card';
+import { CopiesRow } from './copies-row';
+import { describeMoment } from './describe-moment';
+import { useRestoreSteps } from './use-restore-steps';
+
+function RestoreCard() {
+  const t = useMessages();
+  const steps = useRestoreSteps(useRestore(), t.backup.preview.replaces(COPY_KEPT_DAYS));
+  const copies = useSafetyCopies().data ?? [];
+  const wayBack = copyBeforeRestore(copies);
+
+  return (
+    <Card flush>
+      <ListRow
+        title={t.backup.restoreFromFile}
+        detail={t.backup.restoreHint}
+        leading={<IconDisc icon="restore" emphasis="soft" />}
+        onPress={steps.fromFile}
+      />
+      {wayBack && (
+        <ListRow
+          title={t.backup.undoRestore}
+          detail={t.backup.asItWas(describeMoment(wayBack.takenAt, t))}
+          leading={<IconDisc icon="undo" emphasis="soft" />}
+          onPress={() => steps.fromCopy(wayBack)}
+        />
+      )}
+      <CopiesRow copies={copies} onChoose={steps.fromCopy} />
+      {steps.preview}
+    </Card>
+  );
+}
+
+function CsvCard() {
+  const t = useMessages();
+  const navigation = useNavigation();
+
+  return (
+    <Card flush>
+      <ListRow
+        title={t.transfer.export}
+        detail={t.transfer.exportHint}
+        leading={<IconDisc icon="export" emphasis="soft" />}
+        onPress={() => navigation.navigate('Export')}
+      />
+      <ListRow
+        title={t.transfer.import}
+        detail={t.transfer.importHint}
+        leading={<IconDisc icon="import" emphasis="soft" />}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Card>
+  );
+}
 
 export function DataScreen() {
   const t = useMessages();

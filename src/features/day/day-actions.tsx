@@ -3,9 +3,34 @@ import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { useDay } from '../../queries/days';
 import { Button } from '../../ui/controls/button';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type IconName } from '../../ui/icons/icon';
 import { Row } from '../../ui/layout/layout';
-import { SideAction } from './side-action';
+import { Text } from '../../ui/text/text';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { radius, space } from '../../ui/theme/tokens';
 import { useOpenBodyEntry } from './use-open-body-entry';
+
+interface SideActionProps {
+  icon: IconName;
+  label: string;
+  shortLabel: string;
+  onPress: () => void;
+}
+
+/** A button with its word under its icon, so that three fit beside the main one at 320 pt. */
+function SideAction({ icon, label, shortLabel, onPress }: SideActionProps) {
+  const styles = useStyles();
+
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={19} color="accentText" />
+      <Text bold variant="micro" color="accentText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {shortLabel}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function DayActions({ date }: { date: DateKey }) {
   const t = useMessages();
@@ -44,3 +69,14 @@ export function DayActions({ date }: { date: DateKey }) {
     </Row>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  button: {
+    width: '19%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: space.xs,
+    borderRadius: radius.field,
+    backgroundColor: colors.accentSoft,
+  },
+}));

@@ -1,7 +1,9 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isBlank, summarizeDay, type DayLog } from '../../core/days/day';
+import { intakeKcalOf, type FoodEntry } from '../../core/entries/food-entry';
 import type { DateKey } from '../../core/time/dates';
+import { formatKcal } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { NutrientTotals } from '../../parts/foods/nutrient-totals';
 import { useDay } from '../../queries/days';
@@ -9,15 +11,33 @@ import { useUnseenEntryIds } from '../../queries/food-entries';
 import { useDieter, useSetup } from '../../queries/setup';
 import { Speech } from '../../ui/characters/speech';
 import { Card } from '../../ui/layout/card';
+import { Row } from '../../ui/layout/layout';
 import { Loaded } from '../../ui/status/loaded';
+import { Tag } from '../../ui/text/tag';
 import { CARD_GAP } from '../../ui/theme/tokens';
 import { BodyCard } from './body-card';
 import { DayOptions } from './day-options';
 import { EnergyBalance } from './energy-balance';
 import { ExerciseCard } from './exercise-card';
-import { GroupTotals } from './group-totals';
 import { PeriodCard } from './meals/period-card';
 import { MemoCard } from './memo-card';
+
+function GroupTotals({ entries }: { entries: readonly FoodEntry[] }) {
+  const { groups } = useSetup();
+
+  const used = groups
+    .map((group) => ({ ...group, members: entries.filter(({ groupId }) => groupId === group.id) }))
+    .filter(({ members }) => members.length > 0);
+  if (used.length === 0) return null;
+
+  return (
+    <Row wrap gap="sm" justify="center">
+      {used.map(({ id, name, color, members }) => (
+        <Tag key={id} color={color} label={`${name} ${formatKcal(intakeKcalOf(members))}`} />
+      ))}
+    </Row>
+  );
+}
 
 /** About as many as show under the day's figures before scrolling. */
 const PERIODS_IN_VIEW = 2;

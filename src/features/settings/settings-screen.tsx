@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
+import type { Period } from '../../core/periods/period';
 import { LANGUAGE_CHOICES } from '../../core/text/language';
 import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { periodName } from '../../i18n/names';
 import { useBackupStatus } from '../../queries/backups';
 import { useLock } from '../../queries/lock';
 import { useSaveSettings, useSetup } from '../../queries/setup';
@@ -13,9 +15,31 @@ import { Screen, ScrollBody } from '../../ui/layout/screen';
 import { SectionTitle } from '../../ui/lists/section-title';
 import { useToast } from '../../ui/overlays/toast';
 import { space } from '../../ui/theme/tokens';
-import { LoggingCard } from './logging-card';
 import { ProfileCard } from './profile-card';
 import { SettingsLink } from './settings-link';
+
+function LoggingCard() {
+  const t = useMessages();
+  const { periods, groups } = useSetup();
+
+  const names = (some: readonly Period[]) => joinDetails(...some.map((one) => periodName(one, t)));
+  const alerted = names(periods.filter(({ alertMin }) => alertMin !== null)) || t.settings.off;
+  const groupNames = joinDetails(...groups.map(({ name }) => name));
+
+  return (
+    <Card flush>
+      <SettingsLink icon="clock" title={t.periods.title} detail={names(periods)} to="Periods" />
+      <SettingsLink icon="alert" title={t.alerts.title} detail={alerted} to="Alerts" />
+      <SettingsLink
+        icon="groups"
+        title={t.colorGroups.title}
+        detail={groupNames}
+        to="ColorGroups"
+      />
+      <SettingsLink icon="exercise" title={t.exercise.list} to="Activities" />
+    </Card>
+  );
+}
 
 function LanguageField() {
   const t = useMessages();

@@ -1,6 +1,6 @@
 import type { Order } from '../../core/purchases/purchase';
 
-export interface PurchaseAttempt {
+interface PurchaseAttempt {
   /** The same for each retry, so that a lost reply cannot make a second order. */
   idempotencyKey: string;
   /** Whether the user agrees to the order. Without that it stays pending. */

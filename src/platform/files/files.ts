@@ -7,7 +7,7 @@ export interface PickedFile {
 
 export type Append = (bytes: Uint8Array) => Promise<void>;
 
-export interface OutgoingFile {
+interface OutgoingFile {
   name: string;
   mimeType: string;
   /** Fills the file piece by piece, so that it is never in memory whole. */

@@ -1,4 +1,4 @@
-export type SecretName = 'passcode' | 'purchaseKey';
+type SecretName = 'passcode' | 'purchaseKey';
 
 /** The keychain: what must never be in the diary or a backup. A failure rejects. */
 export interface Secrets {

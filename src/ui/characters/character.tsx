@@ -2,13 +2,31 @@ import { MotiView } from 'moti';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 import { DEFAULT_CHARACTER, type CharacterName } from '../../core/appearance/appearance';
 import { CONFETTI } from './art/flourishes';
 import type { Mood } from './art/moods';
 import { pose } from './art/pose';
-import { CANVAS } from './art/shapes';
-import { Drawing } from './drawing';
+import { CANVAS, type Shape } from './art/shapes';
 import { BODY_MOTIONS, BURST, WAVE, type Motion } from './motions';
+
+/** One layer of a character. It fills its parent. */
+function Drawing({ shapes }: { shapes: readonly Shape[] }) {
+  return (
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${CANVAS} ${CANVAS}`}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      style={StyleSheet.absoluteFill}
+    >
+      {shapes.map((shape, index) => (
+        <Path key={index} {...shape} />
+      ))}
+    </Svg>
+  );
+}
 
 export const CharacterContext = createContext(DEFAULT_CHARACTER);
 

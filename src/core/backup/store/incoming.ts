@@ -1,7 +1,7 @@
 // The first half of a restore: a whole, current diary is built beside the one in use.
 import sql from 'sql-template-tag';
 import type { PickedFile } from '../../../platform/files/files';
-import type { Database } from '../../db/database';
+import type { Database, Statements } from '../../db/database';
 import { migrate, MIGRATIONS } from '../../db/migrate';
 import { DiaryError, messageOf } from '../../failures/failure';
 import { readDieter } from '../../goals/dieter-store';
@@ -15,9 +15,26 @@ import { dateKeyOf } from '../../time/dates';
 import type { Entry } from '../archive';
 import type { DiaryContents } from '../backup';
 import { folderOfTable, PHOTO_FOLDER } from '../format';
-import { readContents } from './contents';
 import { openBackup, readJson } from './read';
 import { listTables, replaceRows, rowsSchema } from './tables';
+
+async function readContents(db: Statements): Promise<DiaryContents> {
+  const contents = await db.first<DiaryContents>(sql`
+    SELECT min(date) AS firstDate, max(date) AS lastDate,
+      (SELECT count(*) FROM foodEntries) AS foods,
+      (SELECT count(*) FROM exerciseEntries) AS exercises,
+      (SELECT count(*) FROM bodyEntries) AS weighIns,
+      (SELECT count(*) FROM memos) AS memos,
+      (SELECT count(*) FROM memoPhotos) AS photos
+    FROM (
+      SELECT date FROM foodEntries UNION ALL SELECT date FROM exerciseEntries
+      UNION ALL SELECT date FROM bodyEntries UNION ALL SELECT date FROM memos
+      UNION ALL SELECT date FROM memoPhotos
+    )`);
+  if (!contents) throw new Error('The diary could not be counted');
+
+  return contents;
+}
 
 /** A checked diary that is ready to be restored. Preparing another replaces it. */
 export interface Incoming {
