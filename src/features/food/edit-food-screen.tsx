@@ -15,7 +15,7 @@ import { useLeave } from '../../ui/forms/use-leave';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/layout';
 import { TitleBlock } from '../../ui/layout/title-block';
-import { SortingFields } from './sorting-fields';
+import { PeriodAndGroupFields } from './period-and-group-fields';
 import { useEntryForm } from './use-entry-form';
 
 export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
@@ -64,7 +64,7 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
             />
           </Column>
         </Row>
-        <SortingFields form={form} />
+        <PeriodAndGroupFields form={form} />
       </Card>
     </FormScreen>
   );

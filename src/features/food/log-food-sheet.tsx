@@ -12,7 +12,7 @@ import { SubmitButton } from '../../ui/forms/submit-button';
 import { Row } from '../../ui/layout/layout';
 import { Sheet, SheetBody } from '../../ui/overlays/sheet';
 import { FavouriteButton } from './favourite-button';
-import { SortingFields } from './sorting-fields';
+import { PeriodAndGroupFields } from './period-and-group-fields';
 import { useEntryForm } from './use-entry-form';
 
 interface LogFoodProps {
@@ -49,7 +49,7 @@ function LogFoodForm({ offer, mealtime, onWrongScan, onSave, onClose }: LogFoodP
   return (
     <SheetBody footer={footer}>
       <ServingFields form={form} portions={food.portions} autoFocus={onWrongScan !== undefined} />
-      <SortingFields form={form} />
+      <PeriodAndGroupFields form={form} />
       {onWrongScan && (
         <Row>
           <Chip icon="barcode" label={t.barcode.wrongFood} onPress={onWrongScan} />

@@ -9,7 +9,7 @@ import { servingSchema, servingValues } from '../../parts/foods/serving-fields';
 import { numberText, requiredNumber, requiredText } from '../../ui/forms/schemas';
 import { useForm } from '../../ui/forms/use-form';
 
-const sortingSchema = z.object({
+const periodAndGroupSchema = z.object({
   date: z.string(),
   timeMin: z.number(),
   periodId: z.number().nullable(),
@@ -37,7 +37,9 @@ export function useEntryForm(
       // The time before a choice of period moved it, kept so that the choice can be taken back.
       ownTimeMin: entry.timeMin,
     },
-    schema: sortingSchema.and(isBareKcal(entry) ? bareKcalSchema(entry, t) : servingSchema(t)),
+    schema: periodAndGroupSchema.and(
+      isBareKcal(entry) ? bareKcalSchema(entry, t) : servingSchema(t),
+    ),
     onSave: (changes) => onSave({ ...entry, ...changes }),
   });
 }

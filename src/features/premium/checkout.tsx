@@ -5,7 +5,7 @@ import { Button } from '../../ui/controls/button';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useToast } from '../../ui/overlays/toast';
 import { Notice } from './notice';
-import { useAttempt } from './use-attempt';
+import { usePurchaseRequest } from './use-purchase-request';
 import { Waiting } from './waiting';
 
 export function Checkout({ purchases }: { purchases: Purchases }) {
@@ -14,7 +14,7 @@ export function Checkout({ purchases }: { purchases: Purchases }) {
   const confirm = useConfirm();
   const navigation = useNavigation();
   const { data: status } = usePurchaseStatus();
-  const { run, isWaiting, failure } = useAttempt();
+  const { run, isWaiting, failure } = usePurchaseRequest();
 
   const buy = () => purchases.buy(() => confirm(t.premium.question));
 

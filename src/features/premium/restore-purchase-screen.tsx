@@ -10,14 +10,14 @@ import { useForm } from '../../ui/forms/use-form';
 import { useLeave } from '../../ui/forms/use-leave';
 import { Card } from '../../ui/layout/card';
 import { Notice } from './notice';
-import { useAttempt } from './use-attempt';
+import { usePurchaseRequest } from './use-purchase-request';
 import { Waiting } from './waiting';
 
 export function RestorePurchaseScreen() {
   const t = useMessages();
   const leave = useLeave();
   const purchases = usePurchases();
-  const attempt = useAttempt();
+  const attempt = usePurchaseRequest();
 
   const form = useForm({
     initialValues: { code: '' },

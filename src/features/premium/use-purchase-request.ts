@@ -6,7 +6,7 @@ import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
 import type { NoticeProps } from './notice';
 
 /** Runs one purchase or restore at a time, and keeps what to say if it did not succeed. */
-export function useAttempt() {
+export function usePurchaseRequest() {
   const t = useMessages();
   const once = useOnceAtATime();
   const [isWaiting, setIsWaiting] = useState(false);

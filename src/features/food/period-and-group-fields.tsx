@@ -9,8 +9,7 @@ import { Chip } from '../../ui/controls/chip';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import type { EntryForm } from './use-entry-form';
 
-/** The period and the colour group that an entry is sorted into. */
-export function SortingFields({ form }: { form: EntryForm }) {
+export function PeriodAndGroupFields({ form }: { form: EntryForm }) {
   const t = useMessages();
   const navigation = useNavigation();
   const { periods, groups } = useSetup();
