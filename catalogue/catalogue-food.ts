@@ -1,12 +1,13 @@
 import type { Origin } from '../src/core/foods/food';
 import type { Market } from '../src/core/foods/market';
 import { roundTo } from '../src/core/numbers/numbers';
-import { mapNutrients, type Nutrients } from '../src/core/nutrients/nutrients';
+import { knownFigures, NUTRIENTS, type Nutrients } from '../src/core/nutrients/nutrients';
 import type { Tier } from '../src/core/search/ranking/rank';
 import type { Localized } from '../src/core/text/language';
 import { nameKey } from './names/name-key';
 
 export interface CataloguePortion extends Nutrients {
+  /** The Japanese one, or else the English, is the portion's id, which diaries keep. */
   label: Partial<Localized>;
   grams: number | null;
 }
@@ -50,7 +51,7 @@ export const ONE_SERVING: Localized = { ja: '1食分', en: '1 serving' };
 
 export const bareWeight = (grams: number): Localized => ({ ja: `${grams} g`, en: `${grams} g` });
 
-/** The kcal keep a decimal, since the app scales a teaspoon up when the food is logged in grams. */
+/** Figures keep one more decimal than is shown, since logging in grams may scale a teaspoon up. */
 export function weighedPortion(
   label: Partial<Localized>,
   grams: number,
@@ -62,6 +63,8 @@ export function weighedPortion(
     label,
     grams,
     kcal: roundTo(per100g.kcal * share, 1),
-    ...mapNutrients((key) => (per100g[key] === null ? null : roundTo(per100g[key] * share, 2))),
+    ...knownFigures(
+      (key) => per100g[key] && roundTo(per100g[key] * share, NUTRIENTS[key].decimals + 1),
+    ),
   };
 }

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { burnedKcal } from '../src/core/exercise/exercise';
 import { messageOf } from '../src/core/failures/failure';
-import { nutrientsOf } from '../src/core/foods/serving';
+import { kcalOf } from '../src/core/foods/serving';
 import { DATE_ORDERS } from '../src/core/import/cells/day-text';
 import { WEIGHT_UNITS } from '../src/core/import/outcomes';
 import type { DiaryState } from '../src/core/import/plan/diary-state';
@@ -54,7 +54,7 @@ const asListed = ({ body, food, exercise, memos, skipped }: ImportPlan) => ({
   food: food.map((entry) => ({
     date: entry.date,
     name: entry.name,
-    kcal: nutrientsOf(entry).kcal,
+    kcal: kcalOf(entry),
   })),
   exercise: exercise.map(({ date, name, ...effort }) => ({
     date,

@@ -1,5 +1,5 @@
 import { sum } from '../../src/core/numbers/numbers';
-import { NUTRIENT_KEYS, type Nutrients } from '../../src/core/nutrients/nutrients';
+import { BASIC_NUTRIENTS, NUTRIENT_KEYS, type Nutrients } from '../../src/core/nutrients/nutrients';
 
 /** Pure oil, as a label may round it. */
 const MAX_KCAL_PER_100G = 935;
@@ -12,11 +12,11 @@ const MAX_SERVING_SALT_G = 100;
 /** Labels round, and count fibre and sugar alcohols in ways of their own. */
 const ENERGY_TOLERANCE = { share: 0.3, kcal: 20 };
 
-const gramsIn = (nutrients: Nutrients) => NUTRIENT_KEYS.map((key) => nutrients[key] ?? 0);
+/** Only the basic nutrients add up: another may be part of one of them, as fibre is. */
+const gramsIn = (nutrients: Nutrients) => sum(BASIC_NUTRIENTS.map((key) => nutrients[key] ?? 0));
 
 export function faultPer100g(per100g: Nutrients): string | null {
-  const isTooMuch =
-    per100g.kcal > MAX_KCAL_PER_100G || sum(gramsIn(per100g)) > MAX_NUTRIENTS_G_PER_100G;
+  const isTooMuch = per100g.kcal > MAX_KCAL_PER_100G || gramsIn(per100g) > MAX_NUTRIENTS_G_PER_100G;
 
   return isTooMuch ? 'more than 100 g can hold' : null;
 }
@@ -28,7 +28,7 @@ function isEnergyExplained(serving: Nutrients, mayBeAlcoholic: boolean): boolean
     4 * (proteinG ?? 0) + 9 * (fatG ?? 0) + kcalPerCarbG * (carbG ?? 0);
 
   if (kcal < energyAt(2) * (1 - ENERGY_TOLERANCE.share) - ENERGY_TOLERANCE.kcal) return false;
-  if (proteinG === null || fatG === null || carbG === null) return true;
+  if (proteinG === undefined || fatG === undefined || carbG === undefined) return true;
 
   // No source lists alcohol, so a drink's energy may come from nowhere.
   if (mayBeAlcoholic && fatG < 2) return true;
@@ -36,7 +36,8 @@ function isEnergyExplained(serving: Nutrients, mayBeAlcoholic: boolean): boolean
 }
 
 export function faultOfServing(serving: Nutrients, { mayBeAlcoholic = true } = {}): string | null {
-  if (Math.min(serving.kcal, ...gramsIn(serving)) < 0) return 'a figure below zero';
+  const figures = NUTRIENT_KEYS.map((key) => serving[key] ?? 0);
+  if (Math.min(serving.kcal, ...figures) < 0) return 'a figure below zero';
   if (serving.kcal > MAX_SERVING_KCAL || (serving.saltG ?? 0) > MAX_SERVING_SALT_G) {
     return 'too much for a serving';
   }

@@ -1,5 +1,7 @@
 import type { SqlValue } from '@sqlite.org/sqlite-wasm';
+import { dropRightWhile, isNull } from 'es-toolkit';
 import type { PackedPortion } from '../../src/core/catalogue/store/food-row';
+import { NUTRIENT_KEYS } from '../../src/core/nutrients/nutrients';
 import { createIndexer } from '../../src/core/search/full-text';
 import { TIER } from '../../src/core/search/ranking/rank';
 import { hasKanji, isTelling } from '../../src/core/search/words/fold';
@@ -11,9 +13,13 @@ import { brandIdOf, brandRows } from './brand-rows';
 export type TableRow = [table: string, row: Record<string, SqlValue>];
 
 function packPortion(portion: CataloguePortion): PackedPortion {
-  const { label, grams, kcal, proteinG, fatG, carbG, saltG } = portion;
+  const { label, grams, kcal } = portion;
   const labelEn = label.en === label.ja ? null : label.en;
-  return [label.ja ?? null, labelEn ?? null, grams, kcal, proteinG, fatG, carbG, saltG];
+  const figures = dropRightWhile(
+    NUTRIENT_KEYS.map((key) => portion[key] ?? null),
+    isNull,
+  );
+  return [label.ja ?? null, labelEn ?? null, grams, kcal, ...figures];
 }
 
 /** So that はくさいづけ finds what 白菜漬け does. A brief reading would belong to other words too. */

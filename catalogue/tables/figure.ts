@@ -1,3 +1,4 @@
+import { knownFigures } from '../../src/core/nutrients/nutrients';
 import { parseNumber } from '../../src/core/text/number-text';
 import type { Row } from './table';
 
@@ -18,3 +19,9 @@ export function figureIn<Field extends string>(row: Row<Field>, field: Field): n
   if (figure === null) throw row.fault(field, 'a number or an empty cell');
   return figure;
 }
+
+/** Reads the nutrients that a source has headings for. The others stay unknown. */
+export const figuresUnder = <Field extends string>(
+  headings: Record<Field, string>,
+  read: (field: Field) => number | null,
+) => knownFigures((key) => (key in headings ? read(key as Field) : null));

@@ -18,8 +18,11 @@ export const formatNumber = (value: number, decimals = 0) =>
 
 export const formatKcal = (kcal: number) => `${formatNumber(kcal)} kcal`;
 
-/** Always with one decimal: `25.0`. */
-export const formatTenths = (value: number) => groupThousands(roundTo(value, 1).toFixed(1));
+/** Always with that many decimals: `25.0`. */
+export const formatFixed = (value: number, decimals: number) =>
+  groupThousands(roundTo(value, decimals).toFixed(decimals));
+
+export const formatTenths = (value: number) => formatFixed(value, 1);
 
 /** `+0.4`, `−1.3`, `±0.0`. */
 export function formatChange(value: number): string {

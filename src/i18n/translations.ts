@@ -14,6 +14,7 @@ import { barcode } from './messages/food/barcode';
 import { food } from './messages/food/food';
 import { lookup } from './messages/food/lookup';
 import { meals } from './messages/food/meals';
+import { nutrients } from './messages/food/nutrients';
 import { sources } from './messages/food/sources';
 import { common } from './messages/general/common';
 import { dates } from './messages/general/dates';
@@ -49,6 +50,7 @@ const messagesIn = (language: Language) => ({
   lookup: lookup[language],
   meals: meals[language],
   memo: memo[language],
+  nutrients: nutrients[language],
   pastSearch: pastSearch[language],
   periods: periods[language],
   premium: premium[language],

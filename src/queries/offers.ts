@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useId } from 'react';
 import type { Helping } from '../core/entries/food-entry';
 import { readHabits } from '../core/entries/habit-store';
-import { isSamePortion } from '../core/foods/food';
+import { portionChoices } from '../core/foods/food';
 import { homeMarket } from '../core/foods/market';
 import type { OfferRequest } from '../core/offers/offer';
 import { readOffers } from '../core/offers/offer-store';
@@ -57,15 +57,13 @@ export function useOffers(request: OfferRequest) {
   return offersQuery;
 }
 
-/** The helping's own copy of its portion, and then the others in which its food comes today. */
 export function usePortionsOf({ foodId, portion }: Helping) {
   const pantry = usePantry();
 
   const { data } = useDiaryQuery(['food', pantry.key, foodId], async () =>
     findById(await pantry.open(), foodId === null ? [] : [foodId]),
   );
-  const others = data?.[0]?.portions.filter((each) => !isSamePortion(each, portion)) ?? [];
-  return [portion, ...others];
+  return portionChoices(data?.[0], portion);
 }
 
 export function useFindByBarcode() {

@@ -6,6 +6,7 @@ import { KNOWN_BRANDS } from '../../catalogue/brands/known-brands';
 import { nameKey } from '../../catalogue/names/name-key';
 import { importMenus } from '../../catalogue/sources/menus/import';
 import { parseMonth } from '../../catalogue/sources/menus/month';
+import { lacking } from '../support/lacking';
 import { imported, scratchFile, xlsxFile } from './fixtures';
 import { brandSheet, menuRow, SHEET_HEADER } from './source-files';
 
@@ -27,13 +28,12 @@ describe('a sheet', () => {
         brand: { kind: 'chain', name: { ja: 'ほし屋' } },
         origin: { publisher: 'brand', asOf: '2026-07' },
         portions: [
-          {
+          lacking('saltG', {
             label: { ja: '並盛', en: 'Regular' },
             grams: null,
             kcal: 1200,
             proteinG: 30.5,
-            saltG: null,
-          },
+          }),
         ],
       },
     ]);

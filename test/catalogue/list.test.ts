@@ -1,3 +1,4 @@
+import { lacking } from '../support/lacking';
 /** @jest-environment ./test/catalogue/environment.js */
 import { built, cited, dish, listFile, scratchFile } from './fixtures';
 
@@ -35,7 +36,7 @@ describe('recipes', () => {
   test('leave unknown what is unknown of an ingredient', async () => {
     const meal = await cooked({ ingredientsG: { grain: 90, herb: 10 }, cookedG: 100 });
 
-    expect(meal.portions[0]).toMatchObject({ carbG: 3, saltG: null });
+    expect(meal.portions[0]).toEqual(lacking('saltG', { carbG: 3 }));
   });
 
   test.each([
@@ -86,11 +87,13 @@ describe("a chain's item", () => {
   test('has its own figures, with no weight made up', async () => {
     const { search } = await built([listFile({ item })]);
 
-    expect((await search('つきどん'))[0]).toMatchObject({
-      brand: '吉野家',
-      origin: { publisher: 'brand', asOf: '2026-07' },
-      portions: [{ label: '並盛', grams: null, kcal: 500, fatG: null }, { kcal: 700 }],
-    });
+    expect((await search('つきどん'))[0]).toEqual(
+      lacking('fatG', {
+        brand: '吉野家',
+        origin: { publisher: 'brand', asOf: '2026-07' },
+        portions: [{ label: '並盛', grams: null, kcal: 500 }, { kcal: 700 }],
+      }),
+    );
   });
 
   test("is one food with its sheet's rows", async () => {

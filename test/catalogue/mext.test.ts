@@ -1,6 +1,7 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import { aliasesOf } from '../../catalogue/sources/mext/other-names';
 import { tidyName } from '../../catalogue/sources/mext/tidy-name';
+import { lacking } from '../support/lacking';
 import { built, cited, listFile, scratchFile, workbookFile } from './fixtures';
 
 describe('an imported table', () => {
@@ -31,7 +32,9 @@ describe('an imported table', () => {
     expect(food).toMatchObject({
       id: 'mext:09002',
       name: 'ほしうお（生）',
-      portions: [{ label: '100 g', grams: 100, kcal: 100, proteinG: 1.2, fatG: 0, saltG: null }],
+      portions: [
+        lacking('saltG', { label: '100 g', grams: 100, kcal: 100, proteinG: 1.2, fatG: 0 }),
+      ],
     });
   });
 

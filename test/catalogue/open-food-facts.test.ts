@@ -1,6 +1,7 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import { gunzipSync } from 'node:zlib';
 import { importOpenFoodFacts } from '../../catalogue/sources/open-food-facts/import';
+import { lacking } from '../support/lacking';
 import { imported, scratchFile } from './fixtures';
 import { dumpBytes, dumpFile } from './source-files';
 
@@ -19,7 +20,9 @@ test('a product keeps its barcode, and loses its weight and owner from its name'
     brand: { kind: 'maker', name: { ja: 'ほし製菓' } },
     barcodes: ['4900000000016'],
     origin: { publisher: 'openFoodFacts', asOf: '2026-03' },
-    portions: [{ label: { ja: '100 g' }, grams: 100, kcal: 400, proteinG: 8, saltG: null }],
+    portions: [
+      lacking('saltG', { label: { ja: '100 g', en: '100 g' }, grams: 100, kcal: 400, proteinG: 8 }),
+    ],
   });
 });
 

@@ -5,10 +5,6 @@ import { sqliteFile } from './sqlite';
 export const PORTION = {
   grams: null,
   kcal: 100,
-  proteinG: null,
-  fatG: null,
-  carbG: null,
-  saltG: null,
 };
 
 /** A food as a source hands it to the catalogue's build. */

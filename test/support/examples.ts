@@ -22,14 +22,11 @@ export const lossOf = (targetWeightKg, days) => ({
 /** 1,420 kcal a day. */
 export const GOAL = planGoal(PROFILE, lossOf(55, 100), null, TODAY).goal;
 
-export const portionOf = (kcal, rest = {}) => ({
-  label: '1 serving',
+export const portionOf = (kcal, { label = '1 serving', ...rest } = {}) => ({
+  id: label,
+  label,
   grams: null,
   kcal,
-  proteinG: null,
-  fatG: null,
-  carbG: null,
-  saltG: null,
   ...rest,
 });
 

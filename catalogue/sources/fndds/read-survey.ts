@@ -1,7 +1,6 @@
 import { groupBy } from 'es-toolkit';
-import { mapNutrients, type Nutrients } from '../../../src/core/nutrients/nutrients';
-import { saltOfSodium } from '../../../src/core/nutrients/salt';
-import { figureIn } from '../../tables/figure';
+import { saltOfSodium, type Nutrients } from '../../../src/core/nutrients/nutrients';
+import { figureIn, figuresUnder } from '../../tables/figure';
 import { mapRows } from '../../tables/table';
 import { firstSheetTable } from '../../tables/workbook';
 import { FOOD_CODE } from './food-code';
@@ -26,7 +25,7 @@ const NUTRIENT_HEADINGS = {
   proteinG: 'Protein (g)',
   fatG: 'Total Fat (g)',
   carbG: 'Carbohydrate (g)',
-  sodiumMg: 'Sodium (mg)',
+  saltG: 'Sodium (mg)',
 };
 
 const PORTION_HEADINGS = {
@@ -53,8 +52,8 @@ export async function readSurvey(workbooks: FnddsWorkbooks): Promise<SurveyFood[
     const kcal = figureIn(row, 'kcal');
     if (kcal === null) throw row.fault('kcal', 'a number');
 
-    const nutrients = mapNutrients((key) =>
-      key === 'saltG' ? saltOfSodium(figureIn(row, 'sodiumMg')) : figureIn(row, key),
+    const nutrients = figuresUnder(NUTRIENT_HEADINGS, (key) =>
+      key === 'saltG' ? saltOfSodium(figureIn(row, key)) : figureIn(row, key),
     );
     return {
       code,

@@ -1,11 +1,8 @@
-import { NUTRIENT_KEYS, type Nutrients } from '../../../src/core/nutrients/nutrients';
 import type { CatalogueFood } from '../../catalogue-food';
+import { miscitedFigure } from '../../checks/citation';
 import { InputError } from '../../checks/input-error';
 import type { FoodList } from './entry';
 import { idOf } from './entry-id';
-
-const haveSameFigures = (a: Nutrients, b: Nutrients) =>
-  a.kcal === b.kcal && NUTRIENT_KEYS.every((key) => a[key] === b[key]);
 
 /**
  * Refuses a chain's item whose figures are not those of its sheet. Chains change their recipes, so
@@ -21,7 +18,7 @@ export function checkMenuItems(list: FoodList, sheetFoods: readonly CatalogueFoo
     if (published?.origin.asOf !== entry.asOf) continue;
 
     for (const { ja, figures } of entry.portions) {
-      if (published.portions.some((size) => haveSameFigures(size, figures))) continue;
+      if (published.portions.some((size) => !miscitedFigure(figures, size))) continue;
 
       throw new InputError(
         entry.place,

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { mapNutrients } from '../../../src/core/nutrients/nutrients';
+import {
+  BASIC_NUTRIENTS,
+  knownFigures,
+  mapNutrients,
+  nutrientRange,
+  NUTRIENTS,
+  type NutrientKey,
+} from '../../../src/core/nutrients/nutrients';
 import { hasKanji } from '../../../src/core/search/words/fold';
 import type { Place } from '../../checks/input-error';
 import { FOOD_CODE } from '../fndds/food-code';
@@ -8,11 +15,20 @@ import { FOOD_NUMBER } from '../mext/food-number';
 const text = z.string().trim().min(1);
 const grams = z.number().positive();
 
+/** A basic nutrient is written even if it is unknown, as `null`, so that none is forgotten. */
+function figure(key: NutrientKey, maxGrams: number) {
+  const max = NUTRIENTS[key].unit === 'g' ? maxGrams : nutrientRange(key).max;
+  const written = z.number().min(0).max(max).nullable();
+  return BASIC_NUTRIENTS.includes(key) ? written : written.optional();
+}
+
 const nutrientsUpTo = (max: { kcal: number; grams: number }) =>
-  z.strictObject({
-    kcal: z.number().min(0).max(max.kcal),
-    ...mapNutrients(() => z.number().min(0).max(max.grams).nullable()),
-  });
+  z
+    .strictObject({
+      kcal: z.number().min(0).max(max.kcal),
+      ...mapNutrients((key) => figure(key, max.grams)),
+    })
+    .transform((listed) => ({ kcal: listed.kcal, ...knownFigures((key) => listed[key]) }));
 
 const portion = z.strictObject({ ja: text, en: text, usual: z.boolean().default(false) });
 

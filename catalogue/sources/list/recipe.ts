@@ -1,5 +1,5 @@
 import { sum } from '../../../src/core/numbers/numbers';
-import { mapNutrients, type Nutrients } from '../../../src/core/nutrients/nutrients';
+import { knownFigures, type Nutrients } from '../../../src/core/nutrients/nutrients';
 import { InputError } from '../../checks/input-error';
 import type { FoodList, Recipe, WeighedEntry } from './entry';
 
@@ -46,8 +46,6 @@ export function per100gOf(
 
   return {
     kcal: blend('kcal'),
-    ...mapNutrients((key) =>
-      parts.some((part) => part.per100g[key] === null) ? null : blend(key),
-    ),
+    ...knownFigures((key) => (parts.every((part) => key in part.per100g) ? blend(key) : null)),
   };
 }

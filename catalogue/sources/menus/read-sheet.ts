@@ -1,8 +1,8 @@
-import { mapNutrients, type Nutrients } from '../../../src/core/nutrients/nutrients';
+import type { Nutrients } from '../../../src/core/nutrients/nutrients';
 import type { CatalogueBrand, CatalogueFood } from '../../catalogue-food';
 import { plainText } from '../../names/tidy-text';
 import { savedTextTable } from '../../tables/delimited';
-import { figureIn } from '../../tables/figure';
+import { figureIn, figuresUnder } from '../../tables/figure';
 import { mapRows, type Row } from '../../tables/table';
 import { sheetTables } from '../../tables/workbook';
 import { parseMonth } from './month';
@@ -58,7 +58,7 @@ function parseRow(row: Row<Field>): MenuRow | null {
   // 1.200 is a thousand times more in some countries than in others.
   if (/^[1-9]\.\d{3}$/.test(text('kcal'))) throw row.fault('kcal', 'no point between thousands');
   const kcal = figureIn(row, 'kcal');
-  const nutrients = mapNutrients((key) => figureIn(row, key));
+  const nutrients = figuresUnder(HEADINGS, (key) => figureIn(row, key));
 
   const asOf = parseMonth(text('asOf'));
   if (asOf === null && text('asOf') !== '') throw row.fault('asOf', 'a month such as 2026-07');

@@ -1,4 +1,4 @@
-import { NUTRIENT_KEYS } from '../../../src/core/nutrients/nutrients';
+import { miscitedFigure } from '../../checks/citation';
 import { InputError } from '../../checks/input-error';
 import type { FoodList } from '../list/entry';
 import type { MextTable } from './read-table';
@@ -12,14 +12,13 @@ export function checkCitations(list: FoodList, table: MextTable): void {
     const row = table.get(mext);
     if (!row) throw new InputError(place, `${key}: the MEXT table has no food ${mext}`);
 
-    for (const nutrient of ['kcal', ...NUTRIENT_KEYS] as const) {
-      if (per100g[nutrient] === row.per100g[nutrient]) continue;
+    const nutrient = miscitedFigure(per100g, row.per100g);
+    if (!nutrient) continue;
 
-      const [listed, published] = [String(per100g[nutrient]), String(row.per100g[nutrient])];
-      throw new InputError(
-        place,
-        `${key}: ${nutrient} is ${listed}, but ${published} in MEXT ${mext}`,
-      );
-    }
+    const [listed, published] = [per100g[nutrient] ?? 'null', row.per100g[nutrient] ?? 'null'];
+    throw new InputError(
+      place,
+      `${key}: ${nutrient} is ${listed}, but ${published} in MEXT ${mext}`,
+    );
   }
 }

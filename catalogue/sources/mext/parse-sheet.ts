@@ -1,5 +1,6 @@
-import { mapNutrients, type Nutrients } from '../../../src/core/nutrients/nutrients';
+import type { Nutrients } from '../../../src/core/nutrients/nutrients';
 import { InputError, type Place } from '../../checks/input-error';
+import { figuresUnder } from '../../tables/figure';
 import { parseFigure } from './figure';
 import { FOOD_NUMBER } from './food-number';
 
@@ -38,7 +39,7 @@ function parseRow(place: Place, cell: Record<Field, string>): MextRow {
   const fault = (field: Field, expected: string) =>
     new InputError(place, `${HEADINGS[field]} is "${cell[field]}"; expected ${expected}`);
 
-  const figureOf = (field: keyof Nutrients) => {
+  const figureOf = (field: Field) => {
     const figure = parseFigure(cell[field]);
     if (Number.isNaN(figure)) throw fault(field, 'a number, Tr or -');
     return figure;
@@ -53,7 +54,7 @@ function parseRow(place: Place, cell: Record<Field, string>): MextRow {
   if (kcal === null) throw fault('kcal', 'a number');
 
   const { path, remarks } = cell;
-  return { foodNumber, path, remarks, per100g: { kcal, ...mapNutrients(figureOf) } };
+  return { foodNumber, path, remarks, per100g: { kcal, ...figuresUnder(HEADINGS, figureOf) } };
 }
 
 /** The foods of the table's sheet, by food number. */

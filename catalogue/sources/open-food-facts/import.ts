@@ -1,6 +1,5 @@
 import { compact, orderBy, unescape } from 'es-toolkit';
 import { parseBarcode } from '../../../src/core/foods/barcode';
-import { mapNutrients } from '../../../src/core/nutrients/nutrients';
 import { brandNamed } from '../../brands/brand-named';
 import { tidyOwner } from '../../brands/tidy-owner';
 import type { CatalogueFood } from '../../catalogue-food';
@@ -9,7 +8,7 @@ import { faultOfServing, faultPer100g } from '../../checks/plausibility';
 import { foodsOfProducts } from '../../products/foods-of-products';
 import { monthOf, type Product } from '../../products/product';
 import { faultOfName, tidyProductName } from '../../products/tidy-name';
-import { numberOf } from '../../tables/figure';
+import { figuresUnder, numberOf } from '../../tables/figure';
 import { portionsOf } from './portions';
 import { readJapaneseRows, type DumpRow } from './read-dump';
 
@@ -27,7 +26,7 @@ function productOf(row: DumpRow): Product | null {
   const kcal = kcalOf(row);
   if (kcal === null) return null;
 
-  const per100g = { kcal, ...mapNutrients((key) => numberOf(row[key])) };
+  const per100g = { kcal, ...figuresUnder(row, (key) => numberOf(row[key])) };
   const owner = tidyOwner(unescape(row.brands).replace(/[,、].*/, ''));
   const code = parseBarcode(row.code);
 

@@ -1,5 +1,5 @@
 import { compact, sortBy } from 'es-toolkit';
-import { saltOfSodium } from '../../../src/core/nutrients/salt';
+import { knownFigures, saltOfSodium } from '../../../src/core/nutrients/nutrients';
 import { brandNamed } from '../../brands/brand-named';
 import { tidyOwner } from '../../brands/tidy-owner';
 import type { CatalogueFood } from '../../catalogue-food';
@@ -20,12 +20,13 @@ const fullNameOf = ({ brandName, description, owner }: UsdaRecord) =>
     : `${brandName} ${description}`;
 
 function productOf(record: UsdaRecord): Product | null {
-  const { barcode, kcal, proteinG, fatG, carbG, sodiumMg } = record;
+  const { barcode, kcal = null, sodiumMg = null } = record;
   const amount = amountOf(record.servingSize, record.servingUnit);
   if (kcal === null || amount === null) return null;
 
   const owner = tidyOwner(record.owner);
-  const per100g = { kcal, proteinG, fatG, carbG, saltG: saltOfSodium(sodiumMg) };
+  const figures = knownFigures((key) => (key === 'saltG' ? saltOfSodium(sodiumMg) : record[key]));
+  const per100g = { kcal, ...figures };
 
   return {
     id: `usda:${barcode}`,

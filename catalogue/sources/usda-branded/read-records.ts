@@ -1,3 +1,4 @@
+import type { NutrientKey } from '../../../src/core/nutrients/nutrients';
 import { figureIn } from '../../tables/figure';
 import { forEachRow } from '../../tables/table';
 import { zippedTable } from '../../tables/zipped';
@@ -11,7 +12,7 @@ const NUTRIENTS = new Map<string, keyof Figures>([
   ['1093', 'sodiumMg'],
 ]);
 
-type Figures = Record<'kcal' | 'proteinG' | 'fatG' | 'carbG' | 'sodiumMg', number | null>;
+type Figures = Partial<Record<NutrientKey | 'kcal' | 'sodiumMg', number | null>>;
 
 /** What the archive's three tables say of one product. Its figures are per 100 g or ml. */
 export interface UsdaRecord extends Figures {
@@ -61,11 +62,6 @@ export async function readRecords(
       servingText: row.copy('servingText'),
       modifiedOn: row.copy('modifiedOn'),
       description: '',
-      kcal: null,
-      proteinG: null,
-      fatG: null,
-      carbG: null,
-      sodiumMg: null,
     });
   });
 

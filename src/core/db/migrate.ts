@@ -7,13 +7,18 @@ import { addAlerts } from './migrations/002/alerts';
 import { addOwnFoods } from './migrations/002/foods';
 import { addMemos } from './migrations/002/memos';
 import { addPurchases } from './migrations/002/purchases';
+import { addPortionIds } from './migrations/003/portions';
 
 type Migration = readonly Sql[];
 
-/** A diary's format version is the number of these that it has had. Append; never edit one. */
+/** A diary's format version is the number of these that it has had. Never edit a released one. */
 export const MIGRATIONS: readonly Migration[] = [
   createDiary,
   [...addOwnFoods, ...addMemos, ...addPurchases, ...addAdjustment, ...addAlerts],
+  [
+    // Format 3, in the order in which its pieces run.
+    ...addPortionIds,
+  ],
 ];
 
 /** 0 for a file that is still empty. */

@@ -3,7 +3,6 @@ import { KCAL } from '../amounts/amount-words';
 import { splitAmount } from '../amounts/typed-amount';
 import { oneOf } from '../foods/serving';
 import { roundTo, type NumberRange } from '../numbers/numbers';
-import { mapNutrients } from '../nutrients/nutrients';
 import { parseNumber } from '../text/number-text';
 import type { Helping } from './food-entry';
 
@@ -41,7 +40,7 @@ export const kcalHelping = (kcal: number, name: string, label: string): Helping 
   foodId: BARE_KCAL_ID,
   name,
   brand: null,
-  ...oneOf({ label, grams: null, kcal, ...mapNutrients(() => null) }),
+  ...oneOf({ id: label, label, grams: null, kcal }),
 });
 
 export const isBareKcal = ({ foodId }: Helping) => foodId === BARE_KCAL_ID;

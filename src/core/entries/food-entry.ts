@@ -5,7 +5,7 @@ import { sum } from '../numbers/numbers';
 import type { DayPeriod, Mealtime } from '../periods/mealtime';
 import { addDays } from '../time/dates';
 
-/** So much of a food. It has its own copy of the name and portion, so no later change alters it. */
+/** An amount of a food. It copies the name and portion, so editing the food does not alter it. */
 export interface Helping extends Serving {
   /** Where the copy came from. That food may no longer exist. */
   foodId: string | null;
@@ -21,7 +21,7 @@ export interface FoodEntry extends Helping, Mealtime {
 export const helpingOf = ({ id, name, brand }: Food, serving: Serving): Helping =>
   bareHelping({ ...serving, foodId: id, name, brand });
 
-/** Leaves behind whatever else an entry holds. */
+/** Only the helping's own fields, without an entry's id, date and so on. */
 export function bareHelping({ foodId, name, brand, portion, unit, quantity }: Helping): Helping {
   return { foodId, name, brand, portion, unit, quantity };
 }

@@ -1,4 +1,4 @@
-import { isSamePortion, type Food } from '../foods/food';
+import { findPortion, type Food } from '../foods/food';
 import { usualServing, type Serving } from '../foods/serving';
 import type { Helping } from './food-entry';
 
@@ -48,9 +48,7 @@ export function lastServing(food: Food, habits: Habits, periodId?: number | null
   const last = ofFood.find((habit) => habit.periodId === periodId) ?? ofFood[0];
   if (!last) return usualServing(food);
 
-  // By its label first, since every size of black coffee has the same figures.
-  const same = food.portions.filter((each) => isSamePortion(each, last.portion));
-  const portion = same.find(({ label }) => label === last.portion.label) ?? same[0];
+  const portion = findPortion(food, last.portion);
   if (!portion || (last.unit === 'gram' && portion.grams === null)) return usualServing(food);
 
   return { portion, unit: last.unit, quantity: last.quantity };

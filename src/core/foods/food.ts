@@ -2,10 +2,18 @@ import type { Nutrients } from '../nutrients/nutrients';
 
 /** One serving of a food, such as 茶碗1杯 or 並盛, with what that serving holds. */
 export interface Portion extends Nutrients {
+  /**
+   * Tells it from the food's other portions, in any language. It is the label in the source's own
+   * language, which costs the catalogue no bytes, or `OWN_PORTION_ID`.
+   */
+  id: string;
   label: string;
   /** `null` when the source gives no weight; the food then cannot be logged in grams. */
   grams: number | null;
 }
+
+/** A custom food or a dish has one portion, which stays the same one however it is edited. */
+export const OWN_PORTION_ID = 'own';
 
 /** Whose figures a food of the catalogue has. `brand` is the chain's or maker's own table. */
 export const PUBLISHERS = [
@@ -43,6 +51,22 @@ export const isEstimate = ({ origin }: Food) => origin?.publisher === 'recipe';
 /** A portion such as "100 g", from a table that gives no household measure. */
 export const isBareWeight = ({ label, grams }: Portion) => grams !== null && label === `${grams} g`;
 
-/** One portion of a food keeps its label when its figures are edited, and its figures in translation. */
-export const isSamePortion = (a: Portion, b: Portion) =>
-  a.label === b.label || (a.grams === b.grams && a.kcal === b.kcal);
+/**
+ * The food's portion that an entry's copy was made from. The copy's id may be a translated label,
+ * if it dates from format 2 or came from the online lookup, or one that the source has reworded
+ * since. It is then found by its label, or else by figures that no other portion has.
+ */
+export function findPortion({ portions }: Food, copy: Portion): Portion | undefined {
+  const named =
+    portions.find(({ id }) => id === copy.id) ?? portions.find(({ label }) => label === copy.label);
+  if (named) return named;
+
+  const alike = portions.filter(({ grams, kcal }) => grams === copy.grams && kcal === copy.kcal);
+  return alike.length === 1 ? alike[0] : undefined;
+}
+
+/** An entry's own copy of its portion, and then the others in which its food comes today. */
+export function portionChoices(food: Food | undefined, copy: Portion): Portion[] {
+  const original = food && findPortion(food, copy);
+  return [copy, ...(food?.portions.filter((portion) => portion !== original) ?? [])];
+}

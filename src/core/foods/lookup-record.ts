@@ -1,17 +1,18 @@
-// A food as the online lookup sends it, with the way there and back side by side.
+// A food as the server's API sends it and the diary keeps it.
 import { z } from 'zod';
-import { PUBLISHERS, type Food } from './food';
+import { BASIC_NUTRIENTS, knownFigures, mapNutrients } from '../nutrients/nutrients';
+import { PUBLISHERS, type Food, type Portion } from './food';
 
 const amount = z.number().nonnegative();
 
 const figures = {
   kcal: amount,
-  proteinG: amount.nullable(),
-  fatG: amount.nullable(),
-  carbG: amount.nullable(),
-  saltG: amount.nullable().default(null),
+  ...mapNutrients(() => amount.nullish()),
   grams: amount.positive().nullable().default(null),
 };
+
+const otherPortion = z.object({ label: z.string(), ...figures });
+type RecordPortion = z.infer<typeof otherPortion>;
 
 /** The record itself describes the usual portion. */
 export const lookupRecordSchema = z.object({
@@ -20,7 +21,7 @@ export const lookupRecordSchema = z.object({
   brand: z.string().nullable(),
   portionText: z.string(),
   ...figures,
-  otherPortions: z.array(z.object({ label: z.string(), ...figures })).default([]),
+  otherPortions: z.array(otherPortion).default([]),
   // A newer catalogue may have a publisher that this release has never heard of.
   origin: z
     .object({ publisher: z.enum(PUBLISHERS), asOf: z.string().nullable() })
@@ -30,8 +31,22 @@ export const lookupRecordSchema = z.object({
 
 export type LookupRecord = z.infer<typeof lookupRecordSchema>;
 
+/** The API gives an unknown basic nutrient as `null`, and leaves any other unknown one out. */
+const recordOfPortion = (portion: Portion): RecordPortion => ({
+  label: portion.label,
+  grams: portion.grams,
+  kcal: portion.kcal,
+  ...mapNutrients((key) => portion[key] ?? (BASIC_NUTRIENTS.includes(key) ? null : undefined)),
+});
+
+function portionOfRecord(record: RecordPortion): Portion {
+  const { label, grams, kcal } = record;
+  return { id: label, label, grams, kcal, ...knownFigures((key) => record[key]) };
+}
+
 export function recordOfFood({ id, name, brand, origin, portions }: Food): LookupRecord {
-  const [{ label, ...usual }, ...otherPortions] = portions;
+  const { label, ...usual } = recordOfPortion(portions[0]);
+  const otherPortions = portions.slice(1).map(recordOfPortion);
   return { id, name, brand, portionText: label, ...usual, otherPortions, origin };
 }
 
@@ -44,6 +59,9 @@ export function foodOfRecord(record: LookupRecord): Food {
     brand,
     source: 'online',
     origin,
-    portions: [{ label: portionText, ...usual }, ...otherPortions],
+    portions: [
+      portionOfRecord({ label: portionText, ...usual }),
+      ...otherPortions.map(portionOfRecord),
+    ],
   };
 }

@@ -1,5 +1,5 @@
-import { clamp, roundTo, type NumberRange } from '../numbers/numbers';
-import { scaleKcal, scaleNutrients } from '../nutrients/nutrients';
+import { clamp, roundTo, sum, type NumberRange } from '../numbers/numbers';
+import type { NutrientKey } from '../nutrients/nutrients';
 import { isBareWeight, type Food, type Portion } from './food';
 
 export type AmountUnit = 'portion' | 'gram';
@@ -23,10 +23,29 @@ function portionCount({ portion, unit, quantity }: Serving): number {
   return quantity / portion.grams;
 }
 
-export const nutrientsOf = (serving: Serving) =>
-  scaleNutrients(serving.portion, portionCount(serving));
+/** Whole, so that the rows on a screen always add up to their total. */
+export const kcalOf = (serving: Serving) =>
+  roundTo(serving.portion.kcal * portionCount(serving), 0);
 
-export const kcalOf = (serving: Serving) => scaleKcal(serving.portion, portionCount(serving));
+/** In the nutrient's own unit, or `null` if the food has no figure for it. */
+export function nutrientIn(serving: Serving, key: NutrientKey): number | null {
+  const figure = serving.portion[key];
+  return figure === undefined ? null : figure * portionCount(serving);
+}
+
+export interface NutrientTotal {
+  /** The sum of what is known, or `null` when nothing is. */
+  amount: number | null;
+  /** Some of the foods have no figure, so the true total may be higher. */
+  isPartial: boolean;
+}
+
+export function totalNutrient(servings: readonly Serving[], key: NutrientKey): NutrientTotal {
+  const known = servings.map((each) => nutrientIn(each, key)).filter((amount) => amount !== null);
+  if (known.length === 0) return { amount: null, isPartial: false };
+
+  return { amount: sum(known), isPartial: known.length < servings.length };
+}
 
 export function gramsOf({ portion, unit, quantity }: Serving): number | null {
   if (unit === 'gram') return quantity;

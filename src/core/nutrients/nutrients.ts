@@ -1,38 +1,69 @@
-import { roundTo, sum } from '../numbers/numbers';
+import type { NumberRange } from '../numbers/numbers';
 
-export const NUTRIENT_KEYS = ['proteinG', 'fatG', 'carbG', 'saltG'] as const;
-export type NutrientKey = (typeof NUTRIENT_KEYS)[number];
+export type NutrientUnit = 'g' | 'mg' | 'µg';
 
-/** `null` means unknown, which is never the same as zero. */
-export interface Nutrients extends Record<NutrientKey, number | null> {
+interface Nutrient {
+  unit: NutrientUnit;
+  /** How many decimals an amount that was eaten is given with. */
+  decimals: number;
+  /** What spreadsheets call it, without its unit, spaces or capitals. The best name comes first. */
+  headings: string;
+}
+
+// The catalogue stores figures in this order and leaves off the unknown ones at the end, so append
+// new rows, those that more foods have first.
+const TABLE = {
+  proteinG: {
+    unit: 'g',
+    decimals: 1,
+    headings: 'protein proteins prot p たんぱく質 タンパク質 蛋白質 たん白質',
+  },
+  fatG: { unit: 'g', decimals: 1, headings: 'fat fats f 脂質 脂質量 脂肪' },
+  carbG: { unit: 'g', decimals: 1, headings: 'carbohydrate carbohydrates carbs carb c 炭水化物' },
+  saltG: { unit: 'g', decimals: 1, headings: 'salt 食塩相当量 塩分 食塩' },
+} satisfies Record<string, Nutrient>;
+
+/** Also the name of the nutrient's column in the diary and of its field in the API. */
+export type NutrientKey = keyof typeof TABLE;
+
+export const NUTRIENTS: Record<NutrientKey, Nutrient> = TABLE;
+export const NUTRIENT_KEYS = Object.keys(TABLE) as readonly NutrientKey[];
+
+/** The four that every Japanese label gives. */
+export const BASIC_NUTRIENTS: readonly NutrientKey[] = ['proteinG', 'fatG', 'carbG', 'saltG'];
+
+/** A nutrient that is missing is unknown, which is never the same as zero. */
+export type Figures = Partial<Record<NutrientKey, number>>;
+
+export interface Nutrients extends Figures {
   kcal: number;
 }
 
-export function mapNutrients<Value>(of: (key: NutrientKey) => Value): Record<NutrientKey, Value> {
-  return { proteinG: of('proteinG'), fatG: of('fatG'), carbG: of('carbG'), saltG: of('saltG') };
+/** Something for every nutrient, such as a form's field. */
+export const mapNutrients = <Value>(of: (key: NutrientKey) => Value) =>
+  Object.fromEntries(NUTRIENT_KEYS.map((key) => [key, of(key)])) as Record<NutrientKey, Value>;
+
+/** Asks for each nutrient's figure, and keeps those that are known. */
+export function knownFigures(of: (key: NutrientKey) => number | null | undefined): Figures {
+  const figures: Figures = {};
+  for (const key of NUTRIENT_KEYS) {
+    const figure = of(key);
+    if (typeof figure === 'number') figures[key] = figure;
+  }
+  return figures;
 }
 
-/** The kcal come out whole, so that the rows on a screen always add up to their total. */
-export const scaleKcal = ({ kcal }: Nutrients, factor: number) => roundTo(kcal * factor, 0);
+const RANGES: Record<NutrientUnit, NumberRange> = {
+  g: { min: 0, max: 999, decimals: 3 },
+  mg: { min: 0, max: 99_999, decimals: 3 },
+  µg: { min: 0, max: 99_999, decimals: 3 },
+};
 
-export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
-  const scaled = mapNutrients((key) => {
-    const grams = nutrients[key];
-    return grams === null ? null : grams * factor;
-  });
-  return Object.assign(scaled, { kcal: scaleKcal(nutrients, factor) });
-}
+/** What one portion may hold, when it is typed or imported. */
+export const nutrientRange = (key: NutrientKey) => RANGES[NUTRIENTS[key].unit];
 
-export interface NutrientTotal {
-  /** The sum of what is known, or `null` when nothing is. */
-  grams: number | null;
-  /** Some of the foods have no figure, so the true total may be higher. */
-  isPartial: boolean;
-}
+/** The factor behind 食塩相当量 on a Japanese label. */
+const SALT_G_PER_SODIUM_MG = 2.54 / 1000;
 
-export function totalNutrient(foods: readonly Nutrients[], key: NutrientKey): NutrientTotal {
-  const known = foods.map((food) => food[key]).filter((grams) => grams !== null);
-  if (known.length === 0) return { grams: null, isPartial: false };
-
-  return { grams: sum(known), isPartial: known.length < foods.length };
-}
+export const saltOfSodium = (sodiumMg: number | null) =>
+  sodiumMg === null ? null : sodiumMg * SALT_G_PER_SODIUM_MG;

@@ -4,7 +4,6 @@ import type { NumberRange } from '../numbers/numbers';
 export const FOOD_NAME_MAX_LENGTH = 60;
 export const PORTION_LABEL_MAX_LENGTH = 20;
 export const PORTION_KCAL: NumberRange = { min: 0, max: 9999, decimals: 1 };
-export const NUTRIENT_G: NumberRange = { min: 0, max: 999, decimals: 3 };
 
 export interface CustomFoodDraft {
   name: string;

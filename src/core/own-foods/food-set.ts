@@ -1,8 +1,8 @@
 import { intakeKcalOf, type Helping } from '../entries/food-entry';
-import type { Food, Portion } from '../foods/food';
-import { nutrientsOf } from '../foods/serving';
+import { OWN_PORTION_ID, type Food, type Portion } from '../foods/food';
+import { totalNutrient } from '../foods/serving';
 import { roundTo, type NumberRange } from '../numbers/numbers';
-import { mapNutrients, totalNutrient } from '../nutrients/nutrients';
+import { knownFigures } from '../nutrients/nutrients';
 
 export const DISH_SERVINGS: NumberRange = { min: 1, max: 50, decimals: 1 };
 export const DISH_GRAMS: NumberRange = { min: 10, max: 20_000, decimals: 1 };
@@ -25,20 +25,20 @@ export const kindOfSet = ({ servings }: Pick<FoodSet, 'servings'>) =>
 export function portionOfSet(set: Omit<FoodSet, 'id' | 'name'>, label: string): Portion {
   const { helpings, cookedGrams } = set;
   const servings = set.servings ?? 1;
-  const ingredients = helpings.map(nutrientsOf);
 
   return {
+    id: OWN_PORTION_ID,
     label,
     grams: cookedGrams ? roundTo(cookedGrams / servings, DISH_GRAMS.decimals) : null,
     kcal: intakeKcalOf(helpings) / servings,
-    ...mapNutrients((key) => {
-      const { grams, isPartial } = totalNutrient(ingredients, key);
-      return grams === null || isPartial ? null : grams / servings;
+    ...knownFigures((key) => {
+      const { amount, isPartial } = totalNutrient(helpings, key);
+      return amount === null || isPartial ? null : amount / servings;
     }),
   };
 }
 
-/** A dish as a food, or a meal as one that stands for it in a search. */
+/** A dish is logged as this food. A meal becomes one only so that a search can find it. */
 export const foodOfSet = (set: FoodSet, label: string): Food => ({
   id: `set:${set.id}`,
   name: set.name,

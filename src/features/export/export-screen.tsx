@@ -4,7 +4,7 @@ import { DIARY_RANGE, monthsAfter, type DateRange } from '../../core/time/dates'
 import { useMessages } from '../../i18n/language-context';
 import { SUBJECT_ICONS } from '../../parts/export/subject-icons';
 import { useToday } from '../../queries/device/clock';
-import { useEntryCounts, useShareCsv } from '../../queries/transfer';
+import { useEntryCounts, useShareCsv } from '../../queries/export';
 import { Speech } from '../../ui/characters/speech';
 import { ChipGroup } from '../../ui/controls/chip-group';
 import { IconDisc } from '../../ui/controls/icon-button';

@@ -1,4 +1,4 @@
-import { nutrientsOf } from '../../core/foods/serving';
+import { kcalOf } from '../../core/foods/serving';
 import type { MealOffer } from '../../core/offers/offer';
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -45,7 +45,7 @@ export function LogMealSheet({ offer, onAdd, onClose }: LogMealSheetProps) {
                 {helpingText(helping)}
               </Text>
             </Column>
-            <Figure variant="body" value={formatNumber(nutrientsOf(helping).kcal)} unit="kcal" />
+            <Figure variant="body" value={formatNumber(kcalOf(helping))} unit="kcal" />
           </Row>
         ))}
         <NutrientTotals servings={helpings} />

@@ -13,7 +13,7 @@ export function labelText(label: Label, t: Messages): string {
   if ('weekday' in label) return t.dates.weekdays[label.weekday] ?? '';
   if ('period' in label) return periodName(label.period, t);
   if ('group' in label) return label.group.name;
-  if ('nutrient' in label) return t.food.nutrients[label.nutrient];
+  if ('nutrient' in label) return t.nutrients[label.nutrient].short;
 
   const isWholeMonth =
     dayOfMonth(label.from) === 1 && label.to === rangeOfMonth(monthOf(label.from)).to;

@@ -1,6 +1,6 @@
 import { burnedKcal } from '../../core/exercise/exercise';
 import { SUBJECTS, type Subject } from '../../core/export/subjects';
-import { nutrientsOf } from '../../core/foods/serving';
+import { kcalOf } from '../../core/foods/serving';
 import { spanOf, type ImportPlan } from '../../core/import/plan/plan';
 import { formatKcal, formatNumber, formatTenths, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -26,7 +26,7 @@ type Describers = {
 };
 
 const DESCRIBE: Describers = {
-  food: (entry) => [entry.name, formatKcal(nutrientsOf(entry).kcal)],
+  food: (entry) => [entry.name, formatKcal(kcalOf(entry))],
   exercise: (entry) => [entry.name, formatKcal(burnedKcal(entry))],
   body: ({ weightKg, bodyFatPct }) => [
     bodyFatPct === null ? '' : `${formatTenths(bodyFatPct)}%`,

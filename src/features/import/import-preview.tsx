@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { countAdditions, withReplacements, type ImportPlan } from '../../core/import/plan/plan';
 import { useMessages } from '../../i18n/language-context';
-import { useSaveImport, type OpenedFile } from '../../queries/transfer';
+import { useSaveImport, type OpenedFile } from '../../queries/import';
 import { Speech } from '../../ui/characters/speech';
 import { Button } from '../../ui/controls/button';
 import { SwitchRow } from '../../ui/controls/switch-row';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Answers, Refusal } from '../../core/import/outcomes';
 import { describeRefusal } from '../../i18n/import-text';
 import { useMessages } from '../../i18n/language-context';
-import { usePreviewImport, type ChosenFile } from '../../queries/transfer';
+import { usePreviewImport, type ChosenFile } from '../../queries/import';
 import { Button, type Emphasis } from '../../ui/controls/button';
 import { useUnfinishedWork } from '../../ui/forms/unfinished-work';
 import { Header } from '../../ui/layout/header';

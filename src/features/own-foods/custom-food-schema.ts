@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { OWN_PORTION_ID } from '../../core/foods/food';
 import { QUANTITY } from '../../core/foods/serving';
-import { mapNutrients } from '../../core/nutrients/nutrients';
+import { knownFigures, mapNutrients, nutrientRange } from '../../core/nutrients/nutrients';
 import {
   FOOD_NAME_MAX_LENGTH,
-  NUTRIENT_G,
   PORTION_KCAL,
   PORTION_LABEL_MAX_LENGTH,
   type CustomFood,
@@ -35,8 +35,12 @@ export const customFoodSchema = (t: Messages) =>
       label: optionalText(PORTION_LABEL_MAX_LENGTH, t).transform(
         (text) => text || t.food.oneServing,
       ),
-      ...mapNutrients(() => optionalNumber(NUTRIENT_G, t)),
+      ...mapNutrients((key) => optionalNumber(nutrientRange(key), t)),
       grams: optionalNumber(QUANTITY.gram, t),
       reading: optionalText(FOOD_NAME_MAX_LENGTH, t),
     })
-    .transform(({ name, reading, ...portion }): CustomFoodDraft => ({ name, reading, portion }));
+    .transform(({ name, reading, label, grams, kcal, ...figures }): CustomFoodDraft => ({
+      name,
+      reading,
+      portion: { id: OWN_PORTION_ID, label, grams, kcal, ...knownFigures((key) => figures[key]) },
+    }));

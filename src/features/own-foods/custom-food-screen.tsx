@@ -1,5 +1,5 @@
 import type { ScreenProps } from '../../app/routes';
-import { NUTRIENT_KEYS } from '../../core/nutrients/nutrients';
+import { NUTRIENT_KEYS, NUTRIENTS } from '../../core/nutrients/nutrients';
 import { useMessages } from '../../i18n/language-context';
 import { useDeleteCustomFood, useSaveCustomFood } from '../../queries/own-foods';
 import { FieldPairs } from '../../ui/forms/field-pairs';
@@ -58,7 +58,12 @@ export function CustomFoodScreen({ route: { params }, navigation }: ScreenProps<
         </Text>
         <FieldPairs>
           {NUTRIENT_KEYS.map((key) => (
-            <NumberField key={key} label={t.food.nutrients[key]} unit="g" {...form.field(key)} />
+            <NumberField
+              key={key}
+              label={t.nutrients[key].short}
+              unit={NUTRIENTS[key].unit}
+              {...form.field(key)}
+            />
           ))}
           <NumberField label={t.food.portionWeight} unit="g" {...form.field('grams')} />
           <TextField label={t.food.reading} {...form.field('reading')} />

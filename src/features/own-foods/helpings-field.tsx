@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Helping } from '../../core/entries/food-entry';
-import { nutrientsOf } from '../../core/foods/serving';
+import { kcalOf } from '../../core/foods/serving';
 import { formatKcal, formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { helpingText } from '../../i18n/names';
@@ -57,7 +57,7 @@ export function HelpingsField({
   }
 
   function renderRow(helping: Helping, index: number) {
-    const { kcal } = nutrientsOf(helping);
+    const kcal = kcalOf(helping);
 
     return (
       <ListRow

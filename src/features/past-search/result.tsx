@@ -1,5 +1,5 @@
 import type { FoodEntry } from '../../core/entries/food-entry';
-import { nutrientsOf } from '../../core/foods/serving';
+import { kcalOf } from '../../core/foods/serving';
 import type { MemoNote } from '../../core/memos/memo';
 import { highlight, snippet } from '../../core/past/highlight';
 import type { Terms } from '../../core/past/terms';
@@ -18,7 +18,7 @@ import { ResultRow } from './result-row';
 
 function entryRow(entry: FoodEntry, periods: readonly Period[], terms: Terms, t: Messages) {
   const period = findPeriod(periods, entry.periodId);
-  const { kcal } = nutrientsOf(entry);
+  const kcal = kcalOf(entry);
   const details = joinDetails(periodName(period, t), servingText(entry));
 
   const name = highlight(entry.name, terms);

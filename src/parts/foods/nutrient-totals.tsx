@@ -1,6 +1,6 @@
-import { nutrientsOf, type Serving } from '../../core/foods/serving';
-import { mapNutrients, NUTRIENT_KEYS, totalNutrient } from '../../core/nutrients/nutrients';
-import { formatTenths } from '../../i18n/format';
+import { totalNutrient, type Serving } from '../../core/foods/serving';
+import { BASIC_NUTRIENTS, NUTRIENTS } from '../../core/nutrients/nutrients';
+import { formatFixed } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Column } from '../../ui/layout/layout';
 import { StatRow } from '../../ui/text/stat';
@@ -12,13 +12,12 @@ import { radius, space } from '../../ui/theme/tokens';
 export function NutrientTotals({ servings }: { servings: readonly Serving[] }) {
   const t = useMessages();
   const styles = useStyles();
-  const eaten = servings.map(nutrientsOf);
-  const totals = mapNutrients((key) => totalNutrient(eaten, key));
+  const totals = BASIC_NUTRIENTS.map((key) => ({ key, ...totalNutrient(servings, key) }));
 
-  const stats = NUTRIENT_KEYS.map((key) => {
-    const { grams, isPartial } = totals[key];
-    const value = grams === null ? null : formatTenths(grams) + (isPartial ? '+' : '');
-    return { label: t.food.nutrients[key], value, unit: 'g', variant: 'label' as const };
+  const stats = totals.map(({ key, amount, isPartial }) => {
+    const { unit, decimals } = NUTRIENTS[key];
+    const value = amount === null ? null : formatFixed(amount, decimals) + (isPartial ? '+' : '');
+    return { label: t.nutrients[key].short, value, unit, variant: 'label' as const };
   });
 
   return (
@@ -26,7 +25,7 @@ export function NutrientTotals({ servings }: { servings: readonly Serving[] }) {
       <Column style={styles.strip}>
         <StatRow stats={stats} />
       </Column>
-      {Object.values(totals).some((total) => total.isPartial) && (
+      {totals.some((total) => total.isPartial) && (
         <Text variant="caption" color="muted">
           {t.day.partialNutrients}
         </Text>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isBareWeight, type Portion } from '../../core/foods/food';
 import {
   inGrams,
-  nutrientsOf,
+  kcalOf,
   oneOf,
   QUANTITY,
   type AmountUnit,
@@ -73,7 +73,7 @@ export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps)
         options={portions
           .filter((each) => !isBareWeight(each))
           .map((each) => ({ value: each, label: portionText(each) }))}
-        value={portions.find(({ label }) => unit === 'portion' && label === portion.label) ?? null}
+        value={portions.find(({ id }) => unit === 'portion' && id === portion.id) ?? null}
         onChange={choosePortion}
       >
         {portion.grams !== null && (
@@ -92,11 +92,7 @@ export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps)
         range={QUANTITY[unit]}
         step={STEP[unit]}
         result={
-          <Figure
-            variant="figure"
-            value={serving && formatNumber(nutrientsOf(serving).kcal)}
-            unit="kcal"
-          />
+          <Figure variant="figure" value={serving && formatNumber(kcalOf(serving))} unit="kcal" />
         }
         {...form.field('quantity')}
       />

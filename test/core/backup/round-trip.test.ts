@@ -131,17 +131,20 @@ test.each(Array.from({ length: BACKUP_VERSION }, (_, index) => index + 1))(
   },
 );
 
-test('a backup of an older diary goes through the same migrations as the diary', async () => {
-  const older = simulatedPhone();
-  older.file('diary.db').exec(diaryScript(1));
-  older.diary = createDatabase(older.file('diary.db').connect());
-  await older.diary.run(sql`CREATE TEMP TABLE memoPhotos (path)`);
+test.each([1, 2])(
+  'a backup of format %i goes through the same migrations as the diary',
+  async (format) => {
+    const older = simulatedPhone();
+    older.file('diary.db').exec(diaryScript(format));
+    older.diary = createDatabase(older.file('diary.db').connect());
+    if (format === 1) await older.diary.run(sql`CREATE TEMP TABLE memoPhotos (path)`);
 
-  const restored = await restoredFrom(await backUp(older));
+    const restored = await restoredFrom(await backUp(older));
 
-  await older.launch();
-  expect(await stateOf(restored)).toEqual(await stateOf(older));
-});
+    await older.launch();
+    expect(await stateOf(restored)).toEqual(await stateOf(older));
+  },
+);
 
 test('a purchase stays with its phone', async () => {
   const [buyer, other] = [await phoneWith('buyer'), await phoneWith('other')];

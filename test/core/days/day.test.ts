@@ -1,9 +1,7 @@
 import { summarizeDay } from '../../../src/core/days/day';
 import { summarizeRange } from '../../../src/core/days/range-summary';
 import { burnedKcal } from '../../../src/core/exercise/exercise';
-import { nutrientsOf } from '../../../src/core/foods/serving';
-import { totalNutrient } from '../../../src/core/nutrients/nutrients';
-import { exerciseOf, foodEntryOf, GOAL, portionOf, TODAY } from '../../support/examples';
+import { exerciseOf, foodEntryOf, GOAL, TODAY } from '../../support/examples';
 
 const WALK = exerciseOf({ weightUsedKg: 60 });
 
@@ -44,22 +42,6 @@ test.each([
 
 test('a total is the sum of the whole kcal that its rows show', () => {
   expect(dayOf([10.4, 10.4, 10.4]).intakeKcal).toBe(30);
-});
-
-test('portions and grams scale alike, and the unknown stays unknown', () => {
-  const portion = portionOf(234, { grams: 150, proteinG: 4, saltG: 0 });
-  const half = { kcal: 117, proteinG: 2, fatG: null, carbG: null, saltG: 0 };
-
-  expect(nutrientsOf({ portion, unit: 'portion', quantity: 0.5 })).toEqual(half);
-  expect(nutrientsOf({ portion, unit: 'gram', quantity: 75 })).toEqual(half);
-});
-
-test('a nutrient total tells unknown, partly known and zero apart', () => {
-  const foods = [portionOf(1, { fatG: 3, saltG: 0 }), portionOf(1, { saltG: 0 })];
-
-  expect(totalNutrient(foods, 'proteinG')).toEqual({ grams: null, isPartial: false });
-  expect(totalNutrient(foods, 'fatG')).toEqual({ grams: 3, isPartial: true });
-  expect(totalNutrient(foods, 'saltG')).toEqual({ grams: 0, isPartial: false });
 });
 
 test('averages leave out unlogged and incomplete days, today and days to come', () => {

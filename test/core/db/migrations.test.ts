@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Buffer } from 'buffer';
 import sql from 'sql-template-tag';
 import { summarizeDay } from '../../../src/core/days/day';
@@ -12,6 +14,7 @@ import { readCustomFoods } from '../../../src/core/own-foods/store/custom-foods'
 import { readPeriods } from '../../../src/core/periods/period-store';
 import { readSettings } from '../../../src/core/settings/settings-store';
 import { readDay } from '../../support/days';
+import { lacking } from '../../support/lacking';
 import { diaryScript, sqliteFile } from '../../support/sqlite';
 
 const FORMATS = MIGRATIONS.map((_, index) => index + 1);
@@ -28,6 +31,16 @@ async function schemaOf(file) {
   return rows.map((row) => row.sql.replace(/\s+/g, ' '));
 }
 
+// A format gets its line here when it is released. To change what it made, append a migration.
+test.each([
+  [1, 'a77926b3c6cabc6777b490eb6b148b2c13dd70160bda277e4ea5f81024f04d27'],
+  [2, '59d851b67e0961f57a15db4e9b3a0cc34dbef207fb390f69b41569c023a74ff2'],
+])('the migration to format %i is as it was released', (format, digest) => {
+  const text = MIGRATIONS[format - 1].map((statement) => statement.sql).join(';');
+
+  expect(bytesToHex(sha256(utf8ToBytes(text.replace(/\s+/g, ' '))))).toBe(digest);
+});
+
 describe.each(FORMATS)('a diary of format %i', (format) => {
   test('opens whole', async () => {
     const diary = await openDiary(diaryOfFormat(format).connect());
@@ -43,7 +56,7 @@ describe.each(FORMATS)('a diary of format %i', (format) => {
     });
     expect(log.foods).toMatchObject([
       { name: 'ごはん', periodId: 1, unit: 'gram', portion: { saltG: 0 } },
-      { name: 'Stew', periodId: 5, groupId: 1, portion: { saltG: null } },
+      { name: 'Stew', periodId: 5, groupId: 1, portion: lacking('saltG') },
     ]);
     expect(await readPeriods(diary)).toHaveLength(5);
     expect(await readColorGroups(diary)).toEqual([{ id: 1, name: 'Party', color: 'red' }]);

@@ -2,17 +2,16 @@ import fc from 'fast-check';
 import { summarizeDay } from '../../../src/core/days/day';
 import { summarizeRange } from '../../../src/core/days/range-summary';
 import { intakeKcalOf } from '../../../src/core/entries/food-entry';
-import { nutrientsOf } from '../../../src/core/foods/serving';
+import { totalNutrient } from '../../../src/core/foods/serving';
 import { chartRows, hasValue } from '../../../src/core/graphs/graph';
 import { GRAPH_IDS } from '../../../src/core/graphs/graph-types';
 import { scaleOf } from '../../../src/core/graphs/scale';
 import { inMonths, SPANS } from '../../../src/core/graphs/spans';
 import { roundTo, sum } from '../../../src/core/numbers/numbers';
-import { totalNutrient } from '../../../src/core/nutrients/nutrients';
 import { exerciseOf, foodEntryOf, GOAL, portionOf, tenths, TODAY } from '../../support/examples';
 import { columnOf, graphOf, logsEndingWith } from '../../support/graphs';
 
-const anyGrams = fc.option(tenths(0, 90));
+const anyGrams = fc.option(tenths(0, 90), { nil: undefined });
 
 const anyFood = fc
   .record({
@@ -98,7 +97,7 @@ test('nutrients and exercise are those of Day Detail', () => {
 
     for (const { label } of pfc.series.slice(1, 4)) {
       expect(columnOf(pfc, label)).toEqual(
-        days.map(({ foods }) => totalNutrient(foods.map(nutrientsOf), label.nutrient).grams),
+        days.map(({ foods }) => totalNutrient(foods, label.nutrient).amount),
       );
     }
     const burnedKcal = chartRows(graph('exerciseKcal')).map(({ values }) => values[0] ?? 0);

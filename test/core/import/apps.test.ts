@@ -1,3 +1,4 @@
+import { lacking } from '../../support/lacking';
 import { preview, read } from './files';
 
 test.each([
@@ -162,9 +163,9 @@ test('figures are for all that was eaten, sodium becomes salt, and a blank stays
     {
       unit: 'gram',
       quantity: 50,
-      portion: { grams: 50, kcal: 175, fatG: null, proteinG: 0, saltG: 2.54 },
+      portion: lacking('fatG', { grams: 50, kcal: 175, proteinG: 0, saltG: 2.54 }),
     },
-    { unit: 'portion', quantity: 1, portion: { label: '2 Each', kcal: 150, saltG: null } },
+    { unit: 'portion', quantity: 1, portion: lacking('saltG', { label: '2 Each', kcal: 150 }) },
   ]);
 });
 

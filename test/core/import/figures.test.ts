@@ -50,3 +50,9 @@ test.each([
     reasons: skipped.map(({ reason }) => reason),
   }).toEqual({ bodyFatPct: null, fatG: null, reasons: [], ...expected });
 });
+
+test.each(['µg', 'μg', '㎍', 'mcg', 'ug'])('a column in %s is not read as grams', async (unit) => {
+  const { food } = await preview(`Date,Food,Calories,Sodium (${unit})\n2026-09-05,Soup,40,500000`);
+
+  expect(food[0].portion.saltG).toBe(1.27);
+});

@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import Encoding from 'encoding-japanese';
 import { burnedKcal } from '../../../src/core/exercise/exercise';
-import { nutrientsOf } from '../../../src/core/foods/serving';
+import { kcalOf } from '../../../src/core/foods/serving';
 import { previewImport } from '../../../src/core/import/preview';
 import { openSheet } from '../../../src/core/import/sheet/open-sheet';
 import { readDiaryState } from '../../../src/core/import/store/read';
@@ -43,7 +43,7 @@ export const digest = ({ body, food, exercise, memos, skipped }) => [
   ...body.map(({ date, weightKg, bodyFatPct }) =>
     [date, `${weightKg} kg`, bodyFatPct && `${bodyFatPct}%`].filter(Boolean).join(' '),
   ),
-  ...food.map((entry) => `${entry.date} ${entry.name} ${nutrientsOf(entry).kcal}`),
+  ...food.map((entry) => `${entry.date} ${entry.name} ${kcalOf(entry)}`),
   ...exercise.map(
     (entry) => `${entry.date} ${entry.name} ${entry.minutes} min ${burnedKcal(entry)}`,
   ),

@@ -3,16 +3,18 @@ import Papa from 'papaparse';
 import { saveBodyEntry } from '../../../src/core/body/body-store';
 import { saveFoodEntry } from '../../../src/core/entries/food-entry-store';
 import { saveExerciseEntry } from '../../../src/core/exercise/exercise-store';
+import { csvHeader, csvRows } from '../../../src/core/export/csv';
+import { readEntries } from '../../../src/core/export/export-store';
 import { SUBJECTS } from '../../../src/core/export/subjects';
 import { readColorGroups, saveColorGroup } from '../../../src/core/groups/color-group-store';
 import { countAdditions } from '../../../src/core/import/plan/plan';
-import { readEntries } from '../../../src/core/import/store/read';
 import { MEMO_ICONS } from '../../../src/core/memos/memo';
 import { saveMemoNote } from '../../../src/core/memos/memo-store';
+import { knownFigures, mapNutrients } from '../../../src/core/nutrients/nutrients';
 import { readPeriods, savePeriod } from '../../../src/core/periods/period-store';
 import { guardText } from '../../../src/core/text/text-guard';
 import { DIARY_RANGE } from '../../../src/core/time/dates';
-import { csvHeader, csvRows } from '../../../src/i18n/export-tables';
+import { exportWords } from '../../../src/i18n/export-text';
 import { translations } from '../../../src/i18n/translations';
 import { tenths } from '../../support/examples';
 import { onboardedDiary } from '../../support/sqlite';
@@ -50,15 +52,18 @@ const foodIn = (unit, quantity, grams) =>
     brand: fc.option(text),
     unit: fc.constant(unit),
     quantity,
-    portion: fc.record({
-      label: text,
-      grams,
-      kcal: tenths(0, 9999),
-      proteinG: nutrient,
-      fatG: nutrient,
-      carbG: nutrient,
-      saltG: nutrient,
-    }),
+    portion: fc
+      .record({
+        label: text,
+        grams,
+        kcal: tenths(0, 9999),
+        figures: fc.record(mapNutrients(() => nutrient)),
+      })
+      .map(({ figures, ...rest }) => ({
+        id: rest.label,
+        ...rest,
+        ...knownFigures((key) => figures[key]),
+      })),
   });
 
 const some = (entry) => fc.array(entry, { minLength: 1 });
@@ -103,10 +108,14 @@ async function diaryWith({ names: [period, group], food, exercise, body, memos }
   return diary;
 }
 
-async function exported(diary, subject, t) {
-  const context = { periods: await readPeriods(diary), groups: await readColorGroups(diary), t };
+async function exported(diary, subject, words) {
+  const context = {
+    periods: await readPeriods(diary),
+    groups: await readColorGroups(diary),
+    words,
+  };
   return (
-    csvHeader(subject, t) +
+    csvHeader(subject, words) +
     csvRows(subject, await readEntries[subject](diary, DIARY_RANGE), context)
   );
 }
@@ -140,7 +149,7 @@ test.each([
         const [source, copy] = [await diaryWith(contents), await onboardedDiary()];
 
         for (const subject of SUBJECTS) {
-          const file = save(await exported(source, subject, translations[language]));
+          const file = save(await exported(source, subject, exportWords(translations[language])));
 
           expect((await importInto(copy, file)).skipped).toEqual([]);
           expect(await entriesOf(copy, subject)).toEqual(await entriesOf(source, subject));
@@ -172,7 +181,7 @@ test.each(['Rice', '100 g', '1人前', 'Mayonnaise', '7-Eleven'])('%j needs no g
 
 test('a total that was changed in the spreadsheet wins over the portion’s figure', async () => {
   const row = '2026-09-05,12:00,Lunch,,Stew,,500,20,,,,2,portion,1 bowl,,300,10,,,,11:00-13:59';
-  const { food } = await preview(csvHeader('food', translations.en) + row);
+  const { food } = await preview(csvHeader('food', exportWords(translations.en)) + row);
 
   expect(food).toMatchObject([{ quantity: 2, portion: { kcal: 250, proteinG: 10 } }]);
 });

@@ -19,6 +19,7 @@ import { TIER } from '../../../src/core/search/ranking/rank';
 import { addDays } from '../../../src/core/time/dates';
 import { catalogueFood, catalogueOf, PORTION } from '../../support/catalogue';
 import { foodEntryOf, portionOf, TODAY } from '../../support/examples';
+import { lacking } from '../../support/lacking';
 import { onboardedDiary } from '../../support/sqlite';
 
 const [BREAKFAST, LUNCH] = [1, 2];
@@ -134,7 +135,7 @@ test('a dish shares out its ingredients, knows only what all of them know, and s
   const id = await saveFoodSet(diary, dish);
 
   const [{ serving }] = (await offers({ query: 'hotpot' })).flatMap((section) => section.offers);
-  expect(serving.portion).toMatchObject({ kcal: 350, proteinG: 17.5, fatG: null, grams: null });
+  expect(serving.portion).toEqual(lacking('fatG', { kcal: 350, proteinG: 17.5, grams: null }));
 
   const undo = await deleteFoodSet(diary, id);
   expect(await readFoodSets(diary)).toEqual([]);

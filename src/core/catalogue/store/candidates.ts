@@ -3,8 +3,7 @@ import type { Statements } from '../../db/database';
 import type { Market } from '../../foods/market';
 import type { Lookup, Term } from '../../search/full-text';
 import type { Candidate, Tier } from '../../search/ranking/rank';
-import { hasIdIn, isOnMenuOf } from './select-foods';
-import { selectJson } from './select-json';
+import { hasIdIn, isOnMenuOf, selectJson } from './select-foods';
 
 export type CandidateRow = [
   id: string,

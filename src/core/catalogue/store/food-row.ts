@@ -1,17 +1,18 @@
 import { raw } from 'sql-template-tag';
 import type { Food, Portion, Publisher } from '../../foods/food';
+import { NUTRIENT_KEYS } from '../../nutrients/nutrients';
 import type { Language } from '../../text/language';
 
-/** Without keys, which would take up a third of the file. */
+/**
+ * A portion as the catalogue stores it: without keys, which would take up a third of the file. The
+ * figures are in the order of `NUTRIENT_KEYS`, and end with the last one that is known.
+ */
 export type PackedPortion = [
   labelJa: string | null,
   labelEn: string | null,
   grams: number | null,
   kcal: number,
-  proteinG: number | null,
-  fatG: number | null,
-  carbG: number | null,
-  saltG: number | null,
+  ...figures: (number | null)[],
 ];
 
 export type FoodRow = [
@@ -32,17 +33,16 @@ export const foodRowJson = (language: Language) =>
     publisher, as_of
   ) || ',' || portions || ']'`);
 
-function unpackPortion(portion: PackedPortion, language: Language): Portion {
-  const [ja, en, grams, kcal, proteinG, fatG, carbG, saltG] = portion;
-  return {
-    label: { ja, en }[language] ?? ja ?? en ?? '',
-    grams,
-    kcal,
-    proteinG,
-    fatG,
-    carbG,
-    saltG,
-  };
+function unpackPortion(packed: PackedPortion, language: Language): Portion {
+  const [ja, en, grams, kcal, ...figures] = packed;
+  const id = ja ?? en ?? '';
+  const portion: Portion = { id, label: { ja, en }[language] ?? id, grams, kcal };
+
+  figures.forEach((figure, index) => {
+    const key = NUTRIENT_KEYS[index];
+    if (key && figure !== null) portion[key] = figure;
+  });
+  return portion;
 }
 
 export function foodOfRow(row: FoodRow, language: Language): Food {

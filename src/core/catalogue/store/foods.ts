@@ -8,13 +8,36 @@ import { search } from '../../search/search';
 import { spacedWords } from '../../search/words/search-text';
 import type { Language } from '../../text/language';
 import { candidatesById, lookUpCandidates } from './candidates';
-import { keepingLast } from './keeping-last';
 import { hasIdIn, selectFoods } from './select-foods';
 
 /** A food of the catalogue, by its id, or one of the user's own. */
 type FoodReference = string | OwnFood;
 
 const isId = (reference: FoodReference) => typeof reference === 'string';
+
+type ReadById<Value> = (
+  catalogue: Statements,
+  ids: readonly string[],
+) => Promise<Map<string, Value | undefined>>;
+
+/**
+ * Reads only the ids that the last call did not ask for. A catalogue never changes, and a keystroke
+ * mostly needs the foods that the one before it did.
+ */
+function keepingLast<Value>(read: ReadById<Value>): ReadById<Value> {
+  const lastRead = new WeakMap<Statements, Map<string, Value | undefined>>();
+
+  return async (catalogue, ids) => {
+    const last = lastRead.get(catalogue);
+    const newIds = ids.filter((id) => !last?.has(id));
+    const fresh = newIds.length > 0 ? await read(catalogue, newIds) : null;
+
+    const values = new Map<string, Value | undefined>();
+    for (const id of ids) values.set(id, last?.get(id) ?? fresh?.get(id));
+    lastRead.set(catalogue, values);
+    return values;
+  };
+}
 
 const readerIn = (language: Language) =>
   keepingLast(async (catalogue, ids) => {

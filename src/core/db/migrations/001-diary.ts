@@ -48,7 +48,13 @@ export const createDiary = [
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     name TEXT NOT NULL CHECK (name <> ''),
     reading TEXT NOT NULL,
-    ${portionColumns()}
+    portionLabel TEXT NOT NULL,
+    portionGrams REAL CHECK (portionGrams > 0),
+    kcal REAL NOT NULL CHECK (kcal >= 0),
+    proteinG REAL CHECK (proteinG >= 0),
+    fatG REAL CHECK (fatG >= 0),
+    carbG REAL CHECK (carbG >= 0),
+    saltG REAL CHECK (saltG >= 0)
   ) STRICT`,
 
   sql`CREATE TABLE foodEntries (
@@ -60,7 +66,13 @@ export const createDiary = [
     foodId TEXT,
     name TEXT NOT NULL CHECK (name <> ''),
     brand TEXT,
-    ${portionColumns()},
+    portionLabel TEXT NOT NULL,
+    portionGrams REAL CHECK (portionGrams > 0),
+    kcal REAL NOT NULL CHECK (kcal >= 0),
+    proteinG REAL CHECK (proteinG >= 0),
+    fatG REAL CHECK (fatG >= 0),
+    carbG REAL CHECK (carbG >= 0),
+    saltG REAL CHECK (saltG >= 0),
     unit TEXT NOT NULL,
     quantity REAL NOT NULL,
     createdAt TEXT NOT NULL DEFAULT CURRENT_TIMESTAMP,
@@ -101,14 +113,3 @@ export const createDiary = [
     bodyFatPct REAL CHECK (bodyFatPct BETWEEN 3 AND 70)
   ) STRICT`,
 ];
-
-export function portionColumns() {
-  return sql`
-    portionLabel TEXT NOT NULL,
-    portionGrams REAL CHECK (portionGrams > 0),
-    kcal REAL NOT NULL CHECK (kcal >= 0),
-    proteinG REAL CHECK (proteinG >= 0),
-    fatG REAL CHECK (fatG >= 0),
-    carbG REAL CHECK (carbG >= 0),
-    saltG REAL CHECK (saltG >= 0)`;
-}

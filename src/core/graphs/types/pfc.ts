@@ -1,7 +1,6 @@
 import { intakeKcalOf, type FoodEntry } from '../../entries/food-entry';
-import { nutrientsOf } from '../../foods/serving';
+import { totalNutrient } from '../../foods/serving';
 import { roundUp } from '../../numbers/numbers';
-import { totalNutrient } from '../../nutrients/nutrients';
 import { dailyAverage, foodByDay, totalOf, type Column } from '../columns';
 import type { Graph } from '../graph';
 import type { GraphSource } from '../source';
@@ -15,7 +14,7 @@ const MACROS = [
 ] as const;
 
 const lacksFigure = ({ portion }: FoodEntry) =>
-  MACROS.some(({ nutrient }) => portion[nutrient] === null);
+  MACROS.some(({ nutrient }) => portion[nutrient] === undefined);
 
 /** How much of the kcal came from foods with all three figures. Rounded down, so 100 means all. */
 function knownPercent(entries: readonly FoodEntry[]): number {
@@ -27,10 +26,10 @@ const KNOWN: Column = { label: 'known', unit: 'share', of: ({ foods }) => knownP
 
 export function pfcTotals(source: GraphSource): Graph {
   const gramsOn = new Map(
-    source.days.map(({ date, foods }) => {
-      const eaten = foods.map(nutrientsOf);
-      return [date, MACROS.map(({ nutrient }) => totalNutrient(eaten, nutrient).grams)];
-    }),
+    source.days.map(({ date, foods }) => [
+      date,
+      MACROS.map(({ nutrient }) => totalNutrient(foods, nutrient).amount),
+    ]),
   );
   const total: Column = {
     label: 'total',
@@ -56,9 +55,8 @@ export function pfcTotals(source: GraphSource): Graph {
 /** Shares of the energy, which is how a PFC balance is stated. */
 export function pfcShare(source: GraphSource): Graph {
   const entries = entriesOf(source);
-  const eaten = entries.map(nutrientsOf);
   const slices = MACROS.map(({ nutrient, color, kcalPerGram }) => {
-    const { grams } = totalNutrient(eaten, nutrient);
+    const grams = totalNutrient(entries, nutrient).amount;
     return { label: { nutrient }, color, grams, kcal: grams && grams * kcalPerGram };
   });
   const totalKcal = totalOf(slices.map(({ kcal }) => kcal)) ?? 0;

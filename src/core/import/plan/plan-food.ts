@@ -1,7 +1,7 @@
 import type { Draft } from '../../db/draft';
 import { BARE_KCAL_ID } from '../../entries/bare-kcal';
 import type { FoodEntry } from '../../entries/food-entry';
-import { nutrientsOf } from '../../foods/serving';
+import { kcalOf } from '../../foods/serving';
 import { groupBy } from '../../numbers/group-by';
 import { countSteps, type OnProgress } from '../../tasks/progress';
 import type { FoundFood } from '../rows/read-food';
@@ -11,7 +11,7 @@ import { createSorter } from './sorting';
 
 type Entry = Draft<FoodEntry>;
 
-const foodKey = (entry: Entry) => `${nutrientsOf(entry).kcal} ${entry.name}`;
+const foodKey = (entry: Entry) => `${kcalOf(entry)} ${entry.name}`;
 
 /** Either the time or the period is enough, since periods can be edited between two imports. */
 const KEYS = [

@@ -1,7 +1,11 @@
 import { oneOf, type Serving } from '../../foods/serving';
-import { mapNutrients } from '../../nutrients/nutrients';
-import { saltOfSodium } from '../../nutrients/salt';
-import { NUTRIENT_G, PORTION_KCAL } from '../../own-foods/custom-food';
+import {
+  knownFigures,
+  nutrientRange,
+  saltOfSodium,
+  type NutrientKey,
+} from '../../nutrients/nutrients';
+import { PORTION_KCAL } from '../../own-foods/custom-food';
 import { parseFigure } from '../cells/figure-text';
 import { parseMeal, type MealItem } from '../cells/meal-text';
 import { isBlank } from '../cells/words';
@@ -62,21 +66,27 @@ function readEntry(row: Row, name: string): FoundFood | null {
   if (value === null) return name ? row.skip('noKcal', name) : null;
   if (value === 0 && !name) return null;
 
-  // An exported row may hold twenty portions.
-  const [kcalRange, gramsRange] = kcalEach ? [ANY_AMOUNT, ANY_AMOUNT] : [ROW_KCAL, NUTRIENT_G];
   const pieces = piecesOf(row, value);
-  const kcal = essential(row, value * pieces, kcalRange, column);
+  // An exported row may hold twenty portions.
+  const kcal = essential(row, value * pieces, kcalEach ? ANY_AMOUNT : ROW_KCAL, column);
   if (kcal === null) return null;
 
-  const gramsEaten = (field: Field, grams = measure(row, field)) =>
-    detail(row, grams === null ? null : grams * pieces, gramsRange, row.table.columns[field]);
+  function eaten(key: NutrientKey, field: Field, figure: number | null) {
+    if (figure === null) return null;
 
-  const totals = { kcal, ...mapNutrients((key) => gramsEaten(key)) };
-  totals.saltG ??= gramsEaten('sodium', saltOfSodium(measure(row, 'sodium')));
+    const range = kcalEach ? ANY_AMOUNT : nutrientRange(key);
+    return detail(row, figure * pieces, range, row.table.columns[field]);
+  }
+
+  const figures = knownFigures(
+    (key) =>
+      eaten(key, key, measure(row, key)) ??
+      (key === 'saltG' ? eaten(key, 'sodium', saltOfSodium(measure(row, 'sodium'))) : null),
+  );
 
   const isBareKcal = !name || (kcalEach !== undefined && !textOf(row, 'unit'));
   const title = name || row.meal || (column?.title ?? '');
-  return foodOf(row, title, readServing(row, totals), isBareKcal);
+  return foodOf(row, title, readServing(row, { kcal, ...figures }), isBareKcal);
 }
 
 /** A meal's cell holds its kcal, its foods with their kcal, or its foods with the kcal next door. */
@@ -97,7 +107,7 @@ function foodOfItem(row: Row, item: MealItem, { meal, food, kcal: column = food 
   const kcal = essential(row, item.kcal, ROW_KCAL, column);
   if (kcal === null) return null;
 
-  const serving = oneOf({ label: '', grams: null, kcal, ...mapNutrients(() => null) });
+  const serving = oneOf({ id: '', label: '', grams: null, kcal });
   return foodOf({ ...row, meal }, item.name || food.title, serving, !item.name);
 }
 

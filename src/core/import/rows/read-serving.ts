@@ -1,13 +1,13 @@
 import { oneOf, QUANTITY, type Serving } from '../../foods/serving';
 import { roundTo } from '../../numbers/numbers';
-import { mapNutrients, type Nutrients } from '../../nutrients/nutrients';
+import { knownFigures, NUTRIENTS, type Nutrients } from '../../nutrients/nutrients';
 import { parseFigure } from '../cells/figure-text';
 import { DECIMALS, detailOf, measure, NAME_MAX_LENGTH, textOf, within, type Row } from './row';
 
 export const ANY_AMOUNT = { min: 0, max: 1e8, decimals: DECIMALS };
 
 /** How far a total may be from its portion's figure through the export's rounding alone. */
-const ROUNDING = { kcal: 0.501, grams: 0.0501 };
+const roundingAt = (decimals: number) => 0.501 / 10 ** decimals;
 
 /** The amount as a count of portions or of grams, which is how the diary's own export gives it. */
 function countedServing(row: Row, totals: Nutrients): Serving | null {
@@ -19,19 +19,21 @@ function countedServing(row: Row, totals: Nutrients): Serving | null {
   const portions = grams && unit === 'gram' ? quantity / grams : quantity;
 
   // A total that was changed in a spreadsheet wins over the portion's figure.
-  function perPortion(key: keyof Nutrients, total: number, rounding: number) {
+  function perPortion(key: keyof Nutrients, total: number, decimals: number) {
     const each = detailOf(row, `${key}Each`, ANY_AMOUNT);
-    const agrees = each !== null && Math.abs(each * portions - total) <= rounding;
+    const agrees = each !== null && Math.abs(each * portions - total) <= roundingAt(decimals);
     return agrees ? each : roundTo(total / portions, DECIMALS);
   }
 
+  const label = textOf(row, 'portion');
   const portion = {
-    label: textOf(row, 'portion'),
+    id: label,
+    label,
     grams,
-    kcal: perPortion('kcal', totals.kcal, ROUNDING.kcal),
-    ...mapNutrients((key) => {
+    kcal: perPortion('kcal', totals.kcal, 0),
+    ...knownFigures((key) => {
       const total = totals[key];
-      return total === null ? null : perPortion(key, total, ROUNDING.grams);
+      return total === undefined ? null : perPortion(key, total, NUTRIENTS[key].decimals);
     }),
   };
   return { portion, unit, quantity };
@@ -44,12 +46,13 @@ function wholeServing(row: Row, totals: Nutrients): Serving {
   const isWeighed = figure && (figure.unit ?? row.table.columns.amount?.unit) === 'g';
   const grams = isWeighed ? within(figure.value, QUANTITY.gram) : null;
   if (grams) {
-    return { portion: { label: `${grams} g`, grams, ...totals }, unit: 'gram', quantity: grams };
+    const label = `${grams} g`;
+    return { portion: { id: label, label, grams, ...totals }, unit: 'gram', quantity: grams };
   }
 
   const parts = [textOf(row, 'portion'), amount.replace(/\.0+\b/, '')];
   const label = parts.filter(Boolean).join(' × ').slice(0, NAME_MAX_LENGTH);
-  return oneOf({ label, grams: null, ...totals });
+  return oneOf({ id: label, label, grams: null, ...totals });
 }
 
 /** Its portion's label is empty if the file gives no amount. */

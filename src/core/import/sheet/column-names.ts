@@ -1,9 +1,16 @@
 import {
+  mapNutrients,
+  NUTRIENT_KEYS,
+  NUTRIENTS,
+  type NutrientKey,
+} from '../../nutrients/nutrients';
+import {
   GRAMS,
   KILOCALORIES,
   KILOGRAMS,
   MILLIGRAMS,
   MINUTES,
+  NUTRIENT_SCALES,
   PERCENT,
   type Scale,
 } from '../cells/units';
@@ -13,6 +20,18 @@ const column = (names: string, scale?: Scale) => ({
   /** Only a column of figures has one. */
   scale,
 });
+
+const eatenColumn = (key: NutrientKey) =>
+  column(NUTRIENTS[key].headings, NUTRIENT_SCALES[NUTRIENTS[key].unit]);
+
+function perPortionColumn(key: NutrientKey) {
+  const { names, scale } = eatenColumn(key);
+  return { names: names.flatMap((name) => [`${name}perportion`, `1食分の${name}`]), scale };
+}
+
+const PER_PORTION_COLUMNS = Object.fromEntries(
+  NUTRIENT_KEYS.map((key) => [`${key}Each`, perPortionColumn(key)]),
+) as Record<`${NutrientKey}Each`, ReturnType<typeof column>>;
 
 /**
  * What apps and people call each column, without its unit, spaces or capitals. The best name comes
@@ -45,7 +64,7 @@ export const COLUMN_NAMES = {
   weightUnit: column('weightunit'),
   /** Without a unit, this may have been eaten or measured. */
   bareFat: column('fat 脂肪'),
-  fatG: column('fat fats f 脂質 脂質量 脂肪', GRAMS),
+  ...mapNutrients(eatenColumn),
   bodyFat: column(
     `bodyfat bodyfatrate fatratio fatrate bf pbf fat
     朝体脂肪率 朝の体脂肪率 体脂肪率朝 体脂肪率 体脂肪 脂肪率 脂肪`,
@@ -73,9 +92,6 @@ export const COLUMN_NAMES = {
     KILOCALORIES,
   ),
   totalKcal: column('totalcalories total subtotal 合計カロリー 総カロリー 合計 小計', KILOCALORIES),
-  proteinG: column('protein proteins prot p たんぱく質 タンパク質 蛋白質 たん白質', GRAMS),
-  carbG: column('carbohydrate carbohydrates carbs carb c 炭水化物', GRAMS),
-  saltG: column('salt 食塩相当量 塩分 食塩', GRAMS),
   sodium: column('sodium sod ナトリウム', MILLIGRAMS),
   amount: column(
     `amount quantity qty servings value weight g
@@ -89,10 +105,7 @@ export const COLUMN_NAMES = {
   portion: column('portion servingsize serving 1食分'),
   portionGrams: column('portionweight 1食分の重さ', GRAMS),
   kcalEach: column('caloriesperportion 1食分のカロリー', KILOCALORIES),
-  proteinGEach: column('proteinperportion 1食分のたんぱく質', GRAMS),
-  fatGEach: column('fatperportion 1食分の脂質', GRAMS),
-  carbGEach: column('carbohydrateperportion 1食分の炭水化物', GRAMS),
-  saltGEach: column('saltperportion 1食分の食塩相当量', GRAMS),
+  ...PER_PORTION_COLUMNS,
 
   exercise: column(`exercise exercisename activity workout
     運動 運動名 運動内容 種目`),
@@ -114,6 +127,11 @@ export const COLUMN_NAMES = {
 export type Field = keyof typeof COLUMN_NAMES;
 
 /** Only these run into thousands, so only here can `1,240` or `1.240` be a whole number. */
-export const IN_THOUSANDS: readonly Field[] = ['kcal', 'burned', 'sodium'];
+export const IN_THOUSANDS: readonly Field[] = [
+  'kcal',
+  'burned',
+  'sodium',
+  ...NUTRIENT_KEYS.filter((key) => NUTRIENTS[key].unit !== 'g'),
+];
 
 export const FIELDS = Object.keys(COLUMN_NAMES) as Field[];

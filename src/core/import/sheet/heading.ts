@@ -19,7 +19,7 @@ export type Columns = Partial<Record<Field, Column>>;
 
 const BRACKETS = /[([（【].{0,60}[)\]）】]/s;
 const UNIT_WORD =
-  /(?:\bin )?(kgs?|kcals?|%|キロ(?:カロリー|グラム)?|ポンド|グラム|(?<=\()(?:[hs]|時間|秒)(?=\))|(?<=^|\()分(?=$|\))|(?<![a-z])(?:lbs?|pounds|kilograms|st|stones?|m?g|grams|cals?|kj|pct|percent(?:age)?|mins?|minutes|hours)(?![a-z]))/g;
+  /(?:\bin )?(kgs?|kcals?|%|キロ(?:カロリー|グラム)?|ポンド|グラム|(?<=\()(?:[hs]|時間|秒)(?=\))|(?<=^|\()分(?=$|\))|(?<![a-z])(?:lbs?|pounds|kilograms|st|stones?|(?:mc?|[uµμ])?g|grams|cals?|kj|pct|percent(?:age)?|mins?|minutes|hours)(?![a-z]))/g;
 
 /** Remarks that make a column something other than what was weighed or eaten. */
 const DERIVED =

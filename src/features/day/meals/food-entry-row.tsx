@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { FoodEntry } from '../../../core/entries/food-entry';
-import { nutrientsOf } from '../../../core/foods/serving';
+import { kcalOf } from '../../../core/foods/serving';
 import { formatKcal, formatTime, joinDetails, joinSpoken } from '../../../i18n/format';
 import { helpingText } from '../../../i18n/names';
 import { useSetup } from '../../../queries/setup';
@@ -14,7 +14,7 @@ import { EntryGlow } from './entry-glow';
 export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolean }) {
   const navigation = useNavigation();
   const group = useSetup().groups.find(({ id }) => id === entry.groupId);
-  const { kcal } = nutrientsOf(entry);
+  const kcal = kcalOf(entry);
 
   return (
     <View>

@@ -26,6 +26,8 @@ export const transfer = defineMessages({
       body: 'Date,Weight (kg),Body fat (%)',
       memos: 'Date,Memo,Memo icons',
     },
+    nutrientHeadings: (name: string, unit: string) =>
+      `${name} (${unit}),${name} per portion (${unit})`,
 
     import: 'Import from CSV',
     importHint: 'From another app, a scale or a spreadsheet',
@@ -100,6 +102,7 @@ export const transfer = defineMessages({
       body: '日付,体重(kg),体脂肪率(%)',
       memos: '日付,メモ,メモのアイコン',
     },
+    nutrientHeadings: (name, unit) => `${name}(${unit}),1食分の${name}(${unit})`,
 
     import: 'CSVから取り込む',
     importHint: 'アプリや体重計、自作の表から',

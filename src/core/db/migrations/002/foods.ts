@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { portionColumns } from '../001-diary';
 
 // A `foodId` may name a food of the catalogue, which is another file, so it has no foreign key.
 export const addOwnFoods = [
@@ -29,7 +28,13 @@ export const addOwnFoods = [
     foodId TEXT,
     name TEXT NOT NULL CHECK (name <> ''),
     brand TEXT,
-    ${portionColumns()},
+    portionLabel TEXT NOT NULL,
+    portionGrams REAL CHECK (portionGrams > 0),
+    kcal REAL NOT NULL CHECK (kcal >= 0),
+    proteinG REAL CHECK (proteinG >= 0),
+    fatG REAL CHECK (fatG >= 0),
+    carbG REAL CHECK (carbG >= 0),
+    saltG REAL CHECK (saltG >= 0),
     unit TEXT NOT NULL CHECK (unit = 'portion' OR unit = 'gram' AND portionGrams IS NOT NULL),
     quantity REAL NOT NULL CHECK (quantity > 0)
   ) STRICT`,

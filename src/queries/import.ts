@@ -1,48 +1,16 @@
-import type { Entries, Subject } from '../core/export/subjects';
 import type { Answers, Question, Refusal } from '../core/import/outcomes';
 import type { ImportPlan } from '../core/import/plan/plan';
 import { previewImport, type Destination } from '../core/import/preview';
 import { openSheet } from '../core/import/sheet/open-sheet';
 import type { Sheet } from '../core/import/sheet/tables';
-import { countEntries, readDiaryState, readEntries } from '../core/import/store/read';
+import { readDiaryState } from '../core/import/store/read';
 import { saveImport } from '../core/import/store/save-import';
-import { pace, stretch, type OnProgress } from '../core/tasks/progress';
-import type { DateRange } from '../core/time/dates';
-import { csvHeader, csvRows } from '../i18n/export-tables';
+import { stretch, type OnProgress } from '../core/tasks/progress';
 import { importWords } from '../i18n/import-text';
 import { useMessages } from '../i18n/language-context';
 import { useToday } from './device/clock';
 import { useServices } from './device/services-context';
-import { useDiary, useDiaryQuery, useWrite } from './live/diary';
-import { useSetup } from './setup';
-
-export const useEntryCounts = (range: DateRange) =>
-  useDiaryQuery(['entryCounts', range], (diary) => countEntries(diary, range));
-
-export function useShareCsv() {
-  const t = useMessages();
-  const diary = useDiary();
-  const today = useToday();
-  const { files } = useServices();
-  const { periods, groups } = useSetup();
-
-  return async (subject: Subject, range: DateRange, onProgress: OnProgress) => {
-    const entries: readonly Entries[Subject][number][] = await readEntries[subject](diary, range);
-    const inBatches = pace(entries.length, onProgress);
-    const utf8 = new TextEncoder();
-
-    await files.share({
-      name: `calorie-diary-${subject}-${today}.csv`,
-      mimeType: 'text/csv',
-      async write(append) {
-        await append(utf8.encode(csvHeader(subject, t)));
-        await inBatches(entries, (batch) =>
-          append(utf8.encode(csvRows(subject, batch, { periods, groups, t }))),
-        );
-      },
-    });
-  };
-}
+import { useDiary, useWrite } from './live/diary';
 
 /** A file whose table was found, and what the answers so far make of it. */
 export interface OpenedFile {
