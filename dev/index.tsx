@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { App } from '../src/app/app';
 import { messageOf } from '../src/core/failures/failure';
 import { useFontsSettled } from '../src/ui/theme/fonts';
+import { dropSecondClicks } from './browser/double-clicks';
 import { treatMouseAsFinger } from './browser/mouse-as-finger';
 import { handleOverlayKeys } from './browser/overlay-keys';
 import { createBrowserServices } from './browser-services';
@@ -22,6 +23,7 @@ async function start(): Promise<ReactNode> {
 }
 
 treatMouseAsFinger();
+dropSecondClicks();
 handleOverlayKeys();
 const started = start();
 

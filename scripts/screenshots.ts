@@ -61,7 +61,8 @@ async function shootScenes(browser: Browser, url: string) {
 
 async function main() {
   const server = await serveWebExport();
-  const browser = await chromium.launch(chromiumOptions());
+  // Slowed, or two taps that share a spot would be a double tap.
+  const browser = await chromium.launch({ ...chromiumOptions(), slowMo: 350 });
 
   const sheet = await browser.newPage();
   const style = 'display: flex; width: max-content; gap: 20px; padding: 20px; background: #e9e2df';

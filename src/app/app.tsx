@@ -7,6 +7,7 @@ import { DefaultLook } from '../features/appearance/looks';
 import type { Services } from '../platform/services';
 import { ServicesContext } from '../queries/device/services-context';
 import { createQueryClient } from '../queries/live/query-client';
+import { DoubleTapGuard } from '../ui/controls/double-taps';
 import { LargeTextProvider } from '../ui/layout/large-text';
 import { StartUp } from './start-up';
 import { ZoneFollower } from './zone-follower';
@@ -23,7 +24,9 @@ export function App({ services }: { services: Services }) {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <LargeTextProvider>
-                  <StartUp />
+                  <DoubleTapGuard>
+                    <StartUp />
+                  </DoubleTapGuard>
                 </LargeTextProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

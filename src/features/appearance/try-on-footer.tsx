@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ThemeName } from '../../core/appearance/appearance';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/controls/button';
-import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { Text } from '../../ui/text/text';
 
@@ -18,7 +17,6 @@ export function TryOnFooter({ name }: { name: ThemeName }) {
         {notice}
       </Text>
       <Button label={t.premium.seeMore} onPress={() => navigation.navigate('Premium')} />
-      <DoubleTapShield />
     </>
   );
 }

@@ -5,7 +5,6 @@ import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
 import { BAR_TEXT } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
-import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
@@ -39,7 +38,6 @@ export function AdditionsTray({ additions, onUndo, onDone }: AdditionsTrayProps)
       <Column style={styles.done}>
         <Button label={t.food.done} onPress={onDone} />
       </Column>
-      <DoubleTapShield key={additions.length} />
     </Row>
   );
 }

@@ -6,7 +6,6 @@ import { useToday } from '../../queries/device/clock';
 import { Speech } from '../../ui/characters/speech';
 import { Card } from '../../ui/layout/card';
 import { ListRow } from '../../ui/lists/list-row';
-import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 
 function choicesOf(question: Question, today: DateKey, t: Messages): [string, Answers][] {
@@ -46,7 +45,6 @@ export function ImportQuestion({ question, onAnswer }: ImportQuestionProps) {
         {choicesOf(question, today, t).map(([label, answer]) => (
           <ListRow key={label} title={label} onPress={() => onAnswer(answer)} />
         ))}
-        <DoubleTapShield />
       </Card>
     </>
   );

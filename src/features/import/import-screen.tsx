@@ -7,7 +7,6 @@ import { Button, type Emphasis } from '../../ui/controls/button';
 import { useUnfinishedWork } from '../../ui/forms/unfinished-work';
 import { Header } from '../../ui/layout/header';
 import { Screen, ScrollBody } from '../../ui/layout/screen';
-import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
 import { useTask } from '../../ui/overlays/use-task';
 import { EmptyState } from '../../ui/status/empty-state';
 import { useAnnouncement } from '../../ui/status/use-announcement';
@@ -39,15 +38,12 @@ export function ImportScreen() {
     <Screen
       header={<Header title={t.transfer.import} />}
       footer={
-        <>
-          <Button
-            label={file ? t.transfer.chooseAnother : t.transfer.choose}
-            icon="import"
-            emphasis={emphasis}
-            onPress={choose}
-          />
-          <DoubleTapShield />
-        </>
+        <Button
+          label={file ? t.transfer.chooseAnother : t.transfer.choose}
+          icon="import"
+          emphasis={emphasis}
+          onPress={choose}
+        />
       }
     >
       <ScrollBody>{body}</ScrollBody>

@@ -20,6 +20,7 @@ export interface IconKey {
   icon: IconName;
   label: string;
   disabled?: boolean;
+  repeatable?: boolean;
   onPress: () => unknown;
 }
 
@@ -41,6 +42,7 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps) {
   const digitKey = (digit: string) => (
     <Touchable
       key={digit}
+      repeatable
       label={digit}
       disabled={disabled}
       onPress={() => onDigit(digit)}
@@ -68,7 +70,13 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps) {
       <Row gap="xl">
         {extraKey ? iconKey(extraKey) : <View style={place} />}
         {digitKey('0')}
-        {iconKey({ icon: 'backspace', label: t.deleteDigit, disabled, onPress: onDelete })}
+        {iconKey({
+          icon: 'backspace',
+          label: t.deleteDigit,
+          disabled,
+          repeatable: true,
+          onPress: onDelete,
+        })}
       </Row>
     </Column>
   );

@@ -5,7 +5,6 @@ import { useEraseEverything } from '../../queries/live/connection';
 import { usePasscodeActions } from '../../queries/passcode';
 import { Button } from '../../ui/controls/button';
 import { Column } from '../../ui/layout/layout';
-import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
 import { Text } from '../../ui/text/text';
 import { Guard } from './guard';
 import { useAttempt } from './use-attempt';
@@ -68,7 +67,6 @@ export function WaysOut({ sensor, minutesLeft, onRecognized, onClose }: WaysOutP
         </Text>
       )}
       <Button label={t.common.back} emphasis="plain" onPress={onClose} />
-      <DoubleTapShield />
     </Column>
   );
 }

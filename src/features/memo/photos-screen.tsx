@@ -29,6 +29,7 @@ export function PhotosScreen({ route }: ScreenProps<'Photos'>) {
   const footer = photos.length > 1 && (
     <Row justify="center" gap="xl">
       <IconButton
+        repeatable
         icon="previous"
         emphasis="soft"
         label={t.memo.previousPhoto}
@@ -37,6 +38,7 @@ export function PhotosScreen({ route }: ScreenProps<'Photos'>) {
       />
       <Text bold>{`${shown + 1} / ${photos.length}`}</Text>
       <IconButton
+        repeatable
         icon="next"
         emphasis="soft"
         label={t.memo.nextPhoto}

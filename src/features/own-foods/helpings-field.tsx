@@ -11,7 +11,6 @@ import type { FieldBinding } from '../../ui/forms/use-form';
 import { Card } from '../../ui/layout/card';
 import { ListRow } from '../../ui/lists/list-row';
 import { SectionTitle } from '../../ui/lists/section-title';
-import { DoubleTapShield } from '../../ui/overlays/double-tap-shield';
 import { Figure } from '../../ui/text/figure';
 import { Text } from '../../ui/text/text';
 
@@ -95,7 +94,6 @@ export function HelpingsField({
           leading={<IconDisc icon="add" emphasis="soft" />}
           onPress={onAdd}
         />
-        <DoubleTapShield key={value.length} />
       </Card>
       {opened && <AmountSheet helping={opened} onDone={replaceOpened} />}
     </>

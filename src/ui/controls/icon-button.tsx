@@ -25,13 +25,14 @@ export function IconDisc({ icon, emphasis = 'plain', size = 36 }: IconDiscProps)
 interface IconButtonProps extends IconDiscProps {
   label: string;
   disabled?: boolean;
+  repeatable?: boolean;
   onPress: () => unknown;
 }
 
 /** However small its disc, the area that takes a tap is never under `TOUCH_SIZE`. */
-export function IconButton({ icon, emphasis, size, label, disabled, onPress }: IconButtonProps) {
+export function IconButton({ icon, emphasis, size, ...control }: IconButtonProps) {
   return (
-    <Touchable label={label} disabled={disabled} onPress={onPress} style={styles.target}>
+    <Touchable {...control} style={styles.target}>
       <IconDisc icon={icon} emphasis={emphasis} size={size} />
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { markRepeatable } from './double-taps';
 import { useTabIndex } from './reach';
 
 interface TouchableProps {
@@ -11,6 +12,8 @@ interface TouchableProps {
   disabled?: boolean;
   /** `false` keeps a touch that a draggable parent would take at the slightest movement. */
   cancelable?: boolean;
+  /** Every tap counts, however quick. Elsewhere a double tap counts once. */
+  repeatable?: boolean;
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -25,6 +28,7 @@ export function Touchable({
   checked,
   disabled,
   cancelable,
+  repeatable,
   onPress,
   style,
   children,
@@ -35,6 +39,7 @@ export function Touchable({
 
   return (
     <Pressable
+      ref={repeatable ? markRepeatable : undefined}
       role={role}
       aria-label={label}
       aria-checked={checked}
@@ -43,7 +48,14 @@ export function Touchable({
       cancelable={cancelable}
       {...PRESS_TIMING}
       onPress={press}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      // Without it, VoiceOver presses by making a touch.
+      onAccessibilityTap={disabled ? undefined : press}
+      style={({ pressed }) => [
+        style,
+        repeatable && styles.oneTarget,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     >
       {children}
     </Pressable>
@@ -51,6 +63,8 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
+  // A touch then names the control as its target, and not the icon inside.
+  oneTarget: { pointerEvents: 'box-only' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.3 },
 });

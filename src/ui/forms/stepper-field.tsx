@@ -48,6 +48,7 @@ export function StepperField({
       <Row wrap gap="sm" justify="flex-end">
         <Row gap="xs" style={styles.stepper}>
           <IconButton
+            repeatable
             icon="subtract"
             emphasis="soft"
             size={40}
@@ -65,6 +66,7 @@ export function StepperField({
             />
           </Column>
           <IconButton
+            repeatable
             icon="add"
             emphasis="soft"
             size={40}

@@ -7,7 +7,6 @@ import { useAnnouncement } from '../status/use-announcement';
 import { Text } from '../text/text';
 import { space } from '../theme/tokens';
 import { Backdrop } from './backdrop';
-import { DoubleTapShield } from './double-tap-shield';
 
 interface DialogProps {
   title: string;
@@ -45,7 +44,6 @@ export function Dialog({ title, buttons, onDismiss, children }: DialogProps) {
         </ScrollView>
         {buttons}
       </Card>
-      <DoubleTapShield />
     </Column>
   );
 }

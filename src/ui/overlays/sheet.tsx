@@ -11,7 +11,6 @@ import { useAnnouncement } from '../status/use-announcement';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space, spring } from '../theme/tokens';
 import { Backdrop } from './backdrop';
-import { DoubleTapShield } from './double-tap-shield';
 import { Overlay } from './overlay-host';
 
 interface SheetProps {
@@ -64,7 +63,6 @@ export function Sheet({ title, subtitle, action, onClose, children }: SheetProps
           </Row>
           {children}
         </MotiView>
-        <DoubleTapShield />
       </KeyboardAvoidingView>
     </Overlay>
   );

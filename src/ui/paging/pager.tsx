@@ -60,6 +60,7 @@ export function Pager({
   return (
     <Row style={styles.pager}>
       <IconButton
+        repeatable
         icon="previous"
         label={t.dates.previous[unit]}
         disabled={!canStep(-1)}
@@ -79,6 +80,7 @@ export function Pager({
         )}
       </Column>
       <IconButton
+        repeatable
         icon="next"
         label={t.dates.next[unit]}
         disabled={!canStep(1)}

@@ -35,6 +35,7 @@ export function TimePicker({ title, value, onPick, onClose }: TimePickerProps) {
       <SheetBody footer={<Button label={t.common.done} onPress={finish} />}>
         <Row justify="space-evenly">
           <IconButton
+            repeatable
             icon="subtract"
             emphasis="soft"
             label={t.dates.minuteEarlier}
@@ -42,6 +43,7 @@ export function TimePicker({ title, value, onPick, onClose }: TimePickerProps) {
           />
           <Text variant="hero">{formatTime(timeMin)}</Text>
           <IconButton
+            repeatable
             icon="add"
             emphasis="soft"
             label={t.dates.minuteLater}

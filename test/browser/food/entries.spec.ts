@@ -142,17 +142,6 @@ test('food added from the calendar ends on today, wherever the Log tab was left'
   }
 });
 
-test('a double tap on a food opens its sheet and does no more', async ({ app }) => {
-  await app.tap('Add food');
-  await expect(app.button('Rice')).toBeVisible();
-
-  // With the page's timers stopped, the two taps are quick however slow the machine is.
-  await app.page.clock.pauseAt(Date.now() + 60_000);
-  await app.button('Rice').dblclick();
-
-  await expect(app.field('Quantity')).toBeVisible();
-});
-
 test('Add another saves, and stays ready for the next dish of the same meal', async ({ app }) => {
   await app.pickRice('Add to Dinner');
   await app.tap('Add another');

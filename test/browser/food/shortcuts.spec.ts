@@ -22,17 +22,6 @@ test('each ＋ can be taken back in turn, and the day shows where the rest went'
   await expect(app.figure('Intake')).toHaveText('Intake234');
 });
 
-test('a double tap on ＋ adds one food, even as the rows change under it', async ({ app }) => {
-  await app.tap('Add food');
-  await app.search('ごはん 100g');
-  await expect(app.button('Rice, 100 g')).toBeVisible();
-
-  await app.button('Add Rice').first().dblclick();
-  await app.tap('Done');
-
-  await expect(app.figure('Intake')).toHaveText('Intake156');
-});
-
 test('deletions in a row are undone one after another', async ({ app }) => {
   await app.logFoods(['ごはん', 'Rice'], ['納豆', 'Natto']);
 

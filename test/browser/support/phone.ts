@@ -6,11 +6,27 @@ const named = (name) => ({
   name: typeof name === 'string' ? new RegExp(`^${name.replace(/[()?.*+]/g, '\\$&')}(,|$)`) : name,
 });
 
+/**
+ * Runs in the page. A test taps faster than anyone can read, so each touch is stamped as if the user
+ * had first looked for a second. Otherwise two taps that happen to share a spot would be a double tap.
+ */
+function lookBeforeTouching() {
+  const postdate = (event) => {
+    if (globalThis.isHurrying || event.pointerType === 'mouse') return;
+    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + 1000 });
+  };
+
+  for (const type of ['pointerdown', 'touchstart']) addEventListener(type, postdate, true);
+}
+
+const FINGER_DOWN_MS = 60;
+
 /** What a user can see and do, by role and label alone. */
 export class Phone {
   constructor(page, devTools) {
     this.page = page;
     this.devTools = devTools;
+    void page.addInitScript(lookBeforeTouching);
   }
 
   /** Starts the app, or starts it again, with the clock at that local time. */
@@ -36,6 +52,36 @@ export class Phone {
     const button = await this.button('Save').elementHandle();
     await button.tap();
     await button.waitForElementState('hidden');
+  }
+
+  /** The middle of the control, once it has come to rest. */
+  async spotOf(control) {
+    await control.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await control.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  /**
+   * Taps one spot, and then the spot that `findNext` gives. By the touches' own stamps the second comes
+   * `gapMs` after the first, however long the page has taken in between.
+   */
+  async tapTwice(spot, gapMs, findNext = () => spot) {
+    const startMs = Date.now();
+    const touch = (type, touchPoints, atMs) =>
+      this.devTools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints,
+        timestamp: (startMs + atMs) / 1000,
+      });
+
+    await touch('touchStart', [spot], 0);
+    await touch('touchEnd', [], FINGER_DOWN_MS);
+    const next = await findNext();
+
+    await this.page.evaluate(() => (globalThis.isHurrying = true));
+    await touch('touchStart', [next], FINGER_DOWN_MS + gapMs);
+    await touch('touchEnd', [], 2 * FINGER_DOWN_MS + gapMs);
+    await this.page.evaluate(() => (globalThis.isHurrying = false));
   }
 
   async pickDate(field, date) {

@@ -6,7 +6,6 @@ import { formatKcal, formatTime, joinDetails, joinSpoken } from '../../../i18n/f
 import { helpingText } from '../../../i18n/names';
 import { useSetup } from '../../../queries/setup';
 import { ListRow } from '../../../ui/lists/list-row';
-import { DoubleTapShield } from '../../../ui/overlays/double-tap-shield';
 import { Tag } from '../../../ui/text/tag';
 import { EntryKcal } from '../entries-card';
 import { EntryGlow } from './entry-glow';
@@ -31,7 +30,6 @@ export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolea
         figure={<EntryKcal kcal={kcal} />}
         onPress={() => navigation.navigate('EditFood', { entry })}
       />
-      {isNew && <DoubleTapShield />}
     </View>
   );
 }

@@ -10,7 +10,6 @@ import { choiceName, servingText } from '../../../i18n/names';
 import type { Messages } from '../../../i18n/translations';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { ListRow } from '../../../ui/lists/list-row';
-import { DoubleTapShield } from '../../../ui/overlays/double-tap-shield';
 import { Figure } from '../../../ui/text/figure';
 import { Text } from '../../../ui/text/text';
 import { useTimesAdded } from '../use-additions';
@@ -83,7 +82,6 @@ export function ChoiceRow({ choice, onOpen, onAdd }: ChoiceRowProps) {
             label={t.food.addNow(name)}
             onPress={() => (needsAmount ? onOpen(choice) : onAdd(name, helpings, true))}
           />
-          {addedCount > 0 && <DoubleTapShield key={addedCount} />}
         </>
       }
     />

@@ -1,4 +1,4 @@
-import { useReducer, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 import { splitAmount } from '../../../core/amounts/typed-amount';
 import type { OfferRequest, Shelf } from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
@@ -6,7 +6,6 @@ import { useOffers } from '../../../queries/offers';
 import { SearchField, type SearchFieldHandle } from '../../../ui/controls/search-field';
 import { useUnfinishedWork } from '../../../ui/forms/unfinished-work';
 import { Column } from '../../../ui/layout/layout';
-import { DoubleTapShield } from '../../../ui/overlays/double-tap-shield';
 import { Loaded } from '../../../ui/status/loaded';
 import type { ChoiceHandlers } from './choice-row';
 import { OfferList } from './offer-list';
@@ -31,19 +30,10 @@ export function FoodBrowser({
   const offersQuery = useOffers({ shelf, query, dayPeriod, isFoodsOnly });
   useUnfinishedWork(query !== '');
 
-  // When the rows give way to others, the rest of a double tap would land on another food.
-  const [swapCount, countSwap] = useReducer((count) => count + 1, 0);
-
-  function search(next: string) {
-    setQuery(next);
-    if (next === '') countSwap();
-  }
-
   function browse(next: Shelf) {
     setShelf(next);
     if (typeof next === 'string') return;
 
-    countSwap();
     // The query found the chain, and would find nothing on its menu.
     if (searchRef.current?.query) searchRef.current.clear();
   }
@@ -57,7 +47,7 @@ export function FoodBrowser({
         ref={searchRef}
         autoFocus
         label={shelf === 'chains' ? t.food.searchChains : t.food.search}
-        onChange={search}
+        onChange={setQuery}
       />
       <ShelfChips shelf={shelf} onChange={browse} />
       <Column grow>
@@ -66,7 +56,6 @@ export function FoodBrowser({
             <OfferList {...handlers} offers={offers} onBrowse={browse} onCreate={create} />
           )}
         </Loaded>
-        {swapCount > 0 && <DoubleTapShield key={swapCount} />}
       </Column>
     </>
   );
