@@ -1,5 +1,5 @@
-import { lacking } from '../support/lacking';
 /** @jest-environment ./test/catalogue/environment.js */
+import { lacking } from '../support/lacking';
 import { built, cited, dish, listFile, scratchFile } from './fixtures';
 
 describe('recipes', () => {
