@@ -16,6 +16,7 @@ import { browserSecrets } from './browser/secrets';
 import { localBackend } from './local/backend';
 import type { Options } from './options';
 import { fillSampleDiary } from './sample/fill-diary';
+import { skipOnboarding } from './sample/skip-onboarding';
 import { diaryFilesIn, mountBrowserFiles } from './sqlite/browser-files';
 
 const CATALOGUE_PATH = '/catalogue.db';
@@ -26,7 +27,8 @@ async function fetchEdition() {
   return (await response.text()).trim();
 }
 
-export async function createBrowserServices({ backend, now, sample }: Options): Promise<Services> {
+export async function createBrowserServices(options: Options): Promise<Services> {
+  const { backend, now, ready, sample } = options;
   const [files, edition] = await Promise.all([mountBrowserFiles(), fetchEdition()]);
   const clock = clockFrom(now);
 
@@ -69,5 +71,6 @@ export async function createBrowserServices({ backend, now, sample }: Options): 
     }
     await fillSampleDiary(services, sample);
   }
+  if (ready !== undefined) await skipOnboarding(services);
   return services;
 }

@@ -22,6 +22,9 @@ const optionsSchema = z.object({
     .pipe(z.date('Write it as 2027-01-21T19:05'))
     .optional(),
 
+  /** Past onboarding, with a profile and a goal and nothing logged. */
+  ready: z.literal('').optional(),
+
   /** How many days of sample diary to open instead of the real one. */
   sample: z
     .string()

@@ -1,5 +1,7 @@
 import { expect, test } from './support/diary';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('1. Target calculation', async ({ app }) => {
   await app.open();
   await app.introduce();
@@ -11,7 +13,7 @@ test('1. Target calculation', async ({ app }) => {
 });
 
 test('2. Kana search', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.tab('Settings');
   await app.choose('日本語');
   await app.tab('きろく');
@@ -28,14 +30,14 @@ test('2. Kana search', async ({ app }) => {
 });
 
 test('3. Period auto-sort', async ({ app }) => {
-  await app.onboard({ now: '2027-01-07T08:30' });
+  await app.start('2027-01-07T08:30');
   await app.logRice();
 
   await expect(app.card('Breakfast')).toContainText('Rice');
 });
 
 test('4. Overlapping period', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Periods');
   await app.tap('New period');
   await app.type('Name', 'Brunch');

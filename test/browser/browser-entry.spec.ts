@@ -1,7 +1,7 @@
 import { expect, test } from './support/diary';
 
 test('the sample diary leaves the real one alone', async ({ app }) => {
-  await app.onboard();
+  await app.start();
 
   await app.open('2027-01-07T08:30', '&sample');
   await expect(app.cell('2027-01-06')).toHaveAccessibleName(/of 1,420 kcal/);

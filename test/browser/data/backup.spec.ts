@@ -64,7 +64,7 @@ test('erasing asks first and returns to onboarding, where a backup brings all ba
 });
 
 test('Settings shows the last backup, and reminds once it is thirty days old', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Backup and Data, No backup yet');
   await backUp(app);
   await expect(app.text('Backup complete')).toBeVisible();

@@ -1,7 +1,9 @@
 import { expect, test } from '../support/diary';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('months turn by swipe, and one tap returns to today', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await expect(app.cell('2027-01-11')).toHaveAccessibleName(/Coming of Age Day/);
 
   await app.swipe(320, 80);
@@ -61,7 +63,7 @@ test('a moved weigh-in and a deleted walk leave their day, and Undo brings the w
 });
 
 test('dragging with a mouse turns the month without opening a day', async ({ app }) => {
-  await app.onboard();
+  await app.start();
 
   await app.cell('2027-01-14').hover();
   await app.page.mouse.down();
@@ -72,7 +74,7 @@ test('dragging with a mouse turns the month without opening a day', async ({ app
 });
 
 test('an entry from 400 days ago is reached by jumping to its month', async ({ app }) => {
-  await app.startLogging({ now: '2025-12-03T12:00' });
+  await app.startLogging('2025-12-03T12:00');
   await app.logRice();
 
   await app.open('2027-01-07T08:30');

@@ -43,7 +43,8 @@ test('under 18 only maintenance is offered', async ({ app }) => {
 });
 
 test('yesterday stays within its target when today’s is lowered', async ({ app }) => {
-  await app.startLogging({ now: '2027-01-06T19:00', goalKg: '57.6' });
+  await app.onboard({ now: '2027-01-06T19:00', goalKg: '57.6' });
+  await app.tab('Log');
   await app.logCustomFood('Feast', '1500');
 
   await app.open('2027-01-07T08:30');
@@ -85,7 +86,7 @@ test('a reached goal comes into view on a calendar that was scrolled to today', 
 test('after the goal date a profile correction still saves, with the same deficit', async ({
   app,
 }) => {
-  await app.onboard();
+  await app.start();
   await app.open('2027-04-18T08:30');
   await expect(app.text('Your goal date has passed')).toBeVisible();
   await app.openSetting('Profile and Goal');
@@ -102,7 +103,7 @@ test('after the goal date a profile correction still saves, with the same defici
 });
 
 test('a new goal starts from a blank weight and a fresh date', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.open('2027-04-18T08:30');
   await app.tap('New goal');
   await expect(app.field('Goal weight')).toHaveValue('');

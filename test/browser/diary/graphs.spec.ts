@@ -7,7 +7,7 @@ import { buySemiPremium } from '../support/premium';
 const openSample = (app, days = 21) => app.open('2027-01-21T19:05', `&sample=${days}`);
 
 test('8. Colour groups', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Colour Groups');
   await app.tap('New group');
   await app.type('Name', 'Party');
@@ -31,7 +31,7 @@ test('8. Colour groups', async ({ app }) => {
 });
 
 test('11. Empty graphs', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await openGraph(app, 'Weight');
   await expect(app.text('No data in this range')).toBeVisible();
 

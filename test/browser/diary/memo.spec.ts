@@ -23,7 +23,7 @@ test('9. Photo memo', async ({ app }) => {
 test('with semi-premium four photos can be paged through, and leave no file when removed', async ({
   app,
 }) => {
-  await app.onboard();
+  await app.start();
   await buySemiPremium(app);
   await app.tab('Log');
   await app.tap('Write a memo');

@@ -6,7 +6,7 @@ async function openSearch(app, days) {
 }
 
 test('12. Past-entry search', async ({ app }) => {
-  await app.onboard({ now: '2026-12-15T12:00' });
+  await app.start('2026-12-15T12:00');
   await app.logRice();
   await app.open('2027-01-07T08:30');
   await app.tab('Search');
@@ -22,7 +22,7 @@ test('12. Past-entry search', async ({ app }) => {
 test('results follow what is logged while the tab is out of sight, by its reading', async ({
   app,
 }) => {
-  await app.onboard();
+  await app.start();
   await app.tab('Search');
   await app.search('ｺﾞﾊﾝ');
   await expect(app.text('Nothing found')).toBeVisible();

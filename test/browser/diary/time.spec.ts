@@ -1,7 +1,7 @@
 import { expect, test } from '../support/diary';
 
 test('in Tokyo it is 7 January all day', async ({ app }) => {
-  await app.onboard();
+  await app.start();
 
   for (const time of ['00:01', '08:59', '23:59']) {
     await app.open(`2027-01-07T${time}`);
@@ -25,7 +25,7 @@ for (const zone of ['Asia/Tokyo', 'America/Los_Angeles']) {
 }
 
 test('an entry keeps its day and time when the phone moves to Honolulu', async ({ app }) => {
-  await app.startLogging({ now: '2027-01-01T00:30' });
+  await app.startLogging('2027-01-01T00:30');
   await app.logRice();
 
   await app.moveTo('Pacific/Honolulu');
@@ -39,7 +39,7 @@ test('an entry keeps its day and time when the phone moves to Honolulu', async (
 
 test('the Log tab and the calendar move on at midnight', async ({ app }) => {
   await app.page.clock.install();
-  await app.startLogging({ now: '2027-01-31T23:50' });
+  await app.startLogging('2027-01-31T23:50');
   await expect(app.button('Sun, Jan 31, Today')).toBeVisible();
 
   await app.page.clock.fastForward('11:00');
@@ -52,7 +52,7 @@ test('the Log tab and the calendar move on at midnight', async ({ app }) => {
 test('a new day starts at its gauge, wherever the last one was left', async ({ app }) => {
   await app.page.setViewportSize({ width: 320, height: 568 });
   await app.page.clock.install();
-  await app.startLogging({ now: '2027-01-07T23:50' });
+  await app.startLogging('2027-01-07T23:50');
   await app.card('Dinner').scrollIntoViewIfNeeded();
   await expect(app.figure('Remaining')).not.toBeInViewport();
 

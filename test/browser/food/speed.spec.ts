@@ -33,7 +33,7 @@ async function countActions({ page }, task) {
   return tally.evaluate(({ actions }) => actions);
 }
 
-test.beforeEach(({ app }) => app.onboard());
+test.beforeEach(({ app }) => app.start());
 
 test('two foods are searched for and logged, one large and one as 150 g, in 6 actions', async ({
   app,

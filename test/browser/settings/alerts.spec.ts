@@ -6,7 +6,7 @@ const nextAlert = (app) =>
   expect.poll(() => app.page.evaluate(() => JSON.parse(localStorage.notifications)[0]));
 
 async function setLunchAlert(app) {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Notifications');
   await app.find('switch', 'Lunch').tap();
   await app.pickTime('Alert time', '13:30');

@@ -14,7 +14,7 @@ const expectTheme = (app, name) =>
 const followSwitch = (app) => app.find('switch', 'Follow the system’s dark mode');
 
 test('a theme and a character are kept, and dark mode follows the system', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Theme');
   await app.choose('Kabu');
   await app.choose('Ramune soda');
@@ -38,7 +38,7 @@ test('a theme and a character are kept, and dark mode follows the system', async
 });
 
 test('a semi-premium theme is only tried on until it is bought', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Theme');
   await app.choose('Moon viewing, needs semi-premium');
   await expectTheme(app, 'tsukimi');

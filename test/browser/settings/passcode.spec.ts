@@ -8,7 +8,7 @@ async function enter(app, code) {
 }
 
 async function setPasscode(app) {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Passcode');
   await expect(app.text(/erase the diary, after a 24-hour wait/)).toBeVisible();
   await app.tap('Set a passcode');

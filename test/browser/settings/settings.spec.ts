@@ -28,7 +28,7 @@ test('a colour group is totalled, and deleting it keeps its entries', async ({ a
 });
 
 test('a period can wrap midnight, and deleting it moves its entries to Other', async ({ app }) => {
-  await app.onboard({ now: '2027-01-07T00:30' });
+  await app.start('2027-01-07T00:30');
   await app.openSetting('Periods');
   await app.tap('New period');
   await app.type('Name', 'Supper');
@@ -53,7 +53,7 @@ test('a period can wrap midnight, and deleting it moves its entries to Other', a
 test('a chosen language is kept, and renames only the periods that the user has not', async ({
   app,
 }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Periods');
   await app.tap('Breakfast');
   await app.pickTime('Starts', '06:00');

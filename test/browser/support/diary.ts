@@ -28,8 +28,14 @@ class Diary extends Phone {
     await expect(this.find('tab', 'Calendar')).toBeVisible();
   }
 
-  async startLogging(options?) {
-    await this.onboard(options);
+  /** Starts where `onboard` ends, without going through its screens. */
+  async start(now?) {
+    await this.open(now, '&ready');
+    await expect(this.find('tab', 'Calendar')).toBeVisible();
+  }
+
+  async startLogging(now?) {
+    await this.start(now);
     await this.tab('Log');
   }
 
