@@ -39,7 +39,9 @@ const controls = (app, name) =>
     .reduce((all, next) => all.or(next));
 
 async function seriousFaults({ page }) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The usual mode opens a second page to join the results of frames, and the app has none.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
 
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -63,13 +65,18 @@ async function expectAccessible(app, control = /./) {
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-for (const [tab, ...steps] of PATHS) {
-  test([tab, ...steps].join(' › '), async ({ app }) => {
+/** Paths that begin alike pass the same screens, which the first of them checks. */
+const firstPathThrough = (screen) =>
+  PATHS.find((path) => screen.every((step, at) => path[at] === step));
+
+for (const path of PATHS) {
+  test(path.join(' › '), async ({ app }) => {
+    const [tab, ...steps] = path;
     await app.open('2027-01-21T19:05', '&sample=21');
     await app.tab(tab);
 
-    for (const step of steps) {
-      await expectAccessible(app, step);
+    for (const [at, step] of steps.entries()) {
+      if (firstPathThrough(path.slice(0, at + 1)) === path) await expectAccessible(app, step);
       await controls(app, step).first().tap();
     }
     await expectAccessible(app);
@@ -101,7 +108,7 @@ test('Onboarding', async ({ app }) => {
 });
 
 test('The passcode and the lock', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Passcode');
   await expectAccessible(app, 'Set a passcode');
   await app.tap('Set a passcode');
@@ -120,7 +127,7 @@ test('The passcode and the lock', async ({ app }) => {
 });
 
 test('An import', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Backup and Data');
   await app.tap('Import from CSV');
   await expectAccessible(app, 'Choose a CSV file');
@@ -132,7 +139,7 @@ test('An import', async ({ app }) => {
 });
 
 test('Recovery and a restore', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   await app.openSetting('Backup and Data');
   const backup = await sharedFile(app, 'Back up now');
 
