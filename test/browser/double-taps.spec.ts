@@ -1,5 +1,7 @@
 import { expect, test } from './support/diary';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(({ app }) => app.startLogging());
 
 /** The second half waits for `appeared`, so that it always meets what the first has brought. */
