@@ -1,6 +1,7 @@
 import type { NumberRange } from '../numbers/numbers';
 
-export type NutrientUnit = 'g' | 'mg' | 'µg';
+/** The μ is the Greek letter: Shift_JIS, in which Japanese Excel saves, has no micro sign. */
+export type NutrientUnit = 'g' | 'mg' | 'μg';
 
 interface Nutrient {
   unit: NutrientUnit;
@@ -56,7 +57,7 @@ export function knownFigures(of: (key: NutrientKey) => number | null | undefined
 const RANGES: Record<NutrientUnit, NumberRange> = {
   g: { min: 0, max: 999, decimals: 3 },
   mg: { min: 0, max: 99_999, decimals: 3 },
-  µg: { min: 0, max: 99_999, decimals: 3 },
+  μg: { min: 0, max: 99_999, decimals: 3 },
 };
 
 /** What one portion may hold, when it is typed or imported. */

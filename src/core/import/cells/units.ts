@@ -7,7 +7,7 @@ const SPELLINGS = {
   st: 'st stone stones',
   g: 'g gram grams グラム',
   mg: 'mg',
-  µg: 'µg μg ug mcg',
+  μg: 'µg μg ug mcg',
   kcal: 'kcal kcals cal cals calories キロカロリー カロリー',
   kj: 'kj kilojoules',
   percent: '% pct percent percentage',
@@ -30,11 +30,11 @@ const KG_PER_POUND = 0.45359237;
 
 export const KILOGRAMS: Scale = { kg: 1, lb: KG_PER_POUND, st: POUNDS_PER_STONE * KG_PER_POUND };
 export const GRAMS: Scale = { g: 1, mg: 0.001 };
-export const MILLIGRAMS: Scale = { mg: 1, g: 1000, µg: 0.001 };
+export const MILLIGRAMS: Scale = { mg: 1, g: 1000, μg: 0.001 };
 export const NUTRIENT_SCALES: Record<NutrientUnit, Scale> = {
   g: GRAMS,
   mg: MILLIGRAMS,
-  µg: { µg: 1, mg: 1000 },
+  μg: { μg: 1, mg: 1000 },
 };
 export const KILOCALORIES: Scale = { kcal: 1, kj: 1 / 4.184 };
 export const MINUTES: Scale = { min: 1, h: 60, s: 1 / 60 };
