@@ -14,7 +14,7 @@ interface Touch {
   target: object;
 }
 
-const repeatableControls = new WeakSet<object>();
+const repeatableControls = new WeakSet();
 let landing: Touch | null = null;
 let lastTap: Touch | null = null;
 /** The view that came under the finger between the two halves of a double tap. */

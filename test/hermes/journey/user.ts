@@ -61,13 +61,29 @@ async function watchAfter(action) {
   lastRead = lines;
 }
 
-export async function tap(name, role = 'button') {
-  const view = await see(role, name);
-  const touch = { identifier: 0, target: view.tag, pageX: 1, pageY: 1, timestamp: Date.now() };
+/** There is no layout, so every touch is on the same spot. */
+function touchAt(timeStamp, view) {
+  const touch = { identifier: 0, target: view.tag, pageX: 1, pageY: 1, timeStamp };
 
   send(view, 'TouchStart', { ...touch, changedTouches: [touch], touches: [touch] }, 'discrete');
   send(view, 'TouchEnd', { ...touch, changedTouches: [touch], touches: [] }, 'discrete');
+}
+
+export async function tap(name, role = 'button') {
+  const view = await see(role, name);
+
+  touchAt(Date.now(), view);
   await watchAfter(`tap ${nameOf(view)}`);
+}
+
+/** Taps 120 ms apart, of which a busy app hears much later. */
+export async function tapQuickly(...names) {
+  const startMs = Date.now();
+
+  for (const [index, name] of names.entries()) {
+    touchAt(startMs + 120 * index, await see('button', name));
+    await watchAfter(`tap ${name} quickly`);
+  }
 }
 
 export const choose = (name) => tap(name, 'radio');

@@ -1,4 +1,4 @@
-import { openTab, see, tap, type } from '../user';
+import { openTab, see, tap, tapQuickly, type } from '../user';
 
 export async function logDay() {
   await openTab('Log');
@@ -17,7 +17,10 @@ export async function logDay() {
 
   await tap('Add exercise');
   await tap(/^Walking to work/);
-  await tap('Save');
+  await tapQuickly('More', 'More');
+  await tap('Less');
+  await tap('Less');
+  await tapQuickly('Save', /^Search, tab/);
 
   await tap('Log weight');
   await type('Weight', '59,5');
