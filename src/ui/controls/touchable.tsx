@@ -34,7 +34,7 @@ export function Touchable({
   children,
 }: TouchableProps) {
   const tabIndex = useTabIndex();
-  // A new handler alone then draws nothing again.
+  // A stable handler, so that a new `onPress` alone does not redraw the control.
   const press = useLatestCallback(() => onPress());
 
   return (

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { runAsUnfinished } from '../forms/unfinished-work';
 
-/** Runs work unless work with the same key is still under way, as it is within a double tap. */
+/** Runs work unless work with the same key is still under way, so a slow save cannot be started twice. */
 export function useOnceAtATime() {
   const keysUnderWay = useRef(new Set<string>());
 

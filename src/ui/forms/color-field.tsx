@@ -1,7 +1,9 @@
 import { View } from 'react-native';
+import { SWATCHES, type Swatch } from '../../core/appearance/swatches';
+import { useMessages } from '../../i18n/language-context';
 import { Touchable } from '../controls/touchable';
 import { Row } from '../layout/layout';
-import { makeStyles } from '../theme/theme-context';
+import { makeStyles, useTheme } from '../theme/theme-context';
 import { radius, TOUCH_SIZE } from '../theme/tokens';
 import { Field } from './field';
 import type { FieldBinding } from './use-form';
@@ -39,6 +41,18 @@ export function ColorField<Value extends string>({
       </Row>
     </Field>
   );
+}
+
+export function SwatchField(binding: FieldBinding<Swatch>) {
+  const t = useMessages().forms;
+  const { swatches } = useTheme();
+  const options = SWATCHES.map((value) => ({
+    value,
+    label: t.swatches[value],
+    fill: swatches[value],
+  }));
+
+  return <ColorField label={t.color} options={options} {...binding} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

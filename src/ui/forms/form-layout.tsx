@@ -16,7 +16,7 @@ interface FormLayoutProps {
 
 /**
  * A screen that keeps the field in focus clear of both the keyboard and the footer that rides on it.
- * The scroll view makes the room itself, so inside a `Screen` the room would be made twice.
+ * Do not put it inside a `Screen`: both would leave room for the keyboard.
  */
 export function FormLayout({ header, footer, children }: FormLayoutProps) {
   const bottomInset = useBottomInset();

@@ -18,10 +18,10 @@ interface StepperFieldProps extends FieldBinding<string> {
   unit?: string;
   range: NumberRange;
   step: number;
-  /** Writes the number after a nudge. */
+  /** Formats the number after a tap on − or ＋. */
   format?: (value: number) => string;
   autoFocus?: boolean;
-  /** For the figure that leads its screen. Large text leaves it no room between the buttons. */
+  /** Enlarges a screen's main figure, except with large text, when it would not fit between the buttons. */
   isLarge?: boolean;
   /** What the number comes to, shown beside it. */
   result?: ReactNode;

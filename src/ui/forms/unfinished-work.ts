@@ -17,12 +17,12 @@ function begin() {
   return () => setUnfinished(work, false);
 }
 
-/** For what the calling component holds. */
+/** Puts off a restart while the calling component is mounted and has something to lose. */
 export function useUnfinishedWork(isUnfinished = true) {
   useEffect(() => (isUnfinished ? begin() : undefined), [isUnfinished]);
 }
 
-/** For work that goes on even if its screen closes. */
+/** Puts off a restart until the work ends, even if its screen closes first. */
 export const runAsUnfinished = <Result>(work: () => Promise<Result>) => work().finally(begin());
 
 function subscribe(listener: () => void) {

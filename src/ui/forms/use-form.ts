@@ -7,7 +7,7 @@ import { useToast } from '../overlays/toast';
 import { isRefusal } from './schemas';
 import { runAsUnfinished } from './unfinished-work';
 
-/** The first field to keep the form from going on. Each attempt makes a new one. */
+/** The first invalid field. Each attempt to save makes a new object, so the field is focused again. */
 interface Obstacle {
   name: string;
 }
@@ -24,7 +24,7 @@ export interface FieldBinding<Value> {
 /** The part of a form that is the same whatever its fields are. */
 export interface FormControl {
   isDirty: boolean;
-  /** Why the last attempt to save did not. */
+  /** Why the last attempt to save failed. */
   problem: string | null;
   submit: () => unknown;
   /** Runs work that ends the form, once. If it fails, the form stays as it was and says why. */
@@ -62,7 +62,7 @@ export function useForm<Values extends FormikValues, Output>({
   const [failure, setFailure] = useState<string | null>(null);
   const [obstacle, setObstacle] = useState<Obstacle>();
   const leadTo = (name?: string) => setObstacle(name ? { name } : undefined);
-  // A ref, because the second tap of a double tap can arrive before the next render.
+  // A ref, because a second press can arrive before the next render.
   const isFinishing = useRef(false);
   const isOpen = useRef(true);
 
@@ -132,7 +132,7 @@ export function useForm<Values extends FormikValues, Output>({
         onChange: (value) => void setFieldValue(name, value),
         onBlur() {
           setObstacle((current) => (current?.name === name ? undefined : current));
-          // Passing through an empty field is not yet a mistake.
+          // Leaving a field empty shows no error until the user tries to save.
           if (values[name] !== '') touch(name);
         },
       };

@@ -8,8 +8,8 @@ import { useAndroidBack } from './use-android-back';
 export function Backdrop({ onDismiss }: { onDismiss: () => void }) {
   const styles = useStyles();
 
-  // Both would lie across the controls that have just appeared. A layout effect runs before a field
-  // among those takes the focus.
+  // The keyboard and a toast would cover the new sheet or dialog. This is a layout effect so that it
+  // runs before a field of that sheet takes the focus.
   useLayoutEffect(() => {
     Keyboard.dismiss();
     hideToast();
@@ -17,7 +17,7 @@ export function Backdrop({ onDismiss }: { onDismiss: () => void }) {
 
   useAndroidBack(onDismiss);
 
-  // A number pad has no Done key, so a tap outside it must not cost what was typed.
+  // A number pad has no Done key, so a tap outside closes the keyboard first and keeps what was typed.
   const putAway = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss());
 
   return <Pressable aria-hidden tabIndex={-1} onPress={putAway} style={styles.scrim} />;

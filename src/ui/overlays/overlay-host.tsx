@@ -66,7 +66,7 @@ export function useLayer() {
   return (content: ReactElement | null) => setLayer({ id, content });
 }
 
-/** State that a text input depends on belongs inside: from outside it arrives a render late. */
+/** Its children are drawn one render late, so keep a text input's state in a component inside them. */
 export function Overlay({ children }: { children: ReactElement }) {
   const draw = useLayer();
   useLayoutEffect(() => draw(children), [draw, children]);

@@ -5,11 +5,48 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { describeFailedSave } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
+import type { Mood } from '../characters/art/moods';
+import { Character } from '../characters/character';
+import { Touchable } from '../controls/touchable';
 import { runAsUnfinished, setUnfinished } from '../forms/unfinished-work';
-import { ToastCard, type Notice } from './toast-card';
+import { Row } from '../layout/layout';
+import { Text } from '../text/text';
+import { makeStyles } from '../theme/theme-context';
+import { radius, space, TOUCH_SIZE } from '../theme/tokens';
 import { whenUncovered } from './when-uncovered';
 
-/** Above the tab bar together with the buttons of the day. */
+interface Notice {
+  mood: Mood;
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+function ToastCard({ mood, text, action }: Notice) {
+  const styles = useStyles();
+
+  return (
+    <Row role="status" gap="sm" style={[styles.card, !action && styles.untouchable]}>
+      <Character mood={mood} size={40} />
+      <Text variant="label" color="onInverse" numberOfLines={3} style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable
+          label={action.label}
+          cancelable={false}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <Text variant="label" color="onInverse" bold style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+/** Clears the tab bar and the day's buttons above it. */
 const BOTTOM_OFFSET = 136;
 /** Above the footer that rests on the keyboard. */
 const KEYBOARD_OFFSET = 76;
@@ -61,7 +98,7 @@ function setUndoOnShow(offer: UndoOffer | null) {
 function show(notice: Notice, visibilityTime: number, offer = undoOnShow) {
   whenUncovered(() => {
     setUndoOnShow(offer);
-    // What the toast reports is drawn first.
+    // A transition, so that the changed screen is drawn before the toast.
     startTransition(() =>
       Toast.show({ props: notice, visibilityTime, onHide: () => setUndoOnShow(null) }),
     );
@@ -93,3 +130,18 @@ export function useToast() {
 
   return { failed, saved: report('cheering'), deleted: report('calm') };
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    maxWidth: '92%',
+    paddingVertical: 6,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverse,
+  },
+  untouchable: { pointerEvents: 'none' },
+  text: { flexShrink: 1 },
+  action: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.sm },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

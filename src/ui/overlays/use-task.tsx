@@ -1,7 +1,48 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { OnProgress } from '../../core/tasks/progress';
+import { describeFailure } from '../../i18n/describe-failure';
+import { useMessages } from '../../i18n/language-context';
+import { Button } from '../controls/button';
 import { useOnceAtATime } from '../controls/use-once-at-a-time';
+import { ProgressBar } from '../status/progress-bar';
+import { Text } from '../text/text';
+import { Dialog } from './dialog';
 import { useLayer } from './overlay-host';
-import { FailureDialog, ProgressDialog } from './task-dialogs';
+
+const stay = () => undefined;
+
+function ProgressDialog({ title, share }: { title: string; share: number }) {
+  usePreventRemove(true, stay);
+
+  return (
+    <Dialog title={title} onDismiss={stay}>
+      <ProgressBar label={title} share={share} />
+    </Dialog>
+  );
+}
+
+interface FailureDialogProps {
+  title: string;
+  error: unknown;
+  onClose: () => void;
+}
+
+function FailureDialog({ title, error, onClose }: FailureDialogProps) {
+  const t = useMessages();
+
+  return (
+    <Dialog
+      title={title}
+      buttons={<Button label={t.common.close} emphasis="neutral" onPress={onClose} />}
+      onDismiss={onClose}
+    >
+      <Text variant="label">{describeFailure(error, t)}</Text>
+      <Text variant="label" color="muted">
+        {t.failures.unchanged}
+      </Text>
+    </Dialog>
+  );
+}
 
 interface TaskTitles {
   doing: string;

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 let heldBack: Set<() => void> | null = null;
 
 /**
- * For what speaks or takes the focus, which no cover can stop. It happens now, or when the diary is
- * next in view. Returns a way to call it off.
+ * Runs `act` now or, if the lock covers the diary, after unlocking. An announcement or a keyboard would
+ * otherwise get past the lock. Returns a function that cancels it.
  */
 export function whenUncovered(act: () => void) {
   if (heldBack) heldBack.add(act);
