@@ -51,18 +51,29 @@ export const isEstimate = ({ origin }: Food) => origin?.publisher === 'recipe';
 /** A portion such as "100 g", from a table that gives no household measure. */
 export const isBareWeight = ({ label, grams }: Portion) => grams !== null && label === `${grams} g`;
 
+/** A few sources give several sizes of one food the same label. Their figures then join their ids. */
+export function withDistinctIds(usual: Portion, others: readonly Portion[]): Food['portions'] {
+  const all = [usual, ...others];
+  const distinct = (portion: Portion) =>
+    all.some((other) => other !== portion && other.id === portion.id)
+      ? { ...portion, id: [portion.id, portion.grams, portion.kcal].join('/') }
+      : portion;
+
+  return [distinct(usual), ...others.map(distinct)];
+}
+
 /**
  * The food's portion that an entry's copy was made from. The copy's id may be a translated label,
  * if it dates from format 2 or came from the online lookup, or one that the source has reworded
  * since. It is then found by its label, or else by figures that no other portion has.
  */
 export function findPortion({ portions }: Food, copy: Portion): Portion | undefined {
-  const named =
-    portions.find(({ id }) => id === copy.id) ?? portions.find(({ label }) => label === copy.label);
-  if (named) return named;
-
-  const alike = portions.filter(({ grams, kcal }) => grams === copy.grams && kcal === copy.kcal);
-  return alike.length === 1 ? alike[0] : undefined;
+  const matches = [
+    portions.filter(({ id }) => id === copy.id),
+    portions.filter(({ label }) => label === copy.label),
+    portions.filter(({ grams, kcal }) => grams === copy.grams && kcal === copy.kcal),
+  ];
+  return matches.find((found) => found.length === 1)?.[0];
 }
 
 /** An entry's own copy of its portion, and then the others in which its food comes today. */

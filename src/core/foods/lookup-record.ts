@@ -1,7 +1,7 @@
 // A food as the server's API sends it and the diary keeps it.
 import { z } from 'zod';
 import { BASIC_NUTRIENTS, knownFigures, mapNutrients } from '../nutrients/nutrients';
-import { PUBLISHERS, type Food, type Portion } from './food';
+import { PUBLISHERS, withDistinctIds, type Food, type Portion } from './food';
 
 const amount = z.number().nonnegative();
 
@@ -51,7 +51,8 @@ export function recordOfFood({ id, name, brand, origin, portions }: Food): Looku
 }
 
 export function foodOfRecord(record: LookupRecord): Food {
-  const { id, name, brand, origin, portionText, otherPortions, ...usual } = record;
+  const { id, name, brand, origin, portionText, otherPortions } = record;
+  const usual = portionOfRecord({ ...record, label: portionText });
 
   return {
     id: id ?? `online:${JSON.stringify([brand, name, portionText])}`,
@@ -59,9 +60,6 @@ export function foodOfRecord(record: LookupRecord): Food {
     brand,
     source: 'online',
     origin,
-    portions: [
-      portionOfRecord({ label: portionText, ...usual }),
-      ...otherPortions.map(portionOfRecord),
-    ],
+    portions: withDistinctIds(usual, otherPortions.map(portionOfRecord)),
   };
 }

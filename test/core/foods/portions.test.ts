@@ -10,7 +10,7 @@ import { catalogueFood, catalogueOf } from '../../support/catalogue';
 import { foodEntryOf, portionOf } from '../../support/examples';
 import { diaryScript, onboardedDiary, sqliteFile } from '../../support/sqlite';
 
-const [COFFEE, LATTE] = ['menu:coffee', 'menu:latte'];
+const [COFFEE, LATTE, TEA] = ['menu:coffee', 'menu:latte', 'menu:tea'];
 const SIZES = [
   { ja: 'ショート', en: 'Short' },
   { ja: 'トール', en: 'Tall' },
@@ -24,6 +24,9 @@ const drink = (id, name, kcals) =>
 const catalogue = catalogueOf([
   drink(COFFEE, 'コーヒー', [5, 5, 5]),
   drink(LATTE, 'ラテ', [130, 220, 290]),
+  catalogueFood(TEA, '紅茶', {
+    portions: [160, 250].map((kcal) => ({ label: SIZES[0], grams: null, kcal })),
+  }),
 ]);
 const foodIn = async (language, id) => (await foodsById(catalogue, [id], language))[0];
 
@@ -86,4 +89,13 @@ test('a custom food of format 2 keeps its portion when label and figures are bot
 
 test('a size that is gone is not taken for one of several with its figures', async () => {
   expect(findPortion(await foodIn('en', COFFEE), portionOf(5, { label: 'Venti' }))).toBeUndefined();
+});
+
+test('sizes that share a label are told apart, also by an entry of format 2', async () => {
+  const tea = await foodIn('ja', TEA);
+  const [plain, sweet] = tea.portions;
+
+  expect(sweet.id).not.toBe(plain.id);
+  expect(findPortion(tea, sweet)).toBe(sweet);
+  expect(findPortion(tea, portionOf(250, { label: 'ショート' }))).toBe(sweet);
 });

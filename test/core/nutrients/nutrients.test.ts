@@ -76,12 +76,10 @@ describe('any mix of known, zero and unknown figures comes back from', () => {
   test(
     'the API',
     forAnyPortion(async (portion) => {
-      const json = JSON.stringify(recordOfFood(stewOf(portion, portion)));
+      const portions = [portion, { ...portion, id: '大盛', label: '大盛' }];
+      const json = JSON.stringify(recordOfFood(stewOf(...portions)));
 
-      expect(foodOfRecord(lookupRecordSchema.parse(JSON.parse(json))).portions).toEqual([
-        portion,
-        portion,
-      ]);
+      expect(foodOfRecord(lookupRecordSchema.parse(JSON.parse(json))).portions).toEqual(portions);
     }),
   );
 });

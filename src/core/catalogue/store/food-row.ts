@@ -1,5 +1,5 @@
 import { raw } from 'sql-template-tag';
-import type { Food, Portion, Publisher } from '../../foods/food';
+import { withDistinctIds, type Food, type Portion, type Publisher } from '../../foods/food';
 import { NUTRIENT_KEYS } from '../../nutrients/nutrients';
 import type { Language } from '../../text/language';
 
@@ -47,6 +47,7 @@ function unpackPortion(packed: PackedPortion, language: Language): Portion {
 
 export function foodOfRow(row: FoodRow, language: Language): Food {
   const [[id, name, brand, publisher, asOf], [usual, ...others]] = row;
+  const unpack = (packed: PackedPortion) => unpackPortion(packed, language);
 
   return {
     id,
@@ -54,9 +55,6 @@ export function foodOfRow(row: FoodRow, language: Language): Food {
     brand,
     source: 'bundled',
     origin: { publisher, asOf },
-    portions: [
-      unpackPortion(usual, language),
-      ...others.map((portion) => unpackPortion(portion, language)),
-    ],
+    portions: withDistinctIds(unpack(usual), others.map(unpack)),
   };
 }
