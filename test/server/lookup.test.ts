@@ -68,7 +68,12 @@ describe.each(['ja', 'en'])('in %s, the server and a phone give the same list', 
 
     expect(bundled).not.toEqual([]);
     expect(await httpFoodLookup(server.url).search(query, language)).toEqual(
-      bundled.map((food) => ({ ...food, source: 'online' })),
+      bundled.map((food) => ({
+        ...food,
+        source: 'online',
+        // The API sends no portion ids, so the app makes them from the labels that it gets.
+        portions: food.portions.map((portion) => ({ ...portion, id: portion.label })),
+      })),
     );
   });
 });
