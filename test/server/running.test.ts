@@ -86,7 +86,9 @@ test('it finishes the request that is under way before it stops', async () => {
   await once(order, 'continue');
 
   const stopped = server.stop();
-  while (await send(server, '/health').catch(() => false));
+  // A connection that arrives just as the workers close is left unanswered until the server ends.
+  const probe = () => send(server, '/health', { signal: AbortSignal.timeout(1000) });
+  while (await probe().catch(() => false));
   const [response] = await once(order.end('{"productId":"semi-premium"}'), 'response');
 
   expect(response.statusCode).toBe(201);
