@@ -20,26 +20,37 @@ const untranspiled = [
 ];
 
 const shared = {
-  testEnvironment: '<rootDir>/test/support/environment.js',
+  testEnvironment: '<rootDir>/test/support/jest/environment.js',
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
     // It runs outside the sandbox, and needs Node's own `import()`.
-    '/test/support/environment.js',
+    '/test/support/jest/environment.js',
   ],
 };
 
-const phone = (platform) => ({
+/** For Hermes, as the app is. Babel would otherwise rewrite every class and `await`, which is slow. */
+const compiledFor = (platform) => {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  const configFile = require.resolve('./test/support/jest/babel.config');
+  const babel = ['babel-jest', { caller, configFile, babelrc: false }];
+
+  return { '\\.[jt]sx?$': babel, '\\.mjs$': babel };
+};
+
+const phone = (platform, folder) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  testMatch: [`<rootDir>/${folder}/**/*.test.{ts,tsx}`],
+  transform: compiledFor(platform),
+  // A module that loads during one test would keep that test's fake, which never runs again.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
   setupFiles: readdirSync(`${__dirname}/test/support/native`).map(
     (file) => `<rootDir>/test/support/native/${file}`,
   ),
-  setupFilesAfterEnv: ['<rootDir>/test/support/set-up-host.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest/set-up-host.js'],
 });
 
 module.exports = {
@@ -49,13 +60,14 @@ module.exports = {
       ...shared,
       displayName: 'core',
       testMatch: ['<rootDir>/test/!(browser|phone)/**/*.test.ts'],
+      transform: compiledFor('ios'),
       setupFilesAfterEnv: [
-        '<rootDir>/test/support/set-up-host.js',
+        '<rootDir>/test/support/jest/set-up-host.js',
         '<rootDir>/test/support/seed.ts',
-        '<rootDir>/test/support/home-zone.js',
+        '<rootDir>/test/support/jest/home-zone.js',
       ],
     },
-    phone('ios'),
-    phone('android'),
+    phone('ios', 'test/phone'),
+    phone('android', 'test/phone/per-platform'),
   ],
 };

@@ -12,3 +12,6 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { catalogueEdition: require('../op-sqlite').shippedEdition() } },
 }));
+
+// It replaces requestAnimationFrame as it loads, which must happen before a test fakes the timers.
+require('react-native-worklets');

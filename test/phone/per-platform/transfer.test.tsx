@@ -1,7 +1,7 @@
-import { device } from '../support/op-sqlite';
-import { otherApps } from '../support/other-apps';
-import { diaryScript } from '../support/sqlite';
-import { findText, launch, openTab, tap } from './phone';
+import { device } from '../../support/op-sqlite';
+import { otherApps } from '../../support/other-apps';
+import { diaryScript } from '../../support/sqlite';
+import { findText, launch, openTab, tap } from '../phone';
 
 /** `日付,体重` above `2026/9/5,５８．６`. */
 const SHIFT_JIS = Buffer.from('93fa95742c91cc8f640a323032362f392f352c8254825781448255', 'hex');

@@ -5,11 +5,11 @@ import { File, Paths } from 'expo-file-system';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
-import { failureKindOf } from '../../src/core/failures/failure';
-import { createPhoneServices } from '../../src/platform/phone-services';
-import { ToastHost } from '../../src/ui/overlays/toast';
-import { notificationCentre } from '../support/notifications';
-import { device } from '../support/op-sqlite';
+import { failureKindOf } from '../../../src/core/failures/failure';
+import { createPhoneServices } from '../../../src/platform/phone-services';
+import { ToastHost } from '../../../src/ui/overlays/toast';
+import { notificationCentre } from '../../support/notifications';
+import { device } from '../../support/op-sqlite';
 
 const IN_MEMORY = 2;
 

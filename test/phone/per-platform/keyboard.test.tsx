@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { find, launch, onboard, openTab, tap } from './phone';
+import { find, launch, onboard, openTab, tap } from '../phone';
 
 // The library's own mock makes plain views of these, which could not be told apart.
 jest.mock('react-native-keyboard-controller', () => ({

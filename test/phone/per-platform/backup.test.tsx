@@ -2,12 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform, Text } from 'react-native';
-import { phonePhotoFiles } from '../../src/platform/photos/phone-photo-files';
-import { ScreenBoundary } from '../../src/ui/status/screen-boundary';
-import { keychain } from '../support/keychain';
-import { device } from '../support/op-sqlite';
-import { otherApps } from '../support/other-apps';
-import { find, findText, install, launch, openTab, setAppState, tap } from './phone';
+import { phonePhotoFiles } from '../../../src/platform/photos/phone-photo-files';
+import { ScreenBoundary } from '../../../src/ui/status/screen-boundary';
+import { keychain } from '../../support/keychain';
+import { device } from '../../support/op-sqlite';
+import { otherApps } from '../../support/other-apps';
+import { find, findText, install, launch, openTab, setAppState, tap } from '../phone';
 
 const JPEG = Uint8Array.of(255, 216, 255, 217);
 const LOGGED_DAY = /January 7,.* of 1,420 kcal/;

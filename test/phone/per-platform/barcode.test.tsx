@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking, Platform } from 'react-native';
-import { find, findText, launch, onboard, setAppState, tap, type } from './phone';
+import { find, findText, launch, onboard, setAppState, tap, type } from '../phone';
 
 const findCamera = () => screen.findByTestId('camera');
 

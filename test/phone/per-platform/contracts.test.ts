@@ -1,13 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
-import { createPhoneServices } from '../../src/platform/phone-services';
-import { CONTRACTS } from '../contracts/suite';
-import { cameraRoll } from '../support/camera-roll';
-import { setOnline } from '../support/network';
-import { notificationCentre } from '../support/notifications';
-import { device } from '../support/op-sqlite';
-import { otherApps } from '../support/other-apps';
-import { sensor } from '../support/sensor';
+import { createPhoneServices } from '../../../src/platform/phone-services';
+import { CONTRACTS } from '../../contracts/suite';
+import { cameraRoll } from '../../support/camera-roll';
+import { setOnline } from '../../support/network';
+import { notificationCentre } from '../../support/notifications';
+import { device } from '../../support/op-sqlite';
+import { otherApps } from '../../support/other-apps';
+import { sensor } from '../../support/sensor';
 
 const services = createPhoneServices();
 

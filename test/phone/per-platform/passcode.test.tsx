@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Keyboard, Modal, Platform } from 'react-native';
-import { saveCode } from '../../src/core/lock/passcode-store';
-import { createPhoneServices } from '../../src/platform/phone-services';
-import { appSwitcher } from '../support/app-switcher';
-import { cameraRoll } from '../support/camera-roll';
-import { keychain } from '../support/keychain';
-import { notificationCentre } from '../support/notifications';
-import { device } from '../support/op-sqlite';
-import { sensor } from '../support/sensor';
-import { find, findText, install, launch, openTab, setAppState, tap, type } from './phone';
+import { saveCode } from '../../../src/core/lock/passcode-store';
+import { createPhoneServices } from '../../../src/platform/phone-services';
+import { appSwitcher } from '../../support/app-switcher';
+import { cameraRoll } from '../../support/camera-roll';
+import { keychain } from '../../support/keychain';
+import { notificationCentre } from '../../support/notifications';
+import { device } from '../../support/op-sqlite';
+import { sensor } from '../../support/sensor';
+import { find, findText, install, launch, openTab, setAppState, tap, type } from '../phone';
 
 const CODE = '0427';
 const LOGGED_DAY = /January 7,.* of 1,420 kcal/;

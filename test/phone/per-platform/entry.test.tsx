@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
-import { find, findText, onboard, openTab, tap } from './phone';
+import { find, findText, onboard, openTab, tap } from '../phone';
 
 /** Loads an entry, and draws the component that the native side would ask for. */
 async function boot(loadEntry) {
@@ -14,7 +14,7 @@ async function boot(loadEntry) {
 }
 
 test('the phone entry starts a new diary, with the catalogue', async () => {
-  await boot(() => import('../../index'));
+  await boot(() => import('../../../index'));
   await onboard();
   await tap('Add food');
 
@@ -22,7 +22,7 @@ test('the phone entry starts a new diary, with the catalogue', async () => {
 });
 
 test('the offline entry sells semi-premium without a backend', async () => {
-  await boot(() => import('../../dev/phone'));
+  await boot(() => import('../../../dev/phone'));
   await onboard();
   await openTab('Settings');
   await tap('Semi-premium');

@@ -1,0 +1,1 @@
+globalThis.host = require('../host').createHost(globalThis.sqlite3);

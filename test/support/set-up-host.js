@@ -1,1 +1,0 @@
-globalThis.host = require('./host').createHost(globalThis.sqlite3);
