@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform, Text } from 'react-native';
+import { MIGRATIONS } from '../../../src/core/db/migrate';
 import { phonePhotoFiles } from '../../../src/platform/photos/phone-photo-files';
 import { ScreenBoundary } from '../../../src/ui/status/screen-boundary';
 import { keychain } from '../../support/keychain';
@@ -82,7 +83,7 @@ test.each([
 });
 
 test('the app switcher is enough for a copy, and an unchanged diary is not copied again', async () => {
-  install(2);
+  install(MIGRATIONS.length);
   launch();
   await find('button', LOGGED_DAY);
   await setAppState('inactive');
