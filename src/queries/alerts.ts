@@ -10,9 +10,9 @@ import { periodName } from '../i18n/names';
 import { useToday, useZoneOffsetMin } from './device/clock';
 import { useServices } from './device/services-context';
 import { useOnReturn } from './device/use-on-return';
-import { useDiaryQuery } from './live/diary';
+import { useRead } from './live/diary';
 
-/** Or an older plan could finish last, and bring a cancelled alert back. */
+/** Plans take turns, or an older one could finish last and bring a cancelled alert back. */
 const inTurn = pLimit(1);
 
 function usePermissionQuery() {
@@ -40,10 +40,15 @@ export function useAlertPermission() {
 function useAlertFacts() {
   const today = useToday();
 
-  return useDiaryQuery(['alertFacts', today], async (diary) => {
-    const periods = (await readPeriods(diary)).filter(({ alertMin }) => alertMin !== null);
-    const entries = periods.length > 0 ? await readFoodEntries(diary, alertRange(today)) : [];
-    return { today, periods, logged: loggedPeriods(periods, entries) };
+  return useRead({
+    key: ['alertFacts', today],
+    tables: ['periods', 'foodEntries'],
+    onlyDates: alertRange(today),
+    read: async (diary) => {
+      const periods = (await readPeriods(diary)).filter(({ alertMin }) => alertMin !== null);
+      const entries = periods.length > 0 ? await readFoodEntries(diary, alertRange(today)) : [];
+      return { today, periods, logged: loggedPeriods(periods, entries) };
+    },
   }).data;
 }
 

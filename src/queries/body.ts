@@ -1,6 +1,5 @@
 import { deleteBodyEntry, saveBodyEntry } from '../core/body/body-store';
-import { useUndoableDelete, useWrite } from './live/diary';
-import { useEntryRefresh } from './live/entry-refresh';
+import { useWrite } from './live/diary';
 
-export const useSaveBodyEntry = () => useWrite(saveBodyEntry, useEntryRefresh('body'));
-export const useDeleteBodyEntry = () => useUndoableDelete(deleteBodyEntry, useEntryRefresh('body'));
+export const useSaveBodyEntry = () => useWrite(saveBodyEntry);
+export const useDeleteBodyEntry = () => useWrite(deleteBodyEntry);

@@ -1,44 +1,37 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { isBlank, type DayLog } from '../core/days/day';
-import { deleteDay, readDays, setDayIncomplete } from '../core/days/day-store';
-import type { Database } from '../core/db/database';
+import { DAY_TABLES, deleteDay, readDays, setDayIncomplete } from '../core/days/day-store';
 import { readStreakDays } from '../core/entries/food-entry-store';
 import { monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../core/time/dates';
 import { useToday } from './device/clock';
-import { diaryKey, useDiary, useDiaryQuery, useWrite } from './live/diary';
-import { useUnhurried } from './live/screen-queries';
+import { useDeferredWhileCovered } from './live/covered-screens';
+import { readOptions, useDiary, useRead, useWrite, type Read } from './live/diary';
 
 export interface MonthLog {
   month: MonthKey;
   logs: readonly DayLog[];
 }
 
-/** The first word of a month's key. The month itself is the second. */
-export const MONTH_READ = 'month';
-
-const keyOf = (month: MonthKey) => [MONTH_READ, month];
-
-const readMonth = async (diary: Database, month: MonthKey): Promise<MonthLog> => ({
-  month,
-  logs: await readDays(diary, rangeOfMonth(month)),
+const monthRead = (month: MonthKey): Read<MonthLog> => ({
+  key: ['month', month],
+  tables: DAY_TABLES,
+  onlyDates: rangeOfMonth(month),
+  read: async (diary) => ({ month, logs: await readDays(diary, rangeOfMonth(month)) }),
 });
-
-const useMonthQuery = <Data = MonthLog>(month: MonthKey, select?: (log: MonthLog) => Data) =>
-  useDiaryQuery(keyOf(month), (diary) => readMonth(diary, month), { select });
 
 /** Reads it beside the setup, so that the calendar is drawn once and whole at launch. */
 export function usePrepareThisMonth() {
   const diary = useDiary();
   const month = monthOf(useToday());
 
-  usePrefetchQuery({ queryKey: diaryKey(keyOf(month)), queryFn: () => readMonth(diary, month) });
+  usePrefetchQuery(readOptions(diary, monthRead(month)));
 }
 
 export const useMonth = (month: MonthKey, isInView: boolean) =>
-  useUnhurried(useMonthQuery(month), isInView);
+  useDeferredWhileCovered(useRead(monthRead(month)), isInView);
 
 export const useIsMonthBlank = (month: MonthKey) =>
-  useMonthQuery(month, ({ logs }) => logs.every(isBlank)).data ?? false;
+  useRead(monthRead(month), { select: ({ logs }) => logs.every(isBlank) }).data ?? false;
 
 /** While another month is being read, the nearest day of the last one stands in. */
 const nearestDay = ({ logs }: MonthLog, date: DateKey) =>
@@ -46,10 +39,18 @@ const nearestDay = ({ logs }: MonthLog, date: DateKey) =>
 
 /** A day is taken from its month, so the calendar and every day in it share one read. */
 export const useDay = (date: DateKey) =>
-  useUnhurried(useMonthQuery(monthOf(date), (month) => nearestDay(month, date)));
+  useDeferredWhileCovered(
+    useRead(monthRead(monthOf(date)), { select: (month) => nearestDay(month, date) }),
+  );
 
 export const useStreakDays = (today: DateKey) =>
-  useUnhurried(useDiaryQuery(['streak', today], (diary) => readStreakDays(diary, today)));
+  useDeferredWhileCovered(
+    useRead({
+      key: ['streak', today],
+      tables: ['foodEntries'],
+      read: (diary) => readStreakDays(diary, today),
+    }),
+  );
 
 export const useSetDayIncomplete = () => useWrite(setDayIncomplete);
 export const useDeleteDay = () => useWrite(deleteDay);

@@ -13,29 +13,33 @@ import {
 } from '../core/exercise/exercise-store';
 import type { DateKey } from '../core/time/dates';
 import { useLanguage } from '../i18n/language-context';
-import { useDiaryQuery, useUndoableDelete, useWrite } from './live/diary';
-import { useEntryRefresh } from './live/entry-refresh';
+import { useRead, useWrite } from './live/diary';
 
 export function useActivities() {
   const language = useLanguage();
 
-  return useDiaryQuery(['activities', language], async (diary) => {
-    const [choices, recentEntries] = await Promise.all([
-      readActivityChoices(diary),
-      readRecentExerciseEntries(diary),
-    ]);
-    return { activities: listActivities(choices, language), recentEntries };
+  return useRead({
+    key: ['activities', language],
+    tables: ['customActivities', 'hiddenActivities', 'exerciseEntries'],
+    read: async (diary) => {
+      const [choices, recentEntries] = await Promise.all([
+        readActivityChoices(diary),
+        readRecentExerciseEntries(diary),
+      ]);
+      return { activities: listActivities(choices, language), recentEntries };
+    },
   });
 }
 
 export const useExerciseWeightKg = (date: DateKey, entryId?: number) =>
-  useDiaryQuery(['exerciseWeight', date, entryId], (diary) =>
-    readExerciseWeightKg(diary, date, entryId),
-  );
+  useRead({
+    key: ['exerciseWeight', date, entryId],
+    tables: ['exerciseEntries', 'bodyEntries', 'profile'],
+    read: (diary) => readExerciseWeightKg(diary, date, entryId),
+  });
 
-export const useSaveExerciseEntry = () => useWrite(saveExerciseEntry, useEntryRefresh('exercises'));
-export const useDeleteExerciseEntry = () =>
-  useUndoableDelete(deleteExerciseEntry, useEntryRefresh('exercises'));
+export const useSaveExerciseEntry = () => useWrite(saveExerciseEntry);
+export const useDeleteExerciseEntry = () => useWrite(deleteExerciseEntry);
 export const useSaveCustomActivity = () => useWrite(saveCustomActivity);
-export const useDeleteCustomActivity = () => useUndoableDelete(deleteCustomActivity);
+export const useDeleteCustomActivity = () => useWrite(deleteCustomActivity);
 export const useSetActivityHidden = () => useWrite(setActivityHidden);

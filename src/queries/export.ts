@@ -7,11 +7,15 @@ import { exportWords } from '../i18n/export-text';
 import { useMessages } from '../i18n/language-context';
 import { useToday } from './device/clock';
 import { useServices } from './device/services-context';
-import { useDiary, useDiaryQuery } from './live/diary';
+import { useDiary, useRead } from './live/diary';
 import { useSetup } from './setup';
 
 export const useEntryCounts = (range: DateRange) =>
-  useDiaryQuery(['entryCounts', range], (diary) => countEntries(diary, range));
+  useRead({
+    key: ['entryCounts', range],
+    tables: ['foodEntries', 'exerciseEntries', 'bodyEntries', 'memos'],
+    read: (diary) => countEntries(diary, range),
+  });
 
 export function useShareCsv() {
   const words = exportWords(useMessages());

@@ -11,9 +11,8 @@ import { mealtimeAt, mealtimeIn, type Mealtime } from '../core/periods/mealtime'
 import { findPeriod } from '../core/periods/period';
 import type { DateKey } from '../core/time/dates';
 import { useNowMin } from './device/clock';
-import { useUndoableDelete, useWrite } from './live/diary';
-import { useEntryRefresh } from './live/entry-refresh';
-import { useUnhurried } from './live/screen-queries';
+import { useDeferredWhileCovered } from './live/covered-screens';
+import { useWrite } from './live/diary';
 import { useSetup } from './setup';
 
 /** Where a food logged now goes. With `periodId` left out, the clock decides. */
@@ -31,10 +30,10 @@ type Ids = readonly number[];
 const UNSEEN_KEY = ['unseenEntryIds'];
 const NO_IDS: Ids = [];
 
-/** The ids of the entries that were saved, and that their day has not pointed out yet. */
+/** The ids of the entries that were just saved, until their day has highlighted them. */
 export function useUnseenEntryIds() {
   const query = useQuery<Ids>({ queryKey: UNSEEN_KEY, queryFn: skipToken, gcTime: Infinity });
-  return useUnhurried(query).data ?? NO_IDS;
+  return useDeferredWhileCovered(query).data ?? NO_IDS;
 }
 
 export function useUpdateUnseenEntryIds() {
@@ -44,14 +43,8 @@ export function useUpdateUnseenEntryIds() {
     void queryClient.setQueryData<Ids>(UNSEEN_KEY, (ids) => update(ids ?? NO_IDS));
 }
 
-/** Add Food's offers stay as they are for the length of a visit. */
-const UNAFFECTED_BY_ENTRIES = ['setup', 'ownFoods', 'offers'];
-
-const useFoodRefresh = () => useEntryRefresh('foods', UNAFFECTED_BY_ENTRIES);
-
 export function useSaveFoodEntries() {
-  const refresh = useFoodRefresh();
-  const save = useWrite(saveFoodEntries, (entries) => refresh(...entries));
+  const save = useWrite(saveFoodEntries);
   const updateUnseen = useUpdateUnseenEntryIds();
 
   return async (entries: readonly Draft<FoodEntry>[], barcode?: string) => {
@@ -72,4 +65,4 @@ export function useAddFoodEntries() {
   };
 }
 
-export const useDeleteFoodEntry = () => useUndoableDelete(deleteFoodEntry, useFoodRefresh());
+export const useDeleteFoodEntry = () => useWrite(deleteFoodEntry);

@@ -1,21 +1,42 @@
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { noop, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { DAY_TABLES } from '../core/days/day-store';
 import { readGraphLogs, type GraphRequest } from '../core/graphs/graph-store';
+import type { GraphLogs } from '../core/graphs/source';
 import { endOfPage, rangeEndingOn } from '../core/graphs/spans';
 import { allowedView, type GraphView } from '../core/graphs/view';
-import { saveSettings } from '../core/settings/settings-store';
 import { useServices } from './device/services-context';
-import { useDiary } from './live/diary';
-import { useLongQuery, useReadAhead } from './live/screen-queries';
-import { useSetup } from './setup';
+import { useLongRead } from './live/covered-screens';
+import { readOptions, useDiary, type Read } from './live/diary';
+import { useSavedGraphView, useSaveSettings, useSetup } from './setup';
 
-/** Graphs of the same range share one read. */
+const graphRead = (request: GraphRequest): Read<GraphLogs> => ({
+  key: ['graph', request],
+  tables: DAY_TABLES,
+  read: (diary) => readGraphLogs(diary, request),
+});
+
+/** Graphs of the same range share one read. Once it is drawn, the likeliest next ones are read. */
 export function useGraphLogs(request: GraphRequest) {
-  const { range, span, hasTrend } = request;
-  const earlier = { ...request, range: rangeEndingOn(endOfPage(range, span, -1), span) };
+  const diary = useDiary();
+  const queryClient = useQueryClient();
+  const query = useLongRead(graphRead(request));
+  const drawn = useDeferredValue(query.data);
 
-  const query = useLongQuery(['graph', request], (diary) => readGraphLogs(diary, request));
-  useReadAhead(query, 'graph', [earlier, { ...request, hasTrend: !hasTrend }], readGraphLogs);
+  const readAhead = useEffectEvent(() => {
+    const { range, span, hasTrend } = request;
+    const earlier = { ...request, range: rangeEndingOn(endOfPage(range, span, -1), span) };
+
+    for (const next of [earlier, { ...request, hasTrend: !hasTrend }]) {
+      // A read that fails is repeated when it is asked for, and shows its failure then.
+      queryClient.query(readOptions(diary, graphRead(next))).catch(noop);
+    }
+  });
+
+  useEffect(() => {
+    if (drawn) readAhead();
+  }, [drawn]);
+
   return query;
 }
 
@@ -25,20 +46,16 @@ export function useChartModule() {
   return useQuery({ queryKey: ['chart'], queryFn: loadChart, gcTime: Infinity });
 }
 
-/** The view changes at once. No read depends on it, so it is saved without reading anything again. */
+/** The view changes at once, without waiting to be saved. */
 export function useGraphView() {
-  const diary = useDiary();
-  const { settings, isPremium } = useSetup();
-  const [chosen, setChosen] = useState(settings.graphView);
-  const view = allowedView(chosen, isPremium);
+  const saveSettings = useSaveSettings();
+  const [chosen, setChosen] = useState(useSavedGraphView());
+  const view = allowedView(chosen, useSetup().isPremium);
 
-  async function changeView(changes: Partial<GraphView>) {
+  function changeView(changes: Partial<GraphView>) {
     const graphView = { ...view, ...changes };
     setChosen(graphView);
-
-    // Lets the new view's read go first, or it would wait for the disk.
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
-    await saveSettings(diary, { graphView });
+    return saveSettings({ graphView });
   }
 
   return [view, changeView] as const;

@@ -7,11 +7,15 @@ import { homeMarket } from '../core/foods/market';
 import type { OfferRequest } from '../core/offers/offer';
 import { readOffers } from '../core/offers/offer-store';
 import { findByBarcode, findById, findByQuery, type Pantry } from '../core/offers/pantry-store';
+import { OWN_FOOD_TABLES } from '../core/own-foods/store/own-foods';
 import { useLanguage } from '../i18n/language-context';
 import { useGetCatalogue } from './catalogue';
 import { useServices } from './device/services-context';
-import { useDiary, useDiaryQuery } from './live/diary';
+import { useDiary, useRead } from './live/diary';
 import { useGetOwnFoods } from './own-foods';
+
+/** Leaves out `foodEntries` on purpose: logging a food must not move the rows under the finger. */
+const PANTRY_TABLES = [...OWN_FOOD_TABLES, 'foodBarcodes'] as const;
 
 /** `key` goes into the key of any query that is answered from the pantry. */
 function usePantry() {
@@ -41,10 +45,14 @@ const WARM_UP_QUERY = 'ごはん';
 export function useOffers(request: OfferRequest) {
   const pantry = usePantry();
 
-  const offersQuery = useDiaryQuery(['offers', pantry.key, request], async () => ({
-    ...request,
-    sections: await readOffers(await pantry.open(), request),
-  }));
+  const offersQuery = useRead({
+    key: ['offers', pantry.key, request],
+    tables: PANTRY_TABLES,
+    read: async () => ({
+      ...request,
+      sections: await readOffers(await pantry.open(), request),
+    }),
+  });
 
   // The first search builds the tables of readings, so one is made before the user can begin.
   useQuery({
@@ -60,9 +68,11 @@ export function useOffers(request: OfferRequest) {
 export function usePortionsOf({ foodId, portion }: Helping) {
   const pantry = usePantry();
 
-  const { data } = useDiaryQuery(['food', pantry.key, foodId], async () =>
-    findById(await pantry.open(), foodId === null ? [] : [foodId]),
-  );
+  const { data } = useRead({
+    key: ['food', pantry.key, foodId],
+    tables: PANTRY_TABLES,
+    read: async () => findById(await pantry.open(), foodId === null ? [] : [foodId]),
+  });
   return portionChoices(data?.[0], portion);
 }
 

@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Database } from '../core/db/database';
 import type { Draft } from '../core/db/draft';
 import { attachBarcode } from '../core/foods/barcode-store';
@@ -6,17 +6,18 @@ import { foodOfCustom, type CustomFood } from '../core/own-foods/custom-food';
 import { deleteCustomFood, saveCustomFood } from '../core/own-foods/store/custom-foods';
 import { setFavourite } from '../core/own-foods/store/favourites';
 import { deleteFoodSet, saveFoodSet } from '../core/own-foods/store/food-sets';
-import { readOwnFoods } from '../core/own-foods/store/own-foods';
+import { OWN_FOOD_TABLES, readOwnFoods } from '../core/own-foods/store/own-foods';
 import { useMessages } from '../i18n/language-context';
-import { diaryKey, useDiary, useUndoableDelete, useWrite } from './live/diary';
+import { readOptions, useDiary, useWrite } from './live/diary';
 
 function useOwnFoodsQuery() {
   const diary = useDiary();
   const { oneServing } = useMessages().food;
 
-  return queryOptions({
-    queryKey: diaryKey(['ownFoods', oneServing]),
-    queryFn: () => readOwnFoods(diary, oneServing),
+  return readOptions(diary, {
+    key: ['ownFoods', oneServing],
+    tables: OWN_FOOD_TABLES,
+    read: (db) => readOwnFoods(db, oneServing),
   });
 }
 
@@ -25,7 +26,7 @@ export function useGetOwnFoods() {
   const queryClient = useQueryClient();
   const query = useOwnFoodsQuery();
 
-  // While observed, a food that a write left alone keeps its object, and with it its folded text.
+  // Observed, so that a refresh keeps the objects of unchanged foods, whose folded text is cached.
   useQuery({ ...query, notifyOnChangeProps: [] });
   return () => queryClient.query(query);
 }
@@ -42,7 +43,7 @@ const saveWithBarcode = (diary: Database, draft: Draft<CustomFood>, barcode?: st
   });
 
 export const useSaveCustomFood = () => useWrite(saveWithBarcode);
-export const useDeleteCustomFood = () => useUndoableDelete(deleteCustomFood);
+export const useDeleteCustomFood = () => useWrite(deleteCustomFood);
 export const useSaveFoodSet = () => useWrite(saveFoodSet);
-export const useDeleteFoodSet = () => useUndoableDelete(deleteFoodSet);
+export const useDeleteFoodSet = () => useWrite(deleteFoodSet);
 export const useSetFavourite = () => useWrite(setFavourite);

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { foodWordsById } from '../core/catalogue/store/foods';
-import type { Database } from '../core/db/database';
-import { readPastIndex, searchPast } from '../core/past/past-store';
+import type { Statements } from '../core/db/database';
+import { PAST_TABLES, readPastIndex, searchPast } from '../core/past/past-store';
 import type { PastQuery } from '../core/past/results';
 import { useLanguage, useMessages } from '../i18n/language-context';
 import { useGetCatalogue } from './catalogue';
-import { diaryKey } from './live/diary';
-import { useLongQuery } from './live/screen-queries';
+import { useLongRead } from './live/covered-screens';
+import { readOptions, useDiary } from './live/diary';
 
 /** Even a blank query reads the index, so that it is ready for the first keystroke. */
 export function usePastSearch(query: PastQuery) {
@@ -15,7 +15,7 @@ export function usePastSearch(query: PastQuery) {
   const queryClient = useQueryClient();
   const getCatalogue = useGetCatalogue();
 
-  const readIndex = (diary: Database) =>
+  const readIndex = (diary: Statements) =>
     readPastIndex(diary, {
       // Without the catalogue, foods are still found by the names in the diary.
       ofFoods: (ids) =>
@@ -27,12 +27,18 @@ export function usePastSearch(query: PastQuery) {
         [text, ...icons.map((icon) => `#${t.memo.iconNames[icon]}`)].join(' ').trim(),
     });
 
-  return useLongQuery(['past', language, query], async (diary) => {
-    const index = await queryClient.query({
-      queryKey: diaryKey(['pastIndex', language]),
-      queryFn: () => readIndex(diary),
-      gcTime: Infinity,
-    });
-    return { query, results: await searchPast(diary, index, query) };
+  const indexOptions = readOptions(useDiary(), {
+    key: ['pastIndex', language],
+    tables: PAST_TABLES,
+    read: readIndex,
+  });
+
+  return useLongRead({
+    key: ['past', language, query],
+    tables: PAST_TABLES,
+    read: async (diary) => {
+      const index = await queryClient.query({ ...indexOptions, gcTime: Infinity });
+      return { query, results: await searchPast(diary, index, query) };
+    },
   });
 }

@@ -3,7 +3,7 @@ import type { NewPhoto, Photo } from '../core/memos/photo';
 import { addPhoto, removePhoto } from '../core/memos/photo-store';
 import type { DateKey } from '../core/time/dates';
 import { useServices } from './device/services-context';
-import { useDiaryQuery, useWrite } from './live/diary';
+import { useRead, useWrite } from './live/diary';
 
 /** Names are random, so that the photos of two diaries never collide in a restore. */
 const NAME_BYTES = 12;
@@ -13,9 +13,13 @@ export function usePhotoUris(photos: readonly Photo[]) {
   const { photoFiles } = useServices();
   const paths = photos.map(({ path }) => path);
 
-  const { data, isError } = useDiaryQuery(['photoUris', paths], () =>
-    Promise.all(paths.map(async (path) => ({ path, uri: await photoFiles.locate(path) }))),
-  );
+  const { data, isError } = useRead({
+    key: ['photoUris', paths],
+    // A restore may bring a missing file back with its row.
+    tables: ['memoPhotos'],
+    read: () =>
+      Promise.all(paths.map(async (path) => ({ path, uri: await photoFiles.locate(path) }))),
+  });
   return paths.map((path) => (isError ? null : data?.find((each) => each.path === path)?.uri));
 }
 

@@ -4,7 +4,7 @@ import { readOrderId, readPendingPurchase } from '../core/purchases/store/purcha
 import { useIsOnline } from './device/connectivity';
 import { useServices } from './device/services-context';
 import { useOnReturn } from './device/use-on-return';
-import { useDiary, useDiaryQuery, useRefresh } from './live/diary';
+import { useDiary, useRead } from './live/diary';
 
 export interface Purchases {
   buy: (askUser: () => Promise<boolean>) => Promise<boolean>;
@@ -15,38 +15,42 @@ export interface Purchases {
 /** `null` in a build that has no backend. */
 export function usePurchases(): Purchases | null {
   const diary = useDiary();
-  const refresh = useRefresh();
   const { purchases, ...services } = useServices();
   if (!purchases) return null;
 
   const shop = { purchases, ...services };
 
   return {
-    buy: (askUser) => buy(diary, shop, askUser).finally(refresh),
-    restore: (typedKey) => restore(diary, shop, typedKey).finally(refresh),
-
-    async catchUp() {
-      // A failure changes nothing, and the next occasion tries again.
-      if (await catchUp(diary, shop).catch(() => false)) await refresh();
-    },
+    buy: (askUser) => buy(diary, shop, askUser),
+    restore: (typedKey) => restore(diary, shop, typedKey),
+    // A failure changes nothing, and the next occasion tries again.
+    catchUp: () => catchUp(diary, shop).catch(() => undefined),
   };
 }
 
 /** What became of the last purchase, for someone who does not have semi-premium. */
 export const usePurchaseStatus = () =>
-  useDiaryQuery(['purchaseStatus'], async (diary) => {
-    const pending = await readPendingPurchase(diary);
-    if (pending) return pending.confirmedOrderId ? 'confirmed' : 'unconfirmed';
-    return (await readOrderId(diary, 'refunded')) ? 'refunded' : 'none';
+  useRead({
+    key: ['purchaseStatus'],
+    tables: ['purchases'],
+    read: async (diary) => {
+      const pending = await readPendingPurchase(diary);
+      if (pending) return pending.confirmedOrderId ? 'confirmed' : 'unconfirmed';
+      return (await readOrderId(diary, 'refunded')) ? 'refunded' : 'none';
+    },
   });
 
 export function useReceipt() {
   const { secrets } = useServices();
 
-  return useDiaryQuery(['receipt'], async (diary) => ({
-    orderId: await readOrderId(diary, 'completed'),
-    key: await secrets.read('purchaseKey'),
-  }));
+  return useRead({
+    key: ['receipt'],
+    tables: ['purchases'],
+    read: async (diary) => ({
+      orderId: await readOrderId(diary, 'completed'),
+      key: await secrets.read('purchaseKey'),
+    }),
+  });
 }
 
 /** Catches up with the backend at launch, on coming online and on each return to the app. */

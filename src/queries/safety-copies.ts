@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { findLatestSoundCopy } from '../core/safety/store/copies';
 import { countChanges, renewDailyCopy } from '../core/safety/store/daily-copy';
@@ -6,22 +6,20 @@ import { listCopies } from '../core/safety/store/set-aside';
 import { ifPossible, type Storage } from '../core/safety/store/storage';
 import { useServices } from './device/services-context';
 import { useAppStateChange } from './device/use-app-state-change';
-import { useFileWork } from './live/connection';
-import { diaryKey, useDiary, useDiaryQuery } from './live/diary';
-
-const COPIES_KEY = ['safetyCopies'];
+import { COPIES_KEY, useFileWork } from './live/connection';
+import { DIARY_KEY, useDiary } from './live/diary';
 
 /** Newest first. */
 export function useSafetyCopies() {
   const { diaryFiles } = useServices();
-  return useDiaryQuery(COPIES_KEY, () => listCopies(diaryFiles));
+  return useQuery({ queryKey: COPIES_KEY, queryFn: () => listCopies(diaryFiles) });
 }
 
 export function useLatestSoundCopy() {
   const { diaryFiles } = useServices();
 
   return useQuery({
-    queryKey: diaryKey(['latestSoundCopy']),
+    queryKey: [DIARY_KEY, 'latestSoundCopy'],
     queryFn: () => findLatestSoundCopy(diaryFiles),
   });
 }
@@ -33,7 +31,6 @@ export function useLatestSoundCopy() {
 export function useKeepSafetyCopies() {
   const diary = useDiary();
   const work = useFileWork();
-  const queryClient = useQueryClient();
   const copiedChanges = useRef<number | null>(null);
 
   async function renewIfChanged(storage: Storage) {
@@ -42,7 +39,6 @@ export function useKeepSafetyCopies() {
 
     await renewDailyCopy(diary, storage);
     copiedChanges.current = changes;
-    await queryClient.invalidateQueries({ queryKey: diaryKey(COPIES_KEY) });
   }
 
   useAppStateChange((state) => state !== 'active' && ifPossible(work(renewIfChanged)));

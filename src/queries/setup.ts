@@ -1,5 +1,6 @@
 import type { Dieter } from '../core/goals/dieter';
-import { readDieter, saveProfileAndGoal } from '../core/goals/dieter-store';
+import { DIETER_TABLES, readDieter, saveProfileAndGoal } from '../core/goals/dieter-store';
+import type { GraphView } from '../core/graphs/view';
 import type { ColorGroup } from '../core/groups/color-group';
 import {
   deleteColorGroup,
@@ -11,29 +12,41 @@ import { deletePeriod, readPeriods, savePeriod } from '../core/periods/period-st
 import { readIsPremium } from '../core/purchases/store/purchases';
 import type { Settings } from '../core/settings/settings';
 import { readSettings, saveSettings } from '../core/settings/settings-store';
-import { useDiaryQuery, useWrite } from './live/diary';
+import { useRead, useWrite, type Read } from './live/diary';
 import { createRequiredContext } from './live/required-context';
 
 /** The few rows that nearly every screen needs. They are read before any screen is drawn. */
 export interface Setup {
-  settings: Settings;
+  settings: Omit<Settings, 'graphView'>;
   dieter: Dieter | null;
   periods: readonly Period[];
   groups: readonly ColorGroup[];
   isPremium: boolean;
 }
 
-export const useSetupQuery = () =>
-  useDiaryQuery(['setup'], async (diary): Promise<Setup> => {
-    const [settings, dieter, periods, groups, isPremium] = await Promise.all([
+/** The graph view is kept out of the setup, or each choice of a graph would redraw every screen. */
+const SETUP_READ: Read<{ setup: Setup; graphView: GraphView }> = {
+  key: ['setup'],
+  tables: ['settings', ...DIETER_TABLES, 'periods', 'colorGroups', 'purchases'],
+  read: async (diary) => {
+    const [{ graphView, ...settings }, dieter, periods, groups, isPremium] = await Promise.all([
       readSettings(diary),
       readDieter(diary),
       readPeriods(diary),
       readColorGroups(diary),
       readIsPremium(diary),
     ]);
-    return { settings, dieter, periods, groups, isPremium };
-  });
+    return { setup: { settings, dieter, periods, groups, isPremium }, graphView };
+  },
+};
+
+export const useSetupQuery = () => useRead(SETUP_READ, { select: ({ setup }) => setup });
+
+export function useSavedGraphView(): GraphView {
+  const { data } = useRead(SETUP_READ, { select: ({ graphView }) => graphView });
+  if (!data) throw new Error('The setup has not been read yet');
+  return data;
+}
 
 export const [SetupContext, useSetup] = createRequiredContext<Setup>('The setup');
 

@@ -1,14 +1,14 @@
 import { summarizeDay } from '../core/days/day';
-import { readDays } from '../core/days/day-store';
-import type { Database } from '../core/db/database';
-import { readDieter } from '../core/goals/dieter-store';
+import { DAY_TABLES, readDays } from '../core/days/day-store';
+import type { Statements } from '../core/db/database';
+import { DIETER_TABLES, readDieter } from '../core/goals/dieter-store';
 import { goalOn } from '../core/goals/goal';
 import type { DateKey } from '../core/time/dates';
 import { trendOf, withRunUp } from '../core/trend/diary-trend';
 import { outlookOf } from '../core/trend/outlook';
-import { useLongQuery } from './live/screen-queries';
+import { useLongRead } from './live/covered-screens';
 
-async function readOutlook(diary: Database, today: DateKey) {
+async function readOutlook(diary: Statements, today: DateKey) {
   const [dieter, logs] = await Promise.all([
     readDieter(diary),
     readDays(diary, withRunUp({ from: today, to: today })),
@@ -20,4 +20,8 @@ async function readOutlook(diary: Database, today: DateKey) {
 }
 
 export const useOutlook = (today: DateKey) =>
-  useLongQuery(['outlook', today], (diary) => readOutlook(diary, today));
+  useLongRead({
+    key: ['outlook', today],
+    tables: [...DAY_TABLES, ...DIETER_TABLES],
+    read: (diary) => readOutlook(diary, today),
+  });

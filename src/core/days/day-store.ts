@@ -6,7 +6,7 @@ import { readExerciseEntries } from '../exercise/exercise-store';
 import { deleteMemoRows, readMemos } from '../memos/memo-store';
 import { groupBy } from '../numbers/group-by';
 import { datesIn, type DateKey, type DateRange } from '../time/dates';
-import type { DayLog, EntryKind } from './day';
+import type { DayLog } from './day';
 
 const byDate = <Row extends { date: DateKey }>(rows: readonly Row[]) =>
   groupBy(rows, ({ date }) => date);
@@ -15,6 +15,16 @@ const readIncompleteDays = (db: Statements, { from, to }: DateRange) =>
   db.all<{ date: DateKey }>(
     sql`SELECT date FROM incompleteDays WHERE date BETWEEN ${from} AND ${to}`,
   );
+
+/** The tables that `readDays` uses. */
+export const DAY_TABLES = [
+  'foodEntries',
+  'exerciseEntries',
+  'bodyEntries',
+  'incompleteDays',
+  'memos',
+  'memoPhotos',
+] as const;
 
 export async function readDays(db: Statements, range: DateRange): Promise<DayLog[]> {
   const [foods, exercises, bodies, incomplete, memos] = await Promise.all([
@@ -33,24 +43,6 @@ export async function readDays(db: Statements, range: DateRange): Promise<DayLog
     memo: memos.get(date) ?? null,
     isIncomplete: incomplete.has(date),
   }));
-}
-
-/** A day's entries of one kind, in one statement where the whole day takes six. */
-export async function readDayPart(
-  db: Statements,
-  date: DateKey,
-  kind: EntryKind,
-): Promise<Partial<DayLog>> {
-  const day = { from: date, to: date };
-
-  switch (kind) {
-    case 'foods':
-      return { foods: await readFoodEntries(db, day) };
-    case 'exercises':
-      return { exercises: await readExerciseEntries(db, day) };
-    case 'body':
-      return { body: (await readBodyEntries(db, day))[0] ?? null };
-  }
 }
 
 export const setDayIncomplete = (db: Statements, date: DateKey, isIncomplete: boolean) =>

@@ -16,9 +16,6 @@ export interface DayLog {
   isIncomplete: boolean;
 }
 
-/** The parts of a day that are made of entries with ids. */
-export type EntryKind = 'foods' | 'exercises' | 'body';
-
 /** `unlogged` and `incomplete` days are gaps: not 0 kcal, and not within target. */
 export type DayStatus = 'unlogged' | 'incomplete' | 'within' | 'over';
 

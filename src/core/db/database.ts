@@ -15,7 +15,7 @@ export interface Database extends Statements {
   close(): Promise<void>;
 }
 
-function statementsOver(execute: (query: Sql) => Promise<unknown[]>): Statements {
+export function statementsOver(execute: (query: Sql) => Promise<unknown[]>): Statements {
   const all = <Row>(query: Sql) => execute(query) as Promise<Row[]>;
 
   return {

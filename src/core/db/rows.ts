@@ -1,20 +1,7 @@
 import sql, { join, raw } from 'sql-template-tag';
 import type { SqlValue } from '../../platform/sqlite/sqlite';
 import type { Statements } from './database';
-
-/** The tables whose rows have an integer `id`. */
-type Table =
-  | 'profile'
-  | 'goals'
-  | 'periods'
-  | 'colorGroups'
-  | 'customFoods'
-  | 'foodSets'
-  | 'foodSetHelpings'
-  | 'customActivities'
-  | 'foodEntries'
-  | 'exerciseEntries'
-  | 'bodyEntries';
+import type { Table } from './tables';
 
 type Columns<Row> = { [Column in keyof Row]: SqlValue | undefined };
 

@@ -21,6 +21,9 @@ const readGoals = (db: Statements) =>
       dailyDeficitKcal, dailyTargetKcal, warning
     FROM goals ORDER BY id`);
 
+/** The tables that `readDieter` uses. */
+export const DIETER_TABLES = ['profile', 'goals', 'bodyEntries'] as const;
+
 /** `null` until onboarding is done. */
 export async function readDieter(db: Statements): Promise<Dieter | null> {
   const [row, weighIn, [firstGoal, ...laterGoals]] = await Promise.all([

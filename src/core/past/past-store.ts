@@ -11,6 +11,9 @@ import { findInPast, indexPast, type LoggedFood, type PastIndex } from './past-i
 import type { PastQuery, PastResults } from './results';
 import { foldText } from './terms';
 
+/** The tables that a search of the past uses. */
+export const PAST_TABLES = ['foodEntries', 'customFoods', 'memos'] as const;
+
 interface Wordings {
   /** The catalogue's folded names and readings for those of the ids that it has. */
   ofFoods: (ids: readonly string[]) => Promise<ReadonlyMap<string, string>>;

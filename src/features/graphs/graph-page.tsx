@@ -19,7 +19,7 @@ import { Headline, KeyFigures, Note } from './key-figures';
 import type { OpenDates } from './row-link';
 import { Segments } from './segments';
 import { GraphTable } from './table/graph-table';
-import { UnhurriedTargetOffer } from './trend/target-offer';
+import { TargetOffer } from './trend/target-offer';
 import { TrendCard } from './trend/trend-card';
 
 interface GraphPageProps {
@@ -98,7 +98,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
       </Card>
       <KeyFigures figures={graph.figures} />
       {hasTrend(view.id) && <TrendCard />}
-      {view.id === 'intake' && <UnhurriedTargetOffer />}
+      {view.id === 'intake' && <TargetOffer />}
     </RevealingScroll>
   );
 }

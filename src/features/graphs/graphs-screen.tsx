@@ -10,7 +10,7 @@ import { TodayButton } from '../../ui/controls/today-button';
 import { HeaderBar } from '../../ui/layout/header';
 import { Screen } from '../../ui/layout/screen';
 import { useToast } from '../../ui/overlays/toast';
-import { Loaded } from '../../ui/status/loaded';
+import { LoadedInPlace } from '../../ui/status/loaded';
 import { GraphControls } from './graph-controls';
 import { GraphPage } from './graph-page';
 import { GraphTitle } from './graph-title';
@@ -53,11 +53,11 @@ export function GraphsScreen() {
   return (
     <Screen header={header}>
       <GraphControls view={view} range={range} today={today} onChange={change} onEndOn={endOn} />
-      <Loaded query={logsQuery}>
+      <LoadedInPlace query={logsQuery}>
         {(logs) => (
           <GraphPage view={{ ...view, id: shownId }} logs={logs} onChange={change} onOpen={open} />
         )}
-      </Loaded>
+      </LoadedInPlace>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { usePastSearch } from '../../queries/past';
 import { SearchField } from '../../ui/controls/search-field';
 import { Header } from '../../ui/layout/header';
 import { Screen } from '../../ui/layout/screen';
-import { Loaded } from '../../ui/status/loaded';
+import { LoadedInPlace } from '../../ui/status/loaded';
 import { DateFilter, rangeOf, type Dates } from './date-filter';
 import { NoResults } from './no-results';
 import { ResultList } from './result-list';
@@ -38,7 +38,7 @@ function PastSearch() {
       <SearchField label={t.pastSearch.field} onChange={(typed) => change({ text: typed })} />
       <DateFilter dates={dates} today={today} onChange={(chosen) => change({ dates: chosen })} />
 
-      <Loaded query={searchQuery}>
+      <LoadedInPlace query={searchQuery}>
         {({ query, results }) =>
           results ? (
             <ResultList query={query} results={results} onMore={showMore} />
@@ -49,7 +49,7 @@ function PastSearch() {
             />
           )
         }
-      </Loaded>
+      </LoadedInPlace>
     </>
   );
 }

@@ -1,26 +1,29 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import type { Database } from '../../core/db/database';
+import type { Diary } from '../../core/db/changes';
 import { isDamage } from '../../core/failures/failure';
 import { markErased } from '../../core/safety/store/erase';
 import { launchDiary } from '../../core/safety/store/launch';
 import { ifPossible, type Storage } from '../../core/safety/store/storage';
 import { useServices } from '../device/services-context';
-import { diaryKey } from './diary';
+import { DIARY_KEY, refreshReads } from './diary';
 
 const CONNECTION_KEY = ['connection', 'diary'];
+
+/** The list of safety copies comes from the diary's folder, so any work on its files refreshes it. */
+export const COPIES_KEY = [DIARY_KEY, 'safetyCopies'];
 
 /** Work on the diary's files takes turns, or a sweep could take the photos of a restore under way. */
 const inTurn = pLimit(1);
 
 async function closeDiary(queryClient: QueryClient) {
-  await queryClient.getQueryData<Database | null>(CONNECTION_KEY)?.close();
+  await queryClient.getQueryData<Diary | null>(CONNECTION_KEY)?.close();
 }
 
 /** Nothing more is written to a damaged diary, since that could spread the damage. */
 function giveUpDiary(queryClient: QueryClient) {
   void ifPossible(closeDiary(queryClient));
-  queryClient.setQueryData<Database | null>(CONNECTION_KEY, (diary) => diary && null);
+  queryClient.setQueryData<Diary | null>(CONNECTION_KEY, (diary) => diary && null);
 }
 
 /** Its data is `null` once the diary is found damaged, at launch or by any statement after it. */
@@ -32,7 +35,8 @@ export function useOpenedDiary() {
     gcTime: Infinity,
     async queryFn({ client }) {
       const diary = await launchDiary(services, () => giveUpDiary(client));
-      client.removeQueries({ queryKey: diaryKey([]) });
+      client.removeQueries({ queryKey: [DIARY_KEY] });
+      diary?.watch((changes) => refreshReads(client, changes));
       return diary;
     },
   });
@@ -54,10 +58,12 @@ export function useFileWork() {
   const queryClient = useQueryClient();
 
   return <Result>(work: (storage: Storage) => Promise<Result>) =>
-    inTurn(work, services).catch((error: unknown) => {
-      if (isDamage(error)) giveUpDiary(queryClient);
-      throw error;
-    });
+    inTurn(work, services)
+      .catch((error: unknown) => {
+        if (isDamage(error)) giveUpDiary(queryClient);
+        throw error;
+      })
+      .finally(() => queryClient.invalidateQueries({ queryKey: COPIES_KEY }));
 }
 
 /**

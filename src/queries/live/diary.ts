@@ -1,87 +1,96 @@
 import {
+  hashKey,
   keepPreviousData,
+  queryOptions,
   useQuery,
-  useQueryClient,
-  type QueryFilters,
+  type Query,
+  type QueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Database } from '../../core/db/database';
-import type { Undo } from '../../core/db/rows';
+import type { Change, Diary } from '../../core/db/changes';
+import type { Database, Statements } from '../../core/db/database';
+import { createReader, type Reader } from '../../core/db/reader';
+import type { Table } from '../../core/db/tables';
+import type { DateRange } from '../../core/time/dates';
 import { createRequiredContext } from './required-context';
 
-export const [DiaryContext, useDiary] = createRequiredContext<Database>('The diary');
+export const [DiaryContext, useDiary] = createRequiredContext<Diary>('The diary');
 
-/** Every read that depends on the diary has a key under this one. */
-const DIARY_KEY = ['diary'];
+export interface Read<Data> {
+  /** A name, and then every value that `read` depends on. */
+  key: readonly unknown[];
+  /** A change to one of these refreshes the read. Using any other table makes it fail. */
+  tables: readonly Table[];
+  /** For a read that uses no row dated outside this range. Changes to other days then pass it by. */
+  onlyDates?: DateRange;
+  read: (db: Statements) => Promise<Data>;
+}
 
-export const diaryKey = (key: readonly unknown[]) => [...DIARY_KEY, ...key];
+/** What is cached under this key is dropped when another diary is opened. */
+export const DIARY_KEY = 'diary';
+
+/** A reader and its rows last as long as its query stays in the cache. */
+const readers = new WeakMap<object, Reader>();
+
+/** For reading ahead, or from inside another read. A screen uses `useRead`. */
+export const readOptions = <Data>(diary: Diary, { key, tables, onlyDates, read }: Read<Data>) =>
+  queryOptions<Data>({
+    queryKey: [DIARY_KEY, ...key],
+    meta: { tables, onlyDates },
+
+    queryFn({ client, queryKey }) {
+      const query = client.getQueryCache().get(hashKey(queryKey)) ?? {};
+      const reader = readers.get(query) ?? createReader(diary, tables);
+      readers.set(query, reader);
+      return read(reader);
+    },
+  });
 
 /** When the key changes, the last result stays for the frame or two that the next one takes. */
-export function useDiaryQuery<Read, Data = Read>(
-  key: readonly unknown[],
-  read: (diary: Database) => Promise<Read>,
-  options?: Pick<UseQueryOptions<Read, Error, Data>, 'select' | 'subscribed'>,
-): UseQueryResult<Data> {
-  const diary = useDiary();
+export function useRead<Data, Selected = Data>(
+  read: Read<Data>,
+  options?: Pick<UseQueryOptions<Data, Error, Selected>, 'select' | 'subscribed'>,
+): UseQueryResult<Selected> {
+  const { queryKey, queryFn, meta } = readOptions(useDiary(), read);
 
-  return useQuery({
-    ...options,
-    queryKey: diaryKey(key),
-    queryFn: () => read(diary),
-    placeholderData: keepPreviousData,
-  });
+  return useQuery({ ...options, queryKey, queryFn, meta, placeholderData: keepPreviousData });
 }
 
-/** Tells by its key that a write cannot have changed a read. */
-type IsUnaffected = (key: readonly unknown[]) => boolean;
-
-/** Gives a way to read everything on screen again. */
-export function useRefresh() {
-  const queryClient = useQueryClient();
-
-  return async (isUnaffected?: IsUnaffected) => {
-    const reads: QueryFilters = {
-      queryKey: DIARY_KEY,
-      predicate: ({ queryKey }) => !isUnaffected?.(queryKey.slice(DIARY_KEY.length)),
-    };
-
-    // What is not on screen is dropped, or it would show its old figures when it came back.
-    queryClient.removeQueries({ ...reads, type: 'inactive' });
-    await queryClient.invalidateQueries(reads);
-  };
-}
-
-type Write<Args extends unknown[], Result> = (diary: Database, ...args: Args) => Promise<Result>;
-
-/**
- * It resolves once everything on screen has been read again.
- * @param refresh Does less than that, for a write whose reach is known.
- */
+/** Like any write to the diary, it resolves once the reads that it changed have been refreshed. */
 export function useWrite<Args extends unknown[], Result>(
-  write: Write<Args, Result>,
-  refresh?: (written: Args[0]) => Promise<void>,
+  write: (diary: Database, ...args: Args) => Promise<Result>,
 ) {
   const diary = useDiary();
-  const refreshAll = useRefresh();
 
-  return async (...args: Args) => {
-    const result = await write(diary, ...args);
-    await (refresh ? refresh(args[0]) : refreshAll());
-    return result;
-  };
+  return (...args: Args) => write(diary, ...args);
 }
 
-/** A deletion that resolves to its own Undo. */
-export function useUndoableDelete(
-  remove: Write<[id: number], Undo>,
-  refresh?: (deleted: { id: number }) => Promise<void>,
-) {
-  const write = useWrite(remove, refresh && ((id) => refresh({ id })));
-  const restore = useWrite((_, undo: Undo) => undo());
+function changedTablesOf({ meta }: Query, changes: readonly Change[]) {
+  const { tables = [], onlyDates }: Partial<Read<unknown>> = meta ?? {};
+  const isInRange = ({ date }: Change) =>
+    !date || !onlyDates || (date >= onlyDates.from && date <= onlyDates.to);
 
-  return async (id: number): Promise<Undo> => {
-    const undo = await write(id);
-    return () => restore(undo);
-  };
+  return tables.filter((table) => changes.some((each) => each.table === table && isInRange(each)));
+}
+
+export async function refreshReads(client: QueryClient, changes: readonly Change[]) {
+  const outdated = new Set<Query>();
+
+  for (const query of client.getQueryCache().getAll()) {
+    const tables = changedTablesOf(query, changes);
+    if (tables.length === 0) continue;
+
+    readers.get(query)?.forget(tables);
+    outdated.add(query);
+  }
+  const predicate = (query: Query) => outdated.has(query);
+
+  // What no screen is using is dropped, or it would show its old figures when it came back.
+  client.removeQueries({ predicate, type: 'inactive' });
+  // Invalidating restarts any read but a first one, which may also have begun before the write.
+  void client.cancelQueries({
+    predicate: (query) => predicate(query) && query.state.data === undefined,
+  });
+  await client.invalidateQueries({ predicate });
 }

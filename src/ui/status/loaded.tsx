@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../controls/button';
@@ -43,3 +43,39 @@ export function Loaded<Data>({ query, failure = 'notLoaded', children }: LoadedP
     </EmptyState>
   );
 }
+
+interface LoadedInPlaceProps<Data> {
+  query: LoadedProps<Data>['query'] & { outdatedData: Data | undefined };
+  children: (data: Data) => ReactNode;
+}
+
+/** Fills the screen. Outdated data is hidden but stays mounted, so that a list keeps its place. */
+export function LoadedInPlace<Data>({ query, children }: LoadedInPlaceProps<Data>) {
+  const isOutdated = query.outdatedData !== undefined;
+  // Shown one render late, in case a part of the content defers its own update.
+  const isHidden = useDeferredValue(isOutdated) || isOutdated;
+
+  return (
+    <Column grow>
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={[styles.fill, isHidden && styles.hidden]}
+      >
+        <Loaded query={isOutdated ? { ...query, data: query.outdatedData } : query}>
+          {children}
+        </Loaded>
+      </View>
+      {isHidden && (
+        <View style={StyleSheet.absoluteFill}>
+          <Waiting />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

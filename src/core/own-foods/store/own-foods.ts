@@ -6,6 +6,15 @@ import { readFavouriteIds } from './favourites';
 import { readFoodSets } from './food-sets';
 import { readOnlineFoods } from './online-foods';
 
+/** The tables that `readOwnFoods` uses. */
+export const OWN_FOOD_TABLES = [
+  'customFoods',
+  'foodSets',
+  'foodSetHelpings',
+  'onlineFoods',
+  'favouriteFoods',
+] as const;
+
 /**
  * Every food that the diary keeps, ready to be searched.
  * @param servingLabel Names one serving of a dish.

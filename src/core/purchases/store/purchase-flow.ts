@@ -72,18 +72,15 @@ export async function restore(diary: Database, shop: Shop, typedKey?: string) {
 }
 
 /**
- * Completes a purchase that the user confirmed, or learns of a refund, and tells whether anything
- * changed. For someone who has bought nothing it sends nothing.
+ * Completes a purchase that the user confirmed, or learns of a refund. For someone who has bought
+ * nothing it sends nothing.
  */
 export async function catchUp(diary: Database, shop: Shop) {
   if ((await readPendingPurchase(diary))?.confirmedOrderId) {
     await buy(diary, shop, () => Promise.resolve(false));
-    return true;
+    return;
   }
 
   const key = (await readIsPremium(diary)) && (await shop.secrets.read('purchaseKey'));
-  if (!key) return false;
-
-  await recordOrders(diary, await shop.purchases.restore(key), shop.clock.now());
-  return !(await readIsPremium(diary));
+  if (key) await recordOrders(diary, await shop.purchases.restore(key), shop.clock.now());
 }

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../../../platform/sqlite/sqlite';
-import type { Database, Statements } from '../../db/database';
+import type { Diary } from '../../db/changes';
+import type { Statements } from '../../db/database';
 import { MIGRATIONS, readFormat } from '../../db/migrate';
 import { openDiary } from '../../db/open';
 import { DiaryError, isDamage } from '../../failures/failure';
@@ -38,10 +39,7 @@ export async function clearLeftovers({ diaryFiles, files }: Storage) {
  * Opens the diary for the app, or gives `null` if it is damaged.
  * @param onDamage Called when a later statement comes upon damage.
  */
-export async function launchDiary(
-  storage: Storage,
-  onDamage: () => void,
-): Promise<Database | null> {
+export async function launchDiary(storage: Storage, onDamage: () => void): Promise<Diary | null> {
   await eraseIfMarked(storage);
   await ifPossible(clearLeftovers(storage));
 

@@ -6,12 +6,8 @@ import { useDieter } from '../../../queries/setup';
 import { useOutlook } from '../../../queries/trend';
 import { Button } from '../../../ui/controls/button';
 import { Card } from '../../../ui/layout/card';
-import { useHasElapsed } from '../../../ui/status/use-has-elapsed';
 import { Text } from '../../../ui/text/text';
 import { useChangeTarget } from './use-change-target';
-
-/** Time for a graph to be drawn before four months of days are read. */
-const AFTER_DRAWING_MS = 600;
 
 /** The target that the records suggest, when it is not the one in use. */
 export function TargetOffer() {
@@ -33,11 +29,6 @@ export function TargetOffer() {
       <Button emphasis="soft" label={t.trend.accept(kcal)} onPress={() => changeTo(offer)} />
     </Card>
   );
-}
-
-/** For a graph that has no use for the trend itself. */
-export function UnhurriedTargetOffer() {
-  return useHasElapsed(AFTER_DRAWING_MS) && <TargetOffer />;
 }
 
 export function BackToFormula() {
