@@ -34,7 +34,7 @@ export async function planFood(
   const food: Entry[] = [];
 
   function entryOf(row: FoundFood): Entry {
-    const { date, name, brand, group, isBareKcal } = row;
+    const { name, brand, group, isBareKcal } = row;
     const { portion, unit, quantity } = row.serving;
     const groupId = sorter.groupIdOf(group);
     if (group && groupId === null) onSkip(row, 'detailLeftOut', group);

@@ -6,7 +6,7 @@ import { readEntries } from '../../export/export-store';
 import type { Entries, Subject } from '../../export/subjects';
 import { readColorGroups } from '../../groups/color-group-store';
 import { readPeriods } from '../../periods/period-store';
-import { DIARY_RANGE, type DateRange } from '../../time/dates';
+import { DIARY_RANGE } from '../../time/dates';
 import type { DiaryState } from '../plan/diary-state';
 import { spanOf } from '../plan/plan';
 import type { Findings } from '../rows/read-rows';
