@@ -48,7 +48,7 @@ export function ActivityBrowser({ activities, recent = [], renderRow }: Activity
       <SearchField label={t.exercise.search} onChange={setQuery} />
       <CardList
         sections={query === '' ? categories : [{ data: searchActivities(activities, query) }]}
-        query={query}
+        page={query}
         renderRow={renderRow}
         empty={notFound}
       />

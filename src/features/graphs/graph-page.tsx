@@ -59,7 +59,7 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
     return (
       <Card style={[styles.card, styles.table]}>
         <Headline {...graph.headline} />
-        <GraphTable key={view.id + (logs.logs[0]?.date ?? '')} graph={graph} onOpen={onOpen} />
+        <GraphTable key={view.id} page={logs.logs[0]?.date} graph={graph} onOpen={onOpen} />
       </Card>
     );
   }

@@ -74,10 +74,8 @@ export function SkippedList({ skipped, unusedColumns, children }: SkippedListPro
 
   return (
     <CardList<Heading | Skip>
-      query=""
       sections={sections}
       renderRow={(row) => ('line' in row ? <SkippedLine {...row} /> : renderHeading(row))}
-      empty={null}
       footer={
         unusedColumns.length === 0 ? undefined : (
           <Card flush>

@@ -18,10 +18,9 @@ export function ResultList({ query, results: { newest, count, terms }, onMore }:
 
   return (
     <CardList
-      query={`${query.range.from} ${query.range.to} ${query.text}`}
+      page={`${query.range.from} ${query.range.to} ${query.text}`}
       sections={[{ title, data: newest }]}
       renderRow={(found) => <Result found={found} terms={terms} />}
-      empty={null}
       onEndReached={() => newest.length < count && onMore(query)}
     />
   );

@@ -1,8 +1,9 @@
-import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, use, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { clamp } from '../../core/numbers/numbers';
 import { useTabIndex } from '../controls/reach';
 import { scrollBodyProps } from './screen';
+import { useStartAtTop } from './use-start-at-top';
 
 /** Scrolls as little as leaves that much room around the view, in points. */
 type Reveal = (view: View, room: { above: number; below: number }) => void;
@@ -22,12 +23,9 @@ export function RevealingScroll({ page, children }: RevealingScrollProps) {
   const tabIndex = useTabIndex();
   const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
-  const offset = useRef(0);
-
-  useEffect(() => {
-    if (offset.current > 0) scroll.current?.scrollTo({ y: 0, animated: false });
-    offset.current = 0;
-  }, [page]);
+  const { offset, onScroll } = useStartAtTop(page, () =>
+    scroll.current?.scrollTo({ y: 0, animated: false }),
+  );
 
   const reveal: Reveal = (view, { above, below }) =>
     frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
@@ -46,7 +44,7 @@ export function RevealingScroll({ page, children }: RevealingScrollProps) {
         ref={scroll}
         tabIndex={tabIndex}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+        onScroll={onScroll}
       >
         <RevealContext value={reveal}>{children}</RevealContext>
       </ScrollView>

@@ -1,55 +1,61 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import { CardRow, rowsOf, type CardSection } from './card-row';
-import { EndsContext, TOP_ROWS, WindowedRows } from './windowed-rows';
+import { View } from 'react-native';
+import { makeStyles } from '../theme/theme-context';
+import { radius, space } from '../theme/tokens';
+import { LongList, type LongListProps } from './long-list';
+import { SectionTitle } from './section-title';
 
-interface CardListProps<Item> {
-  sections: readonly CardSection<Item>[];
-  /** What the list was searched for. Each new query starts again at the top. */
-  query: string;
-  renderRow: (item: Item) => ReactElement;
-  empty: ReactElement | null;
-  header?: ReactElement;
-  footer?: ReactElement;
-  onEndReached?: () => void;
+interface CardListProps<Item> extends Omit<LongListProps<Item>, 'rows' | 'contentStyle'> {
+  sections: readonly { title?: string; data: readonly Item[] }[];
 }
 
-/**
- * A long list that draws each section as a card, and only the rows near the screen. The rows that can
- * be seen while typing change at once, and the others just after.
- */
-export function CardList<Item>({
-  sections,
-  query,
-  renderRow,
-  empty,
-  header,
-  footer,
-  onEndReached,
-}: CardListProps<Item>) {
-  const { height } = useWindowDimensions();
-  const reachEnd = useLatestCallback(() => onEndReached?.());
+/** A long list whose sections look like cards. Each row draws its own slice of the card. */
+export function CardList<Item>({ sections, renderRow, ...props }: CardListProps<Item>) {
+  const styles = useStyles();
 
-  const latest = useMemo(() => ({ rows: rowsOf(sections), renderRow }), [sections, renderRow]);
-  const lower = useDeferredValue(latest, { ...latest, rows: [] });
-
-  // Under a list that has become short, the rows that are about to go would rise into view.
-  const hasLeftovers = latest.rows.length < TOP_ROWS && lower.rows.length > TOP_ROWS;
-
-  const top = (
-    <View style={hasLeftovers && { minHeight: height }}>
-      {header}
-      {latest.rows.slice(0, TOP_ROWS).map((row, index) => (
-        <CardRow key={index} {...row} renderRow={renderRow} />
-      ))}
-      {latest.rows.length === 0 && empty}
-    </View>
+  const rows = sections.flatMap(({ title, data }) =>
+    data.map((item, index) => ({
+      item,
+      title,
+      isFirst: index === 0,
+      isLast: index === data.length - 1,
+    })),
   );
 
   return (
-    <EndsContext value={{ top, footer }}>
-      <WindowedRows {...lower} query={query} onEndReached={reachEnd} />
-    </EndsContext>
+    <LongList
+      {...props}
+      rows={rows}
+      renderRow={({ item, title, isFirst, isLast }) => (
+        <>
+          {isFirst && title !== undefined && (
+            <View style={styles.title}>
+              <SectionTitle>{title}</SectionTitle>
+            </View>
+          )}
+          <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+            {renderRow(item)}
+          </View>
+        </>
+      )}
+      contentStyle={styles.content}
+    />
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  // In a browser the list takes this as CSS, which has no `paddingHorizontal`.
+  content: { paddingLeft: space.md, paddingRight: space.md },
+  title: { paddingBottom: space.sm },
+  row: { backgroundColor: colors.card },
+  first: {
+    paddingTop: space.xs,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    marginBottom: space.md,
+    paddingBottom: space.xs,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

@@ -48,7 +48,11 @@ interface CarouselProps {
   renderPage: (page: number, isInView: boolean) => ReactNode;
 }
 
-/** Pages that a swipe turns. Both neighbours are drawn ahead, so turning only moves them. */
+/**
+ * Pages that a swipe turns. Both neighbours are drawn ahead, so turning only moves them.
+ * It is the app's own because a paging list does not follow a mouse in a browser, and
+ * react-native-reanimated-carousel draws the page of a far jump only after it has moved there.
+ */
 export function Carousel({ page, pageCount, onTurn, renderPage }: CarouselProps) {
   const width = useSharedValue(useWindowDimensions().width);
   const drag = useSharedValue(0);

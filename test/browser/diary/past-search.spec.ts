@@ -55,6 +55,27 @@ test('scrolling reaches a result from over 400 days ago', async ({ app }) => {
   }).toPass({ intervals: [0] });
 });
 
+test('reused rows are read in the order shown, and a new query starts at the top', async ({
+  app,
+}) => {
+  await openSearch(app, 410);
+  await app.search('curry');
+  await app.text('58 results').hover();
+  await app.page.mouse.wheel(0, 700);
+  await expect(app.text('58 results')).not.toBeInViewport();
+
+  await expect(async () => {
+    const tops = await app
+      .button(/curry.*, 202\d$/i)
+      .evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+    expect(tops.length).toBeGreaterThan(8);
+    expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+  }).toPass({ timeout: 10_000 });
+
+  await app.search('rice');
+  await expect(app.page.getByRole('heading', { name: /\d results$/ })).toBeInViewport();
+});
+
 test('dates narrow a search for an icon', async ({ app }) => {
   await openSearch(app, 60);
   await app.search('travel');

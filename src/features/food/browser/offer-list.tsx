@@ -92,7 +92,7 @@ export function OfferList(props: OfferListProps) {
         title: section.title && t.food.sections[section.title],
         data: section.offers,
       }))}
-      query={`${shelfId} ${query}`}
+      page={`${shelfId} ${query}`}
       renderRow={(offer) => (
         <OfferRow offer={offer} onAdd={onAdd} onOpen={onOpen} onBrowse={onBrowse} />
       )}
