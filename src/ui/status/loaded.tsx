@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
@@ -7,7 +7,6 @@ import { Button } from '../controls/button';
 import { Column } from '../layout/layout';
 import { useTheme } from '../theme/theme-context';
 import { EmptyState } from './empty-state';
-import { useHasElapsed } from './use-has-elapsed';
 
 /** Most reads take a frame or two, and a spinner for those would only flicker. */
 const SPINNER_DELAY_MS = 400;
@@ -15,7 +14,12 @@ const SPINNER_DELAY_MS = 400;
 function Waiting() {
   const t = useMessages();
   const { colors } = useTheme();
-  const isSlow = useHasElapsed(SPINNER_DELAY_MS);
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Column grow justify="center">
