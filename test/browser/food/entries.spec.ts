@@ -44,6 +44,8 @@ test('a tapped period wins over the clock, and a changed time sorts the entry ag
 }) => {
   await app.logRice('Add to Dinner');
   await expect(app.card('Dinner')).toContainText('Rice');
+  // The day scrolls to the new entry, and a tap made just as it starts would miss.
+  await expect(app.find('switch', 'Mark as incomplete')).toBeInViewport();
 
   await app.tap('Rice');
   await expect(app.button('Time')).toHaveAccessibleName('Time, 17:00');
