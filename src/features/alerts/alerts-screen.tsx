@@ -6,8 +6,7 @@ import { useServices } from '../../queries/device/services-context';
 import { useSavePeriod, useSetup } from '../../queries/setup';
 import { Speech } from '../../ui/characters/speech';
 import { Card } from '../../ui/layout/card';
-import { Header } from '../../ui/layout/header';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { ListRow } from '../../ui/lists/list-row';
 import { useToast } from '../../ui/overlays/toast';
 
@@ -19,29 +18,27 @@ export function AlertsScreen() {
   const { openExactTimeSettings } = useServices().notifications;
 
   return (
-    <Screen header={<Header title={t.alerts.title} />}>
-      <ScrollBody>
-        <Speech mood="happy" text={periods.length > 0 ? t.alerts.intro : t.alerts.noPeriods} />
-        {periods.map((period) => (
-          <AlertCard
-            key={period.id}
-            title={periodName(period, t)}
-            detail={formatTimeRange(period)}
-            color={period.color}
-            range={period}
-            value={period.alertMin}
-            onChange={(alertMin) => savePeriod({ ...period, alertMin }).catch(toast.failed)}
+    <ScrollScreen title={t.alerts.title}>
+      <Speech mood="happy" text={periods.length > 0 ? t.alerts.intro : t.alerts.noPeriods} />
+      {periods.map((period) => (
+        <AlertCard
+          key={period.id}
+          title={periodName(period, t)}
+          detail={formatTimeRange(period)}
+          color={period.color}
+          range={period}
+          value={period.alertMin}
+          onChange={(alertMin) => savePeriod({ ...period, alertMin }).catch(toast.failed)}
+        />
+      ))}
+      {openExactTimeSettings && (
+        <Card flush>
+          <ListRow
+            {...t.alerts.exactTime}
+            onPress={() => openExactTimeSettings().catch(toast.failed)}
           />
-        ))}
-        {openExactTimeSettings && (
-          <Card flush>
-            <ListRow
-              {...t.alerts.exactTime}
-              onPress={() => openExactTimeSettings().catch(toast.failed)}
-            />
-          </Card>
-        )}
-      </ScrollBody>
-    </Screen>
+        </Card>
+      )}
+    </ScrollScreen>
   );
 }

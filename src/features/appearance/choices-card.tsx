@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/layout/card';
 import { SectionTitle } from '../../ui/lists/section-title';
-import { Text } from '../../ui/text/text';
+import { Caption } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 
 interface ChoicesCardProps {
@@ -17,11 +17,7 @@ export function ChoicesCard({ title, note, children }: ChoicesCardProps) {
       <SectionTitle>{title}</SectionTitle>
       <Card style={styles.card}>
         {children}
-        {note !== undefined && (
-          <Text variant="caption" color="muted" centered>
-            {note}
-          </Text>
-        )}
+        {note !== undefined && <Caption centered>{note}</Caption>}
       </Card>
     </>
   );

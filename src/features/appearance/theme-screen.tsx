@@ -15,8 +15,7 @@ import { useSaveSettings, useSetup } from '../../queries/setup';
 import { CharacterPicker } from '../../ui/characters/character-picker';
 import { SwitchRow } from '../../ui/controls/switch-row';
 import { Card } from '../../ui/layout/card';
-import { Header } from '../../ui/layout/header';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { ListRow } from '../../ui/lists/list-row';
 import { useToast } from '../../ui/overlays/toast';
 import { ChoicesCard } from './choices-card';
@@ -75,28 +74,26 @@ export function ThemeScreen() {
 
   return (
     <Themed name={shown}>
-      <Screen header={<Header title={t.title} />} footer={footer}>
-        <ScrollBody>
-          <ChoicesCard title={t.character} note={t.characters[settings.character].about}>
-            <CharacterPicker
-              value={settings.character}
-              onChange={(character) => save({ character })}
-            />
-          </ChoicesCard>
-
-          <ThemeGrid title={t.freeThemes} names={FREE_THEMES} value={shown} onChange={pick} />
-          <Card flush>
-            <FollowSystemRow onChange={followSystem} />
-            <ListRow title={lock.design} onPress={() => navigation.navigate('LockDesign')} />
-          </Card>
-          <ThemeGrid
-            title={isPremium ? t.premiumThemes : t.themesToTry}
-            names={PREMIUM_THEMES}
-            value={shown}
-            onChange={pick}
+      <ScrollScreen title={t.title} footer={footer}>
+        <ChoicesCard title={t.character} note={t.characters[settings.character].about}>
+          <CharacterPicker
+            value={settings.character}
+            onChange={(character) => save({ character })}
           />
-        </ScrollBody>
-      </Screen>
+        </ChoicesCard>
+
+        <ThemeGrid title={t.freeThemes} names={FREE_THEMES} value={shown} onChange={pick} />
+        <Card flush>
+          <FollowSystemRow onChange={followSystem} />
+          <ListRow title={lock.design} onPress={() => navigation.navigate('LockDesign')} />
+        </Card>
+        <ThemeGrid
+          title={isPremium ? t.premiumThemes : t.themesToTry}
+          names={PREMIUM_THEMES}
+          value={shown}
+          onChange={pick}
+        />
+      </ScrollScreen>
     </Themed>
   );
 }

@@ -8,7 +8,7 @@ import { Card } from '../../ui/layout/card';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useToast } from '../../ui/overlays/toast';
 import { useTask } from '../../ui/overlays/use-task';
-import { Text } from '../../ui/text/text';
+import { Caption, Heading, Subtext } from '../../ui/text/text';
 
 export function BackupCard() {
   const t = useMessages();
@@ -36,16 +36,10 @@ export function BackupCard() {
   return (
     <Card>
       <Speech mood={isDue ? 'curious' : 'happy'} text={isDue ? t.backup.reminder : t.backup.tip} />
-      <Text role="heading" variant="heading">
-        {summary}
-      </Text>
-      <Text variant="label" color="muted">
-        {t.backup.about}
-      </Text>
+      <Heading>{summary}</Heading>
+      <Subtext>{t.backup.about}</Subtext>
       <Button label={t.backup.backUp} icon="backup" onPress={backUp} />
-      <Text variant="caption" color="muted">
-        {t.backup.notLocked}
-      </Text>
+      <Caption>{t.backup.notLocked}</Caption>
     </Card>
   );
 }

@@ -7,8 +7,7 @@ import { useSafetyCopies } from '../../queries/safety-copies';
 import { Button } from '../../ui/controls/button';
 import { IconDisc } from '../../ui/controls/icon-button';
 import { Card } from '../../ui/layout/card';
-import { Header } from '../../ui/layout/header';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { ListRow } from '../../ui/lists/list-row';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useTask } from '../../ui/overlays/use-task';
@@ -78,15 +77,13 @@ export function DataScreen() {
   }
 
   return (
-    <Screen header={<Header title={t.backup.title} />}>
-      <ScrollBody>
-        <BackupCard />
-        <RestoreCard />
-        <CsvCard />
-        <Card flush>
-          <Button label={t.backup.erase} icon="delete" emphasis="danger" onPress={erase} />
-        </Card>
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen title={t.backup.title}>
+      <BackupCard />
+      <RestoreCard />
+      <CsvCard />
+      <Card flush>
+        <Button label={t.backup.erase} icon="delete" emphasis="danger" onPress={erase} />
+      </Card>
+    </ScrollScreen>
   );
 }

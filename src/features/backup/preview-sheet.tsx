@@ -6,7 +6,7 @@ import { Button } from '../../ui/controls/button';
 import { Icon } from '../../ui/icons/icon';
 import { Column, Row } from '../../ui/layout/layout';
 import { Sheet, SheetBody } from '../../ui/overlays/sheet';
-import { Text } from '../../ui/text/text';
+import { Subtext, Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 import { describeMoment } from './describe-moment';
@@ -62,11 +62,7 @@ export function PreviewSheet({ incoming, warning, onRestore, onClose }: PreviewS
             </Row>
           ))}
         </Column>
-        {warning !== undefined && (
-          <Text variant="label" color="muted">
-            {warning}
-          </Text>
-        )}
+        {warning !== undefined && <Subtext>{warning}</Subtext>}
       </SheetBody>
     </Sheet>
   );

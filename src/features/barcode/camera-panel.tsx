@@ -6,7 +6,7 @@ import { useServices } from '../../queries/device/services-context';
 import { Speech } from '../../ui/characters/speech';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
-import { Text } from '../../ui/text/text';
+import { Subtext } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 
@@ -50,9 +50,7 @@ export function CameraPanel({
           />
         </View>
       </View>
-      <Text variant="label" color="muted" centered>
-        {t.barcode.aim}
-      </Text>
+      <Subtext centered>{t.barcode.aim}</Subtext>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Card } from '../../ui/layout/card';
 import { Stat } from '../../ui/text/stat';
-import { Text } from '../../ui/text/text';
+import { Caption, Subtext } from '../../ui/text/text';
 import { makeStyles, useTheme } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 
@@ -42,16 +42,14 @@ function BmiScale({ bmi }: { bmi: number | null }) {
         ))}
       </View>
       {BMI_BANDS.slice(1).map(({ from }) => (
-        <Text
+        <Caption
           key={from}
           centered
-          variant="caption"
-          color="muted"
           maxFontSizeMultiplier={1.3}
           style={[styles.tick, { left: positionOf(from) }]}
         >
           {from}
-        </Text>
+        </Caption>
       ))}
       {bmi !== null && <View style={[styles.marker, { left: positionOf(bmi) }]} />}
     </View>
@@ -65,9 +63,7 @@ export function BmiCard({ bmi }: { bmi: number | null }) {
     <Card>
       <View>
         <Stat label="BMI" variant="figure" value={bmi === null ? null : formatTenths(bmi)} />
-        <Text variant="label" color="muted" centered>
-          {bmi === null ? t.body.bmiPending : t.body.bands[bandOf(bmi)]}
-        </Text>
+        <Subtext centered>{bmi === null ? t.body.bmiPending : t.body.bands[bandOf(bmi)]}</Subtext>
       </View>
       <BmiScale bmi={bmi} />
     </Card>

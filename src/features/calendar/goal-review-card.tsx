@@ -11,7 +11,7 @@ import { ButtonRow } from '../../ui/controls/button-row';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/layout';
 import { useToast } from '../../ui/overlays/toast';
-import { Text } from '../../ui/text/text';
+import { Heading, Subtext } from '../../ui/text/text';
 import { useCelebration } from './use-celebration';
 
 interface GoalReviewCardProps {
@@ -37,12 +37,8 @@ export function GoalReviewCard({ outcome, today }: GoalReviewCardProps) {
       <Row gap="xs">
         <Character mood={outcome === 'reached' ? celebration : 'calm'} size={72} />
         <Column grow>
-          <Text role="heading" variant="heading" color="accentText">
-            {t.goal.outcomes[outcome]}
-          </Text>
-          <Text variant="label" color="muted">
-            {t.goal.outcomeBody(formatNumber(maintenance.dailyTargetKcal))}
-          </Text>
+          <Heading color="accentText">{t.goal.outcomes[outcome]}</Heading>
+          <Subtext>{t.goal.outcomeBody(formatNumber(maintenance.dailyTargetKcal))}</Subtext>
         </Column>
       </Row>
       <ButtonRow>

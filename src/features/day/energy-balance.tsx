@@ -5,7 +5,7 @@ import { Icon } from '../../ui/icons/icon';
 import { useIsTextLarge } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
 import { Stat, StatRow } from '../../ui/text/stat';
-import { Text } from '../../ui/text/text';
+import { Caption, Text } from '../../ui/text/text';
 import { Gauge } from './gauge';
 
 function Remaining({ day }: { day: DaySummary }) {
@@ -33,9 +33,7 @@ function Remaining({ day }: { day: DaySummary }) {
         >
           {figure}
         </Text>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-          kcal
-        </Text>
+        <Caption maxFontSizeMultiplier={1.3}>kcal</Caption>
       </Column>
     </Gauge>
   );

@@ -7,7 +7,7 @@ import { Card } from '../../ui/layout/card';
 import { useIsTextLarge } from '../../ui/layout/large-text';
 import { Row } from '../../ui/layout/layout';
 import { Figure } from '../../ui/text/figure';
-import { Text } from '../../ui/text/text';
+import { Caption, Heading } from '../../ui/text/text';
 import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
 
 interface EntriesCardProps {
@@ -39,12 +39,8 @@ export function EntriesCard({
   const total = totalKcal !== null && <Figure value={formatNumber(totalKcal)} unit="kcal" />;
   const names = (
     <Row wrap align="baseline" style={styles.names}>
-      <Text role="heading" variant="heading" style={styles.title}>
-        {title}
-      </Text>
-      <Text variant="caption" color="muted">
-        {detail}
-      </Text>
+      <Heading style={styles.title}>{title}</Heading>
+      <Caption>{detail}</Caption>
       {isTextLarge && total}
     </Row>
   );

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { Icon } from '../../ui/icons/icon';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/layout';
-import { Text } from '../../ui/text/text';
+import { Heading, Subtext, Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 
 export function MemoCard({ memo: { date, text, icons, photos } }: { memo: Memo }) {
@@ -22,9 +22,7 @@ export function MemoCard({ memo: { date, text, icons, photos } }: { memo: Memo }
       <Row gap="sm" style={styles.heading}>
         <Icon name="memo" size={16} color="accentText" />
         <Column grow>
-          <Text role="heading" variant="heading">
-            {t.memo.title}
-          </Text>
+          <Heading>{t.memo.title}</Heading>
         </Column>
         <IconButton
           icon="edit"
@@ -40,9 +38,7 @@ export function MemoCard({ memo: { date, text, icons, photos } }: { memo: Memo }
             {icons.map((icon) => (
               <Row key={icon} gap="xs">
                 <MemoIcon name={icon} size={26} />
-                <Text variant="label" color="muted">
-                  {t.memo.iconNames[icon]}
-                </Text>
+                <Subtext>{t.memo.iconNames[icon]}</Subtext>
               </Row>
             ))}
           </Row>

@@ -6,7 +6,7 @@ import { ChipGroup } from '../../ui/controls/chip-group';
 import { numberText } from '../../ui/forms/schemas';
 import { StepperField } from '../../ui/forms/stepper-field';
 import { Figure } from '../../ui/text/figure';
-import { Text } from '../../ui/text/text';
+import { Caption } from '../../ui/text/text';
 import type { ExerciseForm } from './use-exercise-form';
 
 const QUICK_MINUTES = [10, 20, 30, 60];
@@ -40,12 +40,12 @@ export function MinutesFields({ form, entry }: { form: ExerciseForm; entry: Exer
         }))}
         {...form.field('minutes')}
       />
-      <Text variant="caption" color="muted">
+      <Caption>
         {joinDetails(
           t.exercise.met(formatTenths(entry.met)),
           weightUsedKg !== undefined && t.exercise.atWeight(formatTenths(weightUsedKg)),
         )}
-      </Text>
+      </Caption>
     </>
   );
 }

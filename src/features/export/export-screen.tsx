@@ -10,14 +10,13 @@ import { ChipGroup } from '../../ui/controls/chip-group';
 import { IconDisc } from '../../ui/controls/icon-button';
 import { Icon } from '../../ui/icons/icon';
 import { Card } from '../../ui/layout/card';
-import { Header } from '../../ui/layout/header';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { FactRow } from '../../ui/lists/fact-row';
 import { ListRow } from '../../ui/lists/list-row';
 import { useToast } from '../../ui/overlays/toast';
 import { useTask } from '../../ui/overlays/use-task';
 import { Loaded } from '../../ui/status/loaded';
-import { Text } from '../../ui/text/text';
+import { Caption } from '../../ui/text/text';
 
 const RANGES = [
   { name: 'all', months: 0 },
@@ -68,38 +67,34 @@ export function ExportScreen() {
   const counts = useEntryCounts(range);
 
   return (
-    <Screen header={<Header title={t.transfer.export} />}>
-      <ScrollBody>
-        <Card>
-          <Speech mood="happy" text={t.transfer.exportTip} />
-          <ChipGroup
-            label={t.transfer.range}
-            options={RANGES.map(({ name, months: value }) => ({
-              value,
-              label: t.transfer.ranges[name],
-            }))}
-            value={months}
-            onChange={setMonths}
-          />
-          <Text variant="caption" color="muted">
-            {t.transfer.exportNote}
-          </Text>
-        </Card>
-        <Loaded query={counts}>
-          {(counted) => (
-            <Card flush>
-              {SUBJECTS.map((subject) => (
-                <SubjectRow
-                  key={subject}
-                  subject={subject}
-                  count={counted?.[subject] ?? 0}
-                  range={range}
-                />
-              ))}
-            </Card>
-          )}
-        </Loaded>
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen title={t.transfer.export}>
+      <Card>
+        <Speech mood="happy" text={t.transfer.exportTip} />
+        <ChipGroup
+          label={t.transfer.range}
+          options={RANGES.map(({ name, months: value }) => ({
+            value,
+            label: t.transfer.ranges[name],
+          }))}
+          value={months}
+          onChange={setMonths}
+        />
+        <Caption>{t.transfer.exportNote}</Caption>
+      </Card>
+      <Loaded query={counts}>
+        {(counted) => (
+          <Card flush>
+            {SUBJECTS.map((subject) => (
+              <SubjectRow
+                key={subject}
+                subject={subject}
+                count={counted?.[subject] ?? 0}
+                range={range}
+              />
+            ))}
+          </Card>
+        )}
+      </Loaded>
+    </ScrollScreen>
   );
 }

@@ -14,7 +14,7 @@ import { BackButton, HeaderBar } from '../../ui/layout/header';
 import { BAR_TEXT } from '../../ui/layout/large-text';
 import { Row } from '../../ui/layout/layout';
 import { Sheet, SheetBody } from '../../ui/overlays/sheet';
-import { Text } from '../../ui/text/text';
+import { Caption, Text } from '../../ui/text/text';
 import { TOUCH_SIZE } from '../../ui/theme/tokens';
 
 interface AddFoodHeaderProps {
@@ -51,9 +51,7 @@ export function AddFoodHeader({ mealtime, onChoosePeriod, onScan }: AddFoodHeade
           </Text>
           <Icon name="down" size={14} color="muted" />
         </Row>
-        <Text {...BAR_TEXT} variant="caption" color="muted">
-          {t.dates.day(mealtime.date)}
-        </Text>
+        <Caption {...BAR_TEXT}>{t.dates.day(mealtime.date)}</Caption>
       </Touchable>
 
       {isChoosing && (

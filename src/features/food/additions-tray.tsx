@@ -6,7 +6,7 @@ import { Chip } from '../../ui/controls/chip';
 import { BAR_TEXT } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
 import { useAnnouncement } from '../../ui/status/use-announcement';
-import { Text } from '../../ui/text/text';
+import { Caption, Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 import type { Addition } from './use-additions';
 
@@ -30,9 +30,7 @@ export function AdditionsTray({ additions, onUndo, onDone }: AdditionsTrayProps)
         <Text {...BAR_TEXT} variant="label" bold numberOfLines={1}>
           {latest}
         </Text>
-        <Text {...BAR_TEXT} variant="caption" color="muted">
-          {tallyText(helpings, t)}
-        </Text>
+        <Caption {...BAR_TEXT}>{tallyText(helpings, t)}</Caption>
       </Column>
       <Chip label={t.common.undo} onPress={onUndo} />
       <Column style={styles.done}>

@@ -9,7 +9,7 @@ import { ButtonRow } from '../../ui/controls/button-row';
 import { Column, Row } from '../../ui/layout/layout';
 import { Sheet, SheetBody } from '../../ui/overlays/sheet';
 import { Figure } from '../../ui/text/figure';
-import { Text } from '../../ui/text/text';
+import { Caption, Text } from '../../ui/text/text';
 import type { ChoiceHandlers } from './browser/choice-row';
 
 interface LogMealSheetProps extends Pick<ChoiceHandlers, 'onAdd'> {
@@ -41,9 +41,7 @@ export function LogMealSheet({ offer, onAdd, onClose }: LogMealSheetProps) {
           <Row key={index} gap="md">
             <Column grow>
               <Text>{helping.name}</Text>
-              <Text variant="caption" color="muted">
-                {helpingText(helping)}
-              </Text>
+              <Caption>{helpingText(helping)}</Caption>
             </Column>
             <Figure variant="body" value={formatNumber(kcalOf(helping))} unit="kcal" />
           </Row>

@@ -4,7 +4,7 @@ import { Chip } from '../../ui/controls/chip';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/layout';
 import { useAnnouncement } from '../../ui/status/use-announcement';
-import { Text } from '../../ui/text/text';
+import { Caption, Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 
 interface UnknownBarcodeProps {
@@ -23,9 +23,7 @@ export function UnknownBarcode({ onCreate, onCancel }: UnknownBarcodeProps) {
         <Text bold color="accentText">
           {title}
         </Text>
-        <Text variant="caption" color="muted">
-          {body}
-        </Text>
+        <Caption>{body}</Caption>
       </Column>
       <Row wrap gap="sm">
         <Chip icon="add" label={t.barcode.newFood} onPress={onCreate} />

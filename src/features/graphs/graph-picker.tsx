@@ -14,7 +14,7 @@ import { IconDisc } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Column, Row } from '../../ui/layout/layout';
 import { Sheet, SheetBody } from '../../ui/overlays/sheet';
-import { Text } from '../../ui/text/text';
+import { Heading, Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 import { GraphPicture } from './graph-picture';
@@ -63,9 +63,9 @@ export function GraphPicker({ onClose, ...choice }: Choice & { onClose: () => vo
       <SheetBody>
         {SECTIONS.map((section) => (
           <Column key={section} gap="xs">
-            <Text bold role="heading" variant="label" color="muted">
+            <Heading variant="label" color="muted">
               {t.graphs.sections[section]}
-            </Text>
+            </Heading>
             <Row
               wrap
               align="stretch"

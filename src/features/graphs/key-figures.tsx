@@ -5,7 +5,7 @@ import { useMessages } from '../../i18n/language-context';
 import { Card } from '../../ui/layout/card';
 import { Figure } from '../../ui/text/figure';
 import { StatRow } from '../../ui/text/stat';
-import { Text } from '../../ui/text/text';
+import { Caption } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 import { figureOf, labelText } from './graph-text';
 
@@ -21,9 +21,7 @@ export function Headline(headline: KeyFigure) {
       aria-label={joinSpoken(label, value, value && unit)}
       style={styles.headline}
     >
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Figure variant="figure" value={value} unit={unit} />
     </View>
   );
@@ -50,9 +48,9 @@ export function Note({ note }: Pick<Graph, 'note'>) {
   if (!note) return null;
 
   return (
-    <Text variant="caption" color="muted" style={styles.note}>
+    <Caption style={styles.note}>
       {note === 'afterExercise' ? t.graphs.afterExercise : t.graphs.known(note.knownPercent)}
-    </Text>
+    </Caption>
   );
 }
 

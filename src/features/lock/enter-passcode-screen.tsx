@@ -5,8 +5,7 @@ import { useSensor } from '../../queries/device/biometrics';
 import { useLock } from '../../queries/lock';
 import { usePasscodeActions } from '../../queries/passcode';
 import { useLeave } from '../../ui/forms/use-leave';
-import { Header } from '../../ui/layout/header';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { CurrentCode } from './current-code';
 import { NewCode } from './new-code';
@@ -42,19 +41,17 @@ export function EnterPasscodeScreen({ route }: ScreenProps<'EnterPasscode'>) {
   const canReset = purpose === 'set' && passcode?.allowsBiometrics;
 
   return (
-    <Screen header={<Header title={t.title} />}>
-      <ScrollBody>
-        {isChoosing ? (
-          <NewCode onSaved={() => leave.saved(t.saved)} />
-        ) : (
-          <CurrentCode
-            title={t.enterCurrent}
-            extraKey={canReset ? resetKey : null}
-            attempt={attempt}
-            onRight={onRight}
-          />
-        )}
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen title={t.title}>
+      {isChoosing ? (
+        <NewCode onSaved={() => leave.saved(t.saved)} />
+      ) : (
+        <CurrentCode
+          title={t.enterCurrent}
+          extraKey={canReset ? resetKey : null}
+          attempt={attempt}
+          onRight={onRight}
+        />
+      )}
+    </ScrollScreen>
   );
 }

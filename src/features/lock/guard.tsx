@@ -4,7 +4,7 @@ import type { Mood } from '../../ui/characters/art/moods';
 import { Character } from '../../ui/characters/character';
 import { useIsTextLarge } from '../../ui/layout/large-text';
 import { Column } from '../../ui/layout/layout';
-import { Text } from '../../ui/text/text';
+import { Heading } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme/theme-context';
 
 const MAX_MOON_SIZE = 168;
@@ -51,9 +51,9 @@ export function Guard({ mood, words, share = 0.18 }: GuardProps) {
           <Character mood={mood} size={size * 0.8} />
         </Column>
       )}
-      <Text role="heading" variant="heading" centered style={styles.words}>
+      <Heading centered style={styles.words}>
         {words}
-      </Text>
+      </Heading>
     </Column>
   );
 }

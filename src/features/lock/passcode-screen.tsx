@@ -6,11 +6,10 @@ import { usePasscodeActions } from '../../queries/passcode';
 import { Button } from '../../ui/controls/button';
 import { SwitchRow } from '../../ui/controls/switch-row';
 import { Card } from '../../ui/layout/card';
-import { Header } from '../../ui/layout/header';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { ListRow } from '../../ui/lists/list-row';
 import { useToast } from '../../ui/overlays/toast';
-import { Text } from '../../ui/text/text';
+import { Heading, Subtext, Text } from '../../ui/text/text';
 import { Guard } from './guard';
 
 export function PasscodeScreen({ navigation }: ScreenProps<'Passcode'>) {
@@ -28,43 +27,37 @@ export function PasscodeScreen({ navigation }: ScreenProps<'Passcode'>) {
   );
 
   return (
-    <Screen header={<Header title={t.title} />} footer={footer}>
-      <ScrollBody>
-        <Card>
-          <Guard mood="happy" words={passcode ? t.onTitle : t.offTitle} share={0.14} />
-          <Text variant="label" color="muted" centered>
-            {t.about}
-          </Text>
-        </Card>
+    <ScrollScreen title={t.title} footer={footer}>
+      <Card>
+        <Guard mood="happy" words={passcode ? t.onTitle : t.offTitle} share={0.14} />
+        <Subtext centered>{t.about}</Subtext>
+      </Card>
 
-        {passcode && (
-          <Card flush>
-            {sensor && (
-              <SwitchRow
-                title={t.unlockWith(sensor.name)}
-                detail={t.sensorAbout}
-                isOn={passcode.allowsBiometrics}
-                onChange={(isOn) =>
-                  isOn ? enterCodeTo('allowBiometrics') : allowBiometrics(false).catch(toast.failed)
-                }
-              />
-            )}
-            <ListRow title={t.change} onPress={() => enterCodeTo('set')} />
-            <ListRow title={t.remove} onPress={() => enterCodeTo('remove')} />
-          </Card>
-        )}
-
-        <Card>
-          <Text role="heading" bold>
-            {t.ifForgottenTitle}
-          </Text>
-          <Text variant="label">{t.ifForgotten}</Text>
-        </Card>
-
+      {passcode && (
         <Card flush>
-          <ListRow title={t.design} onPress={() => navigation.navigate('LockDesign')} />
+          {sensor && (
+            <SwitchRow
+              title={t.unlockWith(sensor.name)}
+              detail={t.sensorAbout}
+              isOn={passcode.allowsBiometrics}
+              onChange={(isOn) =>
+                isOn ? enterCodeTo('allowBiometrics') : allowBiometrics(false).catch(toast.failed)
+              }
+            />
+          )}
+          <ListRow title={t.change} onPress={() => enterCodeTo('set')} />
+          <ListRow title={t.remove} onPress={() => enterCodeTo('remove')} />
         </Card>
-      </ScrollBody>
-    </Screen>
+      )}
+
+      <Card>
+        <Heading variant="body">{t.ifForgottenTitle}</Heading>
+        <Text variant="label">{t.ifForgotten}</Text>
+      </Card>
+
+      <Card flush>
+        <ListRow title={t.design} onPress={() => navigation.navigate('LockDesign')} />
+      </Card>
+    </ScrollScreen>
   );
 }

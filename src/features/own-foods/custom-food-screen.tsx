@@ -9,7 +9,7 @@ import { useForm } from '../../ui/forms/use-form';
 import { useLeave } from '../../ui/forms/use-leave';
 import { Card } from '../../ui/layout/card';
 import { SectionTitle } from '../../ui/lists/section-title';
-import { Text } from '../../ui/text/text';
+import { Caption } from '../../ui/text/text';
 import { customFoodSchema, customFoodValues } from './custom-food-schema';
 
 export function CustomFoodScreen({ route: { params }, navigation }: ScreenProps<'CustomFood'>) {
@@ -53,9 +53,7 @@ export function CustomFoodScreen({ route: { params }, navigation }: ScreenProps<
 
       <SectionTitle>{t.food.details}</SectionTitle>
       <Card>
-        <Text variant="caption" color="muted">
-          {t.food.detailsHint}
-        </Text>
+        <Caption>{t.food.detailsHint}</Caption>
         <FieldPairs>
           {NUTRIENT_KEYS.map((key) => (
             <NumberField

@@ -6,7 +6,7 @@ import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Touchable } from '../../ui/controls/touchable';
 import { Column } from '../../ui/layout/layout';
-import { Text } from '../../ui/text/text';
+import { Caption, Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 
 interface ResultRowProps {
@@ -33,9 +33,9 @@ export function ResultRow({ date, isMemo, label, trailing, children }: ResultRow
         <Text bold variant="label" maxFontSizeMultiplier={1.3}>
           {t.dates.monthAndDay(date)}
         </Text>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+        <Caption maxFontSizeMultiplier={1.3}>
           {t.pastSearch.yearAndWeekday(yearOf(date), t.dates.weekdays[weekdayOf(date)] ?? '')}
-        </Text>
+        </Caption>
       </Column>
       <Column grow>{children}</Column>
       {trailing}

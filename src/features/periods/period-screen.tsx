@@ -14,7 +14,7 @@ import { TextField } from '../../ui/forms/text-field';
 import { useForm } from '../../ui/forms/use-form';
 import { useLeave } from '../../ui/forms/use-leave';
 import { Card } from '../../ui/layout/card';
-import { Text } from '../../ui/text/text';
+import { Caption } from '../../ui/text/text';
 import { periodSchema } from './period-schema';
 
 export function PeriodScreen({ route }: ScreenProps<'Period'>) {
@@ -63,11 +63,7 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>) {
             {...form.field('endMin')}
           />
         </FieldPairs>
-        {period && (
-          <Text variant="caption" color="muted">
-            {t.periods.rangeHint}
-          </Text>
-        )}
+        {period && <Caption>{t.periods.rangeHint}</Caption>}
         <SwatchField {...form.field('color')} />
       </Card>
       <AlertCard

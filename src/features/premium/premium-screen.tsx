@@ -5,12 +5,11 @@ import { useSetup } from '../../queries/setup';
 import { Character } from '../../ui/characters/character';
 import { Icon } from '../../ui/icons/icon';
 import { Card } from '../../ui/layout/card';
-import { Header } from '../../ui/layout/header';
 import { useIsTextLarge } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { useAnnouncement } from '../../ui/status/use-announcement';
-import { Text } from '../../ui/text/text';
+import { Caption, Heading, Subtext, Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 import { Checkout } from './checkout';
 import { Notice } from './notice';
@@ -29,12 +28,10 @@ function Hero({ isPremium }: { isPremium: boolean }) {
         <Character mood={isPremium ? 'cheering' : 'happy'} size={104} />
         <Icon name="premium" color="accent" size={20} />
       </Row>
-      <Text role="heading" variant="title" centered>
+      <Heading variant="title" centered>
         {title}
-      </Text>
-      <Text variant="label" color="muted" centered>
-        {body}
-      </Text>
+      </Heading>
+      <Subtext centered>{body}</Subtext>
     </Column>
   );
 }
@@ -50,9 +47,7 @@ function PerksCard({ areUnlocked }: { areUnlocked: boolean }) {
           {!isTextLarge && <PerkPicture perk={perk} />}
           <Column grow>
             <Text bold>{t.premium.perks[perk].title}</Text>
-            <Text variant="label" color="muted">
-              {t.premium.perks[perk].body}
-            </Text>
+            <Subtext>{t.premium.perks[perk].body}</Subtext>
           </Column>
           {areUnlocked && <Icon name="check" color="within" />}
         </Row>
@@ -73,18 +68,12 @@ export function PremiumScreen() {
   );
 
   return (
-    <Screen header={<Header title={t.premium.title} />} footer={isPremium ? undefined : offer}>
-      <ScrollBody>
-        <Hero isPremium={isPremium} />
-        <PerksCard areUnlocked={isPremium} />
-        {isPremium && <RestoreCodeCard />}
-        {!isPremium && purchases && (
-          <Text variant="caption" color="muted" centered>
-            {t.premium.noCharge}
-          </Text>
-        )}
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen title={t.premium.title} footer={isPremium ? undefined : offer}>
+      <Hero isPremium={isPremium} />
+      <PerksCard areUnlocked={isPremium} />
+      {isPremium && <RestoreCodeCard />}
+      {!isPremium && purchases && <Caption centered>{t.premium.noCharge}</Caption>}
+    </ScrollScreen>
   );
 }
 

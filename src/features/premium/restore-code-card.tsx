@@ -7,7 +7,7 @@ import { Button } from '../../ui/controls/button';
 import { Card } from '../../ui/layout/card';
 import { useToast } from '../../ui/overlays/toast';
 import { Loaded } from '../../ui/status/loaded';
-import { Text } from '../../ui/text/text';
+import { Caption, Heading, Subtext, Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 
@@ -23,9 +23,7 @@ function Code({ code }: { code: string }) {
       <Text selectable variant="heading" centered style={styles.code}>
         {code.replace(/^(.{19})-/, '$1\n')}
       </Text>
-      <Text variant="label" color="muted">
-        {t.premium.codeBody}
-      </Text>
+      <Subtext>{t.premium.codeBody}</Subtext>
       <Button label={t.premium.copy} icon="copy" emphasis="soft" onPress={copy} />
     </>
   );
@@ -38,9 +36,7 @@ function MissingCode() {
 
   return (
     <>
-      <Text variant="label" color="muted">
-        {t.premium.codeMissing}
-      </Text>
+      <Subtext>{t.premium.codeMissing}</Subtext>
       <Button
         label={t.premium.enterCode}
         emphasis="soft"
@@ -56,16 +52,14 @@ export function RestoreCodeCard() {
 
   return (
     <Card>
-      <Text role="heading" bold>
-        {t.premium.code}
-      </Text>
+      <Heading variant="body">{t.premium.code}</Heading>
       <Loaded query={receiptQuery}>
         {({ key, orderId }) => (
           <>
             {key ? <Code code={restoreCodeOf(key)} /> : <MissingCode />}
-            <Text selectable variant="caption" color="muted" centered>
+            <Caption selectable centered>
               {`${t.premium.orderNumber}\n${orderId ?? ''}`}
-            </Text>
+            </Caption>
           </>
         )}
       </Loaded>

@@ -5,7 +5,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/layout';
-import { Text } from '../../ui/text/text';
+import { Subtext, Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 import type { ProfileForm } from './use-profile-form';
@@ -34,9 +34,7 @@ export function ActivityCard({ form }: { form: ProfileForm }) {
               <Text bold color={isChosen ? 'accentText' : 'text'}>
                 {name}
               </Text>
-              <Text variant="label" color="muted">
-                {detail}
-              </Text>
+              <Subtext>{detail}</Subtext>
             </Column>
             <Column style={styles.mark}>
               {isChosen && <Icon name="check" color="accentText" />}

@@ -8,7 +8,7 @@ import { DateField } from '../../ui/forms/picker-fields';
 import { NumberField } from '../../ui/forms/text-field';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/layout';
-import { Text } from '../../ui/text/text';
+import { Subtext, Text } from '../../ui/text/text';
 import { AIMS, isAimingToLose, isOfferedLoss } from './profile-schema';
 import type { ProfileForm } from './use-profile-form';
 
@@ -65,9 +65,7 @@ export function GoalCard({ form }: { form: ProfileForm }) {
     return (
       <Card>
         <Text bold>{t.goal.aims.maintain}</Text>
-        <Text variant="label" color="muted">
-          {t.goal.minorsMaintain}
-        </Text>
+        <Subtext>{t.goal.minorsMaintain}</Subtext>
       </Card>
     );
   }

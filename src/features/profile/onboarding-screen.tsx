@@ -9,7 +9,7 @@ import { SubmitButton } from '../../ui/forms/submit-button';
 import { HeaderBar } from '../../ui/layout/header';
 import { Row } from '../../ui/layout/layout';
 import { useAndroidBack } from '../../ui/overlays/use-android-back';
-import { Text } from '../../ui/text/text';
+import { Heading } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius } from '../../ui/theme/tokens';
 import { AboutYouCard } from './about-you-card';
@@ -88,9 +88,9 @@ export function OnboardingScreen() {
       }
       footer={footer}
     >
-      <Text role="heading" variant="figure" centered>
+      <Heading variant="figure" centered>
         {title}
-      </Text>
+      </Heading>
       <Speech mood={step.mood} text={prompt} />
       <step.Fields form={form} />
     </FormLayout>

@@ -7,7 +7,7 @@ import { BAR_TEXT, useIsTextLarge } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { Figure } from '../../ui/text/figure';
-import { Text } from '../../ui/text/text';
+import { Caption, Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { space } from '../../ui/theme/tokens';
 import type { ProfileForm } from './use-profile-form';
@@ -52,9 +52,7 @@ export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
           <Text {...BAR_TEXT} bold color={isTooFast ? 'overText' : 'text'}>
             {isTooFast ? t.goal.tooFast : t.goal.dailyTarget}
           </Text>
-          <Text {...BAR_TEXT} variant="caption" color="muted">
-            {captionOf(output, currentKcal, t)}
-          </Text>
+          <Caption {...BAR_TEXT}>{captionOf(output, currentKcal, t)}</Caption>
         </Column>
         <Figure
           variant={isTextLarge ? 'body' : 'hero'}

@@ -8,7 +8,7 @@ import { ChipGroup } from '../../ui/controls/chip-group';
 import { Column } from '../../ui/layout/layout';
 import { Screen, ScrollBody } from '../../ui/layout/screen';
 import { useToast } from '../../ui/overlays/toast';
-import { Text } from '../../ui/text/text';
+import { Caption, Heading, Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 
@@ -22,9 +22,7 @@ export function Welcome({ onStart }: { onStart: () => void }) {
 
   const footer = (
     <>
-      <Text variant="caption" color="muted" centered>
-        {t.profile.privacy}
-      </Text>
+      <Caption centered>{t.profile.privacy}</Caption>
       <Button label={t.profile.start} onPress={onStart} />
       <Button
         label={t.backup.restoreFromFile}
@@ -45,9 +43,9 @@ export function Welcome({ onStart }: { onStart: () => void }) {
             <Character mood="greeting" size={160} />
           </Column>
           <Column gap="sm">
-            <Text role="heading" variant="title" centered>
+            <Heading variant="title" centered>
               {t.profile.greeting}
-            </Text>
+            </Heading>
             <Text color="muted" centered>
               {t.profile.pitch}
             </Text>

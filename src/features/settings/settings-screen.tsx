@@ -9,9 +9,8 @@ import { useLock } from '../../queries/lock';
 import { useSaveSettings, useSetup } from '../../queries/setup';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { Card } from '../../ui/layout/card';
-import { Header } from '../../ui/layout/header';
 import { Column } from '../../ui/layout/layout';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { SectionTitle } from '../../ui/lists/section-title';
 import { useToast } from '../../ui/overlays/toast';
 import { space } from '../../ui/theme/tokens';
@@ -67,47 +66,40 @@ export function SettingsScreen() {
   const backup = useBackupStatus();
 
   return (
-    <Screen header={<Header isRoot title={t.common.tabs.settings} />}>
-      <ScrollBody>
-        <ProfileCard />
+    <ScrollScreen isRoot title={t.common.tabs.settings}>
+      <ProfileCard />
 
-        <SectionTitle>{sections.logging}</SectionTitle>
-        <LoggingCard />
+      <SectionTitle>{sections.logging}</SectionTitle>
+      <LoggingCard />
 
-        <SectionTitle>{sections.look}</SectionTitle>
-        <Card flush>
-          <SettingsLink icon="theme" title={t.appearance.title} to="Theme" />
-          <LanguageField />
-        </Card>
+      <SectionTitle>{sections.look}</SectionTitle>
+      <Card flush>
+        <SettingsLink icon="theme" title={t.appearance.title} to="Theme" />
+        <LanguageField />
+      </Card>
 
-        <SectionTitle>{sections.data}</SectionTitle>
-        <Card flush>
-          <SettingsLink
-            icon="lock"
-            title={t.lock.title}
-            detail={passcode ? on : off}
-            to="Passcode"
-          />
-          <SettingsLink
-            icon="backup"
-            title={t.backup.title}
-            detail={joinDetails(backup.summary, backup.isDue && t.backup.due)}
-            to="Data"
-          />
-        </Card>
+      <SectionTitle>{sections.data}</SectionTitle>
+      <Card flush>
+        <SettingsLink icon="lock" title={t.lock.title} detail={passcode ? on : off} to="Passcode" />
+        <SettingsLink
+          icon="backup"
+          title={t.backup.title}
+          detail={joinDetails(backup.summary, backup.isDue && t.backup.due)}
+          to="Data"
+        />
+      </Card>
 
-        <SectionTitle>{sections.about}</SectionTitle>
-        <Card flush>
-          <SettingsLink
-            icon="premium"
-            title={t.premium.title}
-            detail={isPremium ? t.settings.purchased : t.settings.extras}
-            to="Premium"
-          />
-          <SettingsLink icon="sources" title={t.settings.sources} to="Sources" />
-        </Card>
-      </ScrollBody>
-    </Screen>
+      <SectionTitle>{sections.about}</SectionTitle>
+      <Card flush>
+        <SettingsLink
+          icon="premium"
+          title={t.premium.title}
+          detail={isPremium ? t.settings.purchased : t.settings.extras}
+          to="Premium"
+        />
+        <SettingsLink icon="sources" title={t.settings.sources} to="Sources" />
+      </Card>
+    </ScrollScreen>
   );
 }
 

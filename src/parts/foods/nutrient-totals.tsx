@@ -4,7 +4,7 @@ import { formatFixed } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Column } from '../../ui/layout/layout';
 import { StatRow } from '../../ui/text/stat';
-import { Text } from '../../ui/text/text';
+import { Caption } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 
@@ -25,11 +25,7 @@ export function NutrientTotals({ servings }: { servings: readonly Serving[] }) {
       <Column style={styles.strip}>
         <StatRow stats={stats} />
       </Column>
-      {totals.some((total) => total.isPartial) && (
-        <Text variant="caption" color="muted">
-          {t.day.partialNutrients}
-        </Text>
-      )}
+      {totals.some((total) => total.isPartial) && <Caption>{t.day.partialNutrients}</Caption>}
     </Column>
   );
 }

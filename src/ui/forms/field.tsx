@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column, Row } from '../layout/layout';
 import { useAnnouncement } from '../status/use-announcement';
-import { Text } from '../text/text';
+import { Caption, Text } from '../text/text';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space } from '../theme/tokens';
 
@@ -18,20 +18,14 @@ export function Field({ label, hint, error, children }: FieldProps) {
 
   return (
     <Column gap="xs">
-      <Text variant="caption" color="muted" bold>
-        {label}
-      </Text>
+      <Caption bold>{label}</Caption>
       {children}
       {error !== undefined && (
         <Text role="alert" variant="label" color="danger">
           {error}
         </Text>
       )}
-      {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      )}
+      {error === undefined && hint !== undefined && <Caption>{hint}</Caption>}
     </Column>
   );
 }

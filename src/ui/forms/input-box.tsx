@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { TextInput, type TextInputHandle, type TextInputProps } from '../controls/text-input';
-import { Text } from '../text/text';
+import { Subtext } from '../text/text';
 import { FieldBox } from './field';
 import type { FieldBinding } from './use-form';
 
@@ -42,11 +42,7 @@ export function InputBox({ unit, error, obstacle, onBlur, ...input }: InputBoxPr
           onBlur?.();
         }}
       />
-      {unit !== undefined && (
-        <Text variant="label" color="muted">
-          {unit}
-        </Text>
-      )}
+      {unit !== undefined && <Subtext>{unit}</Subtext>}
     </FieldBox>
   );
 }

@@ -32,7 +32,7 @@ export function BackButton() {
   return <IconButton icon="back" label={t.common.back} onPress={() => navigation.goBack()} />;
 }
 
-interface HeaderProps {
+export interface HeaderProps {
   title: string;
   subtitle?: string;
   /** For a tab, which has nothing to go back to. */

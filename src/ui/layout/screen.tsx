@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/theme-context';
 import { CARD_GAP, space } from '../theme/tokens';
+import { Header, type HeaderProps } from './header';
 import { Column } from './layout';
 
 interface ScreenProps {
@@ -67,6 +68,17 @@ export const scrollBodyProps = {
 /** A screen's column of cards. It takes the focus, so that a keyboard can scroll one with no control. */
 export function ScrollBody(props: { ref?: Ref<ScrollView>; children: ReactNode }) {
   return <ScrollView {...scrollBodyProps} tabIndex={0} {...props} />;
+}
+
+type ScrollScreenProps = HeaderProps & Omit<ScreenProps, 'header'>;
+
+/** The usual screen: a title above a column of cards. */
+export function ScrollScreen({ footer, children, ...header }: ScrollScreenProps) {
+  return (
+    <Screen header={<Header {...header} />} footer={footer}>
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Text } from '../text/text';
+import { Caption, Heading } from '../text/text';
 import { BAR_TEXT } from './large-text';
 
 interface TitleBlockProps {
@@ -11,13 +11,13 @@ interface TitleBlockProps {
 export function TitleBlock({ title, subtitle, centered }: TitleBlockProps) {
   return (
     <View>
-      <Text {...BAR_TEXT} role="heading" variant="title" centered={centered} numberOfLines={3}>
+      <Heading {...BAR_TEXT} variant="title" centered={centered} numberOfLines={3}>
         {title}
-      </Text>
+      </Heading>
       {subtitle ? (
-        <Text {...BAR_TEXT} variant="caption" color="muted" centered={centered}>
+        <Caption {...BAR_TEXT} centered={centered}>
           {subtitle}
-        </Text>
+        </Caption>
       ) : null}
     </View>
   );

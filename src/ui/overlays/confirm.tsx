@@ -1,7 +1,7 @@
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button-row';
-import { Text } from '../text/text';
+import { Subtext } from '../text/text';
 import { Dialog } from './dialog';
 import { useLayer } from './overlay-host';
 
@@ -32,9 +32,7 @@ function ConfirmDialog({
 
   return (
     <Dialog title={title} buttons={buttons} onDismiss={cancel}>
-      <Text variant="label" color="muted">
-        {body}
-      </Text>
+      <Subtext>{body}</Subtext>
     </Dialog>
   );
 }

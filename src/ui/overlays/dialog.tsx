@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../layout/card';
 import { Column } from '../layout/layout';
 import { useAnnouncement } from '../status/use-announcement';
-import { Text } from '../text/text';
+import { Heading } from '../text/text';
 import { space } from '../theme/tokens';
 import { Backdrop } from './backdrop';
 
@@ -37,9 +37,7 @@ export function Dialog({ title, buttons, onDismiss, children }: DialogProps) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <Heading>{title}</Heading>
           {children}
         </ScrollView>
         {buttons}

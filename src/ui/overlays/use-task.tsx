@@ -5,7 +5,7 @@ import { useMessages } from '../../i18n/language-context';
 import { Button } from '../controls/button';
 import { useOnceAtATime } from '../controls/use-once-at-a-time';
 import { ProgressBar } from '../status/progress-bar';
-import { Text } from '../text/text';
+import { Subtext, Text } from '../text/text';
 import { Dialog } from './dialog';
 import { useLayer } from './overlay-host';
 
@@ -37,9 +37,7 @@ function FailureDialog({ title, error, onClose }: FailureDialogProps) {
       onDismiss={onClose}
     >
       <Text variant="label">{describeFailure(error, t)}</Text>
-      <Text variant="label" color="muted">
-        {t.failures.unchanged}
-      </Text>
+      <Subtext>{t.failures.unchanged}</Subtext>
     </Dialog>
   );
 }

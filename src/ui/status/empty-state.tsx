@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Mood } from '../characters/art/moods';
 import { Character } from '../characters/character';
 import { Column } from '../layout/layout';
-import { Text } from '../text/text';
+import { Subtext, Text } from '../text/text';
 import { space } from '../theme/tokens';
 
 interface EmptyStateProps {
@@ -22,9 +22,7 @@ export function EmptyState({ mood, title, body, children }: EmptyStateProps) {
         <Text variant="heading" centered>
           {title}
         </Text>
-        <Text variant="label" color="muted" centered>
-          {body}
-        </Text>
+        <Subtext centered>{body}</Subtext>
       </Column>
       {children}
     </Column>

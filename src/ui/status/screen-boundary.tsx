@@ -5,7 +5,7 @@ import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../controls/button';
 import { Screen, ScrollBody } from '../layout/screen';
-import { Text } from '../text/text';
+import { Caption } from '../text/text';
 import { EmptyState } from './empty-state';
 
 function FailedScreen({ error, resetErrorBoundary }: FallbackProps) {
@@ -20,9 +20,7 @@ function FailedScreen({ error, resetErrorBoundary }: FallbackProps) {
           {navigation.canGoBack() && (
             <Button label={t.common.back} emphasis="plain" onPress={() => navigation.goBack()} />
           )}
-          <Text variant="caption" color="muted" centered>
-            {describeFailure(error, t)}
-          </Text>
+          <Caption centered>{describeFailure(error, t)}</Caption>
         </EmptyState>
       </ScrollBody>
     </Screen>

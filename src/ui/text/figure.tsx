@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 import { NO_FIGURE } from '../../i18n/format';
 import type { ColorRole } from '../theme/themes';
-import { Text, type TextVariant } from './text';
+import { Caption, Text, type TextVariant } from './text';
 
 export interface FigureProps {
   /** `null` when unknown. */
@@ -24,9 +24,7 @@ export function Figure({
   return (
     <Text bold={bold} variant={variant} color={value === null ? 'muted' : color} style={style}>
       {value ?? NO_FIGURE}
-      {value !== null && unit !== undefined && (
-        <Text variant="caption" color="muted">{` ${unit}`}</Text>
-      )}
+      {value !== null && unit !== undefined && <Caption>{` ${unit}`}</Caption>}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { useIsTextLarge } from '../layout/large-text';
 import { Column, Row } from '../layout/layout';
 import { space } from '../theme/tokens';
 import { Figure, type FigureProps } from './figure';
-import { Text } from './text';
+import { Caption } from './text';
 
 interface StatProps extends FigureProps {
   label: string;
@@ -21,9 +21,7 @@ export function Stat({ label, style, ...figure }: StatProps) {
       align="center"
       style={style}
     >
-      <Text variant="caption" color="muted" centered>
-        {label}
-      </Text>
+      <Caption centered>{label}</Caption>
       <Figure {...figure} />
     </Column>
   );

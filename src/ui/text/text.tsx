@@ -40,6 +40,21 @@ export function Text({
   );
 }
 
+/** Bold at any size, and a stop for a screen reader that moves by headings. */
+export function Heading(props: TextProps) {
+  return <Text role="heading" variant="heading" bold {...props} />;
+}
+
+/** Grey words that explain what they stand beside. */
+export function Subtext(props: TextProps) {
+  return <Text variant="label" color="muted" {...props} />;
+}
+
+/** Grey small print. */
+export function Caption(props: TextProps) {
+  return <Text variant="caption" color="muted" {...props} />;
+}
+
 const styles = StyleSheet.create({
   ...typeScale,
   bold: { fontFamily: fontFamily.bold },

@@ -9,7 +9,7 @@ import { Chip } from '../../../ui/controls/chip';
 import { Column, Row } from '../../../ui/layout/layout';
 import { CardList } from '../../../ui/lists/card-list';
 import { EmptyState } from '../../../ui/status/empty-state';
-import { Text } from '../../../ui/text/text';
+import { Caption } from '../../../ui/text/text';
 import { space } from '../../../ui/theme/tokens';
 import { OfferRow, type OfferHandlers } from './offer-row';
 import { OnlineLookup } from './online-lookup';
@@ -48,10 +48,10 @@ function ListHeader({ offers: { shelf, query, isFoodsOnly }, onCreate }: OfferLi
   if (shelf !== 'all' || query !== '') return null;
 
   return (
-    <Text variant="caption" color="muted" style={styles.tips}>
+    <Caption style={styles.tips}>
       {t.food.amountTip}
       {!isFoodsOnly && `\n${t.food.kcalTip}`}
-    </Text>
+    </Caption>
   );
 }
 

@@ -6,7 +6,7 @@ import { formatKcal, formatNumber, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { IconDisc } from '../../../ui/controls/icon-button';
 import { ListRow } from '../../../ui/lists/list-row';
-import { Text } from '../../../ui/text/text';
+import { Subtext } from '../../../ui/text/text';
 import { space } from '../../../ui/theme/tokens';
 import { ChoiceRow, type ChoiceHandlers } from './choice-row';
 
@@ -19,9 +19,9 @@ function KcalRow({ kcal, name, onAdd }: TypedKcal & Pick<OfferHandlers, 'onAdd'>
 
   if (kcal === null) {
     return (
-      <Text variant="label" color="muted" style={styles.note}>
+      <Subtext style={styles.note}>
         {t.food.kcalOutOfRange(formatNumber(BARE_KCAL.min), formatNumber(BARE_KCAL.max))}
-      </Text>
+      </Subtext>
     );
   }
   const helping = kcalHelping(kcal, name ?? t.food.bareKcal, t.food.oneServing);

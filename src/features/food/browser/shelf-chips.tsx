@@ -7,7 +7,7 @@ import { ChipBar } from '../../../ui/controls/chip-bar';
 import { ChipGroup } from '../../../ui/controls/chip-group';
 import { Column, Row } from '../../../ui/layout/layout';
 import { useAndroidBack } from '../../../ui/overlays/use-android-back';
-import { Text } from '../../../ui/text/text';
+import { Heading } from '../../../ui/text/text';
 import { space } from '../../../ui/theme/tokens';
 
 function MenuHeading({ chain, onBack }: { chain: Chain; onBack: () => void }) {
@@ -18,9 +18,7 @@ function MenuHeading({ chain, onBack }: { chain: Chain; onBack: () => void }) {
     <Row gap="md" style={styles.bar}>
       <Chip icon="previous" label={t.food.shelves.chains} onPress={onBack} />
       <Column grow>
-        <Text role="heading" variant="heading" numberOfLines={2}>
-          {chain.name}
-        </Text>
+        <Heading numberOfLines={2}>{chain.name}</Heading>
       </Column>
     </Row>
   );

@@ -5,7 +5,7 @@ import { sum } from '../../../core/numbers/numbers';
 import { useMessages } from '../../../i18n/language-context';
 import { Column, Row } from '../../../ui/layout/layout';
 import { Figure } from '../../../ui/text/figure';
-import { Text } from '../../../ui/text/text';
+import { Subtext, Text } from '../../../ui/text/text';
 import { useTheme } from '../../../ui/theme/theme-context';
 import type { Theme } from '../../../ui/theme/themes';
 import { fontFamily, space } from '../../../ui/theme/tokens';
@@ -54,9 +54,9 @@ export function PieChart({ graph }: { graph: Graph }) {
       <ChartSurface option={option} width={SIZE} height={SIZE} onTouch={touch}>
         {chosen && (
           <Column align="center" justify="center" style={styles.middle}>
-            <Text centered variant="label" color="muted" numberOfLines={1}>
+            <Subtext centered numberOfLines={1}>
               {labelText(chosen.label, t)}
-            </Text>
+            </Subtext>
             <Figure variant="figure" {...figureOf(series[0], leadValue(chosen), t)} />
           </Column>
         )}

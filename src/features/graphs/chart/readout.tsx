@@ -5,7 +5,7 @@ import { useMessages } from '../../../i18n/language-context';
 import { Icon } from '../../../ui/icons/icon';
 import { Column, Row } from '../../../ui/layout/layout';
 import { Figure } from '../../../ui/text/figure';
-import { Text } from '../../../ui/text/text';
+import { Caption, Text } from '../../../ui/text/text';
 import { makeStyles } from '../../../ui/theme/theme-context';
 import { radius, space } from '../../../ui/theme/tokens';
 import { cellsOf, labelText } from '../graph-text';
@@ -55,9 +55,7 @@ export function Readout({ summary, ...props }: ReadoutProps) {
           {cellsOf(row, props.series, t).map(({ series, name, value, unit }, column) => (
             <Row key={column} gap="xs" style={styles.cell}>
               <SeriesKey mark={series.mark} color={series.color} status={row.status} />
-              <Text variant="caption" color="muted" style={styles.name}>
-                {name}
-              </Text>
+              <Caption style={styles.name}>{name}</Caption>
               <Figure variant="label" value={value} unit={repeatsUnit(column) ? undefined : unit} />
             </Row>
           ))}

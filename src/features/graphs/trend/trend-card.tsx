@@ -11,7 +11,7 @@ import { Card } from '../../../ui/layout/card';
 import { Row } from '../../../ui/layout/layout';
 import { Loaded } from '../../../ui/status/loaded';
 import { Stat } from '../../../ui/text/stat';
-import { Text } from '../../../ui/text/text';
+import { Caption, Heading } from '../../../ui/text/text';
 import { BackToFormula, TargetOffer } from './target-offer';
 
 function paceText(weeklyChangeKg: number, { trend }: Messages): string {
@@ -41,9 +41,7 @@ function Findings({ outlook, goalKg }: { outlook: Outlook; goalKg: number }) {
           />
         )}
       </Row>
-      <Text variant="caption" color="muted">
-        {expenditure ? t.trend.method : t.trend.needsMeals(ENOUGH.loggedDays)}
-      </Text>
+      <Caption>{expenditure ? t.trend.method : t.trend.needsMeals(ENOUGH.loggedDays)}</Caption>
     </>
   );
 }
@@ -59,9 +57,7 @@ export function TrendCard() {
       {(outlook) => (
         <>
           <Card role="region" aria-label={t.trend.title}>
-            <Text role="heading" variant="heading">
-              {t.trend.title}
-            </Text>
+            <Heading>{t.trend.title}</Heading>
             {outlook ? (
               <Findings outlook={outlook} goalKg={goalOn(today, goals).targetWeightKg} />
             ) : (
