@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { z } from 'zod';
 import type { ScreenProps } from '../../app/routes';
 import { bmiOf } from '../../core/body/bmi';
@@ -30,15 +29,11 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   const deleteEntry = useDeleteBodyEntry();
 
   const knownKg = entry?.weightKg ?? profile.weightKg;
-  const schema = useMemo(
-    () =>
-      z.object({
-        date: z.string(),
-        weightKg: requiredNumber(WEIGHT_KG, t),
-        bodyFatPct: optionalNumber(BODY_FAT_PCT, t),
-      }),
-    [t],
-  );
+  const schema = z.object({
+    date: z.string(),
+    weightKg: requiredNumber(WEIGHT_KG, t),
+    bodyFatPct: optionalNumber(BODY_FAT_PCT, t),
+  });
 
   const form = useForm({
     initialValues: {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { summarizeDay } from '../../core/days/day';
 import type { DateKey } from '../../core/time/dates';
-import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { Kcal } from '../../parts/foods/kcal';
 import { useDay } from '../../queries/days';
 import { useDieter } from '../../queries/setup';
 import { Character } from '../../ui/characters/character';
@@ -11,7 +11,6 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { Card } from '../../ui/layout/card';
 import { BAR_TEXT, useIsTextLarge } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
-import { Figure } from '../../ui/text/figure';
 import { Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 import { useGreeting } from './use-greeting';
@@ -30,6 +29,7 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
   const greeting = useGreeting(today, Boolean(log?.foods.length));
 
   const day = log && summarizeDay(log, dieter.goals);
+  const balanceKcal = day ? Math.abs(day.remainingKcal) : null;
   const weighIn = () => navigation.navigate('BodyEntry', { date: today, entry: log?.body ?? null });
   const addFood = () => navigation.navigate('AddFood', { date: today, endsOnLog: true });
 
@@ -48,12 +48,7 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
       <Text {...BAR_TEXT} variant="label">
         {day?.isOver ? t.calendar.overToday : t.calendar.leftToday}
       </Text>
-      <Figure
-        variant="figure"
-        color={day?.isOver ? 'overText' : 'text'}
-        value={day ? formatNumber(Math.abs(day.remainingKcal)) : null}
-        unit="kcal"
-      />
+      <Kcal variant="figure" color={day?.isOver ? 'overText' : 'text'} value={balanceKcal} />
     </Row>
   );
 

@@ -4,7 +4,7 @@ import { useMessages } from '../../i18n/language-context';
 import { useDay } from '../../queries/days';
 import { Button } from '../../ui/controls/button';
 import { Touchable } from '../../ui/controls/touchable';
-import { Icon, type IconName } from '../../ui/icons/icon';
+import { Icon } from '../../ui/icons/icon';
 import { Row } from '../../ui/layout/layout';
 import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
@@ -12,21 +12,21 @@ import { radius, space } from '../../ui/theme/tokens';
 import { useOpenBodyEntry } from './use-open-body-entry';
 
 interface SideActionProps {
-  icon: IconName;
+  icon: 'memo' | 'weight' | 'exercise';
   label: string;
-  shortLabel: string;
   onPress: () => void;
 }
 
 /** A button with its word under its icon, so that three fit beside the main one at 320 pt. */
-function SideAction({ icon, label, shortLabel, onPress }: SideActionProps) {
+function SideAction({ icon, label, onPress }: SideActionProps) {
+  const t = useMessages();
   const styles = useStyles();
 
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={19} color="accentText" />
       <Text bold variant="micro" color="accentText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {shortLabel}
+        {t.day.actions[icon]}
       </Text>
     </Touchable>
   );
@@ -35,36 +35,21 @@ function SideAction({ icon, label, shortLabel, onPress }: SideActionProps) {
 export function DayActions({ date }: { date: DateKey }) {
   const t = useMessages();
   const navigation = useNavigation();
-  const openBodyEntry = useOpenBodyEntry(useDay(date).data);
+  const weighIn = useOpenBodyEntry(useDay(date).data);
+  const open = (screen: 'Memo' | 'AddExercise' | 'AddFood') =>
+    navigation.navigate(screen, { date });
 
   return (
     <Row gap="sm" align="stretch">
-      <SideAction
-        icon="memo"
-        label={t.memo.write}
-        shortLabel={t.day.actions.memo}
-        onPress={() => navigation.navigate('Memo', { date })}
-      />
-      {openBodyEntry && (
-        <SideAction
-          icon="weight"
-          label={t.body.add}
-          shortLabel={t.day.actions.weight}
-          onPress={openBodyEntry}
-        />
-      )}
-      <SideAction
-        icon="exercise"
-        label={t.exercise.add}
-        shortLabel={t.day.actions.exercise}
-        onPress={() => navigation.navigate('AddExercise', { date })}
-      />
+      <SideAction icon="memo" label={t.memo.write} onPress={() => open('Memo')} />
+      {weighIn && <SideAction icon="weight" label={t.body.add} onPress={weighIn} />}
+      <SideAction icon="exercise" label={t.exercise.add} onPress={() => open('AddExercise')} />
       <Button
         grow
         icon="add"
         label={t.food.add}
         shortLabel={t.day.actions.food}
-        onPress={() => navigation.navigate('AddFood', { date })}
+        onPress={() => open('AddFood')}
       />
     </Row>
   );

@@ -1,4 +1,4 @@
-import { usedShare, type DaySummary } from '../../core/days/day';
+import type { DaySummary } from '../../core/days/day';
 import { formatNumber, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Icon } from '../../ui/icons/icon';
@@ -12,25 +12,19 @@ function Remaining({ day }: { day: DaySummary }) {
   const t = useMessages();
   const label = day.isOver ? t.day.over : t.day.remaining;
   const figure = formatNumber(Math.abs(day.remainingKcal));
+  const variant = figure.length > 5 ? 'figure' : 'hero';
+  const warning = day.isOver ? 'overText' : undefined;
 
   return (
-    <Gauge share={usedShare(day)} isOver={day.isOver}>
+    <Gauge day={day}>
       <Column accessible role="group" aria-label={joinSpoken(label, figure, 'kcal')} align="center">
         <Row gap="xs">
           {day.isOver && <Icon name="over" size={9} color="overText" />}
-          <Text
-            variant="caption"
-            color={day.isOver ? 'overText' : 'muted'}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Text variant="caption" color={warning ?? 'muted'} maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
         </Row>
-        <Text
-          variant={figure.length > 5 ? 'figure' : 'hero'}
-          color={day.isOver ? 'overText' : 'text'}
-          maxFontSizeMultiplier={1}
-        >
+        <Text variant={variant} color={warning} maxFontSizeMultiplier={1}>
           {figure}
         </Text>
         <Caption maxFontSizeMultiplier={1.3}>kcal</Caption>

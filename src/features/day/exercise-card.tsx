@@ -5,19 +5,19 @@ import { formatKcal } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Icon } from '../../ui/icons/icon';
 import { ListRow } from '../../ui/lists/list-row';
-import { EntriesCard, EntryKcal } from './entries-card';
+import { DayCard, EntryKcal } from './day-card';
 
 export function ExerciseCard({ log: { date, exercises } }: { log: DayLog }) {
   const t = useMessages();
   const navigation = useNavigation();
+  const add = () => navigation.navigate('AddExercise', { date });
 
   return (
-    <EntriesCard
+    <DayCard
       mark={<Icon name="exercise" size={16} color="accentText" />}
       title={t.day.exercise}
-      totalKcal={exercises.length > 0 ? exerciseKcalOf(exercises) : null}
-      addLabel={t.day.addTo(t.day.exercise)}
-      onAdd={() => navigation.navigate('AddExercise', { date })}
+      totalKcal={exercises.length > 0 ? exerciseKcalOf(exercises) : undefined}
+      action={{ icon: 'add', label: t.day.addTo(t.day.exercise), onPress: add }}
     >
       {exercises.map((entry) => (
         <ListRow
@@ -29,6 +29,6 @@ export function ExerciseCard({ log: { date, exercises } }: { log: DayLog }) {
           onPress={() => navigation.navigate('EditExercise', { entry })}
         />
       ))}
-    </EntriesCard>
+    </DayCard>
   );
 }

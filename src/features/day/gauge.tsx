@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { usedShare, type DaySummary } from '../../core/days/day';
 import { useTheme } from '../../ui/theme/theme-context';
 
 const WIDTH = 142;
@@ -22,23 +23,18 @@ function arc(share: number): string {
   return `M${pointAt(START)}A${RADIUS} ${RADIUS} 0 ${isLarge} 1 ${pointAt(START + sweep)}`;
 }
 
-interface GaugeProps {
-  share: number;
-  isOver: boolean;
-  children: ReactNode;
-}
-
-export function Gauge({ share, isOver, children }: GaugeProps) {
+/** How much of the day's allowance is used. */
+export function Gauge({ day, children }: { day: DaySummary; children: ReactNode }) {
   const { colors } = useTheme();
+  const share = usedShare(day);
+  const ink = day.isOver ? colors.over : colors.accent;
   const line = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as const;
 
   return (
     <View style={styles.gauge}>
       <Svg aria-hidden width={WIDTH} height={HEIGHT} style={styles.dial}>
         <Path {...line} d={arc(1)} stroke={colors.accentSoft} />
-        {share > 0 && (
-          <Path {...line} d={arc(share)} stroke={isOver ? colors.over : colors.accent} />
-        )}
+        {share > 0 && <Path {...line} d={arc(share)} stroke={ink} />}
       </Svg>
       {children}
     </View>

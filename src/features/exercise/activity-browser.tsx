@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { Activity } from '../../core/exercise/activity';
 import { ACTIVITY_CATEGORIES } from '../../core/exercise/built-in-activities';
+import type { ExerciseEntry } from '../../core/exercise/exercise';
 import { searchActivities } from '../../core/exercise/search-activities';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/controls/button';
@@ -12,21 +13,25 @@ import { CardList } from '../../ui/lists/card-list';
 import { EmptyState } from '../../ui/status/empty-state';
 
 const SECTIONS = ['recent', 'custom', ...ACTIVITY_CATEGORIES] as const;
+const MAX_RECENT = 5;
 
 interface ActivityBrowserProps {
   activities: readonly Activity[];
-  /** Listed first, as well as in their categories. */
-  recent?: readonly Activity[];
+  /** Newest first. Their activities head the list, and stand in their categories too. */
+  recentEntries?: readonly ExerciseEntry[];
   renderRow: (activity: Activity) => ReactElement;
 }
 
 /** Activities by category, with a search over them. */
-export function ActivityBrowser({ activities, recent = [], renderRow }: ActivityBrowserProps) {
+export function ActivityBrowser({ activities, recentEntries, renderRow }: ActivityBrowserProps) {
   const t = useMessages();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   useUnfinishedWork(query !== '');
 
+  const recent = [...new Set(recentEntries?.map((entry) => entry.activityId))]
+    .flatMap((id) => activities.find((activity) => activity.id === id) ?? [])
+    .slice(0, MAX_RECENT);
   const categories = SECTIONS.map((key) => ({
     title: t.exercise.sections[key],
     data: key === 'recent' ? recent : activities.filter(({ category }) => category === key),

@@ -1,11 +1,11 @@
 import { burnedKcal, EXERCISE_MINUTES, type ExerciseDraft } from '../../core/exercise/exercise';
-import { formatNumber, formatTenths, joinDetails } from '../../i18n/format';
+import { formatTenths, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { Kcal } from '../../parts/foods/kcal';
 import { useExerciseWeightKg } from '../../queries/exercise';
 import { ChipGroup } from '../../ui/controls/chip-group';
 import { numberText } from '../../ui/forms/schemas';
 import { StepperField } from '../../ui/forms/stepper-field';
-import { Figure } from '../../ui/text/figure';
 import { Caption } from '../../ui/text/text';
 import type { ExerciseForm } from './use-exercise-form';
 
@@ -27,9 +27,7 @@ export function MinutesFields({ form, entry }: { form: ExerciseForm; entry: Exer
         unit={t.exercise.minutesUnit}
         range={EXERCISE_MINUTES}
         step={5}
-        result={
-          <Figure variant="figure" value={kcal === null ? null : formatNumber(kcal)} unit="kcal" />
-        }
+        result={<Kcal variant="figure" value={kcal} />}
         {...form.field('minutes')}
       />
       <ChipGroup

@@ -1,14 +1,13 @@
 import { kcalOf } from '../../core/foods/serving';
 import type { MealOffer } from '../../core/offers/offer';
-import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { choiceName, helpingText, tallyText } from '../../i18n/names';
+import { Kcal } from '../../parts/foods/kcal';
 import { NutrientTotals } from '../../parts/foods/nutrient-totals';
 import { Button } from '../../ui/controls/button';
 import { ButtonRow } from '../../ui/controls/button-row';
 import { Column, Row } from '../../ui/layout/layout';
 import { Sheet, SheetBody } from '../../ui/overlays/sheet';
-import { Figure } from '../../ui/text/figure';
 import { Caption, Text } from '../../ui/text/text';
 import type { ChoiceHandlers } from './browser/choice-row';
 
@@ -43,7 +42,7 @@ export function LogMealSheet({ offer, onAdd, onClose }: LogMealSheetProps) {
               <Text>{helping.name}</Text>
               <Caption>{helpingText(helping)}</Caption>
             </Column>
-            <Figure variant="body" value={formatNumber(kcalOf(helping))} unit="kcal" />
+            <Kcal variant="body" value={kcalOf(helping)} />
           </Row>
         ))}
         <NutrientTotals servings={helpings} />

@@ -1,4 +1,4 @@
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 import type { GraphColor } from '../../core/graphs/graph';
 import type { GraphId } from '../../core/graphs/graph-types';
 import { useTheme } from '../../ui/theme/theme-context';
@@ -7,20 +7,14 @@ import { inkOf } from './graph-colors';
 const WIDTH = 56;
 const HEIGHT = 34;
 
-interface Stroke {
-  d: string;
-  color?: GraphColor;
-  width: number;
-  dashes?: number[];
-  isSquare?: boolean;
-}
+type Stroke = Omit<PathProps, 'color'> & { color?: GraphColor };
 
 const pointAt = (index: number, count: number, height: number) =>
   `${((index + 0.5) * WIDTH) / count} ${HEIGHT - 4 - height}`;
 
 const bars = (color: GraphColor | undefined, heights: number[], base = 0): Stroke => ({
   color,
-  width: 32 / heights.length,
+  strokeWidth: 32 / heights.length,
   d: heights
     .map((height, index) => (height ? `M${pointAt(index, heights.length, base)}v${-height}` : ''))
     .join(''),
@@ -28,14 +22,14 @@ const bars = (color: GraphColor | undefined, heights: number[], base = 0): Strok
 
 const line = (color: GraphColor, heights: number[]): Stroke => ({
   color,
-  width: 3,
+  strokeWidth: 3,
   d: `M${heights.map((height, index) => pointAt(index, heights.length, height)).join('L')}`,
 });
 
 const level = (height: number): Stroke => ({
   color: 'text',
-  width: 1,
-  dashes: [2, 3],
+  strokeWidth: 1,
+  strokeDasharray: [2, 3],
   d: `M1 ${HEIGHT - 4 - height}H${WIDTH}`,
 });
 
@@ -44,9 +38,9 @@ const RING_LENGTH = 75.4;
 /** Each slice starts at the top and is drawn over the one before, so the longest comes first. */
 const slice = (color: GraphColor | undefined, share: number): Stroke => ({
   color,
-  width: 8,
-  isSquare: true,
-  dashes: [share * RING_LENGTH, RING_LENGTH],
+  strokeWidth: 8,
+  strokeLinecap: 'butt',
+  strokeDasharray: [share * RING_LENGTH, RING_LENGTH],
   d: 'M28 5a12 12 0 0 1 0 24a12 12 0 0 1 0-24',
 });
 
@@ -98,15 +92,8 @@ export function GraphPicture({ id }: { id: GraphId }) {
 
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT} fill="none" strokeLinejoin="round">
-      {PICTURES[id].map(({ d, color, width, dashes, isSquare }, index) => (
-        <Path
-          key={index}
-          d={d}
-          stroke={inkOf(theme, color)}
-          strokeWidth={width}
-          strokeDasharray={dashes}
-          strokeLinecap={isSquare ? 'butt' : 'round'}
-        />
+      {PICTURES[id].map(({ color, ...stroke }, index) => (
+        <Path key={index} stroke={inkOf(theme, color)} strokeLinecap="round" {...stroke} />
       ))}
     </Svg>
   );

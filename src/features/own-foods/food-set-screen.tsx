@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import type { ScreenProps } from '../../app/routes';
 import type { Helping } from '../../core/entries/food-entry';
@@ -30,16 +30,12 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
   const { id } = set;
   const kind = kindOfSet(set);
   const words = t.meals[kind];
-  const schema = useMemo(
-    () =>
-      z.object({
-        name: requiredText(FOOD_NAME_MAX_LENGTH, t),
-        servings: (kind === 'dish' ? requiredNumber : optionalNumber)(DISH_SERVINGS, t),
-        cookedGrams: optionalNumber(DISH_GRAMS, t),
-        helpings: z.array(z.custom<Helping>()).min(1, t.meals[kind].needsFood),
-      }),
-    [kind, t],
-  );
+  const schema = z.object({
+    name: requiredText(FOOD_NAME_MAX_LENGTH, t),
+    servings: (kind === 'dish' ? requiredNumber : optionalNumber)(DISH_SERVINGS, t),
+    cookedGrams: optionalNumber(DISH_GRAMS, t),
+    helpings: z.array(z.custom<Helping>()).min(1, words.needsFood),
+  });
 
   const form = useForm({
     initialValues: {
@@ -54,6 +50,7 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
     },
   });
 
+  const pickFood = () => navigation.navigate('PickFood', { set });
   const append = useEffectEvent((more: readonly Helping[]) => {
     form.change({ helpings: [...form.values.helpings, ...more] });
     navigation.setParams({ picked: undefined });
@@ -102,12 +99,7 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
         )}
       </Card>
 
-      <HelpingsField
-        label={words.foods}
-        addLabel={words.addFood}
-        onAdd={() => navigation.navigate('PickFood', { set })}
-        {...form.field('helpings')}
-      />
+      <HelpingsField kind={kind} onAdd={pickFood} {...form.field('helpings')} />
 
       {helpings.length > 0 && servings.success && (
         <Card>

@@ -1,58 +1,37 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import type { Helping } from '../../core/entries/food-entry';
 import { kcalOf } from '../../core/foods/serving';
-import { formatKcal, formatNumber } from '../../i18n/format';
+import { formatKcal } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { helpingText } from '../../i18n/names';
 import { HelpingSheet } from '../../parts/foods/helping-sheet';
+import { Kcal } from '../../parts/foods/kcal';
 import { usePortionsOf } from '../../queries/offers';
 import { IconButton, IconDisc } from '../../ui/controls/icon-button';
 import type { FieldBinding } from '../../ui/forms/use-form';
 import { Card } from '../../ui/layout/card';
 import { ListRow } from '../../ui/lists/list-row';
 import { SectionTitle } from '../../ui/lists/section-title';
-import { Figure } from '../../ui/text/figure';
 import { Text } from '../../ui/text/text';
 
-interface AmountSheetProps {
-  helping: Helping;
-  onDone: (helping: Helping) => void;
-}
-
-function AmountSheet({ helping, onDone }: AmountSheetProps) {
-  const portions = usePortionsOf(helping);
-
-  return (
-    <HelpingSheet
-      helping={helping}
-      portions={portions}
-      onDone={onDone}
-      onClose={() => onDone(helping)}
-    />
-  );
+function AmountSheet(props: Omit<ComponentProps<typeof HelpingSheet>, 'portions'>) {
+  return <HelpingSheet {...props} portions={usePortionsOf(props.helping)} />;
 }
 
 interface HelpingsFieldProps extends FieldBinding<readonly Helping[]> {
-  label: string;
-  addLabel: string;
+  kind: 'dish' | 'meal';
   onAdd: () => void;
 }
 
 /** The foods of a dish or a meal. A tap on one changes its amount. */
-export function HelpingsField({
-  label,
-  addLabel,
-  value,
-  error,
-  onChange,
-  onAdd,
-}: HelpingsFieldProps) {
+export function HelpingsField({ kind, value, error, onChange, onAdd }: HelpingsFieldProps) {
   const t = useMessages();
   const [opened, setOpened] = useState<Helping>();
+  const close = () => setOpened(undefined);
 
   function replaceOpened(changed: Helping) {
     onChange(value.map((helping) => (helping === opened ? changed : helping)));
-    setOpened(undefined);
+    close();
   }
 
   function renderRow(helping: Helping, index: number) {
@@ -64,7 +43,7 @@ export function HelpingsField({
         title={helping.name}
         detail={helpingText(helping)}
         spoken={formatKcal(kcal)}
-        figure={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
+        figure={<Kcal variant="body" value={kcal} />}
         onPress={() => setOpened(helping)}
         actions={
           <IconButton
@@ -81,7 +60,7 @@ export function HelpingsField({
 
   return (
     <>
-      <SectionTitle>{label}</SectionTitle>
+      <SectionTitle>{t.meals[kind].foods}</SectionTitle>
       {error !== undefined && (
         <Text role="alert" variant="label" color="danger" centered>
           {error}
@@ -90,12 +69,12 @@ export function HelpingsField({
       <Card flush>
         {value.map(renderRow)}
         <ListRow
-          title={addLabel}
+          title={t.meals[kind].addFood}
           leading={<IconDisc icon="add" emphasis="soft" />}
           onPress={onAdd}
         />
       </Card>
-      {opened && <AmountSheet helping={opened} onDone={replaceOpened} />}
+      {opened && <AmountSheet helping={opened} onDone={replaceOpened} onClose={close} />}
     </>
   );
 }

@@ -25,6 +25,8 @@ function entryRow(entry: FoodEntry, periods: readonly Period[], terms: Terms, t:
   const brand = highlight(entry.brand ? `${entry.brand} · ` : '', terms);
   // A food that was found by another of its names, such as its English one, is marked whole.
   const showsMatch = [...name, ...brand].some(({ isMatch }) => isMatch);
+  const title = showsMatch ? name : [{ text: entry.name, isMatch: true }];
+  const caption = [...brand, { text: details, isMatch: false }];
 
   return (
     <ResultRow
@@ -39,15 +41,8 @@ function entryRow(entry: FoodEntry, periods: readonly Period[], terms: Terms, t:
         </Column>
       }
     >
-      <Highlighted
-        parts={showsMatch ? name : [{ text: entry.name, isMatch: true }]}
-        variant="body"
-      />
-      <Highlighted
-        parts={[...brand, { text: details, isMatch: false }]}
-        variant="caption"
-        color="muted"
-      />
+      <Highlighted parts={title} variant="body" />
+      <Highlighted parts={caption} variant="caption" color="muted" />
     </ResultRow>
   );
 }

@@ -8,7 +8,6 @@ import {
   type AmountUnit,
   type Serving,
 } from '../../core/foods/serving';
-import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { portionText } from '../../i18n/names';
 import type { Messages } from '../../i18n/translations';
@@ -17,7 +16,7 @@ import { ChipGroup } from '../../ui/controls/chip-group';
 import { numberText, requiredNumber } from '../../ui/forms/schemas';
 import { StepperField } from '../../ui/forms/stepper-field';
 import type { FieldBinding } from '../../ui/forms/use-form';
-import { Figure } from '../../ui/text/figure';
+import { Kcal } from './kcal';
 import { NutrientTotals } from './nutrient-totals';
 
 const STEP = { portion: 0.5, gram: 10 };
@@ -91,9 +90,7 @@ export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps)
         unit={unit === 'gram' ? 'g' : undefined}
         range={QUANTITY[unit]}
         step={STEP[unit]}
-        result={
-          <Figure variant="figure" value={serving && formatNumber(kcalOf(serving))} unit="kcal" />
-        }
+        result={<Kcal variant="figure" value={serving && kcalOf(serving)} />}
         {...form.field('quantity')}
       />
       <NutrientTotals servings={serving ? [serving] : []} />

@@ -7,13 +7,15 @@ import { helpingText } from '../../../i18n/names';
 import { useSetup } from '../../../queries/setup';
 import { ListRow } from '../../../ui/lists/list-row';
 import { Tag } from '../../../ui/text/tag';
-import { EntryKcal } from '../entries-card';
+import { EntryKcal } from '../day-card';
 import { EntryGlow } from './entry-glow';
 
 export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolean }) {
   const navigation = useNavigation();
   const group = useSetup().groups.find(({ id }) => id === entry.groupId);
   const kcal = kcalOf(entry);
+  // Other has no range in its heading, so its entries tell their own time.
+  const time = entry.periodId === null && formatTime(entry.timeMin);
 
   return (
     <View>
@@ -21,11 +23,7 @@ export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolea
       <ListRow
         title={entry.name}
         badge={group && <Tag label={group.name} color={group.color} />}
-        // Other has no range in its heading, so its entries tell their own time.
-        detail={joinDetails(
-          entry.periodId === null && formatTime(entry.timeMin),
-          helpingText(entry),
-        )}
+        detail={joinDetails(time, helpingText(entry))}
         spoken={joinSpoken(group?.name, formatKcal(kcal))}
         figure={<EntryKcal kcal={kcal} />}
         onPress={() => navigation.navigate('EditFood', { entry })}

@@ -16,6 +16,7 @@ export function MealMenu({ title, ...meal }: MealMenuProps) {
   const t = useMessages();
   const navigation = useNavigation();
   const [transfer, setTransfer] = useState<MealTransferProps['transfer']>();
+  const sheet = { subtitle: tallyText(entries, t), onClose };
 
   function saveAsMeal() {
     onClose();
@@ -26,19 +27,14 @@ export function MealMenu({ title, ...meal }: MealMenuProps) {
 
   if (transfer) {
     return (
-      <Sheet
-        key={transfer}
-        title={t.meals[transfer].title}
-        subtitle={tallyText(entries, t)}
-        onClose={onClose}
-      >
+      <Sheet key={transfer} title={t.meals[transfer].title} {...sheet}>
         <MealTransferForm transfer={transfer} {...meal} />
       </Sheet>
     );
   }
 
   return (
-    <Sheet title={title} subtitle={tallyText(entries, t)} onClose={onClose}>
+    <Sheet title={title} {...sheet}>
       {TRANSFERS.map((each) => (
         <ListRow
           key={each}

@@ -7,7 +7,7 @@ import { formatTimeRange } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { periodName } from '../../../i18n/names';
 import { SwatchDot } from '../../../ui/text/swatch-dot';
-import { EntriesCard } from '../entries-card';
+import { DayCard } from '../day-card';
 import { FoodEntryRow } from './food-entry-row';
 import { MealMenu } from './meal-menu';
 import { SameAsYesterday } from './same-as-yesterday';
@@ -27,20 +27,19 @@ export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
   const periodId = period?.id ?? null;
   const dayPeriod = { date: log.date, periodId };
   const name = periodName(period, t);
-  const addLabel = t.day.addTo(name);
+  const add = () => navigation.navigate('AddFood', dayPeriod);
   const menu = { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) };
   const entries = entriesIn(log.foods, periodId);
   const isEmpty = entries.length === 0;
 
   return (
-    <EntriesCard
+    <DayCard
       mark={<SwatchDot color={period?.color ?? 'grey'} />}
       title={name}
       detail={period ? formatTimeRange(period) : undefined}
-      totalKcal={isEmpty ? null : intakeKcalOf(entries)}
+      totalKcal={isEmpty ? undefined : intakeKcalOf(entries)}
       menu={isEmpty ? undefined : menu}
-      addLabel={addLabel}
-      onAdd={() => navigation.navigate('AddFood', dayPeriod)}
+      action={{ icon: 'add', label: t.day.addTo(name), onPress: add }}
     >
       {entries.map((entry) => (
         <FoodEntryRow key={entry.id} entry={entry} isNew={unseenIds.includes(entry.id)} />
@@ -54,6 +53,6 @@ export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
           onClose={() => setIsMenuOpen(false)}
         />
       )}
-    </EntriesCard>
+    </DayCard>
   );
 }

@@ -4,13 +4,13 @@ import { isEstimate } from '../../../core/foods/food';
 import { helpingsOf, type Choice } from '../../../core/offers/offer';
 import type { CustomFood } from '../../../core/own-foods/custom-food';
 import type { FoodSet } from '../../../core/own-foods/food-set';
-import { formatKcal, formatNumber, joinDetails } from '../../../i18n/format';
+import { formatKcal, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { choiceName, servingText } from '../../../i18n/names';
 import type { Messages } from '../../../i18n/translations';
+import { Kcal } from '../../../parts/foods/kcal';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { ListRow } from '../../../ui/lists/list-row';
-import { Figure } from '../../../ui/text/figure';
 import { Text } from '../../../ui/text/text';
 import { useTimesAdded } from '../use-additions';
 
@@ -46,12 +46,8 @@ function EditButton({ record }: { record: CustomFood | FoodSet }) {
   );
 }
 
-interface ChoiceRowProps extends ChoiceHandlers {
-  choice: Choice;
-}
-
 /** A food or a meal. The row opens it, and its ＋ adds it as it is shown. */
-export function ChoiceRow({ choice, onOpen, onAdd }: ChoiceRowProps) {
+export function ChoiceRow({ choice, onOpen, onAdd }: ChoiceHandlers & { choice: Choice }) {
   const t = useMessages();
   const helpings = helpingsOf(choice);
   const addedCount = useTimesAdded(helpings);
@@ -71,7 +67,7 @@ export function ChoiceRow({ choice, onOpen, onAdd }: ChoiceRowProps) {
       }
       detail={detailOf(choice, t)}
       spoken={formatKcal(kcal)}
-      figure={<Figure variant="body" value={formatNumber(kcal)} unit="kcal" />}
+      figure={<Kcal variant="body" value={kcal} />}
       onPress={() => onOpen(choice)}
       actions={
         <>

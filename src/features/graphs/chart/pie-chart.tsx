@@ -44,10 +44,9 @@ export function PieChart({ graph }: { graph: Graph }) {
   const [index, choose] = useChosenRow(rows, percents.indexOf(Math.max(...percents)));
   const chosen = rows[index];
 
+  const ends = percents.map((_, slice) => sum(percents.slice(0, slice + 1)));
   const touch = (x: number, y: number) =>
-    choose(
-      percents.findIndex((_, slice) => sum(percents.slice(0, slice + 1)) >= percentAround(x, y)),
-    );
+    choose(ends.findIndex((end) => end >= percentAround(x, y)));
 
   return (
     <Column gap="lg">

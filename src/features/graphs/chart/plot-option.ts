@@ -47,8 +47,9 @@ export const INSETS = { top: 30, right: 42, bottom: 36, left: 6 };
 const TARGET_LABEL_SHARE = 0.14;
 
 export function plotOption(plot: Plot): EChartsOption {
-  const { series, rows, span, theme, t } = plot;
-  const text = { ...typeScale.micro, lineHeight: 13, color: theme.colors.muted };
+  const { series, rows, span, t } = plot;
+  const { colors } = plot.theme;
+  const text = { ...typeScale.micro, lineHeight: 13, color: colors.muted };
   const labels = axisLabels(rows, span, t);
 
   const scale = scaleOf(series, rows);
@@ -66,9 +67,7 @@ export function plotOption(plot: Plot): EChartsOption {
       {
         type: 'category',
         data: labels,
-        axisLine: {
-          lineStyle: { color: scale.min < 0 ? theme.colors.outline : theme.colors.line },
-        },
+        axisLine: { lineStyle: { color: scale.min < 0 ? colors.outline : colors.line } },
         axisTick: { show: false },
         axisLabel: {
           ...text,
@@ -83,7 +82,7 @@ export function plotOption(plot: Plot): EChartsOption {
       position: 'right',
       axisLine: { show: false },
       axisTick: { show: false },
-      splitLine: { lineStyle: { color: theme.colors.line } },
+      splitLine: { lineStyle: { color: colors.line } },
       axisLabel: {
         ...text,
         margin: 6,

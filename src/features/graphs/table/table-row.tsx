@@ -63,17 +63,13 @@ export function TableRow(props: RowProps) {
       {cellsOf(row, series, t).map(({ value, unit }, column) => {
         const status = column === 0 ? row.status : undefined;
         const isOver = status === 'over' && unit === 'kcal';
+        const color = isOver ? 'overText' : 'text';
 
         return (
           <Row key={column} justify="flex-end" style={[styles.cell, columns.figure]}>
             {isOver && <Icon name="over" size={8} color="overText" />}
             {status === 'incomplete' && <Icon name="incomplete" size={11} color="muted" />}
-            <Figure
-              variant="label"
-              bold={column === 0}
-              color={isOver ? 'overText' : 'text'}
-              value={value}
-            />
+            <Figure variant="label" bold={column === 0} color={color} value={value} />
           </Row>
         );
       })}

@@ -2,11 +2,11 @@ import type { ExerciseDraft } from '../../core/exercise/exercise';
 import { useMessages } from '../../i18n/language-context';
 import { SubmitButton } from '../../ui/forms/submit-button';
 import { useLeave } from '../../ui/forms/use-leave';
-import { Sheet, SheetBody } from '../../ui/overlays/sheet';
+import { SheetBody } from '../../ui/overlays/sheet';
 import { MinutesFields } from './minutes-fields';
 import { useExerciseForm } from './use-exercise-form';
 
-function LogExerciseForm({ entry }: { entry: ExerciseDraft }) {
+export function LogExerciseForm({ entry }: { entry: ExerciseDraft }) {
   const t = useMessages();
   const leave = useLeave();
   const form = useExerciseForm(entry, () => leave.saved(t.exercise.logged(entry.name)));
@@ -15,19 +15,5 @@ function LogExerciseForm({ entry }: { entry: ExerciseDraft }) {
     <SheetBody footer={<SubmitButton form={form} label={t.exercise.log} />}>
       <MinutesFields form={form} entry={entry} />
     </SheetBody>
-  );
-}
-
-export function LogExerciseSheet({
-  entry,
-  onClose,
-}: {
-  entry: ExerciseDraft;
-  onClose: () => void;
-}) {
-  return (
-    <Sheet title={entry.name} onClose={onClose}>
-      <LogExerciseForm entry={entry} />
-    </Sheet>
   );
 }

@@ -1,42 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../i18n/format';
+import { Kcal } from '../../parts/foods/kcal';
 import { IconButton, IconDisc } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
+import type { IconName } from '../../ui/icons/icon';
 import { Card } from '../../ui/layout/card';
 import { useIsTextLarge } from '../../ui/layout/large-text';
 import { Row } from '../../ui/layout/layout';
-import { Figure } from '../../ui/text/figure';
 import { Caption, Heading } from '../../ui/text/text';
 import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
 
-interface EntriesCardProps {
+interface DayCardProps {
   mark: ReactNode;
   title: string;
   detail?: string;
-  /** `null` while the card has no entries. */
-  totalKcal: number | null;
+  /** Left out while the card has no entries. */
+  totalKcal?: number;
   /** Makes the heading open a menu. */
   menu?: { label: string; onOpen: () => void };
-  addLabel: string;
-  onAdd: () => void;
+  action: { icon: IconName; label: string; onPress: () => void };
   children: ReactNode;
 }
 
-/** A period's food or the day's exercise, under a heading with the total and a ＋. */
-export function EntriesCard({
-  mark,
-  title,
-  detail,
-  totalKcal,
-  menu,
-  addLabel,
-  onAdd,
-  children,
-}: EntriesCardProps) {
+/** A period's food, the day's exercise or its memo, under a heading with one button. */
+export function DayCard({ mark, title, detail, totalKcal, menu, action, children }: DayCardProps) {
   const isTextLarge = useIsTextLarge();
 
-  const total = totalKcal !== null && <Figure value={formatNumber(totalKcal)} unit="kcal" />;
+  const total = totalKcal !== undefined && <Kcal value={totalKcal} />;
   const names = (
     <Row wrap align="baseline" style={styles.names}>
       <Heading style={styles.title}>{title}</Heading>
@@ -58,7 +48,7 @@ export function EntriesCard({
           <Row grow>{names}</Row>
         )}
         {!isTextLarge && total}
-        <IconButton icon="add" emphasis="soft" label={addLabel} onPress={onAdd} />
+        <IconButton emphasis="soft" {...action} />
       </Row>
       {children}
     </Card>
@@ -67,15 +57,7 @@ export function EntriesCard({
 
 /** An entry's kcal, in line with the total above it. */
 export function EntryKcal({ kcal }: { kcal: number }) {
-  return (
-    <Figure
-      variant="body"
-      bold={false}
-      value={formatNumber(kcal)}
-      unit="kcal"
-      style={styles.kcal}
-    />
-  );
+  return <Kcal variant="body" bold={false} value={kcal} style={styles.kcal} />;
 }
 
 const styles = StyleSheet.create({
