@@ -1,7 +1,4 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabNavigationOptions,
-} from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CalendarScreen } from '../../features/calendar/calendar-screen';
@@ -13,13 +10,21 @@ import { useMessages } from '../../i18n/language-context';
 import { Icon, type IconName } from '../../ui/icons/icon';
 import { ScreenBoundary } from '../../ui/status/screen-boundary';
 import { makeStyles, useTheme } from '../../ui/theme/theme-context';
-import { fontFamily, radius, typeScale } from '../../ui/theme/tokens';
+import { CENTERED, fontFamily, radius, typeScale } from '../../ui/theme/tokens';
 import type { ScreenProps, TabParams } from '../routes';
 import { useTappedAlerts } from './use-tapped-alerts';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 60;
+
+const TABS = {
+  Calendar: { title: 'calendar', icon: 'calendar' },
+  Log: { title: 'log', icon: 'food' },
+  Graphs: { title: 'graphs', icon: 'graphs' },
+  Search: { title: 'search', icon: 'search' },
+  Settings: { title: 'settings', icon: 'settings' },
+} as const;
 
 function TabIcon({ icon, focused }: { icon: IconName; focused: boolean }) {
   const styles = useStyles();
@@ -31,11 +36,6 @@ function TabIcon({ icon, focused }: { icon: IconName; focused: boolean }) {
   );
 }
 
-const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
-  title,
-  tabBarIcon: ({ focused }) => <TabIcon icon={icon} focused={focused} />,
-});
-
 export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   const t = useMessages();
   const styles = useStyles();
@@ -46,7 +46,9 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-      screenOptions={{
+      screenOptions={({ route }) => ({
+        title: t.common.tabs[TABS[route.name].title],
+        tabBarIcon: ({ focused }) => <TabIcon icon={TABS[route.name].icon} focused={focused} />,
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
@@ -55,33 +57,13 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
         tabBarInactiveTintColor: colors.muted,
         tabBarIconStyle: styles.iconSlot,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-      }}
+      })}
     >
-      <Tab.Screen
-        name="Calendar"
-        component={CalendarScreen}
-        options={tabOptions(t.common.tabs.calendar, 'calendar')}
-      />
-      <Tab.Screen
-        name="Log"
-        component={LogScreen}
-        options={tabOptions(t.common.tabs.log, 'food')}
-      />
-      <Tab.Screen
-        name="Graphs"
-        getComponent={() => GraphsScreen}
-        options={tabOptions(t.common.tabs.graphs, 'graphs')}
-      />
-      <Tab.Screen
-        name="Search"
-        getComponent={() => SearchScreen}
-        options={tabOptions(t.common.tabs.search, 'search')}
-      />
-      <Tab.Screen
-        name="Settings"
-        getComponent={() => SettingsScreen}
-        options={tabOptions(t.common.tabs.settings, 'settings')}
-      />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Graphs" getComponent={() => GraphsScreen} />
+      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -91,12 +73,6 @@ const useStyles = makeStyles(({ colors }) => ({
   // It reaches into the tab's own padding, without which カレンダー is cut at 320 pt.
   label: { ...typeScale.micro, fontFamily: fontFamily.bold, fontWeight: 'normal', minWidth: 62 },
   iconSlot: { width: 58, height: 33 },
-  pill: {
-    width: 58,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
+  pill: { ...CENTERED, width: 58, height: 30, borderRadius: radius.pill },
   focusedPill: { backgroundColor: colors.accentSoft },
 }));

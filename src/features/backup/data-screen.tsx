@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { COPY_KEPT_DAYS, copyBeforeRestore } from '../../core/safety/safety-copy';
 import { useMessages } from '../../i18n/language-context';
 import { useRestore } from '../../queries/backups';
@@ -6,6 +5,7 @@ import { useEraseEverything } from '../../queries/live/connection';
 import { useSafetyCopies } from '../../queries/safety-copies';
 import { Button } from '../../ui/controls/button';
 import { IconDisc } from '../../ui/controls/icon-button';
+import { LinkRow } from '../../ui/controls/link-row';
 import { Card } from '../../ui/layout/card';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { ListRow } from '../../ui/lists/list-row';
@@ -45,23 +45,12 @@ function RestoreCard() {
 }
 
 function CsvCard() {
-  const t = useMessages();
-  const navigation = useNavigation();
+  const t = useMessages().transfer;
 
   return (
     <Card flush>
-      <ListRow
-        title={t.transfer.export}
-        detail={t.transfer.exportHint}
-        leading={<IconDisc icon="export" emphasis="soft" />}
-        onPress={() => navigation.navigate('Export')}
-      />
-      <ListRow
-        title={t.transfer.import}
-        detail={t.transfer.importHint}
-        leading={<IconDisc icon="import" emphasis="soft" />}
-        onPress={() => navigation.navigate('Import')}
-      />
+      <LinkRow icon="export" title={t.export} detail={t.exportHint} to="Export" />
+      <LinkRow icon="import" title={t.import} detail={t.importHint} to="Import" />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Subtext } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
-import { radius, space } from '../../ui/theme/tokens';
+import { CENTERED, radius, space } from '../../ui/theme/tokens';
 
 interface CameraPanelProps {
   camera: ReturnType<typeof useBarcodeCamera>;
@@ -57,9 +57,8 @@ export function CameraPanel({
 
 const useStyles = makeStyles(({ colors }) => ({
   picture: {
+    ...CENTERED,
     aspectRatio: 1.2,
-    alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.scrim,

@@ -8,7 +8,7 @@ import { Icon } from '../../ui/icons/icon';
 import { Row } from '../../ui/layout/layout';
 import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
-import { radius, space } from '../../ui/theme/tokens';
+import { CENTERED, radius, space } from '../../ui/theme/tokens';
 import { useOpenBodyEntry } from './use-open-body-entry';
 
 interface SideActionProps {
@@ -57,9 +57,8 @@ export function DayActions({ date }: { date: DateKey }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   button: {
+    ...CENTERED,
     width: '19%',
-    alignItems: 'center',
-    justifyContent: 'center',
     paddingTop: space.xs,
     borderRadius: radius.field,
     backgroundColor: colors.accentSoft,

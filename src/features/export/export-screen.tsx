@@ -25,15 +25,13 @@ const RANGES = [
   { name: 'month', months: 1 },
 ] as const;
 
-function SubjectRow({
-  subject,
-  count,
-  range,
-}: {
+interface SubjectRowProps {
   subject: Subject;
   count: number;
   range: DateRange;
-}) {
+}
+
+function SubjectRow({ subject, count, range }: SubjectRowProps) {
   const t = useMessages();
   const toast = useToast();
   const run = useTask();

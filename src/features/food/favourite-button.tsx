@@ -4,7 +4,7 @@ import { useIsFavourite, useSetFavourite } from '../../queries/own-foods';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { useToast } from '../../ui/overlays/toast';
-import { TOUCH_SIZE } from '../../ui/theme/tokens';
+import { CENTERED, TOUCH_SIZE } from '../../ui/theme/tokens';
 
 export function FavouriteButton({ foodId }: { foodId: string }) {
   const t = useMessages();
@@ -30,5 +30,5 @@ export function FavouriteButton({ foodId }: { foodId: string }) {
 }
 
 const styles = StyleSheet.create({
-  target: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  target: { ...CENTERED, width: TOUCH_SIZE, height: TOUCH_SIZE },
 });

@@ -5,7 +5,7 @@ import { BAR_TEXT } from '../../ui/layout/large-text';
 import { Row } from '../../ui/layout/layout';
 import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
-import { radius, TOUCH_SIZE } from '../../ui/theme/tokens';
+import { CENTERED, radius, TOUCH_SIZE } from '../../ui/theme/tokens';
 
 interface SegmentsProps<Value> {
   label: string;
@@ -66,11 +66,10 @@ const useStyles = makeStyles(({ colors }) => ({
   chosen: { backgroundColor: colors.inverse },
   chosenIcon: { borderWidth: 1.5, borderColor: colors.outline, backgroundColor: colors.card },
   segment: {
+    ...CENTERED,
     flexGrow: 1,
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: 4,
   },
 }));

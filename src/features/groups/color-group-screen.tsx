@@ -31,10 +31,7 @@ export function ColorGroupScreen({ route }: ScreenProps<'ColorGroup'>) {
       name: uniqueName(GROUP_NAME_MAX_LENGTH, takenNames, t),
       color: z.enum(SWATCHES),
     }),
-    async onSave(draft) {
-      await saveGroup({ ...draft, id: group?.id });
-      leave.saved();
-    },
+    onSave: (draft) => saveGroup({ ...draft, id: group?.id }).then(() => leave.saved()),
   });
 
   const deletion = group && {

@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CODE_LENGTH } from '../../core/lock/passcode';
+import type { IconAction } from '../../ui/controls/icon-button';
 import { Column } from '../../ui/layout/layout';
 import { Text } from '../../ui/text/text';
 import { typeScale } from '../../ui/theme/tokens';
 import { CodeDots } from './code-dots';
 import { Guard } from './guard';
-import { Keypad, type IconKey } from './keypad';
+import { Keypad } from './keypad';
 import type { Attempt } from './use-attempt';
 
 export interface CodeEntryProps {
@@ -14,7 +15,7 @@ export interface CodeEntryProps {
   hint?: string;
   /** Why the keypad is disabled, while it is. */
   block?: string;
-  extraKey?: IconKey | null;
+  extraKey?: IconAction | null;
   attempt: Attempt;
   onEnter: (code: string) => Promise<void>;
 }

@@ -1,12 +1,13 @@
 import { useWindowDimensions, View } from 'react-native';
 import { clamp } from '../../core/numbers/numbers';
 import { useMessages } from '../../i18n/language-context';
+import type { IconAction } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
-import { Icon, type IconName } from '../../ui/icons/icon';
+import { Icon } from '../../ui/icons/icon';
 import { Column, Row } from '../../ui/layout/layout';
 import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
-import { radius, TOUCH_SIZE } from '../../ui/theme/tokens';
+import { CENTERED, radius, TOUCH_SIZE } from '../../ui/theme/tokens';
 
 const UPPER_ROWS = [
   ['1', '2', '3'],
@@ -16,18 +17,10 @@ const UPPER_ROWS = [
 const MAX_KEY_SIZE = 74;
 const KEY_SHARE_OF_HEIGHT = 0.092;
 
-export interface IconKey {
-  icon: IconName;
-  label: string;
-  disabled?: boolean;
-  repeatable?: boolean;
-  onPress: () => unknown;
-}
-
 interface KeypadProps {
   disabled: boolean;
   /** Takes the free place beside 0. */
-  extraKey?: IconKey | null;
+  extraKey?: IconAction | null;
   onDigit: (digit: string) => unknown;
   onDelete: () => void;
 }
@@ -54,7 +47,7 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps) {
     </Touchable>
   );
 
-  const iconKey = ({ icon, ...control }: IconKey) => (
+  const iconKey = ({ icon, ...control }: IconAction) => (
     <Touchable {...control} style={place}>
       <Icon name={icon} size={28} />
     </Touchable>
@@ -83,6 +76,6 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  key: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  key: { ...CENTERED, borderRadius: radius.pill },
   disc: { backgroundColor: colors.well },
 }));

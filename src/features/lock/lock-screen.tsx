@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { BackHandler, ScrollView, StyleSheet } from 'react-native';
+import { BackHandler, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LockDesign } from '../../core/lock/design';
 import { eraseMinutesLeft, type Passcode } from '../../core/lock/passcode';
@@ -41,6 +41,7 @@ function ForgotLink({ minutesLeft, onPress }: ForgotLinkProps) {
 
 export function LockScreen({ design, passcode }: { design: LockDesign; passcode: Passcode }) {
   const t = useMessages().lock;
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { attempt, sensor, sensorKey, open } = useUnlocking(passcode);
   const minutesLeft = useCountdown((now) => eraseMinutesLeft(passcode, now));
@@ -83,11 +84,8 @@ export function LockScreen({ design, passcode }: { design: LockDesign; passcode:
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
-});
-
 const useStyles = makeStyles(({ colors }) => ({
+  content: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
   link: { minHeight: TOUCH_SIZE, justifyContent: 'center', padding: space.xs },
   notice: { borderRadius: radius.field, backgroundColor: colors.accent },
 }));

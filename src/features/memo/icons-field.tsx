@@ -7,7 +7,7 @@ import { Field } from '../../ui/forms/field';
 import { Row } from '../../ui/layout/layout';
 import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
-import { radius, space, TOUCH_SIZE } from '../../ui/theme/tokens';
+import { CENTERED, radius, space, TOUCH_SIZE } from '../../ui/theme/tokens';
 
 interface IconsFieldProps {
   chosen: readonly MemoIconName[];
@@ -66,10 +66,9 @@ const useStyles = makeStyles(({ colors }) => ({
   grid: { marginHorizontal: -space.sm, rowGap: space.xs },
   choice: { width: '20%', alignItems: 'center' },
   ring: {
+    ...CENTERED,
     width: TOUCH_SIZE,
     height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderWidth: 2,
     borderColor: colors.card,
     borderRadius: radius.field,

@@ -39,10 +39,7 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>) {
       alertMin: period?.alertMin ?? null,
     },
     schema: periodSchema(period, others, t),
-    async onSave(draft) {
-      await savePeriod(draft);
-      leave.saved();
-    },
+    onSave: (draft) => savePeriod(draft).then(() => leave.saved()),
   });
 
   const deletion = period && {

@@ -43,10 +43,7 @@ export function useProfileForm(goal: Goal | null, onSaved?: () => void) {
   return useForm({
     initialValues,
     schema: profileSchema({ profile, goal }, today, t),
-    async onSave(output) {
-      await save(output.profile, output.goal);
-      onSaved?.();
-    },
+    onSave: (output) => save(output.profile, output.goal).then(() => onSaved?.()),
   });
 }
 

@@ -7,6 +7,7 @@ import { periodName } from '../../i18n/names';
 import { useBackupStatus } from '../../queries/backups';
 import { useLock } from '../../queries/lock';
 import { useSaveSettings, useSetup } from '../../queries/setup';
+import { LinkRow } from '../../ui/controls/link-row';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/layout';
@@ -15,7 +16,6 @@ import { SectionTitle } from '../../ui/lists/section-title';
 import { useToast } from '../../ui/overlays/toast';
 import { space } from '../../ui/theme/tokens';
 import { ProfileCard } from './profile-card';
-import { SettingsLink } from './settings-link';
 
 function LoggingCard() {
   const t = useMessages();
@@ -27,15 +27,10 @@ function LoggingCard() {
 
   return (
     <Card flush>
-      <SettingsLink icon="clock" title={t.periods.title} detail={names(periods)} to="Periods" />
-      <SettingsLink icon="alert" title={t.alerts.title} detail={alerted} to="Alerts" />
-      <SettingsLink
-        icon="groups"
-        title={t.colorGroups.title}
-        detail={groupNames}
-        to="ColorGroups"
-      />
-      <SettingsLink icon="exercise" title={t.exercise.list} to="Activities" />
+      <LinkRow icon="clock" title={t.periods.title} detail={names(periods)} to="Periods" />
+      <LinkRow icon="alert" title={t.alerts.title} detail={alerted} to="Alerts" />
+      <LinkRow icon="groups" title={t.colorGroups.title} detail={groupNames} to="ColorGroups" />
+      <LinkRow icon="exercise" title={t.exercise.list} to="Activities" />
     </Card>
   );
 }
@@ -74,14 +69,14 @@ export function SettingsScreen() {
 
       <SectionTitle>{sections.look}</SectionTitle>
       <Card flush>
-        <SettingsLink icon="theme" title={t.appearance.title} to="Theme" />
+        <LinkRow icon="theme" title={t.appearance.title} to="Theme" />
         <LanguageField />
       </Card>
 
       <SectionTitle>{sections.data}</SectionTitle>
       <Card flush>
-        <SettingsLink icon="lock" title={t.lock.title} detail={passcode ? on : off} to="Passcode" />
-        <SettingsLink
+        <LinkRow icon="lock" title={t.lock.title} detail={passcode ? on : off} to="Passcode" />
+        <LinkRow
           icon="backup"
           title={t.backup.title}
           detail={joinDetails(backup.summary, backup.isDue && t.backup.due)}
@@ -91,13 +86,13 @@ export function SettingsScreen() {
 
       <SectionTitle>{sections.about}</SectionTitle>
       <Card flush>
-        <SettingsLink
+        <LinkRow
           icon="premium"
           title={t.premium.title}
           detail={isPremium ? t.settings.purchased : t.settings.extras}
           to="Premium"
         />
-        <SettingsLink icon="sources" title={t.settings.sources} to="Sources" />
+        <LinkRow icon="sources" title={t.settings.sources} to="Sources" />
       </Card>
     </ScrollScreen>
   );

@@ -23,14 +23,8 @@ export function ChipGroup<Value>({
 }: ChipGroupProps<Value>) {
   return (
     <Row wrap role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option, index) => (
-        <Chip
-          key={index}
-          label={option.label}
-          color={option.color}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+      {options.map(({ value: each, ...chip }, index) => (
+        <Chip key={index} {...chip} selected={each === value} onPress={() => onChange(each)} />
       ))}
       {children}
     </Row>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../icons/icon';
 import { useFills } from '../theme/role-styles';
-import { radius, TOUCH_SIZE } from '../theme/tokens';
+import { CENTERED, radius, TOUCH_SIZE } from '../theme/tokens';
 import { EMPHASES, type Emphasis } from './button';
 import { Touchable } from './touchable';
 
@@ -22,12 +22,15 @@ export function IconDisc({ icon, emphasis = 'plain', size = 36 }: IconDiscProps)
   );
 }
 
-interface IconButtonProps extends IconDiscProps {
+export interface IconAction {
+  icon: IconName;
   label: string;
   disabled?: boolean;
   repeatable?: boolean;
   onPress: () => unknown;
 }
+
+type IconButtonProps = IconAction & IconDiscProps;
 
 /** However small its disc, the area that takes a tap is never under `TOUCH_SIZE`. */
 export function IconButton({ icon, emphasis, size, ...control }: IconButtonProps) {
@@ -38,12 +41,12 @@ export function IconButton({ icon, emphasis, size, ...control }: IconButtonProps
   );
 }
 
+/** The − or ＋ beside a value. */
+export function StepButton(props: IconButtonProps) {
+  return <IconButton repeatable emphasis="soft" {...props} />;
+}
+
 const styles = StyleSheet.create({
-  target: {
-    minWidth: TOUCH_SIZE,
-    minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  target: { ...CENTERED, minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
+  disc: { ...CENTERED, borderRadius: radius.pill },
 });

@@ -27,11 +27,10 @@ export function Touchable({
   role = 'button',
   checked,
   disabled,
-  cancelable,
   repeatable,
   onPress,
   style,
-  children,
+  ...pressable
 }: TouchableProps) {
   const tabIndex = useTabIndex();
   // A stable handler, so that a new `onPress` alone does not redraw the control.
@@ -39,13 +38,13 @@ export function Touchable({
 
   return (
     <Pressable
+      {...pressable}
       ref={repeatable ? markRepeatable : undefined}
       role={role}
       aria-label={label}
       aria-checked={checked}
       tabIndex={tabIndex}
       disabled={disabled}
-      cancelable={cancelable}
       {...PRESS_TIMING}
       onPress={press}
       // Without it, VoiceOver presses by making a touch.
@@ -56,9 +55,7 @@ export function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
-    >
-      {children}
-    </Pressable>
+    />
   );
 }
 

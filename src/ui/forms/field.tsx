@@ -1,19 +1,18 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Column, Row } from '../layout/layout';
 import { useAnnouncement } from '../status/use-announcement';
 import { Caption, Text } from '../text/text';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space } from '../theme/tokens';
 
-interface FieldProps {
+export interface Captions {
   label: string;
   hint?: string;
   error?: string;
-  children: ReactNode;
 }
 
 /** A control with its label above, and its error or hint below. */
-export function Field({ label, hint, error, children }: FieldProps) {
+export function Field({ label, hint, error, children }: PropsWithChildren<Captions>) {
   useAnnouncement(error);
 
   return (

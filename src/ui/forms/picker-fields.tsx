@@ -8,18 +8,12 @@ import { Column } from '../layout/layout';
 import { DatePicker } from '../pickers/date-picker';
 import { TimePicker } from '../pickers/time-picker';
 import { Text } from '../text/text';
-import { Field, FieldBox } from './field';
-
-interface Captions {
-  label: string;
-  hint?: string;
-  error?: string;
-}
+import { Field, FieldBox, type Captions } from './field';
 
 interface PickerFieldProps extends Captions {
   icon: IconName;
   text: string | null;
-  renderPicker: (close: () => void) => ReactNode;
+  renderPicker: (sheet: { title: string; onClose: () => void }) => ReactNode;
 }
 
 function PickerField({ label, hint, error, icon, text, renderPicker }: PickerFieldProps) {
@@ -36,7 +30,7 @@ function PickerField({ label, hint, error, icon, text, renderPicker }: PickerFie
           </Column>
         </FieldBox>
       </Touchable>
-      {isOpen && renderPicker(() => setIsOpen(false))}
+      {isOpen && renderPicker({ title: label, onClose: () => setIsOpen(false) })}
     </Field>
   );
 }
@@ -56,15 +50,8 @@ export function DateField({ value, near, range, onChange, ...captions }: DateFie
       {...captions}
       icon="calendar"
       text={value && t.dates.dayWithYear(value)}
-      renderPicker={(close) => (
-        <DatePicker
-          title={captions.label}
-          value={value}
-          near={near}
-          range={range}
-          onPick={onChange}
-          onClose={close}
-        />
+      renderPicker={(sheet) => (
+        <DatePicker {...sheet} value={value} near={near} range={range} onPick={onChange} />
       )}
     />
   );
@@ -81,9 +68,7 @@ export function TimeField({ value, onChange, ...captions }: TimeFieldProps) {
       {...captions}
       icon="clock"
       text={formatTime(value)}
-      renderPicker={(close) => (
-        <TimePicker title={captions.label} value={value} onPick={onChange} onClose={close} />
-      )}
+      renderPicker={(sheet) => <TimePicker {...sheet} value={value} onPick={onChange} />}
     />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { stepFrom, type NumberRange } from '../../core/numbers/numbers';
 import { parseNumber } from '../../core/text/number-text';
 import { useMessages } from '../../i18n/language-context';
-import { IconButton } from '../controls/icon-button';
+import { StepButton } from '../controls/icon-button';
 import { useIsTextLarge } from '../layout/large-text';
 import { Column, Row } from '../layout/layout';
 import type { Direction } from '../paging/pager';
@@ -47,14 +47,7 @@ export function StepperField({
     <Field label={input.label} error={input.error}>
       <Row wrap gap="sm" justify="flex-end">
         <Row gap="xs" style={styles.stepper}>
-          <IconButton
-            repeatable
-            icon="subtract"
-            emphasis="soft"
-            size={40}
-            label={t.forms.less}
-            onPress={() => nudge(-1)}
-          />
+          <StepButton icon="subtract" size={40} label={t.forms.less} onPress={() => nudge(-1)} />
           <Column grow>
             <InputBox
               {...input}
@@ -65,14 +58,7 @@ export function StepperField({
               style={[styles.input, isLarge && !isTextLarge && styles.large]}
             />
           </Column>
-          <IconButton
-            repeatable
-            icon="add"
-            emphasis="soft"
-            size={40}
-            label={t.forms.more}
-            onPress={() => nudge(1)}
-          />
+          <StepButton icon="add" size={40} label={t.forms.more} onPress={() => nudge(1)} />
         </Row>
         {result !== undefined && (
           <Column align="flex-end" style={styles.result}>

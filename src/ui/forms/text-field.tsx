@@ -6,22 +6,11 @@ import { Field } from './field';
 import { InputBox } from './input-box';
 import type { FieldBinding } from './use-form';
 
-type InputOptions = Pick<
-  TextInputProps,
-  | 'placeholder'
-  | 'autoFocus'
-  | 'autoCapitalize'
-  | 'autoCorrect'
-  | 'keyboardType'
-  | 'multiline'
-  | 'style'
->;
+type InputOptions = Omit<TextInputProps, keyof FieldBinding<string> | 'defaultValue'>;
 
 interface TextFieldProps extends FieldBinding<string>, InputOptions {
-  label: string;
   hint?: string;
   unit?: string;
-  inputMode?: 'text' | 'decimal';
 }
 
 /** Writing text back while it is typed breaks kana composition on iOS. */

@@ -13,13 +13,11 @@ export interface Question {
   cancelLabel?: string;
 }
 
-function ConfirmDialog({
-  title,
-  body,
-  confirmLabel,
-  cancelLabel,
-  onAnswer,
-}: Question & { onAnswer: (isConfirmed: boolean) => void }) {
+interface ConfirmDialogProps extends Question {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+function ConfirmDialog({ title, body, confirmLabel, cancelLabel, onAnswer }: ConfirmDialogProps) {
   const t = useMessages();
   const cancel = () => onAnswer(false);
 

@@ -15,7 +15,7 @@ import { Sheet, SheetBody } from '../overlays/sheet';
 import { Pager } from '../paging/pager';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme-context';
-import { radius, TOUCH_SIZE } from '../theme/tokens';
+import { CENTERED, radius, TOUCH_SIZE } from '../theme/tokens';
 import { MonthChooser } from './month-chooser';
 import { dateColor, DAY_WIDTH, MonthGrid } from './month-grid';
 
@@ -93,12 +93,6 @@ const useStyles = makeStyles(({ colors }) => ({
   pages: { minHeight: 340, gap: 6 },
   // Reaches into the sheet's margin, which keeps a day 44 pt wide on a 320 pt phone.
   grid: { marginHorizontal: -10 },
-  day: {
-    width: DAY_WIDTH,
-    minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.cell,
-  },
+  day: { ...CENTERED, width: DAY_WIDTH, minHeight: TOUCH_SIZE, borderRadius: radius.cell },
   selected: { backgroundColor: colors.inverse },
 }));

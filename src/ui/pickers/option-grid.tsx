@@ -3,7 +3,7 @@ import { Touchable } from '../controls/touchable';
 import { Row } from '../layout/layout';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme-context';
-import { radius, TOUCH_SIZE } from '../theme/tokens';
+import { CENTERED, radius, TOUCH_SIZE } from '../theme/tokens';
 
 interface OptionGridProps<Value> {
   label: string;
@@ -54,9 +54,8 @@ export function OptionGrid<Value extends string | number>({
 const useStyles = makeStyles(({ colors }) => ({
   target: { padding: 2 },
   option: {
+    ...CENTERED,
     minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.cell,
     backgroundColor: colors.well,
   },

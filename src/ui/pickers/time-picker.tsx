@@ -3,7 +3,7 @@ import { atTime, shiftTime, splitTime } from '../../core/time/time-of-day';
 import { formatTime, twoDigits } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../controls/button';
-import { IconButton } from '../controls/icon-button';
+import { StepButton } from '../controls/icon-button';
 import { Field } from '../forms/field';
 import { Row } from '../layout/layout';
 import { Sheet, SheetBody } from '../overlays/sheet';
@@ -24,6 +24,7 @@ export function TimePicker({ title, value, onPick, onClose }: TimePickerProps) {
   const t = useMessages();
   const [timeMin, setTimeMin] = useState(value);
   const { hour, minute } = splitTime(timeMin);
+  const nudge = (byMin: number) => setTimeMin(shiftTime(timeMin, byMin));
 
   function finish() {
     onPick(timeMin);
@@ -34,21 +35,9 @@ export function TimePicker({ title, value, onPick, onClose }: TimePickerProps) {
     <Sheet title={title} onClose={onClose}>
       <SheetBody footer={<Button label={t.common.done} onPress={finish} />}>
         <Row justify="space-evenly">
-          <IconButton
-            repeatable
-            icon="subtract"
-            emphasis="soft"
-            label={t.dates.minuteEarlier}
-            onPress={() => setTimeMin(shiftTime(timeMin, -1))}
-          />
+          <StepButton icon="subtract" label={t.dates.minuteEarlier} onPress={() => nudge(-1)} />
           <Text variant="hero">{formatTime(timeMin)}</Text>
-          <IconButton
-            repeatable
-            icon="add"
-            emphasis="soft"
-            label={t.dates.minuteLater}
-            onPress={() => setTimeMin(shiftTime(timeMin, 1))}
-          />
+          <StepButton icon="add" label={t.dates.minuteLater} onPress={() => nudge(1)} />
         </Row>
         <Field label={t.dates.hour}>
           <OptionGrid

@@ -27,7 +27,7 @@ const DARK_SIGNALS = {
   holiday: '#FFA0B2',
 };
 
-const SWATCH_COLORS = {
+const SWATCH_COLORS: Record<Swatch, string> = {
   red: '#E8606A',
   pink: '#F28FB6',
   orange: '#F5A03C',
@@ -45,24 +45,9 @@ const SWATCH_COLORS = {
 /** The colours that differ from theme to theme. */
 type Palette = typeof LIGHT_PALETTES.sakura;
 
-export type ColorRole =
-  | keyof Palette
-  | keyof typeof LIGHT_SIGNALS
-  | 'card'
-  | 'scrim'
-  | 'inverse'
-  | 'onInverse'
-  | 'onAccent';
-
-export interface Theme {
-  isDark: boolean;
-  colors: Record<ColorRole, string>;
-  swatches: Record<Swatch, string>;
-}
-
 const WHITE = '#FFFFFF';
 
-const light = (palette: Palette): Theme => ({
+const light = (palette: Palette) => ({
   isDark: false,
   swatches: SWATCH_COLORS,
   colors: {
@@ -75,6 +60,10 @@ const light = (palette: Palette): Theme => ({
     onAccent: WHITE,
   },
 });
+
+export type Theme = ReturnType<typeof light>;
+
+export type ColorRole = keyof Theme['colors'];
 
 const dark = (palette: Palette & { card: string }): Theme => ({
   isDark: true,

@@ -7,6 +7,9 @@ export const radius = { cell: 12, field: 16, card: 22, sheet: 28, pill: 999 } as
 /** The smallest side of anything that can be tapped, in points. */
 export const TOUCH_SIZE = 44;
 
+/** Puts a box's content in its middle. */
+export const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+
 export const fontFamily = {
   regular: 'ZenMaruGothic_500Medium',
   bold: 'ZenMaruGothic_700Bold',
