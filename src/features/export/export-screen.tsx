@@ -18,12 +18,8 @@ import { useTask } from '../../ui/overlays/use-task';
 import { Loaded } from '../../ui/status/loaded';
 import { Caption } from '../../ui/text/text';
 
-const RANGES = [
-  { name: 'all', months: 0 },
-  { name: 'year', months: 12 },
-  { name: 'quarter', months: 3 },
-  { name: 'month', months: 1 },
-] as const;
+const RANGES = ['all', 'year', 'quarter', 'month'] as const;
+const MONTHS_IN = { year: 12, quarter: 3, month: 1 };
 
 interface SubjectRowProps {
   subject: Subject;
@@ -60,8 +56,9 @@ function SubjectRow({ subject, count, range }: SubjectRowProps) {
 export function ExportScreen() {
   const t = useMessages();
   const today = useToday();
-  const [months, setMonths] = useState<(typeof RANGES)[number]['months']>(0);
-  const range = months === 0 ? DIARY_RANGE : { from: monthsAfter(today, -months), to: today };
+  const [span, setSpan] = useState<(typeof RANGES)[number]>('all');
+  const range =
+    span === 'all' ? DIARY_RANGE : { from: monthsAfter(today, -MONTHS_IN[span]), to: today };
   const counts = useEntryCounts(range);
 
   return (
@@ -70,12 +67,9 @@ export function ExportScreen() {
         <Speech mood="happy" text={t.transfer.exportTip} />
         <ChipGroup
           label={t.transfer.range}
-          options={RANGES.map(({ name, months: value }) => ({
-            value,
-            label: t.transfer.ranges[name],
-          }))}
-          value={months}
-          onChange={setMonths}
+          options={RANGES.map((value) => ({ value, label: t.transfer.ranges[value] }))}
+          value={span}
+          onChange={setSpan}
         />
         <Caption>{t.transfer.exportNote}</Caption>
       </Card>
