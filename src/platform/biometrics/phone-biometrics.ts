@@ -1,24 +1,18 @@
-import {
-  authenticateAsync,
-  AuthenticationType,
-  getEnrolledLevelAsync,
-  SecurityLevel,
-  supportedAuthenticationTypesAsync,
-} from 'expo-local-authentication';
+import * as Expo from 'expo-local-authentication';
 import { Platform } from 'react-native';
 import type { Biometrics } from './biometrics';
 
 export const phoneBiometrics: Biometrics = {
   async kind() {
-    if ((await getEnrolledLevelAsync()) !== SecurityLevel.BIOMETRIC_STRONG) return null;
+    if ((await Expo.getEnrolledLevelAsync()) !== Expo.SecurityLevel.BIOMETRIC_STRONG) return null;
     if (Platform.OS !== 'ios') return 'fingerprintOrFace';
 
-    const types = await supportedAuthenticationTypesAsync();
-    return types.includes(AuthenticationType.FACIAL_RECOGNITION) ? 'faceId' : 'touchId';
+    const types = await Expo.supportedAuthenticationTypesAsync();
+    return types.includes(Expo.AuthenticationType.FACIAL_RECOGNITION) ? 'faceId' : 'touchId';
   },
 
   async recognize({ prompt, cancel }) {
-    const { success } = await authenticateAsync({
+    const { success } = await Expo.authenticateAsync({
       promptMessage: prompt,
       cancelLabel: cancel,
       biometricsSecurityLevel: 'strong',

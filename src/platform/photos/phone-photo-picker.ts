@@ -1,11 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  getCameraPermissionsAsync,
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import * as Picker from 'expo-image-picker';
 import { JPEG_QUALITY, storedSize, type NewPhoto, type PhotoSource } from '../../core/memos/photo';
 import { needingRoom, removeIfPresent } from '../files/phone-disk';
 import { obtainPermission } from '../phone-permission';
@@ -19,7 +14,7 @@ const manipulatorFolder = () => new Directory(Paths.cache, 'ImageManipulator');
 const cameraNote = () => new File(Paths.cache, 'camera-date.txt');
 
 const obtainCamera = () =>
-  obtainPermission(getCameraPermissionsAsync, requestCameraPermissionsAsync);
+  obtainPermission(Picker.getCameraPermissionsAsync, Picker.requestCameraPermissionsAsync);
 
 /** Before Android 10 the camera also asks for storage, and throws this when that is refused. */
 function deniedIfRefused(error: unknown) {
@@ -30,8 +25,8 @@ function deniedIfRefused(error: unknown) {
 
 const launch = (source: PhotoSource, limit: number) =>
   source === 'camera'
-    ? launchCameraAsync()
-    : launchImageLibraryAsync({
+    ? Picker.launchCameraAsync()
+    : Picker.launchImageLibraryAsync({
         allowsMultipleSelection: limit > 1,
         selectionLimit: limit,
         orderedSelection: true,

@@ -1,9 +1,4 @@
-import {
-  allowScreenCaptureAsync,
-  disableAppSwitcherProtectionAsync,
-  enableAppSwitcherProtectionAsync,
-  preventScreenCaptureAsync,
-} from 'expo-screen-capture';
+import * as Expo from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 const FULL_BLUR = 1;
@@ -11,10 +6,10 @@ const FULL_BLUR = 1;
 export function hideInAppSwitcher(isHidden: boolean) {
   if (Platform.OS === 'ios') {
     return isHidden
-      ? enableAppSwitcherProtectionAsync(FULL_BLUR)
-      : disableAppSwitcherProtectionAsync();
+      ? Expo.enableAppSwitcherProtectionAsync(FULL_BLUR)
+      : Expo.disableAppSwitcherProtectionAsync();
   }
 
   // One flag of Android's window governs both its picture in the switcher and screenshots.
-  return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  return isHidden ? Expo.preventScreenCaptureAsync() : Expo.allowScreenCaptureAsync();
 }
