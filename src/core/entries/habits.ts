@@ -1,4 +1,4 @@
-import { findPortion, type Food } from '../foods/food';
+import { findPortion, userFood, type Food } from '../foods/food';
 import { usualServing, type Serving } from '../foods/serving';
 import type { Helping } from './food-entry';
 
@@ -58,11 +58,4 @@ export function lastServing(food: Food, habits: Habits, periodId?: number | null
 export const namedFoods = (habits: Habits) =>
   habits
     .filter(({ foodId }) => foodId.startsWith(NAMED_FOOD_PREFIX))
-    .map(({ foodId: id, name, brand, portion }): Food => ({
-      id,
-      name,
-      brand,
-      source: 'custom',
-      origin: null,
-      portions: [portion],
-    }));
+    .map(({ foodId, name, brand, portion }) => ({ ...userFood(foodId, name, portion), brand }));

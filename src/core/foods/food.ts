@@ -45,6 +45,16 @@ export interface Food {
   portions: readonly [Portion, ...Portion[]];
 }
 
+/** A food that the user made, or that exists only as entries. */
+export const userFood = (id: string, name: string, portion: Portion): Food => ({
+  id,
+  name,
+  brand: null,
+  source: 'custom',
+  origin: null,
+  portions: [portion],
+});
+
 /** The figures are computed from a typical recipe rather than measured. */
 export const isEstimate = ({ origin }: Food) => origin?.publisher === 'recipe';
 

@@ -1,5 +1,5 @@
 import { intakeKcalOf, type Helping } from '../entries/food-entry';
-import { OWN_PORTION_ID, type Food, type Portion } from '../foods/food';
+import { OWN_PORTION_ID, userFood, type Portion } from '../foods/food';
 import { totalNutrient } from '../foods/serving';
 import { roundTo, type NumberRange } from '../numbers/numbers';
 import { knownFigures } from '../nutrients/nutrients';
@@ -39,11 +39,5 @@ export function portionOfSet(set: Omit<FoodSet, 'id' | 'name'>, label: string): 
 }
 
 /** A dish is logged as this food. A meal becomes one only so that a search can find it. */
-export const foodOfSet = (set: FoodSet, label: string): Food => ({
-  id: `set:${set.id}`,
-  name: set.name,
-  brand: null,
-  source: 'custom',
-  origin: null,
-  portions: [portionOfSet(set, label)],
-});
+export const foodOfSet = (set: FoodSet, label: string) =>
+  userFood(`set:${set.id}`, set.name, portionOfSet(set, label));

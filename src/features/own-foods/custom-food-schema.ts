@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Draft } from '../../core/db/draft';
 import { OWN_PORTION_ID } from '../../core/foods/food';
 import { QUANTITY } from '../../core/foods/serving';
 import { knownFigures, mapNutrients, nutrientRange } from '../../core/nutrients/nutrients';
@@ -7,7 +8,6 @@ import {
   PORTION_KCAL,
   PORTION_LABEL_MAX_LENGTH,
   type CustomFood,
-  type CustomFoodDraft,
 } from '../../core/own-foods/custom-food';
 import type { Messages } from '../../i18n/translations';
 import {
@@ -39,7 +39,7 @@ export const customFoodSchema = (t: Messages) =>
       grams: optionalNumber(QUANTITY.gram, t),
       reading: optionalText(FOOD_NAME_MAX_LENGTH, t),
     })
-    .transform(({ name, reading, label, grams, kcal, ...figures }): CustomFoodDraft => ({
+    .transform(({ name, reading, label, grams, kcal, ...figures }): Draft<CustomFood> => ({
       name,
       reading,
       portion: { id: OWN_PORTION_ID, label, grams, kcal, ...knownFigures((key) => figures[key]) },
