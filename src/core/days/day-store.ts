@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { readBodyEntries } from '../body/body-store';
 import type { Database, Statements } from '../db/database';
+import { setListedIn } from '../db/rows';
 import { readFoodEntries } from '../entries/food-entry-store';
 import { readExerciseEntries } from '../exercise/exercise-store';
 import { deleteMemoRows, readMemos } from '../memos/memo-store';
@@ -12,9 +13,7 @@ const byDate = <Row extends { date: DateKey }>(rows: readonly Row[]) =>
   groupBy(rows, ({ date }) => date);
 
 const readIncompleteDays = (db: Statements, { from, to }: DateRange) =>
-  db.all<{ date: DateKey }>(
-    sql`SELECT date FROM incompleteDays WHERE date BETWEEN ${from} AND ${to}`,
-  );
+  db.column<DateKey>(sql`SELECT date FROM incompleteDays WHERE date BETWEEN ${from} AND ${to}`);
 
 /** The tables that `readDays` uses. */
 export const DAY_TABLES = [
@@ -31,7 +30,7 @@ export async function readDays(db: Statements, range: DateRange): Promise<DayLog
     readFoodEntries(db, range).then(byDate),
     readExerciseEntries(db, range).then(byDate),
     readBodyEntries(db, range).then(byDate),
-    readIncompleteDays(db, range).then(byDate),
+    readIncompleteDays(db, range),
     readMemos(db, range),
   ]);
 
@@ -41,16 +40,11 @@ export async function readDays(db: Statements, range: DateRange): Promise<DayLog
     exercises: exercises.get(date) ?? [],
     body: bodies.get(date)?.[0] ?? null,
     memo: memos.get(date) ?? null,
-    isIncomplete: incomplete.has(date),
+    isIncomplete: incomplete.includes(date),
   }));
 }
 
-export const setDayIncomplete = (db: Statements, date: DateKey, isIncomplete: boolean) =>
-  db.run(
-    isIncomplete
-      ? sql`INSERT INTO incompleteDays VALUES (${date}) ON CONFLICT DO NOTHING`
-      : sql`DELETE FROM incompleteDays WHERE date = ${date}`,
-  );
+export const setDayIncomplete = setListedIn('incompleteDays', 'date');
 
 export const deleteDay = (db: Database, date: DateKey) =>
   db.transaction(async (tx) => {

@@ -6,6 +6,10 @@ import type { SqlConnection, SqlValue } from '../../platform/sqlite/sqlite';
 export interface Statements {
   all<Row>(query: Sql): Promise<Row[]>;
   first<Row>(query: Sql): Promise<Row | null>;
+  /** The cells of a query with one column. */
+  column<Value>(query: Sql): Promise<Value[]>;
+  /** The cell of a query that always gives one, such as a count. */
+  value<Value>(query: Sql): Promise<Value>;
   run(query: Sql): Promise<void>;
 }
 
@@ -18,12 +22,21 @@ export interface Database extends Statements {
 export function statementsOver(execute: (query: Sql) => Promise<unknown[]>): Statements {
   const all = <Row>(query: Sql) => execute(query) as Promise<Row[]>;
 
+  const column = async <Value>(query: Sql) =>
+    (await all<Record<string, Value>>(query)).flatMap((row) => Object.values(row));
+
+  async function value<Value>(query: Sql) {
+    const [cell] = await column<Value>(query);
+    if (cell === undefined) throw new Error(`No row came of ${query.sql}`);
+    return cell;
+  }
+
   return {
     all,
+    column,
+    value,
     first: async <Row>(query: Sql) => (await all<Row>(query))[0] ?? null,
-    run: async (query) => {
-      await execute(query);
-    },
+    run: async (query) => void (await execute(query)),
   };
 }
 

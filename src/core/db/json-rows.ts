@@ -6,8 +6,6 @@ import type { Statements } from './database';
  * handing cells to JavaScript one by one takes several times as long as finding them.
  */
 export async function jsonRows<Row>(db: Statements, query: Sql): Promise<Row[]> {
-  const result = await db.first<{ rows: string | null }>(
-    sql`SELECT group_concat(json) AS rows FROM (${query})`,
-  );
-  return JSON.parse(`[${result?.rows ?? ''}]`) as Row[];
+  const rows = await db.value<string | null>(sql`SELECT group_concat(json) FROM (${query})`);
+  return JSON.parse(`[${rows ?? ''}]`) as Row[];
 }

@@ -22,10 +22,7 @@ export const MIGRATIONS: readonly Migration[] = [
 ];
 
 /** 0 for a file that is still empty. */
-export async function readFormat(db: Statements): Promise<number> {
-  const header = await db.first<{ user_version: number }>(sql`PRAGMA user_version`);
-  return header?.user_version ?? 0;
-}
+export const readFormat = (db: Statements) => db.value<number>(sql`PRAGMA user_version`);
 
 /** Brings the diary up to date in one transaction, or leaves it exactly as it was. */
 export async function migrate(db: Database, migrations: readonly Migration[]): Promise<void> {

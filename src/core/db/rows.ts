@@ -10,14 +10,20 @@ export async function saveRow<Row extends Columns<Row>>(db: Statements, table: T
   const cells = Object.entries(row).filter(([, value]) => value !== undefined);
   const columns = cells.map(([column]) => raw(column));
 
-  const saved = await db.first<{ id: number }>(sql`
+  return db.value<number>(sql`
     INSERT INTO ${raw(table)} (${join(columns)}) VALUES (${join(cells.map(([, value]) => value))})
     ON CONFLICT (id) DO UPDATE SET ${join(columns.map((column) => sql`${column} = excluded.${column}`))}
     RETURNING id`);
-  if (!saved) throw new Error(`Nothing was written to ${table}`);
-
-  return saved.id;
 }
+
+/** Puts a value into a table of one column, or takes it out. */
+export const setListedIn =
+  (table: Table, column: string) => (db: Statements, value: string, isListed: boolean) =>
+    db.run(
+      isListed
+        ? sql`INSERT INTO ${raw(table)} VALUES (${value}) ON CONFLICT DO NOTHING`
+        : sql`DELETE FROM ${raw(table)} WHERE ${raw(column)} = ${value}`,
+    );
 
 /** Takes a change back. */
 export type Undo = () => Promise<void>;

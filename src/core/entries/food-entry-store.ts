@@ -27,18 +27,15 @@ export const readFoodEntries = (db: Statements, { from, to }: DateRange) =>
   selectFoodEntries(db, sql`date BETWEEN ${from} AND ${to}`, sql`date, timeMin, id`);
 
 /** Days in a row with food logged. Today adds to the run but, while it lasts, cannot break it. */
-export async function readStreakDays(db: Statements, today: DateKey): Promise<number> {
-  const row = await db.first<{ days: number }>(sql`
+export const readStreakDays = (db: Statements, today: DateKey) =>
+  db.value<number>(sql`
     WITH RECURSIVE run (day) AS (
       SELECT ${today}
       UNION ALL
       SELECT date(day, '-1 day') FROM run
       WHERE EXISTS (SELECT 1 FROM foodEntries WHERE date = date(day, '-1 day'))
     )
-    SELECT count(*) - 1 + EXISTS (SELECT 1 FROM foodEntries WHERE date = ${today}) AS days
-    FROM run`);
-  return row?.days ?? 0;
-}
+    SELECT count(*) - 1 + EXISTS (SELECT 1 FROM foodEntries WHERE date = ${today}) FROM run`);
 
 export const saveFoodEntry = (db: Statements, entry: Draft<FoodEntry>) =>
   saveRow(db, 'foodEntries', spreadPortion(entry));

@@ -17,18 +17,13 @@ export const readRecentExerciseEntries = (db: Statements) =>
  * The weight that exercise on that date is worked out from: the latest weigh-in up to then, or
  * else the onboarding weight. An entry that stays on its date keeps the weight that it has.
  */
-export async function readExerciseWeightKg(db: Statements, date: DateKey, entryId?: number) {
-  const row = await db.first<{ weightKg: number }>(sql`
+export const readExerciseWeightKg = (db: Statements, date: DateKey, entryId?: number) =>
+  db.value<number>(sql`
     SELECT coalesce(
       (SELECT weightUsedKg FROM exerciseEntries WHERE id = ${entryId ?? null} AND date = ${date}),
       (SELECT weightKg FROM bodyEntries WHERE date <= ${date} ORDER BY date DESC LIMIT 1),
       onboardingWeightKg
-    ) AS weightKg
-    FROM profile`);
-  if (!row) throw new Error('The diary has no profile yet');
-
-  return row.weightKg;
-}
+    ) FROM profile`);
 
 export const saveExerciseEntry = (db: Database, entry: ExerciseDraft) =>
   db.transaction(async (tx) => {

@@ -1,11 +1,11 @@
 import sql from 'sql-template-tag';
 import type { Statements } from '../db/database';
 
-export async function readAttachedFoodId(db: Statements, barcode: string): Promise<string | null> {
-  const row = await db.first<{ foodId: string }>(
-    sql`SELECT foodId FROM foodBarcodes WHERE barcode = ${barcode}`,
+export async function readAttachedFoodId(db: Statements, code: string): Promise<string | null> {
+  const [id] = await db.column<string>(
+    sql`SELECT foodId FROM foodBarcodes WHERE barcode = ${code}`,
   );
-  return row?.foodId ?? null;
+  return id ?? null;
 }
 
 /** A code has one food, so attaching it again corrects a mistake. */

@@ -14,17 +14,15 @@ export const readPhotos = (db: Statements, { from, to }: DateRange) =>
     WHERE date BETWEEN ${from} AND ${to} ORDER BY date, id`);
 
 /** Every file that the diary shows. */
-export async function listPhotoPaths(db: Statements): Promise<string[]> {
-  const rows = await db.all<{ path: string }>(sql`SELECT path FROM memoPhotos`);
-  return rows.map(({ path }) => path);
-}
+export const listPhotoPaths = (db: Statements) =>
+  db.column<string>(sql`SELECT path FROM memoPhotos`);
 
 const removeLooseFiles = (db: Database, files: PhotoFiles) =>
   db.transaction(async (tx) => {
-    const loose = await tx.all<{ path: string }>(
+    const loose = await tx.column<string>(
       sql`SELECT path FROM loosePhotos WHERE path NOT IN (SELECT path FROM memoPhotos)`,
     );
-    for (const { path } of loose) await files.remove(path);
+    for (const path of loose) await files.remove(path);
     await tx.run(sql`DELETE FROM loosePhotos`);
   });
 

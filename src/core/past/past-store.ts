@@ -59,11 +59,11 @@ async function findEntries(
   const newestIds = sql`
     SELECT entry.id FROM ${found} ORDER BY date DESC, timeMin DESC, entry.id LIMIT ${limit}`;
 
-  const [total, newest] = await Promise.all([
-    db.first<{ count: number }>(sql`SELECT count(*) AS count FROM ${found}`),
+  const [count, newest] = await Promise.all([
+    db.value<number>(sql`SELECT count(*) FROM ${found}`),
     selectFoodEntries(db, sql`id IN (${newestIds})`, sql`date DESC, timeMin DESC, id`),
   ]);
-  return { count: total?.count ?? 0, newest };
+  return { count, newest };
 }
 
 /** Newest first, with a day's memo before its food. `null` if nothing is found. */

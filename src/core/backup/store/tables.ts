@@ -29,33 +29,31 @@ export interface Page {
 
 /** The last ids come first, or SQLite would add its own as it fills each table. */
 export async function listTables(db: Statements): Promise<string[]> {
-  const tables = await db.all<{ name: string }>(sql`
+  const tables = await db.column<string>(sql`
     SELECT name FROM pragma_table_list
     WHERE schema = 'main' AND type = 'table'
       AND name NOT GLOB 'sqlite_*' AND name NOT IN (${join(PHONE_TABLES)})
     ORDER BY name`);
 
-  return [LAST_IDS, ...tables.map(({ name }) => name)];
+  return [LAST_IDS, ...tables];
 }
 
-async function listColumns(db: Statements, table: string): Promise<string[]> {
-  const columns = await db.all<{ name: string }>(sql`SELECT name FROM pragma_table_info(${table})`);
-  return columns.map(({ name }) => name);
-}
+const listColumns = (db: Statements, table: string) =>
+  db.column<string>(sql`SELECT name FROM pragma_table_info(${table})`);
 
 async function listPagesOf(db: Statements, table: string): Promise<Page[]> {
   const columns = await listColumns(db, table);
   const filter = table === LAST_IDS ? sql`WHERE name NOT IN (${join(PHONE_TABLES)})` : empty;
   const source = sql`${raw(table)} NOT INDEXED ${filter}`;
-  const size = await db.first<{ count: number }>(sql`SELECT count(*) AS count FROM ${source}`);
+  const count = await db.value<number>(sql`SELECT count(*) FROM ${source}`);
 
-  return Array.from({ length: Math.ceil((size?.count ?? 0) / PAGE_ROWS) }, (_, index) => ({
+  return Array.from({ length: Math.ceil(count / PAGE_ROWS) }, (_, index) => ({
     table,
     async read() {
-      const page = await db.first<{ json: string }>(sql`
-        SELECT json_group_array(json_array(${join(columns.map(raw))})) AS json
+      const json = await db.value<string>(sql`
+        SELECT json_group_array(json_array(${join(columns.map(raw))}))
         FROM (SELECT * FROM ${source} LIMIT ${PAGE_ROWS} OFFSET ${index * PAGE_ROWS})`);
-      return { columns, rows: JSON.parse(page?.json ?? '[]') as unknown[] };
+      return { columns, rows: JSON.parse(json) as unknown[] };
     },
   }));
 }

@@ -10,8 +10,8 @@ async function openCurrent(file: CatalogueFile): Promise<Database> {
   const catalogue = createDatabase(await file.open());
 
   try {
-    const about = await catalogue.first<{ edition: string }>(sql`SELECT edition FROM about`);
-    if (about?.edition !== file.edition) throw new Error('The food catalogue is another edition');
+    const edition = await catalogue.value<string>(sql`SELECT edition FROM about`);
+    if (edition !== file.edition) throw new Error('The food catalogue is another edition');
     return catalogue;
   } catch (error) {
     await catalogue.close();

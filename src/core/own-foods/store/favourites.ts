@@ -1,17 +1,9 @@
 import sql from 'sql-template-tag';
 import type { Statements } from '../../db/database';
+import { setListedIn } from '../../db/rows';
 
 /** The latest comes first. */
-export async function readFavouriteIds(db: Statements): Promise<string[]> {
-  const rows = await db.all<{ foodId: string }>(
-    sql`SELECT foodId FROM favouriteFoods ORDER BY rowid DESC`,
-  );
-  return rows.map((row) => row.foodId);
-}
+export const readFavouriteIds = (db: Statements) =>
+  db.column<string>(sql`SELECT foodId FROM favouriteFoods ORDER BY rowid DESC`);
 
-export const setFavourite = (db: Statements, foodId: string, isFavourite: boolean) =>
-  db.run(
-    isFavourite
-      ? sql`INSERT INTO favouriteFoods VALUES (${foodId}) ON CONFLICT DO NOTHING`
-      : sql`DELETE FROM favouriteFoods WHERE foodId = ${foodId}`,
-  );
+export const setFavourite = setListedIn('favouriteFoods', 'foodId');

@@ -3,9 +3,8 @@ import type { Database, Statements } from '../../db/database';
 import { SEMI_PREMIUM, type Order, type PendingPurchase } from '../purchase';
 
 export async function readOrderId(db: Statements, status: 'completed' | 'refunded') {
-  const row = await db.first<Pick<Order, 'orderId'>>(sql`
-    SELECT orderId FROM purchases WHERE status = ${status}`);
-  return row?.orderId ?? null;
+  const [id] = await db.column<string>(sql`SELECT orderId FROM purchases WHERE status = ${status}`);
+  return id ?? null;
 }
 
 export async function readIsPremium(db: Statements): Promise<boolean> {

@@ -6,10 +6,7 @@ import { sweepPhotos } from './photos';
 import type { Storage } from './storage';
 
 /** How many rows have been written since the diary was opened. */
-export async function countChanges(diary: Statements): Promise<number> {
-  const row = await diary.first<{ changes: number }>(sql`SELECT total_changes() AS changes`);
-  return row?.changes ?? 0;
-}
+export const countChanges = (diary: Statements) => diary.value<number>(sql`SELECT total_changes()`);
 
 /** Replaces today's copy. None is taken before onboarding, or it could push out a real diary's. */
 export async function renewDailyCopy(diary: Statements, storage: Storage) {

@@ -12,10 +12,7 @@ const FIRST_FORMAT_WITH_PHOTOS = 2;
 async function readHeldPhotos(db: Statements): Promise<string[]> {
   if ((await readFormat(db)) < FIRST_FORMAT_WITH_PHOTOS) return [];
 
-  const rows = await db.all<{ path: string }>(
-    sql`SELECT path FROM memoPhotos UNION SELECT path FROM loosePhotos`,
-  );
-  return rows.map(({ path }) => path);
+  return db.column(sql`SELECT path FROM memoPhotos UNION SELECT path FROM loosePhotos`);
 }
 
 /** A safety copy has no pictures of its own, so these files stay for as long as it does. */
