@@ -25,50 +25,37 @@ const LINE = ['line'] as const;
 const PIE = ['pie'] as const;
 const EITHER = ['bar', 'line'] as const;
 
-const types = {
+const FREE = {
   intake: { build: intake, section: 'energy', styles: EITHER, needs: 'food' },
   net: { build: net, section: 'energy', styles: EITHER, needs: 'food' },
   remaining: { build: remaining, section: 'energy', styles: EITHER, needs: 'food' },
-  weekdayAverage: { build: weekdayAverage, section: 'energy', styles: EITHER, needs: 'pastDays' },
-  monthlyAverage: { build: monthlyAverage, section: 'energy', styles: EITHER, needs: 'pastDays' },
-
   weight: { build: weight, section: 'body', styles: LINE, needs: 'weight' },
   weightGoal: { build: weightGoal, section: 'body', styles: LINE, needs: 'weight' },
   bmi: { build: bmi, section: 'body', styles: LINE, needs: 'weight' },
   bodyFat: { build: bodyFat, section: 'body', styles: LINE, needs: 'bodyFat' },
-  weightChange: { build: weightChange, section: 'body', styles: EITHER, needs: 'twoWeights' },
-
   periodStack: { build: periodStack, section: 'breakdown', styles: EITHER, needs: 'food' },
   groupStack: { build: groupStack, section: 'breakdown', styles: EITHER, needs: 'food' },
+  exerciseKcal: { build: exerciseKcal, section: 'habits', styles: EITHER, needs: 'exercise' },
+} satisfies Record<string, GraphType>;
+
+const PREMIUM = {
+  weekdayAverage: { build: weekdayAverage, section: 'energy', styles: EITHER, needs: 'pastDays' },
+  monthlyAverage: { build: monthlyAverage, section: 'energy', styles: EITHER, needs: 'pastDays' },
+  weightChange: { build: weightChange, section: 'body', styles: EITHER, needs: 'twoWeights' },
   pfcTotals: { build: pfcTotals, section: 'breakdown', styles: EITHER, needs: 'nutrients' },
   periodShare: { build: periodShare, section: 'breakdown', styles: PIE, needs: 'food' },
   groupShare: { build: groupShare, section: 'breakdown', styles: PIE, needs: 'food' },
   pfcShare: { build: pfcShare, section: 'breakdown', styles: PIE, needs: 'nutrients' },
-
-  exerciseKcal: { build: exerciseKcal, section: 'habits', styles: EITHER, needs: 'exercise' },
   exerciseMinutes: { build: exerciseMinutes, section: 'habits', styles: EITHER, needs: 'exercise' },
   streak: { build: streak, section: 'habits', styles: EITHER, needs: 'food' },
   daysOver: { build: daysOver, section: 'habits', styles: BAR, needs: 'pastDays' },
 } satisfies Record<string, GraphType>;
 
-export type GraphId = keyof typeof types;
+export type GraphId = keyof typeof FREE | keyof typeof PREMIUM;
 
-export const GRAPH_TYPES: Record<GraphId, GraphType> = types;
-export const GRAPH_IDS = Object.keys(types) as GraphId[];
+export const GRAPH_TYPES: Record<GraphId, GraphType> = { ...FREE, ...PREMIUM };
+export const GRAPH_IDS = Object.keys(GRAPH_TYPES) as GraphId[];
 
-const FREE: readonly GraphId[] = [
-  'intake',
-  'net',
-  'remaining',
-  'weight',
-  'weightGoal',
-  'bmi',
-  'bodyFat',
-  'periodStack',
-  'groupStack',
-  'exerciseKcal',
-];
-
-export const isLocked = (id: GraphId, isPremium: boolean) => !isPremium && !FREE.includes(id);
+export const isLocked = (id: GraphId, isPremium: boolean) => !isPremium && id in PREMIUM;
 
 export const hasTrend = (id: GraphId) => id === 'weight' || id === 'weightGoal';
