@@ -37,12 +37,7 @@ const LIMITS = {
 };
 
 /** Also checked when writing, so that no backup is made that could not be restored. */
-export function checkLimits({ entries, entryBytes, totalBytes }: typeof LIMITS) {
-  if (
-    entries > LIMITS.entries ||
-    entryBytes > LIMITS.entryBytes ||
-    totalBytes > LIMITS.totalBytes
-  ) {
-    throw new DiaryError('backupTooLarge');
-  }
+export function checkLimits(sizes: typeof LIMITS) {
+  const kinds = Object.keys(LIMITS) as (keyof typeof LIMITS)[];
+  if (kinds.some((kind) => sizes[kind] > LIMITS[kind])) throw new DiaryError('backupTooLarge');
 }

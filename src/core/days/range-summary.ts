@@ -2,22 +2,13 @@ import { roundTo, sum } from '../numbers/numbers';
 import type { DateKey } from '../time/dates';
 import type { DaySummary } from './day';
 
-export interface RangeSummary {
-  /** Only these days enter the next two figures. */
-  countedDays: number;
-  daysWithinTarget: number;
-  averageIntakeKcal: number | null;
-  /** From the first weigh-in of the range to the last. */
-  weightChangeKg: number | null;
-}
-
 export const isFullyLogged = ({ status }: DaySummary) => status === 'within' || status === 'over';
 
 /** The days that enter averages: those that are over and fully logged. */
 export const countedAmong = <Day extends DaySummary>(days: readonly Day[], today: DateKey) =>
   days.filter((day) => day.date < today && isFullyLogged(day));
 
-export function summarizeRange(days: readonly DaySummary[], today: DateKey): RangeSummary {
+export function summarizeRange(days: readonly DaySummary[], today: DateKey) {
   const counted = countedAmong(days, today);
   const totalKcal = sum(counted.map((day) => day.intakeKcal));
 
@@ -25,9 +16,13 @@ export function summarizeRange(days: readonly DaySummary[], today: DateKey): Ran
   const lastKg = laterKg.at(-1);
 
   return {
+    /** Only these days enter the next two figures. */
     countedDays: counted.length,
     daysWithinTarget: counted.filter((day) => day.status === 'within').length,
     averageIntakeKcal: counted.length > 0 ? roundTo(totalKcal / counted.length, 0) : null,
+    /** From the first weigh-in of the range to the last. */
     weightChangeKg: firstKg && lastKg ? roundTo(lastKg - firstKg, 1) : null,
   };
 }
+
+export type RangeSummary = ReturnType<typeof summarizeRange>;

@@ -1,6 +1,7 @@
 import type { FoodEntry } from '../entries/food-entry';
 import type { MemoNote } from '../memos/memo';
-import { foldText, meaningsOf, type Terms } from './terms';
+import { foldText } from '../search/words/fold';
+import { meaningsOf, type Terms } from './terms';
 import { loadWritings } from './word-pattern';
 
 /** A food as its entries name it. Even ten years of entries have few enough of these to scan. */

@@ -5,11 +5,11 @@ import type { MemoNote } from '../memos/memo';
 import { readMemoNotes } from '../memos/memo-store';
 import { foodOfCustom } from '../own-foods/custom-food';
 import { readCustomFoods } from '../own-foods/store/custom-foods';
+import { foldText } from '../search/words/fold';
 import { readText } from '../search/words/readings';
 import { DIARY_RANGE, isWithin, type DateRange } from '../time/dates';
 import { findInPast, indexPast, type LoggedFood, type PastIndex } from './past-index';
 import type { PastQuery, PastResults } from './results';
-import { foldText } from './terms';
 
 /** The tables that a search of the past uses. */
 export const PAST_TABLES = ['foodEntries', 'customFoods', 'memos'] as const;

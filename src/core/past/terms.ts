@@ -1,5 +1,5 @@
-import { interpret } from '../search/meanings/query';
-import { foldWords, isTelling } from '../search/words/fold';
+import { interpret, MAX_QUERY_LENGTH } from '../search/meanings/query';
+import { foldText, foldWords, isTelling } from '../search/words/fold';
 import { piecesOf } from '../search/words/pieces';
 import { readText } from '../search/words/readings';
 import { foldWidthAndCase } from '../text/characters';
@@ -13,13 +13,8 @@ export interface Terms {
   phrases: readonly (readonly RegExp[])[];
 }
 
-/** A pasted page must not hold up the keyboard. */
-const MAX_QUERY_LENGTH = 80;
-
 /** Symbols that folding would drop, other than the dashes and marks that only join words. */
 const SIGN = /[^\p{L}\p{N}\p{M}\p{Pd}\s'’~・]/u;
-
-export const foldText = (text: string) => foldWords(text).join(' ');
 
 type Words = readonly string[];
 

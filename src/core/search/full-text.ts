@@ -32,6 +32,11 @@ const termOf = (token: string): Term => ({
   isPrefix: INDEXED_PREFIX_LENGTHS.includes(Array.from(token).length),
 });
 
+const markedTerm = (mark: keyof typeof TOKEN_MARKS, text: string): Term => ({
+  token: TOKEN_MARKS[mark] + text,
+  isPrefix: false,
+});
+
 /** The letters from each place in a compound on, so that 牛丼 is found inside チーズ牛丼. */
 const runsOf = (compound: string) =>
   Array.from(compound).map((_, at, letters) =>
@@ -55,15 +60,9 @@ export function wordTerms(word: string): Term[] {
 }
 
 /** Finds a whole name by its sound. */
-export const nameTerm = (sound: string): Term => ({
-  token: TOKEN_MARKS.name + sound,
-  isPrefix: false,
-});
+export const nameTerm = (sound: string) => markedTerm('name', sound);
 
-export const marketTerm = (market: Market): Term => ({
-  token: TOKEN_MARKS.market + market,
-  isPrefix: false,
-});
+export const marketTerm = (market: Market) => markedTerm('market', market);
 
 export const MIN_OUTLINED_LENGTH = 4;
 
@@ -72,10 +71,7 @@ export function outlineTerms(word: string): Term[] {
   const letters = Array.from(word);
   const ends = [...letters.slice(0, 2), ...letters.slice(-2)];
 
-  return ends.map((_, left) => ({
-    token: TOKEN_MARKS.outline + ends.filter((_, at) => at !== left).join(''),
-    isPrefix: false,
-  }));
+  return ends.map((_, left) => markedTerm('outline', ends.filter((_, at) => at !== left).join('')));
 }
 
 export const nameTokens = ({ names, spellings, products }: SearchText) =>

@@ -5,16 +5,18 @@ import { findHits, rank, TIER, type Candidate } from './ranking/rank';
 import { hasKanji } from './words/fold';
 import { indexedWords, searchTextOf, type SearchText, type Wording } from './words/search-text';
 
-const texts = new WeakMap<SearchText, string>();
+/** The same items are searched at every keystroke, and folding them costs more than matching. */
+function oncePerItem<Item extends object, Value>(work: (item: Item) => Value) {
+  const known = new WeakMap<Item, Value>();
 
-function textOf(food: SearchText): string {
-  const known = texts.get(food);
-  if (known) return known;
-
-  const text = indexedWords(food) + nameTokens(food).join(' ');
-  texts.set(food, text);
-  return text;
+  return (item: Item) => {
+    const value = known.get(item) ?? work(item);
+    known.set(item, value);
+    return value;
+  };
 }
+
+const textOf = oncePerItem((food: SearchText) => indexedWords(food) + nameTokens(food).join(' '));
 
 /** The least that is left in one piece, however a word is divided. */
 const startOf = (word: string) => word.slice(0, hasKanji(word.charAt(0)) ? 1 : 2);
@@ -34,22 +36,12 @@ export function sieve<Food extends SearchText>(foods: readonly Food[], phrases: 
 
 /** The catalogue's rules, for a list that is short enough to need no index. */
 export function shortList<Item extends object>(wordingOf: (item: Item) => Wording) {
-  // The same items are searched at every keystroke, and folding them costs more than matching.
-  const candidates = new WeakMap<Item, Candidate<Item>>();
-
-  function candidateOf(item: Item): Candidate<Item> {
-    const known = candidates.get(item);
-    if (known) return known;
-
-    const candidate = {
-      ...searchTextOf(wordingOf(item)),
-      item,
-      tier: TIER.custom,
-      market: null,
-    };
-    candidates.set(item, candidate);
-    return candidate;
-  }
+  const candidateOf = oncePerItem((item: Item): Candidate<Item> => ({
+    ...searchTextOf(wordingOf(item)),
+    item,
+    tier: TIER.custom,
+    market: null,
+  }));
 
   /** A blank query keeps every item in its place. */
   function search<Each extends Item>(items: readonly Each[], query: string): Each[] {

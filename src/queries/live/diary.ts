@@ -12,7 +12,7 @@ import type { Change, Diary } from '../../core/db/changes';
 import type { Database, Statements } from '../../core/db/database';
 import { createReader, type Reader } from '../../core/db/reader';
 import type { Table } from '../../core/db/tables';
-import type { DateRange } from '../../core/time/dates';
+import { isWithin, type DateRange } from '../../core/time/dates';
 import { createRequiredContext } from './required-context';
 
 export const [DiaryContext, useDiary] = createRequiredContext<Diary>('The diary');
@@ -68,8 +68,7 @@ export function useWrite<Args extends unknown[], Result>(
 
 function changedTablesOf({ meta }: Query, changes: readonly Change[]) {
   const { tables = [], onlyDates }: Partial<Read<unknown>> = meta ?? {};
-  const isInRange = ({ date }: Change) =>
-    !date || !onlyDates || (date >= onlyDates.from && date <= onlyDates.to);
+  const isInRange = ({ date }: Change) => !date || !onlyDates || isWithin(date, onlyDates);
 
   return tables.filter((table) => changes.some((each) => each.table === table && isInRange(each)));
 }

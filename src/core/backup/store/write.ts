@@ -18,6 +18,7 @@ import {
 import { listPages } from './tables';
 
 const utf8 = (text: string) => new TextEncoder().encode(text);
+const json = (value: unknown) => utf8(JSON.stringify(value));
 
 /** Hands a backup of the whole diary to the share sheet. Returns the backup's day. */
 export async function shareBackup(diary: Database, storage: Storage, onProgress: OnProgress) {
@@ -41,13 +42,10 @@ export async function shareBackup(diary: Database, storage: Storage, onProgress:
     const photoPaths = await listPhotoPaths(tx);
     const step = countSteps(pages.length + photoPaths.length, onProgress);
 
-    await add(MANIFEST, utf8(JSON.stringify(manifest)));
+    await add(MANIFEST, json(manifest));
 
     for (const [index, page] of pages.entries()) {
-      await add(
-        `${folderOfTable(page.table)}${index}.json`,
-        utf8(JSON.stringify(await page.read())),
-      );
+      await add(`${folderOfTable(page.table)}${index}.json`, json(await page.read()));
       await step();
     }
 

@@ -32,8 +32,7 @@ function keepingLast<Value>(read: ReadById<Value>): ReadById<Value> {
     const newIds = ids.filter((id) => !last?.has(id));
     const fresh = newIds.length > 0 ? await read(catalogue, newIds) : null;
 
-    const values = new Map<string, Value | undefined>();
-    for (const id of ids) values.set(id, last?.get(id) ?? fresh?.get(id));
+    const values = new Map(ids.map((id) => [id, last?.get(id) ?? fresh?.get(id)]));
     lastRead.set(catalogue, values);
     return values;
   };

@@ -1,4 +1,5 @@
 import type { Statements } from '../../db/database';
+import type { Food } from '../../foods/food';
 import { foodOfCustom } from '../custom-food';
 import { foodOfSet } from '../food-set';
 import { readCustomFoods } from './custom-foods';
@@ -15,6 +16,9 @@ export const OWN_FOOD_TABLES = [
   'favouriteFoods',
 ] as const;
 
+/** A food that the user made, with the record by which it is edited. */
+const editable = <Saved>(record: Saved, food: Food, reading = '') => ({ food, reading, record });
+
 /**
  * Every food that the diary keeps, ready to be searched.
  * @param servingLabel Names one serving of a dish.
@@ -26,18 +30,10 @@ export async function readOwnFoods(db: Statements, servingLabel: string) {
     readOnlineFoods(db),
     readFavouriteIds(db),
   ]);
-  const sets = foodSets.map((record) => ({
-    food: foodOfSet(record, servingLabel),
-    reading: '',
-    record,
-  }));
+  const sets = foodSets.map((set) => editable(set, foodOfSet(set, servingLabel)));
 
   return {
-    custom: customFoods.map((record) => ({
-      food: foodOfCustom(record),
-      reading: record.reading,
-      record,
-    })),
+    custom: customFoods.map((each) => editable(each, foodOfCustom(each), each.reading)),
     dishes: sets.filter(({ record }) => record.servings !== null),
     meals: sets.filter(({ record }) => record.servings === null),
     online,

@@ -33,7 +33,7 @@ export function phraseOf(words: readonly string[], cost: number): Phrase {
 }
 
 /** No name is this long, and a pasted page must not hold up the keyboard. */
-const MAX_QUERY_LENGTH = 80;
+export const MAX_QUERY_LENGTH = 80;
 const MAX_PHRASES = 8;
 
 /** The consonants that a romaji keyboard shows until their vowel is typed, as in ぎゅうd. */

@@ -1,6 +1,6 @@
 // Other ways to put a query that ask for the same food.
 import { oneOf, plainTokens, readerOf } from '../words/dictionary';
-import { foldWords, isTelling } from '../words/fold';
+import { foldText, isTelling } from '../words/fold';
 import vocabulary from '../words/vocabulary.json';
 import informalEnglish from './informal-english.json';
 import synonyms from './synonyms.json';
@@ -41,7 +41,7 @@ const paraphrase = readerOf(informalEnglish);
 export const paraphrases = (words: readonly string[]) =>
   paraphrase(plainTokens(words)).map((each) => each.join(' '));
 
-const SYNONYMS = synonyms.map((group) => group.split(' ').map((word) => foldWords(word).join(' ')));
+const SYNONYMS = synonyms.map((group) => group.split(' ').map(foldText));
 const ANY_SYNONYM = new RegExp(SYNONYMS.flat().join('|'));
 
 /** A folded text with one word at a time exchanged for another of the same meaning. */

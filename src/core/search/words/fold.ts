@@ -61,6 +61,8 @@ export function foldWords(text: string): string[] {
   return folded.match(/[a-z0-9]+|(?:(?![a-z])\p{L})+/gu) ?? [];
 }
 
+export const foldText = (text: string) => foldWords(text).join(' ');
+
 const SMALL_KANA = /[ぁぃぅぇぉゃゅょ]/g;
 const FAINT_SOUNDS = new RegExp(
   [

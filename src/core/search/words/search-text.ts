@@ -1,5 +1,5 @@
 import { foldWidth } from '../../text/characters';
-import { foldWords } from './fold';
+import { foldText, foldWords } from './fold';
 
 /** What a food is found by. */
 export interface Wording {
@@ -32,12 +32,10 @@ const SPACE_IN_JAPANESE = /(?<=[^ -~]) (?=[^ -~])/g;
 /** The の of 鶏の唐揚げ, which is left out as often as it is written. */
 const OPTIONAL_PARTICLE = /(?<=.)の(?=[^ぁ-ゖー])/g;
 
-const fold = (text: string) => foldWords(text).join(' ');
-
 function foldName(written: string): string {
   const name = foldWidth(written.replace(/[®™]/g, ''));
-  const head = fold(name.replace(QUALIFIERS, ' ')).replace(SPACE_IN_JAPANESE, '');
-  const qualifiers = fold(name.match(QUALIFIERS)?.join(' ') ?? '');
+  const head = foldText(name.replace(QUALIFIERS, ' ')).replace(SPACE_IN_JAPANESE, '');
+  const qualifiers = foldText(name.match(QUALIFIERS)?.join(' ') ?? '');
 
   return head && qualifiers ? `${head}${QUALIFIER_MARK} ${qualifiers}` : head || qualifiers;
 }
