@@ -29,6 +29,7 @@ export function GoalReviewCard({ outcome, today }: GoalReviewCardProps) {
   const celebration = useCelebration();
 
   const maintenance = maintenanceGoal(dieter.profile, today);
+  const setNewGoal = () => navigation.navigate('Profile', { isNewGoal: true });
   const maintain = () =>
     save(dieter.profile, maintenance).then(() => toast.saved(t.common.saved), toast.failed);
 
@@ -42,11 +43,7 @@ export function GoalReviewCard({ outcome, today }: GoalReviewCardProps) {
         </Column>
       </Row>
       <ButtonRow>
-        <Button
-          label={t.goal.newGoal}
-          emphasis="soft"
-          onPress={() => navigation.navigate('Profile', { isNewGoal: true })}
-        />
+        <Button label={t.goal.newGoal} emphasis="soft" onPress={setNewGoal} />
         <Button label={t.goal.maintain} onPress={maintain} />
       </ButtonRow>
     </Card>

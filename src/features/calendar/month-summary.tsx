@@ -10,22 +10,14 @@ export function MonthSummary(summary: RangeSummary) {
   const t = useMessages();
   const { averageIntakeKcal, countedDays, daysWithinTarget, weightChangeKg } = summary;
 
+  const average = averageIntakeKcal === null ? null : formatNumber(averageIntakeKcal);
+  const within = countedDays === 0 ? null : `${daysWithinTarget}/${countedDays}`;
+  const change = weightChangeKg === null ? null : formatChange(weightChangeKg);
+
   const stats = [
-    {
-      label: t.calendar.average,
-      value: averageIntakeKcal === null ? null : formatNumber(averageIntakeKcal),
-      unit: 'kcal',
-    },
-    {
-      label: t.calendar.withinTarget,
-      value: countedDays === 0 ? null : `${daysWithinTarget}/${countedDays}`,
-      unit: t.calendar.daysUnit,
-    },
-    {
-      label: t.calendar.weightChange,
-      value: weightChangeKg === null ? null : formatChange(weightChangeKg),
-      unit: 'kg',
-    },
+    { label: t.calendar.average, value: average, unit: 'kcal' },
+    { label: t.calendar.withinTarget, value: within, unit: t.calendar.daysUnit },
+    { label: t.calendar.weightChange, value: change, unit: 'kg' },
   ];
 
   return (

@@ -33,6 +33,11 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
   });
   const remove = async () => leave.deleted(entry.name, await deleteEntry(entry.id));
 
+  function changeTime(timeMin: number) {
+    const mealtime = mealtimeAt({ date: form.values.date, timeMin }, periods);
+    form.change({ ...mealtime, ownTimeMin: timeMin });
+  }
+
   return (
     <FormScreen title={t.food.edit} form={form} deletion={{ run: remove }}>
       {isBareKcal(entry) ? (
@@ -52,16 +57,7 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
             <DateField label={t.dates.date} range={DIARY_RANGE} {...form.field('date')} />
           </Column>
           <Column style={styles.time}>
-            <TimeField
-              label={t.dates.time}
-              value={form.values.timeMin}
-              onChange={(timeMin) =>
-                form.change({
-                  ...mealtimeAt({ date: form.values.date, timeMin }, periods),
-                  ownTimeMin: timeMin,
-                })
-              }
-            />
+            <TimeField label={t.dates.time} value={form.values.timeMin} onChange={changeTime} />
           </Column>
         </Row>
         <PeriodAndGroupFields form={form} />

@@ -14,6 +14,7 @@ export function PeriodAndGroupFields({ form }: { form: EntryForm }) {
   const navigation = useNavigation();
   const { periods, groups } = useSetup();
   const { values, change } = form;
+  const ownMoment = { date: values.date, timeMin: values.ownTimeMin };
 
   // A group that appears while the form is open was made for this entry.
   const [groupsAtFirst] = useState(groups.length);
@@ -29,11 +30,7 @@ export function PeriodAndGroupFields({ form }: { form: EntryForm }) {
         label={t.food.period}
         options={periodOptions(periods, t)}
         value={values.periodId}
-        onChange={(id) =>
-          change(
-            mealtimeIn(findPeriod(periods, id), { date: values.date, timeMin: values.ownTimeMin }),
-          )
-        }
+        onChange={(id) => change(mealtimeIn(findPeriod(periods, id), ownMoment))}
       />
       <ChoiceField
         label={t.food.group}
@@ -41,8 +38,7 @@ export function PeriodAndGroupFields({ form }: { form: EntryForm }) {
           { value: null, label: t.food.noGroup },
           ...groups.map(({ id, name, color }) => ({ value: id, label: name, color })),
         ]}
-        value={values.groupId}
-        onChange={(groupId) => change({ groupId })}
+        {...form.field('groupId')}
       >
         <Chip
           icon="add"

@@ -1,44 +1,31 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Graph, KeyFigure } from '../../core/graphs/graph';
-import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import type { Messages } from '../../i18n/translations';
 import { Card } from '../../ui/layout/card';
-import { Figure } from '../../ui/text/figure';
-import { StatRow } from '../../ui/text/stat';
+import { Stat, StatRow } from '../../ui/text/stat';
 import { Caption } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 import { figureOf, labelText } from './graph-text';
 
-export function Headline(headline: KeyFigure) {
-  const t = useMessages();
-  const label = labelText(headline.label, t);
-  const { value, unit } = figureOf(headline, headline.value, t);
+const statOf = (figure: KeyFigure, t: Messages) => ({
+  label: labelText(figure.label, t),
+  ...figureOf(figure, figure.value, t),
+});
 
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={joinSpoken(label, value, value && unit)}
-      style={styles.headline}
-    >
-      <Caption>{label}</Caption>
-      <Figure variant="figure" value={value} unit={unit} />
-    </View>
-  );
+export function Headline(headline: KeyFigure) {
+  const stat = statOf(headline, useMessages());
+
+  return <Stat {...stat} variant="figure" centered={false} style={styles.headline} />;
 }
 
 export function KeyFigures({ figures }: { figures: readonly KeyFigure[] }) {
   const t = useMessages();
   if (figures.length === 0) return null;
 
-  const stats = figures.map((figure) => ({
-    label: labelText(figure.label, t),
-    ...figureOf(figure, figure.value, t),
-  }));
-
   return (
     <Card style={styles.figures}>
-      <StatRow stats={stats} />
+      <StatRow stats={figures.map((figure) => statOf(figure, t))} />
     </Card>
   );
 }

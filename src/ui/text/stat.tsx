@@ -8,20 +8,21 @@ import { Caption } from './text';
 
 interface StatProps extends FigureProps {
   label: string;
+  centered?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A figure under its label. */
-export function Stat({ label, style, ...figure }: StatProps) {
+export function Stat({ label, centered = true, style, ...figure }: StatProps) {
   return (
     <Column
       accessible
       role="group"
       aria-label={joinSpoken(label, figure.value, figure.value && figure.unit)}
-      align="center"
+      align={centered ? 'center' : 'stretch'}
       style={style}
     >
-      <Caption centered>{label}</Caption>
+      <Caption centered={centered}>{label}</Caption>
       <Figure {...figure} />
     </Column>
   );

@@ -19,29 +19,25 @@ export interface OfferListProps extends OfferHandlers {
   onCreate: () => void;
 }
 
-const NEW_DISH_SERVINGS = 2;
+const NEW_SET_SERVINGS = { dish: 2, meal: null };
 
 function ListHeader({ offers: { shelf, query, isFoodsOnly }, onCreate }: OfferListProps) {
   const t = useMessages();
   const navigation = useNavigation();
 
-  const createSet = (servings: number | null) =>
-    navigation.navigate('FoodSet', { set: { name: query, servings, helpings: [] } });
+  function renderMaker(kind: 'dish' | 'meal') {
+    const set = { name: query, servings: NEW_SET_SERVINGS[kind], helpings: [] };
+    const create = () => navigation.navigate('FoodSet', { set });
+
+    return <Chip icon="add" label={t.meals[kind].name} onPress={create} />;
+  }
 
   if (shelf === 'mine') {
     return (
       <Row wrap style={styles.makers}>
         <Chip icon="add" label={t.food.custom} onPress={onCreate} />
-        {!isFoodsOnly && (
-          <>
-            <Chip
-              icon="add"
-              label={t.meals.dish.name}
-              onPress={() => createSet(NEW_DISH_SERVINGS)}
-            />
-            <Chip icon="add" label={t.meals.meal.name} onPress={() => createSet(null)} />
-          </>
-        )}
+        {!isFoodsOnly && renderMaker('dish')}
+        {!isFoodsOnly && renderMaker('meal')}
       </Row>
     );
   }

@@ -1,4 +1,3 @@
-import type { DayStatus } from '../../../core/days/day';
 import { datesOf } from '../../../core/graphs/graph';
 import type { Term } from '../../../core/graphs/terms';
 import { useMessages } from '../../../i18n/language-context';
@@ -12,19 +11,6 @@ import { cellsOf, labelText } from '../graph-text';
 import { RowLink, type RowProps } from '../row-link';
 import { SeriesKey } from '../series-key';
 
-function Status({ status }: { status: DayStatus }) {
-  const t = useMessages();
-
-  return (
-    <Row gap="xs">
-      {status === 'over' && <Icon name="over" size={9} color="overText" />}
-      <Text variant="caption" color={status === 'over' ? 'overText' : 'muted'}>
-        {t.calendar.statuses[status]}
-      </Text>
-    </Row>
-  );
-}
-
 interface ReadoutProps extends RowProps {
   /** How a row of several days sums them up. */
   summary?: Term;
@@ -36,6 +22,7 @@ export function Readout({ summary, ...props }: ReadoutProps) {
   const styles = useStyles();
   const { row } = props;
   const dates = datesOf(row);
+  const isOver = row.status === 'over';
   const repeatsUnit = (column: number) =>
     column > 0 && props.series[column]?.unit === props.series[0]?.unit;
 
@@ -49,7 +36,14 @@ export function Readout({ summary, ...props }: ReadoutProps) {
           {summary && dates?.from !== dates?.to && (
             <Text variant="caption">{t.graphs.terms[summary]}</Text>
           )}
-          {row.status && <Status status={row.status} />}
+          {row.status && (
+            <Row gap="xs">
+              {isOver && <Icon name="over" size={9} color="overText" />}
+              <Caption color={isOver ? 'overText' : 'muted'}>
+                {t.calendar.statuses[row.status]}
+              </Caption>
+            </Row>
+          )}
         </Row>
         <Row wrap style={styles.cells}>
           {cellsOf(row, props.series, t).map(({ series, name, value, unit }, column) => (

@@ -23,6 +23,7 @@ function paceText(weeklyChangeKg: number, { trend }: Messages): string {
 function Findings({ outlook, goalKg }: { outlook: Outlook; goalKg: number }) {
   const t = useMessages();
   const { trendKg, weeklyChangeKg, likelyDate, expenditure } = outlook;
+  const kcal = expenditure && formatNumber(expenditure.kcal);
   const forecast = likelyDate
     ? [t.trend.likely(formatTenths(goalKg), t.dates.dayWithYear(likelyDate))]
     : [];
@@ -32,14 +33,7 @@ function Findings({ outlook, goalKg }: { outlook: Outlook; goalKg: number }) {
       <Speech mood="happy" text={[paceText(weeklyChangeKg, t), ...forecast].join('\n')} />
       <Row wrap justify="space-around" gap="sm">
         <Stat variant="figure" label={t.trend.weight} value={formatTenths(trendKg)} unit="kg" />
-        {expenditure && (
-          <Stat
-            variant="figure"
-            label={t.trend.expenditure}
-            value={formatNumber(expenditure.kcal)}
-            unit="kcal"
-          />
-        )}
+        {kcal && <Stat variant="figure" label={t.trend.expenditure} value={kcal} unit="kcal" />}
       </Row>
       <Caption>{expenditure ? t.trend.method : t.trend.needsMeals(ENOUGH.loggedDays)}</Caption>
     </>
