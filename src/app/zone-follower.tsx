@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { useOnReturn } from '../queries/device/app-state';
 import { useServices } from '../queries/device/services-context';
-import { useOnReturn } from '../queries/device/use-on-return';
 import { useMayRestart } from '../ui/forms/unfinished-work';
 
 /**

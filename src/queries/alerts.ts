@@ -7,9 +7,9 @@ import { findPeriod } from '../core/periods/period';
 import { readPeriods } from '../core/periods/period-store';
 import { useMessages } from '../i18n/language-context';
 import { periodName } from '../i18n/names';
+import { useOnReturn } from './device/app-state';
 import { useToday, useZoneOffsetMin } from './device/clock';
 import { useServices } from './device/services-context';
-import { useOnReturn } from './device/use-on-return';
 import { useRead } from './live/diary';
 
 /** Plans take turns, or an older one could finish last and bring a cancelled alert back. */

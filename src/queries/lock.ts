@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { Moment } from '../core/lock/moment';
 import { locksOnReturn, type Passcode } from '../core/lock/passcode';
 import { readMoment } from '../core/lock/passcode-store';
+import { useAppStateChange } from './device/app-state';
 import { useServices } from './device/services-context';
-import { useAppStateChange } from './device/use-app-state-change';
 import { createRequiredContext } from './live/required-context';
 
 interface Lock {

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { buy, catchUp, restore } from '../core/purchases/store/purchase-flow';
 import { readOrderId, readPendingPurchase } from '../core/purchases/store/purchases';
+import { useOnReturn } from './device/app-state';
 import { useIsOnline } from './device/connectivity';
 import { useServices } from './device/services-context';
-import { useOnReturn } from './device/use-on-return';
 import { useDiary, useRead } from './live/diary';
 
 export interface Purchases {

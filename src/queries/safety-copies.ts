@@ -4,8 +4,8 @@ import { findLatestSoundCopy } from '../core/safety/store/copies';
 import { countChanges, renewDailyCopy } from '../core/safety/store/daily-copy';
 import { listCopies } from '../core/safety/store/set-aside';
 import { ifPossible, type Storage } from '../core/safety/store/storage';
+import { useAppStateChange } from './device/app-state';
 import { useServices } from './device/services-context';
-import { useAppStateChange } from './device/use-app-state-change';
 import { COPIES_KEY, useFileWork } from './live/connection';
 import { DIARY_KEY, useDiary } from './live/diary';
 

@@ -3,7 +3,7 @@ import { MEMO_MAX_LENGTH, type MemoNote } from '../../core/memos/memo';
 import { countCharacters } from '../../core/text/characters';
 import { describeFailedSave } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
-import { useAppStateChange } from '../../queries/device/use-app-state-change';
+import { useAppStateChange } from '../../queries/device/app-state';
 import { useDeleteMemo, useSaveMemoNote } from '../../queries/memos';
 
 const PAUSE_MS = 1000;

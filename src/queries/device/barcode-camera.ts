@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { useOnReturn } from './app-state';
 import { useServices } from './services-context';
-import { useOnReturn } from './use-on-return';
 
 type CameraStatus = 'asking' | 'ready' | 'denied' | 'absent';
 

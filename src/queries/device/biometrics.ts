@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMessages } from '../../i18n/language-context';
+import { useOnReturn } from './app-state';
 import { useServices } from './services-context';
-import { useOnReturn } from './use-on-return';
 
 export interface Sensor {
   name: string;

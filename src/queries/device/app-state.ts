@@ -10,3 +10,8 @@ export function useAppStateChange(callback: (state: AppStateStatus) => unknown) 
     return () => listener.remove();
   }, []);
 }
+
+/** Calls back each time the user comes back to the app. */
+export function useOnReturn(callback: () => unknown) {
+  useAppStateChange((state) => state === 'active' && callback());
+}
