@@ -5,31 +5,8 @@
  * A name describes the row that it cites, with speeds rounded to km/h. Something that has no row of
  * its own, such as ラジオ体操, is only a keyword of the nearest activity.
  */
-import type { Localized } from '../text/language';
 
-export const ACTIVITY_CATEGORIES = [
-  'walking',
-  'running',
-  'cycling',
-  'training',
-  'sports',
-  'water',
-  'outdoors',
-  'dance',
-  'daily',
-] as const;
-export type ActivityCategory = (typeof ACTIVITY_CATEGORIES)[number];
-
-export interface BuiltInActivity {
-  code: string;
-  met: number;
-  category: ActivityCategory;
-  name: Localized;
-  /** Kana readings and other words that find it. */
-  keywords: readonly string[];
-}
-
-/** The keywords are separated by spaces. */
+/** The keywords are kana readings and other words that find it, separated by spaces. */
 type Row = readonly [code: string, met: number, ja: string, en: string, keywords: string];
 
 const walking: readonly Row[] = [
@@ -215,7 +192,7 @@ const daily: readonly Row[] = [
   ['06040', 3.0, '日曜大工', 'Woodworking', 'にちようだいく 木工 もっこう diy carpentry'],
 ];
 
-const ROWS: Record<ActivityCategory, readonly Row[]> = {
+const ROWS = {
   walking,
   running,
   cycling,
@@ -227,14 +204,16 @@ const ROWS: Record<ActivityCategory, readonly Row[]> = {
   daily,
 };
 
+export type ActivityCategory = keyof typeof ROWS;
+export const ACTIVITY_CATEGORIES = Object.keys(ROWS) as readonly ActivityCategory[];
+
 /** In the order of the categories, and within each the most common first. */
-export const BUILT_IN_ACTIVITIES: readonly BuiltInActivity[] = ACTIVITY_CATEGORIES.flatMap(
-  (category) =>
-    ROWS[category].map(([code, met, ja, en, keywords]) => ({
-      code,
-      met,
-      category,
-      name: { ja, en },
-      keywords: keywords.split(' '),
-    })),
+export const BUILT_IN_ACTIVITIES = ACTIVITY_CATEGORIES.flatMap((category) =>
+  ROWS[category].map(([code, met, ja, en, keywords]) => ({
+    code,
+    met,
+    category,
+    name: { ja, en },
+    keywords: keywords.split(' '),
+  })),
 );

@@ -33,14 +33,11 @@ export function nutrientIn(serving: Serving, key: NutrientKey): number | null {
   return figure === undefined ? null : figure * portionCount(serving);
 }
 
-export interface NutrientTotal {
-  /** The sum of what is known, or `null` when nothing is. */
-  amount: number | null;
-  /** Some of the foods have no figure, so the true total may be higher. */
-  isPartial: boolean;
-}
-
-export function totalNutrient(servings: readonly Serving[], key: NutrientKey): NutrientTotal {
+/**
+ * The `amount` is the sum of what is known, or `null` when nothing is. It `isPartial` if some of the
+ * foods have no figure, so that the true total may be higher.
+ */
+export function totalNutrient(servings: readonly Serving[], key: NutrientKey) {
   const known = servings.map((each) => nutrientIn(each, key)).filter((amount) => amount !== null);
   if (known.length === 0) return { amount: null, isPartial: false };
 

@@ -1,7 +1,6 @@
 import {
   ACTIVITY_CATEGORIES,
   BUILT_IN_ACTIVITIES,
-  type BuiltInActivity,
 } from '../../../src/core/exercise/built-in-activities';
 import { LANGUAGES } from '../../../src/core/text/language';
 
@@ -9,7 +8,7 @@ const KANJI = /\p{Script=Han}/u;
 const JAPANESE = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const HIRAGANA_WORD = /^[\p{Script=Hiragana}ー]+$/u;
 
-const codesWhere = (matches: (activity: BuiltInActivity) => boolean) =>
+const codesWhere = (matches: (activity) => boolean) =>
   BUILT_IN_ACTIVITIES.filter(matches).map(({ code }) => code);
 
 const repeated = (values: readonly string[]) =>
@@ -50,7 +49,7 @@ describe('the built-in activities', () => {
   });
 
   it('have a kana keyword when the name has kanji', () => {
-    const lacksReading = ({ name, keywords }: BuiltInActivity) =>
+    const lacksReading = ({ name, keywords }) =>
       KANJI.test(name.ja) && !keywords.some((keyword) => HIRAGANA_WORD.test(keyword));
     expect(codesWhere(lacksReading)).toEqual([]);
   });

@@ -6,11 +6,6 @@ import { SLIP_COST } from '../weights';
 import { hasKanji, isCompound } from '../words/fold';
 import { indexedWords, type SearchText } from '../words/search-text';
 
-interface Spelling {
-  word: string;
-  cost: number;
-}
-
 const MAX_SPELLINGS = 3;
 const LIMIT = { outline: 10, part: 20 };
 
@@ -79,7 +74,7 @@ function speltByEar(word: string, text: string): string[] {
   );
 }
 
-function spellingsOf(word: string, text: string): Spelling[] {
+function spellingsOf(word: string, text: string) {
   if (!maySlip(word)) return [];
 
   const isSure = !isCompound(word) && !text.includes(` ${word}`);
