@@ -6,15 +6,7 @@ import { useAppStateChange } from './device/app-state';
 import { useServices } from './device/services-context';
 import { createRequiredContext } from './live/required-context';
 
-interface Lock {
-  passcode: Passcode | null;
-  isLocked: boolean;
-  /** How often the app has locked since it was last open. */
-  timesLocked: number;
-  /** Locked, or out of the foreground and so perhaps about to be. */
-  isCovered: boolean;
-  unlock: () => void;
-}
+type Lock = ReturnType<typeof useLockState>;
 
 export const [LockContext, useLock] = createRequiredContext<Lock>('The lock');
 
@@ -32,7 +24,7 @@ function useHideInAppSwitcher(isHidden: boolean) {
 }
 
 /** With a passcode the app starts locked, and locks again after a while in the background. */
-export function useLockState(passcode: Passcode | null): Lock {
+export function useLockState(passcode: Passcode | null) {
   const { clock } = useServices();
   const hasPasscode = passcode !== null;
   const [timesLocked, setTimesLocked] = useState(hasPasscode ? 1 : 0);
@@ -58,7 +50,9 @@ export function useLockState(passcode: Passcode | null): Lock {
   return {
     passcode,
     isLocked,
+    /** How often the app has locked since it was last open. */
     timesLocked,
+    /** Locked, or out of the foreground and so perhaps about to be. */
     isCovered: isLocked || (hasPasscode && isAway),
     unlock: () => setTimesLocked(0),
   };

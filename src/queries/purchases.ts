@@ -6,14 +6,10 @@ import { useIsOnline } from './device/connectivity';
 import { useServices } from './device/services-context';
 import { useDiary, useRead } from './live/diary';
 
-export interface Purchases {
-  buy: (askUser: () => Promise<boolean>) => Promise<boolean>;
-  restore: (typedKey?: string) => Promise<boolean>;
-  catchUp: () => Promise<void>;
-}
+export type Purchases = NonNullable<ReturnType<typeof usePurchases>>;
 
 /** `null` in a build that has no backend. */
-export function usePurchases(): Purchases | null {
+export function usePurchases() {
   const diary = useDiary();
   const { purchases, ...services } = useServices();
   if (!purchases) return null;
@@ -21,8 +17,8 @@ export function usePurchases(): Purchases | null {
   const shop = { purchases, ...services };
 
   return {
-    buy: (askUser) => buy(diary, shop, askUser),
-    restore: (typedKey) => restore(diary, shop, typedKey),
+    buy: (askUser: () => Promise<boolean>) => buy(diary, shop, askUser),
+    restore: (typedKey?: string) => restore(diary, shop, typedKey),
     // A failure changes nothing, and the next occasion tries again.
     catchUp: () => catchUp(diary, shop).catch(() => undefined),
   };

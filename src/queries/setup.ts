@@ -1,44 +1,38 @@
+import type { Statements } from '../core/db/database';
 import type { Dieter } from '../core/goals/dieter';
 import { DIETER_TABLES, readDieter, saveProfileAndGoal } from '../core/goals/dieter-store';
 import type { GraphView } from '../core/graphs/view';
-import type { ColorGroup } from '../core/groups/color-group';
 import {
   deleteColorGroup,
   readColorGroups,
   saveColorGroup,
 } from '../core/groups/color-group-store';
-import type { Period } from '../core/periods/period';
 import { deletePeriod, readPeriods, savePeriod } from '../core/periods/period-store';
 import { readIsPremium } from '../core/purchases/store/purchases';
-import type { Settings } from '../core/settings/settings';
 import { readSettings, saveSettings } from '../core/settings/settings-store';
-import { useRead, useWrite, type Read } from './live/diary';
+import { useRead, useWrite } from './live/diary';
 import { createRequiredContext } from './live/required-context';
 
-/** The few rows that nearly every screen needs. They are read before any screen is drawn. */
-export interface Setup {
-  settings: Omit<Settings, 'graphView'>;
-  dieter: Dieter | null;
-  periods: readonly Period[];
-  groups: readonly ColorGroup[];
-  isPremium: boolean;
+/** The graph view is kept out of the setup, or each choice of a graph would redraw every screen. */
+async function readSetup(diary: Statements) {
+  const [{ graphView, ...settings }, dieter, periods, groups, isPremium] = await Promise.all([
+    readSettings(diary),
+    readDieter(diary),
+    readPeriods(diary),
+    readColorGroups(diary),
+    readIsPremium(diary),
+  ]);
+  return { setup: { settings, dieter, periods, groups, isPremium }, graphView };
 }
 
-/** The graph view is kept out of the setup, or each choice of a graph would redraw every screen. */
-const SETUP_READ: Read<{ setup: Setup; graphView: GraphView }> = {
+/** The few rows that nearly every screen needs. They are read before any screen is drawn. */
+export type Setup = Awaited<ReturnType<typeof readSetup>>['setup'];
+
+const SETUP_READ = {
   key: ['setup'],
   tables: ['settings', ...DIETER_TABLES, 'periods', 'colorGroups', 'purchases'],
-  read: async (diary) => {
-    const [{ graphView, ...settings }, dieter, periods, groups, isPremium] = await Promise.all([
-      readSettings(diary),
-      readDieter(diary),
-      readPeriods(diary),
-      readColorGroups(diary),
-      readIsPremium(diary),
-    ]);
-    return { setup: { settings, dieter, periods, groups, isPremium }, graphView };
-  },
-};
+  read: readSetup,
+} as const;
 
 export const useSetupQuery = () => useRead(SETUP_READ, { select: ({ setup }) => setup });
 

@@ -19,17 +19,7 @@ export interface DayLog {
 /** `unlogged` and `incomplete` days are gaps: not 0 kcal, and not within target. */
 export type DayStatus = 'unlogged' | 'incomplete' | 'within' | 'over';
 
-export interface DaySummary {
-  date: DateKey;
-  status: DayStatus;
-  targetKcal: number;
-  intakeKcal: number;
-  exerciseKcal: number;
-  netKcal: number;
-  remainingKcal: number;
-  isOver: boolean;
-  weightKg: number | null;
-}
+export type DaySummary = ReturnType<typeof summarizeDay>;
 
 export const isBlank = ({ foods, exercises, body, memo }: DayLog) =>
   foods.length === 0 && exercises.length === 0 && body === null && memo === null;
@@ -42,7 +32,7 @@ function statusOf(log: DayLog, isOver: boolean): DayStatus {
 }
 
 /** The one place where a day is added up, so that every screen agrees. */
-export function summarizeDay(log: DayLog, goals: GoalHistory): DaySummary {
+export function summarizeDay(log: DayLog, goals: GoalHistory) {
   const targetKcal = goalOn(log.date, goals).dailyTargetKcal;
   const intakeKcal = intakeKcalOf(log.foods);
   const exerciseKcal = exerciseKcalOf(log.exercises);

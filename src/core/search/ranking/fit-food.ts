@@ -12,13 +12,15 @@ const plus = (fit: Fit | null, cost: number): Fit | null =>
   fit && { spells: fit.spells, cost: fit.cost + cost };
 
 /** A `SearchText` taken apart, once for all the phrases. */
-interface Wordlists {
-  allWords: string;
-  names: string[];
-  spellings: string[];
-  keywords: string;
-  brandNames: string[];
-}
+const wordlistsOf = (text: SearchText) => ({
+  allWords: spacedWords(text),
+  names: namesIn(text.names),
+  spellings: namesIn(text.spellings),
+  keywords: text.keywords,
+  brandNames: namesIn(text.brand),
+});
+
+type Wordlists = ReturnType<typeof wordlistsOf>;
 
 function hasAny(name: string, pieces: readonly string[]): boolean {
   for (const piece of pieces) if (name.includes(piece)) return true;
@@ -129,13 +131,7 @@ export interface PhraseFit extends Fit {
 
 /** How well a food answers the phrase that suits it best, or `null` if it answers none. */
 export function fitOfFood(phrases: readonly Phrase[], text: SearchText): PhraseFit | null {
-  const food = {
-    allWords: spacedWords(text),
-    names: namesIn(text.names),
-    spellings: namesIn(text.spellings),
-    keywords: text.keywords,
-    brandNames: namesIn(text.brand),
-  };
+  const food = wordlistsOf(text);
   const products = namesIn(text.products);
 
   let best: PhraseFit | null = null;
