@@ -62,7 +62,7 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
     <FormScreen
       title={t.body.add}
       form={form}
-      submitLabel={t.body.log}
+      submitLabel={t.common.log}
       deletion={
         entry
           ? { run: async () => leave.deleted(t.body.weighIn, await deleteEntry(entry.id)) }

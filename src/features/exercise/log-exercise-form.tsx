@@ -12,7 +12,7 @@ export function LogExerciseForm({ entry }: { entry: ExerciseDraft }) {
   const form = useExerciseForm(entry, () => leave.saved(t.exercise.logged(entry.name)));
 
   return (
-    <SheetBody footer={<SubmitButton form={form} label={t.exercise.log} />}>
+    <SheetBody footer={<SubmitButton form={form} label={t.common.log} />}>
       <MinutesFields form={form} entry={entry} />
     </SheetBody>
   );

@@ -41,7 +41,7 @@ function LogFoodForm({ offer, mealtime, onWrongScan, onSave, onClose }: LogFoodP
   }
 
   const footer = (
-    <SubmitButton form={form} label={t.food.log}>
+    <SubmitButton form={form} label={t.common.log}>
       <Button emphasis="soft" label={t.food.logAndAddMore} onPress={saveAndAddMore} />
     </SubmitButton>
   );

@@ -29,7 +29,7 @@ export function LogMealSheet({ offer, onAdd, onClose }: LogMealSheetProps) {
   const footer = (
     <ButtonRow>
       <Button emphasis="soft" label={t.food.logAndAddMore} onPress={() => log(true)} />
-      <Button label={t.food.log} onPress={() => log(false)} />
+      <Button label={t.common.log} onPress={() => log(false)} />
     </ButtonRow>
   );
 

@@ -34,7 +34,7 @@ export function figureOf(measure: Measure, value: Value, t: Messages) {
     bodyFat: '%',
     share: '%',
     grams: 'g',
-    minutes: t.graphs.minutes,
+    minutes: t.exercise.minutesUnit,
     days: t.graphs.days(value),
   };
   return { value: value === null ? null : numberText(measure, value), unit: units[measure.unit] };
