@@ -55,6 +55,8 @@ const phone = (platform, folder) => ({
 
 module.exports = {
   testTimeout: 180_000,
+  // A worker's heap grows with each file that it has run.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...shared,

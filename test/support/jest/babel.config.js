@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 module.exports = {
-  presets: ['babel-preset-expo'],
+  extends: '../../../babel.config.js',
   // Jest runs CommonJS, and has no `import()` of its own.
   plugins: ['@babel/plugin-transform-dynamic-import'],
   overrides: [
