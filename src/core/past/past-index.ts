@@ -14,17 +14,14 @@ interface Indexed<Item> {
   words: string;
 }
 
-export interface PastIndex {
-  foods: readonly Indexed<LoggedFood>[];
-  notes: readonly Indexed<MemoNote>[];
-}
+export type PastIndex = ReturnType<typeof indexPast>;
 
 /** @param readingOf Gives further words, already folded, by which a food is found. */
 export function indexPast(
   foods: readonly LoggedFood[],
   notes: readonly MemoNote[],
   readingOf: (food: LoggedFood) => string,
-): PastIndex {
+) {
   // Loaded here, so that the first keystroke does not wait for it.
   loadWritings();
 

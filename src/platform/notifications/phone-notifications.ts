@@ -22,12 +22,9 @@ Expo.setNotificationHandler({
     }),
 });
 
-const requestOf = ({
-  at,
-  title,
-  body,
-  dayPeriod,
-}: DatedNotification): Expo.NotificationRequestInput => ({
+type Request = Expo.NotificationRequestInput;
+
+const requestOf = ({ at, title, body, dayPeriod }: DatedNotification): Request => ({
   identifier: `${dayPeriod.periodId}-${dayPeriod.date}`,
   content: { title, body, sound: true, data: { ...dayPeriod } },
   trigger: { type: Expo.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },

@@ -3,14 +3,10 @@ import { useMessages } from '../../i18n/language-context';
 import { useOnReturn } from './app-state';
 import { useServices } from './services-context';
 
-export interface Sensor {
-  name: string;
-  icon: 'face' | 'fingerprint';
-  recognize: () => Promise<boolean>;
-}
+export type Sensor = NonNullable<ReturnType<typeof useSensor>>;
 
 /** Face ID or its like, while the phone has one that is set up and allowed. */
-export function useSensor(): Sensor | null {
+export function useSensor() {
   const t = useMessages();
   const { biometrics } = useServices();
   const { data: kind, refetch } = useQuery({
@@ -27,5 +23,5 @@ export function useSensor(): Sensor | null {
     name: t.lock.sensors[kind],
     icon: kind === 'faceId' ? 'face' : 'fingerprint',
     recognize: () => biometrics.recognize(words).catch(() => false),
-  };
+  } as const;
 }

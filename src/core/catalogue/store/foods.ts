@@ -15,17 +15,15 @@ type FoodReference = string | OwnFood;
 
 const isId = (reference: FoodReference) => typeof reference === 'string';
 
-type ReadById<Value> = (
-  catalogue: Statements,
-  ids: readonly string[],
-) => Promise<Map<string, Value | undefined>>;
+type ById<Value> = Map<string, Value | undefined>;
+type ReadById<Value> = (catalogue: Statements, ids: readonly string[]) => Promise<ById<Value>>;
 
 /**
  * Reads only the ids that the last call did not ask for. A catalogue never changes, and a keystroke
  * mostly needs the foods that the one before it did.
  */
 function keepingLast<Value>(read: ReadById<Value>): ReadById<Value> {
-  const lastRead = new WeakMap<Statements, Map<string, Value | undefined>>();
+  const lastRead = new WeakMap<Statements, ById<Value>>();
 
   return async (catalogue, ids) => {
     const last = lastRead.get(catalogue);

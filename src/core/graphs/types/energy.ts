@@ -24,21 +24,18 @@ function keyFigures(source: GraphSource, column: Column) {
   };
 }
 
+const byDay = (source: GraphSource, lead: Column, ...others: Column[]): Graph => ({
+  ...foodByDay(source, [drawn(lead), ...others]),
+  ...keyFigures(source, lead),
+});
+
 export const intake = (source: GraphSource): Graph => ({
-  ...foodByDay(source, [drawn(INTAKE), EXERCISE, TARGET_LINE]),
-  ...keyFigures(source, INTAKE),
+  ...byDay(source, INTAKE, EXERCISE, TARGET_LINE),
   note: 'afterExercise',
 });
 
-export const net = (source: GraphSource): Graph => ({
-  ...foodByDay(source, [drawn(NET), INTAKE, EXERCISE, TARGET_LINE]),
-  ...keyFigures(source, NET),
-});
-
-export const remaining = (source: GraphSource): Graph => ({
-  ...foodByDay(source, [drawn(REMAINING), NET, TARGET]),
-  ...keyFigures(source, REMAINING),
-});
+export const net = (source: GraphSource) => byDay(source, NET, INTAKE, EXERCISE, TARGET_LINE);
+export const remaining = (source: GraphSource) => byDay(source, REMAINING, NET, TARGET);
 
 function averageIntake(source: GraphSource, sets: readonly GraphDay[][]): Graph {
   const columns = [drawn(INTAKE), TARGET_LINE] as const;

@@ -16,12 +16,12 @@ async function readHeldPhotos(db: Statements): Promise<string[]> {
 }
 
 /** A safety copy has no pictures of its own, so these files stay for as long as it does. */
-async function readPhotosOfCopies(files: DiaryFiles): Promise<Set<string>> {
+async function readPhotosOfCopies(files: DiaryFiles): Promise<string[]> {
   const held = [];
   for (const copy of await listCopies(files)) {
     held.push((await readCopy(files, copy, readHeldPhotos)) ?? []);
   }
-  return new Set(held.flat());
+  return held.flat();
 }
 
 /** Removes the photos that neither the diary nor any of its copies holds. */
