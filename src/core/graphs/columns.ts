@@ -66,6 +66,10 @@ export function dailyAverage(source: GraphSource, { unit, of }: Column): KeyFigu
   return { label: 'dailyAverage', unit, value };
 }
 
+/** How many days are in the daily average. */
+export const daysCounted = ({ days, today }: GraphSource) =>
+  dayCount('daysCounted', countedAmong(days, today).length);
+
 export const weeksOfYear = (
   { span, days }: GraphSource,
   label: Term,

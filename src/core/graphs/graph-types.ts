@@ -1,11 +1,13 @@
+import type { DayLog } from '../days/day';
 import type { Graph } from './graph';
 import type { GraphSource } from './source';
-import { bmi, bodyFat, weight, weightChange, weightGoal } from './types/body';
+import { bmi, bodyFat, weight, weightGoal } from './types/body';
 import { groupShare, groupStack, periodShare, periodStack } from './types/breakdown';
 import { intake, monthlyAverage, net, remaining, weekdayAverage } from './types/energy';
 import { exerciseKcal, exerciseMinutes } from './types/exercise';
 import { daysOver, streak } from './types/habits';
 import { pfcShare, pfcTotals } from './types/pfc';
+import { weightChange } from './types/weight-change';
 
 export const SECTIONS = ['energy', 'body', 'breakdown', 'habits'] as const;
 
@@ -59,3 +61,13 @@ export const GRAPH_IDS = Object.keys(GRAPH_TYPES) as GraphId[];
 export const isLocked = (id: GraphId, isPremium: boolean) => !isPremium && id in PREMIUM;
 
 export const hasTrend = (id: GraphId) => id === 'weight' || id === 'weightGoal';
+
+/** Why a graph has nothing to draw. */
+export function whyEmpty(id: GraphId, days: readonly DayLog[]) {
+  const { needs } = GRAPH_TYPES[id];
+  const eaten = days.filter(({ foods }) => foods.length > 0);
+  const isAboutFood = needs === 'food' || needs === 'pastDays' || needs === 'nutrients';
+  const isAllIncomplete = eaten.length > 0 && eaten.every(({ isIncomplete }) => isIncomplete);
+
+  return isAboutFood && isAllIncomplete ? 'completeDay' : needs;
+}

@@ -29,6 +29,8 @@ export type Value = number | null;
 
 export interface KeyFigure extends Measure {
   value: Value;
+  /** How the value was arrived at, where the label only names the thing. */
+  basis?: Label;
 }
 
 /** A swatch or one of the theme's roles. `status` is within or over target, row by row. */

@@ -26,3 +26,18 @@ export function stepFrom(value: number, direction: -1 | 1, step: number, range: 
   const steps = Math.floor(withoutNoise((direction * value) / step)) + 1;
   return clamp(roundTo(direction * steps * step, range.decimals), range.min, range.max);
 }
+
+/** Each part's share, rounded so that they add up to 100: the largest remainders are rounded up. */
+export function wholePercents(parts: readonly number[]): number[] {
+  const whole = sum(parts);
+  if (whole === 0) return parts.map(() => 0);
+
+  const exact = parts.map((part) => withoutNoise((100 * part) / whole));
+  const roundedUp = exact
+    .map((percent, index) => ({ index, remainder: percent % 1 }))
+    .sort((a, b) => b.remainder - a.remainder || a.index - b.index)
+    .slice(0, 100 - sum(exact.map(Math.floor)))
+    .map(({ index }) => index);
+
+  return exact.map((percent, index) => Math.floor(percent) + (roundedUp.includes(index) ? 1 : 0));
+}

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { chartRows, hasValue, type Graph } from '../../core/graphs/graph';
-import { GRAPH_TYPES, hasTrend } from '../../core/graphs/graph-types';
+import { GRAPH_TYPES, hasTrend, whyEmpty } from '../../core/graphs/graph-types';
 import { sourceOf, type GraphLogs } from '../../core/graphs/source';
 import { chartStyleOf, type GraphView } from '../../core/graphs/view';
 import { useMessages } from '../../i18n/language-context';
+import { PieChart } from '../../parts/graphs/chart/pie-chart';
+import { PlotChart } from '../../parts/graphs/chart/plot-chart';
+import { Headline, KeyFigures, Note } from '../../parts/graphs/key-figures';
+import type { OpenDates } from '../../parts/graphs/row-link';
+import { GraphTable } from '../../parts/graphs/table/graph-table';
 import { useToday } from '../../queries/device/clock';
 import { useDieter, useSetup } from '../../queries/setup';
+import { Segments } from '../../ui/controls/segments';
 import { Card } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/layout';
 import { RevealingScroll } from '../../ui/layout/revealing-scroll';
 import { ScrollBody } from '../../ui/layout/screen';
 import { EmptyState } from '../../ui/status/empty-state';
 import { space } from '../../ui/theme/tokens';
-import { PieChart } from './chart/pie-chart';
-import { PlotChart } from './chart/plot-chart';
-import { Headline, KeyFigures, Note } from './key-figures';
-import type { OpenDates } from './row-link';
-import { Segments } from './segments';
-import { GraphTable } from './table/graph-table';
 import { TargetOffer } from './trend/target-offer';
 import { TrendCard } from './trend/trend-card';
 
@@ -48,20 +48,18 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
   const [plotWidth, setPlotWidth] = useState(0);
 
   if (!(view.isTable ? graph.rows : chartRows(graph)).some(hasValue)) {
+    const lacking = whyEmpty(view.id, logs.logs);
+    const title = lacking === 'completeDay' ? t.graphs.onlyIncomplete : t.graphs.empty;
+
     return (
       <ScrollBody>
-        <EmptyState mood="curious" title={t.graphs.empty} body={t.graphs.needs[type.needs]} />
+        <EmptyState mood="curious" title={title} body={t.graphs.needs[lacking]} />
       </ScrollBody>
     );
   }
 
   if (view.isTable) {
-    return (
-      <Card style={[styles.card, styles.table]}>
-        <Headline {...graph.headline} />
-        <GraphTable key={view.id} page={logs.logs[0]?.date} graph={graph} onOpen={onOpen} />
-      </Card>
-    );
+    return <GraphTable key={view.id} page={logs.logs[0]?.date} graph={graph} onOpen={onOpen} />;
   }
 
   return (
@@ -105,5 +103,4 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, padding: space.md },
-  table: { flex: 1, marginHorizontal: space.md, marginBottom: space.md, paddingBottom: 0 },
 });

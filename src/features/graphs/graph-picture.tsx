@@ -1,8 +1,8 @@
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import type { GraphColor } from '../../core/graphs/graph';
 import type { GraphId } from '../../core/graphs/graph-types';
+import { inkOf } from '../../parts/graphs/graph-colors';
 import { useTheme } from '../../ui/theme/theme-context';
-import { inkOf } from './graph-colors';
 
 const WIDTH = 56;
 const HEIGHT = 34;

@@ -1,31 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { hasTrend } from '../../core/graphs/graph-types';
-import { rangeEndingOn } from '../../core/graphs/spans';
 import { zoomedInto, type GraphView } from '../../core/graphs/view';
-import type { DateKey, DateRange } from '../../core/time/dates';
-import { useToday } from '../../queries/device/clock';
+import type { DateRange } from '../../core/time/dates';
+import { GraphControls } from '../../parts/graphs/graph-controls';
+import { useGraphPages } from '../../parts/graphs/use-graph-pages';
 import { useChartModule, useGraphLogs, useGraphView } from '../../queries/graphs';
 import { TodayButton } from '../../ui/controls/today-button';
 import { HeaderBar } from '../../ui/layout/header';
 import { Screen } from '../../ui/layout/screen';
 import { useToast } from '../../ui/overlays/toast';
 import { LoadedInPlace } from '../../ui/status/loaded';
-import { GraphControls } from './graph-controls';
 import { GraphPage } from './graph-page';
 import { GraphTitle } from './graph-title';
 
 export function GraphsScreen() {
   const navigation = useNavigation();
   const toast = useToast();
-  const today = useToday();
   const [view, changeView] = useGraphView();
   const change = (changes: Partial<GraphView>) => void changeView(changes).catch(toast.failed);
 
-  // Until an earlier page is chosen, the range follows today.
-  const [pastEnd, setPastEnd] = useState<DateKey | null>(null);
-  const endOn = (date: DateKey) => setPastEnd(date < today ? date : null);
-  const range = rangeEndingOn(pastEnd ?? today, view.span);
+  const pages = useGraphPages(view.span);
+  const { range } = pages;
   const logsQuery = useGraphLogs({ range, span: view.span, hasTrend: hasTrend(view.id) });
 
   // The last graph stays whole until the days of the next have been read.
@@ -40,19 +36,19 @@ export function GraphsScreen() {
       navigation.navigate('Day', { date: dates.to });
     } else {
       change(zoomedInto(dates, view.id));
-      endOn(dates.to);
+      pages.endOn(dates.to);
     }
   }
 
   const header = (
-    <HeaderBar trailing={pastEnd && <TodayButton onPress={() => endOn(today)} />}>
+    <HeaderBar trailing={pages.isPast && <TodayButton onPress={pages.endToday} />}>
       <GraphTitle id={shownId} onPick={(id) => change({ id })} />
     </HeaderBar>
   );
 
   return (
     <Screen header={header}>
-      <GraphControls view={view} range={range} today={today} onChange={change} onEndOn={endOn} />
+      <GraphControls view={view} pages={pages} onChange={change} />
       <LoadedInPlace query={logsQuery}>
         {(logs) => (
           <GraphPage view={{ ...view, id: shownId }} logs={logs} onChange={change} onOpen={open} />

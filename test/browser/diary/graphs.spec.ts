@@ -155,3 +155,28 @@ test('each bar has its own day’s colour, also after a gap', async ({ app }) =>
   await expect(bars.first()).toHaveAttribute('fill', over);
   await expect(bars.last()).toHaveAttribute('fill', within);
 });
+
+test('Previous and then Next lead back to the same month', async ({ app }) => {
+  await app.start('2027-03-30T12:00');
+  await app.tab('Graphs');
+  await app.choose('Month');
+  await expect(app.text('Feb 28 – Mar 30')).toBeVisible();
+
+  await app.tap('Previous month');
+  await expect(app.text('Jan 28 – Feb 27')).toBeVisible();
+  await app.tap('Next month');
+  await expect(app.text('Feb 28 – Mar 30')).toBeVisible();
+});
+
+test('a narrow table says that it has more columns, and keeps its dates', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await openSample(app);
+  await openGraph(app, 'Per-period kcal');
+  await app.tap('Table');
+  await expect(app.card('Table')).toContainText('Breakfast');
+  await expect(app.card('Table')).not.toContainText('Dinner');
+
+  await app.tap('2 more columns');
+  await expect(app.text('Dinner')).toBeInViewport({ ratio: 1 });
+  await expect(app.text('1/21 Thu')).toBeInViewport({ ratio: 1 });
+});

@@ -87,7 +87,24 @@ test.each(['periodShare', 'groupShare'])('the slices of %s add up to the days', 
     const kcal = sum(days.filter((day) => !day.isIncomplete).map((day) => day.intakeKcal));
 
     expect(sum(columnOf(graph(id), 'total'))).toBe(kcal);
-    expect(sum(columnOf(graph(id), 'share'))).toBeCloseTo(kcal > 0 ? 100 : 0);
+    expect(sum(columnOf(graph(id), 'share'))).toBe(kcal > 0 ? 100 : 0);
+  });
+});
+
+test.each(['periodShare', 'groupShare', 'pfcShare'])('%s shows whole shares of 100', (id) => {
+  forAnyDiary((graph) => {
+    const shares = columnOf(graph(id), 'share').filter((share) => share !== null);
+
+    expect(shares.every(Number.isInteger)).toBe(true);
+    expect(sum(shares)).toBe(shares.length > 0 ? 100 : 0);
+  });
+});
+
+test.each(['exerciseKcal', 'exerciseMinutes'])('the key figures of %s agree', (id) => {
+  forAnyDiary((graph) => {
+    const { headline, figures } = graph(id);
+
+    expect(figures[0].value * figures[1].value).toBeCloseTo(headline.value ?? 0);
   });
 });
 

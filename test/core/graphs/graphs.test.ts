@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { chartRows, hasValue, leadValue, tableRows } from '../../../src/core/graphs/graph';
-import { GRAPH_IDS, isLocked } from '../../../src/core/graphs/graph-types';
+import { GRAPH_IDS, isLocked, whyEmpty } from '../../../src/core/graphs/graph-types';
 import { scaleOf } from '../../../src/core/graphs/scale';
 import { endOfPage, rangeEndingOn, SPANS } from '../../../src/core/graphs/spans';
 import { allowedView } from '../../../src/core/graphs/view';
 import { addDays } from '../../../src/core/time/dates';
 import { anyDate, exerciseOf, foodEntryOf, GOAL, portionOf, TODAY } from '../../support/examples';
-import { columnOf, graphOf } from '../../support/graphs';
+import { columnOf, graphOf, logsEndingWith } from '../../support/graphs';
 
 const ate = (kcal, rest = {}) => ({ foods: [foodEntryOf(kcal)], ...rest });
 const weighed = (weightKg) => ({ body: { weightKg } });
@@ -85,6 +85,53 @@ test('the PFC graphs share out the energy, and say how much of the kcal they kno
   expect(graphOf('pfcShare', days).note).toEqual({ knownPercent: 75 });
   expect(graphOf('pfcTotals', days).note).toEqual({ knownPercent: 75 });
   expect(tableRows(graphOf('pfcTotals', [ate(100)]))).toEqual([]);
+});
+
+test('the PFC totals lead with one nutrient, and not with the grams of three', () => {
+  const portion = portionOf(300, { proteinG: 18, fatG: 8, carbG: 36 });
+  const { headline, figures } = graphOf('pfcTotals', [
+    { foods: [foodEntryOf(300, { portion })] },
+    {},
+  ]);
+
+  expect(headline).toMatchObject({
+    label: { nutrient: 'proteinG' },
+    basis: 'dailyAverage',
+    value: 18,
+  });
+  expect(figures.map(({ value }) => value)).toEqual([8, 36, 1]);
+});
+
+test('the weekly change counts the weeks between two weigh-ins', () => {
+  const after = (days, weightKg) => [...Array(days - 1).fill({}), weighed(weightKg)];
+  const days = [weighed(70), ...after(77, 64.5), ...after(7, 65), ...after(7, 65.5)];
+  const graph = graphOf('weightChange', days, { span: 'quarter' });
+
+  expect(graph.headline.value).toBeCloseTo(-0.346);
+  expect(graph.figures.map(({ value }) => value.toFixed(1))).toEqual(['-4.5', '91.0']);
+  expect(tableRows(graph).map((row) => leadValue(row).toFixed(1))).toEqual([
+    '0.5',
+    '0.5',
+    ...Array(11).fill('-0.5'),
+  ]);
+});
+
+test('two days’ change is not stretched to a week', () => {
+  const { headline } = graphOf('weightChange', [weighed(61), {}, weighed(60)]);
+
+  expect(headline).toMatchObject({ label: 'change', value: -1 });
+});
+
+test('a range with only an incomplete day is not called empty', () => {
+  const days = logsEndingWith([ate(500, { isIncomplete: true }), {}]);
+
+  expect(['intake', 'pfcShare', 'daysOver', 'weight'].map((id) => whyEmpty(id, days))).toEqual([
+    'completeDay',
+    'completeDay',
+    'completeDay',
+    'weight',
+  ]);
+  expect(whyEmpty('intake', logsEndingWith([]))).toBe('food');
 });
 
 test('paging skips no day in either direction', () => {

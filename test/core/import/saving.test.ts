@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
-import { countAdditions, withReplacements } from '../../../src/core/import/plan/plan';
 import { countEntries, readEntries } from '../../../src/core/export/export-store';
+import { countAdditions, withReplacements } from '../../../src/core/import/plan/plan';
 import { saveImport } from '../../../src/core/import/store/save-import';
 import { deletePeriod } from '../../../src/core/periods/period-store';
 import { DIARY_RANGE } from '../../../src/core/time/dates';

@@ -3,10 +3,9 @@ import { summarizeDay } from '../../days/day';
 import { goalOn, type Goal } from '../../goals/goal';
 import { daysBetween, type DateKey } from '../../time/dates';
 import { trendKgByDate, trendOf } from '../../trend/diary-trend';
-import { averageOf, dayRow, highestOf, lowestOf, rangeOf, type Column } from '../columns';
-import { leadValue, type Graph } from '../graph';
+import { dayRow, highestOf, lowestOf, rangeOf, type Column } from '../columns';
+import type { Graph } from '../graph';
 import type { GraphSource } from '../source';
-import { inWeeks, WEEK_DAYS } from '../spans';
 
 function readings({ days }: GraphSource, measured: Column, ...lines: Column[]): Graph {
   const { unit, of } = measured;
@@ -83,29 +82,4 @@ export function weightGoal(source: GraphSource): Graph {
   const toGoalKg = latestKg && Math.max(0, latestKg - goalKg(rangeOf(source.days).to));
 
   return { ...graph, headline: { label: 'toGoal', unit: 'kg', value: toGoalKg } };
-}
-
-/** From one week's last weigh-in to the next one's. Weeks with none share the change evenly. */
-export function weightChange({ days, earlierWeighIn }: GraphSource): Graph {
-  let previous = earlierWeighIn;
-
-  const rows = inWeeks(days).map((week) => {
-    const label = rangeOf(week);
-    const weighIns = week.flatMap(({ body }) => body ?? []);
-    const from = previous ?? weighIns[0];
-    const to = weighIns.at(-1);
-    previous = to ?? previous;
-    if (!from || !to || from === to) return { label, values: [null] };
-
-    const weeks = Math.max(1, Math.round(daysBetween(from.date, to.date) / WEEK_DAYS));
-    return { label, values: [(to.weightKg - from.weightKg) / weeks] };
-  });
-
-  const change = { unit: 'kg', isChange: true } as const;
-  return {
-    series: [{ ...change, label: 'change', mark: 'amount', color: 'accent' }],
-    rows,
-    headline: { ...change, label: 'weeklyAverage', value: averageOf(rows.map(leadValue)) },
-    figures: [],
-  };
 }

@@ -1,6 +1,7 @@
 import type { Swatch } from '../../appearance/swatches';
 import { intakeKcalOf, type FoodEntry } from '../../entries/food-entry';
-import { dailyAverage, foodByDay, type Column } from '../columns';
+import { sum, wholePercents } from '../../numbers/numbers';
+import { dailyAverage, daysCounted, foodByDay, type Column } from '../columns';
 import type { Graph, Label, Series } from '../graph';
 import type { GraphSource } from '../source';
 
@@ -41,7 +42,7 @@ function stacked(source: GraphSource, parts: readonly Part[]): Graph {
   return {
     ...foodByDay(source, [TOTAL, ...columns]),
     headline: dailyAverage(source, TOTAL),
-    figures: [],
+    figures: [daysCounted(source)],
   };
 }
 
@@ -51,19 +52,18 @@ export const entriesOf = ({ days }: GraphSource) =>
 
 export const SHARE: Series = { label: 'share', unit: 'share', mark: 'amount' };
 
-export const percentOf = (part: number, whole: number) => (whole > 0 ? (100 * part) / whole : null);
-
 function shares(source: GraphSource, parts: readonly Part[]): Graph {
   const entries = entriesOf(source);
-  const totalKcal = intakeKcalOf(entries);
+  const kcals = parts.map(({ holds }) => intakeKcalOf(entries.filter(holds)));
+  const percents = wholePercents(kcals);
 
   return {
     series: [SHARE, TOTAL],
-    rows: parts.flatMap(({ holds, ...part }) => {
-      const kcal = intakeKcalOf(entries.filter(holds));
-      return kcal > 0 ? { ...part, values: [percentOf(kcal, totalKcal), kcal] } : [];
+    rows: parts.flatMap(({ label, color }, index) => {
+      const kcal = kcals[index];
+      return kcal ? { label, color, values: [percents[index] ?? 0, kcal] } : [];
     }),
-    headline: { label: 'total', unit: 'kcal', value: totalKcal },
+    headline: { label: 'total', unit: 'kcal', value: sum(kcals) },
     figures: [],
   };
 }

@@ -14,7 +14,7 @@ import type { GraphDay, GraphSource } from '../source';
 const isActive = ({ exercises }: GraphDay) => exercises.length > 0;
 
 function exerciseByDay(source: GraphSource, measured: Column): Graph {
-  const { days, today } = source;
+  const { days } = source;
   const { unit } = measured;
   const activeDays = days.filter(isActive);
 
@@ -24,7 +24,6 @@ function exerciseByDay(source: GraphSource, measured: Column): Graph {
   const of = (day: GraphDay) => (isKnown(day) ? measured.of(day) : null);
   const column: Column = { ...measured, of, mark: 'amount', color: 'teal' };
   const weekRow = (week: GraphDay[]) => ({ label: rangeOf(week), values: [totalOf(week.map(of))] });
-  const pastDays = activeDays.filter(({ date }) => date < today);
 
   return {
     series: [column],
@@ -33,7 +32,7 @@ function exerciseByDay(source: GraphSource, measured: Column): Graph {
     headline: { label: 'total', unit, value: totalOf(days.map(of)) },
     figures: [
       dayCount('daysActive', activeDays.length),
-      { label: 'perActiveDay', unit, value: averageOf(pastDays.map(of)) },
+      { label: 'perActiveDay', unit, value: averageOf(activeDays.map(of)) },
     ],
   };
 }

@@ -1,10 +1,10 @@
 import { intakeKcalOf, type FoodEntry } from '../../entries/food-entry';
 import { totalNutrient } from '../../foods/serving';
-import { roundUp } from '../../numbers/numbers';
-import { dailyAverage, foodByDay, totalOf, type Column } from '../columns';
+import { roundUp, wholePercents } from '../../numbers/numbers';
+import { dailyAverage, daysCounted, foodByDay, totalOf, type Column } from '../columns';
 import type { Graph } from '../graph';
 import type { GraphSource } from '../source';
-import { entriesOf, percentOf, SHARE } from './breakdown';
+import { entriesOf, SHARE } from './breakdown';
 
 /** The kcal in a gram are Atwater's general factors. */
 const MACROS = [
@@ -36,18 +36,24 @@ export function pfcTotals(source: GraphSource): Graph {
     unit: 'grams',
     of: ({ date }) => totalOf(gramsOn.get(date) ?? []),
   };
-  const macros = MACROS.map(({ nutrient, color }, index): Column => ({
-    label: { nutrient },
+  const columnOf = (index: 0 | 1 | 2): Column => ({
+    label: { nutrient: MACROS[index].nutrient },
     unit: 'grams',
     mark: 'amount',
-    color,
+    color: MACROS[index].color,
     of: ({ date }) => gramsOn.get(date)?.[index] ?? null,
-  }));
+  });
+  const [protein, fat, carbs] = [columnOf(0), columnOf(1), columnOf(2)];
+
+  function averageOf(column: Column) {
+    const average = dailyAverage(source, column);
+    return { ...average, label: column.label, basis: average.label };
+  }
 
   return {
-    ...foodByDay(source, [total, ...macros, KNOWN]),
-    headline: dailyAverage(source, total),
-    figures: macros.map((macro) => ({ ...dailyAverage(source, macro), label: macro.label })),
+    ...foodByDay(source, [total, protein, fat, carbs, KNOWN]),
+    headline: averageOf(protein),
+    figures: [averageOf(fat), averageOf(carbs), daysCounted(source)],
     note: { knownPercent: knownPercent(entriesOf(source)) },
   };
 }
@@ -59,10 +65,11 @@ export function pfcShare(source: GraphSource): Graph {
     const grams = totalNutrient(entries, nutrient).amount;
     return { label: { nutrient }, color, grams, kcal: grams && grams * kcalPerGram };
   });
-  const totalKcal = totalOf(slices.map(({ kcal }) => kcal)) ?? 0;
-  const rows = slices.map(({ grams, kcal, ...slice }) => ({
+  const percents = wholePercents(slices.map(({ kcal }) => kcal ?? 0));
+  const hasEnergy = slices.some(({ kcal }) => kcal);
+  const rows = slices.map(({ grams, kcal, ...slice }, index) => ({
     ...slice,
-    values: [kcal === null ? null : percentOf(kcal, totalKcal), grams],
+    values: [hasEnergy && kcal !== null ? (percents[index] ?? 0) : null, grams],
   }));
 
   return {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Touchable } from '../../ui/controls/touchable';
-import { Icon, type IconName } from '../../ui/icons/icon';
-import { BAR_TEXT } from '../../ui/layout/large-text';
-import { Row } from '../../ui/layout/layout';
-import { Text } from '../../ui/text/text';
-import { makeStyles } from '../../ui/theme/theme-context';
-import { CENTERED, radius, TOUCH_SIZE } from '../../ui/theme/tokens';
+import { Icon, type IconName } from '../icons/icon';
+import { BAR_TEXT } from '../layout/large-text';
+import { Row } from '../layout/layout';
+import { Text } from '../text/text';
+import { makeStyles } from '../theme/theme-context';
+import { CENTERED, radius, TOUCH_SIZE } from '../theme/tokens';
+import { Touchable } from './touchable';
 
 interface SegmentsProps<Value> {
   label: string;

@@ -1,25 +1,28 @@
 import { StyleSheet, View } from 'react-native';
-import { endOfPage, SPANS } from '../../core/graphs/spans';
+import { SPANS } from '../../core/graphs/spans';
 import type { GraphView } from '../../core/graphs/view';
-import { DIARY_RANGE, yearOf, type DateKey, type DateRange } from '../../core/time/dates';
+import { DIARY_RANGE, yearOf } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../../queries/device/clock';
 import { Chip } from '../../ui/controls/chip';
+import { Segments } from '../../ui/controls/segments';
 import { Row } from '../../ui/layout/layout';
 import { Pager } from '../../ui/paging/pager';
 import { space } from '../../ui/theme/tokens';
 import { rangeText } from './graph-text';
-import { Segments } from './segments';
+import type { GraphPages } from './use-graph-pages';
+
+type Choices = Pick<GraphView, 'span' | 'isTable'>;
 
 interface GraphControlsProps {
-  view: GraphView;
-  range: DateRange;
-  today: DateKey;
-  onChange: (changes: Partial<GraphView>) => unknown;
-  onEndOn: (date: DateKey) => void;
+  view: Choices;
+  pages: GraphPages;
+  onChange: (changes: Partial<Choices>) => unknown;
 }
 
-export function GraphControls({ view, range, today, onChange, onEndOn }: GraphControlsProps) {
+export function GraphControls({ view, pages: { range, turn }, onChange }: GraphControlsProps) {
   const t = useMessages();
+  const today = useToday();
   const { span, isTable } = view;
   const { from, to } = range;
 
@@ -53,7 +56,7 @@ export function GraphControls({ view, range, today, onChange, onEndOn }: GraphCo
         isSmall
         unit={span}
         canStep={(direction) => (direction < 0 ? from > DIARY_RANGE.from : to < today)}
-        onStep={(direction) => onEndOn(endOfPage(range, span, direction))}
+        onStep={turn}
       />
     </View>
   );

@@ -12,7 +12,11 @@ import { space, TOUCH_SIZE } from '../../../ui/theme/tokens';
 import { cellsOf, figureOf, labelText } from '../graph-text';
 import { RowLink, type RowProps } from '../row-link';
 import { SeriesKey } from '../series-key';
-import { useColumnWidths } from './use-column-widths';
+import type { Columns } from './use-columns';
+
+interface TableRowProps extends RowProps {
+  columns: Columns;
+}
 
 function shortLabel(row: GraphRow, t: Messages): string {
   const dates = datesOf(row);
@@ -22,15 +26,14 @@ function shortLabel(row: GraphRow, t: Messages): string {
 }
 
 /** Hidden from screen readers, because each row names its own figures. */
-export function TableHead({ series }: Pick<RowProps, 'series'>) {
+export function TableHead({ series, columns }: Pick<TableRowProps, 'series' | 'columns'>) {
   const t = useMessages();
   const styles = useStyles();
-  const columns = useColumnWidths(series);
 
   return (
     <Row aria-hidden align="flex-end" style={styles.head}>
       <Column style={columns.label} />
-      {series.map((each, column) => (
+      {series.slice(columns.start, columns.end).map((each, column) => (
         <Column key={column} align="flex-end" style={columns.figure}>
           <Text bold variant="micro" numberOfLines={2} style={styles.name}>
             {labelText(each.label, t)}
@@ -49,19 +52,20 @@ export function TableHead({ series }: Pick<RowProps, 'series'>) {
   );
 }
 
-export function TableRow(props: RowProps) {
+export function TableRow({ columns, ...props }: TableRowProps) {
   const t = useMessages();
   const styles = useStyles();
   const { row, series } = props;
-  const columns = useColumnWidths(series);
+  const cells = cellsOf(row, series, t).slice(columns.start, columns.end);
 
   return (
     <RowLink {...props} style={styles.row}>
       <Text variant="caption" style={columns.label}>
         {shortLabel(row, t)}
       </Text>
-      {cellsOf(row, series, t).map(({ value, unit }, column) => {
-        const status = column === 0 ? row.status : undefined;
+      {cells.map(({ value, unit }, column) => {
+        const isLead = columns.start + column === 0;
+        const status = isLead ? row.status : undefined;
         const isOver = status === 'over' && unit === 'kcal';
         const color = isOver ? 'overText' : 'text';
 
@@ -69,7 +73,7 @@ export function TableRow(props: RowProps) {
           <Row key={column} justify="flex-end" style={[styles.cell, columns.figure]}>
             {isOver && <Icon name="over" size={8} color="overText" />}
             {status === 'incomplete' && <Icon name="incomplete" size={11} color="muted" />}
-            <Figure variant="label" bold={column === 0} color={color} value={value} />
+            <Figure variant="label" bold={isLead} color={color} value={value} />
           </Row>
         );
       })}
@@ -86,6 +90,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  name: { maxWidth: '100%', textAlign: 'right' },
+  name: { maxWidth: '100%', paddingLeft: space.xs, textAlign: 'right' },
   cell: { gap: 2 },
 }));

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Graph, KeyFigure } from '../../core/graphs/graph';
+import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
 import { Card } from '../../ui/layout/card';
@@ -14,9 +15,11 @@ const statOf = (figure: KeyFigure, t: Messages) => ({
 });
 
 export function Headline(headline: KeyFigure) {
-  const stat = statOf(headline, useMessages());
+  const t = useMessages();
+  const stat = statOf(headline, t);
+  const label = joinDetails(stat.label, headline.basis && labelText(headline.basis, t));
 
-  return <Stat {...stat} variant="figure" centered={false} style={styles.headline} />;
+  return <Stat {...stat} label={label} variant="figure" centered={false} style={styles.headline} />;
 }
 
 export function KeyFigures({ figures }: { figures: readonly KeyFigure[] }) {

@@ -43,6 +43,9 @@ function axisLabels(rows: readonly GraphRow[], span: Span, t: Messages): string[
 /** The room around the marks is fixed, so that a touch can be placed without asking echarts. */
 export const INSETS = { top: 30, right: 42, bottom: 36, left: 6 };
 
+/** The share of the date axis that half a label can take. */
+const EDGE_SHARE = 0.06;
+
 /** The share of the value axis, on each side of the target, that its label covers. */
 const TARGET_LABEL_SHARE = 0.14;
 
@@ -71,6 +74,9 @@ export function plotOption(plot: Plot): EChartsOption {
         axisTick: { show: false },
         axisLabel: {
           ...text,
+          // Centred under a narrow first row, a label would reach past the chart's edge.
+          alignMinLabel:
+            labels.findIndex(Boolean) + 0.5 < rows.length * EDGE_SHARE ? 'left' : 'center',
           customValues: labels.flatMap((label, index) => (label ? [index] : [])),
         },
       },
