@@ -165,7 +165,7 @@ describe('sizes', () => {
   test('are not invented for a store', async () => {
     const { foods } = await importRows(menuRow('月まん').replace('chain', 'store'));
 
-    expect(foods.map(labelsOf)).toEqual([['表示の1食分']]);
+    expect(foods.map(labelsOf)).toEqual([['1食分']]);
   });
 });
 

@@ -9,8 +9,8 @@ seven-salad-chicken-plain:
   source: https://www.sej.co.jp/products/a/item/250701/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 114, proteinG: 24.1, fatG: null, carbG: 0, saltG: 1.1 }
 
@@ -22,8 +22,8 @@ seven-salad-chicken-herb:
   source: https://www.sej.co.jp/products/a/item/250595/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 109, proteinG: 24, fatG: 1.4, carbG: 0, saltG: 1.3 }
 
@@ -35,8 +35,8 @@ seven-salad-chicken-smoked:
   source: https://www.sej.co.jp/products/a/item/250593/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 117, proteinG: 26, fatG: 1.3, carbG: 0, saltG: 1.9 }
 
@@ -48,8 +48,8 @@ seven-salad-chicken-bar:
   source: https://www.sej.co.jp/products/a/item/251065/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 60, proteinG: 12.2, fatG: 1.2, carbG: 0, saltG: 0.8 }
 
@@ -63,8 +63,8 @@ seven-tuna-mayo-rice-ball:
   source: https://www.sej.co.jp/products/a/item/041909/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 258, proteinG: 5.2, fatG: 10.6, carbG: 36.5, saltG: 1.2 }
 
@@ -78,8 +78,8 @@ seven-grilled-salmon-rice-ball:
   source: https://www.sej.co.jp/products/a/item/047626/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 179, proteinG: 4.7, fatG: 1.4, carbG: 37.9, saltG: 1 }
 
@@ -93,8 +93,8 @@ seven-mentaiko-rice-ball:
   source: https://www.sej.co.jp/products/a/item/041910/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 173, proteinG: 5.1, fatG: 0.8, carbG: 37.2, saltG: 1.5 }
 
@@ -108,8 +108,8 @@ seven-kelp-rice-ball:
   source: https://www.sej.co.jp/products/a/item/041956/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 176, proteinG: 3.3, fatG: 1.4, carbG: 38.7, saltG: 1 }
 
@@ -123,8 +123,8 @@ seven-pickled-plum-rice-ball:
   source: https://www.sej.co.jp/products/a/item/041917/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 166, proteinG: 2.9, fatG: 0.8, carbG: 37.8, saltG: 1.6 }
 
@@ -136,8 +136,8 @@ seven-egg-sandwich:
   source: https://www.sej.co.jp/products/a/item/052879/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 397, proteinG: 11.3, fatG: 28.6, carbG: 24, saltG: 1.2 }
 
@@ -149,8 +149,8 @@ seven-mixed-sandwich:
   source: https://www.sej.co.jp/products/a/item/052890/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 287, proteinG: 10.9, fatG: 14.1, carbG: 29.9, saltG: 1.3 }
 
@@ -162,8 +162,8 @@ seven-crisp-lettuce-sandwich:
   source: https://www.sej.co.jp/products/a/item/053098/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 269, proteinG: 10.3, fatG: 14.1, carbG: 26.2, saltG: 1.5 }
 
@@ -175,8 +175,8 @@ seven-ham-sandwich:
   source: https://www.sej.co.jp/products/a/item/053583/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 355, proteinG: 12.2, fatG: 20.5, carbG: 31.2, saltG: 1.8 }
 
@@ -188,8 +188,8 @@ seven-high-protein-chicken-and-chili:
   source: https://www.sej.co.jp/products/a/item/053133/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 284, proteinG: 26.9, fatG: 9.2, carbG: 25.3, saltG: 2.7 }
 
@@ -201,8 +201,8 @@ seven-ham-and-cheese-burrito:
   source: https://www.sej.co.jp/products/a/item/053053/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 271, proteinG: 15.7, fatG: 11.2, carbG: 27.3, saltG: 1.3 }
 
@@ -215,8 +215,8 @@ seven-steamed-pork-bun:
   source: https://www.sej.co.jp/products/a/item/150092/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 212, proteinG: 6.6, fatG: 6.4, carbG: 32.6, saltG: 0.7 }
 
@@ -228,8 +228,8 @@ seven-steamed-pizza-bun:
   source: https://www.sej.co.jp/products/a/item/150129/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 194, proteinG: 6.8, fatG: 5.7, carbG: 29.6, saltG: 0.8 }
 
@@ -241,8 +241,8 @@ seven-steamed-red-bean-bun:
   source: https://www.sej.co.jp/products/a/item/150582/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 210, proteinG: 5.7, fatG: 2, carbG: 43.4, saltG: 0.2 }
 
@@ -253,8 +253,8 @@ seven-spice-chicken:
   source: https://www.sej.co.jp/products/a/item/150071/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 200, proteinG: 14.2, fatG: 11, carbG: 11.2, saltG: 1.3 }
 
@@ -266,8 +266,8 @@ seven-big-pork-frankfurter:
   source: https://www.sej.co.jp/products/a/item/150471/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 288, proteinG: 10.5, fatG: 23.7, carbG: 8, saltG: 1.9 }
 
@@ -280,8 +280,8 @@ seven-beef-croquette:
   source: https://www.sej.co.jp/products/a/item/150587/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 224, proteinG: 3.1, fatG: 15.5, carbG: 18.6, saltG: 0.6 }
 
@@ -294,8 +294,8 @@ seven-gold-hamburg-steak:
   source: https://www.sej.co.jp/products/a/item/101463/
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 388, proteinG: 18.1, fatG: 27, carbG: 19.4, saltG: 2.9 }
 
@@ -307,8 +307,8 @@ seven-oden-daikon:
   source: https://www.sej.co.jp/products/a/item/120037/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 8, proteinG: 0.3, fatG: 0.1, carbG: 2, saltG: 0.2 }
 
@@ -320,8 +320,8 @@ seven-oden-egg:
   source: https://www.sej.co.jp/products/a/item/120069/
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 77, proteinG: 6.7, fatG: 4.9, carbG: 1.4, saltG: 0.6 }
 

@@ -8,8 +8,8 @@ familymart-famichiki:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 251.7, proteinG: 12.7, fatG: 15.7, carbG: 14.8, saltG: 1.3 }
 
@@ -20,8 +20,8 @@ familymart-spicy-chicken:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 207, proteinG: 9.5, fatG: 12.2, carbG: 14.7, saltG: 1.2 }
 
@@ -33,8 +33,8 @@ familymart-crispy-chicken-plain:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 183.1, proteinG: 12.2, fatG: 9.6, carbG: 11.9, saltG: 1.4 }
 
@@ -45,8 +45,8 @@ familymart-corn-dog:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 335, proteinG: 7, fatG: 18.1, carbG: 35.8, saltG: 1.8 }
 
@@ -58,8 +58,8 @@ familymart-jumbo-frankfurter:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 256, proteinG: 11.5, fatG: 20.5, carbG: 6.4, saltG: 1.9 }
 
@@ -72,8 +72,8 @@ familymart-steamed-pork-bun:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 221, proteinG: 6.4, fatG: 8.2, carbG: 30.3, saltG: 0.9 }
 
@@ -86,8 +86,8 @@ familymart-steamed-pizza-bun:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 202, proteinG: 5.8, fatG: 6.7, carbG: 29.6, saltG: 0.9 }
 
@@ -102,8 +102,8 @@ familymart-tuna-mayo-rice-ball:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 219, proteinG: 3.8, fatG: 6, carbG: 38, saltG: 0.9 }
 
@@ -118,8 +118,8 @@ familymart-salmon-rice-ball:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 170, proteinG: 4.1, fatG: 1.6, carbG: 35.1, saltG: 1.2 }
 
@@ -134,8 +134,8 @@ familymart-mentaiko-rice-ball:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 174, proteinG: 4, fatG: 1.3, carbG: 37, saltG: 1.1 }
 
@@ -147,8 +147,8 @@ familymart-spam-musubi-with-tuna-mayo:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 266, proteinG: 7.3, fatG: 10.4, carbG: 36, saltG: 1.2 }
 
@@ -162,8 +162,8 @@ familymart-salted-rice-ball:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 186, proteinG: 2.6, fatG: 1.1, carbG: 41.7, saltG: 1 }
 
@@ -176,8 +176,8 @@ familymart-mixed-sandwich:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 299, proteinG: 10.3, fatG: 13.8, carbG: 34.3, saltG: 1.5 }
 
@@ -189,8 +189,8 @@ familymart-high-protein-salad-chicken-roll:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 310, proteinG: 23, fatG: 12.4, carbG: 28.8, saltG: 2.3 }
 
@@ -202,8 +202,8 @@ familymart-cafe-frappe:
   source: https://www.family.co.jp/goods/safety.html
   asOf: 2026-10
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 172, proteinG: 2.4, fatG: 7.8, carbG: 23.3, saltG: 0.1 }
 
@@ -227,8 +227,8 @@ lawson-karaage-kun-red:
   source: https://www.lawson.co.jp/recommend/original/detail/1390564_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 225, proteinG: 14.3, fatG: 15.1, carbG: 8.1, saltG: 1.7 }
 
@@ -241,8 +241,8 @@ lawson-karaage-kun-cheese:
   source: https://www.lawson.co.jp/recommend/original/detail/1390565_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 249, proteinG: 14.6, fatG: 17.5, carbG: 8.4, saltG: 1.7 }
 
@@ -267,8 +267,8 @@ lawson-premium-roll-cake:
   source: https://www.lawson.co.jp/recommend/allergy/detail/index.html
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 205, proteinG: 2.6, fatG: 15.2, carbG: 14.5, saltG: 0.09 }
 
@@ -281,8 +281,8 @@ lawson-baschee-basque-style-cheesecake:
   source: https://www.lawson.co.jp/recommend/allergy/detail/index.html
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 235, proteinG: 4.5, fatG: 15.4, carbG: 19.6, saltG: 0.33 }
 
@@ -294,8 +294,8 @@ lawson-doramocchi-red-bean-and-cream:
   source: https://www.lawson.co.jp/recommend/original/detail/1491618_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 252, proteinG: 4.5, fatG: 8.1, carbG: 41.4, saltG: 0.3 }
 
@@ -308,8 +308,8 @@ lawson-big-twin-cream-puff:
   source: https://www.lawson.co.jp/recommend/original/detail/1509525_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 334, proteinG: 4.3, fatG: 22.8, carbG: 27.9, saltG: 0.3 }
 
@@ -322,8 +322,8 @@ lawson-bran-bread:
   source: https://www.lawson.co.jp/recommend/original/detail/1494935_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 66, proteinG: 6.1, fatG: 2.6, carbG: 7.1, saltG: 0.3 }
 
@@ -337,8 +337,8 @@ lawson-tuna-mayo-rice-ball:
   source: https://www.lawson.co.jp/recommend/original/detail/1507601_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 226, proteinG: 4.2, fatG: 7.7, carbG: 35.7, saltG: 1.18 }
 
@@ -352,8 +352,8 @@ lawson-salmon-rice-ball:
   source: https://www.lawson.co.jp/recommend/original/detail/1507600_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 174, proteinG: 4.8, fatG: 1.9, carbG: 35.1, saltG: 1.19 }
 
@@ -365,8 +365,8 @@ lawson-egg-sandwich:
   source: https://www.lawson.co.jp/recommend/allergy/detail/index.html
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 302, proteinG: 9.3, fatG: 19, carbG: 24.1, saltG: 1.67 }
 
@@ -378,8 +378,8 @@ lawson-mixed-sandwich:
   source: https://www.lawson.co.jp/recommend/allergy/detail/index.html
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 310, proteinG: 10.9, fatG: 16.8, carbG: 29.5, saltG: 1.95 }
 
@@ -392,8 +392,8 @@ lawson-steamed-pork-bun:
   source: https://www.lawson.co.jp/recommend/original/detail/1508860_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 237, proteinG: 9.3, fatG: 6.9, carbG: 35.2, saltG: 1 }
 
@@ -404,8 +404,8 @@ lawson-green-smoothie:
   source: https://www.lawson.co.jp/recommend/original/detail/1453015_1996.html
   asOf: 2025-09
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 79, proteinG: 0.8, fatG: 0, carbG: 19.6, saltG: 0.09 }
 
@@ -419,8 +419,8 @@ ministop-hokkaido-milk-soft-serve:
   source: https://www.ministop.co.jp/syohin/products/detail046290.html
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 200, proteinG: 5.2, fatG: 7.4, carbG: 28.2, saltG: 0.3 }
 
@@ -433,7 +433,7 @@ ministop-halo-halo-strawberry-and-condensed-milk:
   source: https://www.ministop.co.jp/syohin/products/detail029476.html
   asOf: 2026-05
   portions:
-    - ja: 表示の1食分
-      en: 1 serving as labelled
+    - ja: 1食分
+      en: 1 serving
       usual: true
       figures: { kcal: 174, proteinG: 3, fatG: 4.5, carbG: 30.4, saltG: 0.1 }

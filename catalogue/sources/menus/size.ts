@@ -1,13 +1,10 @@
 import type { Localized } from '../../../src/core/text/language';
-import { bareWeight, type CataloguePortion } from '../../catalogue-food';
+import { bareWeight, ONE_SERVING, type CataloguePortion } from '../../catalogue-food';
 import { rewrite, type Rewrites } from '../../names/rewrite';
 import { inItsLanguage } from '../../names/tidy-text';
 import type { MenuRow } from './read-sheet';
 
 const ONE_ORDER = { ja: '1品', en: '1 serving' };
-
-/** A shop's table seldom says whether its figures are for the pack or for a piece. */
-const AS_LABELLED = { ja: '表示の1食分', en: '1 serving as labelled' };
 
 const SIZES: readonly Localized[] = [
   { ja: 'ミニ', en: 'Mini' },
@@ -66,7 +63,8 @@ function labelOf(size: string): Partial<Localized> {
 
 export function portionOf({ size, serving, kind }: MenuRow, isOnlySize: boolean): CataloguePortion {
   const text = rewrite(size, SPELLINGS);
-  const unsized = kind === 'chain' ? ONE_ORDER : AS_LABELLED;
+  // A shop's table seldom says whether its figures are for the pack or for a piece.
+  const unsized = kind === 'chain' ? ONE_ORDER : ONE_SERVING;
   const weight = WHOLE_WEIGHT.exec(text)?.groups;
   const grams = Number(weight?.grams);
 
