@@ -2,6 +2,7 @@ import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { countingIn, NO_ROOM } from '../checks/left-out';
 import { writeDatabase } from '../database/write-database';
 import { importersOf } from '../sources/importers';
+import { completeList } from '../sources/list/complete-list';
 import { foodsOfList } from '../sources/list/foods-of-list';
 import { readList } from '../sources/list/read-list';
 import type { Inputs } from './inputs';
@@ -23,7 +24,7 @@ export async function buildCatalogue(
   inputs: Inputs,
   edition: string,
 ): Promise<Build> {
-  const list = await readList(inputs.listFiles);
+  const list = await completeList(await readList(inputs.listFiles), inputs);
   const ownFoods = foodsOfList(list);
   const kept: Build['kept'] = { 'Own list': ownFoods.length };
   const dropped: Build['dropped'] = {};

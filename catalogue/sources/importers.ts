@@ -7,7 +7,6 @@ import { importFndds } from './fndds/import';
 import { checkMenuItems } from './list/check-menu-items';
 import type { FoodList } from './list/entry';
 import { importMenus } from './menus/import';
-import { checkCitations } from './mext/check-citations';
 import { foodsOfTable } from './mext/foods-of-table';
 import { readMextTable } from './mext/read-table';
 import { importOpenFoodFacts } from './open-food-facts/import';
@@ -24,7 +23,6 @@ export function importersOf(inputs: Inputs, list: FoodList): Record<string, Impo
     if (inputs.mextWorkbook === null) return [];
 
     const table = await readMextTable(inputs.mextWorkbook);
-    checkCitations(list, table);
     return foodsOfTable(table, await readAloudOnce(), leaveOut);
   }
 

@@ -50,17 +50,30 @@ export async function imported(importFoods, input) {
   return { foods, dropped };
 }
 
+const FURTHER_HEADINGS =
+  'ALC FIB- CA FE K MG ZN FOL VITA_RAE VITD TOCPHA THIA RIBF VITB6A VITB12 VITC'.split(' ');
+
 /** A workbook laid out like MEXT's, with its foods from row 13. */
 export function workbookFile(foods, sheet = '表全体') {
-  const row = (cells) => Array.from({ length: 62 }, (_, column) => cells[column] ?? null);
+  const row = (cells, further = () => null) => [
+    ...Array.from({ length: 62 }, (_, column) => cells[column] ?? null),
+    ...FURTHER_HEADINGS.map(further),
+  ];
   const rows = [
     row({}),
     row({ 1: '食　品　番　号', 61: '備　　考' }),
     row({ 3: '食　品　名' }),
     ...Array.from({ length: 8 }, () => row({})),
-    row({ 6: 'ENERC_KCAL', 9: 'PROT-', 12: 'FAT-', 20: 'CHOCDF-', 60: 'NACL_EQ' }),
-    ...foods.map(({ number, name, kcal = 100, protein = 1, fat = 2, salt = 0.5, remarks }) =>
-      row({ 1: number, 3: name, 6: kcal, 9: protein, 12: fat, 20: 3, 60: salt, 61: remarks }),
+    row(
+      { 6: 'ENERC_KCAL', 9: 'PROT-', 12: 'FAT-', 20: 'CHOCDF-', 60: 'NACL_EQ' },
+      (heading) => heading,
+    ),
+    ...foods.map(
+      ({ number, name, kcal = 100, protein = 1, fat = 2, salt = 0.5, remarks, ...further }) =>
+        row(
+          { 1: number, 3: name, 6: kcal, 9: protein, 12: fat, 20: 3, 60: salt, 61: remarks },
+          (heading) => further[heading] ?? '-',
+        ),
     ),
   ];
   return xlsxFile(rows, { sheet });

@@ -205,6 +205,7 @@ herbal-tea:
   keywords: [カモミールティー, rooibos, peppermint, chamomile, ミントティー]
   fndds: '92306000'
   per100g: { kcal: 1, proteinG: 0, fatG: 0, carbG: 0.2, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.08 }
   portions:
     - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
 
@@ -372,6 +373,7 @@ espresso:
   en: Espresso
   fndds: '92101610'
   per100g: { kcal: 9, proteinG: 0.12, fatG: 0.18, carbG: 1.67, saltG: 0.04 }
+  more: { fibreG: 0, netCarbG: 1.67, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.13 }
   portions:
     - { ja: シングル（30ml）, en: Single (30 ml), grams: 30, usual: true }
 

@@ -28,6 +28,7 @@ beer:
     ]
   mext: '16006'
   per100g: { kcal: 39, proteinG: 0.3, fatG: 0, carbG: 3.1, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 3.1, alcoholG: 3.7, vegetablesG: 0, calciumMg: 3, ironMg: 0 }
   portions:
     - { ja: 350ml缶, en: 350 ml can, grams: 353, usual: true }
     - { ja: 500ml缶, en: 500 ml can, grams: 504 }
@@ -40,6 +41,7 @@ dark-beer:
   en: Dark beer
   mext: '16007'
   per100g: { kcal: 45, proteinG: 0.4, fatG: 0, carbG: 3.6, saltG: 0 }
+  more: { fibreG: 0.2, netCarbG: 3.4, alcoholG: 4.2, vegetablesG: 0, calciumMg: 3, ironMg: 0.1 }
   portions:
     - { ja: 350ml缶, en: 350 ml can, grams: 354, usual: true }
 
@@ -51,6 +53,7 @@ happoshu:
   products: [金麦, きんむぎ, 本麒麟, のどごし生, 淡麗, クリアアサヒ, 麦とホップ]
   mext: '16009'
   per100g: { kcal: 44, proteinG: 0.1, fatG: 0, carbG: 3.6, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 3.6, alcoholG: 4.2, vegetablesG: 0, calciumMg: 4, ironMg: 0 }
   portions:
     - { ja: 350ml缶, en: 350 ml can, grams: 353, usual: true }
     - { ja: 500ml缶, en: 500 ml can, grams: 505 }
@@ -62,6 +65,7 @@ alcohol-free-beer:
   products: [オールフリー, ドライゼロ, グリーンズフリー]
   mext: '16058'
   per100g: { kcal: 5, proteinG: 0.1, fatG: 0, carbG: 1.2, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 1.2, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 350ml缶, en: 350 ml can, grams: 352, usual: true }
 
@@ -72,6 +76,7 @@ chuhai:
   products: [檸檬堂, こだわり酒場]
   mext: '16059'
   per100g: { kcal: 51, proteinG: 0, fatG: 0, carbG: 2.9, saltG: 0 }
+  more: { fibreG: 0.1, netCarbG: 2.8, alcoholG: 5.6, vegetablesG: 0, calciumMg: 1, ironMg: 0 }
   portions:
     - { ja: 350ml缶, en: 350 ml can, grams: 350, usual: true }
     - { ja: 500ml缶, en: 500 ml can, grams: 500 }
@@ -83,6 +88,7 @@ sake:
   also: [酒, お酒, おさけ, 清酒, 熱燗, あつかん, 冷酒, れいしゅ, nihonshu]
   mext: '16001'
   per100g: { kcal: 107, proteinG: 0.4, fatG: 0, carbG: 4.9, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 4.9, alcoholG: 12.3, vegetablesG: 0, calciumMg: 3, ironMg: 0 }
   portions:
     - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
     - { ja: おちょこ1杯, en: 1 small cup, grams: 36 }
@@ -95,6 +101,7 @@ red-wine:
   keywords: [merlot, cabernet, malbec, shiraz, pinot noir, ボジョレー]
   mext: '16011'
   per100g: { kcal: 68, proteinG: 0.2, fatG: 0, carbG: 1.5, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 1.5, alcoholG: 9.3, vegetablesG: 0, calciumMg: 7, ironMg: 0.4 }
   portions:
     - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
     - { ja: ボトル1本（750ml）, en: 1 bottle (750 ml), grams: 747 }
@@ -106,6 +113,7 @@ white-wine:
   keywords: [chardonnay, sauvignon blanc, riesling, pinot grigio, シャルドネ]
   mext: '16010'
   per100g: { kcal: 75, proteinG: 0.1, fatG: 0, carbG: 2, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 2, alcoholG: 9.1, vegetablesG: 0, calciumMg: 8, ironMg: 0.3 }
   portions:
     - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
     - { ja: ボトル1本（750ml）, en: 1 bottle (750 ml), grams: 748 }
@@ -119,6 +127,7 @@ shochu:
   products: [黒霧島, いいちこ, 鏡月, チャミスル]
   mext: '16015'
   per100g: { kcal: 144, proteinG: 0, fatG: 0, carbG: 0, saltG: null }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 20.5, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 1杯分（90ml）, en: 1 drink (90 ml), grams: 87, usual: true }
     - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 175 }
@@ -129,6 +138,7 @@ awamori:
   en: Awamori
   mext: '16060'
   per100g: { kcal: 206, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 29.3, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 1杯分（60ml）, en: 1 drink (60 ml), grams: 58, usual: true }
 
@@ -139,6 +149,7 @@ whisky:
   products: [ブラックニッカ, ジムビーム, ジャックダニエル, jack daniels, jameson]
   mext: '16016'
   per100g: { kcal: 234, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 33.4, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: シングル, en: Single, grams: 29, usual: true }
     - { ja: ダブル, en: Double, grams: 57 }
@@ -151,6 +162,7 @@ umeshu:
   keywords: [ロック, ソーダ割り, 杏露酒, ゆず酒, 果実酒]
   mext: '16022'
   per100g: { kcal: 155, proteinG: 0.1, fatG: 0, carbG: 20.7, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 20.7, alcoholG: 10.2, vegetablesG: 0, calciumMg: 1, ironMg: 0 }
   portions:
     - { ja: 1杯分（60ml）, en: 1 drink (60 ml), grams: 62, usual: true }
 
@@ -163,6 +175,7 @@ highball:
     ingredientsG: { whisky: 38 }
     waterG: 262
     cookedG: 300
+    mixedDrink: true
   portions:
     - { ja: 1杯（300ml）, en: 1 glass (300 ml), grams: 300, usual: true }
 
@@ -173,6 +186,7 @@ junmai:
   keywords: [日本酒]
   mext: '16002'
   per100g: { kcal: 102, proteinG: 0.4, fatG: 0, carbG: 3.6, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 3.6, alcoholG: 12.3, vegetablesG: 0, calciumMg: 3, ironMg: 0.1 }
   portions:
     - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
     - { ja: おちょこ1杯（30ml）, en: 1 small cup (30 ml), grams: 30 }
@@ -185,6 +199,7 @@ ginjo:
   keywords: [日本酒]
   mext: '16004'
   per100g: { kcal: 103, proteinG: 0.3, fatG: 0, carbG: 3.6, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 3.6, alcoholG: 12.5, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
     - { ja: おちょこ1杯（30ml）, en: 1 small cup (30 ml), grams: 30 }
@@ -196,6 +211,7 @@ stout:
   products: [ギネス, guinness]
   mext: '16008'
   per100g: { kcal: 62, proteinG: 0.5, fatG: 0, carbG: 4.9, saltG: 0 }
+  more: { fibreG: 0.3, netCarbG: 4.6, alcoholG: 5.9, vegetablesG: 0, calciumMg: 3, ironMg: 0.1 }
   portions:
     - { ja: グラス1杯（330ml）, en: 1 glass (330 ml), grams: 336, usual: true }
 
@@ -205,6 +221,7 @@ rose-wine:
   also: [ロゼ]
   mext: '16012'
   per100g: { kcal: 71, proteinG: 0.1, fatG: 0, carbG: 4, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 4, alcoholG: 8.5, vegetablesG: 0, calciumMg: 10, ironMg: 0.4 }
   portions:
     - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
 
@@ -214,6 +231,7 @@ shaoxing:
   en: Shaoxing wine
   mext: '16013'
   per100g: { kcal: 126, proteinG: 1.7, fatG: 0, carbG: 5.1, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 5.1, alcoholG: 14.1, vegetablesG: 0, calciumMg: 25, ironMg: 0.3 }
   portions:
     - { ja: グラス1杯（90ml）, en: 1 glass (90 ml), grams: 91, usual: true }
 
@@ -223,6 +241,7 @@ brandy:
   also: [コニャック]
   mext: '16017'
   per100g: { kcal: 234, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 33.4, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: シングル（30ml）, en: Single (30 ml), grams: 29, usual: true }
 
@@ -232,6 +251,7 @@ vodka:
   also: [ウオツカ]
   mext: '16018'
   per100g: { kcal: 237, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 33.8, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: シングル（30ml）, en: Single (30 ml), grams: 29, usual: true }
 
@@ -240,6 +260,7 @@ gin:
   en: Gin
   mext: '16019'
   per100g: { kcal: 280, proteinG: 0, fatG: 0, carbG: 0.1, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 40, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: シングル（30ml）, en: Single (30 ml), grams: 28, usual: true }
 
@@ -249,6 +270,7 @@ rum:
   en: Rum
   mext: '16020'
   per100g: { kcal: 237, proteinG: 0, fatG: 0, carbG: 0.1, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 33.8, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: シングル（30ml）, en: Single (30 ml), grams: 29, usual: true }
 
@@ -258,6 +280,7 @@ curacao:
   also: [リキュール]
   mext: '16028'
   per100g: { kcal: 319, proteinG: 0, fatG: 0, carbG: 26.4, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 26.4, alcoholG: 30.5, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: シングル（30ml）, en: Single (30 ml), grams: 32, usual: true }
 
@@ -267,6 +290,7 @@ sparkling-wine:
   also: [シャンパン, シャンパーニュ, champagne, prosecco]
   fndds: '93401005'
   per100g: { kcal: 75, proteinG: 0.07, fatG: 0, carbG: 2.31, saltG: 0.01 }
+  more: { fibreG: 0, netCarbG: 2.31, alcoholG: 9.5, vegetablesG: 0, calciumMg: 9, ironMg: 0.3 }
   portions:
     - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
 
@@ -275,6 +299,7 @@ tequila:
   en: Tequila
   fndds: '93505100'
   per100g: { kcal: 231, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 33.4, vegetablesG: 0, calciumMg: 0, ironMg: 0.04 }
   portions:
     - { ja: ショット1杯（30ml）, en: 1 shot (30 ml), grams: 28, usual: true }
 
@@ -285,6 +310,7 @@ fruit-liqueur:
   also: [カシスリキュール]
   fndds: '93201000'
   per100g: { kcal: 279, proteinG: 0, fatG: 0.11, carbG: 33.2, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 33.2, alcoholG: 21, vegetablesG: 0, calciumMg: 0, ironMg: 0.04 }
   portions:
     - { ja: シングル（30ml）, en: Single (30 ml), grams: 34, usual: true }
 
@@ -293,6 +319,7 @@ coffee-liqueur:
   en: Coffee liqueur
   fndds: '93202000'
   per100g: { kcal: 336, proteinG: 0.1, fatG: 0.3, carbG: 46.8, saltG: 0.02 }
+  more: { fibreG: 0, netCarbG: 46.8, alcoholG: 21.7, vegetablesG: 0, calciumMg: 1, ironMg: 0.06 }
   portions:
     - { ja: シングル（30ml）, en: Single (30 ml), grams: 34, usual: true }
 
@@ -307,6 +334,7 @@ shochu-and-water:
     ingredientsG: { shochu: 87 }
     waterG: 90
     cookedG: 175
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（180ml）, en: 1 glass (180 ml), grams: 175, usual: true }
 
@@ -318,6 +346,7 @@ oolong-hai:
   recipe:
     ingredientsG: { shochu: 68, oolong-tea: 230 }
     cookedG: 295
+    mixedDrink: true
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 295, usual: true }
 
@@ -329,6 +358,7 @@ green-tea-hai:
   recipe:
     ingredientsG: { shochu: 68, green-tea: 230 }
     cookedG: 295
+    mixedDrink: true
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 295, usual: true }
 
@@ -341,6 +371,7 @@ plain-chuhai:
   recipe:
     ingredientsG: { shochu: 80, sparkling-water: 258, lemon-juice: 5, sugar: 9 }
     cookedG: 350
+    mixedDrink: true
   portions:
     - { ja: 1缶（350ml）, en: 1 can (350 ml), grams: 350, usual: true }
     - { ja: 1缶（500ml）, en: 1 can (500 ml), grams: 500 }
@@ -354,6 +385,7 @@ strong-chuhai:
   recipe:
     ingredientsG: { vodka: 75, sparkling-water: 262, lemon-juice: 10 }
     cookedG: 345
+    mixedDrink: true
   portions:
     - { ja: 1缶（350ml）, en: 1 can (350 ml), grams: 345, usual: true }
     - { ja: 1缶（500ml）, en: 1 can (500 ml), grams: 495 }
@@ -365,6 +397,7 @@ grapefruit-sour:
   recipe:
     ingredientsG: { shochu: 68, grapefruit-juice: 90, sparkling-water: 145 }
     cookedG: 300
+    mixedDrink: true
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 300, usual: true }
 
@@ -376,6 +409,7 @@ umeshu-soda:
   recipe:
     ingredientsG: { umeshu: 73, sparkling-water: 130 }
     cookedG: 200
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
 
@@ -386,6 +420,7 @@ gin-and-tonic:
   recipe:
     ingredientsG: { gin: 38, tonic-water: 160, lemon-juice: 4 }
     cookedG: 200
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
 
@@ -397,6 +432,7 @@ cassis-orange:
   recipe:
     ingredientsG: { fruit-liqueur: 34, orange-juice: 155 }
     cookedG: 185
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（180ml）, en: 1 glass (180 ml), grams: 185, usual: true }
 
@@ -407,6 +443,7 @@ moscow-mule:
   recipe:
     ingredientsG: { vodka: 40, ginger-ale: 150, lemon-juice: 10 }
     cookedG: 200
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
 
@@ -417,6 +454,7 @@ mojito:
   recipe:
     ingredientsG: { rum: 43, sparkling-water: 135, lemon-juice: 15, sugar: 9 }
     cookedG: 200
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
 
@@ -428,6 +466,7 @@ kahlua-milk:
   recipe:
     ingredientsG: { coffee-liqueur: 34, milk: 124 }
     cookedG: 155
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（150ml）, en: 1 glass (150 ml), grams: 155, usual: true }
 
@@ -438,6 +477,7 @@ shandy:
   recipe:
     ingredientsG: { beer: 151, ginger-ale: 154 }
     cookedG: 305
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（300ml）, en: 1 glass (300 ml), grams: 305, usual: true }
 
@@ -447,6 +487,7 @@ sangria:
   recipe:
     ingredientsG: { red-wine: 100, orange-juice: 45, sugar: 6 }
     cookedG: 150
+    mixedDrink: true
   portions:
     - { ja: グラス1杯（150ml）, en: 1 glass (150 ml), grams: 150, usual: true }
 
@@ -458,6 +499,7 @@ whisky-cola:
   recipe:
     ingredientsG: { whisky: 38, cola: 270 }
     cookedG: 305
+    mixedDrink: true
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 305, usual: true }
 
@@ -469,6 +511,7 @@ draft-beer:
   recipe:
     ingredientsG: { beer: 400 }
     cookedG: 400
+    mixedDrink: true
   portions:
     - { ja: 中ジョッキ（400ml）, en: 1 medium mug (400 ml), grams: 400, usual: true }
     - { ja: 大ジョッキ（600ml）, en: 1 large mug (600 ml), grams: 600 }
@@ -491,6 +534,7 @@ light-beer:
     ]
   fndds: '93102000'
   per100g: { kcal: 29, proteinG: 0.24, fatG: 0, carbG: 1.64, saltG: 0.01 }
+  more: { fibreG: 0, netCarbG: 1.64, alcoholG: 3.1, vegetablesG: 0, calciumMg: 4, ironMg: 0.03 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 360, usual: true }
 
@@ -500,6 +544,7 @@ hard-seltzer:
   products: [white claw, truly]
   fndds: '93106600'
   per100g: { kcal: 24, proteinG: 0.07, fatG: 0, carbG: 0.55, saltG: 0.04 }
+  more: { fibreG: 0, netCarbG: 0.55, alcoholG: 3.2, vegetablesG: 0, calciumMg: 4, ironMg: 0.01 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 360, usual: true }
 
@@ -510,6 +555,7 @@ makgeolli:
     ingredientsG: { sake: 60, amazake: 20 }
     waterG: 70
     cookedG: 150
+    mixedDrink: true
   portions:
     - { ja: 1杯, en: 1 cup, grams: 150, usual: true }
 
@@ -518,6 +564,7 @@ hard-cider:
   en: Hard cider
   fndds: '93106500'
   per100g: { kcal: 56, proteinG: 0, fatG: 0, carbG: 5.92, saltG: 0.01 }
+  more: { fibreG: 0, netCarbG: 5.92, alcoholG: 4, vegetablesG: 0, calciumMg: 4, ironMg: 0.06 }
   portions:
     - { ja: 1杯, en: 1 glass, grams: 200, usual: true }
     - { ja: 1本, en: 1 bottle, grams: 360 }
@@ -527,6 +574,7 @@ margarita:
   en: Margarita
   fndds: '93301100'
   per100g: { kcal: 122, proteinG: 0.08, fatG: 0.08, carbG: 16.06, saltG: 0.52 }
+  more: { fibreG: 0, netCarbG: 16.06, alcoholG: 8.2, vegetablesG: 0, calciumMg: 2, ironMg: 0.09 }
   portions:
     - { ja: 1杯, en: 1 glass, grams: 120, usual: true }
 
@@ -535,6 +583,7 @@ martini:
   en: Martini
   fndds: '93301110'
   per100g: { kcal: 201, proteinG: 0.07, fatG: 0, carbG: 0.15, saltG: 0.01 }
+  more: { fibreG: 0, netCarbG: 0.15, alcoholG: 29, vegetablesG: 0, calciumMg: 1, ironMg: 0.09 }
   portions:
     - { ja: 1杯, en: 1 glass, grams: 70, usual: true }
 
@@ -544,6 +593,7 @@ salty-dog:
   recipe:
     ingredientsG: { vodka: 40, grapefruit-juice: 140, salt: 0.5 }
     cookedG: 180
+    mixedDrink: true
   portions:
     - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
 
@@ -554,6 +604,7 @@ cassis-soda:
   recipe:
     ingredientsG: { fruit-liqueur: 45, sparkling-water: 135 }
     cookedG: 180
+    mixedDrink: true
   portions:
     - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
 
@@ -564,6 +615,7 @@ gin-soda:
   recipe:
     ingredientsG: { gin: 40, sparkling-water: 160 }
     cookedG: 200
+    mixedDrink: true
   portions:
     - { ja: 1杯, en: 1 glass, grams: 200, usual: true }
 
@@ -576,6 +628,7 @@ cultured-sour:
   recipe:
     ingredientsG: { shochu: 70, cultured-syrup: 40, sparkling-water: 240 }
     cookedG: 350
+    mixedDrink: true
   portions:
     - { ja: 1杯, en: 1 glass, grams: 350, usual: true }
 
@@ -584,6 +637,7 @@ screwdriver:
   en: Screwdriver
   fndds: '93301140'
   per100g: { kcal: 92, proteinG: 0.58, fatG: 0.26, carbG: 7.66, saltG: 0.01 }
+  more: { fibreG: 0.2, netCarbG: 7.46, alcoholG: 8.3, vegetablesG: 0, calciumMg: 43, ironMg: 0.06 }
   portions:
     - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
 
@@ -592,6 +646,7 @@ fuzzy-navel:
   en: Fuzzy navel
   fndds: '93301370'
   per100g: { kcal: 107, proteinG: 0.57, fatG: 0.28, carbG: 16.17, saltG: 0.01 }
+  more: { fibreG: 0.2, netCarbG: 15.97, alcoholG: 5.5, vegetablesG: 0, calciumMg: 42, ironMg: 0.06 }
   portions:
     - { ja: 1杯, en: 1 glass, grams: 180, usual: true }
 
@@ -601,5 +656,6 @@ red-eye:
   recipe:
     ingredientsG: { beer: 150, tomato-juice: 150 }
     cookedG: 300
+    mixedDrink: true
   portions:
     - { ja: 1杯, en: 1 glass, grams: 300, usual: true }

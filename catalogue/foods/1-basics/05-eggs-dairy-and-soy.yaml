@@ -8,6 +8,7 @@ egg:
   staple: true
   mext: '12004'
   per100g: { kcal: 142, proteinG: 12.2, fatG: 10.2, carbG: 0.4, saltG: 0.4 }
+  more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 46, ironMg: 1.5 }
   portions:
     - { ja: M1個, en: 1 medium, grams: 50, usual: true }
     - { ja: L1個, en: 1 large, grams: 60 }
@@ -20,6 +21,7 @@ boiled-egg:
   staple: true
   mext: '12005'
   per100g: { kcal: 134, proteinG: 12.5, fatG: 10.4, carbG: 0.3, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 47, ironMg: 1.5 }
   portions:
     - { ja: 1個, en: 1 egg, grams: 50, usual: true }
 
@@ -31,6 +33,7 @@ fried-egg:
   keywords: [卵, たまご]
   mext: '12021'
   per100g: { kcal: 205, proteinG: 14.8, fatG: 17.6, carbG: 0.3, saltG: 0.5 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 60, ironMg: 2.1 }
   portions:
     - { ja: 卵1個分, en: 1 egg, grams: 45, usual: true }
 
@@ -52,6 +55,7 @@ rolled-omelette:
     ]
   mext: '12018'
   per100g: { kcal: 146, proteinG: 10.5, fatG: 9.2, carbG: 6.5, saltG: 1.2 }
+  more: { fibreG: 0, netCarbG: 6.5, alcoholG: 0, vegetablesG: 0, calciumMg: 41, ironMg: 1.3 }
   portions:
     - { ja: 2切れ, en: 2 slices, grams: 60, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 30 }
@@ -63,6 +67,7 @@ dashimaki:
   also: [だし巻き玉子, だし巻き, dashimaki]
   mext: '12019'
   per100g: { kcal: 123, proteinG: 11, fatG: 9.2, carbG: 0.5, saltG: 1.2 }
+  more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 42, ironMg: 1.3 }
   portions:
     - { ja: 2切れ, en: 2 slices, grams: 70, usual: true }
     - { ja: 1皿, en: 1 plate, grams: 150 }
@@ -73,6 +78,7 @@ poached-egg:
   also: [落とし卵, おとしたまご]
   mext: '12006'
   per100g: { kcal: 145, proteinG: 12.3, fatG: 11.7, carbG: 0.2, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 55, ironMg: 2.2 }
   portions:
     - { ja: 1個, en: 1 egg, grams: 48, usual: true }
 
@@ -83,6 +89,7 @@ egg-yolk:
   also: [黄身, きみ]
   mext: '12010'
   per100g: { kcal: 336, proteinG: 16.5, fatG: 34.3, carbG: 0.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 140, ironMg: 4.8 }
   portions:
     - { ja: 1個分, en: 1 yolk, grams: 16, usual: true }
 
@@ -93,6 +100,7 @@ egg-white:
   also: [卵の白身]
   mext: '12014'
   per100g: { kcal: 44, proteinG: 10.1, fatG: 0, carbG: 0.5, saltG: 0.5 }
+  more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0 }
   portions:
     - { ja: 1個分, en: 1 white, grams: 34, usual: true }
 
@@ -103,6 +111,7 @@ quail-egg:
   also: [うずら卵, うずら]
   mext: '12003'
   per100g: { kcal: 162, proteinG: 11, fatG: 14.1, carbG: 0.6, saltG: 0.5 }
+  more: { fibreG: 0, netCarbG: 0.6, alcoholG: 0, vegetablesG: 0, calciumMg: 47, ironMg: 2.8 }
   portions:
     - { ja: 3個, en: 3 eggs, grams: 30, usual: true }
     - { ja: 1個, en: 1 egg, grams: 10 }
@@ -114,6 +123,7 @@ egg-tofu:
   also: [玉子豆腐]
   mext: '12017'
   per100g: { kcal: 76, proteinG: 6.5, fatG: 5.3, carbG: 0.9, saltG: 1 }
+  more: { fibreG: 0, netCarbG: 0.9, alcoholG: 0, vegetablesG: 0, calciumMg: 26, ironMg: 0.8 }
   portions:
     - { ja: 1パック, en: 1 pack, grams: 80, usual: true }
 
@@ -125,6 +135,7 @@ natto:
   staple: true
   mext: '04046'
   per100g: { kcal: 184, proteinG: 16.5, fatG: 10, carbG: 12.1, saltG: 0 }
+  more: { fibreG: 9.5, netCarbG: 2.6, alcoholG: 0, vegetablesG: 0, calciumMg: 90, ironMg: 3.3 }
   portions:
     - { ja: 1パック, en: 1 pack, grams: 45, usual: true }
     - { ja: 小1カップ, en: 1 small cup, grams: 30 }
@@ -135,6 +146,7 @@ chopped-natto:
   en: Chopped natto
   mext: '04047'
   per100g: { kcal: 185, proteinG: 16.6, fatG: 10, carbG: 10.5, saltG: 0 }
+  more: { fibreG: 5.9, netCarbG: 4.6, alcoholG: 0, vegetablesG: 0, calciumMg: 59, ironMg: 2.6 }
   portions:
     - { ja: 1パック, en: 1 pack, grams: 45, usual: true }
 
@@ -145,6 +157,7 @@ silken-tofu:
   also: [豆腐, とうふ, 絹豆腐, きぬどうふ, tofu]
   mext: '04033'
   per100g: { kcal: 56, proteinG: 5.3, fatG: 3.5, carbG: 2, saltG: 0 }
+  more: { fibreG: 0.9, netCarbG: 1.1, alcoholG: 0, vegetablesG: 0, calciumMg: 75, ironMg: 1.2 }
   portions:
     - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
     - { ja: 1丁, en: 1 block, grams: 300 }
@@ -156,6 +169,7 @@ firm-tofu:
   also: [もめんとうふ]
   mext: '04032'
   per100g: { kcal: 73, proteinG: 7, fatG: 4.9, carbG: 1.5, saltG: 0 }
+  more: { fibreG: 1.1, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 93, ironMg: 1.5 }
   portions:
     - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
     - { ja: 1丁, en: 1 block, grams: 300 }
@@ -167,6 +181,7 @@ grilled-tofu:
   keywords: [とうふ]
   mext: '04038'
   per100g: { kcal: 82, proteinG: 7.8, fatG: 5.7, carbG: 1, saltG: 0 }
+  more: { fibreG: 0.5, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 150, ironMg: 1.6 }
   portions:
     - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
 
@@ -177,6 +192,7 @@ atsuage:
   also: [生揚げ, なまあげ, atsuage]
   mext: '04039'
   per100g: { kcal: 143, proteinG: 10.7, fatG: 11.3, carbG: 0.9, saltG: 0 }
+  more: { fibreG: 0.8, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 240, ironMg: 2.6 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 150, usual: true }
     - { ja: 1/2枚, en: Half, grams: 75 }
@@ -188,6 +204,7 @@ aburaage:
   also: [薄揚げ, うすあげ, お揚げ, aburaage]
   mext: '04040'
   per100g: { kcal: 377, proteinG: 23.4, fatG: 34.4, carbG: 0.4, saltG: 0 }
+  more: { fibreG: 1.3, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 310, ironMg: 3.2 }
   portions:
     - { ja: 1枚, en: 1 sheet, grams: 30, usual: true }
 
@@ -198,6 +215,7 @@ sweet-aburaage:
   also: [きつね揚げ]
   mext: '04095'
   per100g: { kcal: 231, proteinG: 11.2, fatG: 13, carbG: 19.1, saltG: 1.2 }
+  more: { fibreG: 0.5, netCarbG: 18.6, alcoholG: 0, vegetablesG: 0, calciumMg: 120, ironMg: 1.5 }
   portions:
     - { ja: 1枚, en: 1 sheet, grams: 30, usual: true }
 
@@ -207,6 +225,7 @@ ganmodoki:
   also: [がんも, ganmodoki]
   mext: '04041'
   per100g: { kcal: 223, proteinG: 15.3, fatG: 17.8, carbG: 1.6, saltG: 0.5 }
+  more: { fibreG: 1.4, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 270, ironMg: 3.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 60, usual: true }
 
@@ -217,6 +236,7 @@ koya-tofu:
   also: [高野豆腐, こうやどうふ, 凍り豆腐]
   mext: '04042'
   per100g: { kcal: 496, proteinG: 50.5, fatG: 34.1, carbG: 4.2, saltG: 1.1 }
+  more: { fibreG: 2.5, netCarbG: 1.7, alcoholG: 0, vegetablesG: 0, calciumMg: 630, ironMg: 7.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 17, usual: true }
 
@@ -226,6 +246,7 @@ okara:
   also: [soy pulp]
   mext: '04051'
   per100g: { kcal: 88, proteinG: 6.1, fatG: 3.6, carbG: 13.8, saltG: 0 }
+  more: { fibreG: 11.5, netCarbG: 2.3, alcoholG: 0, vegetablesG: 0, calciumMg: 81, ironMg: 1.3 }
   portions:
     - { ja: 1カップ, en: 1 cup, grams: 70, usual: true }
 
@@ -236,6 +257,7 @@ yuba:
   also: [生湯葉, tofu skin]
   mext: '04059'
   per100g: { kcal: 218, proteinG: 21.8, fatG: 13.7, carbG: 4.1, saltG: 0 }
+  more: { fibreG: 0.8, netCarbG: 3.3, alcoholG: 0, vegetablesG: 0, calciumMg: 90, ironMg: 3.6 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 30, usual: true }
 
@@ -246,6 +268,7 @@ soy-milk:
   also: [豆乳, とうにゅう, 調整豆乳, ソイミルク]
   mext: '04053'
   per100g: { kcal: 61, proteinG: 3.2, fatG: 3.6, carbG: 4.8, saltG: 0.1 }
+  more: { fibreG: 1.1, netCarbG: 3.7, alcoholG: 0, vegetablesG: 0, calciumMg: 31, ironMg: 1.2 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
 
@@ -255,6 +278,7 @@ plain-soy-milk:
   en: Unsweetened soy milk
   mext: '04052'
   per100g: { kcal: 43, proteinG: 3.6, fatG: 2.8, carbG: 2.3, saltG: 0 }
+  more: { fibreG: 0.9, netCarbG: 1.4, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 1.2 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
 
@@ -265,6 +289,7 @@ soybeans:
   also: [大豆, だいず, soybeans]
   mext: '04081'
   per100g: { kcal: 186, proteinG: 16.6, fatG: 9.8, carbG: 13.8, saltG: 0.6 }
+  more: { fibreG: 10.6, netCarbG: 3.2, alcoholG: 0, vegetablesG: 0, calciumMg: 75, ironMg: 2.8 }
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 50, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
@@ -276,6 +301,7 @@ chickpeas:
   also: [ガルバンゾ]
   mext: '04066'
   per100g: { kcal: 149, proteinG: 9.5, fatG: 2.5, carbG: 27.4, saltG: 0 }
+  more: { fibreG: 11.6, netCarbG: 15.8, alcoholG: 0, vegetablesG: 0, calciumMg: 45, ironMg: 1.2 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 50, usual: true }
 
@@ -286,6 +312,7 @@ kinako:
   also: [kinako]
   mext: '04029'
   per100g: { kcal: 451, proteinG: 36.7, fatG: 25.7, carbG: 28.5, saltG: 0 }
+  more: { fibreG: 18.1, netCarbG: 10.4, alcoholG: 0, vegetablesG: 0, calciumMg: 190, ironMg: 8 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 6, usual: true }
 
@@ -298,6 +325,7 @@ milk:
   staple: true
   mext: '13003'
   per100g: { kcal: 61, proteinG: 3.3, fatG: 3.8, carbG: 4.8, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 4.8, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 0.02 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
@@ -310,6 +338,7 @@ low-fat-milk:
   products: [fairlife]
   mext: '13005'
   per100g: { kcal: 42, proteinG: 3.8, fatG: 1, carbG: 5.5, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 5.5, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 0.1 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
 
@@ -319,6 +348,7 @@ skim-milk-powder:
   also: [脱脂粉乳]
   mext: '13010'
   per100g: { kcal: 354, proteinG: 34, fatG: 1, carbG: 53.3, saltG: 1.4 }
+  more: { fibreG: 0, netCarbG: 53.3, alcoholG: 0, vegetablesG: 0, calciumMg: 1100, ironMg: 0.5 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 6, usual: true }
 
@@ -332,6 +362,7 @@ yogurt:
   staple: true
   mext: '13025'
   per100g: { kcal: 56, proteinG: 3.6, fatG: 3, carbG: 4.9, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 4.9, alcoholG: 0, vegetablesG: 0, calciumMg: 120, ironMg: 0 }
   portions:
     - { ja: 1食, en: 1 serving, grams: 100, usual: true }
     - { ja: 1パック, en: 1 tub, grams: 400 }
@@ -344,6 +375,7 @@ sweet-yogurt:
   products: [ダノンビオ, ソフール, 牧場の朝, ガセリ菌, ビオ, BifiX]
   mext: '13026'
   per100g: { kcal: 65, proteinG: 4.3, fatG: 0.2, carbG: 11.9, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 11.9, alcoholG: 0, vegetablesG: 0, calciumMg: 120, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 pot, grams: 75, usual: true }
     - { ja: 大1個, en: 1 large pot, grams: 180 }
@@ -355,6 +387,7 @@ fat-free-yogurt:
   also: [脂肪ゼロヨーグルト]
   mext: '13054'
   per100g: { kcal: 37, proteinG: 4, fatG: 0.3, carbG: 5.7, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 5.7, alcoholG: 0, vegetablesG: 0, calciumMg: 140, ironMg: 0 }
   portions:
     - { ja: 1食, en: 1 serving, grams: 100, usual: true }
 
@@ -366,6 +399,7 @@ drinking-yogurt:
   products: [R-1, LG21, ジョア, ミルミル]
   mext: '13027'
   per100g: { kcal: 64, proteinG: 2.9, fatG: 0.5, carbG: 12.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 12.2, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 0.1 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 216, usual: true }
     - { ja: 小1本, en: 1 small bottle, grams: 120 }
@@ -378,6 +412,7 @@ processed-cheese:
   products: [ベビーベル, babybel, laughing cow]
   mext: '13040'
   per100g: { kcal: 313, proteinG: 22.7, fatG: 26, carbG: 1.3, saltG: 2.8 }
+  more: { fibreG: 0, netCarbG: 1.3, alcoholG: 0, vegetablesG: 0, calciumMg: 630, ironMg: 0.3 }
   portions:
     - { ja: スライス1枚, en: 1 slice, grams: 18, usual: true }
     - { ja: ベビーチーズ1個, en: 1 mini block, grams: 14 }
@@ -388,6 +423,7 @@ camembert:
   also: [カマンベール, camembert]
   mext: '13034'
   per100g: { kcal: 291, proteinG: 19.1, fatG: 24.7, carbG: 0.9, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 0.9, alcoholG: 0, vegetablesG: 0, calciumMg: 460, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 wedge, grams: 17, usual: true }
     - { ja: 1個, en: 1 wheel, grams: 100 }
@@ -399,6 +435,7 @@ cream-cheese:
   products: [キリ, kiri, フィラデルフィア]
   mext: '13035'
   per100g: { kcal: 313, proteinG: 8.2, fatG: 33, carbG: 2.3, saltG: 0.7 }
+  more: { fibreG: 0, netCarbG: 2.3, alcoholG: 0, vegetablesG: 0, calciumMg: 70, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 portion, grams: 18, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
@@ -409,6 +446,7 @@ mozzarella:
   also: [モッツァレラ, mozzarella]
   mext: '13056'
   per100g: { kcal: 269, proteinG: 18.4, fatG: 19.9, carbG: 4.2, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 4.2, alcoholG: 0, vegetablesG: 0, calciumMg: 330, ironMg: 0.1 }
   portions:
     - { ja: 1/2個, en: Half, grams: 50, usual: true }
     - { ja: 1個, en: 1 ball, grams: 100 }
@@ -419,6 +457,7 @@ cheddar:
   also: [チェダー, cheddar]
   mext: '13037'
   per100g: { kcal: 390, proteinG: 25.7, fatG: 33.8, carbG: 1.4, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 1.4, alcoholG: 0, vegetablesG: 0, calciumMg: 740, ironMg: 0.3 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 18, usual: true }
 
@@ -428,6 +467,7 @@ gouda:
   also: [gouda]
   mext: '13036'
   per100g: { kcal: 356, proteinG: 25.8, fatG: 29, carbG: 1.4, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 1.4, alcoholG: 0, vegetablesG: 0, calciumMg: 680, ironMg: 0.3 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 20, usual: true }
 
@@ -438,6 +478,7 @@ parmesan:
   also: [パルメザンチーズ, parmesan]
   mext: '13038'
   per100g: { kcal: 445, proteinG: 44, fatG: 30.8, carbG: 1.9, saltG: 3.8 }
+  more: { fibreG: 0, netCarbG: 1.9, alcoholG: 0, vegetablesG: 0, calciumMg: 1300, ironMg: 0.4 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 6, usual: true }
 
@@ -446,6 +487,7 @@ cottage-cheese:
   en: Cottage cheese
   mext: '13033'
   per100g: { kcal: 99, proteinG: 13.3, fatG: 4.5, carbG: 1.9, saltG: 1 }
+  more: { fibreG: 0, netCarbG: 1.9, alcoholG: 0, vegetablesG: 0, calciumMg: 55, ironMg: 0.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 100 }
@@ -457,6 +499,7 @@ cream:
   also: [cream]
   mext: '13014'
   per100g: { kcal: 404, proteinG: 1.9, fatG: 43, carbG: 6.5, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 6.5, alcoholG: 0, vegetablesG: 0, calciumMg: 49, ironMg: 0.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -465,6 +508,7 @@ whipped-cream:
   en: Whipped cream
   mext: '13017'
   per100g: { kcal: 409, proteinG: 1.8, fatG: 40.7, carbG: 12.9, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 12.9, alcoholG: 0, vegetablesG: 0, calciumMg: 54, ironMg: 0.1 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 20, usual: true }
 
@@ -473,6 +517,7 @@ coffee-creamer:
   en: Coffee creamer
   mext: '13022'
   per100g: { kcal: 244, proteinG: 4.3, fatG: 24.8, carbG: 1.8, saltG: 0.4 }
+  more: { fibreG: 0, netCarbG: 1.8, alcoholG: 0, vegetablesG: 0, calciumMg: 21, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 pot, grams: 5, usual: true }
 
@@ -483,6 +528,7 @@ condensed-milk:
   also: [コンデンスミルク]
   mext: '13013'
   per100g: { kcal: 314, proteinG: 7.7, fatG: 8.5, carbG: 56, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 56, alcoholG: 0, vegetablesG: 0, calciumMg: 260, ironMg: 0.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 20, usual: true }
 
@@ -494,6 +540,7 @@ greek-yogurt:
   products: [オイコス, パルテノ, oikos, fage]
   fndds: '11411420'
   per100g: { kcal: 59, proteinG: 10.3, fatG: 0.37, carbG: 3.64, saltG: 0.09 }
+  more: { fibreG: 0, netCarbG: 3.64, alcoholG: 0, vegetablesG: 0, calciumMg: 111, ironMg: 0.07 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 110, usual: true }
 
@@ -503,6 +550,7 @@ low-fat-yogurt:
   en: Low-fat yogurt
   mext: '13053'
   per100g: { kcal: 40, proteinG: 3.7, fatG: 1, carbG: 5.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 5.2, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 0 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 
@@ -512,6 +560,7 @@ blue-cheese:
   also: [ゴルゴンゾーラ, gorgonzola]
   mext: '13039'
   per100g: { kcal: 326, proteinG: 18.8, fatG: 29, carbG: 1, saltG: 3.8 }
+  more: { fibreG: 0, netCarbG: 1, alcoholG: 0, vegetablesG: 0, calciumMg: 590, ironMg: 0.3 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 20, usual: true }
 
@@ -520,6 +569,7 @@ mascarpone:
   en: Mascarpone
   mext: '13055'
   per100g: { kcal: 273, proteinG: 4.4, fatG: 28.2, carbG: 4.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 4.3, alcoholG: 0, vegetablesG: 0, calciumMg: 150, ironMg: 0.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -529,6 +579,7 @@ ricotta:
   also: [リコッタ]
   mext: '13058'
   per100g: { kcal: 159, proteinG: 7.1, fatG: 11.5, carbG: 6.7, saltG: 0.4 }
+  more: { fibreG: 0, netCarbG: 6.7, alcoholG: 0, vegetablesG: 0, calciumMg: 340, ironMg: 0.1 }
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 30, usual: true }
 
@@ -538,6 +589,7 @@ century-egg:
   also: [皮蛋]
   mext: '12020'
   per100g: { kcal: 188, proteinG: 13.7, fatG: 16.5, carbG: 0, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 90, ironMg: 3 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 55, usual: true }
 
@@ -548,6 +600,7 @@ okinawa-tofu:
   also: [沖縄豆腐]
   mext: '04036'
   per100g: { kcal: 99, proteinG: 9.1, fatG: 7.2, carbG: 0.7, saltG: 0.4 }
+  more: { fibreG: 0.5, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 120, ironMg: 1.7 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 
@@ -558,6 +611,7 @@ sesame-tofu:
   also: [胡麻豆腐]
   mext: '02056'
   per100g: { kcal: 75, proteinG: 1.5, fatG: 4.3, carbG: 9.1, saltG: 0 }
+  more: { fibreG: 1, netCarbG: 8.1, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 100, usual: true }
 
@@ -567,6 +621,7 @@ okara-powder:
   also: [乾燥おから]
   mext: '04089'
   per100g: { kcal: 333, proteinG: 23.1, fatG: 13.6, carbG: 52.3, saltG: 0 }
+  more: { fibreG: 43.6, netCarbG: 8.7, alcoholG: 0, vegetablesG: 0, calciumMg: 310, ironMg: 4.9 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 5, usual: true }
 
@@ -577,6 +632,7 @@ soy-meat:
   also: [大豆ミート, ソイミート]
   mext: '04055'
   per100g: { kcal: 318, proteinG: 46.3, fatG: 3, carbG: 36.7, saltG: 0 }
+  more: { fibreG: 17.8, netCarbG: 18.9, alcoholG: 0, vegetablesG: 0, calciumMg: 270, ironMg: 7.7 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 25, usual: true }
 
@@ -585,6 +641,7 @@ tempeh:
   en: Tempeh
   mext: '04063'
   per100g: { kcal: 180, proteinG: 15.8, fatG: 9, carbG: 15.4, saltG: 0 }
+  more: { fibreG: 10.2, netCarbG: 5.2, alcoholG: 0, vegetablesG: 0, calciumMg: 70, ironMg: 2.4 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
 
@@ -595,6 +652,7 @@ roasted-soybeans:
   also: [煎り大豆, 福豆, ふくまめ, 節分豆]
   mext: '04078'
   per100g: { kcal: 429, proteinG: 37.5, fatG: 21.6, carbG: 33.3, saltG: 0 }
+  more: { fibreG: 19.4, netCarbG: 13.9, alcoholG: 0, vegetablesG: 0, calciumMg: 160, ironMg: 7.6 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
 
@@ -605,6 +663,7 @@ simmered-soybeans:
   also: [ぶどう豆]
   mext: '04031'
   per100g: { kcal: 265, proteinG: 14.1, fatG: 9.4, carbG: 37, saltG: 1.6 }
+  more: { fibreG: 6.3, netCarbG: 30.7, alcoholG: 0, vegetablesG: 0, calciumMg: 80, ironMg: 4.2 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 40, usual: true }
 
@@ -615,6 +674,7 @@ sweet-kidney-beans:
   also: [金時豆, うずら豆]
   mext: '04009'
   per100g: { kcal: 214, proteinG: 6.7, fatG: 1.3, carbG: 49.6, saltG: 0.3 }
+  more: { fibreG: 5.9, netCarbG: 43.7, alcoholG: 0, vegetablesG: 0, calciumMg: 41, ironMg: 2.3 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 40, usual: true }
 
@@ -624,6 +684,7 @@ black-soybeans:
   en: Black soybeans (boiled)
   mext: '04106'
   per100g: { kcal: 155, proteinG: 14.7, fatG: 8.6, carbG: 9.8, saltG: 0 }
+  more: { fibreG: 7.9, netCarbG: 1.9, alcoholG: 0, vegetablesG: 0, calciumMg: 55, ironMg: 2.6 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 40, usual: true }
 
@@ -634,6 +695,7 @@ kidney-beans:
   also: [キドニービーンズ, kidney beans, beans]
   mext: '04008'
   per100g: { kcal: 127, proteinG: 9.3, fatG: 1.2, carbG: 24.5, saltG: 0 }
+  more: { fibreG: 13.6, netCarbG: 10.9, alcoholG: 0, vegetablesG: 0, calciumMg: 62, ironMg: 2 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
 
@@ -644,6 +706,7 @@ lentils:
   also: [レンズ豆, lentils]
   mext: '04094'
   per100g: { kcal: 149, proteinG: 11.2, fatG: 0.8, carbG: 29.1, saltG: 0 }
+  more: { fibreG: 9.4, netCarbG: 19.7, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 4.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
 
@@ -654,6 +717,7 @@ sweet-azuki:
   also: [あずき, 小豆, ゆで小豆]
   mext: '04003'
   per100g: { kcal: 202, proteinG: 4.4, fatG: 0.4, carbG: 49.2, saltG: 0.2 }
+  more: { fibreG: 3.4, netCarbG: 45.8, alcoholG: 0, vegetablesG: 0, calciumMg: 13, ironMg: 1.3 }
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 40, usual: true }
 
@@ -662,6 +726,7 @@ hummus:
   en: Hummus
   fndds: '41205070'
   per100g: { kcal: 243, proteinG: 7.35, fatG: 17.1, carbG: 14.9, saltG: 1.11 }
+  more: { fibreG: 5.4, netCarbG: 9.5, alcoholG: 0, vegetablesG: 0, calciumMg: 41, ironMg: 2.41 }
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 30, usual: true }
 
@@ -671,6 +736,7 @@ feta:
   also: [feta]
   fndds: '14104400'
   per100g: { kcal: 273, proteinG: 19.71, fatG: 19.08, carbG: 5.58, saltG: 2.63 }
+  more: { fibreG: 0, netCarbG: 5.58, alcoholG: 0, vegetablesG: 0, calciumMg: 371, ironMg: 0.07 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 25, usual: true }
 
@@ -701,6 +767,7 @@ string-cheese:
   also: [さけるチーズ]
   fndds: '14107030'
   per100g: { kcal: 296, proteinG: 23.7, fatG: 20.4, carbG: 4.44, saltG: 1.78 }
+  more: { fibreG: 0, netCarbG: 4.44, alcoholG: 0, vegetablesG: 0, calciumMg: 693, ironMg: 0.2 }
   portions:
     - { ja: 1本, en: 1 stick, grams: 25, usual: true }
 
@@ -710,6 +777,7 @@ infant-formula:
   en: Infant formula
   mext: '13011'
   per100g: { kcal: 510, proteinG: 12.4, fatG: 26.8, carbG: 55.9, saltG: 0.4 }
+  more: { fibreG: 0, netCarbG: 55.9, alcoholG: 0, vegetablesG: 0, calciumMg: 370, ironMg: 6.5 }
   portions:
     - { ja: 100ml分, en: For 100 ml, grams: 13, usual: true }
 
@@ -720,6 +788,7 @@ fat-free-milk:
   also: [無脂肪牛乳]
   mext: '13006'
   per100g: { kcal: 31, proteinG: 3.4, fatG: 0.1, carbG: 4.8, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 4.8, alcoholG: 0, vegetablesG: 0, calciumMg: 100, ironMg: 0.1 }
   portions:
     - { ja: コップ1杯, en: 1 glass, grams: 206, usual: true }
 
@@ -730,6 +799,7 @@ soy-yogurt:
   also: [豆乳グルト]
   fndds: '41420380'
   per100g: { kcal: 90, proteinG: 4.83, fatG: 2.63, carbG: 12.27, saltG: 0.08 }
+  more: { fibreG: 0.9, netCarbG: 11.37, alcoholG: 0, vegetablesG: 0, calciumMg: 89, ironMg: 1.08 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 

@@ -5,6 +5,7 @@ cabbage:
   en: Cabbage
   mext: '06061'
   per100g: { kcal: 23, proteinG: 1.2, fatG: 0.1, carbG: 5.2, saltG: 0 }
+  more: { fibreG: 1.8, netCarbG: 3.4, alcoholG: 0, vegetablesG: 100, calciumMg: 42, ironMg: 0.3 }
   portions:
     - { ja: 葉1枚, en: 1 leaf, grams: 50, usual: true }
     - { ja: 1/4個, en: Quarter, grams: 250 }
@@ -14,6 +15,7 @@ lettuce:
   en: Lettuce
   mext: '06312'
   per100g: { kcal: 11, proteinG: 0.6, fatG: 0.1, carbG: 2.8, saltG: 0 }
+  more: { fibreG: 1.1, netCarbG: 1.7, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.3 }
   portions:
     - { ja: 葉1枚, en: 1 leaf, grams: 30, usual: true }
     - { ja: 1/4個, en: Quarter, grams: 80 }
@@ -24,6 +26,7 @@ leaf-lettuce:
   keywords: [グリーンリーフ]
   mext: '06315'
   per100g: { kcal: 15, proteinG: 1.2, fatG: 0.2, carbG: 3.2, saltG: 0 }
+  more: { fibreG: 2, netCarbG: 1.2, alcoholG: 0, vegetablesG: 100, calciumMg: 66, ironMg: 1.8 }
   portions:
     - { ja: 葉1枚, en: 1 leaf, grams: 20, usual: true }
 
@@ -32,6 +35,7 @@ tomato:
   en: Tomato
   mext: '06182'
   per100g: { kcal: 20, proteinG: 0.7, fatG: 0.1, carbG: 4.7, saltG: 0 }
+  more: { fibreG: 1, netCarbG: 3.7, alcoholG: 0, vegetablesG: 100, calciumMg: 7, ironMg: 0.2 }
   portions:
     - { ja: 1個, en: 1 tomato, grams: 150, usual: true }
     - { ja: 1切れ, en: 1 wedge, grams: 20 }
@@ -42,6 +46,7 @@ cherry-tomato:
   also: [プチトマト]
   mext: '06183'
   per100g: { kcal: 30, proteinG: 1.1, fatG: 0.1, carbG: 7.2, saltG: 0 }
+  more: { fibreG: 1.4, netCarbG: 5.8, alcoholG: 0, vegetablesG: 100, calciumMg: 12, ironMg: 0.4 }
   portions:
     - { ja: 5個, en: 5 pieces, grams: 60, usual: true }
     - { ja: 1個, en: 1 piece, grams: 12 }
@@ -52,6 +57,7 @@ cucumber:
   also: [胡瓜]
   mext: '06065'
   per100g: { kcal: 13, proteinG: 1, fatG: 0.1, carbG: 3, saltG: 0 }
+  more: { fibreG: 1.1, netCarbG: 1.9, alcoholG: 0, vegetablesG: 100, calciumMg: 26, ironMg: 0.3 }
   portions:
     - { ja: 1本, en: 1 cucumber, grams: 100, usual: true }
     - { ja: 1/2本, en: Half, grams: 50 }
@@ -64,6 +70,7 @@ onion:
   keywords: [新玉ねぎ]
   mext: '06153'
   per100g: { kcal: 33, proteinG: 1, fatG: 0.1, carbG: 8.4, saltG: 0 }
+  more: { fibreG: 1.5, netCarbG: 6.9, alcoholG: 0, vegetablesG: 100, calciumMg: 17, ironMg: 0.3 }
   portions:
     - { ja: 1/2個, en: Half, grams: 95, usual: true }
     - { ja: 1個, en: 1 onion, grams: 190 }
@@ -74,6 +81,7 @@ carrot:
   also: [人参]
   mext: '06214'
   per100g: { kcal: 32, proteinG: 0.7, fatG: 0.2, carbG: 8.8, saltG: 0.1 }
+  more: { fibreG: 2.8, netCarbG: 6, alcoholG: 0, vegetablesG: 100, calciumMg: 24, ironMg: 0.2 }
   portions:
     - { ja: 1/2本, en: Half, grams: 70, usual: true }
     - { ja: 1本, en: 1 carrot, grams: 140 }
@@ -85,6 +93,7 @@ daikon:
   also: [daikon]
   mext: '06134'
   per100g: { kcal: 15, proteinG: 0.4, fatG: 0.1, carbG: 4.1, saltG: 0 }
+  more: { fibreG: 1.3, netCarbG: 2.8, alcoholG: 0, vegetablesG: 100, calciumMg: 23, ironMg: 0.2 }
   portions:
     - { ja: 輪切り1切れ, en: 1 round, grams: 100, usual: true }
 
@@ -94,6 +103,7 @@ grated-daikon:
   en: Grated daikon
   mext: '06367'
   per100g: { kcal: 25, proteinG: 0.6, fatG: 0.2, carbG: 8, saltG: 0.1 }
+  more: { fibreG: 5.1, netCarbG: 2.9, alcoholG: 0, vegetablesG: 100, calciumMg: 63, ironMg: 0.3 }
   portions:
     - { ja: 小皿1杯, en: 1 small dish, grams: 40, usual: true }
 
@@ -103,6 +113,7 @@ broccoli:
   also: [ブロッコリー, broccoli]
   mext: '06264'
   per100g: { kcal: 30, proteinG: 3.9, fatG: 0.4, carbG: 5.2, saltG: 0 }
+  more: { fibreG: 4.3, netCarbG: 0.9, alcoholG: 0, vegetablesG: 100, calciumMg: 41, ironMg: 0.9 }
   portions:
     - { ja: 小房4個, en: 4 florets, grams: 60, usual: true }
     - { ja: 1株, en: 1 head, grams: 200 }
@@ -113,6 +124,7 @@ cauliflower:
   also: [カリフラワー]
   mext: '06055'
   per100g: { kcal: 26, proteinG: 2.7, fatG: 0.1, carbG: 5.1, saltG: 0 }
+  more: { fibreG: 3.2, netCarbG: 1.9, alcoholG: 0, vegetablesG: 100, calciumMg: 23, ironMg: 0.7 }
   portions:
     - { ja: 小房4個, en: 4 florets, grams: 70, usual: true }
 
@@ -123,6 +135,7 @@ spinach:
   also: [ほうれん草, ほうれんそう, spinach]
   mext: '06268'
   per100g: { kcal: 23, proteinG: 2.6, fatG: 0.5, carbG: 4, saltG: 0 }
+  more: { fibreG: 3.6, netCarbG: 0.4, alcoholG: 0, vegetablesG: 100, calciumMg: 69, ironMg: 0.9 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
     - { ja: 1束, en: 1 bunch, grams: 130 }
@@ -133,6 +146,7 @@ komatsuna:
   en: Komatsuna greens
   mext: '06086'
   per100g: { kcal: 13, proteinG: 1.5, fatG: 0.2, carbG: 2.4, saltG: 0 }
+  more: { fibreG: 1.9, netCarbG: 0.5, alcoholG: 0, vegetablesG: 100, calciumMg: 170, ironMg: 2.8 }
   portions:
     - { ja: 1株, en: 1 plant, grams: 40, usual: true }
     - { ja: 1束, en: 1 bunch, grams: 200 }
@@ -144,6 +158,7 @@ napa-cabbage:
   also: [Chinese cabbage]
   mext: '06233'
   per100g: { kcal: 13, proteinG: 0.8, fatG: 0.1, carbG: 3.2, saltG: 0 }
+  more: { fibreG: 1.3, netCarbG: 1.9, alcoholG: 0, vegetablesG: 100, calciumMg: 43, ironMg: 0.3 }
   portions:
     - { ja: 葉1枚, en: 1 leaf, grams: 90, usual: true }
 
@@ -154,6 +169,7 @@ bok-choy:
   also: [青梗菜]
   mext: '06160'
   per100g: { kcal: 9, proteinG: 0.6, fatG: 0.1, carbG: 2, saltG: 0.1 }
+  more: { fibreG: 1.2, netCarbG: 0.8, alcoholG: 0, vegetablesG: 100, calciumMg: 100, ironMg: 1.1 }
   portions:
     - { ja: 1株, en: 1 plant, grams: 85, usual: true }
 
@@ -163,6 +179,7 @@ mizuna:
   en: Mizuna greens
   mext: '06072'
   per100g: { kcal: 23, proteinG: 2.2, fatG: 0.1, carbG: 4.8, saltG: 0.1 }
+  more: { fibreG: 3, netCarbG: 1.8, alcoholG: 0, vegetablesG: 100, calciumMg: 210, ironMg: 2.1 }
   portions:
     - { ja: 1株, en: 1 plant, grams: 40, usual: true }
 
@@ -172,6 +189,7 @@ shungiku:
   en: Chrysanthemum greens
   mext: '06099'
   per100g: { kcal: 20, proteinG: 2.3, fatG: 0.3, carbG: 3.9, saltG: 0.2 }
+  more: { fibreG: 3.2, netCarbG: 0.7, alcoholG: 0, vegetablesG: 100, calciumMg: 120, ironMg: 1.7 }
   portions:
     - { ja: 1株, en: 1 plant, grams: 25, usual: true }
 
@@ -182,6 +200,7 @@ leek:
   also: [ねぎ, 葱, 白ねぎ, しろねぎ, negi]
   mext: '06226'
   per100g: { kcal: 35, proteinG: 1.4, fatG: 0.1, carbG: 8.3, saltG: 0 }
+  more: { fibreG: 2.5, netCarbG: 5.8, alcoholG: 0, vegetablesG: 100, calciumMg: 36, ironMg: 0.3 }
   portions:
     - { ja: 1/2本, en: Half, grams: 40, usual: true }
     - { ja: 1本, en: 1 stalk, grams: 80 }
@@ -193,6 +212,7 @@ scallion:
   also: [万能ねぎ, 青ねぎ, あおねぎ, scallion, green onion]
   mext: '06228'
   per100g: { kcal: 26, proteinG: 2, fatG: 0.3, carbG: 5.4, saltG: 0 }
+  more: { fibreG: 2.5, netCarbG: 2.9, alcoholG: 0, vegetablesG: 100, calciumMg: 100, ironMg: 1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 5, usual: true }
 
@@ -202,6 +222,7 @@ garlic-chives:
   also: [韮]
   mext: '06207'
   per100g: { kcal: 18, proteinG: 1.7, fatG: 0.3, carbG: 4, saltG: 0 }
+  more: { fibreG: 2.7, netCarbG: 1.3, alcoholG: 0, vegetablesG: 100, calciumMg: 48, ironMg: 0.7 }
   portions:
     - { ja: 1/2束, en: Half a bunch, grams: 50, usual: true }
 
@@ -211,6 +232,7 @@ bean-sprouts:
   also: [moyashi]
   mext: '06291'
   per100g: { kcal: 15, proteinG: 1.8, fatG: 0.1, carbG: 2.4, saltG: 0 }
+  more: { fibreG: 1.3, netCarbG: 1.1, alcoholG: 0, vegetablesG: 100, calciumMg: 9, ironMg: 0.2 }
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 100, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 200 }
@@ -221,6 +243,7 @@ pea-shoots:
   en: Pea shoots
   mext: '06329'
   per100g: { kcal: 27, proteinG: 3.8, fatG: 0.4, carbG: 3.2, saltG: 0 }
+  more: { fibreG: 2.2, netCarbG: 1, alcoholG: 0, vegetablesG: 100, calciumMg: 7, ironMg: 0.8 }
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 50, usual: true }
 
@@ -229,6 +252,7 @@ green-pepper:
   en: Green pepper
   mext: '06245'
   per100g: { kcal: 20, proteinG: 0.9, fatG: 0.2, carbG: 5.1, saltG: 0 }
+  more: { fibreG: 2.3, netCarbG: 2.8, alcoholG: 0, vegetablesG: 100, calciumMg: 11, ironMg: 0.4 }
   portions:
     - { ja: 1個, en: 1 pepper, grams: 30, usual: true }
 
@@ -238,6 +262,7 @@ red-pepper:
   also: [赤ピーマン, bell pepper]
   mext: '06247'
   per100g: { kcal: 28, proteinG: 1, fatG: 0.2, carbG: 7.2, saltG: 0 }
+  more: { fibreG: 1.6, netCarbG: 5.6, alcoholG: 0, vegetablesG: 100, calciumMg: 7, ironMg: 0.4 }
   portions:
     - { ja: 1/2個, en: Half, grams: 65, usual: true }
 
@@ -247,6 +272,7 @@ eggplant:
   also: [茄子, なすび, aubergine]
   mext: '06191'
   per100g: { kcal: 18, proteinG: 1.1, fatG: 0.1, carbG: 5.1, saltG: 0 }
+  more: { fibreG: 2.2, netCarbG: 2.9, alcoholG: 0, vegetablesG: 100, calciumMg: 18, ironMg: 0.3 }
   portions:
     - { ja: 1本, en: 1 eggplant, grams: 75, usual: true }
 
@@ -256,6 +282,7 @@ pumpkin:
   also: [南瓜, pumpkin, kabocha]
   mext: '06048'
   per100g: { kcal: 78, proteinG: 1.9, fatG: 0.3, carbG: 20.6, saltG: 0 }
+  more: { fibreG: 3.5, netCarbG: 17.1, alcoholG: 0, vegetablesG: 100, calciumMg: 22, ironMg: 0.4 }
   portions:
     - { ja: 3切れ, en: 3 chunks, grams: 90, usual: true }
 
@@ -265,6 +292,7 @@ zucchini:
   also: [courgette]
   mext: '06116'
   per100g: { kcal: 16, proteinG: 1.3, fatG: 0.1, carbG: 2.8, saltG: 0 }
+  more: { fibreG: 1.3, netCarbG: 1.5, alcoholG: 0, vegetablesG: 100, calciumMg: 24, ironMg: 0.5 }
   portions:
     - { ja: 1/2本, en: Half, grams: 90, usual: true }
 
@@ -274,6 +302,7 @@ bitter-melon:
   also: [ゴーヤー, にがうり, goya]
   mext: '06205'
   per100g: { kcal: 15, proteinG: 1, fatG: 0.1, carbG: 3.9, saltG: 0 }
+  more: { fibreG: 2.6, netCarbG: 1.3, alcoholG: 0, vegetablesG: 100, calciumMg: 14, ironMg: 0.4 }
   portions:
     - { ja: 1/2本, en: Half, grams: 100, usual: true }
 
@@ -283,6 +312,7 @@ okra:
   also: [オクラ]
   mext: '06033'
   per100g: { kcal: 25, proteinG: 2.1, fatG: 0.1, carbG: 7.6, saltG: 0 }
+  more: { fibreG: 5.4, netCarbG: 2.2, alcoholG: 0, vegetablesG: 100, calciumMg: 90, ironMg: 0.5 }
   portions:
     - { ja: 3本, en: 3 pods, grams: 25, usual: true }
 
@@ -292,6 +322,7 @@ asparagus:
   also: [アスパラガス, アスパラ]
   mext: '06008'
   per100g: { kcal: 25, proteinG: 2.6, fatG: 0.1, carbG: 4.6, saltG: 0 }
+  more: { fibreG: 2.1, netCarbG: 2.5, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.6 }
   portions:
     - { ja: 3本, en: 3 spears, grams: 50, usual: true }
 
@@ -301,6 +332,7 @@ green-beans:
   also: [いんげん, さやいんげん, さやまめ]
   mext: '06011'
   per100g: { kcal: 24, proteinG: 1.8, fatG: 0.2, carbG: 5.5, saltG: 0 }
+  more: { fibreG: 3.9, netCarbG: 1.6, alcoholG: 0, vegetablesG: 100, calciumMg: 53, ironMg: 0.7 }
   portions:
     - { ja: 5本, en: 5 pods, grams: 35, usual: true }
 
@@ -309,6 +341,7 @@ snap-peas:
   en: Snap peas
   mext: '06022'
   per100g: { kcal: 47, proteinG: 2.9, fatG: 0.1, carbG: 9.9, saltG: 0 }
+  more: { fibreG: 2.5, netCarbG: 7.4, alcoholG: 0, vegetablesG: 100, calciumMg: 32, ironMg: 0.6 }
   portions:
     - { ja: 5本, en: 5 pods, grams: 40, usual: true }
 
@@ -318,6 +351,7 @@ green-peas:
   also: [グリンピース, peas]
   mext: '06025'
   per100g: { kcal: 80, proteinG: 5.8, fatG: 0.7, carbG: 17.1, saltG: 0 }
+  more: { fibreG: 9.3, netCarbG: 7.8, alcoholG: 0, vegetablesG: 100, calciumMg: 27, ironMg: 1.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
 
@@ -328,6 +362,7 @@ edamame:
   keywords: [おつまみ, お通し]
   mext: '06016'
   per100g: { kcal: 118, proteinG: 11.5, fatG: 6.1, carbG: 8.9, saltG: 0 }
+  more: { fibreG: 4.6, netCarbG: 4.3, alcoholG: 0, vegetablesG: 100, calciumMg: 76, ironMg: 2.5 }
   portions:
     - { ja: 小鉢1杯（さやなし）, en: '1 small bowl, shelled', grams: 50, usual: true }
 
@@ -337,6 +372,7 @@ corn:
   also: [とうもろこし, corn]
   mext: '06176'
   per100g: { kcal: 95, proteinG: 3.5, fatG: 1.7, carbG: 18.6, saltG: 0 }
+  more: { fibreG: 3.1, netCarbG: 15.5, alcoholG: 0, vegetablesG: 100, calciumMg: 5, ironMg: 0.8 }
   portions:
     - { ja: 1本, en: 1 ear, grams: 150, usual: true }
 
@@ -347,6 +383,7 @@ canned-corn:
   also: [コーン, コーン缶, sweet corn]
   mext: '06180'
   per100g: { kcal: 78, proteinG: 2.3, fatG: 0.5, carbG: 17.8, saltG: 0.5 }
+  more: { fibreG: 3.3, netCarbG: 14.5, alcoholG: 0, vegetablesG: 100, calciumMg: 2, ironMg: 0.4 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
     - { ja: 1缶, en: 1 can, grams: 120 }
@@ -356,6 +393,7 @@ celery:
   en: Celery
   mext: '06119'
   per100g: { kcal: 12, proteinG: 0.4, fatG: 0.1, carbG: 3.6, saltG: 0.1 }
+  more: { fibreG: 1.5, netCarbG: 2.1, alcoholG: 0, vegetablesG: 100, calciumMg: 39, ironMg: 0.2 }
   portions:
     - { ja: 1本, en: 1 stalk, grams: 65, usual: true }
 
@@ -365,6 +403,7 @@ burdock:
   also: [牛蒡, gobo]
   mext: '06084'
   per100g: { kcal: 58, proteinG: 1.8, fatG: 0.1, carbG: 15.4, saltG: 0 }
+  more: { fibreG: 5.7, netCarbG: 9.7, alcoholG: 0, vegetablesG: 100, calciumMg: 46, ironMg: 0.7 }
   portions:
     - { ja: 1/2本, en: Half, grams: 80, usual: true }
 
@@ -374,6 +413,7 @@ lotus-root:
   also: [蓮根, renkon]
   mext: '06317'
   per100g: { kcal: 66, proteinG: 1.9, fatG: 0.1, carbG: 15.5, saltG: 0.1 }
+  more: { fibreG: 2, netCarbG: 13.5, alcoholG: 0, vegetablesG: 100, calciumMg: 20, ironMg: 0.5 }
   portions:
     - { ja: 1/2節, en: Half a section, grams: 80, usual: true }
 
@@ -384,6 +424,7 @@ bamboo-shoot:
   also: [たけのこ, 筍, 竹の子]
   mext: '06151'
   per100g: { kcal: 22, proteinG: 2.7, fatG: 0.2, carbG: 4, saltG: 0 }
+  more: { fibreG: 2.3, netCarbG: 1.7, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.3 }
   portions:
     - { ja: 1/2本, en: Half, grams: 60, usual: true }
 
@@ -393,6 +434,7 @@ turnip:
   also: [蕪]
   mext: '06036'
   per100g: { kcal: 18, proteinG: 0.7, fatG: 0.1, carbG: 4.6, saltG: 0 }
+  more: { fibreG: 1.5, netCarbG: 3.1, alcoholG: 0, vegetablesG: 100, calciumMg: 24, ironMg: 0.3 }
   portions:
     - { ja: 1個, en: 1 turnip, grams: 75, usual: true }
 
@@ -402,6 +444,7 @@ garlic:
   also: [ガーリック]
   mext: '06223'
   per100g: { kcal: 129, proteinG: 6.4, fatG: 0.9, carbG: 27.5, saltG: 0 }
+  more: { fibreG: 6.2, netCarbG: 21.3, alcoholG: 0, vegetablesG: 100, calciumMg: 14, ironMg: 0.8 }
   portions:
     - { ja: 1かけ, en: 1 clove, grams: 5, usual: true }
 
@@ -411,6 +454,7 @@ ginger:
   also: [生姜]
   mext: '06103'
   per100g: { kcal: 28, proteinG: 0.9, fatG: 0.3, carbG: 6.6, saltG: 0 }
+  more: { fibreG: 2.1, netCarbG: 4.5, alcoholG: 0, vegetablesG: 100, calciumMg: 12, ironMg: 0.5 }
   portions:
     - { ja: 1かけ, en: 1 knob, grams: 12, usual: true }
 
@@ -421,6 +465,7 @@ shiso:
   also: [しそ, 紫蘇, 青じそ]
   mext: '06095'
   per100g: { kcal: 32, proteinG: 3.9, fatG: 0.1, carbG: 7.5, saltG: 0 }
+  more: { fibreG: 7.3, netCarbG: 0.2, alcoholG: 0, vegetablesG: 100, calciumMg: 230, ironMg: 1.7 }
   portions:
     - { ja: 5枚, en: 5 leaves, grams: 4, usual: true }
 
@@ -431,6 +476,7 @@ canned-tomato:
   also: [トマト缶, ホールトマト, カットトマト]
   mext: '06184'
   per100g: { kcal: 21, proteinG: 0.9, fatG: 0.2, carbG: 4.4, saltG: 0 }
+  more: { fibreG: 1.3, netCarbG: 3.1, alcoholG: 0, vegetablesG: 100, calciumMg: 9, ironMg: 0.4 }
   portions:
     - { ja: 1/2缶, en: 1/2 can, grams: 200, usual: true }
     - { ja: 1缶, en: 1 can, grams: 400 }
@@ -441,6 +487,7 @@ snow-peas:
   also: [絹さや, きぬさや]
   mext: '06020'
   per100g: { kcal: 38, proteinG: 3.1, fatG: 0.2, carbG: 7.5, saltG: 0 }
+  more: { fibreG: 3, netCarbG: 4.5, alcoholG: 0, vegetablesG: 100, calciumMg: 35, ironMg: 0.9 }
   portions:
     - { ja: 10枚, en: 10 pods, grams: 20, usual: true }
 
@@ -451,6 +498,7 @@ broad-beans:
   also: [そら豆, 空豆, fava beans]
   mext: '06125'
   per100g: { kcal: 103, proteinG: 10.5, fatG: 0.2, carbG: 16.9, saltG: 0 }
+  more: { fibreG: 4, netCarbG: 12.9, alcoholG: 0, vegetablesG: 100, calciumMg: 22, ironMg: 2.1 }
   portions:
     - { ja: 10粒, en: 10 pieces, grams: 40, usual: true }
 
@@ -461,6 +509,7 @@ radish-sprouts:
   also: [かいわれ, 貝割れ]
   mext: '06128'
   per100g: { kcal: 21, proteinG: 2.1, fatG: 0.5, carbG: 3.3, saltG: 0 }
+  more: { fibreG: 1.9, netCarbG: 1.4, alcoholG: 0, vegetablesG: 100, calciumMg: 54, ironMg: 0.5 }
   portions:
     - { ja: 1/2パック, en: 1/2 pack, grams: 20, usual: true }
 
@@ -470,6 +519,7 @@ broccoli-sprouts:
   also: [スプラウト]
   mext: '06354'
   per100g: { kcal: 18, proteinG: 1.9, fatG: 0.6, carbG: 2.6, saltG: 0 }
+  more: { fibreG: 1.8, netCarbG: 0.8, alcoholG: 0, vegetablesG: 100, calciumMg: 57, ironMg: 0.7 }
   portions:
     - { ja: 1パック, en: 1 pack, grams: 20, usual: true }
 
@@ -480,6 +530,7 @@ soybean-sprouts:
   also: [大豆もやし]
   mext: '06287'
   per100g: { kcal: 29, proteinG: 3.6, fatG: 1.4, carbG: 2.5, saltG: 0 }
+  more: { fibreG: 2.3, netCarbG: 0.2, alcoholG: 0, vegetablesG: 100, calciumMg: 25, ironMg: 0.5 }
   portions:
     - { ja: 1/2袋, en: 1/2 bag, grams: 100, usual: true }
 
@@ -490,6 +541,7 @@ red-onion:
   also: [赤玉ねぎ, レッドオニオン]
   mext: '06156'
   per100g: { kcal: 34, proteinG: 0.9, fatG: 0.1, carbG: 9, saltG: 0 }
+  more: { fibreG: 1.7, netCarbG: 7.3, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.3 }
   portions:
     - { ja: 1/4個, en: A quarter, grams: 45, usual: true }
 
@@ -499,6 +551,7 @@ red-cabbage:
   en: Red cabbage
   mext: '06064'
   per100g: { kcal: 30, proteinG: 2, fatG: 0.1, carbG: 6.7, saltG: 0 }
+  more: { fibreG: 2.8, netCarbG: 3.9, alcoholG: 0, vegetablesG: 100, calciumMg: 40, ironMg: 0.5 }
   portions:
     - { ja: 1枚, en: 1 leaf, grams: 40, usual: true }
 
@@ -507,6 +560,7 @@ romaine:
   en: Romaine lettuce
   mext: '06316'
   per100g: { kcal: 16, proteinG: 1.2, fatG: 0.2, carbG: 3.4, saltG: 0 }
+  more: { fibreG: 1.9, netCarbG: 1.5, alcoholG: 0, vegetablesG: 100, calciumMg: 29, ironMg: 0.5 }
   portions:
     - { ja: 2枚, en: 2 leaves, grams: 50, usual: true }
 
@@ -516,6 +570,7 @@ butter-lettuce:
   en: Butter lettuce
   mext: '06313'
   per100g: { kcal: 10, proteinG: 1, fatG: 0.2, carbG: 2.7, saltG: 0 }
+  more: { fibreG: 1.8, netCarbG: 0.9, alcoholG: 0, vegetablesG: 100, calciumMg: 56, ironMg: 2.4 }
   portions:
     - { ja: 3枚, en: 3 leaves, grams: 20, usual: true }
 
@@ -524,6 +579,7 @@ sanchu:
   en: Korean lettuce
   mext: '06362'
   per100g: { kcal: 14, proteinG: 1.2, fatG: 0.4, carbG: 2.5, saltG: 0 }
+  more: { fibreG: 2, netCarbG: 0.5, alcoholG: 0, vegetablesG: 100, calciumMg: 62, ironMg: 0.5 }
   portions:
     - { ja: 5枚, en: 5 leaves, grams: 30, usual: true }
 
@@ -533,6 +589,7 @@ baby-corn:
   also: [ベビーコーン]
   mext: '06181'
   per100g: { kcal: 29, proteinG: 2.3, fatG: 0.2, carbG: 6, saltG: 0 }
+  more: { fibreG: 2.7, netCarbG: 3.3, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.4 }
   portions:
     - { ja: 3本, en: 3 pieces, grams: 30, usual: true }
 
@@ -542,6 +599,7 @@ shishito:
   also: [獅子唐]
   mext: '06093'
   per100g: { kcal: 24, proteinG: 1.9, fatG: 0.3, carbG: 5.7, saltG: 0 }
+  more: { fibreG: 3.6, netCarbG: 2.1, alcoholG: 0, vegetablesG: 100, calciumMg: 11, ironMg: 0.5 }
   portions:
     - { ja: 5本, en: 5 pieces, grams: 20, usual: true }
 
@@ -551,6 +609,7 @@ myoga:
   also: [茗荷]
   mext: '06280'
   per100g: { kcal: 11, proteinG: 0.9, fatG: 0.1, carbG: 2.6, saltG: 0 }
+  more: { fibreG: 2.1, netCarbG: 0.5, alcoholG: 0, vegetablesG: 100, calciumMg: 25, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 15, usual: true }
 
@@ -560,6 +619,7 @@ mitsuba:
   en: Mitsuba
   mext: '06278'
   per100g: { kcal: 12, proteinG: 0.9, fatG: 0.1, carbG: 2.9, saltG: 0 }
+  more: { fibreG: 2.3, netCarbG: 0.6, alcoholG: 0, vegetablesG: 100, calciumMg: 47, ironMg: 0.9 }
   portions:
     - { ja: 5本, en: 5 sprigs, grams: 5, usual: true }
 
@@ -569,6 +629,7 @@ seri:
   also: [芹]
   mext: '06117'
   per100g: { kcal: 17, proteinG: 2, fatG: 0.1, carbG: 3.3, saltG: 0 }
+  more: { fibreG: 2.5, netCarbG: 0.8, alcoholG: 0, vegetablesG: 100, calciumMg: 34, ironMg: 1.6 }
   portions:
     - { ja: 1/2束, en: 1/2 bunch, grams: 35, usual: true }
 
@@ -577,6 +638,7 @@ parsley:
   en: Parsley
   mext: '06239'
   per100g: { kcal: 34, proteinG: 4, fatG: 0.7, carbG: 7.8, saltG: 0 }
+  more: { fibreG: 6.8, netCarbG: 1, alcoholG: 0, vegetablesG: 100, calciumMg: 290, ironMg: 7.5 }
   portions:
     - { ja: 1本, en: 1 sprig, grams: 5, usual: true }
 
@@ -585,6 +647,7 @@ basil:
   en: Basil
   mext: '06238'
   per100g: { kcal: 21, proteinG: 2, fatG: 0.6, carbG: 4, saltG: 0 }
+  more: { fibreG: 4, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 240, ironMg: 1.5 }
   portions:
     - { ja: 5枚, en: 5 leaves, grams: 3, usual: true }
 
@@ -594,6 +657,7 @@ coriander:
   also: [香菜, コリアンダー, coriander]
   mext: '06385'
   per100g: { kcal: 18, proteinG: 1.4, fatG: 0.4, carbG: 4.6, saltG: 0 }
+  more: { fibreG: 4.2, netCarbG: 0.4, alcoholG: 0, vegetablesG: 100, calciumMg: 84, ironMg: 1.4 }
   portions:
     - { ja: 1株, en: 1 bunch, grams: 10, usual: true }
 
@@ -603,6 +667,7 @@ rocket:
   also: [rocket]
   mext: '06319'
   per100g: { kcal: 17, proteinG: 1.9, fatG: 0.4, carbG: 3.1, saltG: 0 }
+  more: { fibreG: 2.6, netCarbG: 0.5, alcoholG: 0, vegetablesG: 100, calciumMg: 170, ironMg: 1.6 }
   portions:
     - { ja: 1株, en: 1 bunch, grams: 15, usual: true }
 
@@ -611,6 +676,7 @@ watercress:
   en: Watercress
   mext: '06077'
   per100g: { kcal: 13, proteinG: 2.1, fatG: 0.1, carbG: 2.5, saltG: 0.1 }
+  more: { fibreG: 2.5, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 110, ironMg: 1.1 }
   portions:
     - { ja: 3本, en: 3 sprigs, grams: 15, usual: true }
 
@@ -619,6 +685,7 @@ kale:
   en: Kale
   mext: '06080'
   per100g: { kcal: 26, proteinG: 2.1, fatG: 0.4, carbG: 5.6, saltG: 0 }
+  more: { fibreG: 3.7, netCarbG: 1.9, alcoholG: 0, vegetablesG: 100, calciumMg: 220, ironMg: 0.8 }
   portions:
     - { ja: 1枚, en: 1 leaf, grams: 50, usual: true }
 
@@ -627,6 +694,7 @@ mulukhiyah:
   en: Mulukhiyah
   mext: '06293'
   per100g: { kcal: 36, proteinG: 4.8, fatG: 0.5, carbG: 6.3, saltG: 0 }
+  more: { fibreG: 5.9, netCarbG: 0.4, alcoholG: 0, vegetablesG: 100, calciumMg: 260, ironMg: 1 }
   portions:
     - { ja: 1/2袋, en: 1/2 bag, grams: 50, usual: true }
 
@@ -637,6 +705,7 @@ water-spinach:
   also: [空芯菜]
   mext: '06298'
   per100g: { kcal: 17, proteinG: 2.2, fatG: 0.1, carbG: 3.1, saltG: 0.1 }
+  more: { fibreG: 3.1, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 74, ironMg: 1.5 }
   portions:
     - { ja: 1/2束, en: 1/2 bunch, grams: 75, usual: true }
 
@@ -647,6 +716,7 @@ nanohana:
   also: [菜の花, なばな]
   mext: '06202'
   per100g: { kcal: 28, proteinG: 4.7, fatG: 0.1, carbG: 4.3, saltG: 0 }
+  more: { fibreG: 4.3, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 140, ironMg: 1.7 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 60, usual: true }
 
@@ -656,6 +726,7 @@ garlic-shoots:
   en: Garlic shoots
   mext: '06224'
   per100g: { kcal: 44, proteinG: 1.9, fatG: 0.3, carbG: 10.6, saltG: 0 }
+  more: { fibreG: 3.8, netCarbG: 6.8, alcoholG: 0, vegetablesG: 100, calciumMg: 45, ironMg: 0.5 }
   portions:
     - { ja: 1/2束, en: 1/2 bunch, grams: 50, usual: true }
 
@@ -666,6 +737,7 @@ brussels-sprouts:
   also: [芽キャベツ, Brussels sprouts]
   mext: '06284'
   per100g: { kcal: 51, proteinG: 5.3, fatG: 0.1, carbG: 9.8, saltG: 0 }
+  more: { fibreG: 5.2, netCarbG: 4.6, alcoholG: 0, vegetablesG: 100, calciumMg: 36, ironMg: 1 }
   portions:
     - { ja: 4個, en: 4 pieces, grams: 50, usual: true }
 
@@ -675,6 +747,7 @@ winter-melon:
   en: Winter melon
   mext: '06173'
   per100g: { kcal: 15, proteinG: 0.5, fatG: 0.1, carbG: 3.8, saltG: 0 }
+  more: { fibreG: 1.3, netCarbG: 2.5, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.2 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 
@@ -684,6 +757,7 @@ radish:
   also: [二十日大根]
   mext: '06240'
   per100g: { kcal: 13, proteinG: 0.8, fatG: 0.1, carbG: 3.1, saltG: 0 }
+  more: { fibreG: 1.2, netCarbG: 1.9, alcoholG: 0, vegetablesG: 100, calciumMg: 21, ironMg: 0.3 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 30, usual: true }
 
@@ -693,6 +767,7 @@ beet:
   also: [ビーツ, beets, beetroot]
   mext: '06244'
   per100g: { kcal: 42, proteinG: 1.5, fatG: 0.1, carbG: 10.2, saltG: 0.1 }
+  more: { fibreG: 2.9, netCarbG: 7.3, alcoholG: 0, vegetablesG: 100, calciumMg: 15, ironMg: 0.4 }
   portions:
     - { ja: 1/2個, en: Half, grams: 70, usual: true }
 
@@ -702,6 +777,7 @@ butterbur:
   also: [ふき, 蕗]
   mext: '06257'
   per100g: { kcal: 7, proteinG: 0.3, fatG: 0, carbG: 1.9, saltG: 0.1 }
+  more: { fibreG: 1.1, netCarbG: 0.8, alcoholG: 0, vegetablesG: 100, calciumMg: 34, ironMg: 0.1 }
   portions:
     - { ja: 1本, en: 1 stalk, grams: 40, usual: true }
 
@@ -711,6 +787,7 @@ bracken:
   also: [わらび, 蕨, 山菜, さんさい]
   mext: '06325'
   per100g: { kcal: 13, proteinG: 1.5, fatG: 0.1, carbG: 3, saltG: 0 }
+  more: { fibreG: 3, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 11, ironMg: 0.6 }
   portions:
     - { ja: 5本, en: 5 stalks, grams: 50, usual: true }
 

@@ -7,6 +7,7 @@ potato:
   keywords: [新じゃが, 男爵, メークイン]
   mext: '02017'
   per100g: { kcal: 59, proteinG: 1.8, fatG: 0.1, carbG: 17.3, saltG: 0 }
+  more: { fibreG: 8.9, netCarbG: 8.4, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.4 }
   portions:
     - { ja: 1個, en: 1 potato, grams: 135, usual: true }
 
@@ -18,6 +19,7 @@ sweet-potato:
   keywords: [紅はるか, 安納芋, シルクスイート]
   mext: '02046'
   per100g: { kcal: 129, proteinG: 0.9, fatG: 0.2, carbG: 33.7, saltG: 0.1 }
+  more: { fibreG: 3.8, netCarbG: 29.9, alcoholG: 0, vegetablesG: 0, calciumMg: 40, ironMg: 0.5 }
   portions:
     - { ja: 1/2本, en: Half, grams: 100, usual: true }
     - { ja: 1本, en: 1 potato, grams: 200 }
@@ -29,6 +31,7 @@ baked-sweet-potato:
   also: [石焼き芋, yakiimo]
   mext: '02008'
   per100g: { kcal: 151, proteinG: 1.4, fatG: 0.2, carbG: 39, saltG: 0 }
+  more: { fibreG: 4.5, netCarbG: 34.5, alcoholG: 0, vegetablesG: 0, calciumMg: 23, ironMg: 0.9 }
   portions:
     - { ja: 1本, en: 1 potato, grams: 180, usual: true }
     - { ja: 1/2本, en: Half, grams: 90 }
@@ -39,6 +42,7 @@ dried-sweet-potato:
   en: Dried sweet potato
   mext: '02009'
   per100g: { kcal: 277, proteinG: 3.1, fatG: 0.6, carbG: 71.9, saltG: 0 }
+  more: { fibreG: 8.2, netCarbG: 63.7, alcoholG: 0, vegetablesG: 0, calciumMg: 53, ironMg: 2.1 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 25, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 100 }
@@ -49,6 +53,7 @@ taro:
   en: Taro
   mext: '02010'
   per100g: { kcal: 53, proteinG: 1.5, fatG: 0.1, carbG: 13.1, saltG: 0 }
+  more: { fibreG: 2.3, netCarbG: 10.8, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.5 }
   portions:
     - { ja: 2個, en: 2 pieces, grams: 80, usual: true }
 
@@ -59,6 +64,7 @@ yam:
   also: [山芋, やまいも, nagaimo, 大和芋, やまといも]
   mext: '02023'
   per100g: { kcal: 64, proteinG: 2.2, fatG: 0.3, carbG: 13.9, saltG: 0 }
+  more: { fibreG: 1, netCarbG: 12.9, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 0.4 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
 
@@ -68,6 +74,7 @@ konjac:
   also: [蒟蒻, konnyaku]
   mext: '02003'
   per100g: { kcal: 5, proteinG: 0.1, fatG: 0, carbG: 2.3, saltG: 0 }
+  more: { fibreG: 2.2, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 43, ironMg: 0.4 }
   portions:
     - { ja: 1/2枚, en: Half a block, grams: 125, usual: true }
 
@@ -77,6 +84,7 @@ shirataki:
   also: [糸こんにゃく, 白滝]
   mext: '02005'
   per100g: { kcal: 7, proteinG: 0.2, fatG: 0, carbG: 3, saltG: 0 }
+  more: { fibreG: 2.9, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 75, ironMg: 0.5 }
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 100, usual: true }
 
@@ -87,6 +95,7 @@ shiitake:
   keywords: [きのこ]
   mext: '08039'
   per100g: { kcal: 25, proteinG: 3.1, fatG: 0.3, carbG: 6.4, saltG: 0 }
+  more: { fibreG: 4.9, netCarbG: 1.5, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.4 }
   portions:
     - { ja: 2個, en: 2 pieces, grams: 30, usual: true }
 
@@ -96,6 +105,7 @@ shimeji:
   also: [ぶなしめじ, きのこ]
   mext: '08016'
   per100g: { kcal: 26, proteinG: 2.7, fatG: 0.5, carbG: 4.8, saltG: 0 }
+  more: { fibreG: 3, netCarbG: 1.8, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.5 }
   portions:
     - { ja: 1/2パック, en: Half a pack, grams: 45, usual: true }
 
@@ -106,6 +116,7 @@ enoki:
   keywords: [きのこ]
   mext: '08001'
   per100g: { kcal: 34, proteinG: 2.7, fatG: 0.2, carbG: 7.6, saltG: 0 }
+  more: { fibreG: 3.9, netCarbG: 3.7, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 1.1 }
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 45, usual: true }
 
@@ -116,6 +127,7 @@ maitake:
   keywords: [きのこ]
   mext: '08028'
   per100g: { kcal: 22, proteinG: 2, fatG: 0.5, carbG: 4.4, saltG: 0 }
+  more: { fibreG: 3.5, netCarbG: 0.9, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0.2 }
   portions:
     - { ja: 1/2パック, en: Half a pack, grams: 45, usual: true }
 
@@ -125,6 +137,7 @@ eringi:
   keywords: [きのこ]
   mext: '08025'
   per100g: { kcal: 31, proteinG: 2.8, fatG: 0.4, carbG: 6, saltG: 0 }
+  more: { fibreG: 3.4, netCarbG: 2.6, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0.3 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 40, usual: true }
 
@@ -135,6 +148,7 @@ mushroom:
   keywords: [きのこ]
   mext: '08031'
   per100g: { kcal: 15, proteinG: 2.9, fatG: 0.3, carbG: 2.1, saltG: 0 }
+  more: { fibreG: 2, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.3 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 30, usual: true }
 
@@ -144,6 +158,7 @@ nameko:
   keywords: [きのこ]
   mext: '08020'
   per100g: { kcal: 21, proteinG: 1.8, fatG: 0.2, carbG: 5.4, saltG: 0 }
+  more: { fibreG: 3.4, netCarbG: 2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.7 }
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 50, usual: true }
 
@@ -154,6 +169,7 @@ nori:
   also: [のり, 海苔, 焼き海苔, nori, seaweed, 干しのり]
   mext: '09004'
   per100g: { kcal: 297, proteinG: 41.4, fatG: 3.7, carbG: 44.3, saltG: 1.3 }
+  more: { fibreG: 36, netCarbG: 8.3, alcoholG: 0, vegetablesG: 0, calciumMg: 280, ironMg: 11 }
   portions:
     - { ja: 全形1枚, en: 1 sheet, grams: 3, usual: true }
 
@@ -164,6 +180,7 @@ seasoned-nori:
   also: [味のり, 味付け海苔, seaweed snack]
   mext: '09005'
   per100g: { kcal: 303, proteinG: 40, fatG: 3.5, carbG: 41.8, saltG: 4.3 }
+  more: { fibreG: 25.2, netCarbG: 16.6, alcoholG: 0, vegetablesG: 0, calciumMg: 170, ironMg: 8.2 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 2, usual: true }
 
@@ -173,6 +190,7 @@ wakame:
   also: [わかめ, 若布, wakame]
   mext: '09058'
   per100g: { kcal: 17, proteinG: 1.3, fatG: 0.8, carbG: 3.8, saltG: 0.8 }
+  more: { fibreG: 3.2, netCarbG: 0.6, alcoholG: 0, vegetablesG: 0, calciumMg: 76, ironMg: 0.6 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 30, usual: true }
 
@@ -181,6 +199,7 @@ mekabu:
   en: Mekabu seaweed
   mext: '09047'
   per100g: { kcal: 14, proteinG: 0.9, fatG: 0.6, carbG: 3.4, saltG: 0.4 }
+  more: { fibreG: 3.4, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 77, ironMg: 0.3 }
   portions:
     - { ja: 1パック, en: 1 pack, grams: 40, usual: true }
 
@@ -189,6 +208,7 @@ mozuku:
   en: Mozuku seaweed
   mext: '09038'
   per100g: { kcal: 4, proteinG: 0.2, fatG: 0.1, carbG: 1.4, saltG: 0.2 }
+  more: { fibreG: 1.4, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.7 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 50, usual: true }
 
@@ -198,6 +218,7 @@ salted-kelp:
   en: Salted kelp
   mext: '09022'
   per100g: { kcal: 193, proteinG: 16.9, fatG: 0.4, carbG: 37, saltG: 18 }
+  more: { fibreG: 13.1, netCarbG: 23.9, alcoholG: 0, vegetablesG: 0, calciumMg: 280, ironMg: 4.2 }
   portions:
     - { ja: ひとつまみ, en: 1 pinch, grams: 3, usual: true }
 
@@ -208,6 +229,7 @@ kelp-tsukudani:
   also: [kombu tsukudani, 佃煮, つくだに, つくだ煮]
   mext: '09023'
   per100g: { kcal: 150, proteinG: 6, fatG: 1, carbG: 33.3, saltG: 7.4 }
+  more: { fibreG: 6.8, netCarbG: 26.5, alcoholG: 0, vegetablesG: 0, calciumMg: 150, ironMg: 1.3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -216,6 +238,7 @@ tokoroten:
   en: Tokoroten jelly noodles
   mext: '09026'
   per100g: { kcal: 2, proteinG: 0.2, fatG: 0, carbG: 0.6, saltG: 0 }
+  more: { fibreG: 0.6, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.1 }
   portions:
     - { ja: 1パック, en: 1 pack, grams: 130, usual: true }
 
@@ -225,6 +248,7 @@ kimchi:
   also: [白菜キムチ]
   mext: '06236'
   per100g: { kcal: 27, proteinG: 2.3, fatG: 0.1, carbG: 5.4, saltG: 2.9 }
+  more: { fibreG: 2.2, netCarbG: 3.2, alcoholG: 0, vegetablesG: 100, calciumMg: 50, ironMg: 0.5 }
   portions:
     - { ja: 小皿1杯, en: 1 small dish, grams: 40, usual: true }
 
@@ -235,6 +259,7 @@ takuan:
   keywords: [漬物, つけもの]
   mext: '06138'
   per100g: { kcal: 43, proteinG: 0.6, fatG: 0.3, carbG: 10.8, saltG: 3.3 }
+  more: { fibreG: 2.3, netCarbG: 8.5, alcoholG: 0, vegetablesG: 100, calciumMg: 16, ironMg: 0.2 }
   portions:
     - { ja: 3切れ, en: 3 slices, grams: 20, usual: true }
 
@@ -257,6 +282,7 @@ pickled-cabbage:
     ]
   mext: '06235'
   per100g: { kcal: 17, proteinG: 1.5, fatG: 0.1, carbG: 3.3, saltG: 2.1 }
+  more: { fibreG: 1.8, netCarbG: 1.5, alcoholG: 0, vegetablesG: 100, calciumMg: 39, ironMg: 0.4 }
   portions:
     - { ja: 小皿1杯, en: 1 small dish, grams: 40, usual: true }
 
@@ -268,6 +294,7 @@ pickled-cucumber:
   keywords: [漬物, つけもの]
   mext: '06068'
   per100g: { kcal: 28, proteinG: 1.5, fatG: 0.1, carbG: 6.2, saltG: 5.3 }
+  more: { fibreG: 1.5, netCarbG: 4.7, alcoholG: 0, vegetablesG: 100, calciumMg: 22, ironMg: 0.3 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 30, usual: true }
 
@@ -277,6 +304,7 @@ fukujinzuke:
   en: Fukujinzuke relish
   mext: '06143'
   per100g: { kcal: 137, proteinG: 2.7, fatG: 0.1, carbG: 33.3, saltG: 5.1 }
+  more: { fibreG: 3.9, netCarbG: 29.4, alcoholG: 0, vegetablesG: 100, calciumMg: 36, ironMg: 1.3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -287,6 +315,7 @@ rakkyo:
   also: [らっきょう]
   mext: '06306'
   per100g: { kcal: 117, proteinG: 0.4, fatG: 0.3, carbG: 29.4, saltG: 1.9 }
+  more: { fibreG: 2.9, netCarbG: 26.5, alcoholG: 0, vegetablesG: 100, calciumMg: 11, ironMg: 1.8 }
   portions:
     - { ja: 5粒, en: 5 pieces, grams: 25, usual: true }
 
@@ -297,6 +326,7 @@ red-ginger:
   also: [紅生姜]
   mext: '06104'
   per100g: { kcal: 15, proteinG: 0.3, fatG: 0.2, carbG: 3.9, saltG: 5.6 }
+  more: { fibreG: 2.2, netCarbG: 1.7, alcoholG: 0, vegetablesG: 100, calciumMg: 22, ironMg: 0.2 }
   portions:
     - { ja: 付け合わせ, en: Side portion, grams: 10, usual: true }
 
@@ -306,6 +336,7 @@ menma:
   also: [しなちく]
   mext: '06152'
   per100g: { kcal: 15, proteinG: 1, fatG: 0.5, carbG: 3.6, saltG: 0.9 }
+  more: { fibreG: 3.5, netCarbG: 0.1, alcoholG: 0, vegetablesG: 100, calciumMg: 18, ironMg: 0.2 }
   portions:
     - { ja: 付け合わせ, en: Side portion, grams: 20, usual: true }
 
@@ -316,6 +347,7 @@ steamed-potato:
   also: [蒸しじゃがいも, ゆでじゃがいも, boiled potato]
   mext: '02018'
   per100g: { kcal: 76, proteinG: 1.9, fatG: 0.3, carbG: 18.1, saltG: 0 }
+  more: { fibreG: 3.5, netCarbG: 14.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 130, usual: true }
 
@@ -326,6 +358,7 @@ purple-sweet-potato:
   also: [紫芋]
   mext: '02049'
   per100g: { kcal: 122, proteinG: 1.2, fatG: 0.3, carbG: 31.4, saltG: 0.1 }
+  more: { fibreG: 3, netCarbG: 28.4, alcoholG: 0, vegetablesG: 0, calciumMg: 34, ironMg: 0.6 }
   portions:
     - { ja: 1/2本, en: Half, grams: 100, usual: true }
 
@@ -336,6 +369,7 @@ dried-shiitake:
   also: [干し椎茸]
   mext: '08013'
   per100g: { kcal: 258, proteinG: 21.2, fatG: 2.8, carbG: 62.5, saltG: 0 }
+  more: { fibreG: 46.7, netCarbG: 15.8, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 3.2 }
   portions:
     - { ja: 2枚, en: 2 pieces, grams: 6, usual: true }
 
@@ -345,6 +379,7 @@ wood-ear:
   also: [きくらげ, 木耳]
   mext: '08007'
   per100g: { kcal: 14, proteinG: 0.6, fatG: 0.2, carbG: 5.2, saltG: 0 }
+  more: { fibreG: 5.2, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 25, ironMg: 0.7 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 20, usual: true }
 
@@ -355,6 +390,7 @@ matsutake:
   keywords: [きのこ]
   mext: '08034'
   per100g: { kcal: 32, proteinG: 2, fatG: 0.6, carbG: 8.2, saltG: 0 }
+  more: { fibreG: 4.7, netCarbG: 3.5, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 1.3 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 40, usual: true }
 
@@ -365,6 +401,7 @@ oyster-mushroom:
   keywords: [きのこ]
   mext: '08026'
   per100g: { kcal: 34, proteinG: 3.3, fatG: 0.3, carbG: 6.2, saltG: 0 }
+  more: { fibreG: 2.6, netCarbG: 3.6, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.7 }
   portions:
     - { ja: 1/2パック, en: 1/2 pack, grams: 45, usual: true }
 
@@ -374,6 +411,7 @@ nametake:
   also: [なめ茸]
   mext: '08003'
   per100g: { kcal: 76, proteinG: 3.6, fatG: 0.3, carbG: 16.9, saltG: 4.3 }
+  more: { fibreG: 4.1, netCarbG: 12.8, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.8 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -383,6 +421,7 @@ aosa:
   also: [あおさのり]
   mext: '09001'
   per100g: { kcal: 201, proteinG: 22.1, fatG: 0.6, carbG: 41.7, saltG: 9.9 }
+  more: { fibreG: 29.1, netCarbG: 12.6, alcoholG: 0, vegetablesG: 0, calciumMg: 490, ironMg: 5.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 2, usual: true }
 
@@ -393,6 +432,7 @@ aonori:
   also: [青海苔]
   mext: '09002'
   per100g: { kcal: 249, proteinG: 29.4, fatG: 5.2, carbG: 41, saltG: 8.1 }
+  more: { fibreG: 35.2, netCarbG: 5.8, alcoholG: 0, vegetablesG: 0, calciumMg: 750, ironMg: 77 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 0.5, usual: true }
 
@@ -403,6 +443,7 @@ shaved-kelp:
   also: [おぼろ昆布]
   mext: '09021'
   per100g: { kcal: 177, proteinG: 6.5, fatG: 0.9, carbG: 50.2, saltG: 5.3 }
+  more: { fibreG: 28.2, netCarbG: 22, alcoholG: 0, vegetablesG: 0, calciumMg: 650, ironMg: 3.6 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 3, usual: true }
 
@@ -413,6 +454,7 @@ kelp:
   also: [昆布, kombu, kelp]
   mext: '09056'
   per100g: { kcal: 28, proteinG: 1.1, fatG: 0.3, carbG: 11.6, saltG: 0.9 }
+  more: { fibreG: 8.7, netCarbG: 2.9, alcoholG: 0, vegetablesG: 0, calciumMg: 200, ironMg: 0.7 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 20, usual: true }
 
@@ -421,6 +463,7 @@ hijiki:
   en: Hijiki (rehydrated)
   mext: '09051'
   per100g: { kcal: 11, proteinG: 0.7, fatG: 0.3, carbG: 3.4, saltG: 0.1 }
+  more: { fibreG: 3.7, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 96, ironMg: 0.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 40, usual: true }
 
@@ -432,6 +475,7 @@ nori-tsukudani:
   products: [ごはんですよ]
   mext: '09033'
   per100g: { kcal: 148, proteinG: 14.4, fatG: 1.3, carbG: 21.1, saltG: 5.8 }
+  more: { fibreG: 4.1, netCarbG: 17, alcoholG: 0, vegetablesG: 0, calciumMg: 28, ironMg: 3.6 }
   portions:
     - { ja: 小さじ2, en: 2 tsp, grams: 14, usual: true }
 
@@ -442,6 +486,7 @@ sea-grapes:
   also: [umibudo]
   mext: '09012'
   per100g: { kcal: 6, proteinG: 0.5, fatG: 0.1, carbG: 1.2, saltG: 0.8 }
+  more: { fibreG: 0.8, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 34, ironMg: 0.8 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 30, usual: true }
 
@@ -451,6 +496,7 @@ wakame-stems:
   en: Wakame stems
   mext: '09046'
   per100g: { kcal: 18, proteinG: 1.1, fatG: 0.3, carbG: 5.5, saltG: 7.9 }
+  more: { fibreG: 5.1, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 86, ironMg: 0.4 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
 
@@ -461,6 +507,7 @@ agar:
   also: [kanten]
   mext: '09028'
   per100g: { kcal: 3, proteinG: 0, fatG: 0, carbG: 1.5, saltG: 0 }
+  more: { fibreG: 1.5, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.2 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 
@@ -472,6 +519,7 @@ salted-cucumber:
   keywords: [塩もみ]
   mext: '06066'
   per100g: { kcal: 17, proteinG: 1, fatG: 0.1, carbG: 3.7, saltG: 2.5 }
+  more: { fibreG: 1.3, netCarbG: 2.4, alcoholG: 0, vegetablesG: 100, calciumMg: 26, ironMg: 0.2 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 30, usual: true }
     - { ja: 1本, en: 1 piece, grams: 85 }
@@ -483,6 +531,7 @@ pickled-eggplant:
   also: [なすの浅漬け, なす漬け]
   mext: '06195'
   per100g: { kcal: 22, proteinG: 1.4, fatG: 0.1, carbG: 5.2, saltG: 2.2 }
+  more: { fibreG: 2.7, netCarbG: 2.5, alcoholG: 0, vegetablesG: 100, calciumMg: 18, ironMg: 0.6 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 30, usual: true }
 
@@ -493,6 +542,7 @@ shibazuke:
   also: [柴漬け]
   mext: '06199'
   per100g: { kcal: 27, proteinG: 1.4, fatG: 0.2, carbG: 7, saltG: 4.1 }
+  more: { fibreG: 4.4, netCarbG: 2.6, alcoholG: 0, vegetablesG: 100, calciumMg: 30, ironMg: 1.7 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 15, usual: true }
 
@@ -503,6 +553,7 @@ takana:
   also: [高菜, たかな]
   mext: '06148'
   per100g: { kcal: 30, proteinG: 1.9, fatG: 0.6, carbG: 6.2, saltG: 4 }
+  more: { fibreG: 4, netCarbG: 2.2, alcoholG: 0, vegetablesG: 100, calciumMg: 51, ironMg: 1.5 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 20, usual: true }
 
@@ -513,6 +564,7 @@ nozawana:
   also: [野沢菜, のざわな]
   mext: '06231'
   per100g: { kcal: 22, proteinG: 1.7, fatG: 0, carbG: 5.4, saltG: 2.4 }
+  more: { fibreG: 3.1, netCarbG: 2.3, alcoholG: 0, vegetablesG: 100, calciumMg: 94, ironMg: 0.7 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 30, usual: true }
 
@@ -522,6 +574,7 @@ bettarazuke:
   en: Bettarazuke pickles
   mext: '06141'
   per100g: { kcal: 53, proteinG: 0.4, fatG: 0.2, carbG: 13.1, saltG: 2.8 }
+  more: { fibreG: 1.6, netCarbG: 11.5, alcoholG: 0, vegetablesG: 100, calciumMg: 15, ironMg: 0.2 }
   portions:
     - { ja: 3切れ, en: 3 pieces, grams: 30, usual: true }
 
@@ -531,6 +584,7 @@ narazuke:
   en: Narazuke pickles
   mext: '06108'
   per100g: { kcal: 216, proteinG: 4.6, fatG: 0.2, carbG: 40, saltG: 4.8 }
+  more: { fibreG: 2.6, netCarbG: 37.4, alcoholG: 0, vegetablesG: 100, calciumMg: 25, ironMg: 0.4 }
   portions:
     - { ja: 3切れ, en: 3 pieces, grams: 20, usual: true }
 
@@ -539,6 +593,7 @@ iburigakko:
   en: Smoked pickled daikon
   mext: '06388'
   per100g: { kcal: 76, proteinG: 1.1, fatG: 0.3, carbG: 21, saltG: 3.5 }
+  more: { fibreG: 7.1, netCarbG: 13.9, alcoholG: 0, vegetablesG: 100, calciumMg: 42, ironMg: 0.4 }
   portions:
     - { ja: 3切れ, en: 3 pieces, grams: 20, usual: true }
 
@@ -548,6 +603,7 @@ zha-cai:
   also: [搾菜]
   mext: '06088'
   per100g: { kcal: 20, proteinG: 2.5, fatG: 0.1, carbG: 4.6, saltG: 13.7 }
+  more: { fibreG: 4.6, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 140, ironMg: 2.9 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 15, usual: true }
 
@@ -556,6 +612,7 @@ gherkins:
   en: Gherkins
   mext: '06069'
   per100g: { kcal: 70, proteinG: 0.3, fatG: 0.1, carbG: 18.3, saltG: 1.1 }
+  more: { fibreG: 1.7, netCarbG: 16.6, alcoholG: 0, vegetablesG: 100, calciumMg: 25, ironMg: 0.3 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 20, usual: true }
 
@@ -565,6 +622,7 @@ gari:
   also: [しょうがの甘酢漬け, 甘酢しょうが, gari]
   mext: '06105'
   per100g: { kcal: 44, proteinG: 0.2, fatG: 0.4, carbG: 10.7, saltG: 2 }
+  more: { fibreG: 1.8, netCarbG: 8.9, alcoholG: 0, vegetablesG: 100, calciumMg: 39, ironMg: 0.3 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 15, usual: true }
 
@@ -575,6 +633,7 @@ kanpyo:
   also: [かんぴょう, 干瓢]
   mext: '06364'
   per100g: { kcal: 146, proteinG: 2.3, fatG: 0.2, carbG: 36.5, saltG: 3.1 }
+  more: { fibreG: 5.5, netCarbG: 31, alcoholG: 0, vegetablesG: 100, calciumMg: 44, ironMg: 0.5 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 20, usual: true }
 
@@ -621,6 +680,7 @@ sauerkraut:
   keywords: [酢キャベツ, キャベツの酢漬け]
   fndds: '75230000'
   per100g: { kcal: 40, proteinG: 0.9, fatG: 2.53, carbG: 4.16, saltG: 1.67 }
+  more: { fibreG: 2.8, netCarbG: 1.36, alcoholG: 0, vegetablesG: 100, calciumMg: 30, ironMg: 1.42 }
   portions:
     - { ja: 小鉢1杯, en: 1 small dish, grams: 50, usual: true }
 

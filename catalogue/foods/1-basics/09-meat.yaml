@@ -8,6 +8,7 @@ chicken-breast:
   keywords: [鶏肉]
   mext: '11220'
   per100g: { kcal: 105, proteinG: 23.3, fatG: 1.9, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.3 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 breast, grams: 230 }
@@ -19,6 +20,7 @@ chicken-breast-skin-on:
   keywords: [鶏肉, 鶏胸肉]
   mext: '11219'
   per100g: { kcal: 133, proteinG: 21.3, fatG: 5.9, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.3 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 breast, grams: 270 }
@@ -30,6 +32,7 @@ grilled-chicken-breast:
   also: [grilled chicken]
   mext: '11288'
   per100g: { kcal: 177, proteinG: 38.8, fatG: 3.3, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.5 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -40,6 +43,7 @@ chicken-thigh:
   also: [鶏もも肉, 鶏もも, とりもも, 鶏肉, 鳥肉, とりにく, チキン, chicken, chicken thigh, もも肉]
   mext: '11221'
   per100g: { kcal: 190, proteinG: 16.6, fatG: 14.2, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 thigh, grams: 250 }
@@ -51,6 +55,7 @@ chicken-thigh-skinless:
   keywords: [鶏肉]
   mext: '11224'
   per100g: { kcal: 113, proteinG: 19, fatG: 5, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 thigh, grams: 200 }
@@ -62,6 +67,7 @@ chicken-tender:
   keywords: [鶏肉]
   mext: '11227'
   per100g: { kcal: 98, proteinG: 23.9, fatG: 0.8, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.3 }
   portions:
     - { ja: 2本, en: 2 pieces, grams: 90, usual: true }
     - { ja: 1本, en: 1 piece, grams: 45 }
@@ -74,6 +80,7 @@ chicken-wing:
   keywords: [鶏肉]
   mext: '11285'
   per100g: { kcal: 207, proteinG: 17.4, fatG: 16.2, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.6 }
   portions:
     - { ja: 3本（骨なしの重さ）, en: '3 wings, less bone', grams: 105, usual: true }
 
@@ -84,6 +91,7 @@ chicken-drumette:
   keywords: [鶏肉]
   mext: '11286'
   per100g: { kcal: 175, proteinG: 18.2, fatG: 12.8, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.5 }
   portions:
     - { ja: 3本（骨なしの重さ）, en: '3 drumettes, less bone', grams: 120, usual: true }
 
@@ -94,6 +102,7 @@ ground-chicken:
   also: [鶏ミンチ]
   mext: '11230'
   per100g: { kcal: 171, proteinG: 17.5, fatG: 12, carbG: 0, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.8 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
 
@@ -104,6 +113,7 @@ chicken-liver:
   also: [レバー, liver]
   mext: '11232'
   per100g: { kcal: 100, proteinG: 18.9, fatG: 3.1, carbG: 0.6, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 9 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
 
@@ -114,6 +124,7 @@ gizzard:
   also: [砂ずり]
   mext: '11233'
   per100g: { kcal: 86, proteinG: 18.3, fatG: 1.8, carbG: 0, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 2.5 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
 
@@ -124,6 +135,7 @@ tsukune:
   keywords: [焼き鳥]
   mext: '11293'
   per100g: { kcal: 235, proteinG: 15.2, fatG: 15.2, carbG: 9.3, saltG: 1.8 }
+  more: { fibreG: 1.9, netCarbG: 7.4, alcoholG: 0, vegetablesG: 0, calciumMg: 33, ironMg: 1.1 }
   portions:
     - { ja: 1串, en: 1 skewer, grams: 45, usual: true }
 
@@ -133,6 +145,7 @@ nuggets:
   also: [ナゲット]
   mext: '11292'
   per100g: { kcal: 235, proteinG: 15.5, fatG: 13.7, carbG: 14.9, saltG: 1.6 }
+  more: { fibreG: 1.2, netCarbG: 13.7, alcoholG: 0, vegetablesG: 0, calciumMg: 48, ironMg: 0.6 }
   portions:
     - { ja: 5個, en: 5 pieces, grams: 100, usual: true }
     - { ja: 1個, en: 1 piece, grams: 20 }
@@ -145,6 +158,7 @@ pork-belly:
   keywords: [豚肉]
   mext: '11129'
   per100g: { kcal: 366, proteinG: 14.4, fatG: 35.4, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.6 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 薄切り1枚, en: 1 thin slice, grams: 20 }
@@ -157,6 +171,7 @@ pork-loin:
   keywords: [豚肉]
   mext: '11123'
   per100g: { kcal: 248, proteinG: 19.3, fatG: 19.2, carbG: 0.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.3 }
   portions:
     - { ja: 厚切り1枚, en: 1 chop, grams: 100, usual: true }
     - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
@@ -183,6 +198,7 @@ pork-shoulder:
     ]
   mext: '11115'
   per100g: { kcal: 201, proteinG: 18.5, fatG: 14.6, carbG: 0.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.5 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -193,6 +209,7 @@ pork-collar:
   keywords: [豚肉]
   mext: '11119'
   per100g: { kcal: 237, proteinG: 17.1, fatG: 19.2, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.6 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -203,6 +220,7 @@ pork-leg:
   keywords: [豚肉]
   mext: '11130'
   per100g: { kcal: 171, proteinG: 20.5, fatG: 10.2, carbG: 0.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.7 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
@@ -214,6 +232,7 @@ pork-fillet:
   keywords: [豚肉]
   mext: '11140'
   per100g: { kcal: 118, proteinG: 22.2, fatG: 3.7, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.9 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -224,6 +243,7 @@ ground-pork:
   also: [ひき肉, ひきにく, 豚ミンチ, 挽肉, 挽き肉, ミンチ, minced meat]
   mext: '11163'
   per100g: { kcal: 209, proteinG: 17.7, fatG: 17.2, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 1 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
 
@@ -233,6 +253,7 @@ pork-liver:
   en: Pork liver (raw)
   mext: '11166'
   per100g: { kcal: 114, proteinG: 20.4, fatG: 3.4, carbG: 2.5, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 2.5, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 13 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
 
@@ -244,6 +265,7 @@ beef-belly:
   keywords: [牛肉]
   mext: '11074'
   per100g: { kcal: 338, proteinG: 14.4, fatG: 32.9, carbG: 0.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 1.5 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -255,6 +277,7 @@ beef-kalbi:
   keywords: [牛肉]
   mext: '11046'
   per100g: { kcal: 381, proteinG: 12.8, fatG: 39.4, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 1.4 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 slice, grams: 17 }
@@ -266,6 +289,7 @@ beef-shoulder:
   also: [牛肉, ぎゅうにく, 牛こま, 牛切り落とし, beef]
   mext: '11030'
   per100g: { kcal: 231, proteinG: 17.1, fatG: 19.8, carbG: 0.3, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.1 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -277,6 +301,7 @@ beef-chuck:
   keywords: [牛肉]
   mext: '11034'
   per100g: { kcal: 295, proteinG: 16.2, fatG: 26.4, carbG: 0.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.9 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -287,6 +312,7 @@ beef-round:
   keywords: [牛肉, 牛すね]
   mext: '11047'
   per100g: { kcal: 196, proteinG: 19.5, fatG: 13.3, carbG: 0.4, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 1.4 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -297,6 +323,7 @@ beef-sirloin:
   keywords: [牛肉]
   mext: '11071'
   per100g: { kcal: 273, proteinG: 17.4, fatG: 23.7, carbG: 0.4, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 1.4 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 180, usual: true }
 
@@ -308,6 +335,7 @@ beef-fillet:
   keywords: [牛肉]
   mext: '11059'
   per100g: { kcal: 177, proteinG: 20.8, fatG: 11.2, carbG: 0.5, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.4 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 130, usual: true }
 
@@ -318,6 +346,7 @@ ground-beef:
   also: [牛ミンチ]
   mext: '11089'
   per100g: { kcal: 251, proteinG: 17.1, fatG: 21.1, carbG: 0.3, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 2.4 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
 
@@ -329,6 +358,7 @@ beef-tongue:
   keywords: [焼肉, ねぎ塩タン]
   mext: '11273'
   per100g: { kcal: 401, proteinG: 20.2, fatG: 37.1, carbG: 0.2, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.9 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 70, usual: true }
     - { ja: 1枚, en: 1 slice, grams: 12 }
@@ -341,6 +371,7 @@ beef-skirt:
   keywords: [焼肉]
   mext: '11297'
   per100g: { kcal: 401, proteinG: 21.1, fatG: 37.2, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 4.1 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 70, usual: true }
 
@@ -351,6 +382,7 @@ lamb:
   also: [ラム, 羊肉, ラムチョップ, lamb]
   mext: '11202'
   per100g: { kcal: 287, proteinG: 15.6, fatG: 25.9, carbG: 0.2, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 1.2 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -361,6 +393,7 @@ horse-sashimi:
   also: [馬肉]
   mext: '11109'
   per100g: { kcal: 102, proteinG: 20.1, fatG: 2.5, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 4.3 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
 
@@ -369,6 +402,7 @@ roast-beef:
   en: Roast beef
   mext: '11104'
   per100g: { kcal: 190, proteinG: 21.7, fatG: 11.7, carbG: 0.9, saltG: 0.8 }
+  more: { fibreG: 0, netCarbG: 0.9, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 2.3 }
   portions:
     - { ja: 5枚, en: 5 slices, grams: 60, usual: true }
 
@@ -377,6 +411,7 @@ corned-beef:
   en: Corned beef
   mext: '11105'
   per100g: { kcal: 191, proteinG: 19.8, fatG: 13, carbG: 1.7, saltG: 1.8 }
+  more: { fibreG: 0, netCarbG: 1.7, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 3.5 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 80, usual: true }
 
@@ -385,6 +420,7 @@ beef-jerky:
   en: Beef jerky
   mext: '11107'
   per100g: { kcal: 304, proteinG: 54.8, fatG: 7.8, carbG: 6.4, saltG: 4.8 }
+  more: { fibreG: 0, netCarbG: 6.4, alcoholG: 0, vegetablesG: 0, calciumMg: 13, ironMg: 6.4 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 20, usual: true }
 
@@ -395,6 +431,7 @@ ham:
   keywords: [パストラミ]
   mext: '11176'
   per100g: { kcal: 211, proteinG: 18.6, fatG: 14.5, carbG: 2, saltG: 2.3 }
+  more: { fibreG: 0, netCarbG: 2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.5 }
   portions:
     - { ja: 2枚, en: 2 slices, grams: 20, usual: true }
     - { ja: 1枚, en: 1 slice, grams: 10 }
@@ -406,6 +443,7 @@ raw-ham:
   also: [prosciutto]
   mext: '11181'
   per100g: { kcal: 243, proteinG: 24, fatG: 16.6, carbG: 0.5, saltG: 5.8 }
+  more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.7 }
   portions:
     - { ja: 3枚, en: 3 slices, grams: 21, usual: true }
 
@@ -414,6 +452,7 @@ bacon:
   en: Bacon
   mext: '11183'
   per100g: { kcal: 241, proteinG: 15.4, fatG: 19.4, carbG: 3.2, saltG: 2.6 }
+  more: { fibreG: 0, netCarbG: 3.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.4 }
   portions:
     - { ja: 1枚, en: 1 rasher, grams: 17, usual: true }
     - { ja: ハーフ1枚, en: 1 half rasher, grams: 9 }
@@ -426,6 +465,7 @@ sausage:
   products: [シャウエッセン, アルトバイエルン, 香薫, ポークビッツ]
   mext: '11186'
   per100g: { kcal: 319, proteinG: 11.5, fatG: 30.6, carbG: 3.3, saltG: 1.9 }
+  more: { fibreG: 0, netCarbG: 3.3, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.5 }
   portions:
     - { ja: 2本, en: 2 sausages, grams: 40, usual: true }
     - { ja: 1本, en: 1 sausage, grams: 20 }
@@ -436,6 +476,7 @@ frankfurter:
   also: [フランク]
   mext: '11189'
   per100g: { kcal: 295, proteinG: 12.7, fatG: 24.7, carbG: 6.2, saltG: 1.9 }
+  more: { fibreG: 0, netCarbG: 6.2, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 0.9 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 70, usual: true }
 
@@ -445,6 +486,7 @@ salami:
   also: [カルパス]
   mext: '11188'
   per100g: { kcal: 467, proteinG: 26.7, fatG: 42, carbG: 2.6, saltG: 4.4 }
+  more: { fibreG: 0, netCarbG: 2.6, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 2.6 }
   portions:
     - { ja: 5枚, en: 5 slices, grams: 20, usual: true }
 
@@ -454,6 +496,7 @@ luncheon-meat:
   products: [スパム, spam]
   mext: '11317'
   per100g: { kcal: 279, proteinG: 14, fatG: 23.8, carbG: 0.7, saltG: 2.3 }
+  more: { fibreG: null, netCarbG: 0.7, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.7 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 40, usual: true }
 
@@ -463,6 +506,7 @@ char-siu:
   also: [焼き豚, 焼豚, やきぶた, 叉焼, chashu]
   mext: '11195'
   per100g: { kcal: 166, proteinG: 19.4, fatG: 8.2, carbG: 5.1, saltG: 2.4 }
+  more: { fibreG: 0, netCarbG: 5.1, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.7 }
   portions:
     - { ja: 3枚, en: 3 slices, grams: 45, usual: true }
     - { ja: 1枚, en: 1 slice, grams: 15 }
@@ -473,6 +517,7 @@ boiled-chicken-tender:
   also: [ゆでささみ, 茹でささみ]
   mext: '11229'
   per100g: { kcal: 121, proteinG: 29.6, fatG: 1, carbG: 0, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.3 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 40, usual: true }
 
@@ -482,6 +527,7 @@ grilled-chicken-thigh:
   en: Chicken thigh (with skin, grilled)
   mext: '11222'
   per100g: { kcal: 220, proteinG: 26.3, fatG: 13.9, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.9 }
   portions:
     - { ja: 1/2枚, en: 1/2 thigh, grams: 80, usual: true }
     - { ja: 1枚, en: 1 thigh, grams: 160 }
@@ -493,6 +539,7 @@ chicken-skin:
   also: [とり皮, 鳥皮]
   mext: '11235'
   per100g: { kcal: 474, proteinG: 6.6, fatG: 51.6, carbG: 0, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
 
@@ -503,6 +550,7 @@ chicken-heart:
   also: [ハツ]
   mext: '11231'
   per100g: { kcal: 186, proteinG: 14.5, fatG: 15.5, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 5.1 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
 
@@ -513,6 +561,7 @@ chicken-cartilage:
   also: [なんこつ, 軟骨, やげん軟骨]
   mext: '11236'
   per100g: { kcal: 54, proteinG: 12.5, fatG: 0.4, carbG: 0.4, saltG: 1 }
+  more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 47, ironMg: 0.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
 
@@ -534,6 +583,7 @@ duck:
   also: [鴨肉, かもにく, 鴨, 鴨ロース, 合鴨]
   mext: '11205'
   per100g: { kcal: 304, proteinG: 14.2, fatG: 29, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 1.9 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -545,6 +595,7 @@ wagyu-sirloin:
   keywords: [牛肉]
   mext: '11015'
   per100g: { kcal: 460, proteinG: 11.7, fatG: 47.5, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.9 }
   portions:
     - { ja: 1枚, en: 1 steak, grams: 150, usual: true }
 
@@ -556,6 +607,7 @@ beef-rib:
   keywords: [牛肉]
   mext: '11067'
   per100g: { kcal: 212, proteinG: 20.1, fatG: 15.4, carbG: 0.4, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.2 }
   portions:
     - { ja: 1枚, en: 1 steak, grams: 200, usual: true }
 
@@ -567,6 +619,7 @@ beef-rump:
   keywords: [牛肉]
   mext: '11084'
   per100g: { kcal: 112, proteinG: 21.6, fatG: 3, carbG: 0.5, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.6 }
   portions:
     - { ja: 1枚, en: 1 steak, grams: 150, usual: true }
 
@@ -576,6 +629,7 @@ beef-liver:
   en: Beef liver
   mext: '11092'
   per100g: { kcal: 119, proteinG: 19.6, fatG: 3.7, carbG: 3.7, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 3.7, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 4 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -586,6 +640,7 @@ beef-tendon:
   also: [牛すじ, 牛すじ肉]
   mext: '11101'
   per100g: { kcal: 157, proteinG: 31, fatG: 5.1, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.4 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
 
@@ -596,6 +651,7 @@ beef-intestine:
   also: [ホルモン, マルチョウ, もつ, 牛もつ]
   mext: '11098'
   per100g: { kcal: 268, proteinG: 9.9, fatG: 26.1, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 1.2 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -605,6 +661,7 @@ beef-large-intestine:
   also: [テッチャン]
   mext: '11099'
   per100g: { kcal: 150, proteinG: 9.3, fatG: 13, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.8 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -615,6 +672,7 @@ tripe:
   keywords: [焼肉]
   mext: '11094'
   per100g: { kcal: 166, proteinG: 24.5, fatG: 8.4, carbG: 0, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 0.7 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
 
@@ -625,6 +683,7 @@ pork-intestine:
   also: [白もつ, 豚ホルモン]
   mext: '11170'
   per100g: { kcal: 166, proteinG: 11.7, fatG: 13.8, carbG: 0, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 1.6 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -636,6 +695,7 @@ pork-jowl:
   keywords: [焼肉]
   mext: '11312'
   per100g: { kcal: 256, proteinG: 17.4, fatG: 22.3, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: null, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.5 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -645,6 +705,7 @@ pork-tongue:
   en: Pork tongue
   mext: '11164'
   per100g: { kcal: 205, proteinG: 15.9, fatG: 16.3, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 2.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -655,6 +716,7 @@ pig-trotter:
   also: [てびち]
   mext: '11172'
   per100g: { kcal: 227, proteinG: 20.1, fatG: 16.8, carbG: 0, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 1.4 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -665,6 +727,7 @@ venison:
   also: [ジビエ]
   mext: '11275'
   per100g: { kcal: 119, proteinG: 23.9, fatG: 4, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 3.9 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 
@@ -675,6 +738,7 @@ whale:
   also: [くじら, 鯨]
   mext: '11110'
   per100g: { kcal: 100, proteinG: 24.1, fatG: 0.4, carbG: 0.2, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 2.5 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
 
@@ -685,6 +749,7 @@ turkey:
   also: [ターキー]
   mext: '11210'
   per100g: { kcal: 99, proteinG: 23.5, fatG: 0.7, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 1.1 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 
@@ -693,6 +758,7 @@ foie-gras:
   en: Foie gras
   mext: '11239'
   per100g: { kcal: 470, proteinG: 8.3, fatG: 49.9, carbG: 1.5, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 1.5, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 2.7 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 45, usual: true }
 
@@ -702,6 +768,7 @@ liver-paste:
   also: [パテ]
   mext: '11196'
   per100g: { kcal: 370, proteinG: 12.9, fatG: 34.7, carbG: 3.6, saltG: 2.2 }
+  more: { fibreG: 0, netCarbG: 3.6, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 7.7 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -710,6 +777,7 @@ boneless-ham:
   en: Lean ham
   mext: '11175'
   per100g: { kcal: 115, proteinG: 18.7, fatG: 4, carbG: 1.8, saltG: 2.8 }
+  more: { fibreG: 0, netCarbG: 1.8, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.7 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 20, usual: true }
 
@@ -718,6 +786,7 @@ shoulder-bacon:
   en: Shoulder bacon
   mext: '11185'
   per100g: { kcal: 178, proteinG: 17.2, fatG: 11.9, carbG: 2.5, saltG: 2.4 }
+  more: { fibreG: 0, netCarbG: 2.5, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 0.8 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 12, usual: true }
 
@@ -728,6 +797,7 @@ canned-yakitori:
   also: [焼き鳥缶]
   mext: '11237'
   per100g: { kcal: 173, proteinG: 18.4, fatG: 7.8, carbG: 8.2, saltG: 2.2 }
+  more: { fibreG: 0, netCarbG: 8.2, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 2.9 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 75, usual: true }
 
@@ -737,5 +807,6 @@ grilled-chicken-skin:
   en: Chicken skin (grilled)
   fndds: '24198440'
   per100g: { kcal: 450, proteinG: 20.19, fatG: 40.34, carbG: 0, saltG: 0.98 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 1.5 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 30, usual: true }

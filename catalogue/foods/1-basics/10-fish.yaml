@@ -38,6 +38,7 @@ salmon-unsalted:
   keywords: [鮭ハラス, ハラス]
   mext: '10136'
   per100g: { kcal: 160, proteinG: 29.1, fatG: 5.1, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 0.6 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 65, usual: true }
 
@@ -48,6 +49,7 @@ raw-salmon:
   also: [秋鮭, あきざけ, 鮭の切り身]
   mext: '10134'
   per100g: { kcal: 124, proteinG: 22.3, fatG: 4.1, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.5 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
 
@@ -58,6 +60,7 @@ salted-salmon:
   also: [しおじゃけ, 塩さけ, 甘塩鮭]
   mext: '10139'
   per100g: { kcal: 183, proteinG: 22.4, fatG: 11.1, carbG: 0.1, saltG: 1.8 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.3 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 80, usual: true }
 
@@ -68,6 +71,7 @@ salmon-sashimi:
   also: [サーモン, サーモン刺身, 生サーモン]
   mext: '10438'
   per100g: { kcal: 223, proteinG: 19.6, fatG: 17, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.3 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 60, usual: true }
 
@@ -76,6 +80,7 @@ smoked-salmon:
   en: Smoked salmon
   mext: '10151'
   per100g: { kcal: 143, proteinG: 25.7, fatG: 5.5, carbG: 0.1, saltG: 3.8 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 0.8 }
   portions:
     - { ja: 3枚, en: 3 slices, grams: 30, usual: true }
 
@@ -86,6 +91,7 @@ tuna-sashimi:
   also: [まぐろ, 鮪, まぐろの刺身, まぐろ刺身, tuna]
   mext: '10425'
   per100g: { kcal: 115, proteinG: 25.4, fatG: 2.3, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.9 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 60, usual: true }
 
@@ -96,6 +102,7 @@ fatty-tuna:
   also: [トロ, 中トロ, 大トロ, toro]
   mext: '10254'
   per100g: { kcal: 308, proteinG: 20.1, fatG: 27.5, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 1.6 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 60, usual: true }
 
@@ -106,6 +113,7 @@ yellowtail-sashimi:
   also: [はまち, ぶりの刺身, hamachi]
   mext: '10411'
   per100g: { kcal: 180, proteinG: 21, fatG: 12, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 1.1 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 60, usual: true }
 
@@ -116,6 +124,7 @@ sea-bream:
   also: [鯛, たい, 真鯛]
   mext: '10408'
   per100g: { kcal: 131, proteinG: 21.2, fatG: 5.9, carbG: 0.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.2 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 50, usual: true }
 
@@ -125,6 +134,7 @@ bonito:
   also: [かつお, 鰹, かつおの刺身, katsuo tataki, bonito, たたき, 鰹のたたき]
   mext: '10086'
   per100g: { kcal: 108, proteinG: 25.8, fatG: 0.5, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 1.9 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 80, usual: true }
 
@@ -134,6 +144,7 @@ yellowtail:
   also: [鰤, yellowtail, buri]
   mext: '10241'
   per100g: { kcal: 222, proteinG: 21.4, fatG: 17.6, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 1.3 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
 
@@ -144,6 +155,7 @@ mackerel:
   keywords: [青魚]
   mext: '10154'
   per100g: { kcal: 211, proteinG: 20.6, fatG: 16.8, carbG: 0.3, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 1.2 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
 
@@ -153,6 +165,7 @@ vinegared-mackerel:
   also: [しめ鯖]
   mext: '10163'
   per100g: { kcal: 292, proteinG: 18.6, fatG: 26.9, carbG: 1.7, saltG: 1.6 }
+  more: { fibreG: 0, netCarbG: 1.7, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 1.1 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 50, usual: true }
 
@@ -163,6 +176,7 @@ canned-mackerel:
   also: [さば缶, 鯖缶, さばかん, さばの水煮]
   mext: '10164'
   per100g: { kcal: 174, proteinG: 20.9, fatG: 10.7, carbG: 0.2, saltG: 0.9 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 260, ironMg: 1.6 }
   portions:
     - { ja: 1缶（汁を除く）, en: '1 can, drained', grams: 140, usual: true }
 
@@ -172,6 +186,7 @@ canned-miso-mackerel:
   en: Canned mackerel (in miso)
   mext: '10165'
   per100g: { kcal: 210, proteinG: 16.3, fatG: 13.9, carbG: 6.6, saltG: 1.1 }
+  more: { fibreG: 0, netCarbG: 6.6, alcoholG: 0, vegetablesG: 0, calciumMg: 210, ironMg: 2 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 190, usual: true }
 
@@ -183,6 +198,7 @@ saury:
   keywords: [焼き魚]
   mext: '10174'
   per100g: { kcal: 281, proteinG: 23.3, fatG: 22.8, carbG: 0.2, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 37, ironMg: 1.7 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 80, usual: true }
 
@@ -192,6 +208,7 @@ horse-mackerel:
   also: [鯵]
   mext: '10003'
   per100g: { kcal: 112, proteinG: 19.7, fatG: 4.5, carbG: 0.1, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 0.6 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 70, usual: true }
 
@@ -203,6 +220,7 @@ dried-horse-mackerel:
   keywords: [焼き魚]
   mext: '10007'
   per100g: { kcal: 194, proteinG: 24.6, fatG: 12.3, carbG: 0.1, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 57, ironMg: 0.9 }
   portions:
     - { ja: 1枚, en: 1 fish, grams: 60, usual: true }
 
@@ -214,6 +232,7 @@ hokke:
   keywords: [焼き魚, 干物]
   mext: '10412'
   per100g: { kcal: 179, proteinG: 23.1, fatG: 10.9, carbG: 0.2, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 180, ironMg: 0.6 }
   portions:
     - { ja: 半身, en: Half a fish, grams: 100, usual: true }
 
@@ -225,6 +244,7 @@ sardine:
   keywords: [焼き魚]
   mext: '10049'
   per100g: { kcal: 199, proteinG: 25.3, fatG: 9.4, carbG: 0.2, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 98, ironMg: 2.5 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 45, usual: true }
 
@@ -235,6 +255,7 @@ shishamo:
   keywords: [焼き魚]
   mext: '10183'
   per100g: { kcal: 170, proteinG: 18.2, fatG: 11.3, carbG: 0.6, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 0.6, alcoholG: 0, vegetablesG: 0, calciumMg: 380, ironMg: 1.6 }
   portions:
     - { ja: 3尾, en: 3 fish, grams: 45, usual: true }
 
@@ -246,6 +267,7 @@ spanish-mackerel:
   keywords: [焼き魚]
   mext: '10172'
   per100g: { kcal: 184, proteinG: 23.6, fatG: 10.8, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.9 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 70, usual: true }
 
@@ -255,6 +277,7 @@ cod:
   also: [鱈, 白身魚, しろみざかな, cod, white fish]
   mext: '10205'
   per100g: { kcal: 72, proteinG: 17.6, fatG: 0.2, carbG: 0.1, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 32, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
 
@@ -264,6 +287,7 @@ flounder:
   also: [鰈]
   mext: '10100'
   per100g: { kcal: 89, proteinG: 19.6, fatG: 1.3, carbG: 0.1, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 43, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 100, usual: true }
 
@@ -273,6 +297,7 @@ swordfish:
   also: [かじき]
   mext: '10085'
   per100g: { kcal: 139, proteinG: 19.2, fatG: 7.6, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.5 }
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
 
@@ -283,6 +308,7 @@ eel:
   also: [うなぎ, 鰻, eel, unagi]
   mext: '10070'
   per100g: { kcal: 285, proteinG: 23, fatG: 21, carbG: 3.1, saltG: 1.3 }
+  more: { fibreG: 0, netCarbG: 3.1, alcoholG: 0, vegetablesG: 0, calciumMg: 150, ironMg: 0.8 }
   portions:
     - { ja: 1串, en: 1 skewer, grams: 100, usual: true }
     - { ja: 1尾, en: 1 whole eel, grams: 160 }
@@ -293,6 +319,7 @@ whitebait:
   also: [しらす干し, shirasu]
   mext: '10055'
   per100g: { kcal: 113, proteinG: 24.5, fatG: 2.1, carbG: 0.1, saltG: 4.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 280, ironMg: 0.6 }
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 12, usual: true }
 
@@ -303,6 +330,7 @@ dried-whitebait:
   keywords: [ちりめん山椒]
   mext: '10056'
   per100g: { kcal: 187, proteinG: 40.5, fatG: 3.5, carbG: 0.5, saltG: 6.6 }
+  more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 520, ironMg: 0.8 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 5, usual: true }
 
@@ -313,6 +341,7 @@ canned-tuna:
   also: [ツナ, ツナ缶, つなかん, シーチキン, canned tuna]
   mext: '10263'
   per100g: { kcal: 265, proteinG: 17.7, fatG: 21.7, carbG: 0.1, saltG: 0.9 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.5 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 70, usual: true }
 
@@ -323,6 +352,7 @@ canned-tuna-in-water:
   also: [ノンオイルツナ]
   mext: '10260'
   per100g: { kcal: 70, proteinG: 16, fatG: 0.7, carbG: 0.2, saltG: 0.5 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 70, usual: true }
 
@@ -333,6 +363,7 @@ bonito-flakes:
   also: [鰹節, 削り節, おかか]
   mext: '10092'
   per100g: { kcal: 327, proteinG: 75.7, fatG: 3.2, carbG: 0.4, saltG: 1.2 }
+  more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 46, ironMg: 9 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 2.5, usual: true }
 
@@ -343,6 +374,7 @@ amberjack:
   also: [かんぱち, kanpachi]
   mext: '10424'
   per100g: { kcal: 95, proteinG: 22.2, fatG: 1.2, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.4 }
   portions:
     - { ja: 5切れ, en: 5 pieces, grams: 60, usual: true }
 
@@ -353,6 +385,7 @@ hirame:
   also: [ひらめ, 平目, 鮃]
   mext: '10410'
   per100g: { kcal: 100, proteinG: 21.2, fatG: 2.5, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.1 }
   portions:
     - { ja: 5切れ, en: 5 pieces, grams: 40, usual: true }
 
@@ -362,6 +395,7 @@ albacore:
   also: [びんちょう, びんとろ]
   mext: '10255'
   per100g: { kcal: 111, proteinG: 26, fatG: 0.7, carbG: 0.2, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.9 }
   portions:
     - { ja: 5切れ, en: 5 pieces, grams: 60, usual: true }
 
@@ -371,6 +405,7 @@ fugu:
   also: [河豚, ふぐ刺し, てっさ, fugu]
   mext: '10236'
   per100g: { kcal: 80, proteinG: 19.3, fatG: 0.3, carbG: 0.2, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.2 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 50, usual: true }
 
@@ -381,6 +416,7 @@ conger:
   also: [穴子, anago, 煮あなご, 煮穴子]
   mext: '10016'
   per100g: { kcal: 173, proteinG: 17.6, fatG: 12.7, carbG: 0, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 64, ironMg: 0.9 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 50, usual: true }
 
@@ -391,6 +427,7 @@ sablefish:
   also: [銀鱈, black cod]
   mext: '10115'
   per100g: { kcal: 210, proteinG: 13.6, fatG: 18.6, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.3 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
@@ -401,6 +438,7 @@ alfonsino:
   also: [きんめ]
   mext: '10116'
   per100g: { kcal: 147, proteinG: 17.8, fatG: 9, carbG: 0.1, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 31, ironMg: 0.3 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
@@ -410,6 +448,7 @@ red-rockfish:
   en: Pacific ocean perch
   mext: '10030'
   per100g: { kcal: 96, proteinG: 17.2, fatG: 3.4, carbG: 0.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
@@ -419,6 +458,7 @@ sea-bass:
   also: [鱸]
   mext: '10188'
   per100g: { kcal: 113, proteinG: 19.8, fatG: 4.2, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
@@ -427,6 +467,7 @@ mebaru:
   en: Rockfish
   mext: '10271'
   per100g: { kcal: 100, proteinG: 18.1, fatG: 3.5, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 80, ironMg: 0.4 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 90, usual: true }
 
@@ -436,6 +477,7 @@ cutlassfish:
   en: Cutlassfish
   mext: '10198'
   per100g: { kcal: 238, proteinG: 16.5, fatG: 20.9, carbG: 0, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 80, usual: true }
 
@@ -446,6 +488,7 @@ ayu:
   also: [鮎, 鮎の塩焼き, あゆのしおやき, ayu]
   mext: '10026'
   per100g: { kcal: 202, proteinG: 22.6, fatG: 15.1, carbG: 0.8, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.8, alcoholG: 0, vegetablesG: 0, calciumMg: 450, ironMg: 2 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 35, usual: true }
 
@@ -456,6 +499,7 @@ kamasu:
   keywords: [焼き魚]
   mext: '10099'
   per100g: { kcal: 134, proteinG: 23.3, fatG: 4.9, carbG: 0.1, saltG: 0.4 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 59, ironMg: 0.5 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 70, usual: true }
 
@@ -464,6 +508,7 @@ wakasagi:
   en: Pond smelt
   mext: '10276'
   per100g: { kcal: 71, proteinG: 14.4, fatG: 1.7, carbG: 0.1, saltG: 0.5 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 450, ironMg: 0.9 }
   portions:
     - { ja: 5尾, en: 5 fish, grams: 40, usual: true }
 
@@ -474,6 +519,7 @@ raw-sardine:
   also: [いわしの刺身]
   mext: '10047'
   per100g: { kcal: 156, proteinG: 19.2, fatG: 9.2, carbG: 0.2, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 74, ironMg: 2.1 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 50, usual: true }
 
@@ -484,6 +530,7 @@ raw-saury:
   also: [さんまの刺身]
   mext: '10173'
   per100g: { kcal: 287, proteinG: 18.1, fatG: 25.6, carbG: 0.1, saltG: 0.4 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 28, ironMg: 1.4 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 100, usual: true }
 
@@ -494,6 +541,7 @@ salted-mackerel:
   also: [塩鯖, 塩さば, しおさば, さばの文化干し]
   mext: '10161'
   per100g: { kcal: 263, proteinG: 26.2, fatG: 19.1, carbG: 0.1, saltG: 1.8 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 2 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 100, usual: true }
 
@@ -504,6 +552,7 @@ mezashi:
   also: [目刺し]
   mext: '10054'
   per100g: { kcal: 200, proteinG: 23.7, fatG: 15, carbG: 0.7, saltG: 3.6 }
+  more: { fibreG: 0, netCarbG: 0.7, alcoholG: 0, vegetablesG: 0, calciumMg: 320, ironMg: 4.2 }
   portions:
     - { ja: 3尾, en: 3 fish, grams: 33, usual: true }
 
@@ -514,6 +563,7 @@ niboshi:
   also: [いりこ, 小魚, こざかな, 食べる煮干し, niboshi]
   mext: '10045'
   per100g: { kcal: 298, proteinG: 64.5, fatG: 6.2, carbG: 0.3, saltG: 4.3 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 2200, ironMg: 18 }
   portions:
     - { ja: 10尾, en: 10 fish, grams: 10, usual: true }
 
@@ -523,6 +573,7 @@ boiled-whitebait:
   en: Boiled whitebait
   mext: '10445'
   per100g: { kcal: 84, proteinG: 17.6, fatG: 1.7, carbG: 0, saltG: 2.1 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 190, ironMg: 0.3 }
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 15, usual: true }
 
@@ -531,6 +582,7 @@ anchovy:
   en: Anchovies
   mext: '10397'
   per100g: { kcal: 157, proteinG: 24.2, fatG: 6.8, carbG: 0.1, saltG: 13.1 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 150, ironMg: 2.6 }
   portions:
     - { ja: 2枚, en: 2 fillets, grams: 8, usual: true }
 
@@ -540,6 +592,7 @@ oil-sardines:
   also: [canned sardines]
   mext: '10063'
   per100g: { kcal: 351, proteinG: 20.3, fatG: 30.7, carbG: 0.3, saltG: 0.8 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 350, ironMg: 1.4 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 75, usual: true }
 
@@ -550,6 +603,7 @@ canned-sardines:
   also: [いわし缶]
   mext: '10061'
   per100g: { kcal: 203, proteinG: 20.4, fatG: 11.9, carbG: 5.7, saltG: 1.4 }
+  more: { fibreG: 0, netCarbG: 5.7, alcoholG: 0, vegetablesG: 0, calciumMg: 370, ironMg: 2.3 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 100, usual: true }
 
@@ -560,6 +614,7 @@ canned-saury:
   also: [さんまの蒲焼き, さんま缶]
   mext: '10178'
   per100g: { kcal: 219, proteinG: 17.4, fatG: 13, carbG: 9.7, saltG: 1.5 }
+  more: { fibreG: 0, netCarbG: 9.7, alcoholG: 0, vegetablesG: 0, calciumMg: 250, ironMg: 2.9 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 100, usual: true }
 
@@ -570,6 +625,7 @@ canned-salmon:
   also: [鮭缶]
   mext: '10143'
   per100g: { kcal: 156, proteinG: 21.2, fatG: 8.5, carbG: 0.1, saltG: 0.6 }
+  more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 190, ironMg: 0.4 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 90, usual: true }
 
@@ -591,5 +647,6 @@ dried-herring:
   also: [にしん, 鰊]
   mext: '10219'
   per100g: { kcal: 224, proteinG: 20.9, fatG: 16.7, carbG: 0.2, saltG: 0.4 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 1.5 }
   portions:
     - { ja: 1本, en: 1 fillet, grams: 40, usual: true }

@@ -7,6 +7,7 @@ anpan:
   keywords: [菓子パン, かしぱん, うぐいすパン]
   mext: '15168'
   per100g: { kcal: 266, proteinG: 7, fatG: 3.8, carbG: 53, saltG: 0.3 }
+  more: { fibreG: 3.3, netCarbG: 49.7, alcoholG: 0, vegetablesG: 0, calciumMg: 23, ironMg: 1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 95, usual: true }
 
@@ -17,6 +18,7 @@ melon-pan:
   keywords: [菓子パン, かしぱん]
   mext: '15132'
   per100g: { kcal: 349, proteinG: 8, fatG: 10.5, carbG: 59.9, saltG: 0.5 }
+  more: { fibreG: 1.7, netCarbG: 58.2, alcoholG: 0, vegetablesG: 0, calciumMg: 26, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 100, usual: true }
 
@@ -26,6 +28,7 @@ cream-bun:
   keywords: [菓子パン, かしぱん]
   mext: '15070'
   per100g: { kcal: 286, proteinG: 7.9, fatG: 7.4, carbG: 48.3, saltG: 0.4 }
+  more: { fibreG: 1.3, netCarbG: 47, alcoholG: 0, vegetablesG: 0, calciumMg: 57, ironMg: 0.8 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 95, usual: true }
 
@@ -35,6 +38,7 @@ jam-bun:
   keywords: [菓子パン, かしぱん]
   mext: '15071'
   per100g: { kcal: 285, proteinG: 5.3, fatG: 3.9, carbG: 58.1, saltG: 0.3 }
+  more: { fibreG: 1.6, netCarbG: 56.5, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 100, usual: true }
 
@@ -44,6 +48,7 @@ curry-bun:
   also: [curry bread]
   mext: '15127'
   per100g: { kcal: 302, proteinG: 6.6, fatG: 18.3, carbG: 32.3, saltG: 1.2 }
+  more: { fibreG: 1.6, netCarbG: 30.7, alcoholG: 0, vegetablesG: 0, calciumMg: 24, ironMg: 0.7 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 105, usual: true }
 
@@ -53,6 +58,7 @@ chocolate-cornet:
   keywords: [菓子パン, かしぱん]
   mext: '15072'
   per100g: { kcal: 320, proteinG: 5.8, fatG: 15.3, carbG: 44.4, saltG: 0.4 }
+  more: { fibreG: 1.1, netCarbG: 43.3, alcoholG: 0, vegetablesG: 0, calciumMg: 78, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -62,6 +68,7 @@ fried-bread:
   en: Sugared fried bread
   mext: '15125'
   per100g: { kcal: 369, proteinG: 8.7, fatG: 18.7, carbG: 43.5, saltG: 1.1 }
+  more: { fibreG: 1.8, netCarbG: 41.7, alcoholG: 0, vegetablesG: 0, calciumMg: 42, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -72,6 +79,7 @@ danish:
   products: [ミニスナックゴールド]
   mext: '15182'
   per100g: { kcal: 382, proteinG: 6.2, fatG: 26.3, carbG: 35.1, saltG: 0.8 }
+  more: { fibreG: 2.1, netCarbG: 33, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -83,6 +91,7 @@ pork-bun:
   keywords: [角煮まん]
   mext: '15035'
   per100g: { kcal: 242, proteinG: 10, fatG: 5.1, carbG: 43.4, saltG: 1.2 }
+  more: { fibreG: 3.2, netCarbG: 40.2, alcoholG: 0, vegetablesG: 0, calciumMg: 28, ironMg: 0.8 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 100, usual: true }
 
@@ -91,6 +100,7 @@ anman:
   en: Steamed red bean bun
   mext: '15034'
   per100g: { kcal: 273, proteinG: 6.1, fatG: 5.6, carbG: 51.3, saltG: 0 }
+  more: { fibreG: 2.6, netCarbG: 48.7, alcoholG: 0, vegetablesG: 0, calciumMg: 58, ironMg: 1.1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 100, usual: true }
 
@@ -101,6 +111,7 @@ doughnut:
   keywords: [クリスピークリーム]
   mext: '15077'
   per100g: { kcal: 379, proteinG: 7.2, fatG: 20.2, carbG: 43.9, saltG: 0.8 }
+  more: { fibreG: 1.5, netCarbG: 42.4, alcoholG: 0, vegetablesG: 0, calciumMg: 43, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 55, usual: true }
 
@@ -111,6 +122,7 @@ cake-doughnut:
   keywords: [donut]
   mext: '15078'
   per100g: { kcal: 367, proteinG: 7.2, fatG: 11.7, carbG: 60.2, saltG: 0.4 }
+  more: { fibreG: 1.2, netCarbG: 59, alcoholG: 0, vegetablesG: 0, calciumMg: 42, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 65, usual: true }
 
@@ -121,6 +133,7 @@ sweet-dough:
   also: [菓子パン, かしぱん]
   mext: '15181'
   per100g: { kcal: 294, proteinG: 8.2, fatG: 6.1, carbG: 54.1, saltG: 0.5 }
+  more: { fibreG: 1.7, netCarbG: 52.4, alcoholG: 0, vegetablesG: 0, calciumMg: 26, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -129,6 +142,7 @@ scone:
   en: Scone
   fndds: '52105100'
   per100g: { kcal: 382, proteinG: 6.67, fatG: 18.35, carbG: 48.07, saltG: 1.13 }
+  more: { fibreG: 1.2, netCarbG: 46.87, alcoholG: 0, vegetablesG: 0, calciumMg: 211, ironMg: 2.9 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 60, usual: true }
 
@@ -137,6 +151,7 @@ muffin:
   en: Muffin
   fndds: '52301000'
   per100g: { kcal: 375, proteinG: 4.49, fatG: 16.07, carbG: 53, saltG: 0.85 }
+  more: { fibreG: 1.1, netCarbG: 51.9, alcoholG: 0, vegetablesG: 0, calciumMg: 44, ironMg: 1.3 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -146,6 +161,7 @@ churros:
   also: [チュリトス]
   fndds: '53520200'
   per100g: { kcal: 419, proteinG: 6.05, fatG: 22.21, carbG: 48.87, saltG: 0.78 }
+  more: { fibreG: 2.6, netCarbG: 46.27, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 2.42 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 50, usual: true }
 
@@ -154,6 +170,7 @@ an-doughnut:
   en: Red bean doughnut
   mext: '15174'
   per100g: { kcal: 341, proteinG: 6.8, fatG: 12.6, carbG: 52.2, saltG: 0.5 }
+  more: { fibreG: 2.6, netCarbG: 49.6, alcoholG: 0, vegetablesG: 0, calciumMg: 45, ironMg: 1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -163,6 +180,7 @@ cream-doughnut:
   also: [生ドーナツ]
   mext: '15176'
   per100g: { kcal: 371, proteinG: 7.7, fatG: 18.9, carbG: 44.6, saltG: 0.6 }
+  more: { fibreG: 1.2, netCarbG: 43.4, alcoholG: 0, vegetablesG: 0, calciumMg: 75, ironMg: 0.7 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 75, usual: true }
 
@@ -171,6 +189,7 @@ meat-pie:
   en: Meat pie
   mext: '15081'
   per100g: { kcal: 381, proteinG: 9.7, fatG: 29.9, carbG: 22.2, saltG: 1.1 }
+  more: { fibreG: 1.8, netCarbG: 20.4, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 85, usual: true }
 
@@ -181,6 +200,7 @@ mini-anpan:
   also: [ミニあんパン]
   mext: '15169'
   per100g: { kcal: 258, proteinG: 6.8, fatG: 3.7, carbG: 51.4, saltG: 0.2 }
+  more: { fibreG: 3.2, netCarbG: 48.2, alcoholG: 0, vegetablesG: 0, calciumMg: 21, ironMg: 1.3 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 40, usual: true }
 
@@ -418,6 +438,7 @@ brioche:
   en: Brioche
   fndds: '51167000'
   per100g: { kcal: 427, proteinG: 8.96, fatG: 27.46, carbG: 36.31, saltG: 1.11 }
+  more: { fibreG: 1.5, netCarbG: 34.81, alcoholG: 0, vegetablesG: 0, calciumMg: 44, ironMg: 2.86 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 50, usual: true }
 
@@ -456,6 +477,7 @@ chocolate-bun:
   en: Chocolate cream bun
   mext: '15131'
   per100g: { kcal: 340, proteinG: 4.7, fatG: 19.4, carbG: 40, saltG: 0.4 }
+  more: { fibreG: 0.8, netCarbG: 39.2, alcoholG: 0, vegetablesG: 0, calciumMg: 100, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 bun, grams: 80, usual: true }
     - { ja: ミニ1個, en: 1 mini bun, grams: 40 }

@@ -17,6 +17,7 @@ shortcake:
   keywords: [洋菓子, ホールケーキ, スイーツ, デザート]
   mext: '15170'
   per100g: { kcal: 314, proteinG: 6.9, fatG: 14.7, carbG: 42.7, saltG: 0.2 }
+  more: { fibreG: 0.9, netCarbG: 41.8, alcoholG: 0, vegetablesG: 0, calciumMg: 34, ironMg: 0.7 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 110, usual: true }
 
@@ -26,6 +27,7 @@ cheesecake:
   also: [チーズケーキ, cheesecake]
   mext: '15134'
   per100g: { kcal: 299, proteinG: 8.5, fatG: 21.2, carbG: 23.3, saltG: 0.5 }
+  more: { fibreG: 0.2, netCarbG: 23.1, alcoholG: 0, vegetablesG: 0, calciumMg: 53, ironMg: 0.5 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
 
@@ -34,6 +36,7 @@ no-bake-cheesecake:
   en: No-bake cheesecake
   mext: '15135'
   per100g: { kcal: 349, proteinG: 5.8, fatG: 27.5, carbG: 22.5, saltG: 0.5 }
+  more: { fibreG: 0.3, netCarbG: 22.2, alcoholG: 0, vegetablesG: 0, calciumMg: 98, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 95, usual: true }
 
@@ -44,6 +47,7 @@ pound-cake:
   keywords: [フルーツケーキ, レモンケーキ, シュトーレン]
   mext: '15082'
   per100g: { kcal: 422, proteinG: 5.8, fatG: 25.3, carbG: 48, saltG: 0.6 }
+  more: { fibreG: 0.7, netCarbG: 47.3, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.6 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 40, usual: true }
 
@@ -52,6 +56,7 @@ sponge-cake:
   en: Sponge cake
   mext: '15074'
   per100g: { kcal: 283, proteinG: 7.9, fatG: 7.5, carbG: 52.1, saltG: 0.2 }
+  more: { fibreG: 0.7, netCarbG: 51.4, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 0.8 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 50, usual: true }
 
@@ -61,6 +66,7 @@ fruit-tart:
   also: [タルト, いちごタルト]
   mext: '15133'
   per100g: { kcal: 247, proteinG: 4.7, fatG: 13.5, carbG: 30.5, saltG: 0.2 }
+  more: { fibreG: 1.4, netCarbG: 29.1, alcoholG: 0, vegetablesG: 0, calciumMg: 82, ironMg: 0.6 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 110, usual: true }
 
@@ -70,6 +76,7 @@ apple-pie:
   also: [パイ, pie]
   mext: '15080'
   per100g: { kcal: 294, proteinG: 4, fatG: 17.5, carbG: 32.8, saltG: 0.4 }
+  more: { fibreG: 1.2, netCarbG: 31.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
 
@@ -80,6 +87,7 @@ cream-puff:
   keywords: [ビアードパパ]
   mext: '15073'
   per100g: { kcal: 211, proteinG: 6, fatG: 11.4, carbG: 25.5, saltG: 0.2 }
+  more: { fibreG: 0.3, netCarbG: 25.2, alcoholG: 0, vegetablesG: 0, calciumMg: 91, ironMg: 0.8 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 90, usual: true }
 
@@ -89,6 +97,7 @@ pancake:
   also: [hotcake]
   mext: '15083'
   per100g: { kcal: 253, proteinG: 7.7, fatG: 5.4, carbG: 45.3, saltG: 0.7 }
+  more: { fibreG: 1.1, netCarbG: 44.2, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 0.5 }
   portions:
     - { ja: 2枚, en: 2 pancakes, grams: 140, usual: true }
     - { ja: 1枚, en: 1 pancake, grams: 70 }
@@ -99,6 +108,7 @@ waffle:
   en: Custard waffle
   mext: '15084'
   per100g: { kcal: 241, proteinG: 7.3, fatG: 7.9, carbG: 38.1, saltG: 0.2 }
+  more: { fibreG: 0.8, netCarbG: 37.3, alcoholG: 0, vegetablesG: 0, calciumMg: 99, ironMg: 0.8 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 45, usual: true }
 
@@ -108,6 +118,7 @@ castella:
   also: [castella, kasutera]
   mext: '15009'
   per100g: { kcal: 313, proteinG: 7.1, fatG: 5, carbG: 61.8, saltG: 0.2 }
+  more: { fibreG: 0.5, netCarbG: 61.3, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 0.7 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 45, usual: true }
 
@@ -117,6 +128,7 @@ pudding:
   also: [カスタードプリン, pudding, flan, 焼きプリン]
   mext: '15086'
   per100g: { kcal: 116, proteinG: 5.7, fatG: 5.5, carbG: 14, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 14, alcoholG: 0, vegetablesG: 0, calciumMg: 81, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 pot, grams: 110, usual: true }
 
@@ -128,6 +140,7 @@ jelly:
   products: [たらみ]
   mext: '15087'
   per100g: { kcal: 80, proteinG: 2.1, fatG: 0.1, carbG: 19.8, saltG: 0 }
+  more: { fibreG: 0.2, netCarbG: 19.6, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 pot, grams: 130, usual: true }
 
@@ -136,6 +149,7 @@ coffee-jelly:
   en: Coffee jelly
   mext: '15088'
   per100g: { kcal: 43, proteinG: 1.6, fatG: 0, carbG: 10.3, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 10.3, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 1個, en: 1 pot, grams: 110, usual: true }
 
@@ -146,6 +160,7 @@ konjac-jelly:
   products: [蒟蒻畑, こんにゃく畑]
   mext: '15142'
   per100g: { kcal: 65, proteinG: 0, fatG: 0.1, carbG: 16.4, saltG: 0.1 }
+  more: { fibreG: 0.8, netCarbG: 15.6, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 25, usual: true }
 
@@ -156,6 +171,7 @@ milk-agar:
   also: [ミルク寒天]
   mext: '15136'
   per100g: { kcal: 61, proteinG: 1.1, fatG: 1.3, carbG: 12.2, saltG: 0 }
+  more: { fibreG: 0.5, netCarbG: 11.7, alcoholG: 0, vegetablesG: 0, calciumMg: 38, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 pot, grams: 130, usual: true }
 
@@ -166,6 +182,7 @@ ice-cream:
   products: [MOW, 牧場しぼり]
   mext: '13043'
   per100g: { kcal: 178, proteinG: 3.9, fatG: 8, carbG: 23.2, saltG: 0.3 }
+  more: { fibreG: 0.1, netCarbG: 23.1, alcoholG: 0, vegetablesG: 0, calciumMg: 140, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 110, usual: true }
 
@@ -176,6 +193,7 @@ premium-ice-cream:
   products: [ハーゲンダッツ, ダッツ, レディーボーデン]
   mext: '13042'
   per100g: { kcal: 205, proteinG: 3.5, fatG: 12, carbG: 22.4, saltG: 0.2 }
+  more: { fibreG: 0.1, netCarbG: 22.3, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 0.1 }
   portions:
     - { ja: ミニカップ1個, en: 1 mini cup, grams: 100, usual: true }
 
@@ -186,6 +204,7 @@ lacto-ice:
   products: [スーパーカップ, 爽, クーリッシュ, エッセル]
   mext: '13045'
   per100g: { kcal: 217, proteinG: 3.1, fatG: 13.6, carbG: 22.2, saltG: 0.2 }
+  more: { fibreG: 0.1, netCarbG: 22.1, alcoholG: 0, vegetablesG: 0, calciumMg: 95, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 150, usual: true }
 
@@ -195,6 +214,7 @@ soft-serve:
   keywords: [ice cream]
   mext: '13047'
   per100g: { kcal: 146, proteinG: 3.8, fatG: 5.6, carbG: 20.1, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 20.1, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 0.1 }
   portions:
     - { ja: 1個（コーンを除く）, en: '1 serving, without cone', grams: 110, usual: true }
 
@@ -206,6 +226,7 @@ sherbet:
   products: [パピコ, アイスの実, サクレ]
   mext: '13049'
   per100g: { kcal: 128, proteinG: 0.9, fatG: 1, carbG: 28.7, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 28.7, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 100, usual: true }
 
@@ -372,6 +393,7 @@ brownie:
   en: Brownie
   fndds: '53204000'
   per100g: { kcal: 405, proteinG: 4.8, fatG: 16.3, carbG: 63.9, saltG: 0.73 }
+  more: { fibreG: 2.1, netCarbG: 61.8, alcoholG: 0, vegetablesG: 0, calciumMg: 29, ironMg: 2.25 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 45, usual: true }
 
@@ -569,6 +591,7 @@ bavarois:
   en: Bavarian cream
   mext: '15091'
   per100g: { kcal: 204, proteinG: 5.6, fatG: 12.9, carbG: 19.9, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 19.9, alcoholG: 0, vegetablesG: 0, calciumMg: 72, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 85, usual: true }
 
@@ -673,6 +696,7 @@ ice-pop:
     [ガリガリ君, ガリガリくん, スイカバー, ガツンとみかん, アイスボックス, 白くま, チューペット]
   fndds: '91611000'
   per100g: { kcal: 79, proteinG: 0, fatG: 0.24, carbG: 19.23, saltG: 0.02 }
+  more: { fibreG: 0, netCarbG: 19.23, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0.54 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 80, usual: true }
 
@@ -682,6 +706,7 @@ ice-milk:
   also: [ジェラート, gelato]
   mext: '13044'
   per100g: { kcal: 167, proteinG: 3.4, fatG: 6.4, carbG: 23.9, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 23.9, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 100, usual: true }
 
@@ -733,6 +758,7 @@ gelatin:
   en: Gelatin
   mext: '11198'
   per100g: { kcal: 347, proteinG: 87.6, fatG: 0.3, carbG: 0, saltG: 0.7 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.7 }
   portions:
     - { ja: 1袋, en: 1 sachet, grams: 5, usual: true }
 
@@ -819,6 +845,7 @@ plain-waffle:
   products: [eggo]
   fndds: '55200010'
   per100g: { kcal: 309, proteinG: 7.42, fatG: 9.49, carbG: 48.39, saltG: 1.17 }
+  more: { fibreG: 2.6, netCarbG: 45.79, alcoholG: 0, vegetablesG: 0, calciumMg: 299, ironMg: 6.59 }
   portions:
     - { ja: 1枚, en: 1 waffle, grams: 75, usual: true }
     - { ja: 小1枚, en: 1 small waffle, grams: 40 }
@@ -828,6 +855,7 @@ frozen-yogurt:
   en: Frozen yogurt
   fndds: '11459990'
   per100g: { kcal: 127, proteinG: 3, fatG: 3.6, carbG: 21.6, saltG: 0.16 }
+  more: { fibreG: 0, netCarbG: 21.6, alcoholG: 0, vegetablesG: 0, calciumMg: 100, ironMg: 0.46 }
   portions:
     - { ja: 1カップ, en: 1 cup, grams: 100, usual: true }
 
@@ -847,6 +875,7 @@ milk-pudding:
   products: [フルーチェ]
   mext: '15089'
   per100g: { kcal: 103, proteinG: 4.3, fatG: 3.7, carbG: 14.4, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 14.4, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 0 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 90, usual: true }
 

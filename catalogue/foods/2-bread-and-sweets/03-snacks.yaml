@@ -31,6 +31,7 @@ chocolate:
     ]
   mext: '15116'
   per100g: { kcal: 550, proteinG: 6.9, fatG: 34.1, carbG: 55.8, saltG: 0.2 }
+  more: { fibreG: 3.9, netCarbG: 51.9, alcoholG: 0, vegetablesG: 0, calciumMg: 240, ironMg: 2.4 }
   portions:
     - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
     - { ja: 板チョコ1枚, en: 1 bar, grams: 50 }
@@ -43,6 +44,7 @@ dark-chocolate:
   products: [チョコレート効果, チョコ効果, カレドショコラ, カカオの恵み]
   mext: '15187'
   per100g: { kcal: 539, proteinG: 8.9, fatG: 41.3, carbG: 43.3, saltG: 0 }
+  more: { fibreG: 13.1, netCarbG: 30.2, alcoholG: 0, vegetablesG: 0, calciumMg: 71, ironMg: 9.3 }
   portions:
     - { ja: 3枚, en: 3 squares, grams: 15, usual: true }
     - { ja: 1枚, en: 1 square, grams: 5 }
@@ -52,6 +54,7 @@ white-chocolate:
   en: White chocolate
   mext: '15115'
   per100g: { kcal: 588, proteinG: 7.2, fatG: 39.5, carbG: 50.9, saltG: 0.2 }
+  more: { fibreG: 0.6, netCarbG: 50.3, alcoholG: 0, vegetablesG: 0, calciumMg: 250, ironMg: 0.1 }
   portions:
     - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
     - { ja: 板チョコ1枚, en: 1 bar, grams: 40 }
@@ -62,6 +65,7 @@ almond-chocolate:
   products: [フェレロロシェ, ferrero rocher]
   mext: '15137'
   per100g: { kcal: 562, proteinG: 11.4, fatG: 40.4, carbG: 43.3, saltG: 0.1 }
+  more: { fibreG: 6.1, netCarbG: 37.2, alcoholG: 0, vegetablesG: 0, calciumMg: 240, ironMg: 2.8 }
   portions:
     - { ja: 5粒, en: 5 pieces, grams: 20, usual: true }
 
@@ -83,6 +87,7 @@ cookie:
     ]
   mext: '15098'
   per100g: { kcal: 512, proteinG: 5.7, fatG: 27.6, carbG: 62.6, saltG: 0.6 }
+  more: { fibreG: 1.4, netCarbG: 61.2, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.5 }
   portions:
     - { ja: 3枚, en: 3 cookies, grams: 27, usual: true }
     - { ja: 1枚, en: 1 cookie, grams: 9 }
@@ -93,6 +98,7 @@ biscuit:
   products: [ビスコ, マリー, たべっ子どうぶつ, ミレービスケット, ハーベスト]
   mext: '15097'
   per100g: { kcal: 422, proteinG: 7.6, fatG: 10, carbG: 77.8, saltG: 0.8 }
+  more: { fibreG: 2.3, netCarbG: 75.5, alcoholG: 0, vegetablesG: 0, calciumMg: 330, ironMg: 0.9 }
   portions:
     - { ja: 3枚, en: 3 biscuits, grams: 18, usual: true }
 
@@ -103,6 +109,7 @@ sable:
   products: [鳩サブレー, ココナッツサブレ]
   mext: '15095'
   per100g: { kcal: 459, proteinG: 6.1, fatG: 16.6, carbG: 73.5, saltG: 0.2 }
+  more: { fibreG: 1.3, netCarbG: 72.2, alcoholG: 0, vegetablesG: 0, calciumMg: 36, ironMg: 0.5 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 25, usual: true }
 
@@ -112,6 +119,7 @@ cracker:
   products: [リッツ, ルヴァン, チーザ, プレミアムクラッカー, クラッツ]
   mext: '15093'
   per100g: { kcal: 481, proteinG: 8.5, fatG: 22.5, carbG: 63.9, saltG: 1.5 }
+  more: { fibreG: 2.1, netCarbG: 61.8, alcoholG: 0, vegetablesG: 0, calciumMg: 180, ironMg: 0.8 }
   portions:
     - { ja: 5枚, en: 5 crackers, grams: 17, usual: true }
 
@@ -120,6 +128,7 @@ wafer:
   en: Cream wafers
   mext: '15141'
   per100g: { kcal: 492, proteinG: 7.5, fatG: 21.8, carbG: 65.5, saltG: 0.9 }
+  more: { fibreG: 2.1, netCarbG: 63.4, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.5 }
   portions:
     - { ja: 2枚, en: 2 pieces, grams: 14, usual: true }
 
@@ -129,6 +138,7 @@ pretzel:
   products: [プリッツ, pretz]
   mext: '15099'
   per100g: { kcal: 465, proteinG: 9.9, fatG: 18.6, carbG: 68.2, saltG: 1.9 }
+  more: { fibreG: 2.6, netCarbG: 65.6, alcoholG: 0, vegetablesG: 0, calciumMg: 36, ironMg: 0.9 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
 
@@ -154,6 +164,7 @@ potato-chips:
     ]
   mext: '15103'
   per100g: { kcal: 541, proteinG: 4.7, fatG: 35.2, carbG: 54.7, saltG: 1 }
+  more: { fibreG: 4.2, netCarbG: 50.5, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 1.7 }
   portions:
     - { ja: 1袋, en: 1 bag, grams: 60, usual: true }
     - { ja: ひとつかみ, en: 1 handful, grams: 15 }
@@ -178,6 +189,7 @@ corn-snack:
     ]
   mext: '15102'
   per100g: { kcal: 516, proteinG: 5.2, fatG: 27.1, carbG: 65.3, saltG: 1.2 }
+  more: { fibreG: 1, netCarbG: 64.3, alcoholG: 0, vegetablesG: 0, calciumMg: 50, ironMg: 0.4 }
   portions:
     - { ja: 1袋, en: 1 bag, grams: 70, usual: true }
 
@@ -187,6 +199,7 @@ popcorn:
   products: [マイクポップコーン]
   mext: '01136'
   per100g: { kcal: 472, proteinG: 10.2, fatG: 22.8, carbG: 59.6, saltG: 1.4 }
+  more: { fibreG: 9.3, netCarbG: 50.3, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 4.3 }
   portions:
     - { ja: 1袋, en: 1 bag, grams: 50, usual: true }
 
@@ -209,6 +222,7 @@ rice-cracker:
     ]
   mext: '15060'
   per100g: { kcal: 368, proteinG: 7.3, fatG: 1, carbG: 83.9, saltG: 1.3 }
+  more: { fibreG: 0.6, netCarbG: 83.3, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 1 }
   portions:
     - { ja: 1枚, en: 1 cracker, grams: 20, usual: true }
 
@@ -219,6 +233,7 @@ fried-rice-cracker:
   products: [歌舞伎揚, 歌舞伎揚げ, かぶきあげ, ぼんち揚, 揚一番]
   mext: '15057'
   per100g: { kcal: 458, proteinG: 5.6, fatG: 17.4, carbG: 71.3, saltG: 1.2 }
+  more: { fibreG: 0.5, netCarbG: 70.8, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.7 }
   portions:
     - { ja: 2枚, en: 2 pieces, grams: 24, usual: true }
 
@@ -228,6 +243,7 @@ arare:
   also: [おかき, あられ]
   mext: '15059'
   per100g: { kcal: 378, proteinG: 7.5, fatG: 1, carbG: 84.9, saltG: 1.7 }
+  more: { fibreG: 0.8, netCarbG: 84.1, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.3 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 25, usual: true }
 
@@ -248,6 +264,7 @@ karinto:
   en: Karinto
   mext: '15045'
   per100g: { kcal: 420, proteinG: 7.5, fatG: 11.6, carbG: 76.3, saltG: 0 }
+  more: { fibreG: 1.2, netCarbG: 75.1, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 1.6 }
   portions:
     - { ja: 5本, en: 5 pieces, grams: 35, usual: true }
 
@@ -257,6 +274,7 @@ imo-kenpi:
   en: Candied sweet potato sticks
   mext: '15042'
   per100g: { kcal: 465, proteinG: 1.4, fatG: 20.6, carbG: 71.3, saltG: 0 }
+  more: { fibreG: 2.6, netCarbG: 68.7, alcoholG: 0, vegetablesG: 0, calciumMg: 41, ironMg: 0.7 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 30, usual: true }
 
@@ -267,6 +285,7 @@ candy:
   products: [ミルキー, チュッパチャプス, 龍角散, パインアメ, サクマドロップス, 男梅, ヴェルタース]
   mext: '15041'
   per100g: { kcal: 385, proteinG: 0, fatG: 0, carbG: 97.5, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 97.5, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 4, usual: true }
 
@@ -275,6 +294,7 @@ caramel:
   en: Caramel
   mext: '15105'
   per100g: { kcal: 426, proteinG: 4, fatG: 11.7, carbG: 77.9, saltG: 0.3 }
+  more: { fibreG: 0, netCarbG: 77.9, alcoholG: 0, vegetablesG: 0, calciumMg: 190, ironMg: 0.3 }
   portions:
     - { ja: 1粒, en: 1 piece, grams: 5, usual: true }
 
@@ -283,6 +303,7 @@ marshmallow:
   en: Marshmallows
   mext: '15113'
   per100g: { kcal: 324, proteinG: 2.1, fatG: 0, carbG: 79.3, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 79.3, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.1 }
   portions:
     - { ja: 5個, en: 5 pieces, grams: 18, usual: true }
 
@@ -295,6 +316,7 @@ ramune:
   products: [ヨーグレット, ハイレモン]
   mext: '15106'
   per100g: { kcal: 373, proteinG: 0, fatG: 0.5, carbG: 92.2, saltG: 0.2 }
+  more: { fibreG: 0, netCarbG: 92.2, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 0.1 }
   portions:
     - { ja: 10粒, en: 10 pieces, grams: 10, usual: true }
 
@@ -304,6 +326,7 @@ gum:
   products: [キシリトール, クロレッツ]
   mext: '15119'
   per100g: { kcal: 390, proteinG: 0, fatG: 0, carbG: 97.6, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 97.6, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.1 }
   portions:
     - { ja: 2粒, en: 2 pieces, grams: 3, usual: true }
 
@@ -329,6 +352,7 @@ gummy:
     ]
   fndds: '91745010'
   per100g: { kcal: 396, proteinG: 0, fatG: 0, carbG: 98.9, saltG: 0.11 }
+  more: { fibreG: 0.1, netCarbG: 98.8, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.4 }
   portions:
     - { ja: 5粒, en: 5 pieces, grams: 18, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 50 }
@@ -339,6 +363,7 @@ sweet-chocolate:
   also: [ブラックチョコレート]
   mext: '15186'
   per100g: { kcal: 530, proteinG: 5.8, fatG: 37.7, carbG: 52.6, saltG: 0 }
+  more: { fibreG: 7.7, netCarbG: 44.9, alcoholG: 0, vegetablesG: 0, calciumMg: 60, ironMg: 4 }
   portions:
     - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
     - { ja: 1枚, en: 1 bar, grams: 50 }
@@ -382,6 +407,7 @@ chocolate-biscuit:
     ]
   mext: '15114'
   per100g: { kcal: 488, proteinG: 7.1, fatG: 24.3, carbG: 64.2, saltG: 0.3 }
+  more: { fibreG: 3.2, netCarbG: 61, alcoholG: 0, vegetablesG: 0, calciumMg: 160, ironMg: 1.6 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 35, usual: true }
     - { ja: 1個, en: 1 piece, grams: 11 }
@@ -415,6 +441,7 @@ protein-bar:
   products: [inバー, インバー]
   fndds: '53720610'
   per100g: { kcal: 412, proteinG: 30.34, fatG: 15.17, carbG: 38.4, saltG: 1.11 }
+  more: { fibreG: 7.3, netCarbG: 31.1, alcoholG: 0, vegetablesG: 0, calciumMg: 322, ironMg: 5.4 }
   portions:
     - { ja: 1本, en: 1 bar, grams: 45, usual: true }
 
@@ -426,6 +453,7 @@ cereal-bar:
   products: [ソイジョイ, 一本満足, 1本満足, クリーム玄米ブラン, soyjoy]
   fndds: '53712100'
   per100g: { kcal: 471, proteinG: 10.1, fatG: 19.8, carbG: 64.4, saltG: 0.75 }
+  more: { fibreG: 5.3, netCarbG: 59.1, alcoholG: 0, vegetablesG: 0, calciumMg: 61, ironMg: 2.95 }
   portions:
     - { ja: 1本, en: 1 bar, grams: 35, usual: true }
 
@@ -437,6 +465,7 @@ nutrition-bar:
   products: [カロリーメイト, バランスパワー, スローバー, calorie mate]
   fndds: '53729000'
   per100g: { kcal: 386, proteinG: 22.36, fatG: 9.94, carbG: 55.22, saltG: 0.81 }
+  more: { fibreG: 4.7, netCarbG: 50.52, alcoholG: 0, vegetablesG: 0, calciumMg: 284, ironMg: 5.11 }
   portions:
     - { ja: 1本, en: 1 bar, grams: 40, usual: true }
 
@@ -459,6 +488,7 @@ stacked-chips:
   products: [プリングルズ, プリングルス, チップスター, pringles, ポテコ, なげわ, ポテロング]
   mext: '15104'
   per100g: { kcal: 515, proteinG: 5.8, fatG: 32, carbG: 57.3, saltG: 0.9 }
+  more: { fibreG: 4.8, netCarbG: 52.5, alcoholG: 0, vegetablesG: 0, calciumMg: 49, ironMg: 1.2 }
   portions:
     - { ja: 10枚, en: 10 chips, grams: 17, usual: true }
     - { ja: 1箱, en: 1 box, grams: 50 }
@@ -469,6 +499,7 @@ tortilla-chips:
   products: [ドリトス, ドンタコス, doritos, tostitos, takis]
   fndds: '54401075'
   per100g: { kcal: 472, proteinG: 7.1, fatG: 20.68, carbG: 67.78, saltG: 0.83 }
+  more: { fibreG: 5.4, netCarbG: 62.38, alcoholG: 0, vegetablesG: 0, calciumMg: 106, ironMg: 1.52 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 25, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 60 }
@@ -478,6 +509,7 @@ soda-cracker:
   en: Soda crackers
   mext: '15094'
   per100g: { kcal: 421, proteinG: 10.4, fatG: 9.8, carbG: 74.4, saltG: 1.9 }
+  more: { fibreG: 2.1, netCarbG: 72.3, alcoholG: 0, vegetablesG: 0, calciumMg: 55, ironMg: 0.7 }
   portions:
     - { ja: 5枚, en: 5 crackers, grams: 16, usual: true }
 
@@ -488,6 +520,7 @@ leaf-pie:
   products: [源氏パイ, ホームパイ, うなぎパイ]
   mext: '15096'
   per100g: { kcal: 558, proteinG: 5.8, fatG: 35.5, carbG: 55.8, saltG: 0.1 }
+  more: { fibreG: 1.7, netCarbG: 54.1, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.4 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 12, usual: true }
 
@@ -497,6 +530,7 @@ boro:
   also: [ボーロ, 卵ボーロ]
   mext: '15061'
   per100g: { kcal: 391, proteinG: 2.5, fatG: 2.1, carbG: 90.6, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 90.6, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.6 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 15, usual: true }
 
@@ -508,6 +542,7 @@ wheat-snack:
   products: [かっぱえびせん, サッポロポテト, おっとっと, おさつスナック, ベジたべる]
   mext: '15101'
   per100g: { kcal: 472, proteinG: 7.6, fatG: 19.5, carbG: 68.8, saltG: 1.8 }
+  more: { fibreG: 2.3, netCarbG: 66.5, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 0.5 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 26, usual: true }
 
@@ -518,6 +553,7 @@ sweet-rice-cracker:
   products: [雪の宿, ぽたぽた焼]
   mext: '15058'
   per100g: { kcal: 374, proteinG: 6.7, fatG: 0.9, carbG: 86.2, saltG: 1.2 }
+  more: { fibreG: 0.6, netCarbG: 85.6, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.9 }
   portions:
     - { ja: 1枚, en: 1 cracker, grams: 15, usual: true }
 
@@ -527,6 +563,7 @@ nanbu-senbei:
   en: Nanbu wheat cracker
   mext: '15051'
   per100g: { kcal: 423, proteinG: 11.2, fatG: 11.1, carbG: 72, saltG: 1.1 }
+  more: { fibreG: 4.2, netCarbG: 67.8, alcoholG: 0, vegetablesG: 0, calciumMg: 240, ironMg: 2.2 }
   portions:
     - { ja: 1枚, en: 1 cracker, grams: 12, usual: true }
 
@@ -536,6 +573,7 @@ bean-snack:
   en: Coated peanuts
   mext: '15044'
   per100g: { kcal: 438, proteinG: 11.3, fatG: 13.6, carbG: 70.2, saltG: 1 }
+  more: { fibreG: 2.3, netCarbG: 67.9, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 1.1 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
 
@@ -545,6 +583,7 @@ okoshi:
   also: [雷おこし]
   mext: '15043'
   per100g: { kcal: 376, proteinG: 3.8, fatG: 0.7, carbG: 90.2, saltG: 0.2 }
+  more: { fibreG: 0.4, netCarbG: 89.8, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.2 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 15, usual: true }
 
@@ -553,6 +592,7 @@ giant-corn:
   en: Fried giant corn
   mext: '01135'
   per100g: { kcal: 409, proteinG: 5.7, fatG: 11.8, carbG: 76.6, saltG: 1.1 }
+  more: { fibreG: 10.5, netCarbG: 66.1, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 1.3 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
 
@@ -583,6 +623,7 @@ marron-glace:
   en: Marron glacé
   mext: '15117'
   per100g: { kcal: 303, proteinG: 1.1, fatG: 0.3, carbG: 77.4, saltG: 0.1 }
+  more: { fibreG: null, netCarbG: 77.4, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 20, usual: true }
 
@@ -591,6 +632,7 @@ jelly-beans:
   en: Jelly beans
   mext: '15108'
   per100g: { kcal: 358, proteinG: 0, fatG: 0, carbG: 90.4, saltG: 0 }
+  more: { fibreG: 0.9, netCarbG: 89.5, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.2 }
   portions:
     - { ja: 10粒, en: 10 pieces, grams: 25, usual: true }
 
@@ -600,6 +642,7 @@ hardtack:
   en: Hardtack
   mext: '01030'
   per100g: { kcal: 386, proteinG: 9.5, fatG: 4.4, carbG: 78.8, saltG: 1.2 }
+  more: { fibreG: 3.1, netCarbG: 75.7, alcoholG: 0, vegetablesG: 0, calciumMg: 30, ironMg: 1.2 }
   portions:
     - { ja: 10個, en: 10 pieces, grams: 28, usual: true }
 
@@ -650,6 +693,7 @@ banana-chips:
   en: Banana chips
   fndds: '62107200'
   per100g: { kcal: 519, proteinG: 2.3, fatG: 33.6, carbG: 58.4, saltG: 0.02 }
+  more: { fibreG: 7.7, netCarbG: 50.7, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 1.25 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
 
@@ -659,6 +703,7 @@ potato-sticks:
   products: [じゃがりこ, じゃがビー, じゃがポックル, jagabee]
   fndds: '71205030'
   per100g: { kcal: 517, proteinG: 6.63, fatG: 34.06, carbG: 52.77, saltG: 2.57 }
+  more: { fibreG: 3.4, netCarbG: 49.37, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 2.25 }
   portions:
     - { ja: 1カップ, en: 1 cup, grams: 57, usual: true }
 
@@ -669,6 +714,7 @@ chocolate-sandwich-cookie:
   products: [オレオ, ノアール, oreo]
   fndds: '53209015'
   per100g: { kcal: 464, proteinG: 5.21, fatG: 19.14, carbG: 71, saltG: 0.99 }
+  more: { fibreG: 2.9, netCarbG: 68.1, alcoholG: 0, vegetablesG: 0, calciumMg: 21, ironMg: 12.14 }
   portions:
     - { ja: 3枚, en: 3 cookies, grams: 33, usual: true }
     - { ja: 1枚, en: 1 cookie, grams: 11 }
@@ -690,6 +736,7 @@ chocolate-wafer-bar:
     ]
   fndds: '91705080'
   per100g: { kcal: 510, proteinG: 5.71, fatG: 25.42, carbG: 64.69, saltG: 0.32 }
+  more: { fibreG: 1, netCarbG: 63.69, alcoholG: 0, vegetablesG: 0, calciumMg: 116, ironMg: 0.9 }
   portions:
     - { ja: 小袋1個, en: 1 snack size, grams: 15, usual: true }
     - { ja: 1本, en: 1 regular bar, grams: 45 }
@@ -701,6 +748,7 @@ caramel-nut-bar:
   products: [スニッカーズ, snickers, baby ruth, milky way, mars bar, butterfinger]
   fndds: '91705460'
   per100g: { kcal: 484, proteinG: 7.42, fatG: 23.11, carbG: 63.65, saltG: 0.34 }
+  more: { fibreG: 2.5, netCarbG: 61.15, alcoholG: 0, vegetablesG: 0, calciumMg: 165, ironMg: 1.54 }
   portions:
     - { ja: 1本, en: 1 bar, grams: 45, usual: true }
     - { ja: ミニ1個, en: 1 fun size, grams: 15 }
@@ -712,6 +760,7 @@ candy-coated-chocolate:
   products: [マーブルチョコ, M&M's, M&M, mnms]
   fndds: '91746100'
   per100g: { kcal: 492, proteinG: 4.33, fatG: 21.13, carbG: 71.19, saltG: 0.15 }
+  more: { fibreG: 2.8, netCarbG: 68.39, alcoholG: 0, vegetablesG: 0, calciumMg: 105, ironMg: 1.11 }
   portions:
     - { ja: 1袋, en: 1 bag, grams: 45, usual: true }
     - { ja: 小袋1袋, en: 1 fun size, grams: 15 }
@@ -722,6 +771,7 @@ peanut-butter-cup:
   products: [Reese's, Reese's cup]
   fndds: '91705530'
   per100g: { kcal: 487, proteinG: 7.82, fatG: 24.72, carbG: 64.13, saltG: 0.75 }
+  more: { fibreG: 2.8, netCarbG: 61.33, alcoholG: 0, vegetablesG: 0, calciumMg: 57, ironMg: 1 }
   portions:
     - { ja: 1袋, en: 1 pack, grams: 45, usual: true }
     - { ja: ミニ1個, en: 1 miniature, grams: 10 }
@@ -744,6 +794,7 @@ chewy-candy:
   products: [ハイチュウ, ぷっちょ, メントス, hi-chew, starburst, かむかむレモン, ボンタンアメ]
   fndds: '91750000'
   per100g: { kcal: 390, proteinG: 0.2, fatG: 4.12, carbG: 87.88, saltG: 0.02 }
+  more: { fibreG: 0, netCarbG: 87.88, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.01 }
   portions:
     - { ja: 1粒, en: 1 piece, grams: 5, usual: true }
     - { ja: 1本, en: 1 pack, grams: 60 }
@@ -755,6 +806,7 @@ mints:
   products: [ミンティア, フリスク, tic tac, altoids]
   fndds: '91745000'
   per100g: { kcal: 394, proteinG: 0, fatG: 0.1, carbG: 98.3, saltG: 0.05 }
+  more: { fibreG: 0, netCarbG: 98.3, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.15 }
   portions:
     - { ja: 数粒, en: A few, grams: 2, usual: true }
 
@@ -774,6 +826,7 @@ ramen-snack:
   products: [ベビースター, ベビースターラーメン]
   mext: '01056'
   per100g: { kcal: 424, proteinG: 10.1, fatG: 16.7, carbG: 63.5, saltG: 6.4 }
+  more: { fibreG: 2.5, netCarbG: 61, alcoholG: 0, vegetablesG: 0, calciumMg: 430, ironMg: 1 }
   portions:
     - { ja: 1袋, en: 1 bag, grams: 68, usual: true }
     - { ja: 小袋1袋, en: 1 small bag, grams: 21 }
@@ -805,6 +858,7 @@ vegetable-chips:
   keywords: [れんこんチップス, ごぼうチップス, さつまいもチップス]
   fndds: '71220000'
   per100g: { kcal: 495, proteinG: 4.72, fatG: 26.56, carbG: 59.2, saltG: 0.84 }
+  more: { fibreG: 7.8, netCarbG: 51.4, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 1.6 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
 
@@ -814,5 +868,6 @@ peanut-chocolate:
   products: [チョコボール, peanut M&M's]
   fndds: '91731000'
   per100g: { kcal: 556, proteinG: 14.33, fatG: 37.66, carbG: 44.14, saltG: 0.13 }
+  more: { fibreG: 5.4, netCarbG: 38.74, alcoholG: 0, vegetablesG: 0, calciumMg: 137, ironMg: 2.04 }
   portions:
     - { ja: 1箱, en: 1 box, grams: 28, usual: true }

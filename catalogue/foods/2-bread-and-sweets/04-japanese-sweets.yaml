@@ -9,6 +9,7 @@ daifuku:
   products: [赤福]
   mext: '15155'
   per100g: { kcal: 223, proteinG: 4.7, fatG: 0.6, carbG: 52.8, saltG: 0.1 }
+  more: { fibreG: 2.7, netCarbG: 50.1, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.7 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 70, usual: true }
 
@@ -19,6 +20,7 @@ dorayaki:
   keywords: [和菓子]
   mext: '15027'
   per100g: { kcal: 292, proteinG: 6.6, fatG: 3.2, carbG: 57.9, saltG: 0.4 }
+  more: { fibreG: 1.9, netCarbG: 56, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 1.1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -29,6 +31,7 @@ imagawayaki:
   also: [大判焼き, おおばんやき, 回転焼き]
   mext: '15145'
   per100g: { kcal: 220, proteinG: 4.5, fatG: 1.4, carbG: 48.2, saltG: 0.2 }
+  more: { fibreG: 1.7, netCarbG: 46.5, alcoholG: 0, vegetablesG: 0, calciumMg: 23, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 100, usual: true }
 
@@ -39,6 +42,7 @@ mitarashi-dango:
   also: [団子, だんご, お団子, dango, rice dumpling]
   mext: '15019'
   per100g: { kcal: 194, proteinG: 3.2, fatG: 0.4, carbG: 44.9, saltG: 0.6 }
+  more: { fibreG: 0.3, netCarbG: 44.6, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.4 }
   portions:
     - { ja: 1串, en: 1 skewer, grams: 60, usual: true }
 
@@ -48,6 +52,7 @@ an-dango:
   en: Red bean dango
   mext: '15018'
   per100g: { kcal: 198, proteinG: 3.8, fatG: 0.4, carbG: 45.4, saltG: 0.1 }
+  more: { fibreG: 1.2, netCarbG: 44.2, alcoholG: 0, vegetablesG: 0, calciumMg: 13, ironMg: 0.7 }
   portions:
     - { ja: 1串, en: 1 skewer, grams: 65, usual: true }
 
@@ -58,6 +63,7 @@ manju:
   products: [もみじ饅頭, 博多通りもん, ひよ子]
   mext: '15033'
   per100g: { kcal: 254, proteinG: 4.6, fatG: 0.5, carbG: 59.5, saltG: 0.2 }
+  more: { fibreG: 2.4, netCarbG: 57.1, alcoholG: 0, vegetablesG: 0, calciumMg: 33, ironMg: 1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 40, usual: true }
 
@@ -67,6 +73,7 @@ monaka:
   also: [最中]
   mext: '15167'
   per100g: { kcal: 278, proteinG: 6.4, fatG: 0.7, carbG: 63.3, saltG: 0.2 }
+  more: { fibreG: 6.1, netCarbG: 57.2, alcoholG: 0, vegetablesG: 0, calciumMg: 21, ironMg: 1.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 45, usual: true }
 
@@ -76,6 +83,7 @@ yokan:
   also: [羊羹]
   mext: '15038'
   per100g: { kcal: 289, proteinG: 3.6, fatG: 0.2, carbG: 69.9, saltG: 0 }
+  more: { fibreG: 3.1, netCarbG: 66.8, alcoholG: 0, vegetablesG: 0, calciumMg: 33, ironMg: 1.1 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 50, usual: true }
 
@@ -86,6 +94,7 @@ mizu-yokan:
   also: [水羊羹]
   mext: '15039'
   per100g: { kcal: 168, proteinG: 2.6, fatG: 0.2, carbG: 39.9, saltG: 0.1 }
+  more: { fibreG: 2.2, netCarbG: 37.7, alcoholG: 0, vegetablesG: 0, calciumMg: 23, ironMg: 0.8 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 70, usual: true }
 
@@ -96,6 +105,7 @@ sakura-mochi:
   also: [道明寺]
   mext: '15022'
   per100g: { kcal: 196, proteinG: 3.5, fatG: 0.3, carbG: 46, saltG: 0.1 }
+  more: { fibreG: 1.7, netCarbG: 44.3, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 0.7 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 55, usual: true }
 
@@ -105,6 +115,7 @@ kashiwa-mochi:
   en: Kashiwa mochi
   mext: '15008'
   per100g: { kcal: 203, proteinG: 4, fatG: 0.4, carbG: 46.7, saltG: 0.1 }
+  more: { fibreG: 1.7, netCarbG: 45, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 0.9 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 60, usual: true }
 
@@ -115,6 +126,7 @@ kusa-mochi:
   also: [よもぎ餅]
   mext: '15150'
   per100g: { kcal: 227, proteinG: 4.8, fatG: 0.7, carbG: 51.1, saltG: 0.1 }
+  more: { fibreG: 2.7, netCarbG: 48.4, alcoholG: 0, vegetablesG: 0, calciumMg: 13, ironMg: 0.9 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 60, usual: true }
 
@@ -124,6 +136,7 @@ red-bean-paste:
   also: [あんこ, つぶあん, 粒あん, anko]
   mext: '04006'
   per100g: { kcal: 239, proteinG: 5.6, fatG: 0.6, carbG: 54, saltG: 0.1 }
+  more: { fibreG: 5.7, netCarbG: 48.3, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 1.5 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 20, usual: true }
 
@@ -168,6 +181,7 @@ custard-imagawayaki:
   keywords: [たい焼き, クリーム]
   mext: '15146'
   per100g: { kcal: 224, proteinG: 4.7, fatG: 2.6, carbG: 46.7, saltG: 0.1 }
+  more: { fibreG: 0.9, netCarbG: 45.8, alcoholG: 0, vegetablesG: 0, calciumMg: 46, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 90, usual: true }
 
@@ -202,6 +216,7 @@ kuzu-mochi:
   also: [葛餅]
   mext: '15121'
   per100g: { kcal: 93, proteinG: 0.1, fatG: 0.1, carbG: 22.5, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 22.5, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.5 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 120, usual: true }
 
@@ -291,6 +306,7 @@ smooth-bean-paste:
   keywords: [白あん, しろあん]
   mext: '04101'
   per100g: { kcal: 255, proteinG: 5.6, fatG: 0.3, carbG: 58.8, saltG: 0 }
+  more: { fibreG: 3.9, netCarbG: 54.9, alcoholG: 0, vegetablesG: 0, calciumMg: 42, ironMg: 1.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 20, usual: true }
 
@@ -301,6 +317,7 @@ nama-yatsuhashi:
   also: [八つ橋, やつはし]
   mext: '15004'
   per100g: { kcal: 274, proteinG: 3.5, fatG: 0.3, carbG: 65.5, saltG: 0 }
+  more: { fibreG: 2.1, netCarbG: 63.4, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 25, usual: true }
 
@@ -310,6 +327,7 @@ uiro:
   also: [外郎]
   mext: '15006'
   per100g: { kcal: 181, proteinG: 1, fatG: 0.2, carbG: 44.2, saltG: 0 }
+  more: { fibreG: 0.1, netCarbG: 44.1, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 50, usual: true }
 
@@ -318,6 +336,7 @@ kintsuba:
   en: Kintsuba
   mext: '15016'
   per100g: { kcal: 260, proteinG: 6, fatG: 0.7, carbG: 58.6, saltG: 0.3 }
+  more: { fibreG: 5.5, netCarbG: 53.1, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 1.4 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 50, usual: true }
 
@@ -328,6 +347,7 @@ nerikiri:
   also: [上生菓子, 和菓子, わがし, wagashi]
   mext: '15028'
   per100g: { kcal: 259, proteinG: 5.3, fatG: 0.3, carbG: 60.1, saltG: 0 }
+  more: { fibreG: 3.6, netCarbG: 56.5, alcoholG: 0, vegetablesG: 0, calciumMg: 39, ironMg: 1.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 45, usual: true }
 
@@ -337,6 +357,7 @@ amanatto:
   en: Candied beans
   mext: '15001'
   per100g: { kcal: 283, proteinG: 3.4, fatG: 0.3, carbG: 69.5, saltG: 0.1 }
+  more: { fibreG: 4.8, netCarbG: 64.7, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 0.7 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
 
@@ -347,6 +368,7 @@ chestnut-manju:
   also: [栗饅頭]
   mext: '15031'
   per100g: { kcal: 296, proteinG: 6.5, fatG: 1.4, carbG: 68.1, saltG: 0.1 }
+  more: { fibreG: 3.3, netCarbG: 64.8, alcoholG: 0, vegetablesG: 0, calciumMg: 38, ironMg: 1.2 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 45, usual: true }
 
@@ -357,6 +379,7 @@ kuzu-manju:
   also: [くずまんじゅう]
   mext: '15030'
   per100g: { kcal: 216, proteinG: 3.1, fatG: 0.2, carbG: 51.4, saltG: 0.1 }
+  more: { fibreG: 2.2, netCarbG: 49.2, alcoholG: 0, vegetablesG: 0, calciumMg: 24, ironMg: 0.9 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 45, usual: true }
 
@@ -366,6 +389,7 @@ kibi-dango:
   en: Kibi dango
   mext: '15012'
   per100g: { kcal: 298, proteinG: 1.6, fatG: 0.2, carbG: 73.7, saltG: 0 }
+  more: { fibreG: 0.1, netCarbG: 73.6, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.3 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 36, usual: true }
 
@@ -375,6 +399,7 @@ gyuhi:
   also: [求肥, 羽二重餅]
   mext: '15013'
   per100g: { kcal: 253, proteinG: 1.3, fatG: 0.2, carbG: 62.4, saltG: 0 }
+  more: { fibreG: 0.1, netCarbG: 62.3, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.2 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 15, usual: true }
 
@@ -384,6 +409,7 @@ gohei-mochi:
   en: Gohei mochi
   mext: '15123'
   per100g: { kcal: 178, proteinG: 3, fatG: 0.5, carbG: 40.9, saltG: 0.6 }
+  more: { fibreG: 1.3, netCarbG: 39.6, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.4 }
   portions:
     - { ja: 1本, en: 1 skewer, grams: 100, usual: true }
 
@@ -393,6 +419,7 @@ zunda-mochi:
   en: Zunda mochi
   mext: '15144'
   per100g: { kcal: 212, proteinG: 4.9, fatG: 1.7, carbG: 45.1, saltG: 0.1 }
+  more: { fibreG: 1.3, netCarbG: 43.8, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 50, usual: true }
 
@@ -402,6 +429,7 @@ sasa-dango:
   en: Sasa dango
   mext: '15124'
   per100g: { kcal: 227, proteinG: 4, fatG: 0.5, carbG: 54.6, saltG: 0 }
+  more: { fibreG: 1.9, netCarbG: 52.7, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 60, usual: true }
 
@@ -411,6 +439,7 @@ uguisu-mochi:
   en: Uguisu mochi
   mext: '15007'
   per100g: { kcal: 236, proteinG: 3.5, fatG: 0.4, carbG: 55.8, saltG: 0.1 }
+  more: { fibreG: 1.8, netCarbG: 54, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 0.9 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 50, usual: true }
 
@@ -420,6 +449,7 @@ yubeshi:
   keywords: [くるみ餅]
   mext: '15037'
   per100g: { kcal: 321, proteinG: 2.4, fatG: 3.5, carbG: 71.2, saltG: 0.6 }
+  more: { fibreG: 0.5, netCarbG: 70.7, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.4 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 40, usual: true }
 
@@ -429,6 +459,7 @@ mooncake:
   en: Mooncake
   mext: '15020'
   per100g: { kcal: 348, proteinG: 4.7, fatG: 8.5, carbG: 65.5, saltG: 0 }
+  more: { fibreG: 2.1, netCarbG: 63.4, alcoholG: 0, vegetablesG: 0, calciumMg: 41, ironMg: 1.1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 65, usual: true }
 
@@ -514,6 +545,7 @@ ningyoyaki:
   also: [人形焼き, カステラまんじゅう, もみじ饅頭, もみじまんじゅう]
   mext: '15029'
   per100g: { kcal: 292, proteinG: 6.7, fatG: 2.1, carbG: 62.6, saltG: 0.1 }
+  more: { fibreG: 2.4, netCarbG: 60.2, alcoholG: 0, vegetablesG: 0, calciumMg: 45, ironMg: 1.3 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 30, usual: true }
 
@@ -523,6 +555,7 @@ rakugan:
   en: Rakugan
   mext: '15066'
   per100g: { kcal: 384, proteinG: 2.4, fatG: 0.2, carbG: 94.3, saltG: 0 }
+  more: { fibreG: 0.2, netCarbG: 94.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.2 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 10, usual: true }
 

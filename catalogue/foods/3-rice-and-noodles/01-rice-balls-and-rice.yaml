@@ -400,6 +400,7 @@ chinese-chimaki:
   also: [ちまき, 中華おこわ]
   mext: '18046'
   per100g: { kcal: 174, proteinG: 5.9, fatG: 5.5, carbG: 27.7, saltG: 1.1 }
+  more: { fibreG: 0.5, netCarbG: 27.2, alcoholG: 0, vegetablesG: null, calciumMg: 6, ironMg: 0.3 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 100, usual: true }
 

@@ -58,6 +58,7 @@ fillet-katsu:
   en: Pork fillet cutlet
   mext: '11279'
   per100g: { kcal: 379, proteinG: 25.1, fatG: 25.3, carbG: 14.9, saltG: 0.4 }
+  more: { fibreG: 0.9, netCarbG: 14, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 1.3 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 90, usual: true }
 
@@ -98,6 +99,7 @@ croquette:
   also: [ポテトコロッケ, croquette, korokke]
   mext: '18018'
   per100g: { kcal: 226, proteinG: 5.3, fatG: 12.6, carbG: 25.2, saltG: 0.7 }
+  more: { fibreG: 2, netCarbG: 23.2, alcoholG: 0, vegetablesG: null, calciumMg: 15, ironMg: 0.8 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 80, usual: true }
 
@@ -107,6 +109,7 @@ cream-croquette:
   also: [クリームコロッケ]
   mext: '18043'
   per100g: { kcal: 255, proteinG: 5.1, fatG: 17.1, carbG: 22, saltG: 0.8 }
+  more: { fibreG: 1, netCarbG: 21, alcoholG: 0, vegetablesG: null, calciumMg: 30, ironMg: 0.4 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 60, usual: true }
 
@@ -116,6 +119,7 @@ menchi-katsu:
   also: [ミンチカツ, menchi katsu, メンチ]
   mext: '18022'
   per100g: { kcal: 273, proteinG: 10.7, fatG: 18.7, carbG: 18.7, saltG: 0.9 }
+  more: { fibreG: 1.7, netCarbG: 17, alcoholG: 0, vegetablesG: null, calciumMg: 24, ironMg: 1.2 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 90, usual: true }
 
@@ -125,6 +129,7 @@ fried-shrimp:
   also: [海老フライ, ebi fry]
   mext: '18020'
   per100g: { kcal: 236, proteinG: 15.9, fatG: 11.6, carbG: 20.5, saltG: 0.9 }
+  more: { fibreG: 1, netCarbG: 19.5, alcoholG: 0, vegetablesG: 0, calciumMg: 69, ironMg: 0.6 }
   portions:
     - { ja: 2本, en: 2 pieces, grams: 70, usual: true }
     - { ja: 1本, en: 1 piece, grams: 35 }
@@ -135,6 +140,7 @@ fried-oysters:
   also: [牡蠣フライ]
   mext: '18055'
   per100g: { kcal: 289, proteinG: 8.9, fatG: 18, carbG: 25.5, saltG: 0.9 }
+  more: { fibreG: 2.3, netCarbG: 23.2, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 1.6 }
   portions:
     - { ja: 4個, en: 4 pieces, grams: 100, usual: true }
 
@@ -144,6 +150,7 @@ fried-horse-mackerel:
   also: [鯵フライ, aji fry]
   mext: '10390'
   per100g: { kcal: 270, proteinG: 20.1, fatG: 18.2, carbG: 7.9, saltG: 0.4 }
+  more: { fibreG: null, netCarbG: 7.9, alcoholG: 0, vegetablesG: 0, calciumMg: 100, ironMg: 0.8 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 80, usual: true }
 
@@ -154,6 +161,7 @@ fried-white-fish:
   also: [白身フライ, 白身魚フライ, 魚のフライ, 魚フライ, fried fish, たらのフライ]
   mext: '18021'
   per100g: { kcal: 299, proteinG: 9.7, fatG: 21.8, carbG: 16.2, saltG: 0.9 }
+  more: { fibreG: null, netCarbG: 16.2, alcoholG: 0, vegetablesG: 0, calciumMg: 47, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 70, usual: true }
 
@@ -182,6 +190,7 @@ shrimp-tempura:
   also: [海老天, えび天, えびてん]
   mext: '10416'
   per100g: { kcal: 194, proteinG: 20, fatG: 10.3, carbG: 6.5, saltG: 0.3 }
+  more: { fibreG: 0.9, netCarbG: 5.6, alcoholG: 0, vegetablesG: 0, calciumMg: 96, ironMg: 0.5 }
   portions:
     - { ja: 2本, en: 2 pieces, grams: 60, usual: true }
     - { ja: 1本, en: 1 piece, grams: 30 }
@@ -317,6 +326,7 @@ tender-katsu:
   also: [ささみカツ, chicken tenders]
   mext: '11300'
   per100g: { kcal: 246, proteinG: 26.8, fatG: 12.8, carbG: 6.7, saltG: 0.2 }
+  more: { fibreG: null, netCarbG: 6.7, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.4 }
   portions:
     - { ja: 2本, en: 2 pieces, grams: 100, usual: true }
     - { ja: 1本, en: 1 piece, grams: 50 }
@@ -377,6 +387,7 @@ ham-katsu:
   en: Ham cutlet
   mext: '11305'
   per100g: { kcal: 432, proteinG: 17.3, fatG: 32.3, carbG: 20, saltG: 2.1 }
+  more: { fibreG: 0, netCarbG: 20, alcoholG: 0, vegetablesG: 0, calciumMg: 24, ironMg: 0.6 }
   portions:
     - { ja: 1枚, en: 1 cutlet, grams: 55, usual: true }
 
@@ -409,6 +420,7 @@ corn-croquette:
   also: [コーンコロッケ]
   mext: '18044'
   per100g: { kcal: 245, proteinG: 5.1, fatG: 16, carbG: 23.4, saltG: 0.8 }
+  more: { fibreG: 1.4, netCarbG: 22, alcoholG: 0, vegetablesG: null, calciumMg: 47, ironMg: 0.4 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 60, usual: true }
 
@@ -418,6 +430,7 @@ fried-squid:
   also: [イカリング, fried calamari, calamari]
   mext: '18019'
   per100g: { kcal: 227, proteinG: 13.3, fatG: 11.3, carbG: 19.7, saltG: 0.5 }
+  more: { fibreG: 0.9, netCarbG: 18.8, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.4 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
 
@@ -591,6 +604,7 @@ sweet-potato-tempura:
   also: [いも天, さつまいも天]
   mext: '02047'
   per100g: { kcal: 205, proteinG: 1.4, fatG: 6.8, carbG: 38.4, saltG: 0.1 }
+  more: { fibreG: 3.1, netCarbG: 35.3, alcoholG: 0, vegetablesG: 0, calciumMg: 51, ironMg: 0.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 45, usual: true }
 
@@ -601,6 +615,7 @@ eggplant-tempura:
   also: [なす天]
   mext: '06343'
   per100g: { kcal: 165, proteinG: 1.6, fatG: 14, carbG: 12, saltG: 0.1 }
+  more: { fibreG: 1.9, netCarbG: 10.1, alcoholG: 0, vegetablesG: null, calciumMg: 31, ironMg: 0.2 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 30, usual: true }
 
@@ -611,6 +626,7 @@ squid-tempura:
   also: [いか天, いかてん]
   mext: '10419'
   per100g: { kcal: 175, proteinG: 16.7, fatG: 10.8, carbG: 6.3, saltG: 0.4 }
+  more: { fibreG: 0.8, netCarbG: 5.5, alcoholG: 0, vegetablesG: 0, calciumMg: 26, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 45, usual: true }
 
@@ -621,6 +637,7 @@ whiting-tempura:
   also: [きす天]
   mext: '10400'
   per100g: { kcal: 234, proteinG: 18.4, fatG: 15.2, carbG: 7.8, saltG: 0.3 }
+  more: { fibreG: 0.7, netCarbG: 7.1, alcoholG: 0, vegetablesG: 0, calciumMg: 90, ironMg: 0.2 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 30, usual: true }
 
@@ -749,6 +766,7 @@ fried-sardine:
   en: Breaded fried sardine
   mext: '10395'
   per100g: { kcal: 384, proteinG: 20, fatG: 30.3, carbG: 10.7, saltG: 0.4 }
+  more: { fibreG: null, netCarbG: 10.7, alcoholG: 0, vegetablesG: 0, calciumMg: 78, ironMg: 2.2 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 55, usual: true }
 

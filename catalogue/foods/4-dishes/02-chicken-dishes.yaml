@@ -412,6 +412,7 @@ chicken-hamburg:
   also: [鶏ハンバーグ]
   mext: '18051'
   per100g: { kcal: 171, proteinG: 12.6, fatG: 10.2, carbG: 8.5, saltG: 1.2 }
+  more: { fibreG: 1, netCarbG: 7.5, alcoholG: 0, vegetablesG: null, calciumMg: 22, ironMg: 0.7 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 130, usual: true }
 

@@ -27,6 +27,7 @@ tofu-hamburg:
   en: Tofu hamburg steak
   mext: '18052'
   per100g: { kcal: 142, proteinG: 9.9, fatG: 9.2, carbG: 8.4, saltG: 0.6 }
+  more: { fibreG: 1.3, netCarbG: 7.1, alcoholG: 0, vegetablesG: null, calciumMg: 68, ironMg: 1.3 }
   portions:
     - { ja: 1個, en: 1 patty, grams: 130, usual: true }
 
@@ -111,6 +112,7 @@ nikujaga:
   keywords: [牛肉とじゃがいもの煮物, 豚肉とじゃがいもの煮物]
   mext: '18036'
   per100g: { kcal: 78, proteinG: 4.3, fatG: 1.3, carbG: 13, saltG: 1.2 }
+  more: { fibreG: 1.3, netCarbG: 11.7, alcoholG: 0, vegetablesG: null, calciumMg: 13, ironMg: 0.8 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 300, usual: true }
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 130 }
@@ -195,6 +197,7 @@ meatballs:
   also: [肉団子, にくだんご]
   mext: '18015'
   per100g: { kcal: 199, proteinG: 10.2, fatG: 12.5, carbG: 13.4, saltG: 1.2 }
+  more: { fibreG: 1.3, netCarbG: 12.1, alcoholG: 0, vegetablesG: null, calciumMg: 22, ironMg: 0.8 }
   portions:
     - { ja: 5個, en: 5 pieces, grams: 75, usual: true }
 
@@ -668,6 +671,7 @@ sauteed-sausage:
   also: [ウインナーソテー, 焼きウインナー, ソーセージ炒め]
   mext: '11307'
   per100g: { kcal: 345, proteinG: 13, fatG: 31.8, carbG: 2.4, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 2.4, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.6 }
   portions:
     - { ja: 3本, en: 3 pieces, grams: 54, usual: true }
     - { ja: 1本, en: 1 piece, grams: 18 }

@@ -28,6 +28,7 @@ shumai:
   also: [焼売, シウマイ, shumai, siu mai]
   mext: '18012'
   per100g: { kcal: 191, proteinG: 9.1, fatG: 9.2, carbG: 19.5, saltG: 1.3 }
+  more: { fibreG: 1.7, netCarbG: 17.8, alcoholG: 0, vegetablesG: null, calciumMg: 26, ironMg: 0.9 }
   portions:
     - { ja: 5個, en: 5 pieces, grams: 100, usual: true }
     - { ja: 1個, en: 1 piece, grams: 20 }
@@ -39,6 +40,7 @@ spring-roll:
   also: [春巻, harumaki, egg roll]
   mext: '18056'
   per100g: { kcal: 221, proteinG: 6, fatG: 19.3, carbG: 30.2, saltG: 1.1 }
+  more: { fibreG: 3.5, netCarbG: 26.7, alcoholG: 0, vegetablesG: null, calciumMg: 57, ironMg: 0.7 }
   portions:
     - { ja: 2本, en: 2 rolls, grams: 100, usual: true }
     - { ja: 1本, en: 1 roll, grams: 50 }
@@ -50,6 +52,7 @@ mapo-tofu:
   also: [マーボー豆腐, 麻婆, まーぼー]
   mext: '18049'
   per100g: { kcal: 104, proteinG: 7.8, fatG: 6.8, carbG: 3.8, saltG: 1 }
+  more: { fibreG: 0.7, netCarbG: 3.1, alcoholG: 0, vegetablesG: null, calciumMg: 64, ironMg: 1.3 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 250, usual: true }
 

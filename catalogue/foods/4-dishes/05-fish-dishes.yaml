@@ -93,6 +93,7 @@ nanbanzuke:
   also: [南蛮漬け]
   mext: '18038'
   per100g: { kcal: 109, proteinG: 8.1, fatG: 6.1, carbG: 6.2, saltG: 0.7 }
+  more: { fibreG: 0.9, netCarbG: 5.3, alcoholG: 0, vegetablesG: null, calciumMg: 37, ironMg: 0.4 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 140, usual: true }
 

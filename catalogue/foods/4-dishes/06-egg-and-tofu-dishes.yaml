@@ -16,6 +16,7 @@ scrambled-eggs:
   also: [炒り卵, いりたまご]
   mext: '12022'
   per100g: { kcal: 190, proteinG: 13.3, fatG: 16.7, carbG: 0.3, saltG: 0.4 }
+  more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 58, ironMg: 1.8 }
   portions:
     - { ja: 卵2個分, en: 2 eggs, grams: 95, usual: true }
     - { ja: 卵1個分, en: 1 egg, grams: 48 }
@@ -205,6 +206,7 @@ shrimp-gratin:
   also: [海老グラタン, シーフードグラタン]
   mext: '18003'
   per100g: { kcal: 128, proteinG: 5.5, fatG: 6.9, carbG: 12.1, saltG: 1 }
+  more: { fibreG: 0.9, netCarbG: 11.2, alcoholG: 0, vegetablesG: null, calciumMg: 97, ironMg: 0.3 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 250, usual: true }
 

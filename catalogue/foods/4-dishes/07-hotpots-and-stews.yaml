@@ -6,6 +6,7 @@ cream-stew:
   also: [シチュー, ホワイトシチュー, stew, white stew]
   mext: '18045'
   per100g: { kcal: 124, proteinG: 6.2, fatG: 8, carbG: 7.8, saltG: 0.7 }
+  more: { fibreG: 1.2, netCarbG: 6.6, alcoholG: 0, vegetablesG: null, calciumMg: 38, ironMg: 0.4 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 280, usual: true }
 
@@ -15,6 +16,7 @@ beef-stew:
   keywords: [タンシチュー]
   mext: '18011'
   per100g: { kcal: 153, proteinG: 4.1, fatG: 12.6, carbG: 7.1, saltG: 1 }
+  more: { fibreG: 0.7, netCarbG: 6.4, alcoholG: 0, vegetablesG: null, calciumMg: 11, ironMg: 0.5 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 270, usual: true }
 

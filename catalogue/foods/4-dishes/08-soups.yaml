@@ -32,6 +32,7 @@ instant-miso-soup:
   products: [あさげ, ゆうげ]
   mext: '17050'
   per100g: { kcal: 122, proteinG: 8.9, fatG: 3.7, carbG: 15.4, saltG: 9.6 }
+  more: { fibreG: 2.8, netCarbG: 12.6, alcoholG: 0, vegetablesG: 0, calciumMg: 47, ironMg: 1.2 }
   portions:
     - { ja: 1袋（お湯を除く）, en: '1 sachet, before water', grams: 18, usual: true }
 
@@ -129,6 +130,7 @@ corn-soup:
   products: [クノール, じっくりコトコト]
   mext: '18005'
   per100g: { kcal: 62, proteinG: 1.7, fatG: 2.6, carbG: 8.5, saltG: 0.9 }
+  more: { fibreG: 0.6, netCarbG: 7.9, alcoholG: 0, vegetablesG: null, calciumMg: 36, ironMg: 0.2 }
   portions:
     - { ja: カップ1杯, en: 1 cup, grams: 180, usual: true }
 
@@ -138,6 +140,7 @@ pumpkin-soup:
   also: [かぼちゃスープ, パンプキンスープ]
   mext: '18042'
   per100g: { kcal: 73, proteinG: 1.5, fatG: 3.9, carbG: 10.1, saltG: 0.8 }
+  more: { fibreG: 1.3, netCarbG: 8.8, alcoholG: 0, vegetablesG: null, calciumMg: 32, ironMg: 0.2 }
   portions:
     - { ja: カップ1杯, en: 1 cup, grams: 180, usual: true }
 

@@ -30,6 +30,7 @@ shira-ae:
   also: [shiraae]
   mext: '18024'
   per100g: { kcal: 81, proteinG: 4.2, fatG: 3.4, carbG: 10.5, saltG: 1.3 }
+  more: { fibreG: 2.4, netCarbG: 8.1, alcoholG: 0, vegetablesG: null, calciumMg: 95, ironMg: 1.2 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 80, usual: true }
 
@@ -61,6 +62,7 @@ kinpira:
   keywords: [甘辛炒め, 小鉢, 副菜]
   mext: '18033'
   per100g: { kcal: 84, proteinG: 1.4, fatG: 4.5, carbG: 11.3, saltG: 0.9 }
+  more: { fibreG: 3.2, netCarbG: 8.1, alcoholG: 0, vegetablesG: null, calciumMg: 36, ironMg: 0.5 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
 
@@ -72,6 +74,7 @@ simmered-hijiki:
   keywords: [小鉢, 副菜]
   mext: '18037'
   per100g: { kcal: 75, proteinG: 3.1, fatG: 4, carbG: 9.9, saltG: 1.4 }
+  more: { fibreG: 3.4, netCarbG: 6.5, alcoholG: 0, vegetablesG: null, calciumMg: 100, ironMg: 0.6 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
 
@@ -82,6 +85,7 @@ kiriboshi:
   also: [切り干し大根, きりぼしだいこん]
   mext: '18032'
   per100g: { kcal: 48, proteinG: 2.3, fatG: 2.5, carbG: 5.7, saltG: 0.9 }
+  more: { fibreG: 2, netCarbG: 3.7, alcoholG: 0, vegetablesG: null, calciumMg: 46, ironMg: 0.5 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 80, usual: true }
 
@@ -92,6 +96,7 @@ chikuzenni:
   also: [がめ煮, chikuzenni]
   mext: '18035'
   per100g: { kcal: 85, proteinG: 4.4, fatG: 3.5, carbG: 10.2, saltG: 1.1 }
+  more: { fibreG: 1.8, netCarbG: 8.4, alcoholG: 0, vegetablesG: null, calciumMg: 22, ironMg: 0.5 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 130, usual: true }
 
@@ -102,6 +107,7 @@ unohana:
   also: [おからの煮物]
   mext: '18029'
   per100g: { kcal: 84, proteinG: 4.4, fatG: 4.1, carbG: 10.7, saltG: 1.1 }
+  more: { fibreG: 5.1, netCarbG: 5.6, alcoholG: 0, vegetablesG: null, calciumMg: 47, ironMg: 0.8 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
 
@@ -178,6 +184,7 @@ green-bean-goma-ae:
   also: [いんげんの胡麻和え]
   mext: '18025'
   per100g: { kcal: 77, proteinG: 3.7, fatG: 3.4, carbG: 9.1, saltG: 1.2 }
+  more: { fibreG: 2.8, netCarbG: 6.3, alcoholG: 0, vegetablesG: null, calciumMg: 120, ironMg: 1.3 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 60, usual: true }
 
@@ -187,6 +194,7 @@ nuta:
   also: [ぬた, 酢味噌和え, すみそあえ]
   mext: '18026'
   per100g: { kcal: 85, proteinG: 3.8, fatG: 0.9, carbG: 16.3, saltG: 1.8 }
+  more: { fibreG: 2.5, netCarbG: 13.8, alcoholG: 0, vegetablesG: null, calciumMg: 40, ironMg: 0.9 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 65, usual: true }
 
@@ -197,6 +205,7 @@ namasu:
   also: [なます]
   mext: '18027'
   per100g: { kcal: 34, proteinG: 0.6, fatG: 0.6, carbG: 7.2, saltG: 0.6 }
+  more: { fibreG: 0.9, netCarbG: 6.3, alcoholG: 0, vegetablesG: null, calciumMg: 22, ironMg: 0.2 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 60, usual: true }
 
@@ -217,6 +226,7 @@ matsumaezuke:
   en: Matsumae pickles
   mext: '18023'
   per100g: { kcal: 166, proteinG: 17, fatG: 1.4, carbG: 24.7, saltG: 5.2 }
+  more: { fibreG: 1.6, netCarbG: 23.1, alcoholG: 0, vegetablesG: null, calciumMg: 41, ironMg: 0.6 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 30, usual: true }
 
@@ -227,6 +237,7 @@ simmered-zenmai:
   also: [ぜんまい]
   mext: '18034'
   per100g: { kcal: 80, proteinG: 3.4, fatG: 4.2, carbG: 8.7, saltG: 1.1 }
+  more: { fibreG: 2.2, netCarbG: 6.5, alcoholG: 0, vegetablesG: null, calciumMg: 47, ironMg: 0.7 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 65, usual: true }
 

@@ -6,6 +6,7 @@ namul:
   also: [ナムル, namul]
   mext: '18039'
   per100g: { kcal: 70, proteinG: 3.1, fatG: 4.5, carbG: 5.7, saltG: 1.3 }
+  more: { fibreG: 2.7, netCarbG: 3, alcoholG: 0, vegetablesG: null, calciumMg: 91, ironMg: 1.2 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
 
@@ -206,6 +207,7 @@ glazed-carrots:
   en: Glazed carrots
   mext: '06348'
   per100g: { kcal: 53, proteinG: 0.7, fatG: 1.4, carbG: 12.7, saltG: 1 }
+  more: { fibreG: 2.6, netCarbG: 10.1, alcoholG: 0, vegetablesG: 100, calciumMg: 26, ironMg: 0.2 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 36, usual: true }
 

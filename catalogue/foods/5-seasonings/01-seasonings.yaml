@@ -6,6 +6,7 @@ soy-sauce:
   also: [醤油, 濃口醤油]
   mext: '17007'
   per100g: { kcal: 76, proteinG: 7.7, fatG: 0, carbG: 7.9, saltG: 14.5 }
+  more: { fibreG: 0, netCarbG: 7.9, alcoholG: 0, vegetablesG: 0, calciumMg: 29, ironMg: 1.7 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
@@ -16,6 +17,7 @@ miso:
   also: [味噌]
   mext: '17045'
   per100g: { kcal: 182, proteinG: 12.5, fatG: 6, carbG: 21.9, saltG: 12.4 }
+  more: { fibreG: 4.9, netCarbG: 17, alcoholG: 0, vegetablesG: 0, calciumMg: 100, ironMg: 4 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 6 }
@@ -27,6 +29,7 @@ salt:
   also: [食塩]
   mext: '17012'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 99.5 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0 }
   portions:
     - { ja: ひとつまみ, en: 1 pinch, grams: 1, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 6 }
@@ -38,6 +41,7 @@ sugar:
   also: [上白糖, シュガー]
   mext: '03003'
   per100g: { kcal: 391, proteinG: 0, fatG: 0, carbG: 99.3, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 99.3, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 3, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
@@ -49,6 +53,7 @@ vinegar:
   also: [お酢, 穀物酢]
   mext: '17015'
   per100g: { kcal: 25, proteinG: 0.1, fatG: 0, carbG: 2.4, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 2.4, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -58,6 +63,7 @@ mirin:
   also: [味醂]
   mext: '16025'
   per100g: { kcal: 241, proteinG: 0.3, fatG: 0, carbG: 43.2, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 43.2, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -67,6 +73,7 @@ mentsuyu:
   also: [めんつゆ, mentsuyu, つゆ, 麺つゆ]
   mext: '17029'
   per100g: { kcal: 44, proteinG: 2.2, fatG: 0, carbG: 8.7, saltG: 3.3 }
+  more: { fibreG: null, netCarbG: 8.7, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.4 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
 
@@ -77,6 +84,7 @@ ponzu:
   products: [味ぽん]
   mext: '17137'
   per100g: { kcal: 59, proteinG: 3.7, fatG: 0, carbG: 10.8, saltG: 7.8 }
+  more: { fibreG: 0.3, netCarbG: 10.5, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.7 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -86,6 +94,7 @@ mayonnaise:
   also: [マヨ, mayo]
   mext: '17043'
   per100g: { kcal: 668, proteinG: 2.5, fatG: 74.7, carbG: 0.6, saltG: 2 }
+  more: { fibreG: 0, netCarbG: 0.6, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 4 }
@@ -98,6 +107,7 @@ light-mayonnaise:
   keywords: [カロリーハーフ]
   mext: '17118'
   per100g: { kcal: 262, proteinG: 2.9, fatG: 28.3, carbG: 3.3, saltG: 3.9 }
+  more: { fibreG: 0.8, netCarbG: 2.5, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
 
@@ -107,6 +117,7 @@ ketchup:
   also: [トマトケチャップ]
   mext: '17036'
   per100g: { kcal: 116, proteinG: 1.6, fatG: 0.2, carbG: 27.6, saltG: 3.1 }
+  more: { fibreG: 1.7, netCarbG: 25.9, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.5 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -117,6 +128,7 @@ brown-sauce:
   also: [ソース]
   mext: '17002'
   per100g: { kcal: 129, proteinG: 0.8, fatG: 0.1, carbG: 30.9, saltG: 5.8 }
+  more: { fibreG: 1, netCarbG: 29.9, alcoholG: 0, vegetablesG: 0, calciumMg: 61, ironMg: 1.7 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -125,6 +137,7 @@ worcester-sauce:
   en: Worcester sauce
   mext: '17001'
   per100g: { kcal: 117, proteinG: 1, fatG: 0.1, carbG: 27.1, saltG: 8.5 }
+  more: { fibreG: 0.5, netCarbG: 26.6, alcoholG: 0, vegetablesG: 0, calciumMg: 59, ironMg: 1.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -134,6 +147,7 @@ okonomi-sauce:
   en: Okonomiyaki sauce
   mext: '17085'
   per100g: { kcal: 144, proteinG: 1.6, fatG: 0.1, carbG: 33.7, saltG: 4.9 }
+  more: { fibreG: 0.9, netCarbG: 32.8, alcoholG: 0, vegetablesG: 0, calciumMg: 31, ironMg: 0.9 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 20, usual: true }
 
@@ -142,6 +156,7 @@ oyster-sauce:
   en: Oyster sauce
   mext: '17031'
   per100g: { kcal: 105, proteinG: 7.7, fatG: 0.3, carbG: 18.3, saltG: 11.4 }
+  more: { fibreG: 0.2, netCarbG: 18.1, alcoholG: 0, vegetablesG: 0, calciumMg: 25, ironMg: 1.2 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
 
@@ -151,6 +166,7 @@ yakiniku-sauce:
   en: Yakiniku sauce
   mext: '17113'
   per100g: { kcal: 164, proteinG: 4.3, fatG: 2.2, carbG: 32.3, saltG: 8.3 }
+  more: { fibreG: 0.4, netCarbG: 31.9, alcoholG: 0, vegetablesG: 0, calciumMg: 23, ironMg: 0.9 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -159,6 +175,7 @@ sesame-sauce:
   en: Sesame sauce
   mext: '17098'
   per100g: { kcal: 282, proteinG: 7.2, fatG: 15.1, carbG: 29.2, saltG: 4.3 }
+  more: { fibreG: 3, netCarbG: 26.2, alcoholG: 0, vegetablesG: 0, calciumMg: 220, ironMg: 2.3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -168,6 +185,7 @@ chili-bean-paste:
   en: Chili bean paste
   mext: '17004'
   per100g: { kcal: 49, proteinG: 2, fatG: 2.3, carbG: 7.9, saltG: 17.8 }
+  more: { fibreG: 4.3, netCarbG: 3.6, alcoholG: 0, vegetablesG: 0, calciumMg: 32, ironMg: 2.3 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
 
@@ -176,6 +194,7 @@ fish-sauce:
   en: Fish sauce
   mext: '17107'
   per100g: { kcal: 47, proteinG: 9.1, fatG: 0.1, carbG: 2.7, saltG: 22.9 }
+  more: { fibreG: 0, netCarbG: 2.7, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 1.2 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
 
@@ -185,6 +204,7 @@ sesame-dressing:
   also: [ごまドレ]
   mext: '17117'
   per100g: { kcal: 399, proteinG: 2.7, fatG: 38.3, carbG: 15, saltG: 4.4 }
+  more: { fibreG: 0.8, netCarbG: 14.2, alcoholG: 0, vegetablesG: 0, calciumMg: 86, ironMg: 1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -195,6 +215,7 @@ japanese-dressing:
   also: [ドレッシング, dressing]
   mext: '17116'
   per100g: { kcal: 179, proteinG: 1.9, fatG: 14.5, carbG: 9.3, saltG: 3.5 }
+  more: { fibreG: 0.2, netCarbG: 9.1, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.4 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -204,6 +225,7 @@ oil-free-dressing:
   also: [青じそドレッシング]
   mext: '17039'
   per100g: { kcal: 83, proteinG: 3.1, fatG: 0.1, carbG: 16.1, saltG: 7.4 }
+  more: { fibreG: 0.2, netCarbG: 15.9, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -212,6 +234,7 @@ french-dressing:
   en: French dressing
   mext: '17149'
   per100g: { kcal: 376, proteinG: 0.1, fatG: 38.8, carbG: 9.3, saltG: 6.4 }
+  more: { fibreG: 0, netCarbG: 9.3, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -220,6 +243,7 @@ meat-sauce:
   en: Meat sauce
   mext: '17033'
   per100g: { kcal: 96, proteinG: 3.8, fatG: 5, carbG: 10.1, saltG: 1.5 }
+  more: { fibreG: null, netCarbG: 10.1, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 0.8 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 140, usual: true }
 
@@ -228,6 +252,7 @@ tomato-sauce:
   en: Tomato sauce
   mext: '17037'
   per100g: { kcal: 41, proteinG: 2, fatG: 0.2, carbG: 8.5, saltG: 0.6 }
+  more: { fibreG: 1.1, netCarbG: 7.4, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 0.9 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 140, usual: true }
 
@@ -236,6 +261,7 @@ white-sauce:
   en: White sauce
   mext: '17109'
   per100g: { kcal: 99, proteinG: 1.8, fatG: 6.2, carbG: 9.2, saltG: 1 }
+  more: { fibreG: 0.4, netCarbG: 8.8, alcoholG: 0, vegetablesG: 0, calciumMg: 34, ironMg: 0.1 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
 
@@ -244,6 +270,7 @@ demi-glace:
   en: Demi-glace sauce
   mext: '17105'
   per100g: { kcal: 82, proteinG: 2.9, fatG: 3, carbG: 11, saltG: 1.3 }
+  more: { fibreG: null, netCarbG: 11, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 0.3 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 50, usual: true }
 
@@ -253,6 +280,7 @@ curry-roux:
   products: [バーモントカレー, ジャワカレー, こくまろ, ゴールデンカレー]
   mext: '17051'
   per100g: { kcal: 474, proteinG: 6.5, fatG: 34.1, carbG: 44.7, saltG: 10.6 }
+  more: { fibreG: 6.4, netCarbG: 38.3, alcoholG: 0, vegetablesG: 0, calciumMg: 90, ironMg: 3.5 }
   portions:
     - { ja: 1皿分, en: For 1 plate, grams: 20, usual: true }
 
@@ -261,6 +289,7 @@ hayashi-roux:
   en: Hayashi roux
   mext: '17052'
   per100g: { kcal: 501, proteinG: 5.8, fatG: 33.2, carbG: 47.5, saltG: 10.7 }
+  more: { fibreG: 2.5, netCarbG: 45, alcoholG: 0, vegetablesG: 0, calciumMg: 30, ironMg: 1 }
   portions:
     - { ja: 1皿分, en: For 1 plate, grams: 20, usual: true }
 
@@ -271,6 +300,7 @@ dashi:
   also: [だし, 出汁]
   mext: '17021'
   per100g: { kcal: 2, proteinG: 0.3, fatG: 0, carbG: 0.3, saltG: 0.1 }
+  more: { fibreG: null, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0 }
   portions:
     - { ja: 1カップ, en: 1 cup, grams: 200, usual: true }
 
@@ -280,6 +310,7 @@ chicken-stock:
   en: Chicken stock
   mext: '17024'
   per100g: { kcal: 7, proteinG: 0.9, fatG: 0.4, carbG: 0, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.1 }
   portions:
     - { ja: 1カップ, en: 1 cup, grams: 200, usual: true }
 
@@ -289,6 +320,7 @@ bouillon:
   en: Bouillon cube
   mext: '17027'
   per100g: { kcal: 233, proteinG: 7, fatG: 4.3, carbG: 42.1, saltG: 43.2 }
+  more: { fibreG: 0.3, netCarbG: 41.8, alcoholG: 0, vegetablesG: 0, calciumMg: 26, ironMg: 0.4 }
   portions:
     - { ja: 1個, en: 1 cube, grams: 5, usual: true }
 
@@ -298,6 +330,7 @@ soy-ramen-base:
   en: Ramen soup base (soy sauce)
   mext: '17142'
   per100g: { kcal: 157, proteinG: 3.3, fatG: 11.7, carbG: 9.9, saltG: 17.1 }
+  more: { fibreG: 0, netCarbG: 9.9, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.6 }
   portions:
     - { ja: 1袋, en: 1 sachet, grams: 40, usual: true }
 
@@ -307,6 +340,7 @@ miso-ramen-base:
   en: Ramen soup base (miso)
   mext: '17143'
   per100g: { kcal: 187, proteinG: 6.4, fatG: 11, carbG: 16.8, saltG: 16.5 }
+  more: { fibreG: 1.6, netCarbG: 15.2, alcoholG: 0, vegetablesG: 0, calciumMg: 61, ironMg: 1.8 }
   portions:
     - { ja: 1袋, en: 1 sachet, grams: 50, usual: true }
 
@@ -316,6 +350,7 @@ furikake:
   products: [のりたま, ゆかり]
   mext: '17127'
   per100g: { kcal: 428, proteinG: 23.4, fatG: 21.9, carbG: 39.7, saltG: 9.2 }
+  more: { fibreG: 5.1, netCarbG: 34.6, alcoholG: 0, vegetablesG: 0, calciumMg: 390, ironMg: 4.5 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 2.5, usual: true }
 
@@ -325,6 +360,7 @@ ochazuke-mix:
   en: Ochazuke seasoning
   mext: '17125'
   per100g: { kcal: 251, proteinG: 20.2, fatG: 3.7, carbG: 37.1, saltG: 33.8 }
+  more: { fibreG: 3.5, netCarbG: 33.6, alcoholG: 0, vegetablesG: 0, calciumMg: 72, ironMg: 2.1 }
   portions:
     - { ja: 1袋, en: 1 sachet, grams: 6, usual: true }
 
@@ -334,6 +370,7 @@ wasabi:
   also: [山葵]
   mext: '17081'
   per100g: { kcal: 265, proteinG: 3.3, fatG: 10.3, carbG: 39.8, saltG: 6.1 }
+  more: { fibreG: null, netCarbG: 39.8, alcoholG: 0, vegetablesG: 0, calciumMg: 62, ironMg: 2 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
 
@@ -342,6 +379,7 @@ mustard:
   en: Mustard
   mext: '17059'
   per100g: { kcal: 175, proteinG: 4.8, fatG: 10.6, carbG: 13.1, saltG: 3 }
+  more: { fibreG: null, netCarbG: 13.1, alcoholG: 0, vegetablesG: 0, calciumMg: 71, ironMg: 1.8 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
 
@@ -352,6 +390,7 @@ vegetable-oil:
   also: [油, あぶら, さらだゆ, oil, 食用油, しょくようゆ, 植物油]
   mext: '14006'
   per100g: { kcal: 886, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
@@ -362,6 +401,7 @@ olive-oil:
   also: [オリーブ油]
   mext: '14001'
   per100g: { kcal: 894, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
@@ -372,6 +412,7 @@ sesame-oil:
   en: Sesame oil
   mext: '14002'
   per100g: { kcal: 890, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
@@ -382,6 +423,7 @@ chili-oil:
   en: Chili oil
   mext: '17006'
   per100g: { kcal: 887, proteinG: 0.1, fatG: 99.8, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
 
@@ -390,6 +432,7 @@ lard:
   en: Lard
   mext: '14016'
   per100g: { kcal: 885, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
 
@@ -398,6 +441,7 @@ butter:
   en: Butter
   mext: '14017'
   per100g: { kcal: 700, proteinG: 0.6, fatG: 81, carbG: 0.2, saltG: 1.9 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.1 }
   portions:
     - { ja: 1かけ, en: 1 pat, grams: 10, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 4 }
@@ -408,6 +452,7 @@ margarine:
   products: [ネオソフト]
   mext: '14020'
   per100g: { kcal: 715, proteinG: 0.4, fatG: 83.1, carbG: 0.5, saltG: 1.3 }
+  more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0 }
   portions:
     - { ja: パン1枚分, en: For 1 slice, grams: 8, usual: true }
 
@@ -417,6 +462,7 @@ jam:
   also: [ジャム, jam]
   mext: '07013'
   per100g: { kcal: 250, proteinG: 0.4, fatG: 0.1, carbG: 63.3, saltG: 0 }
+  more: { fibreG: 1.3, netCarbG: 62, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.2 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
 
@@ -425,6 +471,7 @@ blueberry-jam:
   en: Blueberry jam
   mext: '07125'
   per100g: { kcal: 174, proteinG: 0.7, fatG: 0.3, carbG: 43.8, saltG: 0 }
+  more: { fibreG: 4.3, netCarbG: 39.5, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
 
@@ -434,6 +481,7 @@ marmalade:
   also: [ママレード]
   mext: '07046'
   per100g: { kcal: 233, proteinG: 0.2, fatG: 0.1, carbG: 63.2, saltG: 0 }
+  more: { fibreG: 0.7, netCarbG: 62.5, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
 
@@ -443,6 +491,7 @@ honey:
   also: [蜂蜜]
   mext: '03022'
   per100g: { kcal: 329, proteinG: 0.3, fatG: 0, carbG: 81.9, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 81.9, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.2 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 7, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 21 }
@@ -452,6 +501,7 @@ maple-syrup:
   en: Maple syrup
   mext: '03023'
   per100g: { kcal: 266, proteinG: 0.1, fatG: 0, carbG: 66.3, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 66.3, alcoholG: 0, vegetablesG: 0, calciumMg: 75, ironMg: 0.4 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
 
@@ -461,6 +511,7 @@ peanut-butter:
   products: [jif]
   mext: '05037'
   per100g: { kcal: 599, proteinG: 20.6, fatG: 50.4, carbG: 24.9, saltG: 0.9 }
+  more: { fibreG: 7.6, netCarbG: 17.3, alcoholG: 0, vegetablesG: 0, calciumMg: 47, ironMg: 1.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 17, usual: true }
 
@@ -471,6 +522,7 @@ sesame-paste:
   also: [tahini]
   mext: '05042'
   per100g: { kcal: 646, proteinG: 19, fatG: 61, carbG: 15.6, saltG: 0 }
+  more: { fibreG: 11.2, netCarbG: 4.4, alcoholG: 0, vegetablesG: 0, calciumMg: 590, ironMg: 5.8 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -481,6 +533,7 @@ light-soy-sauce:
   also: [薄口醤油]
   mext: '17008'
   per100g: { kcal: 60, proteinG: 5.7, fatG: 0, carbG: 5.8, saltG: 16 }
+  more: { fibreG: 0, netCarbG: 5.8, alcoholG: 0, vegetablesG: 0, calciumMg: 24, ironMg: 1.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
@@ -492,6 +545,7 @@ low-salt-soy-sauce:
   also: [減塩醤油]
   mext: '17086'
   per100g: { kcal: 68, proteinG: 8.1, fatG: 0, carbG: 9, saltG: 8.3 }
+  more: { fibreG: 0, netCarbG: 9, alcoholG: 0, vegetablesG: 0, calciumMg: 31, ironMg: 2.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
@@ -503,6 +557,7 @@ white-miso:
   also: [白味噌, 西京みそ]
   mext: '17044'
   per100g: { kcal: 206, proteinG: 9.7, fatG: 3, carbG: 37.9, saltG: 6.1 }
+  more: { fibreG: 5.6, netCarbG: 32.3, alcoholG: 0, vegetablesG: 0, calciumMg: 80, ironMg: 3.4 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -513,6 +568,7 @@ red-miso:
   also: [八丁味噌, はっちょうみそ, 赤味噌, あかみそ]
   mext: '17048'
   per100g: { kcal: 207, proteinG: 17.2, fatG: 10.5, carbG: 14.5, saltG: 10.9 }
+  more: { fibreG: 6.5, netCarbG: 8, alcoholG: 0, vegetablesG: 0, calciumMg: 150, ironMg: 6.8 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -523,6 +579,7 @@ vinegared-miso:
   also: [酢味噌]
   mext: '17123'
   per100g: { kcal: 211, proteinG: 4.9, fatG: 1.5, carbG: 44.8, saltG: 3.1 }
+  more: { fibreG: 2.8, netCarbG: 42, alcoholG: 0, vegetablesG: 0, calciumMg: 41, ironMg: 1.7 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -532,6 +589,7 @@ sweet-bean-sauce:
   en: Sweet bean sauce
   mext: '17106'
   per100g: { kcal: 249, proteinG: 8.5, fatG: 7.7, carbG: 38.1, saltG: 7.3 }
+  more: { fibreG: 3.1, netCarbG: 35, alcoholG: 0, vegetablesG: 0, calciumMg: 45, ironMg: 1.6 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 7, usual: true }
 
@@ -541,6 +599,7 @@ tonkatsu-sauce:
   also: [濃厚ソース]
   mext: '17003'
   per100g: { kcal: 130, proteinG: 0.9, fatG: 0.1, carbG: 30.9, saltG: 5.6 }
+  more: { fibreG: 1, netCarbG: 29.9, alcoholG: 0, vegetablesG: 0, calciumMg: 61, ironMg: 1.5 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -550,6 +609,7 @@ hot-sauce:
   also: [タバスコ, hot sauce]
   mext: '17005'
   per100g: { kcal: 58, proteinG: 0.7, fatG: 0.5, carbG: 12.8, saltG: 1.6 }
+  more: { fibreG: null, netCarbG: 12.8, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 1.5 }
   portions:
     - { ja: 少々, en: A dash, grams: 1, usual: true }
 
@@ -568,6 +628,7 @@ caesar-dressing:
   en: Caesar dressing
   fndds: '83102000'
   per100g: { kcal: 542, proteinG: 2.17, fatG: 57.85, carbG: 3.3, saltG: 3.07 }
+  more: { fibreG: 0.5, netCarbG: 2.8, alcoholG: 0, vegetablesG: 0, calciumMg: 48, ironMg: 1.08 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -577,6 +638,7 @@ thousand-island:
   also: [サウザンドレッシング]
   mext: '17041'
   per100g: { kcal: 392, proteinG: 0.3, fatG: 39.2, carbG: 12.8, saltG: 3 }
+  more: { fibreG: 0.4, netCarbG: 12.4, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -586,6 +648,7 @@ black-vinegar:
   en: Black vinegar
   mext: '17090'
   per100g: { kcal: 54, proteinG: 1, fatG: 0, carbG: 9, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 9, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.2 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -595,6 +658,7 @@ apple-vinegar:
   en: Apple cider vinegar
   mext: '17018'
   per100g: { kcal: 26, proteinG: 0.1, fatG: 0, carbG: 2.4, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 2.4, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.2 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -604,6 +668,7 @@ balsamic:
   en: Balsamic vinegar
   mext: '17091'
   per100g: { kcal: 99, proteinG: 0.5, fatG: 0, carbG: 19.4, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 19.4, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 0.7 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 16, usual: true }
 
@@ -613,6 +678,7 @@ cooking-sake:
   en: Cooking sake
   mext: '17138'
   per100g: { kcal: 88, proteinG: 0.2, fatG: 0, carbG: 4.7, saltG: 2.2 }
+  more: { fibreG: 0, netCarbG: 4.7, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -623,6 +689,7 @@ sake-lees:
   also: [酒かす]
   mext: '17053'
   per100g: { kcal: 215, proteinG: 14.9, fatG: 1.5, carbG: 23.8, saltG: 0 }
+  more: { fibreG: 5.2, netCarbG: 18.6, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.8 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 25, usual: true }
 
@@ -634,6 +701,7 @@ dashi-granules:
   products: [ほんだし]
   mext: '17028'
   per100g: { kcal: 223, proteinG: 24.2, fatG: 0.3, carbG: 31.1, saltG: 40.6 }
+  more: { fibreG: 0, netCarbG: 31.1, alcoholG: 0, vegetablesG: 0, calciumMg: 42, ironMg: 1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 3, usual: true }
 
@@ -645,6 +713,7 @@ chinese-stock-granules:
   products: [ウェイパー, 創味シャンタン]
   mext: '17093'
   per100g: { kcal: 210, proteinG: 12.6, fatG: 1.6, carbG: 36.6, saltG: 47.5 }
+  more: { fibreG: 0, netCarbG: 36.6, alcoholG: 0, vegetablesG: 0, calciumMg: 84, ironMg: 0.6 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 3, usual: true }
 
@@ -654,6 +723,7 @@ curry-powder:
   en: Curry powder
   mext: '17061'
   per100g: { kcal: 338, proteinG: 13, fatG: 12.2, carbG: 63.3, saltG: 0.1 }
+  more: { fibreG: 36.9, netCarbG: 26.4, alcoholG: 0, vegetablesG: 0, calciumMg: 540, ironMg: 29 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 2, usual: true }
 
@@ -663,6 +733,7 @@ pepper:
   also: [胡椒, ブラックペッパー]
   mext: '17063'
   per100g: { kcal: 362, proteinG: 11, fatG: 6, carbG: 66.6, saltG: 0.2 }
+  more: { fibreG: null, netCarbG: 66.6, alcoholG: 0, vegetablesG: 0, calciumMg: 410, ironMg: 20 }
   portions:
     - { ja: 少々, en: A dash, grams: 0.1, usual: true }
 
@@ -674,6 +745,7 @@ chili-powder:
   keywords: [七味, しちみ, 七味唐辛子]
   mext: '17073'
   per100g: { kcal: 412, proteinG: 16.2, fatG: 9.7, carbG: 66.8, saltG: 0 }
+  more: { fibreG: null, netCarbG: 66.8, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 12 }
   portions:
     - { ja: 少々, en: A dash, grams: 0.2, usual: true }
 
@@ -682,6 +754,7 @@ cinnamon:
   en: Cinnamon
   mext: '17067'
   per100g: { kcal: 356, proteinG: 3.6, fatG: 3.5, carbG: 79.6, saltG: 0.1 }
+  more: { fibreG: null, netCarbG: 79.6, alcoholG: 0, vegetablesG: 0, calciumMg: 1200, ironMg: 7.1 }
   portions:
     - { ja: 少々, en: A dash, grams: 0.2, usual: true }
 
@@ -691,6 +764,7 @@ karashi:
   also: [辛子, 練りからし]
   mext: '17058'
   per100g: { kcal: 314, proteinG: 5.9, fatG: 14.5, carbG: 40.1, saltG: 7.4 }
+  more: { fibreG: null, netCarbG: 40.1, alcoholG: 0, vegetablesG: 0, calciumMg: 60, ironMg: 2.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
 
@@ -700,6 +774,7 @@ grain-mustard:
   en: Wholegrain mustard
   mext: '17060'
   per100g: { kcal: 229, proteinG: 7.6, fatG: 16, carbG: 12.7, saltG: 4.1 }
+  more: { fibreG: null, netCarbG: 12.7, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 2.4 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
 
@@ -709,6 +784,7 @@ yuzu-kosho:
   also: [柚子胡椒]
   mext: '17115'
   per100g: { kcal: 37, proteinG: 1.3, fatG: 0.8, carbG: 9.3, saltG: 25.2 }
+  more: { fibreG: 6.2, netCarbG: 3.1, alcoholG: 0, vegetablesG: 0, calciumMg: 61, ironMg: 0.6 }
   portions:
     - { ja: 少々, en: A dash, grams: 2, usual: true }
 
@@ -719,6 +795,7 @@ brown-sugar:
   also: [黒糖, こくとう]
   mext: '03001'
   per100g: { kcal: 352, proteinG: 1.7, fatG: 0, carbG: 90.3, saltG: 0.1 }
+  more: { fibreG: 0, netCarbG: 90.3, alcoholG: 0, vegetablesG: 0, calciumMg: 240, ironMg: 4.7 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 5, usual: true }
 
@@ -729,6 +806,7 @@ granulated-sugar:
   also: [スティックシュガー]
   mext: '03005'
   per100g: { kcal: 394, proteinG: 0, fatG: 0, carbG: 100, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 100, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 1本, en: 1 stick, grams: 3, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 4 }
@@ -739,6 +817,7 @@ gum-syrup:
   also: [ガムシロ, シロップ]
   mext: '03027'
   per100g: { kcal: 283, proteinG: 0, fatG: 0, carbG: 75, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 75, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 11, usual: true }
 
@@ -749,6 +828,7 @@ brown-syrup:
   also: [黒みつ]
   mext: '03029'
   per100g: { kcal: 199, proteinG: 1, fatG: 0, carbG: 50.5, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 50.5, alcoholG: 0, vegetablesG: 0, calciumMg: 140, ironMg: 2.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -757,6 +837,7 @@ apple-jam:
   en: Apple jam
   mext: '07154'
   per100g: { kcal: 203, proteinG: 0.2, fatG: 0.1, carbG: 52.7, saltG: 0 }
+  more: { fibreG: 0.8, netCarbG: 51.9, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
 
@@ -767,6 +848,7 @@ chocolate-spread:
   products: [ヌテラ, nutella]
   mext: '15180'
   per100g: { kcal: 481, proteinG: 4.6, fatG: 32, carbG: 47.3, saltG: 0.5 }
+  more: { fibreG: 0.6, netCarbG: 46.7, alcoholG: 0, vegetablesG: 0, calciumMg: 160, ironMg: 0.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -776,6 +858,7 @@ custard:
   also: [カスタード]
   mext: '15138'
   per100g: { kcal: 174, proteinG: 5.1, fatG: 7.6, carbG: 24.8, saltG: 0.1 }
+  more: { fibreG: 0.2, netCarbG: 24.6, alcoholG: 0, vegetablesG: 0, calciumMg: 93, ironMg: 0.7 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
 
@@ -786,6 +869,7 @@ unsalted-butter:
   also: [食塩不使用バター]
   mext: '14018'
   per100g: { kcal: 720, proteinG: 0.5, fatG: 83, carbG: 0.2, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.4 }
   portions:
     - { ja: 1切れ, en: 1 pat, grams: 10, usual: true }
 
@@ -796,6 +880,7 @@ coconut-oil:
   keywords: [MCTオイル]
   mext: '14013'
   per100g: { kcal: 889, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
@@ -807,6 +892,7 @@ flaxseed-oil:
   also: [亜麻仁油, アマニオイル]
   mext: '14023'
   per100g: { kcal: 897, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
 
@@ -817,6 +903,7 @@ perilla-oil:
   also: [えごまオイル]
   mext: '14024'
   per100g: { kcal: 897, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
 
@@ -827,6 +914,7 @@ rice-bran-oil:
   also: [こめ油]
   mext: '14003'
   per100g: { kcal: 880, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
@@ -838,6 +926,7 @@ canola-oil:
   also: [キャノーラ油]
   mext: '14008'
   per100g: { kcal: 887, proteinG: 0, fatG: 100, carbG: 0, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 4, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
@@ -847,6 +936,7 @@ chili-sauce:
   en: Chili sauce
   mext: '17038'
   per100g: { kcal: 112, proteinG: 1.8, fatG: 0.1, carbG: 26.3, saltG: 3 }
+  more: { fibreG: 1.9, netCarbG: 24.4, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 0.9 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
 
@@ -858,6 +948,7 @@ sweetener:
   products: [ラカント, パルスイート, splenda, truvia]
   fndds: '91108000'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 100, saltG: 0 }
+  more: { fibreG: 0, netCarbG: 100, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 teaspoon, grams: 3, usual: true }
     - { ja: 1袋, en: 1 packet, grams: 1 }

@@ -56,21 +56,36 @@ const namedFood = z
   });
 
 const weighedFood = namedFood.safeExtend({ portions: withOneUsual(portion.extend({ grams })) });
-const citedFood = weighedFood.safeExtend({ per100g: nutrientsUpTo({ kcal: 900, grams: 100 }) });
 
-const mextFood = citedFood.safeExtend({
-  mext: z.string('expected five digits in quotes').regex(FOOD_NUMBER),
+const citedFood = weighedFood.safeExtend({
+  per100g: nutrientsUpTo({ kcal: 900, grams: 100 }),
+  more: z.strictObject(mapNutrients((key) => figure(key, 100).optional())).optional(),
 });
 
-const fnddsFood = citedFood.safeExtend({
-  fndds: z.string('expected eight digits in quotes').regex(FOOD_CODE),
+/** `more` only continues `per100g` on a second line. */
+const withMore = <Food extends z.infer<typeof citedFood>>(food: Food): Food => ({
+  ...food,
+  per100g: { ...food.per100g, ...knownFigures((key) => food.more?.[key]) },
 });
+
+const mextFood = citedFood
+  .safeExtend({
+    mext: z.string('expected five digits in quotes').regex(FOOD_NUMBER),
+  })
+  .transform(withMore);
+
+const fnddsFood = citedFood
+  .safeExtend({
+    fndds: z.string('expected eight digits in quotes').regex(FOOD_CODE),
+  })
+  .transform(withMore);
 
 const recipe = z.strictObject({
   ingredientsG: z.record(text, grams),
   waterG: grams.default(0),
   absorbedOilG: grams.default(0),
   cookedG: grams,
+  mixedDrink: z.boolean().default(false),
 });
 
 const dish = weighedFood.safeExtend({ recipe });

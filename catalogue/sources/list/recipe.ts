@@ -1,5 +1,10 @@
 import { sum } from '../../../src/core/numbers/numbers';
-import { knownFigures, type Nutrients } from '../../../src/core/nutrients/nutrients';
+import {
+  BASIC_NUTRIENTS,
+  knownFigures,
+  type NutrientKey,
+  type Nutrients,
+} from '../../../src/core/nutrients/nutrients';
 import { InputError } from '../../checks/input-error';
 import type { FoodList, Recipe, WeighedEntry } from './entry';
 
@@ -9,13 +14,19 @@ const FRYING_OIL = 'vegetable-oil';
 /** No way of cooking drives off more than half of a dish's weight, so less than this is a typo. */
 const MIN_YIELD = 0.5;
 
+/**
+ * The tables leave a nutrient unmeasured where they expect next to none, as with the fibre of stock or
+ * mirin. Such ingredients may give this much of a dish's energy before the dish's figure is unknown.
+ */
+const MAX_UNMEASURED_SHARE = 0.15;
+
 function partsOf({ ingredientsG, absorbedOilG }: Recipe): [key: string, grams: number][] {
   const ingredients = Object.entries(ingredientsG);
   return absorbedOilG > 0 ? [...ingredients, [FRYING_OIL, absorbedOilG]] : ingredients;
 }
 
 /**
- * What 100 g of a food holds as it is eaten. Cooking changes a dish's water and nothing else, so its
+ * What 100 g of a food holds as it is eaten. Cooking changes only water and alcohol, so a dish's
  * ingredients' nutrients are spread over its cooked weight. An ingredient may be a dish itself.
  */
 export function per100gOf(
@@ -28,7 +39,7 @@ export function per100gOf(
   const fault = (cause: string) => new InputError(entry.place, `${entry.key}: ${cause}`);
   if (usedBy.includes(entry)) throw fault('the dish is an ingredient of itself');
 
-  const { cookedG, waterG } = entry.recipe;
+  const { cookedG, waterG, mixedDrink } = entry.recipe;
   const parts = partsOf(entry.recipe).map(([key, grams]) => {
     const ingredient = list.get(key);
     if (!ingredient) throw fault(`the list has no ingredient ${key}`);
@@ -44,8 +55,15 @@ export function per100gOf(
   const blend = (key: keyof Nutrients) =>
     sum(parts.map(({ grams, per100g }) => grams * (per100g[key] ?? 0))) / cookedG;
 
-  return {
-    kcal: blend('kcal'),
-    ...knownFigures((key) => (parts.every((part) => key in part.per100g) ? blend(key) : null)),
-  };
+  const kcalOf = (some: typeof parts) => sum(some.map((part) => part.grams * part.per100g.kcal));
+
+  function figureOf(key: NutrientKey) {
+    if (key === 'alcoholG' && !mixedDrink) return 0;
+
+    const unmeasured = parts.filter((part) => !(key in part.per100g));
+    const allowedKcal = BASIC_NUTRIENTS.includes(key) ? 0 : kcalOf(parts) * MAX_UNMEASURED_SHARE;
+    return unmeasured.length === 0 || kcalOf(unmeasured) < allowedKcal ? blend(key) : null;
+  }
+
+  return { kcal: blend('kcal'), ...knownFigures(figureOf) };
 }

@@ -1,6 +1,7 @@
 import type { Nutrients } from '../../../src/core/nutrients/nutrients';
 import { InputError, type Place } from '../../checks/input-error';
 import { figuresUnder } from '../../tables/figure';
+import { asCounted } from './as-counted';
 import { parseFigure } from './figure';
 import { FOOD_NUMBER } from './food-number';
 
@@ -24,6 +25,22 @@ const HEADINGS = {
   fatG: 'FAT-',
   carbG: 'CHOCDF-',
   saltG: 'NACL_EQ',
+  alcoholG: 'ALC',
+  fibreG: 'FIB-',
+  calciumMg: 'CA',
+  ironMg: 'FE',
+  potassiumMg: 'K',
+  magnesiumMg: 'MG',
+  zincMg: 'ZN',
+  folateUg: 'FOL',
+  vitaminAUg: 'VITA_RAE',
+  vitaminDUg: 'VITD',
+  vitaminEMg: 'TOCPHA',
+  vitaminB1Mg: 'THIA',
+  vitaminB2Mg: 'RIBF',
+  vitaminB6Mg: 'VITB6A',
+  vitaminB12Ug: 'VITB12',
+  vitaminCMg: 'VITC',
 };
 type Field = keyof typeof HEADINGS;
 
@@ -54,7 +71,8 @@ function parseRow(place: Place, cell: Record<Field, string>): MextRow {
   if (kcal === null) throw fault('kcal', 'a number');
 
   const { path, remarks } = cell;
-  return { foodNumber, path, remarks, per100g: { kcal, ...figuresUnder(HEADINGS, figureOf) } };
+  const printed = { kcal, ...figuresUnder(HEADINGS, figureOf) };
+  return { foodNumber, path, remarks, per100g: asCounted(foodNumber, path, printed) };
 }
 
 /** The foods of the table's sheet, by food number. */

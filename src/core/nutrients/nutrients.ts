@@ -1,4 +1,4 @@
-import type { NumberRange } from '../numbers/numbers';
+import { roundTo, type NumberRange } from '../numbers/numbers';
 
 /** The μ is the Greek letter: Shift_JIS, in which Japanese Excel saves, has no micro sign. */
 export type NutrientUnit = 'g' | 'mg' | 'μg';
@@ -22,6 +22,32 @@ const TABLE = {
   fatG: { unit: 'g', decimals: 1, headings: 'fat fats f 脂質 脂質量 脂肪' },
   carbG: { unit: 'g', decimals: 1, headings: 'carbohydrate carbohydrates carbs carb c 炭水化物' },
   saltG: { unit: 'g', decimals: 1, headings: 'salt 食塩相当量 塩分 食塩' },
+  alcoholG: {
+    unit: 'g',
+    decimals: 1,
+    headings: 'alcohol ethanol purealcohol アルコール 純アルコール 純アルコール量 アルコール量',
+  },
+  fibreG: {
+    unit: 'g',
+    decimals: 1,
+    headings: 'fibre fiber dietaryfibre dietaryfiber 食物繊維 食物繊維総量',
+  },
+  netCarbG: { unit: 'g', decimals: 1, headings: 'netcarbs netcarb netcarbohydrate 糖質 糖質量' },
+  vegetablesG: { unit: 'g', decimals: 0, headings: 'vegetables vegetable 野菜 野菜量' },
+  calciumMg: { unit: 'mg', decimals: 0, headings: 'calcium カルシウム' },
+  ironMg: { unit: 'mg', decimals: 1, headings: 'iron 鉄 鉄分' },
+  potassiumMg: { unit: 'mg', decimals: 0, headings: 'potassium カリウム' },
+  magnesiumMg: { unit: 'mg', decimals: 0, headings: 'magnesium マグネシウム' },
+  zincMg: { unit: 'mg', decimals: 1, headings: 'zinc 亜鉛' },
+  folateUg: { unit: 'μg', decimals: 0, headings: 'folate 葉酸' },
+  vitaminAUg: { unit: 'μg', decimals: 0, headings: 'vitamina ビタミンa' },
+  vitaminDUg: { unit: 'μg', decimals: 1, headings: 'vitamind ビタミンd' },
+  vitaminEMg: { unit: 'mg', decimals: 1, headings: 'vitamine ビタミンe' },
+  vitaminB1Mg: { unit: 'mg', decimals: 2, headings: 'vitaminb1 b1 thiamin thiamine ビタミンb1' },
+  vitaminB2Mg: { unit: 'mg', decimals: 2, headings: 'vitaminb2 b2 riboflavin ビタミンb2' },
+  vitaminB6Mg: { unit: 'mg', decimals: 2, headings: 'vitaminb6 b6 ビタミンb6' },
+  vitaminB12Ug: { unit: 'μg', decimals: 1, headings: 'vitaminb12 b12 ビタミンb12' },
+  vitaminCMg: { unit: 'mg', decimals: 0, headings: 'vitaminc ビタミンc' },
 } satisfies Record<string, Nutrient>;
 
 /** Also the name of the nutrient's column in the diary and of its field in the API. */
@@ -68,3 +94,7 @@ const SALT_G_PER_SODIUM_MG = 2.54 / 1000;
 
 export const saltOfSodium = (sodiumMg: number | null) =>
   sodiumMg === null ? null : sodiumMg * SALT_G_PER_SODIUM_MG;
+
+/** 糖質. The two are measured by different methods, so a seaweed's fibre can exceed its carbohydrate. */
+export const netCarbOf = (carbG: number, fibreG: number) =>
+  Math.max(0, roundTo(carbG - fibreG, RANGES.g.decimals));

@@ -1,5 +1,4 @@
 import type { ScreenProps } from '../../app/routes';
-import { NUTRIENT_KEYS, NUTRIENTS } from '../../core/nutrients/nutrients';
 import { useMessages } from '../../i18n/language-context';
 import { useDeleteCustomFood, useSaveCustomFood } from '../../queries/own-foods';
 import { FieldPairs } from '../../ui/forms/field-pairs';
@@ -11,6 +10,7 @@ import { Card } from '../../ui/layout/card';
 import { SectionTitle } from '../../ui/lists/section-title';
 import { Caption } from '../../ui/text/text';
 import { customFoodSchema, customFoodValues } from './custom-food-schema';
+import { NutrientFields } from './nutrient-fields';
 
 export function CustomFoodScreen({ route: { params }, navigation }: ScreenProps<'CustomFood'>) {
   const food = 'food' in params ? params.food : undefined;
@@ -54,15 +54,8 @@ export function CustomFoodScreen({ route: { params }, navigation }: ScreenProps<
       <SectionTitle>{t.food.details}</SectionTitle>
       <Card>
         <Caption>{t.food.detailsHint}</Caption>
+        <NutrientFields field={form.field} />
         <FieldPairs>
-          {NUTRIENT_KEYS.map((key) => (
-            <NumberField
-              key={key}
-              label={t.nutrients[key].short}
-              unit={NUTRIENTS[key].unit}
-              {...form.field(key)}
-            />
-          ))}
           <NumberField label={t.food.portionWeight} unit="g" {...form.field('grams')} />
           <TextField label={t.food.reading} {...form.field('reading')} />
         </FieldPairs>

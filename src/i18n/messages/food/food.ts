@@ -65,6 +65,7 @@ export const food = defineMessages({
     portionWeight: 'Portion weight',
     details: 'More detail',
     detailsHint: 'All optional, for one portion. Blank means unknown.',
+    moreNutrients: 'More nutrients',
   },
   ja: {
     add: '食事を記録',
@@ -129,5 +130,6 @@ export const food = defineMessages({
     portionWeight: '重さ',
     details: 'くわしい情報',
     detailsHint: 'すべて任意です。上の分量あたりの値で、空欄は「不明」になります。',
+    moreNutrients: 'ほかの栄養素',
   },
 });
