@@ -12,7 +12,7 @@ import type { ImportPlan } from '../src/core/import/plan/plan';
 import { previewImport } from '../src/core/import/preview';
 import { openSheet, type SourceFile } from '../src/core/import/sheet/open-sheet';
 import { DEFAULT_PERIODS } from '../src/core/periods/period';
-import { diaryTimeOf } from '../src/core/time/diary-time';
+import { diaryTimeOf, MIDNIGHT } from '../src/core/time/diary-time';
 import { describeRefusal, importWords } from '../src/i18n/import-text';
 import { translations } from '../src/i18n/translations';
 
@@ -78,7 +78,7 @@ async function preview() {
   const sheet = await openSheet(await sourceFile(path), unwatched);
   if ('cause' in sheet) throw new Error(describeRefusal(sheet, t));
 
-  const today = diaryTimeOf(new Date()).date;
+  const today = diaryTimeOf(new Date(), MIDNIGHT).date;
   const destination = { readDiary: () => NEW_DIARY, today, words: importWords(t) };
   const outcome = await previewImport(sheet, answers, destination, unwatched);
   if (!('about' in outcome)) return asListed(outcome);

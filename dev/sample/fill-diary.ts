@@ -10,7 +10,7 @@ import { readPeriods } from '../../src/core/periods/period-store';
 import { DIARY_FILE } from '../../src/core/safety/store/storage';
 import { resolveLanguage, type Language } from '../../src/core/text/language';
 import { addDays, type DateKey } from '../../src/core/time/dates';
-import { diaryTimeOf } from '../../src/core/time/diary-time';
+import { diaryTimeOf, MIDNIGHT } from '../../src/core/time/diary-time';
 import type { Services } from '../../src/platform/services';
 import { writeSampleDay } from './days';
 import { GROUPS, MENUS } from './menus';
@@ -47,7 +47,7 @@ async function findDishes({ catalogueFile }: Services, language: Language) {
 }
 
 async function fill(diary: Database, services: Services, days: number) {
-  const { date: today, timeMin: nowMin } = diaryTimeOf(services.clock.now());
+  const { date: today, timeMin: nowMin } = diaryTimeOf(services.clock.now(), MIDNIGHT);
   const language = resolveLanguage('device', services.deviceLanguages());
   const foods = await findDishes(services, language);
   const [walk] = listActivities({ custom: [], hiddenIds: [] }, language);

@@ -3,7 +3,7 @@ import { readDieter, saveProfileAndGoal } from '../../src/core/goals/dieter-stor
 import { planGoal } from '../../src/core/goals/goal-plan';
 import { DIARY_FILE } from '../../src/core/safety/store/storage';
 import { addDays } from '../../src/core/time/dates';
-import { diaryTimeOf } from '../../src/core/time/diary-time';
+import { diaryTimeOf, MIDNIGHT } from '../../src/core/time/diary-time';
 import type { Services } from '../../src/platform/services';
 import { PROFILE } from './plan';
 
@@ -12,7 +12,7 @@ const GOAL_DAYS = 100;
 
 /** Saves what onboarding would, unless the diary is already in use. */
 export async function skipOnboarding({ clock, diaryFiles }: Services) {
-  const today = diaryTimeOf(clock.now()).date;
+  const today = diaryTimeOf(clock.now(), MIDNIGHT).date;
   const loss = { targetWeightKg: GOAL_KG, targetDate: addDays(today, GOAL_DAYS) };
   const { goal } = planGoal(PROFILE, loss, null, today);
 

@@ -51,7 +51,8 @@ interface Routes {
   FoodSet: { set: Draft<FoodSet>; picked?: readonly Helping[] };
   PickFood: { set: Draft<FoodSet> };
   CustomFood: { food: CustomFood } | { name: string; returnTo?: AddFoodParams };
-  AddExercise: { date: DateKey };
+  /** Without a `date`, a logging screen follows the clock. */
+  AddExercise: { date?: DateKey };
   EditExercise: { entry: ExerciseEntry };
   BodyEntry: { date: DateKey; entry: BodyEntry | null };
   Memo: { date: DateKey };

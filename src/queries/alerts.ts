@@ -11,6 +11,7 @@ import { useOnReturn } from './device/app-state';
 import { useToday, useZoneOffsetMin } from './device/clock';
 import { useServices } from './device/services-context';
 import { useRead } from './live/diary';
+import { useSetup } from './setup';
 
 /** Plans take turns, or an older one could finish last and bring a cancelled alert back. */
 const inTurn = pLimit(1);
@@ -39,15 +40,16 @@ export function useAlertPermission() {
 
 function useAlertFacts() {
   const today = useToday();
+  const { dayEndMin } = useSetup().settings;
 
   return useRead({
-    key: ['alertFacts', today],
+    key: ['alertFacts', today, dayEndMin],
     tables: ['periods', 'foodEntries'],
     onlyDates: alertRange(today),
     read: async (diary) => {
       const periods = (await readPeriods(diary)).filter(({ alertMin }) => alertMin !== null);
       const entries = periods.length > 0 ? await readFoodEntries(diary, alertRange(today)) : [];
-      return { today, periods, logged: loggedPeriods(periods, entries) };
+      return { today, dayEndMin, periods, logged: loggedPeriods(periods, entries, dayEndMin) };
     },
   }).data;
 }
@@ -64,9 +66,10 @@ export function useKeepAlertsPlanned() {
   useEffect(() => {
     if (!facts || permissionReadAt === 0) return;
 
-    const { periods, logged } = facts;
+    const { periods, logged, dayEndMin } = facts;
     inTurn(async () => {
-      const planned = planAlerts(periods, logged, clock.now()).map(({ at, ...dayPeriod }) => {
+      const alerts = planAlerts(periods, logged, clock.now(), dayEndMin);
+      const planned = alerts.map(({ at, ...dayPeriod }) => {
         const title = t.alerts.notice(periodName(findPeriod(periods, dayPeriod.periodId), t));
         return { at, dayPeriod, title, body: t.alerts.noticeBody };
       });

@@ -2,8 +2,8 @@ import { usePrefetchQuery } from '@tanstack/react-query';
 import { isBlank, type DayLog } from '../core/days/day';
 import { DAY_TABLES, deleteDay, readDays, setDayIncomplete } from '../core/days/day-store';
 import { readStreakDays } from '../core/entries/food-entry-store';
-import { monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../core/time/dates';
-import { useToday } from './device/clock';
+import { dateKeyOf, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../core/time/dates';
+import { useServices } from './device/services-context';
 import { useDeferredWhileCovered } from './live/covered-screens';
 import { readOptions, useDiary, useRead, useWrite, type Read } from './live/diary';
 
@@ -22,7 +22,7 @@ const monthRead = (month: MonthKey): Read<MonthLog> => ({
 /** Reads it beside the setup, so that the calendar is drawn once and whole at launch. */
 export function usePrepareThisMonth() {
   const diary = useDiary();
-  const month = monthOf(useToday());
+  const month = monthOf(dateKeyOf(useServices().clock.now()));
 
   usePrefetchQuery(readOptions(diary, monthRead(month)));
 }

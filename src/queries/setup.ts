@@ -7,6 +7,7 @@ import {
   readColorGroups,
   saveColorGroup,
 } from '../core/groups/color-group-store';
+import { inDayOrder } from '../core/periods/period';
 import { deletePeriod, readPeriods, savePeriod } from '../core/periods/period-store';
 import { readIsPremium } from '../core/purchases/store/purchases';
 import { readSettings, saveSettings } from '../core/settings/settings-store';
@@ -15,13 +16,15 @@ import { createRequiredContext } from './live/required-context';
 
 /** The graph view is kept out of the setup, or each choice of a graph would redraw every screen. */
 async function readSetup(diary: Statements) {
-  const [{ graphView, ...settings }, dieter, periods, groups, isPremium] = await Promise.all([
+  const [{ graphView, ...settings }, dieter, byClock, groups, isPremium] = await Promise.all([
     readSettings(diary),
     readDieter(diary),
     readPeriods(diary),
     readColorGroups(diary),
     readIsPremium(diary),
   ]);
+  const periods = inDayOrder(byClock, settings.dayEndMin);
+
   return { setup: { settings, dieter, periods, groups, isPremium }, graphView };
 }
 

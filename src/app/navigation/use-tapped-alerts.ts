@@ -10,14 +10,14 @@ import type { ScreenProps } from '../routes';
 /** Opens Add Food for the period of a tapped alert, over whatever the user was doing. */
 export function useTappedAlerts(navigation: ScreenProps<'Tabs'>['navigation']) {
   const { clock, notifications } = useServices();
-  const { periods } = useSetup();
+  const { periods, settings } = useSetup();
 
   const onTap = useEffectEvent((dayPeriod: DayPeriod) => {
     const period = findPeriod(periods, dayPeriod.periodId);
     if (!period) return;
 
     navigation.push('AddFood', {
-      date: dateToLog(period, dayPeriod, clock.now()),
+      date: dateToLog(period, dayPeriod, clock.now(), settings.dayEndMin),
       periodId: period.id,
       endsOnLog: navigation.isFocused(),
     });

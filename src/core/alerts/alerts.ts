@@ -1,17 +1,32 @@
 import { set } from 'date-fns/set';
 import type { DayPeriod, Mealtime } from '../periods/mealtime';
-import { findPeriod, includesTime, type Period, type TimeRange } from '../periods/period';
-import { addDays, datesIn, toLocalDate, type DateKey, type DateRange } from '../time/dates';
-import { diaryTimeOf } from '../time/diary-time';
+import {
+  findPeriod,
+  includesTime,
+  isAfterMidnight,
+  type Period,
+  type TimeRange,
+} from '../periods/period';
+import {
+  addDays,
+  dateKeyOf,
+  datesIn,
+  toLocalDate,
+  type DateKey,
+  type DateRange,
+} from '../time/dates';
+import { DAWN_MIN, diaryTimeOf, wallDateOf } from '../time/diary-time';
 import { MINUTES_PER_DAY, shiftTime, splitTime } from '../time/time-of-day';
 
 /** iOS keeps this many pending notifications, and drops the rest without a word. */
 const MAX_ALERTS = 64;
 
-/** `date` is the day on which the alert's period starts. */
+/** `date` is the diary's day for the run of the period that the alert is about. */
 interface PlannedAlert extends DayPeriod {
   at: Date;
 }
+
+type Entry = Mealtime & { id: number };
 
 /** The default time of an alert: the minute after its period ends. */
 export const usualAlertMin = ({ endMin }: TimeRange) => shiftTime(endMin, 1);
@@ -22,25 +37,35 @@ export const alertRange = (today: DateKey): DateRange => ({
   to: addDays(today, MAX_ALERTS),
 });
 
-/** The day on which the nearest run of a period starts. Soon after a late one, that is yesterday. */
-function startDateOf({ startMin, endMin }: TimeRange, date: DateKey, timeMin: number): DateKey {
+/** The diary's day for the nearest run of a period. Soon after a late one, that is yesterday. */
+function dateOfRun(range: TimeRange, wallDate: DateKey, timeMin: number, dayEndMin: number) {
+  const { startMin, endMin } = range;
   const lastEndMin = endMin < startMin ? endMin : endMin - MINUTES_PER_DAY;
-  return timeMin - lastEndMin < startMin - timeMin ? addDays(date, -1) : date;
+  const startDate = timeMin - lastEndMin < startMin - timeMin ? addDays(wallDate, -1) : wallDate;
+
+  return isAfterMidnight(range, dayEndMin) ? addDays(startDate, -1) : startDate;
 }
 
 const keyOf = ({ periodId, date }: DayPeriod) => `${periodId} ${date}`;
 
-/** Keys of the periods that have food. More food in them changes no key, so nothing is replanned. */
-export function loggedPeriods(periods: readonly Period[], entries: readonly Mealtime[]): string[] {
-  const keys = entries.flatMap(({ periodId, date, timeMin }) => {
-    const period = findPeriod(periods, periodId);
-    if (!period) return [];
+/** A day can have small hours at both ends. What was logged after its daytime is at the far one. */
+const followsDaytime = ({ id, date }: Entry, entries: readonly Entry[]) =>
+  entries.some((other) => other.date === date && other.timeMin >= DAWN_MIN && other.id < id);
 
-    const isInside = includesTime(period, timeMin);
-    return keyOf({
-      periodId: period.id,
-      date: isInside ? startDateOf(period, date, timeMin) : date,
-    });
+/** Keys of the periods that have food. More food in them changes no key, so nothing is replanned. */
+export function loggedPeriods(
+  periods: readonly Period[],
+  entries: readonly Entry[],
+  dayEndMin: number,
+): string[] {
+  const keys = entries.flatMap((entry) => {
+    const period = findPeriod(periods, entry.periodId);
+    if (!period) return [];
+    if (!includesTime(period, entry.timeMin)) return keyOf(entry);
+
+    const isLastNight = period.endMin < period.startMin && followsDaytime(entry, entries);
+    const wallDate = wallDateOf(entry, isLastNight ? DAWN_MIN : dayEndMin);
+    return keyOf({ ...entry, date: dateOfRun(period, wallDate, entry.timeMin, dayEndMin) });
   });
   return [...new Set(keys)];
 }
@@ -50,16 +75,17 @@ export function planAlerts(
   periods: readonly Period[],
   logged: readonly string[],
   now: Date,
+  dayEndMin: number,
 ): PlannedAlert[] {
   function alertsOf(period: Period): PlannedAlert[] {
     const { id: periodId, alertMin } = period;
     if (alertMin === null) return [];
 
     const { hour: hours, minute: minutes } = splitTime(alertMin);
-    return datesIn(alertRange(diaryTimeOf(now).date)).map((date) => ({
+    return datesIn(alertRange(dateKeyOf(now))).map((wallDate) => ({
       periodId,
-      date: startDateOf(period, date, alertMin),
-      at: set(toLocalDate(date), { hours, minutes }),
+      date: dateOfRun(period, wallDate, alertMin, dayEndMin),
+      at: set(toLocalDate(wallDate), { hours, minutes }),
     }));
   }
 
@@ -71,10 +97,9 @@ export function planAlerts(
 }
 
 /** The day to log on for a tapped alert: today while its period lasts, and afterwards its own. */
-export function dateToLog(period: Period, { date }: DayPeriod, now: Date): DateKey {
-  const { date: today, timeMin } = diaryTimeOf(now);
+export function dateToLog(period: Period, { date }: DayPeriod, now: Date, dayEndMin: number) {
+  const { date: today, timeMin } = diaryTimeOf(now, dayEndMin);
+  const isSameRun = dateOfRun(period, dateKeyOf(now), timeMin, dayEndMin) === date;
 
-  return includesTime(period, timeMin) && startDateOf(period, today, timeMin) === date
-    ? today
-    : date;
+  return includesTime(period, timeMin) && isSameRun ? today : date;
 }

@@ -48,6 +48,18 @@ export function includesTime({ startMin, endMin }: TimeRange, timeMin: number): 
     : startMin <= timeMin || timeMin <= endMin;
 }
 
+export const lengthMinOf = ({ startMin, endMin }: TimeRange) => shiftTime(endMin, -startMin) + 1;
+
+/** Whether most of it lies between midnight and the day's end, so that it closes the day before. */
+export const isAfterMidnight = (range: TimeRange, dayEndMin: number) =>
+  range.startMin + lengthMinOf(range) / 2 < dayEndMin;
+
+/** Takes periods in the clock's order, and puts those that close the day last. */
+export const inDayOrder = (periods: readonly Period[], dayEndMin: number) => [
+  ...periods.filter((period) => !isAfterMidnight(period, dayEndMin)),
+  ...periods.filter((period) => isAfterMidnight(period, dayEndMin)),
+];
+
 export const overlaps = (a: TimeRange, b: TimeRange) =>
   includesTime(a, b.startMin) || includesTime(b, a.startMin);
 

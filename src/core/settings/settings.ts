@@ -3,6 +3,7 @@ import { CHARACTER_NAMES, DEFAULT_CHARACTER, themeChoiceSchema } from '../appear
 import { graphViewSchema } from '../graphs/view';
 import { lockDesignSchema } from '../lock/design';
 import { LANGUAGE_CHOICES } from '../text/language';
+import { DAWN_MIN, MIDNIGHT } from '../time/diary-time';
 
 /** A setting that was never saved takes its default. */
 export const settingsSchema = z.object({
@@ -11,6 +12,7 @@ export const settingsSchema = z.object({
   character: z.enum(CHARACTER_NAMES).catch(DEFAULT_CHARACTER),
   lockDesign: lockDesignSchema,
   graphView: graphViewSchema,
+  dayEndMin: z.int().min(MIDNIGHT).max(DAWN_MIN).catch(MIDNIGHT),
   lastBackupOn: z.iso.date().nullable().catch(null),
   lookupRefusedAtMs: z.number().catch(0),
 });

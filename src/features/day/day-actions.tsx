@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { useDay } from '../../queries/days';
+import { useChosenDate } from '../../queries/device/clock';
 import { Button } from '../../ui/controls/button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
@@ -36,14 +37,15 @@ export function DayActions({ date }: { date: DateKey }) {
   const t = useMessages();
   const navigation = useNavigation();
   const weighIn = useOpenBodyEntry(useDay(date).data);
-  const open = (screen: 'Memo' | 'AddExercise' | 'AddFood') =>
-    navigation.navigate(screen, { date });
+  const chosenDate = useChosenDate(date);
+  const addExercise = () => navigation.navigate('AddExercise', { date: chosenDate });
+  const open = (screen: 'Memo' | 'AddFood') => navigation.navigate(screen, { date });
 
   return (
     <Row gap="sm" align="stretch">
       <SideAction icon="memo" label={t.memo.write} onPress={() => open('Memo')} />
       {weighIn && <SideAction icon="weight" label={t.body.add} onPress={weighIn} />}
-      <SideAction icon="exercise" label={t.exercise.add} onPress={() => open('AddExercise')} />
+      <SideAction icon="exercise" label={t.exercise.add} onPress={addExercise} />
       <Button
         grow
         icon="add"

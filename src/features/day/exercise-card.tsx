@@ -3,6 +3,7 @@ import type { DayLog } from '../../core/days/day';
 import { burnedKcal, exerciseKcalOf } from '../../core/exercise/exercise';
 import { formatKcal } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { useChosenDate } from '../../queries/device/clock';
 import { Icon } from '../../ui/icons/icon';
 import { ListRow } from '../../ui/lists/list-row';
 import { DayCard, EntryKcal } from './day-card';
@@ -10,7 +11,8 @@ import { DayCard, EntryKcal } from './day-card';
 export function ExerciseCard({ log: { date, exercises } }: { log: DayLog }) {
   const t = useMessages();
   const navigation = useNavigation();
-  const add = () => navigation.navigate('AddExercise', { date });
+  const chosenDate = useChosenDate(date);
+  const add = () => navigation.navigate('AddExercise', { date: chosenDate });
 
   return (
     <DayCard

@@ -4,6 +4,8 @@ import type { Activity } from '../../core/exercise/activity';
 import type { ExerciseDraft } from '../../core/exercise/exercise';
 import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { useDayName } from '../../parts/days/use-day-name';
+import { useLoggingDate } from '../../queries/device/clock';
 import { useActivities } from '../../queries/exercise';
 import { Header } from '../../ui/layout/header';
 import { Screen } from '../../ui/layout/screen';
@@ -17,14 +19,15 @@ import { LogExerciseForm } from './log-exercise-form';
 const USUAL_MINUTES = 30;
 
 export function AddExerciseScreen({ route }: ScreenProps<'AddExercise'>) {
-  const { date } = route.params;
+  const date = useLoggingDate(route.params.date);
+  const dayName = useDayName(date);
   const t = useMessages();
   const activitiesQuery = useActivities();
-  const [entry, setEntry] = useState<ExerciseDraft | null>(null);
+  const [entry, setEntry] = useState<Omit<ExerciseDraft, 'date'> | null>(null);
 
   function pick({ id, name, met }: Activity) {
     const lastTime = activitiesQuery.data?.recentEntries.find((each) => each.activityId === id);
-    setEntry({ date, activityId: id, name, met, minutes: lastTime?.minutes ?? USUAL_MINUTES });
+    setEntry({ activityId: id, name, met, minutes: lastTime?.minutes ?? USUAL_MINUTES });
   }
 
   const renderRow = (activity: Activity) => (
@@ -39,7 +42,7 @@ export function AddExerciseScreen({ route }: ScreenProps<'AddExercise'>) {
   );
 
   return (
-    <Screen header={<Header title={t.exercise.add} subtitle={t.dates.day(date)} />}>
+    <Screen header={<Header title={t.exercise.add} subtitle={dayName} />}>
       <Loaded query={activitiesQuery}>
         {({ activities, recentEntries }) => (
           <ActivityBrowser
@@ -50,8 +53,8 @@ export function AddExerciseScreen({ route }: ScreenProps<'AddExercise'>) {
         )}
       </Loaded>
       {entry && (
-        <Sheet title={entry.name} onClose={() => setEntry(null)}>
-          <LogExerciseForm entry={entry} />
+        <Sheet title={entry.name} subtitle={dayName} onClose={() => setEntry(null)}>
+          <LogExerciseForm entry={{ ...entry, date }} />
         </Sheet>
       )}
     </Screen>

@@ -26,7 +26,12 @@ export function EditExerciseScreen({ route }: ScreenProps<'EditExercise'>) {
         <MinutesFields form={form} entry={entry} />
       </Card>
       <Card>
-        <DateField label={t.dates.date} range={DIARY_RANGE} {...form.field('date')} />
+        <DateField
+          label={t.dates.date}
+          range={DIARY_RANGE}
+          {...form.field('date')}
+          value={form.date}
+        />
       </Card>
     </FormScreen>
   );

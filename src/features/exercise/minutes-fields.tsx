@@ -14,7 +14,7 @@ const QUICK_MINUTES = [10, 20, 30, 60];
 /** How long the exercise lasted, with the kcal that it comes to. */
 export function MinutesFields({ form, entry }: { form: ExerciseForm; entry: ExerciseDraft }) {
   const t = useMessages();
-  const { data: weightUsedKg } = useExerciseWeightKg(form.values.date, entry.id);
+  const { data: weightUsedKg } = useExerciseWeightKg(form.date, entry.id);
 
   const minutes = form.output?.minutes;
   const kcal =

@@ -11,14 +11,20 @@ export function useExerciseForm(entry: ExerciseDraft, onSaved: (date: DateKey) =
   const t = useMessages();
   const save = useSaveExerciseEntry();
 
-  return useForm({
-    initialValues: { date: entry.date, minutes: numberText(entry.minutes) },
-    schema: z.object({ date: z.string(), minutes: requiredNumber(EXERCISE_MINUTES, t) }),
+  const form = useForm({
+    // Until a day is picked it is the entry's, which for a new one follows the clock.
+    initialValues: { date: undefined as DateKey | undefined, minutes: numberText(entry.minutes) },
+    schema: z.object({
+      date: z.string().default(entry.date),
+      minutes: requiredNumber(EXERCISE_MINUTES, t),
+    }),
     async onSave(changes) {
       await save({ ...entry, ...changes });
       onSaved(changes.date);
     },
   });
+
+  return { ...form, date: form.values.date ?? entry.date };
 }
 
 export type ExerciseForm = ReturnType<typeof useExerciseForm>;

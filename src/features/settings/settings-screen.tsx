@@ -15,6 +15,7 @@ import { ScrollScreen } from '../../ui/layout/screen';
 import { SectionTitle } from '../../ui/lists/section-title';
 import { useToast } from '../../ui/overlays/toast';
 import { space } from '../../ui/theme/tokens';
+import { DayEndRow } from './day-end-row';
 import { ProfileCard } from './profile-card';
 
 function LoggingCard() {
@@ -28,6 +29,7 @@ function LoggingCard() {
   return (
     <Card flush>
       <LinkRow icon="clock" title={t.periods.title} detail={names(periods)} to="Periods" />
+      <DayEndRow />
       <LinkRow icon="alert" title={t.alerts.title} detail={alerted} to="Alerts" />
       <LinkRow icon="groups" title={t.colorGroups.title} detail={groupNames} to="ColorGroups" />
       <LinkRow icon="exercise" title={t.exercise.list} to="Activities" />

@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 import { partOfDay } from '../../core/days/greeting';
 import type { DateKey } from '../../core/time/dates';
 import { diaryTimeOf } from '../../core/time/diary-time';
+import { timeMinOf } from '../../core/time/time-of-day';
 import type { Clock } from '../../platform/clock/clock';
+import { useSetup } from '../setup';
 import { useServices } from './services-context';
 
 const MINUTE_MS = 60_000;
@@ -36,12 +38,24 @@ function useClock<Reading>(read: (now: Date) => Reading): Reading {
   return useSyncExternalStore(subscribe, () => read(clock.now()));
 }
 
-/** Today's date, which moves on at midnight. */
-export const useToday = (): DateKey => useClock((now) => diaryTimeOf(now).date);
+/** The diary's today, which moves on when the user's day ends. */
+export function useToday(): DateKey {
+  const { dayEndMin } = useSetup().settings;
+  return useClock((now) => diaryTimeOf(now, dayEndMin).date);
+}
+
+/** The `date` with which a day opens a logging screen. Today gives none, which means "now". */
+export const useChosenDate = (date: DateKey) => (date === useToday() ? undefined : date);
+
+/** The day that a screen logs on: the one that it was opened for, or else today as that moves on. */
+export function useLoggingDate(chosen: DateKey | undefined): DateKey {
+  const today = useToday();
+  return chosen ?? today;
+}
 
 export const usePartOfDay = () => useClock(partOfDay);
 
 export const useZoneOffsetMin = () => useClock((now) => now.getTimezoneOffset());
 
 /** The minute on the clock. */
-export const useNowMin = () => useClock((now) => diaryTimeOf(now).timeMin);
+export const useNowMin = () => useClock(timeMinOf);

@@ -14,6 +14,7 @@ export const GLYPHS = {
   camera: 'camera',
   check: 'check',
   clock: 'clock',
+  night: 'moon',
   close: 'x',
   copy: 'copy',
   delete: 'trash-2',

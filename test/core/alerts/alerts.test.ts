@@ -9,9 +9,9 @@ const NIGHT = { id: 3, startMin: atTime(22, 0), endMin: atTime(1, 59), alertMin:
 
 const entry = (period, date, hour) => ({ periodId: period.id, date, timeMin: atTime(hour, 0) });
 
-const timesOf = (periods, entries, now = '2027-01-07T08:30') =>
-  planAlerts(periods, loggedPeriods(periods, entries), parseISO(now)).map(({ at }) =>
-    format(at, 'MM-dd HH:mm'),
+const timesOf = (periods, entries, now = '2027-01-07T08:30', dayEndMin = 0) =>
+  planAlerts(periods, loggedPeriods(periods, entries, dayEndMin), parseISO(now), dayEndMin).map(
+    ({ at }) => format(at, 'MM-dd HH:mm'),
   );
 
 test('one alert a day is planned 64 days ahead', () => {
@@ -46,6 +46,7 @@ test('any plan has the 64 soonest alerts, all in the future and one a period a d
         ranges.map((range, id) => ({ ...range, id })),
         [],
         now,
+        0,
       );
       const days = (plan.at(-1).at - now) / 86_400_000;
 
@@ -61,5 +62,33 @@ test.each([
   ['2027-01-08T01:05', '2027-01-08'],
   ['2027-01-08T08:00', '2027-01-07'],
 ])('last night’s alert, tapped at %s, logs on %s', (now, date) => {
-  expect(dateToLog(NIGHT, { periodId: 3, date: '2027-01-07' }, parseISO(now))).toBe(date);
+  expect(dateToLog(NIGHT, { periodId: 3, date: '2027-01-07' }, parseISO(now), 0)).toBe(date);
+});
+
+test('food that is put on last night silences that night’s alert', () => {
+  const entries = [
+    { id: 1, ...entry(LUNCH, '2027-01-07', 12) },
+    { id: 2, ...entry(NIGHT, '2027-01-07', 0) },
+  ];
+
+  expect(timesOf([NIGHT], entries, '2027-01-08T00:10')[0]).toBe('01-09 01:00');
+});
+
+describe('when the day ends at 04:00', () => {
+  const DAY_END = atTime(4, 0);
+  const SUPPER = { id: 4, startMin: atTime(0, 30), endMin: atTime(2, 59), alertMin: atTime(3, 0) };
+  const EARLY = { id: 5, startMin: atTime(3, 30), endMin: atTime(7, 59), alertMin: atTime(8, 0) };
+
+  test.each([
+    ['wraps midnight', NIGHT, '2027-01-07', 0, '01:00'],
+    ['lies in the small hours', SUPPER, '2027-01-07', 1, '03:00'],
+    ['only begins in them', EARLY, '2027-01-08', 6, '08:00'],
+  ])('the alert of a period that %s is about its own day', (_, period, date, hour, time) => {
+    const now = '2027-01-08T00:10';
+    const [alert] = planAlerts([period], [], parseISO(now), DAY_END);
+
+    expect(format(alert.at, 'MM-dd HH:mm')).toBe(`01-08 ${time}`);
+    expect(dateToLog(period, alert, alert.at, DAY_END)).toBe(date);
+    expect(timesOf([period], [entry(period, date, hour)], now, DAY_END)[0]).toBe(`01-09 ${time}`);
+  });
 });

@@ -1,6 +1,6 @@
 import type { InBatches } from '../../tasks/progress';
 import type { DateKey } from '../../time/dates';
-import { diaryTimeOf } from '../../time/diary-time';
+import { diaryTimeOf, MIDNIGHT } from '../../time/diary-time';
 import { dateOf, readDay, readTitle, type DayReadings, type WrittenDay } from '../cells/day-text';
 import type { Stamp } from '../cells/time-text';
 import type { Answers, Question } from '../outcomes';
@@ -21,7 +21,7 @@ function onThisDevice(date: DateKey | null, { timeMin, offsetMin }: Stamp) {
   if (offsetMin === undefined || !date || timeMin === null) return { date, timeMin };
 
   const instant = new Date(Date.parse(date) + (Math.floor(timeMin) - offsetMin) * 60_000);
-  const here = diaryTimeOf(instant);
+  const here = diaryTimeOf(instant, MIDNIGHT);
   return { date: here.date, timeMin: here.timeMin + (timeMin % 1) };
 }
 

@@ -15,6 +15,11 @@ export const periods = defineMessages({
     rangeHint: 'Changing the times does not move what you have already logged.',
     overlaps: (name: string) => `Overlaps with ${name}`,
     deleteBody: 'Its entries are kept and move to Other.',
+    dayEnd: {
+      title: 'My day ends at',
+      midnight: 'Midnight',
+      hint: 'Until this time, what you log counts for the evening before. What you have already logged stays where it is.',
+    },
   },
   ja: {
     title: '時間帯',
@@ -30,5 +35,10 @@ export const periods = defineMessages({
     rangeHint: '時刻を変えても、過去の記録はそのままです。',
     overlaps: (name) => `${name}と重なっています`,
     deleteBody: 'この時間帯の記録は消えずに「その他」へ移ります。',
+    dayEnd: {
+      title: '1日の終わりの時刻',
+      midnight: '深夜0時',
+      hint: 'この時刻までは、前の日の記録になります。これまでの記録はそのままです。',
+    },
   },
 });
