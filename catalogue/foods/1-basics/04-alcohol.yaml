@@ -126,7 +126,7 @@ shochu:
   keywords: [ロック]
   products: [黒霧島, いいちこ, 鏡月, チャミスル]
   mext: '16015'
-  per100g: { kcal: 144, proteinG: 0, fatG: 0, carbG: 0, saltG: null }
+  per100g: { kcal: 144, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 20.5, vegetablesG: 0, calciumMg: 0, ironMg: 0 }
   portions:
     - { ja: 1杯分（90ml）, en: 1 drink (90 ml), grams: 87, usual: true }
