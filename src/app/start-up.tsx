@@ -6,6 +6,7 @@ import { RecoveryStack } from '../features/backup/recovery-stack';
 import { LockGate } from '../features/lock/lock-gate';
 import { LockProvider } from '../features/lock/lock-provider';
 import { LanguageContext } from '../i18n/language-context';
+import { UnitsContext } from '../i18n/units-context';
 import { useKeepAlertsPlanned } from '../queries/alerts';
 import { usePrepareCatalogue } from '../queries/catalogue';
 import { usePrepareThisMonth } from '../queries/days';
@@ -51,10 +52,12 @@ function OpenDiary() {
         <SetupContext value={setup}>
           <InLanguage choice={setup.settings.language}>
             <ChosenLook>
-              <LockGate design={setup.settings.lockDesign}>
-                <RootStack isOnboarded={setup.dieter !== null} />
-                <ToastHost />
-              </LockGate>
+              <UnitsContext value={setup.settings.units}>
+                <LockGate design={setup.settings.lockDesign}>
+                  <RootStack isOnboarded={setup.dieter !== null} />
+                  <ToastHost />
+                </LockGate>
+              </UnitsContext>
             </ChosenLook>
             <AlertPlanner />
           </InLanguage>

@@ -7,6 +7,7 @@ import { calendar } from './messages/diary/calendar';
 import { colorGroups } from './messages/diary/color-groups';
 import { day } from './messages/diary/day';
 import { exercise } from './messages/diary/exercise';
+import { measures } from './messages/diary/measures';
 import { memo } from './messages/diary/memo';
 import { pastSearch } from './messages/diary/past-search';
 import { periods } from './messages/diary/periods';
@@ -49,6 +50,7 @@ const messagesIn = (language: Language) => ({
   lock: lock[language],
   lookup: lookup[language],
   meals: meals[language],
+  measures: measures[language],
   memo: memo[language],
   nutrients: nutrients[language],
   pastSearch: pastSearch[language],

@@ -16,7 +16,15 @@ export const SETTING = {
   ],
 };
 
-const BLANK = { foods: [], exercises: [], body: null, memo: null, isIncomplete: false };
+const BLANK = {
+  foods: [],
+  exercises: [],
+  body: null,
+  laterBody: null,
+  measures: [],
+  memo: null,
+  isIncomplete: false,
+};
 
 /** The days of a span that ends today, of which the last hold what is given. */
 export const logsEndingWith = (latest, span = 'week') =>

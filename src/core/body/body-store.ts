@@ -6,18 +6,21 @@ import { DiaryError } from '../failures/failure';
 import type { DateRange } from '../time/dates';
 import type { BodyEntry } from './body';
 
+/** A day's morning weigh-in comes before its evening one. */
 export const readBodyEntries = (db: Statements, { from, to }: DateRange) =>
   db.all<BodyEntry>(
-    sql`SELECT * FROM bodyEntries WHERE date BETWEEN ${from} AND ${to} ORDER BY date`,
+    sql`SELECT * FROM bodyEntries WHERE date BETWEEN ${from} AND ${to} ORDER BY date, slot DESC`,
   );
 
+/** The first weigh-in of the last day that has one. */
 export const readLatestBodyEntry = (db: Statements) =>
-  db.first<BodyEntry>(sql`SELECT * FROM bodyEntries ORDER BY date DESC LIMIT 1`);
+  db.first<BodyEntry>(sql`SELECT * FROM bodyEntries ORDER BY date DESC, slot DESC LIMIT 1`);
 
-/** Refuses a date that already has another weigh-in, which would be lost. */
+/** Refuses a morning or evening that already has another weigh-in, which would be lost. */
 export const saveBodyEntry = (db: Database, entry: Draft<BodyEntry>) =>
   db.transaction(async (tx) => {
-    const [existing] = await readBodyEntries(tx, { from: entry.date, to: entry.date });
+    const sameDay = await readBodyEntries(tx, { from: entry.date, to: entry.date });
+    const existing = sameDay.find(({ slot }) => slot === entry.slot);
     if (existing && existing.id !== entry.id) throw new DiaryError('dateHasWeighIn');
 
     return saveRow(tx, 'bodyEntries', entry);

@@ -1,13 +1,22 @@
 import type { NumberRange } from '../numbers/numbers';
 import { DIARY_RANGE, type DateKey, type DateRange } from '../time/dates';
+import { atTime } from '../time/time-of-day';
 
 export const WEIGHT_KG: NumberRange = { min: 20, max: 300, decimals: 1 };
 export const BODY_FAT_PCT: NumberRange = { min: 3, max: 70, decimals: 1 };
 
-/** A weigh-in. A day has at most one. */
+export const SLOTS = ['morning', 'evening'] as const;
+export type Slot = (typeof SLOTS)[number];
+
+/** The small hours are still the evening of someone who has not gone to bed. */
+export const slotAt = (timeMin: number): Slot =>
+  timeMin >= atTime(3, 0) && timeMin < atTime(15, 0) ? 'morning' : 'evening';
+
+/** A weigh-in. A day has at most one in each slot, and its first stands for the day. */
 export interface BodyEntry {
   id: number;
   date: DateKey;
+  slot: Slot;
   weightKg: number;
   bodyFatPct: number | null;
 }

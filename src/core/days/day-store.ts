@@ -1,9 +1,11 @@
 import sql from 'sql-template-tag';
 import { readBodyEntries } from '../body/body-store';
+import { unmarkCycleDay } from '../cycles/cycle-store';
 import type { Database, Statements } from '../db/database';
 import { setListedIn } from '../db/rows';
 import { readFoodEntries } from '../entries/food-entry-store';
 import { readExerciseEntries } from '../exercise/exercise-store';
+import { readMeasureEntries } from '../measures/measure-store';
 import { deleteMemoRows, readMemos } from '../memos/memo-store';
 import { groupBy } from '../numbers/group-by';
 import { datesIn, type DateKey, type DateRange } from '../time/dates';
@@ -20,16 +22,18 @@ export const DAY_TABLES = [
   'foodEntries',
   'exerciseEntries',
   'bodyEntries',
+  'measureEntries',
   'incompleteDays',
   'memos',
   'memoPhotos',
 ] as const;
 
 export async function readDays(db: Statements, range: DateRange): Promise<DayLog[]> {
-  const [foods, exercises, bodies, incomplete, memos] = await Promise.all([
+  const [foods, exercises, bodies, measures, incomplete, memos] = await Promise.all([
     readFoodEntries(db, range).then(byDate),
     readExerciseEntries(db, range).then(byDate),
     readBodyEntries(db, range).then(byDate),
+    readMeasureEntries(db, range).then(byDate),
     readIncompleteDays(db, range),
     readMemos(db, range),
   ]);
@@ -39,6 +43,8 @@ export async function readDays(db: Statements, range: DateRange): Promise<DayLog
     foods: foods.get(date) ?? [],
     exercises: exercises.get(date) ?? [],
     body: bodies.get(date)?.[0] ?? null,
+    laterBody: bodies.get(date)?.[1] ?? null,
+    measures: measures.get(date) ?? [],
     memo: memos.get(date) ?? null,
     isIncomplete: incomplete.includes(date),
   }));
@@ -51,6 +57,8 @@ export const deleteDay = (db: Database, date: DateKey) =>
     await tx.run(sql`DELETE FROM foodEntries WHERE date = ${date}`);
     await tx.run(sql`DELETE FROM exerciseEntries WHERE date = ${date}`);
     await tx.run(sql`DELETE FROM bodyEntries WHERE date = ${date}`);
+    await tx.run(sql`DELETE FROM measureEntries WHERE date = ${date}`);
+    await unmarkCycleDay(tx, date);
     await deleteMemoRows(tx, date);
     await setDayIncomplete(tx, date, false);
   });

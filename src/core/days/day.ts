@@ -2,6 +2,7 @@ import type { BodyEntry } from '../body/body';
 import { intakeKcalOf, type FoodEntry } from '../entries/food-entry';
 import { exerciseKcalOf, type ExerciseEntry } from '../exercise/exercise';
 import { goalOn, type GoalHistory } from '../goals/goal';
+import type { MeasureEntry } from '../measures/measure';
 import type { Memo } from '../memos/memo';
 import type { DateKey } from '../time/dates';
 
@@ -10,7 +11,11 @@ export interface DayLog {
   date: DateKey;
   foods: readonly FoodEntry[];
   exercises: readonly ExerciseEntry[];
+  /** The day's first weigh-in. */
   body: BodyEntry | null;
+  /** The evening's, on a day that also has the morning's. */
+  laterBody: BodyEntry | null;
+  measures: readonly MeasureEntry[];
   memo: Memo | null;
   /** The user said that some meals are missing. */
   isIncomplete: boolean;
@@ -21,8 +26,8 @@ export type DayStatus = 'unlogged' | 'incomplete' | 'within' | 'over';
 
 export type DaySummary = ReturnType<typeof summarizeDay>;
 
-export const isBlank = ({ foods, exercises, body, memo }: DayLog) =>
-  foods.length === 0 && exercises.length === 0 && body === null && memo === null;
+export const isBlank = ({ foods, exercises, body, measures, memo }: DayLog) =>
+  foods.length + exercises.length + measures.length === 0 && body === null && memo === null;
 
 function statusOf(log: DayLog, isOver: boolean): DayStatus {
   if (log.foods.length === 0) return 'unlogged';
@@ -50,6 +55,7 @@ export function summarizeDay(log: DayLog, goals: GoalHistory) {
     remainingKcal,
     isOver,
     weightKg: log.body?.weightKg ?? null,
+    isEveningWeight: log.body?.slot === 'evening',
   };
 }
 

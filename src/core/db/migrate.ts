@@ -7,6 +7,7 @@ import { addAlerts } from './migrations/002/alerts';
 import { addOwnFoods } from './migrations/002/foods';
 import { addMemos } from './migrations/002/memos';
 import { addPurchases } from './migrations/002/purchases';
+import { addBodyRecords } from './migrations/003/body';
 import { addNutrients } from './migrations/003/nutrients';
 import { addPortionIds } from './migrations/003/portions';
 
@@ -20,6 +21,7 @@ export const MIGRATIONS: readonly Migration[] = [
     // Format 3, in the order in which its pieces run.
     ...addPortionIds,
     ...addNutrients,
+    ...addBodyRecords,
   ],
 ];
 

@@ -21,7 +21,7 @@ export const readExerciseWeightKg = (db: Statements, date: DateKey, entryId?: nu
   db.value<number>(sql`
     SELECT coalesce(
       (SELECT weightUsedKg FROM exerciseEntries WHERE id = ${entryId ?? null} AND date = ${date}),
-      (SELECT weightKg FROM bodyEntries WHERE date <= ${date} ORDER BY date DESC LIMIT 1),
+      (SELECT weightKg FROM bodyEntries WHERE date <= ${date} ORDER BY date DESC, slot DESC LIMIT 1),
       onboardingWeightKg
     ) FROM profile`);
 

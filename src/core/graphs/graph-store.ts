@@ -23,7 +23,7 @@ export async function readGraphLogs(
     readDays(db, hasTrend ? withRunUp(range) : range),
     readStreakDays(db, range.from),
     db.first<BodyEntry>(
-      sql`SELECT * FROM bodyEntries WHERE date < ${range.from} ORDER BY date DESC LIMIT 1`,
+      sql`SELECT * FROM bodyEntries WHERE date < ${range.from} ORDER BY date DESC, slot DESC LIMIT 1`,
     ),
   ]);
 

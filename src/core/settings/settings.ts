@@ -4,10 +4,13 @@ import { graphViewSchema } from '../graphs/view';
 import { lockDesignSchema } from '../lock/design';
 import { LANGUAGE_CHOICES } from '../text/language';
 import { DAWN_MIN, MIDNIGHT } from '../time/diary-time';
+import { unitsSchema } from '../units/units';
 
 /** A setting that was never saved takes its default. */
 export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_CHOICES).catch('device'),
+  units: unitsSchema,
+  followsCycle: z.boolean().catch(false),
   theme: themeChoiceSchema,
   character: z.enum(CHARACTER_NAMES).catch(DEFAULT_CHARACTER),
   lockDesign: lockDesignSchema,

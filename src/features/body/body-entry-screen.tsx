@@ -50,7 +50,7 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
         confirmLabel: t.body.saveAnyway,
       }),
     async onSave(draft) {
-      await saveEntry({ ...draft, id: entry?.id });
+      await saveEntry({ ...draft, id: entry?.id, slot: entry?.slot ?? 'morning' });
       leave.savedOn(draft.date, date, t.body.logged);
     },
   });

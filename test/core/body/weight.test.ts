@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 const weighIn = (date, weightKg, id?) =>
-  saveBodyEntry(diary, { id, date, weightKg, bodyFatPct: null });
+  saveBodyEntry(diary, { id, date, slot: 'morning', weightKg, bodyFatPct: null });
 const currentKg = async () => (await readDieter(diary)).profile.weightKg;
 const exerciseKgOn = async (date) => (await readDay(diary, date)).exercises[0].weightUsedKg;
 

@@ -34,7 +34,12 @@ export function planBody(
 
     const old = logged.get(date);
     const { weightKg } = weighIn;
-    const entry = { date, weightKg, bodyFatPct: fat?.bodyFatPct ?? old?.bodyFatPct ?? null };
+    const entry = {
+      date,
+      slot: old?.slot ?? 'morning',
+      weightKg,
+      bodyFatPct: fat?.bodyFatPct ?? old?.bodyFatPct ?? null,
+    };
     const isKnown = old?.weightKg === weightKg && old.bodyFatPct === entry.bodyFatPct;
 
     if (isKnown) onSkip(weighIn, 'known', describe(weighIn));
