@@ -1,3 +1,4 @@
+import type { MenuCategory } from '../src/core/catalogue/menu-category';
 import type { Origin } from '../src/core/foods/food';
 import type { Market } from '../src/core/foods/market';
 import { roundTo } from '../src/core/numbers/numbers';
@@ -18,14 +19,20 @@ export interface CatalogueBrand {
   name: Partial<Localized>;
   /** Readings and nicknames, such as マック. */
   spellings: string[];
+  /** Its place among the known brands, from 0 for the best known. */
+  fame?: number;
 }
 
 /** A food as every source hands it to the build. */
 export interface CatalogueFood {
   /** `<source>:<the source's own key>`. Diaries keep it, so it never changes. */
   id: string;
+  /** The ids of the foods that were merged into it. */
+  formerIds?: string[];
   tier: Tier;
   name: Partial<Localized>;
+  /** A Japanese name as an English speaker can read it. */
+  gloss?: string;
   /** The Japanese name in kana. */
   readings: string[];
   /** Other names for the very same food. */
@@ -37,6 +44,8 @@ export interface CatalogueFood {
   /** Where it is sold or eaten. */
   market: Market;
   brand: CatalogueBrand | null;
+  /** Where its source knows better than its name tells. */
+  category?: MenuCategory;
   /** In the form that `parseBarcode` gives. */
   barcodes: string[];
   origin: Origin;

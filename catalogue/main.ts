@@ -21,12 +21,12 @@ async function main(): Promise<void> {
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
   const { buildCatalogue } = await import('./build/build');
 
-  const { database, kept, dropped, summary } = await buildCatalogue(
+  const { kept, dropped, summary, ...databases } = await buildCatalogue(
     await loadSqlite(),
     inputs,
     edition,
   );
-  saveCatalogue(OUTPUT_DIR, database, edition);
+  saveCatalogue(OUTPUT_DIR, databases, edition);
 
   printCounts('Foods', kept);
   printCounts('Rows left out', dropped);

@@ -6,12 +6,12 @@ import { KNOWN_BRANDS } from './known-brands';
 const KINDS = ['store', 'chain', 'maker'] as const;
 
 const BRANDS_BY_KEY = new Map(
-  KINDS.flatMap((kind) =>
-    KNOWN_BRANDS[kind].flatMap((names) => {
+  KINDS.flatMap((kind) => KNOWN_BRANDS[kind].map((names) => ({ kind, names }))).flatMap(
+    ({ kind, names }, fame) => {
       const [ja, en, ...spellings] = names;
-      const brand: CatalogueBrand = { kind, name: { ja, en }, spellings };
+      const brand: CatalogueBrand = { kind, name: { ja, en }, spellings, fame };
       return names.map((name) => [nameKey(name), brand] as const);
-    }),
+    },
   ),
 );
 

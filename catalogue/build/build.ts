@@ -1,5 +1,6 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { countingIn, NO_ROOM } from '../checks/left-out';
+import { countingIn } from '../checks/left-out';
+import { tableRows } from '../database/table-rows';
 import { writeDatabase } from '../database/write-database';
 import { importersOf } from '../sources/importers';
 import { completeList } from '../sources/list/complete-list';
@@ -11,7 +12,10 @@ import { withinRoom } from './room';
 import { summaryOf, type Summary } from './summary';
 
 export interface Build {
+  /** What ships with the app. */
   database: Uint8Array;
+  /** For the server: every food, also those for which the phone has no room. */
+  completeDatabase: Uint8Array;
   /** How many foods each source gave. */
   kept: Record<string, number>;
   /** How many of the sources' rows were left out, by reason. */
@@ -34,15 +38,20 @@ export async function buildCatalogue(
     const leaveOut = countingIn(dropped, `${source}: `);
     const imported = await importFoods(leaveOut);
     const merged = mergeDuplicates(foods, imported);
-    const fitted = withinRoom(merged);
 
     leaveOut('already in an earlier source', foods.length + imported.length - merged.length);
-    leaveOut(NO_ROOM, merged.length - fitted.length);
-    kept[source] = fitted.length - foods.length;
-    foods = fitted;
+    kept[source] = merged.length - foods.length;
+    foods = merged;
   }
 
-  const database = writeDatabase(sqlite3, foods, edition);
-  const summary = summaryOf(foods, ownFoods.length, database.length);
-  return { database, kept, dropped, summary };
+  const rows = tableRows(foods);
+  const fitted = withinRoom(rows.foods);
+  const database = writeDatabase(sqlite3, { ...rows, foods: fitted }, edition);
+  const completeDatabase =
+    fitted.length < foods.length ? writeDatabase(sqlite3, rows, edition) : database;
+  countingIn(dropped)('No room on the phone, so only on the server', foods.length - fitted.length);
+
+  const shipped = fitted.flatMap(({ position }) => foods[position] ?? []);
+  const summary = summaryOf(shipped, ownFoods.length, database.length);
+  return { database, completeDatabase, kept, dropped, summary };
 }

@@ -15,8 +15,12 @@ const isSameSize = (a: CataloguePortion, b: CataloguePortion) =>
 
 function absorb(food: CatalogueFood, duplicate: CatalogueFood): CatalogueFood {
   const keywords = [...food.keywords, ...duplicate.spellings, ...duplicate.keywords];
+  const formerIds = difference(
+    [...(food.formerIds ?? []), duplicate.id, ...(duplicate.formerIds ?? [])],
+    [food.id],
+  );
   // A reference table's name and portions add nothing to an everyday food's.
-  if (!duplicate.brand) return { ...food, keywords };
+  if (!duplicate.brand) return { ...food, keywords, formerIds };
 
   const otherNames = difference(Object.values(duplicate.name), Object.values(food.name));
   // A food names one source, so it takes no figures from another.
@@ -29,6 +33,7 @@ function absorb(food: CatalogueFood, duplicate: CatalogueFood): CatalogueFood {
   return {
     ...food,
     keywords,
+    formerIds,
     spellings: union(food.spellings, otherNames),
     barcodes: union(food.barcodes, duplicate.barcodes),
     portions: [...food.portions, ...otherSizes],

@@ -1,20 +1,28 @@
-import { partition } from 'es-toolkit';
-import type { CatalogueFood } from '../catalogue-food';
+import { partition, sortBy, sumBy } from 'es-toolkit';
+import type { FoodRows, TableRow } from '../database/table-rows';
 
 /** A little under the 50 MB that the catalogue may add to the app. */
-const ROOM_BYTES = 49_500_000;
+const ROOM_BYTES = 49_000_000;
 
-/** Measured in the built file. A Japanese name is indexed by every suffix of each reading. */
-const BYTES_PER_FOOD = { jp: 525, us: 275 };
+/** Measured in the built file. The index keeps each token once, and a byte or two for each use. */
+const BYTES = { perRow: 22, perIndexedByte: 0.3 };
 
-/** Every Japanese food, and the first US foods that fit beside them. */
-export function withinRoom(
-  foods: readonly CatalogueFood[],
-  roomBytes = ROOM_BYTES,
-): CatalogueFood[] {
+function bytesOfRow([table, row]: TableRow): number {
+  const bytes = Buffer.byteLength(Object.values(row).join());
+  return table === 'food_index' ? bytes * BYTES.perIndexedByte : bytes + BYTES.perRow;
+}
+
+const bytesOf = ({ rows }: FoodRows) => sumBy(rows, bytesOfRow);
+
+/** Every Japanese food, and the US foods that fit beside them, taken in the order of the sources. */
+export function withinRoom(foods: readonly FoodRows[], roomBytes = ROOM_BYTES): FoodRows[] {
   const [japanese, american] = partition(foods, (food) => food.market === 'jp');
-  const bytesLeft = Math.max(0, roomBytes - japanese.length * BYTES_PER_FOOD.jp);
-  const surplus = new Set(american.slice(Math.floor(bytesLeft / BYTES_PER_FOOD.us)));
+  let bytesLeft = roomBytes - sumBy(japanese, bytesOf);
 
+  const surplus = new Set<FoodRows>();
+  for (const food of sortBy(american, ['position'])) {
+    bytesLeft -= bytesOf(food);
+    if (bytesLeft < 0) surplus.add(food);
+  }
   return foods.filter((food) => !surplus.has(food));
 }

@@ -16,6 +16,9 @@ export const brandIdOf = ({ name }: CatalogueBrand, market: Market) =>
 const runTogether = ({ kind, name: { en } }: CatalogueBrand) =>
   en && kind !== 'maker' ? [en.replace(/[ -]/g, '')] : [];
 
+/** With fewer foods, a name is as likely a misspelling or a product's as a maker's. */
+export const MIN_FOODS_OF_BRAND = 3;
+
 /** The rows of the table of brands, by id. */
 export function brandRows(foods: readonly CatalogueFood[]) {
   const brands = new Map<string, { brand: CatalogueBrand; market: Market; foodCount: number }>();
@@ -32,6 +35,7 @@ export function brandRows(foods: readonly CatalogueFood[]) {
     const isInBoth = brands.has(brandIdOf(brand, 'jp')) && brands.has(brandIdOf(brand, 'us'));
     const note = isInBoth ? MARKET_NOTE[market] : { ja: '', en: '' };
     const withMarket = isInBoth && en ? [en + note.en.replace(/[()]/g, '')] : [];
+    const hasMenu = brand.kind !== 'maker' || (market === 'jp' && foodCount >= MIN_FOODS_OF_BRAND);
 
     return {
       number,
@@ -40,7 +44,9 @@ export function brandRows(foods: readonly CatalogueFood[]) {
       market,
       name_ja: ja ? ja + note.ja : null,
       name_en: en ? en + note.en : null,
+      fame: brand.fame ?? null,
       food_count: foodCount,
+      has_menu: Number(hasMenu),
       names: foldBrand([
         ...Object.values(brand.name),
         ...brand.spellings,

@@ -10,7 +10,9 @@ export const SCHEMA = `
     market TEXT NOT NULL,
     name_ja TEXT,
     name_en TEXT,
+    fame INTEGER, -- 0 for the best known, and NULL for a brand that is not among the known ones
     food_count INTEGER NOT NULL,
+    has_menu INTEGER NOT NULL, -- whether its foods can be browsed
     names TEXT NOT NULL, -- folded, with nicknames
     CHECK (coalesce(name_ja, name_en) IS NOT NULL)
   ) STRICT;
@@ -21,11 +23,14 @@ export const SCHEMA = `
     tier INTEGER NOT NULL,
     market TEXT,
     brand INTEGER REFERENCES brands,
-    menu_position INTEGER, -- only for a chain's or a store's food
+    menu_position INTEGER, -- only if its brand has a menu
+    category INTEGER, -- likewise: an index of MENU_CATEGORIES
     name_ja TEXT,
     name_en TEXT,
+    gloss TEXT,
     publisher TEXT NOT NULL,
     as_of TEXT,
+    is_delisted INTEGER NOT NULL,
     portions TEXT NOT NULL, -- a JSON array of PackedPortion, the usual one first
     -- Folded, for ranking
     names TEXT NOT NULL,
@@ -42,6 +47,11 @@ export const SCHEMA = `
     code INTEGER NOT NULL,
     food INTEGER NOT NULL REFERENCES foods,
     PRIMARY KEY (code, food)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE former_ids (
+    id TEXT PRIMARY KEY,
+    food INTEGER NOT NULL REFERENCES foods
   ) STRICT, WITHOUT ROWID;
 
   -- Tokens arrive folded and the app does the ranking, so the index keeps nothing but rowids.

@@ -1,5 +1,6 @@
 import type { SqlValue } from '@sqlite.org/sqlite-wasm';
-import { dropRightWhile, isNull } from 'es-toolkit';
+import { dropRightWhile, isNull, uniq } from 'es-toolkit';
+import { MENU_CATEGORIES } from '../../src/core/catalogue/menu-category';
 import type { PackedPortion } from '../../src/core/catalogue/store/food-row';
 import { NUTRIENT_KEYS } from '../../src/core/nutrients/nutrients';
 import { createIndexer } from '../../src/core/search/full-text';
@@ -8,9 +9,22 @@ import { hasKanji, isTelling } from '../../src/core/search/words/fold';
 import { readText } from '../../src/core/search/words/readings';
 import { searchTextOf } from '../../src/core/search/words/search-text';
 import type { CatalogueFood, CataloguePortion } from '../catalogue-food';
+import { categoryOf } from '../kinds/kind-of';
 import { brandIdOf, brandRows } from './brand-rows';
 
 export type TableRow = [table: string, row: Record<string, SqlValue>];
+
+export interface FoodRows {
+  market: CatalogueFood['market'];
+  /** The food's place in the order of the sources. */
+  position: number;
+  rows: TableRow[];
+}
+
+export interface CatalogueRows {
+  brands: TableRow[];
+  foods: FoodRows[];
+}
 
 function packPortion(portion: CataloguePortion): PackedPortion {
   const { label, grams, kcal } = portion;
@@ -38,15 +52,13 @@ const nameOrder = (food: CatalogueFood) =>
 const byStanding = (a: CatalogueFood, b: CatalogueFood) =>
   marketOrder(a) - marketOrder(b) || a.tier - b.tier || nameOrder(a) - nameOrder(b);
 
-/** Every row of the catalogue, one at a time. */
-export function* tableRows(foods: readonly CatalogueFood[]): Generator<TableRow> {
+/** Every row of the catalogue, with the likeliest foods first. */
+export function tableRows(foods: readonly CatalogueFood[]): CatalogueRows {
   const brands = brandRows(foods);
-  for (const brand of brands.values()) yield ['brands', brand];
-
   const ordered = [...foods.entries()].sort(([, a], [, b]) => byStanding(a, b));
   const tokensOf = createIndexer();
 
-  for (const [standing, [position, food]] of ordered.entries()) {
+  function rowsOf(food: CatalogueFood, standing: number, position: number): TableRow[] {
     const { id, tier, name, readings, spellings, keywords, products = [], origin, portions } = food;
     const brand = food.brand && brands.get(brandIdOf(food.brand, food.market));
     const market = brand || isImported(food) ? food.market : null;
@@ -67,16 +79,31 @@ export function* tableRows(foods: readonly CatalogueFood[]): Generator<TableRow>
       market,
       ...text,
       brand: brand?.number ?? null,
-      menu_position: brand && brand.kind !== 'maker' ? position : null,
+      menu_position: brand?.has_menu ? position : null,
+      category: brand?.has_menu ? MENU_CATEGORIES.indexOf(categoryOf(food)) : null,
       name_ja: name.ja ?? null,
       name_en: name.en ?? null,
+      gloss: food.gloss ?? null,
       publisher: origin.publisher,
       as_of: origin.asOf,
+      is_delisted: origin.isDelisted ? 1 : 0,
       portions: JSON.stringify(portions.map(packPortion)),
     };
 
-    yield ['foods', row];
-    yield ['food_index', { rowid: standing, tokens: tokens.join(' ') }];
-    for (const code of new Set(food.barcodes)) yield ['barcodes', { code, food: standing }];
+    return [
+      ['foods', row],
+      ['food_index', { rowid: standing, tokens: tokens.join(' ') }],
+      ...uniq(food.barcodes).map((code): TableRow => ['barcodes', { code, food: standing }]),
+      ...uniq(food.formerIds ?? []).map((id): TableRow => ['former_ids', { id, food: standing }]),
+    ];
   }
+
+  return {
+    brands: Array.from(brands.values(), (brand) => ['brands', brand]),
+    foods: ordered.map(([position, food], standing) => ({
+      market: food.market,
+      position,
+      rows: rowsOf(food, standing, position),
+    })),
+  };
 }

@@ -1,7 +1,6 @@
 import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import type { CatalogueFood } from '../catalogue-food';
 import { SCHEMA } from './schema';
-import { tableRows, type TableRow } from './table-rows';
+import type { CatalogueRows, TableRow } from './table-rows';
 
 /** All the rows of one table must have the same columns in the same order. */
 function insert(db: Database, rows: Iterable<TableRow>): void {
@@ -27,16 +26,16 @@ function seal(db: Database, edition: string): void {
   insert(db, [['about', { edition }]]);
 }
 
-/** The bytes of a SQLite file that holds the foods. */
+/** The bytes of a SQLite file that holds the rows. */
 export function writeDatabase(
   sqlite3: Sqlite3Static,
-  foods: readonly CatalogueFood[],
+  { brands, foods }: CatalogueRows,
   edition: string,
 ): Uint8Array {
   const db = new sqlite3.oo1.DB();
   try {
     db.exec(SCHEMA);
-    db.transaction(() => insert(db, tableRows(foods)));
+    db.transaction(() => insert(db, [...brands, ...foods.flatMap((food) => food.rows)]));
     db.exec(`INSERT INTO food_index (food_index) VALUES ('optimize'); VACUUM`);
     seal(db, edition);
     return sqlite3.capi.sqlite3_js_db_export(db);

@@ -4,7 +4,12 @@ import path from 'node:path';
 import sql from 'sql-template-tag';
 import { editionOf } from '../../catalogue/build/edition';
 import { findInputs } from '../../catalogue/build/inputs';
-import { saveCatalogue, savedDatabase, savedEdition } from '../../catalogue/build/output';
+import {
+  saveCatalogue,
+  savedCompleteDatabase,
+  savedDatabase,
+  savedEdition,
+} from '../../catalogue/build/output';
 import { built, scratchDir, scratchFile } from './fixtures';
 
 describe('the data folder', () => {
@@ -73,9 +78,14 @@ describe('the edition', () => {
 
   test('counts as saved only while its database is there', () => {
     const dir = path.join(scratchDir(), 'catalogue');
-    saveCatalogue(dir, Uint8Array.of(1, 2), 'abc');
+    saveCatalogue(
+      dir,
+      { database: Uint8Array.of(1, 2), completeDatabase: Uint8Array.of(1, 2, 3) },
+      'abc',
+    );
     expect(savedEdition(dir)).toBe('abc');
     expect([...savedDatabase(dir)]).toEqual([1, 2]);
+    expect([...savedCompleteDatabase(dir)]).toEqual([1, 2, 3]);
 
     rmSync(path.join(dir, 'catalogue.db'));
     expect(savedEdition(dir)).toBeNull();

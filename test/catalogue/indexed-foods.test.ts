@@ -1,12 +1,17 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import { indexedFoods } from '../../catalogue/database/indexed-foods';
+import { tableRows } from '../../catalogue/database/table-rows';
 import { writeDatabase } from '../../catalogue/database/write-database';
 import { catalogueFood } from '../support/catalogue';
 
 test('every food can be read back whole, for another store', () => {
   const brand = { kind: 'maker', name: { en: 'Fuga Foods' }, spellings: [] };
   const pudding = catalogueFood('pudding', 'プリン', { brand, barcodes: ['0012345678905'] });
-  const bytes = writeDatabase(sqlite3, [catalogueFood('toast', 'トースト'), pudding], 'test');
+  const bytes = writeDatabase(
+    sqlite3,
+    tableRows([catalogueFood('toast', 'トースト'), pudding]),
+    'test',
+  );
 
   const foods = [...indexedFoods(sqlite3, bytes)];
 

@@ -122,7 +122,8 @@ test.each([
 
 test('a catalogue that was cut off is refused, and the last one stays', async () => {
   const dir = scratchDir();
-  saveCatalogue(dir, catalogue.subarray(0, catalogue.length / 2), 'cut');
+  const cut = catalogue.subarray(0, catalogue.length / 2);
+  saveCatalogue(dir, { database: cut, completeDatabase: cut }, 'cut');
 
   expect(await backend.run('load', dir)).toMatchObject({
     code: 1,

@@ -19,12 +19,12 @@ export async function publishBrandSheet(backend, sqlite3, rows) {
     mkdirSync(path.join(dir, 'brands'));
     writeFileSync(path.join(dir, 'brands', 'tsukimi.csv'), lines.join('\n'));
 
-    const { database } = await buildCatalogue(sqlite3, findInputs(dir), 'newer');
-    saveCatalogue(dir, database, 'newer');
+    const build = await buildCatalogue(sqlite3, findInputs(dir), 'newer');
+    saveCatalogue(dir, build, 'newer');
 
     const { code, output } = await backend.run('load', dir);
     if (code !== 0) throw new Error(output);
-    return database;
+    return build.database;
   } finally {
     rmSync(dir, { recursive: true });
   }

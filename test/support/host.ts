@@ -5,6 +5,7 @@ import { findInputs, PROJECT_DIR } from '../../catalogue/build/inputs';
 import { OUTPUT_DIR, savedDatabase, savedEdition } from '../../catalogue/build/output';
 import type { CatalogueFood } from '../../catalogue/catalogue-food';
 import { openDatabase } from '../../catalogue/database/open-database';
+import { tableRows } from '../../catalogue/database/table-rows';
 import { writeDatabase } from '../../catalogue/database/write-database';
 import { wasmConnection } from '../../dev/sqlite/wasm-connection';
 import type { SqlConnection, SqlValue } from '../../src/platform/sqlite/sqlite';
@@ -37,7 +38,7 @@ export function createHost(sqlite3: Sqlite3Static) {
       sqlite3.capi.sqlite3_js_posix_create_file(file, bytes),
 
     catalogueBytes: (foods: CatalogueFood[], edition: string) =>
-      writeDatabase(sqlite3, foods, edition),
+      writeDatabase(sqlite3, tableRows(foods), edition),
     /** The catalogue of the project's own list alone. */
     async ownListBytes() {
       // Few tests need the build, and its libraries are slow to load.

@@ -30,6 +30,8 @@ export interface Origin {
   publisher: Publisher;
   /** `YYYY-MM-DD`, `YYYY-MM` or `YYYY`: as exactly as the source dates its figures, if it does. */
   asOf: string | null;
+  /** Its seller has taken it off the list, although a packet may still be in a cupboard. */
+  isDelisted?: true;
 }
 
 /** A food as the app shows it, already in the user's language. */
@@ -38,6 +40,10 @@ export interface Food {
   id: string;
   name: string;
   brand: string | null;
+  /** In English, what a Japanese name says, with romaji for the words that have no translation. */
+  gloss?: string;
+  /** On a result of search: the product that was typed, which the catalogue lacks. */
+  standsInFor?: string;
   source: 'bundled' | 'custom' | 'online';
   /** `null` for the user's own foods. */
   origin: Origin | null;
@@ -60,6 +66,9 @@ export const isEstimate = ({ origin }: Food) => origin?.publisher === 'recipe';
 
 /** A portion such as "100 g", from a table that gives no household measure. */
 export const isBareWeight = ({ label, grams }: Portion) => grams !== null && label === `${grams} g`;
+
+/** Only the figures of 100 g or 100 ml are known, which is no amount that anyone eats. */
+export const lacksServing = ({ portions: [usual] }: Food) => /^100 (g|ml)$/.test(usual.label);
 
 /** A few sources give several sizes of one food the same label. Their figures then join their ids. */
 export function withDistinctIds(usual: Portion, others: readonly Portion[]): Food['portions'] {

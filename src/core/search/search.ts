@@ -1,3 +1,4 @@
+import { splitAmount } from '../amounts/typed-amount';
 import { MARKET_OF, type Market } from '../foods/market';
 import type { Language } from '../text/language';
 import type { Lookup } from './full-text';
@@ -30,15 +31,24 @@ interface SearchScope<Item> {
   timesEaten?: (item: Item) => number | undefined;
 }
 
+interface Answers<Item> {
+  items: Item[];
+  /** Those that only stand in for a product which the catalogue lacks. */
+  standIns: ReadonlySet<Item>;
+}
+
+/** What an entry for a stand-in is called. */
+export const standInName = (query: string) => splitAmount(query.trim()).words;
+
 /** The best answers to a query, from whatever store holds the index. */
-export async function search<Item>(
+export async function searchWithStandIns<Item>(
   query: string,
   { language, home = MARKET_OF[language], lookUp, familiar = [], timesEaten }: SearchScope<Item>,
-): Promise<Item[]> {
+): Promise<Answers<Item>> {
   const person = { home, timesEaten };
   const meanings = interpret(query);
   const [typed, ...others] = meanings;
-  if (!typed) return [];
+  if (!typed) return { items: [], standIns: new Set() };
 
   const find = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
 
@@ -86,5 +96,12 @@ export async function search<Item>(
       ...(isThin || needs('omitting') ? omissionGuesses(typed) : []),
     );
   }
-  return (lacksPlainFood ? rankWithPlainFood(hits) : rank(hits)).slice(0, MAX_RESULTS);
+
+  return {
+    items: (lacksPlainFood ? rankWithPlainFood(hits) : rank(hits)).slice(0, MAX_RESULTS),
+    standIns: new Set(hits.filter((hit) => hit.isStandIn).map((hit) => hit.item)),
+  };
 }
+
+export const search = async <Item>(query: string, scope: SearchScope<Item>) =>
+  (await searchWithStandIns(query, scope)).items;

@@ -16,7 +16,15 @@ export type PackedPortion = [
 ];
 
 export type FoodRow = [
-  food: [id: string, name: string, brand: string | null, publisher: Publisher, asOf: string | null],
+  food: [
+    id: string,
+    name: string,
+    brand: string | null,
+    gloss: string | null,
+    publisher: Publisher,
+    asOf: string | null,
+    isDelisted: 0 | 1,
+  ],
   portions: [PackedPortion, ...PackedPortion[]],
 ];
 
@@ -30,7 +38,7 @@ export const nameIn = (table: 'foods' | 'brands', language: Language) =>
 export const foodRowJson = (language: Language) =>
   raw(`'[' || json_array(
     foods.id, ${nameIn('foods', language)}, ${nameIn('brands', language)},
-    publisher, as_of
+    ${language === 'en' ? 'gloss' : 'NULL'}, publisher, as_of, is_delisted
   ) || ',' || portions || ']'`);
 
 function unpackPortion(packed: PackedPortion, language: Language): Portion {
@@ -46,15 +54,17 @@ function unpackPortion(packed: PackedPortion, language: Language): Portion {
 }
 
 export function foodOfRow(row: FoodRow, language: Language): Food {
-  const [[id, name, brand, publisher, asOf], [usual, ...others]] = row;
+  const [[id, name, brand, gloss, publisher, asOf, isDelisted], [usual, ...others]] = row;
   const unpack = (packed: PackedPortion) => unpackPortion(packed, language);
 
-  return {
+  const food: Food = {
     id,
     name,
     brand,
     source: 'bundled',
-    origin: { publisher, asOf },
+    origin: isDelisted ? { publisher, asOf, isDelisted: true } : { publisher, asOf },
     portions: withDistinctIds(unpack(usual), others.map(unpack)),
   };
+  if (gloss !== null) food.gloss = gloss;
+  return food;
 }

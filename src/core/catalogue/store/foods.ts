@@ -4,7 +4,7 @@ import type { Food } from '../../foods/food';
 import type { Market } from '../../foods/market';
 import { ownCandidate, type OwnFood } from '../../search/own-foods';
 import { TIER } from '../../search/ranking/rank';
-import { search } from '../../search/search';
+import { searchWithStandIns, standInName } from '../../search/search';
 import { spacedWords } from '../../search/words/search-text';
 import type { Language } from '../../text/language';
 import { candidatesById, lookUpCandidates } from './candidates';
@@ -75,14 +75,17 @@ export async function searchFoods(
 ): Promise<Food[]> {
   const eatenFoods = await readEaten(catalogue, [...eaten.keys()]);
 
-  const ranked = await search<FoodReference>(query, {
+  const { items, standIns } = await searchWithStandIns<FoodReference>(query, {
     language,
     home,
     lookUp: (lookups) => lookUpCandidates(catalogue, lookups),
     familiar: [...ownFoods.map(ownCandidate), ...eatenFoods.values()].filter((food) => !!food),
     timesEaten: (reference) => eaten.get(isId(reference) ? reference : reference.food.id),
   });
-  return foodsById(catalogue, ranked, language);
+  const foods = await foodsById(catalogue, items, language);
+  return foods.map((food) =>
+    standIns.has(food.id) ? { ...food, standsInFor: standInName(query) } : food,
+  );
 }
 
 /** The most commonly logged foods, to offer before anything is typed. */

@@ -127,6 +127,8 @@ const mayMean = (phrase: Phrase, { names }: Wordlists) =>
 
 export interface PhraseFit extends Fit {
   phrase: Phrase;
+  /** The phrase names a product, for which the food only stands in. */
+  isStandIn: boolean;
 }
 
 /** How well a food answers the phrase that suits it best, or `null` if it answers none. */
@@ -138,9 +140,13 @@ export function fitOfFood(phrases: readonly Phrase[], text: SearchText): PhraseF
   for (const phrase of phrases) {
     if (!mayMean(phrase, food)) continue;
 
-    let fit = fitOfPhrase(phrase, food);
+    const ownFit = fitOfPhrase(phrase, food);
+    let fit = ownFit;
     for (const product of products) fit = better(fit, fitOfProduct(phrase, product));
-    if (fit) best = better(best, { spells: fit.spells, cost: fit.cost + phrase.cost, phrase });
+    if (!fit) continue;
+
+    const cost = fit.cost + phrase.cost;
+    best = better(best, { spells: fit.spells, cost, phrase, isStandIn: fit !== ownFit });
   }
   return best;
 }

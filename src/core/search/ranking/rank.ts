@@ -60,7 +60,14 @@ export function findHits<Item>(
 
     const cost = fit.cost + foodCost(candidate, person);
     const { item, brand } = candidate;
-    hits.push({ item, brand, phrase: fit.phrase, spells: fit.spells, cost });
+    hits.push({
+      item,
+      brand,
+      phrase: fit.phrase,
+      spells: fit.spells,
+      isStandIn: fit.isStandIn,
+      cost,
+    });
   }
   return hits;
 }
