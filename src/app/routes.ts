@@ -11,15 +11,13 @@ import type { ColorGroup } from '../core/groups/color-group';
 import type { Photo } from '../core/memos/photo';
 import type { CustomFood } from '../core/own-foods/custom-food';
 import type { FoodSet } from '../core/own-foods/food-set';
+import type { Aim } from '../core/periods/aim';
 import type { Period } from '../core/periods/period';
 import type { DateKey } from '../core/time/dates';
 
 export interface AddFoodParams {
-  date: DateKey;
-  /** The period that was tapped, or `null` for Other. Left out, the clock decides. */
-  periodId?: number | null;
-  /** No day is open underneath, so saving leads to the Log tab. */
-  endsOnLog?: boolean;
+  /** Left out, the clock decides the day and the period. */
+  aim?: Aim;
   /** A food that was just made or scanned, to be logged straight away. */
   openFood?: Food;
   /** The code that was scanned. Without an `openFood`, the next food logged is given it. */
@@ -55,7 +53,7 @@ interface Routes {
   AddExercise: { date?: DateKey };
   EditExercise: { entry: ExerciseEntry };
   BodyEntry: { date: DateKey; entry: BodyEntry | null };
-  Memo: { date: DateKey };
+  Memo: { date?: DateKey };
   Photos: { date: DateKey; photos: readonly Photo[]; index: number };
   /** `isNewGoal` leaves the old goal's weight and date behind. */
   Profile: { isNewGoal: boolean } | undefined;

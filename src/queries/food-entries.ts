@@ -7,23 +7,9 @@ import {
   deleteFoodEntry,
   saveFoodEntries,
 } from '../core/entries/food-entry-store';
-import { mealtimeAt, mealtimeIn, type Mealtime } from '../core/periods/mealtime';
-import { findPeriod } from '../core/periods/period';
-import type { DateKey } from '../core/time/dates';
-import { useNowMin } from './device/clock';
+import { widenPeriod } from '../core/entries/widening-store';
 import { useDeferredWhileCovered } from './live/covered-screens';
 import { useWrite } from './live/diary';
-import { useSetup } from './setup';
-
-/** Where a food logged now goes. With `periodId` left out, the clock decides. */
-export function useMealtime(date: DateKey, periodId?: number | null): Mealtime {
-  const { periods } = useSetup();
-  const timeMin = useNowMin();
-
-  return periodId === undefined
-    ? mealtimeAt({ date, timeMin }, periods)
-    : mealtimeIn(findPeriod(periods, periodId), { date, timeMin });
-}
 
 type Ids = readonly number[];
 
@@ -66,3 +52,4 @@ export function useAddFoodEntries() {
 }
 
 export const useDeleteFoodEntry = () => useWrite(deleteFoodEntry);
+export const useWidenPeriod = () => useWrite(widenPeriod);

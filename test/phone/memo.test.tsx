@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { phonePhotoFiles } from '../../src/platform/photos/phone-photo-files';
@@ -87,6 +87,19 @@ test('even too long a text survives the app being ended in the background', asyn
   await restartOnTheDay();
 
   expect(await findText(text)).toBeOnTheScreen();
+});
+
+test('steady typing is saved as it goes, so a kill loses only the last second', async () => {
+  await openEditor();
+  const field = await screen.findByPlaceholderText(/./);
+
+  for (let length = 1; length <= 26; length += 1) {
+    fireEvent.changeText(field, 'あ'.repeat(length));
+    await act(() => jest.advanceTimersByTimeAsync(500));
+  }
+  await restartOnTheDay();
+
+  expect(await findText(/^あ{24,26}$/)).toBeOnTheScreen();
 });
 
 test('a memo that cannot be saved says why, and is not left without a question', async () => {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { dateToLog } from '../../core/alerts/alerts';
+import { forThePresent } from '../../core/periods/aim';
 import type { DayPeriod } from '../../core/periods/mealtime';
 import { findPeriod } from '../../core/periods/period';
 import { useServices } from '../../queries/device/services-context';
@@ -16,11 +17,9 @@ export function useTappedAlerts(navigation: ScreenProps<'Tabs'>['navigation']) {
     const period = findPeriod(periods, dayPeriod.periodId);
     if (!period) return;
 
-    navigation.push('AddFood', {
-      date: dateToLog(period, dayPeriod, clock.now(), settings.dayEndMin),
-      periodId: period.id,
-      endsOnLog: navigation.isFocused(),
-    });
+    const now = clock.now();
+    const date = dateToLog(period, dayPeriod, now, settings.dayEndMin);
+    navigation.push('AddFood', { aim: forThePresent({ date, periodId: period.id }, now) });
   });
 
   useEffect(

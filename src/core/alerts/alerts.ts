@@ -4,6 +4,7 @@ import {
   findPeriod,
   includesTime,
   isAfterMidnight,
+  wrapsMidnight,
   type Period,
   type TimeRange,
 } from '../periods/period';
@@ -16,7 +17,7 @@ import {
   type DateRange,
 } from '../time/dates';
 import { DAWN_MIN, diaryTimeOf, wallDateOf } from '../time/diary-time';
-import { MINUTES_PER_DAY, shiftTime, splitTime } from '../time/time-of-day';
+import { MINUTES_PER_DAY, splitTime } from '../time/time-of-day';
 
 /** iOS keeps this many pending notifications, and drops the rest without a word. */
 const MAX_ALERTS = 64;
@@ -27,9 +28,6 @@ interface PlannedAlert extends DayPeriod {
 }
 
 type Entry = Mealtime & { id: number };
-
-/** The default time of an alert: the minute after its period ends. */
-export const usualAlertMin = ({ endMin }: TimeRange) => shiftTime(endMin, 1);
 
 /** The days whose entries can silence an alert that is planned today. */
 export const alertRange = (today: DateKey): DateRange => ({
@@ -63,7 +61,7 @@ export function loggedPeriods(
     if (!period) return [];
     if (!includesTime(period, entry.timeMin)) return keyOf(entry);
 
-    const isLastNight = period.endMin < period.startMin && followsDaytime(entry, entries);
+    const isLastNight = wrapsMidnight(period) && followsDaytime(entry, entries);
     const wallDate = wallDateOf(entry, isLastNight ? DAWN_MIN : dayEndMin);
     return keyOf({ ...entry, date: dateOfRun(period, wallDate, entry.timeMin, dayEndMin) });
   });

@@ -1,4 +1,4 @@
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Database, Statements } from '../db/database';
 import type { Draft } from '../db/draft';
 import { jsonRows } from '../db/json-rows';
@@ -6,6 +6,8 @@ import { deleteRow, saveRow } from '../db/rows';
 import { attachBarcode, detachBarcode } from '../foods/barcode-store';
 import { HELPING_FIELDS, spreadPortion } from '../foods/portion-store';
 import type { DateKey, DateRange } from '../time/dates';
+import { DAWN_MIN } from '../time/diary-time';
+import { MINUTES_PER_DAY } from '../time/time-of-day';
 import type { FoodEntry } from './food-entry';
 
 export function selectFoodEntries(
@@ -23,8 +25,11 @@ export function selectFoodEntries(
   return jsonRows(db, entries);
 }
 
+/** Orders the entries of one day, with the small hours after the evening. */
+export const TIME_ORDER = raw(`(timeMin + ${MINUTES_PER_DAY - DAWN_MIN}) % ${MINUTES_PER_DAY}`);
+
 export const readFoodEntries = (db: Statements, { from, to }: DateRange) =>
-  selectFoodEntries(db, sql`date BETWEEN ${from} AND ${to}`, sql`date, timeMin, id`);
+  selectFoodEntries(db, sql`date BETWEEN ${from} AND ${to}`, sql`date, ${TIME_ORDER}, id`);
 
 /** Days in a row with food logged. Today adds to the run but, while it lasts, cannot break it. */
 export const readStreakDays = (db: Statements, today: DateKey) =>

@@ -3,7 +3,9 @@ import type { Food } from '../foods/food';
 import { kcalOf, usualServing, type Serving } from '../foods/serving';
 import { sum } from '../numbers/numbers';
 import type { DayPeriod, Mealtime } from '../periods/mealtime';
+import type { Period } from '../periods/period';
 import { addDays } from '../time/dates';
+import { DAWN_MIN } from '../time/diary-time';
 
 /** An amount of a food. It copies the name and portion, so editing the food does not alter it. */
 export interface Helping extends Serving {
@@ -40,6 +42,17 @@ export const intakeKcalOf = (servings: readonly Serving[]) => sum(servings.map(k
 /** A `periodId` of `null` is Other. */
 export const entriesIn = (entries: readonly FoodEntry[], periodId: number | null) =>
   entries.filter((entry) => entry.periodId === periodId);
+
+/** A day's periods, with Other (`null`) among them at the time of its last entry, if it has one. */
+export function periodsOfDay(entries: readonly FoodEntry[], periods: readonly Period[]) {
+  const last = entriesIn(entries, null).at(-1);
+  if (!last) return periods;
+
+  const isLater = ({ startMin }: Period) => last.timeMin >= DAWN_MIN && startMin > last.timeMin;
+  const at = periods.some(isLater) ? periods.findIndex(isLater) : periods.length;
+
+  return [...periods.slice(0, at), null, ...periods.slice(at)];
+}
 
 /** What "same as yesterday" logs: the helpings of that period on the day before. */
 export const sameAsYesterday = (entries: readonly FoodEntry[], { date, periodId }: DayPeriod) =>

@@ -60,11 +60,31 @@ export const inDayOrder = (periods: readonly Period[], dayEndMin: number) => [
   ...periods.filter((period) => isAfterMidnight(period, dayEndMin)),
 ];
 
-export const overlaps = (a: TimeRange, b: TimeRange) =>
-  includesTime(a, b.startMin) || includesTime(b, a.startMin);
+export const wrapsMidnight = ({ startMin, endMin }: TimeRange) => endMin < startMin;
 
+/** How far a time lies before or after a range. */
+export const minutesOutside = (range: TimeRange, timeMin: number) =>
+  includesTime(range, timeMin)
+    ? 0
+    : Math.min(shiftTime(timeMin, -range.endMin), shiftTime(range.startMin, -timeMin));
+
+/** People write 10:00–11:00 for a range that ends as the next begins, whereas 10:59 is a last minute. */
+const givesWayAt = ({ startMin, endMin }: TimeRange, timeMin: number) =>
+  timeMin === endMin && endMin !== startMin && endMin % 10 !== 9;
+
+export const startsInside = ({ startMin }: TimeRange, other: TimeRange) =>
+  includesTime(other, startMin) && !givesWayAt(other, startMin);
+
+export const overlaps = (a: TimeRange, b: TimeRange) => startsInside(a, b) || startsInside(b, a);
+
+/** The minute in which two periods meet belongs to the one that begins. */
 export const periodAt = (timeMin: number, periods: readonly Period[]) =>
-  periods.find((period) => includesTime(period, timeMin)) ?? null;
+  periods.find(({ startMin }) => startMin === timeMin) ??
+  periods.find((period) => includesTime(period, timeMin)) ??
+  null;
+
+export const nearestPeriod = (timeMin: number, periods: readonly Period[]) =>
+  [...periods].sort((a, b) => minutesOutside(a, timeMin) - minutesOutside(b, timeMin))[0] ?? null;
 
 /** A range for a new period: up to two hours of the last gap that follows another. */
 export function freeRange(periods: readonly Period[]): TimeRange {

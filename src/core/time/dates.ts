@@ -22,6 +22,9 @@ export interface DateRange {
 /** The days that the diary can show. The table of holidays ends with 2050. */
 export const DIARY_RANGE: DateRange = { from: '2000-01-01', to: '2050-12-31' };
 
+/** Wider, so that it takes in whatever was logged under a wrong clock. */
+export const ALL_DATES: DateRange = { from: '0001-01-01', to: '9999-12-31' };
+
 export const dateKeyOf = (instant: Date): DateKey => formatISO(instant, { representation: 'date' });
 
 /** The start of that day or month in the device's time zone. */

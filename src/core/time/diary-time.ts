@@ -13,6 +13,10 @@ export const MIDNIGHT = 0;
 /** The small hours last until then, so it is the latest that a day can end. */
 export const DAWN_MIN = atTime(5, 0);
 
+/** Whether a new day has begun on the diary, though it may not feel so yet. */
+export const isBeforeDawn = (timeMin: number, dayEndMin: number) =>
+  dayEndMin <= timeMin && timeMin < DAWN_MIN;
+
 /** The diary's day for a date and a time on the wall. Until the day ends, that is the date before. */
 export const diaryDateAt = (wallDate: DateKey, timeMin: number, dayEndMin: number) =>
   timeMin < dayEndMin ? addDays(wallDate, -1) : wallDate;

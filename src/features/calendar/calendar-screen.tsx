@@ -48,7 +48,7 @@ export function CalendarScreen() {
     setIsJumping(false);
   }
 
-  const scan = () => navigation.navigate('Scan', { returnTo: { date: today, endsOnLog: true } });
+  const scan = () => navigation.navigate('Scan', { returnTo: {} });
 
   const header = (
     <HeaderBar

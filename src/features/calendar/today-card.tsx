@@ -31,7 +31,7 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
   const day = log && summarizeDay(log, dieter.goals);
   const balanceKcal = day ? Math.abs(day.remainingKcal) : null;
   const weighIn = () => navigation.navigate('BodyEntry', { date: today, entry: log?.body ?? null });
-  const addFood = () => navigation.navigate('AddFood', { date: today, endsOnLog: true });
+  const addFood = () => navigation.navigate('AddFood', {});
 
   const words = (
     <Text

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
+import { useAimAt } from '../../queries/aims';
 import { useDay } from '../../queries/days';
 import { useChosenDate } from '../../queries/device/clock';
 import { Button } from '../../ui/controls/button';
@@ -38,20 +39,21 @@ export function DayActions({ date }: { date: DateKey }) {
   const navigation = useNavigation();
   const weighIn = useOpenBodyEntry(useDay(date).data);
   const chosenDate = useChosenDate(date);
-  const addExercise = () => navigation.navigate('AddExercise', { date: chosenDate });
-  const open = (screen: 'Memo' | 'AddFood') => navigation.navigate(screen, { date });
+  const aimAt = useAimAt();
+  const open = (screen: 'Memo' | 'AddExercise') =>
+    navigation.navigate(screen, { date: chosenDate });
 
   return (
     <Row gap="sm" align="stretch">
       <SideAction icon="memo" label={t.memo.write} onPress={() => open('Memo')} />
       {weighIn && <SideAction icon="weight" label={t.body.add} onPress={weighIn} />}
-      <SideAction icon="exercise" label={t.exercise.add} onPress={addExercise} />
+      <SideAction icon="exercise" label={t.exercise.add} onPress={() => open('AddExercise')} />
       <Button
         grow
         icon="add"
         label={t.food.add}
         shortLabel={t.day.actions.food}
-        onPress={() => open('AddFood')}
+        onPress={() => navigation.navigate('AddFood', { aim: aimAt(date) })}
       />
     </Row>
   );

@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isBlank, summarizeDay, type DayLog } from '../../core/days/day';
-import { intakeKcalOf, type FoodEntry } from '../../core/entries/food-entry';
+import { intakeKcalOf, periodsOfDay, type FoodEntry } from '../../core/entries/food-entry';
 import type { DateKey } from '../../core/time/dates';
 import { formatKcal } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
@@ -56,8 +56,7 @@ function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) 
 
   // The first render has only what is in view, so that the screen opens sooner.
   const isWhole = useDeferredValue(true, false);
-  const hasOther = log.foods.some(({ periodId }) => periodId === null);
-  const cards = hasOther ? [...periods, null] : periods;
+  const cards = periodsOfDay(log.foods, periods);
   const memoCard = log.memo && <MemoCard memo={log.memo} />;
 
   return (

@@ -1,39 +1,37 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Mealtime } from '../../core/periods/mealtime';
 import { findPeriod } from '../../core/periods/period';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { periodName, periodOptions } from '../../i18n/names';
+import { periodName } from '../../i18n/names';
+import { useDayName } from '../../parts/days/use-day-name';
+import type { Aiming } from '../../queries/aims';
+import { useToday } from '../../queries/device/clock';
 import { useSetup } from '../../queries/setup';
-import { ChipGroup } from '../../ui/controls/chip-group';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { BackButton, HeaderBar } from '../../ui/layout/header';
 import { BAR_TEXT } from '../../ui/layout/large-text';
 import { Row } from '../../ui/layout/layout';
-import { Sheet, SheetBody } from '../../ui/overlays/sheet';
-import { Caption, Text } from '../../ui/text/text';
+import { Text } from '../../ui/text/text';
 import { TOUCH_SIZE } from '../../ui/theme/tokens';
+import { AimSheet } from './aim-sheet';
 
 interface AddFoodHeaderProps {
-  mealtime: Mealtime;
-  onChoosePeriod: (periodId: number | null) => void;
+  aiming: Aiming;
   onScan: () => void;
 }
 
 /** Says where a ＋ will put its food, and lets that be changed. */
-export function AddFoodHeader({ mealtime, onChoosePeriod, onScan }: AddFoodHeaderProps) {
+export function AddFoodHeader({ aiming, onScan }: AddFoodHeaderProps) {
+  const { date, periodId } = aiming.mealtime;
   const t = useMessages();
   const { periods } = useSetup();
   const [isChoosing, setIsChoosing] = useState(false);
-  const name = periodName(findPeriod(periods, mealtime.periodId), t);
-
-  function choose(periodId: number | null) {
-    onChoosePeriod(periodId);
-    setIsChoosing(false);
-  }
+  const name = periodName(findPeriod(periods, periodId), t);
+  const dayName = useDayName(date);
+  const isToday = date === useToday();
 
   return (
     <HeaderBar
@@ -41,7 +39,7 @@ export function AddFoodHeader({ mealtime, onChoosePeriod, onScan }: AddFoodHeade
       trailing={<IconButton icon="barcode" size={44} label={t.barcode.scan} onPress={onScan} />}
     >
       <Touchable
-        label={joinSpoken(t.food.period, name, t.dates.day(mealtime.date))}
+        label={joinSpoken(t.food.period, name, dayName)}
         onPress={() => setIsChoosing(true)}
         style={styles.title}
       >
@@ -51,21 +49,17 @@ export function AddFoodHeader({ mealtime, onChoosePeriod, onScan }: AddFoodHeade
           </Text>
           <Icon name="down" size={14} color="muted" />
         </Row>
-        <Caption {...BAR_TEXT}>{t.dates.day(mealtime.date)}</Caption>
+        <Text
+          {...BAR_TEXT}
+          variant="caption"
+          bold={!isToday}
+          color={isToday ? 'muted' : 'accentText'}
+        >
+          {dayName}
+        </Text>
       </Touchable>
 
-      {isChoosing && (
-        <Sheet title={t.food.period} onClose={() => setIsChoosing(false)}>
-          <SheetBody>
-            <ChipGroup
-              label={t.food.period}
-              options={periodOptions(periods, t)}
-              value={mealtime.periodId}
-              onChange={choose}
-            />
-          </SheetBody>
-        </Sheet>
-      )}
+      {isChoosing && <AimSheet aiming={aiming} onClose={() => setIsChoosing(false)} />}
     </HeaderBar>
   );
 }

@@ -3,35 +3,38 @@ import type { ScreenProps } from '../../app/routes';
 import type { Draft } from '../../core/db/draft';
 import { entryOf, type FoodEntry, type Helping } from '../../core/entries/food-entry';
 import { plainOffer, type Choice } from '../../core/offers/offer';
+import { BY_THE_CLOCK } from '../../core/periods/aim';
 import { findPeriod } from '../../core/periods/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
-import { useMealtime } from '../../queries/food-entries';
+import { useLeaveForDay } from '../../parts/days/use-leave-for-day';
+import { useAiming } from '../../queries/aims';
 import { useSetup } from '../../queries/setup';
 import type { SearchFieldHandle } from '../../ui/controls/search-field';
 import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
 import { useUnfinishedWork } from '../../ui/forms/unfinished-work';
-import { useLeave } from '../../ui/forms/use-leave';
 import { Screen } from '../../ui/layout/screen';
 import { useToast } from '../../ui/overlays/toast';
 import { AddFoodHeader } from './add-food-header';
 import { AdditionsTray } from './additions-tray';
+import { AimOffers } from './aim-offers';
 import { FoodBrowser } from './browser/food-browser';
 import { LogFoodSheet } from './log-food-sheet';
 import { LogMealSheet } from './log-meal-sheet';
 import { UnknownBarcode } from './unknown-barcode';
-import { AdditionsContext, foodsKey, useAdditions } from './use-additions';
+import { AdditionsContext, additionsOn, foodsKey, useAdditions } from './use-additions';
 
 export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'AddFood'>) {
-  const { date, periodId, endsOnLog, openFood, barcode } = params;
+  const { aim = BY_THE_CLOCK, openFood, barcode } = params;
   const t = useMessages();
   const toast = useToast();
-  const showLog = () => navigation.popTo('Tabs', { screen: 'Log', params: {} });
-  const showDay = endsOnLog ? showLog : () => navigation.goBack();
-  const leave = useLeave(showDay);
+  const leaveFor = useLeaveForDay();
   const { periods } = useSetup();
-  const mealtime = useMealtime(date, periodId);
+  const aiming = useAiming(aim, (next) => navigation.setParams({ aim: next }));
+  const { mealtime } = aiming;
+  const { date, periodId } = mealtime;
   const { additions, add, undoLast } = useAdditions();
+  const latest = additions.at(-1);
   const once = useOnceAtATime();
   const search = useRef<SearchFieldHandle>(null);
   const [tapped, setTapped] = useState<Choice>();
@@ -59,8 +62,8 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
       // Clears the search after the tray is drawn, unless the user has begun typing the next food.
       if (query && query === search.current?.query) startTransition(search.current.clear);
     } else {
-      const period = findPeriod(periods, entries[0]?.periodId ?? null);
-      leave.saved(t.food.logged(name, periodName(period, t)));
+      const [saved = mealtime] = entries;
+      leaveFor(saved.date, t.food.logged(name, periodName(findPeriod(periods, saved.periodId), t)));
     }
   }
 
@@ -73,27 +76,32 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
     <Screen
       header={
         <AddFoodHeader
-          mealtime={mealtime}
-          onChoosePeriod={(id) => navigation.setParams({ periodId: id })}
+          aiming={aiming}
           onScan={() => navigation.navigate('Scan', { returnTo: params })}
         />
       }
       footer={
-        additions.length > 0 ? (
-          <AdditionsTray additions={additions} onUndo={undoLast} onDone={showDay} />
-        ) : undefined
+        latest && (
+          <AdditionsTray
+            additions={additionsOn(latest.date, additions)}
+            otherDay={latest.date === date ? undefined : latest.date}
+            onUndo={undoLast}
+            onDone={() => leaveFor(latest.date)}
+          />
+        )
       }
     >
+      <AimOffers aiming={aiming} />
       {unknownBarcode && (
         <UnknownBarcode
           onCreate={() => navigation.navigate('CustomFood', { name: '', returnTo: params })}
           onCancel={forgetScan}
         />
       )}
-      <AdditionsContext value={additions}>
+      <AdditionsContext value={additionsOn(date, additions)}>
         <FoodBrowser
           searchRef={search}
-          dayPeriod={{ date, periodId: mealtime.periodId }}
+          dayPeriod={{ date, periodId }}
           isFoodsOnly={unknownBarcode !== undefined}
           onOpen={setTapped}
           onAdd={log}
@@ -104,7 +112,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
       {opened?.kind === 'food' && (
         <LogFoodSheet
           offer={opened}
-          mealtime={mealtime}
+          aiming={aiming}
           onWrongScan={
             barcode && openFood ? () => navigation.setParams({ openFood: undefined }) : undefined
           }
@@ -112,7 +120,9 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
           onClose={closeSheet}
         />
       )}
-      {opened?.kind === 'meal' && <LogMealSheet offer={opened} onAdd={log} onClose={closeSheet} />}
+      {opened?.kind === 'meal' && (
+        <LogMealSheet offer={opened} mealtime={mealtime} onAdd={log} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
 import { StyleSheet } from 'react-native';
+import type { DateKey } from '../../core/time/dates';
+import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { tallyText } from '../../i18n/names';
 import { Button } from '../../ui/controls/button';
@@ -12,13 +14,15 @@ import type { Addition } from './use-additions';
 
 interface AdditionsTrayProps {
   additions: readonly Addition[];
+  /** Their day, if the screen has since moved on to another. */
+  otherDay?: DateKey;
   /** Removes the latest addition. Calling it again removes the one before. */
   onUndo: () => void;
   onDone: () => void;
 }
 
 /** Stays above the keyboard, where a toast would cover the next row's ＋. */
-export function AdditionsTray({ additions, onUndo, onDone }: AdditionsTrayProps) {
+export function AdditionsTray({ additions, otherDay, onUndo, onDone }: AdditionsTrayProps) {
   const t = useMessages();
   const helpings = additions.flatMap((addition) => addition.helpings);
   const latest = t.food.added(additions.at(-1)?.name ?? '');
@@ -30,7 +34,9 @@ export function AdditionsTray({ additions, onUndo, onDone }: AdditionsTrayProps)
         <Text {...BAR_TEXT} variant="label" bold numberOfLines={1}>
           {latest}
         </Text>
-        <Caption {...BAR_TEXT}>{tallyText(helpings, t)}</Caption>
+        <Caption {...BAR_TEXT}>
+          {joinDetails(otherDay && t.dates.monthAndDay(otherDay), tallyText(helpings, t))}
+        </Caption>
       </Column>
       <Chip label={t.common.undo} onPress={onUndo} />
       <Column style={styles.done}>

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { isBareKcal } from '../../core/entries/bare-kcal';
-import { mealtimeAt } from '../../core/periods/mealtime';
+import { editedMealtime, type Mealtime } from '../../core/periods/mealtime';
 import { DIARY_RANGE } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { ServingFields } from '../../parts/foods/serving-fields';
@@ -15,7 +16,7 @@ import { useLeave } from '../../ui/forms/use-leave';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/layout';
 import { TitleBlock } from '../../ui/layout/title-block';
-import { PeriodAndGroupFields } from './period-and-group-fields';
+import { GroupField, PeriodField } from './entry-fields';
 import { useEntryForm } from './use-entry-form';
 
 export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
@@ -33,9 +34,12 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
   });
   const remove = async () => leave.deleted(entry.name, await deleteEntry(entry.id));
 
-  function changeTime(timeMin: number) {
-    const mealtime = mealtimeAt({ date: form.values.date, timeMin }, periods);
-    form.change({ ...mealtime, ownTimeMin: timeMin });
+  const [given, setGiven] = useState<Partial<Mealtime>>({});
+
+  function give(more: Partial<Mealtime>) {
+    const all = { ...given, ...more };
+    setGiven(all);
+    form.change(editedMealtime(entry, all, periods));
   }
 
   return (
@@ -54,13 +58,23 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
       <Card>
         <Row wrap gap="md">
           <Column style={styles.date}>
-            <DateField label={t.dates.date} range={DIARY_RANGE} {...form.field('date')} />
+            <DateField
+              label={t.dates.date}
+              range={DIARY_RANGE}
+              value={form.values.date}
+              onChange={(date) => give({ date })}
+            />
           </Column>
           <Column style={styles.time}>
-            <TimeField label={t.dates.time} value={form.values.timeMin} onChange={changeTime} />
+            <TimeField
+              label={t.dates.time}
+              value={form.values.timeMin}
+              onChange={(timeMin) => give({ timeMin })}
+            />
           </Column>
         </Row>
-        <PeriodAndGroupFields form={form} />
+        <PeriodField value={form.values.periodId} onChange={(periodId) => give({ periodId })} />
+        <GroupField {...form.field('groupId')} />
       </Card>
     </FormScreen>
   );

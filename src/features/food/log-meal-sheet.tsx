@@ -1,9 +1,11 @@
 import { kcalOf } from '../../core/foods/serving';
 import type { MealOffer } from '../../core/offers/offer';
+import type { Mealtime } from '../../core/periods/mealtime';
 import { useMessages } from '../../i18n/language-context';
 import { choiceName, helpingText, tallyText } from '../../i18n/names';
 import { Kcal } from '../../parts/foods/kcal';
 import { NutrientTotals } from '../../parts/foods/nutrient-totals';
+import { MealtimeLine } from '../../parts/periods/mealtime-line';
 import { Button } from '../../ui/controls/button';
 import { ButtonRow } from '../../ui/controls/button-row';
 import { Column, Row } from '../../ui/layout/layout';
@@ -13,10 +15,11 @@ import type { ChoiceHandlers } from './browser/choice-row';
 
 interface LogMealSheetProps extends Pick<ChoiceHandlers, 'onAdd'> {
   offer: MealOffer;
+  mealtime: Mealtime;
   onClose: () => void;
 }
 
-export function LogMealSheet({ offer, onAdd, onClose }: LogMealSheetProps) {
+export function LogMealSheet({ offer, mealtime, onAdd, onClose }: LogMealSheetProps) {
   const t = useMessages();
   const { helpings } = offer;
   const name = choiceName(offer, t);
@@ -27,10 +30,13 @@ export function LogMealSheet({ offer, onAdd, onClose }: LogMealSheetProps) {
   }
 
   const footer = (
-    <ButtonRow>
-      <Button emphasis="soft" label={t.food.logAndAddMore} onPress={() => log(true)} />
-      <Button label={t.common.log} onPress={() => log(false)} />
-    </ButtonRow>
+    <>
+      <MealtimeLine mealtime={mealtime} />
+      <ButtonRow>
+        <Button emphasis="soft" label={t.food.logAndAddMore} onPress={() => log(true)} />
+        <Button label={t.common.log} onPress={() => log(false)} />
+      </ButtonRow>
+    </>
   );
 
   return (

@@ -1,15 +1,21 @@
 import { createContext, use, useState } from 'react';
 import type { Draft } from '../../core/db/draft';
 import type { FoodEntry, Helping } from '../../core/entries/food-entry';
+import type { DateKey } from '../../core/time/dates';
 import { useAddFoodEntries } from '../../queries/food-entries';
 import { useToast } from '../../ui/overlays/toast';
 
 /** A food, or a whole meal, that was logged in this visit to Add Food. */
 export interface Addition {
   name: string;
+  date: DateKey;
   helpings: readonly Helping[];
   undo: () => Promise<void>;
 }
+
+/** A visit can outlast its day. */
+export const additionsOn = (date: DateKey, additions: readonly Addition[]) =>
+  additions.filter((addition) => addition.date === date);
 
 export const foodsKey = (helpings: readonly Helping[]) =>
   helpings.map(({ foodId }) => foodId).join();
@@ -27,7 +33,8 @@ export function useAdditions() {
 
   async function add(name: string, entries: readonly Draft<FoodEntry>[], barcode?: string) {
     const undo = await addEntries(entries, barcode);
-    setAdditions((earlier) => [...earlier, { name, helpings: entries, undo }]);
+    const date = entries[0]?.date;
+    if (date) setAdditions((earlier) => [...earlier, { name, date, helpings: entries, undo }]);
   }
 
   function undoLast() {

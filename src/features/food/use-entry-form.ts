@@ -34,8 +34,6 @@ export function useEntryForm(
       ...entry,
       ...servingValues(entry),
       kcal: numberText(entry.portion.kcal),
-      // The time before a choice of period moved it, kept so that the choice can be taken back.
-      ownTimeMin: entry.timeMin,
     },
     schema: periodAndGroupSchema.and(
       isBareKcal(entry) ? bareKcalSchema(entry, t) : servingSchema(t),

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import { emptyMemo, isEmptyNote, MEMO_MAX_LENGTH, type Memo } from '../../core/memos/memo';
 import { formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { useDayName } from '../../parts/days/use-day-name';
+import { useLeaveForDay } from '../../parts/days/use-leave-for-day';
 import { useDay } from '../../queries/days';
+import { useLoggingDate } from '../../queries/device/clock';
 import { IconButton } from '../../ui/controls/icon-button';
 import { FormLayout } from '../../ui/forms/form-layout';
 import { SubmitButton } from '../../ui/forms/submit-button';
@@ -20,11 +23,13 @@ import { PhotosField } from './photos-field';
 import { useNoteDraft } from './use-note-draft';
 import { useSaveOnLeaving } from './use-save-on-leaving';
 
-function MemoEditor({ memo }: { memo: Memo }) {
+function MemoEditor({ memo, onBegin }: { memo: Memo; onBegin: () => void }) {
   const t = useMessages();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
+  const dayName = useDayName(memo.date);
+  const leaveFor = useLeaveForDay();
   const draft = useNoteDraft(memo);
   useSaveOnLeaving(draft);
   // The icons are drawn in a second render, so that the text field shows sooner.
@@ -33,12 +38,16 @@ function MemoEditor({ memo }: { memo: Memo }) {
   const isEmpty = isEmptyNote(draft.note) && memo.photos.length === 0;
   const close = () => navigation.isFocused() && navigation.goBack();
 
+  const begin = useEffectEvent(onBegin);
+  useEffect(() => {
+    if (!isEmpty) begin();
+  }, [isEmpty]);
+
   async function finish() {
     if (isEmpty || draft.isTooLong) {
       close();
     } else if (await draft.save()) {
-      close();
-      toast.saved(t.common.saved);
+      leaveFor(memo.date, t.common.saved);
     }
   }
 
@@ -57,9 +66,7 @@ function MemoEditor({ memo }: { memo: Memo }) {
 
   return (
     <FormLayout
-      header={
-        <Header title={t.memo.title} subtitle={t.dates.day(memo.date)} trailing={deleteButton} />
-      }
+      header={<Header title={t.memo.title} subtitle={dayName} trailing={deleteButton} />}
       footer={
         <SubmitButton label={t.memo.done} form={{ problem: draft.problem, submit: finish }} />
       }
@@ -80,7 +87,7 @@ function MemoEditor({ memo }: { memo: Memo }) {
         </Column>
       </Card>
       <Card>
-        <PhotosField date={memo.date} photos={memo.photos} />
+        <PhotosField date={memo.date} photos={memo.photos} onPick={onBegin} />
       </Card>
       {isWhole && (
         <Card>
@@ -91,9 +98,13 @@ function MemoEditor({ memo }: { memo: Memo }) {
   );
 }
 
-/** It opens over its day, which is therefore loaded already. */
-export function MemoScreen({ route }: ScreenProps<'Memo'>) {
-  const { data: log } = useDay(route.params.date);
+/** Opened for today, it follows the clock only while it is blank. What is begun stays on its day. */
+export function MemoScreen({ route, navigation }: ScreenProps<'Memo'>) {
+  const date = useLoggingDate(route.params.date);
+  const { data: log } = useDay(date);
+  if (log?.date !== date) return null;
 
-  return log && <MemoEditor key={log.date} memo={log.memo ?? emptyMemo(log.date)} />;
+  const keepDay = () => navigation.setParams({ date });
+
+  return <MemoEditor key={date} memo={log.memo ?? emptyMemo(date)} onBegin={keepDay} />;
 }

@@ -20,7 +20,12 @@ const SOURCES = [
   { source: 'library', icon: 'photo' },
 ] as const;
 
-export function PhotosField({ date, photos }: Pick<Memo, 'date' | 'photos'>) {
+interface PhotosFieldProps extends Pick<Memo, 'date' | 'photos'> {
+  /** Called as the camera or the library opens. */
+  onPick: () => void;
+}
+
+export function PhotosField({ date, photos, onPick }: PhotosFieldProps) {
   const t = useMessages();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -58,7 +63,10 @@ export function PhotosField({ date, photos }: Pick<Memo, 'date' | 'photos'>) {
                   icon={icon}
                   label={t.memo.addFrom[source]}
                   shortLabel={t.memo.sources[source]}
-                  onPress={() => addFrom(source)}
+                  onPress={() => {
+                    onPick();
+                    return addFrom(source);
+                  }}
                 />
               ))}
             </ButtonRow>

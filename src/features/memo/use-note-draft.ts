@@ -6,11 +6,11 @@ import { useMessages } from '../../i18n/language-context';
 import { useAppStateChange } from '../../queries/device/app-state';
 import { useDeleteMemo, useSaveMemoNote } from '../../queries/memos';
 
-const PAUSE_MS = 1000;
+const SAVE_EVERY_MS = 1000;
 
 export type NoteDraft = ReturnType<typeof useNoteDraft>;
 
-/** A memo's text and icons while they are edited. They are saved at each pause. */
+/** A memo's text and icons while they are edited. They are saved each second, with no wait for a pause. */
 export function useNoteDraft(initial: MemoNote) {
   const t = useMessages();
   const saveNote = useSaveMemoNote();
@@ -52,12 +52,14 @@ export function useNoteDraft(initial: MemoNote) {
 
   const saveNow = useEffectEvent(() => void save());
 
-  useEffect(() => {
-    if (isTooLong) return;
+  const isDue = note !== savedNote && !isTooLong;
 
-    const timer = setTimeout(() => saveNow(), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [note, isTooLong]);
+  useEffect(() => {
+    if (!isDue) return;
+
+    const timer = setInterval(() => saveNow(), SAVE_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [isDue]);
 
   // The system may end an app that is out of sight, so then even too long a text is kept.
   useAppStateChange(() => save());

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { SWATCHES } from '../../core/appearance/swatches';
 import type { Draft } from '../../core/db/draft';
 import {
-  includesTime,
   overlaps,
   PERIOD_NAME_MAX_LENGTH,
+  startsInside,
   type Period,
 } from '../../core/periods/period';
 import { periodName } from '../../i18n/names';
@@ -24,10 +24,12 @@ export function periodSchema(period: Period | undefined, others: readonly Period
       color: z.enum(SWATCHES),
     })
     .superRefine((range, context) => {
+      if (range.startMin === range.endMin) return refuse(context, 'endMin', t.periods.noLength);
+
       const other = others.find((each) => overlaps(each, range));
       if (!other) return;
 
-      const field = includesTime(other, range.startMin) ? 'startMin' : 'endMin';
+      const field = startsInside(range, other) ? 'startMin' : 'endMin';
       refuse(context, field, t.periods.overlaps(periodName(other, t)));
     })
     .transform(({ name, ...rest }): Draft<Period> => {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import { freeSwatch } from '../../core/appearance/swatches';
-import { freeRange } from '../../core/periods/period';
+import { freeRange, wrapsMidnight, type TimeRange } from '../../core/periods/period';
+import { withRange } from '../../core/periods/range-changes';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
 import { AlertCard } from '../../parts/alerts/alert-card';
@@ -46,18 +47,23 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>) {
     question: { title: t.common.deleteTitle(name), body: t.periods.deleteBody },
     run: () => deletePeriod(period.id).then(() => leave.deleted(name)),
   };
-  const wrapsMidnight = form.values.endMin < form.values.startMin;
+  const changeRange = (change: Partial<TimeRange>) => form.change(withRange(form.values, change));
 
   return (
     <FormScreen title={period ? t.periods.edit : t.periods.add} form={form} deletion={deletion}>
       <Card>
         <TextField label={t.common.name} autoFocus={!period} {...form.field('name')} />
         <FieldPairs>
-          <TimeField label={t.periods.start} {...form.field('startMin')} />
+          <TimeField
+            label={t.periods.start}
+            {...form.field('startMin')}
+            onChange={(startMin) => changeRange({ startMin })}
+          />
           <TimeField
             label={t.periods.end}
-            hint={wrapsMidnight ? t.periods.wraps : undefined}
+            hint={wrapsMidnight(form.values) ? t.periods.wraps : undefined}
             {...form.field('endMin')}
+            onChange={(endMin) => changeRange({ endMin })}
           />
         </FieldPairs>
         {period && <Caption>{t.periods.rangeHint}</Caption>}

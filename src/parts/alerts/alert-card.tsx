@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { usualAlertMin } from '../../core/alerts/alerts';
 import type { Swatch } from '../../core/appearance/swatches';
 import type { TimeRange } from '../../core/periods/period';
+import { usualAlertMin } from '../../core/periods/range-changes';
 import { useMessages } from '../../i18n/language-context';
 import { useAlertPermission } from '../../queries/alerts';
 import { useServices } from '../../queries/device/services-context';

@@ -31,7 +31,8 @@ function watchClock(clock: Clock, onTick: () => void) {
   };
 }
 
-function useClock<Reading>(read: (now: Date) => Reading): Reading {
+/** Draws again only when the reading changes. */
+export function useClock<Reading>(read: (now: Date) => Reading): Reading {
   const { clock } = useServices();
   const subscribe = useCallback((onTick: () => void) => watchClock(clock, onTick), [clock]);
 

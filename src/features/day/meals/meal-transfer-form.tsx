@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { entryOf, type FoodEntry } from '../../../core/entries/food-entry';
-import { mealtimeIn, type DayPeriod } from '../../../core/periods/mealtime';
+import { editedMealtime, type DayPeriod } from '../../../core/periods/mealtime';
 import { findPeriod } from '../../../core/periods/period';
 import { addDays, DIARY_RANGE } from '../../../core/time/dates';
 import { useMessages } from '../../../i18n/language-context';
@@ -32,10 +32,8 @@ export function MealTransferForm({ transfer, from, entries, onClose }: MealTrans
   const addEntries = useAddFoodEntries();
   const saveEntries = useSaveFoodEntries();
 
-  async function carryTo({ date, periodId }: DayPeriod) {
-    const period = findPeriod(periods, periodId);
-    const carried = (entry: FoodEntry) =>
-      entryOf(entry, mealtimeIn(period, { date, timeMin: entry.timeMin }));
+  async function carryTo(to: DayPeriod) {
+    const carried = (entry: FoodEntry) => entryOf(entry, editedMealtime(entry, to, periods));
     if (transfer === 'copy') return addEntries(entries.map(carried));
 
     await saveEntries(entries.map((entry) => ({ ...carried(entry), id: entry.id })));

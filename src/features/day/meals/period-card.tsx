@@ -2,15 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { DayLog } from '../../../core/days/day';
 import { entriesIn, intakeKcalOf } from '../../../core/entries/food-entry';
-import type { Period } from '../../../core/periods/period';
+import { wrapsMidnight, type Period } from '../../../core/periods/period';
 import { formatTimeRange } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { periodName } from '../../../i18n/names';
+import { useAimAt } from '../../../queries/aims';
 import { SwatchDot } from '../../../ui/text/swatch-dot';
 import { DayCard } from '../day-card';
 import { FoodEntryRow } from './food-entry-row';
 import { MealMenu } from './meal-menu';
 import { SameAsYesterday } from './same-as-yesterday';
+import { SortingOffers } from './sorting-offers';
 
 interface PeriodCardProps {
   log: DayLog;
@@ -22,12 +24,13 @@ interface PeriodCardProps {
 export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
   const t = useMessages();
   const navigation = useNavigation();
+  const aimAt = useAimAt();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const periodId = period?.id ?? null;
   const dayPeriod = { date: log.date, periodId };
   const name = periodName(period, t);
-  const add = () => navigation.navigate('AddFood', dayPeriod);
+  const add = () => navigation.navigate('AddFood', { aim: aimAt(log.date, periodId) });
   const menu = { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) };
   const entries = entriesIn(log.foods, periodId);
   const isEmpty = entries.length === 0;
@@ -45,6 +48,7 @@ export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
         <FoodEntryRow key={entry.id} entry={entry} isNew={unseenIds.includes(entry.id)} />
       ))}
       {isEmpty && <SameAsYesterday {...dayPeriod} />}
+      {(!period || wrapsMidnight(period)) && <SortingOffers date={log.date} entries={entries} />}
       {isMenuOpen && (
         <MealMenu
           title={name}
