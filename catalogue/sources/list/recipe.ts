@@ -1,6 +1,6 @@
 import { sum } from '../../../src/core/numbers/numbers';
 import {
-  BASIC_NUTRIENTS,
+  isKnownForDish,
   knownFigures,
   type NutrientKey,
   type Nutrients,
@@ -13,12 +13,6 @@ const FRYING_OIL = 'vegetable-oil';
 
 /** No way of cooking drives off more than half of a dish's weight, so less than this is a typo. */
 const MIN_YIELD = 0.5;
-
-/**
- * The tables leave a nutrient unmeasured where they expect next to none, as with the fibre of stock or
- * mirin. Such ingredients may give this much of a dish's energy before the dish's figure is unknown.
- */
-const MAX_UNMEASURED_SHARE = 0.15;
 
 function partsOf({ ingredientsG, absorbedOilG }: Recipe): [key: string, grams: number][] {
   const ingredients = Object.entries(ingredientsG);
@@ -61,8 +55,8 @@ export function per100gOf(
     if (key === 'alcoholG' && !mixedDrink) return 0;
 
     const unmeasured = parts.filter((part) => !(key in part.per100g));
-    const allowedKcal = BASIC_NUTRIENTS.includes(key) ? 0 : kcalOf(parts) * MAX_UNMEASURED_SHARE;
-    return unmeasured.length === 0 || kcalOf(unmeasured) < allowedKcal ? blend(key) : null;
+    const knownPercent = 100 * (1 - kcalOf(unmeasured) / kcalOf(parts));
+    return unmeasured.length === 0 || isKnownForDish(key, knownPercent) ? blend(key) : null;
   }
 
   return { kcal: blend('kcal'), ...knownFigures(figureOf) };

@@ -1,4 +1,4 @@
-import { clamp, roundTo, sum, type NumberRange } from '../numbers/numbers';
+import { clamp, roundTo, type NumberRange } from '../numbers/numbers';
 import type { NutrientKey } from '../nutrients/nutrients';
 import { isBareWeight, type Food, type Portion } from './food';
 
@@ -16,7 +16,7 @@ export interface Serving {
   quantity: number;
 }
 
-function portionCount({ portion, unit, quantity }: Serving): number {
+export function portionCount({ portion, unit, quantity }: Serving): number {
   if (unit === 'portion') return quantity;
   if (portion.grams === null) throw new Error('A portion with no weight cannot be served in grams');
 
@@ -31,17 +31,6 @@ export const kcalOf = (serving: Serving) =>
 export function nutrientIn(serving: Serving, key: NutrientKey): number | null {
   const figure = serving.portion[key];
   return figure === undefined ? null : figure * portionCount(serving);
-}
-
-/**
- * The `amount` is the sum of what is known, or `null` when nothing is. It `isPartial` if some of the
- * foods have no figure, so that the true total may be higher.
- */
-export function totalNutrient(servings: readonly Serving[], key: NutrientKey) {
-  const known = servings.map((each) => nutrientIn(each, key)).filter((amount) => amount !== null);
-  if (known.length === 0) return { amount: null, isPartial: false };
-
-  return { amount: sum(known), isPartial: known.length < servings.length };
 }
 
 export function gramsOf({ portion, unit, quantity }: Serving): number | null {

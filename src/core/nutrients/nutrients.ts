@@ -98,3 +98,10 @@ export const saltOfSodium = (sodiumMg: number | null) =>
 /** 糖質. The two are measured by different methods, so a seaweed's fibre can exceed its carbohydrate. */
 export const netCarbOf = (carbG: number, fibreG: number) =>
   Math.max(0, roundTo(carbG - fibreG, RANGES.g.decimals));
+
+/**
+ * The tables leave a nutrient unmeasured where they expect next to none, as with the fibre of stock or
+ * mirin. So a dish keeps a further nutrient's figure when nearly all of its energy has one.
+ */
+export const isKnownForDish = (key: NutrientKey, knownPercent: number) =>
+  !BASIC_NUTRIENTS.includes(key) && knownPercent > 85;

@@ -1,8 +1,8 @@
 import { intakeKcalOf, type Helping } from '../entries/food-entry';
+import { amountIn, totalNutrient } from '../entries/nutrient-total';
 import { OWN_PORTION_ID, userFood, type Portion } from '../foods/food';
-import { totalNutrient } from '../foods/serving';
 import { roundTo, type NumberRange } from '../numbers/numbers';
-import { knownFigures } from '../nutrients/nutrients';
+import { isKnownForDish, knownFigures, type NutrientKey } from '../nutrients/nutrients';
 
 export const DISH_SERVINGS: NumberRange = { min: 1, max: 50, decimals: 1 };
 export const DISH_GRAMS: NumberRange = { min: 10, max: 20_000, decimals: 1 };
@@ -21,7 +21,20 @@ export interface FoodSet {
 export const kindOfSet = ({ servings }: Pick<FoodSet, 'servings'>) =>
   servings === null ? 'meal' : 'dish';
 
-/** One serving of a dish, or all of a meal. A nutrient is unknown if it is for any ingredient. */
+/** Alcohol that gives less of the energy than this is a cook's sake or wine, and boils off. */
+const MIXED_DRINK_SHARE = 0.25;
+const ALCOHOL_KCAL_PER_G = 7;
+
+function amountInDish(helpings: readonly Helping[], key: NutrientKey): number | null {
+  const { amount, knownPercent } = totalNutrient(helpings, key);
+  const isWhole = helpings.every((helping) => amountIn(helping, key) !== null);
+  if (amount === null || !(isWhole || isKnownForDish(key, knownPercent))) return null;
+  if (key !== 'alcoholG') return amount;
+
+  return amount * ALCOHOL_KCAL_PER_G < intakeKcalOf(helpings) * MIXED_DRINK_SHARE ? 0 : amount;
+}
+
+/** One serving of a dish, or all of a meal. */
 export function portionOfSet(set: Omit<FoodSet, 'id' | 'name'>, label: string): Portion {
   const { helpings, cookedGrams } = set;
   const servings = set.servings ?? 1;
@@ -32,8 +45,8 @@ export function portionOfSet(set: Omit<FoodSet, 'id' | 'name'>, label: string): 
     grams: cookedGrams ? roundTo(cookedGrams / servings, DISH_GRAMS.decimals) : null,
     kcal: intakeKcalOf(helpings) / servings,
     ...knownFigures((key) => {
-      const { amount, isPartial } = totalNutrient(helpings, key);
-      return amount === null || isPartial ? null : amount / servings;
+      const amount = amountInDish(helpings, key);
+      return amount && amount / servings;
     }),
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CHARACTER_NAMES, DEFAULT_CHARACTER, themeChoiceSchema } from '../appearance/appearance';
 import { graphViewSchema } from '../graphs/view';
 import { lockDesignSchema } from '../lock/design';
+import { nutritionChoicesSchema } from '../nutrition/choices';
 import { LANGUAGE_CHOICES } from '../text/language';
 import { DAWN_MIN, MIDNIGHT } from '../time/diary-time';
 import { unitsSchema } from '../units/units';
@@ -15,6 +16,7 @@ export const settingsSchema = z.object({
   character: z.enum(CHARACTER_NAMES).catch(DEFAULT_CHARACTER),
   lockDesign: lockDesignSchema,
   graphView: graphViewSchema,
+  nutrition: nutritionChoicesSchema,
   dayEndMin: z.int().min(MIDNIGHT).max(DAWN_MIN).catch(MIDNIGHT),
   lastBackupOn: z.iso.date().nullable().catch(null),
   lookupRefusedAtMs: z.number().catch(0),

@@ -1,4 +1,5 @@
-import { totalNutrient, type Serving } from '../../core/foods/serving';
+import { totalNutrient } from '../../core/entries/nutrient-total';
+import { type Serving } from '../../core/foods/serving';
 import { BASIC_NUTRIENTS, NUTRIENTS } from '../../core/nutrients/nutrients';
 import { formatFixed } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { summarizeDay } from '../../../src/core/days/day';
 import { summarizeRange } from '../../../src/core/days/range-summary';
 import { intakeKcalOf } from '../../../src/core/entries/food-entry';
-import { totalNutrient } from '../../../src/core/foods/serving';
+import { totalNutrient } from '../../../src/core/entries/nutrient-total';
 import { chartRows, hasValue } from '../../../src/core/graphs/graph';
 import { GRAPH_IDS } from '../../../src/core/graphs/graph-types';
 import { scaleOf } from '../../../src/core/graphs/scale';

@@ -1,5 +1,5 @@
 import { intakeKcalOf, type FoodEntry } from '../../entries/food-entry';
-import { totalNutrient } from '../../foods/serving';
+import { totalNutrient } from '../../entries/nutrient-total';
 import { roundUp, wholePercents } from '../../numbers/numbers';
 import { dailyAverage, daysCounted, foodByDay, totalOf, type Column } from '../columns';
 import type { Graph } from '../graph';
