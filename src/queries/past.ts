@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { foodWordsById } from '../core/catalogue/store/foods';
+import { candidatesById } from '../core/catalogue/store/candidates';
 import type { Statements } from '../core/db/database';
 import { PAST_TABLES, readPastIndex, searchPast } from '../core/past/past-store';
 import type { PastQuery } from '../core/past/results';
@@ -20,11 +20,10 @@ export function usePastSearch(query: PastQuery) {
       // Without the catalogue, foods are still found by the names in the diary.
       ofFoods: (ids) =>
         getCatalogue().then(
-          (catalogue) => foodWordsById(catalogue, ids),
+          (catalogue) => candidatesById(catalogue, ids),
           () => new Map(),
         ),
-      ofNote: ({ text, icons }) =>
-        [text, ...icons.map((icon) => `#${t.memo.iconNames[icon]}`)].join(' ').trim(),
+      iconNames: t.memo.iconNames,
     });
 
   const indexOptions = readOptions(useDiary(), {

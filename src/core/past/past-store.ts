@@ -1,24 +1,24 @@
 import sql from 'sql-template-tag';
 import type { Statements } from '../db/database';
 import { selectFoodEntries } from '../entries/food-entry-store';
-import type { MemoNote } from '../memos/memo';
+import type { MemoIconName } from '../memos/memo';
 import { readMemoNotes } from '../memos/memo-store';
 import { foodOfCustom } from '../own-foods/custom-food';
 import { readCustomFoods } from '../own-foods/store/custom-foods';
 import { foldText } from '../search/words/fold';
 import { readText } from '../search/words/readings';
-import { DIARY_RANGE, isWithin, type DateRange } from '../time/dates';
+import type { SearchText } from '../search/words/search-text';
+import { DIARY_RANGE, isWithin, type DateKey, type DateRange } from '../time/dates';
 import { findInPast, indexPast, type LoggedFood, type PastIndex } from './past-index';
-import type { PastQuery, PastResults } from './results';
+import { CLOSENESSES, type PastQuery, type PastResults, type ResultGroup } from './results';
 
 /** The tables that a search of the past uses. */
 export const PAST_TABLES = ['foodEntries', 'customFoods', 'memos'] as const;
 
 interface Wordings {
   /** The catalogue's folded names and readings for those of the ids that it has. */
-  ofFoods: (ids: readonly string[]) => Promise<ReadonlyMap<string, string>>;
-  /** The text by which a memo is found and shown. */
-  ofNote: (note: MemoNote) => string;
+  ofFoods: (ids: readonly string[]) => Promise<ReadonlyMap<string, SearchText>>;
+  iconNames: Record<MemoIconName, string>;
 }
 
 export async function readPastIndex(db: Statements, wordings: Wordings): Promise<PastIndex> {
@@ -28,17 +28,18 @@ export async function readPastIndex(db: Statements, wordings: Wordings): Promise
     readMemoNotes(db, DIARY_RANGE),
   ]);
 
-  const readings = new Map<string | null, string>([
+  const words = new Map<string | null, Partial<SearchText>>([
     ...(await wordings.ofFoods(foods.flatMap(({ foodId }) => foodId ?? []))),
     ...customFoods
       .filter(({ reading }) => reading !== '')
-      .map((food) => [foodOfCustom(food).id, foldText(food.reading)] as const),
+      .map((food) => [foodOfCustom(food).id, { names: foldText(food.reading) }] as const),
   ]);
 
   return indexPast(
     foods,
-    notes.map((note) => ({ ...note, text: wordings.ofNote(note) })),
-    ({ foodId, name }) => readings.get(foodId) ?? foldText(readText(name).join(' ')),
+    notes,
+    ({ foodId, name }) => words.get(foodId) ?? { names: foldText(readText(name).join(' ')) },
+    wordings.iconNames,
   );
 }
 
@@ -48,6 +49,8 @@ async function findEntries(
   { from, to }: DateRange,
   limit: number,
 ) {
+  if (foods.length === 0) return { count: 0, newest: [] };
+
   // CROSS JOIN has SQLite look each food up in the index, rather than go through the entries.
   const found = sql`
     json_each(${JSON.stringify(foods)}) AS food CROSS JOIN foodEntries AS entry
@@ -66,21 +69,30 @@ async function findEntries(
   return { count, newest };
 }
 
-/** Newest first, with a day's memo before its food. `null` if nothing is found. */
+const newestFirst = (a: { date: DateKey }, b: { date: DateKey }) =>
+  Number(a.date < b.date) - Number(a.date > b.date);
+
+/** What the first meaning to find anything in those dates finds, with a day's memo before its food. */
 export async function searchPast(
   db: Statements,
   index: PastIndex,
   { text, range, limit }: PastQuery,
 ): Promise<PastResults | null> {
-  const found = findInPast(index, text);
-  if (!found) return null;
+  for (const { foods, notes, terms } of findInPast(index, text)) {
+    const groups: ResultGroup[] = [];
+    let room = limit;
 
-  const notes = found.notes.filter(({ date }) => isWithin(date, range));
-  const entries = await findEntries(db, found.foods, range, limit);
-  const count = notes.length + entries.count;
+    for (const closeness of CLOSENESSES) {
+      const asClose = foods.filter((food) => food.closeness === closeness);
+      const memos = closeness === 'named' ? notes.filter(({ date }) => isWithin(date, range)) : [];
+      const entries = await findEntries(db, asClose, range, room);
 
-  const newest = [...notes.slice(-limit), ...entries.newest]
-    .sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date))
-    .slice(0, limit);
-  return count === 0 ? null : { newest, count, terms: found.terms };
+      const count = memos.length + entries.count;
+      const newest = [...memos.slice(-room), ...entries.newest].sort(newestFirst).slice(0, room);
+      if (count > 0) groups.push({ closeness, count, newest });
+      room -= newest.length;
+    }
+    if (groups.length > 0) return { groups, terms };
+  }
+  return null;
 }

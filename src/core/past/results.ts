@@ -9,9 +9,19 @@ export interface PastQuery {
   limit: number;
 }
 
-export interface PastResults {
-  /** The newest ones, up to the query's limit. */
+/** A food has the query in its name, is a dish of that kind, or has it in another of its names. */
+export const CLOSENESSES = ['named', 'related', 'otherName'] as const;
+export type Closeness = (typeof CLOSENESSES)[number];
+
+export interface ResultGroup {
+  closeness: Closeness;
+  /** The newest ones, as far as the closer groups leave room under the query's limit. */
   newest: readonly (FoodEntry | MemoNote)[];
   count: number;
+}
+
+export interface PastResults {
+  /** The closest first. None is empty of results, though its `newest` may be. */
+  groups: readonly ResultGroup[];
   terms: Terms;
 }

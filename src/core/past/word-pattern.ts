@@ -37,14 +37,22 @@ function anyWritingOf(word: string): string {
   return `(?:${branches.join('|')})`;
 }
 
+/** The singulars that a plural may have, and the one plural that does not start with its word. */
+const otherNumberOf = (word: string) => [
+  word.replace(/(?<=..[^s])s$/, ''),
+  word.replace(/(?<=..[hosxz])es$/, ''),
+  word.replace(/(?<=..)ies$/, 'y'),
+  word.replace(/(?<=..)y$/, 'ies'),
+];
+
 /** Finds a folded word in folded text: からあげ also as 唐揚げ or から揚げ, and rice not in price. */
 export const wordPattern = (word: string) =>
   new RegExp(
     isCompound(word)
       ? anyWritingOf(word.slice(0, MAX_RESPELT_LENGTH)) + word.slice(MAX_RESPELT_LENGTH)
-      : `\\b${word}`,
+      : `\\b(?:${word}|(?:${otherNumberOf(word).join('|')})\\b)`,
     'g',
   );
 
-export const literalPattern = (text: string) =>
-  new RegExp(text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'g');
+export const literalPattern = (text: string, isWhole: boolean) =>
+  new RegExp(text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&') + (isWhole ? '(?![a-z])' : ''), 'g');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { Activity } from '../../core/exercise/activity';
 import { ACTIVITY_CATEGORIES } from '../../core/exercise/built-in-activities';
+import { splitDuration } from '../../core/exercise/duration';
 import type { ExerciseEntry } from '../../core/exercise/exercise';
 import { searchActivities } from '../../core/exercise/search-activities';
 import { useMessages } from '../../i18n/language-context';
@@ -19,7 +20,8 @@ interface ActivityBrowserProps {
   activities: readonly Activity[];
   /** Newest first. Their activities head the list, and stand in their categories too. */
   recentEntries?: readonly ExerciseEntry[];
-  renderRow: (activity: Activity) => ReactElement;
+  /** @param minutes Those typed in the query. */
+  renderRow: (activity: Activity, minutes: number | null) => ReactElement;
 }
 
 /** Activities by category, with a search over them. */
@@ -27,6 +29,7 @@ export function ActivityBrowser({ activities, recentEntries, renderRow }: Activi
   const t = useMessages();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
+  const { words, minutes } = splitDuration(query);
   useUnfinishedWork(query !== '');
 
   const recent = [...new Set(recentEntries?.map((entry) => entry.activityId))]
@@ -43,7 +46,7 @@ export function ActivityBrowser({ activities, recentEntries, renderRow }: Activi
         icon="add"
         emphasis="soft"
         label={t.exercise.createActivity}
-        onPress={() => navigation.navigate('Activity', { name: query })}
+        onPress={() => navigation.navigate('Activity', { name: words })}
       />
     </EmptyState>
   );
@@ -54,7 +57,7 @@ export function ActivityBrowser({ activities, recentEntries, renderRow }: Activi
       <CardList
         sections={query === '' ? categories : [{ data: searchActivities(activities, query) }]}
         page={query}
-        renderRow={renderRow}
+        renderRow={(activity) => renderRow(activity, minutes)}
         empty={notFound}
       />
     </Column>

@@ -25,19 +25,20 @@ export function AddExerciseScreen({ route }: ScreenProps<'AddExercise'>) {
   const activitiesQuery = useActivities();
   const [entry, setEntry] = useState<Omit<ExerciseDraft, 'date'> | null>(null);
 
-  function pick({ id, name, met }: Activity) {
+  function pick({ id, name, met }: Activity, typedMinutes: number | null) {
     const lastTime = activitiesQuery.data?.recentEntries.find((each) => each.activityId === id);
-    setEntry({ activityId: id, name, met, minutes: lastTime?.minutes ?? USUAL_MINUTES });
+    const minutes = typedMinutes ?? lastTime?.minutes ?? USUAL_MINUTES;
+    setEntry({ activityId: id, name, met, minutes });
   }
 
-  const renderRow = (activity: Activity) => (
+  const renderRow = (activity: Activity, typedMinutes: number | null) => (
     <ListRow
       title={activity.name}
       spoken={t.exercise.met(formatTenths(activity.met))}
       figure={
         <Figure variant="label" value={formatTenths(activity.met)} unit={t.exercise.metUnit} />
       }
-      onPress={() => pick(activity)}
+      onPress={() => pick(activity, typedMinutes)}
     />
   );
 

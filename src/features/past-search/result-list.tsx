@@ -1,5 +1,6 @@
+import { sum } from '../../core/numbers/numbers';
 import type { PastQuery, PastResults } from '../../core/past/results';
-import { formatNumber } from '../../i18n/format';
+import { formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { CardList } from '../../ui/lists/card-list';
 import { useAnnouncement } from '../../ui/status/use-announcement';
@@ -11,17 +12,26 @@ interface ResultListProps {
   onMore: (shown: PastQuery) => void;
 }
 
-export function ResultList({ query, results: { newest, count, terms }, onMore }: ResultListProps) {
+export function ResultList({ query, results: { groups, terms }, onMore }: ResultListProps) {
   const t = useMessages();
-  const title = t.pastSearch.count(formatNumber(count));
-  useAnnouncement(title);
+  const count = sum(groups.map((group) => group.count));
+  useAnnouncement(t.pastSearch.count(formatNumber(count)));
+
+  const sections = groups.map(({ closeness, count, newest }) => {
+    const why = closeness === 'named' ? undefined : t.pastSearch.why[closeness](query.text);
+
+    return {
+      title: joinDetails(why, t.pastSearch.count(formatNumber(count))),
+      data: newest.map((found) => ({ found, why })),
+    };
+  });
 
   return (
     <CardList
       page={`${query.range.from} ${query.range.to} ${query.text}`}
-      sections={[{ title, data: newest }]}
-      renderRow={(found) => <Result found={found} terms={terms} />}
-      onEndReached={() => newest.length < count && onMore(query)}
+      sections={sections}
+      renderRow={(row) => <Result {...row} terms={terms} />}
+      onEndReached={() => query.limit < count && onMore(query)}
     />
   );
 }

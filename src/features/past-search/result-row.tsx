@@ -4,8 +4,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { weekdayOf, yearOf, type DateKey } from '../../core/time/dates';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../../queries/device/clock';
 import { Touchable } from '../../ui/controls/touchable';
 import { Column } from '../../ui/layout/layout';
+import { Tag } from '../../ui/text/tag';
 import { Caption, Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 
@@ -21,6 +23,7 @@ interface ResultRowProps {
 export function ResultRow({ date, isMemo, label, trailing, children }: ResultRowProps) {
   const t = useMessages();
   const navigation = useNavigation();
+  const planned = date > useToday() && t.pastSearch.planned;
 
   function open() {
     Keyboard.dismiss();
@@ -28,7 +31,11 @@ export function ResultRow({ date, isMemo, label, trailing, children }: ResultRow
   }
 
   return (
-    <Touchable label={joinSpoken(label, t.dates.spokenDay(date))} onPress={open} style={styles.row}>
+    <Touchable
+      label={joinSpoken(label, t.dates.spokenDay(date), planned)}
+      onPress={open}
+      style={styles.row}
+    >
       <Column align="center" style={styles.date}>
         <Text bold variant="label" maxFontSizeMultiplier={1.3}>
           {t.dates.monthAndDay(date)}
@@ -36,6 +43,7 @@ export function ResultRow({ date, isMemo, label, trailing, children }: ResultRow
         <Caption maxFontSizeMultiplier={1.3}>
           {t.pastSearch.yearAndWeekday(yearOf(date), t.dates.weekdays[weekdayOf(date)] ?? '')}
         </Caption>
+        {planned && <Tag label={planned} color="sky" />}
       </Column>
       <Column grow>{children}</Column>
       {trailing}

@@ -16,22 +16,33 @@ import { Text } from '../../ui/text/text';
 import { Highlighted } from './highlighted';
 import { ResultRow } from './result-row';
 
-function entryRow(entry: FoodEntry, periods: readonly Period[], terms: Terms, t: Messages) {
+interface Match {
+  terms: Terms;
+  /** Why a food was found, if not by its name. */
+  why?: string;
+}
+
+function entryRow(
+  entry: FoodEntry,
+  periods: readonly Period[],
+  { terms, why }: Match,
+  t: Messages,
+) {
   const period = findPeriod(periods, entry.periodId);
   const kcal = kcalOf(entry);
   const details = joinDetails(periodName(period, t), servingText(entry));
 
   const name = highlight(entry.name, terms);
   const brand = highlight(entry.brand ? `${entry.brand} · ` : '', terms);
-  // A food that was found by another of its names, such as its English one, is marked whole.
+  // A food that was found by its reading, or its name in the other language, is marked whole.
   const showsMatch = [...name, ...brand].some(({ isMatch }) => isMatch);
-  const title = showsMatch ? name : [{ text: entry.name, isMatch: true }];
+  const title = showsMatch || why ? name : [{ text: entry.name, isMatch: true }];
   const caption = [...brand, { text: details, isMatch: false }];
 
   return (
     <ResultRow
       date={entry.date}
-      label={joinSpoken(entry.name, entry.brand, details, formatKcal(kcal))}
+      label={joinSpoken(entry.name, entry.brand, details, formatKcal(kcal), why)}
       trailing={
         <Column align="flex-end">
           <Text>{formatNumber(kcal)}</Text>
@@ -43,6 +54,7 @@ function entryRow(entry: FoodEntry, periods: readonly Period[], terms: Terms, t:
     >
       <Highlighted parts={title} variant="body" />
       <Highlighted parts={caption} variant="caption" color="muted" />
+      {why && <Highlighted parts={highlight(why, terms)} variant="caption" color="muted" />}
     </ResultRow>
   );
 }
@@ -64,9 +76,9 @@ function memoRow(note: MemoNote, terms: Terms, t: Messages) {
 }
 
 /** One component for both kinds, so that a row keeps its views when a keystroke changes its kind. */
-export function Result({ found, terms }: { found: FoodEntry | MemoNote; terms: Terms }) {
+export function Result({ found, ...match }: Match & { found: FoodEntry | MemoNote }) {
   const t = useMessages();
   const { periods } = useSetup();
 
-  return 'portion' in found ? entryRow(found, periods, terms, t) : memoRow(found, terms, t);
+  return 'portion' in found ? entryRow(found, periods, match, t) : memoRow(found, match.terms, t);
 }

@@ -4,12 +4,19 @@ import { saveMemoNote } from '../../../src/core/memos/memo-store';
 import { saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
 import { readPastIndex, searchPast } from '../../../src/core/past/past-store';
 import { addDays, DIARY_RANGE } from '../../../src/core/time/dates';
+import { translations } from '../../../src/i18n/translations';
 import { foodEntryOf, portionOf, TODAY } from '../../support/examples';
 import { onboardedDiary } from '../../support/sqlite';
 
 const WORDINGS = {
-  ofFoods: async () => new Map([['list:stew', ' 筑前煮 ちくぜんに がめに ']]),
-  ofNote: ({ text }) => text,
+  ofFoods: async () =>
+    new Map([
+      ['list:stew', { names: '筑前煮 | ちくぜんに', spellings: 'がめに' }],
+      ['list:soup', { names: 'みそ汁 | miso soup', spellings: '豆腐とわかめの味噌汁' }],
+      ['list:hiyayakko', { names: '冷奴 | chilled tofu' }],
+      ['list:coffee', { names: 'こうひい', spellings: 'あめりかん' }],
+    ]),
+  iconNames: translations.en.memo.iconNames,
 };
 
 let diary;
@@ -19,7 +26,7 @@ beforeEach(async () => {
 });
 
 const log = (name, rest?) => saveFoodEntry(diary, foodEntryOf(100, { name, ...rest }));
-const note = (text, date = TODAY) => saveMemoNote(diary, { date, text, icons: [] });
+const note = (text, date = TODAY, icons = []) => saveMemoNote(diary, { date, text, icons });
 
 const search = async (text, rest?) =>
   searchPast(diary, await readPastIndex(diary, WORDINGS), {
@@ -30,7 +37,9 @@ const search = async (text, rest?) =>
   });
 
 const found = async (text, rest?) =>
-  (await search(text, rest))?.newest.map((result) => result.name ?? result.text) ?? [];
+  (await search(text, rest))?.groups
+    .flatMap(({ newest }) => newest)
+    .map((result) => result.name ?? result.text) ?? [];
 
 test.each([
   ['らーめん', '味噌ラーメン'],
@@ -41,6 +50,15 @@ test.each([
   ['唐揚げ', 'カラアゲ弁当'],
   ['ぎゅうd', '牛丼'],
   ['EGGS', 'Boiled egg'],
+  ['headache', 'Headaches'],
+  ['headaches', 'A headache'],
+  ['shoe', 'New shoes'],
+  ['shoes', 'One shoe'],
+  ['movie', 'Two movies'],
+  ['movies', 'A movie'],
+  ['party', 'Two parties'],
+  ['parties', 'A party'],
+  ['glasses', 'A glass'],
   ['creme', 'Crème brûlée'],
 ])('%s finds %s, as a food with no id and in a memo', async (query, text) => {
   await log(text);
@@ -108,10 +126,48 @@ test('results come newest first, are all counted, and can be narrowed to dates',
 
   for (const limit of [1, 3, 50]) {
     expect(await found('tea', { limit })).toEqual(all.slice(0, limit));
-    expect((await search('tea', { limit })).count).toBe(6);
+    expect((await search('tea', { limit })).groups[0].count).toBe(6);
   }
 
   const range = { from: addDays(TODAY, -400), to: addDays(TODAY, -30) };
   expect(await found('tea', { range })).toEqual(['Tea party', 'Tea 30', 'Tea 400']);
   expect(await search('night', { range })).toBeNull();
+});
+
+test('a plural is not cut down to the start of other words', async () => {
+  await note('Went shopping');
+
+  expect(await found('shoes')).toEqual([]);
+});
+
+test('what is named comes first, however old, and then what is related', async () => {
+  await log('みそ汁', { foodId: 'list:soup' });
+  await log('コーヒー', { foodId: 'list:coffee' });
+  await log('冷奴', { foodId: 'list:hiyayakko', date: addDays(TODAY, -1) });
+  for (const name of ['麻婆豆腐', 'のどあめ']) await log(name, { date: addDays(TODAY, -90) });
+
+  expect(await found('豆腐')).toEqual(['麻婆豆腐', '冷奴', 'みそ汁']);
+  expect(await found('豆腐', { limit: 2 })).toEqual(['麻婆豆腐', '冷奴']);
+  expect((await search('豆腐')).groups.map(({ closeness }) => closeness)).toEqual([
+    'named',
+    'related',
+    'otherName',
+  ]);
+  expect(await found('あめ')).toEqual(['のどあめ', 'コーヒー']);
+});
+
+test('a match outside the dates hides no looser one inside them', async () => {
+  await note('Great ramen', addDays(TODAY, -90));
+  await log('ラーメン');
+
+  expect(await found('ramen', { range: { from: TODAY, to: TODAY } })).toEqual(['ラーメン']);
+});
+
+test('an icon’s whole name finds only that icon', async () => {
+  await note('', TODAY, ['workout']);
+  expect(await found('#Work')).toEqual([]);
+
+  await note('', addDays(TODAY, -1), ['work']);
+  expect(await found('#Work')).toEqual(['#Work']);
+  expect(await found('#wor')).toEqual(['#Workout', '#Work']);
 });

@@ -5,7 +5,6 @@ import type { Market } from '../../foods/market';
 import { ownCandidate, type OwnFood } from '../../search/own-foods';
 import { TIER } from '../../search/ranking/rank';
 import { searchWithStandIns, standInName } from '../../search/search';
-import { spacedWords } from '../../search/words/search-text';
 import type { Language } from '../../text/language';
 import { candidatesById, lookUpCandidates } from './candidates';
 import { hasIdIn, selectFoods } from './select-foods';
@@ -102,15 +101,4 @@ export async function foodByBarcode(
   const hasBarcode = sql`standing = (SELECT min(food) FROM barcodes WHERE code = ${barcode})`;
   const [food] = await selectFoods(catalogue, hasBarcode, language);
   return food ?? null;
-}
-
-/** By id, the folded words of each food's names and brand, with a space on either side of each. */
-export async function foodWordsById(
-  catalogue: Statements,
-  ids: readonly string[],
-): Promise<Map<string, string>> {
-  const candidates = await candidatesById(catalogue, ids);
-  return new Map(
-    Array.from(candidates, ([id, candidate]) => [id, spacedWords({ ...candidate, keywords: '' })]),
-  );
 }

@@ -1,7 +1,9 @@
 const KATAKANA_TO_HIRAGANA = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
 
+type Rewrites = readonly (readonly [RegExp, string])[];
+
 /** Ways to write one sound or word, each with the spelling that stands for them all. */
-const SPELLINGS: readonly (readonly [RegExp, string])[] = [
+const SPELLINGS: Rewrites = [
   [/(?<=[ぁ-ゖー])[-‐–—―−~〜]+/g, 'ー'],
   [/ゔぁ/g, 'ば'],
   [/ゔぃ/g, 'び'],
@@ -18,6 +20,10 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/醬/g, '醤'],
   [/麵/g, '麺'],
   [/𠮷/g, '吉'],
+];
+
+/** Right for the names of foods, but not for all English: movies would become movy. */
+const PLURALS: Rewrites = [
   [/(rr|nd|tt|ov|str)ies\b/g, '$1y'],
   [/(o|ch|sh)es\b/g, '$1'],
   [/([a-z]{2}[a-rt-z])s\b/g, '$1'],
@@ -42,8 +48,8 @@ const toHiragana = (text: string) =>
     String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA),
   );
 
-const respell = (text: string) =>
-  SPELLINGS.reduce((result, [pattern, spelling]) => result.replace(pattern, spelling), text);
+const respell = (text: string, rewrites: Rewrites) =>
+  rewrites.reduce((result, [pattern, spelling]) => result.replace(pattern, spelling), text);
 
 // Dropping ー would be simpler, but then コーラ would find ショコラ.
 const spellLongVowels = (text: string) =>
@@ -52,14 +58,18 @@ const spellLongVowels = (text: string) =>
     return kana + (vowel ?? '');
   });
 
+const foldLetters = (text: string) =>
+  spellLongVowels(respell(toHiragana(withoutAccents(text).toLowerCase()), SPELLINGS));
+
+const wordsIn = (folded: string): string[] => folded.match(/[a-z0-9]+|(?:(?![a-z])\p{L})+/gu) ?? [];
+
 /**
  * The words of a text, in the one spelling that the index and queries share. They hold only letters
  * and digits, so nothing that a user types can be taken for search syntax.
  */
-export function foldWords(text: string): string[] {
-  const folded = spellLongVowels(respell(toHiragana(withoutAccents(text).toLowerCase())));
-  return folded.match(/[a-z0-9]+|(?:(?![a-z])\p{L})+/gu) ?? [];
-}
+export const foldWords = (text: string) => wordsIn(respell(foldLetters(text), PLURALS));
+
+export const foldKeepingPlurals = (text: string) => wordsIn(foldLetters(text));
 
 export const foldText = (text: string) => foldWords(text).join(' ');
 

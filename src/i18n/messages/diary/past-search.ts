@@ -11,6 +11,11 @@ export const pastSearch = defineMessages({
     to: (date: string) => `To ${date}`,
     ends: { from: 'First day', to: 'Last day' },
     count: (count: string) => (count === '1' ? '1 result' : `${count} results`),
+    why: {
+      related: (query: string) => `Related to “${query}”`,
+      otherName: (query: string) => `Has “${query}” in another name`,
+    },
+    planned: 'Planned',
     yearAndWeekday: (year: number, weekday: string) => `${year} · ${weekday}`,
     noneTitle: 'Nothing found',
     noneBody: 'Try a shorter word, or another way to write it.',
@@ -27,6 +32,11 @@ export const pastSearch = defineMessages({
     to: (date) => `${date}まで`,
     ends: { from: '開始日', to: '終了日' },
     count: (count) => `${count}件`,
+    why: {
+      related: (query) => `「${query}」のなかま`,
+      otherName: (query) => `別名に「${query}」`,
+    },
+    planned: '予定',
     yearAndWeekday: (year, weekday) => `${year} (${weekday})`,
     noneTitle: '見つかりませんでした',
     noneBody: 'ことばを短くするか、別の書き方で試してみてください。',
