@@ -1,5 +1,5 @@
 import { openDiary } from '../../src/core/db/open';
-import { readDieter, saveProfileAndGoal } from '../../src/core/goals/dieter-store';
+import { readIsOnboarded, saveProfileAndGoal } from '../../src/core/goals/dieter-store';
 import { planGoal } from '../../src/core/goals/goal-plan';
 import { DIARY_FILE } from '../../src/core/safety/store/storage';
 import { addDays } from '../../src/core/time/dates';
@@ -17,6 +17,6 @@ export async function skipOnboarding({ clock, diaryFiles }: Services) {
   const { goal } = planGoal(PROFILE, loss, null, today);
 
   const diary = await openDiary(await diaryFiles.open(DIARY_FILE));
-  if (goal && !(await readDieter(diary))) await saveProfileAndGoal(diary, PROFILE, goal);
+  if (goal && !(await readIsOnboarded(diary))) await saveProfileAndGoal(diary, PROFILE, goal);
   await diary.close();
 }

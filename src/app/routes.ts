@@ -57,6 +57,7 @@ interface Routes {
   Photos: { date: DateKey; photos: readonly Photo[]; index: number };
   /** `isNewGoal` leaves the old goal's weight and date behind. */
   Profile: { isNewGoal: boolean } | undefined;
+  KcalTarget: undefined;
   Periods: undefined;
   Period: { period?: Period };
   ColorGroups: undefined;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { DEFAULT_LOCK_DESIGN } from '../core/lock/design';
 import { resolveLanguage, type LanguageChoice } from '../core/text/language';
 import { ChosenLook } from '../features/appearance/looks';
@@ -10,6 +10,7 @@ import { UnitsContext } from '../i18n/units-context';
 import { useKeepAlertsPlanned } from '../queries/alerts';
 import { usePrepareCatalogue } from '../queries/catalogue';
 import { usePrepareThisMonth } from '../queries/days';
+import { useToday } from '../queries/device/clock';
 import { useServices } from '../queries/device/services-context';
 import { useHideSplash } from '../queries/device/splash';
 import { useOpenedDiary } from '../queries/live/connection';
@@ -17,7 +18,7 @@ import { DiaryContext } from '../queries/live/diary';
 import { useForgetErasedPasscode } from '../queries/passcode';
 import { useKeepPurchasesCurrent } from '../queries/purchases';
 import { useKeepSafetyCopies } from '../queries/safety-copies';
-import { SetupContext, useSetupQuery } from '../queries/setup';
+import { SetupContext, useSetup, useSetupQuery } from '../queries/setup';
 import { ToastHost } from '../ui/overlays/toast';
 import { Loaded } from '../ui/status/loaded';
 import { useFontsSettled } from '../ui/theme/fonts';
@@ -34,6 +35,17 @@ function InLanguage({ choice, children }: { choice: LanguageChoice; children: Re
 /** A component of its own, so that planning draws nothing else again. */
 function AlertPlanner() {
   useKeepAlertsPlanned();
+  return null;
+}
+
+/** The setup holds the weight as of today, so another day reads it again. */
+function DayFollower({ readAgain }: { readAgain: () => Promise<unknown> }) {
+  const today = useToday();
+  const { readOn } = useSetup();
+
+  useEffect(() => {
+    if (today !== readOn) void readAgain();
+  }, [today, readOn, readAgain]);
   return null;
 }
 
@@ -60,6 +72,7 @@ function OpenDiary() {
               </UnitsContext>
             </ChosenLook>
             <AlertPlanner />
+            <DayFollower readAgain={setupQuery.refetch} />
           </InLanguage>
         </SetupContext>
       )}

@@ -1,3 +1,4 @@
+import { WEIGHT_TABLES } from '../core/body/weight-store';
 import { listActivities } from '../core/exercise/activity';
 import {
   deleteCustomActivity,
@@ -34,7 +35,7 @@ export function useActivities() {
 export const useExerciseWeightKg = (date: DateKey, entryId?: number) =>
   useRead({
     key: ['exerciseWeight', date, entryId],
-    tables: ['exerciseEntries', 'bodyEntries', 'profile'],
+    tables: ['exerciseEntries', ...WEIGHT_TABLES],
     read: (diary) => readExerciseWeightKg(diary, date, entryId),
   });
 

@@ -1,6 +1,11 @@
 import type { Statements } from '../core/db/database';
 import type { Dieter } from '../core/goals/dieter';
-import { DIETER_TABLES, readDieter, saveProfileAndGoal } from '../core/goals/dieter-store';
+import {
+  DIETER_TABLES,
+  readDieter,
+  saveGoal,
+  saveProfileAndGoal,
+} from '../core/goals/dieter-store';
 import type { GraphView } from '../core/graphs/view';
 import {
   deleteColorGroup,
@@ -11,36 +16,44 @@ import { inDayOrder } from '../core/periods/period';
 import { deletePeriod, readPeriods, savePeriod } from '../core/periods/period-store';
 import { readIsPremium } from '../core/purchases/store/purchases';
 import { readSettings, saveSettings } from '../core/settings/settings-store';
+import { diaryTimeOf } from '../core/time/diary-time';
+import { useServices } from './device/services-context';
 import { useRead, useWrite } from './live/diary';
 import { createRequiredContext } from './live/required-context';
 
 /** The graph view is kept out of the setup, or each choice of a graph would redraw every screen. */
-async function readSetup(diary: Statements) {
-  const [{ graphView, ...settings }, dieter, byClock, groups, isPremium] = await Promise.all([
-    readSettings(diary),
-    readDieter(diary),
+async function readSetup(diary: Statements, now: Date) {
+  const { graphView, ...settings } = await readSettings(diary);
+  const readOn = diaryTimeOf(now, settings.dayEndMin).date;
+  const [dieter, byClock, groups, isPremium] = await Promise.all([
+    readDieter(diary, readOn),
     readPeriods(diary),
     readColorGroups(diary),
     readIsPremium(diary),
   ]);
   const periods = inDayOrder(byClock, settings.dayEndMin);
 
-  return { setup: { settings, dieter, periods, groups, isPremium }, graphView };
+  return { setup: { readOn, settings, dieter, periods, groups, isPremium }, graphView };
 }
 
 /** The few rows that nearly every screen needs. They are read before any screen is drawn. */
 export type Setup = Awaited<ReturnType<typeof readSetup>>['setup'];
 
-const SETUP_READ = {
-  key: ['setup'],
-  tables: ['settings', ...DIETER_TABLES, 'periods', 'colorGroups', 'purchases'],
-  read: readSetup,
-} as const;
+/** The date is left out of the key, so that a new day never finds the screens without a setup. */
+function useSetupRead() {
+  const { clock } = useServices();
 
-export const useSetupQuery = () => useRead(SETUP_READ, { select: ({ setup }) => setup });
+  return {
+    key: ['setup'],
+    tables: ['settings', ...DIETER_TABLES, 'periods', 'colorGroups', 'purchases'],
+    read: (diary: Statements) => readSetup(diary, clock.now()),
+  } as const;
+}
+
+export const useSetupQuery = () => useRead(useSetupRead(), { select: ({ setup }) => setup });
 
 export function useSavedGraphView(): GraphView {
-  const { data } = useRead(SETUP_READ, { select: ({ graphView }) => graphView });
+  const { data } = useRead(useSetupRead(), { select: ({ graphView }) => graphView });
   if (!data) throw new Error('The setup has not been read yet');
   return data;
 }
@@ -56,6 +69,7 @@ export function useDieter(): Dieter {
 
 export const useSaveSettings = () => useWrite(saveSettings);
 export const useSaveProfileAndGoal = () => useWrite(saveProfileAndGoal);
+export const useSaveGoal = () => useWrite(saveGoal);
 export const useSavePeriod = () => useWrite(savePeriod);
 export const useDeletePeriod = () => useWrite(deletePeriod);
 export const useSaveColorGroup = () => useWrite(saveColorGroup);

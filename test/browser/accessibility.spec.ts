@@ -17,7 +17,7 @@ const PATHS = [
   ['Log', 'Walking', 'Back', 'Delete this day'],
   ['Log', 'Log weight', 'Date'],
   ['Graphs', 'Table', 'Intake vs target', 'Weight', 'Graph'],
-  ['Settings', 'Profile and Goal'],
+  ['Settings', 'Profile and Goal', 'Calorie target', 'Set by hand'],
   ['Settings', 'Periods', 'Lunch'],
   ['Settings', 'Notifications', 'Lunch'],
   ['Settings', 'Colour Groups', 'Sweets'],

@@ -22,6 +22,9 @@ export const lossOf = (targetWeightKg, days) => ({
 /** 1,420 kcal a day. */
 export const GOAL = planGoal(PROFILE, lossOf(55, 100), null, TODAY).goal;
 
+/** From 60 to 63 kg, on 1,990 kcal a day. */
+export const GAIN_GOAL = planGoal(PROFILE, { ...lossOf(63, 100), isGain: true }, null, TODAY).goal;
+
 export const portionOf = (kcal, { label = '1 serving', ...rest } = {}) => ({
   id: label,
   label,

@@ -30,6 +30,7 @@ import { PeriodScreen } from '../../features/periods/period-screen';
 import { PeriodsScreen } from '../../features/periods/periods-screen';
 import { PremiumScreen } from '../../features/premium/premium-screen';
 import { RestorePurchaseScreen } from '../../features/premium/restore-purchase-screen';
+import { KcalTargetScreen } from '../../features/profile/kcal-target-screen';
 import { OnboardingScreen } from '../../features/profile/onboarding-screen';
 import { ProfileScreen } from '../../features/profile/profile-screen';
 import { SourcesScreen } from '../../features/settings/sources-screen';
@@ -83,6 +84,7 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
               options={{ animation: 'fade' }}
             />
             <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+            <Stack.Screen name="KcalTarget" getComponent={() => KcalTargetScreen} />
             <Stack.Screen name="Periods" getComponent={() => PeriodsScreen} />
             <Stack.Screen name="Period" getComponent={() => PeriodScreen} />
             <Stack.Screen name="ColorGroups" getComponent={() => ColorGroupsScreen} />

@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
 import type { Database, Statements } from '../db/database';
 import type { Draft } from '../db/draft';
-import { deleteRow, saveRow } from '../db/rows';
+import { saveRow, type Undo } from '../db/rows';
 import { DiaryError } from '../failures/failure';
-import type { DateRange } from '../time/dates';
+import type { DateKey, DateRange } from '../time/dates';
 import type { BodyEntry } from './body';
+import { reweighExercise } from './weight-store';
 
 /** A day's morning weigh-in comes before its evening one. */
 export const readBodyEntries = (db: Statements, { from, to }: DateRange) =>
@@ -12,9 +13,8 @@ export const readBodyEntries = (db: Statements, { from, to }: DateRange) =>
     sql`SELECT * FROM bodyEntries WHERE date BETWEEN ${from} AND ${to} ORDER BY date, slot DESC`,
   );
 
-/** The first weigh-in of the last day that has one. */
-export const readLatestBodyEntry = (db: Statements) =>
-  db.first<BodyEntry>(sql`SELECT * FROM bodyEntries ORDER BY date DESC, slot DESC LIMIT 1`);
+const readDateOf = async (db: Statements, id: number | undefined) =>
+  (await db.column<DateKey>(sql`SELECT date FROM bodyEntries WHERE id = ${id ?? null}`))[0];
 
 /** Refuses a morning or evening that already has another weigh-in, which would be lost. */
 export const saveBodyEntry = (db: Database, entry: Draft<BodyEntry>) =>
@@ -23,7 +23,22 @@ export const saveBodyEntry = (db: Database, entry: Draft<BodyEntry>) =>
     const existing = sameDay.find(({ slot }) => slot === entry.slot);
     if (existing && existing.id !== entry.id) throw new DiaryError('dateHasWeighIn');
 
-    return saveRow(tx, 'bodyEntries', entry);
+    const formerDate = (await readDateOf(tx, entry.id)) ?? entry.date;
+    const id = await saveRow(tx, 'bodyEntries', entry);
+    await reweighExercise(tx, formerDate < entry.date ? formerDate : entry.date);
+    return id;
   });
 
-export const deleteBodyEntry = (db: Statements, id: number) => deleteRow(db, 'bodyEntries', id);
+export async function deleteBodyEntry(db: Database, id: number): Promise<Undo> {
+  const entry = await db.transaction(async (tx) => {
+    const row = await tx.first<BodyEntry>(
+      sql`DELETE FROM bodyEntries WHERE id = ${id} RETURNING *`,
+    );
+    if (row) await reweighExercise(tx, row.date);
+    return row;
+  });
+
+  return async () => {
+    if (entry) await saveBodyEntry(db, entry);
+  };
+}

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { readBodyEntries } from '../body/body-store';
+import { reweighExercise } from '../body/weight-store';
 import { unmarkCycleDay } from '../cycles/cycle-store';
 import type { Database, Statements } from '../db/database';
 import { setListedIn } from '../db/rows';
@@ -59,6 +60,7 @@ export const deleteDay = (db: Database, date: DateKey) =>
     await tx.run(sql`DELETE FROM bodyEntries WHERE date = ${date}`);
     await tx.run(sql`DELETE FROM measureEntries WHERE date = ${date}`);
     await unmarkCycleDay(tx, date);
+    await reweighExercise(tx, date);
     await deleteMemoRows(tx, date);
     await setDayIncomplete(tx, date, false);
   });

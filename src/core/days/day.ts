@@ -1,7 +1,7 @@
 import type { BodyEntry } from '../body/body';
 import { intakeKcalOf, type FoodEntry } from '../entries/food-entry';
 import { exerciseKcalOf, type ExerciseEntry } from '../exercise/exercise';
-import { goalOn, type GoalHistory } from '../goals/goal';
+import { aimOf, goalOn, type GoalHistory } from '../goals/goal';
 import type { MeasureEntry } from '../measures/measure';
 import type { Memo } from '../memos/memo';
 import type { DateKey } from '../time/dates';
@@ -21,39 +21,52 @@ export interface DayLog {
   isIncomplete: boolean;
 }
 
+type Verdict = 'within' | 'over' | 'reached' | 'short';
+
 /** `unlogged` and `incomplete` days are gaps: not 0 kcal, and not within target. */
-export type DayStatus = 'unlogged' | 'incomplete' | 'within' | 'over';
+export type DayStatus = 'unlogged' | 'incomplete' | Verdict;
 
 export type DaySummary = ReturnType<typeof summarizeDay>;
 
 export const isBlank = ({ foods, exercises, body, measures, memo }: DayLog) =>
   foods.length + exercises.length + measures.length === 0 && body === null && memo === null;
 
-function statusOf(log: DayLog, isOver: boolean): DayStatus {
-  if (log.foods.length === 0) return 'unlogged';
-  if (log.isIncomplete) return 'incomplete';
+/** Someone who is gaining has a target to reach: passing it is no fault, and less is no success. */
+export function verdictOn(remainingKcal: number, isGaining: boolean): Verdict {
+  if (isGaining) return remainingKcal > 0 ? 'short' : 'reached';
 
-  return isOver ? 'over' : 'within';
+  return remainingKcal < 0 ? 'over' : 'within';
+}
+
+function statusOf(log: DayLog, verdict: Verdict): DayStatus {
+  if (log.foods.length === 0) return 'unlogged';
+
+  return log.isIncomplete ? 'incomplete' : verdict;
 }
 
 /** The one place where a day is added up, so that every screen agrees. */
 export function summarizeDay(log: DayLog, goals: GoalHistory) {
-  const targetKcal = goalOn(log.date, goals).dailyTargetKcal;
+  const goal = goalOn(log.date, goals);
+  const targetKcal = goal.dailyTargetKcal;
   const intakeKcal = intakeKcalOf(log.foods);
   const exerciseKcal = exerciseKcalOf(log.exercises);
   const netKcal = intakeKcal - exerciseKcal;
   const remainingKcal = targetKcal - netKcal;
-  const isOver = remainingKcal < 0;
+  const isGaining = aimOf(goal) === 'gain';
+  const verdict = verdictOn(remainingKcal, isGaining);
 
   return {
     date: log.date,
-    status: statusOf(log, isOver),
+    status: statusOf(log, verdict),
     targetKcal,
     intakeKcal,
     exerciseKcal,
     netKcal,
     remainingKcal,
-    isOver,
+    isOver: remainingKcal < 0,
+    /** Over a target that is meant as a limit. */
+    isExcess: verdict === 'over',
+    isGaining,
     weightKg: log.body?.weightKg ?? null,
     isEveningWeight: log.body?.slot === 'evening',
   };

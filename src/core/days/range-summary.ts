@@ -2,7 +2,10 @@ import { roundTo, sum } from '../numbers/numbers';
 import type { DateKey } from '../time/dates';
 import type { DaySummary } from './day';
 
-export const isFullyLogged = ({ status }: DaySummary) => status === 'within' || status === 'over';
+export const isFullyLogged = ({ status }: DaySummary) =>
+  status !== 'unlogged' && status !== 'incomplete';
+
+export const isOnTarget = ({ status }: DaySummary) => status === 'within' || status === 'reached';
 
 /** The days that enter averages: those that are over and fully logged. */
 export const countedAmong = <Day extends DaySummary>(days: readonly Day[], today: DateKey) =>
@@ -18,8 +21,10 @@ export function summarizeRange(days: readonly DaySummary[], today: DateKey) {
   return {
     /** Only these days enter the next two figures. */
     countedDays: counted.length,
-    daysWithinTarget: counted.filter((day) => day.status === 'within').length,
+    daysWithinTarget: counted.filter(isOnTarget).length,
     averageIntakeKcal: counted.length > 0 ? roundTo(totalKcal / counted.length, 0) : null,
+    /** Some of them had a target to reach, which "within" would not describe. */
+    hasGain: counted.some((day) => day.isGaining),
     /** From the first weigh-in of the range to the last. */
     weightChangeKg: firstKg && lastKg ? roundTo(lastKg - firstKg, 1) : null,
   };

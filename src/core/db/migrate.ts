@@ -8,6 +8,7 @@ import { addOwnFoods } from './migrations/002/foods';
 import { addMemos } from './migrations/002/memos';
 import { addPurchases } from './migrations/002/purchases';
 import { addBodyRecords } from './migrations/003/body';
+import { widenGoals } from './migrations/003/goals';
 import { addNutrients } from './migrations/003/nutrients';
 import { addPortionIds } from './migrations/003/portions';
 
@@ -22,6 +23,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...addPortionIds,
     ...addNutrients,
     ...addBodyRecords,
+    ...widenGoals,
   ],
 ];
 

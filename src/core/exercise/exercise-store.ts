@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { readWeightKg } from '../body/weight-store';
 import type { Database, Statements } from '../db/database';
 import { deleteRow, saveRow } from '../db/rows';
 import type { DateKey, DateRange } from '../time/dates';
@@ -13,17 +14,13 @@ export const readExerciseEntries = (db: Statements, { from, to }: DateRange) =>
 export const readRecentExerciseEntries = (db: Statements) =>
   db.all<ExerciseEntry>(sql`SELECT * FROM exerciseEntries ORDER BY id DESC LIMIT 50`);
 
-/**
- * The weight that exercise on that date is worked out from: the latest weigh-in up to then, or
- * else the onboarding weight. An entry that stays on its date keeps the weight that it has.
- */
-export const readExerciseWeightKg = (db: Statements, date: DateKey, entryId?: number) =>
-  db.value<number>(sql`
-    SELECT coalesce(
-      (SELECT weightUsedKg FROM exerciseEntries WHERE id = ${entryId ?? null} AND date = ${date}),
-      (SELECT weightKg FROM bodyEntries WHERE date <= ${date} ORDER BY date DESC, slot DESC LIMIT 1),
-      onboardingWeightKg
-    ) FROM profile`);
+/** The weight for exercise on that date. An entry that stays on its date keeps the one that it has. */
+export async function readExerciseWeightKg(db: Statements, date: DateKey, entryId?: number) {
+  const [keptKg] = await db.column<number>(
+    sql`SELECT weightUsedKg FROM exerciseEntries WHERE id = ${entryId ?? null} AND date = ${date}`,
+  );
+  return keptKg ?? readWeightKg(db, date);
+}
 
 export const saveExerciseEntry = (db: Database, entry: ExerciseDraft) =>
   db.transaction(async (tx) => {

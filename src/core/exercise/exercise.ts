@@ -12,13 +12,15 @@ interface Effort {
   weightUsedKg: number;
 }
 
-/** Keeps its own name, MET and weight, so no later weigh-in or edit of the activity alters it. */
+/** Keeps its own name and MET, so no edit of the activity alters it. Its weight is its day's. */
 export interface ExerciseEntry extends Effort {
   id: number;
   date: DateKey;
   /** The activity that was logged, which may no longer exist. */
   activityId: string | null;
   name: string;
+  /** 1 where an imported file gave the kcal, which no weigh-in may then alter. */
+  keepsKcal?: 0 | 1;
 }
 
 /** An entry before it is saved, when its weight is looked up. */

@@ -1,20 +1,32 @@
 import { lowestHealthyWeightKg } from '../body/bmi';
-import { addDays, ageOn, daysBetween, type DateKey, type DateRange } from '../time/dates';
-import type { Goal } from './goal';
-import type { Profile } from './profile';
-import { dailyDeficitKcal, dailyTarget, fewestDaysAboveFloor } from './target';
+import { roundUp } from '../numbers/numbers';
+import { addDays, daysBetween, type DateKey, type DateRange } from '../time/dates';
+import {
+  FASTEST_GAIN_KG_A_WEEK,
+  fastestLossKgAWeek,
+  isTooFast,
+  withFormulaTarget,
+  withOwnTarget,
+  type Course,
+} from './course';
+import { expenditureKcal } from './expenditure';
+import { aimOf, type Goal } from './goal';
+import { isAdult, type Profile } from './profile';
+import { dailyDeficitKcal, fewestDaysAboveFloor } from './target';
 
 export const SHORTEST_GOAL_DAYS = 7;
 const LONGEST_GOAL_DAYS = 3650;
-const ADULT_AGE = 18;
 
-interface Loss {
+/** A weight to be reached by a date. It is a loss, unless a gain was chosen as such. */
+export interface Wish {
   targetWeightKg: number;
   targetDate: DateKey;
+  isGain?: boolean;
 }
 
 export type GoalProblem =
-  { kind: 'aboveCurrentWeight' } | { kind: 'underweight'; lowestKg: number } | { kind: 'tooSoon' };
+  | { kind: 'aboveCurrentWeight' | 'belowCurrentWeight' | 'gainTooFast' | 'tooSoon' }
+  | { kind: 'underweight'; lowestKg: number };
 
 type GoalPlan = { goal: Goal; problem?: never } | { goal?: never; problem: GoalProblem };
 
@@ -23,80 +35,115 @@ export const goalDateRange = (today: DateKey): DateRange => ({
   to: addDays(today, LONGEST_GOAL_DAYS),
 });
 
-export const mayAimToLose = (birthDate: DateKey, today: DateKey) =>
-  ageOn(today, birthDate) >= ADULT_AGE;
+/** A weight that was shown in pounds and left as it was comes back up to 23 g off. */
+const isSameWeight = (aKg: number, bKg: number) => Math.abs(aKg - bKg) < 0.025;
 
-type Course = Omit<Goal, 'appliesFrom' | 'dailyTargetKcal' | 'warning'>;
+export const wishOf = (goal: Goal): Wish | null =>
+  goal.targetDate === null
+    ? null
+    : {
+        targetWeightKg: goal.targetWeightKg,
+        targetDate: goal.targetDate,
+        isGain: aimOf(goal) === 'gain',
+      };
 
-/** Keeps a goal's weight, dates and deficit, and works its daily target out again from today. */
-export function carryGoalOver(course: Course, profile: Profile, today: DateKey): Goal {
-  const target = dailyTarget(profile, course.dailyDeficitKcal, today);
+export const isWishOf = (goal: Goal, { targetWeightKg, targetDate, isGain = false }: Wish) =>
+  isSameWeight(goal.targetWeightKg, targetWeightKg) &&
+  goal.targetDate === targetDate &&
+  isGain === (aimOf(goal) === 'gain');
 
-  return {
-    ...course,
-    appliesFrom: today,
-    dailyTargetKcal: target.kcal,
-    warning: course.targetDate !== null && target.isFloored ? 'tooFast' : null,
-  };
+/** The goal as if it had been set at that weight. `planGoal` then gives it its target. */
+export function startedFrom(goal: Goal, startWeightKg: number): Goal {
+  if (isSameWeight(goal.startWeightKg, startWeightKg)) return goal;
+
+  const isRenewed = goal.basisWeightKg !== goal.startWeightKg;
+  return { ...goal, startWeightKg, basisWeightKg: isRenewed ? goal.basisWeightKg : startWeightKg };
 }
 
-function startGoal(profile: Profile, loss: Loss | null, deficitKcal: number, today: DateKey): Goal {
-  const course = {
-    startDate: today,
-    startWeightKg: profile.weightKg,
-    targetWeightKg: loss?.targetWeightKg ?? profile.weightKg,
-    targetDate: loss?.targetDate ?? null,
-    dailyDeficitKcal: deficitKcal,
-  };
-  return carryGoalOver(course, profile, today);
-}
+const staying = (weightKg: number, today: DateKey): Course => ({
+  startDate: today,
+  startWeightKg: weightKg,
+  targetWeightKg: weightKg,
+  targetDate: null,
+  basisDate: today,
+  basisWeightKg: weightKg,
+  dailyDeficitKcal: 0,
+});
+
+const towards = ({ targetWeightKg, targetDate }: Wish, start: Course): Course => ({
+  ...start,
+  targetWeightKg,
+  targetDate,
+  dailyDeficitKcal: dailyDeficitKcal(
+    start.startWeightKg - targetWeightKg,
+    daysBetween(start.startDate, targetDate),
+  ),
+});
 
 export const maintenanceGoal = (profile: Profile, today: DateKey) =>
-  startGoal(profile, null, 0, today);
+  withFormulaTarget(staying(profile.weightKg, today), profile, today);
 
-function problemWith(loss: Loss, profile: Profile, today: DateKey): GoalProblem | null {
-  const lowestKg = lowestHealthyWeightKg(profile.heightCm);
+function problemWith(wish: Wish, start: Course, heightCm: number): GoalProblem | null {
+  const { targetWeightKg, targetDate, isGain } = wish;
+  const { startDate, startWeightKg } = start;
+  const lowestKg = lowestHealthyWeightKg(heightCm);
 
-  if (loss.targetWeightKg > profile.weightKg) return { kind: 'aboveCurrentWeight' };
-  if (loss.targetWeightKg < lowestKg) return { kind: 'underweight', lowestKg };
-  if (loss.targetDate < goalDateRange(today).from) return { kind: 'tooSoon' };
-  return null;
+  if (isGain && targetWeightKg < startWeightKg) return { kind: 'belowCurrentWeight' };
+  if (!isGain && targetWeightKg > startWeightKg) return { kind: 'aboveCurrentWeight' };
+  if (!isGain && targetWeightKg < lowestKg) return { kind: 'underweight', lowestKg };
+  if (targetDate < goalDateRange(startDate).from) return { kind: 'tooSoon' };
+
+  const isHurried = isTooFast(towards(wish, start).dailyDeficitKcal, startWeightKg);
+  return isGain && isHurried ? { kind: 'gainTooFast' } : null;
 }
 
 /**
- * The goal that would start today, or the safety rule that forbids it.
- * @param loss What the user asks for, or `null` for maintenance.
+ * The goal that would apply from today, or the safety rule that forbids it. An unchanged goal is
+ * planned again from its own start, so a corrected profile gets the target that it would have had.
+ * @param wish What the user asks for, or `null` for maintenance.
  * @param current The goal in force, or `null` at onboarding.
  */
 export function planGoal(
   profile: Profile,
-  loss: Loss | null,
+  wish: Wish | null,
   current: Goal | null,
   today: DateKey,
 ): GoalPlan {
-  if (!loss || !mayAimToLose(profile.birthDate, today)) {
-    return { goal: maintenanceGoal(profile, today) };
+  const allowed = isAdult(profile.birthDate, today) ? wish : null;
+  const isUnchanged = current && (allowed ? isWishOf(current, allowed) : !current.targetDate);
+  const kept = isUnchanged ? current : null;
+
+  const planned = (course: Course) => ({
+    goal:
+      kept?.targetSource === 'user'
+        ? withOwnTarget(course, kept.dailyTargetKcal, profile, today)
+        : withFormulaTarget(course, profile, today),
+  });
+
+  const maintenance = staying(profile.weightKg, today);
+  const start = kept ?? maintenance;
+  if (!allowed || isSameWeight(allowed.targetWeightKg, start.startWeightKg)) {
+    return planned(maintenance);
   }
 
-  // An unchanged goal skips the safety rules, so a correction to the profile always saves.
-  if (current?.targetWeightKg === loss.targetWeightKg && current.targetDate === loss.targetDate) {
-    return { goal: carryGoalOver(current, profile, today) };
-  }
-
-  const lossKg = profile.weightKg - loss.targetWeightKg;
-  if (lossKg === 0) return { goal: maintenanceGoal(profile, today) };
-
-  const problem = problemWith(loss, profile, today);
-  if (problem) return { problem };
-
-  const deficitKcal = dailyDeficitKcal(lossKg, daysBetween(today, loss.targetDate));
-  return { goal: startGoal(profile, loss, deficitKcal, today) };
+  const problem = problemWith(allowed, start, profile.heightCm);
+  return problem ? { problem } : planned(towards(allowed, start));
 }
 
-/** The first goal date that the lowest safe daily target can meet, if there is one. */
-export function earliestSafeDate(profile: Profile, targetWeightKg: number, today: DateKey) {
-  const days = fewestDaysAboveFloor(profile, profile.weightKg - targetWeightKg, today);
-  if (targetWeightKg >= profile.weightKg || days > LONGEST_GOAL_DAYS) return null;
+/** The first date for which that goal is not too fast, if there is one. */
+export function earliestSafeDate(
+  profile: Profile,
+  { targetWeightKg, isGain }: Omit<Wish, 'targetDate'>,
+  today: DateKey,
+) {
+  const changeKg = (profile.weightKg - targetWeightKg) * (isGain ? -1 : 1);
+  if (changeKg <= 0) return null;
 
-  return addDays(today, Math.max(days, SHORTEST_GOAL_DAYS));
+  const fastestKg = isGain ? FASTEST_GAIN_KG_A_WEEK : fastestLossKgAWeek(profile.weightKg);
+  const days = Math.max(
+    SHORTEST_GOAL_DAYS,
+    roundUp((changeKg * 7) / fastestKg),
+    isGain ? 0 : fewestDaysAboveFloor(profile.sex, expenditureKcal(profile, today), changeKg),
+  );
+  return days > LONGEST_GOAL_DAYS ? null : addDays(today, days);
 }

@@ -1,3 +1,4 @@
+import { verdictOn } from '../days/day';
 import { countedAmong, isFullyLogged } from '../days/range-summary';
 import { sum } from '../numbers/numbers';
 import type { DateRange } from '../time/dates';
@@ -48,7 +49,8 @@ export function averageRow(days: readonly GraphDay[], columns: Columns, source: 
   const remainingKcal = totalOf(counted.map((day) => day.remainingKcal));
   const row: GraphRow = { label: rangeOf(days), values: averages(counted, days, columns) };
 
-  if (remainingKcal !== null) row.status = remainingKcal < 0 ? 'over' : 'within';
+  const isGaining = counted.at(-1)?.isGaining ?? false;
+  if (remainingKcal !== null) row.status = verdictOn(remainingKcal, isGaining);
   return row;
 }
 

@@ -36,6 +36,14 @@ export interface KeyFigure extends Measure {
 /** A swatch or one of the theme's roles. `status` is within or over target, row by row. */
 export type GraphColor = Swatch | 'accent' | 'text' | 'within' | 'over' | 'status';
 
+/** A day that is not fully logged has none. */
+export const STATUS_COLORS: Partial<Record<DayStatus, Exclude<GraphColor, 'status'>>> = {
+  within: 'within',
+  over: 'over',
+  reached: 'within',
+  short: 'sky',
+};
+
 /** A column of the table, and how the chart draws it. Without a mark it is in the table alone. */
 export interface Series extends Measure {
   /**

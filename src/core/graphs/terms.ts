@@ -28,6 +28,8 @@ export type Term =
   | 'daysCounted'
   | 'daysWithin'
   | 'daysOver'
+  | 'daysReached'
+  | 'daysShort'
   | 'daysLogged'
   | 'daysActive'
   | 'perActiveDay'

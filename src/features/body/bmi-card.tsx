@@ -56,16 +56,18 @@ function BmiScale({ bmi }: { bmi: number | null }) {
   );
 }
 
-export function BmiCard({ bmi }: { bmi: number | null }) {
+/** The bands are for adults. A child's BMI is read against a growth chart, so it gets no verdict. */
+export function BmiCard({ bmi, isAdult }: { bmi: number | null; isAdult: boolean }) {
   const t = useMessages();
+  const band = bmi === null ? t.body.bmiPending : t.body.bands[bandOf(bmi)];
 
   return (
     <Card>
       <View>
         <Stat label="BMI" variant="figure" value={bmi === null ? null : formatTenths(bmi)} />
-        <Subtext centered>{bmi === null ? t.body.bmiPending : t.body.bands[bandOf(bmi)]}</Subtext>
+        <Subtext centered>{isAdult ? band : t.body.stillGrowing}</Subtext>
       </View>
-      <BmiScale bmi={bmi} />
+      {isAdult && <BmiScale bmi={bmi} />}
     </Card>
   );
 }

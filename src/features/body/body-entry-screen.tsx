@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ScreenProps } from '../../app/routes';
 import { bmiOf } from '../../core/body/bmi';
 import { BODY_FAT_PCT, looksMistyped, weighInRange, WEIGHT_KG } from '../../core/body/body';
+import { isAdult } from '../../core/goals/profile';
 import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useDeleteBodyEntry, useSaveBodyEntry } from '../../queries/body';
@@ -81,7 +82,10 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
           {...form.field('weightKg')}
         />
       </Card>
-      <BmiCard bmi={weightKg === undefined ? null : bmiOf(weightKg, profile.heightCm)} />
+      <BmiCard
+        bmi={weightKg === undefined ? null : bmiOf(weightKg, profile.heightCm)}
+        isAdult={isAdult(profile.birthDate, form.values.date)}
+      />
       <Card>
         <NumberField
           label={t.common.optional(t.body.bodyFat)}

@@ -6,7 +6,7 @@ import { dayOfMonth, type DateKey } from '../../core/time/dates';
 import { formatTenths } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language-context';
 import { Touchable } from '../../ui/controls/touchable';
-import { Icon } from '../../ui/icons/icon';
+import { Icon, type IconName } from '../../ui/icons/icon';
 import { dateColor, DAY_WIDTH } from '../../ui/pickers/month-grid';
 import { Text } from '../../ui/text/text';
 import { useFills } from '../../ui/theme/role-styles';
@@ -22,6 +22,15 @@ const LOOKS: Record<DayStatus, Record<'fill' | 'bar' | 'ink', ColorRole>> = {
   incomplete: { fill: 'well', bar: 'outline', ink: 'muted' },
   within: { fill: 'withinSoft', bar: 'within', ink: 'text' },
   over: { fill: 'overSoft', bar: 'over', ink: 'overText' },
+  reached: { fill: 'withinSoft', bar: 'within', ink: 'text' },
+  short: { fill: 'well', bar: 'accent', ink: 'text' },
+};
+
+/** So that no status is told by its colour alone. */
+const MARKS: Partial<Record<DayStatus, IconName>> = {
+  incomplete: 'incomplete',
+  over: 'over',
+  reached: 'check',
 };
 
 /** Seven columns leave little room to grow. Day Detail has the same figures at any size. */
@@ -42,6 +51,7 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
 
   const day = summarizeDay(log, goals);
   const look = LOOKS[day.status];
+  const mark = MARKS[day.status];
   const barPercent = clamp(usedShare(day), 0, 1) * 100;
 
   return (
@@ -52,9 +62,7 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
     >
       <View style={[styles.cell, fills[look.fill]]}>
         {isToday && <TodayRing today={day.date} />}
-        {(day.status === 'over' || day.status === 'incomplete') && (
-          <Icon name={day.status} size={8} color={look.ink} style={styles.statusMark} />
-        )}
+        {mark && <Icon name={mark} size={8} color={look.ink} style={styles.statusMark} />}
         {day.exerciseKcal > 0 && (
           <Icon name="exercise" size={10} color="accentText" style={styles.exerciseMark} />
         )}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { summarizeDay, type DayLog } from '../../core/days/day';
 import { summarizeRange } from '../../core/days/range-summary';
-import { goalOutcome } from '../../core/goals/dieter';
+import { reviewGoal } from '../../core/goals/goal-review';
 import { dayOfMonth, monthOf, type DateKey, type MonthKey } from '../../core/time/dates';
 import { useMonth } from '../../queries/days';
 import { useDieter } from '../../queries/setup';
@@ -51,12 +51,12 @@ interface MonthPageProps {
 export function MonthPage({ month, today, isInView }: MonthPageProps) {
   const monthQuery = useMonth(month, isInView);
   const dieter = useDieter();
-  const outcome = month === monthOf(today) && goalOutcome(dieter, today);
+  const review = month === monthOf(today) ? reviewGoal(dieter, today) : null;
 
   return (
-    // A goal's end scrolls the page to the top, or its card would appear out of sight.
-    <RevealingScroll page={`${month} ${outcome}`}>
-      {outcome && <GoalReviewCard outcome={outcome} today={today} />}
+    // A question about the goal scrolls the page to the top, or its card would appear out of sight.
+    <RevealingScroll page={`${month} ${review?.kind}`}>
+      {review && <GoalReviewCard review={review} today={today} />}
       <Loaded query={monthQuery}>
         {(days) =>
           // The last month's cells stay mounted for reuse while this one loads, but only out of view.

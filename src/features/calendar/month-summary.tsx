@@ -16,7 +16,11 @@ export function MonthSummary(summary: RangeSummary) {
 
   const stats = [
     { label: t.calendar.average, value: average, unit: 'kcal' },
-    { label: t.calendar.withinTarget, value: within, unit: t.calendar.daysUnit },
+    {
+      label: summary.hasGain ? t.calendar.onTarget : t.calendar.withinTarget,
+      value: within,
+      unit: t.calendar.daysUnit,
+    },
     { label: t.calendar.weightChange, value: change, unit: 'kg' },
   ];
 

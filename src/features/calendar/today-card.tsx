@@ -46,9 +46,11 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
   const balance = (
     <Row wrap align="baseline" style={styles.balance}>
       <Text {...BAR_TEXT} variant="label">
-        {day?.isOver ? t.calendar.overToday : t.calendar.leftToday}
+        {day?.isOver
+          ? t.calendar[day.isExcess ? 'overToday' : 'beyondToday']
+          : t.calendar.leftToday}
       </Text>
-      <Kcal variant="figure" color={day?.isOver ? 'overText' : 'text'} value={balanceKcal} />
+      <Kcal variant="figure" color={day?.isExcess ? 'overText' : 'text'} value={balanceKcal} />
     </Row>
   );
 

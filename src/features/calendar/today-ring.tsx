@@ -1,6 +1,6 @@
 import { use, useRef } from 'react';
 import { View } from 'react-native';
-import { goalOutcome } from '../../core/goals/dieter';
+import { reviewGoal } from '../../core/goals/goal-review';
 import type { DateKey } from '../../core/time/dates';
 import { useDieter } from '../../queries/setup';
 import { OutOfReachContext } from '../../ui/controls/reach';
@@ -12,12 +12,12 @@ import { radius, space } from '../../ui/theme/tokens';
 export function TodayRing({ today }: { today: DateKey }) {
   const styles = useStyles();
   const reveal = useReveal();
-  const outcome = goalOutcome(useDieter(), today);
+  const review = reviewGoal(useDieter(), today);
   const isAside = use(OutOfReachContext);
   const ring = useRef<View>(null);
 
   function show() {
-    if (ring.current && !outcome && !isAside)
+    if (ring.current && !review && !isAside)
       reveal(ring.current, { above: space.sm, below: space.sm });
   }
 

@@ -10,16 +10,16 @@ import { Gauge } from './gauge';
 
 function Remaining({ day }: { day: DaySummary }) {
   const t = useMessages();
-  const label = day.isOver ? t.day.over : t.day.remaining;
+  const label = day.isOver ? t.day[day.isExcess ? 'over' : 'beyond'] : t.day.remaining;
   const figure = formatNumber(Math.abs(day.remainingKcal));
   const variant = figure.length > 5 ? 'figure' : 'hero';
-  const warning = day.isOver ? 'overText' : undefined;
+  const warning = day.isExcess ? 'overText' : undefined;
 
   return (
     <Gauge day={day}>
       <Column accessible role="group" aria-label={joinSpoken(label, figure, 'kcal')} align="center">
         <Row gap="xs">
-          {day.isOver && <Icon name="over" size={9} color="overText" />}
+          {day.isExcess && <Icon name="over" size={9} color="overText" />}
           <Text variant="caption" color={warning ?? 'muted'} maxFontSizeMultiplier={1.3}>
             {label}
           </Text>

@@ -27,7 +27,7 @@ function arc(share: number): string {
 export function Gauge({ day, children }: { day: DaySummary; children: ReactNode }) {
   const { colors } = useTheme();
   const share = usedShare(day);
-  const ink = day.isOver ? colors.over : colors.accent;
+  const ink = day.isExcess ? colors.over : colors[day.status === 'reached' ? 'within' : 'accent'];
   const line = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as const;
 
   return (

@@ -41,7 +41,12 @@ export function AboutYouCard({ form }: { form: ProfileForm }) {
             <Figure variant="title" value={formatTenths(dieter.profile.weightKg)} unit="kg" />
           </Field>
         ) : (
-          <NumberField label={t.profile.weight} unit="kg" {...form.field('weightKg')} />
+          <NumberField
+            label={t.profile.weight}
+            unit="kg"
+            hint={dieter ? t.profile.weightAtStart : undefined}
+            {...form.field('weightKg')}
+          />
         )}
       </FieldPairs>
     </Card>

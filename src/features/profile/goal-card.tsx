@@ -1,4 +1,5 @@
-import { earliestSafeDate, goalDateRange } from '../../core/goals/goal-plan';
+import { AIMS } from '../../core/goals/goal';
+import { goalDateRange } from '../../core/goals/goal-plan';
 import { addDays, daysBetween } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../queries/device/clock';
@@ -9,23 +10,19 @@ import { NumberField } from '../../ui/forms/text-field';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/layout';
 import { Subtext, Text } from '../../ui/text/text';
-import { AIMS, isAimingToLose, isOfferedLoss } from './profile-schema';
+import { hasChoiceOfAim, hasGoalWeight } from './profile-schema';
 import type { ProfileForm } from './use-profile-form';
 
 const QUICK_GOAL_DAYS = [60, 100, 180];
 
-function LossFields({ form }: { form: ProfileForm }) {
+function WishFields({ form }: { form: ProfileForm }) {
   const t = useMessages();
   const today = useToday();
   const date = form.field('targetDate');
   const daysAhead = daysBetween(today, date.value);
   const needsCount = daysAhead > 0 && !QUICK_GOAL_DAYS.includes(daysAhead);
 
-  const { output } = form;
-  const safeDate =
-    output?.goal.warning === 'tooFast'
-      ? earliestSafeDate(output.profile, output.goal.targetWeightKg, today)
-      : null;
+  const { safeDate, startDate } = form;
 
   return (
     <>
@@ -53,6 +50,14 @@ function LossFields({ form }: { form: ProfileForm }) {
           {...date}
         />
       </Column>
+      {startDate !== null && (
+        <NumberField
+          label={t.goal.startWeight}
+          unit="kg"
+          hint={t.goal.startedOn(t.dates.dayWithYear(startDate))}
+          {...form.field('startWeightKg')}
+        />
+      )}
     </>
   );
 }
@@ -61,7 +66,7 @@ export function GoalCard({ form }: { form: ProfileForm }) {
   const t = useMessages();
   const today = useToday();
 
-  if (!isOfferedLoss(form.values, today)) {
+  if (!hasChoiceOfAim(form.values, today)) {
     return (
       <Card>
         <Text bold>{t.goal.aims.maintain}</Text>
@@ -77,7 +82,7 @@ export function GoalCard({ form }: { form: ProfileForm }) {
         options={AIMS.map((aim) => ({ value: aim, label: t.goal.aims[aim] }))}
         {...form.field('aim')}
       />
-      {isAimingToLose(form.values, today) && <LossFields form={form} />}
+      {hasGoalWeight(form.values, today) && <WishFields form={form} />}
     </Card>
   );
 }

@@ -66,7 +66,7 @@ export function OnboardingScreen() {
 
   const footer = isLast ? (
     <>
-      <TargetPreview form={form} />
+      <TargetPreview plan={form.output} isGoalRefused={form.isGoalRefused} />
       <SubmitButton form={form} label={t.profile.finish} />
     </>
   ) : (

@@ -1,70 +1,103 @@
 import { z } from 'zod';
 import { WEIGHT_KG } from '../../core/body/body';
-import type { Goal } from '../../core/goals/goal';
+import { FASTEST_GAIN_KG_A_WEEK } from '../../core/goals/course';
+import type { Dieter } from '../../core/goals/dieter';
+import { AIMS, type Aim, type Goal } from '../../core/goals/goal';
+import { SHORTEST_GOAL_DAYS, type GoalProblem } from '../../core/goals/goal-plan';
 import {
-  mayAimToLose,
-  planGoal,
-  SHORTEST_GOAL_DAYS,
-  type GoalProblem,
-} from '../../core/goals/goal-plan';
-import { ACTIVITY_LEVELS, HEIGHT_CM, SEXES, type Profile } from '../../core/goals/profile';
+  ACTIVITY_LEVELS,
+  birthDateRange,
+  HEIGHT_CM,
+  isAdult,
+  SEXES,
+  YOUNGEST_AGE,
+  type ActivityLevel,
+  type Sex,
+} from '../../core/goals/profile';
+import { editProfile, type ProfileEdit } from '../../core/goals/profile-edit';
 import type { DateKey } from '../../core/time/dates';
-import { formatTenths } from '../../i18n/format';
 import type { Messages } from '../../i18n/translations';
+import type { UnitText } from '../../i18n/unit-text';
 import { refuse, requiredNumber } from '../../ui/forms/schemas';
 
-export const AIMS = ['lose', 'maintain'] as const;
+export interface ProfileValues {
+  sex: Sex | null;
+  birthDate: DateKey | null;
+  heightCm: string;
+  weightKg: string;
+  activity: ActivityLevel;
+  aim: Aim;
+  targetWeightKg: string;
+  targetDate: DateKey;
+  startWeightKg: string;
+}
 
-function refusalOf(problem: GoalProblem, t: Messages): [field: string, message: string] {
+export const hasChoiceOfAim = ({ birthDate }: ProfileValues, today: DateKey) =>
+  birthDate === null || isAdult(birthDate, today);
+
+export const hasGoalWeight = (values: ProfileValues, today: DateKey) =>
+  values.aim !== 'maintain' && hasChoiceOfAim(values, today);
+
+/** Reads the form, without judging its goal. */
+export function editSchema(
+  hasStartWeight: (values: ProfileValues) => boolean,
+  today: DateKey,
+  t: Messages,
+) {
+  const weight = requiredNumber(WEIGHT_KG, t);
+  const fields = z.object({
+    sex: z.enum(SEXES, t.forms.chooseOne),
+    birthDate: z
+      .string(t.forms.chooseDate)
+      .refine((date) => date <= birthDateRange(today).to, t.profile.tooYoung(YOUNGEST_AGE)),
+    heightCm: requiredNumber(HEIGHT_CM, t),
+    weightKg: weight,
+    activity: z.enum(ACTIVITY_LEVELS),
+    aim: z.enum(AIMS),
+    targetWeightKg: weight.nullable(),
+    targetDate: z.string(),
+    startWeightKg: weight.nullable(),
+  });
+
+  // Whatever was left in a field that is now hidden must not be judged.
+  const shownOnly = (values: ProfileValues) => ({
+    ...values,
+    targetWeightKg: hasGoalWeight(values, today) ? values.targetWeightKg : null,
+    startWeightKg: hasStartWeight(values) ? values.startWeightKg : null,
+  });
+
+  return z.preprocess(shownOnly, fields).transform((values): ProfileEdit => {
+    const { aim, targetWeightKg, targetDate, startWeightKg, ...profile } = values;
+    const isGain = aim === 'gain';
+    const wish = targetWeightKg === null ? null : { targetWeightKg, targetDate, isGain };
+
+    return { profile, wish, startWeightKg };
+  });
+}
+
+function refusalOf(problem: GoalProblem, t: Messages, u: UnitText): [field: string, text: string] {
   switch (problem.kind) {
     case 'aboveCurrentWeight':
-      return ['targetWeightKg', t.goal.aboveCurrentWeight];
+    case 'belowCurrentWeight':
+      return ['targetWeightKg', t.goal[problem.kind]];
     case 'underweight':
-      return ['targetWeightKg', t.goal.underweight(formatTenths(problem.lowestKg))];
+      return ['targetWeightKg', t.goal.underweight(u.weight(problem.lowestKg))];
+    case 'gainTooFast':
+      return ['targetDate', t.goal.gainTooFast(u.difference(FASTEST_GAIN_KG_A_WEEK))];
     case 'tooSoon':
       return ['targetDate', t.goal.tooSoon(SHORTEST_GOAL_DAYS)];
   }
 }
 
-export interface AimValues {
-  aim: (typeof AIMS)[number];
-  birthDate: DateKey | null;
-}
-
-export const isOfferedLoss = ({ birthDate }: AimValues, today: DateKey) =>
-  birthDate === null || mayAimToLose(birthDate, today);
-
-export const isAimingToLose = (values: AimValues, today: DateKey) =>
-  values.aim === 'lose' && isOfferedLoss(values, today);
-
-/** Turns the form into a profile and the goal that would start today. */
-export function profileSchema(
-  current: { profile?: Profile; goal: Goal | null },
-  today: DateKey,
+/** Goes on from what was read to the profile and the goal that would apply from today. */
+export const planSchema = (
+  edits: ReturnType<typeof editSchema>,
+  saved: { dieter: Dieter | null; goal: Goal | null; today: DateKey },
   t: Messages,
-) {
-  const fields = z.object({
-    sex: z.enum(SEXES, t.forms.chooseOne),
-    birthDate: z.string(t.forms.chooseDate),
-    heightCm: requiredNumber(HEIGHT_CM, t),
-    weightKg: requiredNumber(WEIGHT_KG, t),
-    activity: z.enum(ACTIVITY_LEVELS),
-    targetWeightKg: requiredNumber(WEIGHT_KG, t).nullable(),
-    targetDate: z.string(),
+  u: UnitText,
+) =>
+  edits.transform((edit, context) => {
+    const { profile, goal, problem } = editProfile(edit, saved);
+
+    return goal ? { profile, goal } : refuse(context, ...refusalOf(problem, t, u));
   });
-
-  // For maintenance the goal weight is hidden, and whatever was left in it must not be judged.
-  const shownOnly = (values: AimValues) =>
-    isAimingToLose(values, today) ? values : { ...values, targetWeightKg: null };
-
-  return z.preprocess(shownOnly, fields).transform((values, context) => {
-    const { targetWeightKg, targetDate, ...traits } = values;
-    // The adjustment corrects the old activity level, so a new level resets it.
-    const isAsActive = traits.activity === current.profile?.activity;
-    const profile = { ...traits, adjustmentKcal: isAsActive ? current.profile?.adjustmentKcal : 0 };
-    const loss = targetWeightKg === null ? null : { targetWeightKg, targetDate };
-    const { goal, problem } = planGoal(profile, loss, current.goal, today);
-
-    return goal ? { profile, goal } : refuse(context, ...refusalOf(problem, t));
-  });
-}

@@ -3,8 +3,10 @@ import { goalOn } from '../../core/goals/goal';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../queries/device/clock';
 import { useDieter } from '../../queries/setup';
+import { LinkRow } from '../../ui/controls/link-row';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { useLeave } from '../../ui/forms/use-leave';
+import { Card } from '../../ui/layout/card';
 import { SectionTitle } from '../../ui/lists/section-title';
 import { AboutYouCard } from './about-you-card';
 import { ActivityCard } from './activity-card';
@@ -22,10 +24,26 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
     <FormScreen
       title={t.profile.title}
       form={form}
-      summary={<TargetPreview form={form} currentKcal={goal.dailyTargetKcal} />}
+      summary={
+        <TargetPreview
+          plan={form.output}
+          isGoalRefused={form.isGoalRefused}
+          currentKcal={goal.dailyTargetKcal}
+        />
+      }
     >
       <SectionTitle>{t.goal.title}</SectionTitle>
       <GoalCard form={form} />
+      {!route.params?.isNewGoal && (
+        <Card flush>
+          <LinkRow
+            icon="goal"
+            title={t.goal.byHand.title}
+            detail={t.goal.byHand.sources[goal.targetSource]}
+            to="KcalTarget"
+          />
+        </Card>
+      )}
       <SectionTitle>{t.profile.steps.aboutYou.title}</SectionTitle>
       <AboutYouCard form={form} />
       <SectionTitle>{t.profile.steps.activity.title}</SectionTitle>

@@ -1,7 +1,11 @@
-import { weeklyLossKg } from '../../core/goals/target';
-import { formatNumber } from '../../i18n/format';
+import { plannedLossKgAWeek } from '../../core/goals/course';
+import type { Goal } from '../../core/goals/goal';
+import type { Profile } from '../../core/goals/profile';
+import { FLOOR_KCAL } from '../../core/goals/target';
+import { roundTo } from '../../core/numbers/numbers';
+import { formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import type { Messages } from '../../i18n/translations';
+import { useUnitText } from '../../i18n/units-context';
 import { Card } from '../../ui/layout/card';
 import { BAR_TEXT, useIsTextLarge } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
@@ -10,35 +14,41 @@ import { Figure } from '../../ui/text/figure';
 import { Caption, Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { space } from '../../ui/theme/tokens';
-import type { ProfileForm } from './use-profile-form';
-
-function captionOf(output: ProfileForm['output'], currentKcal: number | undefined, t: Messages) {
-  if (!output) return t.goal.targetPending;
-
-  const { dailyTargetKcal, appliesFrom, targetDate, warning } = output.goal;
-  if (warning === 'tooFast') return t.goal.floored;
-  if (currentKcal !== undefined && currentKcal !== dailyTargetKcal) {
-    return t.goal.targetNow(formatNumber(currentKcal));
-  }
-  if (targetDate === null) return t.goal.steady;
-
-  return t.goal.pace(formatNumber(weeklyLossKg(output.profile, dailyTargetKcal, appliesFrom), 2));
-}
 
 interface TargetPreviewProps {
-  form: ProfileForm;
+  /** `null` while the form cannot be saved. */
+  plan: { profile: Profile; goal: Goal } | null;
+  isGoalRefused?: boolean;
   /** The target in force, named when saving would change it. */
   currentKcal?: number;
 }
 
+function useCaption({ plan, isGoalRefused, currentKcal }: TargetPreviewProps) {
+  const t = useMessages().goal;
+  const u = useUnitText();
+  if (!plan) return isGoalRefused ? t.lookAgain : t.targetPending;
+
+  const { profile, goal } = plan;
+  const lossKg = roundTo(plannedLossKgAWeek(goal, profile), 2);
+  const pace =
+    lossKg === 0 ? t.steady : t.pace[lossKg > 0 ? 'lose' : 'gain'](u.difference(lossKg, 2));
+  const isFloored =
+    goal.targetSource === 'formula' && goal.dailyTargetKcal === FLOOR_KCAL[profile.sex];
+  if (goal.warning && isFloored) return t.floored(u.difference(lossKg, 2));
+
+  const isChanged = currentKcal !== undefined && currentKcal !== goal.dailyTargetKcal;
+  return joinDetails(pace, isChanged && t.targetNow(formatNumber(currentKcal)));
+}
+
 /** The target that saving would set, following every keystroke. */
-export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
+export function TargetPreview(props: TargetPreviewProps) {
   const t = useMessages();
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
+  const caption = useCaption(props);
 
-  const { output } = form;
-  const isTooFast = output?.goal.warning === 'tooFast';
+  const { plan } = props;
+  const isTooFast = plan?.goal.warning === 'tooFast';
   useAnnouncement(isTooFast ? t.goal.tooFast : null);
 
   return (
@@ -52,12 +62,12 @@ export function TargetPreview({ form, currentKcal }: TargetPreviewProps) {
           <Text {...BAR_TEXT} bold color={isTooFast ? 'overText' : 'text'}>
             {isTooFast ? t.goal.tooFast : t.goal.dailyTarget}
           </Text>
-          <Caption {...BAR_TEXT}>{captionOf(output, currentKcal, t)}</Caption>
+          <Caption {...BAR_TEXT}>{caption}</Caption>
         </Column>
         <Figure
           variant={isTextLarge ? 'body' : 'hero'}
           color={isTooFast ? 'overText' : 'accentText'}
-          value={output && formatNumber(output.goal.dailyTargetKcal)}
+          value={plan && formatNumber(plan.goal.dailyTargetKcal)}
           unit="kcal"
         />
       </Row>

@@ -83,7 +83,7 @@ test('a reached goal comes into view on a calendar that was scrolled to today', 
   await expect(app.text('You reached your goal weight!')).toBeInViewport();
 });
 
-test('after the goal date a profile correction still saves, with the same deficit', async ({
+test('after the goal date a profile correction still saves, as of the goal’s start', async ({
   app,
 }) => {
   await app.start();
@@ -97,9 +97,9 @@ test('after the goal date a profile correction still saves, with the same defici
   await app.type('Height', '165');
   await app.save();
 
-  // (600 + 1,031.25 − 155 − 161) × 1.375 − 360 = 1,448.5
+  // (600 + 1,031.25 − 150 − 161) × 1.375 − 360 = 1,455.3
   await app.tab('Log');
-  await expect(app.figure('Target')).toContainText('1,450');
+  await expect(app.figure('Target')).toContainText('1,460');
 });
 
 test('a new goal starts from a blank weight and a fresh date', async ({ app }) => {
@@ -112,4 +112,73 @@ test('a new goal starts from a blank weight and a fresh date', async ({ app }) =
   await app.type('Goal weight', '57');
   await app.save();
   await expect(app.text('Your goal date has passed')).toBeHidden();
+});
+
+test('a height that takes the goal under BMI 18.5 is not saved past it', async ({ app }) => {
+  await app.start();
+  await app.openSetting('Profile and Goal');
+  await app.type('Height', '180');
+  await expect(app.figure('Daily target')).toContainText('Your goal needs another look');
+
+  await app.tap('Save');
+  await expect(app.text('The lowest goal for your height is 60.0 kg')).toBeInViewport();
+});
+
+test('Undo brings back a goal that a mistyped weight ended', async ({ app }) => {
+  await app.start();
+  await app.logWeight('54.8');
+  await app.tap('Maintain');
+  await expect(app.text('Your target is 1,710 kcal')).toBeVisible();
+
+  await app.tab('Log');
+  await app.tap('Weight 54.8 kg');
+  await app.type('Weight', '59.8');
+  await app.save();
+  await app.tab('Calendar');
+  await expect(app.text('Back to your goal?')).toBeVisible();
+  await app.tap('Undo');
+
+  await app.tab('Log');
+  await expect(app.figure('Target')).toContainText('1,420');
+});
+
+test('someone who is gaining has a target to reach', async ({ app }) => {
+  await app.open();
+  await app.introduce();
+  await app.choose('Gain weight');
+  await app.type('Goal weight', '68');
+  await expect(app.text('A gain can be up to 0.5 kg a week')).toBeVisible();
+  await app.tap('Aim for Apr 29, 2027');
+  await app.tap('Start my diary');
+
+  await app.tab('Log');
+  await app.logCustomFood('Lunch box', '1500');
+  await app.tab('Calendar');
+  await expect(app.cell('2027-01-07')).toHaveAccessibleName(/of 2,290 kcal, short of target/);
+
+  await app.tab('Log');
+  await app.logCustomFood('Hot pot', '900');
+  await app.tab('Calendar');
+  await expect(app.cell('2027-01-07')).toHaveAccessibleName(/2,400 of 2,290 kcal, target reached/);
+});
+
+test('the target can be set by hand, from today and not under the floor', async ({ app }) => {
+  await app.start('2027-01-06T19:00');
+  await app.open('2027-01-07T08:30');
+  await app.openSetting('Profile and Goal');
+  await app.tap('Calorie target');
+  await app.choose('Set by hand');
+  await app.type('Calories a day', '1100');
+  await app.tap('Save');
+  await expect(app.text(/1,200.*8,000/)).toBeVisible();
+
+  await app.type('Calories a day', '1650');
+  await app.tap('Save');
+  await expect(app.button('Calorie target')).toHaveAccessibleName(/Set by hand/);
+  await app.tap('Back');
+
+  await app.tab('Log');
+  await expect(app.figure('Target')).toContainText('1,650');
+  await app.tap('Previous day');
+  await expect(app.figure('Target')).toContainText('1,420');
 });

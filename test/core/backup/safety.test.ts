@@ -5,7 +5,7 @@ import { recover, startAfresh } from '../../../src/core/backup/store/restore';
 import { deleteDay } from '../../../src/core/days/day-store';
 import { readFormat } from '../../../src/core/db/migrate';
 import { failureKindOf } from '../../../src/core/failures/failure';
-import { readDieter } from '../../../src/core/goals/dieter-store';
+import { readIsOnboarded } from '../../../src/core/goals/dieter-store';
 import { deleteMemo } from '../../../src/core/memos/memo-store';
 import { removePhoto } from '../../../src/core/memos/photo-store';
 import { readIsPremium } from '../../../src/core/purchases/store/purchases';
@@ -176,7 +176,7 @@ describe('a damaged diary', () => {
 
     await startAfresh(phone);
 
-    expect(await readDieter(await phone.launch())).toBeNull();
+    expect(await readIsOnboarded(await phone.launch())).toBe(false);
     await leaveAppOn(phone, TODAY);
     expect(await copiesOn(phone)).toEqual(['daily 2027-01-06']);
   });
@@ -192,7 +192,7 @@ test('an erase leaves nothing but the purchase key', async () => {
 
   await markErased(phone);
 
-  expect(await readDieter(await phone.launch())).toBeNull();
+  expect(await readIsOnboarded(await phone.launch())).toBe(false);
   expect(await phone.diaryFiles.list()).toEqual(['diary.db']);
   expect(Buffer.from(phone.file('diary.db').bytes()).includes('secret')).toBe(false);
   expect(await phone.photoFiles.list()).toEqual([]);

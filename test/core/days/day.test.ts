@@ -1,11 +1,11 @@
 import { summarizeDay } from '../../../src/core/days/day';
 import { summarizeRange } from '../../../src/core/days/range-summary';
 import { burnedKcal } from '../../../src/core/exercise/exercise';
-import { exerciseOf, foodEntryOf, GOAL, TODAY } from '../../support/examples';
+import { exerciseOf, foodEntryOf, GAIN_GOAL, GOAL, TODAY } from '../../support/examples';
 
 const WALK = exerciseOf({ weightUsedKg: 60 });
 
-const dayOf = (kcals, rest = {}) =>
+const dayOf = (kcals, rest = {}, goal = GOAL) =>
   summarizeDay(
     {
       date: TODAY,
@@ -15,7 +15,7 @@ const dayOf = (kcals, rest = {}) =>
       isIncomplete: false,
       ...rest,
     },
-    [GOAL],
+    [goal],
   );
 
 test('30 minutes at 4 MET and 60 kg burn 126 kcal', () => {
@@ -40,6 +40,14 @@ test.each([
   expect(dayOf(kcals).status).toBe(status);
 });
 
+test.each([
+  [1989, 'short'],
+  [1990, 'reached'],
+  [2600, 'reached'],
+])('a day of %i kcal against 1,990 is %s for someone who is gaining', (kcal, status) => {
+  expect(dayOf([kcal], {}, GAIN_GOAL)).toMatchObject({ status, isExcess: false });
+});
+
 test('a total is the sum of the whole kcal that its rows show', () => {
   expect(dayOf([10.4, 10.4, 10.4]).intakeKcal).toBe(30);
 });
@@ -58,6 +66,7 @@ test('averages leave out unlogged and incomplete days, today and days to come', 
     countedDays: 2,
     daysWithinTarget: 1,
     averageIntakeKcal: 1500,
+    hasGain: false,
     weightChangeKg: -0.3,
   });
   expect(summarizeRange(days.slice(4), TODAY)).toMatchObject({

@@ -44,7 +44,7 @@ test.each([
 describe.each(FORMATS)('a diary of format %i', (format) => {
   test('opens whole', async () => {
     const diary = await openDiary(diaryOfFormat(format).connect());
-    const { profile, goals } = await readDieter(diary);
+    const { profile, goals } = await readDieter(diary, '2027-01-07');
     const log = await readDay(diary, '2027-01-07');
 
     expect(profile).toMatchObject({ birthDate: '1996-04-01', weightKg: 59.5 });

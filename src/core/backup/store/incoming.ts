@@ -4,7 +4,7 @@ import type { PickedFile } from '../../../platform/files/files';
 import type { Database, Statements } from '../../db/database';
 import { migrate, MIGRATIONS } from '../../db/migrate';
 import { DiaryError, messageOf } from '../../failures/failure';
-import { readDieter } from '../../goals/dieter-store';
+import { readIsOnboarded } from '../../goals/dieter-store';
 import { listPhotoPaths } from '../../memos/photo-store';
 import type { SafetyCopy } from '../../safety/safety-copy';
 import { isCopySound } from '../../safety/store/copies';
@@ -97,7 +97,7 @@ export async function prepareBackup(
     await loadTables(db, tables, step);
     await migrate(db, MIGRATIONS);
 
-    if (!(await readDieter(db))) throw new DiaryError('backupAltered');
+    if (!(await readIsOnboarded(db))) throw new DiaryError('backupAltered');
     await checkPhotos(db, photos, step);
     await saveSettings(db, { lastBackupOn: dateKeyOf(takenAt) });
     return readContents(db);

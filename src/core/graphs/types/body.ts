@@ -1,6 +1,6 @@
 import { bmiOf } from '../../body/bmi';
 import { summarizeDay } from '../../days/day';
-import { goalOn, type Goal } from '../../goals/goal';
+import { goalOn, kgToGo, type Goal } from '../../goals/goal';
 import { daysBetween, type DateKey } from '../../time/dates';
 import { trendKgByDate, trendOf } from '../../trend/diary-trend';
 import { dayRow, highestOf, lowestOf, rangeOf, type Column } from '../columns';
@@ -46,7 +46,7 @@ const WEIGHT: Column = { label: 'weight', unit: 'kg', of: (day) => day.weightKg 
 
 function trendIn({ runUp, days, profile, goals, today }: GraphSource): Column {
   const earlier = runUp.map((log) => summarizeDay(log, goals));
-  const kgOn = trendKgByDate(trendOf([...earlier, ...days], profile, today));
+  const kgOn = trendKgByDate(trendOf([...earlier, ...days], profile, today, []));
 
   return {
     label: 'trend',
@@ -79,7 +79,7 @@ export function weightGoal(source: GraphSource): Graph {
     { label: 'goal', unit: 'kg', mark: 'target', color: 'text', of: ({ date }) => goalKg(date) },
   );
   const latestKg = graph.headline.value;
-  const toGoalKg = latestKg && Math.max(0, latestKg - goalKg(rangeOf(source.days).to));
+  const toGoalKg = latestKg && kgToGo(goalOn(rangeOf(source.days).to, source.goals), latestKg);
 
   return { ...graph, headline: { label: 'toGoal', unit: 'kg', value: toGoalKg } };
 }

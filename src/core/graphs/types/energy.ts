@@ -16,11 +16,14 @@ const TARGET_LINE: Column = { ...TARGET, mark: 'target', color: 'text' };
 const drawn = (column: Column): Column => ({ ...column, mark: 'amount', color: 'status' });
 
 function keyFigures(source: GraphSource, column: Column) {
-  const { countedDays, daysWithinTarget } = summarizeRange(source.days, source.today);
+  const { countedDays, daysWithinTarget, hasGain } = summarizeRange(source.days, source.today);
 
   return {
     headline: dailyAverage(source, column),
-    figures: [dayCount('daysCounted', countedDays), dayCount('daysWithin', daysWithinTarget)],
+    figures: [
+      dayCount('daysCounted', countedDays),
+      dayCount(hasGain ? 'daysReached' : 'daysWithin', daysWithinTarget),
+    ],
   };
 }
 

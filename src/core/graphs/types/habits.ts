@@ -1,6 +1,6 @@
-import { summarizeRange } from '../../days/range-summary';
+import { countedAmong } from '../../days/range-summary';
 import { dayCount, highestOf, rangeOf, weeksOfYear } from '../columns';
-import type { Graph } from '../graph';
+import { STATUS_COLORS, type Graph, type Series } from '../graph';
 import type { GraphDay, GraphSource } from '../source';
 import { inMonths, inWeeks, type Span } from '../spans';
 
@@ -33,23 +33,50 @@ function divide(days: readonly GraphDay[], span: Span) {
   return span === 'year' ? inMonths(days) : inWeeks(days);
 }
 
+/** Each pair leads with the days that passed the target. */
+const UNDER_A_LIMIT = [
+  { status: 'over', label: 'daysOver' },
+  { status: 'within', label: 'daysWithin' },
+] as const;
+const WHILE_GAINING = [
+  { status: 'reached', label: 'daysReached' },
+  { status: 'short', label: 'daysShort' },
+] as const;
+
+type Verdict = (typeof UNDER_A_LIMIT | typeof WHILE_GAINING)[number];
+
+function verdictsOn(counted: readonly GraphDay[]): readonly [Verdict, ...Verdict[]] {
+  if (!counted.some((day) => day.isGaining)) return UNDER_A_LIMIT;
+
+  return counted.every((day) => day.isGaining)
+    ? WHILE_GAINING
+    : [...UNDER_A_LIMIT, ...WHILE_GAINING];
+}
+
+const seriesOf = ({ status, label }: Verdict): Series => ({
+  label,
+  unit: 'days',
+  mark: 'amount',
+  color: STATUS_COLORS[status],
+});
+
 export function daysOver({ days, span, today }: GraphSource): Graph {
-  function count(some: readonly GraphDay[]) {
-    const { countedDays: counted, daysWithinTarget: within } = summarizeRange(some, today);
-    return { counted, within, over: counted - within };
-  }
-  const whole = count(days);
+  const counted = countedAmong(days, today);
+  const verdicts = verdictsOn(counted);
+  const [lead, ...others] = verdicts;
+
+  const count = (some: readonly GraphDay[], { status }: Verdict) =>
+    some.filter((day) => day.status === status).length;
+  const total = (verdict: Verdict) => dayCount(verdict.label, count(counted, verdict));
 
   return {
-    series: [
-      { label: 'daysOver', unit: 'days', mark: 'amount', color: 'over' },
-      { label: 'daysWithin', unit: 'days', mark: 'amount', color: 'within' },
-    ],
+    series: [seriesOf(lead), ...others.map(seriesOf)],
     rows: divide(days, span).map((some) => {
-      const { counted, within, over } = count(some);
-      return { label: rangeOf(some), values: counted > 0 ? [over, within] : [null, null] };
+      const judged = countedAmong(some, today);
+      const values = verdicts.map((verdict) => (judged.length > 0 ? count(judged, verdict) : null));
+      return { label: rangeOf(some), values };
     }),
-    headline: dayCount('daysOver', whole.over),
-    figures: [dayCount('daysCounted', whole.counted), dayCount('daysWithin', whole.within)],
+    headline: total(lead),
+    figures: [dayCount('daysCounted', counted.length), ...others.map(total)],
   };
 }

@@ -54,7 +54,16 @@ export function planExercise(
 
     if (known.has(row)) onSkip(row, 'known', name);
     else if (!met) onSkip(row, kcal ? 'outOfRange' : 'noEffort', name);
-    else added.push({ date, activityId: activity?.id ?? null, name, met, minutes, weightUsedKg });
+    else
+      added.push({
+        date,
+        activityId: activity?.id ?? null,
+        name,
+        met,
+        minutes,
+        weightUsedKg,
+        keepsKcal: !row.met && kcal ? 1 : 0,
+      });
   }
   return added;
 }

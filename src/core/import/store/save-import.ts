@@ -1,9 +1,11 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
+import { reweighExercise } from '../../body/weight-store';
 import type { Database, Statements } from '../../db/database';
 import { spreadPortion } from '../../foods/portion-store';
 import { saveColorGroup } from '../../groups/color-group-store';
 import { savePeriod } from '../../periods/period-store';
 import { pace, type OnProgress } from '../../tasks/progress';
+import { DIARY_RANGE } from '../../time/dates';
 import { countAdditions, type ImportPlan } from '../plan/plan';
 
 /** The rows' keys name the columns. They reach SQLite as one text, which is quicker than binding. */
@@ -38,5 +40,6 @@ export const saveImport = (db: Database, plan: ImportPlan, onProgress: OnProgres
     // A day may have gained its weigh-in or memo while the preview was open.
     const onConflict = plan.isReplacing ? sql`OR REPLACE` : sql`OR IGNORE`;
     await inBatches(plan.body, (batch) => insertRows(tx, 'bodyEntries', batch, onConflict));
+    if (plan.body.length > 0) await reweighExercise(tx, DIARY_RANGE.from);
     await inBatches(plan.memos, (batch) => insertRows(tx, 'memos', batch, onConflict));
   });

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Statements } from '../../db/database';
-import { readDieter } from '../../goals/dieter-store';
+import { readIsOnboarded } from '../../goals/dieter-store';
 import { takeCopy } from './copies';
 import { sweepPhotos } from './photos';
 import type { Storage } from './storage';
@@ -10,7 +10,7 @@ export const countChanges = (diary: Statements) => diary.value<number>(sql`SELEC
 
 /** Replaces today's copy. None is taken before onboarding, or it could push out a real diary's. */
 export async function renewDailyCopy(diary: Statements, storage: Storage) {
-  if (!(await readDieter(diary))) return;
+  if (!(await readIsOnboarded(diary))) return;
 
   await takeCopy(diary, storage, 'daily');
   await sweepPhotos(diary, storage);

@@ -12,6 +12,7 @@ export const body = defineMessages({
     farFrom: (kg: string) => `That is far from the ${kg} kg on record.`,
     saveAnyway: 'Yes, save',
     bmiPending: 'Enter your weight to see your BMI',
+    stillGrowing: 'The adult ranges do not apply while you are still growing',
     bands: {
       under: 'Underweight (under 18.5)',
       healthy: 'Healthy range (18.5–24.9)',
@@ -30,6 +31,7 @@ export const body = defineMessages({
     farFrom: (kg) => `記録されている ${kg} kg と大きく違います。`,
     saveAnyway: '記録する',
     bmiPending: '体重を入力すると表示されます',
+    stillGrowing: '成長期のため、大人の基準では判定しません',
     bands: {
       under: '低体重（18.5未満）',
       healthy: '標準（18.5〜24.9）',

@@ -29,6 +29,8 @@ export const profile = defineMessages({
     height: 'Height',
     weight: 'Current weight',
     weightFromLog: 'Your latest weigh-in',
+    weightAtStart: 'Your goal starts from this',
+    tooYoung: (age: number) => `Check the year. The diary is for ages ${age} and up.`,
     activities: {
       low: { name: 'Low', detail: 'Mostly sitting, with little walking' },
       light: { name: 'Light', detail: 'A desk job, plus commuting or housework' },
@@ -64,6 +66,8 @@ export const profile = defineMessages({
     height: '身長',
     weight: 'いまの体重',
     weightFromLog: '最新の記録より',
+    weightAtStart: '目標の開始時の体重です',
+    tooYoung: (age) => `生まれた年を確認してください。${age}歳から使えます。`,
     activities: {
       low: { name: '少ない', detail: '座っていることがほとんど' },
       light: { name: 'やや少ない', detail: 'デスクワークと、通勤や家事' },

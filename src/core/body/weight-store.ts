@@ -1,0 +1,37 @@
+// A day's weight is its latest weigh-in up to then. The weight given at onboarding counts from its
+// own day, and stands in where there is no weigh-in yet.
+import sql, { type Sql } from 'sql-template-tag';
+import type { Statements } from '../db/database';
+import type { DateKey } from '../time/dates';
+
+/** The tables that a day's weight rests on. */
+export const WEIGHT_TABLES = ['profile', 'goals', 'bodyEntries'] as const;
+
+interface WeighIn {
+  date: DateKey;
+  weightKg: number;
+}
+
+const ONBOARDING_DATE = sql`(SELECT startDate FROM goals ORDER BY id LIMIT 1)`;
+
+const weighInFor = (date: DateKey | Sql) => sql`
+  FROM bodyEntries
+  WHERE bodyEntries.date BETWEEN iif(${date} < ${ONBOARDING_DATE}, '', ${ONBOARDING_DATE}) AND ${date}
+  ORDER BY bodyEntries.date DESC, slot DESC LIMIT 1`;
+
+const weightOn = (date: DateKey | Sql) =>
+  sql`coalesce((SELECT weightKg ${weighInFor(date)}), (SELECT onboardingWeightKg FROM profile))`;
+
+/** `null` where the day's weight is the one given at onboarding. */
+export const readWeighInFor = (db: Statements, date: DateKey) =>
+  db.first<WeighIn>(sql`SELECT date, weightKg ${weighInFor(date)}`);
+
+export const readWeightKg = (db: Statements, date: DateKey) =>
+  db.value<number>(sql`SELECT ${weightOn(date)}`);
+
+/** Gives the exercise from that date on its day's weight. Whatever changes a weight calls this. */
+export const reweighExercise = (db: Statements, from: DateKey) =>
+  db.run(sql`
+    UPDATE exerciseEntries SET weightUsedKg = ${weightOn(sql`exerciseEntries.date`)}
+    WHERE date >= ${from} AND NOT keepsKcal
+      AND weightUsedKg <> ${weightOn(sql`exerciseEntries.date`)}`);
