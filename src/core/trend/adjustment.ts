@@ -1,16 +1,15 @@
 import { lowestHealthyWeightKg } from '../body/bmi';
+import { assumedKcal, renewed, withFormulaTarget } from '../goals/course';
 import { goalOutcome, type Dieter } from '../goals/dieter';
 import { expenditureKcal, formulaKcal } from '../goals/expenditure';
 import { goalOn, type Goal } from '../goals/goal';
-import { carryGoalOver, mayAimToLose } from '../goals/goal-plan';
-import type { Profile } from '../goals/profile';
+import { isAdult, type Profile } from '../goals/profile';
 import type { DateKey } from '../time/dates';
-import type { Expenditure } from './outlook';
+import { isTooHighToBeTrue } from './missing-food';
+import type { Outlook } from './outlook';
 
-/** A difference is offered only if it is at least this, and at least twice the estimate's spread. */
+/** A smaller difference from the expenditure in use is not offered. */
 const LEAST_DIFFERENCE_KCAL = 100;
-/** A larger difference from the formula comes from unlogged food, and not from the body. */
-const MOST_DIFFERENCE = 0.4;
 
 /** The profile and the goal from today on, if the user accepts them. */
 export interface Adjustment {
@@ -18,30 +17,51 @@ export interface Adjustment {
   goal: Goal;
 }
 
+/** The same goal, with its target worked out for today and that difference from the formula. */
 export function adjust(
   { profile, goals }: Dieter,
   adjustmentKcal: number,
   today: DateKey,
+  weightKg = profile.weightKg,
 ): Adjustment {
   const adjusted = { ...profile, adjustmentKcal };
-  return { profile: adjusted, goal: carryGoalOver(goalOn(today, goals), adjusted, today) };
+  const course = renewed(goalOn(today, goals), weightKg, today);
+
+  return { profile: adjusted, goal: withFormulaTarget(course, adjusted, today) };
 }
 
-/** The target to offer, when the records clearly show another expenditure than the one in use. */
-export function offerAdjustment(dieter: Dieter, estimate: Expenditure, today: DateKey) {
-  const { profile, goals } = dieter;
+/**
+ * The estimate, where it lies twice its spread from the expenditure in use or a change of weight
+ * accounts for the difference. With no estimate, what the formula gives at the new weight.
+ */
+function likelyKcal({ expenditure }: Outlook, inUseKcal: number, atNewWeightKcal: number) {
+  if (!expenditure) return atNewWeightKcal;
+
+  const differenceKcal = expenditure.kcal - inUseKcal;
+  const isClear = Math.abs(differenceKcal) >= 2 * expenditure.spreadKcal;
+  const isExpected =
+    Math.sign(differenceKcal) * (atNewWeightKcal - inUseKcal) >= LEAST_DIFFERENCE_KCAL;
+  return isClear || isExpected ? expenditure.kcal : inUseKcal;
+}
+
+/** The target to offer, when the records show another expenditure than the target in use assumes. */
+export function offerAdjustment(dieter: Dieter, outlook: Outlook, today: DateKey) {
+  const goal = goalOn(today, dieter.goals);
+  if (outlook.isFoodMissing || goal.targetSource === 'user' || goalOutcome(dieter, today))
+    return null;
+
+  // By the trend, so that one mistyped weigh-in offers nothing.
+  const profile = { ...dieter.profile, weightKg: outlook.trendKg };
   const byFormulaKcal = formulaKcal(profile, today);
-  const adjustmentKcal = estimate.kcal - byFormulaKcal;
-  const differenceKcal = Math.abs(estimate.kcal - expenditureKcal(profile, today));
+  const inUseKcal = assumedKcal(goal, profile);
+  const kcal = likelyKcal(outlook, inUseKcal, expenditureKcal(profile, today));
+  if (Math.abs(kcal - inUseKcal) < LEAST_DIFFERENCE_KCAL) return null;
+  if (isTooHighToBeTrue(kcal, byFormulaKcal)) return null;
 
-  const isClear = differenceKcal >= Math.max(LEAST_DIFFERENCE_KCAL, 2 * estimate.spreadKcal);
-  const isCredible = Math.abs(adjustmentKcal) <= MOST_DIFFERENCE * byFormulaKcal;
-  if (!isClear || !isCredible || goalOutcome(dieter, today)) return null;
-
-  const offer = adjust(dieter, adjustmentKcal, today);
-  const changeKcal = offer.goal.dailyTargetKcal - goalOn(today, goals).dailyTargetKcal;
+  const offer = adjust(dieter, kcal - byFormulaKcal, today, profile.weightKg);
+  const changeKcal = offer.goal.dailyTargetKcal - goal.dailyTargetKcal;
   const mayEatLess =
-    mayAimToLose(profile.birthDate, today) &&
+    isAdult(profile.birthDate, today) &&
     profile.weightKg >= lowestHealthyWeightKg(profile.heightCm);
 
   return changeKcal > 0 || (changeKcal < 0 && mayEatLess) ? offer : null;

@@ -18,6 +18,30 @@ export interface Water {
   memory: number;
 }
 
+/** Something that the scale adds on certain days. Its size is one more unknown, after the body's. */
+export interface Offset {
+  /** Its likely size before anything is known of this person. */
+  kg: number;
+  spreadKg: number;
+  dailySpreadKg: number;
+  /** For each day, how much of it is there. */
+  shares: readonly number[];
+}
+
+/** What the filter assumes of one person. */
+export interface Habits {
+  water: Water;
+  offsets: readonly Offset[];
+}
+
+export interface Reading {
+  weightKg: number;
+  /** That day's share of each offset. */
+  shares: Vector;
+  /** How far the offsets may stray from their pattern that day. */
+  strayKg: number;
+}
+
 const vectorOf = (body: Partial<Body>): Vector => [
   body.trueKg ?? 0,
   body.waterKg ?? 0,
@@ -31,6 +55,10 @@ const waterKg = (state: Vector) => state[1] ?? 0;
 export const expenditureKcal = (state: Vector) => state[2] ?? 0;
 const usualIntakeKcal = (state: Vector) => state[3] ?? 0;
 const intakeKcal = (state: Vector) => state[4] ?? 0;
+const BODY_UNKNOWNS = 5;
+
+export const offsetKg = (state: Vector, shares: Vector) =>
+  shares.reduce((kg, share, index) => kg + share * (state[BODY_UNKNOWNS + index] ?? 0), 0);
 
 const UNKNOWN_KG = 20;
 /** The formula misses by about this share. */
@@ -57,34 +85,36 @@ const LEAST_USUAL_KCAL = 500;
 /** One day's log in a thousand is assumed to be mistyped, by anything within 10,000 kcal. */
 const LOG_SLIP_DENSITY = 0.001 / 10_000;
 
-export const firstBelief = (kcal: number, water: Water): Belief =>
+export const firstBelief = (kcal: number, { water, offsets }: Habits): Belief =>
   independent(
-    vectorOf({ expenditureKcal: kcal, usualIntakeKcal: kcal, intakeKcal: kcal }),
+    vectorOf({ expenditureKcal: kcal, usualIntakeKcal: kcal, intakeKcal: kcal }).concat(
+      offsets.map(({ kg }) => kg),
+    ),
     vectorOf({
       trueKg: UNKNOWN_KG,
       waterKg: water.spreadKg,
       expenditureKcal: FORMULA_SPREAD * kcal,
       usualIntakeKcal: INTAKE_SPREAD * kcal,
       intakeKcal: INTAKE_SPREAD * kcal,
-    }),
+    }).concat(offsets.map(({ spreadKg }) => spreadKg)),
   );
 
-export const weigh = (belief: Belief, weightKg: number, falseDensity = SLIP_DENSITY) =>
+export const weigh = (belief: Belief, reading: Reading, falseDensity = SLIP_DENSITY) =>
   measure(belief, {
-    value: weightKg,
-    of: (state) => trueKg(state) + waterKg(state),
-    spread: SCALE_SPREAD_KG,
+    value: reading.weightKg,
+    of: (state) => trueKg(state) + waterKg(state) + offsetKg(state, reading.shares),
+    spread: SCALE_SPREAD_KG + reading.strayKg,
     falseDensity,
   });
 
 /** Restarts the weight's estimate from this weigh-in. */
-export const weighAfresh = (belief: Belief, weightKg: number) =>
+export const weighAfresh = (belief: Belief, reading: Reading) =>
   weigh(
     widen(
-      { ...belief, mean: [weightKg, ...belief.mean.slice(1)] },
+      { ...belief, mean: [reading.weightKg, ...belief.mean.slice(1)] },
       vectorOf({ trueKg: UNKNOWN_KG }),
     ),
-    weightKg,
+    reading,
     0,
   ).belief;
 
@@ -104,7 +134,7 @@ export function eat(belief: Belief, loggedKcal: number, halfLoggedShare: number)
 }
 
 /** What was eaten and not used becomes weight by the next morning. */
-export function sleep(belief: Belief, exerciseKcal: number, water: Water): Belief {
+export function sleep(belief: Belief, exerciseKcal: number, { water, offsets }: Habits): Belief {
   function step(state: Vector, burnedKcal: number) {
     const gainKg = (intakeKcal(state) - expenditureKcal(state) - burnedKcal) / KCAL_PER_KG;
     const deficitKcal = expenditureKcal(state) - usualIntakeKcal(state);
@@ -116,12 +146,15 @@ export function sleep(belief: Belief, exerciseKcal: number, water: Water): Belie
       expenditureKcal: expenditureKcal(state) + gainKg * EXPENDITURE_KCAL_PER_KG,
       usualIntakeKcal: usualKcal,
       intakeKcal: usualKcal,
-    });
+    }).concat(state.slice(BODY_UNKNOWNS));
   }
 
   const { covariance } = transform(belief, (state) => step(state, 0));
   return widen(
     { mean: step(belief.mean, exerciseKcal), covariance },
-    vectorOf({ ...DAILY_SPREAD, waterKg: water.spreadKg * Math.sqrt(1 - water.memory ** 2) }),
+    vectorOf({
+      ...DAILY_SPREAD,
+      waterKg: water.spreadKg * Math.sqrt(1 - water.memory ** 2),
+    }).concat(offsets.map(({ dailySpreadKg }) => dailySpreadKg)),
   );
 }

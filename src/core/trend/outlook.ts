@@ -1,63 +1,100 @@
-import type { Goal } from '../goals/goal';
+import { goalOutcome, type Dieter } from '../goals/dieter';
+import { formulaKcal } from '../goals/expenditure';
+import { aimOf, goalOn, kgToGo } from '../goals/goal';
 import { roundTo, roundUp } from '../numbers/numbers';
-import { addDays, daysBetween, type DateKey } from '../time/dates';
-import type { TrendPoint } from './diary-trend';
+import { addDays, type DateKey } from '../time/dates';
+import { upToLastWeighIn, type TrendPoint } from './diary-trend';
+import { isTooLowToBeTrue } from './missing-food';
+import { dailyPaceKg } from './pace';
 
 const RECENT_DAYS = 28;
-
-/** The least that the last four weeks must hold for an outlook to be given. */
-export const ENOUGH = { weighIns: 6, spanDays: 14, loggedDays: 14 };
-
-/** Slower than this, weight is called steady. */
-const STEADY_KG_A_WEEK = 0.1;
+/** Of those, the fully logged days that an expenditure needs. */
+export const ENOUGH_LOGGED_DAYS = 14;
+const FEWEST_DAYS_MISSING_FOOD = 7;
 const FURTHEST_FORECAST_DAYS = 730;
+/** Less of the cycle's water than this is not worth a word. */
+const NOTICEABLE_KG = 0.3;
 
 export interface Expenditure {
   kcal: number;
   spreadKcal: number;
 }
 
+/** `near`: the trend has got to the goal weight, and the scale not yet. */
+type Forecast = { kind: 'reached' | 'near' } | { kind: 'likely'; date: DateKey };
+
 export interface Outlook {
+  /** At the last weigh-in, where the graphs' line ends. */
   trendKg: number;
   /** Negative while weight falls, and 0 while it is steady. */
   weeklyChangeKg: number;
-  /** When the goal weight would be reached at that pace, if it would. */
-  likelyDate: DateKey | null;
+  forecast: Forecast | null;
   /** Without logged exercise. */
   expenditure: Expenditure | null;
+  /** The logged food is too little for what the scale shows. */
+  isFoodMissing: boolean;
+  /** What the cycle's water adds to the scale just now, when the scale is up for that reason. */
+  cycleWaterKg: number | null;
+}
+
+function forecastOf(
+  { date, trendKg, paceKg }: { date: DateKey; trendKg: number; paceKg: number },
+  dieter: Dieter,
+  today: DateKey,
+): Forecast | null {
+  const goal = goalOn(today, dieter.goals);
+  if (goal.targetDate === null) return null;
+  if (goalOutcome(dieter, today) === 'reached') return { kind: 'reached' };
+  if (kgToGo(goal, trendKg) === 0) return { kind: 'near' };
+
+  const days = kgToGo(goal, trendKg) / (aimOf(goal) === 'gain' ? paceKg : -paceKg);
+  if (days < 0 || days > FURTHEST_FORECAST_DAYS) return null;
+
+  const likely = addDays(date, roundUp(days));
+  return likely > today ? { kind: 'likely', date: likely } : { kind: 'near' };
+}
+
+function energyOf(trend: readonly TrendPoint[], byFormulaKcal: number) {
+  const recent = trend.slice(-1 - RECENT_DAYS);
+  const loggedDays = recent.filter(({ intakeKcal }) => intakeKcal !== null).length;
+  const shortDays = recent.filter(({ isFoodMissing }) => isFoodMissing).length;
+  const { expenditureKcal = null, expenditureSpreadKcal: spreadKcal = 0 } = recent.at(-1) ?? {};
+  const kcal = loggedDays >= ENOUGH_LOGGED_DAYS ? expenditureKcal : null;
+
+  const isFoodMissing =
+    shortDays >= Math.max(FEWEST_DAYS_MISSING_FOOD, loggedDays) ||
+    (kcal !== null && isTooLowToBeTrue(kcal, byFormulaKcal));
+  const expenditure =
+    kcal === null || isFoodMissing ? null : { kcal: roundTo(kcal, -1), spreadKcal };
+
+  return { expenditure, isFoodMissing };
+}
+
+function cycleWaterOf({ cycleWaterKg, levelledKg }: TrendPoint, trendKg: number) {
+  const aboveTrendKg = (levelledKg ?? trendKg) + cycleWaterKg - trendKg;
+  const kg = Math.min(cycleWaterKg, aboveTrendKg);
+
+  return kg < NOTICEABLE_KG ? null : roundTo(kg, 1);
 }
 
 /** What the trend says today, or `null` while the recent records are too few. */
-export function outlookOf(trend: readonly TrendPoint[], goal: Goal): Outlook | null {
-  const recent = trend.slice(-1 - RECENT_DAYS);
-  const weighed = recent.filter(({ weightKg }) => weightKg !== null);
-  const [start] = weighed;
+export function outlookOf(
+  trend: readonly TrendPoint[],
+  dieter: Dieter,
+  today: DateKey,
+): Outlook | null {
+  const weighed = upToLastWeighIn(trend);
+  const daysSince = trend.length - weighed.length;
   const latest = weighed.at(-1);
-  const now = recent.at(-1);
-  if (!start?.trendKg || !latest?.trendKg || !now?.trendKg) return null;
+  const paceKg = dailyPaceKg(weighed);
+  if (!latest?.trendKg || paceKg === null || daysSince > RECENT_DAYS) return null;
 
-  const spanDays = daysBetween(start.date, latest.date);
-  if (weighed.length < ENOUGH.weighIns || spanDays < ENOUGH.spanDays) return null;
-
-  // The pace ends at the last weigh-in, since the trend after it is only a forecast.
-  const dailyKg = (latest.trendKg - start.trendKg) / spanDays;
-  const isSteady = Math.abs(dailyKg * 7) < STEADY_KG_A_WEEK;
-  const daysToGoal = (goal.targetWeightKg - now.trendKg) / dailyKg;
-  const isOnTheWay =
-    goal.targetDate !== null &&
-    !isSteady &&
-    dailyKg < 0 &&
-    daysToGoal > 0 &&
-    daysToGoal <= FURTHEST_FORECAST_DAYS;
-
-  const loggedDays = recent.filter(({ intakeKcal }) => intakeKcal !== null).length;
-  const kcal = loggedDays >= ENOUGH.loggedDays ? now.expenditureKcal : null;
-
+  const { date, trendKg } = latest;
   return {
-    trendKg: now.trendKg,
-    weeklyChangeKg: isSteady ? 0 : roundTo(dailyKg * 7, 1),
-    likelyDate: isOnTheWay ? addDays(now.date, roundUp(daysToGoal)) : null,
-    expenditure:
-      kcal === null ? null : { kcal: roundTo(kcal, -1), spreadKcal: now.expenditureSpreadKcal },
+    trendKg,
+    weeklyChangeKg: roundTo(paceKg * 7, 1),
+    forecast: forecastOf({ date, trendKg, paceKg }, dieter, today),
+    cycleWaterKg: daysSince <= 1 ? cycleWaterOf(latest, trendKg) : null,
+    ...energyOf(trend, formulaKcal(dieter.profile, today)),
   };
 }

@@ -2,13 +2,17 @@ import {
   eat,
   expenditureKcal,
   firstBelief,
+  offsetKg,
   sleep,
   trueKg,
   weigh,
   weighAfresh,
+  type Habits,
   type Water,
 } from './body-model';
-import { estimateOf, type Belief } from './kalman';
+import { cycleOffsets } from './cycle-water';
+import { eveningOffsets } from './evening-weight';
+import { estimateOf, type Belief, type Vector } from './kalman';
 
 /** `null` where nothing was logged. */
 export interface TrendDay {
@@ -16,6 +20,8 @@ export interface TrendDay {
   intakeKcal: number | null;
   /** Logged exercise, which the estimated expenditure then leaves out. */
   exerciseKcal?: number;
+  isMenstruating?: boolean;
+  isEveningWeight?: boolean;
 }
 
 /** `null` where the records do not tell. */
@@ -24,6 +30,16 @@ export interface TrendEstimate {
   expenditureKcal: number | null;
   /** The standard deviation of the expenditure's error. */
   expenditureSpreadKcal: number;
+  cycleWaterKg: number;
+  /** The weigh-in, less the cycle's water and what the evening adds. */
+  levelledKg: number | null;
+}
+
+/** A day, with its share of each offset. The cycle's come first. */
+interface Seen<Day> {
+  day: Day;
+  shares: Vector;
+  cycleShares: Vector;
 }
 
 /** Some people's weight swings far more than others'. The one that explains the scale best is used. */
@@ -35,6 +51,9 @@ const WATERS: readonly Water[] = [
 /** An estimate that is less sure than this is not given. */
 const WIDEST_SPREAD = { kg: 1.5, kcal: 200 };
 
+/** No cycle's water keeps exactly to its pattern, so a weigh-in near a period counts for less. */
+const CYCLE_STRAY_KG = 0.4;
+
 const LEAST_TRUST = 0.05;
 const USUAL_HALF_LOGGED_SHARE = 0.12;
 const HABIT_DAYS = 30;
@@ -44,24 +63,30 @@ function trendKgOf(belief: Belief) {
   return spread < WIDEST_SPREAD.kg ? value : null;
 }
 
-function follow<Day extends TrendDay>(days: readonly Day[], formulaKcal: number, water: Water) {
-  const history: { day: Day; belief: Belief }[] = [];
-  let belief = firstBelief(formulaKcal, water);
+function follow<Day extends TrendDay>(
+  days: readonly Seen<Day>[],
+  formulaKcal: number,
+  habits: Habits,
+) {
+  const history: { seen: Seen<Day>; belief: Belief }[] = [];
+  let belief = firstBelief(formulaKcal, habits);
   let logLikelihood = 0;
   let halfLoggedShare = USUAL_HALF_LOGGED_SHARE;
   let wasDoubted = false;
 
-  for (const day of days) {
-    const { weightKg, intakeKcal, exerciseKcal = 0 } = day;
+  for (const seen of days) {
+    const { weightKg, intakeKcal, exerciseKcal = 0 } = seen.day;
 
     if (weightKg !== null) {
-      const weighed = weigh(belief, weightKg);
+      const strayKg = CYCLE_STRAY_KG * Math.max(0, ...seen.cycleShares);
+      const reading = { weightKg, shares: seen.shares, strayKg };
+      const weighed = weigh(belief, reading);
       const isDoubted = weighed.trust < LEAST_TRUST;
 
       // One far-off weigh-in is taken as mistyped. A second in a row shows that the estimate was
       // wrong.
       const startsAfresh: boolean = trendKgOf(belief) === null || (isDoubted && wasDoubted);
-      belief = startsAfresh ? weighAfresh(belief, weightKg) : weighed.belief;
+      belief = startsAfresh ? weighAfresh(belief, reading) : weighed.belief;
       wasDoubted = isDoubted && !startsAfresh;
       logLikelihood += Math.log(weighed.likelihood);
     }
@@ -72,19 +97,21 @@ function follow<Day extends TrendDay>(days: readonly Day[], formulaKcal: number,
       halfLoggedShare += (1 - eaten.trust - halfLoggedShare) / HABIT_DAYS;
     }
 
-    history.push({ day, belief });
-    belief = sleep(belief, exerciseKcal, water);
+    history.push({ seen, belief });
+    belief = sleep(belief, exerciseKcal, habits);
   }
   return { history, logLikelihood };
 }
 
-function estimateFrom(belief: Belief): TrendEstimate {
+function estimateFrom(belief: Belief, { day, shares, cycleShares }: Seen<TrendDay>): TrendEstimate {
   const expenditure = estimateOf(belief, expenditureKcal);
 
   return {
     trendKg: trendKgOf(belief),
     expenditureKcal: expenditure.spread < WIDEST_SPREAD.kcal ? expenditure.value : null,
     expenditureSpreadKcal: expenditure.spread,
+    cycleWaterKg: offsetKg(belief.mean, cycleShares),
+    levelledKg: day.weightKg === null ? null : day.weightKg - offsetKg(belief.mean, shares),
   };
 }
 
@@ -93,7 +120,15 @@ function estimateFrom(belief: Belief): TrendEstimate {
  * @param formulaKcal The expenditure to start from.
  */
 export function estimateTrend<Day extends TrendDay>(days: readonly Day[], formulaKcal: number) {
-  return WATERS.map((water) => follow(days, formulaKcal, water))
+  const ofCycle = cycleOffsets(days.map(({ isMenstruating = false }) => isMenstruating));
+  const offsets = [...ofCycle, ...eveningOffsets(days)];
+
+  const seenDays = days.map((day, index) => {
+    const shares = offsets.map((offset) => offset.shares[index] ?? 0);
+    return { day, shares, cycleShares: shares.slice(0, ofCycle.length) };
+  });
+
+  return WATERS.map((water) => follow(seenDays, formulaKcal, { water, offsets }))
     .reduce((best, each) => (each.logLikelihood > best.logLikelihood ? each : best))
-    .history.map(({ day, belief }) => ({ ...day, ...estimateFrom(belief) }));
+    .history.map(({ seen, belief }) => ({ ...seen.day, ...estimateFrom(belief, seen) }));
 }

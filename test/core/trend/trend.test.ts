@@ -86,3 +86,51 @@ test('whatever is logged, each day gets finite figures or none', () => {
     }),
   );
 });
+
+describe('a cycle’s water', () => {
+  /** Gathers over five days up to each period, and has gone five days into it. */
+  const withCycles = (length) =>
+    changing(dieting(length), (day, { weightKg }) => {
+      const cycleDay = (day + 20) % 30;
+      const heldKg = 1.4 * Math.max(0, 1 - Math.min(cycleDay, 30 - cycleDay) / 5);
+      return { weightKg: weightKg + heldKg, isMenstruating: cycleDay < 5 };
+    });
+
+  test.each([
+    ['two days before a period is due', 99, 0.84],
+    ['on its first day', 101, 1.4],
+    ['a week after it', 112, 0],
+  ])('is learnt, and left out %s', (_, length, heldKg) => {
+    const { cycleWaterKg } = estimateTrend(withCycles(length), FORMULA_KCAL).at(-1);
+
+    expectTheTruth(withCycles(length));
+    expect(Math.abs(cycleWaterKg - heldKg)).toBeLessThan(0.35);
+  });
+});
+
+describe('evening weigh-ins', () => {
+  const inTheEvening = (isEvening) =>
+    changing(
+      dieting(90),
+      (day, { weightKg }) => isEvening(day) && { weightKg: weightKg + 1, isEveningWeight: true },
+    );
+
+  test.each([
+    ['every other day', (day) => day % 2 === 1],
+    ['on most days', (day) => day % 7 > 1],
+    ['for the last ten days', (day) => day >= 80],
+  ])('%s leave the trend true', (_, isEvening) => {
+    expectTheTruth(inTheEvening(isEvening));
+  });
+
+  test('on every day give a trend through them, and the true expenditure', () => {
+    const evenings = estimateTrend(
+      inTheEvening(() => true),
+      FORMULA_KCAL,
+    ).at(-1);
+    const mornings = estimateTrend(dieting(90), FORMULA_KCAL).at(-1);
+
+    expect(evenings.trendKg).toBeCloseTo(mornings.trendKg + 1, 2);
+    expect(evenings.expenditureKcal).toBeCloseTo(mornings.expenditureKcal, 0);
+  });
+});

@@ -15,9 +15,9 @@ export function TargetOffer() {
   const today = useToday();
   const dieter = useDieter();
   const { currentKcal, changeTo } = useChangeTarget();
-  const estimate = useOutlook(today).data?.expenditure;
+  const { data: outlook } = useOutlook(today);
 
-  const offer = estimate && offerAdjustment(dieter, estimate, today);
+  const offer = outlook && offerAdjustment(dieter, outlook, today);
   if (!offer) return null;
 
   const direction = offer.goal.dailyTargetKcal > currentKcal ? 'higher' : 'lower';
@@ -26,6 +26,11 @@ export function TargetOffer() {
   return (
     <Card>
       <Text variant="label">{t.trend.offer[direction](kcal)}</Text>
+      {offer.goal.warning && (
+        <Text variant="label" color="overText">
+          {t.trend.offerTooFast}
+        </Text>
+      )}
       <Button emphasis="soft" label={t.trend.accept(kcal)} onPress={() => changeTo(offer)} />
     </Card>
   );

@@ -1,8 +1,11 @@
 import { goalOn } from '../../../core/goals/goal';
-import { ENOUGH, type Outlook } from '../../../core/trend/outlook';
-import { formatNumber, formatTenths } from '../../../i18n/format';
+import { ENOUGH_LOGGED_DAYS, type Outlook } from '../../../core/trend/outlook';
+import { ENOUGH_FOR_PACE } from '../../../core/trend/pace';
+import { formatNumber } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
+import { outlookText } from '../../../i18n/outlook-text';
 import type { Messages } from '../../../i18n/translations';
+import { useUnitText } from '../../../i18n/units-context';
 import { useToday } from '../../../queries/device/clock';
 import { useDieter } from '../../../queries/setup';
 import { useOutlook } from '../../../queries/trend';
@@ -14,28 +17,25 @@ import { Stat } from '../../../ui/text/stat';
 import { Caption, Heading } from '../../../ui/text/text';
 import { BackToFormula, TargetOffer } from './target-offer';
 
-function paceText(weeklyChangeKg: number, { trend }: Messages): string {
-  if (weeklyChangeKg === 0) return trend.steady;
+function captionOf({ expenditure, isFoodMissing }: Outlook, { trend }: Messages) {
+  if (isFoodMissing) return trend.foodMissing;
 
-  return trend[weeklyChangeKg < 0 ? 'falling' : 'rising'](formatTenths(Math.abs(weeklyChangeKg)));
+  return expenditure ? trend.method : trend.needsMeals(ENOUGH_LOGGED_DAYS);
 }
 
 function Findings({ outlook, goalKg }: { outlook: Outlook; goalKg: number }) {
   const t = useMessages();
-  const { trendKg, weeklyChangeKg, likelyDate, expenditure } = outlook;
-  const kcal = expenditure && formatNumber(expenditure.kcal);
-  const forecast = likelyDate
-    ? [t.trend.likely(formatTenths(goalKg), t.dates.dayWithYear(likelyDate))]
-    : [];
+  const u = useUnitText();
+  const kcal = outlook.expenditure && formatNumber(outlook.expenditure.kcal);
 
   return (
     <>
-      <Speech mood="happy" text={[paceText(weeklyChangeKg, t), ...forecast].join('\n')} />
+      <Speech mood="happy" text={outlookText(outlook, goalKg, t, u)} />
       <Row wrap justify="space-around" gap="sm">
-        <Stat variant="figure" label={t.trend.weight} value={formatTenths(trendKg)} unit="kg" />
+        <Stat variant="figure" label={t.trend.weight} {...u.weightParts(outlook.trendKg)} />
         {kcal && <Stat variant="figure" label={t.trend.expenditure} value={kcal} unit="kcal" />}
       </Row>
-      <Caption>{expenditure ? t.trend.method : t.trend.needsMeals(ENOUGH.loggedDays)}</Caption>
+      <Caption>{captionOf(outlook, t)}</Caption>
     </>
   );
 }
@@ -55,7 +55,7 @@ export function TrendCard() {
             {outlook ? (
               <Findings outlook={outlook} goalKg={goalOn(today, goals).targetWeightKg} />
             ) : (
-              <Speech mood="curious" text={t.trend.needsWeighIns(ENOUGH.weighIns)} />
+              <Speech mood="curious" text={t.trend.needsWeighIns(ENOUGH_FOR_PACE.weighIns)} />
             )}
           </Card>
           <TargetOffer />

@@ -17,9 +17,10 @@ export function useChangeTarget() {
 
   async function change({ profile, goal }: Adjustment) {
     const kcal = formatNumber(goal.dailyTargetKcal);
+    const body = t.trend.changeBody(formatNumber(currentKcal), kcal);
     const isConfirmed = await confirm({
       title: t.trend.changeTitle,
-      body: t.trend.changeBody(formatNumber(currentKcal), kcal),
+      body: goal.warning ? `${t.trend.offerTooFast}\n${body}` : body,
       confirmLabel: t.trend.change,
     });
     if (!isConfirmed) return;

@@ -9,10 +9,16 @@ export const trend = defineMessages({
       `Weigh in ${count} times over two weeks or more, and your real pace will show through the daily ups and downs.`,
     needsMeals: (days: number) =>
       `With ${days} fully logged days in four weeks, you will also see what you really burn.`,
-    falling: (kg: string) => `You are losing about ${kg}\u00a0kg a week.`,
-    rising: (kg: string) => `You are gaining about ${kg}\u00a0kg a week.`,
+    falling: (weight: string) => `You are losing about ${weight} a week.`,
+    rising: (weight: string) => `You are gaining about ${weight} a week.`,
     steady: 'Your weight is holding steady.',
-    likely: (kg: string, date: string) => `At this pace you’ll reach ${kg}\u00a0kg around ${date}.`,
+    likely: (weight: string, date: string) => `At this pace you’ll reach ${weight} around ${date}.`,
+    near: 'You are very nearly at your goal weight.',
+    cycleWater: (weight: string) =>
+      `The scale is up by about ${weight} of what looks like water around your period. The trend leaves it out.`,
+    foodMissing:
+      'Some food seems to be missing: what is logged is too little for what the scale shows. Log whole days, or mark the others as incomplete, to see what you burn.',
+    offerTooFast: 'Goal too fast: on this target, your goal needs a later date to be a safe one.',
     method:
       'Estimated from your weigh-ins and meals. Trend weight evens out water swings, and logged exercise comes on top of what you burn.',
     offer: {
@@ -38,10 +44,16 @@ export const trend = defineMessages({
       `2週間以上にわたって${count}回体重を記録すると、毎日の増減にかくれた本当のペースが見えてくるよ。`,
     needsMeals: (days) =>
       `4週間のうち${days}日分の食事がそろうと、実際の消費カロリーもわかります。`,
-    falling: (kg) => `1週間に約 ${kg}\u00a0kg ずつ\n減っているよ。`,
-    rising: (kg) => `1週間に約 ${kg}\u00a0kg ずつ\n増えているよ。`,
+    falling: (weight) => `1週間に約 ${weight} ずつ\n減っているよ。`,
+    rising: (weight) => `1週間に約 ${weight} ずつ\n増えているよ。`,
     steady: '体重は安定しているよ。',
-    likely: (kg, date) => `このペースなら、\n${date}ごろに ${kg}\u00a0kg になりそう。`,
+    likely: (weight, date) => `このペースなら、\n${date}ごろに ${weight} になりそう。`,
+    near: '目標体重まで、あとほんの少しだよ。',
+    cycleWater: (weight) =>
+      `生理前後の水分で、体重が ${weight} ほど多めに出ているみたい。トレンドには入れていないよ。`,
+    foodMissing:
+      '体重の動きに対して食事の記録が少なく、記録もれがあるようです。1日分をすべて記録するか「記録もれがある」をつけると、消費カロリーがわかります。',
+    offerTooFast: 'この目標では、ペースが速すぎます。目標日を先に延ばすのがおすすめです。',
     method:
       '体重と食事の記録からの推定です。トレンド体重は水分による増減を除いた値で、消費には記録した運動を含みません。',
     offer: {

@@ -1,0 +1,24 @@
+import type { Outlook } from '../core/trend/outlook';
+import type { Messages } from './translations';
+import type { UnitText } from './unit-text';
+
+function paceText(weeklyChangeKg: number, { trend }: Messages, u: UnitText): string {
+  if (weeklyChangeKg === 0) return trend.steady;
+
+  return trend[weeklyChangeKg < 0 ? 'falling' : 'rising'](u.difference(weeklyChangeKg));
+}
+
+/** What the character says of the trend, a sentence to a line. */
+export function outlookText(outlook: Outlook, goalKg: number, t: Messages, u: UnitText): string {
+  const { weeklyChangeKg, forecast, cycleWaterKg } = outlook;
+  const lines = [paceText(weeklyChangeKg, t, u)];
+
+  if (forecast?.kind === 'likely') {
+    lines.push(t.trend.likely(u.weight(goalKg), t.dates.dayWithYear(forecast.date)));
+  } else if (forecast) {
+    lines.push(forecast.kind === 'reached' ? t.goal.reviews.reached : t.trend.near);
+  }
+  if (cycleWaterKg !== null) lines.push(t.trend.cycleWater(u.difference(cycleWaterKg)));
+
+  return lines.join('\n');
+}
