@@ -36,7 +36,9 @@ export function statementsOver(execute: (query: Sql) => Promise<unknown[]>): Sta
     column,
     value,
     first: async <Row>(query: Sql) => (await all<Row>(query))[0] ?? null,
-    run: async (query) => void (await execute(query)),
+    async run(query) {
+      await execute(query);
+    },
   };
 }
 
