@@ -1,30 +1,21 @@
-import { elapsedMs, type Moment } from '../../src/core/lock/moment';
 import type { Clock } from '../../src/platform/clock/clock';
 
-const UPTIME_KEY = 'uptime';
-
-interface Uptime {
-  readAt: Moment;
-  totalMs: number;
-}
+const UPTIME_KEY = 'uptimeMs';
 
 /**
- * A clock that starts at the given moment and then runs as usual. Its uptime outlasts a reload: a
- * later start counts as time that has passed, and an earlier one as a clock that was set back.
+ * A clock that is set to the given moment and then runs as usual. Its uptime is how long the page has
+ * been open, over all reloads.
  */
 export function clockFrom(start = new Date()): Clock {
   const offsetMs = start.getTime() - Date.now();
-  const wallMs = () => Date.now() + offsetMs;
+  const earlierMs = Number(localStorage.getItem(UPTIME_KEY));
 
   return {
-    now: () => new Date(wallMs()),
+    now: () => new Date(Date.now() + offsetMs),
 
     uptimeMs() {
-      const readAt = { wallMs: wallMs(), uptimeMs: performance.now() };
-      const last = JSON.parse(localStorage.getItem(UPTIME_KEY) ?? 'null') as Uptime | null;
-      const totalMs = last ? last.totalMs + elapsedMs(last.readAt, readAt) : 0;
-
-      localStorage.setItem(UPTIME_KEY, JSON.stringify({ readAt, totalMs }));
+      const totalMs = earlierMs + performance.now();
+      localStorage.setItem(UPTIME_KEY, String(totalMs));
       return totalMs;
     },
   };

@@ -43,10 +43,11 @@ export const afterWrongTry = (passcode: Passcode, now: Moment): Passcode =>
     ? { ...passcode, wrongTries: passcode.wrongTries + 1, blockedAt: null }
     : { ...passcode, wrongTries: 0, blockedAt: now };
 
+/** By uptime alone, which nobody can set. The block therefore stands still while the phone sleeps. */
 export function blockSecondsLeft({ blockedAt }: Passcode, now: Moment): number {
   if (!blockedAt) return 0;
 
-  return Math.ceil(Math.max(0, BLOCK_MS - elapsedMs(blockedAt, now)) / SECOND_MS);
+  return Math.ceil(Math.max(0, BLOCK_MS - awakeMs(blockedAt, now)) / SECOND_MS);
 }
 
 /** `null` unless erasing has been asked for. */

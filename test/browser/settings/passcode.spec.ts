@@ -23,6 +23,7 @@ async function unlock(app, code = CODE) {
 }
 
 test('10. Passcode lockout', async ({ app }) => {
+  await app.page.clock.install();
   await setPasscode(app);
 
   await app.open('2027-01-07T09:00');
@@ -30,10 +31,10 @@ test('10. Passcode lockout', async ({ app }) => {
   await expect(app.text(/Try again in (60|5\d) s/)).toBeVisible();
   for (const digit of '0123456789') await expect(app.button(digit)).toBeDisabled();
 
-  await app.open('2027-01-07T09:00:45');
+  await app.open('2027-01-08T09:00');
   await expect(app.button('0')).toBeDisabled();
 
-  await app.open('2027-01-07T09:02');
+  await app.page.clock.fastForward('01:00');
   await unlock(app);
 });
 
@@ -65,12 +66,15 @@ test('a forgotten code leads to erasing after 24 hours, unless someone unlocks',
     await expect(app.text('can be erased in 24 h 0 min')).toBeVisible();
   }
 
+  await app.page.clock.install();
   await setPasscode(app);
   await startWait('2027-01-07T09:00');
   await unlock(app);
   await expect(app.text('request to erase the diary is cancelled')).toBeVisible();
 
   await startWait('2027-01-09T09:00');
+  await app.page.clock.fastForward('01:00:00');
+  await expect(app.text('can be erased in 23 h 0 min')).toBeVisible();
   await app.open('2027-01-10T08:30');
   await expect(app.text(/can be erased in 0 h 3\d min/)).toBeVisible();
   await app.open('2027-01-10T09:05');

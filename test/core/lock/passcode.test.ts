@@ -50,17 +50,17 @@ describe('the block', () => {
     );
   });
 
-  test('lasts 60 s, however far the clock is set back', () => {
+  test('lasts 60 s, however far the clock is set back or forward', () => {
     fc.assert(
-      fc.property(fc.nat(120), fc.nat(), (passedS, setBackS) => {
-        const now = after(passedS - setBackS, passedS);
+      fc.property(fc.nat(120), fc.integer(), (passedS, setS) => {
+        const now = after(passedS + setS, passedS);
         expect(blockSecondsLeft(wrong(5), now)).toBe(Math.max(0, 60 - passedS));
       }),
     );
   });
 
-  test('runs out while the phone sleeps, or restarts with its clock lost', () => {
-    expect(blockSecondsLeft(wrong(5), after(60, 1))).toBe(0);
+  test('goes on through a restart, whatever the clock then says', () => {
+    expect(blockSecondsLeft(wrong(5), { ...after(DAY_S), uptimeMs: 20_000 })).toBe(40);
     expect(blockSecondsLeft(wrong(5), { wallMs: 0, uptimeMs: 60_000 })).toBe(0);
   });
 
