@@ -9,6 +9,7 @@ import { LanguageContext } from '../i18n/language-context';
 import { UnitsContext } from '../i18n/units-context';
 import { useKeepAlertsPlanned } from '../queries/alerts';
 import { usePrepareCatalogue } from '../queries/catalogue';
+import { useKeepLastOpened } from '../queries/clock-doubt';
 import { usePrepareThisMonth } from '../queries/days';
 import { useToday } from '../queries/device/clock';
 import { useServices } from '../queries/device/services-context';
@@ -32,8 +33,9 @@ function InLanguage({ choice, children }: { choice: LanguageChoice; children: Re
   );
 }
 
-/** A component of its own, so that planning draws nothing else again. */
-function AlertPlanner() {
+/** A component of its own, so that following the clock draws nothing else again. */
+function Timekeeper() {
+  useKeepLastOpened();
   useKeepAlertsPlanned();
   return null;
 }
@@ -71,7 +73,7 @@ function OpenDiary() {
                 </LockGate>
               </UnitsContext>
             </ChosenLook>
-            <AlertPlanner />
+            <Timekeeper />
             <DayFollower readAgain={setupQuery.refetch} />
           </InLanguage>
         </SetupContext>

@@ -17,6 +17,7 @@ import { lookup } from './messages/food/lookup';
 import { meals } from './messages/food/meals';
 import { nutrients } from './messages/food/nutrients';
 import { sources } from './messages/food/sources';
+import { clock } from './messages/general/clock';
 import { common } from './messages/general/common';
 import { dates } from './messages/general/dates';
 import { failures } from './messages/general/failures';
@@ -39,6 +40,7 @@ const messagesIn = (language: Language) => ({
   calendar: calendar[language],
   colorGroups: colorGroups[language],
   common: common[language],
+  clock: clock[language],
   dates: dates[language],
   day: day[language],
   exercise: exercise[language],

@@ -21,9 +21,9 @@ import { useServices } from './device/services-context';
 import { useRead, useWrite } from './live/diary';
 import { createRequiredContext } from './live/required-context';
 
-/** The graph view is kept out of the setup, or each choice of a graph would redraw every screen. */
+/** Two settings that often change are kept out of the setup, or they would redraw every screen. */
 async function readSetup(diary: Statements, now: Date) {
-  const { graphView, ...settings } = await readSettings(diary);
+  const { graphView, lastOpenedOn, ...settings } = await readSettings(diary);
   const readOn = diaryTimeOf(now, settings.dayEndMin).date;
   const [dieter, byClock, groups, isPremium] = await Promise.all([
     readDieter(diary, readOn),
@@ -33,7 +33,11 @@ async function readSetup(diary: Statements, now: Date) {
   ]);
   const periods = inDayOrder(byClock, settings.dayEndMin);
 
-  return { setup: { readOn, settings, dieter, periods, groups, isPremium }, graphView };
+  return {
+    setup: { readOn, settings, dieter, periods, groups, isPremium },
+    graphView,
+    lastOpenedOn,
+  };
 }
 
 /** The few rows that nearly every screen needs. They are read before any screen is drawn. */
@@ -57,6 +61,9 @@ export function useSavedGraphView(): GraphView {
   if (!data) throw new Error('The setup has not been read yet');
   return data;
 }
+
+export const useLastOpenedOn = () =>
+  useRead(useSetupRead(), { select: ({ lastOpenedOn }) => lastOpenedOn }).data ?? null;
 
 export const [SetupContext, useSetup] = createRequiredContext<Setup>('The setup');
 

@@ -18,6 +18,8 @@ export const settingsSchema = z.object({
   graphView: graphViewSchema,
   nutrition: nutritionChoicesSchema,
   dayEndMin: z.int().min(MIDNIGHT).max(DAWN_MIN).catch(MIDNIGHT),
+  /** The last today that was not in doubt. */
+  lastOpenedOn: z.iso.date().nullable().catch(null),
   lastBackupOn: z.iso.date().nullable().catch(null),
   lookupRefusedAtMs: z.number().catch(0),
 });

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { summarizeDay, type DayLog } from '../../core/days/day';
 import { summarizeRange } from '../../core/days/range-summary';
 import { reviewGoal } from '../../core/goals/goal-review';
 import { dayOfMonth, monthOf, type DateKey, type MonthKey } from '../../core/time/dates';
+import { ClockNotice } from '../../parts/days/clock-notice';
 import { useMonth } from '../../queries/days';
 import { useDieter } from '../../queries/setup';
 import { RevealingScroll } from '../../ui/layout/revealing-scroll';
-import { MonthGrid } from '../../ui/pickers/month-grid';
+import { MonthGrid, WeekdayNames } from '../../ui/pickers/month-grid';
 import { Loaded } from '../../ui/status/loaded';
+import { makeStyles } from '../../ui/theme/theme-context';
+import { CARD_GAP } from '../../ui/theme/tokens';
 import { DayCell } from './day-cell';
 import { GoalReviewCard } from './goal-review-card';
 import { MonthSummary } from './month-summary';
+import { StrayDayNotice } from './stray-day-notice';
 
 interface MonthDaysProps {
   month: MonthKey;
@@ -21,6 +25,7 @@ interface MonthDaysProps {
 }
 
 function MonthDays({ month, logs, today }: MonthDaysProps) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { goals } = useDieter();
 
@@ -51,12 +56,21 @@ interface MonthPageProps {
 export function MonthPage({ month, today, isInView }: MonthPageProps) {
   const monthQuery = useMonth(month, isInView);
   const dieter = useDieter();
-  const review = month === monthOf(today) ? reviewGoal(dieter, today) : null;
+  const styles = useStyles();
+  const isThisMonth = month === monthOf(today);
+  const review = isThisMonth ? reviewGoal(dieter, today) : null;
 
   return (
     // A question about the goal scrolls the page to the top, or its card would appear out of sight.
-    <RevealingScroll page={`${month} ${review?.kind}`}>
-      {review && <GoalReviewCard review={review} today={today} />}
+    <RevealingScroll page={`${month} ${review?.kind}`} stickyHeaderIndices={[1]}>
+      <>
+        {isThisMonth && <ClockNotice />}
+        {isThisMonth && <StrayDayNotice />}
+        {review && <GoalReviewCard review={review} today={today} />}
+      </>
+      <View style={styles.weekdays}>
+        <WeekdayNames />
+      </View>
       <Loaded query={monthQuery}>
         {(days) =>
           // The last month's cells stay mounted for reuse while this one loads, but only out of view.
@@ -67,7 +81,8 @@ export function MonthPage({ month, today, isInView }: MonthPageProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   // Reaches into the page's margin, which keeps a day 44 pt wide on a 320 pt phone.
-  grid: { flexGrow: 1, marginHorizontal: -6 },
-});
+  grid: { flexGrow: 1, marginHorizontal: -6, marginTop: -CARD_GAP },
+  weekdays: { marginHorizontal: -6, backgroundColor: colors.page },
+}));

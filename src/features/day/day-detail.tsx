@@ -3,6 +3,7 @@ import { addDays, DIARY_RANGE, isWithin, yearOf, type DateKey } from '../../core
 import { holidayOn } from '../../core/time/holidays';
 import { joinDetails } from '../../i18n/format';
 import { useLanguage, useMessages } from '../../i18n/language-context';
+import { ClockNotice } from '../../parts/days/clock-notice';
 import { useToday } from '../../queries/device/clock';
 import { TodayButton } from '../../ui/controls/today-button';
 import { HeaderBar } from '../../ui/layout/header';
@@ -59,6 +60,7 @@ export function DayDetail({ date, onShow, leading, isMemoFirst }: DayDetailProps
     <Screen header={header} footer={<DayActions date={date} />}>
       {/* Days share a scroll position, to compare meals. Only a new today starts at the top. */}
       <RevealingScroll page={today}>
+        <ClockNotice />
         <Swipeable onSwipe={step}>
           <DayPage date={date} isMemoFirst={isMemoFirst} />
         </Swipeable>
@@ -68,6 +70,7 @@ export function DayDetail({ date, onShow, leading, isMemoFirst }: DayDetailProps
         <DatePicker
           title={t.dates.date}
           value={date}
+          near={today}
           range={DIARY_RANGE}
           onPick={onShow}
           onClose={() => setIsJumping(false)}

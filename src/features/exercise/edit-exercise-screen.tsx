@@ -1,6 +1,7 @@
 import type { ScreenProps } from '../../app/routes';
 import { DIARY_RANGE } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../../queries/device/clock';
 import { useDeleteExerciseEntry } from '../../queries/exercise';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { DateField } from '../../ui/forms/picker-fields';
@@ -13,6 +14,7 @@ import { useExerciseForm } from './use-exercise-form';
 export function EditExerciseScreen({ route }: ScreenProps<'EditExercise'>) {
   const { entry } = route.params;
   const t = useMessages();
+  const today = useToday();
   const leave = useLeave();
   const deleteEntry = useDeleteExerciseEntry();
   const form = useExerciseForm(entry, (date) => leave.savedOn(date, entry.date));
@@ -29,6 +31,7 @@ export function EditExerciseScreen({ route }: ScreenProps<'EditExercise'>) {
         <DateField
           label={t.dates.date}
           range={DIARY_RANGE}
+          near={today}
           {...form.field('date')}
           value={form.date}
         />

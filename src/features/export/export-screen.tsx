@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { SUBJECTS, type Subject } from '../../core/export/subjects';
-import { DIARY_RANGE, monthsAfter, type DateRange } from '../../core/time/dates';
+import { ALL_DATES, monthsAfter, type DateRange } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { SUBJECT_ICONS } from '../../parts/export/subject-icons';
 import { useToday } from '../../queries/device/clock';
@@ -58,7 +58,7 @@ export function ExportScreen() {
   const today = useToday();
   const [span, setSpan] = useState<(typeof RANGES)[number]>('all');
   const range =
-    span === 'all' ? DIARY_RANGE : { from: monthsAfter(today, -MONTHS_IN[span]), to: today };
+    span === 'all' ? ALL_DATES : { from: monthsAfter(today, -MONTHS_IN[span]), to: today };
   const counts = useEntryCounts(range);
 
   return (

@@ -6,6 +6,7 @@ import { editedMealtime, type Mealtime } from '../../core/periods/mealtime';
 import { DIARY_RANGE } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { ServingFields } from '../../parts/foods/serving-fields';
+import { useToday } from '../../queries/device/clock';
 import { useDeleteFoodEntry, useSaveFoodEntries } from '../../queries/food-entries';
 import { usePortionsOf } from '../../queries/offers';
 import { useSetup } from '../../queries/setup';
@@ -22,6 +23,7 @@ import { useEntryForm } from './use-entry-form';
 export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
   const { entry } = route.params;
   const t = useMessages();
+  const today = useToday();
   const leave = useLeave();
   const { periods } = useSetup();
   const deleteEntry = useDeleteFoodEntry();
@@ -61,6 +63,7 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
             <DateField
               label={t.dates.date}
               range={DIARY_RANGE}
+              near={today}
               value={form.values.date}
               onChange={(date) => give({ date })}
             />

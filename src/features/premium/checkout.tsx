@@ -4,7 +4,7 @@ import { usePurchaseStatus, type Purchases } from '../../queries/purchases';
 import { Button } from '../../ui/controls/button';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useToast } from '../../ui/overlays/toast';
-import { Notice } from './notice';
+import { Notice } from '../../ui/status/notice';
 import { usePurchaseRequest } from './use-purchase-request';
 import { Waiting } from './waiting';
 

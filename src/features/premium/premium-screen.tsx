@@ -8,11 +8,11 @@ import { Card } from '../../ui/layout/card';
 import { useIsTextLarge } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
 import { ScrollScreen } from '../../ui/layout/screen';
+import { Notice } from '../../ui/status/notice';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { Caption, Heading, Subtext, Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 import { Checkout } from './checkout';
-import { Notice } from './notice';
 import { PerkPicture, PERKS } from './perk-picture';
 import { RestoreCodeCard } from './restore-code-card';
 

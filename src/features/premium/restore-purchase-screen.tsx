@@ -9,7 +9,7 @@ import { TextField } from '../../ui/forms/text-field';
 import { useForm } from '../../ui/forms/use-form';
 import { useLeave } from '../../ui/forms/use-leave';
 import { Card } from '../../ui/layout/card';
-import { Notice } from './notice';
+import { Notice } from '../../ui/status/notice';
 import { usePurchaseRequest } from './use-purchase-request';
 import { Waiting } from './waiting';
 

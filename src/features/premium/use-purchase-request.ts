@@ -3,7 +3,7 @@ import { BackendError } from '../../core/failures/backend-error';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
-import type { NoticeProps } from './notice';
+import type { NoticeProps } from '../../ui/status/notice';
 
 /** Runs one purchase or restore at a time, and keeps what to say if it did not succeed. */
 export function usePurchaseRequest() {

@@ -1,6 +1,7 @@
 import type { ScreenProps } from '../../app/routes';
 import { goalOn } from '../../core/goals/goal';
 import { useMessages } from '../../i18n/language-context';
+import { ClockNotice } from '../../parts/days/clock-notice';
 import { useToday } from '../../queries/device/clock';
 import { useDieter } from '../../queries/setup';
 import { LinkRow } from '../../ui/controls/link-row';
@@ -32,6 +33,7 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
         />
       }
     >
+      <ClockNotice />
       <SectionTitle>{t.goal.title}</SectionTitle>
       <GoalCard form={form} />
       {!route.params?.isNewGoal && (

@@ -15,11 +15,13 @@ export const useReveal = () => use(RevealContext);
 interface RevealingScrollProps {
   /** Names what is shown. Each new page starts at the top. */
   page?: string;
+  /** Which children stay at the top while the rest scrolls under them. */
+  stickyHeaderIndices?: number[];
   children: ReactNode;
 }
 
 /** A screen's column of cards. Anything in it can ask to be scrolled into view. */
-export function RevealingScroll({ page, children }: RevealingScrollProps) {
+export function RevealingScroll({ page, stickyHeaderIndices, children }: RevealingScrollProps) {
   const tabIndex = useTabIndex();
   const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
@@ -39,15 +41,18 @@ export function RevealingScroll({ page, children }: RevealingScrollProps) {
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
-      <ScrollView
-        {...scrollBodyProps}
-        ref={scroll}
-        tabIndex={tabIndex}
-        scrollEventThrottle={16}
-        onScroll={onScroll}
-      >
-        <RevealContext value={reveal}>{children}</RevealContext>
-      </ScrollView>
+      <RevealContext value={reveal}>
+        <ScrollView
+          {...scrollBodyProps}
+          ref={scroll}
+          tabIndex={tabIndex}
+          scrollEventThrottle={16}
+          onScroll={onScroll}
+          stickyHeaderIndices={stickyHeaderIndices}
+        >
+          {children}
+        </ScrollView>
+      </RevealContext>
     </View>
   );
 }

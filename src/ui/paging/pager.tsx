@@ -23,6 +23,9 @@ interface PagerProps {
   onTitlePress?: () => void;
 }
 
+/** Japanese may break anywhere, so a word joiner holds each number to its unit. */
+const unbroken = (title: string) => title.replace(/\d(?=[年月日])/g, '$&\u2060');
+
 /** A title between "previous" and "next". */
 export function Pager({
   unit,
@@ -45,7 +48,7 @@ export function Pager({
           centered
           style={[styles.title, isSmall && styles.small]}
         >
-          {title}
+          {unbroken(title)}
         </Text>
         {onTitlePress && !isTextLarge && <Icon name="down" size={14} color="muted" />}
       </Row>

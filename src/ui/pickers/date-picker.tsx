@@ -17,13 +17,13 @@ import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme-context';
 import { CENTERED, radius, TOUCH_SIZE } from '../theme/tokens';
 import { MonthChooser } from './month-chooser';
-import { dateColor, DAY_WIDTH, MonthGrid } from './month-grid';
+import { dateColor, DAY_WIDTH, MonthGrid, WeekdayNames } from './month-grid';
 
 interface DatePickerProps {
   title: string;
   /** With no date yet, the picker asks for the year, then the month, then the day. */
   value: DateKey | null;
-  /** Where to start looking when there is no date yet. */
+  /** Where to start looking when there is no date yet, or one outside the range. */
   near?: DateKey;
   range: DateRange;
   onPick: (date: DateKey) => void;
@@ -33,7 +33,8 @@ interface DatePickerProps {
 export function DatePicker({ title, value, near, range, onPick, onClose }: DatePickerProps) {
   const t = useMessages();
   const styles = useStyles();
-  const [month, setMonth] = useState(monthOf(value ?? near ?? range.to));
+  const start = [value, near].find((date) => date && isWithin(date, range)) ?? range.to;
+  const [month, setMonth] = useState(monthOf(start));
   const [isChoosingMonth, setIsChoosingMonth] = useState(value === null);
 
   const renderDay = (date: DateKey) => (
@@ -78,6 +79,7 @@ export function DatePicker({ title, value, near, range, onPick, onClose }: DateP
                 onTitlePress={() => setIsChoosingMonth(true)}
               />
               <View style={styles.grid}>
+                <WeekdayNames />
                 <MonthGrid month={month} renderDay={renderDay} />
               </View>
             </>

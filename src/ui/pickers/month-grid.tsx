@@ -14,6 +14,28 @@ export const dateColor = (date: DateKey): ColorRole =>
 
 export const DAY_WIDTH = `${100 / 7}%` as const;
 
+/** The heading of a `MonthGrid`. */
+export function WeekdayNames() {
+  const t = useMessages();
+
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {t.dates.weekdays.map((name, weekday) => (
+        <Text
+          key={name}
+          centered
+          variant="caption"
+          color={WEEKEND_COLORS[weekday] ?? 'muted'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.day}
+        >
+          {name}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 interface MonthGridProps {
   month: MonthKey;
   /** Draws a day that is `DAY_WIDTH` wide. */
@@ -21,25 +43,8 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ month, renderDay }: MonthGridProps) {
-  const t = useMessages();
-
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={styles.weekdays}>
-        {t.dates.weekdays.map((name, weekday) => (
-          <Text
-            key={name}
-            centered
-            variant="caption"
-            color={WEEKEND_COLORS[weekday] ?? 'muted'}
-            maxFontSizeMultiplier={1.3}
-            style={styles.day}
-          >
-            {name}
-          </Text>
-        ))}
-      </View>
-
       {/* Keyed by position, so that turning the month updates the cells rather than remaking them. */}
       {weeksOf(month).map((week, row) => (
         <View key={row} style={styles.week}>

@@ -9,6 +9,7 @@ import { readIsOnboarded } from '../../../src/core/goals/dieter-store';
 import { deleteMemo } from '../../../src/core/memos/memo-store';
 import { removePhoto } from '../../../src/core/memos/photo-store';
 import { readIsPremium } from '../../../src/core/purchases/store/purchases';
+import { copyBeforeRestore } from '../../../src/core/safety/safety-copy';
 import { findLatestSoundCopy, readCopy } from '../../../src/core/safety/store/copies';
 import { renewDailyCopy } from '../../../src/core/safety/store/daily-copy';
 import { markErased } from '../../../src/core/safety/store/erase';
@@ -105,16 +106,28 @@ describe('safety copies', () => {
     expect(await phone.photoFiles.list()).toEqual([]);
   });
 
-  test('a replaced diary keeps its photos for thirty days, and then both go', async () => {
+  test('a visit to 2099 costs no way back from a restore', async () => {
     const phone = await phoneWith('old');
+    const before = await stateOf(phone);
     await restoreBackup(phone, await backUp(await phoneWith('new')));
 
-    await leaveAppOn(phone, '2027-02-06');
-    expect(await phone.photoFiles.list()).toEqual(['old.jpg', 'new.jpg']);
+    await leaveAppOn(phone, '2099-01-01', '2099-01-02', '2099-01-03', TODAY);
+    await returnTo(phone, copyBeforeRestore(await listCopies(phone.diaryFiles)));
 
-    await leaveAppOn(phone, '2027-02-07');
-    expect(await phone.photoFiles.list()).toEqual(['new.jpg']);
-    expect(await copiesOn(phone)).toEqual(['daily 2027-02-07', 'daily 2027-02-06']);
+    expect(await stateOf(phone)).toEqual(before);
+  });
+
+  test('an earlier replaced diary and its photos go on the third day of use after thirty', async () => {
+    const phone = await phoneWith('oldest');
+    for (const name of ['old', 'new'])
+      await restoreBackup(phone, await backUp(await phoneWith(name)));
+
+    await leaveAppOn(phone, '2099-01-01', '2027-02-06', '2027-02-07', '2027-02-08');
+    expect(await phone.photoFiles.list()).toEqual(['oldest.jpg', 'old.jpg', 'new.jpg']);
+
+    await leaveAppOn(phone, '2027-02-09');
+    expect(await phone.photoFiles.list()).toEqual(['old.jpg', 'new.jpg']);
+    expect((await copiesOn(phone)).slice(3)).toEqual(['restore 2027-01-07']);
   });
 });
 
@@ -161,10 +174,10 @@ describe('a damaged diary', () => {
     await recover(phone, await check(phone, await backUp(await phoneWith('new'))), unwatched);
     await phone.launch();
 
-    await leaveAppOn(phone, '2027-02-06');
+    await leaveAppOn(phone, '2099-01-01', '2027-02-06');
     expect(await phone.photoFiles.list()).toEqual(['old.jpg', 'new.jpg']);
 
-    await leaveAppOn(phone, '2030-01-01');
+    await leaveAppOn(phone, '2027-02-07', '2027-02-08', '2027-02-09');
     expect(await phone.photoFiles.list()).toEqual(['new.jpg']);
     expect(await phone.diaryFiles.list()).toContainEqual(expect.stringContaining('damaged'));
   });

@@ -9,9 +9,9 @@ import { checkSoundness, copyInto, ifPossible, withFile, type Storage } from './
 /** A copy has this name until it is known to be whole and sound. */
 const UNFINISHED_FILE = 'diary-unfinished.db';
 
-async function removeOldCopies({ diaryFiles, clock }: Storage) {
+async function removeOldCopies({ diaryFiles }: Storage) {
   const copies = await listCopies(diaryFiles);
-  const kept = copiesToKeep(copies, clock.now());
+  const kept = copiesToKeep(copies);
 
   for (const copy of copies) if (!kept.includes(copy)) await diaryFiles.remove(copy.name);
 }

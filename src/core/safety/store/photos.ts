@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { DiaryFiles } from '../../../platform/sqlite/sqlite';
 import type { Statements } from '../../db/database';
 import { readFormat } from '../../db/migrate';
-import { isRecent } from '../safety-copy';
+import { isOld } from '../safety-copy';
 import { readCopy } from './copies';
 import { listCopies, listSetAside } from './set-aside';
 import type { Storage } from './storage';
@@ -25,10 +25,10 @@ async function readPhotosOfCopies(files: DiaryFiles): Promise<string[]> {
 }
 
 /** Removes the photos that neither the diary nor any of its copies holds. */
-export async function sweepPhotos(diary: Statements, { diaryFiles, photoFiles, clock }: Storage) {
+export async function sweepPhotos(diary: Statements, { diaryFiles, photoFiles }: Storage) {
   // There is no telling which photos a damaged diary holds, and it may yet be mended.
   const damaged = (await listSetAside(diaryFiles)).find(({ label }) => label === 'damaged');
-  if (damaged && isRecent(damaged.takenAt, clock.now())) return;
+  if (damaged && !isOld(damaged.takenAt, await listCopies(diaryFiles))) return;
 
   // The folder is read first, so that a photo which is added meanwhile is not among these.
   const paths = await photoFiles.list();

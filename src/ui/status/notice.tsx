@@ -1,15 +1,16 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../ui/status/use-announcement';
-import { Text } from '../../ui/text/text';
-import { makeStyles } from '../../ui/theme/theme-context';
-import { radius, space } from '../../ui/theme/tokens';
+import { Text } from '../text/text';
+import { makeStyles } from '../theme/theme-context';
+import { radius, space } from '../theme/tokens';
+import { useAnnouncement } from './use-announcement';
 
 export interface NoticeProps {
   title: string;
   body?: string;
 }
 
-export function Notice({ title, body }: NoticeProps) {
+export function Notice({ title, body, children }: PropsWithChildren<NoticeProps>) {
   const styles = useStyles();
   useAnnouncement(title);
 
@@ -19,12 +20,14 @@ export function Notice({ title, body }: NoticeProps) {
         {title}
       </Text>
       {body !== undefined && <Text variant="caption">{body}</Text>}
+      {children}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   notice: {
+    alignItems: 'flex-start',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.field,
