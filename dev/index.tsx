@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactNode } from 'react';
 import { App } from '../src/app/app';
-import { messageOf } from '../src/core/failures/failure';
 import { useFontsSettled } from '../src/ui/theme/fonts';
 import { dropSecondClicks } from './browser/double-clicks';
+import { FailedLaunch } from './browser/failed-launch';
 import { treatMouseAsFinger } from './browser/mouse-as-finger';
 import { handleOverlayKeys } from './browser/overlay-keys';
 import { createBrowserServices } from './browser-services';
@@ -18,7 +18,7 @@ async function start(): Promise<ReactNode> {
     Object.assign(globalThis, { services });
     return null;
   } catch (error) {
-    return <p role="alert">{messageOf(error)}</p>;
+    return <FailedLaunch error={error} />;
   }
 }
 

@@ -22,7 +22,7 @@ export const browserPhotoPicker: PhotoPicker = {
       accept: 'image/*',
       ...(source === 'camera' ? { capture: 'environment' } : { multiple: limit > 1 }),
     });
-    return Promise.all(files.slice(0, limit).map(photoOf));
+    return Promise.all(files.slice(0, limit).map((file) => photoOf(file).catch(() => null)));
   },
 
   takeInterrupted: () => Promise.resolve(null),

@@ -50,6 +50,12 @@
         white-space: pre-line;
         line-height: 1.6;
       }
+      #root > p button {
+        display: block;
+        margin: 16px auto 0;
+        padding: 10px 24px;
+        font: inherit;
+      }
       #notification {
         position: fixed;
         top: 16px;

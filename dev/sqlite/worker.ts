@@ -47,7 +47,8 @@ async function mount(wasmUrl: string) {
   const load: (options: { locateFile: () => string }) => ReturnType<typeof loadSqlite> = loadSqlite;
   const sqlite3 = await load({ locateFile: () => wasmUrl });
 
-  return proxy(filesIn(await sqlite3.installOpfsSAHPoolVfs({})));
+  // By default a pool that fails to start, as it may on a full disk, deletes all its files.
+  return proxy(filesIn(await sqlite3.installOpfsSAHPoolVfs({ preserveOnInitFailure: true })));
 }
 
 export type Mount = typeof mount;

@@ -57,3 +57,30 @@ test('Tab reaches neither another tab nor a neighbouring month', async ({ app, p
   }
   expect(reached).toContain('Next month');
 });
+
+test('a full disk at launch is called one, offers another try, and costs nothing', async ({
+  app,
+  page,
+}) => {
+  const limitTo = (quotaSize) =>
+    app.devTools.send('Storage.overrideQuotaForOrigin', {
+      origin: new URL(process.env.APP_URL).origin,
+      quotaSize,
+    });
+  // SQLite logs each write that fails.
+  page.removeAllListeners('console');
+
+  await limitTo(1);
+  await app.open(undefined, '&ready');
+  await expect(app.text('storage is full')).toBeVisible();
+  await limitTo(undefined);
+  await app.tap('Try again');
+  await app.logRice();
+
+  await limitTo(1);
+  await app.open();
+  await expect(app.text('storage is full')).toBeVisible();
+  await limitTo(undefined);
+  await app.tap('Try again');
+  await expect(app.cell('2027-01-07')).toHaveAccessibleName(/ 234 of/);
+});

@@ -3,7 +3,9 @@ const SMALL = { width: 640, height: 480 };
 
 async function pickSizes({ photoPicker }, [source, limit]) {
   const photos = await photoPicker.pick(source, limit, '2027-01-07');
-  return photos === 'denied' ? photos : photos.map(({ width, height }) => ({ width, height }));
+  return photos === 'denied'
+    ? photos
+    : photos.map((photo) => photo && { width: photo.width, height: photo.height });
 }
 
 export const photoPicker = {
@@ -20,10 +22,14 @@ export const photoPicker = {
     expect(await run(({ photoPicker }) => photoPicker.takeInterrupted())).toBeNull();
   },
 
-  async 'rejects what is no picture'({ run, expect, offerPictures }) {
-    await offerPictures([null]);
+  async 'marks what is no picture, and keeps the one picked with it'({
+    run,
+    expect,
+    offerPictures,
+  }) {
+    await offerPictures([null, SMALL]);
 
-    await expect(run(pickSizes, ['library', 1])).rejects.toThrow(/image/);
+    expect(await run(pickSizes, ['library', 2])).toEqual([null, SMALL]);
   },
 
   async 'needs permission for the camera only'({ run, expect, offerPictures, denyCamera }) {

@@ -68,3 +68,36 @@ test('a reply whose body never ends is given up on after five seconds', async ()
 
   expect(screen.getByText(/pending until you try again/)).toBeOnTheScreen();
 });
+
+async function reopenPremium() {
+  screen.unmount();
+  launch();
+  await openTab('Settings');
+  await tap('Semi-premium');
+}
+
+test('closing the app at the confirmation is not blamed on the server', async () => {
+  await openPremium('https://diary.example');
+  replyWith(order('PENDING'));
+  await tap('Buy semi-premium');
+  await findText('Confirm your purchase');
+  await reopenPremium();
+
+  expect(await findText(/pending until you try again/)).toBeOnTheScreen();
+  expect(screen.queryByText(/server/)).toBeNull();
+});
+
+test('a purchase that an outage held up completes when its screen is opened again', async () => {
+  await openPremium('https://diary.example');
+  replyWith(order('PENDING'));
+  await tap('Buy semi-premium');
+  await tap('Confirm');
+  await findText(/The server isn’t available/);
+  await tap('Back');
+
+  replyWith(order('PENDING'));
+  replyWith(order('COMPLETED'));
+  await tap('Semi-premium');
+
+  expect(await findText('Semi-premium is unlocked')).toBeOnTheScreen();
+});

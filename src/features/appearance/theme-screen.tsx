@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   allowedTheme,
   FREE_THEMES,
@@ -50,20 +50,25 @@ export function ThemeScreen() {
   const system = useSystemBrightness();
   const worn = useWornTheme();
 
-  // A tapped theme shows on this screen at once. A locked one is only previewed, and never saved.
+  // A tapped theme shows on this screen at once. A locked one is only previewed, until it is bought.
   const [tried, setTried] = useState<ThemeName | null>(null);
-  useEffect(() => navigation.addListener('blur', () => setTried(null)), [navigation]);
   const shown = tried ?? worn;
 
   const save = (changes: Partial<Settings>) => saveSettings(changes).catch(toast.failed);
+  const wear = (name: ThemeName) => save({ theme: pickTheme(settings.theme, name, system) });
 
   async function pick(name: ThemeName) {
     setTried(name);
     if (isThemeLocked(name, isPremium)) return;
 
-    await save({ theme: pickTheme(settings.theme, name, system) });
+    await wear(name);
     setTried((latest) => (latest === name ? null : latest));
   }
+
+  const keepTried = useEffectEvent(() => tried && wear(tried));
+  useEffect(() => {
+    if (isPremium) void keepTried();
+  }, [isPremium]);
 
   function followSystem(isOn: boolean) {
     setTried(null);

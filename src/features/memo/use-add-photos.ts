@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { failureKindOf } from '../../core/failures/failure';
+import { unlessStorageFull } from '../../core/failures/failure';
 import { MAX_PHOTOS, roomForPhotos, type PhotoSource } from '../../core/memos/photo';
 import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
@@ -9,11 +9,6 @@ import { useAddPhoto } from '../../queries/photos';
 import { useSetup } from '../../queries/setup';
 import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
 import { useToast } from '../../ui/overlays/toast';
-
-function blamePicture(error: unknown) {
-  if (failureKindOf(error) === 'storageFull') throw error;
-  return 'unreadable' as const;
-}
 
 /** Picks photos and stores them at once, for a memo that has `count` of them. */
 export function useAddPhotos(date: DateKey, count: number) {
@@ -29,10 +24,13 @@ export function useAddPhotos(date: DateKey, count: number) {
   const [isAdding, setIsAdding] = useState(false);
 
   async function pickAndStore(source: PhotoSource) {
-    const picked = await photoPicker.pick(source, room, date).catch(blamePicture);
+    const picked = await photoPicker.pick(source, room, date).catch(unlessStorageFull);
+    if (picked === 'denied') return setProblem(picked);
 
-    if (typeof picked === 'string') setProblem(picked);
-    else for (const photo of picked) await addPhoto(date, photo);
+    for (const photo of picked ?? [null]) {
+      if (photo) await addPhoto(date, photo);
+      else setProblem('unreadable');
+    }
   }
 
   async function addFrom(source: PhotoSource) {

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { usePurchaseStatus, type Purchases } from '../../queries/purchases';
 import { Button } from '../../ui/controls/button';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useToast } from '../../ui/overlays/toast';
 import { Notice } from '../../ui/status/notice';
+import { Text } from '../../ui/text/text';
 import { usePurchaseRequest } from './use-purchase-request';
 import { Waiting } from './waiting';
 
@@ -24,16 +26,21 @@ export function Checkout({ purchases }: { purchases: Purchases }) {
     return true;
   }
 
+  // An outage may have ended since the app last caught up.
+  const catchUp = useEffectEvent(purchases.catchUp);
+  useEffect(() => void catchUp(), []);
+
   if (isWaiting) return <Waiting />;
 
+  // Only an attempt that has just failed can tell why. A pending purchase says nothing of the server.
+  const pending = (status === 'confirmed' || status === 'unconfirmed') && t.premium.pending[status];
   const notice =
-    status === 'confirmed' || status === 'unconfirmed'
-      ? { title: t.premium.notCompleted, body: t.premium.pending[status] }
-      : (failure ?? (status === 'refunded' && t.premium.refunded));
+    failure ??
+    (pending ? { title: t.premium.notCompleted } : status === 'refunded' && t.premium.refunded);
 
   return (
     <>
-      {notice && <Notice {...notice} />}
+      {notice && <Notice {...notice}>{pending && <Text variant="caption">{pending}</Text>}</Notice>}
       <Button
         label={status === 'confirmed' ? t.common.retry : t.premium.buy}
         icon="premium"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { BackendError } from '../../core/failures/backend-error';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
+import { useOnReturn } from '../../queries/device/app-state';
 import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
 import type { NoticeProps } from '../../ui/status/notice';
 
@@ -11,6 +12,8 @@ export function usePurchaseRequest() {
   const once = useOnceAtATime();
   const [isWaiting, setIsWaiting] = useState(false);
   const [failure, setFailure] = useState<NoticeProps | null>(null);
+  // Its cause may have passed while the user was away.
+  useOnReturn(() => setFailure(null));
 
   const causeOf = (error: unknown) =>
     error instanceof BackendError ? t.premium.unreachable : describeFailure(error, t);

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
+import { unlessStorageFull } from '../../core/failures/failure';
 import { JPEG_QUALITY, storedSize, type NewPhoto, type PhotoSource } from '../../core/memos/photo';
 import { needingRoom, removeIfPresent } from '../files/phone-disk';
 import { obtainPermission } from '../phone-permission';
@@ -60,7 +61,9 @@ export const phonePhotoPicker: PhotoPicker = {
 
       // One at a time, since a decoded camera picture can take 200 MB.
       const photos = [];
-      for (const { uri } of picked.assets ?? []) photos.push(await shrink(uri));
+      for (const { uri } of picked.assets ?? []) {
+        photos.push(await needingRoom(() => shrink(uri)).catch(unlessStorageFull));
+      }
       return photos;
     }).finally(removeCopies);
   },

@@ -18,8 +18,9 @@ export interface PhotoPicker {
   /**
    * Up to `limit` pictures, or none if the user cancels. Each is upright, of its `storedSize`, and
    * encoded afresh from its pixels, which leaves its location behind. No temporary copy remains.
+   * One that cannot be read is `null`, and costs none of the others.
    */
-  pick(source: PhotoSource, limit: number, date: DateKey): Promise<NewPhoto[] | 'denied'>;
+  pick(source: PhotoSource, limit: number, date: DateKey): Promise<(NewPhoto | null)[] | 'denied'>;
   /** Android may end the app while its camera is open. This gives the picture taken then, once. */
   takeInterrupted(): Promise<{ date: DateKey; photo: NewPhoto } | null>;
 }

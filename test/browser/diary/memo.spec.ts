@@ -97,7 +97,7 @@ test('a memo that is deleted straight after typing stays deleted', async ({ app 
 test('text still works when the camera is denied or a picture is unreadable', async ({ app }) => {
   await openEditor(app);
   await choosePhotos(app, { name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
-  await expect(app.text('The picture could not be read')).toBeVisible();
+  await expect(app.text('A picture could not be read')).toBeVisible();
 
   // Granting nothing denies everything.
   await app.page.context().grantPermissions([]);

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/diary';
-import { buySemiPremium } from '../support/premium';
+import { confirmPurchase } from '../support/premium';
 
 const INKS = {
   sakura: 'rgb(58, 44, 47)',
@@ -37,7 +37,9 @@ test('a theme and a character are kept, and dark mode follows the system', async
   await expectTheme(app, 'yozakura');
 });
 
-test('a semi-premium theme is only tried on until it is bought', async ({ app }) => {
+test('a semi-premium theme is only tried on until it is bought, and then stays on', async ({
+  app,
+}) => {
   await app.start();
   await app.openSetting('Theme');
   await app.choose('Moon viewing, needs semi-premium');
@@ -47,11 +49,9 @@ test('a semi-premium theme is only tried on until it is bought', async ({ app })
   await expect(app.button('Buy semi-premium')).toBeVisible();
   await expectTheme(app, 'sakura');
 
+  await confirmPurchase(app);
+  await expectTheme(app, 'tsukimi');
   await app.open();
-  await buySemiPremium(app);
-  await app.tap('Theme');
-  await app.choose('Moon viewing');
-  await app.tap('Back');
   await expect(app.find('tab', 'Settings')).toBeVisible();
   await expectTheme(app, 'tsukimi');
 });

@@ -56,7 +56,7 @@ export const memo = defineMessages({
       `A memo holds 1 photo for free. With semi-premium it holds up to ${max}.`,
     problems: {
       denied: 'Allow photo access to add pictures',
-      unreadable: 'The picture could not be read. Try again, or choose another.',
+      unreadable: 'A picture could not be read. Try again, or choose another.',
     },
     removePhoto: (position: number) => `Remove photo ${position}`,
     removeTitle: 'Remove this photo?',
@@ -118,7 +118,7 @@ export const memo = defineMessages({
       `無料版で追加できる写真は1日1枚です。セミプレミアムなら${max}枚まで追加できます。`,
     problems: {
       denied: '写真を追加するには、カメラや写真へのアクセスを許可してください',
-      unreadable: '写真を読み込めませんでした。もう一度試すか、別の写真を選んでください。',
+      unreadable: '読み込めない写真がありました。もう一度試すか、別の写真を選んでください。',
     },
     removePhoto: (position) => `${position}枚目の写真を削除`,
     removeTitle: 'この写真を削除しますか？',

@@ -10,6 +10,8 @@ export const failures = defineMessages({
     unchanged: 'Your diary has not been changed.',
     causes: {
       storageFull: 'The phone’s storage is full. Free some space and try again.',
+      storageFailed:
+        'The phone’s storage is full or not responding. Free some space and try again.',
       damaged: 'The stored file is damaged.',
       newerRelease:
         'It was written by a newer version of the app and has been left untouched. Update the app to open it.',
@@ -35,6 +37,8 @@ export const failures = defineMessages({
     unchanged: 'いまの日記はそのままです。',
     causes: {
       storageFull: '端末の空き容量が足りません。空きを作ってから、もう一度お試しください。',
+      storageFailed:
+        '端末の空き容量が足りないか、読み書きに失敗しました。空きを作ってから、もう一度お試しください。',
       damaged: '保存されているファイルが壊れています。',
       newerRelease:
         '新しいバージョンのアプリで保存された日記です。内容はそのまま残っています。アプリを更新してください。',

@@ -30,10 +30,8 @@ export const premium = defineMessages({
     waiting: 'One moment…',
     notCompleted: 'Purchase not completed',
     pending: {
-      unconfirmed:
-        'The server isn’t available. The purchase is pending until you try again and confirm it.',
-      confirmed:
-        'The server isn’t available. The purchase is pending, and is retried when you next open the app.',
+      unconfirmed: 'The purchase is pending until you try again and confirm it.',
+      confirmed: 'The purchase is pending, and is retried when you next open the app.',
     },
     refunded: {
       title: 'Your purchase was refunded',
@@ -90,9 +88,8 @@ export const premium = defineMessages({
     waiting: '少々お待ちください…',
     notCompleted: '購入は完了していません',
     pending: {
-      unconfirmed:
-        'サーバーに接続できず、保留中です。もう一度操作して確定するまで、購入されません。',
-      confirmed: 'サーバーに接続できず、保留中です。次回の起動時に、自動で手続きを再開します。',
+      unconfirmed: '購入は保留中です。もう一度操作して確定するまで、購入されません。',
+      confirmed: '購入は保留中です。次回の起動時に、自動で手続きを再開します。',
     },
     refunded: { title: '購入は払い戻されました', body: '記録や写真はそのまま残っています。' },
     unavailable: {
