@@ -19,6 +19,7 @@ const PATHS = [
   ['Graphs', 'Table', 'Intake vs target', 'Weight', 'Graph'],
   ['Settings', 'Profile and Goal', 'Calorie target', 'Set by hand'],
   ['Settings', 'Periods', 'Lunch'],
+  ['Settings', 'My day ends at'],
   ['Settings', 'Notifications', 'Lunch'],
   ['Settings', 'Colour Groups', 'Sweets'],
   ['Settings', 'Exercise List', 'New activity'],

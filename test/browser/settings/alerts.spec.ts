@@ -36,6 +36,33 @@ test('a late tap logs into the alert’s period', async ({ app }) => {
   await expect(app.card('Lunch')).toContainText('Rice');
 });
 
+test('yesterday’s alert logs on yesterday, and ends there', async ({ app }) => {
+  await setLunchAlert(app);
+
+  await app.open('2027-01-08T08:00');
+  await expect(app.find('tab', 'Calendar')).toBeVisible();
+  await app.logRice(/^Time to log Lunch/);
+  await expect(app.button('Thu, Jan 7')).toBeVisible();
+  await expect(app.card('Lunch')).toContainText('Rice');
+});
+
+test('an alert follows its period to another range', async ({ app }) => {
+  await app.start();
+  await app.openSetting('Periods');
+  await app.tap('Dinner');
+  await app.page.getByRole('switch').tap();
+  await app.pickTime('Starts', '22:30');
+  await app.pickTime('Ends', '22:30');
+  await expect(app.text('It ends when it starts')).toBeVisible();
+  await app.pickTime('Ends', '01:30');
+  await app.save();
+
+  await nextAlert(app).toMatchObject({
+    at: '2027-01-07T16:31:00.000Z',
+    dayPeriod: { date: '2027-01-07' },
+  });
+});
+
 test('alerts follow the language and the time zone', async ({ app }) => {
   await setLunchAlert(app);
 
