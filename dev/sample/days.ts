@@ -4,6 +4,7 @@ import { saveFoodEntry } from '../../src/core/entries/food-entry-store';
 import { saveMemoNote } from '../../src/core/memos/memo-store';
 import { roundTo } from '../../src/core/numbers/numbers';
 import type { Language } from '../../src/core/text/language';
+import { measuresOn } from './measures';
 import { noteOn } from './notes';
 import { DIET_DAYS, type SampleDay } from './plan';
 
@@ -27,6 +28,9 @@ export async function writeSampleDay(
     const bodyFatPct = roundTo(scaleKg * 0.465, 1);
     await saveRow(db, 'bodyEntries', { date, weightKg: scaleKg, bodyFatPct });
   }
+
+  for (const entry of measuresOn(daysAgo, scaleKg))
+    await saveRow(db, 'measureEntries', { ...entry, date });
 
   const note = noteOn(daysAgo);
   if (note) await saveMemoNote(db, { date, text: note[language], icons: note.icons });

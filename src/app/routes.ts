@@ -1,13 +1,14 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { BodyEntry } from '../core/body/body';
+import type { BodyEntry, Slot } from '../core/body/body';
 import type { Draft } from '../core/db/draft';
 import type { FoodEntry, Helping } from '../core/entries/food-entry';
 import type { CustomActivity } from '../core/exercise/activity';
 import type { ExerciseEntry } from '../core/exercise/exercise';
 import type { Food } from '../core/foods/food';
 import type { ColorGroup } from '../core/groups/color-group';
+import type { Measure, MeasureId } from '../core/measures/measure';
 import type { Photo } from '../core/memos/photo';
 import type { CustomFood } from '../core/own-foods/custom-food';
 import type { FoodSet } from '../core/own-foods/food-set';
@@ -52,7 +53,13 @@ interface Routes {
   /** Without a `date`, a logging screen follows the clock. */
   AddExercise: { date?: DateKey };
   EditExercise: { entry: ExerciseEntry };
-  BodyEntry: { date: DateKey; entry: BodyEntry | null };
+  /** `entry` is the weigh-in that was tapped. */
+  BodyEntry: { date?: DateKey; entry?: BodyEntry };
+  Measures: undefined;
+  Measure: { measure?: Measure };
+  MeasureGraph: { id: MeasureId };
+  /** `typed` is a figure that the user has already given elsewhere. */
+  MeasureEntry: { measure: Measure; date?: DateKey; slot?: Slot; typed?: string };
   Memo: { date?: DateKey };
   Photos: { date: DateKey; photos: readonly Photo[]; index: number };
   /** `isNewGoal` leaves the old goal's weight and date behind. */

@@ -25,9 +25,11 @@ export const formatFixed = (value: number, decimals: number) =>
 export const formatTenths = (value: number) => formatFixed(value, 1);
 
 /** `+0.4`, `−1.3`, `±0.0`. */
-export function formatChange(value: number): string {
+export function formatChange(value: number, decimals = 1): string {
   const sign = value > 0 ? '+' : '−';
-  return (roundTo(Math.abs(value), 1) === 0 ? '±' : sign) + formatTenths(Math.abs(value));
+  return (
+    (roundTo(Math.abs(value), decimals) === 0 ? '±' : sign) + formatFixed(Math.abs(value), decimals)
+  );
 }
 
 /** `1/21`, where room is short. */

@@ -7,6 +7,11 @@ import { joinParts, type FigureParts } from './unit-text';
 export const measureName = ({ id, name }: Pick<Measure, 'id' | 'name'>, t: Messages) =>
   isBuiltIn(id) ? t.measures.names[id] : (name ?? '');
 
+export function measureHint({ id }: Measure, t: Messages) {
+  const hints: Partial<Record<string, string>> = t.measures.hints;
+  return hints[id];
+}
+
 /** The unit as it is shown, in the user's language where it is a word. */
 export function measureUnit(measure: Measure, t: Messages, units: Units) {
   const unit = shownUnitOf(measure, units);

@@ -5,6 +5,7 @@ import { alerts } from './messages/diary/alerts';
 import { body } from './messages/diary/body';
 import { calendar } from './messages/diary/calendar';
 import { colorGroups } from './messages/diary/color-groups';
+import { cycles } from './messages/diary/cycles';
 import { day } from './messages/diary/day';
 import { exercise } from './messages/diary/exercise';
 import { measures } from './messages/diary/measures';
@@ -41,6 +42,7 @@ const messagesIn = (language: Language) => ({
   colorGroups: colorGroups[language],
   common: common[language],
   clock: clock[language],
+  cycles: cycles[language],
   dates: dates[language],
   day: day[language],
   exercise: exercise[language],

@@ -1,6 +1,7 @@
 import {
   countOff,
   heightUnit,
+  leastShown,
   massUnit,
   toShown,
   weightUnit,
@@ -15,12 +16,22 @@ export interface FigureParts {
   unit: string;
 }
 
+type Symbols = Pick<ShownUnit, 'symbol' | 'larger'>;
+
 /** `60.0` and `kg`, or `9 st 6.3` and `lb`. */
-export function partsOf(shown: number, unit: ShownUnit, format = formatTenths): FigureParts {
+export function partsOf(shown: number, unit: Symbols, format = formatTenths): FigureParts {
   if (!unit.larger) return { value: format(shown), unit: unit.symbol };
 
   const { whole, rest } = countOff(shown, unit.larger.holds);
   return { value: `${whole} ${unit.larger.symbol} ${format(rest)}`, unit: unit.symbol };
+}
+
+/** `9:6.3`, as a scale shows stones, for where `9 st 6.3 lb` has no room. */
+export function shortFigure(shown: number, { larger }: Symbols, format = formatTenths) {
+  if (!larger) return format(shown);
+
+  const { whole, rest } = countOff(shown, larger.holds);
+  return `${whole}:${format(rest)}`;
 }
 
 export const joinParts = ({ value, unit }: FigureParts) => `${value} ${unit}`.trim();
@@ -35,6 +46,10 @@ export function unitText(units: Units) {
   return {
     weightParts,
     weight: (kg: number) => joinParts(weightParts(kg)),
+    /** A lower limit, which is rounded up. */
+    leastWeight: (kg: number) => joinParts(partsOf(leastShown(kg, weight), weight)),
+    shortWeight: (kg: number) =>
+      shortFigure(toShown(kg, weight), weight) + (weight.larger ? '' : weight.symbol),
     /** With its sign. */
     changeParts,
     change: (kg: number) => joinParts(changeParts(kg)),

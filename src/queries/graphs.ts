@@ -1,5 +1,6 @@
 import { noop, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { CYCLE_TABLES } from '../core/cycles/cycle-store';
 import { DAY_TABLES } from '../core/days/day-store';
 import { readGraphLogs, type GraphRequest } from '../core/graphs/graph-store';
 import type { GraphLogs } from '../core/graphs/source';
@@ -12,7 +13,7 @@ import { useSavedGraphView, useSaveSettings, useSetup } from './setup';
 
 const graphRead = (request: GraphRequest): Read<GraphLogs> => ({
   key: ['graph', request],
-  tables: DAY_TABLES,
+  tables: [...DAY_TABLES, ...CYCLE_TABLES],
   read: (diary) => readGraphLogs(diary, request),
 });
 

@@ -13,6 +13,7 @@ import {
   saveColorGroup,
 } from '../core/groups/color-group-store';
 import { inDayOrder } from '../core/periods/period';
+import { readMeasures } from '../core/measures/measure-store';
 import { deletePeriod, readPeriods, savePeriod } from '../core/periods/period-store';
 import { readIsPremium } from '../core/purchases/store/purchases';
 import { readSettings, saveSettings } from '../core/settings/settings-store';
@@ -25,16 +26,17 @@ import { createRequiredContext } from './live/required-context';
 async function readSetup(diary: Statements, now: Date) {
   const { graphView, lastOpenedOn, ...settings } = await readSettings(diary);
   const readOn = diaryTimeOf(now, settings.dayEndMin).date;
-  const [dieter, byClock, groups, isPremium] = await Promise.all([
+  const [dieter, byClock, groups, measures, isPremium] = await Promise.all([
     readDieter(diary, readOn),
     readPeriods(diary),
     readColorGroups(diary),
+    readMeasures(diary),
     readIsPremium(diary),
   ]);
   const periods = inDayOrder(byClock, settings.dayEndMin);
 
   return {
-    setup: { readOn, settings, dieter, periods, groups, isPremium },
+    setup: { readOn, settings, dieter, periods, groups, measures, isPremium },
     graphView,
     lastOpenedOn,
   };
@@ -49,7 +51,7 @@ function useSetupRead() {
 
   return {
     key: ['setup'],
-    tables: ['settings', ...DIETER_TABLES, 'periods', 'colorGroups', 'purchases'],
+    tables: ['settings', ...DIETER_TABLES, 'periods', 'colorGroups', 'measures', 'purchases'],
     read: (diary: Statements) => readSetup(diary, clock.now()),
   } as const;
 }

@@ -35,7 +35,7 @@ export const logsEndingWith = (latest, span = 'week') =>
 
 export function graphOf(id, latest, { span = 'week', goals = SETTING.goals } = {}) {
   const logs = logsEndingWith(latest, span);
-  const range = { span, logs, runUp: [], openingStreakDays: 1, earlierWeighIn: null };
+  const range = { span, logs, runUp: [], cycles: [], openingStreakDays: 1, earlierWeighIn: null };
 
   return GRAPH_TYPES[id].build(sourceOf(range, { ...SETTING, goals }));
 }

@@ -9,6 +9,7 @@ const TEXT = [
     ['text', 'muted', 'accentText', 'overText', 'danger', 'saturday', 'holiday'],
     ['page', 'card', 'well', 'accentSoft', 'withinSoft', 'overSoft'],
   ),
+  ...pairs(['text', 'saturday', 'holiday'], ['cycleSoft']),
   ['onAccent', 'accent'],
   ['onInverse', 'inverse'],
 ];

@@ -21,6 +21,10 @@ import { ImportScreen } from '../../features/import/import-screen';
 import { EnterPasscodeScreen } from '../../features/lock/enter-passcode-screen';
 import { LockDesignScreen } from '../../features/lock/lock-design-screen';
 import { PasscodeScreen } from '../../features/lock/passcode-screen';
+import { MeasureEntryScreen } from '../../features/measures/measure-entry-screen';
+import { MeasureGraphScreen } from '../../features/measures/measure-graph-screen';
+import { MeasureScreen } from '../../features/measures/measure-screen';
+import { MeasuresScreen } from '../../features/measures/measures-screen';
 import { MemoScreen } from '../../features/memo/memo-screen';
 import { PhotosScreen } from '../../features/memo/photos-screen';
 import { useRecoverPhoto } from '../../features/memo/use-recover-photo';
@@ -77,6 +81,10 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="AddExercise" getComponent={() => AddExerciseScreen} />
             <Stack.Screen name="EditExercise" getComponent={() => EditExerciseScreen} />
             <Stack.Screen name="BodyEntry" getComponent={() => BodyEntryScreen} />
+            <Stack.Screen name="Measures" getComponent={() => MeasuresScreen} />
+            <Stack.Screen name="Measure" getComponent={() => MeasureScreen} />
+            <Stack.Screen name="MeasureGraph" getComponent={() => MeasureGraphScreen} />
+            <Stack.Screen name="MeasureEntry" getComponent={() => MeasureEntryScreen} />
             <Stack.Screen name="Memo" getComponent={() => MemoScreen} />
             <Stack.Screen
               name="Photos"

@@ -7,6 +7,8 @@ export interface DiaryContents {
   foods: number;
   exercises: number;
   weighIns: number;
+  measures: number;
+  cycleMarks: number;
   memos: number;
   photos: number;
 }

@@ -16,6 +16,24 @@ export const readBodyEntries = (db: Statements, { from, to }: DateRange) =>
 const readDateOf = async (db: Statements, id: number | undefined) =>
   (await db.column<DateKey>(sql`SELECT date FROM bodyEntries WHERE id = ${id ?? null}`))[0];
 
+/** The first weigh-in of the last day before that one. */
+export const readBodyEntryBefore = (db: Statements, date: DateKey) =>
+  db.first<BodyEntry>(
+    sql`SELECT * FROM bodyEntries WHERE date < ${date} ORDER BY date DESC, slot DESC LIMIT 1`,
+  );
+
+/** What a weight on that day can be judged by, and the slot in which the user last weighed in. */
+export async function readWeightsAround(db: Statements, date: DateKey) {
+  const [before, after, onboarding] = await Promise.all([
+    readBodyEntryBefore(db, date),
+    db.first<BodyEntry>(sql`SELECT * FROM bodyEntries WHERE date > ${date} ORDER BY date LIMIT 1`),
+    db.first<{ weightKg: number }>(sql`SELECT onboardingWeightKg AS weightKg FROM profile`),
+  ]);
+  const weights = [before ?? onboarding, after].filter((each) => each !== null);
+
+  return { weights, slot: (before ?? after)?.slot };
+}
+
 /** Refuses a morning or evening that already has another weigh-in, which would be lost. */
 export const saveBodyEntry = (db: Database, entry: Draft<BodyEntry>) =>
   db.transaction(async (tx) => {

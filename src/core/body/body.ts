@@ -1,5 +1,5 @@
 import type { NumberRange } from '../numbers/numbers';
-import { DIARY_RANGE, type DateKey, type DateRange } from '../time/dates';
+import { addDays, DIARY_RANGE, type DateKey, type DateRange } from '../time/dates';
 import { atTime } from '../time/time-of-day';
 
 export const WEIGHT_KG: NumberRange = { min: 20, max: 300, decimals: 1 };
@@ -9,8 +9,8 @@ export const SLOTS = ['morning', 'evening'] as const;
 export type Slot = (typeof SLOTS)[number];
 
 /** The small hours are still the evening of someone who has not gone to bed. */
-export const slotAt = (timeMin: number): Slot =>
-  timeMin >= atTime(3, 0) && timeMin < atTime(15, 0) ? 'morning' : 'evening';
+export const slotAt = (timeMin: number, dayEndMin = 0): Slot =>
+  timeMin >= Math.max(atTime(3, 0), dayEndMin) && timeMin < atTime(15, 0) ? 'morning' : 'evening';
 
 /** A weigh-in. A day has at most one in each slot, and its first stands for the day. */
 export interface BodyEntry {
@@ -27,5 +27,19 @@ export const weighInRange = (today: DateKey): DateRange => ({ from: DIARY_RANGE.
 /** A mistyped first digit changes a weight by more than this share. A real change seldom does. */
 const UNLIKELY_CHANGE = 0.15;
 
-export const looksMistyped = (weightKg: number, knownKg: number) =>
-  Math.abs(weightKg - knownKg) > knownKg * UNLIKELY_CHANGE;
+/** One known weight may itself be mistyped, so a figure that is near any of them passes. */
+export const looksMistyped = (weightKg: number, known: readonly { weightKg: number }[]) =>
+  known.every((each) => Math.abs(weightKg - each.weightKg) > each.weightKg * UNLIKELY_CHANGE);
+
+interface WeighIns {
+  body: BodyEntry | null;
+  laterBody: BodyEntry | null;
+}
+
+/** From the evening before to this morning, where both were weighed. */
+export function overnightKg({ body }: WeighIns, before: WeighIns | undefined) {
+  const last = before?.laterBody ?? before?.body;
+  if (body?.slot !== 'morning' || last?.slot !== 'evening') return null;
+
+  return addDays(last.date, 1) === body.date ? body.weightKg - last.weightKg : null;
+}

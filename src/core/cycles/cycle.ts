@@ -1,17 +1,19 @@
 // Menstrual periods. The code calls them cycles, since a Period is a meal's time range.
 import { addDays, daysBetween, isWithin, type DateKey, type DateRange } from '../time/dates';
 
+const CYCLE_MARKS = ['first', 'during', 'last'] as const;
+
 export interface CycleMark {
   date: DateKey;
   /** `during` comes from a memo's stamp or from a file, which do not say where a period ends. */
-  mark: 'first' | 'during' | 'last';
+  mark: (typeof CYCLE_MARKS)[number];
 }
 
 /** The days of bleeding with which a cycle starts. */
 export type Cycle = DateRange;
 
 /** How long after a first day its last day can be marked. */
-export const LONGEST_BLEEDING_DAYS = 14;
+const LONGEST_BLEEDING_DAYS = 14;
 /** Marks of one kind that are this close are about the same period. */
 export const SAME_BLEEDING_DAYS = 7;
 const USUAL_BLEEDING_DAYS = 5;
@@ -54,7 +56,7 @@ function usualOf(days: readonly number[]) {
   return low === undefined || high === undefined ? null : Math.round((low + high) / 2);
 }
 
-export const lengthOf = ({ from, to }: Cycle) => daysBetween(from, to) + 1;
+const lengthOf = ({ from, to }: Cycle) => daysBetween(from, to) + 1;
 
 const usualLastDay = (from: DateKey, others: readonly Cycle[]) =>
   addDays(from, (usualOf(others.map(lengthOf)) ?? USUAL_BLEEDING_DAYS) - 1);
@@ -74,11 +76,40 @@ export function cyclesOf(marks: readonly CycleMark[], today: DateKey): Cycle[] {
   });
 }
 
+export const cycleOn = (cycles: readonly Cycle[], date: DateKey) =>
+  cycles.find((cycle) => isWithin(date, cycle));
+
 export const isMenstruatingOn = (cycles: readonly Cycle[], date: DateKey) =>
-  cycles.some((cycle) => isWithin(date, cycle));
+  cycleOn(cycles, date) !== undefined;
+
+export type CycleDay = 'marked' | 'estimated';
+
+export function cycleDayOn(
+  cycles: readonly Cycle[],
+  next: Cycle | null,
+  date: DateKey,
+): CycleDay | null {
+  if (isMenstruatingOn(cycles, date)) return 'marked';
+
+  return next && isWithin(date, next) ? 'estimated' : null;
+}
+
+/** A last day needs a first one not long before it. A day's own mark is offered, to be taken off. */
+export function marksOffered(
+  cycles: readonly Cycle[],
+  date: DateKey,
+  own: CycleMark['mark'] | null,
+) {
+  const starts = { from: addDays(date, -LONGEST_BLEEDING_DAYS), to: addDays(date, -1) };
+  const canEnd = cycles.some(({ from }) => isWithin(from, starts));
+
+  return CYCLE_MARKS.filter(
+    (mark) => mark === 'first' || mark === own || (mark === 'last' && canEnd),
+  );
+}
 
 /** The days from one first day to the next, or `null` before there are two. */
-export function usualCycleDays(cycles: readonly Cycle[]) {
+function usualCycleDays(cycles: readonly Cycle[]) {
   const gaps: number[] = [];
   let start: DateKey | undefined;
 

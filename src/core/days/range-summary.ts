@@ -26,7 +26,7 @@ export function summarizeRange(days: readonly DaySummary[], today: DateKey) {
     /** Some of them had a target to reach, which "within" would not describe. */
     hasGain: counted.some((day) => day.isGaining),
     /** From the first weigh-in of the range to the last. */
-    weightChangeKg: firstKg && lastKg ? roundTo(lastKg - firstKg, 1) : null,
+    weightChangeKg: firstKg && lastKg ? roundTo(lastKg - firstKg, 3) : null,
   };
 }
 

@@ -1,7 +1,7 @@
 import { verdictOn } from '../days/day';
 import { countedAmong, isFullyLogged } from '../days/range-summary';
 import { sum } from '../numbers/numbers';
-import type { DateRange } from '../time/dates';
+import type { DateKey, DateRange } from '../time/dates';
 import type { Graph, GraphRow, KeyFigure, Series, Value } from './graph';
 import type { GraphDay, GraphSource } from './source';
 import { inWeeks } from './spans';
@@ -24,9 +24,16 @@ export const averageOf = overKnown((known) => sum(known) / known.length);
 export const lowestOf = overKnown((known) => Math.min(...known));
 export const highestOf = overKnown((known) => Math.max(...known));
 
+/** From the first value to the last, where there are two. */
+export function changeOf(values: readonly Value[]) {
+  const [first, ...later] = values.filter((value) => value !== null);
+  const last = later.at(-1);
+  return first === undefined || last === undefined ? null : last - first;
+}
+
 export const dayCount = (label: Term, value: Value): KeyFigure => ({ label, unit: 'days', value });
 
-export function rangeOf([first, ...later]: readonly GraphDay[]): DateRange {
+export function rangeOf([first, ...later]: readonly { date: DateKey }[]): DateRange {
   if (!first) throw new Error('A row needs at least one day');
   return { from: first.date, to: (later.at(-1) ?? first).date };
 }

@@ -1,5 +1,5 @@
-import sql from 'sql-template-tag';
-import type { BodyEntry } from '../body/body';
+import { readBodyEntryBefore } from '../body/body-store';
+import { readCycles } from '../cycles/cycle-store';
 import { readDays } from '../days/day-store';
 import type { Statements } from '../db/database';
 import { readStreakDays } from '../entries/food-entry-store';
@@ -19,18 +19,18 @@ export async function readGraphLogs(
   db: Statements,
   { range, span, hasTrend }: GraphRequest,
 ): Promise<GraphLogs> {
-  const [days, openingStreakDays, earlierWeighIn] = await Promise.all([
+  const [days, openingStreakDays, earlierWeighIn, cycles] = await Promise.all([
     readDays(db, hasTrend ? withRunUp(range) : range),
     readStreakDays(db, range.from),
-    db.first<BodyEntry>(
-      sql`SELECT * FROM bodyEntries WHERE date < ${range.from} ORDER BY date DESC, slot DESC LIMIT 1`,
-    ),
+    readBodyEntryBefore(db, range.from),
+    hasTrend ? readCycles(db, range.to) : [],
   ]);
 
   return {
     span,
     logs: days.filter(({ date }) => date >= range.from),
     runUp: days.filter(({ date }) => date < range.from),
+    cycles,
     openingStreakDays,
     earlierWeighIn,
   };

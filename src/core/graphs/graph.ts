@@ -1,9 +1,11 @@
 import type { Swatch } from '../appearance/swatches';
 import type { DayStatus } from '../days/day';
 import type { ColorGroup } from '../groups/color-group';
+import type { MeasureId } from '../measures/measure';
 import type { NutrientKey } from '../nutrients/nutrients';
 import type { Period } from '../periods/period';
 import type { DateRange } from '../time/dates';
+import type { ShownUnit } from '../units/units';
 import type { Term } from './terms';
 
 /** Names something without choosing a language. */
@@ -13,9 +15,12 @@ export type Label =
   | { weekday: number }
   | { period: Period | null }
   | { group: ColorGroup }
-  | { nutrient: NutrientKey };
+  | { nutrient: NutrientKey }
+  | { measure: { id: MeasureId; name: string | null } };
 
-export type Unit = 'kcal' | 'kg' | 'bmi' | 'bodyFat' | 'share' | 'grams' | 'minutes' | 'days';
+export type NamedUnit = 'kcal' | 'kg' | 'bmi' | 'bodyFat' | 'share' | 'grams' | 'minutes' | 'days';
+
+export type Unit = NamedUnit | (Pick<ShownUnit, 'symbol' | 'larger'> & { decimals: number });
 
 export interface Measure {
   label: Label;
@@ -29,6 +34,8 @@ export type Value = number | null;
 
 export interface KeyFigure extends Measure {
   value: Value;
+  /** The 80 of 120/80. */
+  secondValue?: Value;
   /** How the value was arrived at, where the label only names the thing. */
   basis?: Label;
 }

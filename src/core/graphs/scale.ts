@@ -1,7 +1,7 @@
 import { roundTo, sum } from '../numbers/numbers';
-import type { GraphRow, Series, Unit } from './graph';
+import type { GraphRow, NamedUnit, Series, Unit } from './graph';
 
-export const DECIMALS: Record<Unit, 0 | 1> = {
+const DECIMALS: Record<NamedUnit, 0 | 1> = {
   kcal: 0,
   kg: 1,
   bmi: 1,
@@ -11,6 +11,9 @@ export const DECIMALS: Record<Unit, 0 | 1> = {
   minutes: 0,
   days: 0,
 };
+
+export const decimalsOf = (unit: Unit) =>
+  typeof unit === 'string' ? DECIMALS[unit] : unit.decimals;
 
 const MOST_STEPS = 5;
 /** Keeps readings off the chart's edge, and keeps a change of 0.1 from filling its height. */
@@ -31,11 +34,11 @@ export function scaleOf(series: readonly [Series, ...Series[]], rows: readonly G
   const low = Math.min(...heights) - margin;
   const high = Math.max(...heights) + margin;
 
-  const rough = Math.max((high - low) / MOST_STEPS, 10 ** -DECIMALS[series[0].unit]);
+  const rough = Math.max((high - low) / MOST_STEPS, 10 ** -decimalsOf(series[0].unit));
   const power = 10 ** Math.floor(Math.log10(rough));
   const interval = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
   const lowStep = Math.floor(low / interval);
   const highStep = Math.max(lowStep + 1, Math.ceil(high / interval));
 
-  return { interval, min: roundTo(lowStep * interval, 1), max: roundTo(highStep * interval, 1) };
+  return { interval, min: roundTo(lowStep * interval, 2), max: roundTo(highStep * interval, 2) };
 }

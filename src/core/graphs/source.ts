@@ -1,4 +1,5 @@
 import type { BodyEntry } from '../body/body';
+import type { Cycle } from '../cycles/cycle';
 import { summarizeDay, type DayLog, type DaySummary } from '../days/day';
 import type { Dieter } from '../goals/dieter';
 import type { ColorGroup } from '../groups/color-group';
@@ -12,6 +13,8 @@ export interface GraphLogs {
   logs: readonly DayLog[];
   /** The days before the range that a trend grows from, or none if no trend is wanted. */
   runUp: readonly DayLog[];
+  /** The periods whose water a trend allows for, or none if no trend is wanted. */
+  cycles: readonly Cycle[];
   /** The run of logged days as it stood on the first day of the range. */
   openingStreakDays: number;
   /** The last weigh-in before the range. */

@@ -56,6 +56,17 @@ export interface Measure extends Descriptor {
   secondGoal: number | null;
 }
 
+/** What one of the user's own starts from. */
+export const UNNAMED_MEASURE: Measure = {
+  id: 'own:0',
+  name: '',
+  unit: '',
+  range: OWN_MEASURE_RANGE,
+  isOn: true,
+  goal: null,
+  secondGoal: null,
+};
+
 export interface Reading {
   value: number;
   secondValue: number | null;

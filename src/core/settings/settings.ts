@@ -12,6 +12,7 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_CHOICES).catch('device'),
   units: unitsSchema,
   followsCycle: z.boolean().catch(false),
+  calendarMeasureId: z.string().nullable().catch(null),
   theme: themeChoiceSchema,
   character: z.enum(CHARACTER_NAMES).catch(DEFAULT_CHARACTER),
   lockDesign: lockDesignSchema,

@@ -48,12 +48,16 @@ export const toStored = (shown: number, { size }: ShownUnit) =>
 export const toShown = (stored: number, { size }: ShownUnit, decimals = 1) =>
   roundTo(stored / size, decimals);
 
-/** Rounded inwards, so that whatever it allows can be stored. */
-export function shownRange({ min, max, decimals }: NumberRange, { size }: ShownUnit): NumberRange {
-  const up = (stored: number) => roundUp((stored / size) * 10 ** decimals) / 10 ** decimals;
+/** The least that can be typed without going under that stored figure. */
+export const leastShown = (stored: number, { size }: ShownUnit, decimals = 1) =>
+  roundUp((stored / size) * 10 ** decimals) / 10 ** decimals;
 
-  return { min: up(min), max: -up(-max), decimals };
-}
+/** Rounded inwards, so that whatever it allows can be stored. */
+export const shownRange = ({ min, max, decimals }: NumberRange, unit: ShownUnit): NumberRange => ({
+  min: leastShown(min, unit, decimals),
+  max: -leastShown(-max, unit, decimals),
+  decimals,
+});
 
 /** 132.3 lb is 9 stones and 6.3 lb. Takes a rounded figure, so that the rest is never a full 14. */
 export function countOff(shown: number, holds: number) {

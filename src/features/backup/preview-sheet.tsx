@@ -19,6 +19,12 @@ const COUNTED = [
   ['photos', 'photo'],
 ] as const;
 
+/** Named only in a diary that has some. */
+const OPTIONAL = [
+  ['measures', 'measure'],
+  ['cycleMarks', 'cycle'],
+] as const;
+
 interface PreviewSheetProps {
   incoming: Incoming;
   warning?: string;
@@ -46,7 +52,7 @@ export function PreviewSheet({ incoming, warning, onRestore, onClose }: PreviewS
               ? spanText({ from: firstDate, to: lastDate }, t)
               : words.noEntries}
           </Text>
-          {COUNTED.map(([kind, icon]) => (
+          {[...COUNTED, ...OPTIONAL.filter(([kind]) => counts[kind] > 0)].map(([kind, icon]) => (
             <Row
               key={kind}
               accessible

@@ -1,98 +1,71 @@
-import { z } from 'zod';
 import type { ScreenProps } from '../../app/routes';
 import { bmiOf } from '../../core/body/bmi';
-import { BODY_FAT_PCT, looksMistyped, weighInRange, WEIGHT_KG } from '../../core/body/body';
+import { weighInRange } from '../../core/body/body';
 import { isAdult } from '../../core/goals/profile';
-import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { useDeleteBodyEntry, useSaveBodyEntry } from '../../queries/body';
+import { FigureField } from '../../parts/body/figure-field';
+import { SlotField } from '../../parts/body/slot-field';
+import { useDayName } from '../../parts/days/use-day-name';
+import { useDeleteBodyEntry } from '../../queries/body';
 import { useToday } from '../../queries/device/clock';
 import { useDieter } from '../../queries/setup';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { DateField } from '../../ui/forms/picker-fields';
-import { numberText, optionalNumber, requiredNumber } from '../../ui/forms/schemas';
-import { StepperField } from '../../ui/forms/stepper-field';
-import { NumberField } from '../../ui/forms/text-field';
-import { useForm } from '../../ui/forms/use-form';
 import { useLeave } from '../../ui/forms/use-leave';
 import { Card } from '../../ui/layout/card';
-import { useConfirm } from '../../ui/overlays/confirm';
+import { Subtext } from '../../ui/text/text';
 import { BmiCard } from './bmi-card';
+import { useWeighInForm } from './use-weigh-in-form';
 
 export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
-  const { date, entry } = route.params;
   const t = useMessages();
   const today = useToday();
   const leave = useLeave();
-  const confirm = useConfirm();
   const { profile } = useDieter();
-  const saveEntry = useSaveBodyEntry();
   const deleteEntry = useDeleteBodyEntry();
-
-  const knownKg = entry?.weightKg ?? profile.weightKg;
-  const schema = z.object({
-    date: z.string(),
-    weightKg: requiredNumber(WEIGHT_KG, t),
-    bodyFatPct: optionalNumber(BODY_FAT_PCT, t),
-  });
-
-  const form = useForm({
-    initialValues: {
-      date,
-      weightKg: formatTenths(knownKg),
-      bodyFatPct: numberText(entry?.bodyFatPct),
-    },
-    schema,
-    confirmSave: ({ weightKg }) =>
-      !looksMistyped(weightKg, knownKg) ||
-      confirm({
-        title: t.body.isItRight(formatTenths(weightKg)),
-        body: t.body.farFrom(formatTenths(knownKg)),
-        confirmLabel: t.body.saveAnyway,
-      }),
-    async onSave(draft) {
-      await saveEntry({ ...draft, id: entry?.id, slot: entry?.slot ?? 'morning' });
-      leave.savedOn(draft.date, date, t.body.logged);
-    },
-  });
-
-  // The BMI follows the weight alone, even while the body fat is half typed.
-  const { data: weightKg } = schema.shape.weightKg.safeParse(form.values.weightKg);
+  const { form, inputs, existing, weightKg, date, pickDate, slot, pickSlot } = useWeighInForm(
+    route.params,
+  );
 
   return (
     <FormScreen
       title={t.body.add}
+      subtitle={useDayName(date)}
       form={form}
       submitLabel={t.common.log}
+      summary={form.replaced && <Subtext centered>{t.body.replaces(form.replaced)}</Subtext>}
       deletion={
-        entry
-          ? { run: async () => leave.deleted(t.body.weighIn, await deleteEntry(entry.id)) }
-          : undefined
+        existing && {
+          run: async () => leave.deleted(t.body.weighIn, await deleteEntry(existing.id)),
+        }
       }
     >
       <Card>
-        <StepperField
+        <FigureField
           autoFocus
-          isLarge
           label={t.body.weight}
-          unit="kg"
-          range={WEIGHT_KG}
+          input={inputs.weightKg}
           step={0.1}
-          format={formatTenths}
           {...form.field('weightKg')}
         />
+        <SlotField value={slot} onChange={pickSlot} />
       </Card>
       <BmiCard
         bmi={weightKg === undefined ? null : bmiOf(weightKg, profile.heightCm)}
-        isAdult={isAdult(profile.birthDate, form.values.date)}
+        isAdult={isAdult(profile.birthDate, date)}
       />
       <Card>
-        <NumberField
+        <FigureField
           label={t.common.optional(t.body.bodyFat)}
-          unit="%"
+          input={inputs.bodyFatPct}
           {...form.field('bodyFatPct')}
         />
-        <DateField label={t.dates.date} range={weighInRange(today)} {...form.field('date')} />
+        <DateField
+          label={t.dates.date}
+          range={weighInRange(today)}
+          value={date}
+          onChange={pickDate}
+        />
       </Card>
     </FormScreen>
   );

@@ -1,10 +1,16 @@
 import { View } from 'react-native';
+import type { CycleDay } from '../../core/cycles/cycle';
 import { summarizeDay, usedShare, type DayLog, type DayStatus } from '../../core/days/day';
 import type { GoalHistory } from '../../core/goals/goal';
+import { entriesOf, type Measure } from '../../core/measures/measure';
 import { clamp } from '../../core/numbers/numbers';
 import { dayOfMonth, type DateKey } from '../../core/time/dates';
-import { formatTenths } from '../../i18n/format';
-import { useLanguage } from '../../i18n/language-context';
+import { joinSpoken } from '../../i18n/format';
+import { useLanguage, useMessages } from '../../i18n/language-context';
+import { measureName, measureParts } from '../../i18n/measure-text';
+import { joinParts, unitText } from '../../i18n/unit-text';
+import { useUnits } from '../../i18n/units-context';
+import { CycleShade } from '../../parts/cycles/cycle-shade';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconName } from '../../ui/icons/icon';
 import { dateColor, DAY_WIDTH } from '../../ui/pickers/month-grid';
@@ -41,11 +47,16 @@ interface DayCellProps {
   log: DayLog;
   goals: GoalHistory;
   isToday: boolean;
+  cycleDay: CycleDay | null;
+  /** Shown under the weight. */
+  measure?: Measure;
   onOpen: (date: DateKey) => void;
 }
 
-export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
+export function DayCell({ log, goals, isToday, cycleDay, measure, onOpen }: DayCellProps) {
+  const t = useMessages();
   const language = useLanguage();
+  const units = useUnits();
   const styles = useStyles();
   const fills = useFills();
 
@@ -54,13 +65,23 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
   const mark = MARKS[day.status];
   const barPercent = clamp(usedShare(day), 0, 1) * 100;
 
+  const text = unitText(units);
+  const [entry] = measure ? entriesOf(measure.id, log.measures) : [];
+  const measured = measure && entry && measureParts(measure, entry, t, units);
+  const body = joinSpoken(
+    day.weightKg !== null && text.weight(day.weightKg),
+    measured && `${measureName(measure, t)} ${joinParts(measured)}`,
+    cycleDay && t.cycles.days[cycleDay],
+  );
+
   return (
     <Touchable
-      label={describeDay(day, log.memo, isToday, language)}
+      label={describeDay(day, body, log.memo, isToday, language)}
       onPress={() => onOpen(day.date)}
       style={styles.target}
     >
       <View style={[styles.cell, fills[look.fill]]}>
+        {cycleDay && <CycleShade day={cycleDay} style={styles.shade} />}
         {isToday && <TodayRing today={day.date} />}
         {mark && <Icon name={mark} size={8} color={look.ink} style={styles.statusMark} />}
         {day.exerciseKcal > 0 && (
@@ -90,7 +111,18 @@ export function DayCell({ log, goals, isToday, onOpen }: DayCellProps) {
             numberOfLines={1}
             style={styles.weight}
           >
-            {`${formatTenths(day.weightKg)}kg`}
+            {text.shortWeight(day.weightKg)}
+          </Text>
+        )}
+        {measured && (
+          <Text
+            {...CELL_TEXT}
+            variant="micro"
+            color="accentText"
+            numberOfLines={1}
+            style={day.weightKg === null && styles.weight}
+          >
+            {measured.value}
           </Text>
         )}
       </View>
@@ -106,6 +138,15 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     paddingVertical: 4,
     borderRadius: radius.cell,
+  },
+  shade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 22,
+    borderTopLeftRadius: radius.cell,
+    borderTopRightRadius: radius.cell,
   },
   statusMark: { position: 'absolute', top: 9, left: '10%' },
   exerciseMark: { position: 'absolute', top: 8, right: '8%' },

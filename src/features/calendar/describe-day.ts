@@ -2,7 +2,7 @@ import type { DaySummary } from '../../core/days/day';
 import type { Memo } from '../../core/memos/memo';
 import type { Language } from '../../core/text/language';
 import { holidayOn } from '../../core/time/holidays';
-import { formatKcal, formatNumber, formatTenths, joinSpoken } from '../../i18n/format';
+import { formatKcal, formatNumber, joinSpoken } from '../../i18n/format';
 import { translations, type Messages } from '../../i18n/translations';
 
 const describeMemo = ({ icons, photos }: Memo, t: Messages) =>
@@ -15,6 +15,8 @@ const describeMemo = ({ icons, photos }: Memo, t: Messages) =>
 /** Everything that a calendar cell shows, in words for a screen reader. */
 export function describeDay(
   day: DaySummary,
+  /** What it shows of the body, already in words. */
+  body: string,
   memo: Memo | null,
   isToday: boolean,
   language: Language,
@@ -29,7 +31,7 @@ export function describeDay(
       t.calendar.intakeOfTarget(formatNumber(day.intakeKcal), formatNumber(day.targetKcal)),
     day.exerciseKcal > 0 && `${t.day.exercise} ${formatKcal(day.exerciseKcal)}`,
     t.calendar.statuses[day.status],
-    day.weightKg !== null && `${formatTenths(day.weightKg)} kg`,
+    body,
     memo && describeMemo(memo, t),
   );
 }

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { cycleDayOn } from '../../core/cycles/cycle';
 import { summarizeDay, type DayLog } from '../../core/days/day';
 import { summarizeRange } from '../../core/days/range-summary';
 import { reviewGoal } from '../../core/goals/goal-review';
 import { dayOfMonth, monthOf, type DateKey, type MonthKey } from '../../core/time/dates';
+import { CycleLegend } from '../../parts/cycles/cycle-legend';
 import { ClockNotice } from '../../parts/days/clock-notice';
+import { useShownCycles } from '../../queries/cycles';
 import { useMonth } from '../../queries/days';
+import { useCalendarMeasure } from '../../queries/measures';
 import { useDieter } from '../../queries/setup';
 import { RevealingScroll } from '../../ui/layout/revealing-scroll';
 import { MonthGrid, WeekdayNames } from '../../ui/pickers/month-grid';
@@ -28,13 +32,26 @@ function MonthDays({ month, logs, today }: MonthDaysProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { goals } = useDieter();
+  const { cycles, next } = useShownCycles();
+  const measure = useCalendarMeasure();
 
   const openDay = (date: DateKey) => navigation.navigate('Day', { date });
   const days = logs.map((log) => summarizeDay(log, goals));
 
   function renderDay(date: DateKey) {
     const log = logs[dayOfMonth(date) - 1];
-    return log && <DayCell log={log} goals={goals} isToday={date === today} onOpen={openDay} />;
+    return (
+      log && (
+        <DayCell
+          log={log}
+          goals={goals}
+          isToday={date === today}
+          cycleDay={cycleDayOn(cycles, next, date)}
+          measure={measure}
+          onOpen={openDay}
+        />
+      )
+    );
   }
 
   return (
@@ -42,6 +59,7 @@ function MonthDays({ month, logs, today }: MonthDaysProps) {
       <View style={styles.grid}>
         <MonthGrid month={month} renderDay={renderDay} />
       </View>
+      <CycleLegend />
       <MonthSummary {...summarizeRange(days, today)} />
     </>
   );

@@ -30,7 +30,7 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
 
   const day = log && summarizeDay(log, dieter.goals);
   const balanceKcal = day ? Math.abs(day.remainingKcal) : null;
-  const weighIn = () => navigation.navigate('BodyEntry', { date: today, entry: log?.body ?? null });
+  const weighIn = () => navigation.navigate('BodyEntry', {});
   const addFood = () => navigation.navigate('AddFood', {});
 
   const words = (

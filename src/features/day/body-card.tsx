@@ -1,38 +1,80 @@
 import { StyleSheet } from 'react-native';
 import { bmiOf } from '../../core/body/bmi';
+import { overnightKg } from '../../core/body/body';
 import type { DayLog } from '../../core/days/day';
+import { addDays } from '../../core/time/dates';
 import { formatTenths, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { useUnitText } from '../../i18n/units-context';
+import { useDay } from '../../queries/days';
 import { useDieter } from '../../queries/setup';
 import { Touchable } from '../../ui/controls/touchable';
 import { Card } from '../../ui/layout/card';
 import { StatRow } from '../../ui/text/stat';
+import { Caption } from '../../ui/text/text';
+import { space } from '../../ui/theme/tokens';
 import { useOpenBodyEntry } from './use-open-body-entry';
 
-export function BodyCard({ log }: { log: DayLog }) {
+interface WeighInProps {
+  stats: { label: string; value: string | null; unit?: string }[];
+  onPress: () => void;
+}
+
+function WeighIn({ stats, onPress }: WeighInProps) {
   const t = useMessages();
-  const { heightCm } = useDieter().profile;
-  const open = useOpenBodyEntry(log);
-  if (!open) return null;
-
-  const { body } = log;
-  const stats = [
-    { label: t.body.weight, figure: body?.weightKg, unit: 'kg' },
-    { label: 'BMI', figure: body && bmiOf(body.weightKg, heightCm) },
-    { label: t.body.bodyFat, figure: body?.bodyFatPct, unit: '%' },
-  ].map(({ figure, ...stat }) => ({ ...stat, value: figure ? formatTenths(figure) : null }));
-
   const spoken = stats.map(
     ({ label, value, unit = '' }) => value && `${label} ${value} ${unit}`.trim(),
   );
 
   return (
-    <Touchable label={body ? joinSpoken(...spoken) : t.body.none} onPress={open}>
-      <Card style={styles.card}>
-        <StatRow stats={stats} />
-      </Card>
+    <Touchable label={joinSpoken(...spoken) || t.body.none} onPress={onPress} style={styles.row}>
+      <StatRow stats={stats} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 10 } });
+const tenths = (figure: number | null) => (figure === null ? null : formatTenths(figure));
+
+export function BodyCard({ log }: { log: DayLog }) {
+  const t = useMessages();
+  const text = useUnitText();
+  const { heightCm } = useDieter().profile;
+  const { data: dayBefore } = useDay(addDays(log.date, -1));
+  const open = useOpenBodyEntry(log);
+  if (!open) return null;
+
+  const { body, laterBody } = log;
+  const overnight = overnightKg(log, dayBefore);
+  const label =
+    body && (laterBody ?? body).slot === 'evening' ? t.body.weightIn[body.slot] : t.body.weight;
+
+  return (
+    <Card flush>
+      <WeighIn
+        stats={[
+          { label, ...(body ? text.weightParts(body.weightKg) : { value: null }) },
+          { label: 'BMI', value: tenths(body && bmiOf(body.weightKg, heightCm)) },
+          { label: t.body.bodyFat, value: tenths(body?.bodyFatPct ?? null), unit: '%' },
+        ]}
+        onPress={() => open(body ?? undefined)}
+      />
+      {body && laterBody && (
+        <WeighIn
+          stats={[
+            { label: t.body.weightIn.evening, ...text.weightParts(laterBody.weightKg) },
+            { label: t.body.sinceMorning, ...text.changeParts(laterBody.weightKg - body.weightKg) },
+            { label: t.body.bodyFat, value: tenths(laterBody.bodyFatPct), unit: '%' },
+          ]}
+          onPress={() => open(laterBody)}
+        />
+      )}
+      {overnight !== null && (
+        <Caption centered style={styles.row}>
+          {t.body.overnight(text.change(overnight))}
+        </Caption>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 6, paddingHorizontal: space.lg } });

@@ -20,6 +20,7 @@ import { DayOptions } from './day-options';
 import { EnergyBalance } from './energy-balance';
 import { ExerciseCard } from './exercise-card';
 import { PeriodCard } from './meals/period-card';
+import { MeasuresCard } from './measures/measures-card';
 import { MemoCard } from './memo-card';
 
 function GroupTotals({ entries }: { entries: readonly FoodEntry[] }) {
@@ -68,6 +69,7 @@ function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) 
         <GroupTotals entries={log.foods} />
       </Card>
       <BodyCard log={log} />
+      <MeasuresCard log={log} />
       {isBlank(log) && <Speech mood="curious" text={t.day.blank} />}
 
       {(isWhole ? cards : cards.slice(0, PERIODS_IN_VIEW)).map((period) => (

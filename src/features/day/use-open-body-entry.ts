@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { weighInRange } from '../../core/body/body';
+import { weighInRange, type BodyEntry } from '../../core/body/body';
 import type { DayLog } from '../../core/days/day';
 import { isWithin } from '../../core/time/dates';
-import { useToday } from '../../queries/device/clock';
+import { useChosenDate, useToday } from '../../queries/device/clock';
 
-/** Opens the day's weigh-in, or a new one. `null` for a day that cannot have one yet. */
+/** Opens the weight form on that day, or on one of its weigh-ins. `null` where it cannot have one yet. */
 export function useOpenBodyEntry(log: DayLog | undefined) {
   const navigation = useNavigation();
   const today = useToday();
+  const date = useChosenDate(log?.date ?? today);
   if (!log || (!log.body && !isWithin(log.date, weighInRange(today)))) return null;
 
-  return () => navigation.navigate('BodyEntry', { date: log.date, entry: log.body });
+  return (entry?: BodyEntry) => navigation.navigate('BodyEntry', { date, entry });
 }

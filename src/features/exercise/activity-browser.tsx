@@ -5,6 +5,7 @@ import { ACTIVITY_CATEGORIES } from '../../core/exercise/built-in-activities';
 import { splitDuration } from '../../core/exercise/duration';
 import type { ExerciseEntry } from '../../core/exercise/exercise';
 import { searchActivities } from '../../core/exercise/search-activities';
+import { stepsIn } from '../../core/measures/typed-steps';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/controls/button';
 import { SearchField } from '../../ui/controls/search-field';
@@ -22,10 +23,17 @@ interface ActivityBrowserProps {
   recentEntries?: readonly ExerciseEntry[];
   /** @param minutes Those typed in the query. */
   renderRow: (activity: Activity, minutes: number | null) => ReactElement;
+  /** Heads the list when the query is about steps. */
+  renderSteps?: (count: number | null) => ReactElement;
 }
 
 /** Activities by category, with a search over them. */
-export function ActivityBrowser({ activities, recentEntries, renderRow }: ActivityBrowserProps) {
+export function ActivityBrowser({
+  activities,
+  recentEntries,
+  renderRow,
+  renderSteps,
+}: ActivityBrowserProps) {
   const t = useMessages();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
@@ -39,6 +47,9 @@ export function ActivityBrowser({ activities, recentEntries, renderRow }: Activi
     title: t.exercise.sections[key],
     data: key === 'recent' ? recent : activities.filter(({ category }) => category === key),
   }));
+
+  const steps = stepsIn(query);
+  const stepsRow = steps ? renderSteps?.(steps.count) : undefined;
 
   const notFound = (
     <EmptyState mood="curious" title={t.exercise.notFound} body={t.exercise.notFoundBody}>
@@ -58,7 +69,8 @@ export function ActivityBrowser({ activities, recentEntries, renderRow }: Activi
         sections={query === '' ? categories : [{ data: searchActivities(activities, query) }]}
         page={query}
         renderRow={(activity) => renderRow(activity, minutes)}
-        empty={notFound}
+        header={stepsRow}
+        empty={stepsRow ? undefined : notFound}
       />
     </Column>
   );

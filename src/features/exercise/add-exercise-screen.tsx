@@ -15,6 +15,7 @@ import { Loaded } from '../../ui/status/loaded';
 import { Figure } from '../../ui/text/figure';
 import { ActivityBrowser } from './activity-browser';
 import { LogExerciseForm } from './log-exercise-form';
+import { StepsRow } from './steps-row';
 
 const USUAL_MINUTES = 30;
 
@@ -50,6 +51,7 @@ export function AddExerciseScreen({ route }: ScreenProps<'AddExercise'>) {
             activities={activities.filter(({ isHidden }) => !isHidden)}
             recentEntries={recentEntries}
             renderRow={renderRow}
+            renderSteps={(count) => <StepsRow count={count} date={route.params.date} />}
           />
         )}
       </Loaded>

@@ -1,6 +1,7 @@
 import { burnedKcal, EXERCISE_MINUTES, type ExerciseDraft } from '../../core/exercise/exercise';
 import { formatTenths, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { useUnitText } from '../../i18n/units-context';
 import { Kcal } from '../../parts/foods/kcal';
 import { useExerciseWeightKg } from '../../queries/exercise';
 import { ChipGroup } from '../../ui/controls/chip-group';
@@ -14,6 +15,7 @@ const QUICK_MINUTES = [10, 20, 30, 60];
 /** How long the exercise lasted, with the kcal that it comes to. */
 export function MinutesFields({ form, entry }: { form: ExerciseForm; entry: ExerciseDraft }) {
   const t = useMessages();
+  const text = useUnitText();
   const { data: weightUsedKg } = useExerciseWeightKg(form.date, entry.id);
 
   const minutes = form.output?.minutes;
@@ -41,7 +43,7 @@ export function MinutesFields({ form, entry }: { form: ExerciseForm; entry: Exer
       <Caption>
         {joinDetails(
           t.exercise.met(formatTenths(entry.met)),
-          weightUsedKg !== undefined && t.exercise.atWeight(formatTenths(weightUsedKg)),
+          weightUsedKg !== undefined && t.exercise.atWeight(text.weight(weightUsedKg)),
         )}
       </Caption>
     </>

@@ -18,6 +18,7 @@ import { Heading, Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
 import { GraphPicture } from './graph-picture';
+import { MeasureLinks } from './measure-links';
 
 interface Choice {
   chosen: GraphId;
@@ -77,6 +78,7 @@ export function GraphPicker({ onClose, ...choice }: Choice & { onClose: () => vo
                 <Tile key={id} id={id} {...choice} />
               ))}
             </Row>
+            {section === 'body' && <MeasureLinks onLeave={onClose} />}
           </Column>
         ))}
       </SheetBody>

@@ -1,16 +1,18 @@
+import { Fragment } from 'react';
 import { birthDateRange, SEXES } from '../../core/goals/profile';
 import { yearOf } from '../../core/time/dates';
-import { formatTenths } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
+import { useUnitText } from '../../i18n/units-context';
+import { FigureField } from '../../parts/body/figure-field';
 import { useToday } from '../../queries/device/clock';
 import { useSetup } from '../../queries/setup';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { Field } from '../../ui/forms/field';
 import { FieldPairs } from '../../ui/forms/field-pairs';
 import { DateField } from '../../ui/forms/picker-fields';
-import { NumberField } from '../../ui/forms/text-field';
 import { Card } from '../../ui/layout/card';
 import { Figure } from '../../ui/text/figure';
+import { UnitsChip } from './units-chip';
 import type { ProfileForm } from './use-profile-form';
 
 /** The birth date picker opens on the years around this age. */
@@ -18,8 +20,13 @@ const TYPICAL_AGE = 35;
 
 export function AboutYouCard({ form }: { form: ProfileForm }) {
   const t = useMessages();
+  const u = useUnitText();
   const today = useToday();
   const { dieter } = useSetup();
+
+  const { height, weight } = form.inputs;
+  // A field of two boxes needs the whole line.
+  const Fields = (height.unit.larger ?? weight.unit.larger) ? Fragment : FieldPairs;
 
   return (
     <Card>
@@ -34,21 +41,22 @@ export function AboutYouCard({ form }: { form: ProfileForm }) {
         near={`${yearOf(today) - TYPICAL_AGE}-01-01`}
         {...form.field('birthDate')}
       />
-      <FieldPairs>
-        <NumberField label={t.profile.height} unit="cm" {...form.field('heightCm')} />
+      <Fields>
+        <FigureField label={t.profile.height} input={height} {...form.field('heightCm')} />
         {dieter?.weighedOn ? (
           <Field label={t.profile.weight} hint={t.profile.weightFromLog}>
-            <Figure variant="title" value={formatTenths(dieter.profile.weightKg)} unit="kg" />
+            <Figure variant="title" {...u.weightParts(dieter.profile.weightKg)} />
           </Field>
         ) : (
-          <NumberField
+          <FigureField
             label={t.profile.weight}
-            unit="kg"
+            input={weight}
             hint={dieter ? t.profile.weightAtStart : undefined}
             {...form.field('weightKg')}
           />
         )}
-      </FieldPairs>
+      </Fields>
+      {!dieter && <UnitsChip form={form} />}
     </Card>
   );
 }

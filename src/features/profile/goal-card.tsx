@@ -2,11 +2,11 @@ import { AIMS } from '../../core/goals/goal';
 import { goalDateRange } from '../../core/goals/goal-plan';
 import { addDays, daysBetween } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
+import { FigureField } from '../../parts/body/figure-field';
 import { useToday } from '../../queries/device/clock';
 import { Button } from '../../ui/controls/button';
 import { ChipGroup } from '../../ui/controls/chip-group';
 import { DateField } from '../../ui/forms/picker-fields';
-import { NumberField } from '../../ui/forms/text-field';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/layout';
 import { Subtext, Text } from '../../ui/text/text';
@@ -26,7 +26,11 @@ function WishFields({ form }: { form: ProfileForm }) {
 
   return (
     <>
-      <NumberField label={t.goal.targetWeight} unit="kg" {...form.field('targetWeightKg')} />
+      <FigureField
+        label={t.goal.targetWeight}
+        input={form.inputs.weight}
+        {...form.field('targetWeightKg')}
+      />
       {safeDate !== null && (
         <Button
           emphasis="soft"
@@ -51,9 +55,9 @@ function WishFields({ form }: { form: ProfileForm }) {
         />
       </Column>
       {startDate !== null && (
-        <NumberField
+        <FigureField
           label={t.goal.startWeight}
-          unit="kg"
+          input={form.inputs.weight}
           hint={t.goal.startedOn(t.dates.dayWithYear(startDate))}
           {...form.field('startWeightKg')}
         />

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { WEIGHT_KG } from '../../core/body/body';
 import { FASTEST_GAIN_KG_A_WEEK } from '../../core/goals/course';
 import type { Dieter } from '../../core/goals/dieter';
 import { AIMS, type Aim, type Goal } from '../../core/goals/goal';
@@ -7,7 +6,6 @@ import { SHORTEST_GOAL_DAYS, type GoalProblem } from '../../core/goals/goal-plan
 import {
   ACTIVITY_LEVELS,
   birthDateRange,
-  HEIGHT_CM,
   isAdult,
   SEXES,
   YOUNGEST_AGE,
@@ -16,9 +14,11 @@ import {
 } from '../../core/goals/profile';
 import { editProfile, type ProfileEdit } from '../../core/goals/profile-edit';
 import type { DateKey } from '../../core/time/dates';
+import type { Units } from '../../core/units/units';
 import type { Messages } from '../../i18n/translations';
 import type { UnitText } from '../../i18n/unit-text';
-import { refuse, requiredNumber } from '../../ui/forms/schemas';
+import { heightInput, weightInput } from '../../parts/body/figure-input';
+import { refuse } from '../../ui/forms/schemas';
 
 export interface ProfileValues {
   sex: Sex | null;
@@ -32,6 +32,12 @@ export interface ProfileValues {
   startWeightKg: string;
 }
 
+interface Saved {
+  dieter: Dieter | null;
+  goal: Goal | null;
+  today: DateKey;
+}
+
 export const hasChoiceOfAim = ({ birthDate }: ProfileValues, today: DateKey) =>
   birthDate === null || isAdult(birthDate, today);
 
@@ -41,22 +47,23 @@ export const hasGoalWeight = (values: ProfileValues, today: DateKey) =>
 /** Reads the form, without judging its goal. */
 export function editSchema(
   hasStartWeight: (values: ProfileValues) => boolean,
-  today: DateKey,
+  { dieter, goal, today }: Saved,
   t: Messages,
+  units: Units,
 ) {
-  const weight = requiredNumber(WEIGHT_KG, t);
+  const weight = (savedKg?: number) => weightInput(units).schema(t, savedKg);
   const fields = z.object({
     sex: z.enum(SEXES, t.forms.chooseOne),
     birthDate: z
       .string(t.forms.chooseDate)
       .refine((date) => date <= birthDateRange(today).to, t.profile.tooYoung(YOUNGEST_AGE)),
-    heightCm: requiredNumber(HEIGHT_CM, t),
-    weightKg: weight,
+    heightCm: heightInput(units).schema(t, dieter?.profile.heightCm),
+    weightKg: weight(dieter?.profile.weightKg),
     activity: z.enum(ACTIVITY_LEVELS),
     aim: z.enum(AIMS),
-    targetWeightKg: weight.nullable(),
+    targetWeightKg: weight(goal?.targetWeightKg).nullable(),
     targetDate: z.string(),
-    startWeightKg: weight.nullable(),
+    startWeightKg: weight(dieter?.start.weightKg).nullable(),
   });
 
   // Whatever was left in a field that is now hidden must not be judged.
@@ -81,7 +88,7 @@ function refusalOf(problem: GoalProblem, t: Messages, u: UnitText): [field: stri
     case 'belowCurrentWeight':
       return ['targetWeightKg', t.goal[problem.kind]];
     case 'underweight':
-      return ['targetWeightKg', t.goal.underweight(u.weight(problem.lowestKg))];
+      return ['targetWeightKg', t.goal.underweight(u.leastWeight(problem.lowestKg))];
     case 'gainTooFast':
       return ['targetDate', t.goal.gainTooFast(u.difference(FASTEST_GAIN_KG_A_WEEK))];
     case 'tooSoon':
@@ -92,7 +99,7 @@ function refusalOf(problem: GoalProblem, t: Messages, u: UnitText): [field: stri
 /** Goes on from what was read to the profile and the goal that would apply from today. */
 export const planSchema = (
   edits: ReturnType<typeof editSchema>,
-  saved: { dieter: Dieter | null; goal: Goal | null; today: DateKey },
+  saved: Saved,
   t: Messages,
   u: UnitText,
 ) =>

@@ -4,10 +4,10 @@ import { editProfile } from '../../core/goals/profile-edit';
 import { addDays } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
-import { useUnitText } from '../../i18n/units-context';
+import { useUnits, useUnitText } from '../../i18n/units-context';
+import { heightInput, weightInput } from '../../parts/body/figure-input';
 import { useToday } from '../../queries/device/clock';
 import { useSaveProfileAndGoal, useSetup } from '../../queries/setup';
-import { numberText } from '../../ui/forms/schemas';
 import { useForm } from '../../ui/forms/use-form';
 import { useConfirm, type Question } from '../../ui/overlays/confirm';
 import { editSchema, hasGoalWeight, planSchema, type ProfileValues } from './profile-schema';
@@ -37,22 +37,24 @@ function questionAbout(
 export function useProfileForm(goal: Goal | null, onSaved?: () => void) {
   const t = useMessages();
   const u = useUnitText();
+  const units = useUnits();
   const today = useToday();
   const confirm = useConfirm();
   const { dieter } = useSetup();
   const save = useSaveProfileAndGoal();
 
   const profile = dieter?.profile;
+  const inputs = { height: heightInput(units), weight: weightInput(units) };
   const initialValues: ProfileValues = {
     sex: profile?.sex ?? null,
     birthDate: profile?.birthDate ?? null,
-    heightCm: numberText(profile?.heightCm),
-    weightKg: numberText(profile?.weightKg),
+    heightCm: inputs.height.textOf(profile?.heightCm),
+    weightKg: inputs.weight.textOf(profile?.weightKg),
     activity: profile?.activity ?? 'light',
     aim: goal ? aimOf(goal) : 'lose',
-    targetWeightKg: goal?.targetDate ? numberText(goal.targetWeightKg) : '',
+    targetWeightKg: goal?.targetDate ? inputs.weight.textOf(goal.targetWeightKg) : '',
     targetDate: goal?.targetDate ?? addDays(today, SUGGESTED_GOAL_DAYS),
-    startWeightKg: numberText(dieter?.start.weightKg),
+    startWeightKg: inputs.weight.textOf(dieter?.start.weightKg),
   };
 
   // Once weigh-ins give the current weight, the one typed at the start needs a field of its own.
@@ -62,7 +64,7 @@ export function useProfileForm(goal: Goal | null, onSaved?: () => void) {
     GOAL_FIELDS.every((name) => values[name] === initialValues[name]);
 
   const saved = { dieter, goal, today };
-  const edits = editSchema(hasStartWeight, today, t);
+  const edits = editSchema(hasStartWeight, saved, t, units);
   const form = useForm({
     initialValues,
     schema: planSchema(edits, saved, t, u),
@@ -78,6 +80,7 @@ export function useProfileForm(goal: Goal | null, onSaved?: () => void) {
 
   return {
     ...form,
+    inputs,
     isGoalRefused: Boolean(plan?.problem),
     safeDate: plan?.safeDate ?? null,
     /** The day of the starting weight, while that is asked for. */

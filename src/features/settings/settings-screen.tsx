@@ -17,6 +17,7 @@ import { useToast } from '../../ui/overlays/toast';
 import { space } from '../../ui/theme/tokens';
 import { DayEndRow } from './day-end-row';
 import { ProfileCard } from './profile-card';
+import { UnitsRow } from './units-row';
 
 function LoggingCard() {
   const t = useMessages();
@@ -33,6 +34,7 @@ function LoggingCard() {
       <LinkRow icon="alert" title={t.alerts.title} detail={alerted} to="Alerts" />
       <LinkRow icon="groups" title={t.colorGroups.title} detail={groupNames} to="ColorGroups" />
       <LinkRow icon="exercise" title={t.exercise.list} to="Activities" />
+      <LinkRow icon="measure" title={t.measures.title} detail={t.measures.summary} to="Measures" />
     </Card>
   );
 }
@@ -72,6 +74,7 @@ export function SettingsScreen() {
       <SectionTitle>{sections.look}</SectionTitle>
       <Card flush>
         <LinkRow icon="theme" title={t.appearance.title} to="Theme" />
+        <UnitsRow />
         <LanguageField />
       </Card>
 

@@ -1,9 +1,12 @@
 import type { GraphRow, Label, Measure, Series, Value } from '../../core/graphs/graph';
-import { DECIMALS } from '../../core/graphs/scale';
+import { decimalsOf } from '../../core/graphs/scale';
+import { roundTo } from '../../core/numbers/numbers';
 import { dayOfMonth, monthOf, rangeOfMonth, type DateRange } from '../../core/time/dates';
-import { formatChange, formatNumber, formatTenths, joinSpoken } from '../../i18n/format';
+import { formatChange, formatFixed, joinSpoken } from '../../i18n/format';
+import { measureName } from '../../i18n/measure-text';
 import { periodName } from '../../i18n/names';
 import type { Messages } from '../../i18n/translations';
+import { partsOf, shortFigure } from '../../i18n/unit-text';
 
 export const rangeText = ({ from, to }: DateRange, { dates }: Messages) =>
   from === to ? dates.day(from) : dates.between(dates.monthAndDay(from), dates.monthAndDay(to));
@@ -13,6 +16,7 @@ export function labelText(label: Label, t: Messages): string {
   if ('weekday' in label) return t.dates.weekdays[label.weekday] ?? '';
   if ('period' in label) return periodName(label.period, t);
   if ('group' in label) return label.group.name;
+  if ('measure' in label) return measureName(label.measure, t);
   if ('nutrient' in label) return t.nutrients[label.nutrient].short;
 
   const isWholeMonth =
@@ -21,12 +25,22 @@ export function labelText(label: Label, t: Messages): string {
 }
 
 export function numberText({ unit, isChange }: Measure, value: number): string {
-  if (isChange) return formatChange(value);
-  return DECIMALS[unit] === 1 ? formatTenths(value) : formatNumber(value);
+  if (isChange) return formatChange(value, decimalsOf(unit));
+  if (typeof unit === 'object' && unit.larger) return shortFigure(roundTo(value, 1), unit);
+
+  return formatFixed(value, decimalsOf(unit)).replace('-', '−');
 }
 
 /** A value and its unit, as `Figure` takes them. */
 export function figureOf(measure: Measure, value: Value, t: Messages) {
+  const { unit } = measure;
+  const text = value === null ? null : numberText(measure, value);
+
+  if (typeof unit === 'object') {
+    return value !== null && unit.larger
+      ? partsOf(roundTo(value, 1), unit)
+      : { value: text, unit: unit.symbol };
+  }
   const units = {
     kcal: 'kcal',
     kg: 'kg',
@@ -37,7 +51,7 @@ export function figureOf(measure: Measure, value: Value, t: Messages) {
     minutes: t.exercise.minutesUnit,
     days: t.graphs.days(value),
   };
-  return { value: value === null ? null : numberText(measure, value), unit: units[measure.unit] };
+  return { value: text, unit: units[unit] };
 }
 
 /** A row's value in each series, ready to show. */

@@ -9,10 +9,12 @@ import { Caption } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
 import { figureOf, labelText } from './graph-text';
 
-const statOf = (figure: KeyFigure, t: Messages) => ({
-  label: labelText(figure.label, t),
-  ...figureOf(figure, figure.value, t),
-});
+function statOf(figure: KeyFigure, t: Messages) {
+  const { value, unit } = figureOf(figure, figure.value, t);
+  const second = figureOf(figure, figure.secondValue ?? null, t).value;
+
+  return { label: labelText(figure.label, t), value: second ? `${value}/${second}` : value, unit };
+}
 
 export function Headline(headline: KeyFigure) {
   const t = useMessages();

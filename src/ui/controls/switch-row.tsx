@@ -8,6 +8,7 @@ interface SwitchRowProps {
   title: string;
   detail?: string;
   leading?: ReactNode;
+  actions?: ReactNode;
   isOn: boolean;
   onChange: (isOn: boolean) => unknown;
 }

@@ -16,6 +16,7 @@ interface Deletion {
 
 interface FormScreenProps {
   title: string;
+  subtitle?: string;
   form: FormControl;
   /** Save, unless given. */
   submitLabel?: string;
@@ -28,6 +29,7 @@ interface FormScreenProps {
 /** A form that fills the screen. It asks before anything typed into it is thrown away. */
 export function FormScreen({
   title,
+  subtitle,
   form,
   submitLabel,
   deletion,
@@ -63,7 +65,7 @@ export function FormScreen({
 
   return (
     <FormLayout
-      header={<Header title={title} trailing={deleteButton} />}
+      header={<Header title={title} subtitle={subtitle} trailing={deleteButton} />}
       footer={
         <>
           {summary}

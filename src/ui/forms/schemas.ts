@@ -8,8 +8,12 @@ import type { Messages } from '../../i18n/translations';
 /** The text with which a number field starts. */
 export const numberText = (value: number | null | undefined) => value?.toString() ?? '';
 
-function numberIn({ min, max, decimals }: NumberRange, t: Messages) {
-  const outOfRange = t.forms.outOfRange(formatNumber(min, decimals), formatNumber(max, decimals));
+export function numberIn(
+  { min, max, decimals }: NumberRange,
+  t: Messages,
+  limitText = (limit: number) => formatNumber(limit, decimals),
+) {
+  const outOfRange = t.forms.outOfRange(limitText(min), limitText(max));
   const tooPrecise = decimals === 0 ? t.forms.notWhole : t.forms.tooPrecise(decimals);
 
   return z

@@ -3,6 +3,8 @@ import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { useToast } from '../overlays/toast';
 
+type Undo = () => Promise<void>;
+
 /**
  * The ways in which a finished form closes, each with its toast.
  * @param goOn Leads somewhere other than back.
@@ -20,17 +22,17 @@ export function useLeave(goOn?: () => void) {
     else navigation.goBack();
   }
 
-  function saved(text?: string) {
+  function saved(text?: string, undo?: Undo) {
     close();
-    toast.saved(text ?? t.common.saved);
+    toast.saved(text ?? t.common.saved, undo);
   }
 
   return {
     saved,
     /** An entry whose date was changed is missing from the day behind, so this says where it is. */
-    savedOn: (date: DateKey, openedOn: DateKey, text?: string) =>
-      saved(date === openedOn ? text : t.common.savedTo(t.dates.day(date))),
-    deleted: (name: string, undo?: () => Promise<void>) => {
+    savedOn: (date: DateKey, openedOn: DateKey, text?: string, undo?: Undo) =>
+      saved(date === openedOn ? text : t.common.savedTo(t.dates.day(date)), undo),
+    deleted: (name: string, undo?: Undo) => {
       close();
       toast.deleted(t.common.deleted(name), undo);
     },

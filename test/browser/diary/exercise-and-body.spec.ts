@@ -47,7 +47,9 @@ test('the Exercise List hides built-in activities and takes the user’s own', a
   await expect(app.button('Kendama')).toContainText('63 kcal');
 });
 
-test('a weigh-in that cannot be saved keeps its figures and says why', async ({ app }) => {
+test('a weigh-in that would replace another day’s asks first, and keeps its figures', async ({
+  app,
+}) => {
   await app.logWeight('59');
   await app.tap('Previous day');
   await expect(app.button('No weight logged')).toBeVisible();
@@ -57,7 +59,8 @@ test('a weigh-in that cannot be saved keeps its figures and says why', async ({ 
   await app.type('Body fat (optional)', '27.4');
   await app.pickDate('Date', '2027-01-07');
   await app.tap('Save');
-  await expect(app.text('Not saved. That day already has a weight.')).toBeVisible();
+  await expect(app.text('Replace 59.0 kg with 61.0 kg?')).toBeVisible();
+  await app.answer('Cancel');
 
   await app.pickDate('Date', '2027-01-06');
   await app.save();

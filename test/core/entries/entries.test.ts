@@ -112,6 +112,8 @@ test('deleting a day clears all of it and nothing of the next', async () => {
     exercises: [],
     memo: null,
     body: null,
+    laterBody: null,
+    measures: [],
     isIncomplete: false,
   });
   expect(await readDay(diary, tomorrow)).toEqual(before);

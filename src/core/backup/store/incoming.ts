@@ -24,11 +24,14 @@ async function readContents(db: Statements): Promise<DiaryContents> {
       (SELECT count(*) FROM foodEntries) AS foods,
       (SELECT count(*) FROM exerciseEntries) AS exercises,
       (SELECT count(*) FROM bodyEntries) AS weighIns,
+      (SELECT count(*) FROM measureEntries) AS measures,
+      (SELECT count(*) FROM cycleMarks) AS cycleMarks,
       (SELECT count(*) FROM memos) AS memos,
       (SELECT count(*) FROM memoPhotos) AS photos
     FROM (
       SELECT date FROM foodEntries UNION ALL SELECT date FROM exerciseEntries
       UNION ALL SELECT date FROM bodyEntries UNION ALL SELECT date FROM memos
+      UNION ALL SELECT date FROM measureEntries UNION ALL SELECT date FROM cycleMarks
       UNION ALL SELECT date FROM memoPhotos
     )`);
   if (!contents) throw new Error('The diary could not be counted');

@@ -1,9 +1,10 @@
 import { bmiOf } from '../../body/bmi';
+import { overnightKg } from '../../body/body';
 import { summarizeDay } from '../../days/day';
 import { goalOn, kgToGo, type Goal } from '../../goals/goal';
 import { daysBetween, type DateKey } from '../../time/dates';
 import { trendKgByDate, trendOf } from '../../trend/diary-trend';
-import { dayRow, highestOf, lowestOf, rangeOf, type Column } from '../columns';
+import { changeOf, dayRow, highestOf, lowestOf, rangeOf, type Column } from '../columns';
 import type { Graph } from '../graph';
 import type { GraphSource } from '../source';
 
@@ -12,16 +13,14 @@ function readings({ days }: GraphSource, measured: Column, ...lines: Column[]): 
   const shown = lines.filter((line) => days.some((day) => line.of(day) !== null));
   const columns = [{ ...measured, mark: 'reading', color: 'accent' }, ...shown] as const;
   const values = days.flatMap((day) => of(day) ?? []);
-  const [first = 0] = values;
   const latest = values.at(-1) ?? null;
-  const change = latest !== null && values.length > 1 ? latest - first : null;
 
   return {
     series: columns,
     rows: days.map((day) => dayRow(day, columns)),
     headline: { label: 'latest', unit, value: latest },
     figures: [
-      { label: 'change', unit, isChange: true, value: change },
+      { label: 'change', unit, isChange: true, value: changeOf(values) },
       { label: 'lowest', unit, value: lowestOf(values) },
       { label: 'highest', unit, value: highestOf(values) },
     ],
@@ -39,14 +38,14 @@ export const bodyFat = (source: GraphSource) =>
   readings(source, {
     label: 'bodyFat',
     unit: 'bodyFat',
-    of: ({ body }) => body?.bodyFatPct ?? null,
+    of: ({ body, laterBody }) => body?.bodyFatPct ?? laterBody?.bodyFatPct ?? null,
   });
 
 const WEIGHT: Column = { label: 'weight', unit: 'kg', of: (day) => day.weightKg };
 
-function trendIn({ runUp, days, profile, goals, today }: GraphSource): Column {
+function trendIn({ runUp, days, profile, goals, today, cycles }: GraphSource): Column {
   const earlier = runUp.map((log) => summarizeDay(log, goals));
-  const kgOn = trendKgByDate(trendOf([...earlier, ...days], profile, today, []));
+  const kgOn = trendKgByDate(trendOf([...earlier, ...days], profile, today, cycles));
 
   return {
     label: 'trend',
@@ -57,7 +56,29 @@ function trendIn({ runUp, days, profile, goals, today }: GraphSource): Column {
   };
 }
 
-export const weight = (source: GraphSource) => readings(source, WEIGHT, trendIn(source));
+const EVENING: Column = {
+  label: 'evening',
+  unit: 'kg',
+  mark: 'reading',
+  color: 'indigo',
+  of: ({ laterBody }) => laterBody?.weightKg ?? null,
+};
+
+function overnightIn({ runUp, days }: GraphSource): Column {
+  const kgOn = new Map(
+    days.map((day, index) => [day.date, overnightKg(day, days[index - 1] ?? runUp.at(-1))]),
+  );
+
+  return {
+    label: 'overnight',
+    unit: 'kg',
+    isChange: true,
+    of: ({ date }) => kgOn.get(date) ?? null,
+  };
+}
+
+export const weight = (source: GraphSource) =>
+  readings(source, WEIGHT, trendIn(source), EVENING, overnightIn(source));
 
 /** Where an even pace from the goal's start to its date would be on that day. */
 function plannedKg(date: DateKey, { startDate, startWeightKg, targetDate, targetWeightKg }: Goal) {

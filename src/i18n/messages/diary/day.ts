@@ -18,7 +18,7 @@ export const day = defineMessages({
     delete: 'Delete this day',
     deleteTitle: (date: string) => `Delete everything on\n${date}?`,
     deleteBody:
-      'The day’s food, exercise, weight, memo and photos will be removed. This cannot be undone.',
+      'The day’s food, exercise, body records, memo and photos will be removed. This cannot be undone.',
     deleted: 'The day was deleted',
   },
   ja: {
@@ -37,7 +37,7 @@ export const day = defineMessages({
     incompleteDetail: 'この日を平均に含めません',
     delete: 'この日の記録を削除',
     deleteTitle: (date) => `${date}の記録を\nすべて削除しますか？`,
-    deleteBody: 'この日の食事・運動・体重・メモ・写真が削除されます。\n元には戻せません。',
+    deleteBody: 'この日の食事・運動・からだの記録・メモ・写真が削除されます。\n元には戻せません。',
     deleted: 'この日の記録を削除しました',
   },
 });

@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { chartRows, hasValue, type Graph } from '../../../core/graphs/graph';
 import { clamp } from '../../../core/numbers/numbers';
+import type { DateRange } from '../../../core/time/dates';
 import { useMessages } from '../../../i18n/language-context';
 import { useTheme } from '../../../ui/theme/theme-context';
 import type { OpenDates } from '../row-link';
@@ -9,10 +10,12 @@ import { Cursor } from './cursor';
 import type { Plot } from './plot';
 import { INSETS, plotOption } from './plot-option';
 import { Readout } from './readout';
+import { Shading } from './shading';
 import { useChosenRow } from './use-chosen-row';
 
 interface PlotChartProps extends Pick<Plot, 'span' | 'style'> {
   graph: Graph;
+  shaded?: readonly DateRange[];
   /** As last measured, or 0 before that. */
   width: number;
   onMeasure: (width: number) => void;
@@ -20,7 +23,15 @@ interface PlotChartProps extends Pick<Plot, 'span' | 'style'> {
 }
 
 /** Bars or lines, above the figures of the row that was last touched. */
-export function PlotChart({ graph, span, style, width, onMeasure, onOpen }: PlotChartProps) {
+export function PlotChart({
+  graph,
+  span,
+  style,
+  shaded,
+  width,
+  onMeasure,
+  onOpen,
+}: PlotChartProps) {
   const t = useMessages();
   const theme = useTheme();
   const height = Math.round(clamp(useWindowDimensions().height * 0.34, 220, 320));
@@ -39,6 +50,7 @@ export function PlotChart({ graph, span, style, width, onMeasure, onOpen }: Plot
   return (
     <View onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.width)}>
       <ChartSurface option={option} width={width} height={height} onTouch={touch}>
+        {shaded && <Shading {...{ shaded, rows, rowWidth }} />}
         <Cursor
           row={row}
           series={series[0]}

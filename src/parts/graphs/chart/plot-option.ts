@@ -5,6 +5,7 @@ import { WEEK_DAYS, type Span } from '../../../core/graphs/spans';
 import { dayOfMonth, monthOf, weekdayOf, type DateRange } from '../../../core/time/dates';
 import { formatNumber, formatShortDate } from '../../../i18n/format';
 import type { Messages } from '../../../i18n/translations';
+import { shortFigure } from '../../../i18n/unit-text';
 import { typeScale } from '../../../ui/theme/tokens';
 import { labelText, numberText } from '../graph-text';
 import type { Plot } from './plot';
@@ -56,12 +57,20 @@ export function plotOption(plot: Plot): EChartsOption {
   const labels = axisLabels(rows, span, t);
 
   const scale = scaleOf(series, rows);
-  const target = rows.at(-1)?.values[series.findIndex(({ mark }) => mark === 'target')] ?? Infinity;
+  const targets = series.flatMap(({ mark }, column) =>
+    mark === 'target' ? (rows.at(-1)?.values[column] ?? []) : [],
+  );
   const isCovered = (value: number) =>
-    Math.abs(value - target) < (scale.max - scale.min) * TARGET_LABEL_SHARE;
+    targets.some(
+      (target) => Math.abs(value - target) < (scale.max - scale.min) * TARGET_LABEL_SHARE,
+    );
 
-  const tickText = (value: number) =>
-    scale.interval < 1 ? numberText(series[0], value) : formatNumber(value);
+  function tickText(value: number) {
+    const { unit } = series[0];
+    if (scale.interval < 1) return numberText(series[0], value);
+
+    return typeof unit === 'object' ? shortFigure(value, unit, formatNumber) : formatNumber(value);
+  }
 
   return {
     animation: false,

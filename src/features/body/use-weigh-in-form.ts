@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import type { ScreenProps } from '../../app/routes';
+import { BODY_FAT_PCT, looksMistyped } from '../../core/body/body';
+import { asStored } from '../../core/units/units';
+import { formatTenths } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { useUnits, useUnitText } from '../../i18n/units-context';
+import { figureInput, weightInput } from '../../parts/body/figure-input';
+import { usePlace, useSlotNow } from '../../parts/body/use-place';
+import { useReadingForm } from '../../parts/body/use-reading-form';
+import { useLeaveForDay } from '../../parts/days/use-leave-for-day';
+import { useSaveBodyEntry, useWeightsAround } from '../../queries/body';
+import { useDay } from '../../queries/days';
+import { useToday } from '../../queries/device/clock';
+import { useDieter } from '../../queries/setup';
+import { useConfirm } from '../../ui/overlays/confirm';
+import { useToast } from '../../ui/overlays/toast';
+
+export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params']) {
+  const t = useMessages();
+  const text = useUnitText();
+  const today = useToday();
+  const slotNow = useSlotNow();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const leaveFor = useLeaveForDay({ staysOnCalendar: true });
+  const saveEntry = useSaveBodyEntry();
+  const { profile } = useDieter();
+
+  const { openedOn, date, pickDate, pickedSlot, pickSlot } = usePlace(params.date);
+  const { data: log } = useDay(date);
+  const { data: around } = useWeightsAround(date);
+  const logged = log?.date === date ? [log.body ?? [], log.laterBody ?? []].flat() : [];
+
+  // Left open overnight, the form is no longer about the weigh-in that was tapped.
+  const tapped = params.entry?.date === openedOn ? params.entry : undefined;
+  const usualSlot = date === today ? slotNow : (logged[0]?.slot ?? around?.slot ?? 'morning');
+  const slot = pickedSlot ?? tapped?.slot ?? usualSlot;
+  const existing = logged.find((entry) => entry.slot === slot);
+  const shown = existing ?? tapped ?? { weightKg: profile.weightKg, bodyFatPct: null };
+
+  const inputs = {
+    weightKg: weightInput(useUnits(), formatTenths),
+    bodyFatPct: figureInput(asStored('%'), BODY_FAT_PCT),
+  };
+  const weightSchema = inputs.weightKg.schema(t, shown.weightKg);
+
+  const form = useReadingForm({
+    existing,
+    texts: {
+      weightKg: inputs.weightKg.textOf(shown.weightKg),
+      bodyFatPct: inputs.bodyFatPct.textOf(shown.bodyFatPct),
+    },
+    schema: z.object({ weightKg: weightSchema, bodyFatPct: inputs.bodyFatPct.optional(t) }),
+    describe: ({ weightKg }) => text.weight(weightKg),
+
+    confirmSave: ({ weightKg }) =>
+      !looksMistyped(weightKg, [shown, ...logged, ...(around?.weights ?? [])]) ||
+      confirm({
+        title: t.body.isItRight(text.weight(weightKg)),
+        body: t.body.farFrom(text.weight(shown.weightKg)),
+        confirmLabel: t.body.saveAnyway,
+      }),
+
+    async onSave(figures) {
+      // Another figure on another day is another weigh-in. Only the same figure is moved there.
+      const changed = existing ?? (tapped?.weightKg === figures.weightKg ? tapped : undefined);
+      await saveEntry({ ...figures, date, slot, id: changed?.id });
+
+      leaveFor(date);
+      toast.saved(
+        date === openedOn ? t.body.logged : t.common.savedTo(t.dates.day(date)),
+        changed && (async () => void (await saveEntry(changed))),
+      );
+    },
+  });
+
+  // The BMI follows the weight alone, even while the body fat is half typed.
+  const { data: weightKg } = weightSchema.safeParse(form.field('weightKg').value);
+
+  return { form, inputs, existing, weightKg, date, pickDate, slot, pickSlot };
+}

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { slotAt, type Slot } from '../../core/body/body';
+import type { DateKey } from '../../core/time/dates';
+import { useLoggingDate, useNowMin } from '../../queries/device/clock';
+import { useSetup } from '../../queries/setup';
+
+export function useSlotNow() {
+  const { dayEndMin } = useSetup().settings;
+  return slotAt(useNowMin(), dayEndMin);
+}
+
+/** The day and slot that a form saves to. Until the user picks them, they follow the clock. */
+export function usePlace(chosenDate: DateKey | undefined) {
+  const openedOn = useLoggingDate(chosenDate);
+  const [pickedDate, pickDate] = useState<DateKey>();
+  const [pickedSlot, pickSlot] = useState<Slot>();
+
+  return { openedOn, date: pickedDate ?? openedOn, pickDate, pickedSlot, pickSlot };
+}
