@@ -6,10 +6,10 @@ import type { Draft } from '../core/db/draft';
 import type { FoodEntry, Helping } from '../core/entries/food-entry';
 import type { CustomActivity } from '../core/exercise/activity';
 import type { ExerciseEntry } from '../core/exercise/exercise';
-import type { Food } from '../core/foods/food';
 import type { ColorGroup } from '../core/groups/color-group';
 import type { Measure, MeasureId } from '../core/measures/measure';
 import type { Photo } from '../core/memos/photo';
+import type { FoodOffer } from '../core/offers/offer';
 import type { CustomFood } from '../core/own-foods/custom-food';
 import type { FoodSet } from '../core/own-foods/food-set';
 import type { Aim } from '../core/periods/aim';
@@ -19,9 +19,9 @@ import type { DateKey } from '../core/time/dates';
 export interface AddFoodParams {
   /** Left out, the clock decides the day and the period. */
   aim?: Aim;
-  /** A food that was just made or scanned, to be logged straight away. */
-  openFood?: Food;
-  /** The code that was scanned. Without an `openFood`, the next food logged is given it. */
+  /** A food that was just made, corrected or scanned, to be logged straight away. */
+  openOffer?: FoodOffer;
+  /** A code that has no food, or the wrong one. The next food logged is given it. */
   barcode?: string;
 }
 
@@ -46,11 +46,13 @@ interface Routes {
   AddFood: AddFoodParams;
   EditFood: { entry: FoodEntry };
   Scan: { returnTo: AddFoodParams };
-  /** `picked` comes back from PickFood, and joins the set. */
+  /** PickFood sets `picked`, which joins the set once the editor is back in front. */
   FoodSet: { set: Draft<FoodSet>; picked?: readonly Helping[] };
-  PickFood: { set: Draft<FoodSet> };
+  PickFood: { kind: 'dish' | 'meal'; editorKey: string };
+  /** The `name` is what was typed, and may have figures after it. */
   CustomFood: { food: CustomFood } | { name: string; returnTo?: AddFoodParams };
   /** Without a `date`, a logging screen follows the clock. */
+  CorrectFood: { offer: FoodOffer; returnTo: AddFoodParams };
   AddExercise: { date?: DateKey };
   EditExercise: { entry: ExerciseEntry };
   /** `entry` is the weigh-in that was tapped. */

@@ -1,6 +1,6 @@
 import { isBareKcal } from '../core/entries/bare-kcal';
 import { intakeKcalOf, type Helping } from '../core/entries/food-entry';
-import { isBareWeight, type Portion } from '../core/foods/food';
+import { isBareWeight, type Food, type Portion } from '../core/foods/food';
 import { gramsOf, oneOf, QUANTITY, type Serving } from '../core/foods/serving';
 import type { Choice } from '../core/offers/offer';
 import type { Period } from '../core/periods/period';
@@ -38,8 +38,32 @@ export const helpingText = (helping: Helping) =>
 export const tallyText = (helpings: readonly Helping[], t: Messages) =>
   joinDetails(t.food.items(helpings.length), formatKcal(intakeKcalOf(helpings)));
 
+/** A stand-in goes by the name of the product that was typed. */
+export const foodName = ({ name, standsInFor }: Food) => standsInFor ?? name;
+
+/** What a food is, and then whose figures it has and from when. */
+export function sourceText(food: Food, t: Messages): string {
+  const { name, gloss, brand, origin, correctedOn, standsInFor } = food;
+  // Figures from the brand's own table name it as their source.
+  const isBrandNamed = origin?.publisher === 'brand' && !correctedOn;
+
+  return [
+    standsInFor && t.sources.standIn(name),
+    gloss,
+    joinDetails(
+      !isBrandNamed && brand,
+      correctedOn
+        ? t.sources.corrected(t.dates.dayWithYear(correctedOn))
+        : origin && t.sources.origin(origin, brand),
+      origin?.isDelisted && t.sections.delisted,
+    ),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
 export const choiceName = (choice: Choice, t: Messages) =>
-  choice.kind === 'food' ? choice.food.name : (choice.record?.name ?? t.meals.sameAsYesterday);
+  choice.kind === 'food' ? foodName(choice.food) : (choice.record?.name ?? t.meals.sameAsYesterday);
 
 /** `Jan 5, 2027 – Feb 7, 2027`, or the one date. */
 export const spanText = ({ from, to }: DateRange, { dates }: Messages) =>

@@ -14,9 +14,11 @@ import { pastSearch } from './messages/diary/past-search';
 import { periods } from './messages/diary/periods';
 import { barcode } from './messages/food/barcode';
 import { food } from './messages/food/food';
+import { label } from './messages/food/label';
 import { lookup } from './messages/food/lookup';
 import { meals } from './messages/food/meals';
 import { nutrients } from './messages/food/nutrients';
+import { sections } from './messages/food/sections';
 import { sources } from './messages/food/sources';
 import { clock } from './messages/general/clock';
 import { common } from './messages/general/common';
@@ -51,6 +53,7 @@ const messagesIn = (language: Language) => ({
   forms: forms[language],
   goal: goal[language],
   graphs: graphs[language],
+  label: label[language],
   lock: lock[language],
   lookup: lookup[language],
   meals: meals[language],
@@ -61,6 +64,7 @@ const messagesIn = (language: Language) => ({
   periods: periods[language],
   premium: premium[language],
   profile: profile[language],
+  sections: sections[language],
   settings: settings[language],
   sources: sources[language],
   transfer: transfer[language],

@@ -1,24 +1,59 @@
-import { queryOptions, usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
-import { openCatalogue } from '../core/catalogue/store/open';
+import { queryOptions, usePrefetchQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { openCatalogue, openCurrent } from '../core/catalogue/store/open';
+import { keepOutgoingFoods } from '../core/offers/handover-store';
+import { readSettings } from '../core/settings/settings-store';
+import { resolveLanguage } from '../core/text/language';
 import { useServices } from './device/services-context';
+import { useDiary } from './live/diary';
 
-function useCatalogueQuery() {
-  const { catalogueFile } = useServices();
+function useCatalogueQueries() {
+  const { catalogueFile, deviceLanguages } = useServices();
+  const diary = useDiary();
 
-  return queryOptions({
-    queryKey: ['connection', 'catalogue'],
-    queryFn: () => openCatalogue(catalogueFile),
+  // Its data is `null` on a first launch and after an update, when there is a copy to be made.
+  const lastCopy = queryOptions({
+    queryKey: ['connection', 'lastCatalogueCopy'],
+    queryFn: () => openCurrent(catalogueFile).catch(() => null),
     gcTime: Infinity,
   });
+
+  async function replaceCopy() {
+    const { language } = await readSettings(diary);
+    await keepOutgoingFoods(diary, catalogueFile, resolveLanguage(language, deviceLanguages()));
+    return openCatalogue(catalogueFile);
+  }
+
+  const catalogue = queryOptions({
+    queryKey: ['connection', 'catalogue'],
+    queryFn: async ({ client }) => (await client.query(lastCopy)) ?? replaceCopy(),
+    gcTime: Infinity,
+    retryOnMount: false,
+  });
+  return { lastCopy, catalogue };
 }
 
 /** Starts the first copy early. The diary neither waits for it nor depends on it. */
-export const usePrepareCatalogue = () => usePrefetchQuery(useCatalogueQuery());
+export const usePrepareCatalogue = () => usePrefetchQuery(useCatalogueQueries().catalogue);
+
+/** Whether the catalogue is still being copied, or why that failed. */
+export const useCatalogueState = () => useQuery(useCatalogueQueries().catalogue);
 
 /** Gives a way to await the catalogue, which tries again if it could not be opened before. */
 export function useGetCatalogue() {
   const queryClient = useQueryClient();
-  const query = useCatalogueQuery();
+  const { catalogue } = useCatalogueQueries();
 
-  return () => queryClient.query(query);
+  return () => queryClient.query(catalogue);
+}
+
+/** For work that can do without the catalogue: it waits for the opening, but never for a copy. */
+export function useCatalogueAtHand() {
+  const queryClient = useQueryClient();
+  const { lastCopy, catalogue } = useCatalogueQueries();
+  const { data } = useQuery(catalogue);
+
+  return {
+    isReady: data !== undefined,
+    getIfAtHand: async () => data ?? queryClient.query(lastCopy),
+  };
 }

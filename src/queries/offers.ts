@@ -6,37 +6,42 @@ import { portionChoices } from '../core/foods/food';
 import { homeMarket } from '../core/foods/market';
 import type { OfferRequest } from '../core/offers/offer';
 import { readOffers } from '../core/offers/offer-store';
-import { findByBarcode, findById, findByQuery, type Pantry } from '../core/offers/pantry-store';
+import { openPantry } from '../core/offers/open-pantry-store';
+import { findByBarcode, findById, findByQuery } from '../core/offers/pantry-store';
 import { OWN_FOOD_TABLES } from '../core/own-foods/store/own-foods';
 import { useLanguage } from '../i18n/language-context';
-import { useGetCatalogue } from './catalogue';
+import { useCatalogueAtHand, useGetCatalogue } from './catalogue';
 import { useServices } from './device/services-context';
-import { useDiary, useRead } from './live/diary';
+import { readOptions, useDiary, useRead } from './live/diary';
 import { useGetOwnFoods } from './own-foods';
 
 /** Leaves out `foodEntries` on purpose: logging a food must not move the rows under the finger. */
-const PANTRY_TABLES = [...OWN_FOOD_TABLES, 'foodBarcodes'] as const;
+export const PANTRY_TABLES = OWN_FOOD_TABLES;
 
 /** `key` goes into the key of any query that is answered from the pantry. */
-function usePantry() {
+export function usePantry() {
   const language = useLanguage();
   const { clock } = useServices();
   const diary = useDiary();
   const queryClient = useQueryClient();
-  const catalogue = useGetCatalogue();
+  const { isReady, getIfAtHand } = useCatalogueAtHand();
   const getOwnFoods = useGetOwnFoods();
   const visitId = useId();
+  const key = [visitId, language, isReady];
 
-  async function open(): Promise<Pantry> {
-    const [own, habits] = await Promise.all([
+  async function read() {
+    const [catalogue, own, habits] = await Promise.all([
+      getIfAtHand(),
       getOwnFoods(),
       // Read once a visit and not after each write, or rows would move under the finger.
       queryClient.query({ queryKey: ['habits', visitId], queryFn: () => readHabits(diary) }),
     ]);
-    return { diary, catalogue, language, home: homeMarket(language, clock.now()), own, habits };
+    const home = homeMarket(language, clock.now());
+    return openPantry({ diary, catalogue, language, home, own, habits });
   }
 
-  return { key: [visitId, language], open };
+  const query = readOptions(diary, { key: ['pantry', key], tables: PANTRY_TABLES, read });
+  return { key, open: () => queryClient.query(query) };
 }
 
 const WARM_UP_QUERY = 'ごはん';
@@ -48,10 +53,11 @@ export function useOffers(request: OfferRequest) {
   const offersQuery = useRead({
     key: ['offers', pantry.key, request],
     tables: PANTRY_TABLES,
-    read: async () => ({
-      ...request,
-      sections: await readOffers(await pantry.open(), request),
-    }),
+    async read() {
+      const opened = await pantry.open();
+      const sections = await readOffers(opened, request);
+      return { ...request, sections, hasCatalogue: opened.catalogue !== null };
+    },
   });
 
   // The first search builds the tables of readings, so one is made before the user can begin.
@@ -76,8 +82,21 @@ export function usePortionsOf({ foodId, portion }: Helping) {
   return portionChoices(data?.[0], portion);
 }
 
-export function useFindByBarcode() {
-  const pantry = usePantry();
+/** Finds a food outside of any list. */
+export function useFoodFinder() {
+  const { open } = usePantry();
+  const getCatalogue = useGetCatalogue();
 
-  return async (barcode: string) => findByBarcode(await pantry.open(), barcode);
+  return {
+    byId: async (id: string) => (await findById(await open(), [id]))[0],
+
+    /** A code is not called unknown until the catalogue has been copied and asked. */
+    async byBarcode(barcode: string) {
+      const pantry = await open();
+      const offer = await findByBarcode(pantry, barcode);
+      if (offer ?? pantry.catalogue) return offer;
+
+      return findByBarcode({ ...pantry, catalogue: await getCatalogue() }, barcode);
+    },
+  };
 }

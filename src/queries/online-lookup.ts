@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { foodsById } from '../core/catalogue/store/foods';
+import { missingIds } from '../core/catalogue/store/missing-ids';
 import { BackendError } from '../core/failures/backend-error';
-import { saveOnlineFoods } from '../core/own-foods/store/online-foods';
+import { parseBarcode } from '../core/foods/barcode';
+import type { Food } from '../core/foods/food';
+import { saveOnlineFoods } from '../core/own-foods/store/kept-foods';
 import { useLanguage } from '../i18n/language-context';
-import type { FoodLookup } from '../platform/backend/food-lookup';
-import { useGetCatalogue } from './catalogue';
+import { useCatalogueAtHand } from './catalogue';
 import { useIsOnline } from './device/connectivity';
 import { useServices } from './device/services-context';
 import { useWrite } from './live/diary';
@@ -27,28 +28,41 @@ function useIsPaused(): boolean {
   return useSyncExternalStore(subscribe, () => Math.abs(sinceRefusalMs()) < PAUSE_AFTER_REFUSAL_MS);
 }
 
-/** Nothing is sent until `ask` is called. It is `null` while the lookup is not on offer. */
-export function useOnlineLookup(words: string) {
+/** Keeps what the catalogue lacks of a lookup's answer, and gives the ids of that. */
+function useKeepFound() {
+  const { getIfAtHand } = useCatalogueAtHand();
+  const save = useWrite(saveOnlineFoods);
+
+  return async (found: readonly Food[], barcode: string | null) => {
+    const catalogue = await getIfAtHand();
+    const ids = found.map(({ id }) => id);
+    const lacking = catalogue ? await missingIds(catalogue, ids) : ids;
+
+    // An earlier server searches for a code as for a word, and may answer with anything.
+    const kept = found.filter(({ id, listing }) =>
+      barcode ? listing?.barcodes.includes(barcode) : lacking.includes(id),
+    );
+    await save(kept, barcode);
+    return kept.map(({ id }) => id);
+  };
+}
+
+/**
+ * Looks for words or a barcode. Nothing is sent until `ask` is called, which is `null` while the
+ * lookup is not on offer.
+ */
+export function useOnlineLookup(query: string, onFound: (ids: string[]) => unknown) {
   const { foodLookup, clock } = useServices();
   const language = useLanguage();
-  const catalogue = useGetCatalogue();
-  const save = useWrite(saveOnlineFoods);
-  const isOnline = useIsOnline();
+  const keep = useKeepFound();
+  const isReachable = useIsOnline() && foodLookup?.isRemote === true;
   const isPaused = useIsPaused();
   const saveSettings = useSaveSettings();
 
-  const { mutate, isPending, data, error } = useMutation({
+  const { mutate, variables, isPending, data, error } = useMutation({
     networkMode: 'always',
-
-    async mutationFn(lookup: FoodLookup) {
-      const found = await lookup.search(words, language);
-      const ids = found.map(({ id }) => id);
-      const bundled = await foodsById(await catalogue(), ids, language);
-      const extra = found.filter(({ id }) => !bundled.some((food) => food.id === id));
-
-      await save(extra, words);
-      return extra.length;
-    },
+    mutationFn: async (asked: string) =>
+      keep((await foodLookup?.search(asked, language)) ?? [], parseBarcode(asked)),
 
     async onError(failure) {
       if (failure instanceof BackendError && failure.kind === 'refused') {
@@ -59,10 +73,13 @@ export function useOnlineLookup(words: string) {
   });
 
   return {
-    ask: foodLookup?.isRemote && isOnline && !isPaused ? () => mutate(foodLookup) : null,
-    isPending,
-    /** How many foods it found that the catalogue does not have. */
-    extraCount: data,
-    error,
+    ask:
+      isReachable && !isPaused
+        ? () => mutate(query, { onSuccess: (ids) => void onFound(ids) })
+        : null,
+    /** The server has refused, and would be on offer otherwise. */
+    isPaused: isReachable && isPaused,
+    /** How the lookup of this very query went. `foundIds` are of the foods that the catalogue lacks. */
+    outcome: variables === query ? { isPending, foundIds: data, error } : null,
   };
 }

@@ -2,11 +2,18 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Database } from '../core/db/database';
 import type { Draft } from '../core/db/draft';
 import { attachBarcode } from '../core/foods/barcode-store';
+import { idsOf, type Food } from '../core/foods/food';
 import { foodOfCustom, type CustomFood } from '../core/own-foods/custom-food';
-import { deleteCustomFood, saveCustomFood } from '../core/own-foods/store/custom-foods';
+import { deleteCorrection, saveCorrection } from '../core/own-foods/store/corrections';
+import { saveCustomFood } from '../core/own-foods/store/custom-foods';
 import { setFavourite } from '../core/own-foods/store/favourites';
-import { deleteFoodSet, saveFoodSet } from '../core/own-foods/store/food-sets';
-import { OWN_FOOD_TABLES, readOwnFoods } from '../core/own-foods/store/own-foods';
+import { saveFoodSet } from '../core/own-foods/store/food-sets';
+import {
+  OWN_FOOD_TABLES,
+  readOwnFoods,
+  removeCustomFood,
+  removeFoodSet,
+} from '../core/own-foods/store/own-foods';
 import { useMessages } from '../i18n/language-context';
 import { readOptions, useDiary, useWrite } from './live/diary';
 
@@ -31,8 +38,9 @@ export function useGetOwnFoods() {
   return () => queryClient.query(query);
 }
 
-export function useIsFavourite(foodId: string): boolean {
-  return useQuery(useOwnFoodsQuery()).data?.favouriteIds.includes(foodId) ?? false;
+export function useIsFavourite(food: Food): boolean {
+  const { data } = useQuery(useOwnFoodsQuery());
+  return idsOf(food).some((id) => data?.favouriteIds.includes(id));
 }
 
 const saveWithBarcode = (diary: Database, draft: Draft<CustomFood>, barcode?: string) =>
@@ -43,7 +51,9 @@ const saveWithBarcode = (diary: Database, draft: Draft<CustomFood>, barcode?: st
   });
 
 export const useSaveCustomFood = () => useWrite(saveWithBarcode);
-export const useDeleteCustomFood = () => useWrite(deleteCustomFood);
+export const useDeleteCustomFood = () => useWrite(removeCustomFood);
 export const useSaveFoodSet = () => useWrite(saveFoodSet);
-export const useDeleteFoodSet = () => useWrite(deleteFoodSet);
+export const useDeleteFoodSet = () => useWrite(removeFoodSet);
 export const useSetFavourite = () => useWrite(setFavourite);
+export const useSaveCorrection = () => useWrite(saveCorrection);
+export const useDeleteCorrection = () => useWrite(deleteCorrection);

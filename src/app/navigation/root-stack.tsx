@@ -28,6 +28,7 @@ import { MeasuresScreen } from '../../features/measures/measures-screen';
 import { MemoScreen } from '../../features/memo/memo-screen';
 import { PhotosScreen } from '../../features/memo/photos-screen';
 import { useRecoverPhoto } from '../../features/memo/use-recover-photo';
+import { CorrectFoodScreen } from '../../features/own-foods/correct-food-screen';
 import { CustomFoodScreen } from '../../features/own-foods/custom-food-screen';
 import { FoodSetScreen } from '../../features/own-foods/food-set-screen';
 import { PeriodScreen } from '../../features/periods/period-screen';
@@ -75,6 +76,7 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="AddFood" getComponent={() => AddFoodScreen} />
             <Stack.Screen name="EditFood" getComponent={() => EditFoodScreen} />
             <Stack.Screen name="CustomFood" getComponent={() => CustomFoodScreen} />
+            <Stack.Screen name="CorrectFood" getComponent={() => CorrectFoodScreen} />
             <Stack.Screen name="FoodSet" getComponent={() => FoodSetScreen} />
             <Stack.Screen name="PickFood" getComponent={() => PickFoodScreen} />
             <Stack.Screen name="Scan" getComponent={() => ScanScreen} />

@@ -1,11 +1,9 @@
-import type { Market } from '../foods/market';
+import type { Shop } from '../foods/food';
 
-/** A restaurant chain or a convenience store whose menu is in the catalogue. */
-export interface Chain {
-  id: string;
+/** A chain, a store or a maker whose foods can be browsed. */
+export interface Chain extends Shop {
   name: string;
-  kind: 'chain' | 'store';
-  /** A chain has one menu for each market, since its figures differ between them. */
-  market: Market;
+  /** All that it is called, nicknames included. */
+  names: readonly string[];
   foodCount: number;
 }

@@ -8,7 +8,7 @@ import { HELPING_FIELDS, spreadPortion } from '../foods/portion-store';
 import type { DateKey, DateRange } from '../time/dates';
 import { DAWN_MIN } from '../time/diary-time';
 import { MINUTES_PER_DAY } from '../time/time-of-day';
-import type { FoodEntry } from './food-entry';
+import { bareHelping, type FoodEntry } from './food-entry';
 
 export function selectFoodEntries(
   db: Statements,
@@ -60,7 +60,8 @@ export function saveFoodEntries(
     const ids = [];
     for (const entry of entries) {
       ids.push(await saveFoodEntry(tx, entry));
-      if (barcode && entry.foodId) await attachBarcode(tx, barcode, entry.foodId);
+      if (barcode && entry.foodId)
+        await attachBarcode(tx, barcode, entry.foodId, bareHelping(entry));
     }
     return ids;
   }
@@ -72,6 +73,8 @@ export function saveFoodEntries(
 /** Takes back what `saveFoodEntries` added. */
 export const deleteFoodEntries = (db: Database, ids: readonly number[], barcode?: string) =>
   db.transaction(async (tx) => {
-    await tx.run(sql`DELETE FROM foodEntries WHERE id IN (${join(ids)})`);
-    if (barcode) await detachBarcode(tx, barcode);
+    const [foodId] = await tx.column<string | null>(
+      sql`DELETE FROM foodEntries WHERE id IN (${join(ids)}) RETURNING foodId`,
+    );
+    if (barcode && foodId) await detachBarcode(tx, barcode, foodId);
   });

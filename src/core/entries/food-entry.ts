@@ -1,6 +1,7 @@
 import type { Draft } from '../db/draft';
 import type { Food } from '../foods/food';
 import { kcalOf, usualServing, type Serving } from '../foods/serving';
+import { loggedNames } from '../foods/stand-in';
 import { sum } from '../numbers/numbers';
 import type { DayPeriod, Mealtime } from '../periods/mealtime';
 import type { Period } from '../periods/period';
@@ -20,8 +21,8 @@ export interface FoodEntry extends Helping, Mealtime {
   groupId: number | null;
 }
 
-export const helpingOf = ({ id, name, brand }: Food, serving: Serving): Helping =>
-  bareHelping({ ...serving, foodId: id, name, brand });
+export const helpingOf = (food: Food, serving: Serving): Helping =>
+  bareHelping({ ...serving, foodId: food.id, ...loggedNames(food) });
 
 /** Only the helping's own fields, without an entry's id, date and so on. */
 export function bareHelping({ foodId, name, brand, portion, unit, quantity }: Helping): Helping {

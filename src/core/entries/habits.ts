@@ -1,5 +1,5 @@
-import { findPortion, userFood, type Food } from '../foods/food';
-import { usualServing, type Serving } from '../foods/serving';
+import { userFood, type Food } from '../foods/food';
+import { servingAgain, usualServing, type Serving } from '../foods/serving';
 import type { Helping } from './food-entry';
 
 const MAX_USUAL_FOODS = 12;
@@ -46,12 +46,8 @@ export function timesEaten(habits: Habits): Map<string, number> {
 export function lastServing(food: Food, habits: Habits, periodId?: number | null): Serving {
   const ofFood = habits.filter(({ foodId }) => foodId === food.id);
   const last = ofFood.find((habit) => habit.periodId === periodId) ?? ofFood[0];
-  if (!last) return usualServing(food);
 
-  const portion = findPortion(food, last.portion);
-  if (!portion || (last.unit === 'gram' && portion.grams === null)) return usualServing(food);
-
-  return { portion, unit: last.unit, quantity: last.quantity };
+  return (last && servingAgain(food, last)) ?? usualServing(food);
 }
 
 /** The foods that exist only as entries. */

@@ -1,5 +1,17 @@
 import { sum } from '../numbers/numbers';
 import { foldWidth } from '../text/characters';
+import type { Food } from './food';
+import type { Serving } from './serving';
+
+export type NamedServing = Serving & Pick<Food, 'name' | 'brand'>;
+
+/** A code that the user gave to a food. */
+export interface Attachment {
+  barcode: string;
+  foodId: string;
+  /** What was logged with it, if anything was. */
+  helping: NamedServing | null;
+}
 
 /** The length of EAN-13. Shorter kinds are stored with zeros in front. */
 export const BARCODE_LENGTH = 13;
@@ -17,6 +29,9 @@ const UPC_E_FORMS = [
 
 /** A code as it is printed or typed, without its spaces and dashes. */
 export const barcodeDigits = (text: string) => foldWidth(text).replace(/[\s\-‐−ー]/g, '');
+
+/** As many digits as a code has, whether or not they add up. */
+export const looksLikeBarcode = (text: string) => LENGTHS.test(barcodeDigits(text));
 
 function expandUpcE(digits: string): string {
   const form = UPC_E_FORMS.find(({ short }) => short.test(digits));

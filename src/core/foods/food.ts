@@ -1,4 +1,5 @@
 import type { Nutrients } from '../nutrients/nutrients';
+import type { Market } from './market';
 
 /** One serving of a food, such as 茶碗1杯 or 並盛, with what that serving holds. */
 export interface Portion extends Nutrients {
@@ -34,6 +35,24 @@ export interface Origin {
   isDelisted?: true;
 }
 
+export const SHOP_KINDS = ['chain', 'store', 'maker'] as const;
+
+/** A chain has one menu for each market, since its figures differ between them. */
+export interface Shop {
+  id: string;
+  kind: (typeof SHOP_KINDS)[number];
+  market: Market;
+}
+
+/** Where the server's catalogue has a food, so that the phone finds it in the same places. */
+export interface Listing {
+  /** Its names in both languages, their readings and its other spellings. */
+  names: string[];
+  brandNames: string[];
+  shop: Shop | null;
+  barcodes: string[];
+}
+
 /** A food as the app shows it, already in the user's language. */
 export interface Food {
   /** Made from the source's own key, so it survives a rebuild of the catalogue. */
@@ -47,9 +66,17 @@ export interface Food {
   source: 'bundled' | 'custom' | 'online';
   /** `null` for the user's own foods. */
   origin: Origin | null;
+  /** Only a food from the online lookup has it. */
+  listing?: Listing;
+  /** The day on which the user replaced its figures with those of its label. */
+  correctedOn?: string;
+  /** The ids by which the diary knows foods that have since been merged into this one. */
+  formerIds?: readonly string[];
   /** The usual portion comes first. */
   portions: readonly [Portion, ...Portion[]];
 }
+
+export const idsOf = ({ id, formerIds = [] }: Food) => [id, ...formerIds];
 
 /** A food that the user made, or that exists only as entries. */
 export const userFood = (id: string, name: string, portion: Portion): Food => ({

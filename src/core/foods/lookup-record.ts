@@ -1,7 +1,8 @@
 // A food as the server's API sends it and the diary keeps it.
 import { z } from 'zod';
 import { BASIC_NUTRIENTS, knownFigures, mapNutrients } from '../nutrients/nutrients';
-import { PUBLISHERS, withDistinctIds, type Food, type Portion } from './food';
+import { PUBLISHERS, SHOP_KINDS, withDistinctIds, type Food, type Portion } from './food';
+import { MARKETS } from './market';
 
 const amount = z.number().nonnegative();
 
@@ -14,19 +15,32 @@ const figures = {
 const otherPortion = z.object({ label: z.string(), ...figures });
 type RecordPortion = z.infer<typeof otherPortion>;
 
+const listingSchema = z.object({
+  names: z.array(z.string()),
+  brandNames: z.array(z.string()),
+  shop: z.object({ id: z.string(), kind: z.enum(SHOP_KINDS), market: z.enum(MARKETS) }).nullable(),
+  barcodes: z.array(z.string()),
+});
+
 /** The record itself describes the usual portion. */
 export const lookupRecordSchema = z.object({
   id: z.string().min(1).optional(),
   name: z.string().min(1),
   brand: z.string().nullable(),
+  gloss: z.string().optional(),
   portionText: z.string(),
   ...figures,
   otherPortions: z.array(otherPortion).default([]),
   // A newer catalogue may have a publisher that this release has never heard of.
   origin: z
-    .object({ publisher: z.enum(PUBLISHERS), asOf: z.string().nullable() })
+    .object({
+      publisher: z.enum(PUBLISHERS),
+      asOf: z.string().nullable(),
+      isDelisted: z.literal(true).optional(),
+    })
     .nullable()
     .catch(null),
+  listing: listingSchema.optional().catch(undefined),
 });
 
 export type LookupRecord = z.infer<typeof lookupRecordSchema>;
@@ -44,22 +58,25 @@ function portionOfRecord(record: RecordPortion): Portion {
   return { id: label, label, grams, kcal, ...knownFigures((key) => record[key]) };
 }
 
-export function recordOfFood({ id, name, brand, origin, portions }: Food): LookupRecord {
+export function recordOfFood(food: Food): LookupRecord {
+  const { id, name, brand, gloss, origin, listing, portions } = food;
   const { label, ...usual } = recordOfPortion(portions[0]);
   const otherPortions = portions.slice(1).map(recordOfPortion);
-  return { id, name, brand, portionText: label, ...usual, otherPortions, origin };
+  return { id, name, brand, gloss, portionText: label, ...usual, otherPortions, origin, listing };
 }
 
 export function foodOfRecord(record: LookupRecord): Food {
-  const { id, name, brand, origin, portionText, otherPortions } = record;
+  const { id, name, brand, gloss, origin, listing, portionText, otherPortions } = record;
   const usual = portionOfRecord({ ...record, label: portionText });
 
   return {
     id: id ?? `online:${JSON.stringify([brand, name, portionText])}`,
     name,
     brand,
+    gloss,
     source: 'online',
     origin,
+    listing,
     portions: withDistinctIds(usual, otherPortions.map(portionOfRecord)),
   };
 }

@@ -1,7 +1,9 @@
 import type { Language } from '../text/language';
 
+export const MARKETS = ['jp', 'us'] as const;
+
 /** Where a food is sold or eaten. */
-export type Market = 'jp' | 'us';
+export type Market = (typeof MARKETS)[number];
 
 export const MARKET_OF: Record<Language, Market> = { ja: 'jp', en: 'us' };
 

@@ -1,6 +1,6 @@
 import { clamp, roundTo, type NumberRange } from '../numbers/numbers';
 import type { NutrientKey } from '../nutrients/nutrients';
-import { isBareWeight, type Food, type Portion } from './food';
+import { findPortion, isBareWeight, type Food, type Portion } from './food';
 
 export type AmountUnit = 'portion' | 'gram';
 
@@ -52,4 +52,12 @@ export function inGrams(serving: Serving): Serving {
 /** What logging a food starts from. */
 export function usualServing({ portions: [portion] }: Food): Serving {
   return isBareWeight(portion) ? inGrams(oneOf(portion)) : oneOf(portion);
+}
+
+/** An earlier amount with the figures that the food has now, if it still comes in that portion. */
+export function servingAgain(food: Food, { portion: copy, unit, quantity }: Serving) {
+  const portion = findPortion(food, copy);
+  return portion && (unit === 'portion' || portion.grams !== null)
+    ? { portion, unit, quantity }
+    : null;
 }

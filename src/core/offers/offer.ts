@@ -1,11 +1,13 @@
 import type { TypedAmount } from '../amounts/typed-amount';
 import { servingFor } from '../amounts/typed-serving';
 import type { Chain } from '../catalogue/chain';
+import type { MenuCategory } from '../catalogue/menu-category';
 import type { TypedKcal } from '../entries/bare-kcal';
 import { helpingOf, type Helping } from '../entries/food-entry';
 import { lastServing, type Habits } from '../entries/habits';
-import type { Food } from '../foods/food';
-import { usualServing, type Serving } from '../foods/serving';
+import { lacksServing, type Food } from '../foods/food';
+import { servingAgain, usualServing, type Serving } from '../foods/serving';
+import type { LabelReading } from '../labels/read-label';
 import type { CustomFood } from '../own-foods/custom-food';
 import type { FoodSet } from '../own-foods/food-set';
 import type { DayPeriod } from '../periods/mealtime';
@@ -22,16 +24,22 @@ export interface OfferRequest {
   dayPeriod?: DayPeriod;
   /** Leaves out meals and bare kcal, which cannot be an ingredient or have a barcode. */
   isFoodsOnly: boolean;
+  /** What the online lookup has just answered this query with. */
+  foundIds?: readonly string[];
 }
 
 export interface FoodOffer {
   kind: 'food';
   food: Food;
   serving: Serving;
-  /** The query gave an amount that this food's portions cannot express. */
+  /** The typed amount is one that its portions cannot express, or it has no usual one. */
   needsAmount: boolean;
+  /** Only 100 g of it is known, and no amount has been typed or logged. */
+  isUnmeasured?: boolean;
   /** What to edit, if the user made this food. */
   record?: CustomFood | FoodSet;
+  /** The code that it was found by. */
+  barcode?: string;
 }
 
 /** A saved meal or, without a record, the same meal of the day before. */
@@ -44,10 +52,23 @@ export interface MealOffer {
 export type Choice = FoodOffer | MealOffer;
 
 /** A row of Add Food. */
-export type Offer = Choice | ({ kind: 'kcal' } & TypedKcal) | { kind: 'chain'; chain: Chain };
+export type Offer =
+  | Choice
+  | ({ kind: 'kcal' } & TypedKcal)
+  | { kind: 'chain'; chain: Chain }
+  // A typed code that no food has, or `null` for a mistyped one.
+  | { kind: 'barcode'; barcode: string | null }
+  // Typed figures, of which to make a food.
+  | { kind: 'figures'; reading: LabelReading };
+
+type ShopsTitle = 'ownShops' | 'bestKnown' | 'stores' | 'restaurants' | 'makers' | 'abroad';
+type OwnTitle = 'meals' | 'ownDishes' | 'custom' | 'corrected';
+
+export type SectionTitle =
+  'usual' | 'recent' | 'staples' | 'online' | 'delisted' | OwnTitle | ShopsTitle | MenuCategory;
 
 export interface OfferSection {
-  title?: 'usual' | 'recent' | 'staples' | 'meals' | 'dishes' | 'custom' | 'online';
+  title?: SectionTitle;
   offers: readonly Offer[];
 }
 
@@ -58,11 +79,25 @@ export const foodOfferer =
     const serving = amount
       ? servingFor(food, amount)
       : lastServing(food, habits, dayPeriod?.periodId);
+    const isUnmeasured =
+      !amount && lacksServing(food) && !habits.some(({ foodId }) => foodId === food.id);
 
-    return { kind: 'food', food, serving: serving ?? usualServing(food), needsAmount: !serving };
+    return {
+      kind: 'food',
+      food,
+      serving: serving ?? usualServing(food),
+      needsAmount: !serving || isUnmeasured,
+      isUnmeasured,
+    };
   };
 
 export const plainOffer = foodOfferer(null, []);
+
+/** A food in an amount that it was logged in before, where there is one. */
+export function offerAgain(food: Food, earlier?: Serving): FoodOffer {
+  const serving = earlier && servingAgain(food, earlier);
+  return serving ? { kind: 'food', food, serving, needsAmount: false } : plainOffer(food);
+}
 
 export const mealOffer = ({ record }: { record: FoodSet }): MealOffer => ({
   kind: 'meal',
@@ -82,7 +117,7 @@ export function sift(
 
   function isKept(offer: Offer) {
     if (offer.kind === 'food') return !seen.has(offer.food.id) && seen.add(offer.food.id);
-    return offer.kind === 'chain' || !isFoodsOnly;
+    return !isFoodsOnly || (offer.kind !== 'meal' && offer.kind !== 'kcal');
   }
 
   return sections.map((section) => ({ ...section, offers: section.offers.filter(isKept) }));

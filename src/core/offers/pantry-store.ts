@@ -1,56 +1,66 @@
 import { foodByBarcode, foodsById, searchFoods } from '../catalogue/store/foods';
-import type { Statements } from '../db/database';
-import { namedFoods, timesEaten, type Habits } from '../entries/habits';
-import { readAttachedFoodId } from '../foods/barcode-store';
+import { namedFoods, timesEaten } from '../entries/habits';
+import { parseBarcode } from '../foods/barcode';
 import type { Food } from '../foods/food';
-import type { Market } from '../foods/market';
-import type { OwnFoods } from '../own-foods/store/own-foods';
-import type { Language } from '../text/language';
-
-/** Every food that the user can log: the catalogue and their own, with what they tend to eat. */
-export interface Pantry {
-  diary: Statements;
-  /** Opened when needed, so that the user's own foods can be logged without it. */
-  catalogue: () => Promise<Statements>;
-  language: Language;
-  home: Market;
-  own: OwnFoods;
-  habits: Habits;
-}
+import { splitStandInId } from '../foods/stand-in';
+import { searchOwnFoods } from '../search/own-foods';
+import { offerAgain, type FoodOffer } from './offer';
+import { personalized, type Pantry } from './pantry';
 
 /** The foods in the order of their ids. One that no longer exists is left out. */
 export async function findById(pantry: Pantry, ids: readonly string[]): Promise<Food[]> {
-  const { custom, dishes, online } = pantry.own;
+  const { catalogue, language, own, copies, habits } = pantry;
+  const plainIds = ids.map((id) => splitStandInId(id).plainId);
   const foods = [
-    ...namedFoods(pantry.habits).reverse(),
-    ...[...custom, ...dishes, ...online].map(({ food }) => food),
-    ...(await foodsById(await pantry.catalogue(), ids, pantry.language)),
+    ...namedFoods(habits).reverse(),
+    ...[...own.custom, ...own.dishes, ...own.online, ...copies].map(({ food }) => food),
+    ...(catalogue ? await foodsById(catalogue, plainIds, language) : []),
   ];
   const byId = new Map(foods.map((food) => [food.id, food]));
 
-  return ids.flatMap((id) => byId.get(id) ?? []);
+  return ids.flatMap((id) => {
+    const { plainId, product } = splitStandInId(id);
+    const plain = byId.get(plainId);
+    const food = byId.get(id) ?? (plain && { ...plain, standsInFor: product });
+    return food ? personalized(pantry, food) : [];
+  });
 }
 
 /** The food to which the user attached the code wins over the catalogue's. */
-export async function findByBarcode(pantry: Pantry, barcode: string): Promise<Food | null> {
-  const attachedId = await readAttachedFoodId(pantry.diary, barcode);
-  const [attached] = attachedId === null ? [] : await findById(pantry, [attachedId]);
+export async function findByBarcode(pantry: Pantry, barcode: string): Promise<FoodOffer | null> {
+  const { catalogue, language, own, copies, habits } = pantry;
+  const habitsOf = ({ id }: Food) => habits.filter(({ foodId }) => foodId === id);
 
-  return attached ?? foodByBarcode(await pantry.catalogue(), barcode, pantry.language);
+  for (const { foodId, helping } of own.attachments.filter((each) => each.barcode === barcode)) {
+    const [food] = await findById(pantry, [foodId]);
+    if (food) return { ...offerAgain(food, helping ?? habitsOf(food)[0]), barcode };
+  }
+
+  // A product's id is made of its code, which so outlasts the product's leaving the catalogue.
+  const isOwnCode = ({ id, listing }: Food) =>
+    (listing?.barcodes ?? [parseBarcode(id.slice(id.indexOf(':') + 1))]).includes(barcode);
+  const found =
+    (catalogue && (await foodByBarcode(catalogue, barcode, language))) ??
+    [...copies, ...own.online].map(({ food }) => food).find(isOwnCode);
+  if (!found) return null;
+
+  // The code says which package this is, so an amount of another one says nothing.
+  const food = personalized(pantry, found);
+  const ofPackage = habitsOf(food).find(({ portion }) => portion.id === food.portions[0].id);
+  return { ...offerAgain(food, ofPackage), barcode };
 }
 
-/** Favourites rank like foods that were eaten. A food found online is included once it is eaten. */
-export async function findByQuery(pantry: Pantry, query: string): Promise<Food[]> {
-  const { custom, dishes, online, favouriteIds } = pantry.own;
-  const eaten = new Map([
-    ...favouriteIds.map((id) => [id, 1] as const),
-    ...timesEaten(pantry.habits),
-  ]);
+/** How often each food was eaten lately. A favourite counts as eaten. */
+export const familiarity = ({ own, habits }: Pantry) =>
+  new Map([...own.favouriteIds.map((id) => [id, 1] as const), ...timesEaten(habits)]);
 
-  return searchFoods(await pantry.catalogue(), query, {
-    language: pantry.language,
-    home: pantry.home,
-    ownFoods: [...custom, ...dishes, ...online.filter(({ food }) => eaten.has(food.id))],
-    eaten,
-  });
+export async function findByQuery(pantry: Pantry, query: string): Promise<Food[]> {
+  const { catalogue, language, home, own, copies } = pantry;
+  const ownFoods = [...own.custom, ...own.dishes, ...own.online, ...copies];
+
+  const foods = catalogue
+    ? await searchFoods(catalogue, query, { language, home, ownFoods, eaten: familiarity(pantry) })
+    : searchOwnFoods(ownFoods, query).map(({ food }) => food);
+
+  return foods.map((food) => personalized(pantry, food));
 }

@@ -1,8 +1,9 @@
 import { userFood, type Portion } from '../foods/food';
+import { labelAndWeight } from '../labels/measure';
 import type { NumberRange } from '../numbers/numbers';
 
 export const FOOD_NAME_MAX_LENGTH = 60;
-export const PORTION_LABEL_MAX_LENGTH = 20;
+export const PORTION_LABEL_MAX_LENGTH = 40;
 export const PORTION_KCAL: NumberRange = { min: 0, max: 9999, decimals: 1 };
 
 export interface CustomFood {
@@ -13,5 +14,13 @@ export interface CustomFood {
   portion: Portion;
 }
 
-export const foodOfCustom = ({ id, name, portion }: CustomFood) =>
-  userFood(`custom:${id}`, name, portion);
+export const customFoodId = ({ id }: Pick<CustomFood, 'id'>) => `custom:${id}`;
+
+/** A portion that was saved with no weight may have one in its label. */
+export function foodOfCustom(food: CustomFood) {
+  const { name, portion } = food;
+  const weighed =
+    portion.grams === null ? { ...portion, ...labelAndWeight(portion.label) } : portion;
+
+  return userFood(customFoodId(food), name, weighed);
+}

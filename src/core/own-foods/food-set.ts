@@ -51,6 +51,8 @@ export function portionOfSet(set: Omit<FoodSet, 'id' | 'name'>, label: string): 
   };
 }
 
+export const setFoodId = ({ id }: Pick<FoodSet, 'id'>) => `set:${id}`;
+
 /** A dish is logged as this food. A meal becomes one only so that a search can find it. */
 export const foodOfSet = (set: FoodSet, label: string) =>
-  userFood(`set:${set.id}`, set.name, portionOfSet(set, label));
+  userFood(setFoodId(set), set.name, portionOfSet(set, label));

@@ -35,12 +35,16 @@ export function sieve<Food extends SearchText>(foods: readonly Food[], phrases: 
 }
 
 /** The catalogue's rules, for a list that is short enough to need no index. */
-export function shortList<Item extends object>(wordingOf: (item: Item) => Wording) {
+export function shortList<Item extends object>(
+  wordingOf: (item: Item) => Wording,
+  standingOf?: (item: Item) => Pick<Candidate<Item>, 'tier' | 'market'>,
+) {
   const candidateOf = oncePerItem((item: Item): Candidate<Item> => ({
     ...searchTextOf(wordingOf(item)),
     item,
     tier: TIER.custom,
     market: null,
+    ...standingOf?.(item),
   }));
 
   /** A blank query keeps every item in its place. */

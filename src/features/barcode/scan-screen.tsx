@@ -4,7 +4,7 @@ import { BARCODE_LENGTH, barcodeDigits, parseBarcode } from '../../core/foods/ba
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import { useBarcodeCamera } from '../../queries/device/barcode-camera';
-import { useFindByBarcode } from '../../queries/offers';
+import { useFoodFinder } from '../../queries/offers';
 import { Button } from '../../ui/controls/button';
 import { FormLayout } from '../../ui/forms/form-layout';
 import { NumberField } from '../../ui/forms/text-field';
@@ -15,7 +15,7 @@ import { CameraPanel } from './camera-panel';
 export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>) {
   const t = useMessages();
   const camera = useBarcodeCamera();
-  const findByBarcode = useFindByBarcode();
+  const find = useFoodFinder();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const lastRead = useRef<string>(null);
@@ -28,9 +28,10 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>) {
     setError(barcode === null && isWhole ? t.barcode.invalid : undefined);
     if (barcode === null) return;
 
-    const openFood = (await findByBarcode(barcode)) ?? undefined;
-    if ((openFood ?? isWhole) && navigation.isFocused()) {
-      navigation.popTo('AddFood', { ...route.params.returnTo, barcode, openFood });
+    const openOffer = (await find.byBarcode(barcode)) ?? undefined;
+    if ((openOffer ?? isWhole) && navigation.isFocused()) {
+      const scan = { openOffer, barcode: openOffer ? undefined : barcode };
+      navigation.popTo('AddFood', { ...route.params.returnTo, ...scan });
     }
   }
 

@@ -2,7 +2,7 @@ import { startTransition, useEffect, useRef, useState } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import type { Draft } from '../../core/db/draft';
 import { entryOf, type FoodEntry, type Helping } from '../../core/entries/food-entry';
-import { plainOffer, type Choice } from '../../core/offers/offer';
+import type { Choice } from '../../core/offers/offer';
 import { BY_THE_CLOCK } from '../../core/periods/aim';
 import { findPeriod } from '../../core/periods/period';
 import { useMessages } from '../../i18n/language-context';
@@ -25,7 +25,7 @@ import { UnknownBarcode } from './unknown-barcode';
 import { AdditionsContext, additionsOn, foodsKey, useAdditions } from './use-additions';
 
 export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'AddFood'>) {
-  const { aim = BY_THE_CLOCK, openFood, barcode } = params;
+  const { aim = BY_THE_CLOCK, openOffer, barcode } = params;
   const t = useMessages();
   const toast = useToast();
   const leaveFor = useLeaveForDay();
@@ -38,27 +38,31 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
   const once = useOnceAtATime();
   const search = useRef<SearchFieldHandle>(null);
   const [tapped, setTapped] = useState<Choice>();
-  useUnfinishedWork((openFood ?? barcode) !== undefined);
+  useUnfinishedWork((openOffer ?? barcode) !== undefined);
 
-  const opened = tapped ?? (openFood && plainOffer(openFood));
-  const unknownBarcode = openFood ? undefined : barcode;
-  const forgetScan = () => navigation.setParams({ openFood: undefined, barcode: undefined });
+  const opened = openOffer ?? tapped;
+  const forgetScan = () => navigation.setParams({ barcode: undefined });
 
   useEffect(() => {
-    if (unknownBarcode) search.current?.clear();
-  }, [unknownBarcode]);
+    if (barcode) search.current?.clear();
+  }, [barcode]);
 
   function closeSheet() {
     setTapped(undefined);
-    if (openFood) forgetScan();
+    if (openOffer) navigation.setParams({ openOffer: undefined });
+  }
+
+  function attach(code: string) {
+    setTapped(undefined);
+    navigation.setParams({ openOffer: undefined, barcode: code });
   }
 
   async function save(name: string, entries: readonly Draft<FoodEntry>[], wantsMore: boolean) {
     const query = search.current?.query;
-    await add(name, entries, unknownBarcode);
+    await add(name, entries, barcode);
 
     if (wantsMore) {
-      if (unknownBarcode) forgetScan();
+      if (barcode) forgetScan();
       // Clears the search after the tray is drawn, unless the user has begun typing the next food.
       if (query && query === search.current?.query) startTransition(search.current.clear);
     } else {
@@ -92,8 +96,10 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
       }
     >
       <AimOffers aiming={aiming} />
-      {unknownBarcode && (
+      {barcode && (
         <UnknownBarcode
+          barcode={barcode}
+          onFound={(found) => navigation.setParams({ openOffer: found, barcode: undefined })}
           onCreate={() => navigation.navigate('CustomFood', { name: '', returnTo: params })}
           onCancel={forgetScan}
         />
@@ -102,20 +108,22 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
         <FoodBrowser
           searchRef={search}
           dayPeriod={{ date, periodId }}
-          isFoodsOnly={unknownBarcode !== undefined}
+          isFoodsOnly={barcode !== undefined}
           onOpen={setTapped}
           onAdd={log}
+          onAttach={attach}
           onCreate={(name) => navigation.navigate('CustomFood', { name, returnTo: params })}
         />
       </AdditionsContext>
 
       {opened?.kind === 'food' && (
         <LogFoodSheet
+          // The form starts again once the figures have been corrected.
+          key={JSON.stringify(opened.food.portions)}
           offer={opened}
           aiming={aiming}
-          onWrongScan={
-            barcode && openFood ? () => navigation.setParams({ openFood: undefined }) : undefined
-          }
+          onWrongBarcode={attach}
+          onCorrect={(offer) => navigation.navigate('CorrectFood', { offer, returnTo: params })}
           onSave={(entry, wantsMore) => save(entry.name, [entry], wantsMore)}
           onClose={closeSheet}
         />

@@ -13,7 +13,7 @@ import { space } from '../../ui/theme/tokens';
 import type { Addition } from './use-additions';
 
 interface AdditionsTrayProps {
-  additions: readonly Addition[];
+  additions: readonly Pick<Addition, 'name' | 'helpings'>[];
   /** Their day, if the screen has since moved on to another. */
   otherDay?: DateKey;
   /** Removes the latest addition. Calling it again removes the one before. */

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import type { Food } from '../../core/foods/food';
 import { useMessages } from '../../i18n/language-context';
 import { useIsFavourite, useSetFavourite } from '../../queries/own-foods';
 import { Touchable } from '../../ui/controls/touchable';
@@ -6,10 +7,10 @@ import { Icon } from '../../ui/icons/icon';
 import { useToast } from '../../ui/overlays/toast';
 import { CENTERED, TOUCH_SIZE } from '../../ui/theme/tokens';
 
-export function FavouriteButton({ foodId }: { foodId: string }) {
+export function FavouriteButton({ food }: { food: Food }) {
   const t = useMessages();
   const toast = useToast();
-  const isFavourite = useIsFavourite(foodId);
+  const isFavourite = useIsFavourite(food);
   const setFavourite = useSetFavourite();
 
   return (
@@ -17,7 +18,7 @@ export function FavouriteButton({ foodId }: { foodId: string }) {
       role="switch"
       label={t.food.favourite}
       checked={isFavourite}
-      onPress={() => setFavourite(foodId, !isFavourite).catch(toast.failed)}
+      onPress={() => setFavourite(food, !isFavourite).catch(toast.failed)}
       style={styles.target}
     >
       <Icon

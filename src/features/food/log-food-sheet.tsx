@@ -2,8 +2,9 @@ import { useRef } from 'react';
 import type { Draft } from '../../core/db/draft';
 import { entryOf, helpingOf, type FoodEntry } from '../../core/entries/food-entry';
 import type { FoodOffer } from '../../core/offers/offer';
-import { joinDetails } from '../../i18n/format';
+import { isProduct } from '../../core/own-foods/correction';
 import { useMessages } from '../../i18n/language-context';
+import { foodName, sourceText } from '../../i18n/names';
 import { ServingFields } from '../../parts/foods/serving-fields';
 import { MealtimeLine } from '../../parts/periods/mealtime-line';
 import type { Aiming } from '../../queries/aims';
@@ -20,14 +21,14 @@ import { useEntryForm } from './use-entry-form';
 interface LogFoodProps {
   offer: FoodOffer;
   aiming: Aiming;
-  /** Given for a scanned food, whose amount field then opens with the focus. */
-  onWrongScan?: () => void;
+  onWrongBarcode: (barcode: string) => void;
+  onCorrect: (offer: FoodOffer) => void;
   onSave: (entry: Draft<FoodEntry>, wantsMore: boolean) => Promise<void>;
   onClose: () => void;
 }
 
-function LogFoodForm({ offer, aiming, onWrongScan, onSave, onClose }: LogFoodProps) {
-  const { food, serving } = offer;
+function LogFoodForm({ offer, aiming, onWrongBarcode, onCorrect, onSave, onClose }: LogFoodProps) {
+  const { food, serving, barcode } = offer;
   const { mealtime, choosePeriod } = aiming;
   const t = useMessages();
   const wantsMore = useRef(false);
@@ -55,13 +56,30 @@ function LogFoodForm({ offer, aiming, onWrongScan, onSave, onClose }: LogFoodPro
 
   return (
     <SheetBody footer={footer}>
-      <ServingFields form={form} portions={food.portions} autoFocus={onWrongScan !== undefined} />
+      <ServingFields
+        form={form}
+        portions={food.portions}
+        autoFocus={barcode !== undefined || offer.isUnmeasured}
+      />
       <PeriodField value={mealtime.periodId} onChange={choosePeriod} />
       <AimOffers aiming={aiming} />
       <GroupField {...form.field('groupId')} />
-      {onWrongScan && (
-        <Row>
-          <Chip icon="barcode" label={t.barcode.wrongFood} onPress={onWrongScan} />
+      {(barcode !== undefined || isProduct(food)) && (
+        <Row wrap gap="xs">
+          {barcode && (
+            <Chip
+              icon="barcode"
+              label={t.barcode.wrongFood}
+              onPress={() => onWrongBarcode(barcode)}
+            />
+          )}
+          {isProduct(food) && (
+            <Chip
+              icon="edit"
+              label={t.label.correct}
+              onPress={() => onCorrect({ ...offer, serving: form.output ?? serving })}
+            />
+          )}
         </Row>
       )}
     </SheetBody>
@@ -70,17 +88,13 @@ function LogFoodForm({ offer, aiming, onWrongScan, onSave, onClose }: LogFoodPro
 
 export function LogFoodSheet(props: LogFoodProps) {
   const t = useMessages();
-  const { id, name, brand, origin } = props.offer.food;
+  const { food } = props.offer;
 
   return (
     <Sheet
-      title={name}
-      // Figures from the brand's own table name it as their source.
-      subtitle={joinDetails(
-        origin?.publisher !== 'brand' && brand,
-        origin && t.sources.origin(origin, brand),
-      )}
-      action={<FavouriteButton foodId={id} />}
+      title={foodName(food)}
+      subtitle={sourceText(food, t)}
+      action={<FavouriteButton food={food} />}
       onClose={props.onClose}
     >
       <LogFoodForm {...props} />

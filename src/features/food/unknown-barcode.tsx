@@ -1,21 +1,32 @@
 import { StyleSheet } from 'react-native';
+import type { FoodOffer } from '../../core/offers/offer';
 import { useMessages } from '../../i18n/language-context';
+import { useFoodFinder } from '../../queries/offers';
 import { Chip } from '../../ui/controls/chip';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/layout';
+import { useToast } from '../../ui/overlays/toast';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { Caption, Text } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
+import { OnlineLookup } from './browser/online-lookup';
 
 interface UnknownBarcodeProps {
+  barcode: string;
+  onFound: (offer: FoodOffer) => void;
   onCreate: () => void;
   onCancel: () => void;
 }
 
-export function UnknownBarcode({ onCreate, onCancel }: UnknownBarcodeProps) {
+export function UnknownBarcode({ barcode, onFound, onCreate, onCancel }: UnknownBarcodeProps) {
   const t = useMessages();
   const { title, body } = t.barcode.unknown;
+  const toast = useToast();
+  const find = useFoodFinder();
   useAnnouncement(title);
+
+  const openIfKnown = () =>
+    find.byBarcode(barcode).then((offer) => offer && onFound(offer), toast.failed);
 
   return (
     <Card style={styles.card}>
@@ -25,7 +36,8 @@ export function UnknownBarcode({ onCreate, onCancel }: UnknownBarcodeProps) {
         </Text>
         <Caption>{body}</Caption>
       </Column>
-      <Row wrap gap="sm">
+      <Row wrap style={styles.chips}>
+        <OnlineLookup query={barcode} onFound={(ids) => ids.length > 0 && openIfKnown()} />
         <Chip icon="add" label={t.barcode.newFood} onPress={onCreate} />
         <Chip label={t.common.cancel} onPress={onCancel} />
       </Row>
@@ -34,6 +46,7 @@ export function UnknownBarcode({ onCreate, onCancel }: UnknownBarcodeProps) {
 }
 
 const styles = StyleSheet.create({
+  chips: { columnGap: 6 },
   card: {
     gap: space.xs,
     marginHorizontal: space.md,

@@ -1,6 +1,7 @@
 import { createContext, use, useState } from 'react';
 import type { Draft } from '../../core/db/draft';
 import type { FoodEntry, Helping } from '../../core/entries/food-entry';
+import { offerAgain, type Choice } from '../../core/offers/offer';
 import type { DateKey } from '../../core/time/dates';
 import { useAddFoodEntries } from '../../queries/food-entries';
 import { useToast } from '../../ui/overlays/toast';
@@ -25,6 +26,18 @@ export const AdditionsContext = createContext<readonly Addition[]>([]);
 
 export const useTimesAdded = (helpings: readonly Helping[]) =>
   use(AdditionsContext).filter((each) => foodsKey(each.helpings) === foodsKey(helpings)).length;
+
+/** Habits are read once a visit, so they do not yet have an amount that was given during it. */
+export function useWithAmountGiven(choice: Choice): Choice {
+  const additions = use(AdditionsContext);
+  if (choice.kind !== 'food' || !choice.isUnmeasured) return choice;
+
+  const given = additions
+    .flatMap(({ helpings }) => helpings)
+    .filter(({ foodId }) => foodId === choice.food.id)
+    .at(-1);
+  return given ? { ...offerAgain(choice.food, given), record: choice.record } : choice;
+}
 
 export function useAdditions() {
   const toast = useToast();

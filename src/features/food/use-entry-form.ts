@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Draft } from '../../core/db/draft';
 import { BARE_KCAL, isBareKcal } from '../../core/entries/bare-kcal';
 import type { FoodEntry } from '../../core/entries/food-entry';
+import { kcalOf, oneOf } from '../../core/foods/serving';
 import { FOOD_NAME_MAX_LENGTH } from '../../core/own-foods/custom-food';
 import { useMessages } from '../../i18n/language-context';
 import type { Messages } from '../../i18n/translations';
@@ -16,11 +17,11 @@ const periodAndGroupSchema = z.object({
   groupId: z.number().nullable(),
 });
 
-/** An entry of bare kcal has no food behind it, so its name and kcal are edited directly. */
-const bareKcalSchema = ({ portion, unit, quantity }: Draft<FoodEntry>, t: Messages) =>
+/** An entry of bare kcal has no food behind it, so its name and its total are edited directly. */
+const bareKcalSchema = ({ portion }: Draft<FoodEntry>, t: Messages) =>
   z
     .object({ name: requiredText(FOOD_NAME_MAX_LENGTH, t), kcal: requiredNumber(BARE_KCAL, t) })
-    .transform(({ name, kcal }) => ({ name, portion: { ...portion, kcal }, unit, quantity }));
+    .transform(({ name, kcal }) => ({ name, ...oneOf({ ...portion, kcal }) }));
 
 /** The one form behind both logging a food and editing its entry. */
 export function useEntryForm(
@@ -33,7 +34,7 @@ export function useEntryForm(
     initialValues: {
       ...entry,
       ...servingValues(entry),
-      kcal: numberText(entry.portion.kcal),
+      kcal: numberText(kcalOf(entry)),
     },
     schema: periodAndGroupSchema.and(
       isBareKcal(entry) ? bareKcalSchema(entry, t) : servingSchema(t),

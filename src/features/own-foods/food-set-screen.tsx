@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import type { ScreenProps } from '../../app/routes';
@@ -24,6 +25,7 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
   const { set, picked } = route.params;
   const t = useMessages();
   const leave = useLeave();
+  const isInFront = useIsFocused();
   const saveSet = useSaveFoodSet();
   const deleteSet = useDeleteFoodSet();
 
@@ -50,14 +52,14 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
     },
   });
 
-  const pickFood = () => navigation.navigate('PickFood', { set });
+  const pickFood = () => navigation.navigate('PickFood', { kind, editorKey: route.key });
   const append = useEffectEvent((more: readonly Helping[]) => {
     form.change({ helpings: [...form.values.helpings, ...more] });
     navigation.setParams({ picked: undefined });
   });
   useEffect(() => {
-    if (picked) append(picked);
-  }, [picked]);
+    if (picked && isInFront) append(picked);
+  }, [picked, isInFront]);
 
   // The figures follow the foods and the servings alone, even while the name is blank.
   const { helpings } = form.values;

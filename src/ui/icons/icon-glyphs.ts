@@ -42,6 +42,7 @@ export const GLYPHS = {
   move: 'calendar-arrow-up',
   next: 'chevron-right',
   online: 'globe',
+  paste: 'clipboard-paste',
   photo: 'image',
   pieChart: 'chart-pie',
   premium: 'sparkles',

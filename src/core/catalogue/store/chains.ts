@@ -1,44 +1,68 @@
 import sql, { raw } from 'sql-template-tag';
 import type { Statements } from '../../db/database';
+import { jsonRows } from '../../db/json-rows';
 import type { Food } from '../../foods/food';
-import type { Market } from '../../foods/market';
+import { TIER, type Tier } from '../../search/ranking/rank';
 import { search } from '../../search/search';
-import { shortList } from '../../search/short-list';
 import { namesIn } from '../../search/words/search-text';
 import type { Language } from '../../text/language';
 import type { Chain } from '../chain';
+import { MENU_CATEGORIES } from '../menu-category';
 import { lookUpCandidates } from './candidates';
-import { nameIn } from './food-row';
+import { foodOfRow, foodRowJson, nameIn, type FoodRow } from './food-row';
 import { foodsById } from './foods';
-import { isOnMenuOf, selectFoods } from './select-foods';
+import { hasIdIn, isOnMenuOf, selectJson } from './select-foods';
 
-type ChainRow = Chain & { names: string };
+async function selectChains(catalogue: Statements, language: Language): Promise<Chain[]> {
+  const chains = sql`
+    SELECT json_object(
+      'id', id, 'name', ${raw(nameIn('brands', language))}, 'names', names,
+      'kind', kind, 'market', market, 'foodCount', food_count
+    ) AS json
+    FROM brands WHERE has_menu ORDER BY fame NULLS LAST, food_count DESC`;
 
-const { search: searchChains } = shortList<ChainRow>(({ names }) => ({ names: namesIn(names) }));
-
-/** The chains and stores that answer a query, or all for a blank one, the user's market first. */
-export async function listChains(
-  catalogue: Statements,
-  query: string,
-  { language, home }: { language: Language; home: Market },
-): Promise<Chain[]> {
-  const chains = await catalogue.all<ChainRow>(sql`
-    SELECT id, ${raw(nameIn('brands', language))} AS name, kind, market, food_count AS foodCount, names
-    FROM brands WHERE kind != 'maker'
-    ORDER BY market != ${home}, number`);
-
-  return searchChains(chains, query);
+  const rows = await jsonRows<Omit<Chain, 'names'> & { names: string }>(catalogue, chains);
+  return rows.map((row) => ({ ...row, names: namesIn(row.names) }));
 }
 
-/** A blank query gives the whole menu: its best-known items, then the rest in the chain's order. */
+/** A catalogue never changes, and search keeps its folded text for as long as the objects last. */
+const listed = { ja: new WeakMap<Statements, Chain[]>(), en: new WeakMap<Statements, Chain[]>() };
+
+/** The best known come first. */
+export async function listChains(catalogue: Statements, language: Language): Promise<Chain[]> {
+  const chains = listed[language].get(catalogue) ?? (await selectChains(catalogue, language));
+  listed[language].set(catalogue, chains);
+  return chains;
+}
+
+/** By a food's id, that of its brand. */
+export async function chainIdsOf(catalogue: Statements, foodIds: readonly string[]) {
+  const pair = sql`json_array(foods.id, brands.id)`;
+  return new Map(await selectJson<[string, string | null]>(catalogue, pair, hasIdIn(foodIds)));
+}
+
+/** The whole menu: its best-known items, then the rest in the chain's order. */
+export async function readMenu(catalogue: Statements, { id }: Chain, language: Language) {
+  const rows = await selectJson<[category: number, tier: Tier, food: FoodRow]>(
+    catalogue,
+    sql`'[' || category || ',' || tier || ',' || ${foodRowJson(language)} || ']'`,
+    isOnMenuOf(id),
+    sql`menu_position`,
+  );
+
+  return rows.map(([category, tier, row]) => ({
+    food: foodOfRow(row, language),
+    category: MENU_CATEGORIES[category] ?? 'other',
+    isBestKnown: tier <= TIER.everyday,
+  }));
+}
+
 export async function searchMenu(
   catalogue: Statements,
   { id, market }: Chain,
   query: string,
   language: Language,
 ): Promise<Food[]> {
-  if (query === '') return selectFoods(catalogue, isOnMenuOf(id), language, sql`menu_position`);
-
   const ranked = await search(query, {
     language,
     home: market,

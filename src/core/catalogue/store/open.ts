@@ -6,7 +6,7 @@ import { createDatabase, type Database } from '../../db/database';
  * Opens the working copy if it is whole and current. The edition is stored at the very end of the
  * file, so a copy that was cut off fails here like a missing or an old one.
  */
-async function openCurrent(file: CatalogueFile): Promise<Database> {
+export async function openCurrent(file: CatalogueFile): Promise<Database> {
   const catalogue = createDatabase(await file.open());
 
   try {

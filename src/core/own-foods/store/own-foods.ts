@@ -1,11 +1,13 @@
-import type { Statements } from '../../db/database';
-import type { Food } from '../../foods/food';
-import { foodOfCustom } from '../custom-food';
-import { foodOfSet } from '../food-set';
-import { readCustomFoods } from './custom-foods';
+import type { Database, Statements } from '../../db/database';
+import { readAttachments } from '../../foods/barcode-store';
+import { customFoodId } from '../custom-food';
+import { setFoodId } from '../food-set';
+import { currentSets, ownFoodsOf, type FoodRecords } from '../own-foods';
+import { readCorrections } from './corrections';
+import { deleteCustomFood, readCustomFoods } from './custom-foods';
 import { readFavouriteIds } from './favourites';
-import { readFoodSets } from './food-sets';
-import { readOnlineFoods } from './online-foods';
+import { deleteFoodSet, readFoodSets, saveFoodSet } from './food-sets';
+import { readOnlineFoods } from './kept-foods';
 
 /** The tables that `readOwnFoods` uses. */
 export const OWN_FOOD_TABLES = [
@@ -14,31 +16,35 @@ export const OWN_FOOD_TABLES = [
   'foodSetHelpings',
   'onlineFoods',
   'favouriteFoods',
+  'foodBarcodes',
+  'foodCorrections',
 ] as const;
 
-/** A food that the user made, with the record by which it is edited. */
-const editable = <Saved>(record: Saved, food: Food, reading = '') => ({ food, reading, record });
-
-/**
- * Every food that the diary keeps, ready to be searched.
- * @param servingLabel Names one serving of a dish.
- */
-export async function readOwnFoods(db: Statements, servingLabel: string) {
-  const [customFoods, foodSets, online, favouriteIds] = await Promise.all([
-    readCustomFoods(db),
-    readFoodSets(db),
-    readOnlineFoods(db),
-    readFavouriteIds(db),
-  ]);
-  const sets = foodSets.map((set) => editable(set, foodOfSet(set, servingLabel)));
-
-  return {
-    custom: customFoods.map((each) => editable(each, foodOfCustom(each), each.reading)),
-    dishes: sets.filter(({ record }) => record.servings !== null),
-    meals: sets.filter(({ record }) => record.servings === null),
-    online,
-    favouriteIds,
-  };
+async function readRecords(db: Statements): Promise<FoodRecords> {
+  const [customFoods, foodSets, onlineFoods, favouriteIds, attachments, corrections] =
+    await Promise.all([
+      readCustomFoods(db),
+      readFoodSets(db),
+      readOnlineFoods(db),
+      readFavouriteIds(db),
+      readAttachments(db),
+      readCorrections(db),
+    ]);
+  return { customFoods, foodSets, onlineFoods, favouriteIds, attachments, corrections };
 }
 
-export type OwnFoods = Awaited<ReturnType<typeof readOwnFoods>>;
+export const readOwnFoods = async (db: Statements, servingLabel: string) =>
+  ownFoodsOf(await readRecords(db), servingLabel);
+
+/** Once a food is deleted, the meals that have it are left with their copies, so these must be its last. */
+async function settleSetsWith(db: Database, foodId: string) {
+  for (const set of currentSets(await readRecords(db))) {
+    if (set.helpings.some((helping) => helping.foodId === foodId)) await saveFoodSet(db, set);
+  }
+}
+
+export const removeCustomFood = (db: Database, id: number) =>
+  settleSetsWith(db, customFoodId({ id })).then(() => deleteCustomFood(db, id));
+
+export const removeFoodSet = (db: Database, id: number) =>
+  settleSetsWith(db, setFoodId({ id })).then(() => deleteFoodSet(db, id));

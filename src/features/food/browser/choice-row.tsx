@@ -12,7 +12,7 @@ import { Kcal } from '../../../parts/foods/kcal';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { ListRow } from '../../../ui/lists/list-row';
 import { Text } from '../../../ui/text/text';
-import { useTimesAdded } from '../use-additions';
+import { useTimesAdded, useWithAmountGiven } from '../use-additions';
 
 export interface ChoiceHandlers {
   onOpen: (choice: Choice) => void;
@@ -25,9 +25,14 @@ function detailOf(choice: Choice, t: Messages): string {
   const { food, serving, record, needsAmount } = choice;
   return joinDetails(
     food.source === 'custom' && !record && t.food.shelves.mine,
-    food.brand,
+    food.standsInFor && t.food.standIn(food.name),
+    food.gloss,
+    !food.gloss?.startsWith(food.brand ?? '') && food.brand,
     servingText(serving),
     isEstimate(food) && t.food.estimate,
+    food.correctedOn && t.food.corrected,
+    food.origin?.isDelisted && t.sections.delisted,
+    food.source === 'online' && t.lookup.mark,
     needsAmount && t.food.needsAmount,
   );
 }
@@ -47,8 +52,9 @@ function EditButton({ record }: { record: CustomFood | FoodSet }) {
 }
 
 /** A food or a meal. The row opens it, and its ＋ adds it as it is shown. */
-export function ChoiceRow({ choice, onOpen, onAdd }: ChoiceHandlers & { choice: Choice }) {
+export function ChoiceRow({ onOpen, onAdd, ...props }: ChoiceHandlers & { choice: Choice }) {
   const t = useMessages();
+  const choice = useWithAmountGiven(props.choice);
   const helpings = helpingsOf(choice);
   const addedCount = useTimesAdded(helpings);
   const name = choiceName(choice, t);

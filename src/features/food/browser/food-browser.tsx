@@ -1,5 +1,7 @@
 import { useState, type RefObject } from 'react';
 import { splitAmount } from '../../../core/amounts/typed-amount';
+import { looksLikeBarcode } from '../../../core/foods/barcode';
+import { typedFigures } from '../../../core/labels/read-label';
 import type { OfferRequest, Shelf } from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
 import { useOffers } from '../../../queries/offers';
@@ -14,6 +16,13 @@ import { ShelfChips } from './shelf-chips';
 interface FoodBrowserProps extends Pick<OfferRequest, 'dayPeriod' | 'isFoodsOnly'>, ChoiceHandlers {
   searchRef: RefObject<SearchFieldHandle | null>;
   onCreate: (name: string) => void;
+  onAttach?: (barcode: string) => void;
+}
+
+/** What a new food starts from: the words without their amount, or all of a line of figures. */
+function nameIn(query: string): string {
+  if (looksLikeBarcode(query)) return '';
+  return typedFigures(query) ? query : splitAmount(query).words;
 }
 
 /** The search field, the shelves and what they offer. */
@@ -27,7 +36,9 @@ export function FoodBrowser({
   const t = useMessages();
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<Shelf>('all');
-  const offersQuery = useOffers({ shelf, query, dayPeriod, isFoodsOnly });
+  const [found, setFound] = useState<{ query: string; ids: string[] }>();
+  const foundIds = found?.query === query ? found.ids : undefined;
+  const offersQuery = useOffers({ shelf, query, dayPeriod, isFoodsOnly, foundIds });
   useUnfinishedWork(query !== '');
 
   function browse(next: Shelf) {
@@ -39,7 +50,7 @@ export function FoodBrowser({
   }
 
   // From the field, since the list may still be answering an earlier keystroke.
-  const create = () => onCreate(splitAmount(searchRef.current?.query ?? '').words);
+  const create = () => onCreate(nameIn(searchRef.current?.query ?? ''));
 
   return (
     <>
@@ -53,7 +64,13 @@ export function FoodBrowser({
       <Column grow>
         <Loaded query={offersQuery}>
           {(offers) => (
-            <OfferList {...handlers} offers={offers} onBrowse={browse} onCreate={create} />
+            <OfferList
+              {...handlers}
+              offers={offers}
+              onBrowse={browse}
+              onCreate={create}
+              onFound={(asked, ids) => setFound({ query: asked, ids })}
+            />
           )}
         </Loaded>
       </Column>

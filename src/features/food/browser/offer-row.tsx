@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { BARE_KCAL, kcalHelping, type TypedKcal } from '../../../core/entries/bare-kcal';
+import type { LabelReading } from '../../../core/labels/read-label';
+import { NUTRIENT_KEYS, NUTRIENTS } from '../../../core/nutrients/nutrients';
 import type { Offer, Shelf } from '../../../core/offers/offer';
 import { foldWidth } from '../../../core/text/characters';
 import { formatKcal, formatNumber, joinDetails } from '../../../i18n/format';
@@ -12,6 +14,9 @@ import { ChoiceRow, type ChoiceHandlers } from './choice-row';
 
 export interface OfferHandlers extends ChoiceHandlers {
   onBrowse: (shelf: Shelf) => void;
+  onCreate: () => void;
+  /** Asks which food has the code. Left out where nothing is logged, which is what attaches one. */
+  onAttach?: (barcode: string) => void;
 }
 
 function KcalRow({ kcal, name, onAdd }: TypedKcal & Pick<OfferHandlers, 'onAdd'>) {
@@ -36,10 +41,57 @@ function KcalRow({ kcal, name, onAdd }: TypedKcal & Pick<OfferHandlers, 'onAdd'>
   );
 }
 
-export function OfferRow({ offer, onAdd, onOpen, onBrowse }: OfferHandlers & { offer: Offer }) {
+function BarcodeRow({
+  barcode,
+  onAttach,
+}: { barcode: string | null } & Pick<OfferHandlers, 'onAttach'>) {
+  const t = useMessages();
+
+  if (barcode === null || !onAttach) {
+    return (
+      <Subtext style={styles.note}>
+        {barcode === null ? t.barcode.invalid : t.barcode.noFood}
+      </Subtext>
+    );
+  }
+
+  return (
+    <ListRow
+      title={t.barcode.noFood}
+      detail={t.barcode.giveFood}
+      leading={<IconDisc icon="barcode" emphasis="soft" />}
+      onPress={() => onAttach(barcode)}
+    />
+  );
+}
+
+function FiguresRow({ reading, onCreate }: { reading: LabelReading; onCreate: () => void }) {
+  const t = useMessages();
+  const { name, kcal, figures } = reading;
+
+  const nutrients = NUTRIENT_KEYS.map(
+    (key) =>
+      figures[key] !== undefined &&
+      `${t.nutrients[key].short}\u00a0${figures[key]}\u00a0${NUTRIENTS[key].unit}`,
+  );
+
+  return (
+    <ListRow
+      title={t.food.createWithFigures}
+      detail={joinDetails(name, formatKcal(kcal ?? 0), ...nutrients)}
+      leading={<IconDisc icon="add" emphasis="primary" />}
+      onPress={onCreate}
+    />
+  );
+}
+
+export function OfferRow(props: OfferHandlers & { offer: Offer }) {
+  const { offer, onAdd, onOpen, onBrowse, onCreate, onAttach } = props;
   const t = useMessages();
 
   if (offer.kind === 'kcal') return <KcalRow {...offer} onAdd={onAdd} />;
+  if (offer.kind === 'barcode') return <BarcodeRow barcode={offer.barcode} onAttach={onAttach} />;
+  if (offer.kind === 'figures') return <FiguresRow reading={offer.reading} onCreate={onCreate} />;
   if (offer.kind !== 'chain') return <ChoiceRow choice={offer} onAdd={onAdd} onOpen={onOpen} />;
 
   const { name, market, foodCount } = offer.chain;

@@ -33,20 +33,22 @@ export const sources = defineMessages({
     origin: ({ publisher, asOf }: Origin, brand: string | null) =>
       joinDetails(
         `Source: ${englishPublishers(brand ?? 'the maker')[publisher]}`,
-        dateText(asOf, dates.en),
+        dateText(asOf, dates.en) ?? (publisher !== 'recipe' && 'undated'),
       ),
+    corrected: (day: string) => `Source: the label, as you entered it on ${day}`,
+    standIn: (name: string) => `This product is not in the list, so ${name} stands in for it.`,
     credits: [
       {
         subject: 'Everyday foods',
         text: 'Figures are cited from the Standard Tables of Food Composition in Japan, published by MEXT (日本食品標準成分表(八訂)増補2023年から引用). Portion sizes, and the recipes behind dishes marked “estimate”, were written by an AI model.',
       },
       {
-        subject: 'Chains and stores in Japan',
-        text: 'Figures were published by each company and transcribed by others. Menus change, so each food shows its date. Names belong to their owners, who have no part in this app.',
+        subject: 'Makers, stores and chains in Japan',
+        text: 'Figures were published by each company, on its product pages and in its nutrition tables, and transcribed by others. Products and menus change, so each food shows its date and can be corrected from its label. Names belong to their owners, who have no part in this app.',
       },
       {
-        subject: 'Packaged foods in Japan',
-        text: 'Contains information from Open Food Facts (openfoodfacts.org), which is made available here under the Open Database License 1.0.\nopendatacommons.org/licenses/odbl',
+        subject: 'Other packaged foods in Japan',
+        text: 'Contains information from Open Food Facts (openfoodfacts.org), which is made available here under the Open Database License 1.0. Its contributors entered the figures, and a maker’s own are used where both exist.\nopendatacommons.org/licenses/odbl',
       },
       {
         subject: 'US foods',
@@ -72,20 +74,22 @@ export const sources = defineMessages({
     origin: ({ publisher, asOf }, brand) =>
       joinDetails(
         `出典：${japanesePublishers(brand ?? 'メーカー')[publisher]}`,
-        dateText(asOf, dates.ja),
+        dateText(asOf, dates.ja) ?? (publisher !== 'recipe' && '時点不明'),
       ),
+    corrected: (day) => `出典：パッケージの表示（${day}に入力）`,
+    standIn: (name) => `この商品は未収録のため、「${name}」の数値で代用します。`,
     credits: [
       {
         subject: 'ふだんの食品',
         text: '日本食品標準成分表(八訂)増補2023年から引用（文部科学省）。分量と、「目安」と表示される料理のレシピはAIモデルが作成したものです。',
       },
       {
-        subject: '日本のチェーン店・コンビニ',
-        text: '各社の公表値を第三者が転記したものです。メニューは変わることがあるため、食品ごとに時点を表示しています。名称は各社の商標で、各社はこのアプリと関係ありません。',
+        subject: '日本のメーカー・コンビニ・チェーン店',
+        text: '各社が商品ページや栄養成分表で公表した値を、第三者が転記したものです。商品やメニューは変わることがあるため、食品ごとに時点を表示しています。お手元の成分表示に合わせて直すこともできます。名称は各社の商標で、各社はこのアプリと関係ありません。',
       },
       {
-        subject: '日本の市販品',
-        text: 'Open Food Facts（openfoodfacts.org）の情報を含みます。この情報は Open Database License 1.0 のもとで提供されています。\nopendatacommons.org/licenses/odbl',
+        subject: 'その他の日本の市販品',
+        text: 'Open Food Facts（openfoodfacts.org）の情報を含みます。この情報は Open Database License 1.0 のもとで提供されています。数値は有志が入力したもので、メーカーの公表値がある場合はそちらを優先しています。\nopendatacommons.org/licenses/odbl',
       },
       {
         subject: 'アメリカの食品',
