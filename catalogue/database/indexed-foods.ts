@@ -11,7 +11,7 @@ import {
   FOODS_WITH_BRANDS,
   type FoodRow,
 } from '../../src/core/catalogue/store/food-row';
-import type { Food } from '../../src/core/foods/food';
+import type { Food, Shop } from '../../src/core/foods/food';
 import { createIndexer } from '../../src/core/search/full-text';
 import type { Candidate } from '../../src/core/search/ranking/rank';
 import type { Language } from '../../src/core/text/language';
@@ -26,6 +26,7 @@ export interface IndexedFood {
   candidate: Candidate<string>;
   food: Record<Language, Food>;
   barcodes: string[];
+  shop: Shop | null;
 }
 
 type Row = [
@@ -34,11 +35,13 @@ type Row = [
   ja: FoodRow,
   en: FoodRow,
   barcodes: string[] | null,
+  shop: Shop | null,
 ];
 
 const EVERY_FOOD = sql`
   SELECT json_array(
-    standing, ${CANDIDATE_JSON}, json(${foodRowJson('ja')}), json(${foodRowJson('en')}), json(codes)
+    standing, ${CANDIDATE_JSON}, json(${foodRowJson('ja')}), json(${foodRowJson('en')}), json(codes),
+    json(iif(brand IS NULL, NULL, json_object('id', brands.id, 'kind', brands.kind, 'market', brands.market)))
   )
   FROM ${FOODS_WITH_BRANDS}
   LEFT JOIN (
@@ -53,7 +56,7 @@ export function* indexedFoods(sqlite3: Sqlite3Static, bytes: Uint8Array): Genera
   try {
     const rows = db.prepare(EVERY_FOOD.sql);
     while (rows.step()) {
-      const [standing, candidateRow, ja, en, barcodes] = rows.getJSON(0) as Row;
+      const [standing, candidateRow, ja, en, barcodes, shop] = rows.getJSON(0) as Row;
       const candidate = candidateOfRow(candidateRow);
       yield {
         standing,
@@ -61,6 +64,7 @@ export function* indexedFoods(sqlite3: Sqlite3Static, bytes: Uint8Array): Genera
         candidate,
         food: { ja: foodOfRow(ja, 'ja'), en: foodOfRow(en, 'en') },
         barcodes: barcodes ?? [],
+        shop,
       };
     }
   } finally {

@@ -1,32 +1,52 @@
 import type { Pool, PoolClient } from 'pg';
 import sql, { raw } from 'sql-template-tag';
-import { savedDatabase } from '../../catalogue/build/output';
+import { savedCompleteDatabase } from '../../catalogue/build/output';
 import { indexedFoods, type IndexedFood } from '../../catalogue/database/indexed-foods';
 import { messageOf } from '../../src/core/failures/failure';
+import type { Listing } from '../../src/core/foods/food';
 import { recordOfFood } from '../../src/core/foods/lookup-record';
+import { namesIn } from '../../src/core/search/words/search-text';
 import { invertedIndex } from './terms';
 
+const TABLES = ['foods', 'food_terms', 'food_barcodes'] as const;
 const ROWS_PER_INSERT = 5000;
 
 async function readFoods(dir: string): Promise<IndexedFood[]> {
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
 
   try {
-    return [...indexedFoods(await loadSqlite(), savedDatabase(dir))];
+    return [...indexedFoods(await loadSqlite(), savedCompleteDatabase(dir))];
   } catch (cause) {
     throw new Error(`Cannot read a catalogue in ${dir}. ${messageOf(cause)}`, { cause });
   }
 }
 
-const foodRow = ({ standing, candidate, food }: IndexedFood) => ({
-  standing,
-  id: candidate.item,
-  candidate: JSON.stringify(candidate),
-  record_ja: JSON.stringify(recordOfFood(food.ja)),
-  record_en: JSON.stringify(recordOfFood(food.en)),
-});
+function foodRow({ standing, candidate, food, shop, barcodes }: IndexedFood) {
+  const listing: Listing = {
+    names: [...namesIn(candidate.names), ...namesIn(candidate.spellings)],
+    brandNames: namesIn(candidate.brand),
+    shop,
+    barcodes,
+  };
 
-async function replaceRows(client: PoolClient, name: 'foods' | 'food_terms', rows: object[]) {
+  return {
+    standing,
+    id: candidate.item,
+    candidate: JSON.stringify(candidate),
+    record_ja: JSON.stringify(recordOfFood({ ...food.ja, listing })),
+    record_en: JSON.stringify(recordOfFood({ ...food.en, listing })),
+  };
+}
+
+/** A code that several foods have means the first of them, as it does on a phone. */
+function barcodeRows(foods: readonly IndexedFood[]) {
+  const rows = foods.flatMap(({ barcodes, standing }) =>
+    barcodes.map((code) => ({ code, standing })),
+  );
+  return [...new Map(rows.reverse().map((row) => [row.code, row])).values()];
+}
+
+async function replaceRows(client: PoolClient, name: (typeof TABLES)[number], rows: object[]) {
   const table = raw(name);
   await client.query(sql`DELETE FROM ${table}`);
 
@@ -51,8 +71,9 @@ export async function loadCatalogue(pool: Pool, dir: string): Promise<number> {
     await client.query('BEGIN; LOCK foods IN EXCLUSIVE MODE');
     await replaceRows(client, 'foods', foods.map(foodRow));
     await replaceRows(client, 'food_terms', invertedIndex(foods));
-    await client.query('ANALYZE foods, food_terms; COMMIT');
-    await client.query('VACUUM foods, food_terms');
+    await replaceRows(client, 'food_barcodes', barcodeRows(foods));
+    await client.query(`ANALYZE ${TABLES.join()}; COMMIT`);
+    await client.query(`VACUUM ${TABLES.join()}`);
     return foods.length;
   } finally {
     // Closing the connection rolls back whatever it has not committed.
