@@ -37,6 +37,11 @@ export function launch([name, ...args]: [string, ...string[]], env: Environment)
     },
   );
 
+  // An uncaught error skips every `finally`, and the child would outlive its parent.
+  const kill = () => child.kill();
+  process.once('exit', kill);
+  child.once('close', () => process.off('exit', kill));
+
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text: string) => (output += text));
