@@ -27,7 +27,6 @@ function useCatalogueQueries() {
     queryKey: ['connection', 'catalogue'],
     queryFn: async ({ client }) => (await client.query(lastCopy)) ?? replaceCopy(),
     gcTime: Infinity,
-    retryOnMount: false,
   });
   return { lastCopy, catalogue };
 }
@@ -36,7 +35,8 @@ function useCatalogueQueries() {
 export const usePrepareCatalogue = () => usePrefetchQuery(useCatalogueQueries().catalogue);
 
 /** Whether the catalogue is still being copied, or why that failed. */
-export const useCatalogueState = () => useQuery(useCatalogueQueries().catalogue);
+export const useCatalogueState = () =>
+  useQuery({ ...useCatalogueQueries().catalogue, retryOnMount: false });
 
 /** Gives a way to await the catalogue, which tries again if it could not be opened before. */
 export function useGetCatalogue() {
@@ -46,7 +46,10 @@ export function useGetCatalogue() {
   return () => queryClient.query(catalogue);
 }
 
-/** For work that can do without the catalogue: it waits for the opening, but never for a copy. */
+/**
+ * For a screen that can do without the catalogue: it waits for the opening, but never for a copy.
+ * Each such screen tries a failed copy again.
+ */
 export function useCatalogueAtHand() {
   const queryClient = useQueryClient();
   const { lastCopy, catalogue } = useCatalogueQueries();

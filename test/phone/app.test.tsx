@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { device } from '../support/op-sqlite';
-import { find, findText, launch, onboard, openTab, setAppState, tap, type } from './phone';
+import { find, findText, install, launch, onboard, openTab, setAppState, tap, type } from './phone';
 
 test('a new user logs a day, and finds it on the calendar after a restart', async () => {
   launch();
@@ -83,6 +83,35 @@ test('a catalogue that could not be copied at launch is copied when it is needed
   await tap('Add food');
 
   expect(await find('button', /^Rice, /)).toBeOnTheScreen();
+});
+
+test('while the catalogue cannot be copied, own foods are offered beside the reason', async () => {
+  install(3);
+  device.isFull = true;
+  launch();
+  await tap('Add food');
+
+  expect(await findText('The food list could not be prepared')).toBeOnTheScreen();
+  expect(await find('button', 'Add Stew')).toBeOnTheScreen();
+
+  device.isFull = false;
+  await tap('Try again');
+  expect(await find('button', 'Add Rice')).toBeOnTheScreen();
+});
+
+test('bare kcal that have a quantity are edited as their total', async () => {
+  install(
+    3,
+    `UPDATE foodEntries SET foodId = 'kcal', kcal = 250, quantity = 2 WHERE name = 'Stew'`,
+  );
+  launch();
+  await openTab('Log');
+  await tap(/^Stew, /);
+  await screen.findByDisplayValue('500');
+  await type('Calories', '300');
+  await tap('Save');
+
+  expect(await find('button', /^Stew, .*300 kcal/)).toBeOnTheScreen();
 });
 
 test('the Log tab moves on when the app returns on a later day', async () => {

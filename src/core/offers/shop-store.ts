@@ -65,13 +65,13 @@ const sectionOf = (chains: readonly Chain[], title?: OfferSection['title']): Off
 
 export async function shopSections({ pantry, query }: Browsing): Promise<OfferSection[]> {
   const chains = await allChains(pantry);
-  if (query !== '') return [sectionOf(searchChains(chains, query))];
+  const local = chains.filter(({ market }) => market === pantry.home);
+  const abroad = chains.filter(({ market }) => market !== pantry.home);
+  if (query !== '') return [sectionOf(searchChains([...local, ...abroad], query))];
 
   const own = (await ownChainIds(pantry))
     .flatMap((id) => chains.find((chain) => chain.id === id) ?? [])
     .slice(0, MAX_OWN_SHOPS);
-  const local = chains.filter(({ market }) => market === pantry.home);
-  const abroad = chains.filter(({ market }) => market !== pantry.home);
   const known = local.filter((chain) => chain.kind !== 'maker' && !own.includes(chain));
   const ofKind = (kind: Chain['kind']) => local.filter((chain) => chain.kind === kind);
 

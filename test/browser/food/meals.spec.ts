@@ -59,10 +59,13 @@ test('a dish is built from ingredients, logged by the serving, and deleted', asy
   await app.tap('Save');
   await expect(app.text('Add at least one ingredient')).toBeVisible();
 
-  for (const name of ['Rice', 'Natto', 'Egg']) {
-    await app.tap('Add an ingredient');
-    await app.addFound(`${name} 200g`, name);
-  }
+  await app.tap('Add an ingredient');
+  for (const name of ['Rice', 'Natto', 'Banana']) await app.addFound(`${name} 200g`, name);
+  await app.tap('Undo');
+  await app.tap('Done');
+  await app.tap('Add an ingredient');
+  await app.addFound('Egg 200g', 'Egg');
+  await app.tap('Back');
   await app.tap('Remove Natto');
   await expect(app.figure('One serving')).toContainText('149 kcal');
   await app.save();

@@ -60,6 +60,39 @@ test('a brand sheet that the operator adds reaches an older phone', async ({
   await expect(app.card('Breakfast')).toContainText(/ぴよぴよ丼.*640/);
 });
 
+test('the offer is on the screen above a long list, which an exact match then leads', async ({
+  app,
+}) => {
+  await app.page.route(LOOKUP, (route) => route.fulfill({ json: [SALAD] }));
+  await openWithBackend(app);
+  await searchFor(app, 'salad');
+  await expect(app.button('Search online')).toBeInViewport();
+
+  await app.search(SALAD.name);
+  await app.tap('Search online');
+  await expect(app.button(/kcal$/).first()).toContainText(SALAD.name);
+});
+
+test('an unknown barcode is looked up, and is then known offline', async ({ app, context }) => {
+  const listing = { names: [], brandNames: [], shop: null, barcodes: ['4901234567894'] };
+  await app.page.route(LOOKUP, (route) => route.fulfill({ json: [{ ...SALAD, listing }] }));
+  await openWithBackend(app);
+  await searchFor(app, '4901234567900');
+  await app.tap('No food has this barcode yet');
+  await expect(app.text('Everyday foods')).toBeVisible();
+  await app.tap('Search online');
+  await expect(app.text('This barcode was not found online either')).toBeVisible();
+
+  await app.scan('4901234567894');
+  await app.tap('Search online');
+  await expect(app.find('dialog', SALAD.name)).toBeVisible();
+  await app.tap('Close');
+
+  await context.setOffline(true);
+  await app.scan('4901234567894');
+  await expect(app.find('dialog', SALAD.name)).toBeVisible();
+});
+
 test('the lookup is offered only while the phone is online', async ({ app, context }) => {
   await searchWithBackend(app, (route) => route.fulfill({ json: [SALAD] }));
   await expect(app.button('Search online')).toBeVisible();
@@ -114,5 +147,6 @@ test('the ten minutes outlast a restart, but not a clock that is set far back', 
     await expect(app.button('ぴよぴよ')).toBeVisible();
     await expect(app.text('Everyday foods')).toBeHidden();
     await expect(app.button('Search online')).toBeVisible({ visible });
+    await expect(app.text('back within ten minutes')).toBeVisible({ visible: !visible });
   }
 });

@@ -55,7 +55,7 @@ test('bare kcal take a name, and can be corrected', async ({ app }) => {
 
 test('a chain’s food is browsed, shows its source, and is kept as a favourite', async ({ app }) => {
   await app.tap('Add food');
-  await app.choose('Chains');
+  await app.choose('Shops');
   await app.search('マック');
   await app.tap(/^McDonald.s.*Japan/);
   await app.tap(/^Big Mac, McDonald/);
@@ -63,7 +63,7 @@ test('a chain’s food is browsed, shows its source, and is kept as a favourite'
 
   await app.find('switch', 'Favourite').tap();
   await app.tap('Close');
-  await app.tap('Chains');
+  await app.tap('Shops');
   await app.choose('Favourites');
   await expect(app.button(/kcal$/)).toHaveText([/^Big Mac/]);
 });
@@ -89,4 +89,10 @@ test('an unknown barcode is given a new food, and later another', async ({ app }
 
   await app.scan('49123456');
   await expect(app.find('dialog', 'Rice')).toBeVisible();
+
+  await app.tap('Close');
+  await app.tap('Undo');
+  await app.search('49123456');
+  await app.tap('Jelly');
+  await expect(app.button('Not this food?')).toBeVisible();
 });

@@ -45,6 +45,10 @@ test('the user’s own shops lead, then the best known, and makers are listed to
   ]);
 });
 
+test('a shop is found by its nickname', async () => {
+  expect(await user.rows('ｿﾗｾﾞ', 'chains')).toEqual(['ソラゼリヤ']);
+});
+
 test('a long menu is divided, and a short one is not', async () => {
   const sizes = async (name) => (await menu(name)).map(([title, rows]) => [title, rows.length]);
   await user.log(await user.first('ほしマート サラダ'));
