@@ -9,10 +9,12 @@ import { useDayName } from '../../parts/days/use-day-name';
 import { useDeleteBodyEntry } from '../../queries/body';
 import { useToday } from '../../queries/device/clock';
 import { useDieter } from '../../queries/setup';
+import { Chip } from '../../ui/controls/chip';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { DateField } from '../../ui/forms/picker-fields';
 import { useLeave } from '../../ui/forms/use-leave';
 import { Card } from '../../ui/layout/card';
+import { Row } from '../../ui/layout/layout';
 import { Subtext } from '../../ui/text/text';
 import { BmiCard } from './bmi-card';
 import { useWeighInForm } from './use-weigh-in-form';
@@ -23,8 +25,14 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   const leave = useLeave();
   const { profile } = useDieter();
   const deleteEntry = useDeleteBodyEntry();
-  const { form, inputs, existing, weightKg, date, pickDate, slot, pickSlot } = useWeighInForm(
-    route.params,
+  const { form, inputs, existing, weightKg, date, pickDate, slot, pickSlot, keepBoth } =
+    useWeighInForm(route.params);
+
+  const replacement = form.replaced && (
+    <Row wrap justify="center" gap="xs">
+      <Subtext centered>{t.body.replaces(form.replaced)}</Subtext>
+      {keepBoth && <Chip label={t.body.keepBoth} onPress={keepBoth} />}
+    </Row>
   );
 
   return (
@@ -33,7 +41,7 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
       subtitle={useDayName(date)}
       form={form}
       submitLabel={t.common.log}
-      summary={form.replaced && <Subtext centered>{t.body.replaces(form.replaced)}</Subtext>}
+      summary={replacement}
       deletion={
         existing && {
           run: async () => leave.deleted(t.body.weighIn, await deleteEntry(existing.id)),

@@ -75,8 +75,25 @@ export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params
     },
   });
 
+  /** Of two weigh-ins in one slot, the earlier counts as the morning's. */
+  async function keepBoth() {
+    if (existing?.slot === 'evening')
+      await saveEntry({ ...existing, slot: 'morning' }).catch(toast.failed);
+    pickSlot('evening');
+  }
+
   // The BMI follows the weight alone, even while the body fat is half typed.
   const { data: weightKg } = weightSchema.safeParse(form.field('weightKg').value);
 
-  return { form, inputs, existing, weightKg, date, pickDate, slot, pickSlot };
+  return {
+    form,
+    inputs,
+    existing,
+    weightKg,
+    date,
+    pickDate,
+    slot,
+    pickSlot,
+    keepBoth: logged.length === 1 ? keepBoth : null,
+  };
 }

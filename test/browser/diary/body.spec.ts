@@ -32,6 +32,23 @@ test('an evening weight stands beside the morning’s, and the next morning tell
 });
 
 for (const opener of ['Log weight', 'Weight 60.0 kg']) {
+  test(`from "${opener}", a form left open overnight saves today’s weight`, async ({ app }) => {
+    await app.page.clock.install();
+    await app.startLogging();
+    await app.logWeight('60');
+    await app.tap(opener);
+    await expect(app.field('Weight')).toBeVisible();
+
+    await app.page.clock.fastForward('23:00:00');
+    await expect(app.button('Date, Jan 8, 2027')).toBeVisible();
+    await app.type('Weight', '59.7');
+    await app.save();
+
+    await app.tab('Calendar');
+    await expect(app.cell('2027-01-07')).toContainText('60.0kg');
+    await expect(app.cell('2027-01-08')).toContainText('59.7kg');
+  });
+
   test(`from "${opener}", another figure for yesterday makes a second weigh-in`, async ({
     app,
   }) => {
@@ -73,6 +90,20 @@ test('a correction says what it replaces, asks nothing, and can be undone', asyn
   await app.tap('Undo');
   await expect(app.button('Weight 95.0 kg')).toBeVisible();
 });
+
+for (const time of ['08:30', '20:00']) {
+  test(`a second weigh-in at ${time} can be kept beside the first`, async ({ app }) => {
+    await app.startLogging(`2027-01-07T${time}`);
+    await app.logWeight('60');
+    await app.tap('Log weight');
+    await app.type('Weight', '60.8');
+    await app.tap('Keep both');
+    await expect(app.text('Replaces')).toBeHidden();
+    await app.save();
+
+    await expect(app.button('Evening weight 60.8 kg, Since morning +0.8 kg')).toBeVisible();
+  });
+}
 
 test('8000歩 in Add Exercise leads to the steps, which add no kcal', async ({ app }) => {
   await expect(app.card('Body measures')).toBeHidden();

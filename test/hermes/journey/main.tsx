@@ -8,6 +8,7 @@ import { App } from '../../../src/app/app';
 import { errorText } from '../engine/error-text';
 import { createServices } from './services';
 import { backUpAndRestore } from './steps/backup';
+import { followBody } from './steps/body';
 import { drawGraphs } from './steps/graphs';
 import { importShiftJis } from './steps/import';
 import { switchToJapanese } from './steps/japanese';
@@ -24,6 +25,7 @@ const STEPS = [
   searchPast,
   importShiftJis,
   drawGraphs,
+  followBody,
   backUpAndRestore,
   switchToJapanese,
 ];

@@ -20,6 +20,7 @@ export const body = defineMessages({
     replaceTitle: (old: string, next: string) => `Replace ${old} with ${next}?`,
     replaceBody: 'That day already has a figure.',
     replace: 'Replace',
+    keepBoth: 'Keep both',
     wholeIn: (unit: string) => `Enter a whole number for ${unit}`,
     under: (limit: number, unit: string) => `Enter less than ${limit} for ${unit}`,
     units: {
@@ -60,6 +61,7 @@ export const body = defineMessages({
     replaceTitle: (old, next) => `${old} を ${next} に上書きしますか？`,
     replaceBody: 'その日には、すでに記録があります。',
     replace: '上書きする',
+    keepBoth: '両方残す',
     wholeIn: (unit) => `${unit} は整数で入力してください`,
     under: (limit, unit) => `${unit} は${limit}未満で入力してください`,
     units: {
