@@ -11,7 +11,7 @@ import { useMessages } from '../../i18n/language-context';
 import { measureName } from '../../i18n/measure-text';
 import { useUnits } from '../../i18n/units-context';
 import { useAddOwnMeasure, useDeleteOwnMeasure, useSaveMeasure } from '../../queries/measures';
-import { useSetup } from '../../queries/setup';
+import { useSaveSettings, useSetup } from '../../queries/setup';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { optionalText, uniqueName } from '../../ui/forms/schemas';
 import { TextField } from '../../ui/forms/text-field';
@@ -31,12 +31,14 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>) {
   const leave = useLeave();
   // The screen behind is the measure's graph, which goes with it.
   const leaveItsPages = useLeave(() => navigation.popToTop());
+  const { measures, settings } = useSetup();
+  const saveSettings = useSaveSettings();
   const saveMeasure = useSaveMeasure();
   const addMeasure = useAddOwnMeasure();
   const deleteMeasure = useDeleteOwnMeasure();
 
   const name = measureName(measure, t);
-  const others = useSetup().measures.filter(({ id }) => isOwn && id !== measure.id);
+  const others = measures.filter(({ id }) => isOwn && id !== measure.id);
   const input = readingInput(measure, goalOf(measure), useUnits(), t);
 
   const names = z.object({
@@ -60,7 +62,13 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>) {
 
   const deletion = {
     question: { title: t.measures.deleteTitle(name), body: t.measures.deleteBody },
-    run: () => deleteMeasure(measure.id).then(() => leaveItsPages.deleted(name)),
+    async run() {
+      // The next measure that is made may be given the same id.
+      if (settings.calendarMeasureId === measure.id)
+        await saveSettings({ calendarMeasureId: null });
+      await deleteMeasure(measure.id);
+      leaveItsPages.deleted(name);
+    },
   };
 
   return (

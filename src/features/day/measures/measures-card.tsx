@@ -100,7 +100,8 @@ export function MeasuresCard({ log: { date, measures: entries } }: { log: DayLog
   const { measures, settings } = useSetup();
 
   const followed = measures.filter(({ isOn }) => isOn);
-  if (date > today || (followed.length === 0 && !settings.followsCycle)) return null;
+  if (followed.length === 0 && !settings.followsCycle) return null;
+  if (date > today && entries.length === 0) return null;
 
   const tiles = followed
     .filter(({ tapAmount }) => !tapAmount)
