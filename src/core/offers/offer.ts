@@ -9,7 +9,7 @@ import { lacksServing, type Food } from '../foods/food';
 import { servingAgain, usualServing, type Serving } from '../foods/serving';
 import type { LabelReading } from '../labels/read-label';
 import type { CustomFood } from '../own-foods/custom-food';
-import type { FoodSet } from '../own-foods/food-set';
+import { timesOver, type FoodSet } from '../own-foods/food-set';
 import type { DayPeriod } from '../periods/mealtime';
 
 export const SHELVES = ['all', 'favourites', 'chains', 'mine'] as const;
@@ -47,6 +47,8 @@ export interface MealOffer {
   kind: 'meal';
   helpings: readonly Helping[];
   record?: FoodSet;
+  /** How many times over it is meant. `null` if the typed amount is none that a meal can take. */
+  times?: number | null;
 }
 
 export type Choice = FoodOffer | MealOffer;
@@ -106,7 +108,7 @@ export const mealOffer = ({ record }: { record: FoodSet }): MealOffer => ({
 });
 
 export const helpingsOf = (offer: Choice) =>
-  offer.kind === 'meal' ? offer.helpings : [helpingOf(offer.food, offer.serving)];
+  offer.kind === 'meal' ? timesOver(offer.helpings, offer.times ?? 1) : [helpingOf(offer.food, offer.serving)];
 
 /** Keeps the offers that were asked for, and each food only where it first appears. */
 export function sift(

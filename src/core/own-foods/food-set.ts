@@ -1,11 +1,13 @@
 import { intakeKcalOf, type Helping } from '../entries/food-entry';
 import { amountIn, totalNutrient } from '../entries/nutrient-total';
 import { OWN_PORTION_ID, userFood, type Portion } from '../foods/food';
+import { QUANTITY } from '../foods/serving';
 import { roundTo, type NumberRange } from '../numbers/numbers';
 import { isKnownForDish, knownFigures, type NutrientKey } from '../nutrients/nutrients';
 
 export const DISH_SERVINGS: NumberRange = { min: 1, max: 50, decimals: 1 };
 export const DISH_GRAMS: NumberRange = { min: 10, max: 20_000, decimals: 1 };
+export const MEAL_TIMES: NumberRange = { min: 0.1, max: 10, decimals: 3 };
 
 /** Foods kept under one name. A meal logs each of them; a dish logs a share of their sum. */
 export interface FoodSet {
@@ -33,6 +35,13 @@ function amountInDish(helpings: readonly Helping[], key: NutrientKey): number | 
 
   return amount * ALCOHOL_KCAL_PER_G < intakeKcalOf(helpings) * MIXED_DRINK_SHARE ? 0 : amount;
 }
+
+/** A meal's foods, in half or twice their amounts. */
+export const timesOver = (helpings: readonly Helping[], times: number) =>
+  helpings.map((helping) => {
+    const quantity = helping.quantity * times;
+    return { ...helping, quantity: roundTo(quantity, QUANTITY[helping.unit].decimals) || quantity };
+  });
 
 /** One serving of a dish, or all of a meal. */
 export function portionOfSet(set: Omit<FoodSet, 'id' | 'name'>, label: string): Portion {
