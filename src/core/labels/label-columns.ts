@@ -48,7 +48,8 @@ function withNamesFirst(tokens: readonly Token[]): readonly Token[] {
 type Cell = [column: number, subject: Subject, figure: FigureToken];
 
 /** Gives each figure of a run its name. The names that are left over wait for the next run. */
-function pairUp(allNames: readonly NameToken[], all: readonly FigureToken[]) {
+function pairUp(waiting: readonly NameToken[], given: readonly NameToken[], all: readonly FigureToken[]) {
+  const allNames = [...waiting, ...given];
   const energies = all.filter(isEnergy);
   const figures = all.filter((figure) => !isEnergy(figure));
   const others = allNames.filter(({ subject }) => energies.length === 0 || subject !== 'kcal');
@@ -56,7 +57,7 @@ function pairUp(allNames: readonly NameToken[], all: readonly FigureToken[]) {
   // Of too many names, the first are from the ingredients or a slogan. A table begins at its energy.
   const energyAt = allNames.map(({ subject }) => subject).lastIndexOf('kcal');
   const start = energies.length > 0 ? energyAt + 1 : allNames.length - figures.length;
-  const names = others.length > figures.length ? allNames.slice(start) : others;
+  const names = others.length > figures.length && waiting.length === 0 ? allNames.slice(start) : others;
 
   // Two energies side by side show that the table was copied row by row.
   const isByRows = energies.length > 1 && all.slice(0, energies.length).every(isEnergy);
@@ -72,7 +73,7 @@ function pairUp(allNames: readonly NameToken[], all: readonly FigureToken[]) {
 
   return {
     cells: [...energies.map((figure, column): Cell => [column, 'kcal', figure]), ...cells],
-    waiting: names.slice(figures.length),
+    waiting: energyAt >= 0 || waiting.length > 0 ? names.slice(figures.length) : [],
   };
 }
 
@@ -82,6 +83,7 @@ export function columnsOf(tokens: readonly Token[]): LabelColumn[] {
 
   let table: LabelColumn[] = [{ figures: new Map() }];
   let waiting: readonly NameToken[] = [];
+  let lastNames: readonly NameToken[] = [];
   const columns = [...table];
 
   for (const { bases, names, figures } of runsOf(withNamesFirst(tokens))) {
@@ -89,7 +91,10 @@ export function columnsOf(tokens: readonly Token[]): LabelColumn[] {
       table = bases.map((basis) => ({ basis, figures: new Map() }));
       columns.push(...table);
     }
-    const paired = pairUp([...waiting, ...names], figures.filter(isWanted));
+    // A second column has a basis of its own, and the names of the first.
+    if (names.length > 0 || bases.length === 0) lastNames = names;
+
+    const paired = pairUp(waiting, lastNames, figures.filter(isWanted));
     waiting = paired.waiting;
 
     for (const [column, subject, figure] of paired.cells) {

@@ -74,7 +74,6 @@ export function readLabel(text: string): LabelReading | null {
 
   const kcal = amountIn('kcal', best.figures.get('kcal'));
   const figures = knownFigures((key) => amountIn(NUTRIENTS[key].unit, best.figures.get(key)));
-  if (kcal === null && Object.keys(figures).length === 0) return null;
 
   const workings: LabelReading['workings'] = [];
   if ([...best.figures].some(([subject, { isRange }]) => isRange && subject !== 'other')) {
@@ -90,6 +89,7 @@ export function readLabel(text: string): LabelReading | null {
     figures.carbG = roundTo(netCarbG + fibreG, 3);
     workings.push('carbParts');
   }
+  if (kcal === null && Object.keys(figures).length === 0) return null;
 
   // A basis may also stand under its table.
   const wording =
