@@ -17,6 +17,7 @@ const untranspiled = [
   'p-limit',
   'yocto-queue',
   'sql-template-tag',
+  'yaml/browser',
 ];
 
 const shared = {

@@ -71,6 +71,7 @@ describe.each(['ja', 'en'])('in %s, the server and a phone give the same list', 
       bundled.map((food) => ({
         ...food,
         source: 'online',
+        listing: expect.any(Object),
         // The API sends no portion ids, so the app makes them from the labels that it gets.
         portions: food.portions.map((portion) => ({ ...portion, id: portion.label })),
       })),

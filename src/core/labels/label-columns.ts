@@ -48,7 +48,11 @@ function withNamesFirst(tokens: readonly Token[]): readonly Token[] {
 type Cell = [column: number, subject: Subject, figure: FigureToken];
 
 /** Gives each figure of a run its name. The names that are left over wait for the next run. */
-function pairUp(waiting: readonly NameToken[], given: readonly NameToken[], all: readonly FigureToken[]) {
+function pairUp(
+  waiting: readonly NameToken[],
+  given: readonly NameToken[],
+  all: readonly FigureToken[],
+) {
   const allNames = [...waiting, ...given];
   const energies = all.filter(isEnergy);
   const figures = all.filter((figure) => !isEnergy(figure));
@@ -57,7 +61,8 @@ function pairUp(waiting: readonly NameToken[], given: readonly NameToken[], all:
   // Of too many names, the first are from the ingredients or a slogan. A table begins at its energy.
   const energyAt = allNames.map(({ subject }) => subject).lastIndexOf('kcal');
   const start = energies.length > 0 ? energyAt + 1 : allNames.length - figures.length;
-  const names = others.length > figures.length && waiting.length === 0 ? allNames.slice(start) : others;
+  const names =
+    others.length > figures.length && waiting.length === 0 ? allNames.slice(start) : others;
 
   // Two energies side by side show that the table was copied row by row.
   const isByRows = energies.length > 1 && all.slice(0, energies.length).every(isEnergy);

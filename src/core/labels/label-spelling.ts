@@ -15,7 +15,10 @@ const RESPELLINGS: readonly [read: RegExp, meant: string][] = [
   [/p\/?f\/?c[ :=]*([\d.]+)g?[ /:,-]+([\d.]+)g?[ /:,-]+([\d.]+)/g, 'p$1 f$2 c$3'],
   [/2,?000 calories?\s(?:a day|diet)|calories per gram[^]*/g, ' '],
   [/\d[\d.]* servings? per \w+|servings? per \w+[ :]*(?:about )?[\d.]*/g, ' '],
-  [/% ?(?:daily value|dv\*)|amount ?(?:per |\/ ?)serving|incl(?:udes|\.) ?[\d.]+ ?g\s+added sugars/g, ' '],
+  [
+    /% ?(?:daily value|dv\*)|amount ?(?:per |\/ ?)serving|incl(?:udes|\.) ?[\d.]+ ?g\s+added sugars/g,
+    ' ',
+  ],
   // In "200 calories" the word is a unit, and in "fat 8 calories 200" a name.
   [
     /(?<=\d)\s?(?:calories|cals?|カロリー)(?![a-z]| from|[\s:]*\d[\d.,]*(?![\d.,]| ?[gpfc]\b))/g,

@@ -108,7 +108,9 @@ export const mealOffer = ({ record }: { record: FoodSet }): MealOffer => ({
 });
 
 export const helpingsOf = (offer: Choice) =>
-  offer.kind === 'meal' ? timesOver(offer.helpings, offer.times ?? 1) : [helpingOf(offer.food, offer.serving)];
+  offer.kind === 'meal'
+    ? timesOver(offer.helpings, offer.times ?? 1)
+    : [helpingOf(offer.food, offer.serving)];
 
 /** Keeps the offers that were asked for, and each food only where it first appears. */
 export function sift(

@@ -137,7 +137,7 @@ test('foods that are eaten rise from anywhere, the most eaten highest, up to an 
 
 describe("the user's own foods", () => {
   const withOwn = (name) => ({
-    ownFoods: [{ food: { id: 'own', name, brand: null }, reading: '' }],
+    ownFoods: [{ food: { id: 'own', source: 'custom', name, brand: null }, reading: '' }],
   });
 
   test('lead on a tie, and follow an exact match', async () => {
