@@ -1,5 +1,5 @@
 import type { MenuCategory } from '../src/core/catalogue/menu-category';
-import type { Origin } from '../src/core/foods/food';
+import type { DishPart, Origin } from '../src/core/foods/food';
 import type { Market } from '../src/core/foods/market';
 import { roundTo } from '../src/core/numbers/numbers';
 import { knownFigures, NUTRIENTS, type Nutrients } from '../src/core/nutrients/nutrients';
@@ -39,7 +39,7 @@ export interface CatalogueFood {
   spellings: string[];
   /** Words that should find the food although they do not name it. */
   keywords: string[];
-  /** Packaged products that it stands in for. Only the own list has them. */
+  /** Packaged products that it stands in for. */
   products?: string[];
   /** Where it is sold or eaten. */
   market: Market;
@@ -51,6 +51,9 @@ export interface CatalogueFood {
   origin: Origin;
   /** The usual portion comes first. */
   portions: CataloguePortion[];
+  /** As a `Food` has them. Only the own list does. */
+  parts?: Partial<Record<DishPart, CataloguePortion>>;
+  isRaw?: true;
 }
 
 export const brandKey = (brand: CatalogueBrand | null) =>

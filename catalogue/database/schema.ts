@@ -32,6 +32,7 @@ export const SCHEMA = `
     as_of TEXT,
     is_delisted INTEGER NOT NULL,
     portions TEXT NOT NULL, -- a JSON array of PackedPortion, the usual one first
+    traits TEXT, -- PackedTraits, as JSON
     -- Folded, for ranking
     names TEXT NOT NULL,
     spellings TEXT NOT NULL,

@@ -1,7 +1,7 @@
 import type { SqlValue } from '@sqlite.org/sqlite-wasm';
-import { dropRightWhile, isNull, uniq } from 'es-toolkit';
+import { dropRightWhile, isNull, mapValues, uniq } from 'es-toolkit';
 import { MENU_CATEGORIES } from '../../src/core/catalogue/menu-category';
-import type { PackedPortion } from '../../src/core/catalogue/store/food-row';
+import type { PackedPortion, PackedTraits } from '../../src/core/catalogue/store/food-row';
 import { NUTRIENT_KEYS } from '../../src/core/nutrients/nutrients';
 import { createIndexer } from '../../src/core/search/full-text';
 import { TIER } from '../../src/core/search/ranking/rank';
@@ -34,6 +34,14 @@ function packPortion(portion: CataloguePortion): PackedPortion {
     isNull,
   );
   return [label.ja ?? null, labelEn ?? null, grams, kcal, ...figures];
+}
+
+function packTraits({ isRaw, parts }: CatalogueFood): string | null {
+  const traits: PackedTraits = {
+    isRaw,
+    ...mapValues(parts ?? {}, (part) => part && packPortion(part)),
+  };
+  return isRaw || parts ? JSON.stringify(traits) : null;
 }
 
 /** So that はくさいづけ finds what 白菜漬け does. A brief reading would belong to other words too. */
@@ -88,6 +96,7 @@ export function tableRows(foods: readonly CatalogueFood[]): CatalogueRows {
       as_of: origin.asOf,
       is_delisted: origin.isDelisted ? 1 : 0,
       portions: JSON.stringify(portions.map(packPortion)),
+      traits: packTraits(food),
     };
 
     return [

@@ -1,3 +1,4 @@
+import { countedLabel } from '../core/amounts/counted-label';
 import { isBareKcal } from '../core/entries/bare-kcal';
 import { intakeKcalOf, type Helping } from '../core/entries/food-entry';
 import { isBareWeight, type Food, type Portion } from '../core/foods/food';
@@ -19,13 +20,20 @@ export const periodOptions = (periods: readonly Period[], t: Messages) =>
 const gramsText = (grams: number | null) =>
   grams === null ? null : `${formatNumber(grams, 1)}\u00a0g`;
 
-/** `茶碗1杯 · 150 g`, `茶碗1杯 × 1.5 · 225 g` or `180 g`. */
+function countText({ portion: { label }, quantity }: Serving): string {
+  if (quantity === 1) return label;
+  return (
+    countedLabel(label, quantity) ??
+    `${label} × ${formatNumber(quantity, QUANTITY.portion.decimals)}`
+  );
+}
+
+/** `茶碗1杯 · 150 g`, `茶碗1.5杯 · 225 g`, `並盛 × 2` or `180 g`. */
 export function servingText(serving: Serving): string {
-  const { portion, unit, quantity } = serving;
-  const times = quantity === 1 ? '' : ` × ${formatNumber(quantity, QUANTITY.portion.decimals)}`;
+  const { portion, unit } = serving;
   const isCounted = unit === 'portion' && !isBareWeight(portion);
 
-  return joinDetails(isCounted && portion.label + times, gramsText(gramsOf(serving)));
+  return joinDetails(isCounted && countText(serving), gramsText(gramsOf(serving)));
 }
 
 export const portionText = (portion: Portion) => servingText(oneOf(portion));

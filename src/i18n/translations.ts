@@ -16,6 +16,7 @@ import { barcode } from './messages/food/barcode';
 import { food } from './messages/food/food';
 import { label } from './messages/food/label';
 import { lookup } from './messages/food/lookup';
+import { mealCard } from './messages/food/meal-card';
 import { meals } from './messages/food/meals';
 import { nutrients } from './messages/food/nutrients';
 import { sections } from './messages/food/sections';
@@ -56,6 +57,7 @@ const messagesIn = (language: Language) => ({
   label: label[language],
   lock: lock[language],
   lookup: lookup[language],
+  mealCard: mealCard[language],
   meals: meals[language],
   measures: measures[language],
   memo: memo[language],

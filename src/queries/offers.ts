@@ -71,6 +71,7 @@ export function useOffers(request: OfferRequest) {
   return offersQuery;
 }
 
+/** A helping's food, if it still exists, and the portions that it can be changed to. */
 export function usePortionsOf({ foodId, portion }: Helping) {
   const pantry = usePantry();
 
@@ -79,7 +80,8 @@ export function usePortionsOf({ foodId, portion }: Helping) {
     tables: PANTRY_TABLES,
     read: async () => findById(await pantry.open(), foodId === null ? [] : [foodId]),
   });
-  return portionChoices(data?.[0], portion);
+  const food = data?.[0];
+  return { food, portions: portionChoices(food, portion) };
 }
 
 /** Finds a food outside of any list. */

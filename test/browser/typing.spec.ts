@@ -9,7 +9,7 @@ test('typing 0 . 2 5 gives a quarter portion', async ({ app }) => {
   await expect(app.field('Quantity')).toHaveValue('0.25');
   await app.save();
 
-  await expect(app.button('Rice')).toHaveAccessibleName('Rice, 1 bowl × 0.25 · 37.5 g, 59 kcal');
+  await expect(app.button('Rice')).toHaveAccessibleName('Rice, 1/4 bowl · 37.5 g, 59 kcal');
 });
 
 test('numbers are read as people type them', async ({ app }) => {

@@ -36,6 +36,9 @@ rice:
     - { ja: 小盛り, en: Small serving, grams: 100 }
     - { ja: 大盛り, en: Large serving, grams: 200 }
     - { ja: 丼1杯, en: 1 donburi bowl, grams: 250 }
+    - { ja: 1パック, en: 1 pack, grams: 200 }
+    - { ja: 1合分, en: '1 go, cooked', grams: 330 }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 brown-rice:
   ja: 玄米ごはん
@@ -49,6 +52,9 @@ brown-rice:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
     - { ja: 小盛り, en: Small serving, grams: 100 }
     - { ja: 大盛り, en: Large serving, grams: 200 }
+    - { ja: 1パック, en: 1 pack, grams: 160 }
+    - { ja: 1合分, en: '1 go, cooked', grams: 330 }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 sprouted-brown-rice:
   ja: 発芽玄米ごはん
@@ -61,6 +67,9 @@ sprouted-brown-rice:
   portions:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
     - { ja: 小盛り, en: Small serving, grams: 100 }
+    - { ja: 1パック, en: 1 pack, grams: 160 }
+    - { ja: 1合分, en: '1 go, cooked', grams: 330 }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 rice-porridge:
   ja: おかゆ
@@ -73,6 +82,7 @@ rice-porridge:
   portions:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 200, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 250 }
+    - { ja: 1カップ, en: 1 cup, grams: 210 }
 
 sticky-rice:
   ja: もち米ごはん
@@ -84,6 +94,8 @@ sticky-rice:
   more: { fibreG: 0.4, netCarbG: 43.5, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.1 }
   portions:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: 1合分, en: '1 go, cooked', grams: 290 }
+    - { ja: 1カップ, en: 1 cup, grams: 150 }
 
 sekihan:
   ja: 赤飯
@@ -96,6 +108,8 @@ sekihan:
   portions:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
     - { ja: おにぎり1個, en: 1 rice ball, grams: 110 }
+    - { ja: 1合分, en: '1 go, cooked', grams: 290 }
+    - { ja: 1カップ, en: 1 cup, grams: 150 }
 
 grilled-onigiri:
   ja: 焼きおにぎり
@@ -112,7 +126,7 @@ grilled-onigiri:
 mochi:
   ja: もち
   en: Mochi
-  also: [餅, お餅, おもち, 切り餅, きりもち, rice cake]
+  also: [餅, お餅, おもち, 切り餅, きりもち, rice cake, 角餅]
   mext: '01117'
   per100g: { kcal: 223, proteinG: 4, fatG: 0.6, carbG: 50.8, saltG: 0 }
   more: { fibreG: 0.5, netCarbG: 50.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.1 }
@@ -136,6 +150,8 @@ bread:
     - { ja: 8枚切り1枚, en: 1 slice (8 per loaf), grams: 45 }
     - { ja: 5枚切り1枚, en: 1 slice (5 per loaf), grams: 72 }
     - { ja: 4枚切り1枚, en: 1 slice (4 per loaf), grams: 90 }
+    - { ja: 1斤, en: 1 loaf, grams: 360 }
+    - { ja: 10枚切り1枚, en: 1 slice (10 per loaf), grams: 36 }
 
 toast:
   ja: トースト
@@ -147,6 +163,8 @@ toast:
   portions:
     - { ja: 6枚切り1枚, en: 1 slice (6 per loaf), grams: 55, usual: true }
     - { ja: 8枚切り1枚, en: 1 slice (8 per loaf), grams: 41 }
+    - { ja: 5枚切り1枚, en: 1 slice (5 per loaf), grams: 66 }
+    - { ja: 4枚切り1枚, en: 1 slice (4 per loaf), grams: 83 }
 
 bread-roll:
   ja: ロールパン
@@ -201,6 +219,7 @@ rye-bread:
   more: { fibreG: 5.6, netCarbG: 47.1, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 1.4 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 60, usual: true }
+    - { ja: 1斤, en: 1 loaf, grams: 360 }
 
 wholemeal-bread:
   ja: 全粒粉パン
@@ -213,6 +232,7 @@ wholemeal-bread:
   more: { fibreG: 4.5, netCarbG: 41, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 1.3 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 60, usual: true }
+    - { ja: 1斤, en: 1 loaf, grams: 360 }
 
 raisin-bread:
   ja: レーズンパン
@@ -281,9 +301,11 @@ oatmeal:
   mext: '01004'
   per100g: { kcal: 350, proteinG: 13.7, fatG: 5.7, carbG: 69.1, saltG: 0 }
   more: { fibreG: 9.4, netCarbG: 59.7, alcoholG: 0, vegetablesG: 0, calciumMg: 47, ironMg: 3.9 }
+  raw: true
   portions:
     - { ja: 1食, en: 1 serving, grams: 30, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 6 }
+    - { ja: 1カップ, en: 1 cup, grams: 80 }
 
 cornflakes:
   ja: コーンフレーク
@@ -295,6 +317,7 @@ cornflakes:
   more: { fibreG: 2.4, netCarbG: 81.2, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.9 }
   portions:
     - { ja: 1食, en: 1 serving, grams: 40, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 25 }
 
 udon-noodles:
   ja: うどん（ゆで麺）
@@ -306,6 +329,7 @@ udon-noodles:
   more: { fibreG: 1.3, netCarbG: 20.3, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.2 }
   portions:
     - { ja: 1玉, en: 1 portion, grams: 200, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 200 }
 
 soba-noodles:
   ja: そば（ゆで麺）
@@ -318,6 +342,7 @@ soba-noodles:
   more: { fibreG: 2.9, netCarbG: 23.1, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.8 }
   portions:
     - { ja: 1玉, en: 1 portion, grams: 170, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 170 }
 
 somen-noodles:
   ja: そうめん（ゆで麺）
@@ -352,6 +377,7 @@ steamed-noodles:
   more: { fibreG: 3.1, netCarbG: 32.5, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.4 }
   portions:
     - { ja: 1玉, en: 1 portion, grams: 150, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 150 }
 
 pasta:
   ja: スパゲッティ（ゆで）
@@ -364,17 +390,22 @@ pasta:
   portions:
     - { ja: 1人前, en: 1 serving, grams: 220, usual: true }
     - { ja: 大盛り, en: Large serving, grams: 330 }
+    - { ja: 1束分, en: '1 bundle, boiled', grams: 220 }
+    - { ja: 1カップ, en: 1 cup, grams: 120 }
 
 dry-pasta:
   ja: スパゲッティ（乾麺）
   reading: すぱげってぃ かんめん
   en: Spaghetti (dry)
+  also: [dry pasta, 乾燥パスタ]
   keywords: [パスタ, pasta]
   mext: '01063'
   per100g: { kcal: 347, proteinG: 12.9, fatG: 1.8, carbG: 73.1, saltG: 0 }
   more: { fibreG: 5.4, netCarbG: 67.7, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 1.4 }
   portions:
     - { ja: 1束, en: 1 bundle, grams: 100, usual: true }
+    - { ja: 1人前, en: 1 serving, grams: 100 }
+    - { ja: 1袋, en: 1 bag, grams: 500 }
 
 rice-vermicelli:
   ja: ビーフン（乾）
@@ -385,6 +416,7 @@ rice-vermicelli:
   more: { fibreG: 0.9, netCarbG: 79, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.7 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 150 }
 
 harusame:
   ja: 春雨（ゆで）
@@ -482,6 +514,7 @@ flour:
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 110 }
+    - { ja: 1袋, en: 1 bag, grams: 1000 }
 
 potato-starch:
   ja: 片栗粉
@@ -493,6 +526,7 @@ potato-starch:
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 3 }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 panko:
   ja: パン粉
@@ -503,6 +537,7 @@ panko:
   more: { fibreG: 6.5, netCarbG: 60.9, alcoholG: 0, vegetablesG: 0, calciumMg: 25, ironMg: 1.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 3, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 40 }
 
 gyoza-wrapper:
   ja: 餃子の皮
@@ -513,6 +548,7 @@ gyoza-wrapper:
   more: { fibreG: 2.2, netCarbG: 54.8, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.8 }
   portions:
     - { ja: 1枚, en: 1 wrapper, grams: 6, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 150 }
 
 pizza-crust:
   ja: ピザ生地
@@ -557,6 +593,9 @@ multigrain-rice:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
     - { ja: 小盛り, en: Small serving, grams: 100 }
     - { ja: 大盛り, en: Large serving, grams: 200 }
+    - { ja: 1パック, en: 1 pack, grams: 160 }
+    - { ja: 1合分, en: '1 go, cooked', grams: 330 }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 barley-rice:
   ja: 麦ごはん（押し麦・もち麦）
@@ -582,6 +621,9 @@ barley-rice:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
     - { ja: 小盛り, en: Small serving, grams: 100 }
     - { ja: 大盛り, en: Large serving, grams: 200 }
+    - { ja: 1パック, en: 1 pack, grams: 160 }
+    - { ja: 1合分, en: '1 go, cooked', grams: 330 }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 cooked-barley:
   ja: 押し麦（炊いたもの）
@@ -604,6 +646,9 @@ black-rice:
   more: { fibreG: 3.3, netCarbG: 28.9, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.4 }
   portions:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 160 }
+    - { ja: 1合分, en: '1 go, cooked', grams: 330 }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 millet:
   ja: きび（乾）
@@ -626,6 +671,8 @@ long-grain-rice:
   more: { fibreG: 0.4, netCarbG: 41.1, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.2 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 200, usual: true }
+    - { ja: 1合分, en: '1 go, cooked', grams: 340 }
+    - { ja: 1カップ, en: 1 cup, grams: 135 }
 
 kiritanpo:
   ja: きりたんぽ
@@ -648,6 +695,7 @@ granola:
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
+    - { ja: 1カップ, en: 1 cup, grams: 90 }
 
 bran-flakes:
   ja: ブランフレーク
@@ -659,6 +707,7 @@ bran-flakes:
   more: { fibreG: 20.5, netCarbG: 54.53, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 28.1 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 40, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 35 }
 
 rich-bread:
   ja: 生食パン
@@ -670,6 +719,7 @@ rich-bread:
   more: { fibreG: 1.7, netCarbG: 43.9, alcoholG: 0, vegetablesG: 0, calciumMg: 25, ironMg: 0.6 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 70, usual: true }
+    - { ja: 1斤, en: 1 loaf, grams: 420 }
 
 rice-flour-bread:
   ja: 米粉パン
@@ -680,6 +730,7 @@ rice-flour-bread:
   more: { fibreG: 0.7, netCarbG: 40.9, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.8 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 60, usual: true }
+    - { ja: 1斤, en: 1 loaf, grams: 360 }
 
 crustless-bread:
   ja: サンドイッチ用食パン
@@ -722,6 +773,7 @@ okinawa-noodles:
   more: { fibreG: 1.5, netCarbG: 26.5, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.4 }
   portions:
     - { ja: 1玉, en: 1 portion, grams: 200, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 200 }
 
 reimen-noodles:
   ja: 冷麺（生麺）
@@ -785,6 +837,7 @@ chikuwabu:
   more: { fibreG: 1.5, netCarbG: 29.6, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.5 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 40, usual: true }
+    - { ja: 1本, en: 1 whole, grams: 160 }
 
 bread-flour:
   ja: 強力粉
@@ -796,6 +849,7 @@ bread-flour:
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 110 }
+    - { ja: 1袋, en: 1 bag, grams: 1000 }
 
 pancake-mix:
   ja: ホットケーキミックス
@@ -806,6 +860,7 @@ pancake-mix:
   portions:
     - { ja: 1枚分, en: For 1 pancake, grams: 50, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 150 }
+    - { ja: 1カップ, en: 1 cup, grams: 110 }
 
 rice-flour:
   ja: 米粉
@@ -816,6 +871,8 @@ rice-flour:
   more: { fibreG: 0.6, netCarbG: 81.3, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 120 }
+    - { ja: 1袋, en: 1 bag, grams: 300 }
 
 shiratama-flour:
   ja: 白玉粉
@@ -826,6 +883,8 @@ shiratama-flour:
   more: { fibreG: 0.5, netCarbG: 79.5, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 1.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 120 }
+    - { ja: 1袋, en: 1 bag, grams: 300 }
 
 tenkasu:
   ja: 天かす
@@ -858,6 +917,7 @@ spring-roll-wrapper:
   more: { fibreG: 4.5, netCarbG: 57.7, alcoholG: 0, vegetablesG: 0, calciumMg: 13, ironMg: 0.3 }
   portions:
     - { ja: 1枚, en: 1 sheet, grams: 13, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 130 }
 
 tapioca:
   ja: タピオカパール（ゆで）
@@ -877,6 +937,7 @@ kuzukiri:
   more: { fibreG: 0.8, netCarbG: 32.5, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.4 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 180 }
 
 buckwheat-flour:
   ja: そば粉
@@ -888,6 +949,8 @@ buckwheat-flour:
   more: { fibreG: 4.3, netCarbG: 65.3, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 2.8 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 120 }
+    - { ja: 1袋, en: 1 bag, grams: 300 }
 
 macaroni:
   ja: マカロニ（ゆで）
@@ -898,6 +961,7 @@ macaroni:
     cookedG: 70
   portions:
     - { ja: 1食分, en: 1 serving, grams: 70, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 120 }
 
 oat-rings:
   ja: オーツ麦のリングシリアル
@@ -910,3 +974,4 @@ oat-rings:
     { fibreG: 10.5, netCarbG: 57.42, alcoholG: 0, vegetablesG: 0, calciumMg: 368, ironMg: 30.87 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 25 }

@@ -4,7 +4,8 @@ water:
   ja: 水
   reading: みず
   en: Water
-  also: [お水, おみず, ミネラルウォーター, 天然水, てんねんすい, お冷, mineral water]
+  also:
+    [お水, おみず, ミネラルウォーター, 天然水, てんねんすい, お冷, mineral water, 冷水, tap water]
   keywords: [レモン水]
   products: [いろはす, エビアン, ボルヴィック, クリスタルガイザー]
   fndds: '94000010'
@@ -13,6 +14,8 @@ water:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
     - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
+    - { ja: 1カップ, en: 1 cup, grams: 200 }
+    - { ja: ペットボトル1本（2L）, en: 1 bottle (2 L), grams: 2000 }
 
 coffee:
   ja: コーヒー
@@ -36,6 +39,8 @@ coffee:
   portions:
     - { ja: カップ1杯（150ml）, en: 1 cup (150 ml), grams: 150, usual: true }
     - { ja: マグカップ1杯（240ml）, en: 1 mug (240 ml), grams: 250 }
+    - { ja: 1缶（185ml）, en: 1 can (185 ml), grams: 185 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
 
 green-tea:
   ja: 緑茶
@@ -86,6 +91,7 @@ genmaicha:
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 湯のみ1杯（150ml）, en: 1 teacup (150 ml), grams: 150, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 oolong-tea:
   ja: ウーロン茶
@@ -122,6 +128,7 @@ matcha:
   more: { fibreG: 38.5, netCarbG: 1, alcoholG: 0, vegetablesG: 0, calciumMg: 420, ironMg: 17 }
   portions:
     - { ja: 1杯分, en: For 1 bowl, grams: 2, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 2 }
 
 canned-coffee:
   ja: 缶コーヒー（ミルク・砂糖入り）
@@ -145,6 +152,7 @@ instant-coffee:
   more: { fibreG: null, netCarbG: 56.5, alcoholG: 0, vegetablesG: 0, calciumMg: 140, ironMg: 3 }
   portions:
     - { ja: 1杯分の粉, en: Powder for 1 cup, grams: 2, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 2 }
 
 cocoa-mix:
   ja: ミルクココア（粉）
@@ -156,6 +164,7 @@ cocoa-mix:
   more: { fibreG: 5.5, netCarbG: 74.9, alcoholG: 0, vegetablesG: 0, calciumMg: 180, ironMg: 2.9 }
   portions:
     - { ja: 1杯分, en: For 1 cup, grams: 20, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
 
 coffee-milk:
   ja: コーヒー牛乳
@@ -167,6 +176,7 @@ coffee-milk:
   more: { fibreG: 0, netCarbG: 7.2, alcoholG: 0, vegetablesG: 0, calciumMg: 80, ironMg: 0.1 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 210 }
 
 probiotic-drink:
   ja: 乳酸菌飲料
@@ -189,6 +199,7 @@ orange-juice:
   more: { fibreG: 0.2, netCarbG: 10.5, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.1 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
 
 apple-juice:
   ja: りんごジュース
@@ -199,6 +210,7 @@ apple-juice:
   more: { fibreG: 0, netCarbG: 11.4, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.1 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
 
 grape-juice:
   ja: ぶどうジュース
@@ -210,6 +222,7 @@ grape-juice:
   more: { fibreG: 0.1, netCarbG: 11.9, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.3 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
 
 grapefruit-juice:
   ja: グレープフルーツジュース
@@ -219,6 +232,7 @@ grapefruit-juice:
   more: { fibreG: 0.2, netCarbG: 8.6, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.1 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
 
 vegetable-juice:
   ja: 野菜ジュース
@@ -230,6 +244,7 @@ vegetable-juice:
   more: { fibreG: 0.9, netCarbG: 3.8, alcoholG: 0, vegetablesG: 100, calciumMg: 10, ironMg: 0.2 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 206 }
 
 tomato-juice:
   ja: トマトジュース（食塩無添加）
@@ -241,6 +256,7 @@ tomato-juice:
   more: { fibreG: 0.7, netCarbG: 3.3, alcoholG: 0, vegetablesG: 100, calciumMg: 6, ironMg: 0.3 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 206 }
 
 aojiru:
   ja: 青汁
@@ -252,6 +268,7 @@ aojiru:
   more: { fibreG: 28, netCarbG: 42.2, alcoholG: 0, vegetablesG: 0, calciumMg: 1200, ironMg: 2.9 }
   portions:
     - { ja: 粉末1包, en: 1 sachet of powder, grams: 3, usual: true }
+    - { ja: 1杯分, en: For 1 glass, grams: 3 }
 
 amazake:
   ja: 甘酒
@@ -289,6 +306,7 @@ cider:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: 500mlボトル, en: 500 ml bottle, grams: 520 }
+    - { ja: 350ml缶, en: 350 ml can, grams: 362 }
 
 sports-drink:
   ja: スポーツドリンク
@@ -320,7 +338,7 @@ hot-water:
   ja: 白湯
   reading: さゆ
   en: Hot water
-  also: [お湯, おゆ]
+  also: [お湯, おゆ, 湯, 熱湯, ぬるま湯]
   fndds: '94000100'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 0.01 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0 }
@@ -362,6 +380,7 @@ ginger-ale:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
     - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 515 }
+    - { ja: 350ml缶, en: 350 ml can, grams: 362 }
 
 tonic-water:
   ja: トニックウォーター
@@ -383,6 +402,7 @@ melon-soda:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 520 }
+    - { ja: 350ml缶, en: 350 ml can, grams: 362 }
 
 energy-drink:
   ja: エナジードリンク
@@ -453,6 +473,7 @@ kelp-tea:
   more: { fibreG: 2.8, netCarbG: 39.2, alcoholG: 0, vegetablesG: 0, calciumMg: 88, ironMg: 0.5 }
   portions:
     - { ja: 1杯分, en: For 1 cup, grams: 2, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 4 }
 
 cocoa-powder:
   ja: ピュアココア（粉）
@@ -475,6 +496,7 @@ mandarin-juice:
   more: { fibreG: 0, netCarbG: 10.6, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.2 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 210 }
 
 pineapple-juice:
   ja: パイナップルジュース
@@ -485,6 +507,7 @@ pineapple-juice:
   more: { fibreG: 0, netCarbG: 11.1, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.3 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 210 }
 
 peach-nectar:
   ja: 桃ジュース
@@ -506,6 +529,7 @@ carrot-juice:
   more: { fibreG: 0.2, netCarbG: 6.5, alcoholG: 0, vegetablesG: 100, calciumMg: 10, ironMg: 0.2 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 210 }
 
 acerola-drink:
   ja: アセロラドリンク
@@ -536,6 +560,7 @@ fruit-milk:
   more: { fibreG: 0, netCarbG: 9.9, alcoholG: 0, vegetablesG: 0, calciumMg: 40, ironMg: 0 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 210 }
 
 cultured-syrup:
   ja: 乳酸菌飲料（希釈用の原液）
@@ -558,6 +583,7 @@ almond-milk:
   more: { fibreG: 0, netCarbG: 0.34, alcoholG: 0, vegetablesG: 0, calciumMg: 173, ironMg: 0.29 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 204, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 204 }
 
 oat-milk:
   ja: オーツミルク
@@ -568,6 +594,7 @@ oat-milk:
   more: { fibreG: 0.5, netCarbG: 4.87, alcoholG: 0, vegetablesG: 0, calciumMg: 155, ironMg: 0.21 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 204, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 204 }
 
 protein-powder:
   ja: プロテイン
@@ -580,6 +607,8 @@ protein-powder:
   portions:
     - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
     - { ja: スプーン1杯, en: 1 small scoop, grams: 7 }
+    - { ja: 1杯分, en: 1 scoop, grams: 30 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
 
 soy-protein:
   ja: ソイプロテイン
@@ -590,6 +619,8 @@ soy-protein:
   more: { fibreG: 6.7, netCarbG: 22.19, alcoholG: 0, vegetablesG: 0, calciumMg: 178, ironMg: 12 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
+    - { ja: 1杯分, en: 1 scoop, grams: 30 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
 
 protein-drink:
   ja: プロテインドリンク

@@ -12,6 +12,7 @@ cafe-latte:
   portions:
     - { ja: カップ1杯（240ml）, en: 1 cup (240 ml), grams: 240, usual: true }
     - { ja: Lサイズ（360ml）, en: Large (360 ml), grams: 360 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 cafe-au-lait:
   ja: カフェオレ
@@ -25,6 +26,7 @@ cafe-au-lait:
   portions:
     - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
     - { ja: マグカップ1杯（240ml）, en: 1 mug (240 ml), grams: 250 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 soy-latte:
   ja: ソイラテ
@@ -58,6 +60,7 @@ milk-tea:
     cookedG: 200
   portions:
     - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 hot-cocoa:
   ja: ココア
@@ -78,6 +81,8 @@ iced-coffee:
     cookedG: 200
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+    - { ja: 1缶（185ml）, en: 1 can (185 ml), grams: 185 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 500 }
 
 sweet-coffee:
   ja: コーヒー（砂糖・ミルク入り）
@@ -109,6 +114,7 @@ iced-latte:
     cookedG: 205
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 cafe-mocha:
   ja: カフェモカ
@@ -156,6 +162,7 @@ iced-tea:
     cookedG: 200
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 lemon-tea:
   ja: レモンティー
@@ -166,6 +173,7 @@ lemon-tea:
     cookedG: 200
   portions:
     - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 royal-milk-tea:
   ja: ロイヤルミルクティー
@@ -176,6 +184,7 @@ royal-milk-tea:
     cookedG: 205
   portions:
     - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 205, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 chai:
   ja: チャイ
@@ -208,6 +217,7 @@ herbal-tea:
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0.08 }
   portions:
     - { ja: カップ1杯（200ml）, en: 1 cup (200 ml), grams: 200, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 cultured-drink:
   ja: 乳酸菌飲料（水割り）
@@ -231,6 +241,7 @@ cultured-drink:
     cookedG: 210
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 banana-juice:
   ja: バナナジュース
@@ -251,6 +262,7 @@ strawberry-milk:
     cookedG: 205
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 205 }
 
 green-smoothie:
   ja: グリーンスムージー
@@ -294,6 +306,7 @@ lemonade:
     cookedG: 210
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 505 }
 
 lassi:
   ja: ラッシー

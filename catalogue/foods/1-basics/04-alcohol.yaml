@@ -34,6 +34,10 @@ beer:
     - { ja: 500ml缶, en: 500 ml can, grams: 504 }
     - { ja: 中ジョッキ（400ml）, en: 1 medium mug (400 ml), grams: 400 }
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 202 }
+    - { ja: 大ジョッキ（600ml）, en: 1 large mug (600 ml), grams: 605 }
+    - { ja: 中瓶1本（500ml）, en: 1 medium bottle (500 ml), grams: 504 }
+    - { ja: 大瓶1本（633ml）, en: 1 large bottle (633 ml), grams: 638 }
+    - { ja: 小瓶1本（334ml）, en: 1 bottle (334 ml), grams: 337 }
 
 dark-beer:
   ja: 黒ビール
@@ -80,18 +84,20 @@ chuhai:
   portions:
     - { ja: 350ml缶, en: 350 ml can, grams: 350, usual: true }
     - { ja: 500ml缶, en: 500 ml can, grams: 500 }
+    - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 300 }
 
 sake:
   ja: 日本酒
   reading: にほんしゅ
   en: Sake
-  also: [酒, お酒, おさけ, 清酒, 熱燗, あつかん, 冷酒, れいしゅ, nihonshu]
+  also: [酒, お酒, おさけ, 清酒, 熱燗, あつかん, 冷酒, れいしゅ, nihonshu, 地酒]
   mext: '16001'
   per100g: { kcal: 107, proteinG: 0.4, fatG: 0, carbG: 4.9, saltG: 0 }
   more: { fibreG: 0, netCarbG: 4.9, alcoholG: 12.3, vegetablesG: 0, calciumMg: 3, ironMg: 0 }
   portions:
     - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
     - { ja: おちょこ1杯, en: 1 small cup, grams: 36 }
+    - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120 }
 
 red-wine:
   ja: 赤ワイン
@@ -153,6 +159,7 @@ whisky:
   portions:
     - { ja: シングル, en: Single, grams: 29, usual: true }
     - { ja: ダブル, en: Double, grams: 57 }
+    - { ja: ショット1杯（30ml）, en: 1 shot (30 ml), grams: 29 }
 
 umeshu:
   ja: 梅酒
@@ -178,6 +185,8 @@ highball:
     mixedDrink: true
   portions:
     - { ja: 1杯（300ml）, en: 1 glass (300 ml), grams: 300, usual: true }
+    - { ja: 350ml缶, en: 350 ml can, grams: 347 }
+    - { ja: 500ml缶, en: 500 ml can, grams: 496 }
 
 junmai:
   ja: 純米酒
@@ -190,6 +199,7 @@ junmai:
   portions:
     - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
     - { ja: おちょこ1杯（30ml）, en: 1 small cup (30 ml), grams: 30 }
+    - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120 }
 
 ginjo:
   ja: 吟醸酒
@@ -203,6 +213,7 @@ ginjo:
   portions:
     - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
     - { ja: おちょこ1杯（30ml）, en: 1 small cup (30 ml), grams: 30 }
+    - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120 }
 
 stout:
   ja: スタウト
@@ -224,6 +235,7 @@ rose-wine:
   more: { fibreG: 0, netCarbG: 4, alcoholG: 8.5, vegetablesG: 0, calciumMg: 10, ironMg: 0.4 }
   portions:
     - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
+    - { ja: ボトル1本（750ml）, en: 1 bottle (750 ml), grams: 750 }
 
 shaoxing:
   ja: 紹興酒
@@ -293,6 +305,7 @@ sparkling-wine:
   more: { fibreG: 0, netCarbG: 2.31, alcoholG: 9.5, vegetablesG: 0, calciumMg: 9, ironMg: 0.3 }
   portions:
     - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120, usual: true }
+    - { ja: ボトル1本（750ml）, en: 1 bottle (750 ml), grams: 750 }
 
 tequila:
   ja: テキーラ
@@ -349,6 +362,8 @@ oolong-hai:
     mixedDrink: true
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 295, usual: true }
+    - { ja: 350ml缶, en: 350 ml can, grams: 347 }
+    - { ja: 500ml缶, en: 500 ml can, grams: 496 }
 
 green-tea-hai:
   ja: 緑茶ハイ
@@ -361,6 +376,8 @@ green-tea-hai:
     mixedDrink: true
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 295, usual: true }
+    - { ja: 350ml缶, en: 350 ml can, grams: 347 }
+    - { ja: 500ml缶, en: 500 ml can, grams: 496 }
 
 plain-chuhai:
   ja: チューハイ
@@ -375,6 +392,7 @@ plain-chuhai:
   portions:
     - { ja: 1缶（350ml）, en: 1 can (350 ml), grams: 350, usual: true }
     - { ja: 1缶（500ml）, en: 1 can (500 ml), grams: 500 }
+    - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 300 }
 
 strong-chuhai:
   ja: ストロング系チューハイ（9%・無糖）
@@ -400,6 +418,8 @@ grapefruit-sour:
     mixedDrink: true
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 300, usual: true }
+    - { ja: 350ml缶, en: 350 ml can, grams: 347 }
+    - { ja: 500ml缶, en: 500 ml can, grams: 496 }
 
 umeshu-soda:
   ja: 梅酒ソーダ
@@ -516,6 +536,7 @@ draft-beer:
     - { ja: 中ジョッキ（400ml）, en: 1 medium mug (400 ml), grams: 400, usual: true }
     - { ja: 大ジョッキ（600ml）, en: 1 large mug (600 ml), grams: 600 }
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200 }
+    - { ja: 小ジョッキ（250ml）, en: 1 small mug (250 ml), grams: 250 }
 
 light-beer:
   ja: ライトビール
@@ -618,6 +639,8 @@ gin-soda:
     mixedDrink: true
   portions:
     - { ja: 1杯, en: 1 glass, grams: 200, usual: true }
+    - { ja: 350ml缶, en: 350 ml can, grams: 347 }
+    - { ja: 500ml缶, en: 500 ml can, grams: 496 }
 
 cultured-sour:
   ja: 乳酸菌サワー

@@ -12,6 +12,7 @@ egg:
   portions:
     - { ja: M1個, en: 1 medium, grams: 50, usual: true }
     - { ja: L1個, en: 1 large, grams: 60 }
+    - { ja: S1個, en: 1 small, grams: 42 }
 
 boiled-egg:
   ja: ゆで卵
@@ -59,6 +60,8 @@ rolled-omelette:
   portions:
     - { ja: 2切れ, en: 2 slices, grams: 60, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 30 }
+    - { ja: 卵1個分, en: 1 egg, grams: 60 }
+    - { ja: 1本, en: 1 roll, grams: 180 }
 
 dashimaki:
   ja: だし巻き卵
@@ -71,6 +74,7 @@ dashimaki:
   portions:
     - { ja: 2切れ, en: 2 slices, grams: 70, usual: true }
     - { ja: 1皿, en: 1 plate, grams: 150 }
+    - { ja: 1本, en: 1 roll, grams: 210 }
 
 poached-egg:
   ja: ポーチドエッグ
@@ -115,6 +119,7 @@ quail-egg:
   portions:
     - { ja: 3個, en: 3 eggs, grams: 30, usual: true }
     - { ja: 1個, en: 1 egg, grams: 10 }
+    - { ja: 1パック, en: 1 pack, grams: 100 }
 
 egg-tofu:
   ja: 卵豆腐
@@ -161,6 +166,7 @@ silken-tofu:
   portions:
     - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
     - { ja: 1丁, en: 1 block, grams: 300 }
+    - { ja: 小1パック, en: 1 small pack, grams: 150 }
 
 firm-tofu:
   ja: 木綿豆腐
@@ -173,6 +179,7 @@ firm-tofu:
   portions:
     - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
     - { ja: 1丁, en: 1 block, grams: 300 }
+    - { ja: 小1パック, en: 1 small pack, grams: 150 }
 
 grilled-tofu:
   ja: 焼き豆腐
@@ -184,6 +191,7 @@ grilled-tofu:
   more: { fibreG: 0.5, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 150, ironMg: 1.6 }
   portions:
     - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
+    - { ja: 1丁, en: 1 block, grams: 300 }
 
 atsuage:
   ja: 厚揚げ
@@ -201,7 +209,7 @@ aburaage:
   ja: 油揚げ
   reading: あぶらあげ
   en: Thin fried tofu
-  also: [薄揚げ, うすあげ, お揚げ, aburaage]
+  also: [薄揚げ, うすあげ, お揚げ, aburaage, 油あげ]
   mext: '04040'
   per100g: { kcal: 377, proteinG: 23.4, fatG: 34.4, carbG: 0.4, saltG: 0 }
   more: { fibreG: 1.3, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 310, ironMg: 3.2 }
@@ -212,7 +220,7 @@ sweet-aburaage:
   ja: 味付け油揚げ
   reading: あじつけあぶらあげ
   en: Sweet simmered fried tofu
-  also: [きつね揚げ]
+  also: [きつね揚げ, いなり揚げ]
   mext: '04095'
   per100g: { kcal: 231, proteinG: 11.2, fatG: 13, carbG: 19.1, saltG: 1.2 }
   more: { fibreG: 0.5, netCarbG: 18.6, alcoholG: 0, vegetablesG: 0, calciumMg: 120, ironMg: 1.5 }
@@ -249,6 +257,7 @@ okara:
   more: { fibreG: 11.5, netCarbG: 2.3, alcoholG: 0, vegetablesG: 0, calciumMg: 81, ironMg: 1.3 }
   portions:
     - { ja: 1カップ, en: 1 cup, grams: 70, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 250 }
 
 yuba:
   ja: 湯葉
@@ -260,6 +269,7 @@ yuba:
   more: { fibreG: 0.8, netCarbG: 3.3, alcoholG: 0, vegetablesG: 0, calciumMg: 90, ironMg: 3.6 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 30, usual: true }
+    - { ja: 1枚, en: 1 sheet, grams: 30 }
 
 soy-milk:
   ja: 調製豆乳
@@ -271,6 +281,7 @@ soy-milk:
   more: { fibreG: 1.1, netCarbG: 3.7, alcoholG: 0, vegetablesG: 0, calciumMg: 31, ironMg: 1.2 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 206 }
 
 plain-soy-milk:
   ja: 無調整豆乳
@@ -281,6 +292,7 @@ plain-soy-milk:
   more: { fibreG: 0.9, netCarbG: 1.4, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 1.2 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 206 }
 
 soybeans:
   ja: 蒸し大豆
@@ -304,6 +316,7 @@ chickpeas:
   more: { fibreG: 11.6, netCarbG: 15.8, alcoholG: 0, vegetablesG: 0, calciumMg: 45, ironMg: 1.2 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 50, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 kinako:
   ja: きな粉
@@ -315,6 +328,7 @@ kinako:
   more: { fibreG: 18.1, netCarbG: 10.4, alcoholG: 0, vegetablesG: 0, calciumMg: 190, ironMg: 8 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 6, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 100 }
 
 milk:
   ja: 牛乳
@@ -329,6 +343,7 @@ milk:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 206 }
 
 low-fat-milk:
   ja: 低脂肪乳
@@ -341,6 +356,7 @@ low-fat-milk:
   more: { fibreG: 0, netCarbG: 5.5, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 0.1 }
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
+    - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
 
 skim-milk-powder:
   ja: スキムミルク
@@ -366,6 +382,8 @@ yogurt:
   portions:
     - { ja: 1食, en: 1 serving, grams: 100, usual: true }
     - { ja: 1パック, en: 1 tub, grams: 400 }
+    - { ja: 1個, en: 1 pot, grams: 100 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 sweet-yogurt:
   ja: ヨーグルト（加糖）
@@ -379,6 +397,7 @@ sweet-yogurt:
   portions:
     - { ja: 1個, en: 1 pot, grams: 75, usual: true }
     - { ja: 大1個, en: 1 large pot, grams: 180 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 fat-free-yogurt:
   ja: 無脂肪ヨーグルト
@@ -390,6 +409,9 @@ fat-free-yogurt:
   more: { fibreG: 0, netCarbG: 5.7, alcoholG: 0, vegetablesG: 0, calciumMg: 140, ironMg: 0 }
   portions:
     - { ja: 1食, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1個, en: 1 pot, grams: 100 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 1パック, en: 1 tub, grams: 400 }
 
 drinking-yogurt:
   ja: 飲むヨーグルト
@@ -450,6 +472,8 @@ mozzarella:
   portions:
     - { ja: 1/2個, en: Half, grams: 50, usual: true }
     - { ja: 1個, en: 1 ball, grams: 100 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
+    - { ja: 1切れ, en: 1 slice, grams: 17 }
 
 cheddar:
   ja: チェダーチーズ
@@ -460,6 +484,7 @@ cheddar:
   more: { fibreG: 0, netCarbG: 1.4, alcoholG: 0, vegetablesG: 0, calciumMg: 740, ironMg: 0.3 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 18, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
 
 gouda:
   ja: ゴーダチーズ
@@ -470,6 +495,7 @@ gouda:
   more: { fibreG: 0, netCarbG: 1.4, alcoholG: 0, vegetablesG: 0, calciumMg: 680, ironMg: 0.3 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 20, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
 
 parmesan:
   ja: 粉チーズ
@@ -502,6 +528,7 @@ cream:
   more: { fibreG: 0, netCarbG: 6.5, alcoholG: 0, vegetablesG: 0, calciumMg: 49, ironMg: 0.1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 1パック（200ml）, en: 1 carton (200 ml), grams: 200 }
 
 whipped-cream:
   ja: ホイップクリーム
@@ -511,6 +538,7 @@ whipped-cream:
   more: { fibreG: 0, netCarbG: 12.9, alcoholG: 0, vegetablesG: 0, calciumMg: 54, ironMg: 0.1 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 20, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 6 }
 
 coffee-creamer:
   ja: コーヒーフレッシュ
@@ -543,6 +571,7 @@ greek-yogurt:
   more: { fibreG: 0, netCarbG: 3.64, alcoholG: 0, vegetablesG: 0, calciumMg: 111, ironMg: 0.07 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 110, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 low-fat-yogurt:
   ja: 低脂肪ヨーグルト
@@ -553,6 +582,9 @@ low-fat-yogurt:
   more: { fibreG: 0, netCarbG: 5.2, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 0 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1個, en: 1 pot, grams: 100 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 1パック, en: 1 tub, grams: 400 }
 
 blue-cheese:
   ja: ブルーチーズ
@@ -563,6 +595,7 @@ blue-cheese:
   more: { fibreG: 0, netCarbG: 1, alcoholG: 0, vegetablesG: 0, calciumMg: 590, ironMg: 0.3 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 20, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
 
 mascarpone:
   ja: マスカルポーネ
@@ -603,6 +636,7 @@ okinawa-tofu:
   more: { fibreG: 0.5, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 120, ironMg: 1.7 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1丁, en: 1 block, grams: 500 }
 
 sesame-tofu:
   ja: ごま豆腐
@@ -655,6 +689,8 @@ roasted-soybeans:
   more: { fibreG: 19.4, netCarbG: 13.9, alcoholG: 0, vegetablesG: 0, calciumMg: 160, ironMg: 7.6 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 3 }
+    - { ja: 1カップ, en: 1 cup, grams: 100 }
 
 simmered-soybeans:
   ja: 煮豆
@@ -687,6 +723,7 @@ black-soybeans:
   more: { fibreG: 7.9, netCarbG: 1.9, alcoholG: 0, vegetablesG: 0, calciumMg: 55, ironMg: 2.6 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 40, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 kidney-beans:
   ja: いんげん豆（ゆで）
@@ -698,6 +735,7 @@ kidney-beans:
   more: { fibreG: 13.6, netCarbG: 10.9, alcoholG: 0, vegetablesG: 0, calciumMg: 62, ironMg: 2 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 lentils:
   ja: レンズ豆（ゆで）
@@ -709,6 +747,7 @@ lentils:
   more: { fibreG: 9.4, netCarbG: 19.7, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 4.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 140 }
 
 sweet-azuki:
   ja: ゆであずき（缶詰）
@@ -720,6 +759,7 @@ sweet-azuki:
   more: { fibreG: 3.4, netCarbG: 45.8, alcoholG: 0, vegetablesG: 0, calciumMg: 13, ironMg: 1.3 }
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 40, usual: true }
+    - { ja: 1缶, en: 1 can, grams: 200 }
 
 hummus:
   ja: フムス
@@ -739,6 +779,7 @@ feta:
   more: { fibreG: 0, netCarbG: 5.58, alcoholG: 0, vegetablesG: 0, calciumMg: 371, ironMg: 0.07 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 25, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
 
 sliced-cheese:
   ja: スライスチーズ
@@ -760,6 +801,8 @@ shredded-cheese:
     cookedG: 20
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
+    - { ja: 1袋, en: 1 bag, grams: 200 }
 
 string-cheese:
   ja: ストリングチーズ
@@ -802,6 +845,9 @@ soy-yogurt:
   more: { fibreG: 0.9, netCarbG: 11.37, alcoholG: 0, vegetablesG: 0, calciumMg: 89, ironMg: 1.08 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1個, en: 1 pot, grams: 100 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 1パック, en: 1 tub, grams: 400 }
 
 tofu-bar:
   ja: 豆腐バー

@@ -10,6 +10,8 @@ banana:
   portions:
     - { ja: 1本, en: 1 banana, grams: 100, usual: true }
     - { ja: 1/2本, en: Half, grams: 50 }
+    - { ja: 小1本, en: 1 small, grams: 70 }
+    - { ja: 大1本, en: 1 large, grams: 130 }
 
 apple:
   ja: りんご
@@ -23,6 +25,8 @@ apple:
     - { ja: 1/2個, en: Half, grams: 120 }
     - { ja: 1個, en: 1 apple, grams: 240, usual: true }
     - { ja: 1切れ, en: 1 wedge, grams: 30 }
+    - { ja: 小1個, en: 1 small, grams: 170 }
+    - { ja: 大1個, en: 1 large, grams: 300 }
 
 mandarin:
   ja: みかん
@@ -33,6 +37,7 @@ mandarin:
   more: { fibreG: 1, netCarbG: 11, alcoholG: 0, vegetablesG: 0, calciumMg: 21, ironMg: 0.2 }
   portions:
     - { ja: 1個, en: 1 fruit, grams: 80, usual: true }
+    - { ja: 1房, en: 1 segment, grams: 8 }
 
 strawberry:
   ja: いちご
@@ -45,6 +50,7 @@ strawberry:
   portions:
     - { ja: 5粒, en: 5 berries, grams: 75, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 250 }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 kiwi:
   ja: キウイ
@@ -55,6 +61,7 @@ kiwi:
   more: { fibreG: 2.6, netCarbG: 10.8, alcoholG: 0, vegetablesG: 0, calciumMg: 26, ironMg: 0.3 }
   portions:
     - { ja: 1個, en: 1 fruit, grams: 85, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 20 }
 
 gold-kiwi:
   ja: ゴールドキウイ
@@ -64,6 +71,7 @@ gold-kiwi:
   more: { fibreG: 1.4, netCarbG: 13.5, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 0.2 }
   portions:
     - { ja: 1個, en: 1 fruit, grams: 90, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 20 }
 
 grapes:
   ja: ぶどう
@@ -75,6 +83,8 @@ grapes:
   portions:
     - { ja: 10粒, en: 10 grapes, grams: 100, usual: true }
     - { ja: 1房, en: 1 bunch, grams: 300 }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
+    - { ja: 1パック, en: 1 pack, grams: 300 }
 
 shine-muscat:
   ja: シャインマスカット
@@ -85,6 +95,7 @@ shine-muscat:
   more: { fibreG: 0.9, netCarbG: 15.2, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.2 }
   portions:
     - { ja: 10粒, en: 10 grapes, grams: 120, usual: true }
+    - { ja: 1房, en: 1 bunch, grams: 500 }
 
 peach:
   ja: 桃
@@ -97,6 +108,7 @@ peach:
   portions:
     - { ja: 1個, en: 1 fruit, grams: 210, usual: true }
     - { ja: 1/2個, en: Half, grams: 105 }
+    - { ja: 1切れ, en: 1 slice, grams: 30 }
 
 nashi:
   ja: 梨
@@ -109,6 +121,7 @@ nashi:
   portions:
     - { ja: 1/2個, en: Half, grams: 130 }
     - { ja: 1個, en: 1 fruit, grams: 260, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 30 }
 
 pear:
   ja: 洋梨
@@ -120,6 +133,7 @@ pear:
   more: { fibreG: 1.9, netCarbG: 12.5, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 fruit, grams: 200, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 30 }
 
 persimmon:
   ja: 柿
@@ -132,6 +146,7 @@ persimmon:
   portions:
     - { ja: 1個, en: 1 fruit, grams: 180, usual: true }
     - { ja: 1/2個, en: Half, grams: 90 }
+    - { ja: 1切れ, en: 1 slice, grams: 30 }
 
 dried-persimmon:
   ja: 干し柿
@@ -152,6 +167,8 @@ watermelon:
   more: { fibreG: 0.3, netCarbG: 9.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 200, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
+    - { ja: 1玉, en: 1 whole, grams: 3000 }
 
 melon:
   ja: メロン
@@ -161,6 +178,9 @@ melon:
   more: { fibreG: 0.5, netCarbG: 9.9, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.2 }
   portions:
     - { ja: 1/8個, en: 1 wedge, grams: 90, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 90 }
+    - { ja: 1カップ, en: 1 cup, grams: 135 }
+    - { ja: 1玉, en: 1 whole, grams: 720 }
 
 pineapple:
   ja: パイナップル
@@ -171,6 +191,8 @@ pineapple:
   more: { fibreG: 1.2, netCarbG: 12.5, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 0.2 }
   portions:
     - { ja: 5切れ, en: 5 chunks, grams: 100, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
+    - { ja: 1個, en: 1 whole, grams: 800 }
 
 orange:
   ja: オレンジ
@@ -181,6 +203,7 @@ orange:
   more: { fibreG: 1, netCarbG: 10.8, alcoholG: 0, vegetablesG: 0, calciumMg: 24, ironMg: 0.2 }
   portions:
     - { ja: 1個, en: 1 fruit, grams: 130, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 20 }
 
 grapefruit:
   ja: グレープフルーツ
@@ -191,6 +214,7 @@ grapefruit:
   portions:
     - { ja: 1/2個, en: Half, grams: 105, usual: true }
     - { ja: 1個, en: 1 fruit, grams: 210 }
+    - { ja: 1切れ, en: 1 slice, grams: 20 }
 
 dekopon:
   ja: デコポン
@@ -222,6 +246,8 @@ cherry:
   more: { fibreG: 1.2, netCarbG: 14, alcoholG: 0, vegetablesG: 0, calciumMg: 13, ironMg: 0.3 }
   portions:
     - { ja: 10粒, en: 10 cherries, grams: 60, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 125 }
+    - { ja: 1パック, en: 1 pack, grams: 200 }
 
 blueberry:
   ja: ブルーベリー
@@ -232,6 +258,8 @@ blueberry:
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 30, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 100 }
+    - { ja: 10粒, en: 10 pieces, grams: 15 }
+    - { ja: 1カップ, en: 1 cup, grams: 125 }
 
 mango:
   ja: マンゴー
@@ -241,6 +269,7 @@ mango:
   more: { fibreG: 1.3, netCarbG: 15.6, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.2 }
   portions:
     - { ja: 1/2個, en: Half, grams: 100, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 fig:
   ja: いちじく
@@ -282,6 +311,7 @@ avocado:
   portions:
     - { ja: 1/2個, en: Half, grams: 70, usual: true }
     - { ja: 1個, en: 1 fruit, grams: 140 }
+    - { ja: 1切れ, en: 1 slice, grams: 20 }
 
 canned-peach:
   ja: 桃の缶詰
@@ -293,6 +323,8 @@ canned-peach:
   more: { fibreG: 1.4, netCarbG: 19.2, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 half, grams: 50, usual: true }
+    - { ja: 1缶（汁を除く）, en: '1 can, drained', grams: 240 }
+    - { ja: 1カップ, en: 1 cup, grams: 190 }
 
 canned-mandarin:
   ja: みかんの缶詰
@@ -304,6 +336,8 @@ canned-mandarin:
   more: { fibreG: 0.5, netCarbG: 14.8, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.4 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 60, usual: true }
+    - { ja: 1缶（汁を除く）, en: '1 can, drained', grams: 240 }
+    - { ja: 1カップ, en: 1 cup, grams: 190 }
 
 raisins:
   ja: レーズン
@@ -315,6 +349,8 @@ raisins:
   more: { fibreG: 4.1, netCarbG: 76.2, alcoholG: 0, vegetablesG: 0, calciumMg: 65, ironMg: 2.3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 5 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
 
 prunes:
   ja: プルーン（ドライ）
@@ -361,17 +397,22 @@ almonds:
   portions:
     - { ja: 10粒, en: 10 nuts, grams: 12, usual: true }
     - { ja: ひとつかみ, en: 1 handful, grams: 25 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
 
 walnuts:
   ja: くるみ
   en: Walnuts
-  also: [胡桃]
+  also: [胡桃, むきぐるみ]
   keywords: [ナッツ, nuts]
   mext: '05014'
   per100g: { kcal: 713, proteinG: 14.6, fatG: 68.8, carbG: 11.7, saltG: 0 }
   more: { fibreG: 7.5, netCarbG: 4.2, alcoholG: 0, vegetablesG: 0, calciumMg: 85, ironMg: 2.6 }
   portions:
     - { ja: 5粒, en: 5 halves, grams: 15, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
 
 cashews:
   ja: カシューナッツ
@@ -382,6 +423,9 @@ cashews:
   more: { fibreG: 6.7, netCarbG: 20, alcoholG: 0, vegetablesG: 0, calciumMg: 38, ironMg: 4.8 }
   portions:
     - { ja: 10粒, en: 10 nuts, grams: 15, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
 
 peanuts:
   ja: ピーナッツ
@@ -392,6 +436,9 @@ peanuts:
   more: { fibreG: 11.4, netCarbG: 9.9, alcoholG: 0, vegetablesG: 0, calciumMg: 50, ironMg: 1.7 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 9 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
 
 pistachios:
   ja: ピスタチオ
@@ -402,6 +449,9 @@ pistachios:
   more: { fibreG: 9.2, netCarbG: 11.7, alcoholG: 0, vegetablesG: 0, calciumMg: 120, ironMg: 3 }
   portions:
     - { ja: 10粒, en: 10 nuts, grams: 7, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
 
 macadamias:
   ja: マカダミアナッツ
@@ -412,6 +462,9 @@ macadamias:
   more: { fibreG: 6.2, netCarbG: 6, alcoholG: 0, vegetablesG: 0, calciumMg: 47, ironMg: 1.3 }
   portions:
     - { ja: 5粒, en: 5 nuts, grams: 12, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
 
 mixed-nuts:
   ja: ミックスナッツ
@@ -422,12 +475,15 @@ mixed-nuts:
     cookedG: 25
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 25, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 15 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
 
 chestnut:
   ja: 栗
   reading: くり
   en: Chestnuts
-  also: [ゆで栗]
+  also: [ゆで栗, むき栗]
   mext: '05011'
   per100g: { kcal: 152, proteinG: 3.5, fatG: 0.6, carbG: 36.7, saltG: 0 }
   more: { fibreG: 6.6, netCarbG: 30.1, alcoholG: 0, vegetablesG: 0, calciumMg: 23, ironMg: 0.7 }
@@ -444,6 +500,7 @@ roasted-chestnut:
   more: { fibreG: 8.5, netCarbG: 40, alcoholG: 0, vegetablesG: 0, calciumMg: 30, ironMg: 2 }
   portions:
     - { ja: 5粒, en: 5 pieces, grams: 25, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 70 }
 
 sesame:
   ja: ごま
@@ -473,6 +530,7 @@ coconut-milk:
   more: { fibreG: 0.2, netCarbG: 2.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.8 }
   portions:
     - { ja: 1/2カップ, en: Half a cup, grams: 100, usual: true }
+    - { ja: 1缶, en: 1 can, grams: 400 }
 
 iyokan:
   ja: いよかん
@@ -547,17 +605,19 @@ lemon-juice:
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 5 }
+    - { ja: 1個分, en: Juice of 1, grams: 30 }
 
 yuzu-juice:
   ja: ゆず（果汁）
   reading: ゆずかじゅう
   en: Yuzu juice
-  also: [ゆず, 柚子, yuzu]
+  also: [ゆず, 柚子, yuzu, 柚子酢, ゆず酢]
   mext: '07143'
   per100g: { kcal: 30, proteinG: 0.5, fatG: 0.1, carbG: 7, saltG: 0 }
   more: { fibreG: 0.4, netCarbG: 6.6, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+    - { ja: 1個分, en: Juice of 1, grams: 20 }
 
 american-cherry:
   ja: アメリカンチェリー
@@ -567,6 +627,8 @@ american-cherry:
   more: { fibreG: 1.4, netCarbG: 15.7, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.3 }
   portions:
     - { ja: 10粒, en: 10 pieces, grams: 80, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 125 }
+    - { ja: 1パック, en: 1 pack, grams: 200 }
 
 raspberry:
   ja: ラズベリー
@@ -577,6 +639,8 @@ raspberry:
   more: { fibreG: 4.7, netCarbG: 5.5, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.7 }
   portions:
     - { ja: 10粒, en: 10 pieces, grams: 30, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 110 }
+    - { ja: 1パック, en: 1 pack, grams: 100 }
 
 lychee:
   ja: ライチ
@@ -646,6 +710,8 @@ canned-pineapple:
   more: { fibreG: 0.5, netCarbG: 19.8, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.3 }
   portions:
     - { ja: 1枚, en: 1 slice, grams: 40, usual: true }
+    - { ja: 1缶（汁を除く）, en: '1 can, drained', grams: 240 }
+    - { ja: 1カップ, en: 1 cup, grams: 190 }
 
 dried-mango:
   ja: ドライマンゴー
@@ -690,6 +756,7 @@ dried-cranberries:
   more: { fibreG: 5.3, netCarbG: 77.5, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.39 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 nata-de-coco:
   ja: ナタデココ
@@ -730,6 +797,7 @@ cut-fruit:
     cookedG: 150
   portions:
     - { ja: 1パック, en: 1 pack, grams: 150, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 ginkgo:
   ja: ぎんなん
@@ -749,6 +817,9 @@ hazelnuts:
   more: { fibreG: 7.4, netCarbG: 6.5, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 3 }
   portions:
     - { ja: 10粒, en: 10 pieces, grams: 15, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
 
 pecans:
   ja: ピーカンナッツ
@@ -759,6 +830,9 @@ pecans:
   more: { fibreG: 7.1, netCarbG: 6.2, alcoholG: 0, vegetablesG: 0, calciumMg: 60, ironMg: 2.7 }
   portions:
     - { ja: 10粒, en: 10 pieces, grams: 18, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
 
 butter-peanuts:
   ja: バターピーナッツ
@@ -769,6 +843,9 @@ butter-peanuts:
   more: { fibreG: 9.5, netCarbG: 8.8, alcoholG: 0, vegetablesG: 0, calciumMg: 50, ironMg: 2 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 9 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
 
 pine-nuts:
   ja: 松の実
@@ -779,6 +856,7 @@ pine-nuts:
   more: { fibreG: 6.9, netCarbG: 1.2, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 6.2 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 pumpkin-seeds:
   ja: かぼちゃの種
@@ -790,6 +868,7 @@ pumpkin-seeds:
   more: { fibreG: 7.3, netCarbG: 4.7, alcoholG: 0, vegetablesG: 0, calciumMg: 44, ironMg: 6.5 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 sunflower-seeds:
   ja: ひまわりの種
@@ -800,6 +879,7 @@ sunflower-seeds:
   more: { fibreG: 7.9, netCarbG: 9.3, alcoholG: 0, vegetablesG: 0, calciumMg: 81, ironMg: 3.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 9, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 candied-chestnut:
   ja: 栗の甘露煮
@@ -821,6 +901,7 @@ sudachi:
   more: { fibreG: 0.1, netCarbG: 6.5, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.2 }
   portions:
     - { ja: 1個分, en: Juice of 1, grams: 5, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 5 }
 
 dried-fruit:
   ja: ドライフルーツ
@@ -840,3 +921,4 @@ mixed-berries:
     cookedG: 50
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 50, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }

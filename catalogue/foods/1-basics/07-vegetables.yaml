@@ -9,6 +9,8 @@ cabbage:
   portions:
     - { ja: 葉1枚, en: 1 leaf, grams: 50, usual: true }
     - { ja: 1/4個, en: Quarter, grams: 250 }
+    - { ja: 1玉, en: 1 head, grams: 1000 }
+    - { ja: 1カップ, en: 1 cup, grams: 70 }
 
 lettuce:
   ja: レタス
@@ -19,6 +21,8 @@ lettuce:
   portions:
     - { ja: 葉1枚, en: 1 leaf, grams: 30, usual: true }
     - { ja: 1/4個, en: Quarter, grams: 80 }
+    - { ja: 1玉, en: 1 head, grams: 320 }
+    - { ja: 1カップ, en: 1 cup, grams: 35 }
 
 leaf-lettuce:
   ja: サニーレタス
@@ -29,6 +33,8 @@ leaf-lettuce:
   more: { fibreG: 2, netCarbG: 1.2, alcoholG: 0, vegetablesG: 100, calciumMg: 66, ironMg: 1.8 }
   portions:
     - { ja: 葉1枚, en: 1 leaf, grams: 20, usual: true }
+    - { ja: 1株, en: 1 head, grams: 280 }
+    - { ja: 1カップ, en: 1 cup, grams: 30 }
 
 tomato:
   ja: トマト
@@ -39,6 +45,7 @@ tomato:
   portions:
     - { ja: 1個, en: 1 tomato, grams: 150, usual: true }
     - { ja: 1切れ, en: 1 wedge, grams: 20 }
+    - { ja: 1カップ, en: 1 cup, grams: 150 }
 
 cherry-tomato:
   ja: ミニトマト
@@ -50,6 +57,8 @@ cherry-tomato:
   portions:
     - { ja: 5個, en: 5 pieces, grams: 60, usual: true }
     - { ja: 1個, en: 1 piece, grams: 12 }
+    - { ja: 1パック, en: 1 pack, grams: 180 }
+    - { ja: 1カップ, en: 1 cup, grams: 125 }
 
 cucumber:
   ja: きゅうり
@@ -61,6 +70,8 @@ cucumber:
   portions:
     - { ja: 1本, en: 1 cucumber, grams: 100, usual: true }
     - { ja: 1/2本, en: Half, grams: 50 }
+    - { ja: 1切れ, en: 1 slice, grams: 5 }
+    - { ja: 1カップ, en: 1 cup, grams: 100 }
 
 onion:
   ja: 玉ねぎ
@@ -74,6 +85,8 @@ onion:
   portions:
     - { ja: 1/2個, en: Half, grams: 95, usual: true }
     - { ja: 1個, en: 1 onion, grams: 190 }
+    - { ja: 1切れ, en: 1 slice, grams: 15 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10 }
 
 carrot:
   ja: にんじん
@@ -85,6 +98,9 @@ carrot:
   portions:
     - { ja: 1/2本, en: Half, grams: 70, usual: true }
     - { ja: 1本, en: 1 carrot, grams: 140 }
+    - { ja: 5cm, en: 5 cm, grams: 45 }
+    - { ja: 1切れ, en: 1 slice, grams: 10 }
+    - { ja: 1カップ, en: 1 cup, grams: 105 }
 
 daikon:
   ja: 大根
@@ -96,16 +112,20 @@ daikon:
   more: { fibreG: 1.3, netCarbG: 2.8, alcoholG: 0, vegetablesG: 100, calciumMg: 23, ironMg: 0.2 }
   portions:
     - { ja: 輪切り1切れ, en: 1 round, grams: 100, usual: true }
+    - { ja: 5cm, en: 5 cm, grams: 180 }
+    - { ja: 1本, en: 1 whole, grams: 900 }
 
 grated-daikon:
   ja: 大根おろし
   reading: だいこんおろし
   en: Grated daikon
+  also: [もみじおろし]
   mext: '06367'
   per100g: { kcal: 25, proteinG: 0.6, fatG: 0.2, carbG: 8, saltG: 0.1 }
   more: { fibreG: 5.1, netCarbG: 2.9, alcoholG: 0, vegetablesG: 100, calciumMg: 63, ironMg: 0.3 }
   portions:
     - { ja: 小皿1杯, en: 1 small dish, grams: 40, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 broccoli:
   ja: ブロッコリー（ゆで）
@@ -117,6 +137,8 @@ broccoli:
   portions:
     - { ja: 小房4個, en: 4 florets, grams: 60, usual: true }
     - { ja: 1株, en: 1 head, grams: 200 }
+    - { ja: 1房, en: 1 floret, grams: 15 }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 cauliflower:
   ja: カリフラワー（ゆで）
@@ -127,6 +149,9 @@ cauliflower:
   more: { fibreG: 3.2, netCarbG: 1.9, alcoholG: 0, vegetablesG: 100, calciumMg: 23, ironMg: 0.7 }
   portions:
     - { ja: 小房4個, en: 4 florets, grams: 70, usual: true }
+    - { ja: 1株, en: 1 head, grams: 350 }
+    - { ja: 1房, en: 1 floret, grams: 18 }
+    - { ja: 1カップ, en: 1 cup, grams: 110 }
 
 spinach:
   ja: ほうれん草（ゆで）
@@ -139,6 +164,8 @@ spinach:
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
     - { ja: 1束, en: 1 bunch, grams: 130 }
+    - { ja: 1株, en: 1 plant, grams: 20 }
+    - { ja: 1カップ, en: 1 cup, grams: 150 }
 
 komatsuna:
   ja: 小松菜
@@ -161,6 +188,8 @@ napa-cabbage:
   more: { fibreG: 1.3, netCarbG: 1.9, alcoholG: 0, vegetablesG: 100, calciumMg: 43, ironMg: 0.3 }
   portions:
     - { ja: 葉1枚, en: 1 leaf, grams: 90, usual: true }
+    - { ja: 1/4株, en: Quarter, grams: 450 }
+    - { ja: 1玉, en: 1 head, grams: 1800 }
 
 bok-choy:
   ja: チンゲン菜
@@ -172,6 +201,7 @@ bok-choy:
   more: { fibreG: 1.2, netCarbG: 0.8, alcoholG: 0, vegetablesG: 100, calciumMg: 100, ironMg: 1.1 }
   portions:
     - { ja: 1株, en: 1 plant, grams: 85, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 250 }
 
 mizuna:
   ja: 水菜
@@ -182,6 +212,7 @@ mizuna:
   more: { fibreG: 3, netCarbG: 1.8, alcoholG: 0, vegetablesG: 100, calciumMg: 210, ironMg: 2.1 }
   portions:
     - { ja: 1株, en: 1 plant, grams: 40, usual: true }
+    - { ja: 1束, en: 1 bunch, grams: 180 }
 
 shungiku:
   ja: 春菊
@@ -192,6 +223,7 @@ shungiku:
   more: { fibreG: 3.2, netCarbG: 0.7, alcoholG: 0, vegetablesG: 100, calciumMg: 120, ironMg: 1.7 }
   portions:
     - { ja: 1株, en: 1 plant, grams: 25, usual: true }
+    - { ja: 1束, en: 1 bunch, grams: 180 }
 
 leek:
   ja: 長ねぎ
@@ -204,17 +236,21 @@ leek:
   portions:
     - { ja: 1/2本, en: Half, grams: 40, usual: true }
     - { ja: 1本, en: 1 stalk, grams: 80 }
+    - { ja: 10cm, en: 10 cm, grams: 20 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 6 }
 
 scallion:
   ja: 小ねぎ
   reading: こねぎ
   en: Spring onion
-  also: [万能ねぎ, 青ねぎ, あおねぎ, scallion, green onion]
+  also: [万能ねぎ, 青ねぎ, あおねぎ, scallion, green onion, 葉ねぎ, 細ねぎ]
   mext: '06228'
   per100g: { kcal: 26, proteinG: 2, fatG: 0.3, carbG: 5.4, saltG: 0 }
   more: { fibreG: 2.5, netCarbG: 2.9, alcoholG: 0, vegetablesG: 100, calciumMg: 100, ironMg: 1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 5, usual: true }
+    - { ja: 1本, en: 1 stalk, grams: 8 }
+    - { ja: 1束, en: 1 bunch, grams: 100 }
 
 garlic-chives:
   ja: にら
@@ -225,6 +261,7 @@ garlic-chives:
   more: { fibreG: 2.7, netCarbG: 1.3, alcoholG: 0, vegetablesG: 100, calciumMg: 48, ironMg: 0.7 }
   portions:
     - { ja: 1/2束, en: Half a bunch, grams: 50, usual: true }
+    - { ja: 1本, en: 1 stalk, grams: 5 }
 
 bean-sprouts:
   ja: もやし
@@ -255,6 +292,7 @@ green-pepper:
   more: { fibreG: 2.3, netCarbG: 2.8, alcoholG: 0, vegetablesG: 100, calciumMg: 11, ironMg: 0.4 }
   portions:
     - { ja: 1個, en: 1 pepper, grams: 30, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 130 }
 
 red-pepper:
   ja: パプリカ
@@ -285,6 +323,7 @@ pumpkin:
   more: { fibreG: 3.5, netCarbG: 17.1, alcoholG: 0, vegetablesG: 100, calciumMg: 22, ironMg: 0.4 }
   portions:
     - { ja: 3切れ, en: 3 chunks, grams: 90, usual: true }
+    - { ja: 1/4個, en: Quarter, grams: 300 }
 
 zucchini:
   ja: ズッキーニ
@@ -315,6 +354,7 @@ okra:
   more: { fibreG: 5.4, netCarbG: 2.2, alcoholG: 0, vegetablesG: 100, calciumMg: 90, ironMg: 0.5 }
   portions:
     - { ja: 3本, en: 3 pods, grams: 25, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 85 }
 
 asparagus:
   ja: アスパラガス（ゆで）
@@ -325,6 +365,8 @@ asparagus:
   more: { fibreG: 2.1, netCarbG: 2.5, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.6 }
   portions:
     - { ja: 3本, en: 3 spears, grams: 50, usual: true }
+    - { ja: 1束, en: 1 bunch, grams: 100 }
+    - { ja: 1カップ, en: 1 cup, grams: 150 }
 
 green-beans:
   ja: いんげん（ゆで）
@@ -335,6 +377,8 @@ green-beans:
   more: { fibreG: 3.9, netCarbG: 1.6, alcoholG: 0, vegetablesG: 100, calciumMg: 53, ironMg: 0.7 }
   portions:
     - { ja: 5本, en: 5 pods, grams: 35, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 120 }
+    - { ja: 1カップ, en: 1 cup, grams: 110 }
 
 snap-peas:
   ja: スナップえんどう
@@ -344,6 +388,8 @@ snap-peas:
   more: { fibreG: 2.5, netCarbG: 7.4, alcoholG: 0, vegetablesG: 100, calciumMg: 32, ironMg: 0.6 }
   portions:
     - { ja: 5本, en: 5 pods, grams: 40, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 120 }
+    - { ja: 1カップ, en: 1 cup, grams: 110 }
 
 green-peas:
   ja: グリーンピース
@@ -365,6 +411,9 @@ edamame:
   more: { fibreG: 4.6, netCarbG: 4.3, alcoholG: 0, vegetablesG: 100, calciumMg: 76, ironMg: 2.5 }
   portions:
     - { ja: 小鉢1杯（さやなし）, en: '1 small bowl, shelled', grams: 50, usual: true }
+    - { ja: 10粒, en: 10 beans, grams: 7 }
+    - { ja: 1袋（さやなし）, en: '1 bag, shelled', grams: 130 }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 corn:
   ja: とうもろこし（ゆで）
@@ -375,6 +424,7 @@ corn:
   more: { fibreG: 3.1, netCarbG: 15.5, alcoholG: 0, vegetablesG: 100, calciumMg: 5, ironMg: 0.8 }
   portions:
     - { ja: 1本, en: 1 ear, grams: 150, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 135 }
 
 canned-corn:
   ja: コーン（缶詰）
@@ -416,6 +466,8 @@ lotus-root:
   more: { fibreG: 2, netCarbG: 13.5, alcoholG: 0, vegetablesG: 100, calciumMg: 20, ironMg: 0.5 }
   portions:
     - { ja: 1/2節, en: Half a section, grams: 80, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 15 }
+    - { ja: 5cm, en: 5 cm, grams: 90 }
 
 bamboo-shoot:
   ja: たけのこ（水煮）
@@ -447,27 +499,33 @@ garlic:
   more: { fibreG: 6.2, netCarbG: 21.3, alcoholG: 0, vegetablesG: 100, calciumMg: 14, ironMg: 0.8 }
   portions:
     - { ja: 1かけ, en: 1 clove, grams: 5, usual: true }
+    - { ja: 1玉, en: 1 bulb, grams: 50 }
+    - { ja: 小さじ1, en: 1 tsp, grams: 5 }
 
 ginger:
   ja: しょうが
   en: Ginger
-  also: [生姜]
+  also: [生姜, 根しょうが, 土しょうが]
   mext: '06103'
   per100g: { kcal: 28, proteinG: 0.9, fatG: 0.3, carbG: 6.6, saltG: 0 }
   more: { fibreG: 2.1, netCarbG: 4.5, alcoholG: 0, vegetablesG: 100, calciumMg: 12, ironMg: 0.5 }
   portions:
     - { ja: 1かけ, en: 1 knob, grams: 12, usual: true }
+    - { ja: 1個, en: 1 root, grams: 50 }
+    - { ja: 薄切り1枚, en: 1 thin slice, grams: 2 }
+    - { ja: 小さじ1, en: 1 tsp, grams: 5 }
 
 shiso:
   ja: 大葉
   reading: おおば
   en: Shiso leaf
-  also: [しそ, 紫蘇, 青じそ]
+  also: [しそ, 紫蘇, 青じそ, しその葉, 赤じそ]
   mext: '06095'
   per100g: { kcal: 32, proteinG: 3.9, fatG: 0.1, carbG: 7.5, saltG: 0 }
   more: { fibreG: 7.3, netCarbG: 0.2, alcoholG: 0, vegetablesG: 100, calciumMg: 230, ironMg: 1.7 }
   portions:
     - { ja: 5枚, en: 5 leaves, grams: 4, usual: true }
+    - { ja: 1束, en: 1 bunch, grams: 8 }
 
 canned-tomato:
   ja: トマト缶（ホール）
@@ -490,6 +548,7 @@ snow-peas:
   more: { fibreG: 3, netCarbG: 4.5, alcoholG: 0, vegetablesG: 100, calciumMg: 35, ironMg: 0.9 }
   portions:
     - { ja: 10枚, en: 10 pods, grams: 20, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 50 }
 
 broad-beans:
   ja: そら豆（ゆで）
@@ -554,6 +613,7 @@ red-cabbage:
   more: { fibreG: 2.8, netCarbG: 3.9, alcoholG: 0, vegetablesG: 100, calciumMg: 40, ironMg: 0.5 }
   portions:
     - { ja: 1枚, en: 1 leaf, grams: 40, usual: true }
+    - { ja: 1玉, en: 1 head, grams: 800 }
 
 romaine:
   ja: ロメインレタス
@@ -563,6 +623,8 @@ romaine:
   more: { fibreG: 1.9, netCarbG: 1.5, alcoholG: 0, vegetablesG: 100, calciumMg: 29, ironMg: 0.5 }
   portions:
     - { ja: 2枚, en: 2 leaves, grams: 50, usual: true }
+    - { ja: 1株, en: 1 head, grams: 280 }
+    - { ja: 1カップ, en: 1 cup, grams: 30 }
 
 butter-lettuce:
   ja: サラダ菜
@@ -573,6 +635,7 @@ butter-lettuce:
   more: { fibreG: 1.8, netCarbG: 0.9, alcoholG: 0, vegetablesG: 100, calciumMg: 56, ironMg: 2.4 }
   portions:
     - { ja: 3枚, en: 3 leaves, grams: 20, usual: true }
+    - { ja: 1株, en: 1 head, grams: 90 }
 
 sanchu:
   ja: サンチュ
@@ -602,6 +665,7 @@ shishito:
   more: { fibreG: 3.6, netCarbG: 2.1, alcoholG: 0, vegetablesG: 100, calciumMg: 11, ironMg: 0.5 }
   portions:
     - { ja: 5本, en: 5 pieces, grams: 20, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 90 }
 
 myoga:
   ja: みょうが
@@ -622,6 +686,8 @@ mitsuba:
   more: { fibreG: 2.3, netCarbG: 0.6, alcoholG: 0, vegetablesG: 100, calciumMg: 47, ironMg: 0.9 }
   portions:
     - { ja: 5本, en: 5 sprigs, grams: 5, usual: true }
+    - { ja: 1束, en: 1 bunch, grams: 40 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 2 }
 
 seri:
   ja: せり
@@ -632,6 +698,7 @@ seri:
   more: { fibreG: 2.5, netCarbG: 0.8, alcoholG: 0, vegetablesG: 100, calciumMg: 34, ironMg: 1.6 }
   portions:
     - { ja: 1/2束, en: 1/2 bunch, grams: 35, usual: true }
+    - { ja: 1本, en: 1 stalk, grams: 8 }
 
 parsley:
   ja: パセリ
@@ -641,6 +708,7 @@ parsley:
   more: { fibreG: 6.8, netCarbG: 1, alcoholG: 0, vegetablesG: 100, calciumMg: 290, ironMg: 7.5 }
   portions:
     - { ja: 1本, en: 1 sprig, grams: 5, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 3 }
 
 basil:
   ja: バジル
@@ -650,6 +718,7 @@ basil:
   more: { fibreG: 4, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 240, ironMg: 1.5 }
   portions:
     - { ja: 5枚, en: 5 leaves, grams: 3, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 3 }
 
 coriander:
   ja: パクチー
@@ -660,6 +729,7 @@ coriander:
   more: { fibreG: 4.2, netCarbG: 0.4, alcoholG: 0, vegetablesG: 100, calciumMg: 84, ironMg: 1.4 }
   portions:
     - { ja: 1株, en: 1 bunch, grams: 10, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 3 }
 
 rocket:
   ja: ルッコラ
@@ -670,6 +740,7 @@ rocket:
   more: { fibreG: 2.6, netCarbG: 0.5, alcoholG: 0, vegetablesG: 100, calciumMg: 170, ironMg: 1.6 }
   portions:
     - { ja: 1株, en: 1 bunch, grams: 15, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 50 }
 
 watercress:
   ja: クレソン
@@ -679,6 +750,7 @@ watercress:
   more: { fibreG: 2.5, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 110, ironMg: 1.1 }
   portions:
     - { ja: 3本, en: 3 sprigs, grams: 15, usual: true }
+    - { ja: 1束, en: 1 bunch, grams: 50 }
 
 kale:
   ja: ケール
@@ -688,6 +760,7 @@ kale:
   more: { fibreG: 3.7, netCarbG: 1.9, alcoholG: 0, vegetablesG: 100, calciumMg: 220, ironMg: 0.8 }
   portions:
     - { ja: 1枚, en: 1 leaf, grams: 50, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 50 }
 
 mulukhiyah:
   ja: モロヘイヤ
@@ -719,6 +792,7 @@ nanohana:
   more: { fibreG: 4.3, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 140, ironMg: 1.7 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 60, usual: true }
+    - { ja: 1束, en: 1 bunch, grams: 180 }
 
 garlic-shoots:
   ja: にんにくの芽
@@ -750,6 +824,7 @@ winter-melon:
   more: { fibreG: 1.3, netCarbG: 2.5, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.2 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1/4個, en: Quarter, grams: 600 }
 
 radish:
   ja: ラディッシュ
@@ -790,6 +865,7 @@ bracken:
   more: { fibreG: 3, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 11, ironMg: 0.6 }
   portions:
     - { ja: 5本, en: 5 stalks, grams: 50, usual: true }
+    - { ja: 1束, en: 1 bunch, grams: 150 }
 
 shredded-cabbage:
   ja: 千切りキャベツ
@@ -802,6 +878,7 @@ shredded-cabbage:
   portions:
     - { ja: 付け合わせ, en: Side serving, grams: 50, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 130 }
+    - { ja: 1カップ, en: 1 cup, grams: 50 }
 
 baby-leaf:
   ja: ベビーリーフ
@@ -812,6 +889,7 @@ baby-leaf:
     cookedG: 30
   portions:
     - { ja: 1袋, en: 1 bag, grams: 30, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 25 }
 
 frozen-vegetables:
   ja: ミックスベジタブル
@@ -822,3 +900,5 @@ frozen-vegetables:
     cookedG: 50
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
+    - { ja: 1袋, en: 1 bag, grams: 250 }

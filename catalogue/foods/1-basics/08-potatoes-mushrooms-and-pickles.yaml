@@ -8,8 +8,10 @@ potato:
   mext: '02017'
   per100g: { kcal: 59, proteinG: 1.8, fatG: 0.1, carbG: 17.3, saltG: 0 }
   more: { fibreG: 8.9, netCarbG: 8.4, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.4 }
+  raw: true
   portions:
     - { ja: 1個, en: 1 potato, grams: 135, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 sweet-potato:
   ja: さつまいも（蒸し）
@@ -54,6 +56,7 @@ taro:
   mext: '02010'
   per100g: { kcal: 53, proteinG: 1.5, fatG: 0.1, carbG: 13.1, saltG: 0 }
   more: { fibreG: 2.3, netCarbG: 10.8, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.5 }
+  raw: true
   portions:
     - { ja: 2個, en: 2 pieces, grams: 80, usual: true }
 
@@ -67,16 +70,20 @@ yam:
   more: { fibreG: 1, netCarbG: 12.9, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 0.4 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70, usual: true }
+    - { ja: 5cm, en: 5 cm, grams: 100 }
+    - { ja: 1本, en: 1 whole, grams: 600 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 konjac:
   ja: こんにゃく
   en: Konjac
-  also: [蒟蒻, konnyaku]
+  also: [蒟蒻, konnyaku, 板こんにゃく]
   mext: '02003'
   per100g: { kcal: 5, proteinG: 0.1, fatG: 0, carbG: 2.3, saltG: 0 }
   more: { fibreG: 2.2, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 43, ironMg: 0.4 }
   portions:
     - { ja: 1/2枚, en: Half a block, grams: 125, usual: true }
+    - { ja: 玉こんにゃく1個, en: 1 ball, grams: 20 }
 
 shirataki:
   ja: しらたき
@@ -87,6 +94,8 @@ shirataki:
   more: { fibreG: 2.9, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 75, ironMg: 0.5 }
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 100, usual: true }
+    - { ja: 1玉, en: 1 ball, grams: 200 }
+    - { ja: 結び1個, en: 1 knot, grams: 20 }
 
 shiitake:
   ja: しいたけ
@@ -98,6 +107,7 @@ shiitake:
   more: { fibreG: 4.9, netCarbG: 1.5, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.4 }
   portions:
     - { ja: 2個, en: 2 pieces, grams: 30, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 100 }
 
 shimeji:
   ja: しめじ
@@ -140,6 +150,7 @@ eringi:
   more: { fibreG: 3.4, netCarbG: 2.6, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 0.3 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 40, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 100 }
 
 mushroom:
   ja: マッシュルーム
@@ -151,6 +162,8 @@ mushroom:
   more: { fibreG: 2, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.3 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 30, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 100 }
+    - { ja: 1カップ, en: 1 cup, grams: 60 }
 
 nameko:
   ja: なめこ
@@ -183,6 +196,7 @@ seasoned-nori:
   more: { fibreG: 25.2, netCarbG: 16.6, alcoholG: 0, vegetablesG: 0, calciumMg: 170, ironMg: 8.2 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 2, usual: true }
+    - { ja: 1枚, en: 1 sheet, grams: 0.4 }
 
 wakame:
   ja: わかめ（もどし）
@@ -193,6 +207,7 @@ wakame:
   more: { fibreG: 3.2, netCarbG: 0.6, alcoholG: 0, vegetablesG: 0, calciumMg: 76, ironMg: 0.6 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 30, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
 
 mekabu:
   ja: めかぶ
@@ -211,6 +226,7 @@ mozuku:
   more: { fibreG: 1.4, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.7 }
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 50, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 70 }
 
 salted-kelp:
   ja: 塩昆布
@@ -221,6 +237,7 @@ salted-kelp:
   more: { fibreG: 13.1, netCarbG: 23.9, alcoholG: 0, vegetablesG: 0, calciumMg: 280, ironMg: 4.2 }
   portions:
     - { ja: ひとつまみ, en: 1 pinch, grams: 3, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 4 }
 
 kelp-tsukudani:
   ja: 昆布の佃煮
@@ -251,6 +268,8 @@ kimchi:
   more: { fibreG: 2.2, netCarbG: 3.2, alcoholG: 0, vegetablesG: 100, calciumMg: 50, ironMg: 0.5 }
   portions:
     - { ja: 小皿1杯, en: 1 small dish, grams: 40, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
+    - { ja: 1パック, en: 1 pack, grams: 300 }
 
 takuan:
   ja: たくあん
@@ -262,6 +281,7 @@ takuan:
   more: { fibreG: 2.3, netCarbG: 8.5, alcoholG: 0, vegetablesG: 100, calciumMg: 16, ironMg: 0.2 }
   portions:
     - { ja: 3切れ, en: 3 slices, grams: 20, usual: true }
+    - { ja: 1本, en: 1 whole, grams: 250 }
 
 pickled-cabbage:
   ja: 白菜の漬物
@@ -297,6 +317,7 @@ pickled-cucumber:
   more: { fibreG: 1.5, netCarbG: 4.7, alcoholG: 0, vegetablesG: 100, calciumMg: 22, ironMg: 0.3 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 30, usual: true }
+    - { ja: 1本, en: 1 whole, grams: 85 }
 
 fukujinzuke:
   ja: 福神漬け
@@ -329,6 +350,7 @@ red-ginger:
   more: { fibreG: 2.2, netCarbG: 1.7, alcoholG: 0, vegetablesG: 100, calciumMg: 22, ironMg: 0.2 }
   portions:
     - { ja: 付け合わせ, en: Side portion, grams: 10, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10 }
 
 menma:
   ja: メンマ
@@ -339,6 +361,7 @@ menma:
   more: { fibreG: 3.5, netCarbG: 0.1, alcoholG: 0, vegetablesG: 100, calciumMg: 18, ironMg: 0.2 }
   portions:
     - { ja: 付け合わせ, en: Side portion, grams: 20, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10 }
 
 steamed-potato:
   ja: じゃがいも（蒸し）
@@ -350,6 +373,7 @@ steamed-potato:
   more: { fibreG: 3.5, netCarbG: 14.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 130, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 purple-sweet-potato:
   ja: 紫いも（蒸し）
@@ -366,7 +390,7 @@ dried-shiitake:
   ja: 干ししいたけ
   reading: ほししいたけ
   en: Dried shiitake
-  also: [干し椎茸]
+  also: [干し椎茸, 乾しいたけ, 乾燥しいたけ]
   mext: '08013'
   per100g: { kcal: 258, proteinG: 21.2, fatG: 2.8, carbG: 62.5, saltG: 0 }
   more: { fibreG: 46.7, netCarbG: 15.8, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 3.2 }
@@ -382,6 +406,7 @@ wood-ear:
   more: { fibreG: 5.2, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 25, ironMg: 0.7 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 20, usual: true }
+    - { ja: 1枚, en: 1 piece, grams: 5 }
 
 matsutake:
   ja: まつたけ
@@ -424,6 +449,7 @@ aosa:
   more: { fibreG: 29.1, netCarbG: 12.6, alcoholG: 0, vegetablesG: 0, calciumMg: 490, ironMg: 5.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 2, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 1 }
 
 aonori:
   ja: 青のり
@@ -446,6 +472,7 @@ shaved-kelp:
   more: { fibreG: 28.2, netCarbG: 22, alcoholG: 0, vegetablesG: 0, calciumMg: 650, ironMg: 3.6 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 3, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 4 }
 
 kelp:
   ja: 昆布（水煮）
@@ -466,6 +493,7 @@ hijiki:
   more: { fibreG: 3.7, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 96, ironMg: 0.3 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 40, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 8 }
 
 nori-tsukudani:
   ja: のりの佃煮
@@ -545,6 +573,7 @@ shibazuke:
   more: { fibreG: 4.4, netCarbG: 2.6, alcoholG: 0, vegetablesG: 100, calciumMg: 30, ironMg: 1.7 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 15, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10 }
 
 takana:
   ja: 高菜漬け
@@ -556,6 +585,7 @@ takana:
   more: { fibreG: 4, netCarbG: 2.2, alcoholG: 0, vegetablesG: 100, calciumMg: 51, ironMg: 1.5 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 20, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10 }
 
 nozawana:
   ja: 野沢菜漬け
@@ -606,6 +636,7 @@ zha-cai:
   more: { fibreG: 4.6, netCarbG: 0, alcoholG: 0, vegetablesG: 100, calciumMg: 140, ironMg: 2.9 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 15, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10 }
 
 gherkins:
   ja: ピクルス
@@ -647,6 +678,7 @@ korean-nori:
     cookedG: 4
   portions:
     - { ja: 1パック, en: 1 pack, grams: 4, usual: true }
+    - { ja: 1枚, en: 1 sheet, grams: 0.5 }
 
 kkakdugi:
   ja: カクテキ
@@ -683,6 +715,7 @@ sauerkraut:
   more: { fibreG: 2.8, netCarbG: 1.36, alcoholG: 0, vegetablesG: 100, calciumMg: 30, ironMg: 1.42 }
   portions:
     - { ja: 小鉢1杯, en: 1 small dish, grams: 50, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 10 }
 
 pickled-turnip:
   ja: かぶの甘酢漬け

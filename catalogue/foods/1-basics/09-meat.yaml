@@ -9,9 +9,12 @@ chicken-breast:
   mext: '11220'
   per100g: { kcal: 105, proteinG: 23.3, fatG: 1.9, carbG: 0.1, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.3 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 breast, grams: 230 }
+    - { ja: 1切れ, en: 1 slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 500 }
 
 chicken-breast-skin-on:
   ja: 鶏むね肉（皮つき）
@@ -21,32 +24,55 @@ chicken-breast-skin-on:
   mext: '11219'
   per100g: { kcal: 133, proteinG: 21.3, fatG: 5.9, carbG: 0.1, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.3 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 breast, grams: 270 }
+    - { ja: 1切れ, en: 1 slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 500 }
 
 grilled-chicken-breast:
   ja: 鶏むね肉（皮なし・焼き）
   reading: とりむねにく かわなし やき
   en: Grilled chicken breast
-  also: [grilled chicken]
+  also: [grilled chicken, 鶏むね（焼き）]
   mext: '11288'
   per100g: { kcal: 177, proteinG: 38.8, fatG: 3.3, carbG: 0.1, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.5 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 breast, grams: 145 }
+    - { ja: 1切れ, en: 1 slice, grams: 18 }
+    - { ja: 1カップ, en: 1 cup, grams: 115 }
 
 chicken-thigh:
   ja: 鶏もも肉（皮つき）
   reading: とりももにく かわつき
   en: Chicken thigh (with skin, raw)
-  also: [鶏もも肉, 鶏もも, とりもも, 鶏肉, 鳥肉, とりにく, チキン, chicken, chicken thigh, もも肉]
+  also:
+    [
+      鶏もも肉,
+      鶏もも,
+      とりもも,
+      鶏肉,
+      鳥肉,
+      とりにく,
+      チキン,
+      chicken,
+      chicken thigh,
+      もも肉,
+      地鶏,
+      若鶏,
+    ]
   mext: '11221'
   per100g: { kcal: 190, proteinG: 16.6, fatG: 14.2, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 thigh, grams: 250 }
+    - { ja: 1切れ, en: 1 slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 500 }
 
 chicken-thigh-skinless:
   ja: 鶏もも肉（皮なし）
@@ -56,9 +82,12 @@ chicken-thigh-skinless:
   mext: '11224'
   per100g: { kcal: 113, proteinG: 19, fatG: 5, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 thigh, grams: 200 }
+    - { ja: 1切れ, en: 1 slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 500 }
 
 chicken-tender:
   ja: ささみ
@@ -68,9 +97,11 @@ chicken-tender:
   mext: '11227'
   per100g: { kcal: 98, proteinG: 23.9, fatG: 0.8, carbG: 0.1, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.3 }
+  raw: true
   portions:
     - { ja: 2本, en: 2 pieces, grams: 90, usual: true }
     - { ja: 1本, en: 1 piece, grams: 45 }
+    - { ja: 1パック, en: 1 pack, grams: 230 }
 
 chicken-wing:
   ja: 手羽先
@@ -81,6 +112,7 @@ chicken-wing:
   mext: '11285'
   per100g: { kcal: 207, proteinG: 17.4, fatG: 16.2, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.6 }
+  raw: true
   portions:
     - { ja: 3本（骨なしの重さ）, en: '3 wings, less bone', grams: 105, usual: true }
 
@@ -92,6 +124,7 @@ chicken-drumette:
   mext: '11286'
   per100g: { kcal: 175, proteinG: 18.2, fatG: 12.8, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.5 }
+  raw: true
   portions:
     - { ja: 3本（骨なしの重さ）, en: '3 drumettes, less bone', grams: 120, usual: true }
 
@@ -103,8 +136,11 @@ ground-chicken:
   mext: '11230'
   per100g: { kcal: 171, proteinG: 17.5, fatG: 12, carbG: 0, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.8 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 280 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 chicken-liver:
   ja: 鶏レバー
@@ -114,8 +150,11 @@ chicken-liver:
   mext: '11232'
   per100g: { kcal: 100, proteinG: 18.9, fatG: 3.1, carbG: 0.6, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 9 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
+    - { ja: 1個, en: 1 piece, grams: 30 }
 
 gizzard:
   ja: 砂肝
@@ -125,8 +164,11 @@ gizzard:
   mext: '11233'
   per100g: { kcal: 86, proteinG: 18.3, fatG: 1.8, carbG: 0, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 2.5 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
+    - { ja: 1個, en: 1 piece, grams: 30 }
 
 tsukune:
   ja: つくね
@@ -138,6 +180,7 @@ tsukune:
   more: { fibreG: 1.9, netCarbG: 7.4, alcoholG: 0, vegetablesG: 0, calciumMg: 33, ironMg: 1.1 }
   portions:
     - { ja: 1串, en: 1 skewer, grams: 45, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 15 }
 
 nuggets:
   ja: チキンナゲット
@@ -154,14 +197,16 @@ pork-belly:
   ja: 豚バラ肉
   reading: ぶたばらにく
   en: Pork belly (raw)
-  also: [豚バラ, ぶたばら]
+  also: [豚バラ, ぶたばら, 豚三枚肉, 三枚肉]
   keywords: [豚肉]
   mext: '11129'
   per100g: { kcal: 366, proteinG: 14.4, fatG: 35.4, carbG: 0.1, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.6 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 薄切り1枚, en: 1 thin slice, grams: 20 }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 pork-loin:
   ja: 豚ロース肉
@@ -172,9 +217,11 @@ pork-loin:
   mext: '11123'
   per100g: { kcal: 248, proteinG: 19.3, fatG: 19.2, carbG: 0.2, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.3 }
+  raw: true
   portions:
     - { ja: 厚切り1枚, en: 1 chop, grams: 100, usual: true }
     - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 pork-shoulder:
   ja: 豚こま切れ肉（かた）
@@ -199,8 +246,10 @@ pork-shoulder:
   mext: '11115'
   per100g: { kcal: 201, proteinG: 18.5, fatG: 14.6, carbG: 0.2, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.5 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 pork-collar:
   ja: 豚肩ロース肉
@@ -210,8 +259,11 @@ pork-collar:
   mext: '11119'
   per100g: { kcal: 237, proteinG: 17.1, fatG: 19.2, carbG: 0.1, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.6 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 pork-leg:
   ja: 豚もも肉
@@ -221,9 +273,11 @@ pork-leg:
   mext: '11130'
   per100g: { kcal: 171, proteinG: 20.5, fatG: 10.2, carbG: 0.2, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.7 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 pork-fillet:
   ja: 豚ヒレ肉
@@ -233,8 +287,11 @@ pork-fillet:
   mext: '11140'
   per100g: { kcal: 118, proteinG: 22.2, fatG: 3.7, carbG: 0.3, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.9 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 30 }
+    - { ja: 1本, en: 1 whole, grams: 400 }
 
 ground-pork:
   ja: 豚ひき肉
@@ -244,8 +301,11 @@ ground-pork:
   mext: '11163'
   per100g: { kcal: 209, proteinG: 17.7, fatG: 17.2, carbG: 0.1, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 1 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 280 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 pork-liver:
   ja: 豚レバー
@@ -254,8 +314,10 @@ pork-liver:
   mext: '11166'
   per100g: { kcal: 114, proteinG: 20.4, fatG: 3.4, carbG: 2.5, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 2.5, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 13 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 14 }
 
 beef-belly:
   ja: 牛バラ肉（輸入）
@@ -266,8 +328,11 @@ beef-belly:
   mext: '11074'
   per100g: { kcal: 338, proteinG: 14.4, fatG: 32.9, carbG: 0.2, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 1.5 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 beef-kalbi:
   ja: 牛カルビ
@@ -278,20 +343,24 @@ beef-kalbi:
   mext: '11046'
   per100g: { kcal: 381, proteinG: 12.8, fatG: 39.4, carbG: 0.3, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 1.4 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1枚, en: 1 slice, grams: 17 }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 beef-shoulder:
   ja: 牛こま切れ肉（かた）
   reading: ぎゅうこまぎれにく かた
   en: Beef shoulder (raw)
-  also: [牛肉, ぎゅうにく, 牛こま, 牛切り落とし, beef]
+  also: [牛肉, ぎゅうにく, 牛こま, 牛切り落とし, beef, 牛薄切り肉]
   mext: '11030'
   per100g: { kcal: 231, proteinG: 17.1, fatG: 19.8, carbG: 0.3, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.1 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 beef-chuck:
   ja: 牛肩ロース肉
@@ -302,8 +371,11 @@ beef-chuck:
   mext: '11034'
   per100g: { kcal: 295, proteinG: 16.2, fatG: 26.4, carbG: 0.2, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.9 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 beef-round:
   ja: 牛もも肉
@@ -313,8 +385,11 @@ beef-round:
   mext: '11047'
   per100g: { kcal: 196, proteinG: 19.5, fatG: 13.3, carbG: 0.4, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 1.4 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 薄切り1枚, en: 1 thin slice, grams: 25 }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 beef-sirloin:
   ja: 牛サーロイン（輸入）
@@ -324,6 +399,7 @@ beef-sirloin:
   mext: '11071'
   per100g: { kcal: 273, proteinG: 17.4, fatG: 23.7, carbG: 0.4, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 1.4 }
+  raw: true
   portions:
     - { ja: 1枚, en: 1 piece, grams: 180, usual: true }
 
@@ -336,6 +412,7 @@ beef-fillet:
   mext: '11059'
   per100g: { kcal: 177, proteinG: 20.8, fatG: 11.2, carbG: 0.5, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.4 }
+  raw: true
   portions:
     - { ja: 1枚, en: 1 piece, grams: 130, usual: true }
 
@@ -347,8 +424,11 @@ ground-beef:
   mext: '11089'
   per100g: { kcal: 251, proteinG: 17.1, fatG: 21.1, carbG: 0.3, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 2.4 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 280 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 beef-tongue:
   ja: 牛タン（焼き）
@@ -374,6 +454,7 @@ beef-skirt:
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 4.1 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 70, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 14 }
 
 lamb:
   ja: ラム肉
@@ -383,8 +464,10 @@ lamb:
   mext: '11202'
   per100g: { kcal: 287, proteinG: 15.6, fatG: 25.9, carbG: 0.2, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 1.2 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 260 }
 
 horse-sashimi:
   ja: 馬刺し
@@ -396,6 +479,7 @@ horse-sashimi:
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 4.3 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 14 }
 
 roast-beef:
   ja: ローストビーフ
@@ -435,6 +519,7 @@ ham:
   portions:
     - { ja: 2枚, en: 2 slices, grams: 20, usual: true }
     - { ja: 1枚, en: 1 slice, grams: 10 }
+    - { ja: 1パック, en: 1 pack, grams: 40 }
 
 raw-ham:
   ja: 生ハム
@@ -446,6 +531,7 @@ raw-ham:
   more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.7 }
   portions:
     - { ja: 3枚, en: 3 slices, grams: 21, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 50 }
 
 bacon:
   ja: ベーコン
@@ -456,6 +542,7 @@ bacon:
   portions:
     - { ja: 1枚, en: 1 rasher, grams: 17, usual: true }
     - { ja: ハーフ1枚, en: 1 half rasher, grams: 9 }
+    - { ja: 1パック, en: 1 pack, grams: 70 }
 
 sausage:
   ja: ウインナー（ソーセージ）
@@ -469,6 +556,7 @@ sausage:
   portions:
     - { ja: 2本, en: 2 sausages, grams: 40, usual: true }
     - { ja: 1本, en: 1 sausage, grams: 20 }
+    - { ja: 1袋, en: 1 bag, grams: 120 }
 
 frankfurter:
   ja: フランクフルト
@@ -499,6 +587,7 @@ luncheon-meat:
   more: { fibreG: null, netCarbG: 0.7, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.7 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 40, usual: true }
+    - { ja: 1缶, en: 1 can, grams: 340 }
 
 char-siu:
   ja: チャーシュー
@@ -525,12 +614,14 @@ grilled-chicken-thigh:
   ja: 鶏もも肉（皮つき・焼き）
   reading: とりももにくかわつきやき
   en: Chicken thigh (with skin, grilled)
+  also: [鶏もも（焼き）]
   mext: '11222'
   per100g: { kcal: 220, proteinG: 26.3, fatG: 13.9, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.9 }
   portions:
     - { ja: 1/2枚, en: 1/2 thigh, grams: 80, usual: true }
     - { ja: 1枚, en: 1 thigh, grams: 160 }
+    - { ja: 1切れ, en: 1 slice, grams: 18 }
 
 chicken-skin:
   ja: 鶏皮
@@ -540,6 +631,7 @@ chicken-skin:
   mext: '11235'
   per100g: { kcal: 474, proteinG: 6.6, fatG: 51.6, carbG: 0, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.3 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
 
@@ -551,6 +643,7 @@ chicken-heart:
   mext: '11231'
   per100g: { kcal: 186, proteinG: 14.5, fatG: 15.5, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 5.1 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
 
@@ -573,8 +666,11 @@ mixed-mince:
   recipe:
     ingredientsG: { ground-beef: 60, ground-pork: 40 }
     cookedG: 100
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 280 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 duck:
   ja: 合鴨肉
@@ -584,8 +680,10 @@ duck:
   mext: '11205'
   per100g: { kcal: 304, proteinG: 14.2, fatG: 29, carbG: 0.1, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 1.9 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 14 }
 
 wagyu-sirloin:
   ja: 和牛サーロイン
@@ -596,6 +694,7 @@ wagyu-sirloin:
   mext: '11015'
   per100g: { kcal: 460, proteinG: 11.7, fatG: 47.5, carbG: 0.3, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.9 }
+  raw: true
   portions:
     - { ja: 1枚, en: 1 steak, grams: 150, usual: true }
 
@@ -608,6 +707,7 @@ beef-rib:
   mext: '11067'
   per100g: { kcal: 212, proteinG: 20.1, fatG: 15.4, carbG: 0.4, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.2 }
+  raw: true
   portions:
     - { ja: 1枚, en: 1 steak, grams: 200, usual: true }
 
@@ -620,6 +720,7 @@ beef-rump:
   mext: '11084'
   per100g: { kcal: 112, proteinG: 21.6, fatG: 3, carbG: 0.5, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 2.6 }
+  raw: true
   portions:
     - { ja: 1枚, en: 1 steak, grams: 150, usual: true }
 
@@ -630,8 +731,10 @@ beef-liver:
   mext: '11092'
   per100g: { kcal: 119, proteinG: 19.6, fatG: 3.7, carbG: 3.7, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 3.7, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 4 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 14 }
 
 beef-tendon:
   ja: 牛すじ（ゆで）
@@ -652,6 +755,7 @@ beef-intestine:
   mext: '11098'
   per100g: { kcal: 268, proteinG: 9.9, fatG: 26.1, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 1.2 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -662,6 +766,7 @@ beef-large-intestine:
   mext: '11099'
   per100g: { kcal: 150, proteinG: 9.3, fatG: 13, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.8 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
 
@@ -696,8 +801,10 @@ pork-jowl:
   mext: '11312'
   per100g: { kcal: 256, proteinG: 17.4, fatG: 22.3, carbG: 0.1, saltG: 0.2 }
   more: { fibreG: null, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.5 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 14 }
 
 pork-tongue:
   ja: 豚タン
@@ -706,8 +813,10 @@ pork-tongue:
   mext: '11164'
   per100g: { kcal: 205, proteinG: 15.9, fatG: 16.3, carbG: 0.1, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 2.3 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 14 }
 
 pig-trotter:
   ja: 豚足
@@ -728,6 +837,7 @@ venison:
   mext: '11275'
   per100g: { kcal: 119, proteinG: 23.9, fatG: 4, carbG: 0.3, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 3.9 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 
@@ -750,6 +860,7 @@ turkey:
   mext: '11210'
   per100g: { kcal: 99, proteinG: 23.5, fatG: 0.7, carbG: 0.1, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 1.1 }
+  raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
 

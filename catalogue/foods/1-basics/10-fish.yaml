@@ -74,6 +74,7 @@ salmon-sashimi:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.3 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 smoked-salmon:
   ja: スモークサーモン
@@ -94,6 +95,7 @@ tuna-sashimi:
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.9 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 fatty-tuna:
   ja: まぐろの刺身（トロ）
@@ -105,6 +107,7 @@ fatty-tuna:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 1.6 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 yellowtail-sashimi:
   ja: はまちの刺身
@@ -116,6 +119,7 @@ yellowtail-sashimi:
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 1.1 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 sea-bream:
   ja: 鯛の刺身
@@ -127,6 +131,7 @@ sea-bream:
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.2 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 50, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 bonito:
   ja: かつおのたたき
@@ -137,6 +142,7 @@ bonito:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 1.9 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 80, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 yellowtail:
   ja: ぶり
@@ -145,6 +151,7 @@ yellowtail:
   mext: '10241'
   per100g: { kcal: 222, proteinG: 21.4, fatG: 17.6, carbG: 0.3, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 1.3 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
 
@@ -156,8 +163,11 @@ mackerel:
   mext: '10154'
   per100g: { kcal: 211, proteinG: 20.6, fatG: 16.8, carbG: 0.3, saltG: 0.3 }
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 1.2 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
+    - { ja: 半身1枚, en: 1 side, grams: 160 }
+    - { ja: 1尾, en: 1 fish, grams: 320 }
 
 vinegared-mackerel:
   ja: しめさば
@@ -168,6 +178,8 @@ vinegared-mackerel:
   more: { fibreG: 0, netCarbG: 1.7, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 1.1 }
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 50, usual: true }
+    - { ja: 半身1枚, en: 1 side, grams: 130 }
+    - { ja: 1尾, en: 1 fish, grams: 260 }
 
 canned-mackerel:
   ja: さば缶（水煮）
@@ -209,6 +221,7 @@ horse-mackerel:
   mext: '10003'
   per100g: { kcal: 112, proteinG: 19.7, fatG: 4.5, carbG: 0.1, saltG: 0.3 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 0.6 }
+  raw: true
   portions:
     - { ja: 1尾, en: 1 fish, grams: 70, usual: true }
 
@@ -235,6 +248,7 @@ hokke:
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 180, ironMg: 0.6 }
   portions:
     - { ja: 半身, en: Half a fish, grams: 100, usual: true }
+    - { ja: 1枚, en: 1 whole, grams: 200 }
 
 sardine:
   ja: いわし（焼き）
@@ -278,6 +292,7 @@ cod:
   mext: '10205'
   per100g: { kcal: 72, proteinG: 17.6, fatG: 0.2, carbG: 0.1, saltG: 0.3 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 32, ironMg: 0.2 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
 
@@ -288,8 +303,10 @@ flounder:
   mext: '10100'
   per100g: { kcal: 89, proteinG: 19.6, fatG: 1.3, carbG: 0.1, saltG: 0.3 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 43, ironMg: 0.2 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 100, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 150 }
 
 swordfish:
   ja: めかじき
@@ -298,6 +315,7 @@ swordfish:
   mext: '10085'
   per100g: { kcal: 139, proteinG: 19.2, fatG: 7.6, carbG: 0.1, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0.5 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 90, usual: true }
 
@@ -312,6 +330,7 @@ eel:
   portions:
     - { ja: 1串, en: 1 skewer, grams: 100, usual: true }
     - { ja: 1尾, en: 1 whole eel, grams: 160 }
+    - { ja: 1切れ, en: 1 slice, grams: 50 }
 
 whitebait:
   ja: しらす
@@ -322,6 +341,7 @@ whitebait:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 280, ironMg: 0.6 }
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 12, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 60 }
 
 dried-whitebait:
   ja: ちりめんじゃこ
@@ -360,12 +380,14 @@ bonito-flakes:
   ja: かつお節
   reading: かつおぶし
   en: Bonito flakes
-  also: [鰹節, 削り節, おかか]
+  also: [鰹節, 削り節, おかか, 花かつお]
   mext: '10092'
   per100g: { kcal: 327, proteinG: 75.7, fatG: 3.2, carbG: 0.4, saltG: 1.2 }
   more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 46, ironMg: 9 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 2.5, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 1 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 10 }
 
 amberjack:
   ja: かんぱちの刺身
@@ -377,6 +399,7 @@ amberjack:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.4 }
   portions:
     - { ja: 5切れ, en: 5 pieces, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 hirame:
   ja: ひらめの刺身
@@ -398,6 +421,7 @@ albacore:
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.9 }
   portions:
     - { ja: 5切れ, en: 5 pieces, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 fugu:
   ja: ふぐ
@@ -428,6 +452,7 @@ sablefish:
   mext: '10115'
   per100g: { kcal: 210, proteinG: 13.6, fatG: 18.6, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.3 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
@@ -439,6 +464,7 @@ alfonsino:
   mext: '10116'
   per100g: { kcal: 147, proteinG: 17.8, fatG: 9, carbG: 0.1, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 31, ironMg: 0.3 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
@@ -449,6 +475,7 @@ red-rockfish:
   mext: '10030'
   per100g: { kcal: 96, proteinG: 17.2, fatG: 3.4, carbG: 0.1, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.2 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
@@ -459,6 +486,7 @@ sea-bass:
   mext: '10188'
   per100g: { kcal: 113, proteinG: 19.8, fatG: 4.2, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 0.2 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
 
@@ -468,6 +496,7 @@ mebaru:
   mext: '10271'
   per100g: { kcal: 100, proteinG: 18.1, fatG: 3.5, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 80, ironMg: 0.4 }
+  raw: true
   portions:
     - { ja: 1尾, en: 1 fish, grams: 90, usual: true }
 
@@ -478,6 +507,7 @@ cutlassfish:
   mext: '10198'
   per100g: { kcal: 238, proteinG: 16.5, fatG: 20.9, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 12, ironMg: 0.2 }
+  raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 80, usual: true }
 
@@ -509,6 +539,7 @@ wakasagi:
   mext: '10276'
   per100g: { kcal: 71, proteinG: 14.4, fatG: 1.7, carbG: 0.1, saltG: 0.5 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 450, ironMg: 0.9 }
+  raw: true
   portions:
     - { ja: 5尾, en: 5 fish, grams: 40, usual: true }
 
@@ -544,6 +575,8 @@ salted-mackerel:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 2 }
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 100, usual: true }
+    - { ja: 半身1枚, en: 1 side, grams: 130 }
+    - { ja: 1尾, en: 1 fish, grams: 260 }
 
 mezashi:
   ja: めざし（焼き）
@@ -576,6 +609,7 @@ boiled-whitebait:
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 190, ironMg: 0.3 }
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 15, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 60 }
 
 anchovy:
   ja: アンチョビ

@@ -3,12 +3,15 @@
 shrimp:
   ja: えび
   en: Shrimp (raw)
-  also: [海老, むきえび, shrimp, prawn]
+  also: [海老, むきえび, shrimp, prawn, 小えび]
   mext: '10415'
   per100g: { kcal: 82, proteinG: 19.6, fatG: 0.6, carbG: 0.7, saltG: 0.3 }
   more: { fibreG: 0, netCarbG: 0.7, alcoholG: 0, vegetablesG: 0, calciumMg: 68, ironMg: 1.4 }
+  raw: true
   portions:
     - { ja: 5尾, en: 5 shrimp, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 180 }
+    - { ja: 1カップ, en: 1 cup, grams: 120 }
 
 sweet-shrimp:
   ja: 甘えび
@@ -28,8 +31,11 @@ squid:
   mext: '10418'
   per100g: { kcal: 80, proteinG: 18.6, fatG: 0.6, carbG: 0.1, saltG: 0.5 }
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.1 }
+  raw: true
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+    - { ja: 1杯, en: 1 squid, grams: 200 }
+    - { ja: 1切れ, en: 1 slice, grams: 8 }
 
 octopus:
   ja: たこ（ゆで）
@@ -40,6 +46,8 @@ octopus:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 0.2 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 60, usual: true }
+    - { ja: 足1本, en: 1 leg, grams: 120 }
+    - { ja: 1切れ, en: 1 slice, grams: 8 }
 
 crab:
   ja: かに（ゆで）
@@ -70,6 +78,7 @@ clams:
   more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 2.2 }
   portions:
     - { ja: 10個, en: 10 clams, grams: 35, usual: true }
+    - { ja: 1パック（殻なしの重さ）, en: '1 pack, shelled', grams: 90 }
 
 freshwater-clams:
   ja: しじみ
@@ -91,6 +100,7 @@ oyster:
   more: { fibreG: 0, netCarbG: 4.9, alcoholG: 0, vegetablesG: 0, calciumMg: 84, ironMg: 2.1 }
   portions:
     - { ja: 3個, en: 3 pieces, grams: 50, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 salmon-roe:
   ja: いくら
@@ -121,6 +131,8 @@ cod-roe:
   more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 24, ironMg: 0.6 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 30, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 10 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 mentaiko:
   ja: 明太子
@@ -132,6 +144,8 @@ mentaiko:
   more: { fibreG: 0, netCarbG: 3, alcoholG: 0, vegetablesG: 0, calciumMg: 23, ironMg: 0.7 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 30, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 10 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 shiokara:
   ja: いかの塩辛
@@ -153,6 +167,7 @@ dried-squid:
   more: { fibreG: 0, netCarbG: 0.4, alcoholG: 0, vegetablesG: 0, calciumMg: 43, ironMg: 0.8 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 20, usual: true }
+    - { ja: 1枚, en: 1 whole, grams: 70 }
 
 shredded-squid:
   ja: さきいか
@@ -173,6 +188,7 @@ chikuwa:
   more: { fibreG: 0, netCarbG: 13.3, alcoholG: 0, vegetablesG: 0, calciumMg: 48, ironMg: 0.2 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 30, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 120 }
 
 kamaboko:
   ja: かまぼこ
@@ -183,6 +199,7 @@ kamaboko:
   more: { fibreG: 0, netCarbG: 9.7, alcoholG: 0, vegetablesG: 0, calciumMg: 25, ironMg: 0.3 }
   portions:
     - { ja: 2切れ, en: 2 slices, grams: 25, usual: true }
+    - { ja: 1本, en: 1 block, grams: 140 }
 
 crab-stick:
   ja: カニカマ
@@ -193,6 +210,7 @@ crab-stick:
   more: { fibreG: 0, netCarbG: 9.2, alcoholG: 0, vegetablesG: 0, calciumMg: 120, ironMg: 0.2 }
   portions:
     - { ja: 3本, en: 3 sticks, grams: 30, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 80 }
 
 hanpen:
   ja: はんぺん
@@ -207,7 +225,7 @@ satsuma-age:
   ja: さつま揚げ
   reading: さつまあげ
   en: Fried fish cake
-  also: [揚げかまぼこ, 薩摩揚げ, 練り物, ねりもの, fish cake, じゃこ天]
+  also: [揚げかまぼこ, 薩摩揚げ, 練り物, ねりもの, fish cake, じゃこ天, 平天]
   mext: '10386'
   per100g: { kcal: 116, proteinG: 11.3, fatG: 2.4, carbG: 12.6, saltG: 2 }
   more: { fibreG: 0, netCarbG: 12.6, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.1 }
@@ -420,6 +438,7 @@ naruto:
   more: { fibreG: 0, netCarbG: 11.6, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.5 }
   portions:
     - { ja: 3枚, en: 3 slices, grams: 12, usual: true }
+    - { ja: 1本, en: 1 roll, grams: 130 }
 
 datemaki:
   ja: 伊達巻
@@ -484,3 +503,4 @@ seafood-mix:
     cookedG: 100
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 200 }

@@ -20,6 +20,7 @@ shortcake:
   more: { fibreG: 0.9, netCarbG: 41.8, alcoholG: 0, vegetablesG: 0, calciumMg: 34, ironMg: 0.7 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 110, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 660 }
 
 cheesecake:
   ja: ベイクドチーズケーキ
@@ -30,6 +31,7 @@ cheesecake:
   more: { fibreG: 0.2, netCarbG: 23.1, alcoholG: 0, vegetablesG: 0, calciumMg: 53, ironMg: 0.5 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 600 }
 
 no-bake-cheesecake:
   ja: レアチーズケーキ
@@ -39,6 +41,7 @@ no-bake-cheesecake:
   more: { fibreG: 0.3, netCarbG: 22.2, alcoholG: 0, vegetablesG: 0, calciumMg: 98, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 95, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 570 }
 
 pound-cake:
   ja: パウンドケーキ
@@ -50,6 +53,7 @@ pound-cake:
   more: { fibreG: 0.7, netCarbG: 47.3, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.6 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 40, usual: true }
+    - { ja: 1本, en: 1 loaf, grams: 280 }
 
 sponge-cake:
   ja: スポンジケーキ
@@ -69,6 +73,7 @@ fruit-tart:
   more: { fibreG: 1.4, netCarbG: 29.1, alcoholG: 0, vegetablesG: 0, calciumMg: 82, ironMg: 0.6 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 110, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 660 }
 
 apple-pie:
   ja: アップルパイ
@@ -79,6 +84,7 @@ apple-pie:
   more: { fibreG: 1.2, netCarbG: 31.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 600 }
 
 cream-puff:
   ja: シュークリーム
@@ -121,6 +127,7 @@ castella:
   more: { fibreG: 0.5, netCarbG: 61.3, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 0.7 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 45, usual: true }
+    - { ja: 1本, en: 1 loaf, grams: 315 }
 
 pudding:
   ja: プリン
@@ -185,6 +192,7 @@ ice-cream:
   more: { fibreG: 0.1, netCarbG: 23.1, alcoholG: 0, vegetablesG: 0, calciumMg: 140, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 110, usual: true }
+    - { ja: 1スクープ, en: 1 scoop, grams: 65 }
 
 premium-ice-cream:
   ja: アイスクリーム（高脂肪）
@@ -196,6 +204,7 @@ premium-ice-cream:
   more: { fibreG: 0.1, netCarbG: 22.3, alcoholG: 0, vegetablesG: 0, calciumMg: 130, ironMg: 0.1 }
   portions:
     - { ja: ミニカップ1個, en: 1 mini cup, grams: 100, usual: true }
+    - { ja: 1スクープ, en: 1 scoop, grams: 65 }
 
 lacto-ice:
   ja: ラクトアイス
@@ -229,6 +238,7 @@ sherbet:
   more: { fibreG: 0, netCarbG: 28.7, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 100, usual: true }
+    - { ja: 1スクープ, en: 1 scoop, grams: 65 }
 
 swiss-roll:
   ja: ロールケーキ
@@ -240,6 +250,7 @@ swiss-roll:
     cookedG: 75
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 75, usual: true }
+    - { ja: 1本, en: 1 loaf, grams: 525 }
 
 chocolate-cake:
   ja: チョコレートケーキ
@@ -250,6 +261,7 @@ chocolate-cake:
     cookedG: 97
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 97, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 582 }
 
 gateau-chocolat:
   ja: ガトーショコラ
@@ -266,6 +278,7 @@ gateau-chocolat:
     cookedG: 78
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 78, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 468 }
 
 mont-blanc:
   ja: モンブラン
@@ -301,6 +314,7 @@ mille-crepe:
     cookedG: 105
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 105, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 630 }
 
 mille-feuille:
   ja: ミルフィーユ
@@ -319,6 +333,7 @@ chiffon-cake:
     cookedG: 66
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 66, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 396 }
 
 basque-cheesecake:
   ja: バスクチーズケーキ
@@ -329,6 +344,7 @@ basque-cheesecake:
     cookedG: 100
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 600 }
 
 souffle-cheesecake:
   ja: スフレチーズケーキ
@@ -339,6 +355,7 @@ souffle-cheesecake:
     cookedG: 90
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 90, usual: true }
+    - { ja: 1ホール, en: Whole cake, grams: 540 }
 
 baumkuchen:
   ja: バウムクーヘン
@@ -630,6 +647,7 @@ fruit-yogurt:
     cookedG: 130
   portions:
     - { ja: 1個, en: 1 cup, grams: 130, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 banana-yogurt:
   ja: バナナヨーグルト
@@ -709,6 +727,7 @@ ice-milk:
   more: { fibreG: 0, netCarbG: 23.9, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 0.1 }
   portions:
     - { ja: 1個, en: 1 cup, grams: 100, usual: true }
+    - { ja: 1スクープ, en: 1 scoop, grams: 65 }
 
 chocolate-ice-cream:
   ja: チョコレートアイス
@@ -719,6 +738,7 @@ chocolate-ice-cream:
     cookedG: 99
   portions:
     - { ja: 1個, en: 1 cup, grams: 99, usual: true }
+    - { ja: 1スクープ, en: 1 scoop, grams: 65 }
 
 matcha-ice-cream:
   ja: 抹茶アイス
@@ -730,6 +750,7 @@ matcha-ice-cream:
     cookedG: 100
   portions:
     - { ja: 1個, en: 1 cup, grams: 100, usual: true }
+    - { ja: 1スクープ, en: 1 scoop, grams: 65 }
 
 monaka-ice:
   ja: アイスモナカ
@@ -796,6 +817,7 @@ bite-ice:
   portions:
     - { ja: 6粒, en: 6 pieces, grams: 60, usual: true }
     - { ja: 1粒, en: 1 piece, grams: 10 }
+    - { ja: 1箱, en: 1 box, grams: 60 }
 
 chocolate-ice-bar:
   ja: チョコアイスバー

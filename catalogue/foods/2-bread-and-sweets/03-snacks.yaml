@@ -68,6 +68,7 @@ almond-chocolate:
   more: { fibreG: 6.1, netCarbG: 37.2, alcoholG: 0, vegetablesG: 0, calciumMg: 240, ironMg: 2.8 }
   portions:
     - { ja: 5粒, en: 5 pieces, grams: 20, usual: true }
+    - { ja: 1箱, en: 1 box, grams: 80 }
 
 cookie:
   ja: クッキー
@@ -91,6 +92,7 @@ cookie:
   portions:
     - { ja: 3枚, en: 3 cookies, grams: 27, usual: true }
     - { ja: 1枚, en: 1 cookie, grams: 9 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
 
 biscuit:
   ja: ビスケット
@@ -101,6 +103,7 @@ biscuit:
   more: { fibreG: 2.3, netCarbG: 75.5, alcoholG: 0, vegetablesG: 0, calciumMg: 330, ironMg: 0.9 }
   portions:
     - { ja: 3枚, en: 3 biscuits, grams: 18, usual: true }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
 
 sable:
   ja: サブレ
@@ -122,6 +125,7 @@ cracker:
   more: { fibreG: 2.1, netCarbG: 61.8, alcoholG: 0, vegetablesG: 0, calciumMg: 180, ironMg: 0.8 }
   portions:
     - { ja: 5枚, en: 5 crackers, grams: 17, usual: true }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
 
 wafer:
   ja: ウエハース
@@ -141,6 +145,7 @@ pretzel:
   more: { fibreG: 2.6, netCarbG: 65.6, alcoholG: 0, vegetablesG: 0, calciumMg: 36, ironMg: 0.9 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
+    - { ja: 5本, en: 5 sticks, grams: 10 }
 
 potato-chips:
   ja: ポテトチップス
@@ -168,6 +173,8 @@ potato-chips:
   portions:
     - { ja: 1袋, en: 1 bag, grams: 60, usual: true }
     - { ja: ひとつかみ, en: 1 handful, grams: 15 }
+    - { ja: 10枚, en: 10 chips, grams: 15 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 28 }
 
 corn-snack:
   ja: コーンスナック
@@ -202,6 +209,8 @@ popcorn:
   more: { fibreG: 9.3, netCarbG: 50.3, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 4.3 }
   portions:
     - { ja: 1袋, en: 1 bag, grams: 50, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 9 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 6 }
 
 rice-cracker:
   ja: せんべい
@@ -225,6 +234,7 @@ rice-cracker:
   more: { fibreG: 0.6, netCarbG: 83.3, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 1 }
   portions:
     - { ja: 1枚, en: 1 cracker, grams: 20, usual: true }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
 
 fried-rice-cracker:
   ja: 揚げせんべい
@@ -267,6 +277,7 @@ karinto:
   more: { fibreG: 1.2, netCarbG: 75.1, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 1.6 }
   portions:
     - { ja: 5本, en: 5 pieces, grams: 35, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 100 }
 
 imo-kenpi:
   ja: 芋けんぴ
@@ -277,6 +288,7 @@ imo-kenpi:
   more: { fibreG: 2.6, netCarbG: 68.7, alcoholG: 0, vegetablesG: 0, calciumMg: 41, ironMg: 0.7 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 30, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 100 }
 
 candy:
   ja: あめ
@@ -306,6 +318,7 @@ marshmallow:
   more: { fibreG: 0, netCarbG: 79.3, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.1 }
   portions:
     - { ja: 5個, en: 5 pieces, grams: 18, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 100 }
 
 ramune:
   ja: ラムネ菓子
@@ -423,6 +436,7 @@ chocolate-chip-cookie:
   portions:
     - { ja: 2枚, en: 2 cookies, grams: 20, usual: true }
     - { ja: 1枚, en: 1 cookie, grams: 10 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 25 }
 
 chocolate-pie:
   ja: チョコパイ
@@ -503,6 +517,8 @@ tortilla-chips:
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 25, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 60 }
+    - { ja: 10枚, en: 10 chips, grams: 22 }
+    - { ja: 小袋1袋, en: 1 small bag, grams: 28 }
 
 soda-cracker:
   ja: ソーダクラッカー
@@ -786,6 +802,7 @@ chocolate-pretzel:
     cookedG: 34
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 34, usual: true }
+    - { ja: 5本, en: 5 sticks, grams: 10 }
 
 chewy-candy:
   ja: ソフトキャンディ

@@ -86,6 +86,7 @@ yokan:
   more: { fibreG: 3.1, netCarbG: 66.8, alcoholG: 0, vegetablesG: 0, calciumMg: 33, ironMg: 1.1 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 50, usual: true }
+    - { ja: 1本, en: 1 loaf, grams: 350 }
 
 mizu-yokan:
   ja: 水ようかん
@@ -133,7 +134,7 @@ kusa-mochi:
 red-bean-paste:
   ja: あんこ（つぶあん）
   en: Sweet red bean paste
-  also: [あんこ, つぶあん, 粒あん, anko]
+  also: [あんこ, つぶあん, 粒あん, anko, あん]
   mext: '04006'
   per100g: { kcal: 239, proteinG: 5.6, fatG: 0.6, carbG: 54, saltG: 0.1 }
   more: { fibreG: 5.7, netCarbG: 48.3, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 1.5 }

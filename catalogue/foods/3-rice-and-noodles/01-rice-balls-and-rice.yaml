@@ -121,6 +121,8 @@ takikomi-rice:
     cookedG: 165
   portions:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 165, usual: true }
+    - { ja: 1合分, en: '1 go, cooked', grams: 340 }
+    - { ja: 1カップ, en: 1 cup, grams: 135 }
 
 zosui:
   ja: 雑炊

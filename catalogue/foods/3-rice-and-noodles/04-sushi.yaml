@@ -22,6 +22,8 @@ sushi:
   portions:
     - { ja: 1人前（10貫）, en: 10 pieces, grams: 335, usual: true }
     - { ja: 1貫, en: 1 piece, grams: 33 }
+    - { ja: 1皿（2貫）, en: 1 plate (2 pieces), grams: 66 }
+    - { ja: 1パック（8貫）, en: 1 pack (8 pieces), grams: 268 }
 
 tuna-nigiri:
   ja: まぐろの握り
@@ -58,6 +60,7 @@ inari:
   portions:
     - { ja: 2個, en: 2 pieces, grams: 100, usual: true }
     - { ja: 1個, en: 1 piece, grams: 50 }
+    - { ja: 1皿（2個）, en: 1 plate (2 pieces), grams: 100 }
 
 futomaki:
   ja: 太巻き
@@ -102,6 +105,7 @@ tekkamaki:
     cookedG: 110
   portions:
     - { ja: 1本, en: 1 roll, grams: 110, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 18 }
 
 natto-roll:
   ja: 納豆巻き
@@ -113,6 +117,7 @@ natto-roll:
     cookedG: 110
   portions:
     - { ja: 1本, en: 1 roll, grams: 110, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 18 }
 
 chirashi:
   ja: ちらし寿司
@@ -144,6 +149,8 @@ sushi-rice:
     cookedG: 150
   portions:
     - { ja: 茶碗1杯, en: 1 bowl, grams: 150, usual: true }
+    - { ja: 1合分, en: '1 go, cooked', grams: 340 }
+    - { ja: 1カップ, en: 1 cup, grams: 135 }
 
 toro-nigiri:
   ja: 中トロの握り
@@ -416,6 +423,7 @@ kappamaki:
     cookedG: 100
   portions:
     - { ja: 1本, en: 1 roll, grams: 100, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 17 }
 
 kanpyo-roll:
   ja: かんぴょう巻き
@@ -427,6 +435,7 @@ kanpyo-roll:
     cookedG: 99
   portions:
     - { ja: 1本, en: 1 roll, grams: 99, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 16 }
 
 oshinko-roll:
   ja: お新香巻き
@@ -438,6 +447,7 @@ oshinko-roll:
     cookedG: 99
   portions:
     - { ja: 1本, en: 1 roll, grams: 99, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 16 }
 
 negitoro-roll:
   ja: ねぎとろ巻き
@@ -449,6 +459,7 @@ negitoro-roll:
     cookedG: 105
   portions:
     - { ja: 1本, en: 1 roll, grams: 105, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 18 }
 
 salad-roll:
   ja: サラダ巻き

@@ -28,6 +28,7 @@ karaage:
   portions:
     - { ja: 4個, en: 4 pieces, grams: 120, usual: true }
     - { ja: 1個, en: 1 piece, grams: 30 }
+    - { ja: 1パック, en: 1 pack, grams: 180 }
 
 fried-chicken:
   ja: フライドチキン
@@ -52,6 +53,7 @@ tonkatsu:
     cookedG: 125
   portions:
     - { ja: 1枚, en: 1 cutlet, grams: 125, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 21 }
 
 fillet-katsu:
   ja: ヒレカツ
@@ -72,6 +74,7 @@ chicken-katsu:
     cookedG: 135
   portions:
     - { ja: 1枚, en: 1 cutlet, grams: 135, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 22 }
 
 chicken-nanban:
   ja: チキン南蛮
@@ -92,6 +95,7 @@ chicken-nanban:
     cookedG: 200
   portions:
     - { ja: 1皿, en: 1 plate, grams: 200, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 33 }
 
 croquette:
   ja: コロッケ
@@ -182,6 +186,7 @@ tempura:
     cookedG: 165
   portions:
     - { ja: 1人前, en: 1 serving, grams: 165, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 33 }
 
 shrimp-tempura:
   ja: えびの天ぷら
@@ -295,6 +300,7 @@ youlinji:
     cookedG: 170
   portions:
     - { ja: 1皿, en: 1 plate, grams: 170, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 28 }
 
 yangnyeom-chicken:
   ja: ヤンニョムチキン
@@ -358,6 +364,7 @@ miso-katsu:
     cookedG: 165
   portions:
     - { ja: 1枚, en: 1 cutlet, grams: 165, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 28 }
 
 katsu-ni:
   ja: カツ煮
@@ -381,6 +388,7 @@ beef-katsu:
     cookedG: 140
   portions:
     - { ja: 1枚, en: 1 cutlet, grams: 140, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 23 }
 
 ham-katsu:
   ja: ハムカツ
@@ -433,6 +441,7 @@ fried-squid:
   more: { fibreG: 0.9, netCarbG: 18.8, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.4 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 33 }
 
 fried-salmon:
   ja: 鮭フライ
@@ -543,6 +552,7 @@ onion-rings:
     cookedG: 90
   portions:
     - { ja: 1皿, en: 1 plate, grams: 90, usual: true }
+    - { ja: 1個, en: 1 ring, grams: 15 }
 
 hash-browns:
   ja: ハッシュドポテト
@@ -596,6 +606,7 @@ vegetable-tempura:
     cookedG: 130
   portions:
     - { ja: 1皿, en: 1 plate, grams: 130, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 33 }
 
 sweet-potato-tempura:
   ja: さつまいもの天ぷら

@@ -20,6 +20,8 @@ teriyaki-chicken:
     cookedG: 115
   portions:
     - { ja: 1皿, en: 1 plate, grams: 115, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 19 }
+    - { ja: 1枚, en: 1 whole piece, grams: 180 }
 
 chicken-saute:
   ja: チキンソテー
@@ -30,6 +32,7 @@ chicken-saute:
     cookedG: 110
   portions:
     - { ja: 1枚, en: 1 piece, grams: 110, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 18 }
 
 salad-chicken:
   ja: サラダチキン
@@ -40,6 +43,7 @@ salad-chicken:
     cookedG: 105
   portions:
     - { ja: 1個, en: 1 piece, grams: 105, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 15 }
 
 yakitori:
   ja: 焼き鳥
@@ -191,6 +195,8 @@ salt-grilled-chicken:
     cookedG: 100
   portions:
     - { ja: 1皿, en: 1 plate, grams: 100, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 17 }
+    - { ja: 1枚, en: 1 whole piece, grams: 180 }
 
 grilled-wings:
   ja: 手羽先の塩焼き
@@ -250,6 +256,7 @@ simmered-drumettes:
     cookedG: 145
   portions:
     - { ja: 1皿, en: 1 plate, grams: 145, usual: true }
+    - { ja: 1本, en: 1 piece, grams: 35 }
 
 chicken-daikon:
   ja: 鶏肉と大根の煮物
@@ -459,6 +466,8 @@ steamed-chicken:
     cookedG: 90
   portions:
     - { ja: 1皿, en: 1 plate, grams: 90, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 15 }
+    - { ja: 1枚, en: 1 whole piece, grams: 180 }
 
 chicken-ham:
   ja: 鶏ハム
@@ -650,6 +659,7 @@ simmered-wings:
     cookedG: 105
   portions:
     - { ja: 1人前, en: 1 serving, grams: 105, usual: true }
+    - { ja: 1本, en: 1 piece, grams: 35 }
 
 honey-mustard-chicken:
   ja: ハニーマスタードチキン

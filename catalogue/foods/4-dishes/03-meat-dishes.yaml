@@ -40,6 +40,7 @@ steak:
     cookedG: 145
   portions:
     - { ja: 1枚, en: 1 steak, grams: 145, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 24 }
 
 yakiniku:
   ja: 焼肉
@@ -52,6 +53,7 @@ yakiniku:
     cookedG: 140
   portions:
     - { ja: 1人前, en: 1 serving, grams: 140, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 15 }
 
 ginger-pork:
   ja: 豚の生姜焼き
@@ -92,6 +94,7 @@ kakuni:
     cookedG: 120
   portions:
     - { ja: 1皿, en: 1 plate, grams: 120, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 40 }
 
 cold-shabu:
   ja: 冷しゃぶ
@@ -200,6 +203,7 @@ meatballs:
   more: { fibreG: 1.3, netCarbG: 12.1, alcoholG: 0, vegetablesG: null, calciumMg: 22, ironMg: 0.8 }
   portions:
     - { ja: 5個, en: 5 pieces, grams: 75, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 110 }
 
 cheese-hamburg:
   ja: チーズハンバーグ
@@ -267,6 +271,7 @@ fillet-steak:
     cookedG: 120
   portions:
     - { ja: 1枚, en: 1 steak, grams: 120, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 20 }
 
 diced-steak:
   ja: サイコロステーキ
@@ -277,6 +282,7 @@ diced-steak:
     cookedG: 125
   portions:
     - { ja: 1皿, en: 1 plate, grams: 125, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 15 }
 
 beef-tataki:
   ja: 牛たたき
@@ -288,6 +294,7 @@ beef-tataki:
     cookedG: 110
   portions:
     - { ja: 1皿, en: 1 plate, grams: 110, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 15 }
 
 yukhoe:
   ja: ユッケ
@@ -315,6 +322,7 @@ grilled-kalbi:
     cookedG: 90
   portions:
     - { ja: 1皿, en: 1 plate, grams: 90, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 15 }
 
 grilled-offal:
   ja: ホルモン焼き
@@ -483,6 +491,7 @@ pork-saute:
     cookedG: 100
   portions:
     - { ja: 1枚, en: 1 chop, grams: 100, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 17 }
 
 tonteki:
   ja: トンテキ
@@ -500,6 +509,7 @@ tonteki:
     cookedG: 165
   portions:
     - { ja: 1枚, en: 1 steak, grams: 165, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 28 }
 
 miso-pork:
   ja: 豚肉の味噌漬け焼き

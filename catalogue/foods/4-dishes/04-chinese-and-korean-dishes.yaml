@@ -21,6 +21,7 @@ gyoza:
   portions:
     - { ja: 6個, en: 6 pieces, grams: 150, usual: true }
     - { ja: 1個, en: 1 piece, grams: 25 }
+    - { ja: 1パック（12個）, en: 1 pack (12 pieces), grams: 300 }
 
 shumai:
   ja: シュウマイ

@@ -490,6 +490,7 @@ squid-sashimi:
     cookedG: 61
   portions:
     - { ja: 1皿, en: 1 plate, grams: 61, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 8 }
 
 hanpen-cheese:
   ja: はんぺんのチーズ焼き
@@ -679,6 +680,7 @@ grilled-shrimp:
     cookedG: 48
   portions:
     - { ja: 1人前, en: 1 serving, grams: 48, usual: true }
+    - { ja: 1尾, en: 1 shrimp, grams: 16 }
 
 octopus-marinade:
   ja: たこのマリネ

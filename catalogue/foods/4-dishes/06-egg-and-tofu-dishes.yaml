@@ -76,6 +76,7 @@ hiyayakko:
     cookedG: 160
   portions:
     - { ja: 1皿, en: 1 plate, grams: 160, usual: true }
+    - { ja: 1/2丁, en: Half a block, grams: 160 }
 
 yudofu:
   ja: 湯豆腐
@@ -87,6 +88,7 @@ yudofu:
     cookedG: 225
   portions:
     - { ja: 1人前, en: 1 serving, grams: 225, usual: true }
+    - { ja: 1/2丁, en: Half a block, grams: 170 }
 
 agedashi-tofu:
   ja: 揚げ出し豆腐
@@ -98,6 +100,7 @@ agedashi-tofu:
     cookedG: 195
   portions:
     - { ja: 1皿, en: 1 plate, grams: 195, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 65 }
 
 onsen-egg:
   ja: 温泉卵

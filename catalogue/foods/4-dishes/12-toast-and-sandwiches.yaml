@@ -54,6 +54,7 @@ sandwich:
     cookedG: 145
   portions:
     - { ja: 1パック, en: 1 pack, grams: 145, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 72 }
 
 egg-sandwich:
   ja: たまごサンド
@@ -64,6 +65,7 @@ egg-sandwich:
     cookedG: 125
   portions:
     - { ja: 1パック, en: 1 pack, grams: 125, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 62 }
 
 ham-sandwich:
   ja: ハムサンド
@@ -74,6 +76,7 @@ ham-sandwich:
     cookedG: 115
   portions:
     - { ja: 1パック, en: 1 pack, grams: 115, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 58 }
 
 tuna-sandwich:
   ja: ツナサンド
@@ -84,6 +87,7 @@ tuna-sandwich:
     cookedG: 115
   portions:
     - { ja: 1パック, en: 1 pack, grams: 115, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 58 }
 
 katsu-sandwich:
   ja: カツサンド
@@ -95,6 +99,7 @@ katsu-sandwich:
     cookedG: 155
   portions:
     - { ja: 1パック, en: 1 pack, grams: 155, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 52 }
 
 hamburger:
   ja: ハンバーガー
@@ -289,6 +294,7 @@ vegetable-sandwich:
     cookedG: 135
   portions:
     - { ja: 1パック, en: 1 pack, grams: 135, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 68 }
 
 ham-cheese-sandwich:
   ja: ハムチーズサンド
@@ -298,6 +304,7 @@ ham-cheese-sandwich:
     cookedG: 110
   portions:
     - { ja: 1パック, en: 1 pack, grams: 110, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 55 }
 
 teriyaki-sandwich:
   ja: 照り焼きチキンサンド
@@ -314,6 +321,7 @@ teriyaki-sandwich:
     cookedG: 135
   portions:
     - { ja: 1パック, en: 1 pack, grams: 135, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 68 }
 
 fruit-sandwich:
   ja: フルーツサンド
@@ -324,6 +332,7 @@ fruit-sandwich:
     cookedG: 130
   portions:
     - { ja: 1パック, en: 1 pack, grams: 130, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 65 }
 
 peanut-butter-sandwich:
   ja: ピーナッツバターサンド
@@ -579,6 +588,7 @@ shrimp-katsu-sandwich:
     cookedG: 152
   portions:
     - { ja: 1パック, en: 1 pack, grams: 152, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 51 }
 
 croissant-sandwich:
   ja: クロワッサンサンド
@@ -599,6 +609,7 @@ roast-beef-sandwich:
     cookedG: 131
   portions:
     - { ja: 1パック, en: 1 pack, grams: 131, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 66 }
 
 potato-sandwich:
   ja: ポテトサラダサンド
@@ -610,3 +621,4 @@ potato-sandwich:
     cookedG: 119
   portions:
     - { ja: 1パック, en: 1 pack, grams: 119, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 60 }

@@ -32,6 +32,7 @@ okonomiyaki:
     cookedG: 340
   portions:
     - { ja: 1枚, en: 1 pancake, grams: 340, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 85 }
 
 takoyaki:
   ja: たこ焼き
@@ -54,6 +55,7 @@ takoyaki:
   portions:
     - { ja: 8個, en: 8 pieces, grams: 220, usual: true }
     - { ja: 6個, en: 6 pieces, grams: 165 }
+    - { ja: 1パック（8個）, en: 1 tray (8 pieces), grams: 220 }
 
 chijimi:
   ja: チヂミ
@@ -73,6 +75,7 @@ chijimi:
     cookedG: 205
   portions:
     - { ja: 1枚, en: 1 pancake, grams: 205, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 26 }
 
 mixed-pizza:
   ja: ミックスピザ
@@ -184,6 +187,7 @@ hiroshima-okonomiyaki:
     cookedG: 420
   portions:
     - { ja: 1枚, en: 1 pancake, grams: 420, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 105 }
 
 seafood-okonomiyaki:
   ja: 海鮮お好み焼き
@@ -205,6 +209,7 @@ seafood-okonomiyaki:
     cookedG: 340
   portions:
     - { ja: 1枚, en: 1 pancake, grams: 340, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 85 }
 
 modanyaki:
   ja: モダン焼き
@@ -292,6 +297,7 @@ seafood-chijimi:
     cookedG: 220
   portions:
     - { ja: 1枚, en: 1 pancake, grams: 220, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 28 }
 
 galette:
   ja: ガレット

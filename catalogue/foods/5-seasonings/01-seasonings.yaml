@@ -3,13 +3,15 @@
 soy-sauce:
   ja: しょうゆ
   en: Soy sauce
-  also: [醤油, 濃口醤油]
+  also: [醤油, 濃口醤油, しょう油, 濃口しょうゆ, 濃い口醤油, 正油]
   mext: '17007'
   per100g: { kcal: 76, proteinG: 7.7, fatG: 0, carbG: 7.9, saltG: 14.5 }
   more: { fibreG: 0, netCarbG: 7.9, alcoholG: 0, vegetablesG: 0, calciumMg: 29, ironMg: 1.7 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
+    - { ja: 1カップ, en: 1 cup, grams: 230 }
+    - { ja: 小袋1袋, en: 1 packet, grams: 4 }
 
 miso:
   ja: みそ
@@ -21,30 +23,34 @@ miso:
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 6 }
+    - { ja: 1カップ, en: 1 cup, grams: 230 }
 
 salt:
   ja: 塩
   reading: しお
   en: Salt
-  also: [食塩]
+  also: [食塩, 粗塩, あら塩]
   mext: '17012'
   per100g: { kcal: 0, proteinG: 0, fatG: 0, carbG: 0, saltG: 99.5 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0 }
   portions:
     - { ja: ひとつまみ, en: 1 pinch, grams: 1, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 6 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
 
 sugar:
   ja: 砂糖
   reading: さとう
   en: Sugar
-  also: [上白糖, シュガー]
+  also: [上白糖, シュガー, 白砂糖]
   mext: '03003'
   per100g: { kcal: 391, proteinG: 0, fatG: 0, carbG: 99.3, saltG: 0 }
   more: { fibreG: 0, netCarbG: 99.3, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 3, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
+    - { ja: スティック1本, en: 1 packet, grams: 3 }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 vinegar:
   ja: 酢
@@ -56,16 +62,20 @@ vinegar:
   more: { fibreG: 0, netCarbG: 2.4, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 5 }
+    - { ja: 1カップ, en: 1 cup, grams: 200 }
 
 mirin:
   ja: みりん
   en: Mirin
-  also: [味醂]
+  also: [味醂, 本みりん]
   mext: '16025'
   per100g: { kcal: 241, proteinG: 0.3, fatG: 0, carbG: 43.2, saltG: 0 }
   more: { fibreG: 0, netCarbG: 43.2, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 230 }
+    - { ja: 小さじ1, en: 1 tsp, grams: 6 }
 
 mentsuyu:
   ja: めんつゆ（ストレート）
@@ -76,6 +86,7 @@ mentsuyu:
   more: { fibreG: null, netCarbG: 8.7, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.4 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 80, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 16 }
 
 ponzu:
   ja: ポン酢
@@ -87,6 +98,7 @@ ponzu:
   more: { fibreG: 0.3, netCarbG: 10.5, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.7 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 6 }
 
 mayonnaise:
   ja: マヨネーズ
@@ -98,6 +110,7 @@ mayonnaise:
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 12, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 4 }
+    - { ja: 小袋1袋, en: 1 packet, grams: 10 }
 
 light-mayonnaise:
   ja: マヨネーズ（低カロリー）
@@ -120,6 +133,8 @@ ketchup:
   more: { fibreG: 1.7, netCarbG: 25.9, alcoholG: 0, vegetablesG: 0, calciumMg: 16, ironMg: 0.5 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 10 }
+    - { ja: 小さじ1, en: 1 tsp, grams: 6 }
 
 brown-sauce:
   ja: 中濃ソース
@@ -207,6 +222,7 @@ sesame-dressing:
   more: { fibreG: 0.8, netCarbG: 14.2, alcoholG: 0, vegetablesG: 0, calciumMg: 86, ironMg: 1 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 25 }
 
 japanese-dressing:
   ja: 和風ドレッシング
@@ -218,6 +234,7 @@ japanese-dressing:
   more: { fibreG: 0.2, netCarbG: 9.1, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.4 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 25 }
 
 oil-free-dressing:
   ja: ノンオイルドレッシング
@@ -228,6 +245,7 @@ oil-free-dressing:
   more: { fibreG: 0.2, netCarbG: 15.9, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.3 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 25 }
 
 french-dressing:
   ja: フレンチドレッシング
@@ -237,6 +255,7 @@ french-dressing:
   more: { fibreG: 0, netCarbG: 9.3, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 25 }
 
 meat-sauce:
   ja: ミートソース（ソースのみ）
@@ -246,6 +265,7 @@ meat-sauce:
   more: { fibreG: null, netCarbG: 10.1, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 0.8 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 140, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 16 }
 
 tomato-sauce:
   ja: トマトソース
@@ -255,6 +275,7 @@ tomato-sauce:
   more: { fibreG: 1.1, netCarbG: 7.4, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 0.9 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 140, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 16 }
 
 white-sauce:
   ja: ホワイトソース
@@ -264,6 +285,7 @@ white-sauce:
   more: { fibreG: 0.4, netCarbG: 8.8, alcoholG: 0, vegetablesG: 0, calciumMg: 34, ironMg: 0.1 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 16 }
 
 demi-glace:
   ja: デミグラスソース
@@ -273,6 +295,7 @@ demi-glace:
   more: { fibreG: null, netCarbG: 11, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 0.3 }
   portions:
     - { ja: 1人前, en: 1 serving, grams: 50, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 16 }
 
 curry-roux:
   ja: カレールウ
@@ -283,6 +306,8 @@ curry-roux:
   more: { fibreG: 6.4, netCarbG: 38.3, alcoholG: 0, vegetablesG: 0, calciumMg: 90, ironMg: 3.5 }
   portions:
     - { ja: 1皿分, en: For 1 plate, grams: 20, usual: true }
+    - { ja: 1かけ, en: 1 cube, grams: 20 }
+    - { ja: 1箱, en: 1 box, grams: 200 }
 
 hayashi-roux:
   ja: ハヤシルウ
@@ -292,12 +317,14 @@ hayashi-roux:
   more: { fibreG: 2.5, netCarbG: 45, alcoholG: 0, vegetablesG: 0, calciumMg: 30, ironMg: 1 }
   portions:
     - { ja: 1皿分, en: For 1 plate, grams: 20, usual: true }
+    - { ja: 1かけ, en: 1 cube, grams: 20 }
+    - { ja: 1箱, en: 1 box, grams: 200 }
 
 dashi:
   ja: だし汁
   reading: だしじる
   en: Dashi stock
-  also: [だし, 出汁]
+  also: [だし, 出汁, 合わせだし, 混合だし, 一番だし, 二番だし]
   mext: '17021'
   per100g: { kcal: 2, proteinG: 0.3, fatG: 0, carbG: 0.3, saltG: 0.1 }
   more: { fibreG: null, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 3, ironMg: 0 }
@@ -323,6 +350,7 @@ bouillon:
   more: { fibreG: 0.3, netCarbG: 41.8, alcoholG: 0, vegetablesG: 0, calciumMg: 26, ironMg: 0.4 }
   portions:
     - { ja: 1個, en: 1 cube, grams: 5, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 3 }
 
 soy-ramen-base:
   ja: ラーメンスープの素（しょうゆ）
@@ -353,6 +381,7 @@ furikake:
   more: { fibreG: 5.1, netCarbG: 34.6, alcoholG: 0, vegetablesG: 0, calciumMg: 390, ironMg: 4.5 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 2.5, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 2 }
 
 ochazuke-mix:
   ja: お茶漬けの素
@@ -373,6 +402,7 @@ wasabi:
   more: { fibreG: null, netCarbG: 39.8, alcoholG: 0, vegetablesG: 0, calciumMg: 62, ironMg: 2 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 4 }
 
 mustard:
   ja: マスタード
@@ -382,6 +412,7 @@ mustard:
   more: { fibreG: null, netCarbG: 13.1, alcoholG: 0, vegetablesG: 0, calciumMg: 71, ironMg: 1.8 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 4 }
 
 vegetable-oil:
   ja: サラダ油
@@ -445,6 +476,7 @@ butter:
   portions:
     - { ja: 1かけ, en: 1 pat, grams: 10, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 4 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
 
 margarine:
   ja: マーガリン
@@ -455,6 +487,7 @@ margarine:
   more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0 }
   portions:
     - { ja: パン1枚分, en: For 1 slice, grams: 8, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
 
 jam:
   ja: いちごジャム
@@ -530,13 +563,14 @@ light-soy-sauce:
   ja: 薄口しょうゆ
   reading: うすくちしょうゆ
   en: Light soy sauce
-  also: [薄口醤油]
+  also: [薄口醤油, 淡口醤油, 淡口しょうゆ, うす口醤油, うす口しょうゆ, 薄口しょう油]
   mext: '17008'
   per100g: { kcal: 60, proteinG: 5.7, fatG: 0, carbG: 5.8, saltG: 16 }
   more: { fibreG: 0, netCarbG: 5.8, alcoholG: 0, vegetablesG: 0, calciumMg: 24, ironMg: 1.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 6, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
+    - { ja: 1カップ, en: 1 cup, grams: 230 }
 
 low-salt-soy-sauce:
   ja: 減塩しょうゆ
@@ -560,6 +594,7 @@ white-miso:
   more: { fibreG: 5.6, netCarbG: 32.3, alcoholG: 0, vegetablesG: 0, calciumMg: 80, ironMg: 3.4 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 230 }
 
 red-miso:
   ja: 豆みそ
@@ -571,6 +606,7 @@ red-miso:
   more: { fibreG: 6.5, netCarbG: 8, alcoholG: 0, vegetablesG: 0, calciumMg: 150, ironMg: 6.8 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 18, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 230 }
 
 vinegared-miso:
   ja: 酢みそ
@@ -612,6 +648,7 @@ hot-sauce:
   more: { fibreG: null, netCarbG: 12.8, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 1.5 }
   portions:
     - { ja: 少々, en: A dash, grams: 1, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 5 }
 
 tartar-sauce:
   ja: タルタルソース
@@ -631,6 +668,7 @@ caesar-dressing:
   more: { fibreG: 0.5, netCarbG: 2.8, alcoholG: 0, vegetablesG: 0, calciumMg: 48, ironMg: 1.08 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 25 }
 
 thousand-island:
   ja: サウザンアイランドドレッシング
@@ -681,6 +719,8 @@ cooking-sake:
   more: { fibreG: 0, netCarbG: 4.7, alcoholG: 0, vegetablesG: 0, calciumMg: 2, ironMg: 0 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 15, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 5 }
+    - { ja: 1カップ, en: 1 cup, grams: 200 }
 
 sake-lees:
   ja: 酒粕
@@ -736,18 +776,21 @@ pepper:
   more: { fibreG: null, netCarbG: 66.6, alcoholG: 0, vegetablesG: 0, calciumMg: 410, ironMg: 20 }
   portions:
     - { ja: 少々, en: A dash, grams: 0.1, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 2 }
 
 chili-powder:
   ja: 一味唐辛子
   reading: いちみとうがらし
   en: Ground chili
-  also: [唐辛子, とうがらし, 一味]
+  also: [唐辛子, とうがらし, 一味, 鷹の爪, 赤唐辛子]
   keywords: [七味, しちみ, 七味唐辛子]
   mext: '17073'
   per100g: { kcal: 412, proteinG: 16.2, fatG: 9.7, carbG: 66.8, saltG: 0 }
   more: { fibreG: null, netCarbG: 66.8, alcoholG: 0, vegetablesG: 0, calciumMg: 110, ironMg: 12 }
   portions:
     - { ja: 少々, en: A dash, grams: 0.2, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 2 }
+    - { ja: 1本分, en: 1 pod, grams: 0.5 }
 
 cinnamon:
   ja: シナモン
@@ -757,16 +800,18 @@ cinnamon:
   more: { fibreG: null, netCarbG: 79.6, alcoholG: 0, vegetablesG: 0, calciumMg: 1200, ironMg: 7.1 }
   portions:
     - { ja: 少々, en: A dash, grams: 0.2, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 2 }
 
 karashi:
   ja: からし
   en: Japanese mustard
-  also: [辛子, 練りからし]
+  also: [辛子, 練りからし, 和からし, 洋からし, 和辛子, 洋辛子]
   mext: '17058'
   per100g: { kcal: 314, proteinG: 5.9, fatG: 14.5, carbG: 40.1, saltG: 7.4 }
   more: { fibreG: null, netCarbG: 40.1, alcoholG: 0, vegetablesG: 0, calciumMg: 60, ironMg: 2.1 }
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 5, usual: true }
+    - { ja: 小袋1袋, en: 1 packet, grams: 4 }
 
 grain-mustard:
   ja: 粒マスタード
@@ -787,6 +832,7 @@ yuzu-kosho:
   more: { fibreG: 6.2, netCarbG: 3.1, alcoholG: 0, vegetablesG: 0, calciumMg: 61, ironMg: 0.6 }
   portions:
     - { ja: 少々, en: A dash, grams: 2, usual: true }
+    - { ja: 小さじ1, en: 1 tsp, grams: 5 }
 
 brown-sugar:
   ja: 黒砂糖
@@ -798,6 +844,8 @@ brown-sugar:
   more: { fibreG: 0, netCarbG: 90.3, alcoholG: 0, vegetablesG: 0, calciumMg: 240, ironMg: 4.7 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 5, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
 
 granulated-sugar:
   ja: グラニュー糖
@@ -872,6 +920,7 @@ unsalted-butter:
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.4 }
   portions:
     - { ja: 1切れ, en: 1 pat, grams: 10, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
 
 coconut-oil:
   ja: ココナッツオイル

@@ -5,6 +5,7 @@ import { withoutFaulty, withoutRepeats, type LeaveOut } from '../../checks/left-
 import { faultPer100g } from '../../checks/plausibility';
 import { nameKey } from '../../names/name-key';
 import { plainText } from '../../names/tidy-text';
+import { PRODUCTS } from './everyday-names';
 import { FNDDS_ORIGIN, fnddsId } from './food-code';
 import { measuresOf } from './portions';
 import { readSurvey, type FnddsWorkbooks, type SurveyFood } from './read-survey';
@@ -42,6 +43,7 @@ const foodOf = (food: SurveyFood): CatalogueFood => ({
   readings: [],
   spellings: spokenNamesOf(nameOf(food)),
   keywords: [],
+  products: PRODUCTS[nameOf(food)],
   market: 'us',
   brand: null,
   barcodes: [],

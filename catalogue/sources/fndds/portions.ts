@@ -13,8 +13,6 @@ interface Measure {
   grams: number;
 }
 
-const MAX_OTHER_MEASURES = 4;
-
 /** What the survey assumes of someone who cannot say how much they ate: a typical helping. */
 const TYPICAL = /^quantity not specified$/i;
 const TYPICAL_HELPING = { ja: '標準的な1食分', en: 'Typical serving' };
@@ -29,7 +27,7 @@ const SPELLINGS: Rewrites = [
 
 const MAX_DISTANCE_FROM_TYPICAL = Math.log(1.2);
 
-/** The household measure that is nearest to a typical helping, then a few around it. */
+/** The household measure that is nearest to a typical helping, then the others by weight. */
 export function measuresOf(portions: readonly SurveyPortion[]): Measure[] {
   const weighed = portions.filter(({ grams }) => grams > 0);
   const household = weighed
@@ -45,5 +43,5 @@ export function measuresOf(portions: readonly SurveyPortion[]): Measure[] {
   }
 
   const [usual = { label: bareWeight(100), grams: 100 }, ...others] = measures;
-  return [usual, ...sortBy(others.slice(0, MAX_OTHER_MEASURES), ['grams'])];
+  return [usual, ...sortBy(others, ['grams'])];
 }

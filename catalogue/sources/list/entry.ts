@@ -55,7 +55,10 @@ const namedFood = z
     error: 'a name with kanji needs a `reading`',
   });
 
-const weighedFood = namedFood.safeExtend({ portions: withOneUsual(portion.extend({ grams })) });
+const weighedFood = namedFood.safeExtend({
+  portions: withOneUsual(portion.extend({ grams })),
+  raw: z.literal(true).optional(),
+});
 
 const citedFood = weighedFood.safeExtend({
   per100g: nutrientsUpTo({ kcal: 900, grams: 100 }),

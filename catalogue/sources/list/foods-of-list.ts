@@ -4,6 +4,7 @@ import { brandNamed } from '../../brands/brand-named';
 import { weighedPortion, type CatalogueFood, type CataloguePortion } from '../../catalogue-food';
 import { FNDDS_ORIGIN } from '../fndds/food-code';
 import { MEXT_ORIGIN } from '../mext/food-number';
+import { dishPartsOf } from './dish-parts';
 import type { Entry, FoodList } from './entry';
 import { idOf } from './entry-id';
 import { per100gOf } from './recipe';
@@ -45,4 +46,5 @@ export const foodsOfList = (list: FoodList): CatalogueFood[] =>
     barcodes: [],
     origin: originOf(entry),
     portions: portionsOf(entry, list),
+    ...(!('brand' in entry) && { parts: dishPartsOf(entry, list), isRaw: entry.raw }),
   }));

@@ -1,73 +1,54 @@
-import { respellAmount } from './amount-spelling';
-import {
-  COUNT,
-  countOf,
-  DIGITS,
-  NUMBER,
-  SIZE,
-  sizeOf,
-  type Count,
-  type Size,
-} from './amount-words';
+import type { PartChoices } from '../foods/dish-parts';
+import { QUANTITY } from '../foods/serving';
+import { takeOffPart } from './words/part-words';
+import { sizeOf, type Size } from './words/sizes';
+import { respellAmount } from './words/spelling';
+import { namesNothing, takeOffTerm, type Term } from './words/terms';
+
+export type TypedCount = Extract<Term, { unit: string }>;
 
 /** How much a query asks for, before it is known what any food makes of that. */
 export interface TypedAmount {
-  size: Size | null;
-  count: Count | null;
-  /** How many times over: the 2 of `500ml 2本`. */
-  repeats: number;
-  /** The size and the count as they were typed. A food may have them in its name. */
-  sizeText: string;
-  countText: string;
+  /** In the order typed. Each keeps its text, since a food may have that in its name. */
+  counts: TypedCount[];
+  sizes: { size: Size; text: string }[];
+  parts: PartChoices;
+  /** The whole query, whose words may pick a portion: 薄切り, 丸餅, "thin". */
+  wording: string;
 }
 
-const KANA = '[ぁ-ヿ]';
-const KANJI = '[一-鿿]';
+/** No amount has more terms, and each takes a pass over the text. */
+const MAX_TERMS = 6;
 
-/** Only Japanese runs into an amount without a space, so B12, R-1 and "ham" stay whole. So does 最中. */
-const BREAK = `(?: |(?<=${KANA})|(?<=${KANJI})(?![大中小]$))`;
+/** No food and its amount are longer. */
+const MAX_LENGTH = 200;
 
-const atEnd = (words: string) => new RegExp(`${BREAK}(${words})$`, 'i');
-const atStart = (words: string) => new RegExp(`^(${words}) (?:of )?`, 'i');
-const between = (words: string) => new RegExp(` (${words})(?= )`, 'i');
-/** As in 150gごはん, 8枚切り食パン and 大盛り牛丼, but not 大根 or 三つ葉. */
-const runningOn = (words: string) =>
-  new RegExp(`^(?=\\d|.盛)(${words})(?![切り盛])(?=${KANA}|${KANJI})`, 'i');
+/** Sizes that stay among the words, because they so often belong to a name, as in ミニトマト. */
+const SIZE_IN_WORDS = /(?:^| )(ミニ|メガ|mini(?= ))/i;
 
-/** As in "short ribs" and ミニ トマト. */
-const STARTS_NAMES = 'short|mini|mega|ショート|ミニ|メガ';
-const SIZE_BEFORE_WORD = `(?!${STARTS_NAMES})(?:${SIZE})`;
+/** A size that came off with its unit, as in "a nice large cup of". */
+const SIZE_BEFORE_UNIT = /\b(small|medium|(?:extra[ -])?large)\b(?=.* of )/i;
 
-const COUNT_PLACES = [
-  atEnd(`${COUNT}|${DIGITS}`),
-  atStart(`${COUNT}|${NUMBER}`),
-  runningOn(COUNT),
-  between(`(?=\\d)(?:${COUNT})`),
-];
-const EARLIER_COUNT_PLACES = [atEnd(COUNT)];
-const SIZE_PLACES = [
-  atEnd(SIZE),
-  atStart(SIZE_BEFORE_WORD),
-  runningOn(SIZE),
-  between(SIZE_BEFORE_WORD),
-];
-const COUNT_ALONE = new RegExp(`^(?:${COUNT}|${DIGITS})$`, 'i');
+/** Beside an amount, these say how the food was cut or weighed, and not what it is. */
+const OF_THE_AMOUNT =
+  /^生の|(?<=.)(?: (?:生|[足脚葉]|スライス|全形)|[ の]?(?:(?:焼く|調理|加熱)前|(?:みじん|千|せん|輪|薄|乱|小口)切り|すりおろし))で?$/;
 
-function takeOff(text: string, places: readonly RegExp[]): [taken: string, rest: string] {
-  const place = places.find((pattern) => pattern.test(text));
-  return place ? [place.exec(text)?.[1] ?? '', text.replace(place, '')] : ['', text];
-}
+function takeOffAll(text: string) {
+  const terms: Term[] = [];
+  let parts: PartChoices = {};
+  let words = text;
 
-/** Of two counts, the last repeats the first (`500ml 2本`), unless it measures it (`2個 100g`). */
-function takeOffCount(text: string) {
-  const [lastText, beforeLast] = takeOff(text, COUNT_PLACES);
-  const [firstText, rest] = takeOff(beforeLast, EARLIER_COUNT_PLACES);
-  const last = firstText === '' ? null : countOf(lastText);
-  if (!last || last.unit === 'kcal') return { countText: lastText, repeats: 1, rest: beforeLast };
+  for (let taken = 0; taken < MAX_TERMS; taken++) {
+    const next = takeOffPart(words) ?? takeOffTerm(words);
+    const hasKcal = terms.some((term) => 'unit' in term && term.unit === 'kcal');
+    // Beside kcal, the rest is the entry's name.
+    if (!next || hasKcal) break;
 
-  return last.unit === 'gram' || last.unit === 'ml'
-    ? { countText: lastText, repeats: 1, rest }
-    : { countText: firstText, repeats: last.quantity, rest };
+    if ('term' in next) terms.push(next.term);
+    else parts = { ...next.choice, ...parts };
+    words = next.rest;
+  }
+  return { words, parts, terms: terms.sort((a, b) => text.indexOf(a.text) - text.indexOf(b.text)) };
 }
 
 /**
@@ -75,16 +56,47 @@ function takeOffCount(text: string) {
  * `卵2つ`, `牛丼 大盛`, `2 large eggs`. An amount with no words beside it is searched for itself.
  */
 export function splitAmount(query: string): { words: string; amount: TypedAmount | null } {
-  // Spares Add Food the compiling of the patterns while it opens.
-  if (query === '') return { words: '', amount: null };
+  const withoutAmount = { words: query.trim(), amount: null };
+  // An empty query spares Add Food the compiling of the patterns while it opens.
+  if (query === '' || query.length > MAX_LENGTH) return withoutAmount;
 
   const text = respellAmount(query);
-  const { countText, repeats, rest } = takeOffCount(text);
-  const count = countText === '' ? null : countOf(countText);
-  // Beside kcal, a size is part of the name.
-  const [sizeText, words] = takeOff(rest, count?.unit === 'kcal' ? [] : SIZE_PLACES);
-  const hasNoName = COUNT_ALONE.test(text) || COUNT_ALONE.test(words);
-  if (words === text || hasNoName) return { words: query.trim(), amount: null };
+  const { words, parts, terms } = takeOffAll(text);
+  const sizeText = (SIZE_IN_WORDS.exec(words) ?? SIZE_BEFORE_UNIT.exec(text))?.[1];
+  if (sizeText) terms.push({ text: sizeText, size: sizeOf(sizeText) });
 
-  return { words, amount: { size: sizeOf(sizeText), count, repeats, sizeText, countText } };
+  const hasNone = words === text && terms.length === 0;
+  if (hasNone || namesNothing(text) || namesNothing(words)) return withoutAmount;
+
+  const counts = terms.filter((term) => 'unit' in term);
+  const sizes = terms.flatMap((term) =>
+    'size' in term && term.size ? [{ text: term.text, size: term.size }] : [],
+  );
+  return {
+    words: words.replace(OF_THE_AMOUNT, ''),
+    amount: { counts, sizes, parts, wording: text.toLowerCase() },
+  };
+}
+
+export const productOf = (counts: readonly TypedCount[]) =>
+  counts.reduce((product, { quantity }) => product * quantity, 1);
+
+const MULTIPLES = ['share', 'times', 'serving', 'meal', 'any'];
+
+/** How many times over, for what has no portions of its own: 半分, ×2, 2人前. Otherwise `null`. */
+export function timesIn({ counts, sizes, parts }: TypedAmount): number | null {
+  const isMultiple =
+    counts.every(({ unit }) => MULTIPLES.includes(unit)) &&
+    sizes.length + Object.keys(parts).length === 0;
+
+  return isMultiple && productOf(counts) > 0 ? productOf(counts) : null;
+}
+
+/** A product's name without its amount. A large number that is joined to it, as in ヤクルト1000, stays. */
+export function productNameIn(query: string): string {
+  const { words, amount } = splitAmount(query);
+  const joined = amount?.counts.find(
+    ({ place, quantity }) => place === 'joined' && quantity > QUANTITY.portion.max,
+  );
+  return words + (joined?.text ?? '');
 }

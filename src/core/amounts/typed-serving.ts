@@ -1,136 +1,155 @@
-import { isBareWeight, type Food, type Portion } from '../foods/food';
-import { inGrams, QUANTITY, type Serving } from '../foods/serving';
+import { withParts, type PartChoices } from '../foods/dish-parts';
+import type { Food } from '../foods/food';
+import { inGrams, kcalOf, QUANTITY, usualServing, type Serving } from '../foods/serving';
 import { roundTo } from '../numbers/numbers';
-import { foldWidthAndCase } from '../text/characters';
-import type { Count, Size, Unit } from './amount-words';
-import { countsIn, hasSize } from './portion-label';
-import type { TypedAmount } from './typed-amount';
+import { isInOtherState } from './food-state';
+import { meantCounts, isInName } from './named-numbers';
+import { hasSize, scaled, sizedPortion, times, type Wish } from './portion-choice';
+import { measureOf } from './portion-label';
+import { productOf, type TypedAmount, type TypedCount } from './typed-amount';
+import { SERVED_IN } from './unit-meanings';
+import { guessedServing, servingOfCount } from './unit-serving';
+import { isWild } from './wild-amount';
+import type { Unit } from './words/counts';
+import { SIZE_FACTORS } from './words/sizes';
 
-/** People say 個 of what a label counts in 本 or パック, and 杯 of what it counts in 皿. */
-const THINGS: readonly Unit[] = ['piece', 'slice', 'sheet', 'stick', 'pack'];
-const DISHFULS: readonly Unit[] = ['bowl', 'serving'];
+/** Why an amount must be confirmed before it is saved. */
+export type AmountDoubt = 'unit' | 'size' | 'part' | 'state' | 'wild';
 
-type Portions = Food['portions'];
-
-function portionsOfSize({ portions }: Food, size: Size): Portions | null {
-  // The shortest label is the size itself: 大盛 before アタマの大盛.
-  const [first, ...rest] = portions
-    .filter((portion) => hasSize(portion.label, size))
-    .sort((a, b) => a.label.length - b.label.length);
-  if (first) return [first, ...rest];
-
-  return size === 'regular' || size === 'medium' ? portions : null;
+export interface ServingReading {
+  /** With a doubt, the best guess. */
+  serving: Serving;
+  doubt: AmountDoubt | null;
 }
 
-function times(portion: Portion, quantity: number): Serving {
-  const serving: Serving = { portion, unit: 'portion', quantity };
-  const isTooSmall = quantity > 0 && quantity < QUANTITY.portion.min;
+/** These hold what another count gives: 6個 2皿. */
+const HOLDERS: readonly Unit[] = ['plate', 'serving', 'meal', 'pack', 'bag', 'box', 'any'];
 
-  return isBareWeight(portion) || isTooSmall ? inGrams(serving) : serving;
+const isExact = ({ unit }: TypedCount) => unit === 'gram' || unit === 'ml';
+const distance = (a: number, b: number) => Math.abs(Math.log((a + 1) / (b + 1)));
+
+function ofCount(wish: Wish, count: TypedCount): ServingReading {
+  const serving = servingOfCount(wish, count);
+  return serving
+    ? { serving, doubt: null }
+    : { serving: guessedServing(wish, count), doubt: 'unit' };
 }
 
-function weighed(portions: Portions, grams: number): Serving | null {
-  const portion = portions.find((each) => each.grams !== null);
-  return portion ? { portion, unit: 'gram', quantity: grams } : null;
-}
+const repeated = ({ serving, doubt }: ServingReading, factor: number): ServingReading => ({
+  serving: scaled(serving, factor),
+  doubt,
+});
 
-/** By a portion whose label counts in one of those units: 6個 of `5個` is 1.2 portions. */
-function counted(portions: Portions, quantity: number, units: readonly Unit[]): Serving | null {
-  const servings = portions.flatMap((portion) =>
-    countsIn(portion.label)
-      .filter(({ unit }) => units.includes(unit))
-      .map((count) => times(portion, quantity / count.quantity)),
-  );
-  return servings.find((serving) => serving.quantity === 1) ?? servings[0] ?? null;
-}
+/** A plain food is taken a little smaller or larger. A chain's sizes are its own, so they are asked. */
+function inSize(wish: Wish, reading: ServingReading, count?: TypedCount): ServingReading {
+  const { food, size } = wish;
+  const { serving } = reading;
+  if (!size || hasSize(wish, serving.portion)) return reading;
 
-/** Where no label gives a volume, a millilitre is taken for a gram. */
-function poured(portions: Portions, ml: number): Serving | null {
-  const serving = counted(portions, ml, ['ml']);
-  if (!serving) return weighed(portions, ml);
-
-  return Number.isInteger(serving.quantity) ? serving : inGrams(serving);
-}
-
-function servingOfCount(food: Food, portions: Portions, { quantity, unit }: Count): Serving | null {
-  const [usual] = portions;
-  const [usualCount] = countsIn(usual.label).filter((count) => count.unit !== 'ml');
-  const inUnits = (units: readonly Unit[]) => counted(portions, quantity, units);
-
-  // 並盛, 350ml缶 and a product's portion are each one item, unless its name says ナゲット 5ピース.
-  const isItem = !usualCount || (food.brand !== null && !isBareWeight(usual));
-  const perItem = countsIn(food.name).find((count) => count.unit === unit)?.quantity ?? 1;
-  const asItems = isItem ? times(usual, quantity / perItem) : null;
-
-  switch (unit) {
-    case 'gram':
-      return weighed(portions, quantity);
-    case 'ml':
-      return poured(portions, quantity);
-    case 'kcal':
-      return times(usual, 1);
-    case 'times':
-      return times(usual, quantity);
-    case 'half':
-      // Half an apple is half an apple, even if that is the usual portion already.
-      return times(usual, quantity / Math.min(usualCount?.quantity ?? 1, 1));
-    case 'any':
-      // ごはん 150 can only mean grams.
-      if (quantity > QUANTITY.portion.max) return weighed(portions, quantity);
-      return inUnits(usualCount?.unit === 'bowl' ? DISHFULS : THINGS) ?? times(usual, quantity);
-    case 'tablespoon':
-      return inUnits([unit]) ?? counted(portions, quantity * 3, ['teaspoon']);
-    case 'teaspoon':
-      return inUnits([unit]) ?? counted(portions, quantity / 3, ['tablespoon']);
-    case 'go':
-      return inUnits([unit]);
-    case 'serving':
-      return inUnits([unit]) ?? (isBareWeight(usual) ? null : times(usual, quantity));
-    case 'bowl':
-      return inUnits([unit]) ?? inUnits(DISHFULS) ?? asItems;
-    case 'piece':
-    case 'slice':
-    case 'sheet':
-    case 'stick':
-    case 'pack':
-      return inUnits([unit]) ?? inUnits(THINGS) ?? asItems;
+  // "A large cup of coffee" is the large coffee, but "a large bowl of berries" no large berry.
+  const sized = sizedPortion(wish);
+  const isServedSo = sized && count && SERVED_IN.includes(count.unit);
+  if (isServedSo && sized.kcal * 2 >= serving.portion.kcal) {
+    return { serving: times(sized, count.quantity), doubt: null };
   }
+
+  const factor = SIZE_FACTORS[size];
+  if (factor === 1) return reading;
+
+  const isPlain = food.brand === null && ['mini', 'small', 'large'].includes(size);
+  const itsFactor = SIZE_FACTORS[measureOf(serving.portion).sizes[0] ?? 'regular'] ?? 1;
+  return {
+    serving: factor ? scaled(inGrams(serving), factor / itsFactor) : serving,
+    doubt: reading.doubt ?? (isPlain ? null : 'size'),
+  };
 }
 
-function withinLimits(serving: Serving | null): Serving | null {
-  if (!serving) return null;
+/** The 500ml of `500ml 2本` is of each, and the 110g of `2個 110g` of all. The food tells which. */
+function ofWeightAndCount(wish: Wish, counts: readonly TypedCount[], exact: TypedCount) {
+  const others = counts.filter((each) => !isExact(each));
+  const whole = ofCount(wish, exact);
+  const count = others.at(-1);
+  if (!count) return whole;
 
+  const quantity = productOf(others);
+  const byCount = servingOfCount(wish, { ...count, quantity });
+  if (whole.doubt) return byCount ? { serving: byCount, doubt: whole.doubt } : whole;
+
+  const kcal = kcalOf(whole.serving);
+  const isOfEach = byCount
+    ? distance(kcal * quantity, kcalOf(byCount)) <= distance(kcal, kcalOf(byCount))
+    : counts.at(-1) !== exact || count.unit === 'any';
+  return isOfEach ? repeated(whole, quantity) : whole;
+}
+
+function ofCounts(wish: Wish, counts: readonly TypedCount[]): ServingReading {
+  const exacts = counts.filter(isExact);
+  const exact = exacts.find(({ unit }) => unit === 'gram') ?? exacts[0];
+  if (exact) {
+    const reading = ofWeightAndCount(wish, counts, exact);
+    const isAtOdds = exacts.some((each) => each !== exact && each.unit === exact.unit);
+    return isAtOdds ? { ...reading, doubt: 'unit' } : reading;
+  }
+
+  const inner = counts.find(({ unit }) => !HOLDERS.includes(unit)) ?? counts.at(-1);
+  if (!inner) {
+    const serving = times(sizedPortion(wish) ?? wish.food.portions[0], 1);
+    return inSize(wish, { serving, doubt: null });
+  }
+
+  // A vessel with no number of its own takes the next: ジョッキ 大 2杯.
+  const holders = counts.filter(
+    (each) =>
+      each !== inner &&
+      (HOLDERS.includes(each.unit) || (each.unit === 'helping' && inner.quantity === 1)),
+  );
+  const count = { ...inner, quantity: inner.quantity * productOf(holders) };
+  const reading = inSize(wish, ofCount(wish, count), count);
+  return counts.length > holders.length + 1 ? { ...reading, doubt: 'unit' } : reading;
+}
+
+function inParts(food: Food, reading: ServingReading, choices: PartChoices): ServingReading {
+  const parts = Object.keys(choices);
+  if (parts.length === 0) return reading;
+
+  const { serving } = reading;
+  const canDivide = serving.unit === 'portion' && parts.every((part) => part in (food.parts ?? {}));
+  return canDivide
+    ? { ...reading, serving: { ...serving, portion: withParts(food, serving.portion, choices) } }
+    : { serving, doubt: 'part' };
+}
+
+function withinLimits(serving: Serving): Serving | null {
   const { min, max, decimals } = QUANTITY[serving.unit];
-  const quantity = roundTo(serving.quantity, decimals);
+  // A pinch weighs less than the least that can be logged.
+  const least = serving.unit === 'gram' && serving.quantity > 0 ? min : 0;
+  const quantity = Math.max(roundTo(serving.quantity, decimals), least);
   return quantity >= min && quantity <= max ? { ...serving, quantity } : null;
 }
 
-/** Sets words and numbers apart, so that 2 is not found in 12 or 2%. */
-const spaced = (text: string) =>
-  ` ${(foldWidthAndCase(text).match(/[\d.%]+|[a-z]+|\p{L}/gu) ?? []).join(' ')} `;
+/** What a typed amount comes to for this food, and whether the user must be asked about it. */
+export function readServing(food: Food, amount: TypedAmount): ServingReading {
+  const { wording } = amount;
+  const sizes = amount.sizes.map(({ size, text }) => ({ food, size, wording, text }));
+  const sized = sizes.find(sizedPortion) ?? sizes.find(({ text }) => !isInName(food, text));
 
-/** What is part of the food's own name, as in ナゲット 5ピース or 7 Up, is not an amount. */
-function singleServing(food: Food, amount: TypedAmount): Serving | null {
-  const { size, count, sizeText, countText } = amount;
-  const isInName = (text: string) =>
-    spaced(`${food.brand ?? ''} ${food.name}`).includes(spaced(text));
+  // A set meal's 大盛り is of its rice.
+  const size = sized?.size ?? null;
+  const isOfRice =
+    sized && food.parts?.rice && !sizedPortion(sized) && (size === 'large' || size === 'small');
+  const wish = { food, wording, size: isOfRice ? null : size };
+  const parts = isOfRice ? { rice: size, ...amount.parts } : amount.parts;
 
-  const sized = size && portionsOfSize(food, size);
-  if (size && !sized && !isInName(sizeText)) return null;
+  const counts = meantCounts(food, amount.counts, wording);
+  const hasOwnCount = counts.some(({ unit }) => unit !== 'share' && unit !== 'times');
+  const factors = counts.filter(
+    ({ unit }) => unit === 'times' || (unit === 'share' && hasOwnCount),
+  );
+  const others = counts.filter((count) => !factors.includes(count));
+  const reading = inParts(food, repeated(ofCounts(wish, others), productOf(factors)), parts);
 
-  const portions = sized ?? food.portions;
-  const one = times(portions[0], 1);
-  if (!count) return one;
-
-  const serving = withinLimits(servingOfCount(food, portions, count));
-  if (!isInName(countText)) return serving;
-
-  // A weight in the name is the weight of the whole pack, which its figures may not be for.
-  return count.unit === 'gram' || count.unit === 'ml' ? (serving ?? one) : one;
-}
-
-/** What a typed amount comes to for this food, or `null` if its portions cannot tell. */
-export function servingFor(food: Food, amount: TypedAmount): Serving | null {
-  const single = singleServing(food, amount);
-  return withinLimits(single && { ...single, quantity: single.quantity * amount.repeats });
+  const serving = withinLimits(reading.serving);
+  if (!serving) return { serving: usualServing(food), doubt: 'wild' };
+  if (isInOtherState(food, wording)) return { serving, doubt: 'state' };
+  return { serving, doubt: reading.doubt ?? (isWild(food, serving) ? 'wild' : null) };
 }

@@ -1,6 +1,6 @@
-import { respellAmount } from '../amounts/amount-spelling';
-import { KCAL } from '../amounts/amount-words';
-import { splitAmount } from '../amounts/typed-amount';
+import { productOf, splitAmount } from '../amounts/typed-amount';
+import { KCAL } from '../amounts/words/counts';
+import { respellAmount } from '../amounts/words/spelling';
 import { oneOf } from '../foods/serving';
 import { roundTo, type NumberRange } from '../numbers/numbers';
 import { parseNumber } from '../text/number-text';
@@ -27,8 +27,12 @@ function typedKcal(typed: number, name: string | null): TypedKcal {
 /** The kcal that a query gives outright: `500`, `500kcal`, or `飲み会 800kcal` with a name. */
 export function kcalIn(query: string): TypedKcal | null {
   const { words, amount } = splitAmount(query);
-  if (amount?.count?.unit === 'kcal') {
-    return typedKcal(amount.count.quantity * amount.repeats, words);
+  const counts = amount?.counts ?? [];
+  const at = counts.findIndex(({ unit }) => unit === 'kcal');
+  if (at >= 0) {
+    // What follows repeats them, as in 180kcal 2個. A weight only says what they are for.
+    const factors = counts.slice(at).filter(({ unit }) => unit !== 'gram' && unit !== 'ml');
+    return typedKcal(productOf(factors), words);
   }
 
   const digits = respellAmount(query).replace(KCAL_AT_END, '');

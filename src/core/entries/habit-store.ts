@@ -10,20 +10,31 @@ const REMEMBERED_ENTRIES = 1000;
 /** An entry counts half as much once this many have followed it. */
 const HALF_WEIGHT_AGE = 100;
 
+/** So many times more or less than the time before may be a slip, and is not offered again. */
+const JUMP = 2.5;
+
 export function readHabits(db: Statements): Promise<Habits> {
   const latestFirst = sql`ORDER BY date DESC, timeMin DESC, id DESC`;
   const entries = sql`
     SELECT *, coalesce(foodId, ${NAMED_FOOD_PREFIX} || name) AS food,
-      row_number() OVER (${latestFirst}) AS age
+      row_number() OVER (${latestFirst}) AS age,
+      kcal * quantity / iif(unit = 'gram', portionGrams, 1) + 1 AS size
     FROM (SELECT * FROM foodEntries ${latestFirst} LIMIT ${REMEMBERED_ENTRIES})`;
+
+  const changes = sql`
+    SELECT *, first_value(age) OVER habit AS lastAge,
+      size / lead(size) OVER habit BETWEEN 1 / ${JUMP} AND ${JUMP} AS isSteady
+    FROM (${entries}) WINDOW habit AS (PARTITION BY food, periodId ORDER BY age)`;
 
   // Beside min(), SQLite takes a group's other columns from the row that has the minimum.
   const habits = sql`
     SELECT json_object(
       'foodId', food, 'periodId', periodId, ${HELPING_FIELDS},
-      'times', count(*), 'weight', sum(1.0 / (age + ${HALF_WEIGHT_AGE}))
+      'times', count(*), 'weight', sum(1.0 / (age + ${HALF_WEIGHT_AGE})),
+      'isSteady', json(iif(isSteady, 'true', 'false'))
     ) AS json
-    FROM (${entries}) GROUP BY food, periodId ORDER BY min(age)`;
+    FROM (${changes}) GROUP BY food, periodId
+    ORDER BY lastAge, min(age + iif(NOT isSteady, ${REMEMBERED_ENTRIES}, 0))`;
 
   return jsonRows(db, habits);
 }

@@ -1,3 +1,4 @@
+import { isWild } from '../amounts/wild-amount';
 import { userFood, type Food } from '../foods/food';
 import { servingAgain, usualServing, type Serving } from '../foods/serving';
 import type { Helping } from './food-entry';
@@ -8,13 +9,15 @@ const MAX_EATEN_FOODS = 200;
 /** An entry that came from no food, as an imported one does, is known by its name. */
 export const NAMED_FOOD_PREFIX = 'named:';
 
-/** A food eaten lately in one period, in the amount last used there. */
+/** A food eaten lately in one period, in the amount last used there that was no sudden jump. */
 export interface Habit extends Helping {
   foodId: string;
   periodId: number | null;
   times: number;
   /** Like `times`, but an older entry counts for less. */
   weight: number;
+  /** The time before, the amount was much the same. */
+  isSteady?: boolean;
 }
 
 /** The latest comes first. */
@@ -46,8 +49,10 @@ export function timesEaten(habits: Habits): Map<string, number> {
 export function lastServing(food: Food, habits: Habits, periodId?: number | null): Serving {
   const ofFood = habits.filter(({ foodId }) => foodId === food.id);
   const last = ofFood.find((habit) => habit.periodId === periodId) ?? ofFood[0];
+  const serving = last && servingAgain(food, last);
 
-  return (last && servingAgain(food, last)) ?? usualServing(food);
+  // An amount that is wild for the food becomes the usual only by being repeated.
+  return serving && (last.isSteady || !isWild(food, serving)) ? serving : usualServing(food);
 }
 
 /** The foods that exist only as entries. */

@@ -52,6 +52,8 @@ export interface Listing {
   shop: Shop | null;
   barcodes: string[];
 }
+export const DISH_PARTS = ['rice', 'noodles', 'soup'] as const;
+export type DishPart = (typeof DISH_PARTS)[number];
 
 /** A food as the app shows it, already in the user's language. */
 export interface Food {
@@ -74,6 +76,10 @@ export interface Food {
   formerIds?: readonly string[];
   /** The usual portion comes first. */
   portions: readonly [Portion, ...Portion[]];
+  /** What can be left of the usual portion of a set meal, a bowl or a noodle dish. */
+  parts?: Partial<Record<DishPart, Portion>>;
+  /** It is weighed before it is cooked, and its name does not say so. */
+  isRaw?: true;
 }
 
 export const idsOf = ({ id, formerIds = [] }: Food) => [id, ...formerIds];

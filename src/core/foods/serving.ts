@@ -1,5 +1,6 @@
 import { clamp, roundTo, type NumberRange } from '../numbers/numbers';
 import type { NutrientKey } from '../nutrients/nutrients';
+import { partsOf, withParts } from './dish-parts';
 import { findPortion, isBareWeight, type Food, type Portion } from './food';
 
 export type AmountUnit = 'portion' | 'gram';
@@ -56,7 +57,8 @@ export function usualServing({ portions: [portion] }: Food): Serving {
 
 /** An earlier amount with the figures that the food has now, if it still comes in that portion. */
 export function servingAgain(food: Food, { portion: copy, unit, quantity }: Serving) {
-  const portion = findPortion(food, copy);
+  const parted = partsOf(food, copy);
+  const portion = parted ? withParts(food, parted.whole, parted.choices) : findPortion(food, copy);
   return portion && (unit === 'portion' || portion.grams !== null)
     ? { portion, unit, quantity }
     : null;

@@ -1,3 +1,5 @@
+import { suitedFirst } from '../amounts/likeliest-food';
+import { splitAmount } from '../amounts/typed-amount';
 import { stapleFoods } from '../catalogue/store/foods';
 import { kcalIn } from '../entries/bare-kcal';
 import { sameAsYesterday } from '../entries/food-entry';
@@ -48,7 +50,7 @@ async function results({
   const reading = typedFigures(query);
   if (reading) return [{ offers: [{ kind: 'figures', reading }] }];
 
-  const foods = await findByQuery(pantry, query);
+  const foods = suitedFirst(await findByQuery(pantry, query), splitAmount(query));
   const { meals, online } = pantry.own;
   const typedKcal = kcalIn(query);
   const found = online.filter(({ food }) => foundIds?.includes(food.id));

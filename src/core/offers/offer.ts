@@ -1,12 +1,12 @@
 import type { TypedAmount } from '../amounts/typed-amount';
-import { servingFor } from '../amounts/typed-serving';
+import { readServing, type AmountDoubt } from '../amounts/typed-serving';
 import type { Chain } from '../catalogue/chain';
 import type { MenuCategory } from '../catalogue/menu-category';
 import type { TypedKcal } from '../entries/bare-kcal';
 import { helpingOf, type Helping } from '../entries/food-entry';
 import { lastServing, type Habits } from '../entries/habits';
 import { lacksServing, type Food } from '../foods/food';
-import { servingAgain, usualServing, type Serving } from '../foods/serving';
+import { servingAgain, type Serving } from '../foods/serving';
 import type { LabelReading } from '../labels/read-label';
 import type { CustomFood } from '../own-foods/custom-food';
 import { timesOver, type FoodSet } from '../own-foods/food-set';
@@ -32,8 +32,9 @@ export interface FoodOffer {
   kind: 'food';
   food: Food;
   serving: Serving;
-  /** The typed amount is one that its portions cannot express, or it has no usual one. */
+  /** The typed amount is in doubt, or it has no usual one. */
   needsAmount: boolean;
+  doubt?: AmountDoubt | null;
   /** Only 100 g of it is known, and no amount has been typed or logged. */
   isUnmeasured?: boolean;
   /** What to edit, if the user made this food. */
@@ -76,21 +77,16 @@ export interface OfferSection {
 
 /** Offers each food in the amount that was typed or, with none, in the amount last used. */
 export const foodOfferer =
-  (amount: TypedAmount | null, habits: Habits, dayPeriod?: DayPeriod) =>
+  (amount: TypedAmount | null, habits: Habits, dayPeriod?: Pick<DayPeriod, 'periodId'>) =>
   (food: Food): FoodOffer => {
-    const serving = amount
-      ? servingFor(food, amount)
-      : lastServing(food, habits, dayPeriod?.periodId);
-    const isUnmeasured =
-      !amount && lacksServing(food) && !habits.some(({ foodId }) => foodId === food.id);
+    if (amount) {
+      const { serving, doubt } = readServing(food, amount);
+      return { kind: 'food', food, serving, needsAmount: doubt !== null, doubt };
+    }
+    const serving = lastServing(food, habits, dayPeriod?.periodId);
+    const isUnmeasured = lacksServing(food) && !habits.some(({ foodId }) => foodId === food.id);
 
-    return {
-      kind: 'food',
-      food,
-      serving: serving ?? usualServing(food),
-      needsAmount: !serving || isUnmeasured,
-      isUnmeasured,
-    };
+    return { kind: 'food', food, serving, needsAmount: isUnmeasured, isUnmeasured };
   };
 
 export const plainOffer = foodOfferer(null, []);

@@ -54,12 +54,18 @@ export async function findByBarcode(pantry: Pantry, barcode: string): Promise<Fo
 export const familiarity = ({ own, habits }: Pantry) =>
   new Map([...own.favouriteIds.map((id) => [id, 1] as const), ...timesEaten(habits)]);
 
-export async function findByQuery(pantry: Pantry, query: string): Promise<Food[]> {
+export async function findByQuery(pantry: Pantry, query: string, limit?: number): Promise<Food[]> {
   const { catalogue, language, home, own, copies } = pantry;
   const ownFoods = [...own.custom, ...own.dishes, ...own.online, ...copies];
 
   const foods = catalogue
-    ? await searchFoods(catalogue, query, { language, home, ownFoods, eaten: familiarity(pantry) })
+    ? await searchFoods(catalogue, query, {
+        language,
+        home,
+        ownFoods,
+        eaten: familiarity(pantry),
+        limit,
+      })
     : searchOwnFoods(ownFoods, query).map(({ food }) => food);
 
   return foods.map((food) => personalized(pantry, food));

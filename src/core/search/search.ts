@@ -1,4 +1,4 @@
-import { splitAmount } from '../amounts/typed-amount';
+import { productNameIn } from '../amounts/typed-amount';
 import { MARKET_OF, type Market } from '../foods/market';
 import type { Language } from '../text/language';
 import type { Lookup } from './full-text';
@@ -38,7 +38,7 @@ interface Answers<Item> {
 }
 
 /** What an entry for a stand-in is called. */
-export const standInName = (query: string) => splitAmount(query.trim()).words;
+export const standInName = (query: string) => productNameIn(query.trim());
 
 /** The best answers to a query, from whatever store holds the index. */
 export async function searchWithStandIns<Item>(

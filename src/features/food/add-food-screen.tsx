@@ -1,6 +1,7 @@
 import { startTransition, useEffect, useRef, useState } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import type { Draft } from '../../core/db/draft';
+import type { Undo } from '../../core/db/rows';
 import { entryOf, type FoodEntry, type Helping } from '../../core/entries/food-entry';
 import type { Choice } from '../../core/offers/offer';
 import { BY_THE_CLOCK } from '../../core/periods/aim';
@@ -21,6 +22,7 @@ import { AimOffers } from './aim-offers';
 import { FoodBrowser } from './browser/food-browser';
 import { LogFoodSheet } from './log-food-sheet';
 import { LogMealSheet } from './log-meal-sheet';
+import type { MealLogging } from './meal/meal-card';
 import { UnknownBarcode } from './unknown-barcode';
 import { AdditionsContext, additionsOn, foodsKey, useAdditions } from './use-additions';
 
@@ -57,6 +59,11 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
     navigation.setParams({ openOffer: undefined, barcode: code });
   }
 
+  function leaveWith(name: string, entries: readonly Draft<FoodEntry>[], undo?: Undo) {
+    const names = entries.map((entry) => periodName(findPeriod(periods, entry.periodId), t));
+    leaveFor(entries[0]?.date ?? date, t.food.logged(name, [...new Set(names)].join(' / ')), undo);
+  }
+
   async function save(name: string, entries: readonly Draft<FoodEntry>[], wantsMore: boolean) {
     const query = search.current?.query;
     await add(name, entries, barcode);
@@ -66,8 +73,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
       // Clears the search after the tray is drawn, unless the user has begun typing the next food.
       if (query && query === search.current?.query) startTransition(search.current.clear);
     } else {
-      const [saved = mealtime] = entries;
-      leaveFor(saved.date, t.food.logged(name, periodName(findPeriod(periods, saved.periodId), t)));
+      leaveWith(name, entries);
     }
   }
 
@@ -75,6 +81,15 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
     const entries = helpings.map((helping) => entryOf(helping, mealtime));
     return once(foodsKey(helpings), () => save(name, entries, wantsMore)).catch(toast.failed);
   }
+
+  async function saveMeal(entries: readonly Draft<FoodEntry>[], isWhole: boolean) {
+    const name = t.food.items(entries.length);
+    const undo = await add(name, entries);
+    if (isWhole) leaveWith(name, entries, undo);
+  }
+
+  const logMeal: MealLogging['onLog'] = (entries, isWhole) =>
+    once(foodsKey(entries), () => saveMeal(entries, isWhole)).catch(toast.failed);
 
   return (
     <Screen
@@ -111,6 +126,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
           isFoodsOnly={barcode !== undefined}
           onOpen={setTapped}
           onAdd={log}
+          mealLogging={{ mealtime, onLog: logMeal }}
           onAttach={attach}
           onCreate={(name) => navigation.navigate('CustomFood', { name, returnTo: params })}
         />

@@ -28,7 +28,7 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
   const { periods } = useSetup();
   const deleteEntry = useDeleteFoodEntry();
   const saveEntries = useSaveFoodEntries();
-  const portions = usePortionsOf(entry);
+  const { food, portions } = usePortionsOf(entry);
 
   const form = useEntryForm(entry, async (changed) => {
     await saveEntries([changed]);
@@ -54,7 +54,7 @@ export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
       ) : (
         <Card>
           <TitleBlock title={entry.name} subtitle={entry.brand} />
-          <ServingFields form={form} portions={portions} />
+          <ServingFields form={form} portions={portions} food={food} />
         </Card>
       )}
       <Card>

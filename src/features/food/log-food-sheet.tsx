@@ -59,6 +59,7 @@ function LogFoodForm({ offer, aiming, onWrongBarcode, onCorrect, onSave, onClose
       <ServingFields
         form={form}
         portions={food.portions}
+        food={food}
         autoFocus={barcode !== undefined || offer.isUnmeasured}
       />
       <PeriodField value={mealtime.periodId} onChange={choosePeriod} />

@@ -55,6 +55,7 @@ export function PickFoodScreen({ route, navigation }: ScreenProps<'PickFood'>) {
         <HelpingSheet
           helping={helpingOf(opened.food, opened.serving)}
           portions={opened.food.portions}
+          food={opened.food}
           onDone={(helping) => add([helping])}
           onClose={() => setOpened(undefined)}
         />

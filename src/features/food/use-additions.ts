@@ -48,6 +48,7 @@ export function useAdditions() {
     const undo = await addEntries(entries, barcode);
     const date = entries[0]?.date;
     if (date) setAdditions((earlier) => [...earlier, { name, date, helpings: entries, undo }]);
+    return undo;
   }
 
   function undoLast() {

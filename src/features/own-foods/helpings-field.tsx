@@ -15,7 +15,7 @@ import { SectionTitle } from '../../ui/lists/section-title';
 import { Text } from '../../ui/text/text';
 
 function AmountSheet(props: Omit<ComponentProps<typeof HelpingSheet>, 'portions'>) {
-  return <HelpingSheet {...props} portions={usePortionsOf(props.helping)} />;
+  return <HelpingSheet {...props} {...usePortionsOf(props.helping)} />;
 }
 
 interface HelpingsFieldProps extends FieldBinding<readonly Helping[]> {

@@ -1,5 +1,5 @@
 import type { Helping } from '../../core/entries/food-entry';
-import type { Portion } from '../../core/foods/food';
+import type { Food, Portion } from '../../core/foods/food';
 import { useMessages } from '../../i18n/language-context';
 import { SubmitButton } from '../../ui/forms/submit-button';
 import { useForm } from '../../ui/forms/use-form';
@@ -9,10 +9,11 @@ import { ServingFields, servingSchema, servingValues } from './serving-fields';
 interface HelpingFormProps {
   helping: Helping;
   portions: readonly Portion[];
+  food?: Food | null;
   onDone: (helping: Helping) => void;
 }
 
-function HelpingForm({ helping, portions, onDone }: HelpingFormProps) {
+function HelpingForm({ helping, portions, food, onDone }: HelpingFormProps) {
   const t = useMessages();
   const form = useForm({
     initialValues: servingValues(helping),
@@ -22,12 +23,12 @@ function HelpingForm({ helping, portions, onDone }: HelpingFormProps) {
 
   return (
     <SheetBody footer={<SubmitButton form={form} label={t.common.done} />}>
-      <ServingFields form={form} portions={portions} />
+      <ServingFields form={form} portions={portions} food={food} />
     </SheetBody>
   );
 }
 
-/** Asks how much of a food goes into a dish or a saved meal. */
+/** Asks how much of a food goes into a dish or a meal. */
 export function HelpingSheet({ onClose, ...props }: HelpingFormProps & { onClose: () => void }) {
   const { name, brand } = props.helping;
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { isBareWeight, type Portion } from '../../core/foods/food';
+import { withPortion } from '../../core/amounts/change-portion';
+import { partsOf, withParts } from '../../core/foods/dish-parts';
+import { isBareWeight, type Food, type Portion } from '../../core/foods/food';
 import {
   inGrams,
   kcalOf,
@@ -16,6 +18,7 @@ import { ChipGroup } from '../../ui/controls/chip-group';
 import { numberText, requiredNumber } from '../../ui/forms/schemas';
 import { StepperField } from '../../ui/forms/stepper-field';
 import type { FieldBinding } from '../../ui/forms/use-form';
+import { DishPartChips } from './dish-part-chips';
 import { Kcal } from './kcal';
 import { NutrientTotals } from './nutrient-totals';
 
@@ -49,20 +52,27 @@ interface ServingFieldsProps {
     change: (changes: Partial<ServingValues>) => void;
   };
   portions: readonly Portion[];
+  /** For the parts of a dish. An entry's food may be gone. */
+  food?: Food | null;
   autoFocus?: boolean;
 }
 
 /** Which portion and how many, or how many grams, with what that comes to. */
-export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps) {
+export function ServingFields({ form, portions, food, autoFocus }: ServingFieldsProps) {
   const t = useMessages();
   const { values, output: serving, change } = form;
   const { unit, portion } = values;
 
   const serve = (next: Serving) => change(servingValues(next));
 
+  const parted = food && unit === 'portion' ? partsOf(food, portion) : null;
+  const listed = (wanted?: Portion) => portions.find(({ id }) => id === wanted?.id);
+
   function choosePortion(chosen: Portion) {
-    if (unit === 'portion') change({ portion: chosen });
-    else serve(oneOf(chosen));
+    const next = withPortion(serving ?? oneOf(portion), chosen);
+    const keepsParts =
+      food && parted && chosen.id !== parted.whole.id && food.portions.includes(chosen);
+    serve(keepsParts ? { ...next, portion: withParts(food, chosen, parted.choices) } : next);
   }
 
   return (
@@ -72,7 +82,7 @@ export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps)
         options={portions
           .filter((each) => !isBareWeight(each))
           .map((each) => ({ value: each, label: portionText(each) }))}
-        value={portions.find(({ id }) => unit === 'portion' && id === portion.id) ?? null}
+        value={unit === 'gram' ? null : (listed(portion) ?? listed(parted?.whole) ?? null)}
         onChange={choosePortion}
       >
         {portion.grams !== null && (
@@ -83,6 +93,13 @@ export function ServingFields({ form, portions, autoFocus }: ServingFieldsProps)
           />
         )}
       </ChipGroup>
+      {food && parted && (
+        <DishPartChips
+          food={food}
+          choices={parted.choices}
+          onChange={(choices) => change({ portion: withParts(food, parted.whole, choices) })}
+        />
+      )}
 
       <StepperField
         autoFocus={autoFocus}

@@ -67,7 +67,19 @@ test('two foods eaten before are logged in 4 actions, in the amounts last used',
   });
 
   expect(actions).toBe(4);
-  await expect(app.card('Breakfast')).toContainText(/Rice180\sg.*Egg1 medium × 2/);
+  await expect(app.card('Breakfast')).toContainText(/Rice180\sg.*Egg2 medium/);
+});
+
+test('a dinner of five foods is logged in 3 actions', async ({ app }) => {
+  const actions = await countActions(app, async (type) => {
+    await app.tap('Add food');
+    await type('Search foods', '夕食はご飯150g、味噌汁、焼き鮭と納豆、ビール2本');
+    await expect(app.button(/^Beer, .* × 2/)).toBeVisible();
+    await app.tap('Log 5 items');
+  });
+
+  expect(actions).toBe(3);
+  await expect(app.card('Dinner')).toContainText(/Rice150\sg.*Miso soup.*salmon.*Natto.*Beer/);
 });
 
 test('a barcode and an amount are logged in 4 actions, even with the code typed', async ({
@@ -86,7 +98,7 @@ test('a barcode and an amount are logged in 4 actions, even with the code typed'
   });
 
   expect(actions).toBe(4);
-  await expect(app.card('Breakfast')).toContainText(/Natto.* × 2 /);
+  await expect(app.card('Breakfast')).toContainText(/Natto.*2 packs/);
 });
 
 test('bare kcal are logged in 3 actions', async ({ app }) => {

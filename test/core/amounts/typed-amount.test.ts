@@ -1,11 +1,11 @@
-import { splitAmount } from '../../../src/core/amounts/typed-amount';
-import { servingFor } from '../../../src/core/amounts/typed-serving';
+import { splitAmount, timesIn } from '../../../src/core/amounts/typed-amount';
+import { readServing } from '../../../src/core/amounts/typed-serving';
 import { kcalIn } from '../../../src/core/entries/bare-kcal';
 import { portionOf } from '../../support/examples';
 
 /** What the query comes to for a food with those portions, each a label and its grams. */
 function served(query, portions, food = {}) {
-  const serving = servingFor(
+  const { serving, doubt } = readServing(
     {
       name: 'Food',
       brand: null,
@@ -14,9 +14,10 @@ function served(query, portions, food = {}) {
     },
     splitAmount(query).amount,
   );
-  if (serving?.unit === 'gram') return `${serving.quantity} g`;
+  if (doubt) return `asks: ${doubt}`;
+  if (serving.unit === 'gram') return `${serving.quantity} g`;
 
-  return serving && `${serving.portion.label} × ${serving.quantity}`;
+  return `${serving.portion.label} × ${serving.quantity}`;
 }
 
 const RICE = { 茶碗1杯: 150, 小盛り: 100, 大盛り: 200 };
@@ -85,11 +86,11 @@ test.each([
   ['卵✕2', '卵', EGG, 'M1個 × 2'],
   ['卵 2分の1', '卵', EGG, 'M1個 × 0.5'],
   ['an egg', 'egg', EGG_EN, '1 medium × 1'],
-  ['しょうゆ 大匙1と1/2', 'しょうゆ', SAUCE, '小さじ1 × 4.5'],
+  ['しょうゆ 大匙1と1/2', 'しょうゆ', SAUCE, '27 g'],
   ['1 1/2 cups milk', 'milk', MILK, '1 cup × 1.5'],
   ['1½ cups of milk', 'milk', MILK, '1 cup × 1.5'],
   ['half a cup of milk', 'milk', MILK, '1 cup × 0.5'],
-  ['2 litres milk', 'milk', MILK, '2000 g'],
+  ['1.5 litres milk', 'milk', MILK, '1525 g'],
   ['3 cups cereal', 'cereal', { '1 1/2 cups': 40 }, '1 1/2 cups × 2'],
   ['大盛り牛丼', '牛丼', BOWL, '大盛 × 1'],
   ['牛丼 大盛 つきみ食堂', '牛丼 つきみ食堂', BOWL, '大盛 × 1'],
@@ -97,6 +98,23 @@ test.each([
   ['ビール 500ml 2本', 'ビール', BEER, '500ml缶 × 2'],
   ['ごはん 120g×2', 'ごはん', RICE, '240 g'],
   ['餃子 6個 2皿', '餃子', { '5個': 125 }, '5個 × 2.4'],
+  ['four eggs', 'eggs', EGG_EN, '1 medium × 4'],
+  ['half a dozen eggs', 'eggs', EGG_EN, '1 medium × 6'],
+  ['twenty-four gyoza', 'gyoza', { '6 pieces': 150 }, '6 pieces × 4'],
+  ['two and a half cups of milk', 'milk', MILK, '1 cup × 2.5'],
+  ['a pint of beer', 'beer', BEER, '476.8 g'],
+  ['ビール 大瓶2本', 'ビール', BEER, '1276.1 g'],
+  ['ごはん二百グラム', 'ごはん', RICE, '200 g'],
+  ['ごはんを茶碗に半分', 'ごはん', RICE, '茶碗1杯 × 0.5'],
+  ['ごはん 8割', 'ごはん', RICE, '茶碗1杯 × 0.8'],
+  ['ごはん 1/4残した', 'ごはん', RICE, '茶碗1杯 × 0.75'],
+  ['半ライス', 'ライス', RICE, '茶碗1杯 × 0.5'],
+  ['卵 2〜3個', '卵', EGG, 'M1個 × 2.5'],
+  ['キャベツ 半分', 'キャベツ', { 葉1枚: 50, '1玉': 1000 }, '1玉 × 0.5'],
+  ['刺身 4分の1', '刺身', { '1人前（10切れ）': 130, '1切れ': 13 }, '1人前（10切れ） × 0.25'],
+  ['玉ねぎ 2個', '玉ねぎ', { '1/2個': 95, '1個': 190 }, '1個 × 2'],
+  ['だし 1/2カップ', 'だし', { 大さじ1: 15 }, '100 g'],
+  ['しょうゆ 大さじ1・1/2', 'しょうゆ', SAUCE, '27 g'],
   ['卵 2個 (110g)', '卵', EGG, '110 g'],
 ])('%s searches for %s, and of %j takes %s', (query, words, portions, serving) => {
   expect(splitAmount(query).words).toBe(words);
@@ -104,24 +122,61 @@ test.each([
 });
 
 test.each([
-  ['牛丼 150g', BOWL],
-  ['卵 特盛', EGG],
-  ['しょうゆ 小', SAUCE],
-  ['唐揚げ 3個', { '1人前': 150 }],
-  ['鶏むね 1枚', { '100 g': 100 }],
-  ['ごはん 6000g', RICE],
-  ['卵 21個', EGG],
-  ['ビール 350ml×24', BEER],
-  ['ごはん 1合', RICE],
-  ['卵 0個', EGG],
-  ['卵 1/0個', EGG],
-])('%s is not guessed at for %j', (query, portions) => {
-  expect(served(query, portions)).toBeNull();
+  ['牛丼 150g', BOWL, 'unit'],
+  ['卵 特盛', EGG, 'size'],
+  ['唐揚げ 3個', { '1人前': 150 }, 'unit'],
+  ['ポテトチップス 5枚', { '1袋': 60 }, 'unit'],
+  ['とんかつ 2切れ', { '1枚': 125 }, 'unit'],
+  ['卵 1パック', EGG, 'unit'],
+  ['卵 2ダース', EGG, 'unit'],
+  ['ごはん ちょっと', RICE, 'unit'],
+  ['鶏むね 1枚', { '100 g': 100 }, 'unit'],
+  ['ごはん 1合', RICE, 'unit'],
+  ['ごはん 900', RICE, 'unit'],
+  ['ごはん 100g 200g', RICE, 'unit'],
+  ['牛丼 ご飯半分', BOWL, 'part'],
+  ['ごはん 2g', RICE, 'wild'],
+  ['ごはん 1800g', RICE, 'wild'],
+  ['ごはん 6000g', RICE, 'wild'],
+  ['卵 21個', EGG, 'wild'],
+  ['ビール 350ml×24', BEER, 'wild'],
+  ['卵 0個', EGG, 'wild'],
+  ['卵 1/0個', EGG, 'wild'],
+])('%s of %j is asked about, for its %s', (query, portions, doubt) => {
+  expect(served(query, portions)).toBe(`asks: ${doubt}`);
+});
+
+test('pieces are not taken for whole packs', () => {
+  const box = { name: 'からあげ', brand: 'Shop' };
+
+  expect(served('からあげ 2個', { '1食分': null }, box)).toBe('1食分 × 2');
+  expect(served('からあげ 5個', { '1食分': null }, box)).toBe('asks: unit');
+});
+
+test('cooked grams are not taken for raw ones', () => {
+  expect(served('鶏むね ゆで 150g', { '1枚': 230 }, { isRaw: true })).toBe('asks: state');
+  expect(served('パスタ 乾麺 80g', { '1人前': 220 }, { name: 'パスタ（ゆで）' })).toBe(
+    'asks: state',
+  );
+});
+
+test.each([
+  ['朝食 半分', 0.5],
+  ['朝食 ×2', 2],
+  ['朝食 2人前', 2],
+  ['朝食 150g', null],
+  ['朝食 大盛', null],
+])('%s is %s times a saved meal', (query, times) => {
+  expect(timesIn(splitAmount(query).amount)).toBe(times);
 });
 
 test.each([
   '6枚切り',
   '7-eleven',
+  '7 eleven salad',
+  '7/11 onigiri',
+  'four cheese pizza',
+  '出前一丁',
   '100%',
   'りんご 100%',
   'R-1',
@@ -146,7 +201,7 @@ test('a number in a food’s own name or brand is not its amount', () => {
   const item = { '1品': null };
 
   expect(served('ナゲット 5ピース', item, { name: 'ナゲット（５ピース）' })).toBe('1品 × 1');
-  expect(served('7 eleven salad', item, { name: 'Salad', brand: '7-Eleven' })).toBe('1品 × 1');
+  expect(served('3 star salad', item, { name: 'Salad', brand: '3 Star' })).toBe('1品 × 1');
   expect(served('2 milk', item, { name: 'Milk, 2%' })).toBe('1品 × 2');
   expect(served('ナゲット 10個', item, { name: 'ナゲット 5ピース', brand: 'Shop' })).toBe(
     '1品 × 2',

@@ -33,7 +33,7 @@ test('a code that the camera reads is attached once, and known in either of its 
   await type('Quantity', '2');
   await tap('Save');
 
-  expect(await find('button', /^Natto, .* × 2 /)).toBeOnTheScreen();
+  expect(await find('button', /^Natto, .*2 packs/)).toBeOnTheScreen();
 });
 
 test('without permission the number is typed, until the settings allow the camera', async () => {

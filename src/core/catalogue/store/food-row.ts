@@ -1,5 +1,12 @@
 import { raw } from 'sql-template-tag';
-import { withDistinctIds, type Food, type Portion, type Publisher } from '../../foods/food';
+import {
+  DISH_PARTS,
+  withDistinctIds,
+  type DishPart,
+  type Food,
+  type Portion,
+  type Publisher,
+} from '../../foods/food';
 import { NUTRIENT_KEYS } from '../../nutrients/nutrients';
 import type { Language } from '../../text/language';
 
@@ -15,6 +22,9 @@ export type PackedPortion = [
   ...figures: (number | null)[],
 ];
 
+/** What only a few foods have. */
+export type PackedTraits = Pick<Food, 'isRaw'> & Partial<Record<DishPart, PackedPortion>>;
+
 export type FoodRow = [
   food: [
     id: string,
@@ -26,6 +36,7 @@ export type FoodRow = [
     isDelisted: 0 | 1,
   ],
   portions: [PackedPortion, ...PackedPortion[]],
+  traits?: PackedTraits,
 ];
 
 export const FOODS_WITH_BRANDS = raw('foods LEFT JOIN brands ON brands.number = foods.brand');
@@ -34,12 +45,12 @@ export const FOODS_WITH_BRANDS = raw('foods LEFT JOIN brands ON brands.number = 
 export const nameIn = (table: 'foods' | 'brands', language: Language) =>
   `coalesce(${table}.name_${language}, ${table}.name_ja, ${table}.name_en)`;
 
-/** Makes a `FoodRow` from `FOODS_WITH_BRANDS`. The portions are JSON already. */
+/** Makes a `FoodRow` from `FOODS_WITH_BRANDS`. The portions and traits are JSON already. */
 export const foodRowJson = (language: Language) =>
   raw(`'[' || json_array(
     foods.id, ${nameIn('foods', language)}, ${nameIn('brands', language)},
     ${language === 'en' ? 'gloss' : 'NULL'}, publisher, as_of, is_delisted
-  ) || ',' || portions || ']'`);
+  ) || ',' || portions || coalesce(',' || traits, '') || ']'`);
 
 function unpackPortion(packed: PackedPortion, language: Language): Portion {
   const [ja, en, grams, kcal, ...figures] = packed;
@@ -54,7 +65,7 @@ function unpackPortion(packed: PackedPortion, language: Language): Portion {
 }
 
 export function foodOfRow(row: FoodRow, language: Language): Food {
-  const [[id, name, brand, gloss, publisher, asOf, isDelisted], [usual, ...others]] = row;
+  const [[id, name, brand, gloss, publisher, asOf, isDelisted], [usual, ...others], traits] = row;
   const unpack = (packed: PackedPortion) => unpackPortion(packed, language);
 
   const food: Food = {
@@ -66,5 +77,12 @@ export function foodOfRow(row: FoodRow, language: Language): Food {
     portions: withDistinctIds(unpack(usual), others.map(unpack)),
   };
   if (gloss !== null) food.gloss = gloss;
+  if (!traits) return food;
+
+  if (traits.isRaw) food.isRaw = true;
+  for (const name of DISH_PARTS) {
+    const part = traits[name];
+    if (part) food.parts = { ...food.parts, [name]: unpack(part) };
+  }
   return food;
 }

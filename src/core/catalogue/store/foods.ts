@@ -64,13 +64,15 @@ interface SearchOptions {
   ownFoods?: readonly OwnFood[];
   /** How often each food was logged lately, by its id. */
   eaten?: ReadonlyMap<string, number>;
+  /** How many of the best to read, where fewer than a list's are needed. */
+  limit?: number;
 }
 
 /** The best matches among the catalogue's foods and the user's own, exact ones first. */
 export async function searchFoods(
   catalogue: Statements,
   query: string,
-  { language, home, ownFoods = [], eaten = new Map() }: SearchOptions,
+  { language, home, ownFoods = [], eaten = new Map(), limit }: SearchOptions,
 ): Promise<Food[]> {
   const eatenFoods = await readEaten(catalogue, [...eaten.keys()]);
 
@@ -81,7 +83,7 @@ export async function searchFoods(
     familiar: [...ownFoods.map(ownCandidate), ...eatenFoods.values()].filter((food) => !!food),
     timesEaten: (reference) => eaten.get(isId(reference) ? reference : reference.food.id),
   });
-  const foods = await foodsById(catalogue, items, language);
+  const foods = await foodsById(catalogue, items.slice(0, limit), language);
   return foods.map((food) =>
     standIns.has(food.id) ? { ...food, standsInFor: standInName(query) } : food,
   );

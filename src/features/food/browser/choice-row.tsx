@@ -22,18 +22,19 @@ export interface ChoiceHandlers {
 function detailOf(choice: Choice, t: Messages): string {
   if (choice.kind === 'meal') return joinDetails(...choice.helpings.map(({ name }) => name));
 
-  const { food, serving, record, needsAmount } = choice;
+  const { food, serving, record, needsAmount, doubt } = choice;
   return joinDetails(
     food.source === 'custom' && !record && t.food.shelves.mine,
     food.standsInFor && t.food.standIn(food.name),
     food.gloss,
     !food.gloss?.startsWith(food.brand ?? '') && food.brand,
     servingText(serving),
+    food.isRaw && t.mealCard.raw,
     isEstimate(food) && t.food.estimate,
     food.correctedOn && t.food.corrected,
     food.origin?.isDelisted && t.sections.delisted,
     food.source === 'online' && t.lookup.mark,
-    needsAmount && t.food.needsAmount,
+    needsAmount && (doubt ? t.mealCard.doubts[doubt] : t.food.needsAmount),
   );
 }
 

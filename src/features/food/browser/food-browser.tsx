@@ -9,6 +9,8 @@ import { SearchField, type SearchFieldHandle } from '../../../ui/controls/search
 import { useUnfinishedWork } from '../../../ui/forms/unfinished-work';
 import { Column } from '../../../ui/layout/layout';
 import { Loaded } from '../../../ui/status/loaded';
+import { MealCard, type MealLogging } from '../meal/meal-card';
+import { useTypedMeal } from '../meal/use-typed-meal';
 import type { ChoiceHandlers } from './choice-row';
 import { OfferList } from './offer-list';
 import { ShelfChips } from './shelf-chips';
@@ -17,6 +19,8 @@ interface FoodBrowserProps extends Pick<OfferRequest, 'dayPeriod' | 'isFoodsOnly
   searchRef: RefObject<SearchFieldHandle | null>;
   onCreate: (name: string) => void;
   onAttach?: (barcode: string) => void;
+  /** Given where a whole meal can be typed and logged. */
+  mealLogging?: MealLogging;
 }
 
 /** What a new food starts from: the words without their amount, or all of a line of figures. */
@@ -31,6 +35,7 @@ export function FoodBrowser({
   dayPeriod,
   isFoodsOnly,
   onCreate,
+  mealLogging,
   ...handlers
 }: FoodBrowserProps) {
   const t = useMessages();
@@ -39,6 +44,9 @@ export function FoodBrowser({
   const [found, setFound] = useState<{ query: string; ids: string[] }>();
   const foundIds = found?.query === query ? found.ids : undefined;
   const offersQuery = useOffers({ shelf, query, dayPeriod, isFoodsOnly, foundIds });
+  // By the query that the rows answer, so that reading a meal never holds them up.
+  const takesMeal = mealLogging && !isFoodsOnly && shelf === 'all';
+  const meal = useTypedMeal(takesMeal ? (offersQuery.data?.query ?? '') : '', dayPeriod?.periodId);
   useUnfinishedWork(query !== '');
 
   function browse(next: Shelf) {
@@ -67,6 +75,7 @@ export function FoodBrowser({
             <OfferList
               {...handlers}
               offers={offers}
+              lead={meal && mealLogging && <MealCard meal={meal} {...mealLogging} />}
               onBrowse={browse}
               onCreate={create}
               onFound={(asked, ids) => setFound({ query: asked, ids })}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { OfferRequest, OfferSection, SectionTitle } from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
@@ -14,6 +14,8 @@ import { PartChips } from './part-chips';
 
 export interface OfferListProps extends OfferHandlers, Pick<ListHeaderProps, 'onFound'> {
   offers: OfferRequest & { sections: readonly OfferSection[]; hasCatalogue: boolean };
+  /** Another answer to the query, above the rows. */
+  lead?: ReactNode;
 }
 
 /** What to try when the food is not in the list. */
@@ -39,7 +41,7 @@ function ListFooter({ offers: { shelf, query, sections }, onCreate, onBrowse }: 
 }
 
 export function OfferList(props: OfferListProps) {
-  const { offers, onAdd, onOpen, onBrowse, onCreate, onAttach, onFound } = props;
+  const { offers, lead, onAdd, onOpen, onBrowse, onCreate, onAttach, onFound } = props;
   const { shelf, query, sections, hasCatalogue } = offers;
   const t = useMessages();
   const page = `${typeof shelf === 'object' ? shelf.id : shelf} ${query}`;
@@ -67,6 +69,7 @@ export function OfferList(props: OfferListProps) {
       header={
         <>
           {!hasCatalogue && <CatalogueNotice />}
+          {lead}
           {isDivided && (
             <PartChips
               parts={parts}
@@ -79,7 +82,7 @@ export function OfferList(props: OfferListProps) {
       }
       footer={<ListFooter {...props} />}
       empty={
-        isOwnShelf || hasCatalogue ? (
+        !lead && (isOwnShelf || hasCatalogue) ? (
           <EmptyState mood="curious" {...(isOwnShelf ? t.food.empty[shelf] : t.food.notFound)} />
         ) : undefined
       }

@@ -1,0 +1,38 @@
+import type { Food } from '../foods/food';
+import { stateIn, stateOf, type FoodState } from './food-state';
+import type { TypedAmount } from './typed-amount';
+import { readServing } from './typed-serving';
+
+/** Further down a list of results, a food has little to do with the first. */
+const NEAR_PLACES = 8;
+
+const headOf = ({ name }: Food) => name.replace(/ ?[（(,].*/, '').toLowerCase();
+
+/**
+ * A query's results, with the first giving way to the same food in a form that suits the amount:
+ * うどん 2玉 is the noodles and not the dish, and ほうれん草 生 100g is not the boiled one.
+ * @param usualState What an amount that does not say means.
+ */
+export function suitedFirst(
+  foods: Food[],
+  { words, amount }: { words: string; amount: TypedAmount | null },
+  usualState: FoodState | null = null,
+): Food[] {
+  const [first] = foods;
+  if (!first || !amount) return foods;
+
+  const state = stateIn(amount.wording) ?? usualState;
+  const isInState = (food: Food) => state === null || stateOf(food) === state;
+  const isMeasurable = (food: Food) => readServing(food, amount).doubt !== 'unit';
+  const forms = foods
+    .slice(0, NEAR_PLACES)
+    .filter(
+      (food) =>
+        food === first ||
+        (food.brand === null && (headOf(food) === headOf(first) || headOf(food) === words)),
+    )
+    .filter(isMeasurable);
+
+  const suited = forms.find(isInState) ?? forms[0] ?? first;
+  return [suited, ...foods.filter((food) => food !== suited)];
+}

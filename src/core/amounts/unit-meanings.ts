@@ -1,0 +1,95 @@
+import type { Unit } from './words/counts';
+
+/** What a unit may mean for a food that has no portion in that very unit. */
+interface Meaning {
+  /** Other words for the same thing, the likeliest first: a 串 of 焼き鳥 is its 本. */
+  same?: readonly Unit[];
+  /** The same only where one is about as light: a 切れ of ham is its 枚, but not one of とんかつ. */
+  sameIfLight?: readonly Unit[];
+  /** What it holds, of any food whose density is known. */
+  ml?: number;
+  /** What it holds of a drink. */
+  drinkMl?: number;
+  /** What one commonly weighs. It makes the guess that the user is asked about. */
+  typicalG?: number;
+}
+
+/** What one of a food may be called. */
+const SINGLES = ['ball', 'stick', 'fish', 'grain', 'block', 'nigiri', 'skewer', 'section'] as const;
+const ONE_OF_IT = [...SINGLES, 'clove', 'head', 'sheet', 'piece', 'slice', 'pack', 'can'] as const;
+const GLASSES = ['glass', 'tankard', 'cup', 'mug', 'teacup', 'shot'] as const;
+
+export const MEANINGS: Partial<Record<Unit, Meaning>> = {
+  any: { same: ['item', ...ONE_OF_IT, 'bottle', 'bag', 'box'] },
+  item: { same: ONE_OF_IT, typicalG: 30 },
+  piece: { same: ['slice', 'nigiri', 'item', 'clove', 'grain', 'sheet', 'stick'], typicalG: 30 },
+  grain: { sameIfLight: ['item', 'clove'], typicalG: 10 },
+  ball: { same: ['item', 'head'], typicalG: 200 },
+  nigiri: { sameIfLight: ['item'], typicalG: 30 },
+  fish: { same: ['stick', 'item'], typicalG: 100 },
+  clove: { sameIfLight: ['item', 'grain', 'slice', 'sheet'], typicalG: 10 },
+  slice: { same: ['piece'], sameIfLight: ['sheet', 'item'], typicalG: 30 },
+  sheet: { same: ['slice'], sameIfLight: ['item'], typicalG: 40 },
+  stick: { same: ['skewer', 'can', 'bottle', 'fish', 'section', 'item'] },
+  skewer: { same: ['stick'], typicalG: 35 },
+  bag: { same: ['pack', 'bunch'] },
+  pack: { same: ['bag', 'block', 'box'] },
+  box: { same: ['pack'] },
+  can: { drinkMl: 350 },
+  block: { same: ['sheet', 'pack'], typicalG: 300 },
+  bunch: { same: ['bag', 'cluster'], typicalG: 150 },
+  cluster: { same: ['head'], typicalG: 150 },
+  head: { same: ['ball', 'item', 'pack'], typicalG: 100 },
+  helping: { same: [...GLASSES, 'plate', 'serving', 'meal', 'can', 'teaspoon'], drinkMl: 200 },
+  plate: { same: ['serving', 'helping', 'meal'] },
+  serving: { same: ['meal', 'plate'] },
+  meal: { same: ['serving', 'plate'] },
+  scoop: { typicalG: 60 },
+  handful: { typicalG: 25 },
+  pinch: { ml: 0.8 },
+  bite: { typicalG: 15 },
+  cm: { typicalG: 10 },
+
+  tablespoon: { ml: 15 },
+  teaspoon: { ml: 5 },
+  cup: { ml: 200 },
+  go: { ml: 180 },
+  glass: { same: ['helping', 'cup'], drinkMl: 200 },
+  mug: { same: ['tankard'], drinkMl: 240 },
+  teacup: { drinkMl: 150 },
+  tankard: { drinkMl: 400 },
+  pint: { drinkMl: 473 },
+  shot: { drinkMl: 30 },
+  sakeCup: { drinkMl: 30 },
+  sakeFlask: { drinkMl: 180 },
+  largeBottle: { drinkMl: 633 },
+  mediumBottle: { drinkMl: 500 },
+  smallBottle: { drinkMl: 334 },
+  bottle: { same: ['stick'], drinkMl: 500 },
+  longCan: { drinkMl: 500 },
+  riceBowl: { sameIfLight: ['helping', 'plate'], typicalG: 150 },
+  soupBowl: { sameIfLight: ['helping', 'plate'], typicalG: 160 },
+  largeBowl: { typicalG: 400 },
+  smallDish: { sameIfLight: ['plate', 'serving'], typicalG: 60 },
+};
+
+/** How many times `typicalG` still counts as light. */
+export const LIGHT_UP_TO = 2.5;
+
+/** A cup in English is the American one. */
+export const US_CUP_ML = 240;
+
+/** What 半分 is half of, where the usual portion is only a leaf, a slice or a spoonful of it. */
+export const WHOLES: readonly Unit[] = [
+  'ball',
+  'item',
+  'stick',
+  'block',
+  'bunch',
+  'head',
+  'cluster',
+  'sheet',
+];
+
+/** A helping of these is one whole order, whatever it is served in. */
+export const SERVED_IN: readonly Unit[] = ['helping', 'plate', 'serving', 'meal', ...GLASSES];

@@ -1,0 +1,134 @@
+// What one count, such as 2切れ or 半分, comes to for one food.
+import { isBareWeight } from '../foods/food';
+import { gramsOf, kcalOf, type Serving } from '../foods/serving';
+import { counted, scaled, sizedPortion, times, type Wish } from './portion-choice';
+import { countsIn, measureOf } from './portion-label';
+import type { TypedCount } from './typed-amount';
+import { LIGHT_UP_TO, MEANINGS, SERVED_IN, WHOLES } from './unit-meanings';
+import { isDrink, mlOf, poured, weighed } from './volumes';
+import type { Unit } from './words/counts';
+
+/** More of an unmeasured item are likelier its pieces: からあげクン 5個 is one box. */
+const MAX_WHOLE_ORDERS = 2;
+const MAX_PIECE_KCAL = 350;
+
+/** Up to this, a volume is weighed as water, since no density could make much of a difference. */
+const MAX_SPOONFULS_ML = 90;
+
+/** A product that is labelled only "1 serving" is sold in one of these. */
+const SOLD_AS: readonly Unit[] = ['item', 'stick', 'bag', 'pack', 'box', 'can', 'bottle'];
+
+const unitsOfUsual = ({ food }: Wish) => measureOf(food.portions[0]).counts.map(({ unit }) => unit);
+
+function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): Serving | null {
+  for (const unit of units) {
+    const serving = counted(wish, { quantity, unit });
+    if (serving) return serving;
+  }
+  return null;
+}
+
+/** Half a cabbage is half its head and not half a leaf, but half the gyoza is half their plate. */
+function shareOf(wish: Wish, share: number): Serving {
+  const portion = sizedPortion(wish) ?? wish.food.portions[0];
+  const [count] = measureOf(portion).counts;
+  if (count && count.quantity < 1)
+    return counted(wish, { ...count, quantity: share }) ?? times(portion, share);
+
+  const wholes: readonly Unit[] = /ホール|whole/.test(wish.wording) ? ['whole', ...WHOLES] : WHOLES;
+  const whole = wholes
+    .filter((unit) => unit !== count?.unit)
+    .find((unit) => {
+      const one = counted(wish, { quantity: 1, unit });
+      return one && (gramsOf(one) ?? 0) > (portion.grams ?? Infinity);
+    });
+  const ofWhole = whole && !isDrink(wish.food) && counted(wish, { quantity: share, unit: whole });
+  return ofWhole || times(portion, share);
+}
+
+/** By a word for the same thing, or by what the vessel holds. */
+function byMeaning(wish: Wish, { quantity, unit, text }: TypedCount): Serving | null {
+  const { food } = wish;
+  const { same, sameIfLight, drinkMl, typicalG = 0 } = MEANINGS[unit] ?? {};
+
+  const ml = quantity * (mlOf(unit, text) ?? 0);
+  if (ml > 0) return poured(food, ml) ?? (ml <= MAX_SPOONFULS_ML ? weighed(food, ml) : null);
+
+  const light = inFirstOf(wish, quantity, sameIfLight);
+  const isLight = light && (gramsOf(light) ?? Infinity) <= quantity * typicalG * LIGHT_UP_TO;
+  const inVessel = drinkMl && isDrink(food) ? poured(food, drinkMl) : null;
+
+  // Three 個 of a cutlet are bites of one rather than three whole.
+  const alike = inFirstOf(wish, quantity, same);
+  const areBites =
+    unit === 'item' &&
+    quantity > MAX_WHOLE_ORDERS &&
+    alike &&
+    kcalOf(alike) > quantity * MAX_PIECE_KCAL;
+  if (areBites) return null;
+
+  return alike ?? (isLight ? light : inVessel && scaled(inVessel, quantity));
+}
+
+/** Where the count can only be of whole orders: 牛丼 2杯, コーヒー 2つ, ビッグマック 2個. */
+function asOrders(wish: Wish, { quantity, unit }: TypedCount): Serving | null {
+  const { food } = wish;
+  const portion = sizedPortion(wish) ?? food.portions[0];
+  if (isBareWeight(portion)) return null;
+
+  // ナゲット 5ピース
+  const inName = countsIn(food.name).find(
+    (count) => count.unit === unit || MEANINGS[unit]?.same?.includes(count.unit),
+  );
+  if (inName && /\d/.test(food.name)) return times(portion, quantity / inName.quantity);
+
+  const units = unitsOfUsual(wish);
+  const isUnmeasured = units.every((each) => ['serving', 'meal', 'gram', 'ml'].includes(each));
+  const isSold =
+    isUnmeasured && (food.brand !== null || food.source === 'custom' || !units.includes('serving'));
+  const isFew = quantity <= MAX_WHOLE_ORDERS;
+
+  const isOrder =
+    ['serving', 'meal', 'plate'].includes(unit) ||
+    (isUnmeasured && SERVED_IN.includes(unit) && (isSold || unit === 'helping')) ||
+    (isFew && (unit === 'any' || (isSold && SOLD_AS.includes(unit))));
+  return isOrder ? times(portion, quantity) : null;
+}
+
+/** What a count comes to, or `null` if the food's portions cannot tell. */
+export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
+  const { food } = wish;
+  const { quantity, unit } = count;
+  if (unit === 'vague' || unit === 'kcal') return null;
+  if (unit === 'gram') return weighed(food, quantity);
+  if (unit === 'ml') return poured(food, quantity) ?? weighed(food, quantity);
+  if (unit === 'share') return shareOf(wish, quantity);
+
+  // Two wines are two glasses, although wine also comes in bottles.
+  const isByTheGlass = unit === 'any' && unitsOfUsual(wish).includes('helping') && isDrink(food);
+  if (isByTheGlass) return times(sizedPortion(wish) ?? food.portions[0], quantity);
+
+  // One sandwich is its pack, although it also comes in pieces.
+  const usualUnit = measureOf(food.portions[0]).counts.find((each) => each.quantity === 1)?.unit;
+  const isOneOfUsual =
+    usualUnit && SOLD_AS.includes(usualUnit) && MEANINGS[unit]?.same?.includes(usualUnit);
+  const asUsual = isOneOfUsual && !wish.size ? counted(wish, { quantity, unit: usualUnit }) : null;
+  if (asUsual && unit === 'any') return asUsual;
+
+  return counted(wish, count) ?? asUsual ?? byMeaning(wish, count) ?? asOrders(wish, count);
+}
+
+/** The likeliest amount where the food's portions cannot tell. */
+export function guessedServing(wish: Wish, { quantity, unit, text }: TypedCount): Serving {
+  const { food } = wish;
+  const portion = sizedPortion(wish) ?? food.portions[0];
+  if (unit === 'kcal') return times(portion, portion.kcal > 0 ? quantity / portion.kcal : 1);
+  if (unit === 'gram' || unit === 'ml') return times(portion, 1);
+
+  const meaning = MEANINGS[unit];
+  const eachG = meaning?.typicalG ?? meaning?.drinkMl ?? mlOf(unit, text);
+  const arePieces = quantity > MAX_WHOLE_ORDERS && !SERVED_IN.includes(unit);
+  const inPortions = times(portion, arePieces ? 1 : quantity);
+
+  return (eachG && food.brand === null ? weighed(food, eachG * quantity) : null) ?? inPortions;
+}

@@ -1,0 +1,49 @@
+// ご飯半分 and "no soup": words for a part of a dish.
+import type { PartChoices } from '../../foods/dish-parts';
+import type { DishPart } from '../../foods/food';
+import { lazy } from '../../text/lazy';
+import { wordTable } from './word-table';
+
+const parts = wordTable<DishPart>({
+  rice: 'ご飯|ごはん|御飯|ライス|白米|rice',
+  noodles: '麺|めん|noodles',
+  soup: 'お?(?:味噌|みそ)?汁|スープ|お?つゆ|(?:miso )?soup|broth',
+});
+
+const shares = wordTable({
+  none: 'なし|無し|抜き|ぬき|残(?:す|し[たて]?)|のこ(?:す|した?)|(?:飲ま|食べ)(?:ない|ず|なかった)|no|without|hold|left|leave|leaving|skip(?:ped)?',
+  half: '半分(?:残して)?|はんぶん|ハーフ|1/2|half(?: of)?',
+  small: '少な[め目]|すくなめ|小盛り?|小|less|small',
+  large: '大盛り?|おおもり|多[め目]|大|extra|large|more',
+});
+
+const SET_MEAL = '定食|セット|膳|ランチ|プレート|set|teishoku';
+const NOODLES = '麺|めん|メン|うどん|そば|蕎麦|ちゃんぽん|フォー|ヌードル|men|udon|soba|noodle|pho';
+
+/** Only after such a dish. Elsewhere the words are a food's own: 卵かけご飯半分, ハンバーグ ご飯大盛り. */
+const DISHES: Record<DishPart, RegExp> = {
+  rice: new RegExp(
+    `${SET_MEAL}|弁当?|丼|重|カレー|ライス|めし|飯|ビビンバ|ロコモコ|bento|bowl|[^u]don|yudon|curry`,
+    'i',
+  ),
+  noodles: new RegExp(NOODLES, 'i'),
+  soup: new RegExp(`${SET_MEAL}|${NOODLES}`, 'i'),
+};
+
+const atEnd = lazy(() => {
+  const [part, share] = [`(${parts.pattern})`, `(${shares.pattern})`];
+  // カレーライス大盛り is a size of the whole dish.
+  const japanese = `[ ので]?(?!(?<=カレー|ライス)ライス)${part}[はをも]? ?${share}で?`;
+  return new RegExp(`(?:${japanese}|(?: with| but| and)? ${share} (?:the )?${part})$`, 'i');
+});
+
+/** The choice that a text ends with, if it has one, and the text before it. */
+export function takeOffPart(text: string): { choice: PartChoices; rest: string } | null {
+  const match = atEnd().exec(text);
+  if (!match) return null;
+
+  const part = parts.nameOf(match[1] ?? match[4] ?? '');
+  const share = shares.nameOf(match[2] ?? match[3] ?? '');
+  const rest = text.slice(0, match.index);
+  return part && DISHES[part].test(rest) ? { choice: { [part]: share }, rest } : null;
+}

@@ -1,0 +1,99 @@
+import { foldWidth } from '../../text/characters';
+import { lazy } from '../../text/lazy';
+import { UNIT } from './counts';
+import { ENGLISH_NUMERAL, englishValueOf, NUMERAL, valueOf } from './numerals';
+
+/** Names that start like an amount. A plural tells "3 cheese sticks" from "3 cheese pizza". */
+export const NUMBERED_NAME = [
+  '(?:7|seven)[ /~-]?(?:11|eleven|up|premium)\\b',
+  '(?:5|five) guys|(?:3|three) musketeers|(?:1000|thousand) island|100 grand',
+  '(?:[3-79]|12|three|four|five|seven) (?:cheese|bean|layer|grain|spice) .*[^s]$',
+  'half (?:and|&) half|quarter pounder|big mac|1本満足',
+].join('|');
+
+const FRACTIONS: Partial<Record<string, number>> = { half: 2, third: 3, quarter: 4, fourth: 4 };
+
+type Plain = string | ((typed: string, ...groups: string[]) => string);
+type Respelling = readonly [typed: RegExp, plain: Plain];
+
+const leading = (words: string) => new RegExp(`^(?!${NUMBERED_NAME})(?:${words})`, 'i');
+
+const punctuation = (): Respelling[] => [
+  [/⁄|(?<=\d)\/ (?=\d)/g, '/'],
+  [/(?<=\d) ?(?:[〜~–-]|から|or|to) ?(?=\d)|(?<=(?<!\d)\d)、(?=\d[^\d])/g, '~'],
+  // 100g~150g has one unit too many.
+  [/(?<=\d)([^\d\s~]{1,2})~(?=[\d/.]+\1)/g, '~'],
+  // Except in 1,200 and 0,5.
+  [/[\s()、:]+|\.{2,}|(?<!\d),|,(?!\d)/g, ' '],
+  [/[×✕✖*] ?(?=\d)/g, ' ×'],
+  [/(?<=[a-z]{3})(?=\d+(?:g|ml)\b)|(?<=\d(?:g|ml))(?=x?\d)/gi, ' '],
+  [/\b(?:fl\.? ?oz\b\.?|fluid[ -]ounces?)/gi, 'fl oz'],
+  [/ +/g, ' '],
+  [/^ | $/g, ''],
+];
+
+const japanese = (): Respelling[] => [
+  // Words around an amount that do not change it: ごはんを約150gくらい, 卵2個分.
+  [/(?:約|およそ|だいたい|正味|各|すりきり) ?(?=[\d半]|[大小]さじ)/g, ' '],
+  [/(?:[くぐ]らい|ほど|程度?|前後|だけ|のみ|ずつ|(?<=\d\D{0,3})[位弱強])(?= |$)/g, ''],
+  [/(?<=[個杯枚本尾匹束合袋玉丁缶皿]|切れ|パック)分(?= |$)/g, ''],
+  [/いっ(?=(?:こ|ぽん|ぱい)$)|いち(?=まい$)/g, '1'],
+  [
+    new RegExp(`(${NUMERAL})分の(${NUMERAL})`, 'g'),
+    (_, whole, part) => `${valueOf(part)}/${valueOf(whole)}`,
+  ],
+  [
+    /(?<![十\d])([1-9一二三四五六七八九])(?:割|分目)(?= |$|残)/g,
+    (_, part) => ` ${valueOf(part)}/10`,
+  ],
+  [/^(?:ゆで|茹で)た([^\dぁ-ゖ ][^\d ]*)/, '$1 ゆで '],
+  [/^焼いた([^\d ]+)/, '$1 焼き '],
+  [/ 茹で(?= |$)/, ' ゆで'],
+  [/(?<=(?:パスタ|ティー?|そば|うどん|めん|麺).{0,8}) ?(?:ゆで|茹で)る?前で?/, ' 乾麺 '],
+  [/(?<=350|500)(?=缶)/, 'ml 1'],
+  // What was eaten is the rest.
+  [
+    /(\d)\/(\d+) ?残(?:す|した?)$/,
+    (_, part, whole) => `${Math.abs(Number(whole) - Number(part))}/${whole}`,
+  ],
+  [/(?<=半分) ?残(?:す|した?)$/, ''],
+  [/(?:丸ごと|まるごと|丸々) ?(?=[\d一])/g, ' '],
+];
+
+const english = (): Respelling[] => [
+  [/\b(?:about|around|roughly|approximately|approx\.?|weighing) (?=\d|an? |half)/gi, ''],
+  [leading('half a dozen '), '6 '],
+  [leading('(?:a|one) dozen '), '12 '],
+  [leading('(?:a )?(?:couple|pair) (?:of )?'), '2 '],
+  [leading('a single (?!serv)'), '1 '],
+  [
+    new RegExp(
+      `${leading(ENGLISH_NUMERAL).source}(?=[ -])|\\b${ENGLISH_NUMERAL}(?=[ -]${UNIT}\\b)`,
+      'gi',
+    ),
+    (numeral) => String(englishValueOf(numeral)),
+  ],
+  // Not in "a & w" or "an pan".
+  [leading('a (?=[a-z]{2}|\\d)(?!few|bit|little|lot)|an (?=[aeiou81])'), '1 '],
+  [/^(\d+)((?: [a-z]+)?) and a half/i, '$1.5$2'],
+  [
+    leading(
+      `(?:([123])[ -])?(?!${NUMBERED_NAME})(half|third|quarter|fourth)s?[ -](?:of )?(?:an? |the |my )?`,
+    ),
+    (_, part = '1', whole) => `${part}/${FRACTIONS[whole.toLowerCase()] ?? 1} `,
+  ],
+];
+
+/** Applied in this order, so that an amount has few forms left to be read in. */
+const respellings = lazy(() => [...punctuation(), ...japanese(), ...english()]);
+
+const respell = (text: string, [typed, plain]: Respelling) =>
+  typeof plain === 'string' ? text.replace(typed, plain) : text.replace(typed, plain);
+
+/** A query with its amount in the plainest spelling. */
+export function respellAmount(query: string): string {
+  // Without the space, 1½ would be normalised to 11⁄2.
+  const text = foldWidth(query.replace(/(?<=\p{Nd})(?=[¼-¾⅐-⅞])/gu, ' '));
+
+  return respellings().reduce(respell, text).replace(/ +/g, ' ').trim();
+}

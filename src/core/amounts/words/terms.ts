@@ -1,0 +1,122 @@
+// Where in a query the words of an amount may stand.
+import { lazy } from '../../text/lazy';
+import { countOf, NUMBER_FIRST, UNIT, UNIT_FIRST, VESSEL, type Count } from './counts';
+import { DIGITS, valueOf } from './numerals';
+import { SIZE, sizeOf, type Size } from './sizes';
+import { NUMBERED_NAME } from './spelling';
+import { wordTable } from './word-table';
+
+/** One thing that was said of the amount. */
+export type Term = { text: string } & (
+  | { size: Size | null }
+  | (Count & {
+      /** Of a number with no unit: whether it stood before the words, after them or joined to them. */
+      place?: 'before' | 'after' | 'joined';
+    })
+);
+
+const vagueWords = wordTable({
+  little: '少し|すこし|ちょっと|少量|適[量宜]|お好みで?|a (?:little bit|little|bit|touch|hint)',
+  most: '(?:少し|ちょっと)?残(?:す|した)|ほとんど|most',
+  few: '[数何](?:個|枚|本|切れ|粒|杯|口)か?|(?:a )?few|several',
+  much: 'たくさん|たっぷり|大量|[食飲][べみ]放題|おかわり|お代わり|替え?玉|lots|a lot|plenty',
+});
+const VAGUE_PORTIONS = { little: 0.5, most: 0.8, few: 1, much: 2 };
+
+const sized = (text: string): Term => ({ text, size: sizeOf(text) });
+const counted = (text: string): Term => ({ text, ...countOf(text) });
+const half = (text: string): Term => ({ text, quantity: 0.5, unit: 'share' });
+const all = (text: string): Term => ({ text, quantity: 1, unit: 'share' });
+const pinch = (text: string): Term => ({ text, quantity: 0.5, unit: 'pinch' });
+
+function vague(text: string): Term {
+  return { text, quantity: VAGUE_PORTIONS[vagueWords.nameOf(text) ?? 'few'], unit: 'vague' };
+}
+
+const bare =
+  (place: 'before' | 'after' | 'joined') =>
+  (text: string): Term => {
+    const quantity = valueOf(text);
+    return quantity < 1
+      ? { text, quantity, unit: 'share' }
+      : { text, quantity, unit: 'any', place };
+  };
+
+const JAPANESE = '[ぁ-ヿ一-鿿]';
+
+/** Only Japanese runs into an amount without a space, so B12, R-1 and "ham" stay whole. */
+const BREAK = `(?: |(?<=${JAPANESE}))`;
+
+/** A size may come between: ポテトM2個. */
+const BEFORE_NUMBER = `(?:${BREAK}|(?<=[a-z%])(?=\\d+${JAPANESE}))`;
+
+/** Not the 中 of 最中. */
+const BEFORE_SIZE = `(?: |(?<=[ぁ-ヿ丼飯麺汁卵個本枚杯食])|(?<=${JAPANESE})(?![大中小]$))`;
+
+/** As in "short ribs", "double cheeseburger" and ミニ トマト. */
+const STARTS_NAMES = 'short|mini |mega|double|child|ショート|ミニ|メガ|ダブル';
+const SIZE_BEFORE_WORD = `(?!${STARTS_NAMES})${SIZE}`;
+
+const atEnd = (before: string, words: string) => `${before}(${words})[でを]?$`;
+const atStart = (words: string, after = ' (?:of )?(?:an? |the )?') =>
+  `^(?!${NUMBERED_NAME})(${words})${after}`;
+const between = (words: string) => ` (${words})(?= )`;
+
+const COUNT = `${UNIT_FIRST}|${NUMBER_FIRST}`;
+
+/** Tried in this order. The one group of each is the term, and all that it matches is taken off. */
+const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
+  // ワンカップ1本 is no cup of anything, and 出前一丁 no block.
+  [atEnd(`${BEFORE_NUMBER}(?<!出前)(?!カップ.*本)`, COUNT), counted],
+  [atEnd(BREAK, '半分|はんぶん|半量|ハーフ(?:サイズ)?|(?<!(?:and|&) )half'), half],
+  [atEnd(BREAK, '丸ごと|まるごと|全部'), all],
+  [atEnd(BREAK, '少々'), pinch],
+  [atEnd(BREAK, vagueWords.pattern), vague],
+  [atEnd(`${BREAK}(?![a-z]|カップ|丼|どんぶり)`, VESSEL), counted],
+  [atEnd(BEFORE_SIZE, SIZE), sized],
+  [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after')],
+  [atEnd(`(?<=${JAPANESE})`, DIGITS), bare('joined')],
+  [atEnd(BREAK, `${DIGITS}${JAPANESE}{1,3}`), vague],
+
+  [atStart(COUNT), counted],
+  [atStart(`${COUNT}|${SIZE}`, `の(?!り)`), (text) => (sizeOf(text) ? sized(text) : counted(text))],
+  [atStart('半分', 'の'), half],
+  [atStart('半', '(?=ライス|チャーハン|炒飯|ラーメン|カレー|ご飯|ごはん|うどん|そば)'), half],
+  [atStart('[大中小]', '(?=ライス|ご飯|ごはん)'), sized],
+  [atStart(vagueWords.pattern, '(?:の| (?:of )?)'), vague],
+  [atStart(DIGITS), bare('before')],
+  [atStart(SIZE_BEFORE_WORD), sized],
+  [atStart('whole|entire', ' (?!milk|wheat|grain|meal|food)'), all],
+  // "Single serving bag of", and the "slices" of "2 large slices pizza".
+  [`^(?:(?!and |with |of )[a-z'-]+ ){0,4}?(?=[a-z]{3})(${UNIT}) of (?:an? |the )?`, counted],
+  [atStart(`${UNIT}(?<=[a-z]{3}s)`, ' '), counted],
+  // 150gごはん, 8枚切り食パン and 大盛り牛丼, but not 大根 or 三つ葉.
+  [atStart(`(?=\\d|.盛|.枚切)${SIZE}`, `(?![切り盛])(?=${JAPANESE})`), sized],
+  [atStart(`${DIGITS}(?:g|ml|グラム|[個枚杯本])`, `(?![切入])(?=${JAPANESE})`), counted],
+
+  [`${BREAK}(?=\\d|[大小]さじ)(${COUNT})(?: of)?(?= )`, counted],
+  [between(`(?!regular|big)${SIZE_BEFORE_WORD}`), sized],
+];
+
+const places = lazy(() =>
+  PLACES.map(([pattern, read]) => [new RegExp(pattern, 'i'), read] as const),
+);
+
+/** What joined the term to the words: ピザの半分, 卵を2個. Not the end of 煮もの or きはだ. */
+const PARTICLE = /(?:を|(?<!も)の|(?<![ぁ-ゖ])[はも]|(?<=ん)は)$/;
+
+/** One term of the text's amount, and the text without it. */
+export function takeOffTerm(text: string): { term: Term; rest: string } | null {
+  for (const [pattern, read] of places()) {
+    const typed = pattern.exec(text)?.[1];
+    if (typed === undefined) continue;
+
+    const rest = text.replace(pattern, '').trim();
+    return { term: read(typed), rest: text.startsWith(rest) ? rest.replace(PARTICLE, '') : rest };
+  }
+  return null;
+}
+
+const countAlone = lazy(() => new RegExp(`^(?:${COUNT}|${DIGITS}|半分)?$`, 'i'));
+
+export const namesNothing = (text: string) => countAlone().test(text);

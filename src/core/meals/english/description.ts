@@ -1,0 +1,210 @@
+// How well a food fits what a sentence says of it. Search needs every word, but a sentence has words
+// that no name has, and the tables have words that nobody says.
+import type { Market } from '../../foods/market';
+import { leastBy } from '../../numbers/least-by';
+import { sum } from '../../numbers/numbers';
+import { marketTerm, nameTerm, wordTerms, type Lookup } from '../../search/full-text';
+import { TIER, type Candidate } from '../../search/ranking/rank';
+import { foldText, isCompound } from '../../search/words/fold';
+import { namesIn } from '../../search/words/search-text';
+import type { FoodPhrase } from './phrases';
+import { isKind, isManner, isTelling, isUnsaid } from './word-kinds';
+
+/** A phrase that names a food, and those after it that may describe it. */
+export interface Description {
+  head: FoodPhrase;
+  details: readonly FoodPhrase[];
+}
+
+const COST = {
+  /** For a word of the head that the food lacks. */
+  missing: { noun: 9, telling: 6, word: 5, manner: 2 },
+  /** For a word of the name that the sentence lacks. */
+  untyped: { head: 4, telling: 4, kind: 0.4, qualifier: 1.3, unsaid: 0.2 },
+  wholeName: -0.6,
+  detail: -2,
+  weakWord: -0.7,
+  /** Enchilada sauce is no enchilada with sauce. */
+  namedByDetail: 4,
+  otherSpelling: 0.8,
+  unaskedBrand: 7,
+  /** The own list has Japan's portions, and the survey those of the US. */
+  otherMarket: { plain: 1.1, table: 4, branded: 6 },
+  marginal: 3,
+};
+
+/** English names the food itself last. */
+export const nounOf = ({ words }: FoodPhrase) =>
+  words.filter((word) => !isManner(word)).at(-1) ?? words.at(-1) ?? '';
+
+function missingCost(word: string, noun: string): number {
+  const { missing } = COST;
+  if (word === noun) return missing.noun;
+  if (isTelling(word)) return missing.telling;
+  return word === 'or' || word === 'and' ? 0 : isManner(word) ? missing.manner : missing.word;
+}
+
+function untypedCosts(name: readonly string[], typed: ReadonlySet<string>): number[] {
+  const { untyped } = COST;
+  const comma = name.indexOf(',');
+  const isTypedAt = (at: number) => typed.has(name[at] ?? '');
+
+  return name.map((word, at) => {
+    if (at === comma || typed.has(word) || name.indexOf(word) < at) return 0;
+
+    // The turkey of "Chicken or turkey salad".
+    const isAlternative =
+      (name[at - 1] === 'or' && isTypedAt(at - 2)) || (name[at + 1] === 'or' && isTypedAt(at + 2));
+    if (isAlternative || isUnsaid(word)) return untyped.unsaid;
+    if (isTelling(word)) return untyped.telling;
+    if ((comma >= 0 && at > comma) || isManner(word)) return untyped.qualifier;
+    return comma >= 0 && isKind(word) ? untyped.kind : untyped.head;
+  });
+}
+
+function sourceCost({ tier, market, brand }: Candidate<unknown>, home: Market): number {
+  const { plain, table, branded } = COST.otherMarket;
+  const isAbroad = tier !== TIER.custom && (market ?? 'jp') !== home;
+  const abroad = brand ? branded : market ? table : plain;
+  return (isAbroad ? abroad : 0) + (tier === TIER.marginal ? COST.marginal : 0);
+}
+
+export interface DescriptionFit {
+  cost: number;
+  /** The head's words that the food lacks, apart from those for how it was made. */
+  missing: string[];
+  /** Its name has a word that makes it another food, as the burger of "veggie burger" does. */
+  saysMore: boolean;
+  /** The details that its name answers, and so are no foods of their own. */
+  answered: FoodPhrase[];
+}
+
+/** Gives the fit of each food to one description. */
+export function fitterOf({ head, details }: Description, home: Market) {
+  const noun = nounOf(head);
+  const headWords = [...head.words, ...head.weakWords];
+  const told = foldText(head.text);
+  const allWords = new Set([...headWords, ...details.flatMap(({ words }) => words)]);
+
+  function fitOfName(name: readonly string[], others: readonly string[]): DescriptionFit {
+    const has = (word: string) => name.includes(word) || others.includes(word);
+
+    // "Rice and soup" is no rice soup, but "rice and beans" is one dish.
+    const isJoining = (word: string) => word === 'and' || word === 'with';
+    const goesOn = name.slice(name.indexOf(noun)).some(isJoining);
+    const allowed =
+      details[0]?.link === 'and' && !details[0].words.every(isManner) && !goesOn ? [] : details;
+    const answered = allowed.filter((detail) => detail.link === 'about' || has(nounOf(detail)));
+    const described = answered
+      .flatMap(({ words }) => words)
+      .filter((word) => !headWords.includes(word));
+    const nameHead = name.slice(0, name.includes(',') ? name.indexOf(',') : undefined);
+
+    // A crisp apple is no apple crisp.
+    const isInPlace = (word: string, at = nameHead.indexOf(word)) =>
+      at < 0 ||
+      [at - 1, at].some(
+        (from) =>
+          from >= 0 &&
+          from + 1 < nameHead.length &&
+          told.includes(nameHead.slice(from, from + 2).join(' ')),
+      );
+    const weakWords = [head, ...answered]
+      .flatMap((phrase) => phrase.weakWords)
+      .filter((word) => isInPlace(word));
+
+    // Either word of "chicken or turkey" will do.
+    const hasOther = (at: number, step: number) =>
+      head.words[at + step] === 'or' && has(head.words[at + 2 * step] ?? '');
+    const missing = head.words.filter(
+      (word, at) => !has(word) && !hasOther(at, 1) && !hasOther(at, -1),
+    );
+    const untyped = untypedCosts(name, new Set([...head.words, ...described, ...weakWords]));
+    const isNamedByDetail =
+      !name.some(isJoining) &&
+      !name.includes('on') &&
+      !name.includes('in') &&
+      described.includes(nameHead.at(-1) ?? '');
+
+    const cost =
+      sum(missing.map((word) => missingCost(word, noun))) +
+      (sum(untyped) || COST.wholeName) +
+      (isNamedByDetail ? COST.namedByDetail : 0) +
+      COST.detail * new Set(described.filter(has)).size +
+      COST.weakWord * weakWords.filter(has).length;
+    return {
+      cost,
+      answered,
+      saysMore: untyped.includes(COST.untyped.head),
+      missing: missing.filter((word) => missingCost(word, noun) > COST.missing.manner),
+    };
+  }
+
+  return function fitOf(food: Candidate<unknown>): DescriptionFit | undefined {
+    const wordsOf = (list = '') =>
+      namesIn(list)
+        .filter((name) => !isCompound(name))
+        .map((name) => name.split(' '));
+    const brand = wordsOf(food.brand).find((name) => name.every((word) => allWords.has(word)));
+    const fitsOf = (list?: string) => wordsOf(list).map((name) => fitOfName(name, brand ?? []));
+    const bySpelling = fitsOf(food.spellings).map((each) => ({
+      ...each,
+      cost: each.cost + COST.otherSpelling,
+    }));
+
+    const fit = leastBy(
+      [...fitsOf(food.names), ...fitsOf(food.products), ...bySpelling],
+      ({ cost }) => cost,
+    );
+    const brandCost = food.brand && !brand ? COST.unaskedBrand : 0;
+    return fit && { ...fit, cost: fit.cost + brandCost + sourceCost(food, home) };
+  };
+}
+
+const LIMIT = { name: 4, anywhere: 12, all: 40, some: 16 };
+
+/** More words than this say little more about which food it is. */
+const MAX_WORDS = 8;
+
+/** Foods with all of the head's words, and those with its noun and any one other word. */
+export function lookupsFor({ head, details }: Description): Lookup[] {
+  const noun = nounOf(head);
+  const nouns = head.words
+    .filter((word) => word === noun || !(isManner(word) || isUnsaid(word)))
+    .slice(-MAX_WORDS);
+  const others = [...head.words, ...head.weakWords, ...details.flatMap(({ words }) => words)]
+    .filter((word) => word !== noun && !isUnsaid(word))
+    .slice(0, MAX_WORDS);
+
+  const inUs = (words: readonly string[], limit = LIMIT.some): Lookup => ({
+    anyOf: [[...words.flatMap(wordTerms), marketTerm('us')]],
+    limit,
+  });
+  const groups = [
+    ...others.flatMap((word) => [
+      [noun, word],
+      [...nouns, word],
+    ]),
+    ...(nouns.length > 1
+      ? [[noun], ...nouns.map((left) => nouns.filter((word) => word !== left))]
+      : []),
+    [noun, ...others],
+  ].map((group) => [...new Set(group)].sort().join(' '));
+  const whole = [...nouns].sort().join(' ');
+
+  return [
+    ...[...new Set([head.words.join(''), nouns.slice(-2).join(''), noun])].map((name) => ({
+      anyOf: [[nameTerm(name)]],
+      limit: LIMIT.name,
+    })),
+    { anyOf: [head.words.slice(-MAX_WORDS).flatMap(wordTerms)], limit: LIMIT.anywhere },
+    ...details
+      .slice(0, 1)
+      .filter(({ words }) => words.length > 0)
+      .map((detail) => ({ anyOf: [[noun, nounOf(detail)].flatMap(wordTerms)], limit: LIMIT.name })),
+    inUs(nouns, LIMIT.all),
+    ...[...new Set(groups)]
+      .filter((group) => group !== whole)
+      .map((group) => inUs(group.split(' '))),
+  ];
+}

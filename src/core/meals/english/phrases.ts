@@ -1,0 +1,178 @@
+// An English sentence as the phrases that name or describe its foods.
+import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
+import { takeOffPart } from '../../amounts/words/part-words';
+import { sizeOf } from '../../amounts/words/sizes';
+import { paraphrases } from '../../search/meanings/rewordings';
+import { foldWords } from '../../search/words/fold';
+import { lazy } from '../../text/lazy';
+import { isFilledDish, isFilling, isManner, isWeak } from './word-kinds';
+import words from './words.json';
+
+/** How a phrase follows the one before: as another food, after "and" or "with", or describing it. */
+export type Link = 'new' | 'and' | 'with' | 'about';
+
+export interface FoodPhrase {
+  link: Link;
+  /** Without the words that only tell the story. */
+  text: string;
+  amount: TypedAmount | null;
+  /** Folded, without the amount. */
+  words: string[];
+  weakWords: string[];
+}
+
+const narrative = lazy(() => new Set(words.narrative.split(' ')));
+
+const isNarrative = (word: string) => narrative().has(word);
+
+const patterns = lazy(() => ({
+  link: new RegExp(
+    `((?:[;:!?\\n—–+]|\\.(?!\\d)|\\b(?:${words.alongside})\\b)|(?:,(?!\\d{3})|&| and | but )| (?:${words.describing}) | (?:(?:topped|spread|drizzled|slathered|smothered|garnished|sprinkled|adorned|dressed|enhanced|combined|layered) )?with )`,
+  ),
+  describing: new RegExp(`^ (?:${words.describing}) $`),
+}));
+
+/** One spelling for what a sentence may put in several ways, and names that hold a joining word. */
+const REWRITES: readonly [typed: RegExp, plain: string][] = [
+  [/['’"“”]/g, ''],
+  [/\b(fl|oz|dr|mr|st|tbsp|tsp|lb)\./g, '$1'],
+  [/[()]/g, ' '],
+  [/\b(?:weigh|measur|total)(?:ing|ed)(?: in at)?\b/g, ','],
+  [/ w\/ ?/g, ' with '],
+  [/\b(half|hundred|sweet|salt|m) ?(?:and|&) ?(?=half|\w+ty\b|sour|vinegar|ms?\b)/g, '$1_and_'],
+  [/ and a half\b/g, '_and_a_half'],
+  [/\b(snack|fun|bite|king) size/g, '$1-size'],
+  [/\bextra large/g, 'extra-large'],
+  [/\bside of\b/g, 'serving of'],
+  [/\bsome\b/g, 'the'],
+  [/\banother\b/g, 'a'],
+  [/\b7 up\b/g, '7_up'],
+  [/\b100[ -]calorie pack/g, 'lowcalorie pack'],
+  [/\b(?:opted|opting|went|reached|settled) for\b/g, ';'],
+  // What was left out cannot be taken off, so only the word stays, to be asked about.
+  [/\bwithout (?!(?:the )?(?:rice|soup|broth))(?:the |any )?[a-z]+(?: or [a-z]+)?/g, 'without'],
+  [/\b(?:my|of) energy\b(?! drink| bar)|\benergy (?=level|boost)|\bfor [a-z]{3,}ing\b/g, ''],
+  [/\bfrankfurter(?: or hot dog)?/g, 'hot dog'],
+  [/(?<=(?:coffee|tea) with (?:sugar and )?)(?=milk|cream\b)/g, '2 tbsp '],
+  // Each of these is a sandwich, and no table has it by another name.
+  [
+    /(?<=egg|cheese|sausage|bacon|ham|dog|chicken)(?= on (?:[a-z]+ ){0,3}(?:bun|biscuit|muffin|bagel|croissant|roll))/g,
+    ' sandwich',
+  ],
+  [
+    /(?<=biscuit|english muffin|croissant|bagel)(?=(?: [a-z]+ed)? with (?:egg|sausage|bacon|ham))/g,
+    ' sandwich',
+  ],
+  // What follows these is a remark, up to the next comma.
+  [
+    /\b(?:which|making (?:for|it)|perfect for|for (?:an?|the|added|extra|that)\b|to (?:add|keep|give|make))\b(?:(?! and an? | with | i )[^,.;\d])*/g,
+    ';',
+  ],
+  // A verb that is not listed still shows by what follows it.
+  [
+    /\b(?:i|we) [a-z]+ed\b|\b(?!includ|contain|featur|weigh)[a-z]{3,}(?:ing|ed)(?= (?:an?|my|the|it) )/g,
+    ';',
+  ],
+];
+
+function linkOf(mark: string): Link {
+  if (patterns().describing.test(mark)) return 'about';
+  if (/^(?:,|&| and | but )$/.test(mark)) return 'and';
+  return /^ (?:\w+ )?with $/.test(mark) ? 'with' : 'new';
+}
+
+/** Stands for any food, so that an amount alone can be read. */
+const ANY_FOOD = 'zz';
+
+function phraseOf(written: string, link: Link): FoodPhrase {
+  const told = written
+    .split(' ')
+    .filter((word) => word === 'of' || (word !== '' && !isNarrative(word)));
+  const text = told
+    .join(' ')
+    .replace(/^(?:(?:of|the) )+|(?: (?:of|an?|the))+$/g, '')
+    .replaceAll('_', ' ');
+
+  const isWeakWord = (word: string) => foldWords(word).every(isWeak);
+  const all = text.split(' ');
+  const plain = all
+    .filter((word) => !isWeakWord(word) || takeOffPart(text))
+    .join(' ')
+    .replace(/^(?:an? (?:of )?)+/, 'a ');
+  const { words: name, amount } = splitAmount(
+    splitAmount(plain).amount ? plain : `${plain} ${ANY_FOOD}`,
+  );
+
+  return {
+    link,
+    text,
+    amount: amount && { ...amount, wording: text },
+    words: foldWords(name).filter(
+      (word) => !/^(?:zz|an?|the)$/.test(word) && !isWeak(word) && !isNarrative(word),
+    ),
+    weakWords: foldWords(text).filter((word) => isWeak(word) || sizeOf(word) !== null),
+  };
+}
+
+/** "A" alone may only be the start of a remark, as in "on a bun". */
+export const isMeasured = ({ amount }: FoodPhrase) =>
+  amount?.counts.some(({ unit, quantity }) => unit !== 'any' || quantity !== 1) ?? false;
+
+const lastWord = ({ words: all }: FoodPhrase) => all.at(-1) ?? '';
+
+/** "163 g of fried, coated fish" and "ham and cheese sandwich" are each one phrase. */
+function runsOn(earlier: FoodPhrase, phrase: FoodPhrase): boolean {
+  if (phrase.link !== 'new' && takeOffPart(`${earlier.text} ${phrase.text}`)?.rest === earlier.text)
+    return true;
+  if (phrase.link !== 'and' || phrase.amount?.counts.length) return false;
+  if (earlier.words.every(isManner)) return earlier.amount !== null || earlier.link === 'new';
+
+  const [first = ''] = phrase.words;
+  const isListOfFillings =
+    earlier.words.length <= 2 && isFilling(lastWord(earlier)) && isFilling(first);
+  return isListOfFillings && phrase.words.length > 1 && isFilledDish(lastWord(phrase));
+}
+
+/** The words as the tables have them: "pbj", "soda" and "aubergine" are spelt out. */
+const reworded = (phrase: FoodPhrase): FoodPhrase => ({
+  ...phrase,
+  weakWords: [
+    ...phrase.weakWords,
+    ...foldWords(paraphrases(phrase.words)[0] ?? '').filter((word) => !phrase.words.includes(word)),
+  ],
+});
+
+/** Whether a text has anything that could part two foods, or tell of a meal. */
+export const isSentence = (text: string) =>
+  patterns().link.test(text.toLowerCase()) || /^(?:i|we|had|ate|drank|just)\b/i.test(text);
+
+export function phrasesOf(sentence: string): FoodPhrase[] {
+  const text = REWRITES.reduce(
+    (soFar, [typed, plain]) => soFar.replace(typed, plain),
+    sentence.toLowerCase(),
+  );
+  const pieces = text.split(patterns().link);
+
+  const phrases: FoodPhrase[] = [];
+  for (let at = pieces.length - 1; at >= 0; at -= 2) {
+    const link = linkOf(pieces[at - 1] ?? ';');
+    const phrase = phraseOf(pieces[at] ?? '', link);
+    const [next] = phrases;
+
+    if (next && phrase.text !== '' && runsOn(phrase, next))
+      phrases[0] = phraseOf(`${phrase.text} ${next.text}`, link);
+    else if (phrase.words.length > 0 || isMeasured(phrase)) phrases.unshift(phrase);
+    else if (
+      next &&
+      /^ (?:on|in) $/.test(pieces[at + 1] ?? '') &&
+      /ed\b|ing\b/.test(pieces[at] ?? '')
+    )
+      next.link = 'new';
+    else if (
+      next &&
+      (next.link === 'and' || (link === 'new' && (next.link !== 'about' || next.amount)))
+    )
+      next.link = link;
+  }
+  return phrases.map(reworded);
+}

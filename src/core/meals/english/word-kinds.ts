@@ -1,0 +1,33 @@
+import { foldWords } from '../../search/words/fold';
+import { lazy } from '../../text/lazy';
+import words from './words.json';
+
+/** Asks of a folded word whether a list of words.json has it. */
+function listed(list: string) {
+  const set = lazy(() => new Set(foldWords(list)));
+  return (word: string) => set().has(word);
+}
+
+/** It counts for a food that has it, as "sweet" does for a sweet potato, and against none. */
+export const isWeak = listed(words.weak);
+
+const isListedManner = listed(words.manners);
+
+/** It says how a food was made or sold, and is no food itself. */
+export const isManner = (word: string) =>
+  isListedManner(word) || /^[a-z]{2,}[^e]ed$|^\d+$/.test(word);
+
+/** It changes a food's figures altogether, so it must be in both the words and the name or in neither. */
+export const isTelling = listed(words.telling);
+
+/** Tables have it in their names, and people leave it out. */
+export const isUnsaid = listed(words.unsaid);
+
+/** Tables file foods under it, as in "Cheese, Cheddar". */
+export const isKind = listed(words.kinds);
+
+export const isFilling = listed(words.fillings);
+export const isFilledDish = listed(words.filledDishes);
+
+/** What is eaten with whatever is on it. */
+export const isBase = listed(words.bases);

@@ -1,0 +1,74 @@
+// A Japanese text as the runs of words that its punctuation and verbs set apart.
+import { splitAmount } from '../../amounts/typed-amount';
+import { oneOf } from '../../search/words/dictionary';
+import { lazy } from '../../text/lazy';
+import words from './words.json';
+
+/** Stands for any food, to ask whether some words are only an amount. */
+const ANY_FOOD = '品';
+
+export const isOnlyAmount = (text: string) => splitAmount(`${ANY_FOOD} ${text}`).words === ANY_FOOD;
+
+const rewrites = lazy((): [typed: RegExp, plain: string][] => {
+  const ending = oneOf(words.verbEndings);
+
+  return [
+    // A recipe's headings, marks and footnotes. An amount may follow the footnote.
+    [
+      /【[^【】]*】|\[[^[\]]*\]|<[^<>]*>|〈[^〈〉]*〉|《[^《》]*》|^ *(?:\([A-Z]\)|[A-Z][ .:](?=[^ -~])|[・*]|-(?!\d+ ?[^ -~])|\d\. )/gm,
+      ' ',
+    ],
+    [/[●○◎◯■□◆◇▲△★☆「」『』"“”]|※\S*/g, ' '],
+    [
+      new RegExp(
+        `[をも]? ?${oneOf(words.verbs)}${ending}|(?:でした|だった|です)(?=$|[、。\\s])`,
+        'g',
+      ),
+      ';',
+    ],
+    [
+      new RegExp(
+        `(?:[をも]|(?<=[gl個杯枚本分し\\d]))${oneOf(words.puttingVerbs)}(?:${ending}|(?=$|[、。;]))`,
+        'g',
+      ),
+      ';',
+    ],
+    [new RegExp(`${oneOf(words.joiners)}|(?<![ぁ-ゖ])あと(?![ぁ-ゖ])`, 'g'), ';'],
+    [new RegExp(`(?<=^|[;、 ])${oneOf(words.places)}で`, 'g'), ''],
+    // すき家で牛丼 names the shop, as すき家の牛丼 does.
+    [/(?<=[^ぁ-ゖ茹 ])で(?=[^ぁ-ゖ ]|お)/g, ' '],
+    [/(?<=(?:コーヒー|紅茶)に(?:砂糖と)?)(?:ミルク|牛乳)(?=$|[;と、。])/g, '牛乳 大さじ2'],
+    // Dictation runs an amount into the next food.
+    [
+      /(?<=[^\d ;、(][\d.]+(?:g|ml|グラム|[個杯本枚皿]|切れ|パック|人前))(?![半切分入程弱強位前角のとやにをでもはずだほ]|[くぐ]らい)(?=[ぁ-ヿ一-鿿])/g,
+      ' ',
+    ],
+  ];
+});
+
+/** Not inside brackets, a number or a name such as コカ・コーラ. */
+const BETWEEN_CLAUSES =
+  /(?:[;\n。!?+]|(?<!\d)[、,]|[、,](?!\d)|(?<![\dァ-ヿ])[・/]|[・/](?![\d ァ-ヿ]))(?![^()\n]*\))/;
+
+const LOOSE_ENDS = /^\s*(?:[とや](?=[^ぁ-ゖ])|:)?\s*|(?:(?<![ぁ-ゖ])[とやに]|を)?\s*$/g;
+
+/** 「ご飯、150g」 and 「ラーメン、汁は残した」 are each one clause. */
+function continues(earlier: string, clause: string): boolean {
+  const { words: name } = splitAmount(earlier);
+  return splitAmount(`${earlier} ${clause}`).words === name;
+}
+
+export function clausesOf(text: string): string[] {
+  const plain = rewrites().reduce((soFar, [typed, put]) => soFar.replace(typed, put), text);
+  const clauses: string[] = [];
+
+  for (const written of plain.split(BETWEEN_CLAUSES)) {
+    const clause = written.replace(/\s+/g, ' ').replace(LOOSE_ENDS, '');
+    if (!/[\p{L}\d]/u.test(clause)) continue;
+
+    const earlier = clauses.at(-1);
+    if (earlier && continues(earlier, clause)) clauses.splice(-1, 1, `${earlier} ${clause}`);
+    else clauses.push(clause);
+  }
+  return clauses;
+}

@@ -1,0 +1,22 @@
+import type { TypedAmount } from '../amounts/typed-amount';
+import { helpingOf } from '../entries/food-entry';
+import type { Habits } from '../entries/habits';
+import type { Food } from '../foods/food';
+import { foodOfferer } from '../offers/offer';
+import type { Match } from './meal';
+
+/** How many foods an item can be swapped among. */
+export const MAX_MATCHES = 8;
+
+export interface Eater {
+  habits: Habits;
+  periodId: number | null;
+}
+
+/** A food as its row in Add Food offers it: in the amount written or, with none, the one last used. */
+export function matchOf(food: Food, amount: TypedAmount | null, eater: Eater): Match {
+  const { serving, doubt, needsAmount } = foodOfferer(amount, eater.habits, eater)(food);
+  return { food, helping: helpingOf(food, serving), doubt: doubt ?? (needsAmount ? 'unit' : null) };
+}
+
+export const doubted = (match: Match): Match => ({ ...match, doubt: 'food' });

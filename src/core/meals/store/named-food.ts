@@ -1,0 +1,126 @@
+// The matches for one food's name and amount, by the same search as Add Food's list.
+import { suitedFirst } from '../../amounts/likeliest-food';
+import { splitAmount } from '../../amounts/typed-amount';
+import { candidatesById } from '../../catalogue/store/candidates';
+import type { Food } from '../../foods/food';
+import { splitStandInId } from '../../foods/stand-in';
+import { leastBy } from '../../numbers/least-by';
+import { findByQuery } from '../../offers/pantry-store';
+import { interpret, type Phrase } from '../../search/meanings/query';
+import { ownCandidate } from '../../search/own-foods';
+import { asksForBrand, fitOfFood } from '../../search/ranking/fit-food';
+import type { SearchText } from '../../search/words/search-text';
+import { answersAll, changesFood, isKindOf, isMuchLike } from '../certainty';
+import { doubted, matchOf, MAX_MATCHES } from '../match';
+import type { Match } from '../meal';
+import type { Reader } from './reader';
+
+export interface Finding {
+  matches: Match[];
+  /** How the first answers the words: as its whole name, as the end of it, in full, or only nearly. */
+  answers: 'name' | 'kind' | 'all' | 'nearly' | 'hardly';
+  /** Its brand, if the words named that. */
+  namedBrand: string | null;
+}
+
+export const isAnswered = ({ answers }: Finding) => answers !== 'nearly' && answers !== 'hardly';
+
+interface Found {
+  food: Food;
+  text: SearchText;
+}
+
+/** うちの味噌汁 is the user's 味噌汁 even before it is first eaten, but 鮭の炊き込みご飯 is not their ご飯. */
+const OWNERS_PREFIX = /(?:^|[の ]|製|作り|マイ)$/;
+
+/** How strongly the user's habits say that the words mean this food. */
+function habitFor(
+  { eaten }: Reader,
+  { food, text }: Found,
+  words: string,
+  meanings: readonly Phrase[],
+) {
+  const isOwn = food.source === 'custom';
+  const isTheirs =
+    isOwn && food.name.endsWith(words) && OWNERS_PREFIX.test(food.name.slice(0, -words.length));
+  const times = (eaten.get(food.id) ?? 0) + (isTheirs ? 0.5 : 0);
+  if (times === 0) return 0;
+
+  // A listed 卵かけごはん is a dish of its own, however often it is eaten.
+  const fit = fitOfFood(meanings, text);
+  const isVariety = (isOwn || food.brand !== null) && meanings.some((each) => isKindOf(text, each));
+  return fit && (fit.spells !== 'part' || isVariety) ? times : 0;
+}
+
+function answerOf(
+  { food, text }: Found,
+  words: string,
+  meanings: readonly Phrase[],
+): Finding['answers'] {
+  if (food.standsInFor === undefined && !answersAll(text, meanings)) {
+    return isMuchLike(text, meanings) && !changesFood(words, food.name) ? 'nearly' : 'hardly';
+  }
+  if (fitOfFood(meanings, text)?.spells !== 'part') return 'name';
+
+  const [last = ''] = meanings[0]?.words.slice(-1) ?? [];
+  return isKindOf(text, { letters: last }) ? 'kind' : 'all';
+}
+
+const HOME_DISH = /^([^と]+)と([^と]+?)(?=の[^こ])/;
+
+const brandNamedIn = (meanings: readonly Phrase[], { food, text: { brand } }: Found) =>
+  brand !== '' && meanings.some((each) => asksForBrand(each, brand)) ? food.brand : null;
+
+const plainIdOf = ({ id }: Food) => splitStandInId(id).plainId;
+
+export async function findNamed(
+  reader: Reader,
+  query: string,
+  isReordered = false,
+): Promise<Finding> {
+  const { pantry, isRecipe } = reader;
+  const { catalogue } = pantry;
+  const { words, amount } = splitAmount(query);
+  const results = await findByQuery(pantry, query, MAX_MATCHES);
+  const foods = suitedFirst(results, { words, amount }, isRecipe ? 'raw' : null);
+
+  const texts = catalogue && (await candidatesById(catalogue, foods.map(plainIdOf)));
+  const found = foods.map((food) => ({
+    food,
+    text:
+      texts?.get(plainIdOf(food)) ??
+      ownCandidate(pantry.own.custom.find((own) => own.food === food) ?? { food, reading: '' }),
+  }));
+
+  const meanings = interpret(query);
+
+  const likeliest = found.find(
+    (each, at) =>
+      (at === 0 || each.food.brand === null) && answerOf(each, words, meanings) !== 'hardly',
+  );
+  const first = leastBy(
+    [...(likeliest ? [likeliest] : []), ...found],
+    (each) => -habitFor(reader, each, words, meanings),
+  );
+  if (!first) return { matches: [], answers: 'hardly', namedBrand: null };
+
+  // なすと豚肉の炒め物 is the list's 豚肉となすの炒め物, although a shop may sell one by that very name.
+  const namedBrand = brandNamedIn(meanings, first);
+  const isUnasked = first.food.brand !== null && !namedBrand && !reader.eaten.has(first.food.id);
+  const answers = answerOf(first, words, meanings);
+  if (HOME_DISH.test(words) && (isUnasked || answers !== 'name') && !isReordered) {
+    const plain = await findNamed(reader, query.replace(HOME_DISH, '$2と$1'), true);
+    if (isAnswered(plain) && plain.matches[0]?.food?.brand === null) return plain;
+  }
+
+  const proposed = matchOf(first.food, amount, reader);
+  const others = foods
+    .filter((food) => food !== first.food)
+    .map((food) => matchOf(food, amount, reader));
+
+  return {
+    matches: [answers === 'hardly' ? doubted(proposed) : proposed, ...others],
+    answers,
+    namedBrand,
+  };
+}

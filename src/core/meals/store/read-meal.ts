@@ -1,0 +1,97 @@
+import type { Pantry } from '../../offers/pantry';
+import { familiarity } from '../../offers/pantry-store';
+import { foldWords } from '../../search/words/fold';
+import { foldWidth } from '../../text/characters';
+import { phrasesOf } from '../english/phrases';
+import { clausesOf } from '../japanese/clauses';
+import { MEAL_LIMITS, type MealItem, type MealReading, type Refusal } from '../meal';
+import { ingredientLines } from '../recipe-text';
+import { sittingsOf } from '../when';
+import { isOneEnglishName, readDescribedItems } from './english-meal';
+import { divideClauses, readNamedItems } from './japanese-meal';
+import type { Reader } from './reader';
+
+export interface MealRequest extends Pick<Reader, 'servingLabel'> {
+  text: string;
+  periodId?: number | null;
+  /** Gives no items for one food's name and amount, which a list of results answers better. */
+  skipsOneFood?: boolean;
+}
+
+const readerOf = (pantry: Pantry, { periodId = null, servingLabel }: MealRequest): Reader => ({
+  pantry,
+  habits: pantry.habits,
+  eaten: familiarity(pantry),
+  periodId,
+  servingLabel,
+  isRecipe: false,
+});
+
+const isTooLong = (text: string) => text.length > MEAL_LIMITS.characters;
+
+/** Without the space, 1½ would be normalised to 11⁄2. */
+const plainWidth = (text: string) =>
+  foldWidth(text.replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, ' '))
+    .replaceAll('⁄', '/')
+    .replace(/\r\n?/g, '\n');
+
+type Read = Promise<MealItem[] | Refusal>;
+
+async function readJapanese(reader: Reader, text: string, skipsOneFood: boolean): Read {
+  const clauses = clausesOf(text);
+  const texts = clauses.length > MEAL_LIMITS.foods ? clauses : await divideClauses(reader, clauses);
+  if (texts.length > MEAL_LIMITS.foods) return 'tooMany';
+
+  const isOneFood =
+    texts.length === 1 && foldWords(texts.join('')).join('') === foldWords(text).join('');
+  return isOneFood && skipsOneFood ? [] : readNamedItems(reader, texts);
+}
+
+/** A food may take a few phrases to describe. */
+const MAX_PHRASES = 3 * MEAL_LIMITS.foods;
+
+async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean): Read {
+  if (await isOneEnglishName(reader, text))
+    return skipsOneFood ? [] : readNamedItems(reader, [text.trim()]);
+
+  const phrases = phrasesOf(text);
+  return phrases.length > MAX_PHRASES ? 'tooMany' : readDescribedItems(reader, phrases);
+}
+
+async function readItems(reader: Reader, text: string, skipsOneFood = false): Read {
+  const read = await (/[ぁ-ヿ一-鿿]/.test(text) ? readJapanese : readEnglish)(
+    reader,
+    text,
+    skipsOneFood,
+  );
+  return typeof read !== 'string' && read.length > MEAL_LIMITS.foods ? 'tooMany' : read;
+}
+
+const resultOf = (read: MealItem[] | Refusal) =>
+  typeof read === 'string' ? { items: [], refusal: read } : { items: read, refusal: null };
+
+/** The foods of a meal in the user's own words, in the order written, and when it was eaten. */
+export async function readMeal(pantry: Pantry, request: MealRequest): Promise<MealReading> {
+  if (isTooLong(request.text)) return resultOf('tooLong');
+
+  const whole = plainWidth(request.text);
+  const reader = readerOf(pantry, request);
+  const items: MealItem[] = [];
+
+  for (const { text, when } of sittingsOf(whole)) {
+    const read = await readItems(reader, text, request.skipsOneFood && text === whole);
+    if (typeof read === 'string' || items.length + read.length > MEAL_LIMITS.foods)
+      return resultOf('tooMany');
+    items.push(...read.map((item) => ({ ...item, when })));
+  }
+  return resultOf(items);
+}
+
+/** The foods of a recipe's list of ingredients, and how many it serves if it says so. */
+export async function readIngredients(pantry: Pantry, request: MealRequest) {
+  if (isTooLong(request.text)) return { ...resultOf('tooLong'), servings: null };
+
+  const { lines, servings } = ingredientLines(plainWidth(request.text));
+  const reader = { ...readerOf(pantry, request), habits: [], isRecipe: true };
+  return { ...resultOf(await readItems(reader, lines.join('\n'))), servings };
+}

@@ -1,0 +1,53 @@
+import { use, useState } from 'react';
+import { looksLikeBarcode } from '../../../core/foods/barcode';
+import { typedFigures } from '../../../core/labels/read-label';
+import { isAsking, mayBeMeal, type MealItem } from '../../../core/meals/meal';
+import { useMealReading } from '../../../queries/meals';
+import { AdditionsContext } from '../use-additions';
+
+/** What the user did to an item. `null` if they removed it. */
+type Edit = (MealItem & { isLogged?: boolean }) | null;
+
+/** An item is known by its words, so that what was done to it lasts while more are typed. */
+const keyOf = ({ text }: MealItem, at: number, items: readonly MealItem[]) =>
+  `${text} ${items.slice(0, at).filter((earlier) => earlier.text === text).length}`;
+
+export type TypedMeal = NonNullable<ReturnType<typeof useTypedMeal>>;
+
+/** The meal in the search field as the user has edited it, or `null` if the query is no meal. */
+export function useTypedMeal(query: string, periodId?: number | null) {
+  const isRead = mayBeMeal(query) && !typedFigures(query) && !looksLikeBarcode(query);
+  const reading = useMealReading(isRead ? query : '', periodId);
+  const additions = use(AdditionsContext);
+  const [edits, setEdits] = useState<Partial<Record<string, Edit>>>({});
+  if (query === '' && Object.keys(edits).length > 0) setEdits({});
+  if (!isRead || !reading) return null;
+
+  // Undo takes the addition away, and so brings the item back.
+  const isAdded = ({ matches: [match] }: MealItem) =>
+    additions.some(({ helpings }) =>
+      helpings.some(({ portion }) => portion === match?.helping.portion),
+    );
+
+  const rows = reading.items.flatMap((read, at) => {
+    const key = keyOf(read, at, reading.items);
+    const edit = edits[key];
+    return edit === null || (edit?.isLogged && isAdded(edit))
+      ? []
+      : { key, item: { ...(edit ?? read), when: read.when } };
+  });
+  if (rows.length === 0 && !reading.refusal) return null;
+
+  return {
+    items: rows.map(({ item }): MealItem => item),
+    refusal: reading.refusal,
+    change: (at: number, item: MealItem | null) =>
+      setEdits({ ...edits, [rows[at]?.key ?? '']: item }),
+
+    markLogged() {
+      const settled = rows.filter(({ item }) => !isAsking(item));
+      const logged = settled.map(({ key, item }) => [key, { ...item, isLogged: true }] as const);
+      setEdits({ ...edits, ...Object.fromEntries(logged) });
+    },
+  };
+}

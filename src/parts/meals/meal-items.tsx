@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { answered, type MealItem } from '../../core/meals/meal';
+import { HelpingSheet } from '../foods/helping-sheet';
+import { MealItemRow } from './meal-item-row';
+
+interface MealItemsProps {
+  items: readonly MealItem[];
+  noteOf?: (item: MealItem) => string;
+  /** Gets all the items, and then which one changed and what it became: `null` if it was removed. */
+  onChange: (items: MealItem[], at: number, changed: MealItem | null) => void;
+}
+
+/** The foods that were read from a text. Each can be changed, swapped for its next match or removed. */
+export function MealItems({ items, noteOf, onChange }: MealItemsProps) {
+  const [openAt, setOpenAt] = useState(-1);
+  const opened = items[openAt];
+  const match = opened?.matches[0];
+
+  function change(at: number, changed: MealItem | null) {
+    setOpenAt(-1);
+    onChange(
+      items.flatMap((item, index) => (index === at ? (changed ?? []) : item)),
+      at,
+      changed,
+    );
+  }
+
+  return (
+    <>
+      {items.map((item, at) => (
+        <MealItemRow
+          key={at}
+          item={item}
+          note={noteOf?.(item)}
+          onChange={(changed) => change(at, changed)}
+          onOpen={() => setOpenAt(at)}
+        />
+      ))}
+      {match && (
+        <HelpingSheet
+          helping={match.helping}
+          food={match.food}
+          portions={match.food?.portions ?? [match.helping.portion]}
+          onDone={(helping) => change(openAt, answered(opened, helping))}
+          onClose={() => setOpenAt(-1)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { readIngredients, readMeal } from '../core/meals/store/read-meal';
+import { useMessages } from '../i18n/language-context';
+import { useRead } from './live/diary';
+import { PANTRY_TABLES, usePantry } from './offers';
+
+/** The meal that a text describes. One food's name and amount have no items. */
+export function useMealReading(text: string, periodId?: number | null) {
+  const pantry = usePantry();
+  const servingLabel = useMessages().food.oneServing;
+
+  return useRead({
+    key: ['meal', pantry.key, text, periodId],
+    tables: PANTRY_TABLES,
+    read: async () =>
+      text === ''
+        ? null
+        : readMeal(await pantry.open(), { text, periodId, servingLabel, skipsOneFood: true }),
+  }).data;
+}
+
+export function useReadIngredients() {
+  const { open } = usePantry();
+  const servingLabel = useMessages().food.oneServing;
+
+  return async (text: string) => readIngredients(await open(), { text, servingLabel });
+}

@@ -1,0 +1,265 @@
+/** @jest-environment ./test/catalogue/environment.js */
+import fc from 'fast-check';
+import { entryOf } from '../../../src/core/entries/food-entry';
+import { saveFoodEntries } from '../../../src/core/entries/food-entry-store';
+import { gramsOf, kcalOf, nutrientIn, QUANTITY } from '../../../src/core/foods/serving';
+import { answered, helpingsIn, isAsking, swapped } from '../../../src/core/meals/meal';
+import { readIngredients, readMeal } from '../../../src/core/meals/store/read-meal';
+import { saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
+import { saveFoodSet } from '../../../src/core/own-foods/store/food-sets';
+import { catalogueIn } from '../../support/catalogue';
+import { portionOf, TODAY } from '../../support/examples';
+import { pantryOf } from '../../support/pantry';
+import { onboardedDiary } from '../../support/sqlite';
+
+let catalogue, diary;
+beforeAll(async () => {
+  catalogue = catalogueIn(await host.ownListBytes());
+});
+beforeEach(async () => {
+  diary = await onboardedDiary();
+});
+
+async function read(text, request = {}) {
+  const pantry = await pantryOf(diary, catalogue, /[^ -~]/.test(text) ? 'ja' : 'en');
+  return readMeal(pantry, { text, servingLabel: '1食', ...request });
+}
+
+/** `name grams`, and the doubt if there is one. */
+function shown({ text, matches: [match] }) {
+  if (!match) return `${text}?`;
+  return `${match.helping.name} ${gramsOf(match.helping)}${match.doubt ? ` ${match.doubt}?` : ''}`;
+}
+
+const itemsOf = async (text) => (await read(text)).items;
+const foodsOf = async (text) => (await itemsOf(text)).map(shown).join(', ');
+const helpingsOf = async (text) => helpingsIn(await itemsOf(text));
+
+async function log(text) {
+  const mealtime = { date: TODAY, periodId: 1, timeMin: 480 };
+  await saveFoodEntries(
+    diary,
+    (await helpingsOf(text)).map((helping) => entryOf(helping, mealtime)),
+  );
+}
+
+test.each([
+  ['ご飯150g、味噌汁、焼き鮭と納豆', 'ごはん 150, みそ汁 190, 焼き鮭 65, 納豆 45'],
+  ['ご飯 味噌汁 納豆', 'ごはん 150, みそ汁 190, 納豆 45'],
+  ['ご飯味噌汁焼き鮭', 'ごはん 150, みそ汁 190, 焼き鮭 65'],
+  ['ご飯200g味噌汁2杯', 'ごはん 200, みそ汁 380'],
+  ['ご飯、１８０ｇ', 'ごはん 180'],
+  ['ごはんととんかつ', 'ごはん 150, とんかつ 125'],
+  ['とろろそばとおにぎり二個', 'とろろそば 380, おにぎり 210'],
+  ['なすと豚肉の味噌炒めとご飯少なめ', 'なすの味噌炒め 120, ごはん 100'],
+  ['バナナとヨーグルトを食べました', 'バナナ 100, ヨーグルト（無糖） 100'],
+  ['食パンにバターとジャム', '食パン 60, バター 10, いちごジャム 21'],
+  ['おにぎり 鮭', '鮭おにぎり 110'],
+  ['ハンバーグ ご飯半分', 'ハンバーグ 165, ごはん 75'],
+  ['卵かけご飯半分', '卵かけごはん 102.5'],
+  ['みかんとキウイを2個ずつ', 'みかん 160, キウイ 170'],
+  ['寿司 5皿', 'にぎり寿司 330'],
+  ['刺身盛り合わせ 4分の1', '刺身の盛り合わせ 32.5'],
+  ['551 豚まん', '肉まん 100'],
+  ['鶏むね ゆで 150g', '鶏むね肉（皮なし・ゆで） 150'],
+  ['ごはん 1合', 'ごはん 330'],
+  ['米 1合', '米（炊く前） 150'],
+  ['納豆、ゾヌヴェ', '納豆 45, ゾヌヴェ?'],
+  ['低糖質メロンパン、卵30個', 'メロンパン 100 food?, 卵 1500 wild?'],
+  ['I had a bowl of rice, miso soup and four eggs', 'Rice 150, Miso soup 190, Egg 200'],
+  ['rice with natto', 'Natto on rice 200'],
+  ['fish and chips and a pint of beer', 'Fish and chips 305, Beer 476.8'],
+  ['a ham and cheese sandwich plus half an apple', 'Ham and cheese sandwich 110, Apple 120'],
+  ['We enjoyed a delicious banana, weighing 120g.', 'Banana 120'],
+  ['2 eggs and zqxv', 'Egg 100, zqxv?'],
+])('%s is %s', async (text, foods) => {
+  expect(await foodsOf(text)).toBe(foods);
+});
+
+test('a number that ends a product’s name is no amount', async () => {
+  expect((await helpingsOf('ヤクルト1000')).map(gramsOf)).toEqual([70]);
+});
+
+test.each([
+  ['朝はバナナ', [[null, 'breakfast']]],
+  ['きのうの晩ごはんは焼肉', [[1, 'dinner']]],
+  ['おととい、おやつにプリン', [[2, 'snack']]],
+  [
+    '昨日の朝は納豆、昼はざるそば',
+    [
+      [1, 'breakfast'],
+      [1, 'lunch'],
+    ],
+  ],
+  ['昨日のカレー', [[null, null]]],
+  ['ramen for dinner', [[null, 'dinner']]],
+  ['I had sushi last night', [[1, 'dinner']]],
+  [
+    'toast for breakfast, ramen for lunch',
+    [
+      [null, 'breakfast'],
+      [null, 'lunch'],
+    ],
+  ],
+])('%s was eaten at %j', async (text, whens) => {
+  expect((await itemsOf(text)).map(({ when }) => [when.daysAgo, when.meal])).toEqual(whens);
+});
+
+test.each([
+  'ごはん 150g',
+  'とろろそば',
+  'ラーメン 味噌',
+  'チョコバナナクレープ',
+  'fish and chips',
+  'a pint of beer',
+])('%s is left to the list of results', async (text) => {
+  expect((await read(text, { skipsOneFood: true })).items).toEqual([]);
+});
+
+describe('a part of a dish', () => {
+  test.each([
+    ['生姜焼き定食 ご飯半分', -156, '1食（ご飯半分）'],
+    ['生姜焼き定食、ご飯なし', -312, '1食（ご飯なし）'],
+    ['生姜焼き定食 大盛り', 156, '1食（ご飯大盛り）'],
+    ['ginger pork set meal with half the rice', -156, '1 meal, half the rice'],
+  ])('%s changes the set by %d kcal', async (text, change, label) => {
+    const [[whole], [helping, ...others]] = [
+      await helpingsOf('生姜焼き定食'),
+      await helpingsOf(text),
+    ];
+
+    expect([kcalOf(helping) - kcalOf(whole), helping.portion.label, others]).toEqual([
+      change,
+      label,
+      [],
+    ]);
+  });
+
+  test.each(['ラーメン', 'きつねうどん'])(
+    '%s without its soup has about half the salt',
+    async (name) => {
+      const [[whole], [left]] = [await helpingsOf(name), await helpingsOf(`${name} 汁を残す`)];
+
+      expect(Math.abs(nutrientIn(left, 'saltG') / nutrientIn(whole, 'saltG') - 0.5)).toBeLessThan(
+        0.1,
+      );
+    },
+  );
+
+  test('is offered again', async () => {
+    await log('生姜焼き定食 ご飯半分');
+
+    expect(await foodsOf('生姜焼き定食')).toBe('生姜焼き定食 495');
+  });
+});
+
+describe('the user’s own', () => {
+  test('food wins over the list’s', async () => {
+    await saveCustomFood(diary, {
+      name: 'うちの味噌汁',
+      reading: '',
+      portion: portionOf(60, { grams: 250 }),
+    });
+
+    expect(await foodsOf('ご飯と味噌汁')).toBe('ごはん 150, うちの味噌汁 250');
+  });
+
+  test('usual kind and amount win, but another dish does not', async () => {
+    await log('ヨーグルト 加糖 2個、卵かけごはん');
+
+    expect(await foodsOf('ごはんとヨーグルト')).toBe('ごはん 150, ヨーグルト（加糖） 150');
+  });
+
+  test('saved meal and bare kcal are read among the foods', async () => {
+    await saveFoodSet(diary, {
+      name: 'いつもの朝食',
+      servings: null,
+      helpings: await helpingsOf('ご飯と納豆'),
+    });
+
+    expect((await helpingsOf('いつもの朝食 半分、差し入れ 200kcal')).map(kcalOf)).toEqual([
+      117, 41, 200,
+    ]);
+  });
+
+  test.each([
+    [['ごはん 1500g'], 150],
+    [['ごはん 120g', 'ごはん 480g'], 120],
+    [['ごはん 120g', 'ごはん 200g'], 200],
+    [['ごはん 120g', 'ごはん 900g', 'ごはん 900g'], 900],
+  ])('amount after %j is %d g', async (texts, grams) => {
+    for (const text of texts) await log(text);
+
+    expect(await foodsOf('ごはん')).toBe(`ごはん ${grams}`);
+  });
+});
+
+test('an item is swapped for its next match, and asks no more once it is answered', async () => {
+  const [item] = await itemsOf('卵 30個');
+
+  expect([item, answered(item)].map(isAsking)).toEqual([true, false]);
+  expect(swapped(item).matches[0]).toBe(item.matches[1]);
+});
+
+test('a pasted recipe is read raw, without its headings, notes and steps', async () => {
+  const text = [
+    '材料（２人分）',
+    'ほうれん草\t1束',
+    '大根（乱切り）…10cm',
+    '木綿豆腐　1丁（400g）',
+    '',
+    '【調味料】',
+    '★しょうゆ・みりん 各大さじ1',
+    '砂糖',
+    '小さじ2',
+    '作り方',
+    '1. 大根を切る',
+  ].join('\r\n');
+  const { items, servings } = await readIngredients(await pantryOf(diary, catalogue), { text });
+
+  expect([servings, ...items.map(shown)]).toEqual([
+    2,
+    'ほうれん草（生） 180',
+    '大根 360',
+    '木綿豆腐 400',
+    'しょうゆ 18',
+    'みりん 18',
+    '砂糖 6',
+  ]);
+});
+
+test.each([
+  ['卵'.repeat(2001), 'tooLong'],
+  ['卵、'.repeat(41), 'tooMany'],
+  ['卵と'.repeat(999), 'tooMany'],
+  ['egg, '.repeat(41), 'tooMany'],
+  ['卵、'.repeat(40), null],
+])('text %# is refused as %s', async (text, refusal) => {
+  expect((await read(text)).refusal).toBe(refusal);
+});
+
+test('any text gives amounts that can be saved', async () => {
+  const pantry = await pantryOf(diary, catalogue);
+  const pieces = [
+    'ご飯 ラーメン 定食 卵 ビール キャベツ しょうゆ と に の を 、 。 ( ) 【 】 朝 きのう 各 残す 汁 半分 半 大盛 少し',
+    '0 1 2 30 99999 . / ~ × - 1/0 ½ 十 百 分の 割 g kg ml kcal 個 枚 杯 皿 合 cm 大さじ カップ 大瓶 \n " * $& 🍙',
+    'rice eggs beer a and with of half dozen cups large for dinner no constructor',
+  ].flatMap((line) => line.split(' '));
+  const piece = fc.oneof(
+    { weight: 9, arbitrary: fc.constantFrom(...pieces) },
+    { weight: 4, arbitrary: fc.constant(' ') },
+    { weight: 1, arbitrary: fc.string() },
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(piece, { maxLength: 14, size: 'max' }), async (parts) => {
+      const { items } = await readMeal(pantry, { text: parts.join(''), servingLabel: '1食' });
+
+      for (const { helping } of items.flatMap(({ matches }) => matches)) {
+        const { min, max } = QUANTITY[helping.unit];
+        expect(helping.quantity >= min && helping.quantity <= max).toBe(true);
+        expect([kcalOf(helping), gramsOf(helping) ?? 0].every(Number.isFinite)).toBe(true);
+      }
+    }),
+  );
+});
