@@ -43,6 +43,8 @@ interface Routes {
   RestoreBackup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Day: { date: DateKey; isMemoFirst?: boolean };
+  /** The seven days up to that date, or up to yesterday. */
+  WeeklyReview: { date: DateKey };
   AddFood: AddFoodParams;
   EditFood: { entry: FoodEntry };
   Scan: { returnTo: AddFoodParams };

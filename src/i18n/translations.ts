@@ -26,6 +26,7 @@ import { common } from './messages/general/common';
 import { dates } from './messages/general/dates';
 import { failures } from './messages/general/failures';
 import { forms } from './messages/general/forms';
+import { advice } from './messages/review/advice';
 import { graphs } from './messages/review/graphs';
 import { trend } from './messages/review/trend';
 import { appearance } from './messages/settings/appearance';
@@ -36,6 +37,7 @@ import { profile } from './messages/settings/profile';
 import { settings } from './messages/settings/settings';
 
 const messagesIn = (language: Language) => ({
+  advice: advice[language],
   alerts: alerts[language],
   appearance: appearance[language],
   backup: backup[language],

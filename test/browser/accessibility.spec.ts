@@ -14,6 +14,7 @@ const PATHS = [
   ['Log', 'Copy, move or save Breakfast', 'Copy to another day'],
   ['Log', 'Copy, move or save Breakfast', 'Save as a meal', 'Add a food'],
   ['Log', 'Rice', 'Time'],
+  ['Log', 'Weekly review'],
   ['Log', 'Add exercise', 'Walking'],
   ['Log', 'Walking', 'Back', 'Delete this day'],
   ['Log', 'Log weight', 'Date'],

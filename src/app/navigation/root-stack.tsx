@@ -38,6 +38,7 @@ import { RestorePurchaseScreen } from '../../features/premium/restore-purchase-s
 import { KcalTargetScreen } from '../../features/profile/kcal-target-screen';
 import { OnboardingScreen } from '../../features/profile/onboarding-screen';
 import { ProfileScreen } from '../../features/profile/profile-screen';
+import { WeeklyReviewScreen } from '../../features/review/weekly-review-screen';
 import { SourcesScreen } from '../../features/settings/sources-screen';
 import { OverlayHost } from '../../ui/overlays/overlay-host';
 import { ScreenBoundary } from '../../ui/status/screen-boundary';
@@ -93,6 +94,7 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
               getComponent={() => PhotosScreen}
               options={{ animation: 'fade' }}
             />
+            <Stack.Screen name="WeeklyReview" getComponent={() => WeeklyReviewScreen} />
             <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
             <Stack.Screen name="KcalTarget" getComponent={() => KcalTargetScreen} />
             <Stack.Screen name="Periods" getComponent={() => PeriodsScreen} />

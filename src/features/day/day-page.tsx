@@ -1,15 +1,13 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isBlank, summarizeDay, type DayLog } from '../../core/days/day';
+import { summarizeDay, type DayLog } from '../../core/days/day';
 import { intakeKcalOf, periodsOfDay, type FoodEntry } from '../../core/entries/food-entry';
 import type { DateKey } from '../../core/time/dates';
 import { formatKcal } from '../../i18n/format';
-import { useMessages } from '../../i18n/language-context';
 import { NutrientTotals } from '../../parts/foods/nutrient-totals';
 import { useDay } from '../../queries/days';
 import { useUnseenEntryIds } from '../../queries/food-entries';
 import { useDieter, useSetup } from '../../queries/setup';
-import { Speech } from '../../ui/characters/speech';
 import { Card } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/layout';
 import { Loaded } from '../../ui/status/loaded';
@@ -17,6 +15,7 @@ import { Tag } from '../../ui/text/tag';
 import { CARD_GAP } from '../../ui/theme/tokens';
 import { BodyCard } from './body-card';
 import { DayOptions } from './day-options';
+import { DayRemark } from './day-remark';
 import { EnergyBalance } from './energy-balance';
 import { ExerciseCard } from './exercise-card';
 import { PeriodCard } from './meals/period-card';
@@ -50,7 +49,6 @@ interface DayPageProps {
 }
 
 function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) {
-  const t = useMessages();
   const { goals } = useDieter();
   const { periods } = useSetup();
   const unseenIds = useUnseenEntryIds();
@@ -70,7 +68,7 @@ function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) 
       </Card>
       <BodyCard log={log} />
       <MeasuresCard log={log} />
-      {isBlank(log) && <Speech mood="curious" text={t.day.blank} />}
+      <DayRemark log={log} />
 
       {(isWhole ? cards : cards.slice(0, PERIODS_IN_VIEW)).map((period) => (
         <PeriodCard key={period?.id ?? 'other'} log={log} period={period} unseenIds={unseenIds} />

@@ -7,22 +7,38 @@ import { radius, space } from '../theme/tokens';
 import type { Mood } from './art/moods';
 import { Character } from './character';
 
+interface SpeechProps {
+  /** `null` keeps the character's place until it is drawn. */
+  mood: Mood | null;
+  text: string;
+  /** Says where a tap leads, for a speech inside a `Touchable`. */
+  link?: string;
+}
+
+const SIZE = 60;
+
 /** The character with a speech bubble, to which it leaves the whole width when text is large. */
-export function Speech({ mood, text }: { mood: Mood; text: string }) {
+export function Speech({ mood, text, link }: SpeechProps) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
 
   return (
     <Row gap="sm">
-      {!isTextLarge && <Character mood={mood} size={60} />}
+      {!isTextLarge && (
+        <View style={styles.place}>{mood && <Character mood={mood} size={SIZE} />}</View>
+      )}
       <View style={styles.bubble}>
         <Text variant="label">{text}</Text>
+        {link !== undefined && (
+          <Text variant="caption" color="accentText" bold>{`${link}\u00a0›`}</Text>
+        )}
       </View>
     </Row>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  place: { width: SIZE, height: SIZE },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: space.lg,

@@ -3,6 +3,7 @@ import type codePoints from 'lucide-static/font/codepoints.json';
 /** Lucide's icon for each meaning. */
 export const GLYPHS = {
   add: 'plus',
+  alcohol: 'beer',
   alert: 'bell',
   alertOff: 'bell-off',
   back: 'arrow-left',

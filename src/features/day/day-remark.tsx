@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { remarkOnDay } from '../../core/advice/day-remark';
+import type { DayLog } from '../../core/days/day';
+import { joinSpoken } from '../../i18n/format';
+import { useMessages } from '../../i18n/language-context';
+import { remarkText } from '../../i18n/remark-text';
+import { moodOf } from '../../parts/advice/remark-mood';
+import { useToday } from '../../queries/device/clock';
+import { useEater } from '../../queries/nutrition';
+import { Speech } from '../../ui/characters/speech';
+import { Touchable } from '../../ui/controls/touchable';
+
+/** What the character says of the day. A tap leads on to the week. */
+export function DayRemark({ log }: { log: DayLog }) {
+  const t = useMessages();
+  const navigation = useNavigation();
+  const remark = remarkOnDay(log, useEater(), useToday());
+  // The drawing costs more than the words, so the day opens without waiting for it.
+  const isDrawn = useDeferredValue(true, false);
+  if (!remark) return null;
+
+  const text = remarkText(remark, t);
+
+  return (
+    <Touchable
+      label={joinSpoken(t.advice.review, text)}
+      onPress={() => navigation.navigate('WeeklyReview', { date: log.date })}
+    >
+      <Speech mood={isDrawn ? moodOf(remark) : null} text={text} link={t.advice.review} />
+    </Touchable>
+  );
+}
