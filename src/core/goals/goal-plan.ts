@@ -87,10 +87,11 @@ function problemWith(wish: Wish, start: Course, heightCm: number): GoalProblem |
   const { targetWeightKg, targetDate, isGain } = wish;
   const { startDate, startWeightKg } = start;
   const lowestKg = lowestHealthyWeightKg(heightCm);
+  const isUnderweight = targetWeightKg < lowestKg && !isSameWeight(targetWeightKg, lowestKg);
 
   if (isGain && targetWeightKg < startWeightKg) return { kind: 'belowCurrentWeight' };
   if (!isGain && targetWeightKg > startWeightKg) return { kind: 'aboveCurrentWeight' };
-  if (!isGain && targetWeightKg < lowestKg) return { kind: 'underweight', lowestKg };
+  if (!isGain && isUnderweight) return { kind: 'underweight', lowestKg };
   if (targetDate < goalDateRange(startDate).from) return { kind: 'tooSoon' };
 
   const isHurried = isTooFast(towards(wish, start).dailyDeficitKcal, startWeightKg);

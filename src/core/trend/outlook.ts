@@ -74,7 +74,7 @@ function cycleWaterOf({ cycleWaterKg, levelledKg }: TrendPoint, trendKg: number)
   const aboveTrendKg = (levelledKg ?? trendKg) + cycleWaterKg - trendKg;
   const kg = Math.min(cycleWaterKg, aboveTrendKg);
 
-  return kg < NOTICEABLE_KG ? null : roundTo(kg, 1);
+  return kg < NOTICEABLE_KG ? null : kg;
 }
 
 /** What the trend says today, or `null` while the recent records are too few. */
@@ -92,7 +92,7 @@ export function outlookOf(
   const { date, trendKg } = latest;
   return {
     trendKg,
-    weeklyChangeKg: roundTo(paceKg * 7, 1),
+    weeklyChangeKg: paceKg * 7,
     forecast: forecastOf({ date, trendKg, paceKg }, dieter, today),
     cycleWaterKg: daysSince <= 1 ? cycleWaterOf(latest, trendKg) : null,
     ...energyOf(trend, formulaKcal(dieter.profile, today)),

@@ -1,3 +1,4 @@
+import { goalOn } from '../../../core/goals/goal';
 import { adjust, offerAdjustment } from '../../../core/trend/adjustment';
 import { formatNumber } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
@@ -41,7 +42,8 @@ export function BackToFormula() {
   const today = useToday();
   const dieter = useDieter();
   const { changeTo } = useChangeTarget();
-  if (!dieter.profile.adjustmentKcal) return null;
+  const isByHand = goalOn(today, dieter.goals).targetSource === 'user';
+  if (isByHand || !dieter.profile.adjustmentKcal) return null;
 
   const byFormula = adjust(dieter, 0, today);
 
