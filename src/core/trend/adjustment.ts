@@ -4,6 +4,7 @@ import { goalOutcome, type Dieter } from '../goals/dieter';
 import { expenditureKcal, formulaKcal } from '../goals/expenditure';
 import { goalOn, type Goal } from '../goals/goal';
 import { isAdult, type Profile } from '../goals/profile';
+import { clamp } from '../numbers/numbers';
 import type { DateKey } from '../time/dates';
 import { isTooHighToBeTrue } from './missing-food';
 import type { Outlook } from './outlook';
@@ -31,17 +32,17 @@ export function adjust(
 }
 
 /**
- * The estimate, where it lies twice its spread from the expenditure in use or a change of weight
- * accounts for the difference. With no estimate, what the formula gives at the new weight.
+ * The estimate, where it lies twice its spread from the expenditure in use, and otherwise as far
+ * as the change of weight bears it out. With no estimate, what the formula gives at the new weight.
  */
 function likelyKcal({ expenditure }: Outlook, inUseKcal: number, atNewWeightKcal: number) {
   if (!expenditure) return atNewWeightKcal;
 
   const differenceKcal = expenditure.kcal - inUseKcal;
-  const isClear = Math.abs(differenceKcal) >= 2 * expenditure.spreadKcal;
-  const isExpected =
-    Math.sign(differenceKcal) * (atNewWeightKcal - inUseKcal) >= LEAST_DIFFERENCE_KCAL;
-  return isClear || isExpected ? expenditure.kcal : inUseKcal;
+  if (Math.abs(differenceKcal) >= 2 * expenditure.spreadKcal) return expenditure.kcal;
+
+  const ends = [inUseKcal, atNewWeightKcal];
+  return clamp(expenditure.kcal, Math.min(...ends), Math.max(...ends));
 }
 
 /** The target to offer, when the records show another expenditure than the target in use assumes. */

@@ -6,8 +6,8 @@ import type { Offset } from './body-model';
  * quickly. For some it stays for as long as they bleed, so each pattern has a size of its own.
  */
 const GATHERING_DAYS = 5;
-const PEAK = { kg: 0.8, spreadKg: 0.5, dailySpreadKg: 0.03 };
-const THROUGHOUT = { kg: 0.1, spreadKg: 0.5, dailySpreadKg: 0.05 };
+const PEAK = { kg: 0.8, spreadKg: 0.6, dailySpreadKg: 0.03 };
+const THROUGHOUT = { kg: 0.3, spreadKg: 1.5, dailySpreadKg: 0.2 };
 
 const CYCLE_DAYS = { min: 18, usual: 29, max: 50 };
 /** How far off a forecast may be, until there are two periods to go by. */
@@ -52,6 +52,9 @@ export function cycleOffsets(bleeding: readonly boolean[]): Offset[] {
   if (firstDays.length === 0) return [];
 
   function peakShare(day: number) {
+    // Nothing foretold the first period, so marking it leaves what was known before its eve as it was.
+    if (day < Math.min(...firstDays) - 1) return 0;
+
     const nearness = (firstDay: number) =>
       Math.max(0, 1 - Math.abs(day - firstDay) / GATHERING_DAYS);
     const expected = coming.length > 0 ? sum(coming.map(nearness)) / coming.length : 0;

@@ -12,7 +12,7 @@ const RECENT_DAYS = 28;
 export const ENOUGH_LOGGED_DAYS = 14;
 const FEWEST_DAYS_MISSING_FOOD = 7;
 const FURTHEST_FORECAST_DAYS = 730;
-/** Less of the cycle's water than this is not worth a word. */
+/** A smaller rise is not worth a word. */
 const NOTICEABLE_KG = 0.3;
 
 export interface Expenditure {
@@ -33,7 +33,7 @@ export interface Outlook {
   expenditure: Expenditure | null;
   /** The logged food is too little for what the scale shows. */
   isFoodMissing: boolean;
-  /** What the cycle's water adds to the scale just now, when the scale is up for that reason. */
+  /** How far the scale is above the trend just now, when the cycle's water is a cause. */
   cycleWaterKg: number | null;
 }
 
@@ -71,10 +71,10 @@ function energyOf(trend: readonly TrendPoint[], byFormulaKcal: number) {
 }
 
 function cycleWaterOf({ cycleWaterKg, levelledKg }: TrendPoint, trendKg: number) {
-  const aboveTrendKg = (levelledKg ?? trendKg) + cycleWaterKg - trendKg;
-  const kg = Math.min(cycleWaterKg, aboveTrendKg);
+  const aboveTrendKg = (levelledKg ?? trendKg) - trendKg;
+  const isACause = cycleWaterKg >= Math.max(NOTICEABLE_KG / 2, aboveTrendKg / 5);
 
-  return kg < NOTICEABLE_KG ? null : kg;
+  return aboveTrendKg >= NOTICEABLE_KG && isACause ? aboveTrendKg : null;
 }
 
 /** What the trend says today, or `null` while the recent records are too few. */

@@ -31,7 +31,9 @@ export interface TrendEstimate {
   /** The standard deviation of the expenditure's error. */
   expenditureSpreadKcal: number;
   cycleWaterKg: number;
-  /** The weigh-in, less the cycle's water and what the evening adds. */
+  /** Most of the cycle's water is expected on this day. */
+  isNearPeriod: boolean;
+  /** The weigh-in, less what the evening adds. */
   levelledKg: number | null;
 }
 
@@ -52,7 +54,7 @@ const WATERS: readonly Water[] = [
 const WIDEST_SPREAD = { kg: 1.5, kcal: 200 };
 
 /** No cycle's water keeps exactly to its pattern, so a weigh-in near a period counts for less. */
-const CYCLE_STRAY_KG = 0.4;
+const CYCLE_STRAY_KG = 0.6;
 
 const LEAST_TRUST = 0.05;
 const USUAL_HALF_LOGGED_SHARE = 0.12;
@@ -105,13 +107,16 @@ function follow<Day extends TrendDay>(
 
 function estimateFrom(belief: Belief, { day, shares, cycleShares }: Seen<TrendDay>): TrendEstimate {
   const expenditure = estimateOf(belief, expenditureKcal);
+  const cycleWaterKg = offsetKg(belief.mean, cycleShares);
+  const eveningKg = offsetKg(belief.mean, shares) - cycleWaterKg;
 
   return {
     trendKg: trendKgOf(belief),
     expenditureKcal: expenditure.spread < WIDEST_SPREAD.kcal ? expenditure.value : null,
     expenditureSpreadKcal: expenditure.spread,
-    cycleWaterKg: offsetKg(belief.mean, cycleShares),
-    levelledKg: day.weightKg === null ? null : day.weightKg - offsetKg(belief.mean, shares),
+    cycleWaterKg,
+    isNearPeriod: cycleShares.some((share) => share > 0.7),
+    levelledKg: day.weightKg === null ? null : day.weightKg - eveningKg,
   };
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { plannedLossKgAWeek } from '../../../src/core/goals/course';
+import { plannedLossKgAWeek, withOwnTarget } from '../../../src/core/goals/course';
 import { goalOutcome } from '../../../src/core/goals/dieter';
 import { expenditureKcal } from '../../../src/core/goals/expenditure';
 import { goalOn } from '../../../src/core/goals/goal';

@@ -152,8 +152,8 @@ describe.each([
   ['the first five', { from: ago(5), to: ago(1) }],
 ])('six days of a period’s water, %s of them stamped,', (_, period) => {
   const before = { from: addDays(period.from, -28), to: addDays(period.to, -28) };
-  const withWater = (heldKg, times) =>
-    diary(66, (day) => ({
+  const withWater = (heldKg, times, length) =>
+    diary(length, (day) => ({
       weightKg:
         60 + 0.065 * day + waterKg(day) + ((day < 28 * times && heldKg[5 - (day % 28)]) || 0),
     }));
@@ -167,17 +167,19 @@ describe.each([
       [before, period],
     ],
   ])('hardly move the expenditure and the goal date: %j', (heldKg, cycles) => {
-    const dry = outlookFrom(withWater(heldKg, 0));
-    const wet = outlookFrom(withWater(heldKg, cycles.length), { cycles });
+    for (const length of [48, 66]) {
+      const days = withWater(heldKg, cycles.length, length);
+      const dry = outlookFrom(days.slice(0, -6), { cycles: cycles.slice(0, -1) });
+      const wet = outlookFrom(days, { cycles });
 
-    expectNear(wet.expenditure.kcal, dry.expenditure.kcal, 50);
-    expectNear(daysBetween(dry.forecast.date, wet.forecast.date), 0, 7);
-    expectNear(wet.cycleWaterKg, heldKg[5], 0.5);
-    expect(dry.cycleWaterKg).toBeNull();
+      expectNear(wet.expenditure.kcal, dry.expenditure.kcal, 50);
+      expectNear(daysBetween(dry.forecast.date, wet.forecast.date), 0, 7);
+      expectNear(wet.cycleWaterKg, heldKg[5], 0.5);
+    }
   });
 
   test('are not spoken of when the scale is not up', () => {
-    expect(outlookFrom(withWater([], 0), { cycles: [period] }).cycleWaterKg).toBeNull();
+    expect(outlookFrom(withWater([], 0, 66), { cycles: [period] }).cycleWaterKg).toBeNull();
   });
 });
 
@@ -223,14 +225,15 @@ describe('an adjusted target', () => {
   });
 
   test.each([
-    ['an estimate that agrees with today’s formula', 2050, 1600],
-    ['no meals logged', null, 1620],
-  ])('follows a fall from 95 to 81 kg, with %s', (_, kcal, offeredKcal) => {
+    ['a clear estimate', 2050, 70, 1600],
+    ['an unsure one', 2000, 150, 1620],
+    ['no meals logged', null, 0, 1620],
+  ])('follows a fall from 95 to 81 kg, with %s', (_, kcal, spreadKcal, offeredKcal) => {
     const goal = goalOf(95, lossOf(75, 320));
     const lighter = { ...dieter, profile: { ...PROFILE, weightKg: 81 }, goals: [goal] };
 
     expect(goal.dailyTargetKcal).toBe(1810);
-    expect(offerAt(kcal, 120, lighter).goal.dailyTargetKcal).toBe(offeredKcal);
+    expect(offerAt(kcal, spreadKcal, lighter).goal.dailyTargetKcal).toBe(offeredKcal);
   });
 
   test.each([

@@ -15,7 +15,7 @@ export const trend = defineMessages({
     likely: (weight: string, date: string) => `At this pace you’ll reach ${weight} around ${date}.`,
     near: 'You are very nearly at your goal weight.',
     cycleWater: (weight: string) =>
-      `The scale is up by about ${weight} of what looks like water around your period. The trend leaves it out.`,
+      `The scale is ${weight} above your trend. That looks like water around your period, so I leave it out.`,
     foodMissing:
       'Some food seems to be missing: what is logged is too little for what the scale shows. Log whole days, or mark the others as incomplete, to see what you burn.',
     offerTooFast: 'Goal too fast: on this target, your goal needs a later date to be a safe one.',
@@ -50,7 +50,7 @@ export const trend = defineMessages({
     likely: (weight, date) => `このペースなら、\n${date}ごろに ${weight} になりそう。`,
     near: '目標体重まで、あとほんの少しだよ。',
     cycleWater: (weight) =>
-      `生理前後の水分で、体重が ${weight} ほど多めに出ているみたい。トレンドには入れていないよ。`,
+      `体重がトレンドより ${weight} 多いのは、生理前後の水分みたい。トレンドには入れていないよ。`,
     foodMissing:
       '体重の動きに対して食事の記録が少なく、記録もれがあるようです。1日分をすべて記録するか「記録もれがある」をつけると、消費カロリーがわかります。',
     offerTooFast: 'この目標では、ペースが速すぎます。目標日を先に延ばすのがおすすめです。',
