@@ -9,6 +9,7 @@ import type { ExerciseEntry } from '../core/exercise/exercise';
 import type { ColorGroup } from '../core/groups/color-group';
 import type { Measure, MeasureId } from '../core/measures/measure';
 import type { Photo } from '../core/memos/photo';
+import type { NutrientKey } from '../core/nutrients/nutrients';
 import type { FoodOffer } from '../core/offers/offer';
 import type { CustomFood } from '../core/own-foods/custom-food';
 import type { FoodSet } from '../core/own-foods/food-set';
@@ -53,8 +54,13 @@ interface Routes {
   PickFood: { kind: 'dish' | 'meal'; editorKey: string };
   /** The `name` is what was typed, and may have figures after it. */
   CustomFood: { food: CustomFood } | { name: string; returnTo?: AddFoodParams };
-  /** Without a `date`, a logging screen follows the clock. */
   CorrectFood: { offer: FoodOffer; returnTo: AddFoodParams };
+  Balance: { date: DateKey };
+  Nutrient: { nutrient: NutrientKey; date: DateKey };
+  NutrientTargets: undefined;
+  NutrientTarget: { nutrient: NutrientKey };
+  Suggestions: Pick<AddFoodParams, 'aim'>;
+  /** Without a `date`, a logging screen follows the clock. */
   AddExercise: { date?: DateKey };
   EditExercise: { entry: ExerciseEntry };
   /** `entry` is the weigh-in that was tapped. */

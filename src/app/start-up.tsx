@@ -10,6 +10,7 @@ import { UnitsContext } from '../i18n/units-context';
 import { useKeepAlertsPlanned } from '../queries/alerts';
 import { usePrepareCatalogue } from '../queries/catalogue';
 import { useKeepLastOpened } from '../queries/clock-doubt';
+import { useKeepFiguresComplete } from '../queries/completion';
 import { usePrepareThisMonth } from '../queries/days';
 import { useToday } from '../queries/device/clock';
 import { useServices } from '../queries/device/services-context';
@@ -37,6 +38,7 @@ function InLanguage({ choice, children }: { choice: LanguageChoice; children: Re
 function Timekeeper() {
   useKeepLastOpened();
   useKeepAlertsPlanned();
+  useKeepFiguresComplete();
   return null;
 }
 

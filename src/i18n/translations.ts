@@ -19,8 +19,10 @@ import { lookup } from './messages/food/lookup';
 import { mealCard } from './messages/food/meal-card';
 import { meals } from './messages/food/meals';
 import { nutrients } from './messages/food/nutrients';
+import { nutrition } from './messages/food/nutrition';
 import { sections } from './messages/food/sections';
 import { sources } from './messages/food/sources';
+import { suggestions } from './messages/food/suggestions';
 import { clock } from './messages/general/clock';
 import { common } from './messages/general/common';
 import { dates } from './messages/general/dates';
@@ -32,6 +34,7 @@ import { trend } from './messages/review/trend';
 import { appearance } from './messages/settings/appearance';
 import { goal } from './messages/settings/goal';
 import { lock } from './messages/settings/lock';
+import { nutrientTargets } from './messages/settings/nutrient-targets';
 import { premium } from './messages/settings/premium';
 import { profile } from './messages/settings/profile';
 import { settings } from './messages/settings/settings';
@@ -64,6 +67,8 @@ const messagesIn = (language: Language) => ({
   measures: measures[language],
   memo: memo[language],
   nutrients: nutrients[language],
+  nutrientTargets: nutrientTargets[language],
+  nutrition: nutrition[language],
   pastSearch: pastSearch[language],
   periods: periods[language],
   premium: premium[language],
@@ -71,6 +76,7 @@ const messagesIn = (language: Language) => ({
   sections: sections[language],
   settings: settings[language],
   sources: sources[language],
+  suggestions: suggestions[language],
   transfer: transfer[language],
   trend: trend[language],
 });

@@ -48,7 +48,7 @@ function useAlertFacts() {
     onlyDates: alertRange(today),
     read: async (diary) => {
       const periods = (await readPeriods(diary)).filter(({ alertMin }) => alertMin !== null);
-      const entries = periods.length > 0 ? await readFoodEntries(diary, alertRange(today)) : [];
+      const entries = periods.length > 0 ? await readFoodEntries(diary, alertRange(today), []) : [];
       return { today, dayEndMin, periods, logged: loggedPeriods(periods, entries, dayEndMin) };
     },
   }).data;

@@ -1,8 +1,15 @@
-import { usePrefetchQuery } from '@tanstack/react-query';
+import { usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
 import { isBlank, type DayLog } from '../core/days/day';
 import { DAY_TABLES, deleteDay, readDays, setDayIncomplete } from '../core/days/day-store';
-import { readStreakDays } from '../core/entries/food-entry-store';
-import { dateKeyOf, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../core/time/dates';
+import { readFoodEntries, readStreakDays } from '../core/entries/food-entry-store';
+import {
+  addDays,
+  dateKeyOf,
+  monthOf,
+  rangeOfMonth,
+  type DateKey,
+  type MonthKey,
+} from '../core/time/dates';
 import { useServices } from './device/services-context';
 import { useDeferredWhileCovered } from './live/covered-screens';
 import { readOptions, useDiary, useRead, useWrite, type Read } from './live/diary';
@@ -12,11 +19,12 @@ export interface MonthLog {
   logs: readonly DayLog[];
 }
 
+/** Without the nutrients, which no calendar shows. */
 const monthRead = (month: MonthKey): Read<MonthLog> => ({
   key: ['month', month],
   tables: DAY_TABLES,
   onlyDates: rangeOfMonth(month),
-  read: async (diary) => ({ month, logs: await readDays(diary, rangeOfMonth(month)) }),
+  read: async (diary) => ({ month, logs: await readDays(diary, rangeOfMonth(month), []) }),
 });
 
 /** Reads it beside the setup, so that the calendar is drawn once and whole at launch. */
@@ -37,11 +45,44 @@ export const useIsMonthBlank = (month: MonthKey) =>
 const nearestDay = ({ logs }: MonthLog, date: DateKey) =>
   logs.reduce((nearest, log) => (log.date <= date ? log : nearest));
 
-/** A day is taken from its month, so the calendar and every day in it share one read. */
+/** A day out of its month's read. To show its nutrients or to save its foods, use `useWholeDay`. */
 export const useDay = (date: DateKey) =>
   useDeferredWhileCovered(
     useRead(monthRead(monthOf(date)), { select: (month) => nearestDay(month, date) }),
   );
+
+const foodsRead = (date: DateKey): Read<Pick<DayLog, 'date' | 'foods'>> => ({
+  key: ['foods', date],
+  tables: ['foodEntries'],
+  onlyDates: { from: date, to: date },
+  read: async (diary) => ({ date, foods: await readFoodEntries(diary, { from: date, to: date }) }),
+});
+
+/** A day whose foods have all their figures. While another's are being read, the last stands in. */
+export function useWholeDay(date: DateKey) {
+  const foodsQuery = useDeferredWhileCovered(useRead(foodsRead(date)));
+  const shown = foodsQuery.data?.date ?? date;
+  const restQuery = useDeferredWhileCovered(
+    useRead(monthRead(monthOf(shown)), {
+      select: (month) => ({ ...nearestDay(month, shown), foods: [] }),
+    }),
+  );
+  const foods = foodsQuery.data?.foods;
+  const { error, refetch } = foodsQuery.error ? foodsQuery : restQuery;
+
+  return { error, refetch, data: foods && restQuery.data && { ...restQuery.data, foods } };
+}
+
+/** Reads a day's foods and those of the day before, so that its screen is drawn once and whole. */
+export function usePrepareDay() {
+  const diary = useDiary();
+  const queryClient = useQueryClient();
+
+  return (date: DateKey) =>
+    Promise.allSettled(
+      [date, addDays(date, -1)].map((day) => queryClient.query(readOptions(diary, foodsRead(day)))),
+    );
+}
 
 export const useStreakDays = (today: DateKey) =>
   useDeferredWhileCovered(

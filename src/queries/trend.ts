@@ -11,7 +11,7 @@ import { useLongRead } from './live/covered-screens';
 async function readOutlook(diary: Statements, today: DateKey) {
   const [dieter, logs, cycles] = await Promise.all([
     readDieter(diary, today),
-    readDays(diary, withRunUp({ from: today, to: today })),
+    readDays(diary, withRunUp({ from: today, to: today }), []),
     readCycles(diary, today),
   ]);
   if (!dieter) return null;

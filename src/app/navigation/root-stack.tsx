@@ -28,6 +28,11 @@ import { MeasuresScreen } from '../../features/measures/measures-screen';
 import { MemoScreen } from '../../features/memo/memo-screen';
 import { PhotosScreen } from '../../features/memo/photos-screen';
 import { useRecoverPhoto } from '../../features/memo/use-recover-photo';
+import { BalanceScreen } from '../../features/nutrition/balance-screen';
+import { NutrientScreen } from '../../features/nutrition/nutrient-screen';
+import { SuggestionsScreen } from '../../features/nutrition/suggestions/suggestions-screen';
+import { NutrientTargetScreen } from '../../features/nutrition/targets/target-screen';
+import { NutrientTargetsScreen } from '../../features/nutrition/targets/targets-screen';
 import { CorrectFoodScreen } from '../../features/own-foods/correct-food-screen';
 import { CustomFoodScreen } from '../../features/own-foods/custom-food-screen';
 import { FoodSetScreen } from '../../features/own-foods/food-set-screen';
@@ -81,6 +86,11 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="FoodSet" getComponent={() => FoodSetScreen} />
             <Stack.Screen name="PickFood" getComponent={() => PickFoodScreen} />
             <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+            <Stack.Screen name="Balance" getComponent={() => BalanceScreen} />
+            <Stack.Screen name="Nutrient" getComponent={() => NutrientScreen} />
+            <Stack.Screen name="NutrientTargets" getComponent={() => NutrientTargetsScreen} />
+            <Stack.Screen name="NutrientTarget" getComponent={() => NutrientTargetScreen} />
+            <Stack.Screen name="Suggestions" getComponent={() => SuggestionsScreen} />
             <Stack.Screen name="AddExercise" getComponent={() => AddExerciseScreen} />
             <Stack.Screen name="EditExercise" getComponent={() => EditExerciseScreen} />
             <Stack.Screen name="BodyEntry" getComponent={() => BodyEntryScreen} />

@@ -9,6 +9,7 @@ import { readExerciseEntries } from '../exercise/exercise-store';
 import { readMeasureEntries } from '../measures/measure-store';
 import { deleteMemoRows, readMemos } from '../memos/memo-store';
 import { groupBy } from '../numbers/group-by';
+import type { NutrientKey } from '../nutrients/nutrients';
 import { datesIn, type DateKey, type DateRange } from '../time/dates';
 import type { DayLog } from './day';
 
@@ -29,9 +30,13 @@ export const DAY_TABLES = [
   'memoPhotos',
 ] as const;
 
-export async function readDays(db: Statements, range: DateRange): Promise<DayLog[]> {
+export async function readDays(
+  db: Statements,
+  range: DateRange,
+  figures?: readonly NutrientKey[],
+): Promise<DayLog[]> {
   const [foods, exercises, bodies, measures, incomplete, memos] = await Promise.all([
-    readFoodEntries(db, range).then(byDate),
+    readFoodEntries(db, range, figures).then(byDate),
     readExerciseEntries(db, range).then(byDate),
     readBodyEntries(db, range).then(byDate),
     readMeasureEntries(db, range).then(byDate),

@@ -4,7 +4,8 @@ import type { Draft } from '../db/draft';
 import { jsonRows } from '../db/json-rows';
 import { deleteRow, saveRow } from '../db/rows';
 import { attachBarcode, detachBarcode } from '../foods/barcode-store';
-import { HELPING_FIELDS, spreadPortion } from '../foods/portion-store';
+import { helpingFields, spreadPortion } from '../foods/portion-store';
+import { NUTRIENT_KEYS } from '../nutrients/nutrients';
 import type { DateKey, DateRange } from '../time/dates';
 import { DAWN_MIN } from '../time/diary-time';
 import { MINUTES_PER_DAY } from '../time/time-of-day';
@@ -14,11 +15,12 @@ export function selectFoodEntries(
   db: Statements,
   condition: Sql,
   order: Sql,
+  figures = NUTRIENT_KEYS,
 ): Promise<FoodEntry[]> {
   const entries = sql`
     SELECT json_object(
       'id', id, 'date', date, 'timeMin', timeMin, 'periodId', periodId, 'groupId', groupId,
-      'foodId', foodId, ${HELPING_FIELDS}
+      'foodId', foodId, ${helpingFields(figures)}
     ) AS json
     FROM foodEntries WHERE ${condition} ORDER BY ${order}`;
 
@@ -28,8 +30,9 @@ export function selectFoodEntries(
 /** Orders the entries of one day, with the small hours after the evening. */
 export const TIME_ORDER = raw(`(timeMin + ${MINUTES_PER_DAY - DAWN_MIN}) % ${MINUTES_PER_DAY}`);
 
-export const readFoodEntries = (db: Statements, { from, to }: DateRange) =>
-  selectFoodEntries(db, sql`date BETWEEN ${from} AND ${to}`, sql`date, ${TIME_ORDER}, id`);
+/** Figures are most of a long read's cost. An entry read without all of them must not be saved. */
+export const readFoodEntries = (db: Statements, { from, to }: DateRange, figures = NUTRIENT_KEYS) =>
+  selectFoodEntries(db, sql`date BETWEEN ${from} AND ${to}`, sql`date, ${TIME_ORDER}, id`, figures);
 
 /** Days in a row with food logged. Today adds to the run but, while it lasts, cannot break it. */
 export const readStreakDays = (db: Statements, today: DateKey) =>

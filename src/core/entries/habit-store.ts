@@ -31,7 +31,7 @@ export function readHabits(db: Statements): Promise<Habits> {
     SELECT json_object(
       'foodId', food, 'periodId', periodId, ${HELPING_FIELDS},
       'times', count(*), 'weight', sum(1.0 / (age + ${HALF_WEIGHT_AGE})),
-      'isSteady', json(iif(isSteady, 'true', 'false'))
+      'lastDate', date, 'isSteady', json(iif(isSteady, 'true', 'false'))
     ) AS json
     FROM (${changes}) GROUP BY food, periodId
     ORDER BY lastAge, min(age + iif(NOT isSteady, ${REMEMBERED_ENTRIES}, 0))`;

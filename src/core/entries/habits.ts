@@ -1,6 +1,8 @@
 import { isWild } from '../amounts/wild-amount';
 import { userFood, type Food } from '../foods/food';
 import { servingAgain, usualServing, type Serving } from '../foods/serving';
+import type { DayPeriod } from '../periods/mealtime';
+import { daysBetween, type DateKey } from '../time/dates';
 import type { Helping } from './food-entry';
 
 const MAX_USUAL_FOODS = 12;
@@ -14,6 +16,7 @@ export interface Habit extends Helping {
   foodId: string;
   periodId: number | null;
   times: number;
+  lastDate: DateKey;
   /** Like `times`, but an older entry counts for less. */
   weight: number;
   /** The time before, the amount was much the same. */
@@ -25,9 +28,16 @@ export type Habits = readonly Habit[];
 
 const byWeight = (habits: Habits) => [...habits].sort((a, b) => b.weight - a.weight);
 
+/** Each time that a food was eaten keeps it usual for a week longer. */
+const DAYS_USUAL_EACH_TIME = 7;
+
+const isUsualAt = ({ date, periodId }: DayPeriod, habit: Habit) =>
+  habit.periodId === periodId &&
+  daysBetween(habit.lastDate, date) <= habit.times * DAYS_USUAL_EACH_TIME;
+
 /** What is most eaten in that period, and then what else was eaten last. */
-export function habitualFoodIds(habits: Habits, periodId?: number | null) {
-  const usual = byWeight(habits.filter((habit) => habit.periodId === periodId))
+export function habitualFoodIds(habits: Habits, dayPeriod?: DayPeriod) {
+  const usual = byWeight(habits.filter((habit) => dayPeriod && isUsualAt(dayPeriod, habit)))
     .map(({ foodId }) => foodId)
     .slice(0, MAX_USUAL_FOODS);
   const recent = [...new Set(habits.map(({ foodId }) => foodId))]

@@ -20,7 +20,7 @@ export async function readGraphLogs(
   { range, span, hasTrend }: GraphRequest,
 ): Promise<GraphLogs> {
   const [days, openingStreakDays, earlierWeighIn, cycles] = await Promise.all([
-    readDays(db, hasTrend ? withRunUp(range) : range),
+    readDays(db, hasTrend ? withRunUp(range) : range, ['proteinG', 'fatG', 'carbG']),
     readStreakDays(db, range.from),
     readBodyEntryBefore(db, range.from),
     hasTrend ? readCycles(db, range.to) : [],

@@ -5,6 +5,8 @@ export type Term =
   | 'net'
   | 'remaining'
   | 'target'
+  | 'atLeast'
+  | 'atMost'
   | 'total'
   | 'share'
   | 'ungrouped'

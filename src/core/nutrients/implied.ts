@@ -55,3 +55,8 @@ function implied(key: NutrientKey, food: Described): number | undefined {
 /** The figure that a food gives or, failing that, one that is certain without being given. */
 export const givenOrImplied = (key: NutrientKey, figures: Nutrients, name = '') =>
   figures[key] ?? implied(key, { name, figures });
+
+/** All that has to be read to total a nutrient. */
+export const figuresBehind = (key: NutrientKey): NutrientKey[] => [
+  ...new Set([key, 'proteinG', 'fatG', 'carbG', 'fibreG', 'netCarbG', 'alcoholG'] as const),
+];

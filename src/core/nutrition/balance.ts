@@ -1,10 +1,11 @@
 import type { DayLog } from '../days/day';
+import type { Helping } from '../entries/food-entry';
 import { totalNutrient, type NutrientTotal } from '../entries/nutrient-total';
 import { roundTo, sum } from '../numbers/numbers';
 import { NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
 import { addDays, type DateKey, type DateRange } from '../time/dates';
 import { isWeekly } from './choices';
-import { allowanceOf, isOverLimit, targetOf, type Eater, type Target } from './targets';
+import { allowanceOf, dailyEnds, isOverLimit, targetOf, type Eater, type Target } from './targets';
 
 /**
  * `open` is too early to say: the day is not over or not fully logged, or a week has too few days.
@@ -20,7 +21,9 @@ export interface Balance extends NutrientTotal {
   verdict: Verdict | null;
 }
 
-export type EatenDay = Pick<DayLog, 'date' | 'foods' | 'exercises' | 'isIncomplete'>;
+export interface EatenDay extends Pick<DayLog, 'date' | 'exercises' | 'isIncomplete'> {
+  foods: readonly Helping[];
+}
 
 /** With a fifth or more of the kcal lacking a figure, the true amount could be anything higher. */
 export const isMostlyKnown = ({ amount, knownPercent }: NutrientTotal) =>
@@ -42,7 +45,7 @@ function verdictOf(
 
   const isEnough = amount >= (target.min ?? 0);
   // What is unknown can only add. That matters under a limit, but no meal nears a vitamin's.
-  const couldBeOver = target.max !== null && !(isWeekly(key) && target.min !== null);
+  const couldBeOver = dailyEnds(key, target).max !== null;
   if (!isMostlyKnown(total)) return isEnough && !couldBeOver ? 'within' : 'unknown';
 
   if (isEnough) return 'within';

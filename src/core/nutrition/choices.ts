@@ -18,7 +18,10 @@ export const isWeekly = (key: NutrientKey) => !DAILY_NUTRIENTS.includes(key);
 export const WEEKLY_NUTRIENTS = NUTRIENT_KEYS.filter(isWeekly);
 export const LISTED_NUTRIENTS = [...DAILY_NUTRIENTS, ...WEEKLY_NUTRIENTS];
 
-export const MAX_SHOWN = 8;
+const LIMITED: readonly NutrientKey[] = ['fatG', 'carbG', 'netCarbG', 'saltG', 'alcoholG'];
+
+/** People keep these under a limit, and try to get enough of the others. */
+export const isLimited = (key: NutrientKey) => LIMITED.includes(key);
 
 /** In the nutrient's own unit, in percent of the day's energy, or in grams for each kg of weight. */
 export const BASES = ['amount', 'percent', 'perKg'] as const;
@@ -29,6 +32,9 @@ const ownTargetSchema = z.object({ basis: z.enum(BASES), min: bound, max: bound 
 
 /** A target set by hand. With neither end, the nutrient has no target. */
 export type OwnTarget = z.infer<typeof ownTargetSchema>;
+
+export const isSameTarget = (a?: OwnTarget, b?: OwnTarget) =>
+  a?.basis === b?.basis && a?.min === b?.min && a?.max === b?.max;
 
 const nutrientKey = z.enum(NUTRIENT_KEYS);
 

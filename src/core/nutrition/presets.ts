@@ -1,5 +1,11 @@
 import type { NutrientKey } from '../nutrients/nutrients';
-import { withOwnTarget, withShown, type NutritionChoices, type OwnTarget } from './choices';
+import {
+  isSameTarget,
+  withOwnTarget,
+  withShown,
+  type NutritionChoices,
+  type OwnTarget,
+} from './choices';
 
 const percent = (min: number, max: number): OwnTarget => ({ basis: 'percent', min, max });
 const grams = (min: number | null, max: number | null): OwnTarget => ({
@@ -26,12 +32,11 @@ const PRESETS: Record<PresetName, NutritionChoices['own']> = {
 /** A preset leaves any other target that was set by hand alone. */
 const SET_BY_PRESETS: readonly NutrientKey[] = ['proteinG', 'fatG', 'carbG', 'netCarbG', 'saltG'];
 
-const isSame = (a?: OwnTarget, b?: OwnTarget) =>
-  a?.basis === b?.basis && a?.min === b?.min && a?.max === b?.max;
-
 /** `undefined` once one of its targets has been changed by hand. */
 export const presetOf = ({ own }: NutritionChoices) =>
-  PRESET_NAMES.find((name) => SET_BY_PRESETS.every((key) => isSame(own[key], PRESETS[name][key])));
+  PRESET_NAMES.find((name) =>
+    SET_BY_PRESETS.every((key) => isSameTarget(own[key], PRESETS[name][key])),
+  );
 
 const swapShown = (choices: NutritionChoices, from: NutrientKey, to: NutrientKey) =>
   choices.shown.includes(from) ? withShown(withShown(choices, from, false), to, true) : choices;

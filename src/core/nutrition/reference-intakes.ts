@@ -7,7 +7,6 @@ import type { NutrientKey } from '../nutrients/nutrients';
 type ByAge = number | readonly [number, number, number, number, number];
 type Cited = ByAge | Record<Sex, ByAge>;
 
-export const FIRST_AGE = 18;
 const LATER_BANDS_FROM = [30, 50, 65, 75];
 
 export function citedFor(cited: Cited | undefined, sex: Sex, age: number): number | null {

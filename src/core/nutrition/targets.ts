@@ -2,16 +2,16 @@ import type { DayLog } from '../days/day';
 import { exerciseKcalOf } from '../exercise/exercise';
 import type { Dieter } from '../goals/dieter';
 import { goalOn } from '../goals/goal';
-import { roundTo } from '../numbers/numbers';
-import { NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
+import { isAdult } from '../goals/profile';
+import { roundTo, sum, type NumberRange } from '../numbers/numbers';
+import { nutrientRange, NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
 import { ageOn, type DateKey } from '../time/dates';
-import type { Basis, NutritionChoices } from './choices';
+import { isWeekly, type Basis, type NutritionChoices } from './choices';
 import {
   AT_LEAST,
   AT_MOST,
   citedFor,
   ENERGY_SHARES,
-  FIRST_AGE,
   IRON_WHILE_MENSTRUATING_MG,
 } from './reference-intakes';
 
@@ -98,14 +98,35 @@ function rangeOf(key: NutrientKey, eater: Eater, allowance: Allowance): Target {
 export const targetDecimals = (key: NutrientKey) =>
   givesEnergy(key) ? 0 : NUTRIENTS[key].decimals;
 
+/** What either end of a target may be, when it is set by hand. */
+export const ownTargetRange = (key: NutrientKey, basis: Basis): NumberRange =>
+  ({
+    amount: { ...nutrientRange(key), decimals: targetDecimals(key) },
+    percent: { min: 0, max: 100, decimals: 0 },
+    perKg: { min: 0, max: 15, decimals: 2 },
+  })[basis];
+
 /** `null` under 18 years of age, and where the user has cleared it. */
 export function targetOf(key: NutrientKey, eater: Eater, allowance: Allowance): Target | null {
-  if (ageOn(allowance.date, eater.profile.birthDate) < FIRST_AGE) return null;
+  if (!isAdult(eater.profile.birthDate, allowance.date)) return null;
 
   const range = rangeOf(key, eater, allowance);
   if (range.min === null && range.max === null) return null;
 
   return mapEnds(range, (end) => roundTo(end, targetDecimals(key)));
+}
+
+/** A vitamin's upper limit is many times its target, and would flatten any bar or chart. */
+export const dailyEnds = (key: NutrientKey, target: Target): Target =>
+  isWeekly(key) && target.min !== null ? { min: target.min, max: null } : target;
+
+/** Whether the least protein, fat and carbohydrate come to more than the day's kcal between them. */
+export function asksTooMuch(eater: Eater, allowance: Allowance): boolean {
+  const leastKcal = (key: NutrientKey) =>
+    (targetOf(key, eater, allowance)?.min ?? 0) * (KCAL_PER_G[key] ?? 0);
+  const carbKcal = Math.max(leastKcal('carbG'), leastKcal('netCarbG'));
+
+  return sum([leastKcal('proteinG'), leastKcal('fatG'), carbKcal]) > allowance.kcal;
 }
 
 /** Salt's goal is "less than". Any other limit may be reached. */

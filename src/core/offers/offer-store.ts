@@ -25,7 +25,7 @@ async function yesterdaysMeal({ diary }: Pantry, dayPeriod: DayPeriod): Promise<
 }
 
 async function likeliest({ pantry, dayPeriod, offer }: Browsing): Promise<OfferSection[]> {
-  const ids = habitualFoodIds(pantry.habits, dayPeriod?.periodId);
+  const ids = habitualFoodIds(pantry.habits, dayPeriod);
   const [yesterday, usual, recent, staples] = await Promise.all([
     dayPeriod ? yesterdaysMeal(pantry, dayPeriod) : [],
     findById(pantry, ids.usual),

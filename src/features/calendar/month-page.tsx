@@ -8,7 +8,7 @@ import { dayOfMonth, monthOf, type DateKey, type MonthKey } from '../../core/tim
 import { CycleLegend } from '../../parts/cycles/cycle-legend';
 import { ClockNotice } from '../../parts/days/clock-notice';
 import { useShownCycles } from '../../queries/cycles';
-import { useMonth } from '../../queries/days';
+import { useMonth, usePrepareDay } from '../../queries/days';
 import { useCalendarMeasure } from '../../queries/measures';
 import { useDieter } from '../../queries/setup';
 import { RevealingScroll } from '../../ui/layout/revealing-scroll';
@@ -34,8 +34,10 @@ function MonthDays({ month, logs, today }: MonthDaysProps) {
   const { goals } = useDieter();
   const { cycles, next } = useShownCycles();
   const measure = useCalendarMeasure();
+  const prepareDay = usePrepareDay();
 
-  const openDay = (date: DateKey) => navigation.navigate('Day', { date });
+  const openDay = (date: DateKey) =>
+    void prepareDay(date).then(() => navigation.navigate('Day', { date }));
   const days = logs.map((log) => summarizeDay(log, goals));
 
   function renderDay(date: DateKey) {

@@ -4,8 +4,7 @@ import { summarizeDay, type DayLog } from '../../core/days/day';
 import { intakeKcalOf, periodsOfDay, type FoodEntry } from '../../core/entries/food-entry';
 import type { DateKey } from '../../core/time/dates';
 import { formatKcal } from '../../i18n/format';
-import { NutrientTotals } from '../../parts/foods/nutrient-totals';
-import { useDay } from '../../queries/days';
+import { useWholeDay } from '../../queries/days';
 import { useUnseenEntryIds } from '../../queries/food-entries';
 import { useDieter, useSetup } from '../../queries/setup';
 import { Card } from '../../ui/layout/card';
@@ -21,6 +20,7 @@ import { ExerciseCard } from './exercise-card';
 import { PeriodCard } from './meals/period-card';
 import { MeasuresCard } from './measures/measures-card';
 import { MemoCard } from './memo-card';
+import { NutrientBars } from './nutrient-bars';
 
 function GroupTotals({ entries }: { entries: readonly FoodEntry[] }) {
   const { groups } = useSetup();
@@ -63,7 +63,7 @@ function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) 
       {isMemoFirst && memoCard}
       <Card>
         <EnergyBalance day={summarizeDay(log, goals)} />
-        <NutrientTotals servings={log.foods} />
+        <NutrientBars log={log} />
         <GroupTotals entries={log.foods} />
       </Card>
       <BodyCard log={log} />
@@ -81,7 +81,7 @@ function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) 
 }
 
 export function DayPage({ date, isMemoFirst }: DayPageProps) {
-  const dayQuery = useDay(date);
+  const dayQuery = useWholeDay(date);
 
   return (
     <Loaded query={dayQuery}>{(log) => <DayCards log={log} isMemoFirst={isMemoFirst} />}</Loaded>

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { findPeriod } from '../../core/periods/period';
-import { joinSpoken } from '../../i18n/format';
+import { joinDetails, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
 import { useDayName } from '../../parts/days/use-day-name';
+import { useKcalLeftText } from '../../parts/nutrition/what-is-left';
 import type { Aiming } from '../../queries/aims';
 import { useToday } from '../../queries/device/clock';
 import { useSetup } from '../../queries/setup';
@@ -31,6 +32,7 @@ export function AddFoodHeader({ aiming, onScan }: AddFoodHeaderProps) {
   const [isChoosing, setIsChoosing] = useState(false);
   const name = periodName(findPeriod(periods, periodId), t);
   const dayName = useDayName(date);
+  const left = useKcalLeftText(date);
   const isToday = date === useToday();
 
   return (
@@ -39,7 +41,7 @@ export function AddFoodHeader({ aiming, onScan }: AddFoodHeaderProps) {
       trailing={<IconButton icon="barcode" size={44} label={t.barcode.scan} onPress={onScan} />}
     >
       <Touchable
-        label={joinSpoken(t.food.period, name, dayName)}
+        label={joinSpoken(t.food.period, name, dayName, left)}
         onPress={() => setIsChoosing(true)}
         style={styles.title}
       >
@@ -52,10 +54,11 @@ export function AddFoodHeader({ aiming, onScan }: AddFoodHeaderProps) {
         <Text
           {...BAR_TEXT}
           variant="caption"
+          centered
           bold={!isToday}
           color={isToday ? 'muted' : 'accentText'}
         >
-          {dayName}
+          {joinDetails(dayName, left)}
         </Text>
       </Touchable>
 

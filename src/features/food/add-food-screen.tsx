@@ -9,6 +9,7 @@ import { findPeriod } from '../../core/periods/period';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
 import { useLeaveForDay } from '../../parts/days/use-leave-for-day';
+import { LeftRow } from '../../parts/nutrition/what-is-left';
 import { useAiming } from '../../queries/aims';
 import { useSetup } from '../../queries/setup';
 import type { SearchFieldHandle } from '../../ui/controls/search-field';
@@ -124,6 +125,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
           searchRef={search}
           dayPeriod={{ date, periodId }}
           isFoodsOnly={barcode !== undefined}
+          opening={<LeftRow date={date} aim={aim} />}
           onOpen={setTapped}
           onAdd={log}
           mealLogging={{ mealtime, onLog: logMeal }}

@@ -6,6 +6,7 @@ import { isProduct } from '../../core/own-foods/correction';
 import { useMessages } from '../../i18n/language-context';
 import { foodName, sourceText } from '../../i18n/names';
 import { ServingFields } from '../../parts/foods/serving-fields';
+import { WouldLeave } from '../../parts/nutrition/what-is-left';
 import { MealtimeLine } from '../../parts/periods/mealtime-line';
 import type { Aiming } from '../../queries/aims';
 import { Button } from '../../ui/controls/button';
@@ -61,6 +62,10 @@ function LogFoodForm({ offer, aiming, onWrongBarcode, onCorrect, onSave, onClose
         portions={food.portions}
         food={food}
         autoFocus={barcode !== undefined || offer.isUnmeasured}
+      />
+      <WouldLeave
+        date={mealtime.date}
+        helpings={form.output ? [helpingOf(food, form.output)] : []}
       />
       <PeriodField value={mealtime.periodId} onChange={choosePeriod} />
       <AimOffers aiming={aiming} />

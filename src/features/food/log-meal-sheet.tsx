@@ -8,6 +8,7 @@ import { useMessages } from '../../i18n/language-context';
 import { choiceName, helpingText } from '../../i18n/names';
 import { Kcal } from '../../parts/foods/kcal';
 import { NutrientTotals } from '../../parts/foods/nutrient-totals';
+import { WouldLeave } from '../../parts/nutrition/what-is-left';
 import { MealtimeLine } from '../../parts/periods/mealtime-line';
 import { Button } from '../../ui/controls/button';
 import { ButtonRow } from '../../ui/controls/button-row';
@@ -68,6 +69,7 @@ function LogMealForm({ offer, mealtime, onAdd, onClose }: LogMealProps) {
         </Row>
       ))}
       <NutrientTotals servings={helpings} />
+      <WouldLeave date={mealtime.date} helpings={helpings} />
     </SheetBody>
   );
 }

@@ -29,6 +29,7 @@ function LoggingCard() {
 
   return (
     <Card flush>
+      <LinkRow icon="goal" title={t.nutrientTargets.title} to="NutrientTargets" />
       <LinkRow icon="clock" title={t.periods.title} detail={names(periods)} to="Periods" />
       <DayEndRow />
       <LinkRow icon="alert" title={t.alerts.title} detail={alerted} to="Alerts" />

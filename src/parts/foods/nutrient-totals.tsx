@@ -1,41 +1,36 @@
+import { View } from 'react-native';
 import { totalNutrient } from '../../core/entries/nutrient-total';
-import { type Serving } from '../../core/foods/serving';
-import { BASIC_NUTRIENTS, NUTRIENTS } from '../../core/nutrients/nutrients';
-import { formatFixed } from '../../i18n/format';
+import type { Serving } from '../../core/foods/serving';
+import { BASIC_NUTRIENTS } from '../../core/nutrients/nutrients';
 import { useMessages } from '../../i18n/language-context';
+import { amountFigure } from '../../i18n/nutrient-text';
+import { useSetup } from '../../queries/setup';
 import { Column } from '../../ui/layout/layout';
-import { StatRow } from '../../ui/text/stat';
+import { Stat } from '../../ui/text/stat';
 import { Caption } from '../../ui/text/text';
-import { makeStyles } from '../../ui/theme/theme-context';
-import { radius, space } from '../../ui/theme/tokens';
+import { useStripStyles } from '../nutrition/use-strip-styles';
 
-/** Protein, fat, carbohydrate and salt. An unknown figure shows as a dash, never as zero. */
+/** A label's four nutrients, and any other that the user follows. An unknown one is a dash. */
 export function NutrientTotals({ servings }: { servings: readonly Serving[] }) {
   const t = useMessages();
-  const styles = useStyles();
-  const totals = BASIC_NUTRIENTS.map((key) => ({ key, ...totalNutrient(servings, key) }));
-
-  const stats = totals.map(({ key, amount, isPartial }) => {
-    const { unit, decimals } = NUTRIENTS[key];
-    const value = amount === null ? null : formatFixed(amount, decimals) + (isPartial ? '+' : '');
-    return { label: t.nutrients[key].short, value, unit, variant: 'label' as const };
-  });
+  const keys = [...new Set([...BASIC_NUTRIENTS, ...useSetup().settings.nutrition.shown])];
+  const { strip, cell } = useStripStyles(keys.length);
+  const totals = keys.map((key) => ({ key, ...totalNutrient(servings, key) }));
 
   return (
     <Column gap="xs">
-      <Column style={styles.strip}>
-        <StatRow stats={stats} />
-      </Column>
+      <View style={strip}>
+        {totals.map((total) => (
+          <Stat
+            key={total.key}
+            label={t.nutrients[total.key].short}
+            {...amountFigure(total)}
+            variant="label"
+            style={cell}
+          />
+        ))}
+      </View>
       {totals.some((total) => total.isPartial) && <Caption>{t.day.partialNutrients}</Caption>}
     </Column>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  strip: {
-    paddingVertical: space.sm,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.field,
-    backgroundColor: colors.page,
-  },
-}));

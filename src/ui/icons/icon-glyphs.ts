@@ -32,6 +32,7 @@ export const GLYPHS = {
   goal: 'target',
   graphs: 'chart-no-axes-combined',
   groups: 'tags',
+  idea: 'lightbulb',
   import: 'file-input',
   incomplete: 'circle-dashed',
   lineChart: 'chart-line',

@@ -29,7 +29,7 @@ function Waiting() {
 }
 
 interface LoadedProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
   /** Which heading a failure gets. */
   failure?: 'notLoaded' | 'notOpened';
   children: (data: Data) => ReactNode;

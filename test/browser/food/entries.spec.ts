@@ -16,15 +16,15 @@ test('a food is logged by another portion or in grams, within the limits', async
   await app.save();
 
   await expect(app.button('Rice')).toHaveAccessibleName('Rice, 180 g, 281 kcal');
-  await expect(app.figure('Carbs')).toContainText('66.8 g');
+  await expect(app.button('Nutrient balance')).toContainText('Carbs66.8 g');
 });
 
 test('unknown nutrients are not counted as zero', async ({ app }) => {
   await app.logCustomFood('Stew', '200');
-  await expect(app.figure('Protein')).toHaveText('Protein–');
+  await expect(app.button('Nutrient balance')).toContainText('Protein–');
 
   await app.logRice();
-  await expect(app.figure('Protein')).toHaveText('Protein3.8+ g');
+  await expect(app.button('Nutrient balance')).toContainText('Protein3.8+ g');
 });
 
 test('tapping Save twice makes one entry', async ({ app }) => {

@@ -5,7 +5,7 @@ import { addDays } from '../../../core/time/dates';
 import { formatKcal, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { useMealtime } from '../../../queries/aims';
-import { useDay } from '../../../queries/days';
+import { useWholeDay } from '../../../queries/days';
 import { useAddFoodEntries } from '../../../queries/food-entries';
 import { Chip } from '../../../ui/controls/chip';
 import { useOnceAtATime } from '../../../ui/controls/use-once-at-a-time';
@@ -21,7 +21,7 @@ export function SameAsYesterday({ date, periodId }: DayPeriod) {
   const once = useOnceAtATime();
   const mealtime = useMealtime(date, periodId);
 
-  const { data: yesterday } = useDay(addDays(date, -1));
+  const { data: yesterday } = useWholeDay(addDays(date, -1));
   const entries = sameAsYesterday(yesterday?.foods ?? [], mealtime);
   if (entries.length === 0) return null;
 

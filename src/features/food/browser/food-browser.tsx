@@ -1,4 +1,4 @@
-import { useState, type RefObject } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
 import { splitAmount } from '../../../core/amounts/typed-amount';
 import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { typedFigures } from '../../../core/labels/read-label';
@@ -17,6 +17,8 @@ import { ShelfChips } from './shelf-chips';
 
 interface FoodBrowserProps extends Pick<OfferRequest, 'dayPeriod' | 'isFoodsOnly'>, ChoiceHandlers {
   searchRef: RefObject<SearchFieldHandle | null>;
+  /** Heads the first list, before anything is typed. */
+  opening?: ReactNode;
   onCreate: (name: string) => void;
   onAttach?: (barcode: string) => void;
   /** Given where a whole meal can be typed and logged. */
@@ -34,6 +36,7 @@ export function FoodBrowser({
   searchRef,
   dayPeriod,
   isFoodsOnly,
+  opening,
   onCreate,
   mealLogging,
   ...handlers
@@ -75,7 +78,11 @@ export function FoodBrowser({
             <OfferList
               {...handlers}
               offers={offers}
-              lead={meal && mealLogging && <MealCard meal={meal} {...mealLogging} />}
+              lead={
+                offers.shelf === 'all' && offers.query === ''
+                  ? opening
+                  : meal && mealLogging && <MealCard meal={meal} {...mealLogging} />
+              }
               onBrowse={browse}
               onCreate={create}
               onFound={(asked, ids) => setFound({ query: asked, ids })}

@@ -66,6 +66,10 @@ export const sources = defineMessages({
         subject: 'Daily target',
         text: 'Estimated with the Mifflin–St Jeor equation. It is a guide, not medical advice.',
       },
+      {
+        subject: 'Nutrient targets',
+        text: 'From the Dietary Reference Intakes for Japanese (2025) and Health Japan 21, by the Ministry of Health, Labour and Welfare.',
+      },
       { subject: 'Typeface', text: 'Zen Maru Gothic, under the SIL Open Font License 1.1.' },
       { subject: 'Icons', text: 'Lucide, under the ISC License.' },
     ],
@@ -106,6 +110,10 @@ export const sources = defineMessages({
       {
         subject: '1日の目標',
         text: 'Mifflin–St Jeor の式による推定値です。目安であり、医学的な助言ではありません。',
+      },
+      {
+        subject: '栄養素の目標',
+        text: '厚生労働省「日本人の食事摂取基準（2025年版）」と「健康日本21」によります。',
       },
       { subject: '書体', text: 'Zen Maru Gothic（SIL Open Font License 1.1）' },
       { subject: 'アイコン', text: 'Lucide（ISC License）' },

@@ -1,0 +1,90 @@
+import { intakeKcalOf, type Helping } from '../entries/food-entry';
+import { totalNutrient } from '../entries/nutrient-total';
+import { sum } from '../numbers/numbers';
+import { BASIC_NUTRIENTS } from '../nutrients/nutrients';
+import { RICE } from './everyday-foods';
+import { fitsIn, type Gap, type Room } from './room';
+import { isVegetableDish } from './vegetable-dish';
+
+/** A food, or a few that are eaten together. */
+export type Plate = readonly Helping[];
+
+export interface Suggestions {
+  plates: readonly Plate[];
+  /** The largest gap that these plates help with. Each of them does. */
+  gap: Gap | null;
+}
+
+const MAX_PLATES = 5;
+
+/** Less than this is a drink of tea or a dash of sauce. */
+export const MIN_PLATE_KCAL = 20;
+
+/** One meal takes about this much of the day, however much is left. */
+const MEAL_SHARE = 0.4;
+
+/** A plate helps with a gap if it gives this much of the meal's part of it. */
+const MIN_FILL = 0.1;
+
+/** How a dish of vegetables ranks when their weight is unknown. */
+const UNWEIGHED_FILL = 0.4;
+
+const AMPLE_PROTEIN_SHARE = 0.2;
+
+/** Beside 1 for filling the largest gap. */
+const WEIGHTS = { otherGap: 0.3, size: 0.6, protein: 0.4, vegetables: 0.2, unknownFigure: 0.2 };
+
+const mealKcalOf = (room: Room) => Math.min(room.kcal, room.dayKcal * MEAL_SHARE);
+
+/** From 0 to 1. Breakfast need not close the whole day's gap. */
+function fillOf(plate: Plate, { key, amount: lacking }: Gap, room: Room) {
+  const mealsPart = (lacking * mealKcalOf(room)) / room.kcal;
+  const { amount, knownPercent } = totalNutrient(plate, key);
+  const isUnweighed = key === 'vegetablesG' && knownPercent < 100 && plate.some(isVegetableDish);
+
+  return isUnweighed ? UNWEIGHED_FILL : Math.min(1, (amount ?? 0) / mealsPart);
+}
+
+function scoreOf(plate: Plate, room: Room, chosen: Gap | null): number {
+  const fills = room.gaps.map(
+    (gap) => fillOf(plate, gap, room) * (gap === chosen ? 1 : WEIGHTS.otherGap),
+  );
+  const misfit = Math.abs(intakeKcalOf(plate) / mealKcalOf(room) - 1);
+  const unknown = BASIC_NUTRIENTS.filter((key) => totalNutrient(plate, key).knownPercent < 100);
+
+  // Where no gap decides, these keep a meal ahead of a pastry of the same size.
+  const proteinKcal = 4 * (totalNutrient(plate, 'proteinG').amount ?? 0);
+  const protein = Math.min(1, proteinKcal / intakeKcalOf(plate) / AMPLE_PROTEIN_SHARE);
+  const merits = protein * WEIGHTS.protein + (plate.some(isVegetableDish) ? WEIGHTS.vegetables : 0);
+
+  return sum(fills) + merits - misfit * WEIGHTS.size - unknown.length * WEIGHTS.unknownFigure;
+}
+
+/** The first few that share no food but rice. */
+function varied(ranked: readonly Plate[]): Plate[] {
+  const plates: Plate[] = [];
+  const used = new Set<string>();
+
+  for (const plate of ranked) {
+    const telling = plate.length > 1 ? plate.filter(({ foodId }) => foodId !== RICE) : plate;
+    if (telling.some(({ name }) => used.has(name))) continue;
+
+    for (const { name } of telling) used.add(name);
+    if (plates.push(plate) === MAX_PLATES) break;
+  }
+  return plates;
+}
+
+export function suggest(candidates: readonly Plate[], room: Room): Suggestions {
+  const fitting = candidates.filter(
+    (plate) => intakeKcalOf(plate) >= MIN_PLATE_KCAL && fitsIn(room, plate),
+  );
+  const helpsWith = (gap: Gap) => (plate: Plate) => fillOf(plate, gap, room) >= MIN_FILL;
+  const gap = room.gaps.find((each) => fitting.some(helpsWith(each))) ?? null;
+
+  const ranked = (gap ? fitting.filter(helpsWith(gap)) : fitting)
+    .map((plate, index) => ({ plate, index, score: scoreOf(plate, room, gap) }))
+    .sort((a, b) => b.score - a.score || a.index - b.index);
+
+  return { plates: varied(ranked.map(({ plate }) => plate)), gap };
+}

@@ -1,0 +1,80 @@
+import type { EatenDay } from '../../../core/nutrition/balance';
+import type { PlateSource } from '../../../core/suggestions/plates';
+import { roomOf } from '../../../core/suggestions/room';
+import { MIN_PLATE_KCAL, suggest, type Plate } from '../../../core/suggestions/suggest';
+import { formatKcal } from '../../../i18n/format';
+import { useMessages } from '../../../i18n/language-context';
+import { amountText } from '../../../i18n/nutrient-text';
+import { useEater } from '../../../queries/nutrition';
+import { usePlates } from '../../../queries/suggestions';
+import { Speech } from '../../../ui/characters/speech';
+import { ScrollBody } from '../../../ui/layout/screen';
+import { SectionTitle } from '../../../ui/lists/section-title';
+import { EmptyState } from '../../../ui/status/empty-state';
+import { Loaded } from '../../../ui/status/loaded';
+import { Caption } from '../../../ui/text/text';
+import { PlateRow } from './plate-row';
+
+interface PlateListProps {
+  source: PlateSource;
+  day: EatenDay;
+  onLog: (name: string, plate: Plate) => unknown;
+}
+
+function Suggested({
+  source,
+  day,
+  onLog,
+  candidates,
+}: PlateListProps & { candidates: readonly Plate[] }) {
+  const t = useMessages();
+  const words = t.suggestions;
+  const room = roomOf(day, useEater());
+  if (room.kcal < MIN_PLATE_KCAL)
+    return <EmptyState mood="calm" title={words.full} body={words.fullBody} />;
+
+  const { plates, gap } = suggest(candidates, room);
+  const kcal = formatKcal(room.kcal);
+  if (plates.length === 0) {
+    return (
+      <EmptyState
+        mood="curious"
+        title={words.none}
+        body={source === 'usual' ? words.noUsuals : words.noneBody}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Speech
+        mood="happy"
+        text={
+          gap ? words.fills(kcal, t.nutrients[gap.key].short, amountText(gap)) : words.fits(kcal)
+        }
+      />
+      {typeof source === 'object' && <SectionTitle>{source.name}</SectionTitle>}
+      {plates.map((plate, index) => (
+        <PlateRow
+          key={index}
+          plate={plate}
+          nutrients={[...new Set([gap?.key ?? 'proteinG', 'proteinG', 'saltG'] as const)]}
+          onLog={onLog}
+        />
+      ))}
+      {source === 'everyday' && <Caption centered>{words.estimates}</Caption>}
+    </>
+  );
+}
+
+export function PlateList(props: PlateListProps) {
+  const platesQuery = usePlates(props.source, props.day.date);
+
+  return (
+    <ScrollBody>
+      <Loaded query={platesQuery}>
+        {(plates) => <Suggested {...props} candidates={plates} />}
+      </Loaded>
+    </ScrollBody>
+  );
+}

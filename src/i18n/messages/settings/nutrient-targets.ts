@@ -1,0 +1,78 @@
+import { defineMessages } from '../../define-messages';
+
+export const nutrientTargets = defineMessages({
+  en: {
+    title: 'Nutrient targets',
+    shown: 'Shown on the day',
+    kcalOnly: 'Only kcal',
+    preset: 'Way of eating',
+    presets: {
+      balanced: 'Balanced',
+      highProtein: 'High protein',
+      lessNetCarb: 'Fewer carbs',
+      lessSalt: 'Less salt',
+    },
+    aboutPresets: {
+      balanced: 'The reference intakes for your sex and age.',
+      highProtein: 'Protein gives 20–30% of the energy.',
+      lessNetCarb: '70–130 g of net carbs a day, with more protein and fat.',
+      lessSalt: 'Under 6 g of salt a day.',
+    },
+    byHand: 'Set by you',
+    asksTooMuch:
+      'The least protein, fat and carbs add up to more than your kcal target. Lower one of them.',
+    daily: 'Each day',
+    none: 'No target',
+    menstruates: 'I have periods',
+    menstruatesHint: 'Raises the target for iron',
+    credit:
+      'Defaults are from the Dietary Reference Intakes for Japanese (2025) and Health Japan 21, by the Ministry of Health, Labour and Welfare. If you are pregnant, nursing or under treatment, ask your doctor for yours.',
+    change: 'Change the target',
+    basis: 'Set in',
+    bases: { amount: 'Grams', percent: '% of energy', perKg: 'g per kg of weight' },
+    min: 'At least',
+    max: 'Limit',
+    blankHint: 'For one day. Leave both blank to have no target.',
+    belowMin: 'Make the limit higher than the least amount.',
+    comesTo: (range: string) => `That is ${range} a day`,
+    reset: 'Use the default',
+    reference: (range: string) => `The default is ${range}.`,
+  },
+  ja: {
+    title: '栄養素の目標',
+    shown: '1日の画面に表示',
+    kcalOnly: 'カロリーのみ',
+    preset: '食事のスタイル',
+    presets: {
+      balanced: 'バランス',
+      highProtein: '高たんぱく',
+      lessNetCarb: '糖質ひかえめ',
+      lessSalt: '塩分ひかえめ',
+    },
+    aboutPresets: {
+      balanced: '性別と年齢に合わせた食事摂取基準です。',
+      highProtein: 'エネルギーの20〜30%をたんぱく質からとります。',
+      lessNetCarb: '糖質を1日70〜130 gにして、たんぱく質と脂質を増やします。',
+      lessSalt: '塩分を1日6 g未満にします。',
+    },
+    byHand: '自分で設定',
+    asksTooMuch:
+      'たんぱく質・脂質・炭水化物の下限を合わせると、目標カロリーを超えます。どれかを下げてください。',
+    daily: '毎日の目標',
+    none: '目標なし',
+    menstruates: '月経がある',
+    menstruatesHint: '鉄の目標が高くなります',
+    credit:
+      '初期値は、厚生労働省「日本人の食事摂取基準（2025年版）」と「健康日本21」によります。妊娠中・授乳中・治療中の方は、医師にご相談ください。',
+    change: '目標を変更',
+    basis: '決め方',
+    bases: { amount: 'グラム', percent: 'エネルギー比', perKg: '体重1 kgあたり' },
+    min: '下限',
+    max: '上限',
+    blankHint: '1日あたりの量です。両方とも空欄にすると、目標なしになります。',
+    belowMin: '上限は下限より大きくしてください。',
+    comesTo: (range) => `1日あたり ${range}`,
+    reset: '初期値に戻す',
+    reference: (range) => `初期値は ${range}です。`,
+  },
+});

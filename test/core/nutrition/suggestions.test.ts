@@ -1,0 +1,103 @@
+import { saveFoodEntries } from '../../../src/core/entries/food-entry-store';
+import { readHabits } from '../../../src/core/entries/habit-store';
+import { habitualFoodIds } from '../../../src/core/entries/habits';
+import { menuPlates } from '../../../src/core/suggestions/plates';
+import { roomOf } from '../../../src/core/suggestions/room';
+import { suggest } from '../../../src/core/suggestions/suggest';
+import { readHabitualPlates } from '../../../src/core/suggestions/suggestion-store';
+import { addDays } from '../../../src/core/time/dates';
+import { portionOf, TODAY } from '../../support/examples';
+import { eatenDay, eatenOf, eaterOf } from '../../support/nutrition';
+import { onboardedDiary } from '../../support/sqlite';
+
+const NOTHING = {
+  proteinG: 0,
+  fatG: 0,
+  carbG: 0,
+  saltG: 0,
+  fibreG: 0,
+  vegetablesG: 0,
+  alcoholG: 0,
+};
+const food = (name, kcal, figures = {}, rest = {}) =>
+  eatenOf(kcal, { ...NOTHING, ...figures }, { name, ...rest });
+const namesOf = (plates) => plates.map((plate) => plate.map(({ name }) => name).join(' + '));
+
+const MENU = [
+  food('Chicken', 200, { proteinG: 25, saltG: 1 }),
+  food('Greens', 60, { vegetablesG: 120, fibreG: 3, saltG: 0.2 }),
+  food('Pickles', 30, { vegetablesG: 100, saltG: 3 }),
+  food('Feast', 421, { proteinG: 25, vegetablesG: 300 }),
+  food('Bloody Mary', 120, { vegetablesG: 150, alcoholG: 12 }),
+].map((helping) => [helping]);
+
+/** The gap, and then the suggestions. */
+function after(kcal, figures, eater = eaterOf()) {
+  const { plates, gap } = suggest(
+    MENU,
+    roomOf(eatenDay(TODAY, [food('Lunch', kcal, figures)]), eater),
+  );
+  return [gap?.key ?? 'no gap', ...namesOf(plates)].join(': ');
+}
+
+test('what is suggested fills the largest gap, within the kcal and the salt, and is no drink', () => {
+  expect(after(1000, { proteinG: 40, fibreG: 12, saltG: 4 })).toBe('vegetablesG: Greens');
+  expect(after(1000, { proteinG: 20, fibreG: 12, vegetablesG: 300 })).toBe('proteinG: Chicken');
+});
+
+test('a limit that is passed lets only a trace through', () => {
+  expect(after(1000, { fibreG: 12, vegetablesG: 100, saltG: 9 })).toBe('vegetablesG: Greens');
+});
+
+test('what is mostly unknown is no gap', () => {
+  expect(after(1000, { proteinG: 40, carbG: 99, fibreG: undefined, vegetablesG: undefined })).toBe(
+    'proteinG: Chicken',
+  );
+});
+
+test('nothing is suggested past the target, and a child is told of no gap', () => {
+  expect(after(1420, {})).toBe('no gap');
+  expect(after(1380, {}, eaterOf({ birthDate: '2012-01-01' }))).toBe('no gap: Pickles');
+});
+
+test('something eaten once, or not for a month, is no habit', async () => {
+  const diary = await onboardedDiary();
+  const eaten = { 31: 'Eel Crab', 30: 'Eel', 9: 'Toast Egg', 3: 'Cake Cake', 2: 'Egg Toast' };
+  const entries = Object.entries(eaten).flatMap(([daysAgo, names]) =>
+    names
+      .split(' ')
+      .map((name) => food(name, 100, {}, { foodId: name, date: addDays(TODAY, -daysAgo) })),
+  );
+  await saveFoodEntries(diary, entries);
+
+  expect(namesOf(await readHabitualPlates(diary, TODAY))).toEqual(['Egg + Toast', 'Toast', 'Egg']);
+  expect(habitualFoodIds(await readHabits(diary), { date: TODAY, periodId: null }).recent).toEqual([
+    'Eel',
+    'Crab',
+  ]);
+});
+
+test('a shop, which gives no figure for vegetables, offers a salad with a meal and no sweets', () => {
+  const item = (name, category, kcal, proteinG, rest = {}) => ({
+    category,
+    food: {
+      id: name,
+      name,
+      portions: [portionOf(kcal, { proteinG, fatG: 4, carbG: 20, saltG: 1 })],
+      ...rest,
+    },
+  });
+  const doughnut = item('ドーナツ', 'sweets', 400, 4);
+  const menu = [
+    doughnut,
+    item('ポテトサラダ', 'salads', 150, 2),
+    item('鮭おにぎり', 'riceBalls', 180, 5),
+    item('グリーンサラダ', 'salads', 60, 2),
+    item('春の野菜サラダ', 'salads', 90, 9, { origin: { isDelisted: true } }),
+    item('野菜ドレッシング', 'seasonings', 90, 1),
+  ];
+  const room = roomOf(eatenDay(TODAY, [food('Lunch', 1000, { proteinG: 50 })]), eaterOf());
+
+  expect(namesOf(suggest(menuPlates(menu), room).plates)).toEqual(['鮭おにぎり + グリーンサラダ']);
+  expect(namesOf(suggest(menuPlates([doughnut]), room).plates)).toEqual(['ドーナツ']);
+});
