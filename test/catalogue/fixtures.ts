@@ -63,7 +63,8 @@ export function workbookFile(foods, sheet = '表全体') {
     row({}),
     row({ 1: '食　品　番　号', 61: '備　　考' }),
     row({ 3: '食　品　名' }),
-    ...Array.from({ length: 8 }, () => row({})),
+    ...Array.from({ length: 7 }, () => row({})),
+    row({ 6: 'kcal', 9: 'g', 11: 'mg' }),
     row(
       { 6: 'ENERC_KCAL', 9: 'PROT-', 12: 'FAT-', 20: 'CHOCDF-', 60: 'NACL_EQ' },
       (heading) => heading,

@@ -18,7 +18,7 @@ const FOODS = {
   }),
 };
 const ROWS = [
-  { number: '06901', name: 'ほしな', 'FIB-': '2.0†', VITC: 30 },
+  { number: '06901', name: 'ほしな', 'FIB-': '2.0†', MG: 40, VITC: 30 },
   { number: '17901', name: 'ほしだし', kcal: 2, VITC: '(1)' },
   { number: '16901', name: '＜アルコール飲料類＞　ほしざけ', ALC: 10, VITC: 'Tr' },
 ];
@@ -38,7 +38,7 @@ test('recipes add up the cited figures, and only a mixed drink keeps its alcohol
 test('the workbook adds vitamins by food number, to recipes too', async () => {
   const catalogue = await built([listFile(FOODS)], await workbookFile(ROWS));
 
-  expect((await portionIn(catalogue, 'ほしな')).vitaminCMg).toBe(30);
+  expect(await portionIn(catalogue, 'ほしな')).toMatchObject({ magnesiumMg: 40, vitaminCMg: 30 });
   expect((await portionIn(catalogue, 'ほしなべ')).vitaminCMg).toBe(25);
 });
 

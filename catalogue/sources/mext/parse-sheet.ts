@@ -44,12 +44,19 @@ const HEADINGS = {
 };
 type Field = keyof typeof HEADINGS;
 
+const columnHeaded = (cells: Cells, heading: string) =>
+  cells.findIndex((cell) => cell.replace(/\s/g, '').toUpperCase() === heading);
+
+/** Looks upwards from the row of identifiers, or the unit mg above it would pass for magnesium's MG. */
 function findHeading(file: string, sheet: readonly Cells[], heading: string) {
-  for (const [row, cells] of sheet.entries()) {
-    const column = cells.findIndex((cell) => cell.replace(/\s/g, '').toUpperCase() === heading);
+  const identifiers = sheet.findIndex((cells) => columnHeaded(cells, HEADINGS.kcal) >= 0);
+
+  for (let row = identifiers; row >= 0; row -= 1) {
+    const column = columnHeaded(sheet[row] ?? [], heading);
     if (column >= 0) return { row, column };
   }
-  throw new InputError({ file }, `the sheet has no column headed ${heading}`);
+  const missing = identifiers < 0 ? HEADINGS.kcal : heading;
+  throw new InputError({ file }, `the sheet has no column headed ${missing}`);
 }
 
 function parseRow(place: Place, cell: Record<Field, string>): MextRow {
