@@ -6,10 +6,11 @@ const WATER_OR_SPIRIT =
   /^(お?水|白湯|ジン|ラム酒)$|(天然水|炭酸水|ミネラルウォーター|焼酎|泡盛|ウ[イィ]スキー|ウ[オォ]ッカ|ブランデー|テキーラ)$|^((mineral|sparkling|spring|tap|bottled) )?water$|^(whiske?y|vodka|gin|rum|brandy|tequila|shochu)$/i;
 
 const MAY_BE_ALCOHOL =
-  /酒|酎|飲み|呑|晩酌|泡盛|吟醸|純米|[熱る]燗|割り?$|ビール|ワイン|サワー|ハイ|ウ[イィ]スキー|ウ[オォ]ッカ|ブランデー|テキーラ|カクテル|リキュール|シャンパン|スパークリング|マッコリ|カシス|モヒート|トニック|ホッピー|ジョッキ|ラガー|ストロング|スーパードライ|一番搾り|モルツ|プレモル|[ヱエ]ビス|黒ラベル|金麦|本麒麟|淡麗|のどごし|氷結|ほろよい|檸檬堂|^生[中大小]?$|\b(beer|ale|ipa|lager|stout|wine|sake|shochu|soju|whiske?y|bourbon|scotch|vodka|gin|rum|brandy|tequila|liqu(or|eur)|cocktail|highball|chuhai|sour|cider|champagne|prosecco|margarita|martini|mojito|seltzer|alcohol|drink)s?\b/i;
+  /酒|酎|飲み|呑|晩酌|泡盛|吟醸|純米|[熱る]燗|割り?$|ビール|ワイン|サワー|ハイ|ウ[イィ]スキー|ウ[オォ]ッカ|ブランデー|テキーラ|カクテル|リキュール|シャンパン|スパークリング|マッコリ|カシス|モヒート|トニック|ホッピー|ジョッキ|ラガー|ストロング|スーパードライ|一番搾り|モルツ|プレモル|[ヱエ]ビス|黒ラベル|金麦|本麒麟|淡麗|のどごし|氷結|ほろよい|檸檬堂|いいちこ|ドラフト|ジンソーダ|^生[中大小]?$|\b(beer|ale|ipa|lager|stout|wine|sake|shochu|soju|whiske?y|bourbon|scotch|vodka|gin|rum|brandy|tequila|liqu(or|eur)|cocktail|highball|chuhai|sour|cider|champagne|prosecco|margarita|martini|mojito|seltzer|alcohol|drink)s?\b/i;
 
+/** A name ends in what the food is: コーヒー豚 is pork. */
 const DRINK_OR_SWEET =
-  /コーヒー|珈琲|ラテ|カフェ|カプチーノ|フラペチーノ|ティー|茶$|ココア|コーラ|ソーダ|サイダー|牛乳|豆乳$|ヨーグルト|アイス|ソフトクリーム|シェイク|チョコ|ケーキ|クッキー|ドーナツ|プリン|グミ|大福|プロテイン|\b(coffee|latte|cappuccino|tea|cola|soda|milk|yogh?urt|ice cream|shake|chocolate|cookie|do(ugh)?nut|candy)s?\b/i;
+  /(コーヒー|珈琲|ラテ|オレ|モカ|カプチーノ|フラペチーノ|(?<!ゲッ?)ティー|茶|ココア|コーラ|ソーダ|サイダー|牛乳|豆乳|ヨーグルト|アイス|(アイス|ソフト|シュー)クリーム|シェイク|チョコ|チョコレート|ケーキ|クッキー|ドーナツ|プリン|グミ|大福|プロテイン|\b(coffee|latte|cappuccino|tea|cola|soda|milk|yogh?urt|ice cream|shake|chocolate|cookie|do(ugh)?nut|candy)s?)$/i;
 
 const MAY_HAVE_VEGETABLES =
   /野菜|やさい|ベジ|サラダ|青汁|トマト|キャロット|にんじん|かぼちゃ|パンプキン|ケール|プラント|セット|ランチ|プレート|サンド|スープ|カレー|veg|salad|tomato|carrot|pumpkin|kale|spinach|soup|with/i;
@@ -20,9 +21,12 @@ interface Described {
   figures: Nutrients;
 }
 
-/** Sizes and remarks follow the food's own name. */
+/** Without the size or the remark that follows it. */
+const plainName = (name: string) =>
+  name.replace(/\s*([(（,]|\d+\s*(m?l|g|度|年)|\s[SML]\b).*/i, '');
+
 const isWaterOrSpirit = ({ name, figures }: Described) =>
-  !figures.carbG && WATER_OR_SPIRIT.test(name.replace(/\s*([(（,]|\d+\s*(m?l|度|年)).*/i, ''));
+  !figures.carbG && WATER_OR_SPIRIT.test(plainName(name));
 
 /** Alcohol is the one source of energy that a label does not list. */
 function hasNoAlcohol({ name, figures: { kcal, proteinG, fatG, carbG } }: Described) {
@@ -37,7 +41,11 @@ function hasNoAlcohol({ name, figures: { kcal, proteinG, fatG, carbG } }: Descri
 /** Every vegetable has some protein and fibre. */
 const hasNoVegetables = ({ name, figures: { kcal, proteinG, fibreG, alcoholG = 0 } }: Described) =>
   !MAY_HAVE_VEGETABLES.test(name) &&
-  (kcal === 0 || proteinG === 0 || fibreG === 0 || alcoholG > 0 || DRINK_OR_SWEET.test(name));
+  (kcal === 0 ||
+    proteinG === 0 ||
+    fibreG === 0 ||
+    alcoholG > 0 ||
+    DRINK_OR_SWEET.test(plainName(name)));
 
 function implied(key: NutrientKey, food: Described): number | undefined {
   const { carbG, fibreG, netCarbG } = food.figures;

@@ -29,13 +29,20 @@ export function everydayPlates(foods: readonly Food[]): Plate[] {
 
 const NEVER_SUGGESTED: readonly MenuCategory[] = ['seasonings', 'alcohol'];
 const TREATS: readonly MenuCategory[] = ['sweets', 'snacks', 'drinks'];
+const NOT_FOR_EVERYONE = /お子様|おこさま|キッズ|の一部|\bkids?\b/i;
+
+/** Each main is tried with each salad. A menu starts with its best-known items. */
+const MAX_MAINS = 150;
 const MAX_SALADS = 5;
 const MAX_SALAD_KCAL = 150;
 
 /** Each item that is still sold, in each size and with a salad. Treats only where there is nothing else. */
 export function menuPlates(menu: readonly { food: Food; category: MenuCategory }[]): Plate[] {
   const sold = menu.filter(
-    ({ food, category }) => !food.origin?.isDelisted && !NEVER_SUGGESTED.includes(category),
+    ({ food, category }) =>
+      !food.origin?.isDelisted &&
+      !NEVER_SUGGESTED.includes(category) &&
+      !NOT_FOR_EVERYONE.test(food.name),
   );
   const meals = sold.filter(({ category }) => !TREATS.includes(category));
 
@@ -49,7 +56,7 @@ export function menuPlates(menu: readonly { food: Food; category: MenuCategory }
     .filter((salad) => isVegetableDish(salad) && salad.portion.kcal <= MAX_SALAD_KCAL)
     .sort((a, b) => (a.portion.saltG ?? 1) - (b.portion.saltG ?? 1))
     .slice(0, MAX_SALADS);
-  const mains = sizesOf(meals.filter(({ category }) => category !== 'salads'));
+  const mains = sizesOf(meals.filter(({ category }) => category !== 'salads')).slice(0, MAX_MAINS);
 
   return [
     ...sizesOf(meals.length > 0 ? meals : sold).map((helping) => [helping]),
