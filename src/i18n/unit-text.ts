@@ -27,11 +27,11 @@ export function partsOf(shown: number, unit: Symbols, format = formatTenths): Fi
 }
 
 /** `9:6.3`, as a scale shows stones, for where `9 st 6.3 lb` has no room. */
-export function shortFigure(shown: number, { larger }: Symbols, format = formatTenths) {
-  if (!larger) return format(shown);
+export function shortFigure(shown: number, { larger }: Symbols) {
+  if (!larger) return formatTenths(shown);
 
   const { whole, rest } = countOff(shown, larger.holds);
-  return `${whole}:${format(rest)}`;
+  return `${whole}:${formatTenths(rest)}`;
 }
 
 export const joinParts = ({ value, unit }: FigureParts) => `${value} ${unit}`.trim();

@@ -30,7 +30,7 @@ const PATHS = [
   ['Settings', 'Exercise List', 'New activity'],
   ['Settings', 'Body measures', 'Water', 'Steps', 'Menstrual period', 'New measure'],
   ['Settings', 'Body measures', 'Graph and goal, Steps', 'Table', 'Set a goal'],
-  ['Settings', 'Body measures', 'Graph and goal, Blood pressure', 'Log today’s'],
+  ['Settings', 'Body measures', 'Graph and goal, Blood pressure', 'Log today'],
   ['Settings', 'Units'],
   ['Settings', 'Theme', 'Fireworks'],
   ['Settings', 'Theme', 'Lock screen design'],

@@ -70,7 +70,7 @@ export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params
       leaveFor(date);
       toast.saved(
         date === openedOn ? t.body.logged : t.common.savedTo(t.dates.day(date)),
-        changed && (async () => void (await saveEntry(changed))),
+        changed && (() => saveEntry(changed).then(() => undefined)),
       );
     },
   });

@@ -58,6 +58,7 @@ export function BodyCard({ log }: { log: DayLog }) {
         ]}
         onPress={() => open(body ?? undefined)}
       />
+      {overnight !== null && <Caption centered>{t.body.overnight(text.change(overnight))}</Caption>}
       {body && laterBody && (
         <WeighIn
           stats={[
@@ -67,11 +68,6 @@ export function BodyCard({ log }: { log: DayLog }) {
           ]}
           onPress={() => open(laterBody)}
         />
-      )}
-      {overnight !== null && (
-        <Caption centered style={styles.row}>
-          {t.body.overnight(text.change(overnight))}
-        </Caption>
       )}
     </Card>
   );

@@ -33,10 +33,12 @@ export function MeasureGraphScreen({ route, navigation }: ScreenProps<'MeasureGr
   if (!measure) return null;
 
   const open = ({ from, to }: DateRange) => {
-    if (from === to) return navigation.navigate('MeasureEntry', { measure, date: to });
-
-    setView({ ...view, span: 'week' });
-    pages.endOn(to);
+    if (from === to) {
+      navigation.navigate('MeasureEntry', { measure, date: to });
+    } else {
+      setView({ ...view, span: 'week' });
+      pages.endOn(to);
+    }
   };
 
   const footer = (

@@ -34,7 +34,7 @@ export function FigureField({ input, step, hint, ...field }: FigureFieldProps) {
           <Column grow>
             <InputBox
               {...box}
-              {...focus}
+              obstacle={focus.obstacle}
               inputMode="numeric"
               label={`${label} (${unit.larger.symbol})`}
               unit={unit.larger.symbol}
@@ -45,6 +45,8 @@ export function FigureField({ input, step, hint, ...field }: FigureFieldProps) {
           <Column grow>
             <InputBox
               {...box}
+              // From one day to the next, it is the pounds that change.
+              autoFocus={focus.autoFocus}
               label={`${label} (${unit.symbol})`}
               unit={unit.symbol}
               value={rest}

@@ -85,7 +85,7 @@ export function figureInput(
       if (message === undefined) return toStored(Number(figure), unit);
 
       context.addIssue({ code: 'custom', message });
-      return z.NEVER;
+      return null;
     });
   }
 

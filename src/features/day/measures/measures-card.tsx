@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { SLOTS, type Slot } from '../../../core/body/body';
 import type { DayLog } from '../../../core/days/day';
 import { entriesOf, goalOf, type Measure, type MeasureEntry } from '../../../core/measures/measure';
 import type { DateKey } from '../../../core/time/dates';
@@ -25,15 +26,15 @@ import { CycleRow } from './cycle-row';
 interface MeasureProps {
   measure: Measure;
   date: DateKey;
+  slot?: Slot;
   entry?: MeasureEntry;
 }
 
-function useMeasureLink({ measure, date, entry }: MeasureProps) {
+function useMeasureLink({ measure, date, slot, entry }: MeasureProps) {
   const t = useMessages();
   const units = useUnits();
   const navigation = useNavigation();
   const chosenDate = useChosenDate(date);
-  const slot = entry?.slot === 'allDay' ? undefined : entry?.slot;
 
   return {
     name: joinDetails(measureName(measure, t), slot && t.body.slots[slot]),
@@ -106,10 +107,14 @@ export function MeasuresCard({ log: { date, measures: entries } }: { log: DayLog
   const tiles = followed
     .filter(({ tapAmount }) => !tapAmount)
     .flatMap((measure) => {
-      const [first, ...later] = entriesOf(measure.id, entries);
-      return [first, ...later].map((entry, index) => (
-        <Tile key={`${measure.id} ${index}`} {...{ measure, date, entry }} />
-      ));
+      const logged = entriesOf(measure.id, entries);
+      // Once there is one reading, the other gets a place, so that it is not typed over the first.
+      const slots = measure.isTwiceDaily && logged.length > 0 ? SLOTS : [undefined];
+
+      return slots.map((slot) => {
+        const entry = logged.find((each) => !slot || each.slot === slot);
+        return <Tile key={`${measure.id} ${slot}`} {...{ measure, date, slot, entry }} />;
+      });
     });
 
   return (

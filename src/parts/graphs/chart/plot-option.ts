@@ -5,7 +5,7 @@ import { WEEK_DAYS, type Span } from '../../../core/graphs/spans';
 import { dayOfMonth, monthOf, weekdayOf, type DateRange } from '../../../core/time/dates';
 import { formatNumber, formatShortDate } from '../../../i18n/format';
 import type { Messages } from '../../../i18n/translations';
-import { shortFigure } from '../../../i18n/unit-text';
+import { partsOf } from '../../../i18n/unit-text';
 import { typeScale } from '../../../ui/theme/tokens';
 import { labelText, numberText } from '../graph-text';
 import type { Plot } from './plot';
@@ -69,7 +69,9 @@ export function plotOption(plot: Plot): EChartsOption {
     const { unit } = series[0];
     if (scale.interval < 1) return numberText(series[0], value);
 
-    return typeof unit === 'object' ? shortFigure(value, unit, formatNumber) : formatNumber(value);
+    return typeof unit === 'object'
+      ? partsOf(value, unit, formatNumber).value.replaceAll(' ', '')
+      : formatNumber(value);
   }
 
   return {
