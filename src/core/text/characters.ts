@@ -10,3 +10,10 @@ export const foldWidth = (text: string) => text.normalize('NFKD').normalize('NFC
 
 /** Makes `ＫＧ` and `kg` one text, and likewise `ﾊﾟﾝ` and `パン`. */
 export const foldWidthAndCase = (text: string) => foldWidth(text).toLowerCase();
+
+const KATAKANA_TO_HIRAGANA = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
+
+export const toHiragana = (text: string) =>
+  text.replace(/[ァ-ヶ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA),
+  );

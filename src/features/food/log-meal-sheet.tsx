@@ -6,6 +6,7 @@ import { MEAL_TIMES, timesOver } from '../../core/own-foods/food-set';
 import type { Mealtime } from '../../core/periods/mealtime';
 import { useMessages } from '../../i18n/language-context';
 import { choiceName, helpingText } from '../../i18n/names';
+import { FoodPicture } from '../../parts/foods/food-picture';
 import { Kcal } from '../../parts/foods/kcal';
 import { NutrientTotals } from '../../parts/foods/nutrient-totals';
 import { WouldLeave } from '../../parts/nutrition/what-is-left';
@@ -61,6 +62,7 @@ function LogMealForm({ offer, mealtime, onAdd, onClose }: LogMealProps) {
       />
       {helpings.map((helping, index) => (
         <Row key={index} gap="md">
+          <FoodPicture food={helping} />
           <Column grow>
             <Text>{helping.name}</Text>
             <Caption>{helpingText(helping)}</Caption>

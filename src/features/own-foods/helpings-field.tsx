@@ -4,6 +4,7 @@ import { kcalOf } from '../../core/foods/serving';
 import { formatKcal } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { helpingText } from '../../i18n/names';
+import { FoodPicture } from '../../parts/foods/food-picture';
 import { HelpingSheet } from '../../parts/foods/helping-sheet';
 import { Kcal } from '../../parts/foods/kcal';
 import { usePortionsOf } from '../../queries/offers';
@@ -41,6 +42,7 @@ export function HelpingsField({ kind, value, error, onChange, onAdd }: HelpingsF
       <ListRow
         key={index}
         title={helping.name}
+        leading={<FoodPicture food={helping} />}
         detail={helpingText(helping)}
         spoken={formatKcal(kcal)}
         figure={<Kcal variant="body" value={kcal} />}

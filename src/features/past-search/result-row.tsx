@@ -15,12 +15,13 @@ interface ResultRowProps {
   date: DateKey;
   isMemo?: boolean;
   label: string;
+  picture?: ReactNode;
   trailing: ReactNode;
   children: ReactNode;
 }
 
 /** Something that was found, beside its date. A tap opens that day. */
-export function ResultRow({ date, isMemo, label, trailing, children }: ResultRowProps) {
+export function ResultRow({ date, isMemo, label, picture, trailing, children }: ResultRowProps) {
   const t = useMessages();
   const navigation = useNavigation();
   const planned = date > useToday() && t.pastSearch.planned;
@@ -45,6 +46,7 @@ export function ResultRow({ date, isMemo, label, trailing, children }: ResultRow
         </Caption>
         {planned && <Tag label={planned} color="sky" />}
       </Column>
+      {picture}
       <Column grow>{children}</Column>
       {trailing}
     </Touchable>

@@ -8,6 +8,7 @@ import { formatKcal, formatNumber, joinDetails, joinSpoken } from '../../i18n/fo
 import { useMessages } from '../../i18n/language-context';
 import { periodName, servingText } from '../../i18n/names';
 import type { Messages } from '../../i18n/translations';
+import { FoodPicture } from '../../parts/foods/food-picture';
 import { MemoIcon } from '../../parts/memos/memo-icon';
 import { useSetup } from '../../queries/setup';
 import { Icon } from '../../ui/icons/icon';
@@ -42,6 +43,7 @@ function entryRow(
   return (
     <ResultRow
       date={entry.date}
+      picture={<FoodPicture food={entry} />}
       label={joinSpoken(entry.name, entry.brand, details, formatKcal(kcal), why)}
       trailing={
         <Column align="flex-end">

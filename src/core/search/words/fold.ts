@@ -1,4 +1,4 @@
-const KATAKANA_TO_HIRAGANA = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
+import { toHiragana } from '../../text/characters';
 
 type Rewrites = readonly (readonly [RegExp, string])[];
 
@@ -42,11 +42,6 @@ const withoutAccents = (text: string) =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]|['’]/g, '')
     .normalize('NFC');
-
-const toHiragana = (text: string) =>
-  text.replace(/[ァ-ヶ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA),
-  );
 
 const respell = (text: string, rewrites: Rewrites) =>
   rewrites.reduce((result, [pattern, spelling]) => result.replace(pattern, spelling), text);

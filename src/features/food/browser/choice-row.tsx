@@ -8,6 +8,7 @@ import { formatKcal, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { choiceName, servingText } from '../../../i18n/names';
 import type { Messages } from '../../../i18n/translations';
+import { FoodPicture } from '../../../parts/foods/food-picture';
 import { Kcal } from '../../../parts/foods/kcal';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { ListRow } from '../../../ui/lists/list-row';
@@ -65,6 +66,7 @@ export function ChoiceRow({ onOpen, onAdd, ...props }: ChoiceHandlers & { choice
   return (
     <ListRow
       title={name}
+      leading={helpings[0] && <FoodPicture food={helpings[0]} />}
       badge={
         addedCount > 0 && (
           <Text variant="caption" color="accentText" bold>

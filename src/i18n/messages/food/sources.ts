@@ -59,6 +59,10 @@ export const sources = defineMessages({
         text: 'Figures were published by each company and compiled by Ryan Ashcraft, under the MIT License below.',
       },
       {
+        subject: 'Pictures of foods',
+        text: 'Drawn for this app by an AI model. A picture is chosen from the food’s name, and shows only its kind.',
+      },
+      {
         subject: 'Exercise',
         text: 'MET values are from the 2024 Adult Compendium of Physical Activities (Herrmann et al. 2024).',
       },
@@ -102,6 +106,10 @@ export const sources = defineMessages({
       {
         subject: 'アメリカのチェーン店',
         text: '各社の公表値を Ryan Ashcraft 氏がまとめたもので、下記の MIT License のもとで提供されています。',
+      },
+      {
+        subject: '食品のイラスト',
+        text: 'このアプリのためにAIモデルが描いたものです。食品名から種類を推測して表示しています。',
       },
       {
         subject: '運動',
