@@ -31,20 +31,17 @@ async function openTab(name) {
   await act(async () => fireEvent.press(tab, { preventDefault: () => undefined }));
 }
 
-/** Where the diary's file has each record, in the order of logging. */
-async function stored(table) {
-  const rows = await device
-    .file('diary.db')
-    .connect()
-    .execute(`SELECT * FROM ${table} ORDER BY id`, []);
-  const periodOf = (row) => ('periodId' in row ? ` ${PERIODS[row.periodId ?? 0]}` : '');
-
-  return rows.map((row) => dayName(`${row.date}T12:00`) + periodOf(row));
-}
+const rowsOf = (table) =>
+  device.file('diary.db').connect().execute(`SELECT * FROM ${table} ORDER BY id`, []);
+const dayOf = ({ date }) => dayName(`${date}T12:00`);
+const placeOf = (row) => `${dayOf(row)} ${PERIODS[row.periodId ?? 0]}`;
+const weighIns = async () =>
+  (await rowsOf('bodyEntries')).map((row) => ({ day: dayOf(row), weightKg: row.weightKg }));
 
 /** Knows only what the screens have said, and what time it is. Each visit starts and ends on a day. */
 class User {
   dayEndHour = 0;
+  timesWeighed = 0;
   foods = [];
   exercises = [];
 
@@ -91,20 +88,37 @@ class User {
     this.foods.push(placeIn(`${DAY.exec(this.foods.pop())} ${period}`));
   }
 
-  async logExercise({ awayMin }) {
+  /** Opens a form, leaves it for a while and saves it. Gives the day that it named. */
+  async saveLater(awayMin, open) {
     const opened = await dayOnShow();
     const wasToday = opened === this.today();
-
-    await press('Add exercise');
-    await press(/^Walking to work or school/);
+    await open();
     await this.beAway(awayMin);
 
     const [named] = DAY.exec(await textOf(DAY));
     expect(named).toBe(wasToday ? this.today() : opened);
 
     await press('Save');
-    this.exercises.push(named);
     await this.expectToBeOn(named);
+    return named;
+  }
+
+  async logExercise({ awayMin }) {
+    const open = () => press('Add exercise').then(() => press(/^Walking to work or school/));
+    this.exercises.push(await this.saveLater(awayMin, open));
+  }
+
+  async weighIn({ awayMin }) {
+    if (screen.queryAllByLabelText('Log weight').length === 0) return;
+
+    const before = await weighIns();
+    const weightKg = (600 + (this.timesWeighed += 1)) / 10;
+    const day = await this.saveLater(awayMin, () =>
+      press('Log weight').then(() => type('Weight', `${weightKg}`)),
+    );
+
+    const untouched = before.filter((weighIn) => weighIn.day !== day);
+    expect(await weighIns()).toEqual(expect.arrayContaining([...untouched, { day, weightKg }]));
   }
 
   async giveUp({ from, awayMin }) {
@@ -162,6 +176,7 @@ const anyVisit = fc.oneof(
     edit: maybe(fc.record({ period, awayMin })),
   }),
   visit('logExercise', 2, { awayMin }),
+  visit('weighIn', 2, { awayMin }),
   visit('giveUp', 1, { from, awayMin }),
   visit('turnDay', 2, { arrow: fc.constantFrom('Previous day', 'Next day') }),
   visit('endDayAt', 2, { hour: fc.constantFrom(0, 3, 5) }),
@@ -186,8 +201,10 @@ test('in any order of logging, editing, leaving and moving the clock, every entr
       for (const { name, ...details } of visits) {
         await user[name](details);
         await labelled('Write a memo');
-        await waitFor(async () => expect(await stored('foodEntries')).toEqual(user.foods));
-        expect(await stored('exerciseEntries')).toEqual(user.exercises);
+        await waitFor(async () =>
+          expect((await rowsOf('foodEntries')).map(placeOf)).toEqual(user.foods),
+        );
+        expect((await rowsOf('exerciseEntries')).map(dayOf)).toEqual(user.exercises);
       }
       screen.unmount();
     }),

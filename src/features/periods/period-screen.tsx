@@ -47,7 +47,18 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>) {
     question: { title: t.common.deleteTitle(name), body: t.periods.deleteBody },
     run: () => deletePeriod(period.id).then(() => leave.deleted(name)),
   };
-  const changeRange = (change: Partial<TimeRange>) => form.change(withRange(form.values, change));
+
+  // The alert follows from where it was last set, since a range is changed one end at a time.
+  const [whenAlertWasSet, setWhenAlertWasSet] = useState(form.values);
+
+  function changeRange(change: Partial<TimeRange>) {
+    form.change(withRange(whenAlertWasSet, { ...form.values, ...change }));
+  }
+
+  function changeAlert(alertMin: number | null) {
+    setWhenAlertWasSet({ ...form.values, alertMin });
+    form.change({ alertMin });
+  }
 
   return (
     <FormScreen title={period ? t.periods.edit : t.periods.add} form={form} deletion={deletion}>
@@ -73,7 +84,8 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>) {
         title={t.alerts.alert}
         detail={t.alerts.alertDetail}
         range={form.values}
-        {...form.field('alertMin')}
+        value={form.values.alertMin}
+        onChange={changeAlert}
       />
     </FormScreen>
   );

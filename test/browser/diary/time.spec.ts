@@ -159,7 +159,7 @@ test('on a small phone the weekday names stay in view as the month scrolls', asy
   await app.cell('2027-01-31').scrollIntoViewIfNeeded();
 
   await expect(app.cell('2027-01-01')).not.toBeInViewport();
-  await expect(
-    app.page.locator('[aria-hidden=false]').getByText('Wed', { exact: true }),
-  ).toBeInViewport();
+  // The names are hidden from screen readers, and a neighbouring month's are so twice.
+  const ofThisMonth = app.page.locator(':not([aria-hidden=true] [aria-hidden=true] *)');
+  await expect(app.text(/^Wed$/).and(ofThisMonth)).toBeInViewport();
 });
