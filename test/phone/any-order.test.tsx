@@ -74,7 +74,7 @@ class User {
     if (from === 'Add food' && !choice)
       expect(named).toContain(`${wasToday ? this.today() : opened} `);
 
-    await press(isInSheet ? 'Save' : `Add ${kcal} kcal`);
+    await press(isInSheet ? 'Save' : new RegExp(`^Add ${kcal} kcal`));
     this.foods.push(named);
     await this.expectToBeOn(named);
     if (edit && !isInSheet) await this.editLast(kcal, edit);

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Statements } from '../db/database';
-import { selectFoodEntries } from '../entries/food-entry-store';
+import { selectFoodEntries, TIME_ORDER } from '../entries/food-entry-store';
 import type { MemoIconName } from '../memos/memo';
 import { readMemoNotes } from '../memos/memo-store';
 import { foodOfCustom } from '../own-foods/custom-food';
@@ -60,11 +60,11 @@ async function findEntries(
       AND date BETWEEN ${from} AND ${to}`;
 
   const newestIds = sql`
-    SELECT entry.id FROM ${found} ORDER BY date DESC, timeMin DESC, entry.id LIMIT ${limit}`;
+    SELECT entry.id FROM ${found} ORDER BY date DESC, ${TIME_ORDER} DESC, entry.id LIMIT ${limit}`;
 
   const [count, newest] = await Promise.all([
     db.value<number>(sql`SELECT count(*) FROM ${found}`),
-    selectFoodEntries(db, sql`id IN (${newestIds})`, sql`date DESC, timeMin DESC, id`),
+    selectFoodEntries(db, sql`id IN (${newestIds})`, sql`date DESC, ${TIME_ORDER} DESC, id`),
   ]);
   return { count, newest };
 }

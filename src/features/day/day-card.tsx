@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Kcal } from '../../parts/foods/kcal';
 import { IconButton, IconDisc } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
@@ -55,9 +55,13 @@ export function DayCard({ mark, title, detail, totalKcal, menu, action, children
   );
 }
 
+/** On a narrower screen a food's name needs the room under the heading's button. */
+const IN_LINE_WIDTH = 360;
+
 /** An entry's kcal, in line with the total above it. */
 export function EntryKcal({ kcal }: { kcal: number }) {
-  return <Kcal variant="body" bold={false} value={kcal} style={styles.kcal} />;
+  const style = useWindowDimensions().width < IN_LINE_WIDTH ? undefined : styles.kcal;
+  return <Kcal variant="body" bold={false} value={kcal} style={style} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { contributionsTo } from '../../core/nutrition/contributions';
 import { joinDetails, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { amountFigure, amountText } from '../../i18n/nutrient-text';
+import { FoodPicture } from '../../parts/foods/food-picture';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/layout';
 import { SectionTitle } from '../../ui/lists/section-title';
@@ -52,6 +53,7 @@ export function Contributions({
             aria-label={joinSpoken(name, amountText({ key, amount }), detail)}
             gap="md"
           >
+            {named[index] && <FoodPicture food={named[index].helping} />}
             <Column grow>
               <Text>{name}</Text>
               <Caption>{detail}</Caption>

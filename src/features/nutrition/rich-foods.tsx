@@ -8,6 +8,7 @@ import { formatKcal, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { helpingText } from '../../i18n/names';
 import { amountFigure, amountText } from '../../i18n/nutrient-text';
+import { FoodPicture } from '../../parts/foods/food-picture';
 import { useEverydayFoods } from '../../queries/suggestions';
 import { Card } from '../../ui/layout/card';
 import { ListRow } from '../../ui/lists/list-row';
@@ -29,6 +30,7 @@ export function RichFoods({ nutrient: key }: { nutrient: NutrientKey }) {
           <ListRow
             key={food.id}
             title={food.name}
+            leading={<FoodPicture food={food} />}
             detail={joinDetails(helpingText(helping), formatKcal(kcalOf(helping)))}
             spoken={amountText({ key, amount })}
             figure={<Figure {...amountFigure({ key, amount })} variant="body" />}

@@ -7,6 +7,7 @@ import { formatKcal, joinDetails, joinSpoken } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { helpingText } from '../../../i18n/names';
 import { amountText } from '../../../i18n/nutrient-text';
+import { FoodPicture } from '../../../parts/foods/food-picture';
 import { IconDisc } from '../../../ui/controls/icon-button';
 import { Touchable } from '../../../ui/controls/touchable';
 import { Column } from '../../../ui/layout/layout';
@@ -39,6 +40,7 @@ export function PlateRow({ plate, nutrients, onLog }: PlateRowProps) {
       onPress={() => onLog(name, plate)}
       style={styles.card}
     >
+      {plate[0] && <FoodPicture food={plate[0]} />}
       <Column grow gap="xs">
         {plate.map((helping, index) => (
           <Phrases key={index}>
