@@ -49,9 +49,10 @@ interface Routes {
   AddFood: AddFoodParams;
   EditFood: { entry: FoodEntry };
   Scan: { returnTo: AddFoodParams };
-  /** PickFood sets `picked`, which joins the set once the editor is back in front. */
-  FoodSet: { set: Draft<FoodSet>; picked?: readonly Helping[] };
+  /** The next two set `picked` and `servings`, which the editor takes once it is back in front. */
+  FoodSet: { set: Draft<FoodSet>; picked?: readonly Helping[]; servings?: number };
   PickFood: { kind: 'dish' | 'meal'; editorKey: string };
+  PasteRecipe: { editorKey: string };
   /** The `name` is what was typed, and may have figures after it. */
   CustomFood: { food: CustomFood } | { name: string; returnTo?: AddFoodParams };
   CorrectFood: { offer: FoodOffer; returnTo: AddFoodParams };

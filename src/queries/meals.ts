@@ -18,9 +18,14 @@ export function useMealReading(text: string, periodId?: number | null) {
   }).data;
 }
 
-export function useReadIngredients() {
-  const { open } = usePantry();
+/** The foods of a recipe's list of ingredients. */
+export function useIngredients(text: string) {
+  const pantry = usePantry();
   const servingLabel = useMessages().food.oneServing;
 
-  return async (text: string) => readIngredients(await open(), { text, servingLabel });
+  return useRead({
+    key: ['ingredients', pantry.key, text],
+    tables: PANTRY_TABLES,
+    read: async () => readIngredients(await pantry.open(), { text, servingLabel }),
+  }).data;
 }

@@ -10,6 +10,7 @@ const PATHS = [
   ['Log', 'Add food', 'Period', 'Close', 'Same as yesterday'],
   ['Log', 'Add food', 'Add Rice', 'Scan a barcode'],
   ['Log', 'Add food', 'Favourites', 'My foods', 'Custom food', 'Paste a label’s text'],
+  ['Log', 'Add food', 'Favourites', 'My foods', 'Dish', 'Paste a recipe'],
   ['Log', 'Add food', 'Shops', /^McDonald.s/, 'Big Mac', 'Correct from the label'],
   ['Log', 'Copy, move or save Breakfast', 'Copy to another day'],
   ['Log', 'Copy, move or save Breakfast', 'Save as a meal', 'Add a food'],

@@ -1,4 +1,5 @@
 /** @jest-environment ./test/catalogue/environment.js */
+import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 import { saveCatalogue } from '../../catalogue/build/output';
 import { openDatabase } from '../../catalogue/database/open-database';
@@ -12,6 +13,8 @@ import { search, send } from './client';
 import { lockTable } from './table-lock';
 
 const ROWS = ['ほしぞら丼,並盛,640,22,18,95,2.8', 'ほしぞら丼,大盛,820,27,,125,3.4'];
+
+const idByLabel = (portion) => ({ ...portion, id: portion.label });
 
 let backend, server, catalogue;
 
@@ -73,7 +76,9 @@ describe.each(['ja', 'en'])('in %s, the server and a phone give the same list', 
         source: 'online',
         listing: expect.any(Object),
         // The API sends no portion ids, so the app makes them from the labels that it gets.
-        portions: food.portions.map((portion) => ({ ...portion, id: portion.label })),
+        portions: food.portions.map(idByLabel),
+        parts: food.parts && mapValues(food.parts, idByLabel),
+        standsInFor: undefined,
       })),
     );
   });

@@ -6,7 +6,7 @@ import { tableRows } from '../../catalogue/database/table-rows';
 import { writeDatabase } from '../../catalogue/database/write-database';
 import { scratchBackend } from '../../scripts/scratch-backend';
 import { scratchDir } from '../catalogue/fixtures';
-import { CODE, OTHER_CODE, product, sized } from '../core/offers/shopper';
+import { CODE, OTHER_CODE, product, sized } from '../support/shopper';
 import { buyer, search } from './client';
 
 const RELEASED = ['001_orders', '002_rate_limits', '003_foods'];

@@ -36,6 +36,7 @@ import { NutrientTargetsScreen } from '../../features/nutrition/targets/targets-
 import { CorrectFoodScreen } from '../../features/own-foods/correct-food-screen';
 import { CustomFoodScreen } from '../../features/own-foods/custom-food-screen';
 import { FoodSetScreen } from '../../features/own-foods/food-set-screen';
+import { PasteRecipeScreen } from '../../features/own-foods/paste-recipe-screen';
 import { PeriodScreen } from '../../features/periods/period-screen';
 import { PeriodsScreen } from '../../features/periods/periods-screen';
 import { PremiumScreen } from '../../features/premium/premium-screen';
@@ -83,6 +84,7 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="EditFood" getComponent={() => EditFoodScreen} />
             <Stack.Screen name="CustomFood" getComponent={() => CustomFoodScreen} />
             <Stack.Screen name="CorrectFood" getComponent={() => CorrectFoodScreen} />
+            <Stack.Screen name="PasteRecipe" getComponent={() => PasteRecipeScreen} />
             <Stack.Screen name="FoodSet" getComponent={() => FoodSetScreen} />
             <Stack.Screen name="PickFood" getComponent={() => PickFoodScreen} />
             <Stack.Screen name="Scan" getComponent={() => ScanScreen} />

@@ -1,7 +1,14 @@
 // A food as the server's API sends it and the diary keeps it.
 import { z } from 'zod';
 import { BASIC_NUTRIENTS, knownFigures, mapNutrients } from '../nutrients/nutrients';
-import { PUBLISHERS, SHOP_KINDS, withDistinctIds, type Food, type Portion } from './food';
+import {
+  DISH_PARTS,
+  PUBLISHERS,
+  SHOP_KINDS,
+  withDistinctIds,
+  type Food,
+  type Portion,
+} from './food';
 import { MARKETS } from './market';
 
 const amount = z.number().nonnegative();
@@ -31,6 +38,8 @@ export const lookupRecordSchema = z.object({
   portionText: z.string(),
   ...figures,
   otherPortions: z.array(otherPortion).default([]),
+  parts: z.partialRecord(z.enum(DISH_PARTS), otherPortion).optional().catch(undefined),
+  isRaw: z.literal(true).optional(),
   // A newer catalogue may have a publisher that this release has never heard of.
   origin: z
     .object({
@@ -58,15 +67,32 @@ function portionOfRecord(record: RecordPortion): Portion {
   return { id: label, label, grams, kcal, ...knownFigures((key) => record[key]) };
 }
 
+const mapParts = <From, To>(parts: Record<string, From> | undefined, convert: (part: From) => To) =>
+  parts && Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, convert(part)]));
+
 export function recordOfFood(food: Food): LookupRecord {
-  const { id, name, brand, gloss, origin, listing, portions } = food;
+  const { id, name, brand, gloss, origin, listing, isRaw, portions } = food;
   const { label, ...usual } = recordOfPortion(portions[0]);
   const otherPortions = portions.slice(1).map(recordOfPortion);
-  return { id, name, brand, gloss, portionText: label, ...usual, otherPortions, origin, listing };
+  const parts = mapParts(food.parts, recordOfPortion);
+
+  return {
+    id,
+    name,
+    brand,
+    gloss,
+    portionText: label,
+    ...usual,
+    otherPortions,
+    parts,
+    isRaw,
+    origin,
+    listing,
+  };
 }
 
 export function foodOfRecord(record: LookupRecord): Food {
-  const { id, name, brand, gloss, origin, listing, portionText, otherPortions } = record;
+  const { id, name, brand, gloss, origin, listing, isRaw, portionText, otherPortions } = record;
   const usual = portionOfRecord({ ...record, label: portionText });
 
   return {
@@ -78,5 +104,7 @@ export function foodOfRecord(record: LookupRecord): Food {
     origin,
     listing,
     portions: withDistinctIds(usual, otherPortions.map(portionOfRecord)),
+    parts: mapParts(record.parts, portionOfRecord),
+    isRaw,
   };
 }

@@ -35,6 +35,10 @@ export interface MealReading {
 /** Rules out most keystrokes at once: a short name has neither a joining word nor a second food. */
 export const mayBeMeal = (text: string) => /.[とやには、,;+&・/\s].|[^ -~]{5}|.{80}/.test(text);
 
+/** An item is known by its words, so that what was done to it lasts while more are typed. */
+export const itemKey = ({ text }: MealItem, at: number, items: readonly MealItem[]) =>
+  `${text} ${items.slice(0, at).filter((earlier) => earlier.text === text).length}`;
+
 export const isAsking = ({ matches: [match] }: MealItem) => match?.doubt !== null;
 
 export const helpingsIn = (items: readonly MealItem[]) =>

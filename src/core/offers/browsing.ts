@@ -1,5 +1,5 @@
 import { splitAmount } from '../amounts/typed-amount';
-import { foodOfferer, type OfferRequest } from './offer';
+import { foodOfferer, mealOfferer, type OfferRequest } from './offer';
 import type { Pantry } from './pantry';
 
 /** A request with all that a shelf needs to answer it. `words` is the query without its amount. */
@@ -7,7 +7,7 @@ export function browsingOf(pantry: Pantry, request: OfferRequest) {
   const { words, amount } = splitAmount(request.query);
   const offer = foodOfferer(amount, pantry.habits, request.dayPeriod);
 
-  return { ...request, pantry, words, amount, offer };
+  return { ...request, pantry, words, offer, offerMeal: mealOfferer(amount) };
 }
 
 export type Browsing = ReturnType<typeof browsingOf>;

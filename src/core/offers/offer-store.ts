@@ -11,7 +11,7 @@ import type { DayPeriod } from '../periods/mealtime';
 import { searchOwnFoods } from '../search/own-foods';
 import { addDays } from '../time/dates';
 import { browsingOf, type Browsing } from './browsing';
-import { mealOffer, sift, type Offer, type OfferRequest, type OfferSection } from './offer';
+import { sift, type Offer, type OfferRequest, type OfferSection } from './offer';
 import { personalized, type Pantry } from './pantry';
 import { findByBarcode, findById, findByQuery } from './pantry-store';
 import { menuSections, shopSections } from './shop-store';
@@ -46,6 +46,7 @@ async function results({
   words,
   foundIds,
   offer,
+  offerMeal,
 }: Browsing): Promise<OfferSection[]> {
   const reading = typedFigures(query);
   if (reading) return [{ offers: [{ kind: 'figures', reading }] }];
@@ -57,7 +58,7 @@ async function results({
 
   return [
     { offers: typedKcal ? [{ kind: 'kcal', ...typedKcal }] : [] },
-    { offers: [...searchOwnFoods(meals, words).map(mealOffer), ...foods.map(offer)] },
+    { offers: [...searchOwnFoods(meals, words).map(offerMeal), ...foods.map(offer)] },
     // Those that the server matched more loosely than the phone does.
     { title: 'online', offers: found.map(({ food }) => offer(personalized(pantry, food))) },
   ];
@@ -82,13 +83,13 @@ const favourites = async (browsing: Browsing) => [
 ];
 
 async function mine(browsing: Browsing): Promise<OfferSection[]> {
-  const { pantry, words, offer } = browsing;
+  const { pantry, words, offer, offerMeal } = browsing;
   const { meals, dishes, custom, corrections } = pantry.own;
   const editable = (own: readonly (typeof dishes | typeof custom)[number][]) =>
     searchOwnFoods(own, words).map(({ food, record }) => ({ ...offer(food), record }));
 
   return [
-    { title: 'meals', offers: searchOwnFoods(meals, words).map(mealOffer) },
+    { title: 'meals', offers: searchOwnFoods(meals, words).map(offerMeal) },
     { title: 'ownDishes', offers: editable(dishes) },
     { title: 'custom', offers: editable(custom) },
     {

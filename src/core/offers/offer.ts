@@ -1,4 +1,4 @@
-import type { TypedAmount } from '../amounts/typed-amount';
+import { timesIn, type TypedAmount } from '../amounts/typed-amount';
 import { readServing, type AmountDoubt } from '../amounts/typed-serving';
 import type { Chain } from '../catalogue/chain';
 import type { MenuCategory } from '../catalogue/menu-category';
@@ -8,9 +8,11 @@ import { lastServing, type Habits } from '../entries/habits';
 import { lacksServing, type Food } from '../foods/food';
 import { servingAgain, type Serving } from '../foods/serving';
 import type { LabelReading } from '../labels/read-label';
+import { roundTo } from '../numbers/numbers';
 import type { CustomFood } from '../own-foods/custom-food';
-import { timesOver, type FoodSet } from '../own-foods/food-set';
+import { MEAL_TIMES, timesOver, type FoodSet } from '../own-foods/food-set';
 import type { DayPeriod } from '../periods/mealtime';
+import { foldText } from '../search/words/fold';
 
 export const SHELVES = ['all', 'favourites', 'chains', 'mine'] as const;
 
@@ -97,11 +99,17 @@ export function offerAgain(food: Food, earlier?: Serving): FoodOffer {
   return serving ? { kind: 'food', food, serving, needsAmount: false } : plainOffer(food);
 }
 
-export const mealOffer = ({ record }: { record: FoodSet }): MealOffer => ({
-  kind: 'meal',
-  helpings: record.helpings,
-  record,
-});
+/** Offers each saved meal as many times over as was typed. A number in its name is no amount. */
+export const mealOfferer =
+  (amount: TypedAmount | null) =>
+  ({ record }: { record: FoodSet }): MealOffer => {
+    const isNamed = !amount || foldText(record.name).includes(foldText(amount.wording));
+    const typed = isNamed ? 1 : (timesIn(amount) ?? 0);
+    const times = roundTo(typed, MEAL_TIMES.decimals);
+    const isInRange = times >= MEAL_TIMES.min && times <= MEAL_TIMES.max;
+
+    return { kind: 'meal', helpings: record.helpings, record, times: isInRange ? times : null };
+  };
 
 export const helpingsOf = (offer: Choice) =>
   offer.kind === 'meal'

@@ -67,9 +67,6 @@ function LogFoodForm({ offer, aiming, onWrongBarcode, onCorrect, onSave, onClose
         date={mealtime.date}
         helpings={form.output ? [helpingOf(food, form.output)] : []}
       />
-      <PeriodField value={mealtime.periodId} onChange={choosePeriod} />
-      <AimOffers aiming={aiming} />
-      <GroupField {...form.field('groupId')} />
       {(barcode !== undefined || isProduct(food)) && (
         <Row wrap gap="xs">
           {barcode && (
@@ -88,6 +85,9 @@ function LogFoodForm({ offer, aiming, onWrongBarcode, onCorrect, onSave, onClose
           )}
         </Row>
       )}
+      <PeriodField value={mealtime.periodId} onChange={choosePeriod} />
+      <AimOffers aiming={aiming} />
+      <GroupField {...form.field('groupId')} />
     </SheetBody>
   );
 }

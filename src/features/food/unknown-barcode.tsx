@@ -3,6 +3,7 @@ import type { FoodOffer } from '../../core/offers/offer';
 import { useMessages } from '../../i18n/language-context';
 import { useFoodFinder } from '../../queries/offers';
 import { Chip } from '../../ui/controls/chip';
+import { IconButton } from '../../ui/controls/icon-button';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/layout';
 import { useToast } from '../../ui/overlays/toast';
@@ -30,16 +31,24 @@ export function UnknownBarcode({ barcode, onFound, onCreate, onCancel }: Unknown
 
   return (
     <Card style={styles.card}>
-      <Column>
-        <Text bold color="accentText">
-          {title}
-        </Text>
-        <Caption>{body}</Caption>
-      </Column>
+      <Row align="flex-start">
+        <Column grow>
+          <Text bold color="accentText">
+            {title}
+          </Text>
+          <Caption>{body}</Caption>
+        </Column>
+        <IconButton
+          icon="close"
+          emphasis="neutral"
+          size={30}
+          label={t.common.cancel}
+          onPress={onCancel}
+        />
+      </Row>
       <Row wrap style={styles.chips}>
         <OnlineLookup query={barcode} onFound={(ids) => ids.length > 0 && openIfKnown()} />
         <Chip icon="add" label={t.barcode.newFood} onPress={onCreate} />
-        <Chip label={t.common.cancel} onPress={onCancel} />
       </Row>
     </Card>
   );
@@ -52,6 +61,7 @@ const styles = StyleSheet.create({
     marginHorizontal: space.md,
     marginBottom: space.sm,
     paddingTop: space.md,
+    paddingRight: space.sm,
     paddingBottom: space.sm,
   },
 });

@@ -22,7 +22,7 @@ import { HelpingsField } from './helpings-field';
 
 /** Makes or edits a dish or a saved meal. */
 export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
-  const { set, picked } = route.params;
+  const { set, picked, servings: recipeServings } = route.params;
   const t = useMessages();
   const leave = useLeave();
   const isInFront = useIsFocused();
@@ -53,9 +53,13 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
   });
 
   const pickFood = () => navigation.navigate('PickFood', { kind, editorKey: route.key });
+  const pasteRecipe = () => navigation.navigate('PasteRecipe', { editorKey: route.key });
   const append = useEffectEvent((more: readonly Helping[]) => {
-    form.change({ helpings: [...form.values.helpings, ...more] });
-    navigation.setParams({ picked: undefined });
+    form.change({
+      helpings: [...form.values.helpings, ...more],
+      servings: recipeServings ? numberText(recipeServings) : form.values.servings,
+    });
+    navigation.setParams({ picked: undefined, servings: undefined });
   });
   useEffect(() => {
     if (picked && isInFront) append(picked);
@@ -101,7 +105,12 @@ export function FoodSetScreen({ route, navigation }: ScreenProps<'FoodSet'>) {
         )}
       </Card>
 
-      <HelpingsField kind={kind} onAdd={pickFood} {...form.field('helpings')} />
+      <HelpingsField
+        kind={kind}
+        onAdd={pickFood}
+        onPaste={pasteRecipe}
+        {...form.field('helpings')}
+      />
 
       {helpings.length > 0 && servings.success && (
         <Card>

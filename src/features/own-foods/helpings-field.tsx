@@ -22,10 +22,18 @@ function AmountSheet(props: Omit<ComponentProps<typeof HelpingSheet>, 'portions'
 interface HelpingsFieldProps extends FieldBinding<readonly Helping[]> {
   kind: 'dish' | 'meal';
   onAdd: () => void;
+  onPaste: () => void;
 }
 
 /** The foods of a dish or a meal. A tap on one changes its amount. */
-export function HelpingsField({ kind, value, error, onChange, onAdd }: HelpingsFieldProps) {
+export function HelpingsField({
+  kind,
+  value,
+  error,
+  onChange,
+  onAdd,
+  onPaste,
+}: HelpingsFieldProps) {
   const t = useMessages();
   const [opened, setOpened] = useState<Helping>();
   const close = () => setOpened(undefined);
@@ -75,6 +83,13 @@ export function HelpingsField({ kind, value, error, onChange, onAdd }: HelpingsF
           leading={<IconDisc icon="add" emphasis="soft" />}
           onPress={onAdd}
         />
+        {kind === 'dish' && (
+          <ListRow
+            title={t.meals.recipe.paste}
+            leading={<IconDisc icon="paste" emphasis="soft" />}
+            onPress={onPaste}
+          />
+        )}
       </Card>
       {opened && <AmountSheet helping={opened} onDone={replaceOpened} onClose={close} />}
     </>

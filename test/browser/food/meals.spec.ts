@@ -47,6 +47,13 @@ test('a meal is saved under a name, edited, and logged as its foods', async ({ a
 
   await expect(app.card('Lunch')).toContainText(/227 kcal.*Rice100\sg.*Egg50\sg/);
   await expect(app.card('Breakfast')).toContainText('298 kcal');
+
+  await app.tap('Add to Dinner');
+  await app.searchFoods('いつもの朝 半分');
+  await app.tap(/^いつもの朝, × 0.5/);
+  await expect(app.field('Quantity')).toHaveValue('0.5');
+  await app.save();
+  await expect(app.card('Dinner')).toContainText(/Rice50\sg.*Egg25\sg/);
 });
 
 test('a dish is built from ingredients, logged by the serving, and deleted', async ({ app }) => {
@@ -77,4 +84,24 @@ test('a dish is built from ingredients, logged by the serving, and deleted', asy
   await expect(app.text('No foods of your own yet')).toBeVisible();
   await app.tap('Done');
   await expect(app.button('Zosui')).toHaveAccessibleName('Zosui, 1 serving · 250 g, 149 kcal');
+});
+
+test('a pasted list of ingredients makes a dish, and no line is dropped unasked', async ({
+  app,
+}) => {
+  await app.tap('Add food');
+  await app.choose('My foods');
+  await app.tap('Dish');
+  await app.tap('Paste a recipe');
+  await app.type(
+    'Ingredients',
+    '材料（4人分）\n・ごはん 200g\n・納豆 1パック\n・卵 200g\n・ぬぬぬぬ 3個',
+  );
+  await app.tap('Remove Natto');
+  await app.tap('Add 2 to the dish');
+  await expect(app.page.getByRole('alertdialog')).toContainText('ぬぬぬぬ');
+  await app.answer('Leave out');
+
+  await expect(app.field('Servings it makes')).toHaveValue('4');
+  await expect(app.figure('One serving')).toContainText('149 kcal');
 });

@@ -5,8 +5,8 @@ import { saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
 import { setFavourite } from '../../../src/core/own-foods/store/favourites';
 import { catalogueOf } from '../../support/catalogue';
 import { portionOf, TODAY } from '../../support/examples';
+import { CODE, OTHER_CODE, product, shopper, sized } from '../../support/shopper';
 import { diaryScript, onboardedDiary, sqliteFile } from '../../support/sqlite';
-import { CODE, OTHER_CODE, product, shopper, sized } from './shopper';
 
 const [MERGED, GONE] = ['menu:0f3a9c51d2e7', 'usda:0012345678905'];
 

@@ -6,8 +6,8 @@ import { deleteCustomFood, saveCustomFood } from '../../../src/core/own-foods/st
 import { setFavourite } from '../../../src/core/own-foods/store/favourites';
 import { catalogueFood, catalogueOf } from '../../support/catalogue';
 import { portionOf, TODAY } from '../../support/examples';
+import { brandOf, CODE, OTHER_CODE, product, shopper, shown, sized } from '../../support/shopper';
 import { onboardedDiary } from '../../support/sqlite';
-import { brandOf, CODE, OTHER_CODE, product, shopper, shown, sized } from './shopper';
 
 const catalogue = catalogueOf([
   catalogueFood('mext:1', 'ビール', { portions: [sized('350ml缶', 140), sized('500ml缶', 200)] }),

@@ -1,8 +1,8 @@
 import { saveOnlineFoods } from '../../../src/core/own-foods/store/kept-foods';
 import { catalogueFood, catalogueOf } from '../../support/catalogue';
 import { portionOf } from '../../support/examples';
+import { brandOf, CODE, product, shopper, sized } from '../../support/shopper';
 import { onboardedDiary } from '../../support/sqlite';
-import { brandOf, CODE, product, shopper, sized } from './shopper';
 
 const ONE = [sized('1品', 100)];
 const menuOf = (brand, names, rest = {}) =>

@@ -1,10 +1,12 @@
 import { helpingOf, intakeKcalOf } from '../../../src/core/entries/food-entry';
 import { oneOf } from '../../../src/core/foods/serving';
+import { helpingsOf } from '../../../src/core/offers/offer';
 import { saveCorrection } from '../../../src/core/own-foods/store/corrections';
 import { saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
 import { saveFoodSet } from '../../../src/core/own-foods/store/food-sets';
 import { readOwnFoods, removeCustomFood } from '../../../src/core/own-foods/store/own-foods';
 import { portionOf, TODAY } from '../../support/examples';
+import { shopper } from '../../support/shopper';
 import { onboardedDiary } from '../../support/sqlite';
 
 let diary, granola;
@@ -67,4 +69,20 @@ test('a meal follows a product that was corrected from its label', async () => {
   await saveCorrection(diary, bun, { portion: portionOf(280), correctedOn: TODAY });
 
   expect(await mealKcal()).toBe(280);
+});
+
+test.each([
+  ['いつもの朝食 半分', 0.5, 150],
+  ['いつもの朝食 ×2', 2, 600],
+  ['いつもの朝食 200g', null, 300],
+  ['セット 2', 1, 300],
+])('%s is the meal %s times over', async (query, times, kcal) => {
+  const helpings = [granola, { ...granola, unit: 'gram', quantity: 25 }];
+  await saveMeal(...helpings);
+  await saveFoodSet(diary, { name: 'セット 2', servings: null, helpings });
+
+  for (const shelf of ['all', 'mine']) {
+    const offer = await shopper(diary, null).first(query, shelf);
+    expect([offer.times, intakeKcalOf(helpingsOf(offer))]).toEqual([times, kcal]);
+  }
 });

@@ -4,7 +4,7 @@ import { isEstimate } from '../../../core/foods/food';
 import { helpingsOf, type Choice } from '../../../core/offers/offer';
 import type { CustomFood } from '../../../core/own-foods/custom-food';
 import type { FoodSet } from '../../../core/own-foods/food-set';
-import { formatKcal, joinDetails } from '../../../i18n/format';
+import { formatKcal, formatNumber, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { choiceName, servingText } from '../../../i18n/names';
 import type { Messages } from '../../../i18n/translations';
@@ -21,7 +21,12 @@ export interface ChoiceHandlers {
 }
 
 function detailOf(choice: Choice, t: Messages): string {
-  if (choice.kind === 'meal') return joinDetails(...choice.helpings.map(({ name }) => name));
+  if (choice.kind === 'meal') {
+    const { helpings, times = 1 } = choice;
+    const amount =
+      times === null ? t.food.needsAmount : times !== 1 && `× ${formatNumber(times, 2)}`;
+    return joinDetails(amount, ...helpings.map(({ name }) => name));
+  }
 
   const { food, serving, record, needsAmount, doubt } = choice;
   return joinDetails(
@@ -61,7 +66,7 @@ export function ChoiceRow({ onOpen, onAdd, ...props }: ChoiceHandlers & { choice
   const addedCount = useTimesAdded(helpings);
   const name = choiceName(choice, t);
   const kcal = intakeKcalOf(helpings);
-  const needsAmount = choice.kind === 'food' && choice.needsAmount;
+  const needsAmount = choice.kind === 'food' ? choice.needsAmount : choice.times === null;
 
   return (
     <ListRow

@@ -1,16 +1,12 @@
 import { use, useState } from 'react';
 import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { typedFigures } from '../../../core/labels/read-label';
-import { isAsking, mayBeMeal, type MealItem } from '../../../core/meals/meal';
+import { isAsking, itemKey, mayBeMeal, type MealItem } from '../../../core/meals/meal';
 import { useMealReading } from '../../../queries/meals';
 import { AdditionsContext } from '../use-additions';
 
 /** What the user did to an item. `null` if they removed it. */
 type Edit = (MealItem & { isLogged?: boolean }) | null;
-
-/** An item is known by its words, so that what was done to it lasts while more are typed. */
-const keyOf = ({ text }: MealItem, at: number, items: readonly MealItem[]) =>
-  `${text} ${items.slice(0, at).filter((earlier) => earlier.text === text).length}`;
 
 export type TypedMeal = NonNullable<ReturnType<typeof useTypedMeal>>;
 
@@ -30,7 +26,7 @@ export function useTypedMeal(query: string, periodId?: number | null) {
     );
 
   const rows = reading.items.flatMap((read, at) => {
-    const key = keyOf(read, at, reading.items);
+    const key = itemKey(read, at, reading.items);
     const edit = edits[key];
     return edit === null || (edit?.isLogged && isAdded(edit))
       ? []

@@ -21,6 +21,15 @@ export const meals = defineMessages({
     servings: 'Servings it makes',
     cookedWeight: 'Weight when cooked',
     cookedWeightHint: 'Weigh the whole dish, and you can log it in grams too.',
+    recipe: {
+      paste: 'Paste a recipe',
+      example: 'Serves 2\n200 g chicken thigh\n1 onion\n2 tbsp soy sauce',
+      serves: (servings: number) => `Serves ${servings}`,
+      add: (count: number) => (count === 0 ? 'Add to the dish' : `Add ${count} to the dish`),
+      nothingRead: 'Paste the ingredients, one on each line, and check what was read',
+      leaveOutTitle: 'Leave out what has not been checked?',
+      leaveOut: 'Leave out',
+    },
     meal: {
       name: 'Meal',
       add: 'New meal',
@@ -62,6 +71,15 @@ export const meals = defineMessages({
     servings: 'できあがり（何人分）',
     cookedWeight: 'できあがりの重さ',
     cookedWeightHint: '入力すると、グラムでも記録できます。',
+    recipe: {
+      paste: '材料をまとめて貼り付け',
+      example: '材料（2人分）\n鶏もも肉 200g\n玉ねぎ 1個\nしょうゆ 大さじ2',
+      serves: (servings) => `${servings}人分`,
+      add: (count) => (count === 0 ? '材料に追加' : `${count}品を材料に追加`),
+      nothingRead: '材料を1行に1つずつ貼り付けて、読み取った内容を確認してください',
+      leaveOutTitle: '未確認の材料を除いて追加しますか？',
+      leaveOut: '除いて追加',
+    },
     meal: {
       name: 'セット',
       add: 'セットを登録',

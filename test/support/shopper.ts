@@ -1,10 +1,10 @@
-import { entryOf, helpingOf } from '../../../src/core/entries/food-entry';
-import { saveFoodEntries } from '../../../src/core/entries/food-entry-store';
-import { kcalOf } from '../../../src/core/foods/serving';
-import { readOffers } from '../../../src/core/offers/offer-store';
-import { catalogueFood } from '../../support/catalogue';
-import { TODAY } from '../../support/examples';
-import { pantryOf } from '../../support/pantry';
+import { entryOf, helpingOf } from '../../src/core/entries/food-entry';
+import { saveFoodEntries } from '../../src/core/entries/food-entry-store';
+import { kcalOf } from '../../src/core/foods/serving';
+import { readOffers } from '../../src/core/offers/offer-store';
+import { catalogueFood } from './catalogue';
+import { TODAY } from './examples';
+import { pantryOf } from './pantry';
 
 export const [CODE, OTHER_CODE] = ['4901234567894', '4901234567900'];
 

@@ -1,0 +1,85 @@
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { z } from 'zod';
+import type { ScreenProps } from '../../app/routes';
+import { helpingsIn, isAsking, itemKey, type MealItem } from '../../core/meals/meal';
+import { useMessages } from '../../i18n/language-context';
+import { MealItems } from '../../parts/meals/meal-items';
+import { useIngredients } from '../../queries/meals';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { TextField } from '../../ui/forms/text-field';
+import { useForm } from '../../ui/forms/use-form';
+import { Card } from '../../ui/layout/card';
+import { useConfirm } from '../../ui/overlays/confirm';
+
+/** The text's ingredients with the user's changes, which last while other lines are reworded. */
+function useEditedIngredients(text: string) {
+  const { items: read = [], servings, refusal } = useIngredients(text) ?? {};
+  const [edits, setEdits] = useState<Partial<Record<string, MealItem | null>>>({});
+
+  const rows = read.flatMap((item, at) => {
+    const key = itemKey(item, at, read);
+    return edits[key] === null ? [] : { key, item: edits[key] ?? item };
+  });
+  const change = (at: number, item: MealItem | null) =>
+    setEdits({ ...edits, [rows[at]?.key ?? '']: item });
+
+  return { items: rows.map(({ item }) => item), servings, refusal, change };
+}
+
+/** Reads a recipe's list of ingredients, shows what it made of each, and hands them to the dish. */
+export function PasteRecipeScreen({ route, navigation }: ScreenProps<'PasteRecipe'>) {
+  const t = useMessages();
+  const words = t.meals.recipe;
+  const confirm = useConfirm();
+  const [text, setText] = useState('');
+  const { items, servings, refusal, change } = useEditedIngredients(text);
+
+  const picked = helpingsIn(items.filter((item) => !isAsking(item)));
+  const unsettled = items.filter(isAsking).map((item) => item.text);
+
+  const form = useForm({
+    initialValues: { text: '' },
+    schema: z.object({ text: z.string().refine(() => picked.length > 0, words.nothingRead) }),
+    confirmSave: () =>
+      unsettled.length === 0 ||
+      confirm({
+        title: words.leaveOutTitle,
+        body: unsettled.join('\n'),
+        confirmLabel: words.leaveOut,
+      }),
+    onSave() {
+      const params = CommonActions.setParams({ picked, servings: servings ?? undefined });
+      navigation.dispatch({ ...params, source: route.params.editorKey });
+      return Promise.resolve(navigation.goBack());
+    },
+  });
+  const field = form.field('text');
+
+  function type(typed: string) {
+    field.onChange(typed);
+    setText(typed);
+  }
+
+  return (
+    <FormScreen title={words.paste} form={form} submitLabel={words.add(picked.length)}>
+      <Card>
+        <TextField
+          {...field}
+          multiline
+          autoFocus
+          label={t.meals.dish.foods}
+          placeholder={words.example}
+          hint={servings ? words.serves(servings) : undefined}
+          error={refusal ? t.mealCard.refusals[refusal] : field.error}
+          onChange={type}
+        />
+      </Card>
+      {items.length > 0 && (
+        <Card flush>
+          <MealItems items={items} onChange={(_, at, item) => change(at, item)} />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}
