@@ -16,25 +16,30 @@ const JUMP = 2.5;
 export function readHabits(db: Statements): Promise<Habits> {
   const latestFirst = sql`ORDER BY date DESC, timeMin DESC, id DESC`;
   const entries = sql`
-    SELECT *, coalesce(foodId, ${NAMED_FOOD_PREFIX} || name) AS food,
+    SELECT id, date, periodId, coalesce(foodId, ${NAMED_FOOD_PREFIX} || name) AS food,
       row_number() OVER (${latestFirst}) AS age,
       kcal * quantity / iif(unit = 'gram', portionGrams, 1) + 1 AS size
     FROM (SELECT * FROM foodEntries ${latestFirst} LIMIT ${REMEMBERED_ENTRIES})`;
 
   const changes = sql`
-    SELECT *, first_value(age) OVER habit AS lastAge,
+    SELECT *, first_value(age) OVER habit AS lastAge, first_value(date) OVER habit AS lastDate,
       size / lead(size) OVER habit BETWEEN 1 / ${JUMP} AND ${JUMP} AS isSteady
     FROM (${entries}) WINDOW habit AS (PARTITION BY food, periodId ORDER BY age)`;
 
   // Beside min(), SQLite takes a group's other columns from the row that has the minimum.
+  const groups = sql`
+    SELECT id, food, lastAge, lastDate, isSteady, count(*) AS times,
+      sum(1.0 / (age + ${HALF_WEIGHT_AGE})) AS weight,
+      min(age + iif(NOT isSteady, ${REMEMBERED_ENTRIES}, 0)) AS offeredAge
+    FROM (${changes}) GROUP BY food, periodId`;
+
+  // The figures join last, so that no sort has to carry them.
   const habits = sql`
     SELECT json_object(
-      'foodId', food, 'periodId', periodId, ${HELPING_FIELDS},
-      'times', count(*), 'weight', sum(1.0 / (age + ${HALF_WEIGHT_AGE})),
-      'lastDate', date, 'isSteady', json(iif(isSteady, 'true', 'false'))
+      'foodId', food, 'periodId', periodId, ${HELPING_FIELDS}, 'times', times, 'weight', weight,
+      'lastDate', lastDate, 'isSteady', json(iif(isSteady, 'true', 'false'))
     ) AS json
-    FROM (${changes}) GROUP BY food, periodId
-    ORDER BY lastAge, min(age + iif(NOT isSteady, ${REMEMBERED_ENTRIES}, 0))`;
+    FROM (${groups}) JOIN foodEntries USING (id) ORDER BY lastAge, offeredAge`;
 
   return jsonRows(db, habits);
 }

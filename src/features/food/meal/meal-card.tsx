@@ -9,6 +9,7 @@ import { useMessages } from '../../../i18n/language-context';
 import { periodName } from '../../../i18n/names';
 import { Kcal } from '../../../parts/foods/kcal';
 import { MealItems } from '../../../parts/meals/meal-items';
+import { WouldLeave } from '../../../parts/nutrition/what-is-left';
 import { useToday } from '../../../queries/device/clock';
 import { useSetup } from '../../../queries/setup';
 import { Button } from '../../../ui/controls/button';
@@ -45,6 +46,7 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
   const entries = settled.flatMap((item) =>
     helpingsIn([item]).map((each) => entryOf(each, mealtimeOf(item))),
   );
+  const onTheDay = entries.filter(({ date }) => date === mealtime.date);
   const waiting = items.length - settled.length;
 
   function placeOf(item: MealItem) {
@@ -78,6 +80,11 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
         noteOf={places.length > 1 ? placeOf : undefined}
         onChange={(_, at, item) => meal.change(at, item)}
       />
+      {onTheDay.length > 0 && (
+        <Column style={styles.left}>
+          <WouldLeave date={mealtime.date} helpings={onTheDay} />
+        </Column>
+      )}
     </Card>
   );
 }
@@ -86,5 +93,6 @@ const styles = StyleSheet.create({
   card: { marginBottom: space.md },
   head: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.sm },
   total: { flexShrink: 1 },
+  left: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   waiting: { paddingHorizontal: space.lg },
 });
