@@ -65,7 +65,10 @@ export function NutrientTargetScreen({ route }: ScreenProps<'NutrientTarget'>) {
   }
 
   function changeBasis(basis: Basis) {
-    if (!output) return form.change({ basis });
+    if (!output) {
+      form.change({ basis });
+      return;
+    }
 
     const ratio =
       amountPer(output.basis, key, eater, allowance) / amountPer(basis, key, eater, allowance);
