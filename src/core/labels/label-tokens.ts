@@ -1,6 +1,6 @@
 import { parseNumber } from '../text/number-text';
+import { BASES } from './label-basis';
 import { NAME, subjectOf, type Subject } from './label-names';
-import { MEASURE } from './measure';
 
 export interface NameToken {
   kind: 'name';
@@ -20,23 +20,6 @@ export interface FigureToken {
 /** A `basis` says what the figures are for. A `break` is other text, which no table runs across. */
 export type Token =
   NameToken | FigureToken | { kind: 'basis'; wording: string } | { kind: 'break' };
-
-const BRACKETS = '\\([^()]{1,28}\\)';
-const COUNTER = '(?:人前|切れ|包装|製品|[個袋本枚食粒杯缶箱包玉束皿錠片切人回]|[ァ-ー]{1,6})分?';
-const COUNTED = `(?:[大小]さじ ?[\\d/.]+杯?|(?:コップ|カップ)?(?:\\d[\\d/.]*|一) ?${COUNTER})`;
-const AMOUNT = `(?:${COUNTED}(?:\\s?(?:${BRACKETS}|(?:約|標準)?${MEASURE}))?|${MEASURE})`;
-const PER = '\\s?(?:[当あ]\\s?た?\\s?り|につき|中)';
-
-/** The first group of each is the wording. */
-const BASES = [
-  `(${AMOUNT}(?:${BRACKETS})?${PER}(?: ?\\((?:約|標準)?${MEASURE}\\))?)`,
-  `(?<=成分表?示?値?[\\s(:]{0,3})(${AMOUNT})`,
-  `(?<![\\d.])(${COUNTED}(?: ?(?:${BRACKETS}|${MEASURE}))?)(?=[ :で]*[\\d,.]+ ?kcal)`,
-  `(?:\\bper |/ ?(?=100))(${MEASURE})`,
-  `\\bper ([a-z]+(?: ?\\(${MEASURE}\\))?)`,
-  `(?<=serv(?:ing|\\.) size[\\s:]{1,3})(${MEASURE}(?: ?${BRACKETS})?|\\d[\\d/⁄. ]*[a-z]+(?:[a-z ]{0,20}${BRACKETS})?)`,
-  `(\\d[\\d/⁄.]* [a-z]{3,12} ?\\(${MEASURE}\\))`,
-];
 
 const NUMBER = '\\d+(?:,\\d+)?(?:\\.\\d+)?';
 const UNIT = '(?:kcal|kj|mcg|[mμu]?g|%|iu)(?![a-z])';
@@ -64,7 +47,7 @@ export const isEnergy = (token?: Token) =>
 function tokensAt(match: RegExpExecArray, between: string): Token[] {
   const groups: (string | undefined)[] = match.slice(1);
   const wording = groups.slice(0, BASES.length).find((group) => group !== undefined);
-  if (wording) return [{ kind: 'basis', wording: wording.replace(new RegExp(PER), '') }];
+  if (wording) return [{ kind: 'basis', wording }];
 
   const letters = between.replace(FILLERS, '').length;
   const before: Token[] = letters > MAX_LETTERS_BETWEEN ? [{ kind: 'break' }] : [];

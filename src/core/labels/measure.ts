@@ -29,13 +29,15 @@ const MEASURES = new RegExp(`(?<![\\d/.,])(\\d[\\d.,]*) ?(${UNIT})(?: ?[×x] ?(\
 const ROUGHLY = '(?:約|標準|about )?';
 const FINAL_MEASURE = new RegExp(` ?(?:\\( ?${ROUGHLY}${MEASURE} ?\\)|${ROUGHLY}${MEASURE})$`, 'i');
 
-/** The weight or volume in a portion's label. Of `1 oz (28g)` it is the last, which is the exact one. */
+/** The weight or volume in a portion's label. Of `1 oz (28g)` it is the metric one, which is exact. */
 export function measureIn(label: string): Measure | null {
   const text = foldWidth(label);
   // 2個 (1個40g) weighs one of them.
-  if (/\( ?(?:1[^\d\s.,a-z]|各)|each\)/i.test(text)) return null;
+  if (/(?:[2-9]|\d\d)[^\d\s(a-z]{1,3} ?\( ?(?:1[^\d\s.,a-z]|各)|each\)/i.test(text)) return null;
 
-  const [, digits = '', word = '', times = 1] = [...text.matchAll(MEASURES)].at(-1) ?? [];
+  const all = [...text.matchAll(MEASURES)];
+  const [, digits = '', word = '', times = 1] =
+    all.find(([each]) => !/oz/i.test(each)) ?? all[0] ?? [];
   const count = parseNumber(digits);
   const unit = UNITS[word.toLowerCase()];
   return count && unit ? { ...unit, size: roundTo(count * unit.size * Number(times), 1) } : null;

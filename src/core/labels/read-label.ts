@@ -1,10 +1,10 @@
 import { roundTo } from '../numbers/numbers';
 import { knownFigures, NUTRIENTS, saltOfSodium, type Figures } from '../nutrients/nutrients';
 import { foldWidth } from '../text/characters';
+import { basisOf, CONTENTS } from './label-basis';
 import { columnsOf, type LabelColumn } from './label-columns';
 import { respellLabel } from './label-spelling';
 import { isEnergy, tokensOf, type FigureToken } from './label-tokens';
-import { labelAndWeight, MEASURE } from './measure';
 
 export const LABEL_MAX_LENGTH = 2000;
 
@@ -32,7 +32,7 @@ function amountIn(unit: string, figure?: FigureToken): number | null {
 
 /** The fullest column and, of two such, the one for a pack or a serving. */
 const worthOf = ({ basis = '', figures }: LabelColumn) =>
-  figures.size + (/^100 ?(g|ml)$/.test(basis) ? 0 : 0.5);
+  figures.size + (/^100 (g|ml)$/.test(basisOf(basis)?.label ?? '') ? 0 : 0.5);
 
 /** Only a typed line has one. What a camera copies begins anywhere. */
 function nameIn(text: string, tokens: ReturnType<typeof tokensOf>): string {
@@ -47,17 +47,6 @@ function nameIn(text: string, tokens: ReturnType<typeof tokensOf>): string {
     .replace(/\s+/g, ' ')
     .slice(0, first?.at)
     .replace(/[\s:(,、約]+$/, '');
-}
-
-/** The first group is what the whole holds, unless it is divided into smaller packs. */
-const CONTENTS = new RegExp(`内\\s?容\\s?量[\\s:]*(?:(${MEASURE})(?! ?[(×x])|\\S+)`);
-const WHOLE_PACK = /^1 ?(?:[袋缶箱]|パック|カップ|包装|製品)$/;
-
-function basisOf(wording: string, contents?: string): LabelReading['basis'] {
-  const isWhole = WHOLE_PACK.test(wording) || (wording === '1本' && contents?.endsWith('l'));
-  if (isWhole && contents) return labelAndWeight(`${wording}(${contents})`);
-
-  return labelAndWeight(wording.replace(/\s+/g, ' ').replace(/^(?=[a-z])/, '1 '));
 }
 
 /**

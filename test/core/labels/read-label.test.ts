@@ -43,8 +43,11 @@ test.each(
 test.each([
   ['100g当たり 熱量 1,020kJ', { basis: { label: '100 g', grams: 100 }, kcal: 243.8 }],
   ['(100mlあたり) エネルギー 45kcal', { basis: { label: '100 ml', grams: null }, kcal: 45 }],
-  ['コップ1杯(200ml)当たり 137kcal', { basis: { label: 'コップ1杯(200ml)', grams: null } }],
+  ['コップ1杯(200ml)当たり 137kcal', { basis: { label: 'コップ1杯（200 ml）', grams: null } }],
   ['大さじ1杯(15g)当たり 100kcal', { basis: { label: '大さじ1杯', grams: 15 } }],
+  ['栄養成分表示 1包装・65g（1本）あたり 99kcal', { basis: { label: '1包装', grams: 65 } }],
+  ['栄養成分表示\n製品（180g）あたり\n熱量 99kcal', { basis: { label: '180 g', grams: 180 } }],
+  ['1食(77g)(めん65g)当たり 熱量 351kcal', { basis: { label: '1食', grams: 77 } }],
   ['内容量 120g(20g×6袋)\n1袋当たり 99kcal', { basis: { label: '1袋', grams: null } }],
   ['内容量 120g\n1枚当たり 40kcal', { basis: { label: '1枚', grams: null } }],
   [
