@@ -180,3 +180,13 @@ test('A weight stays whole in its field when room is short', async ({ app, page 
   const hidden = await app.field('Weight').evaluate((box) => box.scrollWidth - box.clientWidth);
   expect(hidden).toBe(0);
 });
+
+test('A typed meal', async ({ app }) => {
+  await app.startLogging();
+  await app.tap('Add food');
+  await app.searchFoods('ramen, 30 eggs and zqxv');
+  await expectAccessible(app, 'That’s right');
+
+  await app.tap('Shoyu ramen');
+  await expectAccessible(app, 'Soup left');
+});

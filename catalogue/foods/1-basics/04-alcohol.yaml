@@ -35,9 +35,9 @@ beer:
     - { ja: 中ジョッキ（400ml）, en: 1 medium mug (400 ml), grams: 400 }
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 202 }
     - { ja: 大ジョッキ（600ml）, en: 1 large mug (600 ml), grams: 605 }
-    - { ja: 中瓶1本（500ml）, en: 1 medium bottle (500 ml), grams: 504 }
-    - { ja: 大瓶1本（633ml）, en: 1 large bottle (633 ml), grams: 638 }
-    - { ja: 小瓶1本（334ml）, en: 1 bottle (334 ml), grams: 337 }
+    - { ja: 中瓶（500ml）, en: 1 medium bottle (500 ml), grams: 504 }
+    - { ja: 大瓶（633ml）, en: 1 large bottle (633 ml), grams: 638 }
+    - { ja: 小瓶（334ml）, en: 1 bottle (334 ml), grams: 337 }
 
 dark-beer:
   ja: 黒ビール

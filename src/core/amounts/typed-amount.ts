@@ -51,11 +51,20 @@ function takeOffAll(text: string) {
   return { words, parts, terms: terms.sort((a, b) => text.indexOf(a.text) - text.indexOf(b.text)) };
 }
 
-/**
- * Parts a query into the words to search for and the amount beside them: `ごはん 150g`,
- * `卵2つ`, `牛丼 大盛`, `2 large eggs`. An amount with no words beside it is searched for itself.
- */
-export function splitAmount(query: string): { words: string; amount: TypedAmount | null } {
+interface Split {
+  words: string;
+  amount: TypedAmount | null;
+}
+
+/** Only sushi is counted in 貫. */
+function wordsBeside(words: string, counts: readonly TypedCount[]): string {
+  const isUnnamedSushi =
+    counts.some(({ unit }) => unit === 'nigiri') &&
+    !/寿司|[すず]し|スシ|鮨|握|にぎり|軍艦|いなり/.test(words);
+  return isUnnamedSushi ? `${words}寿司` : words.replace(OF_THE_AMOUNT, '');
+}
+
+function split(query: string): Split {
   const withoutAmount = { words: query.trim(), amount: null };
   // An empty query spares Add Food the compiling of the patterns while it opens.
   if (query === '' || query.length > MAX_LENGTH) return withoutAmount;
@@ -73,9 +82,21 @@ export function splitAmount(query: string): { words: string; amount: TypedAmount
     'size' in term && term.size ? [{ text: term.text, size: term.size }] : [],
   );
   return {
-    words: words.replace(OF_THE_AMOUNT, ''),
+    words: wordsBeside(words, counts),
     amount: { counts, sizes, parts, wording: text.toLowerCase() },
   };
+}
+
+/** Search, the rows and the screen each ask about the same keystroke. */
+let latest = { query: '', split: split('') };
+
+/**
+ * Parts a query into the words to search for and the amount beside them: `ごはん 150g`,
+ * `卵2つ`, `牛丼 大盛`, `2 large eggs`. An amount with no words beside it is searched for itself.
+ */
+export function splitAmount(query: string): Split {
+  if (query !== latest.query) latest = { query, split: split(query) };
+  return latest.split;
 }
 
 export const productOf = (counts: readonly TypedCount[]) =>

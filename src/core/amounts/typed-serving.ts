@@ -25,6 +25,9 @@ export interface ServingReading {
 /** These hold what another count gives: 6個 2皿. */
 const HOLDERS: readonly Unit[] = ['plate', 'serving', 'meal', 'pack', 'bag', 'box', 'any'];
 
+/** How much better, as a logarithm, a reading must fit to outweigh the order of the words. */
+const LEANING = 0.5;
+
 const isExact = ({ unit }: TypedCount) => unit === 'gram' || unit === 'ml';
 const distance = (a: number, b: number) => Math.abs(Math.log((a + 1) / (b + 1)));
 
@@ -76,9 +79,11 @@ function ofWeightAndCount(wish: Wish, counts: readonly TypedCount[], exact: Type
   if (whole.doubt) return byCount ? { serving: byCount, doubt: whole.doubt } : whole;
 
   const kcal = kcalOf(whole.serving);
-  const isOfEach = byCount
-    ? distance(kcal * quantity, kcalOf(byCount)) <= distance(kcal, kcalOf(byCount))
-    : counts.at(-1) !== exact || count.unit === 'any';
+  const leansToEach = counts.at(-1) !== exact || count.unit === 'any';
+  const doubtOfEach = byCount
+    ? distance(kcal * quantity, kcalOf(byCount)) - distance(kcal, kcalOf(byCount))
+    : 0;
+  const isOfEach = doubtOfEach < (leansToEach ? LEANING : -LEANING);
   return isOfEach ? repeated(whole, quantity) : whole;
 }
 

@@ -17,7 +17,7 @@ interface Meaning {
 /** What one of a food may be called. */
 const SINGLES = ['ball', 'stick', 'fish', 'grain', 'block', 'nigiri', 'skewer', 'section'] as const;
 const ONE_OF_IT = [...SINGLES, 'clove', 'head', 'sheet', 'piece', 'slice', 'pack', 'can'] as const;
-const GLASSES = ['glass', 'tankard', 'cup', 'mug', 'teacup', 'shot'] as const;
+const GLASSES = ['glass', 'tankard', 'mug', 'teacup', 'shot'] as const;
 
 export const MEANINGS: Partial<Record<Unit, Meaning>> = {
   any: { same: ['item', ...ONE_OF_IT, 'bottle', 'bag', 'box'] },
@@ -40,7 +40,10 @@ export const MEANINGS: Partial<Record<Unit, Meaning>> = {
   bunch: { same: ['bag', 'cluster'], typicalG: 150 },
   cluster: { same: ['head'], typicalG: 150 },
   head: { same: ['ball', 'item', 'pack'], typicalG: 100 },
-  helping: { same: [...GLASSES, 'plate', 'serving', 'meal', 'can', 'teaspoon'], drinkMl: 200 },
+  helping: {
+    same: [...GLASSES, 'plate', 'serving', 'meal', 'can', 'teaspoon', 'cup'],
+    drinkMl: 200,
+  },
   plate: { same: ['serving', 'helping', 'meal'] },
   serving: { same: ['meal', 'plate'] },
   meal: { same: ['serving', 'plate'] },
@@ -92,4 +95,11 @@ export const WHOLES: readonly Unit[] = [
 ];
 
 /** A helping of these is one whole order, whatever it is served in. */
-export const SERVED_IN: readonly Unit[] = ['helping', 'plate', 'serving', 'meal', ...GLASSES];
+export const SERVED_IN: readonly Unit[] = [
+  'helping',
+  'plate',
+  'serving',
+  'meal',
+  'cup',
+  ...GLASSES,
+];

@@ -115,6 +115,10 @@ export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
   const asUsual = isOneOfUsual && !wish.size ? counted(wish, { quantity, unit: usualUnit }) : null;
   if (asUsual && unit === 'any') return asUsual;
 
+  // A 個 of crisps may be a bag or a crisp.
+  const isEither = unit === 'item' && (usualUnit === 'bag' || usualUnit === 'box');
+  if (isEither) return counted(wish, count) ?? counted(wish, { quantity, unit: 'grain' });
+
   return counted(wish, count) ?? asUsual ?? byMeaning(wish, count) ?? asOrders(wish, count);
 }
 

@@ -2,12 +2,13 @@
 // guesses, which a person can judge in a list, but which must not be logged unseen.
 import type { Phrase } from '../search/meanings/query';
 import { asksForBrand, fitOfFood } from '../search/ranking/fit-food';
+import { isCompound } from '../search/words/fold';
 import { canStandAlone } from '../search/words/pieces';
 import { headOf, namesIn, spacedWords, type SearchText } from '../search/words/search-text';
 
 /** Words that make it another food, and so cannot go unanswered. */
 const CHANGES_FOOD =
-  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|抜き|入り|付き|つき|のせ|乗せ|がけ|増し|マシ|だけ|以外|\d(?![\d/]* ?[^ -~])|\b(?:diet|free|zero|low|no|without)\b/gi;
+  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|抜き|入り|付き|つき|のせ|乗せ|がけ|増し|マシ|だけ|以外|\d(?![\d/]* ?[^ -~])/gi;
 
 export const changesFood = (words: string, name: string) =>
   (words.match(CHANGES_FOOD) ?? []).some(
@@ -63,7 +64,10 @@ export function answersAll(food: SearchText, meanings: readonly Phrase[]): boole
   return phrase.isTelling && (isClose || (food.brand === '' && isKindOf(food, phrase)));
 }
 
+/** Only in Japanese. English words in a row may as well be a list that lacks its commas. */
 export const isMuchLike = (food: SearchText, meanings: readonly Phrase[]) =>
-  meanings.some(
-    (phrase) => endsWithName(food, phrase) || (food.brand === '' && isLikeDish(food, phrase)),
-  );
+  meanings
+    .filter(({ letters }) => isCompound(letters.slice(-1)))
+    .some(
+      (phrase) => endsWithName(food, phrase) || (food.brand === '' && isLikeDish(food, phrase)),
+    );

@@ -16,7 +16,7 @@ const MEAL_NOUN = '(?:ご(?:はん|飯)|御飯|めし|飯)';
 const japaneseMeals = wordTable<Meal>({
   breakfast: `朝食|朝${MEAL_NOUN}?|今朝|けさ|あさごはん`,
   lunch: `昼食|お?昼${MEAL_NOUN}?|おひる|ひるごはん|ランチ`,
-  snack: '(?:3時の)?おやつ|間食',
+  snack: '(?:3時の)?おやつ|間食|夜食',
   dinner: `夕食|お?[夕晩夜]${MEAL_NOUN}|今[夜晩]|昨[夜晩]|ゆうべ|[晩夜]|ばんごはん|ディナー`,
 });
 
@@ -36,13 +36,14 @@ const DAYS: readonly [words: RegExp, daysAgo: number][] = [
 const phrases = lazy(() => {
   const [ja, en] = [japaneseMeals.pattern, englishMeals.pattern];
   const day = '(?:おととい|おとつい|一昨日|きのう|昨日|きょう|今日|本日)';
-  const particle = '(?:には|では|[はにも]|で(?=[^ぁ-ゖ])|(?=[\\s、,:]))';
+  const particle = '(?:には|では|[はに]|も(?![ぁ-ゖ])|で(?=[^ぁ-ゖ])|(?=[\\s、,:]))';
   const noun = `${en}(?: (?:${en}|meal|break|time))?\\b`;
 
   // 朝マック, ランチパック, 昨日のカレー, "dinner roll" and "breakfast burrito" are foods.
   return new RegExp(
     [
       `(?<=^|[\\s、。,])(?:${day}[のは、 ]?)?${ja}${particle}`,
+      `^(?:${day}の?)?(?!朝食|夜食|おやつ|ランチ|ディナー|.{2,6}(?:飯|はん)$)${ja}(?![マ定鮮採白ご御飯食セ])(?=[^ぁ-ゖ]|お)`,
       `(?<=^|[\\s、。,])(?:${day}|今朝|けさ|昨[夜晩]|ゆうべ)(?!の)${particle}?`,
       `(?<=[\\s、,を])(?:${day}の?)?${ja}(?:に|$)`,
       `\\b(?:for|at|as|during|after|with|in) (?:(?:an?|my|the|our) )?(?:(?:quick|light|late|mid)[ -])?${noun}(?= ?[,.:]|$| (?:i|we|today|tonight|yesterday|this|last)\\b)`,

@@ -11,7 +11,7 @@ test('a meal’s foods are changed, swapped and removed, logged on the day named
   await app.searchFoods('yesterday for dinner I had rice, a yogurt, natto and 2 eggs');
   await app.tap('Remove Natto');
   await app.tap(/^Next match for .*yogurt/i);
-  await app.tap('Rice, 1 bowl');
+  await app.tap('Rice');
   await app.type('Quantity', '2');
   await app.tap('Done');
   await app.tap('Log 3 items');

@@ -76,7 +76,7 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atEnd(BEFORE_SIZE, SIZE), sized],
   [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after')],
   [atEnd(`(?<=${JAPANESE})`, DIGITS), bare('joined')],
-  [atEnd(BREAK, `${DIGITS}${JAPANESE}{1,3}`), vague],
+  [atEnd(BREAK, `${DIGITS}(?!.*[とやに])${JAPANESE}{1,3}`), vague],
 
   [atStart(COUNT), counted],
   [atStart(`${COUNT}|${SIZE}`, `の(?!り)`), (text) => (sizeOf(text) ? sized(text) : counted(text))],
@@ -95,6 +95,8 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atStart(`${DIGITS}(?:g|ml|グラム|[個枚杯本])`, `(?![切入])(?=${JAPANESE})`), counted],
 
   [`${BREAK}(?=\\d|[大小]さじ)(${COUNT})(?: of)?(?= )`, counted],
+  // The amount of ご飯200gのカレー is of only a part of the food.
+  [`(?<=${JAPANESE})((?=\\d)${NUMBER_FIRST}|半分)(?=の.)`, vague],
   [between(`(?!regular|big)${SIZE_BEFORE_WORD}`), sized],
 ];
 

@@ -26,7 +26,8 @@ const COST = {
   weakWord: -0.7,
   /** Enchilada sauce is no enchilada with sauce. */
   namedByDetail: 4,
-  otherSpelling: 0.8,
+  /** An import's other spellings are made by rule, where the own list's were chosen. */
+  tableSpelling: 0.8,
   unaskedBrand: 7,
   /** The own list has Japan's portions, and the survey those of the US. */
   otherMarket: { plain: 1.1, table: 4, branded: 6 },
@@ -149,7 +150,7 @@ export function fitterOf({ head, details }: Description, home: Market) {
     const fitsOf = (list?: string) => wordsOf(list).map((name) => fitOfName(name, brand ?? []));
     const bySpelling = fitsOf(food.spellings).map((each) => ({
       ...each,
-      cost: each.cost + COST.otherSpelling,
+      cost: each.cost + (food.market ? COST.tableSpelling : 0),
     }));
 
     const fit = leastBy(

@@ -46,11 +46,18 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
   [/\bside of\b/g, 'serving of'],
   [/\bsome\b/g, 'the'],
   [/\banother\b/g, 'a'],
+  [
+    /(?<=[a-z]{3} [\d.]+ ?(?:g|ml)) (?=[a-z ]+ [\d.]+ ?(?:g|ml)(?:$|[,.]))(?!.* (?:of|an?|with|and) )/g,
+    '; ',
+  ],
   [/\b7 up\b/g, '7_up'],
   [/\b100[ -]calorie pack/g, 'lowcalorie pack'],
   [/\b(?:opted|opting|went|reached|settled) for\b/g, ';'],
   // What was left out cannot be taken off, so only the word stays, to be asked about.
-  [/\bwithout (?!(?:the )?(?:rice|soup|broth))(?:the |any )?[a-z]+(?: or [a-z]+)?/g, 'without'],
+  [
+    /\b(?:without|(?:with |(?<=, ))no) (?!(?:the )?(?:rice|soup|broth|added))(?:the |any )?[a-z]+(?: or [a-z]+)?/g,
+    'without',
+  ],
   [/\b(?:my|of) energy\b(?! drink| bar)|\benergy (?=level|boost)|\bfor [a-z]{3,}ing\b/g, ''],
   [/\bfrankfurter(?: or hot dog)?/g, 'hot dog'],
   [/(?<=(?:coffee|tea) with (?:sugar and )?)(?=milk|cream\b)/g, '2 tbsp '],
@@ -144,7 +151,8 @@ const reworded = (phrase: FoodPhrase): FoodPhrase => ({
 
 /** Whether a text has anything that could part two foods, or tell of a meal. */
 export const isSentence = (text: string) =>
-  patterns().link.test(text.toLowerCase()) || /^(?:i|we|had|ate|drank|just)\b/i.test(text);
+  patterns().link.test(text.toLowerCase()) ||
+  /^(?:i|we|had|ate|drank|just)\b|\d ?(?:g|ml) .*\d/i.test(text);
 
 export function phrasesOf(sentence: string): FoodPhrase[] {
   const text = REWRITES.reduce(

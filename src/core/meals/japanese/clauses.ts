@@ -21,7 +21,7 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
     [/[●○◎◯■□◆◇▲△★☆「」『』"“”]|※\S*/g, ' '],
     [
       new RegExp(
-        `[をも]? ?${oneOf(words.verbs)}${ending}|(?:でした|だった|です)(?=$|[、。\\s])`,
+        `[をも]? ?${oneOf(words.verbs)}${ending}|(?:でした|だった|です|だけ)(?=$|[、。\\s])`,
         'g',
       ),
       ';',
@@ -34,7 +34,13 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
       ';',
     ],
     [new RegExp(`${oneOf(words.joiners)}|(?<![ぁ-ゖ])あと(?![ぁ-ゖ])`, 'g'), ';'],
-    [new RegExp(`(?<=^|[;、 ])${oneOf(words.places)}で`, 'g'), ''],
+    [
+      new RegExp(
+        `(?<=^|[;、 ])(?:${oneOf(words.places)}で|${oneOf(words.company)}と|\\d+時半?(?:ごろ|頃)?に)`,
+        'g',
+      ),
+      '',
+    ],
     // すき家で牛丼 names the shop, as すき家の牛丼 does.
     [/(?<=[^ぁ-ゖ茹 ])で(?=[^ぁ-ゖ ]|お)/g, ' '],
     [/(?<=(?:コーヒー|紅茶)に(?:砂糖と)?)(?:ミルク|牛乳)(?=$|[;と、。])/g, '牛乳 大さじ2'],

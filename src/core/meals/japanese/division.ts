@@ -24,6 +24,8 @@ const COST = {
   firstSpace: 0.9,
   furtherSpace: 1.3,
   furtherAmount: 3,
+  /** In ビール 1缶 ワイン, the amount is the beer's. */
+  leadingAmount: 0.3,
 };
 
 /** No name has more places where it could be cut. */
@@ -44,6 +46,7 @@ export interface Span {
   /** Its words without their amount, folded, or '' if they cannot be one name. */
   name: string;
   hasAmount: boolean;
+  startsWithAmount?: boolean;
   /** Nothing but a space, or not even that, parts it from the words before. */
   isLoose: boolean;
   unknownCost: number;
@@ -96,7 +99,7 @@ function cutsIn(clause: string): Cut[] {
 function spansBetween(
   text: string,
   inner: readonly Cut[],
-  read: (text: string) => Pick<Span, 'name' | 'hasAmount' | 'unknownCost'>,
+  read: (text: string) => Pick<Span, 'name' | 'hasAmount' | 'startsWithAmount' | 'unknownCost'>,
 ) {
   const edge = (at: number) => ({ end: at, start: at, keptCost: 0 });
   const cuts = [edge(0), ...inner, edge(text.length)];
@@ -129,6 +132,7 @@ export const spansOf = (clause: string): Span[] =>
     return {
       name: spaces > 0 || isNoFood || name.includes('・') ? '' : nameOf(name),
       hasAmount: amount !== null,
+      startsWithAmount: !text.startsWith(name.charAt(0)),
       unknownCost: isNoFood ? Infinity : COST.unknown + (spaces > 0 ? spaceCost : 0),
     };
   });
@@ -168,7 +172,13 @@ export function divide(spans: readonly Span[], names: ReadonlyMap<string, Named>
       .map((span) => {
         const named = names.get(span.name);
         const { cost = Infinity, spans: before = [] } = ways[span.from] ?? {};
-        return { cost: cost + (named ? COST[named] : span.unknownCost), spans: [...before, span] };
+        return {
+          cost:
+            cost +
+            (named ? COST[named] : span.unknownCost) +
+            (span.startsWithAmount ? COST.leadingAmount : 0),
+          spans: [...before, span],
+        };
       });
     ways.push(leastBy(endingHere, ({ cost }) => cost) ?? { cost: Infinity, spans: [] });
   }

@@ -1,6 +1,7 @@
 import { readLabel } from '../../amounts/portion-label';
 import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
 import { lookUpCandidates } from '../../catalogue/store/candidates';
+import { kcalIn } from '../../entries/bare-kcal';
 import type { Market } from '../../foods/market';
 import { findById } from '../../offers/pantry-store';
 import { ownCandidate } from '../../search/own-foods';
@@ -36,7 +37,7 @@ function measureCost(
     home === 'us' && !isWeighed && ['mext', 'recipe'].includes(food?.origin?.publisher ?? '');
 
   return (
-    (doubt ? COST.unknownMeasure : 0) +
+    (doubt && doubt !== 'wild' ? COST.unknownMeasure : 0) +
     (lacksSize ? COST.unknownSize : 0) +
     (isForeign ? COST.foreignPortion : 0)
   );
@@ -104,7 +105,7 @@ function detailsAfter(following: readonly FoodPhrase[]): FoodPhrase[] {
       isMeasured(phrase) ||
       (phrase.link === 'and' && phrase.amount !== null));
 
-  const end = following.findIndex(isAnother);
+  const end = following.findIndex((phrase) => isAnother(phrase) || kcalIn(phrase.text) !== null);
   return following.slice(0, end < 0 ? undefined : end);
 }
 
@@ -147,12 +148,17 @@ export async function readDescribedItems(
   const isFilled = head.words.some(isFilledDish);
   const name = best?.match.helping.name.toLowerCase() ?? '';
 
+  const [first] = details;
+  const listsFillings =
+    first &&
+    first.link !== 'and' &&
+    (isFilled || (first.link === 'about' && isFilling(nounOf(first))));
+
   function isPartOfIt(detail: FoodPhrase) {
     const noun = nounOf(detail);
     // The bagel of "butter on a bagel" is eaten too.
     if (detail.link === 'about') return isFilled || !isBase(noun) || name.includes(noun);
 
-    const listsFillings = details[0]?.link === 'about' || (isFilled && details[0]?.link !== 'and');
     return (
       detail.words.every(isManner) ||
       (listsFillings && isFilling(noun)) ||
