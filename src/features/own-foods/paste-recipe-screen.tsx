@@ -77,7 +77,7 @@ export function PasteRecipeScreen({ route, navigation }: ScreenProps<'PasteRecip
       </Card>
       {items.length > 0 && (
         <Card flush>
-          <MealItems items={items} onChange={(_, at, item) => change(at, item)} />
+          <MealItems items={items} onChange={change} />
         </Card>
       )}
     </FormScreen>

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { kcalOf } from '../../core/foods/serving';
 import { answered, swapped, type MealItem } from '../../core/meals/meal';
 import { formatKcal, joinDetails } from '../../i18n/format';
@@ -11,7 +12,11 @@ import { ListRow, ROW_HEIGHT } from '../../ui/lists/list-row';
 import { Text } from '../../ui/text/text';
 import { makeStyles } from '../../ui/theme/theme-context';
 import { radius, space } from '../../ui/theme/tokens';
+import { FoodPicture } from '../foods/food-picture';
 import { Kcal } from '../foods/kcal';
+
+/** In points. On a narrower screen, the two buttons leave the name too little room. */
+const PICTURES_FROM_WIDTH = 375;
 
 interface MealItemRowProps {
   item: MealItem;
@@ -26,6 +31,7 @@ interface MealItemRowProps {
 export function MealItemRow({ item, note, onChange, onOpen }: MealItemRowProps) {
   const t = useMessages();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const [match, ...others] = item.matches;
   const name = match?.helping.name ?? item.text;
 
@@ -58,6 +64,7 @@ export function MealItemRow({ item, note, onChange, onOpen }: MealItemRowProps) 
     <Column>
       <ListRow
         title={name}
+        leading={width >= PICTURES_FROM_WIDTH && <FoodPicture food={helping} />}
         detail={joinDetails(note, helpingText(helping), food?.isRaw && t.mealCard.raw)}
         spoken={formatKcal(kcalOf(helping))}
         figure={<Kcal variant="body" value={kcalOf(helping)} />}

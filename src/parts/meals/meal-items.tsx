@@ -6,8 +6,8 @@ import { MealItemRow } from './meal-item-row';
 interface MealItemsProps {
   items: readonly MealItem[];
   noteOf?: (item: MealItem) => string;
-  /** Gets all the items, and then which one changed and what it became: `null` if it was removed. */
-  onChange: (items: MealItem[], at: number, changed: MealItem | null) => void;
+  /** Gets `null` for an item that was removed. */
+  onChange: (at: number, changed: MealItem | null) => void;
 }
 
 /** The foods that were read from a text. Each can be changed, swapped for its next match or removed. */
@@ -18,11 +18,7 @@ export function MealItems({ items, noteOf, onChange }: MealItemsProps) {
 
   function change(at: number, changed: MealItem | null) {
     setOpenAt(-1);
-    onChange(
-      items.flatMap((item, index) => (index === at ? (changed ?? []) : item)),
-      at,
-      changed,
-    );
+    onChange(at, changed);
   }
 
   return (

@@ -77,7 +77,7 @@ export function FoodBrowser({
           {(offers) => (
             <OfferList
               {...handlers}
-              offers={offers}
+              offers={meal?.replacesList ? { ...offers, sections: [] } : offers}
               lead={
                 offers.shelf === 'all' && offers.query === ''
                   ? opening

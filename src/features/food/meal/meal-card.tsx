@@ -10,6 +10,7 @@ import { periodName } from '../../../i18n/names';
 import { Kcal } from '../../../parts/foods/kcal';
 import { MealItems } from '../../../parts/meals/meal-items';
 import { WouldLeave } from '../../../parts/nutrition/what-is-left';
+import { WouldLeave } from '../../../parts/nutrition/what-is-left';
 import { useToday } from '../../../queries/device/clock';
 import { useSetup } from '../../../queries/setup';
 import { Button } from '../../../ui/controls/button';
@@ -68,7 +69,11 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
           <Caption>{places.join(' / ')}</Caption>
           <Kcal variant="figure" value={intakeKcalOf(entries)} />
         </Column>
-        {entries.length > 0 && <Button label={t.mealCard.log(entries.length)} onPress={log} />}
+        {entries.length > 0 && (
+          <Column style={styles.button}>
+            <Button label={t.mealCard.log(entries.length)} onPress={log} />
+          </Column>
+        )}
       </Row>
       {waiting > 0 && (
         <Text variant="caption" color="overText" style={styles.waiting}>
@@ -78,8 +83,13 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
       <MealItems
         items={items}
         noteOf={places.length > 1 ? placeOf : undefined}
-        onChange={(_, at, item) => meal.change(at, item)}
+        onChange={meal.change}
       />
+      {entries[0] && places.length === 1 && (
+        <Column style={styles.left}>
+          <WouldLeave date={entries[0].date} helpings={entries} />
+        </Column>
+      )}
       {onTheDay.length > 0 && (
         <Column style={styles.left}>
           <WouldLeave date={mealtime.date} helpings={onTheDay} />
@@ -92,7 +102,9 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
 const styles = StyleSheet.create({
   card: { marginBottom: space.md },
   head: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.sm },
-  total: { flexShrink: 1 },
+  total: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1 },
+  left: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   left: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   waiting: { paddingHorizontal: space.lg },
 });

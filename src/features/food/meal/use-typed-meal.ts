@@ -1,4 +1,5 @@
 import { use, useState } from 'react';
+import { splitAmount } from '../../../core/amounts/typed-amount';
 import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { typedFigures } from '../../../core/labels/read-label';
 import { isAsking, itemKey, mayBeMeal, type MealItem } from '../../../core/meals/meal';
@@ -34,9 +35,16 @@ export function useTypedMeal(query: string, periodId?: number | null) {
   });
   if (rows.length === 0 && !reading.refusal) return null;
 
+  const count = reading.items.length;
+
   return {
     items: rows.map(({ item }): MealItem => item),
     refusal: reading.refusal,
+    // Two names may yet be one product's. With more, a row would show one food in another's amount.
+    replacesList:
+      reading.refusal !== null ||
+      count > 2 ||
+      (count === 2 && reading.items.some(({ text }) => splitAmount(text).amount)),
     change: (at: number, item: MealItem | null) =>
       setEdits({ ...edits, [rows[at]?.key ?? '']: item }),
 
