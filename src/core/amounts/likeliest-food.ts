@@ -1,5 +1,7 @@
 import type { Food } from '../foods/food';
+import { QUANTITY } from '../foods/serving';
 import { stateIn, stateOf, type FoodState } from './food-state';
+import { isInName } from './named-numbers';
 import type { TypedAmount } from './typed-amount';
 import { readServing } from './typed-serving';
 
@@ -24,15 +26,19 @@ export function suitedFirst(
   const state = stateIn(amount.wording) ?? usualState;
   const isInState = (food: Food) => state === null || stateOf(food) === state;
   const isMeasurable = (food: Food) => readServing(food, amount).doubt !== 'unit';
-  const forms = foods
-    .slice(0, NEAR_PLACES)
-    .filter(
-      (food) =>
-        food === first ||
-        (food.brand === null && (headOf(food) === headOf(first) || headOf(food) === words)),
-    )
+  const near = foods.slice(0, NEAR_PLACES);
+  const forms = near
+    .filter((food) => [headOf(first), words].includes(headOf(food)))
+    .filter((food) => first.brand !== null || food.brand === null)
     .filter(isMeasurable);
 
-  const suited = forms.find(isInState) ?? forms[0] ?? first;
+  // ヤクルト400 is not ヤクルト.
+  const number = amount.counts.find(({ place }) => place === 'joined');
+  const numbered =
+    number && number.quantity > QUANTITY.portion.max
+      ? near.filter((food) => first.brand !== null && isInName(food, number.text))
+      : [];
+
+  const suited = numbered[0] ?? forms.find(isInState) ?? forms[0] ?? first;
   return [suited, ...foods.filter((food) => food !== suited)];
 }

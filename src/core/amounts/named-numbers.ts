@@ -12,6 +12,8 @@ const MAX_PIECES = 60;
 /** How far from the usual portion's weight a bare number may be, and still be taken for grams. */
 const MAX_WEIGHT_RATIO = 3;
 
+const DRINK_ML = { min: 100, max: 1000 };
+
 /** Sets words and numbers apart, so that 2 is not found in 12 or 2%. */
 const spaced = (text: string) =>
   ` ${(foldWidthAndCase(text).match(/[\d.%]+|[a-z]+|\p{L}/gu) ?? []).join(' ')} `;
@@ -31,6 +33,10 @@ function largeNumber(food: Food, count: TypedCount, isJapanese: boolean): TypedC
 
   const isProduct = food.brand !== null || food.standsInFor !== undefined;
   if (isProduct && place === 'joined') return null;
+
+  const isPoured =
+    isDrink(food) && place === 'after' && quantity >= DRINK_ML.min && quantity <= DRINK_ML.max;
+  if (isPoured) return { ...count, unit: 'ml' };
 
   const ratio = quantity / (food.portions[0].grams ?? Infinity);
   const isWeight = ratio <= MAX_WEIGHT_RATIO && ratio >= 1 / MAX_WEIGHT_RATIO;

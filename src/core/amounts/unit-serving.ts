@@ -12,11 +12,20 @@ import type { Unit } from './words/counts';
 const MAX_WHOLE_ORDERS = 2;
 const MAX_PIECE_KCAL = 350;
 
+/** A label's serving that is this small is likely one sweet. */
+const ONE_PIECE_KCAL = 90;
+
 /** Up to this, a volume is weighed as water, since no density could make much of a difference. */
 const MAX_SPOONFULS_ML = 90;
 
-/** A product that is labelled only "1 serving" is sold in one of these. */
-const SOLD_AS: readonly Unit[] = ['item', 'stick', 'bag', 'pack', 'box', 'can', 'bottle'];
+const PACKS: readonly Unit[] = ['bag', 'pack', 'box', 'can', 'bottle'];
+
+/** A product that is labelled only "1 serving" is sold as one of these. */
+const SOLD_AS: readonly Unit[] = ['item', 'stick', ...PACKS];
+
+/** An order of these is several pieces, so that even two may be pieces. */
+const IN_PIECES =
+  /(?:からあげ|から揚げ|唐揚げ?|ナゲット|餃子|ぎょうざ|焼売|シュウマイ|たこ焼き?)(?:クン|$|[ （(])/;
 
 const unitsOfUsual = ({ food }: Wish) => measureOf(food.portions[0]).counts.map(({ unit }) => unit);
 
@@ -86,12 +95,17 @@ function asOrders(wish: Wish, { quantity, unit }: TypedCount): Serving | null {
   const isUnmeasured = units.every((each) => ['serving', 'meal', 'gram', 'ml'].includes(each));
   const isSold =
     isUnmeasured && (food.brand !== null || food.source === 'custom' || !units.includes('serving'));
-  const isFew = quantity <= MAX_WHOLE_ORDERS;
+  const mayCountPieces = unit === 'item' && IN_PIECES.test(food.name);
+  const isFew = quantity <= (mayCountPieces ? 1 : MAX_WHOLE_ORDERS);
+
+  // A packet's label may give a serving that is far less than the packet.
+  const isPartOfPack =
+    PACKS.includes(unit) && ['openFoodFacts', 'usdaBranded'].includes(food.origin?.publisher ?? '');
 
   const isOrder =
     ['serving', 'meal', 'plate'].includes(unit) ||
     (isUnmeasured && SERVED_IN.includes(unit) && (isSold || unit === 'helping')) ||
-    (isFew && (unit === 'any' || (isSold && SOLD_AS.includes(unit))));
+    (isFew && (unit === 'any' || (isSold && SOLD_AS.includes(unit) && !isPartOfPack)));
   return isOrder ? times(portion, quantity) : null;
 }
 
@@ -128,10 +142,13 @@ export function guessedServing(wish: Wish, { quantity, unit, text }: TypedCount)
   const portion = sizedPortion(wish) ?? food.portions[0];
   if (unit === 'kcal') return times(portion, portion.kcal > 0 ? quantity / portion.kcal : 1);
   if (unit === 'gram' || unit === 'ml') return times(portion, 1);
+  if (unit === 'vague') return times(portion, quantity);
 
   const meaning = MEANINGS[unit];
   const eachG = meaning?.typicalG ?? meaning?.drinkMl ?? mlOf(unit, text);
-  const arePieces = quantity > MAX_WHOLE_ORDERS && !SERVED_IN.includes(unit);
+  const isOnePiece = portion.kcal <= ONE_PIECE_KCAL && !isBareWeight(portion);
+  const arePieces =
+    quantity > 1 && !SERVED_IN.includes(unit) && !PACKS.includes(unit) && !isOnePiece;
   const inPortions = times(portion, arePieces ? 1 : quantity);
 
   return (eachG && food.brand === null ? weighed(food, eachG * quantity) : null) ?? inPortions;

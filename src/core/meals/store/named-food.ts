@@ -58,7 +58,11 @@ function answerOf(
   meanings: readonly Phrase[],
 ): Finding['answers'] {
   if (food.standsInFor === undefined && !answersAll(text, meanings)) {
-    return isMuchLike(text, meanings) && !changesFood(words, food.name) ? 'nearly' : 'hardly';
+    // ビタミンレモン is a drink that tastes of it.
+    const isFlavour = !isEstimate(food) && /[ァ-ヶーa-z]{6}/i.test(words);
+    return isMuchLike(text, meanings) && !changesFood(words, food.name) && !isFlavour
+      ? 'nearly'
+      : 'hardly';
   }
   if (fitOfFood(meanings, text)?.spells !== 'part') return 'name';
 

@@ -35,11 +35,17 @@ const plainWidth = (text: string) =>
     .replaceAll('⁄', '/')
     .replace(/\r\n?/g, '\n');
 
+/** A food has few places at which its words might divide. Past this, a text is refused unread. */
+const MAX_CUTS = 4 * MEAL_LIMITS.foods;
+
 type Read = Promise<MealItem[] | Refusal>;
 
 async function readJapanese(reader: Reader, text: string, skipsOneFood: boolean): Read {
   const clauses = clausesOf(text);
-  const texts = clauses.length > MEAL_LIMITS.foods ? clauses : await divideClauses(reader, clauses);
+  const cutCount = clauses.join('').match(/[とやに ]/g)?.length ?? 0;
+  if (clauses.length > MEAL_LIMITS.foods || cutCount > MAX_CUTS) return 'tooMany';
+
+  const texts = await divideClauses(reader, clauses);
   if (texts.length > MEAL_LIMITS.foods) return 'tooMany';
 
   const isOneFood =
@@ -47,15 +53,12 @@ async function readJapanese(reader: Reader, text: string, skipsOneFood: boolean)
   return isOneFood && skipsOneFood ? [] : readNamedItems(reader, texts);
 }
 
-/** A food may take a few phrases to describe. */
-const MAX_PHRASES = 3 * MEAL_LIMITS.foods;
-
 async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean): Read {
   if (await isOneEnglishName(reader, text))
     return skipsOneFood ? [] : readNamedItems(reader, [text.trim()]);
 
   const phrases = phrasesOf(text);
-  return phrases.length > MAX_PHRASES ? 'tooMany' : readDescribedItems(reader, phrases);
+  return phrases.length > MAX_CUTS ? 'tooMany' : readDescribedItems(reader, phrases);
 }
 
 async function readItems(reader: Reader, text: string, skipsOneFood = false): Read {
