@@ -103,3 +103,5 @@ export const SERVED_IN: readonly Unit[] = [
   'cup',
   ...GLASSES,
 ];
+
+export const PACKS: readonly Unit[] = ['bag', 'pack', 'box', 'can', 'bottle'];

@@ -4,7 +4,7 @@ import { gramsOf, kcalOf, type Serving } from '../foods/serving';
 import { counted, scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { countsIn, measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
-import { LIGHT_UP_TO, MEANINGS, SERVED_IN, WHOLES } from './unit-meanings';
+import { LIGHT_UP_TO, MEANINGS, PACKS, SERVED_IN, WHOLES } from './unit-meanings';
 import { isDrink, mlOf, poured, weighed } from './volumes';
 import type { Unit } from './words/counts';
 
@@ -12,13 +12,8 @@ import type { Unit } from './words/counts';
 const MAX_WHOLE_ORDERS = 2;
 const MAX_PIECE_KCAL = 350;
 
-/** A label's serving that is this small is likely one sweet. */
-const ONE_PIECE_KCAL = 90;
-
 /** Up to this, a volume is weighed as water, since no density could make much of a difference. */
 const MAX_SPOONFULS_ML = 90;
-
-const PACKS: readonly Unit[] = ['bag', 'pack', 'box', 'can', 'bottle'];
 
 /** A product that is labelled only "1 serving" is sold as one of these. */
 const SOLD_AS: readonly Unit[] = ['item', 'stick', ...PACKS];
@@ -134,22 +129,4 @@ export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
   if (isEither) return counted(wish, count) ?? counted(wish, { quantity, unit: 'grain' });
 
   return counted(wish, count) ?? asUsual ?? byMeaning(wish, count) ?? asOrders(wish, count);
-}
-
-/** The likeliest amount where the food's portions cannot tell. */
-export function guessedServing(wish: Wish, { quantity, unit, text }: TypedCount): Serving {
-  const { food } = wish;
-  const portion = sizedPortion(wish) ?? food.portions[0];
-  if (unit === 'kcal') return times(portion, portion.kcal > 0 ? quantity / portion.kcal : 1);
-  if (unit === 'gram' || unit === 'ml') return times(portion, 1);
-  if (unit === 'vague') return times(portion, quantity);
-
-  const meaning = MEANINGS[unit];
-  const eachG = meaning?.typicalG ?? meaning?.drinkMl ?? mlOf(unit, text);
-  const isOnePiece = portion.kcal <= ONE_PIECE_KCAL && !isBareWeight(portion);
-  const arePieces =
-    quantity > 1 && !SERVED_IN.includes(unit) && !PACKS.includes(unit) && !isOnePiece;
-  const inPortions = times(portion, arePieces ? 1 : quantity);
-
-  return (eachG && food.brand === null ? weighed(food, eachG * quantity) : null) ?? inPortions;
 }

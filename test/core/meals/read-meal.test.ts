@@ -181,6 +181,17 @@ describe('the user’s own', () => {
     expect(await foodsOf('ごはんとヨーグルト')).toBe('ごはん 150, ヨーグルト（加糖） 150');
   });
 
+  test('food wins in English too, and a usual dish of another name does not', async () => {
+    await saveCustomFood(diary, {
+      name: 'Home miso soup',
+      reading: '',
+      portion: portionOf(60, { grams: 250 }),
+    });
+    await log('fried rice');
+
+    expect(await foodsOf('rice and miso soup')).toBe('Rice 150, Home miso soup 250');
+  });
+
   test('saved meal and bare kcal are read among the foods', async () => {
     await saveFoodSet(diary, {
       name: 'いつもの朝食',

@@ -1,15 +1,13 @@
 import { readLabel } from '../../amounts/portion-label';
 import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
 import { lookUpCandidates } from '../../catalogue/store/candidates';
-import { kcalIn } from '../../entries/bare-kcal';
 import type { Market } from '../../foods/market';
 import { findById } from '../../offers/pantry-store';
-import { ownCandidate } from '../../search/own-foods';
 import { foldWords } from '../../search/words/fold';
-import { isKindOf } from '../certainty';
-import { fitterOf, lookupsFor, nounOf, type Description } from '../english/description';
+import { fitterOf } from '../english/description';
+import { amountOf, detailsAfter, nounOf, partsOfFood, type Description } from '../english/details';
+import { lookupsFor } from '../english/lookups';
 import { isMeasured, isSentence, type FoodPhrase } from '../english/phrases';
-import { isBase, isFilledDish, isFilling, isManner } from '../english/word-kinds';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { Match, MealItem } from '../meal';
 import { findNamed, isAnswered } from './named-food';
@@ -22,7 +20,6 @@ const COST = {
   unknownMeasure: 4,
   foreignPortion: 0.7,
   unknownSize: 1.5,
-  familiar: -8,
 };
 
 function measureCost(
@@ -51,32 +48,23 @@ export async function isOneEnglishName(reader: Reader, text: string): Promise<bo
   return !/[,;\n]/.test(text) && (await readNames(reader, [name])).get(name) === 'plain';
 }
 
+const isFamiliarWord = ({ pantry: { own, habits } }: Reader, word: string) =>
+  [...habits, ...[...own.custom, ...own.dishes].map(({ food }) => food)].some(({ name }) =>
+    name.toLowerCase().includes(word),
+  );
+
 async function rankDescribed(reader: Reader, description: Description, amount: TypedAmount | null) {
-  const { pantry, eaten } = reader;
+  const { pantry } = reader;
   const { catalogue } = pantry;
   const fitOf = fitterOf(description, pantry.home);
-  const noun = nounOf(description.head);
-
-  const own = [...pantry.own.custom, ...pantry.own.dishes]
-    .map((each) => ({ ...ownCandidate(each), item: each.food.id }))
-    .filter(({ names }) => names.includes(noun));
   const listed = catalogue ? await lookUpCandidates(catalogue, lookupsFor(description)) : [];
 
-  const fits = [...own, ...listed]
+  const fits = listed
     .flatMap((candidate) => {
       const fit = fitOf(candidate);
-      if (!fit || fit.missing.length >= description.head.words.length) return [];
-
-      const isFamiliar =
-        (eaten.has(candidate.item) || own.includes(candidate)) &&
-        isKindOf(candidate, { letters: noun });
-      return [
-        {
-          ...fit,
-          id: candidate.item,
-          cost: fit.cost + (isFamiliar && fit.missing.length === 0 ? COST.familiar : 0),
-        },
-      ];
+      return fit && fit.missing.length < description.head.words.length
+        ? { ...fit, id: candidate.item }
+        : [];
     })
     .sort((a, b) => a.cost - b.cost)
     .slice(0, MAX_MATCHES);
@@ -96,28 +84,6 @@ async function rankDescribed(reader: Reader, description: Description, amount: T
     .sort((a, b) => a.cost - b.cost);
 }
 
-/** The phrases after a food's own that may say more about it. */
-function detailsAfter(following: readonly FoodPhrase[]): FoodPhrase[] {
-  const isAnother = (phrase: FoodPhrase) =>
-    phrase.words.length > 0 &&
-    !phrase.words.every(isManner) &&
-    (phrase.link === 'new' ||
-      isMeasured(phrase) ||
-      (phrase.link === 'and' && phrase.amount !== null));
-
-  const end = following.findIndex((phrase) => isAnother(phrase) || kcalIn(phrase.text) !== null);
-  return following.slice(0, end < 0 ? undefined : end);
-}
-
-/** "A taco, weighing 148 g" has its amount in a phrase of its own. */
-function amountOf({ head, details }: Description): TypedAmount | null {
-  const later = details.find(({ words, amount }) => words.length === 0 && amount)?.amount;
-  if (!later || !head.amount) return head.amount ?? later ?? null;
-
-  const isExact = later.counts.some(({ unit }) => unit === 'gram' || unit === 'ml');
-  return isExact || !isMeasured(head) ? { ...head.amount, counts: later.counts } : head.amount;
-}
-
 /** An item for each food that these phrases name. */
 export async function readDescribedItems(
   reader: Reader,
@@ -129,44 +95,32 @@ export async function readDescribedItems(
   const outright = outrightItems(reader, head.text) ?? (head.words.length === 0 ? [] : null);
   if (outright) return [...outright, ...(await readDescribedItems(reader, following))];
 
-  const details = detailsAfter(following);
-  const ranked = await rankDescribed(reader, { head, details }, amountOf({ head, details }));
+  const description = { head, details: detailsAfter(following) };
+  const amount = amountOf(description);
+  const ranked = await rankDescribed(reader, description, amount);
   const [best] = ranked;
   let matches = ranked.map(({ match, missing, saysMore }) =>
     missing.length > 0 || saysMore ? doubted(match) : match,
   );
 
-  // Search knows romaji, products and slips.
-  if (!best || best.missing.length > 0 || best.saysMore) {
+  // Search knows romaji, products and slips, and the user's own foods.
+  const isInDoubt = !best || best.missing.length > 0 || best.saysMore;
+  const mayBeHabit = best?.answered.length === 0 && isFamiliarWord(reader, nounOf(head));
+  if (isInDoubt || mayBeHabit) {
     const named = await findNamed(reader, head.text);
-    // Words with no amount that merely follow a food may be a remark, which no guess would help.
-    const mayBeRemark = head.link === 'with' && !isMeasured(head);
-    if (isAnswered(named) || !best) matches = named.matches;
-    if (!isAnswered(named) && mayBeRemark) matches = [];
+    if (named.isHabit === true || !best || (isInDoubt && isAnswered(named))) {
+      matches = amount === head.amount ? named.matches : named.matches.map(doubted);
+    } else if (isInDoubt && head.link === 'with' && !isMeasured(head)) {
+      // Words with no amount that merely follow a food may be a remark, which no guess would help.
+      matches = [];
+    }
   }
 
-  const isFilled = head.words.some(isFilledDish);
-  const name = best?.match.helping.name.toLowerCase() ?? '';
-
-  const [first] = details;
-  const listsFillings =
-    first &&
-    first.link !== 'and' &&
-    (isFilled || (first.link === 'about' && isFilling(nounOf(first))));
-
-  function isPartOfIt(detail: FoodPhrase) {
-    const noun = nounOf(detail);
-    // The bagel of "butter on a bagel" is eaten too.
-    if (detail.link === 'about') return isFilled || !isBase(noun) || name.includes(noun);
-
-    return (
-      detail.words.every(isManner) ||
-      (listsFillings && isFilling(noun)) ||
-      best?.answered.includes(detail)
-    );
-  }
-
-  const parts = details.filter(isPartOfIt);
+  const parts = partsOfFood(
+    description,
+    best?.match.helping.name.toLowerCase() ?? '',
+    best?.answered ?? [],
+  );
   const text = [head, ...parts].map((phrase) => phrase.text).join(', ');
   const rest = following.filter((phrase) => !parts.includes(phrase));
   return [{ text, matches }, ...(await readDescribedItems(reader, rest))];

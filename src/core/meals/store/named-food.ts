@@ -2,7 +2,7 @@
 import { suitedFirst } from '../../amounts/likeliest-food';
 import { splitAmount } from '../../amounts/typed-amount';
 import { candidatesById } from '../../catalogue/store/candidates';
-import type { Food } from '../../foods/food';
+import { isEstimate, type Food } from '../../foods/food';
 import { splitStandInId } from '../../foods/stand-in';
 import { leastBy } from '../../numbers/least-by';
 import { findByQuery } from '../../offers/pantry-store';
@@ -21,6 +21,8 @@ export interface Finding {
   answers: 'name' | 'kind' | 'all' | 'nearly' | 'hardly';
   /** Its brand, if the words named that. */
   namedBrand: string | null;
+  /** The user's habits picked it. */
+  isHabit?: boolean;
 }
 
 export const isAnswered = ({ answers }: Finding) => answers !== 'nearly' && answers !== 'hardly';
@@ -126,5 +128,6 @@ export async function findNamed(
     matches: [answers === 'hardly' ? doubted(proposed) : proposed, ...others],
     answers,
     namedBrand,
+    isHabit: habitFor(reader, first, words, meanings) > 0,
   };
 }

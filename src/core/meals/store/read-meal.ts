@@ -8,7 +8,8 @@ import { MEAL_LIMITS, type MealItem, type MealReading, type Refusal } from '../m
 import { ingredientLines } from '../recipe-text';
 import { sittingsOf } from '../when';
 import { isOneEnglishName, readDescribedItems } from './english-meal';
-import { divideClauses, readNamedItems } from './japanese-meal';
+import { divideClauses } from './japanese-meal';
+import { readNamedItems } from './named-items';
 import type { Reader } from './reader';
 
 export interface MealRequest extends Pick<Reader, 'servingLabel'> {

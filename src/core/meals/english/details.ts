@@ -1,0 +1,70 @@
+// Which of the phrases that follow a food belong to it.
+import type { TypedAmount } from '../../amounts/typed-amount';
+import { kcalIn } from '../../entries/bare-kcal';
+import { isMeasured, type FoodPhrase } from './phrases';
+import { isBase, isFilledDish, isFilling, isManner } from './word-kinds';
+
+/** A phrase that names a food, and those after it that may describe it. */
+export interface Description {
+  head: FoodPhrase;
+  details: readonly FoodPhrase[];
+}
+
+/** English names the food itself last. */
+export const nounOf = ({ words }: FoodPhrase) =>
+  words.filter((word) => !isManner(word)).at(-1) ?? words.at(-1) ?? '';
+
+/** The phrases after a food's own that may say more about it. */
+export function detailsAfter(following: readonly FoodPhrase[]): FoodPhrase[] {
+  const isAnother = (phrase: FoodPhrase) =>
+    phrase.words.length > 0 &&
+    !phrase.words.every(isManner) &&
+    (phrase.link === 'new' ||
+      isMeasured(phrase) ||
+      (phrase.link === 'and' && phrase.amount !== null));
+
+  const end = following.findIndex((phrase) => isAnother(phrase) || kcalIn(phrase.text) !== null);
+  return following.slice(0, end < 0 ? undefined : end);
+}
+
+/** "A taco, weighing 148 g" has its amount in a phrase of its own. */
+export function amountOf({ head, details }: Description): TypedAmount | null {
+  const later = details.find(({ words, amount }) => words.length === 0 && amount)?.amount;
+  if (!later || !head.amount) return head.amount ?? later ?? null;
+
+  const isExact = later.counts.some(({ unit }) => unit === 'gram' || unit === 'ml');
+  return isExact || !isMeasured(head) ? { ...head.amount, counts: later.counts } : head.amount;
+}
+
+/**
+ * The details that are no foods of their own.
+ * @param name Of the food that was found, in lower case.
+ * @param answered The details that its name has.
+ */
+export function partsOfFood(
+  { head, details }: Description,
+  name: string,
+  answered: readonly FoodPhrase[],
+) {
+  const isFilled = head.words.some(isFilledDish);
+
+  const [first] = details;
+  const listsFillings =
+    first &&
+    first.link !== 'and' &&
+    (isFilled || (first.link === 'about' && isFilling(nounOf(first))));
+
+  function isPartOfIt(detail: FoodPhrase) {
+    const noun = nounOf(detail);
+    // The bagel of "butter on a bagel" is eaten too.
+    if (detail.link === 'about') return isFilled || !isBase(noun) || name.includes(noun);
+
+    return (
+      detail.words.every(isManner) ||
+      (listsFillings && isFilling(noun)) ||
+      answered.includes(detail)
+    );
+  }
+
+  return details.filter(isPartOfIt);
+}
