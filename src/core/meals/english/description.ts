@@ -122,7 +122,7 @@ export function fitterOf({ head, details }: Description, home: Market) {
       (sum(untyped) || COST.wholeName) +
       (isNamedByDetail ? COST.namedByDetail : 0) +
       COST.detail * new Set(described.filter(has)).size +
-      COST.weakWord * weakWords.filter(has).length;
+      sum(weakWords.filter(has).map((word) => (told.endsWith(word) ? COST.detail : COST.weakWord)));
     return {
       cost,
       answered,

@@ -97,7 +97,7 @@ function phraseOf(written: string, link: Link): FoodPhrase {
     .filter((word) => word === 'of' || (word !== '' && !isNarrative(word)));
   const text = told
     .join(' ')
-    .replace(/^(?:(?:of|the) )+|(?: (?:of|an?|the))+$/g, '')
+    .replace(/^(?:(?:of|the) )+|(?: (?:of|an?|the|on|in))+$/g, '')
     .replaceAll('_', ' ');
 
   const isWeakWord = (word: string) => foldWords(word).every(isWeak);
@@ -115,7 +115,8 @@ function phraseOf(written: string, link: Link): FoodPhrase {
     text,
     amount: amount && { ...amount, wording: text },
     words: foldWords(name).filter(
-      (word) => !/^(?:zz|an?|the)$/.test(word) && !isWeak(word) && !isNarrative(word),
+      (word) =>
+        !/^(?:zz|an?|the|on|in|with|from)$/.test(word) && !isWeak(word) && !isNarrative(word),
     ),
     weakWords: foldWords(text).filter((word) => isWeak(word) || sizeOf(word) !== null),
   };
@@ -123,7 +124,9 @@ function phraseOf(written: string, link: Link): FoodPhrase {
 
 /** "A" alone may only be the start of a remark, as in "on a bun". */
 export const isMeasured = ({ amount }: FoodPhrase) =>
-  amount?.counts.some(({ unit, quantity }) => unit !== 'any' || quantity !== 1) ?? false;
+  amount?.counts.some(
+    ({ unit, quantity }) => unit !== 'vague' && (unit !== 'any' || quantity !== 1),
+  ) ?? false;
 
 const lastWord = ({ words: all }: FoodPhrase) => all.at(-1) ?? '';
 

@@ -10,7 +10,6 @@ import { periodName } from '../../../i18n/names';
 import { Kcal } from '../../../parts/foods/kcal';
 import { MealItems } from '../../../parts/meals/meal-items';
 import { WouldLeave } from '../../../parts/nutrition/what-is-left';
-import { WouldLeave } from '../../../parts/nutrition/what-is-left';
 import { useToday } from '../../../queries/device/clock';
 import { useSetup } from '../../../queries/setup';
 import { Button } from '../../../ui/controls/button';
@@ -85,11 +84,7 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
         noteOf={places.length > 1 ? placeOf : undefined}
         onChange={meal.change}
       />
-      {entries[0] && places.length === 1 && (
-        <Column style={styles.left}>
-          <WouldLeave date={entries[0].date} helpings={entries} />
-        </Column>
-      )}
+
       {onTheDay.length > 0 && (
         <Column style={styles.left}>
           <WouldLeave date={mealtime.date} helpings={onTheDay} />
@@ -104,7 +99,6 @@ const styles = StyleSheet.create({
   head: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.sm },
   total: { flexGrow: 1, flexShrink: 1 },
   button: { flexGrow: 1 },
-  left: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   left: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   waiting: { paddingHorizontal: space.lg },
 });
