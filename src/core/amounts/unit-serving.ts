@@ -46,8 +46,9 @@ function shareOf(wish: Wish, share: number): Serving {
       const one = counted(wish, { quantity: 1, unit });
       return one && (gramsOf(one) ?? 0) > (portion.grams ?? Infinity);
     });
-  const ofWhole = whole && !isDrink(wish.food) && counted(wish, { quantity: share, unit: whole });
-  return ofWhole || times(portion, share);
+  const ofWhole =
+    whole && !isDrink(wish.food) ? counted(wish, { quantity: share, unit: whole }) : null;
+  return ofWhole ?? times(portion, share);
 }
 
 /** By a word for the same thing, or by what the vessel holds. */

@@ -1,7 +1,6 @@
 import { startTransition, useEffect, useRef, useState } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import type { Draft } from '../../core/db/draft';
-import type { Undo } from '../../core/db/rows';
 import { entryOf, type FoodEntry, type Helping } from '../../core/entries/food-entry';
 import type { Choice } from '../../core/offers/offer';
 import { BY_THE_CLOCK } from '../../core/periods/aim';
@@ -60,7 +59,11 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
     navigation.setParams({ openOffer: undefined, barcode: code });
   }
 
-  function leaveWith(name: string, entries: readonly Draft<FoodEntry>[], undo?: Undo) {
+  function leaveWith(
+    name: string,
+    entries: readonly Draft<FoodEntry>[],
+    undo?: () => Promise<void>,
+  ) {
     const names = entries.map((entry) => periodName(findPeriod(periods, entry.periodId), t));
     leaveFor(entries[0]?.date ?? date, t.food.logged(name, [...new Set(names)].join(' / ')), undo);
   }

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Undo } from '../../core/db/rows';
 import type { DateKey } from '../../core/time/dates';
 import { useToday } from '../../queries/device/clock';
 import { useToast } from '../../ui/overlays/toast';
@@ -26,7 +25,7 @@ export function useLeaveForDay({ staysOnCalendar = false } = {}) {
     return StackActions.popTo('Tabs', { screen: 'Log', params });
   }
 
-  return (date: DateKey, text?: string, undo?: Undo) => {
+  return (date: DateKey, text?: string, undo?: () => Promise<void>) => {
     // The user may have gone back while the write was under way.
     if (navigation.isFocused()) navigation.dispatch(wayTo(date));
     if (text !== undefined) toast.saved(text, undo);

@@ -50,7 +50,7 @@ export function partsOfFood(
 
   const [first] = details;
   const listsFillings =
-    first &&
+    first !== undefined &&
     first.link !== 'and' &&
     (isFilled || (first.link === 'about' && isFilling(nounOf(first))));
 
