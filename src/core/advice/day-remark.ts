@@ -31,16 +31,16 @@ function muchOf(balance: Balance, { foods }: DayLog): Finding {
     : { kind: 'much', nutrients: [balance] };
 }
 
-function energyOf(day: DaySummary, { profile }: Eater, isOver: boolean): Finding | null {
+function energyOf(day: DaySummary, { profile }: Eater, isWholeDay: boolean): Finding | null {
   const { status, intakeKcal, remainingKcal } = day;
   if (!isAdult(profile.birthDate, day.date)) return null;
 
   if (status === 'over' && remainingKcal <= -NOTABLE_KCAL)
     return { kind: 'hearty', count: intakeKcal };
   if (status === 'reached') return { kind: 'reached', count: intakeKcal };
-  if (status === 'short' && isOver) return { kind: 'shortOfGain', count: remainingKcal };
+  if (status === 'short' && isWholeDay) return { kind: 'shortOfGain', count: remainingKcal };
 
-  const isWellWithin = status === 'within' && isOver && isWellFed(day, profile.sex);
+  const isWellWithin = status === 'within' && isWholeDay && isWellFed(day, profile.sex);
   return isWellWithin ? { kind: 'onTarget', count: intakeKcal } : null;
 }
 
@@ -56,7 +56,7 @@ export function remarkOnDay(log: DayLog, eater: Eater, today: DateKey): Remark |
   if (foods.length === 0) return choose(date, [exercised], [{ kind: 'noMeals' }]);
   if (date > today) return choose(date, [{ kind: 'planned', count: day.intakeKcal }]);
 
-  const isOver = isCounted(log, today);
+  const isWholeDay = isCounted(log, today);
   const hasRoom = date === today && !log.isIncomplete && day.remainingKcal >= NOTABLE_KCAL;
   const isHalfway = day.netKcal >= day.targetKcal / 2;
   const isFed = isWellFed(day, eater.profile.sex);
@@ -66,13 +66,13 @@ export function remarkOnDay(log: DayLog, eater: Eater, today: DateKey): Remark |
   return choose(
     date,
     [
-      isOver && isLight(day, eater.profile.sex) && { kind: 'light', count: day.intakeKcal },
+      isWholeDay && isLight(day, eater.profile.sex) && { kind: 'light', count: day.intakeKcal },
       notes.veryMuch.length > 1 && { kind: 'saltAndDrink', nutrients: notes.veryMuch },
       ...notes.veryMuch.map((balance) => muchOf(balance, log)),
     ],
     [log.isIncomplete && { kind: 'incomplete' }],
     [
-      energyOf(day, eater, isOver),
+      energyOf(day, eater, isWholeDay),
       ...about('enough', notes.enough),
       // One hint at most, so that praise has its turn on a day with several gaps.
       choose(date, [
@@ -80,7 +80,7 @@ export function remarkOnDay(log: DayLog, eater: Eater, today: DateKey): Remark |
         ...about('little', notes.little),
         ...about('roomFor', hasRoom && isHalfway ? notes.open : []),
       ]),
-      ...about('underLimit', isOver && isFed ? notes.underLimit : []),
+      ...about('underLimit', isWholeDay && isFed ? notes.underLimit : []),
       exercised,
       isFed && variety >= VARIED_FOODS && { kind: 'varied', count: variety },
     ],

@@ -40,7 +40,9 @@ export function notesOn(
     enough: toReach.filter(({ verdict }) => verdict === 'within'),
     little: toReach.filter((each) => each.verdict === 'short' && lacksMuch(each)),
     open: toReach.filter((each) => each.verdict === 'open' && lacksMuch(each)),
-    underLimit: toLimit.filter(({ key, verdict }) => key === 'saltG' && verdict === 'within'),
+    underLimit: toLimit.filter(
+      ({ key, verdict, isPartial }) => key === 'saltG' && verdict === 'within' && !isPartial,
+    ),
     much: toLimit.filter(exceeds(NOTABLE.much)),
     /** Salt, alcohol, or both in that order. */
     veryMuch: toLimit

@@ -66,7 +66,9 @@ type Candidate = Finding | false | null | undefined;
 export function choose(date: DateKey, ...tiers: readonly (readonly Candidate[])[]): Remark | null {
   const turn = Math.abs(daysBetween(DIARY_RANGE.from, date));
   const findings =
-    tiers.map((tier) => tier.flatMap((each) => each || [])).find((tier) => tier.length > 0) ?? [];
+    tiers
+      .map((tier) => tier.flatMap((each) => (each ? [each] : [])))
+      .find((tier) => tier.length > 0) ?? [];
   const finding = findings[turn % findings.length];
 
   return finding ? { ...finding, wording: Math.floor(turn / findings.length) } : null;

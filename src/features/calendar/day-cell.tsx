@@ -29,7 +29,7 @@ const LOOKS: Record<DayStatus, Record<'fill' | 'bar' | 'ink', ColorRole>> = {
   within: { fill: 'withinSoft', bar: 'within', ink: 'text' },
   over: { fill: 'overSoft', bar: 'over', ink: 'overText' },
   reached: { fill: 'withinSoft', bar: 'within', ink: 'text' },
-  short: { fill: 'well', bar: 'accent', ink: 'text' },
+  short: { fill: 'well', bar: 'within', ink: 'text' },
 };
 
 /** So that no status is told by its colour alone. */

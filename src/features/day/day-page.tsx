@@ -39,8 +39,8 @@ function GroupTotals({ entries }: { entries: readonly FoodEntry[] }) {
   );
 }
 
-/** About as many as show under the day's figures before scrolling. */
-const PERIODS_IN_VIEW = 2;
+/** About as many as show under the day's figures and the character before scrolling. */
+const PERIODS_IN_VIEW = 1;
 
 interface DayPageProps {
   date: DateKey;

@@ -182,3 +182,31 @@ test('the target can be set by hand, from today and not under the floor', async 
   await app.tap('Previous day');
   await expect(app.figure('Target')).toContainText('1,420');
 });
+
+test('a weigh-in that is dated ahead counts only once its day has come', async ({ app }) => {
+  await app.page.clock.install();
+  await app.start();
+  await app.open('2027-01-08T08:30');
+  await app.logWeight('55');
+
+  await app.open('2027-01-07T23:50');
+  await expect(app.cell('2027-01-07')).toHaveAccessibleName(/Today/);
+  await expect(app.text('You reached your goal weight!')).toBeHidden();
+
+  await app.page.clock.fastForward('11:00');
+  await expect(app.text('You reached your goal weight!')).toBeVisible();
+});
+
+test('a child’s BMI is not judged by the adult bands', async ({ app }) => {
+  await app.start();
+  await app.openSetting('Profile and Goal');
+  await app.pickDate('Birth date', '2012-04-01');
+  await app.tap('Save');
+  await app.answer('Maintain');
+
+  await app.tab('Calendar');
+  await app.tap('Log weight');
+  await app.type('Weight', '42');
+  await expect(app.text('The adult ranges do not apply')).toBeVisible();
+  await expect(app.text('Underweight')).toBeHidden();
+});

@@ -9,7 +9,7 @@ import { editProfile } from '../../../src/core/goals/profile-edit';
 import { addDays } from '../../../src/core/time/dates';
 import { readDay } from '../../support/days';
 import { exerciseOf, GOAL, lossOf, PROFILE, TODAY } from '../../support/examples';
-import { sqliteFile } from '../../support/sqlite';
+import { diaryScript, sqliteFile } from '../../support/sqlite';
 
 const LATER = addDays(TODAY, 40);
 
@@ -96,6 +96,19 @@ describe('the goal is put to the user again', () => {
     await saveProfileAndGoal(diary, { ...PROFILE, heightCm: 180 }, GOAL);
 
     expect(await reviewOn(TODAY)).toEqual({ kind: 'unsuitable' });
+  });
+
+  test('when an earlier release kept the deficit of a weight that was corrected', async () => {
+    const file = sqliteFile();
+    file.exec(diaryScript(2));
+    file.exec('DELETE FROM bodyEntries');
+    file.exec(
+      'UPDATE goals SET startWeightKg = 69, dailyDeficitKcal = 1008, dailyTargetKcal = 1200',
+    );
+    diary = await openDiary(file.connect());
+
+    expect(await targetOn(TODAY)).toBe(1200);
+    expect(await reviewOn(TODAY)).toEqual({ kind: 'wrongStart', goal: GOAL });
   });
 
   test.each([

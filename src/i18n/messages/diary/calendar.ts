@@ -13,7 +13,7 @@ export const calendar = defineMessages({
     milestone: (days: string) => `Hooray, ${days} days in a row!`,
     leftToday: 'Left today',
     overToday: 'Over today by',
-    beyondToday: 'Past your target by',
+    beyondToday: 'Reached, plus',
     average: 'Daily average',
     withinTarget: 'Within target',
     onTarget: 'On target',

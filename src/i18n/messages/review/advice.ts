@@ -49,7 +49,7 @@ export const advice = defineMessages({
   },
   ja: {
     remarks: remarks.ja,
-    atLeast: (amount) => `少なくとも ${amount}`,
+    atLeast: (amount) => `わかるだけで ${amount}`,
     tips: tips({
       vegetablesG: ['小鉢をひとつ足す', 'ミニトマトを添える', 'サラダをつける'],
       proteinG: ['卵をひとつ足す', '豆腐を添える', '魚や鶏肉を選ぶ'],
@@ -66,7 +66,7 @@ export const advice = defineMessages({
       carbG: ['主食を少し小盛りにする'],
       netCarbG: ['主食を少し小盛りにする'],
     }),
-    review: '1週間のふりかえり',
+    review: '週のふりかえり',
     wentWell: 'よかったこと',
     toTry: 'ためしてみたいこと',
     weight: '体重の動き',
