@@ -31,7 +31,7 @@ export const DIET_DAYS = 120;
 const LARGE_HELPING = 1.75;
 const WEIGHT_TODAY_KG = 59;
 /** She uses more than the formula says, which an estimate from the diary should find out. */
-const FORMULA_ERROR_KCAL = 170;
+const FORMULA_ERROR_KCAL = 230;
 const KCAL_PER_KG = dailyDeficitKcal(1, 1);
 
 export interface Pantry {
