@@ -1,6 +1,6 @@
 import type { Statements } from '../src/core/db/database';
 import { MARKET_OF } from '../src/core/foods/market';
-import type { Pantry } from '../src/core/offers/pantry';
+import type { Pantry } from '../src/core/offers/pantry-store';
 import { ownFoodsOf } from '../src/core/own-foods/own-foods';
 import type { Language } from '../src/core/text/language';
 

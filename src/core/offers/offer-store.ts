@@ -10,10 +10,9 @@ import { typedFigures } from '../labels/read-label';
 import type { DayPeriod } from '../periods/mealtime';
 import { searchOwnFoods } from '../search/own-foods';
 import { addDays } from '../time/dates';
-import { browsingOf, type Browsing } from './browsing';
+import { browsingOf, type Browsing } from './browsing-store';
 import { sift, type Offer, type OfferRequest, type OfferSection } from './offer';
-import { personalized, type Pantry } from './pantry';
-import { findByBarcode, findById, findByQuery } from './pantry-store';
+import { findByBarcode, findById, findByQuery, personalized, type Pantry } from './pantry-store';
 import { menuSections, shopSections } from './shop-store';
 
 async function yesterdaysMeal({ diary }: Pantry, dayPeriod: DayPeriod): Promise<Offer[]> {

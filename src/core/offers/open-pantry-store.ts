@@ -10,7 +10,7 @@ import type { Food } from '../foods/food';
 import { splitStandInId } from '../foods/stand-in';
 import { groupBy } from '../numbers/group-by';
 import { readKeptFoods } from '../own-foods/store/kept-foods';
-import type { Pantry, PantrySources } from './pantry';
+import type { Pantry, PantrySources } from './pantry-store';
 
 /** The user's own foods are gone for good once they are deleted. */
 const isFromElsewhere = (id: string) => id !== BARE_KCAL_ID && !/^(custom|set|named):/.test(id);

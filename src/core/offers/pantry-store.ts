@@ -1,11 +1,41 @@
 import { foodByBarcode, foodsById, searchFoods } from '../catalogue/store/foods';
-import { namedFoods, timesEaten } from '../entries/habits';
+import type { Statements } from '../db/database';
+import { namedFoods, timesEaten, type Habits } from '../entries/habits';
 import { parseBarcode } from '../foods/barcode';
 import type { Food } from '../foods/food';
-import { splitStandInId } from '../foods/stand-in';
-import { searchOwnFoods } from '../search/own-foods';
+import type { Market } from '../foods/market';
+import { splitStandInId, withStandInId } from '../foods/stand-in';
+import { corrected } from '../own-foods/correction';
+import type { OwnFoods } from '../own-foods/own-foods';
+import { searchOwnFoods, type OwnFood } from '../search/own-foods';
+import type { Language } from '../text/language';
 import { offerAgain, type FoodOffer } from './offer';
-import { personalized, type Pantry } from './pantry';
+
+export interface PantrySources {
+  diary: Statements;
+  /** `null` while it is being copied, or if that failed. The rest works without it. */
+  catalogue: Statements | null;
+  language: Language;
+  home: Market;
+  own: OwnFoods;
+  habits: Habits;
+}
+
+/** Every food that the user can log, with what they tend to eat. Its ids are today's catalogue's. */
+export interface Pantry extends PantrySources {
+  /** The diary's copies of the foods that it refers to and the catalogue does not supply. */
+  copies: readonly OwnFood[];
+  /** By a food's id, the ids of foods that were merged into it and that the diary still has. */
+  formerIds: ReadonlyMap<string | undefined, string[]>;
+}
+
+/** A food from any source, as this user has it. */
+export function personalized({ own, formerIds }: Pantry, found: Food): Food {
+  const food = formerIds.has(found.id) ? { ...found, formerIds: formerIds.get(found.id) } : found;
+  const correction = own.corrections.find(({ foodId }) => foodId === food.id);
+
+  return withStandInId(correction ? corrected(food, correction) : food);
+}
 
 /** The foods in the order of their ids. One that no longer exists is left out. */
 export async function findById(pantry: Pantry, ids: readonly string[]): Promise<Food[]> {

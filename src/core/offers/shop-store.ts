@@ -6,10 +6,9 @@ import type { Food } from '../foods/food';
 import { groupBy } from '../numbers/group-by';
 import { searchOwnFoods } from '../search/own-foods';
 import { shortList } from '../search/short-list';
-import type { Browsing } from './browsing';
+import type { Browsing } from './browsing-store';
 import type { OfferSection } from './offer';
-import { personalized, type Pantry } from './pantry';
-import { familiarity } from './pantry-store';
+import { familiarity, personalized, type Pantry } from './pantry-store';
 
 const MAX_OWN_SHOPS = 6;
 const BEST_KNOWN_SHOPS = 10;

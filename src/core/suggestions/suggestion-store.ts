@@ -3,7 +3,7 @@ import { readMenu } from '../catalogue/store/chains';
 import { foodsById, stapleFoods } from '../catalogue/store/foods';
 import type { Statements } from '../db/database';
 import { readFoodEntries } from '../entries/food-entry-store';
-import { personalized, type Pantry } from '../offers/pantry';
+import { personalized, type Pantry } from '../offers/pantry-store';
 import type { Language } from '../text/language';
 import type { DateKey } from '../time/dates';
 import { EVERYDAY_IDS } from './everyday-foods';

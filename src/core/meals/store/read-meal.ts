@@ -1,5 +1,4 @@
-import type { Pantry } from '../../offers/pantry';
-import { familiarity } from '../../offers/pantry-store';
+import { familiarity, type Pantry } from '../../offers/pantry-store';
 import { foldWords } from '../../search/words/fold';
 import { foldWidth } from '../../text/characters';
 import { phrasesOf } from '../english/phrases';

@@ -1,4 +1,4 @@
-import type { Pantry } from '../../offers/pantry';
+import type { Pantry } from '../../offers/pantry-store';
 import type { Eater } from '../match';
 
 /** What every step of reading one text needs. */

@@ -1,6 +1,6 @@
 import { splitAmount } from '../amounts/typed-amount';
 import { foodOfferer, mealOfferer, type OfferRequest } from './offer';
-import type { Pantry } from './pantry';
+import type { Pantry } from './pantry-store';
 
 /** A request with all that a shelf needs to answer it. `words` is the query without its amount. */
 export function browsingOf(pantry: Pantry, request: OfferRequest) {
