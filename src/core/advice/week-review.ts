@@ -24,7 +24,7 @@ export interface Drinking {
 export interface WeekReview {
   wentWell: Remark | null;
   toTry: Remark | null;
-  /** `null` under 18 years of age. */
+  /** `null` under 18 years of age, and for someone who shows no nutrients. */
   drinking: readonly Drinking[] | null;
 }
 
@@ -110,5 +110,10 @@ export function reviewWeek(
     [{ kind: 'carryOn' }],
   );
 
-  return { wentWell, toTry, drinking: isGrown ? logs.map((log) => drinkingOn(log, today)) : null };
+  const hearsOfDrink = isGrown && eater.choices.shown.length > 0;
+  return {
+    wentWell,
+    toTry,
+    drinking: hearsOfDrink ? logs.map((log) => drinkingOn(log, today)) : null,
+  };
 }

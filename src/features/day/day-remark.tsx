@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 import { remarkOnDay } from '../../core/advice/day-remark';
 import type { DayLog } from '../../core/days/day';
 import { joinSpoken } from '../../i18n/format';
@@ -10,6 +11,7 @@ import { useToday } from '../../queries/device/clock';
 import { useEater } from '../../queries/nutrition';
 import { Speech } from '../../ui/characters/speech';
 import { Touchable } from '../../ui/controls/touchable';
+import { space } from '../../ui/theme/tokens';
 
 /** What the character says of the day. A tap leads on to the week. */
 export function DayRemark({ log }: { log: DayLog }) {
@@ -26,8 +28,11 @@ export function DayRemark({ log }: { log: DayLog }) {
     <Touchable
       label={joinSpoken(t.advice.review, text)}
       onPress={() => navigation.navigate('WeeklyReview', { date: log.date })}
+      style={styles.target}
     >
       <Speech mood={isDrawn ? moodOf(remark) : null} text={text} link={t.advice.review} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ target: { paddingLeft: space.xs } });

@@ -100,6 +100,10 @@ describe('a fortnight of 16.9 g of salt and three drinks a day, all within the k
     ['a child, who has no targets', eaterOf({ birthDate: '2012-04-01' })],
   ])('is not spoken of to %s', (_, eater) => {
     expect(daily(eater).join()).not.toMatch(/salt|alcohol/i);
+    expect(reviewWeek(logs.slice(7), eater, TODAY)).toMatchObject({
+      toTry: { kind: 'carryOn' },
+      drinking: null,
+    });
   });
 });
 

@@ -137,53 +137,53 @@ export const remarks = defineMessages<Record<RemarkKind, Wordings>>({
     carryOn: [() => 'I found nothing to suggest in what I can see, so carry on at your own pace.'],
   },
   ja: {
-    blank: [() => 'まだ記録がないよ。＋から追加してね。'],
-    noMeals: [() => '食事の記録はまだないから、いつでも＋から追加してね。'],
+    blank: [() => 'まだ記録がないよ。\n＋から追加してね。'],
+    noMeals: [() => '食事の記録はまだないから、\nいつでも＋から追加してね。'],
     planned: [(w) => `この日は ${w.count} kcal の予定だね。`],
-    incomplete: [() => '記録もれがある日だから、平均には入れないでおくね。'],
+    incomplete: [() => '記録もれがある日だから、\n平均には入れないでおくね。'],
     logged: [
-      (w) => `${w.count}品を記録してくれて、ありがとう。`,
+      (w) => `${w.count}品を記録してくれて、\nありがとう。`,
       (w) => `この日は${w.count}品、記録できたね。`,
     ],
     left: [
-      (w) => `きょうはあと ${w.count} kcal 楽しめるよ。`,
-      (w) => `まだ ${w.count} kcal あるけど、なに食べようか？`,
+      (w) => `きょうはあと ${w.count} kcal\n楽しめるよ。`,
+      (w) => `まだ ${w.count} kcal あるけど、\nなに食べようか？`,
     ],
     light: [
       (w) => `${w.count} kcal はこの日には少なめだから、記録もれがなければもう少し食べてね。`,
       (w) => `${w.count} kcal で全部だったら、もうちょっと食べてくれるとうれしいな。`,
     ],
     hearty: [
-      (w) => `${w.count} kcal、しっかり食べる日もあるよね。`,
-      (w) => `${w.count} kcal で目標はこえたけど、長い目で見ていこう。`,
+      (w) => `${w.count} kcal、\nしっかり食べる日もあるよね。`,
+      (w) => `${w.count} kcal で目標はこえたけど、\n長い目で見ていこう。`,
     ],
     shortOfGain: [
-      (w) => `目標まであと ${w.count} kcal だったから、間食を足すのもいいかも。`,
-      (w) => `あと ${w.count} kcal で目標だったから、大盛りにしても大丈夫だよ。`,
+      (w) => `目標まであと ${w.count} kcal だったから、\n間食を足すのもいいかも。`,
+      (w) => `あと ${w.count} kcal で目標だったから、\n大盛りにしても大丈夫だよ。`,
     ],
     onTarget: [
-      (w) => `${w.count} kcal、ちゃんと食べて目標内だったね！`,
-      (w) => `この日は ${w.count} kcal で、ちょうどいい量だったよ！`,
+      (w) => `${w.count} kcal、\nちゃんと食べて目標内だったね！`,
+      (w) => `この日は ${w.count} kcal で、\nちょうどいい量だったよ！`,
     ],
     reached: [
-      (w) => `${w.count} kcal 食べて、目標クリアだね！`,
-      (w) => `しっかり ${w.count} kcal、目標に届いたよ！`,
+      (w) => `${w.count} kcal 食べて、\n目標クリアだね！`,
+      (w) => `しっかり ${w.count} kcal、\n目標に届いたよ！`,
     ],
     exercised: [
       (w) => `${w.count}分の運動、おつかれさま！`,
       (w) => `${w.count}分、体を動かせたね！`,
     ],
     varied: [
-      (w) => `${w.count}種類も食べて、にぎやかな食卓だね！`,
-      (w) => `数えたら${w.count}種類、いろいろ食べたね！`,
+      (w) => `${w.count}種類も食べて、\nにぎやかな食卓だね！`,
+      (w) => `数えたら${w.count}種類、\nいろいろ食べたね！`,
     ],
     enough: [
-      (w) => `${w.nutrient}は ${w.amount} で、目標に届いたよ！`,
-      (w) => `${w.nutrient}が ${w.amount}、しっかりとれたね！`,
+      (w) => `${w.nutrient}は ${w.amount} で、\n目標に届いたよ！`,
+      (w) => `${w.nutrient}が ${w.amount}、\nしっかりとれたね！`,
     ],
     underLimit: [
       (w) => `ちゃんと食べて、${w.nutrient}は ${w.amount} におさまったね！`,
-      (w) => `${w.nutrient}は ${w.amount} で、目標の範囲内だったよ！`,
+      (w) => `${w.nutrient}は ${w.amount} で、\n目標の範囲内だったよ！`,
     ],
     roomFor: [
       (w) => `${w.nutrient}はここまで ${w.amount} だから、${w.tip}のはどう？`,
@@ -215,13 +215,13 @@ export const remarks = defineMessages<Record<RemarkKind, Wordings>>({
       (w) => `${w.count}日も、しっかり食べて目標どおりにできたね！`,
     ],
     exercisedDays: [
-      (w) => `体を動かした日が${w.count}日あったよ！`,
+      (w) => `体を動かした日が\n${w.count}日あったよ！`,
       (w) => `${w.count}日も運動できたね！`,
     ],
-    weighedDays: [(w) => `体重を${w.count}日はかれて、いい習慣だね！`],
+    weighedDays: [(w) => `体重を${w.count}日はかれて、\nいい習慣だね！`],
     weekEnough: [
-      (w) => `${w.nutrient}は1日平均 ${w.amount} で、目標に届いたよ！`,
-      (w) => `${w.nutrient}が1日平均 ${w.amount}、しっかりとれたね！`,
+      (w) => `${w.nutrient}は1日平均 ${w.amount} で、\n目標に届いたよ！`,
+      (w) => `${w.nutrient}が1日平均 ${w.amount}、\nしっかりとれたね！`,
     ],
     weekUnderLimit: [(w) => `ちゃんと食べて、${w.nutrient}は1日平均 ${w.amount} におさまったね！`],
     lightDays: [
