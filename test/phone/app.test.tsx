@@ -74,12 +74,12 @@ test('a diary from a newer release is refused with the reason', async () => {
 });
 
 test('a catalogue that could not be copied at launch is copied when it is needed', async () => {
+  install(3);
   device.isFull = true;
   launch();
-  await find('button', 'Get started');
+  await find('button', 'Add food');
   device.isFull = false;
 
-  await onboard();
   await tap('Add food');
 
   expect(await find('button', /^Rice, /)).toBeOnTheScreen();

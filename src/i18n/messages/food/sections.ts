@@ -22,8 +22,8 @@ export const sections = defineMessages<Record<SectionTitle, string>>({
 
     riceBalls: 'Rice balls',
     sushi: 'Sushi',
-    riceDishes: 'Rice dishes and bento',
-    setMeals: 'Set meals',
+    riceDishes: 'Rice dishes',
+    setMeals: 'Bento and set meals',
     noodles: 'Noodles',
     sandwiches: 'Sandwiches and burgers',
     bread: 'Bread',
@@ -58,8 +58,8 @@ export const sections = defineMessages<Record<SectionTitle, string>>({
 
     riceBalls: 'おにぎり',
     sushi: '寿司',
-    riceDishes: '丼・弁当・ごはん',
-    setMeals: '定食・セット',
+    riceDishes: '丼・ごはんもの',
+    setMeals: '弁当・定食',
     noodles: '麺',
     sandwiches: 'サンド・バーガー',
     bread: 'パン',
