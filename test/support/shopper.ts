@@ -27,9 +27,14 @@ export const shown = ({ food, serving, chain }) =>
   chain?.name ?? `${helpingOf(food, serving).name} ${serving.portion.label} ${kcalOf(serving)}`;
 
 /** Add Food, opened anew for each request. */
-export function shopper(diary, catalogue) {
+export function shopper(diary, catalogue, language = 'ja') {
   const sections = async (query = '', shelf = 'all', rest = {}) =>
-    readOffers(await pantryOf(diary, catalogue), { shelf, query, dayPeriod: BREAKFAST, ...rest });
+    readOffers(await pantryOf(diary, catalogue, language), {
+      shelf,
+      query,
+      dayPeriod: BREAKFAST,
+      ...rest,
+    });
   const offers = async (...request) => (await sections(...request)).flatMap((each) => each.offers);
 
   return {

@@ -1,7 +1,7 @@
 import type { Draft } from '../db/draft';
 import type { Food } from '../foods/food';
 import { kcalOf, usualServing, type Serving } from '../foods/serving';
-import { loggedNames } from '../foods/stand-in';
+import { keptNames } from '../foods/stand-in';
 import { sum } from '../numbers/numbers';
 import type { DayPeriod, Mealtime } from '../periods/mealtime';
 import type { Period } from '../periods/period';
@@ -21,8 +21,13 @@ export interface FoodEntry extends Helping, Mealtime {
   groupId: number | null;
 }
 
-export const helpingOf = (food: Food, serving: Serving): Helping =>
-  bareHelping({ ...serving, foodId: food.id, ...loggedNames(food) });
+/** The name takes the gloss along, for a user who cannot read it without. */
+export function helpingOf(food: Food, serving: Serving): Helping {
+  const { name, brand } = keptNames(food);
+  const glossed = food.gloss ? `${name} (${food.gloss})` : name;
+
+  return bareHelping({ ...serving, foodId: food.id, name: glossed, brand });
+}
 
 /** Only the helping's own fields, without an entry's id, date and so on. */
 export function bareHelping({ foodId, name, brand, portion, unit, quantity }: Helping): Helping {

@@ -8,7 +8,8 @@ import { portionOf, TODAY } from '../../support/examples';
 import { CODE, OTHER_CODE, product, shopper, sized } from '../../support/shopper';
 import { diaryScript, onboardedDiary, sqliteFile } from '../../support/sqlite';
 
-const [MERGED, GONE] = ['menu:0f3a9c51d2e7', 'usda:0012345678905'];
+// Ids as the catalogue that came with format 2 made them.
+const [MERGED, GONE] = ['menu:Mr4N4uUVK-Z', 'usda:0012345678905'];
 
 const before = catalogueOf([
   product(MERGED, '月まん', [sized('1個', 200), sized('特大', 300)]),

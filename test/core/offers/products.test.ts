@@ -15,7 +15,9 @@ const catalogue = catalogueOf([
     products: ['ポリポリッツ'],
     portions: [sized('1袋', 150)],
   }),
-  product('off:1', '月あられ', [sized('100 g', 400, { grams: 100 })]),
+  product('off:1', '月あられ', [sized('100 g', 400, { grams: 100 })], {
+    gloss: 'Moon rice crackers',
+  }),
   product(
     'off:2',
     '星クッキー',
@@ -48,6 +50,12 @@ test('where only 100 g is known, the amount is asked for once', async () => {
 
   const again = await user.first('月あられ');
   expect([shown(again), again.needsAmount]).toEqual(['月あられ 100 g 120', false]);
+});
+
+test('in English, an entry keeps the gloss of a Japanese name', async () => {
+  expect(await shopper(diary, catalogue, 'en').rows('月あられ')).toEqual([
+    '月あられ (Moon rice crackers) 100 g 400',
+  ]);
 });
 
 test('a stand-in is logged under the typed name, says so, and comes back as it was', async () => {

@@ -5,7 +5,7 @@ import type { Database, Statements } from '../../db/database';
 import { attachBarcode } from '../../foods/barcode-store';
 import type { Food } from '../../foods/food';
 import { foodOfRecord, lookupRecordSchema, recordOfFood } from '../../foods/lookup-record';
-import { loggedNames } from '../../foods/stand-in';
+import { keptNames } from '../../foods/stand-in';
 
 async function selectFoods(db: Statements, query: Sql): Promise<Food[]> {
   const records = await db.column<string>(query);
@@ -39,7 +39,7 @@ export async function readKeptFoods(db: Statements, ids: readonly string[]): Pro
 export async function keepFood(db: Statements, food: Food) {
   if (food.source !== 'bundled' || food.correctedOn) return;
 
-  await saveFood(db, 'keptFoods', { ...food, ...loggedNames(food) });
+  await saveFood(db, 'keptFoods', { ...food, ...keptNames(food) });
 }
 
 /** Format 2 kept only the id of a favourite, and of a barcode's food. */
