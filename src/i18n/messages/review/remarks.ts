@@ -162,7 +162,7 @@ export const remarks = defineMessages<Record<RemarkKind, Wordings>>({
       (w) => `あと ${w.count} kcal で目標だったから、\n大盛りにしても大丈夫だよ。`,
     ],
     onTarget: [
-      (w) => `${w.count} kcal、\nちゃんと食べて目標内だったね！`,
+      (w) => `${w.count} kcal、ちゃんと食べて\n目標内だったね！`,
       (w) => `この日は ${w.count} kcal で、\nちょうどいい量だったよ！`,
     ],
     reached: [
