@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { MenuCategory } from '../src/core/catalogue/menu-category';
 import type { DishPart, Origin } from '../src/core/foods/food';
 import type { Market } from '../src/core/foods/market';
@@ -11,6 +12,8 @@ export interface CataloguePortion extends Nutrients {
   /** The Japanese one, or else the English, is the portion's id, which diaries keep. */
   label: Partial<Localized>;
   grams: number | null;
+  /** Of the food's barcodes, those of the packs whose usual portion this is. */
+  barcodes?: string[];
 }
 
 /** A restaurant chain, a convenience store or the maker of a packaged food. */
@@ -30,6 +33,8 @@ export interface CatalogueFood {
   /** The ids of the foods that were merged into it. */
   formerIds?: string[];
   tier: Tier;
+  /** A cost in search, for being less likely than the best of its tier. */
+  doubt?: number;
   name: Partial<Localized>;
   /** A Japanese name as an English speaker can read it. */
   gloss?: string;
@@ -41,6 +46,8 @@ export interface CatalogueFood {
   keywords: string[];
   /** Packaged products that it stands in for. */
   products?: string[];
+  /** The names of the well-known line that it belongs to. */
+  lines?: string[];
   /** Where it is sold or eaten. */
   market: Market;
   brand: CatalogueBrand | null;
@@ -49,6 +56,8 @@ export interface CatalogueFood {
   /** In the form that `parseBarcode` gives. */
   barcodes: string[];
   origin: Origin;
+  /** Open Food Facts gave its figures, or lent a maker's row a barcode or a pack's size. */
+  usesOdbl?: boolean;
   /** The usual portion comes first. */
   portions: CataloguePortion[];
   /** As a `Food` has them. Only the own list does. */
@@ -56,8 +65,10 @@ export interface CatalogueFood {
   isRaw?: true;
 }
 
+const keyOfName = memoize(nameKey);
+
 export const brandKey = (brand: CatalogueBrand | null) =>
-  nameKey(brand?.name.ja ?? brand?.name.en ?? '');
+  keyOfName(brand?.name.ja ?? brand?.name.en ?? '');
 
 export const ONE_SERVING: Localized = { ja: '1食分', en: '1 serving' };
 

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { editionOf } from './build/edition';
+import { editionOf, OPEN_ONLY_MARK } from './build/edition';
 import { findInputs } from './build/inputs';
 import { OUTPUT_DIR, saveCatalogue, savedEdition } from './build/output';
 import { InputError } from './checks/input-error';
@@ -12,8 +12,12 @@ function printCounts(title: string, counts: Record<string, number>): void {
 }
 
 async function main(): Promise<void> {
-  const { values: options } = parseArgs({ options: { 'if-stale': { type: 'boolean' } } });
-  const inputs = findInputs(process.env.FOOD_DATA_DIR);
+  const { values: options } = parseArgs({
+    options: { 'if-stale': { type: 'boolean' }, 'open-only': { type: 'boolean' } },
+  });
+  // Every export refreshes the catalogue, which must not bring back what was left out on purpose.
+  const staysOpen = options['if-stale'] && savedEdition(OUTPUT_DIR)?.endsWith(OPEN_ONLY_MARK);
+  const inputs = findInputs(process.env.FOOD_DATA_DIR, options['open-only'] ?? staysOpen);
   const edition = editionOf(inputs);
   if (options['if-stale'] && savedEdition(OUTPUT_DIR) === edition) return;
 

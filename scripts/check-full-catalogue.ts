@@ -5,11 +5,12 @@ import { z } from 'zod';
 const STANDARD_INPUT = 0;
 
 const fullCatalogue = z.object({
-  foods: z.number().min(85_000),
-  japaneseFoods: z.number().min(12_000),
+  foods: z.number().min(115_000),
+  japaneseFoods: z.number().min(66_000),
   ownFoods: z.number().min(1500),
-  brands: z.number().min(1400),
-  japaneseBrands: z.number().min(48),
+  brands: z.number().min(9000),
+  japaneseBrands: z.number().min(1800),
+  japaneseBarcodes: z.number().min(42_000),
   bytes: z.number().max(50e6),
 });
 

@@ -1,11 +1,13 @@
 // Runs the app's own search on the built catalogue. Each line of standard input is
 // "<ja|en><TAB><query>", or a query alone for Japanese, and is answered by one line of JSON.
 import { createInterface } from 'node:readline';
+import { compact } from 'es-toolkit';
 import { OUTPUT_DIR, savedDatabase } from '../catalogue/build/output';
 import { openDatabase } from '../catalogue/database/open-database';
 import { wasmConnection } from '../dev/sqlite/wasm-connection';
-import { searchFoods } from '../src/core/catalogue/store/foods';
+import { foodByBarcode, searchFoods } from '../src/core/catalogue/store/foods';
 import { createDatabase } from '../src/core/db/database';
+import { parseBarcode } from '../src/core/foods/barcode';
 import type { Food } from '../src/core/foods/food';
 import { LANGUAGES, type Language } from '../src/core/text/language';
 
@@ -18,8 +20,15 @@ function parseLine(line: string): { language: Language; query: string } {
   return { language, query: rest.join(' ') };
 }
 
-function asListed({ name, brand, portions: [usual] }: Food) {
-  return { name, brand, portionText: usual.label, kcal: Math.round(usual.kcal) };
+function asListed({ name, brand, gloss, standsInFor, portions: [usual] }: Food) {
+  return {
+    name,
+    brand,
+    portionText: usual.label,
+    kcal: Math.round(usual.kcal),
+    gloss,
+    standsInFor,
+  };
 }
 
 async function main(): Promise<void> {
@@ -29,7 +38,10 @@ async function main(): Promise<void> {
 
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     const { language, query } = parseLine(line);
-    const foods = await searchFoods(catalogue, query, { language });
+    const barcode = parseBarcode(query);
+    const foods = barcode
+      ? compact([await foodByBarcode(catalogue, barcode, language)])
+      : await searchFoods(catalogue, query, { language });
     console.log(JSON.stringify(foods.map(asListed)));
   }
 }

@@ -1,21 +1,13 @@
 import type { CatalogueBrand } from '../catalogue-food';
-import { nameKey } from '../names/name-key';
 import { inItsLanguage } from '../names/tidy-text';
-import { KNOWN_BRANDS } from './known-brands';
+import { knownBrandsNamed } from './known-brands';
 
-const KINDS = ['store', 'chain', 'maker'] as const;
-
-const BRANDS_BY_KEY = new Map(
-  KINDS.flatMap((kind) => KNOWN_BRANDS[kind].map((names) => ({ kind, names }))).flatMap(
-    ({ kind, names }, fame) => {
-      const [ja, en, ...spellings] = names;
-      const brand: CatalogueBrand = { kind, name: { ja, en }, spellings, fame };
-      return names.map((name) => [nameKey(name), brand] as const);
-    },
-  ),
-);
+export const newBrand = (name: string, kind: CatalogueBrand['kind']): CatalogueBrand => ({
+  kind,
+  name: inItsLanguage(name),
+  spellings: [],
+});
 
 /** The known brand that has this name or nickname, or else a new one of the given kind. */
-export function brandNamed(name: string, kind: CatalogueBrand['kind'] = 'chain'): CatalogueBrand {
-  return BRANDS_BY_KEY.get(nameKey(name)) ?? { kind, name: inItsLanguage(name), spellings: [] };
-}
+export const brandNamed = (name: string, kind: CatalogueBrand['kind'] = 'chain') =>
+  knownBrandsNamed(name)[0] ?? newBrand(name, kind);

@@ -29,7 +29,9 @@ export async function buildCatalogue(
   edition: string,
 ): Promise<Build> {
   const list = await completeList(await readList(inputs.listFiles), inputs);
-  const ownFoods = foodsOfList(list);
+  const ownFoods = foodsOfList(list).filter(
+    ({ origin }) => !inputs.isOpenOnly || origin.publisher !== 'brand',
+  );
   const kept: Build['kept'] = { 'Own list': ownFoods.length };
   const dropped: Build['dropped'] = {};
   let foods = ownFoods;

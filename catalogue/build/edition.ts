@@ -6,11 +6,14 @@ import { PROJECT_DIR, type Inputs } from './inputs';
 /** The build, the app's rules that it shares, and the versions of the libraries beneath them. */
 const CODE = [
   'catalogue',
-  ...['foods', 'numbers', 'nutrients', 'search', 'text'].map((subject) => `src/core/${subject}`),
+  ...['catalogue', 'foods', 'numbers', 'nutrients', 'search', 'text'].map(
+    (subject) => `src/core/${subject}`,
+  ),
   'package-lock.json',
 ];
 
 const EDITION_LENGTH = 12;
+export const OPEN_ONLY_MARK = '-open';
 const MAX_HASHED_BYTES = 20e6;
 
 function filesUnder(entry: string): string[] {
@@ -29,11 +32,11 @@ function fingerprintOf(file: string): Buffer | string {
 }
 
 /** A hash of everything that decides the catalogue's content, wherever the files are kept. */
-export function editionOf({ fnddsWorkbooks, ...others }: Inputs): string {
+export function editionOf({ fnddsWorkbooks, isOpenOnly, ...others }: Inputs): string {
   const codeFiles = CODE.flatMap((entry) => filesUnder(path.join(PROJECT_DIR, entry)));
   const dataFiles = Object.values({ ...others, ...fnddsWorkbooks }).flatMap((files) => files ?? []);
 
   const hash = createHash('sha256');
   for (const file of new Set([...codeFiles, ...dataFiles])) hash.update(fingerprintOf(file));
-  return hash.digest('hex').slice(0, EDITION_LENGTH);
+  return hash.digest('hex').slice(0, EDITION_LENGTH) + (isOpenOnly ? OPEN_ONLY_MARK : '');
 }

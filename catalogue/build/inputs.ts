@@ -13,10 +13,15 @@ export interface Inputs {
   listFiles: string[];
   mextWorkbook: string | null;
   brandSheets: string[];
+  labelTables: string[];
   openFoodFactsDumps: string[];
   fnddsWorkbooks: FnddsWorkbooks | null;
   usdaBrandedZip: string | null;
+  /** Leaves out every figure that has no licence: those of Japan's chains, stores and makers. */
+  isOpenOnly: boolean;
 }
+
+const SAVED_TABLE = /(?<!licen[cs]e|readme)\.(csv|tsv|txt|xlsx)$/i;
 
 /** Excel keeps a `~$` file beside an open workbook, and macOS a `._` file beside a copied one. */
 const isShadowFile = (name: string) => /^[.~]/.test(name);
@@ -55,16 +60,18 @@ function dataDirOf(setting: string | undefined): string {
 }
 
 /** @param foodDataDir The value of FOOD_DATA_DIR. */
-export function findInputs(foodDataDir: string | undefined): Inputs {
+export function findInputs(foodDataDir: string | undefined, isOpenOnly = false): Inputs {
   const dataDir = dataDirOf(foodDataDir);
   const folder = (name: string) => path.join(dataDir, name);
 
   return {
     listFiles: filesUnder(LIST_DIR, /\.ya?ml$/),
     mextWorkbook: onlyFileUnder(folder('mext'), /\.xlsx$/i),
-    brandSheets: filesUnder(folder('brands'), /(?<!licen[cs]e|readme)\.(csv|tsv|txt|xlsx)$/i),
+    brandSheets: filesUnder(folder('brands'), SAVED_TABLE),
+    labelTables: filesUnder(folder('labels'), SAVED_TABLE),
     openFoodFactsDumps: filesUnder(folder('open-food-facts'), /\.[ct]sv(\.gz)?$/i),
     fnddsWorkbooks: fnddsWorkbooksIn(folder('usda-fndds')),
     usdaBrandedZip: onlyFileUnder(folder('usda-branded'), /\.zip$/i),
+    isOpenOnly,
   };
 }

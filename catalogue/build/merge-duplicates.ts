@@ -1,4 +1,5 @@
 import { difference, union } from 'es-toolkit';
+import { TIER } from '../../src/core/search/ranking/rank';
 import { foldWords } from '../../src/core/search/words/fold';
 import { brandKey, type CatalogueFood, type CataloguePortion } from '../catalogue-food';
 
@@ -13,7 +14,26 @@ const isSameSize = (a: CataloguePortion, b: CataloguePortion) =>
   Math.round(a.kcal) === Math.round(b.kcal) ||
   Object.values(a.label).some((text) => Object.values(b.label).includes(text));
 
-function absorb(food: CatalogueFood, duplicate: CatalogueFood): CatalogueFood {
+/** A recipe changes by less than this, so a larger difference is one between a piece and a pack. */
+const MAX_REVISION = 0.3;
+
+/** Takes the figures of its seller's newer table, provided that the table has each of its sizes. */
+function revised(food: CatalogueFood, { origin, portions: newer }: CatalogueFood): CatalogueFood {
+  const isNewer =
+    origin.publisher === food.origin.publisher && (origin.asOf ?? '') > (food.origin.asOf ?? '');
+  if (!isNewer) return food;
+
+  const portions = food.portions.flatMap(({ label, grams, kcal }, at) => {
+    const size =
+      newer.find((each) => each.label.ja === label.ja) ?? (at === 0 ? newer[0] : undefined);
+    const isRevision = size && Math.abs(size.kcal - kcal) <= kcal * MAX_REVISION;
+    return isRevision ? { ...size, label, grams: size.grams ?? grams } : [];
+  });
+  return portions.length === food.portions.length ? { ...food, origin, portions } : food;
+}
+
+function absorb(earlier: CatalogueFood, duplicate: CatalogueFood): CatalogueFood {
+  const food = revised(earlier, duplicate);
   const keywords = [...food.keywords, ...duplicate.spellings, ...duplicate.keywords];
   const formerIds = difference(
     [...(food.formerIds ?? []), duplicate.id, ...(duplicate.formerIds ?? [])],
@@ -35,6 +55,7 @@ function absorb(food: CatalogueFood, duplicate: CatalogueFood): CatalogueFood {
     keywords,
     formerIds,
     spellings: union(food.spellings, otherNames),
+    usesOdbl: food.usesOdbl ?? duplicate.usesOdbl,
     barcodes: union(food.barcodes, duplicate.barcodes),
     portions: [...food.portions, ...otherSizes],
   };
@@ -55,8 +76,12 @@ export function mergeDuplicates(
 
   for (const food of laterFoods) {
     const [slot] = identitiesOf(food).flatMap((identity) => slotsByIdentity.get(identity) ?? []);
-    if (slot) slot.food = absorb(slot.food, food);
-    else slots.push({ food });
+    const isPack = food.barcodes.length > 0;
+
+    // A chain's latte in a shop's fridge is not the one at its counter.
+    if (!slot || (isPack && food.brand?.kind === 'chain')) slots.push({ food });
+    else if (isPack && !food.brand) slots.push({ food: { ...food, tier: TIER.namesake } });
+    else slot.food = absorb(slot.food, food);
   }
   return slots.map((slot) => slot.food);
 }

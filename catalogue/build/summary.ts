@@ -1,31 +1,31 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, countBy } from 'es-toolkit';
+import { TIER } from '../../src/core/search/ranking/rank';
 import { brandKey, type CatalogueFood } from '../catalogue-food';
+import { MIN_FOODS_OF_BRAND } from '../database/brand-rows';
 
-export interface Summary {
-  foods: number;
-  japaneseFoods: number;
-  ownFoods: number;
-  brands: number;
-  japaneseBrands: number;
-  bytes: number;
+function countBrands(foods: readonly CatalogueFood[], minFoods: number): number {
+  const counts = countBy(
+    compact(foods.map((food) => food.brand)),
+    (brand) => `:${brandKey(brand)}`,
+  );
+  return Object.values(counts).filter((count) => count >= minFoods).length;
 }
 
-const countBrands = (foods: readonly CatalogueFood[]) =>
-  uniq(compact(foods.map((food) => brandKey(food.brand)))).length;
-
-export function summaryOf(
-  foods: readonly CatalogueFood[],
-  ownFoods: number,
-  bytes: number,
-): Summary {
+export function summaryOf(foods: readonly CatalogueFood[], ownFoods: number, bytes: number) {
   const japanese = foods.filter((food) => food.market === 'jp');
+  const searchable = japanese.filter((food) => food.tier !== TIER.namesake);
 
   return {
     foods: foods.length,
     japaneseFoods: japanese.length,
+    /** Of the Japanese foods, those that only their barcode finds. */
+    japaneseNamesakes: japanese.length - searchable.length,
     ownFoods,
-    brands: countBrands(foods),
-    japaneseBrands: countBrands(japanese),
+    brands: countBrands(foods, 1),
+    japaneseBrands: countBrands(searchable, MIN_FOODS_OF_BRAND),
+    japaneseBarcodes: new Set(japanese.flatMap((food) => food.barcodes)).size,
     bytes,
   };
 }
+
+export type Summary = ReturnType<typeof summaryOf>;

@@ -21,6 +21,7 @@ export const SCHEMA = `
     standing INTEGER PRIMARY KEY, -- likeliest first, so that a search can stop early
     id TEXT NOT NULL UNIQUE,
     tier INTEGER NOT NULL,
+    doubt INTEGER NOT NULL,
     market TEXT,
     brand INTEGER REFERENCES brands,
     menu_position INTEGER, -- only if its brand has a menu
@@ -31,6 +32,7 @@ export const SCHEMA = `
     publisher TEXT NOT NULL,
     as_of TEXT,
     is_delisted INTEGER NOT NULL,
+    uses_odbl INTEGER NOT NULL, -- whether anything in it comes from Open Food Facts
     portions TEXT NOT NULL, -- a JSON array of PackedPortion, the usual one first
     traits TEXT, -- PackedTraits, as JSON
     -- Folded, for ranking
@@ -38,6 +40,7 @@ export const SCHEMA = `
     spellings TEXT NOT NULL,
     keywords TEXT NOT NULL,
     products TEXT NOT NULL,
+    lines TEXT NOT NULL,
     CHECK (coalesce(name_ja, name_en) IS NOT NULL)
   ) STRICT;
 
@@ -47,6 +50,7 @@ export const SCHEMA = `
   CREATE TABLE barcodes (
     code INTEGER NOT NULL,
     food INTEGER NOT NULL REFERENCES foods,
+    portion INTEGER NOT NULL, -- the index of the one that suits this pack
     PRIMARY KEY (code, food)
   ) STRICT, WITHOUT ROWID;
 

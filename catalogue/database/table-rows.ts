@@ -10,7 +10,7 @@ import { readText } from '../../src/core/search/words/readings';
 import { searchTextOf } from '../../src/core/search/words/search-text';
 import type { CatalogueFood, CataloguePortion } from '../catalogue-food';
 import { categoryOf } from '../kinds/kind-of';
-import { brandIdOf, brandRows } from './brand-rows';
+import { brandIdOf, brandRows, isListed } from './brand-rows';
 
 export type TableRow = [table: string, row: Record<string, SqlValue>];
 
@@ -53,9 +53,13 @@ function withReading(spelling: string): string[] {
 const isImported = ({ tier }: CatalogueFood) => tier > TIER.everyday;
 const marketOrder = ({ market }: CatalogueFood) => (market === 'jp' ? 0 : 1);
 
+const LETTERS_PER_DOUBT = 3;
+
 /** A plain food has a shorter name than its variants. The own list is in a better order already. */
 const nameOrder = (food: CatalogueFood) =>
-  isImported(food) ? (food.name.ja ?? food.name.en ?? '').length : 0;
+  isImported(food)
+    ? (food.name.ja ?? food.name.en ?? '').length + (food.doubt ?? 0) * LETTERS_PER_DOUBT
+    : 0;
 
 const byStanding = (a: CatalogueFood, b: CatalogueFood) =>
   marketOrder(a) - marketOrder(b) || a.tier - b.tier || nameOrder(a) - nameOrder(b);
@@ -70,6 +74,7 @@ export function tableRows(foods: readonly CatalogueFood[]): CatalogueRows {
     const { id, tier, name, readings, spellings, keywords, products = [], origin, portions } = food;
     const brand = food.brand && brands.get(brandIdOf(food.brand, food.market));
     const market = brand || isImported(food) ? food.market : null;
+    const isOnMenu = brand?.has_menu && isListed(food);
 
     const names = [name.ja ?? '', name.en ?? '', ...readings];
     const text = searchTextOf({
@@ -77,6 +82,7 @@ export function tableRows(foods: readonly CatalogueFood[]): CatalogueRows {
       spellings: spellings.flatMap(withReading),
       keywords,
       products: products.flatMap(withReading),
+      lines: food.lines,
     });
     const tokens = tokensOf({ ...text, tier, market, brand: brand?.names ?? '' });
 
@@ -84,25 +90,36 @@ export function tableRows(foods: readonly CatalogueFood[]): CatalogueRows {
       standing,
       id,
       tier,
+      doubt: food.doubt ?? 0,
       market,
       ...text,
       brand: brand?.number ?? null,
-      menu_position: brand?.has_menu ? position : null,
-      category: brand?.has_menu ? MENU_CATEGORIES.indexOf(categoryOf(food)) : null,
+      menu_position: isOnMenu ? position : null,
+      category: isOnMenu ? MENU_CATEGORIES.indexOf(categoryOf(food)) : null,
       name_ja: name.ja ?? null,
       name_en: name.en ?? null,
       gloss: food.gloss ?? null,
       publisher: origin.publisher,
       as_of: origin.asOf,
       is_delisted: origin.isDelisted ? 1 : 0,
+      uses_odbl: food.usesOdbl ? 1 : 0,
       portions: JSON.stringify(portions.map(packPortion)),
       traits: packTraits(food),
     };
 
+    const portionOf = (code: string) =>
+      Math.max(
+        0,
+        portions.findIndex(({ barcodes }) => barcodes?.includes(code)),
+      );
+
     return [
       ['foods', row],
       ['food_index', { rowid: standing, tokens: tokens.join(' ') }],
-      ...uniq(food.barcodes).map((code): TableRow => ['barcodes', { code, food: standing }]),
+      ...uniq(food.barcodes).map((code): TableRow => [
+        'barcodes',
+        { code, food: standing, portion: portionOf(code) },
+      ]),
       ...uniq(food.formerIds ?? []).map((id): TableRow => ['former_ids', { id, food: standing }]),
     ];
   }

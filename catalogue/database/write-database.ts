@@ -1,20 +1,21 @@
 import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { SCHEMA } from './schema';
+import { groupBy } from 'es-toolkit';
 import type { CatalogueRows, TableRow } from './table-rows';
 
-/** All the rows of one table must have the same columns in the same order. */
-function insert(db: Database, rows: Iterable<TableRow>): void {
-  const statements: Record<string, PreparedStatement> = {};
-  const prepare = (table: string, columns: readonly string[]) =>
-    db.prepare(
+/**
+ * One table at a time, since a write to another makes the index flush. All the rows of one table must
+ * have the same columns in the same order.
+ */
+function insert(db: Database, rows: readonly TableRow[]): void {
+  for (const [table, ofTable] of Object.entries(groupBy(rows, ([name]) => name))) {
+    const columns = Object.keys(ofTable[0]?.[1] ?? {});
+    const statement = db.prepare(
       `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
     );
-
-  for (const [table, row] of rows) {
-    statements[table] ??= prepare(table, Object.keys(row));
-    statements[table].bind(Object.values(row)).stepReset();
+    for (const [, row] of ofTable) statement.bind(Object.values(row)).stepReset();
+    statement.finalize();
   }
-  for (const statement of Object.values(statements)) statement.finalize();
 }
 
 /**

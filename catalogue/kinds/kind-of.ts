@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { MenuCategory } from '../../src/core/catalogue/menu-category';
 import type { CatalogueFood } from '../catalogue-food';
 import { anyWordOf } from '../names/any-word';
@@ -5,43 +6,52 @@ import { isJapanese } from '../names/tidy-text';
 import { KINDS, UNKNOWN_KIND, type Kind } from './kinds';
 
 const KIND_BY_WORD = new Map(KINDS.flatMap((kind) => kind.words.map((word) => [word, kind])));
-const WORDS = [...KIND_BY_WORD.keys()];
 
-const KIND_WORD = new RegExp(
-  String.raw`${anyWordOf(WORDS.filter(isJapanese))}|\b${anyWordOf(WORDS.filter((word) => !isJapanese(word)))}(?=(?:e?s)?\b)`,
+const [JAPANESE, ENGLISH] = partition([...KIND_BY_WORD.keys()], isJapanese);
+const ENGLISH_WORD = String.raw`\b${anyWordOf(ENGLISH)}(?=(?:e?s)?\b)`;
+
+/** A shorter word is inside others by chance, as ルー is in フルーツ, unless it ends the name. */
+const MIN_LENGTH_INSIDE = 4;
+const LONG_WORD = anyWordOf(JAPANESE.filter((word) => word.length >= MIN_LENGTH_INSIDE));
+
+const SURE_WORD = new RegExp(
+  `${LONG_WORD}(?![風味用]|シート)|${anyWordOf(JAPANESE)}(?![ぁ-龥])|${ENGLISH_WORD}`,
   'g',
 );
+const ANY_WORD = new RegExp(`${anyWordOf(JAPANESE)}|${ENGLISH_WORD}`, 'g');
 
-/** What is in brackets, a flavour or a side does not say what the food is. */
-const ASIDES = /[(（].*?[)）]|[〜~].*[〜~]$| \S+(味|仕立て|入り|付き?)(?= |$)| with .*/g;
+/** What is in brackets, a flavour, a side or a size does not say what the food is. */
+const ASIDES =
+  /[(（].*?[)）]|[〜~].*[〜~]$| \S+(味|仕立て|入り|付き?)(?= |$)| with .*|[中大激]辛|[甘辛]口|大盛り?|無糖|スライス|フルーツ|ミニ|ビッグ|ゼロ|セット/g;
 
 /** The kind that each word of a name ends with, since a compound names the food last. */
-const kindsIn = (text: string) =>
-  text.split(' ').flatMap((word) => KIND_BY_WORD.get(word.match(KIND_WORD)?.at(-1) ?? '') ?? []);
+const kindsIn = (text: string, pattern: RegExp) =>
+  text.split(' ').flatMap((word) => KIND_BY_WORD.get(word.match(pattern)?.at(-1) ?? '') ?? []);
 
-function namedKinds(name: string): Kind[] {
-  const text = name.toLowerCase();
-  const kinds = kindsIn(text.replace(ASIDES, ' '));
-  return kinds.length > 0 ? kinds : kindsIn(text);
-}
+const sureKindsIn = (name: string) => kindsIn(name.toLowerCase().replace(ASIDES, ' '), SURE_WORD);
 
-/** What kind of food a pack holds, by its name. */
+/** What kind of food a pack holds, where its name leaves little doubt. */
 export function kindOf(name: string): Kind {
-  const kinds = namedKinds(name);
+  const kinds = sureKindsIn(name);
   const leading = isJapanese(name) ? kinds.find((kind) => kind.leadsName) : undefined;
   return leading ?? kinds.at(-1) ?? UNKNOWN_KIND;
 }
 
 const SUSHI_CHAIN = /寿司|スシ|魚べい/;
 
-/** The part of its brand's menu in which a food is listed. */
+/** The part of its brand's menu in which a food is listed. A wrong guess costs little here. */
 export function categoryOf({ name, brand, category }: CatalogueFood): MenuCategory {
-  const text = name.ja ?? name.en ?? '';
-  if (brand?.kind !== 'chain') return category ?? kindOf(text).category;
+  if (category && category !== 'other') return category;
 
-  const named = (namedKinds(text).at(-1) ?? UNKNOWN_KIND).category;
+  const text = name.ja ?? name.en ?? '';
+  const sure = brand?.kind === 'chain' ? (sureKindsIn(text).at(-1) ?? UNKNOWN_KIND) : kindOf(text);
+
   // There a fish's name alone is a plate of sushi.
-  const isTopping =
-    named === 'other' || (named === 'dishes' && !/揚|フライ|ポテト|天ぷら/.test(text));
-  return isTopping && SUSHI_CHAIN.test(brand.name.ja ?? '') ? 'sushi' : named;
+  const mayBeTopping =
+    ['other', 'dishes', 'dairy'].includes(sure.category) &&
+    !/揚|フライ|ポテト|天ぷら|蒸し$/.test(text);
+  if (mayBeTopping && SUSHI_CHAIN.test(brand?.name.ja ?? '')) return 'sushi';
+
+  return (sure === UNKNOWN_KIND ? (kindsIn(text.toLowerCase(), ANY_WORD).at(-1) ?? sure) : sure)
+    .category;
 }

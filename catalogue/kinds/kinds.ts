@@ -29,4 +29,4 @@ export const KINDS: readonly Kind[] = Object.values(
     .parse(parse(readFileSync(path.join(__dirname, 'kinds.yaml'), 'utf8'))),
 );
 
-export const UNKNOWN_KIND = kindSchema.parse({ category: 'other', maxSitting: 120, words: '' });
+export const UNKNOWN_KIND = kindSchema.parse({ category: 'other', maxSitting: 150, words: '' });

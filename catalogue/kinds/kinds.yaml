@@ -173,6 +173,7 @@ yogurt:
 cheese:
   category: dairy
   maxSitting: 60
+  kcalPer100g: [90, 600]
   words: チーズ モッツァレラ カマンベール cheese
 
 iceCream:
@@ -209,7 +210,7 @@ chocolate:
   leadsName: true
   maxSitting: 90
   kcalPer100g: [330, 680]
-  words: チョコレート チョコ ショコラ chocolate choco
+  words: チョコレート チョコ ショコラ クランチ chocolate choco
 
 biscuit:
   category: snacks
@@ -223,7 +224,7 @@ bar:
   category: snacks
   leadsName: true
   counter: 本
-  maxSitting: 90
+  maxSitting: 70
   words: プロテインバー シリアルバー チョコバー bar
 
 crisps:
@@ -295,6 +296,7 @@ powder:
   category: other
   leadsName: true
   maxSitting: 60
+  kcalPer100g: [320, 560]
   words: プロテイン ホエイ パウダー 粉末 青汁 whey powder
 
 ingredient:

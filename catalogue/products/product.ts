@@ -37,7 +37,10 @@ export function measuredPortion(
   const size = roundTo(amount.size, amount.size < 10 ? 2 : 0);
   if (amount.unit === 'g') return weighedPortion({ ja, en }, size, per100g);
 
-  const label = { ja: ja && `${ja}（${size} ml）`, en: en && `${en} (${size} ml)` };
+  const label = {
+    ja: ja && `${ja}（${size} ml）`.replace('）（', '・'),
+    en: en && `${en} (${size} ml)`,
+  };
   return { ...weighedPortion(label, size, per100g), grams: null };
 }
 

@@ -20,6 +20,14 @@ export function figureIn<Field extends string>(row: Row<Field>, field: Field): n
   return figure;
 }
 
+export function kcalIn(row: Row<'kcal'>): number | null {
+  // 1.200 is a thousand times more in some countries than in others.
+  const isAmbiguous = /^[1-9]\.\d{3}$/.test(row.text('kcal').normalize('NFKC'));
+  if (isAmbiguous) throw row.fault('kcal', 'no point between thousands');
+
+  return figureIn(row, 'kcal');
+}
+
 /** Reads the nutrients that a source has headings for. The others stay unknown. */
 export const figuresUnder = <Field extends string>(
   headings: Record<Field, string>,

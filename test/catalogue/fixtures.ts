@@ -7,6 +7,7 @@ import { buildCatalogue } from '../../catalogue/build/build';
 import { findInputs } from '../../catalogue/build/inputs';
 import { countingIn } from '../../catalogue/checks/left-out';
 import { openDatabase } from '../../catalogue/database/open-database';
+import { foodsOfMenus, readBrandSheets } from '../../catalogue/sources/menus/import';
 import { wasmConnection } from '../../dev/sqlite/wasm-connection';
 import { searchFoods } from '../../src/core/catalogue/store/foods';
 import { createDatabase } from '../../src/core/db/database';
@@ -52,6 +53,9 @@ export async function imported(importFoods, input) {
 
 const FURTHER_HEADINGS =
   'ALC FIB- CA FE K MG ZN FOL VITA_RAE VITD TOCPHA THIA RIBF VITB6A VITB12 VITC'.split(' ');
+
+export const importMenus = async (sheets, leaveOut) =>
+  foodsOfMenus(await readBrandSheets(sheets, leaveOut), leaveOut);
 
 /** A workbook laid out like MEXT's, with its foods from row 13. */
 export function workbookFile(foods, sheet = '表全体') {

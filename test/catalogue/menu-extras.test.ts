@@ -1,7 +1,6 @@
 /** @jest-environment ./test/catalogue/environment.js */
-import { importMenus } from '../../catalogue/sources/menus/import';
 import { TIER } from '../../src/core/search/ranking/rank';
-import { imported } from './fixtures';
+import { imported, importMenus } from './fixtures';
 import { brandSheet, menuRow } from './source-files';
 
 async function menuOf(...names) {

@@ -64,6 +64,8 @@ describe('an imported table', () => {
       ownFoods: 1,
       brands: 0,
       japaneseBrands: 0,
+      japaneseBarcodes: 0,
+      japaneseNamesakes: 0,
       bytes: catalogue.database.length,
     });
   });

@@ -1,3 +1,4 @@
+import { glosser } from '../../catalogue/names/gloss';
 import { loadReadAloud } from '../../catalogue/names/read-aloud';
 import { foldWords } from '../../src/core/search/words/fold';
 
@@ -15,4 +16,14 @@ test.each([
   ['北海道産帆立の直火焼', 'ほっかいどうさんほたてのじかびやき'],
 ])('%s is read %s', (name, reading) => {
   expect(foldWords(readAloud(name)[0])).toEqual(foldWords(reading));
+});
+
+test.each([
+  ['チーズ牛丼（大盛）', 'Cheese beef bowl (large)'],
+  ['えびとチーズのグラタン', 'Shrimp & cheese gratin'],
+  ['じゃがりこ うすしお味', 'Jagariko lightly salted flavour'],
+  ['ほのかに香るレモンパン', 'Honokani fragrant lemon bread'],
+  ['ジャパンファミリーピザ', 'Japan family pizza'],
+])('%s is glossed %s', (name, gloss) => {
+  expect(glosser(readAloud)(name)).toBe(gloss);
 });

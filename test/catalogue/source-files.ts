@@ -2,6 +2,7 @@
 import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
+import { parseBarcode } from '../../src/core/foods/barcode';
 import { scratchFile, xlsxFile } from './fixtures';
 
 export const SHEET_HEADER =
@@ -12,6 +13,39 @@ export const menuRow = (name, size = '', kcal = 100, nutrients = ',,,') =>
 
 export const brandSheet = (...rows) => scratchFile('hoshi.csv', [SHEET_HEADER, ...rows].join('\n'));
 
+const LABEL = {
+  barcode: '4900000000016',
+  brand: 'ほし製菓',
+  name: '月せんべい',
+  basis: 'serving',
+  serving_text: '1袋(50g)当たり',
+  serving_g: '',
+  kcal: 200,
+  protein_g: '',
+  fat_g: '',
+  carb_g: '',
+  fibre_g: '',
+  salt_g: '',
+  as_of: '2026-10-14',
+  delisted: '',
+  source_url: 'https://example.com',
+  remarks: '',
+};
+
+const tableText = (defaults, rows) =>
+  [Object.keys(defaults), ...rows.map((row) => Object.values({ ...defaults, ...row }))]
+    .map((cells) => cells.join('\t'))
+    .join('\n');
+
+export const labelText = (...labels) => tableText(LABEL, labels);
+export const labelTable = (...labels) => scratchFile('labels.tsv', labelText(...labels));
+
+/** A sound barcode from a company's number and an item's. */
+export function janCode(company, item) {
+  const digits = `${company}${String(item).padStart(5, '0')}`;
+  return Array.from('0123456789', (check) => digits + check).find(parseBarcode);
+}
+
 const DUMP_PRODUCT = {
   code: '4900000000016',
   product_name: '月せんべい',
@@ -20,7 +54,6 @@ const DUMP_PRODUCT = {
   countries_tags: 'en:japan',
   serving_size: '',
   serving_quantity: '',
-  product_quantity: '',
   last_modified_datetime: '2026-03-16T18:15:37Z',
   'energy-kcal_100g': 400,
   energy_100g: '',
@@ -28,12 +61,11 @@ const DUMP_PRODUCT = {
   carbohydrates_100g: 83,
   proteins_100g: 8,
   salt_100g: '',
+  fiber_100g: '',
+  calcium_100g: '',
 };
 
-export function dumpBytes(...products) {
-  const rows = products.map((product) => Object.values({ ...DUMP_PRODUCT, ...product }));
-  return gzipSync([Object.keys(DUMP_PRODUCT), ...rows].map((row) => row.join('\t')).join('\n'));
-}
+export const dumpBytes = (...products) => gzipSync(tableText(DUMP_PRODUCT, products));
 
 export const dumpFile = (...products) => scratchFile('products.csv.gz', dumpBytes(...products));
 

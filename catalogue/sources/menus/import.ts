@@ -1,5 +1,6 @@
-import { compact, groupBy, sortBy } from 'es-toolkit';
+import { compact, groupBy, orderBy, sortBy } from 'es-toolkit';
 import { TIER } from '../../../src/core/search/ranking/rank';
+import { DOUBT } from '../../../src/core/search/weights';
 import { brandFoodId } from '../../brands/brand-food-id';
 import { brandNamed } from '../../brands/brand-named';
 import type { CatalogueFood } from '../../catalogue-food';
@@ -8,9 +9,9 @@ import { faultOfServing } from '../../checks/plausibility';
 import { nameKey } from '../../names/name-key';
 import { inItsLanguage } from '../../names/tidy-text';
 import { withExtrasBehind } from './extras';
-import { shownName, withoutOutlet } from './name';
+import { isOfFewOutlets, shownName, withoutOutlet } from './name';
 import { readBrandSheet, type MenuRow } from './read-sheet';
-import { portionOf } from './size';
+import { portionOf, sizeKeyOf } from './size';
 import { splitSize } from './split-size';
 import { usualFirst } from './usual-size';
 
@@ -36,12 +37,19 @@ function itemsOf(rows: readonly MenuRow[]): MenuItem[] {
 const identityOf = ({ name, sizes }: MenuItem) =>
   idOf({ ...sizes[0], name: withoutOutlet(name) }) + sizes.map((row) => row.serving.kcal).join();
 
-function foodOf({ name, sizes }: MenuItem): CatalogueFood {
+function doubtOf({ name, sizes: [usual] }: MenuItem): number {
+  return (usual.isDelisted ? DOUBT.delisted : 0) + (isOfFewOutlets(name) ? DOUBT.fewOutlets : 0);
+}
+
+function foodOf([item, ...repeats]: [MenuItem, ...MenuItem[]]): CatalogueFood {
+  const { name, sizes } = item;
   const [usual] = sizes;
 
   return {
     id: idOf(usual),
+    formerIds: repeats.map((repeat) => idOf(repeat.sizes[0])),
     tier: TIER.menu,
+    doubt: doubtOf(item),
     name: inItsLanguage(name),
     readings: [],
     spellings: [],
@@ -49,23 +57,50 @@ function foodOf({ name, sizes }: MenuItem): CatalogueFood {
     market: usual.market,
     brand: brandNamed(usual.brand, usual.kind),
     barcodes: [],
-    origin: { publisher: 'brand', asOf: usual.asOf },
+    origin: { publisher: 'brand', asOf: usual.asOf, ...(usual.isDelisted && { isDelisted: true }) },
     portions: sizes.map((row) => portionOf(row, sizes.length === 1)),
   };
 }
 
-export async function importMenus(
-  sheets: readonly string[],
-  leaveOut: LeaveOut,
-): Promise<CatalogueFood[]> {
-  const listed = (await Promise.all(sheets.map(readBrandSheet))).flat();
-  const rows = compact(listed).map(splitSize);
-  leaveOut('no energy', listed.length - rows.length);
-
-  const plausible = withoutFaulty(rows, (row) => faultOfServing(row.serving), leaveOut);
-  const newestFirst = plausible.toSorted((a, b) => (b.asOf ?? '').localeCompare(a.asOf ?? ''));
+/** Each size once, in its newest row. Two tables may word one size differently: 1皿, 並盛 or nothing. */
+function newestSizes(rows: readonly MenuRow[], leaveOut: LeaveOut): MenuRow[] {
+  const newestFirst = orderBy(
+    rows,
+    [({ asOf }) => asOf ?? '', ({ isDelisted }) => !isDelisted],
+    ['desc'],
+  );
   const distinct = withoutRepeats(newestFirst, (row) => idOf(row) + nameKey(row.size), leaveOut);
 
-  const plainestFirst = sortBy(itemsOf(distinct), [({ name }) => name.length]);
-  return withExtrasBehind(withoutRepeats(plainestFirst, identityOf, leaveOut).map(foodOf));
+  const keyOf = (row: MenuRow) => idOf(row) + sizeKeyOf(row);
+  const newest = new Map(distinct.toReversed().map((row) => [keyOf(row), row.asOf]));
+  const faultOf = (row: MenuRow) =>
+    newest.get(keyOf(row)) === row.asOf ? null : 'replaced by a newer row';
+  return withoutFaulty(distinct, faultOf, leaveOut);
+}
+
+export async function readBrandSheets(
+  sheets: readonly string[],
+  leaveOut: LeaveOut,
+): Promise<MenuRow[]> {
+  const listed = (await Promise.all(sheets.map(readBrandSheet))).flat();
+  const rows = compact(listed);
+  leaveOut('no energy', listed.length - rows.length);
+  return rows;
+}
+
+export function foodsOfMenus(rows: readonly MenuRow[], leaveOut: LeaveOut): CatalogueFood[] {
+  const plausible = withoutFaulty(
+    rows.map(splitSize),
+    (row) => faultOfServing(row.serving),
+    leaveOut,
+  );
+  const items = itemsOf(newestSizes(plausible, leaveOut));
+
+  const plainestFirst = sortBy(items, [
+    ({ sizes }) => sizes[0].isDelisted === true,
+    ({ name }) => name.length,
+  ]);
+  const alike = Object.values(groupBy(plainestFirst, identityOf)) as [MenuItem][];
+  leaveOut('listed twice', items.length - alike.length);
+  return withExtrasBehind(alike.map(foodOf));
 }

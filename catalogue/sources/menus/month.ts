@@ -1,5 +1,7 @@
 import { addDays, format, isValid, parse } from 'date-fns';
 import { memoize } from 'es-toolkit';
+import { plainText } from '../../names/tidy-text';
+import type { Row } from '../../tables/table';
 
 /** Excel turns 2026-07 into Jul-26 or 2026/7/1. A date such as 7/1/2026 could be either month. */
 const FORMATS = ['yyyy-M', 'yyyy-M-d', 'yyyyMMdd', 'MMM-yy', 'MMM-yyyy', 'MMMM-yyyy', 'd-MMM-yy'];
@@ -25,3 +27,10 @@ export const parseMonth = memoize((text: string) => {
   const date = datesOf(text).find((each) => isValid(each) && each.getFullYear() >= 2000);
   return date ? format(date, 'yyyy-MM') : null;
 });
+
+export function monthIn(row: Row<'asOf'>): string | null {
+  const text = plainText(row.text('asOf'));
+  const month = parseMonth(text);
+  if (month === null && text !== '') throw row.fault('asOf', 'a month such as 2026-07');
+  return month;
+}

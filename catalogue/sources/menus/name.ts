@@ -22,7 +22,10 @@ export function shownName({ brand, name }: MenuRow, isListed: (name: string) => 
 }
 
 const WHERE_OR_WHEN =
-  /\([^()]*(限定|以外|一部|エリア|北海道|東北|関東|東海|北陸|関西|九州|沖縄|[東西]日本|朝食|単品|テイクアウト|イートイン)[^()]*\)/g;
+  /\([^()]*(限定|以外|一部|店舗|店(?=\))|エリア|北海道|東北|関東|東海|北陸|関西|九州|沖縄|[東西]日本|朝食|単品|テイクアウト|イートイン)[^()]*\)/g;
 
 /** Without the tags that say only where or when the food is sold. */
 export const withoutOutlet = (name: string) => name.replace(WHERE_OR_WHEN, '');
+
+export const isOfFewOutlets = (name: string) =>
+  /店舗?\)|\(沖縄\)|(?<!期間|数量|季節)限定[ )]/.test(name);

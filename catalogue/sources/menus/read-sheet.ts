@@ -1,11 +1,10 @@
 import type { Nutrients } from '../../../src/core/nutrients/nutrients';
 import type { CatalogueBrand, CatalogueFood } from '../../catalogue-food';
 import { plainText } from '../../names/tidy-text';
-import { savedTextTable } from '../../tables/delimited';
-import { figureIn, figuresUnder } from '../../tables/figure';
-import { mapRows, type Row } from '../../tables/table';
-import { sheetTables } from '../../tables/workbook';
-import { parseMonth } from './month';
+import { figureIn, figuresUnder, kcalIn } from '../../tables/figure';
+import { savedRows } from '../../tables/saved-rows';
+import type { Row } from '../../tables/table';
+import { monthIn } from './month';
 
 /** One size of one food. */
 export interface MenuRow {
@@ -16,6 +15,7 @@ export interface MenuRow {
   size: string;
   serving: Nutrients;
   asOf: string | null;
+  isDelisted?: boolean;
 }
 
 const HEADINGS = {
@@ -55,22 +55,12 @@ function parseRow(row: Row<Field>): MenuRow | null {
     size: text('size'),
   };
 
-  // 1.200 is a thousand times more in some countries than in others.
-  if (/^[1-9]\.\d{3}$/.test(text('kcal'))) throw row.fault('kcal', 'no point between thousands');
-  const kcal = figureIn(row, 'kcal');
+  const kcal = kcalIn(row);
   const nutrients = figuresUnder(HEADINGS, (key) => figureIn(row, key));
-
-  const asOf = parseMonth(text('asOf'));
-  if (asOf === null && text('asOf') !== '') throw row.fault('asOf', 'a month such as 2026-07');
+  const asOf = monthIn(row);
 
   return kcal === null ? null : { ...described, serving: { kcal, ...nutrients }, asOf };
 }
 
 /** The rows of a brand sheet, with `null` for one whose energy is unknown. */
-export async function readBrandSheet(file: string): Promise<(MenuRow | null)[]> {
-  const tables = /\.xlsx$/i.test(file)
-    ? await sheetTables(file)
-    : [await savedTextTable(file, HEADINGS.market)];
-  const rows = tables.map((table) => mapRows(table, { headings: HEADINGS }, parseRow));
-  return (await Promise.all(rows)).flat();
-}
+export const readBrandSheet = (file: string) => savedRows(file, { headings: HEADINGS }, parseRow);

@@ -1,7 +1,9 @@
 import type { Localized } from '../../../src/core/text/language';
 import { bareWeight, ONE_SERVING, type CataloguePortion } from '../../catalogue-food';
+import { nameKey } from '../../names/name-key';
 import { rewrite, type Rewrites } from '../../names/rewrite';
 import { inItsLanguage } from '../../names/tidy-text';
+import { countLabel } from '../../packs/wording/counters';
 import type { MenuRow } from './read-sheet';
 
 const ONE_ORDER = { ja: '1品', en: '1 serving' };
@@ -31,6 +33,13 @@ const SIZES: readonly Localized[] = [
   { ja: '中盛', en: 'Medium' },
   { ja: '大盛', en: 'Large' },
   { ja: '特盛', en: 'Extra large' },
+  { ja: '単品', en: 'On its own' },
+  { ja: '1皿', en: '1 plate' },
+  { ja: 'ごはんミニ盛', en: 'Mini rice' },
+  { ja: 'ごはん並盛', en: 'Regular rice' },
+  { ja: 'ごはん普通盛', en: 'Regular rice' },
+  { ja: 'ごはん中盛', en: 'Medium rice' },
+  { ja: 'ごはん大盛', en: 'Large rice' },
   { ja: 'ごはん少なめ', en: 'Less rice' },
   { ja: '麺少なめ', en: 'Fewer noodles' },
 ];
@@ -52,14 +61,23 @@ const SPELLINGS: Rewrites = [
 
 /** ライス普通(300g) and 肉150g weigh only a part of the dish, so they do not match. */
 const WHOLE_WEIGHT =
-  /^(?:約?|(?<label>[ -~]+|.+サイズ|\d+[個本枚]) \()(?<grams>\d+(?:\.\d+)?) ?g\)?$/;
+  /^(?:約?|(?<label>[ -~]*[!-~]|.+サイズ|\d+(?:[個本枚袋食]|パック)) ?\()(?<grams>\d+(?:\.\d+)?) ?g\)?$/;
 
 function labelOf(size: string): Partial<Localized> {
   const [, count] = /^(\d+)(?:個|コ|本|枚|貫|ピース)(?:入り?)?$/.exec(size) ?? [];
   if (count) return { ja: size, en: count === '1' ? '1 piece' : `${count} pieces` };
 
+  const [, packs, counter] = /^(\d+)(袋|食|パック)$/.exec(size) ?? [];
+  if (packs && counter) return countLabel(packs, counter);
+
   return SIZES.find(({ ja, en }) => size === ja || size === en) ?? inItsLanguage(size);
 }
+
+const STANDARD_SIZE = /^(1(皿|個|袋|食|パック)( ?\(.*\))?|(ごはん)?(並盛?|普通盛)|白米|ご飯)$/;
+
+/** Alike for all the wordings of one size. */
+export const sizeKeyOf = ({ size }: MenuRow) =>
+  nameKey(rewrite(size, SPELLINGS).replace(STANDARD_SIZE, ''));
 
 export function portionOf({ size, serving, kind }: MenuRow, isOnlySize: boolean): CataloguePortion {
   const text = rewrite(size, SPELLINGS);

@@ -3,10 +3,11 @@ import type { MenuRow } from './read-sheet';
 
 /** What one gets without asking for a size, surest sign first. */
 const USUAL_SIZES = [
-  /^(温 )?並|普通/,
-  /並/,
+  /^(温[ ・])?並|(?<!もち麦ごはん)普通|^(白米|ご飯)$/,
+  /並(?!肉)/,
   /^(レギュラー|Regular|R$)/i,
   /^(トール|Tall|T$)/i,
+  /^(ホット|アイス) Tall(・牛乳)?$/,
   /^(M$|Mサイズ|Medium)/i,
   /^$|^[\d.]+ ?g$/,
   /^(中|Whole|Bowl|シングル|[1一]人前|グラス)/i,

@@ -9,6 +9,7 @@ import { forEachRow } from '../../tables/table';
 const HEADINGS = {
   code: 'code',
   name: 'product_name',
+  englishName: 'product_name_en',
   brands: 'brands',
   countries: 'countries_tags',
   kcal: 'energy-kcal_100g',
@@ -16,22 +17,31 @@ const HEADINGS = {
   fatG: 'fat_100g',
   carbG: 'carbohydrates_100g',
   saltG: 'salt_100g',
+  fibreG: 'fiber_100g',
+  calciumMg: 'calcium_100g',
+  ironMg: 'iron_100g',
+  potassiumMg: 'potassium_100g',
+  vitaminCMg: 'vitamin-c_100g',
   kilojoules: 'energy_100g',
   servingText: 'serving_size',
   servingSize: 'serving_quantity',
   packageText: 'quantity',
-  packageSize: 'product_quantity',
   modifiedAt: 'last_modified_datetime',
   scans: 'unique_scans_n',
 };
 
 /** A copy that keeps only the names and figures will do. */
 const OPTIONAL = [
+  'englishName',
+  'fibreG',
+  'calciumMg',
+  'ironMg',
+  'potassiumMg',
+  'vitaminCMg',
   'kilojoules',
   'servingText',
   'servingSize',
   'packageText',
-  'packageSize',
   'modifiedAt',
   'scans',
 ] as const;

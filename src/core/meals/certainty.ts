@@ -1,7 +1,8 @@
 // Whether a food that search found is what the words meant. Search also answers half-typed words and
 // guesses, which a person can judge in a list, but which must not be logged unseen.
 import type { Phrase } from '../search/meanings/query';
-import { asksForBrand, fitOfFood } from '../search/ranking/fit-food';
+import { asksForBrand } from '../search/ranking/fit-brand';
+import { fitOfFood } from '../search/ranking/fit-food';
 import { isCompound } from '../search/words/fold';
 import { canStandAlone } from '../search/words/pieces';
 import { headOf, namesIn, spacedWords, type SearchText } from '../search/words/search-text';

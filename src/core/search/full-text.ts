@@ -74,8 +74,8 @@ export function outlineTerms(word: string): Term[] {
   return ends.map((_, left) => markedTerm('outline', ends.filter((_, at) => at !== left).join('')));
 }
 
-export const nameTokens = ({ names, spellings, products }: SearchText) =>
-  [names, spellings, products]
+export const nameTokens = ({ names, spellings, products, lines }: SearchText) =>
+  [names, spellings, products, lines]
     .flatMap(namesIn)
     .map(headOf)
     .filter((head) => head.length <= MAX_LENGTH.name)
@@ -96,6 +96,8 @@ export function createIndexer() {
   }
 
   return function tokensOf(food: Omit<Candidate<unknown>, 'item'>): string[] {
+    if (food.tier === TIER.namesake) return [];
+
     const words = indexedWords(food).match(/[^ |,]+/g) ?? [];
 
     const tokens = new Set([

@@ -7,8 +7,16 @@ import { coreFood } from './guesses/omissions';
 import { byUnslippedParts, corrections } from './guesses/slips';
 import { byEnds, byMeanings } from './lookups';
 import { interpret, type Phrase } from './meanings/query';
-import { asksForBrand } from './ranking/fit-food';
-import { findHits, rank, rankWithPlainFood, type Candidate, type Hit } from './ranking/rank';
+import { asksForBrand } from './ranking/fit-brand';
+import {
+  findHits,
+  itemsOf,
+  rank,
+  rankWithPlainFood,
+  type Candidate,
+  type Hit,
+} from './ranking/rank';
+import { withoutFalseStandIns } from './ranking/stand-ins';
 import { sieve } from './short-list';
 import { PLACES, TRY_ABOVE_COST } from './weights';
 
@@ -18,7 +26,7 @@ const MAX_RESULTS = 50;
 const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && letters.length <= 32;
 
 /** A brand's item that hardly fits, or whose brand was not asked for. */
-const isStrayItem = ({ brand, phrase, cost }: Hit<unknown>) =>
+const isStrayItem = ({ food: { brand }, phrase, cost }: Hit<unknown>) =>
   brand !== '' && (cost > TRY_ABOVE_COST.mending || !asksForBrand(phrase, brand));
 
 interface SearchScope<Item> {
@@ -56,18 +64,18 @@ export async function searchWithStandIns<Item>(
   const likeliest = await find(byMeanings(typed, others, home));
   const hits = findHits(likeliest, meanings, person);
   const needs = (step: keyof typeof TRY_ABOVE_COST) =>
-    hits.every((hit) => hit.cost > TRY_ABOVE_COST[step]);
+    hits.every((hit) => hit.standsInFor !== undefined || hit.cost > TRY_ABOVE_COST[step]);
 
   /** Asks the store once for all the guesses, and says whether they found anything. */
-  async function tryGuesses(...guesses: Guess[]) {
+  const tryGuesses = async (...guesses: Guess[]) => {
     const phrases = guesses.flatMap((guess) => guess.phrases);
     if (phrases.length === 0) return false;
 
     const indexed = await find(guesses.flatMap((guess) => guess.lookups));
     const found = findHits([...sieve(familiar, phrases), ...indexed], phrases, person);
-    hits.push(...asGuessed(found));
+    hits.push(...asGuessed(found, typed));
     return found.length > 0;
-  }
+  };
 
   // 2. Foods that have a typed compound only in pieces.
   if (hits.length < MAX_RESULTS && needs('dividing')) {
@@ -84,8 +92,7 @@ export async function searchWithStandIns<Item>(
   );
   const lacksPlainFood = hits.length > 0 && needs('filling') && hits.every(isStrayItem);
   const isThin =
-    lacksPlainFood ||
-    (needs('filling') && new Set(hits.map((hit) => hit.item)).size < PLACES.fewestChoices);
+    lacksPlainFood || (needs('filling') && itemsOf(hits).length < PLACES.fewestChoices);
 
   // 5. Slips mended, and parts of the query left out.
   if (!isReworded && (isThin || needs('mending')) && isWorthGuessing(typed)) {
@@ -97,9 +104,10 @@ export async function searchWithStandIns<Item>(
     );
   }
 
+  const sound = withoutFalseStandIns(hits, typed);
   return {
-    items: (lacksPlainFood ? rankWithPlainFood(hits) : rank(hits)).slice(0, MAX_RESULTS),
-    standIns: new Set(hits.filter((hit) => hit.isStandIn).map((hit) => hit.item)),
+    items: (lacksPlainFood ? rankWithPlainFood(sound) : rank(sound)).slice(0, MAX_RESULTS),
+    standIns: new Set(itemsOf(sound.filter((hit) => hit.standsInFor))),
   };
 }
 

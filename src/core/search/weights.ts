@@ -86,7 +86,18 @@ export const BRAND_COST = {
   unasked: 4, // Without a brand in the query, the plain food is likelier.
 };
 
-/** A plain food that stands in for a product. The product itself leads if the catalogue has it. */
+/** A product of a well-known line, such as じゃがりこ, which people name without its maker. */
+export const LINE_COST = {
+  alone: -33, // It leads a plain food of that name, but not the user's own.
+  letter: -0.05, // Of two lines that a query names, the longer wins: ヤクルト400 is no 400 ヤクルト.
+  withVariety: -14, // The other words name the flavour.
+  exactVariety: -5, // Added when they leave nothing of the name untyped.
+  begun: -4, // Plain foods that begin so come first.
+  perPhraseCost: 0.4, // A guess that is a line's name by chance must not pass what was typed.
+  abroad: 30, // Whoever types "pringles" in the US means the ones that are sold there.
+};
+
+/** A plain food that stands in for a product which the catalogue lacks. */
 export const PRODUCT_COST = {
   named: 7,
   begun: 20, // Foods whose own names begin so come first.
@@ -102,7 +113,26 @@ export const TIER_COST = [
   12, // menu: a chain's item is mostly asked for with the chain.
   18, // product: there are so many that they would bury the plain food.
   24, // marginal: a topping, a catering tray or a baby food is seldom meant.
+  24, // namesake: it is not indexed, so it is a candidate only once it was eaten.
 ] as const;
+
+/** Within a tier of imports. The build adds these up for each food. */
+export const DOUBT = {
+  enteredByPublic: 4, // The maker's own figures are surer, and its names tidier.
+  noServing: 9, // Only 100 g is known, so logging it takes a question.
+  noLine: 1, // The brand is known, but the product is of no well-known line.
+  littleKnownBrand: 2,
+  noBrand: 5,
+  foreignName: 2, // Mostly an import, or a visitor's own words for it.
+  plainWord: 1, // In a line: the usual flavour, with a word such as オリジナル,
+  furtherWord: 3, // or with any other.
+  otherFlavour: 4,
+  letter: 0.4, // For each letter beyond the usual flavour, up to as much again as another flavour.
+  spinOff: 3, // ミニ, ビッグ and what only contains the product are asked for by their own words.
+  repeatedName: 4, // Past `PLACES.perName`, so that a lookup reaches other names.
+  fewOutlets: 6, // One branch's dish follows the chain's own.
+  delisted: 16, // A packet may still be in a cupboard, but few are.
+};
 
 export const FOOD_COST = {
   listedBrand: 6, // A brand's item in the own list follows the list's plain foods.
@@ -118,6 +148,7 @@ export const TRY_ABOVE_COST = { dividing: 6, filling: 20, mending: 24, omitting:
 /** Numbers of places in the list. */
 export const PLACES = {
   exactNames: 3, // A dozen chains sell ごはん. Past these, they compete with 玄米ごはん by cost.
+  perName: 4, // Further brands' foods of one name, or one drink's further milks, go to the end.
   beforePlainFood: 2, // Where only brands' items match, the plain food still shows near the top.
   perOmission: 2, // Any part of a query may be the one that matters.
   fewestChoices: 3, // Fewer middling hits are likely a chain's dish where a plain one was meant.

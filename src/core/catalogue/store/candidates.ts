@@ -8,22 +8,35 @@ import { hasIdIn, isOnMenuOf, selectJson } from './select-foods';
 export type CandidateRow = [
   id: string,
   tier: Tier,
+  doubt: number,
   market: Market | null,
   names: string,
   spellings: string,
   keywords: string,
   products: string,
+  lines: string,
   brand: string | null,
 ];
 
 /** Makes a `CandidateRow` from `FOODS_WITH_BRANDS`. */
 export const CANDIDATE_JSON = sql`json_array(
-  foods.id, tier, foods.market, foods.names, spellings, keywords, products, brands.names
+  foods.id, tier, doubt, foods.market, foods.names, spellings, keywords, products, lines, brands.names
 )`;
 
 export function candidateOfRow(row: CandidateRow): Candidate<string> {
-  const [id, tier, market, names, spellings, keywords, products, brand] = row;
-  return { names, spellings, keywords, products, brand: brand ?? '', item: id, tier, market };
+  const [id, tier, doubt, market, names, spellings, keywords, products, lines, brand] = row;
+  return {
+    names,
+    spellings,
+    keywords,
+    products,
+    lines,
+    brand: brand ?? '',
+    item: id,
+    tier,
+    doubt,
+    market,
+  };
 }
 
 const selectCandidates = async (catalogue: Statements, condition: Sql) =>

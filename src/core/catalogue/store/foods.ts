@@ -94,13 +94,23 @@ export function stapleFoods(catalogue: Statements, language: Language): Promise<
   return selectFoods(catalogue, sql`tier = ${TIER.staple}`, language);
 }
 
-/** @param barcode In the form that `parseBarcode` gives. */
+/**
+ * The food, with the portion that suits this very pack first.
+ * @param barcode In the form that `parseBarcode` gives.
+ */
 export async function foodByBarcode(
   catalogue: Statements,
   barcode: string,
   language: Language,
 ): Promise<Food | null> {
-  const hasBarcode = sql`standing = (SELECT min(food) FROM barcodes WHERE code = ${barcode})`;
-  const [food] = await selectFoods(catalogue, hasBarcode, language);
-  return food ?? null;
+  const [pack] = await catalogue.all<{ food: number; portion: number }>(
+    sql`SELECT food, portion FROM barcodes WHERE code = ${barcode} ORDER BY food LIMIT 1`,
+  );
+  if (!pack) return null;
+
+  const [food] = await selectFoods(catalogue, sql`standing = ${pack.food}`, language);
+  const portion = food?.portions[pack.portion];
+  if (!food || !portion) return null;
+
+  return { ...food, portions: [portion, ...food.portions.filter((other) => other !== portion)] };
 }

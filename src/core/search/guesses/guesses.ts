@@ -2,6 +2,7 @@ import type { Lookup } from '../full-text';
 import { byName, byWords } from '../lookups';
 import glossary from '../meanings/glossary.json';
 import { phraseOf, type Phrase } from '../meanings/query';
+import { claimsIn } from '../ranking/claims';
 import type { Hit } from '../ranking/rank';
 import { OMISSION_COST, PHRASE_COST, PLACES } from '../weights';
 import { plainTokens, readerOf } from '../words/dictionary';
@@ -49,11 +50,16 @@ export function omissionGuesses(typed: Phrase): Guess[] {
   ];
 }
 
-/** A guess's hits never count as exact names, and no one omission may fill the first places. */
-export function asGuessed<Item>(hits: readonly Hit<Item>[]): Hit<Item>[] {
+/**
+ * A guess's hits never contradict what was typed and never count as exact names, and no one omission
+ * may fill the first places.
+ */
+export function asGuessed<Item>(hits: readonly Hit<Item>[], typed: Phrase): Hit<Item>[] {
+  const claims = claimsIn(typed.text);
   const counts = new Map<string, number>();
 
-  return [...hits]
+  return hits
+    .filter(({ food }) => !claims.some(({ opposites }) => opposites.test(food.names)))
     .sort((a, b) => a.cost - b.cost)
     .map((hit) => {
       const count = (counts.get(hit.phrase.text) ?? 0) + 1;

@@ -16,6 +16,7 @@ export const plainerForms = (text: string) => [
   text.startsWith('お') && isTelling(text.slice(1)) ? text.slice(1) : text,
   text.replace(JOINING_WORDS, ''),
   text.replace(PENDING_DOUBLE, ''),
+  text.replace(/(?<=[^ 風]{2})風?味$/, ''),
 ];
 
 /** Words for how a food was cut or served, or where it came from. Few names have them. */

@@ -9,6 +9,8 @@ export interface Fit {
   cost: number;
   /** Whether the words spell a whole name, all of it but its qualifiers, or less. */
   spells: 'name' | 'head' | 'part';
+  /** The folded name of a product that the words name, and for which the food only stands in. */
+  standsInFor?: string;
 }
 
 export const partialFit = (cost: number): Fit => ({ spells: 'part', cost });

@@ -1,7 +1,8 @@
 import type { Market } from '../../foods/market';
 import type { Phrase } from '../meanings/query';
-import { FOOD_COST, PLACES, TIER_COST } from '../weights';
-import type { SearchText } from '../words/search-text';
+import { FOOD_COST, LINE_COST, PLACES, TIER_COST } from '../weights';
+import { shownHeadOf, type SearchText } from '../words/search-text';
+import { asksForBrand } from './fit-brand';
 import { fitOfFood, type PhraseFit } from './fit-food';
 
 /** How likely a food is to be the one that was eaten, likeliest first. */
@@ -14,6 +15,8 @@ export const TIER = {
   product: 5,
   /** Seldom what its name is typed for: a topping, a catering tray or a baby food. */
   marginal: 6,
+  /** Named like another product of its brand, so that only its barcode finds it. */
+  namesake: 7,
 } as const;
 export type Tier = (typeof TIER)[keyof typeof TIER];
 
@@ -21,6 +24,8 @@ export type Tier = (typeof TIER)[keyof typeof TIER];
 export interface Candidate<Item> extends SearchText {
   item: Item;
   tier: Tier;
+  /** The sum of its `DOUBT`s. */
+  doubt?: number;
   /** `null` for a food that is offered to everyone alike. */
   market: Market | null;
 }
@@ -32,13 +37,15 @@ interface Person<Item> {
   timesEaten?: (item: Item) => number | undefined;
 }
 
-export interface Hit<Item> extends PhraseFit, Pick<Candidate<Item>, 'item' | 'brand'> {}
+export interface Hit<Item> extends PhraseFit {
+  food: Candidate<Item>;
+}
 
-function foodCost<Item>({ item, tier, market }: Candidate<Item>, person: Person<Item>) {
+function foodCost<Item>({ item, tier, doubt = 0, market }: Candidate<Item>, person: Person<Item>) {
   const timesEaten = person.timesEaten?.(item);
   if (timesEaten) return FOOD_COST.eaten + FOOD_COST.eatenTwiceAsOften * Math.log2(timesEaten);
 
-  let cost = TIER_COST[tier];
+  let cost = TIER_COST[tier] + doubt;
   if (market === null) return cost;
 
   if (market !== person.home) cost += FOOD_COST.otherMarket;
@@ -54,32 +61,46 @@ export function findHits<Item>(
 ): Hit<Item>[] {
   const hits: Hit<Item>[] = [];
 
-  for (const candidate of candidates) {
-    const fit = fitOfFood(phrases, candidate);
+  for (const food of candidates) {
+    const isAbroad = food.market !== null && food.market !== person.home;
+    const fit = fitOfFood(phrases, food, isAbroad ? LINE_COST.abroad : 0);
     if (!fit) continue;
 
-    const cost = fit.cost + foodCost(candidate, person);
-    const { item, brand } = candidate;
-    hits.push({
-      item,
-      brand,
-      phrase: fit.phrase,
-      spells: fit.spells,
-      isStandIn: fit.isStandIn,
-      cost,
-    });
+    const { phrase, standsInFor } = fit;
+    // Some product or other is called by nearly every word, so that alone does not make it lead.
+    const isChance =
+      fit.spells !== 'part' && food.doubt && !food.lines && !asksForBrand(phrase, food.brand);
+    const cost = fit.cost + foodCost(food, person);
+    hits.push({ food, phrase, spells: isChance ? 'part' : fit.spells, standsInFor, cost });
   }
   return hits;
 }
 
-const itemsOf = <Item>(hits: readonly Hit<Item>[]) => [...new Set(hits.map((hit) => hit.item))];
+export const itemsOf = <Item>(hits: readonly Hit<Item>[]) => [
+  ...new Set(hits.map((hit) => hit.food.item)),
+];
+
+/** Moves the brands' foods that repeat a name too often, qualifiers aside, to the end. */
+function withRepeatsLast<Item>(hits: readonly Hit<Item>[]): Hit<Item>[] {
+  const itemsByName = new Map<string, Set<Item>>();
+
+  const firsts = hits.filter(({ food }) => {
+    if (food.tier < TIER.menu) return true;
+
+    const name = shownHeadOf(food);
+    const items = itemsByName.get(name) ?? new Set();
+    itemsByName.set(name, items.add(food.item));
+    return items.size <= PLACES.perName;
+  });
+  return firsts.concat(hits);
+}
 
 /**
  * Each item once, by cost, with equal hits in their order. An exact name leads, along with the names
  * that only add a qualifier to it: "Mango, raw" need not follow a drink that is called Mango.
  */
 export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
-  const byCost = [...hits].sort((a, b) => a.cost - b.cost);
+  const byCost = withRepeatsLast([...hits].sort((a, b) => a.cost - b.cost));
   if (!hits.some((hit) => hit.spells === 'name')) return itemsOf(byCost);
 
   const leading = itemsOf(byCost.filter((hit) => hit.spells !== 'part'));
@@ -89,6 +110,6 @@ export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
 /** Ranks the hits, and lifts the best food that has no brand to near the top. */
 export function rankWithPlainFood<Item>(hits: readonly Hit<Item>[]): Item[] {
   const ranked = rank(hits);
-  const plain = rank(hits.filter((hit) => hit.brand === '')).slice(0, 1);
+  const plain = rank(hits.filter((hit) => hit.food.brand === '')).slice(0, 1);
   return [...new Set([...ranked.slice(0, PLACES.beforePlainFood), ...plain, ...ranked])];
 }

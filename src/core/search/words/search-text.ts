@@ -11,14 +11,17 @@ export interface Wording {
   keywords?: readonly string[];
   /** Packaged products that it stands in for, as a chocolate wafer does for キットカット. */
   products?: readonly string[];
+  /** The names and nicknames of the well-known line that it belongs to. */
+  lines?: readonly string[];
   /** The names and nicknames of its brand. */
   brand?: readonly string[];
 }
 
 /** A wording folded, with each list as one text: the form that the catalogue stores. */
-export interface SearchText extends Record<Exclude<keyof Wording, 'products'>, string> {
-  /** Missing from the foods that a server holds until it is loaded again after an upgrade. */
+export interface SearchText extends Record<Exclude<keyof Wording, 'products' | 'lines'>, string> {
+  /** These are missing from the foods that a server holds until it is loaded again after an upgrade. */
   products?: string;
+  lines?: string;
 }
 
 const BETWEEN_NAMES = ' | ';
@@ -48,7 +51,7 @@ export const foldBrand = (names: readonly string[]) =>
   listed(names.map(foldName).sort((a, b) => b.length - a.length));
 
 export function searchTextOf(wording: Wording): Required<SearchText> {
-  const { names, spellings = [], keywords = [], products = [], brand = [] } = wording;
+  const { names, spellings = [], keywords = [], products = [], lines = [], brand = [] } = wording;
   const shown = names.map(foldName);
   const shortened = [...names, ...spellings]
     .filter((name) => name.includes('の'))
@@ -60,6 +63,7 @@ export function searchTextOf(wording: Wording): Required<SearchText> {
     spellings: listed(others),
     keywords: listed(keywords.flatMap(foldWords), ' '),
     products: listed(products.map(foldName)),
+    lines: foldBrand(lines),
     brand: foldBrand(brand),
   };
 }
@@ -81,9 +85,16 @@ export function headOf(name: string): string {
   return end < 0 ? name : name.slice(0, end);
 }
 
+/** The head of the name that a food is shown by. */
+export function shownHeadOf({ names }: SearchText): string {
+  const end = names.indexOf(BETWEEN_NAMES);
+  return headOf(end < 0 ? names : names.slice(0, end));
+}
+
 /** The words that describe a food, each with a space on either side. */
 export const spacedWords = ({ names, spellings, keywords, brand }: SearchText) =>
   ` ${names} ${spellings} ${keywords} ${brand} `;
 
 /** Its products find a food too, but do not describe it: きのこの山 has no きのこ in it. */
-export const indexedWords = (text: SearchText) => `${spacedWords(text)}${text.products ?? ''} `;
+export const indexedWords = (text: SearchText) =>
+  `${spacedWords(text)}${text.products ?? ''} ${text.lines ?? ''} `;

@@ -1,0 +1,92 @@
+import { compact, difference, groupBy, partition, sortBy, uniq, uniqBy, without } from 'es-toolkit';
+import { TIER } from '../../src/core/search/ranking/rank';
+import { DOUBT, PLACES } from '../../src/core/search/weights';
+import { readBrand } from '../brands/read-brand';
+import { brandKey, type CatalogueFood } from '../catalogue-food';
+import type { LeaveOut } from '../checks/left-out';
+import { nameKey } from '../names/name-key';
+import { inItsLanguage } from '../names/tidy-text';
+import { doubtOf } from './doubt';
+import { isMakersOwn, type Pack } from './pack';
+import { portionsOfRecipe } from './recipe-portions';
+import { productsOf, type Recipe } from './recipes';
+import { varietyOf } from './variety';
+
+/** A name that gave way to the maker's may be the one on the pack. */
+function writtenBrandOf({ brandText, brand }: Pack): string {
+  const { name, known } = readBrand(brandText);
+  return known.length > 0 || brandKey(brand).includes(nameKey(name)) ? '' : name;
+}
+
+function foodOf(recipe: Recipe, name = recipe[0].name) {
+  const [first] = recipe;
+  const { id, brand, line, kind, origin, englishName } = first;
+  const portions = portionsOfRecipe(recipe);
+  // A name without a flavour is likely of the usual one.
+  const flagship = line && varietyOf(first) === '' && line.flagship;
+
+  return {
+    id,
+    formerIds: without(uniq(recipe.map((pack) => pack.id)), id),
+    tier: TIER.product,
+    doubt: doubtOf(first, portions[0]),
+    name: { ...(englishName && { en: englishName }), ...inItsLanguage(name) },
+    readings: [],
+    spellings: flagship ? [`${name} ${flagship}`] : [],
+    keywords: compact([line?.food, writtenBrandOf(first)]),
+    lines: line?.names,
+    market: 'jp',
+    brand,
+    category: kind.category,
+    barcodes: uniq(compact(recipe.map((pack) => pack.barcode))),
+    origin,
+    usesOdbl: !recipe.every(isMakersOwn),
+    portions,
+  } satisfies CatalogueFood;
+}
+
+/** Unless a size tells it from the first, a namesake is kept only for its barcode to lead to its figures. */
+function foodsOfProduct([shown, ...others]: readonly Recipe[]): CatalogueFood[] {
+  if (!shown) return [];
+
+  const otherSizes = uniqBy([shown, ...others], ([first]) => first.contents.text)
+    .slice(1)
+    .filter(([first]) => isMakersOwn(first) && first.contents.text !== '');
+  const [namesakes, unfindable] = partition(difference(others, otherSizes), (recipe) =>
+    recipe.some((pack) => pack.barcode),
+  );
+  const food = foodOf(shown);
+
+  return [
+    { ...food, formerIds: [...food.formerIds, ...unfindable.flat().map(({ id }) => id)] },
+    ...otherSizes
+      .map((recipe) => foodOf(recipe, `${recipe[0].name} ${recipe[0].contents.text}`))
+      .map((sized) => ({ ...sized, doubt: sized.doubt + DOUBT.spinOff })),
+    ...namesakes.map((recipe) => ({ ...foodOf(recipe), tier: TIER.namesake })),
+  ];
+}
+
+/** Forty makers sell 木綿豆腐. Past the first few, they make way for other names. */
+function withRepeatsBehind(foods: readonly CatalogueFood[]): CatalogueFood[] {
+  const likeliestFirst = sortBy(foods, ['tier', 'doubt', ({ brand }) => brand?.fame ?? Infinity]);
+  const byName = groupBy(likeliestFirst, ({ name }) => `:${nameKey(name.ja ?? name.en ?? '')}`);
+  const repeats = new Set(Object.values(byName).flatMap((same) => same.slice(PLACES.perName)));
+
+  return likeliestFirst.map((food) =>
+    repeats.has(food) ? { ...food, doubt: (food.doubt ?? 0) + DOUBT.repeatedName } : food,
+  );
+}
+
+/** One food for all the packs of a product, with their sizes and barcodes. */
+export function foodsOfPacks(packs: readonly Pack[], leaveOut: LeaveOut): CatalogueFood[] {
+  const products = productsOf(packs);
+  const recipeCount = products.flat().length;
+  const foods = products.flatMap(foodsOfProduct);
+
+  leaveOut('folded into another pack of the same food', packs.length - recipeCount);
+  leaveOut(
+    'named like a product with other figures, and without a barcode',
+    recipeCount - foods.length,
+  );
+  return withRepeatsBehind(foods);
+}

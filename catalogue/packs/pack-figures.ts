@@ -1,0 +1,79 @@
+// Japanese labels mostly give a pack's figures, and the public sometimes enters them as those of 100 g.
+import { groupBy, median } from 'es-toolkit';
+import { brandKey } from '../catalogue-food';
+import { faultPer100g } from '../checks/plausibility';
+import { KINDS } from '../kinds/kinds';
+import { isMakersOwn, per100Of, type Pack } from './pack';
+
+/** Ratios between two energies. */
+const RATIO = { alike: 1.2, apart: 1.45 };
+
+const MIN_SIBLINGS = 4;
+const MIN_SHARE_ALIKE = 0.7;
+
+/** A bento, a bowl or a sandwich is one serving, so its figures are of use without its weight. */
+const MEAL_KCAL = { min: 150, max: 1300 };
+const MEALS = ['riceBalls', 'sushi', 'setMeals', 'riceDishes', 'noodles', 'sandwiches', 'dishes'];
+
+const ratioOf = (a: number, b: number) => Math.max(a / b, b / a);
+
+/** A kind without a range is sold both dried and ready, so only a line's packs are alike. */
+const familyOf = ({ brand, line, kind }: Pack) =>
+  line || (brand && kind.kcalPer100g)
+    ? [brandKey(brand), line?.ja, KINDS.indexOf(kind)].join(':')
+    : '';
+
+/** The energy in 100 g that most of the pack's siblings have, if they agree. */
+function kcalOfSiblings(pack: Pack, family: readonly Pack[]): number | null {
+  const siblings = family.filter(
+    (other) => other !== pack && (!pack.barcode || other.barcode !== pack.barcode),
+  );
+  const energies = siblings.flatMap(({ per100 }) => per100?.kcal ?? []);
+  if (energies.length < MIN_SIBLINGS) return null;
+
+  const typical = median(energies);
+  const alike = energies.filter((kcal) => ratioOf(kcal, typical) <= RATIO.alike);
+  return alike.length >= energies.length * MIN_SHARE_ALIKE ? typical : null;
+}
+
+function withPackFigures(pack: Pack, family: readonly Pack[]): Pack {
+  const { per100: figures, kind, serving, contents } = pack;
+  if (isMakersOwn(pack) || !figures?.kcal) return pack;
+
+  const [least, most] = kind.kcalPer100g ?? [0, Infinity];
+  const isTooMuch = figures.kcal > most * RATIO.alike || faultPer100g(figures) !== null;
+  const size = serving?.size ?? contents.each ?? contents.total;
+
+  if (!size) {
+    const isMeal =
+      kind.counter &&
+      MEALS.includes(kind.category) &&
+      figures.kcal >= MEAL_KCAL.min &&
+      figures.kcal <= MEAL_KCAL.max;
+    return isMeal && isTooMuch
+      ? { ...pack, per100: null, serving: { label: null, size: null, figures } }
+      : pack;
+  }
+
+  const per100 = per100Of(figures, size);
+  const isPossible = per100.kcal >= least && per100.kcal <= most && !faultPer100g(per100);
+  if (!isPossible || ratioOf(size, 100) < RATIO.apart) return pack;
+
+  const typical = kcalOfSiblings(pack, family);
+  const isLikeSiblings =
+    typical !== null &&
+    ratioOf(per100.kcal, typical) <= RATIO.alike &&
+    ratioOf(figures.kcal, typical) >= RATIO.apart;
+
+  const isCaught = isTooMuch || figures.kcal < least / RATIO.apart || isLikeSiblings;
+  return isCaught ? { ...pack, per100, serving: { label: null, size } } : pack;
+}
+
+/**
+ * Mends each of the public's rows whose figures suit its pack rather than 100 g, by what such a food
+ * can hold and by its siblings. The maker's row for the same barcode is never consulted.
+ */
+export function mendPackFigures(packs: readonly Pack[]): Pack[] {
+  const families = groupBy(packs.filter(familyOf), familyOf);
+  return packs.map((pack) => withPackFigures(pack, families[familyOf(pack)] ?? []));
+}

@@ -1,0 +1,170 @@
+import { compact, uniqBy } from 'es-toolkit';
+import { roundTo } from '../../src/core/numbers/numbers';
+import type { Localized } from '../../src/core/text/language';
+import { ONE_SERVING, weighedPortion, type CataloguePortion } from '../catalogue-food';
+import type { Kind } from '../kinds/kinds';
+import { measuredPortion, type Amount } from '../products/product';
+import { isMakersOwn, type Pack, type Serving } from './pack';
+import { countLabel } from './wording/counters';
+import { GLASS, TABLESPOON } from './wording/serving';
+
+interface Size extends Serving {
+  label: Localized;
+}
+
+/** Household measures. Each shows its amount, so none claims to know more of the pack than it does. */
+const HELPINGS: Record<NonNullable<Kind['helping']>, Size & Amount> = {
+  glass: { label: GLASS, size: 200, unit: 'ml' },
+  spoon: { label: TABLESPOON, size: 15, unit: 'ml' },
+  cerealBowl: { label: { ja: '1杯', en: '1 bowl' }, size: 40, unit: 'g' },
+  smallBowl: { label: { ja: '小鉢1杯', en: '1 small bowl' }, size: 100, unit: 'g' },
+  snackBowl: { label: { ja: '小皿1杯', en: '1 small bowl' }, size: 30, unit: 'g' },
+  plate: { label: { ja: '1皿', en: '1 plate' }, size: 200, unit: 'g' },
+};
+
+const MAX_KCAL = { sitting: 1300, unstated: 800, sweets: 300, pack: 3000 };
+const MAX_PACK_SIZE = 1000;
+
+/** Where no helping could take its place, a size is believed up to this many times a kind's sitting. */
+const LEEWAY = { serving: 3, pack: 1.4 };
+
+const isNear = (size: number, other: number | null) => other !== null && Math.abs(size - other) < 1;
+
+function helpingOf({ kind, unit }: Pack): Size | null {
+  const helping = kind.helping && HELPINGS[kind.helping];
+  return helping && (helping.unit === unit || kind.isDrunk) ? helping : null;
+}
+
+const maxStatedSize = (pack: Pack) => pack.kind.maxSitting * (helpingOf(pack) ? 1 : LEEWAY.serving);
+
+function oneContainer(size: number, { kind, contents }: Pack): Localized {
+  const ofServing = kind.isDrunk || size <= kind.maxSitting ? kind.counter : undefined;
+  const counter = contents.text.includes('缶')
+    ? '缶'
+    : (ofServing?.replace('食', 'パック') ?? kind.packCounter);
+  return countLabel(1, (contents.count === 1 ? contents.counter : null) ?? counter);
+}
+
+function pieceOf(pack: Pack): Size | null {
+  const {
+    serving,
+    contents: { total, each, counter },
+  } = pack;
+  // In `63g 12個入` beside `1食(63g)`, the weight is that of one in the case.
+  const isCase = serving?.label?.ja === '1食' && serving.size === total;
+  if (each === null || isCase) return null;
+
+  return { label: counter ? countLabel(1, counter) : oneContainer(each, pack), size: each };
+}
+
+function wholeOf(pack: Pack): Size | null {
+  const {
+    kind,
+    serving,
+    contents: { total, count, counter },
+  } = pack;
+  if (!count || count === 1)
+    return total ? { label: oneContainer(total, pack), size: total } : null;
+
+  // Nobody eats a case of cans, or five packs of noodles.
+  if (kind.isDrunk || !counter || !/[個コ粒枚本切尾]/.test(counter)) return null;
+
+  const [whole, pieces] = [countLabel(1, kind.packCounter), countLabel(count, counter)];
+  const label = { ja: `${whole.ja}（${pieces.ja}）`, en: `${whole.en} (${pieces.en})` };
+  if (!serving?.figures || serving.label?.ja !== countLabel(1, counter).ja)
+    return { label, size: total };
+
+  // A piece's figures, taken as those of 100, give the pack's without any weight.
+  const figures = weighedPortion(label, 100 * count, serving.figures);
+  return { label, size: serving.size && serving.size * count, figures };
+}
+
+/** Names a serving of which the source gives only the amount. */
+function labelOfAmount(size: number, pack: Pack): Localized {
+  const { kind, unit } = pack;
+  const same = compact([pieceOf(pack), wholeOf(pack), unit === 'ml' && helpingOf(pack)]).find(
+    (each) => isNear(size, each.size),
+  );
+  if (same) return same.label;
+  if (size > maxStatedSize(pack)) return oneContainer(size, pack);
+
+  const isOne = !isMakersOwn(pack) && size <= kind.maxSitting;
+  return kind.counter && isOne ? countLabel(1, kind.counter) : ONE_SERVING;
+}
+
+function statedOf(pack: Pack): Size | null {
+  const { serving } = pack;
+  if (!serving) return null;
+
+  const label = serving.label ?? (serving.size ? labelOfAmount(serving.size, pack) : ONE_SERVING);
+  return { ...serving, label };
+}
+
+function portionOf(each: Size | null, { per100, unit, kind }: Pack): CataloguePortion | null {
+  if (!each) return null;
+
+  const { size, figures } = each;
+  const label = kind.isDrunk
+    ? { ...each.label, en: each.label.en.replace('piece', 'bottle') }
+    : each.label;
+  const measured = size && per100 ? measuredPortion(label, { size, unit }, per100) : null;
+  if (!figures) return measured;
+
+  const grams = size && unit === 'g' ? roundTo(size, 1) : null;
+  return { ...figures, label: measured?.label ?? label, grams };
+}
+
+function basisOf({ per100, unit }: Pack): CataloguePortion | null {
+  const label = { ja: `100 ${unit}`, en: `100 ${unit}` };
+  return per100 && { ...weighedPortion(label, 100, per100), grams: unit === 'g' ? 100 : null };
+}
+
+export const isBasis = ({ label }: CataloguePortion) => /^100 (g|ml)$/.test(label.ja ?? '');
+
+/** What one person eats of the pack, or `null` if nothing says. */
+function usualOf(pack: Pack, [stated, piece, whole]: readonly (Size | null)[]): Size | null {
+  const { kind } = pack;
+  const helping = helpingOf(pack);
+  const fits = (
+    each: Size | null | undefined,
+    maxSize: number,
+    maxKcal = MAX_KCAL.sitting,
+  ): each is Size =>
+    !!each && (each.size ?? 0) <= maxSize && (portionOf(each, pack)?.kcal ?? Infinity) <= maxKcal;
+
+  // Small sweets are labelled one by one, and eaten by the packet.
+  if (stated?.label.ja === '1粒' && fits(whole, kind.maxSitting, MAX_KCAL.sweets) && whole.size)
+    return whole;
+
+  const isMeantAsServing = stated?.figures && /食|人前|杯|さじ|皿/.test(stated.label.ja);
+  const maxStated = isMeantAsServing ? Infinity : maxStatedSize(pack);
+  if (fits(stated, maxStated, isMeantAsServing ? Infinity : undefined)) return stated;
+
+  const maxEaten = kind.maxSitting * (helping ? 1 : LEEWAY.pack);
+  const eaten = [piece, whole].find((each) => fits(each, maxEaten, MAX_KCAL.unstated));
+  const isLarge = [stated, piece, whole].some((each) => (each?.size ?? 0) > kind.maxSitting);
+  return eaten ?? (isLarge ? helping : null);
+}
+
+/** The usual portion, and then the label's serving, a piece and the whole pack as far as they are known. */
+export function portionsOf(pack: Pack): CataloguePortion[] {
+  const sizes = [statedOf(pack), pieceOf(pack), wholeOf(pack)];
+  const usual = portionOf(usualOf(pack, sizes), pack) ?? basisOf(pack);
+
+  const maxSize = pack.kind.category === 'seasonings' ? pack.kind.maxSitting : MAX_PACK_SIZE;
+  const [stated, ...others] = sizes.map((each, at) =>
+    at === 0 || (each?.size ?? 0) <= maxSize ? portionOf(each, pack) : null,
+  );
+  const edible = compact(others).filter(({ kcal }) => kcal <= MAX_KCAL.pack);
+
+  const labelled = uniqBy(compact([usual, stated, ...edible]), ({ label }) => label.ja);
+  return uniqBy(labelled, sizeKey);
+}
+
+/** Its grams or millilitres, where they are known. */
+export const sizeOf = ({ grams, label }: CataloguePortion) =>
+  grams ?? (Number(/([\d.]+) ml/.exec(label.ja ?? '')?.[1]) || null);
+
+/** Alike for two portions that are the same amount. */
+export const sizeKey = (portion: CataloguePortion) =>
+  sizeOf(portion)?.toFixed() ?? portion.label.ja;

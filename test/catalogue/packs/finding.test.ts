@@ -1,0 +1,117 @@
+/** @jest-environment ./test/catalogue/environment.js */
+import { foodByBarcode } from '../../../src/core/catalogue/store/foods';
+import { built, cited, listFile } from '../fixtures';
+import { dumpFile, janCode, labelTable } from '../source-files';
+import { publicRow } from './import-packs';
+
+// The lines are real, since the build knows them by name. The figures are invented.
+const code = (item) => janCode(4900000, item);
+const drink = { brand: 'キリン', basis: '100ml', serving_text: '', kcal: 40 };
+
+const LABELS = [
+  { brand: 'カルビー', name: 'じゃがりこ 月見' },
+  { brand: 'カルビー', name: 'じゃがりこ サラダ Lサイズ' },
+  { brand: 'カルビー', name: 'じゃがりこ サラダ' },
+  { brand: 'カルビー', name: 'じゃがりこ 星', delisted: 'yes' },
+  { ...drink, name: 'キリン 午後の紅茶 ミルクティー 280g 缶' },
+  { ...drink, name: 'キリン 午後の紅茶 ミルクティー 500ml ペットボトル' },
+  { ...drink, name: 'キリン 午後の紅茶 ミルクティー 1.5L ペットボトル' },
+  { brand: '森永乳業', name: 'ピノ' },
+  { brand: 'ロッテ', name: 'チョコパイ' },
+  { name: 'ホシノタネ うましお' },
+  { name: 'なめらかプリン' },
+  ...Array.from('甲乙丙丁戊己', (maker) => ({
+    brand: `${maker}乳業`,
+    name: 'プリン',
+    barcode: '',
+  })),
+  { name: 'とうふ' },
+];
+
+let catalogue;
+beforeAll(async () => {
+  const list = {
+    sticks: { ...cited('ポテトスティック', '90001'), products: ['じゃがりこ', 'ツキポテ'] },
+    tea: {
+      ...cited('ストレートティー（加糖）', '90002'),
+      reading: 'すとれーとてぃー',
+      products: ['午後の紅茶'],
+    },
+    crackers: { ...cited('あられ', '90003'), products: ['ホシノタネ'] },
+    pie: cited('チョコパイ', '90004'),
+    pudding: cited('プリン', '90005'),
+    tofu: cited('もめんとうふ', '90006'),
+  };
+  catalogue = await built([listFile(list)], null, {
+    labelTables: [labelTable(...LABELS.map((label, at) => ({ barcode: code(at), ...label })))],
+    openFoodFactsDumps: [dumpFile(publicRow(code(99), 'Calbee', 'じゃがりこ', 500))],
+  });
+});
+
+test.each([
+  ['じゃがりこ', 'じゃがりこ サラダ', 'カルビー'],
+  ['カルビー じゃがりこ', 'じゃがりこ サラダ', 'カルビー'],
+  ['jagariko', 'じゃがりこ サラダ', 'カルビー'],
+  ['じゃがり', 'じゃがりこ サラダ', 'カルビー'],
+  ['じゃがりこ月見味', 'じゃがりこ 月見', 'カルビー'],
+  ['午後ティー ミルク', 'キリン 午後の紅茶 ミルクティー', 'キリン'],
+  ['ピノ アイス', 'ピノ', '森永乳業'],
+  ['チョコパイ', 'チョコパイ', 'ロッテ'],
+  ['ホシノタネ', 'ホシノタネ うましお', 'ほし製菓'],
+  ['プリン', 'プリン', null],
+  ['とうふ', 'もめんとうふ', null],
+  ['己乳業 プリン', 'プリン', '己乳業'],
+])('%s finds %s by %s first', async (query, name, brand) => {
+  expect((await catalogue.search(query))[0]).toMatchObject({ name, brand });
+});
+
+test('a delisted product comes last, and is still found by its barcode', async () => {
+  expect((await catalogue.namesFor('じゃがりこ')).at(-1)).toBe('じゃがりこ 星');
+  expect(await foodByBarcode(catalogue.db, code(3), 'ja')).toMatchObject({
+    name: 'じゃがりこ 星',
+    origin: { isDelisted: true },
+  });
+});
+
+test("a drink's packs are one food, and each barcode brings its own size", async () => {
+  const usualOf = async (item) => (await foodByBarcode(catalogue.db, code(item), 'ja')).portions[0];
+
+  expect(await catalogue.search('午後の紅茶')).toMatchObject([{ portions: { 0: { kcal: 200 } } }]);
+  expect(await Promise.all([4, 5, 6].map(usualOf))).toMatchObject([
+    { label: '1缶（280 ml）', kcal: 112 },
+    { label: '1本（500 ml）', kcal: 200 },
+    { label: 'コップ1杯（200 ml）', kcal: 80 },
+  ]);
+});
+
+test("many makers' namesakes leave room for other names", async () => {
+  expect((await catalogue.namesFor('プリン')).indexOf('なめらかプリン')).toBe(5);
+});
+
+describe('a stand-in', () => {
+  test('is used only where the product is missing', async () => {
+    expect(await catalogue.namesFor('じゃがりこ')).not.toContain('ポテトスティック');
+    expect(await catalogue.namesFor('ホシノタネ')).not.toContain('あられ');
+    expect((await catalogue.search('ツキポテ'))[0]).toMatchObject({
+      name: 'ポテトスティック',
+      standsInFor: 'ツキポテ',
+    });
+  });
+
+  test.each(['午後の紅茶 無糖', '午後の紅茶無糖', '午後の紅茶 ゼロ', '無糖 ストレートティー'])(
+    'does not contradict %s',
+    async (query) => {
+      expect(await catalogue.namesFor(query)).not.toContain('ストレートティー（加糖）');
+    },
+  );
+});
+
+test('a product has a gloss in English', async () => {
+  const [food] = await catalogue.search('calbee jagariko', { language: 'en', home: 'jp' });
+
+  expect(food).toMatchObject({
+    name: 'じゃがりこ サラダ',
+    gloss: 'Jagariko salad',
+    brand: 'Calbee',
+  });
+});
