@@ -1,26 +1,21 @@
 // What needs no search of the catalogue: bare kcal, and a saved meal.
-import { splitAmount, timesIn } from '../../amounts/typed-amount';
+import { splitAmount } from '../../amounts/typed-amount';
 import { kcalHelping, kcalIn } from '../../entries/bare-kcal';
-import { QUANTITY } from '../../foods/serving';
-import { clamp, roundTo } from '../../numbers/numbers';
+import { helpingsOf, mealOfferer } from '../../offers/offer';
 import { foldText } from '../../search/words/fold';
 import type { MealItem } from '../meal';
 import type { Reader } from './reader';
 
 function savedMeal({ pantry }: Reader, text: string): MealItem[] | null {
   const { words, amount } = splitAmount(text);
-  const times = amount && timesIn(amount);
+
   const meal = pantry.own.meals.find(({ record }) => foldText(record.name) === foldText(words));
 
-  return (
-    meal?.record.helpings.map((helping) => {
-      const { min, max, decimals } = QUANTITY[helping.unit];
-      const meant = roundTo(helping.quantity * (times ?? 1), decimals);
-      const quantity = clamp(meant, min, max);
-      const doubt = quantity !== meant || (amount && times === null) ? 'unit' : null;
-      return { text, matches: [{ helping: { ...helping, quantity }, food: null, doubt }] };
-    }) ?? null
-  );
+  if (!meal) return null;
+
+  const offer = mealOfferer(amount)(meal);
+  const doubt = offer.times === null ? 'unit' : null;
+  return helpingsOf(offer).map((helping) => ({ text, matches: [{ helping, food: null, doubt }] }));
 }
 
 export function outrightItems(reader: Reader, text: string): MealItem[] | null {
