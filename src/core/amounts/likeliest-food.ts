@@ -1,7 +1,6 @@
 import type { Food } from '../foods/food';
 import { QUANTITY } from '../foods/serving';
 import { stateIn, stateOf, type FoodState } from './food-state';
-import { isInName } from './named-numbers';
 import type { TypedAmount } from './typed-amount';
 import { readServing } from './typed-serving';
 
@@ -36,7 +35,7 @@ export function suitedFirst(
   const number = amount.counts.find(({ place }) => place === 'joined');
   const numbered =
     number && number.quantity > QUANTITY.portion.max
-      ? near.filter((food) => first.brand !== null && isInName(food, number.text))
+      ? near.filter((food) => first.brand !== null && food.name.includes(number.text))
       : [];
 
   const suited = numbered[0] ?? forms.find(isInState) ?? forms[0] ?? first;

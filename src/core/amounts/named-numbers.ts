@@ -26,13 +26,15 @@ const countsOf = ({ portions }: Food) => portions.flatMap((portion) => measureOf
 /** What a large number with no unit is: a weight, a count, a name's (`null`), or not known. */
 function largeNumber(food: Food, count: TypedCount, isJapanese: boolean): TypedCount | null {
   const { quantity, place } = count;
+  const unknown: TypedCount = { ...count, quantity: 1, unit: 'vague' };
   if (place === 'before' && !isJapanese && quantity <= MAX_PIECES) return count;
 
   const isVolume = countsOf(food).some((each) => each.unit === 'ml' && each.quantity === quantity);
   if (isVolume) return { ...count, unit: 'ml' };
 
   const isProduct = food.brand !== null || food.standsInFor !== undefined;
-  if (isProduct && place === 'joined') return null;
+  const hasOtherNumber = /\d\d/.test(food.name) && !food.name.includes(count.text);
+  if (isProduct && place === 'joined') return hasOtherNumber ? unknown : null;
 
   const isPoured =
     isDrink(food) && place === 'after' && quantity >= DRINK_ML.min && quantity <= DRINK_ML.max;
@@ -42,7 +44,7 @@ function largeNumber(food: Food, count: TypedCount, isJapanese: boolean): TypedC
   const isWeight = ratio <= MAX_WEIGHT_RATIO && ratio >= 1 / MAX_WEIGHT_RATIO;
   if (isWeight) return { ...count, unit: isDrink(food) ? 'ml' : 'gram' };
 
-  return place === 'before' && isJapanese ? null : { ...count, quantity: 1, unit: 'vague' };
+  return place === 'before' && isJapanese ? null : unknown;
 }
 
 /** The counts that are amounts of this food. Those of ナゲット 5ピース and ヤクルト1000 are not. */

@@ -1,16 +1,19 @@
 // What one count, such as 2切れ or 半分, comes to for one food.
-import { isBareWeight } from '../foods/food';
+import { isBareWeight, type Food } from '../foods/food';
 import { gramsOf, kcalOf, type Serving } from '../foods/serving';
 import { counted, scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { countsIn, measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
 import { LIGHT_UP_TO, MEANINGS, PACKS, SERVED_IN, WHOLES } from './unit-meanings';
 import { isDrink, mlOf, poured, weighed } from './volumes';
-import type { Unit } from './words/counts';
+import type { Count, Unit } from './words/counts';
 
 /** More of an unmeasured item are likelier its pieces: からあげクン 5個 is one box. */
 const MAX_WHOLE_ORDERS = 2;
-const MAX_PIECE_KCAL = 350;
+const MAX_KCAL_OF_ONE = { item: 350, stick: 200 };
+
+/** A lighter serving is no bowl or glass of anything, although it may be the powder for one. */
+const MIN_HELPING_G = 15;
 
 /** Up to this, a volume is weighed as water, since no density could make much of a difference. */
 const MAX_SPOONFULS_ML = 90;
@@ -51,6 +54,14 @@ function shareOf(wish: Wish, share: number): Serving {
   return ofWhole ?? times(portion, share);
 }
 
+/** Three 個 of a cutlet are bites of one, and two 本 of a snack are not two of its tubs. */
+function mayBeBites(food: Food, { quantity, unit }: Count, eachKcal: number): boolean {
+  if (unit === 'item') return quantity > MAX_WHOLE_ORDERS && eachKcal > MAX_KCAL_OF_ONE.item;
+
+  const isSnack = food.brand !== null && !isDrink(food);
+  return unit === 'stick' && isSnack && quantity > 1 && eachKcal > MAX_KCAL_OF_ONE.stick;
+}
+
 /** By a word for the same thing, or by what the vessel holds. */
 function byMeaning(wish: Wish, { quantity, unit, text }: TypedCount): Serving | null {
   const { food } = wish;
@@ -63,14 +74,8 @@ function byMeaning(wish: Wish, { quantity, unit, text }: TypedCount): Serving | 
   const isLight = light && (gramsOf(light) ?? Infinity) <= quantity * typicalG * LIGHT_UP_TO;
   const inVessel = drinkMl && isDrink(food) ? poured(food, drinkMl) : null;
 
-  // Three 個 of a cutlet are bites of one rather than three whole.
   const alike = inFirstOf(wish, quantity, same);
-  const areBites =
-    unit === 'item' &&
-    quantity > MAX_WHOLE_ORDERS &&
-    alike &&
-    kcalOf(alike) > quantity * MAX_PIECE_KCAL;
-  if (areBites) return null;
+  if (alike && mayBeBites(food, { quantity, unit }, kcalOf(alike) / quantity)) return null;
 
   return alike ?? (isLight ? light : inVessel && scaled(inVessel, quantity));
 }
@@ -91,6 +96,7 @@ function asOrders(wish: Wish, { quantity, unit }: TypedCount): Serving | null {
   const isUnmeasured = units.every((each) => ['serving', 'meal', 'gram', 'ml'].includes(each));
   const isSold =
     isUnmeasured && (food.brand !== null || food.source === 'custom' || !units.includes('serving'));
+  const mayFillBowl = isUnmeasured && (portion.grams ?? Infinity) >= MIN_HELPING_G;
   const mayCountPieces = unit === 'item' && IN_PIECES.test(food.name);
   const isFew = quantity <= (mayCountPieces ? 1 : MAX_WHOLE_ORDERS);
 
@@ -100,7 +106,7 @@ function asOrders(wish: Wish, { quantity, unit }: TypedCount): Serving | null {
 
   const isOrder =
     ['serving', 'meal', 'plate'].includes(unit) ||
-    (isUnmeasured && SERVED_IN.includes(unit) && (isSold || unit === 'helping')) ||
+    (mayFillBowl && SERVED_IN.includes(unit) && (isSold || unit === 'helping')) ||
     (isFew && (unit === 'any' || (isSold && SOLD_AS.includes(unit) && !isPartOfPack)));
   return isOrder ? times(portion, quantity) : null;
 }

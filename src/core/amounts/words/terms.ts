@@ -54,7 +54,7 @@ const BEFORE_NUMBER = `(?:${BREAK}|(?<=[a-z%])(?=\\d+${JAPANESE}))`;
 const BEFORE_SIZE = `(?: |(?<=[ぁ-ヿ丼飯麺汁卵個本枚杯食])|(?<=${JAPANESE})(?![大中小]$))`;
 
 /** As in "short ribs", "double cheeseburger" and ミニ トマト. */
-const STARTS_NAMES = 'short|mini |mega|double|child|ショート|ミニ|メガ|ダブル';
+const STARTS_NAMES = 'short|mini |mega|double(?! espresso| whisk)|child|ショート|ミニ|メガ|ダブル';
 const SIZE_BEFORE_WORD = `(?!${STARTS_NAMES})${SIZE}`;
 
 const atEnd = (before: string, words: string) => `${before}(${words})[でを]?$`;

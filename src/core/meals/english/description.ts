@@ -16,7 +16,7 @@ const COST = {
   /** For a word of the name that the sentence lacks. */
   untyped: { head: 4, telling: 4, kind: 0.4, qualifier: 1.3, unsaid: 0.2 },
   wholeName: -0.6,
-  detail: -2,
+  detail: -2.2,
   weakWord: -0.7,
   /** Enchilada sauce is no enchilada with sauce. */
   namedByDetail: 4,
@@ -110,7 +110,10 @@ export function fitterOf({ head, details }: Description, home: Market) {
     const missing = head.words.filter(
       (word, at) => !has(word) && !hasOther(at, 1) && !hasOther(at, -1),
     );
-    const untyped = untypedCosts(name, new Set([...head.words, ...described, ...weakWords]));
+    const untyped = untypedCosts(
+      name,
+      new Set([...head.words, ...described, ...weakWords, ...answered.map(({ link }) => link)]),
+    );
     const isNamedByDetail =
       !name.some(isJoining) &&
       !name.includes('on') &&

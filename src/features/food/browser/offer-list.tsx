@@ -80,7 +80,7 @@ export function OfferList(props: OfferListProps) {
           <ListHeader request={offers} onCreate={onCreate} onFound={onFound} />
         </>
       }
-      footer={<ListFooter {...props} />}
+      footer={lead && sections.length === 0 ? undefined : <ListFooter {...props} />}
       empty={
         !lead && (isOwnShelf || hasCatalogue) ? (
           <EmptyState mood="curious" {...(isOwnShelf ? t.food.empty[shelf] : t.food.notFound)} />
