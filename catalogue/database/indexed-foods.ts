@@ -25,7 +25,8 @@ export interface IndexedFood {
   /** What a lookup returns for the food. Its item is the food's id. */
   candidate: Candidate<string>;
   food: Record<Language, Food>;
-  barcodes: string[];
+  /** For each of its codes, the index of the portion that suits that pack. */
+  barcodes: Record<string, number>;
   shop: Shop | null;
 }
 
@@ -34,7 +35,7 @@ type Row = [
   candidate: CandidateRow,
   ja: FoodRow,
   en: FoodRow,
-  barcodes: string[] | null,
+  barcodes: IndexedFood['barcodes'] | null,
   shop: Shop | null,
 ];
 
@@ -45,7 +46,7 @@ const EVERY_FOOD = sql`
   )
   FROM ${FOODS_WITH_BRANDS}
   LEFT JOIN (
-    SELECT food, json_group_array(format('%013d', code)) AS codes FROM barcodes GROUP BY food
+    SELECT food, json_group_object(format('%013d', code), portion) AS codes FROM barcodes GROUP BY food
   ) ON food = standing
   ORDER BY standing`;
 
@@ -63,7 +64,7 @@ export function* indexedFoods(sqlite3: Sqlite3Static, bytes: Uint8Array): Genera
         tokens: tokensOf(candidate),
         candidate,
         food: { ja: foodOfRow(ja, 'ja'), en: foodOfRow(en, 'en') },
-        barcodes: barcodes ?? [],
+        barcodes: barcodes ?? {},
         shop,
       };
     }

@@ -26,7 +26,7 @@ function foodRow({ standing, candidate, food, shop, barcodes }: IndexedFood) {
     names: [...namesIn(candidate.names), ...namesIn(candidate.spellings)],
     brandNames: namesIn(candidate.brand),
     shop,
-    barcodes,
+    barcodes: Object.keys(barcodes),
   };
 
   return {
@@ -41,7 +41,7 @@ function foodRow({ standing, candidate, food, shop, barcodes }: IndexedFood) {
 /** A code that several foods have means the first of them, as it does on a phone. */
 function barcodeRows(foods: readonly IndexedFood[]) {
   const rows = foods.flatMap(({ barcodes, standing }) =>
-    barcodes.map((code) => ({ code, standing })),
+    Object.entries(barcodes).map(([code, portion]) => ({ code, standing, portion })),
   );
   return [...new Map(rows.reverse().map((row) => [row.code, row])).values()];
 }

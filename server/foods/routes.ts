@@ -1,7 +1,9 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { parseBarcode } from '../../src/core/foods/barcode';
 import { LANGUAGES, type Language } from '../../src/core/text/language';
 import { rateLimit, type RouteOptions } from '../rate-limit';
+import { recordsByBarcode } from './barcode';
 import { searchRecords } from './search';
 
 const MAX_QUERY_LENGTH = 200;
@@ -18,7 +20,11 @@ export const foodRoutes: FastifyPluginCallbackZod<RouteOptions> = (app, options)
   app.addHook('onRequest', rateLimit('foods', options));
 
   app.get('/foods/search', { schema: { querystring } }, async ({ query: { q, lang } }, reply) => {
-    const json = await searchRecords(options.pool, q, lang ?? languageOf(q));
+    const language = lang ?? languageOf(q);
+    const barcode = parseBarcode(q);
+    if (barcode) return recordsByBarcode(options.pool, barcode, language);
+
+    const json = await searchRecords(options.pool, q, language);
     return reply.type('application/json').send(json);
   });
 };

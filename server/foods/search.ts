@@ -1,5 +1,4 @@
 import type { Pool, PoolClient } from 'pg';
-import { parseBarcode } from '../../src/core/foods/barcode';
 import type { Lookup } from '../../src/core/search/full-text';
 import type { Candidate } from '../../src/core/search/ranking/rank';
 import { search } from '../../src/core/search/search';
@@ -7,7 +6,7 @@ import type { Language } from '../../src/core/text/language';
 import { inOneSnapshot } from '../database';
 import { termKey } from './terms';
 
-// The statements are named, and so prepared once: planning them takes longer than running them.
+// Both statements are named, and so prepared once: planning them takes longer than running them.
 
 const CANDIDATES = {
   name: 'candidates',
@@ -32,18 +31,7 @@ const RECORDS = {
     JOIN foods USING (id)`,
 };
 
-const RECORD_BY_BARCODE = {
-  name: 'record by barcode',
-  text: `
-    SELECT CASE $2 WHEN 'ja' THEN record_ja ELSE record_en END AS items
-    FROM food_barcodes JOIN foods USING (standing) WHERE code = $1`,
-};
-
-async function selectJsonArray(
-  client: Pool | PoolClient,
-  statement: typeof RECORDS,
-  ...values: string[]
-) {
+async function selectJsonArray(client: PoolClient, statement: typeof RECORDS, ...values: string[]) {
   const { rows } = await client.query<{ items: string | null }>({ ...statement, values });
   return `[${rows[0]?.items ?? ''}]`;
 }
@@ -63,9 +51,6 @@ async function lookUp(client: PoolClient, lookups: readonly Lookup[]) {
 
 /** The JSON of the foods that a phone with this catalogue would list for the query. */
 export function searchRecords(pool: Pool, query: string, language: Language) {
-  const barcode = parseBarcode(query);
-  if (barcode) return selectJsonArray(pool, RECORD_BY_BARCODE, barcode, language);
-
   // A new catalogue may be loaded between two statements, without the foods found so far.
   return inOneSnapshot(pool, async (client) => {
     const ids = await search(query, { language, lookUp: (lookups) => lookUp(client, lookups) });

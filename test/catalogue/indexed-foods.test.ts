@@ -19,6 +19,6 @@ test('every food can be read back whole, for another store', () => {
   expect(foods.find(({ candidate }) => candidate.item === 'pudding')).toMatchObject({
     tokens: expect.arrayContaining(['ぷりん', 'fuga']),
     food: { ja: { name: 'プリン' }, en: { portions: [{ label: '1 piece' }] } },
-    barcodes: ['0012345678905'],
+    barcodes: { '0012345678905': 0 },
   });
 });

@@ -42,7 +42,9 @@ test('a released database keeps its orders and its foods, and knows no barcode y
 
 test('after a load, a food for which phones have no room is found by name and by barcode', async () => {
   const bytesOf = (foods) => writeDatabase(sqlite3, tableRows(foods), 'test');
-  const cookie = product('off:1', '星クッキー', [sized('1枚', 50)], { barcodes: [CODE] });
+  const portions = [sized('1枚', 50), sized('1袋', 150, { barcodes: [OTHER_CODE] })];
+  const barcodes = [CODE, OTHER_CODE];
+  const cookie = product('off:1', '星クッキー', portions, { barcodes });
   const dir = scratchDir();
   saveCatalogue(dir, { database: bytesOf([]), completeDatabase: bytesOf([cookie]) }, 'test');
   await backend.run('load', dir);
@@ -52,9 +54,12 @@ test('after a load, a food for which phones have no room is found by name and by
       {
         name: '星クッキー',
         kcal: 50,
-        listing: { barcodes: [CODE], shop: { id: 'jp:ほし製菓', kind: 'maker', market: 'jp' } },
+        listing: { barcodes, shop: { id: 'jp:ほし製菓', kind: 'maker', market: 'jp' } },
       },
     ]);
   }
-  expect((await search(server, { q: OTHER_CODE })).body).toEqual([]);
+  expect((await search(server, { q: OTHER_CODE })).body).toMatchObject([
+    { portionText: '1袋', kcal: 150 },
+  ]);
+  expect((await search(server, { q: '49123456' })).body).toEqual([]);
 });

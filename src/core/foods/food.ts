@@ -84,6 +84,12 @@ export interface Food {
 
 export const idsOf = ({ id, formerIds = [] }: Food) => [id, ...formerIds];
 
+/** The food with another of its portions as the usual one. */
+export function withUsualPortion(food: Food, index: number): Food {
+  const usual = food.portions[index] ?? food.portions[0];
+  return { ...food, portions: [usual, ...food.portions.filter((other) => other !== usual)] };
+}
+
 /** A food that the user made, or that exists only as entries. */
 export const userFood = (id: string, name: string, portion: Portion): Food => ({
   id,

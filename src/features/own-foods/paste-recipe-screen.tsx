@@ -51,7 +51,8 @@ export function PasteRecipeScreen({ route, navigation }: ScreenProps<'PasteRecip
     onSave() {
       const params = CommonActions.setParams({ picked, servings: servings ?? undefined });
       navigation.dispatch({ ...params, source: route.params.editorKey });
-      return Promise.resolve(navigation.goBack());
+      navigation.goBack();
+      return Promise.resolve();
     },
   });
   const field = form.field('text');

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Statements } from '../../db/database';
-import type { Food } from '../../foods/food';
+import { withUsualPortion, type Food } from '../../foods/food';
 import type { Market } from '../../foods/market';
 import { ownCandidate, type OwnFood } from '../../search/own-foods';
 import { TIER } from '../../search/ranking/rank';
@@ -109,8 +109,5 @@ export async function foodByBarcode(
   if (!pack) return null;
 
   const [food] = await selectFoods(catalogue, sql`standing = ${pack.food}`, language);
-  const portion = food?.portions[pack.portion];
-  if (!food || !portion) return null;
-
-  return { ...food, portions: [portion, ...food.portions.filter((other) => other !== portion)] };
+  return food ? withUsualPortion(food, pack.portion) : null;
 }
