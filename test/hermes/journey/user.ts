@@ -12,7 +12,7 @@ const isHidden = ({ props }) =>
 const roleOf = ({ type, props }) =>
   type.includes('TextInput') ? 'textbox' : (props.role ?? props.accessibilityRole);
 
-const textOf = ({ type, props, children }) =>
+export const textOf = ({ type, props, children }) =>
   props.text ??
   children
     .map(textOf)
@@ -38,8 +38,8 @@ const readScreen = () =>
     .map((view) => `${roleOf(view) ?? 'text'}: ${nameOf(view)}`);
 
 /** Waits for a view with that role, or `text`. A string is its whole name. */
-export async function see(role, name) {
-  const isNamed = (view) => (name.test ? name.test(nameOf(view)) : name === nameOf(view));
+export async function see(role, name, read = nameOf) {
+  const isNamed = (view) => (name.test ? name.test(read(view)) : name === read(view));
 
   for (let waitedMs = 0; waitedMs < PATIENCE_MS; waitedMs += GLANCE_MS) {
     const view = all(role).find(isNamed);

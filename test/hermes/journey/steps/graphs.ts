@@ -1,5 +1,5 @@
 import { viewsIn } from '../phone/views';
-import { choose, observations, openTab, see, tap } from '../user';
+import { choose, observations, openTab, see, tap, textOf } from '../user';
 
 /** Each graph, with cells that its table must have. */
 const TABLES = {
@@ -52,7 +52,7 @@ export async function drawGraphs() {
     await choose(name);
     await seeChart(name);
     await tap('Table');
-    await see('region', cells);
+    await see('region', cells, textOf);
     await tap('Graph');
   }
 }
