@@ -1,4 +1,3 @@
-import type { SqlValue } from '@sqlite.org/sqlite-wasm';
 import { dropRightWhile, isNull, mapValues, uniq } from 'es-toolkit';
 import { MENU_CATEGORIES } from '../../src/core/catalogue/menu-category';
 import type { PackedPortion, PackedTraits } from '../../src/core/catalogue/store/food-row';
@@ -12,7 +11,7 @@ import type { CatalogueFood, CataloguePortion } from '../catalogue-food';
 import { categoryOf } from '../kinds/kind-of';
 import { brandIdOf, brandRows, isListed } from './brand-rows';
 
-export type TableRow = [table: string, row: Record<string, SqlValue>];
+export type TableRow = [table: string, row: Record<string, string | number | null>];
 
 export interface FoodRows {
   market: CatalogueFood['market'];

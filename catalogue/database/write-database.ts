@@ -1,4 +1,4 @@
-import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { SCHEMA } from './schema';
 import { groupBy } from 'es-toolkit';
 import type { CatalogueRows, TableRow } from './table-rows';

@@ -14,7 +14,7 @@ sushi:
   maxSitting: 600
   kcalPer100g: [100, 270]
   words:
-    寿司 すし ずし 鮨 にぎり 握り 軍艦 ぐんかん 手巻 細巻 中巻 太巻 恵方巻 鉄火巻 かっぱ巻 納豆巻
+    寿司 すし ずし 鮨 にぎり 握り 軍艦 ぐんかん 手巻 細巻 中巻 太巻 恵方巻 鉄火巻 かっぱ巻 納豆巻 サラダ巻
     いなり キンパ 一貫 sushi
 
 boxedMeal:
@@ -51,8 +51,8 @@ noodles:
   category: noodles
   counter: 食
   maxSitting: 700
-  words:
-    ラーメン らーめん らぁ麺 拉麺 麺 めん メン うどん そば ソバ 蕎麦 ヌードル パスタ スパゲッティ
+  words: ラーメン 冷し中華 冷やし中華
+    らーめん らぁ麺 拉麺 麺 めん メン うどん そば ソバ 蕎麦 ヌードル パスタ スパゲッティ
     スパゲティ ナポリタン カルボナーラ ペペロンチーノ ボロネーゼ ペンネ ちゃんぽん ビーフン フォー ぶっかけ
     ほうとう ramen noodle udon soba yakisoba pasta spaghetti
 
@@ -94,8 +94,8 @@ bakedDish:
 dish:
   category: dishes
   maxSitting: 260
-  words:
-    ハンバーグ バーグ ステーキ チキン から揚げ からあげ 唐揚 竜田 揚げ フライ カツ かつ コロッケ メンチ
+  words: ハンバーグ 茶碗蒸し チキ レバニラ もつ 砂肝 じゃがバター
+    バーグ ステーキ チキン から揚げ からあげ 唐揚 竜田 揚げ フライ カツ かつ コロッケ メンチ
     天ぷら 天 餃子 ギョーザ ぎょうざ 焼売 シュウマイ シューマイ しゅうまい 春巻 小籠包 焼き 焼 炒め 煮
     煮物 煮込み グリル ソテー ナゲット ポテト 串 焼鳥 やきとり 焼肉 カルビ ホルモン 南蛮 おでん 鍋
     麻婆豆腐 酢豚 ミートボール 肉団子 つくね オムレツ ローストビーフ チャーシュー 焼豚 肉 刺身 さば
@@ -154,7 +154,7 @@ milk:
   category: dairy
   isDrunk: true
   counter: 本
-  maxSitting: 700
+  maxSitting: 680
   helping: glass
   kcalPer100g: [25, 130]
   words:
@@ -267,7 +267,7 @@ drink:
   category: drinks
   isDrunk: true
   counter: 本
-  maxSitting: 700
+  maxSitting: 680
   helping: glass
   words:
     茶 ティー コーヒー 珈琲 ラテ ラッテ オレ オーレ モカ カプチーノ エスプレッソ アメリカーノ マキアート
@@ -281,7 +281,7 @@ beer:
   category: alcohol
   isDrunk: true
   counter: 缶
-  maxSitting: 700
+  maxSitting: 680
   helping: glass
   words: ビール 発泡酒 ラガー エール サワー チューハイ 酎ハイ ハイボール カクテル beer highball
 

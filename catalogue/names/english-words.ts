@@ -18,5 +18,5 @@ export function inJapanese(text: string): string {
     .replace(/\bchoco\b/gi, 'chocolate')
     .replace(/\bflavor\b/gi, 'flavour')
     .replace(ENGLISH_WORD, (found, word: string) => JAPANESE.get(word.toLowerCase()) ?? found);
-  return /[a-z]/i.test(japanese) ? text : japanese;
+  return /[a-z]/i.test(japanese) ? text : japanese.replace(/, ?/g, '・');
 }

@@ -1,5 +1,6 @@
 import { DOUBT } from '../../src/core/search/weights';
 import type { CataloguePortion } from '../catalogue-food';
+import { kindOf } from '../kinds/kind-of';
 import { isJapanese } from '../names/tidy-text';
 import { isMakersOwn, type Pack } from './pack';
 import { isBasis } from './portions';
@@ -28,7 +29,8 @@ function doubtInLine(pack: Pack, line: NonNullable<Pack['line']>): number {
   return (
     (isFlavour ? DOUBT.otherFlavour : DOUBT.furtherWord) +
     Math.min(beyond.length * DOUBT.letter, DOUBT.otherFlavour) +
-    (OTHER_SIZE.test(variety) || isIngredient ? DOUBT.spinOff : 0)
+    (OTHER_SIZE.test(variety) || isIngredient ? DOUBT.spinOff : 0) +
+    (pack.kind === kindOf(line.food) ? 0 : DOUBT.spinOff)
   );
 }
 
@@ -44,7 +46,7 @@ export function doubtOf(pack: Pack, usual: CataloguePortion): number {
   return Math.round(
     (line ? doubtInLine(pack, line) : doubtOfBrand(pack)) +
       (isMakersOwn(pack) ? 0 : DOUBT.enteredByPublic) +
-      (isBasis(usual) ? DOUBT.noServing : 0) +
+      (isBasis(usual) ? DOUBT[line ? 'noServingInLine' : 'noServing'] : 0) +
       (line || isJapanese(name) ? 0 : DOUBT.foreignName) +
       (origin.isDelisted ? DOUBT.delisted : 0),
   );

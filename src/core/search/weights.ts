@@ -90,8 +90,8 @@ export const BRAND_COST = {
 export const LINE_COST = {
   alone: -33, // It leads a plain food of that name, but not the user's own.
   letter: -0.05, // Of two lines that a query names, the longer wins: ヤクルト400 is no 400 ヤクルト.
-  withVariety: -14, // The other words name the flavour.
-  exactVariety: -5, // Added when they leave nothing of the name untyped.
+  withVariety: -18, // The other words name the flavour.
+  exactVariety: -6, // Added when they leave nothing of the name untyped.
   begun: -4, // Plain foods that begin so come first.
   perPhraseCost: 0.4, // A guess that is a line's name by chance must not pass what was typed.
   abroad: 30, // Whoever types "pringles" in the US means the ones that are sold there.
@@ -119,7 +119,8 @@ export const TIER_COST = [
 /** Within a tier of imports. The build adds these up for each food. */
 export const DOUBT = {
   enteredByPublic: 4, // The maker's own figures are surer, and its names tidier.
-  noServing: 9, // Only 100 g is known, so logging it takes a question.
+  noServing: 5, // Only 100 g is known, so logging it takes a question.
+  noServingInLine: 10, // Another of the line will do as well, and needs none.
   noLine: 1, // The brand is known, but the product is of no well-known line.
   littleKnownBrand: 2,
   noBrand: 5,

@@ -26,6 +26,8 @@ const LABELS = [
     barcode: '',
   })),
   { name: 'とうふ' },
+  { name: 'ツキポテワッフルコーン キャラメル味' },
+  { brand: 'オリジン弁当', name: 'おにぎり うめ', barcode: '' },
 ];
 
 let catalogue;
@@ -40,6 +42,7 @@ beforeAll(async () => {
     crackers: { ...cited('あられ', '90003'), products: ['ホシノタネ'] },
     pie: cited('チョコパイ', '90004'),
     pudding: cited('プリン', '90005'),
+    onigiri: cited('うめおにぎり', '90007'),
     tofu: cited('もめんとうふ', '90006'),
   };
   catalogue = await built([listFile(list)], null, {
@@ -60,6 +63,7 @@ test.each([
   ['ホシノタネ', 'ホシノタネ うましお', 'ほし製菓'],
   ['プリン', 'プリン', null],
   ['とうふ', 'もめんとうふ', null],
+  ['おにぎり うめ', 'うめおにぎり', null],
   ['己乳業 プリン', 'プリン', '己乳業'],
 ])('%s finds %s by %s first', async (query, name, brand) => {
   expect((await catalogue.search(query))[0]).toMatchObject({ name, brand });

@@ -174,6 +174,28 @@ describe('chains', () => {
   });
 });
 
+describe('a well-known line', () => {
+  const ofLine = (id, name, doubt) =>
+    food(id, name, { brand: MAKER, tier: TIER.product, lines: ['月夜の紅茶', '月ティー'], doubt });
+  const teas = catalogueOf([
+    food('sweet', '紅茶（加糖）', { products: ['月夜の紅茶', '星の紅茶'] }),
+    ofLine('lemon', '月夜の紅茶 レモン', 5),
+    ofLine('straight', '月夜の紅茶 ストレート', 0),
+  ]);
+  const teasFor = async (query) =>
+    (await searchFoods(teas, query, { language: 'ja' })).map(({ id }) => id);
+
+  test('leads with its usual flavour, and leaves no place for a stand-in', async () => {
+    expect(await teasFor('月夜の紅茶')).toEqual(['straight', 'lemon']);
+    expect((await teasFor('月ティー レモン'))[0]).toBe('lemon');
+  });
+
+  test('that is missing has a stand-in, unless that contradicts the query', async () => {
+    expect((await teasFor('星の紅茶'))[0]).toBe('sweet');
+    expect(await teasFor('星の紅茶 無糖')).not.toContain('sweet');
+  });
+});
+
 test('a barcode finds its food', async () => {
   expect(await foodByBarcode(catalogue, '0012345678905', 'en')).toMatchObject({
     id: 'pudding',

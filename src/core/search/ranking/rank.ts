@@ -1,6 +1,6 @@
 import type { Market } from '../../foods/market';
 import type { Phrase } from '../meanings/query';
-import { FOOD_COST, LINE_COST, PLACES, TIER_COST } from '../weights';
+import { FOOD_COST, LINE_COST, PLACE_COST, PLACES, TIER_COST } from '../weights';
 import { shownHeadOf, type SearchText } from '../words/search-text';
 import { asksForBrand } from './fit-brand';
 import { fitOfFood, type PhraseFit } from './fit-food';
@@ -54,6 +54,21 @@ function foodCost<Item>({ item, tier, doubt = 0, market }: Candidate<Item>, pers
   return cost;
 }
 
+/** How far a fit counts as the food's exact name, which would make it lead. */
+function spellingFor(food: Candidate<unknown>, { spells, phrase, cost }: PhraseFit) {
+  if (spells === 'part') {
+    // おにぎり 梅 leaves nothing of 梅おにぎり untyped, and must not follow a chain's おにぎり 梅.
+    const isReordered =
+      food.brand === '' &&
+      cost - phrase.cost < PLACE_COST.outsideName &&
+      shownHeadOf(food).length === phrase.letters.length;
+    return isReordered ? 'head' : 'part';
+  }
+  // Some product or other is called by nearly every plain word.
+  const isChance = food.doubt && !food.lines && !asksForBrand(phrase, food.brand);
+  return isChance ? 'part' : spells;
+}
+
 export function findHits<Item>(
   candidates: readonly Candidate<Item>[],
   phrases: readonly Phrase[],
@@ -67,11 +82,8 @@ export function findHits<Item>(
     if (!fit) continue;
 
     const { phrase, standsInFor } = fit;
-    // Some product or other is called by nearly every word, so that alone does not make it lead.
-    const isChance =
-      fit.spells !== 'part' && food.doubt && !food.lines && !asksForBrand(phrase, food.brand);
     const cost = fit.cost + foodCost(food, person);
-    hits.push({ food, phrase, spells: isChance ? 'part' : fit.spells, standsInFor, cost });
+    hits.push({ food, phrase, spells: spellingFor(food, fit), standsInFor, cost });
   }
   return hits;
 }
