@@ -4,7 +4,7 @@ import { compact, countBy, groupBy, mapValues, maxBy, memoize } from 'es-toolkit
 import { foldWords } from '../../src/core/search/words/fold';
 import { brandKey, type CatalogueBrand } from '../catalogue-food';
 import { newBrand } from './brand-named';
-import { lineIn, lineNamed } from './product-lines';
+import { lineIn } from './product-lines';
 import { readBrand } from './read-brand';
 
 export interface BrandedRow {
@@ -98,7 +98,7 @@ export function brandFinder(rows: readonly BrandedRow[]) {
   return function brandOf(row: BrandedRow): CatalogueBrand | null {
     const written = asWritten(row);
     const owner = owners[companyNumberOf(row)];
-    if (!owner || !written) return owner ?? written ?? lineNamed(row.name)?.maker ?? null;
+    if (!owner || !written) return owner ?? written;
 
     // The shop where じゃがりこ was bought is not its brand.
     if (readBrand(row.brandText).known.includes(owner) || lineIn(row.name, owner)) return owner;
