@@ -23,13 +23,19 @@ const files = {
   clearTemporary: done,
 };
 
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+let filesOpened = 0;
 
 /** A phone's SQLite answers from another thread, so never within the turn that asked. */
-const onOtherThread = ({ execute, close }) => ({
-  execute: (sql, values) => nextTurn().then(() => execute(sql, values)),
-  close: () => nextTurn().then(close),
-});
+function onOtherThread({ execute, close }) {
+  // Engines order a turn's promises differently. A delay for each file settles which answers first.
+  const delayMs = (filesOpened += 1) / 1024;
+  const nextTurn = () => new Promise((resolve) => setTimeout(resolve, delayMs));
+
+  return {
+    execute: (sql, values) => nextTurn().then(() => execute(sql, values)),
+    close: () => nextTurn().then(close),
+  };
+}
 
 export function createServices() {
   const { diaryFiles, photoFiles, sha256 } = simulatedPhone();

@@ -33,7 +33,7 @@ const scheduleTask = (task, id = (lastId += 1)) =>
   );
 
 const cancel = (id) => void timers.delete(id);
-const now = () => START_MS + elapsedMs;
+const now = () => START_MS + Math.floor(elapsedMs);
 
 // Time moves only in `pass`, so a slow engine does the same things in the same order as a fast one.
 Object.assign(globalThis, {
