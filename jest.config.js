@@ -8,6 +8,7 @@ const untranspiled = [
   'standard-navigation',
   'lucide-static',
   'moti',
+  '@exodus',
   '@noble',
   '@wuba',
   'echarts',

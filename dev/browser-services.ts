@@ -12,6 +12,7 @@ import { browserFiles } from './browser/files';
 import { pageNotifications } from './browser/notifications';
 import { openPhotoFolder } from './browser/photo-files';
 import { browserPhotoPicker } from './browser/photo-picker';
+import { browserSharePdf } from './browser/printer';
 import { browserSecrets } from './browser/secrets';
 import { localBackend } from './local/backend';
 import type { Options } from './options';
@@ -54,6 +55,7 @@ export async function createBrowserServices(options: Options): Promise<Services>
     loadChart: () => import('./browser/chart'),
     barcodeCamera: null,
     files: browserFiles,
+    sharePdf: browserSharePdf,
     photoFiles: await openPhotoFolder(sample ? 'sample-photos' : 'photos'),
     photoPicker: browserPhotoPicker,
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),

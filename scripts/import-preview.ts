@@ -6,38 +6,58 @@ import { burnedKcal } from '../src/core/exercise/exercise';
 import { messageOf } from '../src/core/failures/failure';
 import { kcalOf } from '../src/core/foods/serving';
 import { DATE_ORDERS } from '../src/core/import/cells/day-text';
-import { WEIGHT_UNITS } from '../src/core/import/outcomes';
-import type { DiaryState } from '../src/core/import/plan/diary-state';
-import type { ImportPlan } from '../src/core/import/plan/plan';
-import { previewImport } from '../src/core/import/preview';
-import { openSheet, type SourceFile } from '../src/core/import/sheet/open-sheet';
+import { entriesIn, isTaken, type DiaryState, type ImportPlan } from '../src/core/import/plan/plan';
+import { previewImport, type Destination } from '../src/core/import/preview';
+import { WEIGHT_UNITS, type Answers, type Question } from '../src/core/import/reading/reading';
+import { openFile } from '../src/core/import/sheet/open-file';
+import { BUILT_IN_MEASURE_IDS, BUILT_IN_MEASURES } from '../src/core/measures/measure';
+import { roundTo } from '../src/core/numbers/numbers';
 import { DEFAULT_PERIODS } from '../src/core/periods/period';
 import { diaryTimeOf, MIDNIGHT } from '../src/core/time/diary-time';
-import { describeRefusal, importWords } from '../src/i18n/import-text';
+import { choiceText, describeRefusal, importWords } from '../src/i18n/import-text';
 import { translations } from '../src/i18n/translations';
+import type { PickedFile } from '../src/platform/files/files';
 
-const FLAGS = { unit: '--unit kg|lb|st|g', order: '--order dmy|mdy|ymd', year: '--year YYYY' };
-const USAGE = `Usage: npm run -s import:preview -- FILE [${Object.values(FLAGS).join('] [')}]`;
+const FLAGS: Partial<Record<Question['about'], string>> = {
+  unit: '--unit kg|lb|st|g',
+  order: '--order dmy|mdy|ymd',
+  year: '--year YYYY',
+};
+const USAGE = `Usage: npm run -s import:preview -- FILE [${Object.values(FLAGS).join('] [')}] [--choice N]...`;
 
-const answersSchema = z
-  .object({ unit: z.enum(WEIGHT_UNITS), order: z.enum(DATE_ORDERS), year: z.coerce.number().int() })
+const optionsSchema = z
+  .object({
+    unit: z.enum(WEIGHT_UNITS),
+    order: z.enum(DATE_ORDERS),
+    year: z.coerce.number().int(),
+    choice: z.array(z.coerce.number().int().positive()),
+  })
   .partial();
 
-const NEW_DIARY: DiaryState = {
-  food: [],
-  exercise: [],
-  body: [],
-  memos: [],
+const newDiary = (): DiaryState => ({
+  entries: { food: [], exercise: [], body: [], measures: [], cycles: [], memos: [] },
   periods: DEFAULT_PERIODS.map((period, index) => ({ ...period, id: index + 1 })),
   groups: [],
+  measures: BUILT_IN_MEASURE_IDS.map((id) => ({
+    ...BUILT_IN_MEASURES[id],
+    ...{ id, name: null, isOn: false, goal: null, secondGoal: null },
+  })),
   activities: { custom: [], hiddenIds: [] },
   firstWeightKg: 60,
-};
+});
 
 const t = translations.en;
 const unwatched = () => Promise.resolve();
 
-async function sourceFile(path: string): Promise<SourceFile> {
+const destination: Destination = {
+  today: diaryTimeOf(new Date(), MIDNIGHT).date,
+  dayEndMin: MIDNIGHT,
+  words: importWords(t),
+  recall: () => Promise.resolve(null),
+  readDiary: () => Promise.resolve(newDiary()),
+};
+
+async function pickedFile(path: string): Promise<PickedFile> {
   if (!statSync(path).isFile()) throw new Error(`${path} is not a file`);
   const blob = await openAsBlob(path);
 
@@ -49,42 +69,86 @@ async function sourceFile(path: string): Promise<SourceFile> {
   };
 }
 
-const asListed = ({ body, food, exercise, memos, skipped }: ImportPlan) => ({
-  body,
-  food: food.map((entry) => ({
-    date: entry.date,
-    name: entry.name,
-    kcal: kcalOf(entry),
-  })),
-  exercise: exercise.map(({ date, name, ...effort }) => ({
-    date,
-    name,
-    minutes: effort.minutes,
-    kcal: burnedKcal(effort),
-  })),
-  memos,
-  skipped: skipped.map((skip) => ({ ...skip, reason: t.transfer.reasons[skip.reason] })),
-});
+function asListed({ additions, skipped }: ImportPlan) {
+  const taken = additions.filter((addition) => isTaken(addition));
+  const doubted = (areTaken: boolean) =>
+    additions.flatMap((addition) => {
+      const { line, doubt, entry } = addition;
+      return doubt && isTaken(addition) === areTaken
+        ? { line, reason: doubt, text: entry.date }
+        : [];
+    });
+  const worded = (rows: { line: number; reason: keyof typeof t.import.reasons }[]) =>
+    rows
+      .map((row) => ({ ...row, reason: t.import.reasons[row.reason] }))
+      .sort((a, b) => a.line - b.line);
+
+  const weighIns = entriesIn(taken, 'body');
+  const mornings = new Set(weighIns.flatMap(({ date, slot }) => (slot === 'morning' ? date : [])));
+  const weighed = (areLater: boolean) =>
+    weighIns
+      .filter(({ date, slot }) => (slot === 'evening' && mornings.has(date)) === areLater)
+      .map(({ date, weightKg, bodyFatPct }) => ({
+        date,
+        weightKg: roundTo(weightKg, 1),
+        bodyFatPct,
+      }));
+
+  return {
+    body: weighed(false),
+    laterBody: weighed(true),
+    food: entriesIn(taken, 'food').map((entry) => ({
+      date: entry.date,
+      name: entry.name,
+      kcal: kcalOf(entry),
+    })),
+    exercise: entriesIn(taken, 'exercise').map(({ date, name, ...effort }) => ({
+      date,
+      name,
+      minutes: effort.minutes,
+      kcal: burnedKcal(effort),
+    })),
+    measures: entriesIn(taken, 'measures'),
+    cycles: entriesIn(taken, 'cycles'),
+    memos: entriesIn(taken, 'memos'),
+    doubtful: worded(doubted(true)),
+    skipped: worded([...skipped, ...doubted(false)]),
+  };
+}
+
+function asAsked(question: Question) {
+  const { about, example, choices } = question;
+  const listed = choices.map(
+    ({ value }, index) => `${index + 1}: ${choiceText(question, value, t)}`,
+  );
+  return `${t.import.questions[about](example)} (${FLAGS[about] ?? `--choice ${listed.join(', ')}`})`;
+}
 
 async function preview() {
+  const text = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { unit: { type: 'string' }, order: { type: 'string' }, year: { type: 'string' } },
+    options: { unit: text, order: text, year: text, choice: { ...text, multiple: true } },
   });
   const [path, ...others] = positionals;
-  const answers = answersSchema.safeParse(values).data;
-  if (!path || others.length > 0 || !answers) throw new Error(USAGE);
+  const options = optionsSchema.safeParse(values).data;
+  if (!path || others.length > 0 || !options) throw new Error(USAGE);
 
-  const sheet = await openSheet(await sourceFile(path), unwatched);
-  if ('cause' in sheet) throw new Error(describeRefusal(sheet, t));
+  const book = await openFile(await pickedFile(path), unwatched);
+  if ('cause' in book) throw new Error(describeRefusal(book, t));
 
-  const today = diaryTimeOf(new Date(), MIDNIGHT).date;
-  const destination = { readDiary: () => NEW_DIARY, today, words: importWords(t) };
-  const outcome = await previewImport(sheet, answers, destination, unwatched);
-  if (!('about' in outcome)) return asListed(outcome);
+  const { choice: numbers = [], ...given } = options;
+  const answers: Answers = given;
 
-  const { about, example } = outcome;
-  return { question: `${t.transfer.questions[about](example)} (${FLAGS[about]})` };
+  for (;;) {
+    const outcome = await previewImport(book.sheets, answers, destination, unwatched);
+    if ('cause' in outcome) throw new Error(describeRefusal(outcome, t));
+    if (outcome.plan) return asListed(outcome.plan);
+
+    const chosen = outcome.question.choices[(numbers.shift() ?? 0) - 1];
+    if (!chosen) return { question: asAsked(outcome.question) };
+    Object.assign(answers, chosen.answer);
+  }
 }
 
 preview().then(

@@ -44,8 +44,8 @@ export const streamedTable = (
 
 /** A text that a spreadsheet saved. Its separator is the one around `heading`. */
 export async function savedTextTable(file: string, heading: string): Promise<Table> {
-  const { text, isGarbled } = decodeText(await readFile(file), SPREADSHEET_ENCODINGS);
-  if (isGarbled) {
+  const { text, encoding } = decodeText(await readFile(file), SPREADSHEET_ENCODINGS);
+  if (encoding !== 'UTF8' && text.includes('\uFFFD')) {
     throw new InputError({ file }, 'is in an unknown or a mixed encoding; save it as UTF-8');
   }
 

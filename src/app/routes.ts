@@ -85,6 +85,7 @@ interface Routes {
   Alerts: undefined;
   Data: undefined;
   Export: undefined;
+  Report: undefined;
   Import: undefined;
   Theme: undefined;
   LockDesign: undefined;

@@ -1,14 +1,13 @@
 import type { ExportWords } from '../core/export/csv';
-import { NUTRIENTS } from '../core/nutrients/nutrients';
 import { formatTime } from './format';
+import { measureName } from './measure-text';
 import { periodName } from './names';
 import type { Messages } from './translations';
 
 export const exportWords = (t: Messages): ExportWords => ({
-  headings: t.transfer.headings,
-  nutrientHeadings: (key) =>
-    t.transfer.nutrientHeadings(t.nutrients[key].full, NUTRIENTS[key].unit),
-  units: t.transfer.units,
+  ...t.transfer.csv,
+  nutrientName: (key) => t.nutrients[key].full,
+  measureName: (measure) => measureName(measure, t),
   iconNames: t.memo.iconNames,
   periodName: (period) => periodName(period, t),
   time: formatTime,

@@ -1,5 +1,7 @@
 import type { Language } from '../core/text/language';
 import { backup } from './messages/data/backup';
+import { importing } from './messages/data/import';
+import { report } from './messages/data/report';
 import { transfer } from './messages/data/transfer';
 import { alerts } from './messages/diary/alerts';
 import { body } from './messages/diary/body';
@@ -60,6 +62,7 @@ const messagesIn = (language: Language) => ({
   goal: goal[language],
   graphs: graphs[language],
   label: label[language],
+  import: importing[language],
   lock: lock[language],
   lookup: lookup[language],
   mealCard: mealCard[language],
@@ -73,6 +76,7 @@ const messagesIn = (language: Language) => ({
   periods: periods[language],
   premium: premium[language],
   profile: profile[language],
+  report: report[language],
   sections: sections[language],
   settings: settings[language],
   sources: sources[language],

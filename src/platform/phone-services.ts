@@ -13,6 +13,7 @@ import { phoneFiles } from './files/phone-files';
 import { phoneNotifications } from './notifications/phone-notifications';
 import { phonePhotoFiles } from './photos/phone-photo-files';
 import { phonePhotoPicker } from './photos/phone-photo-picker';
+import { phoneSharePdf } from './printer/phone-printer';
 import { keychainSecrets } from './secrets/phone-secrets';
 import type { Services } from './services';
 import { phoneDiaryFiles, shippedCatalogue } from './sqlite/phone-sqlite';
@@ -44,6 +45,7 @@ export const createPhoneServices = (): Services => ({
   copyToClipboard: setStringAsync,
   barcodeCamera: phoneBarcodeCamera,
   files: phoneFiles,
+  sharePdf: phoneSharePdf,
   photoFiles: phonePhotoFiles,
   photoPicker: phonePhotoPicker,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),

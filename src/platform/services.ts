@@ -8,6 +8,7 @@ import type { Connectivity } from './connectivity/connectivity';
 import type { Files } from './files/files';
 import type { Notifications } from './notifications/notifications';
 import type { PhotoFiles, PhotoPicker } from './photos/photos';
+import type { SharePdf } from './printer/printer';
 import type { Secrets } from './secrets/secrets';
 import type { CatalogueFile, DiaryFiles } from './sqlite/sqlite';
 import type { AppWindow } from './window/app-window';
@@ -35,6 +36,7 @@ export interface Services {
   /** `null` without a camera, in which case barcodes are typed. */
   barcodeCamera: BarcodeCamera | null;
   files: Files;
+  sharePdf: SharePdf;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   /** Cryptographically secure, for keys and salts. */

@@ -1,43 +1,45 @@
-import { csvHeader, csvRows } from '../core/export/csv';
-import { countEntries, readEntries } from '../core/export/export-store';
-import type { Entries, Subject } from '../core/export/subjects';
-import { pace, type OnProgress } from '../core/tasks/progress';
-import type { DateRange } from '../core/time/dates';
+import { CYCLE_TABLES, readCycles } from '../core/cycles/cycle-store';
+import { countRows, writeCsv } from '../core/export/export-store';
+import { fileNameOf, type Selection } from '../core/export/selection';
+import { SUBJECT_TABLES, type CsvFile } from '../core/export/subjects';
+import type { OnProgress } from '../core/tasks/progress';
+import { ALL_DATES } from '../core/time/dates';
 import { exportWords } from '../i18n/export-text';
 import { useMessages } from '../i18n/language-context';
 import { useToday } from './device/clock';
 import { useServices } from './device/services-context';
 import { useDiary, useRead } from './live/diary';
-import { useSetup } from './setup';
+import { useDieter, useSetup } from './setup';
 
-export const useEntryCounts = (range: DateRange) =>
+export const useRowCounts = (selection: Selection) =>
   useRead({
-    key: ['entryCounts', range],
-    tables: ['foodEntries', 'exerciseEntries', 'bodyEntries', 'memos'],
-    read: (diary) => countEntries(diary, range),
+    key: ['csvRowCounts', selection],
+    tables: Object.values(SUBJECT_TABLES),
+    read: (diary) => countRows(diary, selection),
   });
 
+export const useHasCycles = () =>
+  useRead({
+    key: ['hasCycles'],
+    tables: CYCLE_TABLES,
+    read: async (diary) => (await readCycles(diary, ALL_DATES.to)).length > 0,
+  }).data;
+
 export function useShareCsv() {
-  const words = exportWords(useMessages());
   const diary = useDiary();
   const today = useToday();
   const { files } = useServices();
-  const { periods, groups } = useSetup();
+  const { periods, groups, measures } = useSetup();
+  const { goals } = useDieter();
+  const context = { periods, groups, measures, goals, words: exportWords(useMessages()) };
 
-  return async (subject: Subject, range: DateRange, onProgress: OnProgress) => {
-    const entries: readonly Entries[Subject][number][] = await readEntries[subject](diary, range);
-    const inBatches = pace(entries.length, onProgress);
-    const utf8 = new TextEncoder();
-
-    await files.share({
-      name: `calorie-diary-${subject}-${today}.csv`,
+  return (file: CsvFile, selection: Selection, onProgress: OnProgress) =>
+    files.share({
+      name: `${fileNameOf(file, selection.range, today)}.csv`,
       mimeType: 'text/csv',
-      async write(append) {
-        await append(utf8.encode(csvHeader(subject, words)));
-        await inBatches(entries, (batch) =>
-          append(utf8.encode(csvRows(subject, batch, { periods, groups, words }))),
-        );
+      write(append) {
+        const appendText = (text: string) => append(new TextEncoder().encode(text));
+        return writeCsv(diary, { ...selection, file }, context, appendText, onProgress);
       },
     });
-  };
 }

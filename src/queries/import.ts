@@ -1,60 +1,89 @@
-import type { Answers, Question, Refusal } from '../core/import/outcomes';
+import type { Refusal } from '../core/import/outcomes';
 import type { ImportPlan } from '../core/import/plan/plan';
-import { previewImport, type Destination } from '../core/import/preview';
-import { openSheet } from '../core/import/sheet/open-sheet';
-import type { Sheet } from '../core/import/sheet/tables';
+import { previewImport, type Destination, type Preview } from '../core/import/preview';
+import type { Answers } from '../core/import/reading/reading';
+import { openFile, type Book } from '../core/import/sheet/open-file';
+import {
+  readPastImports,
+  recallReading,
+  rememberReading,
+  undoImport,
+  type PastImport,
+} from '../core/import/store/past-imports';
 import { readDiaryState } from '../core/import/store/read';
 import { saveImport } from '../core/import/store/save-import';
+import { takeCopy } from '../core/safety/store/copies';
 import { stretch, type OnProgress } from '../core/tasks/progress';
 import { importWords } from '../i18n/import-text';
 import { useMessages } from '../i18n/language-context';
+import type { PickedFile } from '../platform/files/files';
 import { useToday } from './device/clock';
 import { useServices } from './device/services-context';
-import { useDiary, useWrite } from './live/diary';
+import { useFileWork } from './live/connection';
+import { useDiary, useRead, useWrite } from './live/diary';
+import { useSetup } from './setup';
 
-/** A file whose table was found, and what the answers so far make of it. */
-export interface OpenedFile {
-  name: string;
-  sheet: Sheet;
-  answers: Answers;
-  outcome: ImportPlan | Question;
+export type { PastImport };
+
+interface Source extends Book {
+  picked: PickedFile;
 }
 
-export type ChosenFile = OpenedFile | { refusal: Refusal };
+/** A file whose rows were found, and what the answers so far make of them. */
+export interface OpenedFile extends Source {
+  answers: Answers;
+  preview: Preview;
+}
 
-/** Neither changes the diary. */
+export type ChosenFile = OpenedFile | Refusal;
+
+/** None of these changes the diary. */
 export function usePreviewImport() {
-  const t = useMessages();
   const diary = useDiary();
-  const today = useToday();
   const { files } = useServices();
+  const destination: Destination = {
+    today: useToday(),
+    dayEndMin: useSetup().settings.dayEndMin,
+    words: importWords(useMessages()),
+    recall: (headings) => recallReading(diary, headings),
+    readDiary: (found) => readDiaryState(diary, found),
+  };
 
   async function withAnswers(
-    { name, sheet }: Pick<OpenedFile, 'name' | 'sheet'>,
+    { picked, sheets, encoding }: Source,
     answers: Answers,
     onProgress: OnProgress,
-  ): Promise<OpenedFile> {
-    const destination: Destination = {
-      readDiary: (found) => readDiaryState(diary, found),
-      today,
-      words: importWords(t),
-    };
-    const outcome = await previewImport(sheet, answers, destination, onProgress);
-    return { name, sheet, answers, outcome };
+  ) {
+    const preview = await previewImport(sheets, answers, destination, onProgress);
+    return 'cause' in preview ? preview : { picked, sheets, encoding, answers, preview };
   }
 
-  /** `null` if the user picks none. */
-  async function ofPickedFile(onProgress: OnProgress): Promise<ChosenFile | null> {
-    const file = await files.pick();
-    if (!file) return null;
-
-    const sheet = await openSheet(file, stretch(onProgress, 0, 0.25));
-    if ('cause' in sheet) return { refusal: sheet };
-
-    return withAnswers({ name: file.name, sheet }, {}, stretch(onProgress, 0.25, 1));
+  async function open(picked: PickedFile, onProgress: OnProgress, encoding?: Book['encoding']) {
+    const book = await openFile(picked, stretch(onProgress, 0, 0.25), encoding);
+    return 'cause' in book
+      ? book
+      : withAnswers({ ...book, picked }, {}, stretch(onProgress, 0.25, 1));
   }
 
-  return { ofPickedFile, withAnswers };
+  return { pick: () => files.pick(), open, withAnswers };
 }
 
-export const useSaveImport = () => useWrite(saveImport);
+/** Gives the import's id. */
+export function useSaveImport() {
+  const work = useFileWork();
+
+  return useWrite((diary, file: OpenedFile, plan: ImportPlan, onProgress: OnProgress) =>
+    work(async (storage) => {
+      await takeCopy(diary, storage, 'import');
+      if (Object.keys(file.answers).length > 0) await rememberReading(diary, file.preview.reading);
+
+      const source = { fileName: file.picked.name, importedAt: storage.clock.now().toISOString() };
+      return saveImport(diary, plan, source, onProgress);
+    }),
+  );
+}
+
+export const usePastImports = () =>
+  useRead({ key: ['pastImports'], tables: ['imports'], read: readPastImports });
+
+export const useUndoImport = () => useWrite(undoImport);

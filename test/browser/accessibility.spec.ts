@@ -36,6 +36,7 @@ const PATHS = [
   ['Settings', 'Theme', 'Fireworks'],
   ['Settings', 'Theme', 'Lock screen design'],
   ['Settings', 'Backup and Data', 'Safety copies', 'Close', 'Export as CSV'],
+  ['Settings', 'Report', 'Choose dates'],
   ['Settings', 'Semi-premium', 'Restore purchase'],
   ['Settings', 'Semi-premium', 'Buy semi-premium', 'Confirm'],
   ['Settings', 'Sources'],
@@ -140,13 +141,17 @@ test('The passcode and the lock', async ({ app }) => {
 test('An import', async ({ app }) => {
   await app.start();
   await app.openSetting('Backup and Data');
-  await app.tap('Import from CSV');
-  await expectAccessible(app, 'Choose a CSV file');
+  await app.tap('Import from CSV or Excel');
+  await expectAccessible(app, 'Choose a file');
 
-  await offerFile(app, 'Choose a CSV file', 'Date,Weight\n2027-01-05,130\n2027-01-06,1300');
+  await offerFile(app, 'Choose a file', 'Date,Weight\n2027-01-05,130\n2027-01-06,1300');
   await expectAccessible(app, 'Pounds (lb)');
   await app.tap('Pounds (lb)');
   await expectAccessible(app, 'Import 1 entry');
+  await app.choose('How it is read');
+  await expectAccessible(app, 'Weight');
+  await app.tap('Weight');
+  await expectAccessible(app, 'Apply');
 });
 
 test('Recovery and a restore', async ({ app }) => {

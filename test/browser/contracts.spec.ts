@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { CONTRACTS } from '../contracts/suite';
 import { expect, test } from './support/diary';
+import { watchPrinting } from './support/files';
 import { pictureOf } from './support/photos';
 
 const fileOf = ({ name, bytes }) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(bytes) });
@@ -25,6 +26,7 @@ async function browserDevice(app) {
     denyCamera: () => page.context().grantPermissions([]),
     showFace: (isOwner) =>
       page.once('dialog', (face) => (isOwner ? face.accept() : face.dismiss())),
+    awaitPdf: () => watchPrinting(page),
     setOnline: (isOnline) => page.context().setOffline(!isOnline),
 
     async sharedFile() {

@@ -37,3 +37,18 @@ export const files = {
     expect(await sharedFile()).toMatchObject({ name: 'diary.csv', bytes: Uint8Array.of(1, 2, 3) });
   },
 };
+
+export const sharePdf = {
+  async 'hands the page on under its name, and keeps no other copy'({ run, expect, awaitPdf }) {
+    const printed = await awaitPdf();
+    await run(({ sharePdf }) =>
+      sharePdf({ name: 'report', html: '<h1>食事の記録</h1>', marginPt: 40 }),
+    );
+
+    expect(await printed()).toEqual({
+      name: 'report.pdf',
+      html: '<h1>食事の記録</h1>',
+      leftovers: 0,
+    });
+  },
+};

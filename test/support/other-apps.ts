@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 /** What the document picker will offer, and what the share sheet was given. */
@@ -9,7 +9,8 @@ export const otherApps = {
   shared: null,
 };
 
-// What follows stands in for expo-document-picker, expo-file-system/legacy and expo-sharing.
+// What follows stands in for expo-document-picker, expo-file-system/legacy, expo-sharing and
+// expo-print.
 
 const PICKED_URI = Platform.select({
   ios: 'file:///mock/tmp/Inbox/copy',
@@ -35,4 +36,16 @@ export async function copyAsync({ from, to }) {
 export async function shareAsync(uri, { mimeType }) {
   const file = new File(uri);
   otherApps.shared = { name: file.name, mimeType, bytes: await file.bytes() };
+}
+
+export const printFolder = () => new Directory(Paths.cache, 'Print');
+
+/** Its PDF is the HTML itself. */
+export async function printToFileAsync({ html, width, height }) {
+  if (width !== 595 || height !== 842) throw new Error('The paper is not A4.');
+
+  const file = new File(printFolder(), '0F3A.pdf');
+  file.create({ intermediates: true });
+  file.write(html);
+  return { uri: file.uri, numberOfPages: 1 };
 }

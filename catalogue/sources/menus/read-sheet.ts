@@ -55,6 +55,14 @@ function parseRow(row: Row<Field>): MenuRow | null {
     size: text('size'),
   };
 
+  // Western text can pass for Shift_JIS, which puts kanji into Crème and Jerry’s.
+  if (
+    described.market === 'us' &&
+    /[\u3041-\ufaff\uff61-\uff9f]/.test(row.text('brand') + row.text('name'))
+  ) {
+    throw row.fault('name', 'no Japanese in a US food; save the sheet as UTF-8');
+  }
+
   const kcal = kcalIn(row);
   const nutrients = figuresUnder(HEADINGS, (key) => figureIn(row, key));
   const asOf = monthIn(row);

@@ -45,6 +45,7 @@ import { KcalTargetScreen } from '../../features/profile/kcal-target-screen';
 import { OnboardingScreen } from '../../features/profile/onboarding-screen';
 import { ProfileScreen } from '../../features/profile/profile-screen';
 import { WeeklyReviewScreen } from '../../features/review/weekly-review-screen';
+import { ReportScreen } from '../../features/report/report-screen';
 import { SourcesScreen } from '../../features/settings/sources-screen';
 import { OverlayHost } from '../../ui/overlays/overlay-host';
 import { ScreenBoundary } from '../../ui/status/screen-boundary';
@@ -117,6 +118,7 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
             <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
             <Stack.Screen name="Data" getComponent={() => DataScreen} />
+            <Stack.Screen name="Report" getComponent={() => ReportScreen} />
             <Stack.Screen name="Export" getComponent={() => ExportScreen} />
             <Stack.Screen name="Import" getComponent={() => ImportScreen} />
             <Stack.Screen name="Theme" getComponent={() => ThemeScreen} />

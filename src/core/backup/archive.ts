@@ -40,8 +40,12 @@ async function readExactly(file: PickedFile, offset: number, length: number) {
 
 /** Checks the archive's structure. Each entry's contents are read only when asked for. */
 export async function listEntries(file: PickedFile): Promise<Entry[]> {
+  if (file.sizeBytes === 0) throw new DiaryError('backupEmpty');
+
+  // A file may be cut off even inside the first entry's name.
   const opening = decodeHeader(await file.read(0, BLOCK_BYTES));
-  if (!opening.isTar && opening.name !== MANIFEST) throw new DiaryError('notABackup');
+  const isOurs = opening.name === MANIFEST.slice(0, file.sizeBytes);
+  if (!opening.isTar && !isOurs) throw new DiaryError('notABackup');
 
   const entries: Entry[] = [];
   let offset = 0;

@@ -10,6 +10,7 @@ import { addPurchases } from './migrations/002/purchases';
 import { addBodyRecords } from './migrations/003/body';
 import { widenGoals } from './migrations/003/goals';
 import { addKeptFoods } from './migrations/003/kept-foods';
+import { addImports } from './migrations/003/imports';
 import { addNutrients } from './migrations/003/nutrients';
 import { addPortionIds } from './migrations/003/portions';
 
@@ -25,6 +26,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...addNutrients,
     ...addBodyRecords,
     ...widenGoals,
+    ...addImports,
     ...addKeptFoods,
   ],
 ];

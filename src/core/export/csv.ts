@@ -1,9 +1,12 @@
 import Papa from 'papaparse';
+import type { CycleMark } from '../cycles/cycle';
 import { isBareKcal } from '../entries/bare-kcal';
 import type { FoodEntry } from '../entries/food-entry';
 import { burnedKcal } from '../exercise/exercise';
 import { kcalOf, nutrientIn, type AmountUnit } from '../foods/serving';
+import type { GoalHistory } from '../goals/goal';
 import type { ColorGroup } from '../groups/color-group';
+import type { Measure, MeasureEntry } from '../measures/measure';
 import type { MemoIconName } from '../memos/memo';
 import { roundTo } from '../numbers/numbers';
 import {
@@ -14,32 +17,39 @@ import {
 } from '../nutrients/nutrients';
 import { findPeriod, type Period } from '../periods/period';
 import { guardText } from '../text/text-guard';
-import type { Entries, Subject } from './subjects';
+import type { CsvFile, Entries, Subject } from './subjects';
 
 export interface ExportWords {
-  /** With commas between them. Those of food stop before the further nutrients. */
-  headings: Record<Subject, string>;
-  /** Over what was eaten of a further nutrient, and over what one portion holds. */
-  nutrientHeadings: (key: NutrientKey) => string;
+  /** With commas between them. They stop before the nutrients that the table names. */
+  headings: Record<CsvFile, string>;
+  eaten: (nutrient: string, unit: string) => string;
+  perPortion: (nutrient: string, unit: string) => string;
+  nutrientName: (key: NutrientKey) => string;
+  measureName: (measure: Measure) => string;
   units: Record<AmountUnit, string>;
+  slots: Record<MeasureEntry['slot'], string>;
+  marks: Record<CycleMark['mark'], string>;
+  yes: string;
   iconNames: Record<MemoIconName, string>;
   periodName: (period: Period | null) => string;
   time: (timeMin: number) => string;
 }
 
-interface Context {
+export interface CsvContext {
+  goals: GoalHistory;
+  measures: readonly Measure[];
   periods: readonly Period[];
   groups: readonly ColorGroup[];
   words: ExportWords;
 }
 
-type Cell = string | number | null | undefined;
+export type Cell = string | number | null | undefined;
 
 /** These come last, so that a new nutrient moves no column that someone's formulas rely on. */
 const FURTHER_NUTRIENTS = NUTRIENT_KEYS.filter((key) => !BASIC_NUTRIENTS.includes(key));
 
 /** What was eaten comes first, to be added up. The portion follows, so that it can be read back. */
-function foodCells(entry: FoodEntry, { periods, groups, words }: Context): Cell[] {
+function foodCells(entry: FoodEntry, { periods, groups, words }: CsvContext): Cell[] {
   const { portion } = entry;
   const period = findPeriod(periods, entry.periodId);
   const group = groups.find(({ id }) => id === entry.groupId);
@@ -66,33 +76,45 @@ function foodCells(entry: FoodEntry, { periods, groups, words }: Context): Cell[
 }
 
 /** What follows an entry's date, in the order of the headings. */
-const CELLS: { [Kind in Subject]: (entry: Entries[Kind][number], context: Context) => Cell[] } = {
-  food: foodCells,
-  exercise: (entry) => [
-    guardText(entry.name),
-    entry.minutes,
-    burnedKcal(entry),
-    entry.met,
-    entry.weightUsedKg,
-  ],
-  body: ({ weightKg, bodyFatPct }) => [weightKg, bodyFatPct],
-  memos: ({ text, icons }, { words }) => [
-    guardText(text),
-    icons.map((icon) => words.iconNames[icon]).join(', '),
-  ],
-};
+const CELLS: { [Kind in Subject]: (entry: Entries[Kind][number], context: CsvContext) => Cell[] } =
+  {
+    food: foodCells,
+    exercise: (entry) => [
+      guardText(entry.name),
+      entry.minutes,
+      burnedKcal(entry),
+      entry.met,
+      entry.weightUsedKg,
+    ],
+    body: ({ weightKg, bodyFatPct, slot }, { words }) => [weightKg, bodyFatPct, words.slots[slot]],
+    measures({ measureId, value, secondValue, slot }, { measures, words }) {
+      const measure = measures.find(({ id }) => id === measureId);
+      const [name, unit] = measure ? [words.measureName(measure), measure.unit].map(guardText) : [];
+      return [name, value, secondValue, unit, words.slots[slot]];
+    },
+    cycles: ({ mark }, { words }) => [words.marks[mark]],
+    memos: ({ text, icons }, { words }) => [
+      guardText(text),
+      icons.map((icon) => words.iconNames[icon]).join(', '),
+    ],
+  };
 
 /** Without the byte-order mark, Japanese Excel reads the file as Shift_JIS. */
-export function csvHeader(subject: Subject, words: ExportWords) {
-  const further = subject === 'food' ? FURTHER_NUTRIENTS.map(words.nutrientHeadings) : [];
-  return `\uFEFF${[words.headings[subject], ...further].join(',')}\r\n`;
+export function csvHeader(file: CsvFile, words: ExportWords) {
+  const headingsOf = (keys: readonly NutrientKey[], ...forms: ExportWords['eaten'][]) =>
+    keys.flatMap((key) => forms.map((form) => form(words.nutrientName(key), NUTRIENTS[key].unit)));
+
+  const nutrients: Partial<Record<CsvFile, string[]>> = {
+    totals: headingsOf(NUTRIENT_KEYS, words.eaten),
+    food: headingsOf(FURTHER_NUTRIENTS, words.eaten, words.perPortion),
+  };
+  return `\uFEFF${[words.headings[file], ...(nutrients[file] ?? [])].join(',')}\r\n`;
 }
 
-export function csvRows<Kind extends Subject>(
+export const csvLines = (rows: Cell[][]) => (rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : '');
+
+export const csvRows = <Kind extends Subject>(
   subject: Kind,
   entries: readonly Entries[Kind][number][],
-  context: Context,
-) {
-  const rows = entries.map((entry) => [entry.date, ...CELLS[subject](entry, context)]);
-  return `${Papa.unparse(rows)}\r\n`;
-}
+  context: CsvContext,
+) => csvLines(entries.map((entry) => [entry.date, ...CELLS[subject](entry, context)]));

@@ -7,6 +7,7 @@ type FailureKind =
   | 'dateHasWeighIn'
   | 'copyDamaged'
   | 'notABackup'
+  | 'backupEmpty'
   | 'backupCutOff'
   | 'backupAltered'
   | 'backupNewer'

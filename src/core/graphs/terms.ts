@@ -25,6 +25,8 @@ export type Term =
   | 'toGoal'
   | 'bmi'
   | 'bodyFat'
+  | 'inFile'
+  | 'inDiary'
   | 'latest'
   | 'lowest'
   | 'highest'

@@ -1,39 +1,21 @@
-import type { DateKey } from '../time/dates';
-import type { DateOrder } from './cells/day-text';
-
 export const MAX_FILE_MB = 25;
-export const MAX_ROWS = 200_000;
+/** Sixteen foods a day for ten years. */
+export const MAX_ROWS = 60_000;
+export const MAX_COLUMNS = 1000;
 
 /** Why a whole file cannot be read. */
 export type Refusal =
-  | { cause: 'workbook' | 'zip' | 'pdf' | 'backup' }
-  | { cause: 'unknownEncoding' | 'empty' | 'noHeader' | 'tooLarge' }
+  | { cause: 'otherWorkbook' | 'zip' | 'pdf' | 'backup' | 'cutOff' }
+  | { cause: 'empty' | 'noTable' | 'tooLarge' | 'tooWide' }
   | { cause: 'openQuote' | 'notText'; line: number };
 
-export type SkipReason =
-  | 'noDate'
-  | 'badDate'
-  | 'outsideCalendar'
-  | 'futureWeight'
-  | 'extraCells'
-  | 'summary'
-  | 'deleted'
-  | 'nothing'
-  | 'notANumber'
-  | 'unclearMark'
-  | 'unclearFat'
-  | 'outOfRange'
-  | 'detailLeftOut'
-  | 'noKcal'
-  | 'noWeight'
-  | 'noMinutes'
-  | 'noEffort'
-  | 'tooLong'
-  | 'laterWeighIn'
-  | 'known'
-  | 'differs';
+type DateFault = 'noDate' | 'badDate' | 'outsideCalendar' | 'futureWeight';
+type RowFault = 'cutOff' | 'extraCells' | 'summary' | 'deleted' | 'someoneElse' | 'nothing';
+type CellFault = 'notANumber' | 'outOfRange' | 'detailLeftOut' | 'tooLong';
+type EntryFault = 'noKcal' | 'noWeight' | 'noMinutes' | 'noEffort' | 'laterWeighIn' | 'known';
+export type SkipReason = DateFault | RowFault | CellFault | EntryFault;
 
-/** A row, or a part of one, that is not imported. */
+/** A row, or a part of one, that cannot be imported. */
 export interface Skip {
   line: number;
   reason: SkipReason;
@@ -41,27 +23,12 @@ export interface Skip {
   text: string;
 }
 
-const EXCERPT_LENGTH = 80;
+export const EXCERPT_LENGTH = 80;
 
-export const skipOf = (line: number, reason: SkipReason, text: string): Skip => ({
-  line,
-  reason,
-  text: text.slice(0, EXCERPT_LENGTH),
-});
+/** An entry with one of these doubts is left out unless the user takes it. */
+const GRAVE_DOUBTS = ['cutOff', 'total', 'differs', 'joinsMemo'] as const;
+export const DOUBTS = [...GRAVE_DOUBTS, 'shortLine', 'weightJump', 'dateJump'] as const;
+export type Doubt = (typeof DOUBTS)[number];
 
-/** `g` says that a column called Weight holds the weight of the food. */
-export const WEIGHT_UNITS = ['kg', 'lb', 'st', 'g'] as const;
-export type WeightUnit = (typeof WEIGHT_UNITS)[number];
-
-export interface Answers {
-  unit?: WeightUnit;
-  order?: DateOrder;
-  year?: number;
-}
-
-/** What a file leaves open. `example` is a cell that shows the doubt. */
-export type Question = { example: string } & (
-  | { about: 'unit'; choices: WeightUnit[] }
-  | { about: 'order'; choices: { order: DateOrder; date: DateKey; hasYear: boolean }[] }
-  | { about: 'year' }
-);
+export const isGrave = (doubt?: Doubt): doubt is (typeof GRAVE_DOUBTS)[number] =>
+  GRAVE_DOUBTS.some((grave) => grave === doubt);

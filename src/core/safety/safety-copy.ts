@@ -1,7 +1,7 @@
 import { dateKeyOf, daysBetween } from '../time/dates';
 
-/** A copy is taken each day, and just before an app update, a restore or the undoing of one. */
-export const COPY_REASONS = ['daily', 'update', 'restore', 'undo'] as const;
+/** A copy is taken each day, and just before an update, an import, a restore or its undoing. */
+export const COPY_REASONS = ['daily', 'update', 'import', 'restore', 'undo'] as const;
 
 export type CopyReason = (typeof COPY_REASONS)[number];
 

@@ -42,6 +42,13 @@ export const isWithin = (date: DateKey, { from, to }: DateRange) => from <= date
 export const datesIn = ({ from, to }: DateRange) =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 
+/** From the first of the dates to the last, or `null` if there are none. */
+export function spanOf(dated: readonly { date: DateKey }[]): DateRange | null {
+  const dates = [...new Set(dated.map(({ date }) => date))].sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  return from && to ? { from, to } : null;
+}
+
 /** 0 is Sunday. */
 export const weekdayOf = (date: DateKey) => toLocalDate(date).getDay();
 

@@ -15,7 +15,7 @@ export const unitsSchema = schema.catch(METRIC);
 
 export const KG_PER_POUND = 0.45359237;
 export const POUNDS_PER_STONE = 14;
-const CM_PER_INCH = 2.54;
+export const CM_PER_INCH = 2.54;
 
 /** A unit in which a stored figure is shown. */
 export interface ShownUnit {

@@ -45,12 +45,12 @@ function RestoreCard() {
 }
 
 function CsvCard() {
-  const t = useMessages().transfer;
+  const t = useMessages();
 
   return (
     <Card flush>
-      <LinkRow icon="export" title={t.export} detail={t.exportHint} to="Export" />
-      <LinkRow icon="import" title={t.import} detail={t.importHint} to="Import" />
+      <LinkRow icon="export" title={t.transfer.export} detail={t.transfer.exportHint} to="Export" />
+      <LinkRow icon="import" title={t.import.title} detail={t.import.hint} to="Import" />
     </Card>
   );
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { SUBJECTS, type Subject } from '../../core/export/subjects';
-import { ALL_DATES, monthsAfter, type DateRange } from '../../core/time/dates';
+import type { Selection } from '../../core/export/selection';
+import { CSV_FILES, type CsvFile } from '../../core/export/subjects';
 import { useMessages } from '../../i18n/language-context';
+import { CyclesSwitch } from '../../parts/export/cycles-switch';
 import { SUBJECT_ICONS } from '../../parts/export/subject-icons';
-import { useToday } from '../../queries/device/clock';
-import { useEntryCounts, useShareCsv } from '../../queries/export';
+import { useRangeChoice } from '../../parts/export/use-range-choice';
+import { useRowCounts, useShareCsv } from '../../queries/export';
 import { Speech } from '../../ui/characters/speech';
-import { ChipGroup } from '../../ui/controls/chip-group';
 import { IconDisc } from '../../ui/controls/icon-button';
 import { Icon } from '../../ui/icons/icon';
 import { Card } from '../../ui/layout/card';
@@ -18,34 +18,36 @@ import { useTask } from '../../ui/overlays/use-task';
 import { Loaded } from '../../ui/status/loaded';
 import { Caption } from '../../ui/text/text';
 
-const RANGES = ['all', 'year', 'quarter', 'month'] as const;
-const MONTHS_IN = { year: 12, quarter: 3, month: 1 };
+/** Most diaries have none of these, and are not shown their empty rows. */
+const OPTIONAL_FILES: readonly CsvFile[] = ['measures', 'cycles'];
 
-interface SubjectRowProps {
-  subject: Subject;
+interface FileRowProps {
+  file: CsvFile;
   count: number;
-  range: DateRange;
+  selection: Selection;
 }
 
-function SubjectRow({ subject, count, range }: SubjectRowProps) {
+function FileRow({ file, count, selection }: FileRowProps) {
   const t = useMessages();
   const toast = useToast();
   const run = useTask();
   const shareCsv = useShareCsv();
-  const [icon, title] = [SUBJECT_ICONS[subject], t.transfer.subjects[subject]];
+  const [icon, title] = [SUBJECT_ICONS[file], t.transfer.subjects[file]];
 
   const share = () =>
-    run(t.transfer.tasks.export, async (onProgress) => {
-      await shareCsv(subject, range, onProgress);
+    run(t.transfer.task, async (onProgress) => {
+      await shareCsv(file, selection, onProgress);
       toast.saved(t.transfer.exported);
     });
+
+  if (count === 0 && OPTIONAL_FILES.includes(file)) return null;
 
   return count === 0 ? (
     <FactRow icon={icon} emphasis="neutral" title={title} detail={t.transfer.noEntries} />
   ) : (
     <ListRow
       title={title}
-      detail={t.transfer.entries(count)}
+      detail={file === 'totals' ? t.transfer.days(count) : t.transfer.entries(count)}
       leading={<IconDisc icon={icon} emphasis="soft" />}
       trailing={<Icon name="export" color="accentText" />}
       onPress={share}
@@ -55,34 +57,24 @@ function SubjectRow({ subject, count, range }: SubjectRowProps) {
 
 export function ExportScreen() {
   const t = useMessages();
-  const today = useToday();
-  const [span, setSpan] = useState<(typeof RANGES)[number]>('all');
-  const range =
-    span === 'all' ? ALL_DATES : { from: monthsAfter(today, -MONTHS_IN[span]), to: today };
-  const counts = useEntryCounts(range);
+  const { range, chips } = useRangeChoice(['all', 'year', 'quarter', 'month'], 'all');
+  const [withCycles, setWithCycles] = useState(false);
+  const selection = { range, withCycles };
+  const counts = useRowCounts(selection);
 
   return (
     <ScrollScreen title={t.transfer.export}>
       <Card>
         <Speech mood="happy" text={t.transfer.exportTip} />
-        <ChipGroup
-          label={t.transfer.range}
-          options={RANGES.map((value) => ({ value, label: t.transfer.ranges[value] }))}
-          value={span}
-          onChange={setSpan}
-        />
+        {chips}
         <Caption>{t.transfer.exportNote}</Caption>
       </Card>
       <Loaded query={counts}>
         {(counted) => (
           <Card flush>
-            {SUBJECTS.map((subject) => (
-              <SubjectRow
-                key={subject}
-                subject={subject}
-                count={counted?.[subject] ?? 0}
-                range={range}
-              />
+            <CyclesSwitch isOn={withCycles} onChange={setWithCycles} />
+            {CSV_FILES.map((file) => (
+              <FileRow key={file} file={file} count={counted?.[file] ?? 0} selection={selection} />
             ))}
           </Card>
         )}

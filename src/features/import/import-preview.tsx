@@ -1,82 +1,112 @@
 import { useState } from 'react';
-import { countAdditions, withReplacements, type ImportPlan } from '../../core/import/plan/plan';
+import { StyleSheet, View } from 'react-native';
+import { isTaken, type Addition, type ImportPlan } from '../../core/import/plan/plan';
 import { useMessages } from '../../i18n/language-context';
-import { useSaveImport, type OpenedFile } from '../../queries/import';
-import { Speech } from '../../ui/characters/speech';
+import { useSaveImport, useUndoImport } from '../../queries/import';
 import { Button } from '../../ui/controls/button';
-import { SwitchRow } from '../../ui/controls/switch-row';
-import { Card } from '../../ui/layout/card';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Segments } from '../../ui/controls/segments';
 import { Header } from '../../ui/layout/header';
 import { Screen } from '../../ui/layout/screen';
-import { ListRow } from '../../ui/lists/list-row';
 import { useToast } from '../../ui/overlays/toast';
 import { useTask } from '../../ui/overlays/use-task';
-import { Additions } from './additions';
-import { SkippedList } from './skipped-list';
+import { space } from '../../ui/theme/tokens';
+import { ImportQuestion } from './import-question';
+import { ColumnList } from './reading/column-list';
+import type { ReadingProps } from './reading/reading-options';
+import { ResultList } from './result/result-list';
 
-interface ImportPreviewProps {
-  file: OpenedFile;
-  offered: ImportPlan;
-  onImported: () => void;
+const VIEWS = ['result', 'reading'] as const;
+export type PreviewView = (typeof VIEWS)[number];
+
+/** The user's ticks hold for one plan only, and not for that of another reading or file. */
+function useTicks(plan?: ImportPlan) {
+  const [ticks, setTicks] = useState({ plan, turned: new Set<Addition>() });
+  if (ticks.plan !== plan) setTicks({ plan, turned: new Set() });
+
+  function setTaken(additions: readonly Addition[], isOn: boolean) {
+    const turned = new Set(ticks.turned);
+    for (const addition of additions) {
+      if (isTaken(addition) === isOn) turned.delete(addition);
+      else turned.add(addition);
+    }
+    setTicks({ plan, turned });
+  }
+
+  return { setTaken, isTicked: (addition: Addition) => isTaken(addition, ticks.turned) };
+}
+
+interface ImportPreviewProps extends ReadingProps {
+  view: PreviewView;
+  onView: (view: PreviewView) => void;
   onChooseAnother: () => unknown;
-  onAnswerAgain: () => unknown;
+  onImported: () => void;
 }
 
 export function ImportPreview({
-  file,
-  offered,
-  onImported,
+  view,
+  onView,
   onChooseAnother,
-  onAnswerAgain,
+  onImported,
+  ...reading
 }: ImportPreviewProps) {
   const t = useMessages();
   const run = useTask();
   const toast = useToast();
   const saveImport = useSaveImport();
+  const undoImport = useUndoImport();
 
-  // The user's consent to overwrite holds for this plan only, and not for the next file's.
-  const [approved, setApproved] = useState<ImportPlan | null>(null);
-  const plan = approved === offered ? withReplacements(offered) : offered;
-  const count = countAdditions(plan);
-  const differing = plan.differing.body.length + plan.differing.memos.length;
-  const hasAnswers = Object.keys(file.answers).length > 0;
-  const unusedColumns = [...new Set(file.sheet.tables.flatMap(({ unused }) => unused))];
+  const { file, onAnswer } = reading;
+  const { plan, question } = file.preview;
+  const ticks = useTicks(plan);
+  const taken = plan && { ...plan, additions: plan.additions.filter(ticks.isTicked) };
+  const count = taken?.additions.length ?? 0;
 
-  const save = () =>
-    run(t.transfer.tasks.save, async (onProgress) => {
-      await saveImport(plan, onProgress);
+  const save = (chosen: ImportPlan) =>
+    run(t.import.tasks.save, async (onProgress) => {
+      const id = await saveImport(file, chosen, onProgress);
       onImported();
-      toast.saved(t.transfer.imported(count));
+      toast.saved(t.import.imported(count), () => undoImport(id));
     });
 
   return (
     <Screen
-      header={<Header title={t.transfer.import} />}
+      header={
+        <Header
+          title={t.import.heading}
+          subtitle={file.picked.name}
+          trailing={
+            <IconButton icon="import" label={t.import.chooseAnother} onPress={onChooseAnother} />
+          }
+        />
+      }
       footer={
-        count > 0 ? <Button label={t.transfer.importEntries(count)} onPress={save} /> : undefined
+        taken && count > 0 ? (
+          <Button label={t.import.importEntries(count)} onPress={() => save(taken)} />
+        ) : undefined
       }
     >
-      <SkippedList skipped={plan.skipped} unusedColumns={unusedColumns}>
-        <Card>
-          <Speech
-            mood={count > 0 ? 'happy' : 'calm'}
-            text={count > 0 ? t.transfer.found(count, plan.skipped.length) : t.transfer.nothingNew}
-          />
-        </Card>
-        <Card flush>
-          <ListRow title={t.transfer.chooseAnother} detail={file.name} onPress={onChooseAnother} />
-          {hasAnswers && <ListRow title={t.transfer.answerAgain} onPress={onAnswerAgain} />}
-          {differing > 0 && (
-            <SwitchRow
-              title={t.transfer.replace}
-              detail={t.transfer.replaceHint(differing)}
-              isOn={plan.isReplacing}
-              onChange={(isOn) => setApproved(isOn ? offered : null)}
-            />
-          )}
-        </Card>
-        {count > 0 && <Additions plan={plan} />}
-      </SkippedList>
+      <View style={styles.views}>
+        <Segments
+          label={t.import.view}
+          options={VIEWS.map((value) => ({ value, label: t.import.views[value] }))}
+          value={view}
+          onChange={onView}
+        />
+      </View>
+      {view === 'reading' && <ColumnList {...reading} />}
+      {view === 'result' && plan && taken && <ResultList plan={plan} taken={taken} {...ticks} />}
+      {view === 'result' && question && (
+        <ImportQuestion
+          question={question}
+          onAnswer={onAnswer}
+          onSeeColumns={() => onView('reading')}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: space.md, paddingBottom: space.sm },
+});

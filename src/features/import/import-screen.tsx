@@ -1,79 +1,71 @@
-import { useState, type ReactNode } from 'react';
-import type { Answers, Refusal } from '../../core/import/outcomes';
+import { useState } from 'react';
+import type { Refusal } from '../../core/import/outcomes';
+import type { OnProgress } from '../../core/tasks/progress';
 import { describeRefusal } from '../../i18n/import-text';
 import { useMessages } from '../../i18n/language-context';
 import { usePreviewImport, type ChosenFile } from '../../queries/import';
-import { Button, type Emphasis } from '../../ui/controls/button';
+import { Button } from '../../ui/controls/button';
 import { useUnfinishedWork } from '../../ui/forms/unfinished-work';
-import { Header } from '../../ui/layout/header';
-import { Screen, ScrollBody } from '../../ui/layout/screen';
+import { ScrollScreen } from '../../ui/layout/screen';
 import { useTask } from '../../ui/overlays/use-task';
 import { EmptyState } from '../../ui/status/empty-state';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { ImportIntro } from './import-intro';
-import { ImportPreview } from './import-preview';
-import { ImportQuestion } from './import-question';
+import { ImportPreview, type PreviewView } from './import-preview';
 
 function Refused({ refusal }: { refusal: Refusal }) {
   const t = useMessages();
   const cause = describeRefusal(refusal, t);
   useAnnouncement(cause);
 
-  return <EmptyState mood="worried" title={t.transfer.refused} body={cause} />;
+  return <EmptyState mood="worried" title={t.import.refused} body={cause} />;
 }
 
 export function ImportScreen() {
   const t = useMessages();
   const run = useTask();
-  const preview = usePreviewImport();
+  const { pick, open, withAnswers } = usePreviewImport();
   const [file, setFile] = useState<ChosenFile | null>(null);
+  const [view, setView] = useState<PreviewView>('result');
   useUnfinishedWork(file !== null);
 
+  const read = (work: (onProgress: OnProgress) => Promise<ChosenFile | null>) =>
+    run(t.import.tasks.read, async (onProgress) => setFile(await work(onProgress)));
+
   const choose = () =>
-    run(t.transfer.tasks.read, async (onProgress) => {
-      setFile((await preview.ofPickedFile(onProgress)) ?? file);
+    read(async (onProgress) => {
+      const picked = await pick();
+      if (!picked) return file;
+
+      // Two large files must not be in memory together.
+      setFile(null);
+      setView('result');
+      return open(picked, onProgress);
     });
 
-  const step = (body: ReactNode, emphasis?: Emphasis) => (
-    <Screen
-      header={<Header title={t.transfer.import} />}
-      footer={
-        <Button
-          label={file ? t.transfer.chooseAnother : t.transfer.choose}
-          icon="import"
-          emphasis={emphasis}
-          onPress={choose}
-        />
-      }
-    >
-      <ScrollBody>{body}</ScrollBody>
-    </Screen>
-  );
-
-  if (!file) return step(<ImportIntro />);
-  if ('refusal' in file) return step(<Refused refusal={file.refusal} />);
-
-  const { outcome } = file;
-  const answer = (answers: Answers) =>
-    run(t.transfer.tasks.read, async (onProgress) => {
-      setFile(await preview.withAnswers(file, answers, onProgress));
-    });
-
-  if ('about' in outcome) {
-    const onAnswer = (given: Answers) => answer({ ...file.answers, ...given });
-    return step(
-      <ImportQuestion key={outcome.about} question={outcome} onAnswer={onAnswer} />,
-      'neutral',
+  if (file && !('cause' in file)) {
+    return (
+      <ImportPreview
+        file={file}
+        view={view}
+        onView={setView}
+        onAnswer={(given) =>
+          read((onProgress) => withAnswers(file, { ...file.answers, ...given }, onProgress))
+        }
+        onEncoding={(encoding) => read((onProgress) => open(file.picked, onProgress, encoding))}
+        onChooseAnother={choose}
+        onImported={() => setFile(null)}
+      />
     );
   }
 
+  const label = file ? t.import.chooseAnother : t.import.choose;
   return (
-    <ImportPreview
-      file={file}
-      offered={outcome}
-      onImported={() => setFile(null)}
-      onChooseAnother={choose}
-      onAnswerAgain={() => answer({})}
-    />
+    <ScrollScreen
+      title={t.import.heading}
+      footer={<Button label={label} icon="import" onPress={choose} />}
+    >
+      {file ? <Refused refusal={file} /> : <ImportIntro />}
+    </ScrollScreen>
   );
 }

@@ -88,6 +88,7 @@ export function SettingsScreen() {
           detail={joinDetails(backup.summary, backup.isDue && t.backup.due)}
           to="Data"
         />
+        <LinkRow icon="report" title={t.report.title} detail={t.report.hint} to="Report" />
       </Card>
 
       <SectionTitle>{sections.about}</SectionTitle>

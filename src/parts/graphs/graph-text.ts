@@ -1,4 +1,4 @@
-import type { GraphRow, Label, Measure, Series, Value } from '../../core/graphs/graph';
+import type { GraphRow, KeyFigure, Label, Measure, Series, Value } from '../../core/graphs/graph';
 import { decimalsOf } from '../../core/graphs/scale';
 import { roundTo } from '../../core/numbers/numbers';
 import { dayOfMonth, monthOf, rangeOfMonth, type DateRange } from '../../core/time/dates';
@@ -52,6 +52,14 @@ export function figureOf(measure: Measure, value: Value, t: Messages) {
     days: t.graphs.days(value),
   };
   return { value: text, unit: units[unit] };
+}
+
+/** A key figure, as `Stat` takes it. */
+export function statOf(figure: KeyFigure, t: Messages) {
+  const { value, unit } = figureOf(figure, figure.value, t);
+  const second = figureOf(figure, figure.secondValue ?? null, t).value;
+
+  return { label: labelText(figure.label, t), value: second ? `${value}/${second}` : value, unit };
 }
 
 /** A row's value in each series, ready to show. */

@@ -2,19 +2,11 @@ import { StyleSheet } from 'react-native';
 import type { Graph, KeyFigure } from '../../core/graphs/graph';
 import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import type { Messages } from '../../i18n/translations';
 import { Card } from '../../ui/layout/card';
 import { Stat, StatRow } from '../../ui/text/stat';
 import { Caption } from '../../ui/text/text';
 import { space } from '../../ui/theme/tokens';
-import { figureOf, labelText } from './graph-text';
-
-function statOf(figure: KeyFigure, t: Messages) {
-  const { value, unit } = figureOf(figure, figure.value, t);
-  const second = figureOf(figure, figure.secondValue ?? null, t).value;
-
-  return { label: labelText(figure.label, t), value: second ? `${value}/${second}` : value, unit };
-}
+import { labelText, statOf } from './graph-text';
 
 export function Headline(headline: KeyFigure) {
   const t = useMessages();

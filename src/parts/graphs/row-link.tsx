@@ -12,7 +12,7 @@ export type OpenDates = (dates: DateRange) => void;
 export interface RowProps {
   row: GraphRow;
   series: readonly Series[];
-  onOpen: OpenDates;
+  onOpen?: OpenDates;
 }
 
 interface RowLinkProps extends RowProps {
@@ -25,7 +25,7 @@ export function RowLink({ row, series, onOpen, ...view }: RowLinkProps) {
   const t = useMessages();
   const spoken = spokenRow(row, series, t);
   const dates = datesOf(row);
-  if (!dates) return <View accessible role="group" aria-label={spoken} {...view} />;
+  if (!dates || !onOpen) return <View accessible role="group" aria-label={spoken} {...view} />;
 
   const action = dates.from === dates.to ? t.graphs.openDay : t.graphs.zoomIn;
   return <Touchable label={joinSpoken(spoken, action)} onPress={() => onOpen(dates)} {...view} />;

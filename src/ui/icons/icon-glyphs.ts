@@ -51,6 +51,7 @@ export const GLYPHS = {
   previous: 'chevron-left',
   quickAdd: 'zap',
   repeat: 'repeat',
+  report: 'file-text',
   restore: 'archive-restore',
   search: 'search',
   settings: 'settings',

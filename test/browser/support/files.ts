@@ -16,6 +16,24 @@ export async function offerFile(app, button, content, name = 'file') {
   await (await chooser).setFiles(file);
 }
 
+/** Gives a function that waits for the next page to be printed. */
+export async function watchPrinting(page) {
+  await page.evaluate(() => {
+    const watch = ({ target: { contentWindow: frame } }) =>
+      frame?.addEventListener('beforeprint', () => {
+        globalThis.printed = { name: `${document.title}.pdf`, html: frame.document.body.innerHTML };
+      });
+    document.addEventListener('load', watch, true);
+  });
+
+  return async () => {
+    const printed = await (await page.waitForFunction(() => globalThis.printed)).jsonValue();
+    // A headless browser has no dialog for the user to close.
+    await page.evaluate(() => frames[0]?.dispatchEvent(new Event('afterprint')));
+    return { ...printed, leftovers: await page.locator('iframe').count() };
+  };
+}
+
 /** Overwrites the diary's header, which follows the pool's own 4 KB that begin with its name. */
 async function damageDiary() {
   const root = await navigator.storage.getDirectory();

@@ -107,12 +107,13 @@ test.each([
   expect(await refusalOf(await edited(edit))).toBe(cause);
 });
 
-test.each(['', 'date,weight\n2027-01-07,60\n'.repeat(50)])(
-  'another kind of file is refused (%#)',
-  async (text) => {
-    expect(await refusalOf(Buffer.from(text))).toBe('notABackup');
-  },
-);
+test.each([
+  ['backupEmpty', ''],
+  ['backupCutOff', 'calorie-d'],
+  ['notABackup', 'date,weight\n2027-01-07,60\n'.repeat(50)],
+])('a file that is no archive is refused as %s', async (cause, text) => {
+  expect(await refusalOf(Buffer.from(text))).toBe(cause);
+});
 
 test('a file that is cut off anywhere is refused as such', async () => {
   for (let length = 128; length < backup.length; length += 128) {

@@ -212,3 +212,10 @@ test('an erase leaves nothing but the purchase key', async () => {
   expect(phone.shared).toBeNull();
   expect([...phone.keychain.keys()]).toEqual(['purchaseKey']);
 });
+
+test('a restore on a fresh install replaces no diary, so there is nothing to undo', async () => {
+  const fresh = await launchedPhone();
+  await restoreBackup(fresh, await backUp(await phoneWith('old')));
+
+  expect(await copiesOn(fresh)).toEqual([]);
+});

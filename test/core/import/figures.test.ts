@@ -1,7 +1,6 @@
 import { preview, read } from './files';
 
 test.each([
-  ['has nothing to go by', '2.375', '270', '3', 'line 2 unclearMark'],
   ['follows its column', '2.375', '270.4', '3', '2026-09-05 Dish 2'],
   ['follows another column’s point', '2.375', '270', '3.5', '2026-09-05 Dish 2'],
   ['follows another column’s comma', '2.375', '270', '3,5', '2026-09-05 Dish 2375'],
@@ -19,10 +18,14 @@ test.each([
   ).toEqual(expect.arrayContaining([expected, '2026-09-05 Bun 270']));
 });
 
-test('a comma is unclear in a file that writes decimals both ways', async () => {
-  expect(await read(['Date;Food;kcal;Protein;Fat', '2026-09-05;Dish;2,375;0,3;0.1'])).toEqual([
-    'line 2 unclearMark',
-  ]);
+test.each([
+  ['with nothing to go by', '2.375;;', ','],
+  ['that writes decimals both ways', '2,375;0,3;0.1', '.'],
+])('a file %s is asked about', async (_, cells, decimalMark) => {
+  const lines = ['Date;Food;kcal;Protein;Fat', `2026-09-05;Dish;${cells}`];
+
+  expect(await preview(lines.join('\n'))).toMatchObject({ about: 'decimal' });
+  expect(await read(lines, { decimalMark })).toEqual(['2026-09-05 Dish 2375']);
 });
 
 test('a whole day’s 2.375 kcal are thousands', async () => {
@@ -38,8 +41,8 @@ test.each([
   ['kg,Fat,Protein,Calories', '60,27 g,90,1650', { fatG: 27 }],
   ['体重,カロリー,脂質', '60,1650,27', { fatG: 27 }],
   ['kg,Body fat,Fat,Protein,Calories', '60,25,27,90,1650', { bodyFatPct: 25, fatG: 27 }],
-  ['kg,Fat,Protein,Calories', '60,27,90,1650', { reasons: ['unclearFat'] }],
-  ['kg,Calories,Fat', '60,1650,27', { reasons: ['unclearFat'] }],
+  ['kg,Fat,Protein,Calories', '60,27,90,1650', { bodyFatPct: 27 }],
+  ['kg,Calories,Fat', '60,1650,27', { fatG: 27 }],
   ['kg,Calories,Protein %,Fat %,Carbs %', '60,1650,20,25,55', {}],
 ])('the fat under %s in %s gives %j', async (headings, cells, expected) => {
   const { body, food, skipped } = await preview(`Date,${headings}\n2026-09-05,${cells}`);

@@ -1,14 +1,24 @@
 import { Buffer } from 'buffer';
 import Encoding from 'encoding-japanese';
 import { burnedKcal } from '../../../src/core/exercise/exercise';
+import { writeCsv } from '../../../src/core/export/export-store';
+import { SUBJECTS } from '../../../src/core/export/subjects';
 import { kcalOf } from '../../../src/core/foods/serving';
+import { readColorGroups } from '../../../src/core/groups/color-group-store';
+import { entriesIn, isTaken } from '../../../src/core/import/plan/plan';
 import { previewImport } from '../../../src/core/import/preview';
-import { openSheet } from '../../../src/core/import/sheet/open-sheet';
+import { openFile } from '../../../src/core/import/sheet/open-file';
+import { recallReading } from '../../../src/core/import/store/past-imports';
 import { readDiaryState } from '../../../src/core/import/store/read';
 import { saveImport } from '../../../src/core/import/store/save-import';
+import { readMeasures } from '../../../src/core/measures/measure-store';
+import { roundTo } from '../../../src/core/numbers/numbers';
+import { readPeriods } from '../../../src/core/periods/period-store';
+import { ALL_DATES } from '../../../src/core/time/dates';
+import { exportWords } from '../../../src/i18n/export-text';
 import { importWords } from '../../../src/i18n/import-text';
 import { translations } from '../../../src/i18n/translations';
-import { TODAY } from '../../support/examples';
+import { GOAL, TODAY } from '../../support/examples';
 import { onboardedDiary } from '../../support/sqlite';
 import { pickedFile, unwatched } from '../backup/diaries';
 
@@ -20,35 +30,95 @@ export const eucJp = encoder('EUCJP');
 
 /** A preview changes nothing, so one new diary serves them all. */
 let newDiary;
+const NOTHING = Object.fromEntries(SUBJECTS.map((subject) => [subject, []]));
+const words = importWords(translations.en);
 
-/** The plan, the question or the refusal for a file's text or bytes. */
-export async function preview(content, { diary, name = 'file.csv', ...answers } = {}) {
-  const sheet = await openSheet({ ...pickedFile(Buffer.from(content)), name }, unwatched);
-  if (sheet.cause) return sheet;
+/** For a file's text or bytes: the refusal, the question, or the plan with what it takes by subject. */
+export async function preview(
+  content,
+  { diary, name = 'file.csv', dayEndMin = 0, ...answers } = {},
+) {
+  const book = await openFile({ ...pickedFile(Buffer.from(content)), name }, unwatched);
+  if (book.cause) return book;
 
-  const readDiary = async (found) =>
-    readDiaryState(diary ?? (newDiary ??= await onboardedDiary()), found);
-  const words = importWords(translations.en);
-  return previewImport(sheet, answers, { readDiary, today: TODAY, words }, unwatched);
+  newDiary ??= JSON.stringify(await readDiaryState(await onboardedDiary(), NOTHING));
+  const readDiary = async (found) => (diary ? readDiaryState(diary, found) : JSON.parse(newDiary));
+  const recall = async (headings) => diary && recallReading(diary, headings);
+  const destination = { readDiary, recall, today: TODAY, dayEndMin, words };
+
+  const { plan, question, reading, cause } = await previewImport(
+    book.sheets,
+    answers,
+    destination,
+    unwatched,
+  );
+  if (cause) return { cause };
+  if (question) return { ...question, choices: question.choices.map(({ value }) => value) };
+
+  const taken = plan.additions.filter((addition) => isTaken(addition));
+  const entries = SUBJECTS.map((subject) => [subject, entriesIn(taken, subject)]);
+  return { ...plan, plan, taken, reading, ...Object.fromEntries(entries) };
 }
 
-export async function importInto(diary, content) {
-  const plan = await preview(content, { diary });
-  await saveImport(diary, plan, unwatched);
-  return plan;
+/** @param isTicked Which additions the user takes, if not those that the app proposes. */
+export async function importInto(diary, content, isTicked = (addition) => isTaken(addition)) {
+  const previewed = await preview(content, { diary });
+  const plan = { ...previewed.plan, additions: previewed.additions.filter(isTicked) };
+  const source = { fileName: 'file.csv', importedAt: `${TODAY}T03:00:00.000Z` };
+  return { ...previewed, id: await saveImport(diary, plan, source, unwatched) };
 }
+
+const spaced = (...parts) => parts.filter(Boolean).join(' ');
+const late = (slot) => slot === 'evening' && slot;
 
 /** A plan as short lines of text. */
-export const digest = ({ body, food, exercise, memos, skipped }) => [
-  ...body.map(({ date, weightKg, bodyFatPct }) =>
-    [date, `${weightKg} kg`, bodyFatPct && `${bodyFatPct}%`].filter(Boolean).join(' '),
-  ),
-  ...food.map((entry) => `${entry.date} ${entry.name} ${kcalOf(entry)}`),
-  ...exercise.map(
-    (entry) => `${entry.date} ${entry.name} ${entry.minutes} min ${burnedKcal(entry)}`,
-  ),
-  ...memos.map(({ date, text }) => `${date} “${text}”`),
-  ...skipped.map(({ line, reason }) => `line ${line} ${reason}`),
-];
+export const digest = ({ body, food, exercise, measures, cycles, memos, ...plan }) => {
+  if (!body) return plan;
+  const leftOut = plan.additions.filter((addition) => !isTaken(addition));
 
-export const read = async (lines, answers?) => digest(await preview(lines.join('\n'), answers));
+  return [
+    ...[...body]
+      .sort((a, b) => a.date.localeCompare(b.date) || b.slot.localeCompare(a.slot))
+      .map(({ date, weightKg, bodyFatPct, slot }) =>
+        spaced(date, `${roundTo(weightKg, 1)} kg`, bodyFatPct && `${bodyFatPct}%`, late(slot)),
+      ),
+    ...food.map((entry) => `${entry.date} ${entry.name} ${kcalOf(entry)}`),
+    ...exercise.map(
+      (entry) => `${entry.date} ${entry.name} ${entry.minutes} min ${burnedKcal(entry)}`,
+    ),
+    ...measures.map(({ date, measureId, value, secondValue, slot }) =>
+      spaced(date, measureId, secondValue ? `${value}/${secondValue}` : `${value}`, late(slot)),
+    ),
+    ...cycles.map(({ date, mark }) => `${date} period ${mark}`),
+    ...memos.map(({ date, text }) => `${date} “${text}”`),
+    ...[...plan.skipped, ...leftOut].map(
+      ({ line, reason, doubt }) => `line ${line} ${reason ?? doubt}`,
+    ),
+  ];
+};
+
+export const read = async (lines, answers?) =>
+  digest(await preview(`${lines.join('\n')}\n`, answers));
+
+export async function exported(
+  diary,
+  file,
+  { language = 'en', range = ALL_DATES, withCycles = false } = {},
+) {
+  const context = {
+    goals: [GOAL],
+    periods: await readPeriods(diary),
+    groups: await readColorGroups(diary),
+    measures: await readMeasures(diary),
+    words: exportWords(translations[language]),
+  };
+  let csv = '';
+  await writeCsv(
+    diary,
+    { file, range, withCycles },
+    context,
+    async (text) => (csv += text),
+    unwatched,
+  );
+  return csv;
+}

@@ -1,24 +1,25 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { saveBodyEntry } from '../../../src/core/body/body-store';
+import { markCycleDay } from '../../../src/core/cycles/cycle-store';
 import { saveFoodEntry } from '../../../src/core/entries/food-entry-store';
 import { saveExerciseEntry } from '../../../src/core/exercise/exercise-store';
-import { csvHeader, csvRows } from '../../../src/core/export/csv';
+import { csvHeader } from '../../../src/core/export/csv';
 import { readEntries } from '../../../src/core/export/export-store';
 import { SUBJECTS } from '../../../src/core/export/subjects';
-import { readColorGroups, saveColorGroup } from '../../../src/core/groups/color-group-store';
-import { countAdditions } from '../../../src/core/import/plan/plan';
+import { saveColorGroup } from '../../../src/core/groups/color-group-store';
+import { addOwnMeasure, saveMeasureEntry } from '../../../src/core/measures/measure-store';
 import { MEMO_ICONS } from '../../../src/core/memos/memo';
 import { saveMemoNote } from '../../../src/core/memos/memo-store';
 import { knownFigures, mapNutrients } from '../../../src/core/nutrients/nutrients';
-import { readPeriods, savePeriod } from '../../../src/core/periods/period-store';
+import { savePeriod } from '../../../src/core/periods/period-store';
 import { guardText } from '../../../src/core/text/text-guard';
 import { DIARY_RANGE } from '../../../src/core/time/dates';
 import { exportWords } from '../../../src/i18n/export-text';
 import { translations } from '../../../src/i18n/translations';
-import { tenths } from '../../support/examples';
+import { foodEntryOf, tenths } from '../../support/examples';
 import { onboardedDiary } from '../../support/sqlite';
-import { importInto, preview, shiftJis } from './files';
+import { exported, importInto, preview, shiftJis } from './files';
 
 const PIECES = [
   ...`=+-@'",;\t a1/`,
@@ -67,10 +68,20 @@ const foodIn = (unit, quantity, grams) =>
   });
 
 const some = (entry) => fc.array(entry, { minLength: 1 });
-const daily = (entry) => fc.uniqueArray(entry, { minLength: 1, selector: (each) => each.date });
+const daily = (entry) =>
+  fc.uniqueArray(entry, {
+    minLength: 1,
+    selector: (each) => `${each.date}${each.slot}${each.measureId}`,
+  });
+const slot = fc.constantFrom('morning', 'evening');
+const measured = (
+  id,
+  value,
+  rest = { slot: fc.constant('allDay'), secondValue: fc.constant(null) },
+) => fc.record({ date, measureId: fc.constant(id), value, ...rest });
 
 const anyDiary = fc.record({
-  names: fc.tuple(text, text),
+  names: fc.tuple(text, text, text),
   food: some(
     fc.oneof(
       foodIn('portion', tenths(0.1, 20), fc.option(tenths(1, 900))),
@@ -86,7 +97,29 @@ const anyDiary = fc.record({
       minutes: fc.integer({ min: 1, max: 600 }),
     }),
   ),
-  body: daily(fc.record({ date, weightKg: tenths(20, 300), bodyFatPct: fc.option(tenths(3, 70)) })),
+  body: daily(
+    fc.record({
+      date,
+      slot,
+      weightKg: fc.integer({ min: 20_000, max: 300_000 }).map((grams) => grams / 1000),
+      bodyFatPct: fc.option(tenths(3, 70)),
+    }),
+  ),
+  measures: daily(
+    fc.oneof(
+      measured('waist', tenths(40, 200)),
+      measured('muscleMass', tenths(10, 120)),
+      measured('visceralFat', tenths(0.5, 59)),
+      measured('water', fc.integer({ min: 1, max: 10_000 })),
+      measured('steps', fc.nat(100_000)),
+      measured('own:1', tenths(0, 9999)),
+      measured('bloodPressure', fc.integer({ min: 100, max: 260 }), {
+        slot,
+        secondValue: fc.integer({ min: 30, max: 99 }),
+      }),
+    ),
+  ),
+  cycles: daily(fc.record({ date, mark: fc.constantFrom('first', 'during', 'last') })),
   memos: daily(
     fc.record({
       date,
@@ -96,28 +129,27 @@ const anyDiary = fc.record({
   ),
 });
 
-async function diaryWith({ names: [period, group], food, exercise, body, memos }) {
+async function diaryWith({
+  names: [period, group, measure],
+  food,
+  exercise,
+  body,
+  measures,
+  cycles,
+  memos,
+}) {
   const diary = await onboardedDiary();
   await savePeriod(diary, { meal: null, name: period, color: 'red', startMin: 1380, endMin: 90 });
   await saveColorGroup(diary, { name: group, color: 'red' });
+  await addOwnMeasure(diary, { name: measure, unit: 'mg/dL' });
 
   for (const entry of food) await saveFoodEntry(diary, entry);
   for (const entry of body) await saveBodyEntry(diary, entry);
   for (const entry of exercise) await saveExerciseEntry(diary, entry);
+  for (const entry of measures) await saveMeasureEntry(diary, entry);
+  for (const mark of cycles) await markCycleDay(diary, mark);
   for (const note of memos) await saveMemoNote(diary, note);
   return diary;
-}
-
-async function exported(diary, subject, words) {
-  const context = {
-    periods: await readPeriods(diary),
-    groups: await readColorGroups(diary),
-    words,
-  };
-  return (
-    csvHeader(subject, words) +
-    csvRows(subject, await readEntries[subject](diary, DIARY_RANGE), context)
-  );
 }
 
 const entriesOf = async (diary, subject) =>
@@ -149,11 +181,11 @@ test.each([
         const [source, copy] = [await diaryWith(contents), await onboardedDiary()];
 
         for (const subject of SUBJECTS) {
-          const file = save(await exported(source, subject, exportWords(translations[language])));
+          const file = save(await exported(source, subject, { language, withCycles: true }));
 
           expect((await importInto(copy, file)).skipped).toEqual([]);
           expect(await entriesOf(copy, subject)).toEqual(await entriesOf(source, subject));
-          expect(countAdditions(await importInto(source, file))).toBe(0);
+          expect((await importInto(source, file)).additions).toEqual([]);
         }
       }),
       { numRuns: 20 },
@@ -180,8 +212,15 @@ test.each(['Rice', '100 g', '1人前', 'Mayonnaise', '7-Eleven'])('%j needs no g
 );
 
 test('a total that was changed in the spreadsheet wins over the portion’s figure', async () => {
-  const row = '2026-09-05,12:00,Lunch,,Stew,,500,20,,,,2,portion,1 bowl,,300,10,,,,11:00-13:59';
+  const row = '2026-09-05,12:00,Lunch,,Stew,,500,20,,,,2,portion,1 bowl,,300,10,,,,11:00-13:59\n';
   const { food } = await preview(csvHeader('food', exportWords(translations.en)) + row);
 
   expect(food).toMatchObject([{ quantity: 2, portion: { kcal: 250, proteinG: 10 } }]);
+});
+
+test('a name of 28 family emoji comes back, though it takes over 300 code units', async () => {
+  const [source, name] = [await onboardedDiary(), '👨‍👩‍👧‍👦'.repeat(28)];
+  await saveFoodEntry(source, foodEntryOf(300, { name }));
+
+  expect((await preview(await exported(source, 'food'))).food).toMatchObject([{ name }]);
 });

@@ -7,6 +7,7 @@ const { polyfillGlobal } = require('react-native/Libraries/Utilities/PolyfillFun
 const polyfills = {
   AbortController: () => require('abort-controller/dist/abort-controller').AbortController,
   AbortSignal: () => require('abort-controller/dist/abort-controller').AbortSignal,
+  Blob: () => require('react-native/Libraries/Blob/Blob').default,
   Event: () => require('react-native/src/private/webapis/dom/events/Event').default,
   EventTarget: () => require('react-native/src/private/webapis/dom/events/EventTarget').default,
   performance: () => ({ now: Date.now }),

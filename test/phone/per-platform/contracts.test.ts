@@ -6,7 +6,7 @@ import { cameraRoll } from '../../support/camera-roll';
 import { setOnline } from '../../support/network';
 import { notificationCentre } from '../../support/notifications';
 import { device } from '../../support/op-sqlite';
-import { otherApps } from '../../support/other-apps';
+import { otherApps, printFolder } from '../../support/other-apps';
 import { sensor } from '../../support/sensor';
 
 const services = createPhoneServices();
@@ -22,6 +22,11 @@ const phone = {
   showFace: (isOwner) => (sensor.seesOwner = isOwner),
   setOnline,
   sharedFile: () => otherApps.shared,
+  awaitPdf: () => () => ({
+    name: otherApps.shared.name,
+    html: Buffer.from(otherApps.shared.bytes).toString(),
+    leftovers: printFolder().list().length,
+  }),
 
   tapNextNotification() {
     const [request] = notificationCentre.pending.values();

@@ -1,3 +1,4 @@
+import { TextDecoder } from 'node:util';
 import { device } from '../../support/op-sqlite';
 import { otherApps } from '../../support/other-apps';
 import { diaryScript } from '../../support/sqlite';
@@ -5,6 +6,10 @@ import { findText, launch, openTab, tap } from '../phone';
 
 /** `日付,体重` above `2026/9/5,５８．６`. */
 const SHIFT_JIS = Buffer.from('93fa95742c91cc8f640a323032362f392f352c8254825781448255', 'hex');
+
+// Jest has Node's Buffer beside Expo's TextDecoder, as no phone does, and the decoding library then
+// takes that for Node's too. The tests on Hermes run it with a phone's globals.
+globalThis.TextDecoder = TextDecoder;
 
 test('a picked file is imported, and its weigh-in goes out again through the share sheet', async () => {
   device.file('diary.db').exec(`${diaryScript(2)}; DELETE FROM settings; DELETE FROM bodyEntries`);
@@ -14,7 +19,7 @@ test('a picked file is imported, and its weigh-in goes out again through the sha
   await tap(/^Backup and Data/);
 
   await tap(/^Import from CSV/);
-  await tap('Choose a CSV file');
+  await tap('Choose a file');
   await tap('Import 1 entry');
   await findText('Imported 1 entry');
   await tap('Back');
@@ -23,8 +28,8 @@ test('a picked file is imported, and its weigh-in goes out again through the sha
   await tap('Weight and body fat, 1 entry');
   await findText('CSV file made');
 
-  expect(otherApps.shared.name).toBe('calorie-diary-body-2027-01-07.csv');
+  expect(otherApps.shared.name).toBe('calorie-diary-body-all-2027-01-07.csv');
   expect(Buffer.from(otherApps.shared.bytes).toString()).toBe(
-    '\uFEFFDate,Weight (kg),Body fat (%)\r\n2026-09-05,58.6,\r\n',
+    '\uFEFFDate,Weight (kg),Body fat (%),Morning or evening\r\n2026-09-05,58.6,,Morning\r\n',
   );
 });

@@ -1,6 +1,7 @@
 // The second half of a restore: the incoming diary takes the place of the one in use.
 import type { Database } from '../../db/database';
 import { migrate, MIGRATIONS } from '../../db/migrate';
+import { readIsOnboarded } from '../../goals/dieter-store';
 import { takeCopy } from '../../safety/store/copies';
 import { clearLeftovers } from '../../safety/store/launch';
 import { sweepPhotos } from '../../safety/store/photos';
@@ -38,7 +39,9 @@ export async function restore(
   onProgress: OnProgress,
 ) {
   const undone = incoming.copy?.reason === 'restore' ? incoming.copy : null;
-  const wayBack = await takeCopy(diary, storage, undone ? 'undo' : 'restore');
+  const reason = undone ? 'undo' : 'restore';
+  // A fresh install has no diary to go back to.
+  const wayBack = (await readIsOnboarded(diary)) && (await takeCopy(diary, storage, reason));
 
   try {
     await withFile(storage.diaryFiles, INCOMING_FILE, async (db) => {
@@ -49,7 +52,7 @@ export async function restore(
       await replaceRows(diary, pages, step);
     });
   } catch (error) {
-    await ifPossible(storage.diaryFiles.remove(wayBack));
+    if (wayBack) await ifPossible(storage.diaryFiles.remove(wayBack));
     await ifPossible(sweepPhotos(diary, storage));
     throw error;
   } finally {

@@ -1,6 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import type { DateKey } from '../../time/dates';
-import { plain } from './words';
+import { plain, squash } from './words';
 
 export const DATE_ORDERS = ['ymd', 'mdy', 'dmy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -15,8 +15,10 @@ export interface WrittenDay {
 /** The day that a text means in each order in which it makes sense. */
 export type DayReadings = Partial<Record<DateOrder, WrittenDay>>;
 
+export const NO_YEAR = 2000;
+
 /** A leap year and a long month stand in for those not written. `null` if there is no such day. */
-export function dateOf({ year = 2000, month = 1, day = 0 }: WrittenDay): DateKey | null {
+export function dateOf({ year = NO_YEAR, month = 1, day = 0 }: WrittenDay): DateKey | null {
   if (!isExists(year, month - 1, day)) return null;
   return [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
 }
@@ -66,20 +68,31 @@ export function readDay(dayText: string): DayReadings {
 
   // 月 or a month's name leaves no doubt, whatever the order of the file's other dates.
   const named = MONTH_NAME.test(text) ? (dmy ?? mdy ?? ymd) : undefined;
-  const certain = /月|^\d{4}/.test(text) ? ymd : named;
+  const certain = /月|^\d{4}/.test(text) ? (ymd ?? mdy) : named;
   return certain ? { ymd: certain, mdy: certain, dmy: certain } : { ymd, mdy, dmy };
 }
 
-const MONTH_ALONE = new RegExp(`^(\\d\\d?(?=月)|${MONTHS.join('|')})(月|[a-z]*)$`);
-const YEAR_AND_MONTH = /^\D*(20\d\d)(?!年度)(?:(?:年 ?|[/-])(\d\d?))?\D*$/;
-const WORD_BEFORE_YEAR = /\b([a-z]{3})[a-z]* 20/;
+const TITLE_YEAR = /(?:\b(\d\d?)[/.-])?(20\d\d)(?!年度|\d)(?:[/.-](\d\d?)(?:-01)?| ?年)?/;
+const TITLE_MONTH = new RegExp(
+  `(\\d\\d?) ?月[分度]?|\\b(${MONTHS.join('|')})(?:r?uary|ch|il|[ety]|ust|[a-z]*ber)?\\b(?:-(\\d\\d)$)?`,
+);
+const TITLE_WORDS =
+  /体重|体脂肪率?|食事|カロリー|ダイエット|健康|記録|管理|日記|推移|[表の私]|わたし|\b(my|weights?|weigh.ins|body|food|calories?|diet|daily|log|diary|journal|tracker|records?|for|year)\b/g;
+
+export interface Title extends WrittenDay {
+  /** It names a year or a month and says nothing more, unlike 2020年の体重に戻す. */
+  isPlain: boolean;
+}
 
 /** The year or month of a title such as 2026年11月の体重 or "Weight 2026". */
-export function readTitle(title: string): WrittenDay | undefined {
+export function readTitle(title: string): Title | undefined {
   const text = westernYears(plain(title));
-  const alone = MONTH_ALONE.exec(text)?.[1];
-  if (alone) return { month: monthNumber(alone) };
+  const [, monthBefore, fullYear, monthAfter] = TITLE_YEAR.exec(text) ?? [];
+  const [, digits, name, shortYear] = TITLE_MONTH.exec(text) ?? [];
+  const year = Number(fullYear ?? (shortYear && `20${shortYear}`)) || undefined;
+  const month = monthNumber(digits ?? name ?? monthBefore ?? monthAfter ?? '') || undefined;
 
-  const [, year, month = WORD_BEFORE_YEAR.exec(text)?.[1] ?? ''] = YEAR_AND_MONTH.exec(text) ?? [];
-  return year ? { year: Number(year), month: monthNumber(month) || undefined } : undefined;
+  const rest = text.replace(TITLE_YEAR, '§').replace(TITLE_MONTH, '§');
+  if (!(year ?? month) || /§([/.-]?\d|まで)|\b(by|until) §/.test(rest)) return undefined;
+  return { year, month, isPlain: squash(rest.replace(TITLE_WORDS, '')) === '' };
 }

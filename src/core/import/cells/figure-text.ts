@@ -1,5 +1,6 @@
 import { parseNumber } from '../../text/number-text';
-import { POUNDS_PER_STONE, unitNamed, type Unit } from './units';
+import { POUNDS_PER_STONE } from '../../units/units';
+import { unitNamed, type Unit } from './units';
 import { plain } from './words';
 
 interface Figure {

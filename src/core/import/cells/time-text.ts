@@ -1,5 +1,6 @@
 import { DEFAULT_PERIODS } from '../../periods/period';
 import { atTime, MINUTES_PER_DAY } from '../../time/time-of-day';
+import { readDay, type WrittenDay } from './day-text';
 import { mealNamed, plain, remembering } from './words';
 
 const CLOCK =
@@ -40,6 +41,7 @@ export interface Stamp {
   offsetMin?: number;
 }
 
+const DITTO = /^(〃|同上|同|↓|"|′′)$/;
 const UNIX_TIME = /^(1\d{9})(\d{3})?$/;
 const SERIAL_WITH_TIME = /^(\d{5})[.,](\d+)$/;
 const RUN_TOGETHER = /^(20\d{6})[t ]?(\d{4}|\d{6})(z?)$/;
@@ -49,7 +51,7 @@ const DAY_AND_WORD = /^(.*[\d日)]) ?\(?(\p{L}+)\)?$/u;
 const UTC = /^(z|utc|gmt)$/;
 const OFFSET = /([+-])(\d\d?)(?::?(\d\d))?$/;
 
-function offsetMinOf(zone: string) {
+export function offsetMinOf(zone: string) {
   if (UTC.test(zone)) return 0;
 
   const [, sign, hours, minutes = 0] = OFFSET.exec(zone) ?? [];
@@ -58,6 +60,8 @@ function offsetMinOf(zone: string) {
 
 export function splitStamp(cell: string): Stamp {
   const text = plain(cell);
+  const timeAlone = /[:時]/.test(text) ? parseTime(text) : null;
+  if (timeAlone !== null || DITTO.test(text)) return { dayText: '', timeMin: timeAlone };
 
   const [, unixSeconds] = UNIX_TIME.exec(text) ?? [];
   if (unixSeconds) return splitStamp(new Date(Number(unixSeconds) * 1000).toISOString());
@@ -66,7 +70,8 @@ export function splitStamp(cell: string): Stamp {
   if (serial) return { dayText: serial, timeMin: minutesOfShare(decimals) };
 
   const [, day, word = ''] = DAY_AND_WORD.exec(text) ?? [];
-  if (day && mealNamed(word)) return { dayText: day, timeMin: usualTimeMin(word) };
+  if (day && mealNamed(word) && !/^[ap]m$/.test(word))
+    return { dayText: day, timeMin: usualTimeMin(word) };
 
   const [, dayText, time, zone = ''] = RUN_TOGETHER.exec(text) ?? DAY_AND_TIME.exec(text) ?? [];
   const timeMin = time ? parseTime(time) : null;
@@ -75,3 +80,10 @@ export function splitStamp(cell: string): Stamp {
     ? { dayText, timeMin, offsetMin: offsetMinOf(zone) }
     : { dayText: text, timeMin: null };
 }
+
+/** Whether a cell can only be a date, unlike `27.7` or 10234 steps. */
+export const isDate = (cell: string) =>
+  !/^(\d\d?[.,]\d+|[0-25-9]\d{4})$/.test(cell.trim()) &&
+  Object.values<WrittenDay | undefined>(readDay(splitStamp(cell).dayText)).some(
+    (day) => day?.month,
+  );

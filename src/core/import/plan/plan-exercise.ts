@@ -1,69 +1,48 @@
-import type { BodyEntry } from '../../body/body';
-import type { Draft } from '../../db/draft';
 import { listActivities } from '../../exercise/activity';
 import { metOf, type ExerciseEntry } from '../../exercise/exercise';
+import { roundTo } from '../../numbers/numbers';
 import { LANGUAGES } from '../../text/language';
 import { plain, remembering } from '../cells/words';
-import { IMPORTED_MET, type FoundExercise } from '../rows/read-exercise';
+import { IMPORTED_MET } from '../rows/read-exercise';
+import type { Findings } from '../rows/read-rows';
 import { within } from '../rows/row';
-import type { DiaryState, OnSkip } from './diary-state';
 import { findKnown } from './known';
+import type { Addition, NewEntry, Planning } from './plan';
 
 type Session = Pick<ExerciseEntry, 'date' | 'minutes' | 'name'>;
 
 const sessionKey = ({ date, minutes, name }: Session) => `${date} ${minutes} ${name}`;
 
-/** The weight on each of the dates: that of the latest weigh-in up to then. */
-function weightsOn(dates: string[], weighIns: readonly Draft<BodyEntry>[], firstKg: number) {
-  const weights = new Map(weighIns.map(({ date, weightKg }) => [date, weightKg]));
-  let latestKg = firstKg;
-
-  for (const date of [...new Set([...dates, ...weights.keys()])].sort()) {
-    latestKg = weights.get(date) ?? latestKg;
-    weights.set(date, latestKg);
-  }
-  return weights;
-}
-
 export function planExercise(
-  found: readonly FoundExercise[],
-  diary: DiaryState,
-  newWeighIns: readonly Draft<BodyEntry>[],
-  onSkip: OnSkip,
+  found: Findings['exercise'],
+  added: NewEntry<'body'>[],
+  planning: Planning,
 ) {
-  const activities = new Map(
-    LANGUAGES.flatMap((language) => listActivities(diary.activities, language)).map((activity) => [
-      plain(activity.name),
-      activity,
-    ]),
-  );
-  const activityNamed = remembering((name) => activities.get(plain(name)));
-  const dates = found.map(({ date }) => date);
-  const weights = weightsOn(dates, [...diary.body, ...newWeighIns], diary.firstWeightKg);
-  const known = findKnown<Session>(found, diary.exercise, sessionKey);
-  const added: Draft<ExerciseEntry>[] = [];
+  const { entries, firstWeightKg, skip } = planning;
+  const activities = LANGUAGES.flatMap((language) => listActivities(planning.activities, language));
+  const byName = new Map(activities.map((activity) => [plain(activity.name), activity]));
+  const known = findKnown<Session>(found, entries.exercise, sessionKey);
 
-  for (const row of found) {
-    const { date, name, minutes, kcal } = row;
-    const activity = activityNamed(name);
-    const weightUsedKg = row.weightUsedKg ?? weights.get(date) ?? diary.firstWeightKg;
+  // The latest day comes first, and of its two weigh-ins the morning's.
+  const weighIns = [...entries.body, ...added].sort((a, b) =>
+    a.date + a.slot < b.date + b.slot ? 1 : -1,
+  );
+  const weightOn = remembering((date) => weighIns.find((each) => each.date <= date)?.weightKg);
+
+  return found.flatMap((row): Addition[] => {
+    const { line, date, name, minutes, kcal } = row;
+    const activity = byName.get(plain(name));
+    const weightUsedKg = row.weightUsedKg ?? weightOn(date) ?? firstWeightKg;
 
     // The diary keeps a MET and not kcal, so it takes the MET that gives the file's kcal.
     const met =
       row.met ?? (kcal ? within(metOf(kcal, minutes, weightUsedKg), IMPORTED_MET) : activity?.met);
+    if (known.has(row)) return skip(row, 'known', name);
+    if (!met) return skip(row, kcal ? 'outOfRange' : 'noEffort', name);
 
-    if (known.has(row)) onSkip(row, 'known', name);
-    else if (!met) onSkip(row, kcal ? 'outOfRange' : 'noEffort', name);
-    else
-      added.push({
-        date,
-        activityId: activity?.id ?? null,
-        name,
-        met,
-        minutes,
-        weightUsedKg,
-        keepsKcal: !row.met && kcal ? 1 : 0,
-      });
-  }
-  return added;
+    const keepsKcal = (row.met ? met !== roundTo(met, 1) : kcal) ? 1 : 0;
+    const activityId = activity?.id ?? null;
+    const entry = { date, activityId, name, met, minutes, weightUsedKg, keepsKcal } as const;
+    return [{ subject: 'exercise', line, entry }];
+  });
 }

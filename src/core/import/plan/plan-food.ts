@@ -1,15 +1,14 @@
-import type { Draft } from '../../db/draft';
-import { BARE_KCAL_ID } from '../../entries/bare-kcal';
-import type { FoodEntry } from '../../entries/food-entry';
+import { BARE_KCAL_ID, isBareKcal } from '../../entries/bare-kcal';
+import { intakeKcalOf } from '../../entries/food-entry';
 import { kcalOf } from '../../foods/serving';
 import { groupBy } from '../../numbers/group-by';
 import { countSteps, type OnProgress } from '../../tasks/progress';
 import type { FoundFood } from '../rows/read-food';
-import type { DiaryState, ImportWords, OnSkip } from './diary-state';
 import { findKnown } from './known';
+import type { Addition, NewEntry, Planning } from './plan';
 import { createSorter } from './sorting';
 
-type Entry = Draft<FoodEntry>;
+type Entry = NewEntry<'food'>;
 
 const foodKey = (entry: Entry) => `${kcalOf(entry)} ${entry.name}`;
 
@@ -20,54 +19,57 @@ const KEYS = [
   (entry: Entry) => `${entry.periodId ?? ''} ${foodKey(entry)}`,
 ];
 
-export async function planFood(
-  found: readonly FoundFood[],
-  diary: DiaryState,
-  { onePortion }: ImportWords,
-  onSkip: OnSkip,
-  onProgress: OnProgress,
-) {
-  const sorter = createSorter(diary);
-  const logged = groupBy(diary.food, ({ date }) => date);
+/** Apps round each food, so a total may be a few kcal off their sum. */
+const isAbout = (kcal: number, total: number) => total > 0 && Math.abs(kcal - total) <= total / 200;
+
+/** Tells which of a day's new entries would count twice, as foods and as their total. */
+function doublesAmong(fresh: readonly Entry[], logged: readonly Entry[]) {
+  const foods = [...logged, ...fresh.filter((entry) => !isBareKcal(entry))];
+  const byPeriod = groupBy(foods, ({ periodId }) => periodId);
+  const kcalIn = new Map([...byPeriod].map(([id, entries]) => [id, intakeKcalOf(entries)]));
+  const [dayKcal, freshKcal] = [intakeKcalOf(foods), intakeKcalOf(fresh)];
+  const counterparts = fresh.every(isBareKcal) ? logged : logged.filter(isBareKcal);
+  const isWholeDay = isAbout(freshKcal, intakeKcalOf(counterparts));
+
+  return (entry: Entry, { meal, timeMin, isBare, maySum, hours }: FoundFood) => {
+    const kcal = meal ? (kcalIn.get(entry.periodId) ?? 0) : dayKcal;
+    const isSum = maySum && (meal !== '' || timeMin === null || fresh.length === 1);
+    const sums = [kcal, freshKcal - kcalOf(entry)];
+    const isTotal =
+      isBare && kcal > 0 && (isSum || sums.some((sum) => isAbout(kcalOf(entry), sum)));
+    return isWholeDay || (isTotal && hours === undefined);
+  };
+}
+
+export async function planFood(found: FoundFood[], planning: Planning, onProgress: OnProgress) {
+  const { mealtimeOf, groupIdOf } = createSorter(planning);
+  const logged = groupBy(planning.entries.food, ({ date }) => date);
   const days = groupBy(found, ({ date }) => date);
   const onDay = countSteps(days.size, onProgress);
-  const food: Entry[] = [];
+  const additions: Addition[] = [];
 
   function entryOf(row: FoundFood): Entry {
-    const { name, brand, group, isBareKcal } = row;
-    const { portion, unit, quantity } = row.serving;
-    const groupId = sorter.groupIdOf(group);
-    if (group && groupId === null) onSkip(row, 'detailLeftOut', group);
+    const { date, name, group, serving } = row;
+    const { timeMin, periodId } = mealtimeOf(row);
+    const [groupId, foodId] = [groupIdOf(group), row.isBare ? BARE_KCAL_ID : null];
+    if (group && groupId === null) planning.skip(row, 'detailLeftOut', group);
+    serving.portion.label ||= planning.words.onePortion;
 
-    return {
-      ...sorter.mealtimeOf(row),
-      groupId,
-      foodId: isBareKcal ? BARE_KCAL_ID : null,
-      name: name.replace(/\s*\n\s*/g, ' '),
-      brand: brand || null,
-      portion: portion.label ? portion : { ...portion, label: onePortion },
-      unit,
-      quantity,
-    };
+    return { date, timeMin, periodId, groupId, foodId, name, brand: row.brand || null, ...serving };
   }
 
   for (const [date, rows] of days) {
-    const entries = new Map(rows.map((row) => [entryOf(row), row]));
-    const known = findKnown([...entries.keys()], logged.get(date) ?? [], ...KEYS);
+    const offered = new Map(rows.map((row) => [entryOf(row), row]));
+    const known = findKnown([...offered.keys()], logged.get(date) ?? [], ...KEYS);
+    const fresh = [...offered.keys()].filter((entry) => !known.has(entry));
+    const isDouble = doublesAmong(fresh, logged.get(date) ?? []);
 
-    for (const [entry, row] of entries) {
-      if (known.has(entry)) onSkip(row, 'known', entry.name);
-      else food.push(entry);
+    for (const [entry, row] of offered) {
+      const doubt = isDouble(entry, row) ? 'total' : undefined;
+      if (known.has(entry)) planning.skip(row, 'known', entry.name);
+      else additions.push({ subject: 'food', line: row.line, entry, doubt });
     }
     await onDay();
   }
-
-  const periodIds = new Set(food.map(({ periodId }) => periodId));
-  const groupIds = new Set(food.map(({ groupId }) => groupId));
-
-  return {
-    food,
-    periods: sorter.periods.filter(({ id }) => id < 0 && periodIds.has(id)),
-    groups: sorter.groups.filter(({ id }) => id < 0 && groupIds.has(id)),
-  };
+  return additions;
 }

@@ -1,64 +1,38 @@
-import {
-  isEmptyNote,
-  MAX_MEMO_ICONS,
-  MEMO_MAX_LENGTH,
-  type MemoIconName,
-  type MemoNote,
-} from '../../memos/memo';
+import { MAX_MEMO_ICONS, MEMO_MAX_LENGTH } from '../../memos/memo';
 import { groupBy } from '../../numbers/group-by';
-import { countCharacters } from '../../text/characters';
 import { plain } from '../cells/words';
-import type { FoundMemo } from '../rows/read-rows';
-import type { DiaryState, ImportWords, OnSkip } from './diary-state';
+import type { Findings } from '../rows/read-rows';
+import { isLonger } from '../rows/row';
+import type { Addition, Planning } from './plan';
 
-const fitsMemo = (text: string) =>
-  text.length <= MEMO_MAX_LENGTH || countCharacters(text) <= MEMO_MAX_LENGTH;
+/** A day has one memo. The remarks on its rows are added to it, and never take its place. */
+export function planMemos(found: Findings['memos'], { entries, words, skip }: Planning) {
+  const logged = new Map(entries.memos.map((note) => [note.date, note]));
 
-/** A day has one memo, so the remarks on its rows are put together. */
-function joinRows(rows: readonly FoundMemo[], words: ImportWords, onSkip: OnSkip) {
-  const texts = new Set<string>();
-  const icons = new Set<MemoIconName>();
+  return [...groupBy(found, (row) => row.date)].flatMap(([date, rows]): Addition[] => {
+    const replaces = logged.get(date);
+    const icons = new Set(replaces?.icons);
+    let text = replaces?.text ?? '';
 
-  for (const row of rows) {
-    if (row.text && !texts.has(row.text)) {
-      if (fitsMemo([...texts, row.text].join('\n'))) texts.add(row.text);
-      else onSkip(row, 'tooLong', row.text);
+    for (const row of rows) {
+      const joined = [text, row.text].filter(Boolean).join('\n');
+      const isNew =
+        !replaces?.text.includes(row.text) && !`\n${text}\n`.includes(`\n${row.text}\n`);
+      if (isNew && isLonger(joined, MEMO_MAX_LENGTH)) skip(row, 'tooLong', row.text);
+      else if (isNew) text = joined;
+
+      for (const name of row.icons.split(/[,、]/).map(plain).filter(Boolean)) {
+        const icon = words.icons.get(name);
+        if (icon && (icons.has(icon) || icons.size < MAX_MEMO_ICONS)) icons.add(icon);
+        else skip(row, 'detailLeftOut', name);
+      }
     }
 
-    for (const name of row.icons.split(/[,、]/).map(plain).filter(Boolean)) {
-      const icon = words.icons.get(name);
-      if (icon && icons.size < MAX_MEMO_ICONS) icons.add(icon);
-      else onSkip(row, 'detailLeftOut', name);
-    }
-  }
-  return { text: [...texts].join('\n'), icons: [...icons] };
-}
+    const line = rows.at(-1)?.line ?? 0;
+    const isSame = text === (replaces?.text ?? '') && icons.size === (replaces?.icons.length ?? 0);
+    if (isSame) return replaces ? skip({ line, date }, 'known', text) : [];
 
-export function planMemos(
-  found: readonly FoundMemo[],
-  diary: DiaryState,
-  words: ImportWords,
-  onSkip: OnSkip,
-) {
-  const logged = new Map(diary.memos.map((note) => [note.date, note]));
-  const added: MemoNote[] = [];
-  const differing: MemoNote[] = [];
-
-  for (const [date, rows] of groupBy(found, (row) => row.date)) {
-    const { text, icons } = joinRows(rows, words, onSkip);
-    const old = logged.get(date);
-    if (isEmptyNote({ date, text, icons })) continue;
-
-    if (!old) {
-      added.push({ date, text, icons });
-      continue;
-    }
-
-    const isKnown = old.text.includes(text) && icons.every((icon) => old.icons.includes(icon));
-    for (const row of rows) onSkip(row, isKnown ? 'known' : 'differs', row.text || row.icons);
-    if (!isKnown) {
-      differing.push({ date, text: text || old.text, icons: icons.length > 0 ? icons : old.icons });
-    }
-  }
-  return { added, differing };
+    const entry = { date, text, icons: [...icons] };
+    return [{ subject: 'memos', line, entry, replaces, doubt: replaces && 'joinsMemo' }];
+  });
 }

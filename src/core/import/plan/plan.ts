@@ -1,85 +1,77 @@
-import type { BodyEntry } from '../../body/body';
-import type { Draft } from '../../db/draft';
-import type { FoodEntry } from '../../entries/food-entry';
-import type { ExerciseEntry } from '../../exercise/exercise';
-import { SUBJECTS } from '../../export/subjects';
+import type { ActivityChoices } from '../../exercise/activity';
+import type { Entries, Subject } from '../../export/subjects';
 import type { ColorGroup } from '../../groups/color-group';
-import type { MemoNote } from '../../memos/memo';
-import { sum } from '../../numbers/numbers';
+import type { Measure } from '../../measures/measure';
+import type { MemoIconName } from '../../memos/memo';
 import type { Period } from '../../periods/period';
-import type { OnProgress } from '../../tasks/progress';
-import type { DateKey, DateRange } from '../../time/dates';
-import { skipOf, type Skip } from '../outcomes';
-import type { Findings } from '../rows/read-rows';
-import type { DiaryState, ImportWords, OnSkip } from './diary-state';
-import { planBody } from './plan-body';
-import { planExercise } from './plan-exercise';
-import { planFood } from './plan-food';
-import { planMemos } from './plan-memos';
+import type { DateKey } from '../../time/dates';
+import { isGrave, type Doubt, type Skip, type SkipReason } from '../outcomes';
+import type { Found } from '../rows/row';
 
-/** The subjects of which a day has one, so that a file can disagree with the diary. */
-interface Singles {
-  body: readonly Draft<BodyEntry>[];
-  memos: readonly MemoNote[];
+export type NewEntry<Kind extends Subject> = Omit<Entries[Kind][number], 'id'>;
+
+/** An entry that a file offers. `replaces` is the diary's own, where a day can have only one. */
+export type Addition<Kind extends Subject = Subject> = {
+  [K in Kind]: {
+    subject: K;
+    line: number;
+    entry: NewEntry<K>;
+    replaces?: NewEntry<K>;
+    doubt?: Doubt;
+  };
+}[Kind];
+
+/** What entries are filed under. */
+interface Kinds {
+  periods: Period[];
+  groups: ColorGroup[];
+  measures: Measure[];
 }
 
-/** What an import would add. The preview shows it, and nothing else is saved. */
-export interface ImportPlan extends Singles {
-  food: readonly Draft<FoodEntry>[];
-  exercise: readonly Draft<ExerciseEntry>[];
-  /** New ones, under the negative ids by which `food` refers to them. */
-  periods: readonly Period[];
-  groups: readonly ColorGroup[];
-  /** These are among the skipped, and replace the diary's only if the user says so. */
-  differing: Singles;
-  isReplacing: boolean;
+/** The diary that a file is compared with. */
+export interface DiaryState extends Kinds {
+  entries: { [Kind in Subject]: readonly NewEntry<Kind>[] };
+  activities: ActivityChoices;
+  /** For exercise before any weigh-in. */
+  firstWeightKg: number;
+}
+
+/** What an import would add. A period or a group that the diary lacks has a negative id. */
+export interface ImportPlan extends Kinds {
+  additions: readonly Addition[];
   skipped: readonly Skip[];
+  loggedWeighIns: readonly NewEntry<'body'>[];
 }
 
-interface PlanContext {
-  diary: DiaryState;
+export interface ImportWords {
+  /** The icons by their names in every language, in lower case. */
+  icons: ReadonlyMap<string, MemoIconName>;
+  /** The label of a portion whose amount the file does not give. */
+  onePortion: string;
+}
+
+/** Planning adds to its lists of kinds. */
+export interface Planning extends DiaryState {
   today: DateKey;
   words: ImportWords;
+  /** Gives no additions. */
+  skip: (found: Found, reason: SkipReason, text: string) => [];
 }
 
-export async function planImport(
-  found: Findings,
-  { diary, today, words }: PlanContext,
-  onProgress: OnProgress,
-): Promise<ImportPlan> {
-  const skipped = [...found.skipped];
-  const onSkip: OnSkip = ({ line, date }, reason, text) =>
-    skipped.push(skipOf(line, reason, `${date}, ${text}`));
+/** @param turned Those that the user has taken in spite of a doubt, or left out without one. */
+export const isTaken = (addition: Addition, turned?: ReadonlySet<Addition>) =>
+  isGrave(addition.doubt) === Boolean(turned?.has(addition));
 
-  const body = planBody(found.body, diary, today, onSkip);
-  const memos = planMemos(found.memos, diary, words, onSkip);
+export const entriesIn = <Kind extends Subject>(additions: readonly Addition[], subject: Kind) =>
+  additions.flatMap((each) =>
+    each.subject === subject ? [each.entry as unknown as NewEntry<Kind>] : [],
+  );
 
+/** The periods and groups that have to be made for a plan's foods. */
+export function newKindsOf({ additions, periods, groups }: ImportPlan) {
+  const food = entriesIn(additions, 'food');
   return {
-    ...(await planFood(found.food, diary, words, onSkip, onProgress)),
-    exercise: planExercise(found.exercise, diary, body.added, onSkip),
-    body: body.added,
-    memos: memos.added,
-    differing: { body: body.differing, memos: memos.differing },
-    isReplacing: false,
-    skipped: skipped.sort((a, b) => a.line - b.line),
+    periods: periods.filter(({ id }) => id < 0 && food.some(({ periodId }) => periodId === id)),
+    groups: groups.filter(({ id }) => id < 0 && food.some(({ groupId }) => groupId === id)),
   };
-}
-
-/** The plan in which the file wins wherever it differs from the diary. */
-export const withReplacements = (plan: ImportPlan): ImportPlan => ({
-  ...plan,
-  body: [...plan.body, ...plan.differing.body],
-  memos: [...plan.memos, ...plan.differing.memos],
-  isReplacing: true,
-  skipped: plan.skipped.filter(({ reason }) => reason !== 'differs'),
-});
-
-export const countAdditions = (plan: ImportPlan) =>
-  sum(SUBJECTS.map((subject) => plan[subject].length));
-
-/** From the first of the dates to the last, or `null` if there are none. */
-export function spanOf(entries: readonly { date: DateKey }[]): DateRange | null {
-  const dates = [...new Set(entries.map(({ date }) => date))].sort();
-  const [from, to] = [dates[0], dates.at(-1)];
-  return from && to ? { from, to } : null;
 }

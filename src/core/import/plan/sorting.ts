@@ -1,13 +1,12 @@
 import { freeSwatch } from '../../appearance/swatches';
 import { GROUP_NAME_MAX_LENGTH } from '../../groups/color-group';
-import { mealtimeAt, mealtimeIn, type Mealtime } from '../../periods/mealtime';
-import { overlaps, PERIOD_NAME_MAX_LENGTH, type Period } from '../../periods/period';
+import { overlaps, PERIOD_NAME_MAX_LENGTH, periodAt, type Period } from '../../periods/period';
 import { countCharacters } from '../../text/characters';
 import { shiftTime } from '../../time/time-of-day';
 import { parseTime, usualTimeMin } from '../cells/time-text';
 import { mealNamed, plain, remembering } from '../cells/words';
 import type { FoundFood } from '../rows/read-food';
-import type { DiaryState } from './diary-state';
+import type { Planning } from './plan';
 
 /** A column with more names than this holds something other than colour groups. */
 const MAX_GROUPS = 100;
@@ -17,14 +16,8 @@ const OTHER = /^(other|その他)$/i;
 /** Drops the seconds, and turns 25:00 into 01:00. */
 const onTheClock = (timeMin: number) => shiftTime(Math.floor(timeMin), 0);
 
-/**
- * Finds the period and the colour group of each food, and makes those that the diary lacks. They
- * have negative ids until they are saved.
- */
-export function createSorter(diary: DiaryState) {
-  const periods = [...diary.periods];
-  const groups = [...diary.groups];
-
+/** Finds the period and the colour group of each food, and makes those that the diary lacks. */
+export function createSorter({ periods, groups }: Planning) {
   function addPeriod(name: string, hours: string): Period | undefined {
     const [startMin = null, endMin = null] = hours.split(/[-–~〜～]/).map(parseTime);
     if (startMin === null || endMin === null) return undefined;
@@ -47,15 +40,13 @@ export function createSorter(diary: DiaryState) {
     ),
   );
 
-  function mealtimeOf({ date, meal, periodRange, timeMin: exactMin }: FoundFood): Mealtime {
-    const period = periodOf(meal)(periodRange);
-    const timeMin = onTheClock(exactMin ?? period?.startMin ?? usualTimeMin(meal));
-
-    // An exported entry keeps its time, though its period's range may have changed since.
-    if (period && periodRange) return { date, timeMin, periodId: period.id };
-    if (period) return mealtimeIn(period, { date, timeMin });
-    if (exactMin === null || OTHER.test(meal)) return { date, timeMin, periodId: null };
-    return mealtimeAt({ date, timeMin }, periods);
+  /** A row's meal wins over its time, and a time that it gives is kept. */
+  function mealtimeOf({ meal, hours = '', timeMin: exactMin }: FoundFood) {
+    const named = periodOf(meal)(hours);
+    const timeMin = onTheClock(exactMin ?? named?.startMin ?? usualTimeMin(meal));
+    const period =
+      named ?? (exactMin === null || OTHER.test(meal) ? null : periodAt(timeMin, periods));
+    return { timeMin, periodId: period?.id ?? null };
   }
 
   const groupIdOf = remembering((name) => {
@@ -70,5 +61,5 @@ export function createSorter(diary: DiaryState) {
     return id;
   });
 
-  return { mealtimeOf, groupIdOf, periods, groups };
+  return { mealtimeOf, groupIdOf };
 }

@@ -1,41 +1,27 @@
 import { DIARY_RANGE, isWithin } from '../../time/dates';
-import { isSummaryLabel } from '../cells/summary-label';
-import type { SkipReason } from '../outcomes';
-import type { Field } from '../sheet/column-names';
-import type { DatedLine } from '../sheet/settle-dates';
-import { textOf } from './row';
+import { isSummaryLabel } from '../cells/words';
+import { filled } from '../sheet/sheet';
+import type { Dating } from './dating';
+import { textOf, type Cells } from './row';
+import type { Layout } from './tables';
 
 const YES = /^(1(\.0+)?|true|yes|y|はい|削除|[○〇])$/i;
 
 /** These say what a row is about. Figures without one of them, or a date, are a sum or a stray. */
-const LABELS: Field[] = ['name', 'meal', 'time', 'metric'];
-
-export const filledCells = ({ cells }: DatedLine) =>
-  cells.map((cell) => cell.trim()).filter(Boolean);
-
-function faultOfUndated(line: DatedLine): SkipReason | null {
-  const filled = filledCells(line);
-  if (filled.some(isSummaryLabel)) return 'summary';
-  if (line.hasOwnDate) return filled.length === 1 ? 'nothing' : 'badDate';
-
-  const isLabelled =
-    line.table.meals.length > 0 ||
-    textOf(line, 'exercise') !== '' ||
-    LABELS.some((field) => textOf(line, field));
-  return line.date && isLabelled ? null : 'noDate';
-}
+const LABELS = ['name', 'meal', 'time', 'metric', 'person'] as const;
 
 /** Why the whole line is left out, if it is. */
-export function faultOf(line: DatedLine): SkipReason | null {
-  const { date, hasOwnDate, cells, table } = line;
-  const fault = hasOwnDate && date ? null : faultOfUndated(line);
-  if (fault) return fault;
+export function faultOf(line: Cells, dated: ReturnType<Dating['dateOfLine']>, { meals }: Layout) {
+  const { date, isWritten, timeMin } = dated;
+  // In the diary's own export, "Total" can only be a name.
+  const isOwn = line.columns.periodRange ?? line.columns.slot;
+  const labels = filled(LABELS.map((meaning) => textOf(line, meaning)));
+  if (!isOwn && (date && isWritten ? labels : filled(line.cells)).some(isSummaryLabel))
+    return 'summary';
 
-  // In the diary's own export, "Total" can only be the name of a food or a period.
-  const maySum = !table.columns.periodRange;
-  if (maySum && LABELS.some((field) => isSummaryLabel(textOf(line, field)))) return 'summary';
-
-  if (cells.slice(table.width).some((cell) => cell.trim())) return 'extraCells';
-  if (date && !isWithin(date, DIARY_RANGE)) return 'outsideCalendar';
+  const isLabelled =
+    labels.length + meals.length > 0 || timeMin !== null || textOf(line, 'exercise');
+  if (!date || !(isWritten || isLabelled)) return isWritten ? 'badDate' : 'noDate';
+  if (!isWithin(date, DIARY_RANGE)) return 'outsideCalendar';
   return YES.test(textOf(line, 'deleted')) ? 'deleted' : null;
 }

@@ -1,96 +1,167 @@
 import { sum } from '../../numbers/numbers';
 import { pace, type OnProgress } from '../../tasks/progress';
+import type { DateKey } from '../../time/dates';
+import { diaryDateAt } from '../../time/diary-time';
+import { MINUTES_PER_DAY } from '../../time/time-of-day';
+import { readTitle } from '../cells/day-text';
 import { parseTime, splitStamp } from '../cells/time-text';
 import { isBlank, remembering } from '../cells/words';
-import { skipOf, type Answers, type Question, type Skip, type SkipReason } from '../outcomes';
-import { settleDates, type DatedLine } from '../sheet/settle-dates';
-import { settleUnits } from '../sheet/settle-units';
-import type { Sheet, Table } from '../sheet/tables';
-import { faultOf, filledCells } from './faults';
-import { readBody, type FoundBody } from './read-body';
-import { isExerciseAmongFoods, readExercise, type FoundExercise } from './read-exercise';
-import { readFoods, type FoundFood } from './read-food';
-import { textOf, type Found, type Row } from './row';
-import { isUnlabelledTotal } from './unlabelled-total';
-
-export interface FoundMemo extends Found {
-  text: string;
-  icons: string;
-}
-
-/** All that a file holds, before it is compared with the diary. */
-export interface Findings {
-  body: FoundBody[];
-  food: FoundFood[];
-  exercise: FoundExercise[];
-  memos: FoundMemo[];
-  skipped: Skip[];
-}
+import { EXCERPT_LENGTH, type Skip, type SkipReason } from '../outcomes';
+import { UNNAMED, type Ask, type Reading } from '../reading/reading';
+import { otherMark } from '../reading/spellings';
+import { cellsOf, filled, type Line, type Sheet } from '../sheet/sheet';
+import { createDating, type Dating } from './dating';
+import { faultOf } from './faults';
+import { flattenOutline } from './outline';
+import { readCycleMark, readMeasures, readWeighIn, withMetric } from './read-body';
+import { readExercise } from './read-exercise';
+import { readFoods } from './read-food';
+import { textOf, type Cells, type Row } from './row';
+import { layoutsOf, splitTables, type Layout } from './tables';
 
 /** Some apps write a dash for no remark. In the diary's own export, it is what the user wrote. */
-function remarkOf(row: Row) {
-  const text = textOf(row, 'memo');
-  return !row.table.columns.icons && isBlank(text) ? '' : text;
+function readMemo(row: Row) {
+  const [remark, icons] = [textOf(row, 'memo'), textOf(row, 'icons')];
+  const text = !row.columns.icons && isBlank(remark) ? '' : remark;
+  return text || icons ? [{ line: row.line, date: row.date, text, icons }] : [];
 }
 
-function readRow(row: Row, findings: Findings) {
-  const skippedBefore = findings.skipped.length;
-  const body = readBody(row);
-  const exercise = readExercise(row);
-  const isTotal = isUnlabelledTotal(row, findings.food);
-  const foods = isTotal || isExerciseAmongFoods(row) ? [] : readFoods(row);
-  const [text, icons] = [remarkOf(row), textOf(row, 'icons')];
+const entriesOf = (row: Row, meals: Row[]) => ({
+  body: [row, ...meals].flatMap(readWeighIn),
+  measures: [row, ...meals].flatMap(readMeasures),
+  food: readFoods(row, meals),
+  exercise: [readExercise(row) ?? []].flat(),
+  cycles: readCycleMark(row),
+  memos: readMemo(row),
+});
 
-  if (isTotal) row.skip('summary');
-  if (body) findings.body.push(body);
-  if (exercise) findings.exercise.push(exercise);
-  if (text || icons) findings.memos.push({ line: row.line, date: row.date, text, icons });
-  findings.food.push(...foods);
+type Entries = ReturnType<typeof entriesOf>;
 
-  const isEmpty = !body && !exercise && !text && !icons && foods.length === 0;
-  if (isEmpty && findings.skipped.length === skippedBefore) row.skip('nothing');
+/** All that a file holds, before it is compared with the diary. */
+export interface Findings extends Entries {
+  skipped: Skip[];
+  /** A last line that may be cut off. */
+  doubted?: Line;
+  /** The first date that was written without its year. */
+  firstWithoutYear?: DateKey;
+}
+
+/** Libra and people leave a closing remark unquoted, so a separator inside it makes more cells. */
+function withWholeRemark(cells: string[], { columns: { memo } }: Layout, width: number) {
+  if (memo?.index !== width - 1 || !/^\p{L}/u.test(cells[memo.index] ?? '')) return cells;
+  return [...cells.slice(0, memo.index), cells.slice(memo.index).filter(Boolean).join(',')];
+}
+
+function isTitle(cells: readonly string[], isDated: boolean) {
+  const [first = '', second] = filled(cells);
+  // A bare 2026 further to the right is a sum of kcal.
+  const mayBe = !(second && isDated) && (/\D/.test(first) || cells[0] === first);
+  const title = mayBe ? readTitle(first) : undefined;
+  return title && (!second || title.isPlain);
+}
+
+interface Part {
+  layout: Layout;
+  dating: Dating;
+  width: number;
+  /** Another layout shares its lines. */
+  isBeside: boolean;
 }
 
 export async function readRows(
-  sheet: Sheet,
-  answers: Answers,
+  book: readonly Sheet[],
+  reading: Reading,
+  { today, dayEndMin, ask }: { today: DateKey; dayEndMin: number; ask: Ask },
   onProgress: OnProgress,
-): Promise<Findings | Question> {
-  const tables: Table[] = [];
-  for (const table of sheet.tables) {
-    const settled = settleUnits(table, sheet.titles, answers);
-    if ('about' in settled) return settled;
-    tables.push(settled);
+): Promise<Findings> {
+  const entries: Entries = {
+    body: [],
+    measures: [],
+    food: [],
+    exercise: [],
+    cycles: [],
+    memos: [],
+  };
+  const found: Findings = { ...entries, skipped: [] };
+  const timeOf = remembering((cell) => parseTime(cell) ?? splitStamp(cell).timeMin);
+  const groupMark = otherMark(reading.decimalMark);
+
+  function momentOf(row: Cells & Pick<Row, 'skip'>, wallDate: DateKey, stampMin: number | null) {
+    const time = textOf(row, 'time');
+    const isClock = /[\d０-９]/.test(time);
+    const clockMin = isClock ? (timeOf(time) ?? row.skip('detailLeftOut', time)) : stampMin;
+    const meal = textOf(row, 'slot') || textOf(row, 'meal') || (isClock ? '' : time);
+
+    // A row with a meal is dated by its diary's day already, and 00:00 sharp stands for no time.
+    const date = clockMin && !meal ? diaryDateAt(wallDate, clockMin, dayEndMin) : wallDate;
+    const timeMin = clockMin && clockMin + (date === wallDate ? 0 : MINUTES_PER_DAY);
+    return { date, timeMin, meal };
   }
 
-  // Every line is gone through twice: for its date, and then for its entries.
-  const inBatches = pace(2 * sum(tables.map(({ lines }) => lines.length)), onProgress);
-  const dated = await settleDates({ ...sheet, tables }, answers, inBatches);
-  if ('about' in dated) return dated;
+  let loneDate: Skip | undefined;
 
-  const findings: Findings = { body: [], food: [], exercise: [], memos: [], skipped: [] };
-  const timeOf = remembering((cell) => parseTime(cell) ?? splitStamp(cell).timeMin);
+  function readLine(source: Line, { layout, dating, width, isBeside }: Part) {
+    const [{ line, doubt }, { columns }] = [source, layout];
+    const cells = withWholeRemark(cellsOf(source), layout, width);
+    const part = { cells, columns };
+    if (doubt) found.doubted = source;
 
-  function rowOf(line: DatedLine): Row | null {
-    function skip(reason: SkipReason, text = filledCells(line).join(', ')) {
-      findings.skipped.push(skipOf(line.line, reason, text));
+    function skip(cause: SkipReason, text = filled(cells).join(', ')) {
+      const reason = doubt === 'cutOff' && cause !== 'summary' ? doubt : cause;
+      const skipped = { line, reason, text: text.slice(0, EXCERPT_LENGTH) };
+      const last = found.skipped.at(-1);
+      if (last?.line !== line || last.text !== skipped.text) found.skipped.push(skipped);
       return null;
     }
 
-    const { date } = line;
-    const fault = faultOf(line);
-    if (fault !== null || date === null) return skip(fault ?? 'noDate');
+    const dated = dating.dateOfLine(part);
+    if (dated.lacksYear && dated.date) found.firstWithoutYear ??= dated.date;
 
-    const time = textOf(line, 'time');
-    const isClock = /[\d０-９]/.test(time);
-    const timeMin = isClock ? (timeOf(time) ?? skip('detailLeftOut', time)) : line.timeMin;
-    const meal = textOf(line, 'meal') || (isClock ? '' : time);
+    // A date or a month by itself heads the lines beneath it.
+    if (!dated.isWritten && loneDate && found.skipped.at(-1) === loneDate) found.skipped.pop();
+    const skippedBefore = found.skipped.length;
+    if (isTitle(cells, dated.isWritten && dated.date !== null)) {
+      dating.noteTitles(cells, layout);
+      return null;
+    }
+    if (dated.isWritten && filled(cells).length === 1) {
+      skip('nothing');
+      loneDate = dated.date ? found.skipped.at(-1) : undefined;
+      return null;
+    }
+    if (isBeside && !layout.own.some((index) => cells[index]?.trim())) return null;
 
-    return { ...line, date, timeMin, meal, skip };
+    const fault = faultOf(part, dated, layout);
+    if (fault !== null || !dated.date) return skip(fault ?? 'noDate');
+    if (filled(cells.slice(width)).length > 0) return skip('extraCells');
+    const person = columns.person && reading.person;
+    if (person && person !== (textOf(part, 'person') || UNNAMED)) return skip('someoneElse');
+
+    const moment = momentOf({ ...part, skip }, dated.date, dated.timeMin);
+    const row = withMetric({ line, cells, columns, groupMark, skip, ...moment });
+    const meals = layout.meals.map((own) => ({ ...row, ...own, timeMin: null }));
+    const read = Object.entries(entriesOf(row, meals)).filter(([, list]) => list.length > 0);
+
+    for (const [subject, list] of read)
+      (entries[subject as keyof Entries] as unknown[]).push(...list);
+    return read.length === 0 && found.skipped.length === skippedBefore ? skip('nothing') : null;
   }
 
-  await inBatches(dated, (lines) => {
-    for (const row of lines.map(rowOf)) if (row) readRow(row, findings);
-  });
-  return findings;
+  const tables = splitTables(book, reading);
+  const inBatches = pace(sum(tables.map(({ lines }) => lines.length)), onProgress);
+  const datings: Dating[] = [];
+
+  for (const { index, above, lines: written } of tables) {
+    const { columns, lines } = flattenOutline(reading.tables[index]?.columns ?? [], written);
+    const parts = layoutsOf(columns, reading.person).map((layout, nth, all): Part => {
+      const dating = (datings[nth] ??= createDating(reading, today, ask));
+      for (const title of above) dating.noteTitles(cellsOf(title), layout);
+      return { layout, dating, width: columns.length, isBeside: all.length > 1 };
+    });
+
+    await inBatches(lines, (batch) => {
+      for (const line of batch) for (const part of parts) readLine(line, part);
+    });
+  }
+  return found;
 }

@@ -2,9 +2,9 @@ import { oneOf, QUANTITY, type Serving } from '../../foods/serving';
 import { roundTo } from '../../numbers/numbers';
 import { knownFigures, NUTRIENTS, type Nutrients } from '../../nutrients/nutrients';
 import { parseFigure } from '../cells/figure-text';
-import { DECIMALS, detailOf, measure, NAME_MAX_LENGTH, textOf, within, type Row } from './row';
+import { ANY_AMOUNT, DECIMALS, detailOf, measure, textOf, within, type Row } from './row';
 
-export const ANY_AMOUNT = { min: 0, max: 1e8, decimals: DECIMALS };
+const LABEL_MAX_LENGTH = 300;
 
 /** How far a total may be from its portion's figure through the export's rounding alone. */
 const roundingAt = (decimals: number) => 0.501 / 10 ** decimals;
@@ -43,7 +43,7 @@ function countedServing(row: Row, totals: Nutrients): Serving | null {
 function wholeServing(row: Row, totals: Nutrients): Serving {
   const amount = `${textOf(row, 'amount')} ${textOf(row, 'unit')}`.trim();
   const figure = amount ? parseFigure(amount, ',') : null;
-  const isWeighed = figure && (figure.unit ?? row.table.columns.amount?.unit) === 'g';
+  const isWeighed = figure && (figure.unit ?? row.columns.amount?.unit) === 'g';
   const grams = isWeighed ? within(figure.value, QUANTITY.gram) : null;
   if (grams) {
     const label = `${grams} g`;
@@ -51,10 +51,10 @@ function wholeServing(row: Row, totals: Nutrients): Serving {
   }
 
   const parts = [textOf(row, 'portion'), amount.replace(/\.0+\b/, '')];
-  const label = parts.filter(Boolean).join(' × ').slice(0, NAME_MAX_LENGTH);
+  const label = parts.filter(Boolean).join(' × ').slice(0, LABEL_MAX_LENGTH);
   return oneOf({ id: label, label, grams: null, ...totals });
 }
 
 /** Its portion's label is empty if the file gives no amount. */
 export const readServing = (row: Row, totals: Nutrients): Serving =>
-  (row.table.columns.kcalEach && countedServing(row, totals)) ?? wholeServing(row, totals);
+  (row.columns.kcalEach && countedServing(row, totals)) ?? wholeServing(row, totals);

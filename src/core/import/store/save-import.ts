@@ -1,45 +1,80 @@
-import sql, { empty, join, raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { reweighExercise } from '../../body/weight-store';
-import type { Database, Statements } from '../../db/database';
+import type { Database } from '../../db/database';
+import { saveRow } from '../../db/rows';
+import { SUBJECT_TABLES, type Subject } from '../../export/subjects';
 import { spreadPortion } from '../../foods/portion-store';
 import { saveColorGroup } from '../../groups/color-group-store';
 import { savePeriod } from '../../periods/period-store';
+import { saveSettings } from '../../settings/settings-store';
 import { pace, type OnProgress } from '../../tasks/progress';
-import { DIARY_RANGE } from '../../time/dates';
-import { countAdditions, type ImportPlan } from '../plan/plan';
+import { entriesIn, newKindsOf, type ImportPlan, type NewEntry } from '../plan/plan';
+import { createLedger, insertFrom, type NotedTable } from './ledger';
+import type { PastImport } from './past-imports';
 
-/** The rows' keys name the columns. They reach SQLite as one text, which is quicker than binding. */
-function insertRows(tx: Statements, table: string, rows: readonly object[], onConflict = empty) {
-  const columns = Object.keys(rows[0] ?? {});
-
-  return tx.run(sql`
-    INSERT ${onConflict} INTO ${raw(table)} (${join(columns.map(raw))})
-    SELECT ${join(columns.map((column) => sql`value ->> ${column}`))}
-    FROM jsonb_each(${JSON.stringify(rows)})`);
-}
-
-/** Saves all of the plan or none of it. */
-export const saveImport = (db: Database, plan: ImportPlan, onProgress: OnProgress) =>
+/** Saves all of the plan's additions or none of them, and gives the import's id. */
+export const saveImport = (
+  db: Database,
+  plan: ImportPlan,
+  source: Pick<PastImport, 'fileName' | 'importedAt'>,
+  onProgress: OnProgress,
+) =>
   db.transaction(async (tx) => {
-    const inBatches = pace(countAdditions(plan), onProgress);
-    const periodIds = new Map<number | null, number>();
-    const groupIds = new Map<number | null, number>();
+    const { additions, measures } = plan;
+    const importId = await saveRow(tx, 'imports', { ...source, entryCount: additions.length });
+    const ledger = createLedger(tx, importId);
+    const inBatches = pace(additions.length, onProgress);
 
-    for (const { id, ...period } of plan.periods) periodIds.set(id, await savePeriod(tx, period));
-    for (const { id, ...group } of plan.groups) groupIds.set(id, await saveColorGroup(tx, group));
+    // The rows reach SQLite as one text, which is quicker than binding each value.
+    const insert = (table: NotedTable, rows: readonly object[]) =>
+      insertFrom(tx, table, Object.keys(rows[0] ?? {}), sql`jsonb_each(${JSON.stringify(rows)})`);
 
-    const foodRow = (entry: ImportPlan['food'][number]) =>
+    async function save<Kind extends Subject>(
+      subject: Kind,
+      rowOf = (entry: NewEntry<Kind>): object => entry,
+    ) {
+      const [table, entries] = [SUBJECT_TABLES[subject], entriesIn(additions, subject)];
+      const replaced = additions.flatMap((each) =>
+        each.subject === subject && each.replaces ? each.replaces : [],
+      );
+
+      if (replaced.length > 0) await ledger.remove(table, replaced);
+      await ledger.adding(table, () =>
+        inBatches(entries, (batch) => insert(table, batch.map(rowOf))),
+      );
+      return entries;
+    }
+
+    const [firstWeighIn] = await save('body');
+    if (firstWeighIn) await reweighExercise(tx, firstWeighIn.date);
+
+    const { periods, groups } = newKindsOf(plan);
+    const [periodIds, groupIds] = [new Map<unknown, number>(), new Map<unknown, number>()];
+    await ledger.adding('periods', async () => {
+      for (const { id, ...period } of periods) periodIds.set(id, await savePeriod(tx, period));
+    });
+    await ledger.adding('colorGroups', async () => {
+      for (const { id, ...group } of groups) groupIds.set(id, await saveColorGroup(tx, group));
+    });
+    await save('food', (entry) =>
       Object.assign(spreadPortion(entry), {
         periodId: periodIds.get(entry.periodId) ?? entry.periodId,
         groupId: groupIds.get(entry.groupId) ?? entry.groupId,
-      });
+      }),
+    );
+    await save('exercise');
 
-    await inBatches(plan.food, (batch) => insertRows(tx, 'foodEntries', batch.map(foodRow)));
-    await inBatches(plan.exercise, (batch) => insertRows(tx, 'exerciseEntries', batch));
+    // What a file brings is turned on, so that it can be seen.
+    const brought = new Set((await save('measures')).map(({ measureId }) => measureId));
+    for (const { id, name, unit, goal, secondGoal } of measures.filter(
+      ({ id, isOn }) => !isOn && brought.has(id),
+    )) {
+      const row = { id, name, unit: name && unit, isOn: 1, goal, secondGoal };
+      await ledger.remove('measures', [row]);
+      await ledger.adding('measures', () => insert('measures', [row]));
+    }
+    if ((await save('cycles')).length > 0) await saveSettings(tx, { followsCycle: true });
 
-    // A day may have gained its weigh-in or memo while the preview was open.
-    const onConflict = plan.isReplacing ? sql`OR REPLACE` : sql`OR IGNORE`;
-    await inBatches(plan.body, (batch) => insertRows(tx, 'bodyEntries', batch, onConflict));
-    if (plan.body.length > 0) await reweighExercise(tx, DIARY_RANGE.from);
-    await inBatches(plan.memos, (batch) => insertRows(tx, 'memos', batch, onConflict));
+    await save('memos');
+    return importId;
   });

@@ -36,6 +36,7 @@ export const backup = defineMessages({
     reasons: {
       daily: 'Daily copy',
       update: 'Before an app update',
+      import: 'Before an import',
       restore: 'Before a restore',
       undo: 'Before undoing a restore',
     },
@@ -122,6 +123,7 @@ export const backup = defineMessages({
     reasons: {
       daily: '毎日のコピー',
       update: 'アプリの更新前',
+      import: '取り込む前',
       restore: '復元する前',
       undo: '復元を取り消す前',
     },

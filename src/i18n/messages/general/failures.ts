@@ -19,6 +19,8 @@ export const failures = defineMessages({
       copyDamaged: 'This safety copy is damaged. Try another one.',
       notABackup:
         'This file is not a backup of the diary. Choose the file ending in .tar that “Back up now” made.',
+      backupEmpty:
+        'This file is empty. Copy or download the backup again, and wait until it has finished.',
       backupCutOff: 'The end of the file is missing. Copy or download it again.',
       backupAltered: 'The file has been changed or damaged since it was made.',
       backupNewer: 'The file was made by a newer version of the app. Update the app to restore it.',
@@ -46,6 +48,8 @@ export const failures = defineMessages({
       copyDamaged: 'この自動コピーは壊れています。ほかのコピーをお試しください。',
       notABackup:
         '日記のバックアップではありません。「バックアップを作る」で保存した .tar ファイルを選んでください。',
+      backupEmpty:
+        'ファイルが空です。バックアップをもう一度コピーまたはダウンロードし、完了してから選んでください。',
       backupCutOff: 'ファイルが途中で切れています。もう一度コピーまたはダウンロードしてください。',
       backupAltered: 'ファイルが作成後に書き換えられたか、壊れています。',
       backupNewer:

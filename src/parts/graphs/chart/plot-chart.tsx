@@ -19,7 +19,7 @@ interface PlotChartProps extends Pick<Plot, 'span' | 'style'> {
   /** As last measured, or 0 before that. */
   width: number;
   onMeasure: (width: number) => void;
-  onOpen: OpenDates;
+  onOpen?: OpenDates;
 }
 
 /** Bars or lines, above the figures of the row that was last touched. */

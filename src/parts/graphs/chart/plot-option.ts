@@ -13,6 +13,10 @@ import { seriesOptions } from './series-options';
 
 /** As many as stand upright side by side at 320 pt. */
 const MOST_LABELS = 7;
+const LABELS_WITH_YEARS = 3;
+
+/** Beyond this, a month's name no longer tells which one is meant. */
+const MOST_MONTHS = 13;
 
 function datesLabel({ from, to }: DateRange, span: Span, t: Messages): string {
   if (span === 'quarter' || span === 'year') {
@@ -27,6 +31,14 @@ function datesLabel({ from, to }: DateRange, span: Span, t: Messages): string {
 
 /** The text under each row of a chart, which for most rows of a long range is empty. */
 function axisLabels(rows: readonly GraphRow[], span: Span, t: Messages): string[] {
+  const months = rows.map((row) => monthOf(datesOf(row)?.to ?? ''));
+  if (new Set(months).size > MOST_MONTHS) {
+    const step = Math.ceil(rows.length / LABELS_WITH_YEARS);
+    return months.map((month, index) =>
+      index % step === Math.floor(step / 2) ? t.dates.month(month) : '',
+    );
+  }
+
   const hasRoom = rows.length <= MOST_LABELS;
   const labels = rows.map((row) => {
     const dates = datesOf(row);

@@ -55,7 +55,7 @@ export function Readout({ summary, ...props }: ReadoutProps) {
           ))}
         </Row>
       </Column>
-      {dates && <Icon name="next" color="muted" size={18} />}
+      {dates && props.onOpen && <Icon name="next" color="muted" size={18} />}
     </RowLink>
   );
 }

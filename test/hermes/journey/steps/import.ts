@@ -17,7 +17,7 @@ export async function importShiftJis() {
   await openTab('Settings');
   await tap(/^Backup and Data/);
   await tap(/^Import from CSV/);
-  await tap('Choose a CSV file');
+  await tap('Choose a file');
   await tap('Import 4 entries');
   await see('text', 'Imported 4 entries');
   await tap('Back');

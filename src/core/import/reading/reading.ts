@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { DATE_ORDERS } from '../cells/day-text';
+import { unitNamed } from '../cells/units';
+import { MEANINGS } from './meanings';
+
+const columnSchema = z.object({
+  heading: z.string(),
+  /** `null` for a column that is not read. */
+  meaning: z.enum(MEANINGS).nullable(),
+  /** For the cells that name none of their own. */
+  unit: z.string().transform(unitNamed).optional(),
+  /** Where a row holds a whole day, the meal or time of day that this column is about. */
+  meal: z.string().optional(),
+  /** Where a row holds several people, whose column this is. */
+  person: z.string().optional(),
+});
+
+/** `header` holds the lines by which the table is known: none, one or two. */
+const tableSchema = z.object({ header: z.array(z.string()), columns: z.array(columnSchema) });
+
+/** What the diary remembers of a corrected reading, for the next file with the same headings. */
+export const habitSchema = z.object({
+  tables: z.array(tableSchema),
+  order: z.enum(DATE_ORDERS),
+  decimalMark: z.enum(['.', ',']),
+  /** Whose rows and columns to take, where the file has several people's. */
+  person: z.string().optional(),
+});
+
+export type Column = z.infer<typeof columnSchema>;
+export type TableReading = z.infer<typeof tableSchema>;
+export type Habit = z.infer<typeof habitSchema>;
+
+/** How a file is read. The entries follow from the sheets and this alone. */
+export interface Reading extends Habit {
+  /** The positions of the sheets that are read. */
+  sheets: number[];
+  isAcross: boolean;
+  isNewestFirst: boolean;
+  /** The year of the first date, where that has none. Without it, a title has to give one. */
+  year?: number;
+  /** Whether a date with no year that steps back by months is in the next year. */
+  turnsAfterBreak?: boolean;
+}
+
+/** `g` says that a column called Weight holds the weight of the food. */
+export const WEIGHT_UNITS = ['kg', 'lb', 'st', 'g'] as const;
+
+/** What the user has settled. `unit` is that of the weights that name none. */
+export type Answers = Partial<Reading> & { unit?: (typeof WEIGHT_UNITS)[number] };
+
+/** What a file leaves open. `example` is a cell that shows the doubt. */
+export interface Question {
+  about: 'sheet' | 'person' | 'unit' | 'columns' | 'order' | 'decimal' | 'year' | 'turn';
+  example: string;
+  /** The likeliest comes first. `value` is what the example then means. */
+  choices: { value: string; answer: Answers }[];
+}
+
+export type Ask = (question: Question) => void;
+
+/** A scale may name everyone but its owner. */
+export const UNNAMED = '–';

@@ -1,0 +1,61 @@
+import { DIARY_RANGE, yearOf, type DateKey } from '../../time/dates';
+import { dateOf, type Title, type WrittenDay } from '../cells/day-text';
+import type { Ask, Reading } from '../reading/reading';
+
+/** How far back a date may step, in days, before it is no longer a row out of order. */
+const STEP_BACK = { nextMonth: 15, perhapsNextYear: 31, nextYear: 6 * 31 - 15 };
+/** A step forward of nearly a year is a late row from the end of the year before. */
+const NEARLY_A_YEAR = 12 * 31 - 7;
+
+const dayOfYear = ({ month = NaN, day = NaN }: WrittenDay) => month * 31 + day;
+
+export const yearsBackFrom = (latest: number) =>
+  Array.from({ length: latest - yearOf(DIARY_RANGE.from) + 1 }, (_, ago) => latest - ago);
+
+/** Takes what each date leaves out from the titles above it, or else from the date before. */
+export function createCalendar(reading: Reading, today: DateKey, ask: Ask) {
+  const direction = reading.isNewestFirst ? -1 : 1;
+  let before: WrittenDay = {};
+  let titles: Title[] = [];
+
+  function followingYear(year: number, day: WrittenDay, example: string) {
+    const back = direction * (dayOfYear(before) - dayOfYear(day));
+    if (back < STEP_BACK.perhapsNextYear) return back < -NEARLY_A_YEAR ? year - direction : year;
+    if (back >= STEP_BACK.nextYear) return year + direction;
+
+    const yearIf = (turns?: boolean) => (turns ? year + direction : year);
+    const choices = [true, false].map((turnsAfterBreak) => ({
+      value: String(yearIf(turnsAfterBreak)),
+      answer: { turnsAfterBreak },
+    }));
+    if (reading.turnsAfterBreak === undefined) ask({ about: 'turn', example, choices });
+    return yearIf(reading.turnsAfterBreak);
+  }
+
+  function askYear(day: WrittenDay, example: string) {
+    const latest = yearOf(today) - (String(dateOf(day)).slice(4) > today.slice(4) ? 1 : 0);
+    const choices = yearsBackFrom(latest).map((year) => ({ value: `${year}`, answer: { year } }));
+    ask({ about: 'year', example, choices });
+    return latest;
+  }
+
+  function place({ year, month, day = 0 }: WrittenDay, text: string): DateKey | null {
+    // A title that says more may be a slogan, so it counts only for days that have no month.
+    const ofMonth = titles.filter((title) => title.month && !month);
+    const usable = [...ofMonth, ...titles.filter(({ isPlain }) => isPlain)].reverse();
+    const titled = (part: 'year' | 'month') => usable.find((title) => title[part])?.[part];
+
+    const turn = direction * (Number(before.day) - day) >= STEP_BACK.nextMonth ? direction : 0;
+    month ??= titled('month') ?? (before.month && ((before.month + turn + 11) % 12) + 1);
+    if (!month) return null;
+
+    year ??= before.year
+      ? (titled('year') ?? followingYear(before.year, { month, day }, text))
+      : (reading.year ?? titled('year') ?? askYear({ month, day }, text));
+
+    [before, titles] = [{ year, month, day }, []];
+    return dateOf(before);
+  }
+
+  return { place, note: (title?: Title) => title && titles.push(title) };
+}

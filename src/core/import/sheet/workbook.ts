@@ -1,0 +1,47 @@
+import { unzipSync, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+import { roundTo, sum } from '../../numbers/numbers';
+import { CONTROL_CODES } from '../../text/text-guard';
+import { MAX_FILE_MB, MAX_ROWS, type Refusal } from '../outcomes';
+import { filled, lineOf, type Sheet } from './sheet';
+
+/** A workbook's dates have no zone, and come as UTC. A time alone is on a day long ago. */
+function textOf(cell: unknown) {
+  if (typeof cell === 'number') return String(roundTo(cell, 6));
+  if (typeof cell === 'string') return cell.replace(CONTROL_CODES, '');
+  if (!(cell instanceof Date)) return cell === true ? 'true' : '';
+
+  const stamp = new Date(roundTo(cell.getTime(), -3)).toISOString().slice(0, 19);
+  return stamp.replace(/^1[89].*T|T00:00:00/, '').replace('T', ' ');
+}
+
+/** The library inflates a large sheet in a worker, which a phone lacks, so it gets them inflated. */
+function inflated(bytes: Uint8Array): Uint8Array | Refusal {
+  let room = MAX_FILE_MB * 1e6;
+  try {
+    const parts = unzipSync(bytes, {
+      filter: (part) => /\.(xml|rels)$/.test(part.name) && (room -= part.originalSize) >= 0,
+    });
+    return room < 0 ? { cause: 'tooLarge' } : zipSync(parts, { level: 0 });
+  } catch {
+    return { cause: 'cutOff' };
+  }
+}
+
+export async function readWorkbook(bytes: Uint8Array): Promise<{ sheets: Sheet[] } | Refusal> {
+  const zip = inflated(bytes);
+  if ('cause' in zip) return zip;
+
+  const read = await readXlsxFile(zip.buffer as ArrayBuffer, { trim: false }).catch(() => null);
+  if (!read) return { cause: 'otherWorkbook' };
+
+  const sheets = read.flatMap(({ sheet: name, data }) => {
+    const lines = data.flatMap((row, index) => {
+      const cells = row.map(textOf);
+      return filled(cells).length > 0 ? lineOf(index + 1, cells) : [];
+    });
+    return lines.length > 0 ? { name, lines } : [];
+  });
+  const rows = sum(sheets.map(({ lines }) => lines.length - 1));
+  return rows > MAX_ROWS ? { cause: 'tooLarge' } : { sheets };
+}

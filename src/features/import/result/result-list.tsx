@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import {
+  DOUBTS,
+  isGrave,
+  type Doubt,
+  type Skip,
+  type SkipReason,
+} from '../../../core/import/outcomes';
+import type { Addition, ImportPlan } from '../../../core/import/plan/plan';
+import { groupBy } from '../../../core/numbers/group-by';
+import { formatNumber, joinDetails } from '../../../i18n/format';
+import { useMessages } from '../../../i18n/language-context';
+import { IconDisc } from '../../../ui/controls/icon-button';
+import { SwitchRow } from '../../../ui/controls/switch-row';
+import { Icon } from '../../../ui/icons/icon';
+import { CardList } from '../../../ui/lists/card-list';
+import { FactRow } from '../../../ui/lists/fact-row';
+import { ListRow } from '../../../ui/lists/list-row';
+import { ResultSummary } from './result-summary';
+import { SkippedLine } from './skipped-line';
+import { useAdditionText } from './use-addition-text';
+
+/** A doubt or a reason shows this many of its rows until it is opened. */
+const FIRST_ROWS = 3;
+
+type Item =
+  | Addition
+  | Skip
+  | { doubted: Doubt; additions: Addition[] }
+  | { cause: SkipReason; count: number }
+  | { opens: string; count: number };
+
+interface ResultListProps {
+  plan: ImportPlan;
+  /** The plan with only what is ticked. */
+  taken: ImportPlan;
+  isTicked: (addition: Addition) => boolean;
+  setTaken: (additions: readonly Addition[], isOn: boolean) => void;
+}
+
+/** Every row of the file: the doubtful ones, those that are skipped, and then the rest. */
+export function ResultList({ plan, taken, isTicked, setTaken }: ResultListProps) {
+  const t = useMessages();
+  const textOf = useAdditionText(plan);
+  const [opened, setOpened] = useState<readonly string[]>([]);
+  const byDoubt = groupBy(plan.additions, ({ doubt }) => doubt);
+  const sure = byDoubt.get(undefined) ?? [];
+
+  const folded = (opens: string, rows: Item[]): Item[] =>
+    rows.length <= FIRST_ROWS + 1 || opened.includes(opens)
+      ? rows
+      : [...rows.slice(0, FIRST_ROWS), { opens, count: rows.length }];
+
+  const under = (title: string, cards: Item[][]) =>
+    cards.map((data, index) => ({ data, title: index === 0 ? title : undefined }));
+
+  const doubtful = DOUBTS.filter((doubt) => byDoubt.has(doubt)).map((doubted) => {
+    const additions = byDoubt.get(doubted) ?? [];
+    return [{ doubted, additions }, ...folded(doubted, additions)];
+  });
+  const skipped = [...groupBy(plan.skipped, ({ reason }) => reason)].map(([cause, skips]) => [
+    { cause, count: skips.length },
+    ...folded(cause, skips),
+  ]);
+
+  function renderRow(item: Item) {
+    if ('reason' in item) return <SkippedLine {...item} />;
+    if ('cause' in item) {
+      return <FactRow title={t.import.reasons[item.cause]} detail={t.import.rows(item.count)} />;
+    }
+    if ('opens' in item) {
+      return (
+        <ListRow
+          title={t.import.showAll(item.count)}
+          trailing={<Icon name="down" color="muted" size={18} />}
+          onPress={() => setOpened([...opened, item.opens])}
+        />
+      );
+    }
+    if ('doubted' in item) {
+      const { doubted, additions } = item;
+      const count = additions.filter(isTicked).length;
+
+      return (
+        <SwitchRow
+          title={t.import.reasons[doubted]}
+          detail={joinDetails(
+            isGrave(doubted) && t.import.takeDoubted[doubted],
+            t.import.takenOf(count, additions.length),
+          )}
+          isOn={count === additions.length}
+          onChange={(isOn) => setTaken(additions, isOn)}
+        />
+      );
+    }
+
+    const isOn = isTicked(item);
+    return (
+      <ListRow
+        title={textOf(item)}
+        detail={joinDetails(
+          t.dates.dayWithYear(item.entry.date),
+          t.import.line(formatNumber(item.line)),
+        )}
+        checked={isOn}
+        trailing={
+          <IconDisc
+            icon={isOn ? 'check' : 'subtract'}
+            emphasis={isOn ? 'soft' : 'neutral'}
+            size={28}
+          />
+        }
+        onPress={() => setTaken([item], !isOn)}
+      />
+    );
+  }
+
+  return (
+    <CardList<Item>
+      sections={[
+        ...under(t.import.doubtful, doubtful),
+        ...under(t.import.skipped, skipped),
+        ...under(t.import.toAdd, [sure]),
+      ]}
+      renderRow={renderRow}
+      header={<ResultSummary plan={taken} doubtful={plan.additions.length - sure.length} />}
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import { preview, read } from './files';
+import { SAMPLES } from './samples';
+
+test.each(SAMPLES)('%s', async (_, { lines, expected, answers }) => {
+  setTimeZone('Asia/Tokyo');
+  expect(await read(lines, answers)).toEqual(expected);
+});
+
+test.each([
+  [
+    ['Time,Family Members,WEIGHT (kg)', '2026-12-05 07:00,Al,74', '2026-12-05 07:05,Bo,57'],
+    ['Al', 'Bo'],
+  ],
+  [
+    ['Date,Name,Weight (lb)', '2026-12-05,Al,160', '2026-12-06,Bo,158'],
+    ['Al', 'Bo'],
+  ],
+  [
+    ['日付,ユーザーNo.,体重', '2026/12/5,1,74', '2026/12/6,2,57'],
+    ['1', '2'],
+  ],
+  [
+    ['日付,乗った人,体重', '2026/12/5,父,74', '2026/12/5,母,57', '2026/12/6,父,74.2'],
+    ['父', '母'],
+  ],
+  [
+    ['日付,体重（太郎）,体重（花子）', '2026/12/5,74,57'],
+    ['太郎', '花子'],
+  ],
+  [
+    ['Date,Al’s weight (kg),Bo’s weight (kg)', '2026-12-05,74,57'],
+    ['Al', 'Bo'],
+  ],
+  [
+    ['Date,Al (kg),Bo (kg)', '2026-12-05,74,57'],
+    ['Al', 'Bo'],
+  ],
+  [
+    ['日付,パパ,ママ,メモ', '2026/12/5,74,57,晴れ'],
+    ['パパ', 'ママ'],
+  ],
+  [
+    ['日付,体重,体重', '2026/12/5,74,57'],
+    ['体重 #2', '体重 #3'],
+  ],
+  [
+    ['Date,User,kg', '2026-12-05,,57', '2026-12-05,Al,74'],
+    ['–', 'Al'],
+  ],
+  [
+    ['夫,,,妻,', '日付,体重,,日付,体重', '2026/12/5,74,,2026/12/5,57'],
+    ['夫', '妻'],
+  ],
+  [
+    ['日付,体重,妻の体重', '2026/12/5,74,57'],
+    ['体重 #2', '妻'],
+  ],
+])('whose rows to take is asked of %j', async (lines, choices) => {
+  expect(await read(lines, { unit: 'kg' })).toMatchObject({ about: 'person', choices });
+});
+
+test.each([
+  '2019年の体重に戻す',
+  '2019年11月の体重に戻したい',
+  '2027年3月までに55kg',
+  '目指せ2028年フルマラソン',
+  'Back to my 2019 weight',
+  'Fit by March 2027',
+  '2026年度',
+])('the title “%s” gives no year', async (title) => {
+  const asked = await read([title, '日付,体重', '11月2日,60']);
+
+  expect(asked).toMatchObject({ about: 'year', example: '11月2日' });
+  expect(asked.choices[0]).toBe('2026');
+});
+
+test('a step back of months is asked about, and a row out of order is not', async () => {
+  const weighedOn = (...dates) => ['日付,体重', ...dates.map((date) => `${date},60`)];
+  const afterBreak = weighedOn('4/1', '4/2', '4/3', '1/5');
+
+  expect(await read(afterBreak, { year: 2026 })).toEqual({
+    about: 'turn',
+    example: '1/5',
+    choices: ['2027', '2026'],
+  });
+  expect(await read(afterBreak, { year: 2026, turnsAfterBreak: false })).toContain(
+    '2026-01-05 60 kg',
+  );
+  expect(await read(weighedOn('12/29', '12/30', '1/1', '12/31', '1/2'), { year: 2026 })).toEqual(
+    ['2026-12-29', '2026-12-30', '2026-12-31', '2027-01-01', '2027-01-02'].map(
+      (date) => `${date} 60 kg`,
+    ),
+  );
+});
+
+test.each([
+  ['unit', ['日付,脈拍', '2026/12/5,66']],
+  ['columns', ['2026/12/5,57.3 kg,26.1']],
+  ['columns', ['2026/12/5,おにぎり,180', '2026/12/5,カレー,760']],
+])('a guess from the cells alone leads to a question about the %s', async (about, lines) => {
+  expect(await read(lines)).toMatchObject({ about });
+});
+
+test('jumps in weight and date, and a short last line, are taken but doubted', async () => {
+  const rows = [
+    '2016/12/1,57,',
+    '2026/12/2,57,',
+    '2026/12/3,57,',
+    '2026/12/4,75,',
+    '2026/12/5,57,',
+    '2026/12/6,57',
+  ];
+  const { taken } = await preview(`日付,体重,メモ\n${rows.join('\n')}\n`);
+
+  expect(taken.filter(({ doubt }) => doubt).map(({ line, doubt }) => `${line} ${doubt}`)).toEqual([
+    '2 dateJump',
+    '5 weightJump',
+    '7 shortLine',
+  ]);
+});
+
+test('a timestamp before the day’s end is the evening before, and a diary’s date stays', async () => {
+  const late = { dayEndMin: 240 };
+
+  expect(await read(['日時,体重', '2026/12/6 01:30,58', '2026/12/8 00:00:00,57'], late)).toEqual([
+    '2026-12-05 58 kg evening',
+    '2026-12-08 57 kg',
+  ]);
+  expect(
+    await read(
+      ['Date,Time,Meal,Food,kcal', '2026-12-06,1:30,,Ramen,500', '2026-12-06,1:30,Dinner,Soup,90'],
+      late,
+    ),
+  ).toEqual(['2026-12-05 Ramen 500', '2026-12-06 Soup 90']);
+});
