@@ -2,14 +2,7 @@ import { usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
 import { isBlank, type DayLog } from '../core/days/day';
 import { DAY_TABLES, deleteDay, readDays, setDayIncomplete } from '../core/days/day-store';
 import { readFoodEntries, readStreakDays } from '../core/entries/food-entry-store';
-import {
-  addDays,
-  dateKeyOf,
-  monthOf,
-  rangeOfMonth,
-  type DateKey,
-  type MonthKey,
-} from '../core/time/dates';
+import { dateKeyOf, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../core/time/dates';
 import { useServices } from './device/services-context';
 import { useDeferredWhileCovered } from './live/covered-screens';
 import { readOptions, useDiary, useRead, useWrite, type Read } from './live/diary';
@@ -73,15 +66,13 @@ export function useWholeDay(date: DateKey) {
   return { error, refetch, data: foods && restQuery.data && { ...restQuery.data, foods } };
 }
 
-/** Reads a day's foods and those of the day before, so that its screen is drawn once and whole. */
-export function usePrepareDay() {
+/** Gives a way to await a day's foods with all their figures, which `useWholeDay` then has at hand. */
+export function useGetFoods() {
   const diary = useDiary();
   const queryClient = useQueryClient();
 
-  return (date: DateKey) =>
-    Promise.allSettled(
-      [date, addDays(date, -1)].map((day) => queryClient.query(readOptions(diary, foodsRead(day)))),
-    );
+  return async (date: DateKey) =>
+    (await queryClient.query(readOptions(diary, foodsRead(date)))).foods;
 }
 
 export const useStreakDays = (today: DateKey) =>

@@ -8,7 +8,7 @@ import { dayOfMonth, monthOf, type DateKey, type MonthKey } from '../../core/tim
 import { CycleLegend } from '../../parts/cycles/cycle-legend';
 import { ClockNotice } from '../../parts/days/clock-notice';
 import { useShownCycles } from '../../queries/cycles';
-import { useMonth, usePrepareDay } from '../../queries/days';
+import { useGetFoods, useMonth } from '../../queries/days';
 import { useCalendarMeasure } from '../../queries/measures';
 import { useDieter } from '../../queries/setup';
 import { RevealingScroll } from '../../ui/layout/revealing-scroll';
@@ -34,10 +34,14 @@ function MonthDays({ month, logs, today }: MonthDaysProps) {
   const { goals } = useDieter();
   const { cycles, next } = useShownCycles();
   const measure = useCalendarMeasure();
-  const prepareDay = usePrepareDay();
+  const getFoods = useGetFoods();
 
-  const openDay = (date: DateKey) =>
-    void prepareDay(date).then(() => navigation.navigate('Day', { date }));
+  // Its foods are read first, so that the day is drawn once. It shows a failure itself.
+  function openDay(date: DateKey) {
+    const open = () => navigation.navigate('Day', { date });
+    getFoods(date).then(open, open);
+  }
+
   const days = logs.map((log) => summarizeDay(log, goals));
 
   function renderDay(date: DateKey) {

@@ -5,7 +5,7 @@ import { addDays } from '../../../core/time/dates';
 import { formatKcal, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { useMealtime } from '../../../queries/aims';
-import { useWholeDay } from '../../../queries/days';
+import { useDay, useGetFoods } from '../../../queries/days';
 import { useAddFoodEntries } from '../../../queries/food-entries';
 import { Chip } from '../../../ui/controls/chip';
 import { useOnceAtATime } from '../../../ui/controls/use-once-at-a-time';
@@ -21,13 +21,15 @@ export function SameAsYesterday({ date, periodId }: DayPeriod) {
   const once = useOnceAtATime();
   const mealtime = useMealtime(date, periodId);
 
-  const { data: yesterday } = useWholeDay(addDays(date, -1));
+  const { data: yesterday } = useDay(addDays(date, -1));
+  const getFoods = useGetFoods();
   const entries = sameAsYesterday(yesterday?.foods ?? [], mealtime);
   if (entries.length === 0) return null;
 
   async function repeat() {
-    const copies = entries.map((entry) => entryOf(entry, mealtime));
-    await addEntries(copies).then((undo) => toast.saved(t.meals.repeated, undo), toast.failed);
+    const whole = sameAsYesterday(await getFoods(addDays(date, -1)), mealtime);
+    const copies = whole.map((entry) => entryOf(entry, mealtime));
+    toast.saved(t.meals.repeated, await addEntries(copies));
   }
 
   return (
@@ -35,7 +37,7 @@ export function SameAsYesterday({ date, periodId }: DayPeriod) {
       <Chip
         icon="repeat"
         label={joinDetails(t.meals.sameAsYesterday, formatKcal(intakeKcalOf(entries)))}
-        onPress={() => once(date, repeat)}
+        onPress={() => once(date, repeat).catch(toast.failed)}
       />
     </Row>
   );
