@@ -22,7 +22,7 @@ export interface BalanceLinesProps {
   balance: Balance;
   /** More may yet be eaten, so being within a limit is not the last word. */
   isUnderWay?: boolean;
-  remark?: string;
+  remark?: string | false;
   variant?: TextVariant;
 }
 

@@ -85,7 +85,9 @@ function Balances({ days }: { days: DayAndWeek }) {
               key={ofDay.key}
               date={date}
               balance={average}
-              remark={t.nutrition.onDay(formatShortDate(date), amountText(ofDay))}
+              remark={
+                ofDay.amount !== null && t.nutrition.onDay(formatShortDate(date), amountText(ofDay))
+              }
             />
           ),
         )}

@@ -33,7 +33,7 @@ function NutrientPage({ nutrient, days }: { nutrient: NutrientKey; days: DayAndW
     ? {
         title: t.graphs.terms.dailyAverage,
         balance: averageBalance(nutrient, week, eater, today),
-        remark: t.nutrition.onDay(dayName, amountText(ofDay)),
+        remark: ofDay.amount !== null && t.nutrition.onDay(dayName, amountText(ofDay)),
       }
     : { title: dayName, balance: ofDay, isUnderWay: !isCounted(day, today) };
 
