@@ -14,6 +14,7 @@ import { openPhotoFolder } from './browser/photo-files';
 import { browserPhotoPicker } from './browser/photo-picker';
 import { browserSharePdf } from './browser/printer';
 import { browserSecrets } from './browser/secrets';
+import { BrowserSprite } from './browser/sprite';
 import { localBackend } from './local/backend';
 import type { Options } from './options';
 import { fillSampleDiary } from './sample/fill-diary';
@@ -52,6 +53,7 @@ export async function createBrowserServices(options: Options): Promise<Services>
     notifications: pageNotifications(clock),
     openSettings: () =>
       Promise.resolve().then(() => alert('A phone would open its settings here.')),
+    Sprite: BrowserSprite,
     loadChart: () => import('./browser/chart'),
     barcodeCamera: null,
     files: browserFiles,

@@ -8,7 +8,7 @@ import { chromiumOptions } from './chromium';
 const FOLDER = path.join(__dirname, '../assets/food-pictures');
 const COLUMNS = 10;
 /** Three times the size in a row, for the densest screens. */
-const SIDE_PX = 108;
+const SIDE_PX = 96;
 
 async function main() {
   const art = readFileSync(path.join(FOLDER, 'art.svg'), 'utf8');

@@ -16,6 +16,7 @@ import { phonePhotoPicker } from './photos/phone-photo-picker';
 import { phoneSharePdf } from './printer/phone-printer';
 import { keychainSecrets } from './secrets/phone-secrets';
 import type { Services } from './services';
+import { PhoneSprite } from './sprite/phone-sprite';
 import { phoneDiaryFiles, shippedCatalogue } from './sqlite/phone-sqlite';
 import { hideInAppSwitcher } from './window/phone-app-switcher';
 import { holdPhoneWindow } from './window/phone-app-window';
@@ -39,6 +40,7 @@ export const createPhoneServices = (): Services => ({
   hideInAppSwitcher,
   notifications: phoneNotifications,
   openSettings: () => Linking.openSettings(),
+  Sprite: PhoneSprite,
   loadChart: () => import('./chart/phone-chart'),
   connectivity: phoneConnectivity,
   ...backendClients(readConfig().backendUrl),

@@ -10,6 +10,7 @@ import type { Notifications } from './notifications/notifications';
 import type { PhotoFiles, PhotoPicker } from './photos/photos';
 import type { SharePdf } from './printer/printer';
 import type { Secrets } from './secrets/secrets';
+import type { Sprite } from './sprite/sprite';
 import type { CatalogueFile, DiaryFiles } from './sqlite/sqlite';
 import type { AppWindow } from './window/app-window';
 
@@ -28,6 +29,7 @@ export interface Services {
   /** The app's page in the system settings, where a denied permission is given. */
   openSettings: () => Promise<void>;
   loadChart: LoadChart;
+  Sprite: Sprite;
   connectivity: Connectivity;
   /** This and `purchases` are `null` in a build that has no backend. */
   foodLookup: FoodLookup | null;

@@ -1,5 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { localBackend } from '../../../dev/local/backend';
+import { PhoneSprite } from '../../../src/platform/sprite/phone-sprite';
 import { simulatedPhone } from '../../core/backup/simulated-phone';
 import { builtCatalogueFile } from '../../support/sqlite';
 
@@ -48,6 +49,7 @@ export function createServices() {
     diaryFiles: { ...diaryFiles, open: (name) => diaryFiles.open(name).then(onOtherThread) },
     catalogueFile: { ...catalogueFile, open: () => catalogueFile.open().then(onOtherThread) },
     files,
+    Sprite: PhoneSprite,
     loadChart: () => import('../../../src/platform/chart/phone-chart'),
     clock: { now: () => new Date(), uptimeMs: () => performance.now() },
     deviceLanguages: () => ['en-JP'],
