@@ -828,6 +828,7 @@ fu:
   more: { fibreG: 3.7, netCarbG: 53.2, alcoholG: 0, vegetablesG: 0, calciumMg: 33, ironMg: 3.3 }
   portions:
     - { ja: 5個, en: 5 pieces, grams: 3, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 12 }
 
 chikuwabu:
   ja: ちくわぶ

@@ -247,6 +247,7 @@ koya-tofu:
   more: { fibreG: 2.5, netCarbG: 1.7, alcoholG: 0, vegetablesG: 0, calciumMg: 630, ironMg: 7.5 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 17, usual: true }
+    - { ja: 1箱, en: 1 box, grams: 85 }
 
 okara:
   ja: おから

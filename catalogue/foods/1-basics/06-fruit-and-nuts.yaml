@@ -808,6 +808,7 @@ ginkgo:
   more: { fibreG: 2.4, netCarbG: 33.4, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 1.2 }
   portions:
     - { ja: 6粒, en: 6 pieces, grams: 12, usual: true }
+    - { ja: 1缶, en: 1 can, grams: 55 }
 
 hazelnuts:
   ja: ヘーゼルナッツ

@@ -171,6 +171,7 @@ komatsuna:
   ja: 小松菜
   reading: こまつな
   en: Komatsuna greens
+  also: [青菜]
   mext: '06086'
   per100g: { kcal: 13, proteinG: 1.5, fatG: 0.2, carbG: 2.4, saltG: 0 }
   more: { fibreG: 1.9, netCarbG: 0.5, alcoholG: 0, vegetablesG: 100, calciumMg: 170, ironMg: 2.8 }
@@ -479,6 +480,8 @@ bamboo-shoot:
   more: { fibreG: 2.3, netCarbG: 1.7, alcoholG: 0, vegetablesG: 100, calciumMg: 19, ironMg: 0.3 }
   portions:
     - { ja: 1/2本, en: Half, grams: 60, usual: true }
+    - { ja: 小1本, en: 1 small, grams: 150 }
+    - { ja: 1袋, en: 1 bag, grams: 200 }
 
 turnip:
   ja: かぶ

@@ -53,6 +53,7 @@ taro:
   ja: 里芋
   reading: さといも
   en: Taro
+  also: [里いも, さと芋]
   mext: '02010'
   per100g: { kcal: 53, proteinG: 1.5, fatG: 0.1, carbG: 13.1, saltG: 0 }
   more: { fibreG: 2.3, netCarbG: 10.8, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.5 }
@@ -88,7 +89,7 @@ konjac:
 shirataki:
   ja: しらたき
   en: Shirataki noodles
-  also: [糸こんにゃく, 白滝]
+  also: [糸こんにゃく, 白滝, 糸こん]
   mext: '02005'
   per100g: { kcal: 7, proteinG: 0.2, fatG: 0, carbG: 3, saltG: 0 }
   more: { fibreG: 2.9, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 75, ironMg: 0.5 }
@@ -227,6 +228,7 @@ mozuku:
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 50, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 70 }
+    - { ja: 1カップ, en: 1 cup, grams: 180 }
 
 salted-kelp:
   ja: 塩昆布
@@ -258,6 +260,7 @@ tokoroten:
   more: { fibreG: 0.6, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.1 }
   portions:
     - { ja: 1パック, en: 1 pack, grams: 130, usual: true }
+    - { ja: 1本, en: 1 stick, grams: 100 }
 
 kimchi:
   ja: キムチ

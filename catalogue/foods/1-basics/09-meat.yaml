@@ -395,6 +395,7 @@ beef-sirloin:
   ja: 牛サーロイン（輸入）
   reading: ぎゅうさーろいん ゆにゅう
   en: Beef sirloin (imported, raw)
+  also: [ステーキ肉]
   keywords: [牛肉]
   mext: '11071'
   per100g: { kcal: 273, proteinG: 17.4, fatG: 23.7, carbG: 0.4, saltG: 0.1 }

@@ -132,6 +132,7 @@ sea-bream:
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 50, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 130 }
+    - { ja: 1尾分, en: From 1 fish, grams: 350 }
 
 bonito:
   ja: かつおのたたき
@@ -143,6 +144,7 @@ bonito:
   portions:
     - { ja: 5切れ, en: 5 slices, grams: 80, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 130 }
+    - { ja: 1節, en: 1 loin, grams: 300 }
 
 yellowtail:
   ja: ぶり
@@ -342,6 +344,7 @@ whitebait:
   portions:
     - { ja: 大さじ2, en: 2 tbsp, grams: 12, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 60 }
+    - { ja: 1カップ, en: 1 cup, grams: 80 }
 
 dried-whitebait:
   ja: ちりめんじゃこ
@@ -467,6 +470,7 @@ alfonsino:
   raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 400 }
 
 red-rockfish:
   ja: 赤魚
@@ -478,6 +482,7 @@ red-rockfish:
   raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 250 }
 
 sea-bass:
   ja: すずき
@@ -489,6 +494,7 @@ sea-bass:
   raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 90, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 600 }
 
 mebaru:
   ja: めばる
@@ -599,6 +605,7 @@ niboshi:
   more: { fibreG: 0, netCarbG: 0.3, alcoholG: 0, vegetablesG: 0, calciumMg: 2200, ironMg: 18 }
   portions:
     - { ja: 10尾, en: 10 fish, grams: 10, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 15 }
 
 boiled-whitebait:
   ja: 釜揚げしらす
@@ -684,3 +691,4 @@ dried-herring:
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 1.5 }
   portions:
     - { ja: 1本, en: 1 fillet, grams: 40, usual: true }
+    - { ja: 1枚, en: 1 side, grams: 40 }

@@ -89,6 +89,7 @@ freshwater-clams:
   more: { fibreG: 0, netCarbG: 4.5, alcoholG: 0, vegetablesG: 0, calciumMg: 240, ironMg: 8.3 }
   portions:
     - { ja: お椀1杯分, en: For 1 bowl, grams: 12, usual: true }
+    - { ja: 1パック（殻なしの重さ）, en: '1 pack, shelled', grams: 45 }
 
 oyster:
   ja: 牡蠣
@@ -231,6 +232,7 @@ satsuma-age:
   more: { fibreG: 0, netCarbG: 12.6, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.1 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 50, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 150 }
 
 fish-sausage:
   ja: 魚肉ソーセージ

@@ -143,7 +143,7 @@ sushi-rice:
   ja: 酢飯
   reading: すめし
   en: Sushi rice
-  also: [シャリ]
+  also: [シャリ, すし飯]
   recipe:
     ingredientsG: { rice: 140, vinegar: 11, sugar: 4, salt: 1.3 }
     cookedG: 150

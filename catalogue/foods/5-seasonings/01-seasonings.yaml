@@ -732,6 +732,8 @@ sake-lees:
   more: { fibreG: 5.2, netCarbG: 18.6, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.8 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 25, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 1枚, en: 1 sheet, grams: 100 }
 
 dashi-granules:
   ja: 顆粒だし

@@ -250,10 +250,10 @@ agar-powder:
     - { ja: 1袋, en: 1 sachet, grams: 4 }
 
 agar-stick:
-  ja: 棒寒天
-  reading: ぼうかんてん
+  ja: 寒天（棒・乾燥）
+  reading: かんてん ぼう かんそう
   en: Agar stick
-  also: [角寒天]
+  also: [棒寒天, 角寒天]
   mext: '09027'
   per100g: { kcal: 159, proteinG: 2.4, fatG: 0.2, carbG: 74.1, saltG: 0.3 }
   more: { fibreG: 74.1, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 660, ironMg: 4.5 }

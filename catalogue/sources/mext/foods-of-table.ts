@@ -3,6 +3,7 @@ import { bareWeight, weighedPortion, type CatalogueFood } from '../../catalogue-
 import type { LeaveOut } from '../../checks/left-out';
 import type { ReadAloud } from '../../names/read-aloud';
 import { MEXT_ORIGIN, mextId } from './food-number';
+import { measuresOf } from './measures';
 import { aliasesOf, everydayWordsOf } from './other-names';
 import type { MextTable } from './read-table';
 import { tidyName } from './tidy-name';
@@ -43,7 +44,9 @@ export function foodsOfTable(
       brand: null,
       barcodes: [],
       origin: MEXT_ORIGIN,
-      portions: [weighedPortion(bareWeight(100), 100, per100g)],
+      portions: [{ label: bareWeight(100), grams: 100 }, ...measuresOf(path)].map(
+        ({ label, grams }) => weighedPortion(label, grams, per100g),
+      ),
     };
   });
 }
