@@ -3,9 +3,9 @@ import { isEstimate, type Food } from '../foods/food';
 
 export type FoodState = 'raw' | 'cooked';
 
-/** Not the 生 of 生ビール or 生姜. Rice is measured by volume only before it is cooked. */
+/** Not the 生 of 生ビール or 生姜. Rice and beans are measured by volume only while dry. */
 const RAW =
-  /(?:^|[ (（・])生(?:$|[ )）・の米])|乾|(?:炊く|焼く|ゆでる|茹でる|調理|加熱)前|米 ?[\d半一二三].*(?:[合升]|カップ)|\b(?:raw|dry(?! curry)|uncooked)\b/i;
+  /(?:^|[ (（・])生(?:$|[ )）・の米])|乾|(?:炊く|焼く|ゆでる|茹でる|調理|加熱)前|(?:米|[大小]豆) ?[\d半一二三].*(?:[合升]|カップ|kg)|\b(?:raw|dry(?! curry)|uncooked)\b/i;
 const COOKED =
   /ゆで|茹で|蒸し|焼き|炊い|炊き|ボイル|グリル|(?:調理|加熱)後|ごはん|ご飯|\b(?:cooked|boiled|steamed|grilled|roasted|baked)\b/i;
 

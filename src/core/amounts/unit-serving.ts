@@ -25,6 +25,8 @@ const SOLD_AS: readonly Unit[] = ['item', 'stick', ...PACKS];
 const IN_PIECES =
   /(?:からあげ|から揚げ|唐揚げ?|ナゲット|餃子|ぎょうざ|焼売|シュウマイ|たこ焼き?)(?:クン|$|[ （(])/;
 
+const STICKS = /バー|棒|巻|\bbar\b/i;
+
 const unitsOfUsual = ({ food }: Wish) => measureOf(food.portions[0]).counts.map(({ unit }) => unit);
 
 function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): Serving | null {
@@ -75,6 +77,13 @@ function byMeaning(wish: Wish, { quantity, unit, text }: TypedCount): Serving | 
   const inVessel = drinkMl && isDrink(food) ? poured(food, drinkMl) : null;
 
   const alike = inFirstOf(wish, quantity, same);
+  if (
+    alike &&
+    unit === 'helping' &&
+    food.brand &&
+    (alike.portion.grams ?? Infinity) < MIN_HELPING_G
+  )
+    return null;
   if (alike && mayBeBites(food, { quantity, unit }, kcalOf(alike) / quantity)) return null;
 
   return alike ?? (isLight ? light : inVessel && scaled(inVessel, quantity));
@@ -101,13 +110,16 @@ function asOrders(wish: Wish, { quantity, unit }: TypedCount): Serving | null {
   const isFew = quantity <= (mayCountPieces ? 1 : MAX_WHOLE_ORDERS);
 
   // A packet's label may give a serving that is far less than the packet.
-  const isPartOfPack =
-    PACKS.includes(unit) && ['openFoodFacts', 'usdaBranded'].includes(food.origin?.publisher ?? '');
+  const isPacket = ['openFoodFacts', 'usdaBranded'].includes(food.origin?.publisher ?? '');
+  const isPartOfPack = isPacket && PACKS.includes(unit);
+
+  const isNoStick = unit === 'stick' && isPacket && !isDrink(food) && !STICKS.test(food.name);
 
   const isOrder =
     ['serving', 'meal', 'plate'].includes(unit) ||
     (mayFillBowl && SERVED_IN.includes(unit) && (isSold || unit === 'helping')) ||
-    (isFew && (unit === 'any' || (isSold && SOLD_AS.includes(unit) && !isPartOfPack)));
+    (isFew &&
+      (unit === 'any' || (isSold && SOLD_AS.includes(unit) && !isPartOfPack && !isNoStick)));
   return isOrder ? times(portion, quantity) : null;
 }
 
@@ -134,6 +146,9 @@ export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
   // A 個 of crisps may be a bag or a crisp.
   const isEither = unit === 'item' && (usualUnit === 'bag' || usualUnit === 'box');
   if (isEither) return counted(wish, count) ?? counted(wish, { quantity, unit: 'grain' });
+
+  const isBites = asUsual && mayBeBites(food, count, kcalOf(asUsual) / quantity);
+  if (isBites) return counted(wish, count);
 
   return counted(wish, count) ?? asUsual ?? byMeaning(wish, count) ?? asOrders(wish, count);
 }

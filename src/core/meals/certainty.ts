@@ -9,12 +9,15 @@ import { headOf, namesIn, spacedWords, type SearchText } from '../search/words/s
 
 /** Words that make it another food, and so cannot go unanswered. */
 const CHANGES_FOOD =
-  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|抜き|入り|付き|つき|のせ|乗せ|がけ|増し|マシ|だけ|以外|\d(?![\d/]* ?[^ -~])/gi;
+  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|抜き|入り|(?<![骨殻皮板葉頭])[付つ]き|のせ|乗せ|がけ|増し|マシ|だけ|以外|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
 
 export const changesFood = (words: string, name: string) =>
   (words.match(CHANGES_FOOD) ?? []).some(
     (word) => !name.toLowerCase().includes(word.toLowerCase()),
   );
+
+/** ビタミンレモン is no lemon, but a product that tastes of one. */
+export const mayBeFlavour = (words: string) => /[ァ-ヶーa-z]{6}/i.test(words);
 
 /** So few letters of the name went untyped that it hardly can be another food. */
 const CLOSE_COST = 14;
@@ -57,7 +60,7 @@ export function answersAll(food: SearchText, meanings: readonly Phrase[]): boole
   const { phrase } = fit;
   const { letters } = phrase;
   const isFinished =
-    ` ${food.keywords} `.includes(` ${letters} `) ||
+    spacedWords(food).includes(` ${letters} `) ||
     headsOf(food).some(
       (head) => head.endsWith(letters.slice(-1)) || letters.includes(head.slice(-2)),
     );

@@ -152,6 +152,7 @@ test('pieces are not taken for whole packs', () => {
   expect(served('コロッケ 2個', { '1食分': null }, at('コロッケ'))).toBe('1食分 × 2');
   expect(served('コロッケ 5個', { '1食分': null }, at('コロッケ'))).toBe('asks: unit');
   expect(served('チョコ86', { '1枚': 5 }, at('チョコ 72%'))).toBe('asks: unit');
+  expect(served('あめ 1杯', { '1食分': 5 }, at('あめ'))).toBe('asks: unit');
   expect(served('からあげ 2個', { '1食分': null }, at('からあげ'))).toBe('asks: unit');
 });
 

@@ -11,7 +11,7 @@ import { ownCandidate } from '../../search/own-foods';
 import { asksForBrand } from '../../search/ranking/fit-brand';
 import { fitOfFood } from '../../search/ranking/fit-food';
 import type { SearchText } from '../../search/words/search-text';
-import { answersAll, changesFood, isKindOf, isMuchLike } from '../certainty';
+import { answersAll, changesFood, isKindOf, isMuchLike, mayBeFlavour } from '../certainty';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { Match } from '../meal';
 import type { Reader } from './reader';
@@ -61,8 +61,7 @@ function answerOf(
   meanings: readonly Phrase[],
 ): Finding['answers'] {
   if (food.standsInFor === undefined && !answersAll(text, meanings)) {
-    // ビタミンレモン is a drink that tastes of it.
-    const isFlavour = !isEstimate(food) && /[ァ-ヶーa-z]{6}/i.test(words);
+    const isFlavour = !isEstimate(food) && mayBeFlavour(words);
     return isMuchLike(text, meanings) && !changesFood(words, food.name) && !isFlavour
       ? 'nearly'
       : 'hardly';
