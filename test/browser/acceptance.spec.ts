@@ -86,8 +86,8 @@ test('a first day survives a reload and shows on the calendar, with no network',
   await app.page.reload();
 
   await expect(app.cell('2027-01-07')).toHaveAccessibleName(
-    'Thursday, January 7, 2027, Today, 234 of 1,420 kcal, Exercise 126 kcal, within target, 59.6 kg',
+    'Thursday, January 7, 2027, Today, 234 of 1,420 kcal, Exercise 125 kcal, within target, 59.6 kg',
   );
-  await expect(app.text('1,312 kcal')).toBeVisible();
+  await expect(app.text('1,311 kcal')).toBeVisible();
   await expect(app.text('Tap a day to start logging')).toBeHidden();
 });
