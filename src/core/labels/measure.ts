@@ -40,7 +40,8 @@ export function measureIn(label: string): Measure | null {
     all.find(([each]) => !/oz/i.test(each)) ?? all[0] ?? [];
   const count = parseNumber(digits);
   const unit = UNITS[word.toLowerCase()];
-  return count && unit ? { ...unit, size: roundTo(count * unit.size * Number(times), 1) } : null;
+  const size = count && unit && roundTo(count * unit.size * Number(times), 1);
+  return unit && size ? { ...unit, size } : null;
 }
 
 /** `1 bar (40g)` is "1 bar" of 40 g, since screens put the weight after the label themselves. */

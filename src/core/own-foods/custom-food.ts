@@ -5,6 +5,7 @@ import type { NumberRange } from '../numbers/numbers';
 export const FOOD_NAME_MAX_LENGTH = 60;
 export const PORTION_LABEL_MAX_LENGTH = 40;
 export const PORTION_KCAL: NumberRange = { min: 0, max: 9999, decimals: 1 };
+export const PORTION_GRAMS: NumberRange = { min: 0.1, max: 5000, decimals: 2 };
 
 export interface CustomFood {
   id: number;

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { isBareWeight, OWN_PORTION_ID, type Portion } from '../../core/foods/food';
-import { QUANTITY } from '../../core/foods/serving';
 import { labelAndWeight } from '../../core/labels/measure';
 import type { LabelReading } from '../../core/labels/read-label';
+import { roundTo, type NumberRange } from '../../core/numbers/numbers';
 import { knownFigures, mapNutrients, nutrientRange } from '../../core/nutrients/nutrients';
-import { PORTION_KCAL, PORTION_LABEL_MAX_LENGTH } from '../../core/own-foods/custom-food';
+import {
+  PORTION_GRAMS,
+  PORTION_KCAL,
+  PORTION_LABEL_MAX_LENGTH,
+} from '../../core/own-foods/custom-food';
 import type { Messages } from '../../i18n/translations';
 import {
   numberText,
@@ -14,12 +18,16 @@ import {
   requiredNumber,
 } from '../../ui/forms/schemas';
 
+/** A source may give more decimals than the field takes. */
+const textIn = ({ decimals }: NumberRange, value?: number | null) =>
+  numberText(value && roundTo(value, decimals));
+
 export const portionValues = (portion?: Portion) => ({
   label: portion?.label ?? '',
   // "100 g" gives its own weight, which then follows a change to "50 g".
-  grams: portion && !isBareWeight(portion) ? numberText(portion.grams) : '',
-  kcal: numberText(portion?.kcal),
-  ...mapNutrients((key) => numberText(portion?.[key])),
+  grams: portion && !isBareWeight(portion) ? textIn(PORTION_GRAMS, portion.grams) : '',
+  kcal: textIn(PORTION_KCAL, portion?.kcal),
+  ...mapNutrients((key) => textIn(nutrientRange(key), portion?.[key])),
 });
 
 export type PortionValues = ReturnType<typeof portionValues>;
@@ -43,7 +51,7 @@ export const portionSchema = (t: Messages) =>
       kcal: requiredNumber(PORTION_KCAL, t),
       label: optionalText(PORTION_LABEL_MAX_LENGTH, t),
       ...mapNutrients((key) => optionalNumber(nutrientRange(key), t)),
-      grams: optionalNumber(QUANTITY.gram, t),
+      grams: optionalNumber(PORTION_GRAMS, t),
     })
     .transform(({ label: wording, grams: weighed, kcal, ...figures }, context) => {
       const { label, grams } = labelAndWeight(wording || t.food.oneServing);

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { splitAmount } from '../../../core/amounts/typed-amount';
+import { kcalIn } from '../../../core/entries/bare-kcal';
 import { parseBarcode } from '../../../core/foods/barcode';
+import { typedFigures } from '../../../core/labels/read-label';
 import type { OfferRequest } from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
 import { Chip } from '../../../ui/controls/chip';
@@ -51,10 +53,14 @@ export function ListHeader({ request, onCreate, onFound }: ListHeaderProps) {
     );
   }
 
+  const barcode = parseBarcode(query);
+  const namesNoFood = !barcode && (kcalIn(query) ?? typedFigures(query)) !== null;
+  if (namesNoFood) return null;
+
   return (
     <Row wrap style={styles.chips}>
       <OnlineLookup
-        query={parseBarcode(query) ?? splitAmount(query).words}
+        query={barcode ?? splitAmount(query).words}
         onFound={(ids) => onFound(query, ids)}
       />
     </Row>

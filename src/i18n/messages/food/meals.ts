@@ -77,7 +77,7 @@ export const meals = defineMessages({
       serves: (servings) => `${servings}人分`,
       add: (count) => (count === 0 ? '材料に追加' : `${count}品を材料に追加`),
       nothingRead: '材料を1行に1つずつ貼り付けて、読み取った内容を確認してください',
-      leaveOutTitle: '未確認の材料を除いて追加しますか？',
+      leaveOutTitle: '未確認の材料があります',
       leaveOut: '除いて追加',
     },
     meal: {
