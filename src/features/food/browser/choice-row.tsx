@@ -33,7 +33,7 @@ function detailOf(choice: Choice, t: Messages): string {
     food.source === 'custom' && !record && t.food.shelves.mine,
     food.standsInFor && t.food.standIn(food.name),
     food.gloss,
-    food.brand,
+    food.brand !== food.gloss && food.brand,
     servingText(serving),
     food.isRaw && t.mealCard.raw,
     isEstimate(food) && t.food.estimate,
