@@ -77,6 +77,17 @@ test('an evening blood pressure stands beside the morning’s, and a correction 
   expect(graph.figures[0]).toMatchObject({ label: 'average', value: 123, secondValue: 80 });
 });
 
+test('an evening blood pressure stays off the mornings’ line on a day without a morning', async () => {
+  await log('bloodPressure', 118, { slot: 'evening', secondValue: 76 });
+  expect((await graphOf('bloodPressure')).rows.at(-1).values).toEqual([118, 76]);
+
+  await log('bloodPressure', 138, { daysAgo: 1, slot: 'morning', secondValue: 88 });
+  expect((await graphOf('bloodPressure')).rows.slice(-2).map(({ values }) => values)).toEqual([
+    [138, 88, null, null],
+    [null, null, 118, 76],
+  ]);
+});
+
 test('each of several quick glasses counts, within the limits of a day', async () => {
   const water = await measureOf('water');
   const add = (ml) => addToTotal(diary, water, TODAY, ml);

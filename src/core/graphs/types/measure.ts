@@ -1,3 +1,4 @@
+import { SLOTS } from '../../body/body';
 import { goalOf, type Measure, type MeasureEntry, type Reading } from '../../measures/measure';
 import { groupBy } from '../../numbers/group-by';
 import { roundTo } from '../../numbers/numbers';
@@ -17,7 +18,8 @@ export interface MeasureLogs {
 
 interface Day {
   date: DateKey;
-  readings: readonly Reading[];
+  /** The main reading, and the evening's where that has lines of its own. */
+  readings: readonly (Reading | undefined)[];
 }
 
 interface Column extends Series {
@@ -124,7 +126,11 @@ export function measureGraph(
   const unit = { ...shownUnit, decimals };
 
   const byDate = groupBy(entries, ({ date }) => date);
-  const days = datesIn(range).map((date) => ({ date, readings: byDate.get(date) ?? [] }));
+  const slots = ['allDay', ...SLOTS].filter((slot) => entries.some((each) => each.slot === slot));
+  const days = datesIn(range).map((date) => ({
+    date,
+    readings: slots.map((slot) => byDate.get(date)?.find((each) => each.slot === slot)),
+  }));
   const [lead, ...others] = columnsOf(measure, unit, goal);
   const series = [
     lead,
