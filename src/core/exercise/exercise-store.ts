@@ -14,11 +14,11 @@ export const readExerciseEntries = (db: Statements, { from, to }: DateRange) =>
 export const readRecentExerciseEntries = (db: Statements) =>
   db.all<ExerciseEntry>(sql`SELECT * FROM exerciseEntries ORDER BY id DESC LIMIT 50`);
 
-/** The weight for exercise on that date. An entry that stays on its date keeps the one that it has. */
+/** The weight for exercise on that date. An entry keeps its own while it keeps its date or its kcal. */
 export async function readExerciseWeightKg(db: Statements, date: DateKey, entryId?: number) {
-  const [keptKg] = await db.column<number>(
-    sql`SELECT weightUsedKg FROM exerciseEntries WHERE id = ${entryId ?? null} AND date = ${date}`,
-  );
+  const [keptKg] = await db.column<number>(sql`
+    SELECT weightUsedKg FROM exerciseEntries
+    WHERE id = ${entryId ?? null} AND (date = ${date} OR keepsKcal)`);
   return keptKg ?? readWeightKg(db, date);
 }
 

@@ -116,9 +116,11 @@ test('exercise follows the weigh-in that it rests on, and no later one', async (
   expect(await exerciseKgOn(date)).toBe(60);
 });
 
-test('exercise whose kcal came from a file keeps them', async () => {
-  await saveExerciseEntry(diary, exerciseOf({ keepsKcal: 1 }));
+test('exercise whose kcal came from a file keeps them, also on another day', async () => {
+  const id = await saveExerciseEntry(diary, exerciseOf({ keepsKcal: 1 }));
   await weighIn(TODAY, 58);
-
   expect(await exerciseKgOn(TODAY)).toBe(60);
+
+  await saveExerciseEntry(diary, exerciseOf({ id, keepsKcal: 1, date: '2027-01-20' }));
+  expect(await exerciseKgOn('2027-01-20')).toBe(60);
 });
