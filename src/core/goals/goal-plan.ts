@@ -10,7 +10,7 @@ import {
   type Course,
 } from './course';
 import { expenditureKcal } from './expenditure';
-import { aimOf, type Goal } from './goal';
+import { aimOf, isSameWeight, type Goal } from './goal';
 import { isAdult, type Profile } from './profile';
 import { dailyDeficitKcal, fewestDaysAboveFloor } from './target';
 
@@ -34,9 +34,6 @@ export const goalDateRange = (today: DateKey): DateRange => ({
   from: addDays(today, SHORTEST_GOAL_DAYS),
   to: addDays(today, LONGEST_GOAL_DAYS),
 });
-
-/** A weight that was shown in pounds and left as it was comes back up to 23 g off. */
-const isSameWeight = (aKg: number, bKg: number) => Math.abs(aKg - bKg) < 0.025;
 
 export const wishOf = (goal: Goal): Wish | null =>
   goal.targetDate === null

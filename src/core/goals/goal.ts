@@ -33,9 +33,14 @@ export function aimOf({ targetDate, dailyDeficitKcal }: Goal): Aim {
   return dailyDeficitKcal < 0 ? 'gain' : 'lose';
 }
 
+/** A weight that was shown in pounds and left as it was comes back up to 23 g off. */
+export const isSameWeight = (aKg: number, bKg: number) => Math.abs(aKg - bKg) < 0.025;
+
 /** How far that weight is from the goal's. It is 0 once the goal is reached or passed. */
 export const kgToGo = (goal: Goal, weightKg: number) =>
-  Math.max(0, (weightKg - goal.targetWeightKg) * (aimOf(goal) === 'gain' ? -1 : 1));
+  isSameWeight(weightKg, goal.targetWeightKg)
+    ? 0
+    : Math.max(0, (weightKg - goal.targetWeightKg) * (aimOf(goal) === 'gain' ? -1 : 1));
 
 /**
  * The goal with the latest start up to that day, whenever it was saved. Days before any goal take

@@ -187,3 +187,12 @@ test.each([
 ])('a goal %s', (_, goal, weightKg, weighedOn, today, outcome) => {
   expect(goalOutcome({ profile: { weightKg }, goals: [goal], weighedOn }, today)).toBe(outcome);
 });
+
+test.each([
+  [55.021, 'reached'],
+  [55.066, null],
+])('a goal of 55 kg shows as 121.3 lb, so %f kg leaves it %s', (weightKg, outcome) => {
+  const dieter = { profile: { weightKg }, goals: [GOAL], weighedOn: TODAY };
+
+  expect(goalOutcome(dieter, TODAY)).toBe(outcome);
+});
