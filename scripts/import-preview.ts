@@ -13,6 +13,7 @@ import { openFile } from '../src/core/import/sheet/open-file';
 import { BUILT_IN_MEASURE_IDS, BUILT_IN_MEASURES } from '../src/core/measures/measure';
 import { roundTo } from '../src/core/numbers/numbers';
 import { DEFAULT_PERIODS } from '../src/core/periods/period';
+import { DIARY_RANGE } from '../src/core/time/dates';
 import { diaryTimeOf, MIDNIGHT } from '../src/core/time/diary-time';
 import { choiceText, describeRefusal, importWords } from '../src/i18n/import-text';
 import { translations } from '../src/i18n/translations';
@@ -43,7 +44,7 @@ const newDiary = (): DiaryState => ({
     ...{ id, name: null, isOn: false, goal: null, secondGoal: null },
   })),
   activities: { custom: [], hiddenIds: [] },
-  firstWeightKg: 60,
+  onboarding: { date: DIARY_RANGE.from, weightKg: 60 },
 });
 
 const t = translations.en;

@@ -13,6 +13,7 @@ interface WeighIn {
 }
 
 const ONBOARDING_DATE = sql`(SELECT startDate FROM goals ORDER BY id LIMIT 1)`;
+const ONBOARDING_KG = sql`(SELECT onboardingWeightKg FROM profile)`;
 
 const weighInFor = (date: DateKey | Sql) => sql`
   FROM bodyEntries
@@ -20,7 +21,12 @@ const weighInFor = (date: DateKey | Sql) => sql`
   ORDER BY bodyEntries.date DESC, slot DESC LIMIT 1`;
 
 const weightOn = (date: DateKey | Sql) =>
-  sql`coalesce((SELECT weightKg ${weighInFor(date)}), (SELECT onboardingWeightKg FROM profile))`;
+  sql`coalesce((SELECT weightKg ${weighInFor(date)}), ${ONBOARDING_KG})`;
+
+export const readOnboardingWeight = async (db: Statements): Promise<WeighIn> => ({
+  date: await db.value<DateKey>(sql`SELECT ${ONBOARDING_DATE}`),
+  weightKg: await db.value<number>(sql`SELECT ${ONBOARDING_KG}`),
+});
 
 /** `null` where the day's weight is the one given at onboarding. */
 export const readWeighInFor = (db: Statements, date: DateKey) =>

@@ -73,6 +73,16 @@ test('exercise is worked out from a weigh-in of the same file', async () => {
   expect((await importInto(diary, LOG)).exercise).toMatchObject([{ weightUsedKg: 80 }]);
 });
 
+test('a weigh-in from before onboarding does not weigh the exercise after it', async () => {
+  await importInto(diary, '日付,体重\n2026/6/7,68');
+  const log = '日付,運動,運動時間(分)\n2026/6/8,ジョギング,60\n2027/1/7,ジョギング,60';
+
+  expect((await importInto(diary, log)).exercise).toMatchObject([
+    { weightUsedKg: 68 },
+    { weightUsedKg: 60 },
+  ]);
+});
+
 test('a weight is overwritten only when that is asked for, and a memo never', async () => {
   const scale = '日付,体重,コメント\n2026/9/5,79,手入力';
   await importInto(diary, LOG);

@@ -18,13 +18,13 @@ export function planExercise(
   added: NewEntry<'body'>[],
   planning: Planning,
 ) {
-  const { entries, firstWeightKg, skip } = planning;
+  const { entries, onboarding, skip } = planning;
   const activities = LANGUAGES.flatMap((language) => listActivities(planning.activities, language));
   const byName = new Map(activities.map((activity) => [plain(activity.name), activity]));
   const known = findKnown<Session>(found, entries.exercise, sessionKey);
 
-  // The latest day comes first, and of its two weigh-ins the morning's.
-  const weighIns = [...entries.body, ...added].sort((a, b) =>
+  // The latest day comes first, and within it the morning, the evening and then the onboarding.
+  const weighIns = [...entries.body, ...added, { ...onboarding, slot: '' }].sort((a, b) =>
     a.date + a.slot < b.date + b.slot ? 1 : -1,
   );
   const weightOn = remembering((date) => weighIns.find((each) => each.date <= date)?.weightKg);
@@ -32,7 +32,7 @@ export function planExercise(
   return found.flatMap((row): Addition[] => {
     const { line, date, name, minutes, kcal } = row;
     const activity = byName.get(plain(name));
-    const weightUsedKg = row.weightUsedKg ?? weightOn(date) ?? firstWeightKg;
+    const weightUsedKg = row.weightUsedKg ?? weightOn(date) ?? onboarding.weightKg;
 
     // The diary keeps a MET and not kcal, so it takes the MET that gives the file's kcal.
     const met =

@@ -32,8 +32,7 @@ interface Kinds {
 export interface DiaryState extends Kinds {
   entries: { [Kind in Subject]: readonly NewEntry<Kind>[] };
   activities: ActivityChoices;
-  /** For exercise before any weigh-in. */
-  firstWeightKg: number;
+  onboarding: Pick<NewEntry<'body'>, 'date' | 'weightKg'>;
 }
 
 /** What an import would add. A period or a group that the diary lacks has a negative id. */

@@ -1,8 +1,8 @@
 import sql, { raw } from 'sql-template-tag';
+import { readOnboardingWeight } from '../../body/weight-store';
 import type { Statements } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
 import { readActivityChoices } from '../../exercise/activity-store';
-import { readExerciseWeightKg } from '../../exercise/exercise-store';
 import { readEntries } from '../../export/export-store';
 import { SUBJECT_TABLES, type Subject } from '../../export/subjects';
 import { readColorGroups } from '../../groups/color-group-store';
@@ -41,7 +41,7 @@ export async function readDiaryState(db: Statements, found: Findings): Promise<D
       cycles: await around('cycles'),
       memos: await around('memos'),
     },
-    firstWeightKg: await readExerciseWeightKg(db, DIARY_RANGE.from),
+    onboarding: await readOnboardingWeight(db),
     periods: await readPeriods(db),
     groups: await readColorGroups(db),
     measures: await readMeasures(db),
