@@ -7,8 +7,7 @@ import {
   type Aim,
 } from '../core/periods/aim';
 import { addDays, type DateKey } from '../core/time/dates';
-import { isBeforeDawn } from '../core/time/diary-time';
-import { useClock, useNowMin, useToday } from './device/clock';
+import { useClock, useLastNight, useNowMin, useToday } from './device/clock';
 import { useServices } from './device/services-context';
 import { useSetup } from './setup';
 
@@ -36,16 +35,15 @@ export function useAiming(given: Aim, onChange: (aim: Aim) => void) {
   const { clock } = useServices();
   const { dayEndMin } = useSetup().settings;
   const today = useToday();
-  const isNight = isBeforeDawn(useNowMin(), dayEndMin);
   const aim = useClock((now) => standingAim(given, now, dayEndMin));
   const mealtime = useMealtime(aim.date, aim.periodId);
+  const lastNight = useLastNight(mealtime.date);
   const yesterday = addDays(today, -1);
 
   return {
     mealtime,
     isByTheClock: aim.date === undefined,
-    /** The day that the user may well mean instead, in the small hours. */
-    lastNight: isNight && mealtime.date === today ? yesterday : null,
+    lastNight,
     chooseLastNight: () => onChange(forThePresent({ ...aim, date: yesterday }, clock.now())),
     chooseDate: (date: DateKey) => onChange(aimAt({ ...aim, date }, clock.now(), dayEndMin)),
     choosePeriod: (id: number | null) => onChange(withPeriod(aim, id, clock.now(), dayEndMin)),

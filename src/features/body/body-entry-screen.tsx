@@ -7,7 +7,7 @@ import { FigureField } from '../../parts/body/figure-field';
 import { SlotField } from '../../parts/body/slot-field';
 import { useDayName } from '../../parts/days/use-day-name';
 import { useDeleteBodyEntry } from '../../queries/body';
-import { useToday } from '../../queries/device/clock';
+import { useLastNight, useToday } from '../../queries/device/clock';
 import { useDieter } from '../../queries/setup';
 import { Chip } from '../../ui/controls/chip';
 import { FormScreen } from '../../ui/forms/form-screen';
@@ -27,6 +27,7 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   const deleteEntry = useDeleteBodyEntry();
   const { form, inputs, existing, weightKg, date, pickDate, slot, pickSlot, keepBoth } =
     useWeighInForm(route.params);
+  const lastNight = useLastNight(date);
 
   const replacement = form.replaced && (
     <Row wrap justify="center" gap="xs">
@@ -57,6 +58,18 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
           {...form.field('weightKg')}
         />
         <SlotField value={slot} onChange={pickSlot} />
+        {lastNight && slot === 'evening' && (
+          <Row wrap justify="center">
+            <Chip
+              icon="night"
+              label={t.periods.logOnLastNight(t.dates.monthAndDay(lastNight))}
+              onPress={() => {
+                pickDate(lastNight);
+                pickSlot('evening');
+              }}
+            />
+          </Row>
+        )}
       </Card>
       <BmiCard
         bmi={weightKg === undefined ? null : bmiOf(weightKg, profile.heightCm)}

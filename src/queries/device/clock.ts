@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { partOfDay } from '../../core/days/greeting';
-import type { DateKey } from '../../core/time/dates';
-import { diaryTimeOf } from '../../core/time/diary-time';
+import { addDays, type DateKey } from '../../core/time/dates';
+import { diaryTimeOf, isBeforeDawn } from '../../core/time/diary-time';
 import { timeMinOf } from '../../core/time/time-of-day';
 import type { Clock } from '../../platform/clock/clock';
 import { useSetup } from '../setup';
@@ -52,6 +52,15 @@ export const useChosenDate = (date: DateKey) => (date === useToday() ? undefined
 export function useLoggingDate(chosen: DateKey | undefined): DateKey {
   const today = useToday();
   return chosen ?? today;
+}
+
+/** The day that the user may well mean instead of that one, in today's small hours. */
+export function useLastNight(date: DateKey): DateKey | null {
+  const { dayEndMin } = useSetup().settings;
+  const today = useToday();
+  const isNight = useClock((now) => isBeforeDawn(timeMinOf(now), dayEndMin));
+
+  return isNight && date === today ? addDays(today, -1) : null;
 }
 
 export const usePartOfDay = () => useClock(partOfDay);
