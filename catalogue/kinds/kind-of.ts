@@ -39,19 +39,29 @@ export function kindOf(name: string): Kind {
 
 const SUSHI_CHAIN = /寿司|スシ|魚べい/;
 
+/** On a menu these mostly end the name of another food: 豚しゃぶ ゆずポン酢, バゲット ハム&チーズ. */
+const isFlavour = ({ category, isDrunk, leadsName }: Kind) =>
+  category === 'seasonings' || (category === 'dairy' && !isDrunk && !leadsName);
+
 /** The part of its brand's menu in which a food is listed. A wrong guess costs little here. */
 export function categoryOf({ name, brand, category }: CatalogueFood): MenuCategory {
   if (category && category !== 'other') return category;
 
   const text = name.ja ?? name.en ?? '';
   const sure = brand?.kind === 'chain' ? (sureKindsIn(text).at(-1) ?? UNKNOWN_KIND) : kindOf(text);
+  const isUnsure = sure === UNKNOWN_KIND || isFlavour(sure);
 
   // There a fish's name alone is a plate of sushi.
   const mayBeTopping =
-    ['other', 'dishes', 'dairy'].includes(sure.category) &&
-    !/揚|フライ|ポテト|天ぷら|蒸し$/.test(text);
+    (isUnsure || sure.category === 'dishes') && !/揚|フライ|ポテト|天ぷら|蒸し$/.test(text);
   if (mayBeTopping && SUSHI_CHAIN.test(brand?.name.ja ?? '')) return 'sushi';
+  if (!isUnsure) return sure.category;
 
-  return (sure === UNKNOWN_KIND ? (kindsIn(text.toLowerCase(), ANY_WORD).at(-1) ?? sure) : sure)
-    .category;
+  const words =
+    text
+      .toLowerCase()
+      .replace(/スライス|フルーツ/g, ' ')
+      .match(ANY_WORD) ?? [];
+  const mentioned = words.flatMap((word) => KIND_BY_WORD.get(word) ?? []);
+  return (mentioned.findLast((kind) => !isFlavour(kind)) ?? sure).category;
 }

@@ -75,6 +75,9 @@ test.each([
   ['store', 'ほしマート', 'カレーパン', 'bread'],
   ['chain', 'ほし屋', 'チョコレート フラペチーノ', 'drinks'],
   ['chain', 'ほし屋', '唐揚げ定食（みそ汁付き）', 'setMeals'],
+  ['store', 'ほしマート', '豆腐ハンバーグ おろしソース', 'dishes'],
+  ['store', 'ほしマート', 'ブリトーあんバター', 'sandwiches'],
+  ['store', 'ほしマート', 'ごまドレッシング', 'seasonings'],
   ['chain', 'ほし寿司', 'えんがわ', 'sushi'],
   ['chain', 'Comet Grill', 'Grilled Chicken Salad', 'salads'],
 ])('the %s %s lists %s under %s', (kind, brand, name, category) => {
