@@ -25,7 +25,7 @@ export const messageOf = (error: unknown) =>
 
 const STORAGE_FULL = /disk is full|No space|enough space|out of space|(storage|the) quota/;
 /** All that SQLite says where the system does not tell it why a write failed. */
-const STORAGE_FAILED = /disk I\/O error/;
+const STORAGE_FAILED = 'disk I/O error';
 const DAMAGED = /disk image is malformed|not a database|malformed database|unsupported file format/;
 
 export function failureKindOf(error: unknown): FailureKind | null {
@@ -34,7 +34,7 @@ export function failureKindOf(error: unknown): FailureKind | null {
   // Drivers differ in how they report result codes, but all pass on SQLite's or the system's wording.
   const message = messageOf(error);
   if (STORAGE_FULL.test(message)) return 'storageFull';
-  if (STORAGE_FAILED.test(message)) return 'storageFailed';
+  if (message.includes(STORAGE_FAILED)) return 'storageFailed';
   if (DAMAGED.test(message)) return 'damaged';
   return null;
 }
