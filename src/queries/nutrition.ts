@@ -1,7 +1,7 @@
 import { DAY_TABLES, readDays } from '../core/days/day-store';
 import type { Database } from '../core/db/database';
+import { figuresBehind } from '../core/foods/implied-figures';
 import type { Span } from '../core/graphs/spans';
-import { figuresBehind } from '../core/nutrients/implied';
 import type { NutrientKey } from '../core/nutrients/nutrients';
 import { dayBalance, weekBehind, type EatenDay } from '../core/nutrition/balance';
 import type { NutritionChoices } from '../core/nutrition/choices';

@@ -1,6 +1,6 @@
+import { givenOrImplied } from '../foods/implied-figures';
 import { portionCount, type Serving } from '../foods/serving';
 import { roundUp } from '../numbers/numbers';
-import { givenOrImplied } from '../nutrients/implied';
 import type { NutrientKey } from '../nutrients/nutrients';
 import { isBareKcal } from './bare-kcal';
 import type { Helping } from './food-entry';

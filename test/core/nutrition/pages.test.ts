@@ -1,7 +1,7 @@
 import { readDays } from '../../../src/core/days/day-store';
 import { saveFoodEntries } from '../../../src/core/entries/food-entry-store';
+import { figuresBehind } from '../../../src/core/foods/implied-figures';
 import { roundTo, sum } from '../../../src/core/numbers/numbers';
-import { figuresBehind } from '../../../src/core/nutrients/implied';
 import { NUTRIENT_KEYS, NUTRIENTS } from '../../../src/core/nutrients/nutrients';
 import { dayBalance } from '../../../src/core/nutrition/balance';
 import { contributionsTo } from '../../../src/core/nutrition/contributions';

@@ -1,12 +1,13 @@
 // A label gives four nutrients, yet some of the others follow from those or from what the food is.
 // They are worked out whenever a total is made and never stored, so they hold for any entry.
-import { netCarbOf, type NutrientKey, type Nutrients } from './nutrients';
+import { netCarbOf, type NutrientKey, type Nutrients } from '../nutrients/nutrients';
+import { isNamedAlcoholFree } from './kinds/food-kind';
 
 const WATER_OR_SPIRIT =
   /^(お?水|白湯|ジン|ラム酒)$|(天然水|炭酸水|ミネラルウォーター|焼酎|泡盛|ウ[イィ]スキー|ウ[オォ]ッカ|ブランデー|テキーラ)$|^((mineral|sparkling|spring|tap|bottled) )?water$|^(whiske?y|vodka|gin|rum|brandy|tequila|shochu)$/i;
 
 const MAY_BE_ALCOHOL =
-  /酒|酎|飲み|呑|晩酌|泡盛|吟醸|純米|[熱る]燗|割り?$|ビール|ワイン|サワー|ハイ|ウ[イィ]スキー|ウ[オォ]ッカ|ブランデー|テキーラ|カクテル|リキュール|シャンパン|スパークリング|マッコリ|カシス|モヒート|トニック|ホッピー|ジョッキ|ラガー|ストロング|スーパードライ|一番搾り|モルツ|プレモル|[ヱエ]ビス|黒ラベル|金麦|本麒麟|淡麗|のどごし|氷結|ほろよい|檸檬堂|いいちこ|ドラフト|ジンソーダ|^生[中大小]?$|\b(beer|ale|ipa|lager|stout|wine|sake|shochu|soju|whiske?y|bourbon|scotch|vodka|gin|rum|brandy|tequila|liqu(or|eur)|cocktail|highball|chuhai|sour|cider|champagne|prosecco|margarita|martini|mojito|seltzer|alcohol|drink)s?\b/i;
+  /酒|酎|飲み|呑|晩酌|泡盛|吟醸|純米|[熱る]燗|割り?$|ビール|ワイン|サワー|ハイ|ウ[イィ]スキー|ウ[オォ]ッカ|ブランデー|テキーラ|カクテル|リキュール|シャンパン|スパークリング|マッコリ|カシス|モヒート|トニック|ホッピー|ジョッキ|ラガー|ストロング|スーパードライ|一番搾り|モルツ|プレモル|[ヱエ]ビス|黒ラベル|金麦|本麒麟|淡麗|のどごし|氷結|ほろよい|檸檬堂|いいちこ|ドラフト|ジンソーダ|アイリッシュ|ロングアイランド|^生[中大小]?$|\b(beer|ale|ipa|lager|stout|wine|sake|shochu|soju|whiske?y|bourbon|scotch|vodka|gin|rum|brandy|tequila|liqu(or|eur)|cocktail|highball|chuhai|sour|cider|champagne|prosecco|margarita|martini|mojito|irish coffee|long island|seltzer|alcohol|drink)s?\b/i;
 
 /** A name ends in what the food is: コーヒー豚 is pork. */
 const DRINK_OR_SWEET =
@@ -34,8 +35,9 @@ function hasNoAlcohol({ name, figures: { kcal, proteinG, fatG, carbG } }: Descri
   const unexplainedKcal = kcal - 4 * (proteinG ?? 0) - 9 * (fatG ?? 0) - 4 * (carbG ?? 0);
   if (unexplainedKcal <= kcal / 10) return true;
   if (name === '' || MAY_BE_ALCOHOL.test(name)) return false;
+  if (!isLabelled) return isNamedAlcoholFree(name);
 
-  return !isLabelled || unexplainedKcal <= Math.max(15, kcal / 4) || fatG >= 2;
+  return unexplainedKcal <= Math.max(15, kcal / 4) || fatG >= 2;
 }
 
 /** Every vegetable has some protein and fibre. */

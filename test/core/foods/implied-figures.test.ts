@@ -33,6 +33,33 @@ test.each([
   expect(amountIn(eatenOf(kcal, figures, { name }), key)).toBe(expected);
 });
 
+test.each([
+  '獺祭',
+  '黒霧島',
+  'よなよな',
+  '芋ロック',
+  '黒牛',
+  '知多ソーダ',
+  'カルーアミルク',
+  'Guinness',
+  'Pinot Noir',
+  'Long Island iced tea',
+])('the alcohol of %s, which gives only its kcal, is unknown', (name) => {
+  expect(amountIn(eatenOf(180, {}, { name }), 'alcoholG')).toBeNull();
+});
+
+test.each([
+  '母のカレー',
+  '炙りしめさば',
+  '甘えび',
+  'ばなな',
+  'カフェラテ',
+  'コーラ',
+  'Ham sandwich',
+])('%s, which gives only its kcal, has no alcohol', (name) => {
+  expect(amountIn(eatenOf(180, {}, { name }), 'alcoholG')).toBe(0);
+});
+
 test('bare kcal may have been drink, whatever they are called', () => {
   expect(amountIn(kcalHelping(1200, '忘年会', ''), 'alcoholG')).toBeNull();
 });
