@@ -101,12 +101,13 @@ function seededDiary(seed) {
 const totalOf = (helpings, key) => sumBy(helpings, ({ portion }) => portion[key] ?? 0);
 
 /** What is wrong with eating the plate, worked out from the portions themselves. */
-function faultsOf(plate, gap, { day, eater }) {
+function faultsOf(plate, { gap, passed: admitted }, { day, eater }) {
   const passed = DAILY_NUTRIENTS.filter((key) => {
     const max = targetOf(key, eater, allowanceOf(day, eater))?.max ?? Infinity;
     const [eaten, added] = [totalOf(day.foods, key), totalOf(plate, key)];
     // Amounts are judged as they are shown, to a tenth.
-    return eaten + added > max + 0.05 && !(eaten >= max - 0.05 && added <= max / 20 + 1e-9);
+    const left = admitted.includes(key) ? max / 20 : Math.max(0, max - eaten);
+    return added > left + 0.05;
   });
 
   return [
@@ -117,7 +118,7 @@ function faultsOf(plate, gap, { day, eater }) {
   ].filter(Boolean);
 }
 
-test('over 200 diaries, no suggestion exceeds what is left, and each helps with a true gap', () => {
+test('over 200 diaries, no suggestion exceeds what is left without saying so, and each helps with a true gap', () => {
   const [everydayOnes, storeOnes] = [
     everydayPlates(everyday),
     menuPlates(
@@ -132,7 +133,8 @@ test('over 200 diaries, no suggestion exceeds what is left, and each helps with 
     const { day, eater, past } = diary;
 
     for (const [source, candidates] of [everydayOnes, storeOnes, habitualPlates(past)].entries()) {
-      const { plates, gap } = suggest(candidates, roomOf(day, eater));
+      const suggestions = suggest(candidates, roomOf(day, eater));
+      const { plates, gap } = suggestions;
       const lacking =
         gap && targetOf(gap.key, eater, allowanceOf(day, eater)).min - totalOf(day.foods, gap.key);
 
@@ -140,7 +142,7 @@ test('over 200 diaries, no suggestion exceeds what is left, and each helps with 
       if (gap && Math.abs(gap.amount - lacking) > 0.51) faults.push([seed, 'an untrue gap']);
       faults.push(
         ...plates.flatMap((plate) =>
-          faultsOf(plate, gap, diary).map((fault) => [seed, plate[0].name, fault]),
+          faultsOf(plate, suggestions, diary).map((fault) => [seed, plate[0].name, fault]),
         ),
       );
     }

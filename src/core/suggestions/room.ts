@@ -1,6 +1,7 @@
 import { intakeKcalOf, type Helping } from '../entries/food-entry';
 import { amountIn, totalNutrient } from '../entries/nutrient-total';
-import type { NutrientKey } from '../nutrients/nutrients';
+import { roundTo, sum } from '../numbers/numbers';
+import { NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
 import { dayBalance, type EatenDay } from '../nutrition/balance';
 import { DAILY_NUTRIENTS, isLimited } from '../nutrition/choices';
 import { leftOf } from '../nutrition/left';
@@ -45,18 +46,31 @@ export function roomOf(day: EatenDay, eater: Eater): Room {
   };
 }
 
-/** Even an apple has some fat, so a limit that is already passed lets this share of it through. */
-const TRACE_SHARE = 0.05;
+export const passedLimits = ({ limits }: Room) =>
+  limits.filter(({ key, eaten, target }) => isOverLimit(key, eaten, target)).map(({ key }) => key);
 
-/** Within the kcal, without alcohol, and taking no nutrient past its limit. */
-export function fitsIn(room: Room, helpings: readonly Helping[]): boolean {
+/** The most that a helping can add. Few shops give 糖質, but it is a part of the carbohydrate. */
+const mostIn = (helping: Helping, key: NutrientKey) =>
+  amountIn(helping, key) ?? (key === 'netCarbG' ? amountIn(helping, 'carbG') : null);
+
+/** Whether one of the limits cannot be held against the helpings, for want of a figure. */
+export const lacksFigures = ({ limits }: Room, helpings: readonly Helping[]) =>
+  limits.some(({ key }) => helpings.some((helping) => mostIn(helping, key) === null));
+
+/**
+ * Within the kcal, without alcohol, and taking no nutrient past its limit. Of one that is past it
+ * already they are known to have none, or at most `traceShare` of the limit.
+ */
+export function fitsIn(room: Room, helpings: readonly Helping[], traceShare: number): boolean {
   if (intakeKcalOf(helpings) > room.kcal) return false;
   if (helpings.some((helping) => amountIn(helping, 'alcoholG') !== 0)) return false;
 
   return room.limits.every(({ key, eaten, target }) => {
-    const added = totalNutrient(helpings, key).amount ?? 0;
-    return isOverLimit(key, eaten, target)
-      ? added <= (target.max ?? 0) * TRACE_SHARE
-      : !isOverLimit(key, eaten + added, target);
+    const amounts = helpings.map((helping) => mostIn(helping, key));
+    const added = sum(amounts.map((amount) => amount ?? 0));
+    if (!isOverLimit(key, eaten, target)) return !isOverLimit(key, eaten + added, target);
+
+    const shown = roundTo(added, NUTRIENTS[key].decimals);
+    return !amounts.includes(null) && shown <= (target.max ?? 0) * traceShare;
   });
 }

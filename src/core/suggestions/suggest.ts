@@ -1,9 +1,9 @@
 import { intakeKcalOf, type Helping } from '../entries/food-entry';
 import { totalNutrient } from '../entries/nutrient-total';
 import { sum } from '../numbers/numbers';
-import { BASIC_NUTRIENTS } from '../nutrients/nutrients';
+import { BASIC_NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
 import { RICE } from './everyday-foods';
-import { fitsIn, type Gap, type Room } from './room';
+import { fitsIn, passedLimits, type Gap, type Room } from './room';
 import { isVegetableDish } from './vegetable-dish';
 
 /** A food, or a few that are eaten together. */
@@ -13,12 +13,17 @@ export interface Suggestions {
   plates: readonly Plate[];
   /** The largest gap that these plates help with. Each of them does. */
   gap: Gap | null;
+  /** Where nothing fits and these plates only come nearest, the passed limits that are the cause. */
+  passed: readonly NutrientKey[];
 }
 
 const MAX_PLATES = 5;
 
 /** Less than this is a drink of tea or a dash of sauce. */
 export const MIN_PLATE_KCAL = 20;
+
+/** Even an apple has some fat, and a passed limit is no reason to go hungry with kcal to spare. */
+const TRACE_SHARE = 0.05;
 
 /** One meal takes about this much of the day, however much is left. */
 const MEAL_SHARE = 0.4;
@@ -76,9 +81,12 @@ function varied(ranked: readonly Plate[]): Plate[] {
 }
 
 export function suggest(candidates: readonly Plate[], room: Room): Suggestions {
-  const fitting = candidates.filter(
-    (plate) => intakeKcalOf(plate) >= MIN_PLATE_KCAL && fitsIn(room, plate),
+  const near = candidates.filter(
+    (plate) => intakeKcalOf(plate) >= MIN_PLATE_KCAL && fitsIn(room, plate, TRACE_SHARE),
   );
+  const exact = near.filter((plate) => fitsIn(room, plate, 0));
+  const [fitting, passed] = exact.length > 0 ? [exact, []] : [near, passedLimits(room)];
+
   const helpsWith = (gap: Gap) => (plate: Plate) => fillOf(plate, gap, room) >= MIN_FILL;
   const gap = room.gaps.find((each) => fitting.some(helpsWith(each))) ?? null;
 
@@ -86,5 +94,5 @@ export function suggest(candidates: readonly Plate[], room: Room): Suggestions {
     .map((plate, index) => ({ plate, index, score: scoreOf(plate, room, gap) }))
     .sort((a, b) => b.score - a.score || a.index - b.index);
 
-  return { plates: varied(ranked.map(({ plate }) => plate)), gap };
+  return { plates: varied(ranked.map(({ plate }) => plate)), gap, passed };
 }

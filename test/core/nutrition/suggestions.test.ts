@@ -1,8 +1,10 @@
 import { saveFoodEntries } from '../../../src/core/entries/food-entry-store';
 import { readHabits } from '../../../src/core/entries/habit-store';
 import { habitualFoodIds } from '../../../src/core/entries/habits';
+import { DEFAULT_CHOICES } from '../../../src/core/nutrition/choices';
+import { withPreset } from '../../../src/core/nutrition/presets';
 import { menuPlates } from '../../../src/core/suggestions/plates';
-import { roomOf } from '../../../src/core/suggestions/room';
+import { lacksFigures, roomOf } from '../../../src/core/suggestions/room';
 import { suggest } from '../../../src/core/suggestions/suggest';
 import { readHabitualPlates } from '../../../src/core/suggestions/suggestion-store';
 import { addDays } from '../../../src/core/time/dates';
@@ -45,8 +47,44 @@ test('what is suggested fills the largest gap, within the kcal and the salt, and
   expect(after(1000, { proteinG: 20, fibreG: 12, vegetablesG: 300 })).toBe('proteinG: Chicken');
 });
 
-test('a limit that is passed lets only a trace through', () => {
-  expect(after(1000, { fibreG: 12, vegetablesG: 100, saltG: 9 })).toBe('vegetablesG: Greens');
+describe('with the salt past its limit', () => {
+  const roomAfter = (saltG) => roomOf(eatenDay(TODAY, [food('Lunch', 1000, { saltG })]), eaterOf());
+  const ramen = [eatenOf(400, {}, { name: 'Ramen' })];
+  const offered = (candidates, saltG = 9) => {
+    const { plates, passed } = suggest(candidates, roomAfter(saltG));
+    return [namesOf(plates), passed];
+  };
+
+  test('only what adds none is suggested', () => {
+    expect(offered([...MENU, [food('Tomato', 30, { vegetablesG: 150 })]])).toEqual([
+      ['Tomato'],
+      [],
+    ]);
+  });
+
+  test('failing that, what adds a trace is offered as not fitting', () => {
+    expect(offered(MENU)).toEqual([['Greens'], ['saltG']]);
+  });
+
+  test('unknown salt is not taken for none', () => {
+    expect(offered([ramen])[0]).toEqual([]);
+    expect(offered([ramen], 1)).toEqual([['Ramen'], []]);
+    expect([ramen, MENU[0]].map((plate) => lacksFigures(roomAfter(1), plate))).toEqual([
+      true,
+      false,
+    ]);
+  });
+});
+
+test('a limit on 糖質 holds for a food that gives only its carbohydrate', () => {
+  const eater = { ...eaterOf(), choices: withPreset(DEFAULT_CHOICES, 'lessNetCarb') };
+  const room = roomOf(eatenDay(TODAY, [food('Lunch', 700, { carbG: 110 })]), eater);
+  const labelled = (name, kcal, carbG) => [
+    eatenOf(kcal, { proteinG: 20, fatG: 10, carbG, saltG: 1 }, { name }),
+  ];
+  const menu = [labelled('Rice bowl', 530, 90), labelled('Chicken', 190, 5)];
+
+  expect(namesOf(suggest(menu, room).plates)).toEqual(['Chicken']);
 });
 
 test('what is mostly unknown is no gap', () => {

@@ -1,6 +1,6 @@
 import type { EatenDay } from '../../../core/nutrition/balance';
 import type { PlateSource } from '../../../core/suggestions/plates';
-import { roomOf } from '../../../core/suggestions/room';
+import { lacksFigures, roomOf } from '../../../core/suggestions/room';
 import { MIN_PLATE_KCAL, suggest, type Plate } from '../../../core/suggestions/suggest';
 import { formatKcal } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
@@ -33,7 +33,7 @@ function Suggested({
   if (room.kcal < MIN_PLATE_KCAL)
     return <EmptyState mood="calm" title={words.full} body={words.fullBody} />;
 
-  const { plates, gap } = suggest(candidates, room);
+  const { plates, gap, passed } = suggest(candidates, room);
   const kcal = formatKcal(room.kcal);
   if (plates.length === 0) {
     return (
@@ -45,23 +45,30 @@ function Suggested({
     );
   }
 
+  const passedNames = passed.map((key) => t.nutrients[key].short);
+  const offer = gap
+    ? words.fills(kcal, t.nutrients[gap.key].short, amountText(gap))
+    : words.fits(kcal);
+
   return (
     <>
-      <Speech
-        mood="happy"
-        text={
-          gap ? words.fills(kcal, t.nutrients[gap.key].short, amountText(gap)) : words.fits(kcal)
-        }
-      />
+      {passed.length > 0 ? (
+        <Speech mood="calm" text={words.nearest(kcal, passedNames)} />
+      ) : (
+        <Speech mood="happy" text={offer} />
+      )}
       {typeof source === 'object' && <SectionTitle>{source.name}</SectionTitle>}
       {plates.map((plate, index) => (
         <PlateRow
           key={index}
           plate={plate}
-          nutrients={[...new Set([gap?.key ?? 'proteinG', 'proteinG', 'saltG'] as const)]}
+          nutrients={[
+            ...new Set([gap?.key ?? 'proteinG', 'proteinG', 'saltG', ...passed] as const),
+          ]}
           onLog={onLog}
         />
       ))}
+      {lacksFigures(room, plates.flat()) && <Caption centered>{words.unchecked}</Caption>}
       {source === 'everyday' && <Caption centered>{words.estimates}</Caption>}
     </>
   );
