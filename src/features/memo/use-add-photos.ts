@@ -25,7 +25,10 @@ export function useAddPhotos(date: DateKey, count: number) {
 
   async function pickAndStore(source: PhotoSource) {
     const picked = await photoPicker.pick(source, room, date).catch(unlessStorageFull);
-    if (picked === 'denied') return setProblem(picked);
+    if (picked === 'denied') {
+      setProblem(picked);
+      return;
+    }
 
     for (const photo of picked ?? [null]) {
       if (photo) await addPhoto(date, photo);
