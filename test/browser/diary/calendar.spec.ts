@@ -47,14 +47,15 @@ test('a moved weigh-in and a deleted walk leave their day, and Undo brings the w
   await app.logWeight('59.2');
   await app.logWalk();
 
-  await app.tap('Log weight');
-  await app.pickDate('Date', '2026-12-30');
-  await app.save();
   await app.tap('Walking to work or school');
   await app.tap('Delete');
   await expect(app.figure('Exercise')).toHaveText('Exercise0');
   await app.tap('Undo');
   await expect(app.figure('Exercise')).toHaveText('Exercise124');
+
+  await app.tap('Weight 59.2 kg');
+  await app.pickDate('Date', '2026-12-30');
+  await app.save();
 
   await app.tab('Calendar');
   await expect(app.cell('2027-01-07')).not.toContainText('59.2');
