@@ -20,8 +20,8 @@ test.each([
     ['1', '2'],
   ],
   [
-    ['日付,乗った人,体重', '2026/12/5,父,74', '2026/12/5,母,57', '2026/12/6,父,74.2'],
-    ['父', '母'],
+    ['日付,登録番号,体重', '2026/12/5,1,62', '2026/12/5,2,58'],
+    ['1', '2'],
   ],
   [
     ['日付,体重（太郎）,体重（花子）', '2026/12/5,74,57'],
@@ -95,6 +95,7 @@ test('a step back of months is asked about, and a row out of order is not', asyn
 
 test.each([
   ['unit', ['日付,脈拍', '2026/12/5,66']],
+  ['columns', ['2026/12/5,朝食,トースト,160']],
   ['columns', ['2026/12/5,57.3 kg,26.1']],
   ['columns', ['2026/12/5,おにぎり,180', '2026/12/5,カレー,760']],
 ])('a guess from the cells alone leads to a question about the %s', async (about, lines) => {
@@ -132,4 +133,37 @@ test('a timestamp before the day’s end is the evening before, and a diary’s 
       late,
     ),
   ).toEqual(['2026-12-05 Ramen 500', '2026-12-06 Soup 90']);
+});
+
+test('the unit is still asked for after another column has been corrected', async () => {
+  const lines = ['Date,Weight,x', '2026-12-05,130,26'];
+  const columns = ['date', 'weight', 'bodyFat'].map((meaning) => ({ heading: '', meaning }));
+  const tables = [{ header: ['Date\0Weight\0x'], columns }];
+
+  expect(await read(lines, { tables })).toMatchObject({ about: 'unit' });
+  expect(await read(lines, { tables, unit: 'lb' })).toEqual(['2026-12-05 59 kg 26%']);
+});
+
+test('an exported measure of the user’s own stays so, though it has a built-in one’s name', async () => {
+  const lines = [
+    'Date,Measure,Value,Diastolic,Unit,Morning or evening',
+    '2026-12-05,Water,6,,cups,',
+  ];
+  expect(await read(lines)).toEqual(['2026-12-05 own:1 6']);
+});
+
+test('two people whom nothing names are told apart by their weights, and a slip is no person', async () => {
+  const weighed = (...weights) => [
+    'Date,kg',
+    ...weights.map((kg, day) => `2026-12-0${day + 1},${kg}`),
+  ];
+  const couple = weighed(78, 54, 54.2, 78.4, 54.1);
+
+  expect(await read(couple)).toMatchObject({ about: 'person', choices: ['< 66', '> 66'] });
+  expect(await read(couple, { person: '> 66' })).toEqual([
+    '2026-12-01 78 kg',
+    '2026-12-04 78.4 kg',
+    ...[3, 4, 6].map((line) => `line ${line} someoneElse`),
+  ]);
+  expect(await read(weighed(54, 45, 54.2, 54.4, 54.1))).toHaveLength(5);
 });

@@ -37,7 +37,7 @@ const isBodyWeight = (text: string) => {
 const mayBeWeight = (it: Context) =>
   !DERIVED.test(it.heading) &&
   KILOGRAMS[unitOf(it) ?? 'kg'] &&
-  !it.has('name') &&
+  !it.has('name', 'meal') &&
   it.mostly(isBodyWeight);
 const isAnothers = (it: Context) => /体重|weight/.test(it.looseName ?? '') && personIn(it.heading);
 

@@ -32,8 +32,8 @@ export const COLUMNS = {
   /** Beside a time in UTC, how far ahead the clock was. */
   utcOffset: column('timeoffset'),
   person:
-    column(`familymembers familymember member membername user username userid userno person profile
-    nickname who 家族 メンバー ユーザー ユーザー名 ユーザー番号 ユーザーno ユーザーid 利用者 個人番号 氏名 測定者 ニックネーム 誰`),
+    column(`familymembers familymember member membername user username userid userno profileid person profile
+    nickname who 家族 メンバー ユーザー ユーザー名 ユーザー番号 ユーザーno ユーザーid 利用者 個人番号 登録番号 登録者 氏名 測定者 ニックネーム 誰`),
   deleted: column('deleted isdeleted 削除 削除済み'),
 
   weight: column(

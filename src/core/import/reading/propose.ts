@@ -9,9 +9,16 @@ import { findTables, hasKnownHeader, runsAcross } from './find-tables';
 import { applyRules, BY_CELLS, BY_COMPANY, readMealColumns } from './in-context';
 import { COLUMNS, isTimed, type Meaning } from './meanings';
 import { candidatesOf, nameColumns, sideBySide, type Candidate } from './name-columns';
-import { UNNAMED, type Answers, type Ask, type Habit, type Reading } from './reading';
+import {
+  UNNAMED,
+  type Answers,
+  type Ask,
+  type Habit,
+  type Reading,
+  type TableReading,
+} from './reading';
 import { runsBackwards, settleMark, settleOrder } from './spellings';
-import { findPersonColumn, isJapanese, nameOwners, settleUnits } from './weights';
+import { isJapanese, nameOwners, peopleByWeight, settleUnits } from './weights';
 
 const SAMPLE_ROWS = 400;
 const ORDER_PATTERNS = { ymd: 'yymm', mdy: 'mmdd', dmy: 'ddmm' };
@@ -61,10 +68,10 @@ const holdsEntries = ({ meaning, meal }: Candidate) =>
 
 function proposeTables(found: Reading['tables'], split: Table[], answers: Answers, ask: Ask) {
   const titles = split[0]?.above.map((line) => filled(cellsOf(line)).join(' ')).slice(0, -1) ?? [];
-  const drafts = found.map(({ header, columns }, nth) => {
-    const sample = sampleOf(nth, split);
-    return { header, sample, columns: candidatesOf(columns, sample) };
-  });
+  const drafts = found.map(({ header, columns }, nth) => ({
+    header,
+    columns: candidatesOf(columns, sampleOf(nth, split)),
+  }));
   const blocks = drafts.flatMap(({ columns }) => sideBySide(columns));
   blocks.forEach(nameColumns);
   blocks.forEach(readMealColumns);
@@ -73,7 +80,6 @@ function proposeTables(found: Reading['tables'], split: Table[], answers: Answer
   const isGuessed = !blocks.flat().some(holdsEntries);
   if (isGuessed) for (const block of blocks) applyRules(BY_CELLS, block);
   for (const { columns } of drafts) nameOwners(columns);
-  for (const { columns, sample } of drafts) findPersonColumn(columns, sample);
   for (const block of blocks) settleUnits(block, titles, answers, ask);
 
   const tables = drafts.map(({ header, columns }) => ({
@@ -92,6 +98,18 @@ function proposeTables(found: Reading['tables'], split: Table[], answers: Answer
   return tables;
 }
 
+/** Correcting one column says nothing of another's unit, which may still have to be asked for. */
+function withUnits(
+  { header, columns }: TableReading,
+  sample: string[][],
+  answers: Answers,
+  ask: Ask,
+) {
+  const settled = candidatesOf(columns, sample).map((each, at) => ({ ...each, ...columns[at] }));
+  settleUnits(settled, [], answers, ask);
+  return { header, columns: columns.map((column, at) => ({ ...column, unit: settled[at]?.unit })) };
+}
+
 /** Fills in what the user has not settled, and asks what the file leaves open. `null` if too wide. */
 export async function proposeReading(
   book: readonly Sheet[],
@@ -108,7 +126,10 @@ export async function proposeReading(
   const split = splitTables(book, { sheets, isAcross, tables: found });
 
   const habit = await recall(headingsKey({ tables: found }));
-  const tables = answers.tables ?? habit?.tables ?? proposeTables(found, split, answers, ask);
+  const tables =
+    (answers.tables ?? habit?.tables)?.map((table, nth) =>
+      withUnits(table, sampleOf(nth, split), answers, ask),
+    ) ?? proposeTables(found, split, answers, ask);
   const columns = tables.flatMap((table, nth) => candidatesOf(table.columns, sampleOf(nth, split)));
 
   /** Each text under that meaning, once. */
@@ -124,7 +145,10 @@ export async function proposeReading(
   }
 
   const owners = columns.flatMap(({ meaning, person }) => (meaning && person) ?? []);
-  const people = [...new Set([...owners, ...textsOf('person').map((name) => name || UNNAMED)])];
+  const named = [...new Set([...owners, ...textsOf('person').map((name) => name || UNNAMED)])];
+  const weight = columns.find(({ meaning }) => meaning === 'weight');
+  const isOwnExport = columns.some(({ meaning }) => meaning === 'slot');
+  const people = named.length > 0 || isOwnExport ? named : peopleByWeight(weight);
   const person = [answers.person, habit?.person].find((name) => name && people.includes(name));
   const choices = people.map((value) => ({ value, answer: { person: value } }));
   if (people.length > 1 && !person) ask({ about: 'person', example: '', choices });

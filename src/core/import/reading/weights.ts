@@ -71,24 +71,22 @@ export function nameOwners(columns: readonly Candidate[]) {
   }
 }
 
-/** No one's weight changes by this much from one row to the next, and back. */
-const BETWEEN_PEOPLE = 4;
+/** No one's weight leaps this share of itself from one row to the next, and back, and again. */
+const BETWEEN_PEOPLE = 0.06;
 
-/** A column says who was weighed if it changes whenever the weight jumps, and only then. */
-export function findPersonColumn(columns: readonly Candidate[], sample: readonly string[][]) {
-  const at = columns.findIndex(({ meaning }) => meaning === 'weight');
-  const weightOf = (row?: string[]) => Number(parseFigure(row?.[at] ?? '')?.value);
-  const rows = sample.filter(weightOf);
-  const jumps = rows.map(
-    (row, nth) => Math.abs(weightOf(row) - weightOf(rows[nth - 1])) > BETWEEN_PEOPLE,
+/** Where nothing names them, two people are known by their side of a gap, as `< 66` and `> 66`. */
+export function peopleByWeight(column?: Candidate): string[] {
+  const weights = (column?.texts ?? []).map((text) => Number(parseFigure(text)?.value));
+  const sorted = weights.filter((weight) => weight > 0 && weight < 400).sort((a, b) => a - b);
+  const gaps = sorted.map((weight, nth) => weight / (sorted[nth - 1] ?? weight) - 1);
+  // A few slips of the finger at either end are nobody.
+  const least = Math.max(2, sorted.length / 10);
+  const at = gaps.findIndex(
+    (gap, nth) => gap > BETWEEN_PEOPLE && nth >= least && nth <= gaps.length - least,
   );
-  if (jumps.filter(Boolean).length < 2 || columns.some(({ meaning }) => meaning === 'person'))
-    return;
 
-  const found = columns.find(
-    ({ meaning }, index) =>
-      !meaning &&
-      rows.every((row, nth) => jumps[nth] === (row[index] !== (rows[nth - 1] ?? row)[index])),
-  );
-  if (found && new Set(found.texts).size < rows.length) found.meaning = 'person';
+  const middle = Math.round((Number(sorted[at - 1]) + Number(sorted[at])) / 2);
+  const sides = weights.filter(Boolean).map((weight) => weight < middle);
+  const crossings = sides.filter((side, nth) => nth > 0 && side !== sides[nth - 1]);
+  return crossings.length >= 3 ? [`< ${middle}`, `> ${middle}`] : [];
 }

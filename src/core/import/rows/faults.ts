@@ -1,5 +1,7 @@
 import { DIARY_RANGE, isWithin } from '../../time/dates';
+import { parseFigure } from '../cells/figure-text';
 import { isSummaryLabel } from '../cells/words';
+import { UNNAMED } from '../reading/reading';
 import { filled } from '../sheet/sheet';
 import type { Dating } from './dating';
 import { textOf, type Cells } from './row';
@@ -24,4 +26,12 @@ export function faultOf(line: Cells, dated: ReturnType<Dating['dateOfLine']>, { 
   if (!date || !(isWritten || isLabelled)) return isWritten ? 'badDate' : 'noDate';
   if (!isWithin(date, DIARY_RANGE)) return 'outsideCalendar';
   return YES.test(textOf(line, 'deleted')) ? 'deleted' : null;
+}
+
+export function isSomeoneElse(line: Cells, person: string) {
+  if (line.columns.person) return person !== (textOf(line, 'person') || UNNAMED);
+
+  const [side, bound] = person.split(' ');
+  const over = Number(parseFigure(textOf(line, 'weight'))?.value) - Number(bound);
+  return side === '<' ? over >= 0 : side === '>' && over < 0;
 }

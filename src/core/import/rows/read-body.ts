@@ -23,7 +23,10 @@ export function withMetric(row: Row): Row {
   const heading = textOf(row, 'metric');
   const named = metricNamed(heading);
   // In the diary's own export, any other name is that of a measure that the user made.
-  const meaning = slot && !BUILT_IN_MEASURE_IDS.some((id) => id === named) ? 'ownMeasure' : named;
+  const isBuiltIn = BUILT_IN_MEASURE_IDS.some(
+    (id) => id === named && BUILT_IN_MEASURES[id].unit === textOf(row, 'unit'),
+  );
+  const meaning = slot && !isBuiltIn ? 'ownMeasure' : named;
   const unit =
     unitIn(`(${textOf(row, 'unit')})`) ?? (meaning === 'weight' ? amount.unit : undefined);
   const column = { ...amount, heading, unit: meaning === 'ownMeasure' ? undefined : unit };

@@ -7,11 +7,11 @@ import { readTitle } from '../cells/day-text';
 import { parseTime, splitStamp } from '../cells/time-text';
 import { isBlank, remembering } from '../cells/words';
 import { EXCERPT_LENGTH, type Skip, type SkipReason } from '../outcomes';
-import { UNNAMED, type Ask, type Reading } from '../reading/reading';
+import type { Ask, Reading } from '../reading/reading';
 import { otherMark } from '../reading/spellings';
 import { cellsOf, filled, type Line, type Sheet } from '../sheet/sheet';
 import { createDating, type Dating } from './dating';
-import { faultOf } from './faults';
+import { faultOf, isSomeoneElse } from './faults';
 import { flattenOutline } from './outline';
 import { readCycleMark, readMeasures, readWeighIn, withMetric } from './read-body';
 import { readExercise } from './read-exercise';
@@ -134,8 +134,7 @@ export async function readRows(
     const fault = faultOf(part, dated, layout);
     if (fault !== null || !dated.date) return skip(fault ?? 'noDate');
     if (filled(cells.slice(width)).length > 0) return skip('extraCells');
-    const person = columns.person && reading.person;
-    if (person && person !== (textOf(part, 'person') || UNNAMED)) return skip('someoneElse');
+    if (reading.person && isSomeoneElse(part, reading.person)) return skip('someoneElse');
 
     const moment = momentOf({ ...part, skip }, dated.date, dated.timeMin);
     const row = withMetric({ line, cells, columns, groupMark, skip, ...moment });
