@@ -17,7 +17,7 @@ async function findPlainly(reader: Reader, text: string): Promise<Finding> {
   const { food, doubt = 'food' } = found.matches[0] ?? {};
   const { words } = splitAmount(text);
   // A listed food is one of its own, as 麻婆豆腐 is.
-  const isVariety = !food || food.brand !== null || lacksServing(food);
+  const isVariety = food?.brand !== null || lacksServing(food);
   const mayBePlainer =
     (doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'))) &&
     found.namedBrand === null &&
