@@ -82,7 +82,9 @@ export function sittingsOf(text: string): Sitting[] {
   const said = (text.match(phrases()) ?? []).map(whenOf);
   const [first = '', ...others] = text.split(phrases());
   const meals = new Set(said.flatMap(({ meal }) => meal ?? []));
-  if (meals.size < 2) return [{ when: firstSaid(said), text: [first, ...others].join(';') }];
+  const days = new Set(said.flatMap(({ daysAgo }) => daysAgo ?? []));
+  if (meals.size < 2 && days.size < 2)
+    return [{ when: firstSaid(said), text: [first, ...others].join(';') }];
 
   // "Toast for breakfast and soba for lunch" says when after each.
   const saysAfter = /\p{L}/u.test(first);
