@@ -7,6 +7,8 @@ import { readServing } from './typed-serving';
 /** Further down a list of results, a food has little to do with the first. */
 const NEAR_PLACES = 8;
 
+const PACK_SIZE = /\d+ ?(?:ml|g)/gi;
+
 const headOf = ({ name }: Food) => name.replace(/ ?[（(,].*/, '').toLowerCase();
 
 /**
@@ -31,11 +33,13 @@ export function suitedFirst(
     .filter((food) => first.brand !== null || food.brand === null)
     .filter(isMeasurable);
 
-  // ヤクルト400 is not ヤクルト.
+  // ヤクルト400 is not ヤクルト, but ポカリ500 is no powder for 500ml.
   const number = amount.counts.find(({ place }) => place === 'joined');
   const numbered =
     number && number.quantity > QUANTITY.portion.max
-      ? near.filter((food) => first.brand !== null && food.name.includes(number.text))
+      ? near.filter(
+          (food) => first.brand !== null && food.name.replace(PACK_SIZE, '').includes(number.text),
+        )
       : [];
 
   const suited = numbered[0] ?? forms.find(isInState) ?? forms[0] ?? first;

@@ -32,9 +32,10 @@ function largeNumber(food: Food, count: TypedCount, isJapanese: boolean): TypedC
   const isVolume = countsOf(food).some((each) => each.unit === 'ml' && each.quantity === quantity);
   if (isVolume) return { ...count, unit: 'ml' };
 
-  const isProduct = food.brand !== null || food.standsInFor !== undefined;
-  const hasOtherNumber = /\d\d/.test(food.name) && !food.name.includes(count.text);
-  if (isProduct && place === 'joined') return hasOtherNumber ? unknown : null;
+  if (place === 'joined' && food.standsInFor !== undefined) return null;
+  // A product that lacks the number may be another of its line: ヤクルト400 is not Newヤクルト.
+  if (place === 'joined' && food.brand !== null)
+    return food.name.includes(count.text) ? null : unknown;
 
   const isPoured =
     isDrink(food) && place === 'after' && quantity >= DRINK_ML.min && quantity <= DRINK_ML.max;

@@ -7,8 +7,9 @@ import { guessedServing } from './guessed-serving';
 import { isInName, meantCounts } from './named-numbers';
 import { hasSize, scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { measureOf } from './portion-label';
+import { withSpoons } from './spoon-shorthand';
 import { productOf, type TypedAmount, type TypedCount } from './typed-amount';
-import { SERVED_IN } from './unit-meanings';
+import { PACKS, SERVED_IN } from './unit-meanings';
 import { servingOfCount } from './unit-serving';
 import { isWild } from './wild-amount';
 import type { Unit } from './words/counts';
@@ -80,7 +81,9 @@ function ofWeightAndCount(wish: Wish, counts: readonly TypedCount[], exact: Type
   if (whole.doubt) return byCount ? { serving: byCount, doubt: whole.doubt } : whole;
 
   const kcal = kcalOf(whole.serving);
-  const leansToEach = counts.at(-1) !== exact || count.unit === 'any';
+  // Cans and bottles go by what each holds.
+  const isPackSize = exact.unit === 'ml' && ['stick', ...PACKS].includes(count.unit);
+  const leansToEach = counts.at(-1) !== exact || count.unit === 'any' || isPackSize;
   const doubtOfEach = byCount
     ? distance(kcal * quantity, kcalOf(byCount)) - distance(kcal, kcalOf(byCount))
     : 0;
@@ -133,8 +136,7 @@ function withinLimits(serving: Serving): Serving | null {
   return quantity >= min && quantity <= max ? { ...serving, quantity } : null;
 }
 
-/** What a typed amount comes to for this food, and whether the user must be asked about it. */
-export function readServing(food: Food, amount: TypedAmount): ServingReading {
+function ofAmount(food: Food, amount: TypedAmount): ServingReading {
   const { wording } = amount;
   const sizes = amount.sizes.map(({ size, text }) => ({ food, size, wording, text }));
   const sized = sizes.find(sizedPortion) ?? sizes.find(({ text }) => !isInName(food, text));
@@ -158,4 +160,11 @@ export function readServing(food: Food, amount: TypedAmount): ServingReading {
   if (!serving) return { serving: usualServing(food), doubt: 'wild' };
   if (isInOtherState(food, wording)) return { serving, doubt: 'state' };
   return { serving, doubt: reading.doubt ?? (isWild(food, serving) ? 'wild' : null) };
+}
+
+/** What a typed amount comes to for this food, and whether the user must be asked about it. */
+export function readServing(food: Food, amount: TypedAmount): ServingReading {
+  const spooned = withSpoons(food, amount);
+  const reading = ofAmount(food, spooned.amount);
+  return spooned.isAmbiguous ? { ...reading, doubt: 'unit' } : reading;
 }

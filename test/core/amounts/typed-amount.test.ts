@@ -1,6 +1,8 @@
+import { suitedFirst } from '../../../src/core/amounts/likeliest-food';
 import { splitAmount, timesIn } from '../../../src/core/amounts/typed-amount';
 import { readServing } from '../../../src/core/amounts/typed-serving';
 import { kcalIn } from '../../../src/core/entries/bare-kcal';
+import { interpret } from '../../../src/core/search/meanings/query';
 import { portionOf } from '../../support/examples';
 
 /** What the query comes to for a food with those portions, each a label and its grams. */
@@ -115,6 +117,13 @@ test.each([
   ['玉ねぎ 2個', '玉ねぎ', { '1/2個': 95, '1個': 190 }, '1個 × 2'],
   ['だし 1/2カップ', 'だし', { 大さじ1: 15 }, '100 g'],
   ['しょうゆ 大さじ1・1/2', 'しょうゆ', SAUCE, '27 g'],
+  ['しょうゆ 大1', 'しょうゆ', SAUCE, '小さじ1 × 3'],
+  ['しょうゆ小2', 'しょうゆ', SAUCE, '小さじ1 × 2'],
+  ['しょうゆ 大1/2', 'しょうゆ', SAUCE, '9 g'],
+  ['玉ねぎ 大1', '玉ねぎ', { '1個': 200, 大さじ1: 10 }, '270 g'],
+  ['醤油大1', '醤油', SAUCE, '小さじ1 × 3'],
+  ['ビール 2缶 500ml', 'ビール', BEER, '500ml缶 × 2'],
+  ['ビール 2本 700ml', 'ビール', { '350ml缶': 353 }, '350ml缶 × 2'],
   ['卵 2個 (110g)', '卵', EGG, '110 g'],
 ])('%s searches for %s, and of %j takes %s', (query, words, portions, serving) => {
   expect(splitAmount(query).words).toBe(words);
@@ -123,6 +132,8 @@ test.each([
 
 test.each([
   ['牛丼 150g', BOWL, 'unit'],
+  ['にんにく 小1', { '1かけ': 5, '1個': 50, 小さじ1: 5 }, 'unit'],
+  ['酒 大2', { '1合（180ml）': 180 }, 'unit'],
   ['卵 特盛', EGG, 'size'],
   ['唐揚げ 3個', { '1人前': 150 }, 'unit'],
   ['ポテトチップス 5枚', { '1袋': 60 }, 'unit'],
@@ -152,8 +163,24 @@ test('pieces are not taken for whole packs', () => {
   expect(served('コロッケ 2個', { '1食分': null }, at('コロッケ'))).toBe('1食分 × 2');
   expect(served('コロッケ 5個', { '1食分': null }, at('コロッケ'))).toBe('asks: unit');
   expect(served('チョコ86', { '1枚': 5 }, at('チョコ 72%'))).toBe('asks: unit');
+  expect(served('ミルク400', { '1本': 65 }, at('Newミルク'))).toBe('asks: unit');
   expect(served('あめ 1杯', { '1食分': 5 }, at('あめ'))).toBe('asks: unit');
   expect(served('からあげ 2個', { '1食分': null }, at('からあげ'))).toBe('asks: unit');
+});
+
+test('a product is searched for with its number, also beside a count', () => {
+  expect(interpret('みるく1000 2本').map(({ letters }) => letters)).toContain('みるく1000');
+});
+
+test('a joined number picks the product named by it, and not one that has it as a size', () => {
+  const firstOf = (...names) =>
+    suitedFirst(
+      names.map((name) => ({ name, brand: 'Shop', portions: [portionOf(100, { label: '1本' })] })),
+      splitAmount('ミルク500'),
+    )[0].name;
+
+  expect(firstOf('ミルク', 'ミルク500')).toBe('ミルク500');
+  expect(firstOf('ミルク', 'ミルク 粉末 500ml用')).toBe('ミルク');
 });
 
 test('cooked grams are not taken for raw ones', () => {

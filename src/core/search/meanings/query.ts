@@ -1,5 +1,5 @@
 import { toHiragana } from 'wanakana';
-import { splitAmount } from '../../amounts/typed-amount';
+import { productNameIn, splitAmount } from '../../amounts/typed-amount';
 import { foldWidth } from '../../text/characters';
 import { PHRASE_COST } from '../weights';
 import { foldWords, hasKanji, isCompound, isTelling, soundOf } from '../words/fold';
@@ -55,13 +55,14 @@ export const isNew = ({ letters }: Phrase, at: number, phrases: readonly Phrase[
 /** What a query may mean, the likeliest first. A blank query means nothing. */
 export function interpret(query: string): Phrase[] {
   const typed = foldWidth(query.trim().slice(0, MAX_QUERY_LENGTH));
-  const bare = splitAmount(typed.replace(PENDING_ROMAJI, '')).words;
+  const settled = typed.replace(PENDING_ROMAJI, '');
+  const bare = splitAmount(settled).words;
   const words = foldWords(bare);
   const folded = words.join(' ');
 
   const variants: [texts: string[], cost: number][] = [
-    // An amount may belong to the name, as in "7 up".
-    [[typed], PHRASE_COST.typed],
+    // An amount may belong to the name, as in "7 up", or a part of it may: ヤクルト1000 2本.
+    [[typed, productNameIn(settled)], PHRASE_COST.typed],
     [plainerForms(bare), PHRASE_COST.plainer],
     [hasKanji(bare) ? readText(bare) : [], PHRASE_COST.reading],
     [words.some(isCompound) ? [] : paraphrases(words), PHRASE_COST.paraphrase],
