@@ -52,7 +52,9 @@ export async function previewImport(
   onProgress: OnProgress,
 ): Promise<Preview | Refusal> {
   const questions: Question[] = [];
-  const ask = (question: Question) => void (questions.length === 0 && questions.push(question));
+  const ask = (question: Question) => {
+    if (questions.length === 0) questions.push(question);
+  };
 
   const proposal = await proposeReading(sheets, answers, destination.recall, ask);
   if (!proposal) return { cause: 'tooWide' };
