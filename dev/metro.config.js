@@ -9,11 +9,6 @@ config.watchFolders = [path.resolve(__dirname, '..')];
 
 config.resolver.assetExts.push('wasm', 'txt');
 
-// sqlite-wasm names its own worker file without "./", so Metro looks for it as for a package.
-config.resolver.nodeModulesPaths.push(
-  path.dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')),
-);
-
 config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;
