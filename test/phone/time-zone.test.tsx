@@ -131,7 +131,7 @@ test('an import runs from the picker to its end first', async () => {
   await openTab('Settings');
   await tap(/^Backup and Data/);
   await tap(/^Import from CSV/);
-  await tap('Choose a CSV file');
+  await tap('Choose a file');
   await fly();
   await act(async () => pick(picked));
   await find('button', 'Import 1 entry');
