@@ -12,8 +12,8 @@ import {
   readColorGroups,
   saveColorGroup,
 } from '../core/groups/color-group-store';
-import { inDayOrder } from '../core/periods/period';
 import { readMeasures } from '../core/measures/measure-store';
+import { inDayOrder } from '../core/periods/period';
 import { deletePeriod, readPeriods, savePeriod } from '../core/periods/period-store';
 import { readIsPremium } from '../core/purchases/store/purchases';
 import { readSettings, saveSettings } from '../core/settings/settings-store';

@@ -44,8 +44,8 @@ import { RestorePurchaseScreen } from '../../features/premium/restore-purchase-s
 import { KcalTargetScreen } from '../../features/profile/kcal-target-screen';
 import { OnboardingScreen } from '../../features/profile/onboarding-screen';
 import { ProfileScreen } from '../../features/profile/profile-screen';
-import { WeeklyReviewScreen } from '../../features/review/weekly-review-screen';
 import { ReportScreen } from '../../features/report/report-screen';
+import { WeeklyReviewScreen } from '../../features/review/weekly-review-screen';
 import { SourcesScreen } from '../../features/settings/sources-screen';
 import { OverlayHost } from '../../ui/overlays/overlay-host';
 import { ScreenBoundary } from '../../ui/status/screen-boundary';

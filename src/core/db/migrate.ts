@@ -9,8 +9,8 @@ import { addMemos } from './migrations/002/memos';
 import { addPurchases } from './migrations/002/purchases';
 import { addBodyRecords } from './migrations/003/body';
 import { widenGoals } from './migrations/003/goals';
-import { addKeptFoods } from './migrations/003/kept-foods';
 import { addImports } from './migrations/003/imports';
+import { addKeptFoods } from './migrations/003/kept-foods';
 import { addNutrients } from './migrations/003/nutrients';
 import { addPortionIds } from './migrations/003/portions';
 

@@ -2,8 +2,9 @@ import Papa from 'papaparse';
 import type { CycleMark } from '../cycles/cycle';
 import { isBareKcal } from '../entries/bare-kcal';
 import type { FoodEntry } from '../entries/food-entry';
+import { amountIn } from '../entries/nutrient-total';
 import { burnedKcal } from '../exercise/exercise';
-import { kcalOf, nutrientIn, type AmountUnit } from '../foods/serving';
+import { kcalOf, type AmountUnit } from '../foods/serving';
 import type { GoalHistory } from '../goals/goal';
 import type { ColorGroup } from '../groups/color-group';
 import type { Measure, MeasureEntry } from '../measures/measure';
@@ -55,7 +56,7 @@ function foodCells(entry: FoodEntry, { periods, groups, words }: CsvContext): Ce
   const group = groups.find(({ id }) => id === entry.groupId);
 
   function eaten(key: NutrientKey) {
-    const amount = nutrientIn(entry, key);
+    const amount = amountIn(entry, key);
     return amount && roundTo(amount, NUTRIENTS[key].decimals);
   }
 

@@ -64,6 +64,7 @@ test('the rows of a long list never show under a short one that follows it', asy
 
     new MutationObserver(() => {
       const labels = [...document.querySelectorAll('[role=button][aria-label*="kcal"]')]
+        .filter((row) => !row.ariaLabel.startsWith('Period'))
         .filter((row) => row.checkVisibility() && row.getBoundingClientRect().top < innerHeight)
         .map((row) => row.ariaLabel.split(', ')[0]);
       if (labels.includes('Add 4,321 kcal')) labels.forEach((label) => seen.add(label));

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { foodsById } from '../../../src/core/catalogue/store/foods';
 import { bareHelping } from '../../../src/core/entries/food-entry';
 import { readFoodEntries, saveFoodEntry } from '../../../src/core/entries/food-entry-store';
+import { totalNutrient } from '../../../src/core/entries/nutrient-total';
 import {
   foodOfRecord,
   lookupRecordSchema,
   recordOfFood,
 } from '../../../src/core/foods/lookup-record';
-import { totalNutrient } from '../../../src/core/entries/nutrient-total';
 import { kcalOf, nutrientIn, oneOf } from '../../../src/core/foods/serving';
 import { knownFigures, mapNutrients } from '../../../src/core/nutrients/nutrients';
 import { readCustomFoods, saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
