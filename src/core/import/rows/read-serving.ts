@@ -1,3 +1,4 @@
+import { givenOrImplied } from '../../foods/implied-figures';
 import { oneOf, QUANTITY, type Serving } from '../../foods/serving';
 import { roundTo } from '../../numbers/numbers';
 import { knownFigures, NUTRIENTS, type Nutrients } from '../../nutrients/nutrients';
@@ -18,22 +19,28 @@ function countedServing(row: Row, totals: Nutrients): Serving | null {
 
   const portions = grams && unit === 'gram' ? quantity / grams : quantity;
 
-  // A total that was changed in a spreadsheet wins over the portion's figure.
-  function perPortion(key: keyof Nutrients, total: number, decimals: number) {
-    const each = detailOf(row, `${key}Each`, ANY_AMOUNT);
-    const agrees = each !== null && Math.abs(each * portions - total) <= roundingAt(decimals);
-    return agrees ? each : roundTo(total / portions, DECIMALS);
-  }
+  const gives = (each: number | undefined, total: number, decimals: number) =>
+    each !== undefined && Math.abs(each * portions - total) <= roundingAt(decimals);
+  const perPortion = (total: number) => roundTo(total / portions, DECIMALS);
 
+  const written = {
+    kcal: detailOf(row, 'kcalEach', ANY_AMOUNT) ?? perPortion(totals.kcal),
+    ...knownFigures((key) => detailOf(row, `${key}Each`, ANY_AMOUNT)),
+  };
   const label = textOf(row, 'portion');
+
+  // A total that was changed in a spreadsheet wins over the portion's figure.
   const portion = {
     id: label,
     label,
     grams,
-    kcal: perPortion('kcal', totals.kcal, 0),
+    kcal: gives(written.kcal, totals.kcal, 0) ? written.kcal : perPortion(totals.kcal),
     ...knownFigures((key) => {
       const total = totals[key];
-      return total === undefined ? null : perPortion(key, total, NUTRIENTS[key].decimals);
+      if (total === undefined) return null;
+
+      const each = givenOrImplied(key, written, textOf(row, 'name'));
+      return gives(each, total, NUTRIENTS[key].decimals) ? written[key] : perPortion(total);
     }),
   };
   return { portion, unit, quantity };
