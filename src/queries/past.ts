@@ -4,7 +4,7 @@ import type { Statements } from '../core/db/database';
 import { PAST_TABLES, readPastIndex, searchPast } from '../core/past/past-store';
 import type { PastQuery } from '../core/past/results';
 import { useLanguage, useMessages } from '../i18n/language-context';
-import { useGetCatalogue } from './catalogue';
+import { useGetCatalogue } from './food/catalogue';
 import { useLongRead } from './live/covered-screens';
 import { readOptions, useDiary } from './live/diary';
 

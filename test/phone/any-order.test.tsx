@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, format, subHours } from 'date-fns';
 import fc from 'fast-check';
-import { notificationCentre } from '../support/notifications';
-import { device } from '../support/op-sqlite';
+import { notificationCentre } from '../support/modules/notifications';
+import { device } from '../support/modules/op-sqlite';
 import { findText, install, launch, setAppState } from './phone';
 
 const PERIODS = ['Other', 'Breakfast', 'Lunch', 'Snack', 'Dinner'];

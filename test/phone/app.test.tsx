@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { device } from '../support/op-sqlite';
+import { device } from '../support/modules/op-sqlite';
 import { find, findText, install, launch, onboard, openTab, setAppState, tap, type } from './phone';
 
 test('a new user logs a day, and finds it on the calendar after a restart', async () => {

@@ -3,8 +3,8 @@ import { Directory, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { phonePhotoFiles } from '../../src/platform/photos/phone-photo-files';
 import { phonePhotoPicker } from '../../src/platform/photos/phone-photo-picker';
-import { cameraRoll } from '../support/camera-roll';
-import { device } from '../support/op-sqlite';
+import { cameraRoll } from '../support/modules/camera-roll';
+import { device } from '../support/modules/op-sqlite';
 import { find, findText, launch, onboard, openTab, setAppState, tap, type } from './phone';
 
 const LARGE = { width: 3024, height: 4032 };

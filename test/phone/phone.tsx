@@ -2,8 +2,8 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, TextInput } from 'react-native';
 import { App } from '../../src/app/app';
 import { createPhoneServices } from '../../src/platform/phone-services';
-import { keychain } from '../support/keychain';
-import { device } from '../support/op-sqlite';
+import { keychain } from '../support/modules/keychain';
+import { device } from '../support/modules/op-sqlite';
 import { diaryScript } from '../support/sqlite';
 
 const appStateListeners = new Set();

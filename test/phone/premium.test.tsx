@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { keychain } from '../support/keychain';
-import { setOnline } from '../support/network';
+import { keychain } from '../support/modules/keychain';
+import { setOnline } from '../support/modules/network';
 import { findText, launch, onboard, openTab, tap } from './phone';
 
 const order = (status) => ({ orderId: 'order-1', status });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as DocumentPicker from 'expo-document-picker';
 import { getCalendars } from 'expo-localization';
-import { device } from '../support/op-sqlite';
-import { otherApps } from '../support/other-apps';
+import { device } from '../support/modules/op-sqlite';
+import { otherApps } from '../support/modules/other-apps';
 import { find, findText, install, launch, openTab, setAppState, tap, type } from './phone';
 
 jest.mock('expo-localization', () => ({

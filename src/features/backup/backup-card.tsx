@@ -1,6 +1,6 @@
 import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useBackupStatus, useShareBackup } from '../../queries/backups';
+import { useBackupStatus, useShareBackup } from '../../queries/data/backups';
 import { useSaveSettings } from '../../queries/setup';
 import { Speech } from '../../ui/characters/speech';
 import { Button } from '../../ui/controls/button';

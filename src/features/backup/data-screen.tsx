@@ -1,8 +1,8 @@
 import { COPY_KEPT_DAYS, copyBeforeRestore } from '../../core/safety/safety-copy';
 import { useMessages } from '../../i18n/language-context';
-import { useRestore } from '../../queries/backups';
+import { useRestore } from '../../queries/data/backups';
+import { useSafetyCopies } from '../../queries/data/safety-copies';
 import { useEraseEverything } from '../../queries/live/connection';
-import { useSafetyCopies } from '../../queries/safety-copies';
 import { Button } from '../../ui/controls/button';
 import { IconDisc } from '../../ui/controls/icon-button';
 import { LinkRow } from '../../ui/controls/link-row';

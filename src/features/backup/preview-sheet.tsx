@@ -1,7 +1,7 @@
 import { formatNumber, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { spanText } from '../../i18n/names';
-import type { Incoming } from '../../queries/backups';
+import type { Incoming } from '../../queries/data/backups';
 import { Button } from '../../ui/controls/button';
 import { Icon } from '../../ui/icons/icon';
 import { Column, Row } from '../../ui/layout/layout';

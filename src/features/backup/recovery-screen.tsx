@@ -1,7 +1,7 @@
 import { useMessages } from '../../i18n/language-context';
-import { useRecovery } from '../../queries/backups';
+import { useRecovery } from '../../queries/data/backups';
+import { useLatestSoundCopy } from '../../queries/data/safety-copies';
 import { useReopenDiary } from '../../queries/live/connection';
-import { useLatestSoundCopy } from '../../queries/safety-copies';
 import { Button } from '../../ui/controls/button';
 import { Column } from '../../ui/layout/layout';
 import { Screen, ScrollBody } from '../../ui/layout/screen';

@@ -1,6 +1,6 @@
 import { useMessages } from '../../i18n/language-context';
-import { useRestore } from '../../queries/backups';
-import { useSafetyCopies } from '../../queries/safety-copies';
+import { useRestore } from '../../queries/data/backups';
+import { useSafetyCopies } from '../../queries/data/safety-copies';
 import { Button } from '../../ui/controls/button';
 import { Card } from '../../ui/layout/card';
 import { Header } from '../../ui/layout/header';

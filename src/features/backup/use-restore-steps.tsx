@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { SafetyCopy } from '../../core/safety/safety-copy';
 import type { OnProgress } from '../../core/tasks/progress';
 import { useMessages } from '../../i18n/language-context';
-import { usePrepareRestore, type Incoming } from '../../queries/backups';
+import { usePrepareRestore, type Incoming } from '../../queries/data/backups';
 import { useToast } from '../../ui/overlays/toast';
 import { useTask } from '../../ui/overlays/use-task';
 import { PreviewSheet } from './preview-sheet';

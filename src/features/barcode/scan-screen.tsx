@@ -4,7 +4,7 @@ import { BARCODE_LENGTH, barcodeDigits, parseBarcode } from '../../core/foods/ba
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import { useBarcodeCamera } from '../../queries/device/barcode-camera';
-import { useFoodFinder } from '../../queries/offers';
+import { useFoodFinder } from '../../queries/food/offers';
 import { Button } from '../../ui/controls/button';
 import { FormLayout } from '../../ui/forms/form-layout';
 import { NumberField } from '../../ui/forms/text-field';

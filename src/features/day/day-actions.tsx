@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useAimAt } from '../../queries/aims';
 import { useDay } from '../../queries/days';
 import { useChosenDate } from '../../queries/device/clock';
+import { useAimAt } from '../../queries/food/aims';
 import { Button } from '../../ui/controls/button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';

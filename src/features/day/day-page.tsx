@@ -5,7 +5,7 @@ import { intakeKcalOf, periodsOfDay, type FoodEntry } from '../../core/entries/f
 import type { DateKey } from '../../core/time/dates';
 import { formatKcal } from '../../i18n/format';
 import { useWholeDay } from '../../queries/days';
-import { useUnseenEntryIds } from '../../queries/food-entries';
+import { useUnseenEntryIds } from '../../queries/food/food-entries';
 import { useDieter, useSetup } from '../../queries/setup';
 import { Card } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/layout';

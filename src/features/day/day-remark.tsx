@@ -8,7 +8,7 @@ import { useMessages } from '../../i18n/language-context';
 import { remarkText } from '../../i18n/remark-text';
 import { moodOf } from '../../parts/advice/remark-mood';
 import { useToday } from '../../queries/device/clock';
-import { useEater } from '../../queries/nutrition';
+import { useEater } from '../../queries/food/nutrition';
 import { Speech } from '../../ui/characters/speech';
 import { Touchable } from '../../ui/controls/touchable';
 import { space } from '../../ui/theme/tokens';

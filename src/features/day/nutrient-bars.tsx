@@ -6,7 +6,7 @@ import { useMessages } from '../../i18n/language-context';
 import { amountFigure, amountText, verdictText } from '../../i18n/nutrient-text';
 import { RangeBar } from '../../parts/nutrition/range-bar';
 import { useStripStyles } from '../../parts/nutrition/use-strip-styles';
-import { useShownBalances } from '../../queries/nutrition';
+import { useShownBalances } from '../../queries/food/nutrition';
 import { Touchable } from '../../ui/controls/touchable';
 import { Column } from '../../ui/layout/layout';
 import { Figure } from '../../ui/text/figure';

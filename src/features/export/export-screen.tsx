@@ -5,7 +5,7 @@ import { useMessages } from '../../i18n/language-context';
 import { CyclesSwitch } from '../../parts/export/cycles-switch';
 import { SUBJECT_ICONS } from '../../parts/export/subject-icons';
 import { useRangeChoice } from '../../parts/export/use-range-choice';
-import { useRowCounts, useShareCsv } from '../../queries/export';
+import { useRowCounts, useShareCsv } from '../../queries/data/export';
 import { Speech } from '../../ui/characters/speech';
 import { IconDisc } from '../../ui/controls/icon-button';
 import { Icon } from '../../ui/icons/icon';

@@ -9,7 +9,7 @@ import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
 import { useLeaveForDay } from '../../parts/days/use-leave-for-day';
 import { LeftRow } from '../../parts/nutrition/what-is-left';
-import { useAiming } from '../../queries/aims';
+import { useAiming } from '../../queries/food/aims';
 import { useSetup } from '../../queries/setup';
 import type { SearchFieldHandle } from '../../ui/controls/search-field';
 import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';

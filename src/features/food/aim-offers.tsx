@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { widenedFor } from '../../core/periods/range-changes';
 import { useMessages } from '../../i18n/language-context';
 import { WidenChip } from '../../parts/periods/widen-chip';
-import type { Aiming } from '../../queries/aims';
+import type { Aiming } from '../../queries/food/aims';
 import { useSetup } from '../../queries/setup';
 import { Chip } from '../../ui/controls/chip';
 import { Row } from '../../ui/layout/layout';

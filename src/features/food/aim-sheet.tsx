@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { addDays, DIARY_RANGE } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import type { Aiming } from '../../queries/aims';
 import { useToday } from '../../queries/device/clock';
+import type { Aiming } from '../../queries/food/aims';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
 import { ChoiceField } from '../../ui/forms/choice-field';

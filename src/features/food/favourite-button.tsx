@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Food } from '../../core/foods/food';
 import { useMessages } from '../../i18n/language-context';
-import { useIsFavourite, useSetFavourite } from '../../queries/own-foods';
+import { useIsFavourite, useSetFavourite } from '../../queries/food/own-foods';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { useToast } from '../../ui/overlays/toast';

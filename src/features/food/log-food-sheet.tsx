@@ -8,7 +8,7 @@ import { foodName, sourceText } from '../../i18n/names';
 import { ServingFields } from '../../parts/foods/serving-fields';
 import { WouldLeave } from '../../parts/nutrition/what-is-left';
 import { MealtimeLine } from '../../parts/periods/mealtime-line';
-import type { Aiming } from '../../queries/aims';
+import type { Aiming } from '../../queries/food/aims';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
 import { SubmitButton } from '../../ui/forms/submit-button';

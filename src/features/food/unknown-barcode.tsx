@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { FoodOffer } from '../../core/offers/offer';
 import { useMessages } from '../../i18n/language-context';
-import { useFoodFinder } from '../../queries/offers';
+import { useFoodFinder } from '../../queries/food/offers';
 import { Chip } from '../../ui/controls/chip';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Card } from '../../ui/layout/card';

@@ -3,7 +3,7 @@ import type { Draft } from '../../core/db/draft';
 import type { FoodEntry, Helping } from '../../core/entries/food-entry';
 import { offerAgain, type Choice } from '../../core/offers/offer';
 import type { DateKey } from '../../core/time/dates';
-import { useAddFoodEntries } from '../../queries/food-entries';
+import { useAddFoodEntries } from '../../queries/food/food-entries';
 import { useToast } from '../../ui/overlays/toast';
 
 /** A food, or a whole meal, that was logged in this visit to Add Food. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isTaken, type Addition, type ImportPlan } from '../../core/import/plan/plan';
 import { useMessages } from '../../i18n/language-context';
-import { useSaveImport, useUndoImport } from '../../queries/import';
+import { useSaveImport, useUndoImport } from '../../queries/data/import';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Segments } from '../../ui/controls/segments';

@@ -3,7 +3,7 @@ import type { Refusal } from '../../core/import/outcomes';
 import type { OnProgress } from '../../core/tasks/progress';
 import { describeRefusal } from '../../i18n/import-text';
 import { useMessages } from '../../i18n/language-context';
-import { usePreviewImport, type ChosenFile } from '../../queries/import';
+import { usePreviewImport, type ChosenFile } from '../../queries/data/import';
 import { Button } from '../../ui/controls/button';
 import { useUnfinishedWork } from '../../ui/forms/unfinished-work';
 import { ScrollScreen } from '../../ui/layout/screen';

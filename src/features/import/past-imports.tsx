@@ -1,7 +1,7 @@
 import { dateKeyOf } from '../../core/time/dates';
 import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
-import { usePastImports, useUndoImport, type PastImport } from '../../queries/import';
+import { usePastImports, useUndoImport, type PastImport } from '../../queries/data/import';
 import { Icon } from '../../ui/icons/icon';
 import { Card } from '../../ui/layout/card';
 import { ListRow } from '../../ui/lists/list-row';

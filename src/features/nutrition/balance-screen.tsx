@@ -10,7 +10,7 @@ import { useMessages } from '../../i18n/language-context';
 import { amountText } from '../../i18n/nutrient-text';
 import { useDayName } from '../../parts/days/use-day-name';
 import { useToday } from '../../queries/device/clock';
-import { useDayAndWeek, useEater, type DayAndWeek } from '../../queries/nutrition';
+import { useDayAndWeek, useEater, type DayAndWeek } from '../../queries/food/nutrition';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';

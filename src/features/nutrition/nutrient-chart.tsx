@@ -12,7 +12,7 @@ import { PlotChart } from '../../parts/graphs/chart/plot-chart';
 import { Headline } from '../../parts/graphs/key-figures';
 import type { OpenDates } from '../../parts/graphs/row-link';
 import { useToday } from '../../queries/device/clock';
-import { useEater, useNutrientDays } from '../../queries/nutrition';
+import { useEater, useNutrientDays } from '../../queries/food/nutrition';
 import { ChipGroup } from '../../ui/controls/chip-group';
 import { Card } from '../../ui/layout/card';
 import { SectionTitle } from '../../ui/lists/section-title';

@@ -6,7 +6,7 @@ import { isWeekly } from '../../core/nutrition/choices';
 import { useMessages } from '../../i18n/language-context';
 import { amountText } from '../../i18n/nutrient-text';
 import { useToday } from '../../queries/device/clock';
-import { useDayAndWeek, useEater, type DayAndWeek } from '../../queries/nutrition';
+import { useDayAndWeek, useEater, type DayAndWeek } from '../../queries/food/nutrition';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/layout';

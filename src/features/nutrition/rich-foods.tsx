@@ -9,7 +9,7 @@ import { useMessages } from '../../i18n/language-context';
 import { helpingText } from '../../i18n/names';
 import { amountFigure, amountText } from '../../i18n/nutrient-text';
 import { FoodPicture } from '../../parts/foods/food-picture';
-import { useEverydayFoods } from '../../queries/suggestions';
+import { useEverydayFoods } from '../../queries/food/suggestions';
 import { Card } from '../../ui/layout/card';
 import { ListRow } from '../../ui/lists/list-row';
 import { SectionTitle } from '../../ui/lists/section-title';

@@ -1,7 +1,7 @@
 import { isCounted, MIN_WEEKLY_DAYS } from '../../core/nutrition/balance';
 import { useMessages } from '../../i18n/language-context';
 import { rangeText } from '../../parts/graphs/graph-text';
-import type { DayAndWeek } from '../../queries/nutrition';
+import type { DayAndWeek } from '../../queries/food/nutrition';
 import { Caption } from '../../ui/text/text';
 
 /** Says which days a weekly average rests on. */

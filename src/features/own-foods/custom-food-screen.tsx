@@ -4,7 +4,7 @@ import { typedFigures } from '../../core/labels/read-label';
 import { plainOffer } from '../../core/offers/offer';
 import { FOOD_NAME_MAX_LENGTH } from '../../core/own-foods/custom-food';
 import { useMessages } from '../../i18n/language-context';
-import { useDeleteCustomFood, useSaveCustomFood } from '../../queries/own-foods';
+import { useDeleteCustomFood, useSaveCustomFood } from '../../queries/food/own-foods';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { optionalText, requiredText } from '../../ui/forms/schemas';
 import { TextField } from '../../ui/forms/text-field';

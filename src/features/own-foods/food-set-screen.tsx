@@ -9,7 +9,7 @@ import { DISH_GRAMS, DISH_SERVINGS, kindOfSet, portionOfSet } from '../../core/o
 import { formatNumber } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { NutrientTotals } from '../../parts/foods/nutrient-totals';
-import { useDeleteFoodSet, useSaveFoodSet } from '../../queries/own-foods';
+import { useDeleteFoodSet, useSaveFoodSet } from '../../queries/food/own-foods';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { numberText, optionalNumber, requiredNumber, requiredText } from '../../ui/forms/schemas';
 import { StepperField } from '../../ui/forms/stepper-field';

@@ -7,7 +7,7 @@ import { helpingText } from '../../i18n/names';
 import { FoodPicture } from '../../parts/foods/food-picture';
 import { HelpingSheet } from '../../parts/foods/helping-sheet';
 import { Kcal } from '../../parts/foods/kcal';
-import { usePortionsOf } from '../../queries/offers';
+import { usePortionsOf } from '../../queries/food/offers';
 import { IconButton, IconDisc } from '../../ui/controls/icon-button';
 import type { FieldBinding } from '../../ui/forms/use-form';
 import { Card } from '../../ui/layout/card';

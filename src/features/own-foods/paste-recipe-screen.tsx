@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../app/routes';
 import { helpingsIn, isAsking, itemKey, type MealItem } from '../../core/meals/meal';
 import { useMessages } from '../../i18n/language-context';
 import { MealItems } from '../../parts/meals/meal-items';
-import { useIngredients } from '../../queries/meals';
+import { useIngredients } from '../../queries/food/meals';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useForm } from '../../ui/forms/use-form';

@@ -10,7 +10,7 @@ import { remarkText } from '../../i18n/remark-text';
 import { moodOf } from '../../parts/advice/remark-mood';
 import { useWeekLogs } from '../../queries/advice';
 import { useToday } from '../../queries/device/clock';
-import { useEater } from '../../queries/nutrition';
+import { useEater } from '../../queries/food/nutrition';
 import { Speech } from '../../ui/characters/speech';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { Pager } from '../../ui/paging/pager';

@@ -4,7 +4,7 @@ import { LANGUAGE_CHOICES } from '../../core/text/language';
 import { joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
-import { useBackupStatus } from '../../queries/backups';
+import { useBackupStatus } from '../../queries/data/backups';
 import { useLock } from '../../queries/lock';
 import { useSaveSettings, useSetup } from '../../queries/setup';
 import { LinkRow } from '../../ui/controls/link-row';

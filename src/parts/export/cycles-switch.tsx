@@ -1,5 +1,5 @@
 import { useMessages } from '../../i18n/language-context';
-import { useHasCycles } from '../../queries/export';
+import { useHasCycles } from '../../queries/data/export';
 import { SwitchRow } from '../../ui/controls/switch-row';
 
 /** Shown only to someone whose diary has a period marked or stamped. */

@@ -8,7 +8,7 @@ import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { kcalLeftText, leftText } from '../../i18n/nutrient-text';
 import { useDay, useWholeDay } from '../../queries/days';
-import { useShownBalances } from '../../queries/nutrition';
+import { useShownBalances } from '../../queries/food/nutrition';
 import { useDieter } from '../../queries/setup';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';

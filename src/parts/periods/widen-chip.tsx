@@ -3,7 +3,7 @@ import { formatTimeRange } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { periodName } from '../../i18n/names';
 import { useToday } from '../../queries/device/clock';
-import { useWidenPeriod } from '../../queries/food-entries';
+import { useWidenPeriod } from '../../queries/food/food-entries';
 import { Chip } from '../../ui/controls/chip';
 import { useToast } from '../../ui/overlays/toast';
 

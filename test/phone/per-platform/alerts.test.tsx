@@ -1,6 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { notificationCentre as centre } from '../../support/notifications';
+import { notificationCentre as centre } from '../../support/modules/notifications';
 import { find, findText, launch, onboard, openTab, tap } from '../phone';
 
 const TODAYS_LUNCH = '2-2027-01-07';

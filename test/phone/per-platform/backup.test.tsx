@@ -5,9 +5,9 @@ import { Platform, Text } from 'react-native';
 import { MIGRATIONS } from '../../../src/core/db/migrate';
 import { phonePhotoFiles } from '../../../src/platform/photos/phone-photo-files';
 import { ScreenBoundary } from '../../../src/ui/status/screen-boundary';
-import { keychain } from '../../support/keychain';
-import { device } from '../../support/op-sqlite';
-import { otherApps } from '../../support/other-apps';
+import { keychain } from '../../support/modules/keychain';
+import { device } from '../../support/modules/op-sqlite';
+import { otherApps } from '../../support/modules/other-apps';
 import { find, findText, install, launch, openTab, setAppState, tap } from '../phone';
 
 const JPEG = Uint8Array.of(255, 216, 255, 217);

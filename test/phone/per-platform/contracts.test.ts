@@ -2,12 +2,12 @@ import { waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { createPhoneServices } from '../../../src/platform/phone-services';
 import { CONTRACTS } from '../../contracts/suite';
-import { cameraRoll } from '../../support/camera-roll';
-import { setOnline } from '../../support/network';
-import { notificationCentre } from '../../support/notifications';
-import { device } from '../../support/op-sqlite';
-import { otherApps, printFolder } from '../../support/other-apps';
-import { sensor } from '../../support/sensor';
+import { cameraRoll } from '../../support/modules/camera-roll';
+import { setOnline } from '../../support/modules/network';
+import { notificationCentre } from '../../support/modules/notifications';
+import { device } from '../../support/modules/op-sqlite';
+import { otherApps, printFolder } from '../../support/modules/other-apps';
+import { sensor } from '../../support/modules/sensor';
 
 const services = createPhoneServices();
 

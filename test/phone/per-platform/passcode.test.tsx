@@ -2,12 +2,12 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { AccessibilityInfo, BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import { saveCode } from '../../../src/core/lock/passcode-store';
 import { createPhoneServices } from '../../../src/platform/phone-services';
-import { appSwitcher } from '../../support/app-switcher';
-import { cameraRoll } from '../../support/camera-roll';
-import { keychain } from '../../support/keychain';
-import { notificationCentre } from '../../support/notifications';
-import { device } from '../../support/op-sqlite';
-import { sensor } from '../../support/sensor';
+import { appSwitcher } from '../../support/modules/app-switcher';
+import { cameraRoll } from '../../support/modules/camera-roll';
+import { keychain } from '../../support/modules/keychain';
+import { notificationCentre } from '../../support/modules/notifications';
+import { device } from '../../support/modules/op-sqlite';
+import { sensor } from '../../support/modules/sensor';
 import { find, findText, install, launch, openTab, setAppState, tap, type } from '../phone';
 
 const CODE = '0427';

@@ -8,8 +8,8 @@ import Toast from 'react-native-toast-message';
 import { failureKindOf } from '../../../src/core/failures/failure';
 import { createPhoneServices } from '../../../src/platform/phone-services';
 import { ToastHost } from '../../../src/ui/overlays/toast';
-import { notificationCentre } from '../../support/notifications';
-import { device } from '../../support/op-sqlite';
+import { notificationCentre } from '../../support/modules/notifications';
+import { device } from '../../support/modules/op-sqlite';
 
 const IN_MEMORY = 2;
 

@@ -1,6 +1,6 @@
 import { TextDecoder } from 'node:util';
-import { device } from '../../support/op-sqlite';
-import { otherApps } from '../../support/other-apps';
+import { device } from '../../support/modules/op-sqlite';
+import { otherApps } from '../../support/modules/other-apps';
 import { diaryScript } from '../../support/sqlite';
 import { findText, launch, openTab, tap } from '../phone';
 

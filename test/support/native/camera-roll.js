@@ -1,2 +1,2 @@
-jest.mock('expo-image-picker', () => require('../camera-roll'));
-jest.mock('expo-image-manipulator', () => require('../camera-roll'));
+jest.mock('expo-image-picker', () => require('../modules/camera-roll'));
+jest.mock('expo-image-manipulator', () => require('../modules/camera-roll'));

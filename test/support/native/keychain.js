@@ -1,4 +1,4 @@
-jest.mock('react-native-keychain', () => require('../keychain'));
+jest.mock('react-native-keychain', () => require('../modules/keychain'));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },

@@ -1,2 +1,2 @@
-jest.mock('expo-screen-capture', () => require('../app-switcher'));
-jest.mock('expo-local-authentication', () => require('../sensor'));
+jest.mock('expo-screen-capture', () => require('../modules/app-switcher'));
+jest.mock('expo-local-authentication', () => require('../modules/sensor'));

@@ -1,1 +1,1 @@
-jest.mock('expo-network', () => require('../network'));
+jest.mock('expo-network', () => require('../modules/network'));

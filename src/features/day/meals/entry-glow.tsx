@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
-import { useUpdateUnseenEntryIds } from '../../../queries/food-entries';
+import { useUpdateUnseenEntryIds } from '../../../queries/food/food-entries';
 import { useReveal } from '../../../ui/layout/revealing-scroll';
 import { makeStyles } from '../../../ui/theme/theme-context';
 import { radius, space } from '../../../ui/theme/tokens';

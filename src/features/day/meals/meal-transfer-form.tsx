@@ -6,7 +6,7 @@ import { addDays, DIARY_RANGE } from '../../../core/time/dates';
 import { useMessages } from '../../../i18n/language-context';
 import { periodName, periodOptions } from '../../../i18n/names';
 import { useToday } from '../../../queries/device/clock';
-import { useAddFoodEntries, useSaveFoodEntries } from '../../../queries/food-entries';
+import { useAddFoodEntries, useSaveFoodEntries } from '../../../queries/food/food-entries';
 import { useSetup } from '../../../queries/setup';
 import { ChoiceField } from '../../../ui/forms/choice-field';
 import { DateField } from '../../../ui/forms/picker-fields';

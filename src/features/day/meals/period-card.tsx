@@ -6,7 +6,7 @@ import { wrapsMidnight, type Period } from '../../../core/periods/period';
 import { formatTimeRange } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { periodName } from '../../../i18n/names';
-import { useAimAt } from '../../../queries/aims';
+import { useAimAt } from '../../../queries/food/aims';
 import { SwatchDot } from '../../../ui/text/swatch-dot';
 import { DayCard } from '../day-card';
 import { FoodEntryRow } from './food-entry-row';

@@ -6,7 +6,7 @@ import { isBeforeDawn } from '../../../core/time/diary-time';
 import { useMessages } from '../../../i18n/language-context';
 import { WidenChip } from '../../../parts/periods/widen-chip';
 import { useToday } from '../../../queries/device/clock';
-import { useSaveFoodEntries } from '../../../queries/food-entries';
+import { useSaveFoodEntries } from '../../../queries/food/food-entries';
 import { useSetup } from '../../../queries/setup';
 import { Chip } from '../../../ui/controls/chip';
 import { Row } from '../../../ui/layout/layout';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { describeFailure } from '../../../i18n/describe-failure';
 import { useMessages } from '../../../i18n/language-context';
-import { useCatalogueState } from '../../../queries/catalogue';
+import { useCatalogueState } from '../../../queries/food/catalogue';
 import { Chip } from '../../../ui/controls/chip';
 import { Card } from '../../../ui/layout/card';
 import { Row } from '../../../ui/layout/layout';

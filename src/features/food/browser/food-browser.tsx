@@ -4,7 +4,7 @@ import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { typedFigures } from '../../../core/labels/read-label';
 import type { OfferRequest, Shelf } from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
-import { useOffers } from '../../../queries/offers';
+import { useOffers } from '../../../queries/food/offers';
 import { SearchField, type SearchFieldHandle } from '../../../ui/controls/search-field';
 import { useUnfinishedWork } from '../../../ui/forms/unfinished-work';
 import { Column } from '../../../ui/layout/layout';

@@ -3,7 +3,7 @@ import { BackendError } from '../../../core/failures/backend-error';
 import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { describeFailedSave } from '../../../i18n/describe-failure';
 import { useMessages } from '../../../i18n/language-context';
-import { useOnlineLookup } from '../../../queries/online-lookup';
+import { useOnlineLookup } from '../../../queries/food/online-lookup';
 import { Chip } from '../../../ui/controls/chip';
 import { useAnnouncement } from '../../../ui/status/use-announcement';
 import { Text } from '../../../ui/text/text';

@@ -3,7 +3,7 @@ import { splitAmount } from '../../../core/amounts/typed-amount';
 import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { typedFigures } from '../../../core/labels/read-label';
 import { isAsking, itemKey, mayBeMeal, type MealItem } from '../../../core/meals/meal';
-import { useMealReading } from '../../../queries/meals';
+import { useMealReading } from '../../../queries/food/meals';
 import { AdditionsContext } from '../use-additions';
 
 /** What the user did to an item. `null` if they removed it. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Chain } from '../../../core/catalogue/chain';
 import type { Offer } from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
-import { useOffers } from '../../../queries/offers';
+import { useOffers } from '../../../queries/food/offers';
 import { SearchField } from '../../../ui/controls/search-field';
 import { CardList } from '../../../ui/lists/card-list';
 import { ListRow } from '../../../ui/lists/list-row';

@@ -5,8 +5,8 @@ import { MIN_PLATE_KCAL, suggest, type Plate } from '../../../core/suggestions/s
 import { formatKcal } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { amountText } from '../../../i18n/nutrient-text';
-import { useEater } from '../../../queries/nutrition';
-import { usePlates } from '../../../queries/suggestions';
+import { useEater } from '../../../queries/food/nutrition';
+import { usePlates } from '../../../queries/food/suggestions';
 import { Speech } from '../../../ui/characters/speech';
 import { ScrollBody } from '../../../ui/layout/screen';
 import { SectionTitle } from '../../../ui/lists/section-title';

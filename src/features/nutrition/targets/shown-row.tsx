@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { LISTED_NUTRIENTS, withShown } from '../../../core/nutrition/choices';
 import { joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
-import { useChangeChoices, useEater } from '../../../queries/nutrition';
+import { useChangeChoices, useEater } from '../../../queries/food/nutrition';
 import { SwitchRow } from '../../../ui/controls/switch-row';
 import { ListRow } from '../../../ui/lists/list-row';
 import { Sheet } from '../../../ui/overlays/sheet';

@@ -18,7 +18,7 @@ import {
 } from '../../../core/nutrition/targets';
 import { useMessages } from '../../../i18n/language-context';
 import { targetText } from '../../../i18n/nutrient-text';
-import { useChangeChoices, useEater, usePlainAllowance } from '../../../queries/nutrition';
+import { useChangeChoices, useEater, usePlainAllowance } from '../../../queries/food/nutrition';
 import { Button } from '../../../ui/controls/button';
 import { ChoiceField } from '../../../ui/forms/choice-field';
 import { FieldPairs } from '../../../ui/forms/field-pairs';

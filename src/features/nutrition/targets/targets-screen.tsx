@@ -8,7 +8,7 @@ import { asksTooMuch, menstruates, targetOf } from '../../../core/nutrition/targ
 import { formatKcal, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { targetText } from '../../../i18n/nutrient-text';
-import { useChangeChoices, useEater, usePlainAllowance } from '../../../queries/nutrition';
+import { useChangeChoices, useEater, usePlainAllowance } from '../../../queries/food/nutrition';
 import { SwitchRow } from '../../../ui/controls/switch-row';
 import { ChoiceField } from '../../../ui/forms/choice-field';
 import { Card } from '../../../ui/layout/card';

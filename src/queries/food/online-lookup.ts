@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { missingIds } from '../core/catalogue/store/missing-ids';
-import { BackendError } from '../core/failures/backend-error';
-import { parseBarcode } from '../core/foods/barcode';
-import type { Food } from '../core/foods/food';
-import { saveOnlineFoods } from '../core/own-foods/store/kept-foods';
-import { useLanguage } from '../i18n/language-context';
+import { missingIds } from '../../core/catalogue/store/missing-ids';
+import { BackendError } from '../../core/failures/backend-error';
+import { parseBarcode } from '../../core/foods/barcode';
+import type { Food } from '../../core/foods/food';
+import { saveOnlineFoods } from '../../core/own-foods/store/kept-foods';
+import { useLanguage } from '../../i18n/language-context';
+import { useIsOnline } from '../device/connectivity';
+import { useServices } from '../device/services-context';
+import { useWrite } from '../live/diary';
+import { useSaveSettings, useSetup } from '../setup';
 import { useCatalogueAtHand } from './catalogue';
-import { useIsOnline } from './device/connectivity';
-import { useServices } from './device/services-context';
-import { useWrite } from './live/diary';
-import { useSaveSettings, useSetup } from './setup';
 
 const PAUSE_AFTER_REFUSAL_MS = 10 * 60_000;
 

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { findLatestSoundCopy } from '../core/safety/store/copies';
-import { countChanges, renewDailyCopy } from '../core/safety/store/daily-copy';
-import { listCopies } from '../core/safety/store/set-aside';
-import { ifPossible, type Storage } from '../core/safety/store/storage';
-import { useAppStateChange } from './device/app-state';
-import { useServices } from './device/services-context';
-import { COPIES_KEY, useFileWork } from './live/connection';
-import { DIARY_KEY, useDiary } from './live/diary';
+import { findLatestSoundCopy } from '../../core/safety/store/copies';
+import { countChanges, renewDailyCopy } from '../../core/safety/store/daily-copy';
+import { listCopies } from '../../core/safety/store/set-aside';
+import { ifPossible, type Storage } from '../../core/safety/store/storage';
+import { useAppStateChange } from '../device/app-state';
+import { useServices } from '../device/services-context';
+import { COPIES_KEY, useFileWork } from '../live/connection';
+import { DIARY_KEY, useDiary } from '../live/diary';
 
 /** Newest first. */
 export function useSafetyCopies() {

@@ -1,15 +1,15 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Draft } from '../core/db/draft';
-import type { Undo } from '../core/db/rows';
-import type { FoodEntry } from '../core/entries/food-entry';
+import type { Draft } from '../../core/db/draft';
+import type { Undo } from '../../core/db/rows';
+import type { FoodEntry } from '../../core/entries/food-entry';
 import {
   deleteFoodEntries,
   deleteFoodEntry,
   saveFoodEntries,
-} from '../core/entries/food-entry-store';
-import { widenPeriod } from '../core/entries/widening-store';
-import { useDeferredWhileCovered } from './live/covered-screens';
-import { useWrite } from './live/diary';
+} from '../../core/entries/food-entry-store';
+import { widenPeriod } from '../../core/entries/widening-store';
+import { useDeferredWhileCovered } from '../live/covered-screens';
+import { useWrite } from '../live/diary';
 
 type Ids = readonly number[];
 

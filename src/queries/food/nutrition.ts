@@ -1,17 +1,17 @@
-import { DAY_TABLES, readDays } from '../core/days/day-store';
-import type { Database } from '../core/db/database';
-import { figuresBehind } from '../core/foods/implied-figures';
-import type { Span } from '../core/graphs/spans';
-import type { NutrientKey } from '../core/nutrients/nutrients';
-import { dayBalance, weekBehind, type EatenDay } from '../core/nutrition/balance';
-import type { NutritionChoices } from '../core/nutrition/choices';
-import { allowanceOf, type Eater } from '../core/nutrition/targets';
-import { readSettings, saveSettings } from '../core/settings/settings-store';
-import type { DateKey, DateRange } from '../core/time/dates';
-import { useToday } from './device/clock';
-import { useDeferredWhileCovered } from './live/covered-screens';
-import { useRead, useWrite } from './live/diary';
-import { useDieter, useSetup } from './setup';
+import { DAY_TABLES, readDays } from '../../core/days/day-store';
+import type { Database } from '../../core/db/database';
+import { figuresBehind } from '../../core/foods/implied-figures';
+import type { Span } from '../../core/graphs/spans';
+import type { NutrientKey } from '../../core/nutrients/nutrients';
+import { dayBalance, weekBehind, type EatenDay } from '../../core/nutrition/balance';
+import type { NutritionChoices } from '../../core/nutrition/choices';
+import { allowanceOf, type Eater } from '../../core/nutrition/targets';
+import { readSettings, saveSettings } from '../../core/settings/settings-store';
+import type { DateKey, DateRange } from '../../core/time/dates';
+import { useToday } from '../device/clock';
+import { useDeferredWhileCovered } from '../live/covered-screens';
+import { useRead, useWrite } from '../live/diary';
+import { useDieter, useSetup } from '../setup';
 
 export function useEater(): Eater {
   const { profile, goals } = useDieter();

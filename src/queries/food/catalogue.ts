@@ -1,10 +1,10 @@
 import { queryOptions, usePrefetchQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { openCatalogue, openCurrent } from '../core/catalogue/store/open';
-import { keepOutgoingFoods } from '../core/offers/handover-store';
-import { readSettings } from '../core/settings/settings-store';
-import { resolveLanguage } from '../core/text/language';
-import { useServices } from './device/services-context';
-import { useDiary } from './live/diary';
+import { openCatalogue, openCurrent } from '../../core/catalogue/store/open';
+import { keepOutgoingFoods } from '../../core/offers/handover-store';
+import { readSettings } from '../../core/settings/settings-store';
+import { resolveLanguage } from '../../core/text/language';
+import { useServices } from '../device/services-context';
+import { useDiary } from '../live/diary';
 
 function useCatalogueQueries() {
   const { catalogueFile, deviceLanguages } = useServices();

@@ -1,27 +1,27 @@
-import type { Refusal } from '../core/import/outcomes';
-import type { ImportPlan } from '../core/import/plan/plan';
-import { previewImport, type Destination, type Preview } from '../core/import/preview';
-import type { Answers } from '../core/import/reading/reading';
-import { openFile, type Book } from '../core/import/sheet/open-file';
+import type { Refusal } from '../../core/import/outcomes';
+import type { ImportPlan } from '../../core/import/plan/plan';
+import { previewImport, type Destination, type Preview } from '../../core/import/preview';
+import type { Answers } from '../../core/import/reading/reading';
+import { openFile, type Book } from '../../core/import/sheet/open-file';
 import {
   readPastImports,
   recallReading,
   rememberReading,
   undoImport,
   type PastImport,
-} from '../core/import/store/past-imports';
-import { readDiaryState } from '../core/import/store/read';
-import { saveImport } from '../core/import/store/save-import';
-import { takeCopy } from '../core/safety/store/copies';
-import { stretch, type OnProgress } from '../core/tasks/progress';
-import { importWords } from '../i18n/import-text';
-import { useMessages } from '../i18n/language-context';
-import type { PickedFile } from '../platform/files/files';
-import { useToday } from './device/clock';
-import { useServices } from './device/services-context';
-import { useFileWork } from './live/connection';
-import { useDiary, useRead, useWrite } from './live/diary';
-import { useSetup } from './setup';
+} from '../../core/import/store/past-imports';
+import { readDiaryState } from '../../core/import/store/read';
+import { saveImport } from '../../core/import/store/save-import';
+import { takeCopy } from '../../core/safety/store/copies';
+import { stretch, type OnProgress } from '../../core/tasks/progress';
+import { importWords } from '../../i18n/import-text';
+import { useMessages } from '../../i18n/language-context';
+import type { PickedFile } from '../../platform/files/files';
+import { useToday } from '../device/clock';
+import { useServices } from '../device/services-context';
+import { useFileWork } from '../live/connection';
+import { useDiary, useRead, useWrite } from '../live/diary';
+import { useSetup } from '../setup';
 
 export type { PastImport };
 

@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import type { PlateSource } from '../core/suggestions/plates';
+import type { PlateSource } from '../../core/suggestions/plates';
 import {
   readEverydayFoods,
   readEverydayPlates,
   readHabitualPlates,
   readMenuPlates,
-} from '../core/suggestions/suggestion-store';
-import type { DateKey } from '../core/time/dates';
-import { useLanguage } from '../i18n/language-context';
+} from '../../core/suggestions/suggestion-store';
+import type { DateKey } from '../../core/time/dates';
+import { useLanguage } from '../../i18n/language-context';
+import { useRead } from '../live/diary';
 import { useGetCatalogue } from './catalogue';
-import { useRead } from './live/diary';
 import { PANTRY_TABLES, usePantry } from './offers';
 
 /** All that a source could suggest for a day. */

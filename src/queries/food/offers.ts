@@ -1,18 +1,18 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useId } from 'react';
-import type { Helping } from '../core/entries/food-entry';
-import { readHabits } from '../core/entries/habit-store';
-import { portionChoices } from '../core/foods/food';
-import { homeMarket } from '../core/foods/market';
-import type { OfferRequest } from '../core/offers/offer';
-import { readOffers } from '../core/offers/offer-store';
-import { openPantry } from '../core/offers/open-pantry-store';
-import { findByBarcode, findById, findByQuery } from '../core/offers/pantry-store';
-import { OWN_FOOD_TABLES } from '../core/own-foods/store/own-foods';
-import { useLanguage } from '../i18n/language-context';
+import type { Helping } from '../../core/entries/food-entry';
+import { readHabits } from '../../core/entries/habit-store';
+import { portionChoices } from '../../core/foods/food';
+import { homeMarket } from '../../core/foods/market';
+import type { OfferRequest } from '../../core/offers/offer';
+import { readOffers } from '../../core/offers/offer-store';
+import { openPantry } from '../../core/offers/open-pantry-store';
+import { findByBarcode, findById, findByQuery } from '../../core/offers/pantry-store';
+import { OWN_FOOD_TABLES } from '../../core/own-foods/store/own-foods';
+import { useLanguage } from '../../i18n/language-context';
+import { useServices } from '../device/services-context';
+import { readOptions, useDiary, useRead } from '../live/diary';
 import { useCatalogueAtHand, useGetCatalogue } from './catalogue';
-import { useServices } from './device/services-context';
-import { readOptions, useDiary, useRead } from './live/diary';
 import { useGetOwnFoods } from './own-foods';
 
 /** Leaves out `foodEntries` on purpose: logging a food must not move the rows under the finger. */

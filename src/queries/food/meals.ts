@@ -1,6 +1,6 @@
-import { readIngredients, readMeal } from '../core/meals/store/read-meal';
-import { useMessages } from '../i18n/language-context';
-import { useRead } from './live/diary';
+import { readIngredients, readMeal } from '../../core/meals/store/read-meal';
+import { useMessages } from '../../i18n/language-context';
+import { useRead } from '../live/diary';
 import { PANTRY_TABLES, usePantry } from './offers';
 
 /** The meal that a text describes. One food's name and amount have no items. */

@@ -1,8 +1,8 @@
 import { Directory, File } from 'expo-file-system';
 import { readFileSync } from 'node:fs';
-import { sqliteFile } from './sqlite';
+import { sqliteFile } from '../sqlite';
 
-const SHIPPED = `${__dirname}/../../assets/catalogue`;
+const SHIPPED = `${__dirname}/../../../assets/catalogue`;
 const FOLDER = '/mock/databases';
 
 const folder = () => new Directory(`file://${FOLDER}`);

@@ -1,15 +1,15 @@
-import { isBackupDue } from '../core/backup/backup';
-import { prepareBackup, prepareCopy, type Incoming } from '../core/backup/store/incoming';
-import { recover, restore, startAfresh } from '../core/backup/store/restore';
-import { shareBackup } from '../core/backup/store/write';
-import type { SafetyCopy } from '../core/safety/safety-copy';
-import type { OnProgress } from '../core/tasks/progress';
-import { useMessages } from '../i18n/language-context';
-import { useToday } from './device/clock';
-import { useServices } from './device/services-context';
-import { useFileWork, useReopenDiary } from './live/connection';
-import { useDiary, useWrite } from './live/diary';
-import { useDieter, useSetup } from './setup';
+import { isBackupDue } from '../../core/backup/backup';
+import { prepareBackup, prepareCopy, type Incoming } from '../../core/backup/store/incoming';
+import { recover, restore, startAfresh } from '../../core/backup/store/restore';
+import { shareBackup } from '../../core/backup/store/write';
+import type { SafetyCopy } from '../../core/safety/safety-copy';
+import type { OnProgress } from '../../core/tasks/progress';
+import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../device/clock';
+import { useServices } from '../device/services-context';
+import { useFileWork, useReopenDiary } from '../live/connection';
+import { useDiary, useWrite } from '../live/diary';
+import { useDieter, useSetup } from '../setup';
 
 export type { Incoming };
 

@@ -5,11 +5,11 @@ import {
   standingAim,
   withPeriod,
   type Aim,
-} from '../core/periods/aim';
-import { addDays, type DateKey } from '../core/time/dates';
-import { useClock, useLastNight, useNowMin, useToday } from './device/clock';
-import { useServices } from './device/services-context';
-import { useSetup } from './setup';
+} from '../../core/periods/aim';
+import { addDays, type DateKey } from '../../core/time/dates';
+import { useClock, useLastNight, useNowMin, useToday } from '../device/clock';
+import { useServices } from '../device/services-context';
+import { useSetup } from '../setup';
 
 /** Makes the aim with which a day's button opens Add Food. */
 export function useAimAt() {

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { completeHelpings, readCompletedEdition } from '../core/nutrition/completion-store';
-import { ifPossible } from '../core/safety/store/storage';
+import { completeHelpings, readCompletedEdition } from '../../core/nutrition/completion-store';
+import { ifPossible } from '../../core/safety/store/storage';
+import { useServices } from '../device/services-context';
+import { useDiary, useRead } from '../live/diary';
+import { useSetup } from '../setup';
 import { useGetCatalogue } from './catalogue';
-import { useServices } from './device/services-context';
-import { useDiary, useRead } from './live/diary';
-import { useSetup } from './setup';
 
 /** Runs after an update and after a restore. What fails is tried again at the next launch. */
 export function useKeepFiguresComplete() {

@@ -1,21 +1,21 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Database } from '../core/db/database';
-import type { Draft } from '../core/db/draft';
-import { attachBarcode } from '../core/foods/barcode-store';
-import { idsOf, type Food } from '../core/foods/food';
-import { foodOfCustom, type CustomFood } from '../core/own-foods/custom-food';
-import { deleteCorrection, saveCorrection } from '../core/own-foods/store/corrections';
-import { saveCustomFood } from '../core/own-foods/store/custom-foods';
-import { setFavourite } from '../core/own-foods/store/favourites';
-import { saveFoodSet } from '../core/own-foods/store/food-sets';
+import type { Database } from '../../core/db/database';
+import type { Draft } from '../../core/db/draft';
+import { attachBarcode } from '../../core/foods/barcode-store';
+import { idsOf, type Food } from '../../core/foods/food';
+import { foodOfCustom, type CustomFood } from '../../core/own-foods/custom-food';
+import { deleteCorrection, saveCorrection } from '../../core/own-foods/store/corrections';
+import { saveCustomFood } from '../../core/own-foods/store/custom-foods';
+import { setFavourite } from '../../core/own-foods/store/favourites';
+import { saveFoodSet } from '../../core/own-foods/store/food-sets';
 import {
   OWN_FOOD_TABLES,
   readOwnFoods,
   removeCustomFood,
   removeFoodSet,
-} from '../core/own-foods/store/own-foods';
-import { useMessages } from '../i18n/language-context';
-import { readOptions, useDiary, useWrite } from './live/diary';
+} from '../../core/own-foods/store/own-foods';
+import { useMessages } from '../../i18n/language-context';
+import { readOptions, useDiary, useWrite } from '../live/diary';
 
 function useOwnFoodsQuery() {
   const diary = useDiary();

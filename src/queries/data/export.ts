@@ -1,15 +1,15 @@
-import { CYCLE_TABLES, readCycles } from '../core/cycles/cycle-store';
-import { countRows, writeCsv } from '../core/export/export-store';
-import { fileNameOf, type Selection } from '../core/export/selection';
-import { SUBJECT_TABLES, type CsvFile } from '../core/export/subjects';
-import type { OnProgress } from '../core/tasks/progress';
-import { ALL_DATES } from '../core/time/dates';
-import { exportWords } from '../i18n/export-text';
-import { useMessages } from '../i18n/language-context';
-import { useToday } from './device/clock';
-import { useServices } from './device/services-context';
-import { useDiary, useRead } from './live/diary';
-import { useDieter, useSetup } from './setup';
+import { CYCLE_TABLES, readCycles } from '../../core/cycles/cycle-store';
+import { countRows, writeCsv } from '../../core/export/export-store';
+import { fileNameOf, type Selection } from '../../core/export/selection';
+import { SUBJECT_TABLES, type CsvFile } from '../../core/export/subjects';
+import type { OnProgress } from '../../core/tasks/progress';
+import { ALL_DATES } from '../../core/time/dates';
+import { exportWords } from '../../i18n/export-text';
+import { useMessages } from '../../i18n/language-context';
+import { useToday } from '../device/clock';
+import { useServices } from '../device/services-context';
+import { useDiary, useRead } from '../live/diary';
+import { useDieter, useSetup } from '../setup';
 
 export const useRowCounts = (selection: Selection) =>
   useRead({

@@ -1,0 +1,16 @@
+import type { ReportChoices } from '../../core/report/report';
+import { readReport } from '../../core/report/report-store';
+import { useToday } from '../device/clock';
+import { useServices } from '../device/services-context';
+import { useEater } from '../food/nutrition';
+import { useDiary } from '../live/diary';
+import { useSetup } from '../setup';
+
+export function useReadReport() {
+  const diary = useDiary();
+  const setting = { today: useToday(), eater: useEater(), measures: useSetup().measures };
+
+  return (choices: ReportChoices) => readReport(diary, setting, choices);
+}
+
+export const useSharePdf = () => useServices().sharePdf;
