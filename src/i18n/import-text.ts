@@ -7,10 +7,13 @@ import type { Column, Question } from '../core/import/reading/reading';
 import { MEMO_ICONS } from '../core/memos/memo';
 import { NUTRIENT_KEYS } from '../core/nutrients/nutrients';
 import { yearOf } from '../core/time/dates';
+import { METRIC } from '../core/units/units';
 import { formatNumber, joinDetails } from './format';
 import { translations, type Messages } from './translations';
+import { unitText } from './unit-text';
 
-export const importWords = (t: Messages): ImportWords => ({
+export const importWords = (t: Messages, units = METRIC): ImportWords => ({
+  weight: unitText(units).weight,
   onePortion: t.food.oneServing,
   icons: new Map(
     Object.values(translations).flatMap(({ memo }) =>

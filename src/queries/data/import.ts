@@ -16,6 +16,7 @@ import { takeCopy } from '../../core/safety/store/copies';
 import { stretch, type OnProgress } from '../../core/tasks/progress';
 import { importWords } from '../../i18n/import-text';
 import { useMessages } from '../../i18n/language-context';
+import { useUnits } from '../../i18n/units-context';
 import type { PickedFile } from '../../platform/files/files';
 import { useToday } from '../device/clock';
 import { useServices } from '../device/services-context';
@@ -44,7 +45,7 @@ export function usePreviewImport() {
   const destination: Destination = {
     today: useToday(),
     dayEndMin: useSetup().settings.dayEndMin,
-    words: importWords(useMessages()),
+    words: importWords(useMessages(), useUnits()),
     recall: (headings) => recallReading(diary, headings),
     readDiary: (found) => readDiaryState(diary, found),
   };

@@ -25,13 +25,14 @@ function offer(addition: Addition, text: string, { skip, today }: Planning): Add
 export function planWeighIns(found: Findings['body'], planning: Planning) {
   const logged = new Map(planning.entries.body.map((entry) => [slotKey(entry), entry]));
   const slots = groupBy(found, slotKey);
+  const { weight } = planning.words;
 
   return [...slots].flatMap(([key, rows]) => {
     const weighIn = rows.sort(byTime).find((row) => row.weightKg);
     const fat = weighIn?.bodyFatPct === null ? rows.find((row) => !row.weightKg) : weighIn;
 
     for (const row of rows.filter((each) => each !== weighIn && each !== fat)) {
-      const text = row.weightKg ? `${row.weightKg} kg` : `${row.bodyFatPct ?? ''}%`;
+      const text = row.weightKg ? weight(row.weightKg) : `${row.bodyFatPct ?? ''}%`;
       planning.skip(row, weighIn ? 'laterWeighIn' : 'noWeight', text);
     }
     if (!weighIn?.weightKg) return [];
@@ -48,7 +49,7 @@ export function planWeighIns(found: Findings['body'], planning: Planning) {
     const entry = { date, slot: (replaces ?? weighIn).slot, weightKg, bodyFatPct };
     const isOdd = rows.some((row) => Math.abs((row.weightKg ?? kg) - kg) > WEIGHT_JUMP_KG.atOnce);
     const doubt = isOdd ? 'weightJump' : undefined;
-    return offer({ subject: 'body', line, entry, replaces, doubt }, `${weightKg} kg`, planning);
+    return offer({ subject: 'body', line, entry, replaces, doubt }, weight(weightKg), planning);
   });
 }
 

@@ -47,6 +47,7 @@ export interface ImportWords {
   icons: ReadonlyMap<string, MemoIconName>;
   /** The label of a portion whose amount the file does not give. */
   onePortion: string;
+  weight: (kg: number) => string;
 }
 
 /** Planning adds to its lists of kinds. */
