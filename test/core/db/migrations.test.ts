@@ -35,6 +35,7 @@ async function schemaOf(file) {
 test.each([
   [1, 'a77926b3c6cabc6777b490eb6b148b2c13dd70160bda277e4ea5f81024f04d27'],
   [2, '59d851b67e0961f57a15db4e9b3a0cc34dbef207fb390f69b41569c023a74ff2'],
+  [3, '636ac2048c5251ff7c4cdbff886ed56ce3077d0ed1c5d8f14880bee5bcd5006f'],
 ])('the migration to format %i is as it was released', (format, digest) => {
   const text = MIGRATIONS[format - 1].map((statement) => statement.sql).join(';');
 
