@@ -1,27 +1,64 @@
-import { isBareWeight } from '../foods/food';
+import { isBareWeight, type Food, type Portion } from '../foods/food';
 import type { Serving } from '../foods/serving';
 import { sizedPortion, times, type Wish } from './portion-choice';
 import type { TypedCount } from './typed-amount';
 import { MEANINGS, PACKS, SERVED_IN } from './unit-meanings';
-import { mlOf, weighed } from './volumes';
+import { isDrink, mlOf, weighed } from './volumes';
+import { IN_PIECES } from './whole-orders';
+import type { Unit } from './words/counts';
 
 /** A label's serving that is this small is likely one sweet. */
 const ONE_PIECE_KCAL = 90;
 
+const PIECES_IN_ORDER = 5;
+
+/** Only dry snacks and sweets are this rich, and their pieces are small. */
+const SNACK_KCAL_PER_G = 4.2;
+const SNACK_PIECE_G: Partial<Record<Unit, number>> = {
+  stick: 2,
+  grain: 3,
+  item: 4,
+  piece: 4,
+  sheet: 5,
+};
+const MOIST_PIECE_G: Partial<Record<Unit, number>> = {
+  stick: 20,
+  grain: 10,
+  item: 25,
+  piece: 25,
+  slice: 20,
+  sheet: 15,
+};
+
+/** How much of a brand's pack or order so many pieces likely are. */
+function shareOfPack(food: Food, { grams, kcal }: Portion, { quantity, unit }: TypedCount): number {
+  if (IN_PIECES.test(food.name)) return quantity / PIECES_IN_ORDER;
+  if (!grams) return 1;
+
+  const eachG = (kcal / grams >= SNACK_KCAL_PER_G ? SNACK_PIECE_G : MOIST_PIECE_G)[unit];
+  return eachG ? Math.min((eachG * quantity) / grams, 1) : 1;
+}
+
 /** The likeliest amount where the food's portions cannot tell. */
-export function guessedServing(wish: Wish, { quantity, unit, text }: TypedCount): Serving {
+export function guessedServing(wish: Wish, count: TypedCount): Serving {
   const { food } = wish;
+  const { quantity, unit, text } = count;
   const portion = sizedPortion(wish) ?? food.portions[0];
   if (unit === 'kcal') return times(portion, portion.kcal > 0 ? quantity / portion.kcal : 1);
   if (unit === 'gram' || unit === 'ml') return times(portion, 1);
   if (unit === 'vague') return times(portion, quantity);
 
   const meaning = MEANINGS[unit];
-  const eachG = meaning?.typicalG ?? meaning?.drinkMl ?? mlOf(unit, text);
+  const heldMl = meaning?.drinkMl ?? mlOf(unit, text);
+  const eachG = isDrink(food) ? (heldMl ?? meaning?.typicalG) : (meaning?.typicalG ?? heldMl);
   const isOnePiece = portion.kcal <= ONE_PIECE_KCAL && !isBareWeight(portion);
   const arePieces =
-    quantity > 1 && !SERVED_IN.includes(unit) && !PACKS.includes(unit) && !isOnePiece;
-  const inPortions = times(portion, arePieces ? 1 : quantity);
+    quantity > 1 &&
+    !SERVED_IN.includes(unit) &&
+    !PACKS.includes(unit) &&
+    !isOnePiece &&
+    !isDrink(food);
+  const inPortions = times(portion, arePieces ? shareOfPack(food, portion, count) : quantity);
 
   return (eachG && food.brand === null ? weighed(food, eachG * quantity) : null) ?? inPortions;
 }

@@ -9,6 +9,8 @@ const NEAR_PLACES = 8;
 
 const PACK_SIZE = /\d+ ?(?:ml|g)/gi;
 
+const CANNED = /缶|\bcanned\b/i;
+
 const headOf = ({ name }: Food) => name.replace(/ ?[（(,].*/, '').toLowerCase();
 
 /**
@@ -42,6 +44,13 @@ export function suitedFirst(
         )
       : [];
 
-  const suited = numbered[0] ?? forms.find(isInState) ?? forms[0] ?? first;
+  // A can of tuna is no sashimi, and a product's stand-in may know the piece that its label does not.
+  const isInCans = amount.counts.some(({ unit }) => unit === 'can');
+  const isOtherForm = (food: Food) =>
+    (isInCans ? food.brand === null && CANNED.test(food.name) : food.standsInFor !== undefined) &&
+    isMeasurable(food);
+
+  const suited =
+    numbered[0] ?? forms.find(isInState) ?? forms[0] ?? near.find(isOtherForm) ?? first;
   return [suited, ...foods.filter((food) => food !== suited)];
 }

@@ -15,6 +15,10 @@ const NUMBERS_OF_SPOONS: readonly Unit[] = ['any', 'share', 'helping'];
 /** What grows larger or smaller. */
 const SIZED_PIECES: readonly Unit[] = ['item', 'ball', 'stick'];
 
+/** Drinks that are also cooked with. Nobody orders the first kind by these words and a size. */
+const ONLY_IN_KITCHEN = /^(?:酒|水|お?湯|だし汁?) /;
+const ALSO_IN_KITCHEN = /ワイン|牛乳|豆乳|紹興酒|清酒/;
+
 const isIn = (portions: readonly Portion[], units: readonly Unit[]) =>
   portions.some((portion) => measureOf(portion).counts.some(({ unit }) => units.includes(unit)));
 
@@ -34,17 +38,23 @@ export function withSpoons(food: Food, amount: TypedAmount) {
     );
   if (!spoons || isIn([portions[0]], SIZED_PIECES)) return { amount, isAmbiguous: false };
 
-  if (!isIn(portions, SPOON_UNITS)) {
-    // 酒 大2 is two spoons in a kitchen, and two large flasks in a bar.
-    const isAmbiguous = isDrink(food) && !sizedPortion({ food, size: sized.size, wording });
-    return { amount, isAmbiguous };
-  }
-
   const counts = amount.counts.map((count) =>
     count === spoons ? { text: count.text, quantity: count.quantity, unit } : count,
   );
+  const inSpoons = { ...amount, counts, sizes };
+  if (ONLY_IN_KITCHEN.test(wording)) return { amount: inSpoons, isAmbiguous: false };
+
+  if (!isIn(portions, SPOON_UNITS)) {
+    // ワイン 大2 is two spoons in a kitchen, and two large glasses in a bar.
+    const isAmbiguous = isDrink(food) && !sizedPortion({ food, size: sized.size, wording });
+    return {
+      amount: isAmbiguous && ALSO_IN_KITCHEN.test(wording) ? inSpoons : amount,
+      isAmbiguous,
+    };
+  }
+
   return {
-    amount: { ...amount, counts, sizes },
+    amount: inSpoons,
     isAmbiguous: isIn(portions, SIZED_PIECES) && !isIn([portions[0]], SPOON_UNITS),
   };
 }

@@ -56,8 +56,12 @@ interface Split {
   amount: TypedAmount | null;
 }
 
-/** Only sushi is counted in 貫. */
+const CANNED_FISH = /^(?:さば|サバ|鯖|いわし|イワシ|さんま|サンマ|鮭)$/;
+
+/** Only sushi is counted in 貫, and no fresh fish in 缶. */
 function wordsBeside(words: string, counts: readonly TypedCount[]): string {
+  if (CANNED_FISH.test(words) && counts.some(({ unit }) => unit === 'can')) return `${words}缶`;
+
   const isUnnamedSushi =
     counts.some(({ unit }) => unit === 'nigiri') &&
     !/寿司|[すず]し|スシ|鮨|握|にぎり|軍艦|いなり/.test(words);
@@ -107,7 +111,7 @@ const MULTIPLES = ['share', 'times', 'serving', 'meal', 'any'];
 /** How many times over, for what has no portions of its own: 半分, ×2, 2人前. Otherwise `null`. */
 export function timesIn({ counts, sizes, parts }: TypedAmount): number | null {
   const isMultiple =
-    counts.every(({ unit }) => MULTIPLES.includes(unit)) &&
+    counts.every(({ unit, isUnsure }) => MULTIPLES.includes(unit) && !isUnsure) &&
     sizes.length + Object.keys(parts).length === 0;
 
   return isMultiple && productOf(counts) > 0 ? productOf(counts) : null;

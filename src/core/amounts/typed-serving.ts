@@ -3,6 +3,7 @@ import type { Food } from '../foods/food';
 import { inGrams, kcalOf, QUANTITY, usualServing, type Serving } from '../foods/serving';
 import { roundTo } from '../numbers/numbers';
 import { isInOtherState } from './food-state';
+import { withGuessedParts } from './guessed-parts';
 import { guessedServing } from './guessed-serving';
 import { isInName, meantCounts } from './named-numbers';
 import { hasSize, scaled, sizedPortion, times, type Wish } from './portion-choice';
@@ -122,10 +123,11 @@ function inParts(food: Food, reading: ServingReading, choices: PartChoices): Ser
   if (parts.length === 0) return reading;
 
   const { serving } = reading;
-  const canDivide = serving.unit === 'portion' && parts.every((part) => part in (food.parts ?? {}));
-  return canDivide
-    ? { ...reading, serving: { ...serving, portion: withParts(food, serving.portion, choices) } }
-    : { serving, doubt: 'part' };
+  if (serving.unit !== 'portion') return { serving, doubt: 'part' };
+
+  const portion = (food.parts ? withParts : withGuessedParts)(food, serving.portion, choices);
+  const isKnown = parts.every((part) => part in (food.parts ?? {}));
+  return { serving: { ...serving, portion }, doubt: isKnown ? reading.doubt : 'part' };
 }
 
 function withinLimits(serving: Serving): Serving | null {
@@ -166,5 +168,6 @@ function ofAmount(food: Food, amount: TypedAmount): ServingReading {
 export function readServing(food: Food, amount: TypedAmount): ServingReading {
   const spooned = withSpoons(food, amount);
   const reading = ofAmount(food, spooned.amount);
-  return spooned.isAmbiguous ? { ...reading, doubt: 'unit' } : reading;
+  const isUnsure = spooned.isAmbiguous || amount.counts.some((count) => count.isUnsure);
+  return isUnsure ? { ...reading, doubt: 'unit' } : reading;
 }

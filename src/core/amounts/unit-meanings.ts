@@ -35,7 +35,7 @@ export const MEANINGS: Partial<Record<Unit, Meaning>> = {
   bag: { same: ['pack', 'bunch'] },
   pack: { same: ['bag', 'block', 'box'] },
   box: { same: ['pack'] },
-  can: { drinkMl: 350 },
+  can: { drinkMl: 350, typicalG: 150 },
   block: { same: ['sheet', 'pack'], typicalG: 300 },
   bunch: { same: ['bag', 'cluster'], typicalG: 150 },
   cluster: { same: ['head'], typicalG: 150 },

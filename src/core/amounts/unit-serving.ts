@@ -76,6 +76,11 @@ export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
   const isByTheGlass = unit === 'any' && unitsOfUsual(wish).includes('helping') && isDrink(food);
   if (isByTheGlass) return times(sizedPortion(wish) ?? food.portions[0], quantity);
 
+  // Two helpings are two of the usual plate, although only the "Large serving" has the word.
+  const named = unit === 'serving' && !wish.size ? counted(wish, count) : null;
+  if (named && measureOf(named.portion).sizes.some((size) => size === 'large' || size === 'small'))
+    return times(food.portions[0], quantity);
+
   // One sandwich is its pack, although it also comes in pieces.
   const usualUnit = measureOf(food.portions[0]).counts.find((each) => each.quantity === 1)?.unit;
   const isOneOfUsual =

@@ -19,7 +19,7 @@ export const MIN_HELPING_G = 15;
 export const SOLD_AS: readonly Unit[] = ['item', 'stick', ...PACKS];
 
 /** An order of these is several pieces, so that even two may be pieces. */
-const IN_PIECES =
+export const IN_PIECES =
   /(?:からあげ|から揚げ|唐揚げ?|ナゲット|餃子|ぎょうざ|焼売|シュウマイ|たこ焼き?)(?:クン|$|[ （(])/;
 
 const STICKS = /バー|棒|巻|\bbar\b/i;

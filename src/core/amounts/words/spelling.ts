@@ -2,6 +2,7 @@ import { foldWidth } from '../../text/characters';
 import { lazy } from '../../text/lazy';
 import { UNIT } from './counts';
 import { ENGLISH_NUMERAL, englishValueOf, NUMERAL, valueOf } from './numerals';
+import { ownShare, type Respelling } from './own-share';
 
 /** Names that start like an amount. A plural tells "3 cheese sticks" from "3 cheese pizza". */
 export const NUMBERED_NAME = [
@@ -12,9 +13,6 @@ export const NUMBERED_NAME = [
 ].join('|');
 
 const FRACTIONS: Partial<Record<string, number>> = { half: 2, third: 3, quarter: 4, fourth: 4 };
-
-type Plain = string | ((typed: string, ...groups: string[]) => string);
-type Respelling = readonly [typed: RegExp, plain: Plain];
 
 const leading = (words: string) => new RegExp(`^(?!${NUMBERED_NAME})(?:${words})`, 'i');
 
@@ -50,7 +48,12 @@ const japanese = (): Respelling[] => [
     /(?<![十\d])([1-9一二三四五六七八九])(?:割|分目)(?= |$|残)/g,
     (_, part) => ` ${valueOf(part)}/10`,
   ],
-  [/^(?:ゆで|茹で)た([^\dぁ-ゖ ][^\d ]*)/, '$1 ゆで '],
+  [
+    /^(?:ゆで|茹で)(?:た(?![ぁ-ゖ])|た?(?=パスタ|スパゲ|そば|うどん|そうめん))([^\d ]+)/,
+    '$1 ゆで ',
+  ],
+  // Cold noodles are counted by their trays.
+  [/(?<=(?:ざる|せいろ|もり)(?:そば|蕎麦|うどん)? ?[\d一二三])枚/, '人前'],
   [/^焼いた([^\d ]+)/, '$1 焼き '],
   [/ 茹で(?= |$)/, ' ゆで'],
   [/(?<=(?:パスタ|ティー?|そば|うどん|めん|麺).{0,8}) ?(?:ゆで|茹で)る?前で?/, ' 乾麺 '],
@@ -94,7 +97,7 @@ const english = (): Respelling[] => [
 ];
 
 /** Applied in this order, so that an amount has few forms left to be read in. */
-const respellings = lazy(() => [...punctuation(), ...japanese(), ...english()]);
+const respellings = lazy(() => [...punctuation(), ...japanese(), ...ownShare(), ...english()]);
 
 const respell = (text: string, [typed, plain]: Respelling) =>
   typeof plain === 'string' ? text.replace(typed, plain) : text.replace(typed, plain);

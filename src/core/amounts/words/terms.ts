@@ -2,6 +2,7 @@
 import { lazy } from '../../text/lazy';
 import { countOf, NUMBER_FIRST, UNIT, UNIT_FIRST, VESSEL, type Count } from './counts';
 import { DIGITS, valueOf } from './numerals';
+import { PARTY } from './own-share';
 import { SIZE, sizeOf, type Size } from './sizes';
 import { NUMBERED_NAME } from './spelling';
 import { wordTable } from './word-table';
@@ -12,6 +13,8 @@ export type Term = { text: string } & (
   | (Count & {
       /** Of a number with no unit: whether it stood before the words, after them or joined to them. */
       place?: 'before' | 'after' | 'joined';
+      /** It may not apply, as when each of three people had a pizza of their own. */
+      isUnsure?: true;
     })
 );
 
@@ -19,7 +22,7 @@ const vagueWords = wordTable({
   little: '少し|すこし|ちょっと|少量|適[量宜]|お好みで?|a (?:little bit|little|bit|touch|hint)',
   most: '(?:少し|ちょっと)?残(?:す|した)|ほとんど|most',
   few: '[数何](?:個|枚|本|切れ|粒|杯|口)か?|(?:a )?few|several',
-  much: 'たくさん|たっぷり|大量|[食飲][べみ]放題|おかわり|お代わり|替え?玉|lots|a lot|plenty',
+  much: 'たくさん|たっぷり|大量|[食飲][べみ]放題|お(?:かわ|代わ)り(?:した)?|lots|a lot|plenty',
 });
 const VAGUE_PORTIONS = { little: 0.5, most: 0.8, few: 1, much: 2 };
 
@@ -28,6 +31,13 @@ const counted = (text: string): Term => ({ text, ...countOf(text) });
 const half = (text: string): Term => ({ text, quantity: 0.5, unit: 'share' });
 const all = (text: string): Term => ({ text, quantity: 1, unit: 'share' });
 const pinch = (text: string): Term => ({ text, quantity: 0.5, unit: 'pinch' });
+
+const ofParty = (text: string): Term => ({
+  text,
+  quantity: 1 / valueOf(text.charAt(0)),
+  unit: 'share',
+  isUnsure: true,
+});
 
 function vague(text: string): Term {
   return { text, quantity: VAGUE_PORTIONS[vagueWords.nameOf(text) ?? 'few'], unit: 'vague' };
@@ -70,6 +80,7 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atEnd(`${BEFORE_NUMBER}(?<!出前)(?!カップ.*本)`, COUNT), counted],
   [atEnd(BREAK, '半分|はんぶん|半量|ハーフ(?:サイズ)?|(?<!(?:and|&) )half'), half],
   [atEnd(BREAK, '丸ごと|まるごと|全部'), all],
+  [atEnd(BREAK, PARTY), ofParty],
   [atEnd(BREAK, '少々'), pinch],
   [atEnd(BREAK, vagueWords.pattern), vague],
   [atEnd(`${BREAK}(?![a-z]|カップ|丼|どんぶり)`, VESSEL), counted],

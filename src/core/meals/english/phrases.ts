@@ -44,6 +44,8 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
   [/\b(snack|fun|bite|king) size/g, '$1-size'],
   [/\bextra large/g, 'extra-large'],
   [/\bside of\b/g, 'serving of'],
+  [/,? (?:with|and|plus) (?:had )?seconds\b/g, ' x2'],
+  [/ (?:shared|split) with (?:a|my) (?:friend|wife|husband|partner|son|daughter)\b/g, ' 1/2'],
   [/\bsome\b/g, 'the'],
   [/\banother\b/g, 'a'],
   [

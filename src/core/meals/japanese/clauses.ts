@@ -34,12 +34,27 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
       ';',
     ],
     [new RegExp(`${oneOf(words.joiners)}|(?<![ぁ-ゖ])あと(?![ぁ-ゖ])`, 'g'), ';'],
+    [new RegExp(`を?${oneOf(words.company)}と(?=半分)`, 'g'), ' '],
+    // How many shared it is not said, so two is the guess that is asked about.
     [
       new RegExp(
-        `(?<=^|[;、 ])(?:${oneOf(words.places)}で|${oneOf(words.company)}と|\\d+時半?(?:ごろ|頃)?に)`,
+        `(?<=^|[;、。\\n])([^;、。\\n]*?)を?${oneOf(words.company)}と([^;、。\\n]*?)を?(?:シェア(?:し[たて])?|分け[たて])`,
+        'g',
+      ),
+      '2人で$1$2',
+    ],
+    [
+      new RegExp(
+        `(?<=^|[;、 ])(?:${oneOf(words.places)}で|${oneOf(words.company)}(?:\\d人)?と|\\d+時半?(?:ごろ|頃)?に)`,
         'g',
       ),
       '',
+    ],
+    // The dish has its first helping, so only the further ones are added.
+    [/(?<=メン|めん|麺) ?(?=替え?玉)/g, ';'],
+    [
+      /(?<=定食|セット|膳)[、 ので]*(ご飯|ごはん|ライス|味噌汁|みそ汁)[をは]?([\d一二三][回杯])?お(?:かわ|代わ)り(?:した)?/g,
+      ';$1$2',
     ],
     // すき家で牛丼 names the shop, as すき家の牛丼 does.
     [/(?<=[^ぁ-ゖ茹 ])で(?=[^ぁ-ゖ ]|お)/g, ' '],

@@ -54,6 +54,10 @@ export interface Span {
 
 const isHiragana = (letter: string) => /[ぁ-ゖ]/.test(letter);
 
+const LETTER = '[^と\\d ]';
+const after = (list: string) => `(?<=(?:^|[とやに ])${oneOf(list)})`;
+const ofDish = (list: string) => `の${LETTER}{0,8}${oneOf(list)}`;
+
 const patterns = lazy(() => ({
   insideWord: new RegExp(
     `(?<=${oneOf(words.beforeTo)})と|と${oneOf(words.afterTo)}|(?<=[かう])に|(?<=[ひじ])や`,
@@ -61,7 +65,11 @@ const patterns = lazy(() => ({
   ),
   // なすと豚肉の味噌炒め is one dish, and ご飯と鮭の塩焼き is two.
   insideDish: new RegExp(
-    `(?<=(?:^|[とやに ])${oneOf(words.ingredients)})と(?:${oneOf(words.ingredients)}と)?[^と\\d ]{1,8}の[^と\\d ]{0,8}${oneOf(words.mixedDishes)}`,
+    [
+      `${after(words.ingredients)}と(?:${oneOf(words.ingredients)}と)?${LETTER}{1,8}${ofDish(words.mixedDishes)}`,
+      `${after(words.fillings)}と(?:${oneOf(words.fillings)}|${oneOf(words.ingredients)})${ofDish(words.mainDishes)}`,
+      `${after(words.flavours)}と${LETTER}{1,8}${ofDish(words.sweets)}`,
+    ].join('|'),
     'y',
   ),
 }));

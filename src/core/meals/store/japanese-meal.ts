@@ -1,4 +1,6 @@
 import { splitAmount } from '../../amounts/typed-amount';
+import { PARTY } from '../../amounts/words/own-share';
+import { garnishes } from '../japanese/dish-names';
 import { divide, runTogetherSpansOf, spansOf, type Span } from '../japanese/division';
 import { findNamed, isAnswered } from './named-food';
 import { readNames } from './names';
@@ -6,6 +8,12 @@ import type { Reader } from './reader';
 
 /** More words than this in a row are a list, not a food and what describes it. */
 const MAX_WORDS_OF_FOOD = 3;
+
+const withGarnishes = (run: readonly string[]) =>
+  run.reduceRight<string[]>((later, text) => {
+    const [next = '', ...rest] = later;
+    return garnishes(text, next) ? [text + next, ...rest] : [text, ...later];
+  }, []);
 
 /** おにぎり 鮭 is two names, but one food has them both. */
 async function rejoined(reader: Reader, spans: readonly Span[], gap: string): Promise<string[]> {
@@ -19,7 +27,7 @@ async function rejoined(reader: Reader, spans: readonly Span[], gap: string): Pr
   for (const run of runs) {
     const mayBeOne = run.length > 1 && run.length <= MAX_WORDS_OF_FOOD;
     const isOne = mayBeOne && isAnswered(await findNamed(reader, run.join(gap)));
-    texts.push(...(isOne ? [run.join(gap)] : run));
+    texts.push(...(isOne ? [run.join(gap)] : withGarnishes(run)));
   }
   return texts;
 }
@@ -37,6 +45,14 @@ function withSharedAmounts(texts: readonly string[]): string[] {
       return text;
     })
     .reverse();
+}
+
+const SAID_OF_PARTY = new RegExp(`${PARTY}(?=[で ]|$)`);
+
+/** In ピザとサラダを2人で分けた, the pizza was likely shared as well. */
+function withParty(texts: readonly string[], clause: string): string[] {
+  const party = SAID_OF_PARTY.exec(clause)?.[0];
+  return texts.map((text) => (party && !SAID_OF_PARTY.test(text) ? `${text} ${party}` : text));
 }
 
 /** The words of each food in these clauses. */
@@ -58,7 +74,8 @@ export async function divideClauses(reader: Reader, clauses: readonly string[]):
     const runDivision = divide(run, new Map(plainNames));
 
     if (runDivision.length > 0) texts.push(...(await rejoined(reader, runDivision, '')));
-    else if (division.length > 0) texts.push(...(await rejoined(reader, division, ' ')));
+    else if (division.length > 0)
+      texts.push(...withParty(await rejoined(reader, division, ' '), clause));
     else texts.push(clause);
   }
   return withSharedAmounts(texts);

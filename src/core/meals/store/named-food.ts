@@ -12,6 +12,7 @@ import { asksForBrand } from '../../search/ranking/fit-brand';
 import { fitOfFood } from '../../search/ranking/fit-food';
 import type { SearchText } from '../../search/words/search-text';
 import { answersAll, changesFood, isKindOf, isMuchLike, mayBeFlavour } from '../certainty';
+import { isFilledDish } from '../japanese/dish-names';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { Match } from '../meal';
 import type { Reader } from './reader';
@@ -61,8 +62,8 @@ function answerOf(
   meanings: readonly Phrase[],
 ): Finding['answers'] {
   if (food.standsInFor === undefined && !answersAll(text, meanings)) {
-    const isFlavour = !isEstimate(food) && mayBeFlavour(words);
-    return isMuchLike(text, meanings) && !changesFood(words, food.name) && !isFlavour
+    const isIngredient = !isEstimate(food) && (mayBeFlavour(words) || isFilledDish(words));
+    return isMuchLike(text, meanings) && !changesFood(words, food.name) && !isIngredient
       ? 'nearly'
       : 'hardly';
   }

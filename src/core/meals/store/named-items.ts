@@ -3,6 +3,7 @@ import { takeOffPart } from '../../amounts/words/part-words';
 import { lacksServing } from '../../foods/food';
 import { changesFood, mayBeFlavour } from '../certainty';
 import { isOnlyAmount } from '../japanese/clauses';
+import { isFilledDish } from '../japanese/dish-names';
 import { plainerNamesOf } from '../japanese/plainer-names';
 import { doubted } from '../match';
 import type { MealItem } from '../meal';
@@ -22,7 +23,8 @@ async function findPlainly(reader: Reader, text: string): Promise<Finding> {
     (doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'))) &&
     found.namedBrand === null &&
     text.includes(words);
-  if (!mayBePlainer || changesFood(words, '') || mayBeFlavour(words)) return found;
+  if (!mayBePlainer || changesFood(words, '') || mayBeFlavour(words) || isFilledDish(words))
+    return found;
 
   const plainer = plainerNamesOf(words);
   const names = await readNames(reader, plainer);
