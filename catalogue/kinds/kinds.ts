@@ -14,6 +14,8 @@ const kindSchema = z.strictObject({
   packCounter: z.enum(['袋', 'パック']).default('パック'),
   /** The most grams or millilitres that one person finishes at a sitting. */
   maxSitting: z.number(),
+  /** A larger pack is opened for several meals, even if the label gives its figures. */
+  isUsedInParts: z.boolean().default(false),
   /** What is taken from a pack that is larger. */
   helping: z.enum(['glass', 'cerealBowl', 'smallBowl', 'snackBowl', 'plate', 'spoon']).optional(),
   /** The least and the most that 100 g can hold, unless it is sold both dried and ready. */

@@ -103,12 +103,17 @@ dish:
     steak nugget wing fries fish salmon tuna shrimp egg
     gyoza tender
 
+curedMeat:
+  category: dishes
+  maxSitting: 80
+  isUsedInParts: true
+  words: ハム ベーコン ウインナー ウィンナー ham bacon
+
 preparedFood:
   category: dishes
   maxSitting: 130
-  words:
-    ハム ベーコン ウインナー ウィンナー ソーセージ フランク ちくわ 竹輪 かまぼこ 蒲鉾 カニカマ はんぺん
-    さつま揚 こんにゃく しらたき 油揚げ 厚揚げ しらす ham bacon sausage
+  words: ソーセージ フランク ちくわ 竹輪 かまぼこ 蒲鉾 カニカマ はんぺん
+    さつま揚 こんにゃく しらたき 油揚げ 厚揚げ しらす sausage
 
 saladChicken:
   category: dishes
@@ -231,12 +236,19 @@ crisps:
   category: snacks
   leadsName: true
   packCounter: 袋
-  maxSitting: 110
+  maxSitting: 90
   helping: snackBowl
   kcalPer100g: [320, 640]
-  words:
-    ポテトチップス ポテトチップ チップス スナック せんべい 煎餅 せん あられ おかき 柿の種 柿ピー
-    ポップコーン かりんとう けんぴ chip crisp snack popcorn senbei
+  words: ポテトチップス ポテトチップ チップス スナック ポップコーン かりんとう けんぴ chip crisp snack popcorn
+
+riceCrackers:
+  category: snacks
+  leadsName: true
+  packCounter: 袋
+  maxSitting: 55
+  helping: snackBowl
+  kcalPer100g: [320, 640]
+  words: せんべい 煎餅 せん あられ おかき 柿の種 柿ピー senbei
 
 nuts:
   category: snacks

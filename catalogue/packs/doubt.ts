@@ -8,7 +8,7 @@ import { varietyKey, varietyOf } from './variety';
 
 const PLAIN = /^(おりじなる|くらしっく|classic|original(taste)?|ぷれえん|れぎゅらあ|東|西)?$/;
 const OTHER_SIZE =
-  /ミニ|プチ|まめ|ビッグ|でか|大盛|メガ|ファミリー|パーティー|シェア|[SL]サイズ|\b(mini|big)\b/i;
+  /ミニ|プチ|ぷち|ひとくち|小さな|まめ|ビッグ|でか|[大山]盛|メガ|ファミリー|パーティー|シェア|徳用|大袋|マルチ(?!ビタ)|\(箱\)|[SL]サイズ|\b(mini|big)\b/i;
 
 const sorted = (text: string) => Array.from(text).sort().join('');
 
@@ -39,6 +39,17 @@ function doubtOfBrand({ brand }: Pack): number {
   return brand.fame === undefined ? DOUBT.littleKnownBrand : DOUBT.noLine;
 }
 
+/** A snack's flavours are much alike, but a drink's are not, and a sausage's spin-off is a hot dog. */
+function doubtOfNoServing(pack: Pack): number {
+  const { line, kind } = pack;
+  if (!line) return DOUBT.noServing;
+
+  const goesByAmount = kind.isDrunk || kind.isUsedInParts;
+  return goesByAmount && doubtInLine(pack, line) <= DOUBT.plainWord
+    ? DOUBT.noServingOfStandard
+    : DOUBT.noServingInLine;
+}
+
 /** How much less likely a product is to be meant than the best-known ones. */
 export function doubtOf(pack: Pack, usual: CataloguePortion): number {
   const { line, name, origin } = pack;
@@ -46,7 +57,7 @@ export function doubtOf(pack: Pack, usual: CataloguePortion): number {
   return Math.round(
     (line ? doubtInLine(pack, line) : doubtOfBrand(pack)) +
       (isMakersOwn(pack) ? 0 : DOUBT.enteredByPublic) +
-      (isBasis(usual) ? DOUBT[line ? 'noServingInLine' : 'noServing'] : 0) +
+      (isBasis(usual) ? doubtOfNoServing(pack) : 0) +
       (line || isJapanese(name) ? 0 : DOUBT.foreignName) +
       (origin.isDelisted ? DOUBT.delisted : 0),
   );

@@ -7,6 +7,7 @@ import type { LeaveOut } from '../checks/left-out';
 import { nameKey } from '../names/name-key';
 import { inItsLanguage } from '../names/tidy-text';
 import { doubtOf } from './doubt';
+import { ownNamesOf } from './named-varieties';
 import { isMakersOwn, type Pack } from './pack';
 import { portionsOfRecipe } from './recipe-portions';
 import { productsOf, type Recipe } from './recipes';
@@ -32,7 +33,7 @@ function foodOf(recipe: Recipe, name = recipe[0].name) {
     doubt: doubtOf(first, portions[0]),
     name: { ...(englishName && { en: englishName }), ...inItsLanguage(name) },
     readings: [],
-    spellings: flagship ? [`${name} ${flagship}`] : [],
+    spellings: flagship ? [`${name} ${flagship}`] : ownNamesOf(first),
     keywords: compact([line?.food, writtenBrandOf(first)]),
     lines: line?.names,
     market: 'jp',

@@ -35,7 +35,10 @@ function helpingOf({ kind, unit }: Pack): Size | null {
   return helping && (helping.unit === unit || kind.isDrunk) ? helping : null;
 }
 
-const maxStatedSize = (pack: Pack) => pack.kind.maxSitting * (helpingOf(pack) ? 1 : LEEWAY.serving);
+function maxSizeOf(size: keyof typeof LEEWAY, pack: Pack): number {
+  const { maxSitting, isUsedInParts } = pack.kind;
+  return maxSitting * (isUsedInParts || helpingOf(pack) ? 1 : LEEWAY[size]);
+}
 
 function oneContainer(size: number, { kind, contents }: Pack): Localized {
   const ofServing = kind.isDrunk || size <= kind.maxSitting ? kind.counter : undefined;
@@ -86,7 +89,7 @@ function labelOfAmount(size: number, pack: Pack): Localized {
     (each) => isNear(size, each.size),
   );
   if (same) return same.label;
-  if (size > maxStatedSize(pack)) return oneContainer(size, pack);
+  if (size > maxSizeOf('serving', pack)) return oneContainer(size, pack);
 
   const isOne = !isMakersOwn(pack) && size <= kind.maxSitting;
   return kind.counter && isOne ? countLabel(1, kind.counter) : ONE_SERVING;
@@ -124,7 +127,6 @@ export const isBasis = ({ label }: CataloguePortion) => /^100 (g|ml)$/.test(labe
 /** What one person eats of the pack, or `null` if nothing says. */
 function usualOf(pack: Pack, [stated, piece, whole]: readonly (Size | null)[]): Size | null {
   const { kind } = pack;
-  const helping = helpingOf(pack);
   const fits = (
     each: Size | null | undefined,
     maxSize: number,
@@ -137,13 +139,13 @@ function usualOf(pack: Pack, [stated, piece, whole]: readonly (Size | null)[]): 
     return whole;
 
   const isMeantAsServing = stated?.figures && /食|人前|杯|さじ|皿/.test(stated.label.ja);
-  const maxStated = isMeantAsServing ? Infinity : maxStatedSize(pack);
+  const maxStated = isMeantAsServing ? Infinity : maxSizeOf('serving', pack);
   if (fits(stated, maxStated, isMeantAsServing ? Infinity : undefined)) return stated;
 
-  const maxEaten = kind.maxSitting * (helping ? 1 : LEEWAY.pack);
+  const maxEaten = maxSizeOf('pack', pack);
   const eaten = [piece, whole].find((each) => fits(each, maxEaten, MAX_KCAL.unstated));
   const isLarge = [stated, piece, whole].some((each) => (each?.size ?? 0) > kind.maxSitting);
-  return eaten ?? (isLarge ? helping : null);
+  return eaten ?? (isLarge ? helpingOf(pack) : null);
 }
 
 /** The usual portion, and then the label's serving, a piece and the whole pack as far as they are known. */

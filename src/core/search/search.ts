@@ -1,4 +1,3 @@
-import { productNameIn } from '../amounts/typed-amount';
 import { MARKET_OF, type Market } from '../foods/market';
 import type { Language } from '../text/language';
 import type { Lookup } from './full-text';
@@ -13,10 +12,11 @@ import {
   itemsOf,
   rank,
   rankWithPlainFood,
+  TIER,
   type Candidate,
   type Hit,
 } from './ranking/rank';
-import { withoutFalseStandIns } from './ranking/stand-ins';
+import { standInName, withoutFalseStandIns } from './ranking/stand-ins';
 import { sieve } from './short-list';
 import { PLACES, TRY_ABOVE_COST } from './weights';
 
@@ -28,6 +28,9 @@ const isWorthGuessing = ({ words, letters }: Phrase) => words.length <= 5 && let
 /** A brand's item that hardly fits, or whose brand was not asked for. */
 const isStrayItem = ({ food: { brand }, phrase, cost }: Hit<unknown>) =>
   brand !== '' && (cost > TRY_ABOVE_COST.mending || !asksForBrand(phrase, brand));
+
+/** A chain's おにぎり鮭 must not end the search before it has found the plain 鮭おにぎり. */
+const mayHidePlainFood = (hit: Hit<unknown>) => hit.food.tier === TIER.menu && isStrayItem(hit);
 
 interface SearchScope<Item> {
   language: Language;
@@ -41,12 +44,9 @@ interface SearchScope<Item> {
 
 interface Answers<Item> {
   items: Item[];
-  /** Those that only stand in for a product which the catalogue lacks. */
-  standIns: ReadonlySet<Item>;
+  /** Those that only stand in for a product which the catalogue lacks, each with its name. */
+  standIns: ReadonlyMap<Item, string>;
 }
-
-/** What an entry for a stand-in is called. */
-export const standInName = (query: string) => productNameIn(query.trim());
 
 /** The best answers to a query, from whatever store holds the index. */
 export async function searchWithStandIns<Item>(
@@ -56,7 +56,7 @@ export async function searchWithStandIns<Item>(
   const person = { home, timesEaten };
   const meanings = interpret(query);
   const [typed, ...others] = meanings;
-  if (!typed) return { items: [], standIns: new Set() };
+  if (!typed) return { items: [], standIns: new Map() };
 
   const find = async (lookups: readonly Lookup[]) => (lookups.length > 0 ? lookUp(lookups) : []);
 
@@ -64,7 +64,12 @@ export async function searchWithStandIns<Item>(
   const likeliest = await find(byMeanings(typed, others, home));
   const hits = findHits(likeliest, meanings, person);
   const needs = (step: keyof typeof TRY_ABOVE_COST) =>
-    hits.every((hit) => hit.standsInFor !== undefined || hit.cost > TRY_ABOVE_COST[step]);
+    hits.every(
+      (hit) =>
+        hit.standsInFor !== undefined ||
+        hit.cost > TRY_ABOVE_COST[step] ||
+        (step === 'dividing' && mayHidePlainFood(hit)),
+    );
 
   /** Asks the store once for all the guesses, and says whether they found anything. */
   const tryGuesses = async (...guesses: Guess[]) => {
@@ -107,7 +112,11 @@ export async function searchWithStandIns<Item>(
   const sound = withoutFalseStandIns(hits, typed);
   return {
     items: (lacksPlainFood ? rankWithPlainFood(sound) : rank(sound)).slice(0, MAX_RESULTS),
-    standIns: new Set(itemsOf(sound.filter((hit) => hit.standsInFor))),
+    standIns: new Map(
+      sound.flatMap(({ food, standsInFor }) =>
+        standsInFor ? [[food.item, standInName(query, standsInFor)] as const] : [],
+      ),
+    ),
   };
 }
 

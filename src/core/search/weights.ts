@@ -73,6 +73,7 @@ export const LONG_NAME = { cost: 8, share: 0.25 };
 export const MATCH_COST = {
   otherSpelling: 2, // The food that is shown by the typed name comes first.
   division: 2, // For each cut in a typed compound, since the order of its words may matter.
+  reordered: -6, // A plain food's whole name in another order still passes a chain's exact one.
   weakDivision: 12, // A cut that leaves one or two kana: ハイチュウ is not チューハイ.
   keyword: 12, // A keyword leads to a food without naming it.
   sameSound: -6, // Almost the exact name, as アボガド is.
@@ -92,6 +93,7 @@ export const LINE_COST = {
   letter: -0.05, // Of two lines that a query names, the longer wins: ヤクルト400 is no 400 ヤクルト.
   withVariety: -18, // The other words name the flavour.
   exactVariety: -6, // Added when they leave nothing of the name untyped.
+  numberedVariety: -44, // チョコレート効果 86 is that variety, and not 86 of the usual one.
   begun: -4, // Plain foods that begin so come first.
   perPhraseCost: 0.4, // A guess that is a line's name by chance must not pass what was typed.
   abroad: 30, // Whoever types "pringles" in the US means the ones that are sold there.
@@ -121,6 +123,7 @@ export const DOUBT = {
   enteredByPublic: 4, // The maker's own figures are surer, and its names tidier.
   noServing: 5, // Only 100 g is known, so logging it takes a question.
   noServingInLine: 10, // Another of the line will do as well, and needs none.
+  noServingOfStandard: 2, // None of the line will do for it, so the question is worth asking.
   noLine: 1, // The brand is known, but the product is of no well-known line.
   littleKnownBrand: 2,
   noBrand: 5,

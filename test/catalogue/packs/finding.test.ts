@@ -28,6 +28,18 @@ const LABELS = [
   { name: 'とうふ' },
   { name: 'ツキポテワッフルコーン キャラメル味' },
   { brand: 'オリジン弁当', name: 'おにぎり うめ', barcode: '' },
+  { brand: 'オリジン弁当', name: 'おにぎり ツナマヨ', barcode: '' },
+  { name: 'ペペロンチーニ' },
+  { name: 'シーフードヌードル BIG' },
+  { brand: '日清食品', name: 'カップヌードル シーフードヌードル' },
+  { brand: '日清食品', name: 'カップヌードル カレー' },
+  { ...drink, brand: '日清ヨーク', name: 'ピルクル400 Ca&V 65ml' },
+  { ...drink, brand: '日清ヨーク', name: 'ピルクル' },
+  { brand: '赤城乳業', name: 'ガリガリ君 ソーダ（箱）' },
+  { brand: '赤城乳業', name: 'ガリガリ君 ソーダ（スティック）' },
+  { name: 'あられ ツキパンチ' },
+  { brand: '明治', name: 'チョコレート効果 カカオ72%' },
+  { brand: '明治', name: 'チョコレート効果 カカオ86%' },
 ];
 
 let catalogue;
@@ -39,7 +51,11 @@ beforeAll(async () => {
       reading: 'すとれーとてぃー',
       products: ['午後の紅茶'],
     },
-    crackers: { ...cited('あられ', '90003'), products: ['ホシノタネ'] },
+    crackers: { ...cited('あられ', '90003'), products: ['ホシノタネ', 'ツキパンチ'] },
+    noodles: { ...cited('カップラーメン', '90008'), products: ['カレーヌードル'] },
+    coffee: { ...cited('コーヒー', '90009'), products: ['ツキノショット'] },
+    tuna: cited('ツナマヨおにぎり', '90010'),
+    pasta: cited('ペペロンチーノ', '90011'),
     pie: cited('チョコパイ', '90004'),
     pudding: cited('プリン', '90005'),
     onigiri: cited('うめおにぎり', '90007'),
@@ -64,6 +80,14 @@ test.each([
   ['プリン', 'プリン', null],
   ['とうふ', 'もめんとうふ', null],
   ['おにぎり うめ', 'うめおにぎり', null],
+  ['おにぎりツナマヨ', 'ツナマヨおにぎり', null],
+  ['ペペロンチーニ', 'ペペロンチーノ', null],
+  ['シーフードヌードル', 'カップヌードル シーフードヌードル', '日清食品'],
+  ['カレーヌードル', 'カップヌードル カレー', '日清食品'],
+  ['ピルクル', 'ピルクル', '日清ヨーク'],
+  ['ガリガリ君', 'ガリガリ君 ソーダ（スティック）', '赤城乳業'],
+  ['ツキパンチ', 'あられ ツキパンチ', 'ほし製菓'],
+  ['チョコレート効果 86', 'チョコレート効果 カカオ86%', '明治'],
   ['己乳業 プリン', 'プリン', '己乳業'],
 ])('%s finds %s by %s first', async (query, name, brand) => {
   expect((await catalogue.search(query))[0]).toMatchObject({ name, brand });
@@ -100,6 +124,18 @@ describe('a stand-in', () => {
       name: 'ポテトスティック',
       standsInFor: 'ツキポテ',
     });
+  });
+
+  test.each([
+    ['ツキポテ のり', 'ツキポテ のり'],
+    ['ツキポテ の', 'ツキポテ'],
+    ['ツキポテ　めんｔ', 'ツキポテ'],
+    ['ツキポテ 2袋', 'ツキポテ'],
+    ['ツキノショット', 'ツキノショット'],
+  ])('for %s is named %s', async (query, name) => {
+    const foods = await catalogue.search(query);
+
+    expect(foods.flatMap((food) => food.standsInFor ?? [])).toEqual([name]);
   });
 
   test.each(['午後の紅茶 無糖', '午後の紅茶無糖', '午後の紅茶 ゼロ', '無糖 ストレートティー'])(

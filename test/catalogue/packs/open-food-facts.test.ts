@@ -10,7 +10,7 @@ const foodOf = async (product) => (await importProducts(product)).foods[0];
 
 test('a product keeps its barcode, and loses its weight and owner from its name', async () => {
   const product = {
-    product_name: '"月"せんべい（ほし製菓） 80g',
+    product_name: '"月"せんべい（ほし製菓） 40g',
     brands: '株式会社ほし製菓, Hoshi',
   };
 
@@ -21,7 +21,7 @@ test('a product keeps its barcode, and loses its weight and owner from its name'
     barcodes: ['4900000000016'],
     origin: { publisher: 'openFoodFacts', asOf: '2026-03' },
     portions: [
-      lacking('saltG', { label: { ja: '1袋', en: '1 bag' }, grams: 80, kcal: 320, proteinG: 6.4 }),
+      lacking('saltG', { label: { ja: '1袋', en: '1 bag' }, grams: 40, kcal: 160, proteinG: 3.2 }),
     ],
   });
 });
@@ -41,7 +41,7 @@ test('kilojoules stand in for kcal, and minerals are given in grams', async () =
 
 test.each([
   ['月せんべい', 400, { serving_size: '1枚 (20 g)', serving_quantity: 20 }, ['1枚 20g: 80']],
-  ['月せんべい', 400, { quantity: '80 g', serving_quantity: 100 }, ['1袋 80g: 320']],
+  ['月せんべい', 400, { quantity: '40 g', serving_quantity: 100 }, ['1袋 40g: 160']],
   ['月せんべい', 400, { serving_quantity: 100 }, ['100 g: 400']],
   ['月せんべい', 400, { serving_quantity: 200 }, ['小皿1杯 30g: 120', '1袋 200g: 800']],
   ['月グラノーラ 600g', 400, {}, ['1杯 40g: 160', '1袋 600g: 2400']],

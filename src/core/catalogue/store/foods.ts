@@ -4,7 +4,7 @@ import { withUsualPortion, type Food } from '../../foods/food';
 import type { Market } from '../../foods/market';
 import { ownCandidate, type OwnFood } from '../../search/own-foods';
 import { TIER } from '../../search/ranking/rank';
-import { searchWithStandIns, standInName } from '../../search/search';
+import { searchWithStandIns } from '../../search/search';
 import type { Language } from '../../text/language';
 import { candidatesById, lookUpCandidates } from './candidates';
 import { hasIdIn, selectFoods } from './select-foods';
@@ -85,7 +85,7 @@ export async function searchFoods(
   });
   const foods = await foodsById(catalogue, items.slice(0, limit), language);
   return foods.map((food) =>
-    standIns.has(food.id) ? { ...food, standsInFor: standInName(query) } : food,
+    standIns.has(food.id) ? { ...food, standsInFor: standIns.get(food.id) } : food,
   );
 }
 

@@ -5,6 +5,8 @@ import { withoutBrand } from './fit-brand';
 import { fitOfName, partialFit, type Fit } from './fit-name';
 import type { Wordlists } from './fit-words';
 
+const LARGE_NUMBER = /^ \d{2,}$/;
+
 /** The line counts as typed in whichever form a name has it, so 午後ティー stands for 午後の紅茶. */
 function costOfVariety(pieces: readonly string[], lines: readonly string[], name: string): number {
   const line = lines.find((each) => name.includes(each));
@@ -29,6 +31,10 @@ export function fitOfLine(phrase: Phrase, lines: readonly string[], food: Wordli
     .filter((word) => word !== '' && !` ${food.keywords} `.includes(` ${word} `));
   if (words.length === 0)
     return { spells: 'head', cost: LINE_COST.alone + phrase.letters.length * LINE_COST.letter };
+
+  const ending = ` ${words.join(' ')}`;
+  if (LARGE_NUMBER.test(ending) && food.names.some((name) => name.endsWith(ending)))
+    return { spells: 'head', cost: LINE_COST.numberedVariety };
 
   const pieces = piecesOf(words, food.allWords);
   if (!pieces) return null;

@@ -1,6 +1,6 @@
 import type { Market } from '../../foods/market';
 import type { Phrase } from '../meanings/query';
-import { FOOD_COST, LINE_COST, PLACE_COST, PLACES, TIER_COST } from '../weights';
+import { FOOD_COST, LINE_COST, MATCH_COST, PLACE_COST, PLACES, TIER_COST } from '../weights';
 import { shownHeadOf, type SearchText } from '../words/search-text';
 import { asksForBrand } from './fit-brand';
 import { fitOfFood, type PhraseFit } from './fit-food';
@@ -54,19 +54,27 @@ function foodCost<Item>({ item, tier, doubt = 0, market }: Candidate<Item>, pers
   return cost;
 }
 
-/** How far a fit counts as the food's exact name, which would make it lead. */
-function spellingFor(food: Candidate<unknown>, { spells, phrase, cost }: PhraseFit) {
-  if (spells === 'part') {
-    // おにぎり 梅 leaves nothing of 梅おにぎり untyped, and must not follow a chain's おにぎり 梅.
-    const isReordered =
-      food.brand === '' &&
-      cost - phrase.cost < PLACE_COST.outsideName &&
-      shownHeadOf(food).length === phrase.letters.length;
-    return isReordered ? 'head' : 'part';
-  }
+const sorted = (letters: string) => Array.from(letters).sort().join('');
+
+/** おにぎり 梅 leaves nothing of 梅おにぎり untyped, and must not follow a chain's おにぎり 梅. */
+function fitOfPlainFood(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
+  const { cost, phrase } = fit;
+  if (cost - phrase.cost >= PLACE_COST.outsideName) return fit;
+
+  const head = shownHeadOf(food);
+  if (head.length !== phrase.letters.length) return fit;
+
+  const isReordered = sorted(head) === sorted(phrase.letters);
+  return { ...fit, spells: 'head', cost: cost + (isReordered ? MATCH_COST.reordered : 0) };
+}
+
+/** Settles how far a fit counts as the food's exact name, which would make it lead. */
+function fitAsName(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
+  if (fit.spells === 'part') return food.brand === '' ? fitOfPlainFood(food, fit) : fit;
+
   // Some product or other is called by nearly every plain word.
-  const isChance = food.doubt && !food.lines && !asksForBrand(phrase, food.brand);
-  return isChance ? 'part' : spells;
+  const isChance = food.doubt && !food.lines && !asksForBrand(fit.phrase, food.brand);
+  return isChance ? { ...fit, spells: 'part' } : fit;
 }
 
 export function findHits<Item>(
@@ -81,9 +89,8 @@ export function findHits<Item>(
     const fit = fitOfFood(phrases, food, isAbroad ? LINE_COST.abroad : 0);
     if (!fit) continue;
 
-    const { phrase, standsInFor } = fit;
-    const cost = fit.cost + foodCost(food, person);
-    hits.push({ food, phrase, spells: spellingFor(food, fit), standsInFor, cost });
+    const { phrase, spells, standsInFor, cost } = fitAsName(food, fit);
+    hits.push({ food, phrase, spells, standsInFor, cost: cost + foodCost(food, person) });
   }
   return hits;
 }
