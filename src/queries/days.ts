@@ -1,4 +1,4 @@
-import { usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
+import { noop, usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
 import { isBlank, type DayLog } from '../core/days/day';
 import { DAY_TABLES, deleteDay, readDays, setDayIncomplete } from '../core/days/day-store';
 import { readFoodEntries, readStreakDays } from '../core/entries/food-entry-store';
@@ -73,6 +73,13 @@ export function useGetFoods() {
 
   return async (date: DateKey) =>
     (await queryClient.query(readOptions(diary, foodsRead(date)))).foods;
+}
+
+/** A read that fails is repeated when its day opens, and shows its failure then. */
+export function usePrepareDay() {
+  const getFoods = useGetFoods();
+
+  return (date: DateKey) => void getFoods(date).catch(noop);
 }
 
 export const useStreakDays = (today: DateKey) =>

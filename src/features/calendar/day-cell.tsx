@@ -11,6 +11,7 @@ import { measureName, measureParts } from '../../i18n/measure-text';
 import { joinParts, unitText } from '../../i18n/unit-text';
 import { useUnits } from '../../i18n/units-context';
 import { CycleShade } from '../../parts/cycles/cycle-shade';
+import { usePrepareDay } from '../../queries/days';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconName } from '../../ui/icons/icon';
 import { dateColor, DAY_WIDTH } from '../../ui/pickers/month-grid';
@@ -59,6 +60,7 @@ export function DayCell({ log, goals, isToday, cycleDay, measure, onOpen }: DayC
   const units = useUnits();
   const styles = useStyles();
   const fills = useFills();
+  const prepareDay = usePrepareDay();
 
   const day = summarizeDay(log, goals);
   const look = LOOKS[day.status];
@@ -77,6 +79,8 @@ export function DayCell({ log, goals, isToday, cycleDay, measure, onOpen }: DayC
   return (
     <Touchable
       label={describeDay(day, body, log.memo, isToday, language)}
+      // The foods are then there when the finger lifts, and the day is drawn once.
+      onPressIn={() => prepareDay(log.date)}
       onPress={() => onOpen(day.date)}
       style={styles.target}
     >

@@ -14,6 +14,7 @@ interface TouchableProps {
   cancelable?: boolean;
   /** Every tap counts, however quick. Elsewhere a double tap counts once. */
   repeatable?: boolean;
+  onPressIn?: () => void;
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
