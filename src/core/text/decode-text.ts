@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
 import Encoding from 'encoding-japanese';
 
 /** The detector's names, in the order in which it tries them, and the decoder's. */
