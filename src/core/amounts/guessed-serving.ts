@@ -1,6 +1,7 @@
 import { isBareWeight, type Food, type Portion } from '../foods/food';
 import type { Serving } from '../foods/serving';
 import { sizedPortion, times, type Wish } from './portion-choice';
+import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
 import { MEANINGS, PACKS, SERVED_IN } from './unit-meanings';
 import { isDrink, mlOf, weighed } from './volumes';
@@ -31,11 +32,15 @@ const MOIST_PIECE_G: Partial<Record<Unit, number>> = {
 };
 
 /** How much of a brand's pack or order so many pieces likely are. */
-function shareOfPack(food: Food, { grams, kcal }: Portion, { quantity, unit }: TypedCount): number {
+function shareOfPack(food: Food, portion: Portion, { quantity, unit }: TypedCount): number {
+  const { grams, kcal } = portion;
   if (IN_PIECES.test(food.name)) return quantity / PIECES_IN_ORDER;
   if (!grams) return 1;
 
-  const eachG = (kcal / grams >= SNACK_KCAL_PER_G ? SNACK_PIECE_G : MOIST_PIECE_G)[unit];
+  // Of a label's serving, a bare number may well be all the pieces.
+  const isPack = measureOf(portion).counts.some((each) => PACKS.includes(each.unit));
+  const piece = unit === 'any' && isPack ? 'item' : unit;
+  const eachG = (kcal / grams >= SNACK_KCAL_PER_G ? SNACK_PIECE_G : MOIST_PIECE_G)[piece];
   return eachG ? Math.min((eachG * quantity) / grams, 1) : 1;
 }
 

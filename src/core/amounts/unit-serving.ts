@@ -5,11 +5,20 @@ import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
 import { LIGHT_UP_TO, MEANINGS, WHOLES } from './unit-meanings';
 import { isDrink, mlOf, poured, weighed } from './volumes';
-import { asOrders, mayBeBites, MIN_HELPING_G, SOLD_AS, unitsOfUsual } from './whole-orders';
+import {
+  asOrders,
+  MAX_WHOLE_ORDERS,
+  mayBeBites,
+  MIN_HELPING_G,
+  SOLD_AS,
+  unitsOfUsual,
+} from './whole-orders';
 import type { Unit } from './words/counts';
 
 /** Up to this, a volume is weighed as water, since no density could make much of a difference. */
 const MAX_SPOONFULS_ML = 90;
+
+const PIECES: readonly Unit[] = ['item', 'grain', 'stick', 'sheet', 'piece', 'slice'];
 
 function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): Serving | null {
   for (const unit of units) {
@@ -86,11 +95,13 @@ export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
   const isOneOfUsual =
     usualUnit && SOLD_AS.includes(usualUnit) && MEANINGS[unit]?.same?.includes(usualUnit);
   const asUsual = isOneOfUsual && !wish.size ? counted(wish, { quantity, unit: usualUnit }) : null;
-  if (asUsual && unit === 'any') return asUsual;
 
-  // A 個 of crisps may be a bag or a crisp.
-  const isEither = unit === 'item' && (usualUnit === 'bag' || usualUnit === 'box');
-  if (isEither) return counted(wish, count) ?? counted(wish, { quantity, unit: 'grain' });
+  // A 個 of crisps may be a bag or a crisp, and so may each of "6 crisps".
+  const mayBePieces = unit === 'item' || (count.place === 'before' && quantity > MAX_WHOLE_ORDERS);
+  const isEither = mayBePieces && (usualUnit === 'bag' || usualUnit === 'box');
+  if (isEither) return inFirstOf(wish, quantity, unit === 'any' ? PIECES : ['item', 'grain']);
+
+  if (asUsual && unit === 'any') return asUsual;
 
   const isBites = asUsual && mayBeBites(food, count, kcalOf(asUsual) / quantity);
   if (isBites) return counted(wish, count);

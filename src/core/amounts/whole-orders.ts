@@ -9,7 +9,7 @@ import { isDrink } from './volumes';
 import type { Count, Unit } from './words/counts';
 
 /** More of an unmeasured item are likelier its pieces: からあげクン 5個 is one box. */
-const MAX_WHOLE_ORDERS = 2;
+export const MAX_WHOLE_ORDERS = 2;
 const MAX_KCAL_OF_ONE = { item: 350, stick: 200 };
 
 /** A lighter serving is no bowl or glass of anything, although it may be the powder for one. */

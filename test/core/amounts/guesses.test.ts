@@ -9,6 +9,8 @@ test.each([
   ['からあげ 3個', 150, portionOf(250, { label: 'レギュラー', grams: null }), 'unit'],
   ['プレッツェル 5本', 50, portionOf(150, { label: '1袋', grams: 30 }), 'unit'],
   ['プレッツェル 20本', 150, portionOf(150, { label: '1袋', grams: 30 }), 'unit'],
+  ['6 crisps', 120, portionOf(700, { label: '1 bag', grams: 140 }), 'unit'],
+  ['冷やし中華 麺半分', 430, BOWL, 'part'],
   ['ウインナー 2本', 120, portionOf(360, { label: '1パック', grams: 120 }), 'unit'],
   ['ワイン 大2', 20, portionOf(80, { label: '120ml', grams: 120 }), 'unit'],
   ['牛丼 ご飯半分', 430, BOWL, 'part'],

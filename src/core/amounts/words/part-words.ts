@@ -19,6 +19,7 @@ const shares = wordTable({
 
 const SET_MEAL = '定食|セット|膳|ランチ|プレート|set|teishoku';
 const NOODLES = '麺|めん|メン|うどん|そば|蕎麦|ちゃんぽん|フォー|ヌードル|men|udon|soba|noodle|pho';
+const DRY_NOODLES = '冷や?し中華|パスタ|スパゲ|ナポリタン|カルボナーラ|ペペロンチーノ';
 
 /** Only after such a dish. Elsewhere the words are a food's own: 卵かけご飯半分, ハンバーグ ご飯大盛り. */
 const DISHES: Record<DishPart, RegExp> = {
@@ -26,7 +27,7 @@ const DISHES: Record<DishPart, RegExp> = {
     `${SET_MEAL}|弁当?|丼|重|カレー|ライス|めし|飯|ビビンバ|ロコモコ|bento|bowl|[^u]don|yudon|curry`,
     'i',
   ),
-  noodles: new RegExp(NOODLES, 'i'),
+  noodles: new RegExp(`${NOODLES}|${DRY_NOODLES}`, 'i'),
   soup: new RegExp(`${SET_MEAL}|${NOODLES}`, 'i'),
 };
 
