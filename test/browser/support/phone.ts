@@ -40,8 +40,12 @@ export class Phone {
   figure = (name) => this.find('group', name);
   text = (text) => this.page.getByText(text).filter({ visible: true });
 
-  tap = (name) => this.button(name).first().tap();
-  choose = (name) => this.find('radio', name).tap();
+  /** Lets React finish drawing, or a name could be found on the screen that is being left. */
+  settled = () =>
+    this.page.evaluate(() => scheduler.postTask(() => undefined, { priority: 'background' }));
+
+  tap = (name) => this.settled().then(() => this.button(name).first().tap());
+  choose = (name) => this.settled().then(() => this.find('radio', name).tap());
   tab = (name) => this.find('tab', name).tap();
   type = (name, text) => this.field(name).fill(text);
   search = (query) => this.page.getByRole('searchbox').fill(query);
