@@ -15,7 +15,7 @@ const REPEATED = /^\s*(CREATE TEMP TRIGGER|ALTER TABLE \w+ ADD)/;
 const firstHalf = (bytes) => bytes.slice(0, bytes.length / 2);
 
 /** A phone's storage over real SQLite, in which every statement and file operation is a step. */
-export function simulatedPhone() {
+export function simulatedPhone({ hasScreens = true } = {}) {
   const disk = new Map();
   const photos = photoFolder();
   const connections = new Set();
@@ -72,6 +72,8 @@ export function simulatedPhone() {
         const kind = REPEATED.exec(sql)?.[1];
         const isRepeat = kind !== undefined && kind === lastKind;
         lastKind = kind;
+        // Those triggers only refresh screens and touch no file, yet they are most of a launch.
+        if (isRepeat && kind.endsWith('TRIGGER') && !hasScreens) return Promise.resolve([]);
 
         return step(() => connection.execute(sql, values), {
           needsRoom: NEEDS_ROOM.test(sql),
@@ -146,7 +148,7 @@ export function simulatedPhone() {
 
     /** A launched phone with the same files, which is quicker to make than by living its life again. */
     async twin() {
-      const twin = simulatedPhone();
+      const twin = simulatedPhone({ hasScreens: false });
       for (const [name, original] of disk) twin.file(name).write(original.bytes());
       for (const path of await photos.list())
         await twin.photoFiles.write(path, await photos.read(path));
