@@ -42,7 +42,7 @@ export class Phone {
 
   /** Lets React finish drawing, or a name could be found on the screen that is being left. */
   settled = () =>
-    this.page.evaluate(() => scheduler.postTask(() => undefined, { priority: 'background' }));
+    this.page.waitForFunction(() => scheduler.postTask(() => true, { priority: 'background' }));
 
   tap = (name) => this.settled().then(() => this.button(name).first().tap());
   choose = (name) => this.settled().then(() => this.find('radio', name).tap());
