@@ -19,6 +19,7 @@ import { useKeepFiguresComplete } from '../queries/food/completion';
 import { useOpenedDiary } from '../queries/live/connection';
 import { DiaryContext } from '../queries/live/diary';
 import { useForgetErasedPasscode } from '../queries/passcode';
+import { useKeepPastIndexed } from '../queries/past';
 import { useKeepPurchasesCurrent } from '../queries/purchases';
 import { SetupContext, useSetup, useSetupQuery } from '../queries/setup';
 import { ToastHost } from '../ui/overlays/toast';
@@ -59,6 +60,7 @@ function OpenDiary() {
   useHideSplash(!setupQuery.isPending);
   usePrepareCatalogue();
   useKeepSafetyCopies();
+  useKeepPastIndexed();
   useKeepPurchasesCurrent();
   useForgetErasedPasscode();
 

@@ -1,43 +1,67 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { noop, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { candidatesById } from '../core/catalogue/store/candidates';
-import type { Statements } from '../core/db/database';
-import { PAST_TABLES, readPastIndex, searchPast } from '../core/past/past-store';
+import { catchUpIndex, PAST_TABLES } from '../core/past/store/catch-up';
+import { searchPast } from '../core/past/store/search';
 import type { PastQuery } from '../core/past/results';
 import { useLanguage, useMessages } from '../i18n/language-context';
+import { useAppStateChange } from './device/app-state';
+import { useServices } from './device/services-context';
 import { useGetCatalogue } from './food/catalogue';
 import { useLongRead } from './live/covered-screens';
-import { readOptions, useDiary } from './live/diary';
+import { DIARY_KEY, readOptions, useDiary } from './live/diary';
 
-/** Even a blank query reads the index, so that it is ready for the first keystroke. */
-export function usePastSearch(query: PastQuery) {
-  const t = useMessages();
-  const language = useLanguage();
+const PROGRESS_KEY = [DIARY_KEY, 'pastIndexProgress'];
+
+/** Gives a way to await an index that lacks nothing, which is at once until the next write. */
+function useCatchUp() {
+  const diary = useDiary();
   const queryClient = useQueryClient();
   const getCatalogue = useGetCatalogue();
+  const { edition } = useServices().catalogueFile;
 
-  const readIndex = (diary: Statements) =>
-    readPastIndex(diary, {
-      // Without the catalogue, foods are still found by the names in the diary.
-      ofFoods: (ids) =>
-        getCatalogue().then(
-          (catalogue) => candidatesById(catalogue, ids),
-          () => new Map(),
-        ),
-      iconNames: t.memo.iconNames,
-    });
+  const showProgress = (share: number | null) =>
+    Promise.resolve(void queryClient.setQueryData(PROGRESS_KEY, share));
 
-  const indexOptions = readOptions(useDiary(), {
-    key: ['pastIndex', language],
-    tables: PAST_TABLES,
-    read: readIndex,
-  });
+  async function catchUp() {
+    // Without the catalogue, foods are still found by the names in the diary.
+    const catalogue = await getCatalogue().catch(() => null);
+    const ofFoods = catalogue && ((ids: readonly string[]) => candidatesById(catalogue, ids));
+
+    await catchUpIndex(diary, { edition, ofFoods }, showProgress).finally(() => showProgress(null));
+    return true;
+  }
+
+  return () =>
+    queryClient.query(
+      readOptions(diary, { key: ['pastIndex'], tables: PAST_TABLES, read: catchUp }),
+    );
+}
+
+/** Catches up as the app is left, so that Search has only one visit's changes to wait for. */
+export function useKeepPastIndexed() {
+  const catchUp = useCatchUp();
+
+  // What fails is tried again when Search opens, and shows its failure then.
+  useAppStateChange((state) => state === 'background' && catchUp().catch(noop));
+}
+
+/** The share that is done while the index has much to catch up on, and otherwise `null`. */
+export const useIndexProgress = () =>
+  useQuery<number | null>({ queryKey: PROGRESS_KEY, queryFn: skipToken }).data ?? null;
+
+/** Even a blank query has the index catch up, so that it is ready for the first keystroke. */
+export function usePastSearch(query: PastQuery) {
+  const diary = useDiary();
+  const { iconNames } = useMessages().memo;
+  const catchUp = useCatchUp();
 
   return useLongRead({
-    key: ['past', language, query],
+    key: ['past', useLanguage(), query],
     tables: PAST_TABLES,
-    read: async (diary) => {
-      const index = await queryClient.query({ ...indexOptions, gcTime: Infinity });
-      return { query, results: await searchPast(diary, index, query) };
+    // Not through the reader, which would keep rows of the index after it has changed.
+    async read() {
+      await catchUp();
+      return { query, results: await searchPast(diary, query, iconNames) };
     },
   });
 }

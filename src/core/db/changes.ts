@@ -2,7 +2,7 @@
 // they belong to the connection, and never reach the diary's file or a copy of it.
 import sql, { raw } from 'sql-template-tag';
 import { statementsOver, type Database } from './database';
-import type { Table } from './tables';
+import { INDEX_NAMES, type Table } from './tables';
 
 export interface Change {
   table: Table;
@@ -34,7 +34,8 @@ async function addTriggers(db: Database) {
   const tables = await db.all<{ name: string; isDated: number }>(sql`
     SELECT name, 'date' IN (SELECT name FROM pragma_table_info(list.name)) AS isDated
     FROM pragma_table_list AS list
-    WHERE schema = 'main' AND type = 'table' AND name NOT GLOB 'sqlite_*'`);
+    WHERE schema = 'main' AND type = 'table' AND name NOT GLOB 'sqlite_*'
+      AND name NOT GLOB ${INDEX_NAMES}`);
 
   await Promise.all([
     db.run(sql`CREATE TEMP TABLE changedRows ("table", date, UNIQUE ("table", date))`),

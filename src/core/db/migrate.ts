@@ -13,6 +13,7 @@ import { addImports } from './migrations/003/imports';
 import { addKeptFoods } from './migrations/003/kept-foods';
 import { addNutrients } from './migrations/003/nutrients';
 import { addPortionIds } from './migrations/003/portions';
+import { addPastIndex } from './migrations/004/past-index';
 
 type Migration = readonly Sql[];
 
@@ -29,6 +30,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...addImports,
     ...addKeptFoods,
   ],
+  addPastIndex,
 ];
 
 /** 0 for a file that is still empty. */

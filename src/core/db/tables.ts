@@ -1,4 +1,4 @@
-/** Every table of the diary. A test holds this list to the migrations. */
+/** Every table of the diary's records. A test holds this list to the migrations. */
 export const TABLES = [
   'bodyEntries',
   'colorGroups',
@@ -32,3 +32,9 @@ export const TABLES = [
 ] as const;
 
 export type Table = (typeof TABLES)[number];
+
+/**
+ * The names of all that makes up the index of the past, as a GLOB. It follows from the tables
+ * above, so no read waits on it and no backup carries it.
+ */
+export const INDEX_NAMES = 'past[A-Z]*';

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Database, Statements } from '../db/database';
 import type { DateKey, DateRange } from '../time/dates';
 import { emptyMemo, isEmptyNote, MEMO_ICONS, type Memo, type MemoNote } from './memo';
@@ -8,12 +8,15 @@ import { readPhotos } from './photo-store';
 const knownIcons = (json: string) =>
   (JSON.parse(json) as unknown[]).flatMap((name) => MEMO_ICONS.filter((icon) => icon === name));
 
-export async function readMemoNotes(db: Statements, { from, to }: DateRange): Promise<MemoNote[]> {
+export async function selectMemoNotes(db: Statements, condition: Sql): Promise<MemoNote[]> {
   const rows = await db.all<Record<keyof MemoNote, string>>(
-    sql`SELECT date, text, icons FROM memos WHERE date BETWEEN ${from} AND ${to} ORDER BY date`,
+    sql`SELECT date, text, icons FROM memos WHERE ${condition} ORDER BY date`,
   );
   return rows.map((row) => ({ ...row, icons: knownIcons(row.icons) }));
 }
+
+export const readMemoNotes = (db: Statements, { from, to }: DateRange) =>
+  selectMemoNotes(db, sql`date BETWEEN ${from} AND ${to}`);
 
 /** A day has a memo if it has a note, photos or both. */
 export async function readMemos(db: Statements, range: DateRange): Promise<Map<DateKey, Memo>> {

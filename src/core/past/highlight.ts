@@ -1,4 +1,4 @@
-import { charactersOf } from '../text/characters';
+import { charactersOf, firstCharactersOf } from '../text/characters';
 import type { Terms } from './terms';
 
 /** A stretch of the original text. */
@@ -29,7 +29,7 @@ function foldedSpans(text: string, { fold, phrases }: Terms) {
 
   return phrases
     .flat()
-    .flatMap((pattern) => [...folded.matchAll(pattern)])
+    .flatMap(({ regex }) => [...folded.matchAll(regex)])
     .map((match) => ({ start: match.index, end: match.index + match[0].length }))
     .sort((a, b) => a.start - b.start);
 }
@@ -60,13 +60,31 @@ function snippetStart(characters: readonly string[], matchAt: number): number {
   return earliest + characters.slice(earliest, matchAt).indexOf(' ') + 1;
 }
 
+/** Ends where no word can go on, and is longer than a snippet unless it is mostly emoji. */
+const PASSAGE = /.{1,200}[^ 。、]*[ 。、]?/g;
+
+/** The part of a text that a snippet is taken from. Folding all of a long memo would be slow. */
+function aroundFirstMatch(line: string, terms: Terms) {
+  const passages = line.match(PASSAGE) ?? [];
+  const at = passages.findIndex((passage) => foldedSpans(passage, terms).length > 0);
+  // Only a query with a sign in it can reach from one passage into the next.
+  if (at < 0) return { before: '', passage: line, after: '' };
+
+  return {
+    before: passages[at - 1] ?? '',
+    passage: passages[at] ?? '',
+    after: passages.slice(at + 1).join(''),
+  };
+}
+
 /** A few lines of a long text, around its first match. */
 export function snippet(text: string, terms: Terms): string {
-  const line = text.replace(/\s+/g, ' ');
-  const characters = charactersOf(line);
-  const [first] = foldedSpans(line, terms);
+  const { before, passage, after } = aroundFirstMatch(text.replace(/\s+/g, ' '), terms);
+  const [earlier, within] = [charactersOf(before), charactersOf(passage)];
+  const characters = [...earlier, ...within, ...firstCharactersOf(after, SNIPPET_LENGTH)];
+  const [first] = foldedSpans(passage, terms);
 
-  const matchAt = first ? countFoldingTo(first.start + 1, characters, terms) - 1 : 0;
+  const matchAt = first ? earlier.length + countFoldingTo(first.start + 1, within, terms) - 1 : 0;
   const start = snippetStart(characters, matchAt);
   const end = start + SNIPPET_LENGTH;
 

@@ -1,5 +1,6 @@
 import type { FoodEntry } from '../entries/food-entry';
 import type { MemoNote } from '../memos/memo';
+import { sum } from '../numbers/numbers';
 import type { DateRange } from '../time/dates';
 import type { Terms } from './terms';
 
@@ -19,6 +20,9 @@ export interface ResultGroup {
   newest: readonly (FoodEntry | MemoNote)[];
   count: number;
 }
+
+export const countOf = (groups: readonly { count: number }[]) =>
+  sum(groups.map(({ count }) => count));
 
 export interface PastResults {
   /** The closest first. None is empty of results, though its `newest` may be. */

@@ -5,6 +5,12 @@ export const countCharacters = (text: string) => countGraphemes(text);
 
 export const charactersOf = (text: string) => [...splitGraphemes(text)];
 
+export function firstCharactersOf(text: string, count: number) {
+  const characters: string[] = [];
+  for (const character of splitGraphemes(text)) if (characters.push(character) === count) break;
+  return characters;
+}
+
 /** Unicode's NFKC, in two steps because iOS's own leaves the voicing mark of `ｸﾞ` apart from `ク`. */
 export const foldWidth = (text: string) => text.normalize('NFKD').normalize('NFC');
 

@@ -1,5 +1,4 @@
-import { sum } from '../../core/numbers/numbers';
-import type { PastQuery, PastResults } from '../../core/past/results';
+import { countOf, type PastQuery, type PastResults } from '../../core/past/results';
 import { formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { CardList } from '../../ui/lists/card-list';
@@ -14,7 +13,7 @@ interface ResultListProps {
 
 export function ResultList({ query, results: { groups, terms }, onMore }: ResultListProps) {
   const t = useMessages();
-  const count = sum(groups.map((group) => group.count));
+  const count = countOf(groups);
   useAnnouncement(t.pastSearch.count(formatNumber(count)));
 
   const sections = groups.map(({ closeness, count, newest }) => {

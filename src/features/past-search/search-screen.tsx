@@ -8,6 +8,7 @@ import { Header } from '../../ui/layout/header';
 import { Screen } from '../../ui/layout/screen';
 import { LoadedInPlace } from '../../ui/status/loaded';
 import { DateFilter, rangeOf, type Dates } from './date-filter';
+import { IndexProgress } from './index-progress';
 import { NoResults } from './no-results';
 import { ResultList } from './result-list';
 
@@ -37,6 +38,7 @@ function PastSearch() {
     <>
       <SearchField label={t.pastSearch.field} onChange={(typed) => change({ text: typed })} />
       <DateFilter dates={dates} today={today} onChange={(chosen) => change({ dates: chosen })} />
+      <IndexProgress />
 
       <LoadedInPlace query={searchQuery}>
         {({ query, results }) =>

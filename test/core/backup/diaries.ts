@@ -43,7 +43,8 @@ export async function phoneWith(name) {
 export async function stateOf({ diary, photoFiles }) {
   const tables = await diary.all(sql`
     SELECT name FROM sqlite_schema
-    WHERE type = 'table' AND name NOT IN ('purchases', 'loosePhotos', 'sqlite_sequence')`);
+    WHERE type = 'table' AND name NOT IN ('purchases', 'loosePhotos', 'sqlite_sequence')
+      AND name NOT GLOB 'past*'`);
   const state = {
     lastIds: await diary.all(
       sql`SELECT * FROM sqlite_sequence WHERE name <> 'purchases' ORDER BY name`,

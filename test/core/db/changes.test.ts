@@ -28,7 +28,8 @@ async function watchedDiary() {
 test('the list of tables is that of the migrations', async () => {
   const { diary } = await watchedDiary();
   const rows = await diary.all(sql`
-    SELECT name FROM sqlite_schema WHERE type IN ('table', 'trigger') AND name NOT GLOB 'sqlite_*'`);
+    SELECT name FROM sqlite_schema WHERE type IN ('table', 'trigger')
+      AND name NOT GLOB 'sqlite_*' AND name NOT GLOB 'past*'`);
 
   expect(rows.map(({ name }) => name).sort()).toEqual([...TABLES].sort());
 });

@@ -22,6 +22,18 @@ test('a snippet starts just before the match, wherever in a memo that is', () =>
   expect(snippet(text, termsOf('ぷりん'))).toMatch(/^…あ{12}プリンん{65}…$/);
 });
 
+test.each([0, 190, 195, 200, 205, 1500])(
+  'a snippet has the words around a match that is %i letters into a memo of sentences',
+  (length) => {
+    const [before, after] = ['よく寝た。'.repeat(length / 5), '。また歩く'.repeat(90)];
+
+    expect(snippet(`${before}プリン${after}`, termsOf('ぷりん'))).toBe(
+      `${before && '…'}${before.slice(-12)}プリン${after}`.slice(0, before ? 81 : 80) + '…',
+    );
+    expect(snippet(`${before}プリン${after}`, termsOf('プリン。また'))).toContain('プリン。また');
+  },
+);
+
 test('a snippet is one line, and starts at a word', () => {
   const text = 'We walked for miles and then\n\nshared a pudding';
 

@@ -2,22 +2,10 @@ import fc from 'fast-check';
 import { saveFoodEntry } from '../../../src/core/entries/food-entry-store';
 import { saveMemoNote } from '../../../src/core/memos/memo-store';
 import { saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
-import { readPastIndex, searchPast } from '../../../src/core/past/past-store';
-import { addDays, DIARY_RANGE } from '../../../src/core/time/dates';
-import { translations } from '../../../src/i18n/translations';
+import { addDays } from '../../../src/core/time/dates';
 import { foodEntryOf, portionOf, TODAY } from '../../support/examples';
+import { foundIn, searchIn } from '../../support/past';
 import { onboardedDiary } from '../../support/sqlite';
-
-const WORDINGS = {
-  ofFoods: async () =>
-    new Map([
-      ['list:stew', { names: '筑前煮 | ちくぜんに', spellings: 'がめに' }],
-      ['list:soup', { names: 'みそ汁 | miso soup', spellings: '豆腐とわかめの味噌汁' }],
-      ['list:hiyayakko', { names: '冷奴 | chilled tofu' }],
-      ['list:coffee', { names: 'こうひい', spellings: 'あめりかん' }],
-    ]),
-  iconNames: translations.en.memo.iconNames,
-};
 
 let diary;
 
@@ -28,18 +16,8 @@ beforeEach(async () => {
 const log = (name, rest?) => saveFoodEntry(diary, foodEntryOf(100, { name, ...rest }));
 const note = (text, date = TODAY, icons = []) => saveMemoNote(diary, { date, text, icons });
 
-const search = async (text, rest?) =>
-  searchPast(diary, await readPastIndex(diary, WORDINGS), {
-    text,
-    range: DIARY_RANGE,
-    limit: 50,
-    ...rest,
-  });
-
-const found = async (text, rest?) =>
-  (await search(text, rest))?.groups
-    .flatMap(({ newest }) => newest)
-    .map((result) => result.name ?? result.text) ?? [];
+const search = (text, rest?) => searchIn(diary, text, rest);
+const found = (text, rest?) => foundIn(diary, text, rest);
 
 test.each([
   ['らーめん', '味噌ラーメン'],
@@ -48,6 +26,8 @@ test.each([
   ['からあげ', '鶏の唐揚げ'],
   ['から揚げ', '鶏の唐揚げ'],
   ['唐揚げ', 'カラアゲ弁当'],
+  ['とりのからあげていしょくをたべた', '鶏の唐揚げ定食をたべた'],
+  ['みみみみみみみみみみみみ', '実み身みみ実実み身みみ身'],
   ['ぎゅうd', '牛丼'],
   ['EGGS', 'Boiled egg'],
   ['headache', 'Headaches'],

@@ -3,6 +3,7 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Database, Statements } from '../../db/database';
+import { INDEX_NAMES } from '../../db/tables';
 import { DiaryError } from '../../failures/failure';
 
 /** These belong to the phone: no backup holds them, and a restore leaves them as they are. */
@@ -31,7 +32,7 @@ export interface Page {
 export async function listTables(db: Statements): Promise<string[]> {
   const tables = await db.column<string>(sql`
     SELECT name FROM pragma_table_list
-    WHERE schema = 'main' AND type = 'table'
+    WHERE schema = 'main' AND type = 'table' AND name NOT GLOB ${INDEX_NAMES}
       AND name NOT GLOB 'sqlite_*' AND name NOT IN (${join(PHONE_TABLES)})
     ORDER BY name`);
 
