@@ -5,13 +5,14 @@ import { unmarkCycleDay } from '../cycles/cycle-store';
 import type { Database, Statements } from '../db/database';
 import { setListedIn } from '../db/rows';
 import { readFoodEntries } from '../entries/food-entry-store';
+import { readKcalSums } from '../entries/sums-store';
 import { readExerciseEntries } from '../exercise/exercise-store';
 import { readMeasureEntries } from '../measures/measure-store';
 import { deleteMemoRows, readMemos } from '../memos/memo-store';
 import { groupBy } from '../numbers/group-by';
 import type { NutrientKey } from '../nutrients/nutrients';
 import { datesIn, type DateKey, type DateRange } from '../time/dates';
-import type { DayLog } from './day';
+import type { DayLog, DaySums } from './day';
 
 const byDate = <Row extends { date: DateKey }>(rows: readonly Row[]) =>
   groupBy(rows, ({ date }) => date);
@@ -19,40 +20,58 @@ const byDate = <Row extends { date: DateKey }>(rows: readonly Row[]) =>
 const readIncompleteDays = (db: Statements, { from, to }: DateRange) =>
   db.column<DateKey>(sql`SELECT date FROM incompleteDays WHERE date BETWEEN ${from} AND ${to}`);
 
-/** The tables that `readDays` uses. */
-export const DAY_TABLES = [
+/** Each day of a range, with all that is judged beside its food. */
+export async function readDayRecords(db: Statements, range: DateRange) {
+  const [exercises, bodies, incomplete] = await Promise.all([
+    readExerciseEntries(db, range).then(byDate),
+    readBodyEntries(db, range).then(byDate),
+    readIncompleteDays(db, range),
+  ]);
+
+  return datesIn(range).map((date) => ({
+    date,
+    exercises: exercises.get(date) ?? [],
+    body: bodies.get(date)?.[0] ?? null,
+    laterBody: bodies.get(date)?.[1] ?? null,
+    isIncomplete: incomplete.includes(date),
+  }));
+}
+
+/** The tables that `readDaySums` uses. */
+export const SUMS_TABLES = [
   'foodEntries',
   'exerciseEntries',
   'bodyEntries',
-  'measureEntries',
   'incompleteDays',
-  'memos',
-  'memoPhotos',
 ] as const;
+
+export async function readDaySums(db: Statements, range: DateRange): Promise<DaySums[]> {
+  const [days, sums] = await Promise.all([readDayRecords(db, range), readKcalSums(db, range)]);
+  const kcalOn = new Map(sums.map(([date, kcal]) => [date, kcal]));
+
+  return days.map((day) => ({ ...day, foodKcal: kcalOn.get(day.date) ?? null }));
+}
+
+/** The tables that `readDays` uses. */
+export const DAY_TABLES = [...SUMS_TABLES, 'measureEntries', 'memos', 'memoPhotos'] as const;
 
 export async function readDays(
   db: Statements,
   range: DateRange,
   figures?: readonly NutrientKey[],
 ): Promise<DayLog[]> {
-  const [foods, exercises, bodies, measures, incomplete, memos] = await Promise.all([
+  const [days, foods, measures, memos] = await Promise.all([
+    readDayRecords(db, range),
     readFoodEntries(db, range, figures).then(byDate),
-    readExerciseEntries(db, range).then(byDate),
-    readBodyEntries(db, range).then(byDate),
     readMeasureEntries(db, range).then(byDate),
-    readIncompleteDays(db, range),
     readMemos(db, range),
   ]);
 
-  return datesIn(range).map((date) => ({
-    date,
-    foods: foods.get(date) ?? [],
-    exercises: exercises.get(date) ?? [],
-    body: bodies.get(date)?.[0] ?? null,
-    laterBody: bodies.get(date)?.[1] ?? null,
-    measures: measures.get(date) ?? [],
-    memo: memos.get(date) ?? null,
-    isIncomplete: incomplete.includes(date),
+  return days.map((day) => ({
+    ...day,
+    foods: foods.get(day.date) ?? [],
+    measures: measures.get(day.date) ?? [],
+    memo: memos.get(day.date) ?? null,
   }));
 }
 

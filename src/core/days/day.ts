@@ -21,12 +21,18 @@ export interface DayLog {
   isIncomplete: boolean;
 }
 
+/** A day as a long range has it, with its food already added up. */
+export interface DaySums extends Omit<DayLog, 'foods' | 'measures' | 'memo'> {
+  /** `null` without food. */
+  foodKcal: number | null;
+}
+
 type Verdict = 'within' | 'over' | 'reached' | 'short';
 
 /** `unlogged` and `incomplete` days are gaps: not 0 kcal, and not within target. */
 export type DayStatus = 'unlogged' | 'incomplete' | Verdict;
 
-export type DaySummary = ReturnType<typeof summarizeDay>;
+export type DaySummary = ReturnType<typeof summarizeSums>;
 
 export const isBlank = ({ foods, exercises, body, measures, memo }: DayLog) =>
   foods.length + exercises.length + measures.length === 0 && body === null && memo === null;
@@ -38,17 +44,17 @@ export function verdictOn(remainingKcal: number, isGaining: boolean): Verdict {
   return remainingKcal < 0 ? 'over' : 'within';
 }
 
-function statusOf(log: DayLog, verdict: Verdict): DayStatus {
-  if (log.foods.length === 0) return 'unlogged';
+function statusOf(log: DaySums, verdict: Verdict): DayStatus {
+  if (log.foodKcal === null) return 'unlogged';
 
   return log.isIncomplete ? 'incomplete' : verdict;
 }
 
 /** The one place where a day is added up, so that every screen agrees. */
-export function summarizeDay(log: DayLog, goals: GoalHistory) {
+export function summarizeSums(log: DaySums, goals: GoalHistory) {
   const goal = goalOn(log.date, goals);
   const targetKcal = goal.dailyTargetKcal;
-  const intakeKcal = intakeKcalOf(log.foods);
+  const intakeKcal = log.foodKcal ?? 0;
   const exerciseKcal = exerciseKcalOf(log.exercises);
   const netKcal = intakeKcal - exerciseKcal;
   const remainingKcal = targetKcal - netKcal;
@@ -71,6 +77,14 @@ export function summarizeDay(log: DayLog, goals: GoalHistory) {
     isEveningWeight: log.body?.slot === 'evening',
   };
 }
+
+export const withFoodKcal = (log: DayLog): DayLog & DaySums => ({
+  ...log,
+  foodKcal: log.foods.length > 0 ? intakeKcalOf(log.foods) : null,
+});
+
+export const summarizeDay = (log: DayLog, goals: GoalHistory) =>
+  summarizeSums(withFoodKcal(log), goals);
 
 /** The share of the target that the day has used. Above 1 it is over. */
 export const usedShare = ({ netKcal, targetKcal }: DaySummary) => netKcal / targetKcal;

@@ -21,10 +21,16 @@ export interface NutrientTotal {
   knownPercent: number;
 }
 
-export function totalNutrient(
-  servings: readonly (Serving | Helping)[],
-  key: NutrientKey,
-): NutrientTotal {
+/** The sums behind a total. Unlike totals, tallies can be added to each other. */
+export interface Tally {
+  amount: number | null;
+  kcal: number;
+  unknownKcal: number;
+}
+
+export const EMPTY_TALLY: Tally = { amount: null, kcal: 0, unknownKcal: 0 };
+
+export function tallyOf(servings: readonly (Serving | Helping)[], key: NutrientKey): Tally {
   let amount: number | null = null;
   let allKcal = 0;
   let unknownKcal = 0;
@@ -36,7 +42,19 @@ export function totalNutrient(
     if (added === null) unknownKcal += kcal;
     else amount = (amount ?? 0) + added;
   }
+  return { amount, kcal: allKcal, unknownKcal };
+}
 
-  const knownPercent = unknownKcal > 0 ? 100 - roundUp((100 * unknownKcal) / allKcal) : 100;
+export const addToTally = (tally = EMPTY_TALLY, added: Tally, times = 1): Tally => ({
+  amount: added.amount === null ? tally.amount : (tally.amount ?? 0) + added.amount * times,
+  kcal: tally.kcal + added.kcal * times,
+  unknownKcal: tally.unknownKcal + added.unknownKcal * times,
+});
+
+export function totalOfTally({ amount, kcal, unknownKcal }: Tally): NutrientTotal {
+  const knownPercent = unknownKcal > 0 ? 100 - roundUp((100 * unknownKcal) / kcal) : 100;
   return { amount, isPartial: amount !== null && unknownKcal > 0, knownPercent };
 }
+
+export const totalNutrient = (servings: readonly (Serving | Helping)[], key: NutrientKey) =>
+  totalOfTally(tallyOf(servings, key));

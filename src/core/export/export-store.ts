@@ -8,7 +8,7 @@ import { readExerciseEntries } from '../exercise/exercise-store';
 import { readMeasureEntries } from '../measures/measure-store';
 import { readMemoNotes } from '../memos/memo-store';
 import { countSteps, type OnProgress } from '../tasks/progress';
-import { rangeOfMonth, type DateRange, type MonthKey } from '../time/dates';
+import { rangeOfMonth, splitRange, type DateRange, type MonthKey } from '../time/dates';
 import { csvHeader, csvLines, csvRows, type CsvContext } from './csv';
 import { withoutPeriodStamps, type Selection } from './selection';
 import { CSV_FILES, SUBJECT_TABLES, type CsvFile, type Entries, type Subject } from './subjects';
@@ -65,7 +65,9 @@ async function readCsvRows(
   return csvRows(file, await readEntries[file](db, range), context);
 }
 
-/** Goes a month at a time, so that years of entries are never in memory together. */
+const DAYS_AT_A_TIME = 8;
+
+/** Goes a few days at a time, so that years of entries neither fill the memory nor hold the thread. */
 export async function writeCsv(
   db: Statements,
   { file, ...selection }: Selection & { file: CsvFile },
@@ -85,7 +87,9 @@ export async function writeCsv(
       from: from > month.from ? from : month.from,
       to: to < month.to ? to : month.to,
     };
-    await append(await readCsvRows(db, file, { ...selection, range }, context));
+    for (const part of splitRange(range, DAYS_AT_A_TIME)) {
+      await append(await readCsvRows(db, file, { ...selection, range: part }, context));
+    }
     await onMonth();
   }
 }

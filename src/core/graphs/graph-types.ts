@@ -1,6 +1,6 @@
-import type { DayLog } from '../days/day';
+import type { DaySums } from '../days/day';
 import type { Graph } from './graph';
-import type { GraphSource } from './source';
+import type { Detail, GraphSource } from './source';
 import { bmi, bodyFat, weight, weightGoal } from './types/body';
 import { groupShare, groupStack, periodShare, periodStack } from './types/breakdown';
 import { intake, monthlyAverage, net, remaining, weekdayAverage } from './types/energy';
@@ -60,12 +60,26 @@ export const GRAPH_IDS = Object.keys(GRAPH_TYPES) as GraphId[];
 
 export const isLocked = (id: GraphId, isPremium: boolean) => !isPremium && id in PREMIUM;
 
-export const hasTrend = (id: GraphId) => id === 'weight' || id === 'weightGoal';
+/** What has to be read for a graph, beside the days' sums. */
+export const DETAILS: Partial<Record<GraphId, Detail>> = {
+  weight: 'trend',
+  weightGoal: 'trend',
+  weightChange: 'earlierWeighIn',
+  periodStack: 'periods',
+  periodShare: 'periods',
+  groupStack: 'groups',
+  groupShare: 'groups',
+  pfcTotals: 'macros',
+  pfcShare: 'macros',
+  streak: 'streak',
+};
+
+export const hasTrend = (id: GraphId) => DETAILS[id] === 'trend';
 
 /** Why a graph has nothing to draw. */
-export function whyEmpty(id: GraphId, days: readonly DayLog[]) {
+export function whyEmpty(id: GraphId, days: readonly DaySums[]) {
   const { needs } = GRAPH_TYPES[id];
-  const eaten = days.filter(({ foods }) => foods.length > 0);
+  const eaten = days.filter(({ foodKcal }) => foodKcal !== null);
   const isAboutFood = needs === 'food' || needs === 'pastDays' || needs === 'nutrients';
   const isAllIncomplete = eaten.length > 0 && eaten.every(({ isIncomplete }) => isIncomplete);
 

@@ -21,15 +21,18 @@ const READING_MARGIN = 0.3;
 
 /** The value axis, in round steps: from zero for amounts, and fitted to readings. */
 export function scaleOf(series: readonly [Series, ...Series[]], rows: readonly GraphRow[]) {
-  const hasAmounts = series.some(({ mark }) => mark === 'amount');
+  const columnsWhere = (isWanted: (mark: Series['mark']) => boolean) =>
+    series.flatMap(({ mark }, column) => (mark && isWanted(mark) ? column : []));
+  const amounts = columnsWhere((mark) => mark === 'amount');
+  const hasAmounts = amounts.length > 0;
 
-  const heights = rows.flatMap(({ values }) => {
-    const marked = (isWanted: (mark: Series['mark']) => boolean) =>
-      series.flatMap(({ mark }, column) => (mark && isWanted(mark) ? (values[column] ?? []) : []));
-    const lines = marked((mark) => mark !== 'amount');
-
-    return hasAmounts ? [0, sum(marked((mark) => mark === 'amount')), ...lines] : lines;
-  });
+  const stacks = hasAmounts
+    ? [0, ...rows.map(({ values }) => sum(amounts.map((column) => values[column] ?? 0)))]
+    : [];
+  const heights = columnsWhere((mark) => mark !== 'amount')
+    .flatMap((column) => rows.map(({ values }) => values[column] ?? null))
+    .filter((height) => height !== null)
+    .concat(stacks);
   const margin = hasAmounts ? 0 : READING_MARGIN;
   const low = Math.min(...heights) - margin;
   const high = Math.max(...heights) + margin;

@@ -1,6 +1,13 @@
 import type { DayLog } from '../days/day';
 import type { Helping } from '../entries/food-entry';
-import { totalNutrient, type NutrientTotal } from '../entries/nutrient-total';
+import {
+  addToTally,
+  EMPTY_TALLY,
+  tallyOf,
+  totalOfTally,
+  type NutrientTotal,
+  type Tally,
+} from '../entries/nutrient-total';
 import { roundTo, sum } from '../numbers/numbers';
 import { NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
 import { addDays, type DateKey, type DateRange } from '../time/dates';
@@ -23,6 +30,12 @@ export interface Balance extends NutrientTotal {
 
 export interface EatenDay extends Pick<DayLog, 'date' | 'exercises' | 'isIncomplete'> {
   foods: readonly Helping[];
+}
+
+/** A day whose foods have been added up for the one nutrient in question. */
+export interface TalliedDay extends Omit<EatenDay, 'foods'> {
+  /** `null` without food. */
+  tally: Tally | null;
 }
 
 /** With a fifth or more of the kcal lacking a figure, the true amount could be anything higher. */
@@ -61,12 +74,21 @@ function judge(key: NutrientKey, exact: NutrientTotal, target: Target | null, is
 }
 
 /** Like any average of the diary, a balance rests on the days that are over and fully logged. */
-export const isCounted = (day: EatenDay, today: DateKey) =>
-  day.date < today && day.foods.length > 0 && !day.isIncomplete;
+export const isCounted = (day: EatenDay | TalliedDay, today: DateKey) =>
+  day.date < today && !day.isIncomplete && ('tally' in day ? !!day.tally : day.foods.length > 0);
 
-export function dayBalance(key: NutrientKey, day: EatenDay, eater: Eater, today: DateKey): Balance {
+const tallyOn = (day: EatenDay | TalliedDay, key: NutrientKey) =>
+  'tally' in day ? (day.tally ?? EMPTY_TALLY) : tallyOf(day.foods, key);
+
+export function dayBalance(
+  key: NutrientKey,
+  day: EatenDay | TalliedDay,
+  eater: Eater,
+  today: DateKey,
+): Balance {
   const target = targetOf(key, eater, allowanceOf(day, eater));
-  return judge(key, totalNutrient(day.foods, key), target, isCounted(day, today) && !isWeekly(key));
+  const total = totalOfTally(tallyOn(day, key));
+  return judge(key, total, target, isCounted(day, today) && !isWeekly(key));
 }
 
 export interface AverageBalance extends Balance {
@@ -76,7 +98,7 @@ export interface AverageBalance extends Balance {
 /** The average counted day against its target. The days are in order. */
 export function averageBalance(
   key: NutrientKey,
-  days: readonly EatenDay[],
+  days: readonly (EatenDay | TalliedDay)[],
   eater: Eater,
   today: DateKey,
 ): AverageBalance {
@@ -91,9 +113,8 @@ export function averageBalance(
     allowance.kcal = sum(counted.map((day) => allowanceOf(day, eater).kcal)) / countedDays;
   }
 
-  const total = totalNutrient(
-    counted.flatMap((day) => day.foods),
-    key,
+  const total = totalOfTally(
+    counted.reduce((tally, day) => addToTally(tally, tallyOn(day, key)), EMPTY_TALLY),
   );
   const average = { ...total, amount: total.amount && total.amount / countedDays };
   const isFinal = countedDays >= (isWeekly(key) ? MIN_WEEKLY_DAYS : 1);

@@ -2,7 +2,7 @@ import type { Graph, GraphRow, Series } from '../graphs/graph';
 import { inWeeks, type Span } from '../graphs/spans';
 import { NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
 import type { DateKey } from '../time/dates';
-import { averageBalance, dayBalance, type Balance, type EatenDay } from './balance';
+import { averageBalance, dayBalance, type Balance, type TalliedDay } from './balance';
 import { dailyEnds, type Eater } from './targets';
 
 const TERMS = { min: 'atLeast', max: 'atMost' } as const;
@@ -10,7 +10,7 @@ const TERMS = { min: 'atLeast', max: 'atMost' } as const;
 /** A nutrient day by day, with a line at each end of its target. */
 export function nutrientGraph(
   key: NutrientKey,
-  { days, span }: { days: readonly EatenDay[]; span: Span },
+  { days, span }: { days: readonly TalliedDay[]; span: Span },
   eater: Eater,
   today: DateKey,
 ): Graph {
@@ -20,7 +20,7 @@ export function nutrientGraph(
   const ends = (['min', 'max'] as const).filter((end) => typeof drawn?.[end] === 'number');
 
   const rowOf = (
-    some: readonly EatenDay[],
+    some: readonly TalliedDay[],
     { amount, target, knownPercent }: Balance,
   ): GraphRow => ({
     label: { from: some[0]?.date ?? today, to: some.at(-1)?.date ?? today },
@@ -30,11 +30,11 @@ export function nutrientGraph(
       amount === null ? null : knownPercent,
     ],
   });
-  const dayRow = (day: EatenDay): GraphRow => ({
+  const dayRow = (day: TalliedDay): GraphRow => ({
     ...rowOf([day], dayBalance(key, day, eater, today)),
     status: day.isIncomplete ? 'incomplete' : undefined,
   });
-  const weekRow = (week: EatenDay[]) => rowOf(week, averageBalance(key, week, eater, today));
+  const weekRow = (week: TalliedDay[]) => rowOf(week, averageBalance(key, week, eater, today));
 
   return {
     series: [

@@ -7,6 +7,22 @@ export function countSteps(total: number, onProgress: OnProgress) {
   return () => onProgress((done += 1) / total);
 }
 
+/** Maps one item at a time, and reports after each. */
+export async function mapInSteps<Item, Result>(
+  items: readonly Item[],
+  work: (item: Item) => Result | Promise<Result>,
+  onProgress: OnProgress,
+) {
+  const step = countSteps(items.length, onProgress);
+  const results: Result[] = [];
+
+  for (const item of items) {
+    results.push(await work(item));
+    await step();
+  }
+  return results;
+}
+
 const BATCH_ROWS = 1000;
 
 export type InBatches = <Item>(

@@ -39,8 +39,29 @@ export const daysBetween = (from: DateKey, to: DateKey) =>
 
 export const isWithin = (date: DateKey, { from, to }: DateRange) => from <= date && date <= to;
 
-export const datesIn = ({ from, to }: DateRange) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+/** Every month has 28 days, so most dates are counted on as text, which is many times as quick. */
+function dayAfter(date: DateKey): DateKey {
+  const day = dayOfMonth(date) + 1;
+  return day <= 28 ? date.slice(0, 8) + String(day).padStart(2, '0') : addDays(date, 1);
+}
+
+export function datesIn({ from, to }: DateRange): DateKey[] {
+  const count = daysBetween(from, to) + 1;
+  const dates = [];
+
+  for (let date = from; dates.length < count; date = dayAfter(date)) dates.push(date);
+  return dates;
+}
+
+/** Runs of that many days, counted back from the last, so that only the oldest can be short. */
+export function splitRange({ from, to }: DateRange, days: number): DateRange[] {
+  const ranges = [];
+
+  for (let last = daysBetween(from, to); last >= 0; last -= days) {
+    ranges.push({ from: addDays(from, Math.max(0, last - days + 1)), to: addDays(from, last) });
+  }
+  return ranges.reverse();
+}
 
 /** From the first of the dates to the last, or `null` if there are none. */
 export function spanOf(dated: readonly { date: DateKey }[]): DateRange | null {

@@ -50,15 +50,19 @@ const vectorOf = (body: Partial<Body>): Vector => [
   body.intakeKcal ?? 0,
 ];
 
-export const trueKg = (state: Vector) => state[0] ?? 0;
-const waterKg = (state: Vector) => state[1] ?? 0;
-export const expenditureKcal = (state: Vector) => state[2] ?? 0;
-const usualIntakeKcal = (state: Vector) => state[3] ?? 0;
-const intakeKcal = (state: Vector) => state[4] ?? 0;
+/** Where each unknown is in a vector. */
+export const TRUE_KG = 0;
+const WATER_KG = 1;
+export const EXPENDITURE_KCAL = 2;
+const USUAL_INTAKE_KCAL = 3;
+const INTAKE_KCAL = 4;
 const BODY_UNKNOWNS = 5;
 
-export const offsetKg = (state: Vector, shares: Vector) =>
-  shares.reduce((kg, share, index) => kg + share * (state[BODY_UNKNOWNS + index] ?? 0), 0);
+export function offsetKg(state: Vector, shares: Vector) {
+  let kg = 0;
+  for (let i = 0; i < shares.length; i++) kg += (shares[i] ?? 0) * (state[BODY_UNKNOWNS + i] ?? 0);
+  return kg;
+}
 
 const UNKNOWN_KG = 20;
 /** The formula misses by about this share. */
@@ -102,59 +106,55 @@ export const firstBelief = (kcal: number, { water, offsets }: Habits): Belief =>
 export const weigh = (belief: Belief, reading: Reading, falseDensity = SLIP_DENSITY) =>
   measure(belief, {
     value: reading.weightKg,
-    of: (state) => trueKg(state) + waterKg(state) + offsetKg(state, reading.shares),
+    of: (state) => (state[TRUE_KG] ?? 0) + (state[WATER_KG] ?? 0) + offsetKg(state, reading.shares),
     spread: SCALE_SPREAD_KG + reading.strayKg,
     falseDensity,
   });
 
 /** Restarts the weight's estimate from this weigh-in. */
-export const weighAfresh = (belief: Belief, reading: Reading) =>
-  weigh(
-    widen(
-      { ...belief, mean: [reading.weightKg, ...belief.mean.slice(1)] },
-      vectorOf({ trueKg: UNKNOWN_KG }),
-    ),
-    reading,
-    0,
-  ).belief;
+export function weighAfresh(belief: Belief, reading: Reading) {
+  belief.mean[TRUE_KG] = reading.weightKg;
+  widen(belief, vectorOf({ trueKg: UNKNOWN_KG }));
+  weigh(belief, reading, 0).takeIn();
+}
 
 /** @param halfLoggedShare The share of this person's logged days that miss meals. */
 export function eat(belief: Belief, loggedKcal: number, halfLoggedShare: number) {
-  const usualKcal = Math.max(usualIntakeKcal(belief.mean), LEAST_USUAL_KCAL);
+  const usualKcal = Math.max(belief.mean[USUAL_INTAKE_KCAL] ?? 0, LEAST_USUAL_KCAL);
   const edgeKcal = HALF_LOGGED_UP_TO * usualKcal;
   // Flat up to the edge, and falling steeply past it.
   const halfLoggedDensity = 1 / edgeKcal / (1 + (loggedKcal / edgeKcal) ** 16);
 
   return measure(belief, {
     value: loggedKcal,
-    of: intakeKcal,
+    of: (state) => state[INTAKE_KCAL] ?? 0,
     spread: LOG_SPREAD * usualKcal,
     falseDensity: halfLoggedShare * halfLoggedDensity + LOG_SLIP_DENSITY,
   });
 }
 
-/** What was eaten and not used becomes weight by the next morning. */
-export function sleep(belief: Belief, exerciseKcal: number, { water, offsets }: Habits): Belief {
-  function step(state: Vector, burnedKcal: number) {
-    const gainKg = (intakeKcal(state) - expenditureKcal(state) - burnedKcal) / KCAL_PER_KG;
-    const deficitKcal = expenditureKcal(state) - usualIntakeKcal(state);
-    const usualKcal = usualIntakeKcal(state) + deficitKcal / DIET_FADES_DAYS;
+/** Gives this person's night, over which what was eaten and not used becomes weight. */
+export function nightOf({ water, offsets }: Habits) {
+  const drift = vectorOf({
+    ...DAILY_SPREAD,
+    waterKg: water.spreadKg * Math.sqrt(1 - water.memory ** 2),
+  }).concat(offsets.map(({ dailySpreadKg }) => dailySpreadKg));
 
-    return vectorOf({
-      trueKg: trueKg(state) + gainKg,
-      waterKg: waterKg(state) * water.memory,
-      expenditureKcal: expenditureKcal(state) + gainKg * EXPENDITURE_KCAL_PER_KG,
-      usualIntakeKcal: usualKcal,
-      intakeKcal: usualKcal,
-    }).concat(state.slice(BODY_UNKNOWNS));
+  function step(state: number[], burnedKcal = 0) {
+    const expenditureKcal = state[EXPENDITURE_KCAL] ?? 0;
+    const usualKcal = state[USUAL_INTAKE_KCAL] ?? 0;
+    const gainKg = ((state[INTAKE_KCAL] ?? 0) - expenditureKcal - burnedKcal) / KCAL_PER_KG;
+
+    state[TRUE_KG] = (state[TRUE_KG] ?? 0) + gainKg;
+    state[WATER_KG] = (state[WATER_KG] ?? 0) * water.memory;
+    state[EXPENDITURE_KCAL] = expenditureKcal + gainKg * EXPENDITURE_KCAL_PER_KG;
+    state[USUAL_INTAKE_KCAL] = usualKcal + (expenditureKcal - usualKcal) / DIET_FADES_DAYS;
+    state[INTAKE_KCAL] = state[USUAL_INTAKE_KCAL];
   }
 
-  const { covariance } = transform(belief, (state) => step(state, 0));
-  return widen(
-    { mean: step(belief.mean, exerciseKcal), covariance },
-    vectorOf({
-      ...DAILY_SPREAD,
-      waterKg: water.spreadKg * Math.sqrt(1 - water.memory ** 2),
-    }).concat(offsets.map(({ dailySpreadKg }) => dailySpreadKg)),
-  );
+  return function sleep(belief: Belief, exerciseKcal: number) {
+    step(belief.mean, exerciseKcal);
+    transform(belief, step);
+    widen(belief, drift);
+  };
 }

@@ -1,34 +1,46 @@
-/** A Kalman filter whose measurements each see a sum of the unknowns, and may be false. */
+// A Kalman filter whose measurements each see a sum of the unknowns, and may be false. A belief is
+// changed in place, in plain loops: on a phone, copying it at each step makes a year's trend slow.
 
 export type Vector = readonly number[];
 
 /** A normal distribution over the unknowns. */
 export interface Belief {
-  mean: Vector;
-  covariance: readonly Vector[];
+  mean: number[];
+  covariance: number[][];
 }
 
-const at = (vector: Vector, index: number) => vector[index] ?? 0;
-
-export const independent = (mean: Vector, spreads: Vector): Belief =>
-  widen({ mean, covariance: mean.map(() => mean.map(() => 0)) }, spreads);
-
-/** Adds independent noise, given as a standard deviation for each unknown. */
-export const widen = ({ mean, covariance }: Belief, spreads: Vector): Belief => ({
+export const independent = (mean: number[], spreads: Vector): Belief => ({
   mean,
-  covariance: covariance.map((row, i) =>
-    row.map((cell, j) => (i === j ? cell + at(spreads, i) ** 2 : cell)),
-  ),
+  covariance: spreads.map((spread, i) => spreads.map((_, j) => (i === j ? spread ** 2 : 0))),
 });
 
-/** Passes the unknowns through a linear function. */
-export function transform({ mean, covariance }: Belief, step: (state: Vector) => Vector): Belief {
-  const stepped = covariance.map(step);
+/** The standard deviation of one unknown. */
+export const spreadOf = ({ covariance }: Belief, unknown: number) =>
+  Math.sqrt(covariance[unknown]?.[unknown] ?? 0);
 
-  return {
-    mean: step(mean),
-    covariance: mean.map((_, column) => step(stepped.map((row) => at(row, column)))),
-  };
+/** Adds independent noise, given as a standard deviation for each unknown. */
+export function widen({ covariance }: Belief, spreads: Vector) {
+  covariance.forEach((row, i) => {
+    row[i] = (row[i] ?? 0) + (spreads[i] ?? 0) ** 2;
+  });
+}
+
+function transpose(matrix: number[][]) {
+  matrix.forEach((row, i) => {
+    for (let j = 0; j < i; j++) {
+      const other = matrix[j] ?? row;
+      const cell = row[j] ?? 0;
+      row[j] = other[i] ?? 0;
+      other[i] = cell;
+    }
+  });
+}
+
+/** Passes the covariance through a linear function, which rewrites the state that it is given. */
+export function transform({ covariance }: Belief, step: (state: number[]) => void) {
+  for (const row of covariance) step(row);
+  transpose(covariance);
+  for (const row of covariance) step(row);
 }
 
 export interface Measurement {
@@ -40,7 +52,7 @@ export interface Measurement {
   falseDensity: number;
 }
 
-/** Takes a measurement in as far as it is likely to be true (probabilistic data association). */
+/** `takeIn` believes it as far as it is likely to be true (probabilistic data association). */
 export function measure({ mean, covariance }: Belief, measurement: Measurement) {
   const { value, of, spread, falseDensity } = measurement;
   const shared = covariance.map(of);
@@ -50,19 +62,17 @@ export function measure({ mean, covariance }: Belief, measurement: Measurement) 
   const density = Math.exp(-(surprise ** 2) / (2 * variance)) / Math.sqrt(2 * Math.PI * variance);
   const likelihood = density + falseDensity;
   const trust = density / likelihood;
-  const narrowing = (trust / variance) * (1 - ((1 - trust) * surprise ** 2) / variance);
 
-  const belief: Belief = {
-    mean: mean.map((each, i) => each + (trust * at(shared, i) * surprise) / variance),
-    covariance: covariance.map((row, i) =>
-      row.map((cell, j) => cell - narrowing * at(shared, i) * at(shared, j)),
-    ),
-  };
-  return { belief, likelihood, trust };
+  function takeIn() {
+    const narrowing = (trust / variance) * (1 - ((1 - trust) * surprise ** 2) / variance);
+
+    covariance.forEach((row, i) => {
+      const ofRow = shared[i] ?? 0;
+      mean[i] = (mean[i] ?? 0) + (trust * ofRow * surprise) / variance;
+      for (let j = 0; j < row.length; j++) {
+        row[j] = (row[j] ?? 0) - narrowing * ofRow * (shared[j] ?? 0);
+      }
+    });
+  }
+  return { likelihood, trust, takeIn };
 }
-
-/** What is believed of one linear function of the unknowns. */
-export const estimateOf = ({ mean, covariance }: Belief, of: Measurement['of']) => ({
-  value: of(mean),
-  spread: Math.sqrt(of(covariance.map(of))),
-});

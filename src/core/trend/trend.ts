@@ -1,10 +1,10 @@
 import {
   eat,
-  expenditureKcal,
+  EXPENDITURE_KCAL,
   firstBelief,
+  nightOf,
   offsetKg,
-  sleep,
-  trueKg,
+  TRUE_KG,
   weigh,
   weighAfresh,
   type Habits,
@@ -12,7 +12,7 @@ import {
 } from './body-model';
 import { cycleOffsets } from './cycle-water';
 import { eveningOffsets } from './evening-weight';
-import { estimateOf, type Belief, type Vector } from './kalman';
+import { spreadOf, type Belief, type Vector } from './kalman';
 
 /** `null` where nothing was logged. */
 export interface TrendDay {
@@ -60,18 +60,20 @@ const LEAST_TRUST = 0.05;
 const USUAL_HALF_LOGGED_SHARE = 0.12;
 const HABIT_DAYS = 30;
 
-function trendKgOf(belief: Belief) {
-  const { value, spread } = estimateOf(belief, trueKg);
-  return spread < WIDEST_SPREAD.kg ? value : null;
-}
+/** An unknown's value, if its standard deviation is less than `widest`. */
+const ifSure = (belief: Belief, unknown: number, widest: number) =>
+  spreadOf(belief, unknown) < widest ? (belief.mean[unknown] ?? null) : null;
+
+const trendKgOf = (belief: Belief) => ifSure(belief, TRUE_KG, WIDEST_SPREAD.kg);
 
 function follow<Day extends TrendDay>(
   days: readonly Seen<Day>[],
   formulaKcal: number,
   habits: Habits,
 ) {
-  const history: { seen: Seen<Day>; belief: Belief }[] = [];
-  let belief = firstBelief(formulaKcal, habits);
+  const history: { day: Day; estimate: TrendEstimate }[] = [];
+  const belief = firstBelief(formulaKcal, habits);
+  const sleep = nightOf(habits);
   let logLikelihood = 0;
   let halfLoggedShare = USUAL_HALF_LOGGED_SHARE;
   let wasDoubted = false;
@@ -88,32 +90,33 @@ function follow<Day extends TrendDay>(
       // One far-off weigh-in is taken as mistyped. A second in a row shows that the estimate was
       // wrong.
       const startsAfresh: boolean = trendKgOf(belief) === null || (isDoubted && wasDoubted);
-      belief = startsAfresh ? weighAfresh(belief, reading) : weighed.belief;
+      if (startsAfresh) weighAfresh(belief, reading);
+      else weighed.takeIn();
+
       wasDoubted = isDoubted && !startsAfresh;
       logLikelihood += Math.log(weighed.likelihood);
     }
 
     if (intakeKcal !== null) {
       const eaten = eat(belief, intakeKcal, halfLoggedShare);
-      belief = eaten.belief;
+      eaten.takeIn();
       halfLoggedShare += (1 - eaten.trust - halfLoggedShare) / HABIT_DAYS;
     }
 
-    history.push({ seen, belief });
-    belief = sleep(belief, exerciseKcal, habits);
+    history.push({ day: seen.day, estimate: estimateFrom(belief, seen) });
+    sleep(belief, exerciseKcal);
   }
   return { history, logLikelihood };
 }
 
 function estimateFrom(belief: Belief, { day, shares, cycleShares }: Seen<TrendDay>): TrendEstimate {
-  const expenditure = estimateOf(belief, expenditureKcal);
   const cycleWaterKg = offsetKg(belief.mean, cycleShares);
   const eveningKg = offsetKg(belief.mean, shares) - cycleWaterKg;
 
   return {
     trendKg: trendKgOf(belief),
-    expenditureKcal: expenditure.spread < WIDEST_SPREAD.kcal ? expenditure.value : null,
-    expenditureSpreadKcal: expenditure.spread,
+    expenditureKcal: ifSure(belief, EXPENDITURE_KCAL, WIDEST_SPREAD.kcal),
+    expenditureSpreadKcal: spreadOf(belief, EXPENDITURE_KCAL),
     cycleWaterKg,
     isNearPeriod: cycleShares.some((share) => share > 0.7),
     levelledKg: day.weightKg === null ? null : day.weightKg - eveningKg,
@@ -135,5 +138,5 @@ export function estimateTrend<Day extends TrendDay>(days: readonly Day[], formul
 
   return WATERS.map((water) => follow(seenDays, formulaKcal, { water, offsets }))
     .reduce((best, each) => (each.logLikelihood > best.logLikelihood ? each : best))
-    .history.map(({ seen, belief }) => ({ ...seen.day, ...estimateFrom(belief, seen) }));
+    .history.map(({ day, estimate }) => ({ ...day, ...estimate }));
 }

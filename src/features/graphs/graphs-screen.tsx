@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { hasTrend } from '../../core/graphs/graph-types';
+import { DETAILS } from '../../core/graphs/graph-types';
 import { zoomedInto, type GraphView } from '../../core/graphs/view';
 import type { DateRange } from '../../core/time/dates';
 import { GraphControls } from '../../parts/graphs/graph-controls';
 import { useGraphPages } from '../../parts/graphs/use-graph-pages';
+import { useToday } from '../../queries/device/clock';
 import { useChartModule, useGraphLogs, useGraphView } from '../../queries/graphs';
 import { TodayButton } from '../../ui/controls/today-button';
 import { HeaderBar } from '../../ui/layout/header';
@@ -22,7 +23,8 @@ export function GraphsScreen() {
 
   const pages = useGraphPages(view.span);
   const { range } = pages;
-  const logsQuery = useGraphLogs({ range, span: view.span, hasTrend: hasTrend(view.id) });
+  const today = useToday();
+  const logsQuery = useGraphLogs({ range, span: view.span, today, detail: DETAILS[view.id] });
 
   // The last graph stays whole until the days of the next have been read.
   const [shownId, setShownId] = useState(view.id);

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { chartRows, hasValue } from '../../core/graphs/graph';
 import { rangeEndingOn, SPANS, type Span } from '../../core/graphs/spans';
 import type { NutrientKey } from '../../core/nutrients/nutrients';
-import type { EatenDay } from '../../core/nutrition/balance';
+import type { TalliedDay } from '../../core/nutrition/balance';
 import { nutrientGraph } from '../../core/nutrition/nutrient-graph';
 import type { DateKey, DateRange } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
@@ -22,7 +22,7 @@ import { space } from '../../ui/theme/tokens';
 
 interface PlotProps {
   nutrient: NutrientKey;
-  logs: { days: readonly EatenDay[]; span: Span };
+  logs: { days: readonly TalliedDay[]; span: Span };
   onOpen: OpenDates;
 }
 

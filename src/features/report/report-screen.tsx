@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { MAX_DAYS_WITH_MEALS } from '../../core/report/report';
+import { stretch } from '../../core/tasks/progress';
 import { LANGUAGES } from '../../core/text/language';
 import { daysBetween } from '../../core/time/dates';
 import { joinDetails } from '../../i18n/format';
@@ -35,9 +36,13 @@ export function ReportScreen() {
   const loggedDays = useRowCounts({ range, withCycles }).data?.totals;
 
   const share = () =>
-    run(t.report.task, async () => {
-      const report = await readReport({ range, withMemos, withCycles });
-      await sharePdf(reportDocument(report, { language, periods, units: settings.units }));
+    run(t.report.task, async (onProgress) => {
+      const report = await readReport(
+        { range, withMemos, withCycles },
+        stretch(onProgress, 0, 0.6),
+      );
+      const choices = { language, periods, units: settings.units };
+      await sharePdf(await reportDocument(report, choices, stretch(onProgress, 0.6, 1)));
     });
 
   return (

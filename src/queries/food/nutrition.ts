@@ -1,10 +1,10 @@
-import { DAY_TABLES, readDays } from '../../core/days/day-store';
+import { DAY_TABLES, readDays, SUMS_TABLES } from '../../core/days/day-store';
 import type { Database } from '../../core/db/database';
-import { figuresBehind } from '../../core/foods/implied-figures';
 import type { Span } from '../../core/graphs/spans';
 import type { NutrientKey } from '../../core/nutrients/nutrients';
 import { dayBalance, weekBehind, type EatenDay } from '../../core/nutrition/balance';
 import type { NutritionChoices } from '../../core/nutrition/choices';
+import { readTalliedDays } from '../../core/nutrition/nutrient-store';
 import { allowanceOf, type Eater } from '../../core/nutrition/targets';
 import { readSettings, saveSettings } from '../../core/settings/settings-store';
 import type { DateKey, DateRange } from '../../core/time/dates';
@@ -70,11 +70,8 @@ export const useNutrientDays = (nutrient: NutrientKey, range: DateRange, span: S
   useDeferredWhileCovered(
     useRead({
       key: ['nutrientDays', nutrient, range, span],
-      tables: DAY_TABLES,
+      tables: SUMS_TABLES,
       onlyDates: range,
-      read: async (diary) => ({
-        span,
-        days: await readDays(diary, range, figuresBehind(nutrient)),
-      }),
+      read: async (diary) => ({ span, days: await readTalliedDays(diary, range, nutrient) }),
     }),
   );

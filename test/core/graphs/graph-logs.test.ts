@@ -1,13 +1,25 @@
+import fc from 'fast-check';
+import sql from 'sql-template-tag';
 import { saveBodyEntry } from '../../../src/core/body/body-store';
-import { readStreakDays, saveFoodEntry } from '../../../src/core/entries/food-entry-store';
+import { readDays, setDayIncomplete } from '../../../src/core/days/day-store';
+import {
+  readStreakDays,
+  saveFoodEntries,
+  saveFoodEntry,
+} from '../../../src/core/entries/food-entry-store';
 import { leadValue } from '../../../src/core/graphs/graph';
 import { readGraphLogs } from '../../../src/core/graphs/graph-store';
-import { GRAPH_TYPES, hasTrend } from '../../../src/core/graphs/graph-types';
+import { DETAILS, GRAPH_IDS, GRAPH_TYPES } from '../../../src/core/graphs/graph-types';
 import { sourceOf } from '../../../src/core/graphs/source';
 import { rangeEndingOn } from '../../../src/core/graphs/spans';
-import { addDays } from '../../../src/core/time/dates';
-import { foodEntryOf, TODAY } from '../../support/examples';
-import { columnOf, SETTING } from '../../support/graphs';
+import { saveColorGroup } from '../../../src/core/groups/color-group-store';
+import { roundTo } from '../../../src/core/numbers/numbers';
+import { averageBalance, dayBalance } from '../../../src/core/nutrition/balance';
+import { readTalliedDays } from '../../../src/core/nutrition/nutrient-store';
+import { addDays, datesIn } from '../../../src/core/time/dates';
+import { foodEntryOf, portionOf, tenths, TODAY } from '../../support/examples';
+import { columnOf, graphOf, SETTING } from '../../support/graphs';
+import { eaterOf } from '../../support/nutrition';
 import { onboardedDiary } from '../../support/sqlite';
 
 let diary;
@@ -17,7 +29,7 @@ beforeEach(async () => {
 
 async function weekOf(id, today = TODAY) {
   const range = rangeEndingOn(today, 'week');
-  const logs = await readGraphLogs(diary, { range, span: 'week', hasTrend: hasTrend(id) });
+  const logs = await readGraphLogs(diary, { range, span: 'week', today, detail: DETAILS[id] });
 
   return GRAPH_TYPES[id].build(sourceOf(logs, { ...SETTING, today }));
 }
@@ -61,4 +73,77 @@ test('a streak that began before the range is the calendar’s, and today cannot
 
   expect(rows.map(leadValue)).toEqual([5, 6, 7, 8, 9, 10, null]);
   expect(headline.value).toBe(await readStreakDays(diary, TODAY));
+});
+
+describe('what SQL adds up is what the entries come to', () => {
+  const WEEK = rangeEndingOn(TODAY, 'week');
+
+  /** Sums in another order differ in their last bits. */
+  const rounded = (graph) =>
+    JSON.parse(
+      JSON.stringify(graph, (_, value) => (typeof value === 'number' ? roundTo(value, 4) : value)),
+    );
+
+  const forAnyWeek = (check) =>
+    fc.assert(
+      fc.asyncProperty(fc.array(anyEntry, { maxLength: 25, size: 'max' }), async (entries) => {
+        await diary.run(sql`DELETE FROM foodEntries`);
+        await saveFoodEntries(diary, entries);
+        await check(await readDays(diary, WEEK));
+      }),
+      { numRuns: 20 },
+    );
+
+  const anyFigure = fc.constantFrom(undefined, undefined, 0, 2.5, 31.7);
+  const anyEntry = fc
+    .record({
+      date: fc.constantFrom(...datesIn(WEEK)),
+      name: fc.constantFrom('水', 'ビール', 'サラダ', 'Stew'),
+      foodId: fc.constantFrom(null, 'kcal'),
+      periodId: fc.constantFrom(null, 1, 2),
+      groupId: fc.constantFrom(null, 1, 2),
+      unit: fc.constantFrom('portion', 'gram'),
+      quantity: tenths(1, 20),
+      portion: fc
+        .record({
+          kcal: fc.oneof(fc.constantFrom(0, 5, 45), tenths(0, 700)),
+          grams: fc.constantFrom(1, 3, 10),
+          proteinG: anyFigure,
+          fatG: anyFigure,
+          carbG: anyFigure,
+          fibreG: anyFigure,
+        })
+        .map((figures) => portionOf(0, figures)),
+    })
+    .map((entry) => foodEntryOf(0, entry));
+
+  beforeEach(async () => {
+    for (const group of SETTING.groups) await saveColorGroup(diary, group);
+    await setDayIncomplete(diary, WEEK.from, true);
+  });
+
+  test('in every graph', () =>
+    forAnyWeek(async (logs) => {
+      for (const id of GRAPH_IDS) {
+        expect(rounded(await weekOf(id))).toEqual(rounded(graphOf(id, logs)));
+      }
+    }));
+
+  test('for a nutrient, also where a figure is only implied', () =>
+    forAnyWeek(async (logs) => {
+      for (const key of ['fatG', 'netCarbG', 'alcoholG', 'vegetablesG', 'ironMg']) {
+        const balancesOf = (days) => [
+          averageBalance(key, days, eaterOf(), TODAY),
+          ...days.map((day) => dayBalance(key, day, eaterOf(), TODAY)),
+        ];
+        expect(balancesOf(await readTalliedDays(diary, WEEK, key))).toEqual(balancesOf(logs));
+      }
+    }));
+
+  test('where floating point falls just short of a half', async () => {
+    await saveFoodEntry(diary, foodEntryOf(45, { quantity: 0.7 }));
+
+    expect(45 * 0.7).toBeLessThan(31.5);
+    expect((await weekOf('intake')).headline.value).toBe(32);
+  });
 });

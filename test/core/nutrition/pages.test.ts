@@ -1,13 +1,13 @@
-import { readDays } from '../../../src/core/days/day-store';
 import { saveFoodEntries } from '../../../src/core/entries/food-entry-store';
-import { figuresBehind } from '../../../src/core/foods/implied-figures';
 import { roundTo, sum } from '../../../src/core/numbers/numbers';
 import { NUTRIENT_KEYS, NUTRIENTS } from '../../../src/core/nutrients/nutrients';
 import { dayBalance } from '../../../src/core/nutrition/balance';
 import { contributionsTo } from '../../../src/core/nutrition/contributions';
 import { nutrientGraph } from '../../../src/core/nutrition/nutrient-graph';
+import { readTalliedDays } from '../../../src/core/nutrition/nutrient-store';
 import { leftText } from '../../../src/i18n/nutrient-text';
 import { translations } from '../../../src/i18n/translations';
+import { readDay } from '../../support/days';
 import { TODAY } from '../../support/examples';
 import { MEXT_DAY_TOTALS, mextDayEntries } from '../../support/mext-day';
 import { eatenDay, eatenOf, eaterOf, YESTERDAY } from '../../support/nutrition';
@@ -18,9 +18,9 @@ test("each nutrient's foods and chart agree with the sums of MEXT's rows", async
   await saveFoodEntries(diary, mextDayEntries(YESTERDAY));
 
   for (const key of NUTRIENT_KEYS) {
-    const days = await readDays(diary, { from: YESTERDAY, to: TODAY }, figuresBehind(key));
+    const days = await readTalliedDays(diary, { from: YESTERDAY, to: TODAY }, key);
     const { rows, headline } = nutrientGraph(key, { days, span: 'week' }, eaterOf(), TODAY);
-    const { foods } = contributionsTo(key, [days[0]]);
+    const { foods } = contributionsTo(key, [await readDay(diary, YESTERDAY)]);
     const ofFoods = roundTo(sum(foods.map(({ amount }) => amount)), NUTRIENTS[key].decimals);
     const total = MEXT_DAY_TOTALS[key];
 

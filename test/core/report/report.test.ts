@@ -27,17 +27,24 @@ async function log(...entries) {
   for (const entry of entries) await saveFoodEntry(diary, { ...entry, id: undefined });
 }
 
+const onProgress = async () => undefined;
+
 async function printed({ language = 'en', units = METRIC, ...choices } = {}) {
   const periods = await readPeriods(diary);
   const setting = { eater: eaterOf(), today: TODAY, measures: await readMeasures(diary) };
   const range = { from: '2026-12-25', to: TODAY };
-  const report = await readReport(diary, setting, {
-    range,
-    withMemos: false,
-    withCycles: false,
-    ...choices,
-  });
-  return reportDocument(report, { language, units, periods }).html;
+  const report = await readReport(
+    diary,
+    setting,
+    {
+      range,
+      withMemos: false,
+      withCycles: false,
+      ...choices,
+    },
+    onProgress,
+  );
+  return (await reportDocument(report, { language, units, periods }, onProgress)).html;
 }
 
 /** The texts of the first row that has that name. */
@@ -116,7 +123,8 @@ test('both weigh-ins and each measure are there, in the chosen units', async () 
   const html = await printed({ units: { weight: 'lb', length: 'ft' } });
 
   expect(rowIn(html, 'Wed, Jan 6')).toEqual(['132.3 lb', '134.5 lb', '28.0', '124/81']);
-  expect(html.match(/<circle/g)).toHaveLength(2);
+  const dots = html.match(/M[\d. ]+m-[\d.]+ 0a/g);
+  expect(dots).toHaveLength(2);
 });
 
 test('memos and periods are left out unless chosen, and a stamp needs both', async () => {

@@ -1,9 +1,7 @@
 import { bmiOf } from '../../body/bmi';
 import { overnightKg } from '../../body/body';
-import { summarizeDay } from '../../days/day';
 import { goalOn, kgToGo, type Goal } from '../../goals/goal';
 import { daysBetween, type DateKey } from '../../time/dates';
-import { trendKgByDate, trendOf } from '../../trend/diary-trend';
 import { changeOf, dayRow, highestOf, lowestOf, rangeOf, type Column } from '../columns';
 import type { Graph } from '../graph';
 import type { GraphSource } from '../source';
@@ -43,18 +41,13 @@ export const bodyFat = (source: GraphSource) =>
 
 const WEIGHT: Column = { label: 'weight', unit: 'kg', of: (day) => day.weightKg };
 
-function trendIn({ runUp, days, profile, goals, today, cycles }: GraphSource): Column {
-  const earlier = runUp.map((log) => summarizeDay(log, goals));
-  const kgOn = trendKgByDate(trendOf([...earlier, ...days], profile, today, cycles));
-
-  return {
-    label: 'trend',
-    unit: 'kg',
-    mark: 'trend',
-    color: 'accent',
-    of: ({ date }) => kgOn.get(date) ?? null,
-  };
-}
+const trendIn = ({ trendKg }: GraphSource): Column => ({
+  label: 'trend',
+  unit: 'kg',
+  mark: 'trend',
+  color: 'accent',
+  of: ({ date }) => trendKg.get(date) ?? null,
+});
 
 const EVENING: Column = {
   label: 'evening',
@@ -64,9 +57,9 @@ const EVENING: Column = {
   of: ({ laterBody }) => laterBody?.weightKg ?? null,
 };
 
-function overnightIn({ runUp, days }: GraphSource): Column {
+function overnightIn({ eve, days }: GraphSource): Column {
   const kgOn = new Map(
-    days.map((day, index) => [day.date, overnightKg(day, days[index - 1] ?? runUp.at(-1))]),
+    days.map((day, index) => [day.date, overnightKg(day, days[index - 1] ?? eve)]),
   );
 
   return {

@@ -1,42 +1,46 @@
 import type { Swatch } from '../../appearance/swatches';
-import { intakeKcalOf, type FoodEntry } from '../../entries/food-entry';
 import { sum, wholePercents } from '../../numbers/numbers';
 import { dailyAverage, daysCounted, foodByDay, type Column } from '../columns';
 import type { Graph, Label, Series } from '../graph';
-import type { GraphSource } from '../source';
+import type { GraphDay, GraphSource } from '../source';
 
 /** A period or a colour group. */
 interface Part {
   label: Label;
   /** Other and the ungrouped have none, so they cannot be taken for a part that the user made. */
   color?: Swatch;
-  holds: (entry: FoodEntry) => boolean;
+  id: number | null;
 }
 
 const periodsOf = ({ periods }: GraphSource): Part[] =>
   [...periods, null].map((period) => ({
     label: { period },
     color: period?.color,
-    holds: ({ periodId }) => periodId === (period?.id ?? null),
+    id: period?.id ?? null,
   }));
 
 const groupsOf = ({ groups }: GraphSource): Part[] =>
   [...groups, null].map((group) => ({
     label: group ? { group } : 'ungrouped',
     color: group?.color,
-    holds: ({ groupId }) => groupId === (group?.id ?? null),
+    id: group?.id ?? null,
   }));
 
 const TOTAL: Column = { label: 'total', unit: 'kcal', of: (day) => day.intakeKcal };
 
+export const kcalIn =
+  ({ kcalByPart }: GraphSource, part: Part['id']) =>
+  ({ date }: GraphDay) =>
+    kcalByPart.get(part)?.get(date) ?? 0;
+
 function stacked(source: GraphSource, parts: readonly Part[]): Graph {
   const columns = parts
-    .filter(({ holds }) => source.days.some(({ foods }) => foods.some(holds)))
-    .map(({ holds, ...part }): Column => ({
+    .filter(({ id }) => source.kcalByPart.has(id))
+    .map(({ id, ...part }): Column => ({
       ...part,
       unit: 'kcal',
       mark: 'amount',
-      of: ({ foods }) => intakeKcalOf(foods.filter(holds)),
+      of: kcalIn(source, id),
     }));
 
   return {
@@ -46,15 +50,14 @@ function stacked(source: GraphSource, parts: readonly Part[]): Graph {
   };
 }
 
-/** Everything eaten in the range, but for the days that are marked as incomplete. */
-export const entriesOf = ({ days }: GraphSource) =>
-  days.flatMap(({ foods, isIncomplete }) => (isIncomplete ? [] : foods));
+/** A share takes in today, and leaves out only the days that are marked as incomplete. */
+export const sharedDays = ({ days }: GraphSource) => days.filter((day) => !day.isIncomplete);
 
 export const SHARE: Series = { label: 'share', unit: 'share', mark: 'amount' };
 
 function shares(source: GraphSource, parts: readonly Part[]): Graph {
-  const entries = entriesOf(source);
-  const kcals = parts.map(({ holds }) => intakeKcalOf(entries.filter(holds)));
+  const days = sharedDays(source);
+  const kcals = parts.map(({ id }) => sum(days.map(kcalIn(source, id))));
   const percents = wholePercents(kcals);
 
   return {

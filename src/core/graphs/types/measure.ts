@@ -103,12 +103,13 @@ function columnsOf(measure: Measure, unit: Unit, goal: Reading | null): [Column,
   ];
 }
 
-export function measureGraph(
+/** The key figures, with the readings and the goal in the unit that is shown. */
+export function measureFigures(
   measure: Measure,
-  { span, range, entries: stored }: MeasureLogs,
+  stored: readonly MeasureEntry[],
   shownUnit: ShownUnit,
   today: DateKey,
-): Graph {
+) {
   const shown = (value: number) => toShown(value, shownUnit, measure.range.decimals);
   const inUnit = <Each extends Reading>(each: Each): Each => ({
     ...each,
@@ -125,8 +126,24 @@ export function measureGraph(
     [0, 1].find((count) => typed.every((value) => roundTo(value, count) === value)) ?? 2;
   const unit = { ...shownUnit, decimals };
 
+  const figures = measure.isTotal
+    ? totalFigures(entries, unit, goal?.value ?? null, today)
+    : levelFigures(entries, unit);
+  return { entries, goal, unit, ...figures };
+}
+
+export const slotsIn = (entries: readonly MeasureEntry[]) =>
+  (['allDay', ...SLOTS] as const).filter((slot) => entries.some((each) => each.slot === slot));
+
+export function measureGraph(
+  measure: Measure,
+  { span, range, entries: stored }: MeasureLogs,
+  shownUnit: ShownUnit,
+  today: DateKey,
+): Graph {
+  const { entries, goal, unit, ...figures } = measureFigures(measure, stored, shownUnit, today);
   const byDate = groupBy(entries, ({ date }) => date);
-  const slots = ['allDay', ...SLOTS].filter((slot) => entries.some((each) => each.slot === slot));
+  const slots = slotsIn(entries);
   const days = datesIn(range).map((date) => ({
     date,
     readings: slots.map((slot) => byDate.get(date)?.find((each) => each.slot === slot)),
@@ -148,8 +165,6 @@ export function measureGraph(
       measure.isTotal && span === 'year'
         ? { label: 'average', rows: inWeeks(days).map(rowOf) }
         : undefined,
-    ...(measure.isTotal
-      ? totalFigures(entries, unit, goal?.value ?? null, today)
-      : levelFigures(entries, unit)),
+    ...figures,
   };
 }

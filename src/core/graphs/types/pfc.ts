@@ -1,10 +1,9 @@
-import { intakeKcalOf, type FoodEntry } from '../../entries/food-entry';
-import { totalNutrient } from '../../entries/nutrient-total';
-import { roundUp, wholePercents } from '../../numbers/numbers';
+import { totalOfTally } from '../../entries/nutrient-total';
+import { sum, wholePercents } from '../../numbers/numbers';
 import { dailyAverage, daysCounted, foodByDay, totalOf, type Column } from '../columns';
 import type { Graph } from '../graph';
-import type { GraphSource } from '../source';
-import { entriesOf, SHARE } from './breakdown';
+import { LACKING_A_MACRO, type GraphDay, type GraphSource } from '../source';
+import { kcalIn, SHARE, sharedDays } from './breakdown';
 
 /** The kcal in a gram are Atwater's general factors. */
 const MACROS = [
@@ -13,24 +12,17 @@ const MACROS = [
   { nutrient: 'carbG', color: 'sky', kcalPerGram: 4 },
 ] as const;
 
-const lacksFigure = ({ portion }: FoodEntry) =>
-  MACROS.some(({ nutrient }) => portion[nutrient] === undefined);
-
 /** How much of the kcal came from foods with all three figures. Rounded down, so 100 means all. */
-function knownPercent(entries: readonly FoodEntry[]): number {
-  const unknownKcal = intakeKcalOf(entries.filter(lacksFigure));
-  return unknownKcal > 0 ? 100 - roundUp((100 * unknownKcal) / intakeKcalOf(entries)) : 100;
-}
-
-const KNOWN: Column = { label: 'known', unit: 'share', of: ({ foods }) => knownPercent(foods) };
+const knownPercent = (source: GraphSource, days: readonly GraphDay[]) =>
+  totalOfTally({
+    amount: null,
+    kcal: sum(days.map((day) => day.intakeKcal)),
+    unknownKcal: sum(days.map(kcalIn(source, LACKING_A_MACRO))),
+  }).knownPercent;
 
 export function pfcTotals(source: GraphSource): Graph {
-  const gramsOn = new Map(
-    source.days.map(({ date, foods }) => [
-      date,
-      MACROS.map(({ nutrient }) => totalNutrient(foods, nutrient).amount),
-    ]),
-  );
+  const gramsOn = source.macroGrams;
+  const known: Column = { label: 'known', unit: 'share', of: (day) => knownPercent(source, [day]) };
   const total: Column = {
     label: 'total',
     unit: 'grams',
@@ -51,18 +43,18 @@ export function pfcTotals(source: GraphSource): Graph {
   }
 
   return {
-    ...foodByDay(source, [total, protein, fat, carbs, KNOWN]),
+    ...foodByDay(source, [total, protein, fat, carbs, known]),
     headline: averageOf(protein),
     figures: [averageOf(fat), averageOf(carbs), daysCounted(source)],
-    note: { knownPercent: knownPercent(entriesOf(source)) },
+    note: { knownPercent: knownPercent(source, sharedDays(source)) },
   };
 }
 
 /** Shares of the energy, which is how a PFC balance is stated. */
 export function pfcShare(source: GraphSource): Graph {
-  const entries = entriesOf(source);
-  const slices = MACROS.map(({ nutrient, color, kcalPerGram }) => {
-    const grams = totalNutrient(entries, nutrient).amount;
+  const days = sharedDays(source);
+  const slices = MACROS.map(({ nutrient, color, kcalPerGram }, index) => {
+    const grams = totalOf(days.map(({ date }) => source.macroGrams.get(date)?.[index] ?? null));
     return { label: { nutrient }, color, grams, kcal: grams && grams * kcalPerGram };
   });
   const percents = wholePercents(slices.map(({ kcal }) => kcal ?? 0));
@@ -77,6 +69,6 @@ export function pfcShare(source: GraphSource): Graph {
     rows,
     headline: { label: { nutrient: 'proteinG' }, unit: 'share', value: rows[0]?.values[0] ?? null },
     figures: [],
-    note: { knownPercent: knownPercent(entries) },
+    note: { knownPercent: knownPercent(source, days) },
   };
 }

@@ -1,30 +1,31 @@
 import { SLOTS } from '../../../core/body/body';
 import { hasValue, type Graph } from '../../../core/graphs/graph';
 import { inUnits } from '../../../core/graphs/in-units';
-import { measureGraph } from '../../../core/graphs/types/measure';
+import { measureFigures, slotsIn } from '../../../core/graphs/types/measure';
 import { entriesOf } from '../../../core/measures/measure';
 import { groupBy } from '../../../core/numbers/group-by';
 import type { Report, ReportDay } from '../../../core/report/report';
+import { mapInSteps, stretch, type OnProgress } from '../../../core/tasks/progress';
 import { formatTenths, joinDetails } from '../../../i18n/format';
 import { measureName, measureParts, measureUnit } from '../../../i18n/measure-text';
 import type { Messages } from '../../../i18n/translations';
 import { unitText } from '../../../i18n/unit-text';
 import { statOf } from '../../../parts/graphs/graph-text';
-import { html, note, section, table } from './html';
+import { html, note, row, section, table, type Content } from './html';
 import { weightChart } from './weight-chart';
 import type { Wording } from './wording';
 
 /** As many as fit across A4 beside the date. */
 const MOST_COLUMNS = 8;
 
-const keyFigures = ({ headline, figures }: Graph, t: Messages) =>
+const keyFigures = ({ headline, figures }: Pick<Graph, 'headline' | 'figures'>, t: Messages) =>
   joinDetails(
     ...[headline, ...figures]
       .map((figure) => statOf(figure, t))
       .map(({ label, value, unit = '' }) => value && `${label} ${value} ${unit}`.trim()),
   );
 
-export function weight(report: Report, { t, units }: Wording) {
+export async function weight(report: Report, { t, units }: Wording, onProgress: OnProgress) {
   const graph = inUnits(report.weight, units);
   if (!graph.rows.some(hasValue)) return null;
 
@@ -37,7 +38,7 @@ export function weight(report: Report, { t, units }: Wording) {
     t.graphs.terms.weight,
     html`<figure>
       <p>${keyFigures(graph, t)}</p>
-      ${weightChart(graph, shaded)}
+      ${await weightChart(graph, shaded, onProgress)}
       ${note(joinDetails(legend.first, ifDrawn('evening'), ifDrawn('trend'), shaded.size > 0 && legend.period))}
     </figure>`,
   );
@@ -65,8 +66,8 @@ function columnsOf({ measures }: Report, { t, units }: Wording) {
       const pct = body?.bodyFatPct ?? laterBody?.bodyFatPct;
       return pct ? formatTenths(pct) : null;
     }),
-    ...measures.flatMap(({ measure }) =>
-      (['allDay', ...SLOTS] as const).map((slot) =>
+    ...measures.flatMap(({ measure, entries }) =>
+      slotsIn(entries).map((slot) =>
         column(
           measureName(measure, t),
           joinDetails(slots[slot], measureUnit(measure, t, units).symbol),
@@ -81,31 +82,33 @@ function columnsOf({ measures }: Report, { t, units }: Wording) {
   ];
 }
 
-export function bodyRecords(report: Report, wording: Wording) {
+export async function bodyRecords(report: Report, wording: Wording, onProgress: OnProgress) {
   const { t, units, dayName } = wording;
-  const { range, today, days } = report;
+  const { today, days } = report;
 
-  const summaries = report.measures.map(({ measure, entries }) => {
-    const graph = measureGraph(
-      measure,
-      { span: 'month', range, entries },
-      measureUnit(measure, t, units),
-      today,
-    );
-    return html`<p><b>${measureName(measure, t)}</b> ${keyFigures(graph, t)}</p>`;
-  });
-
-  const used = columnsOf(report, wording).filter(({ of }) => days.some(of));
-  const tables = [
-    ...groupBy(used, (column) => Math.floor(used.indexOf(column) / MOST_COLUMNS)).values(),
-  ].map((columns) =>
-    table(
-      [t.dates.date, ...columns.map(({ heading }) => heading)],
-      days
-        .filter((day) => columns.some(({ of }) => of(day)))
-        .map((day) => [dayName(day.date), ...columns.map(({ of }) => of(day))]),
-    ),
+  const summaries = await mapInSteps(
+    report.measures,
+    ({ measure, entries }) => {
+      const figures = measureFigures(measure, entries, measureUnit(measure, t, units), today);
+      return html`<p><b>${measureName(measure, t)}</b> ${keyFigures(figures, t)}</p>`;
+    },
+    stretch(onProgress, 0, 0),
   );
 
+  const used = columnsOf(report, wording).filter(({ of }) => days.some(of));
+  const pages = groupBy(used, (column) => Math.floor(used.indexOf(column) / MOST_COLUMNS));
+  const tables: Content[] = [];
+
+  for (const [page, columns] of pages) {
+    const rows = await mapInSteps(
+      days,
+      (day) => {
+        const cells = columns.map(({ of }) => of(day));
+        return cells.some(Boolean) ? [row([dayName(day.date), ...cells])] : [];
+      },
+      stretch(onProgress, page / pages.size, (page + 1) / pages.size),
+    );
+    tables.push(table([t.dates.date, ...columns.map(({ heading }) => heading)], rows.flat()));
+  }
   return section(t.report.body, summaries, tables);
 }

@@ -1,5 +1,6 @@
 import { fileNameOf } from '../../../core/export/selection';
 import { MAX_DAYS_WITH_MEALS, type Report } from '../../../core/report/report';
+import { stretch, type OnProgress } from '../../../core/tasks/progress';
 import { ageOn } from '../../../core/time/dates';
 import { joinDetails } from '../../../i18n/format';
 import { spanText } from '../../../i18n/names';
@@ -7,7 +8,7 @@ import { translations } from '../../../i18n/translations';
 import { unitText } from '../../../i18n/unit-text';
 import { bodyRecords, weight } from './body-sections';
 import { averages, dailyTotals, meals } from './food-sections';
-import { html, note } from './html';
+import { html, note, type Content } from './html';
 import { MARGIN_PT, STYLE } from './style';
 import type { Wording } from './wording';
 
@@ -30,13 +31,20 @@ function header({ range, today, profile }: Report, { t, units }: Wording) {
   </header>`;
 }
 
-export function reportDocument(
+export async function reportDocument(
   report: Report,
   choices: Pick<Wording, 'language' | 'units' | 'periods'>,
+  onProgress: OnProgress,
 ) {
   const t = translations[choices.language];
   const dayName = report.dayCount > MAX_DAYS_WITH_MEALS ? t.dates.dayWithYear : t.dates.day;
   const wording = { ...choices, t, dayName };
+
+  const sections: Content[] = [];
+  for (const [index, write] of SECTIONS.entries()) {
+    const onPart = stretch(onProgress, index / SECTIONS.length, (index + 1) / SECTIONS.length);
+    sections.push(await write(report, wording, onPart));
+  }
 
   const page = html`<!doctype html>
     <html lang="${choices.language}">
@@ -46,7 +54,7 @@ export function reportDocument(
         ${{ markup: `<style>${STYLE}</style>` }}
       </head>
       <body>
-        ${header(report, wording)} ${SECTIONS.map((write) => write(report, wording))}
+        ${header(report, wording)} ${sections}
         ${note(t.report.closing(t.dates.dayWithYear(report.today)))}
       </body>
     </html>`;

@@ -4,6 +4,7 @@ import { NUTRIENTS } from '../../../core/nutrients/nutrients';
 import { DAILY_NUTRIENTS } from '../../../core/nutrition/choices';
 import { findPeriod } from '../../../core/periods/period';
 import { MAX_DAYS_WITH_MEALS, type Report, type ReportDay } from '../../../core/report/report';
+import { mapInSteps, type OnProgress } from '../../../core/tasks/progress';
 import { formatKcal, formatNumber, formatTime, joinDetails, NO_FIGURE } from '../../../i18n/format';
 import { helpingText, periodName } from '../../../i18n/names';
 import {
@@ -13,7 +14,7 @@ import {
   targetText,
   verdictText,
 } from '../../../i18n/nutrient-text';
-import { html, note, section, table } from './html';
+import { html, note, row, section, table } from './html';
 import type { Wording } from './wording';
 
 const kcalText = (kcal: number | null) => (kcal === null ? NO_FIGURE : formatKcal(kcal));
@@ -45,12 +46,16 @@ export function averages(report: Report, { t }: Wording) {
 
   return section(
     t.report.averages,
-    table(['', terms.dailyAverage, terms.target, '', ''], rows),
+    table(['', terms.dailyAverage, terms.target, '', ''], rows.map(row)),
     note(t.report.basis(countedDays, report.dayCount)),
   );
 }
 
-export function dailyTotals({ days, today }: Report, { t, dayName }: Wording) {
+export async function dailyTotals(
+  { days, today }: Report,
+  { t, dayName }: Wording,
+  onProgress: OnProgress,
+) {
   const heading = (name: string, unit: string) => html`${name}<br /><small>${unit}</small>`;
   const headings = [
     t.dates.date,
@@ -59,15 +64,16 @@ export function dailyTotals({ days, today }: Report, { t, dayName }: Wording) {
     ...DAILY_NUTRIENTS.map((key) => heading(t.nutrients[key].short, NUTRIENTS[key].unit)),
   ];
 
-  const rows = days
-    .filter(({ foods, exercises }) => foods.length + exercises.length > 0)
-    .map((day) => [
+  const rowOf = (day: ReportDay) =>
+    row([
       dayName(day.date) + (day.isIncomplete || day.date >= today ? ' *' : ''),
       day.status === 'unlogged' ? NO_FIGURE : formatNumber(day.intakeKcal),
       formatNumber(day.exerciseKcal),
       formatNumber(day.targetKcal),
       ...day.totals.map((total) => amountFigure(total).value ?? NO_FIGURE),
     ]);
+  const logged = days.filter(({ foods, exercises }) => foods.length + exercises.length > 0);
+  const rows = await mapInSteps(logged, rowOf, onProgress);
 
   return (
     rows.length > 0 &&
@@ -134,13 +140,13 @@ function dayTable(day: ReportDay, { t, periods, dayName }: Wording) {
   </table>`;
 }
 
-export function meals({ days, dayCount }: Report, wording: Wording) {
+export async function meals({ days, dayCount }: Report, wording: Wording, onProgress: OnProgress) {
   const words = wording.t.report;
   if (dayCount > MAX_DAYS_WITH_MEALS) return note(words.tooLongForMeals);
 
   const listed = days.filter((day) => day.foods[0] ?? day.exercises[0] ?? day.note);
   return section(
     words.meals,
-    listed.map((day) => dayTable(day, wording)),
+    await mapInSteps(listed, (day) => dayTable(day, wording), onProgress),
   );
 }

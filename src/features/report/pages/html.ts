@@ -2,7 +2,7 @@ export interface Html {
   markup: string;
 }
 
-type Content = Html | string | number | null | undefined | false | readonly Content[];
+export type Content = Html | string | number | null | undefined | false | readonly Content[];
 
 function markupOf(content: Content): string {
   if (typeof content === 'number') return String(content);
@@ -20,14 +20,15 @@ export const html = (parts: TemplateStringsArray, ...contents: Content[]): Html 
     .join(''),
 });
 
-const rowOf = ([name, ...cells]: readonly Content[]) =>
+/** Figures, after their name. */
+export const row = ([name, ...cells]: readonly Content[]) =>
   html`<tr>
     <th scope="row">${name}</th>
     ${cells.map((cell) => html`<td>${cell}</td>`)}
   </tr>`;
 
-/** A table of figures, whose rows start with their names. Without rows it is nothing. */
-export const table = (headings: readonly Content[], rows: readonly (readonly Content[])[]) =>
+/** Without rows it is nothing. */
+export const table = (headings: readonly Content[], rows: readonly Html[]) =>
   rows.length > 0 &&
   html`<table>
     <thead>
@@ -36,7 +37,7 @@ export const table = (headings: readonly Content[], rows: readonly (readonly Con
       </tr>
     </thead>
     <tbody>
-      ${rows.map(rowOf)}
+      ${rows}
     </tbody>
   </table>`;
 

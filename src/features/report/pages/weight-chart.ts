@@ -1,7 +1,8 @@
 // The screens' chart draws into native views, which a PDF cannot hold, so this is plain SVG.
-import { datesOf, type Graph } from '../../../core/graphs/graph';
+import { datesOf, type Graph, type Series } from '../../../core/graphs/graph';
 import { scaleOf } from '../../../core/graphs/scale';
-import { roundTo } from '../../../core/numbers/numbers';
+import { clamp, roundTo } from '../../../core/numbers/numbers';
+import { mapInSteps, type OnProgress } from '../../../core/tasks/progress';
 import type { DateKey } from '../../../core/time/dates';
 import { formatShortDate } from '../../../i18n/format';
 import { numberText } from '../../../parts/graphs/graph-text';
@@ -13,7 +14,11 @@ const INSETS = { top: 6, right: 14, bottom: 16, left: 44 };
 const MOST_LABELS = 7;
 const YEAR_DAYS = 366;
 
-export function weightChart({ series, rows }: Graph, shaded: ReadonlySet<DateKey>) {
+export async function weightChart(
+  { series, rows }: Graph,
+  shaded: ReadonlySet<DateKey>,
+  onProgress: OnProgress,
+) {
   const { min, max, interval } = scaleOf(series, rows);
   const dates = rows.map((row) => datesOf(row)?.from ?? '');
   const step = (SIZE.width - INSETS.left - INSETS.right) / rows.length;
@@ -53,39 +58,40 @@ export function weightChart({ series, rows }: Graph, shaded: ReadonlySet<DateKey
       </text>`,
   );
 
-  const marks = series.map(({ mark }, column) => {
-    const points = rows.flatMap(({ values }, index) => {
+  const pointsOf = (column: number) =>
+    rows.flatMap(({ values }, index) => {
       const value = values[column] ?? null;
-      return value === null ? [] : [[x(index), y(value)]];
+      return value === null ? [] : `${x(index)} ${y(value)}`;
     });
-    if (mark === 'trend') {
+
+  function markOf(each: Series) {
+    const column = series.indexOf(each);
+    if (!each.mark) return null;
+    if (each.mark === 'trend') {
       return html`<polyline
-        points="${points.join(' ')}"
+        points="${pointsOf(column).join(' ')}"
         fill="none"
         stroke="${INK.accent}"
         stroke-width="1.5"
       />`;
     }
 
-    const [radius, fill] = [
-      Math.max(0.6, Math.min(2.2, step / 2)),
-      column === 0 ? INK.text : 'white',
-    ];
-    return (
-      mark &&
-      points.map(
-        ([cx, cy]) =>
-          html`<circle
-            cx="${cx}"
-            cy="${cy}"
-            r="${radius}"
-            fill="${fill}"
-            stroke="${INK.text}"
-            stroke-width="0.5"
-          />`,
-      )
-    );
-  });
+    // Each dot is two half circles of one path, since years of them are thousands.
+    const radius = roundTo(clamp(step / 2, 0.6, 2.2), 2);
+    const half = `a${radius} ${radius} 0 0 0`;
+    const dot = `m${-radius} 0${half} ${2 * radius} 0${half} ${-2 * radius} 0`;
+
+    return html`<path
+      d="${pointsOf(column)
+        .map((point) => `M${point}${dot}`)
+        .join('')}"
+      fill="${column === 0 ? INK.text : 'white'}"
+      stroke="${INK.text}"
+      stroke-width="0.5"
+    />`;
+  }
+  await onProgress(0);
+  const marks = await mapInSteps(series, markOf, onProgress);
 
   return html`<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" font-size="7.5" fill="${INK.muted}">
     ${[shades, levels, labels, marks]}
