@@ -1,42 +1,16 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useSyncExternalStore } from 'react';
 import { partOfDay } from '../../core/days/greeting';
 import { addDays, type DateKey } from '../../core/time/dates';
 import { diaryTimeOf, isBeforeDawn } from '../../core/time/diary-time';
 import { timeMinOf } from '../../core/time/time-of-day';
-import type { Clock } from '../../platform/clock/clock';
 import { useSetup } from '../setup';
 import { useServices } from './services-context';
-
-const MINUTE_MS = 60_000;
-
-/**
- * Signals each full minute and each return to the app. One timer set for midnight would miss a
- * change of time zone, and stands still while the phone sleeps.
- */
-function watchClock(clock: Clock, onTick: () => void) {
-  let timer: ReturnType<typeof setTimeout>;
-
-  function tick() {
-    onTick();
-    timer = setTimeout(tick, MINUTE_MS - (clock.now().getTime() % MINUTE_MS));
-  }
-
-  tick();
-  const listener = AppState.addEventListener('change', onTick);
-
-  return () => {
-    clearTimeout(timer);
-    listener.remove();
-  };
-}
+import { ticksOf } from './ticks';
 
 /** Draws again only when the reading changes. */
 export function useClock<Reading>(read: (now: Date) => Reading): Reading {
   const { clock } = useServices();
-  const subscribe = useCallback((onTick: () => void) => watchClock(clock, onTick), [clock]);
-
-  return useSyncExternalStore(subscribe, () => read(clock.now()));
+  return useSyncExternalStore(ticksOf(clock), () => read(clock.now()));
 }
 
 /** The diary's today, which moves on when the user's day ends. */
