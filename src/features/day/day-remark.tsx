@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { remarkOnDay } from '../../core/advice/day-remark';
 import type { DayLog } from '../../core/days/day';
@@ -18,8 +17,6 @@ export function DayRemark({ log }: { log: DayLog }) {
   const t = useMessages();
   const navigation = useNavigation();
   const remark = remarkOnDay(log, useEater(), useToday());
-  // The drawing costs more than the words, so the day opens without waiting for it.
-  const isDrawn = useDeferredValue(true, false);
   if (!remark) return null;
 
   const text = remarkText(remark, t);
@@ -30,7 +27,7 @@ export function DayRemark({ log }: { log: DayLog }) {
       onPress={() => navigation.navigate('WeeklyReview', { date: log.date })}
       style={styles.target}
     >
-      <Speech mood={isDrawn ? moodOf(remark) : null} text={text} link={t.advice.review} />
+      <Speech isStill mood={moodOf(remark)} text={text} link={t.advice.review} />
     </Touchable>
   );
 }

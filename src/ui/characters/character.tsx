@@ -1,5 +1,5 @@
 import { MotiView } from 'moti';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -85,6 +85,18 @@ export function Character({ name, mood, size }: CharacterProps) {
           <Drawing shapes={layers.flat()} />
         )}
       </Moving>
+    </View>
+  );
+}
+
+/** For a screen that is opened many times a day. It does not act, and the screen does not wait for it. */
+export function StillCharacter({ mood, size }: Omit<CharacterProps, 'name'>) {
+  const { layers } = pose(use(CharacterContext), mood);
+  const isDrawn = useDeferredValue(true, false);
+
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      {isDrawn && <Drawing shapes={layers.flat()} />}
     </View>
   );
 }

@@ -5,11 +5,11 @@ import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme-context';
 import { radius, space } from '../theme/tokens';
 import type { Mood } from './art/moods';
-import { Character } from './character';
+import { Character, StillCharacter } from './character';
 
 interface SpeechProps {
-  /** `null` keeps the character's place until it is drawn. */
-  mood: Mood | null;
+  mood: Mood;
+  isStill?: boolean;
   text: string;
   /** Says where a tap leads, for a speech inside a `Touchable`. */
   link?: string;
@@ -18,15 +18,14 @@ interface SpeechProps {
 const SIZE = 60;
 
 /** The character with a speech bubble, to which it leaves the whole width when text is large. */
-export function Speech({ mood, text, link }: SpeechProps) {
+export function Speech({ mood, isStill, text, link }: SpeechProps) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
+  const Speaker = isStill ? StillCharacter : Character;
 
   return (
     <Row gap="sm">
-      {!isTextLarge && (
-        <View style={styles.place}>{mood && <Character mood={mood} size={SIZE} />}</View>
-      )}
+      {!isTextLarge && <Speaker mood={mood} size={SIZE} />}
       <View style={styles.bubble}>
         <Text variant="label">{text}</Text>
         {link !== undefined && (
@@ -38,7 +37,6 @@ export function Speech({ mood, text, link }: SpeechProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  place: { width: SIZE, height: SIZE },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: space.lg,
