@@ -10,15 +10,18 @@ const KEYBOARD_PROPS = Platform.select({
 });
 
 /** As many as a tall phone shows between a search field and the keyboard. */
-const TOP_ROWS = 6;
+const TOP_ROWS = 5;
 
-/** When the list changes, its top rows change at once and the others just after. */
+const BLANK_ROW = <View style={{ height: ROW_HEIGHT }} />;
+
+/** When the list opens or changes, its top rows are drawn at once and the others just after. */
 function Cell(props: { index: number; children: ReactElement }) {
-  const earlier = useDeferredValue(props);
-  // A cell that scrolling has moved to another row cannot wait.
-  const canWait = props.index >= TOP_ROWS && props.index === earlier.index;
+  const earlier = useDeferredValue<typeof props | null>(props, null);
+  if (props.index < TOP_ROWS) return props.children;
+  if (earlier === null) return BLANK_ROW;
 
-  return canWait ? earlier.children : props.children;
+  // A cell that scrolling has moved to another row cannot wait.
+  return props.index === earlier.index ? earlier.children : props.children;
 }
 
 export interface LongListProps<Item> {
