@@ -1,4 +1,4 @@
-import { useFormik, type FormikErrors, type FormikValues } from 'formik';
+import { useFormik, type FormikValues } from 'formik';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { z } from 'zod';
 import { describeFailedSave } from '../../i18n/describe-failure';
@@ -87,17 +87,13 @@ export function useForm<Values extends FormikValues, Output>({
     });
   }
 
+  async function save(output: Output) {
+    if (!confirmSave || (await confirmSave(output))) await finishWith(() => onSave(output));
+  }
+
   const formik = useFormik({
     initialValues,
-    validate(values) {
-      const errors = errorsOf<Values>(schema.safeParse(values).error);
-      leadTo(Object.keys(errors)[0]);
-      return errors;
-    },
-    async onSubmit(values) {
-      const output = schema.parse(values);
-      if (!confirmSave || (await confirmSave(output))) await finishWith(() => onSave(output));
-    },
+    onSubmit: (values) => leadTo(schema.safeParse(values).error?.issues[0]?.path[0]?.toString()),
     // Formik validates a render late. Live errors and output come from parsing below instead.
     validateOnChange: false,
     validateOnBlur: false,
@@ -117,7 +113,8 @@ export function useForm<Values extends FormikValues, Output>({
     output: parsed.data ?? null,
     isDirty: dirty,
     problem,
-    submit: submitForm,
+    // Formik's submission draws the form three times, so it is kept for showing what is wrong.
+    submit: () => (parsed.success ? save(parsed.data) : submitForm()),
     finishWith,
     isFinishing: () => isFinishing.current,
 
@@ -145,9 +142,4 @@ export function useForm<Values extends FormikValues, Output>({
       return name === undefined;
     },
   };
-}
-
-function errorsOf<Values>(error: z.ZodError | undefined) {
-  const messages = error?.issues.map(({ path, message }) => [path[0], message]) ?? [];
-  return Object.fromEntries(messages) as FormikErrors<Values>;
 }
