@@ -10,9 +10,8 @@ import { readExerciseEntries } from '../exercise/exercise-store';
 import { readMeasureEntries } from '../measures/measure-store';
 import { deleteMemoRows, readMemos } from '../memos/memo-store';
 import { groupBy } from '../numbers/group-by';
-import type { NutrientKey } from '../nutrients/nutrients';
 import { datesIn, type DateKey, type DateRange } from '../time/dates';
-import type { DayLog, DaySums } from './day';
+import type { DayLog, DayOutline, DaySums } from './day';
 
 const byDate = <Row extends { date: DateKey }>(rows: readonly Row[]) =>
   groupBy(rows, ({ date }) => date);
@@ -52,27 +51,43 @@ export async function readDaySums(db: Statements, range: DateRange): Promise<Day
   return days.map((day) => ({ ...day, foodKcal: kcalOn.get(day.date) ?? null }));
 }
 
-/** The tables that `readDays` uses. */
+/** The tables that `readDays` and `readDayOutlines` use. */
 export const DAY_TABLES = [...SUMS_TABLES, 'measureEntries', 'memos', 'memoPhotos'] as const;
 
-export async function readDays(
+async function withMeasuresAndMemos<Day extends { date: DateKey }>(
   db: Statements,
   range: DateRange,
-  figures?: readonly NutrientKey[],
-): Promise<DayLog[]> {
-  const [days, foods, measures, memos] = await Promise.all([
-    readDayRecords(db, range),
-    readFoodEntries(db, range, figures).then(byDate),
+  reading: Promise<Day[]>,
+) {
+  const [days, measures, memos] = await Promise.all([
+    reading,
     readMeasureEntries(db, range).then(byDate),
     readMemos(db, range),
   ]);
 
   return days.map((day) => ({
     ...day,
-    foods: foods.get(day.date) ?? [],
     measures: measures.get(day.date) ?? [],
     memo: memos.get(day.date) ?? null,
   }));
+}
+
+export const readDayOutlines = (db: Statements, range: DateRange): Promise<DayOutline[]> =>
+  withMeasuresAndMemos(db, range, readDaySums(db, range));
+
+export async function readDays(db: Statements, range: DateRange): Promise<DayLog[]> {
+  const [days, foods] = await Promise.all([
+    withMeasuresAndMemos(db, range, readDayRecords(db, range)),
+    readFoodEntries(db, range).then(byDate),
+  ]);
+
+  return days.map((day) => ({ ...day, foods: foods.get(day.date) ?? [] }));
+}
+
+export async function readDay(db: Statements, date: DateKey): Promise<DayLog> {
+  const [log] = await readDays(db, { from: date, to: date });
+  if (!log) throw new Error('A range always has its first day');
+  return log;
 }
 
 export const setDayIncomplete = setListedIn('incompleteDays', 'date');

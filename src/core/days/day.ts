@@ -27,6 +27,9 @@ export interface DaySums extends Omit<DayLog, 'foods' | 'measures' | 'memo'> {
   foodKcal: number | null;
 }
 
+/** A day as the calendar has it: everything but the foods themselves. */
+export type DayOutline = DaySums & Pick<DayLog, 'measures' | 'memo'>;
+
 type Verdict = 'within' | 'over' | 'reached' | 'short';
 
 /** `unlogged` and `incomplete` days are gaps: not 0 kcal, and not within target. */
@@ -34,8 +37,12 @@ export type DayStatus = 'unlogged' | 'incomplete' | Verdict;
 
 export type DaySummary = ReturnType<typeof summarizeSums>;
 
-export const isBlank = ({ foods, exercises, body, measures, memo }: DayLog) =>
-  foods.length + exercises.length + measures.length === 0 && body === null && memo === null;
+export function isBlank(day: DayLog | DayOutline) {
+  const { exercises, body, measures, memo } = day;
+  const hasFood = 'foods' in day ? day.foods.length > 0 : day.foodKcal !== null;
+
+  return !hasFood && exercises.length + measures.length === 0 && body === null && memo === null;
+}
 
 /** Someone who is gaining has a target to reach: passing it is no fault, and less is no success. */
 export function verdictOn(remainingKcal: number, isGaining: boolean): Verdict {

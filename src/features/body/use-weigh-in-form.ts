@@ -10,11 +10,26 @@ import { usePlace, useSlotNow } from '../../parts/body/use-place';
 import { useReadingForm } from '../../parts/body/use-reading-form';
 import { useLeaveForDay } from '../../parts/days/use-leave-for-day';
 import { useSaveBodyEntry, useWeightsAround } from '../../queries/body';
-import { useDay } from '../../queries/days';
+import { useDayOutline } from '../../queries/days';
 import { useToday } from '../../queries/device/clock';
 import { useDieter } from '../../queries/setup';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useToast } from '../../ui/overlays/toast';
+
+/** A hook of its own, so that a keystroke does not build the schemas again. */
+function useWeighInFields(shownKg: number) {
+  const t = useMessages();
+  const units = useUnits();
+
+  const inputs = {
+    weightKg: weightInput(units, formatTenths),
+    bodyFatPct: figureInput(asStored('%'), BODY_FAT_PCT),
+  };
+  const weightSchema = inputs.weightKg.schema(t, shownKg);
+  const schema = z.object({ weightKg: weightSchema, bodyFatPct: inputs.bodyFatPct.optional(t) });
+
+  return { inputs, weightSchema, schema };
+}
 
 export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params']) {
   const t = useMessages();
@@ -28,7 +43,7 @@ export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params
   const { profile } = useDieter();
 
   const { openedOn, date, pickDate, pickedSlot, pickSlot } = usePlace(params.date);
-  const { data: log } = useDay(date);
+  const { data: log } = useDayOutline(date);
   const { data: around } = useWeightsAround(date);
   const logged = log?.date === date ? [log.body ?? [], log.laterBody ?? []].flat() : [];
 
@@ -39,11 +54,7 @@ export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params
   const existing = logged.find((entry) => entry.slot === slot);
   const shown = existing ?? tapped ?? { weightKg: profile.weightKg, bodyFatPct: null };
 
-  const inputs = {
-    weightKg: weightInput(useUnits(), formatTenths),
-    bodyFatPct: figureInput(asStored('%'), BODY_FAT_PCT),
-  };
-  const weightSchema = inputs.weightKg.schema(t, shown.weightKg);
+  const { inputs, weightSchema, schema } = useWeighInFields(shown.weightKg);
 
   const form = useReadingForm({
     existing,
@@ -51,7 +62,7 @@ export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params
       weightKg: inputs.weightKg.textOf(shown.weightKg),
       bodyFatPct: inputs.bodyFatPct.textOf(shown.bodyFatPct),
     },
-    schema: z.object({ weightKg: weightSchema, bodyFatPct: inputs.bodyFatPct.optional(t) }),
+    schema,
     describe: ({ weightKg }) => text.weight(weightKg),
 
     confirmSave: ({ weightKg }) =>

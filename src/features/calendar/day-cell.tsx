@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { CycleDay } from '../../core/cycles/cycle';
-import { summarizeDay, usedShare, type DayLog, type DayStatus } from '../../core/days/day';
+import { summarizeSums, usedShare, type DayOutline, type DayStatus } from '../../core/days/day';
 import type { GoalHistory } from '../../core/goals/goal';
 import { entriesOf, type Measure } from '../../core/measures/measure';
 import { clamp } from '../../core/numbers/numbers';
@@ -11,7 +11,6 @@ import { measureName, measureParts } from '../../i18n/measure-text';
 import { joinParts, unitText } from '../../i18n/unit-text';
 import { useUnits } from '../../i18n/units-context';
 import { CycleShade } from '../../parts/cycles/cycle-shade';
-import { usePrepareDay } from '../../queries/days';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconName } from '../../ui/icons/icon';
 import { dateColor, DAY_WIDTH } from '../../ui/pickers/month-grid';
@@ -45,24 +44,24 @@ const CELL_TEXT = { maxFontSizeMultiplier: 1.15 };
 
 interface DayCellProps {
   /** The log and not its summary, since a log keeps its identity and so a save redraws one cell. */
-  log: DayLog;
+  log: DayOutline;
   goals: GoalHistory;
   isToday: boolean;
   cycleDay: CycleDay | null;
   /** Shown under the weight. */
   measure?: Measure;
+  onTouch: (date: DateKey) => unknown;
   onOpen: (date: DateKey) => void;
 }
 
-export function DayCell({ log, goals, isToday, cycleDay, measure, onOpen }: DayCellProps) {
+export function DayCell({ log, goals, isToday, cycleDay, measure, onTouch, onOpen }: DayCellProps) {
   const t = useMessages();
   const language = useLanguage();
   const units = useUnits();
   const styles = useStyles();
   const fills = useFills();
-  const prepareDay = usePrepareDay();
 
-  const day = summarizeDay(log, goals);
+  const day = summarizeSums(log, goals);
   const look = LOOKS[day.status];
   const mark = MARKS[day.status];
   const barPercent = clamp(usedShare(day), 0, 1) * 100;
@@ -79,8 +78,7 @@ export function DayCell({ log, goals, isToday, cycleDay, measure, onOpen }: DayC
   return (
     <Touchable
       label={describeDay(day, body, log.memo, isToday, language)}
-      // The foods are then there when the finger lifts, and the day is drawn once.
-      onPressIn={() => prepareDay(log.date)}
+      onPressIn={() => onTouch(log.date)}
       onPress={() => onOpen(day.date)}
       style={styles.target}
     >

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { cycleDayOn } from '../../core/cycles/cycle';
-import { summarizeDay, type DayLog } from '../../core/days/day';
+import { summarizeSums, type DayOutline } from '../../core/days/day';
 import { summarizeRange } from '../../core/days/range-summary';
 import { reviewGoal } from '../../core/goals/goal-review';
 import { dayOfMonth, monthOf, type DateKey, type MonthKey } from '../../core/time/dates';
 import { CycleLegend } from '../../parts/cycles/cycle-legend';
 import { ClockNotice } from '../../parts/days/clock-notice';
 import { useShownCycles } from '../../queries/cycles';
-import { useGetFoods, useMonth } from '../../queries/days';
+import { useMonth, usePrepareDay } from '../../queries/days';
 import { useCalendarMeasure } from '../../queries/measures';
 import { useDieter } from '../../queries/setup';
 import { RevealingScroll } from '../../ui/layout/revealing-scroll';
@@ -24,7 +24,7 @@ import { StrayDayNotice } from './stray-day-notice';
 interface MonthDaysProps {
   month: MonthKey;
   /** One for each day of the month. */
-  logs: readonly DayLog[];
+  logs: readonly DayOutline[];
   today: DateKey;
 }
 
@@ -34,15 +34,13 @@ function MonthDays({ month, logs, today }: MonthDaysProps) {
   const { goals } = useDieter();
   const { cycles, next } = useShownCycles();
   const measure = useCalendarMeasure();
-  const getFoods = useGetFoods();
+  const prepareDay = usePrepareDay();
 
-  // Its foods are read first, so that the day is drawn once. It shows a failure itself.
-  function openDay(date: DateKey) {
-    const open = () => navigation.navigate('Day', { date });
-    getFoods(date).then(open, open);
-  }
+  // It is read first, so that it is drawn once.
+  const openDay = (date: DateKey) =>
+    void prepareDay(date).then(() => navigation.navigate('Day', { date }));
 
-  const days = logs.map((log) => summarizeDay(log, goals));
+  const days = logs.map((log) => summarizeSums(log, goals));
 
   function renderDay(date: DateKey) {
     const log = logs[dayOfMonth(date) - 1];
@@ -54,6 +52,7 @@ function MonthDays({ month, logs, today }: MonthDaysProps) {
           isToday={date === today}
           cycleDay={cycleDayOn(cycles, next, date)}
           measure={measure}
+          onTouch={prepareDay}
           onOpen={openDay}
         />
       )

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { summarizeDay } from '../../core/days/day';
+import { summarizeSums } from '../../core/days/day';
 import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { Kcal } from '../../parts/foods/kcal';
-import { useDay } from '../../queries/days';
+import { useAddFoodLink } from '../../parts/foods/use-add-food-link';
+import { useDayOutline } from '../../queries/days';
 import { useDieter } from '../../queries/setup';
 import { Character } from '../../ui/characters/character';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -25,13 +26,13 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < GREETING_BESIDE_BUTTONS_WIDTH;
   const dieter = useDieter();
-  const { data: log } = useDay(today);
-  const greeting = useGreeting(today, Boolean(log?.foods.length));
+  const { data: log } = useDayOutline(today);
+  const greeting = useGreeting(today, typeof log?.foodKcal === 'number');
+  const addFood = useAddFoodLink();
 
-  const day = log && summarizeDay(log, dieter.goals);
+  const day = log && summarizeSums(log, dieter.goals);
   const balanceKcal = day ? Math.abs(day.remainingKcal) : null;
   const weighIn = () => navigation.navigate('BodyEntry', {});
-  const addFood = () => navigation.navigate('AddFood', {});
 
   const words = (
     <Text
@@ -71,13 +72,7 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
             label={t.body.add}
             onPress={weighIn}
           />
-          <IconButton
-            icon="add"
-            emphasis="primary"
-            size={48}
-            label={t.food.add}
-            onPress={addFood}
-          />
+          <IconButton icon="add" emphasis="primary" size={48} label={t.food.add} {...addFood} />
         </Row>
       </Column>
     </Card>

@@ -6,7 +6,7 @@ import { addDays } from '../../core/time/dates';
 import { formatTenths, joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useUnitText } from '../../i18n/units-context';
-import { useDay } from '../../queries/days';
+import { useDayOutline } from '../../queries/days';
 import { useDieter } from '../../queries/setup';
 import { Touchable } from '../../ui/controls/touchable';
 import { Card } from '../../ui/layout/card';
@@ -39,7 +39,7 @@ export function BodyCard({ log }: { log: DayLog }) {
   const t = useMessages();
   const text = useUnitText();
   const { heightCm } = useDieter().profile;
-  const { data: dayBefore } = useDay(addDays(log.date, -1));
+  const { data: dayBefore } = useDayOutline(addDays(log.date, -1));
   const open = useOpenBodyEntry(log);
   if (!open) return null;
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
-import { useDay } from '../../queries/days';
+import { useAddFoodLink } from '../../parts/foods/use-add-food-link';
+import { useDayOutline } from '../../queries/days';
 import { useChosenDate } from '../../queries/device/clock';
-import { useAimAt } from '../../queries/food/aims';
 import { Button } from '../../ui/controls/button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
@@ -37,9 +37,9 @@ function SideAction({ icon, label, onPress }: SideActionProps) {
 export function DayActions({ date }: { date: DateKey }) {
   const t = useMessages();
   const navigation = useNavigation();
-  const weighIn = useOpenBodyEntry(useDay(date).data);
+  const weighIn = useOpenBodyEntry(useDayOutline(date).data);
   const chosenDate = useChosenDate(date);
-  const aimAt = useAimAt();
+  const addFood = useAddFoodLink({ date });
   const open = (screen: 'Memo' | 'AddExercise') =>
     navigation.navigate(screen, { date: chosenDate });
 
@@ -48,13 +48,7 @@ export function DayActions({ date }: { date: DateKey }) {
       <SideAction icon="memo" label={t.memo.write} onPress={() => open('Memo')} />
       {weighIn && <SideAction icon="weight" label={t.body.add} onPress={weighIn} />}
       <SideAction icon="exercise" label={t.exercise.add} onPress={() => open('AddExercise')} />
-      <Button
-        grow
-        icon="add"
-        label={t.food.add}
-        shortLabel={t.day.actions.food}
-        onPress={() => navigation.navigate('AddFood', { aim: aimAt(date) })}
-      />
+      <Button grow icon="add" label={t.food.add} shortLabel={t.day.actions.food} {...addFood} />
     </Row>
   );
 }

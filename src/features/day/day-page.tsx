@@ -4,7 +4,7 @@ import { summarizeDay, type DayLog } from '../../core/days/day';
 import { intakeKcalOf, periodsOfDay, type FoodEntry } from '../../core/entries/food-entry';
 import type { DateKey } from '../../core/time/dates';
 import { formatKcal } from '../../i18n/format';
-import { useWholeDay } from '../../queries/days';
+import { useDay } from '../../queries/days';
 import { useUnseenEntryIds } from '../../queries/food/food-entries';
 import { useDieter, useSetup } from '../../queries/setup';
 import { Card } from '../../ui/layout/card';
@@ -81,7 +81,7 @@ function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) 
 }
 
 export function DayPage({ date, isMemoFirst }: DayPageProps) {
-  const dayQuery = useWholeDay(date);
+  const dayQuery = useDay(date);
 
   return (
     <Loaded query={dayQuery}>{(log) => <DayCards log={log} isMemoFirst={isMemoFirst} />}</Loaded>

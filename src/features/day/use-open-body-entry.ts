@@ -5,7 +5,7 @@ import { isWithin } from '../../core/time/dates';
 import { useChosenDate, useToday } from '../../queries/device/clock';
 
 /** Opens the weight form on that day, or on one of its weigh-ins. `null` where it cannot have one yet. */
-export function useOpenBodyEntry(log: DayLog | undefined) {
+export function useOpenBodyEntry(log: Pick<DayLog, 'date' | 'body'> | undefined) {
   const navigation = useNavigation();
   const today = useToday();
   const date = useChosenDate(log?.date ?? today);

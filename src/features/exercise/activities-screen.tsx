@@ -6,7 +6,7 @@ import { useActivities, useSetActivityHidden } from '../../queries/exercise';
 import { Button } from '../../ui/controls/button';
 import { SwitchRow } from '../../ui/controls/switch-row';
 import { Header } from '../../ui/layout/header';
-import { Screen } from '../../ui/layout/screen';
+import { TypingScreen } from '../../ui/layout/screen';
 import { ListRow } from '../../ui/lists/list-row';
 import { useToast } from '../../ui/overlays/toast';
 import { Loaded } from '../../ui/status/loaded';
@@ -39,7 +39,7 @@ export function ActivitiesScreen({ navigation }: ScreenProps<'Activities'>) {
   }
 
   return (
-    <Screen
+    <TypingScreen
       header={<Header title={t.exercise.list} subtitle={t.exercise.listHint} />}
       footer={
         <Button
@@ -52,6 +52,6 @@ export function ActivitiesScreen({ navigation }: ScreenProps<'Activities'>) {
       <Loaded query={activitiesQuery}>
         {({ activities }) => <ActivityBrowser activities={activities} renderRow={renderRow} />}
       </Loaded>
-    </Screen>
+    </TypingScreen>
   );
 }

@@ -8,7 +8,7 @@ import { useDayName } from '../../parts/days/use-day-name';
 import { useLoggingDate } from '../../queries/device/clock';
 import { useActivities } from '../../queries/exercise';
 import { Header } from '../../ui/layout/header';
-import { Screen } from '../../ui/layout/screen';
+import { TypingScreen } from '../../ui/layout/screen';
 import { ListRow } from '../../ui/lists/list-row';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Loaded } from '../../ui/status/loaded';
@@ -44,7 +44,7 @@ export function AddExerciseScreen({ route }: ScreenProps<'AddExercise'>) {
   );
 
   return (
-    <Screen header={<Header title={t.exercise.add} subtitle={dayName} />}>
+    <TypingScreen header={<Header title={t.exercise.add} subtitle={dayName} />}>
       <Loaded query={activitiesQuery}>
         {({ activities, recentEntries }) => (
           <ActivityBrowser
@@ -60,6 +60,6 @@ export function AddExerciseScreen({ route }: ScreenProps<'AddExercise'>) {
           <LogExerciseForm entry={{ ...entry, date }} />
         </Sheet>
       )}
-    </Screen>
+    </TypingScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import type { Draft } from '../../core/db/draft';
 import { entryOf, type FoodEntry, type Helping } from '../../core/entries/food-entry';
@@ -14,7 +14,7 @@ import { useSetup } from '../../queries/setup';
 import type { SearchFieldHandle } from '../../ui/controls/search-field';
 import { useOnceAtATime } from '../../ui/controls/use-once-at-a-time';
 import { useUnfinishedWork } from '../../ui/forms/unfinished-work';
-import { Screen } from '../../ui/layout/screen';
+import { TypingScreen } from '../../ui/layout/screen';
 import { useToast } from '../../ui/overlays/toast';
 import { AddFoodHeader } from './add-food-header';
 import { AdditionsTray } from './additions-tray';
@@ -25,6 +25,7 @@ import { LogMealSheet } from './log-meal-sheet';
 import type { MealLogging } from './meal/meal-card';
 import { UnknownBarcode } from './unknown-barcode';
 import { AdditionsContext, additionsOn, foodsKey, useAdditions } from './use-additions';
+import { useClearSearch } from './use-clear-search';
 
 export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'AddFood'>) {
   const { aim = BY_THE_CLOCK, openOffer, barcode } = params;
@@ -39,6 +40,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
   const latest = additions.at(-1);
   const once = useOnceAtATime();
   const search = useRef<SearchFieldHandle>(null);
+  const clearSearch = useClearSearch(search);
   const [tapped, setTapped] = useState<Choice>();
   useUnfinishedWork((openOffer ?? barcode) !== undefined);
 
@@ -74,8 +76,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
 
     if (wantsMore) {
       if (barcode) forgetScan();
-      // Clears the search after the tray is drawn, unless the user has begun typing the next food.
-      if (query && query === search.current?.query) startTransition(search.current.clear);
+      if (query) clearSearch(query);
     } else {
       leaveWith(name, entries);
     }
@@ -96,7 +97,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
     once(foodsKey(entries), () => saveMeal(entries, isWhole)).catch(toast.failed);
 
   return (
-    <Screen
+    <TypingScreen
       header={
         <AddFoodHeader
           aiming={aiming}
@@ -152,6 +153,6 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
       {opened?.kind === 'meal' && (
         <LogMealSheet offer={opened} mealtime={mealtime} onAdd={log} onClose={closeSheet} />
       )}
-    </Screen>
+    </TypingScreen>
   );
 }

@@ -7,7 +7,7 @@ import { useMessages } from '../../i18n/language-context';
 import { HelpingSheet } from '../../parts/foods/helping-sheet';
 import type { SearchFieldHandle } from '../../ui/controls/search-field';
 import { Header } from '../../ui/layout/header';
-import { Screen } from '../../ui/layout/screen';
+import { TypingScreen } from '../../ui/layout/screen';
 import { AdditionsTray } from './additions-tray';
 import { FoodBrowser } from './browser/food-browser';
 
@@ -32,7 +32,7 @@ export function PickFoodScreen({ route, navigation }: ScreenProps<'PickFood'>) {
   }
 
   return (
-    <Screen
+    <TypingScreen
       header={<Header title={t.meals[kind].addFood} />}
       footer={
         picked.length > 0 ? (
@@ -60,6 +60,6 @@ export function PickFoodScreen({ route, navigation }: ScreenProps<'PickFood'>) {
           onClose={() => setOpened(undefined)}
         />
       )}
-    </Screen>
+    </TypingScreen>
   );
 }

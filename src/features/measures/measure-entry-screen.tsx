@@ -8,7 +8,7 @@ import { SlotField } from '../../parts/body/slot-field';
 import { usePlace, useSlotNow } from '../../parts/body/use-place';
 import { useReadingForm } from '../../parts/body/use-reading-form';
 import { useDayName } from '../../parts/days/use-day-name';
-import { useDay } from '../../queries/days';
+import { useDayOutline } from '../../queries/days';
 import { useToday } from '../../queries/device/clock';
 import { useDeleteMeasureEntry, useSaveMeasureEntry } from '../../queries/measures';
 import { Button } from '../../ui/controls/button';
@@ -33,7 +33,7 @@ export function MeasureEntryScreen({ route: { params }, navigation }: ScreenProp
   const { openedOn, date, pickDate, pickedSlot, pickSlot } = usePlace(params.date);
   const timeOfDay = pickedSlot ?? params.slot ?? (date === today ? slotNow : 'morning');
   const slot = slotFor(measure, timeOfDay);
-  const logged = entriesOf(measure.id, useDay(date).data?.measures ?? []);
+  const logged = entriesOf(measure.id, useDayOutline(date).data?.measures ?? []);
   const existing = logged.find((entry) => entry.date === date && entry.slot === slot);
 
   const name = measureName(measure, t);

@@ -6,7 +6,7 @@ import { formatNumber, joinDetails } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { useDayName } from '../../parts/days/use-day-name';
 import { useLeaveForDay } from '../../parts/days/use-leave-for-day';
-import { useDay } from '../../queries/days';
+import { useDayOutline } from '../../queries/days';
 import { useLoggingDate } from '../../queries/device/clock';
 import { IconButton } from '../../ui/controls/icon-button';
 import { FormLayout } from '../../ui/forms/form-layout';
@@ -101,7 +101,7 @@ function MemoEditor({ memo, onBegin }: { memo: Memo; onBegin: () => void }) {
 /** Opened for today, it follows the clock only while it is blank. What is begun stays on its day. */
 export function MemoScreen({ route, navigation }: ScreenProps<'Memo'>) {
   const date = useLoggingDate(route.params.date);
-  const { data: log } = useDay(date);
+  const { data: log } = useDayOutline(date);
   if (log?.date !== date) return null;
 
   const keepDay = () => navigation.setParams({ date });

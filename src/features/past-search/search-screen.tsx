@@ -5,7 +5,7 @@ import { useToday } from '../../queries/device/clock';
 import { usePastSearch } from '../../queries/past';
 import { SearchField } from '../../ui/controls/search-field';
 import { Header } from '../../ui/layout/header';
-import { Screen } from '../../ui/layout/screen';
+import { TypingScreen } from '../../ui/layout/screen';
 import { LoadedInPlace } from '../../ui/status/loaded';
 import { DateFilter, rangeOf, type Dates } from './date-filter';
 import { IndexProgress } from './index-progress';
@@ -60,8 +60,8 @@ export function SearchScreen() {
   const t = useMessages();
 
   return (
-    <Screen header={<Header isRoot title={t.common.tabs.search} />}>
+    <TypingScreen header={<Header isRoot title={t.common.tabs.search} />}>
       <PastSearch />
-    </Screen>
+    </TypingScreen>
   );
 }

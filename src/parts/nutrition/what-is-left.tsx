@@ -7,7 +7,7 @@ import type { DateKey } from '../../core/time/dates';
 import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { kcalLeftText, leftText } from '../../i18n/nutrient-text';
-import { useDay, useWholeDay } from '../../queries/days';
+import { useDay } from '../../queries/days';
 import { useShownBalances } from '../../queries/food/nutrition';
 import { useDieter } from '../../queries/setup';
 import { Touchable } from '../../ui/controls/touchable';
@@ -65,7 +65,7 @@ function Leaving({ log, helpings }: { log: DayLog; helpings: readonly Helping[] 
 
 /** What the day would have left once these are logged. */
 export function WouldLeave({ date, helpings }: { date: DateKey; helpings: readonly Helping[] }) {
-  const { data: log } = useWholeDay(date);
+  const { data: log } = useDay(date);
   return log && <Leaving log={log} helpings={helpings} />;
 }
 
@@ -77,7 +77,7 @@ export function LeftRow({ date, aim }: { date: DateKey; aim: Aim }) {
   const t = useMessages();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { data: log } = useWholeDay(date);
+  const { data: log } = useDay(date);
   const fitting = useIsTextLarge() ? 2 : 4;
   const cells = useShownBalances(log ?? { date, foods: [], exercises: [], isIncomplete: false })
     .slice(0, fitting)

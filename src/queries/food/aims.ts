@@ -11,15 +11,6 @@ import { useClock, useLastNight, useNowMin, useToday } from '../device/clock';
 import { useServices } from '../device/services-context';
 import { useSetup } from '../setup';
 
-/** Makes the aim with which a day's button opens Add Food. */
-export function useAimAt() {
-  const { clock } = useServices();
-  const { dayEndMin } = useSetup().settings;
-
-  return (date: DateKey, periodId?: number | null) =>
-    aimAt({ date, periodId }, clock.now(), dayEndMin);
-}
-
 /** Where a food logged now on that day goes. Whatever is left out, the clock decides. */
 export function useMealtime(date?: DateKey, periodId?: number | null) {
   const { periods } = useSetup();

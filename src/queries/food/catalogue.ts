@@ -46,17 +46,18 @@ export function useGetCatalogue() {
   return () => queryClient.query(catalogue);
 }
 
-/**
- * For a screen that can do without the catalogue: it waits for the opening, but never for a copy.
- * Each such screen tries a failed copy again.
- */
+/** For work that can do without the catalogue: it waits for the opening, but never for a copy. */
 export function useCatalogueAtHand() {
   const queryClient = useQueryClient();
   const { lastCopy, catalogue } = useCatalogueQueries();
-  const { data } = useQuery(catalogue);
+  const opened = () => queryClient.getQueryData(catalogue.queryKey);
 
   return {
-    isReady: data !== undefined,
-    getIfAtHand: async () => data ?? queryClient.query(lastCopy),
+    isReady: () => opened() !== undefined,
+    getIfAtHand: async () => opened() ?? queryClient.query(lastCopy),
   };
 }
+
+/** Each screen that asks tries a failed copy again. */
+export const useIsCatalogueReady = () =>
+  useQuery(useCatalogueQueries().catalogue).data !== undefined;

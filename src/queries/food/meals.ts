@@ -1,7 +1,7 @@
 import { readIngredients, readMeal } from '../../core/meals/store/read-meal';
 import { useMessages } from '../../i18n/language-context';
 import { useRead } from '../live/diary';
-import { PANTRY_TABLES, usePantry } from './offers';
+import { PANTRY_TABLES, usePantry } from './pantry';
 
 /** The meal that a text describes. One food's name and amount have no items. */
 export function useMealReading(text: string, periodId?: number | null) {

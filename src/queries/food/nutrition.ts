@@ -1,4 +1,4 @@
-import { DAY_TABLES, readDays, SUMS_TABLES } from '../../core/days/day-store';
+import { DAY_TABLES, readDay, readDays, SUMS_TABLES } from '../../core/days/day-store';
 import type { Database } from '../../core/db/database';
 import type { Span } from '../../core/graphs/spans';
 import type { NutrientKey } from '../../core/nutrients/nutrients';
@@ -55,11 +55,7 @@ export function useDayAndWeek(date: DateKey) {
       tables: DAY_TABLES,
       async read(diary): Promise<DayAndWeek> {
         const range = weekBehind(date, today);
-        const [[day], week] = await Promise.all([
-          readDays(diary, { from: date, to: date }),
-          readDays(diary, range),
-        ]);
-        if (!day) throw new Error('A range always has its first day');
+        const [day, week] = await Promise.all([readDay(diary, date), readDays(diary, range)]);
         return { day, week, range, today };
       },
     }),

@@ -1,64 +1,37 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useDeferredValue, useId } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 import type { Helping } from '../../core/entries/food-entry';
-import { readHabits } from '../../core/entries/habit-store';
 import { portionChoices } from '../../core/foods/food';
-import { homeMarket } from '../../core/foods/market';
 import type { OfferRequest } from '../../core/offers/offer';
 import { readOffers } from '../../core/offers/offer-store';
-import { openPantry } from '../../core/offers/open-pantry-store';
 import { findByBarcode, findById, findByQuery } from '../../core/offers/pantry-store';
-import { OWN_FOOD_TABLES } from '../../core/own-foods/store/own-foods';
-import { useLanguage } from '../../i18n/language-context';
-import { useServices } from '../device/services-context';
-import { readOptions, useDiary, useRead } from '../live/diary';
-import { useCatalogueAtHand, useGetCatalogue } from './catalogue';
-import { useGetOwnFoods } from './own-foods';
+import { useRead, useReadAhead } from '../live/diary';
+import { useGetCatalogue } from './catalogue';
+import { PANTRY_TABLES, useNextPantry, usePantry, type PantryHandle } from './pantry';
 
-/** Leaves out `foodEntries` on purpose: logging a food must not move the rows under the finger. */
-export const PANTRY_TABLES = OWN_FOOD_TABLES;
+/** The result carries its request, so a list is drawn once a keystroke and not twice. */
+const offersRead = (pantry: PantryHandle, request: OfferRequest) => ({
+  key: ['offers', pantry.key, request],
+  tables: PANTRY_TABLES,
+  async read() {
+    const opened = await pantry.open();
+    const sections = await readOffers(opened, request);
+    return { ...request, sections, hasCatalogue: opened.catalogue !== null };
+  },
+});
 
-/** `key` goes into the key of any query that is answered from the pantry. */
-export function usePantry() {
-  const language = useLanguage();
-  const { clock } = useServices();
-  const diary = useDiary();
-  const queryClient = useQueryClient();
-  const { isReady, getIfAtHand } = useCatalogueAtHand();
-  const getOwnFoods = useGetOwnFoods();
-  const visitId = useId();
-  const key = [visitId, language, isReady];
+export function usePrepareOffers() {
+  const readAhead = useReadAhead();
+  const nextPantry = useNextPantry();
 
-  async function read() {
-    const [catalogue, own, habits] = await Promise.all([
-      getIfAtHand(),
-      getOwnFoods(),
-      // Read once a visit and not after each write, or rows would move under the finger.
-      queryClient.query({ queryKey: ['habits', visitId], queryFn: () => readHabits(diary) }),
-    ]);
-    const home = homeMarket(language, clock.now());
-    return openPantry({ diary, catalogue, language, home, own, habits });
-  }
-
-  const query = readOptions(diary, { key: ['pantry', key], tables: PANTRY_TABLES, read });
-  return { key, open: () => queryClient.query(query) };
+  return (request: OfferRequest) => readAhead(offersRead(nextPantry(), request));
 }
 
 const WARM_UP_QUERY = 'ごはん';
 
-/** The result carries its request, so a list is drawn once a keystroke and not twice. */
 export function useOffers(request: OfferRequest) {
   const pantry = usePantry();
-
-  const offersQuery = useRead({
-    key: ['offers', pantry.key, request],
-    tables: PANTRY_TABLES,
-    async read() {
-      const opened = await pantry.open();
-      const sections = await readOffers(opened, request);
-      return { ...request, sections, hasCatalogue: opened.catalogue !== null };
-    },
-  });
+  const offersQuery = useRead(offersRead(pantry, request));
 
   // The first search builds the tables of readings, so one is made before the user can begin.
   useQuery({

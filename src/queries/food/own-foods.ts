@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { Database } from '../../core/db/database';
 import type { Draft } from '../../core/db/draft';
 import { attachBarcode } from '../../core/foods/barcode-store';
@@ -17,7 +17,7 @@ import {
 import { useMessages } from '../../i18n/language-context';
 import { readOptions, useDiary, useWrite } from '../live/diary';
 
-function useOwnFoodsQuery() {
+export function useOwnFoodsQuery() {
   const diary = useDiary();
   const { oneServing } = useMessages().food;
 
@@ -26,16 +26,6 @@ function useOwnFoodsQuery() {
     tables: OWN_FOOD_TABLES,
     read: (db) => readOwnFoods(db, oneServing),
   });
-}
-
-/** Gives a way to await them through the cache, so that a keystroke does not read them again. */
-export function useGetOwnFoods() {
-  const queryClient = useQueryClient();
-  const query = useOwnFoodsQuery();
-
-  // Observed, so that a refresh keeps the objects of unchanged foods, whose folded text is cached.
-  useQuery({ ...query, notifyOnChangeProps: [] });
-  return () => queryClient.query(query);
 }
 
 export function useIsFavourite(food: Food): boolean {

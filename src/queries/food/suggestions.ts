@@ -10,7 +10,7 @@ import type { DateKey } from '../../core/time/dates';
 import { useLanguage } from '../../i18n/language-context';
 import { useRead } from '../live/diary';
 import { useGetCatalogue } from './catalogue';
-import { PANTRY_TABLES, usePantry } from './offers';
+import { PANTRY_TABLES, usePantry } from './pantry';
 
 /** All that a source could suggest for a day. */
 export function usePlates(source: PlateSource, date: DateKey) {

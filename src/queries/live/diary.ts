@@ -1,8 +1,10 @@
 import {
   hashKey,
   keepPreviousData,
+  noop,
   queryOptions,
   useQuery,
+  useQueryClient,
   type Query,
   type QueryClient,
   type UseQueryOptions,
@@ -57,6 +59,14 @@ export function useRead<Data, Selected = Data>(
   return useQuery({ ...options, queryKey, queryFn, meta, placeholderData: keepPreviousData });
 }
 
+/** Reads for a screen that is about to open. That screen repeats a failed read, and says why. */
+export function useReadAhead() {
+  const diary = useDiary();
+  const client = useQueryClient();
+
+  return <Data>(read: Read<Data>) => client.query(readOptions(diary, read)).then(noop, noop);
+}
+
 /** Like any write to the diary, it resolves once the reads that it changed have been refreshed. */
 export function useWrite<Args extends unknown[], Result>(
   write: (diary: Database, ...args: Args) => Promise<Result>,
@@ -73,8 +83,14 @@ function changedTablesOf({ meta }: Query, changes: readonly Change[]) {
   return tables.filter((table) => changes.some((each) => each.table === table && isInRange(each)));
 }
 
+let writeCount = 0;
+
+/** Differs after each write. In a key, it names the diary as it was at some moment. */
+export const currentRevision = () => writeCount;
+
 export async function refreshReads(client: QueryClient, changes: readonly Change[]) {
   const outdated = new Set<Query>();
+  writeCount += 1;
 
   for (const query of client.getQueryCache().getAll()) {
     const tables = changedTablesOf(query, changes);

@@ -23,6 +23,7 @@ interface ButtonProps {
   icon?: IconName;
   emphasis?: Emphasis;
   grow?: boolean;
+  onPressIn?: () => void;
   onPress: () => unknown;
 }
 
@@ -32,7 +33,7 @@ export function Button({
   icon,
   emphasis = 'primary',
   grow,
-  onPress,
+  ...handlers
 }: ButtonProps) {
   const fills = useFills();
   const { fill, ink } = EMPHASES[emphasis];
@@ -40,7 +41,7 @@ export function Button({
   return (
     <Touchable
       label={label}
-      onPress={onPress}
+      {...handlers}
       style={[styles.button, grow && styles.grow, fill && fills[fill]]}
     >
       {icon && <Icon name={icon} color={ink} size={18} />}

@@ -27,6 +27,7 @@ export interface IconAction {
   label: string;
   disabled?: boolean;
   repeatable?: boolean;
+  onPressIn?: () => void;
   onPress: () => unknown;
 }
 

@@ -35,8 +35,19 @@ export function ScreenFooter(props: Pick<ViewProps, 'onLayout' | 'children'>) {
   return <View {...props} style={styles.footer} />;
 }
 
-/** A screen that shrinks to the room above the keyboard. One with fields to scroll to is a `FormLayout`. */
+/** A screen with no text field. One with fields to scroll to is a `FormLayout`. */
 export function Screen({ header, footer, children }: ScreenProps) {
+  return (
+    <ScreenFrame>
+      {header}
+      <Column grow>{children}</Column>
+      {footer !== undefined && <ScreenFooter>{footer}</ScreenFooter>}
+    </ScreenFrame>
+  );
+}
+
+/** A screen with a search field. It shrinks to the room above the keyboard. */
+export function TypingScreen(props: ScreenProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
 
@@ -46,11 +57,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
       keyboardVerticalOffset={-bottomInset}
       style={styles.page}
     >
-      <ScreenFrame>
-        {header}
-        <Column grow>{children}</Column>
-        {footer !== undefined && <ScreenFooter>{footer}</ScreenFooter>}
-      </ScreenFrame>
+      <Screen {...props} />
     </KeyboardAvoidingView>
   );
 }

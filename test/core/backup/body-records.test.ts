@@ -1,7 +1,7 @@
 import { saveBodyEntry } from '../../../src/core/body/body-store';
 import { readCycles } from '../../../src/core/cycles/cycle-store';
+import { readDay } from '../../../src/core/days/day-store';
 import { readMeasures } from '../../../src/core/measures/measure-store';
-import { readDay } from '../../support/days';
 import { TODAY } from '../../support/examples';
 import { backUp, check, launchedPhone, restoreBackup } from './diaries';
 

@@ -2,7 +2,7 @@ import { Buffer } from 'buffer';
 import sql from 'sql-template-tag';
 import { prepareCopy } from '../../../src/core/backup/store/incoming';
 import { recover, startAfresh } from '../../../src/core/backup/store/restore';
-import { deleteDay } from '../../../src/core/days/day-store';
+import { deleteDay, readDay } from '../../../src/core/days/day-store';
 import { readFormat } from '../../../src/core/db/migrate';
 import { failureKindOf } from '../../../src/core/failures/failure';
 import { readIsOnboarded } from '../../../src/core/goals/dieter-store';
@@ -15,7 +15,6 @@ import { renewDailyCopy } from '../../../src/core/safety/store/daily-copy';
 import { markErased } from '../../../src/core/safety/store/erase';
 import { listCopies } from '../../../src/core/safety/store/set-aside';
 import { dateKeyOf } from '../../../src/core/time/dates';
-import { readDay } from '../../support/days';
 import { TODAY } from '../../support/examples';
 import {
   attachPhoto,

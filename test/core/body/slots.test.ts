@@ -1,11 +1,11 @@
 import { looksMistyped, overnightKg, slotAt } from '../../../src/core/body/body';
 import { readWeightsAround, saveBodyEntry } from '../../../src/core/body/body-store';
 import { summarizeDay } from '../../../src/core/days/day';
+import { readDay } from '../../../src/core/days/day-store';
 import { saveExerciseEntry } from '../../../src/core/exercise/exercise-store';
 import { readDieter } from '../../../src/core/goals/dieter-store';
 import { addDays } from '../../../src/core/time/dates';
 import { atTime } from '../../../src/core/time/time-of-day';
-import { readDay } from '../../support/days';
 import { exerciseOf, GOAL, TODAY } from '../../support/examples';
 import { columnOf, graphOf } from '../../support/graphs';
 import { onboardedDiary } from '../../support/sqlite';

@@ -1,11 +1,10 @@
 import { deleteBodyEntry, saveBodyEntry } from '../../../src/core/body/body-store';
-import { deleteDay } from '../../../src/core/days/day-store';
+import { deleteDay, readDay } from '../../../src/core/days/day-store';
 import { exerciseKcalOf } from '../../../src/core/exercise/exercise';
 import { saveExerciseEntry } from '../../../src/core/exercise/exercise-store';
 import { failureKindOf } from '../../../src/core/failures/failure';
 import { readDieter, saveProfileAndGoal } from '../../../src/core/goals/dieter-store';
 import { readPeriods } from '../../../src/core/periods/period-store';
-import { readDay } from '../../support/days';
 import { exerciseOf, GOAL, PROFILE, TODAY } from '../../support/examples';
 import { onboardedDiary } from '../../support/sqlite';
 

@@ -3,6 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Buffer } from 'buffer';
 import sql from 'sql-template-tag';
 import { summarizeDay } from '../../../src/core/days/day';
+import { readDay } from '../../../src/core/days/day-store';
 import { createDatabase } from '../../../src/core/db/database';
 import { migrate, MIGRATIONS } from '../../../src/core/db/migrate';
 import { openDiary } from '../../../src/core/db/open';
@@ -13,7 +14,6 @@ import { readColorGroups } from '../../../src/core/groups/color-group-store';
 import { readCustomFoods } from '../../../src/core/own-foods/store/custom-foods';
 import { readPeriods } from '../../../src/core/periods/period-store';
 import { readSettings } from '../../../src/core/settings/settings-store';
-import { readDay } from '../../support/days';
 import { lacking } from '../../support/lacking';
 import { diaryScript, sqliteFile } from '../../support/sqlite';
 

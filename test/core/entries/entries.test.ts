@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { saveBodyEntry } from '../../../src/core/body/body-store';
 import { summarizeDay } from '../../../src/core/days/day';
-import { deleteDay, readDays, setDayIncomplete } from '../../../src/core/days/day-store';
+import { deleteDay, readDay, readDays, setDayIncomplete } from '../../../src/core/days/day-store';
 import {
   deleteFoodEntry,
   readStreakDays,
@@ -12,7 +12,6 @@ import { saveExerciseEntry } from '../../../src/core/exercise/exercise-store';
 import { deleteColorGroup, saveColorGroup } from '../../../src/core/groups/color-group-store';
 import { deletePeriod, readPeriods, savePeriod } from '../../../src/core/periods/period-store';
 import { addDays } from '../../../src/core/time/dates';
-import { readDay } from '../../support/days';
 import { exerciseOf, foodEntryOf, GOAL, TODAY } from '../../support/examples';
 import { onboardedDiary } from '../../support/sqlite';
 

@@ -1,4 +1,5 @@
 import { deleteBodyEntry, saveBodyEntry } from '../../../src/core/body/body-store';
+import { readDay } from '../../../src/core/days/day-store';
 import { openDiary } from '../../../src/core/db/open';
 import { saveExerciseEntry } from '../../../src/core/exercise/exercise-store';
 import { readDieter, saveGoal, saveProfileAndGoal } from '../../../src/core/goals/dieter-store';
@@ -7,7 +8,6 @@ import { maintenanceGoal, wishOf } from '../../../src/core/goals/goal-plan';
 import { reviewGoal } from '../../../src/core/goals/goal-review';
 import { editProfile } from '../../../src/core/goals/profile-edit';
 import { addDays } from '../../../src/core/time/dates';
-import { readDay } from '../../support/days';
 import { exerciseOf, GOAL, lossOf, PROFILE, TODAY } from '../../support/examples';
 import { diaryScript, sqliteFile } from '../../support/sqlite';
 

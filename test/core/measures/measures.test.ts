@@ -1,6 +1,6 @@
 import { markCycleDay, readCycles } from '../../../src/core/cycles/cycle-store';
 import { isBlank, summarizeDay } from '../../../src/core/days/day';
-import { deleteDay } from '../../../src/core/days/day-store';
+import { deleteDay, readDay } from '../../../src/core/days/day-store';
 import { measureGraph } from '../../../src/core/graphs/types/measure';
 import { shownUnitOf } from '../../../src/core/measures/measure';
 import {
@@ -14,7 +14,6 @@ import {
 } from '../../../src/core/measures/measure-store';
 import { addDays } from '../../../src/core/time/dates';
 import { METRIC } from '../../../src/core/units/units';
-import { readDay } from '../../support/days';
 import { GOAL, TODAY } from '../../support/examples';
 import { columnOf } from '../../support/graphs';
 import { onboardedDiary } from '../../support/sqlite';

@@ -1,8 +1,7 @@
 import sql from 'sql-template-tag';
-import { deleteDay } from '../../../src/core/days/day-store';
+import { deleteDay, readDay } from '../../../src/core/days/day-store';
 import { deleteMemo, saveMemoNote } from '../../../src/core/memos/memo-store';
 import { addPhoto, listPhotoPaths, removePhoto } from '../../../src/core/memos/photo-store';
-import { readDay } from '../../support/days';
 import { TODAY } from '../../support/examples';
 import { photoFolder } from '../../support/photo-folder';
 import { onboardedDiary } from '../../support/sqlite';

@@ -1,3 +1,4 @@
+import { readDay } from '../../../src/core/days/day-store';
 import { saveFoodEntries } from '../../../src/core/entries/food-entry-store';
 import { roundTo, sum } from '../../../src/core/numbers/numbers';
 import { NUTRIENT_KEYS, NUTRIENTS } from '../../../src/core/nutrients/nutrients';
@@ -7,7 +8,6 @@ import { nutrientGraph } from '../../../src/core/nutrition/nutrient-graph';
 import { readTalliedDays } from '../../../src/core/nutrition/nutrient-store';
 import { leftText } from '../../../src/i18n/nutrient-text';
 import { translations } from '../../../src/i18n/translations';
-import { readDay } from '../../support/days';
 import { TODAY } from '../../support/examples';
 import { MEXT_DAY_TOTALS, mextDayEntries } from '../../support/mext-day';
 import { eatenDay, eatenOf, eaterOf, YESTERDAY } from '../../support/nutrition';

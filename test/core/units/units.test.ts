@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { saveBodyEntry } from '../../../src/core/body/body-store';
+import { readDay } from '../../../src/core/days/day-store';
 import { inUnits } from '../../../src/core/graphs/in-units';
 import { BUILT_IN_MEASURES, shownUnitOf } from '../../../src/core/measures/measure';
 import { METRIC } from '../../../src/core/units/units';
@@ -12,7 +13,6 @@ import {
   weightInput,
 } from '../../../src/parts/body/figure-input';
 import { figureOf } from '../../../src/parts/graphs/graph-text';
-import { readDay } from '../../support/days';
 import { TODAY } from '../../support/examples';
 import { graphOf } from '../../support/graphs';
 import { onboardedDiary } from '../../support/sqlite';

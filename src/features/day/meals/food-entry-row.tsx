@@ -15,6 +15,7 @@ import { EntryGlow } from './entry-glow';
 export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolean }) {
   const navigation = useNavigation();
   const { groups, periods } = useSetup();
+  const { name, brand } = entry;
   const period = findPeriod(periods, entry.periodId);
   const group = groups.find(({ id }) => id === entry.groupId);
   const kcal = kcalOf(entry);
@@ -25,8 +26,8 @@ export function FoodEntryRow({ entry, isNew }: { entry: FoodEntry; isNew: boolea
     <View>
       {isNew && <EntryGlow entryId={entry.id} />}
       <ListRow
-        title={entry.name}
-        leading={<FoodPicture food={entry} />}
+        title={name}
+        leading={<FoodPicture food={{ name, brand }} />}
         badge={group && <Tag label={group.name} color={group.color} />}
         detail={joinDetails(time, helpingText(entry))}
         spoken={joinSpoken(group?.name, formatKcal(kcal))}

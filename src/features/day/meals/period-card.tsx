@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { DayLog } from '../../../core/days/day';
 import { entriesIn, intakeKcalOf } from '../../../core/entries/food-entry';
@@ -6,7 +5,7 @@ import { wrapsMidnight, type Period } from '../../../core/periods/period';
 import { formatTimeRange } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { periodName } from '../../../i18n/names';
-import { useAimAt } from '../../../queries/food/aims';
+import { useAddFoodLink } from '../../../parts/foods/use-add-food-link';
 import { SwatchDot } from '../../../ui/text/swatch-dot';
 import { DayCard } from '../day-card';
 import { FoodEntryRow } from './food-entry-row';
@@ -23,14 +22,12 @@ interface PeriodCardProps {
 
 export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
   const t = useMessages();
-  const navigation = useNavigation();
-  const aimAt = useAimAt();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const periodId = period?.id ?? null;
   const dayPeriod = { date: log.date, periodId };
   const name = periodName(period, t);
-  const add = () => navigation.navigate('AddFood', { aim: aimAt(log.date, periodId) });
+  const addFood = useAddFoodLink(dayPeriod);
   const menu = { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) };
   const entries = entriesIn(log.foods, periodId);
   const isEmpty = entries.length === 0;
@@ -42,7 +39,7 @@ export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
       detail={period ? formatTimeRange(period) : undefined}
       totalKcal={isEmpty ? undefined : intakeKcalOf(entries)}
       menu={isEmpty ? undefined : menu}
-      action={{ icon: 'add', label: t.day.addTo(name), onPress: add }}
+      action={{ icon: 'add', label: t.day.addTo(name), ...addFood }}
     >
       {entries.map((entry) => (
         <FoodEntryRow key={entry.id} entry={entry} isNew={unseenIds.includes(entry.id)} />

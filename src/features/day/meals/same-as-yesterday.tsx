@@ -4,7 +4,7 @@ import type { DayPeriod } from '../../../core/periods/mealtime';
 import { addDays } from '../../../core/time/dates';
 import { formatKcal, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
-import { useDay, useGetFoods } from '../../../queries/days';
+import { useDay } from '../../../queries/days';
 import { useMealtime } from '../../../queries/food/aims';
 import { useAddFoodEntries } from '../../../queries/food/food-entries';
 import { Chip } from '../../../ui/controls/chip';
@@ -21,14 +21,13 @@ export function SameAsYesterday({ date, periodId }: DayPeriod) {
   const once = useOnceAtATime();
   const mealtime = useMealtime(date, periodId);
 
-  const { data: yesterday } = useDay(addDays(date, -1));
-  const getFoods = useGetFoods();
-  const entries = sameAsYesterday(yesterday?.foods ?? [], mealtime);
+  const yesterday = addDays(date, -1);
+  const { data: log } = useDay(yesterday);
+  const entries = log?.date === yesterday ? sameAsYesterday(log.foods, mealtime) : [];
   if (entries.length === 0) return null;
 
   async function repeat() {
-    const whole = sameAsYesterday(await getFoods(addDays(date, -1)), mealtime);
-    const copies = whole.map((entry) => entryOf(entry, mealtime));
+    const copies = entries.map((entry) => entryOf(entry, mealtime));
     toast.saved(t.meals.repeated, await addEntries(copies));
   }
 

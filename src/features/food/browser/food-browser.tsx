@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useDeferredValue, useState, type ReactNode, type RefObject } from 'react';
 import { splitAmount } from '../../../core/amounts/typed-amount';
 import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { typedFigures } from '../../../core/labels/read-label';
@@ -47,9 +47,10 @@ export function FoodBrowser({
   const [found, setFound] = useState<{ query: string; ids: string[] }>();
   const foundIds = found?.query === query ? found.ids : undefined;
   const offersQuery = useOffers({ shelf, query, dayPeriod, isFoodsOnly, foundIds });
-  // By the query that the rows answer, so that reading a meal never holds them up.
+  // After the rows that answer it, so that reading a meal never holds them up.
+  const answered = useDeferredValue(offersQuery.data?.query ?? '');
   const takesMeal = mealLogging && !isFoodsOnly && shelf === 'all';
-  const meal = useTypedMeal(takesMeal ? (offersQuery.data?.query ?? '') : '', dayPeriod?.periodId);
+  const meal = useTypedMeal(takesMeal ? answered : '', dayPeriod?.periodId);
   useUnfinishedWork(query !== '');
 
   function browse(next: Shelf) {

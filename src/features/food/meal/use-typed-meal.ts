@@ -45,8 +45,11 @@ export function useTypedMeal(query: string, periodId?: number | null) {
       reading.refusal !== null ||
       count > 2 ||
       (count === 2 && reading.items.some(({ text }) => splitAmount(text).amount)),
-    change: (at: number, item: MealItem | null) =>
-      setEdits({ ...edits, [rows[at]?.key ?? '']: item }),
+
+    change(at: number, item: MealItem | null) {
+      const key = rows[at]?.key;
+      if (key !== undefined) setEdits({ ...edits, [key]: item });
+    },
 
     markLogged() {
       const settled = rows.filter(({ item }) => !isAsking(item));

@@ -9,7 +9,7 @@ import { joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { periodName } from '../../../i18n/names';
 import { useDayName } from '../../../parts/days/use-day-name';
-import { useWholeDay } from '../../../queries/days';
+import { useDay } from '../../../queries/days';
 import { useAiming } from '../../../queries/food/aims';
 import { useAddFoodEntries } from '../../../queries/food/food-entries';
 import { useSetup } from '../../../queries/setup';
@@ -17,7 +17,7 @@ import { ChipBar } from '../../../ui/controls/chip-bar';
 import { ChipGroup } from '../../../ui/controls/chip-group';
 import { useOnceAtATime } from '../../../ui/controls/use-once-at-a-time';
 import { Header } from '../../../ui/layout/header';
-import { Screen } from '../../../ui/layout/screen';
+import { TypingScreen } from '../../../ui/layout/screen';
 import { useToast } from '../../../ui/overlays/toast';
 import { Loaded } from '../../../ui/status/loaded';
 import { ChainPicker } from './chain-picker';
@@ -33,7 +33,7 @@ export function SuggestionsScreen({ route, navigation }: ScreenProps<'Suggestion
   const { mealtime } = useAiming(route.params.aim ?? BY_THE_CLOCK, (aim) =>
     navigation.setParams({ aim }),
   );
-  const dayQuery = useWholeDay(mealtime.date);
+  const dayQuery = useDay(mealtime.date);
   const dayName = useDayName(mealtime.date);
   const period = periodName(findPeriod(useSetup().periods, mealtime.periodId), t);
   const [source, setSource] = useState<PlateSource | 'chains'>('everyday');
@@ -47,7 +47,9 @@ export function SuggestionsScreen({ route, navigation }: ScreenProps<'Suggestion
     );
 
   return (
-    <Screen header={<Header title={t.suggestions.title} subtitle={joinDetails(dayName, period)} />}>
+    <TypingScreen
+      header={<Header title={t.suggestions.title} subtitle={joinDetails(dayName, period)} />}
+    >
       <ChipBar>
         <ChipGroup
           label={t.suggestions.from}
@@ -63,6 +65,6 @@ export function SuggestionsScreen({ route, navigation }: ScreenProps<'Suggestion
           {(day) => <PlateList source={source} day={day} onLog={log} />}
         </Loaded>
       )}
-    </Screen>
+    </TypingScreen>
   );
 }
