@@ -53,13 +53,14 @@ function lookOutFor(watch, text) {
   return sightings;
 }
 
-test('a memo’s autosave reads its month’s memos again, and nothing else', async () => {
+test('a memo’s autosave reads the memos of its month and its day again, and nothing else', async () => {
   const watch = launchWatched();
   await tap(/January 7,/);
   await tap('Write a memo');
 
   expect(await readsDuring(watch, () => type('Notes', 'Slept well'))).toEqual([
     ['memos', '2027-01-01'],
+    ['memos', '2027-01-07'],
   ]);
 });
 
@@ -77,9 +78,20 @@ test('logging a food reads no other month, table or covered graph, and moves no 
   const reads = await readsDuring(watch, () => tap(before[3]));
 
   expect(new Set(reads.map(([table]) => table))).toEqual(new Set(['foodEntries']));
-  // The month, the day's nutrients, the streak and the alerts.
+  // The month, the day, the streak and the alerts.
   expect(reads).toHaveLength(4);
   expect(rows()).toEqual(before);
+});
+
+test('a food that was logged in one visit to Add Food is a recent one in the next', async () => {
+  launchWatched();
+  await tap('Add food');
+  await type('Search foods', 'kiwi');
+  await tap(/^Add Kiwi ?fruit$/);
+  await tap('Done');
+  await tap('Add food');
+
+  expect(await find('button', /^Add Kiwi ?fruit$/)).toBeOnTheScreen();
 });
 
 test('Graphs never shows the old figure on return from a save', async () => {
