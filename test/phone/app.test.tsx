@@ -74,7 +74,7 @@ test('a diary from a newer release is refused with the reason', async () => {
 });
 
 test('a catalogue that could not be copied at launch is copied when it is needed', async () => {
-  install(3);
+  install(4);
   device.isFull = true;
   launch();
   await find('button', 'Add food');
@@ -86,7 +86,7 @@ test('a catalogue that could not be copied at launch is copied when it is needed
 });
 
 test('while the catalogue cannot be copied, own foods are offered beside the reason', async () => {
-  install(3);
+  install(4);
   device.isFull = true;
   launch();
   await tap('Add food');
