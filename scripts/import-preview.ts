@@ -2,17 +2,20 @@
 import { openAsBlob, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { wasmConnection } from '../dev/sqlite/wasm-connection';
+import { openDiary } from '../src/core/db/open';
 import { burnedKcal } from '../src/core/exercise/exercise';
 import { messageOf } from '../src/core/failures/failure';
 import { kcalOf } from '../src/core/foods/serving';
+import { saveProfileAndGoal } from '../src/core/goals/dieter-store';
+import { planGoal } from '../src/core/goals/goal-plan';
 import { DATE_ORDERS } from '../src/core/import/cells/day-text';
-import { entriesIn, isTaken, type DiaryState, type ImportPlan } from '../src/core/import/plan/plan';
+import { entriesIn, isTaken, type ImportPlan } from '../src/core/import/plan/plan';
 import { previewImport, type Destination } from '../src/core/import/preview';
 import { WEIGHT_UNITS, type Answers, type Question } from '../src/core/import/reading/reading';
 import { openFile } from '../src/core/import/sheet/open-file';
-import { BUILT_IN_MEASURE_IDS, BUILT_IN_MEASURES } from '../src/core/measures/measure';
+import { readDiary } from '../src/core/import/store/read';
 import { roundTo } from '../src/core/numbers/numbers';
-import { DEFAULT_PERIODS } from '../src/core/periods/period';
 import { DIARY_RANGE } from '../src/core/time/dates';
 import { diaryTimeOf, MIDNIGHT } from '../src/core/time/diary-time';
 import { choiceText, describeRefusal, importWords } from '../src/i18n/import-text';
@@ -35,28 +38,28 @@ const optionsSchema = z
   })
   .partial();
 
-const newDiary = (): DiaryState => ({
-  entries: { food: [], exercise: [], body: [], measures: [], cycles: [], memos: [] },
-  periods: DEFAULT_PERIODS.map((period, index) => ({ ...period, id: index + 1 })),
-  groups: [],
-  measures: BUILT_IN_MEASURE_IDS.map((id) => ({
-    ...BUILT_IN_MEASURES[id],
-    ...{ id, name: null, isOn: false, goal: null, secondGoal: null },
-  })),
-  activities: { custom: [], hiddenIds: [] },
-  onboarding: { date: DIARY_RANGE.from, weightKg: 60 },
-});
+const PROFILE = {
+  sex: 'female',
+  birthDate: '1970-01-01',
+  heightCm: 160,
+  weightKg: 60,
+  activity: 'light',
+} as const;
 
 const t = translations.en;
 const unwatched = () => Promise.resolve();
 
-const destination: Destination = {
-  today: diaryTimeOf(new Date(), MIDNIGHT).date,
-  dayEndMin: MIDNIGHT,
-  words: importWords(t),
-  recall: () => Promise.resolve(null),
-  readDiary: () => Promise.resolve(newDiary()),
-};
+/** An empty diary in memory, of someone who weighs 60 kg. */
+async function newDiary(): Promise<Destination> {
+  const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
+  const db = await openDiary(wasmConnection(new (await loadSqlite()).oo1.DB()));
+  const keep = { targetWeightKg: PROFILE.weightKg, targetDate: DIARY_RANGE.to };
+  const { goal } = planGoal(PROFILE, keep, null, DIARY_RANGE.from);
+  if (goal) await saveProfileAndGoal(db, PROFILE, goal);
+
+  const today = diaryTimeOf(new Date(), MIDNIGHT).date;
+  return { diary: await readDiary(db), today, dayEndMin: MIDNIGHT, words: importWords(t) };
+}
 
 async function pickedFile(path: string): Promise<PickedFile> {
   if (!statSync(path).isFile()) throw new Error(`${path} is not a file`);
@@ -140,6 +143,7 @@ async function preview() {
 
   const { choice: numbers = [], ...given } = options;
   const answers: Answers = given;
+  const destination = await newDiary();
 
   for (;;) {
     const outcome = await previewImport(book.sheets, answers, destination, unwatched);

@@ -1,7 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import Papa from 'papaparse';
-import { decodeText, SPREADSHEET_ENCODINGS } from '../../src/core/text/decode-text';
+import {
+  decoderFor,
+  encodingOf,
+  evenLines,
+  SPREADSHEET_ENCODINGS,
+} from '../../src/core/text/decode-text';
 import { findDelimiter } from '../../src/core/text/delimiters';
 import { InputError } from '../checks/input-error';
 import { nameKey } from '../names/name-key';
@@ -44,7 +49,9 @@ export const streamedTable = (
 
 /** A text that a spreadsheet saved. Its separator is the one around `heading`. */
 export async function savedTextTable(file: string, heading: string): Promise<Table> {
-  const { text, encoding } = decodeText(await readFile(file), SPREADSHEET_ENCODINGS);
+  const bytes = await readFile(file);
+  const encoding = encodingOf(bytes, SPREADSHEET_ENCODINGS);
+  const text = evenLines(decoderFor(bytes, encoding).decode(bytes));
   if (encoding !== 'UTF8' && text.includes('\uFFFD')) {
     throw new InputError({ file }, 'is in an unknown or a mixed encoding; save it as UTF-8');
   }

@@ -7,13 +7,10 @@ import type { Column, Question } from '../core/import/reading/reading';
 import { MEMO_ICONS } from '../core/memos/memo';
 import { NUTRIENT_KEYS } from '../core/nutrients/nutrients';
 import { yearOf } from '../core/time/dates';
-import { METRIC } from '../core/units/units';
 import { formatNumber, joinDetails } from './format';
 import { translations, type Messages } from './translations';
-import { unitText } from './unit-text';
 
-export const importWords = (t: Messages, units = METRIC): ImportWords => ({
-  weight: unitText(units).weight,
+export const importWords = (t: Messages): ImportWords => ({
   onePortion: t.food.oneServing,
   icons: new Map(
     Object.values(translations).flatMap(({ memo }) =>
@@ -34,7 +31,7 @@ const wordFor = (key: string, words: Partial<Record<string, string>>) => words[k
 export function choiceText({ about }: Question, value: string, t: Messages): string {
   if (about === 'unit') return wordFor(value, t.import.weightUnits);
   if (about === 'year' || about === 'turn') return t.dates.year(Number(value));
-  if (about === 'columns') return t.import.leaveColumns;
+  if (about === 'columns') return value ? meaningName(value as Meaning, t) : t.import.leaveColumns;
   if (about !== 'order') return value || t.import.allSheets;
 
   return yearOf(value) === NO_YEAR ? t.dates.monthAndDay(value) : t.dates.dayWithYear(value);

@@ -3,6 +3,7 @@ declare class TextEncoder {
   encode(text: string): Uint8Array;
 }
 
-declare class TextDecoder {
-  decode(bytes: Uint8Array): string;
-}
+// eslint-disable-next-line no-var -- @exodus/bytes takes its type from `globalThis`, where only a `var` appears.
+declare var TextDecoder: new (encoding?: string) => {
+  decode(bytes: Uint8Array, options?: { stream: boolean }): string;
+};

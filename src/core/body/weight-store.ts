@@ -1,8 +1,10 @@
 // A day's weight is its latest weigh-in up to then. The weight given at onboarding counts from its
 // own day, and stands in where there is no weigh-in yet.
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Statements } from '../db/database';
+import type { Draft } from '../db/draft';
 import type { DateKey } from '../time/dates';
+import type { BodyEntry } from './body';
 
 /** The tables that a day's weight rests on. */
 export const WEIGHT_TABLES = ['profile', 'goals', 'bodyEntries'] as const;
@@ -23,17 +25,21 @@ const weighInFor = (date: DateKey | Sql) => sql`
 const weightOn = (date: DateKey | Sql) =>
   sql`coalesce((SELECT weightKg ${weighInFor(date)}), ${ONBOARDING_KG})`;
 
-export const readOnboardingWeight = async (db: Statements): Promise<WeighIn> => ({
-  date: await db.value<DateKey>(sql`SELECT ${ONBOARDING_DATE}`),
-  weightKg: await db.value<number>(sql`SELECT ${ONBOARDING_KG}`),
-});
-
 /** `null` where the day's weight is the one given at onboarding. */
 export const readWeighInFor = (db: Statements, date: DateKey) =>
   db.first<WeighIn>(sql`SELECT date, weightKg ${weighInFor(date)}`);
 
 export const readWeightKg = (db: Statements, date: DateKey) =>
   db.value<number>(sql`SELECT ${weightOn(date)}`);
+
+/** What the day's weight would be if the diary also held that weigh-in. */
+export const readWeightKgWith = (db: Statements, date: DateKey, unsaved?: Draft<BodyEntry>) =>
+  db.value<number>(sql`
+    WITH bodyEntries AS (
+      SELECT date, slot, weightKg FROM main.bodyEntries
+      ${unsaved ? sql`UNION ALL SELECT ${unsaved.date}, ${unsaved.slot}, ${unsaved.weightKg}` : empty}
+    )
+    SELECT ${weightOn(date)}`);
 
 /** Gives the exercise from that date on its day's weight. Whatever changes a weight calls this. */
 export const reweighExercise = (db: Statements, from: DateKey) =>

@@ -1,3 +1,5 @@
+import type { Line } from './sheet/sheet';
+
 export const MAX_FILE_MB = 25;
 /** Sixteen foods a day for ten years. */
 export const MAX_ROWS = 60_000;
@@ -23,7 +25,7 @@ export interface Skip {
   text: string;
 }
 
-export const EXCERPT_LENGTH = 80;
+export type SkipLine = (source: Line, reason: SkipReason, text?: string) => null;
 
 /** An entry with one of these doubts is left out unless the user takes it. */
 const GRAVE_DOUBTS = ['cutOff', 'total', 'differs', 'joinsMemo'] as const;

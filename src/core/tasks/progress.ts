@@ -23,11 +23,12 @@ export async function mapInSteps<Item, Result>(
   return results;
 }
 
-const BATCH_ROWS = 1000;
+/** Few enough for a phone to get through between two frames. */
+const BATCH_ROWS = 100;
 
 export type InBatches = <Item>(
   items: readonly Item[],
-  work: (batch: Item[]) => unknown,
+  work: (batch: Item[], start: number) => unknown,
 ) => Promise<void>;
 
 /** Works through lists that hold `total` items between them, and reports after each batch. */
@@ -37,10 +38,23 @@ export function pace(total: number, onProgress: OnProgress): InBatches {
   return async (items, work) => {
     for (let start = 0; start < items.length; start += BATCH_ROWS) {
       const batch = items.slice(start, start + BATCH_ROWS);
-      await work(batch);
+      await work(batch, start);
       await onProgress((done += batch.length) / total);
     }
   };
+}
+
+/** `flatMap` for a long list. */
+export async function flatMapPaced<Item, Result>(
+  items: readonly Item[],
+  onProgress: OnProgress,
+  resultsOf: (item: Item, index: number) => Result | readonly Result[],
+) {
+  const results: Result[] = [];
+  await pace(items.length, onProgress)(items, (batch, start) =>
+    results.push(...batch.flatMap((item, nth) => resultsOf(item, start + nth))),
+  );
+  return results;
 }
 
 /** Maps one step's progress onto its part of the whole task. */

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import Encoding from 'encoding-japanese';
 
 /** The detector's names, in the order in which it tries them, and the decoder's. */
@@ -18,18 +18,12 @@ const ENCODINGS = Object.keys(LABELS) as TextEncoding[];
 /** Text that is all half-width kana would pass for EUC-JP, which no spreadsheet writes. */
 export const SPREADSHEET_ENCODINGS = ENCODINGS.filter((encoding) => encoding !== 'EUCJP');
 
-/** A file may be cut inside a character, and no byte under 0x40 is a part of one. */
-function withoutLastWord(bytes: Uint8Array) {
-  let end = bytes.length;
-  if (Number(bytes[end - 1]) >= 0x80) while (Number(bytes[end - 1]) >= 0x40) end -= 1;
-  return bytes.subarray(0, end);
-}
+export const encodingOf = (bytes: Uint8Array, among = ENCODINGS) =>
+  (Encoding.detect(bytes, among) || 'UTF8') as TextEncoding;
 
-/** The text of a saved file, with `\n` between its lines and U+FFFD for what cannot be read. */
-export function decodeText(bytes: Uint8Array, encodings = ENCODINGS) {
-  const encoding = (Encoding.detect(withoutLastWord(bytes), encodings) || 'UTF8') as TextEncoding;
-  const text = legacyHookDecode(bytes, LABELS[encoding]);
+/** For a file that starts with those bytes. It gives U+FFFD for what it cannot read. */
+export const decoderFor = (bytes: Uint8Array, encoding: TextEncoding) =>
+  new TextDecoder(getBOMEncoding(bytes) ?? LABELS[encoding]);
 
-  // Files that were joined into one each bring their byte-order mark.
-  return { encoding, text: text.replaceAll('\uFEFF', '').replace(/\r+\n?/g, '\n') };
-}
+/** Puts `\n` between the lines, and drops the byte-order marks of files that were joined into one. */
+export const evenLines = (text: string) => text.replaceAll('\uFEFF', '').replace(/\r+\n?/g, '\n');

@@ -1,22 +1,21 @@
 import type { Refusal } from '../../core/import/outcomes';
 import type { ImportPlan } from '../../core/import/plan/plan';
-import { previewImport, type Destination, type Preview } from '../../core/import/preview';
+import { previewImport, type Preview } from '../../core/import/preview';
 import type { Answers } from '../../core/import/reading/reading';
-import { openFile, type Book } from '../../core/import/sheet/open-file';
+import { openFile } from '../../core/import/sheet/open-file';
+import type { Book } from '../../core/import/sheet/sheet';
 import {
   readPastImports,
-  recallReading,
   rememberReading,
   undoImport,
   type PastImport,
 } from '../../core/import/store/past-imports';
-import { readDiaryState } from '../../core/import/store/read';
+import { readDiary } from '../../core/import/store/read';
 import { saveImport } from '../../core/import/store/save-import';
 import { takeCopy } from '../../core/safety/store/copies';
 import { stretch, type OnProgress } from '../../core/tasks/progress';
 import { importWords } from '../../i18n/import-text';
 import { useMessages } from '../../i18n/language-context';
-import { useUnits } from '../../i18n/units-context';
 import type { PickedFile } from '../../platform/files/files';
 import { useToday } from '../device/clock';
 import { useServices } from '../device/services-context';
@@ -42,19 +41,16 @@ export type ChosenFile = OpenedFile | Refusal;
 export function usePreviewImport() {
   const diary = useDiary();
   const { files } = useServices();
-  const destination: Destination = {
-    today: useToday(),
-    dayEndMin: useSetup().settings.dayEndMin,
-    words: importWords(useMessages(), useUnits()),
-    recall: (headings) => recallReading(diary, headings),
-    readDiary: (found) => readDiaryState(diary, found),
-  };
+  const today = useToday();
+  const { dayEndMin } = useSetup().settings;
+  const words = importWords(useMessages());
 
   async function withAnswers(
     { picked, sheets, encoding }: Source,
     answers: Answers,
     onProgress: OnProgress,
   ) {
+    const destination = { diary: await readDiary(diary), today, dayEndMin, words };
     const preview = await previewImport(sheets, answers, destination, onProgress);
     return 'cause' in preview ? preview : { picked, sheets, encoding, answers, preview };
   }

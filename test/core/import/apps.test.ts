@@ -125,6 +125,16 @@ test.each([
     ['2026-10-03 72.4 kg'],
   ],
   [
+    'Wyze’s dashes for what was not measured',
+    ['Date and Time,Weight,Body Fat,Muscle Mass', '2026.10.03 06:55 AM,171.0lb,- -,- -'],
+    ['2026-10-03 77.6 kg'],
+  ],
+  [
+    'Apple Health’s names for its measurements',
+    ['type,startDate,unit,value', 'HKQuantityTypeIdentifierBodyMass,2026-10-03 07:00:00,kg,60.4'],
+    ['2026-10-03 60.4 kg'],
+  ],
+  [
     'Tanita Health Planet',
     [
       '測定日時,機種名,体重 (kg),体脂肪率 (%),筋肉量 (kg),基礎代謝量 (kcal)',

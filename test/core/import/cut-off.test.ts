@@ -1,8 +1,7 @@
 import { Buffer } from 'buffer';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { decodeText } from '../../../src/core/text/decode-text';
-import { digest, preview, shiftJis } from './files';
+import { decodeText, digest, preview, shiftJis } from './files';
 import { SAMPLES } from './samples';
 
 const utf8 = (text) => Buffer.from(text);
@@ -27,7 +26,7 @@ const figuresOf = ({ taken = [] }) =>
 /** Nothing shows a cut inside the last cell of a row. */
 function endsInWholeRow(cut, whole) {
   const delimiter = whole.includes(';') ? ';' : ',';
-  const { data, errors } = Papa.parse(decodeText(cut).text, { delimiter });
+  const { data, errors } = Papa.parse(decodeText(cut), { delimiter });
   const uncut = Papa.parse(whole, { delimiter }).data[data.length - 1];
   return errors.length === 0 && data.at(-1)?.length === uncut?.length;
 }

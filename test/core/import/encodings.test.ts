@@ -1,6 +1,8 @@
 import { Buffer } from 'buffer';
-import { decodeText } from '../../../src/core/text/decode-text';
-import { eucJp, shiftJis } from './files';
+import { openFile } from '../../../src/core/import/sheet/open-file';
+import { cellsOf } from '../../../src/core/import/sheet/sheet';
+import { pickedFile, unwatched } from '../backup/diaries';
+import { decodeText, eucJp, shiftJis } from './files';
 
 const windows1252 = (text) => Buffer.from(text.replace('’', '\x92').replace('–', '\x96'), 'latin1');
 const utf16 = (text) => Buffer.from(`\uFEFF${text}`, 'utf16le');
@@ -19,8 +21,7 @@ const filesWith = (name) =>
 
 function expectReadBack(texts, encoders) {
   for (const text of texts) {
-    for (const encode of [...UNICODE, ...encoders])
-      expect(decodeText(encode(text)).text).toBe(text);
+    for (const encode of [...UNICODE, ...encoders]) expect(decodeText(encode(text))).toBe(text);
   }
 }
 
@@ -29,7 +30,7 @@ test.each(['Éclair', 'Jalapeño', 'Crème brûlée', 'Wendy’s', 'Pâté', '½
   (name) => {
     expectReadBack(filesWith(name), []);
     for (const text of filesWith(name)) {
-      expect(decodeText(windows1252(text), ['UNICODE']).text).toBe(text);
+      expect(decodeText(windows1252(text), 'UNICODE')).toBe(text);
     }
   },
 );
@@ -46,3 +47,19 @@ test.each(['日付,体重', '年月日,朝,夜', '日付,メニュー,カロリ�
 
 test('Western text that cannot be Japanese needs no choice', () =>
   expectReadBack(filesWith('Wendy’s café au lait – crème'), [windows1252]));
+
+test.each([
+  ['Shift_JIS', shiftJis],
+  ['UTF-16', utf16],
+])('a long file in %s is the same wherever in a row its pieces end', async (_, encode) => {
+  const row = '1/7,"丼\r\n""大"""\r\n';
+
+  for (let shift = 0; shift < 20; shift += 1) {
+    const text = `日付,メモ${' '.repeat(shift)}\r\n${row.repeat(900)}`;
+    const { sheets } = await openFile(pickedFile(encode(text)), unwatched);
+    const lines = sheets[0].lines.slice(1);
+
+    expect([...new Set(lines.map((line) => cellsOf(line).join()))]).toEqual(['1/7,丼\n"大"']);
+    expect([lines.length, lines.at(-1).line]).toEqual([900, 1800]);
+  }
+});

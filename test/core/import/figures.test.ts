@@ -2,9 +2,7 @@ import { preview, read } from './files';
 
 test.each([
   ['follows its column', '2.375', '270.4', '3', '2026-09-05 Dish 2'],
-  ['follows another column’s point', '2.375', '270', '3.5', '2026-09-05 Dish 2'],
   ['follows another column’s comma', '2.375', '270', '3,5', '2026-09-05 Dish 2375'],
-  ['follows another column’s comma', '2,375', '270', '3,5', '2026-09-05 Dish 2'],
   ['is thousands, as in Japan', '2,375', '270', '3', '2026-09-05 Dish 2375'],
   ['would have no last zero as a decimal', '1.850', '270', '3.5', '2026-09-05 Dish 1850'],
   ['is a rough figure', '1700くらい', '270', '3', '2026-09-05 Dish 1700'],
@@ -20,6 +18,8 @@ test.each([
 
 test.each([
   ['with nothing to go by', '2.375;;', ','],
+  ['where only another column has a point', '2.375;3.5;', ','],
+  ['where only another column has a comma', '2,375;3,5;', '.'],
   ['that writes decimals both ways', '2,375;0,3;0.1', '.'],
 ])('a file %s is asked about', async (_, cells, decimalMark) => {
   const lines = ['Date;Food;kcal;Protein;Fat', `2026-09-05;Dish;${cells}`];

@@ -8,12 +8,12 @@ import { readColorGroups } from '../../../src/core/groups/color-group-store';
 import { entriesIn, isTaken } from '../../../src/core/import/plan/plan';
 import { previewImport } from '../../../src/core/import/preview';
 import { openFile } from '../../../src/core/import/sheet/open-file';
-import { recallReading } from '../../../src/core/import/store/past-imports';
-import { readDiaryState } from '../../../src/core/import/store/read';
+import { readDiary } from '../../../src/core/import/store/read';
 import { saveImport } from '../../../src/core/import/store/save-import';
 import { readMeasures } from '../../../src/core/measures/measure-store';
 import { roundTo } from '../../../src/core/numbers/numbers';
 import { readPeriods } from '../../../src/core/periods/period-store';
+import { decoderFor, encodingOf, evenLines } from '../../../src/core/text/decode-text';
 import { ALL_DATES } from '../../../src/core/time/dates';
 import { exportWords } from '../../../src/i18n/export-text';
 import { importWords } from '../../../src/i18n/import-text';
@@ -28,23 +28,24 @@ const encoder = (to) => (text) =>
 export const shiftJis = encoder('SJIS');
 export const eucJp = encoder('EUCJP');
 
+export const decodeText = (bytes, encoding = encodingOf(bytes)) =>
+  evenLines(decoderFor(bytes, encoding).decode(bytes));
+
 /** A preview changes nothing, so one new diary serves them all. */
 let newDiary;
-const NOTHING = Object.fromEntries(SUBJECTS.map((subject) => [subject, []]));
 const words = importWords(translations.en);
 
 /** For a file's text or bytes: the refusal, the question, or the plan with what it takes by subject. */
 export async function preview(
   content,
-  { diary, name = 'file.csv', dayEndMin = 0, ...answers } = {},
+  { diary, name = 'file.csv', dayEndMin = 0, takesFirstChoice = false, ...answers } = {},
 ) {
   const book = await openFile({ ...pickedFile(Buffer.from(content)), name }, unwatched);
   if (book.cause) return book;
 
-  newDiary ??= JSON.stringify(await readDiaryState(await onboardedDiary(), NOTHING));
-  const readDiary = async (found) => (diary ? readDiaryState(diary, found) : JSON.parse(newDiary));
-  const recall = async (headings) => diary && recallReading(diary, headings);
-  const destination = { readDiary, recall, today: TODAY, dayEndMin, words };
+  newDiary ??= await readDiary(await onboardedDiary());
+  const compared = diary ? await readDiary(diary) : newDiary;
+  const destination = { diary: compared, today: TODAY, dayEndMin, words };
 
   const { plan, question, reading, cause } = await previewImport(
     book.sheets,
@@ -53,6 +54,7 @@ export async function preview(
     unwatched,
   );
   if (cause) return { cause };
+  if (takesFirstChoice) return preview(content, { ...answers, ...question.choices[0].answer });
   if (question) return { ...question, choices: question.choices.map(({ value }) => value) };
 
   const taken = plan.additions.filter((addition) => isTaken(addition));

@@ -20,6 +20,10 @@ test.each([
     ['1', '2'],
   ],
   [
+    ['時間,家族のメンバー,体重 (kg)', '2026-12-05 07:00,ゆき,55', '2026-12-05 07:05,はな,53'],
+    ['ゆき', 'はな'],
+  ],
+  [
     ['日付,登録番号,体重', '2026/12/5,1,62', '2026/12/5,2,58'],
     ['1', '2'],
   ],
@@ -93,13 +97,28 @@ test('a step back of months is asked about, and a row out of order is not', asyn
   );
 });
 
+test('a weight that is guessed from the cells alone leads to a question about its unit', async () => {
+  expect(await read(['日付,脈拍', '2026/12/5,66'])).toMatchObject({ about: 'unit' });
+});
+
 test.each([
-  ['unit', ['日付,脈拍', '2026/12/5,66']],
-  ['columns', ['2026/12/5,朝食,トースト,160']],
-  ['columns', ['2026/12/5,57.3 kg,26.1']],
-  ['columns', ['2026/12/5,おにぎり,180', '2026/12/5,カレー,760']],
-])('a guess from the cells alone leads to a question about the %s', async (about, lines) => {
-  expect(await read(lines)).toMatchObject({ about });
+  ['2026/12/5,朝食,トースト,160', ['kcal'], '2026-12-05 トースト 160'],
+  ['2026/12/5,Apple,95', ['kcal'], '2026-12-05 Apple 95'],
+  ['2026/12/5,おにぎり,2,360', ['kcal'], '2026-12-05 おにぎり 360'],
+  ['2026/12/5,1850', ['kcal', 'steps'], '2026-12-05 kcal 1850'],
+  ['2026/12/5,57.3,26.1', ['bodyFat', 'fatMass', 'weight'], '2026-12-05 57.3 kg 26.1%'],
+  ['2026/12/5,Sat,77,38.5', ['bodyFat', 'fatMass', 'weight'], '2026-12-05 77 kg 38.5%'],
+  ['2026/12/5,60 kg,15 kg', ['fatMass'], '2026-12-05 60 kg 25%'],
+])('with no header, the last column of %s is offered as %j', async (line, meanings, expected) => {
+  const asked = await preview(line, { unit: 'kg' });
+
+  expect(asked).toMatchObject({ about: 'columns', choices: [...meanings, ''] });
+  expect(await read([line], { unit: 'kg', takesFirstChoice: true })).toEqual([expected]);
+});
+
+test('a remembered person who is not in the file is asked for again', async () => {
+  const lines = ['Date,User,kg', '2026-12-05,Al,74'];
+  expect(await read(lines, { person: 'Bo' })).toMatchObject({ about: 'person', choices: ['Al'] });
 });
 
 test('jumps in weight and date, and a short last line, are taken but doubted', async () => {
@@ -159,7 +178,7 @@ test('two people whom nothing names are told apart by their weights, and a slip 
   ];
   const couple = weighed(78, 54, 54.2, 78.4, 54.1);
 
-  expect(await read(couple)).toMatchObject({ about: 'person', choices: ['< 66', '> 66'] });
+  expect(await read(couple)).toMatchObject({ about: 'person', choices: ['> 66', '< 66'] });
   expect(await read(couple, { person: '> 66' })).toEqual([
     '2026-12-01 78 kg',
     '2026-12-04 78.4 kg',

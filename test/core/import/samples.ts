@@ -126,9 +126,9 @@ export const SAMPLES = Object.entries({
     ],
     [
       ...TWICE,
+      '2026-12-05 bloodPressure 118/76',
       '2026-12-05 waist 70.5',
       '2026-12-05 steps 8012',
-      '2026-12-05 bloodPressure 118/76',
       '2026-12-05 period during',
     ],
   ],

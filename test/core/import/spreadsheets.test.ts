@@ -6,7 +6,7 @@ const WEIGHTS = '日付,体重\n2027/1/7,58.6\n';
 test.each([
   ['Shift_JIS', shiftJis(WEIGHTS)],
   ['UTF-16 with tabs', Buffer.from(`\uFEFF${WEIGHTS.replaceAll(',', '\t')}`, 'utf16le')],
-  ['old Mac line ends', WEIGHTS.replaceAll('\n', '\r')],
+  ['old Mac line ends', shiftJis('日付,体重\r2027/1/7,"58.6"\r')],
   ['sep= and decimal commas', 'sep=;\r\nDATE;Weight [KG]\r\n2027-01-07;58,600\r\n'],
   [
     'titles and empty columns',
@@ -15,7 +15,7 @@ test.each([
   ['a goal beside the weight', '日付,体重(目標),目標体重,体重(実測)\n2027/1/7,50,50,58.6'],
   ['columns of year, month and day', '年,月,日,曜日,体重\n2027,1,7,木,58.6'],
   ['a wordy heading', '日付(曜日),今日の体重\n2027/1/7,5.86E+01'],
-  ['a heading that gives the order', 'Date (DD/MM/YYYY),kg\n07/01/2027,58.6'],
+  ['a heading that gives the form', 'Date (YYYY/MM/DD),kg\n2027/01/07,58.6'],
   ['a weekday called Day', 'Day,Date,weight_kg\nThu,2027-01-07,58.6'],
   ['a form’s answers', 'タイムスタンプ,体重\n2027/01/07 7:05:12,58.6'],
   ['a unit in the title', 'My weight in pounds\nDate,Weight\n2027-01-07,129.2'],
@@ -296,6 +296,11 @@ test.each([
   [
     'mixed.csv',
     Buffer.concat([Buffer.from(`\uFEFF${WEIGHTS}`), shiftJis('2027/1/6,重い\n')]),
+    { cause: 'notText', line: 3 },
+  ],
+  [
+    'late-accent.csv',
+    Buffer.from(`Date,Food\n2027/1/6,${'a'.repeat(500_000)}\n2027/1/7,Pâté\n`, 'latin1'),
     { cause: 'notText', line: 3 },
   ],
   ['half-a-letter.csv', Buffer.from('日付').subarray(0, 5), { cause: 'cutOff' }],

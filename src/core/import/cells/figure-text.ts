@@ -32,8 +32,8 @@ export const decimalMarkIn = (text: string) =>
 export const doubtfulMarkIn = (text: string) =>
   EITHER_WAY.exec(WITH_UNIT.exec(plain(text))?.[1] ?? '')?.[1];
 
-/** @param groupMarks Those that group thousands where a figure could be read either way. */
-export function parseFigure(cell: string, groupMarks = ''): Figure | null {
+/** @param decimalMarks Where a figure could be read either way, any other mark groups thousands. */
+export function parseFigure(cell: string, decimalMarks = '.,'): Figure | null {
   if (SIMPLE.test(cell)) return { value: Number(cell) };
 
   const text = plain(cell).replace(/['’]/g, '');
@@ -46,7 +46,7 @@ export function parseFigure(cell: string, groupMarks = ''): Figure | null {
   const [, digits = '', word = ''] = WITH_UNIT.exec(text) ?? [];
   const mark = EITHER_WAY.exec(digits)?.[1];
   const value = mark
-    ? Number(digits.replace(mark, groupMarks.includes(mark) ? '' : '.'))
+    ? Number(digits.replace(mark, decimalMarks.includes(mark) ? '.' : ''))
     : parseNumber(digits);
   const unit = unitNamed(word);
 

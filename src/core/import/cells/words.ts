@@ -42,7 +42,7 @@ export const MEALS = byWord<Meal>({
 export const mealNamed = (text: string) => MEALS.get(squash(text));
 
 const NO_VALUE =
-  /^([-−–—―ー－*?？×/]*|n\/?a|null|nan|none|#.+[!?]|#n\/a|なし|不明|未測定|未計測)$/i;
+  /^([-−–—―ー－*?？×/ ]*|n\/?a|null|nan|none|#.+[!?]|#n\/a|なし|不明|未測定|未計測)$/i;
 
 /** How people, apps and failed formulas write that there is no figure. */
 export const isBlank = (text: string) => NO_VALUE.test(text);

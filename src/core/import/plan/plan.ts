@@ -5,20 +5,20 @@ import type { Measure } from '../../measures/measure';
 import type { MemoIconName } from '../../memos/memo';
 import type { Period } from '../../periods/period';
 import type { DateKey } from '../../time/dates';
-import { isGrave, type Doubt, type Skip, type SkipReason } from '../outcomes';
-import type { Found } from '../rows/row';
+import { isGrave, type Doubt, type Skip } from '../outcomes';
+import type { Habit } from '../reading/reading';
 
 export type NewEntry<Kind extends Subject> = Omit<Entries[Kind][number], 'id'>;
 
 /** An entry that a file offers. `replaces` is the diary's own, where a day can have only one. */
+export interface Offer<Kind extends Subject> {
+  entry: NewEntry<Kind>;
+  replaces?: NewEntry<Kind>;
+  doubt?: Doubt;
+}
+
 export type Addition<Kind extends Subject = Subject> = {
-  [K in Kind]: {
-    subject: K;
-    line: number;
-    entry: NewEntry<K>;
-    replaces?: NewEntry<K>;
-    doubt?: Doubt;
-  };
+  [K in Kind]: Offer<K> & { subject: K; line: number };
 }[Kind];
 
 /** What entries are filed under. */
@@ -29,10 +29,12 @@ interface Kinds {
 }
 
 /** The diary that a file is compared with. */
-export interface DiaryState extends Kinds {
-  entries: { [Kind in Subject]: readonly NewEntry<Kind>[] };
+export interface Diary extends Kinds {
   activities: ActivityChoices;
-  onboarding: Pick<NewEntry<'body'>, 'date' | 'weightKg'>;
+  weighIns: readonly NewEntry<'body'>[];
+  entriesOn: <Kind extends Subject>(subject: Kind, date: DateKey) => Promise<NewEntry<Kind>[]>;
+  weightOn: (date: DateKey, unsaved?: NewEntry<'body'>) => Promise<number>;
+  recall: (headingsKey: string) => Promise<Habit | null>;
 }
 
 /** What an import would add. A period or a group that the diary lacks has a negative id. */
@@ -47,15 +49,6 @@ export interface ImportWords {
   icons: ReadonlyMap<string, MemoIconName>;
   /** The label of a portion whose amount the file does not give. */
   onePortion: string;
-  weight: (kg: number) => string;
-}
-
-/** Planning adds to its lists of kinds. */
-export interface Planning extends DiaryState {
-  today: DateKey;
-  words: ImportWords;
-  /** Gives no additions. */
-  skip: (found: Found, reason: SkipReason, text: string) => [];
 }
 
 /** @param turned Those that the user has taken in spite of a doubt, or left out without one. */
@@ -63,9 +56,9 @@ export const isTaken = (addition: Addition, turned?: ReadonlySet<Addition>) =>
   isGrave(addition.doubt) === Boolean(turned?.has(addition));
 
 export const entriesIn = <Kind extends Subject>(additions: readonly Addition[], subject: Kind) =>
-  additions.flatMap((each) =>
-    each.subject === subject ? [each.entry as unknown as NewEntry<Kind>] : [],
-  );
+  additions
+    .filter((each) => each.subject === subject)
+    .map(({ entry }) => entry as unknown as NewEntry<Kind>);
 
 /** The periods and groups that have to be made for a plan's foods. */
 export function newKindsOf({ additions, periods, groups }: ImportPlan) {

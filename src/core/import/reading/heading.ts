@@ -3,6 +3,8 @@ import { unitNamed, type Unit } from '../cells/units';
 import { mealNamed, MEALS, plain, squash } from '../cells/words';
 import { COLUMNS, isTimed, MEANINGS, type Meaning } from './meanings';
 
+/** Samsung's and Apple's exports call things by their programmers' names. */
+const PREFIX_OR_JOINT = /^com\.[\w.]+\.|^HK\w+Identifier|_/g;
 const BRACKETS = /[([（【].{0,60}[)\]）】]/s;
 const UNIT_WORD =
   /(?:\bin )?(kgs?|kcals?|%|キロ(?:カロリー|グラム)?|ポンド|グラム|(?<=\()(?:[hsl]|in|時間|秒)(?=\))|(?<=^|\()分(?=$|\))|(?<![a-z])(?:lbs?|pounds|kilograms|st|stones?|(?:mc?|[uµμ])?g|grams|iu|cm|mmhg|inches|ml|cals?|kj|pct|percent(?:age)?|mins?|minutes|hours)(?![a-z]))/g;
@@ -20,7 +22,7 @@ export const DERIVED =
 const FILLER =
   /^(my|daily|total|current|actual|scale|recorded|measured|estimated|est|測定|計測|推定|今日|本日|現在|[1一]日|合計|総|の)+|(摂取量|の?記録|^\d)$/g;
 
-const OF_THE_BODY = /の?(体重|体脂肪率?)|(?:['’]s )?(weight|body ?fat)/i;
+const OF_THE_BODY = /の?(?:['’]s )?(?:(体重|weight)|(体脂肪率?|body ?fat))/i;
 
 export const unitIn = (text: string) =>
   unitNamed([...plain(text).matchAll(UNIT_WORD)][0]?.[1] ?? '');
@@ -31,14 +33,12 @@ export interface Heading {
   meal?: string;
   /** Without a remark, as in "Weight (Google Fit)" or 朝の体重. A meal alone heads its foods. */
   shortName?: string;
-  /** What is left of 夫の体重. */
-  looseName?: string;
+  /** What a longer heading speaks of, such as 夫の体重. */
+  about?: 'weight' | 'bodyFat';
 }
 
 export function readHeading(cell: string): Heading {
-  const spaced = cell
-    .replace(/^com\.[\w.]+\.|_/g, ' ')
-    .replace(/([a-z]{2})(?!Hg)([A-Z])/g, '$1 $2');
+  const spaced = cell.replace(PREFIX_OR_JOINT, ' ').replace(/([a-z]{2})(?!Hg)([A-Z])/g, '$1 $2');
   const words = plain(spaced).replace(UNIT_WORD, '');
   const unit = unitIn(spaced);
   const name = squash(words) || (unit ?? '');
@@ -46,11 +46,11 @@ export function readHeading(cell: string): Heading {
 
   const word = MEAL_WORD.exec(words)?.[1];
   const short = squash(words.replace(BRACKETS, '').replace(MEAL_WORD, '')).replace(FILLER, '');
-  const [, japanese, english] = OF_THE_BODY.exec(name) ?? [];
+  const [, weight, fat] = OF_THE_BODY.exec(name) ?? [];
 
   const shortName = short || (unit ?? (word && 'food'));
   const meal = word && (mealNamed(word) ?? word);
-  return { name, unit, meal, shortName, looseName: japanese ?? english };
+  return { name, unit, meal, shortName, about: weight ? 'weight' : fat ? 'bodyFat' : undefined };
 }
 
 /** The person that a heading such as 体重(夫) or "Tom’s weight" names. */

@@ -33,7 +33,8 @@ export const COLUMNS = {
   utcOffset: column('timeoffset'),
   person:
     column(`familymembers familymember member membername user username userid userno profileid person profile
-    nickname who 家族 メンバー ユーザー ユーザー名 ユーザー番号 ユーザーno ユーザーid 利用者 個人番号 登録番号 登録者 氏名 測定者 ニックネーム 誰`),
+    nickname who account 家族 メンバー 家族メンバー 家族のメンバー ユーザー ユーザー名 ユーザー番号 ユーザーno
+    ユーザーid 利用者 個人番号 登録番号 登録者 氏名 測定者 測定した人 対象者 ニックネーム 誰`),
   deleted: column('deleted isdeleted 削除 削除済み'),
 
   weight: column(
@@ -68,13 +69,13 @@ export const COLUMNS = {
     group type 種類 種別 category 分類`),
   periodRange: column('periodrange 時間帯の範囲'),
   group: column('colourgroup colorgroup カラーグループ 色グループ グループ'),
-  name: column(`foodname food fooditem foods dish menu item name description whatiate
+  name: column(`foodname food fooditem foods dish menu item name description whatiate product title
     食品名 食品 料理名 料理 メニュー メニュー名 品名 品目 商品名 食べたもの 食べた物 食べ物 食事内容
     献立 内容 名前 名称 項目 meal 食事`),
   brand: column('brand restaurant ブランド メーカー お店 店名'),
   kcal: column(
     `caloriesconsumed calorieseaten caloriesin calorieintake foodcalories intake calories calorie
-    kilocalories caloriecount energy kcal kj eaten food 摂取カロリー 摂取エネルギー 摂取 カロリー
+    kilocalories caloriecount dietaryenergy energy kcal kj eaten food 摂取カロリー 摂取エネルギー 摂取 カロリー
     エネルギー 熱量 カロリー数 エネルギー量 カロリー合計 カロリー計`,
     units.KILOCALORIES,
   ),

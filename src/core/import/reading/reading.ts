@@ -11,12 +11,13 @@ const columnSchema = z.object({
   unit: z.string().transform(unitNamed).optional(),
   /** Where a row holds a whole day, the meal or time of day that this column is about. */
   meal: z.string().optional(),
-  /** Where a row holds several people, whose column this is. */
-  person: z.string().optional(),
 });
 
 /** `header` holds the lines by which the table is known: none, one or two. */
-const tableSchema = z.object({ header: z.array(z.string()), columns: z.array(columnSchema) });
+export const tableSchema = z.object({
+  header: z.array(z.string()),
+  columns: z.array(columnSchema),
+});
 
 /** What the diary remembers of a corrected reading, for the next file with the same headings. */
 export const habitSchema = z.object({
@@ -28,7 +29,6 @@ export const habitSchema = z.object({
 });
 
 export type Column = z.infer<typeof columnSchema>;
-export type TableReading = z.infer<typeof tableSchema>;
 export type Habit = z.infer<typeof habitSchema>;
 
 /** How a file is read. The entries follow from the sheets and this alone. */
@@ -41,7 +41,13 @@ export interface Reading extends Habit {
   year?: number;
   /** Whether a date with no year that steps back by months is in the next year. */
   turnsAfterBreak?: boolean;
+  /** The weight that parts two people whom nothing names. */
+  weightBetween?: number;
 }
+
+/** What a reading is remembered by. Empty for a file with no headings. */
+export const headingsKey = (tables: readonly { header: string[] }[]) =>
+  tables.flatMap(({ header }) => header.map((line) => line.replaceAll('\0', '\t'))).join('\n');
 
 /** `g` says that a column called Weight holds the weight of the food. */
 export const WEIGHT_UNITS = ['kg', 'lb', 'st', 'g'] as const;
@@ -58,6 +64,3 @@ export interface Question {
 }
 
 export type Ask = (question: Question) => void;
-
-/** A scale may name everyone but its owner. */
-export const UNNAMED = '–';

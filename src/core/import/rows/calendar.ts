@@ -1,5 +1,6 @@
 import { DIARY_RANGE, yearOf, type DateKey } from '../../time/dates';
-import { dateOf, type Title, type WrittenDay } from '../cells/day-text';
+import { dateOf, readTitle, type Title, type WrittenDay } from '../cells/day-text';
+import { remembering } from '../cells/words';
 import type { Ask, Reading } from '../reading/reading';
 
 /** How far back a date may step, in days, before it is no longer a row out of order. */
@@ -15,6 +16,7 @@ export const yearsBackFrom = (latest: number) =>
 /** Takes what each date leaves out from the titles above it, or else from the date before. */
 export function createCalendar(reading: Reading, today: DateKey, ask: Ask) {
   const direction = reading.isNewestFirst ? -1 : 1;
+  const titleOf = remembering(readTitle);
   let before: WrittenDay = {};
   let titles: Title[] = [];
 
@@ -57,5 +59,10 @@ export function createCalendar(reading: Reading, today: DateKey, ask: Ask) {
     return dateOf(before);
   }
 
-  return { place, note: (title?: Title) => title && titles.push(title) };
+  function note(texts: readonly string[]) {
+    titles.push(...texts.flatMap((text) => titleOf(text) ?? []));
+    return null;
+  }
+
+  return { place, note };
 }

@@ -1,76 +1,95 @@
-import type { DateKey } from '../../time/dates';
-import { diaryTimeOf, MIDNIGHT } from '../../time/diary-time';
+import { addDays, type DateKey } from '../../time/dates';
+import { diaryDateAt } from '../../time/diary-time';
+import { MINUTES_PER_DAY } from '../../time/time-of-day';
 import { readDay, readTitle } from '../cells/day-text';
-import { offsetMinOf, splitStamp } from '../cells/time-text';
+import { offsetMinOf, parseTime, splitStamp, type Stamp } from '../cells/time-text';
 import { plain, remembering } from '../cells/words';
 import type { Ask, Reading } from '../reading/reading';
 import { filled } from '../sheet/sheet';
 import { createCalendar } from './calendar';
-import { textOf, type Cells } from './row';
-import type { Layout } from './tables';
+import type { Layout } from './layouts';
+import { textOf, type Cells, type Moment } from './row';
+
+export interface Clock {
+  today: DateKey;
+  dayEndMin: number;
+}
 
 /** "Date (UTC)", but not "Date (UTC+9)". */
 const UTC_HEADING = /(utc|gmt)[\W0]*$/i;
 
 /** An instant takes the time of the clock that the file names, or else of this device's. */
-function onTheWall(date: DateKey, utcMin: number, aheadMin?: number) {
-  const instant = new Date(Date.parse(date) + (Math.floor(utcMin) + (aheadMin ?? 0)) * 60_000);
-  const local = aheadMin === undefined ? instant : new Date(instant.toISOString().slice(0, 19));
-  const wall = diaryTimeOf(local, MIDNIGHT);
-  return { date: wall.date, timeMin: wall.timeMin + utcMin - Math.floor(utcMin) };
+function onTheWall(date: DateKey, { timeMin, offsetMin }: Stamp, cells: Cells) {
+  const aheadMin = cells.utcOffset && offsetMinOf(plain(cells.utcOffset.text));
+  const isUtc = aheadMin !== undefined || UTC_HEADING.test(cells.date?.heading ?? '');
+  if (timeMin === null || (offsetMin === undefined && !isUtc)) return { date, timeMin };
+
+  const utcMin = timeMin - (offsetMin ?? 0);
+  const instant = new Date(Date.parse(date) + utcMin * 60_000);
+  const wallMin = utcMin + (aheadMin ?? -instant.getTimezoneOffset());
+  const days = Math.floor(wallMin / MINUTES_PER_DAY);
+  return { date: addDays(date, days), timeMin: wallMin - days * MINUTES_PER_DAY };
+}
+
+function isTitle(texts: readonly string[], isDated: boolean) {
+  const [first = '', second] = filled(texts);
+  // A bare 2026 further to the right is a sum of kcal.
+  const mayBe = !(second && isDated) && (/\D/.test(first) || texts[0] === first);
+  const title = mayBe ? readTitle(first) : undefined;
+  return title && (!second || title.isPlain);
 }
 
 /** Follows one column of dates down a file. */
-export function createDating(reading: Reading, today: DateKey, ask: Ask) {
+export function createDating(reading: Reading, { today, dayEndMin }: Clock, ask: Ask) {
   const calendar = createCalendar(reading, today, ask);
-  const titleOf = remembering(readTitle);
-  const dayOf = remembering((text) => {
-    const days = readDay(text);
-    return days[reading.order] ?? days.mdy ?? days.dmy;
-  });
-  let date: DateKey | null = null;
-  let last = { cell: '', stamp: splitStamp('') };
+  const [stampOf, daysOf] = [remembering(splitStamp), remembering(readDay)];
+  const timeOf = remembering((cell) => parseTime(cell) ?? splitStamp(cell).timeMin);
+
+  let before = { dayText: '', date: null as DateKey | null };
   /** Where each row of a day repeats the date, a row without one has lost it. */
   let blanksOverRepeats = 0;
+  let firstWithoutYear: DateKey | null = null;
 
   /** Of titles side by side, a layout's own is the last that starts before its end. */
-  function noteTitles(cells: readonly string[], layout: Layout) {
-    const own = filled(cells.slice(0, Math.max(0, ...layout.own) + 1));
-    for (const text of [filled(cells).join(' '), ...own]) calendar.note(titleOf(text));
-  }
+  const noteTitles = (texts: string[], { own }: Layout) =>
+    calendar.note([filled(texts).join(' '), ...texts.slice(0, Math.max(0, ...own) + 1)]);
 
-  function dateOfLine(line: Cells) {
-    const { cells, columns } = line;
-    const cell = textOf(line, 'date');
-    const stamp = cell === last.cell ? last.stamp : splitStamp(cell);
-    const { dayText, timeMin } = stamp;
-    const written = dayOf(dayText);
-    blanksOverRepeats += dayText ? -Number(dayText === last.stamp.dayText) : 1;
-    last = { cell, stamp };
+  /** `null` for a title, which is noted for the lines beneath it. */
+  function dateOf(texts: string[], cells: Cells, layout: Layout) {
+    const { dayText, timeMin } = stampOf(textOf(cells.date));
+    const days = daysOf(dayText);
+    const written = days[reading.order] ?? days.mdy ?? days.dmy;
 
     if (!written?.year) {
-      const [year, month] = [textOf(line, 'year'), textOf(line, 'month')];
-      const beside = [year.replace(/^\d\d$/, '20$&'), month.replace(/^\p{Nd}{1,2}$/u, '$&月')];
-      const labels = filled(cells.slice(0, columns.date?.index)).filter((text) => /\D/.test(text));
-      for (const text of [...labels, ...beside]) calendar.note(titleOf(text));
+      const labels = texts.slice(0, cells.date?.index).filter((text) => /[^\d\s]/.test(text));
+      const year = textOf(cells.year).replace(/^\d\d$/, '20$&');
+      calendar.note([...labels, year, textOf(cells.month).replace(/^\p{Nd}{1,2}$/u, '$&月')]);
     }
+    blanksOverRepeats += dayText ? -Number(dayText === before.dayText) : 1;
+    const carried = !dayText && blanksOverRepeats > 0 ? before.date : null;
+    const date = written ? calendar.place(written, dayText) : carried;
+    before = { dayText, date };
+    if (written && !written.year) firstWithoutYear ??= date;
 
-    if (written) date = calendar.place(written, dayText);
-    else if (dayText || blanksOverRepeats <= 0) date = null;
-
-    const aheadMin = columns.utcOffset && offsetMinOf(plain(textOf(line, 'utcOffset')));
-    const isUtc = aheadMin !== undefined || UTC_HEADING.test(columns.date?.heading ?? '');
-    const offsetMin = stamp.offsetMin ?? (isUtc ? 0 : undefined);
-    const isInstant = date && timeMin !== null && offsetMin !== undefined;
-
-    return {
-      ...(isInstant && date ? onTheWall(date, timeMin - offsetMin, aheadMin) : { date, timeMin }),
-      isWritten: dayText !== '',
-      lacksYear: written !== undefined && !written.year,
-    };
+    const dated = { date, isWritten: dayText !== '', hasTime: timeMin !== null };
+    return isTitle(texts, dated.isWritten && date !== null) ? noteTitles(texts, layout) : dated;
   }
 
-  return { noteTitles, dateOfLine };
+  function momentOf(cells: Cells, writtenDate: DateKey): Moment {
+    const wall = onTheWall(writtenDate, stampOf(textOf(cells.date)), cells);
+    const time = textOf(cells.time);
+    const isClock = /[\d０-９]/.test(time);
+    const clockMin = isClock ? timeOf(time) : wall.timeMin;
+    const meal = textOf(cells.slot) || textOf(cells.meal) || (isClock ? '' : time);
+
+    // A row with a meal is dated by its diary's day already, and 00:00 sharp stands for no time.
+    const date = clockMin && !meal ? diaryDateAt(wall.date, clockMin, dayEndMin) : wall.date;
+    const timeMin = clockMin && clockMin + (date === wall.date ? 0 : MINUTES_PER_DAY);
+    return { date, timeMin, meal };
+  }
+
+  return { noteTitles, dateOf, momentOf, firstWithoutYear: () => firstWithoutYear };
 }
 
 export type Dating = ReturnType<typeof createDating>;
+export type Dated = NonNullable<ReturnType<Dating['dateOf']>>;

@@ -1,11 +1,9 @@
 import { DIARY_RANGE, isWithin } from '../../time/dates';
-import { parseFigure } from '../cells/figure-text';
 import { isSummaryLabel } from '../cells/words';
-import { UNNAMED } from '../reading/reading';
 import { filled } from '../sheet/sheet';
-import type { Dating } from './dating';
+import type { Dated } from './dating';
+import type { Layout } from './layouts';
 import { textOf, type Cells } from './row';
-import type { Layout } from './tables';
 
 const YES = /^(1(\.0+)?|true|yes|y|はい|削除|[○〇])$/i;
 
@@ -13,25 +11,17 @@ const YES = /^(1(\.0+)?|true|yes|y|はい|削除|[○〇])$/i;
 const LABELS = ['name', 'meal', 'time', 'metric', 'person'] as const;
 
 /** Why the whole line is left out, if it is. */
-export function faultOf(line: Cells, dated: ReturnType<Dating['dateOfLine']>, { meals }: Layout) {
-  const { date, isWritten, timeMin } = dated;
+export function faultOf(texts: string[], cells: Cells, dated: Dated, { meals, width }: Layout) {
+  const { date, isWritten, hasTime } = dated;
+  const labels = filled(LABELS.map((meaning) => textOf(cells[meaning])));
+  const isLabelled = labels.length + meals.length > 0 || hasTime || textOf(cells.exercise);
   // In the diary's own export, "Total" can only be a name.
-  const isOwn = line.columns.periodRange ?? line.columns.slot;
-  const labels = filled(LABELS.map((meaning) => textOf(line, meaning)));
-  if (!isOwn && (date && isWritten ? labels : filled(line.cells)).some(isSummaryLabel))
-    return 'summary';
+  const isOwn = cells.periodRange ?? cells.slot;
 
-  const isLabelled =
-    labels.length + meals.length > 0 || timeMin !== null || textOf(line, 'exercise');
-  if (!date || !(isWritten || isLabelled)) return isWritten ? 'badDate' : 'noDate';
+  if (!isOwn && (date && isWritten ? labels : filled(texts)).some(isSummaryLabel)) return 'summary';
+  if (!date && isWritten) return filled(texts).length > 1 ? 'badDate' : 'nothing';
+  if (!date || !(isWritten || isLabelled)) return 'noDate';
   if (!isWithin(date, DIARY_RANGE)) return 'outsideCalendar';
-  return YES.test(textOf(line, 'deleted')) ? 'deleted' : null;
-}
-
-export function isSomeoneElse(line: Cells, person: string) {
-  if (line.columns.person) return person !== (textOf(line, 'person') || UNNAMED);
-
-  const [side, bound] = person.split(' ');
-  const over = Number(parseFigure(textOf(line, 'weight'))?.value) - Number(bound);
-  return side === '<' ? over >= 0 : side === '>' && over < 0;
+  if (YES.test(textOf(cells.deleted))) return 'deleted';
+  return filled(texts.slice(width)).length > 0 ? 'extraCells' : null;
 }

@@ -5,40 +5,30 @@ import { cellsOf, lineOf, type Line } from '../sheet/sheet';
 
 const LEVELS = ['date', 'meal', 'name', 'portion'] as const;
 
-/** Gives a table that lists each day's meals and foods beneath its date a row for each food. */
-export function flattenOutline(columns: readonly Column[], lines: readonly Line[]) {
+/** Gives each line of a table that lists meals and foods beneath their date the labels above it. */
+export function createOutline(columns: readonly Column[]) {
   const at = columns.findIndex(({ meaning }) => meaning === 'outline');
   const kcalAt = columns.findIndex(({ meaning }) => meaning === 'kcal');
-  if (at < 0) return { columns, lines };
+  if (at < 0) return { columns, label: (line: Line) => [line] };
 
-  const path: { line: Line; indent: number; hasKcal: boolean; labels: string[] }[] = [];
-  const items = new Set<(typeof path)[number]>();
+  function stepOf(line?: Line) {
+    const { [at]: label = '', [kcalAt]: kcal = '' } = cellsOf(line);
+    const level = !line || isDate(label) ? 0 : mealNamed(label) ? 1 : 2;
+    return { label, level, indent: label.search(/\S/), hasKcal: kcal.trim() !== '' };
+  }
+  let labels = ['', '', '', ''];
 
-  for (const line of lines) {
-    const cells = cellsOf(line);
-    const [cell = '', kcal = ''] = [cells[at], cells[kcalAt]];
-    const [indent, hasKcal] = [cell.search(/\S/), kcal.trim() !== ''];
-    const [day, , food] = path;
+  /** Nothing for a food's portion, and for a day or a meal that only heads or adds up what follows. */
+  function label(line: Line, next?: Line) {
+    const [own, below, isPortion] = [stepOf(line), stepOf(next), labels[3] !== ''];
+    const isIndented = below.indent > own.indent;
+    labels = labels.map((above, level) => (level < own.level ? above : ''));
+    labels[own.level] = own.label;
+    if (own.level === 2 && isIndented && !below.hasKcal) labels[3] = below.label;
 
-    if (food && indent > food.indent && !hasKcal) {
-      food.labels[3] = cell;
-      continue;
-    }
-    const isDay = !day || (indent <= day.indent && isDate(cell));
-    path.length = isDay ? 0 : mealNamed(cell) ? 1 : 2;
-
-    // A day or a meal that only heads, or adds up, the lines beneath it is no entry.
-    const parents = path.filter(Boolean);
-    for (const parent of parents) if (hasKcal || !parent.hasKcal) items.delete(parent);
-    const labels = Object.assign(['', '', '', ''], parents.at(-1)?.labels, { [path.length]: cell });
-    items.add((path[path.length] = { line, indent, hasKcal, labels }));
+    const heads = below.level > own.level && (isIndented || below.hasKcal || !own.hasKcal);
+    return isPortion || heads ? [] : [{ ...line, ...lineOf(line.line, [...labels, line.text]) }];
   }
 
-  return {
-    columns: [...LEVELS.map((meaning) => ({ heading: '', meaning })), ...columns],
-    lines: [...items].map(({ line, labels }) => ({
-      ...line,
-      ...lineOf(line.line, [...labels, line.text]),
-    })),
-  };
+  return { label, columns: [...LEVELS.map((meaning) => ({ heading: '', meaning })), ...columns] };
 }

@@ -1,53 +1,91 @@
+import Papa from 'papaparse';
 import type { OnProgress } from '../../tasks/progress';
-import { findDelimiter, parseRows } from '../../text/delimiters';
+import { decoderFor, encodingOf, evenLines, type TextEncoding } from '../../text/decode-text';
+import { findDelimiter } from '../../text/delimiters';
+import { lazy } from '../../text/lazy';
+import { CONTROL_CODES } from '../../text/text-guard';
 import { MAX_ROWS, type Refusal } from '../outcomes';
-import { isDatedRow, isKnownHeader } from '../reading/find-tables';
-import { cellsOf, filled, lineOf, type Line } from './sheet';
+import { isDatedRow, isKnownHeader } from '../reading/tables';
+import { cellsOf, filled, lineOf, type Book, type Line } from './sheet';
 
-const BATCH_ROWS = 2000;
+/** As much as a phone can scan, and parse, between two frames. */
+const [HEAD_BYTES, PIECE_BYTES] = [500_000, 16_000];
+
+/** The whole cells at the start of a file, by which its encoding is named. */
+function headOf(bytes: Uint8Array) {
+  const ends = Array.from('\n\r\t,;', (mark) => bytes.lastIndexOf(mark.charCodeAt(0), HEAD_BYTES));
+  return bytes.subarray(0, Math.max(...ends) + 1);
+}
+
+const linesIn = (text: string) => text.split('\n').length;
 
 const isSplit = (cells: string[]) => cells.length > 1 && cells.some((cell) => /^\d/.test(cell));
 
-/** A file that was cut off ends inside a character, or with fewer cells than the row before. */
-function doubtOfEnd(text: string, last: Line, lines: readonly Line[]) {
-  if (text.endsWith('\uFFFD')) return 'cutOff';
+function rowsIn(text: string, delimiter: string) {
+  const rows: (Papa.ParseStepResult<string[]> & { written: string })[] = [];
+  const step = (row: Papa.ParseStepResult<string[]>) =>
+    rows.push({ ...row, written: text.slice(rows.at(-1)?.meta.cursor, row.meta.cursor) });
 
-  const above = lines.slice(-5, -1).map(cellsOf);
-  const before = above.filter((cells) => filled(cells).length > 1).at(-1) ?? [];
-  if (cellsOf(last).length >= before.length) return undefined;
-  return text.endsWith('\n') ? 'shortLine' : 'cutOff';
+  Papa.parse(text, { delimiter, newline: '\n', fastMode: false, step });
+  return rows;
 }
 
-export async function readDelimited(text: string, onProgress: OnProgress) {
-  const delimiter =
-    findDelimiter(text, isKnownHeader) ??
-    findDelimiter(text, isDatedRow) ??
-    findDelimiter(text, isSplit);
-  const fault = text.endsWith('\uFFFD') ? 'cutOff' : 'noTable';
-  if (!delimiter) return { cause: /[^\s,;]/.test(text) ? fault : 'empty' } satisfies Refusal;
+/** A file that was cut off ends inside a character, or with fewer cells than the row before. */
+function doubtOfEnd(end: string, lines: readonly Line[]) {
+  if (end.endsWith('\uFFFD')) return 'cutOff';
 
+  const [last = [], ...above] = lines.slice(-5).map(cellsOf).reverse();
+  const before = above.find((cells) => filled(cells).length > 1) ?? [];
+  if (last.length >= before.length) return undefined;
+  return end.endsWith('\n') ? 'shortLine' : 'cutOff';
+}
+
+/** Reads a piece at a time. The row in which a piece ends is read again with the next. */
+export async function readDelimited(
+  bytes: Uint8Array,
+  onProgress: OnProgress,
+  encoding: TextEncoding = encodingOf(headOf(bytes)),
+): Promise<Book | Refusal> {
+  const decoder = decoderFor(bytes, encoding);
+  const isUtf8 = lazy(() => encodingOf(bytes) === 'UTF8');
   const lines: Line[] = [];
-  let [offset, line] = [0, 1];
+  let [text, unended, line] = ['', '', 1];
+  let delimiter: string | undefined;
 
-  while (offset < text.length) {
-    const { data, errors, meta } = parseRows(text.slice(offset), delimiter, BATCH_ROWS);
-    offset += meta.cursor;
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    const end = start + PIECE_BYTES;
+    const stream = end < bytes.length;
+    const piece = unended + decoder.decode(bytes.subarray(start, end), { stream });
+    // A return waits for the line feed that may follow it.
+    const waiting = stream && piece.endsWith('\r') ? '\r' : '';
+    text = evenLines(waiting ? piece.slice(0, -1) : piece);
 
-    for (const [index, cells] of data.entries()) {
-      const read = lineOf(line, cells);
-      const faults = errors.filter(({ row }) => row === index).map(({ code }) => code);
+    // In UTF-8, the file itself may hold the sign for a character that cannot be read.
+    const unreadAt = text.slice(0, -1).indexOf('\uFFFD');
+    const faultAt = unreadAt < 0 || isUtf8() ? text.search(CONTROL_CODES) : unreadAt;
+    if (faultAt >= 0) return { cause: 'notText', line: line + linesIn(text.slice(0, faultAt)) - 1 };
 
+    delimiter ??= findDelimiter(text, isKnownHeader, isDatedRow, isSplit);
+    if (!delimiter && text.endsWith('\uFFFD')) return { cause: 'cutOff' };
+    if (!delimiter) return { cause: /[^\s,;]/.test(text) ? 'noTable' : 'empty' };
+
+    const rows = rowsIn(text, delimiter);
+    if (stream) unended = (rows.pop()?.written ?? '') + waiting;
+
+    for (const { data, errors, written } of rows) {
       // A stray quotation mark does no harm until it swallows the lines after it.
-      if (faults.length > 0 && /\n./.test(read.text)) return { cause: 'openQuote', line } as const;
-      if (faults.includes('MissingQuotes')) read.doubt = 'cutOff';
+      if (errors.length > 0 && /\n./.test(written)) return { cause: 'openQuote', line };
+
+      const read = lineOf(line, data);
+      if (errors.some(({ code }) => code === 'MissingQuotes')) read.doubt = 'cutOff';
       if (/[^\s\0]/.test(read.text)) lines.push(read);
-      line += read.text.split('\n').length;
+      line += linesIn(read.text);
     }
-    if (lines.length > MAX_ROWS + 1) return { cause: 'tooLarge' } as const;
-    await onProgress(offset / text.length);
+    if (lines.length > MAX_ROWS + 1) return { cause: 'tooLarge' };
+    await onProgress(start / bytes.length);
   }
 
   const last = lines.at(-1);
-  if (last) last.doubt ??= doubtOfEnd(text, last, lines);
-  return lines;
+  if (last) last.doubt ??= doubtOfEnd(text, lines);
+  return { sheets: [{ name: '', lines }], encoding };
 }

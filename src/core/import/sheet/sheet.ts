@@ -1,3 +1,4 @@
+import type { TextEncoding } from '../../text/decode-text';
 import { readTitle } from '../cells/day-text';
 import { isDate } from '../cells/time-text';
 
@@ -13,6 +14,12 @@ export interface Line {
 export interface Sheet {
   name: string;
   lines: Line[];
+}
+
+export interface Book {
+  sheets: Sheet[];
+  /** A workbook has none. */
+  encoding?: TextEncoding;
 }
 
 export const lineOf = (line: number, cells: string[]): Line => ({ line, text: cells.join('\0') });

@@ -1,9 +1,10 @@
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { roundTo, sum } from '../../numbers/numbers';
+import { flatMapPaced, type OnProgress } from '../../tasks/progress';
 import { CONTROL_CODES } from '../../text/text-guard';
 import { MAX_FILE_MB, MAX_ROWS, type Refusal } from '../outcomes';
-import { filled, lineOf, type Sheet } from './sheet';
+import { filled, lineOf, type Book } from './sheet';
 
 /** A workbook's dates have no zone, and come as UTC. A time alone is on a day long ago. */
 function textOf(cell: unknown) {
@@ -28,20 +29,25 @@ function inflated(bytes: Uint8Array): Uint8Array | Refusal {
   }
 }
 
-export async function readWorkbook(bytes: Uint8Array): Promise<{ sheets: Sheet[] } | Refusal> {
+export async function readWorkbook(
+  bytes: Uint8Array,
+  onProgress: OnProgress,
+): Promise<Book | Refusal> {
   const zip = inflated(bytes);
   if ('cause' in zip) return zip;
+  await onProgress(0);
 
   const read = await readXlsxFile(zip.buffer as ArrayBuffer, { trim: false }).catch(() => null);
   if (!read) return { cause: 'otherWorkbook' };
 
-  const sheets = read.flatMap(({ sheet: name, data }) => {
-    const lines = data.flatMap((row, index) => {
+  const sheets: Book['sheets'] = [];
+  for (const { sheet: name, data } of read) {
+    const lines = await flatMapPaced(data, onProgress, (row, index) => {
       const cells = row.map(textOf);
       return filled(cells).length > 0 ? lineOf(index + 1, cells) : [];
     });
-    return lines.length > 0 ? { name, lines } : [];
-  });
+    if (lines.length > 0) sheets.push({ name, lines });
+  }
   const rows = sum(sheets.map(({ lines }) => lines.length - 1));
   return rows > MAX_ROWS ? { cause: 'tooLarge' } : { sheets };
 }

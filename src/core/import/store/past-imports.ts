@@ -1,8 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { reweighExercise } from '../../body/weight-store';
 import type { Database, Statements } from '../../db/database';
-import { headingsKey } from '../reading/propose';
-import { habitSchema, type Reading } from '../reading/reading';
+import { habitSchema, headingsKey, type Reading } from '../reading/reading';
 import { insertFrom, NOTED } from './ledger';
 
 export interface PastImport {
@@ -49,7 +48,7 @@ export const undoImport = (db: Database, id: number) =>
 export const rememberReading = (db: Statements, reading: Reading) =>
   db.run(sql`
     REPLACE INTO importReadings
-    VALUES (${headingsKey(reading)}, ${JSON.stringify(habitSchema.parse(reading))})`);
+    VALUES (${headingsKey(reading.tables)}, ${JSON.stringify(habitSchema.parse(reading))})`);
 
 /** Files with no headings have nothing to be known by. */
 export async function recallReading(db: Statements, headings: string) {

@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import { readOnboardingWeight } from '../../body/weight-store';
+import { readWeightKgWith } from '../../body/weight-store';
 import type { Statements } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
 import { readActivityChoices } from '../../exercise/activity-store';
@@ -8,43 +8,47 @@ import { SUBJECT_TABLES, type Subject } from '../../export/subjects';
 import { readColorGroups } from '../../groups/color-group-store';
 import { readMeasures } from '../../measures/measure-store';
 import { readPeriods } from '../../periods/period-store';
-import { DIARY_RANGE, spanOf } from '../../time/dates';
-import type { DiaryState, NewEntry } from '../plan/plan';
-import type { Findings } from '../rows/read-rows';
+import { DIARY_RANGE, monthOf, rangeOfMonth, type DateKey } from '../../time/dates';
+import type { Diary, NewEntry } from '../plan/plan';
 import { NOTED } from './ledger';
+import { recallReading } from './past-imports';
 
 /** Imported entries that were corrected since, as their file had them, so that it still finds them. */
-function readOriginals<Kind extends 'food' | 'exercise'>(db: Statements, subject: Kind) {
+async function readOriginals(db: Statements, subject: Subject) {
+  if (subject !== 'food' && subject !== 'exercise') return [];
+
   const table = SUBJECT_TABLES[subject];
   const originals = sql`
     SELECT json_set(saved, '$.portion.kcal', saved ->> 'kcal', '$.portion.grams', saved ->> 'portionGrams') AS json
     FROM importedRows JOIN ${raw(table)} ON id = rowKey ->> 0
     WHERE tableName = ${table} AND saved <> ${NOTED[table].state}`;
 
-  return jsonRows<NewEntry<Kind>>(db, originals);
+  return jsonRows<NewEntry<Subject>>(db, originals);
 }
 
-/** As much of the diary as a file's entries have to be compared with. */
-export async function readDiaryState(db: Statements, found: Findings): Promise<DiaryState> {
-  async function around<Kind extends Subject>(subject: Kind) {
-    const span = spanOf(found[subject]);
-    return span ? readEntries[subject](db, span) : [];
+/** For one preview. It holds a month of entries at a time, so that years are never in memory. */
+export async function readDiary(db: Statements): Promise<Diary> {
+  const originals: Partial<Record<Subject, NewEntry<Subject>[]>> = {};
+  const held: Partial<Record<Subject, { month: string; entries: NewEntry<Subject>[] }>> = {};
+
+  async function entriesOn<Kind extends Subject>(subject: Kind, date: DateKey) {
+    const month = monthOf(date);
+    if (held[subject]?.month !== month) {
+      const corrected = (originals[subject] ??= await readOriginals(db, subject));
+      const logged = await readEntries[subject](db, rangeOfMonth(month));
+      held[subject] = { month, entries: [...logged, ...corrected] };
+    }
+    return held[subject].entries.filter((entry) => entry.date === date) as NewEntry<Kind>[];
   }
 
   return {
-    entries: {
-      food: [...(await around('food')), ...(await readOriginals(db, 'food'))],
-      exercise: [...(await around('exercise')), ...(await readOriginals(db, 'exercise'))],
-      // Exercise may need a weigh-in from long before the file's dates.
-      body: await readEntries.body(db, DIARY_RANGE),
-      measures: await around('measures'),
-      cycles: await around('cycles'),
-      memos: await around('memos'),
-    },
-    onboarding: await readOnboardingWeight(db),
     periods: await readPeriods(db),
     groups: await readColorGroups(db),
     measures: await readMeasures(db),
     activities: await readActivityChoices(db),
+    weighIns: await readEntries.body(db, DIARY_RANGE),
+    entriesOn,
+    weightOn: (date, unsaved) => readWeightKgWith(db, date, unsaved),
+    recall: (headings) => recallReading(db, headings),
   };
 }

@@ -5,6 +5,7 @@ import { saveRow } from '../../db/rows';
 import { SUBJECT_TABLES, type Subject } from '../../export/subjects';
 import { spreadPortion } from '../../foods/portion-store';
 import { saveColorGroup } from '../../groups/color-group-store';
+import { groupBy } from '../../numbers/group-by';
 import { savePeriod } from '../../periods/period-store';
 import { saveSettings } from '../../settings/settings-store';
 import { pace, type OnProgress } from '../../tasks/progress';
@@ -23,6 +24,7 @@ export const saveImport = (
     const { additions, measures } = plan;
     const importId = await saveRow(tx, 'imports', { ...source, entryCount: additions.length });
     const ledger = createLedger(tx, importId);
+    const bySubject = groupBy(additions, ({ subject }) => subject);
     const inBatches = pace(additions.length, onProgress);
 
     // The rows reach SQLite as one text, which is quicker than binding each value.
@@ -33,10 +35,9 @@ export const saveImport = (
       subject: Kind,
       rowOf = (entry: NewEntry<Kind>): object => entry,
     ) {
-      const [table, entries] = [SUBJECT_TABLES[subject], entriesIn(additions, subject)];
-      const replaced = additions.flatMap((each) =>
-        each.subject === subject && each.replaces ? each.replaces : [],
-      );
+      const own = bySubject.get(subject) ?? [];
+      const [table, entries] = [SUBJECT_TABLES[subject], entriesIn(own, subject)];
+      const replaced = own.flatMap(({ replaces }) => replaces ?? []);
 
       if (replaced.length > 0) await ledger.remove(table, replaced);
       await ledger.adding(table, () =>

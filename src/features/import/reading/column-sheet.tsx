@@ -92,7 +92,7 @@ export function ColumnSheet({ column, title, detail, onApply, onClose }: ColumnS
               label={t.import.kinds[kind]}
               options={meanings.map((value) => ({ value, label: meaningName(value, t) }))}
               value={meaning}
-              onChange={(chosen) => setDraft({ ...draft, meaning: chosen, person: undefined })}
+              onChange={(chosen) => setDraft({ ...draft, meaning: chosen })}
             />
           </Fragment>
         ))}

@@ -34,7 +34,7 @@ export function ReadingOptions({ file, onAnswer, onEncoding }: ReadingProps) {
   const labels = words.options;
   const encoding = ENCODINGS.find((each) => each === file.encoding);
   const lacksYear =
-    firstWithoutYear !== undefined || question?.about === 'year' || question?.about === 'turn';
+    Boolean(firstWithoutYear) || question?.about === 'year' || question?.about === 'turn';
   const sheets = file.sheets.map(({ name }, value) => ({ value, label: name }));
 
   return (

@@ -1,0 +1,71 @@
+import { freeSwatch } from '../../appearance/swatches';
+import { listActivities } from '../../exercise/activity';
+import { GROUP_NAME_MAX_LENGTH } from '../../groups/color-group';
+import { UNNAMED_MEASURE } from '../../measures/measure';
+import { overlaps, PERIOD_NAME_MAX_LENGTH, type Period } from '../../periods/period';
+import { LANGUAGES } from '../../text/language';
+import { lazy } from '../../text/lazy';
+import { shiftTime } from '../../time/time-of-day';
+import { parseTime } from '../cells/time-text';
+import { mealNamed, plain, remembering } from '../cells/words';
+import { isLonger } from '../rows/row';
+import type { Diary } from './plan';
+
+/** A column with more names than this holds something other than colour groups. */
+const MAX_GROUPS = 100;
+
+/** Drops the seconds, and turns 25:00 into 01:00. */
+export const onTheClock = (timeMin: number) => shiftTime(Math.floor(timeMin), 0);
+
+const added = <Item>(list: Item[], item: Item) => list[list.push(item) - 1];
+
+/** Finds what an entry is filed under by its name, and makes what the diary lacks. */
+export function createFiling(diary: Diary) {
+  const [periods, groups, measures] = [[...diary.periods], [...diary.groups], [...diary.measures]];
+
+  function addPeriod(name: string, hours: string): Period | undefined {
+    const [startMin = null, endMin = null] = hours.split(/[-–~〜～]/).map(parseTime);
+    if (startMin === null || endMin === null) return undefined;
+
+    const range = { startMin: onTheClock(startMin), endMin: onTheClock(endMin) };
+    const fits = !periods.some((period) => overlaps(period, range));
+    if (!fits || !name || isLonger(name, PERIOD_NAME_MAX_LENGTH)) return undefined;
+
+    const [id, color] = [-periods.length - 1, freeSwatch(periods)];
+    return added(periods, { id, meal: null, name, color, alertMin: null, ...range });
+  }
+
+  /** Only the diary's own export gives a period's hours. */
+  const periodOf = remembering((name) =>
+    remembering(
+      (hours) =>
+        periods.find((period) => period.name !== null && plain(period.name) === plain(name)) ??
+        periods.find((period) => period.meal === mealNamed(name)) ??
+        addPeriod(name, hours),
+    ),
+  );
+
+  const groupOf = remembering((name) => {
+    if (!name || isLonger(name, GROUP_NAME_MAX_LENGTH)) return undefined;
+
+    const known = groups.find((group) => plain(group.name) === plain(name));
+    if (known || groups.length >= MAX_GROUPS) return known;
+    return added(groups, { id: -groups.length - 1, name, color: freeSwatch(groups) });
+  });
+
+  function ownMeasureOf(name: string, unit: string) {
+    const known = measures.find((measure) => measure.name === name);
+    if (known || !name || isLonger(name)) return known;
+
+    const last = Math.max(...measures.map(({ id }) => Number(id.split(':')[1] ?? 0)));
+    return added(measures, { ...UNNAMED_MEASURE, id: `own:${last + 1}`, name, unit, isOn: false });
+  }
+
+  const activities = lazy(() => {
+    const all = LANGUAGES.flatMap((language) => listActivities(diary.activities, language));
+    return new Map(all.map((activity) => [plain(activity.name), activity]));
+  });
+  const activityOf = (name: string) => activities().get(plain(name));
+
+  return { kinds: { periods, groups, measures }, periodOf, groupOf, ownMeasureOf, activityOf };
+}
