@@ -1,13 +1,13 @@
 import { shortList } from '../search/short-list';
 import { foldText, isTelling } from '../search/words/fold';
+import { searchTextOf } from '../search/words/search-text';
 import type { Activity } from './activity';
 import { splitDuration } from './duration';
 
-const { search } = shortList<Activity>(({ name, keywords }) => ({
-  names: [name],
-  // Keywords count as exact names here, so 歩く finds Walking before a longer name that has 歩く.
-  spellings: keywords,
-}));
+// Keywords count as exact names here, so 歩く finds Walking before a longer name that has 歩く.
+const { search } = shortList<Activity>(({ name, keywords }) =>
+  searchTextOf({ names: [name], spellings: keywords }),
+);
 
 /** The longest name or keyword that stands in the query, as ヨガ does in 朝ヨガ. */
 function mentionedIn(query: string, activities: readonly Activity[]) {

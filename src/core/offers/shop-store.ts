@@ -6,6 +6,7 @@ import type { Food } from '../foods/food';
 import { groupBy } from '../numbers/group-by';
 import { searchOwnFoods } from '../search/own-foods';
 import { shortList } from '../search/short-list';
+import { foldedSearchText } from '../search/words/search-text';
 import type { Browsing } from './browsing-store';
 import type { OfferSection } from './offer';
 import { familiarity, personalized, type Pantry } from './pantry-store';
@@ -16,7 +17,7 @@ const BEST_KNOWN_SHOPS = 10;
 /** About three screens. */
 const MAX_UNDIVIDED_MENU = 30;
 
-const { search: searchChains } = shortList<Chain>(({ names }) => ({ names }));
+const { search: searchChains } = shortList<Chain>(({ names }) => foldedSearchText(names));
 
 /** An earlier server sends only the brand's name. */
 const isSoldBy = ({ id, name }: Chain, { listing, brand }: Food) =>

@@ -2,7 +2,7 @@ import type { Food } from '../foods/food';
 import { TIER } from './ranking/rank';
 import { shortList } from './short-list';
 import { readText } from './words/readings';
-import type { Wording } from './words/search-text';
+import { searchTextOf } from './words/search-text';
 
 /** A food that is kept in the diary rather than in the catalogue. */
 export interface OwnFood {
@@ -13,11 +13,11 @@ export interface OwnFood {
 
 const withReadings = (text: string) => [...new Set([text, ...readText(text)])];
 
-function wordingOf({ food: { name, brand, listing }, reading }: OwnFood): Wording {
-  return {
+function textOf({ food: { name, brand, listing }, reading }: OwnFood) {
+  return searchTextOf({
     names: [...withReadings(name), reading, ...(listing?.names ?? [])],
     brand: [...withReadings(brand ?? ''), ...(listing?.brandNames ?? [])],
-  };
+  });
 }
 
 /** A food that came from a catalogue ranks as it would there, and not as one that the user made. */
@@ -29,7 +29,4 @@ function standingOf({ food: { source, brand, listing } }: OwnFood) {
   return { tier: listing?.shop?.kind === 'maker' ? TIER.product : TIER.menu, market };
 }
 
-export const { candidateOf: ownCandidate, search: searchOwnFoods } = shortList(
-  wordingOf,
-  standingOf,
-);
+export const { candidateOf: ownCandidate, search: searchOwnFoods } = shortList(textOf, standingOf);

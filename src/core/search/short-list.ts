@@ -3,7 +3,7 @@ import { nameTerm, nameTokens } from './full-text';
 import { interpret, type Phrase } from './meanings/query';
 import { findHits, rank, TIER, type Candidate } from './ranking/rank';
 import { hasKanji } from './words/fold';
-import { indexedWords, searchTextOf, type SearchText, type Wording } from './words/search-text';
+import { indexedWords, type SearchText } from './words/search-text';
 
 /** The same items are searched at every keystroke, and folding them costs more than matching. */
 function oncePerItem<Item extends object, Value>(work: (item: Item) => Value) {
@@ -16,31 +16,40 @@ function oncePerItem<Item extends object, Value>(work: (item: Item) => Value) {
   };
 }
 
-const textOf = oncePerItem((food: SearchText) => indexedWords(food) + nameTokens(food).join(' '));
+const wordsOf = oncePerItem(indexedWords);
+const soundsOf = oncePerItem((food: SearchText) => nameTokens(food).join(' '));
 
 /** The least that is left in one piece, however a word is divided. */
 const startOf = (word: string) => word.slice(0, hasKanji(word.charAt(0)) ? 1 : 2);
+
+/** A sound is unvoiced, and the two letters after は are ば and ぱ. */
+const initialsOf = (sound: string) =>
+  sound && ` [${sound.charAt(0)}-${String.fromCharCode(sound.charCodeAt(0) + 2)}]`;
 
 /** Quickly drops the foods that cannot match, since ranking them all would be slow. */
 export function sieve<Food extends SearchText>(foods: readonly Food[], phrases: readonly Phrase[]) {
   if (foods.length === 0) return [];
 
-  const signs = phrases.flatMap(({ words: [first = ''], sound }) => [
-    startOf(first),
-    nameTerm(sound).token,
-  ]);
-  const pattern = new RegExp([...new Set(signs)].join('|'));
+  const anyOf = (signOf: (phrase: Phrase) => string) =>
+    new RegExp([...new Set(phrases.map(signOf))].join('|'));
+  const starts = anyOf(({ words: [first = ''] }) => startOf(first));
+  const initials = anyOf(({ sound }) => initialsOf(sound));
+  const sounds = anyOf(({ sound }) => nameTerm(sound).token);
 
-  return foods.filter((food) => pattern.test(textOf(food)));
+  // Working out a food's sounds is slow, so that waits until one of its words starts alike.
+  return foods.filter((food) => {
+    const words = wordsOf(food);
+    return starts.test(words) || (initials.test(words) && sounds.test(soundsOf(food)));
+  });
 }
 
 /** The catalogue's rules, for a list that is short enough to need no index. */
 export function shortList<Item extends object>(
-  wordingOf: (item: Item) => Wording,
+  textOf: (item: Item) => SearchText,
   standingOf?: (item: Item) => Pick<Candidate<Item>, 'tier' | 'market'>,
 ) {
   const candidateOf = oncePerItem((item: Item): Candidate<Item> => ({
-    ...searchTextOf(wordingOf(item)),
+    ...textOf(item),
     item,
     tier: TIER.custom,
     market: null,

@@ -68,6 +68,14 @@ export function searchTextOf(wording: Wording): Required<SearchText> {
   };
 }
 
+/** For names that the catalogue has folded already. */
+export const foldedSearchText = (names: readonly string[]): SearchText => ({
+  names: names.join(BETWEEN_NAMES),
+  spellings: '',
+  keywords: '',
+  brand: '',
+});
+
 /** Faster than `split`, and every list of every candidate passes through it. */
 export function namesIn(list = ''): string[] {
   const names = [];
