@@ -68,19 +68,40 @@ function brandOfSpellings(rows: readonly BrandedRow[]): CatalogueBrand {
   return newBrand(name, isShop ? 'store' : 'maker');
 }
 
+const JAPANESE_NUMBER = /^(00000)?4[59]/;
+
+/** Gives the known brands that a row names. A grocer called マミー is not the maker of the drink マミー. */
+function knownBrandsFinder(rows: readonly BrandedRow[]) {
+  const numbersByBrand = new Map<CatalogueBrand, Set<string>>();
+  for (const row of rows.filter(companyNumberOf)) {
+    const { known, line } = readBrand(row.brandText);
+    for (const brand of line ? [] : known) {
+      const numbers = numbersByBrand.get(brand) ?? new Set();
+      numbersByBrand.set(brand, numbers.add(companyNumberOf(row)));
+    }
+  }
+
+  return (row: BrandedRow): CatalogueBrand[] => {
+    const { known, line } = readBrand(row.brandText);
+    const number = companyNumberOf(row);
+    const isElsewhere = line && numbersByBrand.get(line.maker)?.has(number) === false;
+
+    return isElsewhere && JAPANESE_NUMBER.test(number) ? [] : known;
+  };
+}
+
 /** Learns from all the rows, and then gives the brand of any of them. */
 export function brandFinder(rows: readonly BrandedRow[]) {
   const bySpelling = groupBy(rows.filter(writtenName), (row) => spellingKey(writtenName(row)));
   const unknownBrands = new Map(Object.entries(mapValues(bySpelling, brandOfSpellings)));
+  const knownBrandsOf = knownBrandsFinder(rows);
 
-  function asWritten({ brandText }: BrandedRow): CatalogueBrand | null {
-    const { name, known } = readBrand(brandText);
-    return known[0] ?? unknownBrands.get(spellingKey(name)) ?? null;
-  }
+  const asWritten = (row: BrandedRow) =>
+    knownBrandsOf(row)[0] ?? unknownBrands.get(spellingKey(writtenName(row))) ?? null;
 
   /** Of sister companies, the one that another row of the number names beyond doubt. */
   function votesOf(rowsOfNumber: readonly BrandedRow[]): CatalogueBrand[] {
-    const choices = rowsOfNumber.map(({ brandText }) => readBrand(brandText).known);
+    const choices = rowsOfNumber.map(knownBrandsOf);
     const sure = commonest(choices.filter((known) => known.length === 1).flat(), brandKey).item;
 
     return compact(
@@ -101,7 +122,7 @@ export function brandFinder(rows: readonly BrandedRow[]) {
     if (!owner || !written) return owner ?? written;
 
     // The shop where じゃがりこ was bought is not its brand.
-    if (readBrand(row.brandText).known.includes(owner) || lineIn(row.name, owner)) return owner;
+    if (knownBrandsOf(row).includes(owner) || lineIn(row.name, owner)) return owner;
     if (written.fame !== undefined || owner.kind !== 'maker' || written.kind !== 'maker')
       return written;
 

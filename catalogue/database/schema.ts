@@ -1,5 +1,8 @@
+import { PUBLISHERS } from '../../src/core/foods/food';
 import { INDEXED_PREFIX_LENGTHS, TOKEN_MARKS } from '../../src/core/search/full-text';
 import { TIER } from '../../src/core/search/ranking/rank';
+
+const PUBLISHER_CASES = PUBLISHERS.map((name, at) => `WHEN ${at} THEN '${name}'`).join(' ');
 
 /** An update replaces the catalogue whole, so the schema can change freely and has no migrations. */
 export const SCHEMA = `
@@ -29,7 +32,8 @@ export const SCHEMA = `
     name_ja TEXT,
     name_en TEXT,
     gloss TEXT,
-    publisher TEXT NOT NULL,
+    publisher_number INTEGER NOT NULL, -- an index of PUBLISHERS, whose names would take a megabyte
+    publisher TEXT AS (CASE publisher_number ${PUBLISHER_CASES} END),
     as_of TEXT,
     is_delisted INTEGER NOT NULL,
     uses_odbl INTEGER NOT NULL, -- whether anything in it comes from Open Food Facts

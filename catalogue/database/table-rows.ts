@@ -1,6 +1,7 @@
 import { dropRightWhile, isNull, mapValues, uniq } from 'es-toolkit';
 import { MENU_CATEGORIES } from '../../src/core/catalogue/menu-category';
 import type { PackedPortion, PackedTraits } from '../../src/core/catalogue/store/food-row';
+import { PUBLISHERS } from '../../src/core/foods/food';
 import { NUTRIENT_KEYS } from '../../src/core/nutrients/nutrients';
 import { createIndexer } from '../../src/core/search/full-text';
 import { TIER } from '../../src/core/search/ranking/rank';
@@ -8,7 +9,7 @@ import { hasKanji, isTelling } from '../../src/core/search/words/fold';
 import { readText } from '../../src/core/search/words/readings';
 import { searchTextOf } from '../../src/core/search/words/search-text';
 import type { CatalogueFood, CataloguePortion } from '../catalogue-food';
-import { categoryOf } from '../kinds/kind-of';
+import { categoryOf } from '../kinds/category-of';
 import { brandIdOf, brandRows, isListed } from './brand-rows';
 
 export type TableRow = [table: string, row: Record<string, string | number | null>];
@@ -98,7 +99,7 @@ export function tableRows(foods: readonly CatalogueFood[]): CatalogueRows {
       name_ja: name.ja ?? null,
       name_en: name.en ?? null,
       gloss: food.gloss ?? null,
-      publisher: origin.publisher,
+      publisher_number: PUBLISHERS.indexOf(origin.publisher),
       as_of: origin.asOf,
       is_delisted: origin.isDelisted ? 1 : 0,
       uses_odbl: food.usesOdbl ? 1 : 0,

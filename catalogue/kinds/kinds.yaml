@@ -39,7 +39,7 @@ porridge:
   category: riceDishes
   counter: 食
   maxSitting: 400
-  words: がゆ 粥 おかゆ 雑炊 ぞうすい クッパ
+  words: がゆ かゆ 粥 おかゆ 雑炊 ぞうすい クッパ
 
 curry:
   category: riceDishes
@@ -53,7 +53,7 @@ noodles:
   maxSitting: 700
   words: ラーメン 冷し中華 冷やし中華
     らーめん らぁ麺 拉麺 麺 めん メン うどん そば ソバ 蕎麦 ヌードル パスタ スパゲッティ
-    スパゲティ ナポリタン カルボナーラ ペペロンチーノ ボロネーゼ ペンネ ちゃんぽん ビーフン フォー ぶっかけ
+    スパゲティ ナポリタン カルボナーラ ペペロンチーノ ボロネーゼ ジェノベーゼ フェットチーネ ペンネ ちゃんぽん ビーフン フォー ぶっかけ
     ほうとう ramen noodle udon soba yakisoba pasta spaghetti
 
 sandwich:
@@ -80,6 +80,7 @@ cereal:
   packCounter: 袋
   maxSitting: 80
   helping: cerealBowl
+  isMeasuredOut: true
   kcalPer100g: [320, 520]
   words: グラノーラ シリアル コーンフレーク オートミール ミューズリー granola cereal oatmeal
     oat muesli
@@ -94,7 +95,8 @@ bakedDish:
 dish:
   category: dishes
   maxSitting: 260
-  words: ハンバーグ 茶碗蒸し チキ レバニラ もつ 砂肝 じゃがバター
+  words:
+    ハンバーグ ロールキャベツ 油淋鶏 牛皿 豚皿 ハッシュブラウン 茶碗蒸し チキ レバニラ もつ 砂肝 じゃがバター
     バーグ ステーキ チキン から揚げ からあげ 唐揚 竜田 揚げ フライ カツ かつ コロッケ メンチ
     天ぷら 天 餃子 ギョーザ ぎょうざ 焼売 シュウマイ シューマイ しゅうまい 春巻 小籠包 焼き 焼 炒め 煮
     煮物 煮込み グリル ソテー ナゲット ポテト 串 焼鳥 やきとり 焼肉 カルビ ホルモン 南蛮 おでん 鍋
@@ -107,7 +109,13 @@ curedMeat:
   category: dishes
   maxSitting: 80
   isUsedInParts: true
-  words: ハム ベーコン ウインナー ウィンナー ham bacon
+  words: ハム ベーコン ランチョンミート ham bacon
+
+wieners:
+  category: dishes
+  maxSitting: 130
+  isUsedInParts: true
+  words: ウインナー ウィンナー
 
 preparedFood:
   category: dishes
@@ -188,7 +196,7 @@ iceCream:
   maxSitting: 260
   words:
     アイス アイスクリーム アイスバー アイスキャンディー ソフトクリーム ジェラート シャーベット かき氷
-    サンデー sundae gelato blizzard cone
+    サンデー ソルベ アフォガート キッズソフト ミルクソフト sundae gelato blizzard cone
 
 dessert:
   category: sweets
@@ -197,7 +205,7 @@ dessert:
   maxSitting: 320
   words:
     プリン ぷりん ゼリー ムース パフェ 杏仁豆腐 ティラミス あんみつ ぜんざい しるこ シュークリーム シュー
-    エクレア クレープ pudding jelly parfait
+    エクレア クレープ パルフェ グラニータ ブリュレ パンナコッタ 白玉 pudding jelly parfait
 
 cake:
   category: sweets
@@ -206,6 +214,7 @@ cake:
   words:
     ケーキ バウム バームクーヘン クーヘン タルト パイ モンブラン ドーナツ ドーナッツ ワッフル カステラ
     フィナンシェ マドレーヌ ブラウニー スコーン スフレ どら焼 どら焼き どらやき たい焼 たい焼き 今川焼
+    ガトーショコラ シフォン マカロン シュトーレン チュロス チュロ
     大福 まんじゅう 饅頭 団子 だんご 羊羹 ようかん 最中 もなか おはぎ 餅 もち スイートポテト cake
     cheesecake pie donut doughnut muffin waffle pancake
     brownie scone mochi
@@ -283,11 +292,20 @@ drink:
   helping: glass
   words:
     茶 ティー コーヒー 珈琲 ラテ ラッテ オレ オーレ モカ カプチーノ エスプレッソ アメリカーノ マキアート
-    フラペチーノ フラッペ ココア ジュース スムージー シェイク シェーク ソーダ サイダー コーラ スカッシュ
-    レモネード ジンジャーエール ウォーター 天然水 炭酸水 炭酸 スパークリング ドリンク 飲料 フロート 甘酒
+    フラペチーノ フラッペ ココア ジュース スムージー シェイク シェーク シェーキ ミルクティ ソーダ サイダー コーラ スカッシュ
+    レモネード ジンジャーエール ウォーター 炭酸 スパークリング ドリンク 飲料 フロート 甘酒
     微糖 ネクター tea coffee latte mocha cappuccino espresso
     americano macchiato frappuccino brew juice smoothie
     shake soda cider cola coke lemonade water drink slush
+
+water:
+  category: drinks
+  isDrunk: true
+  counter: 本
+  maxSitting: 680
+  helping: glass
+  maxPlainKcal: 5
+  words: 天然水 炭酸水 ミネラルウォーター
 
 beer:
   category: alcohol
@@ -320,16 +338,17 @@ sauce:
   category: seasonings
   maxSitting: 30
   helping: spoon
+  isMeasuredOut: true
   words:
     ドレッシング マヨネーズ ケチャップ しょうゆ 醤油 ぽん酢 ポン酢 たれ タレ だれ オイル 油 酢 みりん
-    シロップ dressing mayonnaise ketchup oil vinegar syrup
+    シロップ 料理酒 料理の清酒 料理のための清酒 dressing mayonnaise ketchup oil vinegar syrup
 
 seasoning:
   category: seasonings
   maxSitting: 30
   words:
     ソース つゆ だし の素 みそ 味噌 ルウ ルー ふりかけ 茶漬け ジャム はちみつ 蜂蜜 バター マーガリン
-    スプレッド ペースト シーズニング スパイス こしょう 砂糖 わさび からし マスタード 海苔 sauce
+    スプレッド ペースト シーズニング スパイス こしょう 砂糖 わさび からし マスタード 海苔 焼のり sauce
     miso jam honey butter spread paste seasoning mustard dip
 
 pastaSauce:

@@ -18,7 +18,7 @@ const ENGLISH = new Map(
       [toHiragana, toKatakana].map((convert) => ({ ja: convert(ja, KANA_ALONE), en })),
     ),
     ...KNOWN_BRANDS.map(({ name }) => name),
-    ...PRODUCT_LINES,
+    ...PRODUCT_LINES.filter(({ isPlainWord }) => !isPlainWord),
     ...WORDS,
   ].map(({ ja = '', en = '' }) => [ja, en]),
 );

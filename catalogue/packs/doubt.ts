@@ -4,11 +4,14 @@ import { kindOf } from '../kinds/kind-of';
 import { isJapanese } from '../names/tidy-text';
 import { isMakersOwn, type Pack } from './pack';
 import { isBasis } from './portions';
-import { varietyKey, varietyOf } from './variety';
+import { isEstimated } from './sibling-sizes';
+import { isOtherSize, varietyKey, varietyOf } from './variety';
 
-const PLAIN = /^(おりじなる|くらしっく|classic|original(taste)?|ぷれえん|れぎゅらあ|東|西)?$/;
-const OTHER_SIZE =
-  /ミニ|プチ|ぷち|ひとくち|小さな|まめ|ビッグ|でか|[大山]盛|メガ|ファミリー|パーティー|シェア|徳用|大袋|マルチ(?!ビタ)|\(箱\)|[SL]サイズ|\b(mini|big)\b/i;
+const PLAIN =
+  /^(おりじなる|くらしっく|classic|original(taste)?|ぷれえん|れぎゅらあ|れいとう|冷凍|東|西)?$/;
+const COMMON_FLAVOUR =
+  /^((う[すま])?しお|しょうゆ|ちゅうから|ばにら|みるく|ちょこ|ぶどう|ぐれえぷ)$/;
+const NOT_READY = /希釈|原液|濃縮|業務用|保存[用缶食]|ベース|(?<![a-z])(base|concentrate)\b/i;
 
 const sorted = (text: string) => Array.from(text).sort().join('');
 
@@ -20,6 +23,7 @@ function doubtInLine(pack: Pack, line: NonNullable<Pack['line']>): number {
 
   const beyond = key.replace(flagship, '');
   if (PLAIN.test(beyond)) return DOUBT.plainWord;
+  if (COMMON_FLAVOUR.test(key)) return DOUBT.otherFlavour;
 
   const isFlavour = flagship === '' || beyond === key;
   // ラ・ピッツァ アルトバイエルン only has the sausage on it.
@@ -29,14 +33,15 @@ function doubtInLine(pack: Pack, line: NonNullable<Pack['line']>): number {
   return (
     (isFlavour ? DOUBT.otherFlavour : DOUBT.furtherWord) +
     Math.min(beyond.length * DOUBT.letter, DOUBT.otherFlavour) +
-    (OTHER_SIZE.test(variety) || isIngredient ? DOUBT.spinOff : 0) +
-    (pack.kind === kindOf(line.food) ? 0 : DOUBT.spinOff)
+    (isOtherSize(pack) || NOT_READY.test(variety) || isIngredient ? DOUBT.spinOff : 0) +
+    (line.food === '' || pack.kind === kindOf(line.food) ? 0 : DOUBT.spinOff)
   );
 }
 
 function doubtOfBrand({ brand }: Pack): number {
   if (!brand) return DOUBT.noBrand;
-  return brand.fame === undefined ? DOUBT.littleKnownBrand : DOUBT.noLine;
+  if (brand.fame === undefined) return DOUBT.littleKnownBrand;
+  return brand.kind === 'maker' ? DOUBT.noLine : DOUBT.shopsOwn;
 }
 
 /** A snack's flavours are much alike, but a drink's are not, and a sausage's spin-off is a hot dog. */
@@ -44,21 +49,37 @@ function doubtOfNoServing(pack: Pack): number {
   const { line, kind } = pack;
   if (!line) return DOUBT.noServing;
 
-  const goesByAmount = kind.isDrunk || kind.isUsedInParts;
+  const isWeighedOut = isMakersOwn(pack) && ['dishes', 'noodles'].includes(kind.category);
+  const goesByAmount = kind.isDrunk || kind.isUsedInParts || isWeighedOut;
   return goesByAmount && doubtInLine(pack, line) <= DOUBT.plainWord
     ? DOUBT.noServingOfStandard
     : DOUBT.noServingInLine;
 }
 
-/** How much less likely a product is to be meant than the best-known ones. */
-export function doubtOf(pack: Pack, usual: CataloguePortion): number {
-  const { line, name, origin } = pack;
-
-  return Math.round(
-    (line ? doubtInLine(pack, line) : doubtOfBrand(pack)) +
-      (isMakersOwn(pack) ? 0 : DOUBT.enteredByPublic) +
-      (isBasis(usual) ? doubtOfNoServing(pack) : 0) +
-      (line || isJapanese(name) ? 0 : DOUBT.foreignName) +
-      (origin.isDelisted ? DOUBT.delisted : 0),
-  );
+function doubtOfPortion(pack: Pack, usual: CataloguePortion): number {
+  if (isBasis(usual)) return doubtOfNoServing(pack);
+  return isEstimated(usual) ? DOUBT.siblingsServing : 0;
 }
+
+/** The public enters zeros for figures that it does not know, and a can of drink prints few. */
+function hasOddFigures({ kind, per100 }: Pack): boolean {
+  const [least] = kind.kcalPer100g ?? [kind.category === 'alcohol' ? 1 : 0];
+  return per100 !== null && per100.kcal < least / 2;
+}
+
+function doubtOfName(pack: Pack): number {
+  const { line, name } = pack;
+  if (!line) return doubtOfBrand(pack) + (isJapanese(name) ? 0 : DOUBT.foreignName);
+  return doubtInLine(pack, line) * (line.isPlainWord ? DOUBT.shareInPlainLine : 1);
+}
+
+/** How much less likely a product is to be meant than the best-known ones. */
+export const doubtOf = (pack: Pack, usual: CataloguePortion) =>
+  Math.round(
+    doubtOfName(pack) +
+      doubtOfPortion(pack, usual) +
+      (isMakersOwn(pack)
+        ? 0
+        : DOUBT.enteredByPublic + (hasOddFigures(pack) ? DOUBT.oddFigures : 0)) +
+      (pack.origin.isDelisted ? DOUBT.delisted : 0),
+  );

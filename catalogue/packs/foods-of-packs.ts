@@ -1,4 +1,14 @@
-import { compact, difference, groupBy, partition, sortBy, uniq, uniqBy, without } from 'es-toolkit';
+import {
+  compact,
+  difference,
+  groupBy,
+  mapValues,
+  partition,
+  sortBy,
+  uniq,
+  uniqBy,
+  without,
+} from 'es-toolkit';
 import { TIER } from '../../src/core/search/ranking/rank';
 import { DOUBT, PLACES } from '../../src/core/search/weights';
 import { readBrand } from '../brands/read-brand';
@@ -11,7 +21,8 @@ import { ownNamesOf } from './named-varieties';
 import { isMakersOwn, type Pack } from './pack';
 import { portionsOfRecipe } from './recipe-portions';
 import { productsOf, type Recipe } from './recipes';
-import { varietyOf } from './variety';
+import { sizeLender, type SizeLender } from './sibling-sizes';
+import { spellingsOf } from './spellings';
 
 /** A name that gave way to the maker's may be the one on the pack. */
 function writtenBrandOf({ brandText, brand }: Pack): string {
@@ -19,12 +30,10 @@ function writtenBrandOf({ brandText, brand }: Pack): string {
   return known.length > 0 || brandKey(brand).includes(nameKey(name)) ? '' : name;
 }
 
-function foodOf(recipe: Recipe, name = recipe[0].name) {
+function foodOf(recipe: Recipe, sizeFor: SizeLender, name = recipe[0].name) {
   const [first] = recipe;
   const { id, brand, line, kind, origin, englishName } = first;
-  const portions = portionsOfRecipe(recipe);
-  // A name without a flavour is likely of the usual one.
-  const flagship = line && varietyOf(first) === '' && line.flagship;
+  const portions = portionsOfRecipe(recipe, sizeFor);
 
   return {
     id,
@@ -33,9 +42,9 @@ function foodOf(recipe: Recipe, name = recipe[0].name) {
     doubt: doubtOf(first, portions[0]),
     name: { ...(englishName && { en: englishName }), ...inItsLanguage(name) },
     readings: [],
-    spellings: flagship ? [`${name} ${flagship}`] : ownNamesOf(first),
+    spellings: spellingsOf(first),
     keywords: compact([line?.food, writtenBrandOf(first)]),
-    lines: line?.names,
+    lines: line && [...line.names, ...ownNamesOf(first)],
     market: 'jp',
     brand,
     category: kind.category,
@@ -47,7 +56,10 @@ function foodOf(recipe: Recipe, name = recipe[0].name) {
 }
 
 /** Unless a size tells it from the first, a namesake is kept only for its barcode to lead to its figures. */
-function foodsOfProduct([shown, ...others]: readonly Recipe[]): CatalogueFood[] {
+function foodsOfProduct(
+  [shown, ...others]: readonly Recipe[],
+  sizeFor: SizeLender,
+): CatalogueFood[] {
   if (!shown) return [];
 
   const otherSizes = uniqBy([shown, ...others], ([first]) => first.contents.text)
@@ -56,15 +68,32 @@ function foodsOfProduct([shown, ...others]: readonly Recipe[]): CatalogueFood[] 
   const [namesakes, unfindable] = partition(difference(others, otherSizes), (recipe) =>
     recipe.some((pack) => pack.barcode),
   );
-  const food = foodOf(shown);
+  const food = foodOf(shown, sizeFor);
 
   return [
     { ...food, formerIds: [...food.formerIds, ...unfindable.flat().map(({ id }) => id)] },
     ...otherSizes
-      .map((recipe) => foodOf(recipe, `${recipe[0].name} ${recipe[0].contents.text}`))
+      .map((recipe) => foodOf(recipe, sizeFor, `${recipe[0].name} ${recipe[0].contents.text}`))
       .map((sized) => ({ ...sized, doubt: sized.doubt + DOUBT.spinOff })),
-    ...namesakes.map((recipe) => ({ ...foodOf(recipe), tier: TIER.namesake })),
+    ...namesakes.map((recipe) => ({ ...foodOf(recipe, sizeFor), tier: TIER.namesake })),
   ];
+}
+
+/** Doubts set the order within a line. Its likeliest product has none, whoever entered it. */
+function withLinesLevelled(foods: readonly CatalogueFood[]): CatalogueFood[] {
+  const lineOf = ({ brand, lines }: CatalogueFood) =>
+    lines ? `${brandKey(brand)}:${lines[0]}` : '';
+  const onSale = foods.filter(
+    ({ lines, tier, origin }) => lines && tier === TIER.product && !origin.isDelisted,
+  );
+  const least = mapValues(groupBy(onSale, lineOf), (ofLine) =>
+    Math.min(...ofLine.map(({ doubt = 0 }) => doubt)),
+  );
+
+  return foods.map((food) => ({
+    ...food,
+    doubt: Math.max((food.doubt ?? 0) - (least[lineOf(food)] ?? 0), 0),
+  }));
 }
 
 /** Forty makers sell 木綿豆腐. Past the first few, they make way for other names. */
@@ -82,12 +111,13 @@ function withRepeatsBehind(foods: readonly CatalogueFood[]): CatalogueFood[] {
 export function foodsOfPacks(packs: readonly Pack[], leaveOut: LeaveOut): CatalogueFood[] {
   const products = productsOf(packs);
   const recipeCount = products.flat().length;
-  const foods = products.flatMap(foodsOfProduct);
+  const sizeFor = sizeLender(packs);
+  const foods = products.flatMap((recipes) => foodsOfProduct(recipes, sizeFor));
 
   leaveOut('folded into another pack of the same food', packs.length - recipeCount);
   leaveOut(
     'named like a product with other figures, and without a barcode',
     recipeCount - foods.length,
   );
-  return withRepeatsBehind(foods);
+  return withRepeatsBehind(withLinesLevelled(foods));
 }

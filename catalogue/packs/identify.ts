@@ -8,19 +8,20 @@ import { UNKNOWN_KIND, type Kind } from '../kinds/kinds';
 import { inJapanese } from '../names/english-words';
 import { nameKey } from '../names/name-key';
 import { isJapanese } from '../names/tidy-text';
+import { varietyNamedBy } from './named-varieties';
 import { isMakersOwn, type Listing, type Pack } from './pack';
 import { varietyOf } from './variety';
 
 /** Most words after a line's name are flavours, but these make it another kind of food. */
 const OTHER_FORM =
-  /アイス(?![コテカ])|ドリンク(タイプ)?|のむヨーグルト|ヨーグルト(?= |$)|粉末|パウダー|ゼリー|グミ|プロテインバー/g;
+  /アイス(?![コテカ])|ドリンク(タイプ)?|のむヨーグルト|ヨーグルト(?= |$)|粉末|パウダー|ゼリー|グミ|プロテインバー|の素$/g;
 
 /** A drink with more is a powder, leaves or a syrup, or only tastes of that drink. */
 const MAX_KCAL_PER_100_ML = { alcohol: 300, others: 130 };
 const MAX_SALT_G_PER_100_ML = 0.5;
 
 function kindOfListing({ name, per100, unit }: Listing, line?: ProductLine): Kind {
-  const named = kindOf(line ? (name.match(OTHER_FORM)?.at(-1) ?? line.food) : name);
+  const named = kindOf(line?.food ? (name.match(OTHER_FORM)?.at(-1) ?? line.food) : name);
   const isUnsaltedLiquid = unit === 'ml' && (per100?.saltG ?? 0) <= MAX_SALT_G_PER_100_ML;
   const kind = named === UNKNOWN_KIND && isUnsaltedLiquid ? kindOf('drink') : named;
   const maxKcal = MAX_KCAL_PER_100_ML[kind.category === 'alcohol' ? 'alcohol' : 'others'];
@@ -35,11 +36,26 @@ function withoutLeadingBrand({ name, brand }: Pack): string {
   return isBrand && isJapanese(rest) ? rest : name;
 }
 
+function withLineOfVariety(pack: Pack): Pack {
+  const named = varietyNamedBy(pack);
+  if (!named || (isMakersOwn(pack) && pack.line)) return pack;
+
+  const { line, variety } = named;
+  const name = `${line.ja} ${variety}`.trim();
+  const englishName = isJapanese(pack.name) ? pack.englishName : pack.name;
+  return { ...pack, line, name, englishName, kind: kindOfListing({ ...pack, name }, line) };
+}
+
 /** The public repeats the brand in a name, and leaves the line out or writes it in romaji. */
 function withNameMended(pack: Pack): Pack {
   const { name, line } = pack;
-  if (isMakersOwn(pack) || (line && name.includes(line.ja))) return pack;
-  if (!line) return { ...pack, name: withoutLeadingBrand(pack) };
+  if (isMakersOwn(pack)) return pack;
+
+  const isNamedWell =
+    !line ||
+    (line.isPlainWord && isJapanese(name)) ||
+    (name.includes(line.ja) && name.match(line.pattern)?.length === 1);
+  if (isNamedWell) return line?.isMakersName ? pack : { ...pack, name: withoutLeadingBrand(pack) };
 
   const variety = varietyOf(pack);
   return {
@@ -60,10 +76,10 @@ export function identify(listings: readonly Listing[]): Pack[] {
     const line =
       lineIn(listing.name, brand) ??
       (written.line?.maker === brand ? written.line : soleLineOf(brand));
-    const kind = kindOfListing(listing, line);
+    const pack = withLineOfVariety({ ...listing, brand, line, kind: kindOfListing(listing, line) });
 
     // The public's register takes nearly every millilitre for a gram.
-    const unit = kind.isDrunk && !isMakersOwn(listing) ? 'ml' : listing.unit;
-    return withNameMended({ ...listing, brand, line, kind, unit });
+    const unit = pack.kind.isDrunk && !isMakersOwn(pack) ? 'ml' : pack.unit;
+    return withNameMended({ ...pack, unit });
   });
 }

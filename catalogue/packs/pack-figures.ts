@@ -3,7 +3,7 @@ import { groupBy, median } from 'es-toolkit';
 import { brandKey } from '../catalogue-food';
 import { faultPer100g } from '../checks/plausibility';
 import { KINDS } from '../kinds/kinds';
-import { isMakersOwn, per100Of, type Pack } from './pack';
+import { isMakersOwn, per100Of, ratioOf, type Pack } from './pack';
 
 /** Ratios between two energies. */
 const RATIO = { alike: 1.2, apart: 1.45 };
@@ -14,8 +14,6 @@ const MIN_SHARE_ALIKE = 0.7;
 /** A bento, a bowl or a sandwich is one serving, so its figures are of use without its weight. */
 const MEAL_KCAL = { min: 150, max: 1300 };
 const MEALS = ['riceBalls', 'sushi', 'setMeals', 'riceDishes', 'noodles', 'sandwiches', 'dishes'];
-
-const ratioOf = (a: number, b: number) => Math.max(a / b, b / a);
 
 /** A kind without a range is sold both dried and ready, so only a line's packs are alike. */
 const familyOf = ({ brand, line, kind }: Pack) =>
@@ -42,6 +40,7 @@ function withPackFigures(pack: Pack, family: readonly Pack[]): Pack {
 
   const [least, most] = kind.kcalPer100g ?? [0, Infinity];
   const isTooMuch = figures.kcal > most * RATIO.alike || faultPer100g(figures) !== null;
+  const isTooLittle = figures.kcal < least / RATIO.apart;
   const size = serving?.size ?? contents.each ?? contents.total;
 
   if (!size) {
@@ -50,7 +49,8 @@ function withPackFigures(pack: Pack, family: readonly Pack[]): Pack {
       MEALS.includes(kind.category) &&
       figures.kcal >= MEAL_KCAL.min &&
       figures.kcal <= MEAL_KCAL.max;
-    return isMeal && isTooMuch
+    // Only a line's kind is sure: a name with チョコ in it may be a drink's.
+    return (isMeal && isTooMuch) || (pack.line && kind.category === 'snacks' && isTooLittle)
       ? { ...pack, per100: null, serving: { label: null, size: null, figures } }
       : pack;
   }
@@ -65,7 +65,7 @@ function withPackFigures(pack: Pack, family: readonly Pack[]): Pack {
     ratioOf(per100.kcal, typical) <= RATIO.alike &&
     ratioOf(figures.kcal, typical) >= RATIO.apart;
 
-  const isCaught = isTooMuch || figures.kcal < least / RATIO.apart || isLikeSiblings;
+  const isCaught = isTooMuch || isTooLittle || isLikeSiblings;
   return isCaught ? { ...pack, per100, serving: { label: null, size } } : pack;
 }
 

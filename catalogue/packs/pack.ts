@@ -38,6 +38,11 @@ export interface Pack extends Listing {
 
 export const isMakersOwn = ({ origin }: Listing) => origin.publisher === 'brand';
 
+export const hasSize = ({ serving, contents }: Listing) =>
+  serving !== null || contents.total !== null;
+
+export const ratioOf = (a: number, b: number) => Math.max(a / b, b / a);
+
 export const per100Of = (figures: Nutrients, size: number): Nutrients => ({
   kcal: (figures.kcal * 100) / size,
   ...knownFigures((key) => figures[key] && (figures[key] * 100) / size),

@@ -8,7 +8,7 @@ import { isMakersOwn, type Pack, type Serving } from './pack';
 import { countLabel } from './wording/counters';
 import { GLASS, TABLESPOON } from './wording/serving';
 
-interface Size extends Serving {
+export interface Size extends Serving {
   label: Localized;
 }
 
@@ -25,12 +25,15 @@ const HELPINGS: Record<NonNullable<Kind['helping']>, Size & Amount> = {
 const MAX_KCAL = { sitting: 1300, unstated: 800, sweets: 300, pack: 3000 };
 const MAX_PACK_SIZE = 1000;
 
+/** Less of a drink is what is poured to be diluted. */
+const MIN_BOTTLE_ML = 50;
+
 /** Where no helping could take its place, a size is believed up to this many times a kind's sitting. */
 const LEEWAY = { serving: 3, pack: 1.4 };
 
 const isNear = (size: number, other: number | null) => other !== null && Math.abs(size - other) < 1;
 
-function helpingOf({ kind, unit }: Pack): Size | null {
+export function helpingOf({ kind, unit }: Pack): Size | null {
   const helping = kind.helping && HELPINGS[kind.helping];
   return helping && (helping.unit === unit || kind.isDrunk) ? helping : null;
 }
@@ -91,7 +94,8 @@ function labelOfAmount(size: number, pack: Pack): Localized {
   if (same) return same.label;
   if (size > maxSizeOf('serving', pack)) return oneContainer(size, pack);
 
-  const isOne = !isMakersOwn(pack) && size <= kind.maxSitting;
+  const isOne =
+    !isMakersOwn(pack) && size <= kind.maxSitting && (!kind.isDrunk || size >= MIN_BOTTLE_ML);
   return kind.counter && isOne ? countLabel(1, kind.counter) : ONE_SERVING;
 }
 
@@ -103,7 +107,10 @@ function statedOf(pack: Pack): Size | null {
   return { ...serving, label };
 }
 
-function portionOf(each: Size | null, { per100, unit, kind }: Pack): CataloguePortion | null {
+export function portionOf(
+  each: Size | null,
+  { per100, unit, kind }: Pack,
+): CataloguePortion | null {
   if (!each) return null;
 
   const { size, figures } = each;
@@ -124,8 +131,23 @@ function basisOf({ per100, unit }: Pack): CataloguePortion | null {
 
 export const isBasis = ({ label }: CataloguePortion) => /^100 (g|ml)$/.test(label.ja ?? '');
 
+/** One person's part of a serving that is labelled 3人前. */
+function shareOf(stated: Size | null): Size | null {
+  const people = Number(/^([2-9])人前$/.exec(stated?.label.ja ?? '')?.[1]);
+  if (!people || !stated?.figures) return null;
+
+  const label = countLabel(1, '人前');
+  const figures = weighedPortion(label, 100 / people, stated.figures);
+  return { label, size: stated.size && stated.size / people, figures };
+}
+
+const sizesOf = (pack: Pack) => [statedOf(pack), pieceOf(pack), wholeOf(pack)] as const;
+
 /** What one person eats of the pack, or `null` if nothing says. */
-function usualOf(pack: Pack, [stated, piece, whole]: readonly (Size | null)[]): Size | null {
+export function usualOf(pack: Pack, [stated, piece, whole] = sizesOf(pack)): Size | null {
+  const share = shareOf(stated);
+  if (share) return share;
+
   const { kind } = pack;
   const fits = (
     each: Size | null | undefined,
@@ -150,7 +172,7 @@ function usualOf(pack: Pack, [stated, piece, whole]: readonly (Size | null)[]): 
 
 /** The usual portion, and then the label's serving, a piece and the whole pack as far as they are known. */
 export function portionsOf(pack: Pack): CataloguePortion[] {
-  const sizes = [statedOf(pack), pieceOf(pack), wholeOf(pack)];
+  const sizes = sizesOf(pack);
   const usual = portionOf(usualOf(pack, sizes), pack) ?? basisOf(pack);
 
   const maxSize = pack.kind.category === 'seasonings' ? pack.kind.maxSitting : MAX_PACK_SIZE;

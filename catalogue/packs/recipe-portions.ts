@@ -2,10 +2,16 @@ import { compact, countBy, sortBy, uniqBy } from 'es-toolkit';
 import type { MenuCategory } from '../../src/core/catalogue/menu-category';
 import type { CataloguePortion } from '../catalogue-food';
 import { isMakersOwn, type Pack } from './pack';
-import { isBasis, portionsOf, sizeKey, sizeOf } from './portions';
+import { isBasis, portionOf, portionsOf, sizeKey, sizeOf } from './portions';
 import type { Recipe } from './recipes';
+import type { SizeLender } from './sibling-sizes';
+
+type Portions = [CataloguePortion, ...CataloguePortion[]];
 
 const MAX_PORTIONS = 6;
+
+/** A larger bag of sausages leads only if no row gives a part of it. */
+const MAX_PART_G = 100;
 
 /** Of a drink's sizes, the one that is bought most is the nearest to this. */
 const COMMON_ML: Partial<Record<MenuCategory, number>> = { dairy: 200, alcohol: 350, drinks: 500 };
@@ -21,7 +27,7 @@ function withFiguresOf(first: Pack, pack: Pack): Pack | null {
 }
 
 /** All the packs' portions, the usual one first. Each has the barcodes of the packs that it suits. */
-export function portionsOfRecipe(recipe: Recipe): [CataloguePortion, ...CataloguePortion[]] {
+function listedPortions(recipe: Recipe): Portions {
   const [first] = recipe;
   const sized = compact(recipe.map((pack) => withFiguresOf(first, pack))).flatMap((pack) => {
     const [usual, ...others] = portionsOf(pack);
@@ -32,6 +38,7 @@ export function portionsOfRecipe(recipe: Recipe): [CataloguePortion, ...Catalogu
   const commonMl = first.kind.isDrunk ? COMMON_ML[first.kind.category] : undefined;
   const ranked = sortBy(sized, [
     ({ usual }) => isBasis(usual),
+    ({ usual }) => first.kind.isUsedInParts && (sizeOf(usual) ?? 0) > MAX_PART_G,
     ({ pack }) => !isMakersOwn(pack),
     ({ usual }) => (commonMl ? Math.abs((sizeOf(usual) ?? commonMl) - commonMl) : 0),
     // One of many little bags in a large one is seldom what the product's name means.
@@ -54,4 +61,17 @@ export function portionsOfRecipe(recipe: Recipe): [CataloguePortion, ...Catalogu
     .filter(({ barcodes }, at) => at < MAX_PORTIONS || barcodes.length > 0) as [
     CataloguePortion & { barcodes: string[] },
   ];
+}
+
+/** Where no pack gives more than 100 g, the size of the product's siblings leads. */
+export function portionsOfRecipe(recipe: Recipe, sizeFor: SizeLender): Portions {
+  const [first] = recipe;
+  const [usual, ...others] = listedPortions(recipe);
+  const lent = isBasis(usual) && portionOf(sizeFor(first), first);
+  if (!lent) return [usual, ...others];
+
+  const unlike = [{ ...usual, barcodes: [] }, ...others].filter(
+    (each) => sizeKey(each) !== sizeKey(lent),
+  );
+  return [lent, ...unlike];
 }

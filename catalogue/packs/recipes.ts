@@ -1,6 +1,6 @@
 // Which packs are one food, and whose figures it has.
 import { groupBy, orderBy } from 'es-toolkit';
-import { isAboutEqual, isMakersOwn, type Pack } from './pack';
+import { hasSize, isAboutEqual, isMakersOwn, type Pack } from './pack';
 import { productKey } from './variety';
 
 /** The packs of one product with one set of figures. The first is the one to believe. */
@@ -20,7 +20,8 @@ function isSameRecipe(first: Pack, other: Pack): boolean {
   return isItsServing(otherKcal) || (otherKcal === null && !isMakersOwn(other));
 }
 
-const hasSize = ({ serving, contents }: Pack) => serving !== null || contents.total !== null;
+/** The public often leaves the flavour out of a name, so that いろはす もも passes for the water. */
+const mayBePlain = ({ kind, per100 }: Pack) => (per100?.kcal ?? 0) <= kind.maxPlainKcal;
 
 /** The maker before the public, what is on sale before what was, and the newer before the older. */
 const mostBelievedFirst = (packs: readonly Pack[]) =>
@@ -51,6 +52,7 @@ function recipesOfProduct(packs: readonly Pack[]): Recipe[] {
       ([first]) => isMakersOwn(first),
       ([first]) => !first.origin.isDelisted,
       ([first]) => (isMakersOwn(first) ? (first.origin.asOf ?? '') : ''),
+      ([first]) => mayBePlain(first),
       (recipe) => recipe.some(hasSize),
       'length',
       ([first]) => -(first.contents.total ?? 0),

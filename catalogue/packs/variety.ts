@@ -23,19 +23,25 @@ export function varietyOf({ name, brand, line }: Pack): string {
     .trim();
 }
 
+const OTHER_SIZE =
+  /ミニ|プチ|ぷち|ひとくち|小さな|まめ|ビッグ|ジャンボ|でか|[大山]盛|大容量|メガ|ファミリー|パーティー|シェア|ボリューム|徳用|[大小]袋|マルチ(?!ビタ)|\(箱\)|[SL]サイズ|\b(mini|big)\b/i;
+
+export const isOtherSize = (pack: Pack) =>
+  OTHER_SIZE.test(pack.name) && OTHER_SIZE.test(varietyOf(pack));
+
 /** Words that one writer adds and the next leaves out. */
 const IDLE_WORDS: Rewrites = [
-  [/(風味|味|あじ|フレーバー)(?=[ )]|$)|(?<=[^ぁ-ゖ])の(?=[^ぁ-ゖ])/g, ''],
+  [/(風味|味|あじ|フレーバー)(?=[ )]|ラーメン|$)|(?<=[^ぁ-ゖ])の(?=[^ぁ-ゖ])/g, ''],
   [/(?<=枚)(スライス|切り?)/g, ''],
   [/チョコレート/g, 'チョコ'],
   [/\+/g, 'プラス'],
 ];
 
-function keyOf(text: string): string {
+const keyOf = memoize((text: string): string => {
   const plain = rewrite(inJapanese(text), IDLE_WORDS);
   const [reading = plain] = hasKanji(plain) ? readText(plain) : [];
   return foldWords(reading).join('');
-}
+});
 
 /** Alike for all the ways to write a variety. ガーナ ミルク is ガーナミルクチョコレート. */
 export const varietyKey = (variety: string, line: Pack['line']) =>

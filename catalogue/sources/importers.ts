@@ -1,4 +1,5 @@
-import { noop, once, partition } from 'es-toolkit';
+import { memoize, noop, once, partition } from 'es-toolkit';
+import { isTelling } from '../../src/core/search/words/fold';
 import type { Inputs } from '../build/inputs';
 import type { CatalogueFood } from '../catalogue-food';
 import type { LeaveOut } from '../checks/left-out';
@@ -38,10 +39,14 @@ export function importersOf(inputs: Inputs, list: FoodList): Record<string, Impo
   async function withReadings(foods: CatalogueFood[], most?: number) {
     if (!foods.some((food) => food.name.ja)) return foods;
 
-    const readAloud = await readAloudOnce();
+    const readAloud = memoize(await readAloudOnce());
     return foods.map((food) => ({
       ...food,
       readings: readAloud(food.name.ja ?? '').slice(0, most),
+      lines: food.lines?.flatMap((line) => [
+        line,
+        ...readAloud(line).slice(0, 1).filter(isTelling),
+      ]),
     }));
   }
 

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/catalogue/environment.js */
 import { brandFoodId } from '../../catalogue/brands/brand-food-id';
-import { categoryOf } from '../../catalogue/kinds/kind-of';
+import { categoryOf } from '../../catalogue/kinds/category-of';
 import { importLabels } from '../../catalogue/sources/labels/import';
 import { foodsOfMenus, readBrandSheets } from '../../catalogue/sources/menus/import';
 import { scratchFile } from './fixtures';
@@ -79,7 +79,26 @@ test.each([
   ['store', 'ほしマート', 'ブリトーあんバター', 'sandwiches'],
   ['store', 'ほしマート', 'ごまドレッシング', 'seasonings'],
   ['chain', 'ほし寿司', 'えんがわ', 'sushi'],
+  ['chain', 'ほし寿司', 'ミニッツメイド アップル', 'drinks'],
+  ['chain', 'ほし寿司', 'シューアイスバニラ', 'sweets'],
+  ['chain', 'ほし屋', 'カフェ モカ（アイス）豆乳', 'drinks'],
+  ['chain', 'ほし屋', 'ホットミルク', 'dairy'],
+  ['chain', 'ほし屋', 'ジェラート チョコ', 'sweets'],
+  ['chain', 'ほし屋', 'お子さまカレー フライドチキン', 'riceDishes'],
+  ['store', 'ほしマート', '手巻寿司ツナマヨネーズ', 'sushi'],
   ['chain', 'Comet Grill', 'Grilled Chicken Salad', 'salads'],
 ])('the %s %s lists %s under %s', (kind, brand, name, category) => {
-  expect(categoryOf({ name: { ja: name }, brand: { kind, name: { ja: brand } } })).toBe(category);
+  expect(
+    categoryOf({ name: { ja: name }, brand: { kind, name: { ja: brand } }, portions: [] }),
+  ).toBe(category);
+});
+
+test.each([
+  [{ proteinG: 18, fatG: 12, carbG: 9, saltG: 2.4 }, 'dishes'],
+  [{ proteinG: 3, fatG: 12, carbG: 30, saltG: 0.3 }, 'sweets'],
+  [{ proteinG: 0, fatG: 0, carbG: 1, saltG: 0.1 }, 'other'],
+])('a dish whose name says nothing is listed by its figures %j under %s', (figures, category) => {
+  const brand = { kind: 'chain', name: { ja: 'ほし屋' } };
+
+  expect(categoryOf({ name: { ja: '月あかり' }, brand, portions: [figures] })).toBe(category);
 });

@@ -92,8 +92,8 @@ export const LINE_COST = {
   alone: -33, // It leads a plain food of that name, but not the user's own.
   letter: -0.05, // Of two lines that a query names, the longer wins: ヤクルト400 is no 400 ヤクルト.
   withVariety: -18, // The other words name the flavour.
-  exactVariety: -6, // Added when they leave nothing of the name untyped.
-  numberedVariety: -44, // チョコレート効果 86 is that variety, and not 86 of the usual one.
+  exactVariety: -9, // Added when they leave nothing of the name untyped.
+  sizedVariety: -48, // チョコレート効果 86 and UFO 大盛 are varieties, and not amounts of the usual one.
   begun: -4, // Plain foods that begin so come first.
   perPhraseCost: 0.4, // A guess that is a line's name by chance must not pass what was typed.
   abroad: 30, // Whoever types "pringles" in the US means the ones that are sold there.
@@ -121,18 +121,22 @@ export const TIER_COST = [
 /** Within a tier of imports. The build adds these up for each food. */
 export const DOUBT = {
   enteredByPublic: 4, // The maker's own figures are surer, and its names tidier.
+  oddFigures: 8, // The public's row has far less energy than such a food does.
+  siblingsServing: 2, // Its size is only that of its siblings.
   noServing: 5, // Only 100 g is known, so logging it takes a question.
   noServingInLine: 10, // Another of the line will do as well, and needs none.
   noServingOfStandard: 2, // None of the line will do for it, so the question is worth asking.
   noLine: 1, // The brand is known, but the product is of no well-known line.
-  littleKnownBrand: 2,
+  shopsOwn: 2, // Whoever means a shop's own goods names the shop.
+  littleKnownBrand: 3,
   noBrand: 5,
   foreignName: 2, // Mostly an import, or a visitor's own words for it.
   plainWord: 1, // In a line: the usual flavour, with a word such as オリジナル,
   furtherWord: 3, // or with any other.
   otherFlavour: 4,
   letter: 0.4, // For each letter beyond the usual flavour, up to as much again as another flavour.
-  spinOff: 3, // ミニ, ビッグ and what only contains the product are asked for by their own words.
+  spinOff: 3, // ミニ, a concentrate and what only contains the product are asked for by name.
+  shareInPlainLine: 0.5, // Of those five, where other makers' products have the line's name too.
   repeatedName: 4, // Past `PLACES.perName`, so that a lookup reaches other names.
   fewOutlets: 6, // One branch's dish follows the chain's own.
   delisted: 16, // A packet may still be in a cupboard, but few are.

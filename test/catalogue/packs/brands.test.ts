@@ -68,6 +68,12 @@ test('a line that stood for the brand joins the name, in Japanese too', async ()
   expect(foods[0].name).toEqual({ ja: 'ポッキー キウイ', en: 'Pocky Kiwi' });
 });
 
+test("a company that is called like a line is not the line's maker", async () => {
+  const brands = await brandsOf([4900001, '森永乳業'], [4900001, 'マミー'], [4900002, 'マミー']);
+
+  expect(brands).toEqual(['森永乳業', '森永乳業', 'マミー']);
+});
+
 test('over 300 brands are known, and each is found by its own names', () => {
   const strays = KNOWN_BRANDS.filter((brand) =>
     Object.values(brand.name).some((name) => knownBrandsNamed(name)[0] !== brand),

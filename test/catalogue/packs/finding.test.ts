@@ -40,6 +40,27 @@ const LABELS = [
   { name: 'あられ ツキパンチ' },
   { brand: '明治', name: 'チョコレート効果 カカオ72%' },
   { brand: '明治', name: 'チョコレート効果 カカオ86%' },
+  { brand: 'カルビー', name: 'ポテトチップス 月' },
+  { brand: 'カルビー', name: 'ポテトチップス うすしお味' },
+  { brand: '日清食品', name: '日清焼そばU.F.O.' },
+  { brand: '日清食品', name: '日清焼そばU.F.O.大盛' },
+  { brand: 'パスコ', name: '超熟 6枚スライス' },
+  { brand: 'パスコ', name: '超熟 8枚スライス' },
+  { brand: 'パスコ', name: '超熟 2枚入' },
+  { brand: 'タカノフーズ', name: '極小粒ミニ3' },
+  { ...drink, brand: 'コカ・コーラ', name: 'コカ・コーラ ゼロ' },
+  { brand: 'ガスト', name: 'コカコーラゼロ', barcode: '' },
+  { brand: 'ガスト', name: '翠ジンソーダ', barcode: '' },
+];
+
+const PUBLIC_ROWS = [
+  ['Calbee', 'じゃがりこ', 500],
+  ['Asahi', 'Morning Shot', 35],
+  ['Suntory', '翠ジンソーダ 月見', 40],
+  ['Kellogg', 'Banana Granola', 400],
+  ['い・ろ・は・す', 'い・ろ・は・す', 19, { quantity: '500 ml' }],
+  ['Coca-Cola', 'いろはす', 18],
+  ['Coca-Cola', 'い・ろ・は・す', 0],
 ];
 
 let catalogue;
@@ -56,6 +77,7 @@ beforeAll(async () => {
     coffee: { ...cited('コーヒー', '90009'), products: ['ツキノショット'] },
     tuna: cited('ツナマヨおにぎり', '90010'),
     pasta: cited('ペペロンチーノ', '90011'),
+    crisps: cited('ポテトチップス', '90012'),
     pie: cited('チョコパイ', '90004'),
     pudding: cited('プリン', '90005'),
     onigiri: cited('うめおにぎり', '90007'),
@@ -63,7 +85,9 @@ beforeAll(async () => {
   };
   catalogue = await built([listFile(list)], null, {
     labelTables: [labelTable(...LABELS.map((label, at) => ({ barcode: code(at), ...label })))],
-    openFoodFactsDumps: [dumpFile(publicRow(code(99), 'Calbee', 'じゃがりこ', 500))],
+    openFoodFactsDumps: [
+      dumpFile(...PUBLIC_ROWS.map((row, at) => publicRow(code(100 + at), ...row))),
+    ],
   });
 });
 
@@ -88,6 +112,17 @@ test.each([
   ['ガリガリ君', 'ガリガリ君 ソーダ（スティック）', '赤城乳業'],
   ['ツキパンチ', 'あられ ツキパンチ', 'ほし製菓'],
   ['チョコレート効果 86', 'チョコレート効果 カカオ86%', '明治'],
+  ['ポテトチップス', 'ポテトチップス', null],
+  ['カルビー ポテトチップス', 'ポテトチップス うすしお味', 'カルビー'],
+  ['UFO 大盛', '日清焼そばU.F.O.大盛', '日清食品'],
+  ['超熟 8枚切り', '超熟 8枚スライス', 'パスコ'],
+  ['超熟 2枚', '超熟 6枚スライス', 'パスコ'],
+  ['おかめなっとう', 'おかめ納豆 極小粒ミニ3', 'タカノフーズ'],
+  ['モーニングショット', 'ワンダ モーニングショット', 'アサヒ'],
+  ['コカ・コーラ ゼロ', 'コカ・コーラ ゼロ', 'コカ・コーラ'],
+  ['翠ジンソーダ', '翠ジンソーダ 月見', 'サントリー'],
+  ['ガスト 翠ジンソーダ', '翠ジンソーダ', 'ガスト'],
+  ['ケロッグ グラノーラ', 'Banana Granola', 'ケロッグ'],
   ['己乳業 プリン', 'プリン', '己乳業'],
 ])('%s finds %s by %s first', async (query, name, brand) => {
   expect((await catalogue.search(query))[0]).toMatchObject({ name, brand });
@@ -112,6 +147,10 @@ test("a drink's packs are one food, and each barcode brings its own size", async
   ]);
 });
 
+test('a flavoured water that was entered without its flavour does not pass for the plain one', async () => {
+  expect(await catalogue.search('いろはす')).toMatchObject([{ portions: { 0: { kcal: 0 } } }]);
+});
+
 test("many makers' namesakes leave room for other names", async () => {
   expect((await catalogue.namesFor('プリン')).indexOf('なめらかプリン')).toBe(5);
 });
@@ -123,6 +162,13 @@ describe('a stand-in', () => {
     expect((await catalogue.search('ツキポテ'))[0]).toMatchObject({
       name: 'ポテトスティック',
       standsInFor: 'ツキポテ',
+    });
+  });
+
+  test("for a line's missing flavour is its usual one", async () => {
+    expect((await catalogue.search('じゃがりこ わさび'))[0]).toMatchObject({
+      name: 'じゃがりこ サラダ',
+      standsInFor: 'じゃがりこ わさび',
     });
   });
 

@@ -41,8 +41,8 @@ export function fitOfFood(
     for (const product of products) fit = better(fit, fitOfProduct(phrase, product));
     if (!fit) continue;
 
-    const { spells, standsInFor } = fit;
-    best = better(best, { spells, standsInFor, cost: fit.cost + phrase.cost, phrase });
+    const { spells, standsInFor, namesLine } = fit;
+    best = better(best, { spells, standsInFor, namesLine, cost: fit.cost + phrase.cost, phrase });
   }
   return best;
 }

@@ -11,6 +11,8 @@ export interface Fit {
   spells: 'name' | 'head' | 'part';
   /** The folded name of a product that the words name, and for which the food only stands in. */
   standsInFor?: string;
+  /** The words name the well-known line that the food belongs to. */
+  namesLine?: boolean;
 }
 
 export const partialFit = (cost: number): Fit => ({ spells: 'part', cost });

@@ -9,7 +9,7 @@ export const better = <Each extends Fit>(a: Each | null, b: Each | null) =>
   a && (!b || a.cost <= b.cost) ? a : b;
 
 export const plus = (fit: Fit | null, cost: number): Fit | null =>
-  fit && { spells: fit.spells, cost: fit.cost + cost };
+  fit && { spells: fit.spells, cost: fit.cost + cost, namesLine: fit.namesLine };
 
 /** A `SearchText` taken apart, once for all the phrases. */
 export const wordlistsOf = (text: SearchText) => ({

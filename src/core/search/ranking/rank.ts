@@ -73,7 +73,8 @@ function fitAsName(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
   if (fit.spells === 'part') return food.brand === '' ? fitOfPlainFood(food, fit) : fit;
 
   // Some product or other is called by nearly every plain word.
-  const isChance = food.doubt && !food.lines && !asksForBrand(fit.phrase, food.brand);
+  const isDoubted = Boolean(food.doubt) || Boolean(food.lines);
+  const isChance = isDoubted && !fit.namesLine && !asksForBrand(fit.phrase, food.brand);
   return isChance ? { ...fit, spells: 'part' } : fit;
 }
 
@@ -89,8 +90,15 @@ export function findHits<Item>(
     const fit = fitOfFood(phrases, food, isAbroad ? LINE_COST.abroad : 0);
     if (!fit) continue;
 
-    const { phrase, spells, standsInFor, cost } = fitAsName(food, fit);
-    hits.push({ food, phrase, spells, standsInFor, cost: cost + foodCost(food, person) });
+    const { phrase, spells, standsInFor, namesLine, cost } = fitAsName(food, fit);
+    hits.push({
+      food,
+      phrase,
+      spells,
+      standsInFor,
+      namesLine,
+      cost: cost + foodCost(food, person),
+    });
   }
   return hits;
 }
@@ -116,13 +124,14 @@ function withRepeatsLast<Item>(hits: readonly Hit<Item>[]): Hit<Item>[] {
 
 /**
  * Each item once, by cost, with equal hits in their order. An exact name leads, along with the names
- * that only add a qualifier to it: "Mango, raw" need not follow a drink that is called Mango.
+ * that only add a qualifier to it: "Mango, raw" need not follow a drink that is called Mango. Nor
+ * need a line's product follow a chain that serves it.
  */
 export function rank<Item>(hits: readonly Hit<Item>[]): Item[] {
   const byCost = withRepeatsLast([...hits].sort((a, b) => a.cost - b.cost));
   if (!hits.some((hit) => hit.spells === 'name')) return itemsOf(byCost);
 
-  const leading = itemsOf(byCost.filter((hit) => hit.spells !== 'part'));
+  const leading = itemsOf(byCost.filter((hit) => hit.spells !== 'part' || hit.namesLine));
   return [...new Set([...leading.slice(0, PLACES.exactNames), ...itemsOf(byCost)])];
 }
 
