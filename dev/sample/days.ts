@@ -1,6 +1,7 @@
+import sql from 'sql-template-tag';
 import type { Statements } from '../../src/core/db/database';
-import { saveRow } from '../../src/core/db/rows';
-import { saveFoodEntry } from '../../src/core/entries/food-entry-store';
+import { spreadPortion } from '../../src/core/foods/portion-store';
+import { insertFrom, type NotedTable } from '../../src/core/import/store/ledger';
 import { saveMemoNote } from '../../src/core/memos/memo-store';
 import { roundTo } from '../../src/core/numbers/numbers';
 import type { Language } from '../../src/core/text/language';
@@ -11,27 +12,46 @@ import { DIET_DAYS, type SampleDay } from './plan';
 /** How long after a meal the sample's user logs it. */
 const DELAY_MIN = 105;
 
-/** Writes a day, and today only up to `nowMin`. Lately she has skipped the odd day or weigh-in. */
-export async function writeSampleDay(
+/** A statement for each row would make ten years take most of a minute. */
+const ROWS_PER_STATEMENT = 1000;
+
+async function insertAll(db: Statements, table: NotedTable, rows: readonly object[]) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const json = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT));
+    await insertFrom(db, table, Object.keys(rows[0] ?? {}), sql`jsonb_each(${json})`);
+  }
+}
+
+/** Writes the days, and today only up to `nowMin`. Lately she has skipped the odd day or weigh-in. */
+export async function writeSampleDays(
   db: Statements,
-  { date, daysAgo, foods, exercises, scaleKg }: SampleDay,
+  planned: readonly SampleDay[],
   { nowMin, language }: { nowMin: number; language: Language },
 ) {
-  const isLately = daysAgo < DIET_DAYS;
-  if (isLately && daysAgo % 29 === 12) return;
+  const days = planned.filter(({ daysAgo }) => daysAgo >= DIET_DAYS || daysAgo % 29 !== 12);
 
-  const logged = foods.filter(({ timeMin }) => daysAgo > 0 || timeMin + DELAY_MIN < nowMin);
-  for (const entry of logged) await saveFoodEntry(db, entry);
-  for (const entry of exercises) await saveRow(db, 'exerciseEntries', entry);
+  const foods = days.flatMap(({ foods, daysAgo }) =>
+    foods.filter(({ timeMin }) => daysAgo > 0 || timeMin + DELAY_MIN < nowMin),
+  );
+  const exercises = days.flatMap((day) => day.exercises);
+  const weighIns = days
+    .filter(({ daysAgo }) => daysAgo >= DIET_DAYS || daysAgo % 17 !== 9)
+    .map(({ date, scaleKg }) => ({
+      date,
+      weightKg: scaleKg,
+      bodyFatPct: roundTo(scaleKg * 0.465, 1),
+    }));
+  const measures = days.flatMap(({ date, daysAgo, scaleKg }) =>
+    measuresOn(daysAgo, scaleKg).map((entry) => ({ date, secondValue: null, ...entry })),
+  );
 
-  if (!isLately || daysAgo % 17 !== 9) {
-    const bodyFatPct = roundTo(scaleKg * 0.465, 1);
-    await saveRow(db, 'bodyEntries', { date, weightKg: scaleKg, bodyFatPct });
+  await insertAll(db, 'foodEntries', foods.map(spreadPortion));
+  await insertAll(db, 'exerciseEntries', exercises);
+  await insertAll(db, 'bodyEntries', weighIns);
+  await insertAll(db, 'measureEntries', measures);
+
+  for (const { date, daysAgo } of days) {
+    const note = noteOn(daysAgo);
+    if (note) await saveMemoNote(db, { date, text: note[language], icons: note.icons });
   }
-
-  for (const entry of measuresOn(daysAgo, scaleKg))
-    await saveRow(db, 'measureEntries', { ...entry, date });
-
-  const note = noteOn(daysAgo);
-  if (note) await saveMemoNote(db, { date, text: note[language], icons: note.icons });
 }
