@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { loadConfig, runBuild } from 'metro';
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
@@ -26,7 +27,8 @@ const HERMESC = path.join(
 /** One bundle, in the form that each engine runs. */
 export interface Program {
   script: Script;
-  bytecodeFile: string;
+  /** Compiles it, the first time. */
+  bytecodeFile: () => Promise<string>;
   sourceMap: string;
 }
 
@@ -47,6 +49,9 @@ function entryCode({ main, modules = [] }: Sources): string {
 
 /** With the options that Expo's CLI gives Metro for a release build. */
 async function transform(entry: string) {
+  // Babel chooses its plugins by this.
+  process.env.NODE_ENV = 'production';
+
   const appConfig = await loadConfig({ cwd: PROJECT_DIR });
   // React Native's start-up needs native modules, so it is left to a program that stands them in.
   const serializer = { ...appConfig.serializer, getModulesRunBeforeMainModule: () => [] };
@@ -93,7 +98,7 @@ export async function bundle(name: string, sources: Sources): Promise<Program> {
   const { code, map } = await transform(entry);
   return {
     script: new Script(code, { filename: BUNDLE_NAME }),
-    bytecodeFile: await compile(dir, code),
+    bytecodeFile: once(() => compile(dir, code)),
     sourceMap: map,
   };
 }

@@ -5,9 +5,6 @@ import { ruleTestFiles, runRuleTests } from './rules';
 import { compareSearch, SEARCH } from './search';
 import { vmPath } from './vm-path';
 
-// Babel chooses its plugins by this.
-process.env.NODE_ENV = 'production';
-
 function fail(error: unknown): void {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

@@ -24,7 +24,7 @@ export async function runOnHermes(program: Program, recording: Uint8Array, zone:
   const dir = await mkdtemp(path.join(tmpdir(), 'hermes-'));
   try {
     const file = path.join(dir, 'program.hbc');
-    await copyFile(program.bytecodeFile, file);
+    await copyFile(await program.bytecodeFile(), file);
     await appendFile(file, recording);
     return resultOf(program, 'Hermes', await printedLines(file, zone));
   } finally {

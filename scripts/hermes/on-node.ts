@@ -3,7 +3,7 @@ import { constants, createContext, runInContext } from 'node:vm';
 import { createHost } from '../../test/support/host';
 import type { Program } from './bundle';
 import { OUTCOME_MARK, resultOf } from './outcome';
-import { createRecorder } from './recording';
+import { createRecorder, type Host } from './recording';
 
 async function emptyHost() {
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
@@ -39,9 +39,12 @@ function taskQueue() {
   };
 }
 
-/** Runs a program on V8 with no more globals than the Hermes VM has, and records the host. */
-export async function runOnNode(program: Program, input: unknown, zone: string) {
-  const recorder = createRecorder(await emptyHost());
+/**
+ * Runs a program on V8 with no more globals than the Hermes VM has, and records the host.
+ * @param extras Further functions of the host.
+ */
+export async function runOnNode(program: Program, input: unknown, zone: string, extras: Host = {}) {
+  const recorder = createRecorder({ ...(await emptyHost()), ...extras });
   const queue = taskQueue();
   const lines: string[] = [];
   const print = (...words: unknown[]) => void lines.push(words.map(String).join(' '));

@@ -16,7 +16,7 @@ interface Call {
   reply?: Span;
 }
 
-type Host = Record<string, (...values: never[]) => unknown>;
+export type Host = Record<string, (...values: never[]) => unknown>;
 
 // Hermes has no decoder of its own, and UTF-16 needs none.
 const textBytes = (text: string) => Buffer.from(text, 'utf16le');

@@ -7,8 +7,8 @@ import { builtCatalogueFile } from '../../support/sqlite';
 const done = async () => undefined;
 const nothing = () => undefined;
 
-/** The file that the picker gives next, and the one that was last shared. */
-export const otherApps = { toPick: null, shared: null };
+/** The file that the picker gives next. One that the app shares takes its place. */
+export const otherApps = { toPick: null };
 
 const files = {
   async pick() {
@@ -19,7 +19,7 @@ const files = {
   async share({ name, write }) {
     const parts = [];
     await write(async (part) => void parts.push(part));
-    otherApps.shared = { name, bytes: concatBytes(...parts) };
+    otherApps.toPick = { name, bytes: concatBytes(...parts) };
   },
   clearTemporary: done,
 };
@@ -38,8 +38,8 @@ function onOtherThread({ execute, close }) {
   };
 }
 
-export function createServices() {
-  const { diaryFiles, photoFiles, sha256 } = simulatedPhone();
+export function createServices(phone = simulatedPhone()) {
+  const { diaryFiles, photoFiles, sha256 } = phone;
   const catalogueFile = builtCatalogueFile();
   const secrets = new Map();
   const orders = new Map();

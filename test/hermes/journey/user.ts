@@ -4,13 +4,17 @@ import { root, send, viewsIn } from './phone/views';
 const PATIENCE_MS = 5000;
 const GLANCE_MS = 100;
 /** Long enough that the next tap is not the rest of a double tap. */
-const PAUSE_MS = 400;
+export const PAUSE_MS = 400;
 
 const isHidden = ({ props }) =>
   props.accessibilityElementsHidden || props.display === 'none' || props.activityState === 0;
 
-const roleOf = ({ type, props }) =>
-  type.includes('TextInput') ? 'textbox' : (props.role ?? props.accessibilityRole);
+const isText = ({ type }) => type === 'RCTText';
+
+export function roleOf(view) {
+  if (view.type.includes('TextInput')) return 'textbox';
+  return view.props.role ?? view.props.accessibilityRole ?? (isText(view) ? 'text' : undefined);
+}
 
 export const textOf = ({ type, props, children }) =>
   props.text ??
@@ -19,34 +23,37 @@ export const textOf = ({ type, props, children }) =>
     .filter(Boolean)
     .join(type.endsWith('Text') ? '' : ' ');
 
-const nameOf = (view) => view.props.accessibilityLabel ?? textOf(view);
+export const nameOf = (view) => view.props.accessibilityLabel ?? textOf(view);
 
-function shown() {
+export function shown() {
   const stacks = viewsIn(root).filter(({ type }) => type === 'RNSScreenStack');
   const covered = stacks.flatMap(({ children }) => children.slice(0, -1));
 
   return viewsIn(root, (view) => isHidden(view) || covered.includes(view));
 }
 
-const isText = ({ type }) => type === 'RCTText';
 const all = (role) => shown().filter(role === 'text' ? isText : (view) => roleOf(view) === role);
 
 /** The screen as a screen reader meets it, a line for each control and each text. */
 const readScreen = () =>
   shown()
-    .filter((view) => roleOf(view) || isText(view))
-    .map((view) => `${roleOf(view) ?? 'text'}: ${nameOf(view)}`);
+    .filter(roleOf)
+    .map((view) => `${roleOf(view)}: ${nameOf(view)}`);
 
-/** Waits for a view with that role, or `text`. A string is its whole name. */
-export async function see(role, name, read = nameOf) {
-  const isNamed = (view) => (name.test ? name.test(read(view)) : name === read(view));
-
+export async function waitFor(role, name, find) {
   for (let waitedMs = 0; waitedMs < PATIENCE_MS; waitedMs += GLANCE_MS) {
-    const view = all(role).find(isNamed);
+    const view = find();
     if (view) return view;
     await pass(GLANCE_MS);
   }
   throw new Error(`No ${role} is named ${name}. The screen has:\n${readScreen().join('\n')}`);
+}
+
+/** Waits for a view with that role, or `text`. A string is its whole name. */
+export function see(role, name, read = nameOf) {
+  const isNamed = (view) => (name.test ? name.test(read(view)) : name === read(view));
+
+  return waitFor(role, name, () => all(role).find(isNamed));
 }
 
 /** Each action and what appeared after it, for the two engines to agree on. */
@@ -62,11 +69,19 @@ async function watchAfter(action) {
 }
 
 /** There is no layout, so every touch is on the same spot. */
-function touchAt(timeStamp, view) {
+function sendTouch(name, view, timeStamp = Date.now()) {
   const touch = { identifier: 0, target: view.tag, pageX: 1, pageY: 1, timeStamp };
+  const touches = name === 'TouchStart' ? [touch] : [];
 
-  send(view, 'TouchStart', { ...touch, changedTouches: [touch], touches: [touch] }, 'discrete');
-  send(view, 'TouchEnd', { ...touch, changedTouches: [touch], touches: [] }, 'discrete');
+  send(view, name, { ...touch, changedTouches: [touch], touches }, 'discrete');
+}
+
+export const land = (view, timeStamp?) => sendTouch('TouchStart', view, timeStamp);
+export const lift = (view, timeStamp?) => sendTouch('TouchEnd', view, timeStamp);
+
+function touchAt(timeStamp, view) {
+  land(view, timeStamp);
+  lift(view, timeStamp);
 }
 
 export async function tap(name, role = 'button') {
@@ -91,16 +106,18 @@ export const choose = (name) => tap(name, 'radio');
 /** iOS has no role for a tab, so its name says that it is one. */
 export const openTab = (name) => tap(new RegExp(`^${name}, tab`));
 
+export const replaceText = (field, text) =>
+  send(field, 'Change', { text, eventCount: field.props.mostRecentEventCount + 1 }, 'discrete');
+
 /** Replaces the field's text, a character at a time. */
 export async function type(label, text) {
   let typed = '';
 
   for (const character of text) {
     const field = await see('textbox', label);
-    const eventCount = field.props.mostRecentEventCount + 1;
 
     typed += character;
-    send(field, 'Change', { text: typed, eventCount }, 'discrete');
+    replaceText(field, typed);
     await watchAfter(`type ${typed} in ${nameOf(field)}`);
   }
 }

@@ -4,6 +4,15 @@ const FRAME_MS = 16;
 const engineImmediate = globalThis.setImmediate;
 const promisesSettled = () => new Promise((resolve) => engineImmediate(resolve));
 
+/** A stopwatch puts its own functions here. */
+export const thread = {
+  realMs: Date.now,
+  /** Moves the clocks by which the app paces long work, though not its dates or its timers. */
+  workedMs: () => 0,
+  onTaken: () => undefined,
+  onFreed: () => undefined,
+};
+
 const timers = new Map();
 let lastId = 0;
 let elapsedMs = 0;
@@ -43,8 +52,8 @@ Object.assign(globalThis, {
   clearTimeout: cancel,
   clearInterval: cancel,
   cancelAnimationFrame: cancel,
-  performance: { now: () => elapsedMs },
-  Date: new Proxy(Object.assign(Date, { now }), {
+  performance: { now: () => elapsedMs + thread.workedMs() },
+  Date: new Proxy(Object.assign(Date, { now: () => now() + thread.workedMs() }), {
     construct: (target, values, newTarget) =>
       Reflect.construct(target, values.length > 0 ? values : [now()], newTarget),
   }),
@@ -54,7 +63,12 @@ Object.assign(globalThis, {
     unstable_scheduleCallback: (_priority, task) => scheduleTask(task),
     unstable_cancelCallback: cancel,
     unstable_now: () => elapsedMs,
-    unstable_shouldYield: () => false,
+    // A phone would say yes to a waiting touch, so the thread is as good as free when React asks.
+    unstable_shouldYield() {
+      thread.onFreed();
+      thread.onTaken();
+      return false;
+    },
     unstable_requestPaint: () => undefined,
   },
 });
@@ -62,15 +76,18 @@ Object.assign(globalThis, {
 /** Lets that much time go by. Each timer has a turn of its own, as it has on a phone. */
 export async function pass(durationMs) {
   const endMs = elapsedMs + durationMs;
+  await promisesSettled();
 
   for (;;) {
-    await promisesSettled();
     const [next] = [...timers.values()].sort((a, b) => a.dueMs - b.dueMs || a.id - b.id);
     if (!next || next.dueMs > endMs) break;
 
     cancel(next.id);
     elapsedMs = next.dueMs;
+    thread.onTaken();
     next.run();
+    await promisesSettled();
+    thread.onFreed();
   }
   elapsedMs = endMs;
 }

@@ -1,4 +1,3 @@
-import { otherApps } from '../services';
 import { openTab, see, tap } from '../user';
 import { seeImported } from './import';
 import { seeCalendar } from './log';
@@ -14,7 +13,6 @@ export async function backUpAndRestore() {
   await tap('Erase');
   await see('button', 'Get started');
 
-  otherApps.toPick = otherApps.shared;
   await tap('Restore from a backup');
   await tap('Choose a backup file');
   await tap('Restore');
