@@ -5,5 +5,5 @@ declare class TextEncoder {
 
 // eslint-disable-next-line no-var -- @exodus/bytes takes its type from `globalThis`, where only a `var` appears.
 declare var TextDecoder: new (encoding?: string) => {
-  decode(bytes: Uint8Array, options?: { stream: boolean }): string;
+  decode(bytes?: Uint8Array, options?: { stream: boolean }): string;
 };

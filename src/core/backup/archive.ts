@@ -1,5 +1,6 @@
 import type { Append, PickedFile } from '../../platform/files/files';
 import { DiaryError } from '../failures/failure';
+import type { OnProgress } from '../tasks/progress';
 import { checkLimits, MANIFEST } from './format';
 import { BLOCK_BYTES, decodeHeader, encodeHeader, END_BYTES, paddingAfter } from './tar-header';
 
@@ -39,7 +40,7 @@ async function readExactly(file: PickedFile, offset: number, length: number) {
 }
 
 /** Checks the archive's structure. Each entry's contents are read only when asked for. */
-export async function listEntries(file: PickedFile): Promise<Entry[]> {
+export async function listEntries(file: PickedFile, onProgress: OnProgress): Promise<Entry[]> {
   if (file.sizeBytes === 0) throw new DiaryError('backupEmpty');
 
   // A file may be cut off even inside the first entry's name.
@@ -66,6 +67,7 @@ export async function listEntries(file: PickedFile): Promise<Entry[]> {
 
     offset = start + sizeBytes + padding;
     block = following.subarray(padding);
+    await onProgress(offset / file.sizeBytes);
   }
 
   const rest = await file.read(offset, END_BYTES + BLOCK_BYTES);

@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/require-await -- What expo-file-system throws must reject. */
 import { Directory, File, Paths } from 'expo-file-system';
+import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { needingRoom } from '../files/phone-disk';
 import type { PhotoFiles } from './photos';
 
@@ -11,9 +12,11 @@ function existing(path: string) {
 }
 
 export const phonePhotoFiles: PhotoFiles = {
-  list: async () => (folder().exists ? folder().list() : []).map((file) => file.name),
+  // `Directory.list` and `File.delete` run on the app's thread, which years of photos would hold up.
+  list: async () => (folder().exists ? readDirectoryAsync(folder().uri) : []),
+  remove: async (path) => deleteAsync(new File(folder(), path).uri, { idempotent: true }),
+
   read: async (path) => existing(path)?.bytes() ?? null,
-  remove: async (path) => existing(path)?.delete(),
   locate: async (path) => existing(path)?.uri ?? null,
 
   write: (path, jpeg) =>

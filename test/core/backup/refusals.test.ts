@@ -25,7 +25,7 @@ const refusalOf = (bytes) => restoreBackup(phone, bytes).catch(failureKindOf);
 /** The backup as someone who knows the format would edit it, with its checksums put right. */
 async function edited({ replace = ['', ''], add = {}, drop = null }) {
   const texts = {};
-  for (const entry of await listEntries(pickedFile(backup))) {
+  for (const entry of await listEntries(pickedFile(backup), unwatched)) {
     if (entry.name === CHECKSUMS || entry.name.includes(drop)) continue;
     texts[entry.name] = Buffer.from(await entry.read())
       .toString()

@@ -1,12 +1,16 @@
 import fc from 'fast-check';
 import sql, { join, raw } from 'sql-template-tag';
 import { BACKUP_VERSION } from '../../../src/core/backup/format';
+import { prepareBackup } from '../../../src/core/backup/store/incoming';
+import { restore } from '../../../src/core/backup/store/restore';
 import { createDatabase } from '../../../src/core/db/database';
 import { MIGRATIONS } from '../../../src/core/db/migrate';
 import { saveColorGroup } from '../../../src/core/groups/color-group-store';
+import { saveMemoNote } from '../../../src/core/memos/memo-store';
 import { listPhotoPaths } from '../../../src/core/memos/photo-store';
 import { readIsPremium } from '../../../src/core/purchases/store/purchases';
 import { listCopies } from '../../../src/core/safety/store/set-aside';
+import { datesIn } from '../../../src/core/time/dates';
 import { anyDate } from '../../support/examples';
 import { diaryScript } from '../../support/sqlite';
 import {
@@ -15,10 +19,12 @@ import {
   grantPremium,
   launchedPhone,
   phoneWith,
+  pickedFile,
   restoreBackup,
   returnTo,
   stateOf,
   undoRestore,
+  unwatched,
 } from './diaries';
 import { simulatedPhone } from './simulated-phone';
 
@@ -147,6 +153,28 @@ test.each([1, 2, 3])(
     expect(await stateOf(restored)).toEqual(await stateOf(older));
   },
 );
+
+test('a page of long memos is read in slices that report, and split no character', async () => {
+  const [phone, fresh] = [await phoneWith('writer'), await launchedPhone()];
+  for (const date of datesIn({ from: '2026-01-01', to: '2026-01-31' })) {
+    await saveMemoNote(phone.diary, { date, text: '唐揚げ𠮷'.repeat(400), icons: [] });
+  }
+
+  const shares = [];
+  const file = pickedFile(await backUp(phone));
+  const incoming = await prepareBackup(fresh, file, async (share) => void shares.push(share));
+  await restore(fresh.diary, fresh, incoming, unwatched);
+  expect(await stateOf(fresh)).toEqual(await stateOf(phone));
+
+  const reportsOfShortDiary = jest.fn();
+  await prepareBackup(
+    fresh,
+    pickedFile(await backUp(await phoneWith('short'))),
+    reportsOfShortDiary,
+  );
+  expect(shares.length).toBeGreaterThan(reportsOfShortDiary.mock.calls.length + 10);
+  expect(shares).toEqual([...shares].sort((one, other) => one - other));
+});
 
 test('a purchase stays with its phone', async () => {
   const [buyer, other] = [await phoneWith('buyer'), await phoneWith('other')];

@@ -33,6 +33,13 @@ export async function copyAsync({ from, to }) {
   new File(to).write(otherApps.toPick.bytes);
 }
 
+export const readDirectoryAsync = async (uri) => new Directory(uri).list().map(({ name }) => name);
+
+export async function deleteAsync(uri, { idempotent }) {
+  const file = new File(uri);
+  if (file.exists || !idempotent) file.delete();
+}
+
 export async function shareAsync(uri, { mimeType }) {
   const file = new File(uri);
   otherApps.shared = { name: file.name, mimeType, bytes: await file.bytes() };

@@ -10,13 +10,13 @@ import type { SafetyCopy } from '../../safety/safety-copy';
 import { isCopySound } from '../../safety/store/copies';
 import { copyInto, INCOMING_FILE, withFile, type Storage } from '../../safety/store/storage';
 import { saveSettings } from '../../settings/settings-store';
-import { countSteps, type OnProgress } from '../../tasks/progress';
+import { countSteps, stretch, type OnProgress } from '../../tasks/progress';
 import { dateKeyOf } from '../../time/dates';
 import type { Entry } from '../archive';
 import type { DiaryContents } from '../backup';
 import { folderOfTable, PHOTO_FOLDER } from '../format';
 import { openBackup, readJson } from './read';
-import { listTables, replaceRows, rowsSchema } from './tables';
+import { listTables, replaceRows, rowsSchema, type Page } from './tables';
 
 async function readContents(db: Statements): Promise<DiaryContents> {
   const contents = await db.first<DiaryContents>(sql`
@@ -49,27 +49,44 @@ export interface Incoming {
   photos: readonly Entry[];
 }
 
-type Step = () => Promise<void>;
+/** How much of the progress goes to finding a backup's entries. */
+const OPENING_SHARE = 0.1;
 
 const REFUSED_BY_SCHEMA =
   /constraint failed|cannot store|datatype mismatch|malformed JSON|non-deterministic/;
 
-async function loadTables(db: Database, entries: readonly Entry[], step: Step) {
-  const pages = (await listTables(db)).flatMap((table) =>
-    entries
-      .filter(({ name }) => name.startsWith(folderOfTable(table)))
-      .map((entry) => ({ table, read: () => readJson(entry, rowsSchema) })),
-  );
-  if (pages.length !== entries.length) throw new DiaryError('backupAltered');
+const pageOf = (table: string, entry: Entry, onProgress: OnProgress): Page => ({
+  table,
+  async read() {
+    const { columns, rows } = await readJson(entry, rowsSchema, onProgress);
+    await onProgress(1);
+    // Written anew, so that SQLite is given only what was checked.
+    return { columns, rowsJson: JSON.stringify(rows) };
+  },
+});
 
-  await replaceRows(db, pages, step).catch((error: unknown) => {
+async function loadTables(db: Database, entries: readonly Entry[], onProgress: OnProgress) {
+  const count = entries.length;
+  const pages = (await listTables(db))
+    .flatMap((table) =>
+      entries
+        .filter(({ name }) => name.startsWith(folderOfTable(table)))
+        .map((entry) => ({ table, entry })),
+    )
+    .map(({ table, entry }, index) =>
+      pageOf(table, entry, stretch(onProgress, index / count, (index + 1) / count)),
+    );
+  if (pages.length !== count) throw new DiaryError('backupAltered');
+
+  await replaceRows(db, pages, countSteps(count, onProgress)).catch((error: unknown) => {
     throw REFUSED_BY_SCHEMA.test(messageOf(error)) ? new DiaryError('backupAltered') : error;
   });
   if (await db.first(sql`PRAGMA foreign_key_check`)) throw new DiaryError('backupAltered');
 }
 
 /** Each photo must have a row, since the schema allows only plain file names in those. */
-async function checkPhotos(db: Database, photos: readonly Entry[], step: Step) {
+async function checkPhotos(db: Database, photos: readonly Entry[], onProgress: OnProgress) {
+  const step = countSteps(photos.length, onProgress);
   const expected = new Set(await listPhotoPaths(db));
 
   for (const photo of photos) {
@@ -85,23 +102,25 @@ export async function prepareBackup(
   file: PickedFile,
   onProgress: OnProgress,
 ): Promise<Incoming> {
-  const { manifest, entries } = await openBackup(file, storage);
+  const onOpening = stretch(onProgress, 0, OPENING_SHARE);
+  const onChecking = stretch(onProgress, OPENING_SHARE, 1);
+  const { manifest, entries } = await openBackup(file, storage, onOpening);
   const takenAt = new Date(manifest.createdAt);
-  const step = countSteps(entries.length, onProgress);
 
   const tables = entries.filter(({ name }) => !name.startsWith(PHOTO_FOLDER));
   const photos = entries
     .filter(({ name }) => name.startsWith(PHOTO_FOLDER))
     .map((entry) => ({ ...entry, name: entry.name.slice(PHOTO_FOLDER.length) }));
+  const tablesShare = tables.length / entries.length;
 
   await storage.diaryFiles.remove(INCOMING_FILE);
   const contents = await withFile(storage.diaryFiles, INCOMING_FILE, async (db) => {
     await migrate(db, MIGRATIONS.slice(0, manifest.diaryFormat));
-    await loadTables(db, tables, step);
+    await loadTables(db, tables, stretch(onChecking, 0, tablesShare));
     await migrate(db, MIGRATIONS);
 
     if (!(await readIsOnboarded(db))) throw new DiaryError('backupAltered');
-    await checkPhotos(db, photos, step);
+    await checkPhotos(db, photos, stretch(onChecking, tablesShare, 1));
     await saveSettings(db, { lastBackupOn: dateKeyOf(takenAt) });
     return readContents(db);
   });

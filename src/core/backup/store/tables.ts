@@ -20,12 +20,10 @@ export const rowsSchema = z.object({
   rows: z.array(z.custom(Array.isArray)).max(PAGE_ROWS),
 });
 
-type Rows = z.infer<typeof rowsSchema>;
-
 /** A few hundred rows of a table, which are in memory only while they are read. */
 export interface Page {
   table: string;
-  read(): Promise<Rows>;
+  read(): Promise<{ columns: string[]; rowsJson: string }>;
 }
 
 /** The last ids come first, or SQLite would add its own as it fills each table. */
@@ -51,10 +49,10 @@ async function listPagesOf(db: Statements, table: string): Promise<Page[]> {
   return Array.from({ length: Math.ceil(count / PAGE_ROWS) }, (_, index) => ({
     table,
     async read() {
-      const json = await db.value<string>(sql`
+      const rowsJson = await db.value<string>(sql`
         SELECT json_group_array(json_array(${join(columns.map(raw))}))
         FROM (SELECT * FROM ${source} LIMIT ${PAGE_ROWS} OFFSET ${index * PAGE_ROWS})`);
-      return { columns, rows: JSON.parse(json) as unknown[] };
+      return { columns, rowsJson };
     },
   }));
 }
@@ -66,7 +64,7 @@ export async function listPages(db: Statements): Promise<Page[]> {
 }
 
 async function insertPage(tx: Statements, page: Page) {
-  const { columns, rows } = await page.read();
+  const { columns, rowsJson } = await page.read();
 
   // The names may come from a file, and go into the statement as they are.
   const known = (await listColumns(tx, page.table)).filter((name) => columns.includes(name));
@@ -75,7 +73,7 @@ async function insertPage(tx: Statements, page: Page) {
   await tx.run(sql`
     INSERT INTO ${raw(page.table)} (${join(columns.map(raw))})
     SELECT ${join(columns.map((_, index) => raw(`value ->> ${index}`)))}
-    FROM jsonb_each(${JSON.stringify(rows)})`);
+    FROM jsonb_each(${rowsJson})`);
 }
 
 /** Puts these rows in the place of all that the diary holds, in one transaction. */

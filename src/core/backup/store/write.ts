@@ -15,10 +15,14 @@ import {
   PHOTO_FOLDER,
   type Manifest,
 } from '../format';
-import { listPages } from './tables';
+import { listPages, type Page } from './tables';
 
 const utf8 = (text: string) => new TextEncoder().encode(text);
-const json = (value: unknown) => utf8(JSON.stringify(value));
+
+async function jsonOf(page: Page) {
+  const { columns, rowsJson } = await page.read();
+  return `{"columns":${JSON.stringify(columns)},"rows":${rowsJson}}`;
+}
 
 /** Hands a backup of the whole diary to the share sheet. Returns the backup's day. */
 export async function shareBackup(diary: Database, storage: Storage, onProgress: OnProgress) {
@@ -42,10 +46,10 @@ export async function shareBackup(diary: Database, storage: Storage, onProgress:
     const photoPaths = await listPhotoPaths(tx);
     const step = countSteps(pages.length + photoPaths.length, onProgress);
 
-    await add(MANIFEST, json(manifest));
+    await add(MANIFEST, utf8(JSON.stringify(manifest)));
 
     for (const [index, page] of pages.entries()) {
-      await add(`${folderOfTable(page.table)}${index}.json`, json(await page.read()));
+      await add(`${folderOfTable(page.table)}${index}.json`, utf8(await jsonOf(page)));
       await step();
     }
 
