@@ -10,7 +10,9 @@ import path from 'node:path';
 const include = (domain: string, file: string) => ({ $: { domain, path: file } });
 
 // What is not named is left out, the catalogue and the safety copies among it.
-const DIARY = [include('database', 'diary.db'), include('database', 'diary.db-journal')];
+const DIARY = ['diary.db', 'diary.db-wal', 'diary.db-journal'].map((file) =>
+  include('database', file),
+);
 const PHOTOS = include('file', 'photos');
 
 // Past 25 MB the cloud takes nothing at all, so photos go only from phone to phone.

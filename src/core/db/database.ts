@@ -49,8 +49,10 @@ export function createDatabase(connection: SqlConnection): Database {
   // A connection has one transaction at a time, so other work waits rather than joining it.
   const inTurn = pLimit(1);
 
-  // A lone statement's turn ends once it is sent, so reads made together share one wait.
   async function send(query: Sql) {
+    if (inTurn.activeCount + inTurn.pendingCount === 0) return execute(query);
+
+    // A lone statement's turn ends once it is sent, so reads made together share one wait.
     const { rows } = await inTurn(() => ({ rows: execute(query) }));
     return rows;
   }

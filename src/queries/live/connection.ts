@@ -1,12 +1,13 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
+import { useEffect } from 'react';
 import type { Diary } from '../../core/db/changes';
 import { isDamage } from '../../core/failures/failure';
 import { markErased } from '../../core/safety/store/erase';
 import { launchDiary } from '../../core/safety/store/launch';
 import { ifPossible, type Storage } from '../../core/safety/store/storage';
 import { useServices } from '../device/services-context';
-import { DIARY_KEY, refreshReads } from './diary';
+import { DIARY_KEY, refreshReads, useDiary } from './diary';
 
 const CONNECTION_KEY = ['connection', 'diary'];
 
@@ -40,6 +41,13 @@ export function useOpenedDiary() {
       return diary;
     },
   });
+}
+
+/** Makes the first save as quick as any other. What fails here is left to that save. */
+export function usePrepareToWrite() {
+  const diary = useDiary();
+
+  useEffect(() => void ifPossible(diary.prepareToWrite()), [diary]);
 }
 
 /** Starts again from the opening of the diary, as a launch does. */

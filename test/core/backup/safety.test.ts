@@ -181,6 +181,18 @@ describe('a damaged diary', () => {
     expect(await phone.diaryFiles.list()).toContainEqual(expect.stringContaining('damaged'));
   });
 
+  test('takes its log along, which would otherwise be played into the next diary', async () => {
+    const phone = await phoneWith('old');
+    damage(phone, 'diary.db');
+    const log = phone.file('diary.db-wal');
+
+    await startAfresh(phone);
+
+    const logs = (await phone.diaryFiles.list()).filter((name) => name.endsWith('-wal'));
+    expect(logs).toEqual([expect.stringContaining('damaged')]);
+    expect(phone.file(logs[0])).toBe(log);
+  });
+
   test('can give way to an empty one, which leaves the copies alone', async () => {
     const phone = await phoneWith('old');
     await leaveAppOn(phone, '2027-01-06');
@@ -201,6 +213,7 @@ test('an erase leaves nothing but the purchase key', async () => {
   damage(phone, 'diary.db');
   await recoverFromCopy(phone);
   await backUp(phone);
+  phone.file('diary.db-wal');
 
   await markErased(phone);
 

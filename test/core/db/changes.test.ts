@@ -82,6 +82,30 @@ describe('the diary tells its watchers', () => {
     expect(tablesTold()).toEqual([['memos']]);
   });
 
+  test('of each of the first writes, which race to add the triggers', async () => {
+    const { diary, tablesTold } = await watchedDiary();
+    await Promise.allSettled([
+      saveBodyEntry(diary, { ...WEIGH_IN, weightKg: 1 }),
+      saveMemoNote(diary, NOTE),
+      diary.prepareToWrite(),
+      saveBodyEntry(diary, WEIGH_IN),
+    ]);
+
+    expect(tablesTold().sort()).toEqual([['bodyEntries'], ['memos']]);
+  });
+
+  test('nothing of a transaction that is refused only as it commits', async () => {
+    const { diary, tablesTold } = await watchedDiary();
+    const failing = diary.transaction(async (tx) => {
+      await tx.run(sql`PRAGMA defer_foreign_keys = ON`);
+      await tx.run(sql`UPDATE foodEntries SET periodId = 999`);
+    });
+    expect(await failing.catch(({ message }) => message)).toContain('FOREIGN KEY');
+    await saveMemoNote(diary, NOTE);
+
+    expect(tablesTold()).toEqual([['memos']]);
+  });
+
   test('and waits for them, but does not fail with them', async () => {
     const { diary } = await watchedDiary();
     let seen;

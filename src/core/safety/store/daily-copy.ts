@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
 import type { Statements } from '../../db/database';
+import { emptyLog } from '../../db/log';
 import { readIsOnboarded } from '../../goals/dieter-store';
 import { takeCopy } from './copies';
 import { sweepPhotos } from './photos';
-import type { Storage } from './storage';
+import { ifPossible, type Storage } from './storage';
 
 /** How many rows have been written since the diary was opened. */
 export const countChanges = (diary: Statements) => diary.value<number>(sql`SELECT total_changes()`);
@@ -12,6 +13,8 @@ export const countChanges = (diary: Statements) => diary.value<number>(sql`SELEC
 export async function renewDailyCopy(diary: Statements, storage: Storage) {
   if (!(await readIsOnboarded(diary))) return;
 
+  // For the phone's own backup, which comes while the app is left and counts a log's size too.
+  await ifPossible(emptyLog(diary));
   await takeCopy(diary, storage, 'daily');
   await sweepPhotos(diary, storage);
 }

@@ -7,7 +7,7 @@ import { DiaryError, isDamage } from '../../failures/failure';
 import { takeCopy } from './copies';
 import { eraseIfMarked } from './erase';
 import { listSetAside } from './set-aside';
-import { DIARY_FILE, ifPossible, INCOMING_FILE, withFile, type Storage } from './storage';
+import { DIARY_FILE, ifPossible, INCOMING_FILE, type Storage } from './storage';
 
 async function prepareToMigrate(diary: Statements, storage: Storage) {
   const format = await readFormat(diary);
@@ -41,13 +41,15 @@ export async function clearLeftovers({ diaryFiles, files }: Storage) {
  */
 export async function launchDiary(storage: Storage, onDamage: () => void): Promise<Diary | null> {
   await eraseIfMarked(storage);
-  await ifPossible(clearLeftovers(storage));
+  const clearing = ifPossible(clearLeftovers(storage));
 
   try {
-    await withFile(storage.diaryFiles, DIARY_FILE, (diary) => prepareToMigrate(diary, storage));
-    return await openDiary(watchForDamage(await storage.diaryFiles.open(DIARY_FILE), onDamage));
+    const connection = watchForDamage(await storage.diaryFiles.open(DIARY_FILE), onDamage);
+    return await openDiary(connection, (diary) => prepareToMigrate(diary, storage));
   } catch (error) {
     if (isDamage(error)) return null;
     throw error;
+  } finally {
+    await clearing;
   }
 }

@@ -26,7 +26,7 @@ export async function listCopies(files: DiaryFiles): Promise<SafetyCopy[]> {
   });
 }
 
-/** Renames a file, and its journal if it has one. Returns the new name. */
+/** Renames a file, and its journal or log if it has one. Returns the new name. */
 export async function setAside(
   { diaryFiles, clock }: Storage,
   name: string,
@@ -35,8 +35,9 @@ export async function setAside(
   const [newest] = await listSetAside(diaryFiles);
   const newName = `diary-${(newest?.serial ?? 0) + 1}-${label}-${clock.now().getTime()}.db`;
 
-  for (const part of await diaryFiles.list()) {
-    if (part.startsWith(name)) await diaryFiles.rename(part, part.replace(name, newName));
-  }
+  // The file itself goes first. Left without its log, it could open as a sound but older diary.
+  const parts = (await diaryFiles.list()).filter((part) => part.startsWith(name)).sort();
+
+  for (const part of parts) await diaryFiles.rename(part, part.replace(name, newName));
   return newName;
 }

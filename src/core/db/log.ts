@@ -1,0 +1,17 @@
+// The diary's write-ahead log. A save appends to it and syncs once, where a journal takes three syncs.
+import sql from 'sql-template-tag';
+import type { Statements } from './database';
+
+export const startLog = (db: Statements) =>
+  Promise.all([
+    // A full phone cannot make the change. Its diary keeps the journal until a later launch.
+    db.run(sql`PRAGMA main.journal_mode = WAL`).catch(() => undefined),
+    // With anything less, a flat battery could take back a save that was shown as done.
+    db.run(sql`PRAGMA synchronous = FULL`),
+    // Apps are killed and not closed, so each launch reads the whole log. These keep it to 1 MB.
+    db.run(sql`PRAGMA wal_autocheckpoint = 200`),
+    db.run(sql`PRAGMA journal_size_limit = 1000000`),
+  ]);
+
+/** Moves the log into the diary's file, which is then whole by itself. */
+export const emptyLog = (db: Statements) => db.run(sql`PRAGMA main.wal_checkpoint(TRUNCATE)`);
