@@ -1,6 +1,4 @@
 import shippedCatalogue from '../assets/catalogue/catalogue.db';
-import editionFile from '../assets/catalogue/edition.txt';
-import { dateKeyOf } from '../src/core/time/dates';
 import { backendClients } from '../src/platform/backend/http-clients';
 import type { Services } from '../src/platform/services';
 import { pageWindow } from './browser/app-window';
@@ -10,40 +8,38 @@ import { clockFrom } from './browser/clock';
 import { browserConnectivity } from './browser/connectivity';
 import { browserFiles } from './browser/files';
 import { pageNotifications } from './browser/notifications';
-import { openPhotoFolder } from './browser/photo-files';
+import { photoFolder } from './browser/photo-files';
 import { browserPhotoPicker } from './browser/photo-picker';
 import { browserSharePdf } from './browser/printer';
 import { browserSecrets } from './browser/secrets';
 import { BrowserSprite } from './browser/sprite';
 import { localBackend } from './local/backend';
 import type { Options } from './options';
-import { fillSampleDiary } from './sample/fill-diary';
-import { skipOnboarding } from './sample/skip-onboarding';
-import { diaryFilesIn, mountBrowserFiles } from './sqlite/browser-files';
+import { diaryFilesIn, type BrowserFiles } from './sqlite/browser-files';
 
 const CATALOGUE_PATH = '/catalogue.db';
-const SAMPLE_PREFIX = '/sample-';
 
-async function fetchEdition() {
-  const response = await fetch(urlOf(editionFile), { cache: 'no-cache' });
-  return (await response.text()).trim();
+interface Disk {
+  files: Promise<BrowserFiles>;
+  /** Where the diary is. */
+  folder: string;
+  /** The shipped catalogue's. */
+  edition: string;
 }
 
-export async function createBrowserServices(options: Options): Promise<Services> {
-  const { backend, now, ready, sample } = options;
-  const [files, edition] = await Promise.all([mountBrowserFiles(), fetchEdition()]);
+export function createBrowserServices(
+  { backend, now, sample }: Options,
+  { files, folder, edition }: Disk,
+): Services {
   const clock = clockFrom(now);
-
-  // A sample has a folder of its own, so trying one never touches the diary kept in this browser.
-  const diaryFolder = sample ? `${SAMPLE_PREFIX}${sample}-${dateKeyOf(clock.now())}/` : '/';
 
   const catalogueFile = {
     edition,
-    open: () => files.open(CATALOGUE_PATH),
-    copy: () => files.download(CATALOGUE_PATH, urlOf(shippedCatalogue)),
+    open: async () => (await files).open(CATALOGUE_PATH),
+    copy: async () => (await files).download(CATALOGUE_PATH, urlOf(shippedCatalogue)),
   };
 
-  const services: Services = {
+  return {
     clock,
     appWindow: pageWindow,
     deviceLanguages: () => navigator.languages,
@@ -58,23 +54,14 @@ export async function createBrowserServices(options: Options): Promise<Services>
     barcodeCamera: null,
     files: browserFiles,
     sharePdf: browserSharePdf,
-    photoFiles: await openPhotoFolder(sample ? 'sample-photos' : 'photos'),
+    photoFiles: photoFolder(sample ? 'sample-photos' : 'photos'),
     photoPicker: browserPhotoPicker,
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice())),
-    diaryFiles: diaryFilesIn(files, diaryFolder),
+    diaryFiles: diaryFilesIn(files, folder),
     catalogueFile,
     connectivity: browserConnectivity,
     ...(backend ? backendClients(backend) : localBackend(catalogueFile, localStorage)),
     copyToClipboard: (text) => navigator.clipboard.writeText(text),
   };
-
-  if (sample) {
-    for (const path of await files.list()) {
-      if (path.startsWith(SAMPLE_PREFIX) && !path.startsWith(diaryFolder)) await files.remove(path);
-    }
-    await fillSampleDiary(services, sample);
-  }
-  if (ready !== undefined) await skipOnboarding(services);
-  return services;
 }

@@ -1,39 +1,37 @@
 import { registerRootComponent } from 'expo';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState } from 'react';
 import { App } from '../src/app/app';
-import { useFontsSettled } from '../src/ui/theme/fonts';
 import { dropSecondClicks } from './browser/double-clicks';
 import { FailedLaunch } from './browser/failed-launch';
 import { treatMouseAsFinger } from './browser/mouse-as-finger';
 import { handleOverlayKeys } from './browser/overlay-keys';
-import { createBrowserServices } from './browser-services';
-import { parseOptions } from './options';
+import { startBrowserDevice, type BrowserDevice } from './browser-device';
 
-async function start(): Promise<ReactNode> {
+/** The app starts at once, as on a phone, and is taken down if its files never come. */
+function BrowserApp({ services, ready }: BrowserDevice) {
+  const [page, setPage] = useState(<App services={services} />);
+
+  useEffect(() => {
+    ready.catch((error: unknown) => setPage(<FailedLaunch error={error} />));
+  }, [ready]);
+
+  return page;
+}
+
+async function start() {
   try {
-    const options = parseOptions(location.search);
-    const services = await createBrowserServices(options);
-    if (options.bare === undefined) return <App services={services} />;
+    const device = await startBrowserDevice();
+    if (!device.isBare) return <BrowserApp {...device} />;
 
-    Object.assign(globalThis, { services });
+    await device.ready;
+    Object.assign(globalThis, { services: device.services });
     return null;
   } catch (error) {
     return <FailedLaunch error={error} />;
   }
 }
 
+void start().then((page) => registerRootComponent(() => page));
 treatMouseAsFinger();
 dropSecondClicks();
 handleOverlayKeys();
-const started = start();
-
-function BrowserEntry() {
-  const [page, setPage] = useState<ReactNode>(null);
-  useEffect(() => void started.then(setPage), []);
-  // A phone has its services at once. Here the fonts load while the worker starts.
-  useFontsSettled();
-
-  return page;
-}
-
-registerRootComponent(BrowserEntry);

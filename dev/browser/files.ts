@@ -1,10 +1,8 @@
 import type { Files } from '../../src/platform/files/files';
 import { chooseFiles } from './choose-files';
+import { privateFolder } from './private-folder';
 
-async function outgoingFolder() {
-  const root = await navigator.storage.getDirectory();
-  return root.getDirectoryHandle('outgoing', { create: true });
-}
+const outgoingFolder = () => privateFolder('outgoing');
 
 function download(file: File) {
   const link = { href: URL.createObjectURL(file), download: file.name };

@@ -1,4 +1,5 @@
 import type { PhotoFiles } from '../../src/platform/photos/photos';
+import { privateFolder } from './private-folder';
 
 function nullIfMissing(error: unknown) {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
@@ -6,18 +7,18 @@ function nullIfMissing(error: unknown) {
 }
 
 /** A folder in the browser's private file system stands in for the one among the documents. */
-export async function openPhotoFolder(name: string): Promise<PhotoFiles> {
-  const root = await navigator.storage.getDirectory();
-  const folder = await root.getDirectoryHandle(name, { create: true });
+export function photoFolder(name: string): PhotoFiles {
+  let opened: Promise<FileSystemDirectoryHandle> | undefined;
+  const folder = () => (opened ??= privateFolder(name));
   const urls = new Map<string, string>();
 
-  const fileAt = (path: string) =>
-    folder.getFileHandle(path).then((handle) => handle.getFile(), nullIfMissing);
+  const fileAt = async (path: string) =>
+    (await folder()).getFileHandle(path).then((handle) => handle.getFile(), nullIfMissing);
 
   return {
     async list() {
       const paths = [];
-      for await (const path of folder.keys()) paths.push(path);
+      for await (const path of (await folder()).keys()) paths.push(path);
       return paths;
     },
 
@@ -27,13 +28,13 @@ export async function openPhotoFolder(name: string): Promise<PhotoFiles> {
     },
 
     async write(path, jpeg) {
-      const handle = await folder.getFileHandle(path, { create: true });
+      const handle = await (await folder()).getFileHandle(path, { create: true });
       await new Blob([jpeg.slice()]).stream().pipeTo(await handle.createWritable());
       urls.delete(path);
     },
 
     async remove(path) {
-      await folder.removeEntry(path).catch(nullIfMissing);
+      await (await folder()).removeEntry(path).catch(nullIfMissing);
     },
 
     async locate(path) {

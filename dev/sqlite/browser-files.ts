@@ -2,44 +2,34 @@ import wasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { wrap } from 'comlink';
 import type { DiaryFiles } from '../../src/platform/sqlite/sqlite';
 import { urlOf } from '../browser/asset-url';
+import { sendingBatches } from './batches';
 import type { Mount } from './worker';
-
-/** After a reload, the old page may take a moment to release the files. */
-const HANDOVER_MS = 4000;
-
-const OTHER_TAB = `The diary is open in another tab. Close that one and reload.
-日記は別のタブで開かれています。そのタブを閉じてから再読み込みしてください。`;
-
-/** The files can be held by one tab at a time. This one keeps the lock for as long as it lives. */
-const claimFiles = () =>
-  new Promise((resolve, reject) => {
-    navigator.locks
-      .request('sqlite-files', { signal: AbortSignal.timeout(HANDOVER_MS) }, (lock) => {
-        resolve(lock);
-        return new Promise(() => undefined);
-      })
-      .catch(() => reject(new Error(OTHER_TAB)));
-  });
 
 /** SQLite files in the browser's private file system, which only a worker can hold open. */
 export async function mountBrowserFiles() {
-  await claimFiles();
-
   const mount = wrap<Mount>(new Worker(new URL('./worker', window.location.href)));
-  return mount(urlOf(wasm));
+  const files = await mount(urlOf(wasm));
+
+  return {
+    list: () => files.list(),
+    open: async (path: string) => sendingBatches(await files.open(path)),
+    rename: (from: string, to: string) => files.rename(from, to),
+    remove: (path: string) => files.remove(path),
+    download: (path: string, url: string) => files.download(path, url),
+  };
 }
 
-type BrowserFiles = Awaited<ReturnType<typeof mountBrowserFiles>>;
+export type BrowserFiles = Awaited<ReturnType<typeof mountBrowserFiles>>;
 
 /** @param folder Begins and ends with a slash. */
-export const diaryFilesIn = (files: BrowserFiles, folder: string): DiaryFiles => ({
-  open: (name) => files.open(folder + name),
+export const diaryFilesIn = (files: Promise<BrowserFiles>, folder: string): DiaryFiles => ({
+  open: async (name) => (await files).open(folder + name),
   pathOf: (name) => folder + name,
-  rename: (from, to) => files.rename(folder + from, folder + to),
-  remove: (name) => files.remove(folder + name),
+  rename: async (from, to) => (await files).rename(folder + from, folder + to),
+  remove: async (name) => (await files).remove(folder + name),
 
   list: async () =>
-    (await files.list())
+    (await (await files).list())
       .filter((path) => path.startsWith(`${folder}diary`))
       .map((path) => path.slice(folder.length)),
 });

@@ -1,6 +1,8 @@
 import './worker-location';
 import loadSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose, proxy } from 'comlink';
+import { servingBatches } from './batches';
+import { claimFiles } from './claim-files';
 import { wasmConnection } from './wasm-connection';
 
 /** The pool does not grow by itself. An open file may need a journal, and a copy with its own. */
@@ -20,7 +22,10 @@ function filesIn(pool: SAHPoolUtil) {
 
     async open(path: string) {
       await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
-      return proxy(wasmConnection(new pool.OpfsSAHPoolDb(path)));
+      const db = new pool.OpfsSAHPoolDb(path);
+      // The pool has no shared memory, and without that only a file held in this way can have a log.
+      db.exec('PRAGMA main.locking_mode = EXCLUSIVE');
+      return proxy(servingBatches(wasmConnection(db)));
     },
 
     /** The pool cannot rename, but it names an imported file only once all of it is written. */
@@ -45,7 +50,7 @@ function filesIn(pool: SAHPoolUtil) {
 async function mount(wasmUrl: string) {
   // The package's types leave out Emscripten's options, which are how it finds a moved file.
   const load: (options: { locateFile: () => string }) => ReturnType<typeof loadSqlite> = loadSqlite;
-  const sqlite3 = await load({ locateFile: () => wasmUrl });
+  const [sqlite3] = await Promise.all([load({ locateFile: () => wasmUrl }), claimFiles()]);
 
   // By default a pool that fails to start, as it may on a full disk, deletes all its files.
   return proxy(filesIn(await sqlite3.installOpfsSAHPoolVfs({ preserveOnInitFailure: true })));

@@ -2,6 +2,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fontFaults } from './font-faults';
 import { permissionFaults, permissionTextFaults } from './permission-faults';
 import { generateProjects } from './project';
 import { reanimatedFaults } from './reanimated-faults';
@@ -10,6 +11,7 @@ import { backupFaults, catalogueFaults } from './storage-faults';
 
 const CHECKS = [
   catalogueFaults,
+  fontFaults,
   backupFaults,
   permissionFaults,
   permissionTextFaults,

@@ -33,12 +33,26 @@ export function generateProjects(folder: string) {
 
   const ios = path.join(folder, 'ios');
   const [appName = ''] = findAll(readdirSync(ios).join('\n'), /^(.+)\.xcodeproj$/gm);
+  const android = path.join(folder, 'android/app/src/main');
+  const sources = readdirSync(android, { recursive: true }).join('\n');
+  const [mainApplication = ''] = findAll(sources, /^(.+MainApplication\.kt)$/gm);
 
   return {
     appConfig: path.join(folder, 'app.config'),
-    android: path.join(folder, 'android/app/src/main'),
+    android,
+    mainApplication: path.join(android, mainApplication),
     ios: path.join(ios, appName),
   };
 }
 
 export type Projects = ReturnType<typeof generateProjects>;
+
+/** The file that Xcode copies into the app under that name, if there is one. */
+export function iosResource({ ios }: Projects, name: string) {
+  const xcodeProject = read(`${ios}.xcodeproj`, 'project.pbxproj');
+  const [source] = findAll(xcodeProject, new RegExp(`path = "(.*${name})"`, 'g'));
+  // Declared as a file to build, and then listed in the phase that copies resources.
+  const isCopied = new RegExp(`(${name} in Resources \\*/) =.*\\1,`, 's').test(xcodeProject);
+
+  return source && isCopied ? path.join(ios, '..', source) : null;
+}

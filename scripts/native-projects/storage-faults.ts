@@ -1,26 +1,23 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { DIARY_FILE } from '../../src/core/safety/store/storage';
-import { findAll, read, ROOT, type Projects } from './project';
+import { findAll, iosResource, read, ROOT, type Projects } from './project';
 
 const SHIPPED = path.join(ROOT, 'assets/catalogue');
-
-/** Declared as a file to build, and then listed in the phase that copies resources. */
-const BUNDLED = /(catalogue\.db in Resources \*\/) =.*\1,/s;
 
 const isCatalogue = (file: string) =>
   existsSync(file) && readFileSync(file).equals(readFileSync(path.join(SHIPPED, 'catalogue.db')));
 
 /** op-sqlite looks in `assets/custom` on Android, and among the bundle's resources on iOS. */
-export function* catalogueFaults({ android, ios, appConfig }: Projects) {
+export function* catalogueFaults(projects: Projects) {
+  const { android, appConfig } = projects;
+
   if (!isCatalogue(path.join(android, 'assets/custom/catalogue.db'))) {
     yield 'The catalogue is not in Android’s assets/custom';
   }
 
-  const xcodeProject = read(`${ios}.xcodeproj`, 'project.pbxproj');
-  const [source] = findAll(xcodeProject, /path = "(.*catalogue\.db)"/g);
-  const isBundled = BUNDLED.test(xcodeProject);
-  if (!isBundled || !source || !isCatalogue(path.join(ios, '..', source))) {
+  const resource = iosResource(projects, 'catalogue.db');
+  if (!resource || !isCatalogue(resource)) {
     yield 'The catalogue is not among the iOS app’s resources';
   }
 
@@ -45,9 +42,10 @@ export function* backupFaults({ android }: Projects) {
       .flatMap((rules) => findAll(rules, new RegExp(`<${element}>(.*)</${element}>`, 'gs')))
       .flatMap((rules) => findAll(rules, /<include (.+?)\/>/g));
     const diary = `domain="database" path="${DIARY_FILE}`;
+    const isWhole = included.includes(`${diary}"`) && included.includes(`${diary}-wal"`);
 
-    if (!included.includes(`${diary}"`) || included.some((rule) => !rule.startsWith(diary))) {
-      yield `Android’s ${attribute} must give the cloud the diary and nothing else`;
+    if (!isWhole || included.some((rule) => !rule.startsWith(diary))) {
+      yield `Android’s ${attribute} must give the cloud the diary, its log and nothing else`;
     }
   }
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { DEFAULT_LOCK_DESIGN } from '../core/lock/design';
 import { resolveLanguage, type LanguageChoice } from '../core/text/language';
 import { ChosenLook } from '../features/appearance/looks';
@@ -16,7 +16,7 @@ import { useServices } from '../queries/device/services-context';
 import { useHideSplash } from '../queries/device/splash';
 import { usePrepareCatalogue } from '../queries/food/catalogue';
 import { useKeepFiguresComplete } from '../queries/food/completion';
-import { useOpenedDiary } from '../queries/live/connection';
+import { useOpenedDiary, usePrepareToWrite } from '../queries/live/connection';
 import { DiaryContext } from '../queries/live/diary';
 import { useForgetErasedPasscode } from '../queries/passcode';
 import { useKeepPastIndexed } from '../queries/past';
@@ -24,7 +24,6 @@ import { useKeepPurchasesCurrent } from '../queries/purchases';
 import { SetupContext, useSetup, useSetupQuery } from '../queries/setup';
 import { ToastHost } from '../ui/overlays/toast';
 import { Loaded } from '../ui/status/loaded';
-import { useFontsSettled } from '../ui/theme/fonts';
 import { RootStack } from './navigation/root-stack';
 
 function InLanguage({ choice, children }: { choice: LanguageChoice; children: ReactNode }) {
@@ -36,12 +35,18 @@ function InLanguage({ choice, children }: { choice: LanguageChoice; children: Re
 }
 
 /** A component of its own, so that following the clock draws nothing else again. */
-function Timekeeper() {
+function Caretaker() {
+  usePrepareToWrite();
+  usePrepareCatalogue();
   useKeepLastOpened();
   useKeepAlertsPlanned();
   useKeepFiguresComplete();
+  useKeepPurchasesCurrent();
   return null;
 }
+
+const AfterFirstFrame = ({ children }: { children: ReactNode }) =>
+  useDeferredValue(true, false) && children;
 
 /** The setup holds the weight as of today, so another day reads it again. */
 function DayFollower({ readAgain }: { readAgain: () => Promise<unknown> }) {
@@ -58,10 +63,8 @@ function OpenDiary() {
   usePrepareThisMonth();
   const setupQuery = useSetupQuery();
   useHideSplash(!setupQuery.isPending);
-  usePrepareCatalogue();
   useKeepSafetyCopies();
   useKeepPastIndexed();
-  useKeepPurchasesCurrent();
   useForgetErasedPasscode();
 
   return (
@@ -77,7 +80,9 @@ function OpenDiary() {
                 </LockGate>
               </UnitsContext>
             </ChosenLook>
-            <Timekeeper />
+            <AfterFirstFrame>
+              <Caretaker />
+            </AfterFirstFrame>
             <DayFollower readAgain={setupQuery.refetch} />
           </InLanguage>
         </SetupContext>
@@ -88,9 +93,7 @@ function OpenDiary() {
 
 function DiaryOrRecovery() {
   const diaryQuery = useOpenedDiary();
-  const areFontsSettled = useFontsSettled();
-  useHideSplash(areFontsSettled && !diaryQuery.isPending && !diaryQuery.data);
-  if (!areFontsSettled) return null;
+  useHideSplash(!diaryQuery.isPending && !diaryQuery.data);
 
   return (
     <Loaded query={diaryQuery} failure="notOpened">

@@ -7,7 +7,6 @@ import { usePasscodeQuery } from '../../queries/passcode';
 import { Button } from '../../ui/controls/button';
 import { useHoldBackWhile } from '../../ui/overlays/when-uncovered';
 import { EmptyState } from '../../ui/status/empty-state';
-import { useFontsSettled } from '../../ui/theme/fonts';
 
 function KnownLock({ passcode, children }: { passcode: Passcode | null; children: ReactNode }) {
   const lock = useLockState(passcode);
@@ -18,9 +17,7 @@ function KnownLock({ passcode, children }: { passcode: Passcode | null; children
 
 function KeychainFailure({ onRetry }: { onRetry: () => unknown }) {
   const t = useMessages();
-  const areFontsSettled = useFontsSettled();
-  useHideSplash(areFontsSettled);
-  if (!areFontsSettled) return null;
+  useHideSplash(true);
 
   return (
     <EmptyState mood="worried" title={t.lock.staysLocked} body={t.lock.keychainFailed}>

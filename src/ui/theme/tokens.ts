@@ -10,9 +10,10 @@ export const TOUCH_SIZE = 44;
 /** Puts a box's content in its middle. */
 export const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 
+/** The fonts' PostScript names, by which iOS finds them. app.json gives Android the same. */
 export const fontFamily = {
-  regular: 'ZenMaruGothic_500Medium',
-  bold: 'ZenMaruGothic_700Bold',
+  regular: 'ZenMaruGothic-Medium',
+  bold: 'ZenMaruGothic-Bold',
   icons: 'lucide',
 } as const;
 

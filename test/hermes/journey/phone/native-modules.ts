@@ -44,7 +44,6 @@ const reactNativeModules = {
 
 const expoModules = {
   ExpoAsset: { downloadAsync: async (url) => url },
-  ExpoFontLoader: idle(),
   ExponentConstants: {},
 };
 
