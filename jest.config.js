@@ -1,6 +1,6 @@
 const { readdirSync } = require('node:fs');
 
-// Packages that ship only ES modules or untranspiled source, which Jest must pass through Babel.
+// Packages that ship only ES modules or untranspiled source, which Jest must compile.
 const untranspiled = [
   '@?react-native',
   '@?expo',
@@ -25,20 +25,17 @@ const shared = {
   testEnvironment: '<rootDir>/test/support/jest/environment.js',
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,
-    '/node_modules/react-native-reanimated/plugin/',
-    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-worklets/plugin/',
     // It runs outside the sandbox, and needs Node's own `import()`.
     '/test/support/jest/environment.js',
   ],
 };
 
-/** For Hermes, as the app is. Babel would otherwise rewrite every class and `await`, which is slow. */
 const compiledFor = (platform) => {
-  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
-  const configFile = require.resolve('./test/support/jest/babel.config');
-  const babel = ['babel-jest', { caller, configFile, babelrc: false }];
+  const transformer = ['<rootDir>/test/support/jest/transformer.js', { platform }];
 
-  return { '\\.[jt]sx?$': babel, '\\.mjs$': babel };
+  // The first pattern is spelt as in Expo's preset, whose Babel it replaces.
+  return { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer };
 };
 
 const phone = (platform, folder) => ({

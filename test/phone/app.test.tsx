@@ -1,6 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { device } from '../support/modules/op-sqlite';
-import { find, findText, install, launch, onboard, openTab, setAppState, tap, type } from './phone';
+import {
+  find,
+  findText,
+  install,
+  launch,
+  onboard,
+  openTab,
+  setAppState,
+  start,
+  tap,
+  type,
+} from './phone';
 
 test('a new user logs a day, and finds it on the calendar after a restart', async () => {
   launch();
@@ -40,8 +51,7 @@ test.each([
   [['Exercise List', 'New activity'], 'Intensity'],
   [['Sources'], /Compendium/],
 ])('Settings opens %p', async (path, text) => {
-  launch();
-  await onboard();
+  await start();
   await openTab('Settings');
 
   for (const name of path) await tap(name);
@@ -50,8 +60,7 @@ test.each([
 });
 
 test('a failed save keeps the form and says why, and works once there is room', async () => {
-  launch();
-  await onboard();
+  await start();
   await tap('Add food');
   await tap(/^Rice, /);
   await type('Quantity', '1.5');
@@ -115,8 +124,7 @@ test('bare kcal that have a quantity are edited as their total', async () => {
 });
 
 test('the Log tab moves on when the app returns on a later day', async () => {
-  launch();
-  await onboard();
+  await start();
   await openTab('Log');
   await findText('Thu, Jan 7');
 
@@ -127,8 +135,7 @@ test('the Log tab moves on when the app returns on a later day', async () => {
 });
 
 test('a ＋ that fails says why, and can be tapped again', async () => {
-  launch();
-  await onboard();
+  await start();
   await tap('Add food');
   await find('button', 'Add Rice');
 

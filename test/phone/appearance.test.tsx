@@ -2,7 +2,7 @@ import { userEvent, waitFor } from '@testing-library/react-native';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { THEMES } from '../../src/ui/theme/themes';
-import { find, launch, onboard, openTab, tap } from './phone';
+import { find, launch, openTab, start, tap } from './phone';
 
 test('the splash screen stays until the first screen is there', async () => {
   jest.clearAllMocks();
@@ -15,8 +15,7 @@ test('the splash screen stays until the first screen is there', async () => {
 });
 
 test("the window behind the app takes the theme's colour", async () => {
-  launch();
-  await onboard();
+  await start();
   await openTab('Settings');
   await tap('Theme');
   await userEvent.press(await find('radio', 'Night blossom'));

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Path, Text } from 'react-native-svg';
-import { find, findText, launch, onboard, openTab, tap, type } from './phone';
+import { find, findText, openTab, start, tap, type } from './phone';
 
 /** Jest lays nothing out, so the chart is told its width. */
 async function layOutChart() {
@@ -24,8 +24,7 @@ async function pickGraph(name) {
 }
 
 test('the phone’s renderer draws a bar, a weigh-in and a labelled goal', async () => {
-  launch();
-  await onboard();
+  await start();
   await openTab('Log');
   await tap('Add exercise');
   await tap(/^Walking to work/);

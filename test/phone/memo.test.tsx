@@ -5,7 +5,7 @@ import { phonePhotoFiles } from '../../src/platform/photos/phone-photo-files';
 import { phonePhotoPicker } from '../../src/platform/photos/phone-photo-picker';
 import { cameraRoll } from '../support/modules/camera-roll';
 import { device } from '../support/modules/op-sqlite';
-import { find, findText, launch, onboard, openTab, setAppState, tap, type } from './phone';
+import { find, findText, launch, openTab, setAppState, start, tap, type } from './phone';
 
 const LARGE = { width: 3024, height: 4032 };
 
@@ -17,8 +17,7 @@ const hasCopies = () =>
   ['ImagePicker', 'ImageManipulator'].some((name) => new Directory(Paths.cache, name).exists);
 
 async function openEditor() {
-  launch();
-  await onboard();
+  await start();
   await tap(/January 7,/);
   await tap('Write a memo');
 }

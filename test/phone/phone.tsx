@@ -1,5 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, TextInput } from 'react-native';
+import { skipOnboarding } from '../../dev/sample/skip-onboarding';
 import { App } from '../../src/app/app';
 import { createPhoneServices } from '../../src/platform/phone-services';
 import { keychain } from '../support/modules/keychain';
@@ -22,6 +23,12 @@ beforeEach(() => {
 
 /** Starts the app on the phone's own adapters. */
 export const launch = () => render(<App services={createPhoneServices()} />);
+
+/** Starts where `onboard` ends, without going through its screens. */
+export async function start() {
+  await skipOnboarding(createPhoneServices());
+  launch();
+}
 
 /** Puts the fixture diary of that format on the phone. */
 export function install(format, ...edits) {

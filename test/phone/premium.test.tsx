@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { keychain } from '../support/modules/keychain';
 import { setOnline } from '../support/modules/network';
-import { findText, launch, onboard, openTab, tap } from './phone';
+import { findText, launch, openTab, start, tap } from './phone';
 
 const order = (status) => ({ orderId: 'order-1', status });
 
@@ -18,8 +18,7 @@ const replyWith = (body) => requests.mockResolvedValueOnce({ ok: true, json: asy
 
 async function openPremium(backendUrl) {
   Constants.expoConfig.extra.backendUrl = backendUrl;
-  launch();
-  await onboard();
+  await start();
   await openTab('Settings');
   await tap('Semi-premium');
 }

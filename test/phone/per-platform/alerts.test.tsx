@@ -1,15 +1,14 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { notificationCentre as centre } from '../../support/modules/notifications';
-import { find, findText, launch, onboard, openTab, tap } from '../phone';
+import { find, findText, launch, openTab, start, tap } from '../phone';
 
 const TODAYS_LUNCH = '2-2027-01-07';
 
 beforeEach(() => centre.reset());
 
 async function turnLunchAlertOn() {
-  launch();
-  await onboard();
+  await start();
   await openTab('Settings');
   await tap('Notifications');
   expect(centre.timesAsked).toBe(0);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking, Platform } from 'react-native';
-import { find, findText, launch, onboard, setAppState, tap, type } from '../phone';
+import { find, findText, setAppState, start, tap, type } from '../phone';
 
 const findCamera = () => screen.findByTestId('camera');
 
@@ -12,8 +12,7 @@ async function holdUp(data) {
 }
 
 beforeEach(async () => {
-  launch();
-  await onboard();
+  await start();
 });
 
 test('a code that the camera reads is attached once, and known in either of its lengths', async () => {

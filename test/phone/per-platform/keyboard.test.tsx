@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { find, launch, onboard, openTab, tap } from '../phone';
+import { find, openTab, start, tap } from '../phone';
 
 // The library's own mock makes plain views of these, which could not be told apart.
 jest.mock('react-native-keyboard-controller', () => ({
@@ -24,8 +24,7 @@ const field = (label) => screen.getAllByLabelText(label).find(({ type }) => type
 
 beforeEach(async () => {
   useSafeAreaInsets.mockReturnValue({ top: 59, right: 0, bottom: HOME_BAR, left: 0 });
-  launch();
-  await onboard();
+  await start();
   await openTab('Log');
 });
 

@@ -3,7 +3,7 @@ import { AccessibilityInfo, BackHandler, Keyboard, Modal, Platform } from 'react
 import { saveCode } from '../../../src/core/lock/passcode-store';
 import { createPhoneServices } from '../../../src/platform/phone-services';
 import { appSwitcher } from '../../support/modules/app-switcher';
-import { cameraRoll } from '../../support/modules/camera-roll';
+import { cameraRoll, launchCameraAsync } from '../../support/modules/camera-roll';
 import { keychain } from '../../support/modules/keychain';
 import { notificationCentre } from '../../support/modules/notifications';
 import { device } from '../../support/modules/op-sqlite';
@@ -103,10 +103,8 @@ test('a save that ends under the lock is neither shown nor spoken until the unlo
 });
 
 test('a photo that took long enough to lock the app is kept', async () => {
-  const picker = jest.requireMock('expo-image-picker');
-  const camera = jest.spyOn(picker, 'launchCameraAsync');
   let shoot;
-  camera.mockImplementationOnce(() => new Promise((resolve) => (shoot = resolve)));
+  launchCameraAsync.mockImplementationOnce(() => new Promise((resolve) => (shoot = resolve)));
   cameraRoll.toPick = [{ width: 640, height: 480 }];
 
   launch();
@@ -115,7 +113,7 @@ test('a photo that took long enough to lock the app is kept', async () => {
   await tap('Write a memo');
   await tap('Take a photo');
   await leaveFor(90);
-  await act(async () => shoot(picker.launchCameraAsync()));
+  await act(async () => shoot(launchCameraAsync()));
   await expectLocked();
 
   await enter(CODE);

@@ -30,10 +30,10 @@ export async function launchImageLibraryAsync({ selectionLimit }) {
   return { canceled: false, assets: pictures.map((picture) => cached('ImagePicker', picture)) };
 }
 
-export async function launchCameraAsync() {
+export const launchCameraAsync = jest.fn(async () => {
   const result = await launchImageLibraryAsync({ selectionLimit: 1 });
   return cameraRoll.endsApp ? new Promise(() => undefined) : result;
-}
+});
 
 export const SaveFormat = { JPEG: 'jpeg' };
 
