@@ -5,7 +5,7 @@ import { urlOf } from './browser/asset-url';
 import { loadFonts } from './browser/fonts';
 import { createBrowserServices } from './browser-services';
 import { parseOptions } from './options';
-import { fillSampleDiary } from './sample/fill-diary';
+import { fillSampleDiary, type Sample } from './sample/fill-diary';
 import { skipOnboarding } from './sample/skip-onboarding';
 import { diaryFilesIn, mountBrowserFiles, type BrowserFiles } from './sqlite/browser-files';
 
@@ -19,7 +19,7 @@ async function fetchEdition() {
 }
 
 /** Only one sample is kept. */
-async function prepareSample(services: Services, days: number, files: BrowserFiles) {
+async function prepareSample(services: Services, sample: Sample, files: BrowserFiles) {
   const folder = services.diaryFiles.pathOf('');
   const paths = await files.list();
   if (paths.includes(folder + FILLED_MARK)) return;
@@ -27,7 +27,7 @@ async function prepareSample(services: Services, days: number, files: BrowserFil
   for (const path of paths) {
     if (path.startsWith(SAMPLE_PREFIX) && !path.startsWith(folder)) await files.remove(path);
   }
-  await fillSampleDiary(services, days);
+  await fillSampleDiary(services, sample);
   await (await services.diaryFiles.open(FILLED_MARK)).close();
 }
 

@@ -1,8 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
-const USUAL_SAMPLE_DAYS = 60;
-
 declare const process: { env: { EXPO_PUBLIC_BACKEND_URL?: string } };
 
 const optionsSchema = z.object({
@@ -25,11 +23,12 @@ const optionsSchema = z.object({
   /** Past onboarding, with a profile and a goal and nothing logged. */
   ready: z.literal('').optional(),
 
-  /** How many days of sample diary to open instead of the real one. */
+  /** A sample diary to open instead of the real one: the tour, or that many plain days. */
   sample: z
-    .string()
-    .transform((text) => (text === '' ? USUAL_SAMPLE_DAYS : Number(text)))
-    .pipe(z.int('Give a number of days').min(1).max(4000))
+    .union(
+      [z.literal('').transform(() => 'tour' as const), z.coerce.number().int().min(1).max(4000)],
+      'Give a number of days',
+    )
     .optional(),
 });
 

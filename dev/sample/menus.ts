@@ -1,4 +1,5 @@
 import type { Swatch } from '../../src/core/appearance/swatches';
+import type { Food } from '../../src/core/foods/food';
 import type { Meal } from '../../src/core/periods/period';
 import type { Localized } from '../../src/core/text/language';
 
@@ -12,6 +13,9 @@ export interface Menu {
   dishes: readonly string[];
   group?: keyof typeof GROUPS;
 }
+
+/** What is eaten for each dish. */
+export type Dishes = ReadonlyMap<string, readonly Food[]>;
 
 /** The lists differ in length, so that going round them gives a long run of different days. */
 export const MENUS: Record<Meal, readonly Menu[]> = {
@@ -43,3 +47,7 @@ export const MENUS: Record<Meal, readonly Menu[]> = {
     { dishes: ['ごはん', 'さばの味噌煮', 'ブロッコリー', '麦茶'] },
   ],
 };
+
+export const MENU_QUERIES = Object.values(MENUS).flatMap((menus) =>
+  menus.flatMap(({ dishes }) => dishes),
+);

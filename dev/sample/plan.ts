@@ -2,7 +2,6 @@ import type { Draft } from '../../src/core/db/draft';
 import { intakeKcalOf, newFoodEntry, type FoodEntry } from '../../src/core/entries/food-entry';
 import type { Activity } from '../../src/core/exercise/activity';
 import { exerciseKcalOf, type ExerciseEntry } from '../../src/core/exercise/exercise';
-import type { Food } from '../../src/core/foods/food';
 import { expenditureKcal } from '../../src/core/goals/expenditure';
 import type { Profile } from '../../src/core/goals/profile';
 import { dailyDeficitKcal } from '../../src/core/goals/target';
@@ -10,7 +9,7 @@ import { roundTo } from '../../src/core/numbers/numbers';
 import { mealtimeIn } from '../../src/core/periods/mealtime';
 import type { Period } from '../../src/core/periods/period';
 import { addDays, type DateKey } from '../../src/core/time/dates';
-import { MENUS } from './menus';
+import { MENUS, type Dishes } from './menus';
 
 export const PROFILE: Profile = {
   sex: 'female',
@@ -35,10 +34,11 @@ const FORMULA_ERROR_KCAL = 230;
 const KCAL_PER_KG = dailyDeficitKcal(1, 1);
 
 export interface Pantry {
-  foods: ReadonlyMap<string, Food | undefined>;
+  foods: Dishes;
   groupIds: ReadonlyMap<string | undefined, number>;
   periods: readonly Period[];
-  walk: Activity | undefined;
+  /** She does each in turn, one every third day. */
+  activities: readonly Activity[];
 }
 
 /** What really happened on a day, whether or not she logged it. */
@@ -62,9 +62,12 @@ function mealIn(period: Period, pantry: Pantry, date: DateKey, daysAgo: number, 
     .map((entry) => ({ ...entry, groupId, quantity: entry.quantity * size }));
 }
 
-function walksOn({ walk }: Pantry, date: DateKey, daysAgo: number, weightUsedKg: number) {
-  if (!walk || daysAgo % 3 !== 0) return [];
-  return [{ date, activityId: walk.id, name: walk.name, met: walk.met, minutes: 30, weightUsedKg }];
+function exerciseOn({ activities }: Pantry, date: DateKey, daysAgo: number, weightUsedKg: number) {
+  const activity = daysAgo % 3 === 0 && activities[(daysAgo / 3) % activities.length];
+  if (!activity) return [];
+
+  const { id: activityId, name, met } = activity;
+  return [{ date, activityId, name, met, minutes: 30, weightUsedKg }];
 }
 
 /** Comes and goes over a few days, and is the same at every run. */
@@ -82,7 +85,7 @@ export function planDays(pantry: Pantry, today: DateKey, count: number): SampleD
 
     const date = addDays(today, -daysAgo);
     const size = weightKg > beforeDietKg ? LARGE_HELPING : 1;
-    const exercises = walksOn(pantry, date, daysAgo, roundTo(weightKg, 1));
+    const exercises = exerciseOn(pantry, date, daysAgo, roundTo(weightKg, 1));
     const foods = pantry.periods.flatMap((period) => mealIn(period, pantry, date, daysAgo, size));
 
     // She weighs herself in the morning, so a day's balance shows on the next.
