@@ -60,7 +60,7 @@ export interface CatalogueFood {
   usesOdbl?: boolean;
   /** The usual portion comes first. */
   portions: CataloguePortion[];
-  /** As a `Food` has them. Only the own list does. */
+  /** As a `Food` has them. */
   parts?: Partial<Record<DishPart, CataloguePortion>>;
   isRaw?: true;
 }

@@ -177,6 +177,7 @@ bread-roll:
   more: { fibreG: 2, netCarbG: 46.6, alcoholG: 0, vegetablesG: 0, calciumMg: 44, ironMg: 0.7 }
   portions:
     - { ja: 1個, en: 1 roll, grams: 30, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 180 }
 
 baguette:
   ja: フランスパン
@@ -188,6 +189,7 @@ baguette:
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 30, usual: true }
     - { ja: 1本, en: 1 loaf, grams: 250 }
+    - { ja: 10cm, en: 10 cm, grams: 50 }
 
 croissant:
   ja: クロワッサン
@@ -696,6 +698,7 @@ granola:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
     - { ja: 1カップ, en: 1 cup, grams: 90 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 bran-flakes:
   ja: ブランフレーク
@@ -833,6 +836,7 @@ fu:
 chikuwabu:
   ja: ちくわぶ
   en: Chikuwabu
+  keywords: [おでん]
   mext: '01069'
   per100g: { kcal: 160, proteinG: 7.1, fatG: 1.2, carbG: 31.1, saltG: 0 }
   more: { fibreG: 1.5, netCarbG: 29.6, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.5 }

@@ -135,8 +135,7 @@ canned-coffee:
   reading: かんこーひー みるく さとういり
   en: Canned coffee (with milk and sugar)
   also: [缶コーヒー, かんこーひー, canned coffee]
-  products:
-    [ジョージア, ボス, BOSS, ワンダ, マックスコーヒー, エメマン, 金の微糖, モーニングショット]
+  products: [ジョージア, ボス, BOSS, ワンダ, マックスコーヒー, エメマン, モーニングショット]
   mext: '16047'
   per100g: { kcal: 38, proteinG: 0.7, fatG: 0.3, carbG: 8.2, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 8.2, alcoholG: 0, vegetablesG: 0, calciumMg: 22, ironMg: 0.1 }
@@ -182,7 +181,7 @@ probiotic-drink:
   ja: 乳酸菌飲料
   reading: にゅうさんきんいんりょう
   en: Probiotic drink
-  products: [ヤクルト, ヤクルト1000, Y1000, ピルクル, ラブレ, マミー, yakult]
+  products: [ヤクルト, ヤクルト1000, Y1000, ピルクル, ラブレ, マミー, yakult, ヤクルト400]
   mext: '13028'
   per100g: { kcal: 64, proteinG: 1.1, fatG: 0.1, carbG: 16.4, saltG: 0 }
   more: { fibreG: 0, netCarbG: 16.4, alcoholG: 0, vegetablesG: 0, calciumMg: 43, ironMg: 0 }
@@ -200,6 +199,7 @@ orange-juice:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 520 }
 
 apple-juice:
   ja: りんごジュース
@@ -211,6 +211,7 @@ apple-juice:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 520 }
 
 grape-juice:
   ja: ぶどうジュース
@@ -223,6 +224,7 @@ grape-juice:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 520 }
 
 grapefruit-juice:
   ja: グレープフルーツジュース
@@ -233,6 +235,7 @@ grapefruit-juice:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 208 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 520 }
 
 vegetable-juice:
   ja: 野菜ジュース
@@ -245,6 +248,7 @@ vegetable-juice:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
     - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 206 }
+    - { ja: 1缶（190ml）, en: 1 can (190 ml), grams: 196 }
 
 tomato-juice:
   ja: トマトジュース（食塩無添加）
@@ -257,6 +261,7 @@ tomato-juice:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 206, usual: true }
     - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 206 }
+    - { ja: 1缶（190ml）, en: 1 can (190 ml), grams: 196 }
 
 aojiru:
   ja: 青汁
@@ -408,27 +413,25 @@ energy-drink:
   ja: エナジードリンク
   en: Energy drink
   also: [エナドリ]
-  keywords: [栄養ドリンク, えいようどりんく]
-  products:
-    [
-      レッドブル,
-      モンスター,
-      モンエナ,
-      オロナミンC,
-      リポビタン,
-      リポビタンD,
-      リポD,
-      リアルゴールド,
-      ZONe,
-      チオビタ,
-      アリナミン,
-    ]
+  products: [レッドブル, モンスター, モンエナ, リアルゴールド, ZONe]
   fndds: '95311000'
   per100g: { kcal: 43, proteinG: 0.46, fatG: 0, carbG: 10.23, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 10.23, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 0.06 }
   portions:
     - { ja: 1缶（250ml）, en: 1 can (250 ml), grams: 260, usual: true }
     - { ja: 1缶（355ml）, en: 1 can (355 ml), grams: 370 }
+
+tonic-drink:
+  ja: 栄養ドリンク
+  reading: えいようどりんく
+  en: Tonic drink (small bottle)
+  products: [リポビタン, リポビタンD, リポD, チオビタ, アリナミン, オロナミンC, lipovitan]
+  recipe:
+    ingredientsG: { sugar: 18 }
+    waterG: 89
+    cookedG: 107
+  portions:
+    - { ja: 1本（100ml）, en: 1 bottle (100 ml), grams: 107, usual: true }
 
 black-canned-coffee:
   ja: 缶コーヒー（無糖）
@@ -438,6 +441,17 @@ black-canned-coffee:
   mext: '16064'
   per100g: { kcal: 3, proteinG: 0.1, fatG: 0, carbG: 0.5, saltG: 0.1 }
   more: { fibreG: 0, netCarbG: 0.5, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0 }
+  portions:
+    - { ja: 1缶, en: 1 can, grams: 185, usual: true }
+
+lightly-sweet-canned-coffee:
+  ja: 缶コーヒー（微糖）
+  reading: かんこーひーびとう
+  en: Canned coffee (lightly sweetened)
+  products: [金の微糖]
+  recipe:
+    ingredientsG: { coffee: 163, milk: 18, sugar: 4 }
+    cookedG: 185
   portions:
     - { ja: 1缶, en: 1 can, grams: 185, usual: true }
 
@@ -497,6 +511,7 @@ mandarin-juice:
   portions:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 210, usual: true }
     - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 210 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 525 }
 
 pineapple-juice:
   ja: パイナップルジュース
@@ -609,6 +624,7 @@ protein-powder:
     - { ja: スプーン1杯, en: 1 small scoop, grams: 7 }
     - { ja: 1杯分, en: 1 scoop, grams: 30 }
     - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
+    - { ja: 1スクープ, en: 1 level scoop, grams: 30 }
 
 soy-protein:
   ja: ソイプロテイン
@@ -621,6 +637,7 @@ soy-protein:
     - { ja: 1食分, en: 1 serving, grams: 30, usual: true }
     - { ja: 1杯分, en: 1 scoop, grams: 30 }
     - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
+    - { ja: 1スクープ, en: 1 level scoop, grams: 30 }
 
 protein-drink:
   ja: プロテインドリンク

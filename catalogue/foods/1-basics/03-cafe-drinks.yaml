@@ -263,6 +263,7 @@ strawberry-milk:
   portions:
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 205, usual: true }
     - { ja: 紙パック1本（200ml）, en: 1 carton (200 ml), grams: 205 }
+    - { ja: ペットボトル1本（500ml）, en: 1 bottle (500 ml), grams: 513 }
 
 green-smoothie:
   ja: グリーンスムージー

@@ -3,7 +3,7 @@
 beer:
   ja: ビール
   en: Beer
-  also: [缶ビール, かんびーる, 瓶ビール, lager, クラフトビール, アルコール, alcohol, 麦酒]
+  also: [缶ビール, かんびーる, lager, クラフトビール, アルコール, alcohol, 麦酒]
   keywords: [IPA, lager, ale, pilsner]
   products:
     [
@@ -129,7 +129,7 @@ shochu:
   reading: しょうちゅう
   en: Shochu
   also: [芋焼酎, いもじょうちゅう, 麦焼酎, むぎじょうちゅう, soju]
-  keywords: [ロック]
+  keywords: [ロック, ホワイトリカー]
   products: [黒霧島, いいちこ, 鏡月, チャミスル]
   mext: '16015'
   per100g: { kcal: 144, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
@@ -515,13 +515,23 @@ whisky-cola:
   ja: コークハイ
   en: Whisky and cola
   also: [コーラハイボール]
-  keywords: [ラムコーク]
   recipe:
     ingredientsG: { whisky: 38, cola: 270 }
     cookedG: 305
     mixedDrink: true
   portions:
     - { ja: ジョッキ1杯（300ml）, en: 1 mug (300 ml), grams: 305, usual: true }
+
+rum-and-cola:
+  ja: ラムコーク
+  en: Rum and cola
+  also: [キューバリブレ, rum and coke]
+  recipe:
+    ingredientsG: { rum: 43, cola: 157 }
+    cookedG: 200
+    mixedDrink: true
+  portions:
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200, usual: true }
 
 draft-beer:
   ja: 生ビール
@@ -537,6 +547,20 @@ draft-beer:
     - { ja: 大ジョッキ（600ml）, en: 1 large mug (600 ml), grams: 600 }
     - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 200 }
     - { ja: 小ジョッキ（250ml）, en: 1 small mug (250 ml), grams: 250 }
+
+bottled-beer:
+  ja: 瓶ビール
+  reading: びんびーる
+  en: Bottled beer
+  recipe:
+    ingredientsG: { beer: 504 }
+    cookedG: 504
+    mixedDrink: true
+  portions:
+    - { ja: 中瓶1本（500ml）, en: 1 medium bottle (500 ml), grams: 504, usual: true }
+    - { ja: 大瓶1本（633ml）, en: 1 large bottle (633 ml), grams: 638 }
+    - { ja: 小瓶1本（334ml）, en: 1 small bottle (334 ml), grams: 337 }
+    - { ja: グラス1杯（200ml）, en: 1 glass (200 ml), grams: 202 }
 
 light-beer:
   ja: ライトビール

@@ -13,6 +13,7 @@ egg:
     - { ja: M1個, en: 1 medium, grams: 50, usual: true }
     - { ja: L1個, en: 1 large, grams: 60 }
     - { ja: S1個, en: 1 small, grams: 42 }
+    - { ja: 1パック（10個）, en: 1 carton (10 eggs), grams: 500 }
 
 boiled-egg:
   ja: ゆで卵
@@ -144,6 +145,7 @@ natto:
   portions:
     - { ja: 1パック, en: 1 pack, grams: 45, usual: true }
     - { ja: 小1カップ, en: 1 small cup, grams: 30 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 chopped-natto:
   ja: ひきわり納豆
@@ -231,6 +233,7 @@ ganmodoki:
   ja: がんもどき
   en: Tofu fritter
   also: [がんも, ganmodoki]
+  keywords: [おでん]
   mext: '04041'
   per100g: { kcal: 223, proteinG: 15.3, fatG: 17.8, carbG: 1.6, saltG: 0.5 }
   more: { fibreG: 1.4, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 270, ironMg: 3.6 }
@@ -318,6 +321,7 @@ chickpeas:
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 50, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 140 }
+    - { ja: 1缶（汁を除く）, en: 1 can (drained), grams: 240 }
 
 kinako:
   ja: きな粉
@@ -737,6 +741,7 @@ kidney-beans:
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 140 }
+    - { ja: 1缶（汁を除く）, en: 1 can (drained), grams: 240 }
 
 lentils:
   ja: レンズ豆（ゆで）
@@ -749,6 +754,7 @@ lentils:
   portions:
     - { ja: 1食分, en: 1 serving, grams: 50, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 140 }
+    - { ja: 1缶（汁を除く）, en: 1 can (drained), grams: 240 }
 
 sweet-azuki:
   ja: ゆであずき（缶詰）

@@ -12,6 +12,7 @@ banana:
     - { ja: 1/2本, en: Half, grams: 50 }
     - { ja: 小1本, en: 1 small, grams: 70 }
     - { ja: 大1本, en: 1 large, grams: 130 }
+    - { ja: 1房（4本）, en: 1 bunch (4 bananas), grams: 400 }
 
 apple:
   ja: りんご
@@ -38,6 +39,7 @@ mandarin:
   portions:
     - { ja: 1個, en: 1 fruit, grams: 80, usual: true }
     - { ja: 1房, en: 1 segment, grams: 8 }
+    - { ja: 1袋, en: 1 bag, grams: 640 }
 
 strawberry:
   ja: いちご
@@ -85,6 +87,7 @@ grapes:
     - { ja: 1房, en: 1 bunch, grams: 300 }
     - { ja: 1カップ, en: 1 cup, grams: 130 }
     - { ja: 1パック, en: 1 pack, grams: 300 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 70 }
 
 shine-muscat:
   ja: シャインマスカット
@@ -270,6 +273,7 @@ mango:
   portions:
     - { ja: 1/2個, en: Half, grams: 100, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 130 }
+    - { ja: 1切れ, en: 1 piece, grams: 20 }
 
 fig:
   ja: いちじく
@@ -722,6 +726,7 @@ dried-mango:
   more: { fibreG: 6.4, netCarbG: 78.5, alcoholG: 0, vegetablesG: 0, calciumMg: 37, ironMg: 0.5 }
   portions:
     - { ja: 3枚, en: 3 slices, grams: 24, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 80 }
 
 dried-fig:
   ja: ドライいちじく

@@ -11,6 +11,7 @@ cabbage:
     - { ja: 1/4個, en: Quarter, grams: 250 }
     - { ja: 1玉, en: 1 head, grams: 1000 }
     - { ja: 1カップ, en: 1 cup, grams: 70 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 40 }
 
 lettuce:
   ja: レタス
@@ -23,6 +24,7 @@ lettuce:
     - { ja: 1/4個, en: Quarter, grams: 80 }
     - { ja: 1玉, en: 1 head, grams: 320 }
     - { ja: 1カップ, en: 1 cup, grams: 35 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 leaf-lettuce:
   ja: サニーレタス
@@ -72,6 +74,7 @@ cucumber:
     - { ja: 1/2本, en: Half, grams: 50 }
     - { ja: 1切れ, en: 1 slice, grams: 5 }
     - { ja: 1カップ, en: 1 cup, grams: 100 }
+    - { ja: 10cm, en: 10 cm, grams: 50 }
 
 onion:
   ja: 玉ねぎ
@@ -214,6 +217,7 @@ mizuna:
   portions:
     - { ja: 1株, en: 1 plant, grams: 40, usual: true }
     - { ja: 1束, en: 1 bunch, grams: 180 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 shungiku:
   ja: 春菊
@@ -274,6 +278,7 @@ bean-sprouts:
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 100, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 200 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 50 }
 
 pea-shoots:
   ja: 豆苗
@@ -401,6 +406,7 @@ green-peas:
   more: { fibreG: 9.3, netCarbG: 7.8, alcoholG: 0, vegetablesG: 100, calciumMg: 27, ironMg: 1.6 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 10, usual: true }
+    - { ja: 10粒, en: 10 peas, grams: 5 }
 
 edamame:
   ja: 枝豆
@@ -415,6 +421,8 @@ edamame:
     - { ja: 10粒, en: 10 beans, grams: 7 }
     - { ja: 1袋（さやなし）, en: '1 bag, shelled', grams: 130 }
     - { ja: 1カップ, en: 1 cup, grams: 130 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
+    - { ja: 10さや, en: 10 pods, grams: 15 }
 
 corn:
   ja: とうもろこし（ゆで）
@@ -457,6 +465,7 @@ burdock:
   more: { fibreG: 5.7, netCarbG: 9.7, alcoholG: 0, vegetablesG: 100, calciumMg: 46, ironMg: 0.7 }
   portions:
     - { ja: 1/2本, en: Half, grams: 80, usual: true }
+    - { ja: 10cm, en: 10 cm, grams: 30 }
 
 lotus-root:
   ja: れんこん
@@ -882,6 +891,7 @@ shredded-cabbage:
     - { ja: 付け合わせ, en: Side serving, grams: 50, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 130 }
     - { ja: 1カップ, en: 1 cup, grams: 50 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 30 }
 
 baby-leaf:
   ja: ベビーリーフ
@@ -893,6 +903,7 @@ baby-leaf:
   portions:
     - { ja: 1袋, en: 1 bag, grams: 30, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 25 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 15 }
 
 frozen-vegetables:
   ja: ミックスベジタブル

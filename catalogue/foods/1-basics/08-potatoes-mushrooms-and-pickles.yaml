@@ -25,6 +25,7 @@ sweet-potato:
   portions:
     - { ja: 1/2本, en: Half, grams: 100, usual: true }
     - { ja: 1本, en: 1 potato, grams: 200 }
+    - { ja: 1切れ, en: 1 piece, grams: 30 }
 
 baked-sweet-potato:
   ja: 焼き芋
@@ -53,7 +54,7 @@ taro:
   ja: 里芋
   reading: さといも
   en: Taro
-  also: [里いも, さと芋]
+  also: [里いも, さと芋, 小芋, 子芋]
   mext: '02010'
   per100g: { kcal: 53, proteinG: 1.5, fatG: 0.1, carbG: 13.1, saltG: 0 }
   more: { fibreG: 2.3, netCarbG: 10.8, alcoholG: 0, vegetablesG: 0, calciumMg: 10, ironMg: 0.5 }
@@ -90,6 +91,7 @@ shirataki:
   ja: しらたき
   en: Shirataki noodles
   also: [糸こんにゃく, 白滝, 糸こん]
+  keywords: [おでん]
   mext: '02005'
   per100g: { kcal: 7, proteinG: 0.2, fatG: 0, carbG: 3, saltG: 0 }
   more: { fibreG: 2.9, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 75, ironMg: 0.5 }
@@ -119,6 +121,7 @@ shimeji:
   more: { fibreG: 3, netCarbG: 1.8, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0.5 }
   portions:
     - { ja: 1/2パック, en: Half a pack, grams: 45, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 30 }
 
 enoki:
   ja: えのき
@@ -130,6 +133,7 @@ enoki:
   more: { fibreG: 3.9, netCarbG: 3.7, alcoholG: 0, vegetablesG: 0, calciumMg: 0, ironMg: 1.1 }
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 45, usual: true }
+    - { ja: 1株, en: 1 head, grams: 90 }
 
 maitake:
   ja: まいたけ
@@ -180,7 +184,7 @@ nori:
   ja: 焼きのり
   reading: やきのり
   en: Nori seaweed
-  also: [のり, 海苔, 焼き海苔, nori, seaweed, 干しのり]
+  also: [のり, 海苔, 焼き海苔, nori, seaweed, 干しのり, 刻みのり, もみのり]
   mext: '09004'
   per100g: { kcal: 297, proteinG: 41.4, fatG: 3.7, carbG: 44.3, saltG: 1.3 }
   more: { fibreG: 36, netCarbG: 8.3, alcoholG: 0, vegetablesG: 0, calciumMg: 280, ironMg: 11 }
@@ -554,6 +558,7 @@ salted-cucumber:
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 30, usual: true }
     - { ja: 1本, en: 1 piece, grams: 85 }
+    - { ja: 1切れ, en: 1 slice, grams: 6 }
 
 pickled-eggplant:
   ja: なすの漬物
@@ -565,6 +570,7 @@ pickled-eggplant:
   more: { fibreG: 2.7, netCarbG: 2.5, alcoholG: 0, vegetablesG: 100, calciumMg: 18, ironMg: 0.6 }
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 30, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 8 }
 
 shibazuke:
   ja: しば漬け

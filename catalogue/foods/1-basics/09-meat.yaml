@@ -250,6 +250,7 @@ pork-shoulder:
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 260 }
+    - { ja: 1枚, en: 1 slice, grams: 15 }
 
 pork-collar:
   ja: 豚肩ロース肉
@@ -361,6 +362,7 @@ beef-shoulder:
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 260 }
+    - { ja: 1枚, en: 1 slice, grams: 15 }
 
 beef-chuck:
   ja: 牛肩ロース肉
@@ -490,6 +492,7 @@ roast-beef:
   more: { fibreG: 0, netCarbG: 0.9, alcoholG: 0, vegetablesG: 0, calciumMg: 6, ironMg: 2.3 }
   portions:
     - { ja: 5枚, en: 5 slices, grams: 60, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 80 }
 
 corned-beef:
   ja: コンビーフ
@@ -578,6 +581,7 @@ salami:
   more: { fibreG: 0, netCarbG: 2.6, alcoholG: 0, vegetablesG: 0, calciumMg: 27, ironMg: 2.6 }
   portions:
     - { ja: 5枚, en: 5 slices, grams: 20, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 50 }
 
 luncheon-meat:
   ja: ランチョンミート
@@ -742,6 +746,7 @@ beef-tendon:
   reading: ぎゅうすじ
   en: Beef tendon (boiled)
   also: [牛すじ, 牛すじ肉]
+  keywords: [おでん]
   mext: '11101'
   per100g: { kcal: 157, proteinG: 31, fatG: 5.1, carbG: 0, saltG: 0.2 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.4 }

@@ -84,6 +84,7 @@ smoked-salmon:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 19, ironMg: 0.8 }
   portions:
     - { ja: 3枚, en: 3 slices, grams: 30, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 60 }
 
 tuna-sashimi:
   ja: まぐろの刺身（赤身）
@@ -238,6 +239,7 @@ dried-horse-mackerel:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 57, ironMg: 0.9 }
   portions:
     - { ja: 1枚, en: 1 fish, grams: 60, usual: true }
+    - { ja: 1尾, en: 1 whole fish, grams: 60 }
 
 hokke:
   ja: ほっけの開き
@@ -251,6 +253,7 @@ hokke:
   portions:
     - { ja: 半身, en: Half a fish, grams: 100, usual: true }
     - { ja: 1枚, en: 1 whole, grams: 200 }
+    - { ja: 1尾, en: 1 fish, grams: 200 }
 
 sardine:
   ja: いわし（焼き）
@@ -274,6 +277,7 @@ shishamo:
   more: { fibreG: 0, netCarbG: 0.6, alcoholG: 0, vegetablesG: 0, calciumMg: 380, ironMg: 1.6 }
   portions:
     - { ja: 3尾, en: 3 fish, grams: 45, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 120 }
 
 spanish-mackerel:
   ja: さわら（焼き）
@@ -345,6 +349,7 @@ whitebait:
     - { ja: 大さじ2, en: 2 tbsp, grams: 12, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 60 }
     - { ja: 1カップ, en: 1 cup, grams: 80 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 10 }
 
 dried-whitebait:
   ja: ちりめんじゃこ
@@ -367,6 +372,7 @@ canned-tuna:
   more: { fibreG: 0, netCarbG: 0.1, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.5 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 70, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 canned-tuna-in-water:
   ja: ツナ缶（水煮）
@@ -378,6 +384,7 @@ canned-tuna-in-water:
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
   portions:
     - { ja: 1缶, en: 1 can, grams: 70, usual: true }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 bonito-flakes:
   ja: かつお節
@@ -446,6 +453,7 @@ conger:
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 64, ironMg: 0.9 }
   portions:
     - { ja: 1尾, en: 1 fish, grams: 50, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 25 }
 
 sablefish:
   ja: 銀だら
@@ -516,6 +524,7 @@ cutlassfish:
   raw: true
   portions:
     - { ja: 1切れ, en: 1 piece, grams: 80, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 300 }
 
 ayu:
   ja: あゆ（焼き）

@@ -134,6 +134,7 @@ cod-roe:
     - { ja: 1本, en: 1 piece, grams: 30, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 10 }
     - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 1腹, en: 1 pair of sacs, grams: 60 }
 
 mentaiko:
   ja: 明太子
@@ -147,6 +148,7 @@ mentaiko:
     - { ja: 1本, en: 1 piece, grams: 30, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 10 }
     - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 1腹, en: 1 pair of sacs, grams: 60 }
 
 shiokara:
   ja: いかの塩辛
@@ -216,6 +218,7 @@ crab-stick:
 hanpen:
   ja: はんぺん
   en: Hanpen fish cake
+  keywords: [おでん]
   mext: '10385'
   per100g: { kcal: 93, proteinG: 9.9, fatG: 1, carbG: 11.4, saltG: 1.5 }
   more: { fibreG: 0, netCarbG: 11.4, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.5 }
@@ -227,6 +230,7 @@ satsuma-age:
   reading: さつまあげ
   en: Fried fish cake
   also: [揚げかまぼこ, 薩摩揚げ, 練り物, ねりもの, fish cake, じゃこ天, 平天]
+  keywords: [おでん]
   mext: '10386'
   per100g: { kcal: 116, proteinG: 11.3, fatG: 2.4, carbG: 12.6, saltG: 2 }
   more: { fibreG: 0, netCarbG: 12.6, alcoholG: 0, vegetablesG: 0, calciumMg: 20, ironMg: 0.1 }
@@ -244,6 +248,8 @@ fish-sausage:
   more: { fibreG: 0, netCarbG: 12.6, alcoholG: 0, vegetablesG: 0, calciumMg: 100, ironMg: 1 }
   portions:
     - { ja: 1本, en: 1 piece, grams: 70, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 10 }
+    - { ja: 1束（4本）, en: 1 bundle (4 sausages), grams: 280 }
 
 hard-clam:
   ja: はまぐり
@@ -425,6 +431,7 @@ tsumire:
   ja: つみれ
   en: Fish balls
   also: [いわしのつみれ]
+  keywords: [おでん]
   mext: '10383'
   per100g: { kcal: 104, proteinG: 12, fatG: 4.3, carbG: 6.5, saltG: 1.4 }
   more: { fibreG: 0, netCarbG: 6.5, alcoholG: 0, vegetablesG: 0, calciumMg: 60, ironMg: 1 }

@@ -193,6 +193,7 @@ ice-cream:
   portions:
     - { ja: 1個, en: 1 cup, grams: 110, usual: true }
     - { ja: 1スクープ, en: 1 scoop, grams: 65 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
 
 premium-ice-cream:
   ja: アイスクリーム（高脂肪）
@@ -522,6 +523,7 @@ fluffy-pancakes:
     cookedG: 230
   portions:
     - { ja: 1皿, en: 1 plate, grams: 230, usual: true }
+    - { ja: 1枚, en: 1 pancake, grams: 115 }
 
 chocolate-parfait:
   ja: チョコレートパフェ

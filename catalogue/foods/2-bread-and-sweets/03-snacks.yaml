@@ -3,7 +3,7 @@
 chocolate:
   ja: ミルクチョコレート
   en: Milk chocolate
-  also: [チョコレート, チョコ, 板チョコ, いたちょこ, chocolate]
+  also: [チョコレート, チョコ, 板チョコ, いたちょこ, chocolate, chocolate bar]
   products:
     [
       ガーナ,
@@ -35,6 +35,7 @@ chocolate:
   portions:
     - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
     - { ja: 板チョコ1枚, en: 1 bar, grams: 50 }
+    - { ja: 1列, en: 1 row, grams: 12 }
 
 dark-chocolate:
   ja: 高カカオチョコレート
@@ -58,6 +59,7 @@ white-chocolate:
   portions:
     - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
     - { ja: 板チョコ1枚, en: 1 bar, grams: 40 }
+    - { ja: 1列, en: 1 row, grams: 10 }
 
 almond-chocolate:
   ja: アーモンドチョコレート
@@ -146,6 +148,7 @@ pretzel:
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
     - { ja: 5本, en: 5 sticks, grams: 10 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 potato-chips:
   ja: ポテトチップス
@@ -199,6 +202,7 @@ corn-snack:
   more: { fibreG: 1, netCarbG: 64.3, alcoholG: 0, vegetablesG: 0, calciumMg: 50, ironMg: 0.4 }
   portions:
     - { ja: 1袋, en: 1 bag, grams: 70, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 12 }
 
 popcorn:
   ja: ポップコーン
@@ -256,6 +260,8 @@ arare:
   more: { fibreG: 0.8, netCarbG: 84.1, alcoholG: 0, vegetablesG: 0, calciumMg: 8, ironMg: 0.3 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 25, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
+    - { ja: 10粒, en: 10 pieces, grams: 15 }
 
 kaki-no-tane:
   ja: 柿の種（ピーナッツ入り）
@@ -268,6 +274,7 @@ kaki-no-tane:
     cookedG: 30
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 20 }
 
 karinto:
   ja: かりんとう
@@ -289,6 +296,7 @@ imo-kenpi:
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 30, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 100 }
+    - { ja: 10本, en: 10 sticks, grams: 25 }
 
 candy:
   ja: あめ
@@ -369,6 +377,7 @@ gummy:
   portions:
     - { ja: 5粒, en: 5 pieces, grams: 18, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 50 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 25 }
 
 sweet-chocolate:
   ja: スイートチョコレート
@@ -380,6 +389,7 @@ sweet-chocolate:
   portions:
     - { ja: 3かけ, en: 3 squares, grams: 12, usual: true }
     - { ja: 1枚, en: 1 bar, grams: 50 }
+    - { ja: 1列, en: 1 row, grams: 12 }
 
 nama-chocolate:
   ja: 生チョコレート
@@ -549,6 +559,7 @@ boro:
   more: { fibreG: 0, netCarbG: 90.6, alcoholG: 0, vegetablesG: 0, calciumMg: 15, ironMg: 0.6 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 15, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 5 }
 
 wheat-snack:
   ja: 小麦粉あられ
@@ -561,6 +572,8 @@ wheat-snack:
   more: { fibreG: 2.3, netCarbG: 66.5, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 0.5 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 26, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 12 }
+    - { ja: 10本, en: 10 sticks, grams: 7 }
 
 sweet-rice-cracker:
   ja: ざらめせんべい
@@ -592,6 +605,7 @@ bean-snack:
   more: { fibreG: 2.3, netCarbG: 67.9, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 1.1 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 15 }
 
 okoshi:
   ja: おこし
@@ -633,6 +647,7 @@ cheese-cod:
     cookedG: 24
   portions:
     - { ja: 8本, en: 8 strips, grams: 24, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 50 }
 
 marron-glace:
   ja: マロングラッセ
@@ -695,7 +710,7 @@ konpeito:
 crunch-chocolate:
   ja: クランチチョコ
   en: Chocolate crunch bar
-  also: [チョコバー, chocolate bar]
+  also: [チョコバー]
   products:
     [ブラックサンダー, クランキー, 小枝, ガルボ, maltesers, カプリコ, チョコフレーク, 麦チョコ]
   recipe:
@@ -712,6 +727,8 @@ banana-chips:
   more: { fibreG: 7.7, netCarbG: 50.7, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 1.25 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+    - { ja: 1袋, en: 1 bag, grams: 80 }
+    - { ja: 10枚, en: 10 chips, grams: 15 }
 
 potato-sticks:
   ja: ポテトスティック（スナック）
@@ -722,6 +739,7 @@ potato-sticks:
   more: { fibreG: 3.4, netCarbG: 49.37, alcoholG: 0, vegetablesG: 0, calciumMg: 18, ironMg: 2.25 }
   portions:
     - { ja: 1カップ, en: 1 cup, grams: 57, usual: true }
+    - { ja: 10本, en: 10 sticks, grams: 14 }
 
 chocolate-sandwich-cookie:
   ja: ココアサンドクッキー
@@ -780,6 +798,7 @@ candy-coated-chocolate:
   portions:
     - { ja: 1袋, en: 1 bag, grams: 45, usual: true }
     - { ja: 小袋1袋, en: 1 fun size, grams: 15 }
+    - { ja: 10粒, en: 10 pieces, grams: 9 }
 
 peanut-butter-cup:
   ja: ピーナッツバターチョコ
@@ -803,6 +822,7 @@ chocolate-pretzel:
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 34, usual: true }
     - { ja: 5本, en: 5 sticks, grams: 10 }
+    - { ja: 1箱, en: 1 box, grams: 68 }
 
 chewy-candy:
   ja: ソフトキャンディ
@@ -878,6 +898,8 @@ vegetable-chips:
   more: { fibreG: 7.8, netCarbG: 51.4, alcoholG: 0, vegetablesG: 0, calciumMg: 66, ironMg: 1.6 }
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
+    - { ja: ひとつかみ, en: 1 handful, grams: 15 }
+    - { ja: 10枚, en: 10 chips, grams: 15 }
 
 peanut-chocolate:
   ja: ピーナッツチョコ
@@ -888,3 +910,4 @@ peanut-chocolate:
   more: { fibreG: 5.4, netCarbG: 38.74, alcoholG: 0, vegetablesG: 0, calciumMg: 137, ironMg: 2.04 }
   portions:
     - { ja: 1箱, en: 1 box, grams: 28, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 16 }

@@ -209,6 +209,8 @@ warabi-mochi:
     cookedG: 110
   portions:
     - { ja: 1皿, en: 1 plate, grams: 110, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 170 }
+    - { ja: 1個, en: 1 piece, grams: 15 }
 
 kuzu-mochi:
   ja: くず餅
@@ -220,6 +222,7 @@ kuzu-mochi:
   more: { fibreG: 0, netCarbG: 22.5, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.5 }
   portions:
     - { ja: 1皿, en: 1 plate, grams: 120, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 20 }
 
 kinako-mochi:
   ja: きな粉餅
@@ -361,6 +364,7 @@ amanatto:
   more: { fibreG: 4.8, netCarbG: 64.7, alcoholG: 0, vegetablesG: 0, calciumMg: 11, ironMg: 0.7 }
   portions:
     - { ja: ひとつかみ, en: 1 handful, grams: 20, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 15 }
 
 chestnut-manju:
   ja: 栗まんじゅう

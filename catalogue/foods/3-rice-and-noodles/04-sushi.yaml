@@ -61,6 +61,7 @@ inari:
     - { ja: 2個, en: 2 pieces, grams: 100, usual: true }
     - { ja: 1個, en: 1 piece, grams: 50 }
     - { ja: 1皿（2個）, en: 1 plate (2 pieces), grams: 100 }
+    - { ja: 1パック, en: 1 pack, grams: 200 }
 
 futomaki:
   ja: 太巻き

@@ -187,6 +187,8 @@ yakisoba:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 315, usual: true }
     - { ja: 大盛り, en: Large serving, grams: 475 }
+    - { ja: 1パック, en: 1 pack, grams: 315 }
+    - { ja: 1玉分, en: 1 portion of noodles, grams: 315 }
 
 char-siu-men:
   ja: チャーシューメン
@@ -483,6 +485,7 @@ salt-yakisoba:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 305, usual: true }
     - { ja: 大盛り, en: Large serving, grams: 395 }
+    - { ja: 1玉分, en: 1 portion of noodles, grams: 305 }
 
 ankake-yakisoba:
   ja: あんかけ焼きそば

@@ -92,6 +92,7 @@ yaki-udon:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 360, usual: true }
     - { ja: 大盛り, en: Large serving, grams: 470 }
+    - { ja: 1玉分, en: 1 portion of noodles, grams: 360 }
 
 zaru-soba:
   ja: ざるそば

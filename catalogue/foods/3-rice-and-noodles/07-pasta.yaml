@@ -21,6 +21,17 @@ bolognese:
     - { ja: 1皿, en: 1 plate, grams: 405, usual: true }
     - { ja: 大盛り, en: Large serving, grams: 565 }
 
+spaghetti-and-meatballs:
+  ja: ミートボールスパゲッティ
+  en: Spaghetti and meatballs
+  also: [ミートボールパスタ, spaghetti with meatballs]
+  recipe:
+    ingredientsG: { pasta: 230, meatballs: 90, tomato-sauce: 120, olive-oil: 4 }
+    cookedG: 435
+  portions:
+    - { ja: 1皿, en: 1 plate, grams: 435, usual: true }
+    - { ja: 大盛り, en: Large serving, grams: 565 }
+
 napolitan:
   ja: ナポリタン
   en: Spaghetti Napolitan

@@ -96,6 +96,7 @@ chicken-nanban:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 200, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 33 }
+    - { ja: 1枚, en: 1 cutlet, grams: 200 }
 
 croquette:
   ja: コロッケ
@@ -301,6 +302,7 @@ youlinji:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 170, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 28 }
+    - { ja: 1枚, en: 1 cutlet, grams: 170 }
 
 yangnyeom-chicken:
   ja: ヤンニョムチキン

@@ -83,6 +83,7 @@ ginger-pork:
     cookedG: 145
   portions:
     - { ja: 1皿, en: 1 plate, grams: 145, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 45 }
 
 kakuni:
   ja: 豚の角煮
@@ -95,6 +96,7 @@ kakuni:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 120, usual: true }
     - { ja: 1個, en: 1 piece, grams: 40 }
+    - { ja: 1切れ, en: 1 slice, grams: 40 }
 
 cold-shabu:
   ja: 冷しゃぶ
@@ -335,6 +337,7 @@ grilled-offal:
     cookedG: 90
   portions:
     - { ja: 1皿, en: 1 plate, grams: 90, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 10 }
 
 bulgogi:
   ja: プルコギ
@@ -815,6 +818,7 @@ enoki-rolls:
     cookedG: 110
   portions:
     - { ja: 1人前, en: 1 serving, grams: 110, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 37 }
 
 pork-balls:
   ja: 豚こま団子
@@ -827,6 +831,7 @@ pork-balls:
     cookedG: 110
   portions:
     - { ja: 1人前, en: 1 serving, grams: 110, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 22 }
 
 ham-steak:
   ja: ハムステーキ

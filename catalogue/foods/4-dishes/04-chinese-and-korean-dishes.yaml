@@ -33,6 +33,7 @@ shumai:
   portions:
     - { ja: 5個, en: 5 pieces, grams: 100, usual: true }
     - { ja: 1個, en: 1 piece, grams: 20 }
+    - { ja: 1袋, en: 1 bag, grams: 240 }
 
 spring-roll:
   ja: 春巻き

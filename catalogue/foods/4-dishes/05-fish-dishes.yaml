@@ -16,6 +16,7 @@ sashimi:
   portions:
     - { ja: 1人前（10切れ）, en: 1 serving (10 slices), grams: 130, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 13 }
+    - { ja: 1パック, en: 1 pack, grams: 130 }
 
 grilled-mackerel:
   ja: さばの塩焼き
@@ -28,6 +29,7 @@ grilled-mackerel:
     cookedG: 85
   portions:
     - { ja: 1切れ, en: 1 fillet, grams: 85, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 250 }
 
 miso-mackerel:
   ja: さばの味噌煮

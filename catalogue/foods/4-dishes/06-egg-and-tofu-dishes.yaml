@@ -334,6 +334,7 @@ simmered-ganmo:
     cookedG: 100
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 100, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 50 }
 
 simmered-koya-tofu:
   ja: 高野豆腐の煮物
@@ -345,6 +346,7 @@ simmered-koya-tofu:
     cookedG: 110
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 110, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 35 }
 
 kimchi-natto:
   ja: キムチ納豆

@@ -36,6 +36,7 @@ oden:
     cookedG: 380
   portions:
     - { ja: 5種盛り, en: 5 pieces, grams: 380, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 76 }
 
 sukiyaki:
   ja: すき焼き
@@ -94,6 +95,7 @@ yosenabe:
     cookedG: 560
   portions:
     - { ja: 1人前, en: 1 serving, grams: 560, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 kimchi-nabe:
   ja: キムチ鍋
@@ -113,6 +115,7 @@ kimchi-nabe:
     cookedG: 550
   portions:
     - { ja: 1人前, en: 1 serving, grams: 550, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 mizutaki:
   ja: 水炊き
@@ -132,6 +135,7 @@ mizutaki:
     cookedG: 485
   portions:
     - { ja: 1人前, en: 1 serving, grams: 485, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 chanko:
   ja: ちゃんこ鍋
@@ -153,6 +157,7 @@ chanko:
     cookedG: 520
   portions:
     - { ja: 1人前, en: 1 serving, grams: 520, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 motsu-nabe:
   ja: もつ鍋
@@ -172,6 +177,7 @@ motsu-nabe:
     cookedG: 530
   portions:
     - { ja: 1人前, en: 1 serving, grams: 530, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 soy-milk-nabe:
   ja: 豆乳鍋
@@ -192,6 +198,7 @@ soy-milk-nabe:
     cookedG: 505
   portions:
     - { ja: 1人前, en: 1 serving, grams: 505, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 mille-feuille-nabe:
   ja: 白菜と豚バラのミルフィーユ鍋
@@ -222,6 +229,7 @@ ishikari-nabe:
     cookedG: 510
   portions:
     - { ja: 1人前, en: 1 serving, grams: 510, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 cod-nabe:
   ja: たらちり鍋
@@ -240,6 +248,7 @@ cod-nabe:
     cookedG: 455
   portions:
     - { ja: 1人前, en: 1 serving, grams: 455, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 oyster-nabe:
   ja: 牡蠣の土手鍋
@@ -296,6 +305,7 @@ tomato-nabe:
     cookedG: 500
   portions:
     - { ja: 1人前, en: 1 serving, grams: 500, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 huoguo:
   ja: 火鍋
@@ -405,6 +415,7 @@ curry-nabe:
     cookedG: 465
   portions:
     - { ja: 1人前, en: 1 serving, grams: 465, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 kimchi-jjigae:
   ja: キムチチゲ
@@ -514,6 +525,7 @@ mushroom-nabe:
     cookedG: 560
   portions:
     - { ja: 1人前, en: 1 serving, grams: 560, usual: true }
+    - { ja: お椀1杯, en: 1 bowl, grams: 200 }
 
 oden-chikuwa:
   ja: おでんのちくわ

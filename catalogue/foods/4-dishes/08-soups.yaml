@@ -55,6 +55,7 @@ tonjiru:
     cookedG: 260
   portions:
     - { ja: お椀1杯, en: 1 bowl, grams: 260, usual: true }
+    - { ja: 丼1杯, en: 1 large bowl, grams: 450 }
 
 clear-soup:
   ja: お吸い物

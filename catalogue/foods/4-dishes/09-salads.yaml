@@ -12,6 +12,7 @@ salad:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 130, usual: true }
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 70 }
+    - { ja: ボウル1杯, en: 1 salad bowl, grams: 200 }
 
 plain-salad:
   ja: 生野菜サラダ（ドレッシングなし）
@@ -23,6 +24,7 @@ plain-salad:
     cookedG: 115
   portions:
     - { ja: 1皿, en: 1 plate, grams: 115, usual: true }
+    - { ja: ボウル1杯, en: 1 salad bowl, grams: 180 }
 
 potato-salad:
   ja: ポテトサラダ
@@ -41,6 +43,7 @@ potato-salad:
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 110, usual: true }
     - { ja: 付け合わせ, en: Side portion, grams: 50 }
+    - { ja: 1パック, en: 1 pack, grams: 120 }
 
 macaroni-salad:
   ja: マカロニサラダ

@@ -121,6 +121,7 @@ simmered-pumpkin:
     cookedG: 120
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 120, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 35 }
 
 simmered-taro:
   ja: 里芋の煮物
@@ -132,6 +133,7 @@ simmered-taro:
     cookedG: 120
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 120, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 35 }
 
 komatsuna-ohitashi:
   ja: 小松菜のおひたし
@@ -262,6 +264,7 @@ simmered-daikon:
     cookedG: 145
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 145, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 70 }
 
 simmered-potato:
   ja: じゃがいもの煮物
@@ -296,6 +299,7 @@ simmered-sweet-potato:
     cookedG: 95
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 95, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 25 }
 
 simmered-turnip:
   ja: かぶのそぼろ煮
@@ -389,6 +393,7 @@ kuromame:
     cookedG: 36
   portions:
     - { ja: 小皿1皿, en: 1 small dish, grams: 36, usual: true }
+    - { ja: 10粒, en: 10 pieces, grams: 25 }
 
 kelp-roll:
   ja: 昆布巻き
@@ -456,6 +461,7 @@ grilled-eggplant:
     cookedG: 99
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 99, usual: true }
+    - { ja: 1本, en: 1 eggplant, grams: 70 }
 
 eggplant-agebitashi:
   ja: なすの揚げ浸し
@@ -602,6 +608,7 @@ chilled-tomato:
     cookedG: 150
   portions:
     - { ja: 1皿, en: 1 plate, grams: 150, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 150 }
 
 chikuwa-cheese:
   ja: ちくわチーズ
@@ -675,6 +682,7 @@ simmered-shiitake:
     cookedG: 55
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 55, usual: true }
+    - { ja: 1個, en: 1 piece, grams: 18 }
 
 broccoli-goma-ae:
   ja: ブロッコリーのごま和え

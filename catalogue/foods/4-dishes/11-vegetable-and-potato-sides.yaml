@@ -22,6 +22,7 @@ french-fries:
     - { ja: Mサイズ, en: Medium, grams: 125, usual: true }
     - { ja: Sサイズ, en: Small, grams: 75 }
     - { ja: Lサイズ, en: Large, grams: 170 }
+    - { ja: 10本, en: 10 fries, grams: 35 }
 
 daigaku-imo:
   ja: 大学芋
@@ -33,6 +34,8 @@ daigaku-imo:
     cookedG: 100
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 100, usual: true }
+    - { ja: 1パック, en: 1 pack, grams: 150 }
+    - { ja: 1個, en: 1 piece, grams: 25 }
 
 spinach-namul:
   ja: ほうれん草のナムル

@@ -94,9 +94,9 @@ mixed-pizza:
       mushroom: 20
     cookedG: 440
   portions:
-    - { ja: 2切れ, en: 2 slices, grams: 110, usual: true }
-    - { ja: 1切れ, en: 1 slice, grams: 55 }
-    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 440 }
+    - { ja: 2切れ, en: 2 slices, grams: 130, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 65 }
+    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 520 }
 
 pepperoni-pizza:
   ja: ペパロニピザ
@@ -107,9 +107,9 @@ pepperoni-pizza:
     ingredientsG: { pizza-crust: 190, tomato-sauce: 70, gouda: 100, salami: 55 }
     cookedG: 384
   portions:
-    - { ja: 2切れ, en: 2 slices, grams: 96, usual: true }
-    - { ja: 1切れ, en: 1 slice, grams: 48 }
-    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 384 }
+    - { ja: 2切れ, en: 2 slices, grams: 120, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 60 }
+    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 480 }
 
 seafood-pizza:
   ja: シーフードピザ
@@ -125,9 +125,9 @@ seafood-pizza:
       onion: 25
     cookedG: 424
   portions:
-    - { ja: 2切れ, en: 2 slices, grams: 106, usual: true }
-    - { ja: 1切れ, en: 1 slice, grams: 53 }
-    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 424 }
+    - { ja: 2切れ, en: 2 slices, grams: 128, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 64 }
+    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 512 }
 
 teriyaki-pizza:
   ja: 照り焼きチキンピザ
@@ -145,9 +145,9 @@ teriyaki-pizza:
       nori: 1
     cookedG: 408
   portions:
-    - { ja: 2切れ, en: 2 slices, grams: 102, usual: true }
-    - { ja: 1切れ, en: 1 slice, grams: 51 }
-    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 408 }
+    - { ja: 2切れ, en: 2 slices, grams: 124, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 62 }
+    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 496 }
 
 four-cheese-pizza:
   ja: クアトロフォルマッジ
@@ -163,9 +163,9 @@ four-cheese-pizza:
       honey: 18
     cookedG: 320
   portions:
-    - { ja: 2切れ, en: 2 slices, grams: 80, usual: true }
-    - { ja: 1切れ, en: 1 slice, grams: 40 }
-    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 320 }
+    - { ja: 2切れ, en: 2 slices, grams: 110, usual: true }
+    - { ja: 1切れ, en: 1 slice, grams: 55 }
+    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 440 }
 
 hiroshima-okonomiyaki:
   ja: 広島風お好み焼き

@@ -51,6 +51,7 @@ sugar:
     - { ja: 大さじ1, en: 1 tbsp, grams: 9 }
     - { ja: スティック1本, en: 1 packet, grams: 3 }
     - { ja: 1カップ, en: 1 cup, grams: 130 }
+    - { ja: 角砂糖1個, en: 1 cube, grams: 4 }
 
 vinegar:
   ja: 酢
@@ -552,7 +553,7 @@ sesame-paste:
   ja: 練りごま
   reading: ねりごま
   en: Sesame paste
-  also: [tahini]
+  also: [tahini, ごまペースト, 当たりごま]
   mext: '05042'
   per100g: { kcal: 646, proteinG: 19, fatG: 61, carbG: 15.6, saltG: 0 }
   more: { fibreG: 11.2, netCarbG: 4.4, alcoholG: 0, vegetablesG: 0, calciumMg: 590, ironMg: 5.8 }
@@ -673,7 +674,7 @@ caesar-dressing:
 thousand-island:
   ja: サウザンアイランドドレッシング
   en: Thousand Island dressing
-  also: [サウザンドレッシング]
+  also: [サウザンドレッシング, 1000 island dressing]
   mext: '17041'
   per100g: { kcal: 392, proteinG: 0.3, fatG: 39.2, carbG: 12.8, saltG: 3 }
   more: { fibreG: 0.4, netCarbG: 12.4, alcoholG: 0, vegetablesG: 0, calciumMg: 7, ironMg: 0.1 }

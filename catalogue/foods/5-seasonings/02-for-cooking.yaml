@@ -5,6 +5,7 @@ raw-rice:
   reading: こめ たくまえ
   en: Rice (uncooked)
   also: [生米, 精白米, うるち米, 無洗米, uncooked rice, raw rice, dry rice]
+  keywords: [白米, お米]
   mext: '01083'
   per100g: { kcal: 342, proteinG: 6.1, fatG: 0.9, carbG: 77.6, saltG: 0 }
   more: { fibreG: 0.5, netCarbG: 77.1, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.8 }
@@ -92,6 +93,7 @@ baking-powder:
   ja: ベーキングパウダー
   en: Baking powder
   also: [ふくらし粉]
+  keywords: [重曹]
   mext: '17084'
   per100g: { kcal: 150, proteinG: 0, fatG: 1.2, carbG: 29, saltG: 17.3 }
   more: { netCarbG: 29, alcoholG: 0, vegetablesG: 0, calciumMg: 2400, ironMg: 0.1 }
@@ -190,6 +192,7 @@ dry-kelp:
   portions:
     - { ja: 1枚, en: 1 sheet, grams: 5, usual: true }
     - { ja: 10cm, en: 10 cm, grams: 5 }
+    - { ja: 1本, en: 1 strip, grams: 15 }
 
 dry-wakame:
   ja: カットわかめ（乾燥）
@@ -271,6 +274,7 @@ raw-spinach:
     - { ja: 1株, en: 1 plant, grams: 25, usual: true }
     - { ja: 1束, en: 1 bunch, grams: 180 }
     - { ja: 1カップ, en: 1 cup, grams: 25 }
+    - { ja: ひとつかみ, en: 1 handful, grams: 30 }
 
 raw-broccoli:
   ja: ブロッコリー（生）

@@ -10,6 +10,7 @@ const MEASURES: [label: Localized, state: RegExp, gramsByWord: Record<string, nu
     { ja: '1尾', en: '1 fish' },
     /(?<!(内臓|きも|かずのこ|しらこ|たらこ)) 生$/,
     {
+      あまご: 50,
       あまだい: 200,
       あゆ: 40,
       いさき: 150,
@@ -17,6 +18,7 @@ const MEASURES: [label: Localized, state: RegExp, gramsByWord: Record<string, nu
       いぼだい: 70,
       いわな: 55,
       うるめいわし: 55,
+      えそ: 170,
       かたくちいわし: 8,
       かつお: 1500,
       かます: 90,
@@ -30,6 +32,7 @@ const MEASURES: [label: Localized, state: RegExp, gramsByWord: Record<string, nu
       ごまさば: 280,
       さより: 45,
       しばえび: 5,
+      すけとうだら: 300,
       ちだい: 200,
       どじょう: 8,
       とびうお: 140,
@@ -118,7 +121,12 @@ const MEASURES: [label: Localized, state: RegExp, gramsByWord: Record<string, nu
   ],
   [{ ja: '10cm', en: '10 cm' }, DRY, { りしりこんぶ: 5, みついしこんぶ: 4, ながこんぶ: 4 }],
   [{ ja: '1本', en: '1 whole' }, / ゆで$/, { たけのこ: 280 }],
-  [{ ja: '1枚', en: '1 piece' }, /./, { 車ふ: 8, したびらめ: 100, 凍みこんにゃく: 1 }],
+  [
+    { ja: '1枚', en: '1 piece' },
+    /./,
+    { 車ふ: 8, したびらめ: 100, 凍みこんにゃく: 1, しゅうまいの皮: 3, いわのり: 10 },
+  ],
+  [{ ja: '1個', en: '1 piece' }, /./, { 牛脂: 10 }],
   [{ ja: '1切れ', en: '1 piece' }, /./, { なまり節: 70, 生ふ: 15 }],
 ];
 

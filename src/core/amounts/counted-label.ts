@@ -5,6 +5,9 @@ import { valueOf } from './words/numerals';
 const JAPANESE = /^((?:\d+枚切り)?[^\d（(]*)(\d+(?:\/\d)?)((?![a-z ]|枚切|種)[^\d（(]*)(（.*）)?$/i;
 const ENGLISH = /^()(\d+(?:\/\d)?)( (?!g\b|ml|oz |fl oz |calorie)[a-z ]+)(,.*| \(.*)?$/i;
 
+/** The weight of a dish's rice, which was chosen and so must stay in view. */
+const OF_PART = /[飯麺汁]\d+g|\d g of /;
+
 /** Words that have no plural, or stand for a noun that is left out. */
 const UNCHANGING =
   /\b(?:tbsp|tsp|oz|go|cm|fish|shrimp|squid|small|medium|large|regular|mini|whole|thin|thick|size|naan|cooked) ?$/;
@@ -23,23 +26,38 @@ function inflect(words: string, wasPlural: boolean, isPlural: boolean): string {
         .replace(/(?<=ss|x|[cs]h|ato)es$|s$/, '');
 }
 
+/** Of the fraction that people would say it as. A quantity keeps too few decimals to be exactly 1/3. */
+const denominatorOf = (value: number) =>
+  [1, 2, 3, 4, 6, 8].find((each) => Math.abs(value * each - Math.round(value * each)) < 0.02);
+
 function numberText(value: number): string {
-  const denominator = [2, 3, 4, 6, 8].find((each) => Number.isInteger(roundTo(value * each, 2)));
-  return value < 0.99 && denominator
-    ? `${roundTo(value * denominator, 0)}/${denominator}`
+  const denominator = denominatorOf(value);
+  if (denominator === 1) return String(Math.round(value));
+
+  return value < 1 && denominator
+    ? `${Math.round(value * denominator)}/${denominator}`
     : String(roundTo(value, 2));
 }
 
+const mlText = (each: string, quantity: number) => `${Math.round(parseFloat(each) * quantity)} ml`;
+
 /** The label of so many portions: `2個` for half of `4個`, and `3 slices`. `null` if it has no count. */
 export function countedLabel(label: string, quantity: number): string | null {
+  if (/^[\d.]+ ml$/.test(label)) return mlText(label, quantity);
+
   const english = ENGLISH.exec(label);
   const [, before = '', number, unit = '', note = ''] = english ?? JAPANESE.exec(label) ?? [];
   if (number === undefined || unit.includes(' of ')) return null;
 
   const each = valueOf(number);
   const count = each * quantity;
+
+  // Nobody drinks 0.7 of a can.
+  const ml = /^(?: \(|（)([\d.]+) ?ml.$/.exec(note)?.[1];
+  if (ml && !denominatorOf(count)) return mlText(ml, quantity);
+
   // What one holds is not what they all do.
-  const keptNote = /\d(?! per)/.test(note) ? '' : note;
+  const keptNote = /\d(?! per)/.test(note) && !OF_PART.test(note) ? '' : note;
   const units = english ? inflect(unit, each > 1, roundTo(count, 2) > 1) : unit;
   return before + numberText(count) + units + keptNote;
 }

@@ -22,6 +22,5 @@ export function withGuessedParts(food: Food, portion: Portion, choices: PartChoi
     netCarbG: STARCH.netCarbG * scale,
   };
   const parts = choices.rice ? { rice: starch } : { noodles: starch };
-  const guess = withParts({ ...food, portions: [portion], parts }, portion, choices);
-  return portion.grams === null ? { ...guess, grams: null } : guess;
+  return withParts({ ...food, portions: [portion], parts }, portion, choices);
 }

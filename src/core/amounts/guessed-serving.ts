@@ -1,5 +1,5 @@
 import { isBareWeight, type Food, type Portion } from '../foods/food';
-import type { Serving } from '../foods/serving';
+import { inGrams, type Serving } from '../foods/serving';
 import { sizedPortion, times, type Wish } from './portion-choice';
 import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
@@ -63,7 +63,11 @@ export function guessedServing(wish: Wish, count: TypedCount): Serving {
     !PACKS.includes(unit) &&
     !isOnePiece &&
     !isDrink(food);
-  const inPortions = times(portion, arePieces ? shareOfPack(food, portion, count) : quantity);
+  const share = arePieces ? shareOfPack(food, portion, count) : quantity;
+  const inPortions =
+    arePieces && share < 1 ? inGrams(times(portion, share)) : times(portion, share);
 
-  return (eachG && food.brand === null ? weighed(food, eachG * quantity) : null) ?? inPortions;
+  // A brand's pieces and packs are its own, but a handful is a handful.
+  const isTypical = food.brand === null || unit === 'handful' || unit === 'bite';
+  return (eachG && isTypical ? weighed(food, eachG * quantity) : null) ?? inPortions;
 }

@@ -1,6 +1,7 @@
 import type { Food } from '../foods/food';
 import { QUANTITY } from '../foods/serving';
-import { stateIn, stateOf, type FoodState } from './food-state';
+import { isInOtherState, stateIn, stateOf, type FoodState } from './food-state';
+import { isInName } from './named-numbers';
 import type { TypedAmount } from './typed-amount';
 import { readServing } from './typed-serving';
 
@@ -36,7 +37,7 @@ export function suitedFirst(
     .filter(isMeasurable);
 
   // ヤクルト400 is not ヤクルト, but ポカリ500 is no powder for 500ml.
-  const number = amount.counts.find(({ place }) => place === 'joined');
+  const number = amount.counts.find(({ place }) => place === 'joined' || place === 'after');
   const numbered =
     number && number.quantity > QUANTITY.portion.max
       ? near.filter(
@@ -50,7 +51,16 @@ export function suitedFirst(
     (isInCans ? food.brand === null && CANNED.test(food.name) : food.standsInFor !== undefined) &&
     isMeasurable(food);
 
-  const suited =
-    numbered[0] ?? forms.find(isInState) ?? forms[0] ?? near.find(isOtherForm) ?? first;
+  // A maker sells each size as a product of its own: カップヌードル ミニ.
+  const inSize = (food: Food) =>
+    food.brand === first.brand && amount.sizes.some(({ text }) => isInName(food, text));
+  const lacksSize = amount.sizes.length > 0 && readServing(first, amount).doubt === 'size';
+  const sized = lacksSize && first.brand !== null ? near.find(inSize) : undefined;
+
+  // 白米 2合 is 米（炊く前）, although that has another name than ごはん.
+  const others = isInOtherState(first, amount.wording) ? near.filter(({ brand }) => !brand) : [];
+  const inState = [...forms, ...others].find((food) => isInState(food) && isMeasurable(food));
+
+  const suited = numbered[0] ?? sized ?? inState ?? forms[0] ?? near.find(isOtherForm) ?? first;
   return [suited, ...foods.filter((food) => food !== suited)];
 }

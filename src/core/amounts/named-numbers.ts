@@ -5,6 +5,7 @@ import { foldWidthAndCase } from '../text/characters';
 import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
 import { isDrink, weighed } from './volumes';
+import type { Unit } from './words/counts';
 
 /** Nobody counts more pieces than this: "24 gyoza", but 551 豚まん. */
 const MAX_PIECES = 60;
@@ -12,7 +13,9 @@ const MAX_PIECES = 60;
 /** How far from the usual portion's weight a bare number may be, and still be taken for grams. */
 const MAX_WEIGHT_RATIO = 3;
 
-const DRINK_ML = { min: 100, max: 1000 };
+const DRINK_ML = { min: 100, maxPortions: 5 };
+
+const LONG_PIECES: readonly Unit[] = ['fish', 'sheet'];
 
 /** Sets words and numbers apart, so that 2 is not found in 12 or 2%. */
 const spaced = (text: string) =>
@@ -37,8 +40,11 @@ function largeNumber(food: Food, count: TypedCount, isJapanese: boolean): TypedC
   if (place === 'joined' && food.brand !== null)
     return food.name.includes(count.text) ? null : unknown;
 
+  const volumes = countsOf(food).filter(({ unit }) => unit === 'ml');
   const isPoured =
-    isDrink(food) && place === 'after' && quantity >= DRINK_ML.min && quantity <= DRINK_ML.max;
+    place === 'after' &&
+    quantity >= DRINK_ML.min &&
+    volumes.some((each) => quantity <= each.quantity * DRINK_ML.maxPortions);
   if (isPoured) return { ...count, unit: 'ml' };
 
   const ratio = quantity / (food.portions[0].grams ?? Infinity);
@@ -52,6 +58,9 @@ function largeNumber(food: Food, count: TypedCount, isJapanese: boolean): TypedC
 export function meantCounts(food: Food, counts: readonly TypedCount[], wording: string) {
   return counts.flatMap((count): TypedCount | [] => {
     const { unit, quantity, place, text } = count;
+
+    // In 鯛 1尾(20cm), the length only describes what is counted.
+    if (unit === 'cm' && counts.some((other) => LONG_PIECES.includes(other.unit))) return [];
 
     if (isInName(food, text)) {
       // A name may tell what the whole pack holds, which its figures may not be for.

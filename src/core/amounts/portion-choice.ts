@@ -11,6 +11,8 @@ import { SIZE_FACTORS, type Size } from './words/sizes';
 export interface Wish {
   food: Food;
   size: Size | null;
+  /** The size as it was typed. */
+  sizeText?: string;
   wording: string;
 }
 

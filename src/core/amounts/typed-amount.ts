@@ -24,14 +24,14 @@ const MAX_TERMS = 6;
 const MAX_LENGTH = 200;
 
 /** Sizes that stay among the words, because they so often belong to a name, as in ミニトマト. */
-const SIZE_IN_WORDS = /(?:^| )(ミニ|メガ|mini(?= ))/i;
+const SIZE_IN_WORDS = /(?:^| )(ミニ(?!カップ)|メガ|mini(?= ))/i;
 
 /** A size that came off with its unit, as in "a nice large cup of". */
 const SIZE_BEFORE_UNIT = /\b(small|medium|(?:extra[ -])?large)\b(?=.* of )/i;
 
 /** Beside an amount, these say how the food was cut or weighed, and not what it is. */
 const OF_THE_AMOUNT =
-  /^生の|(?<=.)(?: (?:生|[足脚葉]|スライス|全形)|[ の]?(?:(?:焼く|調理|加熱)前|(?:みじん|千|せん|輪|薄|乱|小口)切り|すりおろし))で?$/;
+  /^生の|(?<=.)(?: (?:生|[足脚葉]|スライス|スティック|全形)|[ のを]?(?:(?:焼く|調理|加熱)前|炊いた(?:もの|後)|炊き上がり|(?:みじん|千|せん|輪|[薄厚]|乱|小口)切り|すりおろし))で?$/;
 
 function takeOffAll(text: string) {
   const terms: Term[] = [];
@@ -58,8 +58,13 @@ interface Split {
 
 const CANNED_FISH = /^(?:さば|サバ|鯖|いわし|イワシ|さんま|サンマ|鮭)$/;
 
-/** Only sushi is counted in 貫, and no fresh fish in 缶. */
+const SOLD_DRY = /^(?:パスタ|スパゲッ?ティー?|そうめん|素麺|そば|蕎麦)$/;
+const MAX_DRY_G = 120;
+
+/** Only sushi is counted in 貫, no fresh fish in 缶, and 100 g of pasta was weighed before it was boiled. */
 function wordsBeside(words: string, counts: readonly TypedCount[]): string {
+  const isLight = counts.some(({ unit, quantity }) => unit === 'gram' && quantity <= MAX_DRY_G);
+  if (isLight && SOLD_DRY.test(words)) return `${words} 乾麺`;
   if (CANNED_FISH.test(words) && counts.some(({ unit }) => unit === 'can')) return `${words}缶`;
 
   const isUnnamedSushi =
@@ -91,16 +96,19 @@ function split(query: string): Split {
   };
 }
 
-/** Search, the rows and the screen each ask about the same keystroke. */
-let latest = { query: '', split: split('') };
+/** Search, the rows and the screen each ask about the same keystroke, and a meal about the last one's. */
+const splits = new Map<string, Split>();
+const MAX_SPLITS = 500;
 
 /**
  * Parts a query into the words to search for and the amount beside them: `ごはん 150g`,
  * `卵2つ`, `牛丼 大盛`, `2 large eggs`. An amount with no words beside it is searched for itself.
  */
 export function splitAmount(query: string): Split {
-  if (query !== latest.query) latest = { query, split: split(query) };
-  return latest.split;
+  const answer = splits.get(query) ?? split(query);
+  if (splits.size >= MAX_SPLITS) splits.clear();
+  splits.set(query, answer);
+  return answer;
 }
 
 export const productOf = (counts: readonly TypedCount[]) =>

@@ -1,25 +1,24 @@
 import { withParts, type PartChoices } from '../foods/dish-parts';
 import type { Food } from '../foods/food';
-import { inGrams, kcalOf, QUANTITY, usualServing, type Serving } from '../foods/serving';
+import { kcalOf, QUANTITY, usualServing, type Serving } from '../foods/serving';
 import { roundTo } from '../numbers/numbers';
 import { isInOtherState } from './food-state';
 import { withGuessedParts } from './guessed-parts';
 import { guessedServing } from './guessed-serving';
 import { isInName, meantCounts } from './named-numbers';
-import { hasSize, scaled, sizedPortion, times, type Wish } from './portion-choice';
-import { measureOf } from './portion-label';
+import { scaled, sizedPortion, times, type Wish } from './portion-choice';
+import { inSize } from './sized-serving';
 import { withSpoons } from './spoon-shorthand';
 import { productOf, type TypedAmount, type TypedCount } from './typed-amount';
-import { PACKS, SERVED_IN } from './unit-meanings';
+import { PACKS } from './unit-meanings';
 import { servingOfCount } from './unit-serving';
 import { isWild } from './wild-amount';
 import type { Unit } from './words/counts';
-import { SIZE_FACTORS } from './words/sizes';
 
 /** Why an amount must be confirmed before it is saved. */
 export type AmountDoubt = 'unit' | 'size' | 'part' | 'state' | 'wild';
 
-export interface ServingReading {
+interface ServingReading {
   /** With a doubt, the best guess. */
   serving: Serving;
   doubt: AmountDoubt | null;
@@ -46,28 +45,13 @@ const repeated = ({ serving, doubt }: ServingReading, factor: number): ServingRe
   doubt,
 });
 
-/** A plain food is taken a little smaller or larger. A chain's sizes are its own, so they are asked. */
-function inSize(wish: Wish, reading: ServingReading, count?: TypedCount): ServingReading {
-  const { food, size } = wish;
-  const { serving } = reading;
-  if (!size || hasSize(wish, serving.portion)) return reading;
-
-  // "A large cup of coffee" is the large coffee, but "a large bowl of berries" no large berry.
-  const sized = sizedPortion(wish);
-  const isServedSo = sized && count && SERVED_IN.includes(count.unit);
-  if (isServedSo && sized.kcal * 2 >= serving.portion.kcal) {
-    return { serving: times(sized, count.quantity), doubt: null };
-  }
-
-  const factor = SIZE_FACTORS[size];
-  if (factor === 1) return reading;
-
-  const isPlain = food.brand === null && ['mini', 'small', 'large'].includes(size);
-  const itsFactor = SIZE_FACTORS[measureOf(serving.portion).sizes[0] ?? 'regular'] ?? 1;
-  return {
-    serving: factor ? scaled(inGrams(serving), factor / itsFactor) : serving,
-    doubt: reading.doubt ?? (isPlain ? null : 'size'),
-  };
+function inItsSize(
+  wish: Wish,
+  { serving, doubt }: ServingReading,
+  count?: TypedCount,
+): ServingReading {
+  const resized = inSize(wish, serving, count);
+  return { serving: resized.serving, doubt: doubt ?? (resized.isGuess ? 'size' : null) };
 }
 
 /** The 500ml of `500ml 2本` is of each, and the 110g of `2個 110g` of all. The food tells which. */
@@ -104,7 +88,7 @@ function ofCounts(wish: Wish, counts: readonly TypedCount[]): ServingReading {
   const inner = counts.find(({ unit }) => !HOLDERS.includes(unit)) ?? counts.at(-1);
   if (!inner) {
     const serving = times(sizedPortion(wish) ?? wish.food.portions[0], 1);
-    return inSize(wish, { serving, doubt: null });
+    return inItsSize(wish, { serving, doubt: null });
   }
 
   // A vessel with no number of its own takes the next: ジョッキ 大 2杯.
@@ -114,7 +98,7 @@ function ofCounts(wish: Wish, counts: readonly TypedCount[]): ServingReading {
       (HOLDERS.includes(each.unit) || (each.unit === 'helping' && inner.quantity === 1)),
   );
   const count = { ...inner, quantity: inner.quantity * productOf(holders) };
-  const reading = inSize(wish, ofCount(wish, count), count);
+  const reading = inItsSize(wish, ofCount(wish, count), count);
   return counts.length > holders.length + 1 ? { ...reading, doubt: 'unit' } : reading;
 }
 
@@ -147,7 +131,7 @@ function ofAmount(food: Food, amount: TypedAmount): ServingReading {
   const size = sized?.size ?? null;
   const isOfRice =
     sized && food.parts?.rice && !sizedPortion(sized) && (size === 'large' || size === 'small');
-  const wish = { food, wording, size: isOfRice ? null : size };
+  const wish = { food, wording, size: isOfRice ? null : size, sizeText: sized?.text };
   const parts = isOfRice ? { rice: size, ...amount.parts } : amount.parts;
 
   const counts = meantCounts(food, amount.counts, wording);

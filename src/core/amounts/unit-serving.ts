@@ -1,4 +1,5 @@
 // What one count, such as 2切れ or 半分, comes to for one food.
+import type { Food } from '../foods/food';
 import { gramsOf, kcalOf, type Serving } from '../foods/serving';
 import { counted, scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { measureOf } from './portion-label';
@@ -18,6 +19,12 @@ import type { Unit } from './words/counts';
 /** Up to this, a volume is weighed as water, since no density could make much of a difference. */
 const MAX_SPOONFULS_ML = 90;
 
+/** Whatever is richer and has no volume on its label is no liquid, but a sweet or a powder. */
+const MAX_LIQUID_KCAL_PER_G = 3;
+
+/** One of a pack's pieces that are smaller than this is seldom worth logging. */
+const MIN_LONE_PIECE_KCAL = 15;
+
 const PIECES: readonly Unit[] = ['item', 'grain', 'stick', 'sheet', 'piece', 'slice'];
 
 function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): Serving | null {
@@ -32,6 +39,7 @@ function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): S
 function shareOf(wish: Wish, share: number): Serving {
   const portion = sizedPortion(wish) ?? wish.food.portions[0];
   const [count] = measureOf(portion).counts;
+  if (count?.quantity === 1 && count.unit === 'stick') return times(portion, share);
   if (count && count.quantity < 1)
     return counted(wish, { ...count, quantity: share }) ?? times(portion, share);
 
@@ -45,6 +53,12 @@ function shareOf(wish: Wish, share: number): Serving {
   const ofWhole =
     whole && !isDrink(wish.food) ? counted(wish, { quantity: share, unit: whole }) : null;
   return ofWhole ?? times(portion, share);
+}
+
+function asWater(food: Food, ml: number): Serving | null {
+  const serving = weighed(food, ml);
+  const isSolid = serving && food.brand !== null && kcalOf(serving) > ml * MAX_LIQUID_KCAL_PER_G;
+  return isSolid && ml > MAX_SPOONFULS_ML ? null : serving;
 }
 
 /** By a word for the same thing, or by what the vessel holds. */
@@ -72,13 +86,12 @@ function byMeaning(wish: Wish, { quantity, unit, text }: TypedCount): Serving | 
   return alike ?? (isLight ? light : inVessel && scaled(inVessel, quantity));
 }
 
-/** What a count comes to, or `null` if the food's portions cannot tell. */
-export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
+function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   const { food } = wish;
   const { quantity, unit } = count;
   if (unit === 'vague' || unit === 'kcal') return null;
   if (unit === 'gram') return weighed(food, quantity);
-  if (unit === 'ml') return poured(food, quantity) ?? weighed(food, quantity);
+  if (unit === 'ml') return poured(food, quantity) ?? asWater(food, quantity);
   if (unit === 'share') return shareOf(wish, quantity);
 
   // Two wines are two glasses, although wine also comes in bottles.
@@ -107,4 +120,16 @@ export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
   if (isBites) return counted(wish, count);
 
   return counted(wish, count) ?? asUsual ?? byMeaning(wish, count) ?? asOrders(wish, count);
+}
+
+/** What a count comes to, or `null` if the food's portions cannot tell. */
+export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
+  const serving = likeliestServing(wish, count);
+  const { brand, portions } = wish.food;
+
+  // きのこの山 1個 may as well be the box.
+  const isOne = count.quantity === 1 && (count.unit === 'item' || count.unit === 'any');
+  const isLonePiece =
+    serving && serving.portion !== portions[0] && kcalOf(serving) < MIN_LONE_PIECE_KCAL;
+  return brand !== null && isOne && isLonePiece ? null : serving;
 }

@@ -8,6 +8,9 @@ import { measureOf, readLabel } from './portion-label';
 import { MEANINGS, US_CUP_ML } from './unit-meanings';
 import type { Unit } from './words/counts';
 
+/** A can of 355 ml is the one that people call 350. */
+const SAME_VESSEL = 0.03;
+
 const statedMl = (portion: Portion) =>
   measureOf(portion).counts.find(({ unit }) => unit === 'ml')?.quantity;
 
@@ -34,6 +37,8 @@ export function poured({ portions }: Food, ml: number): Serving | null {
   if (!nearest) return null;
 
   const { portion, share } = nearest;
+  if (portion.grams === null && Math.abs(share - 1) <= SAME_VESSEL) return times(portion, 1);
+
   return Number.isInteger(share) || portion.grams === null
     ? times(portion, share)
     : { portion, unit: 'gram', quantity: portion.grams * share };

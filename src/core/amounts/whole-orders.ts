@@ -22,6 +22,11 @@ export const SOLD_AS: readonly Unit[] = ['item', 'stick', ...PACKS];
 export const IN_PIECES =
   /(?:からあげ|から揚げ|唐揚げ?|ナゲット|餃子|ぎょうざ|焼売|シュウマイ|たこ焼き?)(?:クン|$|[ （(])/;
 
+/** An order of these is one, however many are counted. */
+const SOLD_SINGLY =
+  /バーガー|マック$|マフィン|ドッグ|おにぎり|むすび|まん$|ドーナツ$|ポン・デ|ファッション|クルーラー|チキ(?!ン)|オリジナルチキン|天$|串|(?:burger|muffin|dough?nut|donut|taco|rice ball)$/i;
+const SINGLES: readonly Unit[] = ['any', 'item', 'piece', 'stick', 'sheet'];
+
 const STICKS = /バー|棒|巻|\bbar\b/i;
 
 export const unitsOfUsual = ({ food }: Wish) =>
@@ -29,7 +34,8 @@ export const unitsOfUsual = ({ food }: Wish) =>
 
 /** Three 個 of a cutlet are bites of one, and two 本 of a snack are not two of its tubs. */
 export function mayBeBites(food: Food, { quantity, unit }: Count, eachKcal: number): boolean {
-  if (unit === 'item') return quantity > MAX_WHOLE_ORDERS && eachKcal > MAX_KCAL_OF_ONE.item;
+  if (unit === 'item' || (unit === 'any' && food.brand !== null))
+    return quantity > MAX_WHOLE_ORDERS && eachKcal > MAX_KCAL_OF_ONE.item;
 
   const isSnack = food.brand !== null && !isDrink(food);
   return unit === 'stick' && isSnack && quantity > 1 && eachKcal > MAX_KCAL_OF_ONE.stick;
@@ -57,11 +63,16 @@ export function asOrders(wish: Wish, { quantity, unit }: TypedCount): Serving | 
 
   // A packet's label may give a serving that is far less than the packet.
   const isPacket = ['openFoodFacts', 'usdaBranded'].includes(food.origin?.publisher ?? '');
-  const isPartOfPack = isPacket && PACKS.includes(unit);
+  const isPartOfPack = isPacket && PACKS.includes(unit) && !units.includes('meal');
 
   const isNoStick = unit === 'stick' && isPacket && !isDrink(food) && !STICKS.test(food.name);
 
+  const isSingle = isSold && !isPacket && SOLD_SINGLY.test(food.name) && SINGLES.includes(unit);
+  const isBowl = food.parts !== undefined && unit === 'any';
+
   const isOrder =
+    isSingle ||
+    isBowl ||
     ['serving', 'meal', 'plate'].includes(unit) ||
     (mayFillBowl && SERVED_IN.includes(unit) && (isSold || unit === 'helping')) ||
     (isFew &&

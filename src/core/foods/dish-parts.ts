@@ -6,26 +6,32 @@ import { DISH_PARTS, type DishPart, type Food, type Portion } from './food';
 
 const SHARES = { none: 0, half: 0.5, small: 0.7, large: 1.5 };
 
-export type PartShare = keyof typeof SHARES;
+type NamedShare = keyof typeof SHARES;
+
+/** A number is the part's weight in grams. */
+export type PartShare = NamedShare | number;
 
 /** A part that is left out is eaten as served. */
 export type PartChoices = Partial<Record<DishPart, PartShare>>;
 
 /** They become part of a portion's label, which is data and is kept with the entry. */
-export const PART_LABELS: Record<DishPart, Record<PartShare, Localized>> = {
+const LABELS: Record<DishPart, Record<NamedShare | 'name', Localized>> = {
   rice: {
+    name: { ja: 'ご飯', en: 'rice' },
     none: { ja: 'ご飯なし', en: 'No rice' },
     half: { ja: 'ご飯半分', en: 'Half the rice' },
     small: { ja: 'ご飯少なめ', en: 'Less rice' },
     large: { ja: 'ご飯大盛り', en: 'Extra rice' },
   },
   noodles: {
+    name: { ja: '麺', en: 'noodles' },
     none: { ja: '麺なし', en: 'No noodles' },
     half: { ja: '麺半分', en: 'Half the noodles' },
     small: { ja: '麺少なめ', en: 'Fewer noodles' },
     large: { ja: '麺大盛り', en: 'Extra noodles' },
   },
   soup: {
+    name: { ja: '汁', en: 'soup' },
     none: { ja: '汁を残す', en: 'Soup left' },
     half: { ja: '汁半分', en: 'Half the soup' },
     small: { ja: '汁少なめ', en: 'Less soup' },
@@ -33,15 +39,24 @@ export const PART_LABELS: Record<DishPart, Record<PartShare, Localized>> = {
   },
 };
 
+export function partLabel(part: DishPart, share: PartShare): Localized {
+  if (typeof share === 'string') return LABELS[part][share];
+
+  const { ja, en } = LABELS[part].name;
+  return { ja: `${ja}${share}g`, en: `${share} g of ${en}` };
+}
+
 /** One of the food's portions with those choices. A part that the food lacks changes nothing. */
 export function withParts(food: Food, portion: Portion, choices: PartChoices): Portion {
-  // The parts are those of the usual portion, and the others are the same dish scaled.
-  const scale = (portion.grams ?? 1) / (food.portions[0].grams ?? 1);
+  // The parts are those of the usual portion, and grow with the carbohydrate of the others.
+  const [usual] = food.portions;
+  const scale = portion.carbG && usual.carbG ? portion.carbG / usual.carbG : 1;
   const changes = DISH_PARTS.flatMap((name) => {
     const [part, share] = [food.parts?.[name], choices[name]];
-    return part && share
-      ? [{ part, by: (SHARES[share] - 1) * scale, ...PART_LABELS[name][share] }]
-      : [];
+    if (!part || !share) return [];
+
+    const eaten = typeof share === 'string' ? SHARES[share] * scale : share / (part.grams ?? share);
+    return [{ part, by: eaten - scale, ...partLabel(name, share) }];
   });
   if (changes.length === 0) return portion;
 
@@ -55,7 +70,7 @@ export function withParts(food: Food, portion: Portion, choices: PartChoices): P
   return {
     id,
     label: portion.label === portion.id ? id : english,
-    grams: changed('grams', 0),
+    grams: portion.grams && changed('grams', 0),
     kcal: changed('kcal', 1),
     ...knownFigures((key) => (key in portion ? changed(key, NUTRIENTS[key].decimals + 1) : null)),
   };
@@ -66,10 +81,11 @@ export function partsOf(food: Food, { id }: Portion) {
   const whole = food.portions.find((each) => id === each.id || id.startsWith(`${each.id}（`));
   if (!whole || !food.parts) return null;
 
+  const weights = (id.match(/\d+(?=g)/g) ?? []).map(Number);
   const choices: PartChoices = {};
   for (const part of DISH_PARTS) {
-    for (const share of Object.keys(SHARES) as PartShare[]) {
-      if (id.includes(PART_LABELS[part][share].ja)) choices[part] = share;
+    for (const share of [...(Object.keys(SHARES) as NamedShare[]), ...weights]) {
+      if (id.includes(partLabel(part, share).ja)) choices[part] = share;
     }
   }
   return { whole, choices };

@@ -1,4 +1,4 @@
-import { PART_LABELS, type PartChoices, type PartShare } from '../../core/foods/dish-parts';
+import { partLabel, type PartChoices, type PartShare } from '../../core/foods/dish-parts';
 import { DISH_PARTS, type DishPart, type Food } from '../../core/foods/food';
 import { useLanguage, useMessages } from '../../i18n/language-context';
 import { ChipGroup } from '../../ui/controls/chip-group';
@@ -32,7 +32,7 @@ export function DishPartChips({ food, choices, onChange }: DishPartChipsProps) {
         label={t.mealCard.parts[part]}
         options={Array.from(shares, (value) => ({
           value,
-          label: PART_LABELS[part][value][language],
+          label: partLabel(part, value)[language],
         }))}
         value={chosen ?? null}
         onChange={(share) => onChange({ ...choices, [part]: share === chosen ? undefined : share })}

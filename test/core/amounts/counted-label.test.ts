@@ -19,7 +19,10 @@ test.each([
   ['並盛', 2, null],
   ['350ml缶', 2, null],
   ['350 ml can', 2, null],
-  ['100 ml', 2, null],
+  ['100 ml', 6.3, '630 ml'],
+  ['1缶（500 ml）', 0.7, '350 ml'],
+  ['15 crisps', 0.667, '10 crisps'],
+  ['1皿（ご飯300g）', 2, '2皿（ご飯300g）'],
 ])('%s × %d reads %s', (label, quantity, text) => {
   expect(countedLabel(label, quantity)).toBe(text);
 });

@@ -6,14 +6,18 @@ import { wordTable } from './word-table';
 /** Units that follow their number. */
 const COUNTERS = {
   kcal: 'k?cals?|calories?|(?:キロ)?カロリー|かろりー',
-  gram: 'k?g|gr|(?:kilo)?grams?|kilos?|(?:キロ)?グラム|ぐらむ|キロ|oz|ounces?|lbs?|pounds?(?! cake)',
+  gram: 'k?g|gr|(?:kilo)?grams?|kilos?|(?:キロ)?グラム|ぐらむ|キロ|オンス|ポンド|oz|ounces?|lbs?|pounds?(?! cake)',
   ml: '[md]?l|cc|fl oz|(?:milli)?lit(?:er|re)s?|(?:ミリ)?リットル|ミリ|シーシー',
   cm: 'cm角?|センチ',
   /** The measure of rice and sake. */
   go: '[合升]|go',
-  item: '[個こコケヶ]',
+  item: '[個こコケヶ]|ダース',
   piece: 'ピース|pieces?|pcs?',
   grain: '粒|つぶ',
+  pod: 'さや|莢|pods?',
+  /** A pair of sacs of roe. */
+  roe: '腹',
+  row: '列|rows?',
   ball: '玉',
   nigiri: '貫',
   fish: '[尾匹]',
@@ -22,24 +26,25 @@ const COUNTERS = {
   sheet: '枚|まい|sheets?|leaf|leaves',
   stick: '本|[ほぼぽ]ん|(?:stick|stalk|spear|ear|link|bar)s?',
   skewer: '串|skewers?',
-  bag: '[袋包]|ふくろ|(?:bag|sachet|packet)s?|pouch(?:es)?',
-  pack: 'パック|ぱっく|p|(?:pack|package|container|carton|tub|pot|jar|tube|tray)s?',
+  bag: '[袋包]|ふくろ|ネット|(?:bag|sachet|packet|sleeve)s?|pouch(?:es)?',
+  pack: 'パック|ぱっく|舟|p|(?:pack|package|container|carton|tub|pot|jar|tube|tray)s?',
   box: '箱|box(?:es)?',
   can: '缶|(?:can|tin)s?',
-  block: '丁|blocks?',
+  block: '[丁柵冊]|さく|サク|blocks?',
   bunch: '[束把わ]|bunch(?:es)?|bundles?',
   cluster: '房',
   head: '株|heads?',
   section: '節',
   loaf: '斤|loaf|loaves',
-  whole: 'ホール|台',
+  whole: 'ホール|[台板]',
   helping: '杯|[はばぱ]い|[ハパ]イ|bowls?',
   plate: '皿|dish(?:es)?|plates?',
   serving: '人[前分]|食分|(?:serving|portion|helping|order|side)s?',
   meal: '[食品組]|セット|meals?',
   scoop: 'スクープ|scoops?',
-  handful: 'つかみ|[掴摑]み|握り|handfuls?',
-  pinch: 'つまみ|pinch(?:es)?|dash(?:es)?|sprinkles?',
+  handful: 'つかみ|[掴摑]み|握り|にぎり|handfuls?',
+  swirl: '回し|まわし',
+  pinch: 'つまみ|[振ふ]り|滴|pinch(?:es)?|dash(?:es)?|sprinkles?',
   bite: '口|くち|(?:bite|sip|mouthful)s?',
   times: '[倍回x×]',
   /** As in 卵2つ and "2 eggs": whatever the food is counted in. */
@@ -50,7 +55,7 @@ const COUNTERS = {
 const VESSELS = {
   tablespoon:
     '大さじ|大匙|おおさじ|tbsps?|tbs|(?:tablespoon|spoonful|spoon|dollop|drizzle|splash)s?',
-  teaspoon: '小さじ|小匙|こさじ|(?:ティー)?スプーン|tsps?|teaspoons?',
+  teaspoon: '小さじ|小匙|こさじ|(?:ティー|付属の?)?スプーン|tsps?|teaspoons?',
   cup: 'カップ|cups?',
   glass: 'コップ|グラス|glass(?:es)?',
   mug: 'マグ(?:カップ)?|mugs?',
@@ -64,10 +69,13 @@ const VESSELS = {
   mediumBottle: '中(?:瓶|びん|ビン)',
   smallBottle: '小(?:瓶|びん|ビン)',
   bottle: '(?:ペット)?ボトル|瓶|bottles?',
-  longCan: 'ロング缶',
+  longCan: 'ロング缶|tall cans?',
+  shortCan: 'ショート缶',
+  carton: '(?:紙|小|ミニ)パック',
+  smallBag: '小袋|個包装',
   riceBowl: 'お?茶(?:碗|わん)|(?<![御お薬])膳',
   soupBowl: 'お椀|おわん',
-  largeBowl: '(?<=^| )(?:丼|どんぶり)(?=[にで ]?[\\d一二半]|$)',
+  largeBowl: '(?<=^| )(?:丼|どんぶり|ボウル)(?=[にで ]?[\\d一二半]|$)',
   smallDish: '小[鉢皿]',
 };
 
@@ -84,14 +92,15 @@ export interface Count {
   unit: Unit;
 }
 
-/** How many grams, millilitres or go each of the larger units is. */
+/** How many grams, millilitres, go or items each of the larger units is. */
 const SCALES: readonly [word: RegExp, scale: number][] = [
   [/^(?:kg|kilo|キロ(?!カ)|l$|lit|リットル)/, 1000],
-  [/^(?:oz|ounce)/, 28.35],
-  [/^(?:lb|pound)/, 453.6],
+  [/^(?:oz|ounce|オンス)/, 28.35],
+  [/^(?:lb|pound|ポンド)/, 453.6],
   [/^fl oz/, 29.57],
   [/^dl/, 100],
   [/^升/, 10],
+  [/^ダース/, 12],
 ];
 
 const units = wordTable({ ...COUNTERS, ...VESSELS });
@@ -104,7 +113,7 @@ export const KCAL = COUNTERS.kcal;
 export const NUMBER_FIRST = `${NUMERAL}[ -]?${UNIT}(?:半(?!分))?`;
 
 /** `大さじ1`, `コップに半分`, `大瓶2本` or `×2`. */
-export const UNIT_FIRST = `(?:${VESSEL}[にで]?|[x×]) ?${NUMERAL}(?:[杯本皿]半?|分)?`;
+export const UNIT_FIRST = `(?:${VESSEL}[にで]?|[x×]) ?${NUMERAL}(?:[杯本皿袋缶個つ]半?|分)?`;
 
 const numeralPattern = lazy(() => new RegExp(NUMERAL));
 

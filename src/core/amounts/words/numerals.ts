@@ -16,6 +16,10 @@ const KANJI = `[${KANJI_DIGITS}十百千]`;
 
 export const NUMERAL = `(?:${DIGITS}|(?<!${KANJI})${KANJI}{1,6}|半|${NATIVE_NUMERALS.join('|')})`;
 
+/** The numerals before a counter, as a keyboard leaves them unconverted. Each from one upwards. */
+export const KANA_DIGITS =
+  'い[ちっ] に さん よん ご ろ[くっ] なな は[ちっ] きゅう じゅ[うっ]'.split(' ');
+
 /** 二百五十 is 二百 and 五十. */
 const kanjiValue = (numeral: string) =>
   sum(

@@ -4,7 +4,7 @@ import { ENGLISH_NUMERAL, englishValueOf, NUMERAL, valueOf } from './numerals';
 type Plain = string | ((typed: string, ...groups: string[]) => string);
 export type Respelling = readonly [typed: RegExp, plain: Plain];
 
-const PIECE = '(?:[個枚本貫粒皿杯]|切れ|ピース)';
+const PIECE = '(?:[個枚本貫粒皿杯缶袋]|切れ|ピース)';
 const PEOPLE = `(${NUMERAL})[人り](?:[で ] ?|$)`;
 const DID = '(?:し[たて]|しました)?';
 const DIVIDED = `(?:[分わ]け(?:[たてる]|合っ[たて]|ました)|(?:シェア|半分こ?|等分|山分け)${DID})`;
@@ -38,11 +38,12 @@ export const ownShare = (): Respelling[] => [
 
   [
     new RegExp(
-      `(${NUMERAL})(${PIECE})(?:入り)? ?(?:のうち|中|(?=${NUMERAL}${PIECE} ?残)) ?(${NUMERAL})\\2( ?残(?:す|した?))?$`,
+      `(${NUMERAL})(${PIECE})(?:(?:入り|パック)? ?(?:のうちの?|中)|(?:入り|パック)[のを]?|(?= ?${NUMERAL}${PIECE} ?残)) ?(${NUMERAL})\\2( ?残(?:す|した?))?$`,
     ),
     (_, all, unit, some, left) =>
       ` ${left ? Math.abs(valueOf(all) - valueOf(some)) : valueOf(some)}${unit}`,
   ],
+  [/(?<=\d[個枚本缶])(?:入り|パック)(?=[ のを]|$)/, ''],
   [/^(\d+) (?:out )?of (?:the )?\d+ (?=slices|pieces)/i, '$1 '],
 
   [

@@ -10,11 +10,15 @@ const parts = wordTable<DishPart>({
   soup: 'お?(?:味噌|みそ)?汁|スープ|お?つゆ|(?:miso )?soup|broth',
 });
 
+const LEFT = '(?:残|のこ)(?:す|しました|し[たて]?)';
+
 const shares = wordTable({
-  none: 'なし|無し|抜き|ぬき|残(?:す|し[たて]?)|のこ(?:す|した?)|(?:飲ま|食べ)(?:ない|ず|なかった)|no|without|hold|left|leave|leaving|skip(?:ped)?',
-  half: '半分(?:残して)?|はんぶん|ハーフ|1/2|half(?: of)?',
-  small: '少な[め目]|すくなめ|小盛り?|小|less|small',
+  none: `なし|無し|抜き|ぬき|(?:全部|ほとんど|ほぼ)?(?:${LEFT}|(?:飲ま|食べ|飲んで|食べて)(?:ない|ず|なかった))|no|without|hold|left|leave|leaving|skip(?:ped)?|didn'?t(?: drink| eat)?`,
+  half: `半分(?:${LEFT})?|はんぶん|ハーフ|1/2|half(?: of)?`,
+  small: `少な[め目]|すくなめ|控えめ|軽め|小盛り?|小|(?:少し|ちょっと)${LEFT}|less|small`,
   large: '大盛り?|おおもり|多[め目]|大|extra|large|more',
+  all: '全部|完飲|完食|(?:全部)?飲み干し[たて]?|普通盛?り?|並盛?り?',
+  grams: '\\d{2,3} ?(?:g|グラム)',
 });
 
 const SET_MEAL = '定食|セット|膳|ランチ|プレート|set|teishoku';
@@ -31,10 +35,13 @@ const DISHES: Record<DishPart, RegExp> = {
   soup: new RegExp(`${SET_MEAL}|${NOODLES}`, 'i'),
 };
 
+/** In 牛丼とご飯大盛り, the rice is another food. */
+const ENDS_LIST = /[とやに]$/;
+
 const atEnd = lazy(() => {
   const [part, share] = [`(${parts.pattern})`, `(${shares.pattern})`];
   // カレーライス大盛り is a size of the whole dish.
-  const japanese = `[ ので]?(?!(?<=カレー|ライス)ライス)${part}[はをも]? ?${share}で?`;
+  const japanese = `[ ので]?(?!(?<=カレー|ライス)ライス)${part}(?:[はをも]|まで)? ?${share}(?:で|にし[たて])?`;
   return new RegExp(`(?:${japanese}|(?: with| but| and)? ${share} (?:the )?${part})$`, 'i');
 });
 
@@ -46,5 +53,11 @@ export function takeOffPart(text: string): { choice: PartChoices; rest: string }
   const part = parts.nameOf(match[1] ?? match[4] ?? '');
   const share = shares.nameOf(match[2] ?? match[3] ?? '');
   const rest = text.slice(0, match.index);
-  return part && DISHES[part].test(rest) ? { choice: { [part]: share }, rest } : null;
+  if (!part || !DISHES[part].test(rest) || ENDS_LIST.test(rest)) return null;
+  if (share === 'all') return { choice: {}, rest };
+  if (share !== 'grams') return { choice: { [part]: share }, rest };
+
+  // The weight of パスタ 乾麺 80g is that of a food whose name only ends like a part.
+  const isOwnWord = /^[ ので]/.test(match[0]) && match[2] !== undefined;
+  return isOwnWord ? { choice: { [part]: parseInt(match[2] ?? '') }, rest } : null;
 }

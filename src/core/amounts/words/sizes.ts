@@ -1,12 +1,12 @@
 import { wordTable } from './word-table';
 
 const WORDS = {
-  mini: 'ミニ盛?り?|mini(?:ature)?|tiny|(?:fun|bite|snack)[ -]sized?|personal|child',
-  small: '小盛り?|こもり|少な[め目]|すくなめ|軽[くめ]|小さ[めい]|小ぶり|小|スモール|s|small',
-  regular: '並盛?り?|なみもり|普通盛?り?|ふつう|レギュラー|regular|standard',
+  mini: "ミニ盛?り?|mini(?:ature)?|tiny|(?:fun|bite|snack)[ -]sized?|personal|child|kid'?s[ -]size",
+  small: '小盛り?|こもり|少な[め目]|すくなめ|軽[くめ]|小さ[めいな]|小玉|小ぶり|小|スモール|s|small',
+  regular: '並盛?り?|なみもり|普通盛?り?|ふつう|レギュラー|r|regular|standard',
   medium: '中盛り?|中|ミディアム|m|medium',
-  large: '大盛り?|おおもり|山盛り?|多[め目]|おおめ|大き[めい]|大|ラージ|l|large|big',
-  extraLarge: '特盛り?|とくもり|特大|ll|xl|extra[ -]large|jumbo|huge|king[ -]sized?',
+  large: '大盛り?|おおもり|山盛り?|多[め目]|おおめ|大き[めいな]|大ぶり|大玉|大|ラージ|l|large|big',
+  extraLarge: '特盛り?|とくもり|特大|得盛?|ll|xl|extra[ -]large|jumbo|huge|king[ -]sized?',
   superLarge: '超特盛り?',
   mega: 'メガ盛?り?|mega',
   extraTopping: '(?:アタマ|あたま)の?大盛り?',
@@ -25,7 +25,7 @@ const WORDS = {
 
 export type Size = keyof typeof WORDS;
 
-const SUFFIX = /(?:サイズ|[ -]sized?)/i;
+const SUFFIX = /(?:サイズ|(?<=[sml])玉|[ -]sized?)/i;
 const sizes = wordTable(WORDS);
 
 export const SIZE = `${sizes.pattern}${SUFFIX.source}?`;
@@ -46,4 +46,9 @@ export const SIZE_FACTORS: Partial<Record<Size, number>> = {
   superLarge: 2,
   mega: 2,
   double: 2,
+  fourPerLoaf: 1.5,
+  fivePerLoaf: 1.2,
+  sixPerLoaf: 1,
+  eightPerLoaf: 0.75,
+  tenPerLoaf: 0.6,
 };

@@ -1,7 +1,7 @@
 import { foldWidth } from '../../text/characters';
 import { lazy } from '../../text/lazy';
-import { UNIT } from './counts';
-import { ENGLISH_NUMERAL, englishValueOf, NUMERAL, valueOf } from './numerals';
+import { UNIT, VESSEL } from './counts';
+import { ENGLISH_NUMERAL, englishValueOf, KANA_DIGITS, NUMERAL, valueOf } from './numerals';
 import { ownShare, type Respelling } from './own-share';
 
 /** Names that start like an amount. A plural tells "3 cheese sticks" from "3 cheese pizza". */
@@ -19,8 +19,8 @@ const leading = (words: string) => new RegExp(`^(?!${NUMBERED_NAME})(?:${words})
 const punctuation = (): Respelling[] => [
   [/⁄|(?<=\d)\/ (?=\d)/g, '/'],
   [/(?<=\d) ?(?:[〜~–-]|から|or|to) ?(?=\d)|(?<=(?<!\d)\d)、(?=\d[^\d])/g, '~'],
-  // 100g~150g has one unit too many.
-  [/(?<=\d)([^\d\s~]{1,2})~(?=[\d/.]+\1)/g, '~'],
+  // 100g~150g and 2本か3本 have one unit too many.
+  [/(?<=\d)([^\d\s~]{1,3})[~か](?=[\d/.]+\1)/g, '~'],
   // Of 800g~1kg and 100g~, the first figure will do.
   [/(?<=\d(?:k?g|ml|cc))[~〜](?:[\d.]+[a-z]+)?/gi, ''],
   // Except in 1,200 and 0,5.
@@ -33,13 +33,29 @@ const punctuation = (): Respelling[] => [
 ];
 
 const japanese = (): Respelling[] => [
+  [/(?<=.)[ の]?(?:ルー|ルウ|具|おかず)(?:だけ|のみ)$/, ' ご飯なし'],
+  [/(?<=.)[ の]麺(?:だけ|のみ)$/, ' 汁なし'],
   // Words around an amount that do not change it: ごはんを約150gくらい, 卵2個分.
   [/(?:約|およそ|だいたい|正味|各|すりきり) ?(?=[\d半]|[大小]さじ)/g, ' '],
   [/(?:[くぐ]らい|ほど|程度?|前後|だけ|のみ|ずつ|(?<=\d\D{0,3})[位弱強])(?= |$)/g, ''],
   [/(?<=[個杯枚本尾匹束合袋玉丁缶皿]|切れ|パック)分(?= |$)/g, ''],
   [/(?<=cm角?)(?:の(?:長さ|もの|大きさ)|四方|幅|長さ?)/g, ''],
   [/(?<=\d)(?:cm)? ×\d+(?=cm)/g, ''],
-  [/いっ(?=(?:こ|ぽん|ぱい)$)|いち(?=まい$)/g, '1'],
+  [
+    new RegExp(`(?:${KANA_DIGITS.join('|')})(?=(?:こ|[ほぼぽ]ん|[まはばぱ]い|きれ)$)`),
+    (kana) => String(KANA_DIGITS.findIndex((digit) => kana.match(digit)) + 1),
+  ],
+  [/(?<=[\d一二三][個本杯枚皿袋玉合缶])と半分$/, '半'],
+  [/(?<=.)(?:半身|片身)(?: ?[1一]枚)?$/, ' 1/2尾'],
+  [/(?<=.)片(?:方|っぽ)$/, ' 1個'],
+  [/(?:片手|手のひら)に?(?:[1一]杯|いっぱい|分)/, ' 1つかみ'],
+  [new RegExp(`(${VESSEL})[にで]?(軽[くめ]|山盛り|大盛り)に?`), ' $2 $1'],
+  // What holds an exact amount adds nothing to it: 500mlパック, 四合瓶.
+  [/(?<=[1-7][05]0)(?=の?(?:缶|ペット))/, 'ml'],
+  [
+    /(?<=\d(?:m?l|g)|[合升]|リットル)の?(?:紙?パック|ペット(?:ボトル)?|ボトル|[缶瓶]|入り)(?=[ のを\d一二三半]|$)/i,
+    ' ',
+  ],
   [
     new RegExp(`(${NUMERAL})分の(${NUMERAL})`, 'g'),
     (_, whole, part) => `${valueOf(part)}/${valueOf(whole)}`,
@@ -55,11 +71,13 @@ const japanese = (): Respelling[] => [
   // Cold noodles are counted by their trays.
   [/(?<=(?:ざる|せいろ|もり)(?:そば|蕎麦|うどん)? ?[\d一二三])枚/, '人前'],
   [/^焼いた([^\d ]+)/, '$1 焼き '],
+  [/^(炒め|もどし|戻し)た(?!干)([^\d ]+)/, '$2$1 '],
+  [/^(厚切り|薄切り)の?(食パン|トースト)/, '$2 $1'],
+  [/(?<=食パン|トースト) ?([厚薄])切り/, (_, cut) => (cut === '厚' ? ' 4枚切り' : ' 8枚切り')],
   [/ 茹で(?= |$)/, ' ゆで'],
   [/(?<=(?:パスタ|ティー?|そば|うどん|めん|麺).{0,8}) ?(?:ゆで|茹で)る?前で?/, ' 乾麺 '],
   // 醤油大1, but not 特大1個.
   [/(?<=[一-鿿])(?<![特極超最])(?=[大小]\d)/g, ' '],
-  [/(?<=350|500)(?=缶)/, 'ml 1'],
   [/^((?:ご飯|ごはん|ライス|麺)(?:半分|なし|抜き|少なめ|大盛り?))の(.+)/, '$2 $1'],
   [/^卵(\d個)分?の(.+)/, '$2 $1'],
   [/(?<=オムレツ|目玉焼き|卵焼き|エッグ) ?卵(?=\d)/, ' '],
@@ -78,6 +96,8 @@ const english = (): Respelling[] => [
   [leading('(?:a|one) dozen '), '12 '],
   [leading('(?:a )?(?:couple|pair) (?:of )?'), '2 '],
   [leading('a single (?!serv)'), '1 '],
+  [leading('(?:a )?(?:6|six)[ -]pack '), '6 cans '],
+  [/^(?:an? )?(\w+)[ -]egg (?=omelet)/i, '$1 '],
   [
     new RegExp(
       `${leading(ENGLISH_NUMERAL).source}(?=[ -])|\\b${ENGLISH_NUMERAL}(?=[ -]${UNIT}\\b)`,
@@ -88,6 +108,8 @@ const english = (): Respelling[] => [
   // Not in "a & w" or "an pan".
   [leading('a (?=[a-z]{2}|\\d)(?!few|bit|little|lot)|an (?=[aeiou81])'), '1 '],
   [/^(\d+)((?: [a-z]+)?) and a half/i, '$1.5$2'],
+  // These nuts come in halves, so that a half is one piece.
+  [/(?<=walnut|pecan) halves/i, 's'],
   [
     leading(
       `(?:([123])[ -])?(?!${NUMBERED_NAME})(half|third|quarter|fourth)s?[ -](?:of )?(?:an? |the |my )?`,

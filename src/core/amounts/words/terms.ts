@@ -21,7 +21,7 @@ export type Term = { text: string } & (
 const vagueWords = wordTable({
   little: '少し|すこし|ちょっと|少量|適[量宜]|お好みで?|a (?:little bit|little|bit|touch|hint)',
   most: '(?:少し|ちょっと)?残(?:す|した)|ほとんど|most',
-  few: '[数何](?:個|枚|本|切れ|粒|杯|口)か?|(?:a )?few|several',
+  few: '[数何](?:[個枚本粒杯口貫皿]|切れ)か?|(?:a )?few|several',
   much: 'たくさん|たっぷり|大量|[食飲][べみ]放題|お(?:かわ|代わ)り(?:した)?|lots|a lot|plenty',
 });
 const VAGUE_PORTIONS = { little: 0.5, most: 0.8, few: 1, much: 2 };
@@ -77,20 +77,23 @@ const COUNT = `${UNIT_FIRST}|${NUMBER_FIRST}`;
 /** Tried in this order. The one group of each is the term, and all that it matches is taken off. */
 const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   // ワンカップ1本 is no cup of anything, and 出前一丁 no block.
-  [atEnd(`${BEFORE_NUMBER}(?<!出前)(?!カップ.*本)`, COUNT), counted],
+  [atEnd(`${BEFORE_NUMBER}(?<!出前)(?!カップ.*[本個つ])`, COUNT), counted],
   [atEnd(BREAK, '半分|はんぶん|半量|ハーフ(?:サイズ)?|(?<!(?:and|&) )half'), half],
   [atEnd(BREAK, '丸ごと|まるごと|全部'), all],
   [atEnd(BREAK, PARTY), ofParty],
-  [atEnd(BREAK, '少々'), pinch],
+  [atEnd(BREAK, '少々|数滴'), pinch],
   [atEnd(BREAK, vagueWords.pattern), vague],
   [atEnd(`${BREAK}(?![a-z]|カップ|丼|どんぶり)`, VESSEL), counted],
   [atEnd(BEFORE_SIZE, SIZE), sized],
   [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after')],
   [atEnd(`(?<=${JAPANESE})`, DIGITS), bare('joined')],
-  [atEnd(BREAK, `${DIGITS}(?!.*[とやに])${JAPANESE}{1,3}`), vague],
+  [atEnd(BREAK, `${DIGITS}(?!辛|.*[とやに])${JAPANESE}{1,3}`), vague],
 
   [atStart(COUNT), counted],
-  [atStart(`${COUNT}|${SIZE}`, `の(?!り)`), (text) => (sizeOf(text) ? sized(text) : counted(text))],
+  [
+    atStart(`${COUNT}|${SIZE}`, 'の(?!り(?!んご))'),
+    (text) => (sizeOf(text) ? sized(text) : counted(text)),
+  ],
   [atStart('半分', 'の'), half],
   [atStart('半', '(?=ライス|チャーハン|炒飯|ラーメン|カレー|ご飯|ごはん|うどん|そば)'), half],
   [atStart('[大中小]', '(?=ライス|ご飯|ごはん)'), sized],
@@ -99,10 +102,13 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atStart(SIZE_BEFORE_WORD), sized],
   [atStart('whole|entire', ' (?!milk|wheat|grain|meal|food)'), all],
   // "Single serving bag of", and the "slices" of "2 large slices pizza".
-  [`^(?:(?!and |with |of )[a-z'-]+ ){0,4}?(?=[a-z]{3})(${UNIT}) of (?:an? |the )?`, counted],
+  [
+    `^(?:(?!(?:and?|a|with|of|plus|then) )[a-z'-]+ ){0,4}?(?=[a-z]{3})(${UNIT}) of (?:an? |the )?`,
+    counted,
+  ],
   [atStart(`${UNIT}(?<=[a-z]{3}s)`, ' '), counted],
-  // 150gごはん, 8枚切り食パン and 大盛り牛丼, but not 大根 or 三つ葉.
-  [atStart(`(?=\\d|.盛|.枚切)${SIZE}`, `(?![切り盛])(?=${JAPANESE})`), sized],
+  // 150gごはん, 8枚切り食パン, 大盛り牛丼 and 小さいおにぎり, but not 大根 or 三つ葉.
+  [atStart(`(?=\\d|.盛|.枚切|特大|[大小][きさ])${SIZE}`, `(?![切り盛])(?=${JAPANESE})`), sized],
   [atStart(`${DIGITS}(?:g|ml|グラム|[個枚杯本])`, `(?![切入])(?=${JAPANESE})`), counted],
 
   [`${BREAK}(?=\\d|[大小]さじ)(${COUNT})(?: of)?(?= )`, counted],
