@@ -1,15 +1,23 @@
 // Whether a food that search found is what the words meant. Search also answers half-typed words and
 // guesses, which a person can judge in a list, but which must not be logged unseen.
+import { leastBy } from '../numbers/least-by';
 import type { Phrase } from '../search/meanings/query';
-import { asksForBrand } from '../search/ranking/fit-brand';
+import { asksForBrand, withoutBrand } from '../search/ranking/fit-brand';
 import { fitOfFood } from '../search/ranking/fit-food';
+import { TIER, type Candidate } from '../search/ranking/rank';
 import { isCompound } from '../search/words/fold';
-import { canStandAlone } from '../search/words/pieces';
-import { headOf, namesIn, spacedWords, type SearchText } from '../search/words/search-text';
+import { canStandAlone, piecesOf } from '../search/words/pieces';
+import {
+  headOf,
+  indexedWords,
+  namesIn,
+  spacedWords,
+  type SearchText,
+} from '../search/words/search-text';
 
 /** Words that make it another food, and so cannot go unanswered. */
 const CHANGES_FOOD =
-  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|抜き|入り|(?<![骨殻皮板葉頭])[付つ]き|のせ|乗せ|がけ|増し|マシ|だけ|以外|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
+  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|入り|(?<![骨殻皮板葉頭])[付つ]き|のせ|乗せ|がけ|増し|マシ|だけ|以外|を|[一二三四五六半][個杯皿]|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
 
 export const changesFood = (words: string, name: string) =>
   (words.match(CHANGES_FOOD) ?? []).some(
@@ -32,9 +40,23 @@ const headsOf = ({ names, spellings }: SearchText) =>
 export const isKindOf = (food: SearchText, { letters }: Pick<Phrase, 'letters'>) =>
   headsOf(food).some((head) => head.endsWith(letters));
 
-/** 深谷ねぎ and 祖母の肉じゃが say more than the name, but end with it. */
-const endsWithName = (food: SearchText, { letters }: Phrase) =>
-  headsOf(food).some((head) => canStandAlone(head) && letters.endsWith(head));
+/** What words that end with the food's name have before it: the 深谷 of 深谷ねぎ. */
+export function beforeName(food: SearchText, { letters }: Phrase): string | undefined {
+  const names = headsOf(food).filter((head) => canStandAlone(head) && letters.endsWith(head));
+  const name = leastBy(names, ({ length }) => -length);
+  return name && letters.slice(0, -name.length);
+}
+
+/** How many letters of its closest name the words leave out. */
+function untypedLength(food: SearchText, { words }: Phrase): number {
+  const pieces = [...(piecesOf(words, spacedWords(food)) ?? words), 'の'];
+  const untyped = (head: string) => pieces.reduce((rest, piece) => rest.replace(piece, ''), head);
+  return Math.min(...headsOf(food).map((head) => untyped(head).length));
+}
+
+/** Search takes "no" for the start of "not", but a meal's words are finished. */
+const hasLatinWords = (food: SearchText, { words }: Phrase) =>
+  words.every((word) => !/^[a-z]+$/.test(word) || indexedWords(food).includes(` ${word} `));
 
 function isLikeDish(food: SearchText, { letters }: Phrase): boolean {
   const text = spacedWords(food);
@@ -49,23 +71,39 @@ function isLikeDish(food: SearchText, { letters }: Phrase): boolean {
   );
 }
 
-/** Whether the food has every word, and is no brand's item that merely has them somewhere. */
-export function answersAll(food: SearchText, meanings: readonly Phrase[]): boolean {
-  const fit = fitOfFood(meanings, food);
-  if (!fit) return false;
-  if (fit.spells !== 'part') return true;
-  if (food.brand !== '' && asksForBrand(fit.phrase, food.brand)) return true;
+/** はらこ is no はらこ飯, as it would be while it was being typed. */
+const isFinished = (food: SearchText, { letters }: Phrase) =>
+  spacedWords(food).includes(` ${letters} `) ||
+  headsOf(food).some(
+    (head) => head.endsWith(letters.slice(-1)) || letters.includes(head.slice(-2)),
+  );
 
-  // はらこ is no はらこ飯, as it would be while it was being typed.
-  const { phrase } = fit;
+/** Some item has nearly any words somewhere in its name, so they must make up enough of it. */
+function namesItem(food: Candidate<unknown>, phrase: Phrase, isBrandNamed: boolean): boolean {
   const { letters } = phrase;
-  const isFinished =
-    spacedWords(food).includes(` ${letters} `) ||
-    headsOf(food).some(
-      (head) => head.endsWith(letters.slice(-1)) || letters.includes(head.slice(-2)),
-    );
-  const isClose = isFinished && fit.cost - phrase.cost <= CLOSE_COST;
-  return phrase.isTelling && (isClose || (food.brand === '' && isKindOf(food, phrase)));
+  if (food.lines || !isCompound(letters.slice(-1))) return true;
+
+  const untyped = untypedLength(food, phrase);
+  if (!isBrandNamed) return untyped <= (food.tier === TIER.menu ? 1 : letters.length);
+
+  const item = withoutBrand(phrase.text, namesIn(food.brand)) ?? '';
+  return untyped <= letters.length || isKindOf(food, { letters: item.slice(-2) });
+}
+
+/** Whether the food has every word, and is no brand's item that merely has them somewhere. */
+export function answersAll(food: Candidate<unknown>, meanings: readonly Phrase[]): boolean {
+  const fit = fitOfFood(meanings, food);
+  if (fit?.spells !== 'part') return fit !== null;
+
+  const { phrase } = fit;
+  const isClose = fit.cost - phrase.cost <= CLOSE_COST && isFinished(food, phrase);
+  const isPlain = food.brand === '';
+  if (!isPlain && asksForBrand(phrase, food.brand)) return namesItem(food, phrase, true);
+  if (!phrase.isTelling || !hasLatinWords(food, phrase)) return false;
+
+  return isPlain
+    ? isClose || isKindOf(food, phrase) || untypedLength(food, phrase) === 0
+    : isClose && namesItem(food, phrase, false);
 }
 
 /** Only in Japanese. English words in a row may as well be a list that lacks its commas. */
@@ -73,5 +111,6 @@ export const isMuchLike = (food: SearchText, meanings: readonly Phrase[]) =>
   meanings
     .filter(({ letters }) => isCompound(letters.slice(-1)))
     .some(
-      (phrase) => endsWithName(food, phrase) || (food.brand === '' && isLikeDish(food, phrase)),
+      (phrase) =>
+        beforeName(food, phrase) !== undefined || (food.brand === '' && isLikeDish(food, phrase)),
     );

@@ -14,10 +14,10 @@ export interface When {
 const MEAL_NOUN = '(?:ご(?:はん|飯)|御飯|めし|飯)';
 
 const japaneseMeals = wordTable<Meal>({
-  breakfast: `朝食|朝${MEAL_NOUN}?|今朝|けさ|あさごはん`,
-  lunch: `昼食|お?昼${MEAL_NOUN}?|おひる|ひるごはん|ランチ`,
-  snack: '(?:3時の)?おやつ|間食|夜食',
-  dinner: `夕食|お?[夕晩夜]${MEAL_NOUN}|今[夜晩]|昨[夜晩]|ゆうべ|[晩夜]|ばんごはん|ディナー`,
+  breakfast: `朝食|朝${MEAL_NOUN}?|今朝|けさ|あさごはん|あさ(?=[はに\\s、:])`,
+  lunch: `昼食|お?昼${MEAL_NOUN}?|おひる|ひるごはん|ひる(?=[はに\\s、:])|ランチ|ブランチ(?!ュ)`,
+  snack: '(?:\\d+時の)?おやつ|間食|夜食',
+  dinner: `夕食|お?[夕晩夜]${MEAL_NOUN}|今[夜晩]|昨[夜晩]|ゆうべ|晩酌|[晩夜]|ばんごはん|よる(?=[はに\\s、:])|ディナー`,
 });
 
 const englishMeals = wordTable<Meal>({
@@ -43,7 +43,7 @@ const phrases = lazy(() => {
   return new RegExp(
     [
       `(?<=^|[\\s、。,])(?:${day}[のは、 ]?)?${ja}${particle}`,
-      `^(?:${day}の?)?(?!朝食|夜食|おやつ|ランチ|ディナー|.{2,6}(?:飯|はん)$)${ja}(?![マ定鮮採白ご御飯食セ])(?=[^ぁ-ゖ]|お)`,
+      `^(?:${day}の?)?(?!朝食|夜食|おやつ|ブ?ランチ|ディナー|.{2,6}(?:飯|はん)$)${ja}(?!マ(?!ック[ので ].)|[定鮮採白ご御飯食セ])(?=[^ぁ-ゖ]|お)`,
       `(?<=^|[\\s、。,])(?:${day}|今朝|けさ|昨[夜晩]|ゆうべ)(?!の)${particle}?`,
       `(?<=[\\s、,を])(?:${day}の?)?${ja}(?:に|$)`,
       `\\b(?:for|at|as|during|after|with|in) (?:(?:an?|my|the|our) )?(?:(?:quick|light|late|mid)[ -])?${noun}(?= ?[,.:]|$| (?:i|we|today|tonight|yesterday|this|last)\\b)`,

@@ -8,7 +8,7 @@ import { foldText, isCompound } from '../../search/words/fold';
 import { namesIn } from '../../search/words/search-text';
 import { nounOf, type Description } from './details';
 import type { FoodPhrase } from './phrases';
-import { isKind, isManner, isTelling, isUnsaid } from './word-kinds';
+import { isKind, isManner, isMixedDish, isTelling, isUnsaid } from './word-kinds';
 
 const COST = {
   /** For a word of the head that the food lacks. */
@@ -38,6 +38,8 @@ function missingCost(word: string, noun: string): number {
 function untypedCosts(name: readonly string[], typed: ReadonlySet<string>): number[] {
   const { untyped } = COST;
   const comma = name.indexOf(',');
+  // "Cheese, Cheddar" is filed under its kind, but "Potato salad, homemade" is no mere salad.
+  const isFiledUnder = comma >= 0 && !isMixedDish(name[comma - 1] ?? '');
   const isTypedAt = (at: number) => typed.has(name[at] ?? '');
 
   return name.map((word, at) => {
@@ -49,7 +51,7 @@ function untypedCosts(name: readonly string[], typed: ReadonlySet<string>): numb
     if (isAlternative || isUnsaid(word)) return untyped.unsaid;
     if (isTelling(word)) return untyped.telling;
     if ((comma >= 0 && at > comma) || isManner(word)) return untyped.qualifier;
-    return comma >= 0 && isKind(word) ? untyped.kind : untyped.head;
+    return isFiledUnder && isKind(word) ? untyped.kind : untyped.head;
   });
 }
 
@@ -130,7 +132,9 @@ export function fitterOf({ head, details }: Description, home: Market) {
       cost,
       answered,
       saysMore: untyped.includes(COST.untyped.head),
-      missing: missing.filter((word) => missingCost(word, noun) > COST.missing.manner),
+      missing: missing.filter(
+        (word) => missingCost(word, noun) > COST.missing.manner || head.text.includes(`${word}%`),
+      ),
     };
   }
 

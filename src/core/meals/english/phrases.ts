@@ -2,6 +2,7 @@
 import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
 import { takeOffPart } from '../../amounts/words/part-words';
 import { sizeOf } from '../../amounts/words/sizes';
+import { NUMBERED_NAME } from '../../amounts/words/spelling';
 import { paraphrases } from '../../search/meanings/rewordings';
 import { foldWords } from '../../search/words/fold';
 import { lazy } from '../../text/lazy';
@@ -19,6 +20,8 @@ export interface FoodPhrase {
   /** Folded, without the amount. */
   words: string[];
   weakWords: string[];
+  /** It follows "from", so it may name a shop. */
+  isSource?: boolean;
 }
 
 const narrative = lazy(() => new Set(words.narrative.split(' ')));
@@ -29,6 +32,7 @@ const patterns = lazy(() => ({
   link: new RegExp(
     `((?:[;:!?\\n—–+]|\\.(?!\\d)|\\b(?:${words.alongside})\\b)|(?:,(?!\\d{3})|&| and | but )| (?:${words.describing}) | (?:(?:topped|spread|drizzled|slathered|smothered|garnished|sprinkled|adorned|dressed|enhanced|combined|layered) )?with )`,
   ),
+  numberedName: new RegExp(`^(?:${NUMBERED_NAME})`),
   describing: new RegExp(`^ (?:${words.describing}) $`),
 }));
 
@@ -39,7 +43,10 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
   [/[()]/g, ' '],
   [/\b(?:weigh|measur|total)(?:ing|ed)(?: in at)?\b/g, ','],
   [/ w\/ ?/g, ' with '],
-  [/\b(half|hundred|sweet|salt|m) ?(?:and|&) ?(?=half|\w+ty\b|sour|vinegar|ms?\b)/g, '$1_and_'],
+  [
+    /\b(half|hundred|sweet|salt|m|cookies(?= ?\S+ ?cream)) ?(?:and|&) ?(?=half|\w+ty\b|sour|vinegar|ms?\b|cream)/g,
+    '$1_and_',
+  ],
   [/ and a half\b/g, '_and_a_half'],
   [/\b(snack|fun|bite|king) size/g, '$1-size'],
   [/\bextra large/g, 'extra-large'],
@@ -48,11 +55,8 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
   [/ (?:shared|split) with (?:a|my) (?:friend|wife|husband|partner|son|daughter)\b/g, ' 1/2'],
   [/\bsome\b/g, 'the'],
   [/\banother\b/g, 'a'],
-  [
-    /(?<=[a-z]{3} [\d.]+ ?(?:g|ml)) (?=[a-z ]+ [\d.]+ ?(?:g|ml)(?:$|[,.]))(?!.* (?:of|an?|with|and) )/g,
-    '; ',
-  ],
   [/\b7 up\b/g, '7_up'],
+  [/ at (?=[a-z]+(?: [a-z]+)?(?:$|[,.;]))/g, ' from '],
   [/\b100[ -]calorie pack/g, 'lowcalorie pack'],
   [/\b(?:opted|opting|went|reached|settled) for\b/g, ';'],
   // What was left out cannot be taken off, so only the word stays, to be asked about.
@@ -103,9 +107,10 @@ function phraseOf(written: string, link: Link): FoodPhrase {
     .replaceAll('_', ' ');
 
   const isWeakWord = (word: string) => foldWords(word).every(isWeak);
-  const all = text.split(' ');
-  const plain = all
-    .filter((word) => !isWeakWord(word) || takeOffPart(text))
+  const needsAllWords = takeOffPart(text) !== null || patterns().numberedName.test(text);
+  const plain = text
+    .split(' ')
+    .filter((word) => needsAllWords || !isWeakWord(word))
     .join(' ')
     .replace(/^(?:an? (?:of )?)+/, 'a ');
   const { words: name, amount } = splitAmount(
@@ -156,8 +161,7 @@ const reworded = (phrase: FoodPhrase): FoodPhrase => ({
 
 /** Whether a text has anything that could part two foods, or tell of a meal. */
 export const isSentence = (text: string) =>
-  patterns().link.test(text.toLowerCase()) ||
-  /^(?:i|we|had|ate|drank|just)\b|\d ?(?:g|ml) .*\d/i.test(text);
+  patterns().link.test(text.toLowerCase()) || /^(?:i|we|had|ate|drank|just)\b/i.test(text);
 
 export function phrasesOf(sentence: string): FoodPhrase[] {
   const text = REWRITES.reduce(
@@ -169,7 +173,7 @@ export function phrasesOf(sentence: string): FoodPhrase[] {
   const phrases: FoodPhrase[] = [];
   for (let at = pieces.length - 1; at >= 0; at -= 2) {
     const link = linkOf(pieces[at - 1] ?? ';');
-    const phrase = phraseOf(pieces[at] ?? '', link);
+    const phrase = { ...phraseOf(pieces[at] ?? '', link), isSource: pieces[at - 1] === ' from ' };
     const [next] = phrases;
 
     if (next && phrase.text !== '' && runsOn(phrase, next))

@@ -26,8 +26,14 @@ export const isUnsaid = listed(words.unsaid);
 /** Tables file foods under it, as in "Cheese, Cheddar". */
 export const isKind = listed(words.kinds);
 
+/** A meal that has one of these is served in Japan's portions. */
+export const isJapaneseDish = listed(words.japaneseDishes);
+
 export const isFilling = listed(words.fillings);
 export const isFilledDish = listed(words.filledDishes);
+
+/** It is named by what is in it, as a strawberry banana smoothie is. */
+export const isMixedDish = (word: string) => word === 'salad' || isFilledDish(word);
 
 /** What is eaten with whatever is on it. */
 export const isBase = listed(words.bases);

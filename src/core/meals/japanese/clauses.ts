@@ -2,6 +2,8 @@
 import { splitAmount } from '../../amounts/typed-amount';
 import { oneOf } from '../../search/words/dictionary';
 import { lazy } from '../../text/lazy';
+import { withVarietiesNamed } from './assortments';
+import { withoutRemarks } from './remarks';
 import words from './words.json';
 
 /** Stands for any food, to ask whether some words are only an amount. */
@@ -9,8 +11,11 @@ const ANY_FOOD = '品';
 
 export const isOnlyAmount = (text: string) => splitAmount(`${ANY_FOOD} ${text}`).words === ANY_FOOD;
 
+const nameIn = (text: string) => withoutRemarks(splitAmount(text).words);
+
 const rewrites = lazy((): [typed: RegExp, plain: string][] => {
   const ending = oneOf(words.verbEndings);
+  const putting = oneOf(words.puttingVerbs);
 
   return [
     // A recipe's headings, marks and footnotes. An amount may follow the footnote.
@@ -18,17 +23,19 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
       /【[^【】]*】|\[[^[\]]*\]|<[^<>]*>|〈[^〈〉]*〉|《[^《》]*》|^ *(?:\([A-Z]\)|[A-Z][ .:](?=[^ -~])|[・*]|-(?!\d+ ?[^ -~])|\d\. )/gm,
       ' ',
     ],
+    [/(?<=^|\s)\d[.)](?=[^ -~])/g, ';'],
+    [/二、?三(?=[個枚本杯粒切口])/g, '2~3'],
     [/[●○◎◯■□◆◇▲△★☆「」『』"“”]|※\S*/g, ' '],
     [
       new RegExp(
-        `[をも]? ?${oneOf(words.verbs)}${ending}|(?:でした|だった|です|だけ)(?=$|[、。\\s])`,
+        `[をも]? ?${oneOf(words.verbs)}${ending}(?!な[いか])|(?:(?<!ルー|ルウ|[具麺]|おかず)だけ|を?完食|を?トッピング|を?追加)(?=$|[、。\\s])`,
         'g',
       ),
       ';',
     ],
     [
       new RegExp(
-        `(?:[をも]|(?<=[gl個杯枚本分し\\d]))${oneOf(words.puttingVerbs)}(?:${ending}|(?=$|[、。;]))`,
+        `(?:[をも]|(?<=[gl個杯枚本分し\\d]))${putting}(?:${ending}|(?=$|[、。;]))|(?<!ふり|っ)${putting}(?:[たて]|ました)(?![ぁ-ゖ])(?<=に.{3,16})`,
         'g',
       ),
       ';',
@@ -50,6 +57,8 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
       ),
       '',
     ],
+    // The two foods of a set are each logged.
+    [/のセット(?=$|[;、。])(?<=と[^;、。]+)/g, ''],
     // The dish has its first helping, so only the further ones are added.
     [/(?<=メン|めん|麺) ?(?=替え?玉)/g, ';'],
     [
@@ -57,12 +66,12 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
       ';$1$2',
     ],
     // すき家で牛丼 names the shop, as すき家の牛丼 does.
-    [/(?<=[^ぁ-ゖ茹 ])で(?=[^ぁ-ゖ ]|お)/g, ' '],
+    [/(?<=[^ぁ-ゖ茹 ])で(?=[^ すしもはんき])/g, ' '],
     [/(?<=(?:コーヒー|紅茶)に(?:砂糖と)?)(?:ミルク|牛乳)(?=$|[;と、。])/g, '牛乳 大さじ2'],
     [/ \d+(?:mm|ミリ)(?:厚|幅|角)さ?/g, ''],
     // Dictation runs an amount into the next food.
     [
-      /(?<=[^\d ;、(][\d.]+(?:g|ml|グラム|[個杯本枚皿]|切れ|パック|人前))(?![半切分入程弱強位前角のとやにをでもはずだほ]|[くぐ]らい)(?=[ぁ-ヿ一-鿿])/g,
+      /(?<=[^\d ;、(](?:[\d.]+(?:g|ml|[本枚つ])|[\d.一二三四五六]+(?:グラム|[個杯皿]|切れ|パック|人前)))(?![半切分入程弱強位前角缶瓶残中のとやにをでもはずだほ]|か\d|紙?パック|ペット|ボトル|[くぐ]らい)(?=[ぁ-ヿ一-鿿])/g,
       ' ',
     ],
   ];
@@ -75,22 +84,22 @@ const BETWEEN_CLAUSES =
 const LOOSE_ENDS = /^\s*(?:[とや](?=[^ぁ-ゖ])|:)?\s*|(?:(?<![ぁ-ゖ])[とやに]|を)?\s*$/g;
 
 /** 「ご飯、150g」 and 「ラーメン、汁は残した」 are each one clause. */
-function continues(earlier: string, clause: string): boolean {
-  const { words: name } = splitAmount(earlier);
-  return splitAmount(`${earlier} ${clause}`).words === name;
-}
+const continues = (earlier: string, clause: string) =>
+  nameIn(`${earlier} ${clause}`) === nameIn(earlier);
+
+const UNEATEN = /^[^ と]*(?:食べ|飲ま|食べて|飲んで)(?:ず|ない|なかった)$/;
 
 export function clausesOf(text: string): string[] {
   const plain = rewrites().reduce((soFar, [typed, put]) => soFar.replace(typed, put), text);
   const clauses: string[] = [];
 
-  for (const written of plain.split(BETWEEN_CLAUSES)) {
+  for (const written of withVarietiesNamed(plain).split(BETWEEN_CLAUSES)) {
     const clause = written.replace(/\s+/g, ' ').replace(LOOSE_ENDS, '');
     if (!/[\p{L}\d]/u.test(clause)) continue;
 
     const earlier = clauses.at(-1);
     if (earlier && continues(earlier, clause)) clauses.splice(-1, 1, `${earlier} ${clause}`);
-    else clauses.push(clause);
+    else if (!UNEATEN.test(nameIn(clause))) clauses.push(clause);
   }
   return clauses;
 }

@@ -11,7 +11,7 @@ const TOO_GENERAL = /^[肉汁菜粉豆葉皮実子油茶飯魚貝草芋]$/;
 const withoutVoicing = (text: string) => text.charAt(0).normalize('NFD').charAt(0) + text.slice(1);
 
 /** Folded names that the words may be a variety or a cut of, the fullest first: モサエビ is an エビ. */
-export function plainerNamesOf(words: string): string[] {
+export function plainerNamesOf(words: string) {
   const name = words.replace(AFTER_NAME, '');
   // A word starts after a kanji or where the script changes, or is a short katakana one.
   const endings = Array.from(
@@ -23,6 +23,10 @@ export function plainerNamesOf(words: string): string[] {
 
   return endings
     .filter((ending) => ending !== words && ending !== '' && !TOO_GENERAL.test(ending))
-    .flatMap((ending) => [ending, withoutVoicing(ending)])
-    .map(foldText);
+    .flatMap((ending) =>
+      [ending, withoutVoicing(ending)].map((each) => ({
+        name: foldText(each),
+        leftOver: foldText(name.slice(0, -ending.length)),
+      })),
+    );
 }

@@ -1,23 +1,28 @@
-import { readLabel } from '../../amounts/portion-label';
+import { measureOf, readLabel } from '../../amounts/portion-label';
 import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
+import type { Count } from '../../amounts/words/counts';
 import { lookUpCandidates } from '../../catalogue/store/candidates';
 import type { Market } from '../../foods/market';
 import { findById } from '../../offers/pantry-store';
-import { foldWords } from '../../search/words/fold';
+import { divide, nameOf } from '../division';
 import { fitterOf } from '../english/description';
 import { amountOf, detailsAfter, nounOf, partsOfFood, type Description } from '../english/details';
 import { lookupsFor } from '../english/lookups';
-import { isMeasured, isSentence, type FoodPhrase } from '../english/phrases';
+import { isMeasured, isSentence, phrasesOf, type FoodPhrase } from '../english/phrases';
+import { isList, listSpansOf, mayBeList } from '../english/spans';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { Match, MealItem } from '../meal';
-import { findNamed, isAnswered } from './named-food';
-import { readNames } from './names';
+import { findNamed, isAnswered, isSettled } from './named-food';
+import { findAt, shopOf, type Shop } from './named-items';
+import { readNames, readPlainNames } from './names';
 import { outrightItems } from './outright';
 import type { Reader } from './reader';
 
 const COST = {
   /** A food that knows the measure which was named is likelier the one that was meant. */
   unknownMeasure: 4,
+  /** A table's "serving" will do for a bowl, but a food that knows its bowl does better. */
+  unknownBowl: 1.5,
   foreignPortion: 0.7,
   unknownSize: 1.5,
 };
@@ -30,12 +35,15 @@ function measureCost(
   const size = amount?.sizes[0]?.size;
   const lacksSize = size && !readLabel(helping.portion.label).sizes.includes(size);
   const isWeighed = amount?.counts.some(({ unit }) => unit === 'gram');
+  const isBowl = ({ unit }: Count) => unit === 'helping';
+  const lacksBowl = amount?.counts.some(isBowl) && !measureOf(helping.portion).counts.some(isBowl);
   const isForeign =
     home === 'us' && !isWeighed && ['mext', 'recipe'].includes(food?.origin?.publisher ?? '');
 
   return (
     (doubt && doubt !== 'wild' ? COST.unknownMeasure : 0) +
     (lacksSize ? COST.unknownSize : 0) +
+    (lacksBowl ? COST.unknownBowl : 0) +
     (isForeign ? COST.foreignPortion : 0)
   );
 }
@@ -44,8 +52,39 @@ function measureCost(
 export async function isOneEnglishName(reader: Reader, text: string): Promise<boolean> {
   if (!isSentence(text)) return text.trim() !== '';
 
-  const name = foldWords(splitAmount(text).words).join('');
+  const name = nameOf(splitAmount(text).words);
   return !/[,;\n]/.test(text) && (await readNames(reader, [name])).get(name) === 'plain';
+}
+
+/** The phrases of a list that lacks its commas, or none if the words are no such list. */
+export async function phrasesOfList(reader: Reader, text: string): Promise<FoodPhrase[]> {
+  const spans = mayBeList(text) ? listSpansOf(text) : [];
+  const division = divide(spans, await readPlainNames(reader, spans));
+  if (!isList(division)) return [];
+
+  const isMeasuredTwice = division.filter(({ hasAmount }) => hasAmount).length > 1;
+  const whole = isMeasuredTwice ? null : await findNamed(reader, text);
+  return whole &&
+    (isSettled(whole) || whole.answers === 'name' || whole.matches[0]?.food?.standsInFor)
+    ? []
+    : phrasesOf(division.map((span) => span.text).join(';'));
+}
+
+/** The item of the shop that it is said to be from, or that the food before it was. */
+async function findAtShop(reader: Reader, { head, details }: Description, shop: Shop | null) {
+  const source = details.find(({ isSource, amount }) => isSource && !amount);
+  if (!source) return shop && findAt(reader, head.text, shop);
+
+  const found = await findNamed(
+    reader,
+    `${source.text} ${splitAmount(head.text).words}`,
+    head.amount,
+  );
+  return found.namedBrand &&
+    found.matches[0]?.food?.origin?.publisher === 'brand' &&
+    !found.matches[0].doubt
+    ? found
+    : null;
 }
 
 const isFamiliarWord = ({ pantry: { own, habits } }: Reader, word: string) =>
@@ -88,6 +127,7 @@ async function rankDescribed(reader: Reader, description: Description, amount: T
 export async function readDescribedItems(
   reader: Reader,
   phrases: readonly FoodPhrase[],
+  shop: Shop | null = null,
 ): Promise<MealItem[]> {
   const [head, ...following] = phrases;
   if (!head) return [];
@@ -103,10 +143,13 @@ export async function readDescribedItems(
     missing.length > 0 || saysMore ? doubted(match) : match,
   );
 
-  // Search knows romaji, products and slips, and the user's own foods.
   const isInDoubt = !best || best.missing.length > 0 || best.saysMore;
+  const atShop = await findAtShop(reader, description, shop);
   const mayBeHabit = best?.answered.length === 0 && isFamiliarWord(reader, nounOf(head));
-  if (isInDoubt || mayBeHabit) {
+  if (atShop) {
+    matches = atShop.matches;
+  } else if (isInDoubt || mayBeHabit) {
+    // Search knows romaji, products and slips, and the user's own foods.
     const named = await findNamed(reader, head.text);
     if (named.isHabit === true || !best || (isInDoubt && isAnswered(named))) {
       matches = amount === head.amount ? named.matches : named.matches.map(doubted);
@@ -123,5 +166,6 @@ export async function readDescribedItems(
   );
   const text = [head, ...parts].map((phrase) => phrase.text).join(', ');
   const rest = following.filter((phrase) => !parts.includes(phrase));
-  return [{ text, matches }, ...(await readDescribedItems(reader, rest))];
+  const nextShop = shopOf({ matches, namedBrand: null }) ?? shop;
+  return [{ text, matches }, ...(await readDescribedItems(reader, rest, nextShop))];
 }

@@ -1,9 +1,11 @@
 import { splitAmount } from '../../amounts/typed-amount';
 import { PARTY } from '../../amounts/words/own-share';
+import { isEstimate } from '../../foods/food';
+import { divide, type Span } from '../division';
 import { garnishes } from '../japanese/dish-names';
-import { divide, runTogetherSpansOf, spansOf, type Span } from '../japanese/division';
+import { runTogetherSpansOf, spansOf } from '../japanese/spans';
 import { findNamed, isAnswered } from './named-food';
-import { readNames } from './names';
+import { readNames, readPlainNames } from './names';
 import type { Reader } from './reader';
 
 /** More words than this in a row are a list, not a food and what describes it. */
@@ -16,6 +18,18 @@ const withGarnishes = (run: readonly string[]) =>
   }, []);
 
 /** おにぎり 鮭 is two names, but one food has them both. */
+async function isOneFood(reader: Reader, run: readonly string[], gap: string): Promise<boolean> {
+  if (run.length === 1 || run.length > MAX_WORDS_OF_FOOD) return false;
+
+  const found = await findNamed(reader, run.join(gap));
+  if (!isAnswered(found) || !found.isUnasked || found.answers === 'name') return isAnswered(found);
+
+  // Some product has nearly any two names. グミ ぶどう is one with its flavour, but ラーメン 餃子 is not.
+  const [, flavour = '', third] = run;
+  const food = third ? null : (await findNamed(reader, flavour)).matches[0]?.food;
+  return food ? !isEstimate(food) : false;
+}
+
 async function rejoined(reader: Reader, spans: readonly Span[], gap: string): Promise<string[]> {
   const runs: string[][] = [];
   spans.forEach(({ text, isLoose }, at) => {
@@ -25,8 +39,7 @@ async function rejoined(reader: Reader, spans: readonly Span[], gap: string): Pr
 
   const texts = [];
   for (const run of runs) {
-    const mayBeOne = run.length > 1 && run.length <= MAX_WORDS_OF_FOOD;
-    const isOne = mayBeOne && isAnswered(await findNamed(reader, run.join(gap)));
+    const isOne = await isOneFood(reader, run, gap);
     texts.push(...(isOne ? [run.join(gap)] : withGarnishes(run)));
   }
   return texts;
@@ -57,21 +70,18 @@ function withParty(texts: readonly string[], clause: string): string[] {
 
 /** The words of each food in these clauses. */
 export async function divideClauses(reader: Reader, clauses: readonly string[]): Promise<string[]> {
-  const namesOf = (spans: readonly Span[]) =>
-    readNames(
-      reader,
-      spans.map(({ name }) => name),
-    );
   const spans = clauses.map(spansOf);
-  const names = await namesOf(spans.flat());
+  const names = await readNames(
+    reader,
+    spans.flat().map(({ name }) => name),
+  );
 
   const texts = [];
   for (const [at, clause] of clauses.entries()) {
     const division = divide(spans[at] ?? [], names);
     const [only] = division.length === 1 ? division : [];
     const run = only && !names.has(only.name) && !reader.isRecipe ? runTogetherSpansOf(only) : [];
-    const plainNames = [...(await namesOf(run))].filter(([, named]) => named === 'plain');
-    const runDivision = divide(run, new Map(plainNames));
+    const runDivision = divide(run, await readPlainNames(reader, run));
 
     if (runDivision.length > 0) texts.push(...(await rejoined(reader, runDivision, '')));
     else if (division.length > 0)

@@ -1,6 +1,6 @@
 // The matches for one food's name and amount, by the same search as Add Food's list.
 import { suitedFirst } from '../../amounts/likeliest-food';
-import { splitAmount } from '../../amounts/typed-amount';
+import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
 import { candidatesById } from '../../catalogue/store/candidates';
 import { isEstimate, type Food } from '../../foods/food';
 import { splitStandInId } from '../../foods/stand-in';
@@ -10,8 +10,15 @@ import { interpret, type Phrase } from '../../search/meanings/query';
 import { ownCandidate } from '../../search/own-foods';
 import { asksForBrand } from '../../search/ranking/fit-brand';
 import { fitOfFood } from '../../search/ranking/fit-food';
-import type { SearchText } from '../../search/words/search-text';
-import { answersAll, changesFood, isKindOf, isMuchLike, mayBeFlavour } from '../certainty';
+import type { Candidate } from '../../search/ranking/rank';
+import {
+  answersAll,
+  beforeName,
+  changesFood,
+  isKindOf,
+  isMuchLike,
+  mayBeFlavour,
+} from '../certainty';
 import { isFilledDish } from '../japanese/dish-names';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { Match } from '../meal';
@@ -23,15 +30,22 @@ export interface Finding {
   answers: 'name' | 'kind' | 'all' | 'nearly' | 'hardly';
   /** Its brand, if the words named that. */
   namedBrand: string | null;
+  /** It is some brand's item or a stand-in, and nothing says that the user meant that. */
+  isUnasked?: boolean;
+  /** Where it answers only nearly, the folded letters that its name lacks. */
+  leftOver?: string;
   /** The user's habits picked it. */
   isHabit?: boolean;
 }
 
 export const isAnswered = ({ answers }: Finding) => answers !== 'nearly' && answers !== 'hardly';
 
+/** No other reading of the words need be tried. */
+export const isSettled = (finding: Finding) => isAnswered(finding) && !finding.isUnasked;
+
 interface Found {
   food: Food;
-  text: SearchText;
+  text: Candidate<unknown>;
 }
 
 /** うちの味噌汁 is the user's 味噌汁 even before it is first eaten, but 鮭の炊き込みご飯 is not their ご飯. */
@@ -73,21 +87,20 @@ function answerOf(
   return isKindOf(text, { letters: last }) ? 'kind' : 'all';
 }
 
-const HOME_DISH = /^([^と]+)と([^と]+?)(?=の[^こ])/;
-
 const brandNamedIn = (meanings: readonly Phrase[], { food, text: { brand } }: Found) =>
   brand !== '' && meanings.some((each) => asksForBrand(each, brand)) ? food.brand : null;
 
 const plainIdOf = ({ id }: Food) => splitStandInId(id).plainId;
 
+/** @param amount Where the query is only the words, reworded. */
 export async function findNamed(
   reader: Reader,
   query: string,
-  isReordered = false,
+  amount: TypedAmount | null = splitAmount(query).amount,
 ): Promise<Finding> {
   const { pantry, isRecipe } = reader;
   const { catalogue } = pantry;
-  const { words, amount } = splitAmount(query);
+  const { words } = splitAmount(query);
   const results = await findByQuery(pantry, query, MAX_MATCHES);
   const foods = suitedFirst(results, { words, amount }, isRecipe ? 'raw' : null);
 
@@ -103,7 +116,8 @@ export async function findNamed(
 
   const likeliest = found.find(
     (each, at) =>
-      (at === 0 || each.food.brand === null) && answerOf(each, words, meanings) !== 'hardly',
+      (at === 0 || each.food.brand === null || brandNamedIn(meanings, each)) &&
+      answerOf(each, words, meanings) !== 'hardly',
   );
   const first = leastBy(
     [...(likeliest ? [likeliest] : []), ...found],
@@ -111,24 +125,21 @@ export async function findNamed(
   );
   if (!first) return { matches: [], answers: 'hardly', namedBrand: null };
 
-  // なすと豚肉の炒め物 is the list's 豚肉となすの炒め物, although a shop may sell one by that very name.
+  const { food, text } = first;
   const namedBrand = brandNamedIn(meanings, first);
-  const isUnasked = first.food.brand !== null && !namedBrand && !reader.eaten.has(first.food.id);
+  const isStray = food.brand !== null && !namedBrand && !text.lines;
   const answers = answerOf(first, words, meanings);
-  if (HOME_DISH.test(words) && (isUnasked || answers !== 'name') && !isReordered) {
-    const plain = await findNamed(reader, query.replace(HOME_DISH, '$2と$1'), true);
-    if (isAnswered(plain) && plain.matches[0]?.food?.brand === null) return plain;
-  }
 
-  const proposed = matchOf(first.food, amount, reader);
-  const others = foods
-    .filter((food) => food !== first.food)
-    .map((food) => matchOf(food, amount, reader));
+  const proposed = matchOf(food, amount, reader);
+  const others = foods.filter((each) => each !== food).map((each) => matchOf(each, amount, reader));
 
   return {
     matches: [answers === 'hardly' ? doubted(proposed) : proposed, ...others],
     answers,
     namedBrand,
+    isUnasked: (isStray || food.standsInFor !== undefined) && !reader.eaten.has(food.id),
+    leftOver:
+      answers === 'nearly' ? meanings.map((each) => beforeName(text, each)).find(Boolean) : '',
     isHabit: habitFor(reader, first, words, meanings) > 0,
   };
 }

@@ -1,38 +1,13 @@
 import { splitAmount } from '../../amounts/typed-amount';
 import { takeOffPart } from '../../amounts/words/part-words';
-import { lacksServing } from '../../foods/food';
-import { changesFood, mayBeFlavour } from '../certainty';
+import { changesFood } from '../certainty';
 import { isOnlyAmount } from '../japanese/clauses';
-import { isFilledDish } from '../japanese/dish-names';
-import { plainerNamesOf } from '../japanese/plainer-names';
 import { doubted } from '../match';
 import type { MealItem } from '../meal';
 import { findNamed, isAnswered, type Finding } from './named-food';
-import { readNames } from './names';
 import { outrightItems } from './outright';
 import type { Reader } from './reader';
-
-/** Where the words' own food is missing or cannot be measured so, the plain food that they name. */
-async function findPlainly(reader: Reader, text: string): Promise<Finding> {
-  const found = await findNamed(reader, text);
-  const { food, doubt = 'food' } = found.matches[0] ?? {};
-  const { words } = splitAmount(text);
-  // A listed food is one of its own, as 麻婆豆腐 is.
-  const isVariety = food?.brand !== null || lacksServing(food);
-  const mayBePlainer =
-    (doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'))) &&
-    found.namedBrand === null &&
-    text.includes(words);
-  if (!mayBePlainer || changesFood(words, '') || mayBeFlavour(words) || isFilledDish(words))
-    return found;
-
-  const plainer = plainerNamesOf(words);
-  const names = await readNames(reader, plainer);
-  const name = plainer.find((each) => names.get(each) === 'plain');
-  const plain =
-    name === undefined ? found : await findNamed(reader, text.replace(words, `${name} `));
-  return plain.matches[0]?.doubt === null ? plain : found;
-}
+import { findReworded } from './reworded-food';
 
 const NOTE = /\(([^()]*)\)/g;
 const OR_ELSE =
@@ -40,7 +15,7 @@ const OR_ELSE =
 
 /** A note in brackets may pick the food, as (皮なし) does, be another name for it, or be for the cook. */
 async function findNoted(reader: Reader, text: string): Promise<Finding> {
-  if (!text.includes('(')) return findPlainly(reader, text);
+  if (!text.includes('(')) return findReworded(reader, text);
 
   const counts = splitAmount(text.replace(NOTE, ' ')).amount?.counts ?? [];
   // 1丁(400g) is made exact by its note. 100g(150gでも) and 大さじ2(お好みで) need none.
@@ -53,35 +28,46 @@ async function findNoted(reader: Reader, text: string): Promise<Finding> {
   const plain = notes.reduce((soFar, note) => soFar.replace(`(${note})`, ' '), text);
   const [note] = notes;
   if (note === undefined || takeOffPart(`${plain.trim()} ${note}`))
-    return findPlainly(reader, text);
+    return findReworded(reader, text);
 
-  const { words } = splitAmount(plain);
+  const { words, amount } = splitAmount(plain);
   const whole = await findNamed(
     reader,
     plain.replace(words, () => `${words} ${note}`),
   );
   if (isAnswered(whole) && !/\d/.test(note) && !whole.matches[0]?.doubt) return whole;
 
-  const bare = await findPlainly(reader, plain);
-  if (changesFood(note.replace(/\d/g, ''), ''))
+  const bare = await findReworded(reader, plain);
+  if (changesFood(note.replace(/[\dを]/g, ''), ''))
     return { ...bare, matches: bare.matches.map(doubted) };
   if (bare.answers !== 'hardly') return bare;
 
-  const renamed = await findNamed(
-    reader,
-    plain.replace(words, () => note.replace(OR_ELSE, '')),
-  );
+  const renamed = await findNamed(reader, note.replace(OR_ELSE, ''), amount);
   return renamed.answers === 'name' && note.length > 1 ? renamed : bare;
 }
 
-/** After マックのバーガー, ポテトM is that chain's too. */
-async function findAt(reader: Reader, text: string, brand: string | null): Promise<Finding> {
-  if (brand === null) return findNoted(reader, text);
+/** A shop that was named, or whose item was. */
+export interface Shop {
+  brand: string;
+  isNamed: boolean;
+}
 
-  const atBrand = await findNoted(reader, `${brand.replace(/ ?[(（].*/, '')} ${text}`);
-  const hasSize = (splitAmount(text).amount?.sizes.length ?? 0) > 0;
-  const isTheirs = atBrand.answers === 'name' || (hasSize && atBrand.answers === 'kind');
-  return isTheirs && atBrand.namedBrand === brand ? atBrand : findNoted(reader, text);
+export function shopOf({ namedBrand, matches: [match] }: Pick<Finding, 'namedBrand' | 'matches'>) {
+  const itsBrand = match?.food?.origin?.publisher === 'brand' && !match.doubt && match.food.brand;
+  const brand = namedBrand ?? itsBrand;
+  return brand ? { brand, isNamed: namedBrand !== null } : null;
+}
+
+/** After マックのバーガー, ナゲット is that chain's too. After ビッグマック, only what has a size is: ポテトM. */
+export async function findAt(reader: Reader, text: string, { brand, isNamed }: Shop) {
+  const { words, amount } = splitAmount(text);
+  const hasSize = (amount?.sizes.length ?? 0) > 0;
+  if (!isNamed && !hasSize) return null;
+
+  const query = `${brand.replace(/ ?[(（].*/, '')} ${hasSize ? words : text}`;
+  const found = await (hasSize ? findNamed(reader, query, amount) : findNoted(reader, query));
+  const isSized = hasSize && found.answers === 'kind' && !found.matches[0]?.doubt;
+  return (found.answers === 'name' || isSized) && found.namedBrand === brand ? found : null;
 }
 
 /** An item for each of these texts, or several for a saved meal. */
@@ -90,7 +76,7 @@ export async function readNamedItems(
   texts: readonly string[],
 ): Promise<MealItem[]> {
   const items: MealItem[] = [];
-  let brand: string | null = null;
+  let shop: Shop | null = null;
 
   for (const text of texts) {
     const outright = outrightItems(reader, text);
@@ -98,13 +84,10 @@ export async function readNamedItems(
       items.push(...outright);
       continue;
     }
-    const { matches, namedBrand }: Finding = await findAt(
-      reader,
-      text,
-      reader.isRecipe ? null : brand,
-    );
-    brand = namedBrand ?? brand;
-    items.push({ text, matches });
+    const found: Finding =
+      (shop && (await findAt(reader, text, shop))) ?? (await findNoted(reader, text));
+    if (!reader.isRecipe && (found.namedBrand || !shop)) shop = shopOf(found);
+    items.push({ text, matches: found.matches });
   }
   return items;
 }

@@ -4,7 +4,7 @@ import { ownCandidate } from '../../search/own-foods';
 import { soundOf } from '../../search/words/fold';
 import { canStandAlone } from '../../search/words/pieces';
 import { headOf, namesIn } from '../../search/words/search-text';
-import type { Named } from '../japanese/division';
+import type { Named, Span } from '../division';
 import type { Reader } from './reader';
 
 /** Plain foods are stored first, and a few others may only sound the same. */
@@ -12,6 +12,15 @@ const FOODS_PER_NAME = 4;
 
 /** SQLite joins no more than 500 selects. */
 const MAX_NAMES = 400;
+
+/** Those of the spans' names that are a plain food's. */
+export async function readPlainNames(reader: Reader, spans: readonly Span[]) {
+  const names = await readNames(
+    reader,
+    spans.map(({ name }) => name),
+  );
+  return new Map([...names].filter(([, named]) => named === 'plain'));
+}
 
 /** Which of these folded texts are whole names of foods, by one statement. */
 export async function readNames({ pantry: { catalogue, own } }: Reader, texts: readonly string[]) {

@@ -1,12 +1,14 @@
 import { familiarity, type Pantry } from '../../offers/pantry-store';
-import { foldWords } from '../../search/words/fold';
 import { foldWidth } from '../../text/characters';
-import { phrasesOf } from '../english/phrases';
+import { isJapanese, withoutChatter } from '../chatter';
+import { nameOf } from '../division';
+import { phrasesOf, type FoodPhrase } from '../english/phrases';
+import { isJapaneseDish } from '../english/word-kinds';
 import { clausesOf } from '../japanese/clauses';
-import { MEAL_LIMITS, type MealItem, type MealReading, type Refusal } from '../meal';
+import { isAsking, MEAL_LIMITS, type MealItem, type MealReading, type Refusal } from '../meal';
 import { ingredientLines } from '../recipe-text';
 import { sittingsOf } from '../when';
-import { isOneEnglishName, readDescribedItems } from './english-meal';
+import { isOneEnglishName, phrasesOfList, readDescribedItems } from './english-meal';
 import { divideClauses } from './japanese-meal';
 import { readNamedItems } from './named-items';
 import type { Reader } from './reader';
@@ -29,9 +31,9 @@ const readerOf = (pantry: Pantry, { periodId = null, servingLabel }: MealRequest
 
 const isTooLong = (text: string) => text.length > MEAL_LIMITS.characters;
 
-/** Without the space, 1½ would be normalised to 11⁄2. */
+/** Left as they are, 1½ would be normalised to 11⁄2, and a list's ② to a count. */
 const plainWidth = (text: string) =>
-  foldWidth(text.replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, ' '))
+  foldWidth(text.replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, ' ').replace(/[①-⑳]/g, '\n'))
     .replaceAll('⁄', '/')
     .replace(/\r\n?/g, '\n');
 
@@ -48,25 +50,44 @@ async function readJapanese(reader: Reader, text: string, skipsOneFood: boolean)
   const texts = await divideClauses(reader, clauses);
   if (texts.length > MEAL_LIMITS.foods) return 'tooMany';
 
-  const isOneFood =
-    texts.length === 1 && foldWords(texts.join('')).join('') === foldWords(text).join('');
+  const isOneFood = texts.length === 1 && nameOf(texts.join('')) === nameOf(text);
   return isOneFood && skipsOneFood ? [] : readNamedItems(reader, texts);
 }
 
-async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean): Read {
-  if (await isOneEnglishName(reader, text))
-    return skipsOneFood ? [] : readNamedItems(reader, [text.trim()]);
+async function readPhrases(reader: Reader, phrases: readonly FoodPhrase[]): Read {
+  if (phrases.length > MAX_CUTS) return 'tooMany';
 
-  const phrases = phrasesOf(text);
-  return phrases.length > MAX_CUTS ? 'tooMany' : readDescribedItems(reader, phrases);
+  const isInJapan = phrases.some(({ words }) => words.some(isJapaneseDish));
+  const pantry: Pantry = isInJapan ? { ...reader.pantry, home: 'jp' } : reader.pantry;
+  return readDescribedItems({ ...reader, pantry }, phrases);
+}
+
+/** Where search has only a guess or some chain's, a table may have the food in other words. */
+async function readEnglishName(reader: Reader, text: string): Promise<MealItem[]> {
+  const isSound = (item: MealItem) =>
+    !isAsking(item) && item.matches[0]?.food?.origin?.publisher !== 'brand';
+
+  const named = await readNamedItems(reader, [text]);
+  if (named.every(isSound)) return named;
+
+  const described = await readDescribedItems(reader, phrasesOf(text));
+  return described.length === 1 && described.every(isSound) ? described : named;
+}
+
+async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean): Read {
+  const phrases = (await isOneEnglishName(reader, text)) ? null : phrasesOf(text);
+  if (phrases && phrases.length !== 1) return readPhrases(reader, phrases);
+
+  const words = phrases?.[0]?.text ?? text.trim().toLowerCase();
+  const listed = text.toLowerCase().includes(words) ? await phrasesOfList(reader, words) : [];
+  if (listed.length > 0) return readPhrases(reader, listed);
+  if (phrases) return readPhrases(reader, phrases);
+
+  return skipsOneFood ? [] : readEnglishName(reader, text.trim());
 }
 
 async function readItems(reader: Reader, text: string, skipsOneFood = false): Read {
-  const read = await (/[ぁ-ヿ一-鿿]/.test(text) ? readJapanese : readEnglish)(
-    reader,
-    text,
-    skipsOneFood,
-  );
+  const read = await (isJapanese(text) ? readJapanese : readEnglish)(reader, text, skipsOneFood);
   return typeof read !== 'string' && read.length > MEAL_LIMITS.foods ? 'tooMany' : read;
 }
 
@@ -81,7 +102,7 @@ export async function readMeal(pantry: Pantry, request: MealRequest): Promise<Me
   const reader = readerOf(pantry, request);
   const items: MealItem[] = [];
 
-  for (const { text, when } of sittingsOf(whole)) {
+  for (const { text, when } of sittingsOf(withoutChatter(whole))) {
     const read = await readItems(reader, text, request.skipsOneFood && text === whole);
     if (typeof read === 'string' || items.length + read.length > MEAL_LIMITS.foods)
       return resultOf('tooMany');

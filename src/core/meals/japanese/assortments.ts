@@ -1,0 +1,45 @@
+// おでん 大根 卵 and 焼き鳥 もも2本 皮1本 name the dish once, and then its varieties.
+import { oneOf } from '../../search/words/dictionary';
+import { lazy } from '../../text/lazy';
+import words from './words.json';
+
+const COUNT = ' ?(\\d+)[個本つ串]';
+
+const assortments = lazy(() =>
+  Object.entries(words.varieties).map(([dish, varieties]) => {
+    const variety = `(${oneOf(varieties)})(?:${COUNT})?`;
+    const listed = `${variety}(?=$|[と、・ ;。)])`;
+    return {
+      dish,
+      variety: new RegExp(variety, 'g'),
+      whole: new RegExp(
+        `${dish}(?:${COUNT})?(?: ?\\(|[ のは])(${listed}(?:[と、・ ]${listed})*)\\)?`,
+        'g',
+      ),
+    };
+  }),
+);
+
+/** The text with each variety as a food of its own. */
+export function withVarietiesNamed(text: string): string {
+  if (!Object.keys(words.varieties).some((dish) => text.includes(dish))) return text;
+
+  return assortments().reduce(
+    (soFar, { dish, variety, whole }) =>
+      soFar.replace(whole, (_, total: string | undefined, list: string) => {
+        const varieties = [...list.matchAll(variety)];
+        const each = total ? Number(total) / varieties.length : null;
+        const isCounted = varieties.some(([, , count]) => count);
+        // How five skewers divide between two kinds is not known.
+        if (each && !Number.isInteger(each) && !isCounted) return `${dish} ${total}つ`;
+
+        return varieties
+          .map(
+            ([, name, count = isCounted ? 1 : each]) =>
+              `${dish} ${name}${count ? ` ${count}つ` : ''}`,
+          )
+          .join(';');
+      }),
+    text,
+  );
+}

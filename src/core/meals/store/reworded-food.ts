@@ -1,0 +1,95 @@
+// Other ways to put a food's words, for when search has no sound answer to them as they are.
+import { splitAmount } from '../../amounts/typed-amount';
+import { lacksServing } from '../../foods/food';
+import { gramsOf, kcalOf, nutrientIn } from '../../foods/serving';
+import { changesFood, mayBeFlavour } from '../certainty';
+import { isFilledDish } from '../japanese/dish-names';
+import { plainerNamesOf } from '../japanese/plainer-names';
+import { UNSWEETENED, withoutRemarks } from '../japanese/remarks';
+import { doubted } from '../match';
+import { findNamed, isAnswered, isSettled, type Finding } from './named-food';
+import { readNames } from './names';
+import type { Reader } from './reader';
+
+/** Gives a better finding than the one so far, or `null`. */
+type Rewording = (reader: Reader, text: string, found: Finding) => Promise<Finding | null>;
+
+/** Plain milk has nearly this much. */
+const MAX_UNSWEETENED_CARB_SHARE = 0.05;
+
+function isUnsweetened({ matches: [match] }: Finding): boolean {
+  if (!match) return false;
+
+  const carbG = nutrientIn(match.helping, 'carbG') ?? Infinity;
+  return carbG <= (gramsOf(match.helping) ?? 0) * MAX_UNSWEETENED_CARB_SHARE;
+}
+
+const unremarked: Rewording = async (reader, text, found) => {
+  const { words, amount } = splitAmount(text);
+  const name = isSettled(found) ? words : withoutRemarks(words);
+  if (name === words || name === '') return null;
+
+  const bare = await findNamed(reader, name, amount);
+  return bare.answers !== 'hardly' && (!UNSWEETENED.test(words) || isUnsweetened(bare))
+    ? bare
+    : null;
+};
+
+const HOME_DISH = /^([^と]+)と([^と]+?)(?=の[^こ])/;
+
+/** なすと豚肉の炒め物 is the list's 豚肉となすの炒め物, although a shop may sell one by that very name. */
+const reordered: Rewording = async (reader, text, found) => {
+  const { words, amount } = splitAmount(text);
+  if (!HOME_DISH.test(words) || (found.answers === 'name' && !found.isUnasked)) return null;
+
+  const plain = await findNamed(reader, words.replace(HOME_DISH, '$2と$1'), amount);
+  return isAnswered(plain) && plain.matches[0]?.food?.brand === null ? plain : null;
+};
+
+/** Where the words' own food is missing or cannot be measured so, the plain food that they name. */
+const plainer: Rewording = async (reader, text, found) => {
+  const { food, doubt = 'food' } = found.matches[0] ?? {};
+  const { words, amount } = splitAmount(text);
+  // A listed food is one of its own, as 麻婆豆腐 is.
+  const isVariety = food?.brand !== null || lacksServing(food);
+  const mayBePlainer =
+    (doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'))) &&
+    found.namedBrand === null;
+  if (!mayBePlainer || changesFood(words, '') || mayBeFlavour(words) || isFilledDish(words))
+    return null;
+
+  const endings = plainerNamesOf(words);
+  const names = await readNames(
+    reader,
+    endings.map(({ name }) => name),
+  );
+  const ending = endings.find(({ name }) => names.get(name) === 'plain');
+  const plain = ending && (await findNamed(reader, ending.name, amount));
+  return plain?.matches[0]?.doubt === null ? { ...plain, leftOver: ending?.leftOver } : null;
+};
+
+/** A food that adds less than both of these to another is only its flavour. */
+const NOTICED = { kcal: 25, share: 0.15 };
+
+/** The 深谷 of 深谷ねぎ tells its kind, but the 明太子 of 明太子ごはん is a food that would go uncounted. */
+const withNothingLost: Rewording = async (reader, _, found) => {
+  const { leftOver, matches } = found;
+  const [match] = matches;
+  // What a dish is made of, as in 鮭の炊き込みご飯, takes the place of something in its recipe.
+  if (!match || !leftOver || leftOver.length < 2 || leftOver.endsWith('の')) return null;
+
+  if ((await readNames(reader, [leftOver])).get(leftOver) !== 'plain') return null;
+
+  const [other] = (await findNamed(reader, leftOver)).matches;
+  const lostKcal = other ? kcalOf(other.helping) : 0;
+  const isNoticed = lostKcal > Math.max(NOTICED.kcal, kcalOf(match.helping) * NOTICED.share);
+  return isNoticed ? { ...found, matches: matches.map(doubted) } : null;
+};
+
+export async function findReworded(reader: Reader, text: string): Promise<Finding> {
+  let found = await findNamed(reader, text);
+  for (const rewording of [unremarked, reordered, plainer, withNothingLost])
+    found = (await rewording(reader, text, found)) ?? found;
+
+  return found;
+}
