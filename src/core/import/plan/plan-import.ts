@@ -1,6 +1,6 @@
 import { groupBy } from '../../numbers/group-by';
 import { countSteps, flatMapPaced, stretch, type OnProgress } from '../../tasks/progress';
-import type { DateKey } from '../../time/dates';
+import { daysBetween, type DateKey } from '../../time/dates';
 import type { DatedLine } from '../rows/date-lines';
 import { WEIGHT_JUMP_KG } from '../subjects/body';
 import type { Planning } from '../subjects/subject';
@@ -9,10 +9,9 @@ import type { Addition } from './plan';
 import { planDay } from './plan-day';
 
 const DATE_JUMP_DAYS = 90;
-const MS_PER_DAY = 86_400_000;
 
-const daysApart = (a: Addition, b: Addition) =>
-  Math.abs(Date.parse(a.entry.date) - Date.parse(b.entry.date)) / MS_PER_DAY;
+const daysApart = ({ entry: a }: Addition, { entry: b }: Addition) =>
+  a.date === b.date ? 0 : Math.abs(daysBetween(a.date, b.date));
 
 const isFarInDays = (a: Addition, b: Addition) => daysApart(a, b) > DATE_JUMP_DAYS;
 

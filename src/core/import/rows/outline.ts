@@ -12,7 +12,7 @@ export function createOutline(columns: readonly Column[]) {
   if (at < 0) return { columns, label: (line: Line) => [line] };
 
   function stepOf(line?: Line) {
-    const { [at]: label = '', [kcalAt]: kcal = '' } = cellsOf(line);
+    const [label = '', kcal = ''] = [at, kcalAt].map((index) => cellsOf(line)[index]);
     const level = !line || isDate(label) ? 0 : mealNamed(label) ? 1 : 2;
     return { label, level, indent: label.search(/\S/), hasKcal: kcal.trim() !== '' };
   }
