@@ -1,5 +1,6 @@
 import type { NumberRange } from '../numbers/numbers';
 import type { Language } from '../text/language';
+import { lazy } from '../text/lazy';
 import { BUILT_IN_ACTIVITIES, type ActivityCategory } from './built-in-activities';
 
 export const ACTIVITY_NAME_MAX_LENGTH = 40;
@@ -30,6 +31,23 @@ export interface Activity {
   custom: CustomActivity | null;
 }
 
+const builtInActivities = (language: Language) =>
+  BUILT_IN_ACTIVITIES.map(({ code, name, met, category, keywords }): Activity => ({
+    id: `compendium:${code}`,
+    name: name[language],
+    met,
+    category,
+    keywords: [...keywords, ...Object.values(name)],
+    isHidden: false,
+    custom: null,
+  }));
+
+/** The same objects at every visit, so that the search folds their words only once. */
+const BUILT_IN = {
+  en: lazy(() => builtInActivities('en')),
+  ja: lazy(() => builtInActivities('ja')),
+};
+
 export function listActivities({ custom, hiddenIds }: ActivityChoices, language: Language) {
   const own = custom.map((activity): Activity => ({
     ...activity,
@@ -40,18 +58,9 @@ export function listActivities({ custom, hiddenIds }: ActivityChoices, language:
     custom: activity,
   }));
 
-  const builtIn = BUILT_IN_ACTIVITIES.map(({ code, name, met, category, keywords }): Activity => {
-    const id = `compendium:${code}`;
-    return {
-      id,
-      name: name[language],
-      met,
-      category,
-      keywords: [...keywords, ...Object.values(name)],
-      isHidden: hiddenIds.includes(id),
-      custom: null,
-    };
-  });
+  const builtIn = BUILT_IN[language]().map((activity) =>
+    hiddenIds.includes(activity.id) ? { ...activity, isHidden: true } : activity,
+  );
 
   return [...own, ...builtIn];
 }

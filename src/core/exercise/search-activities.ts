@@ -1,4 +1,4 @@
-import { shortList } from '../search/short-list';
+import { oncePerItem, shortList } from '../search/short-list';
 import { foldText, isTelling } from '../search/words/fold';
 import { searchTextOf } from '../search/words/search-text';
 import type { Activity } from './activity';
@@ -9,19 +9,22 @@ const { search } = shortList<Activity>(({ name, keywords }) =>
   searchTextOf({ names: [name], spellings: keywords }),
 );
 
+const wordsOf = oncePerItem(({ name, keywords }: Activity) =>
+  [name, ...keywords].map((word) => ({ word, folded: foldText(word) })),
+);
+
 /** The longest name or keyword that stands in the query, as ヨガ does in 朝ヨガ. */
 function mentionedIn(query: string, activities: readonly Activity[]) {
   const text = ` ${foldText(query)} `;
-  const isMentioned = (word: string) => {
-    const folded = foldText(word);
-    if (/^[a-z]/.test(folded)) return text.includes(` ${folded} `);
-    return (isTelling(folded) || folded !== word) && text.includes(folded);
-  };
 
   return activities
-    .flatMap(({ name, keywords }) => [name, ...keywords])
-    .filter(isMentioned)
-    .sort((a, b) => b.length - a.length)[0];
+    .flatMap(wordsOf)
+    .filter(({ word, folded }) =>
+      /^[a-z]/.test(folded)
+        ? text.includes(` ${folded} `)
+        : text.includes(folded) && (isTelling(folded) || folded !== word),
+    )
+    .sort((a, b) => b.word.length - a.word.length)[0]?.word;
 }
 
 export function searchActivities(activities: readonly Activity[], query: string): Activity[] {

@@ -6,7 +6,7 @@ import { hasKanji } from './words/fold';
 import { indexedWords, type SearchText } from './words/search-text';
 
 /** The same items are searched at every keystroke, and folding them costs more than matching. */
-function oncePerItem<Item extends object, Value>(work: (item: Item) => Value) {
+export function oncePerItem<Item extends object, Value>(work: (item: Item) => Value) {
   const known = new WeakMap<Item, Value>();
 
   return (item: Item) => {
