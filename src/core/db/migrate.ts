@@ -13,6 +13,7 @@ import { addImports } from './migrations/003/imports';
 import { addKeptFoods } from './migrations/003/kept-foods';
 import { addNutrients } from './migrations/003/nutrients';
 import { addPortionIds } from './migrations/003/portions';
+import { indexGivenAmounts } from './migrations/004/given-amounts';
 import { addPastIndex } from './migrations/004/past-index';
 
 type Migration = readonly Sql[];
@@ -30,7 +31,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...addImports,
     ...addKeptFoods,
   ],
-  addPastIndex,
+  [...addPastIndex, ...indexGivenAmounts],
 ];
 
 /** 0 for a file that is still empty. */

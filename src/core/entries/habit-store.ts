@@ -15,11 +15,19 @@ const JUMP = 2.5;
 
 export function readHabits(db: Statements): Promise<Habits> {
   const latestFirst = sql`ORDER BY date DESC, timeMin DESC, id DESC`;
+  const latest = sql`SELECT id FROM foodEntries ${latestFirst} LIMIT ${REMEMBERED_ENTRIES}`;
+
+  // A food with no serving has only the amount that the user gave it, however long ago.
+  const givenAmounts = sql`
+    SELECT id, max(date) FROM foodEntries
+    WHERE portionLabel IN ('100 g', '100 ml') AND foodId NOT NULL GROUP BY foodId`;
+
   const entries = sql`
     SELECT id, date, periodId, coalesce(foodId, ${NAMED_FOOD_PREFIX} || name) AS food,
       row_number() OVER (${latestFirst}) AS age,
       kcal * quantity / iif(unit = 'gram', portionGrams, 1) + 1 AS size
-    FROM (SELECT * FROM foodEntries ${latestFirst} LIMIT ${REMEMBERED_ENTRIES})`;
+    FROM foodEntries
+    WHERE id IN (SELECT id FROM (${latest}) UNION ALL SELECT id FROM (${givenAmounts}))`;
 
   const changes = sql`
     SELECT *, first_value(age) OVER habit AS lastAge, first_value(date) OVER habit AS lastDate,

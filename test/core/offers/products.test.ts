@@ -1,11 +1,16 @@
-import { deleteFoodEntries, readFoodEntries } from '../../../src/core/entries/food-entry-store';
+import {
+  deleteFoodEntries,
+  readFoodEntries,
+  saveFoodEntries,
+} from '../../../src/core/entries/food-entry-store';
 import { attachBarcode } from '../../../src/core/foods/barcode-store';
 import { inPlaceOfPublished } from '../../../src/core/own-foods/correction';
 import { deleteCorrection, saveCorrection } from '../../../src/core/own-foods/store/corrections';
 import { deleteCustomFood, saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
 import { setFavourite } from '../../../src/core/own-foods/store/favourites';
+import { addDays } from '../../../src/core/time/dates';
 import { catalogueFood, catalogueOf } from '../../support/catalogue';
-import { portionOf, TODAY } from '../../support/examples';
+import { foodEntryOf, portionOf, TODAY } from '../../support/examples';
 import { brandOf, CODE, OTHER_CODE, product, shopper, shown, sized } from '../../support/shopper';
 import { onboardedDiary } from '../../support/sqlite';
 
@@ -47,6 +52,16 @@ test('where only 100 g is known, the amount is asked for once', async () => {
   expect((await user.first('月あられ 50g')).needsAmount).toBe(false);
 
   await user.log({ ...offer, serving: { ...offer.serving, quantity: 30 } });
+
+  const again = await user.first('月あられ');
+  expect([shown(again), again.needsAmount]).toEqual(['月あられ 100 g 120', false]);
+});
+
+test('that amount is still known a thousand entries later', async () => {
+  const offer = await user.first('月あられ 30g');
+  await user.log(offer);
+  const later = foodEntryOf(100, { date: addDays(TODAY, 90) });
+  await saveFoodEntries(diary, Array(1001).fill(later));
 
   const again = await user.first('月あられ');
   expect([shown(again), again.needsAmount]).toEqual(['月あられ 100 g 120', false]);
