@@ -7,7 +7,7 @@ import type { FoodEntry, Helping } from '../core/entries/food-entry';
 import type { CustomActivity } from '../core/exercise/activity';
 import type { ExerciseEntry } from '../core/exercise/exercise';
 import type { ColorGroup } from '../core/groups/color-group';
-import type { Measure, MeasureId } from '../core/measures/measure';
+import type { Measure, MeasureEntry, MeasureId } from '../core/measures/measure';
 import type { Photo } from '../core/memos/photo';
 import type { NutrientKey } from '../core/nutrients/nutrients';
 import type { FoodOffer } from '../core/offers/offer';
@@ -70,7 +70,13 @@ interface Routes {
   Measure: { measure?: Measure };
   MeasureGraph: { id: MeasureId };
   /** `typed` is a figure that the user has already given elsewhere. */
-  MeasureEntry: { measure: Measure; date?: DateKey; slot?: Slot; typed?: string };
+  MeasureEntry: {
+    measure: Measure;
+    date?: DateKey;
+    slot?: Slot;
+    entry?: MeasureEntry;
+    typed?: string;
+  };
   Memo: { date?: DateKey };
   Photos: { date: DateKey; photos: readonly Photo[]; index: number };
   /** `isNewGoal` leaves the old goal's weight and date behind. */

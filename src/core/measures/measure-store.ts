@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Database, Statements } from '../db/database';
+import type { Draft } from '../db/draft';
 import { deleteRow, saveRow } from '../db/rows';
 import type { DateKey, DateRange } from '../time/dates';
 import {
@@ -69,12 +70,18 @@ export const readMeasureEntries = (db: Statements, { from, to }: DateRange) =>
     sql`SELECT * FROM measureEntries WHERE date BETWEEN ${from} AND ${to} ORDER BY date, slot DESC`,
   );
 
-/** Sets the figure of that day, and turns the measure on so that it can be seen. */
-export const saveMeasureEntry = (db: Database, entry: Omit<MeasureEntry, 'id'>) =>
+/**
+ * Sets the figure of that day, and turns the measure on so that it can be seen. An entry that has an
+ * id is moved there.
+ */
+export const saveMeasureEntry = (db: Database, entry: Draft<MeasureEntry>) =>
   db.transaction(async (tx) => {
-    const { date, measureId, slot, value, secondValue } = entry;
+    const { id = null, date, measureId, slot, value, secondValue } = entry;
 
     await saveMeasure(tx, { id: measureId, isOn: true });
+    await tx.run(
+      sql`UPDATE OR REPLACE measureEntries SET date = ${date}, slot = ${slot} WHERE id = ${id}`,
+    );
     await tx.run(sql`
       INSERT INTO measureEntries (date, measureId, slot, value, secondValue)
       VALUES (${date}, ${measureId}, ${slot}, ${value}, ${secondValue})

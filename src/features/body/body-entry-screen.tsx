@@ -4,10 +4,11 @@ import { weighInRange } from '../../core/body/body';
 import { isAdult } from '../../core/goals/profile';
 import { useMessages } from '../../i18n/language-context';
 import { FigureField } from '../../parts/body/figure-field';
+import { LastNightChip } from '../../parts/body/last-night-chip';
 import { SlotField } from '../../parts/body/slot-field';
 import { useDayName } from '../../parts/days/use-day-name';
 import { useDeleteBodyEntry } from '../../queries/body';
-import { useLastNight, useToday } from '../../queries/device/clock';
+import { useToday } from '../../queries/device/clock';
 import { useDieter } from '../../queries/setup';
 import { Chip } from '../../ui/controls/chip';
 import { FormScreen } from '../../ui/forms/form-screen';
@@ -27,7 +28,6 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
   const deleteEntry = useDeleteBodyEntry();
   const { form, inputs, existing, weightKg, date, pickDate, slot, pickSlot, keepBoth } =
     useWeighInForm(route.params);
-  const lastNight = useLastNight(date);
 
   const replacement = form.replaced && (
     <Row wrap justify="center" gap="xs">
@@ -58,18 +58,7 @@ export function BodyEntryScreen({ route }: ScreenProps<'BodyEntry'>) {
           {...form.field('weightKg')}
         />
         <SlotField value={slot} onChange={pickSlot} />
-        {lastNight && slot === 'evening' && (
-          <Row wrap justify="center">
-            <Chip
-              icon="night"
-              label={t.periods.logOnLastNight(t.dates.monthAndDay(lastNight))}
-              onPress={() => {
-                pickDate(lastNight);
-                pickSlot('evening');
-              }}
-            />
-          </Row>
-        )}
+        {slot === 'evening' && <LastNightChip {...{ date, pickDate, pickSlot }} />}
       </Card>
       <BmiCard
         bmi={weightKg === undefined ? null : bmiOf(weightKg, profile.heightCm)}

@@ -42,13 +42,11 @@ export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params
   const saveEntry = useSaveBodyEntry();
   const { profile } = useDieter();
 
-  const { openedOn, date, pickDate, pickedSlot, pickSlot } = usePlace(params.date);
+  const { openedOn, date, pickDate, pickedSlot, pickSlot, tapped } = usePlace(params);
   const { data: log } = useDayOutline(date);
   const { data: around } = useWeightsAround(date);
   const logged = log?.date === date ? [log.body ?? [], log.laterBody ?? []].flat() : [];
 
-  // Left open overnight, the form is no longer about the weigh-in that was tapped.
-  const tapped = params.entry?.date === openedOn ? params.entry : undefined;
   const usualSlot = date === today ? slotNow : (logged[0]?.slot ?? around?.slot ?? 'morning');
   const slot = pickedSlot ?? tapped?.slot ?? usualSlot;
   const existing = logged.find((entry) => entry.slot === slot);

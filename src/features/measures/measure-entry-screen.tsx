@@ -4,6 +4,7 @@ import { entriesOf, slotFor, type Reading } from '../../core/measures/measure';
 import { useMessages } from '../../i18n/language-context';
 import { measureHint, measureName, measureText } from '../../i18n/measure-text';
 import { useUnits } from '../../i18n/units-context';
+import { LastNightChip } from '../../parts/body/last-night-chip';
 import { SlotField } from '../../parts/body/slot-field';
 import { usePlace, useSlotNow } from '../../parts/body/use-place';
 import { useReadingForm } from '../../parts/body/use-reading-form';
@@ -30,14 +31,14 @@ export function MeasureEntryScreen({ route: { params }, navigation }: ScreenProp
   const saveEntry = useSaveMeasureEntry();
   const deleteEntry = useDeleteMeasureEntry();
 
-  const { openedOn, date, pickDate, pickedSlot, pickSlot } = usePlace(params.date);
+  const { openedOn, date, pickDate, pickedSlot, pickSlot, tapped } = usePlace(params);
   const timeOfDay = pickedSlot ?? params.slot ?? (date === today ? slotNow : 'morning');
   const slot = slotFor(measure, timeOfDay);
   const logged = entriesOf(measure.id, useDayOutline(date).data?.measures ?? []);
   const existing = logged.find((entry) => entry.date === date && entry.slot === slot);
 
   const name = measureName(measure, t);
-  const input = readingInput(measure, existing, units, t);
+  const input = readingInput(measure, existing ?? tapped, units, t);
 
   const form = useReadingForm({
     existing,
@@ -45,13 +46,12 @@ export function MeasureEntryScreen({ route: { params }, navigation }: ScreenProp
     schema: input.schema,
     describe: (reading: Reading) => measureText(measure, reading, t, units),
     async onSave(reading) {
-      await saveEntry({ ...reading, date, slot, measureId: measure.id });
-      leave.savedOn(
-        date,
-        openedOn,
-        t.measures.logged(name),
-        existing && (() => saveEntry(existing)),
-      );
+      // As with a weigh-in, only the same figure is moved to another day.
+      const isMoved = tapped?.value === reading.value && tapped.secondValue === reading.secondValue;
+      const changed = existing ?? (isMoved ? tapped : undefined);
+
+      await saveEntry({ ...reading, date, slot, measureId: measure.id, id: changed?.id });
+      leave.savedOn(date, openedOn, t.measures.logged(name), changed && (() => saveEntry(changed)));
     },
   });
 
@@ -77,6 +77,7 @@ export function MeasureEntryScreen({ route: { params }, navigation }: ScreenProp
           field={form.field}
         />
         {measure.isTwiceDaily && <SlotField value={timeOfDay} onChange={pickSlot} />}
+        {slot !== 'morning' && <LastNightChip {...{ date, pickDate, pickSlot }} />}
         <DateField
           label={t.dates.date}
           range={weighInRange(today)}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ScreenProps } from '../../app/routes';
+import { SLOTS } from '../../core/body/body';
 import type { Span } from '../../core/graphs/spans';
 import { measureGraph } from '../../core/graphs/types/measure';
 import { isBuiltIn } from '../../core/measures/measure';
@@ -34,7 +35,9 @@ export function MeasureGraphScreen({ route, navigation }: ScreenProps<'MeasureGr
 
   const open = ({ from, to }: DateRange) => {
     if (from === to) {
-      navigation.navigate('MeasureEntry', { measure, date: to });
+      const entry = logsQuery.data?.entries.find(({ date }) => date === to);
+      const slot = SLOTS.find((each) => each === entry?.slot);
+      navigation.navigate('MeasureEntry', { measure, date: to, slot, entry });
     } else {
       setView({ ...view, span: 'week' });
       pages.endOn(to);

@@ -10,10 +10,16 @@ export function useSlotNow() {
 }
 
 /** The day and slot that a form saves to. Until the user picks them, they follow the clock. */
-export function usePlace(chosenDate: DateKey | undefined) {
-  const openedOn = useLoggingDate(chosenDate);
+export function usePlace<Entry extends { date: DateKey }>(opened: {
+  date?: DateKey;
+  entry?: Entry;
+}) {
+  const openedOn = useLoggingDate(opened.date);
   const [pickedDate, pickDate] = useState<DateKey>();
   const [pickedSlot, pickSlot] = useState<Slot>();
 
-  return { openedOn, date: pickedDate ?? openedOn, pickDate, pickedSlot, pickSlot };
+  // Left open overnight, the form is no longer about the entry that was tapped.
+  const tapped = opened.entry?.date === openedOn ? opened.entry : undefined;
+
+  return { openedOn, tapped, date: pickedDate ?? openedOn, pickDate, pickedSlot, pickSlot };
 }

@@ -40,7 +40,7 @@ function useMeasureLink({ measure, date, slot, entry }: MeasureProps) {
     name: joinDetails(measureName(measure, t), slot && t.body.slots[slot]),
     figure: entry ? measureParts(measure, entry, t, units) : { value: null },
     spoken: entry ? measureText(measure, entry, t, units) : t.measures.none,
-    open: () => navigation.navigate('MeasureEntry', { measure, date: chosenDate, slot }),
+    open: () => navigation.navigate('MeasureEntry', { measure, date: chosenDate, slot, entry }),
   };
 }
 
