@@ -1,7 +1,7 @@
 import type { AppWindow } from '../../src/platform/window/app-window';
 
-/** The splash screen and the background are both styles in public/index.html. */
+/** Each changes one element of public/index.html, so that the app's views need no new styles. */
 export const pageWindow: AppWindow = {
-  hideSplash: () => document.body.classList.remove('splash'),
-  setBackground: (color) => document.body.style.setProperty('--window', color),
+  hideSplash: () => document.getElementById('root')?.classList.remove('splash'),
+  setBackground: (color) => document.getElementById('root')?.style.setProperty('background', color),
 };

@@ -19,7 +19,7 @@
         background: light-dark(#e9e2df, #121012);
         font-family: sans-serif;
       }
-      .splash #root:not(:has(> p))::after {
+      #root.splash::after {
         content: '';
         position: absolute;
         inset: 0;
@@ -27,7 +27,6 @@
       }
       #root {
         position: relative;
-        background: var(--window);
         width: 100%;
         height: 100%;
         display: flex;
@@ -91,7 +90,7 @@
       }
     </style>
   </head>
-  <body class="splash">
-    <main id="root"></main>
+  <body>
+    <main id="root" class="splash"></main>
   </body>
 </html>

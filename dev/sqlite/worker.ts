@@ -53,7 +53,11 @@ async function mount(wasmUrl: string) {
   const [sqlite3] = await Promise.all([load({ locateFile: () => wasmUrl }), claimFiles()]);
 
   // By default a pool that fails to start, as it may on a full disk, deletes all its files.
-  return proxy(filesIn(await sqlite3.installOpfsSAHPoolVfs({ preserveOnInitFailure: true })));
+  const pool = sqlite3.installOpfsSAHPoolVfs({ preserveOnInitFailure: true });
+  // WebAssembly is compiled as it first runs. Here that happens while the page is still loading.
+  new sqlite3.oo1.DB().exec('CREATE TABLE days (date UNIQUE); SELECT * FROM days').close();
+
+  return proxy(filesIn(await pool));
 }
 
 export type Mount = typeof mount;

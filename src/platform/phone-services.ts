@@ -44,7 +44,7 @@ export const createPhoneServices = (): Services => ({
   loadChart: () => import('./chart/phone-chart'),
   connectivity: phoneConnectivity,
   ...backendClients(readConfig().backendUrl),
-  copyToClipboard: setStringAsync,
+  copyToClipboard: (text) => setStringAsync(text),
   barcodeCamera: phoneBarcodeCamera,
   files: phoneFiles,
   sharePdf: phoneSharePdf,

@@ -1,18 +1,24 @@
-import * as Expo from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  AuthenticationType,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+  supportedAuthenticationTypesAsync,
+} from 'expo-local-authentication';
 import { Platform } from 'react-native';
 import type { Biometrics } from './biometrics';
 
 export const phoneBiometrics: Biometrics = {
   async kind() {
-    if ((await Expo.getEnrolledLevelAsync()) !== Expo.SecurityLevel.BIOMETRIC_STRONG) return null;
+    if ((await getEnrolledLevelAsync()) !== SecurityLevel.BIOMETRIC_STRONG) return null;
     if (Platform.OS !== 'ios') return 'fingerprintOrFace';
 
-    const types = await Expo.supportedAuthenticationTypesAsync();
-    return types.includes(Expo.AuthenticationType.FACIAL_RECOGNITION) ? 'faceId' : 'touchId';
+    const types = await supportedAuthenticationTypesAsync();
+    return types.includes(AuthenticationType.FACIAL_RECOGNITION) ? 'faceId' : 'touchId';
   },
 
   async recognize({ prompt, cancel }) {
-    const { success } = await Expo.authenticateAsync({
+    const { success } = await authenticateAsync({
       promptMessage: prompt,
       cancelLabel: cancel,
       biometricsSecurityLevel: 'strong',

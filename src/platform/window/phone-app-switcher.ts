@@ -1,4 +1,9 @@
-import * as Expo from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 const FULL_BLUR = 1;
@@ -6,10 +11,10 @@ const FULL_BLUR = 1;
 export function hideInAppSwitcher(isHidden: boolean) {
   if (Platform.OS === 'ios') {
     return isHidden
-      ? Expo.enableAppSwitcherProtectionAsync(FULL_BLUR)
-      : Expo.disableAppSwitcherProtectionAsync();
+      ? enableAppSwitcherProtectionAsync(FULL_BLUR)
+      : disableAppSwitcherProtectionAsync();
   }
 
   // One flag of Android's window governs both its picture in the switcher and screenshots.
-  return isHidden ? Expo.preventScreenCaptureAsync() : Expo.allowScreenCaptureAsync();
+  return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
 }
