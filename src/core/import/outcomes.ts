@@ -33,4 +33,4 @@ export const DOUBTS = [...GRAVE_DOUBTS, 'shortLine', 'weightJump', 'dateJump'] a
 export type Doubt = (typeof DOUBTS)[number];
 
 export const isGrave = (doubt?: Doubt): doubt is (typeof GRAVE_DOUBTS)[number] =>
-  GRAVE_DOUBTS.some((grave) => grave === doubt);
+  doubt !== undefined && GRAVE_DOUBTS.some((grave) => grave === doubt);

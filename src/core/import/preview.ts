@@ -1,4 +1,4 @@
-import { stretch, type OnProgress } from '../tasks/progress';
+import { flatMapPaced, stretch, type OnProgress } from '../tasks/progress';
 import type { DateKey } from '../time/dates';
 import type { Refusal, Skip, SkipLine } from './outcomes';
 import type { Diary, ImportPlan, ImportWords } from './plan/plan';
@@ -55,5 +55,6 @@ export async function previewImport(
 
   const { decimalMark } = reading;
   const plan = await planImport(days, { ...context, decimalMark }, stretch(onProgress, 0.3, 1));
-  return { reading, samples, ...seen, plan: { ...plan, skipped: skipsByLine.flat() } };
+  const skipped = await flatMapPaced(skipsByLine, stretch(onProgress, 1, 1), (skips) => skips);
+  return { reading, samples, ...seen, plan: { ...plan, skipped } };
 }

@@ -39,6 +39,7 @@ export interface Diary extends Kinds {
 
 /** What an import would add. A period or a group that the diary lacks has a negative id. */
 export interface ImportPlan extends Kinds {
+  /** In the order of their dates. */
   additions: readonly Addition[];
   skipped: readonly Skip[];
   loggedWeighIns: readonly NewEntry<'body'>[];
@@ -62,9 +63,11 @@ export const entriesIn = <Kind extends Subject>(additions: readonly Addition[], 
 
 /** The periods and groups that have to be made for a plan's foods. */
 export function newKindsOf({ additions, periods, groups }: ImportPlan) {
-  const food = entriesIn(additions, 'food');
+  const isNeeded = (id: number, as: 'periodId' | 'groupId') =>
+    id < 0 && additions.some(({ subject, entry }) => subject === 'food' && entry[as] === id);
+
   return {
-    periods: periods.filter(({ id }) => id < 0 && food.some(({ periodId }) => periodId === id)),
-    groups: groups.filter(({ id }) => id < 0 && food.some(({ groupId }) => groupId === id)),
+    periods: periods.filter(({ id }) => isNeeded(id, 'periodId')),
+    groups: groups.filter(({ id }) => isNeeded(id, 'groupId')),
   };
 }

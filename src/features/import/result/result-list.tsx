@@ -22,6 +22,8 @@ import { useAdditionText } from './use-addition-text';
 
 /** A doubt or a reason shows this many of its rows until it is opened. */
 const FIRST_ROWS = 3;
+/** A list lays out every row that it is given, so the rest join it as it is scrolled. */
+const PAGE_ROWS = 200;
 
 type Item =
   | Addition
@@ -43,6 +45,7 @@ export function ResultList({ plan, taken, isTicked, setTaken }: ResultListProps)
   const t = useMessages();
   const textOf = useAdditionText(plan);
   const [opened, setOpened] = useState<readonly string[]>([]);
+  const [listed, setListed] = useState(PAGE_ROWS);
   const byDoubt = groupBy(plan.additions, ({ doubt }) => doubt);
   const sure = byDoubt.get(undefined) ?? [];
 
@@ -120,9 +123,10 @@ export function ResultList({ plan, taken, isTicked, setTaken }: ResultListProps)
       sections={[
         ...under(t.import.doubtful, doubtful),
         ...under(t.import.skipped, skipped),
-        ...under(t.import.toAdd, [sure]),
+        ...under(t.import.toAdd, [sure.slice(0, listed)]),
       ]}
       renderRow={renderRow}
+      onEndReached={() => listed < sure.length && setListed(listed + PAGE_ROWS)}
       header={<ResultSummary plan={taken} doubtful={plan.additions.length - sure.length} />}
     />
   );

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SUBJECTS } from '../../../core/export/subjects';
-import { entriesIn, newKindsOf, type ImportPlan } from '../../../core/import/plan/plan';
+import { newKindsOf, type ImportPlan } from '../../../core/import/plan/plan';
+import { groupBy } from '../../../core/numbers/group-by';
 import { spanOf } from '../../../core/time/dates';
 import { formatNumber, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
@@ -18,9 +19,10 @@ export function ResultSummary({ plan, doubtful }: { plan: ImportPlan; doubtful: 
   const count = plan.additions.length;
   const { periods, groups } = newKindsOf(plan);
 
+  const bySubject = groupBy(plan.additions, ({ subject }) => subject);
   const added = SUBJECTS.map((subject) => {
-    const entries = entriesIn(plan.additions, subject);
-    const span = spanOf(entries);
+    const entries = bySubject.get(subject) ?? [];
+    const span = spanOf([entries[0], entries.at(-1)].flatMap((end) => end?.entry ?? []));
     const [icon, title] = [SUBJECT_ICONS[subject], t.transfer.subjects[subject]];
     return { icon, title, detail: span ? spanText(span, t) : '', count: entries.length };
   });
