@@ -68,6 +68,20 @@ test('columns with foreign headings are named by hand, and known the next time',
   await expect(app.button('Import 1 entry')).toBeVisible();
 });
 
+test('a long file’s last row is reached by scrolling', async ({ app }) => {
+  const rows = Array.from({ length: 450 }, (_, index) => `2027-01-05,Dish ${index + 1},1`);
+  await app.start();
+  await openImport(app);
+  await offer(app, ['Date,Food,kcal', ...rows].join('\n'));
+  await expect(app.button('Import 450 entries')).toBeVisible();
+
+  await app.page.mouse.move(160, 300);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 20_000);
+    await expect(app.text('Dish 450')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+});
+
 test('an export keeps a formula as text, and importing it adds nothing', async ({ app }) => {
   await app.startLogging();
   await app.logCustomFood('=1+1', '200');
