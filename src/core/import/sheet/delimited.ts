@@ -11,10 +11,16 @@ import { cellsOf, filled, lineOf, type Book, type Line } from './sheet';
 /** As much as a phone can scan, and parse, between two frames. */
 const [HEAD_BYTES, PIECE_BYTES] = [500_000, 16_000];
 
-/** The whole cells at the start of a file, by which its encoding is named. */
-function headOf(bytes: Uint8Array) {
-  const ends = Array.from('\n\r\t,;', (mark) => bytes.lastIndexOf(mark.charCodeAt(0), HEAD_BYTES));
+/** A character that was cut in two would mislead the detector. */
+function wholeCells(bytes: Uint8Array) {
+  const ends = Array.from('\n\r\t,;', (mark) => bytes.lastIndexOf(mark.charCodeAt(0)));
   return bytes.subarray(0, Math.max(...ends) + 1);
+}
+
+/** The start of a file is enough to name its encoding, unless that is plain ASCII. */
+function sampleOf(bytes: Uint8Array) {
+  const head = wholeCells(bytes.subarray(0, HEAD_BYTES));
+  return head.some((byte) => byte > 0x7f) ? head : wholeCells(bytes);
 }
 
 const linesIn = (text: string) => text.split('\n').length;
@@ -44,7 +50,7 @@ function doubtOfEnd(end: string, lines: readonly Line[]) {
 export async function readDelimited(
   bytes: Uint8Array,
   onProgress: OnProgress,
-  encoding: TextEncoding = encodingOf(headOf(bytes)),
+  encoding: TextEncoding = encodingOf(sampleOf(bytes)),
 ): Promise<Book | Refusal> {
   const decoder = decoderFor(bytes, encoding);
   const isUtf8 = lazy(() => encodingOf(bytes) === 'UTF8');
