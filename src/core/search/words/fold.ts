@@ -37,14 +37,29 @@ const LENGTHENED_BY = Object.entries({
   え: 'えけげせぜてでねへべぺめれぇ',
 });
 
-const withoutAccents = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|['’]/g, '')
-    .normalize('NFC');
+const NEEDS_NO_NORMALIZING = /^[ -~ぁ-ゖァ-ヶー・\u4e00-\u9fff]*$/;
 
-const respell = (text: string, rewrites: Rewrites) =>
-  rewrites.reduce((result, [pattern, spelling]) => result.replace(pattern, spelling), text);
+const withoutAccents = (text: string) =>
+  (NEEDS_NO_NORMALIZING.test(text)
+    ? text
+    : text
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .normalize('NFC')
+  ).replace(/['’]/g, '');
+
+/** Most texts need none of the rewrites, which one pattern finds out faster than each in turn. */
+function respeller(rewrites: Rewrites) {
+  const anyOfThem = new RegExp(rewrites.map(([pattern]) => pattern.source).join('|'));
+
+  return (text: string) =>
+    anyOfThem.test(text)
+      ? rewrites.reduce((result, [pattern, spelling]) => result.replace(pattern, spelling), text)
+      : text;
+}
+
+const respell = respeller(SPELLINGS);
+const inSingular = respeller(PLURALS);
 
 // Dropping ー would be simpler, but then コーラ would find ショコラ.
 const spellLongVowels = (text: string) =>
@@ -54,7 +69,7 @@ const spellLongVowels = (text: string) =>
   });
 
 const foldLetters = (text: string) =>
-  spellLongVowels(respell(toHiragana(withoutAccents(text).toLowerCase()), SPELLINGS));
+  spellLongVowels(respell(toHiragana(withoutAccents(text).toLowerCase())));
 
 const wordsIn = (folded: string): string[] => folded.match(/[a-z0-9]+|(?:(?![a-z])\p{L})+/gu) ?? [];
 
@@ -62,7 +77,7 @@ const wordsIn = (folded: string): string[] => folded.match(/[a-z0-9]+|(?:(?![a-z
  * The words of a text, in the one spelling that the index and queries share. They hold only letters
  * and digits, so nothing that a user types can be taken for search syntax.
  */
-export const foldWords = (text: string) => wordsIn(respell(foldLetters(text), PLURALS));
+export const foldWords = (text: string) => wordsIn(inSingular(foldLetters(text)));
 
 export const foldKeepingPlurals = (text: string) => wordsIn(foldLetters(text));
 
