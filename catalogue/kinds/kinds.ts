@@ -18,8 +18,9 @@ const kindSchema = z.strictObject({
   isUsedInParts: z.boolean().default(false),
   /** What is taken from a pack that is larger. */
   helping: z.enum(['glass', 'cerealBowl', 'smallBowl', 'snackBowl', 'plate', 'spoon']).optional(),
-  /** Every pack is, whoever makes it. */
+  /** Every pack of it is larger, whoever makes it. */
   isMeasuredOut: z.boolean().default(false),
+  isEatenByPiece: z.boolean().default(false),
   /** The least and the most that 100 g can hold, unless it is sold both dried and ready. */
   kcalPer100g: z.tuple([z.number(), z.number()]).optional(),
   /** The most kcal in 100 g that it has without a flavour. */

@@ -256,6 +256,7 @@ riceCrackers:
   packCounter: 袋
   maxSitting: 55
   helping: snackBowl
+  isEatenByPiece: true
   kcalPer100g: [320, 640]
   words: せんべい 煎餅 せん あられ おかき 柿の種 柿ピー senbei
 
@@ -327,7 +328,7 @@ powder:
   leadsName: true
   maxSitting: 60
   kcalPer100g: [320, 560]
-  words: プロテイン ホエイ パウダー 粉末 青汁 whey powder
+  words: プロテイン ホエイ パウダー 粉末 青汁 スキムミルク whey powder
 
 ingredient:
   category: other
@@ -341,13 +342,14 @@ sauce:
   isMeasuredOut: true
   words:
     ドレッシング マヨネーズ ケチャップ しょうゆ 醤油 ぽん酢 ポン酢 たれ タレ だれ オイル 油 酢 みりん
-    シロップ 料理酒 料理の清酒 料理のための清酒 dressing mayonnaise ketchup oil vinegar syrup
+    お好みソース 中濃ソース ウスターソース とんかつソース 焼そばソース 焼きそばソース オイスターソース
+    タルタルソース めんつゆ 白だし シロップ 料理酒 料理の清酒 料理のための清酒 dressing mayonnaise ketchup oil vinegar syrup
 
 seasoning:
   category: seasonings
   maxSitting: 30
   words:
-    ソース つゆ だし の素 みそ 味噌 ルウ ルー ふりかけ 茶漬け ジャム はちみつ 蜂蜜 バター マーガリン
+    ソース つゆ だし の素 みそ 味噌 ルウ ルー ふりかけ 茶漬け ジャム はちみつ 蜂蜜 練乳 バター マーガリン
     スプレッド ペースト シーズニング スパイス こしょう 砂糖 わさび からし マスタード 海苔 焼のり sauce
     miso jam honey butter spread paste seasoning mustard dip
 

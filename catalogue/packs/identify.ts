@@ -20,13 +20,25 @@ const OTHER_FORM =
 const MAX_KCAL_PER_100_ML = { alcohol: 300, others: 130 };
 const MAX_SALT_G_PER_100_ML = 0.5;
 
+/** In 100 g. A salty sauce may have more protein than an oil or a syrup. */
+const SAUCE = { maxProteinG: 3, maxProteinPerSalt: 2.5, usualSaltG: 4 };
+
+/** A dish may be named for its sauce, as さばのおろしポン酢 is, but has far more protein than salt. */
+function isDishWithSauce({ helping }: Kind, per100: Listing['per100']): boolean {
+  const { proteinG = 0, saltG = SAUCE.usualSaltG } = per100 ?? {};
+  return (
+    helping === 'spoon' && proteinG > Math.max(SAUCE.maxProteinG, saltG * SAUCE.maxProteinPerSalt)
+  );
+}
+
 function kindOfListing({ name, per100, unit }: Listing, line?: ProductLine): Kind {
   const named = kindOf(line?.food ? (name.match(OTHER_FORM)?.at(-1) ?? line.food) : name);
   const isUnsaltedLiquid = unit === 'ml' && (per100?.saltG ?? 0) <= MAX_SALT_G_PER_100_ML;
   const kind = named === UNKNOWN_KIND && isUnsaltedLiquid ? kindOf('drink') : named;
   const maxKcal = MAX_KCAL_PER_100_ML[kind.category === 'alcohol' ? 'alcohol' : 'others'];
 
-  return kind.isDrunk && (per100?.kcal ?? 0) > maxKcal ? UNKNOWN_KIND : kind;
+  const isNoDrink = kind.isDrunk && (per100?.kcal ?? 0) > maxKcal;
+  return isNoDrink || isDishWithSauce(kind, per100) ? UNKNOWN_KIND : kind;
 }
 
 function withoutLeadingBrand({ name, brand }: Pack): string {

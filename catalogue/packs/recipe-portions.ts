@@ -2,7 +2,7 @@ import { compact, countBy, sortBy, uniqBy } from 'es-toolkit';
 import type { MenuCategory } from '../../src/core/catalogue/menu-category';
 import type { CataloguePortion } from '../catalogue-food';
 import { isMakersOwn, type Pack } from './pack';
-import { isBasis, portionOf, portionsOf, sizeKey, sizeOf } from './portions';
+import { helpingOf, isBasis, portionOf, portionsOf, sizeKey, sizeOf } from './portions';
 import type { Recipe } from './recipes';
 import type { SizeLender } from './sibling-sizes';
 
@@ -39,6 +39,8 @@ function listedPortions(recipe: Recipe): Portions {
   const ranked = sortBy(sized, [
     ({ usual }) => isBasis(usual),
     ({ usual }) => first.kind.isUsedInParts && (sizeOf(usual) ?? 0) > MAX_PART_G,
+    // A cracker that a source has weighed is surer than a bowl.
+    ({ pack, usual }) => pack.kind.isEatenByPiece && usual.label.ja === helpingOf(pack)?.label.ja,
     ({ pack }) => !isMakersOwn(pack),
     ({ usual }) => (commonMl ? Math.abs((sizeOf(usual) ?? commonMl) - commonMl) : 0),
     // One of many little bags in a large one is seldom what the product's name means.

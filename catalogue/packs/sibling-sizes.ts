@@ -16,7 +16,7 @@ interface Kinship {
 
 const lineOf = ({ brand, line }: Pack) => line && brandKey(brand) + line.ja;
 
-/** The surest first. Outside a line, the kind is only read from a word of the name. */
+/** The surest first. */
 const KINSHIPS: readonly Kinship[] = [
   { keyOf: lineOf, minCount: 2, minShare: 0.5 },
   {
@@ -25,8 +25,8 @@ const KINSHIPS: readonly Kinship[] = [
     minShare: 0.8,
   },
   { keyOf: ({ line }) => line?.food, minCount: 5, minShare: 0.5 },
-  { keyOf: lineOf, minCount: 1, minShare: 0.5 },
   { keyOf: ({ kind }) => kind.isMeasuredOut && 'any maker', minCount: 10, minShare: 0.6 },
+  { keyOf: lineOf, minCount: 1, minShare: 0.5 },
 ];
 
 const MAX_RATIO_ALIKE = 1.2;

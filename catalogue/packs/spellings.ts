@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { withJapaneseWords } from '../names/english-words';
 import { rewrite, type Rewrites } from '../names/rewrite';
 import { isJapanese } from '../names/tidy-text';
@@ -18,11 +17,8 @@ export function spellingsOf(pack: Pack): string[] {
   const withoutMaker = line?.isMakersName ? name : varietyOf({ ...pack, line: undefined });
   const asTyped = rewrite(withJapaneseWords(withoutMaker), AS_TYPED);
 
-  // A visitor's own words for a product only describe it, and must not pass the maker's name.
-  if (!isMakersOwn(pack) && !isJapanese(name))
-    return isJapanese(asTyped) ? [`${name} (${asTyped.replace(/[ -~]+/g, ' ')})`] : [];
+  if (isMakersOwn(pack) || line || !/[a-z]{3}/.test(name)) return [asTyped];
 
-  // A name without a flavour is likely of the usual one.
-  const flagship = line && varietyOf(pack) === '' && line.flagship;
-  return compact([asTyped, flagship && `${name} ${flagship}`]);
+  // A visitor's own words only describe a product. With the brand after them, they are no exact name.
+  return isJapanese(asTyped) ? [`${asTyped} ${brand.name.en}`] : [];
 }

@@ -32,14 +32,25 @@ const PACKAGING = new RegExp(
   'gi',
 );
 
+/** What is left of the pack's description, and of the writer's slips, once the sizes are gone. */
+const WITHOUT_REMAINS: Rewrites = [
+  [new RegExp(String.raw`(?: \S*|\([^()]*)${AMOUNT}(?:、|, ?\d).*`), ''],
+  [/( ?(× ?)?\d+種 ?[×x] ?各?| ×)$/, ''],
+  [/ (ペット(ボトル)?|紙パック|紙\(LL.*\)|\S*容器|内容総?量:?)$/, ''],
+  [/^(TV ?GE |(TV|BP|TVBP|ベストプライス) ?(?=[^ -~])|Best Price )/, ''],
+  [/^\(?(生産|製造)終了\)/, ''],
+  [/^(\((?:[^()]*(?:増量|限定|周年|シリーズ)|袋)\)) ?(.+)/, '$2$1'],
+  [/( - [^-]+?)\1+( -.*)?$/, '$1'],
+  [/\( *(\)|$)|^[・ ]+|[・、 ]+$/g, ''],
+  [/(\([^()]+)(?<!\.)$/, '$1)'],
+  [/^([^(]*)\)$/, '$1'],
+  [/ +/g, ' '],
+];
+
 /** Parts a product's name from what it says of the pack: `ピノ 60ml(10ml×6粒)`. */
 export function splitPackName(written: string): { name: string; packText: string } {
   const text = rewrite(plainText(written), HOUSE_STYLE);
-  const name = text
-    .replace(PACKAGING, ' ')
-    .replace(/\( *(\)|$)/g, '')
-    .replace(/ +/g, ' ')
-    .trim();
+  const name = rewrite(text.replace(PACKAGING, ' ').trim(), WITHOUT_REMAINS);
 
   return { name, packText: text.match(PACKAGING)?.join(' ') ?? '' };
 }

@@ -1,6 +1,6 @@
 import { brandFoodId } from '../../brands/brand-food-id';
 import { kindOf } from '../../kinds/kind-of';
-import { per100Of, type Listing } from '../../packs/pack';
+import { per100Of, type Listing, type Serving } from '../../packs/pack';
 import { readContents, type Contents } from '../../packs/wording/contents';
 import { countLabel } from '../../packs/wording/counters';
 import { splitPackName } from '../../packs/wording/pack-name';
@@ -30,6 +30,13 @@ function amountByContents(
   return isWhole ? { size: total, unit } : null;
 }
 
+/** `100g当たり (1個の平均重量は30gです)` has the figures of 100 g, and the weight of a piece. */
+function pieceBesideBasis(servingText: string): Serving | null {
+  const [, aside = ''] = /^100 ?g\S* ?\((.*?)\)/.exec(servingText) ?? [];
+  const { label, amount } = readServing(aside);
+  return label && amount && { label, size: amount.size };
+}
+
 export function listingOf(row: LabelRow): Listing {
   const { barcode, brand, servingG, figures, asOf } = row;
   const { name, packText } = splitPackName(row.name);
@@ -40,8 +47,9 @@ export function listingOf(row: LabelRow): Listing {
   const contents = readContents(contentsText?.replace(/\)$/, '') ?? (namesServing ? '' : packText));
   const { label, amount: written } = readServing(namesServing ? packText : servingText);
 
+  const piece = pieceBesideBasis(servingText);
   const amount =
-    BASIS_AMOUNTS[row.basis] ??
+    BASIS_AMOUNTS[piece ? '100g' : row.basis] ??
     (servingG ? { size: servingG, unit: 'g' as const } : written) ??
     amountByContents(label?.ja, contents, row);
   // Without a word for it, a round weight is the label's basis and nobody's serving.
@@ -55,7 +63,7 @@ export function listingOf(row: LabelRow): Listing {
     origin: { publisher: 'brand', asOf, ...(row.isDelisted && { isDelisted: true }) },
     unit: amount?.unit ?? contents.unit ?? 'g',
     per100: amount && per100Of(figures, amount.size),
-    serving: isBasis ? null : { label, size: amount?.size ?? null, figures },
+    serving: piece ?? (isBasis ? null : { label, size: amount?.size ?? null, figures }),
     contents,
   };
 }

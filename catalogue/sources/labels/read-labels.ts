@@ -68,7 +68,7 @@ function parseRow(row: Row<Field>): LabelRow | null {
     servingG: figureIn(row, 'servingG'),
     figures: { kcal, ...figuresUnder(HEADINGS, (key) => figureIn(row, key)) },
     asOf: monthIn(row),
-    isDelisted: /^(yes|true)$/i.test(text('delisted')),
+    isDelisted: /^(yes|true)$/i.test(text('delisted')) || /(生産|製造)終了/.test(text('name')),
     remarks: text('remarks'),
   };
 }

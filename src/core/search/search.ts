@@ -96,8 +96,11 @@ export async function searchWithStandIns<Item>(
     guessOf(needs('filling') ? coreFood(typed.words) : []),
   );
   const lacksPlainFood = hits.length > 0 && needs('filling') && hits.every(isStrayItem);
+  // Only leaving a word out finds the line of a flavour that the catalogue lacks.
+  const hasStandIn = hits.some((hit) => hit.standsInFor !== undefined);
   const isThin =
-    lacksPlainFood || (needs('filling') && itemsOf(hits).length < PLACES.fewestChoices);
+    lacksPlainFood ||
+    (needs('filling') && (hasStandIn || itemsOf(hits).length < PLACES.fewestChoices));
 
   // 5. Slips mended, and parts of the query left out.
   if (!isReworded && (isThin || needs('mending')) && isWorthGuessing(typed)) {

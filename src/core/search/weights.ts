@@ -82,6 +82,8 @@ export const MATCH_COST = {
 
 export const BRAND_COST = {
   withName: -5, // The brand and the item's name leave no doubt.
+  withProduct: -5, // Its products are then no crowd, and must pass a guess without the brand.
+  withKeyword: 5, // ヤマザキ 食パン is one of its breads, although none is called so.
   alone: 0, // The query is the brand, so each of its items answers it.
   begun: 8, // The query may be the brand, half typed.
   unasked: 4, // Without a brand in the query, the plain food is likelier.
@@ -94,6 +96,7 @@ export const LINE_COST = {
   withVariety: -18, // The other words name the flavour.
   exactVariety: -9, // Added when they leave nothing of the name untyped.
   sizedVariety: -48, // チョコレート効果 86 and UFO 大盛 are varieties, and not amounts of the usual one.
+  withKind: 4, // In フルグラ シリアル the other word only says what the line is.
   begun: -4, // Plain foods that begin so come first.
   perPhraseCost: 0.4, // A guess that is a line's name by chance must not pass what was typed.
   abroad: 30, // Whoever types "pringles" in the US means the ones that are sold there.

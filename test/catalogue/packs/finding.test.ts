@@ -74,7 +74,7 @@ beforeAll(async () => {
     },
     crackers: { ...cited('あられ', '90003'), products: ['ホシノタネ', 'ツキパンチ'] },
     noodles: { ...cited('カップラーメン', '90008'), products: ['カレーヌードル'] },
-    coffee: { ...cited('コーヒー', '90009'), products: ['ツキノショット'] },
+    coffee: { ...cited('コーヒー', '90009'), products: ['ツキノショット', 'ピルクル'] },
     tuna: cited('ツナマヨおにぎり', '90010'),
     pasta: cited('ペペロンチーノ', '90011'),
     crisps: cited('ポテトチップス', '90012'),
@@ -123,6 +123,7 @@ test.each([
   ['翠ジンソーダ', '翠ジンソーダ 月見', 'サントリー'],
   ['ガスト 翠ジンソーダ', '翠ジンソーダ', 'ガスト'],
   ['ケロッグ グラノーラ', 'Banana Granola', 'ケロッグ'],
+  ['パスコ 食パン', '超熟 6枚スライス', 'パスコ'],
   ['己乳業 プリン', 'プリン', '己乳業'],
 ])('%s finds %s by %s first', async (query, name, brand) => {
   expect((await catalogue.search(query))[0]).toMatchObject({ name, brand });
@@ -163,6 +164,12 @@ describe('a stand-in', () => {
       name: 'ポテトスティック',
       standsInFor: 'ツキポテ',
     });
+  });
+
+  test('is not needed for a word that only says what a line is', async () => {
+    const [food] = await catalogue.search('ピルクル 乳酸菌');
+
+    expect([food.name, food.standsInFor]).toEqual(['ピルクル', undefined]);
   });
 
   test("for a line's missing flavour is its usual one", async () => {

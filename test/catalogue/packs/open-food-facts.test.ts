@@ -66,6 +66,15 @@ test.each([
   expect((await foodOf({ product_name })).name).toEqual(name);
 });
 
+test('a dish that is named for its sauce is not taken by the spoon', async () => {
+  const dish = { proteins_100g: 15, salt_100g: 1, serving_quantity: 120 };
+  const food = await foodOf(
+    publicRow('4900000000016', 'ほし食品', 'さばのおろしポン酢', 200, dish),
+  );
+
+  expect(portionTexts(food)).toEqual(['1食分 120g: 240']);
+});
+
 test("a shop's own code is not kept as a barcode", async () => {
   expect((await foodOf({ code: '2000000000015' })).barcodes).toEqual([]);
 });

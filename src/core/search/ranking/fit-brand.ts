@@ -8,6 +8,7 @@ import {
   fitAsWrittenOrHeard,
   fitOfNames,
   fitOfWords,
+  isKeyword,
   plus,
   type Wordlists,
 } from './fit-words';
@@ -50,5 +51,6 @@ export function fitOfPhrase(phrase: Phrase, food: Wordlists): Fit | null {
 
   // スタバ ラテ names スターバックス ラテ.
   const bareNames = names.flatMap((name) => withoutBrand(name, brandNames) ?? []);
-  return better(fit, fitOfWords(words, { ...food, spellings: spellings.concat(bareNames) }));
+  const best = better(fit, fitOfWords(words, { ...food, spellings: spellings.concat(bareNames) }));
+  return isKeyword(rest, food.keywords) ? better(best, partialFit(BRAND_COST.withKeyword)) : best;
 }

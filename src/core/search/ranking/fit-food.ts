@@ -8,8 +8,9 @@ import { fitOfProduct } from './fit-product';
 import { better, plus, wordlistsOf, type Wordlists } from './fit-words';
 
 /** 鮭 is read さけ and so is 酒, so a brief reading counts only where a name is written in it. */
+const isSure = ({ cost, isTelling }: Phrase) => cost === 0 || isTelling;
 const mayMean = (phrase: Phrase, { names }: Wordlists) =>
-  phrase.cost === 0 || phrase.isTelling || names[0]?.includes(phrase.letters);
+  isSure(phrase) || names[0]?.includes(phrase.letters);
 
 export interface PhraseFit extends Fit {
   phrase: Phrase;
@@ -33,7 +34,7 @@ export function fitOfFood(
     if (!mayMean(phrase, food)) continue;
 
     let fit = fitOfPhrase(phrase, food);
-    if (lines.length > 0)
+    if (lines.length > 0 && isSure(phrase))
       fit = better(
         fit,
         plus(fitOfLine(phrase, lines, food), lineCost + phrase.cost * LINE_COST.perPhraseCost),

@@ -1,15 +1,19 @@
+import { lazy } from '../../text/lazy';
 import type { Phrase } from '../meanings/query';
 import { LINE_COST } from '../weights';
-import { isTelling } from '../words/fold';
+import { foldWords, isTelling } from '../words/fold';
 import { piecesOf } from '../words/pieces';
+import vocabulary from '../words/vocabulary.json';
 import { withoutBrand } from './fit-brand';
 import { fitOfName, partialFit, type Fit } from './fit-name';
-import type { Wordlists } from './fit-words';
+import { isKeyword, type Wordlists } from './fit-words';
 
 const LARGE_NUMBER = /^ \d{2,}$/;
 
 /** Folded. Nobody eats five slices of bread, so 5枚 is how the loaf is cut. */
 const SIZE = /(?:みに|びっぐ|大盛り?| (?:mini|big|[sl] さいず|\d+ 枚切り?|(?:[5-9]|\d\d) 枚))$/;
+
+const kinds = lazy(() => new Set(foldWords(vocabulary.kindsOfProduct)));
 
 const lineFit = (spells: Fit['spells'], cost: number): Fit => ({ spells, cost, namesLine: true });
 
@@ -43,9 +47,7 @@ export function fitOfLine(phrase: Phrase, lines: readonly string[], food: Wordli
   // Neither the maker nor the kind of food, which is a keyword, tells one of a line from another.
   const words = (withoutBrand(rest, food.brandNames) ?? rest)
     .split(' ')
-    .filter(
-      (word) => word !== '' && !lines.includes(word) && !` ${food.keywords} `.includes(` ${word} `),
-    );
+    .filter((word) => word !== '' && !lines.includes(word) && !isKeyword(word, food.keywords));
   if (words.length === 0)
     return lineFit('head', LINE_COST.alone + phrase.letters.length * LINE_COST.letter);
 
@@ -54,7 +56,7 @@ export function fitOfLine(phrase: Phrase, lines: readonly string[], food: Wordli
     return lineFit('head', LINE_COST.sizedVariety);
 
   const pieces = piecesOf(words, food.allWords);
-  if (!pieces) return null;
+  if (!pieces) return kinds().has(words.join('')) ? lineFit('part', LINE_COST.withKind) : null;
   if (SIZE.test(ending)) return lineFit('head', LINE_COST.sizedVariety);
 
   // カップヌードル シーフード is the シーフードヌードル, although other names have less beyond it.

@@ -22,6 +22,9 @@ export const wordlistsOf = (text: SearchText) => ({
 
 export type Wordlists = ReturnType<typeof wordlistsOf>;
 
+export const isKeyword = (word: string, keywords: SearchText['keywords']) =>
+  keywords !== '' && ` ${keywords} `.includes(` ${word} `);
+
 function hasAny(name: string, pieces: readonly string[]): boolean {
   for (const piece of pieces) if (name.includes(piece)) return true;
   return false;
@@ -53,8 +56,9 @@ export function fitOfWords(
   const isWeak = divisions > 0 && !pieces.every(isTelling);
   const divided = plus(fit, divisions * (isWeak ? MATCH_COST.weakDivision : MATCH_COST.division));
 
-  const isKeyword = keywords !== '' && ` ${keywords} `.includes(` ${words.join('')} `);
-  return isKeyword ? better(divided, partialFit(MATCH_COST.keyword)) : divided;
+  return isKeyword(words.join(''), keywords)
+    ? better(divided, partialFit(MATCH_COST.keyword))
+    : divided;
 }
 
 export function fitAsWrittenOrHeard(phrase: Phrase, food: Wordlists): Fit | null {

@@ -1,8 +1,16 @@
 import type { Market } from '../../foods/market';
 import type { Phrase } from '../meanings/query';
-import { FOOD_COST, LINE_COST, MATCH_COST, PLACE_COST, PLACES, TIER_COST } from '../weights';
-import { shownHeadOf, type SearchText } from '../words/search-text';
-import { asksForBrand } from './fit-brand';
+import {
+  BRAND_COST,
+  FOOD_COST,
+  LINE_COST,
+  MATCH_COST,
+  PLACE_COST,
+  PLACES,
+  TIER_COST,
+} from '../weights';
+import { namesIn, shownHeadOf, type SearchText } from '../words/search-text';
+import { asksForBrand, withoutBrand } from './fit-brand';
 import { fitOfFood, type PhraseFit } from './fit-food';
 
 /** How likely a food is to be the one that was eaten, likeliest first. */
@@ -68,9 +76,16 @@ function fitOfPlainFood(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
   return { ...fit, spells: 'head', cost: cost + (isReordered ? MATCH_COST.reordered : 0) };
 }
 
+function fitOfBrandsFood({ tier, market, brand }: Candidate<unknown>, fit: PhraseFit): PhraseFit {
+  const isProduct = tier === TIER.product && market === 'jp' && !fit.namesLine;
+  const isAskedFor = isProduct && Boolean(withoutBrand(fit.phrase.text, namesIn(brand)));
+  return isAskedFor ? { ...fit, cost: fit.cost + BRAND_COST.withProduct } : fit;
+}
+
 /** Settles how far a fit counts as the food's exact name, which would make it lead. */
 function fitAsName(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
-  if (fit.spells === 'part') return food.brand === '' ? fitOfPlainFood(food, fit) : fit;
+  if (fit.spells === 'part')
+    return (food.brand === '' ? fitOfPlainFood : fitOfBrandsFood)(food, fit);
 
   // Some product or other is called by nearly every plain word.
   const isDoubted = Boolean(food.doubt) || Boolean(food.lines);
