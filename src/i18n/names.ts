@@ -28,12 +28,15 @@ function countText({ portion: { label }, quantity }: Serving): string {
   );
 }
 
-/** `茶碗1杯 · 150 g`, `茶碗1.5杯 · 225 g`, `並盛 × 2` or `180 g`. */
+/** Beside a drink's volume, its weight would only be a second, slightly different number. */
+const STATED_VOLUME = /(^|[（(・])[\d.,]+\s?ml/;
+
+/** `茶碗1杯 · 150 g`, `茶碗1.5杯 · 225 g`, `350ml缶 × 2` or `180 g`. */
 export function servingText(serving: Serving): string {
   const { portion, unit } = serving;
-  const isCounted = unit === 'portion' && !isBareWeight(portion);
+  const count = unit === 'portion' && !isBareWeight(portion) ? countText(serving) : '';
 
-  return joinDetails(isCounted && countText(serving), gramsText(gramsOf(serving)));
+  return STATED_VOLUME.test(count) ? count : joinDetails(count, gramsText(gramsOf(serving)));
 }
 
 export const portionText = (portion: Portion) => servingText(oneOf(portion));
