@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  names: { flexShrink: 1, columnGap: space.sm },
+  names: { flexShrink: 1, columnGap: space.sm, paddingVertical: 2 },
   title: { flexShrink: 1 },
   kcal: { marginRight: TOUCH_SIZE },
 });

@@ -20,15 +20,24 @@ export function EntryGlow({ entryId }: { entryId: number }) {
   const reveal = useReveal();
   const updateUnseen = useUpdateUnseenEntryIds();
   const view = useRef<View>(null);
+  const wasShown = useRef(false);
 
-  const show = useEffectEvent(() => view.current && reveal(view.current, ROOM));
+  const show = useEffectEvent(() => {
+    wasShown.current = true;
+    if (view.current) reveal(view.current, ROOM);
+  });
   const end = useEffectEvent(() => updateUnseen((ids) => ids.filter((id) => id !== entryId)));
 
   useEffect(() => {
     if (!isFocused) return;
 
     const timers = [setTimeout(show, SETTLE_MS), setTimeout(end, GLOW_MS)];
-    return () => timers.forEach(clearTimeout);
+
+    return () => {
+      timers.forEach(clearTimeout);
+      // Otherwise the next visit to its day, however much later, would jump to it again.
+      if (wasShown.current) end();
+    };
   }, [isFocused]);
 
   return <View ref={view} style={styles.glow} />;
