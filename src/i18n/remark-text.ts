@@ -24,5 +24,8 @@ export function remarkText(remark: Remark, t: Messages): string {
     food,
     tip: inTurn(first && t.advice.tips[first.key]) ?? '',
   };
-  return inTurn(t.advice.remarks[kind])?.(words) ?? '';
+  const sentence = inTurn(t.advice.remarks[kind])?.(words) ?? '';
+
+  // A full-width bracket brings its own space.
+  return sentence.replace(/） /g, '）');
 }

@@ -47,6 +47,6 @@ export function AdditionsTray({ additions, otherDay, onUndo, onDone }: Additions
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingLeft: space.xs },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 60, paddingLeft: space.xs },
   done: { minWidth: 84 },
 });

@@ -5,6 +5,7 @@ import { useSaveSettings } from '../../queries/setup';
 import { Character } from '../../ui/characters/character';
 import { Button } from '../../ui/controls/button';
 import { ChipGroup } from '../../ui/controls/chip-group';
+import { useIsTextLarge } from '../../ui/layout/large-text';
 import { Column } from '../../ui/layout/layout';
 import { Screen, ScrollBody } from '../../ui/layout/screen';
 import { useToast } from '../../ui/overlays/toast';
@@ -16,6 +17,7 @@ export function Welcome({ onStart }: { onStart: () => void }) {
   const t = useMessages();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const toast = useToast();
   const language = useLanguage();
   const saveSettings = useSaveSettings();
@@ -40,7 +42,7 @@ export function Welcome({ onStart }: { onStart: () => void }) {
             {t.common.appName}
           </Text>
           <Column style={styles.halo}>
-            <Character mood="greeting" size={160} />
+            <Character mood="greeting" size={isTextLarge ? 80 : 160} />
           </Column>
           <Column gap="sm">
             <Heading variant="title" centered>

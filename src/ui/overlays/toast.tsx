@@ -25,7 +25,11 @@ function ToastCard({ mood, text, action }: Notice) {
   const styles = useStyles();
 
   return (
-    <Row role="status" gap="sm" style={[styles.card, !action && styles.untouchable]}>
+    <Row
+      role="status"
+      gap="sm"
+      style={[styles.card, action ? styles.withAction : styles.untouchable]}
+    >
       <Character mood={mood} size={40} />
       <Text variant="label" color="onInverse" numberOfLines={3} style={styles.text}>
         {text}
@@ -133,13 +137,14 @@ export function useToast() {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
-    maxWidth: '92%',
+    maxWidth: '95%',
     paddingVertical: 6,
     paddingLeft: space.md,
     paddingRight: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.inverse,
   },
+  withAction: { paddingLeft: space.sm, paddingRight: space.xs },
   untouchable: { pointerEvents: 'none' },
   text: { flexShrink: 1 },
   action: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.sm },

@@ -39,7 +39,7 @@ export const pastSearch = defineMessages({
       otherName: (query) => `別名に「${query}」`,
     },
     planned: '予定',
-    yearAndWeekday: (year, weekday) => `${year} (${weekday})`,
+    yearAndWeekday: (year, weekday) => `${year}年 ${weekday}曜`,
     noneTitle: '見つかりませんでした',
     noneBody: 'ことばを短くするか、別の書き方で試してみてください。',
     noneInDates: 'この期間の記録にはないようです。',

@@ -27,7 +27,7 @@ export const nutrition = defineMessages({
     weekAverage: (range: string, days: number) =>
       `The average of ${days} logged ${days === 1 ? 'day' : 'days'}, ${range}.`,
     needsDays: (days: number) =>
-      `One day says little, so these are judged once a week has ${days} days logged.`,
+      `One day says little, so these are judged when ${days} days of a week are logged.`,
     onDay: (day: string, amount: string) => `${day}: ${amount}`,
     notForChildren: 'No targets are shown under 18, since a growing body has needs of its own.',
     meanings: forSome({

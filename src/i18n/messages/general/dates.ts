@@ -10,6 +10,7 @@ const japanese = (pattern: string) => (key: DateKey) =>
 export const dates = defineMessages({
   en: {
     day: english('EEE, MMM d'),
+    weekday: english('EEEE'),
     monthAndDay: english('MMM d'),
     dayWithYear: english('MMM d, y'),
     spokenDay: english('EEEE, MMMM d, y'),
@@ -48,6 +49,7 @@ export const dates = defineMessages({
   },
   ja: {
     day: japanese('M月d日 (E)'),
+    weekday: japanese('EEEE'),
     monthAndDay: japanese('M月d日'),
     dayWithYear: japanese('y年M月d日'),
     spokenDay: japanese('y年M月d日 EEEE'),

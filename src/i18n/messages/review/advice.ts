@@ -49,7 +49,7 @@ export const advice = defineMessages({
   },
   ja: {
     remarks: remarks.ja,
-    atLeast: (amount) => `わかるだけで ${amount}`,
+    atLeast: (amount) => `${amount}（わかる分だけ）`,
     tips: tips({
       vegetablesG: ['小鉢をひとつ足す', 'ミニトマトを添える', 'サラダをつける'],
       proteinG: ['卵をひとつ足す', '豆腐を添える', '魚や鶏肉を選ぶ'],

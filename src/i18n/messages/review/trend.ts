@@ -6,7 +6,7 @@ export const trend = defineMessages({
     weight: 'Trend weight',
     expenditure: 'Daily burn',
     needsWeighIns: (count: number) =>
-      `Weigh in ${count} times over two weeks or more, and your real pace will show through the daily ups and downs.`,
+      `Keep weighing in. Your real pace shows once there are ${count} weigh-ins, and the first and the latest are two weeks apart.`,
     needsMeals: (days: number) =>
       `With ${days} fully logged days in four weeks, you will also see what you really burn.`,
     falling: (weight: string) => `You are losing about ${weight} a week.`,
@@ -41,7 +41,7 @@ export const trend = defineMessages({
     weight: 'トレンド体重',
     expenditure: '1日の消費',
     needsWeighIns: (count) =>
-      `2週間以上にわたって${count}回体重を記録すると、毎日の増減にかくれた本当のペースが見えてくるよ。`,
+      `体重の記録をつづけよう。${count}回以上はかって、最初と最新の記録が2週間はなれると、本当のペースが見えてくるよ。`,
     needsMeals: (days) =>
       `4週間のうち${days}日分の食事がそろうと、実際の消費カロリーもわかります。`,
     falling: (weight) => `1週間に約 ${weight} ずつ\n減っているよ。`,
