@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as DocumentPicker from 'expo-document-picker';
+import { getDocumentAsync } from 'expo-document-picker';
 import { getCalendars } from 'expo-localization';
 import { device } from '../support/modules/op-sqlite';
 import { otherApps } from '../support/modules/other-apps';
@@ -122,11 +122,9 @@ test('an import runs from the picker to its end first', async () => {
     name: 'weight.csv',
     bytes: Buffer.from('Date,Weight (kg)\n2026-09-05,58.6'),
   };
-  const picked = await DocumentPicker.getDocumentAsync();
+  const picked = await getDocumentAsync();
   let pick;
-  jest
-    .spyOn(DocumentPicker, 'getDocumentAsync')
-    .mockReturnValueOnce(new Promise((resolve) => (pick = resolve)));
+  getDocumentAsync.mockReturnValueOnce(new Promise((resolve) => (pick = resolve)));
 
   await openTab('Settings');
   await tap(/^Backup and Data/);

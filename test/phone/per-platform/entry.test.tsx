@@ -1,13 +1,14 @@
 import { render } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import ReactNative from 'react-native';
 import { find, findText, onboard, openTab, tap } from '../phone';
 
 /** Loads an entry, and draws the component that the native side would ask for. */
 async function boot(loadEntry) {
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  const registry = { ...ReactNative.AppRegistry, registerComponent: jest.fn() };
+  jest.spyOn(ReactNative, 'AppRegistry', 'get').mockReturnValue(registry);
   await loadEntry();
 
-  const [name, provideRoot] = register.mock.lastCall;
+  const [name, provideRoot] = registry.registerComponent.mock.lastCall;
   const Root = provideRoot();
   expect(name).toBe('main');
   render(<Root />);

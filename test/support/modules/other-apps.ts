@@ -17,7 +17,7 @@ const PICKED_URI = Platform.select({
   android: 'content://cloud.drive/document/1',
 });
 
-export async function getDocumentAsync() {
+export const getDocumentAsync = jest.fn(async () => {
   if (!otherApps.toPick) return { canceled: true, assets: null };
 
   if (Platform.OS === 'ios') {
@@ -26,7 +26,7 @@ export async function getDocumentAsync() {
     copy.write(otherApps.toPick.bytes);
   }
   return { canceled: false, assets: [{ name: otherApps.toPick.name, uri: PICKED_URI }] };
-}
+});
 
 export async function copyAsync({ from, to }) {
   if (from !== PICKED_URI) throw new Error(`Location '${from}' isn't readable.`);
