@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE } from './scripts/chromium';
 
 const UNWANTED_FEATURES = [
-  // Each test has a window of its own, for which these would start renderers that nobody sees.
+  // These would start renderers that nobody sees.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'SpareRendererForSitePerProcess',
@@ -38,7 +38,14 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath,
-      args: [...args, `--disable-features=${UNWANTED_FEATURES.join()}`],
+      args: [
+        ...args,
+        `--disable-features=${UNWANTED_FEATURES.join()}`,
+        // Each test's page then finds the app already compiled.
+        '--process-per-site',
+        // A page lives for seconds, so optimising its code costs more than it saves.
+        '--js-flags=--disable-optimizing-compilers',
+      ],
     },
   },
 });

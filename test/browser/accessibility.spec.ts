@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/diary';
 import { offerFile, reopenDamaged, sharedFile } from './support/files';
 
@@ -50,15 +49,14 @@ const controls = (app, name) =>
     .map((role) => app.find(role, name))
     .reduce((all, next) => all.or(next));
 
-async function seriousFaults({ page }) {
-  // The usual mode opens a second page to join the results of frames, and the app has none.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await axe.analyze();
+const seriousFaults = ({ page }) =>
+  page.evaluate(async () => {
+    const { violations } = await axe.run({ resultTypes: ['violations'], selectors: false });
 
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  });
 
 const smallTargets = (app) =>
   controls(app, /./).evaluateAll((all) =>
@@ -76,10 +74,18 @@ async function expectAccessible(app, control = /./) {
 }
 
 test.use({ viewport: { width: 320, height: 640 } });
+test.beforeEach(({ page }) => page.addInitScript({ path: require.resolve('axe-core/axe.min.js') }));
 
 /** Paths that begin alike pass the same screens, which the first of them checks. */
 const firstPathThrough = (screen) =>
   PATHS.find((path) => screen.every((step, at) => path[at] === step));
+
+test('a control without a name would be found', async ({ app, page }) => {
+  await app.start();
+  await page.evaluate(() => document.body.append(document.createElement('button')));
+
+  expect(await seriousFaults(app)).toEqual(['button-name: <button></button>']);
+});
 
 for (const path of PATHS) {
   test(path.join(' › '), async ({ app }) => {

@@ -1,6 +1,7 @@
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { format, parseISO } from 'date-fns';
 import { Phone } from './phone';
+import { test as base } from './profile';
 
 /** The diary's everyday tasks, done through its screens. */
 class Diary extends Phone {
