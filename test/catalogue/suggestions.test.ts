@@ -118,7 +118,7 @@ function faultsOf(plate, { gap, passed: admitted }, { day, eater }) {
   ].filter(Boolean);
 }
 
-test('over 200 diaries, no suggestion exceeds what is left without saying so, and each helps with a true gap', () => {
+test('over 200 diaries, no suggestion exceeds what is left without saying so, and each helps with a true gap', async () => {
   const [everydayOnes, storeOnes] = [
     everydayPlates(everyday),
     menuPlates(
@@ -133,7 +133,7 @@ test('over 200 diaries, no suggestion exceeds what is left without saying so, an
     const { day, eater, past } = diary;
 
     for (const [source, candidates] of [everydayOnes, storeOnes, habitualPlates(past)].entries()) {
-      const suggestions = suggest(candidates, roomOf(day, eater));
+      const suggestions = await suggest(candidates, roomOf(day, eater), async () => undefined);
       const { plates, gap } = suggestions;
       const lacking =
         gap && targetOf(gap.key, eater, allowanceOf(day, eater)).min - totalOf(day.foods, gap.key);

@@ -2,6 +2,7 @@ import { intakeKcalOf, type Helping } from '../entries/food-entry';
 import { totalNutrient } from '../entries/nutrient-total';
 import { sum } from '../numbers/numbers';
 import { BASIC_NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
+import { flatMapPaced, stretch, type OnProgress } from '../tasks/progress';
 import { RICE } from './everyday-foods';
 import { fitsIn, passedLimits, type Gap, type Room } from './room';
 import { isVegetableDish } from './vegetable-dish';
@@ -50,10 +51,8 @@ function fillOf(plate: Plate, { key, amount: lacking }: Gap, room: Room) {
   return isUnweighed ? UNWEIGHED_FILL : Math.min(1, (amount ?? 0) / mealsPart);
 }
 
-function scoreOf(plate: Plate, room: Room, chosen: Gap | null): number {
-  const fills = room.gaps.map(
-    (gap) => fillOf(plate, gap, room) * (gap === chosen ? 1 : WEIGHTS.otherGap),
-  );
+/** What a plate is worth, apart from the gaps that it fills. */
+function meritOf(plate: Plate, room: Room): number {
   const misfit = Math.abs(intakeKcalOf(plate) / mealKcalOf(room) - 1);
   const unknown = BASIC_NUTRIENTS.filter((key) => totalNutrient(plate, key).knownPercent < 100);
 
@@ -62,7 +61,7 @@ function scoreOf(plate: Plate, room: Room, chosen: Gap | null): number {
   const protein = Math.min(1, proteinKcal / intakeKcalOf(plate) / AMPLE_PROTEIN_SHARE);
   const merits = protein * WEIGHTS.protein + (plate.some(isVegetableDish) ? WEIGHTS.vegetables : 0);
 
-  return sum(fills) + merits - misfit * WEIGHTS.size - unknown.length * WEIGHTS.unknownFigure;
+  return merits - misfit * WEIGHTS.size - unknown.length * WEIGHTS.unknownFigure;
 }
 
 /** The first few that share no food but rice. */
@@ -80,19 +79,38 @@ function varied(ranked: readonly Plate[]): Plate[] {
   return plates;
 }
 
-export function suggest(candidates: readonly Plate[], room: Room): Suggestions {
-  const near = candidates.filter(
-    (plate) => intakeKcalOf(plate) >= MIN_PLATE_KCAL && fitsIn(room, plate, TRACE_SHARE),
+/** A large shop has thousands of candidates. */
+export async function suggest(
+  candidates: readonly Plate[],
+  room: Room,
+  onProgress: OnProgress,
+): Promise<Suggestions> {
+  const passedAlready = passedLimits(room);
+  const near = await flatMapPaced(candidates, stretch(onProgress, 0, 0.5), (plate) => {
+    if (intakeKcalOf(plate) < MIN_PLATE_KCAL || !fitsIn(room, plate, TRACE_SHARE)) return [];
+
+    const isExact = passedAlready.length === 0 || fitsIn(room, plate, 0);
+    return { plate, isExact, fills: room.gaps.map((gap) => fillOf(plate, gap, room)) };
+  });
+  const exact = near.filter(({ isExact }) => isExact);
+  const [fitting, passed] = exact.length > 0 ? [exact, []] : [near, passedAlready];
+
+  const helpersWith = (gap: number) => fitting.filter(({ fills }) => (fills[gap] ?? 0) >= MIN_FILL);
+  const chosen = room.gaps.findIndex((_, gap) => helpersWith(gap).length > 0);
+
+  const scored = await flatMapPaced(
+    chosen < 0 ? fitting : helpersWith(chosen),
+    stretch(onProgress, 0.5, 1),
+    ({ plate, fills }, index) => {
+      const weighted = fills.map((fill, gap) => fill * (gap === chosen ? 1 : WEIGHTS.otherGap));
+      return { plate, index, score: sum(weighted) + meritOf(plate, room) };
+    },
   );
-  const exact = near.filter((plate) => fitsIn(room, plate, 0));
-  const [fitting, passed] = exact.length > 0 ? [exact, []] : [near, passedLimits(room)];
+  const ranked = scored.sort((a, b) => b.score - a.score || a.index - b.index);
 
-  const helpsWith = (gap: Gap) => (plate: Plate) => fillOf(plate, gap, room) >= MIN_FILL;
-  const gap = room.gaps.find((each) => fitting.some(helpsWith(each))) ?? null;
-
-  const ranked = (gap ? fitting.filter(helpsWith(gap)) : fitting)
-    .map((plate, index) => ({ plate, index, score: scoreOf(plate, room, gap) }))
-    .sort((a, b) => b.score - a.score || a.index - b.index);
-
-  return { plates: varied(ranked.map(({ plate }) => plate)), gap, passed };
+  return {
+    plates: varied(ranked.map(({ plate }) => plate)),
+    gap: room.gaps[chosen] ?? null,
+    passed,
+  };
 }

@@ -1,6 +1,8 @@
+import sql from 'sql-template-tag';
 import type { Chain } from '../catalogue/chain';
-import { readMenu } from '../catalogue/store/chains';
+import { selectMenuItems } from '../catalogue/store/chains';
 import { foodsById, stapleFoods } from '../catalogue/store/foods';
+import { isOnMenuOf } from '../catalogue/store/select-foods';
 import type { Statements } from '../db/database';
 import { readFoodEntries } from '../entries/food-entry-store';
 import { personalized, type Pantry } from '../offers/pantry-store';
@@ -15,10 +17,23 @@ export const readHabitualPlates = async (diary: Statements, date: DateKey) =>
 export const readEverydayPlates = async (catalogue: Statements, language: Language) =>
   everydayPlates(await foodsById(catalogue, EVERYDAY_IDS, language));
 
-/** With the user's corrections. */
+const PART_ITEMS = sql`400`;
+
+/** With the user's corrections. A long menu is read in parts, with a break at each. */
 export async function readMenuPlates(catalogue: Statements, pantry: Pantry, chain: Chain) {
-  const menu = await readMenu(catalogue, chain, pantry.language);
-  return menuPlates(menu.map((item) => ({ ...item, food: personalized(pantry, item.food) })));
+  const parts = await catalogue.column<string>(sql`
+    SELECT json_group_array(standing) FROM (
+      SELECT standing, row_number() OVER (ORDER BY menu_position) / ${PART_ITEMS} AS part
+      FROM foods WHERE ${isOnMenuOf(chain.id)} AND NOT is_delisted
+    ) GROUP BY part ORDER BY part`);
+
+  const menu = [];
+  for (const part of parts) {
+    const isInPart = sql`standing IN (SELECT value FROM json_each(${part}))`;
+    const items = await selectMenuItems(catalogue, isInPart, pantry.language);
+    menu.push(...items.map((item) => ({ ...item, food: personalized(pantry, item.food) })));
+  }
+  return menuPlates(menu);
 }
 
 /** The foods that nearly anyone can buy or cook. */

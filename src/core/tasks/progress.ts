@@ -62,3 +62,19 @@ export const stretch =
   (onProgress: OnProgress, from: number, to: number): OnProgress =>
   (share) =>
     onProgress(from + share * (to - from));
+
+/** With the step that passes it, this stays under the 50 ms that a touch may have to wait. */
+const TURN_MS = 20;
+
+/** A phone works on the app's own thread, so a task pauses for touches and for the screen. */
+export function pausingToDraw(drawProgress?: (share: number) => void): OnProgress {
+  let resumedAtMs = Date.now();
+
+  return async (share) => {
+    if (Date.now() - resumedAtMs < TURN_MS) return;
+
+    drawProgress?.(share);
+    await new Promise<void>((resume) => setTimeout(resume, 0));
+    resumedAtMs = Date.now();
+  };
+}

@@ -1,30 +1,50 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { PlateSource } from '../../core/suggestions/plates';
+import type { Room } from '../../core/suggestions/room';
+import { suggest, type Plate } from '../../core/suggestions/suggest';
 import {
   readEverydayFoods,
   readEverydayPlates,
   readHabitualPlates,
   readMenuPlates,
 } from '../../core/suggestions/suggestion-store';
+import { pausingToDraw } from '../../core/tasks/progress';
 import type { DateKey } from '../../core/time/dates';
 import { useLanguage } from '../../i18n/language-context';
-import { useRead } from '../live/diary';
+import { readOptions, useDiary, useRead, type Read } from '../live/diary';
 import { useGetCatalogue } from './catalogue';
 import { PANTRY_TABLES, usePantry } from './pantry';
 
 /** All that a source could suggest for a day. */
-export function usePlates(source: PlateSource, date: DateKey) {
+function usePlatesRead(source: PlateSource, date: DateKey): Read<Plate[]> {
   const language = useLanguage();
   const catalogue = useGetCatalogue();
   const pantry = usePantry();
 
-  return useRead({
+  return {
     key: ['plates', source, date, language],
     tables: source === 'usual' ? ['foodEntries'] : PANTRY_TABLES,
     async read(diary) {
       if (source === 'usual') return readHabitualPlates(diary, date);
       if (source === 'everyday') return readEverydayPlates(await catalogue(), language);
       return readMenuPlates(await catalogue(), await pantry.open(), source);
+    },
+  };
+}
+
+/** They come with what they are for, since the last ones stay while the next are worked out. */
+export function useSuggestions(source: PlateSource, date: DateKey, room: Room) {
+  const diary = useDiary();
+  const queryClient = useQueryClient();
+  const platesRead = usePlatesRead(source, date);
+
+  return useRead({
+    key: ['suggestions', platesRead.key, room],
+    tables: platesRead.tables,
+    async read() {
+      const pause = pausingToDraw();
+      const candidates = await queryClient.query(readOptions(diary, platesRead));
+      return { source, room, ...(await suggest(candidates, room, pause)) };
     },
   });
 }

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { OnProgress } from '../../core/tasks/progress';
+import { pausingToDraw, type OnProgress } from '../../core/tasks/progress';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../controls/button';
@@ -45,21 +45,6 @@ function FailureDialog({ title, error, onClose }: FailureDialogProps) {
 interface TaskTitles {
   doing: string;
   failed: string;
-}
-
-const REDRAW_MS = 100;
-
-/** A phone reads and writes files on the app's own thread, so work pauses for the screen to be drawn. */
-function pausingToDraw(drawProgress: (share: number) => void): OnProgress {
-  let drawnAtMs = Date.now();
-
-  return async (share) => {
-    if (Date.now() - drawnAtMs < REDRAW_MS) return;
-
-    drawProgress(share);
-    await new Promise<void>((resume) => setTimeout(resume, 0));
-    drawnAtMs = Date.now();
-  };
 }
 
 /** Runs one long task at a time under a dialog, which shows its progress or why it failed. */

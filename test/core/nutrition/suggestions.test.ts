@@ -33,42 +33,48 @@ const MENU = [
   food('Bloody Mary', 120, { vegetablesG: 150, alcoholG: 12 }),
 ].map((helping) => [helping]);
 
+const suggested = (candidates, room) => suggest(candidates, room, async () => undefined);
+const namesSuggested = async (candidates, room) =>
+  namesOf((await suggested(candidates, room)).plates);
+
 /** The gap, and then the suggestions. */
-function after(kcal, figures, eater = eaterOf()) {
-  const { plates, gap } = suggest(
+async function after(kcal, figures, eater = eaterOf()) {
+  const { plates, gap } = await suggested(
     MENU,
     roomOf(eatenDay(TODAY, [food('Lunch', kcal, figures)]), eater),
   );
   return [gap?.key ?? 'no gap', ...namesOf(plates)].join(': ');
 }
 
-test('what is suggested fills the largest gap, within the kcal and the salt, and is no drink', () => {
-  expect(after(1000, { proteinG: 40, fibreG: 12, saltG: 4 })).toBe('vegetablesG: Greens');
-  expect(after(1000, { proteinG: 20, fibreG: 12, vegetablesG: 300 })).toBe('proteinG: Chicken');
+test('what is suggested fills the largest gap, within the kcal and the salt, and is no drink', async () => {
+  expect(await after(1000, { proteinG: 40, fibreG: 12, saltG: 4 })).toBe('vegetablesG: Greens');
+  expect(await after(1000, { proteinG: 20, fibreG: 12, vegetablesG: 300 })).toBe(
+    'proteinG: Chicken',
+  );
 });
 
 describe('with the salt past its limit', () => {
   const roomAfter = (saltG) => roomOf(eatenDay(TODAY, [food('Lunch', 1000, { saltG })]), eaterOf());
   const ramen = [eatenOf(400, {}, { name: 'Ramen' })];
-  const offered = (candidates, saltG = 9) => {
-    const { plates, passed } = suggest(candidates, roomAfter(saltG));
+  const offered = async (candidates, saltG = 9) => {
+    const { plates, passed } = await suggested(candidates, roomAfter(saltG));
     return [namesOf(plates), passed];
   };
 
-  test('only what adds none is suggested', () => {
-    expect(offered([...MENU, [food('Tomato', 30, { vegetablesG: 150 })]])).toEqual([
+  test('only what adds none is suggested', async () => {
+    expect(await offered([...MENU, [food('Tomato', 30, { vegetablesG: 150 })]])).toEqual([
       ['Tomato'],
       [],
     ]);
   });
 
-  test('failing that, what adds a trace is offered as not fitting', () => {
-    expect(offered(MENU)).toEqual([['Greens'], ['saltG']]);
+  test('failing that, what adds a trace is offered as not fitting', async () => {
+    expect(await offered(MENU)).toEqual([['Greens'], ['saltG']]);
   });
 
-  test('unknown salt is not taken for none', () => {
-    expect(offered([ramen])[0]).toEqual([]);
-    expect(offered([ramen], 1)).toEqual([['Ramen'], []]);
+  test('unknown salt is not taken for none', async () => {
+    expect((await offered([ramen]))[0]).toEqual([]);
+    expect(await offered([ramen], 1)).toEqual([['Ramen'], []]);
     expect([ramen, MENU[0]].map((plate) => lacksFigures(roomAfter(1), plate))).toEqual([
       true,
       false,
@@ -76,7 +82,7 @@ describe('with the salt past its limit', () => {
   });
 });
 
-test('a limit on 糖質 holds for a food that gives only its carbohydrate', () => {
+test('a limit on 糖質 holds for a food that gives only its carbohydrate', async () => {
   const eater = { ...eaterOf(), choices: withPreset(DEFAULT_CHOICES, 'lessNetCarb') };
   const room = roomOf(eatenDay(TODAY, [food('Lunch', 700, { carbG: 110 })]), eater);
   const labelled = (name, kcal, carbG) => [
@@ -84,18 +90,18 @@ test('a limit on 糖質 holds for a food that gives only its carbohydrate', () =
   ];
   const menu = [labelled('Rice bowl', 530, 90), labelled('Chicken', 190, 5)];
 
-  expect(namesOf(suggest(menu, room).plates)).toEqual(['Chicken']);
+  expect(await namesSuggested(menu, room)).toEqual(['Chicken']);
 });
 
-test('what is mostly unknown is no gap', () => {
-  expect(after(1000, { proteinG: 40, carbG: 99, fibreG: undefined, vegetablesG: undefined })).toBe(
-    'proteinG: Chicken',
-  );
+test('what is mostly unknown is no gap', async () => {
+  expect(
+    await after(1000, { proteinG: 40, carbG: 99, fibreG: undefined, vegetablesG: undefined }),
+  ).toBe('proteinG: Chicken');
 });
 
-test('nothing is suggested past the target, and a child is told of no gap', () => {
-  expect(after(1420, {})).toBe('no gap');
-  expect(after(1380, {}, eaterOf({ birthDate: '2012-01-01' }))).toBe('no gap: Pickles');
+test('nothing is suggested past the target, and a child is told of no gap', async () => {
+  expect(await after(1420, {})).toBe('no gap');
+  expect(await after(1380, {}, eaterOf({ birthDate: '2012-01-01' }))).toBe('no gap: Pickles');
 });
 
 test('something eaten once, or not for a month, is no habit', async () => {
@@ -115,7 +121,7 @@ test('something eaten once, or not for a month, is no habit', async () => {
   ]);
 });
 
-test('a shop, which gives no figure for vegetables, offers a salad with a meal and no sweets', () => {
+test('a shop, which gives no figure for vegetables, offers a salad with a meal and no sweets', async () => {
   const item = (name, category, kcal, proteinG, rest = {}) => ({
     category,
     food: {
@@ -136,6 +142,6 @@ test('a shop, which gives no figure for vegetables, offers a salad with a meal a
   ];
   const room = roomOf(eatenDay(TODAY, [food('Lunch', 1000, { proteinG: 50 })]), eaterOf());
 
-  expect(namesOf(suggest(menuPlates(menu), room).plates)).toEqual(['鮭おにぎり + グリーンサラダ']);
-  expect(namesOf(suggest(menuPlates([doughnut]), room).plates)).toEqual(['ドーナツ']);
+  expect(await namesSuggested(menuPlates(menu), room)).toEqual(['鮭おにぎり + グリーンサラダ']);
+  expect(await namesSuggested(menuPlates([doughnut]), room)).toEqual(['ドーナツ']);
 });

@@ -1,4 +1,4 @@
-import sql, { raw } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Statements } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
 import type { Food } from '../../foods/food';
@@ -42,11 +42,14 @@ export async function chainIdsOf(catalogue: Statements, foodIds: readonly string
 }
 
 /** The whole menu: its best-known items, then the rest in the chain's order. */
-export async function readMenu(catalogue: Statements, { id }: Chain, language: Language) {
+export const readMenu = (catalogue: Statements, { id }: Chain, language: Language) =>
+  selectMenuItems(catalogue, isOnMenuOf(id), language);
+
+export async function selectMenuItems(catalogue: Statements, condition: Sql, language: Language) {
   const rows = await selectJson<[category: number, tier: Tier, food: FoodRow]>(
     catalogue,
     sql`'[' || category || ',' || tier || ',' || ${foodRowJson(language)} || ']'`,
-    isOnMenuOf(id),
+    condition,
     sql`menu_position`,
   );
 

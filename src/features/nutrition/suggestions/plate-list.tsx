@@ -1,12 +1,12 @@
 import type { EatenDay } from '../../../core/nutrition/balance';
 import type { PlateSource } from '../../../core/suggestions/plates';
-import { lacksFigures, roomOf } from '../../../core/suggestions/room';
-import { MIN_PLATE_KCAL, suggest, type Plate } from '../../../core/suggestions/suggest';
+import { lacksFigures, roomOf, type Room } from '../../../core/suggestions/room';
+import { MIN_PLATE_KCAL, type Plate, type Suggestions } from '../../../core/suggestions/suggest';
 import { formatKcal } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { amountText } from '../../../i18n/nutrient-text';
 import { useEater } from '../../../queries/food/nutrition';
-import { usePlates } from '../../../queries/food/suggestions';
+import { useSuggestions } from '../../../queries/food/suggestions';
 import { Speech } from '../../../ui/characters/speech';
 import { ScrollBody } from '../../../ui/layout/screen';
 import { SectionTitle } from '../../../ui/lists/section-title';
@@ -21,19 +21,16 @@ interface PlateListProps {
   onLog: (name: string, plate: Plate) => unknown;
 }
 
-function Suggested({
-  source,
-  day,
-  onLog,
-  candidates,
-}: PlateListProps & { candidates: readonly Plate[] }) {
+interface SuggestedProps extends Suggestions, Omit<PlateListProps, 'day'> {
+  room: Room;
+}
+
+function Suggested({ source, room, plates, gap, passed, onLog }: SuggestedProps) {
   const t = useMessages();
   const words = t.suggestions;
-  const room = roomOf(day, useEater());
   if (room.kcal < MIN_PLATE_KCAL)
     return <EmptyState mood="calm" title={words.full} body={words.fullBody} />;
 
-  const { plates, gap, passed } = suggest(candidates, room);
   const kcal = formatKcal(room.kcal);
   if (plates.length === 0) {
     return (
@@ -74,14 +71,12 @@ function Suggested({
   );
 }
 
-export function PlateList(props: PlateListProps) {
-  const platesQuery = usePlates(props.source, props.day.date);
+export function PlateList({ source, day, onLog }: PlateListProps) {
+  const query = useSuggestions(source, day.date, roomOf(day, useEater()));
 
   return (
     <ScrollBody>
-      <Loaded query={platesQuery}>
-        {(plates) => <Suggested {...props} candidates={plates} />}
-      </Loaded>
+      <Loaded query={query}>{(suggestions) => <Suggested {...suggestions} onLog={onLog} />}</Loaded>
     </ScrollBody>
   );
 }
