@@ -27,7 +27,7 @@ type Words = readonly string[];
 
 const telling = (phrases: readonly Words[]) => phrases.filter((words) => isTelling(words.join('')));
 
-export const glosses = lazy(() =>
+const glosses = lazy(() =>
   Object.entries(glossary).map(([english, japanese]) => ({
     english,
     japanese: japanese.map(foldPast),
@@ -85,3 +85,6 @@ export const lettersToDivide = (words: Words) =>
         (letter) => word.endsWith(letter) || !vocabulary.particles.includes(letter),
       ),
     );
+
+/** Builds the lists that a query is read by, so that the first keystroke need not. */
+export const prepareMeanings = () => void meaningsOf('ご飯', []).next();

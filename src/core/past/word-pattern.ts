@@ -26,17 +26,22 @@ export interface Pattern {
 /** The ways to divide a word multiply with its length. Letters past this must match as they are. */
 const MAX_RESPELT_LENGTH = 12;
 
-export const writingsByReading = lazy(() => {
-  const writings = new Map<string, string[]>();
+/** A letter of no food's name. */
+const SEPARATOR = 'ǂ';
 
-  for (const [written, readings] of Object.entries(lexicon)) {
-    const writing = foldWords(written).join('');
+/** As one text, which is several times as quick as folding each. */
+const foldEach = (texts: readonly string[]) =>
+  foldWords(texts.join(SEPARATOR)).join('').split(SEPARATOR);
 
-    for (const reading of readings.flatMap(foldWords)) {
-      writings.set(reading, [...(writings.get(reading) ?? []), writing]);
-    }
-  }
-  return writings;
+const writingsByReading = lazy(() => {
+  const entries = Object.entries(lexicon);
+  const readings = foldEach(entries.flatMap(([, each]) => each));
+  const writings = foldEach(entries.flatMap(([written, each]) => each.map(() => written)));
+
+  return groupBy(
+    writings.map((text, index) => ({ text, reading: readings[index] })),
+    ({ reading }) => reading,
+  );
 });
 
 /** Longest first, so that a match takes in all of 唐揚げ and not just 唐揚. */
@@ -50,7 +55,7 @@ function writingsOf(compound: string): Writing[] {
   for (let to = 1; to <= letters.length; to++) {
     for (let from = 0; from < to; from++) {
       const inKanji = writingsByReading().get(letters.slice(from, to).join('')) ?? [];
-      writings.push(...inKanji.map((text) => ({ from, to, text })));
+      writings.push(...inKanji.map(({ text }) => ({ from, to, text })));
     }
   }
   return writings.sort((a, b) => b.to - a.to || b.text.length - a.text.length);

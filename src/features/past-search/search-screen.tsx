@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { PastQuery } from '../../core/past/results';
+import { prepareMeanings } from '../../core/past/terms';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../queries/device/clock';
 import { usePastSearch } from '../../queries/past';
@@ -23,6 +24,11 @@ function PastSearch() {
     limit: FIRST_LIMIT,
   });
   const searchQuery = usePastSearch({ text, range: rangeOf(dates, today), limit });
+
+  const isDrawn = useDeferredValue(searchQuery.data !== undefined);
+  useEffect(() => {
+    if (isDrawn) prepareMeanings();
+  }, [isDrawn]);
 
   const change = (changes: { text: string } | { dates: Dates }) =>
     setSearch((current) => ({ ...current, ...changes, limit: FIRST_LIMIT }));
