@@ -14,23 +14,22 @@ export const useGraphLogs = (request: GraphRequest) =>
     read: (diary) => readGraphLogs(diary, request),
   });
 
-export function useChartModule() {
+export function useChartModule(options?: { enabled: boolean }) {
   const { loadChart } = useServices();
 
-  return useQuery({ queryKey: ['chart'], queryFn: loadChart, gcTime: Infinity });
+  return useQuery({ ...options, queryKey: ['chart'], queryFn: loadChart, gcTime: Infinity });
 }
 
-/** The view changes at once, without waiting to be saved. */
+/** The view changes at once. It is saved by `remember`, so that no read has to wait for the write. */
 export function useGraphView() {
   const saveSettings = useSaveSettings();
-  const [chosen, setChosen] = useState(useSavedGraphView());
-  const view = allowedView(chosen, useSetup().isPremium);
+  const saved = useSavedGraphView();
+  const [chosen, setChosen] = useState<GraphView>();
+  const view = allowedView(chosen ?? saved, useSetup().isPremium);
 
-  function changeView(changes: Partial<GraphView>) {
-    const graphView = { ...view, ...changes };
-    setChosen(graphView);
-    return saveSettings({ graphView });
-  }
-
-  return [view, changeView] as const;
+  return {
+    view,
+    change: (changes: Partial<GraphView>) => setChosen({ ...view, ...changes }),
+    remember: async () => chosen && saveSettings({ graphView: chosen }),
+  };
 }

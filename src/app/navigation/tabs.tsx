@@ -7,6 +7,7 @@ import { GraphsScreen } from '../../features/graphs/graphs-screen';
 import { SearchScreen } from '../../features/past-search/search-screen';
 import { SettingsScreen } from '../../features/settings/settings-screen';
 import { useMessages } from '../../i18n/language-context';
+import { ChartRehearsal } from '../../parts/graphs/chart/chart-rehearsal';
 import { Icon, type IconName } from '../../ui/icons/icon';
 import { ScreenBoundary } from '../../ui/status/screen-boundary';
 import { makeStyles, useTheme } from '../../ui/theme/theme-context';
@@ -44,27 +45,30 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   useTappedAlerts(navigation);
 
   return (
-    <Tab.Navigator
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-      screenOptions={({ route }) => ({
-        title: t.common.tabs[TABS[route.name].title],
-        tabBarIcon: ({ focused }) => <TabIcon icon={TABS[route.name].icon} focused={focused} />,
-        headerShown: false,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
-        tabBarAllowFontScaling: false,
-        tabBarActiveTintColor: colors.accentText,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarIconStyle: styles.iconSlot,
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-      })}
-    >
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
-      <Tab.Screen name="Log" component={LogScreen} />
-      <Tab.Screen name="Graphs" getComponent={() => GraphsScreen} />
-      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenOptions={({ route }) => ({
+          title: t.common.tabs[TABS[route.name].title],
+          tabBarIcon: ({ focused }) => <TabIcon icon={TABS[route.name].icon} focused={focused} />,
+          headerShown: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: styles.label,
+          tabBarAllowFontScaling: false,
+          tabBarActiveTintColor: colors.accentText,
+          tabBarInactiveTintColor: colors.muted,
+          tabBarIconStyle: styles.iconSlot,
+          tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        })}
+      >
+        <Tab.Screen name="Calendar" component={CalendarScreen} />
+        <Tab.Screen name="Log" component={LogScreen} />
+        <Tab.Screen name="Graphs" getComponent={() => GraphsScreen} />
+        <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Tab.Navigator>
+      <ChartRehearsal />
+    </>
   );
 }
 

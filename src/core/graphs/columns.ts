@@ -89,7 +89,9 @@ export const weeksOfYear = (
 export function foodByDay(source: GraphSource, columns: Columns) {
   const rowOf = (day: GraphDay): GraphRow => ({
     label: rangeOf([day]),
-    values: averages(day.status === 'unlogged' ? [] : [day], [day], columns),
+    values: columns.map(({ of, mark }) =>
+      day.status === 'unlogged' && mark !== 'target' ? null : of(day),
+    ),
     status: day.status,
   });
 

@@ -12,6 +12,7 @@ import { useShownCycles } from '../../queries/cycles';
 import { useToday } from '../../queries/device/clock';
 import { useDieter, useSetup } from '../../queries/setup';
 import { Segments } from '../../ui/controls/segments';
+import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { TargetOffer } from './trend/target-offer';
 import { TrendCard } from './trend/trend-card';
 
@@ -69,7 +70,11 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
       onOpen={onOpen}
     >
       {hasTrend(view.id) && <TrendCard />}
-      {view.id === 'intake' && <TargetOffer />}
+      {view.id === 'intake' && (
+        <AfterFirstFrame>
+          <TargetOffer />
+        </AfterFirstFrame>
+      )}
     </GraphBody>
   );
 }

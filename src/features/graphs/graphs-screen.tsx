@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { DETAILS } from '../../core/graphs/graph-types';
 import { zoomedInto, type GraphView } from '../../core/graphs/view';
 import type { DateRange } from '../../core/time/dates';
@@ -15,11 +15,21 @@ import { LoadedInPlace } from '../../ui/status/loaded';
 import { GraphPage } from './graph-page';
 import { GraphTitle } from './graph-title';
 
+/** Saves each view once it has been drawn. A component of its own, so that this redraws nothing. */
+function Remember({ view, save }: { view: GraphView | null; save: () => Promise<unknown> }) {
+  const toast = useToast();
+  const drawn = useDeferredValue(view);
+  const onDrawn = useEffectEvent(() => void save().catch(toast.failed));
+
+  useEffect(() => {
+    if (drawn) onDrawn();
+  }, [drawn]);
+  return null;
+}
+
 export function GraphsScreen() {
   const navigation = useNavigation();
-  const toast = useToast();
-  const [view, changeView] = useGraphView();
-  const change = (changes: Partial<GraphView>) => void changeView(changes).catch(toast.failed);
+  const { view, change, remember } = useGraphView();
 
   const pages = useGraphPages(view.span);
   const { range } = pages;
@@ -56,6 +66,7 @@ export function GraphsScreen() {
           <GraphPage view={{ ...view, id: shownId }} logs={logs} onChange={change} onOpen={open} />
         )}
       </LoadedInPlace>
+      <Remember view={logsQuery.isPlaceholderData ? null : view} save={remember} />
     </Screen>
   );
 }

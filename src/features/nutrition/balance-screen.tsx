@@ -15,6 +15,7 @@ import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
+import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/layout';
 import { ScrollScreen } from '../../ui/layout/screen';
@@ -45,7 +46,7 @@ function BalanceRow({ date, ...rest }: Omit<BalanceLinesProps, 'title'> & { date
   );
 }
 
-function Balances({ days }: { days: DayAndWeek }) {
+function WeeklyBalances({ days }: { days: DayAndWeek }) {
   const { day, week, today } = days;
   const { date } = day;
   const t = useMessages();
@@ -58,20 +59,6 @@ function Balances({ days }: { days: DayAndWeek }) {
 
   return (
     <>
-      {!isAdult(eater.profile.birthDate, date) && (
-        <Caption style={styles.note}>{t.nutrition.notForChildren}</Caption>
-      )}
-      <Card flush>
-        {DAILY_NUTRIENTS.map((key) => (
-          <BalanceRow
-            key={key}
-            date={date}
-            balance={dayBalance(key, day, eater, today)}
-            isUnderWay={!isCounted(day, today)}
-          />
-        ))}
-      </Card>
-
       <SectionTitle>{t.nutrition.weekly}</SectionTitle>
       <Card flush>
         <Column style={styles.note}>
@@ -92,6 +79,35 @@ function Balances({ days }: { days: DayAndWeek }) {
           ),
         )}
       </Card>
+    </>
+  );
+}
+
+function Balances({ days }: { days: DayAndWeek }) {
+  const { day, today } = days;
+  const { date } = day;
+  const t = useMessages();
+  const eater = useEater();
+
+  return (
+    <>
+      {!isAdult(eater.profile.birthDate, date) && (
+        <Caption style={styles.note}>{t.nutrition.notForChildren}</Caption>
+      )}
+      <Card flush>
+        {DAILY_NUTRIENTS.map((key) => (
+          <BalanceRow
+            key={key}
+            date={date}
+            balance={dayBalance(key, day, eater, today)}
+            isUnderWay={!isCounted(day, today)}
+          />
+        ))}
+      </Card>
+
+      <AfterFirstFrame>
+        <WeeklyBalances days={days} />
+      </AfterFirstFrame>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { chartRows, hasValue } from '../../core/graphs/graph';
 import { rangeEndingOn, SPANS, type Span } from '../../core/graphs/spans';
@@ -14,6 +14,7 @@ import type { OpenDates } from '../../parts/graphs/row-link';
 import { useToday } from '../../queries/device/clock';
 import { useEater, useNutrientDays } from '../../queries/food/nutrition';
 import { ChipGroup } from '../../ui/controls/chip-group';
+import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { Card } from '../../ui/layout/card';
 import { SectionTitle } from '../../ui/lists/section-title';
 import { Loaded } from '../../ui/status/loaded';
@@ -28,21 +29,13 @@ interface PlotProps {
 
 function Plot({ nutrient, logs, onOpen }: PlotProps) {
   const t = useMessages();
-  const [width, setWidth] = useState(0);
   const graph = nutrientGraph(nutrient, logs, useEater(), useToday());
   if (!chartRows(graph).some(hasValue)) return <Subtext>{t.nutrition.noChart}</Subtext>;
 
   return (
     <>
       {graph.headline.value !== null && <Headline {...graph.headline} />}
-      <PlotChart
-        graph={graph}
-        span={logs.span}
-        style="bar"
-        width={width}
-        onMeasure={setWidth}
-        onOpen={onOpen}
-      />
+      <PlotChart graph={graph} span={logs.span} style="bar" onOpen={onOpen} />
       {typeof graph.note === 'object' && (
         <Caption>{t.nutrition.known(graph.note.knownPercent)}</Caption>
       )}
@@ -50,8 +43,15 @@ function Plot({ nutrient, logs, onOpen }: PlotProps) {
   );
 }
 
+interface NutrientChartProps {
+  nutrient: NutrientKey;
+  date: DateKey;
+  /** What goes under the chart, and is drawn after it. */
+  children: ReactNode;
+}
+
 /** The weeks or months up to a day. */
-export function NutrientChart({ nutrient, date }: { nutrient: NutrientKey; date: DateKey }) {
+export function NutrientChart({ nutrient, date, children }: NutrientChartProps) {
   const t = useMessages();
   const navigation = useNavigation();
   const [{ span, end }, setView] = useState<{ span: Span; end: DateKey }>({
@@ -79,6 +79,7 @@ export function NutrientChart({ nutrient, date }: { nutrient: NutrientKey; date:
           {(logs) => <Plot nutrient={nutrient} logs={logs} onOpen={open} />}
         </Loaded>
       </Card>
+      {(logsQuery.data ?? logsQuery.error) && <AfterFirstFrame>{children}</AfterFirstFrame>}
     </>
   );
 }

@@ -47,8 +47,9 @@ function NutrientPage({ nutrient, days }: { nutrient: NutrientKey; days: DayAndW
         {meaning !== undefined && <Caption>{meaning}</Caption>}
       </Card>
       <Contributions nutrient={nutrient} days={isOfWeek ? counted : [day]} />
-      <NutrientChart nutrient={nutrient} date={isOfWeek ? days.range.to : day.date} />
-      <RichFoods nutrient={nutrient} />
+      <NutrientChart nutrient={nutrient} date={isOfWeek ? days.range.to : day.date}>
+        <RichFoods nutrient={nutrient} />
+      </NutrientChart>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { chartRows, datesOf, hasValue, type Graph } from '../../core/graphs/graph';
 import type { ChartStyle } from '../../core/graphs/graph-types';
@@ -48,8 +48,6 @@ export function GraphBody({
   onOpen,
   children,
 }: GraphBodyProps) {
-  // Kept here, so that a chart which follows a table or a pie is drawn in its first frame.
-  const [width, setWidth] = useState(0);
   const [firstRow] = graph.rows;
 
   if (!firstRow || !(isTable ? graph.rows : chartRows(graph)).some(hasValue)) {
@@ -73,7 +71,7 @@ export function GraphBody({
         {style === 'pie' ? (
           <PieChart graph={graph} />
         ) : (
-          <PlotChart {...{ graph, span, style, shaded, width, onOpen }} onMeasure={setWidth} />
+          <PlotChart {...{ graph, span, style, shaded, onOpen }} />
         )}
         <Note note={graph.note} />
         {legend}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { intakeKcalOf } from '../../../core/entries/food-entry';
 import type { Graph } from '../../../core/graphs/graph';
 import { inUnits } from '../../../core/graphs/in-units';
@@ -18,7 +17,6 @@ const weightsOf = (weighIns: readonly NewEntry<'body'>[]): Point[] =>
 export function ResultCharts({ plan }: { plan: ImportPlan }) {
   const words = useMessages().import;
   const { units } = useSetup().settings;
-  const [width, setWidth] = useState(0);
 
   const days = groupBy(entriesIn(plan.additions, 'food'), ({ date }) => date);
   const kcal = [...days].map(([date, foods]) => ({ date, value: intakeKcalOf(foods) }));
@@ -56,8 +54,6 @@ export function ResultCharts({ plan }: { plan: ImportPlan }) {
             graph={inUnits(chart.graph, units)}
             span={chart.span}
             style={styleOf(chart.graph)}
-            width={width}
-            onMeasure={setWidth}
           />
         </Card>
       ),

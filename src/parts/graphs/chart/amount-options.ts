@@ -1,37 +1,47 @@
 import type { BarSeriesOption, LineSeriesOption } from 'echarts';
 import { isStacked } from '../../../core/graphs/graph';
+import { groupBy } from '../../../core/numbers/group-by';
 import { inkOf } from '../graph-colors';
 import { FEW_ROWS, pointsOf, sized, type Draw } from './plot';
 
-const stackedPart: Draw<BarSeriesOption> = ({ color }, values, { theme, rows }) => ({
-  // Bars too thin for round corners are drawn as one path, instead of one native view each.
-  large: rows.length > FEW_ROWS,
-  largeThreshold: 1,
-  // Gaps are left out, since a single one would break that path.
-  data: pointsOf(values),
-  itemStyle: {
-    color: inkOf(theme, color),
-    borderRadius: 5,
-    borderWidth: 1,
-    borderColor: theme.colors.card,
-  },
-});
+/** More bars than a month has are too thin for round corners. */
+const MOST_ROUND_BARS = 31;
 
-const wholeBar: Draw<BarSeriesOption> = ({ color }, values, { theme, rows }) => ({
-  data: values,
-  itemStyle: {
-    color: ({ dataIndex }) => inkOf(theme, color, rows[dataIndex]?.status),
-    borderRadius: 7,
-  },
-});
+/** One path, instead of a native view for each bar. A single gap in the data would break it. */
+const inOnePath = { large: true, largeThreshold: 1 };
 
-export const amountBars: Draw<BarSeriesOption> = (series, values, plot) => ({
-  type: 'bar',
-  stack: 'amounts',
-  barMaxWidth: 28,
-  barCategoryGap: '28%',
-  ...(isStacked(plot.series) ? stackedPart : wholeBar)(series, values, plot),
-});
+const stackedPart: Draw<BarSeriesOption[]> = ({ color }, values, { theme, rows }) => [
+  {
+    ...(rows.length > FEW_ROWS && inOnePath),
+    data: pointsOf(values),
+    itemStyle: {
+      color: inkOf(theme, color),
+      borderRadius: 5,
+      borderWidth: 1,
+      borderColor: theme.colors.card,
+    },
+  },
+];
+
+/** A path has one colour, so each colour is a series. */
+const wholeBars: Draw<BarSeriesOption[]> = ({ color }, values, { theme, rows }) => {
+  const byInk = groupBy(pointsOf(values), ([row]) => inkOf(theme, color, rows[row]?.status));
+
+  return [...byInk].map(([ink, data]) => ({
+    ...(rows.length > MOST_ROUND_BARS && inOnePath),
+    data,
+    itemStyle: { color: ink, borderRadius: 7 },
+  }));
+};
+
+export const amountBars: Draw<BarSeriesOption[]> = (series, values, plot) =>
+  (isStacked(plot.series) ? stackedPart : wholeBars)(series, values, plot).map((bars) => ({
+    type: 'bar',
+    stack: 'amounts',
+    barMaxWidth: 28,
+    barCategoryGap: '28%',
+    ...bars,
+  }));
 
 export const amountLine: Draw<LineSeriesOption> = ({ color }, values, plot) => {
   const ink = inkOf(plot.theme, color, 'within');

@@ -37,7 +37,7 @@ export function ChartSurface({ onTouch, children, ...chart }: ChartSurfaceProps)
             style={[styles.surface, { width: chart.width, height: chart.height }]}
           >
             {children}
-            {chart.width > 0 && <Chart {...chart} />}
+            <Chart {...chart} />
           </View>
         )}
       </Loaded>

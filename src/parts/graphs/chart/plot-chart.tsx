@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { chartRows, hasValue, type Graph } from '../../../core/graphs/graph';
 import { clamp } from '../../../core/numbers/numbers';
 import type { DateRange } from '../../../core/time/dates';
 import { useMessages } from '../../../i18n/language-context';
 import { useTheme } from '../../../ui/theme/theme-context';
+import { space } from '../../../ui/theme/tokens';
 import type { OpenDates } from '../row-link';
 import { ChartSurface } from './chart-surface';
 import { Cursor } from './cursor';
@@ -16,25 +18,20 @@ import { useChosenRow } from './use-chosen-row';
 interface PlotChartProps extends Pick<Plot, 'span' | 'style'> {
   graph: Graph;
   shaded?: readonly DateRange[];
-  /** As last measured, or 0 before that. */
-  width: number;
-  onMeasure: (width: number) => void;
   onOpen?: OpenDates;
 }
 
+/** What a screen and a card in it usually take of the window's width. */
+const MARGINS = 4 * space.md;
+
 /** Bars or lines, above the figures of the row that was last touched. */
-export function PlotChart({
-  graph,
-  span,
-  style,
-  shaded,
-  width,
-  onMeasure,
-  onOpen,
-}: PlotChartProps) {
+export function PlotChart({ graph, span, style, shaded, onOpen }: PlotChartProps) {
   const t = useMessages();
   const theme = useTheme();
-  const height = Math.round(clamp(useWindowDimensions().height * 0.34, 220, 320));
+  const screen = useWindowDimensions();
+  const height = Math.round(clamp(screen.height * 0.34, 220, 320));
+  // The likely width stands until it is measured, so that the chart is in the first frame.
+  const [width, setWidth] = useState(Math.round(screen.width - MARGINS));
 
   const { series, weekly } = graph;
   const { rows } = weekly ?? graph;
@@ -48,7 +45,7 @@ export function PlotChart({
   if (!row) return null;
 
   return (
-    <View onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.width)}>
+    <View onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width))}>
       <ChartSurface option={option} width={width} height={height} onTouch={touch}>
         {shaded && <Shading {...{ shaded, rows, rowWidth }} />}
         <Cursor

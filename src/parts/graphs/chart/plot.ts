@@ -18,7 +18,7 @@ export type Draw<Option> = (series: Series, values: Value[], plot: Plot) => Opti
 
 /** Each value with the index of its row. */
 export const pointsOf = (values: Value[]) =>
-  values.flatMap((value, index) => (value === null ? [] : [[index, value]]));
+  values.flatMap((value, index): [number, number][] => (value === null ? [] : [[index, value]]));
 
 export const FEW_ROWS = 14;
 

@@ -1,9 +1,11 @@
-import type { LineSeriesOption, ScatterSeriesOption, SeriesOption } from 'echarts';
+import type { BarSeriesOption, LineSeriesOption, ScatterSeriesOption } from 'echarts';
 import { fontFamily, typeScale } from '../../../ui/theme/tokens';
 import { inkOf } from '../graph-colors';
 import { labelText, numberText } from '../graph-text';
 import { amountBars, amountLine } from './amount-options';
 import { pointsOf, sized, type Draw, type Plot } from './plot';
+
+type Marks = BarSeriesOption | LineSeriesOption | ScatterSeriesOption;
 
 const line: Draw<LineSeriesOption> = ({ color, mark }, data, plot) => ({
   type: 'line',
@@ -19,7 +21,7 @@ const line: Draw<LineSeriesOption> = ({ color, mark }, data, plot) => ({
   },
 });
 
-const readings: Draw<SeriesOption[]> = (series, values, plot) => {
+const readings: Draw<Marks[]> = (series, values, plot) => {
   const hasTrend = plot.series.some(({ mark }) => mark === 'trend');
   const dots: ScatterSeriesOption = {
     type: 'scatter',
@@ -55,7 +57,10 @@ const target: Draw<LineSeriesOption> = (series, values, { theme, t }) => ({
   },
 });
 
-export function seriesOptions(plot: Plot): SeriesOption[] {
+/** A chart takes no touch, so echarts need prepare no highlight. */
+const UNTOUCHED = { silent: true, emphasis: { disabled: true } } as const;
+
+export function seriesOptions(plot: Plot): Marks[] {
   const draw = {
     amount: plot.style === 'bar' ? amountBars : amountLine,
     reading: readings,
@@ -64,8 +69,10 @@ export function seriesOptions(plot: Plot): SeriesOption[] {
     target,
   };
 
-  return plot.series.flatMap((series, column) => {
-    const values = plot.rows.map((row) => row.values[column] ?? null);
-    return series.mark ? draw[series.mark](series, values, plot) : [];
-  });
+  return plot.series
+    .flatMap<Marks>((series, column) => {
+      const values = plot.rows.map((row) => row.values[column] ?? null);
+      return series.mark ? draw[series.mark](series, values, plot) : [];
+    })
+    .map((option) => ({ ...option, ...UNTOUCHED }));
 }

@@ -6,7 +6,7 @@ const keyOf = (row?: GraphRow) => JSON.stringify(row?.label);
 /** The index of the row last touched. It is kept by label, so it outlasts a change of graph. */
 export function useChosenRow(rows: readonly GraphRow[], usualIndex: number) {
   const [key, setKey] = useState<string>();
-  const index = rows.findIndex((row) => keyOf(row) === key);
+  const index = key === undefined ? -1 : rows.findIndex((row) => keyOf(row) === key);
 
   return [index < 0 ? usualIndex : index, (next: number) => setKey(keyOf(rows[next]))] as const;
 }
