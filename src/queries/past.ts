@@ -49,13 +49,13 @@ export function useKeepPastIndexed() {
 export const useIndexProgress = () =>
   useQuery<number | null>({ queryKey: PROGRESS_KEY, queryFn: skipToken }).data ?? null;
 
-/** Even a blank query has the index catch up, so that it is ready for the first keystroke. */
+/** A blank query waits for nothing, but has the index catch up for the first keystroke. */
 export function usePastSearch(query: PastQuery) {
   const diary = useDiary();
   const { iconNames } = useMessages().memo;
   const catchUp = useCatchUp();
 
-  return useLongRead({
+  const search = useLongRead({
     key: ['past', useLanguage(), query],
     tables: PAST_TABLES,
     // Not through the reader, which would keep rows of the index after it has changed.
@@ -64,4 +64,8 @@ export function usePastSearch(query: PastQuery) {
       return { query, results: await searchPast(diary, query, iconNames) };
     },
   });
+
+  return query.text === ''
+    ? { ...search, data: { query, results: null }, outdatedData: undefined }
+    : search;
 }

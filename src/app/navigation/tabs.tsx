@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CalendarScreen } from '../../features/calendar/calendar-screen';
 import { LogScreen } from '../../features/day/log-screen';
+import { GraphsRehearsal } from '../../features/graphs/graphs-rehearsal';
 import { GraphsScreen } from '../../features/graphs/graphs-screen';
 import { SearchScreen } from '../../features/past-search/search-screen';
 import { SettingsScreen } from '../../features/settings/settings-screen';
 import { useMessages } from '../../i18n/language-context';
-import { ChartRehearsal } from '../../parts/graphs/chart/chart-rehearsal';
 import { Icon, type IconName } from '../../ui/icons/icon';
 import { ScreenBoundary } from '../../ui/status/screen-boundary';
 import { makeStyles, useTheme } from '../../ui/theme/theme-context';
@@ -67,7 +68,10 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
         <Tab.Screen name="Search" getComponent={() => SearchScreen} />
         <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tab.Navigator>
-      <ChartRehearsal />
+      {/* What fails here fails again on its own screen, which says so. */}
+      <ErrorBoundary fallback={null}>
+        <GraphsRehearsal />
+      </ErrorBoundary>
     </>
   );
 }

@@ -157,7 +157,7 @@ test('foods that were indexed without the catalogue gain its words once it is th
 });
 
 test('only what changed is indexed again, until another release does it all, step by step', async () => {
-  for (let daysAgo = 0; daysAgo < 80; daysAgo++) await note('Rain', daysAgo);
+  for (let daysAgo = 0; daysAgo < 12; daysAgo++) await note('Rain.'.repeat(400), daysAgo);
   expect(await progressOf(WORDINGS)).toEqual([0.25, 0.5, 0.75]);
 
   await note('Sun');
@@ -166,5 +166,5 @@ test('only what changed is indexed again, until another release does it all, ste
   const later = { ...WORDINGS, edition: 'second' };
   await catchUpIndex(diary, later, () => Promise.reject(new Error('Killed'))).catch(() => null);
   expect(await progressOf(later)).toHaveLength(2);
-  expect(await found('rain', { wordings: later, limit: 100 })).toHaveLength(79);
+  expect(await found('rain', { wordings: later })).toHaveLength(11);
 });

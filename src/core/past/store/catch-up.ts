@@ -2,7 +2,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Database, Statements } from '../../db/database';
 import type { FoodEntry } from '../../entries/food-entry';
-import { readMemoNotes } from '../../memos/memo-store';
+import { selectMemoNotes } from '../../memos/memo-store';
 import { foldText } from '../../search/words/fold';
 import { readText } from '../../search/words/readings';
 import type { SearchText } from '../../search/words/search-text';
@@ -24,14 +24,14 @@ interface PastFood extends Pick<FoodEntry, 'id' | 'name' | 'brand' | 'foodId'> {
   ownReading: string | null;
 }
 
-/** A save waits for no more than this many. Each is folded in a turn of its own. */
-const BATCH_SIZE = 20;
+/** As much as is folded without a break, and so the most that a tap or a save waits for. */
+const BATCH = { memos: 50, memoLetters: 6000, foods: 20 };
 
 /** Its tokens change with the way in which any are made. */
 const SPECIMEN = 'Two eggs、唐揚げ 100%';
 
 /** A memo's row in the index. */
-export const dayNumber = (date: DateKey): Sql => sql`unixepoch(${date}) / 86400`;
+export const dayNumber = (date: DateKey | Sql) => sql`unixepoch(${date}) / 86400`;
 
 /** What was indexed by other rules is noted as changed. */
 async function adoptRules(db: Database, { edition, ofFoods }: Wordings) {
@@ -61,34 +61,42 @@ async function adoptRules(db: Database, { edition, ofFoods }: Wordings) {
 }
 
 async function indexSomeMemos(tx: Statements) {
-  const dates = await tx.column<DateKey>(sql`
-    DELETE FROM pastChangedMemos
-    WHERE date IN (SELECT date FROM pastChangedMemos ORDER BY date LIMIT ${BATCH_SIZE})
-    RETURNING date`);
+  const first = sql`SELECT date FROM pastChangedMemos ORDER BY date LIMIT ${BATCH.memos}`;
+  const batch = sql`
+    SELECT date FROM (
+      SELECT date, total(length(text)) OVER earlier AS letters
+      FROM (${first}) LEFT JOIN memos USING (date)
+      WINDOW earlier AS (ORDER BY date ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING)
+    ) WHERE letters < ${BATCH.memoLetters}`;
 
-  for (const date of dates) {
-    const [note] = await readMemoNotes(tx, { from: date, to: date });
-    const tokens = note && [tokensOf(note.text), ...note.icons.map(iconToken)].join(' ');
+  const [notes, dates] = await Promise.all([
+    selectMemoNotes(tx, sql`date IN (${batch})`),
+    tx.column<DateKey>(sql`DELETE FROM pastChangedMemos WHERE date IN (${batch}) RETURNING date`),
+  ]);
 
-    await tx.run(
-      tokens
-        ? sql`REPLACE INTO pastMemoTokens (rowid, words) VALUES (${dayNumber(date)}, ${tokens})`
-        : sql`DELETE FROM pastMemoTokens WHERE rowid = ${dayNumber(date)}`,
-    );
+  // A deleted memo is left with no tokens.
+  const tokensOn = Object.fromEntries(dates.map((date) => [date, '']));
+  for (const { date, text, icons } of notes) {
+    tokensOn[date] = [tokensOf(text), ...icons.map(iconToken)].join(' ');
   }
+  await tx.run(sql`
+    REPLACE INTO pastMemoTokens (rowid, words)
+    SELECT ${dayNumber(sql`key`)}, value FROM json_each(${JSON.stringify(tokensOn)})`);
 }
 
-async function indexFood(tx: Statements, food: PastFood, listed: Partial<SearchText> | undefined) {
+function indexRowOf(food: PastFood, listed: Partial<SearchText> | undefined) {
   const { brand = '', keywords = '', spellings = '' } = listed ?? {};
   const names = listed?.names ?? foldText(food.ownReading ?? readText(food.name).join(' '));
   const text = `${food.name} ${food.brand ?? ''}`;
   const words = ` ${foldPast(text)} ${names} ${brand} `;
 
-  await tx.run(sql`UPDATE pastFoods SET words = ${words} WHERE id = ${food.id}`);
-  await tx.run(sql`
-    REPLACE INTO pastFoodTokens (rowid, words, keywords, spellings)
-    SELECT id, ${tokensOf(text, words)}, ${wordTokens(keywords)}, ${wordTokens(spellings)}
-    FROM pastFoods WHERE id = ${food.id}`);
+  return {
+    id: food.id,
+    words,
+    tokens: tokensOf(text, words),
+    keywords: wordTokens(keywords),
+    spellings: wordTokens(spellings),
+  };
 }
 
 async function indexSomeFoods(tx: Statements, { ofFoods }: Wordings) {
@@ -96,11 +104,21 @@ async function indexSomeFoods(tx: Statements, { ofFoods }: Wordings) {
     SELECT id, name, brand, foodId,
       (SELECT nullif(reading, '') FROM customFoods AS own WHERE foodId = 'custom:' || own.id)
         AS ownReading
-    FROM pastFoods WHERE words IS NULL ORDER BY id LIMIT ${BATCH_SIZE}`);
+    FROM pastFoods WHERE words IS NULL ORDER BY id LIMIT ${BATCH.foods}`);
   const ids = foods.flatMap(({ foodId }) => foodId ?? []);
   const listed = ids.length > 0 ? await ofFoods?.(ids) : undefined;
 
-  for (const food of foods) await indexFood(tx, food, listed?.get(food.foodId ?? ''));
+  const rows = JSON.stringify(
+    foods.map((food) => indexRowOf(food, listed?.get(food.foodId ?? ''))),
+  );
+
+  await tx.run(sql`
+    UPDATE pastFoods SET words = value ->> 'words'
+    FROM json_each(${rows}) WHERE pastFoods.id = value ->> 'id'`);
+  await tx.run(sql`
+    REPLACE INTO pastFoodTokens (rowid, words, keywords, spellings)
+    SELECT value ->> 'id', value ->> 'tokens', value ->> 'keywords', value ->> 'spellings'
+    FROM json_each(${rows})`);
 }
 
 const countUnindexed = (db: Statements) =>

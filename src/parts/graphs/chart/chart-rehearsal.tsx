@@ -1,12 +1,9 @@
 import type { EChartsOption } from 'echarts';
-import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChartModule } from '../../../queries/graphs';
+import { useIdleSteps } from '../../../ui/layout/rehearsal';
 import { typeScale } from '../../../ui/theme/tokens';
-
-// React Native has these, and its types do not.
-declare function requestIdleCallback(callback: () => void): unknown;
-declare function cancelIdleCallback(request: unknown): void;
 
 const axisLabel = { ...typeScale.micro, formatter: '|' };
 
@@ -26,31 +23,17 @@ const SCENES: readonly EChartsOption[] = [
   { series: { type: 'pie', data: [1, 2], label: { show: false, ...axisLabel } } },
 ];
 
-const LOADING = -1;
-
-/**
- * Loads echarts and has it draw unseen, which would otherwise be most of the first graph's wait.
- * It takes one short step each time that the app is idle, so a tap waits for one at most.
- */
-export function ChartRehearsal() {
-  const [step, setStep] = useState(LOADING - 1);
-  const { data } = useChartModule({ enabled: step >= LOADING });
-  const canGoOn = step < LOADING || (data !== undefined && step < SCENES.length);
-
-  useEffect(() => {
-    // Safari cannot tell when it is idle.
-    if (!canGoOn || !('requestIdleCallback' in globalThis)) return;
-
-    const request = requestIdleCallback(() => setStep(step + 1));
-    return () => cancelIdleCallback(request);
-  }, [canGoOn, step]);
-
-  const scene = SCENES[step];
-  if (!data || !scene) return null;
+/** At idle moments, loads echarts and has it draw each scene unseen. Its children follow. */
+export function ChartRehearsal({ children }: { children: ReactNode }) {
+  const hasBeenIdle = useIdleSteps(1) > 0;
+  const { data } = useChartModule({ enabled: hasBeenIdle });
+  const step = useIdleSteps(data ? SCENES.length + 1 : 0);
+  if (!data || step === 0) return null;
+  if (step > SCENES.length) return children;
 
   return (
     <View style={styles.unseen}>
-      <data.Chart option={{ ...scene, animation: false }} width={300} height={300} />
+      <data.Chart option={{ ...SCENES[step - 1], animation: false }} width={300} height={300} />
     </View>
   );
 }
