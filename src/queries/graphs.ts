@@ -14,10 +14,10 @@ export const useGraphLogs = (request: GraphRequest) =>
     read: (diary) => readGraphLogs(diary, request),
   });
 
-export function useChartModule(options?: { enabled: boolean }) {
+export function useChartModule() {
   const { loadChart } = useServices();
 
-  return useQuery({ ...options, queryKey: ['chart'], queryFn: loadChart, gcTime: Infinity });
+  return useQuery({ queryKey: ['chart'], queryFn: loadChart, gcTime: Infinity });
 }
 
 /** The view changes at once. It is saved by `remember`, so that no read has to wait for the write. */

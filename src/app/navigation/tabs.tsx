@@ -1,10 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CalendarScreen } from '../../features/calendar/calendar-screen';
 import { LogScreen } from '../../features/day/log-screen';
-import { GraphsRehearsal } from '../../features/graphs/graphs-rehearsal';
 import { GraphsScreen } from '../../features/graphs/graphs-screen';
 import { SearchScreen } from '../../features/past-search/search-screen';
 import { SettingsScreen } from '../../features/settings/settings-screen';
@@ -14,6 +12,7 @@ import { ScreenBoundary } from '../../ui/status/screen-boundary';
 import { makeStyles, useTheme } from '../../ui/theme/theme-context';
 import { CENTERED, fontFamily, radius, typeScale } from '../../ui/theme/tokens';
 import type { ScreenProps, TabParams } from '../routes';
+import { Rehearsals } from './rehearsals';
 import { useTappedAlerts } from './use-tapped-alerts';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -68,10 +67,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
         <Tab.Screen name="Search" getComponent={() => SearchScreen} />
         <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tab.Navigator>
-      {/* What fails here fails again on its own screen, which says so. */}
-      <ErrorBoundary fallback={null}>
-        <GraphsRehearsal />
-      </ErrorBoundary>
+      <Rehearsals />
     </>
   );
 }

@@ -21,8 +21,15 @@ export function useIdleSteps(last: number) {
 const NEVER = new Promise<null>(() => undefined);
 const Curtain = () => use(NEVER);
 
-/** Renders its children, which loads and compiles their code, and never mounts them. */
-export function Rehearsal({ children }: { children: ReactNode }) {
+/** Renders its children once the app is idle, which loads their code, and never mounts them. */
+export function Rehearsal({ children, onDone }: { children: ReactNode; onDone: () => void }) {
+  const step = useIdleSteps(2);
+
+  useEffect(() => {
+    if (step === 2) onDone();
+  }, [step, onDone]);
+  if (step !== 1) return null;
+
   return (
     <Suspense fallback={null}>
       {children}

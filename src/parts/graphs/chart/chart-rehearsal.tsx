@@ -23,10 +23,9 @@ const SCENES: readonly EChartsOption[] = [
   { series: { type: 'pie', data: [1, 2], label: { show: false, ...axisLabel } } },
 ];
 
-/** At idle moments, loads echarts and has it draw each scene unseen. Its children follow. */
+/** Loads echarts, and has it draw a scene unseen at each idle moment. Its children follow. */
 export function ChartRehearsal({ children }: { children: ReactNode }) {
-  const hasBeenIdle = useIdleSteps(1) > 0;
-  const { data } = useChartModule({ enabled: hasBeenIdle });
+  const { data } = useChartModule();
   const step = useIdleSteps(data ? SCENES.length + 1 : 0);
   if (!data || step === 0) return null;
   if (step > SCENES.length) return children;
