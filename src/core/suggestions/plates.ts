@@ -46,20 +46,23 @@ export function menuPlates(menu: readonly { food: Food; category: MenuCategory }
   );
   const meals = sold.filter(({ category }) => !TREATS.includes(category));
 
-  const sizesOf = (items: typeof menu) =>
-    items.flatMap(({ food }) =>
-      food.portions
-        .filter((size) => !isBareWeight(size))
-        .map((size) => helpingOf(food, oneOf(size))),
-    );
-  const salads = sizesOf(meals.filter(({ category }) => category === 'salads'))
+  const items = (meals.length > 0 ? meals : sold).map(({ food, category }) => ({
+    category,
+    sizes: food.portions
+      .filter((size) => !isBareWeight(size))
+      .map((size) => helpingOf(food, oneOf(size))),
+  }));
+  const sizesOf = (isWanted: (category: MenuCategory) => boolean) =>
+    items.filter(({ category }) => isWanted(category)).flatMap(({ sizes }) => sizes);
+
+  const salads = sizesOf((category) => category === 'salads')
     .filter((salad) => isVegetableDish(salad) && salad.portion.kcal <= MAX_SALAD_KCAL)
     .sort((a, b) => (a.portion.saltG ?? 1) - (b.portion.saltG ?? 1))
     .slice(0, MAX_SALADS);
-  const mains = sizesOf(meals.filter(({ category }) => category !== 'salads')).slice(0, MAX_MAINS);
+  const mains = sizesOf((category) => category !== 'salads').slice(0, MAX_MAINS);
 
   return [
-    ...sizesOf(meals.length > 0 ? meals : sold).map((helping) => [helping]),
+    ...sizesOf(() => true).map((helping) => [helping]),
     ...mains.flatMap((main) => salads.map((salad) => [main, salad])),
   ];
 }

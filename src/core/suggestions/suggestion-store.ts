@@ -17,7 +17,7 @@ export const readHabitualPlates = async (diary: Statements, date: DateKey) =>
 export const readEverydayPlates = async (catalogue: Statements, language: Language) =>
   everydayPlates(await foodsById(catalogue, EVERYDAY_IDS, language));
 
-const PART_ITEMS = sql`400`;
+const PART_ITEMS = sql`250`;
 
 /** With the user's corrections. A long menu is read in parts, with a break at each. */
 export async function readMenuPlates(catalogue: Statements, pantry: Pantry, chain: Chain) {

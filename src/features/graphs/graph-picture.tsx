@@ -2,6 +2,7 @@ import Svg, { Path, type PathProps } from 'react-native-svg';
 import type { GraphColor } from '../../core/graphs/graph';
 import type { GraphId } from '../../core/graphs/graph-types';
 import { inkOf } from '../../parts/graphs/graph-colors';
+import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { useTheme } from '../../ui/theme/theme-context';
 
 const WIDTH = 56;
@@ -92,9 +93,11 @@ export function GraphPicture({ id }: { id: GraphId }) {
 
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT} fill="none" strokeLinejoin="round">
-      {PICTURES[id].map(({ color, ...stroke }, index) => (
-        <Path key={index} stroke={inkOf(theme, color)} strokeLinecap="round" {...stroke} />
-      ))}
+      <AfterFirstFrame>
+        {PICTURES[id].map(({ color, ...stroke }, index) => (
+          <Path key={index} stroke={inkOf(theme, color)} strokeLinecap="round" {...stroke} />
+        ))}
+      </AfterFirstFrame>
     </Svg>
   );
 }

@@ -24,7 +24,8 @@ export function useEcharts<Surface extends Parameters<typeof init>[0]>({
   }, [width, height]);
 
   useLayoutEffect(() => {
-    chart.current?.setOption(option, { notMerge: true });
+    // Lazily, it draws just before the next frame, and not in the same turn as the rest of the page.
+    chart.current?.setOption(option, { notMerge: true, lazyUpdate: true });
   }, [option, width, height]);
 
   return surface;

@@ -44,6 +44,7 @@ export function useSuggestions(source: PlateSource, date: DateKey, room: Room) {
     async read() {
       const pause = pausingToDraw();
       const candidates = await queryClient.query(readOptions(diary, platesRead));
+      await pause(0);
       return { source, room, ...(await suggest(candidates, room, pause)) };
     },
   });
