@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { GRAPH_TABLES, readGraphLogs, type GraphRequest } from '../core/graphs/graph-store';
 import { allowedView, type GraphView } from '../core/graphs/view';
@@ -30,6 +30,9 @@ export function useGraphView() {
   return {
     view,
     change: (changes: Partial<GraphView>) => setChosen({ ...view, ...changes }),
-    remember: async () => chosen && saveSettings({ graphView: chosen }),
+    async remember() {
+      if (chosen && hashKey([chosen]) !== hashKey([saved]))
+        await saveSettings({ graphView: chosen });
+    },
   };
 }

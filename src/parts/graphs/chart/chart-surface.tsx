@@ -37,7 +37,7 @@ export function ChartSurface({ onTouch, children, ...chart }: ChartSurfaceProps)
             style={[styles.surface, { width: chart.width, height: chart.height }]}
           >
             {children}
-            <Chart {...chart} />
+            {chart.width > 0 && <Chart {...chart} />}
           </View>
         )}
       </Loaded>
