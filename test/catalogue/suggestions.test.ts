@@ -98,7 +98,11 @@ function seededDiary(seed) {
   };
 }
 
-const totalOf = (helpings, key) => sumBy(helpings, ({ portion }) => portion[key] ?? 0);
+/** A food that gives its carbohydrate and its 糖質 has thereby given its fibre. */
+const figureOf = (portion, key) =>
+  portion[key] ?? ((key === 'fibreG' && portion.carbG - portion.netCarbG) || 0);
+
+const totalOf = (helpings, key) => sumBy(helpings, ({ portion }) => figureOf(portion, key));
 
 /** What is wrong with eating the plate, worked out from the portions themselves. */
 function faultsOf(plate, { gap, passed: admitted }, { day, eater }) {
