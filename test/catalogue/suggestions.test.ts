@@ -105,12 +105,12 @@ const figureOf = (portion, key) =>
 const totalOf = (helpings, key) => sumBy(helpings, ({ portion }) => figureOf(portion, key));
 
 /** What is wrong with eating the plate, worked out from the portions themselves. */
-function faultsOf(plate, { gap, passed: admitted }, { day, eater }) {
+function faultsOf(plate, { gap }, { day, eater }) {
   const passed = DAILY_NUTRIENTS.filter((key) => {
     const max = targetOf(key, eater, allowanceOf(day, eater))?.max ?? Infinity;
     const [eaten, added] = [totalOf(day.foods, key), totalOf(plate, key)];
     // Amounts are judged as they are shown, to a tenth.
-    const left = admitted.includes(key) ? max / 20 : Math.max(0, max - eaten);
+    const left = Math.max(0, max - eaten);
     return added > left + 0.05;
   });
 
@@ -122,7 +122,7 @@ function faultsOf(plate, { gap, passed: admitted }, { day, eater }) {
   ].filter(Boolean);
 }
 
-test('over 200 diaries, no suggestion exceeds what is left without saying so, and each helps with a true gap', async () => {
+test('over 200 diaries, no suggestion exceeds what is left, and each helps with a true gap', async () => {
   const [everydayOnes, storeOnes] = [
     everydayPlates(everyday),
     menuPlates(

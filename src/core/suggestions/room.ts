@@ -46,8 +46,11 @@ export function roomOf(day: EatenDay, eater: Eater): Room {
   };
 }
 
+/** The limits that narrow the choice by being passed. Nothing that is suggested ever has alcohol. */
 export const passedLimits = ({ limits }: Room) =>
-  limits.filter(({ key, eaten, target }) => isOverLimit(key, eaten, target)).map(({ key }) => key);
+  limits
+    .filter(({ key, eaten, target }) => key !== 'alcoholG' && isOverLimit(key, eaten, target))
+    .map(({ key }) => key);
 
 /** The most that a helping can add. Few shops give 糖質, but it is a part of the carbohydrate. */
 const mostIn = (helping: Helping, key: NutrientKey) =>
@@ -59,9 +62,9 @@ export const lacksFigures = ({ limits }: Room, helpings: readonly Helping[]) =>
 
 /**
  * Within the kcal, without alcohol, and taking no nutrient past its limit. Of one that is past it
- * already they are known to have none, or at most `traceShare` of the limit.
+ * already they are known to have none.
  */
-export function fitsIn(room: Room, helpings: readonly Helping[], traceShare: number): boolean {
+export function fitsIn(room: Room, helpings: readonly Helping[]): boolean {
   if (intakeKcalOf(helpings) > room.kcal) return false;
   if (helpings.some((helping) => amountIn(helping, 'alcoholG') !== 0)) return false;
 
@@ -70,7 +73,6 @@ export function fitsIn(room: Room, helpings: readonly Helping[], traceShare: num
     const added = sum(amounts.map((amount) => amount ?? 0));
     if (!isOverLimit(key, eaten, target)) return !isOverLimit(key, eaten + added, target);
 
-    const shown = roundTo(added, NUTRIENTS[key].decimals);
-    return !amounts.includes(null) && shown <= (target.max ?? 0) * traceShare;
+    return !amounts.includes(null) && roundTo(added, NUTRIENTS[key].decimals) === 0;
   });
 }

@@ -4,7 +4,7 @@ import { sum } from '../numbers/numbers';
 import { BASIC_NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
 import { flatMapPaced, stretch, type OnProgress } from '../tasks/progress';
 import { RICE } from './everyday-foods';
-import { fitsIn, passedLimits, type Gap, type Room } from './room';
+import { fitsIn, type Gap, type Room } from './room';
 import { isVegetableDish } from './vegetable-dish';
 
 /** A food, or a few that are eaten together. */
@@ -14,17 +14,12 @@ export interface Suggestions {
   plates: readonly Plate[];
   /** The largest gap that these plates help with. Each of them does. */
   gap: Gap | null;
-  /** Where nothing fits and these plates only come nearest, the passed limits that are the cause. */
-  passed: readonly NutrientKey[];
 }
 
 const MAX_PLATES = 5;
 
 /** Less than this is a drink of tea or a dash of sauce. */
 export const MIN_PLATE_KCAL = 20;
-
-/** Even an apple has some fat, and a passed limit is no reason to go hungry with kcal to spare. */
-const TRACE_SHARE = 0.05;
 
 /** One meal takes about this much of the day, however much is left. */
 const MEAL_SHARE = 0.4;
@@ -85,15 +80,11 @@ export async function suggest(
   room: Room,
   onProgress: OnProgress,
 ): Promise<Suggestions> {
-  const passedAlready = passedLimits(room);
-  const near = await flatMapPaced(candidates, stretch(onProgress, 0, 0.5), (plate) => {
-    if (intakeKcalOf(plate) < MIN_PLATE_KCAL || !fitsIn(room, plate, TRACE_SHARE)) return [];
+  const fitting = await flatMapPaced(candidates, stretch(onProgress, 0, 0.5), (plate) => {
+    if (intakeKcalOf(plate) < MIN_PLATE_KCAL || !fitsIn(room, plate)) return [];
 
-    const isExact = passedAlready.length === 0 || fitsIn(room, plate, 0);
-    return { plate, isExact, fills: room.gaps.map((gap) => fillOf(plate, gap, room)) };
+    return { plate, fills: room.gaps.map((gap) => fillOf(plate, gap, room)) };
   });
-  const exact = near.filter(({ isExact }) => isExact);
-  const [fitting, passed] = exact.length > 0 ? [exact, []] : [near, passedAlready];
 
   const helpersWith = (gap: number) => fitting.filter(({ fills }) => (fills[gap] ?? 0) >= MIN_FILL);
   const chosen = room.gaps.findIndex((_, gap) => helpersWith(gap).length > 0);
@@ -111,6 +102,5 @@ export async function suggest(
   return {
     plates: varied(ranked.map(({ plate }) => plate)),
     gap: room.gaps[chosen] ?? null,
-    passed,
   };
 }

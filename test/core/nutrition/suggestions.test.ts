@@ -4,7 +4,7 @@ import { habitualFoodIds } from '../../../src/core/entries/habits';
 import { DEFAULT_CHOICES } from '../../../src/core/nutrition/choices';
 import { withPreset } from '../../../src/core/nutrition/presets';
 import { menuPlates } from '../../../src/core/suggestions/plates';
-import { lacksFigures, roomOf } from '../../../src/core/suggestions/room';
+import { lacksFigures, passedLimits, roomOf } from '../../../src/core/suggestions/room';
 import { suggest } from '../../../src/core/suggestions/suggest';
 import { readHabitualPlates } from '../../../src/core/suggestions/suggestion-store';
 import { addDays } from '../../../src/core/time/dates';
@@ -56,25 +56,24 @@ test('what is suggested fills the largest gap, within the kcal and the salt, and
 describe('with the salt past its limit', () => {
   const roomAfter = (saltG) => roomOf(eatenDay(TODAY, [food('Lunch', 1000, { saltG })]), eaterOf());
   const ramen = [eatenOf(400, {}, { name: 'Ramen' })];
-  const offered = async (candidates, saltG = 9) => {
-    const { plates, passed } = await suggested(candidates, roomAfter(saltG));
-    return [namesOf(plates), passed];
-  };
+  const offered = (candidates, saltG = 9) => namesSuggested(candidates, roomAfter(saltG));
 
-  test('only what adds none is suggested', async () => {
-    expect(await offered([...MENU, [food('Tomato', 30, { vegetablesG: 150 })]])).toEqual([
-      ['Tomato'],
-      [],
-    ]);
+  test('only what adds none is suggested, even if that leaves nothing', async () => {
+    const tomato = [food('Tomato', 30, { vegetablesG: 150 })];
+
+    expect(await offered([...MENU, tomato])).toEqual(['Tomato']);
+    expect(await offered(MENU)).toEqual([]);
   });
 
-  test('failing that, what adds a trace is offered as not fitting', async () => {
-    expect(await offered(MENU)).toEqual([['Greens'], ['saltG']]);
+  test('it is named as the cause, and alcohol is not', () => {
+    const day = eatenDay(TODAY, [food('Dinner', 1000, { saltG: 9, alcoholG: 40 })]);
+
+    expect(passedLimits(roomOf(day, eaterOf()))).toEqual(['saltG']);
   });
 
   test('unknown salt is not taken for none', async () => {
-    expect((await offered([ramen]))[0]).toEqual([]);
-    expect(await offered([ramen], 1)).toEqual([['Ramen'], []]);
+    expect(await offered([ramen])).toEqual([]);
+    expect(await offered([ramen], 1)).toEqual(['Ramen']);
     expect([ramen, MENU[0]].map((plate) => lacksFigures(roomAfter(1), plate))).toEqual([
       true,
       false,

@@ -1,6 +1,6 @@
 import type { EatenDay } from '../../../core/nutrition/balance';
 import type { PlateSource } from '../../../core/suggestions/plates';
-import { lacksFigures, roomOf, type Room } from '../../../core/suggestions/room';
+import { lacksFigures, passedLimits, roomOf, type Room } from '../../../core/suggestions/room';
 import { MIN_PLATE_KCAL, type Plate, type Suggestions } from '../../../core/suggestions/suggest';
 import { formatKcal } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
@@ -25,46 +25,42 @@ interface SuggestedProps extends Suggestions, Omit<PlateListProps, 'day'> {
   room: Room;
 }
 
-function Suggested({ source, room, plates, gap, passed, onLog }: SuggestedProps) {
+function Suggested({ source, room, plates, gap, onLog }: SuggestedProps) {
   const t = useMessages();
   const words = t.suggestions;
   if (room.kcal < MIN_PLATE_KCAL)
-    return <EmptyState mood="calm" title={words.full} body={words.fullBody} />;
+    return <EmptyState mood="calm" title={words.full} body={words.doEat} />;
 
   const kcal = formatKcal(room.kcal);
+  const passed = passedLimits(room).map((key) => t.nutrients[key].short);
+  const isNarrowed = passed.length > 0;
+
   if (plates.length === 0) {
-    return (
-      <EmptyState
-        mood="curious"
-        title={words.none}
-        body={source === 'usual' ? words.noUsuals : words.noneBody}
-      />
-    );
+    const usualCause = source === 'usual' ? words.noUsuals : words.noneBody;
+    const cause = isNarrowed ? words.noneWithout(kcal, passed) : usualCause;
+
+    return <EmptyState mood="calm" title={words.none} body={`${cause}\n${words.doEat}`} />;
   }
 
-  const passedNames = passed.map((key) => t.nutrients[key].short);
+  const shop = typeof source === 'object' ? source : null;
   const offer = gap
     ? words.fills(kcal, t.nutrients[gap.key].short, amountText(gap))
     : words.fits(kcal);
 
   return (
     <>
-      {passed.length > 0 ? (
-        <Speech mood="calm" text={words.nearest(kcal, passedNames)} />
-      ) : (
-        <Speech mood="happy" text={offer} />
-      )}
-      {typeof source === 'object' && <SectionTitle>{source.name}</SectionTitle>}
+      <Speech mood="happy" text={isNarrowed ? words.without(kcal, passed) : offer} />
+      {shop && <SectionTitle>{shop.name}</SectionTitle>}
       {plates.map((plate, index) => (
         <PlateRow
           key={index}
           plate={plate}
-          nutrients={[
-            ...new Set([gap?.key ?? 'proteinG', 'proteinG', 'saltG', ...passed] as const),
-          ]}
+          nutrients={[...new Set([gap?.key ?? 'proteinG', 'proteinG', 'saltG'] as const)]}
+          isUnderShop={shop !== null}
           onLog={onLog}
         />
       ))}
+      {isNarrowed && <Caption centered>{words.doEat}</Caption>}
       {lacksFigures(room, plates.flat()) && <Caption centered>{words.unchecked}</Caption>}
       {source === 'everyday' && <Caption centered>{words.estimates}</Caption>}
     </>

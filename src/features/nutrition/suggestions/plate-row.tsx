@@ -5,7 +5,7 @@ import { isMostlyKnown } from '../../../core/nutrition/balance';
 import type { Plate } from '../../../core/suggestions/suggest';
 import { formatKcal, joinDetails, joinSpoken } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
-import { helpingText } from '../../../i18n/names';
+import { helpingText, servingText } from '../../../i18n/names';
 import { amountText } from '../../../i18n/nutrient-text';
 import { FoodPicture } from '../../../parts/foods/food-picture';
 import { IconDisc } from '../../../ui/controls/icon-button';
@@ -20,11 +20,13 @@ interface PlateRowProps {
   plate: Plate;
   /** Those whose amounts it states, where they are known. */
   nutrients: readonly NutrientKey[];
+  /** The shop is named above it. */
+  isUnderShop: boolean;
   onLog: (name: string, plate: Plate) => unknown;
 }
 
 /** The whole card logs its foods. */
-export function PlateRow({ plate, nutrients, onLog }: PlateRowProps) {
+export function PlateRow({ plate, nutrients, isUnderShop, onLog }: PlateRowProps) {
   const t = useMessages();
   const styles = useStyles();
   const name = joinDetails(...plate.map((helping) => helping.name));
@@ -45,7 +47,7 @@ export function PlateRow({ plate, nutrients, onLog }: PlateRowProps) {
         {plate.map((helping, index) => (
           <Phrases key={index}>
             <Text>{helping.name}</Text>
-            <Caption>{helpingText(helping)}</Caption>
+            <Caption>{isUnderShop ? servingText(helping) : helpingText(helping)}</Caption>
           </Phrases>
         ))}
         <Phrases>
