@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { DEFAULT_LOCK_DESIGN } from '../core/lock/design';
 import { resolveLanguage, type LanguageChoice } from '../core/text/language';
 import { ChosenLook } from '../features/appearance/looks';
@@ -22,6 +22,7 @@ import { useForgetErasedPasscode } from '../queries/passcode';
 import { useKeepPastIndexed } from '../queries/past';
 import { useKeepPurchasesCurrent } from '../queries/purchases';
 import { SetupContext, useSetup, useSetupQuery } from '../queries/setup';
+import { AfterFirstFrame } from '../ui/layout/after-first-frame';
 import { ToastHost } from '../ui/overlays/toast';
 import { Loaded } from '../ui/status/loaded';
 import { RootStack } from './navigation/root-stack';
@@ -44,9 +45,6 @@ function Caretaker() {
   useKeepPurchasesCurrent();
   return null;
 }
-
-const AfterFirstFrame = ({ children }: { children: ReactNode }) =>
-  useDeferredValue(true, false) && children;
 
 /** The setup holds the weight as of today, so another day reads it again. */
 function DayFollower({ readAgain }: { readAgain: () => Promise<unknown> }) {
