@@ -30,7 +30,7 @@ export function useGraphView() {
   return {
     view,
     change: (changes: Partial<GraphView>) => setChosen({ ...view, ...changes }),
-    async remember() {
+    remember: async () => {
       if (chosen && hashKey([chosen]) !== hashKey([saved]))
         await saveSettings({ graphView: chosen });
     },

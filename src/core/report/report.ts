@@ -9,7 +9,7 @@ import { entriesOf, type Measure } from '../measures/measure';
 import { isEmptyNote } from '../memos/memo';
 import { mapNutrients, type NutrientKey } from '../nutrients/nutrients';
 import { averageBalance, dayBalance, type AverageBalance } from '../nutrition/balance';
-import { DAILY_NUTRIENTS, LISTED_NUTRIENTS } from '../nutrition/choices';
+import { DAILY_NUTRIENTS } from '../nutrition/choices';
 import type { Eater } from '../nutrition/targets';
 import type { DateKey } from '../time/dates';
 

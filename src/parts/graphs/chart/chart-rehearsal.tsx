@@ -1,4 +1,10 @@
-import type { EChartsOption } from 'echarts';
+import type {
+  BarSeriesOption,
+  EChartsOption,
+  LineSeriesOption,
+  PieSeriesOption,
+  ScatterSeriesOption,
+} from 'echarts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChartModule } from '../../../queries/graphs';
@@ -13,26 +19,30 @@ const AXES: EChartsOption = {
   yAxis: { type: 'value', axisLabel },
 };
 
+const data = [1, 2];
+const BARS: BarSeriesOption = { type: 'bar', data, stack: 'all', itemStyle: { borderRadius: 1 } };
+const LINE: LineSeriesOption = { type: 'line', data, endLabel: { show: true, ...axisLabel } };
+const DOTS: ScatterSeriesOption = { type: 'scatter', data, large: true, largeThreshold: 1 };
+const PIE: PieSeriesOption = { type: 'pie', data, label: { show: false, ...axisLabel } };
+
 /** Each runs a little more of echarts for the first time. */
 const SCENES: readonly EChartsOption[] = [
   {},
   AXES,
-  { ...AXES, series: { type: 'bar', stack: 'all', data: [1, 2], itemStyle: { borderRadius: 1 } } },
-  { ...AXES, series: { type: 'line', data: [1, 2], endLabel: { show: true, ...axisLabel } } },
-  { ...AXES, series: { type: 'scatter', data: [1, 2], large: true, largeThreshold: 1 } },
-  { series: { type: 'pie', data: [1, 2], label: { show: false, ...axisLabel } } },
+  ...[BARS, LINE, DOTS].map((series) => ({ ...AXES, series })),
+  { series: PIE },
 ];
 
 /** Loads echarts, and has it draw a scene unseen at each idle moment. Its children follow. */
 export function ChartRehearsal({ children }: { children: ReactNode }) {
-  const { data } = useChartModule();
-  const step = useIdleSteps(data ? SCENES.length + 1 : 0);
-  if (!data || step === 0) return null;
+  const loaded = useChartModule().data;
+  const step = useIdleSteps(loaded ? SCENES.length + 1 : 0);
+  if (!loaded || step === 0) return null;
   if (step > SCENES.length) return children;
 
   return (
     <View style={styles.unseen}>
-      <data.Chart option={{ ...SCENES[step - 1], animation: false }} width={300} height={300} />
+      <loaded.Chart option={{ ...SCENES[step - 1], animation: false }} width={300} height={300} />
     </View>
   );
 }
