@@ -3,7 +3,7 @@ import { countingIn } from '../checks/left-out';
 import { tableRows } from '../database/table-rows';
 import { writeDatabase } from '../database/write-database';
 import { withChainsRice } from '../measures/chain-rice';
-import { withPiece } from '../measures/pieces';
+import { withPieces } from '../measures/pieces';
 import { importersOf } from '../sources/importers';
 import { completeList } from '../sources/list/complete-list';
 import { foodsOfList } from '../sources/list/foods-of-list';
@@ -48,7 +48,7 @@ export async function buildCatalogue(
     foods = merged;
   }
 
-  const rows = tableRows(withChainsRice(foods).map(withPiece));
+  const rows = tableRows(withChainsRice(foods).map(withPieces));
   const fitted = withinRoom(rows.foods);
   const database = writeDatabase(sqlite3, { ...rows, foods: fitted }, edition);
   const completeDatabase =

@@ -1,7 +1,8 @@
-// A label gives the bag, and people count its sticks. The table has what one typically weighs.
+// A label gives the bag, and people count its sticks or its box. The table has what one typically holds.
 import path from 'node:path';
 import { z } from 'zod';
-import { weighedPortion, type CatalogueFood } from '../catalogue-food';
+import { roundTo } from '../../src/core/numbers/numbers';
+import { weighedPortion, type CatalogueFood, type CataloguePortion } from '../catalogue-food';
 import { countLabel } from '../packs/wording/counters';
 import { nameList, ownTable } from '../tables/own-table';
 
@@ -10,7 +11,8 @@ const PIECES = ownTable(
   z.object({
     words: nameList,
     counter: z.string(),
-    grams: z.coerce.number().positive(),
+    /** Grams, or so many of another of its portions: `2.1g`, `6粒`. */
+    holds: z.string().regex(/^[\d.]+\D$/),
     unless: nameList,
   }),
 );
@@ -19,25 +21,31 @@ const PIECES = ownTable(
 const UNLIKE =
   /ミニ|mini|プチ|ぷち|ビッグ|big|ジャンボ|大粒|アイス|ケーキ|プリン|パフェ|ドリンク|ドーナツ|パン|クランチ/i;
 
-/** A well-known product with one of its pieces as a further portion, unless its label has one. */
-export function withPiece(food: CatalogueFood): CatalogueFood {
-  const { name, brand, portions } = food;
-  const { ja = '' } = name;
-  if (brand?.kind !== 'maker') return food;
+type Piece = (typeof PIECES)[number];
 
-  const piece = PIECES.find(
-    ({ words, unless }) =>
-      words.every((word) => ja.includes(word)) &&
-      !unless.some((word) => ja.includes(word)) &&
-      !UNLIKE.test(words.reduce((rest, word) => rest.replace(word, ''), ja)),
-  );
-  const weighed = portions.find(({ grams }) => grams !== null);
-  if (!piece || !weighed?.grams) return food;
+const isOf = (name: string, { words, unless }: Piece) =>
+  words.every((word) => name.includes(word)) &&
+  !unless.some((word) => name.includes(word)) &&
+  !UNLIKE.test(words.reduce((rest, word) => rest.replace(word, ''), name));
 
-  const one = countLabel(1, piece.counter);
-  if (portions.some(({ label }) => label.ja === one.ja)) return food;
+function withPortion(portions: CataloguePortion[], { counter, holds }: Piece): CataloguePortion[] {
+  const oneIn = (unit: string) => portions.find(({ label }) => label.ja?.startsWith(`1${unit}`));
+  const [figure, unit] = [parseFloat(holds), holds.slice(-1)];
+  const base = unit === 'g' ? portions.find(({ grams }) => grams) : oneIn(unit);
+  if (!base || oneIn(counter)) return portions;
 
+  const one = countLabel(1, counter);
   const label = { ja: `${one.ja}（目安）`, en: `${one.en}, estimated` };
-  const figures = weighedPortion(label, (100 * piece.grams) / weighed.grams, weighed);
-  return { ...food, portions: [...portions, { ...figures, grams: piece.grams }] };
+  const times = unit === 'g' ? figure / (base.grams ?? figure) : figure;
+  const grams = base.grams && roundTo(base.grams * times, 1);
+  return [...portions, { ...weighedPortion(label, 100 * times, base), grams }];
+}
+
+/** A well-known product with its piece and its box as further portions, unless its label has them. */
+export function withPieces(food: CatalogueFood): CatalogueFood {
+  const { name, brand, portions } = food;
+  const pieces =
+    brand?.kind === 'maker' && name.ja ? PIECES.filter((each) => isOf(name.ja ?? '', each)) : [];
+
+  return pieces.length > 0 ? { ...food, portions: pieces.reduce(withPortion, portions) } : food;
 }

@@ -152,6 +152,7 @@ bread:
     - { ja: 4枚切り1枚, en: 1 slice (4 per loaf), grams: 90 }
     - { ja: 1斤, en: 1 loaf, grams: 360 }
     - { ja: 10枚切り1枚, en: 1 slice (10 per loaf), grams: 36 }
+    - { ja: 1袋（6枚）, en: 1 bag (6 slices), grams: 360 }
 
 toast:
   ja: トースト

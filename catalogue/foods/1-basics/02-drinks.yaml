@@ -152,6 +152,7 @@ instant-coffee:
   portions:
     - { ja: 1杯分の粉, en: Powder for 1 cup, grams: 2, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 2 }
+    - { ja: スプーン1杯, en: 1 coffee spoon, grams: 2 }
 
 cocoa-mix:
   ja: ミルクココア（粉）
@@ -299,12 +300,15 @@ cola:
     - { ja: コップ1杯（200ml）, en: 1 glass (200 ml), grams: 208, usual: true }
     - { ja: 350ml缶, en: 350 ml can, grams: 364 }
     - { ja: 500mlボトル, en: 500 ml bottle, grams: 520 }
+    - { ja: Sサイズ（250ml）, en: Small (250 ml), grams: 260 }
+    - { ja: Mサイズ（325ml）, en: Medium (325 ml), grams: 338 }
+    - { ja: Lサイズ（420ml）, en: Large (420 ml), grams: 437 }
 
 cider:
   ja: サイダー
   en: Lemon-lime soda
   also: [ソーダ, 炭酸飲料, たんさんいんりょう, soda]
-  products: [スプライト, キリンレモン, マッチ, デカビタ, ドデカミン, ライフガード]
+  products: [スプライト, キリンレモン, マッチ, デカビタ, ドデカミン, ライフガード, 7up]
   mext: '16054'
   per100g: { kcal: 41, proteinG: 0, fatG: 0, carbG: 10.2, saltG: 0 }
   more: { fibreG: 0, netCarbG: 10.2, alcoholG: 0, vegetablesG: 0, calciumMg: 1, ironMg: 0 }

@@ -491,6 +491,7 @@ bamboo-shoot:
     - { ja: 1/2本, en: Half, grams: 60, usual: true }
     - { ja: 小1本, en: 1 small, grams: 150 }
     - { ja: 1袋, en: 1 bag, grams: 200 }
+    - { ja: 1本, en: 1 whole shoot, grams: 250 }
 
 turnip:
   ja: かぶ

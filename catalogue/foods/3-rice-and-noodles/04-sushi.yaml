@@ -158,7 +158,7 @@ toro-nigiri:
   reading: ちゅうとろのにぎり
   en: Fatty tuna nigiri
   also: [トロの握り, 大トロの握り]
-  keywords: [寿司, すし, sushi]
+  keywords: [寿司, すし, sushi, 大トロ]
   recipe:
     ingredientsG: { sushi-rice: 40, fatty-tuna: 25 }
     cookedG: 65

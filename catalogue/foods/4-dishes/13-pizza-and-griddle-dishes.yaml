@@ -10,7 +10,7 @@ pizza:
     cookedG: 280
   portions:
     - { ja: 1枚（25cm）, en: 1 pizza (25 cm), grams: 280, usual: true }
-    - { ja: 1切れ, en: 1 slice, grams: 47 }
+    - { ja: 1切れ, en: 1 slice, grams: 56 }
 
 okonomiyaki:
   ja: お好み焼き

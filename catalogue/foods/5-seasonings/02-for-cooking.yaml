@@ -93,7 +93,6 @@ baking-powder:
   ja: ベーキングパウダー
   en: Baking powder
   also: [ふくらし粉]
-  keywords: [重曹]
   mext: '17084'
   per100g: { kcal: 150, proteinG: 0, fatG: 1.2, carbG: 29, saltG: 17.3 }
   more: { netCarbG: 29, alcoholG: 0, vegetablesG: 0, calciumMg: 2400, ironMg: 0.1 }
@@ -114,6 +113,7 @@ dry-somen:
   ja: そうめん（乾麺）
   reading: そうめん かんめん
   en: Somen (dry)
+  keywords: [素麺]
   mext: '01043'
   per100g: { kcal: 333, proteinG: 9.5, fatG: 1.1, carbG: 72.7, saltG: 3.8 }
   more: { fibreG: 2.5, netCarbG: 70.2, alcoholG: 0, vegetablesG: 0, calciumMg: 17, ironMg: 0.6 }

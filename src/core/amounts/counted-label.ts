@@ -5,8 +5,8 @@ import { valueOf } from './words/numerals';
 const JAPANESE = /^((?:\d+枚切り)?[^\d（(]*)(\d+(?:\/\d)?)((?![a-z ]|枚切|種)[^\d（(]*)(（.*）)?$/i;
 const ENGLISH = /^()(\d+(?:\/\d)?)( (?!g\b|ml|oz |fl oz |calorie)[a-z ]+)(,.*| \(.*)?$/i;
 
-/** The weight of a dish's rice, which was chosen and so must stay in view. */
-const OF_PART = /[飯麺汁]\d+g|\d g of /;
+/** The amount of a dish's rice, which was chosen and so must stay in view. */
+const OF_PART = /(?:[飯麺汁]|rice |noodles |soup )\d/;
 
 /** Words that have no plural, or stand for a noun that is left out. */
 const UNCHANGING =
@@ -39,11 +39,12 @@ function numberText(value: number): string {
     : String(roundTo(value, 2));
 }
 
-const mlText = (each: string, quantity: number) => `${Math.round(parseFloat(each) * quantity)} ml`;
-
 /** The label of so many portions: `2個` for half of `4個`, and `3 slices`. `null` if it has no count. */
 export function countedLabel(label: string, quantity: number): string | null {
-  if (/^[\d.]+ ml$/.test(label)) return mlText(label, quantity);
+  // Nobody drinks 0.7 of a can.
+  const [volume, ml] = /([\d.]+) ml[)）]?$/.exec(label) ?? [];
+  const isOdd = quantity < 1 ? !denominatorOf(quantity) : !Number.isInteger(quantity * 2);
+  if (ml && (isOdd || volume === label)) return `${Math.round(Number(ml) * quantity)} ml`;
 
   const english = ENGLISH.exec(label);
   const [, before = '', number, unit = '', note = ''] = english ?? JAPANESE.exec(label) ?? [];
@@ -51,10 +52,6 @@ export function countedLabel(label: string, quantity: number): string | null {
 
   const each = valueOf(number);
   const count = each * quantity;
-
-  // Nobody drinks 0.7 of a can.
-  const ml = /^(?: \(|（)([\d.]+) ?ml.$/.exec(note)?.[1];
-  if (ml && !denominatorOf(count)) return mlText(ml, quantity);
 
   // What one holds is not what they all do.
   const keptNote = /\d(?! per)/.test(note) && !OF_PART.test(note) ? '' : note;

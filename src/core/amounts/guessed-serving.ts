@@ -5,7 +5,7 @@ import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
 import { MEANINGS, PACKS, SERVED_IN } from './unit-meanings';
 import { isDrink, mlOf, weighed } from './volumes';
-import { IN_PIECES } from './whole-orders';
+import { IN_PIECES, STICKS } from './whole-orders';
 import type { Unit } from './words/counts';
 
 /** A label's serving that is this small is likely one sweet. */
@@ -35,6 +35,7 @@ const MOIST_PIECE_G: Partial<Record<Unit, number>> = {
 function shareOfPack(food: Food, portion: Portion, { quantity, unit }: TypedCount): number {
   const { grams, kcal } = portion;
   if (IN_PIECES.test(food.name)) return quantity / PIECES_IN_ORDER;
+  if (unit === 'stick' && STICKS.test(food.name)) return quantity;
   if (!grams) return 1;
 
   // Of a label's serving, a bare number may well be all the pieces.

@@ -27,13 +27,15 @@ export function suitedFirst(
   const [first] = foods;
   if (!first || !amount) return foods;
 
-  const state = stateIn(amount.wording) ?? usualState;
+  const isAsBought = amount.counts.some(({ unit }) => unit === 'bunch' || unit === 'head');
+  const state =
+    stateIn(amount.wording) ?? (isAsBought && stateOf(first) === 'cooked' ? 'raw' : usualState);
   const isInState = (food: Food) => state === null || stateOf(food) === state;
   const isMeasurable = (food: Food) => readServing(food, amount).doubt !== 'unit';
   const near = foods.slice(0, NEAR_PLACES);
   const forms = near
     .filter((food) => [headOf(first), words].includes(headOf(food)))
-    .filter((food) => first.brand !== null || food.brand === null)
+    .filter((food) => food.brand === null || food.brand === first.brand)
     .filter(isMeasurable);
 
   // ヤクルト400 is not ヤクルト, but ポカリ500 is no powder for 500ml.

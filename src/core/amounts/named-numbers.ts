@@ -62,6 +62,10 @@ export function meantCounts(food: Food, counts: readonly TypedCount[], wording: 
     // In 鯛 1尾(20cm), the length only describes what is counted.
     if (unit === 'cm' && counts.some((other) => LONG_PIECES.includes(other.unit))) return [];
 
+    // ベーコン ハーフ 4枚 names a portion.
+    if (text === 'ハーフ' && food.portions.some(({ id }) => id.includes(text)) && counts.length > 1)
+      return [];
+
     if (isInName(food, text)) {
       // A name may tell what the whole pack holds, which its figures may not be for.
       const isMeasurable =

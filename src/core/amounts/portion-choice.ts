@@ -21,7 +21,7 @@ const COST = {
   oddSize: 1.5,
   typedWord: -2,
   /** The "cookie" of "1 cookie" would be typed whatever the portion. */
-  typedName: -0.3,
+  typedName: -0.15,
   untypedWord: 0.4,
   /** For each factor of e between one unit and the usual portion. */
   distance: 0.3,

@@ -24,7 +24,7 @@ const MAX_TERMS = 6;
 const MAX_LENGTH = 200;
 
 /** Sizes that stay among the words, because they so often belong to a name, as in ミニトマト. */
-const SIZE_IN_WORDS = /(?:^| )(ミニ(?!カップ)|メガ|mini(?= ))/i;
+const SIZE_IN_WORDS = /(?:^| )(ミニ(?!カップ)|メガ|一口|ひとくち|mini(?= ))/i;
 
 /** A size that came off with its unit, as in "a nice large cup of". */
 const SIZE_BEFORE_UNIT = /\b(small|medium|(?:extra[ -])?large)\b(?=.* of )/i;
@@ -81,7 +81,7 @@ function split(query: string): Split {
   const text = respellAmount(query);
   const { words, parts, terms } = takeOffAll(text);
   const sizeText = (SIZE_IN_WORDS.exec(words) ?? SIZE_BEFORE_UNIT.exec(text))?.[1];
-  if (sizeText) terms.push({ text: sizeText, size: sizeOf(sizeText) });
+  if (sizeText) terms.push({ text: sizeText, size: sizeOf(sizeText) ?? 'small' });
 
   const hasNone = words === text && terms.length === 0;
   if (hasNone || namesNothing(text) || namesNothing(words)) return withoutAmount;

@@ -25,6 +25,18 @@ const MAX_LIQUID_KCAL_PER_G = 3;
 /** One of a pack's pieces that are smaller than this is seldom worth logging. */
 const MIN_LONE_PIECE_KCAL = 15;
 
+/** A drink's ounces are fluid ones. */
+const ML_PER_G_OF_OUNCES = 29.57 / 28.35;
+
+/** A share is of these only where the words have them: ホールケーキ 半分, 桃缶 半分. */
+const NAMED_WHOLES: readonly [word: RegExp, unit: Unit][] = [
+  [/ホール|whole/, 'whole'],
+  [/缶/, 'can'],
+];
+
+/** A sixth of a cake is a slice of the whole one. Nobody divides a slice so. */
+const MAX_SLICE_SHARE = 1 / 6;
+
 const PIECES: readonly Unit[] = ['item', 'grain', 'stick', 'sheet', 'piece', 'slice'];
 
 function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): Serving | null {
@@ -43,8 +55,8 @@ function shareOf(wish: Wish, share: number): Serving {
   if (count && count.quantity < 1)
     return counted(wish, { ...count, quantity: share }) ?? times(portion, share);
 
-  const wholes: readonly Unit[] = /ホール|whole/.test(wish.wording) ? ['whole', ...WHOLES] : WHOLES;
-  const whole = wholes
+  const named = NAMED_WHOLES.filter(([word]) => word.test(wish.wording)).map(([, unit]) => unit);
+  const whole = [...named, ...(share <= MAX_SLICE_SHARE ? (['whole'] as const) : []), ...WHOLES]
     .filter((unit) => unit !== count?.unit)
     .find((unit) => {
       const one = counted(wish, { quantity: 1, unit });
@@ -90,7 +102,10 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   const { food } = wish;
   const { quantity, unit } = count;
   if (unit === 'vague' || unit === 'kcal') return null;
-  if (unit === 'gram') return weighed(food, quantity);
+  if (unit === 'gram') {
+    const isFluid = /oz|ounce/i.test(count.text) && isDrink(food);
+    return isFluid ? poured(food, quantity * ML_PER_G_OF_OUNCES) : weighed(food, quantity);
+  }
   if (unit === 'ml') return poured(food, quantity) ?? asWater(food, quantity);
   if (unit === 'share') return shareOf(wish, quantity);
 

@@ -11,6 +11,9 @@ import type { Unit } from './words/counts';
 /** A can of 355 ml is the one that people call 350. */
 const SAME_VESSEL = 0.03;
 
+/** Nobody thinks of a cup as 16 tablespoons. */
+const MAX_VESSELS = 6;
+
 const statedMl = (portion: Portion) =>
   measureOf(portion).counts.find(({ unit }) => unit === 'ml')?.quantity;
 
@@ -39,7 +42,7 @@ export function poured({ portions }: Food, ml: number): Serving | null {
   const { portion, share } = nearest;
   if (portion.grams === null && Math.abs(share - 1) <= SAME_VESSEL) return times(portion, 1);
 
-  return Number.isInteger(share) || portion.grams === null
+  return (Number.isInteger(share) && share <= MAX_VESSELS) || portion.grams === null
     ? times(portion, share)
     : { portion, unit: 'gram', quantity: portion.grams * share };
 }

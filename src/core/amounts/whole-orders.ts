@@ -10,7 +10,7 @@ import type { Count, Unit } from './words/counts';
 
 /** More of an unmeasured item are likelier its pieces: からあげクン 5個 is one box. */
 export const MAX_WHOLE_ORDERS = 2;
-const MAX_KCAL_OF_ONE = { item: 350, stick: 200 };
+const MAX_KCAL = { ofItems: 750, ofStick: 200 };
 
 /** A lighter serving is no bowl or glass of anything, although it may be the powder for one. */
 export const MIN_HELPING_G = 15;
@@ -27,7 +27,7 @@ const SOLD_SINGLY =
   /バーガー|マック$|マフィン|ドッグ|おにぎり|むすび|まん$|ドーナツ$|ポン・デ|ファッション|クルーラー|チキ(?!ン)|オリジナルチキン|天$|串|(?:burger|muffin|dough?nut|donut|taco|rice ball)$/i;
 const SINGLES: readonly Unit[] = ['any', 'item', 'piece', 'stick', 'sheet'];
 
-const STICKS = /バー|棒|巻|\bbar\b/i;
+export const STICKS = /バー|棒|巻|\bbar\b/i;
 
 export const unitsOfUsual = ({ food }: Wish) =>
   measureOf(food.portions[0]).counts.map(({ unit }) => unit);
@@ -35,10 +35,10 @@ export const unitsOfUsual = ({ food }: Wish) =>
 /** Three 個 of a cutlet are bites of one, and two 本 of a snack are not two of its tubs. */
 export function mayBeBites(food: Food, { quantity, unit }: Count, eachKcal: number): boolean {
   if (unit === 'item' || (unit === 'any' && food.brand !== null))
-    return quantity > MAX_WHOLE_ORDERS && eachKcal > MAX_KCAL_OF_ONE.item;
+    return quantity > MAX_WHOLE_ORDERS && quantity * eachKcal > MAX_KCAL.ofItems;
 
   const isSnack = food.brand !== null && !isDrink(food);
-  return unit === 'stick' && isSnack && quantity > 1 && eachKcal > MAX_KCAL_OF_ONE.stick;
+  return unit === 'stick' && isSnack && quantity > 1 && eachKcal > MAX_KCAL.ofStick;
 }
 
 /** Where the count can only be of whole orders: 牛丼 2杯, コーヒー 2つ, ビッグマック 2個. */

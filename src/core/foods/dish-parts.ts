@@ -7,9 +7,11 @@ import { DISH_PARTS, type DishPart, type Food, type Portion } from './food';
 const SHARES = { none: 0, half: 0.5, small: 0.7, large: 1.5 };
 
 type NamedShare = keyof typeof SHARES;
+type ExactShare = `${number}g` | `${number}/${number}`;
 
-/** A number is the part's weight in grams. */
-export type PartShare = NamedShare | number;
+export type PartShare = NamedShare | ExactShare;
+
+const isNamed = (share: PartShare): share is NamedShare => share in SHARES;
 
 /** A part that is left out is eaten as served. */
 export type PartChoices = Partial<Record<DishPart, PartShare>>;
@@ -40,10 +42,18 @@ const LABELS: Record<DishPart, Record<NamedShare | 'name', Localized>> = {
 };
 
 export function partLabel(part: DishPart, share: PartShare): Localized {
-  if (typeof share === 'string') return LABELS[part][share];
+  if (isNamed(share)) return LABELS[part][share];
 
   const { ja, en } = LABELS[part].name;
-  return { ja: `${ja}${share}g`, en: `${share} g of ${en}` };
+  return { ja: ja + share, en: `${en} ${share}` };
+}
+
+/** How many times the usual portion's part is eaten, of a portion that is served with `served` times it. */
+function timesEaten({ grams }: Portion, share: PartShare, served: number): number {
+  if (isNamed(share)) return SHARES[share] * served;
+
+  const [figure = 0, denominator] = share.split('/').map(parseFloat);
+  return denominator ? (served * figure) / denominator : figure / (grams ?? figure);
 }
 
 /** One of the food's portions with those choices. A part that the food lacks changes nothing. */
@@ -55,8 +65,7 @@ export function withParts(food: Food, portion: Portion, choices: PartChoices): P
     const [part, share] = [food.parts?.[name], choices[name]];
     if (!part || !share) return [];
 
-    const eaten = typeof share === 'string' ? SHARES[share] * scale : share / (part.grams ?? share);
-    return [{ part, by: eaten - scale, ...partLabel(name, share) }];
+    return [{ part, by: timesEaten(part, share, scale) - scale, ...partLabel(name, share) }];
   });
   if (changes.length === 0) return portion;
 
@@ -81,10 +90,10 @@ export function partsOf(food: Food, { id }: Portion) {
   const whole = food.portions.find((each) => id === each.id || id.startsWith(`${each.id}（`));
   if (!whole || !food.parts) return null;
 
-  const weights = (id.match(/\d+(?=g)/g) ?? []).map(Number);
+  const exact = id.match(/\d+(?:g|\/\d+)/g) ?? [];
   const choices: PartChoices = {};
   for (const part of DISH_PARTS) {
-    for (const share of [...(Object.keys(SHARES) as NamedShare[]), ...weights]) {
+    for (const share of [...Object.keys(SHARES), ...exact] as PartShare[]) {
       if (id.includes(partLabel(part, share).ja)) choices[part] = share;
     }
   }

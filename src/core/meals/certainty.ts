@@ -15,14 +15,20 @@ import {
   type SearchText,
 } from '../search/words/search-text';
 
+/** Words that put something more with it. */
+const ADDS_TO_FOOD = /入り|(?<![骨殻皮板葉頭])[付つ]き|のせ|乗せ|がけ|増し|マシ|を/g;
+
 /** Words that make it another food, and so cannot go unanswered. */
 const CHANGES_FOOD =
-  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|入り|(?<![骨殻皮板葉頭])[付つ]き|のせ|乗せ|がけ|増し|マシ|だけ|以外|を|[一二三四五六半][個杯皿]|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
+  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
+
+const saysBeyond = (name: string, words: string, kind: RegExp) =>
+  (words.match(kind) ?? []).some((word) => !name.toLowerCase().includes(word.toLowerCase()));
+
+export const addsToFood = (words: string, name: string) => saysBeyond(name, words, ADDS_TO_FOOD);
 
 export const changesFood = (words: string, name: string) =>
-  (words.match(CHANGES_FOOD) ?? []).some(
-    (word) => !name.toLowerCase().includes(word.toLowerCase()),
-  );
+  addsToFood(words, name) || saysBeyond(name, words, CHANGES_FOOD);
 
 /** ビタミンレモン is no lemon, but a product that tastes of one. */
 export const mayBeFlavour = (words: string) => /[ァ-ヶーa-z]{6}/i.test(words);
@@ -81,7 +87,7 @@ const isFinished = (food: SearchText, { letters }: Phrase) =>
 /** Some item has nearly any words somewhere in its name, so they must make up enough of it. */
 function namesItem(food: Candidate<unknown>, phrase: Phrase, isBrandNamed: boolean): boolean {
   const { letters } = phrase;
-  if (food.lines || !isCompound(letters.slice(-1))) return true;
+  if (!isCompound(letters.slice(-1))) return true;
 
   const untyped = untypedLength(food, phrase);
   if (!isBrandNamed) return untyped <= (food.tier === TIER.menu ? 1 : letters.length);
@@ -93,7 +99,7 @@ function namesItem(food: Candidate<unknown>, phrase: Phrase, isBrandNamed: boole
 /** Whether the food has every word, and is no brand's item that merely has them somewhere. */
 export function answersAll(food: Candidate<unknown>, meanings: readonly Phrase[]): boolean {
   const fit = fitOfFood(meanings, food);
-  if (fit?.spells !== 'part') return fit !== null;
+  if (fit?.spells !== 'part' || fit.namesLine) return fit !== null;
 
   const { phrase } = fit;
   const isClose = fit.cost - phrase.cost <= CLOSE_COST && isFinished(food, phrase);
@@ -101,9 +107,14 @@ export function answersAll(food: Candidate<unknown>, meanings: readonly Phrase[]
   if (!isPlain && asksForBrand(phrase, food.brand)) return namesItem(food, phrase, true);
   if (!phrase.isTelling || !hasLatinWords(food, phrase)) return false;
 
-  return isPlain
-    ? isClose || isKindOf(food, phrase) || untypedLength(food, phrase) === 0
-    : isClose && namesItem(food, phrase, false);
+  if (!isPlain) return isClose && namesItem(food, phrase, false);
+
+  // The 一蘭 of 一蘭 ラーメン is only a keyword of the food.
+  const named = phrase.words.filter(
+    (word, at) => at > 0 || !` ${food.keywords} `.includes(` ${word} `),
+  );
+  const letters = named.join('') || phrase.letters;
+  return isClose || isKindOf(food, { letters }) || untypedLength(food, phrase) === 0;
 }
 
 /** Only in Japanese. English words in a row may as well be a list that lacks its commas. */

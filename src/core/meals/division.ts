@@ -1,6 +1,5 @@
 // Where a run of words divides into foods: the names of foods decide.
 import { leastBy } from '../numbers/least-by';
-import { sum } from '../numbers/numbers';
 import { foldWords } from '../search/words/fold';
 
 /** Whose whole name some letters are. */
@@ -48,25 +47,28 @@ export interface Span {
   unknownCost: number;
 }
 
-export function spansBetween(
+/** Each is read only when it is asked for, since a long text has hundreds. */
+export function* spansBetween(
   text: string,
   inner: readonly Cut[],
   read: (text: string) => Pick<Span, 'name' | 'hasAmount' | 'hasOddAmount' | 'unknownCost'>,
-) {
+): Iterable<Span> {
   const edge = (at: number) => ({ end: at, start: at, keptCost: 0 });
   const cuts = [edge(0), ...inner, edge(text.length)];
 
-  return cuts.flatMap(({ start, end: endBefore }, from) =>
-    cuts.slice(from + 1, from + 2 + MAX_CUTS_INSIDE).flatMap(({ end }, skipped): Span[] => {
-      const keptCost = sum(cuts.slice(from + 1, from + 1 + skipped).map((cut) => cut.keptCost));
-      if (end <= start || keptCost > 2 * COST.sureCut) return [];
+  for (const [from, { start, end: endBefore }] of cuts.entries()) {
+    const isLoose = from > 0 && text.slice(endBefore, start).trim() === '';
+    let keptCost = 0;
 
-      const span = { from, to: from + 1 + skipped, text: text.slice(start, end) };
-      const reading = read(span.text);
-      const isLoose = from > 0 && text.slice(endBefore, start).trim() === '';
-      return [{ ...span, ...reading, isLoose, unknownCost: reading.unknownCost + keptCost }];
-    }),
-  );
+    for (const [skipped, cut] of cuts.slice(from + 1, from + 2 + MAX_CUTS_INSIDE).entries()) {
+      if (cut.end > start && keptCost <= 2 * COST.sureCut) {
+        const span = { from, to: from + 1 + skipped, text: text.slice(start, cut.end), isLoose };
+        const reading = read(span.text);
+        yield { ...span, ...reading, unknownCost: reading.unknownCost + keptCost };
+      }
+      keptCost += cut.keptCost;
+    }
+  }
 }
 
 export const nameOf = (text: string) => foldWords(text).join('');

@@ -15,8 +15,8 @@ import { radius, space } from '../../ui/theme/tokens';
 import { FoodPicture } from '../foods/food-picture';
 import { Kcal } from '../foods/kcal';
 
-/** In points. On a narrower screen, the two buttons leave the name too little room. */
-const PICTURES_FROM_WIDTH = 375;
+/** In points. On a narrower screen, the kcal go into the small print to leave the name room. */
+const FIGURE_FROM_WIDTH = 375;
 
 interface MealItemRowProps {
   item: MealItem;
@@ -59,15 +59,23 @@ export function MealItemRow({ item, note, onChange, onOpen }: MealItemRowProps) 
     );
   }
   const { helping, food, doubt } = match;
+  const kcal = formatKcal(kcalOf(helping));
+  const hasFigure = width >= FIGURE_FROM_WIDTH;
 
   return (
     <Column>
       <ListRow
         title={name}
-        leading={width >= PICTURES_FROM_WIDTH && <FoodPicture food={helping} />}
-        detail={joinDetails(note, helpingText(helping), food?.isRaw && t.mealCard.raw)}
-        spoken={formatKcal(kcalOf(helping))}
-        figure={<Kcal variant="body" value={kcalOf(helping)} />}
+        leading={<FoodPicture food={helping} />}
+        detail={joinDetails(
+          !hasFigure && kcal,
+          note,
+          helpingText(helping),
+          food?.isRaw && t.mealCard.raw,
+        )}
+        spoken={hasFigure ? kcal : undefined}
+        figure={hasFigure && <Kcal variant="body" value={kcalOf(helping)} />}
+        trailing={false}
         onPress={onOpen}
         actions={
           <>

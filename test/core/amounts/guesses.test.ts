@@ -14,6 +14,8 @@ test.each([
   ['ウインナー 2本', 120, portionOf(360, { label: '1パック', grams: 120 }), 'unit'],
   ['ワイン 大2', 20, portionOf(80, { label: '120ml', grams: 120 }), 'unit'],
   ['牛丼 ご飯半分', 430, BOWL, 'part'],
+  ['牛丼 大盛', 810, BOWL, 'size'],
+  ['ミルクあめ 200ml', 160, portionOf(160, { label: '1袋', grams: 40 }), 'unit'],
   ['牛丼 ご飯なし', 259, BOWL, 'part'],
   ['ラーメン 麺大盛り', 770, BOWL, 'part'],
 ])(

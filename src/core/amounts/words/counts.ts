@@ -17,6 +17,7 @@ const COUNTERS = {
   pod: 'さや|莢|pods?',
   /** A pair of sacs of roe. */
   roe: '腹',
+  chunk: 'ブロック',
   row: '列|rows?',
   ball: '玉',
   nigiri: '貫',
@@ -55,7 +56,9 @@ const COUNTERS = {
 const VESSELS = {
   tablespoon:
     '大さじ|大匙|おおさじ|tbsps?|tbs|(?:tablespoon|spoonful|spoon|dollop|drizzle|splash)s?',
-  teaspoon: '小さじ|小匙|こさじ|(?:ティー|付属の?)?スプーン|tsps?|teaspoons?',
+  teaspoon: '小さじ|小匙|こさじ|ティースプーン|tsps?|teaspoons?',
+  /** Of no known size, unless the food has its own. */
+  spoon: '(?:付属の?)?スプーン',
   cup: 'カップ|cups?',
   glass: 'コップ|グラス|glass(?:es)?',
   mug: 'マグ(?:カップ)?|mugs?',

@@ -14,11 +14,11 @@ const LEFT = '(?:残|のこ)(?:す|しました|し[たて]?)';
 
 const shares = wordTable({
   none: `なし|無し|抜き|ぬき|(?:全部|ほとんど|ほぼ)?(?:${LEFT}|(?:飲ま|食べ|飲んで|食べて)(?:ない|ず|なかった))|no|without|hold|left|leave|leaving|skip(?:ped)?|didn'?t(?: drink| eat)?`,
-  half: `半分(?:${LEFT})?|はんぶん|ハーフ|1/2|half(?: of)?`,
+  half: `半分(?:${LEFT})?|はんぶん|ハーフ|1/2|少し|ちょっと|half(?: of)?`,
   small: `少な[め目]|すくなめ|控えめ|軽め|小盛り?|小|(?:少し|ちょっと)${LEFT}|less|small`,
   large: '大盛り?|おおもり|多[め目]|大|extra|large|more',
   all: '全部|完飲|完食|(?:全部)?飲み干し[たて]?|普通盛?り?|並盛?り?',
-  grams: '\\d{2,3} ?(?:g|グラム)',
+  exact: '\\d{2,3} ?(?:g|グラム)|[1-9]/(?:10|[2-9])',
 });
 
 const SET_MEAL = '定食|セット|膳|ランチ|プレート|set|teishoku';
@@ -55,9 +55,10 @@ export function takeOffPart(text: string): { choice: PartChoices; rest: string }
   const rest = text.slice(0, match.index);
   if (!part || !DISHES[part].test(rest) || ENDS_LIST.test(rest)) return null;
   if (share === 'all') return { choice: {}, rest };
-  if (share !== 'grams') return { choice: { [part]: share }, rest };
+  if (share !== 'exact') return { choice: { [part]: share }, rest };
 
   // The weight of パスタ 乾麺 80g is that of a food whose name only ends like a part.
   const isOwnWord = /^[ ので]/.test(match[0]) && match[2] !== undefined;
-  return isOwnWord ? { choice: { [part]: parseInt(match[2] ?? '') }, rest } : null;
+  const exact = match[2]?.replace(/ ?(?:g|グラム)/i, 'g');
+  return isOwnWord ? { choice: { [part]: exact }, rest } : null;
 }

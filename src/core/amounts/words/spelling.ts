@@ -9,7 +9,7 @@ export const NUMBERED_NAME = [
   '(?:7|seven)[ /~-]?(?:11|eleven|up|premium)\\b',
   '(?:5|five) guys|(?:3|three) musketeers|(?:1000|thousand) island|100 grand',
   '(?:[3-79]|12|three|four|five|seven) (?:cheese|bean|layer|grain|spice) .*[^s]$',
-  'half (?:and|&) half|quarter pounder|big mac|1本満足',
+  'half (?:and|&) half|quarter pounder|big mac|1本満足|\\d\\d/\\d\\d? ',
 ].join('|');
 
 const FRACTIONS: Partial<Record<string, number>> = { half: 2, third: 3, quarter: 4, fourth: 4 };
@@ -68,13 +68,17 @@ const japanese = (): Respelling[] => [
     /^(?:ゆで|茹で)(?:た(?![ぁ-ゖ])|た?(?=パスタ|スパゲ|そば|うどん|そうめん))([^\d ]+)/,
     '$1 ゆで ',
   ],
+  [/(?<=\d\/\d{1,2})カット$/, ''],
+  [/(\d+)等分(?:に?した|のうちの?|[のを])? ?(\d+)(?:切れ|[個つ]|ピース)$/, ' $2/$1'],
+  [/ ([缶袋箱]|パック)(?: ?(\d+)[本個つ])?$/, (_, pack, count = '1') => ` ${count}${pack}`],
   // Cold noodles are counted by their trays.
   [/(?<=(?:ざる|せいろ|もり)(?:そば|蕎麦|うどん)? ?[\d一二三])枚/, '人前'],
   [/^焼いた([^\d ]+)/, '$1 焼き '],
   [/^(炒め|もどし|戻し)た(?!干)([^\d ]+)/, '$2$1 '],
   [/^(厚切り|薄切り)の?(食パン|トースト)/, '$2 $1'],
   [/(?<=食パン|トースト) ?([厚薄])切り/, (_, cut) => (cut === '厚' ? ' 4枚切り' : ' 8枚切り')],
-  [/ 茹で(?= |$)/, ' ゆで'],
+  [/[ を]?(?:ゆで|茹で)(?:た(?:後|あと|もの|状態)|後|上がり)で?| 茹で(?= |$)/, ' ゆで '],
+  [/[ を]?焼いた(?:後|あと|もの|状態)で?/, ' 焼き '],
   [/(?<=(?:パスタ|ティー?|そば|うどん|めん|麺).{0,8}) ?(?:ゆで|茹で)る?前で?/, ' 乾麺 '],
   // 醤油大1, but not 特大1個.
   [/(?<=[一-鿿])(?<![特極超最])(?=[大小]\d)/g, ' '],
@@ -106,7 +110,7 @@ const english = (): Respelling[] => [
     (numeral) => String(englishValueOf(numeral)),
   ],
   // Not in "a & w" or "an pan".
-  [leading('a (?=[a-z]{2}|\\d)(?!few|bit|little|lot)|an (?=[aeiou81])'), '1 '],
+  [leading('a (?=[a-z]{2}|\\d)(?!few|bit |little|lot)|an (?=[aeiou81])'), '1 '],
   [/^(\d+)((?: [a-z]+)?) and a half/i, '$1.5$2'],
   // These nuts come in halves, so that a half is one piece.
   [/(?<=walnut|pecan) halves/i, 's'],
@@ -118,8 +122,13 @@ const english = (): Respelling[] => [
   ],
 ];
 
-/** Applied in this order, so that an amount has few forms left to be read in. */
-const respellings = lazy(() => [...punctuation(), ...japanese(), ...ownShare(), ...english()]);
+/** Applied in this order, each to a text with such letters, so that an amount has few forms left. */
+const RESPELLINGS = [
+  { letters: /./s, rules: lazy(punctuation) },
+  { letters: /[^ -~]/, rules: lazy(japanese) },
+  { letters: /./s, rules: lazy(ownShare) },
+  { letters: /[a-z]/i, rules: lazy(english) },
+];
 
 const respell = (text: string, [typed, plain]: Respelling) =>
   typeof plain === 'string' ? text.replace(typed, plain) : text.replace(typed, plain);
@@ -129,5 +138,9 @@ export function respellAmount(query: string): string {
   // Without the space, 1½ would be normalised to 11⁄2.
   const text = foldWidth(query.replace(/(?<=\p{Nd})(?=[¼-¾⅐-⅞])/gu, ' '));
 
-  return respellings().reduce(respell, text).replace(/ +/g, ' ').trim();
+  const respelt = RESPELLINGS.reduce(
+    (soFar, { letters, rules }) => (letters.test(text) ? rules().reduce(respell, soFar) : soFar),
+    text,
+  );
+  return respelt.replace(/ +/g, ' ').trim();
 }

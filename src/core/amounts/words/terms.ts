@@ -87,14 +87,14 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atEnd(BEFORE_SIZE, SIZE), sized],
   [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after')],
   [atEnd(`(?<=${JAPANESE})`, DIGITS), bare('joined')],
-  [atEnd(BREAK, `${DIGITS}(?!辛|.*[とやに])${JAPANESE}{1,3}`), vague],
+  [atEnd(BREAK, `${DIGITS}(?!辛|.*[とやに])(?:${JAPANESE}{1,3}|(?<= \\d)[ァ-ー]{4,5})`), vague],
 
   [atStart(COUNT), counted],
   [
     atStart(`${COUNT}|${SIZE}`, 'の(?!り(?!んご))'),
     (text) => (sizeOf(text) ? sized(text) : counted(text)),
   ],
-  [atStart('半分', 'の'), half],
+  [atStart('半分|ハーフ(?:サイズ)?', 'の'), half],
   [atStart('半', '(?=ライス|チャーハン|炒飯|ラーメン|カレー|ご飯|ごはん|うどん|そば)'), half],
   [atStart('[大中小]', '(?=ライス|ご飯|ごはん)'), sized],
   [atStart(vagueWords.pattern, '(?:の| (?:of )?)'), vague],
@@ -122,15 +122,16 @@ const places = lazy(() =>
 );
 
 /** What joined the term to the words: ピザの半分, 卵を2個. Not the end of 煮もの or きはだ. */
-const PARTICLE = /(?:を|(?<!も)の|(?<![ぁ-ゖ])[はも]|(?<=ん)は)$/;
+const PARTICLE = /(?:を|(?<!も)の|(?<![ぁ-ゖ])は|(?<=ん)は|(?<![もいゃかきひ]|がん)も)$/;
 
 /** One term of the text's amount, and the text without it. */
 export function takeOffTerm(text: string): { term: Term; rest: string } | null {
   for (const [pattern, read] of places()) {
-    const typed = pattern.exec(text)?.[1];
-    if (typed === undefined) continue;
+    const match = pattern.exec(text);
+    if (!match) continue;
 
-    const rest = text.replace(pattern, '').trim();
+    const [whole, typed = ''] = match;
+    const rest = (text.slice(0, match.index) + text.slice(match.index + whole.length)).trim();
     return { term: read(typed), rest: text.startsWith(rest) ? rest.replace(PARTICLE, '') : rest };
   }
   return null;

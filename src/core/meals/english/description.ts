@@ -48,6 +48,8 @@ function untypedCosts(name: readonly string[], typed: ReadonlySet<string>): numb
     // The turkey of "Chicken or turkey salad".
     const isAlternative =
       (name[at - 1] === 'or' && isTypedAt(at - 2)) || (name[at + 1] === 'or' && isTypedAt(at + 2));
+    // The skin of "Chicken, skin eaten" goes unsaid, but not that of "Potato skins".
+    if (isUnsaid(word) && comma < 0 && at === name.length - 1) return untyped.head;
     if (isAlternative || isUnsaid(word)) return untyped.unsaid;
     if (isTelling(word)) return untyped.telling;
     if ((comma >= 0 && at > comma) || isManner(word)) return untyped.qualifier;

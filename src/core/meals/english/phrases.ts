@@ -81,9 +81,11 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
     /\b(?:which|making (?:for|it)|perfect for|for (?:an?|the|added|extra|that)\b|to (?:add|keep|give|make))\b(?:(?! and an? | with | i )[^,.;\d])*/g,
     ';',
   ],
+  // With no word for what was spread, it is the sandwich's own.
+  [/(?<=, | and )(?:an? \w+ )?(?<!(?:chocolate|cheese|hazelnut) )spread(?=[,.]|$)/g, ''],
   // A verb that is not listed still shows by what follows it.
   [
-    /\b(?:i|we) [a-z]+ed\b|\b(?!includ|contain|featur|weigh)[a-z]{3,}(?:ing|ed)(?= (?:an?|my|the|it) )/g,
+    /\b(?:i|we) [a-z]+ed(?: open)?\b|\b(?!includ|contain|featur|weigh)[a-z]{3,}(?:ing|ed(?: open)?)(?= (?:an?|my|the|it) )/g,
     ';',
   ],
 ];

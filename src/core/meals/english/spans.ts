@@ -13,7 +13,7 @@ const NO_FOOD = { name: '', hasAmount: false, unknownCost: Infinity };
 export const mayBeList = (text: string) =>
   /[ /].+[ /]|[^s]s |\//.test(splitAmount(text).words) || /[a-z] \d.* [a-z]/i.test(text);
 
-export function listSpansOf(list: string): Span[] {
+export function listSpansOf(list: string): Iterable<Span> {
   const cuts = Array.from(list.matchAll(/ +|(?<!\d)\//g), ({ 0: mark, index }) => ({
     end: index,
     start: index + mark.length,

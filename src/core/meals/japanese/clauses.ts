@@ -35,7 +35,7 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
     ],
     [
       new RegExp(
-        `(?:[をも]|(?<=[gl個杯枚本分し\\d]))${putting}(?:${ending}|(?=$|[、。;]))|(?<!ふり|っ)${putting}(?:[たて]|ました)(?![ぁ-ゖ])(?<=に.{3,16})`,
+        `(?:[をも]|(?<=[gl個杯枚本分し\\d]))${putting}(?:${ending}|(?<!\\dかけ)(?=$|[、。;]))|(?<!ふり|[っ\\d])${putting}(?:[たて]|ました)(?![ぁ-ゖ])(?<=に.{3,16})`,
         'g',
       ),
       ';',
@@ -89,17 +89,23 @@ const continues = (earlier: string, clause: string) =>
 
 const UNEATEN = /^[^ と]*(?:食べ|飲ま|食べて|飲んで)(?:ず|ない|なかった)$/;
 
-export function clausesOf(text: string): string[] {
+const ifEaten = (clause: string) => (clause === '' || UNEATEN.test(nameIn(clause)) ? [] : [clause]);
+
+/** Each is read only when it is asked for, so that a long text need not be read in one go. */
+export function* clausesOf(text: string): Iterable<string> {
   const plain = rewrites().reduce((soFar, [typed, put]) => soFar.replace(typed, put), text);
-  const clauses: string[] = [];
+  let earlier = '';
 
   for (const written of withVarietiesNamed(plain).split(BETWEEN_CLAUSES)) {
     const clause = written.replace(/\s+/g, ' ').replace(LOOSE_ENDS, '');
     if (!/[\p{L}\d]/u.test(clause)) continue;
 
-    const earlier = clauses.at(-1);
-    if (earlier && continues(earlier, clause)) clauses.splice(-1, 1, `${earlier} ${clause}`);
-    else if (!UNEATEN.test(nameIn(clause))) clauses.push(clause);
+    if (earlier && continues(earlier, clause)) {
+      earlier += ` ${clause}`;
+    } else {
+      yield* ifEaten(earlier);
+      earlier = clause;
+    }
   }
-  return clauses;
+  yield* ifEaten(earlier);
 }

@@ -43,7 +43,7 @@ function keptCostAt(clause: string, at: number): number {
 }
 
 /** Not inside brackets, nor in 1と1/2. */
-const CUT = /(?: ?[とやにを&・/] ?| )(?![^()]*\)|\(|(?<=\d.)\d)/g;
+const CUT = /(?: ?[とやにを&・/] ?| )(?![^()]*\)|\(|(?<=\d.)\d+\/|(?<=\d[ ・/])\d)/g;
 
 function cutsIn(clause: string): Cut[] {
   return Array.from(clause.matchAll(CUT)).flatMap(({ 0: mark, index }) => {
@@ -63,7 +63,7 @@ function cutsIn(clause: string): Cut[] {
 const MANNER = /^(?:炒め|焼き|ゆで|茹で|蒸し|揚げ|生)$/;
 
 /** Every run of words in a clause that may be one food. */
-export const spansOf = (clause: string): Span[] =>
+export const spansOf = (clause: string) =>
   spansBetween(clause, cutsIn(clause), (text) => {
     const { words: written, amount } = splitAmount(text.replace(/\([^()]*\)/g, ''));
     const name = withoutRemarks(written);
@@ -84,7 +84,7 @@ export const spansOf = (clause: string): Span[] =>
 const RUN_LENGTH = { min: 4, max: 24 };
 
 /** The same for names that dictation ran together, as in ご飯味噌汁焼き鮭. */
-export function runTogetherSpansOf({ text, hasAmount }: Span): Span[] {
+export function runTogetherSpansOf({ text, hasAmount }: Span): Iterable<Span> {
   if (
     hasAmount ||
     /[ -~]/.test(text) ||

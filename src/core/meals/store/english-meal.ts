@@ -4,7 +4,7 @@ import type { Count } from '../../amounts/words/counts';
 import { lookUpCandidates } from '../../catalogue/store/candidates';
 import type { Market } from '../../foods/market';
 import { findById } from '../../offers/pantry-store';
-import { divide, nameOf } from '../division';
+import { nameOf } from '../division';
 import { fitterOf } from '../english/description';
 import { amountOf, detailsAfter, nounOf, partsOfFood, type Description } from '../english/details';
 import { lookupsFor } from '../english/lookups';
@@ -14,7 +14,7 @@ import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { Match, MealItem } from '../meal';
 import { findNamed, isAnswered, isSettled } from './named-food';
 import { findAt, shopOf, type Shop } from './named-items';
-import { readNames, readPlainNames } from './names';
+import { dividePlainly, readNames } from './names';
 import { outrightItems } from './outright';
 import type { Reader } from './reader';
 
@@ -58,8 +58,7 @@ export async function isOneEnglishName(reader: Reader, text: string): Promise<bo
 
 /** The phrases of a list that lacks its commas, or none if the words are no such list. */
 export async function phrasesOfList(reader: Reader, text: string): Promise<FoodPhrase[]> {
-  const spans = mayBeList(text) ? listSpansOf(text) : [];
-  const division = divide(spans, await readPlainNames(reader, spans));
+  const division = mayBeList(text) ? await dividePlainly(reader, listSpansOf(text)) : [];
   if (!isList(division)) return [];
 
   const isMeasuredTwice = division.filter(({ hasAmount }) => hasAmount).length > 1;
@@ -151,7 +150,11 @@ export async function readDescribedItems(
   } else if (isInDoubt || mayBeHabit) {
     // Search knows romaji, products and slips, and the user's own foods.
     const named = await findNamed(reader, head.text);
-    if (named.isHabit === true || !best || (isInDoubt && isAnswered(named))) {
+    if (
+      named.isHabit === true ||
+      !best ||
+      (isInDoubt && isAnswered(named) && !named.matches[0]?.doubt)
+    ) {
       matches = amount === head.amount ? named.matches : named.matches.map(doubted);
     } else if (isInDoubt && head.link === 'with' && !isMeasured(head)) {
       // Words with no amount that merely follow a food may be a remark, which no guess would help.

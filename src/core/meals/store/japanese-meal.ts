@@ -4,8 +4,8 @@ import { isEstimate } from '../../foods/food';
 import { divide, type Span } from '../division';
 import { garnishes } from '../japanese/dish-names';
 import { runTogetherSpansOf, spansOf } from '../japanese/spans';
-import { findNamed, isAnswered } from './named-food';
-import { readNames, readPlainNames } from './names';
+import { findNamed, isAnswered, isSettled } from './named-food';
+import { dividePlainly, readSpans } from './names';
 import type { Reader } from './reader';
 
 /** More words than this in a row are a list, not a food and what describes it. */
@@ -22,7 +22,9 @@ async function isOneFood(reader: Reader, run: readonly string[], gap: string): P
   if (run.length === 1 || run.length > MAX_WORDS_OF_FOOD) return false;
 
   const found = await findNamed(reader, run.join(gap));
-  if (!isAnswered(found) || !found.isUnasked || found.answers === 'name') return isAnswered(found);
+  const isOfLine = found.matches[0]?.food?.brand !== null && found.namedBrand === null;
+  if (found.answers === 'name' || (isSettled(found) && !(isOfLine && run.length > 2))) return true;
+  if (!isAnswered(found)) return false;
 
   // Some product has nearly any two names. グミ ぶどう is one with its flavour, but ラーメン 餃子 is not.
   const [, flavour = '', third] = run;
@@ -69,19 +71,15 @@ function withParty(texts: readonly string[], clause: string): string[] {
 }
 
 /** The words of each food in these clauses. */
-export async function divideClauses(reader: Reader, clauses: readonly string[]): Promise<string[]> {
-  const spans = clauses.map(spansOf);
-  const names = await readNames(
-    reader,
-    spans.flat().map(({ name }) => name),
-  );
+export async function divideClauses(reader: Reader, clauses: Iterable<string>): Promise<string[]> {
+  const { read, names } = await readSpans(reader, clauses, spansOf);
 
   const texts = [];
-  for (const [at, clause] of clauses.entries()) {
-    const division = divide(spans[at] ?? [], names);
+  for (const { text: clause, spans } of read) {
+    const division = divide(spans, names);
     const [only] = division.length === 1 ? division : [];
     const run = only && !names.has(only.name) && !reader.isRecipe ? runTogetherSpansOf(only) : [];
-    const runDivision = divide(run, await readPlainNames(reader, run));
+    const runDivision = await dividePlainly(reader, run);
 
     if (runDivision.length > 0) texts.push(...(await rejoined(reader, runDivision, '')));
     else if (division.length > 0)

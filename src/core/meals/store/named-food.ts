@@ -1,6 +1,6 @@
 // The matches for one food's name and amount, by the same search as Add Food's list.
 import { suitedFirst } from '../../amounts/likeliest-food';
-import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
+import { splitAmount } from '../../amounts/typed-amount';
 import { candidatesById } from '../../catalogue/store/candidates';
 import { isEstimate, type Food } from '../../foods/food';
 import { splitStandInId } from '../../foods/stand-in';
@@ -12,6 +12,7 @@ import { asksForBrand } from '../../search/ranking/fit-brand';
 import { fitOfFood } from '../../search/ranking/fit-food';
 import type { Candidate } from '../../search/ranking/rank';
 import {
+  addsToFood,
   answersAll,
   beforeName,
   changesFood,
@@ -38,7 +39,8 @@ export interface Finding {
   isHabit?: boolean;
 }
 
-export const isAnswered = ({ answers }: Finding) => answers !== 'nearly' && answers !== 'hardly';
+export const isAnswered = ({ answers }: Pick<Finding, 'answers'>) =>
+  answers !== 'nearly' && answers !== 'hardly';
 
 /** No other reading of the words need be tried. */
 export const isSettled = (finding: Finding) => isAnswered(finding) && !finding.isUnasked;
@@ -75,6 +77,7 @@ function answerOf(
   words: string,
   meanings: readonly Phrase[],
 ): Finding['answers'] {
+  if (food.standsInFor !== undefined && addsToFood(words, food.name)) return 'hardly';
   if (food.standsInFor === undefined && !answersAll(text, meanings)) {
     const isIngredient = !isEstimate(food) && (mayBeFlavour(words) || isFilledDish(words));
     return isMuchLike(text, meanings) && !changesFood(words, food.name) && !isIngredient
@@ -90,13 +93,39 @@ function answerOf(
 const brandNamedIn = (meanings: readonly Phrase[], { food, text: { brand } }: Found) =>
   brand !== '' && meanings.some((each) => asksForBrand(each, brand)) ? food.brand : null;
 
+/** Some brand's item, of which the words name neither the brand nor the line. */
+const isStray = (meanings: readonly Phrase[], each: Found) =>
+  each.food.brand !== null &&
+  !brandNamedIn(meanings, each) &&
+  !fitOfFood(meanings, each.text)?.namesLine;
+
+/** The first that answers the words. Further down, a stray item does not count. */
+function likeliestOf(found: readonly Found[], words: string, meanings: readonly Phrase[]) {
+  const answerTo = (each: Found) => ({ answers: answerOf(each, words, meanings) });
+  // Search also tries "coffee with milk" without its "with", which is another drink's name.
+  const [first] = found;
+  const isReworded = first && (fitOfFood(meanings, first.text)?.phrase.cost ?? 0) > 0;
+  const isAsTyped = ({ food, text }: Found) =>
+    food.brand === null && fitOfFood(meanings.slice(0, 1), text)?.spells === 'name';
+
+  const likeliest =
+    (isReworded ? found.find(isAsTyped) : undefined) ??
+    found.find(
+      (each, at) => (at === 0 || !isStray(meanings, each)) && answerTo(each).answers !== 'hardly',
+    );
+  if (!likeliest || !isStray(meanings, likeliest) || answerTo(likeliest).answers === 'name')
+    return likeliest;
+
+  return found.find((each) => each.food.brand === null && isAnswered(answerTo(each))) ?? likeliest;
+}
+
 const plainIdOf = ({ id }: Food) => splitStandInId(id).plainId;
 
 /** @param amount Where the query is only the words, reworded. */
 export async function findNamed(
   reader: Reader,
   query: string,
-  amount: TypedAmount | null = splitAmount(query).amount,
+  amount = splitAmount(query).amount,
 ): Promise<Finding> {
   const { pantry, isRecipe } = reader;
   const { catalogue } = pantry;
@@ -114,11 +143,7 @@ export async function findNamed(
 
   const meanings = interpret(query);
 
-  const likeliest = found.find(
-    (each, at) =>
-      (at === 0 || each.food.brand === null || brandNamedIn(meanings, each)) &&
-      answerOf(each, words, meanings) !== 'hardly',
-  );
+  const likeliest = likeliestOf(found, words, meanings);
   const first = leastBy(
     [...(likeliest ? [likeliest] : []), ...found],
     (each) => -habitFor(reader, each, words, meanings),
@@ -127,7 +152,6 @@ export async function findNamed(
 
   const { food, text } = first;
   const namedBrand = brandNamedIn(meanings, first);
-  const isStray = food.brand !== null && !namedBrand && !text.lines;
   const answers = answerOf(first, words, meanings);
 
   const proposed = matchOf(food, amount, reader);
@@ -137,7 +161,8 @@ export async function findNamed(
     matches: [answers === 'hardly' ? doubted(proposed) : proposed, ...others],
     answers,
     namedBrand,
-    isUnasked: (isStray || food.standsInFor !== undefined) && !reader.eaten.has(food.id),
+    isUnasked:
+      (isStray(meanings, first) || food.standsInFor !== undefined) && !reader.eaten.has(food.id),
     leftOver:
       answers === 'nearly' ? meanings.map((each) => beforeName(text, each)).find(Boolean) : '',
     isHabit: habitFor(reader, first, words, meanings) > 0,

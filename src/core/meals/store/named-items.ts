@@ -2,9 +2,10 @@ import { splitAmount } from '../../amounts/typed-amount';
 import { takeOffPart } from '../../amounts/words/part-words';
 import { changesFood } from '../certainty';
 import { isOnlyAmount } from '../japanese/clauses';
+import { withoutRemarks } from '../japanese/remarks';
 import { doubted } from '../match';
 import type { MealItem } from '../meal';
-import { findNamed, isAnswered, type Finding } from './named-food';
+import { findNamed, isSettled, type Finding } from './named-food';
 import { outrightItems } from './outright';
 import type { Reader } from './reader';
 import { findReworded } from './reworded-food';
@@ -30,12 +31,14 @@ async function findNoted(reader: Reader, text: string): Promise<Finding> {
   if (note === undefined || takeOffPart(`${plain.trim()} ${note}`))
     return findReworded(reader, text);
 
+  if (withoutRemarks(note) === '') return findReworded(reader, text.replace(NOTE, ' $1 ').trim());
+
   const { words, amount } = splitAmount(plain);
   const whole = await findNamed(
     reader,
     plain.replace(words, () => `${words} ${note}`),
   );
-  if (isAnswered(whole) && !/\d/.test(note) && !whole.matches[0]?.doubt) return whole;
+  if (isSettled(whole) && !/\d/.test(note) && !whole.matches[0]?.doubt) return whole;
 
   const bare = await findReworded(reader, plain);
   if (changesFood(note.replace(/[\dを]/g, ''), ''))
@@ -67,7 +70,9 @@ export async function findAt(reader: Reader, text: string, { brand, isNamed }: S
   const query = `${brand.replace(/ ?[(（].*/, '')} ${hasSize ? words : text}`;
   const found = await (hasSize ? findNamed(reader, query, amount) : findNoted(reader, query));
   const isSized = hasSize && found.answers === 'kind' && !found.matches[0]?.doubt;
-  return (found.answers === 'name' || isSized) && found.namedBrand === brand ? found : null;
+  return (found.answers === 'name' || isSized) && isSettled(found) && found.namedBrand === brand
+    ? found
+    : null;
 }
 
 /** An item for each of these texts, or several for a saved meal. */

@@ -4,7 +4,7 @@ import { ownCandidate } from '../../search/own-foods';
 import { soundOf } from '../../search/words/fold';
 import { canStandAlone } from '../../search/words/pieces';
 import { headOf, namesIn } from '../../search/words/search-text';
-import type { Named, Span } from '../division';
+import { divide, type Named, type Span } from '../division';
 import type { Reader } from './reader';
 
 /** Plain foods are stored first, and a few others may only sound the same. */
@@ -13,18 +13,12 @@ const FOODS_PER_NAME = 4;
 /** SQLite joins no more than 500 selects. */
 const MAX_NAMES = 400;
 
-/** Those of the spans' names that are a plain food's. */
-export async function readPlainNames(reader: Reader, spans: readonly Span[]) {
-  const names = await readNames(
-    reader,
-    spans.map(({ name }) => name),
-  );
-  return new Map([...names].filter(([, named]) => named === 'plain'));
-}
-
 /** Which of these folded texts are whole names of foods, by one statement. */
-export async function readNames({ pantry: { catalogue, own } }: Reader, texts: readonly string[]) {
-  const names = new Map<string, Named>();
+export async function readNames(
+  { pantry: { catalogue, own } }: Reader,
+  texts: readonly string[],
+  names = new Map<string, Named>(),
+) {
   const sounds = [...new Set(texts.filter(canStandAlone).map(soundOf))].slice(0, MAX_NAMES);
   if (sounds.length === 0) return names;
 
@@ -43,4 +37,41 @@ export async function readNames({ pantry: { catalogue, own } }: Reader, texts: r
     }
   }
   return names;
+}
+
+/** A phone reads the amounts of a batch in about a frame. The shortest span costs as much as some letters. */
+const LETTERS = { batch: 300, span: 12 };
+
+/** The spans of each text, and their names. Each batch's statement lets the screen be drawn. */
+export async function readSpans<Text>(
+  reader: Reader,
+  texts: Iterable<Text>,
+  spansOf: (text: Text) => Iterable<Span>,
+) {
+  const read: { text: Text; spans: Span[] }[] = [];
+  const names = new Map<string, Named>();
+  const batch: string[] = [];
+  let letters = 0;
+
+  for (const text of texts) {
+    const spans = [];
+    for (const span of spansOf(text)) {
+      spans.push(span);
+      batch.push(span.name);
+      letters += LETTERS.span + span.text.length;
+      if (letters < LETTERS.batch || !batch.some(canStandAlone)) continue;
+
+      await readNames(reader, batch.splice(0), names);
+      letters = 0;
+    }
+    read.push({ text, spans });
+  }
+  return { read, names: await readNames(reader, batch, names) };
+}
+
+/** The division of a text into plain foods, or none. */
+export async function dividePlainly(reader: Reader, spans: Iterable<Span>): Promise<Span[]> {
+  const { read, names } = await readSpans(reader, [spans], (each) => each);
+  const plainNames = new Map([...names].filter(([, named]) => named === 'plain'));
+  return divide(read[0]?.spans ?? [], plainNames);
 }

@@ -10,6 +10,7 @@ import { ingredientLines } from '../recipe-text';
 import { sittingsOf } from '../when';
 import { isOneEnglishName, phrasesOfList, readDescribedItems } from './english-meal';
 import { divideClauses } from './japanese-meal';
+import { findNamed } from './named-food';
 import { readNamedItems } from './named-items';
 import type { Reader } from './reader';
 
@@ -40,14 +41,12 @@ const plainWidth = (text: string) =>
 /** A food has few places at which its words might divide. Past this, a text is refused unread. */
 const MAX_CUTS = 4 * MEAL_LIMITS.foods;
 
+const CUTS = /[、。,;\n]+|[とやに]|(?<=[^ -~]) (?=[^ -~])/g;
+
 type Read = Promise<MealItem[] | Refusal>;
 
 async function readJapanese(reader: Reader, text: string, skipsOneFood: boolean): Read {
-  const clauses = clausesOf(text);
-  const cutCount = clauses.join('').match(/[とやに ]/g)?.length ?? 0;
-  if (clauses.length > MEAL_LIMITS.foods || cutCount > MAX_CUTS) return 'tooMany';
-
-  const texts = await divideClauses(reader, clauses);
+  const texts = await divideClauses(reader, clausesOf(text));
   if (texts.length > MEAL_LIMITS.foods) return 'tooMany';
 
   const isOneFood = texts.length === 1 && nameOf(texts.join('')) === nameOf(text);
@@ -62,16 +61,16 @@ async function readPhrases(reader: Reader, phrases: readonly FoodPhrase[]): Read
   return readDescribedItems({ ...reader, pantry }, phrases);
 }
 
-/** Where search has only a guess or some chain's, a table may have the food in other words. */
+/** Where search has only a guess or some brand's item, a table may have the food in other words. */
 async function readEnglishName(reader: Reader, text: string): Promise<MealItem[]> {
-  const isSound = (item: MealItem) =>
-    !isAsking(item) && item.matches[0]?.food?.origin?.publisher !== 'brand';
+  const isPlain = ({ matches: [match] }: MealItem) => !match?.food?.brand;
 
   const named = await readNamedItems(reader, [text]);
-  if (named.every(isSound)) return named;
+  const isStray = !named.every(isPlain) && (await findNamed(reader, text)).isUnasked;
+  if (!isStray && !named.some(isAsking)) return named;
 
-  const described = await readDescribedItems(reader, phrasesOf(text));
-  return described.length === 1 && described.every(isSound) ? described : named;
+  const [described, another] = await readDescribedItems(reader, phrasesOf(text));
+  return described && !another && isPlain(described) && !isAsking(described) ? [described] : named;
 }
 
 async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean): Read {
@@ -87,6 +86,8 @@ async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean):
 }
 
 async function readItems(reader: Reader, text: string, skipsOneFood = false): Read {
+  if ((text.match(CUTS)?.length ?? 0) > MAX_CUTS) return 'tooMany';
+
   const read = await (isJapanese(text) ? readJapanese : readEnglish)(reader, text, skipsOneFood);
   return typeof read !== 'string' && read.length > MEAL_LIMITS.foods ? 'tooMany' : read;
 }

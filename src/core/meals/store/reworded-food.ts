@@ -3,6 +3,7 @@ import { splitAmount } from '../../amounts/typed-amount';
 import { lacksServing } from '../../foods/food';
 import { gramsOf, kcalOf, nutrientIn } from '../../foods/serving';
 import { changesFood, mayBeFlavour } from '../certainty';
+import { isJapanese } from '../chatter';
 import { isFilledDish } from '../japanese/dish-names';
 import { plainerNamesOf } from '../japanese/plainer-names';
 import { UNSWEETENED, withoutRemarks } from '../japanese/remarks';
@@ -54,7 +55,8 @@ const plainer: Rewording = async (reader, text, found) => {
   const isVariety = food?.brand !== null || lacksServing(food);
   const mayBePlainer =
     (doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'))) &&
-    found.namedBrand === null;
+    found.namedBrand === null &&
+    isJapanese(words);
   if (!mayBePlainer || changesFood(words, '') || mayBeFlavour(words) || isFilledDish(words))
     return null;
 
@@ -68,6 +70,9 @@ const plainer: Rewording = async (reader, text, found) => {
   return plain?.matches[0]?.doubt === null ? { ...plain, leftOver: ending?.leftOver } : null;
 };
 
+/** More letters than this before a name make another dish of it: チキンかあさん煮定食. */
+const MAX_VARIETY_LENGTH = 7;
+
 /** A food that adds less than both of these to another is only its flavour. */
 const NOTICED = { kcal: 25, share: 0.15 };
 
@@ -78,12 +83,14 @@ const withNothingLost: Rewording = async (reader, _, found) => {
   // What a dish is made of, as in 鮭の炊き込みご飯, takes the place of something in its recipe.
   if (!match || !leftOver || leftOver.length < 2 || leftOver.endsWith('の')) return null;
 
+  const asked = { ...found, matches: matches.map(doubted) };
+  if (leftOver.length > MAX_VARIETY_LENGTH) return asked;
   if ((await readNames(reader, [leftOver])).get(leftOver) !== 'plain') return null;
 
   const [other] = (await findNamed(reader, leftOver)).matches;
   const lostKcal = other ? kcalOf(other.helping) : 0;
   const isNoticed = lostKcal > Math.max(NOTICED.kcal, kcalOf(match.helping) * NOTICED.share);
-  return isNoticed ? { ...found, matches: matches.map(doubted) } : null;
+  return isNoticed ? asked : null;
 };
 
 export async function findReworded(reader: Reader, text: string): Promise<Finding> {
