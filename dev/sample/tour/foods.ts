@@ -53,14 +53,20 @@ const BREAKFAST = {
 
 const FAVOURITES = ['プリン', 'サラダチキン', '納豆'];
 
-/** Together they pass the day's limit of alcohol. */
-const DRINKS = { dish: 'ビール', dishes: ['生ビール', 'ハイボール'] };
+/** Pickles and a second drink, so that the advice has salt and alcohol to speak of. */
+const INDULGENCES = {
+  ビール: ['生ビール', 'ハイボール'],
+  焼き鮭: ['焼き鮭', '梅干し'],
+  刺身: ['刺身', 'しょうゆ'],
+  肉じゃが: ['肉じゃが', 'たくあん'],
+  さばの味噌煮: ['さばの味噌煮', '梅干し'],
+};
 
 /** What the tour needs found, beyond the menus' dishes. */
 export const TOUR_QUERIES = [
   ...Object.values(PRODUCTS),
   ...Object.keys(STIR_FRY.amounts),
-  ...DRINKS.dishes,
+  ...Object.values(INDULGENCES).flat(),
 ];
 
 const foodsOf = (found: Dishes, queries: readonly string[]) =>
@@ -90,7 +96,7 @@ export async function stockTour(diary: Database, found: Dishes, language: Langua
     dishes.set(dish, [foodOfCustom({ ...food, id: await saveCustomFood(diary, food) })]);
   }
   dishes.set(STIR_FRY.dish, [await saveStirFry(diary, found, language)]);
-  dishes.set(DRINKS.dish, foodsOf(found, DRINKS.dishes));
+  for (const [dish, eaten] of Object.entries(INDULGENCES)) dishes.set(dish, foodsOf(found, eaten));
 
   const helpings = foodsOf(dishes, BREAKFAST.dishes).map(usualHelping);
   await saveFoodSet(diary, { name: BREAKFAST.name[language], servings: null, helpings });
