@@ -14,7 +14,9 @@ export function outlookText(outlook: Outlook, goalKg: number, t: Messages, u: Un
   const lines = [paceText(weeklyChangeKg, t, u)];
 
   if (forecast?.kind === 'likely') {
-    lines.push(t.trend.likely(u.weight(goalKg), t.dates.dayWithYear(forecast.date)));
+    lines.push(
+      t.trend.likely(u.weight(goalKg).replace(/ /g, '\u00a0'), t.dates.dayWithYear(forecast.date)),
+    );
   } else if (forecast) {
     lines.push(forecast.kind === 'reached' ? t.goal.reviews.reached : t.trend.near);
   }

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { EntryGlow } from '../../src/features/day/meals/entry-glow';
-import { find, findText, openTab, start, tap, type } from './phone';
+import { find, findText, install, launch, openTab, start, tap, type } from './phone';
 
 const WINDOW = Dimensions.get('window');
 
@@ -32,4 +32,17 @@ test('a new entry is pointed out once, even if its day is left at once', async (
   await tap('Today');
   await find('button', /^Calories only/);
   expect(screen.UNSAFE_queryAllByType(EntryGlow)).toHaveLength(0);
+});
+
+test('where a passed limit leaves nothing to suggest, it is named, and eating is still fine', async () => {
+  install(3, 'UPDATE foodEntries SET saltG = 9, fatG = 90');
+  launch();
+  await openTab('Log');
+  await tap(/^Nutrient balance/);
+  await tap('What can I still eat?');
+  await userEvent.press(await find('radio', 'My usuals'));
+
+  expect(
+    await findText(/had your fat and salt for the day\.\sIf you are hungry, do eat/),
+  ).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Kcal } from '../../parts/foods/kcal';
 import { IconButton, IconDisc } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import type { IconName } from '../../ui/icons/icon';
 import { Card } from '../../ui/layout/card';
-import { useIsTextLarge } from '../../ui/layout/large-text';
+import { useIsNarrow, useIsTextLarge } from '../../ui/layout/large-text';
 import { Row } from '../../ui/layout/layout';
 import { Caption, Heading } from '../../ui/text/text';
 import { space, TOUCH_SIZE } from '../../ui/theme/tokens';
@@ -55,12 +55,9 @@ export function DayCard({ mark, title, detail, totalKcal, menu, action, children
   );
 }
 
-/** On a narrower screen a food's name needs the room under the heading's button. */
-const IN_LINE_WIDTH = 360;
-
 /** An entry's kcal, in line with the total above it. */
 export function EntryKcal({ kcal }: { kcal: number }) {
-  const style = useWindowDimensions().width < IN_LINE_WIDTH ? undefined : styles.kcal;
+  const style = useIsNarrow() ? undefined : styles.kcal;
   return <Kcal variant="body" bold={false} value={kcal} style={style} />;
 }
 

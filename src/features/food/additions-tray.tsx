@@ -38,15 +38,17 @@ export function AdditionsTray({ additions, otherDay, onUndo, onDone }: Additions
           {joinDetails(otherDay && t.dates.monthAndDay(otherDay), tallyText(helpings, t))}
         </Caption>
       </Column>
-      <Chip label={t.common.undo} onPress={onUndo} />
-      <Column style={styles.done}>
-        <Button label={t.food.done} onPress={onDone} />
-      </Column>
+      <Row gap="sm">
+        <Chip label={t.common.undo} onPress={onUndo} />
+        <Column style={styles.done}>
+          <Button label={t.food.done} onPress={onDone} />
+        </Column>
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 60, paddingLeft: space.xs },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingLeft: space.xs },
   done: { minWidth: 84 },
 });

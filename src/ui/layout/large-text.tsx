@@ -20,3 +20,8 @@ export function LargeTextProvider({ children }: { children: ReactNode }) {
 
 /** Whether text is so large for this screen that what sits side by side must stack. */
 export const useIsTextLarge = () => use(LargeTextContext);
+
+/** Below this, a food's name needs whatever room its row can spare. */
+const ROOMY_WIDTH = 360;
+
+export const useIsNarrow = () => useWindowDimensions().width < ROOMY_WIDTH;

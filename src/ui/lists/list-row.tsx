@@ -12,7 +12,7 @@ import { space } from '../theme/tokens';
 /** The least that a row of any list takes, in points. */
 export const ROW_HEIGHT = 52;
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   /** Follows the title. */
   badge?: ReactNode;
@@ -22,6 +22,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Ends the row, or goes under its words when text is large. */
   figure?: ReactNode;
+  /** Puts the figure under the words at any text size. */
+  isCrowded?: boolean;
   /** A chevron unless this or a figure is given. */
   trailing?: ReactNode;
   /** Controls of their own, at the end of the row. */
@@ -38,12 +40,14 @@ export function ListRow({
   spoken,
   leading,
   figure,
+  isCrowded,
   trailing,
   actions,
   checked,
   onPress,
 }: ListRowProps) {
   const isTextLarge = useIsTextLarge();
+  const isStacked = isTextLarge || isCrowded;
   const press = useLatestCallback(onPress);
 
   const titleText = (
@@ -74,9 +78,9 @@ export function ListRow({
             {detail}
           </Text>
         )}
-        {isTextLarge && figure}
+        {isStacked && figure}
       </Column>
-      {!isTextLarge && figure}
+      {!isStacked && figure}
       {!figure && (trailing ?? <Icon name="next" color="muted" size={18} />)}
     </Touchable>
   );

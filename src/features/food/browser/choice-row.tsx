@@ -11,7 +11,8 @@ import type { Messages } from '../../../i18n/translations';
 import { FoodPicture } from '../../../parts/foods/food-picture';
 import { Kcal } from '../../../parts/foods/kcal';
 import { IconButton } from '../../../ui/controls/icon-button';
-import { ListRow } from '../../../ui/lists/list-row';
+import { useIsNarrow } from '../../../ui/layout/large-text';
+import { ListRow, type ListRowProps } from '../../../ui/lists/list-row';
 import { Text } from '../../../ui/text/text';
 import { useTimesAdded, useWithAmountGiven } from '../use-additions';
 
@@ -58,6 +59,10 @@ function EditButton({ record }: { record: CustomFood | FoodSet }) {
   );
 }
 
+function RowWithTwoButtons(props: ListRowProps) {
+  return <ListRow {...props} isCrowded={useIsNarrow()} />;
+}
+
 /** A food or a meal. The row opens it, and its ＋ adds it as it is shown. */
 export function ChoiceRow({ onOpen, onAdd, ...props }: ChoiceHandlers & { choice: Choice }) {
   const t = useMessages();
@@ -67,9 +72,10 @@ export function ChoiceRow({ onOpen, onAdd, ...props }: ChoiceHandlers & { choice
   const name = choiceName(choice, t);
   const kcal = intakeKcalOf(helpings);
   const needsAmount = choice.kind === 'food' ? choice.needsAmount : choice.times === null;
+  const Row = choice.record ? RowWithTwoButtons : ListRow;
 
   return (
-    <ListRow
+    <Row
       title={name}
       leading={helpings[0] && <FoodPicture food={helpings[0]} />}
       badge={

@@ -40,9 +40,9 @@ export const profile = defineMessages({
   },
   ja: {
     title: 'プロフィールと目標',
-    greeting: 'はじめまして、むすびです！',
-    pitch: '食事も運動も体重も、\nひとつのカレンダーに記録しよう。',
-    privacy: '登録は不要。日記はこの端末に保存されます。',
+    greeting: 'はじめまして、\nむすびです！',
+    pitch: '食事も運動も体重も、\nカレンダーにまとめよう。',
+    privacy: '登録不要。日記はこの端末に保存します。',
     start: 'はじめる',
     finish: '日記をはじめる',
     step: (step, steps) => `ステップ ${step}/${steps}`,
