@@ -1,7 +1,7 @@
 import { intakeKcalOf, type Helping } from '../entries/food-entry';
 import { totalNutrient } from '../entries/nutrient-total';
 import { sum } from '../numbers/numbers';
-import { BASIC_NUTRIENTS, type NutrientKey } from '../nutrients/nutrients';
+import { BASIC_NUTRIENTS } from '../nutrients/nutrients';
 import { flatMapPaced, stretch, type OnProgress } from '../tasks/progress';
 import { RICE } from './everyday-foods';
 import { fitsIn, type Gap, type Room } from './room';
