@@ -9,8 +9,11 @@ export const FAULTS = ['failure', 'full disk', 'kill'];
 
 const NEEDS_ROOM = /^\s*(INSERT|REPLACE|UPDATE|DELETE|CREATE|ALTER|COMMIT|VACUUM)/;
 
+const WATCHING = /^\s*CREATE TEMP TRIGGER/;
+const MIGRATING = /^\s*(CREATE(?! TEMP)|ALTER)/;
+
 /** Opening and migrating a diary send dozens of these in a row, which all fail alike. */
-const REPEATED = /^\s*(CREATE TEMP TRIGGER|ALTER TABLE \w+ ADD)/;
+const REPEATED = [WATCHING, MIGRATING];
 
 const firstHalf = (bytes) => bytes.slice(0, bytes.length / 2);
 
@@ -69,11 +72,11 @@ export function simulatedPhone({ hasScreens = true } = {}) {
     return {
       close: () => step(connection.close),
       execute(sql, values) {
-        const kind = REPEATED.exec(sql)?.[1];
+        const kind = REPEATED.find((pattern) => pattern.test(sql));
         const isRepeat = kind !== undefined && kind === lastKind;
         lastKind = kind;
         // Those triggers only refresh screens and touch no file, yet they are most of a launch.
-        if (isRepeat && kind.endsWith('TRIGGER') && !hasScreens) return Promise.resolve([]);
+        if (isRepeat && kind === WATCHING && !hasScreens) return Promise.resolve([]);
 
         return step(() => connection.execute(sql, values), {
           needsRoom: NEEDS_ROOM.test(sql),
