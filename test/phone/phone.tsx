@@ -28,6 +28,7 @@ export const launch = () => render(<App services={createPhoneServices()} />);
 export async function start() {
   await skipOnboarding(createPhoneServices());
   launch();
+  await findText('Calendar');
 }
 
 /** Puts the fixture diary of that format on the phone. */

@@ -11,9 +11,7 @@ async function holdUp(data) {
   for (let frame = 0; frame < 3; frame += 1) fireEvent(camera, 'barcodeScanned', { data });
 }
 
-beforeEach(async () => {
-  await start();
-});
+beforeEach(start);
 
 test('a code that the camera reads is attached once, and known in either of its lengths', async () => {
   await tap('Scan a barcode');
