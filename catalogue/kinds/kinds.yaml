@@ -70,7 +70,7 @@ bread:
   maxSitting: 200
   kcalPer100g: [150, 520]
   words:
-    パン ぱん ブレッド ロール トースト クロワッサン デニッシュ ベーグル バゲット フランス コッペ ブール
+    パン ぱん 食パン 菓子パン ブレッド ロール トースト クロワッサン デニッシュ ベーグル バゲット フランス コッペ ブール
     フォカッチャ ピザ ピッツァ マルゲリータ 肉まん 豚まん あんまん ピザまん bread toast
     bagel croissant bun roll pizza
 
@@ -295,7 +295,7 @@ drink:
     茶 ティー コーヒー 珈琲 ラテ ラッテ オレ オーレ モカ カプチーノ エスプレッソ アメリカーノ マキアート
     フラペチーノ フラッペ ココア ジュース スムージー シェイク シェーク シェーキ ミルクティ ソーダ サイダー コーラ スカッシュ
     レモネード ジンジャーエール ウォーター 炭酸 スパークリング ドリンク 飲料 フロート 甘酒
-    微糖 ネクター tea coffee latte mocha cappuccino espresso
+    清涼飲料水 微糖 ネクター tea coffee latte mocha cappuccino espresso
     americano macchiato frappuccino brew juice smoothie
     shake soda cider cola coke lemonade water drink slush
 

@@ -67,6 +67,9 @@ function hasOddFigures({ kind, per100 }: Pack): boolean {
   return per100 !== null && per100.kcal < least / 2;
 }
 
+const doubtOfPublicRow = (pack: Pack) =>
+  DOUBT.enteredByPublic + (hasOddFigures(pack) ? DOUBT.oddFigures : 0);
+
 function doubtOfName(pack: Pack): number {
   const { line, name } = pack;
   if (!line) return doubtOfBrand(pack) + (isJapanese(name) ? 0 : DOUBT.foreignName);
@@ -78,8 +81,6 @@ export const doubtOf = (pack: Pack, usual: CataloguePortion) =>
   Math.round(
     doubtOfName(pack) +
       doubtOfPortion(pack, usual) +
-      (isMakersOwn(pack)
-        ? 0
-        : DOUBT.enteredByPublic + (hasOddFigures(pack) ? DOUBT.oddFigures : 0)) +
+      (isMakersOwn(pack) ? 0 : doubtOfPublicRow(pack)) +
       (pack.origin.isDelisted ? DOUBT.delisted : 0),
   );

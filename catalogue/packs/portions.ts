@@ -25,6 +25,9 @@ const HELPINGS: Record<NonNullable<Kind['helping']>, Size & Amount> = {
 const MAX_KCAL = { sitting: 1300, unstated: 800, sweets: 300, pack: 3000 };
 const MAX_PACK_SIZE = 1000;
 
+/** A pack with more is a jar of seasoning, unless it is a meal with its soup. */
+const MAX_SALT_G = 8;
+
 /** Less of a drink is what is poured to be diluted. */
 const MIN_BOTTLE_ML = 50;
 
@@ -165,7 +168,11 @@ export function usualOf(pack: Pack, [stated, piece, whole] = sizesOf(pack)): Siz
   if (fits(stated, maxStated, isMeantAsServing ? Infinity : undefined)) return stated;
 
   const maxEaten = maxSizeOf('pack', pack);
-  const eaten = [piece, whole].find((each) => fits(each, maxEaten, MAX_KCAL.unstated));
+  const isEdible = (each: Size) =>
+    Boolean(kind.counter) || (portionOf(each, pack)?.saltG ?? 0) <= MAX_SALT_G;
+  const eaten = [piece, whole].find(
+    (each) => fits(each, maxEaten, MAX_KCAL.unstated) && isEdible(each),
+  );
   const isLarge = [stated, piece, whole].some((each) => (each?.size ?? 0) > kind.maxSitting);
   return eaten ?? (isLarge ? helpingOf(pack) : null);
 }

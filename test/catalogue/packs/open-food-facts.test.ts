@@ -50,6 +50,7 @@ test.each([
   ['月サイダー 内容量:３５０ｍｌ缶', 40, {}, ['1缶（350 ml）: 140']],
   ['月サイダー', 40, {}, ['100 ml: 40']],
   ['月の牛乳', 68, { quantity: '1 L' }, ['コップ1杯（200 ml）: 136', '1本（1000 ml）: 680']],
+  ['月ソルト', 240, { quantity: '80 g', salt_100g: 45 }, ['100 g: 240', '1パック 80g: 192']],
   ['月のココア', 400, { serving_quantity: 20 }, ['1食分 20g: 80']],
 ])('%s of %d kcal with %j comes as %j', async (name, kcal, sizes, portions) => {
   const food = await foodOf(publicRow('4900000000016', 'ほし製菓', name, kcal, sizes));
