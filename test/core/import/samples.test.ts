@@ -116,6 +116,31 @@ test.each([
   expect(await read([line], { unit: 'kg', takesFirstChoice: true })).toEqual([expected]);
 });
 
+test.each([
+  'User Number',
+  'Profile Name',
+  'Member ID',
+  'ユーザ名',
+  '使用者',
+  '登録No.',
+  '測定した人',
+])('“%s” tells apart two people of much the same weight', async (heading) => {
+  const lines = [`Date,${heading},kg`, '2026-12-05,1,56', '2026-12-06,2,55'];
+  expect(await read(lines)).toMatchObject({ about: 'person', choices: ['1', '2'] });
+});
+
+test('people whose rows follow one another are told apart by their dates', async () => {
+  const weighed = (kg, ...dates) => dates.map((date) => `2026/${date},${kg}`);
+  const heavier = ['日付,体重', ...weighed(78, '1/1', '1/3')];
+  const asked = { about: 'person', choices: ['> 72', '< 72'] };
+
+  expect(await read([...heavier, '妻,', '日付,体重', ...weighed(66, '1/3', '1/4')])).toMatchObject(
+    asked,
+  );
+  expect(await read([...heavier, ...weighed(66, '1/2', '1/4')])).toMatchObject(asked);
+  expect(await read([...heavier, ...weighed(66, '6/1', '6/2'), '2026/12/1,78'])).toHaveLength(5);
+});
+
 test('a remembered person who is not in the file is asked for again', async () => {
   const lines = ['Date,User,kg', '2026-12-05,Al,74'];
   expect(await read(lines, { person: 'Bo' })).toMatchObject({ about: 'person', choices: ['Al'] });

@@ -202,6 +202,22 @@ test('a corrected reading is remembered for the same headings, and for no others
   });
 });
 
+test('a reading that was remembered with an owner on each column is still recalled', async () => {
+  const headings = ['Date', 'Al', 'Bo'];
+  const weights = ['Al', 'Bo'].map((name) => ({
+    heading: name,
+    meaning: 'weight',
+    unit: 'lb',
+    person: name,
+  }));
+  const columns = [{ heading: 'Date', meaning: 'date' }, ...weights];
+  const tables = [{ header: [headings.join('\0')], columns }];
+  const reading = JSON.stringify({ tables, order: 'dmy', decimalMark: '.', person: 'Bo' });
+  await diary.run(sql`INSERT INTO importReadings VALUES (${headings.join('\t')}, ${reading})`);
+
+  expect(await read([headings.join(), '05/09/2026,170,130'], { diary })).toEqual([`${DATE} 59 kg`]);
+});
+
 test('a failure at the last row leaves nothing behind', async () => {
   await diary.run(
     sql`CREATE TRIGGER full BEFORE INSERT ON memos BEGIN SELECT RAISE(FAIL, 'disk is full'); END`,

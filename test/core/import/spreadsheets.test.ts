@@ -149,6 +149,36 @@ test.each([
     ['2026-12-31 60 kg', '2027-01-01 61 kg'],
   ],
   [
+    'a month’s title with a remark and a goal',
+    ['2026年9月', '日,体重', '27,60', '11月 (旅行あり),目標58', '1,61'],
+    ['2026-09-27 60 kg', '2026-11-01 61 kg', 'line 4 badDate'],
+  ],
+  ...['十一月', '202611', '2026年11月1日〜30日'].map((title) => [
+    `days do not run on past the title ${title}`,
+    ['2026年9月', '日,体重', '27,60', `${title},`, '1,61', '2026年12月,', '6,59'],
+    ['2026-09-27 60 kg', '2026-12-06 59 kg', 'line 4 nothing', 'line 5 badDate'],
+  ]),
+  [
+    'a January that opens in December',
+    ['2026年1月', '日付,体重', '12/29,60', '1/1,61'],
+    ['2025-12-29 60 kg', '2026-01-01 61 kg'],
+  ],
+  [
+    'kJ in a column of units',
+    ['Date,Food,Energy,Unit', '2026-09-05,Pie,1046,kJ', '2026-09-05,Bun,90,kcal'],
+    ['2026-09-05 Pie 250', '2026-09-05 Bun 90'],
+  ],
+  [
+    'a meal’s kcal without its foods',
+    ['Date,Breakfast,kcal,Lunch,kcal', '2026-09-05,,210,Soup,300'],
+    ['2026-09-05 Breakfast 210', '2026-09-05 Soup 300'],
+  ],
+  [
+    'a workout is no food',
+    ['Date,Type,Name,Duration (min),Calories', '2026-09-05,Run,Park loop,30,300'],
+    ['2026-09-05 Run 30 min 300'],
+  ],
+  [
     'a table of steps under the weights',
     ['Date,kg', '2026-09-05,60', 'Date,Steps', '2026-09-06,250'],
     ['2026-09-05 60 kg', '2026-09-06 steps 250'],
@@ -220,6 +250,19 @@ test.each(['Kilocalories', 'Est. calories', 'kcal eaten', 'カロリー合計', 
     ]);
   },
 );
+
+test('a barbell is no weigh-in', async () => {
+  const { body = [] } = await preview('日付,メニュー,kg,回数,セット\n2026/9/5,ベンチプレス,60,8,3');
+  expect(body).toEqual([]);
+});
+
+test('one figure in thousands is seen anywhere in a long file', async () => {
+  const rows = Array.from(
+    { length: 400 },
+    (_, at) => `2026-09-05;Dish;${at === 301 ? '1.240' : 200}`,
+  );
+  expect(await read(['Date;Food;kcal', ...rows])).toContain('2026-09-05 Dish 1240');
+});
 
 describe('questions', () => {
   const weighedOn = (...dates) => ['Date,kg', ...dates.map((date) => `${date},60`)].join('\n');
@@ -296,11 +339,6 @@ test.each([
   [
     'mixed.csv',
     Buffer.concat([Buffer.from(`\uFEFF${WEIGHTS}`), shiftJis('2027/1/6,重い\n')]),
-    { cause: 'notText', line: 3 },
-  ],
-  [
-    'late-accent.csv',
-    Buffer.from(`Date,Food\n2027/1/6,${'a'.repeat(500_000)}\n2027/1/7,Pâté\n`, 'latin1'),
     { cause: 'notText', line: 3 },
   ],
   ['half-a-letter.csv', Buffer.from('日付').subarray(0, 5), { cause: 'cutOff' }],

@@ -10,14 +10,19 @@ import { tableSchema, type Ask } from './reading';
 import type { Table } from './tables';
 
 const SAMPLE_ROWS = 100;
+/** One `1.240` among thousands of whole numbers may be all that shows the decimal mark. */
+const MAY_BE_THOUSANDS = /\b\d[.,]\d{3}(?!\d)/;
 
 /** The tables under one header, with their first rows and others from all over as a sample. */
 export async function draftOf(tables: Table[], pause: OnProgress) {
   const { header = [], headings = [] } = tables[0] ?? {};
   const lines = tables.flatMap((table) => table.lines);
   const step = Math.ceil(lines.length / SAMPLE_ROWS);
+  let spare = SAMPLE_ROWS;
+  const isSampled = (text: string, index: number) =>
+    index < SAMPLE_ROWS || index % step === 0 || (MAY_BE_THOUSANDS.test(text) && (spare -= 1) > 0);
   const rows = await flatMapPaced(lines, pause, (line, index) =>
-    (index < SAMPLE_ROWS || index % step === 0) && line.doubt !== 'cutOff' ? [cellsOf(line)] : [],
+    isSampled(line.text, index) && line.doubt !== 'cutOff' ? [cellsOf(line)] : [],
   );
 
   function candidateOf([index, heading]: [number, string]): Candidate {

@@ -22,6 +22,8 @@ type Rule = [from: Meaning | null, to: Meaning | null, when: (it: Context) => un
 
 const DEVICE_READING = /^(lbm|visceral|bone|distance|heartpoints)|距離|平均体重|averageweight/;
 const EATEN = /摂取|intake|eaten|consumed|food|in$/;
+const OF_LIFTING = /^(sets|reps|回数|(セット|レップ)数?)$/;
+const ANY_LABEL = /^(title|name|description|type|category|名前|名称|種類|種別)$/;
 const REAL_MEAL = /[朝夕間]食|[昼飯]|ごはん|ランチ|おやつ|breakfast|lunch|dinner|supper|snack/;
 /** Apps give these as a share of a daily value, without saying so. */
 const OFTEN_IN_PERCENT = ['ironMg', 'calciumMg', 'vitaminAUg', 'vitaminCMg'] as const;
@@ -37,6 +39,11 @@ const isPlainKcal = (it: Context) => /^(calories?|カロリー)$/.test(it.name);
 const isWeighed = (it: Context) =>
   it.after('weight') === 1 || (it.has('weight') && !it.has('kcal'));
 const isTimeOfDay = (it: Context) => it.meal && !it.hasHeading(REAL_MEAL);
+/** Morning and evening alone are two weigh-ins. */
+const isWeighIn = (it: Context) =>
+  isTimeOfDay(it) && !it.hasHeading(/体重|weight/) && mealNamed(it.meal ?? '');
+const namesWorkout = (it: Context) =>
+  ANY_LABEL.test(it.name) && it.hasHeading(/^(distance|duration)|距離/);
 const isMass = (it: Context) => KILOGRAMS[unitOf(it) ?? 'kg'];
 const lacksFat = (it: Context) => it.has('bodyFat') < Math.max(1, it.has('weight'));
 
@@ -63,18 +70,16 @@ export const BY_COMPANY: Rule[] = [
   [null, 'weight', (it) => it.about === 'weight' && !it.has('weight') && isMass(it)],
   [null, 'weight', (it) => it.about === 'weight' && personIn(it.heading) && mayBeWeight(it)],
   [null, 'bodyFat', (it) => it.about === 'bodyFat' && lacksFat(it) && !(it.unit && isMass(it))],
-  // Morning and evening alone are two weigh-ins.
-  [
-    'name',
-    'weight',
-    (it) => isTimeOfDay(it) && !it.hasHeading(/体重|weight/) && mealNamed(it.meal ?? ''),
-  ],
+  ['name', 'weight', isWeighIn],
   ['name', null, isTimeOfDay],
   ['date', 'outline', (it) => it.has('kcal') && !it.has('name') && it.texts.some(mealNamed)],
   ['name', 'metric', namesValue],
   ['meal', 'metric', namesValue],
   ['name', 'person', (it) => /^(name|名前)$/.test(it.name) && it.has('weight') && !it.has('kcal')],
   ['meal', 'cycle', (it) => it.name === 'period' && !it.has('name') && !it.texts.some(mealNamed)],
+  ['meal', null, (it) => namesWorkout(it) && !it.texts.some(mealNamed)],
+  ['name', null, (it) => namesWorkout(it) && !it.has('meal')],
+  [null, 'exercise', (it) => namesWorkout(it) && !it.has('name', 'meal', 'exercise')],
   ['kcal', null, (it) => isPlainKcal(it) && it.hasHeading(DEVICE_READING) && isNoFood(it)],
   ['fatG', 'fatMass', (it) => unitOf(it) && isMass(it)],
   ['fatG', 'bodyFat', (it) => lacksFat(it) && unitOf(it) === 'percent'],
@@ -82,7 +87,7 @@ export const BY_COMPANY: Rule[] = [
   ['time', 'minutes', (it) => !it.has('minutes') && it.after('exercise') > 0 && isNoFood(it)],
   ['kcal', 'burned', (it) => !it.has('burned') && it.after('minutes') > 0 && isNoFood(it)],
   // A barbell's weight, a share of the energy, and a share of the body.
-  ['weight', null, (it) => it.hasHeading(/^(sets|reps)$/) && !/body|体重/.test(it.name)],
+  ['weight', null, (it) => it.hasHeading(OF_LIFTING) && !/body|体重/.test(it.name)],
   ['bodyFat', null, (it) => it.name === 'fat' && it.hasHeading(/^carb.*percent$/)],
   ['water', null, (it) => !unitOf(it) && it.mostly((text) => Number(text) < 100)],
   ...OFTEN_IN_PERCENT.map((key): Rule => [key, null, (it) => !it.unit]),

@@ -15,6 +15,10 @@ const PER_PORTION = Object.fromEntries(
   ]),
 ) as Record<`${NutrientKey}Each`, ReturnType<typeof column>>;
 
+const PEOPLE = `familymember member user person profile account owner 家族 メンバー 家族メンバー
+  家族のメンバー ユーザー ユーザ 利用者 使用者 登録者 測定者 対象者`;
+const NAMED_OR_NUMBERED = PEOPLE.replace(/\S+/g, '$& $&s $&name $&名 $&id $&no $&number $&番号');
+
 /**
  * What apps and people call each column, without its unit, spaces or capitals. The best name comes
  * first. Meanings choose in this order, and none takes a heading whose unit is not on its scale.
@@ -31,10 +35,8 @@ export const COLUMNS = {
   time: column('time timeofday measurementtime 時刻 測定時刻 測定時間 計測時刻 食事時間 時間'),
   /** Beside a time in UTC, how far ahead the clock was. */
   utcOffset: column('timeoffset'),
-  person:
-    column(`familymembers familymember member membername user username userid userno profileid person profile
-    nickname who account 家族 メンバー 家族メンバー 家族のメンバー ユーザー ユーザー名 ユーザー番号 ユーザーno
-    ユーザーid 利用者 個人番号 登録番号 登録者 氏名 測定者 測定した人 対象者 ニックネーム 誰`),
+  person: column(`${NAMED_OR_NUMBERED} nickname who 個人番号 個人no 登録番号 登録no 氏名 お名前
+    測定した人 ニックネーム 誰`),
   deleted: column('deleted isdeleted 削除 削除済み'),
 
   weight: column(

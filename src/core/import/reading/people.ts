@@ -1,3 +1,4 @@
+import type { DateKey } from '../../time/dates';
 import { readTitle } from '../cells/day-text';
 import { parseFigure } from '../cells/figure-text';
 import { personIn } from './heading';
@@ -36,8 +37,29 @@ export function weightBetweenPeople(texts: readonly string[]) {
     (gap, nth) => gap > BETWEEN_PEOPLE && nth >= least && nth <= gaps.length - least,
   );
 
-  const middle = Math.round((Number(sorted[at - 1]) + Number(sorted[at])) / 2);
-  const sides = weights.filter(Boolean).map((weight) => weight < middle);
-  const crossings = sides.filter((side, nth) => nth > 0 && side !== sides[nth - 1]);
-  return crossings.length >= 3 ? middle : undefined;
+  return at < 0 ? undefined : Math.round((Number(sorted[at - 1]) + Number(sorted[at])) / 2);
+}
+
+/** Tells which side of that weight each weigh-in is on, and at last whether the sides are people. */
+export function createSides(between = 0) {
+  const seen = new Set<string>();
+
+  function sideOf(text: string, date: DateKey) {
+    const weight = between && parseFigure(text)?.value;
+    if (!weight) return undefined;
+
+    const side = weight < between ? '<' : '>';
+    // The gap was found in a sample, and one person's other rows may fill it.
+    if (Math.abs(weight / between - 1) > BETWEEN_PEOPLE / 4) seen.add(date + side);
+    return `${side} ${between}`;
+  }
+
+  /** One person may cross the gap and come back. Two share days, or keep taking turns. */
+  function arePeople() {
+    const byDate = [...seen].sort();
+    const turns = byDate.filter((each, nth) => nth > 0 && each.at(-1) !== byDate[nth - 1]?.at(-1));
+    return turns.length >= 3 || new Set(byDate.map((each) => each.slice(0, -1))).size < seen.size;
+  }
+
+  return { sideOf, arePeople };
 }

@@ -5,7 +5,7 @@ import { splitStamp } from '../cells/time-text';
 import { MAX_COLUMNS } from '../outcomes';
 import { cellsOf, filled, turned, type Sheet } from '../sheet/sheet';
 import { askAboutLeftover, draftOf, guessMeanings } from './drafts';
-import { weightBetweenPeople } from './people';
+import { ownersOf, weightBetweenPeople } from './people';
 import { headingsKey, tableSchema } from './reading';
 import type { Answers, Ask, Habit, Reading } from './reading';
 import * as spellings from './spellings';
@@ -70,7 +70,9 @@ export async function proposeReading(
 
   // The diary's own export is one person's, however the weights leap.
   const isOwnExport = columns.some(({ meaning }) => meaning === 'slot');
-  const weights = columns.find(({ meaning }) => meaning === 'weight' && !isOwnExport)?.texts ?? [];
+  const isNamed = columns.some(({ meaning }) => meaning === 'person');
+  const hasOwners = drafts.some((draft) => ownersOf(draft.columns).length > 0);
+  const weights = isOwnExport || isNamed || hasOwners ? [] : spellings.textsOf(columns, 'weight');
 
   const reading: Reading = {
     ...{ sheets, isAcross, order, year: answers.year, turnsAfterBreak: answers.turnsAfterBreak },

@@ -41,7 +41,7 @@ export interface Reading extends Habit {
   year?: number;
   /** Whether a date with no year that steps back by months is in the next year. */
   turnsAfterBreak?: boolean;
-  /** The weight that parts two people whom nothing names. */
+  /** A gap in the weights, which may part two people whom nothing names. */
   weightBetween?: number;
 }
 

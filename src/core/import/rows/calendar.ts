@@ -1,12 +1,19 @@
 import { DIARY_RANGE, yearOf, type DateKey } from '../../time/dates';
 import { dateOf, readTitle, type Title, type WrittenDay } from '../cells/day-text';
-import { remembering } from '../cells/words';
+import { isSummaryLabel, remembering } from '../cells/words';
 import type { Ask, Reading } from '../reading/reading';
 
 /** How far back a date may step, in days, before it is no longer a row out of order. */
 const STEP_BACK = { nextMonth: 15, perhapsNextYear: 31, nextYear: 6 * 31 - 15 };
 /** A step forward of nearly a year is a late row from the end of the year before. */
 const NEARLY_A_YEAR = 12 * 31 - 7;
+/** A title may speak of a month in a way that cannot be read, such as 十一月 or 202611. */
+const OF_SOME_MONTH = /20\d\d|[\p{Nd}一二三四五六七八九十]月/u;
+
+function titleIn(text: string): Title | undefined {
+  if (isSummaryLabel(text)) return undefined;
+  return readTitle(text) ?? (OF_SOME_MONTH.test(text) ? { isPlain: false } : undefined);
+}
 
 const dayOfYear = ({ month = NaN, day = NaN }: WrittenDay) => month * 31 + day;
 
@@ -16,7 +23,7 @@ export const yearsBackFrom = (latest: number) =>
 /** Takes what each date leaves out from the titles above it, or else from the date before. */
 export function createCalendar(reading: Reading, today: DateKey, ask: Ask) {
   const direction = reading.isNewestFirst ? -1 : 1;
-  const titleOf = remembering(readTitle);
+  const titleOf = remembering(titleIn);
   let before: WrittenDay = {};
   let titles: Title[] = [];
 
@@ -48,12 +55,17 @@ export function createCalendar(reading: Reading, today: DateKey, ask: Ask) {
     const titled = (part: 'year' | 'month') => usable.find((title) => title[part])?.[part];
 
     const turn = direction * (Number(before.day) - day) >= STEP_BACK.nextMonth ? direction : 0;
-    month ??= titled('month') ?? (before.month && ((before.month + turn + 11) % 12) + 1);
+    // Days run on from the month before, but not past a title whose month is unknown.
+    const runningMonth = titles.every(({ isPlain }) => isPlain) ? before.month : undefined;
+    month ??= titled('month') ?? (runningMonth && ((runningMonth + turn + 11) % 12) + 1);
     if (!month) return null;
 
+    // January's table may open with the last days of the year before.
+    const lead = direction * (month - (titled('month') ?? month)) >= 10 ? direction : 0;
+    const titledYear = Number(titled('year')) - lead || undefined;
     year ??= before.year
-      ? (titled('year') ?? followingYear(before.year, { month, day }, text))
-      : (reading.year ?? titled('year') ?? askYear({ month, day }, text));
+      ? (titledYear ?? followingYear(before.year, { month, day }, text))
+      : (reading.year ?? titledYear ?? askYear({ month, day }, text));
 
     [before, titles] = [{ year, month, day }, []];
     return dateOf(before);

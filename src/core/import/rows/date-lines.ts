@@ -1,9 +1,8 @@
 import { sum } from '../../numbers/numbers';
 import { pace, type OnProgress } from '../../tasks/progress';
 import type { DateKey } from '../../time/dates';
-import { parseFigure } from '../cells/figure-text';
 import type { SkipLine } from '../outcomes';
-import { ownersOf } from '../reading/people';
+import { createSides, ownersOf } from '../reading/people';
 import { headingsKey, type Ask, type Reading } from '../reading/reading';
 import type { Table } from '../reading/tables';
 import { cellsOf, type Line } from '../sheet/sheet';
@@ -11,19 +10,12 @@ import { createDating, type Clock, type Dating } from './dating';
 import { faultOf } from './faults';
 import { cellsIn, layoutsOf, textsIn, type Layout } from './layouts';
 import { createOutline } from './outline';
-import { textOf, type Cells, type Moment } from './row';
+import { textOf, type Moment } from './row';
 
 export type DatedLine = Moment & { source: Line; layout: Layout };
 
 /** A scale may name everyone but its owner. */
 const UNNAMED = '–';
-
-function personOf({ person, weight }: Cells, { weightBetween }: Reading) {
-  if (person) return person.text || UNNAMED;
-
-  const value = weightBetween && parseFigure(textOf(weight))?.value;
-  return value ? `${value < weightBetween ? '<' : '>'} ${weightBetween}` : undefined;
-}
 
 /** Files the user's lines under their days, and finds out who is in the file. */
 export async function dateLines(
@@ -34,6 +26,7 @@ export async function dateLines(
 ) {
   const days = new Map<DateKey, DatedLine[]>();
   const people = new Set<string>();
+  const sides = createSides(reading.weightBetween);
   const datings: Dating[] = [];
   const datingOf = (nth: number) => (datings[nth] ??= createDating(reading, clock, ask));
 
@@ -52,8 +45,10 @@ export async function dateLines(
 
     const fault = faultOf(texts, cells, dated, layout);
     if (fault !== null || !dated.date) return skip(source, fault ?? 'noDate');
-    if (isFilled && !isTheUser(personOf(cells, reading), source))
-      return skip(source, 'someoneElse');
+
+    const named = cells.person && (cells.person.text || UNNAMED);
+    const person = named ?? sides.sideOf(textOf(cells.weight), dated.date);
+    if (isFilled && !isTheUser(person, source)) return skip(source, 'someoneElse');
 
     const { date, timeMin, meal } = dating.momentOf(cells, dated.date);
     if (!days.has(date)) days.set(date, []);
@@ -81,6 +76,7 @@ export async function dateLines(
     });
   }
 
+  if (reading.weightBetween && !reading.person && !sides.arePeople()) people.clear();
   const choices = [...people].map((value) => ({ value, answer: { person: value } }));
   const isClear = reading.person ? people.has(reading.person) : people.size === 1;
   if (people.size > 0 && !isClear) ask({ about: 'person', example: '', choices });

@@ -62,6 +62,7 @@ export function createDating(reading: Reading, { today, dayEndMin }: Clock, ask:
 
     if (!written?.year) {
       const labels = texts.slice(0, cells.date?.index).filter((text) => /[^\d\s]/.test(text));
+      if (!written) labels.push(dayText);
       const year = textOf(cells.year).replace(/^\d\d$/, '20$&');
       calendar.note([...labels, year, textOf(cells.month).replace(/^\p{Nd}{1,2}$/u, '$&月')]);
     }

@@ -36,6 +36,7 @@ function relabelled(cells: Cells): Cells {
     const minutes = amount && unit && { ...amount, unit };
     return { exercise: name, burned: kcal, minutes, ...cells, name: undefined, kcal: undefined };
   }
+  if (kcal && unit === 'kj') return { ...cells, kcal: { ...kcal, unit }, unit: undefined };
   return weight && unit && KILOGRAMS[unit] ? { ...cells, weight: { ...weight, unit } } : cells;
 }
 
@@ -55,10 +56,11 @@ export function itemsIn(cell: Cell): Cells[] {
 
 /** A meal's cell holds its kcal, its foods with the kcal next door, or its foods with their kcal. */
 function dishesOf({ name, ...others }: Cells): Cells[] {
-  if (!name || isBlank(name.text)) return [others];
+  if (!name) return [others];
 
   const hasKcal = !isBlank(textOf(others.kcal));
-  if (parseFigure(name.text)) return [hasKcal ? others : { ...others, kcal: name }];
+  const kcal = hasKcal ? { ...name, ...others.kcal, heading: name.heading } : name;
+  if (isBlank(name.text) || parseFigure(name.text)) return [{ ...others, kcal }];
   return hasKcal ? [{ name, ...others }] : [others, ...itemsIn(name)];
 }
 
