@@ -10,10 +10,12 @@ import { kcalOf } from '../src/core/foods/serving';
 import { saveProfileAndGoal } from '../src/core/goals/dieter-store';
 import { planGoal } from '../src/core/goals/goal-plan';
 import { DATE_ORDERS } from '../src/core/import/cells/day-text';
+import { isGrave } from '../src/core/import/outcomes';
 import { entriesIn, isTaken, type ImportPlan } from '../src/core/import/plan/plan';
 import { previewImport, type Destination } from '../src/core/import/preview';
 import { WEIGHT_UNITS, type Answers, type Question } from '../src/core/import/reading/reading';
 import { openFile } from '../src/core/import/sheet/open-file';
+import { excerptOf } from '../src/core/import/sheet/sheet';
 import { readDiary } from '../src/core/import/store/read';
 import { roundTo } from '../src/core/numbers/numbers';
 import { DIARY_RANGE } from '../src/core/time/dates';
@@ -75,13 +77,12 @@ async function pickedFile(path: string): Promise<PickedFile> {
 
 function asListed({ additions, skipped }: ImportPlan) {
   const taken = additions.filter((addition) => isTaken(addition));
-  const doubted = (areTaken: boolean) =>
-    additions.flatMap((addition) => {
-      const { line, doubt, entry } = addition;
-      return doubt && isTaken(addition) === areTaken
-        ? { line, reason: doubt, text: entry.date }
-        : [];
-    });
+  const doubted = additions.flatMap(({ line, doubt, entry }) =>
+    doubt ? { line, reason: doubt, text: entry.date } : [],
+  );
+  const unread = [...skipped].flatMap(([reason, lines]) =>
+    [...lines].map((source) => ({ line: source.line, reason, text: excerptOf(source) })),
+  );
   const worded = (rows: { line: number; reason: keyof typeof t.import.reasons }[]) =>
     rows
       .map((row) => ({ ...row, reason: t.import.reasons[row.reason] }))
@@ -115,8 +116,8 @@ function asListed({ additions, skipped }: ImportPlan) {
     measures: entriesIn(taken, 'measures'),
     cycles: entriesIn(taken, 'cycles'),
     memos: entriesIn(taken, 'memos'),
-    doubtful: worded(doubted(true)),
-    skipped: worded([...skipped, ...doubted(false)]),
+    doubtful: worded(doubted.filter(({ reason }) => !isGrave(reason))),
+    skipped: worded([...unread, ...doubted.filter(({ reason }) => isGrave(reason))]),
   };
 }
 

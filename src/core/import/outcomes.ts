@@ -17,13 +17,8 @@ type CellFault = 'notANumber' | 'outOfRange' | 'detailLeftOut' | 'tooLong';
 type EntryFault = 'noKcal' | 'noWeight' | 'noMinutes' | 'noEffort' | 'laterWeighIn' | 'known';
 export type SkipReason = DateFault | RowFault | CellFault | EntryFault;
 
-/** A row, or a part of one, that cannot be imported. */
-export interface Skip {
-  line: number;
-  reason: SkipReason;
-  /** The cell at fault, or else enough of the row to know it by. */
-  text: string;
-}
+/** The lines that cannot be imported. Where one cell is at fault, a line has only its text. */
+export type Skipped = Map<SkipReason, Set<Line>>;
 
 export type SkipLine = (source: Line, reason: SkipReason, text?: string) => null;
 

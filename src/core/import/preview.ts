@@ -1,6 +1,6 @@
-import { flatMapPaced, stretch, type OnProgress } from '../tasks/progress';
+import { stretch, type OnProgress } from '../tasks/progress';
 import type { DateKey } from '../time/dates';
-import type { Refusal, Skip, SkipLine } from './outcomes';
+import type { Refusal, SkipLine, Skipped } from './outcomes';
 import type { Diary, ImportPlan, ImportWords } from './plan/plan';
 import { planImport } from './plan/plan-import';
 import { proposeReading } from './reading/propose';
@@ -8,8 +8,6 @@ import type { Answers, Question, Reading } from './reading/reading';
 import { dateLines } from './rows/date-lines';
 import type { Clock } from './rows/dating';
 import type { Sheet } from './sheet/sheet';
-
-const EXCERPT_LENGTH = 80;
 
 /** How a file would be read, and either what that adds to the diary or the next thing to ask. */
 export type Preview = {
@@ -32,13 +30,11 @@ export async function previewImport(
   const questions: Question[] = [];
   const ask = (question: Question) => questions.length === 0 && questions.push(question);
 
-  const skipsByLine: Skip[][] = [];
-  const skip: SkipLine = ({ line, doubt, text: whole }, cause, part = whole) => {
-    const text = part.slice(0, EXCERPT_LENGTH).split('\0').filter(Boolean).join(', ');
-    const reason = doubt === 'cutOff' && cause !== 'summary' ? doubt : cause;
-    const skips = (skipsByLine[line] ??= []);
-    const isListed = skips.some((other) => other.reason === reason && other.text === text);
-    if (!isListed) skips.push({ line, reason, text });
+  const skipped: Skipped = new Map();
+  const skip: SkipLine = (source, cause, text) => {
+    const reason = source.doubt === 'cutOff' && cause !== 'summary' ? source.doubt : cause;
+    if (!skipped.has(reason)) skipped.set(reason, new Set());
+    skipped.get(reason)?.add(text ? { line: source.line, text } : source);
     return null;
   };
   const context = { ...destination, recall: destination.diary.recall, ask, skip };
@@ -55,6 +51,5 @@ export async function previewImport(
 
   const { decimalMark } = reading;
   const plan = await planImport(days, { ...context, decimalMark }, stretch(onProgress, 0.3, 1));
-  const skipped = await flatMapPaced(skipsByLine, stretch(onProgress, 1, 1), (skips) => skips);
   return { reading, samples, ...seen, plan: { ...plan, skipped } };
 }

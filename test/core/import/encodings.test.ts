@@ -45,11 +45,14 @@ test.each(['日付,体重', '年月日,朝,夜', '日付,メニュー,カロリ�
   (header) => expectReadBack([`${header}\n${'2027/1/7,58.6\n'.repeat(300)}`], [shiftJis, eucJp]),
 );
 
-test('Shift_JIS is recognised after half a megabyte of plain ASCII', async () => {
-  const text = `date,food,kcal\n${PROSE.repeat(8000)}2027-01-05,親子丼,650\n`;
-  const { sheets } = await openFile(pickedFile(shiftJis(text)), unwatched);
+test.each([
+  ['Shift_JIS', shiftJis, '親子丼'],
+  ['Windows-1252', windows1252, 'Pâté'],
+])('%s is recognised after half a megabyte of plain ASCII', async (_, encode, name) => {
+  const text = `date,food,kcal\n${PROSE.repeat(8000)}2027-01-05,${name},650\n`;
+  const { sheets } = await openFile(pickedFile(encode(text)), unwatched);
 
-  expect(cellsOf(sheets[0].lines.at(-1))).toEqual(['2027-01-05', '親子丼', '650']);
+  expect(cellsOf(sheets[0].lines.at(-1))).toEqual(['2027-01-05', name, '650']);
 });
 
 test('Western text that cannot be Japanese needs no choice', () =>

@@ -59,7 +59,10 @@ export async function preview(
 
   const taken = plan.additions.filter((addition) => isTaken(addition));
   const entries = SUBJECTS.map((subject) => [subject, entriesIn(taken, subject)]);
-  return { ...plan, plan, taken, reading, ...Object.fromEntries(entries) };
+  const skipped = [...plan.skipped]
+    .flatMap(([reason, lines]) => [...lines].map(({ line, text }) => ({ line, reason, text })))
+    .sort((a, b) => a.line - b.line);
+  return { ...plan, plan, taken, skipped, reading, ...Object.fromEntries(entries) };
 }
 
 /** @param isTicked Which additions the user takes, if not those that the app proposes. */

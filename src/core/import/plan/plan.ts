@@ -5,7 +5,7 @@ import type { Measure } from '../../measures/measure';
 import type { MemoIconName } from '../../memos/memo';
 import type { Period } from '../../periods/period';
 import type { DateKey } from '../../time/dates';
-import { isGrave, type Doubt, type Skip } from '../outcomes';
+import { isGrave, type Doubt, type Skipped } from '../outcomes';
 import type { Habit } from '../reading/reading';
 
 export type NewEntry<Kind extends Subject> = Omit<Entries[Kind][number], 'id'>;
@@ -41,7 +41,7 @@ export interface Diary extends Kinds {
 export interface ImportPlan extends Kinds {
   /** In the order of their dates. */
   additions: readonly Addition[];
-  skipped: readonly Skip[];
+  skipped: Skipped;
   loggedWeighIns: readonly NewEntry<'body'>[];
 }
 

@@ -9,18 +9,19 @@ import { isDatedRow, isKnownHeader } from '../reading/tables';
 import { cellsOf, filled, lineOf, type Book, type Line } from './sheet';
 
 /** As much as a phone can scan, and parse, between two frames. */
-const [HEAD_BYTES, PIECE_BYTES] = [500_000, 16_000];
+const [SAMPLE_BYTES, PIECE_BYTES] = [200_000, 16_000];
 
-/** A character that was cut in two would mislead the detector. */
-function wholeCells(bytes: Uint8Array) {
-  const ends = Array.from('\n\r\t,;', (mark) => bytes.lastIndexOf(mark.charCodeAt(0)));
-  return bytes.subarray(0, Math.max(...ends) + 1);
-}
+const isAscii = (bytes: Uint8Array) => bytes.every((byte) => byte > 0 && byte <= 0x7f);
 
-/** The start of a file is enough to name its encoding, unless that is plain ASCII. */
-function sampleOf(bytes: Uint8Array) {
-  const head = wholeCells(bytes.subarray(0, HEAD_BYTES));
-  return head.some((byte) => byte > 0x7f) ? head : wholeCells(bytes);
+/** Plain ASCII tells the detector nothing, and a character that was cut in two would mislead it. */
+async function findEncoding(bytes: Uint8Array, onProgress: OnProgress) {
+  while (bytes.length > SAMPLE_BYTES && isAscii(bytes.subarray(0, PIECE_BYTES))) {
+    bytes = bytes.subarray(PIECE_BYTES);
+    await onProgress(0);
+  }
+  const sample = bytes.subarray(0, SAMPLE_BYTES);
+  const ends = Array.from('\n\r\t,;', (mark) => sample.lastIndexOf(mark.charCodeAt(0)));
+  return encodingOf(sample.subarray(0, Math.max(...ends) + 1));
 }
 
 const linesIn = (text: string) => text.split('\n').length;
@@ -50,8 +51,9 @@ function doubtOfEnd(end: string, lines: readonly Line[]) {
 export async function readDelimited(
   bytes: Uint8Array,
   onProgress: OnProgress,
-  encoding: TextEncoding = encodingOf(sampleOf(bytes)),
+  encoding?: TextEncoding,
 ): Promise<Book | Refusal> {
+  encoding ??= await findEncoding(bytes, onProgress);
   const decoder = decoderFor(bytes, encoding);
   const isUtf8 = lazy(() => encodingOf(bytes) === 'UTF8');
   const lines: Line[] = [];

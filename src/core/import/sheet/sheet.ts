@@ -29,6 +29,9 @@ export const cellsOf = (line?: Line) => line?.text.split('\0') ?? [];
 export const filled = (cells: readonly string[]) =>
   cells.map((cell) => cell.trim()).filter(Boolean);
 
+/** Enough of a line to know it by. */
+export const excerptOf = (line: Line) => filled(cellsOf(line)).join(', ').slice(0, 80);
+
 /** Turns each block whose dates run across, so that they run down. A column then counts as a line. */
 export function turned(lines: readonly Line[]): Line[] {
   const blocks: Line[][] = [];

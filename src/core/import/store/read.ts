@@ -2,16 +2,26 @@ import sql, { raw } from 'sql-template-tag';
 import { readWeightKgWith } from '../../body/weight-store';
 import type { Statements } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
+import { readFoodEntries } from '../../entries/food-entry-store';
 import { readActivityChoices } from '../../exercise/activity-store';
 import { readEntries } from '../../export/export-store';
 import { SUBJECT_TABLES, type Subject } from '../../export/subjects';
 import { readColorGroups } from '../../groups/color-group-store';
 import { readMeasures } from '../../measures/measure-store';
 import { readPeriods } from '../../periods/period-store';
-import { DIARY_RANGE, monthOf, rangeOfMonth, type DateKey } from '../../time/dates';
+import { DIARY_RANGE, type DateKey } from '../../time/dates';
 import type { Diary, NewEntry } from '../plan/plan';
 import { NOTED } from './ledger';
 import { recallReading } from './past-imports';
+
+/** Of a food's figures, only its kcal are compared. */
+const READERS: typeof readEntries = {
+  ...readEntries,
+  food: (db, day) => readFoodEntries(db, day, []),
+};
+
+const readDates = (db: Statements, subject: Subject) =>
+  db.column<DateKey>(sql`SELECT DISTINCT date FROM ${raw(SUBJECT_TABLES[subject])}`);
 
 /** Imported entries that were corrected since, as their file had them, so that it still finds them. */
 async function readOriginals(db: Statements, subject: Subject) {
@@ -26,19 +36,19 @@ async function readOriginals(db: Statements, subject: Subject) {
   return jsonRows<NewEntry<Subject>>(db, originals);
 }
 
-/** For one preview. It holds a month of entries at a time, so that years are never in memory. */
+/**
+ * For one preview. Entries are read a day at a time: a month's would outlive a young collection,
+ * and Hermes can take tenths of a second to move them into a heap that a large file has fragmented.
+ */
 export async function readDiary(db: Statements): Promise<Diary> {
   const originals: Partial<Record<Subject, NewEntry<Subject>[]>> = {};
-  const held: Partial<Record<Subject, { month: string; entries: NewEntry<Subject>[] }>> = {};
+  const loggedDates: Partial<Record<Subject, Set<DateKey>>> = {};
 
   async function entriesOn<Kind extends Subject>(subject: Kind, date: DateKey) {
-    const month = monthOf(date);
-    if (held[subject]?.month !== month) {
-      const corrected = (originals[subject] ??= await readOriginals(db, subject));
-      const logged = await readEntries[subject](db, rangeOfMonth(month));
-      held[subject] = { month, entries: [...logged, ...corrected] };
-    }
-    return held[subject].entries.filter((entry) => entry.date === date) as NewEntry<Kind>[];
+    const corrected = (originals[subject] ??= await readOriginals(db, subject));
+    const dates = (loggedDates[subject] ??= new Set(await readDates(db, subject)));
+    const logged = dates.has(date) ? await READERS[subject](db, { from: date, to: date }) : [];
+    return [...logged, ...corrected.filter((entry) => entry.date === date)] as NewEntry<Kind>[];
   }
 
   return {

@@ -1,12 +1,7 @@
 import { useState } from 'react';
-import {
-  DOUBTS,
-  isGrave,
-  type Doubt,
-  type Skip,
-  type SkipReason,
-} from '../../../core/import/outcomes';
+import { DOUBTS, isGrave, type Doubt, type SkipReason } from '../../../core/import/outcomes';
 import type { Addition, ImportPlan } from '../../../core/import/plan/plan';
+import type { Line } from '../../../core/import/sheet/sheet';
 import { groupBy } from '../../../core/numbers/group-by';
 import { formatNumber, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
@@ -25,9 +20,12 @@ const FIRST_ROWS = 3;
 /** A list lays out every row that it is given, so the rest join it as it is scrolled. */
 const PAGE_ROWS = 200;
 
+const TICKED = { icon: 'check', emphasis: 'soft' } as const;
+const UNTICKED = { icon: 'subtract', emphasis: 'neutral' } as const;
+
 type Item =
   | Addition
-  | Skip
+  | Line
   | { doubted: Doubt; additions: Addition[] }
   | { cause: SkipReason; count: number }
   | { opens: string; count: number };
@@ -61,13 +59,13 @@ export function ResultList({ plan, taken, isTicked, setTaken }: ResultListProps)
     const additions = byDoubt.get(doubted) ?? [];
     return [{ doubted, additions }, ...folded(doubted, additions)];
   });
-  const skipped = [...groupBy(plan.skipped, ({ reason }) => reason)].map(([cause, skips]) => [
-    { cause, count: skips.length },
-    ...folded(cause, skips),
+  const skipped = [...plan.skipped].map(([cause, lines]) => [
+    { cause, count: lines.size },
+    ...folded(cause, [...lines]),
   ]);
 
   function renderRow(item: Item) {
-    if ('reason' in item) return <SkippedLine {...item} />;
+    if ('text' in item) return <SkippedLine source={item} />;
     if ('cause' in item) {
       return <FactRow title={t.import.reasons[item.cause]} detail={t.import.rows(item.count)} />;
     }
@@ -106,13 +104,7 @@ export function ResultList({ plan, taken, isTicked, setTaken }: ResultListProps)
           t.import.line(formatNumber(item.line)),
         )}
         checked={isOn}
-        trailing={
-          <IconDisc
-            icon={isOn ? 'check' : 'subtract'}
-            emphasis={isOn ? 'soft' : 'neutral'}
-            size={28}
-          />
-        }
+        trailing={<IconDisc {...(isOn ? TICKED : UNTICKED)} size={28} />}
         onPress={() => setTaken([item], !isOn)}
       />
     );
