@@ -17,7 +17,6 @@ import type { ReadingProps } from './reading/reading-options';
 import { ResultList } from './result/result-list';
 
 const VIEWS = ['result', 'reading'] as const;
-export type PreviewView = (typeof VIEWS)[number];
 
 /** The user's ticks hold for one plan only, and not for that of another reading or file. */
 function useTicks(plan?: ImportPlan) {
@@ -37,24 +36,17 @@ function useTicks(plan?: ImportPlan) {
 }
 
 interface ImportPreviewProps extends ReadingProps {
-  view: PreviewView;
-  onView: (view: PreviewView) => void;
   onChooseAnother: () => unknown;
   onImported: () => void;
 }
 
-export function ImportPreview({
-  view,
-  onView,
-  onChooseAnother,
-  onImported,
-  ...reading
-}: ImportPreviewProps) {
+export function ImportPreview({ onChooseAnother, onImported, ...reading }: ImportPreviewProps) {
   const t = useMessages();
   const run = useTask();
   const toast = useToast();
   const saveImport = useSaveImport();
   const undoImport = useUndoImport();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('result');
 
   const { file, onAnswer } = reading;
   const { plan, question } = file.preview;
@@ -91,7 +83,7 @@ export function ImportPreview({
           label={t.import.view}
           options={VIEWS.map((value) => ({ value, label: t.import.views[value] }))}
           value={view}
-          onChange={onView}
+          onChange={setView}
         />
       </View>
       {view === 'reading' && <ColumnList {...reading} />}
@@ -100,7 +92,7 @@ export function ImportPreview({
         <ImportQuestion
           question={question}
           onAnswer={onAnswer}
-          onSeeColumns={() => onView('reading')}
+          onSeeColumns={() => setView('reading')}
         />
       )}
     </Screen>

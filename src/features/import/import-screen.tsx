@@ -11,7 +11,7 @@ import { useTask } from '../../ui/overlays/use-task';
 import { EmptyState } from '../../ui/status/empty-state';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { ImportIntro } from './import-intro';
-import { ImportPreview, type PreviewView } from './import-preview';
+import { ImportPreview } from './import-preview';
 
 function Refused({ refusal }: { refusal: Refusal }) {
   const t = useMessages();
@@ -26,7 +26,6 @@ export function ImportScreen() {
   const run = useTask();
   const { pick, open, withAnswers } = usePreviewImport();
   const [file, setFile] = useState<ChosenFile | null>(null);
-  const [view, setView] = useState<PreviewView>('result');
   useUnfinishedWork(file !== null);
 
   const read = (work: (onProgress: OnProgress) => Promise<ChosenFile | null>) =>
@@ -39,16 +38,14 @@ export function ImportScreen() {
 
       // Two large files must not be in memory together.
       setFile(null);
-      setView('result');
       return open(picked, onProgress);
     });
 
   if (file && !('cause' in file)) {
     return (
       <ImportPreview
+        key={file.picked.name}
         file={file}
-        view={view}
-        onView={setView}
         onAnswer={(given) =>
           read((onProgress) => withAnswers(file, { ...file.answers, ...given }, onProgress))
         }

@@ -45,21 +45,16 @@ export function usePreviewImport() {
   const { dayEndMin } = useSetup().settings;
   const words = importWords(useMessages());
 
-  async function withAnswers(
-    { picked, sheets, encoding }: Source,
-    answers: Answers,
-    onProgress: OnProgress,
-  ) {
+  async function withAnswers(source: Source, answers: Answers, onProgress: OnProgress) {
     const destination = { diary: await readDiary(diary), today, dayEndMin, words };
-    const preview = await previewImport(sheets, answers, destination, onProgress);
-    return 'cause' in preview ? preview : { picked, sheets, encoding, answers, preview };
+    const preview = await previewImport(source.sheets, answers, destination, onProgress);
+    return 'cause' in preview ? preview : { ...source, answers, preview };
   }
 
   async function open(picked: PickedFile, onProgress: OnProgress, encoding?: Book['encoding']) {
     const book = await openFile(picked, stretch(onProgress, 0, 0.25), encoding);
-    return 'cause' in book
-      ? book
-      : withAnswers({ ...book, picked }, {}, stretch(onProgress, 0.25, 1));
+    if ('cause' in book) return book;
+    return withAnswers({ ...book, picked }, {}, stretch(onProgress, 0.25, 1));
   }
 
   return { pick: () => files.pick(), open, withAnswers };

@@ -92,6 +92,7 @@ function headingsOf([upper = [], lower = []]: string[][], width: number) {
 
 export async function splitTables(lines: Line[], sheetName: string, onProgress: OnProgress) {
   const first = firstHeaderAt(lines);
+  const top = [lineOf(0, [sheetName]), ...lines.slice(0, first + 1)];
   const isHeader = (line: Line) =>
     line.text === lines[first]?.text ||
     (!FIGURE_CELL.test(line.text) && DATE_HEADING.test(line.text) && namesDate(cellsOf(line)));
@@ -107,10 +108,7 @@ export async function splitTables(lines: Line[], sheetName: string, onProgress: 
     return {
       header,
       headings: headingsOf(rows, width),
-      above:
-        nth > 0
-          ? lines.slice(start, start + 1)
-          : [lineOf(0, [sheetName]), ...lines.slice(0, start + 1)],
+      above: nth > 0 ? lines.slice(start, start + 1) : top,
       lines: lines.slice(start + 1, later[nth]).filter(({ text }) => !header.includes(text)),
     };
   });

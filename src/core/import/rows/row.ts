@@ -65,9 +65,8 @@ const checked =
     if (value === null) return null;
 
     const { heading, text } = row.cells[meaning] ?? {};
-    return (
-      within(value, range) ?? row.skip(reasonOf(value), [heading, text].filter(Boolean).join(': '))
-    );
+    const skip = () => row.skip(reasonOf(value), [heading, text].filter(Boolean).join(': '));
+    return within(value, range) ?? skip();
   };
 
 /** A figure without which there is no entry. */

@@ -23,16 +23,12 @@ export const undoImport = (db: Database, id: number) =>
 
     for (const [name, { columns, state, isUnused }] of Object.entries(NOTED)) {
       const noted = sql`importedRows WHERE importId = ${id} AND tableName = ${name}`;
+      const replaced = sql`(SELECT replaced AS value FROM ${noted} AND replaced NOT NULL)`;
 
       await tx.run(
         sql`DELETE FROM ${raw(name)} WHERE ${state} IN (SELECT saved FROM ${noted}) ${isUnused}`,
       );
-      await insertFrom(
-        tx,
-        name,
-        columns,
-        sql`(SELECT replaced AS value FROM ${noted} AND replaced NOT NULL)`,
-      );
+      await insertFrom(tx, name, columns, replaced);
 
       // A later import that replaced one of these rows now stands on what was there before both.
       await tx.run(sql`

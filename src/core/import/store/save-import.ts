@@ -67,9 +67,8 @@ export const saveImport = (
 
     // What a file brings is turned on, so that it can be seen.
     const brought = new Set((await save('measures')).map(({ measureId }) => measureId));
-    for (const { id, name, unit, goal, secondGoal } of measures.filter(
-      ({ id, isOn }) => !isOn && brought.has(id),
-    )) {
+    const turnedOn = measures.filter(({ id, isOn }) => !isOn && brought.has(id));
+    for (const { id, name, unit, goal, secondGoal } of turnedOn) {
       const row = { id, name, unit: name && unit, isOn: 1, goal, secondGoal };
       await ledger.remove('measures', [row]);
       await ledger.adding('measures', () => insert('measures', [row]));

@@ -29,9 +29,8 @@ export const exercise: Importer<'exercise', { entry: Session }> = {
     const { cells } = written;
     if (!cells.exercise?.text) return null;
 
-    const row = cells.minutes
-      ? written
-      : { ...written, cells: { ...cells, ...partsOf(cells.exercise) } };
+    const parts = cells.minutes ? {} : partsOf(cells.exercise);
+    const row = { ...written, cells: { ...cells, ...parts } };
     const [name, length] = [textOf(row.cells.exercise), figureOf(row, 'minutes') ?? 0];
     if (isLonger(name)) return row.skip('tooLong');
     if (length === 0) return isBlank(name) ? null : row.skip('noMinutes', name);

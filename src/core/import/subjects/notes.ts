@@ -45,11 +45,8 @@ export const memos: Importer<'memos', { remark: string }> = {
       }
     }
 
-    const last = text || icons.size > 0 ? found.slice(-1) : [];
-    return last.map(({ row }) => ({
-      row,
-      entry: { date: row.date, text, icons: [...icons] },
-      replaces,
-    }));
+    const row = found.at(-1)?.row;
+    if (!row || (!text && icons.size === 0)) return [];
+    return [{ row, entry: { date: row.date, text, icons: [...icons] }, replaces }];
   },
 };

@@ -70,10 +70,8 @@ function wholeServing(row: Row, totals: Nutrients): Serving {
 export function readServing(row: Row): Serving | null {
   const { kcalEach, totalKcal } = row.cells;
   // A row's figures are for all that was eaten, unless its total shows them to be for one piece.
-  const [value, count] = [
-    Number(figureOf(row, 'kcal')),
-    (totalKcal && figureOf(row, 'amount')) ?? 1,
-  ];
+  const value = Number(figureOf(row, 'kcal'));
+  const count = (totalKcal && figureOf(row, 'amount')) ?? 1;
   const pieces = Math.abs(value * count - (figureOf(row, 'totalKcal') ?? NaN)) < 1 ? count : 1;
   // An exported row may hold twenty portions.
   const kcal = essential(row, 'kcal', kcalEach ? ANY_AMOUNT : ROW_KCAL, value * pieces);

@@ -12,22 +12,12 @@ import { Segments } from '../../../ui/controls/segments';
 import { SectionTitle } from '../../../ui/lists/section-title';
 import { Sheet, SheetBody } from '../../../ui/overlays/sheet';
 
+const MEASURES = [...BUILT_IN_MEASURE_IDS, 'diastolic', 'ownMeasure'] as const;
+
 /** The rest are found only in the diary's own export, which is always understood. */
 const OFFERED = [
   ['row', [null, 'date', 'time', 'year', 'month', 'memo', 'person', 'utcOffset', 'deleted']],
-  [
-    'body',
-    [
-      'weight',
-      'bodyFat',
-      'fatMass',
-      ...BUILT_IN_MEASURE_IDS,
-      'diastolic',
-      'ownMeasure',
-      'cycle',
-      'metric',
-    ],
-  ],
+  ['body', ['weight', 'bodyFat', 'fatMass', ...MEASURES, 'cycle', 'metric']],
   ['food', ['name', 'kcal', 'meal', 'amount', 'unit', 'brand', 'group', 'outline']],
   ['exercise', ['exercise', 'minutes', 'burned', 'met']],
   ['nutrients', [...NUTRIENT_KEYS, 'sodium']],

@@ -29,7 +29,7 @@ export interface ReadingProps {
 /** What holds for the whole file. A choice that makes no difference to it is not shown. */
 export function ReadingOptions({ file, onAnswer, onEncoding }: ReadingProps) {
   const { dates, import: words } = useMessages();
-  const today = useToday();
+  const years = yearsBackFrom(yearOf(useToday()));
   const { reading, people, question, firstWithoutYear } = file.preview;
   const labels = words.options;
   const encoding = ENCODINGS.find((each) => each === file.encoding);
@@ -75,10 +75,7 @@ export function ReadingOptions({ file, onAnswer, onEncoding }: ReadingProps) {
         <>
           <ChoiceRow
             label={labels.year}
-            options={yearsBackFrom(yearOf(today)).map((value) => ({
-              value,
-              label: dates.year(value),
-            }))}
+            options={years.map((value) => ({ value, label: dates.year(value) }))}
             value={firstWithoutYear ? yearOf(firstWithoutYear) : (reading.year ?? null)}
             onChange={(year) => onAnswer({ year })}
           />

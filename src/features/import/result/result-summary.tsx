@@ -14,6 +14,11 @@ import { FactRow } from '../../../ui/lists/fact-row';
 import { CARD_GAP } from '../../../ui/theme/tokens';
 import { ResultCharts } from './result-charts';
 
+const listOf = (kinds: readonly { name: string | null }[]) => ({
+  detail: joinDetails(...kinds.map(({ name }) => name)),
+  count: kinds.length,
+});
+
 export function ResultSummary({ plan, doubtful }: { plan: ImportPlan; doubtful: number }) {
   const t = useMessages();
   const count = plan.additions.length;
@@ -26,19 +31,10 @@ export function ResultSummary({ plan, doubtful }: { plan: ImportPlan; doubtful: 
     const [icon, title] = [SUBJECT_ICONS[subject], t.transfer.subjects[subject]];
     return { icon, title, detail: span ? spanText(span, t) : '', count: entries.length };
   });
-  const made = (
-    [
-      ['clock', t.periods.title, periods],
-      ['groups', t.colorGroups.title, groups],
-    ] as const
-  ).map(([icon, title, kinds]) => {
-    return {
-      icon,
-      title,
-      detail: joinDetails(...kinds.map(({ name }) => name)),
-      count: kinds.length,
-    };
-  });
+  const made = [
+    { icon: 'clock', title: t.periods.title, ...listOf(periods) },
+    { icon: 'groups', title: t.colorGroups.title, ...listOf(groups) },
+  ] as const;
 
   return (
     <Column style={styles.summary}>
