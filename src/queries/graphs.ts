@@ -1,8 +1,7 @@
-import { hashKey, useQuery } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { GRAPH_TABLES, readGraphLogs, type GraphRequest } from '../core/graphs/graph-store';
 import { allowedView, type GraphView } from '../core/graphs/view';
-import { useServices } from './device/services-context';
 import { useLongRead } from './live/covered-screens';
 import { useSavedGraphView, useSaveSettings, useSetup } from './setup';
 
@@ -13,12 +12,6 @@ export const useGraphLogs = (request: GraphRequest) =>
     tables: GRAPH_TABLES,
     read: (diary) => readGraphLogs(diary, request),
   });
-
-export function useChartModule() {
-  const { loadChart } = useServices();
-
-  return useQuery({ queryKey: ['chart'], queryFn: loadChart, gcTime: Infinity });
-}
 
 /** The view changes at once. It is saved by `remember`, so that no read has to wait for the write. */
 export function useGraphView() {

@@ -7,12 +7,12 @@ import { GraphsScreen } from '../../features/graphs/graphs-screen';
 import { SearchScreen } from '../../features/past-search/search-screen';
 import { SettingsScreen } from '../../features/settings/settings-screen';
 import { useMessages } from '../../i18n/language-context';
+import { usePrepareChart } from '../../queries/device/chart';
 import { Icon, type IconName } from '../../ui/icons/icon';
 import { ScreenBoundary } from '../../ui/status/screen-boundary';
 import { makeStyles, useTheme } from '../../ui/theme/theme-context';
 import { CENTERED, fontFamily, radius, typeScale } from '../../ui/theme/tokens';
 import type { ScreenProps, TabParams } from '../routes';
-import { Rehearsals } from './rehearsals';
 import { useTappedAlerts } from './use-tapped-alerts';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -43,32 +43,30 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   useTappedAlerts(navigation);
+  usePrepareChart();
 
   return (
-    <>
-      <Tab.Navigator
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-        screenOptions={({ route }) => ({
-          title: t.common.tabs[TABS[route.name].title],
-          tabBarIcon: ({ focused }) => <TabIcon icon={TABS[route.name].icon} focused={focused} />,
-          headerShown: false,
-          tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: styles.label,
-          tabBarAllowFontScaling: false,
-          tabBarActiveTintColor: colors.accentText,
-          tabBarInactiveTintColor: colors.muted,
-          tabBarIconStyle: styles.iconSlot,
-          tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-        })}
-      >
-        <Tab.Screen name="Calendar" component={CalendarScreen} />
-        <Tab.Screen name="Log" component={LogScreen} />
-        <Tab.Screen name="Graphs" getComponent={() => GraphsScreen} />
-        <Tab.Screen name="Search" getComponent={() => SearchScreen} />
-        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
-      </Tab.Navigator>
-      <Rehearsals />
-    </>
+    <Tab.Navigator
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenOptions={({ route }) => ({
+        title: t.common.tabs[TABS[route.name].title],
+        tabBarIcon: ({ focused }) => <TabIcon icon={TABS[route.name].icon} focused={focused} />,
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+        tabBarActiveTintColor: colors.accentText,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarIconStyle: styles.iconSlot,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      })}
+    >
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Graphs" getComponent={() => GraphsScreen} />
+      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tab.Navigator>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { joinSpoken } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
-import { useChartModule } from '../../../queries/graphs';
+import { useChartModule } from '../../../queries/device/chart';
 import { Loaded } from '../../../ui/status/loaded';
 
 interface ChartSurfaceProps {
