@@ -4,8 +4,8 @@ import icons from 'lucide-static/font/lucide.ttf';
 import { fontFamily } from '../../src/ui/theme/tokens';
 import { urlOf } from './asset-url';
 
-function loadFont(family: string, asset: number) {
-  const face = new FontFace(family, `url("${urlOf(asset)}")`);
+function loadFont(family: string, asset: number, descriptors?: FontFaceDescriptors) {
+  const face = new FontFace(family, `url("${urlOf(asset)}")`, descriptors);
   document.fonts.add(face);
   return face.load();
 }
@@ -14,6 +14,6 @@ function loadFont(family: string, asset: number) {
 export const loadFonts = () =>
   Promise.allSettled([
     loadFont(fontFamily.regular, regular),
-    loadFont(fontFamily.bold, bold),
+    loadFont(fontFamily.bold, bold, { weight: 'bold' }),
     loadFont(fontFamily.icons, icons),
   ]);

@@ -48,4 +48,7 @@ test('the phone’s renderer draws a bar, a weigh-in and a labelled goal', async
   await waitFor(() => expect(textsOf(chart)).toEqual(expect.arrayContaining(['Goal', '55.0'])));
   expect(fillsOf(chart)).toHaveLength(1);
   expect(fillsOf(chart)).not.toEqual(barFills);
+
+  const goalLabel = chart.findAllByType(Text).find(({ props }) => props.children === 'Goal');
+  expect(goalLabel.props).toMatchObject({ fontFamily: 'ZenMaruGothic-Bold', fontWeight: 'bold' });
 });

@@ -52,6 +52,8 @@ const target: Draw<LineSeriesOption> = (series, values, { theme, t }) => ({
     lineHeight: 13,
     distance: 6,
     fontFamily: fontFamily.bold,
+    // In an SVG, iOS picks among a font's relatives by weight, whichever of them is named.
+    fontWeight: 'bold',
     color: theme.colors.text,
     formatter: `${labelText(series.label, t)}\n${numberText(series, values.at(-1) ?? 0)}`,
   },
