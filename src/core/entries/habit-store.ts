@@ -18,16 +18,16 @@ export function readHabits(db: Statements): Promise<Habits> {
   const latest = sql`SELECT id FROM foodEntries ${latestFirst} LIMIT ${REMEMBERED_ENTRIES}`;
 
   // A food with no serving has only the amount that the user gave it, however long ago.
-  const givenAmounts = sql`
-    SELECT id, max(date) FROM foodEntries
-    WHERE portionLabel IN ('100 g', '100 ml') AND foodId NOT NULL GROUP BY foodId`;
+  const withoutServing = sql`foodEntries WHERE portionLabel IN ('100 g', '100 ml')`;
+  const lastDays = sql`SELECT foodId, max(date) FROM ${withoutServing} GROUP BY foodId`;
+  const givenAmounts = sql`SELECT id FROM ${withoutServing} AND (foodId, date) IN (${lastDays})`;
 
   const entries = sql`
     SELECT id, date, periodId, coalesce(foodId, ${NAMED_FOOD_PREFIX} || name) AS food,
       row_number() OVER (${latestFirst}) AS age,
       kcal * quantity / iif(unit = 'gram', portionGrams, 1) + 1 AS size
     FROM foodEntries
-    WHERE id IN (SELECT id FROM (${latest}) UNION ALL SELECT id FROM (${givenAmounts}))`;
+    WHERE id IN (SELECT id FROM (${latest}) UNION ALL ${givenAmounts})`;
 
   const changes = sql`
     SELECT *, first_value(age) OVER habit AS lastAge, first_value(date) OVER habit AS lastDate,

@@ -57,9 +57,8 @@ test('where only 100 g is known, the amount is asked for once', async () => {
   expect([shown(again), again.needsAmount]).toEqual(['月あられ 100 g 120', false]);
 });
 
-test('that amount is still known a thousand entries later', async () => {
-  const offer = await user.first('月あられ 30g');
-  await user.log(offer);
+test('the last amount is still known a thousand entries later', async () => {
+  for (const grams of [40, 50, 30]) await user.log(await user.first(`月あられ ${grams}g`));
   const later = foodEntryOf(100, { date: addDays(TODAY, 90) });
   await saveFoodEntries(diary, Array(1001).fill(later));
 
