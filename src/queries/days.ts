@@ -7,7 +7,7 @@ import {
   readDayOutlines,
   setDayIncomplete,
 } from '../core/days/day-store';
-import { readFoodEntries, readStreakDays } from '../core/entries/food-entry-store';
+import { readStreakDays } from '../core/entries/food-entry-store';
 import { dateKeyOf, monthOf, rangeOfMonth, type DateKey, type MonthKey } from '../core/time/dates';
 import { useServices } from './device/services-context';
 import { useDeferredWhileCovered } from './live/covered-screens';

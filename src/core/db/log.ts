@@ -6,7 +6,7 @@ export const startLog = (db: Statements) =>
   Promise.all([
     // A full phone cannot make the change. Its diary keeps the journal until a later launch.
     db.run(sql`PRAGMA main.journal_mode = WAL`).catch(() => undefined),
-    // With anything less, a flat battery could take back a save that was shown as done.
+    // With anything less, a save that is shown as done would not have been synced.
     db.run(sql`PRAGMA synchronous = FULL`),
     // Apps are killed and not closed, so each launch reads the whole log. These keep it to 1 MB.
     db.run(sql`PRAGMA wal_autocheckpoint = 200`),

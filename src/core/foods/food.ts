@@ -109,6 +109,10 @@ export const isBareWeight = ({ label, grams }: Portion) => grams !== null && lab
 /** Only the figures of 100 g or 100 ml are known, which is no amount that anyone eats. */
 export const lacksServing = ({ portions: [usual] }: Food) => /^100 (g|ml)$/.test(usual.label);
 
+/** The label gives no size, so the catalogue took that of the product's siblings and marked it. */
+export const hasBorrowedServing = ({ portions: [usual] }: Food) =>
+  /目安|estimated/.test(usual.label);
+
 /** A few sources give several sizes of one food the same label. Their figures then join their ids. */
 export function withDistinctIds(usual: Portion, others: readonly Portion[]): Food['portions'] {
   const all = [usual, ...others];

@@ -5,7 +5,7 @@ import type { MenuCategory } from '../catalogue/menu-category';
 import type { TypedKcal } from '../entries/bare-kcal';
 import { helpingOf, type Helping } from '../entries/food-entry';
 import { lastServing, type Habits } from '../entries/habits';
-import { lacksServing, type Food } from '../foods/food';
+import { hasBorrowedServing, lacksServing, type Food } from '../foods/food';
 import { servingAgain, type Serving } from '../foods/serving';
 import type { LabelReading } from '../labels/read-label';
 import { roundTo } from '../numbers/numbers';
@@ -86,7 +86,9 @@ export const foodOfferer =
       return { kind: 'food', food, serving, needsAmount: doubt !== null, doubt };
     }
     const serving = lastServing(food, habits, dayPeriod?.periodId);
-    const isUnmeasured = lacksServing(food) && !habits.some(({ foodId }) => foodId === food.id);
+    const isUnmeasured =
+      (lacksServing(food) || hasBorrowedServing(food)) &&
+      !habits.some(({ foodId }) => foodId === food.id);
 
     return { kind: 'food', food, serving, needsAmount: isUnmeasured, isUnmeasured };
   };

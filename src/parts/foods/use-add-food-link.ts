@@ -15,7 +15,7 @@ export function useAddFoodLink(target: Aim = BY_THE_CLOCK) {
   const prepareDay = usePrepareDay();
 
   return {
-    onPressIn() {
+    onPressIn: () => {
       const now = diaryTimeOf(clock.now(), settings.dayEndMin);
       const { date, periodId } = mealtimeOf(target, now, periods);
       const dayPeriod = { date, periodId };

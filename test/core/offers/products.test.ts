@@ -29,6 +29,7 @@ const catalogue = catalogueOf([
     [sized('1枚', 50, { grams: 10, fatG: 2 }), sized('1箱', 400, { grams: 80, fatG: 16 })],
     { barcodes: [CODE] },
   ),
+  product('off:4', '虹ソーダ', [sized('1本（目安・500 ml）', 200), sized('100 ml', 40)]),
   product('off:3', '雲ミルク', [sized('コップ1杯（200 ml）', 120), sized('100 ml', 60)]),
   product(
     'menu:1',
@@ -55,6 +56,15 @@ test('where only 100 g is known, the amount is asked for once', async () => {
 
   const again = await user.first('月あられ');
   expect([shown(again), again.needsAmount]).toEqual(['月あられ 100 g 120', false]);
+});
+
+test('a size that is only its siblings’ is asked about once, with that size ready', async () => {
+  const offer = await user.first('虹ソーダ');
+  expect([offer.serving.portion.kcal, offer.needsAmount]).toEqual([200, true]);
+
+  await user.log(offer);
+
+  expect((await user.first('虹ソーダ')).needsAmount).toBe(false);
 });
 
 test('the last amount is still known a thousand entries later', async () => {
