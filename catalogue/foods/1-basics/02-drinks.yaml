@@ -152,7 +152,7 @@ instant-coffee:
   portions:
     - { ja: 1杯分の粉, en: Powder for 1 cup, grams: 2, usual: true }
     - { ja: 小さじ1, en: 1 tsp, grams: 2 }
-    - { ja: スプーン1杯, en: 1 coffee spoon, grams: 2 }
+    - { ja: スプーン1杯, en: 1 coffeespoon, grams: 2 }
 
 cocoa-mix:
   ja: ミルクココア（粉）
@@ -428,7 +428,7 @@ energy-drink:
 tonic-drink:
   ja: 栄養ドリンク
   reading: えいようどりんく
-  en: Tonic drink (small bottle)
+  en: Nutrient tonic
   products: [リポビタン, リポビタンD, リポD, チオビタ, アリナミン, オロナミンC, lipovitan]
   recipe:
     ingredientsG: { sugar: 18 }

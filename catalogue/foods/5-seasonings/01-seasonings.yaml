@@ -52,7 +52,7 @@ sugar:
     - { ja: スティック1本, en: 1 packet, grams: 3 }
     - { ja: 1カップ, en: 1 cup, grams: 130 }
     - { ja: 角砂糖1個, en: 1 cube, grams: 4 }
-    - { ja: スプーン1杯, en: 1 coffee spoon, grams: 3 }
+    - { ja: スプーン1杯, en: 1 coffeespoon, grams: 3 }
 
 vinegar:
   ja: 酢
@@ -530,7 +530,7 @@ honey:
   portions:
     - { ja: 小さじ1, en: 1 tsp, grams: 7, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 21 }
-    - { ja: スプーン1杯, en: 1 coffee spoon, grams: 7 }
+    - { ja: スプーン1杯, en: 1 coffeespoon, grams: 7 }
 
 maple-syrup:
   ja: メープルシロップ

@@ -29,7 +29,7 @@ const inEnglish = lazy(() => {
     [
       `\\b(?:${english.fillers})\\b`,
       `\\b(?:at|after|before|during|post|pre)[ -]${whose}${oneOf(english.occasions)}s?\\b(?! (?:cafeteria|lunch))`,
-      `(?<!shared |split )\\bwith ${whose}${oneOf(english.company)}s?\\b(?!['’])`,
+      `(?<!shared |split )\\bwith ${whose}${oneOf(english.company)}s?(?=$|[,.;!]| (?:and|at|for|i|we|last|today|tonight|yesterday)\\b)`,
       '\\b(?:(?:at|around) )?\\d\\d?(?::\\d\\d(?: ?[ap]m)?| ?[ap]m)\\b',
       `,? (?:without|(?:with )?no|hold the) ${oneOf(english.garnishes)}s?\\b(?! added| cream)`,
       `(?<=coffee|espresso|americano|latte|(?<!milk |bubble )tea),? (?:without|(?:with )?no) ${unsweetened}(?:,? (?:(?:or|and|no) )+${unsweetened})?(?! added)`,

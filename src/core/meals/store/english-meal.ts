@@ -150,11 +150,8 @@ export async function readDescribedItems(
   } else if (isInDoubt || mayBeHabit) {
     // Search knows romaji, products and slips, and the user's own foods.
     const named = await findNamed(reader, head.text);
-    if (
-      named.isHabit === true ||
-      !best ||
-      (isInDoubt && isAnswered(named) && !named.matches[0]?.doubt)
-    ) {
+    const isBetter = isAnswered(named) && (!named.matches[0]?.doubt || best?.missing.length !== 0);
+    if (named.isHabit === true || !best || (isInDoubt && isBetter)) {
       matches = amount === head.amount ? named.matches : named.matches.map(doubted);
     } else if (isInDoubt && head.link === 'with' && !isMeasured(head)) {
       // Words with no amount that merely follow a food may be a remark, which no guess would help.
