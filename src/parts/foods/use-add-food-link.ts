@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { aimAt, BY_THE_CLOCK, mealtimeOf, type Aim } from '../../core/periods/aim';
+import { aimAt, BY_THE_CLOCK, mealtimeOf } from '../../core/periods/aim';
 import { diaryTimeOf } from '../../core/time/diary-time';
 import { usePrepareDay } from '../../queries/days';
 import { useServices } from '../../queries/device/services-context';
@@ -7,7 +7,7 @@ import { usePrepareOffers } from '../../queries/food/offers';
 import { useSetup } from '../../queries/setup';
 
 /** For a button that opens Add Food. Its rows are read while the finger is down. */
-export function useAddFoodLink(target: Aim = BY_THE_CLOCK) {
+export function useAddFoodLink(target = BY_THE_CLOCK) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const { periods, settings } = useSetup();

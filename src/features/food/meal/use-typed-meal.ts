@@ -46,7 +46,7 @@ export function useTypedMeal(query: string, periodId?: number | null) {
       count > 2 ||
       (count === 2 && reading.items.some(({ text }) => splitAmount(text).amount)),
 
-    change(at: number, item: MealItem | null) {
+    change: (at: number, item: MealItem | null) => {
       const key = rows[at]?.key;
       if (key !== undefined) setEdits({ ...edits, [key]: item });
     },
