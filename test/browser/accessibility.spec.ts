@@ -69,7 +69,8 @@ const smallTargets = (app) =>
 async function expectAccessible(app, control = /./) {
   await expect(controls(app, control).first()).toBeVisible();
 
-  expect(await seriousFaults(app)).toEqual([]);
+  // A control that was just tapped is dimmed for a moment, and a toast fades in.
+  await expect.poll(() => seriousFaults(app)).toEqual([]);
   expect(await smallTargets(app)).toEqual([]);
 }
 

@@ -29,6 +29,7 @@ test('with semi-premium four photos can be paged through, and leave no file when
   await app.tap('Write a memo');
   await choosePhotos(app, ...Array(5).fill(await pictureOf(app, 300, 400)));
   await app.tap('Photo 2 of 4');
+  await expect(app.find('img', 'Photo 2 of 4')).toBeInViewport({ ratio: 1 });
 
   await app.swipe(340, 40);
   await expect(app.text('3 / 4')).toBeVisible();
