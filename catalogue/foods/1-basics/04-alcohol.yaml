@@ -91,6 +91,7 @@ sake:
   reading: にほんしゅ
   en: Sake
   also: [酒, お酒, おさけ, 清酒, 熱燗, あつかん, 冷酒, れいしゅ, nihonshu, 地酒]
+  products: [獺祭, 八海山, 久保田 千寿, 久保田 萬寿, 越乃寒梅]
   mext: '16001'
   per100g: { kcal: 107, proteinG: 0.4, fatG: 0, carbG: 4.9, saltG: 0 }
   more: { fibreG: 0, netCarbG: 4.9, alcoholG: 12.3, vegetablesG: 0, calciumMg: 3, ironMg: 0 }
@@ -152,7 +153,23 @@ whisky:
   ja: ウイスキー
   en: Whisky
   also: [whiskey, バーボン, スコッチ, bourbon, scotch]
-  products: [ブラックニッカ, ジムビーム, ジャックダニエル, jack daniels, jameson]
+  products:
+    [
+      ブラックニッカ,
+      ジムビーム,
+      ジャックダニエル,
+      jack daniels,
+      jameson,
+      山崎12年,
+      山崎18年,
+      白州12年,
+      白州,
+      竹鶴,
+      角瓶,
+      マッカラン,
+      シーバスリーガル,
+      メーカーズマーク,
+    ]
   mext: '16016'
   per100g: { kcal: 234, proteinG: 0, fatG: 0, carbG: 0, saltG: 0 }
   more: { fibreG: 0, netCarbG: 0, alcoholG: 33.4, vegetablesG: 0, calciumMg: 0, ironMg: 0 }

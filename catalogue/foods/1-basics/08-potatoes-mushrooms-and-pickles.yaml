@@ -374,13 +374,37 @@ steamed-potato:
   ja: じゃがいも（蒸し）
   reading: じゃがいもむし
   en: Potato (steamed)
-  also: [蒸しじゃがいも, ゆでじゃがいも, boiled potato]
+  also: [蒸しじゃがいも]
   mext: '02018'
   per100g: { kcal: 76, proteinG: 1.9, fatG: 0.3, carbG: 18.1, saltG: 0 }
   more: { fibreG: 3.5, netCarbG: 14.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.6 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 130, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 130 }
+
+# Dishes take this one: MEXT's fibre for raw potato is nearly three times that of any cooked one.
+boiled-potato:
+  ja: じゃがいも（ゆで）
+  en: Potato (boiled)
+  also: [ゆでじゃがいも, boiled potato]
+  mext: '02019'
+  per100g: { kcal: 71, proteinG: 1.7, fatG: 0.1, carbG: 16.9, saltG: 0 }
+  more: { fibreG: 3.1, netCarbG: 13.8, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.6 }
+  portions:
+    - { ja: 1個, en: 1 potato, grams: 130, usual: true }
+    - { ja: 1カップ, en: 1 cup, grams: 130 }
+
+unsalted-fries:
+  ja: 塩なしフライドポテト
+  reading: しおなしふらいどぽてと
+  en: Unsalted French fries
+  mext: '02020'
+  per100g: { kcal: 229, proteinG: 2.9, fatG: 10.6, carbG: 32.4, saltG: 0 }
+  more: { fibreG: 3.1, netCarbG: 29.3, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.8 }
+  portions:
+    - { ja: Mサイズ, en: Medium, grams: 125, usual: true }
+    - { ja: Sサイズ, en: Small, grams: 75 }
+    - { ja: Lサイズ, en: Large, grams: 170 }
 
 purple-sweet-potato:
   ja: 紫いも（蒸し）

@@ -540,12 +540,14 @@ raw-ham:
 bacon:
   ja: ベーコン
   en: Bacon
+  also: [厚切りベーコン]
   mext: '11183'
   per100g: { kcal: 241, proteinG: 15.4, fatG: 19.4, carbG: 3.2, saltG: 2.6 }
   more: { fibreG: 0, netCarbG: 3.2, alcoholG: 0, vegetablesG: 0, calciumMg: 4, ironMg: 0.4 }
   portions:
     - { ja: 1枚, en: 1 rasher, grams: 17, usual: true }
     - { ja: ハーフ1枚, en: 1 half rasher, grams: 9 }
+    - { ja: 厚切り1枚, en: 1 thick slab, grams: 40 }
     - { ja: 1パック, en: 1 pack, grams: 70 }
 
 sausage:
@@ -720,7 +722,7 @@ beef-rump:
   ja: 牛ランプ（赤身）
   reading: ぎゅうらんぷ
   en: Beef rump (lean)
-  also: [ランプ肉, 赤身肉, あかみにく, 牛赤身肉]
+  also: [ランプ肉, 赤身肉, あかみにく, 牛赤身肉, 牛肉赤身, 牛赤身]
   keywords: [牛肉]
   mext: '11084'
   per100g: { kcal: 112, proteinG: 21.6, fatG: 3, carbG: 0.5, saltG: 0.1 }

@@ -96,6 +96,7 @@ cream-puff:
   more: { fibreG: 0.3, netCarbG: 25.2, alcoholG: 0, vegetablesG: 0, calciumMg: 91, ironMg: 0.8 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 90, usual: true }
+    - { ja: プチシュー1個, en: 1 mini puff, grams: 12 }
 
 pancake:
   ja: ホットケーキ

@@ -254,7 +254,7 @@ curry-sauce:
     ingredientsG:
       pork-shoulder: 50
       onion: 60
-      potato: 50
+      boiled-potato: 50
       carrot: 25
       curry-roux: 22
       vegetable-oil: 4
@@ -361,7 +361,7 @@ soup-curry:
     ingredientsG:
       rice: 200
       chicken-thigh: 100
-      potato: 45
+      boiled-potato: 45
       carrot: 35
       eggplant: 30
       green-pepper: 15

@@ -562,7 +562,7 @@ hash-browns:
   also: [ハッシュブラウン, ハッシュポテト]
   keywords: [じゃがいものガレット]
   recipe:
-    ingredientsG: { potato: 70, potato-starch: 3, salt: 0.6 }
+    ingredientsG: { boiled-potato: 70, potato-starch: 3, salt: 0.6 }
     absorbedOilG: 9
     cookedG: 58
   portions:

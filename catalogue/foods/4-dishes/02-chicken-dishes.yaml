@@ -591,7 +591,7 @@ chicken-potato:
     ingredientsG:
       {
         chicken-thigh: 60,
-        potato: 110,
+        boiled-potato: 110,
         onion: 45,
         carrot: 25,
         soy-sauce: 13,
@@ -683,10 +683,22 @@ chicken-chap:
   portions:
     - { ja: 1人前, en: 1 serving, grams: 145, usual: true }
 
+yakitori-heart:
+  ja: 焼き鳥（ハツ）
+  reading: やきとり（はつ）
+  en: Yakitori (heart)
+  also: [ハツ串]
+  recipe:
+    ingredientsG: { chicken-heart: 35, salt: 0.3 }
+    cookedG: 27
+  portions:
+    - { ja: 1本, en: 1 skewer, grams: 27, usual: true }
+
 yakitori-cartilage:
   ja: 焼き鳥（なんこつ）
   reading: やきとり（なんこつ）
   en: Yakitori (cartilage)
+  also: [なんこつ串, 軟骨串]
   recipe:
     ingredientsG: { chicken-cartilage: 32, salt: 0.3 }
     cookedG: 26

@@ -725,7 +725,7 @@ pork-and-beans:
     ingredientsG:
       soybeans: 45
       pork-shoulder: 35
-      potato: 35
+      boiled-potato: 35
       onion: 35
       canned-tomato: 55
       ketchup: 12
@@ -885,7 +885,15 @@ tuna-jaga:
   en: Potatoes simmered with tuna
   recipe:
     ingredientsG:
-      { potato: 110, onion: 40, carrot: 20, canned-tuna: 30, soy-sauce: 10, mirin: 8, sugar: 3 }
+      {
+        boiled-potato: 110,
+        onion: 40,
+        carrot: 20,
+        canned-tuna: 30,
+        soy-sauce: 10,
+        mirin: 8,
+        sugar: 3,
+      }
     waterG: 20
     cookedG: 215
   portions:

@@ -522,7 +522,8 @@ samosa:
   ja: サモサ
   en: Samosa
   recipe:
-    ingredientsG: { flour: 28, potato: 65, green-peas: 10, onion: 12, curry-powder: 1, salt: 0.9 }
+    ingredientsG:
+      { flour: 28, boiled-potato: 65, green-peas: 10, onion: 12, curry-powder: 1, salt: 0.9 }
     waterG: 12
     absorbedOilG: 14
     cookedG: 120

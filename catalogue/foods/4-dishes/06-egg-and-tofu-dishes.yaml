@@ -150,7 +150,7 @@ spanish-omelette:
   en: Spanish omelette
   also: [スペイン風オムレツ, frittata, フリッタータ]
   recipe:
-    ingredientsG: { egg: 60, potato: 50, onion: 20, olive-oil: 7, salt: 0.7 }
+    ingredientsG: { egg: 60, boiled-potato: 50, onion: 20, olive-oil: 7, salt: 0.7 }
     cookedG: 115
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 115, usual: true }
@@ -219,7 +219,7 @@ potato-gratin:
   also: [じゃがいものグラタン]
   keywords: [ポテトチーズ焼き, じゃがいものチーズ焼き]
   recipe:
-    ingredientsG: { potato: 120, white-sauce: 110, bacon: 15, onion: 25, gouda: 25 }
+    ingredientsG: { boiled-potato: 120, white-sauce: 110, bacon: 15, onion: 25, gouda: 25 }
     cookedG: 255
   portions:
     - { ja: 1皿, en: 1 plate, grams: 255, usual: true }

@@ -220,7 +220,7 @@ ishikari-nabe:
     ingredientsG:
       raw-salmon: 100
       cabbage: 85
-      potato: 55
+      boiled-potato: 55
       firm-tofu: 60
       leek: 30
       dashi: 220
@@ -335,7 +335,7 @@ borscht:
       beef-shoulder: 55
       beet: 50
       cabbage: 45
-      potato: 40
+      boiled-potato: 40
       onion: 30
       canned-tomato: 35
       cream: 8

@@ -114,7 +114,7 @@ minestrone:
       tomato: 70
       onion: 25
       cabbage: 25
-      potato: 25
+      boiled-potato: 25
       carrot: 15
       bacon: 10
       olive-oil: 3
@@ -149,7 +149,8 @@ pot-au-feu:
   ja: ポトフ
   en: Pot-au-feu
   recipe:
-    ingredientsG: { sausage: 40, potato: 70, cabbage: 70, carrot: 40, onion: 50, bouillon: 3 }
+    ingredientsG:
+      { sausage: 40, boiled-potato: 70, cabbage: 70, carrot: 40, onion: 50, bouillon: 3 }
     waterG: 180
     cookedG: 390
   portions:
@@ -238,7 +239,7 @@ potato-miso-soup:
   en: Miso soup with potato
   also: [じゃがいものみそ汁]
   recipe:
-    ingredientsG: { dashi: 150, miso: 11, potato: 40, onion: 15 }
+    ingredientsG: { dashi: 150, miso: 11, boiled-potato: 40, onion: 15 }
     cookedG: 205
   portions:
     - { ja: お椀1杯, en: 1 bowl, grams: 205, usual: true }
@@ -624,7 +625,7 @@ clam-chowder:
     ingredientsG:
       milk: 120
       clams: 22
-      potato: 30
+      boiled-potato: 30
       onion: 22
       bacon: 8
       flour: 6
@@ -640,7 +641,7 @@ potato-soup:
   en: Potato soup
   also: [ポタージュ, ポタージュスープ, ビシソワーズ, potage]
   recipe:
-    ingredientsG: { potato: 55, onion: 22, milk: 100, butter: 4, bouillon: 2.2 }
+    ingredientsG: { boiled-potato: 55, onion: 22, milk: 100, butter: 4, bouillon: 2.2 }
     waterG: 40
     cookedG: 195
   portions:
@@ -806,7 +807,8 @@ curry-soup:
   ja: カレースープ
   en: Curry-flavored soup
   recipe:
-    ingredientsG: { onion: 30, carrot: 15, potato: 25, bacon: 8, bouillon: 2.5, curry-powder: 1 }
+    ingredientsG:
+      { onion: 30, carrot: 15, boiled-potato: 25, bacon: 8, bouillon: 2.5, curry-powder: 1 }
     waterG: 150
     cookedG: 210
   portions:

@@ -32,7 +32,7 @@ potato-salad:
   also: [ポテサラ]
   recipe:
     ingredientsG:
-      potato: 70
+      boiled-potato: 70
       cucumber: 10
       carrot: 7
       onion: 6

@@ -272,7 +272,7 @@ simmered-potato:
   en: Simmered potatoes
   also: [じゃがいもの煮っころがし]
   recipe:
-    ingredientsG: { potato: 115, dashi: 35, soy-sauce: 8, sugar: 5, vegetable-oil: 2 }
+    ingredientsG: { boiled-potato: 115, dashi: 35, soy-sauce: 8, sugar: 5, vegetable-oil: 2 }
     cookedG: 130
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 130, usual: true }

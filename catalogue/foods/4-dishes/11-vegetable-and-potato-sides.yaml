@@ -15,8 +15,7 @@ french-fries:
   en: French fries
   also: [ポテト, ポテトフライ, fries]
   recipe:
-    ingredientsG: { potato: 220, salt: 1 }
-    absorbedOilG: 17
+    ingredientsG: { unsalted-fries: 124, salt: 1 }
     cookedG: 125
   portions:
     - { ja: Mサイズ, en: Medium, grams: 125, usual: true }
@@ -132,7 +131,7 @@ german-potato:
   en: Potatoes fried with bacon
   also: [ベーコンポテト]
   recipe:
-    ingredientsG: { potato: 115, bacon: 22, onion: 32, olive-oil: 5, salt: 0.6 }
+    ingredientsG: { boiled-potato: 115, bacon: 22, onion: 32, olive-oil: 5, salt: 0.6 }
     cookedG: 145
   portions:
     - { ja: 1皿, en: 1 plate, grams: 145, usual: true }
@@ -242,7 +241,7 @@ kofuki-imo:
   en: Floury boiled potatoes
   also: [こなふきいも]
   recipe:
-    ingredientsG: { potato: 110, salt: 0.5, parsley: 0.5 }
+    ingredientsG: { boiled-potato: 110, salt: 0.5, parsley: 0.5 }
     cookedG: 100
   portions:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 100, usual: true }
@@ -310,7 +309,7 @@ potato-stir-fry:
   en: Stir-fried shredded potato
   also: [じゃがいも炒め, じゃがいものきんぴら]
   recipe:
-    ingredientsG: { potato: 90, vegetable-oil: 4, soy-sauce: 4, mirin: 3 }
+    ingredientsG: { boiled-potato: 90, vegetable-oil: 4, soy-sauce: 4, mirin: 3 }
     cookedG: 85
   portions:
     - { ja: 小鉢1杯, en: 1 small dish, grams: 85, usual: true }

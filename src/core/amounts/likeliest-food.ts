@@ -14,6 +14,16 @@ const CANNED = /缶|\bcanned\b/i;
 
 const headOf = ({ name }: Food) => name.replace(/ ?[（(,].*/, '').toLowerCase();
 
+/** Of the packets that share a name, "a muffin" is one that is labelled by the muffin and not by the pouch. */
+function soldSingly(first: Food, near: readonly Food[], words: string) {
+  const noun = words.replace(/^.* |s$/g, '').toLowerCase();
+  const isNamesake = (food: Food) =>
+    headOf(food).replace(/s$/, '') === words.toLowerCase().replace(/s$/, '');
+  if (first.origin?.publisher !== 'usdaBranded' || !isNamesake(first)) return undefined;
+
+  return near.find((food) => isNamesake(food) && food.portions[0].label.includes(noun));
+}
+
 /**
  * A query's results, with the first giving way to the same food in a form that suits the amount:
  * うどん 2玉 is the noodles and not the dish, and ほうれん草 生 100g is not the boiled one.
@@ -63,6 +73,10 @@ export function suitedFirst(
   const others = isInOtherState(first, amount.wording) ? near.filter(({ brand }) => !brand) : [];
   const inState = [...forms, ...others].find((food) => isInState(food) && isMeasurable(food));
 
-  const suited = numbered[0] ?? sized ?? inState ?? forms[0] ?? near.find(isOtherForm) ?? first;
+  const isCounted = amount.counts.some(({ unit }) => unit === 'any');
+  const single = isCounted ? soldSingly(first, near, words) : undefined;
+
+  const suited =
+    numbered[0] ?? sized ?? single ?? inState ?? forms[0] ?? near.find(isOtherForm) ?? first;
   return [suited, ...foods.filter((food) => food !== suited)];
 }

@@ -45,13 +45,15 @@ function costOf(wish: Wish, portion: Portion, perPortion = 1): number {
   const [usual] = wish.food.portions;
   const isUsual = portion === usual;
   const untypedCost = isUsual ? 0 : COST.untypedWord;
+  // A survey's usual tortilla is the extra large one only because people eat two medium ones.
+  const isUsualSize = isUsual && !sizes.includes('extraLarge');
   const typedCost = (word: string) =>
     wish.food.name.toLowerCase().includes(word) ? COST.typedName : COST.typedWord;
   const ratio = portion.grams && usual.grams ? portion.grams / perPortion / usual.grams : 1;
 
   return (
     (hasSize(wish, portion) ? COST.typedSize : 0) +
-    (isUsual || sizes.length === 0 || sizes.some(isOrdinary) ? 0 : COST.oddSize) +
+    (isUsualSize || sizes.length === 0 || sizes.some(isOrdinary) ? 0 : COST.oddSize) +
     sum(words.map((word) => (wish.wording.includes(word) ? typedCost(word) : untypedCost))) +
     COST.distance * Math.abs(Math.log(ratio))
   );

@@ -58,14 +58,22 @@ interface Split {
 
 const CANNED_FISH = /^(?:さば|サバ|鯖|いわし|イワシ|さんま|サンマ|鮭)$/;
 
+const SKEWERED = /^(?:鶏|鳥|とり)?(皮|砂肝|レバー|ハツ|なんこつ|軟骨)$/;
+
 const SOLD_DRY = /^(?:パスタ|スパゲッ?ティー?|そうめん|素麺|そば|蕎麦)$/;
 const MAX_DRY_G = 120;
 
-/** Only sushi is counted in 貫, no fresh fish in 缶, and 100 g of pasta was weighed before it was boiled. */
+/**
+ * Only sushi is counted in 貫, no fresh fish in 缶 and no loose liver in 本, and 100 g of pasta was
+ * weighed before it was boiled.
+ */
 function wordsBeside(words: string, counts: readonly TypedCount[]): string {
   const isLight = counts.some(({ unit, quantity }) => unit === 'gram' && quantity <= MAX_DRY_G);
   if (isLight && SOLD_DRY.test(words)) return `${words} 乾麺`;
   if (CANNED_FISH.test(words) && counts.some(({ unit }) => unit === 'can')) return `${words}缶`;
+
+  const cut = SKEWERED.exec(words)?.[1];
+  if (cut && counts.some(({ unit }) => unit === 'stick' || unit === 'skewer')) return `${cut}串`;
 
   const isUnnamedSushi =
     counts.some(({ unit }) => unit === 'nigiri') &&

@@ -5,6 +5,7 @@ import { roundTo } from '../numbers/numbers';
 import { isInOtherState } from './food-state';
 import { withGuessedParts } from './guessed-parts';
 import { guessedServing } from './guessed-serving';
+import { withPiecesCounted } from './multiplied-pieces';
 import { isInName, meantCounts } from './named-numbers';
 import { scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { inSize } from './sized-serving';
@@ -149,7 +150,8 @@ function ofAmount(food: Food, amount: TypedAmount): ServingReading {
 }
 
 /** What a typed amount comes to for this food, and whether the user must be asked about it. */
-export function readServing(food: Food, amount: TypedAmount): ServingReading {
+export function readServing(food: Food, typed: TypedAmount): ServingReading {
+  const amount = withPiecesCounted(food, typed);
   const spooned = withSpoons(food, amount);
   const reading = ofAmount(food, spooned.amount);
   const isUnsure = spooned.isAmbiguous || amount.counts.some((count) => count.isUnsure);

@@ -1,4 +1,4 @@
-import type { Unit } from './words/counts';
+import type { Count, Unit } from './words/counts';
 
 /** What a unit may mean for a food that has no portion in that very unit. */
 interface Meaning {
@@ -114,4 +114,20 @@ export const SERVED_IN: readonly Unit[] = [
   ...GLASSES,
 ];
 
+export const PIECES: readonly Unit[] = ['item', 'grain', 'stick', 'sheet', 'piece', 'slice'];
+
 export const PACKS: readonly Unit[] = ['bag', 'pack', 'box', 'can', 'bottle'];
+
+const COOKS_UNITS: readonly Unit[] = [
+  'gram',
+  'ml',
+  'bunch',
+  'bag',
+  'cup',
+  'go',
+  'tablespoon',
+  'teaspoon',
+];
+
+/** What is measured so is an ingredient, and no dish with other foods on it. */
+export const isCooksMeasure = ({ unit }: Count) => COOKS_UNITS.includes(unit);

@@ -4,7 +4,7 @@ import { gramsOf, kcalOf, type Serving } from '../foods/serving';
 import { counted, scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
-import { LIGHT_UP_TO, MEANINGS, WHOLES } from './unit-meanings';
+import { LIGHT_UP_TO, MEANINGS, PIECES, WHOLES } from './unit-meanings';
 import { isDrink, mlOf, poured, weighed } from './volumes';
 import {
   asOrders,
@@ -36,8 +36,6 @@ const NAMED_WHOLES: readonly [word: RegExp, unit: Unit][] = [
 
 /** A sixth of a cake is a slice of the whole one. Nobody divides a slice so. */
 const MAX_SLICE_SHARE = 1 / 6;
-
-const PIECES: readonly Unit[] = ['item', 'grain', 'stick', 'sheet', 'piece', 'slice'];
 
 function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): Serving | null {
   for (const unit of units) {

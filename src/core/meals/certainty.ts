@@ -16,11 +16,12 @@ import {
 } from '../search/words/search-text';
 
 /** Words that put something more with it. */
-const ADDS_TO_FOOD = /入り|(?<![骨殻皮板葉頭])[付つ]き|のせ|乗せ|がけ|増し|マシ|を/g;
+const ADDS_TO_FOOD =
+  /入り|(?<![骨殻皮板葉頭])[付つ]き|のせ|乗せ|がけ|増し|マシ|を|(?:[牛豆]乳|コーラ|ジュース)割/g;
 
 /** Words that make it another food, and so cannot go unanswered. */
 const CHANGES_FOOD =
-  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
+  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|^(?:干し(?=りんご|みかん|あんず|いちじく|[梅桃梨杏]|バナナ|マンゴー|キウイ)|揚げ|プチ|厚切り)(?=[^、])|フライド|ダブル|トリプル|ジャンボ|練乳|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
 
 const saysBeyond = (name: string, words: string, kind: RegExp) =>
   (words.match(kind) ?? []).some((word) => !name.toLowerCase().includes(word.toLowerCase()));

@@ -52,6 +52,7 @@ export function* spansBetween(
   text: string,
   inner: readonly Cut[],
   read: (text: string) => Pick<Span, 'name' | 'hasAmount' | 'hasOddAmount' | 'unknownCost'>,
+  maxCutsInside = MAX_CUTS_INSIDE,
 ): Iterable<Span> {
   const edge = (at: number) => ({ end: at, start: at, keptCost: 0 });
   const cuts = [edge(0), ...inner, edge(text.length)];
@@ -60,7 +61,7 @@ export function* spansBetween(
     const isLoose = from > 0 && text.slice(endBefore, start).trim() === '';
     let keptCost = 0;
 
-    for (const [skipped, cut] of cuts.slice(from + 1, from + 2 + MAX_CUTS_INSIDE).entries()) {
+    for (const [skipped, cut] of cuts.slice(from + 1, from + 2 + maxCutsInside).entries()) {
       if (cut.end > start && keptCost <= 2 * COST.sureCut) {
         const span = { from, to: from + 1 + skipped, text: text.slice(start, cut.end), isLoose };
         const reading = read(span.text);

@@ -72,6 +72,18 @@ const atStart = (words: string, after = ' (?:of )?(?:an? |the )?') =>
   `^(?!${NUMBERED_NAME})(${words})${after}`;
 const between = (words: string) => ` (${words})(?= )`;
 
+/** These describe a cup or a slice. Any other word before one may be a food, and so stays. */
+const OF_UNIT = [
+  'the|my|one|nice|good|great|generous|hearty|modest|decent|little|full|whole|entire|heap(?:ed|ing)|level',
+  'hot|warm|cold|cool|ice|icy|chilled|frosty|steaming|piping|refreshing|fresh|juicy|tasty|delicious|quick',
+  'thin|thick|extra|very|normal|usual|typical|average|single|individual|serving|serve|sized?|snack|sharing|family',
+  'second|equal(?:ly)?|fast|food|restaurant|style|prepared|prepackaged|dry|toasted|crusty|crispy',
+  'school|microwav(?:e|able)|movie|theater|plastic|paper|glass|drink|dipping',
+].join('|');
+
+/** The first "of", with no other food's amount or joining word before it. */
+const FIRST_OF = "^(?:(?!(?:and?|a|with|of|plus|then) )[a-z'-]+ ){1,5}of (?:an? |the )?";
+
 const COUNT = `${UNIT_FIRST}|${NUMBER_FIRST}`;
 
 /** Tried in this order. The one group of each is the term, and all that it matches is taken off. */
@@ -87,7 +99,7 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atEnd(BEFORE_SIZE, SIZE), sized],
   [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after')],
   [atEnd(`(?<=${JAPANESE})`, DIGITS), bare('joined')],
-  [atEnd(BREAK, `${DIGITS}(?!辛|.*[とやに])(?:${JAPANESE}{1,3}|(?<= \\d)[ァ-ー]{4,5})`), vague],
+  [atEnd(BREAK, `${DIGITS}(?![辛年]|.*[とやに])(?:${JAPANESE}{1,3}|(?<= \\d)[ァ-ー]{4,5})`), vague],
 
   [atStart(COUNT), counted],
   [
@@ -103,7 +115,7 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atStart('whole|entire', ' (?!milk|wheat|grain|meal|food)'), all],
   // "Single serving bag of", and the "slices" of "2 large slices pizza".
   [
-    `^(?:(?!(?:and?|a|with|of|plus|then) )[a-z'-]+ ){0,4}?(?=[a-z]{3})(${UNIT}) of (?:an? |the )?`,
+    `(?<=^| )(?:(?:${OF_UNIT}|${SIZE})[ -]){0,4}(?=[a-z]{3})(${UNIT}) of (?:an? |the )?(?<=${FIRST_OF})`,
     counted,
   ],
   [atStart(`${UNIT}(?<=[a-z]{3}s)`, ' '), counted],
@@ -111,7 +123,7 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atStart(`(?=\\d|.盛|.枚切|特大|[大小][きさ])${SIZE}`, `(?![切り盛])(?=${JAPANESE})`), sized],
   [atStart(`${DIGITS}(?:g|ml|グラム|[個枚杯本])`, `(?![切入])(?=${JAPANESE})`), counted],
 
-  [`${BREAK}(?=\\d|[大小]さじ)(${COUNT})(?: of)?(?= )`, counted],
+  [`${BREAK}(?=\\d|[大小]さじ|(?<= )[半一二三])(${COUNT})(?: of)?(?= )`, counted],
   // The amount of ご飯200gのカレー is of only a part of the food.
   [`(?<=${JAPANESE})((?=\\d)${NUMBER_FIRST}|半分)(?=の.)`, vague],
   [between(`(?!regular|big)${SIZE_BEFORE_WORD}`), sized],

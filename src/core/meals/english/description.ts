@@ -86,7 +86,8 @@ export function fitterOf({ head, details }: Description, home: Market) {
 
     // "Rice and soup" is no rice soup, but "rice and beans" is one dish.
     const isJoining = (word: string) => word === 'and' || word === 'with';
-    const goesOn = name.slice(name.indexOf(noun)).some(isJoining);
+    const after = name.slice(name.indexOf(noun));
+    const goesOn = after.some(isJoining) && !details[0]?.words.includes(after[1] ?? '');
     const allowed =
       details[0]?.link === 'and' && !details[0].words.every(isManner) && !goesOn ? [] : details;
     const answered = allowed.filter((detail) => detail.link === 'about' || has(nounOf(detail)));

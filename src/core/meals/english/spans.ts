@@ -9,9 +9,13 @@ const MAX_UNKNOWN_WORDS = 3;
 
 const NO_FOOD = { name: '', hasAmount: false, unknownCost: Infinity };
 
+/** As the second food of "toast cup of tea" does. */
+export const startsWithMeasure = ({ text, hasAmount }: Span) => hasAmount && /^\S+ of /i.test(text);
+
 /** Two words are one food's name, unless the first is a plural or an amount parts them. */
 export const mayBeList = (text: string) =>
-  /[ /].+[ /]|[^s]s |\//.test(splitAmount(text).words) || /[a-z] \d.* [a-z]/i.test(text);
+  /[ /].+[ /]|[^s]s |\//.test(splitAmount(text).words) ||
+  /[a-z] \d.* [a-z]|[a-z]{3} [a-z]+ of /i.test(text);
 
 export function listSpansOf(list: string): Iterable<Span> {
   const cuts = Array.from(list.matchAll(/ +|(?<!\d)\//g), ({ 0: mark, index }) => ({
@@ -44,7 +48,10 @@ export function isList(spans: readonly Span[]): boolean {
   const [first, second, ...others] = spans;
   if (!first || !second) return false;
 
-  const isParted = /(?:[^s]s|\d ?[a-z]*)$/i.test(first.text) || /^(?:\d|an? )/i.test(second.text);
+  const isParted =
+    /(?:[^s]s|\d ?[a-z]*)$/i.test(first.text) ||
+    /^(?:\d|an? )/i.test(second.text) ||
+    startsWithMeasure(second);
   const last = others.at(-1);
   return isParted || (last !== undefined && !isMixedDish(last.name));
 }

@@ -6,6 +6,13 @@ import words from './words.json';
 const patterns = lazy(() => ({
   garnish: new RegExp(`${oneOf(words.garnishes)}$`),
   mainDish: new RegExp(`^${oneOf(words.mainDishes)}`),
+  manner: new RegExp(`^${oneOf(words.manners)}$`),
+  kind: new RegExp(`^${oneOf(words.kinds)}味?$`),
+  ingredient: new RegExp(`^${oneOf(words.ingredients)}$`),
+  family: new RegExp(`^${oneOf(words.families)}$`),
+  substitute: new RegExp(
+    `^${oneOf(words.substitutes)}(?:${oneOf(words.mainDishes)}|麺|米|ライス|ご飯|ごはん|パン|ピザ)$`,
+  ),
   filledDish: new RegExp(
     `(?:${oneOf(words.ingredients)}|${oneOf(words.fillings)})の?${oneOf(words.mainDishes)}$`,
   ),
@@ -17,3 +24,17 @@ export const garnishes = (earlier: string, dish: string) =>
 
 /** ベーコンのパスタ is more than boiled pasta, although it ends with that name. */
 export const isFilledDish = (name: string) => patterns().filledDish.test(name);
+
+export const isIngredient = (name: string) => patterns().ingredient.test(name);
+
+/** By itself, it says how the food beside it was made: ゆで, 乾麺, 低脂肪. */
+export const isManner = (name: string) => patterns().manner.test(name);
+
+/** It is a food, but may only tell the kind of the one before it, as in ラーメン 1杯 味噌. */
+export const mayTellKind = (name: string) => patterns().kind.test(name);
+
+/** It comes in many kinds, each with a name of its own. */
+export const isFamily = (name: string) => patterns().family.test(name);
+
+/** しらたきパスタ has no pasta in it. */
+export const isSubstitute = (name: string) => patterns().substitute.test(name);

@@ -3,7 +3,7 @@ import { foldText } from '../../search/words/fold';
 
 /** Which part of it, in what shape, or what else would do. */
 const AFTER_NAME =
-  /(?:など|または|又は|もしくは).*$|の?(?:切り?身|むき身|すり身|水煮|ぶつ切り|角切り|細切り|ささがき|スライス|正味|骨[付つ]き|皮[付つ]き|殻[付つ]き|赤身)$|の[身肉]$| ?[\d.×]+[cm]m\S*$/;
+  /(?:など|または|又は|もしくは).*$|の?(?:切り?身|むき身|すり身|水煮|ぶつ切り|角切り|細切り|ささがき|スライス|正味|骨[付つ]き|皮[付つ]き|殻[付つ]き|赤身肉?|塊肉?|こま切れ)$|の[身肉]$| ?[\d.×]+[cm]m\S*$/;
 
 /** These end so many names that they say nothing of the food. */
 const TOO_GENERAL = /^[肉汁菜粉豆葉皮実子油茶飯魚貝草芋]$/;

@@ -4,6 +4,7 @@ import { oneOf } from '../../search/words/dictionary';
 import { lazy } from '../../text/lazy';
 import { COST, nameOf, spansBetween, type Cut, type Span } from '../division';
 import { isOnlyAmount } from './clauses';
+import { isManner, isSubstitute } from './dish-names';
 import { withoutRemarks } from './remarks';
 import words from './words.json';
 
@@ -59,9 +60,6 @@ function cutsIn(clause: string): Cut[] {
   });
 }
 
-/** By themselves, these say how the food before them was cooked. */
-const MANNER = /^(?:炒め|焼き|ゆで|茹で|蒸し|揚げ|生)$/;
-
 /** Every run of words in a clause that may be one food. */
 export const spansOf = (clause: string) =>
   spansBetween(clause, cutsIn(clause), (text) => {
@@ -71,7 +69,7 @@ export const spansOf = (clause: string) =>
     const furtherAmounts = Math.max((amount?.counts.length ?? 0) - 1, 0);
     const spaceCost =
       COST.firstSpace + (spaces - 1) * COST.furtherSpace + furtherAmounts * COST.furtherAmount;
-    const isNoFood = text !== clause && (MANNER.test(name) || isOnlyAmount(name));
+    const isNoFood = text !== clause && (isManner(name) || isOnlyAmount(name));
 
     return {
       name: spaces > 0 || isNoFood || name.includes('・') ? '' : nameOf(name),
@@ -82,11 +80,13 @@ export const spansOf = (clause: string) =>
   });
 
 const RUN_LENGTH = { min: 4, max: 24 };
+const MAX_NAME_LENGTH = 12;
 
 /** The same for names that dictation ran together, as in ご飯味噌汁焼き鮭. */
 export function runTogetherSpansOf({ text, hasAmount }: Span): Iterable<Span> {
   if (
     hasAmount ||
+    isSubstitute(text) ||
     /[ -~]/.test(text) ||
     text.length < RUN_LENGTH.min ||
     text.length > RUN_LENGTH.max
@@ -98,9 +98,10 @@ export function runTogetherSpansOf({ text, hasAmount }: Span): Iterable<Span> {
     start: at + 1,
     keptCost: 0,
   }));
-  return spansBetween(text, cuts, (part) => ({
+  const read = (part: string) => ({
     name: part.length > 1 ? nameOf(part) : '',
     hasAmount: false,
     unknownCost: Infinity,
-  }));
+  });
+  return spansBetween(text, cuts, read, MAX_NAME_LENGTH - 1);
 }

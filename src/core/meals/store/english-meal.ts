@@ -9,7 +9,7 @@ import { fitterOf } from '../english/description';
 import { amountOf, detailsAfter, nounOf, partsOfFood, type Description } from '../english/details';
 import { lookupsFor } from '../english/lookups';
 import { isMeasured, isSentence, phrasesOf, type FoodPhrase } from '../english/phrases';
-import { isList, listSpansOf, mayBeList } from '../english/spans';
+import { isList, listSpansOf, mayBeList, startsWithMeasure } from '../english/spans';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { Match, MealItem } from '../meal';
 import { findNamed, isAnswered, isSettled } from './named-food';
@@ -62,7 +62,8 @@ export async function phrasesOfList(reader: Reader, text: string): Promise<FoodP
   if (!isList(division)) return [];
 
   const isMeasuredTwice = division.filter(({ hasAmount }) => hasAmount).length > 1;
-  const whole = isMeasuredTwice ? null : await findNamed(reader, text);
+  const isParted = isMeasuredTwice || division.slice(1).some(startsWithMeasure);
+  const whole = isParted ? null : await findNamed(reader, text);
   return whole &&
     (isSettled(whole) || whole.answers === 'name' || whole.matches[0]?.food?.standsInFor)
     ? []

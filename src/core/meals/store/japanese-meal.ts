@@ -4,6 +4,7 @@ import { isEstimate } from '../../foods/food';
 import { divide, type Span } from '../division';
 import { garnishes } from '../japanese/dish-names';
 import { runTogetherSpansOf, spansOf } from '../japanese/spans';
+import { withKinds } from './later-kinds';
 import { findNamed, isAnswered, isSettled } from './named-food';
 import { dividePlainly, readSpans } from './names';
 import type { Reader } from './reader';
@@ -83,7 +84,9 @@ export async function divideClauses(reader: Reader, clauses: Iterable<string>): 
 
     if (runDivision.length > 0) texts.push(...(await rejoined(reader, runDivision, '')));
     else if (division.length > 0)
-      texts.push(...withParty(await rejoined(reader, division, ' '), clause));
+      texts.push(
+        ...withParty(await rejoined(reader, await withKinds(reader, division), ' '), clause),
+      );
     else texts.push(clause);
   }
   return withSharedAmounts(texts);

@@ -20,7 +20,7 @@ import {
   isMuchLike,
   mayBeFlavour,
 } from '../certainty';
-import { isFilledDish } from '../japanese/dish-names';
+import { isFilledDish, isSubstitute } from '../japanese/dish-names';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { Match } from '../meal';
 import type { Reader } from './reader';
@@ -79,6 +79,8 @@ function answerOf(
 ): Finding['answers'] {
   if (food.standsInFor !== undefined && addsToFood(words, food.name)) return 'hardly';
   if (food.standsInFor === undefined && !answersAll(text, meanings)) {
+    if (isSubstitute(words)) return 'hardly';
+
     const isIngredient = !isEstimate(food) && (mayBeFlavour(words) || isFilledDish(words));
     return isMuchLike(text, meanings) && !changesFood(words, food.name) && !isIngredient
       ? 'nearly'
@@ -108,11 +110,21 @@ function likeliestOf(found: readonly Found[], words: string, meanings: readonly 
   const isAsTyped = ({ food, text }: Found) =>
     food.brand === null && fitOfFood(meanings.slice(0, 1), text)?.spells === 'name';
 
+  // The survey's "Nutrition bar (Snickers Marathon Protein Bar)" is another product than a Snickers bar.
+  const isOtherProduct =
+    first?.food.origin?.publisher === 'fndds' && /\([A-Z][a-z]/.test(first.food.name);
+
   const likeliest =
     (isReworded ? found.find(isAsTyped) : undefined) ??
+    (isOtherProduct ? found.find((each) => answerTo(each).answers === 'name') : undefined) ??
     found.find(
       (each, at) => (at === 0 || !isStray(meanings, each)) && answerTo(each).answers !== 'hardly',
     );
+
+  // 三角チョコパイ is no variety of チョコパイ, but an item that lacks only its flavour.
+  const lacksFlavour = first?.food.brand && first.food.name.startsWith(`${words} `);
+  if (lacksFlavour && likeliest && !isAnswered(answerTo(likeliest))) return first;
+
   if (!likeliest || !isStray(meanings, likeliest) || answerTo(likeliest).answers === 'name')
     return likeliest;
 

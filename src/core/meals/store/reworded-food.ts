@@ -1,13 +1,15 @@
 // Other ways to put a food's words, for when search has no sound answer to them as they are.
 import { splitAmount } from '../../amounts/typed-amount';
+import { isCooksMeasure } from '../../amounts/unit-meanings';
 import { lacksServing } from '../../foods/food';
 import { gramsOf, kcalOf, nutrientIn } from '../../foods/serving';
 import { changesFood, mayBeFlavour } from '../certainty';
 import { isJapanese } from '../chatter';
-import { isFilledDish } from '../japanese/dish-names';
+import { isFilledDish, isSubstitute } from '../japanese/dish-names';
 import { plainerNamesOf } from '../japanese/plainer-names';
 import { UNSWEETENED, withoutRemarks } from '../japanese/remarks';
 import { doubted } from '../match';
+import type { Match } from '../meal';
 import { findNamed, isAnswered, isSettled, type Finding } from './named-food';
 import { readNames } from './names';
 import type { Reader } from './reader';
@@ -56,6 +58,8 @@ const plainer: Rewording = async (reader, text, found) => {
   const mayBePlainer =
     (doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'))) &&
     found.namedBrand === null &&
+    !(doubt === 'food' && food?.name.startsWith(`${words} `)) &&
+    !isSubstitute(words) &&
     isJapanese(words);
   if (!mayBePlainer || changesFood(words, '') || mayBeFlavour(words) || isFilledDish(words))
     return null;
@@ -76,6 +80,15 @@ const MAX_VARIETY_LENGTH = 7;
 /** A food that adds less than both of these to another is only its flavour. */
 const NOTICED = { kcal: 25, share: 0.15 };
 
+/** Whether these folded letters name a food that would be missed beside the match. */
+export async function isNoticedBeside(reader: Reader, name: string, match: Match) {
+  if ((await readNames(reader, [name])).get(name) !== 'plain') return false;
+
+  const [other] = (await findNamed(reader, name)).matches;
+  const lostKcal = other && other.food?.id !== match.food?.id ? kcalOf(other.helping) : 0;
+  return lostKcal > Math.max(NOTICED.kcal, kcalOf(match.helping) * NOTICED.share);
+}
+
 /** The 深谷 of 深谷ねぎ tells its kind, but the 明太子 of 明太子ごはん is a food that would go uncounted. */
 const withNothingLost: Rewording = async (reader, _, found) => {
   const { leftOver, matches } = found;
@@ -83,20 +96,25 @@ const withNothingLost: Rewording = async (reader, _, found) => {
   // What a dish is made of, as in 鮭の炊き込みご飯, takes the place of something in its recipe.
   if (!match || !leftOver || leftOver.length < 2 || leftOver.endsWith('の')) return null;
 
-  const asked = { ...found, matches: matches.map(doubted) };
-  if (leftOver.length > MAX_VARIETY_LENGTH) return asked;
-  if ((await readNames(reader, [leftOver])).get(leftOver) !== 'plain') return null;
-
-  const [other] = (await findNamed(reader, leftOver)).matches;
-  const lostKcal = other ? kcalOf(other.helping) : 0;
-  const isNoticed = lostKcal > Math.max(NOTICED.kcal, kcalOf(match.helping) * NOTICED.share);
-  return isNoticed ? asked : null;
+  const isLost =
+    leftOver.length > MAX_VARIETY_LENGTH || (await isNoticedBeside(reader, leftOver, match));
+  return isLost ? { ...found, matches: matches.map(doubted) } : null;
 };
+
+/** Each stands for dishes that are far apart. Hardly anyone means bare noodles by パスタ. */
+const TOO_GENERAL = /^(?:パスタ|スパゲッ?ティー?|お?[肉魚]|麺類?|丼|定食|中華|おかず)$/;
+
+function askedIfGeneral({ isRecipe }: Reader, text: string, found: Finding): Finding {
+  const { words, amount } = splitAmount(text);
+  const isIngredient = isRecipe || amount?.counts.some(isCooksMeasure);
+  const isOpen = TOO_GENERAL.test(words) && !isIngredient && !found.isHabit;
+  return isOpen ? { ...found, matches: found.matches.map(doubted) } : found;
+}
 
 export async function findReworded(reader: Reader, text: string): Promise<Finding> {
   let found = await findNamed(reader, text);
   for (const rewording of [unremarked, reordered, plainer, withNothingLost])
     found = (await rewording(reader, text, found)) ?? found;
 
-  return found;
+  return askedIfGeneral(reader, text, found);
 }
