@@ -4,13 +4,12 @@ import {
   groupBy,
   mapValues,
   partition,
-  sortBy,
   uniq,
   uniqBy,
   without,
 } from 'es-toolkit';
 import { TIER } from '../../src/core/search/ranking/rank';
-import { DOUBT, PLACES } from '../../src/core/search/weights';
+import { DOUBT } from '../../src/core/search/weights';
 import { readBrand } from '../brands/read-brand';
 import { brandKey, type CatalogueFood } from '../catalogue-food';
 import type { LeaveOut } from '../checks/left-out';
@@ -21,6 +20,7 @@ import { ownNamesOf } from './named-varieties';
 import { isMakersOwn, type Pack } from './pack';
 import { portionsOfRecipe } from './recipe-portions';
 import { productsOf, type Recipe } from './recipes';
+import { withOddServingsBehind, withRepeatsBehind } from './shared-names';
 import { sizeLender, type SizeLender } from './sibling-sizes';
 import { spellingsOf } from './spellings';
 
@@ -96,17 +96,6 @@ function withLinesLevelled(foods: readonly CatalogueFood[]): CatalogueFood[] {
   }));
 }
 
-/** Forty makers sell 木綿豆腐. Past the first few, they make way for other names. */
-function withRepeatsBehind(foods: readonly CatalogueFood[]): CatalogueFood[] {
-  const likeliestFirst = sortBy(foods, ['tier', 'doubt', ({ brand }) => brand?.fame ?? Infinity]);
-  const byName = groupBy(likeliestFirst, ({ name }) => `:${nameKey(name.ja ?? name.en ?? '')}`);
-  const repeats = new Set(Object.values(byName).flatMap((same) => same.slice(PLACES.perName)));
-
-  return likeliestFirst.map((food) =>
-    repeats.has(food) ? { ...food, doubt: (food.doubt ?? 0) + DOUBT.repeatedName } : food,
-  );
-}
-
 /** One food for all the packs of a product, with their sizes and barcodes. */
 export function foodsOfPacks(packs: readonly Pack[], leaveOut: LeaveOut): CatalogueFood[] {
   const products = productsOf(packs);
@@ -119,5 +108,5 @@ export function foodsOfPacks(packs: readonly Pack[], leaveOut: LeaveOut): Catalo
     'named like a product with other figures, and without a barcode',
     recipeCount - foods.length,
   );
-  return withRepeatsBehind(withLinesLevelled(foods));
+  return withRepeatsBehind(withOddServingsBehind(withLinesLevelled(foods)));
 }

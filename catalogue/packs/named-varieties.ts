@@ -24,6 +24,9 @@ const NAMED_VARIETIES = ownTable(path.join(__dirname, 'named-varieties.tsv'), ro
   },
 );
 
+/** What is packed with a food does not make it another variety. */
+const SACHETS = / ?たれ・?(からし)?付き?$/;
+
 /** The variety of a pack that bears nothing but such a name, as "Morning Shot" does. */
 export function varietyNamedBy(pack: Pack) {
   const keyOf = (name: string) => nameKey(varietyOf({ ...pack, name }));
@@ -32,7 +35,7 @@ export function varietyNamedBy(pack: Pack) {
     ({ line, names }) =>
       line.maker === pack.brand &&
       line === (pack.line ?? line) &&
-      names.map(keyOf).includes(keyOf(pack.name)),
+      names.map(keyOf).includes(keyOf(pack.name.replace(SACHETS, ''))),
   );
 }
 

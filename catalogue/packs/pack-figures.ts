@@ -21,6 +21,11 @@ const familyOf = ({ brand, line, kind }: Pack) =>
     ? [brandKey(brand), line?.ja, KINDS.indexOf(kind)].join(':')
     : '';
 
+function familyFinder(packs: readonly Pack[]) {
+  const families = groupBy(packs.filter(familyOf), familyOf);
+  return (pack: Pack) => families[familyOf(pack)] ?? [];
+}
+
 /** The energy in 100 g that most of the pack's siblings have, if they agree. */
 function kcalOfSiblings(pack: Pack, family: readonly Pack[]): number | null {
   const siblings = family.filter(
@@ -74,6 +79,18 @@ function withPackFigures(pack: Pack, family: readonly Pack[]): Pack {
  * can hold and by its siblings. The maker's row for the same barcode is never consulted.
  */
 export function mendPackFigures(packs: readonly Pack[]): Pack[] {
-  const families = groupBy(packs.filter(familyOf), familyOf);
-  return packs.map((pack) => withPackFigures(pack, families[familyOf(pack)] ?? []));
+  const familyFor = familyFinder(packs);
+  return packs.map((pack) => withPackFigures(pack, familyFor(pack)));
+}
+
+/** Tells the public's rows whose energy is far from what their siblings agree on. */
+export function outlierFinder(packs: readonly Pack[]) {
+  const familyFor = familyFinder(packs);
+
+  return function isOutlier(pack: Pack): boolean {
+    if (isMakersOwn(pack) || !pack.per100?.kcal) return false;
+
+    const typical = kcalOfSiblings(pack, familyFor(pack));
+    return typical !== null && ratioOf(pack.per100.kcal, typical) >= RATIO.apart;
+  };
 }

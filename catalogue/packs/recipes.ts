@@ -1,6 +1,7 @@
 // Which packs are one food, and whose figures it has.
 import { groupBy, orderBy } from 'es-toolkit';
 import { hasSize, isAboutEqual, isMakersOwn, type Pack } from './pack';
+import { outlierFinder } from './pack-figures';
 import { productKey } from './variety';
 
 /** The packs of one product with one set of figures. The first is the one to believe. */
@@ -37,7 +38,7 @@ const mostBelievedFirst = (packs: readonly Pack[]) =>
     ['desc'],
   );
 
-function recipesOfProduct(packs: readonly Pack[]): Recipe[] {
+function recipesOfProduct(packs: readonly Pack[], isOutlier: (pack: Pack) => boolean): Recipe[] {
   const recipes: Recipe[] = [];
   for (const pack of packs) {
     const same = recipes.find(([first]) => isSameRecipe(first, pack));
@@ -45,7 +46,8 @@ function recipesOfProduct(packs: readonly Pack[]): Recipe[] {
     else recipes.push([pack]);
   }
 
-  // Of equally sure recipes, the one with the most packs, and then the everyday size before the large.
+  // Of equally sure recipes, the one with the most packs, then one that is like its siblings, and
+  // then the everyday size before the large.
   return orderBy(
     recipes,
     [
@@ -55,6 +57,7 @@ function recipesOfProduct(packs: readonly Pack[]): Recipe[] {
       ([first]) => mayBePlain(first),
       (recipe) => recipe.some(hasSize),
       'length',
+      ([first]) => !isOutlier(first),
       ([first]) => -(first.contents.total ?? 0),
     ],
     ['desc'],
@@ -64,12 +67,13 @@ function recipesOfProduct(packs: readonly Pack[]): Recipe[] {
 /** Each product's recipes, with the one to show first. */
 export function productsOf(packs: readonly Pack[]): Recipe[][] {
   const ordered = mostBelievedFirst(packs);
+  const isOutlier = outlierFinder(packs);
   const byBarcode = groupBy(ordered, ({ barcode, id }) => barcode ?? id);
   const listingsOf = ({ barcode, id }: Pack) => byBarcode[barcode ?? id] ?? [];
 
   // A barcode's other listings follow its best one, whatever they call it.
   const best = ordered.filter((pack) => listingsOf(pack)[0] === pack);
   return Object.values(groupBy(best, productKey)).map((ofProduct) =>
-    recipesOfProduct(ofProduct).map((recipe) => recipe.flatMap(listingsOf) as Recipe),
+    recipesOfProduct(ofProduct, isOutlier).map((recipe) => recipe.flatMap(listingsOf) as Recipe),
   );
 }

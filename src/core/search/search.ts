@@ -7,6 +7,7 @@ import { byUnslippedParts, corrections } from './guesses/slips';
 import { byEnds, byMeanings } from './lookups';
 import { interpret, type Phrase } from './meanings/query';
 import { asksForBrand } from './ranking/fit-brand';
+import { withNamedProductAhead } from './ranking/named-product';
 import {
   findHits,
   itemsOf,
@@ -113,8 +114,9 @@ export async function searchWithStandIns<Item>(
   }
 
   const sound = withoutFalseStandIns(hits, typed);
+  const ranked = lacksPlainFood ? rankWithPlainFood(sound) : rank(sound);
   return {
-    items: (lacksPlainFood ? rankWithPlainFood(sound) : rank(sound)).slice(0, MAX_RESULTS),
+    items: withNamedProductAhead(ranked, sound, timesEaten).slice(0, MAX_RESULTS),
     standIns: new Map(
       sound.flatMap(({ food, standsInFor }) =>
         standsInFor ? [[food.item, standInName(query, standsInFor)] as const] : [],

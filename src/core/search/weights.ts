@@ -72,6 +72,7 @@ export const LONG_NAME = { cost: 8, share: 0.25 };
 /** A match other than with a name as it is shown. */
 export const MATCH_COST = {
   otherSpelling: 2, // The food that is shown by the typed name comes first.
+  readingInPart: 2, // A brand's long name may have a reading by chance: 塩むすび in 鳥めしおむすび.
   division: 2, // For each cut in a typed compound, since the order of its words may matter.
   reordered: -6, // A plain food's whole name in another order still passes a chain's exact one.
   weakDivision: 12, // A cut that leaves one or two kana: ハイチュウ is not チューハイ.
@@ -97,7 +98,7 @@ export const LINE_COST = {
   exactVariety: -9, // Added when they leave nothing of the name untyped.
   sizedVariety: -48, // チョコレート効果 86 and UFO 大盛 are varieties, and not amounts of the usual one.
   withKind: 4, // In フルグラ シリアル the other word only says what the line is.
-  begun: -4, // Plain foods that begin so come first.
+  begun: -4, // Plain foods that begin so come first. Likewise for all but the line's first letter.
   perPhraseCost: 0.4, // A guess that is a line's name by chance must not pass what was typed.
   abroad: 30, // Whoever types "pringles" in the US means the ones that are sold there.
 };
@@ -125,6 +126,7 @@ export const TIER_COST = [
 export const DOUBT = {
   enteredByPublic: 4, // The maker's own figures are surer, and its names tidier.
   oddFigures: 8, // The public's row has far less energy than such a food does.
+  oddServing: 14, // The public's serving is nothing like other brands' of that name.
   siblingsServing: 2, // Its size is only that of its siblings.
   noServing: 5, // Only 100 g is known, so logging it takes a question.
   noServingInLine: 10, // Another of the line will do as well, and needs none.
@@ -145,6 +147,9 @@ export const DOUBT = {
   delisted: 16, // A packet may still be in a cupboard, but few are.
 };
 
+/** A row with more, as one with an odd serving has, competes by cost even under its exact name. */
+export const MAX_DOUBT_TO_LEAD = 18;
+
 export const FOOD_COST = {
   listedBrand: 6, // A brand's item in the own list follows the list's plain foods.
   otherMarket: 12, // It is not sold where the user lives.
@@ -152,6 +157,9 @@ export const FOOD_COST = {
   eaten: -9, // In place of all the above, since people eat the same things again.
   eatenTwiceAsOften: -1.5, // For each doubling, so that a habit cannot outweigh the name.
 };
+
+/** How much more than another food the product that was named may cost, and still go ahead of it. */
+export const NAMED_PRODUCT_LEAD = 20;
 
 /** Each looser step takes time and adds noise, so it runs only while every hit costs more. */
 export const TRY_ABOVE_COST = { dividing: 6, filling: 20, mending: 24, omitting: 33 };

@@ -51,6 +51,8 @@ const LABELS = [
   { ...drink, brand: 'コカ・コーラ', name: 'コカ・コーラ ゼロ' },
   { brand: 'ガスト', name: 'コカコーラゼロ', barcode: '' },
   { brand: 'ガスト', name: '翠ジンソーダ', barcode: '' },
+  { brand: 'タカノフーズ', name: '旨味ひきわりミニ3 たれ・からし付' },
+  { brand: 'マルハニチロ', name: 'WILDishエビピラフ' },
 ];
 
 const PUBLIC_ROWS = [
@@ -61,6 +63,20 @@ const PUBLIC_ROWS = [
   ['い・ろ・は・す', 'い・ろ・は・す', 19, { quantity: '500 ml' }],
   ['Coca-Cola', 'いろはす', 18],
   ['Coca-Cola', 'い・ろ・は・す', 0],
+  ['ファミリーマート', 'サラダチキン', 100, { quantity: '30 g' }],
+  ...Array.from('甲乙丙丁', (maker) => [
+    `${maker}ハム`,
+    'サラダチキン',
+    110,
+    { quantity: '110 g' },
+  ]),
+  ['日清ヨーク', '十勝のむヨーグルト', 30, { quantity: '180 g' }],
+  ...['', ' 月', ' 星', ' 雪'].map((flavour) => [
+    '日清ヨーク',
+    `十勝のむヨーグルト${flavour}`,
+    60,
+    { quantity: '180 g' },
+  ]),
 ];
 
 let catalogue;
@@ -118,6 +134,8 @@ test.each([
   ['超熟 8枚切り', '超熟 8枚スライス', 'パスコ'],
   ['超熟 2枚', '超熟 6枚スライス', 'パスコ'],
   ['おかめなっとう', 'おかめ納豆 極小粒ミニ3', 'タカノフーズ'],
+  ['おかめ納豆 ひきわり', 'おかめ納豆 旨味ひきわりミニ3', 'タカノフーズ'],
+  ['ワイルディッシュ', 'WILDishエビピラフ', 'マルハニチロ'],
   ['モーニングショット', 'ワンダ モーニングショット', 'アサヒ'],
   ['コカ・コーラ ゼロ', 'コカ・コーラ ゼロ', 'コカ・コーラ'],
   ['翠ジンソーダ', '翠ジンソーダ 月見', 'サントリー'],
@@ -150,6 +168,19 @@ test("a drink's packs are one food, and each barcode brings its own size", async
 
 test('a flavoured water that was entered without its flavour does not pass for the plain one', async () => {
   expect(await catalogue.search('いろはす')).toMatchObject([{ portions: { 0: { kcal: 0 } } }]);
+});
+
+test('of two rows with one name, the one that is like its siblings is shown', async () => {
+  const [food] = await catalogue.search('十勝のむヨーグルト');
+
+  expect(food).toMatchObject({ name: '十勝のむヨーグルト', portions: { 0: { kcal: 108 } } });
+});
+
+test("a serving that is nothing like other brands' of that name follows them", async () => {
+  const foods = await catalogue.search('サラダチキン');
+  const namesakes = foods.filter(({ name }) => name === 'サラダチキン');
+
+  expect(namesakes.map(({ portions }) => portions[0].grams)).toEqual([110, 110, 110, 110, 30]);
 });
 
 test("many makers' namesakes leave room for other names", async () => {

@@ -42,14 +42,20 @@ const paraphrase = readerOf(informalEnglish);
 export const paraphrases = (words: readonly string[]) =>
   paraphrase(plainTokens(words)).map((each) => each.join(' '));
 
-const SYNONYMS = synonyms.map((group) => group.split(' ').map(foldText));
-const ANY_SYNONYM = new RegExp(SYNONYMS.flat().join('|'));
+const wordsOf = (list: string) => list.split(' ').map(foldText);
+
+/** In "ブレッド > パン" only the first is exchanged, since the second finds enough by itself. */
+const SYNONYMS = synonyms.map((group) => {
+  const [typed = '', meant = typed] = group.split(' > ');
+  return { typed: wordsOf(typed), meant: wordsOf(meant) };
+});
+const ANY_SYNONYM = new RegExp(SYNONYMS.flatMap(({ typed }) => typed).join('|'));
 
 /** A folded text with one word at a time exchanged for another of the same meaning. */
 export const withSynonyms = (text: string) =>
-  (ANY_SYNONYM.test(text) ? SYNONYMS : []).flatMap((group) => {
-    const used = group.find((word) => text.includes(word));
+  (ANY_SYNONYM.test(text) ? SYNONYMS : []).flatMap(({ typed, meant }) => {
+    const used = typed.find((word) => text.includes(word));
     return used
-      ? group.filter((word) => word !== used).map((word) => text.replace(used, word))
+      ? meant.filter((word) => word !== used).map((word) => text.replace(used, word))
       : [];
   });

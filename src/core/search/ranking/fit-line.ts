@@ -1,7 +1,7 @@
 import { lazy } from '../../text/lazy';
 import type { Phrase } from '../meanings/query';
 import { LINE_COST } from '../weights';
-import { foldWords, isTelling } from '../words/fold';
+import { foldWords, hasKanji, isTelling } from '../words/fold';
 import { piecesOf } from '../words/pieces';
 import vocabulary from '../words/vocabulary.json';
 import { withoutBrand } from './fit-brand';
@@ -23,6 +23,10 @@ function withoutLine({ text, letters }: Phrase, lines: readonly string[]): strin
   return withoutBrand(text, lines) ?? (text === letters ? null : withoutBrand(letters, lines));
 }
 
+/** Its beginning, or all but a kanji before it, as 芳醇 is of 超芳醇. */
+const isPartOfLine = (text: string, line: string) =>
+  line.startsWith(text) || (line.slice(1) === text && hasKanji(line.charAt(0)));
+
 /** The line counts as typed in whichever form a name has it, so 午後ティー stands for 午後の紅茶. */
 function costOfVariety(pieces: readonly string[], lines: readonly string[], name: string): number {
   const [first = ''] = pieces;
@@ -40,8 +44,8 @@ function costOfVariety(pieces: readonly string[], lines: readonly string[], name
 export function fitOfLine(phrase: Phrase, lines: readonly string[], food: Wordlists): Fit | null {
   const rest = withoutLine(phrase, lines);
   if (rest === null) {
-    const isBegun = phrase.isTelling && lines.some((line) => line.startsWith(phrase.text));
-    return isBegun ? partialFit(LINE_COST.begun) : null;
+    const isHinted = phrase.isTelling && lines.some((line) => isPartOfLine(phrase.text, line));
+    return isHinted ? partialFit(LINE_COST.begun) : null;
   }
 
   // Neither the maker nor the kind of food, which is a keyword, tells one of a line from another.

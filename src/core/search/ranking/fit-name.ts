@@ -13,6 +13,8 @@ export interface Fit {
   standsInFor?: string;
   /** The words name the well-known line that the food belongs to. */
   namesLine?: boolean;
+  /** The words are a product's whole name, although that may be by chance. */
+  namesProduct?: boolean;
 }
 
 export const partialFit = (cost: number): Fit => ({ spells: 'part', cost });

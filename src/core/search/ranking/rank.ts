@@ -1,10 +1,13 @@
 import type { Market } from '../../foods/market';
+import { leastBy } from '../../numbers/least-by';
 import type { Phrase } from '../meanings/query';
 import {
   BRAND_COST,
   FOOD_COST,
   LINE_COST,
   MATCH_COST,
+  MAX_DOUBT_TO_LEAD,
+  PHRASE_COST,
   PLACE_COST,
   PLACES,
   TIER_COST,
@@ -49,6 +52,8 @@ export interface Hit<Item> extends PhraseFit {
   food: Candidate<Item>;
 }
 
+export const cheapest = <Item>(hits: readonly Hit<Item>[]) => leastBy(hits, (hit) => hit.cost);
+
 function foodCost<Item>({ item, tier, doubt = 0, market }: Candidate<Item>, person: Person<Item>) {
   const timesEaten = person.timesEaten?.(item);
   if (timesEaten) return FOOD_COST.eaten + FOOD_COST.eatenTwiceAsOften * Math.log2(timesEaten);
@@ -77,9 +82,14 @@ function fitOfPlainFood(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
 }
 
 function fitOfBrandsFood({ tier, market, brand }: Candidate<unknown>, fit: PhraseFit): PhraseFit {
-  const isProduct = tier === TIER.product && market === 'jp' && !fit.namesLine;
-  const isAskedFor = isProduct && Boolean(withoutBrand(fit.phrase.text, namesIn(brand)));
-  return isAskedFor ? { ...fit, cost: fit.cost + BRAND_COST.withProduct } : fit;
+  const { phrase, namesLine } = fit;
+  const isProduct = tier === TIER.product && market === 'jp' && !namesLine;
+  const isAskedFor = isProduct && Boolean(withoutBrand(phrase.text, namesIn(brand)));
+  const isReadAloud = phrase.cost === PHRASE_COST.reading && !namesLine;
+
+  const added =
+    (isAskedFor ? BRAND_COST.withProduct : 0) + (isReadAloud ? MATCH_COST.readingInPart : 0);
+  return added === 0 ? fit : { ...fit, cost: fit.cost + added };
 }
 
 /** Settles how far a fit counts as the food's exact name, which would make it lead. */
@@ -87,10 +97,12 @@ function fitAsName(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
   if (fit.spells === 'part')
     return (food.brand === '' ? fitOfPlainFood : fitOfBrandsFood)(food, fit);
 
+  if ((food.doubt ?? 0) > MAX_DOUBT_TO_LEAD && !fit.namesLine) return { ...fit, spells: 'part' };
+
   // Some product or other is called by nearly every plain word.
   const isDoubted = Boolean(food.doubt) || Boolean(food.lines);
   const isChance = isDoubted && !fit.namesLine && !asksForBrand(fit.phrase, food.brand);
-  return isChance ? { ...fit, spells: 'part' } : fit;
+  return isChance ? { ...fit, spells: 'part', namesProduct: fit.spells === 'name' } : fit;
 }
 
 export function findHits<Item>(
@@ -105,13 +117,14 @@ export function findHits<Item>(
     const fit = fitOfFood(phrases, food, isAbroad ? LINE_COST.abroad : 0);
     if (!fit) continue;
 
-    const { phrase, spells, standsInFor, namesLine, cost } = fitAsName(food, fit);
+    const { phrase, spells, standsInFor, namesLine, namesProduct, cost } = fitAsName(food, fit);
     hits.push({
       food,
       phrase,
       spells,
       standsInFor,
       namesLine,
+      namesProduct,
       cost: cost + foodCost(food, person),
     });
   }

@@ -1,5 +1,5 @@
 import { oneOf } from './dictionary';
-import { hasKanji, isCompound } from './fold';
+import { hasKanji, isCompound, isTelling } from './fold';
 import vocabulary from './vocabulary.json';
 
 const LEADING_PARTICLE = new RegExp(`^${oneOf(vocabulary.particles)}`);
@@ -26,6 +26,13 @@ function divide(compound: string, text: string): string[] | null {
       : null;
   }
   const rest = piece === compound ? [] : divide(compound.slice(length), text);
+  if (rest?.every(isTelling)) return [piece, ...rest];
+
+  // The piece may have run into the next word by chance: 春雨スープ in スープ春雨 スパイシー.
+  const shorter = [piece.slice(0, -1), compound.slice(length - 1)];
+  if (shorter.every((each) => isTelling(each) && canStandAlone(each) && text.includes(each)))
+    return shorter;
+
   return rest && [piece, ...rest];
 }
 
