@@ -1,5 +1,7 @@
 // Japanese labels mostly give a pack's figures, and the public sometimes enters them as those of 100 g.
 import { groupBy, median } from 'es-toolkit';
+import { claimsIn } from '../../src/core/search/ranking/claims';
+import { foldText } from '../../src/core/search/words/fold';
 import { brandKey } from '../catalogue-food';
 import { faultPer100g } from '../checks/plausibility';
 import { KINDS } from '../kinds/kinds';
@@ -89,6 +91,9 @@ export function outlierFinder(packs: readonly Pack[]) {
 
   return function isOutlier(pack: Pack): boolean {
     if (isMakersOwn(pack) || !pack.per100?.kcal) return false;
+
+    // One that is called sugar-free is meant to differ.
+    if (claimsIn(foldText(pack.name)).length > 0) return false;
 
     const typical = kcalOfSiblings(pack, familyFor(pack));
     return typical !== null && ratioOf(pack.per100.kcal, typical) >= RATIO.apart;

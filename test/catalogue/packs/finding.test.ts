@@ -70,6 +70,9 @@ const PUBLIC_ROWS = [
     110,
     { quantity: '110 g' },
   ]),
+  ['グリコ', 'アーモンド効果 砂糖不使用', 20],
+  ['グリコ', 'アーモンド効果 砂糖不使用', 36],
+  ...Array.from('月星雪花', (flavour) => ['グリコ', `アーモンド効果 ${flavour}`, 40]),
   ['日清ヨーク', '十勝のむヨーグルト', 30, { quantity: '180 g' }],
   ...['', ' 月', ' 星', ' 雪'].map((flavour) => [
     '日清ヨーク',
@@ -174,6 +177,12 @@ test('of two rows with one name, the one that is like its siblings is shown', as
   const [food] = await catalogue.search('十勝のむヨーグルト');
 
   expect(food).toMatchObject({ name: '十勝のむヨーグルト', portions: { 0: { kcal: 108 } } });
+});
+
+test('a sugar-free product need not be like its siblings', async () => {
+  const [food] = await catalogue.search('アーモンド効果 砂糖不使用');
+
+  expect(food.portions[0]).toMatchObject({ label: 'コップ1杯（200 ml）', kcal: 40 });
 });
 
 test("a serving that is nothing like other brands' of that name follows them", async () => {
