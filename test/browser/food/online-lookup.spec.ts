@@ -31,11 +31,7 @@ async function searchWithBackend(app, answer) {
   await searchFor(app, 'ぴよぴよ');
 }
 
-test('a brand sheet that the operator adds reaches an older phone', async ({
-  app,
-  backend,
-  context,
-}) => {
+test('a brand sheet that the operator adds reaches an older phone', async ({ app, backend }) => {
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
   await publishBrandSheet(backend, await loadSqlite(), ['ぴよぴよ丼,並盛,640,22,18,95,2.8']);
   const asked = [];
@@ -52,7 +48,7 @@ test('a brand sheet that the operator adds reaches an older phone', async ({
     await expect(app.text('Found 1 more online')).toBeVisible();
   }
 
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.search('つきみ食堂 ピヨピヨドン');
   await expect(app.button('ぴよぴよ丼')).toHaveCount(1);
   await app.tap('ぴよぴよ丼');
@@ -73,7 +69,7 @@ test('the offer is on the screen above a long list, which an exact match then le
   await expect(app.button(/kcal$/).first()).toContainText(SALAD.name);
 });
 
-test('an unknown barcode is looked up, and is then known offline', async ({ app, context }) => {
+test('an unknown barcode is looked up, and is then known offline', async ({ app }) => {
   const listing = { names: [], brandNames: [], shop: null, barcodes: ['4901234567894'] };
   await app.page.route(LOOKUP, (route) => route.fulfill({ json: [{ ...SALAD, listing }] }));
   await openWithBackend(app);
@@ -88,19 +84,19 @@ test('an unknown barcode is looked up, and is then known offline', async ({ app,
   await expect(app.find('dialog', SALAD.name)).toBeVisible();
   await app.tap('Close');
 
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.scan('4901234567894');
   await expect(app.find('dialog', SALAD.name)).toBeVisible();
 });
 
-test('the lookup is offered only while the phone is online', async ({ app, context }) => {
+test('the lookup is offered only while the phone is online', async ({ app }) => {
   await searchWithBackend(app, (route) => route.fulfill({ json: [SALAD] }));
   await expect(app.button('Search online')).toBeVisible();
 
-  await context.setOffline(true);
+  await app.setOffline(true);
   await expect(app.button('Search online')).toBeHidden();
 
-  await context.setOffline(false);
+  await app.setOffline(false);
   await app.tap('Search online');
   await expect(app.button(SALAD.name)).toContainText('320');
 });

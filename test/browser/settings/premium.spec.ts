@@ -35,11 +35,11 @@ test('a purchase is cancelled, then made, then refunded', async ({ app, backend,
   const [{ orderId }] = await buyer(code.replaceAll('-', '')).orders(backend);
   await expect(app.text(orderId)).toBeVisible();
 
-  await context.setOffline(true);
+  await app.setOffline(true);
   await backend.run('refund', orderId);
   await expect(app.text(UNLOCKED)).toBeVisible();
 
-  await context.setOffline(false);
+  await app.setOffline(false);
   await expect(app.text('Your purchase was refunded')).toBeVisible();
   expect(await statusesIn(backend)).toEqual(['REFUNDED']);
 });

@@ -125,6 +125,7 @@ export const test = base.extend({
     const app = new Diary(page, await context.newCDPSession(page));
     await app.moveTo('Asia/Tokyo');
     await use(app);
+    await app.setOffline(false);
 
     expect(errors).toEqual([]);
   },

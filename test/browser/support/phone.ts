@@ -34,6 +34,13 @@ export class Phone {
     this.page.goto(`${process.env.APP_URL}?now=${now}${more}`);
   moveTo = (timezoneId) => this.devTools.send('Emulation.setTimezoneOverride', { timezoneId });
 
+  /** For this page alone. The profile's other tab would announce the return before the network is back. */
+  async setOffline(offline) {
+    const unthrottled = { latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
+    await this.devTools.send('Network.enable');
+    await this.devTools.send('Network.emulateNetworkConditions', { offline, ...unthrottled });
+  }
+
   find = (role, name) => this.page.getByRole(role, named(name));
   button = (name) => this.find('button', name);
   field = (name) => this.find('textbox', name);
