@@ -49,7 +49,7 @@ async function shootScenes(browser: Browser, url: string) {
   const images = [];
   for (const [options, play] of SCENES) {
     const page = await browser.newPage({ ...PHONE, ...options });
-    await page.goto(`${url}?now=2027-01-21T19:05&sample`);
+    await page.goto(`${url}?now=2027-01-21T19:05&sample=120`);
     await play(page);
     await page.waitForTimeout(SPRINGS_SETTLE_MS);
 
