@@ -1,6 +1,7 @@
-import { oncePerItem, shortList } from '../search/short-list';
+import { shortList } from '../search/short-list';
 import { foldText, isTelling } from '../search/words/fold';
 import { searchTextOf } from '../search/words/search-text';
+import { oncePerItem } from '../text/lazy';
 import type { Activity } from './activity';
 import { splitDuration } from './duration';
 

@@ -1,21 +1,12 @@
 // Searching foods that are held in memory, and so have no index.
+import { oncePerItem } from '../text/lazy';
 import { nameTerm, nameTokens } from './full-text';
 import { interpret, type Phrase } from './meanings/query';
 import { findHits, rank, TIER, type Candidate } from './ranking/rank';
 import { hasKanji } from './words/fold';
 import { indexedWords, type SearchText } from './words/search-text';
 
-/** The same items are searched at every keystroke, and folding them costs more than matching. */
-export function oncePerItem<Item extends object, Value>(work: (item: Item) => Value) {
-  const known = new WeakMap<Item, Value>();
-
-  return (item: Item) => {
-    const value = known.get(item) ?? work(item);
-    known.set(item, value);
-    return value;
-  };
-}
-
+// The same items are searched at every keystroke, and folding them costs more than matching.
 const wordsOf = oncePerItem(indexedWords);
 const soundsOf = oncePerItem((food: SearchText) => nameTokens(food).join(' '));
 
