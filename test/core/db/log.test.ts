@@ -1,15 +1,16 @@
 import sql from 'sql-template-tag';
 import { createDatabase } from '../../../src/core/db/database';
-import { emptyLog } from '../../../src/core/db/log';
+import { emptyLog, keepLogIndexInMemory } from '../../../src/core/db/log';
 import { openDiary } from '../../../src/core/db/open';
 import { saveFoodEntry } from '../../../src/core/entries/food-entry-store';
 import { foodEntryOf } from '../../support/examples';
 import { sqliteFile } from '../../support/sqlite';
+import { simulatedPhone } from '../backup/simulated-phone';
 
 /** SQLite's WebAssembly build keeps a log only for a connection that has the file to itself. */
 async function openWithLog(file) {
   const connection = file.connect();
-  await connection.execute('PRAGMA locking_mode = EXCLUSIVE', []);
+  await keepLogIndexInMemory(connection);
   return openDiary(connection);
 }
 
@@ -57,4 +58,13 @@ test('the log stays short, and can be emptied into the file', async () => {
   await emptyLog(diary);
   expect(await pagesInLog(diary)).toBe(0);
   expect(await kcalsIn(await openWithLog(file))).toHaveLength(100);
+});
+
+test('a diary opens with its log where the index of that cannot be made, as on a full phone', async () => {
+  const phone = simulatedPhone();
+  const diaryFile = phone.file('diary.db');
+  await saveFoodEntry(await openWithLog(diaryFile), foodEntryOf(200));
+
+  await expect(openDiary(diaryFile.connect())).rejects.toThrow('unable to open');
+  expect(await kcalsIn(await phone.launch())).toEqual([200]);
 });

@@ -1,6 +1,7 @@
 import type { SqlConnection } from '../../../platform/sqlite/sqlite';
 import type { Diary } from '../../db/changes';
 import type { Statements } from '../../db/database';
+import { keepLogIndexInMemory, mayLackLogIndex } from '../../db/log';
 import { MIGRATIONS, readFormat } from '../../db/migrate';
 import { openDiary } from '../../db/open';
 import { DiaryError, isDamage } from '../../failures/failure';
@@ -29,6 +30,21 @@ const watchForDamage = (connection: SqlConnection, onDamage: () => void): SqlCon
     }),
 });
 
+async function openEvenIfFull(storage: Storage, onDamage: () => void) {
+  const connect = async () => watchForDamage(await storage.diaryFiles.open(DIARY_FILE), onDamage);
+  const prepare = (diary: Statements) => prepareToMigrate(diary, storage);
+
+  try {
+    return await openDiary(await connect(), prepare);
+  } catch (error) {
+    if (!mayLackLogIndex(error)) throw error;
+
+    const connection = await connect();
+    await keepLogIndexInMemory(connection);
+    return openDiary(connection, prepare);
+  }
+}
+
 /** Removes what a backup, a restore or an export has left behind. */
 export async function clearLeftovers({ diaryFiles, files }: Storage) {
   await diaryFiles.remove(INCOMING_FILE);
@@ -44,8 +60,7 @@ export async function launchDiary(storage: Storage, onDamage: () => void): Promi
   const clearing = ifPossible(clearLeftovers(storage));
 
   try {
-    const connection = watchForDamage(await storage.diaryFiles.open(DIARY_FILE), onDamage);
-    return await openDiary(connection, (diary) => prepareToMigrate(diary, storage));
+    return await openEvenIfFull(storage, onDamage);
   } catch (error) {
     if (isDamage(error)) return null;
     throw error;
