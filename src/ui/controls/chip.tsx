@@ -18,6 +18,19 @@ interface ChipProps {
 
 export function Chip({ label, color, icon, selected, onPress }: ChipProps) {
   const styles = useStyles();
+  const pill = [styles.pill, selected && styles.selected];
+  const hasMark = (color ?? icon) !== undefined;
+
+  // Words alone are their own pill, which saves a view.
+  const words = (
+    <Text
+      variant="label"
+      color={selected ? 'onInverse' : 'text'}
+      style={hasMark ? styles.label : pill}
+    >
+      {label}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -27,13 +40,15 @@ export function Chip({ label, color, icon, selected, onPress }: ChipProps) {
       onPress={onPress}
       style={styles.target}
     >
-      <Row style={[styles.pill, selected && styles.selected]}>
-        {color && <SwatchDot color={color} size={9} />}
-        {icon && <Icon name={icon} size={15} color="muted" />}
-        <Text variant="label" color={selected ? 'onInverse' : 'text'} style={styles.label}>
-          {label}
-        </Text>
-      </Row>
+      {hasMark ? (
+        <Row style={[pill, styles.marked]}>
+          {color && <SwatchDot color={color} size={9} />}
+          {icon && <Icon name={icon} size={15} color="muted" />}
+          {words}
+        </Row>
+      ) : (
+        words
+      )}
     </Touchable>
   );
 }
@@ -47,13 +62,12 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: 3,
   },
   pill: {
-    gap: 6,
-    justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.card,
     backgroundColor: colors.well,
   },
+  marked: { gap: 6, justifyContent: 'center' },
   selected: { backgroundColor: colors.inverse },
   label: { flexShrink: 1 },
 }));

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { isDrawn } from '../icons/drawn-icon';
 import { Icon, type IconName } from '../icons/icon';
 import { useFills } from '../theme/role-styles';
+import { sheetsBy } from '../theme/sheets';
 import { CENTERED, radius, TOUCH_SIZE } from '../theme/tokens';
 import { EMPHASES, type Emphasis } from './button';
 import { Touchable } from './touchable';
@@ -11,13 +13,20 @@ interface IconDiscProps {
   size?: number;
 }
 
+const iconSizeIn = (discSize: number) => Math.round(discSize * 0.55);
+
 export function IconDisc({ icon, emphasis = 'plain', size = 36 }: IconDiscProps) {
   const fills = useFills();
   const { fill, ink } = EMPHASES[emphasis];
+  const look = { name: icon, color: ink, size: iconSizeIn(size) };
+  const disc = [stylesAt(size).disc, fill && fills[fill]];
+
+  // A letter can be its own disc, which saves every row of a list a view.
+  if (!isDrawn(icon)) return <Icon {...look} style={disc} />;
 
   return (
-    <View style={[styles.disc, { width: size, height: size }, fill && fills[fill]]}>
-      <Icon name={icon} color={ink} size={Math.round(size * 0.55)} />
+    <View style={disc}>
+      <Icon {...look} />
     </View>
   );
 }
@@ -49,5 +58,13 @@ export function StepButton(props: IconButtonProps) {
 
 const styles = StyleSheet.create({
   target: { ...CENTERED, minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
-  disc: { ...CENTERED, borderRadius: radius.pill },
 });
+
+const stylesAt = sheetsBy((size: number) => ({
+  disc: {
+    width: size,
+    height: size,
+    padding: (size - iconSizeIn(size)) / 2,
+    borderRadius: radius.pill,
+  },
+}));

@@ -1,4 +1,4 @@
-import type { ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme/theme-context';
 import type { ColorRole } from '../theme/themes';
@@ -24,7 +24,7 @@ interface DrawnIconProps {
   name: DrawnIconName;
   size: number;
   color: ColorRole;
-  style?: ViewStyle;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function DrawnIcon({ name, size, color, style }: DrawnIconProps) {

@@ -1,6 +1,7 @@
 import codePoints from 'lucide-static/font/codepoints.json';
-import { StyleSheet, Text, type TextStyle, type ViewStyle } from 'react-native';
+import { Text, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { useInks } from '../theme/role-styles';
+import { sheetsBy } from '../theme/sheets';
 import type { ColorRole } from '../theme/themes';
 import { fontFamily } from '../theme/tokens';
 import { DrawnIcon, isDrawn, type DrawnIconName } from './drawn-icon';
@@ -12,7 +13,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorRole;
-  style?: TextStyle & ViewStyle;
+  style?: StyleProp<TextStyle & ViewStyle>;
 }
 
 /**
@@ -24,16 +25,18 @@ export function Icon({ name, size = 20, color = 'text', style }: IconProps) {
   if (isDrawn(name)) return <DrawnIcon name={name} size={size} color={color} style={style} />;
 
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[styles.glyph, inks[color], { fontSize: size, lineHeight: size }, style]}
-    >
+    <Text aria-hidden allowFontScaling={false} style={[stylesAt(size).glyph, inks[color], style]}>
       {String.fromCodePoint(codePoints[GLYPHS[name]])}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  glyph: { fontFamily: fontFamily.icons, includeFontPadding: false, userSelect: 'none' },
-});
+const stylesAt = sheetsBy((size: number) => ({
+  glyph: {
+    fontFamily: fontFamily.icons,
+    fontSize: size,
+    lineHeight: size,
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
+}));

@@ -1,9 +1,14 @@
 import { View } from 'react-native';
 import type { Swatch } from '../../core/appearance/swatches';
-import { useTheme } from '../theme/theme-context';
+import { useSwatchFills } from '../theme/role-styles';
+import { sheetsBy } from '../theme/sheets';
 
 export function SwatchDot({ color, size = 12 }: { color: Swatch; size?: number }) {
-  const backgroundColor = useTheme().swatches[color];
+  const fills = useSwatchFills();
 
-  return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }} />;
+  return <View style={[stylesAt(size).dot, fills[color]]} />;
 }
+
+const stylesAt = sheetsBy((size: number) => ({
+  dot: { width: size, height: size, borderRadius: size / 2 },
+}));

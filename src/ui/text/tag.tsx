@@ -1,19 +1,17 @@
 import { StyleSheet } from 'react-native';
 import type { Swatch } from '../../core/appearance/swatches';
 import { Row } from '../layout/layout';
-import { useTheme } from '../theme/theme-context';
+import { useSwatchTints } from '../theme/role-styles';
 import { radius, space } from '../theme/tokens';
 import { SwatchDot } from './swatch-dot';
 import { Text } from './text';
 
-const TINT_ALPHA = '33';
-
 /** A small coloured label that takes no tap. */
 export function Tag({ label, color }: { label: string; color: Swatch }) {
-  const backgroundColor = useTheme().swatches[color] + TINT_ALPHA;
+  const tints = useSwatchTints();
 
   return (
-    <Row gap="xs" style={[styles.tag, { backgroundColor }]}>
+    <Row gap="xs" style={[styles.tag, tints[color]]}>
       <SwatchDot color={color} size={7} />
       <Text variant="caption" style={styles.label}>
         {label}

@@ -15,44 +15,43 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({
+/** Each kind of text below uses this, since wrapping `Text` would add a component to every line. */
+function useTextProps({
   variant = 'body',
   color = 'text',
   bold,
   centered,
   style,
   ...props
-}: TextProps) {
+}: TextProps): NativeTextProps {
   const inks = useInks();
 
-  return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
-      {...props}
-      style={[
-        styles[variant],
-        inks[color],
-        bold && styles.bold,
-        centered && styles.centered,
-        style,
-      ]}
-    />
-  );
+  return {
+    maxFontSizeMultiplier: MAX_SCALE[variant] ?? 2,
+    ...props,
+    style: [styles[variant], inks[color], bold && styles.bold, centered && styles.centered, style],
+  };
+}
+
+export function Text(props: TextProps) {
+  return <NativeText {...useTextProps(props)} />;
 }
 
 /** Bold at any size, and a stop for a screen reader that moves by headings. */
 export function Heading(props: TextProps) {
-  return <Text role="heading" variant="heading" bold {...props} />;
+  return (
+    <NativeText {...useTextProps({ role: 'heading', variant: 'heading', bold: true, ...props })} />
+  );
 }
 
 /** Grey words that explain what they stand beside. */
 export function Subtext(props: TextProps) {
-  return <Text variant="label" color="muted" {...props} />;
+  return <NativeText {...useTextProps({ variant: 'label', color: 'muted', ...props })} />;
 }
 
 /** Grey small print. */
 export function Caption(props: TextProps) {
-  return <Text variant="caption" color="muted" {...props} />;
+  return <NativeText {...useTextProps({ variant: 'caption', color: 'muted', ...props })} />;
 }
 
 const styles = StyleSheet.create({

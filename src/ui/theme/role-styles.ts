@@ -1,11 +1,19 @@
 import { makeStyles } from './theme-context';
 
-const styleForEachRole = (property: 'color' | 'backgroundColor') =>
-  makeStyles(({ colors }) =>
+const TINT_ALPHA = '33';
+
+const styleForEach = (
+  palette: 'colors' | 'swatches',
+  property: 'color' | 'backgroundColor',
+  alpha = '',
+) =>
+  makeStyles((theme) =>
     Object.fromEntries(
-      Object.entries(colors).map(([role, color]) => [role, { [property]: color }]),
+      Object.entries(theme[palette]).map(([name, color]) => [name, { [property]: color + alpha }]),
     ),
   );
 
-export const useInks = styleForEachRole('color');
-export const useFills = styleForEachRole('backgroundColor');
+export const useInks = styleForEach('colors', 'color');
+export const useFills = styleForEach('colors', 'backgroundColor');
+export const useSwatchFills = styleForEach('swatches', 'backgroundColor');
+export const useSwatchTints = styleForEach('swatches', 'backgroundColor', TINT_ALPHA);
