@@ -10,6 +10,7 @@ import {
   type AmountUnit,
   type Serving,
 } from '../../core/foods/serving';
+import { oncePerItem } from '../../core/text/lazy';
 import { useMessages } from '../../i18n/language-context';
 import { portionText } from '../../i18n/names';
 import type { Messages } from '../../i18n/translations';
@@ -32,8 +33,8 @@ export const servingValues = ({ portion, unit, quantity }: Serving) => ({
 
 type ServingValues = ReturnType<typeof servingValues>;
 
-/** The quantity's limits depend on its unit. */
-export function servingSchema(t: Messages) {
+/** The quantity's limits depend on its unit. It is built once, and not each time that a sheet opens. */
+export const servingSchema = oncePerItem((t: Messages) => {
   const countedIn = (unit: AmountUnit) =>
     z.object({
       unit: z.literal(unit),
@@ -42,7 +43,7 @@ export function servingSchema(t: Messages) {
     });
 
   return z.discriminatedUnion('unit', [countedIn('portion'), countedIn('gram')]);
-}
+});
 
 interface ServingFieldsProps {
   form: {

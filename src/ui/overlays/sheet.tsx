@@ -2,6 +2,7 @@ import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../../i18n/language-context';
 import { IconButton } from '../controls/icon-button';
@@ -9,7 +10,7 @@ import { Column, Row } from '../layout/layout';
 import { TitleBlock } from '../layout/title-block';
 import { useAnnouncement } from '../status/use-announcement';
 import { makeStyles } from '../theme/theme-context';
-import { radius, space, spring } from '../theme/tokens';
+import { radius, space } from '../theme/tokens';
 import { Backdrop } from './backdrop';
 import { Overlay } from './overlay-host';
 
@@ -21,6 +22,13 @@ interface SheetProps {
   onClose: () => void;
   children: ReactNode;
 }
+
+/** So short that the buttons at the sheet's foot can be tapped from its first frame. */
+const RISE = {
+  from: { translateY: 28 },
+  animate: { translateY: 0 },
+  transition: { type: 'timing', duration: 140, easing: Easing.out(Easing.cubic) },
+} as const;
 
 /** A panel that rises from the bottom of the screen. It is open while it is rendered. */
 export function Sheet({ title, subtitle, action, onClose, children }: SheetProps) {
@@ -43,9 +51,7 @@ export function Sheet({ title, subtitle, action, onClose, children }: SheetProps
           accessibilityViewIsModal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          from={{ translateY: 56 }}
-          animate={{ translateY: 0 }}
-          transition={{ ...spring, overshootClamping: true }}
+          {...RISE}
           style={[styles.panel, { marginTop: top + space.lg, paddingBottom: bottom + space.md }]}
         >
           <Row style={styles.header}>
