@@ -1,7 +1,7 @@
 // Covered screens stay mounted. These hooks keep them from slowing the screen in front.
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useDiary, useRead, type Read } from './diary';
 
 /**
@@ -12,11 +12,15 @@ export function useDeferredWhileCovered<Data>(
   { data, error, refetch }: UseQueryResult<Data>,
   isInView = true,
 ) {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const latest = useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
   const deferred = useDeferredValue(latest);
 
-  return isFocused && isInView ? latest : deferred;
+  // Unlike `useIsFocused`, this draws a screen again on its return only if it has fallen behind.
+  return useSyncExternalStore(
+    (onFocus) => navigation.addListener('focus', onFocus),
+    () => (isInView && navigation.isFocused() ? latest : deferred),
+  );
 }
 
 /**
