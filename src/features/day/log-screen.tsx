@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import type { TabProps } from '../../app/routes';
+import { logDateOf } from '../../parts/days/log-date';
 import { useToday } from '../../queries/device/clock';
 import { DayDetail } from './day-detail';
 
 /** Today's Day Detail. It returns to today when its tab is pressed, and when a new day begins. */
 export function LogScreen({ route, navigation }: TabProps<'Log'>) {
   const today = useToday();
-  const turned = route.params?.turned;
 
   useEffect(
     () =>
@@ -20,7 +20,7 @@ export function LogScreen({ route, navigation }: TabProps<'Log'>) {
 
   return (
     <DayDetail
-      date={turned?.on === today ? turned.to : today}
+      date={logDateOf(route.params, today)}
       onShow={(date) => navigation.setParams({ turned: { on: today, to: date } })}
     />
   );

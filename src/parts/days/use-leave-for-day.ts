@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { DateKey } from '../../core/time/dates';
 import { useToday } from '../../queries/device/clock';
 import { useToast } from '../../ui/overlays/toast';
+import { logDateOf } from './log-date';
 
 /**
  * Closes a logging screen and shows the day that was logged on, with a toast if there is a text.
@@ -19,7 +20,8 @@ export function useLeaveForDay({ staysOnCalendar = false } = {}) {
     if (below?.name !== 'Tabs') return StackActions.replace('Day', { date });
 
     const tab = below.state?.routes[below.state.index ?? 0];
-    if (staysOnCalendar && tab?.name !== 'Log') return StackActions.pop();
+    const isEnough = tab?.name === 'Log' ? logDateOf(tab.params, today) === date : staysOnCalendar;
+    if (isEnough) return StackActions.pop();
 
     const params = { turned: { on: today, to: date } };
     return StackActions.popTo('Tabs', { screen: 'Log', params });
