@@ -12,14 +12,13 @@ import {
   readRecentExerciseEntries,
   saveExerciseEntry,
 } from '../core/exercise/exercise-store';
+import type { Language } from '../core/text/language';
 import type { DateKey } from '../core/time/dates';
 import { useLanguage } from '../i18n/language-context';
-import { useRead, useWrite } from './live/diary';
+import { useRead, useReadAhead, useWrite, type Read } from './live/diary';
 
-export function useActivities() {
-  const language = useLanguage();
-
-  return useRead({
+const activitiesRead = (language: Language) =>
+  ({
     key: ['activities', language],
     tables: ['customActivities', 'hiddenActivities', 'exerciseEntries'],
     read: async (diary) => {
@@ -29,7 +28,15 @@ export function useActivities() {
       ]);
       return { activities: listActivities(choices, language), recentEntries };
     },
-  });
+  }) satisfies Read<unknown>;
+
+export const useActivities = () => useRead(activitiesRead(useLanguage()));
+
+export function usePrepareActivities() {
+  const language = useLanguage();
+  const readAhead = useReadAhead();
+
+  return () => void readAhead(activitiesRead(language));
 }
 
 export const useExerciseWeightKg = (date: DateKey, entryId?: number) =>
