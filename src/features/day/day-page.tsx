@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { summarizeDay, type DayLog } from '../../core/days/day';
 import { intakeKcalOf, periodsOfDay, type FoodEntry } from '../../core/entries/food-entry';
@@ -7,6 +6,7 @@ import { formatKcal } from '../../i18n/format';
 import { useDay } from '../../queries/days';
 import { useUnseenEntryIds } from '../../queries/food/food-entries';
 import { useDieter, useSetup } from '../../queries/setup';
+import { useIsFirstFrame } from '../../ui/layout/after-first-frame';
 import { Card } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/layout';
 import { Loaded } from '../../ui/status/loaded';
@@ -54,7 +54,7 @@ function DayCards({ log, isMemoFirst }: { log: DayLog; isMemoFirst?: boolean }) 
   const unseenIds = useUnseenEntryIds();
 
   // The first render has only what is in view, so that the screen opens sooner.
-  const isWhole = useDeferredValue(true, false);
+  const isWhole = !useIsFirstFrame();
   const cards = periodsOfDay(log.foods, periods);
   const memoCard = log.memo && <MemoCard memo={log.memo} />;
 

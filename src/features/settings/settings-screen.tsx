@@ -9,6 +9,7 @@ import { useLock } from '../../queries/lock';
 import { useSaveSettings, useSetup } from '../../queries/setup';
 import { LinkRow } from '../../ui/controls/link-row';
 import { ChoiceField } from '../../ui/forms/choice-field';
+import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { Card } from '../../ui/layout/card';
 import { Column } from '../../ui/layout/layout';
 import { ScrollScreen } from '../../ui/layout/screen';
@@ -72,35 +73,37 @@ export function SettingsScreen() {
       <SectionTitle>{sections.logging}</SectionTitle>
       <LoggingCard />
 
-      <SectionTitle>{sections.look}</SectionTitle>
-      <Card flush>
-        <LinkRow icon="theme" title={t.appearance.title} to="Theme" />
-        <UnitsRow />
-        <LanguageField />
-      </Card>
+      <AfterFirstFrame>
+        <SectionTitle>{sections.look}</SectionTitle>
+        <Card flush>
+          <LinkRow icon="theme" title={t.appearance.title} to="Theme" />
+          <UnitsRow />
+          <LanguageField />
+        </Card>
 
-      <SectionTitle>{sections.data}</SectionTitle>
-      <Card flush>
-        <LinkRow icon="lock" title={t.lock.title} detail={passcode ? on : off} to="Passcode" />
-        <LinkRow
-          icon="backup"
-          title={t.backup.title}
-          detail={joinDetails(backup.summary, backup.isDue && t.backup.due)}
-          to="Data"
-        />
-        <LinkRow icon="report" title={t.report.title} detail={t.report.hint} to="Report" />
-      </Card>
+        <SectionTitle>{sections.data}</SectionTitle>
+        <Card flush>
+          <LinkRow icon="lock" title={t.lock.title} detail={passcode ? on : off} to="Passcode" />
+          <LinkRow
+            icon="backup"
+            title={t.backup.title}
+            detail={joinDetails(backup.summary, backup.isDue && t.backup.due)}
+            to="Data"
+          />
+          <LinkRow icon="report" title={t.report.title} detail={t.report.hint} to="Report" />
+        </Card>
 
-      <SectionTitle>{sections.about}</SectionTitle>
-      <Card flush>
-        <LinkRow
-          icon="premium"
-          title={t.premium.title}
-          detail={isPremium ? t.settings.purchased : t.settings.extras}
-          to="Premium"
-        />
-        <LinkRow icon="sources" title={t.settings.sources} to="Sources" />
-      </Card>
+        <SectionTitle>{sections.about}</SectionTitle>
+        <Card flush>
+          <LinkRow
+            icon="premium"
+            title={t.premium.title}
+            detail={isPremium ? t.settings.purchased : t.settings.extras}
+            to="Premium"
+          />
+          <LinkRow icon="sources" title={t.settings.sources} to="Sources" />
+        </Card>
+      </AfterFirstFrame>
     </ScrollScreen>
   );
 }

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { answered, type MealItem } from '../../core/meals/meal';
+import { useIsFirstFrame } from '../../ui/layout/after-first-frame';
 import { HelpingSheet } from '../foods/helping-sheet';
 import { MealItemRow } from './meal-item-row';
+
+/** As many as show above a keyboard. The others follow the first frame. */
+const FIRST_ITEMS = 4;
 
 interface MealItemsProps {
   items: readonly MealItem[];
@@ -13,6 +17,7 @@ interface MealItemsProps {
 /** The foods that were read from a text. Each can be changed, swapped for its next match or removed. */
 export function MealItems({ items, noteOf, onChange }: MealItemsProps) {
   const [openAt, setOpenAt] = useState(-1);
+  const drawn = useIsFirstFrame() ? items.slice(0, FIRST_ITEMS) : items;
   const opened = items[openAt];
   const match = opened?.matches[0];
 
@@ -23,7 +28,7 @@ export function MealItems({ items, noteOf, onChange }: MealItemsProps) {
 
   return (
     <>
-      {items.map((item, at) => (
+      {drawn.map((item, at) => (
         <MealItemRow
           key={at}
           item={item}

@@ -1,9 +1,10 @@
 import { MotiView } from 'moti';
-import { createContext, use, useDeferredValue, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { DEFAULT_CHARACTER, type CharacterName } from '../../core/appearance/appearance';
+import { useIsFirstFrame } from '../layout/after-first-frame';
 import { CONFETTI } from './art/flourishes';
 import type { Mood } from './art/moods';
 import { pose } from './art/pose';
@@ -92,11 +93,11 @@ export function Character({ name, mood, size }: CharacterProps) {
 /** For a screen that is opened many times a day. It does not act, and the screen does not wait for it. */
 export function StillCharacter({ mood, size }: Omit<CharacterProps, 'name'>) {
   const { layers } = pose(use(CharacterContext), mood);
-  const isDrawn = useDeferredValue(true, false);
+  const isFirstFrame = useIsFirstFrame();
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {isDrawn && <Drawing shapes={layers.flat()} />}
+      {!isFirstFrame && <Drawing shapes={layers.flat()} />}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { WouldLeave } from '../../../parts/nutrition/what-is-left';
 import { useToday } from '../../../queries/device/clock';
 import { useSetup } from '../../../queries/setup';
 import { Button } from '../../../ui/controls/button';
+import { AfterFirstFrame } from '../../../ui/layout/after-first-frame';
 import { Card } from '../../../ui/layout/card';
 import { Column, Row } from '../../../ui/layout/layout';
 import { Caption, Text } from '../../../ui/text/text';
@@ -86,9 +87,11 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
       />
 
       {onTheDay.length > 0 && (
-        <Column style={styles.left}>
-          <WouldLeave date={mealtime.date} helpings={onTheDay} />
-        </Column>
+        <AfterFirstFrame>
+          <Column style={styles.left}>
+            <WouldLeave date={mealtime.date} helpings={onTheDay} />
+          </Column>
+        </AfterFirstFrame>
       )}
     </Card>
   );
