@@ -15,7 +15,7 @@ export function useMealReading(text: string, periodId?: number | null) {
       text === ''
         ? null
         : readMeal(await pantry.open(), { text, periodId, servingLabel, skipsOneFood: true }),
-  }).data;
+  });
 }
 
 /** The foods of a recipe's list of ingredients. */

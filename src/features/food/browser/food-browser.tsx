@@ -1,19 +1,18 @@
-import { useDeferredValue, useState, type ReactNode, type RefObject } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
 import { splitAmount } from '../../../core/amounts/typed-amount';
 import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { typedFigures } from '../../../core/labels/read-label';
 import type { OfferRequest, Shelf } from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
-import { useOffers } from '../../../queries/food/offers';
 import { SearchField, type SearchFieldHandle } from '../../../ui/controls/search-field';
 import { useUnfinishedWork } from '../../../ui/forms/unfinished-work';
 import { Column } from '../../../ui/layout/layout';
 import { Loaded } from '../../../ui/status/loaded';
 import { MealCard, type MealLogging } from '../meal/meal-card';
-import { useTypedMeal } from '../meal/use-typed-meal';
 import type { ChoiceHandlers } from './choice-row';
 import { OfferList } from './offer-list';
 import { ShelfChips } from './shelf-chips';
+import { useAnswer } from './use-answer';
 
 interface FoodBrowserProps extends Pick<OfferRequest, 'dayPeriod' | 'isFoodsOnly'>, ChoiceHandlers {
   searchRef: RefObject<SearchFieldHandle | null>;
@@ -46,11 +45,9 @@ export function FoodBrowser({
   const [shelf, setShelf] = useState<Shelf>('all');
   const [found, setFound] = useState<{ query: string; ids: string[] }>();
   const foundIds = found?.query === query ? found.ids : undefined;
-  const offersQuery = useOffers({ shelf, query, dayPeriod, isFoodsOnly, foundIds });
-  // After the rows that answer it, so that reading a meal never holds them up.
-  const answered = useDeferredValue(offersQuery.data?.query ?? '');
-  const takesMeal = mealLogging && !isFoodsOnly && shelf === 'all';
-  const meal = useTypedMeal(takesMeal ? answered : '', dayPeriod?.periodId);
+  const takesMeal = mealLogging !== undefined && !isFoodsOnly && shelf === 'all';
+  const request = { shelf, query, dayPeriod, isFoodsOnly, foundIds };
+  const { offersQuery, meal } = useAnswer(request, takesMeal);
   useUnfinishedWork(query !== '');
 
   function browse(next: Shelf) {

@@ -1,9 +1,6 @@
 import { use, useState } from 'react';
 import { splitAmount } from '../../../core/amounts/typed-amount';
-import { looksLikeBarcode } from '../../../core/foods/barcode';
-import { typedFigures } from '../../../core/labels/read-label';
-import { isAsking, itemKey, mayBeMeal, type MealItem } from '../../../core/meals/meal';
-import { useMealReading } from '../../../queries/food/meals';
+import { isAsking, itemKey, type MealItem, type MealReading } from '../../../core/meals/meal';
 import { AdditionsContext } from '../use-additions';
 
 /** What the user did to an item. `null` if they removed it. */
@@ -12,13 +9,11 @@ type Edit = (MealItem & { isLogged?: boolean }) | null;
 export type TypedMeal = NonNullable<ReturnType<typeof useTypedMeal>>;
 
 /** The meal in the search field as the user has edited it, or `null` if the query is no meal. */
-export function useTypedMeal(query: string, periodId?: number | null) {
-  const isRead = mayBeMeal(query) && !typedFigures(query) && !looksLikeBarcode(query);
-  const reading = useMealReading(isRead ? query : '', periodId);
+export function useTypedMeal(query: string, reading: MealReading | null | undefined) {
   const additions = use(AdditionsContext);
   const [edits, setEdits] = useState<Partial<Record<string, Edit>>>({});
   if (query === '' && Object.keys(edits).length > 0) setEdits({});
-  if (!isRead || !reading) return null;
+  if (!reading) return null;
 
   // Undo takes the addition away, and so brings the item back.
   const isAdded = ({ matches: [match] }: MealItem) =>
