@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStartAtTop } from '../layout/use-start-at-top';
 import { ROW_HEIGHT } from './list-row';
@@ -14,10 +14,9 @@ const TOP_ROWS = 5;
 
 const BLANK_ROW = <View style={{ height: ROW_HEIGHT }} />;
 
-/** When the list opens or changes, its top rows are drawn at once and the others just after. */
+/** LegendList updates all of its cells in one go. This lets React draw them between other work. */
 function Cell(props: { index: number; children: ReactElement }) {
   const earlier = useDeferredValue<typeof props | null>(props, null);
-  if (props.index < TOP_ROWS) return props.children;
   if (earlier === null) return BLANK_ROW;
 
   // A cell that scrolling has moved to another row cannot wait.
@@ -60,22 +59,36 @@ export function LongList<Item>({
   const [scrolledPage, setScrolledPage] = useState<string>();
   const rowsAhead = scrolledPage === page ? 6 : 0.5;
 
+  // The top rows stand in the header, which is drawn at once and needs no measuring. The others follow.
+  const lower = { rows: rows.slice(TOP_ROWS), renderRow, footer };
+  const deferred = useDeferredValue(lower, { rows: [], renderRow, footer: undefined });
+  const drawn = rows.length > TOP_ROWS ? deferred : lower;
+
+  // In a browser the list is plain HTML, where text outside a View would run inline.
+  const top = (
+    <View>
+      {header}
+      {rows.slice(0, TOP_ROWS).map((row, index) => (
+        <Fragment key={index}>{renderRow(row)}</Fragment>
+      ))}
+    </View>
+  );
+
   return (
     <LegendList
       ref={list}
-      data={rows}
+      data={drawn.rows}
       // Keyed by position, a keystroke updates the rows instead of making them again.
       keyExtractor={(_, index) => String(index)}
-      renderItem={({ item, index }) => <Cell index={index}>{renderRow(item)}</Cell>}
-      extraData={renderRow}
+      renderItem={({ item, index }) => <Cell index={index}>{drawn.renderRow(item)}</Cell>}
+      extraData={drawn.renderRow}
       recycleItems
       showImmediately
       estimatedItemSize={ROW_HEIGHT}
       drawDistance={rowsAhead * ROW_HEIGHT}
-      // In a browser the list is plain HTML, where text outside a View would run inline.
-      ListHeaderComponent={header && <View>{header}</View>}
-      ListEmptyComponent={empty}
-      ListFooterComponent={footer && <View>{footer}</View>}
+      ListHeaderComponent={top}
+      ListEmptyComponent={rows.length === 0 ? empty : undefined}
+      ListFooterComponent={drawn.footer && <View>{drawn.footer}</View>}
       onEndReached={onEndReached}
       onScroll={(event) => {
         onScroll(event);
