@@ -56,6 +56,7 @@ export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params
 
   const form = useReadingForm({
     existing,
+    tapped,
     texts: {
       weightKg: inputs.weightKg.textOf(shown.weightKg),
       bodyFatPct: inputs.bodyFatPct.textOf(shown.bodyFatPct),
@@ -71,9 +72,7 @@ export function useWeighInForm(params: ScreenProps<'BodyEntry'>['route']['params
         confirmLabel: t.body.saveAnyway,
       }),
 
-    async onSave(figures) {
-      // Another figure on another day is another weigh-in. Only the same figure is moved there.
-      const changed = existing ?? (tapped?.weightKg === figures.weightKg ? tapped : undefined);
+    async onSave(figures, changed) {
       await saveEntry({ ...figures, date, slot, id: changed?.id });
 
       leaveFor(date);

@@ -42,14 +42,11 @@ export function MeasureEntryScreen({ route: { params }, navigation }: ScreenProp
 
   const form = useReadingForm({
     existing,
+    tapped,
     texts: { ...input.texts, value: params.typed ?? input.texts.value },
     schema: input.schema,
     describe: (reading: Reading) => measureText(measure, reading, t, units),
-    async onSave(reading) {
-      // As with a weigh-in, only the same figure is moved to another day.
-      const isMoved = tapped?.value === reading.value && tapped.secondValue === reading.secondValue;
-      const changed = existing ?? (isMoved ? tapped : undefined);
-
+    async onSave(reading, changed) {
       await saveEntry({ ...reading, date, slot, measureId: measure.id, id: changed?.id });
       leave.savedOn(date, openedOn, t.measures.logged(name), changed && (() => saveEntry(changed)));
     },

@@ -4,29 +4,37 @@ import { useMessages } from '../../i18n/language-context';
 import { useForm, type FieldBinding } from '../../ui/forms/use-form';
 import { useConfirm } from '../../ui/overlays/confirm';
 
-interface ReadingFormOptions<Name extends string, Reading> {
+interface ReadingFormOptions<Name extends string, Reading, Entry> {
   /** What the chosen day and slot already hold. */
-  existing: (NoInfer<Reading> & { id: number }) | undefined;
+  existing: Entry | undefined;
+  /** The entry from which the form was opened. */
+  tapped: Entry | undefined;
   /** What each field shows until something is typed into it. */
   texts: Record<Name, string>;
   schema: z.ZodType<Reading>;
   describe: (reading: Reading) => string;
   confirmSave?: (reading: Reading) => Promise<boolean> | boolean;
-  onSave: (reading: Reading) => Promise<void>;
+  /** @param changed The entry that the reading replaces or moves, if any. */
+  onSave: (reading: Reading, changed: Entry | undefined) => Promise<void>;
 }
 
 /**
  * The form of a weight or a measure, whose day can change under it. What it would replace is named
  * above Save, and asked about unless it was on show when the user typed.
  */
-export function useReadingForm<Name extends string, Reading>({
+export function useReadingForm<
+  Name extends string,
+  Reading,
+  Entry extends Reading & { id: number },
+>({
   existing,
+  tapped,
   texts,
   schema,
   describe,
   confirmSave,
   onSave,
-}: ReadingFormOptions<Name, Reading>) {
+}: ReadingFormOptions<Name, Reading, Entry>) {
   const t = useMessages();
   const confirm = useConfirm();
   const typedOverId = useRef<number>(undefined);
@@ -55,7 +63,11 @@ export function useReadingForm<Name extends string, Reading>({
         confirmLabel: t.body.replace,
       });
     },
-    onSave,
+    onSave(reading) {
+      // Another figure on another day is another reading. Only the same figure is moved there.
+      const moved = tapped && describe(tapped) === describe(reading) ? tapped : undefined;
+      return onSave(reading, existing ?? moved);
+    },
   });
 
   const field = (name: Name): FieldBinding<string> => ({
