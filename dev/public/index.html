@@ -38,8 +38,9 @@
         content-visibility: hidden;
         z-index: -1;
       }
-      /* On a phone the other tabs are not painted, and nothing in them takes the focus. */
-      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+      /* On a phone the other tabs and months are not painted, and nothing in them takes the focus. */
+      #root [style*='z-index: -1'] > [aria-hidden='true'],
+      #root [aria-hidden='true'][style*='opacity: 0;'] {
         content-visibility: hidden;
       }
       #root > p {

@@ -29,9 +29,12 @@ function Slot({ page, isInView, front, drag, width, children }: SlotProps) {
   const place = useSharedValue(page);
   useLayoutEffect(() => place.set(page), [place, page]);
 
-  const placed = useAnimatedStyle(() => ({
-    transform: [{ translateX: (place.get() - front.get()) * width.get() + drag.get() }],
-  }));
+  const placed = useAnimatedStyle(() => {
+    const translateX = (place.get() - front.get()) * width.get() + drag.get();
+
+    // A page that is wholly off the screen need not be painted.
+    return { transform: [{ translateX }], opacity: Math.abs(translateX) < width.get() ? 1 : 0 };
+  });
 
   return (
     <Animated.View aria-hidden={!isInView} style={[StyleSheet.absoluteFill, placed]}>
