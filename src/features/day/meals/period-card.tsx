@@ -6,6 +6,7 @@ import { formatTimeRange } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { periodName } from '../../../i18n/names';
 import { useAddFoodLink } from '../../../parts/foods/use-add-food-link';
+import { useUnchangedParts } from '../../../queries/live/unchanged-parts';
 import { SwatchDot } from '../../../ui/text/swatch-dot';
 import { DayCard } from '../day-card';
 import { FoodEntryRow } from './food-entry-row';
@@ -29,7 +30,12 @@ export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
   const name = periodName(period, t);
   const addFood = useAddFoodLink(dayPeriod);
   const menu = { label: t.meals.menu(name), onOpen: () => setIsMenuOpen(true) };
-  const entries = entriesIn(log.foods, periodId);
+
+  // A save gives a new log, but changes only one card.
+  const rows = useUnchangedParts(
+    entriesIn(log.foods, periodId).map((entry) => ({ entry, isNew: unseenIds.includes(entry.id) })),
+  );
+  const entries = rows.map(({ entry }) => entry);
   const isEmpty = entries.length === 0;
 
   return (
@@ -41,8 +47,8 @@ export function PeriodCard({ log, period, unseenIds }: PeriodCardProps) {
       menu={isEmpty ? undefined : menu}
       action={{ icon: 'add', label: t.day.addTo(name), ...addFood }}
     >
-      {entries.map((entry) => (
-        <FoodEntryRow key={entry.id} entry={entry} isNew={unseenIds.includes(entry.id)} />
+      {rows.map((row) => (
+        <FoodEntryRow key={row.entry.id} {...row} />
       ))}
       {isEmpty && <SameAsYesterday {...dayPeriod} />}
       {(!period || wrapsMidnight(period)) && <SortingOffers date={log.date} entries={entries} />}
