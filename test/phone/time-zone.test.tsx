@@ -68,11 +68,11 @@ test('coming back to the first zone calls the restart off', async () => {
 
 test('a food that is half typed is logged first', async () => {
   await tap('Add food');
-  fireEvent.changeText(await find('searchbox'), 'natt');
+  fireEvent.changeText(await find('searchbox'), 'natto ro');
   await fly();
 
   const query = 'SELECT name FROM foodEntries';
-  expect(await expectRestartAfter(() => tap('Add Natto'), query)).toEqual(['Natto']);
+  expect(await expectRestartAfter(() => tap('Add Natto roll'), query)).toEqual(['Natto roll']);
 });
 
 test('a sheet is saved first', async () => {

@@ -35,6 +35,24 @@ test('what is in doubt or was not found stays in view until it is answered', asy
   await expect(app.card('Breakfast')).toContainText(/Rice1 bowl.*Egg1,500\sg/);
 });
 
+test('words are not called unknown until they have been read as a meal', async ({ app, page }) => {
+  const seen = await page.evaluateHandle(() => {
+    const texts = [];
+    new MutationObserver(() => texts.push(document.body.textContent)).observe(document.body, {
+      subtree: true,
+      childList: true,
+    });
+    return texts;
+  });
+
+  await app.searchFoods('150 g rice, miso soup, 2 eggs, a banana and a can of beer');
+  await expect(app.button('Log 5 items')).toBeVisible();
+  expect((await seen.jsonValue()).join()).not.toContain('No food matches that');
+
+  await app.search('ぬぺぽぬぺぽ');
+  await expect(app.text('No food matches that')).toBeVisible();
+});
+
 test('a set meal is logged with half its rice, and the entry takes that back', async ({ app }) => {
   await app.searchFoods('生姜焼き定食');
   await app.tap('Ginger pork set meal');
