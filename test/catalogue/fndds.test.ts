@@ -27,11 +27,16 @@ test("a food loses the survey's jargon", async () => {
 });
 
 test('a food that is filed by its kind also has the name that people say', async () => {
-  const { foods } = await importFoods({ 'Pie, moon': {}, 'Fish, moonfish': {} });
+  const { foods } = await importFoods({
+    'Pie, moon': {},
+    'Fish, moonfish': {},
+    'Cookie, peanut butter': {},
+  });
 
   expect(foods.map((food) => food.spellings)).toEqual([
     ['moon Pie'],
     ['moonfish Fish', 'moonfish'],
+    ['peanut butter Cookie'],
   ]);
 });
 

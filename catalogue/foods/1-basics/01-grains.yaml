@@ -309,6 +309,7 @@ oatmeal:
     - { ja: 1食, en: 1 serving, grams: 30, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 6 }
     - { ja: 1カップ, en: 1 cup, grams: 80 }
+    - { ja: 1杯分, en: Enough for 1 bowl, grams: 40 }
 
 cornflakes:
   ja: コーンフレーク
@@ -587,6 +588,8 @@ multigrain-rice:
       十六穀米,
       じゅうろっこくまい,
       zakkokumai,
+      五穀ごはん,
+      十六穀ごはん,
     ]
   recipe:
     ingredientsG: { rice: 125, cooked-barley: 10, black-rice: 8, millet: 3 }

@@ -91,7 +91,7 @@ sake:
   reading: にほんしゅ
   en: Sake
   also: [酒, お酒, おさけ, 清酒, 熱燗, あつかん, 冷酒, れいしゅ, nihonshu, 地酒]
-  products: [獺祭, 八海山, 久保田 千寿, 久保田 萬寿, 越乃寒梅]
+  products: [獺祭, 八海山, 久保田 千寿, 久保田 萬寿, 越乃寒梅, ワンカップ]
   mext: '16001'
   per100g: { kcal: 107, proteinG: 0.4, fatG: 0, carbG: 4.9, saltG: 0 }
   more: { fibreG: 0, netCarbG: 4.9, alcoholG: 12.3, vegetablesG: 0, calciumMg: 3, ironMg: 0 }
@@ -99,6 +99,7 @@ sake:
     - { ja: 1合（180ml）, en: 1 go (180 ml), grams: 180, usual: true }
     - { ja: おちょこ1杯, en: 1 small cup, grams: 36 }
     - { ja: グラス1杯（120ml）, en: 1 glass (120 ml), grams: 120 }
+    - { ja: 徳利1本（180ml）, en: 1 flask (180 ml), grams: 180 }
 
 red-wine:
   ja: 赤ワイン

@@ -196,6 +196,7 @@ pineapple:
     - { ja: 5切れ, en: 5 chunks, grams: 100, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 130 }
     - { ja: 1個, en: 1 whole, grams: 800 }
+    - { ja: 輪切り1枚, en: 1 slice, grams: 80 }
 
 orange:
   ja: オレンジ

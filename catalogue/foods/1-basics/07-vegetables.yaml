@@ -455,6 +455,7 @@ celery:
   more: { fibreG: 1.5, netCarbG: 2.1, alcoholG: 0, vegetablesG: 100, calciumMg: 39, ironMg: 0.2 }
   portions:
     - { ja: 1本, en: 1 stalk, grams: 65, usual: true }
+    - { ja: 1切れ, en: 1 strip, grams: 10 }
 
 burdock:
   ja: ごぼう

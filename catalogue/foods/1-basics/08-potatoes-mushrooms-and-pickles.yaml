@@ -760,3 +760,4 @@ pickled-turnip:
     cookedG: 30
   portions:
     - { ja: 小皿1枚, en: 1 small plate, grams: 30, usual: true }
+    - { ja: 1枚, en: 1 slice, grams: 12 }

@@ -471,6 +471,7 @@ lamb:
   portions:
     - { ja: 1人前, en: 1 serving, grams: 100, usual: true }
     - { ja: 1パック, en: 1 pack, grams: 260 }
+    - { ja: ラムチョップ1本, en: 1 chop, grams: 50 }
 
 horse-sashimi:
   ja: 馬刺し
@@ -754,6 +755,7 @@ beef-tendon:
   more: { fibreG: 0, netCarbG: 0, alcoholG: 0, vegetablesG: 0, calciumMg: 14, ironMg: 0.4 }
   portions:
     - { ja: 1食分, en: 1 serving, grams: 60, usual: true }
+    - { ja: 1串, en: 1 skewer, grams: 25 }
 
 beef-intestine:
   ja: 牛ホルモン（小腸）
@@ -871,6 +873,7 @@ turkey:
   raw: true
   portions:
     - { ja: 1食分, en: 1 serving, grams: 100, usual: true }
+    - { ja: 薄切り1枚, en: 1 slice, grams: 25 }
 
 foie-gras:
   ja: フォアグラ

@@ -203,6 +203,7 @@ mini-anpan:
   more: { fibreG: 3.2, netCarbG: 48.2, alcoholG: 0, vegetablesG: 0, calciumMg: 21, ironMg: 1.3 }
   portions:
     - { ja: 1個, en: 1 piece, grams: 40, usual: true }
+    - { ja: 1袋（4個）, en: 1 bag (4 pieces), grams: 160 }
 
 yakisoba-bread:
   ja: 焼きそばパン

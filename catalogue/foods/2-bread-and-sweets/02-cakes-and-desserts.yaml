@@ -20,7 +20,7 @@ shortcake:
   more: { fibreG: 0.9, netCarbG: 41.8, alcoholG: 0, vegetablesG: 0, calciumMg: 34, ironMg: 0.7 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 110, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 660 }
+    - { ja: 1ホール, en: 1 whole, grams: 660 }
 
 cheesecake:
   ja: ベイクドチーズケーキ
@@ -31,7 +31,7 @@ cheesecake:
   more: { fibreG: 0.2, netCarbG: 23.1, alcoholG: 0, vegetablesG: 0, calciumMg: 53, ironMg: 0.5 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 600 }
+    - { ja: 1ホール, en: 1 whole, grams: 600 }
 
 no-bake-cheesecake:
   ja: レアチーズケーキ
@@ -41,7 +41,7 @@ no-bake-cheesecake:
   more: { fibreG: 0.3, netCarbG: 22.2, alcoholG: 0, vegetablesG: 0, calciumMg: 98, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 95, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 570 }
+    - { ja: 1ホール, en: 1 whole, grams: 570 }
 
 pound-cake:
   ja: パウンドケーキ
@@ -73,7 +73,7 @@ fruit-tart:
   more: { fibreG: 1.4, netCarbG: 29.1, alcoholG: 0, vegetablesG: 0, calciumMg: 82, ironMg: 0.6 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 110, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 660 }
+    - { ja: 1ホール, en: 1 whole, grams: 660 }
 
 apple-pie:
   ja: アップルパイ
@@ -84,7 +84,7 @@ apple-pie:
   more: { fibreG: 1.2, netCarbG: 31.6, alcoholG: 0, vegetablesG: 0, calciumMg: 5, ironMg: 0.2 }
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 600 }
+    - { ja: 1ホール, en: 1 whole, grams: 600 }
 
 cream-puff:
   ja: シュークリーム
@@ -263,7 +263,7 @@ chocolate-cake:
     cookedG: 97
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 97, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 582 }
+    - { ja: 1ホール, en: 1 whole, grams: 582 }
 
 gateau-chocolat:
   ja: ガトーショコラ
@@ -280,7 +280,7 @@ gateau-chocolat:
     cookedG: 78
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 78, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 468 }
+    - { ja: 1ホール, en: 1 whole, grams: 468 }
 
 mont-blanc:
   ja: モンブラン
@@ -316,7 +316,7 @@ mille-crepe:
     cookedG: 105
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 105, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 630 }
+    - { ja: 1ホール, en: 1 whole, grams: 630 }
 
 mille-feuille:
   ja: ミルフィーユ
@@ -335,7 +335,7 @@ chiffon-cake:
     cookedG: 66
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 66, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 396 }
+    - { ja: 1ホール, en: 1 whole, grams: 396 }
 
 basque-cheesecake:
   ja: バスクチーズケーキ
@@ -346,7 +346,7 @@ basque-cheesecake:
     cookedG: 100
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 100, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 600 }
+    - { ja: 1ホール, en: 1 whole, grams: 600 }
 
 souffle-cheesecake:
   ja: スフレチーズケーキ
@@ -357,7 +357,7 @@ souffle-cheesecake:
     cookedG: 90
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 90, usual: true }
-    - { ja: 1ホール, en: Whole cake, grams: 540 }
+    - { ja: 1ホール, en: 1 whole, grams: 540 }
 
 baumkuchen:
   ja: バウムクーヘン

@@ -275,6 +275,7 @@ kaki-no-tane:
   portions:
     - { ja: 小袋1袋, en: 1 small bag, grams: 30, usual: true }
     - { ja: ひとつかみ, en: 1 handful, grams: 20 }
+    - { ja: 10粒, en: 10 pieces, grams: 5 }
 
 karinto:
   ja: かりんとう
@@ -757,17 +758,7 @@ chocolate-wafer-bar:
   ja: ウエハースチョコ
   en: Chocolate wafer bar
   also: [チョコウエハース]
-  products:
-    [
-      キットカット,
-      ビックリマンチョコ,
-      kit kat,
-      twix,
-      kinder bueno,
-      ぷくぷくたい,
-      エリーゼ,
-      ロアカー,
-    ]
+  products: [キットカット, ビックリマンチョコ, kit kat, ぷくぷくたい, エリーゼ, ロアカー]
   fndds: '91705080'
   per100g: { kcal: 510, proteinG: 5.71, fatG: 25.42, carbG: 64.69, saltG: 0.32 }
   more: { fibreG: 1, netCarbG: 63.69, alcoholG: 0, vegetablesG: 0, calciumMg: 116, ironMg: 0.9 }
@@ -779,7 +770,8 @@ caramel-nut-bar:
   ja: キャラメルナッツチョコバー
   en: Caramel and nut chocolate bar
   also: [candy bar]
-  products: [スニッカーズ, snickers, baby ruth, milky way, mars bar, butterfinger]
+  products:
+    [スニッカーズ, snickers, baby ruth, milky way, mars bar, butterfinger, twix, kinder bueno]
   fndds: '91705460'
   per100g: { kcal: 484, proteinG: 7.42, fatG: 23.11, carbG: 63.65, saltG: 0.34 }
   more: { fibreG: 2.5, netCarbG: 61.15, alcoholG: 0, vegetablesG: 0, calciumMg: 165, ironMg: 1.54 }

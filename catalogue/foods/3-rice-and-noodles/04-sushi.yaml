@@ -481,6 +481,7 @@ salad-roll:
   portions:
     - { ja: 4切れ, en: 4 pieces, grams: 185, usual: true }
     - { ja: 1切れ, en: 1 piece, grams: 46 }
+    - { ja: 1本, en: 1 roll, grams: 370 }
 
 california-roll:
   ja: カリフォルニアロール
@@ -499,6 +500,7 @@ california-roll:
   portions:
     - { ja: 6切れ, en: 6 pieces, grams: 210, usual: true }
     - { ja: 1切れ, en: 1 piece, grams: 35 }
+    - { ja: 1本, en: 1 roll, grams: 210 }
 
 ehomaki:
   ja: 恵方巻き
@@ -519,6 +521,7 @@ ehomaki:
     cookedG: 295
   portions:
     - { ja: 1本, en: 1 roll, grams: 295, usual: true }
+    - { ja: 1切れ, en: 1 piece, grams: 37 }
 
 temaki:
   ja: 手巻き寿司
@@ -561,6 +564,7 @@ mackerel-sushi:
   portions:
     - { ja: 6切れ, en: 6 pieces, grams: 210, usual: true }
     - { ja: 1切れ, en: 1 piece, grams: 35 }
+    - { ja: 1本, en: 1 roll, grams: 280 }
 
 persimmon-leaf-sushi:
   ja: 柿の葉寿司
@@ -617,6 +621,7 @@ gimbap:
   portions:
     - { ja: 8切れ, en: 8 pieces, grams: 265, usual: true }
     - { ja: 1切れ, en: 1 piece, grams: 33 }
+    - { ja: 1本, en: 1 roll, grams: 265 }
 
 natto-gunkan:
   ja: 納豆の軍艦

@@ -44,6 +44,7 @@ potato-salad:
     - { ja: 小鉢1杯, en: 1 small bowl, grams: 110, usual: true }
     - { ja: 付け合わせ, en: Side portion, grams: 50 }
     - { ja: 1パック, en: 1 pack, grams: 120 }
+    - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
 
 macaroni-salad:
   ja: マカロニサラダ

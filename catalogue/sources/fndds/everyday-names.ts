@@ -1,7 +1,15 @@
 // The survey names a food by its kind, and people by its brand or by a word of their own.
 
+/** Everyday words, under the survey's name. Model-written. */
+export const SPELLINGS: Partial<Record<string, string[]>> = {
+  'Beef, ground, patty': ['burger patty', 'hamburger patty', 'beef patty'],
+  'Carrots, raw': ['baby carrots'],
+  'Turkey, prepackaged or deli, luncheon meat': ['deli turkey', 'sliced turkey'],
+};
+
 /** Well-known products, under the survey's name for their kind. Model-written. */
 export const PRODUCTS: Partial<Record<string, string[]>> = {
+  'Breakfast tart': ['Pop-Tarts'],
   'Candy, fruit flavored pieces': ['Skittles', 'Mike and Ike', 'Nerds', 'SweeTarts'],
   'Candy, fruit leather': ['Fruit Roll-Ups', 'Fruit by the Foot'],
   'Candy, gummy': ['Sour Patch Kids', 'Swedish Fish'],
@@ -14,6 +22,7 @@ export const PRODUCTS: Partial<Record<string, string[]>> = {
   'Chocolate candy, coconut filled': ['Mounds', 'Almond Joy'],
   'Chocolate candy, nougat filled': ['Milky Way', '3 Musketeers'],
   'Chocolate candy, peanut butter filled': ['Butterfinger'],
+  'Chocolate hazelnut spread': ['Nutella'],
   "Cereal, K's, plain": ['Special K'],
   "Cereal, O's, honey nut": ['Honey Nut Cheerios'],
   'Cereal, bran flakes, flavored': ['Raisin Bran'],

@@ -1,11 +1,12 @@
 import { sortBy } from 'es-toolkit';
+import { foodKindOf } from '../../../src/core/foods/kinds/food-kind';
 import { TIER } from '../../../src/core/search/ranking/rank';
 import { weighedPortion, type CatalogueFood } from '../../catalogue-food';
 import { withoutFaulty, withoutRepeats, type LeaveOut } from '../../checks/left-out';
 import { faultPer100g } from '../../checks/plausibility';
 import { nameKey } from '../../names/name-key';
 import { plainText } from '../../names/tidy-text';
-import { PRODUCTS } from './everyday-names';
+import { PRODUCTS, SPELLINGS } from './everyday-names';
 import { FNDDS_ORIGIN, fnddsId } from './food-code';
 import { measuresOf } from './portions';
 import { readSurvey, type FnddsWorkbooks, type SurveyFood } from './read-survey';
@@ -20,14 +21,17 @@ const CHAIN_ITEM = /\((McDonalds|Burger King|Wendy'?s)\)/;
 const nameOf = ({ description }: SurveyFood) => plainText(description).replace(UNSPECIFIED, '');
 
 /** Kinds that go without saying, as in "Fish, tilapia". */
-const IMPLIED_KIND = /^(Beef|Fish|Cheese|Pastry|Cookie|Candy|Nuts)$/;
+const IMPLIED_KIND = /^(Beef|Fish|Cheese|Bread|Pastry|Cookie|Candy|Nuts)$/;
 
 /** The survey files pumpkin pie under "Pie, pumpkin". */
 function spokenNamesOf(name: string): string[] {
   const [kind = '', variety, ...details] = name.split(', ');
   if (!variety || details.length > 0) return [];
 
-  return [`${variety} ${kind}`, ...(IMPLIED_KIND.test(kind) ? [variety] : [])];
+  // Peanut butter is a food of its own, and not short for its cookie.
+  const spoken = `${variety} ${kind}`;
+  const isOtherFood = !['plate', foodKindOf(spoken)].includes(foodKindOf(variety));
+  return IMPLIED_KIND.test(kind) && !isOtherFood ? [spoken, variety] : [spoken];
 }
 
 function faultOf({ description, per100g }: SurveyFood): string | null {
@@ -41,7 +45,7 @@ const foodOf = (food: SurveyFood): CatalogueFood => ({
   tier: SELDOM_MEANT.test(food.description) ? TIER.marginal : TIER.reference,
   name: { en: nameOf(food) },
   readings: [],
-  spellings: spokenNamesOf(nameOf(food)),
+  spellings: [...spokenNamesOf(nameOf(food)), ...(SPELLINGS[nameOf(food)] ?? [])],
   keywords: [],
   products: PRODUCTS[nameOf(food)],
   market: 'us',
