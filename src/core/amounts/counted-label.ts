@@ -55,6 +55,8 @@ export function countedLabel(label: string, quantity: number): string | null {
 
   // What one holds is not what they all do.
   const keptNote = /\d(?! per)/.test(note) && !OF_PART.test(note) ? '' : note;
-  const units = english ? inflect(unit, each > 1, roundTo(count, 2) > 1) : unit;
+  const units = english
+    ? inflect(unit, each > 1 || /[^s]s$/.test(unit), roundTo(count, 2) > 1)
+    : unit;
   return before + numberText(count) + units + keptNote;
 }

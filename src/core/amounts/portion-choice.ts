@@ -40,13 +40,14 @@ export function hasSize({ food, size }: Wish, portion: Portion): boolean {
   return measureOf(portion).sizes.some(isOrdinary);
 }
 
-function costOf(wish: Wish, portion: Portion, perPortion = 1): number {
+function costOf(wish: Wish, portion: Portion, perPortion = 1, isSeveral = false): number {
   const { sizes, words } = measureOf(portion);
   const [usual] = wish.food.portions;
   const isUsual = portion === usual;
   const untypedCost = isUsual ? 0 : COST.untypedWord;
-  // A survey's usual tortilla is the extra large one only because people eat two medium ones.
-  const isUsualSize = isUsual && !sizes.includes('extraLarge');
+  // A survey's usual tortilla is the large one only because people eat two medium ones.
+  const isUsualSize =
+    isUsual && !sizes.includes('extraLarge') && !(isSeveral && sizes.includes('large'));
   const typedCost = (word: string) =>
     wish.food.name.toLowerCase().includes(word) ? COST.typedName : COST.typedWord;
   const ratio = portion.grams && usual.grams ? portion.grams / perPortion / usual.grams : 1;
@@ -88,7 +89,7 @@ export function counted(wish: Wish, { quantity, unit }: Count): Serving | null {
 
     const serving = times(portion, quantity / perPortion);
     const cost =
-      costOf(wish, portion, perPortion) +
+      costOf(wish, portion, perPortion, quantity > 1) +
       (serving.quantity === 1 ? 0 : COST.unevenCount) +
       (perPortion === 1 ? 0 : COST.unevenCount / 2) +
       (serving.unit === 'gram' ? COST.pastLimit : 0);

@@ -6,7 +6,7 @@ import { knownFigures } from '../nutrients/nutrients';
 import { hasSize, scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
-import { SERVED_IN } from './unit-meanings';
+import { PACKS, SERVED_IN } from './unit-meanings';
 import { isDrink, poured } from './volumes';
 import { SIZE_FACTORS, type Size } from './words/sizes';
 
@@ -22,7 +22,7 @@ function resized(portion: Portion, factor: number, label: string): Portion {
   return { ...figures, id: label, label, grams: null, kcal: roundTo(portion.kcal * factor, 0) };
 }
 
-/** A plain food is taken a little smaller or larger. A chain's sizes are its own, so they are guesses. */
+/** A plain food is taken a little smaller or larger. The sizes of a chain or of a pack are only guesses. */
 export function inSize(wish: Wish, serving: Serving, count?: TypedCount) {
   const { food, size, sizeText = '' } = wish;
   const known = (each: Serving) => ({ serving: each, isGuess: false });
@@ -43,7 +43,9 @@ export function inSize(wish: Wish, serving: Serving, count?: TypedCount) {
 
   const [itsSize = 'regular'] = measureOf(serving.portion).sizes;
   const factor = wanted / (SIZE_FACTORS[itsSize] ?? 1);
-  const isKnown = food.brand === null && (!OUTSIZE.includes(size) || itsSize === 'single');
+  const isPacked = count !== undefined && PACKS.includes(count.unit);
+  const isKnown =
+    food.brand === null && !isPacked && (!OUTSIZE.includes(size) || itsSize === 'single');
   return {
     serving:
       serving.portion.grams === null

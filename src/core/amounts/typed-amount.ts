@@ -1,5 +1,7 @@
 import type { PartChoices } from '../foods/dish-parts';
 import { QUANTITY } from '../foods/serving';
+import { impliedFood } from './implied-food';
+import type { Unit } from './words/counts';
 import { takeOffPart } from './words/part-words';
 import { sizeOf, type Size } from './words/sizes';
 import { respellAmount } from './words/spelling';
@@ -27,11 +29,11 @@ const MAX_LENGTH = 200;
 const SIZE_IN_WORDS = /(?:^| )(ミニ(?!カップ)|メガ|一口|ひとくち|mini(?= ))/i;
 
 /** A size that came off with its unit, as in "a nice large cup of". */
-const SIZE_BEFORE_UNIT = /\b(small|medium|(?:extra[ -])?large)\b(?=.* of )/i;
+const SIZE_BEFORE_UNIT = /\b(mini|small|medium|(?:extra[ -])?large|big|huge|double)\b(?=.* of )/i;
 
 /** Beside an amount, these say how the food was cut or weighed, and not what it is. */
 const OF_THE_AMOUNT =
-  /^生の|(?<=.)(?: (?:生|[足脚葉]|スライス|スティック|全形)|[ のを]?(?:(?:焼く|調理|加熱)前|炊いた(?:もの|後)|炊き上がり|(?:みじん|千|せん|輪|[薄厚]|乱|小口)切り|すりおろし))で?$/;
+  /^生の|(?<=.)(?: (?:生|[足脚葉]|スライス|スティック|全形)|(?<=キャベツ|きゃべつ|レタス|白菜)の?葉(?:っぱ)?|の房|[ のを]?(?:(?:焼く|調理|加熱)前|炊いた(?:もの|後)|炊き上がり|(?:みじん|千|せん|輪|[薄厚]|乱|小口)切り|すりおろし))で?$/;
 
 function takeOffAll(text: string) {
   const terms: Term[] = [];
@@ -56,31 +58,6 @@ interface Split {
   amount: TypedAmount | null;
 }
 
-const CANNED_FISH = /^(?:さば|サバ|鯖|いわし|イワシ|さんま|サンマ|鮭)$/;
-
-const SKEWERED = /^(?:鶏|鳥|とり)?(皮|砂肝|レバー|ハツ|なんこつ|軟骨)$/;
-
-const SOLD_DRY = /^(?:パスタ|スパゲッ?ティー?|そうめん|素麺|そば|蕎麦)$/;
-const MAX_DRY_G = 120;
-
-/**
- * Only sushi is counted in 貫, no fresh fish in 缶 and no loose liver in 本, and 100 g of pasta was
- * weighed before it was boiled.
- */
-function wordsBeside(words: string, counts: readonly TypedCount[]): string {
-  const isLight = counts.some(({ unit, quantity }) => unit === 'gram' && quantity <= MAX_DRY_G);
-  if (isLight && SOLD_DRY.test(words)) return `${words} 乾麺`;
-  if (CANNED_FISH.test(words) && counts.some(({ unit }) => unit === 'can')) return `${words}缶`;
-
-  const cut = SKEWERED.exec(words)?.[1];
-  if (cut && counts.some(({ unit }) => unit === 'stick' || unit === 'skewer')) return `${cut}串`;
-
-  const isUnnamedSushi =
-    counts.some(({ unit }) => unit === 'nigiri') &&
-    !/寿司|[すず]し|スシ|鮨|握|にぎり|軍艦|いなり/.test(words);
-  return isUnnamedSushi ? `${words}寿司` : words.replace(OF_THE_AMOUNT, '');
-}
-
 function split(query: string): Split {
   const withoutAmount = { words: query.trim(), amount: null };
   // An empty query spares Add Food the compiling of the patterns while it opens.
@@ -99,7 +76,7 @@ function split(query: string): Split {
     'size' in term && term.size ? [{ text: term.text, size: term.size }] : [],
   );
   return {
-    words: wordsBeside(words, counts),
+    words: impliedFood(words.replace(OF_THE_AMOUNT, ''), counts),
     amount: { counts, sizes, parts, wording: text.toLowerCase() },
   };
 }
@@ -121,6 +98,9 @@ export function splitAmount(query: string): Split {
 
 export const productOf = (counts: readonly TypedCount[]) =>
   counts.reduce((product, { quantity }) => product * quantity, 1);
+
+export const isCountedIn = ({ counts }: TypedAmount, units: readonly Unit[]) =>
+  counts.some(({ unit }) => units.includes(unit));
 
 const MULTIPLES = ['share', 'times', 'serving', 'meal', 'any'];
 

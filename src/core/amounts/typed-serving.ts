@@ -149,11 +149,18 @@ function ofAmount(food: Food, amount: TypedAmount): ServingReading {
   return { serving, doubt: reading.doubt ?? (isWild(food, serving) ? 'wild' : null) };
 }
 
+/** The figures are for the edible part, which is far less than what was weighed. */
+const WITH_REFUSE = /(?:[殻骨]|さや)(?:[付つ]き|ごと|込み?)|bone[ -]in|in (?:the )?(?:shell|pod)/;
+
 /** What a typed amount comes to for this food, and whether the user must be asked about it. */
 export function readServing(food: Food, typed: TypedAmount): ServingReading {
   const amount = withPiecesCounted(food, typed);
   const spooned = withSpoons(food, amount);
   const reading = ofAmount(food, spooned.amount);
-  const isUnsure = spooned.isAmbiguous || amount.counts.some((count) => count.isUnsure);
+  const isUnsure =
+    spooned.isAmbiguous ||
+    amount.counts.some(
+      (count) => count.isUnsure ?? (count.unit === 'gram' && WITH_REFUSE.test(amount.wording)),
+    );
   return isUnsure ? { ...reading, doubt: 'unit' } : reading;
 }

@@ -35,7 +35,7 @@ export const MEANINGS: Partial<Record<Unit, Meaning>> = {
   clove: { sameIfLight: ['item', 'grain', 'slice', 'sheet'], typicalG: 10 },
   slice: { same: ['piece'], sameIfLight: ['sheet', 'item'], typicalG: 30 },
   sheet: { same: ['slice'], sameIfLight: ['item'], typicalG: 40 },
-  stick: { same: ['skewer', 'can', 'bottle', 'fish', 'section', 'item'] },
+  stick: { same: ['skewer', 'bottle', 'can', 'fish', 'section', 'item'] },
   skewer: { same: ['stick'], typicalG: 35 },
   bag: { same: ['pack', 'bunch'] },
   pack: { same: ['bag', 'block', 'box', 'carton'] },
@@ -62,13 +62,14 @@ export const MEANINGS: Partial<Record<Unit, Meaning>> = {
   tablespoon: { ml: 15 },
   teaspoon: { ml: 5 },
   spoon: { typicalG: 7 },
+  ladle: { typicalG: 90 },
   cup: { ml: 200 },
   go: { ml: 180 },
   glass: { same: ['helping', 'cup'], drinkMl: 200 },
-  mug: { same: ['tankard'], drinkMl: 240 },
+  mug: { same: ['tankard'], ml: 240 },
   teacup: { drinkMl: 150 },
   tankard: { drinkMl: 400 },
-  pint: { drinkMl: 473 },
+  pint: { ml: 473 },
   shot: { drinkMl: 30 },
   sakeCup: { drinkMl: 30 },
   sakeFlask: { drinkMl: 180 },
@@ -91,18 +92,6 @@ export const LIGHT_UP_TO = 2.5;
 
 /** A cup in English is the American one. */
 export const US_CUP_ML = 240;
-
-/** What 半分 is half of, where the usual portion is only a leaf, a slice or a spoonful of it. */
-export const WHOLES: readonly Unit[] = [
-  'ball',
-  'item',
-  'stick',
-  'block',
-  'bunch',
-  'head',
-  'cluster',
-  'sheet',
-];
 
 /** A helping of these is one whole order, whatever it is served in. */
 export const SERVED_IN: readonly Unit[] = [

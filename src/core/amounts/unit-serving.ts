@@ -3,8 +3,9 @@ import type { Food } from '../foods/food';
 import { gramsOf, kcalOf, type Serving } from '../foods/serving';
 import { counted, scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { measureOf } from './portion-label';
+import { shareOf } from './share-serving';
 import type { TypedCount } from './typed-amount';
-import { LIGHT_UP_TO, MEANINGS, PIECES, WHOLES } from './unit-meanings';
+import { LIGHT_UP_TO, MEANINGS, PIECES } from './unit-meanings';
 import { isDrink, mlOf, poured, weighed } from './volumes';
 import {
   asOrders,
@@ -19,23 +20,14 @@ import type { Unit } from './words/counts';
 /** Up to this, a volume is weighed as water, since no density could make much of a difference. */
 const MAX_SPOONFULS_ML = 90;
 
-/** Whatever is richer and has no volume on its label is no liquid, but a sweet or a powder. */
-const MAX_LIQUID_KCAL_PER_G = 3;
+/** What is richer is a sweet or a powder, unless it is known to be as dense as oil. */
+const LIQUID = { maxKcalPerG: 2.3, minGPerMl: 0.7 };
 
 /** One of a pack's pieces that are smaller than this is seldom worth logging. */
 const MIN_LONE_PIECE_KCAL = 15;
 
 /** A drink's ounces are fluid ones. */
 const ML_PER_G_OF_OUNCES = 29.57 / 28.35;
-
-/** A share is of these only where the words have them: ホールケーキ 半分, 桃缶 半分. */
-const NAMED_WHOLES: readonly [word: RegExp, unit: Unit][] = [
-  [/ホール|whole/, 'whole'],
-  [/缶/, 'can'],
-];
-
-/** A sixth of a cake is a slice of the whole one. Nobody divides a slice so. */
-const MAX_SLICE_SHARE = 1 / 6;
 
 function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): Serving | null {
   for (const unit of units) {
@@ -45,66 +37,66 @@ function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): S
   return null;
 }
 
-/** Half a cabbage is half its head and not half a leaf, but half the gyoza is half their plate. */
-function shareOf(wish: Wish, share: number): Serving {
-  const portion = sizedPortion(wish) ?? wish.food.portions[0];
-  const [count] = measureOf(portion).counts;
-  if (count?.quantity === 1 && count.unit === 'stick') return times(portion, share);
-  if (count && count.quantity < 1)
-    return counted(wish, { ...count, quantity: share }) ?? times(portion, share);
+/** 300 ml of a powder is the drink that was made of it, and not so much powder. */
+function inMl(food: Food, ml: number): Serving | null {
+  const byDensity = poured(food, ml);
+  const serving = byDensity ?? weighed(food, ml);
+  if (!serving || ml <= MAX_SPOONFULS_ML || isDrink(food)) return serving;
 
-  const named = NAMED_WHOLES.filter(([word]) => word.test(wish.wording)).map(([, unit]) => unit);
-  const whole = [...named, ...(share <= MAX_SLICE_SHARE ? (['whole'] as const) : []), ...WHOLES]
-    .filter((unit) => unit !== count?.unit)
-    .find((unit) => {
-      const one = counted(wish, { quantity: 1, unit });
-      return one && (gramsOf(one) ?? 0) > (portion.grams ?? Infinity);
-    });
-  const ofWhole =
-    whole && !isDrink(wish.food) ? counted(wish, { quantity: share, unit: whole }) : null;
-  return ofWhole ?? times(portion, share);
+  const isRich = kcalOf(serving) > (gramsOf(serving) ?? ml) * LIQUID.maxKcalPerG;
+  const isLight = (gramsOf(serving) ?? ml) < ml * LIQUID.minGPerMl;
+  return isRich && (!byDensity || isLight) ? null : serving;
 }
 
-function asWater(food: Food, ml: number): Serving | null {
-  const serving = weighed(food, ml);
-  const isSolid = serving && food.brand !== null && kcalOf(serving) > ml * MAX_LIQUID_KCAL_PER_G;
-  return isSolid && ml > MAX_SPOONFULS_ML ? null : serving;
-}
-
-/** By a word for the same thing, or by what the vessel holds. */
-function byMeaning(wish: Wish, { quantity, unit, text }: TypedCount): Serving | null {
+/** By a word for the same thing. */
+function inLikeUnit(wish: Wish, { quantity, unit }: TypedCount): Serving | null {
   const { food } = wish;
-  const { same, sameIfLight, drinkMl, typicalG = 0 } = MEANINGS[unit] ?? {};
+  const { same, sameIfLight, typicalG = 0 } = MEANINGS[unit] ?? {};
 
+  const alike = inFirstOf(wish, quantity, same);
+  if (alike) {
+    const isNoHelping =
+      unit === 'helping' && food.brand && (alike.portion.grams ?? Infinity) < MIN_HELPING_G;
+    return isNoHelping || mayBeBites(food, { quantity, unit }, alike) ? null : alike;
+  }
+
+  // A 個 may be any shape, but an English label names what it counts, and a "tail" is no slice.
+  const isJapanese = /[^ -~]/.test(food.portions.at(-1)?.id ?? '');
+  const units = sameIfLight?.filter((each) => isJapanese || each !== 'item' || unit === 'clove');
+  const light = inFirstOf(wish, quantity, units);
+  return light && (gramsOf(light) ?? Infinity) <= quantity * typicalG * LIGHT_UP_TO ? light : null;
+}
+
+/** By what the spoon or the vessel holds. */
+function byVolume(food: Food, { quantity, unit, text }: TypedCount): Serving | null {
   const ml = quantity * (mlOf(unit, text) ?? 0);
   if (ml > 0) return poured(food, ml) ?? (ml <= MAX_SPOONFULS_ML ? weighed(food, ml) : null);
 
-  const light = inFirstOf(wish, quantity, sameIfLight);
-  const isLight = light && (gramsOf(light) ?? Infinity) <= quantity * typicalG * LIGHT_UP_TO;
+  const drinkMl = MEANINGS[unit]?.drinkMl;
   const inVessel = drinkMl && isDrink(food) ? poured(food, drinkMl) : null;
+  return inVessel && scaled(inVessel, quantity);
+}
 
-  const alike = inFirstOf(wish, quantity, same);
-  if (
-    alike &&
-    unit === 'helping' &&
-    food.brand &&
-    (alike.portion.grams ?? Infinity) < MIN_HELPING_G
-  )
-    return null;
-  if (alike && mayBeBites(food, { quantity, unit }, kcalOf(alike) / quantity)) return null;
+/** A measure that only this food's label has: a wheel of camembert, a sprig of parsley. */
+function byOwnWord({ portions }: Food, { quantity, text }: TypedCount): Serving | null {
+  const word = / ([a-z]+?)s?$/i.exec(text)?.[1]?.toLowerCase();
+  const portion = portions.find(({ label }) => label === `1 ${word ?? ''}`);
+  return portion ? times(portion, quantity) : null;
+}
 
-  return alike ?? (isLight ? light : inVessel && scaled(inVessel, quantity));
+function exactly(food: Food, { quantity, unit, text }: TypedCount): Serving | null {
+  if (unit === 'ml') return inMl(food, quantity);
+
+  const isFluid = /oz|ounce/i.test(text) && isDrink(food);
+  return isFluid ? poured(food, quantity * ML_PER_G_OF_OUNCES) : weighed(food, quantity);
 }
 
 function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   const { food } = wish;
   const { quantity, unit } = count;
-  if (unit === 'vague' || unit === 'kcal') return null;
-  if (unit === 'gram') {
-    const isFluid = /oz|ounce/i.test(count.text) && isDrink(food);
-    return isFluid ? poured(food, quantity * ML_PER_G_OF_OUNCES) : weighed(food, quantity);
-  }
-  if (unit === 'ml') return poured(food, quantity) ?? asWater(food, quantity);
+  if (unit === 'kcal') return null;
+  if (unit === 'vague') return byOwnWord(food, count);
+  if (unit === 'gram' || unit === 'ml') return exactly(food, count);
   if (unit === 'share') return shareOf(wish, quantity);
 
   // Two wines are two glasses, although wine also comes in bottles.
@@ -119,7 +111,10 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   // One sandwich is its pack, although it also comes in pieces.
   const usualUnit = measureOf(food.portions[0]).counts.find((each) => each.quantity === 1)?.unit;
   const isOneOfUsual =
-    usualUnit && SOLD_AS.includes(usualUnit) && MEANINGS[unit]?.same?.includes(usualUnit);
+    usualUnit &&
+    SOLD_AS.includes(usualUnit) &&
+    unit !== 'piece' &&
+    MEANINGS[unit]?.same?.includes(usualUnit);
   const asUsual = isOneOfUsual && !wish.size ? counted(wish, { quantity, unit: usualUnit }) : null;
 
   // A 個 of crisps may be a bag or a crisp, and so may each of "6 crisps".
@@ -129,10 +124,16 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
 
   if (asUsual && unit === 'any') return asUsual;
 
-  const isBites = asUsual && mayBeBites(food, count, kcalOf(asUsual) / quantity);
+  const isBites = asUsual && mayBeBites(food, count, asUsual);
   if (isBites) return counted(wish, count);
 
-  return counted(wish, count) ?? asUsual ?? byMeaning(wish, count) ?? asOrders(wish, count);
+  return (
+    counted(wish, count) ??
+    asUsual ??
+    inLikeUnit(wish, count) ??
+    byVolume(food, count) ??
+    asOrders(wish, count)
+  );
 }
 
 /** What a count comes to, or `null` if the food's portions cannot tell. */

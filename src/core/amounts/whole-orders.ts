@@ -1,6 +1,6 @@
 // Whether a count is of whole orders or packs, or may be of the pieces in one.
 import { isBareWeight, type Food } from '../foods/food';
-import type { Serving } from '../foods/serving';
+import { kcalOf, type Serving } from '../foods/serving';
 import { sizedPortion, times, type Wish } from './portion-choice';
 import { countsIn, measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
@@ -11,6 +11,9 @@ import type { Count, Unit } from './words/counts';
 /** More of an unmeasured item are likelier its pieces: からあげクン 5個 is one box. */
 export const MAX_WHOLE_ORDERS = 2;
 const MAX_KCAL = { ofItems: 750, ofStick: 200 };
+
+/** "10 carrots" are not ten jars of them. */
+const MAX_UNNAMED_PACKS = 4;
 
 /** A lighter serving is no bowl or glass of anything, although it may be the powder for one. */
 export const MIN_HELPING_G = 15;
@@ -33,12 +36,16 @@ export const unitsOfUsual = ({ food }: Wish) =>
   measureOf(food.portions[0]).counts.map(({ unit }) => unit);
 
 /** Three 個 of a cutlet are bites of one, and two 本 of a snack are not two of its tubs. */
-export function mayBeBites(food: Food, { quantity, unit }: Count, eachKcal: number): boolean {
+export function mayBeBites(food: Food, { quantity, unit }: Count, serving: Serving): boolean {
+  const isInPacks = measureOf(serving.portion).counts.some((each) => PACKS.includes(each.unit));
+  if (unit === 'any' && quantity > MAX_UNNAMED_PACKS && isInPacks && !isDrink(food)) return true;
+
+  const kcal = kcalOf(serving);
   if (unit === 'item' || (unit === 'any' && food.brand !== null))
-    return quantity > MAX_WHOLE_ORDERS && quantity * eachKcal > MAX_KCAL.ofItems;
+    return quantity > MAX_WHOLE_ORDERS && kcal > MAX_KCAL.ofItems;
 
   const isSnack = food.brand !== null && !isDrink(food);
-  return unit === 'stick' && isSnack && quantity > 1 && eachKcal > MAX_KCAL.ofStick;
+  return unit === 'stick' && isSnack && quantity > 1 && kcal / quantity > MAX_KCAL.ofStick;
 }
 
 /** Where the count can only be of whole orders: 牛丼 2杯, コーヒー 2つ, ビッグマック 2個. */

@@ -11,6 +11,7 @@ import {
   headOf,
   indexedWords,
   namesIn,
+  shownHeadOf,
   spacedWords,
   type SearchText,
 } from '../search/words/search-text';
@@ -21,7 +22,7 @@ const ADDS_TO_FOOD =
 
 /** Words that make it another food, and so cannot go unanswered. */
 const CHANGES_FOOD =
-  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|^(?:干し(?=りんご|みかん|あんず|いちじく|[梅桃梨杏]|バナナ|マンゴー|キウイ)|揚げ|プチ|厚切り)(?=[^、])|フライド|ダブル|トリプル|ジャンボ|練乳|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
+  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|^(?:干し(?=りんご|みかん|あんず|いちじく|[梅桃梨杏]|バナナ|マンゴー|キウイ)|揚げ|プチ|厚切り)(?=[^、])|フライド|ダブル|トリプル|ジャンボ|^(?:キング|ギガ|デカ)|練乳|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
 
 const saysBeyond = (name: string, words: string, kind: RegExp) =>
   (words.match(kind) ?? []).some((word) => !name.toLowerCase().includes(word.toLowerCase()));
@@ -61,6 +62,10 @@ function untypedLength(food: SearchText, { words }: Phrase): number {
   return Math.min(...headsOf(food).map((head) => untyped(head).length));
 }
 
+/** A hot dog sandwich has both words of "turkey sandwich", and others that make it another food. */
+export const hasUntypedWords = (food: SearchText, meanings: readonly Phrase[]) =>
+  meanings.every((phrase) => untypedLength(food, phrase) > 0);
+
 /** Search takes "no" for the start of "not", but a meal's words are finished. */
 const hasLatinWords = (food: SearchText, { words }: Phrase) =>
   words.every((word) => !/^[a-z]+$/.test(word) || indexedWords(food).includes(` ${word} `));
@@ -97,6 +102,13 @@ function namesItem(food: Candidate<unknown>, phrase: Phrase, isBrandNamed: boole
   return untyped <= letters.length || isKindOf(food, { letters: item.slice(-2) });
 }
 
+/** えび寿司 is えびの握り, of which 寿司 is a keyword. */
+const isNamedByKeyword = (food: SearchText, { letters }: Phrase) =>
+  food.keywords
+    .split(' ')
+    .filter((keyword) => keyword !== '' && letters.includes(keyword))
+    .some((keyword) => shownHeadOf(food).startsWith(`${letters.replace(keyword, '')}の`));
+
 /** Whether the food has every word, and is no brand's item that merely has them somewhere. */
 export function answersAll(food: Candidate<unknown>, meanings: readonly Phrase[]): boolean {
   const fit = fitOfFood(meanings, food);
@@ -115,14 +127,18 @@ export function answersAll(food: Candidate<unknown>, meanings: readonly Phrase[]
     (word, at) => at > 0 || !` ${food.keywords} `.includes(` ${word} `),
   );
   const letters = named.join('') || phrase.letters;
-  return isClose || isKindOf(food, { letters }) || untypedLength(food, phrase) === 0;
+  return (
+    isClose ||
+    isKindOf(food, { letters }) ||
+    isNamedByKeyword(food, phrase) ||
+    untypedLength(food, phrase) === 0
+  );
 }
 
 /** Only in Japanese. English words in a row may as well be a list that lacks its commas. */
-export const isMuchLike = (food: SearchText, meanings: readonly Phrase[]) =>
+export const isMuchLike = (food: SearchText, meanings: readonly Phrase[], isDish: boolean) =>
   meanings
     .filter(({ letters }) => isCompound(letters.slice(-1)))
     .some(
-      (phrase) =>
-        beforeName(food, phrase) !== undefined || (food.brand === '' && isLikeDish(food, phrase)),
+      (phrase) => beforeName(food, phrase) !== undefined || (isDish && isLikeDish(food, phrase)),
     );

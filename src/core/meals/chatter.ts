@@ -28,6 +28,7 @@ const inEnglish = lazy(() => {
   return new RegExp(
     [
       `\\b(?:${english.fillers})\\b`,
+      '\\b\\d+[ -]min(?:ute)? ',
       `\\b(?:at|after|before|during|post|pre)[ -]${whose}${oneOf(english.occasions)}s?\\b(?! (?:cafeteria|lunch))`,
       `(?<!shared |split )\\bwith ${whose}${oneOf(english.company)}s?(?=$|[,.;!]| (?:and|at|for|i|we|last|today|tonight|yesterday)\\b)`,
       '\\b(?:(?:at|around) )?\\d\\d?(?::\\d\\d(?: ?[ap]m)?| ?[ap]m)\\b',

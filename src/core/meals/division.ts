@@ -16,10 +16,13 @@ export const COST = {
   likelyCut: 1.2,
   /** The first space may follow a brand, as in すき家 牛丼. */
   firstSpace: 0.9,
-  furtherSpace: 1.3,
+  /** Dearer than a brand's item, so that one is found after another. */
+  furtherSpace: 2.3,
   furtherAmount: 3,
   /** In ビール 1缶 ワイン, the amount is the beer's. */
   oddAmount: 0.3,
+  /** An amount mostly ends a food, so the 卵 of 吉牛 並 卵 is another. */
+  namedAfterAmount: -0.2,
 };
 
 /** No name has more places where it could be cut. */
@@ -45,6 +48,8 @@ export interface Span {
   /** Nothing but a space, or not even that, parts it from the words before. */
   isLoose: boolean;
   unknownCost: number;
+  /** Known once the text is divided. */
+  named?: Named;
 }
 
 /** Each is read only when it is asked for, since a long text has hundreds. */
@@ -89,8 +94,9 @@ export function divide(spans: readonly Span[], names: ReadonlyMap<string, Named>
           cost:
             cost +
             (named ? COST[named] : span.unknownCost) +
+            (named && before.at(-1)?.hasAmount ? COST.namedAfterAmount : 0) +
             (span.hasOddAmount ? COST.oddAmount : 0),
-          spans: [...before, span],
+          spans: [...before, { ...span, named }],
         };
       });
     ways.push(leastBy(endingHere, ({ cost }) => cost) ?? { cost: Infinity, spans: [] });

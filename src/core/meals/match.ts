@@ -1,7 +1,7 @@
 import type { TypedAmount } from '../amounts/typed-amount';
 import { helpingOf } from '../entries/food-entry';
 import type { Habits } from '../entries/habits';
-import type { Food } from '../foods/food';
+import { lacksServing, type Food } from '../foods/food';
 import { foodOfferer } from '../offers/offer';
 import type { Match } from './meal';
 
@@ -16,7 +16,9 @@ export interface Eater {
 /** A food as its row in Add Food offers it: in the amount written or, with none, the one last used. */
 export function matchOf(food: Food, amount: TypedAmount | null, eater: Eater): Match {
   const { serving, doubt, needsAmount } = foodOfferer(amount, eater.habits, eater)(food);
-  return { food, helping: helpingOf(food, serving), doubt: doubt ?? (needsAmount ? 'unit' : null) };
+  // An estimated size is as good as a plain food's portion, and its row says that it is one.
+  const hasNoAmount = needsAmount && lacksServing(food);
+  return { food, helping: helpingOf(food, serving), doubt: doubt ?? (hasNoAmount ? 'unit' : null) };
 }
 
 export const doubted = (match: Match): Match => ({ ...match, doubt: 'food' });

@@ -1,4 +1,9 @@
-import { foodByBarcode, foodsById, searchFoods } from '../catalogue/store/foods';
+import {
+  foodByBarcode,
+  foodsById,
+  searchFoods,
+  type SearchOptions,
+} from '../catalogue/store/foods';
 import type { Statements } from '../db/database';
 import { namedFoods, timesEaten, type Habits } from '../entries/habits';
 import { parseBarcode } from '../foods/barcode';
@@ -84,7 +89,11 @@ export async function findByBarcode(pantry: Pantry, barcode: string): Promise<Fo
 export const familiarity = ({ own, habits }: Pantry) =>
   new Map([...own.favouriteIds.map((id) => [id, 1] as const), ...timesEaten(habits)]);
 
-export async function findByQuery(pantry: Pantry, query: string, limit?: number): Promise<Food[]> {
+export async function findByQuery(
+  pantry: Pantry,
+  query: string,
+  options: Pick<SearchOptions, 'limit' | 'onLookUp'> = {},
+): Promise<Food[]> {
   const { catalogue, language, home, own, copies } = pantry;
   const ownFoods = [...own.custom, ...own.dishes, ...own.online, ...copies];
 
@@ -94,7 +103,7 @@ export async function findByQuery(pantry: Pantry, query: string, limit?: number)
         home,
         ownFoods,
         eaten: familiarity(pantry),
-        limit,
+        ...options,
       })
     : searchOwnFoods(ownFoods, query).map(({ food }) => food);
 

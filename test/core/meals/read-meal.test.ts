@@ -187,6 +187,68 @@ describe.each([
     ],
   ],
   [
+    'a heading is no food',
+    [
+      ['果物 りんご半分', 'りんご 120'],
+      ['野菜 トマト1個、魚 さば1切れ', 'トマト 150, さば 90'],
+      ['パン 2個 クロワッサン', 'クロワッサン 90'],
+      ['刺身 まぐろ サーモン', 'まぐろの刺身（赤身） 60, サーモンの刺身 60'],
+      ['寿司 えび2貫 うに2貫', 'えびの握り 60, うにの軍艦 57'],
+      ['焼き鳥 ねぎま2本 つくね1本 塩', 'ねぎま 80, つくね 45'],
+    ],
+  ],
+  [
+    'no food is lost in its neighbour',
+    [
+      ['牛乳 パン', '牛乳 206, 食パン 60'],
+      ['バナナ 牛乳', 'バナナ 100, 牛乳 206'],
+      ['サンドイッチ たまご', 'たまごサンド 125'],
+      ['ゾヌヴェ 並 卵', 'ゾヌヴェ 並?, 卵 50'],
+      ['生2杯と焼き鳥5本', '生ビール 800, 焼き鳥 200'],
+      ['温玉のせ牛丼', '牛丼 390 food?'],
+      ['豚肉と大根の煮物', '大根の煮物 145 food?'],
+    ],
+  ],
+  [
+    'no food is made of a word that names none',
+    [
+      ['焼き鳥 2本 タレ', '焼き鳥 80'],
+      ['プロテイン 30g チョコ味', 'プロテイン 30'],
+      ['かつや カツ丼', 'カツ丼 510'],
+      ['母の作った肉じゃが', '肉じゃが 300'],
+      ['コップで牛乳2杯', '牛乳 412'],
+      ['カレー ルー半分', 'カレーライス 490 unit?'],
+    ],
+  ],
+  [
+    'what is multiplied is the unit that was named',
+    [
+      ['キャベツの葉 2枚', 'キャベツ 100'],
+      ['ヨーグルト 2カップ、コーラ 1本', 'ヨーグルト（無糖） 200, コーラ 520'],
+      ['12個入り餃子 半分', '餃子 150'],
+      ['チキン 3ピース', 'フライドチキン 285'],
+      ['鮭 生 100g', '生鮭 100'],
+      ['青汁 200ml', '青汁 3 unit?'],
+      ['3 apple slices', 'Apple 90'],
+      ['5 pieces of apple', 'Apple 150'],
+      ['2 pizza slices', 'Margherita pizza 112'],
+      ['5 carrot sticks', 'Carrot 50'],
+      ['a quart of milk', 'Milk 974.4'],
+      ['a wheel of camembert', 'Camembert cheese 100'],
+      ['2 fingers of whisky', 'Whisky 58 unit?'],
+      ['a small can of cola', 'Cola 254.8 size?'],
+    ],
+  ],
+  [
+    'a share is of the whole that was meant',
+    [
+      ['half a cookie', 'Cookies 4.5'],
+      ['a quarter of a cheesecake', 'Baked cheesecake 150'],
+      ['チーズケーキ 半分', 'ベイクドチーズケーキ 50'],
+      ['チーズケーキ 1/4', 'ベイクドチーズケーキ 25 unit?'],
+    ],
+  ],
+  [
     'each food is found',
     [
       ['砂肝1本 鶏皮1本 ハツ2本', '焼き鳥（砂肝） 26, 焼き鳥（皮） 22, 焼き鳥（ハツ） 54'],
@@ -216,6 +278,32 @@ test('a long text is divided in batches, between which the screen can be drawn',
   const { refusal } = await readMeal(pantry, { text: '納豆、'.repeat(60), servingLabel: '' });
 
   expect([refusal, counting.value.mock.calls.length]).toEqual(['tooMany', 3]);
+});
+
+test('the foods of a meal are searched for side by side, and once while it is typed', async () => {
+  let [waiting, mostWaiting] = [0, 0];
+  const value = jest.fn(async (statement) => {
+    mostWaiting = Math.max(mostWaiting, ++waiting);
+    const answer = await catalogue.value(statement);
+    waiting--;
+    return answer;
+  });
+  const pantry = { ...(await pantryOf(diary, catalogue)), catalogue: { ...catalogue, value } };
+
+  await readMeal(pantry, { text: 'ご飯、味噌汁、納豆', servingLabel: '' });
+  value.mockClear();
+  await readMeal(pantry, { text: 'ご飯、味噌汁、納豆、', servingLabel: '' });
+
+  expect([mostWaiting, value.mock.calls.length]).toEqual([3, 1]);
+});
+
+test.each([
+  'あさり 殻付き 200g',
+  '手羽元 骨付き 300g',
+  'cheeseburger no bun',
+  'a double gin and tonic',
+])('%s is not saved as the plain food', async (text) => {
+  expect((await itemsOf(text)).map(isAsking)).toEqual([true]);
 });
 
 test('a dish named by its fillings is not taken for the bare noodles', async () => {

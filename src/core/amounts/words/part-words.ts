@@ -5,7 +5,7 @@ import { lazy } from '../../text/lazy';
 import { wordTable } from './word-table';
 
 const parts = wordTable<DishPart>({
-  rice: 'ご飯|ごはん|御飯|ライス|白米|rice',
+  rice: 'ご飯|ごはん|御飯|ライス|白米|シャリ|rice',
   noodles: '麺|めん|noodles',
   soup: 'お?(?:味噌|みそ)?汁|スープ|お?つゆ|(?:miso )?soup|broth',
 });
@@ -28,7 +28,7 @@ const DRY_NOODLES = '冷や?し中華|パスタ|スパゲ|ナポリタン|カル
 /** Only after such a dish. Elsewhere the words are a food's own: 卵かけご飯半分, ハンバーグ ご飯大盛り. */
 const DISHES: Record<DishPart, RegExp> = {
   rice: new RegExp(
-    `${SET_MEAL}|弁当?|丼|重|カレー|ライス|めし|飯|ビビンバ|ロコモコ|bento|bowl|[^u]don|yudon|curry`,
+    `${SET_MEAL}|弁当?|丼|重|カレー|ライス|めし|飯|寿司|ビビンバ|ロコモコ|bento|bowl|[^u]don|yudon|curry`,
     'i',
   ),
   noodles: new RegExp(`${NOODLES}|${DRY_NOODLES}`, 'i'),

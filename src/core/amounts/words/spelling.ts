@@ -3,12 +3,14 @@ import { lazy } from '../../text/lazy';
 import { UNIT, VESSEL } from './counts';
 import { ENGLISH_NUMERAL, englishValueOf, KANA_DIGITS, NUMERAL, valueOf } from './numerals';
 import { ownShare, type Respelling } from './own-share';
+import { SIZE } from './sizes';
 
 /** Names that start like an amount. A plural tells "3 cheese sticks" from "3 cheese pizza". */
 export const NUMBERED_NAME = [
   '(?:7|seven)[ /~-]?(?:11|eleven|up|premium)\\b',
   '(?:5|five) guys|(?:3|three) musketeers|(?:1000|thousand) island|100 grand',
-  '(?:[3-79]|12|three|four|five|seven) (?:cheese|bean|layer|grain|spice) .*[^s]$',
+  '(?:[3-79]|12|three|four|five|seven) (?:cheese|bean|layer|grain|spice) (?:.*[^s]$|\\D*[^s] \\d)',
+  '\\d+[ -](?:minute|hour|day|year)s? ',
   'half (?:and|&) half|quarter pounder|big mac|1本満足|\\d\\d/\\d\\d? ',
 ].join('|');
 
@@ -33,7 +35,8 @@ const punctuation = (): Respelling[] => [
 ];
 
 const japanese = (): Respelling[] => [
-  [/(?<=.)[ の]?(?:ルー|ルウ|具|おかず)(?:だけ|のみ)$/, ' ご飯なし'],
+  [/(?<=セブン)[ -]?11(?!\d)/, 'イレブン'],
+  [/(?<=.)[ の]?(?:ルー|ルウ|具|おかず|頭|アタマ|ネタ)(?:だけ|のみ)$/, ' ご飯なし'],
   [/(?<=.)[ の]麺(?:だけ|のみ)$/, ' 汁なし'],
   // Trimmed meat, as the food table words it.
   [
@@ -60,8 +63,19 @@ const japanese = (): Respelling[] => [
   [/(?<=.)(?:半身|片身)(?: ?[1一]枚)?$/, ' 1/2尾'],
   [/(?<=.)片(?:方|っぽ)$/, ' 1個'],
   [/(?:片手|手のひら)に?(?:[1一]杯|いっぱい|分)/, ' 1つかみ'],
+  [/^(?:ワイン|コーヒー)(?=(?:グラス|カップ).+の)/, ''],
+  // These come in cups and pieces, and are not measured by the cup or the pack.
+  [/(?<=(?:ヨーグルト|アイス|プリン|ゼリー|もずく酢?|めかぶ)[ を]?\d)カップ$/, '個'],
+  [/(?<=(?:ナゲット|チキン|ピザ) ?\d+)p$/i, 'ピース'],
+  [/子(?:ども|供)用?の?(?=お?茶[碗わ])/, '小さい'],
+  [
+    new RegExp(`^((?:${SIZE}の?)?${VESSEL})[でに ]([^\\d ]+?)を?(${NUMERAL}杯|(?<!カップ.*))$`),
+    '$2 $1$3',
+  ],
+  [new RegExp(`(?<=^| )(${SIZE})の(?=${VESSEL})`), '$1 '],
   [new RegExp(`(${VESSEL})[にで]?(軽[くめ]|山盛り|大盛り)に?`), ' $2 $1'],
   // What holds an exact amount adds nothing to it: 500mlパック, 四合瓶.
+  [/ ?(?:デ(?:カ|キャ)ンタ|ピッチャー)(?= ?\d+ml)/, ''],
   [/(?<=[1-7][05]0)(?=の?(?:缶|ペット))/, 'ml'],
   [
     /(?<=\d(?:m?l|g)|[合升]|リットル)の?(?:紙?パック|ペット(?:ボトル)?|ボトル|[缶瓶]|入り)(?=[ のを\d一二三半]|$)/i,
@@ -79,17 +93,20 @@ const japanese = (): Respelling[] => [
     /^(?:ゆで|茹で)(?:た(?![ぁ-ゖ])|た?(?=パスタ|スパゲ|そば|うどん|そうめん))([^\d ]+)/,
     '$1 ゆで ',
   ],
+  [/ ロング(?= ?\d|$)/, ' ロング缶'],
   [/(?<=\d\/\d{1,2})カット$/, ''],
   [/(\d+)等分(?:に?した|のうちの?|[のを])? ?(\d+)(?:切れ|[個つ]|ピース)$/, ' $2/$1'],
   [/ ([缶袋箱]|パック)(?: ?(\d+)[本個つ])?$/, (_, pack, count = '1') => ` ${count}${pack}`],
+  // What a pack holds is the amount only where no other count follows: 12個入り餃子 半分.
+  [/^\d+[個本枚]入りの?(?=.*\d[個本枚つ])|(?<=^\d+[個本枚])入りの?/, ' '],
   // Cold noodles are counted by their trays.
-  [/(?<=(?:ざる|せいろ|もり)(?:そば|蕎麦|うどん)? ?[\d一二三])枚/, '人前'],
+  [/(?<=(?:^そば|^蕎麦|ざる|せいろ|もり)(?:そば|蕎麦|うどん)? ?[\d一二三])枚/, '人前'],
   [/^焼いた([^\d ]+)/, '$1 焼き '],
   [/^(炒め|もどし|戻し)た(?!干)([^\d ]+)/, '$2$1 '],
   [/^(厚切り|薄切り)の?(食パン|トースト)/, '$2 $1'],
   [/(?<=食パン|トースト) ?([厚薄])切り/, (_, cut) => (cut === '厚' ? ' 4枚切り' : ' 8枚切り')],
-  [/[ を]?(?:ゆで|茹で)(?:た(?:後|あと|もの|状態)|後|上がり)で?| 茹で(?= |$)/, ' ゆで '],
-  [/[ を]?焼いた(?:後|あと|もの|状態)で?/, ' 焼き '],
+  [/[ を]?(?:ゆで|茹で)(?:た(?:後|あと|もの|状態)|後|上がり|て)で?| 茹で(?= |$)/, ' ゆで '],
+  [/[ を]?焼い(?:た(?:後|あと|もの|状態)で?|て)/, ' 焼き '],
   [/(?<=(?:パスタ|ティー?|そば|うどん|めん|麺).{0,8}) ?(?:ゆで|茹で)る?前で?/, ' 乾麺 '],
   // 醤油大1, but not 特大1個.
   [/(?<=[一-鿿])(?<![特極超最])(?=[大小]\d)/g, ' '],
@@ -105,7 +122,12 @@ const japanese = (): Respelling[] => [
   [/(?:丸ごと|まるごと|丸々) ?(?=[\d一])/g, ' '],
 ];
 
+/** After a food, these are what it is counted in. Potato wedges and bay leaves are foods of their own. */
+const CUTS =
+  '(?:slice|piece|chunk|segment|floret|clove|spear|stalk|link|rasher|(?<!potato )wedge|(?<!chicken |fruit |york )strip|(?<=chocolate )square|(?<!ice |stock |bouillon )cube)s?|(?<!bay |grape |tea )lea(?:f|ves)';
+
 const english = (): Respelling[] => [
+  [/(?<=\d) per ?cent\b/gi, '%'],
   [/\b(?:about|around|roughly|approximately|approx\.?|weighing) (?=\d|an? |half)/gi, ''],
   [leading('half a dozen '), '6 '],
   [leading('(?:a|one) dozen '), '12 '],
@@ -120,14 +142,18 @@ const english = (): Respelling[] => [
     ),
     (numeral) => String(englishValueOf(numeral)),
   ],
+  [leading('an? (?=(?:whole|entire) (?:[a-z]+ )?[a-z]*(?:cake|pie|tart)$)'), ''],
   // Not in "a & w" or "an pan".
   [leading('a (?=[a-z]{2}|\\d)(?!few|bit |little|lot)|an (?=[aeiou81])'), '1 '],
   [/^(\d+)((?: [a-z]+)?) and a half/i, '$1.5$2'],
+  [new RegExp(` half an? (?=${UNIT}$)`, 'i'), ' 1/2 '],
+  [/(?<=carrot|cucumber|pineapple) (?:stick|ring)(?=s?$)/i, ' slice'],
+  [new RegExp(`^(\\d+) (?!(?:.* )?(?:of|${UNIT}) )([a-z ]+) (${CUTS})$`, 'i'), '$1 $3 of $2'],
   // These nuts come in halves, so that a half is one piece.
   [/(?<=walnut|pecan) halves/i, 's'],
   [
     leading(
-      `(?:([123])[ -])?(?!${NUMBERED_NAME})(half|third|quarter|fourth)s?[ -](?:of )?(?:an? |the |my )?`,
+      `(?:([123])[ -])?(?!${NUMBERED_NAME})(half|third|quarter|fourth)s?[ -](?:of )?(?:the |my |an? (?=${UNIT}\\b|\\d))?`,
     ),
     (_, part = '1', whole) => `${part}/${FRACTIONS[whole.toLowerCase()] ?? 1} `,
   ],
@@ -141,6 +167,7 @@ const RESPELLINGS = [
   { letters: /[a-z]/i, rules: lazy(english) },
 ];
 
+// The branches are alike, but TypeScript picks an overload of `replace` only for one type at a time.
 const respell = (text: string, [typed, plain]: Respelling) =>
   typeof plain === 'string' ? text.replace(typed, plain) : text.replace(typed, plain);
 

@@ -1,7 +1,7 @@
 // Where in a query the words of an amount may stand.
 import { lazy } from '../../text/lazy';
 import { countOf, NUMBER_FIRST, UNIT, UNIT_FIRST, VESSEL, type Count } from './counts';
-import { DIGITS, valueOf } from './numerals';
+import { DIGITS, NUMERAL, valueOf } from './numerals';
 import { PARTY } from './own-share';
 import { SIZE, sizeOf, type Size } from './sizes';
 import { NUMBERED_NAME } from './spelling';
@@ -43,6 +43,8 @@ function vague(text: string): Term {
   return { text, quantity: VAGUE_PORTIONS[vagueWords.nameOf(text) ?? 'few'], unit: 'vague' };
 }
 
+const inOtherMeasure = (text: string): Term => ({ ...countOf(text), text, unit: 'vague' });
+
 const bare =
   (place: 'before' | 'after' | 'joined') =>
   (text: string): Term => {
@@ -76,7 +78,7 @@ const between = (words: string) => ` (${words})(?= )`;
 const OF_UNIT = [
   'the|my|one|nice|good|great|generous|hearty|modest|decent|little|full|whole|entire|heap(?:ed|ing)|level',
   'hot|warm|cold|cool|ice|icy|chilled|frosty|steaming|piping|refreshing|fresh|juicy|tasty|delicious|quick',
-  'thin|thick|extra|very|normal|usual|typical|average|single|individual|serving|serve|sized?|snack|sharing|family',
+  'thin|thick|extra|very|normal|usual|typical|average|single|individual|serving|serve|sized?|snack',
   'second|equal(?:ly)?|fast|food|restaurant|style|prepared|prepackaged|dry|toasted|crusty|crispy',
   'school|microwav(?:e|able)|movie|theater|plastic|paper|glass|drink|dipping',
 ].join('|');
@@ -86,10 +88,23 @@ const FIRST_OF = "^(?:(?!(?:and?|a|with|of|plus|then) )[a-z'-]+ ){1,5}of (?:an? 
 
 const COUNT = `${UNIT_FIRST}|${NUMBER_FIRST}`;
 
+/** "2 fingers of" is a measure that is not known, but "a leg of lamb" is a food. */
+const OTHER_MEASURE = `${DIGITS} (?!(?:${UNIT}|cream|leg|breast|loin|shoulder|heart|half)s? )[a-z]+`;
+
+/** ルー半分 and 麺2倍 change a part of the dish by an amount that no recipe here can tell. */
+const OF_OTHER_PART =
+  '(?:ルー|ルウ|具|おかず|衣)[はを]?(?:半分|少な[め目]|多[め目]|大盛り?)|(?:ルー|具|肉|麺|ご飯|ごはん|ライス)(?:[\\d.]+倍|増量)';
+
+/** Quick tests, which spare most queries the compiling and trying of the long patterns. */
+const HAS = { numeral: new RegExp(NUMERAL), no: /の/, of: / of /i, space: / / };
+
+type Place = [pattern: string, read: (text: string) => Term, needs?: RegExp];
+
 /** Tried in this order. The one group of each is the term, and all that it matches is taken off. */
-const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
+const PLACES: readonly Place[] = [
+  [atEnd('[ の]', OF_OTHER_PART), vague],
   // ワンカップ1本 is no cup of anything, and 出前一丁 no block.
-  [atEnd(`${BEFORE_NUMBER}(?<!出前)(?!カップ.*[本個つ])`, COUNT), counted],
+  [atEnd(`${BEFORE_NUMBER}(?<!出前)(?!カップ.*[本個つ])`, COUNT), counted, HAS.numeral],
   [atEnd(BREAK, '半分|はんぶん|半量|ハーフ(?:サイズ)?|(?<!(?:and|&) )half'), half],
   [atEnd(BREAK, '丸ごと|まるごと|全部'), all],
   [atEnd(BREAK, PARTY), ofParty],
@@ -97,49 +112,62 @@ const PLACES: readonly [pattern: string, read: (text: string) => Term][] = [
   [atEnd(BREAK, vagueWords.pattern), vague],
   [atEnd(`${BREAK}(?![a-z]|カップ|丼|どんぶり)`, VESSEL), counted],
   [atEnd(BEFORE_SIZE, SIZE), sized],
-  [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after')],
-  [atEnd(`(?<=${JAPANESE})`, DIGITS), bare('joined')],
-  [atEnd(BREAK, `${DIGITS}(?![辛年]|.*[とやに])(?:${JAPANESE}{1,3}|(?<= \\d)[ァ-ー]{4,5})`), vague],
+  [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after'), HAS.numeral],
+  [atEnd(`(?<=${JAPANESE})`, DIGITS), bare('joined'), HAS.numeral],
+  [
+    atEnd(BREAK, `${DIGITS}(?![辛年]|.*[とやに])(?:${JAPANESE}{1,3}|(?<= \\d)[ァ-ー]{4,5})`),
+    vague,
+    HAS.numeral,
+  ],
 
-  [atStart(COUNT), counted],
+  [atStart(COUNT), counted, HAS.numeral],
   [
     atStart(`${COUNT}|${SIZE}`, 'の(?!り(?!んご))'),
     (text) => (sizeOf(text) ? sized(text) : counted(text)),
+    HAS.no,
   ],
   [atStart('半分|ハーフ(?:サイズ)?', 'の'), half],
   [atStart('半', '(?=ライス|チャーハン|炒飯|ラーメン|カレー|ご飯|ごはん|うどん|そば)'), half],
   [atStart('[大中小]', '(?=ライス|ご飯|ごはん)'), sized],
   [atStart(vagueWords.pattern, '(?:の| (?:of )?)'), vague],
-  [atStart(DIGITS), bare('before')],
-  [atStart(SIZE_BEFORE_WORD), sized],
+  [atStart(OTHER_MEASURE, ' of (?:an? |the )?'), inOtherMeasure, HAS.of],
+  [atStart(DIGITS), bare('before'), HAS.numeral],
+  [atStart(SIZE_BEFORE_WORD), sized, HAS.space],
   [atStart('whole|entire', ' (?!milk|wheat|grain|meal|food)'), all],
   // "Single serving bag of", and the "slices" of "2 large slices pizza".
   [
     `(?<=^| )(?:(?:${OF_UNIT}|${SIZE})[ -]){0,4}(?=[a-z]{3})(${UNIT}) of (?:an? |the )?(?<=${FIRST_OF})`,
     counted,
+    HAS.of,
   ],
-  [atStart(`${UNIT}(?<=[a-z]{3}s)`, ' '), counted],
+  [atStart(`${UNIT}(?<=[a-z]{3}s)`, ' '), counted, HAS.space],
   // 150gごはん, 8枚切り食パン, 大盛り牛丼 and 小さいおにぎり, but not 大根 or 三つ葉.
   [atStart(`(?=\\d|.盛|.枚切|特大|[大小][きさ])${SIZE}`, `(?![切り盛])(?=${JAPANESE})`), sized],
-  [atStart(`${DIGITS}(?:g|ml|グラム|[個枚杯本])`, `(?![切入])(?=${JAPANESE})`), counted],
+  [
+    atStart(`${DIGITS}(?:g|ml|グラム|[個枚杯本])`, `(?![切入])(?=${JAPANESE})`),
+    counted,
+    HAS.numeral,
+  ],
 
-  [`${BREAK}(?=\\d|[大小]さじ|(?<= )[半一二三])(${COUNT})(?: of)?(?= )`, counted],
+  [`${BREAK}(?=\\d|[大小]さじ|(?<= )[半一二三])(${COUNT})(?: of)?(?= )`, counted, HAS.numeral],
   // The amount of ご飯200gのカレー is of only a part of the food.
-  [`(?<=${JAPANESE})((?=\\d)${NUMBER_FIRST}|半分)(?=の.)`, vague],
-  [between(`(?!regular|big)${SIZE_BEFORE_WORD}`), sized],
+  [`(?<=${JAPANESE})((?=\\d)${NUMBER_FIRST}|半分)(?=の.)`, vague, HAS.no],
+  [between(`(?!regular|big)${SIZE_BEFORE_WORD}`), sized, HAS.space],
 ];
 
-const places = lazy(() =>
-  PLACES.map(([pattern, read]) => [new RegExp(pattern, 'i'), read] as const),
-);
+const places = PLACES.map(([source, read, needs]) => ({
+  pattern: lazy(() => new RegExp(source, 'i')),
+  read,
+  needs,
+}));
 
 /** What joined the term to the words: ピザの半分, 卵を2個. Not the end of 煮もの or きはだ. */
 const PARTICLE = /(?:を|(?<!も)の|(?<![ぁ-ゖ])は|(?<=ん)は|(?<![もいゃかきひ]|がん)も)$/;
 
 /** One term of the text's amount, and the text without it. */
 export function takeOffTerm(text: string): { term: Term; rest: string } | null {
-  for (const [pattern, read] of places()) {
-    const match = pattern.exec(text);
+  for (const { pattern, read, needs } of places) {
+    const match = needs?.test(text) === false ? null : pattern().exec(text);
     if (!match) continue;
 
     const [whole, typed = ''] = match;

@@ -3,7 +3,7 @@ import type { Statements } from '../../db/database';
 import { withUsualPortion, type Food } from '../../foods/food';
 import type { Market } from '../../foods/market';
 import { ownCandidate, type OwnFood } from '../../search/own-foods';
-import { TIER } from '../../search/ranking/rank';
+import { TIER, type Candidate } from '../../search/ranking/rank';
 import { searchWithStandIns } from '../../search/search';
 import type { Language } from '../../text/language';
 import { candidatesById, lookUpCandidates } from './candidates';
@@ -58,7 +58,7 @@ export async function foodsById(
     .filter((food) => food !== undefined);
 }
 
-interface SearchOptions {
+export interface SearchOptions {
   language: Language;
   home?: Market;
   ownFoods?: readonly OwnFood[];
@@ -66,20 +66,26 @@ interface SearchOptions {
   eaten?: ReadonlyMap<string, number>;
   /** How many of the best to read, where fewer than a list's are needed. */
   limit?: number;
+  /** Is told the texts that were ranked, for a caller that would otherwise read them again. */
+  onLookUp?: (texts: readonly Candidate<string>[]) => void;
 }
 
 /** The best matches among the catalogue's foods and the user's own, exact ones first. */
 export async function searchFoods(
   catalogue: Statements,
   query: string,
-  { language, home, ownFoods = [], eaten = new Map(), limit }: SearchOptions,
+  { language, home, ownFoods = [], eaten = new Map(), limit, onLookUp }: SearchOptions,
 ): Promise<Food[]> {
   const eatenFoods = await readEaten(catalogue, [...eaten.keys()]);
 
   const { items, standIns } = await searchWithStandIns<FoodReference>(query, {
     language,
     home,
-    lookUp: (lookups) => lookUpCandidates(catalogue, lookups),
+    lookUp: async (lookups) => {
+      const texts = await lookUpCandidates(catalogue, lookups);
+      onLookUp?.(texts);
+      return texts;
+    },
     familiar: [...ownFoods.map(ownCandidate), ...eatenFoods.values()].filter((food) => !!food),
     timesEaten: (reference) => eaten.get(isId(reference) ? reference : reference.food.id),
   });

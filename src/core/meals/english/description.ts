@@ -8,7 +8,7 @@ import { foldText, isCompound } from '../../search/words/fold';
 import { namesIn } from '../../search/words/search-text';
 import { nounOf, type Description } from './details';
 import type { FoodPhrase } from './phrases';
-import { isKind, isManner, isMixedDish, isTelling, isUnsaid } from './word-kinds';
+import { isClaim, isKind, isManner, isMixedDish, isTelling, isUnsaid } from './word-kinds';
 
 const COST = {
   /** For a word of the head that the food lacks. */
@@ -18,8 +18,8 @@ const COST = {
   wholeName: -0.6,
   detail: -2.2,
   weakWord: -0.7,
-  /** Enchilada sauce is no enchilada with sauce. */
-  namedByDetail: 4,
+  /** Enchilada sauce is no enchilada with sauce, and cheese with wine is no wine. */
+  otherFood: 4,
   /** An import's other spellings are made by rule, where the own list's were chosen. */
   tableSpelling: 0.8,
   unaskedBrand: 7,
@@ -32,7 +32,8 @@ function missingCost(word: string, noun: string): number {
   const { missing } = COST;
   if (word === noun) return missing.noun;
   if (isTelling(word)) return missing.telling;
-  return word === 'or' || word === 'and' ? 0 : isManner(word) ? missing.manner : missing.word;
+  if (word === 'or' || word === 'and') return 0;
+  return isManner(word) ? missing.manner : missing.word;
 }
 
 function untypedCosts(name: readonly string[], typed: ReadonlySet<string>): number[] {
@@ -87,7 +88,11 @@ export function fitterOf({ head, details }: Description, home: Market) {
     // "Rice and soup" is no rice soup, but "rice and beans" is one dish.
     const isJoining = (word: string) => word === 'and' || word === 'with';
     const after = name.slice(name.indexOf(noun));
-    const goesOn = after.some(isJoining) && !details[0]?.words.includes(after[1] ?? '');
+    const untilJoint = after.slice(0, after.findIndex(isJoining));
+    const goesOn =
+      after.some(isJoining) &&
+      !details[0]?.words.includes(after[1] ?? '') &&
+      untilJoint.every((word) => word === ',' || allWords.has(word) || isUnsaid(word));
     const allowed =
       details[0]?.link === 'and' && !details[0].words.every(isManner) && !goesOn ? [] : details;
     const answered = allowed.filter((detail) => detail.link === 'about' || has(nounOf(detail)));
@@ -119,16 +124,16 @@ export function fitterOf({ head, details }: Description, home: Market) {
       name,
       new Set([...head.words, ...described, ...weakWords, ...answered.map(({ link }) => link)]),
     );
-    const isNamedByDetail =
-      !name.some(isJoining) &&
-      !name.includes('on') &&
-      !name.includes('in') &&
-      described.includes(nameHead.at(-1) ?? '');
+    const joint = name.findIndex((word) => isJoining(word) || word === 'on' || word === 'in');
+    const isOtherFood =
+      joint < 0
+        ? described.includes(nameHead.at(-1) ?? '')
+        : name[joint] === 'with' && !name.slice(0, joint).some((word) => headWords.includes(word));
 
     const cost =
       sum(missing.map((word) => missingCost(word, noun))) +
       (sum(untyped) || COST.wholeName) +
-      (isNamedByDetail ? COST.namedByDetail : 0) +
+      (isOtherFood ? COST.otherFood : 0) +
       COST.detail * new Set(described.filter(has)).size +
       sum(weakWords.filter(has).map((word) => (told.endsWith(word) ? COST.detail : COST.weakWord)));
     return {
@@ -136,7 +141,10 @@ export function fitterOf({ head, details }: Description, home: Market) {
       answered,
       saysMore: untyped.includes(COST.untyped.head),
       missing: missing.filter(
-        (word) => missingCost(word, noun) > COST.missing.manner || head.text.includes(`${word}%`),
+        (word) =>
+          missingCost(word, noun) > COST.missing.manner ||
+          isClaim(word) ||
+          head.text.includes(`${word}%`),
       ),
     };
   }

@@ -14,17 +14,22 @@ export interface Description {
 export const nounOf = ({ words }: FoodPhrase) =>
   words.filter((word) => !isManner(word)).at(-1) ?? words.at(-1) ?? '';
 
-/** The phrases after a food's own that may say more about it. */
-export function detailsAfter(following: readonly FoodPhrase[]): FoodPhrase[] {
-  const isAnother = (phrase: FoodPhrase) =>
-    phrase.words.length > 0 &&
-    !phrase.words.every(isManner) &&
-    (phrase.link === 'new' ||
-      isMeasured(phrase) ||
-      (phrase.link === 'and' && phrase.amount !== null));
+const isAnotherFood = (phrase: FoodPhrase) =>
+  phrase.words.length > 0 &&
+  !phrase.words.every(isManner) &&
+  (phrase.link === 'new' ||
+    isMeasured(phrase) ||
+    (phrase.link === 'and' && phrase.amount !== null));
 
-  const end = following.findIndex((phrase) => isAnother(phrase) || kcalIn(phrase.text) !== null);
-  return following.slice(0, end < 0 ? undefined : end);
+/** The phrases in runs, each of which starts with one that cannot describe the food before it. */
+export function runsOf(phrases: readonly FoodPhrase[]): FoodPhrase[][] {
+  const runs: FoodPhrase[][] = [];
+  for (const phrase of phrases) {
+    const run = runs.at(-1);
+    if (!run || isAnotherFood(phrase) || kcalIn(phrase.text) !== null) runs.push([phrase]);
+    else run.push(phrase);
+  }
+  return runs;
 }
 
 /** "A taco, weighing 148 g" has its amount in a phrase of its own. */

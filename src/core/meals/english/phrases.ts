@@ -44,7 +44,7 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
   [/\b(?:weigh|measur|total)(?:ing|ed)(?: in at)?\b/g, ','],
   [/ w\/ ?/g, ' with '],
   [
-    /\b(half|hundred|sweet|salt|m|cookies(?= ?\S+ ?cream)) ?(?:and|&) ?(?=half|\w+ty\b|sour|vinegar|ms?\b|cream)/g,
+    /\b(half|hundred|sweet|salt|m|ben|cookies(?= ?\S+ ?cream)) ?(?:and|&) ?(?=half|\w+ty\b|sour|vinegar|ms?\b|jerry|cream)/g,
     '$1_and_',
   ],
   [/ and a half\b/g, '_and_a_half'],
@@ -56,12 +56,16 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
   [/\bsome\b/g, 'the'],
   [/\banother\b/g, 'a'],
   [/\b7 up\b/g, '7_up'],
+  [/\bpb ?(?:&|and) ?j\b(?: sandwich)?/g, 'peanut butter and jelly sandwich'],
+  [/\bgrilled cheese\b(?! sandwich)/g, '$& sandwich'],
+  [/\bskim(?:med)? milk/g, 'fat free skim milk'],
+  [/\bdecaf\b/g, 'decaffeinated'],
   [/ at (?=[a-z]+(?: [a-z]+)?(?:$|[,.;]))/g, ' from '],
   [/\b100[ -]calorie pack/g, 'lowcalorie pack'],
   [/\b(?:opted|opting|went|reached|settled) for\b/g, ';'],
   // What was left out cannot be taken off, so only the word stays, to be asked about.
   [
-    /\b(?:without|(?:with |(?<=, ))no) (?!(?:the )?(?:rice|soup|broth|added))(?:the |any )?[a-z]+(?: or [a-z]+)?/g,
+    /\b(?:without|(?:with )?no) (?!(?:the )?(?:rice|soup|broth|added|[a-z]+ added))(?:the |any )?[a-z]+(?: or [a-z]+)?/g,
     'without',
   ],
   [/\b(?:my|of) energy\b(?! drink| bar)|\benergy (?=level|boost)|\bfor [a-z]{3,}ing\b/g, ''],
@@ -108,7 +112,7 @@ function phraseOf(written: string, link: Link): FoodPhrase {
     .replace(/^(?:(?:of|the) )+|(?: (?:of|an?|the|on|in))+$/g, '')
     .replaceAll('_', ' ');
 
-  const isWeakWord = (word: string) => foldWords(word).every(isWeak);
+  const isWeakWord = (word: string) => foldWords(word).every(isWeak) && !word.endsWith('-size');
   const needsAllWords = takeOffPart(text) !== null || patterns().numberedName.test(text);
   const plain = text
     .split(' ')
@@ -125,7 +129,10 @@ function phraseOf(written: string, link: Link): FoodPhrase {
     amount: amount && { ...amount, wording: text },
     words: foldWords(name).filter(
       (word) =>
-        !/^(?:zz|an?|the|on|in|with|from)$/.test(word) && !isWeak(word) && !isNarrative(word),
+        !/^(?:zz|an?|the|on|in|with|from)$/.test(word) &&
+        !isWeak(word) &&
+        !isNarrative(word) &&
+        word !== 'mini',
     ),
     weakWords: foldWords(text).filter((word) => isWeak(word) || sizeOf(word) !== null),
   };

@@ -20,6 +20,9 @@ export const isManner = (word: string) =>
 /** It changes a food's figures altogether, so it must be in both the words and the name or in neither. */
 export const isTelling = listed(words.telling);
 
+/** Names often leave it unsaid, but a food that was said to be so must say so too. */
+export const isClaim = listed(words.claims);
+
 /** Tables have it in their names, and people leave it out. */
 export const isUnsaid = listed(words.unsaid);
 

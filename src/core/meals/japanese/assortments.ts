@@ -3,7 +3,7 @@ import { oneOf } from '../../search/words/dictionary';
 import { lazy } from '../../text/lazy';
 import words from './words.json';
 
-const COUNT = ' ?(\\d+)[個本つ串]';
+const COUNT = ' ?(\\d+)([個本つ串貫皿枚]|切れ)';
 
 const assortments = lazy(() =>
   Object.entries(words.varieties).map(([dish, varieties]) => {
@@ -13,7 +13,7 @@ const assortments = lazy(() =>
       dish,
       variety: new RegExp(variety, 'g'),
       whole: new RegExp(
-        `${dish}(?:${COUNT})?(?: ?\\(|[ のは])(${listed}(?:[と、・ ]${listed})*)\\)?`,
+        `${dish}(?:${COUNT})?(?: ?\\(|[ のは])(${listed}(?:[と、・ ]${listed})*)(?: (?:塩|タレ|たれ)(?=$|[、;。]))?\\)?`,
         'g',
       ),
     };
@@ -26,17 +26,17 @@ export function withVarietiesNamed(text: string): string {
 
   return assortments().reduce(
     (soFar, { dish, variety, whole }) =>
-      soFar.replace(whole, (_, total: string | undefined, list: string) => {
+      soFar.replace(whole, (_, total: string | undefined, unit: string, list: string) => {
         const varieties = [...list.matchAll(variety)];
         const each = total ? Number(total) / varieties.length : null;
         const isCounted = varieties.some(([, , count]) => count);
         // How five skewers divide between two kinds is not known.
-        if (each && !Number.isInteger(each) && !isCounted) return `${dish} ${total}つ`;
+        if (each && !Number.isInteger(each) && !isCounted) return `${dish} ${total}${unit}`;
 
         return varieties
           .map(
-            ([, name, count = isCounted ? 1 : each]) =>
-              `${dish} ${name}${count ? ` ${count}つ` : ''}`,
+            ([, name, count = isCounted ? 1 : each, itsUnit = total ? unit : 'つ']) =>
+              `${dish} ${name}${count ? ` ${count}${itsUnit}` : ''}`,
           )
           .join(';');
       }),

@@ -3,6 +3,7 @@ import { splitAmount } from '../../amounts/typed-amount';
 import { oneOf } from '../../search/words/dictionary';
 import { lazy } from '../../text/lazy';
 import { withVarietiesNamed } from './assortments';
+import { withoutHeadings } from './headings';
 import { withoutRemarks } from './remarks';
 import words from './words.json';
 
@@ -25,10 +26,16 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
     ],
     [/(?<=^|\s)\d[.)](?=[^ -~])/g, ';'],
     [/二、?三(?=[個枚本杯粒切口])/g, '2~3'],
+    // Where a food came from: 母の作った肉じゃが, ファミマで買ったおにぎり.
+    [
+      /(?:[^;、。と\s]{1,4}[のがに](?:作っ(?:てくれ)?|もらっ|くれ)|(?<=で)買っ(?:てき)?)た(?=[^;、。のけよ\s])/g,
+      '',
+    ],
+    [/を(水|お湯|ソーダ|炭酸)(?:割り?)?で(?:割っ[てた])?/g, ' $1割り '],
     [/[●○◎◯■□◆◇▲△★☆「」『』"“”]|※\S*/g, ' '],
     [
       new RegExp(
-        `[をも]? ?${oneOf(words.verbs)}${ending}(?!な[いか])|(?:(?<!ルー|ルウ|[具麺]|おかず)だけ|を?完食|を?トッピング|を?追加)(?=$|[、。\\s])`,
+        `[をも]? ?${oneOf(words.verbs)}${ending}(?!な[いか])|(?:(?<!ルー|ルウ|[具麺頭]|おかず|アタマ|ネタ)だけ|を?完食|を?トッピング|を?追加)(?=$|[、。\\s])`,
         'g',
       ),
       ';',
@@ -58,21 +65,15 @@ const rewrites = lazy((): [typed: RegExp, plain: string][] => {
       '',
     ],
     // The two foods of a set are each logged.
-    [/のセット(?=$|[;、。])(?<=と[^;、。]+)/g, ''],
+    [/の(?:セット|ランチ|モーニング)(?=$|[;、。])(?<=と[^;、。]+)/g, ''],
     // The dish has its first helping, so only the further ones are added.
     [/(?<=メン|めん|麺) ?(?=替え?玉)/g, ';'],
     [
       /(?<=定食|セット|膳)[、 ので]*(ご飯|ごはん|ライス|味噌汁|みそ汁)[をは]?([\d一二三][回杯])?お(?:かわ|代わ)り(?:した)?/g,
       ';$1$2',
     ],
-    // In フルーツ(バナナ、キウイ), only what is in the brackets was eaten.
-    [
-      new RegExp(
-        `(?<=^|[;、。 と])${oneOf(words.headings)} ?\\(([^()]+、[^()]+)\\)(?=$|[;、。と])`,
-        'g',
-      ),
-      '$1',
-    ],
+    // A lunch box that lists its rice lists all that was in it.
+    [/(?<=^|[;、。 と])お?弁当 ?\(((?:ご飯|ごはん)[^()]*、[^()]+)\)(?=$|[;、。と])/g, '$1'],
     // What a food was made into is not eaten besides.
     [
       /(?<=^|[;、。 と])(?:卵|たまご|玉子) ?(\d[個つ])[ でをの](目玉焼き|[卵玉]子?焼き|ゆで卵|オムレツ|スクランブルエッグ)(?! ?\d)/g,
@@ -110,7 +111,7 @@ export function* clausesOf(text: string): Iterable<string> {
   const plain = rewrites().reduce((soFar, [typed, put]) => soFar.replace(typed, put), text);
   let earlier = '';
 
-  for (const written of withVarietiesNamed(plain).split(BETWEEN_CLAUSES)) {
+  for (const written of withVarietiesNamed(withoutHeadings(plain)).split(BETWEEN_CLAUSES)) {
     const clause = written.replace(/\s+/g, ' ').replace(LOOSE_ENDS, '');
     if (!/[\p{L}\d]/u.test(clause)) continue;
 

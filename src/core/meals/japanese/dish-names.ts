@@ -10,6 +10,7 @@ const patterns = lazy(() => ({
   kind: new RegExp(`^${oneOf(words.kinds)}味?$`),
   ingredient: new RegExp(`^${oneOf(words.ingredients)}$`),
   family: new RegExp(`^${oneOf(words.families)}$`),
+  standAlone: new RegExp(`^${oneOf(words.standAlones)}$`),
   substitute: new RegExp(
     `^${oneOf(words.substitutes)}(?:${oneOf(words.mainDishes)}|麺|米|ライス|ご飯|ごはん|パン|ピザ)$`,
   ),
@@ -35,6 +36,9 @@ export const mayTellKind = (name: string) => patterns().kind.test(name);
 
 /** It comes in many kinds, each with a name of its own. */
 export const isFamily = (name: string) => patterns().family.test(name);
+
+/** It is mostly eaten by itself, beside other foods: 牛乳 パン is no 牛乳パン. */
+export const standsAlone = (name: string) => patterns().standAlone.test(name);
 
 /** しらたきパスタ has no pasta in it. */
 export const isSubstitute = (name: string) => patterns().substitute.test(name);

@@ -16,7 +16,7 @@ export function plainerNamesOf(words: string) {
   // A word starts after a kanji or where the script changes, or is a short katakana one.
   const endings = Array.from(
     name.matchAll(
-      /^|(?<=[一-鿿 ])|(?<=[ぁ-ゖ])(?![ぁ-ゖ])|(?<=[ァ-ー])(?![ァ-ー])|(?=(?:エビ|イカ|[カガ]ニ|[タダ][イコケ]|[サザ][ケバ]|アジ|ネギ)$)/g,
+      /^|(?<=[一-鿿 ]|\d\.\d)|(?<=[ぁ-ゖ])(?![ぁ-ゖ])|(?<=[ァ-ー])(?![ァ-ー])|(?=(?:エビ|イカ|[カガ]ニ|[タダ][イコケ]|[サザ][ケバ]|アジ|ネギ)$)/g,
     ),
     ({ index }) => name.slice(index),
   );

@@ -16,7 +16,7 @@ const ofDish = (list: string) => `の${LETTER}{0,8}${oneOf(list)}`;
 
 const patterns = lazy(() => ({
   insideWord: new RegExp(
-    `(?<=${oneOf(words.beforeTo)})と|と${oneOf(words.afterTo)}|(?<=[かう])に|(?<=[ひじ])や`,
+    `(?<=${oneOf(words.beforeTo)})と|と${oneOf(words.afterTo)}|(?<=[かう])に|(?<=[ひじ])や|やの`,
     'y',
   ),
   // なすと豚肉の味噌炒め is one dish, and ご飯と鮭の塩焼き is two.
@@ -43,8 +43,8 @@ function keptCostAt(clause: string, at: number): number {
   return [COST.sureCut, COST.sureCut, COST.likelyCut][doubt] ?? 0;
 }
 
-/** Not inside brackets, nor in 1と1/2. */
-const CUT = /(?: ?[とやにを&・/] ?| )(?![^()]*\)|\(|(?<=\d.)\d+\/|(?<=\d[ ・/])\d)/g;
+/** Not inside brackets, nor in 1と1/2, nor at the end of a shop's name: かつや カツ丼. */
+const CUT = /(?!や )(?: ?[とやにを&・/] ?| )(?![^()]*\)|\(|(?<=\d.)\d+\/|(?<=\d[ ・/])\d)/g;
 
 function cutsIn(clause: string): Cut[] {
   return Array.from(clause.matchAll(CUT)).flatMap(({ 0: mark, index }) => {

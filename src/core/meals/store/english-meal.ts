@@ -1,52 +1,21 @@
-import { measureOf, readLabel } from '../../amounts/portion-label';
-import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
-import type { Count } from '../../amounts/words/counts';
+import { splitAmount } from '../../amounts/typed-amount';
 import { lookUpCandidates } from '../../catalogue/store/candidates';
-import type { Market } from '../../foods/market';
 import { findById } from '../../offers/pantry-store';
 import { nameOf } from '../division';
 import { fitterOf } from '../english/description';
-import { amountOf, detailsAfter, nounOf, partsOfFood, type Description } from '../english/details';
+import { amountOf, nounOf, partsOfFood, runsOf, type Description } from '../english/details';
 import { lookupsFor } from '../english/lookups';
+import { rankByMeasure } from '../english/measure-fit';
 import { isMeasured, isSentence, phrasesOf, type FoodPhrase } from '../english/phrases';
 import { isList, listSpansOf, mayBeList, startsWithMeasure } from '../english/spans';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
-import type { Match, MealItem } from '../meal';
+import type { MealItem } from '../meal';
 import { findNamed, isAnswered, isSettled } from './named-food';
-import { findAt, shopOf, type Shop } from './named-items';
 import { dividePlainly, readNames } from './names';
 import { outrightItems } from './outright';
 import type { Reader } from './reader';
-
-const COST = {
-  /** A food that knows the measure which was named is likelier the one that was meant. */
-  unknownMeasure: 4,
-  /** A table's "serving" will do for a bowl, but a food that knows its bowl does better. */
-  unknownBowl: 1.5,
-  foreignPortion: 0.7,
-  unknownSize: 1.5,
-};
-
-function measureCost(
-  { food, doubt, helping }: Match,
-  amount: TypedAmount | null,
-  home: Market,
-): number {
-  const size = amount?.sizes[0]?.size;
-  const lacksSize = size && !readLabel(helping.portion.label).sizes.includes(size);
-  const isWeighed = amount?.counts.some(({ unit }) => unit === 'gram');
-  const isBowl = ({ unit }: Count) => unit === 'helping';
-  const lacksBowl = amount?.counts.some(isBowl) && !measureOf(helping.portion).counts.some(isBowl);
-  const isForeign =
-    home === 'us' && !isWeighed && ['mext', 'recipe'].includes(food?.origin?.publisher ?? '');
-
-  return (
-    (doubt && doubt !== 'wild' ? COST.unknownMeasure : 0) +
-    (lacksSize ? COST.unknownSize : 0) +
-    (lacksBowl ? COST.unknownBowl : 0) +
-    (isForeign ? COST.foreignPortion : 0)
-  );
-}
+import { fromTheirShops, type LoneItem } from './shops';
+import { sideBySide } from './side-by-side';
 
 /** "2 large eggs" is one food's name and amount, and so is "fish and chips". */
 export async function isOneEnglishName(reader: Reader, text: string): Promise<boolean> {
@@ -70,21 +39,15 @@ export async function phrasesOfList(reader: Reader, text: string): Promise<FoodP
     : phrasesOf(division.map((span) => span.text).join(';'));
 }
 
-/** The item of the shop that it is said to be from, or that the food before it was. */
-async function findAtShop(reader: Reader, { head, details }: Description, shop: Shop | null) {
+/** The item of the shop that it is said to be from. */
+async function findFromSource(reader: Reader, { head, details }: Description) {
   const source = details.find(({ isSource, amount }) => isSource && !amount);
-  if (!source) return shop && findAt(reader, head.text, shop);
+  if (!source) return null;
 
-  const found = await findNamed(
-    reader,
-    `${source.text} ${splitAmount(head.text).words}`,
-    head.amount,
-  );
-  return found.namedBrand &&
-    found.matches[0]?.food?.origin?.publisher === 'brand' &&
-    !found.matches[0].doubt
-    ? found
-    : null;
+  const query = `${source.text} ${splitAmount(head.text).words}`;
+  const { namedBrand, matches } = await findNamed(reader, query, head.amount);
+  const isListed = matches[0]?.food?.origin?.publisher === 'brand' && !matches[0].doubt;
+  return namedBrand && isListed ? matches : null;
 }
 
 const isFamiliarWord = ({ pantry: { own, habits } }: Reader, word: string) =>
@@ -92,7 +55,8 @@ const isFamiliarWord = ({ pantry: { own, habits } }: Reader, word: string) =>
     name.toLowerCase().includes(word),
   );
 
-async function rankDescribed(reader: Reader, description: Description, amount: TypedAmount | null) {
+async function rankDescribed(reader: Reader, description: Description) {
+  const amount = amountOf(description);
   const { pantry } = reader;
   const { catalogue } = pantry;
   const fitOf = fitterOf(description, pantry.home);
@@ -112,61 +76,67 @@ async function rankDescribed(reader: Reader, description: Description, amount: T
     pantry,
     fits.map(({ id }) => id),
   );
-  return fits
-    .flatMap((fit) => {
-      const food = foods.find(({ id }) => id === fit.id);
-      const match = food && matchOf(food, amount, reader);
-      return match
-        ? [{ ...fit, match, cost: fit.cost + measureCost(match, amount, pantry.home) }]
-        : [];
-    })
-    .sort((a, b) => a.cost - b.cost);
+  const described = fits.flatMap((fit) => {
+    const food = foods.find(({ id }) => id === fit.id);
+    return food ? [{ ...fit, match: matchOf(food, amount, reader) }] : [];
+  });
+  return rankByMeasure(described, amount, pantry.home);
+}
+
+type Ranked = Awaited<ReturnType<typeof rankDescribed>>[number];
+
+const isInDoubt = ({ missing, saysMore }: Ranked) => missing.length > 0 || saysMore;
+
+/** Those that were ranked, unless search does better. It knows romaji, products, slips and the user's foods. */
+async function bestMatches(reader: Reader, description: Description, ranked: readonly Ranked[]) {
+  const { head } = description;
+  const [best] = ranked;
+  const matches = ranked.map((each) => (isInDoubt(each) ? doubted(each.match) : each.match));
+  const isSure = best !== undefined && !isInDoubt(best);
+  const mayBeHabit = best?.answered.length === 0 && isFamiliarWord(reader, nounOf(head));
+  if (isSure && !mayBeHabit) return matches;
+
+  const named = await findNamed(reader, head.text);
+  const isBetter = isAnswered(named) && (!named.matches[0]?.doubt || best?.missing.length !== 0);
+  if (named.isHabit === true || !best || (!isSure && isBetter))
+    return amountOf(description) === head.amount ? named.matches : named.matches.map(doubted);
+
+  // Words with no amount that merely follow a food may be a remark, which no guess would help.
+  return !isSure && head.link === 'with' && !isMeasured(head) ? [] : matches;
+}
+
+/** The first phrase's food, and then those of the phrases that turn out not to describe it. */
+async function readRun(
+  reader: Reader,
+  [head, ...details]: readonly FoodPhrase[],
+): Promise<LoneItem[]> {
+  if (!head) return [];
+
+  const outright = outrightItems(reader, head.text) ?? (head.words.length === 0 ? [] : null);
+  if (outright) return [...outright.map((item) => ({ item })), ...(await readRun(reader, details))];
+
+  const description = { head, details };
+  const ranked = await rankDescribed(reader, description);
+  const fromSource = await findFromSource(reader, description);
+  const matches = fromSource ?? (await bestMatches(reader, description, ranked));
+
+  const [best] = ranked;
+  const name = best?.match.helping.name.toLowerCase() ?? '';
+  const parts = partsOfFood(description, name, best?.answered ?? []);
+  const text = [head, ...parts].map((phrase) => phrase.text).join(', ');
+  const others = details.filter((phrase) => !parts.includes(phrase));
+
+  return [
+    { item: { text, matches }, order: fromSource ? undefined : head.text },
+    ...(await readRun(reader, others)),
+  ];
 }
 
 /** An item for each food that these phrases name. */
 export async function readDescribedItems(
   reader: Reader,
   phrases: readonly FoodPhrase[],
-  shop: Shop | null = null,
 ): Promise<MealItem[]> {
-  const [head, ...following] = phrases;
-  if (!head) return [];
-
-  const outright = outrightItems(reader, head.text) ?? (head.words.length === 0 ? [] : null);
-  if (outright) return [...outright, ...(await readDescribedItems(reader, following))];
-
-  const description = { head, details: detailsAfter(following) };
-  const amount = amountOf(description);
-  const ranked = await rankDescribed(reader, description, amount);
-  const [best] = ranked;
-  let matches = ranked.map(({ match, missing, saysMore }) =>
-    missing.length > 0 || saysMore ? doubted(match) : match,
-  );
-
-  const isInDoubt = !best || best.missing.length > 0 || best.saysMore;
-  const atShop = await findAtShop(reader, description, shop);
-  const mayBeHabit = best?.answered.length === 0 && isFamiliarWord(reader, nounOf(head));
-  if (atShop) {
-    matches = atShop.matches;
-  } else if (isInDoubt || mayBeHabit) {
-    // Search knows romaji, products and slips, and the user's own foods.
-    const named = await findNamed(reader, head.text);
-    const isBetter = isAnswered(named) && (!named.matches[0]?.doubt || best?.missing.length !== 0);
-    if (named.isHabit === true || !best || (isInDoubt && isBetter)) {
-      matches = amount === head.amount ? named.matches : named.matches.map(doubted);
-    } else if (isInDoubt && head.link === 'with' && !isMeasured(head)) {
-      // Words with no amount that merely follow a food may be a remark, which no guess would help.
-      matches = [];
-    }
-  }
-
-  const parts = partsOfFood(
-    description,
-    best?.match.helping.name.toLowerCase() ?? '',
-    best?.answered ?? [],
-  );
-  const text = [head, ...parts].map((phrase) => phrase.text).join(', ');
-  const rest = following.filter((phrase) => !parts.includes(phrase));
-  const nextShop = shopOf({ matches, namedBrand: null }) ?? shop;
-  return [{ text, matches }, ...(await readDescribedItems(reader, rest, nextShop))];
+  const lone = await sideBySide(runsOf(phrases), (run) => readRun(reader, run));
+  return fromTheirShops(reader, lone.flat());
 }

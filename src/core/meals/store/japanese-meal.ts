@@ -2,12 +2,13 @@ import { splitAmount } from '../../amounts/typed-amount';
 import { PARTY } from '../../amounts/words/own-share';
 import { isEstimate } from '../../foods/food';
 import { divide, type Span } from '../division';
-import { garnishes } from '../japanese/dish-names';
+import { garnishes, isFamily, isIngredient, standsAlone } from '../japanese/dish-names';
 import { runTogetherSpansOf, spansOf } from '../japanese/spans';
 import { withKinds } from './later-kinds';
 import { findNamed, isAnswered, isSettled } from './named-food';
 import { dividePlainly, readSpans } from './names';
 import type { Reader } from './reader';
+import { sideBySide } from './side-by-side';
 
 /** More words than this in a row are a list, not a food and what describes it. */
 const MAX_WORDS_OF_FOOD = 3;
@@ -22,29 +23,45 @@ const withGarnishes = (run: readonly string[]) =>
 async function isOneFood(reader: Reader, run: readonly string[], gap: string): Promise<boolean> {
   if (run.length === 1 || run.length > MAX_WORDS_OF_FOOD) return false;
 
+  const [first = '', ...later] = run.map((text) => splitAmount(text).words);
+  if (gap !== '' && !isFamily(first) && [first, ...later].every(standsAlone)) return false;
+
   const found = await findNamed(reader, run.join(gap));
   const isOfLine = found.matches[0]?.food?.brand !== null && found.namedBrand === null;
-  if (found.answers === 'name' || (isSettled(found) && !(isOfLine && run.length > 2))) return true;
-  if (!isAnswered(found)) return false;
+  if (isSettled(found) && (found.answers === 'name' || !isOfLine || run.length === 2)) return true;
 
   // Some product has nearly any two names. グミ ぶどう is one with its flavour, but ラーメン 餃子 is not.
-  const [, flavour = '', third] = run;
+  if (!isAnswered(found) || later.some((name) => standsAlone(name) && !isIngredient(name)))
+    return false;
+  if (found.answers === 'name') return true;
+
+  const [flavour = '', third] = later;
   const food = third ? null : (await findNamed(reader, flavour)).matches[0]?.food;
   return food ? !isEstimate(food) : false;
 }
 
+/** The foods of some names that only `gap` parts. */
+async function foodsOfRun(reader: Reader, run: readonly Span[], gap: string): Promise<string[]> {
+  const texts = run.map(({ text }) => text);
+  if (await isOneFood(reader, texts, gap)) return [texts.join(gap)];
+
+  // Some item is named 吉野家 or きつね, but here they are a shop and a flavour: どん兵衛 きつね おにぎり.
+  const pair = texts.slice(0, 2);
+  const mayBePair = run.length > 2 && run.slice(0, 2).some(({ named }) => named !== 'plain');
+  return mayBePair && (await isOneFood(reader, pair, gap))
+    ? [pair.join(gap), ...withGarnishes(texts.slice(2))]
+    : withGarnishes(texts);
+}
+
 async function rejoined(reader: Reader, spans: readonly Span[], gap: string): Promise<string[]> {
-  const runs: string[][] = [];
-  spans.forEach(({ text, isLoose }, at) => {
-    if (isLoose && !spans[at - 1]?.hasAmount) runs.at(-1)?.push(text);
-    else runs.push([text]);
+  const runs: Span[][] = [];
+  spans.forEach((span, at) => {
+    if (span.isLoose && !spans[at - 1]?.hasAmount) runs.at(-1)?.push(span);
+    else runs.push([span]);
   });
 
   const texts = [];
-  for (const run of runs) {
-    const isOne = await isOneFood(reader, run, gap);
-    texts.push(...(isOne ? [run.join(gap)] : withGarnishes(run)));
-  }
+  for (const run of runs) texts.push(...(await foodsOfRun(reader, run, gap)));
   return texts;
 }
 
@@ -71,23 +88,22 @@ function withParty(texts: readonly string[], clause: string): string[] {
   return texts.map((text) => (party && !SAID_OF_PARTY.test(text) ? `${text} ${party}` : text));
 }
 
+async function foodsOfClause(reader: Reader, clause: string, division: readonly Span[]) {
+  const [first, second] = division;
+  if (!first) return [clause];
+
+  const mayRunTogether = !second && !first.named && !reader.isRecipe;
+  const names = mayRunTogether ? await dividePlainly(reader, runTogetherSpansOf(first)) : [];
+  if (names.length > 0) return rejoined(reader, names, '');
+
+  return withParty(await rejoined(reader, await withKinds(reader, division), ' '), clause);
+}
+
 /** The words of each food in these clauses. */
 export async function divideClauses(reader: Reader, clauses: Iterable<string>): Promise<string[]> {
   const { read, names } = await readSpans(reader, clauses, spansOf);
-
-  const texts = [];
-  for (const { text: clause, spans } of read) {
-    const division = divide(spans, names);
-    const [only] = division.length === 1 ? division : [];
-    const run = only && !names.has(only.name) && !reader.isRecipe ? runTogetherSpansOf(only) : [];
-    const runDivision = await dividePlainly(reader, run);
-
-    if (runDivision.length > 0) texts.push(...(await rejoined(reader, runDivision, '')));
-    else if (division.length > 0)
-      texts.push(
-        ...withParty(await rejoined(reader, await withKinds(reader, division), ' '), clause),
-      );
-    else texts.push(clause);
-  }
-  return withSharedAmounts(texts);
+  const texts = await sideBySide(read, ({ text, spans }) =>
+    foodsOfClause(reader, text, divide(spans, names)),
+  );
+  return withSharedAmounts(texts.flat());
 }

@@ -1,20 +1,36 @@
-// An amount may stand between a food and its kind: ラーメン 1杯 味噌, ピザ 2切れ マルゲリータ.
+// An amount may stand between a food's words: ラーメン 1杯 味噌, スタバ トール ラテ.
+import { measureOf } from '../../amounts/portion-label';
 import { splitAmount } from '../../amounts/typed-amount';
 import { isDrink } from '../../amounts/volumes';
 import { isEstimate } from '../../foods/food';
 import type { Span } from '../division';
 import { isFamily, mayTellKind } from '../japanese/dish-names';
-import { findNamed, isSettled } from './named-food';
+import { findNamed, isAnswered, isSettled, type Finding } from './named-food';
 import type { Reader } from './reader';
 
-async function tellsKind(reader: Reader, earlier: string, later: string): Promise<boolean> {
-  const { words } = splitAmount(earlier);
-  if (!mayTellKind(later) && !isFamily(words)) return false;
+/** The shop's latte comes in トール, but its egg comes in no 並. */
+function isSoldSo({ answers, namedBrand, matches: [match] }: Finding, earlier: string): boolean {
+  const { amount } = splitAmount(earlier);
+  if (answers === 'all' || !namedBrand || !match || !amount) return false;
 
-  const whole = await findNamed(reader, `${earlier} ${later}`);
+  const { sizes, counts } = measureOf(match.helping.portion);
+  return (
+    amount.sizes.every(({ size }) => sizes.includes(size)) &&
+    amount.counts.every(({ unit }) => counts.some((count) => count.unit === unit))
+  );
+}
+
+async function tellsKind(reader: Reader, earlier: Span, later: string): Promise<boolean> {
+  const isKindWord = mayTellKind(later);
+  const mayBeShop = earlier.named !== 'plain';
+  if (!isKindWord && !mayBeShop && !isFamily(splitAmount(earlier.text).words)) return false;
+
+  const whole = await findNamed(reader, `${earlier.text} ${later}`);
   const [match] = whole.matches;
-  if (!isSettled(whole) || match?.doubt !== null) return false;
-  if (mayTellKind(later)) return true;
+  if (!isAnswered(whole) || match?.doubt !== null) return false;
+  if (isKindWord) return isSettled(whole) || whole.answers === 'name';
+  if (!isSettled(whole)) return false;
+  if (mayBeShop) return isSoldSo(whole, earlier.text);
 
   // A dish or a drink is one more food, although there is a パスタサラダ and an アイスコーヒー.
   const alone = (await findNamed(reader, later)).matches[0]?.food;
@@ -27,7 +43,7 @@ export async function withKinds(reader: Reader, spans: readonly Span[]): Promise
   for (const span of spans) {
     const earlier = joined.at(-1);
     const mayJoin = earlier?.hasAmount && span.isLoose && !span.hasAmount;
-    if (mayJoin && (await tellsKind(reader, earlier.text, span.text)))
+    if (mayJoin && (await tellsKind(reader, earlier, span.text)))
       joined.splice(-1, 1, { ...earlier, text: `${earlier.text} ${span.text}` });
     else joined.push(span);
   }

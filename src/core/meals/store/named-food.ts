@@ -1,29 +1,26 @@
 // The matches for one food's name and amount, by the same search as Add Food's list.
 import { suitedFirst } from '../../amounts/likeliest-food';
 import { splitAmount } from '../../amounts/typed-amount';
-import { candidatesById } from '../../catalogue/store/candidates';
-import { isEstimate, type Food } from '../../foods/food';
-import { splitStandInId } from '../../foods/stand-in';
+import { isEstimate } from '../../foods/food';
 import { leastBy } from '../../numbers/least-by';
-import { findByQuery } from '../../offers/pantry-store';
 import { interpret, type Phrase } from '../../search/meanings/query';
-import { ownCandidate } from '../../search/own-foods';
 import { asksForBrand } from '../../search/ranking/fit-brand';
 import { fitOfFood } from '../../search/ranking/fit-food';
-import type { Candidate } from '../../search/ranking/rank';
 import {
   addsToFood,
   answersAll,
   beforeName,
   changesFood,
+  hasUntypedWords,
   isKindOf,
   isMuchLike,
   mayBeFlavour,
 } from '../certainty';
 import { isFilledDish, isSubstitute } from '../japanese/dish-names';
-import { doubted, matchOf, MAX_MATCHES } from '../match';
+import { doubted, matchOf } from '../match';
 import type { Match } from '../meal';
 import type { Reader } from './reader';
+import { resultsOf, type Found } from './searches';
 
 export interface Finding {
   matches: Match[];
@@ -33,6 +30,8 @@ export interface Finding {
   namedBrand: string | null;
   /** It is some brand's item or a stand-in, and nothing says that the user meant that. */
   isUnasked?: boolean;
+  /** Its name has words that were not typed, apart from those that only qualify it. */
+  saysMore?: boolean;
   /** Where it answers only nearly, the folded letters that its name lacks. */
   leftOver?: string;
   /** The user's habits picked it. */
@@ -44,11 +43,6 @@ export const isAnswered = ({ answers }: Pick<Finding, 'answers'>) =>
 
 /** No other reading of the words need be tried. */
 export const isSettled = (finding: Finding) => isAnswered(finding) && !finding.isUnasked;
-
-interface Found {
-  food: Food;
-  text: Candidate<unknown>;
-}
 
 /** うちの味噌汁 is the user's 味噌汁 even before it is first eaten, but 鮭の炊き込みご飯 is not their ご飯. */
 const OWNERS_PREFIX = /(?:^|[の ]|製|作り|マイ)$/;
@@ -82,7 +76,9 @@ function answerOf(
     if (isSubstitute(words)) return 'hardly';
 
     const isIngredient = !isEstimate(food) && (mayBeFlavour(words) || isFilledDish(words));
-    return isMuchLike(text, meanings) && !changesFood(words, food.name) && !isIngredient
+    return isMuchLike(text, meanings, isEstimate(food)) &&
+      !changesFood(words, food.name) &&
+      !isIngredient
       ? 'nearly'
       : 'hardly';
   }
@@ -104,6 +100,8 @@ const isStray = (meanings: readonly Phrase[], each: Found) =>
 /** The first that answers the words. Further down, a stray item does not count. */
 function likeliestOf(found: readonly Found[], words: string, meanings: readonly Phrase[]) {
   const answerTo = (each: Found) => ({ answers: answerOf(each, words, meanings) });
+  const isWholeName = ({ text }: Found) => fitOfFood(meanings, text)?.spells === 'name';
+
   // Search also tries "coffee with milk" without its "with", which is another drink's name.
   const [first] = found;
   const isReworded = first && (fitOfFood(meanings, first.text)?.phrase.cost ?? 0) > 0;
@@ -125,13 +123,12 @@ function likeliestOf(found: readonly Found[], words: string, meanings: readonly 
   const lacksFlavour = first?.food.brand && first.food.name.startsWith(`${words} `);
   if (lacksFlavour && likeliest && !isAnswered(answerTo(likeliest))) return first;
 
-  if (!likeliest || !isStray(meanings, likeliest) || answerTo(likeliest).answers === 'name')
-    return likeliest;
+  if (!likeliest || !isStray(meanings, likeliest) || isWholeName(likeliest)) return likeliest;
 
-  return found.find((each) => each.food.brand === null && isAnswered(answerTo(each))) ?? likeliest;
+  // "M&M's, Vanilla Yogurt" has the name only before its comma.
+  const plain = found.find((each) => each.food.brand === null && isAnswered(answerTo(each)));
+  return plain ?? found.find(isWholeName) ?? likeliest;
 }
-
-const plainIdOf = ({ id }: Food) => splitStandInId(id).plainId;
 
 /** @param amount Where the query is only the words, reworded. */
 export async function findNamed(
@@ -139,20 +136,11 @@ export async function findNamed(
   query: string,
   amount = splitAmount(query).amount,
 ): Promise<Finding> {
-  const { pantry, isRecipe } = reader;
-  const { catalogue } = pantry;
   const { words } = splitAmount(query);
-  const results = await findByQuery(pantry, query, MAX_MATCHES);
-  const foods = suitedFirst(results, { words, amount }, isRecipe ? 'raw' : null);
-
-  const texts = catalogue && (await candidatesById(catalogue, foods.map(plainIdOf)));
-  const found = foods.map((food) => ({
-    food,
-    text:
-      texts?.get(plainIdOf(food)) ??
-      ownCandidate(pantry.own.custom.find((own) => own.food === food) ?? { food, reading: '' }),
-  }));
-
+  const results = await resultsOf(reader.pantry, query);
+  const ranked = results.map(({ food }) => food);
+  const foods = suitedFirst(ranked, { words, amount }, reader.isRecipe ? 'raw' : null);
+  const found = foods.flatMap((food) => results.find((each) => each.food === food) ?? []);
   const meanings = interpret(query);
 
   const likeliest = likeliestOf(found, words, meanings);
@@ -175,6 +163,7 @@ export async function findNamed(
     namedBrand,
     isUnasked:
       (isStray(meanings, first) || food.standsInFor !== undefined) && !reader.eaten.has(food.id),
+    saysMore: answers !== 'name' && hasUntypedWords(text, meanings),
     leftOver:
       answers === 'nearly' ? meanings.map((each) => beforeName(text, each)).find(Boolean) : '',
     isHabit: habitFor(reader, first, words, meanings) > 0,

@@ -13,6 +13,10 @@ const FOODS_PER_NAME = 4;
 /** SQLite joins no more than 500 selects. */
 const MAX_NAMES = 400;
 
+const byName = (sound: string) => ({ anyOf: [[nameTerm(sound)]], limit: FOODS_PER_NAME });
+
+const joined = (name: string) => headOf(name).replaceAll(' ', '');
+
 /** Which of these folded texts are whole names of foods, by one statement. */
 export async function readNames(
   { pantry: { catalogue, own } }: Reader,
@@ -22,21 +26,28 @@ export async function readNames(
   const sounds = [...new Set(texts.filter(canStandAlone).map(soundOf))].slice(0, MAX_NAMES);
   if (sounds.length === 0) return names;
 
-  const lookups = sounds.map((sound) => ({ anyOf: [[nameTerm(sound)]], limit: FOODS_PER_NAME }));
   const { custom, dishes, meals } = own;
   const foods = [
     ...[...custom, ...dishes, ...meals].map(ownCandidate),
-    ...(catalogue ? await lookUpCandidates(catalogue, lookups) : []),
+    ...(catalogue ? await lookUpCandidates(catalogue, sounds.map(byName)) : []),
   ];
 
   for (const food of foods) {
     for (const written of [food.names, food.spellings, food.products].flatMap(namesIn)) {
-      const name = headOf(written).replaceAll(' ', '');
+      const name = joined(written);
       if (canStandAlone(name) && names.get(name) !== 'plain')
         names.set(name, food.brand ? 'branded' : 'plain');
     }
   }
   return names;
+}
+
+/** The id of the plain food that the catalogue lets stand in for the product of this folded name. */
+export async function standInFor({ pantry: { catalogue } }: Reader, name: string) {
+  if (!catalogue || !canStandAlone(name)) return undefined;
+
+  const foods = await lookUpCandidates(catalogue, [byName(soundOf(name))]);
+  return foods.find(({ products }) => namesIn(products).map(joined).includes(name))?.item;
 }
 
 /** A phone reads the amounts of a batch in about a frame. The shortest span costs as much as some letters. */

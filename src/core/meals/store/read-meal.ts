@@ -10,8 +10,9 @@ import { ingredientLines } from '../recipe-text';
 import { sittingsOf } from '../when';
 import { isOneEnglishName, phrasesOfList, readDescribedItems } from './english-meal';
 import { divideClauses } from './japanese-meal';
-import { findNamed } from './named-food';
 import { readNamedItems } from './named-items';
+import { findNoted } from './noted-food';
+import { outrightItems } from './outright';
 import type { Reader } from './reader';
 
 export interface MealRequest extends Pick<Reader, 'servingLabel'> {
@@ -61,16 +62,22 @@ async function readPhrases(reader: Reader, phrases: readonly FoodPhrase[]): Read
   return readDescribedItems({ ...reader, pantry }, phrases);
 }
 
-/** Where search has only a guess or some brand's item, a table may have the food in other words. */
-async function readEnglishName(reader: Reader, text: string): Promise<MealItem[]> {
-  const isPlain = ({ matches: [match] }: MealItem) => !match?.food?.brand;
+const isPlain = ({ matches: [match] }: Pick<MealItem, 'matches'>) => !match?.food?.brand;
 
-  const named = await readNamedItems(reader, [text]);
-  const isStray = !named.every(isPlain) && (await findNamed(reader, text)).isUnasked;
-  if (!isStray && !named.some(isAsking)) return named;
+/** Where search has only a guess, a longer name or some brand's item, a table may have the very food. */
+async function readEnglishName(reader: Reader, text: string): Promise<MealItem[]> {
+  const { matches, saysMore, isUnasked, isHabit } = await findNoted(reader, text);
+  const named = { text, matches };
+  const isLoose = isPlain(named) ? saysMore && !isHabit : isUnasked;
+  if (!isLoose && !isAsking(named)) return [named];
 
   const [described, another] = await readDescribedItems(reader, phrasesOf(text));
-  return described && !another && isPlain(described) && !isAsking(described) ? [described] : named;
+  if (!described || another || !isPlain(described) || isAsking(described)) return [named];
+
+  const fitsToo = described.matches.some(
+    ({ food, doubt }) => !doubt && food?.id === matches[0]?.food?.id,
+  );
+  return [fitsToo && isPlain(named) && !isAsking(named) ? named : described];
 }
 
 async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean): Read {
@@ -82,7 +89,8 @@ async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean):
   if (listed.length > 0) return readPhrases(reader, listed);
   if (phrases) return readPhrases(reader, phrases);
 
-  return skipsOneFood ? [] : readEnglishName(reader, text.trim());
+  if (skipsOneFood) return [];
+  return outrightItems(reader, text.trim()) ?? readEnglishName(reader, text.trim());
 }
 
 async function readItems(reader: Reader, text: string, skipsOneFood = false): Read {

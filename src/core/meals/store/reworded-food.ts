@@ -1,17 +1,23 @@
 // Other ways to put a food's words, for when search has no sound answer to them as they are.
-import { splitAmount } from '../../amounts/typed-amount';
-import { isCooksMeasure } from '../../amounts/unit-meanings';
-import { lacksServing } from '../../foods/food';
+import { stateIn } from '../../amounts/food-state';
+import { isCountedIn, splitAmount } from '../../amounts/typed-amount';
+import { isCooksMeasure, PACKS, PIECES } from '../../amounts/unit-meanings';
+import { isEstimate, lacksServing } from '../../foods/food';
+import { foodKindOf } from '../../foods/kinds/food-kind';
+import { kindWordsIn, plainSpelling, type NamedKind } from '../../foods/kinds/kind-words';
 import { gramsOf, kcalOf, nutrientIn } from '../../foods/serving';
-import { changesFood, mayBeFlavour } from '../certainty';
+import { withStandInId } from '../../foods/stand-in';
+import { findById } from '../../offers/pantry-store';
+import { addsToFood, changesFood, mayBeFlavour } from '../certainty';
 import { isJapanese } from '../chatter';
+import { nameOf } from '../division';
 import { isFilledDish, isSubstitute } from '../japanese/dish-names';
 import { plainerNamesOf } from '../japanese/plainer-names';
 import { UNSWEETENED, withoutRemarks } from '../japanese/remarks';
-import { doubted } from '../match';
+import { doubted, matchOf } from '../match';
 import type { Match } from '../meal';
 import { findNamed, isAnswered, isSettled, type Finding } from './named-food';
-import { readNames } from './names';
+import { readNames, standInFor } from './names';
 import type { Reader } from './reader';
 
 /** Gives a better finding than the one so far, or `null`. */
@@ -33,9 +39,18 @@ const unremarked: Rewording = async (reader, text, found) => {
   if (name === words || name === '') return null;
 
   const bare = await findNamed(reader, name, amount);
-  return bare.answers !== 'hardly' && (!UNSWEETENED.test(words) || isUnsweetened(bare))
-    ? bare
-    : null;
+  const lacksTopping = addsToFood(words, name) && Boolean(bare.leftOver);
+  const isSound = bare.answers !== 'hardly' && !lacksTopping;
+  return isSound && (!UNSWEETENED.test(words) || isUnsweetened(bare)) ? bare : null;
+};
+
+/** The 鮭 of 鮭 生 100g finds the grilled one, since the raw one is named 生鮭. */
+const uncooked: Rewording = async (reader, text, found) => {
+  if (found.matches[0]?.doubt !== 'state' || stateIn(text) !== 'raw') return null;
+
+  const { words, amount } = splitAmount(text);
+  const raw = await findNamed(reader, `生${words}`, amount);
+  return isSettled(raw) && raw.matches[0]?.doubt === null ? raw : null;
 };
 
 const HOME_DISH = /^([^と]+)と([^と]+?)(?=の[^こ])/;
@@ -49,6 +64,22 @@ const reordered: Rewording = async (reader, text, found) => {
   return isAnswered(plain) && plain.matches[0]?.food?.brand === null ? plain : null;
 };
 
+/** A bar's glass of 八海山 has no volume, but the sake that stands in for it does. */
+const asStandIn: Rewording = async (reader, text, { matches }) => {
+  const { words, amount } = splitAmount(text);
+  const { food, doubt } = matches[0] ?? {};
+  if (!food?.brand || doubt !== 'unit' || !amount) return null;
+  // Its packs and pieces are of its own size.
+  if (isCountedIn(amount, ['any', ...PACKS, ...PIECES])) return null;
+
+  const id = await standInFor(reader, nameOf(withoutRemarks(words)));
+  const [plain] = id ? await findById(reader.pantry, [id]) : [];
+  const match = plain && matchOf(withStandInId({ ...plain, standsInFor: words }), amount, reader);
+  return match?.doubt === null
+    ? { matches: [match, ...matches], answers: 'name', namedBrand: null }
+    : null;
+};
+
 /** Where the words' own food is missing or cannot be measured so, the plain food that they name. */
 const plainer: Rewording = async (reader, text, found) => {
   const { food, doubt = 'food' } = found.matches[0] ?? {};
@@ -57,6 +88,7 @@ const plainer: Rewording = async (reader, text, found) => {
   const isVariety = food?.brand !== null || lacksServing(food);
   const mayBePlainer =
     (doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'))) &&
+    !(food?.brand && isSettled(found)) &&
     found.namedBrand === null &&
     !(doubt === 'food' && food?.name.startsWith(`${words} `)) &&
     !isSubstitute(words) &&
@@ -97,24 +129,49 @@ const withNothingLost: Rewording = async (reader, _, found) => {
   if (!match || !leftOver || leftOver.length < 2 || leftOver.endsWith('の')) return null;
 
   const isLost =
-    leftOver.length > MAX_VARIETY_LENGTH || (await isNoticedBeside(reader, leftOver, match));
+    leftOver.length > MAX_VARIETY_LENGTH ||
+    (await isNoticedBeside(reader, leftOver.replace('たっぷり', ''), match));
   return isLost ? { ...found, matches: matches.map(doubted) } : null;
 };
+
+/** Meat or fish would add more to a lighter dish than all that is in it. A soup has only a little. */
+const MAX_LIGHT_DISH_KCAL = 100;
+const HEARTY: readonly (NamedKind | undefined)[] = [
+  'meat',
+  'chicken',
+  'sausage',
+  'fish',
+  'cheese',
+  'avocado',
+];
+
+const isHearty = (name: string) =>
+  kindWordsIn(plainSpelling(name)).some(({ kind }) => HEARTY.includes(kind));
+
+/** 豚肉と大根の煮物 is much like 大根の煮物, but has several times its energy. */
+function lacksFilling(words: string, { answers, matches: [match] }: Finding): boolean {
+  if (answers !== 'nearly' || !match?.food || !isEstimate(match.food)) return false;
+
+  const { name, portions } = match.food;
+  const isLight = portions[0].kcal < MAX_LIGHT_DISH_KCAL && foodKindOf(name) !== 'soup';
+  return isLight && isHearty(words) && !isHearty(name);
+}
 
 /** Each stands for dishes that are far apart. Hardly anyone means bare noodles by パスタ. */
 const TOO_GENERAL = /^(?:パスタ|スパゲッ?ティー?|お?[肉魚]|麺類?|丼|定食|中華|おかず)$/;
 
-function askedIfGeneral({ isRecipe }: Reader, text: string, found: Finding): Finding {
+function askedIfOpen({ isRecipe }: Reader, text: string, found: Finding): Finding {
   const { words, amount } = splitAmount(text);
   const isIngredient = isRecipe || amount?.counts.some(isCooksMeasure);
-  const isOpen = TOO_GENERAL.test(words) && !isIngredient && !found.isHabit;
+  const isOpen =
+    (TOO_GENERAL.test(words) && !isIngredient && !found.isHabit) || lacksFilling(words, found);
   return isOpen ? { ...found, matches: found.matches.map(doubted) } : found;
 }
 
 export async function findReworded(reader: Reader, text: string): Promise<Finding> {
   let found = await findNamed(reader, text);
-  for (const rewording of [unremarked, reordered, plainer, withNothingLost])
+  for (const rewording of [unremarked, uncooked, reordered, asStandIn, plainer, withNothingLost])
     found = (await rewording(reader, text, found)) ?? found;
 
-  return askedIfGeneral(reader, text, found);
+  return askedIfOpen(reader, text, found);
 }

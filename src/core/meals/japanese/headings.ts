@@ -1,0 +1,34 @@
+// The 果物 of 果物 りんご半分 and of 果物(バナナ、キウイ) only heads what was eaten.
+import { foodKindOf } from '../../foods/kinds/food-kind';
+import { oneOf } from '../../search/words/dictionary';
+import { lazy } from '../../text/lazy';
+import words from './words.json';
+
+const START = '(?<=^|[;、。 と\\n])';
+
+/** Its count, and then a list in brackets or the next word. */
+const HEADED =
+  '(?: ?(\\d[個つ枚杯本]))?(?: ?\\(([^()]+)\\)(?=$|[;、。と\\n])|[ :]+([^\\s;、。()]+))';
+
+/** A course heads any food, and each of the others only foods of its kinds. */
+const headings = lazy(() =>
+  [[words.courses], ...Object.entries(words.headings)].map(([names = '', kinds]) => ({
+    pattern: new RegExp(START + oneOf(names) + HEADED, 'g'),
+    kinds: kinds?.split(' '),
+  })),
+);
+
+export const withoutHeadings = (text: string) =>
+  headings().reduce(
+    (soFar, { pattern, kinds }) =>
+      soFar.replace(pattern, (whole, count?: string, list?: string, next?: string) => {
+        const foods = list ?? next ?? '';
+        const kind = foodKindOf(foods.replace(/[、と].*/, ''));
+        if (!(kinds?.includes(kind) ?? kind !== 'plate')) return whole;
+        if (!count || /\d/.test(foods)) return foods;
+
+        // How a count divides among several foods is not known, so each is taken once.
+        return /[、と]/.test(foods) ? foods : foods + count;
+      }),
+    text,
+  );
