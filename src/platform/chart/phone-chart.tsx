@@ -2,6 +2,7 @@
 import SvgChart, { SVGRenderer } from '@wuba/react-native-echarts/svgChart';
 import { use as register } from 'echarts/core';
 import type { ChartProps } from './chart';
+import './echarts-parts';
 import { useEcharts } from './use-echarts';
 
 register(SVGRenderer);
