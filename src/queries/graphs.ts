@@ -1,5 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { GRAPH_TABLES, readGraphLogs, type GraphRequest } from '../core/graphs/graph-store';
 import { allowedView, type GraphView } from '../core/graphs/view';
 import { useLongRead } from './live/covered-screens';
@@ -19,10 +20,13 @@ export function useGraphView() {
   const saved = useSavedGraphView();
   const [chosen, setChosen] = useState<GraphView>();
   const view = allowedView(chosen ?? saved, useSetup().isPremium);
+  const change = useLatestCallback((changes: Partial<GraphView>) =>
+    setChosen({ ...view, ...changes }),
+  );
 
   return {
     view,
-    change: (changes: Partial<GraphView>) => setChosen({ ...view, ...changes }),
+    change,
     remember: async () => {
       if (chosen && hashKey([chosen]) !== hashKey([saved]))
         await saveSettings({ graphView: chosen });

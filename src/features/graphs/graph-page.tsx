@@ -2,7 +2,7 @@ import type { Graph } from '../../core/graphs/graph';
 import { GRAPH_TYPES, hasTrend, whyEmpty } from '../../core/graphs/graph-types';
 import { inUnits } from '../../core/graphs/in-units';
 import { sourceOf, type GraphLogs } from '../../core/graphs/source';
-import { chartStyleOf, type GraphView } from '../../core/graphs/view';
+import type { GraphView } from '../../core/graphs/view';
 import { useMessages } from '../../i18n/language-context';
 import { useUnits } from '../../i18n/units-context';
 import { CycleLegend } from '../../parts/cycles/cycle-legend';
@@ -16,8 +16,7 @@ import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { TargetOffer } from './trend/target-offer';
 import { TrendCard } from './trend/trend-card';
 
-interface GraphPageProps {
-  view: GraphView;
+interface GraphPageProps extends Omit<GraphView, 'span'> {
   logs: GraphLogs;
   onChange: (changes: Partial<GraphView>) => unknown;
   onOpen: OpenDates;
@@ -33,13 +32,12 @@ function useGraph(id: GraphView['id'], logs: GraphLogs): Graph {
   return inUnits(GRAPH_TYPES[id].build(source), units);
 }
 
-export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
+export function GraphPage({ id, style, isTable, logs, onChange, onOpen }: GraphPageProps) {
   const t = useMessages();
-  const graph = useGraph(view.id, logs);
+  const graph = useGraph(id, logs);
   const { cycles } = useShownCycles();
-  const { styles } = GRAPH_TYPES[view.id];
-  const style = chartStyleOf(view);
-  const lacking = whyEmpty(view.id, logs.logs);
+  const { styles } = GRAPH_TYPES[id];
+  const lacking = whyEmpty(id, logs.logs);
 
   const styleChoice = styles.length > 1 && (
     <Segments
@@ -56,21 +54,21 @@ export function GraphPage({ view, logs, onChange, onOpen }: GraphPageProps) {
 
   return (
     <GraphBody
-      id={view.id}
+      id={id}
       graph={graph}
       span={logs.span}
       style={style}
-      isTable={view.isTable}
+      isTable={isTable}
       empty={{
         title: lacking === 'completeDay' ? t.graphs.onlyIncomplete : t.graphs.empty,
         body: t.graphs.needs[lacking],
       }}
       control={styleChoice}
-      {...(hasTrend(view.id) && { shaded: cycles, legend: <CycleLegend /> })}
+      {...(hasTrend(id) && { shaded: cycles, legend: <CycleLegend /> })}
       onOpen={onOpen}
     >
-      {hasTrend(view.id) && <TrendCard />}
-      {view.id === 'intake' && (
+      {hasTrend(id) && <TrendCard />}
+      {id === 'intake' && (
         <AfterFirstFrame>
           <TargetOffer />
         </AfterFirstFrame>

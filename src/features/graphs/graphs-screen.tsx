@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { DETAILS } from '../../core/graphs/graph-types';
-import { zoomedInto, type GraphView } from '../../core/graphs/view';
+import { chartStyleOf, zoomedInto, type GraphView } from '../../core/graphs/view';
 import type { DateRange } from '../../core/time/dates';
 import { GraphControls } from '../../parts/graphs/graph-controls';
 import { useGraphPages } from '../../parts/graphs/use-graph-pages';
@@ -44,14 +45,15 @@ export function GraphsScreen() {
   // Loads while the days are read, rather than after them.
   useChartModule();
 
-  function open(dates: DateRange) {
+  // Stable, so that the last graph is not drawn again while the next is read.
+  const open = useLatestCallback((dates: DateRange) => {
     if (dates.from === dates.to) {
       navigation.navigate('Day', { date: dates.to });
     } else {
       change(zoomedInto(dates, view.id));
       pages.endOn(dates.to);
     }
-  }
+  });
 
   const header = (
     <HeaderBar trailing={pages.isPast && <TodayButton onPress={pages.endToday} />}>
@@ -64,7 +66,14 @@ export function GraphsScreen() {
       <GraphControls view={view} pages={pages} onChange={change} />
       <LoadedInPlace query={logsQuery}>
         {(logs) => (
-          <GraphPage view={{ ...view, id: shownId }} logs={logs} onChange={change} onOpen={open} />
+          <GraphPage
+            id={shownId}
+            style={chartStyleOf({ ...view, id: shownId })}
+            isTable={view.isTable}
+            logs={logs}
+            onChange={change}
+            onOpen={open}
+          />
         )}
       </LoadedInPlace>
       <Remember view={logsQuery.isPlaceholderData ? null : view} save={remember} />
