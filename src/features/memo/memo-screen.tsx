@@ -31,6 +31,7 @@ function MemoEditor({ memo, onBegin }: { memo: Memo; onBegin: () => void }) {
   const dayName = useDayName(memo.date);
   const leaveFor = useLeaveForDay();
   const draft = useNoteDraft(memo);
+  const { change } = draft;
   useSaveOnLeaving(draft);
   // The icons are drawn in a second render, so that the text field shows sooner.
   const isWhole = useDeferredValue(true, false);
@@ -79,7 +80,7 @@ function MemoEditor({ memo, onBegin }: { memo: Memo; onBegin: () => void }) {
             placeholder={t.memo.placeholder}
             value={draft.note.text}
             error={draft.isTooLong ? t.forms.tooLong(MEMO_MAX_LENGTH) : undefined}
-            onChange={(text) => draft.change({ text })}
+            onChange={(text) => change({ text })}
           />
           <Text variant="caption" color={draft.isTooLong ? 'danger' : 'muted'}>
             {joinDetails(tally, !draft.isTooLong && t.memo.savesItself)}
@@ -91,7 +92,7 @@ function MemoEditor({ memo, onBegin }: { memo: Memo; onBegin: () => void }) {
       </Card>
       {isWhole && (
         <Card>
-          <IconsField chosen={draft.note.icons} onChange={(icons) => draft.change({ icons })} />
+          <IconsField chosen={draft.note.icons} onChange={(icons) => change({ icons })} />
         </Card>
       )}
     </FormLayout>
