@@ -69,6 +69,8 @@ export function fitsIn(room: Room, helpings: readonly Helping[]): boolean {
   if (helpings.some((helping) => amountIn(helping, 'alcoholG') !== 0)) return false;
 
   return room.limits.every(({ key, eaten, target }) => {
+    if (target.max === null) return true;
+
     const amounts = helpings.map((helping) => mostIn(helping, key));
     const added = sum(amounts.map((amount) => amount ?? 0));
     if (!isOverLimit(key, eaten, target)) return !isOverLimit(key, eaten + added, target);

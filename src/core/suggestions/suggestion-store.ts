@@ -27,13 +27,13 @@ export async function readMenuPlates(catalogue: Statements, pantry: Pantry, chai
       FROM foods WHERE ${isOnMenuOf(chain.id)} AND NOT is_delisted
     ) GROUP BY part ORDER BY part`);
 
-  const menu = [];
-  for (const part of parts) {
+  async function readPart(part: string) {
     const isInPart = sql`standing IN (SELECT value FROM json_each(${part}))`;
     const items = await selectMenuItems(catalogue, isInPart, pantry.language);
-    menu.push(...items.map((item) => ({ ...item, food: personalized(pantry, item.food) })));
+    return items.map(({ food, category }) => ({ food: personalized(pantry, food), category }));
   }
-  return menuPlates(menu);
+
+  return menuPlates((await Promise.all(parts.map(readPart))).flat());
 }
 
 /** The foods that nearly anyone can buy or cook. */

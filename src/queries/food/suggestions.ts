@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { readOffers } from '../../core/offers/offer-store';
 import type { PlateSource } from '../../core/suggestions/plates';
 import type { Room } from '../../core/suggestions/room';
 import { suggest, type Plate } from '../../core/suggestions/suggest';
@@ -47,6 +48,18 @@ export function useSuggestions(source: PlateSource, date: DateKey, room: Room) {
       await pause(0);
       return { source, room, ...(await suggest(candidates, room, pause)) };
     },
+  });
+}
+
+/** Not `useOffers`, which would get a search of foods ready just as the user picks a shop. */
+export function useShopSections(query: string) {
+  const pantry = usePantry();
+
+  return useRead({
+    key: ['shopSections', pantry.key, query],
+    tables: PANTRY_TABLES,
+    read: async () =>
+      readOffers(await pantry.open(), { shelf: 'chains', query, isFoodsOnly: true }),
   });
 }
 

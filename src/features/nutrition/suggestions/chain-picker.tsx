@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Chain } from '../../../core/catalogue/chain';
 import type { Offer } from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
-import { useOffers } from '../../../queries/food/offers';
+import { useShopSections } from '../../../queries/food/suggestions';
 import { SearchField } from '../../../ui/controls/search-field';
 import { CardList } from '../../../ui/lists/card-list';
 import { ListRow } from '../../../ui/lists/list-row';
@@ -15,13 +15,13 @@ const shopIn = (offer: Offer) =>
 export function ChainPicker({ onPick }: { onPick: (chain: Chain) => void }) {
   const t = useMessages();
   const [query, setQuery] = useState('');
-  const offersQuery = useOffers({ shelf: 'chains', query, isFoodsOnly: true });
+  const sectionsQuery = useShopSections(query);
 
   return (
     <>
       <SearchField label={t.suggestions.searchChains} onChange={setQuery} />
-      <Loaded query={offersQuery}>
-        {({ sections }) => (
+      <Loaded query={sectionsQuery}>
+        {(sections) => (
           <CardList
             page={query}
             sections={sections.map(({ title, offers }) => ({
