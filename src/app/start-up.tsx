@@ -42,6 +42,7 @@ function Caretaker() {
   useKeepLastOpened();
   useKeepAlertsPlanned();
   useKeepFiguresComplete();
+  useKeepPastIndexed();
   useKeepPurchasesCurrent();
   return null;
 }
@@ -62,7 +63,6 @@ function OpenDiary() {
   const setupQuery = useSetupQuery();
   useHideSplash(!setupQuery.isPending);
   useKeepSafetyCopies();
-  useKeepPastIndexed();
   useForgetErasedPasscode();
 
   return (

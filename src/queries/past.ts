@@ -1,14 +1,16 @@
 import { noop, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { candidatesById } from '../core/catalogue/store/candidates';
 import { catchUpIndex, PAST_TABLES } from '../core/past/store/catch-up';
 import { searchPast } from '../core/past/store/search';
 import type { PastQuery } from '../core/past/results';
 import { useLanguage, useMessages } from '../i18n/language-context';
 import { useAppStateChange } from './device/app-state';
+import { whenIdle } from './device/idle';
 import { useServices } from './device/services-context';
 import { useGetCatalogue } from './food/catalogue';
 import { useLongRead } from './live/covered-screens';
-import { DIARY_KEY, readOptions, useDiary } from './live/diary';
+import { DIARY_KEY, readOptions, useDiary, useReadAhead } from './live/diary';
 
 const PROGRESS_KEY = [DIARY_KEY, 'pastIndexProgress'];
 
@@ -37,12 +39,30 @@ function useCatchUp() {
     );
 }
 
-/** Catches up as the app is left, so that Search has only one visit's changes to wait for. */
+/** More days and tables than any write changes, but for an import, a restore or the Undo of one. */
+const MANY_CHANGES = 20;
+
+/**
+ * Catches up as the app is left, and once it is idle after a launch or a large write. Search then
+ * has only one visit's logging to wait for, even after an update.
+ */
 export function useKeepPastIndexed() {
+  const diary = useDiary();
   const catchUp = useCatchUp();
 
   // What fails is tried again when Search opens, and shows its failure then.
-  useAppStateChange((state) => state === 'background' && catchUp().catch(noop));
+  const tryToCatchUp = () => catchUp().catch(noop);
+  const catchUpWhenIdle = useEffectEvent(() => whenIdle(tryToCatchUp));
+
+  useAppStateChange((state) => state === 'background' && tryToCatchUp());
+
+  useEffect(() => {
+    catchUpWhenIdle();
+
+    return diary.watch((changes) => {
+      if (changes.length > MANY_CHANGES) catchUpWhenIdle();
+    });
+  }, [diary]);
 }
 
 /** The share that is done while the index has much to catch up on, and otherwise `null`. */
@@ -55,7 +75,7 @@ export function usePastSearch(query: PastQuery) {
   const { iconNames } = useMessages().memo;
   const catchUp = useCatchUp();
 
-  const search = useLongRead({
+  const read = {
     key: ['past', useLanguage(), query],
     tables: PAST_TABLES,
     // Not through the reader, which would keep rows of the index after it has changed.
@@ -63,7 +83,15 @@ export function usePastSearch(query: PastQuery) {
       await catchUp();
       return { query, results: await searchPast(diary, query, iconNames) };
     },
+  };
+  const search = useLongRead(read);
+
+  // A covered search is repeated unseen, so that its results are at hand on return.
+  const readAhead = useReadAhead();
+  const onWrite = useEffectEvent(() => {
+    if (query.text !== '') whenIdle(() => readAhead(read));
   });
+  useEffect(() => diary.watch(() => onWrite()), [diary]);
 
   return query.text === ''
     ? { ...search, data: { query, results: null }, outdatedData: undefined }

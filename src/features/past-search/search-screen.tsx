@@ -1,8 +1,9 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { PastQuery } from '../../core/past/results';
 import { prepareMeanings } from '../../core/past/terms';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../queries/device/clock';
+import { whenIdle } from '../../queries/device/idle';
 import { usePastSearch } from '../../queries/past';
 import { SearchField } from '../../ui/controls/search-field';
 import { Header } from '../../ui/layout/header';
@@ -25,10 +26,7 @@ function PastSearch() {
   });
   const searchQuery = usePastSearch({ text, range: rangeOf(dates, today), limit });
 
-  const isDrawn = useDeferredValue(searchQuery.data !== undefined);
-  useEffect(() => {
-    if (isDrawn) prepareMeanings();
-  }, [isDrawn]);
+  useEffect(() => whenIdle(prepareMeanings), []);
 
   const change = (changes: { text: string } | { dates: Dates }) =>
     setSearch((current) => ({ ...current, ...changes, limit: FIRST_LIMIT }));

@@ -33,7 +33,7 @@ const SPECIMEN = 'Two eggs、唐揚げ 100%';
 /** A memo's row in the index. */
 export const dayNumber = (date: DateKey | Sql) => sql`unixepoch(${date}) / 86400`;
 
-/** What was indexed by other rules is noted as changed. */
+/** What was indexed by other rules is noted as changed. Tells whether there was any. */
 async function adoptRules(db: Database, { edition, ofFoods }: Wordings) {
   const ofTexts = `${edition} ${tokensOf(SPECIMEN)} ${iconToken('star')}`;
   const subjects = [
@@ -49,15 +49,15 @@ async function adoptRules(db: Database, { edition, ofFoods }: Wordings) {
     },
   ];
   const adopted = await db.column<string>(sql`SELECT rules FROM pastRules`);
+  const outdated = subjects.filter(({ rules }) => !adopted.includes(rules));
 
-  for (const { subject, rules, noteAll } of subjects) {
-    if (adopted.includes(rules)) continue;
-
+  for (const { subject, rules, noteAll } of outdated) {
     await db.transaction(async (tx) => {
       await tx.run(noteAll);
       await tx.run(sql`REPLACE INTO pastRules VALUES (${subject}, ${rules})`);
     });
   }
+  return outdated.length > 0;
 }
 
 async function indexSomeMemos(tx: Statements) {
@@ -73,6 +73,7 @@ async function indexSomeMemos(tx: Statements) {
     selectMemoNotes(tx, sql`date IN (${batch})`),
     tx.column<DateKey>(sql`DELETE FROM pastChangedMemos WHERE date IN (${batch}) RETURNING date`),
   ]);
+  if (dates.length === 0) return;
 
   // A deleted memo is left with no tokens.
   const tokensOn = Object.fromEntries(dates.map((date) => [date, '']));
@@ -105,6 +106,8 @@ async function indexSomeFoods(tx: Statements, { ofFoods }: Wordings) {
       (SELECT nullif(reading, '') FROM customFoods AS own WHERE foodId = 'custom:' || own.id)
         AS ownReading
     FROM pastFoods WHERE words IS NULL ORDER BY id LIMIT ${BATCH.foods}`);
+  if (foods.length === 0) return;
+
   const ids = foods.flatMap(({ foodId }) => foodId ?? []);
   const listed = ids.length > 0 ? await ofFoods?.(ids) : undefined;
 
@@ -128,8 +131,8 @@ const countUnindexed = (db: Statements) =>
 
 /** Each batch is kept, so work that is cut short is not done again. One alone reports no progress. */
 export async function catchUpIndex(db: Database, wordings: Wordings, onProgress: OnProgress) {
-  await adoptRules(db, wordings);
-  const total = await countUnindexed(db);
+  const [noted, hasNewRules] = await Promise.all([countUnindexed(db), adoptRules(db, wordings)]);
+  const total = hasNewRules ? await countUnindexed(db) : noted;
 
   for (let left = total; left > 0;) {
     left = await db.transaction(async (tx) => {
