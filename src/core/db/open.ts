@@ -19,7 +19,12 @@ export async function openDiary(
     }
     // Only now, so that a migration can rebuild a table without setting off ON DELETE, and a
     // newer release's diary is not written to.
-    await Promise.all([diary.run(sql`PRAGMA foreign_keys = ON`), startLog(diary)]);
+    await Promise.all([
+      diary.run(sql`PRAGMA foreign_keys = ON`),
+      // What is deleted would otherwise stay readable in the file's free space.
+      diary.run(sql`PRAGMA secure_delete = ON`),
+      startLog(diary),
+    ]);
     return watchChanges(diary);
   } catch (error) {
     await diary.close();

@@ -1,5 +1,5 @@
 // Triggers note each memo and food that changes, whatever changed it. Here they are indexed.
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import type { Database, Statements } from '../../db/database';
 import type { FoodEntry } from '../../entries/food-entry';
 import { selectMemoNotes } from '../../memos/memo-store';
@@ -9,6 +9,8 @@ import type { SearchText } from '../../search/words/search-text';
 import type { OnProgress } from '../../tasks/progress';
 import type { DateKey } from '../../time/dates';
 import { foldPast, iconToken, tokensOf, wordTokens } from '../tokens';
+import { dayNumber } from './day-number';
+import { unindex } from './deleted-words';
 
 /** The tables that a search of the past rests on. */
 export const PAST_TABLES = ['foodEntries', 'customFoods', 'memos'] as const;
@@ -29,9 +31,6 @@ const BATCH = { memos: 50, memoLetters: 6000, foods: 20 };
 
 /** Its tokens change with the way in which any are made. */
 const SPECIMEN = 'Two eggs、唐揚げ 100%';
-
-/** A memo's row in the index. */
-export const dayNumber = (date: DateKey | Sql) => sql`unixepoch(${date}) / 86400`;
 
 /** What was indexed by other rules is noted as changed. Tells whether there was any. */
 async function adoptRules(db: Database, { edition, ofFoods }: Wordings) {
@@ -80,9 +79,11 @@ async function indexSomeMemos(tx: Statements) {
   for (const { date, text, icons } of notes) {
     tokensOn[date] = [tokensOf(text), ...icons.map(iconToken)].join(' ');
   }
-  await tx.run(sql`
-    REPLACE INTO pastMemoTokens (rowid, words)
-    SELECT ${dayNumber(sql`key`)}, value FROM json_each(${JSON.stringify(tokensOn)})`);
+  const rows = sql`
+    SELECT ${dayNumber(sql`key`)} AS day, value FROM json_each(${JSON.stringify(tokensOn)})`;
+
+  await unindex(tx, 'pastMemoTokens', sql`rowid IN (SELECT day FROM (${rows}))`);
+  await tx.run(sql`INSERT INTO pastMemoTokens (rowid, words) ${rows}`);
 }
 
 function indexRowOf(food: PastFood, listed: Partial<SearchText> | undefined) {
@@ -118,8 +119,9 @@ async function indexSomeFoods(tx: Statements, { ofFoods }: Wordings) {
   await tx.run(sql`
     UPDATE pastFoods SET words = value ->> 'words'
     FROM json_each(${rows}) WHERE pastFoods.id = value ->> 'id'`);
+  await unindex(tx, 'pastFoodTokens', sql`rowid IN (${join(foods.map(({ id }) => id))})`);
   await tx.run(sql`
-    REPLACE INTO pastFoodTokens (rowid, words, keywords, spellings)
+    INSERT INTO pastFoodTokens (rowid, words, keywords, spellings)
     SELECT value ->> 'id', value ->> 'tokens', value ->> 'keywords', value ->> 'spellings'
     FROM json_each(${rows})`);
 }

@@ -13,7 +13,7 @@ import {
 } from '../results';
 import { dividedBy, lettersToDivide, meaningsOf, type Terms } from '../terms';
 import { matchAll, phraseOf } from '../tokens';
-import { dayNumber } from './catch-up';
+import { dayNumber } from './day-number';
 import { matchesOf } from './matches';
 
 type TagOf = (icon: MemoIconName) => string;

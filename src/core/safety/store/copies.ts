@@ -2,6 +2,7 @@ import type { DiaryFiles } from '../../../platform/sqlite/sqlite';
 import type { Statements } from '../../db/database';
 import { readFormat } from '../../db/migrate';
 import { isDamage } from '../../failures/failure';
+import { purgeDeletedWords } from '../../past/store/deleted-words';
 import { copiesToKeep, type CopyReason, type SafetyCopy } from '../safety-copy';
 import { listCopies, setAside } from './set-aside';
 import { checkSoundness, copyInto, ifPossible, withFile, type Storage } from './storage';
@@ -18,6 +19,9 @@ async function removeOldCopies({ diaryFiles }: Storage) {
 
 /** Returns the copy's name. Older copies go only once it is in place. */
 export async function takeCopy(diary: Statements, storage: Storage, reason: CopyReason) {
+  // A diary of an older format is copied just as it is.
+  if (reason !== 'update') await ifPossible(purgeDeletedWords(diary));
+
   try {
     await copyInto(diary, storage.diaryFiles, UNFINISHED_FILE);
     await withFile(storage.diaryFiles, UNFINISHED_FILE, checkSoundness);
