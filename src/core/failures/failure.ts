@@ -27,6 +27,7 @@ const STORAGE_FULL = /disk is full|No space|enough space|out of space|(storage|t
 /** All that SQLite says where the system does not tell it why a write failed. */
 const STORAGE_FAILED = 'disk I/O error';
 const DAMAGED = /disk image is malformed|not a database|malformed database|unsupported file format/;
+const INDEX_DAMAGED = /fts5: (corrupt|checksum)|invalid fts5 file format|vtable constructor failed/;
 
 export function failureKindOf(error: unknown): FailureKind | null {
   if (error instanceof DiaryError) return error.kind;
@@ -35,7 +36,7 @@ export function failureKindOf(error: unknown): FailureKind | null {
   const message = messageOf(error);
   if (STORAGE_FULL.test(message)) return 'storageFull';
   if (message.includes(STORAGE_FAILED)) return 'storageFailed';
-  if (DAMAGED.test(message)) return 'damaged';
+  if (DAMAGED.test(message) || INDEX_DAMAGED.test(message)) return 'damaged';
   return null;
 }
 

@@ -1,6 +1,6 @@
 import { useMessages } from '../../i18n/language-context';
 import { useRecovery } from '../../queries/data/backups';
-import { useLatestSoundCopy } from '../../queries/data/safety-copies';
+import { useMendOrFindCopy } from '../../queries/data/safety-copies';
 import { useReopenDiary } from '../../queries/live/connection';
 import { Button } from '../../ui/controls/button';
 import { Column } from '../../ui/layout/layout';
@@ -20,7 +20,7 @@ export function RecoveryScreen() {
   const confirm = useConfirm();
   const run = useTask();
   const reopen = useReopenDiary();
-  const copyQuery = useLatestSoundCopy();
+  const copyQuery = useMendOrFindCopy();
   const { recover, startAfresh } = useRecovery();
   const steps = useRestoreSteps(recover);
 

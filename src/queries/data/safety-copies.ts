@@ -1,13 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { mendDiary } from '../../core/backup/store/mend';
 import { findLatestSoundCopy } from '../../core/safety/store/copies';
-import { countChanges, renewDailyCopy } from '../../core/safety/store/daily-copy';
+import { renewDailyCopy } from '../../core/safety/store/daily-copy';
 import { listCopies } from '../../core/safety/store/set-aside';
 import { ifPossible, type Storage } from '../../core/safety/store/storage';
 import { useAppStateChange } from '../device/app-state';
 import { useServices } from '../device/services-context';
-import { COPIES_KEY, useFileWork } from '../live/connection';
-import { DIARY_KEY, useDiary } from '../live/diary';
+import { COPIES_KEY, useFileWork, useReopenDiary } from '../live/connection';
+import { currentRevision, DIARY_KEY, useDiary } from '../live/diary';
 
 /** Newest first. */
 export function useSafetyCopies() {
@@ -15,12 +16,29 @@ export function useSafetyCopies() {
   return useQuery({ queryKey: COPIES_KEY, queryFn: () => listCopies(diaryFiles) });
 }
 
-export function useLatestSoundCopy() {
+/**
+ * Mends a damaged diary whose records are all sound, and opens it again. Failing that, its data is
+ * the copy to offer, if there is one.
+ */
+export function useMendOrFindCopy() {
   const { diaryFiles } = useServices();
+  const work = useFileWork();
+  const reopen = useReopenDiary();
+
+  // Once for each launch, so that failing storage is not filled with one damaged file after another.
+  const mending = queryOptions({
+    queryKey: ['mending'],
+    gcTime: Infinity,
+    async queryFn() {
+      const isMended = await work(mendDiary);
+      if (isMended) await reopen();
+      return isMended;
+    },
+  });
 
   return useQuery({
     queryKey: [DIARY_KEY, 'latestSoundCopy'],
-    queryFn: () => findLatestSoundCopy(diaryFiles),
+    queryFn: ({ client }) => client.query(mending).then(() => findLatestSoundCopy(diaryFiles)),
   });
 }
 
@@ -31,14 +49,16 @@ export function useLatestSoundCopy() {
 export function useKeepSafetyCopies() {
   const diary = useDiary();
   const work = useFileWork();
-  const copiedChanges = useRef<number | null>(null);
+  const copiedRevision = useRef<number | null>(null);
 
   async function renewIfChanged(storage: Storage) {
-    const changes = await countChanges(diary);
-    if (changes === copiedChanges.current) return;
+    // Waits its turn behind any save that leaving sets off, such as a memo's.
+    await diary.transaction(() => Promise.resolve());
+    const revision = currentRevision();
+    if (revision === copiedRevision.current) return;
 
     await renewDailyCopy(diary, storage);
-    copiedChanges.current = changes;
+    copiedRevision.current = revision;
   }
 
   useAppStateChange((state) => state !== 'active' && ifPossible(work(renewIfChanged)));

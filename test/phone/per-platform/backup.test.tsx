@@ -8,7 +8,7 @@ import { ScreenBoundary } from '../../../src/ui/status/screen-boundary';
 import { keychain } from '../../support/modules/keychain';
 import { device } from '../../support/modules/op-sqlite';
 import { otherApps } from '../../support/modules/other-apps';
-import { find, findText, install, launch, openTab, setAppState, tap } from '../phone';
+import { find, findText, install, launch, openTab, setAppState, tap, type } from '../phone';
 
 const JPEG = Uint8Array.of(255, 216, 255, 217);
 const LOGGED_DAY = /January 7,.* of 1,420 kcal/;
@@ -55,6 +55,29 @@ test('a share sheet that was closed without saving is no backup', async () => {
   expect(await find('button', /^Backup and Data, No backup yet/)).toBeOnTheScreen();
 });
 
+async function damage(table) {
+  const file = device.file('diary.db');
+  const [{ rootpage } = { rootpage: 1 }] = await file
+    .connect()
+    .execute('SELECT rootpage FROM sqlite_schema WHERE name = ?', [table]);
+  const start = (rootpage - 1) * 8192;
+  file.write(file.bytes().fill(7, start, start + 100));
+  return file;
+}
+
+test('damage to the index of the past alone is mended without a question', async () => {
+  install(MIGRATIONS.length);
+  await damage('pastMemoTokens_data');
+  launch();
+  await openTab('Search');
+  await waitFor(() => expect(device.names().join()).toContain('damaged'));
+
+  await find('button', LOGGED_DAY);
+  await openTab('Search');
+  await type('Search meals and memos', 'stew');
+  expect(await find('button', /^Stew.*January 7/)).toBeOnTheScreen();
+});
+
 test.each([
   ['at launch', 'sqlite_schema'],
   ['only when the calendar is read', 'exerciseEntries'],
@@ -66,12 +89,7 @@ test.each([
   await waitFor(() => expect(device.names().join()).toContain('daily'));
   screen.unmount();
 
-  const file = device.file('diary.db');
-  const [{ rootpage } = { rootpage: 1 }] = await file
-    .connect()
-    .execute('SELECT rootpage FROM sqlite_schema WHERE name = ?', [table]);
-  const start = (rootpage - 1) * 8192;
-  file.write(file.bytes().fill(7, start, start + 100));
+  const file = await damage(table);
   launch();
 
   await findText('The diary as it was on Jan 7, 2027 08:30');

@@ -63,7 +63,7 @@ export async function restore(
 }
 
 /** If the app is killed between the two moves, the next launch finds no diary and offers recovery. */
-async function replaceDamagedFile(storage: Storage) {
+export async function replaceDamagedFile(storage: Storage) {
   await setAside(storage, DIARY_FILE, 'damaged');
   await storage.diaryFiles.rename(INCOMING_FILE, DIARY_FILE);
 }

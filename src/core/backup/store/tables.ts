@@ -63,6 +63,10 @@ export async function listPages(db: Statements): Promise<Page[]> {
   return pages;
 }
 
+/** What `listPages` leaves out. */
+export const listPhonePages = async (db: Statements) =>
+  (await Promise.all(PHONE_TABLES.map((table) => listPagesOf(db, table)))).flat();
+
 async function insertPage(tx: Statements, page: Page) {
   const { columns, rowsJson } = await page.read();
 

@@ -1,7 +1,8 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import type { Services } from '../../../platform/services';
 import type { DiaryFiles } from '../../../platform/sqlite/sqlite';
 import { createDatabase, type Database, type Statements } from '../../db/database';
+import type { Table } from '../../db/tables';
 import { DiaryError } from '../../failures/failure';
 
 /** The services that backup, restore and erasing need, with every place that holds diary data. */
@@ -36,7 +37,8 @@ export async function copyInto(db: Statements, files: DiaryFiles, name: string) 
   await db.run(sql`VACUUM INTO ${files.pathOf(name)}`);
 }
 
-export async function checkSoundness(db: Statements) {
-  const verdict = await db.first<{ integrity_check: string }>(sql`PRAGMA integrity_check(1)`);
-  if (verdict?.integrity_check !== 'ok') throw new DiaryError('damaged');
+/** Checks the whole file, or one table with its indexes. */
+export async function checkSoundness(db: Statements, table?: Table) {
+  const verdict = await db.value<string>(raw(`PRAGMA integrity_check(${table ?? 1})`));
+  if (verdict !== 'ok') throw new DiaryError('damaged');
 }
