@@ -10,11 +10,11 @@ import { whenIdle } from './device/idle';
 import { useServices } from './device/services-context';
 import { useGetCatalogue } from './food/catalogue';
 import { useLongRead } from './live/covered-screens';
-import { DIARY_KEY, readOptions, useDiary, useReadAhead } from './live/diary';
+import { currentRevision, DIARY_KEY, readOptions, useDiary, useReadAhead } from './live/diary';
 
 const PROGRESS_KEY = [DIARY_KEY, 'pastIndexProgress'];
 
-/** Gives a way to await an index that lacks nothing, which is at once until the next write. */
+/** Gives a way to await a whole index, which is at once until the next write, and its revision. */
 function useCatchUp() {
   const diary = useDiary();
   const queryClient = useQueryClient();
@@ -30,7 +30,7 @@ function useCatchUp() {
     const ofFoods = catalogue && ((ids: readonly string[]) => candidatesById(catalogue, ids));
 
     await catchUpIndex(diary, { edition, ofFoods }, showProgress).finally(() => showProgress(null));
-    return true;
+    return currentRevision();
   }
 
   return () =>
@@ -80,8 +80,8 @@ export function usePastSearch(query: PastQuery) {
     tables: PAST_TABLES,
     // Not through the reader, which would keep rows of the index after it has changed.
     async read() {
-      await catchUp();
-      return { query, results: await searchPast(diary, query, iconNames) };
+      const revision = await catchUp();
+      return { query, revision, results: await searchPast(diary, query, iconNames) };
     },
   };
   const search = useLongRead(read);
@@ -94,6 +94,6 @@ export function usePastSearch(query: PastQuery) {
   useEffect(() => diary.watch(() => onWrite()), [diary]);
 
   return query.text === ''
-    ? { ...search, data: { query, results: null }, outdatedData: undefined }
+    ? { ...search, data: { query, revision: 0, results: null }, outdatedData: undefined }
     : search;
 }

@@ -18,6 +18,7 @@ export function NoResults({ hasQuery, onSearchAll }: NoResultsProps) {
     <ScrollBody>
       {hasQuery ? (
         <EmptyState
+          isStill
           mood="curious"
           title={t.noneTitle}
           body={onSearchAll ? t.noneInDates : t.noneBody}
@@ -25,7 +26,7 @@ export function NoResults({ hasQuery, onSearchAll }: NoResultsProps) {
           {onSearchAll && <Button emphasis="soft" label={t.searchAll} onPress={onSearchAll} />}
         </EmptyState>
       ) : (
-        <EmptyState mood="happy" title={t.introTitle} body={t.introBody} />
+        <EmptyState isStill mood="happy" title={t.introTitle} body={t.introBody} />
       )}
     </ScrollBody>
   );

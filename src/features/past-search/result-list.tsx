@@ -4,14 +4,21 @@ import { useMessages } from '../../i18n/language-context';
 import { CardList } from '../../ui/lists/card-list';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { Result } from './result';
+import { RevisionContext, WhileCurrent } from './while-current';
 
 interface ResultListProps {
   query: PastQuery;
   results: PastResults;
+  revision: number;
   onMore: (shown: PastQuery) => void;
 }
 
-export function ResultList({ query, results: { groups, terms }, onMore }: ResultListProps) {
+export function ResultList({
+  query,
+  results: { groups, terms },
+  revision,
+  onMore,
+}: ResultListProps) {
   const t = useMessages();
   const count = countOf(groups);
   useAnnouncement(t.pastSearch.count(formatNumber(count)));
@@ -26,11 +33,17 @@ export function ResultList({ query, results: { groups, terms }, onMore }: Result
   });
 
   return (
-    <CardList
-      page={`${query.range.from} ${query.range.to} ${query.text}`}
-      sections={sections}
-      renderRow={(row) => <Result {...row} terms={terms} />}
-      onEndReached={() => query.limit < count && onMore(query)}
-    />
+    <RevisionContext value={revision}>
+      <CardList
+        page={`${query.range.from} ${query.range.to} ${query.text}`}
+        sections={sections}
+        renderRow={(row) => (
+          <WhileCurrent revision={revision}>
+            <Result {...row} terms={terms} />
+          </WhileCurrent>
+        )}
+        onEndReached={() => query.limit < count && onMore(query)}
+      />
+    </RevisionContext>
   );
 }

@@ -44,10 +44,10 @@ function PastSearch() {
       <DateFilter dates={dates} today={today} onChange={(chosen) => change({ dates: chosen })} />
       <IndexProgress />
 
-      <LoadedInPlace query={searchQuery}>
-        {({ query, results }) =>
+      <LoadedInPlace query={searchQuery} hidesLateParts>
+        {({ query, results, revision }) =>
           results ? (
-            <ResultList query={query} results={results} onMore={showMore} />
+            <ResultList {...{ query, results, revision }} onMore={showMore} />
           ) : (
             <NoResults
               hasQuery={query.text !== ''}

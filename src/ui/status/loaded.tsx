@@ -50,14 +50,16 @@ export function Loaded<Data>({ query, failure = 'notLoaded', children }: LoadedP
 
 interface LoadedInPlaceProps<Data> {
   query: LoadedProps<Data>['query'] & { outdatedData: Data | undefined };
+  /** The content itself hides whatever part of it is drawn late. */
+  hidesLateParts?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Fills the screen. Outdated data is hidden but stays mounted, so that a list keeps its place. */
-export function LoadedInPlace<Data>({ query, children }: LoadedInPlaceProps<Data>) {
+export function LoadedInPlace<Data>({ query, hidesLateParts, children }: LoadedInPlaceProps<Data>) {
   const isOutdated = query.outdatedData !== undefined;
   // Shown one render late, in case a part of the content defers its own update.
-  const isHidden = useDeferredValue(isOutdated) || isOutdated;
+  const isHidden = useDeferredValue(isOutdated && !hidesLateParts) || isOutdated;
 
   return (
     <Column grow>
