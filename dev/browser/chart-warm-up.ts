@@ -9,7 +9,7 @@ const SPECIMEN: EChartsOption = {
   xAxis: { type: 'category', data: ['1', '2'], axisLabel: { customValues: [0, 1] } },
   yAxis: { type: 'value', min: 0, max: 2, interval: 1 },
   series: [
-    { type: 'bar', stack: 'amounts', data: [1, 2], itemStyle: { borderRadius: 1 } },
+    { type: 'bar', stack: 'amounts', data: [1, 2] },
     { type: 'line', step: 'end', data: [1, 2], showSymbol: false, endLabel: { show: true } },
   ],
 };
