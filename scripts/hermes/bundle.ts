@@ -5,13 +5,10 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { Script } from 'node:vm';
 import app from '../../app.json';
+import { BUNDLE_NAME } from './outcome';
 
 export const PROJECT_DIR = path.join(__dirname, '../..');
-
-/** What stack traces call a bundle on both engines. */
-export const BUNDLE_NAME = 'bundle.js';
 
 const COMPILER_DIR = path.dirname(require.resolve('hermes-compiler/package.json'));
 const COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
@@ -24,12 +21,15 @@ const HERMESC = path.join(
   COMPILERS[process.platform] ?? 'linux64-bin/hermesc',
 );
 
-/** One bundle, in the form that each engine runs. */
-export interface Program {
-  script: Script;
+export interface Bundle {
+  code: string;
+  sourceMap: string;
+}
+
+/** A bundle that Hermes can run too. */
+export interface Program extends Bundle {
   /** Compiles it, the first time. */
   bytecodeFile: () => Promise<string>;
-  sourceMap: string;
 }
 
 /** Paths are from the project's root. */
@@ -96,9 +96,5 @@ export async function bundle(name: string, sources: Sources): Promise<Program> {
   writeFileSync(entry, entryCode(sources));
 
   const { code, map } = await transform(entry);
-  return {
-    script: new Script(code, { filename: BUNDLE_NAME }),
-    bytecodeFile: once(() => compile(dir, code)),
-    sourceMap: map,
-  };
+  return { code, sourceMap: map, bytecodeFile: once(() => compile(dir, code)) };
 }

@@ -1,9 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { constants, createContext, runInContext } from 'node:vm';
+import { constants, createContext, runInContext, Script } from 'node:vm';
+import { oncePerItem } from '../../src/core/text/lazy';
 import { createHost } from '../../test/support/host';
-import type { Program } from './bundle';
-import { OUTCOME_MARK, resultOf } from './outcome';
+import type { Bundle } from './bundle';
+import { BUNDLE_NAME, OUTCOME_MARK, resultOf } from './outcome';
 import { createRecorder, type Host } from './recording';
+
+const scriptOf = oncePerItem(({ code }: Bundle) => new Script(code, { filename: BUNDLE_NAME }));
 
 async function emptyHost() {
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
@@ -43,7 +46,7 @@ function taskQueue() {
  * Runs a program on V8 with no more globals than the Hermes VM has, and records the host.
  * @param extras Further functions of the host.
  */
-export async function runOnNode(program: Program, input: unknown, zone: string, extras: Host = {}) {
+export async function runOnNode(program: Bundle, input: unknown, zone: string, extras: Host = {}) {
   const recorder = createRecorder({ ...(await emptyHost()), ...extras });
   const queue = taskQueue();
   const lines: string[] = [];
@@ -59,7 +62,7 @@ export async function runOnNode(program: Program, input: unknown, zone: string, 
   context.recorder = { inputJson: JSON.stringify(input), ask: recorder.ask };
 
   process.env.TZ = zone;
-  program.script.runInContext(context);
+  scriptOf(program).runInContext(context);
   const hasEnded = () => lines.some((line) => line.startsWith(OUTCOME_MARK));
   do {
     await nextTurn();
