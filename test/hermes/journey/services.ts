@@ -7,19 +7,38 @@ import { builtCatalogueFile } from '../../support/sqlite';
 const done = async () => undefined;
 const nothing = () => undefined;
 
-/** The file that the picker gives next. One that the app shares takes its place. */
-export const otherApps = { toPick: null };
+/** A file stays in the parts in which it was written, since no phone joins them on the app's thread. */
+function fileOf(name, parts) {
+  let sizeBytes = 0;
+  const placed = parts.map((bytes) => ({
+    bytes,
+    start: sizeBytes,
+    end: (sizeBytes += bytes.length),
+  }));
+
+  async function read(offset, length) {
+    const pieces = placed
+      .filter(({ start, end }) => start < offset + length && end > offset)
+      .map(({ bytes, start }) =>
+        bytes.subarray(Math.max(0, offset - start), offset + length - start),
+      );
+    return concatBytes(...pieces);
+  }
+
+  return { name, sizeBytes, read };
+}
+
+let toPick = null;
+
+/** Sets the file that the picker gives next. One that the app shares takes its place. */
+export const offerFile = ({ name, bytes }) => void (toPick = fileOf(name, [bytes]));
 
 const files = {
-  async pick() {
-    const { name, bytes } = otherApps.toPick;
-    const read = async (offset, length) => bytes.slice(offset, offset + length);
-    return { name, sizeBytes: bytes.length, read };
-  },
+  pick: async () => toPick,
   async share({ name, write }) {
     const parts = [];
     await write(async (part) => void parts.push(part));
-    otherApps.toPick = { name, bytes: concatBytes(...parts) };
+    toPick = fileOf(name, parts);
   },
   clearTemporary: done,
 };

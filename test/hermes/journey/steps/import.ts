@@ -1,5 +1,5 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-import { otherApps } from '../services';
+import { offerFile } from '../services';
 import { openTab, see, tap, type } from '../user';
 
 const SHIFT_JIS_LINES = [
@@ -12,7 +12,7 @@ const SHIFT_JIS_LINES = [
 ];
 
 export async function importShiftJis() {
-  otherApps.toPick = { name: '記録.csv', bytes: hexToBytes(SHIFT_JIS_LINES.join('')) };
+  offerFile({ name: '記録.csv', bytes: hexToBytes(SHIFT_JIS_LINES.join('')) });
 
   await openTab('Settings');
   await tap(/^Backup and Data/);
