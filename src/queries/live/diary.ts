@@ -14,6 +14,7 @@ import type { Change, Diary } from '../../core/db/changes';
 import type { Database, Statements } from '../../core/db/database';
 import { createReader, type Reader } from '../../core/db/reader';
 import type { Table } from '../../core/db/tables';
+import { groupBy } from '../../core/numbers/group-by';
 import { isWithin, type DateRange } from '../../core/time/dates';
 import { createRequiredContext } from './required-context';
 
@@ -76,11 +77,11 @@ export function useWrite<Args extends unknown[], Result>(
   return (...args: Args) => write(diary, ...args);
 }
 
-function changedTablesOf({ meta }: Query, changes: readonly Change[]) {
+function changedTablesOf({ meta }: Query, changes: ReadonlyMap<Table, Change[]>) {
   const { tables = [], onlyDates }: Partial<Read<unknown>> = meta ?? {};
   const isInRange = ({ date }: Change) => !date || !onlyDates || isWithin(date, onlyDates);
 
-  return tables.filter((table) => changes.some((each) => each.table === table && isInRange(each)));
+  return tables.filter((table) => changes.get(table)?.some(isInRange));
 }
 
 let writeCount = 0;
@@ -89,11 +90,13 @@ let writeCount = 0;
 export const currentRevision = () => writeCount;
 
 export async function refreshReads(client: QueryClient, changes: readonly Change[]) {
+  // A restore changes tens of thousands of days, too many to go through for every read.
+  const byTable = groupBy(changes, ({ table }) => table);
   const outdated = new Set<Query>();
   writeCount += 1;
 
   for (const query of client.getQueryCache().getAll()) {
-    const tables = changedTablesOf(query, changes);
+    const tables = changedTablesOf(query, byTable);
     if (tables.length === 0) continue;
 
     readers.get(query)?.forget(tables);
