@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { Activity } from '../../core/exercise/activity';
 import { ACTIVITY_CATEGORIES } from '../../core/exercise/built-in-activities';
 import { splitDuration } from '../../core/exercise/duration';
 import type { ExerciseEntry } from '../../core/exercise/exercise';
-import { searchActivities } from '../../core/exercise/search-activities';
+import { prepareSearch, searchActivities } from '../../core/exercise/search-activities';
 import { stepsIn } from '../../core/measures/typed-steps';
+import { pausingToDraw } from '../../core/tasks/progress';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/controls/button';
 import { SearchField } from '../../ui/controls/search-field';
 import { useUnfinishedWork } from '../../ui/forms/unfinished-work';
+import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { Column } from '../../ui/layout/layout';
 import { CardList } from '../../ui/lists/card-list';
 import { EmptyState } from '../../ui/status/empty-state';
@@ -25,6 +27,11 @@ interface ActivityBrowserProps {
   renderRow: (activity: Activity, minutes: number | null) => ReactElement;
   /** Heads the list when the query is about steps. */
   renderSteps?: (count: number | null) => ReactElement;
+}
+
+function SearchPreparer({ activities }: Pick<ActivityBrowserProps, 'activities'>) {
+  useEffect(() => void prepareSearch(activities, pausingToDraw()), [activities]);
+  return null;
 }
 
 /** Activities by category, with a search over them. */
@@ -72,6 +79,9 @@ export function ActivityBrowser({
         header={stepsRow}
         empty={stepsRow ? undefined : notFound}
       />
+      <AfterFirstFrame>
+        <SearchPreparer activities={activities} />
+      </AfterFirstFrame>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { listActivities } from '../../../src/core/exercise/activity';
 import { splitDuration } from '../../../src/core/exercise/duration';
-import { searchActivities } from '../../../src/core/exercise/search-activities';
+import { prepareSearch, searchActivities } from '../../../src/core/exercise/search-activities';
 
 const choices = { custom: [{ id: 1, name: 'けん玉', met: 2 }], hiddenIds: [] };
 
@@ -43,4 +43,24 @@ test.each([
   ['Running (10 km/h)', 'Running (10 km/h)', null],
 ])('%s is %s for %s minutes', (query, words, minutes) => {
   expect(splitDuration(query)).toEqual({ words, minutes });
+});
+
+test('preparing the search pauses after each activity, and leaves a keystroke nothing to fold', async () => {
+  let reads = 0;
+  const activities = listActivities(choices, 'ja').map((activity) =>
+    Object.defineProperty({ ...activity }, 'keywords', {
+      get() {
+        reads += 1;
+        return activity.keywords;
+      },
+    }),
+  );
+  const onProgress = jest.fn(async () => undefined);
+
+  await prepareSearch(activities, onProgress);
+  expect(onProgress).toHaveBeenCalledTimes(activities.length);
+
+  reads = 0;
+  expect(searchActivities(activities, '朝ヨガ')[0].name).toBe('ヨガ');
+  expect(reads).toBe(0);
 });
