@@ -10,9 +10,13 @@ import { kcalOf } from '../src/core/foods/serving';
 import { saveProfileAndGoal } from '../src/core/goals/dieter-store';
 import { planGoal } from '../src/core/goals/goal-plan';
 import { DATE_ORDERS } from '../src/core/import/cells/day-text';
-import { isGrave } from '../src/core/import/outcomes';
-import { entriesIn, isTaken, type ImportPlan } from '../src/core/import/plan/plan';
-import { previewImport, type Destination } from '../src/core/import/preview';
+import {
+  entriesIn,
+  isGrave,
+  type Destination,
+  type ImportPlan,
+} from '../src/core/import/plan/plan';
+import { previewImport } from '../src/core/import/preview';
 import { WEIGHT_UNITS, type Answers, type Question } from '../src/core/import/reading/reading';
 import { openFile } from '../src/core/import/sheet/open-file';
 import { excerptOf } from '../src/core/import/sheet/sheet';
@@ -60,7 +64,8 @@ async function newDiary(): Promise<Destination> {
   if (goal) await saveProfileAndGoal(db, PROFILE, goal);
 
   const today = diaryTimeOf(new Date(), MIDNIGHT).date;
-  return { diary: await readDiary(db), today, dayEndMin: MIDNIGHT, words: importWords(t) };
+  const [diary, words] = [await readDiary(db), importWords(t)];
+  return { diary, today, dayEndMin: MIDNIGHT, words, onProgress: unwatched };
 }
 
 async function pickedFile(path: string): Promise<PickedFile> {
@@ -76,7 +81,7 @@ async function pickedFile(path: string): Promise<PickedFile> {
 }
 
 function asListed({ additions, skipped }: ImportPlan) {
-  const taken = additions.filter((addition) => isTaken(addition));
+  const taken = additions.filter(({ doubt }) => !isGrave(doubt));
   const doubted = additions.flatMap(({ line, doubt, entry }) =>
     doubt ? { line, reason: doubt, text: entry.date } : [],
   );
@@ -139,15 +144,15 @@ async function preview() {
   const options = optionsSchema.safeParse(values).data;
   if (!path || others.length > 0 || !options) throw new Error(USAGE);
 
-  const book = await openFile(await pickedFile(path), unwatched);
-  if ('cause' in book) throw new Error(describeRefusal(book, t));
+  const sheets = await openFile(await pickedFile(path), unwatched);
+  if ('cause' in sheets) throw new Error(describeRefusal(sheets, t));
 
   const { choice: numbers = [], ...given } = options;
   const answers: Answers = given;
   const destination = await newDiary();
 
   for (;;) {
-    const outcome = await previewImport(book.sheets, answers, destination, unwatched);
+    const outcome = await previewImport(sheets, answers, destination);
     if ('cause' in outcome) throw new Error(describeRefusal(outcome, t));
     if (outcome.plan) return asListed(outcome.plan);
 

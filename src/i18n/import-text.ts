@@ -1,16 +1,16 @@
 import { NO_YEAR } from '../core/import/cells/day-text';
-import type { Unit } from '../core/import/cells/units';
-import { MAX_COLUMNS, MAX_FILE_MB, MAX_ROWS, type Refusal } from '../core/import/outcomes';
-import type { ImportWords } from '../core/import/plan/plan';
+import type { Unit } from '../core/import/cells/figure-text';
+import type { Destination } from '../core/import/plan/plan';
 import type { Meaning } from '../core/import/reading/meanings';
 import type { Column, Question } from '../core/import/reading/reading';
+import { MAX_COLUMNS, MAX_FILE_MB, MAX_ROWS, type Refusal } from '../core/import/sheet/sheet';
 import { MEMO_ICONS } from '../core/memos/memo';
 import { NUTRIENT_KEYS } from '../core/nutrients/nutrients';
 import { yearOf } from '../core/time/dates';
 import { formatNumber, joinDetails } from './format';
 import { translations, type Messages } from './translations';
 
-export const importWords = (t: Messages): ImportWords => ({
+export const importWords = (t: Messages): Destination['words'] => ({
   onePortion: t.food.oneServing,
   icons: new Map(
     Object.values(translations).flatMap(({ memo }) =>
@@ -30,8 +30,8 @@ const wordFor = (key: string, words: Partial<Record<string, string>>) => words[k
 
 export function choiceText({ about }: Question, value: string, t: Messages): string {
   if (about === 'unit') return wordFor(value, t.import.weightUnits);
-  if (about === 'year' || about === 'turn') return t.dates.year(Number(value));
-  if (about === 'columns') return value ? meaningName(value as Meaning, t) : t.import.leaveColumns;
+  if (about === 'year' || about === 'isLaterAfterBreak') return t.dates.year(Number(value));
+  if (about === 'leftover') return value ? meaningName(value as Meaning, t) : t.import.leaveColumns;
   if (about !== 'order') return value || t.import.allSheets;
 
   return yearOf(value) === NO_YEAR ? t.dates.monthAndDay(value) : t.dates.dayWithYear(value);

@@ -1,55 +1,39 @@
-import { stretch, type OnProgress } from '../tasks/progress';
-import type { DateKey } from '../time/dates';
-import type { Refusal, SkipLine, Skipped } from './outcomes';
-import type { Diary, ImportPlan, ImportWords } from './plan/plan';
-import { planImport } from './plan/plan-import';
+import { createFiling } from './plan/filing';
+import type { Destination, ImportPlan, Task } from './plan/plan';
+import { planDays } from './plan/plan-days';
 import { proposeReading } from './reading/propose';
-import type { Answers, Question, Reading } from './reading/reading';
+import type { Answers, Ask, Question } from './reading/reading';
 import { dateLines } from './rows/date-lines';
-import type { Clock } from './rows/dating';
-import type { Sheet } from './sheet/sheet';
+import type { Refusal, Sheet } from './sheet/sheet';
 
 /** How a file would be read, and either what that adds to the diary or the next thing to ask. */
-export type Preview = {
-  reading: Reading;
-  /** A few values of each column. */
-  samples: string[][];
-  people: string[];
-  /** The first date that was written without its year. */
-  firstWithoutYear?: DateKey | null;
-} & ({ plan: ImportPlan; question?: never } | { question: Question; plan?: never });
-
-export type Destination = Clock & { diary: Diary; words: ImportWords };
-
-export async function previewImport(
-  sheets: readonly Sheet[],
-  answers: Answers,
-  destination: Destination,
-  onProgress: OnProgress,
-): Promise<Preview | Refusal> {
+export async function previewImport(sheets: Sheet[], answers: Answers, destination: Destination) {
   const questions: Question[] = [];
-  const ask = (question: Question) => questions.length === 0 && questions.push(question);
+  const ask: Ask = (about, example, options, valueOf = String) => {
+    const choices = options.map((each) => ({ value: valueOf(each), answer: { [about]: each } }));
+    if (questions.length === 0) questions.push({ about, example, choices });
+  };
 
-  const skipped: Skipped = new Map();
-  const skip: SkipLine = (source, cause, text) => {
+  const skipped: ImportPlan['skipped'] = new Map();
+  const skip: Task['skip'] = (source, cause, text) => {
     const reason = source.doubt === 'cutOff' && cause !== 'summary' ? source.doubt : cause;
-    if (!skipped.has(reason)) skipped.set(reason, new Set());
-    skipped.get(reason)?.add(text ? { line: source.line, text } : source);
+    const lines = skipped.get(reason) ?? new Set();
+    skipped.set(reason, lines.add(text ? { line: source.line, text } : source));
     return null;
   };
-  const context = { ...destination, recall: destination.diary.recall, ask, skip };
 
-  const proposal = await proposeReading(sheets, answers, context, stretch(onProgress, 0, 0));
-  if (proposal.cause) return proposal;
+  const filing = createFiling(destination.diary);
+  const task = { ...destination, filing, ask, skip, weighIns: {} };
+  const proposal = await proposeReading(sheets, answers, task);
+  if (proposal.cause) return proposal as Refusal;
 
+  // No line is read while a question is open.
   const { reading, found, samples } = proposal;
-  if (questions[0]) return { reading, samples, people: [], question: questions[0] };
+  const { days, people, firstYear } = await dateLines(questions[0] ? [] : found, reading, task);
+  if (questions[0]) return { reading, samples, people, firstYear, question: questions[0] };
 
-  const { days, ...seen } = await dateLines(found, reading, context, stretch(onProgress, 0, 0.3));
-  const question = questions.at(0);
-  if (question) return { reading, samples, ...seen, question };
-
-  const { decimalMark } = reading;
-  const plan = await planImport(days, { ...context, decimalMark }, stretch(onProgress, 0.3, 1));
-  return { reading, samples, ...seen, plan: { ...plan, skipped } };
+  const additions = await planDays(days, reading, task);
+  return { reading, samples, people, firstYear, plan: { ...filing.kinds, additions, skipped } };
 }
+
+export type Preview = Exclude<Awaited<ReturnType<typeof previewImport>>, Refusal>;

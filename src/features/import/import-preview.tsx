@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isTaken, type Addition, type ImportPlan } from '../../core/import/plan/plan';
+import type { Addition, ImportPlan } from '../../core/import/plan/plan';
+import { sum } from '../../core/numbers/numbers';
 import { useMessages } from '../../i18n/language-context';
 import { useSaveImport, useUndoImport } from '../../queries/data/import';
 import { Button } from '../../ui/controls/button';
@@ -15,6 +16,8 @@ import { ImportQuestion } from './import-question';
 import { ColumnList } from './reading/column-list';
 import type { ReadingProps } from './reading/reading-options';
 import { ResultList } from './result/result-list';
+import { ResultSummary } from './result/result-summary';
+import { daysWith, isTaken, type Tally } from './result/tally';
 
 const VIEWS = ['result', 'reading'] as const;
 
@@ -32,15 +35,22 @@ function useTicks(plan?: ImportPlan) {
     setTicks({ plan, turned });
   }
 
-  return { setTaken, isTicked: (addition: Addition) => isTaken(addition, ticks.turned) };
+  return { setTaken, turned: ticks.turned };
 }
 
 interface ImportPreviewProps extends ReadingProps {
+  /** There is none while a question is open. */
+  tally?: Tally;
   onChooseAnother: () => unknown;
   onImported: () => void;
 }
 
-export function ImportPreview({ onChooseAnother, onImported, ...reading }: ImportPreviewProps) {
+export function ImportPreview({
+  tally,
+  onChooseAnother,
+  onImported,
+  ...reading
+}: ImportPreviewProps) {
   const t = useMessages();
   const run = useTask();
   const toast = useToast();
@@ -51,12 +61,13 @@ export function ImportPreview({ onChooseAnother, onImported, ...reading }: Impor
   const { file, onAnswer } = reading;
   const { plan, question } = file.preview;
   const ticks = useTicks(plan);
-  const taken = plan && { ...plan, additions: plan.additions.filter(ticks.isTicked) };
-  const count = taken?.additions.length ?? 0;
+  const days = tally ? daysWith(tally, ticks.turned) : [];
+  const count = sum(days.map(({ taken }) => taken.length));
 
-  const save = (chosen: ImportPlan) =>
+  const save = (whole: ImportPlan) =>
     run(t.import.tasks.save, async (onProgress) => {
-      const id = await saveImport(file, chosen, onProgress);
+      const additions = days.flatMap(({ taken }) => taken);
+      const id = await saveImport(file, { ...whole, additions }, onProgress);
       onImported();
       toast.saved(t.import.imported(count), () => undoImport(id));
     });
@@ -73,8 +84,8 @@ export function ImportPreview({ onChooseAnother, onImported, ...reading }: Impor
         />
       }
       footer={
-        taken && count > 0 ? (
-          <Button label={t.import.importEntries(count)} onPress={() => save(taken)} />
+        plan && count > 0 ? (
+          <Button label={t.import.importEntries(count)} onPress={() => save(plan)} />
         ) : undefined
       }
     >
@@ -87,7 +98,15 @@ export function ImportPreview({ onChooseAnother, onImported, ...reading }: Impor
         />
       </View>
       {view === 'reading' && <ColumnList {...reading} />}
-      {view === 'result' && plan && taken && <ResultList plan={plan} taken={taken} {...ticks} />}
+      {view === 'result' && tally && (
+        <ResultList
+          tally={tally}
+          header={
+            <ResultSummary tally={tally} count={count} days={days} weighIns={file.loggedWeighIns} />
+          }
+          {...ticks}
+        />
+      )}
       {view === 'result' && question && (
         <ImportQuestion
           question={question}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Refusal } from '../../core/import/outcomes';
+import type { Refusal } from '../../core/import/sheet/sheet';
 import type { OnProgress } from '../../core/tasks/progress';
 import { describeRefusal } from '../../i18n/import-text';
 import { useMessages } from '../../i18n/language-context';
@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/status/empty-state';
 import { useAnnouncement } from '../../ui/status/use-announcement';
 import { ImportIntro } from './import-intro';
 import { ImportPreview } from './import-preview';
+import { tallyOf, type Tally } from './result/tally';
 
 function Refused({ refusal }: { refusal: Refusal }) {
   const t = useMessages();
@@ -25,11 +26,15 @@ export function ImportScreen() {
   const t = useMessages();
   const run = useTask();
   const { pick, open, withAnswers } = usePreviewImport();
-  const [file, setFile] = useState<ChosenFile | null>(null);
-  useUnfinishedWork(file !== null);
+  const [{ file, tally }, show] = useState<{ file?: ChosenFile; tally?: Tally }>({});
+  useUnfinishedWork(file !== undefined);
 
-  const read = (work: (onProgress: OnProgress) => Promise<ChosenFile | null>) =>
-    run(t.import.tasks.read, async (onProgress) => setFile(await work(onProgress)));
+  const read = (work: (onProgress: OnProgress) => Promise<ChosenFile | undefined>) =>
+    run(t.import.tasks.read, async (onProgress) => {
+      const chosen = await work(onProgress);
+      const plan = chosen && 'preview' in chosen ? chosen.preview.plan : undefined;
+      show({ file: chosen, tally: plan && (await tallyOf(plan, () => onProgress(1))) });
+    });
 
   const choose = () =>
     read(async (onProgress) => {
@@ -37,7 +42,7 @@ export function ImportScreen() {
       if (!picked) return file;
 
       // Two large files must not be in memory together.
-      setFile(null);
+      show({});
       return open(picked, onProgress);
     });
 
@@ -46,12 +51,13 @@ export function ImportScreen() {
       <ImportPreview
         key={file.picked.name}
         file={file}
+        tally={tally}
         onAnswer={(given) =>
           read((onProgress) => withAnswers(file, { ...file.answers, ...given }, onProgress))
         }
         onEncoding={(encoding) => read((onProgress) => open(file.picked, onProgress, encoding))}
         onChooseAnother={choose}
-        onImported={() => setFile(null)}
+        onImported={() => show({})}
       />
     );
   }

@@ -1,19 +1,16 @@
-import type { Refusal } from '../../core/import/outcomes';
+import type { BodyEntry } from '../../core/body/body';
+import { readBodyEntries } from '../../core/body/body-store';
 import type { ImportPlan } from '../../core/import/plan/plan';
 import { previewImport, type Preview } from '../../core/import/preview';
 import type { Answers } from '../../core/import/reading/reading';
 import { openFile } from '../../core/import/sheet/open-file';
-import type { Book } from '../../core/import/sheet/sheet';
-import {
-  readPastImports,
-  rememberReading,
-  undoImport,
-  type PastImport,
-} from '../../core/import/store/past-imports';
-import { readDiary } from '../../core/import/store/read';
+import type { Refusal, Sheet } from '../../core/import/sheet/sheet';
+import { readPastImports, undoImport, type PastImport } from '../../core/import/store/ledger';
+import { readDiary, rememberReading } from '../../core/import/store/read';
 import { saveImport } from '../../core/import/store/save-import';
 import { takeCopy } from '../../core/safety/store/copies';
 import { stretch, type OnProgress } from '../../core/tasks/progress';
+import { DIARY_RANGE } from '../../core/time/dates';
 import { importWords } from '../../i18n/import-text';
 import { useMessages } from '../../i18n/language-context';
 import type { PickedFile } from '../../platform/files/files';
@@ -25,8 +22,11 @@ import { useSetup } from '../setup';
 
 export type { PastImport };
 
-interface Source extends Book {
+interface Source {
   picked: PickedFile;
+  sheets: Sheet[];
+  /** The diary's own, to be drawn beside the file's. */
+  loggedWeighIns: BodyEntry[];
 }
 
 /** A file whose rows were found, and what the answers so far make of them. */
@@ -46,15 +46,17 @@ export function usePreviewImport() {
   const words = importWords(useMessages());
 
   async function withAnswers(source: Source, answers: Answers, onProgress: OnProgress) {
-    const destination = { diary: await readDiary(diary), today, dayEndMin, words };
-    const preview = await previewImport(source.sheets, answers, destination, onProgress);
+    const destination = { diary: await readDiary(diary), today, dayEndMin, words, onProgress };
+    const preview = await previewImport(source.sheets, answers, destination);
     return 'cause' in preview ? preview : { ...source, answers, preview };
   }
 
-  async function open(picked: PickedFile, onProgress: OnProgress, encoding?: Book['encoding']) {
-    const book = await openFile(picked, stretch(onProgress, 0, 0.25), encoding);
-    if ('cause' in book) return book;
-    return withAnswers({ ...book, picked }, {}, stretch(onProgress, 0.25, 1));
+  async function open(picked: PickedFile, onProgress: OnProgress, encoding?: Sheet['encoding']) {
+    const sheets = await openFile(picked, stretch(onProgress, 0, 0.25), encoding);
+    if ('cause' in sheets) return sheets;
+
+    const loggedWeighIns = await readBodyEntries(diary, DIARY_RANGE);
+    return withAnswers({ picked, sheets, loggedWeighIns }, {}, stretch(onProgress, 0.25, 1));
   }
 
   return { pick: () => files.pick(), open, withAnswers };

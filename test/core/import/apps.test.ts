@@ -42,6 +42,11 @@ test.each([
     ['2026-09-25 71.3 kg', '2026-09-26 71 kg 19.3%'],
   ],
   [
+    'openScale’s columns in another order',
+    ['fat,dateTime,weight,lbm,calories', '19.26,2026-09-26 07:00,71.0,0.0,1650.0'],
+    ['2026-09-26 71 kg 19.3%'],
+  ],
+  [
     'openScale 3',
     [
       'DATE,TIME,BMI,BODY_FAT,WEIGHT',
@@ -81,7 +86,7 @@ test.each([
   [
     'a metric of body fat that is no percentage',
     ['Day,Metric,Unit,Amount', '2026-09-05,Weight,kg,74', '2026-09-05,Body Fat,kg,15'],
-    ['2026-09-05 74 kg', 'line 3 detailLeftOut'],
+    ['2026-09-05 74 kg', 'line 3 notANumber'],
   ],
   [
     'Cronometer’s daily summary',

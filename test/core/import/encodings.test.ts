@@ -50,7 +50,7 @@ test.each([
   ['Windows-1252', windows1252, 'Pâté'],
 ])('%s is recognised after half a megabyte of plain ASCII', async (_, encode, name) => {
   const text = `date,food,kcal\n${PROSE.repeat(8000)}2027-01-05,${name},650\n`;
-  const { sheets } = await openFile(pickedFile(encode(text)), unwatched);
+  const sheets = await openFile(pickedFile(encode(text)), unwatched);
 
   expect(cellsOf(sheets[0].lines.at(-1))).toEqual(['2027-01-05', name, '650']);
 });
@@ -66,7 +66,7 @@ test.each([
 
   for (let shift = 0; shift < 20; shift += 1) {
     const text = `日付,メモ${' '.repeat(shift)}\r\n${row.repeat(900)}`;
-    const { sheets } = await openFile(pickedFile(encode(text)), unwatched);
+    const sheets = await openFile(pickedFile(encode(text)), unwatched);
     const lines = sheets[0].lines.slice(1);
 
     expect([...new Set(lines.map((line) => cellsOf(line).join()))]).toEqual(['1/7,丼\n"大"']);

@@ -5,7 +5,7 @@ import { writeCsv } from '../../../src/core/export/export-store';
 import { SUBJECTS } from '../../../src/core/export/subjects';
 import { kcalOf } from '../../../src/core/foods/serving';
 import { readColorGroups } from '../../../src/core/groups/color-group-store';
-import { entriesIn, isTaken } from '../../../src/core/import/plan/plan';
+import { entriesIn, isGrave } from '../../../src/core/import/plan/plan';
 import { previewImport } from '../../../src/core/import/preview';
 import { openFile } from '../../../src/core/import/sheet/open-file';
 import { readDiary } from '../../../src/core/import/store/read';
@@ -31,33 +31,40 @@ export const eucJp = encoder('EUCJP');
 export const decodeText = (bytes, encoding = encodingOf(bytes)) =>
   evenLines(decoderFor(bytes, encoding).decode(bytes));
 
+const isTaken = ({ doubt }) => !isGrave(doubt);
+
 /** A preview changes nothing, so one new diary serves them all. */
 let newDiary;
 const words = importWords(translations.en);
 
-/** For a file's text or bytes: the refusal, the question, or the plan with what it takes by subject. */
+/**
+ * For a file's text or bytes: the refusal, the question, or the plan with what it takes by subject.
+ * `meanings` corrects columns by their positions, as on the screen.
+ */
 export async function preview(
   content,
-  { diary, name = 'file.csv', dayEndMin = 0, takesFirstChoice = false, ...answers } = {},
+  { diary, name = 'file.csv', dayEndMin = 0, meanings = undefined, ...answers } = {},
 ) {
-  const book = await openFile({ ...pickedFile(Buffer.from(content)), name }, unwatched);
-  if (book.cause) return book;
+  const sheets = await openFile({ ...pickedFile(Buffer.from(content)), name }, unwatched);
+  if (sheets.cause) return sheets;
 
   newDiary ??= await readDiary(await onboardedDiary());
   const compared = diary ? await readDiary(diary) : newDiary;
-  const destination = { diary: compared, today: TODAY, dayEndMin, words };
+  const destination = { diary: compared, today: TODAY, dayEndMin, words, onProgress: unwatched };
 
-  const { plan, question, reading, cause } = await previewImport(
-    book.sheets,
-    answers,
-    destination,
-    unwatched,
-  );
+  const { plan, question, reading, cause } = await previewImport(sheets, answers, destination);
   if (cause) return { cause };
-  if (takesFirstChoice) return preview(content, { ...answers, ...question.choices[0].answer });
+  if (meanings) {
+    const [{ header, columns }] = reading.tables;
+    const corrected = columns.map((column, at) => ({
+      ...column,
+      meaning: meanings[at] ?? column.meaning,
+    }));
+    return preview(content, { ...answers, tables: [{ header, columns: corrected }] });
+  }
   if (question) return { ...question, choices: question.choices.map(({ value }) => value) };
 
-  const taken = plan.additions.filter((addition) => isTaken(addition));
+  const taken = plan.additions.filter(isTaken);
   const entries = SUBJECTS.map((subject) => [subject, entriesIn(taken, subject)]);
   const skipped = [...plan.skipped]
     .flatMap(([reason, lines]) => [...lines].map(({ line, text }) => ({ line, reason, text })))
@@ -66,7 +73,7 @@ export async function preview(
 }
 
 /** @param isTicked Which additions the user takes, if not those that the app proposes. */
-export async function importInto(diary, content, isTicked = (addition) => isTaken(addition)) {
+export async function importInto(diary, content, isTicked = isTaken) {
   const previewed = await preview(content, { diary });
   const plan = { ...previewed.plan, additions: previewed.additions.filter(isTicked) };
   const source = { fileName: 'file.csv', importedAt: `${TODAY}T03:00:00.000Z` };

@@ -208,6 +208,6 @@ export const SAMPLES = Object.entries({
   'a new year after a break': [
     ['Date,kg', 'Apr 2,58', 'Apr 3,57.8', 'Jan 5,57'],
     ['2026-04-02 58 kg', '2026-04-03 57.8 kg', '2027-01-05 57 kg'],
-    { year: 2026, turnsAfterBreak: true },
+    { year: 2026, isLaterAfterBreak: true },
   ],
 }).map(([name, [lines, expected, answers = {}]]) => [name, { lines, expected, answers }]);

@@ -3,11 +3,8 @@ import { saveBodyEntry } from '../../../src/core/body/body-store';
 import { saveFoodEntry } from '../../../src/core/entries/food-entry-store';
 import { countRows, readEntries } from '../../../src/core/export/export-store';
 import { SUBJECTS } from '../../../src/core/export/subjects';
-import {
-  readPastImports,
-  rememberReading,
-  undoImport,
-} from '../../../src/core/import/store/past-imports';
+import { readPastImports, undoImport } from '../../../src/core/import/store/ledger';
+import { rememberReading } from '../../../src/core/import/store/read';
 import { readMeasures } from '../../../src/core/measures/measure-store';
 import { saveMemoNote } from '../../../src/core/memos/memo-store';
 import { deletePeriod } from '../../../src/core/periods/period-store';
@@ -198,7 +195,7 @@ test('a corrected reading is remembered for the same headings, and for no others
 
   expect(await read([header, '01.10.2026;Suppe;837'], { diary })).toEqual(['2026-10-01 Suppe 200']);
   expect(await read([`${header};Preis`, '01.10.2026;Suppe;837;4'], { diary })).toMatchObject({
-    about: 'columns',
+    about: 'leftover',
   });
 });
 

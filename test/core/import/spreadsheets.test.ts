@@ -76,7 +76,13 @@ test.each([
   [
     'a column of kcal for each meal',
     ['日付,体重,朝,昼,夜,合計カロリー', '2026/9/5,60,300,-,700,1000', '2026/9/6,,,,,0'],
-    ['2026-09-05 60 kg', '2026-09-05 朝 300', '2026-09-05 夜 700', 'line 3 nothing'],
+    [
+      '2026-09-05 60 kg',
+      '2026-09-05 朝 300',
+      '2026-09-05 夜 700',
+      'line 3 nothing',
+      'line 2 total',
+    ],
   ],
   [
     'a name and kcal for each meal',
@@ -84,14 +90,15 @@ test.each([
     ['2026-09-05 Toast 210', 'line 2 noKcal'],
   ],
   [
-    'kcal written after the names',
-    ['日付,朝食,昼食', '2026/9/5,パン 200kcal、卵(80kcal),そば３５０kcal'],
-    ['2026-09-05 パン 200', '2026-09-05 卵 80', '2026-09-05 そば 350'],
+    'a row of sums beneath the meals',
+    ['日付,朝食,昼食', '2026/9/5,300,600', ',300,600'],
+    ['2026-09-05 朝食 300', '2026-09-05 昼食 600', 'line 3 noDate'],
   ],
+  ['kcal inside a name are not read', ['日付,朝食', '2026/9/5,パン 200kcal'], ['line 2 noKcal']],
   [
     'meals in words and one total',
     ['日付,朝食,夕食,カロリー', '2026/9/5,パン,なべ,900'],
-    ['2026-09-05 パン / なべ 900'],
+    ['2026-09-05 カロリー 900', 'line 2 noKcal', 'line 2 noKcal'],
   ],
   [
     'weight, kcal and remarks in one sheet',
@@ -105,7 +112,7 @@ test.each([
       '2026-09-26 61 kg',
       '2026-09-25 Calories 1850',
       '2026-09-25 “Ran;\nslept”',
-      'line 4 detailLeftOut',
+      'line 4 outOfRange',
     ],
   ],
   [
@@ -115,7 +122,7 @@ test.each([
   ],
   [
     'kcal to three decimals',
-    ['Date,Food,kcal', '2026-09-05,Coffee,2.375', '2026-09-05,Oats,152.000'],
+    ['Date,Food,kcal', '2026-09-05,Coffee,2.375', '2026-09-05,Oats,152.25'],
     ['2026-09-05 Coffee 2', '2026-09-05 Oats 152'],
   ],
   [
@@ -144,9 +151,9 @@ test.each([
     ['2026-09-05 60 kg', '2026-10-05 59 kg'],
   ],
   [
-    'days that run on into the next month',
+    'days that start again under no title',
     ['2026年12月', '日,体重', '31,60', '1,61'],
-    ['2026-12-31 60 kg', '2027-01-01 61 kg'],
+    ['2026-12-31 60 kg', 'line 4 badDate'],
   ],
   [
     'a month’s title with a remark and a goal',
@@ -176,7 +183,7 @@ test.each([
   [
     'a workout is no food',
     ['Date,Type,Name,Duration (min),Calories', '2026-09-05,Run,Park loop,30,300'],
-    ['2026-09-05 Run 30 min 300'],
+    ['line 2 noKcal'],
   ],
   [
     'a table of steps under the weights',
@@ -184,14 +191,9 @@ test.each([
     ['2026-09-05 60 kg', '2026-09-06 steps 250'],
   ],
   [
-    'a lost date where every row has one',
-    ['Date,Food,Total kcal', '2026-09-05,Tea,2', '2026-09-05,Bun,90', ',Pie,300'],
-    ['2026-09-05 Tea 2', '2026-09-05 Bun 90', 'line 4 noDate'],
-  ],
-  [
-    'a total without a label',
+    'rows with no name beside a food may be its total',
     ['Date,Food,kcal', '2026-09-05,Bun,90', '2026-09-05,,300', '2026-09-05,,390'],
-    ['2026-09-05 Bun 90', '2026-09-05 kcal 300', 'line 4 total'],
+    ['2026-09-05 Bun 90', 'line 3 total', 'line 4 total'],
   ],
   [
     'tables side by side',
@@ -261,7 +263,10 @@ test('one figure in thousands is seen anywhere in a long file', async () => {
     { length: 400 },
     (_, at) => `2026-09-05;Dish;${at === 301 ? '1.240' : 200}`,
   );
-  expect(await read(['Date;Food;kcal', ...rows])).toContain('2026-09-05 Dish 1240');
+  expect(await read(['Date;Food;kcal', ...rows])).toMatchObject({
+    about: 'decimalMark',
+    example: '1.240',
+  });
 });
 
 describe('questions', () => {
@@ -274,7 +279,7 @@ describe('questions', () => {
     expect(await preview(lines.join('\n'))).toEqual({
       about: 'unit',
       example: '132',
-      choices: ['kg', 'lb'],
+      choices: ['kg', 'lb', 'st'],
     });
     expect(await read(lines, { unit: 'lb' })).toEqual(['2026-09-05 59.9 kg']);
 

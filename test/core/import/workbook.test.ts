@@ -91,7 +91,7 @@ test('a month that is kept as a date heads its days', async () => {
 test('sheets that are alike are asked about', async () => {
   const sheets = { 夫: weighed(74), 妻: weighed(57) };
 
-  expect(await read(sheets)).toMatchObject({ about: 'sheet', choices: ['夫', '妻', ''] });
+  expect(await read(sheets)).toMatchObject({ about: 'sheets', choices: ['夫', '妻', ''] });
   expect(await read(sheets, { sheets: [1] })).toEqual(['2026-12-05 57 kg']);
 });
 

@@ -3,8 +3,8 @@ import sql from 'sql-template-tag';
 import { deleteDay } from '../../../src/core/days/day-store';
 import { MIGRATIONS } from '../../../src/core/db/migrate';
 import { deleteFoodEntry, saveFoodEntry } from '../../../src/core/entries/food-entry-store';
-import { createLedger } from '../../../src/core/import/store/ledger';
-import { undoImport } from '../../../src/core/import/store/past-imports';
+import { spreadPortion } from '../../../src/core/foods/portion-store';
+import { undoImport, writerFor } from '../../../src/core/import/store/ledger';
 import { saveMemoNote } from '../../../src/core/memos/memo-store';
 import { deleteCustomFood, saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
 import { catchUpIndex } from '../../../src/core/past/store/catch-up';
@@ -108,10 +108,9 @@ test('it follows an import and its Undo', async () => {
 
   await diary.transaction(async (tx) => {
     await tx.run(sql`INSERT INTO imports VALUES (1, 'diary.csv', ${TODAY}, 2)`);
-    const ledger = createLedger(tx, 1);
-    await ledger.remove('memos', [{ date: TODAY }]);
-    await ledger.adding('memos', () => note('Sun', 0, tx));
-    await ledger.adding('foodEntries', () => saveFoodEntry(tx, foodEntryOf(1, { name: 'Sundae' })));
+    const write = writerFor(tx, 1);
+    await write('memos', [{ date: TODAY, text: 'Sun', icons: [] }]);
+    await write('foodEntries', [spreadPortion(foodEntryOf(1, { name: 'Sundae' }))]);
   });
   expect([await found('rain'), await found('sun')]).toEqual([[], ['Sun', 'Sundae']]);
 

@@ -1,5 +1,5 @@
 import { isExists } from 'date-fns/isExists';
-import type { DateKey } from '../../time/dates';
+import { addDays, type DateKey } from '../../time/dates';
 import { plain, squash } from './words';
 
 export const DATE_ORDERS = ['ymd', 'mdy', 'dmy'] as const;
@@ -12,9 +12,6 @@ export interface WrittenDay {
   day?: number;
 }
 
-/** The day that a text means in each order in which it makes sense. */
-export type DayReadings = Partial<Record<DateOrder, WrittenDay>>;
-
 export const NO_YEAR = 2000;
 
 /** A leap year and a long month stand in for those not written. `null` if there is no such day. */
@@ -26,43 +23,37 @@ export function dateOf({ year = NO_YEAR, month = 1, day = 0 }: WrittenDay): Date
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = new RegExp(`(${MONTHS.join('|')})[a-z]*`);
 /** Weekdays, and the endings of ordinals. */
-export const DECORATION =
+const DECORATION =
   /\(.*\)|[月火水木金土日]曜日?|(?<=[日 ]|[/.-]\d\d?)[月火水木金土日]$|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b( of)?/g;
 const ERA = /(令和|平成|^[rh])\.? ?(\d\d?|元)/;
+const SEPARATORS = /[\s,./_・年月日ー-]+/;
 const RUN_TOGETHER = /^(\d{4})(\d\d)(\d\d)$/;
 
 const monthNumber = (text: string) => MONTHS.indexOf(text) + 1 || Number(text);
 
-const westernYears = (text: string) =>
-  text.replace(ERA, (_, era: string, year: string) =>
-    String((/令|r/.test(era) ? 2018 : 1988) + (year === '元' ? 1 : Number(year))),
-  );
+const westernYear = (_: string, era: string, year: string) =>
+  String((/令|r/.test(era) ? 2018 : 1988) + (year === '元' ? 1 : Number(year)));
 
 /** Spreadsheets count days from 30 December 1899. */
-const fromSerial = (days: string) =>
-  new Date(Date.UTC(1899, 11, 30 + Number(days))).toISOString().slice(0, 10);
+const fromSerial = (days: string) => addDays('1899-12-30', Number(days));
 
 /** @param order A letter for each of the parts. */
 function inOrder(parts: string[], order: string): WrittenDay | undefined {
-  const [year, month, day] = ['y', 'm', 'd'].map((letter) => parts[order.indexOf(letter)]);
-  if (parts.length !== order.length || (year && !/^(\d\d){1,2}$/.test(year))) return undefined;
+  const [y, m, d] = ['y', 'm', 'd'].map((letter) => parts[order.indexOf(letter)]);
+  if (parts.length !== order.length || (y && !/^(\d\d){1,2}$/.test(y))) return undefined;
 
-  const written = {
-    year: year ? Number(year.padStart(4, '20')) : undefined,
-    month: month ? monthNumber(month) : undefined,
-    day: Number(day),
-  };
+  const year = y ? Number(y.padStart(4, '20')) : undefined;
+  const written = { year, month: m ? monthNumber(m) : undefined, day: Number(d) };
   return dateOf(written) ? written : undefined;
 }
 
-export function readDay(dayText: string): DayReadings {
-  const text = westernYears(dayText.replace(DECORATION, '').trim())
-    .replace(/^\d{5}$/, fromSerial)
-    .replace(RUN_TOGETHER, '$1-$2-$3')
-    .replace(MONTH_NAME, ' $1 ');
+/** The day that a text means in each order in which it makes sense. */
+export function readDay(dayText: string): Partial<Record<DateOrder, WrittenDay>> {
+  const bare = dayText.replace(DECORATION, '').trim().replace(ERA, westernYear);
+  const text = bare.replace(/^\d{5}$/, fromSerial).replace(RUN_TOGETHER, '$1-$2-$3');
   if (/[年月]$/.test(text)) return {};
 
-  const parts = text.split(/[\s,./_・年月日ー-]+/).filter(Boolean);
+  const parts = text.replace(MONTH_NAME, ' $1 ').split(SEPARATORS).filter(Boolean);
   const [ymd, mdy, dmy] = DATE_ORDERS.map((order) =>
     inOrder(parts, ['d', order.replace('y', '')][parts.length - 1] ?? order),
   );
@@ -87,7 +78,7 @@ export interface Title extends WrittenDay {
 
 /** The year or month of a title such as 2026年11月の体重 or "Weight 2026". */
 export function readTitle(title: string): Title | undefined {
-  const text = westernYears(plain(title));
+  const text = plain(title).replace(ERA, westernYear);
   const [, monthBefore, fullYear, monthAfter] = TITLE_YEAR.exec(text) ?? [];
   const [, digits, name, shortYear] = TITLE_MONTH.exec(text) ?? [];
   const year = Number(fullYear ?? (shortYear && `20${shortYear}`)) || undefined;

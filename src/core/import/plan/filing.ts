@@ -1,15 +1,24 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { freeSwatch } from '../../appearance/swatches';
-import { listActivities } from '../../exercise/activity';
-import { GROUP_NAME_MAX_LENGTH } from '../../groups/color-group';
-import { UNNAMED_MEASURE } from '../../measures/measure';
+import { listActivities, type ActivityChoices } from '../../exercise/activity';
+import { GROUP_NAME_MAX_LENGTH, type ColorGroup } from '../../groups/color-group';
+import { UNNAMED_MEASURE, type Measure } from '../../measures/measure';
 import { overlaps, PERIOD_NAME_MAX_LENGTH, type Period } from '../../periods/period';
 import { LANGUAGES } from '../../text/language';
-import { lazy } from '../../text/lazy';
 import { shiftTime } from '../../time/time-of-day';
 import { parseTime } from '../cells/time-text';
-import { mealNamed, plain, remembering } from '../cells/words';
+import { mealNamed, plain } from '../cells/words';
 import { isLonger } from '../rows/row';
-import type { Diary } from './plan';
+
+/** What entries are filed under. */
+export interface Kinds {
+  periods: Period[];
+  groups: ColorGroup[];
+  measures: Measure[];
+}
+
+/** A period or a group that the diary lacks has a negative id. */
+export const isNew = ({ id }: { id: number }) => id < 0;
 
 /** A column with more names than this holds something other than colour groups. */
 const MAX_GROUPS = 100;
@@ -20,9 +29,10 @@ export const onTheClock = (timeMin: number) => shiftTime(Math.floor(timeMin), 0)
 const added = <Item>(list: Item[], item: Item) => list[list.push(item) - 1];
 
 /** Finds what an entry is filed under by its name, and makes what the diary lacks. */
-export function createFiling(diary: Diary) {
+export function createFiling(diary: Kinds & { activities: ActivityChoices }) {
   const [periods, groups, measures] = [[...diary.periods], [...diary.groups], [...diary.measures]];
 
+  /** Only the diary's own export gives a period's hours. */
   function addPeriod(name: string, hours: string): Period | undefined {
     const [startMin = null, endMin = null] = hours.split(/[-–~〜～]/).map(parseTime);
     if (startMin === null || endMin === null) return undefined;
@@ -35,17 +45,13 @@ export function createFiling(diary: Diary) {
     return added(periods, { id, meal: null, name, color, alertMin: null, ...range });
   }
 
-  /** Only the diary's own export gives a period's hours. */
-  const periodOf = remembering((name) =>
-    remembering(
-      (hours) =>
-        periods.find((period) => period.name !== null && plain(period.name) === plain(name)) ??
-        periods.find((period) => period.meal === mealNamed(name)) ??
-        addPeriod(name, hours),
-    ),
-  );
+  const periodNamed = memoize((name: string) => ({ name: plain(name), meal: mealNamed(name) }));
+  const periodOf = (name: string, hours: string) =>
+    periods.find((period) => period.name && plain(period.name) === periodNamed(name).name) ??
+    periods.find((period) => period.meal === periodNamed(name).meal) ??
+    addPeriod(name, hours);
 
-  const groupOf = remembering((name) => {
+  const groupOf = memoize((name: string) => {
     if (!name || isLonger(name, GROUP_NAME_MAX_LENGTH)) return undefined;
 
     const known = groups.find((group) => plain(group.name) === plain(name));
@@ -61,11 +67,10 @@ export function createFiling(diary: Diary) {
     return added(measures, { ...UNNAMED_MEASURE, id: `own:${last + 1}`, name, unit, isOn: false });
   }
 
-  const activities = lazy(() => {
+  const activityOf = memoize((name: string) => {
     const all = LANGUAGES.flatMap((language) => listActivities(diary.activities, language));
-    return new Map(all.map((activity) => [plain(activity.name), activity]));
+    return all.find((activity) => plain(activity.name) === plain(name));
   });
-  const activityOf = (name: string) => activities().get(plain(name));
 
   return { kinds: { periods, groups, measures }, periodOf, groupOf, ownMeasureOf, activityOf };
 }

@@ -1,73 +1,98 @@
 import type { ActivityChoices } from '../../exercise/activity';
 import type { Entries, Subject } from '../../export/subjects';
-import type { ColorGroup } from '../../groups/color-group';
-import type { Measure } from '../../measures/measure';
 import type { MemoIconName } from '../../memos/memo';
-import type { Period } from '../../periods/period';
+import { groupBy } from '../../numbers/group-by';
+import type { OnProgress } from '../../tasks/progress';
 import type { DateKey } from '../../time/dates';
-import { isGrave, type Doubt, type Skipped } from '../outcomes';
-import type { Habit } from '../reading/reading';
+import type { Ask, Habit } from '../reading/reading';
+import type { Row, SkipReason } from '../rows/row';
+import type { Line } from '../sheet/sheet';
+import type { createFiling, Kinds } from './filing';
+
+/** An entry with one of these doubts is left out unless the user takes it. */
+const GRAVE_DOUBTS = ['cutOff', 'total', 'differs', 'joinsMemo'] as const;
+export const DOUBTS = [...GRAVE_DOUBTS, 'shortLine', 'weightJump', 'dateJump'] as const;
+export type Doubt = (typeof DOUBTS)[number];
+
+export const isGrave = (doubt?: Doubt): doubt is (typeof GRAVE_DOUBTS)[number] =>
+  doubt !== undefined && GRAVE_DOUBTS.some((grave) => grave === doubt);
 
 export type NewEntry<Kind extends Subject> = Omit<Entries[Kind][number], 'id'>;
 
 /** An entry that a file offers. `replaces` is the diary's own, where a day can have only one. */
 export interface Offer<Kind extends Subject> {
+  row: Row;
   entry: NewEntry<Kind>;
   replaces?: NewEntry<Kind>;
   doubt?: Doubt;
 }
 
 export type Addition<Kind extends Subject = Subject> = {
-  [K in Kind]: Offer<K> & { subject: K; line: number };
+  [K in Kind]: Omit<Offer<K>, 'row'> & { subject: K; line: number };
 }[Kind];
 
-/** What entries are filed under. */
-interface Kinds {
-  periods: Period[];
-  groups: ColorGroup[];
-  measures: Measure[];
+/** What an import would add. */
+export interface ImportPlan extends Kinds {
+  /** In the order of their dates. */
+  additions: readonly Addition[];
+  /** The lines that cannot be imported. Where one cell is at fault, a line has only its text. */
+  skipped: Map<SkipReason, Set<Line>>;
 }
 
 /** The diary that a file is compared with. */
 export interface Diary extends Kinds {
   activities: ActivityChoices;
-  weighIns: readonly NewEntry<'body'>[];
   entriesOn: <Kind extends Subject>(subject: Kind, date: DateKey) => Promise<NewEntry<Kind>[]>;
   weightOn: (date: DateKey, unsaved?: NewEntry<'body'>) => Promise<number>;
   recall: (headingsKey: string) => Promise<Habit | null>;
 }
 
-/** What an import would add. A period or a group that the diary lacks has a negative id. */
-export interface ImportPlan extends Kinds {
-  /** In the order of their dates. */
-  additions: readonly Addition[];
-  skipped: Skipped;
-  loggedWeighIns: readonly NewEntry<'body'>[];
+export interface Destination {
+  diary: Diary;
+  today: DateKey;
+  dayEndMin: number;
+  /** The icons by their names in lower case, and the label of a portion of no stated amount. */
+  words: { icons: ReadonlyMap<string, MemoIconName>; onePortion: string };
+  onProgress: OnProgress;
 }
 
-export interface ImportWords {
-  /** The icons by their names in every language, in lower case. */
-  icons: ReadonlyMap<string, MemoIconName>;
-  /** The label of a portion whose amount the file does not give. */
-  onePortion: string;
+export interface Task extends Destination {
+  filing: ReturnType<typeof createFiling>;
+  ask: Ask;
+  skip: (source: Line, reason: SkipReason, text?: string) => null;
+  /** The file's latest weigh-in so far, and the latest that was in no doubt. */
+  weighIns: Partial<Record<'last' | 'sure', NewEntry<'body'>>>;
 }
 
-/** @param turned Those that the user has taken in spite of a doubt, or left out without one. */
-export const isTaken = (addition: Addition, turned?: ReadonlySet<Addition>) =>
-  isGrave(addition.doubt) === Boolean(turned?.has(addition));
+/** How one kind of entry is imported. */
+export interface Importer<Kind extends Subject, Found extends { row: Row } = Offer<Kind>> {
+  /** What one row holds of it. */
+  read(row: Row, task: Task): Found | Found[] | null;
+  /** What a day's finds come to, beside what the diary has on that day. */
+  plan(found: Found[], logged: NewEntry<Kind>[], task: Task): Offers<Kind>;
+}
+
+type Offers<Kind extends Subject> = (Offer<Kind> | null)[] | Promise<(Offer<Kind> | null)[]>;
+
+/**
+ * Pairs each find with at most one of the diary's entries, so two equal rows stay two entries.
+ * Each way of telling entries apart is tried on what those before it left unpaired.
+ */
+export function withoutKnown<Entry, Found extends { row: Row; entry: Entry }>(
+  found: Found[],
+  logged: readonly Entry[],
+  [keyOf, ...others]: ((entry: Entry) => string)[],
+): Found[] {
+  if (!keyOf || logged.length === 0) return found;
+
+  const unpaired = groupBy(logged, keyOf);
+  const fresh = found.filter(
+    ({ row, entry }) => !unpaired.get(keyOf(entry))?.pop() || row.skip('known'),
+  );
+  return withoutKnown(fresh, [...unpaired.values()].flat(), others);
+}
 
 export const entriesIn = <Kind extends Subject>(additions: readonly Addition[], subject: Kind) =>
   additions
     .filter((each) => each.subject === subject)
     .map(({ entry }) => entry as unknown as NewEntry<Kind>);
-
-/** The periods and groups that have to be made for a plan's foods. */
-export function newKindsOf({ additions, periods, groups }: ImportPlan) {
-  const isNeeded = (id: number, as: 'periodId' | 'groupId') =>
-    id < 0 && additions.some(({ subject, entry }) => subject === 'food' && entry[as] === id);
-
-  return {
-    periods: periods.filter(({ id }) => isNeeded(id, 'periodId')),
-    groups: groups.filter(({ id }) => isNeeded(id, 'groupId')),
-  };
-}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DATE_ORDERS } from '../cells/day-text';
-import { unitNamed } from '../cells/units';
+import { unitNamed } from '../cells/figure-text';
 import { MEANINGS } from './meanings';
 
 const columnSchema = z.object({
@@ -13,15 +13,10 @@ const columnSchema = z.object({
   meal: z.string().optional(),
 });
 
-/** `header` holds the lines by which the table is known: none, one or two. */
-export const tableSchema = z.object({
-  header: z.array(z.string()),
-  columns: z.array(columnSchema),
-});
-
 /** What the diary remembers of a corrected reading, for the next file with the same headings. */
 export const habitSchema = z.object({
-  tables: z.array(tableSchema),
+  /** `header` holds the lines by which a table is known: none, one or two. */
+  tables: z.array(z.object({ header: z.array(z.string()), columns: z.array(columnSchema) })),
   order: z.enum(DATE_ORDERS),
   decimalMark: z.enum(['.', ',']),
   /** Whose rows and columns to take, where the file has several people's. */
@@ -36,31 +31,38 @@ export interface Reading extends Habit {
   /** The positions of the sheets that are read. */
   sheets: number[];
   isAcross: boolean;
-  isNewestFirst: boolean;
   /** The year of the first date, where that has none. Without it, a title has to give one. */
   year?: number;
-  /** Whether a date with no year that steps back by months is in the next year. */
-  turnsAfterBreak?: boolean;
-  /** A gap in the weights, which may part two people whom nothing names. */
-  weightBetween?: number;
+  /** Whether a date with no year that follows a long break is later than the one before. */
+  isLaterAfterBreak?: boolean;
 }
 
 /** What a reading is remembered by. Empty for a file with no headings. */
-export const headingsKey = (tables: readonly { header: string[] }[]) =>
+export const headingsKey = (...tables: { header: string[] }[]) =>
   tables.flatMap(({ header }) => header.map((line) => line.replaceAll('\0', '\t'))).join('\n');
 
 /** `g` says that a column called Weight holds the weight of the food. */
 export const WEIGHT_UNITS = ['kg', 'lb', 'st', 'g'] as const;
 
-/** What the user has settled. `unit` is that of the weights that name none. */
-export type Answers = Partial<Reading> & { unit?: (typeof WEIGHT_UNITS)[number] };
+/** What the user has settled. */
+export interface Answers extends Partial<Reading> {
+  /** That of the weights that name none. */
+  unit?: (typeof WEIGHT_UNITS)[number];
+  /** What the first column of figures that nothing explains holds. */
+  leftover?: Column['meaning'];
+}
 
 /** What a file leaves open. `example` is a cell that shows the doubt. */
 export interface Question {
-  about: 'sheet' | 'person' | 'unit' | 'columns' | 'order' | 'decimal' | 'year' | 'turn';
+  about: Exclude<keyof Answers, 'tables' | 'isAcross'>;
   example: string;
   /** The likeliest comes first. `value` is what the example then means. */
   choices: { value: string; answer: Answers }[];
 }
 
-export type Ask = (question: Question) => void;
+export type Ask = <About extends Question['about']>(
+  about: About,
+  example: string,
+  options: readonly Required<Answers>[About][],
+  valueOf?: (option: Required<Answers>[About]) => string,
+) => void;

@@ -1,80 +1,89 @@
+import { memoize } from 'es-toolkit/function/memoize';
+import { range } from 'es-toolkit/math/range';
 import { DIARY_RANGE, yearOf, type DateKey } from '../../time/dates';
-import { dateOf, readTitle, type Title, type WrittenDay } from '../cells/day-text';
-import { isSummaryLabel, remembering } from '../cells/words';
+import { dateOf, readDay, readTitle, type Title, type WrittenDay } from '../cells/day-text';
+import { isSummaryLabel } from '../cells/words';
 import type { Ask, Reading } from '../reading/reading';
 
-/** How far back a date may step, in days, before it is no longer a row out of order. */
-const STEP_BACK = { nextMonth: 15, perhapsNextYear: 31, nextYear: 6 * 31 - 15 };
-/** A step forward of nearly a year is a late row from the end of the year before. */
-const NEARLY_A_YEAR = 12 * 31 - 7;
+const [MONTH_DAYS, YEAR_DAYS] = [31, 12 * 31];
+/** After a longer break, a date may as well be an earlier one. */
+const MAX_BREAK_DAYS = 200;
 /** A title may speak of a month in a way that cannot be read, such as 十一月 or 202611. */
 const OF_SOME_MONTH = /20\d\d|[\p{Nd}一二三四五六七八九十]月/u;
 
-function titleIn(text: string): Title | undefined {
-  if (isSummaryLabel(text)) return undefined;
-  return readTitle(text) ?? (OF_SOME_MONTH.test(text) ? { isPlain: false } : undefined);
+function titleIn(text: string): Title | [] {
+  if (isSummaryLabel(text)) return [];
+  return readTitle(text) ?? (OF_SOME_MONTH.test(text) ? { isPlain: false } : []);
 }
 
-const dayOfYear = ({ month = NaN, day = NaN }: WrittenDay) => month * 31 + day;
+const dayOfYear = ({ month = NaN, day = NaN }: WrittenDay) => month * MONTH_DAYS + day;
 
-export const yearsBackFrom = (latest: number) =>
-  Array.from({ length: latest - yearOf(DIARY_RANGE.from) + 1 }, (_, ago) => latest - ago);
+export const yearsBackFrom = (latest: number) => range(latest, yearOf(DIARY_RANGE.from) - 1, -1);
 
-/** Takes what each date leaves out from the titles above it, or else from the date before. */
+/** Follows one column of dates down a file. What a date leaves out, the titles or dates above give. */
 export function createCalendar(reading: Reading, today: DateKey, ask: Ask) {
-  const direction = reading.isNewestFirst ? -1 : 1;
-  const titleOf = remembering(titleIn);
+  const [titleOf, daysOf] = [memoize(titleIn), memoize(readDay)];
   let before: WrittenDay = {};
   let titles: Title[] = [];
+  let above: DateKey | null = null;
+  let firstYear: number | undefined;
+  /** Above zero while the newest dates seem to come first. */
+  let stepsBack = 0;
 
   function followingYear(year: number, day: WrittenDay, example: string) {
-    const back = direction * (dayOfYear(before) - dayOfYear(day));
-    if (back < STEP_BACK.perhapsNextYear) return back < -NEARLY_A_YEAR ? year - direction : year;
-    if (back >= STEP_BACK.nextYear) return year + direction;
+    const step = dayOfYear(day) - dayOfYear(before);
+    const [later, earlier] = [step < 0 ? year + 1 : year, step > 0 ? year - 1 : year];
+    const daysAhead = (step + YEAR_DAYS) % YEAR_DAYS;
+    const isJustBefore = daysAhead > YEAR_DAYS - MONTH_DAYS;
+    const isClear = isJustBefore || daysAhead <= (stepsBack > 0 ? MONTH_DAYS : MAX_BREAK_DAYS);
+    stepsBack += isJustBefore ? 1 : -Math.sign(daysAhead);
 
-    const yearIf = (turns?: boolean) => (turns ? year + direction : year);
-    const choices = [true, false].map((turnsAfterBreak) => ({
-      value: String(yearIf(turnsAfterBreak)),
-      answer: { turnsAfterBreak },
-    }));
-    if (reading.turnsAfterBreak === undefined) ask({ about: 'turn', example, choices });
-    return yearIf(reading.turnsAfterBreak);
+    const isLater = isClear ? !isJustBefore : reading.isLaterAfterBreak;
+    const yearIf = (answer: boolean) => String(answer ? later : earlier);
+    if (isLater === undefined) ask('isLaterAfterBreak', example, [true, false], yearIf);
+    return isLater ? later : earlier;
   }
 
-  function askYear(day: WrittenDay, example: string) {
+  function yearFor(day: WrittenDay, titled: number | undefined, example: string) {
+    if (before.year) return titled ?? followingYear(before.year, day, example);
+
     const latest = yearOf(today) - (String(dateOf(day)).slice(4) > today.slice(4) ? 1 : 0);
-    const choices = yearsBackFrom(latest).map((year) => ({ value: `${year}`, answer: { year } }));
-    ask({ about: 'year', example, choices });
-    return latest;
+    firstYear = reading.year ?? titled;
+    if (!firstYear) ask('year', example, yearsBackFrom(latest));
+    return firstYear ?? latest;
   }
 
-  function place({ year, month, day = 0 }: WrittenDay, text: string): DateKey | null {
-    // A title that says more may be a slogan, so it counts only for days that have no month.
-    const ofMonth = titles.filter((title) => title.month && !month);
-    const usable = [...ofMonth, ...titles.filter(({ isPlain }) => isPlain)].reverse();
-    const titled = (part: 'year' | 'month') => usable.find((title) => title[part])?.[part];
+  function place(text: string): DateKey | null {
+    const days = daysOf(text);
+    const { day, ...written } = days[reading.order] ?? days.mdy ?? days.dmy ?? {};
+    if (!day) return note([text]);
 
-    const turn = direction * (Number(before.day) - day) >= STEP_BACK.nextMonth ? direction : 0;
-    // Days run on from the month before, but not past a title whose month is unknown.
-    const runningMonth = titles.every(({ isPlain }) => isPlain) ? before.month : undefined;
-    month ??= titled('month') ?? (runningMonth && ((runningMonth + turn + 11) % 12) + 1);
+    // A title that says more may be a slogan, so it counts only for days that have no month.
+    const ofMonth = titles.filter(({ month }) => month && !written.month);
+    const usable = [...ofMonth, ...titles.filter(({ isPlain }) => isPlain)];
+    const titled = (part: 'year' | 'month') => usable.flatMap((title) => title[part] ?? []).at(-1);
+
+    // A month runs on, but not past a title that is unclear, nor into days that start again.
+    const runsOn = titles.every(({ isPlain }) => isPlain) && day > Number(before.day) - 15;
+    const month = written.month ?? titled('month') ?? (runsOn ? before.month : undefined);
     if (!month) return null;
 
     // January's table may open with the last days of the year before.
-    const lead = direction * (month - (titled('month') ?? month)) >= 10 ? direction : 0;
+    const lead = month === 12 && titled('month') === 1 ? 1 : 0;
     const titledYear = Number(titled('year')) - lead || undefined;
-    year ??= before.year
-      ? (titledYear ?? followingYear(before.year, { month, day }, text))
-      : (reading.year ?? titledYear ?? askYear({ month, day }, text));
 
-    [before, titles] = [{ year, month, day }, []];
+    before = { year: written.year ?? yearFor({ month, day }, titledYear, text), month, day };
+    titles = [];
     return dateOf(before);
   }
 
-  function note(texts: readonly string[]) {
-    titles.push(...texts.flatMap((text) => titleOf(text) ?? []));
+  function note(texts: string[]) {
+    titles.push(...texts.flatMap(titleOf));
     return null;
   }
 
-  return { place, note };
+  /** A line with no date has that of the line above. */
+  const follow = (text: string) => (above = text ? place(text) : above);
+
+  return { follow, note, firstYear: () => firstYear };
 }

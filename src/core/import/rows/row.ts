@@ -1,29 +1,29 @@
 import { roundTo, type NumberRange } from '../../numbers/numbers';
 import { countCharacters } from '../../text/characters';
 import type { DateKey } from '../../time/dates';
-import { parseFigure } from '../cells/figure-text';
+import { parseFigure, UNITS } from '../cells/figure-text';
 import { isBlank } from '../cells/words';
-import type { SkipReason } from '../outcomes';
-import { COLUMNS, isInThousands, type Meaning } from '../reading/meanings';
+import { COLUMNS, comesIn, type Meaning } from '../reading/meanings';
 import type { Column } from '../reading/reading';
 import type { Line } from '../sheet/sheet';
 
-export type Cell = Omit<Column, 'meaning'> & { text: string; index?: number };
+type DateFault = 'noDate' | 'badDate' | 'outsideCalendar' | 'futureWeight';
+type RowFault = 'cutOff' | 'extraCells' | 'summary' | 'deleted' | 'someoneElse' | 'nothing';
+type CellFault = 'notANumber' | 'outOfRange' | 'detailLeftOut' | 'tooLong';
+type EntryFault = 'noKcal' | 'noWeight' | 'noMinutes' | 'noEffort' | 'laterWeighIn' | 'known';
+export type SkipReason = DateFault | RowFault | CellFault | EntryFault;
 
 /** A meaning is missing where the table has no such column. */
-export type Cells = Partial<Record<Meaning, Cell>>;
+export type Cells = Partial<Record<Meaning, Column & { text: string; index: number }>>;
 
-export interface Moment {
+/** Whatever a file's layout, a row has a good date and at most one cell for each meaning. */
+export interface Row {
+  source: Line;
   date: DateKey;
   /** Runs past 24:00 in the small hours that still belong to the day. */
   timeMin: number | null;
   /** The meal or the time of day in words, such as Lunch or 朝. May be empty. */
   meal: string;
-}
-
-/** Whatever a file's layout, a row has a good date and at most one cell for each meaning. */
-export interface Row extends Moment {
-  source: Line;
   cells: Cells;
   decimalMark: string;
   /** Notes what is left out. Without a text, the line stands for itself. */
@@ -33,24 +33,26 @@ export interface Row extends Moment {
 /** As many as a spreadsheet keeps when it saves a figure again. */
 export const DECIMALS = 4;
 
-/** Longer than any name in the catalogue. */
-export const NAME_MAX_LENGTH = 300;
-
-export const isLonger = (text: string, most = NAME_MAX_LENGTH) =>
+/** The default is longer than any name in the catalogue. */
+export const isLonger = (text: string, most = 300) =>
   text.length > most && countCharacters(text) > most;
 
-export const textOf = (cell?: Cell) => cell?.text ?? '';
+export const textOf = (cell?: { text: string }) => cell?.text ?? '';
+
+/** Only these run into thousands, so only here can `1,240` or `1.240` be a whole number. */
+const IN_THOUSANDS = /^(kcal|totalKcal|burned|sodium|steps|water)$|[MU]g$/;
 
 /** A cell in the diary's own unit. `null` if it is blank, and `NaN` if it is no such figure. */
 export function figureOf({ cells, decimalMark }: Row, meaning: Meaning) {
   const cell = cells[meaning];
   if (!cell?.text) return null;
 
-  const figure = parseFigure(cell.text, isInThousands(meaning) ? decimalMark : undefined);
+  const figure = parseFigure(cell.text, IN_THOUSANDS.test(meaning) ? decimalMark : undefined);
   if (!figure) return isBlank(cell.text) ? null : NaN;
 
-  const unit = figure.unit ?? cell.unit;
-  return figure.value * (unit ? (COLUMNS[meaning].scale?.[unit] ?? NaN) : 1);
+  const [unit, own] = [figure.unit ?? cell.unit, COLUMNS[meaning].units[0]];
+  if (!unit || unit === own) return figure.value;
+  return own && comesIn(meaning, unit) ? (figure.value * UNITS[unit].size) / UNITS[own].size : NaN;
 }
 
 export function within(value: number, { min, max, decimals }: NumberRange): number | null {
@@ -59,18 +61,10 @@ export function within(value: number, { min, max, decimals }: NumberRange): numb
 }
 
 /** Gives a cell's figure, or `value` that was worked out from it, and notes one that is of no use. */
-const checked =
-  (reasonOf: (value: number) => SkipReason) =>
-  (row: Row, meaning: Meaning, range: NumberRange, value = figureOf(row, meaning)) => {
-    if (value === null) return null;
+export function checked(row: Row, of: Meaning, range: NumberRange, value = figureOf(row, of)) {
+  if (value === null) return null;
 
-    const { heading, text } = row.cells[meaning] ?? {};
-    const skip = () => row.skip(reasonOf(value), [heading, text].filter(Boolean).join(': '));
-    return within(value, range) ?? skip();
-  };
-
-/** A figure without which there is no entry. */
-export const essential = checked((value) => (Number.isNaN(value) ? 'notANumber' : 'outOfRange'));
-
-/** A figure that an entry can do without. */
-export const detail = checked(() => 'detailLeftOut');
+  const { heading, text } = row.cells[of] ?? {};
+  const reason = Number.isNaN(value) ? 'notANumber' : 'outOfRange';
+  return within(value, range) ?? row.skip(reason, [heading, text].filter(Boolean).join(': '));
+}

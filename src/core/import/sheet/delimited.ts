@@ -1,25 +1,20 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import Papa from 'papaparse';
 import type { OnProgress } from '../../tasks/progress';
 import { decoderFor, encodingOf, evenLines, type TextEncoding } from '../../text/decode-text';
 import { findDelimiter } from '../../text/delimiters';
-import { lazy } from '../../text/lazy';
 import { CONTROL_CODES } from '../../text/text-guard';
-import { MAX_ROWS, type Refusal } from '../outcomes';
 import { isDatedRow, isKnownHeader } from '../reading/tables';
-import { cellsOf, filled, lineOf, type Book, type Line } from './sheet';
+import { cellsOf, isWide, lineOf, MAX_ROWS, type Line, type Refusal, type Sheet } from './sheet';
 
 /** As much as a phone can scan, and parse, between two frames. */
 const [SAMPLE_BYTES, PIECE_BYTES] = [200_000, 16_000];
 
 const isAscii = (bytes: Uint8Array) => bytes.every((byte) => byte > 0 && byte <= 0x7f);
 
-/** Plain ASCII tells the detector nothing, and a character that was cut in two would mislead it. */
-async function findEncoding(bytes: Uint8Array, onProgress: OnProgress) {
-  while (bytes.length > SAMPLE_BYTES && isAscii(bytes.subarray(0, PIECE_BYTES))) {
-    bytes = bytes.subarray(PIECE_BYTES);
-    await onProgress(0);
-  }
-  const sample = bytes.subarray(0, SAMPLE_BYTES);
+/** A character that was cut in two would mislead the detector. */
+function encodingFrom(bytes: Uint8Array, start: number) {
+  const sample = bytes.subarray(start, start + SAMPLE_BYTES);
   const ends = Array.from('\n\r\t,;', (mark) => sample.lastIndexOf(mark.charCodeAt(0)));
   return encodingOf(sample.subarray(0, Math.max(...ends) + 1));
 }
@@ -42,8 +37,7 @@ function doubtOfEnd(end: string, lines: readonly Line[]) {
   if (end.endsWith('\uFFFD')) return 'cutOff';
 
   const [last = [], ...above] = lines.slice(-5).map(cellsOf).reverse();
-  const before = above.find((cells) => filled(cells).length > 1) ?? [];
-  if (last.length >= before.length) return undefined;
+  if (last.length >= (above.find(isWide)?.length ?? 0)) return undefined;
   return end.endsWith('\n') ? 'shortLine' : 'cutOff';
 }
 
@@ -52,25 +46,23 @@ export async function readDelimited(
   bytes: Uint8Array,
   onProgress: OnProgress,
   encoding?: TextEncoding,
-): Promise<Book | Refusal> {
-  encoding ??= await findEncoding(bytes, onProgress);
-  const decoder = decoderFor(bytes, encoding);
-  const isUtf8 = lazy(() => encodingOf(bytes) === 'UTF8');
+): Promise<Sheet[] | Refusal> {
+  const decoderOf = memoize((chosen: TextEncoding) => decoderFor(bytes, chosen));
   const lines: Line[] = [];
   let [text, unended, line] = ['', '', 1];
   let delimiter: string | undefined;
 
   for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    const end = start + PIECE_BYTES;
-    const stream = end < bytes.length;
-    const piece = unended + decoder.decode(bytes.subarray(start, end), { stream });
+    const part = bytes.subarray(start, start + PIECE_BYTES);
+    const stream = start + PIECE_BYTES < bytes.length;
+    // Plain ASCII tells the detector nothing.
+    if (!encoding && !isAscii(part)) encoding = encodingFrom(bytes, start);
+    const piece = unended + decoderOf(encoding ?? 'UTF8').decode(part, { stream });
     // A return waits for the line feed that may follow it.
     const waiting = stream && piece.endsWith('\r') ? '\r' : '';
     text = evenLines(waiting ? piece.slice(0, -1) : piece);
 
-    // In UTF-8, the file itself may hold the sign for a character that cannot be read.
-    const unreadAt = text.slice(0, -1).indexOf('\uFFFD');
-    const faultAt = unreadAt < 0 || isUtf8() ? text.search(CONTROL_CODES) : unreadAt;
+    const faultAt = Math.max(text.slice(0, -1).indexOf('\uFFFD'), text.search(CONTROL_CODES));
     if (faultAt >= 0) return { cause: 'notText', line: line + linesIn(text.slice(0, faultAt)) - 1 };
 
     delimiter ??= findDelimiter(text, isKnownHeader, isDatedRow, isSplit);
@@ -95,5 +87,5 @@ export async function readDelimited(
 
   const last = lines.at(-1);
   if (last) last.doubt ??= doubtOfEnd(text, lines);
-  return { sheets: [{ name: '', lines }], encoding };
+  return [{ name: '', lines, encoding }];
 }

@@ -1,6 +1,16 @@
+import { unzip } from 'es-toolkit/array/unzip';
 import type { TextEncoding } from '../../text/decode-text';
-import { readTitle } from '../cells/day-text';
-import { isDate } from '../cells/time-text';
+
+export const MAX_FILE_MB = 25;
+/** Sixteen foods a day for ten years. */
+export const MAX_ROWS = 60_000;
+export const MAX_COLUMNS = 1000;
+
+/** Why a whole file cannot be read. */
+export type Refusal =
+  | { cause: 'otherWorkbook' | 'zip' | 'pdf' | 'backup' | 'cutOff' }
+  | { cause: 'empty' | 'noTable' | 'tooLarge' | 'tooWide' }
+  | { cause: 'openQuote' | 'notText'; line: number };
 
 export interface Line {
   /** Where it starts in the file, from 1. */
@@ -14,11 +24,7 @@ export interface Line {
 export interface Sheet {
   name: string;
   lines: Line[];
-}
-
-export interface Book {
-  sheets: Sheet[];
-  /** A workbook has none. */
+  /** That of a text which is more than ASCII. */
   encoding?: TextEncoding;
 }
 
@@ -26,35 +32,21 @@ export const lineOf = (line: number, cells: string[]): Line => ({ line, text: ce
 
 export const cellsOf = (line?: Line) => line?.text.split('\0') ?? [];
 
-export const filled = (cells: readonly string[]) =>
-  cells.map((cell) => cell.trim()).filter(Boolean);
+export const filled = (cells: string[]) => cells.map((cell) => cell.trim()).filter(Boolean);
+
+export const isWide = (cells: string[]) => filled(cells).length > 1;
 
 /** Enough of a line to know it by. */
 export const excerptOf = (line: Line) => filled(cellsOf(line)).join(', ').slice(0, 80);
 
-/** Turns each block whose dates run across, so that they run down. A column then counts as a line. */
-export function turned(lines: readonly Line[]): Line[] {
-  const blocks: Line[][] = [];
-  let label: string | undefined;
+/** Makes dates that run across run down, beneath any titles. A column then counts as a line. */
+export function turned(lines: Line[]): Line[] {
+  const start = lines.findIndex((line) => isWide(cellsOf(line)));
+  const rows = lines.slice(start, start + MAX_COLUMNS + 1).map(cellsOf);
 
-  for (const line of lines) {
-    const [first = '', second] = filled(cellsOf(line));
-    const isTitle = !second && (label === undefined || readTitle(first));
-    const ownLabel = isDate(first) ? '' : first;
-
-    if (isTitle || label === undefined || ownLabel === label) {
-      blocks.push([line]);
-      label = isTitle ? undefined : ownLabel;
-    } else blocks.at(-1)?.push(line);
-  }
-
-  return blocks.flatMap((block) => {
-    const rows = block.map(cellsOf);
-    const columns = (rows[0] ?? []).map((_, index) => rows.map((row) => row[index] ?? ''));
-
-    return columns.flatMap((cells, index) => {
-      const doubt = index + 1 === rows.at(-1)?.length ? block.at(-1)?.doubt : undefined;
-      return filled(cells).length > 0 ? { ...lineOf(index + 1, cells), doubt } : [];
-    });
+  const columns = unzip(rows).flatMap((cells, index) => {
+    const doubt = index + 1 === rows.at(-1)?.length ? lines.at(-1)?.doubt : undefined;
+    return cells.join('').trim() ? { line: index + 1, text: cells.join('\0'), doubt } : [];
   });
+  return [...lines.slice(0, start), ...columns];
 }

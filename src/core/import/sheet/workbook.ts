@@ -3,8 +3,7 @@ import readXlsxFile from 'read-excel-file/universal';
 import { roundTo, sum } from '../../numbers/numbers';
 import { flatMapPaced, type OnProgress } from '../../tasks/progress';
 import { CONTROL_CODES } from '../../text/text-guard';
-import { MAX_FILE_MB, MAX_ROWS, type Refusal } from '../outcomes';
-import { filled, lineOf, type Book } from './sheet';
+import { filled, lineOf, MAX_FILE_MB, MAX_ROWS, type Refusal, type Sheet } from './sheet';
 
 /** A workbook's dates have no zone, and come as UTC. A time alone is on a day long ago. */
 function textOf(cell: unknown) {
@@ -29,25 +28,22 @@ function inflated(bytes: Uint8Array): Uint8Array | Refusal {
   }
 }
 
-export async function readWorkbook(
-  bytes: Uint8Array,
-  onProgress: OnProgress,
-): Promise<Book | Refusal> {
+export async function readWorkbook(bytes: Uint8Array, pause: OnProgress) {
   const zip = inflated(bytes);
   if ('cause' in zip) return zip;
-  await onProgress(0);
+  await pause(0);
 
   const read = await readXlsxFile(zip.buffer as ArrayBuffer, { trim: false }).catch(() => null);
-  if (!read) return { cause: 'otherWorkbook' };
+  if (!read) return { cause: 'otherWorkbook' } as const;
 
-  const sheets: Book['sheets'] = [];
+  const sheets: Sheet[] = [];
   for (const { sheet: name, data } of read) {
-    const lines = await flatMapPaced(data, onProgress, (row, index) => {
+    const lines = await flatMapPaced(data, pause, (row, index) => {
       const cells = row.map(textOf);
       return filled(cells).length > 0 ? lineOf(index + 1, cells) : [];
     });
     if (lines.length > 0) sheets.push({ name, lines });
   }
   const rows = sum(sheets.map(({ lines }) => lines.length - 1));
-  return rows > MAX_ROWS ? { cause: 'tooLarge' } : { sheets };
+  return rows > MAX_ROWS ? ({ cause: 'tooLarge' } as const) : sheets;
 }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import sql, { raw } from 'sql-template-tag';
 import { readWeightKgWith } from '../../body/weight-store';
 import type { Statements } from '../../db/database';
@@ -9,19 +10,26 @@ import { SUBJECT_TABLES, type Subject } from '../../export/subjects';
 import { readColorGroups } from '../../groups/color-group-store';
 import { readMeasures } from '../../measures/measure-store';
 import { readPeriods } from '../../periods/period-store';
-import { DIARY_RANGE, type DateKey } from '../../time/dates';
+import type { DateKey } from '../../time/dates';
 import type { Diary, NewEntry } from '../plan/plan';
+import { habitSchema, headingsKey, type Reading } from '../reading/reading';
 import { NOTED } from './ledger';
-import { recallReading } from './past-imports';
+
+export const rememberReading = (db: Statements, reading: Reading) =>
+  db.run(sql`
+    REPLACE INTO importReadings
+    VALUES (${headingsKey(...reading.tables)}, ${JSON.stringify(habitSchema.parse(reading))})`);
+
+/** Files with no headings have nothing to be known by. */
+async function recallReading(db: Statements, headings: string) {
+  const [json = 'null'] = await db.column<string>(
+    sql`SELECT reading FROM importReadings WHERE headings = ${headings} AND headings <> ''`,
+  );
+  return habitSchema.safeParse(JSON.parse(json)).data ?? null;
+}
 
 /** Of a food's figures, only its kcal are compared. */
-const READERS: typeof readEntries = {
-  ...readEntries,
-  food: (db, day) => readFoodEntries(db, day, []),
-};
-
-const readDates = (db: Statements, subject: Subject) =>
-  db.column<DateKey>(sql`SELECT DISTINCT date FROM ${raw(SUBJECT_TABLES[subject])}`);
+const READ: typeof readEntries = { ...readEntries, food: (db, on) => readFoodEntries(db, on, []) };
 
 /** Imported entries that were corrected since, as their file had them, so that it still finds them. */
 async function readOriginals(db: Statements, subject: Subject) {
@@ -41,14 +49,16 @@ async function readOriginals(db: Statements, subject: Subject) {
  * and Hermes can take tenths of a second to move them into a heap that a large file has fragmented.
  */
 export async function readDiary(db: Statements): Promise<Diary> {
-  const originals: Partial<Record<Subject, NewEntry<Subject>[]>> = {};
-  const loggedDates: Partial<Record<Subject, Set<DateKey>>> = {};
+  const originalsOf = memoize((subject: Subject) => readOriginals(db, subject));
+  const datesIn = memoize(
+    async (table: string) => new Set(await db.column(sql`SELECT DISTINCT date FROM ${raw(table)}`)),
+  );
 
   async function entriesOn<Kind extends Subject>(subject: Kind, date: DateKey) {
-    const corrected = (originals[subject] ??= await readOriginals(db, subject));
-    const dates = (loggedDates[subject] ??= new Set(await readDates(db, subject)));
-    const logged = dates.has(date) ? await READERS[subject](db, { from: date, to: date }) : [];
-    return [...logged, ...corrected.filter((entry) => entry.date === date)] as NewEntry<Kind>[];
+    const corrected = (await originalsOf(subject)).filter((entry) => entry.date === date);
+    const isLogged = (await datesIn(SUBJECT_TABLES[subject])).has(date);
+    const logged = isLogged ? await READ[subject](db, { from: date, to: date }) : [];
+    return [...logged, ...corrected] as NewEntry<Kind>[];
   }
 
   return {
@@ -56,7 +66,6 @@ export async function readDiary(db: Statements): Promise<Diary> {
     groups: await readColorGroups(db),
     measures: await readMeasures(db),
     activities: await readActivityChoices(db),
-    weighIns: await readEntries.body(db, DIARY_RANGE),
     entriesOn,
     weightOn: (date, unsaved) => readWeightKgWith(db, date, unsaved),
     recall: (headings) => recallReading(db, headings),

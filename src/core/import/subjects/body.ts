@@ -1,67 +1,118 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { BODY_FAT_PCT, slotAt, WEIGHT_KG } from '../../body/body';
+import { isBuiltIn, slotFor, type Measure } from '../../measures/measure';
 import { groupBy } from '../../numbers/group-by';
 import { roundTo } from '../../numbers/numbers';
+import { daysBetween, type DateKey } from '../../time/dates';
 import { DAWN_MIN } from '../../time/diary-time';
 import { KG_PER_POUND, POUNDS_PER_STONE } from '../../units/units';
 import { usualTimeMin } from '../cells/time-text';
-import { detail, essential, figureOf, type Row } from '../rows/row';
-import type { Importer, InRow } from './subject';
+import { plain } from '../cells/words';
+import type { Importer, NewEntry, Offer } from '../plan/plan';
+import { checked, figureOf, textOf, type Row } from '../rows/row';
 
 /** More than water explains overnight, and more than a diet adds to that with each day. */
-export const WEIGHT_JUMP_KG = { atOnce: 3, perDay: 0.15 };
+const isFar = (from: { date: DateKey; weightKg: number } | undefined, to: NewEntry<'body'>) =>
+  from && Math.abs(to.weightKg - from.weightKg) > 3 + 0.15 * daysBetween(from.date, to.date);
 
-export const timeOf = ({ timeMin, meal }: Row) => timeMin ?? usualTimeMin(meal);
-export const slotOf = (row: Row) => slotAt(Math.max(timeOf(row), DAWN_MIN));
-export const byTime = (a: InRow<object>, b: InRow<object>) => timeOf(a.row) - timeOf(b.row);
+const timeOf = ({ timeMin, meal }: Row) => timeMin ?? usualTimeMin(meal);
+const slotOf = (row: Row) => slotAt(Math.max(timeOf(row), DAWN_MIN));
+const byTime = (a: { row: Row }, b: { row: Row }) => timeOf(a.row) - timeOf(b.row);
 
 /** Some apps give body fat a row of its own, so either figure may be missing. */
-export const body: Importer<'body', Record<'weightKg' | 'bodyFatPct', number | null>> = {
+export const body: Importer<'body', { row: Row; kg: number | null; fatPct: number | null }> = {
   /** Scales write 0 for what they did not measure, so here that is no figure. */
   read(row) {
     const { weight, bodyFat, slot } = row.cells;
     const pounds = weight?.unit === 'st' ? (figureOf(row, 'pounds') ?? 0) : 0;
     const oddKg = pounds < POUNDS_PER_STONE ? pounds * KG_PER_POUND : 0;
-    const kg = (figureOf(row, 'weight') ?? 0) + oddKg;
+    const exactKg = (figureOf(row, 'weight') ?? 0) + oddKg;
 
     // Pounds are kept to the gram, also in the diary's own export, so that they read back the same.
     const isToTheGram = slot ?? (weight?.unit === 'lb' || weight?.unit === 'st');
     const range = isToTheGram ? { ...WEIGHT_KG, decimals: 3 } : WEIGHT_KG;
-    const weightKg = kg === 0 ? null : essential(row, 'weight', range, kg);
-    if (kg !== 0 && !weightKg) return null;
+    const kg = exactKg === 0 ? null : checked(row, 'weight', range, exactKg);
+    if (exactKg !== 0 && !kg) return null;
 
     // A spreadsheet keeps 28% as 0.28.
-    const fat = figureOf(row, 'bodyFat') ?? (kg && (figureOf(row, 'fatMass') ?? 0) / kg);
+    const fat = figureOf(row, 'bodyFat') ?? (exactKg && (figureOf(row, 'fatMass') ?? 0) / exactKg);
     const pct = fat === 0 ? null : fat < 1 ? fat * 100 : fat;
-    const bodyFatPct = detail(row, bodyFat ? 'bodyFat' : 'fatMass', BODY_FAT_PCT, pct);
+    const fatPct = checked(row, bodyFat ? 'bodyFat' : 'fatMass', BODY_FAT_PCT, pct);
 
-    return (weightKg ?? bodyFatPct) ? { row, weightKg, bodyFatPct } : null;
+    return (kg ?? fatPct) ? { row, kg, fatPct } : null;
   },
 
   /** The earliest weigh-in of the morning and of the evening. */
-  plan(found, logged) {
+  plan(found, logged, { weighIns }) {
     const slots = groupBy(found.sort(byTime), ({ row }) => slotOf(row));
 
-    return [...slots].flatMap(([slot, all]) => {
-      const first = all.find(({ weightKg }) => weightKg);
-      const fat = first?.bodyFatPct === null ? all.find(({ weightKg }) => !weightKg) : first;
+    return [...slots].map(([slot, all]) => {
+      const first = all.find(({ kg }) => kg);
+      const fat = first?.fatPct === null ? all.find(({ kg }) => !kg) : first;
       const others = all.filter((each) => each !== first && each !== fat);
       for (const { row } of others) row.skip(first ? 'laterWeighIn' : 'noWeight');
-      if (!first?.weightKg) return [];
+      if (!first?.kg) return null;
 
-      // A diary that held one weigh-in a day has filed each under the morning.
-      const { row, weightKg: kg } = first;
-      const same = logged.filter(({ weightKg }) => roundTo(weightKg, 1) === roundTo(kg, 1));
-      const replaces =
-        logged.find((old) => old.slot === slot) ??
-        same.find((old) => old.slot === 'morning' && !slots.has('morning'));
+      const { row, kg } = first;
+      const replaces = logged.find((old) => old.slot === slot);
+      const isSame = replaces && roundTo(replaces.weightKg, 1) === roundTo(kg, 1);
+      const bodyFatPct = fat?.fatPct ?? replaces?.bodyFatPct ?? null;
+      const entry = { date: row.date, slot, weightKg: isSame ? replaces.weightKg : kg, bodyFatPct };
 
-      const weightKg = replaces && same.includes(replaces) ? replaces.weightKg : kg;
-      const bodyFatPct = fat?.bodyFatPct ?? replaces?.bodyFatPct ?? null;
-      const entry = { date: row.date, slot: replaces?.slot ?? slot, weightKg, bodyFatPct };
-      const isOdd = all.some(
-        (each) => Math.abs((each.weightKg ?? kg) - kg) > WEIGHT_JUMP_KG.atOnce,
-      );
-      return { row, entry, replaces, doubt: isOdd ? ('weightJump' as const) : undefined };
+      // The return from a slip is no jump, and nor is the second weigh-in at a new level.
+      const isJump =
+        others.some((other) => isFar({ ...entry, weightKg: other.kg ?? kg }, entry)) ||
+        (isFar(weighIns.last, entry) && isFar(weighIns.sure, entry));
+      weighIns.last = entry;
+      if (!isJump && isSame !== false) weighIns.sure = entry;
+      return { row, entry, replaces, doubt: isJump ? 'weightJump' : undefined };
+    });
+  },
+};
+
+const PAIR = /^(\d+) ?\/ ?(\d+)/;
+
+const keyOf = ({ measureId, slot }: NewEntry<'measures'>) => measureId + slot;
+
+export const measures: Importer<'measures', Offer<'measures'> & { measure: Measure }> = {
+  read(row, { filing }) {
+    const { ownMeasure, unit } = row.cells;
+    const own = ownMeasure && filing.ownMeasureOf(ownMeasure.heading, textOf(unit));
+
+    return filing.kinds.measures.flatMap((measure) => {
+      const { id: measureId, range, secondRange } = measure;
+      const meaning = measure === own ? 'ownMeasure' : isBuiltIn(measureId) && measureId;
+      if (!meaning || !row.cells[meaning]) return [];
+
+      const pair = secondRange && PAIR.exec(plain(row.cells[meaning].text))?.map(Number);
+      const figure = pair?.[1] ?? figureOf(row, meaning);
+      if (figure === 0 && range.min > 0) return [];
+
+      const value = checked(row, meaning, { ...range, decimals: 3 }, figure);
+      const second = pair?.[2] ?? figureOf(row, 'diastolic') ?? NaN;
+      const secondValue = secondRange && value ? checked(row, meaning, secondRange, second) : null;
+      if (value === null || (secondRange && !secondValue)) return [];
+
+      const slot = slotFor(measure, slotOf(row));
+      return { row, measure, entry: { date: row.date, measureId, slot, value, secondValue } };
+    });
+  },
+
+  /** The day's first reading or, of steps and water, the sum of its different ones. */
+  plan(found, logged) {
+    const alike = groupBy(found.sort(byTime), ({ entry }) => keyOf(entry));
+
+    return [...alike].map(([key, all]) => {
+      const [first, ...later] = uniqBy(all, ({ row, entry }) => `${timeOf(row)} ${entry.value}`);
+      if (!first) return null;
+
+      for (const { row, entry, measure } of later) {
+        if (measure.isTotal) first.entry.value += entry.value;
+        // A scale's later row is listed once, for its weight.
+        else if (!textOf(row.cells.weight)) row.skip('laterWeighIn');
+      }
+      if (first.entry.value > first.measure.range.max) return first.row.skip('outOfRange');
+      return { ...first, replaces: logged.find((old) => keyOf(old) === key) };
     });
   },
 };

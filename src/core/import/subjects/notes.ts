@@ -1,7 +1,7 @@
 import { MAX_MEMO_ICONS, MEMO_MAX_LENGTH } from '../../memos/memo';
 import { isBlank, plain } from '../cells/words';
-import { isLonger, textOf } from '../rows/row';
-import type { Importer } from './subject';
+import type { Importer } from '../plan/plan';
+import { isLonger, textOf, type Row } from '../rows/row';
 
 const DURING =
   /^([○◯〇●◎★✓✔レpxy1]|yes|true|during|heavy|medium|light|あり|有|生理中?|期間中|\d日目)$/;
@@ -19,7 +19,7 @@ export const cycles: Importer<'cycles'> = {
   plan: (found, [replaces]) => found.slice(-1).map((last) => ({ ...last, replaces })),
 };
 
-export const memos: Importer<'memos', { remark: string }> = {
+export const memos: Importer<'memos', { row: Row; remark: string }> = {
   /** Some apps write a dash for no remark. In the diary's own export, it is what the user wrote. */
   read(row) {
     const { memo, icons } = row.cells;

@@ -1,5 +1,5 @@
 import { Fragment, useState } from 'react';
-import { isTimed, unitsOf, type Meaning } from '../../../core/import/reading/meanings';
+import { COLUMNS, isTimed, type Meaning } from '../../../core/import/reading/meanings';
 import type { Column } from '../../../core/import/reading/reading';
 import { BUILT_IN_MEASURE_IDS } from '../../../core/measures/measure';
 import { NUTRIENT_KEYS } from '../../../core/nutrients/nutrients';
@@ -37,7 +37,8 @@ export function ColumnSheet({ column, title, detail, onApply, onClose }: ColumnS
   const t = useMessages();
   const [draft, setDraft] = useState(column);
   const { meaning } = draft;
-  const units = unitsOf(meaning);
+  // An amount is in grams only where the file says so.
+  const units = meaning && meaning !== 'amount' ? COLUMNS[meaning].units : [];
   const unit = units.find((each) => each === draft.unit) ?? units[0];
   const hasMeal = meaning !== null && isTimed(meaning);
 

@@ -15,6 +15,7 @@ const ENCODINGS = ['SJIS', 'EUCJP', 'UNICODE'] as const;
 /** Another sheet or direction has other columns, to which no earlier answer applies. */
 const AFRESH: Answers = {
   tables: undefined,
+  leftover: undefined,
   isAcross: undefined,
   order: undefined,
   year: undefined,
@@ -30,11 +31,9 @@ export interface ReadingProps {
 export function ReadingOptions({ file, onAnswer, onEncoding }: ReadingProps) {
   const { dates, import: words } = useMessages();
   const years = yearsBackFrom(yearOf(useToday()));
-  const { reading, people, question, firstWithoutYear } = file.preview;
+  const { reading, people, question, firstYear } = file.preview;
   const labels = words.options;
-  const encoding = ENCODINGS.find((each) => each === file.encoding);
-  const lacksYear =
-    Boolean(firstWithoutYear) || question?.about === 'year' || question?.about === 'turn';
+  const encoding = ENCODINGS.find((each) => each === file.sheets[0]?.encoding);
   const sheets = file.sheets.map(({ name }, value) => ({ value, label: name }));
 
   return (
@@ -71,26 +70,19 @@ export function ReadingOptions({ file, onAnswer, onEncoding }: ReadingProps) {
         value={reading.order}
         onChange={(order) => onAnswer({ order })}
       />
-      {lacksYear && (
-        <>
-          <ChoiceRow
-            label={labels.year}
-            options={years.map((value) => ({ value, label: dates.year(value) }))}
-            value={firstWithoutYear ? yearOf(firstWithoutYear) : (reading.year ?? null)}
-            onChange={(year) => onAnswer({ year })}
-          />
-          <SwitchRow
-            title={labels.isNewestFirst}
-            isOn={reading.isNewestFirst}
-            onChange={(isNewestFirst) => onAnswer({ isNewestFirst })}
-          />
-        </>
+      {(firstYear !== undefined || question?.about === 'year') && (
+        <ChoiceRow
+          label={labels.year}
+          options={years.map((value) => ({ value, label: dates.year(value) }))}
+          value={firstYear ?? null}
+          onChange={(year) => onAnswer({ year })}
+        />
       )}
-      {reading.turnsAfterBreak !== undefined && (
+      {reading.isLaterAfterBreak !== undefined && (
         <SwitchRow
-          title={labels.turnsAfterBreak}
-          isOn={reading.turnsAfterBreak}
-          onChange={(turnsAfterBreak) => onAnswer({ turnsAfterBreak })}
+          title={labels.isLaterAfterBreak}
+          isOn={reading.isLaterAfterBreak}
+          onChange={(isLaterAfterBreak) => onAnswer({ isLaterAfterBreak })}
         />
       )}
       <ChoiceRow

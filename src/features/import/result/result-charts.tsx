@@ -1,13 +1,13 @@
-import { intakeKcalOf } from '../../../core/entries/food-entry';
+import { useDeferredValue } from 'react';
 import { inUnits } from '../../../core/graphs/in-units';
 import { overview } from '../../../core/graphs/overview';
-import { entriesIn, type ImportPlan, type NewEntry } from '../../../core/import/plan/plan';
-import { groupBy } from '../../../core/numbers/group-by';
+import { entriesIn, type NewEntry } from '../../../core/import/plan/plan';
 import { useMessages } from '../../../i18n/language-context';
 import { PlotChart } from '../../../parts/graphs/chart/plot-chart';
 import { useSetup } from '../../../queries/setup';
 import { Card } from '../../../ui/layout/card';
 import { Text } from '../../../ui/text/text';
+import type { DayTally } from './tally';
 
 const IN_FILE = { label: 'inFile', color: 'accent' } as const;
 const IN_DIARY = { label: 'inDiary', color: 'sky' } as const;
@@ -17,17 +17,26 @@ function weightsOf(weighIns: readonly NewEntry<'body'>[]) {
   return { unit: 'kg', mark: 'reading', points } as const;
 }
 
+export interface ResultChartsProps {
+  days: readonly DayTally[];
+  /** The diary's own. */
+  weighIns: readonly NewEntry<'body'>[];
+}
+
 /** A wrong unit, year or person shows at a glance beside the diary's own weights. */
-export function ResultCharts({ plan }: { plan: ImportPlan }) {
+export function ResultCharts({ days: latest, weighIns }: ResultChartsProps) {
   const words = useMessages().import;
   const { units } = useSetup().settings;
+  // Years of days take long to chart, so the list and a tick are drawn first.
+  const days = useDeferredValue(latest, []);
 
-  const days = groupBy(entriesIn(plan.additions, 'food'), ({ date }) => date);
-  const kcal = [...days].map(([date, foods]) => ({ date, value: intakeKcalOf(foods) }));
+  const eaten = days.filter(({ bySubject }) => bySubject.has('food'));
+  const weighed = days.flatMap(({ bySubject }) => bySubject.get('body') ?? []);
+  const kcal = eaten.map(({ date, kcal: value }) => ({ date, value }));
   const intake = overview({ ...IN_FILE, unit: 'kcal', mark: 'amount', points: kcal });
   const weights = overview(
-    { ...IN_FILE, ...weightsOf(entriesIn(plan.additions, 'body')) },
-    { ...IN_DIARY, ...weightsOf(plan.loggedWeighIns) },
+    { ...IN_FILE, ...weightsOf(entriesIn(weighed, 'body')) },
+    { ...IN_DIARY, ...weightsOf(weighIns) },
   );
 
   const charts = [

@@ -1,8 +1,7 @@
-import { useState } from 'react';
-import { DOUBTS, isGrave, type Doubt, type SkipReason } from '../../../core/import/outcomes';
-import type { Addition, ImportPlan } from '../../../core/import/plan/plan';
+import { useState, type ReactElement } from 'react';
+import { DOUBTS, isGrave, type Addition, type Doubt } from '../../../core/import/plan/plan';
+import type { SkipReason } from '../../../core/import/rows/row';
 import type { Line } from '../../../core/import/sheet/sheet';
-import { groupBy } from '../../../core/numbers/group-by';
 import { formatNumber, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
 import { IconDisc } from '../../../ui/controls/icon-button';
@@ -11,8 +10,8 @@ import { Icon } from '../../../ui/icons/icon';
 import { CardList } from '../../../ui/lists/card-list';
 import { FactRow } from '../../../ui/lists/fact-row';
 import { ListRow } from '../../../ui/lists/list-row';
-import { ResultSummary } from './result-summary';
 import { SkippedLine } from './skipped-line';
+import { isTaken, type Tally } from './tally';
 import { useAdditionText } from './use-addition-text';
 
 /** A doubt or a reason shows this many of its rows until it is opened. */
@@ -31,21 +30,25 @@ type Item =
   | { opens: string; count: number };
 
 interface ResultListProps {
-  plan: ImportPlan;
-  /** The plan with only what is ticked. */
-  taken: ImportPlan;
-  isTicked: (addition: Addition) => boolean;
+  tally: Tally;
+  header: ReactElement;
+  turned: ReadonlySet<Addition>;
   setTaken: (additions: readonly Addition[], isOn: boolean) => void;
 }
 
 /** Every row of the file: the doubtful ones, those that are skipped, and then the rest. */
-export function ResultList({ plan, taken, isTicked, setTaken }: ResultListProps) {
+export function ResultList({
+  tally: { plan, byDoubt },
+  header,
+  turned,
+  setTaken,
+}: ResultListProps) {
   const t = useMessages();
   const textOf = useAdditionText(plan);
   const [opened, setOpened] = useState<readonly string[]>([]);
   const [listed, setListed] = useState(PAGE_ROWS);
-  const byDoubt = groupBy(plan.additions, ({ doubt }) => doubt);
   const sure = byDoubt.get(undefined) ?? [];
+  const isTicked = (addition: Addition) => isTaken(addition, turned);
 
   const folded = (opens: string, rows: Item[]): Item[] =>
     rows.length <= FIRST_ROWS + 1 || opened.includes(opens)
@@ -119,7 +122,7 @@ export function ResultList({ plan, taken, isTicked, setTaken }: ResultListProps)
       ]}
       renderRow={renderRow}
       onEndReached={() => listed < sure.length && setListed(listed + PAGE_ROWS)}
-      header={<ResultSummary plan={taken} doubtful={plan.additions.length - sure.length} />}
+      header={header}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SUBJECTS } from '../../../core/export/subjects';
-import { newKindsOf, type ImportPlan } from '../../../core/import/plan/plan';
-import { groupBy } from '../../../core/numbers/group-by';
+import { isNew } from '../../../core/import/plan/filing';
+import { sum } from '../../../core/numbers/numbers';
 import { spanOf } from '../../../core/time/dates';
 import { formatNumber, joinDetails } from '../../../i18n/format';
 import { useMessages } from '../../../i18n/language-context';
@@ -12,28 +12,35 @@ import { Card } from '../../../ui/layout/card';
 import { Column } from '../../../ui/layout/layout';
 import { FactRow } from '../../../ui/lists/fact-row';
 import { CARD_GAP } from '../../../ui/theme/tokens';
-import { ResultCharts } from './result-charts';
+import { ResultCharts, type ResultChartsProps } from './result-charts';
+import type { Tally } from './tally';
 
 const listOf = (kinds: readonly { name: string | null }[]) => ({
   detail: joinDetails(...kinds.map(({ name }) => name)),
   count: kinds.length,
 });
 
-export function ResultSummary({ plan, doubtful }: { plan: ImportPlan; doubtful: number }) {
-  const t = useMessages();
-  const count = plan.additions.length;
-  const { periods, groups } = newKindsOf(plan);
+interface ResultSummaryProps extends ResultChartsProps {
+  tally: Tally;
+  /** How many are ticked. */
+  count: number;
+}
 
-  const bySubject = groupBy(plan.additions, ({ subject }) => subject);
+export function ResultSummary({ tally, count, days, weighIns }: ResultSummaryProps) {
+  const t = useMessages();
+  const doubtful = tally.plan.additions.length - (tally.byDoubt.get(undefined)?.length ?? 0);
+  const { periods, groups } = tally.plan;
+
   const added = SUBJECTS.map((subject) => {
-    const entries = bySubject.get(subject) ?? [];
-    const span = spanOf([entries[0], entries.at(-1)].flatMap((end) => end?.entry ?? []));
+    const own = days.filter(({ bySubject }) => bySubject.has(subject));
+    const entries = sum(own.map(({ bySubject }) => bySubject.get(subject)?.length ?? 0));
+    const span = spanOf([...own.slice(0, 1), ...own.slice(-1)]);
     const [icon, title] = [SUBJECT_ICONS[subject], t.transfer.subjects[subject]];
-    return { icon, title, detail: span ? spanText(span, t) : '', count: entries.length };
+    return { icon, title, detail: span ? spanText(span, t) : '', count: entries };
   });
   const made = [
-    { icon: 'clock', title: t.periods.title, ...listOf(periods) },
-    { icon: 'groups', title: t.colorGroups.title, ...listOf(groups) },
+    { icon: 'clock', title: t.periods.title, ...listOf(periods.filter(isNew)) },
+    { icon: 'groups', title: t.colorGroups.title, ...listOf(groups.filter(isNew)) },
   ] as const;
 
   return (
@@ -53,7 +60,7 @@ export function ResultSummary({ plan, doubtful }: { plan: ImportPlan; doubtful: 
             ))}
         </Card>
       )}
-      <ResultCharts plan={plan} />
+      <ResultCharts days={days} weighIns={weighIns} />
     </Column>
   );
 }

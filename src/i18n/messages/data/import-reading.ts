@@ -3,15 +3,16 @@ import { defineMessages } from '../../define-messages';
 export const importReading = defineMessages({
   en: {
     questions: {
-      sheet: () => 'This workbook has several sheets alike. Which shall I read?',
+      sheets: () => 'This workbook has several sheets alike. Which shall I read?',
       person: () => 'This file seems to hold more than one person. Which is you?',
       unit: (example: string) => `I found a weight of “${example}”. What unit is that?`,
-      columns: (example: string) => `What does the column with “${example}” hold?`,
+      leftover: (example: string) => `What does the column with “${example}” hold?`,
       order: (example: string) => `Day or month first: which date is “${example}”?`,
-      decimal: (example: string) => `Decimals or thousands: how much is “${example}”?`,
+      decimalMark: (example: string) => `Decimals or thousands: how much is “${example}”?`,
       year: (example: string) =>
         `The dates have no year. They start at “${example}”: what year was that?`,
-      turn: (example: string) => `“${example}” comes after a long break. What year is it in?`,
+      isLaterAfterBreak: (example: string) =>
+        `“${example}” comes after a long break. What year is it in?`,
     },
     weightUnits: { kg: 'Kilograms (kg)', lb: 'Pounds (lb)', st: 'Stones (st)', g: 'Grams of food' },
     leaveColumns: 'Go on without it',
@@ -26,8 +27,7 @@ export const importReading = defineMessages({
       decimalMark: 'Decimal mark',
       encoding: 'Letters',
       isAcross: 'Dates run across',
-      isNewestFirst: 'Newest date first',
-      turnsAfterBreak: 'A new year after a break',
+      isLaterAfterBreak: 'Dates go forward after a break',
     },
     allSheets: 'All sheets',
     notChosen: 'Not chosen',
@@ -106,14 +106,14 @@ export const importReading = defineMessages({
   },
   ja: {
     questions: {
-      sheet: () => '似たシートがいくつかあるよ。どれを読み込む？',
+      sheets: () => '似たシートがいくつかあるよ。どれを読み込む？',
       person: () => '何人かの記録が入っているみたい。あなたはどれ？',
       unit: (example) => `体重「${example}」の単位はどれかな？`,
-      columns: (example) => `「${example}」は何の列かな？`,
+      leftover: (example) => `「${example}」は何の列かな？`,
       order: (example) => `「${example}」はどの日付のことかな？`,
-      decimal: (example) => `「${example}」はいくつのことかな？`,
+      decimalMark: (example) => `「${example}」はいくつのことかな？`,
       year: (example) => `日付に年がないみたい。最初の「${example}」は何年かな？`,
-      turn: (example) => `しばらく間があいたあとの「${example}」は何年かな？`,
+      isLaterAfterBreak: (example) => `しばらく間があいたあとの「${example}」は何年かな？`,
     },
     weightUnits: {
       kg: 'キログラム（kg）',
@@ -133,8 +133,7 @@ export const importReading = defineMessages({
       decimalMark: '小数点',
       encoding: '文字コード',
       isAcross: '日付が横に並んでいる',
-      isNewestFirst: '新しい日付が先',
-      turnsAfterBreak: '間があいたあとは年が変わる',
+      isLaterAfterBreak: '間があいたあとは日付が先へ進む',
     },
     allSheets: 'すべてのシート',
     notChosen: '未選択',
