@@ -1,20 +1,22 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { chunk, groupBy } from 'es-toolkit';
 import { SCHEMA } from './schema';
-import { groupBy } from 'es-toolkit';
 import type { CatalogueRows, TableRow } from './table-rows';
 
+const ROWS_PER_STATEMENT = 5000;
+
 /**
- * One table at a time, since a write to another makes the index flush. All the rows of one table must
- * have the same columns in the same order.
+ * One table at a time, since a write to another makes the index flush. The rows go in as JSON, which
+ * is far faster than binding each value. Those of one table must have the same columns in one order.
  */
 function insert(db: Database, rows: readonly TableRow[]): void {
   for (const [table, ofTable] of Object.entries(groupBy(rows, ([name]) => name))) {
     const columns = Object.keys(ofTable[0]?.[1] ?? {});
-    const statement = db.prepare(
-      `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
-    );
-    for (const [, row] of ofTable) statement.bind(Object.values(row)).stepReset();
-    statement.finalize();
+    const values = columns.map((_, at) => `value ->> ${at}`);
+    const sql = `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM jsonb_each(?)`;
+
+    for (const some of chunk(ofTable, ROWS_PER_STATEMENT))
+      db.exec({ sql, bind: [JSON.stringify(some.map(([, row]) => Object.values(row)))] });
   }
 }
 
