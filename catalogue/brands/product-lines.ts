@@ -24,7 +24,7 @@ const rowSchema = z.object({
 });
 
 /** So short a name is inside other words by chance, as マリー is in ローズマリー. */
-const BRIEF_NAME = /^[^ -~]{1,3}$/;
+const BRIEF_NAME = /^(.|[ぁ-ー]{2,3})$/;
 
 function patternOf(name: string): string {
   const pattern = namePattern(name);

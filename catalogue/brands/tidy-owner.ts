@@ -20,7 +20,7 @@ const FAMILIAR_NAMES: Rewrites = [
 
 const WITHOUT_FORMALITIES: Rewrites = [
   [/^(not a branded item|no brand owner.*|n\/a|none|unknown|不明|なし)$/i, ''],
-  [/\(.*?\)|[[\]]|(株式|有限|合同)会社/g, ' '],
+  [/\(.*?\)|[[\]]|(株式|有限|合同)会社|^\S{2,6}法人|^生活協同組合(?=コープ)/g, ' '],
   [/^.* d\/?b\/?a | \/ .*$|^the /gi, ''],
   [/(?<=\b(inc|incorporated|corp|company))\b.+| a division of .*/i, ''],
   [/ +/g, ' '],

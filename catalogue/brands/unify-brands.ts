@@ -90,6 +90,12 @@ function knownBrandsFinder(rows: readonly BrandedRow[]) {
   };
 }
 
+/** The name then says more than the brand that is written, which may be a shop or a parent company. */
+function isNamedAsOwners({ name }: BrandedRow, owner: CatalogueBrand): boolean {
+  const [firstWord = ''] = name.split(' ');
+  return lineIn(name, owner)?.isPlainWord === false || firstWord === owner.name.ja;
+}
+
 /** Learns from all the rows, and then gives the brand of any of them. */
 export function brandFinder(rows: readonly BrandedRow[]) {
   const bySpelling = groupBy(rows.filter(writtenName), (row) => spellingKey(writtenName(row)));
@@ -121,8 +127,7 @@ export function brandFinder(rows: readonly BrandedRow[]) {
     const owner = owners[companyNumberOf(row)];
     if (!owner || !written) return owner ?? written;
 
-    // The shop where じゃがりこ was bought is not its brand.
-    if (knownBrandsOf(row).includes(owner) || lineIn(row.name, owner)) return owner;
+    if (knownBrandsOf(row).includes(owner) || isNamedAsOwners(row, owner)) return owner;
     if (written.fame !== undefined || owner.kind !== 'maker' || written.kind !== 'maker')
       return written;
 

@@ -1,11 +1,14 @@
-import { memoize, partition } from 'es-toolkit';
+import { memoize, partition, uniq } from 'es-toolkit';
 import { anyWordOf } from '../names/any-word';
 import { isJapanese } from '../names/tidy-text';
 import { KINDS, UNKNOWN_KIND, type Kind } from './kinds';
 
-const KIND_BY_WORD = new Map(KINDS.flatMap((kind) => kind.words.map((word) => [word, kind])));
+const WORDS = uniq(KINDS.flatMap(({ words }) => words));
 
-const [JAPANESE, ENGLISH] = partition([...KIND_BY_WORD.keys()], isJapanese);
+const kindsOfWord = memoize((word: string) => KINDS.filter(({ words }) => words.includes(word)));
+const likeliestKindOf = (word: string) => kindsOfWord(word).slice(0, 1);
+
+const [JAPANESE, ENGLISH] = partition(WORDS, isJapanese);
 const ENGLISH_WORD = String.raw`\b${anyWordOf(ENGLISH)}(?=(?:e?s)?\b)`;
 
 /** A shorter word is inside others by chance, as ルー is in フルーツ, unless it ends the name. */
@@ -22,19 +25,24 @@ const ANY_WORD = new RegExp(`${anyWordOf(JAPANESE)}|${ENGLISH_WORD}`, 'g');
 const ASIDES =
   /[(（].*?[)）]|[〜~].*[〜~]$| \S+(味|仕立て|入り|付き?)(?= |$)| with .*|[中大激]辛|[甘辛]口|大盛り?|無糖|[スプ]ライス|フルーツ|ミニ|ビッグ|ゼロ|セット/g;
 
-/** The kind that each word of a name ends with, since a compound names the food last. */
-const kindsIn = (text: string, pattern: RegExp) =>
-  text.split(' ').flatMap((word) => KIND_BY_WORD.get(word.match(pattern)?.at(-1) ?? '') ?? []);
+/** The word of a kind that each part of a name ends with, since a compound names the food last. */
+const sureWordsIn = (name: string) =>
+  name
+    .toLowerCase()
+    .replace(ASIDES, ' ')
+    .split(' ')
+    .flatMap((part) => part.match(SURE_WORD)?.at(-1) ?? []);
 
-export const sureKindsIn = (name: string) =>
-  kindsIn(name.toLowerCase().replace(ASIDES, ' '), SURE_WORD);
+export const sureKindsIn = (name: string) => sureWordsIn(name).flatMap(likeliestKindOf);
 
-/** What kind of food a pack holds, where its name leaves little doubt. */
-export const kindOf = memoize((name: string): Kind => {
-  const kinds = sureKindsIn(name);
-  const leading = isJapanese(name) ? kinds.find((kind) => kind.leadsName) : undefined;
-  return leading ?? kinds.at(-1) ?? UNKNOWN_KIND;
+/** The kinds of food that a pack of this name may hold, likeliest first. */
+export const kindsOf = memoize((name: string): Kind[] => {
+  const leads = (word: string) => isJapanese(name) && kindsOfWord(word)[0]?.leadsName === true;
+  const [leading, others] = partition(sureWordsIn(name), leads);
+  return [...leading, ...others.reverse()].flatMap((word) => kindsOfWord(word));
 });
+
+export const kindOf = (name: string) => kindsOf(name)[0] ?? UNKNOWN_KIND;
 
 /** Every kind that a name mentions, also by a word that is there by chance. */
 export const mentionedKindsIn = (name: string) =>
@@ -43,4 +51,4 @@ export const mentionedKindsIn = (name: string) =>
       .toLowerCase()
       .replace(/[スプ]ライス|フルーツ/g, ' ')
       .match(ANY_WORD) ?? []
-  ).flatMap((word) => KIND_BY_WORD.get(word) ?? []);
+  ).flatMap(likeliestKindOf);

@@ -4,6 +4,8 @@ import { parse } from 'yaml';
 import { z } from 'zod';
 import { MENU_CATEGORIES } from '../../src/core/catalogue/menu-category';
 
+const range = z.tuple([z.number(), z.number()]);
+
 const kindSchema = z.strictObject({
   category: z.enum(MENU_CATEGORIES),
   isDrunk: z.boolean().default(false),
@@ -14,17 +16,35 @@ const kindSchema = z.strictObject({
   packCounter: z.enum(['袋', 'パック']).default('パック'),
   /** The most grams or millilitres that one person finishes at a sitting. */
   maxSitting: z.number(),
-  /** A larger pack is opened for several meals, even if the label gives its figures. */
-  isUsedInParts: z.boolean().default(false),
-  /** What is taken from a pack that is larger. */
-  helping: z.enum(['glass', 'cerealBowl', 'smallBowl', 'snackBowl', 'plate', 'spoon']).optional(),
+  /** The household measure that is taken from a larger pack. It is always shown with its amount. */
+  helping: z
+    .strictObject({
+      ja: z.string(),
+      en: z.string(),
+      size: z.number() /** Left out where a gram is about a millilitre. */,
+      unit: z.enum(['g', 'ml']).optional(),
+    })
+    .optional(),
   /** Every pack of it is larger, whoever makes it. */
   isMeasuredOut: z.boolean().default(false),
   isEatenByPiece: z.boolean().default(false),
+  /** It is never made without salt, unless its name says so. */
+  isSalted: z.boolean().default(false),
   /** The least and the most that 100 g can hold, unless it is sold both dried and ready. */
-  kcalPer100g: z.tuple([z.number(), z.number()]).optional(),
+  kcalPer100g: range.optional(),
   /** The most kcal in 100 g that it has without a flavour. */
   maxPlainKcal: z.number().default(Infinity),
+  /** Its words also name other foods' flavours, so a pack is of the kind only if 100 g has these. */
+  onlyWith: z
+    .strictObject({
+      kcal: range.optional(),
+      minSaltG: z.number().default(0),
+      maxCarbG: z.number().default(Infinity),
+      maxProteinG: z.number().default(Infinity),
+      /** Allows more protein in what is as salty as soy sauce. */
+      maxProteinPerSalt: z.number().default(0),
+    })
+    .prefault({}),
   words: z.string().transform((words) => words.split(' ')),
 });
 
@@ -37,3 +57,7 @@ export const KINDS: readonly Kind[] = Object.values(
 );
 
 export const UNKNOWN_KIND = kindSchema.parse({ category: 'other', maxSitting: 150, words: '' });
+
+/** Every figure is within a range that a kind does not give. */
+export const isWithin = (figure: number, [least, most]: z.infer<typeof range> = [0, Infinity]) =>
+  figure >= least && figure <= most;

@@ -1,10 +1,11 @@
+import { isEstimatedLabel } from '../../src/core/foods/portion-label';
 import { DOUBT } from '../../src/core/search/weights';
 import type { CataloguePortion } from '../catalogue-food';
 import { kindOf } from '../kinds/kind-of';
 import { isJapanese } from '../names/tidy-text';
+import { lacksEnergy } from './false-zeros';
 import { isMakersOwn, type Pack } from './pack';
 import { isBasis } from './portions';
-import { isEstimated } from './sibling-sizes';
 import { isOtherSize, varietyKey, varietyOf } from './variety';
 
 const PLAIN =
@@ -44,13 +45,13 @@ function doubtOfBrand({ brand }: Pack): number {
   return brand.kind === 'maker' ? DOUBT.noLine : DOUBT.shopsOwn;
 }
 
-/** A snack's flavours are much alike, but a drink's are not, and a sausage's spin-off is a hot dog. */
+/** Another flavour can take the place of a snack that has no size, but not of a drink or a dish. */
 function doubtOfNoServing(pack: Pack): number {
   const { line, kind } = pack;
   if (!line) return DOUBT.noServing;
 
   const isWeighedOut = isMakersOwn(pack) && ['dishes', 'noodles'].includes(kind.category);
-  const goesByAmount = kind.isDrunk || kind.isUsedInParts || isWeighedOut;
+  const goesByAmount = kind.isDrunk || isWeighedOut;
   return goesByAmount && doubtInLine(pack, line) <= DOUBT.plainWord
     ? DOUBT.noServingOfStandard
     : DOUBT.noServingInLine;
@@ -58,17 +59,11 @@ function doubtOfNoServing(pack: Pack): number {
 
 function doubtOfPortion(pack: Pack, usual: CataloguePortion): number {
   if (isBasis(usual)) return doubtOfNoServing(pack);
-  return isEstimated(usual) ? DOUBT.siblingsServing : 0;
-}
-
-/** The public enters zeros for figures that it does not know, and a can of drink prints few. */
-function hasOddFigures({ kind, per100 }: Pack): boolean {
-  const [least] = kind.kcalPer100g ?? [kind.category === 'alcohol' ? 1 : 0];
-  return per100 !== null && per100.kcal < least / 2;
+  return isEstimatedLabel(usual.label.ja ?? '') ? DOUBT.siblingsServing : 0;
 }
 
 const doubtOfPublicRow = (pack: Pack) =>
-  DOUBT.enteredByPublic + (hasOddFigures(pack) ? DOUBT.oddFigures : 0);
+  DOUBT.enteredByPublic + (lacksEnergy(pack) ? DOUBT.oddFigures : 0);
 
 function doubtOfName(pack: Pack): number {
   const { line, name } = pack;

@@ -2,6 +2,7 @@ import type { CatalogueFood } from '../catalogue-food';
 import { withoutFaulty, type LeaveOut } from '../checks/left-out';
 import { faultOfServing, faultPer100g } from '../checks/plausibility';
 import { faultOfName } from '../products/tidy-name';
+import { withoutFalseZeros } from './false-zeros';
 import { foodsOfPacks } from './foods-of-packs';
 import { identify } from './identify';
 import type { Listing, Pack } from './pack';
@@ -16,5 +17,5 @@ function faultOf({ name, per100, serving }: Pack): string | null {
 /** The foods of the makers' and the public's listings, which only together show what is one product. */
 export function foodsOfListings(listings: readonly Listing[], leaveOut: LeaveOut): CatalogueFood[] {
   const packs = mendPackFigures(identify(listings));
-  return foodsOfPacks(withoutFaulty(packs, faultOf, leaveOut), leaveOut);
+  return foodsOfPacks(withoutFaulty(packs, faultOf, leaveOut).map(withoutFalseZeros), leaveOut);
 }

@@ -1,32 +1,25 @@
 import { compact, uniqBy } from 'es-toolkit';
+import { isBasisLabel } from '../../src/core/foods/portion-label';
 import { roundTo } from '../../src/core/numbers/numbers';
 import type { Localized } from '../../src/core/text/language';
 import { ONE_SERVING, weighedPortion, type CataloguePortion } from '../catalogue-food';
-import type { Kind } from '../kinds/kinds';
-import { measuredPortion, type Amount } from '../products/product';
+import { isWithin } from '../kinds/kinds';
+import { measuredPortion } from '../products/product';
 import { isMakersOwn, type Pack, type Serving } from './pack';
 import { countLabel } from './wording/counters';
-import { GLASS, TABLESPOON } from './wording/serving';
 
 export interface Size extends Serving {
   label: Localized;
 }
 
-/** Household measures. Each shows its amount, so none claims to know more of the pack than it does. */
-const HELPINGS: Record<NonNullable<Kind['helping']>, Size & Amount> = {
-  glass: { label: GLASS, size: 200, unit: 'ml' },
-  spoon: { label: TABLESPOON, size: 15, unit: 'ml' },
-  cerealBowl: { label: { ja: '1杯', en: '1 bowl' }, size: 40, unit: 'g' },
-  smallBowl: { label: { ja: '小鉢1杯', en: '1 small bowl' }, size: 100, unit: 'g' },
-  snackBowl: { label: { ja: '小皿1杯', en: '1 small bowl' }, size: 30, unit: 'g' },
-  plate: { label: { ja: '1皿', en: '1 plate' }, size: 200, unit: 'g' },
-};
-
-const MAX_KCAL = { sitting: 1300, unstated: 800, sweets: 300, pack: 3000 };
+const MAX_KCAL = { statedServing: 1300, packetOfSweets: 300, anyPortion: 3000 };
 const MAX_PACK_SIZE = 1000;
 
-/** A pack with more is a jar of seasoning, unless it is a meal with its soup. */
-const MAX_SALT_G = 8;
+/** The most in a piece or a pack that is taken for one serving, although no source says so. */
+const MOST_EATEN = {
+  soldByServing: { kcal: 800, saltG: Infinity },
+  others: { kcal: 550, saltG: 5 },
+};
 
 /** Less of a drink is what is poured to be diluted. */
 const MIN_BOTTLE_ML = 50;
@@ -36,15 +29,21 @@ const LEEWAY = { serving: 3, pack: 1.4 };
 
 const isNear = (size: number, other: number | null) => other !== null && Math.abs(size - other) < 1;
 
-export function helpingOf({ kind, unit }: Pack): Size | null {
-  const helping = kind.helping && HELPINGS[kind.helping];
-  return helping && (helping.unit === unit || kind.isDrunk) ? helping : null;
+/** Its kind's household measure, unless the pack's energy or unit says that it is something else. */
+export function helpingOf({ kind, unit, per100 }: Pack): Size | null {
+  const { helping, isDrunk, kcalPer100g } = kind;
+  if (!helping) return null;
+
+  const isSameUnit = (helping.unit ?? unit) === unit;
+  const isSuchFood = isDrunk || (isSameUnit && (!per100 || isWithin(per100.kcal, kcalPer100g)));
+  return isSuchFood ? { label: { ja: helping.ja, en: helping.en }, size: helping.size } : null;
 }
 
-function maxSizeOf(size: keyof typeof LEEWAY, pack: Pack): number {
-  const { maxSitting, isUsedInParts } = pack.kind;
-  return maxSitting * (isUsedInParts || helpingOf(pack) ? 1 : LEEWAY[size]);
-}
+export const isHelping = ({ label }: Pick<CataloguePortion, 'label'>, pack: Pack) =>
+  label.ja === pack.kind.helping?.ja;
+
+const maxSizeOf = (size: keyof typeof LEEWAY, pack: Pack) =>
+  pack.kind.maxSitting * (helpingOf(pack) ? 1 : LEEWAY[size]);
 
 function oneContainer(size: number, { kind, contents }: Pack): Localized {
   const ofServing = kind.isDrunk || size <= kind.maxSitting ? kind.counter : undefined;
@@ -132,7 +131,7 @@ function basisOf({ per100, unit }: Pack): CataloguePortion | null {
   return per100 && { ...weighedPortion(label, 100, per100), grams: unit === 'g' ? 100 : null };
 }
 
-export const isBasis = ({ label }: CataloguePortion) => /^100 (g|ml)$/.test(label.ja ?? '');
+export const isBasis = ({ label }: CataloguePortion) => isBasisLabel(label.ja ?? '');
 
 /** One person's part of a serving that is labelled 3人前. */
 function shareOf(stated: Size | null): Size | null {
@@ -155,23 +154,27 @@ export function usualOf(pack: Pack, [stated, piece, whole] = sizesOf(pack)): Siz
   const fits = (
     each: Size | null | undefined,
     maxSize: number,
-    maxKcal = MAX_KCAL.sitting,
+    maxKcal = MAX_KCAL.statedServing,
   ): each is Size =>
     !!each && (each.size ?? 0) <= maxSize && (portionOf(each, pack)?.kcal ?? Infinity) <= maxKcal;
 
   // Small sweets are labelled one by one, and eaten by the packet.
-  if (stated?.label.ja === '1粒' && fits(whole, kind.maxSitting, MAX_KCAL.sweets) && whole.size)
+  if (
+    stated?.label.ja === '1粒' &&
+    fits(whole, kind.maxSitting, MAX_KCAL.packetOfSweets) &&
+    whole.size
+  )
     return whole;
 
   const isMeantAsServing = stated?.figures && /食|人前|杯|さじ|皿/.test(stated.label.ja);
   const maxStated = isMeantAsServing ? Infinity : maxSizeOf('serving', pack);
   if (fits(stated, maxStated, isMeantAsServing ? Infinity : undefined)) return stated;
 
-  const maxEaten = maxSizeOf('pack', pack);
-  const isEdible = (each: Size) =>
-    Boolean(kind.counter) || (portionOf(each, pack)?.saltG ?? 0) <= MAX_SALT_G;
+  const most = MOST_EATEN[kind.counter ? 'soldByServing' : 'others'];
   const eaten = [piece, whole].find(
-    (each) => fits(each, maxEaten, MAX_KCAL.unstated) && isEdible(each),
+    (each) =>
+      fits(each, maxSizeOf('pack', pack), most.kcal) &&
+      (portionOf(each, pack)?.saltG ?? 0) <= most.saltG,
   );
   const isLarge = [stated, piece, whole].some((each) => (each?.size ?? 0) > kind.maxSitting);
   return eaten ?? (isLarge ? helpingOf(pack) : null);
@@ -186,7 +189,7 @@ export function portionsOf(pack: Pack): CataloguePortion[] {
   const [stated, ...others] = sizes.map((each, at) =>
     at === 0 || (each?.size ?? 0) <= maxSize ? portionOf(each, pack) : null,
   );
-  const edible = compact(others).filter(({ kcal }) => kcal <= MAX_KCAL.pack);
+  const edible = compact(others).filter(({ kcal }) => kcal <= MAX_KCAL.anyPortion);
 
   const labelled = uniqBy(compact([usual, stated, ...edible]), ({ label }) => label.ja);
   return uniqBy(labelled, sizeKey);

@@ -2,16 +2,13 @@ import { compact, countBy, sortBy, uniqBy } from 'es-toolkit';
 import type { MenuCategory } from '../../src/core/catalogue/menu-category';
 import type { CataloguePortion } from '../catalogue-food';
 import { isMakersOwn, type Pack } from './pack';
-import { helpingOf, isBasis, portionOf, portionsOf, sizeKey, sizeOf } from './portions';
+import { isBasis, isHelping, portionOf, portionsOf, sizeKey, sizeOf } from './portions';
 import type { Recipe } from './recipes';
 import type { SizeLender } from './sibling-sizes';
 
 type Portions = [CataloguePortion, ...CataloguePortion[]];
 
 const MAX_PORTIONS = 6;
-
-/** A larger bag of sausages leads only if no row gives a part of it. */
-const MAX_PART_G = 100;
 
 /** Of a drink's sizes, the one that is bought most is the nearest to this. */
 const COMMON_ML: Partial<Record<MenuCategory, number>> = { dairy: 200, alcohol: 350, drinks: 500 };
@@ -38,9 +35,8 @@ function listedPortions(recipe: Recipe): Portions {
   const commonMl = first.kind.isDrunk ? COMMON_ML[first.kind.category] : undefined;
   const ranked = sortBy(sized, [
     ({ usual }) => isBasis(usual),
-    ({ usual }) => first.kind.isUsedInParts && (sizeOf(usual) ?? 0) > MAX_PART_G,
     // A cracker that a source has weighed is surer than a bowl.
-    ({ pack, usual }) => pack.kind.isEatenByPiece && usual.label.ja === helpingOf(pack)?.label.ja,
+    ({ pack, usual }) => pack.kind.isEatenByPiece && isHelping(usual, pack),
     ({ pack }) => !isMakersOwn(pack),
     ({ usual }) => (commonMl ? Math.abs((sizeOf(usual) ?? commonMl) - commonMl) : 0),
     // One of many little bags in a large one is seldom what the product's name means.

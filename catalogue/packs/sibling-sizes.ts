@@ -1,9 +1,10 @@
 // Many rows give only the figures of 100 g. The product's siblings often show what size it comes in.
 import { compact, countBy, groupBy, maxBy, memoize, uniqBy } from 'es-toolkit';
-import { brandKey, ONE_SERVING, type CataloguePortion } from '../catalogue-food';
+import { estimatedLabel } from '../../src/core/foods/portion-label';
+import { brandKey, ONE_SERVING } from '../catalogue-food';
 import { KINDS, UNKNOWN_KIND } from '../kinds/kinds';
 import { hasSize, ratioOf, type Pack } from './pack';
-import { helpingOf, usualOf, type Size } from './portions';
+import { helpingOf, isHelping, usualOf, type Size } from './portions';
 import { isOtherSize } from './variety';
 
 interface Kinship {
@@ -25,7 +26,8 @@ const KINSHIPS: readonly Kinship[] = [
     minShare: 0.8,
   },
   { keyOf: ({ line }) => line?.food, minCount: 5, minShare: 0.5 },
-  { keyOf: ({ kind }) => kind.isMeasuredOut && 'any maker', minCount: 10, minShare: 0.6 },
+  // A can is much the same, whoever makes it.
+  { keyOf: ({ kind }) => kind.counter === '缶' && 'any maker', minCount: 10, minShare: 0.6 },
   { keyOf: lineOf, minCount: 1, minShare: 0.5 },
 ];
 
@@ -77,39 +79,42 @@ function suits({ label, kcal }: Example, pack: Pack): boolean {
   const isLikeFood =
     !DRIED_OR_READY.categories.includes(kind.category) ||
     ratioOf(kcal, per100?.kcal ?? 0) < DRIED_OR_READY.maxRatio;
-  const mayBeSamePack = !hasSize(pack) && !isOtherSize(pack);
+  const mayBeSamePack = !kind.isMeasuredOut && !hasSize(pack) && !isOtherSize(pack);
 
   return isLikeFood && (mayBeSamePack || PART_OF_PACK.test(label.ja));
 }
 
-const ESTIMATED = { ja: '目安', en: 'estimated' };
+const asEstimate = ({ label, size }: Size): Size => ({ label: estimatedLabel(label), size });
 
-const asEstimate = ({ label: { ja, en }, size }: Size): Size => ({
-  label: { ja: `${ja}（${ESTIMATED.ja}）`.replace('）（', '・'), en: `${en}, ${ESTIMATED.en}` },
-  size,
-});
+function exampleOf(pack: Pack): Example | null {
+  const { label, size } = usualOf(pack) ?? {};
+  if (!label || !size || !pack.per100 || isOtherSize(pack)) return null;
 
-export const isEstimated = ({ label }: CataloguePortion) =>
-  label.ja?.includes(ESTIMATED.ja) ?? false;
+  // Bowls of crackers must not outvote the one cracker that a source has weighed.
+  if (pack.kind.isEatenByPiece && isHelping({ label }, pack)) return null;
+  return { label, size, kcal: pack.per100.kcal, pack };
+}
+
+/** A food of which more is eaten can be shown as 100 g. */
+const MAX_SMALL_SITTING_G = 110;
+
+/** A measure is exact whatever it is taken from, so it is an estimate only where the kind is. */
+function householdMeasureOf(pack: Pack): Size | null {
+  const { kind, line } = pack;
+  const helping = helpingOf(pack);
+  if (!helping || line?.food || kind.isMeasuredOut) return helping;
+
+  return kind.isDrunk || kind.maxSitting <= MAX_SMALL_SITTING_G ? asEstimate(helping) : null;
+}
 
 /** Learns from all the packs, and then gives the usual portion of one whose own row does not. */
 export function sizeLender(packs: readonly Pack[]) {
-  const examples = packs.flatMap((pack) => {
-    const { label, size } = usualOf(pack) ?? {};
-    const kcal = pack.per100?.kcal;
-    return label && size && kcal !== undefined && !isOtherSize(pack)
-      ? { label, size, kcal, pack }
-      : [];
-  });
+  const examples = compact(packs.map(exampleOf));
   const finders = KINSHIPS.map((kinship) => exampleFinder(examples, kinship));
 
   return function sizeFor(pack: Pack): Size | null {
     const example = compact(finders.map((find) => find(pack))).find((each) => suits(each, pack));
-
-    // A household measure is exact, whatever it is taken from.
-    const helping = helpingOf(pack);
-    if (!example) return pack.line?.food || pack.kind.isMeasuredOut ? helping : null;
-    return helping && sizeKeyOf(helping) === sizeKeyOf(example) ? helping : asEstimate(example);
+    return example && !isHelping(example, pack) ? asEstimate(example) : householdMeasureOf(pack);
   };
 }
 

@@ -3,9 +3,6 @@ import { rewrite, type Rewrites } from '../../names/rewrite';
 import type { Amount } from '../../products/product';
 import { amountIn, COUNTER, countLabel } from './counters';
 
-export const GLASS = { ja: 'コップ1杯', en: '1 glass' };
-export const TABLESPOON = { ja: '大さじ1', en: '1 tbsp' };
-
 const PLAINER: Rewrites = [
   // A second basis may follow, for the food without its sauce.
   [/(?<=[あ当]たり)\/.*/, ''],
@@ -24,7 +21,7 @@ function labelIn(text: string): Localized | null {
   const [, spoon, spoons] = SPOON.exec(text) ?? [];
   if (spoon === '大さじ') return { ja: `大さじ${spoons}`, en: `${spoons} tbsp` };
   if (spoon) return { ja: `小さじ${spoons}`, en: `${spoons} tsp` };
-  if (text.includes('コップ1杯')) return GLASS;
+  if (text.includes('コップ1杯')) return { ja: 'コップ1杯', en: '1 glass' };
 
   const [, count, counter] = COUNT.exec(text) ?? [];
   if (!count || !counter) return null;

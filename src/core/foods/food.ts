@@ -1,5 +1,6 @@
 import type { Nutrients } from '../nutrients/nutrients';
 import type { Market } from './market';
+import { isBasisLabel, isEstimatedLabel } from './portion-label';
 
 /** One serving of a food, such as 茶碗1杯 or 並盛, with what that serving holds. */
 export interface Portion extends Nutrients {
@@ -107,11 +108,10 @@ export const isEstimate = ({ origin }: Food) => origin?.publisher === 'recipe';
 export const isBareWeight = ({ label, grams }: Portion) => grams !== null && label === `${grams} g`;
 
 /** Only the figures of 100 g or 100 ml are known, which is no amount that anyone eats. */
-export const lacksServing = ({ portions: [usual] }: Food) => /^100 (g|ml)$/.test(usual.label);
+export const lacksServing = ({ portions: [usual] }: Food) => isBasisLabel(usual.label);
 
-/** The label gives no size, so the catalogue took that of the product's siblings and marked it. */
-export const hasBorrowedServing = ({ portions: [usual] }: Food) =>
-  /目安|estimated/.test(usual.label);
+/** The label gives no size, so the catalogue took that of similar products and marked it. */
+export const hasBorrowedServing = ({ portions: [usual] }: Food) => isEstimatedLabel(usual.label);
 
 /** A few sources give several sizes of one food the same label. Their figures then join their ids. */
 export function withDistinctIds(usual: Portion, others: readonly Portion[]): Food['portions'] {

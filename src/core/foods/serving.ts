@@ -55,10 +55,15 @@ export function usualServing({ portions: [portion] }: Food): Serving {
   return isBareWeight(portion) ? inGrams(oneOf(portion)) : oneOf(portion);
 }
 
-/** An earlier amount with the figures that the food has now, if it still comes in that portion. */
+/** The portion that grams are counted by where theirs has gone, as 100 g gives way to a spoonful. */
+const weighedPortionOf = ({ portions }: Food) => portions.find(({ grams }) => grams !== null);
+
+/** An earlier amount with the figures that the food has now, if it can still be served so. */
 export function servingAgain(food: Food, { portion: copy, unit, quantity }: Serving) {
   const parted = partsOf(food, copy);
-  const portion = parted ? withParts(food, parted.whole, parted.choices) : findPortion(food, copy);
+  const same = parted ? withParts(food, parted.whole, parted.choices) : findPortion(food, copy);
+  const portion = same ?? (unit === 'gram' ? weighedPortionOf(food) : undefined);
+
   return portion && (unit === 'portion' || portion.grams !== null)
     ? { portion, unit, quantity }
     : null;

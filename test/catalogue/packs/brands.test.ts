@@ -27,6 +27,7 @@ test.each([
   ['サミット月見台店', 'サミット'],
   ['Pocky', 'グリコ'],
   ['やまざき', 'やまざき'],
+  ['社会福祉法人月見会', '月見会'],
   ['Japan', null],
 ])('%s is the brand %s', async (text, brand) => {
   expect(await brandsOf([4900001, text])).toEqual([brand]);
@@ -60,6 +61,28 @@ test("a shop keeps the goods that are made for it, but not a maker's line that i
   );
 
   expect(brands.slice(2)).toEqual(['ローソン', 'カルビー']);
+});
+
+test("a shop keeps its goods that have the plain name of their maker's line", async () => {
+  const maker = [4900001, 'カルビー'];
+  const brands = await brandsOf(maker, maker, [4900001, 'ローソン', '月のポテトチップス']);
+
+  expect(brands.at(-1)).toBe('ローソン');
+});
+
+test("a name that starts with its company's brand is not the parent company's", async () => {
+  const own = [4900001, 'アマノフーズ'];
+  const brands = await brandsOf(own, own, [4900001, 'アサヒ', 'アマノフーズ 月のおみそ汁']);
+
+  expect(brands.at(-1)).toBe('アマノフーズ');
+});
+
+test('a line that stood beside the brand joins the name', async () => {
+  const row = publicRow('4900000000016', 'ニュータッチ凄麺', '月見ちゃんぽん');
+
+  expect((await importPacks([], [row])).foods).toMatchObject([
+    { name: { ja: '凄麺 月見ちゃんぽん' }, brand: { name: { ja: 'ヤマダイ' } } },
+  ]);
 });
 
 test('a line that stood for the brand joins the name, in Japanese too', async () => {

@@ -53,6 +53,12 @@ const LABELS = [
   { brand: 'ガスト', name: '翠ジンソーダ', barcode: '' },
   { brand: 'タカノフーズ', name: '旨味ひきわりミニ3 たれ・からし付' },
   { brand: 'マルハニチロ', name: 'WILDishエビピラフ' },
+  { name: 'ツキノショット アイスバー マルチパック' },
+  { brand: '森永乳業', name: '練乳ラテ' },
+  { brand: '森永乳業', name: '森永ミルク 加糖れん乳' },
+  { ...drink, brand: 'サッポロビール', name: 'サッポロラガービール' },
+  { brand: 'カルビー', name: 'ポテトチップス コンソメパンチ' },
+  { name: 'ポテトチップス コンソメ味' },
 ];
 
 const PUBLIC_ROWS = [
@@ -146,6 +152,11 @@ test.each([
   ['ケロッグ グラノーラ', 'Banana Granola', 'ケロッグ'],
   ['パスコ 食パン', '超熟 6枚スライス', 'パスコ'],
   ['己乳業 プリン', 'プリン', '己乳業'],
+  ['ツキノショットアイスバー', 'ツキノショット アイスバー マルチパック', 'ほし製菓'],
+  ['森永 練乳', '森永ミルク 加糖れん乳', '森永乳業'],
+  ['サッポロ 赤星', 'サッポロラガービール', 'サッポロビール'],
+  ['ポテチ コンソメ', 'ポテトチップス コンソメパンチ', 'カルビー'],
+  ['cup noodle seafood', 'カップヌードル シーフードヌードル', '日清食品'],
 ])('%s finds %s by %s first', async (query, name, brand) => {
   expect((await catalogue.search(query))[0]).toMatchObject({ name, brand });
 });

@@ -34,21 +34,26 @@ test('kilojoules stand in for kcal, and minerals are given in grams', async () =
     calcium_100g: 0.12,
   };
 
-  expect((await foodOf(product)).portions).toMatchObject([
-    { kcal: 400, fibreG: 2.5, calciumMg: 120 },
-  ]);
+  expect((await foodOf(product)).portions.at(-1)).toMatchObject({
+    grams: 100,
+    kcal: 400,
+    fibreG: 2.5,
+    calciumMg: 120,
+  });
 });
 
 test.each([
   ['月せんべい', 400, { serving_size: '1枚 (20 g)', serving_quantity: 20 }, ['1枚 20g: 80']],
   ['月せんべい', 400, { quantity: '40 g', serving_quantity: 100 }, ['1袋 40g: 160']],
-  ['月せんべい', 400, { serving_quantity: 100 }, ['100 g: 400']],
+  ['月せんべい', 400, { serving_quantity: 100 }, ['小皿1杯（目安） 30g: 120', '100 g: 400']],
   ['月せんべい', 400, { serving_quantity: 200 }, ['小皿1杯 30g: 120', '1袋 200g: 800']],
   ['月グラノーラ 600g', 400, {}, ['1杯 40g: 160', '1袋 600g: 2400']],
   ['月スパゲッティ', 350, { quantity: '500 g' }, ['100 g: 350', '1パック 500g: 1750']],
   ['月サイダー', 40, { serving_size: '500 g', serving_quantity: 500 }, ['1本（500 ml）: 200']],
   ['月サイダー 内容量:３５０ｍｌ缶', 40, {}, ['1缶（350 ml）: 140']],
-  ['月サイダー', 40, {}, ['100 ml: 40']],
+  ['月サイダー', 40, {}, ['コップ1杯（目安・200 ml）: 80', '100 ml: 40']],
+  ['月の煮物', 90, {}, ['100 g: 90']],
+  ['月バー 全粒粉', 490, { serving_quantity: 40 }, ['1食分 40g: 196']],
   ['月の牛乳', 68, { quantity: '1 L' }, ['コップ1杯（200 ml）: 136', '1本（1000 ml）: 680']],
   ['月ソルト', 240, { quantity: '80 g', salt_100g: 45 }, ['100 g: 240', '1パック 80g: 192']],
   ['月のココア', 400, { serving_quantity: 20 }, ['1食分 20g: 80']],
@@ -74,6 +79,31 @@ test('a dish that is named for its sauce is not taken by the spoon', async () =>
   );
 
   expect(portionTexts(food)).toEqual(['1食分 120g: 240']);
+});
+
+test.each([
+  ['牛丼の具', 8, 12, undefined],
+  ['月のラーメン', 8, 12, undefined],
+  ['月のベーコン', 16, 12, undefined],
+  ['月のパン 食塩不使用', 8, 2, 0],
+  ['月のスパゲッティ', 12, 2, 0],
+  ['月のフライドポテト', 3, 6, 0],
+  ['月の油揚げ', 12, 12, 0],
+])(
+  '%s with %d g of protein, %d g of fat and a salt of zero has the salt %s',
+  async (name, proteins_100g, fat_100g, saltG) => {
+    const figures = { proteins_100g, fat_100g, salt_100g: 0 };
+    const food = await foodOf(publicRow('4900000000016', 'ほし食品', name, 170, figures));
+
+    expect(food.portions[0].saltG).toBe(saltG);
+  },
+);
+
+test('zeros that leave the energy unexplained are unknown', async () => {
+  const zeros = { proteins_100g: 0, fat_100g: 0, carbohydrates_100g: 0 };
+  const food = await foodOf(publicRow('4900000000016', 'ほし食品', '月のから揚げ', 240, zeros));
+
+  expect(Object.keys(food.portions[0]).filter((key) => key.endsWith('G'))).toEqual([]);
 });
 
 test("a shop's own code is not kept as a barcode", async () => {

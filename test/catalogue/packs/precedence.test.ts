@@ -33,11 +33,11 @@ test("the public's row lends its barcode and size to a label that has neither", 
 });
 
 test('a namesake with other figures keeps them, for its barcode alone', async () => {
-  const { foods } = await importPacks([{ barcode: FIRST }], [row(2, '月せんべい', 520)]);
+  const { foods } = await importPacks([{ barcode: FIRST }], [row(2, '月せんべい', 520, 50)]);
 
   expect(foods).toMatchObject([
     { tier: TIER.product, barcodes: [FIRST] },
-    { tier: TIER.namesake, barcodes: [SECOND], portions: [{ kcal: 520 }] },
+    { tier: TIER.namesake, barcodes: [SECOND], portions: [{ kcal: 260 }] },
   ]);
 });
 

@@ -39,22 +39,22 @@ test.each([
   expect(portions[0]).toBe(usual);
 });
 
-test.each([
-  [
-    'a dried food from a ready one',
-    '日清製粉ウェルナ',
+test('no size goes to a dried food from a ready one', async () => {
+  const rows = [
     ['マ・マー 月', 350],
     ['マ・マー 星', 150, '260 g'],
-  ],
-  ['a family pack from a small one', '丸大食品', ['燻製屋 大袋', 330], ['燻製屋 星', 330, '90 g']],
-  [
-    'a large pack from a small one',
-    '丸大食品',
-    ['燻製屋 月', 330, '300 g'],
-    ['燻製屋 星', 330, '90 g'],
-  ],
-])('no size goes to %s', async (_, brand, row, sibling) => {
-  expect((await portionsOfFirst(brand, row, sibling))[0]).toBe(`100 g: ${row[1]}`);
+  ];
+
+  expect(await portionsOfFirst('日清製粉ウェルナ', ...rows)).toEqual(['100 g: 350']);
+});
+
+test.each([
+  ['燻製屋 大袋', ''],
+  ['燻製屋 月', '300 g'],
+])('%s of %j takes no size from a small pack', async (name, size) => {
+  const [usual] = await portionsOfFirst('丸大食品', [name, 330, size], ['燻製屋 星', 330, '90 g']);
+
+  expect(usual).toBe('小皿1皿 40g: 132');
 });
 
 test("a line with no size at all goes by its kind's household measure", async () => {

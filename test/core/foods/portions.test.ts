@@ -3,7 +3,8 @@ import { openDiary } from '../../../src/core/db/open';
 import { saveFoodEntry } from '../../../src/core/entries/food-entry-store';
 import { readHabits } from '../../../src/core/entries/habit-store';
 import { lastServing } from '../../../src/core/entries/habits';
-import { findPortion, portionChoices } from '../../../src/core/foods/food';
+import { findPortion, portionChoices, userFood } from '../../../src/core/foods/food';
+import { servingAgain } from '../../../src/core/foods/serving';
 import { foodOfCustom } from '../../../src/core/own-foods/custom-food';
 import { readCustomFoods } from '../../../src/core/own-foods/store/custom-foods';
 import { catalogueFood, catalogueOf } from '../../support/catalogue';
@@ -84,6 +85,18 @@ test('a custom food of format 2 keeps its portion when label and figures are bot
     portion,
     unit: 'portion',
     quantity: 3,
+  });
+});
+
+test('the grams last used are kept when 100 g has given way to a spoonful', () => {
+  const spoonful = portionOf(36, { id: '大さじ1', label: '大さじ1', grams: 18 });
+  const earlier = portionOf(200, { id: '100 g', label: '100 g', grams: 100 });
+  const miso = userFood('jan:4900000000016', 'みそ', spoonful);
+
+  expect(servingAgain(miso, { portion: earlier, unit: 'gram', quantity: 12 })).toEqual({
+    portion: spoonful,
+    unit: 'gram',
+    quantity: 12,
   });
 });
 
