@@ -3,6 +3,7 @@ import { brandFoodId } from '../../catalogue/brands/brand-food-id';
 import { categoryOf } from '../../catalogue/kinds/category-of';
 import { importLabels } from '../../catalogue/sources/labels/import';
 import { foodsOfMenus, readBrandSheets } from '../../catalogue/sources/menus/import';
+import { TIER } from '../../src/core/search/ranking/rank';
 import { scratchFile } from './fixtures';
 import { portionTexts } from './packs/import-packs';
 import { labelTable, SHEET_HEADER } from './source-files';
@@ -52,6 +53,17 @@ test("one branch's dish does not replace the chain's", async () => {
   expect(foods).toMatchObject([
     { name: { ja: '流星丼' }, doubt: 0, portions: [{ kcal: 600 }] },
     { name: { ja: '流星丼（月見空港店）' }, doubt: 6 },
+  ]);
+});
+
+test.each([
+  ['ロイヤルホスト', '③月見パフェ', '月見パフェ（セットの一品）', TIER.marginal],
+  ['ロイヤルホスト', '2月見ポテト', '月見ポテト（セットの一品）', TIER.marginal],
+  ['ロイヤルホスト', '7種の月見サラダ', '7種の月見サラダ', TIER.menu],
+  ['セブン-イレブン', '7PG 月の食パン', '月の食パン（セブンプレミアム）', TIER.menu],
+])("%s's %s is shown as %s, and keeps its id", async (brand, name, ja, tier) => {
+  expect(await menuOf([], [{ brand, name }])).toMatchObject([
+    { id: brandFoodId(brand, 'jp', name), name: { ja }, tier },
   ]);
 });
 

@@ -3,7 +3,7 @@ import { brandKey, type CatalogueFood } from '../../catalogue-food';
 import { nameKey } from '../../names/name-key';
 
 const EXTRA_TAG =
-  /[(（].*(Topping|Catering|Your Own|Serves \d|Group|Family|トッピング|追加|ソースのみ)/;
+  /[(（].*(Topping|Catering|Your Own|Serves \d|Group|Family|トッピング|追加|ソースのみ|セットの一品)/;
 const FILLED_FOOD = /^(.+) (?:Sandwich|Sub|Pizza)(?: \(|$)/;
 
 const nameOf = ({ name }: CatalogueFood) => name.ja ?? name.en ?? '';

@@ -6,6 +6,7 @@ const HOUSE_STYLE: Rewrites = [
   [/[】\]>〉]/g, ')'],
   [/^(テイクアウト(?=[ :])|単品)[ :]?/, '($1)'],
   [/^(\d+)["”] /, '($1 inch)'],
+  [/^7(?:PG?(?![A-Za-z])|プレミアム(?: ?ゴールド)?) ?/, '(セブンプレミアム)'],
   // Tags such as 【関東】 go to the end, so that each result starts with what the food is.
   [/^((?:\((?:[^()]|\([^()]*\))*\) ?)+)([^(].*)$/, '$2$1'],
   [/ - Specialties$| \(New\)$/, ''],
@@ -15,8 +16,14 @@ const HOUSE_STYLE: Rewrites = [
 /** Starbucks lists a drink once for each milk, and ミルク is what comes unasked. */
 const STANDARD_CHOICE_AT = new Map([['スターバックス', / ミルク$/]]);
 
+/** Royal Host numbers the parts of a plate, and lists each on its own. */
+const NUMBERED_PART_AT = new Map([['ロイヤルホスト', /^\d(?=[^ -~種])/]]);
+
 /** @param isListed Whether the brand's menu has a food of that name. */
 export function shownName({ brand, name }: MenuRow, isListed: (name: string) => boolean): string {
+  const isPart = NUMBERED_PART_AT.get(brand)?.test(name);
+  if (isPart) return rewrite(`${name.slice(1)}(セットの一品)`, HOUSE_STYLE);
+
   const plainName = name.replace(STANDARD_CHOICE_AT.get(brand) ?? '', '');
   return rewrite(isListed(plainName) ? name : plainName, HOUSE_STYLE);
 }
