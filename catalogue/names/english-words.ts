@@ -24,5 +24,5 @@ export const withJapaneseWords = (text: string) =>
 /** English words in Japanese, or as they are unless every one of them is known. */
 export function inJapanese(text: string): string {
   const japanese = withJapaneseWords(text);
-  return /[a-z]/i.test(japanese) ? text : japanese.replace(/, ?/g, '・');
+  return /[a-z]/i.test(japanese) ? text : japanese.replace(/, ?/g, '・').replaceAll('& ', '&');
 }

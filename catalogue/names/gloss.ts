@@ -45,8 +45,12 @@ const BRIEF_RUN = new RegExp(
 /** A word in katakana, or kanji with the kana that end them. */
 const UNKNOWN_WORD = /[ァ-ヺー]+|[ぁ-ゖー]*[\p{sc=Han}々]+[ぁ-ゖー]*|[ぁ-ゖー]+/gu;
 
-const PARTICLES: Rewrites = [
+/** What only joins a name's words. */
+const JOINTS: Rewrites = [
   [/(?<=[^ぁ-ゖ])の(?=[^ぁ-ゖ])|(?<= )(入り?|付き?|[でがをなに])(?=[^ぁ-ゖ])|(?<!不)使用/g, ' '],
+  // Unless they are parted, 氷をまとった and 新潟県産新之助 each become one long word of romaji.
+  [/(?<=[一-龥])[のを](?=[ぁ-ゖ]{2})/g, ' '],
+  [/県産/g, ' '],
   [/ヶ(?=[一-龥])/g, 'が'],
   [/(?<=[^ぁ-ゖ])と(?=[^ぁ-ゖ])/g, ' & '],
 ];
@@ -97,9 +101,7 @@ export function glosser(readAloud: ReadAloud) {
       .normalize('NFKC')
       .replace(TELLING_WORD, translated)
       .replace(BRIEF_RUN, (run) => run.replace(BRIEF_WORD, translated));
-    const readable = rewrite(`${known} `, PARTICLES).replace(UNKNOWN_WORD, (word) =>
-      romajiOf(word),
-    );
+    const readable = rewrite(`${known} `, JOINTS).replace(UNKNOWN_WORD, (word) => romajiOf(word));
 
     return upperFirst(rewrite(readable, PUNCTUATION));
   };

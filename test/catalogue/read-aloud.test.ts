@@ -13,6 +13,7 @@ test.each([
   ['麻婆豆腐', 'まーぼーどうふ'],
   ['大海老天', 'おおえびてん'],
   ['旨辛温玉うどん', 'うまからおんたまうどん'],
+  ['金ごまと十勝の小魚', 'きんごまととかちのこざかな'],
   ['北海道産帆立の直火焼', 'ほっかいどうさんほたてのじかびやき'],
 ])('%s is read %s', (name, reading) => {
   expect(foldWords(readAloud(name)[0])).toEqual(foldWords(reading));
@@ -23,6 +24,8 @@ test.each([
   ['えびとチーズのグラタン', 'Shrimp & cheese gratin'],
   ['じゃがりこ うすしお味', 'Jagariko lightly salted flavour'],
   ['ほのかに香るレモンパン', 'Honokani fragrant lemon bread'],
+  ['氷をまとった白桃バー', 'Koori matotta peach bar'],
+  ['ビューティープライム', 'Beauty prime'],
   ['ジャパンファミリーピザ', 'Japan family pizza'],
 ])('%s is glossed %s', (name, gloss) => {
   expect(glosser(readAloud)(name)).toBe(gloss);
