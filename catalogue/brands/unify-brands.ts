@@ -128,9 +128,11 @@ export function brandFinder(rows: readonly BrandedRow[]) {
     if (!owner || !written) return owner ?? written;
 
     if (knownBrandsOf(row).includes(owner) || isNamedAsOwners(row, owner)) return owner;
+    // A known brand, or a shop's, may well be made by another company.
     if (written.fame !== undefined || owner.kind !== 'maker' || written.kind !== 'maker')
       return written;
 
+    // A name that is mostly seen under this number is another spelling of its owner.
     const isMostlyHere =
       2 * (rowsByPlace[placeOf(row)] ?? 0) > (rowsByBrand[brandKey(written)] ?? 0);
     return isMostlyHere ? owner : written;

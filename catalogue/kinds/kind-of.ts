@@ -23,12 +23,16 @@ const ANY_WORD = new RegExp(`${anyWordOf(JAPANESE)}|${ENGLISH_WORD}`, 'g');
 
 /** What is in brackets, a flavour, a side or a size does not say what the food is. */
 const ASIDES =
-  /[(（].*?[)）]|[〜~].*[〜~]$| \S+(味|仕立て|入り|付き?)(?= |$)| with .*|[中大激]辛|[甘辛]口|大盛り?|無糖|[スプ]ライス|フルーツ|ミニ|ビッグ|ゼロ|セット/g;
+  /[(（].*?[)）]|[〜~].*[〜~]$| \S+(味|仕立て|入り|付き?)(?= |$)| with .*|[中大激]辛|[甘辛]口|大盛り?|無糖|ミニ|ビッグ|ゼロ|セット/g;
+
+/** These hide ライス and ルー. */
+const FALSE_FRIENDS = /[スプ]ライス|フルーツ/g;
+
+const comparable = (name: string) => name.toLowerCase().replace(FALSE_FRIENDS, ' ');
 
 /** The word of a kind that each part of a name ends with, since a compound names the food last. */
 const sureWordsIn = (name: string) =>
-  name
-    .toLowerCase()
+  comparable(name)
     .replace(ASIDES, ' ')
     .split(' ')
     .flatMap((part) => part.match(SURE_WORD)?.at(-1) ?? []);
@@ -46,9 +50,4 @@ export const kindOf = (name: string) => kindsOf(name)[0] ?? UNKNOWN_KIND;
 
 /** Every kind that a name mentions, also by a word that is there by chance. */
 export const mentionedKindsIn = (name: string) =>
-  (
-    name
-      .toLowerCase()
-      .replace(/[スプ]ライス|フルーツ/g, ' ')
-      .match(ANY_WORD) ?? []
-  ).flatMap(likeliestKindOf);
+  (comparable(name).match(ANY_WORD) ?? []).flatMap(likeliestKindOf);

@@ -1,5 +1,6 @@
 import { isEstimatedLabel } from '../../src/core/foods/portion-label';
 import { DOUBT } from '../../src/core/search/weights';
+import { hasSameLetters } from '../../src/core/search/words/fold';
 import type { CataloguePortion } from '../catalogue-food';
 import { kindOf } from '../kinds/kind-of';
 import { isJapanese } from '../names/tidy-text';
@@ -8,31 +9,30 @@ import { isMakersOwn, type Pack } from './pack';
 import { isBasis } from './portions';
 import { isOtherSize, varietyKey, varietyOf } from './variety';
 
-const PLAIN =
+// These two match a `varietyKey`, which is folded.
+const PLAIN_WORD =
   /^(おりじなる|くらしっく|classic|original(taste)?|ぷれえん|れぎゅらあ|れいとう|冷凍|東|西)?$/;
 const COMMON_FLAVOUR =
   /^((う[すま])?しお|しょうゆ|ちゅうから|ばにら|みるく|ちょこ|ぶどう|ぐれえぷ)$/;
 const NOT_READY = /希釈|原液|濃縮|業務用|保存[用缶食]|ベース|(?<![a-z])(base|concentrate)\b/i;
 
-const sorted = (text: string) => Array.from(text).sort().join('');
-
 /** How far a product is from the one that its line's name alone means. */
 function doubtInLine(pack: Pack, line: NonNullable<Pack['line']>): number {
   const variety = varietyOf(pack);
   const [key, flagship] = [varietyKey(variety, line), varietyKey(line.flagship, line)];
-  if (sorted(key) === sorted(flagship)) return 0;
+  if (hasSameLetters(key, flagship)) return 0;
 
   const beyond = key.replace(flagship, '');
-  if (PLAIN.test(beyond)) return DOUBT.plainWord;
+  if (PLAIN_WORD.test(beyond)) return DOUBT.plainWord;
   if (COMMON_FLAVOUR.test(key)) return DOUBT.otherFlavour;
 
-  const isFlavour = flagship === '' || beyond === key;
+  const isOtherFlavour = flagship === '' || beyond === key;
   // ラ・ピッツァ アルトバイエルン only has the sausage on it.
   const isIngredient =
-    isFlavour && pack.name.search(line.pattern) > pack.name.indexOf(variety.slice(0, 2));
+    isOtherFlavour && pack.name.search(line.pattern) > pack.name.indexOf(variety.slice(0, 2));
 
   return (
-    (isFlavour ? DOUBT.otherFlavour : DOUBT.furtherWord) +
+    (isOtherFlavour ? DOUBT.otherFlavour : DOUBT.furtherWord) +
     Math.min(beyond.length * DOUBT.letter, DOUBT.otherFlavour) +
     (isOtherSize(pack) || NOT_READY.test(variety) || isIngredient ? DOUBT.spinOff : 0) +
     (line.food === '' || pack.kind === kindOf(line.food) ? 0 : DOUBT.spinOff)
@@ -53,13 +53,13 @@ function doubtOfNoServing(pack: Pack): number {
   const isWeighedOut = isMakersOwn(pack) && ['dishes', 'noodles'].includes(kind.category);
   const goesByAmount = kind.isDrunk || isWeighedOut;
   return goesByAmount && doubtInLine(pack, line) <= DOUBT.plainWord
-    ? DOUBT.noServingOfStandard
+    ? DOUBT.noServingOfUsualFlavour
     : DOUBT.noServingInLine;
 }
 
 function doubtOfPortion(pack: Pack, usual: CataloguePortion): number {
   if (isBasis(usual)) return doubtOfNoServing(pack);
-  return isEstimatedLabel(usual.label.ja ?? '') ? DOUBT.siblingsServing : 0;
+  return isEstimatedLabel(usual.label.ja ?? '') ? DOUBT.estimatedServing : 0;
 }
 
 const doubtOfPublicRow = (pack: Pack) =>

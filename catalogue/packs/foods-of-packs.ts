@@ -24,7 +24,7 @@ import { withOddServingsBehind, withRepeatsBehind } from './shared-names';
 import { sizeLender, type SizeLender } from './sibling-sizes';
 import { spellingsOf } from './spellings';
 
-/** A name that gave way to the maker's may be the one on the pack. */
+/** Where the barcode named another brand than the row did, the row's still finds the product. */
 function writtenBrandOf({ brandText, brand }: Pack): string {
   const { name, known } = readBrand(brandText);
   return known.length > 0 || brandKey(brand).includes(nameKey(name)) ? '' : name;
@@ -55,7 +55,10 @@ function foodOf(recipe: Recipe, sizeFor: SizeLender, name = recipe[0].name) {
   } satisfies CatalogueFood;
 }
 
-/** Unless a size tells it from the first, a namesake is kept only for its barcode to lead to its figures. */
+/**
+ * The first recipe is the product. Another is listed too if the maker gives it a size to tell it by.
+ * Otherwise it is a namesake, which only its barcode finds.
+ */
 function foodsOfProduct(
   [shown, ...others]: readonly Recipe[],
   sizeFor: SizeLender,
@@ -79,7 +82,7 @@ function foodsOfProduct(
   ];
 }
 
-/** Doubts set the order within a line. Its likeliest product has none, whoever entered it. */
+/** Lowers a line's doubts until its likeliest product has none, so that every line ranks alike. */
 function withLinesLevelled(foods: readonly CatalogueFood[]): CatalogueFood[] {
   const lineOf = ({ brand, lines }: CatalogueFood) =>
     lines ? `${brandKey(brand)}:${lines[0]}` : '';

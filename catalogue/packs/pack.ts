@@ -41,6 +41,9 @@ export const isMakersOwn = ({ origin }: Listing) => origin.publisher === 'brand'
 export const hasSize = ({ serving, contents }: Listing) =>
   serving !== null || contents.total !== null;
 
+/** Labels give figures for 1, 10 or 100 g, so with no word for it such a size is no serving. */
+export const isBasisSize = (size?: number) => size === 1 || size === 10 || size === 100;
+
 export const ratioOf = (a: number, b: number) => Math.max(a / b, b / a);
 
 export const per100Of = (figures: Nutrients, size: number): Nutrients => ({

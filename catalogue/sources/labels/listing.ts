@@ -1,6 +1,6 @@
 import { brandFoodId } from '../../brands/brand-food-id';
 import { kindOf } from '../../kinds/kind-of';
-import { per100Of, type Listing, type Serving } from '../../packs/pack';
+import { isBasisSize, per100Of, type Listing, type Serving } from '../../packs/pack';
 import { readContents, type Contents } from '../../packs/wording/contents';
 import { countLabel } from '../../packs/wording/counters';
 import { splitPackName } from '../../packs/wording/pack-name';
@@ -52,8 +52,7 @@ export function listingOf(row: LabelRow): Listing {
     BASIS_AMOUNTS[piece ? '100g' : row.basis] ??
     (servingG ? { size: servingG, unit: 'g' as const } : written) ??
     amountByContents(label?.ja, contents, row);
-  // Without a word for it, a round weight is the label's basis and nobody's serving.
-  const isBasis = row.basis !== 'serving' || (!label && /^10{0,2}$/.test(String(amount?.size)));
+  const isBasis = row.basis !== 'serving' || (!label && isBasisSize(amount?.size));
 
   return {
     id: barcode ? `jan:${barcode}` : brandFoodId(brand, 'jp', row.name),

@@ -4,7 +4,7 @@ import { knownFigures, NUTRIENTS, type Nutrients } from '../../../src/core/nutri
 import { readBrand } from '../../brands/read-brand';
 import type { LeaveOut } from '../../checks/left-out';
 import { plainText } from '../../names/tidy-text';
-import type { Listing } from '../../packs/pack';
+import { isBasisSize, type Listing } from '../../packs/pack';
 import { readContents } from '../../packs/wording/contents';
 import { splitPackName } from '../../packs/wording/pack-name';
 import { readServing } from '../../packs/wording/serving';
@@ -46,9 +46,8 @@ function listingOf(row: DumpRow): Listing | null {
   const contents = readContents(plainText(`${packText} ${row.packageText}`));
   const { label, amount } = readServing(plainText(row.servingText));
 
-  // A serving of 1, 10 or 100 is the label's basis, copied into the wrong field.
   const size = numberOf(row.servingSize) ?? 0;
-  const isServing = size > 0 && (label !== null || !/^10{0,2}$/.test(String(size)));
+  const isServing = size > 0 && (label !== null || !isBasisSize(size));
 
   return {
     id: `off:${code ?? row.code}`,

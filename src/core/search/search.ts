@@ -113,12 +113,12 @@ export async function searchWithStandIns<Item>(
     );
   }
 
-  const sound = withoutFalseStandIns(hits, typed);
-  const ranked = lacksPlainFood ? rankWithPlainFood(sound) : rank(sound);
+  const kept = withoutFalseStandIns(hits, typed);
+  const ranked = lacksPlainFood ? rankWithPlainFood(kept) : rank(kept);
   return {
-    items: withNamedProductAhead(ranked, sound, timesEaten).slice(0, MAX_RESULTS),
+    items: withNamedProductAhead(ranked, kept, timesEaten).slice(0, MAX_RESULTS),
     standIns: new Map(
-      sound.flatMap(({ food, standsInFor }) =>
+      kept.flatMap(({ food, standsInFor }) =>
         standsInFor ? [[food.item, standInName(query, standsInFor)] as const] : [],
       ),
     ),

@@ -127,21 +127,21 @@ export const DOUBT = {
   enteredByPublic: 4, // The maker's own figures are surer, and its names tidier.
   oddFigures: 8, // The public's row has far less energy than such a food does.
   oddServing: 14, // The public's serving is nothing like other brands' of that name.
-  siblingsServing: 2, // Its size is only that of its siblings.
+  estimatedServing: 2, // Its size is only that of similar products.
   noServing: 5, // Only 100 g is known, so logging it takes a question.
-  noServingInLine: 10, // Another of the line will do as well, and needs none.
-  noServingOfStandard: 2, // None of the line will do for it, so the question is worth asking.
+  noServingInLine: 10, // Likewise, where a flavour that has a size would do as well.
+  noServingOfUsualFlavour: 2, // Likewise, where no other flavour would do.
   noLine: 1, // The brand is known, but the product is of no well-known line.
   shopsOwn: 2, // Whoever means a shop's own goods names the shop.
   littleKnownBrand: 3,
   noBrand: 5,
   foreignName: 2, // Mostly an import, or a visitor's own words for it.
-  plainWord: 1, // In a line: the usual flavour, with a word such as オリジナル,
-  furtherWord: 3, // or with any other.
-  otherFlavour: 4,
+  plainWord: 1, // A line's usual flavour, with a word such as オリジナル.
+  furtherWord: 3, // Its usual flavour, with any other word.
+  otherFlavour: 4, // The line's name alone does not mean it.
   letter: 0.4, // For each letter beyond the usual flavour, up to as much again as another flavour.
   spinOff: 3, // ミニ, a concentrate and what only contains the product are asked for by name.
-  shareInPlainLine: 0.5, // Of those five, where other makers' products have the line's name too.
+  shareInPlainLine: 0.5, // Scales a line's doubts where other makers use its name too.
   repeatedName: 4, // Past `PLACES.perName`, so that a lookup reaches other names.
   fewOutlets: 6, // One branch's dish follows the chain's own.
   delisted: 16, // A packet may still be in a cupboard, but few are.

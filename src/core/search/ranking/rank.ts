@@ -12,6 +12,7 @@ import {
   PLACES,
   TIER_COST,
 } from '../weights';
+import { hasSameLetters } from '../words/fold';
 import { namesIn, shownHeadOf, type SearchText } from '../words/search-text';
 import { asksForBrand, withoutBrand } from './fit-brand';
 import { fitOfFood, type PhraseFit } from './fit-food';
@@ -67,8 +68,6 @@ function foodCost<Item>({ item, tier, doubt = 0, market }: Candidate<Item>, pers
   return cost;
 }
 
-const sorted = (letters: string) => Array.from(letters).sort().join('');
-
 /** おにぎり 梅 leaves nothing of 梅おにぎり untyped, and must not follow a chain's おにぎり 梅. */
 function fitOfPlainFood(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
   const { cost, phrase } = fit;
@@ -77,7 +76,7 @@ function fitOfPlainFood(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
   const head = shownHeadOf(food);
   if (head.length !== phrase.letters.length) return fit;
 
-  const isReordered = sorted(head) === sorted(phrase.letters);
+  const isReordered = hasSameLetters(head, phrase.letters);
   return { ...fit, spells: 'head', cost: cost + (isReordered ? MATCH_COST.reordered : 0) };
 }
 
@@ -99,7 +98,7 @@ function fitAsName(food: Candidate<unknown>, fit: PhraseFit): PhraseFit {
 
   if ((food.doubt ?? 0) > MAX_DOUBT_TO_LEAD && !fit.namesLine) return { ...fit, spells: 'part' };
 
-  // Some product or other is called by nearly every plain word.
+  // Nearly every plain word is some product's name, so it leads only with its brand or its line.
   const isDoubted = Boolean(food.doubt) || Boolean(food.lines);
   const isChance = isDoubted && !fit.namesLine && !asksForBrand(fit.phrase, food.brand);
   return isChance ? { ...fit, spells: 'part', namesProduct: fit.spells === 'name' } : fit;

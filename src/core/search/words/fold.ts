@@ -106,6 +106,11 @@ export const soundOf = (folded: string) =>
     .normalize('NFD')
     .replace(/[\u3099\u309a]/g, '');
 
+const inOrder = (letters: string) => Array.from(letters).sort().join('');
+
+/** Japanese may put a name's words in any order, and has no spaces to tell them by. */
+export const hasSameLetters = (a: string, b: string) => inOrder(a) === inOrder(b);
+
 /** Japanese runs its words together, so any part of a folded word may be a word itself. */
 export const isCompound = (word: string) => word.charAt(0) > 'z';
 
