@@ -2,7 +2,7 @@ import { partition, sortBy, sumBy } from 'es-toolkit';
 import type { FoodRows, TableRow } from '../database/table-rows';
 
 /** A little under the 50 MB that the catalogue may add to the app. */
-const ROOM_BYTES = 48_800_000;
+const ROOM_BYTES = 48_500_000;
 
 /** Measured in the built file. The index keeps each token once, and a byte or two for each use. */
 const BYTES = { perRow: 38, perIndexedByte: 0.3 };

@@ -1,6 +1,10 @@
 import { dropRightWhile, isNull, mapValues, uniq } from 'es-toolkit';
 import { MENU_CATEGORIES } from '../../src/core/catalogue/menu-category';
-import type { PackedPortion, PackedTraits } from '../../src/core/catalogue/store/food-row';
+import {
+  packLabel,
+  type PackedPortion,
+  type PackedTraits,
+} from '../../src/core/catalogue/store/food-row';
 import { PUBLISHERS } from '../../src/core/foods/food';
 import { NUTRIENT_KEYS } from '../../src/core/nutrients/nutrients';
 import { createIndexer } from '../../src/core/search/full-text';
@@ -28,12 +32,12 @@ export interface CatalogueRows {
 
 function packPortion(portion: CataloguePortion): PackedPortion {
   const { label, grams, kcal } = portion;
-  const labelEn = label.en === label.ja ? null : label.en;
+  const labelEn = label.en === label.ja ? undefined : label.en;
   const figures = dropRightWhile(
     NUTRIENT_KEYS.map((key) => portion[key] ?? null),
     isNull,
   );
-  return [label.ja ?? null, labelEn ?? null, grams, kcal, ...figures];
+  return [packLabel(label.ja), packLabel(labelEn), grams, kcal, ...figures];
 }
 
 function packTraits({ isRaw, parts }: CatalogueFood): string | null {

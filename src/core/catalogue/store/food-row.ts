@@ -10,13 +10,38 @@ import {
 import { NUTRIENT_KEYS } from '../../nutrients/nutrients';
 import type { Language } from '../../text/language';
 
+/** Each is stored as its index here, which saves a megabyte. */
+const COMMON_LABELS = [
+  '100 g',
+  '1食分',
+  '1食',
+  '1品',
+  '1個',
+  '1袋',
+  '1パック',
+  '1 serving',
+  '1 piece',
+  '1 bag',
+  '1 pack',
+];
+
+type PackedLabel = string | number | null;
+
+export function packLabel(label: string | undefined): PackedLabel {
+  if (label === undefined) return null;
+  return COMMON_LABELS.includes(label) ? COMMON_LABELS.indexOf(label) : label;
+}
+
+const unpackLabel = (label: PackedLabel) =>
+  typeof label === 'number' ? COMMON_LABELS[label] : label;
+
 /**
  * A portion as the catalogue stores it: without keys, which would take up a third of the file. The
  * figures are in the order of `NUTRIENT_KEYS`, and end with the last one that is known.
  */
 export type PackedPortion = [
-  labelJa: string | null,
-  labelEn: string | null,
+  labelJa: PackedLabel,
+  labelEn: PackedLabel,
   grams: number | null,
   kcal: number,
   ...figures: (number | null)[],
@@ -53,7 +78,9 @@ export const foodRowJson = (language: Language) =>
   ) || ',' || portions || coalesce(',' || traits, '') || ']'`);
 
 function unpackPortion(packed: PackedPortion, language: Language): Portion {
-  const [ja, en, grams, kcal, ...figures] = packed;
+  const [labelJa, labelEn, grams, kcal, ...figures] = packed;
+  const ja = unpackLabel(labelJa);
+  const en = unpackLabel(labelEn);
   const id = ja ?? en ?? '';
   const portion: Portion = { id, label: { ja, en }[language] ?? id, grams, kcal };
 
