@@ -186,8 +186,13 @@ natto:
 salad:
   category: salads
   maxSitting: 300
-  words: サラダ コールスロー 和え おひたし ナムル マリネ きんぴら 枝豆 もずく めかぶ salad
-    coleslaw
+  words: サラダ コールスロー 和え おひたし ナムル マリネ きんぴら 枝豆 salad coleslaw
+
+seaweedInVinegar:
+  category: salads
+  leadsName: true
+  maxSitting: 300
+  words: もずく もずく酢 もずく三杯酢 もずく黒酢 めかぶ
 
 pickle:
   category: salads
@@ -402,7 +407,7 @@ sake:
   maxSitting: 300
   helping: { ja: 1合, en: 1 flask, size: 180, unit: ml }
   isMeasuredOut: true
-  onlyWith: *readyToDrink
+  onlyWith: { kcal: [55, 130] }
   words: 酒 吟醸 純米 sake
 
 wine:
@@ -411,7 +416,7 @@ wine:
   counter: 本
   maxSitting: 300
   helping: { ja: グラス1杯, en: 1 glass, size: 120, unit: ml }
-  onlyWith: &strongDrink { kcal: [0, 300] }
+  onlyWith: { kcal: [0, 300] }
   words: ワイン wine
 
 liquor:
@@ -420,7 +425,7 @@ liquor:
   counter: 本
   maxSitting: 300
   helping: { ja: 1杯分, en: 1 measure, size: 60, unit: ml }
-  onlyWith: *strongDrink
+  onlyWith: { kcal: [70, 300] }
   words: 焼酎 ウイスキー 梅酒 whisky
 
 powder:
@@ -469,7 +474,7 @@ unsaltedSauce:
   maxSitting: 30
   helping: *spoonful
   isMeasuredOut: true
-  onlyWith: { maxProteinG: 3, maxProteinPerSalt: 2.5 }
+  onlyWith: { maxProteinG: 4 }
   words: 酢 みりん ラー油 シロップ 料理酒 料理清酒 料理の清酒 料理のための清酒 vinegar syrup
 
 oil:
@@ -573,8 +578,8 @@ spiceOrPaste:
   maxSitting: 30
   words: スパイス こしょう 砂糖 ペースト paste dip
 
-pastaSauce:
+sauceForNoodles:
   category: seasonings
   leadsName: true
   maxSitting: 160
-  words: パスタソース スパゲッティソース
+  words: パスタソース スパゲッティソース ラーメンスープ つけだれ
