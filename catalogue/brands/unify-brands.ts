@@ -90,8 +90,8 @@ function knownBrandsFinder(rows: readonly BrandedRow[]) {
   };
 }
 
-/** The name then says more than the brand that is written, which may be a shop or a parent company. */
-function isNamedAsOwners({ name }: BrandedRow, owner: CatalogueBrand): boolean {
+/** Such a name overrules the row's brand, which may be the shop where じゃがりこ was bought. */
+function namesOwnerOrItsLine({ name }: BrandedRow, owner: CatalogueBrand): boolean {
   const [firstWord = ''] = name.split(' ');
   return lineIn(name, owner)?.isPlainWord === false || firstWord === owner.name.ja;
 }
@@ -127,7 +127,7 @@ export function brandFinder(rows: readonly BrandedRow[]) {
     const owner = owners[companyNumberOf(row)];
     if (!owner || !written) return owner ?? written;
 
-    if (knownBrandsOf(row).includes(owner) || isNamedAsOwners(row, owner)) return owner;
+    if (knownBrandsOf(row).includes(owner) || namesOwnerOrItsLine(row, owner)) return owner;
     // A known brand, or a shop's, may well be made by another company.
     if (written.fame !== undefined || owner.kind !== 'maker' || written.kind !== 'maker')
       return written;

@@ -25,7 +25,7 @@ const ANY_WORD = new RegExp(`${anyWordOf(JAPANESE)}|${ENGLISH_WORD}`, 'g');
 const ASIDES =
   /[(（].*?[)）]|[〜~].*[〜~]$| \S+(味|仕立て|入り|付き?)(?= |$)| with .*|[中大激]辛|[甘辛]口|大盛り?|無糖|ミニ|ビッグ|ゼロ|セット/g;
 
-/** These hide ライス and ルー. */
+/** These have ライス or ルー in them by chance. */
 const FALSE_FRIENDS = /[スプ]ライス|フルーツ/g;
 
 const comparable = (name: string) => name.toLowerCase().replace(FALSE_FRIENDS, ' ');

@@ -21,7 +21,8 @@ const kindSchema = z.strictObject({
     .strictObject({
       ja: z.string(),
       en: z.string(),
-      size: z.number() /** Left out where a gram is about a millilitre. */,
+      size: z.number(),
+      /** Left out where a gram is about a millilitre. */
       unit: z.enum(['g', 'ml']).optional(),
     })
     .optional(),
@@ -58,6 +59,6 @@ export const KINDS: readonly Kind[] = Object.values(
 
 export const UNKNOWN_KIND = kindSchema.parse({ category: 'other', maxSitting: 150, words: '' });
 
-/** Every figure is within a range that a kind does not give. */
+/** A missing range allows any figure. */
 export const isWithin = (figure: number, [least, most]: z.infer<typeof range> = [0, Infinity]) =>
   figure >= least && figure <= most;

@@ -95,10 +95,10 @@ function exampleOf(pack: Pack): Example | null {
   return { label, size, kcal: pack.per100.kcal, pack };
 }
 
-/** A food of which more is eaten can be shown as 100 g. */
+/** Where a sitting may be larger than this, 100 g is a believable amount to show. */
 const MAX_SMALL_SITTING_G = 110;
 
-/** A measure is exact whatever it is taken from, so it is an estimate only where the kind is. */
+/** A measure is exact whatever pack it is taken from. It is marked only where the kind is unsure. */
 function householdMeasureOf(pack: Pack): Size | null {
   const { kind, line } = pack;
   const helping = helpingOf(pack);

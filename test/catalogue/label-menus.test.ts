@@ -60,7 +60,7 @@ test.each([
   ['ロイヤルホスト', '③月見パフェ', '月見パフェ（セットの一品）', TIER.marginal],
   ['ロイヤルホスト', '2月見ポテト', '月見ポテト（セットの一品）', TIER.marginal],
   ['ロイヤルホスト', '7種の月見サラダ', '7種の月見サラダ', TIER.menu],
-  ['セブン-イレブン', '7PG 月の食パン', '月の食パン（セブンプレミアム）', TIER.menu],
+  ['セブン-イレブン', '7P 月の食パン', '月の食パン（セブンプレミアム）', TIER.menu],
 ])("%s's %s is shown as %s, and keeps its id", async (brand, name, ja, tier) => {
   expect(await menuOf([], [{ brand, name }])).toMatchObject([
     { id: brandFoodId(brand, 'jp', name), name: { ja }, tier },
