@@ -133,14 +133,15 @@ function basisOf({ per100, unit }: Pack): CataloguePortion | null {
 
 export const isBasis = ({ label }: CataloguePortion) => isBasisLabel(label.ja ?? '');
 
-/** One person's part of a serving that is labelled 3人前. */
+/** One person's part of a serving that is labelled 3人前 or 4パック. */
 function shareOf(stated: Size | null): Size | null {
-  const people = Number(/^([2-9])人前$/.exec(stated?.label.ja ?? '')?.[1]);
-  if (!people || !stated?.figures) return null;
+  const [, digit, counter] = /^([2-9])(人前|パック|袋)$/.exec(stated?.label.ja ?? '') ?? [];
+  if (!counter || !stated?.figures) return null;
 
-  const label = countLabel(1, '人前');
-  const figures = weighedPortion(label, 100 / people, stated.figures);
-  return { label, size: stated.size && stated.size / people, figures };
+  const count = Number(digit);
+  const label = countLabel(1, counter);
+  const figures = weighedPortion(label, 100 / count, stated.figures);
+  return { label, size: stated.size && stated.size / count, figures };
 }
 
 const sizesOf = (pack: Pack) => [statedOf(pack), pieceOf(pack), wholeOf(pack)] as const;
