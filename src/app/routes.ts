@@ -16,6 +16,7 @@ import type { FoodSet } from '../core/own-foods/food-set';
 import type { Aim } from '../core/periods/aim';
 import type { Period } from '../core/periods/period';
 import type { DateKey } from '../core/time/dates';
+import type { LogParams } from '../parts/days/log-date';
 
 export interface AddFoodParams {
   /** Left out, the clock decides the day and the period. */
@@ -28,8 +29,7 @@ export interface AddFoodParams {
 
 interface Tabs {
   Calendar: undefined;
-  /** `turned` is the day that the user turned to, and the day on which they did. */
-  Log: { turned?: { on: DateKey; to: DateKey } } | undefined;
+  Log: LogParams | undefined;
   Graphs: undefined;
   Search: undefined;
   Settings: undefined;
