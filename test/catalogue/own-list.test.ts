@@ -4,8 +4,10 @@ import { findInputs } from '../../catalogue/build/inputs';
 import { faultOfServing } from '../../catalogue/checks/plausibility';
 import { foodsOfList } from '../../catalogue/sources/list/foods-of-list';
 import { readList } from '../../catalogue/sources/list/read-list';
+import { searchFoods } from '../../src/core/catalogue/store/foods';
 import { foldWords } from '../../src/core/search/words/fold';
-import { built, scratchDir } from './fixtures';
+import { catalogueIn } from '../support/catalogue';
+import { scratchDir } from './fixtures';
 
 const { listFiles } = findInputs(scratchDir());
 
@@ -30,7 +32,7 @@ describe('searching for its name and brand', () => {
 
   let catalogue;
   beforeAll(async () => {
-    catalogue = await built(listFiles);
+    catalogue = catalogueIn(await host.ownListBytes());
   }, TIMEOUT_MS);
 
   test.each(['ja', 'en'])(
@@ -39,7 +41,7 @@ describe('searching for its name and brand', () => {
       const missed = [];
       for (const { id, name, brand } of foods) {
         const query = `${brand?.name[language] ?? ''} ${name[language]}`;
-        const [first] = await catalogue.search(query, { language });
+        const [first] = await searchFoods(catalogue, query, { language });
         if (first?.id !== id) missed.push(`${query} finds ${first?.name}`);
       }
 

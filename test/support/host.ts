@@ -1,6 +1,7 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { editionOf } from '../../catalogue/build/edition';
 import { findInputs, PROJECT_DIR } from '../../catalogue/build/inputs';
 import { OUTPUT_DIR, savedDatabase, savedEdition } from '../../catalogue/build/output';
 import type { CatalogueFood } from '../../catalogue/catalogue-food';
@@ -41,11 +42,14 @@ export function createHost(sqlite3: Sqlite3Static) {
       writeDatabase(sqlite3, tableRows(foods), edition),
     /** The catalogue of the project's own list alone. */
     async ownListBytes() {
-      // Few tests need the build, and its libraries are slow to load.
-      const { buildCatalogue } = await import('../../catalogue/build/build');
       // Any folder without publishers' files will do.
       const inputs = findInputs(__dirname);
-      return (await buildCatalogue(sqlite3, inputs, 'test')).database;
+      const edition = editionOf(inputs);
+      if (savedEdition(OUTPUT_DIR) === edition) return savedDatabase(OUTPUT_DIR);
+
+      // Few tests need the build, and its libraries are slow to load.
+      const { buildCatalogue } = await import('../../catalogue/build/build');
+      return (await buildCatalogue(sqlite3, inputs, edition)).database;
     },
     connectToBuiltCatalogue: () => idOf(openDatabase(sqlite3, savedDatabase(OUTPUT_DIR))),
     builtEdition: () => savedEdition(OUTPUT_DIR),

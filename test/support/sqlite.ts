@@ -1,5 +1,6 @@
 import { openDiary } from '../../src/core/db/open';
 import { saveProfileAndGoal } from '../../src/core/goals/dieter-store';
+import { lazy } from '../../src/core/text/lazy';
 import { GOAL, PROFILE } from './examples';
 import { projectText } from './project-text';
 
@@ -34,8 +35,15 @@ export const builtCatalogueFile = () => ({
 export const diaryScript = (format) =>
   projectText(`test/core/db/fixtures/diary-format-${format}.sql`);
 
+/** Migrating takes far longer than most tests, so it is done once and the file is copied. */
+const onboardedBytes = lazy(async () => {
+  const file = sqliteFile();
+  await saveProfileAndGoal(await openDiary(file.connect()), PROFILE, GOAL);
+  return file.bytes();
+});
+
 export async function onboardedDiary() {
-  const diary = await openDiary(sqliteFile().connect());
-  await saveProfileAndGoal(diary, PROFILE, GOAL);
-  return diary;
+  const file = sqliteFile();
+  file.write(await onboardedBytes());
+  return openDiary(file.connect());
 }
