@@ -5,7 +5,6 @@ import { recover } from '../../../src/core/backup/store/restore';
 import { openCatalogue } from '../../../src/core/catalogue/store/open';
 import { deleteDay } from '../../../src/core/days/day-store';
 import { saveFoodEntry } from '../../../src/core/entries/food-entry-store';
-import { failureKindOf } from '../../../src/core/failures/failure';
 import { saveProfileAndGoal } from '../../../src/core/goals/dieter-store';
 import { findLatestSoundCopy, isCopySound } from '../../../src/core/safety/store/copies';
 import { renewDailyCopy } from '../../../src/core/safety/store/daily-copy';
@@ -13,76 +12,20 @@ import { markErased } from '../../../src/core/safety/store/erase';
 import { listCopies } from '../../../src/core/safety/store/set-aside';
 import { foodEntryOf, GOAL, PROFILE, TODAY } from '../../support/examples';
 import { diaryScript } from '../../support/sqlite';
-import {
-  attachPhoto,
-  backUp,
-  damage,
-  launchedPhone,
-  phoneWith,
-  restoreBackup,
-  stateOf,
-  undoRestore,
-  unwatched,
-} from './diaries';
+import { attachPhoto, backUp, damage, launchedPhone, stateOf, unwatched } from './diaries';
+import { atEveryStep, comparable, expectOldOrNew, oldPhone, restoredPhone } from './every-step';
 import { FAULTS, simulatedPhone } from './simulated-phone';
 
-const oldPhone = () => phoneWith('old');
-
-let backup;
-beforeAll(async () => {
-  backup = await backUp(await phoneWith('new'));
-});
-
-async function restoredPhone() {
-  const phone = await oldPhone();
-  await restoreBackup(phone, backup);
-  return phone;
-}
-
-/** SQLite stamps an entry with the real time, which differs between two phones that did the same. */
-const comparable = async (phone) =>
-  JSON.stringify(await stateOf(phone), (key, value) => (key === 'createdAt' ? null : value));
-
 describe.each(FAULTS)('a %s at any step', (fault) => {
-  /** Runs the task on a new phone for each of its steps, with the fault at that step. */
-  async function atEveryStep(setUp, task, verify) {
-    for (let step = 0; ; step += 1) {
-      const phone = await setUp();
-      const { error, isStruck } = await phone.strike(fault, step, () => task(phone));
-      if (!isStruck) return expect(step).toBeGreaterThan(0);
-
-      if (error && fault === 'full disk') expect(failureKindOf(error)).toBe('storageFull');
-      await verify(phone, error);
-      await phone.discard();
-    }
-  }
-
   test.each([
     ['onboarding', launchedPhone, (phone) => saveProfileAndGoal(phone.diary, PROFILE, GOAL)],
     ['saving an entry', oldPhone, (phone) => saveFoodEntry(phone.diary, foodEntryOf(200))],
     ['adding a photo', oldPhone, (phone) => attachPhoto(phone, 'more.jpg')],
     ['deleting a day', oldPhone, (phone) => deleteDay(phone.diary, TODAY)],
     ['a backup', oldPhone, backUp],
-    ['a restore', oldPhone, (phone) => restoreBackup(phone, backup)],
-    ['undoing a restore', restoredPhone, undoRestore],
-  ])('of %s leaves the old diary if it is reported, and else the new', async (_, setUp, task) => {
-    const { twin } = await setUp();
-    const unharmed = await twin();
-    const before = await comparable(unharmed);
-    await task(unharmed);
-    const after = await comparable(unharmed);
-    expect(after).not.toBe(before);
-
-    await atEveryStep(twin, task, async (phone, error) => {
-      if (fault === 'kill') await phone.launch();
-      if (error) {
-        expect(await comparable(phone)).toBe(before);
-        await task(phone);
-      }
-      await phone.launch();
-      expect(await comparable(phone)).toBe(after);
-    });
-  });
+  ])('of %s leaves the old diary if it is reported, and else the new', (_, setUp, task) =>
+    expectOldOrNew(fault, setUp, task),
+  );
 
   test('of a migration loses nothing, and the next launch copies and migrates', async () => {
     const migrated = await stateOf(await launchedPhone(1));
@@ -94,6 +37,7 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
     }
 
     await atEveryStep(
+      fault,
       releasedPhone,
       (phone) => phone.launch(),
       async (phone) => {
@@ -109,7 +53,7 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
     const copied = await restoredPhone();
     await renew(copied);
 
-    await atEveryStep(copied.twin, renew, async ({ diaryFiles, photoFiles, launch }) => {
+    await atEveryStep(fault, copied.twin, renew, async ({ diaryFiles, photoFiles, launch }) => {
       await launch();
       const copies = await listCopies(diaryFiles);
 
@@ -120,12 +64,13 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
   });
 
   test('of a recovery keeps the damaged file, and never opens an empty diary', async () => {
-    const sound = await comparable(await oldPhone());
+    const copied = await oldPhone();
+    const sound = await comparable(copied);
+    await renewDailyCopy(copied.diary, copied);
     let damagedFile;
 
     async function damagedPhone() {
-      const phone = await oldPhone();
-      await renewDailyCopy(phone.diary, phone);
+      const phone = await copied.twin();
       damage(phone, 'diary.db');
       damagedFile = phone.file('diary.db');
       await phone.launch();
@@ -137,7 +82,7 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
       await recover(phone, incoming, unwatched);
     }
 
-    await atEveryStep(damagedPhone, useLatestCopy, async (phone) => {
+    await atEveryStep(fault, damagedPhone, useLatestCopy, async (phone) => {
       if (!(await phone.launch())) await useLatestCopy(phone).then(phone.launch);
 
       expect(await comparable(phone)).toBe(sound);
@@ -164,7 +109,7 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
 
     const outcomes = [await remainsOf(await lockedPhone()), await remainsOf(await launchedPhone())];
 
-    await atEveryStep(lockedPhone, erase, async (phone) => {
+    await atEveryStep(fault, lockedPhone, erase, async (phone) => {
       await phone.launch();
       expect(outcomes).toContainEqual(await remainsOf(phone));
     });
@@ -181,6 +126,7 @@ describe.each(FAULTS)('a %s at any step', (fault) => {
     }
 
     await atEveryStep(
+      fault,
       freshInstall,
       () => openCatalogue(file),
       async () => {
