@@ -54,6 +54,8 @@ const phone = (platform, folder) => ({
 
 module.exports = {
   testTimeout: 180_000,
+  testSequencer: '<rootDir>/test/support/jest/sequencer.js',
+  maxWorkers: '100%',
   // A worker's heap grows with each file that it has run.
   workerIdleMemoryLimit: '1GB',
   projects: [
