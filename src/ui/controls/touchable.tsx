@@ -1,13 +1,24 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { markRepeatable } from './double-taps';
 import { useTabIndex } from './reach';
 
-interface TouchableProps {
+type TabProps = Pick<
+  PressableProps,
+  'aria-selected' | 'accessibilityShowsLargeContentViewer' | 'accessibilityLargeContentTitle'
+>;
+
+interface TouchableProps extends TabProps {
   /** What a screen reader says. No control can be written without it. */
   label: string;
-  role?: 'button' | 'checkbox' | 'radio' | 'switch';
+  role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
   checked?: boolean;
   disabled?: boolean;
   /** `false` keeps a touch that a draggable parent would take at the slightest movement. */

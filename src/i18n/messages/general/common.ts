@@ -10,6 +10,8 @@ export const common = defineMessages({
       search: 'Search',
       settings: 'Settings',
     },
+    spokenTab: (title: string, place: number, count: number) =>
+      `${title}, tab, ${place} of ${count}`,
     save: 'Save',
     log: 'Save',
     saved: 'Saved',
@@ -40,6 +42,7 @@ export const common = defineMessages({
       search: 'さがす',
       settings: '設定',
     },
+    spokenTab: (title, place, count) => `${title}, タブ, ${count}個中${place}個目`,
     save: '保存',
     log: '記録する',
     saved: '保存しました',
