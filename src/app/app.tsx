@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DefaultLook } from '../features/appearance/looks';
 import type { Services } from '../platform/services';
 import { ServicesContext } from '../queries/device/services-context';
@@ -21,7 +21,8 @@ export function App({ services }: { services: Services }) {
       <QueryClientProvider client={queryClient}>
         <DefaultLook>
           <GestureHandlerRootView>
-            <SafeAreaProvider>
+            {/* Without the metrics, a phone would not open the diary before its first layout. */}
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <LargeTextProvider>
                   <DoubleTapGuard>

@@ -5,6 +5,7 @@ import { ChosenLook } from '../features/appearance/looks';
 import { RecoveryStack } from '../features/backup/recovery-stack';
 import { LockGate } from '../features/lock/lock-gate';
 import { LockProvider } from '../features/lock/lock-provider';
+import { useRecoverPhoto } from '../features/memo/use-recover-photo';
 import { LanguageContext } from '../i18n/language-context';
 import { UnitsContext } from '../i18n/units-context';
 import { useKeepAlertsPlanned } from '../queries/alerts';
@@ -47,6 +48,12 @@ function Caretaker() {
   return null;
 }
 
+/** The host comes with the one toast that no tap causes, which could otherwise be too early for it. */
+function Toasts() {
+  useRecoverPhoto();
+  return <ToastHost />;
+}
+
 /** The setup holds the weight as of today, so another day reads it again. */
 function DayFollower({ readAgain }: { readAgain: () => Promise<unknown> }) {
   const today = useToday();
@@ -74,7 +81,9 @@ function OpenDiary() {
               <UnitsContext value={setup.settings.units}>
                 <LockGate design={setup.settings.lockDesign}>
                   <RootStack isOnboarded={setup.dieter !== null} />
-                  <ToastHost />
+                  <AfterFirstFrame>
+                    <Toasts />
+                  </AfterFirstFrame>
                 </LockGate>
               </UnitsContext>
             </ChosenLook>

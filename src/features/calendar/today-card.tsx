@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { summarizeSums } from '../../core/days/day';
 import type { DateKey } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
@@ -9,6 +9,7 @@ import { useDayOutline } from '../../queries/days';
 import { useDieter } from '../../queries/setup';
 import { Character } from '../../ui/characters/character';
 import { IconButton } from '../../ui/controls/icon-button';
+import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { Card } from '../../ui/layout/card';
 import { BAR_TEXT, useIsTextLarge } from '../../ui/layout/large-text';
 import { Column, Row } from '../../ui/layout/layout';
@@ -18,6 +19,8 @@ import { useGreeting } from './use-greeting';
 
 /** On a narrower screen the greeting takes a line above the buttons. */
 const GREETING_BESIDE_BUTTONS_WIDTH = 380;
+
+const CHARACTER_SIZE = 60;
 
 export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlank: boolean }) {
   const t = useMessages();
@@ -57,7 +60,13 @@ export function TodayCard({ today, isMonthBlank }: { today: DateKey; isMonthBlan
 
   return (
     <Card style={styles.card}>
-      {!isTextLarge && <Character mood={greeting.mood} size={60} />}
+      {!isTextLarge && (
+        <View style={styles.character}>
+          <AfterFirstFrame>
+            <Character mood={greeting.mood} size={CHARACTER_SIZE} />
+          </AfterFirstFrame>
+        </View>
+      )}
       <Column grow style={isTextLarge && styles.alone}>
         {isNarrow && words}
         <Row gap="xs">
@@ -89,6 +98,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingRight: space.md,
   },
+  character: { width: CHARACTER_SIZE, height: CHARACTER_SIZE },
   alone: { paddingLeft: space.sm },
   balance: { columnGap: 6 },
 });
