@@ -1,24 +1,16 @@
-import type { Statements } from '../core/db/database';
-import { DIETER_TABLES, readDieter } from '../core/goals/dieter-store';
+import { DIETER_TABLES } from '../core/goals/dieter-store';
 import type { DateKey } from '../core/time/dates';
-import { outlookOf } from '../core/trend/outlook';
-import { readTrend, TREND_TABLES } from '../core/trend/trend-store';
+import type { Outlook } from '../core/trend/outlook';
+import { readOutlook, TREND_TABLES } from '../core/trend/trend-store';
 import { useLongRead } from './live/covered-screens';
+import type { Read } from './live/diary';
 
-async function readOutlook(diary: Statements, today: DateKey) {
-  const dieter = await readDieter(diary, today);
-  if (!dieter) return null;
+export const outlookRead = (today: DateKey): Read<Outlook | null> => ({
+  key: ['outlook', today],
+  tables: [...TREND_TABLES, ...DIETER_TABLES],
+  read: (diary) => readOutlook(diary, today),
+});
 
-  return outlookOf(
-    await readTrend(diary, { from: today, to: today }, dieter, today),
-    dieter,
-    today,
-  );
-}
+export const useOutlook = (today: DateKey) => useLongRead(outlookRead(today));
 
-export const useOutlook = (today: DateKey) =>
-  useLongRead({
-    key: ['outlook', today],
-    tables: [...TREND_TABLES, ...DIETER_TABLES],
-    read: (diary) => readOutlook(diary, today),
-  });
+export type OutlookQuery = ReturnType<typeof useOutlook>;

@@ -6,6 +6,7 @@ import { joinSpoken } from '../../i18n/format';
 import { useMessages } from '../../i18n/language-context';
 import { remarkText } from '../../i18n/remark-text';
 import { moodOf } from '../../parts/advice/remark-mood';
+import { usePrepareReview } from '../../queries/advice';
 import { useToday } from '../../queries/device/clock';
 import { useEater } from '../../queries/food/nutrition';
 import { Speech } from '../../ui/characters/speech';
@@ -16,6 +17,7 @@ import { space } from '../../ui/theme/tokens';
 export function DayRemark({ log }: { log: DayLog }) {
   const t = useMessages();
   const navigation = useNavigation();
+  const prepareReview = usePrepareReview();
   const remark = remarkOnDay(log, useEater(), useToday());
   if (!remark) return null;
 
@@ -24,6 +26,7 @@ export function DayRemark({ log }: { log: DayLog }) {
   return (
     <Touchable
       label={joinSpoken(t.advice.review, text)}
+      onPressIn={() => prepareReview(log.date)}
       onPress={() => navigation.navigate('WeeklyReview', { date: log.date })}
       style={styles.target}
     >

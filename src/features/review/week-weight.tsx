@@ -1,9 +1,8 @@
-import type { DateKey } from '../../core/time/dates';
 import type { Outlook } from '../../core/trend/outlook';
 import { ENOUGH_FOR_PACE } from '../../core/trend/pace';
 import { useMessages } from '../../i18n/language-context';
 import { useUnitText } from '../../i18n/units-context';
-import { useOutlook } from '../../queries/trend';
+import type { OutlookQuery } from '../../queries/trend';
 import { Row } from '../../ui/layout/layout';
 import { Loaded } from '../../ui/status/loaded';
 import { Stat } from '../../ui/text/stat';
@@ -26,10 +25,8 @@ function Figures({ trendKg, weeklyChangeKg, cycleWaterKg }: Outlook) {
   );
 }
 
-/** The trend as of the morning after the week, which for the latest week is today's. */
-export function WeekWeight({ dayAfter }: { dayAfter: DateKey }) {
+export function WeekWeight({ outlookQuery }: { outlookQuery: OutlookQuery }) {
   const t = useMessages();
-  const outlookQuery = useOutlook(dayAfter);
 
   return (
     <ReviewCard title={t.advice.weight}>

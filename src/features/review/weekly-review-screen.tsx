@@ -4,13 +4,14 @@ import { reviewWeek } from '../../core/advice/week-review';
 import type { DayLog } from '../../core/days/day';
 import { WEEK_DAYS } from '../../core/graphs/spans';
 import { isCounted, weekBehind } from '../../core/nutrition/balance';
-import { addDays, DIARY_RANGE, type DateKey } from '../../core/time/dates';
+import { addDays, DIARY_RANGE } from '../../core/time/dates';
 import { useMessages } from '../../i18n/language-context';
 import { remarkText } from '../../i18n/remark-text';
 import { moodOf } from '../../parts/advice/remark-mood';
-import { useWeekLogs } from '../../queries/advice';
+import { useWeekLogs, useWeekOutlook } from '../../queries/advice';
 import { useToday } from '../../queries/device/clock';
 import { useEater } from '../../queries/food/nutrition';
+import type { OutlookQuery } from '../../queries/trend';
 import { Speech } from '../../ui/characters/speech';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { Pager } from '../../ui/paging/pager';
@@ -32,7 +33,7 @@ function RemarkCard({ title, remark }: { title: string; remark: Remark | null })
   );
 }
 
-function Review({ logs, dayAfter }: { logs: readonly DayLog[]; dayAfter: DateKey }) {
+function Review({ logs, outlookQuery }: { logs: readonly DayLog[]; outlookQuery: OutlookQuery }) {
   const t = useMessages().advice;
   const today = useToday();
   const review = reviewWeek(logs, useEater(), today);
@@ -42,7 +43,7 @@ function Review({ logs, dayAfter }: { logs: readonly DayLog[]; dayAfter: DateKey
     <>
       <RemarkCard title={t.wentWell} remark={review.wentWell} />
       <RemarkCard title={t.toTry} remark={review.toTry} />
-      <WeekWeight dayAfter={dayAfter} />
+      <WeekWeight outlookQuery={outlookQuery} />
       {review.drinking && <DryDays days={review.drinking} />}
       {!logs.every((log) => isCounted(log, today)) && <Caption centered>{t.averages}</Caption>}
     </>
@@ -55,6 +56,7 @@ export function WeeklyReviewScreen({ route, navigation }: ScreenProps<'WeeklyRev
   const week = weekBehind(route.params.date, today);
   const dayAfter = addDays(week.to, 1);
   const weekQuery = useWeekLogs(week);
+  const outlookQuery = useWeekOutlook(week);
 
   return (
     <ScrollScreen title={t.advice.review}>
@@ -67,7 +69,9 @@ export function WeeklyReviewScreen({ route, navigation }: ScreenProps<'WeeklyRev
           navigation.setParams({ date: addDays(week.to, direction * WEEK_DAYS) })
         }
       />
-      <Loaded query={weekQuery}>{(logs) => <Review logs={logs} dayAfter={dayAfter} />}</Loaded>
+      <Loaded query={weekQuery}>
+        {(logs) => <Review logs={logs} outlookQuery={outlookQuery} />}
+      </Loaded>
     </ScrollScreen>
   );
 }
