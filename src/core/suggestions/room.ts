@@ -60,21 +60,22 @@ const mostIn = (helping: Helping, key: NutrientKey) =>
 export const lacksFigures = ({ limits }: Room, helpings: readonly Helping[]) =>
   limits.some(({ key }) => helpings.some((helping) => mostIn(helping, key) === null));
 
+function keepsTo({ key, eaten, target }: Room['limits'][number], helpings: readonly Helping[]) {
+  if (target.max === null) return true;
+
+  const amounts = helpings.map((helping) => mostIn(helping, key));
+  const added = sum(amounts.map((amount) => amount ?? 0));
+  if (!isOverLimit(key, eaten + added, target)) return true;
+
+  const addsNone = !amounts.includes(null) && roundTo(added, NUTRIENTS[key].decimals) === 0;
+  return addsNone && isOverLimit(key, eaten, target);
+}
+
 /**
  * Within the kcal, without alcohol, and taking no nutrient past its limit. Of one that is past it
  * already they are known to have none.
  */
-export function fitsIn(room: Room, helpings: readonly Helping[]): boolean {
-  if (intakeKcalOf(helpings) > room.kcal) return false;
-  if (helpings.some((helping) => amountIn(helping, 'alcoholG') !== 0)) return false;
-
-  return room.limits.every(({ key, eaten, target }) => {
-    if (target.max === null) return true;
-
-    const amounts = helpings.map((helping) => mostIn(helping, key));
-    const added = sum(amounts.map((amount) => amount ?? 0));
-    if (!isOverLimit(key, eaten, target)) return !isOverLimit(key, eaten + added, target);
-
-    return !amounts.includes(null) && roundTo(added, NUTRIENTS[key].decimals) === 0;
-  });
-}
+export const fitsIn = (room: Room, helpings: readonly Helping[]) =>
+  intakeKcalOf(helpings) <= room.kcal &&
+  room.limits.every((limit) => keepsTo(limit, helpings)) &&
+  helpings.every((helping) => amountIn(helping, 'alcoholG') === 0);

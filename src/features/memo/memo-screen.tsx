@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import { emptyMemo, isEmptyNote, MEMO_MAX_LENGTH, type Memo } from '../../core/memos/memo';
 import { formatNumber, joinDetails } from '../../i18n/format';
@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { FormLayout } from '../../ui/forms/form-layout';
 import { SubmitButton } from '../../ui/forms/submit-button';
 import { TextField } from '../../ui/forms/text-field';
+import { AfterFirstFrame } from '../../ui/layout/after-first-frame';
 import { Card } from '../../ui/layout/card';
 import { Header } from '../../ui/layout/header';
 import { Column } from '../../ui/layout/layout';
@@ -33,8 +34,6 @@ function MemoEditor({ memo, onBegin }: { memo: Memo; onBegin: () => void }) {
   const draft = useNoteDraft(memo);
   const { change } = draft;
   useSaveOnLeaving(draft);
-  // The icons are drawn in a second render, so that the text field shows sooner.
-  const isWhole = useDeferredValue(true, false);
 
   const isEmpty = isEmptyNote(draft.note) && memo.photos.length === 0;
   const close = () => navigation.isFocused() && navigation.goBack();
@@ -90,11 +89,11 @@ function MemoEditor({ memo, onBegin }: { memo: Memo; onBegin: () => void }) {
       <Card>
         <PhotosField date={memo.date} photos={memo.photos} onPick={onBegin} />
       </Card>
-      {isWhole && (
+      <AfterFirstFrame>
         <Card>
           <IconsField chosen={draft.note.icons} onChange={(icons) => change({ icons })} />
         </Card>
-      )}
+      </AfterFirstFrame>
     </FormLayout>
   );
 }

@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { PastQuery } from '../../core/past/results';
-import { prepareMeanings } from '../../core/past/terms';
 import { useMessages } from '../../i18n/language-context';
 import { useToday } from '../../queries/device/clock';
-import { whenIdle } from '../../queries/device/idle';
 import { usePastSearch } from '../../queries/past';
 import { SearchField } from '../../ui/controls/search-field';
 import { Header } from '../../ui/layout/header';
@@ -13,6 +11,7 @@ import { DateFilter, rangeOf, type Dates } from './date-filter';
 import { IndexProgress } from './index-progress';
 import { NoResults } from './no-results';
 import { ResultList } from './result-list';
+import { usePrepareSearch } from './use-prepare-search';
 
 const FIRST_LIMIT = 30;
 
@@ -25,8 +24,7 @@ function PastSearch() {
     limit: FIRST_LIMIT,
   });
   const searchQuery = usePastSearch({ text, range: rangeOf(dates, today), limit });
-
-  useEffect(() => whenIdle(prepareMeanings), []);
+  usePrepareSearch();
 
   const change = (changes: { text: string } | { dates: Dates }) =>
     setSearch((current) => ({ ...current, ...changes, limit: FIRST_LIMIT }));

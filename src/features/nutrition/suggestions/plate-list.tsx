@@ -49,7 +49,7 @@ function Suggested({ source, room, plates, gap, onLog }: SuggestedProps) {
 
   return (
     <>
-      <Speech mood="happy" text={isNarrowed ? words.without(kcal, passed) : offer} />
+      <Speech isStill mood="happy" text={isNarrowed ? words.without(kcal, passed) : offer} />
       {shop && <SectionTitle>{shop.name}</SectionTitle>}
       {plates.map((plate, index) => (
         <PlateRow
