@@ -36,10 +36,10 @@ function Suggested({ source, room, plates, gap, onLog }: SuggestedProps) {
   const isNarrowed = passed.length > 0;
 
   if (plates.length === 0) {
-    const usualCause = source === 'usual' ? words.noUsuals : words.noneBody;
-    const cause = isNarrowed ? words.noneWithout(kcal, passed) : usualCause;
+    const cause = isNarrowed ? words.noneWithout(kcal, passed) : words.noneBody;
+    const body = source === 'usual' && !isNarrowed ? words.noUsuals : `${cause}\n\n${words.doEat}`;
 
-    return <EmptyState mood="calm" title={words.none} body={`${cause}\n${words.doEat}`} />;
+    return <EmptyState mood="calm" title={words.none} body={body} />;
   }
 
   const shop = typeof source === 'object' ? source : null;

@@ -22,7 +22,7 @@ export const suggestions = defineMessages({
     log: (name: string) => `Log ${name}`,
     estimates: 'A dish’s figures are an estimate from a typical recipe.',
     full: 'The day’s kcal are used up',
-    doEat: 'If you are hungry, do eat. One day changes little.',
+    doEat: 'If you are hungry, do eat.\nOne day changes little.',
     searchChains: 'Search shops',
     noChain: 'No such shop',
     noChainBody: 'Try another name, or choose from the everyday dishes.',
@@ -31,7 +31,7 @@ export const suggestions = defineMessages({
     noneWithout: (kcal: string, nutrients: readonly string[]) =>
       `You have ${kcal} left, but have had your ${listed(nutrients)} for the day.`,
     noUsuals:
-      'What you ate on two days of the last four weeks shows here, if it fits what is left.',
+      'A food shows here once you have had it on two days in four weeks, if it fits what is left.',
   },
   ja: {
     title: 'あと何が食べられる？',
@@ -47,14 +47,15 @@ export const suggestions = defineMessages({
     log: (name) => `${name}を記録`,
     estimates: '料理の数値は、標準的なレシピによる目安です。',
     full: 'この日の目標カロリーに届きました',
-    doEat: 'おなかがすいたら、がまんせず食べて大丈夫。\n1日で大きくは変わりません。',
+    doEat: 'おなかがすいたら、食べて大丈夫。\n1日で大きくは変わりません。',
     searchChains: 'お店をさがす',
     noChain: 'お店が見つかりません',
     noChainBody: '別の名前でさがすか、定番の料理から選んでください。',
     none: 'ちょうどいいものがありません',
-    noneBody: 'どれも残りのカロリーか、栄養素の上限を超えそうです。ほかの一覧も見てみましょう。',
+    noneBody:
+      'どれも残りのカロリーか、\n栄養素の上限を超えそうです。\nほかの一覧も見てみましょう。',
     noneWithout: (kcal, nutrients) =>
-      `残りは${kcal}ですが、${nutrients.join('・')}はもう十分とれています。`,
-    noUsuals: 'この4週間に2日以上食べたもののうち、残りに収まるものがここに出ます。',
+      `残りは${kcal}ですが、\n${nutrients.join('・')}は\nもう十分とれています。`,
+    noUsuals: 'この4週間に2日以上食べたもので、\n残りに収まるものがここに出ます。',
   },
 });
