@@ -3,11 +3,8 @@ import { SVGRenderer } from 'echarts/renderers';
 import type { ChartProps } from '../../src/platform/chart/chart';
 import '../../src/platform/chart/echarts-parts';
 import { useEcharts } from '../../src/platform/chart/use-echarts';
-import { whenIdle } from '../../src/queries/device/idle';
-import { compileEcharts } from './chart-warm-up';
 
 register(SVGRenderer);
-whenIdle(compileEcharts);
 
 /** Stands in for the React Native renderer, which does not load in a browser. */
 export function Chart(props: ChartProps) {
