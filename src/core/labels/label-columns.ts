@@ -45,6 +45,14 @@ function withNamesFirst(tokens: readonly Token[]): readonly Token[] {
   return [...tokens.filter((token) => !paired.includes(token)), ...paired.reverse()];
 }
 
+/** A drink's label lists what it has none of: たんぱく質・脂質 0g. */
+function withSharedZero(names: readonly NameToken[], figures: readonly FigureToken[]) {
+  const [figure] = figures;
+  const isList = names.length > 1 && names.slice(1).every(({ isJoined }) => isJoined);
+
+  return isList && figures.length === 1 && figure?.value === 0 ? names.map(() => figure) : figures;
+}
+
 type Cell = [column: number, subject: Subject, figure: FigureToken];
 
 /** Gives each figure of a run its name. The names that are left over wait for the next run. */
@@ -99,7 +107,7 @@ export function columnsOf(tokens: readonly Token[]): LabelColumn[] {
     // A second column has a basis of its own, and the names of the first.
     if (names.length > 0 || bases.length === 0) lastNames = names;
 
-    const paired = pairUp(waiting, lastNames, figures.filter(isWanted));
+    const paired = pairUp(waiting, lastNames, withSharedZero(names, figures.filter(isWanted)));
     waiting = paired.waiting;
 
     for (const [column, subject, figure] of paired.cells) {

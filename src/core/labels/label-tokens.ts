@@ -7,6 +7,8 @@ export interface NameToken {
   subject: Subject;
   /** From a heading such as ナトリウム(mg). */
   unit?: string;
+  /** It is listed with the name before it, as in たんぱく質・脂質. */
+  isJoined: boolean;
 }
 
 export interface FigureToken {
@@ -53,7 +55,10 @@ function tokensAt(match: RegExpExecArray, between: string): Token[] {
   const before: Token[] = letters > MAX_LETTERS_BETWEEN ? [{ kind: 'break' }] : [];
 
   const [name, nameUnit, low = '', high, dashed, unit] = groups.slice(BASES.length);
-  if (name) return [...before, { kind: 'name', subject: subjectOf(name), unit: nameUnit }];
+  if (name) {
+    const isJoined = /^ ?[・·、,/]\s?$/.test(between);
+    return [...before, { kind: 'name', subject: subjectOf(name), unit: nameUnit, isJoined }];
+  }
 
   // Among other words, a number with no unit is a date or an address.
   if (!unit && letters > 0) return [{ kind: 'break' }];

@@ -94,5 +94,7 @@ export function typedFigures(query: string): LabelReading | null {
   if (!/cal|カロリー|エネルギー|熱量/i.test(foldWidth(query))) return null;
 
   const reading = readLabel(query);
-  return reading?.kcal && Object.keys(reading.figures).length > 0 ? reading : null;
+  return reading && reading.kcal !== null && Object.keys(reading.figures).length > 0
+    ? reading
+    : null;
 }

@@ -67,6 +67,14 @@ test.each([
     { figures: { carbG: 20, netCarbG: 17, fibreG: 3 }, workings: [] },
   ],
   ['ナトリウム 480mg', { figures: { saltG: 1.22 }, workings: ['sodium'] }],
+  [
+    '熱量 45kcal、たんぱく質・脂質 0g、炭水化物 11g',
+    { kcal: 45, figures: { proteinG: 0, fatG: 0, carbG: 11 } },
+  ],
+  [
+    'エネルギー、たんぱく質、脂質 0、食塩相当量 0.01g',
+    { kcal: 0, figures: { proteinG: 0, fatG: 0, saltG: 0.01 } },
+  ],
   ['ナトリウム 2.0g', { figures: { saltG: 5.08 } }],
   ['ナトリウム 480mg (食塩相当量 1.2g)', { figures: { saltG: 1.2 }, workings: [] }],
   [
