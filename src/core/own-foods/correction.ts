@@ -1,4 +1,4 @@
-import { isBareWeight, type Food, type Portion } from '../foods/food';
+import { lacksServing, type Food, type Portion } from '../foods/food';
 import { measureIn } from '../labels/measure';
 import { roundTo } from '../numbers/numbers';
 import { BASIC_NUTRIENTS, knownFigures } from '../nutrients/nutrients';
@@ -52,6 +52,8 @@ function shareOf(portion: Portion, labelled: Portion, published?: Portion): numb
   return published ? shareByFigures(portion, published) : null;
 }
 
+const BARE_MEASURE = /^[\d.]+ (g|ml)$/;
+
 /** The food with the user's figures in every portion that they say something about. */
 export function corrected(food: Food, { portion, correctedOn }: Correction): Food {
   const published = food.portions.find(({ id }) => id === portion.id);
@@ -69,8 +71,9 @@ export function corrected(food: Food, { portion, correctedOn }: Correction): Foo
     return { id, label, grams, kcal: roundTo(portion.kcal * share, 1), ...figures };
   });
 
-  // A label that goes by 100 g does not make that the usual amount.
-  const added = isBareWeight(portion) ? [...others, portion] : [portion, ...others];
+  // A label that goes by 100 g or 200 ml does not put that in the place of the bar or the bottle.
+  const isUsual = !BARE_MEASURE.test(portion.label) || lacksServing(food);
+  const added = isUsual ? [portion, ...others] : [...others, portion];
   const [usual = portion, ...rest] = published ? others : added;
   return { ...food, correctedOn, portions: [usual, ...rest] };
 }

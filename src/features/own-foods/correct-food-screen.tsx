@@ -1,4 +1,5 @@
 import type { ScreenProps } from '../../app/routes';
+import { partsOf } from '../../core/foods/dish-parts';
 import { OWN_PORTION_ID } from '../../core/foods/food';
 import { offerAgain } from '../../core/offers/offer';
 import { inPlaceOfPublished } from '../../core/own-foods/correction';
@@ -23,26 +24,30 @@ export function CorrectFoodScreen({ route, navigation }: ScreenProps<'CorrectFoo
   const saveCorrection = useSaveCorrection();
   const deleteCorrection = useDeleteCorrection();
 
-  /** The amount that was chosen stays, unless the label has brought a portion of its own. */
-  async function reopen(keepsAmount: boolean) {
+  /** The amount that was chosen stays, unless the label has brought a usual portion of its own. */
+  async function reopen() {
     const changed = (await find.byId(food.id)) ?? food;
+    const keepsAmount = changed.portions[0].id !== OWN_PORTION_ID;
     const openOffer = { ...offerAgain(changed, keepsAmount ? serving : undefined), barcode };
 
     if (navigation.isFocused()) navigation.popTo('AddFood', { ...returnTo, openOffer });
   }
 
+  // A label is for the dish as it is served, with all of its rice.
+  const served = partsOf(food, serving.portion)?.whole ?? serving.portion;
+
   const form = useForm({
-    initialValues: portionValues(serving.portion),
+    initialValues: portionValues(served),
     schema: portionSchema(t),
     confirmSave: useConfirmFigures(),
     async onSave(typed) {
-      const portion = inPlaceOfPublished(typed.portion, [serving.portion, ...food.portions]);
+      const portion = inPlaceOfPublished(typed.portion, [served, ...food.portions]);
 
       await saveCorrection(food, { portion, correctedOn: today });
-      await reopen(portion.id !== OWN_PORTION_ID);
+      await reopen();
     },
   });
-  const revert = () => deleteCorrection(food).then(() => reopen(true));
+  const revert = () => deleteCorrection(food).then(reopen);
 
   return (
     <FormScreen
