@@ -30,8 +30,8 @@ const UPC_E_FORMS = [
 /** A code as it is printed or typed, without its spaces and dashes. */
 export const barcodeDigits = (text: string) => foldWidth(text).replace(/[\s\-‐−ー]/g, '');
 
-/** As many digits as a code has, whether or not they add up. */
-export const looksLikeBarcode = (text: string) => LENGTHS.test(barcodeDigits(text));
+/** Enough digits for a code, even if one is mistyped, missing or doubled. */
+export const looksLikeBarcode = (text: string) => /^\d{8,}$/.test(barcodeDigits(text));
 
 function expandUpcE(digits: string): string {
   const form = UPC_E_FORMS.find(({ short }) => short.test(digits));
