@@ -6,15 +6,13 @@ import { PANTRY_TABLES, usePantry } from './pantry';
 /** The meal that a text describes. One food's name and amount have no items. */
 export function useMealReading(text: string, periodId?: number | null) {
   const pantry = usePantry();
-  const servingLabel = useMessages().food.oneServing;
+  const { oneServing: servingLabel, bareKcal: kcalName } = useMessages().food;
+  const request = { text, periodId, servingLabel, kcalName, skipsOneFood: true };
 
   return useRead({
     key: ['meal', pantry.key, text, periodId],
     tables: PANTRY_TABLES,
-    read: async () =>
-      text === ''
-        ? null
-        : readMeal(await pantry.open(), { text, periodId, servingLabel, skipsOneFood: true }),
+    read: async () => (text === '' ? null : readMeal(await pantry.open(), request)),
   });
 }
 

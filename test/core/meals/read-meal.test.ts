@@ -427,6 +427,12 @@ describe('the user’s own', () => {
     expect(await foodsOf('rice and miso soup')).toBe('Rice 150, Home miso soup 250');
   });
 
+  test('bare kcal with only a period are not named after their figure', async () => {
+    const { items } = await read('ランチ 800kcal', { kcalName: 'カロリーのみ' });
+
+    expect(items[0].matches[0].helping.name).toBe('カロリーのみ');
+  });
+
   test('saved meal and bare kcal are read among the foods', async () => {
     await saveFoodSet(diary, {
       name: 'いつもの朝食',

@@ -23,6 +23,10 @@ export function outrightItems(reader: Reader, text: string): MealItem[] | null {
   if (!typed) return reader.pantry.own.meals.length > 0 ? savedMeal(reader, text) : null;
   if (typed.kcal === null) return [{ text, matches: [] }];
 
-  const helping = kcalHelping(typed.kcal, typed.name ?? text, reader.servingLabel);
+  const helping = kcalHelping(
+    typed.kcal,
+    typed.name ?? reader.kcalName ?? text,
+    reader.servingLabel,
+  );
   return [{ text, matches: [{ helping, food: null, doubt: null }] }];
 }

@@ -15,19 +15,23 @@ import { findNoted } from './noted-food';
 import { outrightItems } from './outright';
 import type { Reader } from './reader';
 
-export interface MealRequest extends Pick<Reader, 'servingLabel'> {
+export interface MealRequest extends Pick<Reader, 'servingLabel' | 'kcalName'> {
   text: string;
   periodId?: number | null;
   /** Gives no items for one food's name and amount, which a list of results answers better. */
   skipsOneFood?: boolean;
 }
 
-const readerOf = (pantry: Pantry, { periodId = null, servingLabel }: MealRequest): Reader => ({
+const readerOf = (
+  pantry: Pantry,
+  { periodId = null, servingLabel, kcalName }: MealRequest,
+): Reader => ({
   pantry,
   habits: pantry.habits,
   eaten: familiarity(pantry),
   periodId,
   servingLabel,
+  kcalName,
   isRecipe: false,
 });
 

@@ -8,6 +8,8 @@ export interface Reader extends Eater {
   eaten: ReadonlyMap<string, number>;
   /** Names the portion of bare kcal. */
   servingLabel: string;
+  /** Names bare kcal that were given no name. Without it, their own words do. */
+  kcalName?: string;
   /** A recipe's foods are weighed before they are cooked. */
   isRecipe: boolean;
 }
