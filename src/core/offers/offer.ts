@@ -37,6 +37,8 @@ export interface FoodOffer {
   /** The typed amount is in doubt, or it has no usual one. */
   needsAmount: boolean;
   doubt?: AmountDoubt | null;
+  /** What was typed, if it has an amount. */
+  wording?: string;
   /** Only 100 g of it is known, and no amount has been typed or logged. */
   isUnmeasured?: boolean;
   /** What to edit, if the user made this food. */
@@ -83,7 +85,8 @@ export const foodOfferer =
   (food: Food): FoodOffer => {
     if (amount) {
       const { serving, doubt } = readServing(food, amount);
-      return { kind: 'food', food, serving, needsAmount: doubt !== null, doubt };
+      const { wording } = amount;
+      return { kind: 'food', food, serving, needsAmount: doubt !== null, doubt, wording };
     }
     const serving = lastServing(food, habits, dayPeriod?.periodId);
     const isUnmeasured =
@@ -117,6 +120,23 @@ export const helpingsOf = (offer: Choice) =>
   offer.kind === 'meal'
     ? timesOver(offer.helpings, offer.times ?? 1)
     : [helpingOf(offer.food, offer.serving)];
+
+/** Keeps the foods and meals whose name or brand has each of the words, as 朝バナナ has 朝. */
+export function namedInFull(sections: readonly OfferSection[], words: string): OfferSection[] {
+  const wanted = words.split(/\s+/).map((word) => foldText(word));
+  const hasWords = (...names: (string | null | undefined)[]) =>
+    wanted.every((word) => foldText(names.join(' ')).includes(word));
+
+  const isNamed = (offer: Offer) =>
+    offer.kind === 'food'
+      ? hasWords(offer.food.standsInFor, offer.food.name, offer.food.brand)
+      : offer.kind === 'meal' && hasWords(offer.record?.name);
+
+  return sections.flatMap((section) => {
+    const offers = section.offers.filter(isNamed);
+    return offers.length > 0 ? { ...section, offers } : [];
+  });
+}
 
 /** Keeps the offers that were asked for, and each food only where it first appears. */
 export function sift(

@@ -14,6 +14,7 @@ import { Chip } from '../../ui/controls/chip';
 import { SubmitButton } from '../../ui/forms/submit-button';
 import { Row } from '../../ui/layout/layout';
 import { Sheet, SheetBody } from '../../ui/overlays/sheet';
+import { Text } from '../../ui/text/text';
 import { AimOffers } from './aim-offers';
 import { GroupField, PeriodField } from './entry-fields';
 import { FavouriteButton } from './favourite-button';
@@ -29,7 +30,7 @@ interface LogFoodProps {
 }
 
 function LogFoodForm({ offer, aiming, onWrongBarcode, onCorrect, onSave, onClose }: LogFoodProps) {
-  const { food, serving, barcode } = offer;
+  const { food, serving, barcode, doubt, wording } = offer;
   const { mealtime, choosePeriod } = aiming;
   const t = useMessages();
   const wantsMore = useRef(false);
@@ -57,6 +58,11 @@ function LogFoodForm({ offer, aiming, onWrongBarcode, onCorrect, onSave, onClose
 
   return (
     <SheetBody footer={footer}>
+      {doubt && (
+        <Text variant="label" color="overText">
+          {t.mealCard.question(wording ?? '', t.mealCard.doubts[doubt])}
+        </Text>
+      )}
       <ServingFields
         form={form}
         portions={food.portions}

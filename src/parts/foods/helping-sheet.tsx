@@ -1,6 +1,7 @@
 import type { Helping } from '../../core/entries/food-entry';
 import type { Food, Portion } from '../../core/foods/food';
 import { useMessages } from '../../i18n/language-context';
+import { foodName, sourceText } from '../../i18n/names';
 import { SubmitButton } from '../../ui/forms/submit-button';
 import { useForm } from '../../ui/forms/use-form';
 import { Sheet, SheetBody } from '../../ui/overlays/sheet';
@@ -30,10 +31,15 @@ function HelpingForm({ helping, portions, food, onDone }: HelpingFormProps) {
 
 /** Asks how much of a food goes into a dish or a meal. */
 export function HelpingSheet({ onClose, ...props }: HelpingFormProps & { onClose: () => void }) {
-  const { name, brand } = props.helping;
+  const t = useMessages();
+  const { food, helping } = props;
 
   return (
-    <Sheet title={name} subtitle={brand ?? undefined} onClose={onClose}>
+    <Sheet
+      title={food ? foodName(food) : helping.name}
+      subtitle={food ? sourceText(food, t) : (helping.brand ?? undefined)}
+      onClose={onClose}
+    >
       <HelpingForm {...props} />
     </Sheet>
   );

@@ -4,6 +4,7 @@ import {
   saveFoodEntries,
 } from '../../../src/core/entries/food-entry-store';
 import { attachBarcode } from '../../../src/core/foods/barcode-store';
+import { namedInFull } from '../../../src/core/offers/offer';
 import { inPlaceOfPublished } from '../../../src/core/own-foods/correction';
 import { deleteCorrection, saveCorrection } from '../../../src/core/own-foods/store/corrections';
 import { deleteCustomFood, saveCustomFood } from '../../../src/core/own-foods/store/custom-foods';
@@ -30,6 +31,7 @@ const catalogue = catalogueOf([
     { barcodes: [CODE] },
   ),
   product('off:4', '虹ソーダ', [sized('1本（目安・500 ml）', 200), sized('100 ml', 40)]),
+  product('off:5', '空コーラ', [sized('1本（500 ml）', 225)]),
   product('off:3', '雲ミルク', [sized('コップ1杯（200 ml）', 120), sized('100 ml', 60)]),
   product(
     'menu:1',
@@ -105,9 +107,9 @@ describe('a barcode', () => {
       expect(await user.offers(OTHER_CODE, shelf)).toEqual([
         { kind: 'barcode', barcode: OTHER_CODE },
       ]);
-      expect(await user.offers('4901234567890', shelf)).toEqual([
-        { kind: 'barcode', barcode: null },
-      ]);
+      for (const mistyped of ['4901234567890', '49012345678', '490123456789444']) {
+        expect(await user.offers(mistyped, shelf)).toEqual([{ kind: 'barcode', barcode: null }]);
+      }
     },
   );
 
@@ -186,6 +188,7 @@ describe('a correction', () => {
     ['月あられ', { label: '1袋', grams: 40, kcal: 200 }, '1袋 200,100 g 500'],
     ['月あられ', { label: '1袋', kcal: 200 }, '1袋 200'],
     ['雲ミルク', { label: '100 ml', kcal: 70 }, 'コップ1杯（200 ml） 140,100 ml 70'],
+    ['空コーラ', { label: '100 ml', kcal: 40 }, '1本（500 ml） 200,100 ml 40'],
     ['流星丼', { label: '並盛', kcal: 650 }, '並盛 650,大盛 800'],
   ])('of %s to %j gives %s', async (name, typed, portions) => {
     const food = await correct(name, typed);
@@ -194,10 +197,19 @@ describe('a correction', () => {
   });
 });
 
+test('beside a typed period, only what has that word in its name is listed', async () => {
+  const saved = { kind: 'meal', helpings: [], record: { name: '夜のビールセット' } };
+  const offers = [saved, await user.first('ビール'), await user.first('夜 500kcal')];
+
+  expect(namedInFull([{ offers }], '夜 ビール')).toEqual([{ offers: [saved] }]);
+  expect(namedInFull([{ offers }], 'きのう ビール')).toEqual([]);
+});
+
 test('typed figures are offered as a new food, and kcal alone as an entry', async () => {
   expect(await user.offers('バー 200kcal P15 F8 C12')).toMatchObject([
     { kind: 'figures', reading: { name: 'バー', kcal: 200 } },
   ]);
+  expect(await user.first('お茶 0kcal P0 F0 C0')).toMatchObject({ kind: 'figures' });
   expect(await user.first('プロテイン 200kcal')).toMatchObject({ kind: 'kcal', kcal: 200 });
 });
 
