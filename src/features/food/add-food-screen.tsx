@@ -124,7 +124,7 @@ export function AddFoodScreen({ route: { params }, navigation }: ScreenProps<'Ad
           onCancel={forgetScan}
         />
       )}
-      <AdditionsContext value={additionsOn(date, additions)}>
+      <AdditionsContext value={{ all: additions, onTheDay: additionsOn(date, additions) }}>
         <FoodBrowser
           searchRef={search}
           dayPeriod={{ date, periodId }}

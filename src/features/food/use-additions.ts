@@ -22,14 +22,18 @@ export const foodsKey = (helpings: readonly Helping[]) =>
   helpings.map(({ foodId }) => foodId).join();
 
 /** A context rather than a prop, so that an addition redraws the rows' counts and not the list. */
-export const AdditionsContext = createContext<readonly Addition[]>([]);
+export const AdditionsContext = createContext<Record<'all' | 'onTheDay', readonly Addition[]>>({
+  all: [],
+  onTheDay: [],
+});
 
 export const useTimesAdded = (helpings: readonly Helping[]) =>
-  use(AdditionsContext).filter((each) => foodsKey(each.helpings) === foodsKey(helpings)).length;
+  use(AdditionsContext).onTheDay.filter((each) => foodsKey(each.helpings) === foodsKey(helpings))
+    .length;
 
 /** Habits are read once a visit, so they do not yet have an amount that was given during it. */
 export function useWithAmountGiven(choice: Choice): Choice {
-  const additions = use(AdditionsContext);
+  const additions = use(AdditionsContext).onTheDay;
   if (choice.kind !== 'food' || !choice.isUnmeasured) return choice;
 
   const given = additions

@@ -2,9 +2,10 @@ import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { z } from 'zod';
 import type { ScreenProps } from '../../app/routes';
-import { helpingsIn, isAsking, itemKey, type MealItem } from '../../core/meals/meal';
+import { helpingsIn, isAsking } from '../../core/meals/meal';
 import { useMessages } from '../../i18n/language-context';
 import { MealItems } from '../../parts/meals/meal-items';
+import { useEditedItems } from '../../parts/meals/use-edited-items';
 import { useIngredients } from '../../queries/food/meals';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
@@ -12,29 +13,16 @@ import { useForm } from '../../ui/forms/use-form';
 import { Card } from '../../ui/layout/card';
 import { useConfirm } from '../../ui/overlays/confirm';
 
-/** The text's ingredients with the user's changes, which last while other lines are reworded. */
-function useEditedIngredients(text: string) {
-  const { items: read = [], servings, refusal } = useIngredients(text) ?? {};
-  const [edits, setEdits] = useState<Partial<Record<string, MealItem | null>>>({});
-
-  const rows = read.flatMap((item, at) => {
-    const key = itemKey(item, at, read);
-    return edits[key] === null ? [] : { key, item: edits[key] ?? item };
-  });
-  const change = (at: number, item: MealItem | null) =>
-    setEdits({ ...edits, [rows[at]?.key ?? '']: item });
-
-  return { items: rows.map(({ item }) => item), servings, refusal, change };
-}
-
 /** Reads a recipe's list of ingredients, shows what it made of each, and hands them to the dish. */
 export function PasteRecipeScreen({ route, navigation }: ScreenProps<'PasteRecipe'>) {
   const t = useMessages();
   const words = t.meals.recipe;
   const confirm = useConfirm();
   const [text, setText] = useState('');
-  const { items, servings, refusal, change } = useEditedIngredients(text);
+  const { items: read, servings, refusal } = useIngredients(text) ?? {};
+  const { rows, edit } = useEditedItems(text, read);
 
+  const items = rows.map(({ item }) => item);
   const picked = helpingsIn(items.filter((item) => !isAsking(item)));
   const unsettled = items.filter(isAsking).map((item) => item.text);
 
@@ -78,7 +66,7 @@ export function PasteRecipeScreen({ route, navigation }: ScreenProps<'PasteRecip
       </Card>
       {items.length > 0 && (
         <Card flush>
-          <MealItems items={items} onChange={change} />
+          <MealItems items={items} onChange={(at, item) => edit(rows[at], item)} />
         </Card>
       )}
     </FormScreen>

@@ -41,6 +41,7 @@ test('an amount that a food cannot take is asked for, and never guessed', async 
   await app.addFound('ごはん 9000g', 'Rice');
 
   await expect(app.field('Quantity')).toBeVisible();
+  await expect(app.find('dialog', 'Rice')).toContainText('“ごはん 9000g”: is this amount right?');
 });
 
 test('bare kcal take a name, and can be corrected', async ({ app }) => {
@@ -63,6 +64,7 @@ test('a chain’s food is browsed, shows its source, and is kept as a favourite'
 
   await app.find('switch', 'Favourite').tap();
   await app.tap('Close');
+  await app.search('fries');
   await app.tap('Shops');
   await app.choose('Favourites');
   await expect(app.button(/kcal$/)).toHaveText([/^Big Mac/]);

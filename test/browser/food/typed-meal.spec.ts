@@ -12,6 +12,7 @@ test('a meal’s foods are changed, swapped and removed, logged on the day named
   await app.tap('Remove Natto');
   await app.tap(/^Next match for .*yogurt/i);
   await app.tap('Rice');
+  await expect(app.find('dialog', 'Rice')).toContainText('Source:');
   await app.type('Quantity', '2');
   await app.tap('Done');
   await app.tap('Log 3 items');
@@ -22,10 +23,13 @@ test('a meal’s foods are changed, swapped and removed, logged on the day named
 });
 
 test('what is in doubt or was not found stays in view until it is answered', async ({ app }) => {
-  await app.searchFoods('rice, 30 eggs and zqxv');
+  await app.searchFoods('yesterday I had rice, 30 eggs and zqxv');
   await expect(app.text('2 to check')).toBeVisible();
   await app.tap('Log 1 item');
 
+  await app.choose('Favourites');
+  await expect(app.text('No food matches that')).toBeVisible();
+  await app.choose('All');
   await expect(app.text('is this amount right?')).toBeVisible();
   await expect(app.button('Remove Rice')).toBeHidden();
   await app.tap('Remove zqxv');
@@ -33,6 +37,21 @@ test('what is in doubt or was not found stays in view until it is answered', asy
   await app.tap('Log 1 item');
 
   await expect(app.card('Breakfast')).toContainText(/Rice1 bowl.*Egg1,500\sg/);
+});
+
+test('a removed food can be typed again, and no row passes over a typed day', async ({ app }) => {
+  await app.searchFoods('rice, zqxv, natto');
+  await app.tap('Remove Natto');
+  await app.search('rice, zqxv, banana');
+  await expect(app.button('Remove Banana')).toBeVisible();
+  await app.search('rice, zqxv, banana, natto');
+  await app.tap('Log 3 items');
+  await expect(app.text('Added 3 items')).toBeVisible();
+  await app.tap('Remove zqxv');
+
+  await app.searchFoods('きのう カレー');
+  await expect(app.button('Log 1 item')).toBeVisible();
+  await expect(app.button('Add Curry rice')).toBeHidden();
 });
 
 test('words are not called unknown until they have been read as a meal', async ({ app, page }) => {

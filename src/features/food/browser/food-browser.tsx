@@ -2,13 +2,19 @@ import { useState, type ReactNode, type RefObject } from 'react';
 import { splitAmount } from '../../../core/amounts/typed-amount';
 import { looksLikeBarcode } from '../../../core/foods/barcode';
 import { typedFigures } from '../../../core/labels/read-label';
-import type { OfferRequest, Shelf } from '../../../core/offers/offer';
+import {
+  namedInFull,
+  type OfferRequest,
+  type OfferSection,
+  type Shelf,
+} from '../../../core/offers/offer';
 import { useMessages } from '../../../i18n/language-context';
 import { SearchField, type SearchFieldHandle } from '../../../ui/controls/search-field';
 import { useUnfinishedWork } from '../../../ui/forms/unfinished-work';
 import { Column } from '../../../ui/layout/layout';
 import { Loaded } from '../../../ui/status/loaded';
 import { MealCard, type MealLogging } from '../meal/meal-card';
+import { useTypedMeal, type TypedMeal } from '../meal/use-typed-meal';
 import type { ChoiceHandlers } from './choice-row';
 import { OfferList } from './offer-list';
 import { ShelfChips } from './shelf-chips';
@@ -30,6 +36,14 @@ function nameIn(query: string): string {
   return typedFigures(query) ? query : splitAmount(query).words;
 }
 
+/** The rows under a meal's card. A row's ＋ would pass over a day or a period that was typed. */
+function sectionsUnder(meal: TypedMeal, offers: { query: string; sections: OfferSection[] }) {
+  if (meal.replacesList) return [];
+
+  const saysWhen = meal.items.some(({ when }) => (when?.daysAgo ?? when?.meal ?? null) !== null);
+  return saysWhen ? namedInFull(offers.sections, splitAmount(offers.query).words) : offers.sections;
+}
+
 /** The search field, the shelves and what they offer. */
 export function FoodBrowser({
   searchRef,
@@ -45,17 +59,18 @@ export function FoodBrowser({
   const [shelf, setShelf] = useState<Shelf>('all');
   const [found, setFound] = useState<{ query: string; ids: string[] }>();
   const foundIds = found?.query === query ? found.ids : undefined;
-  const takesMeal = mealLogging !== undefined && !isFoodsOnly && shelf === 'all';
   const request = { shelf, query, dayPeriod, isFoodsOnly, foundIds };
-  const { offersQuery, meal } = useAnswer(request, takesMeal);
+  const { offersQuery, reading } = useAnswer(request);
+  const clear = () => searchRef.current?.clear();
+  const meal = useTypedMeal(offersQuery.data?.query ?? '', reading, clear);
   useUnfinishedWork(query !== '');
 
   function browse(next: Shelf) {
     setShelf(next);
-    if (typeof next === 'string') return;
 
-    // The query found the chain, and would find nothing on its menu.
-    if (searchRef.current?.query) searchRef.current.clear();
+    // What found a chain finds nothing on its menu, and the reverse.
+    const isOtherSearch = typeof (next === 'chains' ? shelf : next) === 'object';
+    if (isOtherSearch && searchRef.current?.query) clear();
   }
 
   // From the field, since the list may still be answering an earlier keystroke.
@@ -75,7 +90,7 @@ export function FoodBrowser({
           {(offers) => (
             <OfferList
               {...handlers}
-              offers={meal?.replacesList ? { ...offers, sections: [] } : offers}
+              offers={meal ? { ...offers, sections: sectionsUnder(meal, offers) } : offers}
               lead={
                 offers.shelf === 'all' && offers.query === ''
                   ? opening

@@ -46,6 +46,7 @@ export function OfferList(props: OfferListProps) {
   const t = useMessages();
   const page = `${typeof shelf === 'object' ? shelf.id : shelf} ${query}`;
   const isOwnShelf = query === '' && (shelf === 'mine' || shelf === 'favourites');
+  const isLeadAlone = Boolean(lead) && sections.length === 0;
 
   const [chosen, setChosen] = useState<{ page: string; part: SectionTitle | null }>();
   const part = chosen?.page === page ? chosen.part : null;
@@ -77,10 +78,10 @@ export function OfferList(props: OfferListProps) {
               onChange={(next) => setChosen({ page, part: next })}
             />
           )}
-          <ListHeader request={offers} onCreate={onCreate} onFound={onFound} />
+          {!isLeadAlone && <ListHeader request={offers} onCreate={onCreate} onFound={onFound} />}
         </>
       }
-      footer={lead && sections.length === 0 ? undefined : <ListFooter {...props} />}
+      footer={isLeadAlone ? undefined : <ListFooter {...props} />}
       empty={
         !lead && (isOwnShelf || hasCatalogue) ? (
           <EmptyState mood="curious" {...(isOwnShelf ? t.food.empty[shelf] : t.food.notFound)} />

@@ -5,28 +5,38 @@ import { mayBeMeal } from '../../../core/meals/meal';
 import type { OfferRequest } from '../../../core/offers/offer';
 import { useMealReading } from '../../../queries/food/meals';
 import { useOffers } from '../../../queries/food/offers';
-import { useTypedMeal } from '../meal/use-typed-meal';
 
-const isWorthReading = (query: string) =>
-  mayBeMeal(query) && !typedFigures(query) && !looksLikeBarcode(query);
+const isWorthReading = ({ shelf, query, isFoodsOnly }: OfferRequest) =>
+  shelf === 'all' &&
+  !isFoodsOnly &&
+  mayBeMeal(query) &&
+  !typedFigures(query) &&
+  !looksLikeBarcode(query);
+
+const LISTS_FOODS = /[、。，,]\D/;
 
 /** What a query finds: its rows, and the meal that it describes, if any. */
-export function useAnswer(request: OfferRequest, takesMeal: boolean) {
-  const { data: offers, error, refetch } = useOffers(request);
+export function useAnswer(request: OfferRequest) {
+  const offersQuery = useOffers(request);
+  const { data: offers } = offersQuery;
   const hasRows = offers?.sections.some((section) => section.offers.length > 0);
+  const answered = offers && isWorthReading(offers) ? offers.query : '';
+  const isLikelyMeal = answered !== '' && (!hasRows || LISTS_FOODS.test(answered));
 
-  // The meal is read after the rows have been drawn, so that it never holds them up.
-  const answered = takesMeal ? (offers?.query ?? '') : '';
+  // Any other text is read after its rows have been drawn, so that it never holds them up.
   const drawn = useDeferredValue(answered);
-  const text = hasRows && takesMeal ? drawn : answered;
-  const isRead = isWorthReading(text);
-  const reading = useMealReading(isRead ? text : '', request.dayPeriod?.periodId);
-  const meal = useTypedMeal(text, isRead ? reading.data : null);
+  const text = isLikelyMeal || answered === '' ? answered : drawn;
+  const readingQuery = useMealReading(text, request.dayPeriod?.periodId);
 
-  // Until the words are known to be no meal, the last rows stay, or "not found" would flash by.
-  const isUndecided = !hasRows && isRead && (reading.isPending || reading.isPlaceholderData);
+  // The last rows stay while a likely meal is read, or "not found" or stray rows would flash by.
+  const isUndecided = isLikelyMeal && (readingQuery.isPending || readingQuery.isPlaceholderData);
   const [shown, setShown] = useState(offers);
   if (!isUndecided && shown !== offers) setShown(offers);
 
-  return { offersQuery: { data: shown, error, refetch }, meal };
+  const { error, refetch } = isLikelyMeal && !offersQuery.error ? readingQuery : offersQuery;
+
+  return {
+    offersQuery: { data: shown, error, refetch },
+    reading: text === '' ? null : (readingQuery.data ?? null),
+  };
 }

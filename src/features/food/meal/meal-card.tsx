@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import type { Draft } from '../../../core/db/draft';
 import { entryOf, intakeKcalOf, type FoodEntry } from '../../../core/entries/food-entry';
 import { helpingsIn, isAsking, type MealItem } from '../../../core/meals/meal';
-import { mealtimeWhen } from '../../../core/meals/when';
 import type { Mealtime } from '../../../core/periods/mealtime';
 import { findPeriod } from '../../../core/periods/period';
 import { useMessages } from '../../../i18n/language-context';
@@ -18,6 +17,7 @@ import { Card } from '../../../ui/layout/card';
 import { Column, Row } from '../../../ui/layout/layout';
 import { Caption, Text } from '../../../ui/text/text';
 import { space } from '../../../ui/theme/tokens';
+import { useMealtimeOf } from './use-mealtime-of';
 import type { TypedMeal } from './use-typed-meal';
 
 export interface MealLogging {
@@ -33,6 +33,7 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
   const t = useMessages();
   const today = useToday();
   const { periods } = useSetup();
+  const mealtimeOf = useMealtimeOf(meal.text, mealtime);
 
   if (refusal) {
     return (
@@ -42,7 +43,6 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
     );
   }
 
-  const mealtimeOf = ({ when }: MealItem) => mealtimeWhen(when, mealtime, today, periods);
   const settled = items.filter((item) => !isAsking(item));
   const entries = settled.flatMap((item) =>
     helpingsIn([item]).map((each) => entryOf(each, mealtimeOf(item))),
@@ -58,7 +58,7 @@ export function MealCard({ meal, mealtime, onLog }: MealLogging & { meal: TypedM
   const places = [...new Set(items.map(placeOf))];
 
   function log() {
-    if (waiting > 0) meal.markLogged();
+    if (waiting > 0) meal.markLogged(entries);
     return onLog(entries, waiting === 0);
   }
 

@@ -1,55 +1,50 @@
-import { use, useState } from 'react';
+import { use } from 'react';
 import { splitAmount } from '../../../core/amounts/typed-amount';
-import { isAsking, itemKey, type MealItem, type MealReading } from '../../../core/meals/meal';
+import type { Helping } from '../../../core/entries/food-entry';
+import { isAsking, type MealItem, type MealReading } from '../../../core/meals/meal';
+import { useEditedItems } from '../../../parts/meals/use-edited-items';
 import { AdditionsContext } from '../use-additions';
-
-/** What the user did to an item. `null` if they removed it. */
-type Edit = (MealItem & { isLogged?: boolean }) | null;
 
 export type TypedMeal = NonNullable<ReturnType<typeof useTypedMeal>>;
 
-/** The meal in the search field as the user has edited it, or `null` if the query is no meal. */
-export function useTypedMeal(query: string, reading: MealReading | null | undefined) {
-  const additions = use(AdditionsContext);
-  const [edits, setEdits] = useState<Partial<Record<string, Edit>>>({});
-  if (query === '' && Object.keys(edits).length > 0) setEdits({});
+/** Two names may yet be one product's. With more, a row would show one food in another's amount. */
+const isSurelyMeal = ({ items, refusal }: MealReading) =>
+  refusal !== null ||
+  items.length > 2 ||
+  (items.length === 2 && items.some(({ text }) => splitAmount(text).amount));
+
+/**
+ * The meal in the search field as the user has edited it, or `null` if the text is no meal.
+ * @param onSpent Called once each of its foods has been logged or removed.
+ */
+export function useTypedMeal(text: string, reading: MealReading | null, onSpent: () => void) {
+  const additions = use(AdditionsContext).all;
+  const { rows: edited, edit } = useEditedItems(text, reading?.items);
   if (!reading) return null;
 
-  // Undo takes the addition away, and so brings the item back.
-  const isAdded = ({ matches: [match] }: MealItem) =>
-    additions.some(({ helpings }) =>
-      helpings.some(({ portion }) => portion === match?.helping.portion),
-    );
-
-  const rows = reading.items.flatMap((read, at) => {
-    const key = itemKey(read, at, reading.items);
-    const edit = edits[key];
-    return edit === null || (edit?.isLogged && isAdded(edit))
-      ? []
-      : { key, item: { ...(edit ?? read), when: read.when } };
-  });
+  // Undo takes the addition away, and so brings its items back.
+  const rows = edited.filter(({ item }) =>
+    additions.every(({ helpings }) => helpings !== item.loggedWith),
+  );
   if (rows.length === 0 && !reading.refusal) return null;
 
-  const count = reading.items.length;
+  const replacesList = isSurelyMeal(reading) || rows.length < edited.length;
 
   return {
+    text,
     items: rows.map(({ item }): MealItem => item),
     refusal: reading.refusal,
-    // Two names may yet be one product's. With more, a row would show one food in another's amount.
-    replacesList:
-      reading.refusal !== null ||
-      count > 2 ||
-      (count === 2 && reading.items.some(({ text }) => splitAmount(text).amount)),
+    replacesList,
 
     change: (at: number, item: MealItem | null) => {
-      const key = rows[at]?.key;
-      if (key !== undefined) setEdits({ ...edits, [key]: item });
+      if (item === null && rows.length === 1 && replacesList) onSpent();
+      else edit(rows[at], item);
     },
 
-    markLogged() {
-      const settled = rows.filter(({ item }) => !isAsking(item));
-      const logged = settled.map(({ key, item }) => [key, { ...item, isLogged: true }] as const);
-      setEdits({ ...edits, ...Object.fromEntries(logged) });
+    markLogged(entries: readonly Helping[]) {
+      for (const row of rows) {
+        if (!isAsking(row.item)) edit(row, { ...row.item, loggedWith: entries });
+      }
     },
   };
 }
