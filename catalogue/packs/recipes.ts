@@ -1,5 +1,6 @@
 // Which packs are one food, and whose figures it has.
 import { groupBy, orderBy } from 'es-toolkit';
+import { lacksEnergy } from './false-zeros';
 import { hasSize, isAboutEqual, isMakersOwn, type Pack } from './pack';
 import { outlierFinder } from './pack-figures';
 import { productKey } from './variety';
@@ -54,7 +55,7 @@ function recipesOfProduct(packs: readonly Pack[], isOutlier: (pack: Pack) => boo
       ([first]) => isMakersOwn(first),
       ([first]) => !first.origin.isDelisted,
       ([first]) => (isMakersOwn(first) ? (first.origin.asOf ?? '') : ''),
-      ([first]) => mayBePlain(first),
+      ([first]) => mayBePlain(first) && !lacksEnergy(first),
       (recipe) => recipe.some(hasSize),
       'length',
       ([first]) => !isOutlier(first),

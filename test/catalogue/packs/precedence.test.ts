@@ -41,6 +41,18 @@ test('a namesake with other figures keeps them, for its barcode alone', async ()
   ]);
 });
 
+test('of two rows with one name, one with too little energy for such a food is not shown', async () => {
+  const { foods } = await importPacks(
+    [],
+    [row(1, '月クッキー', 130, 70), row(2, '月クッキー', 550)],
+  );
+
+  expect(foods).toMatchObject([
+    { tier: TIER.product, barcodes: [SECOND] },
+    { tier: TIER.namesake, barcodes: [FIRST] },
+  ]);
+});
+
 describe("a pack's figures that were entered as those of 100 g", () => {
   const portionsOfLast = async (...rows) => {
     const { foods } = await importPacks([], rows);
