@@ -110,6 +110,7 @@ sekihan:
     - { ja: おにぎり1個, en: 1 rice ball, grams: 110 }
     - { ja: 1合分, en: '1 go, cooked', grams: 290 }
     - { ja: 1カップ, en: 1 cup, grams: 150 }
+    - { ja: 1パック, en: 1 pack, grams: 160 }
 
 grilled-onigiri:
   ja: 焼きおにぎり
@@ -401,7 +402,7 @@ dry-pasta:
   ja: スパゲッティ（乾麺）
   reading: すぱげってぃ かんめん
   en: Spaghetti (dry)
-  also: [dry pasta, 乾燥パスタ]
+  also: [dry pasta, 乾燥パスタ, uncooked pasta, uncooked spaghetti]
   keywords: [パスタ, pasta]
   mext: '01063'
   per100g: { kcal: 347, proteinG: 12.9, fatG: 1.8, carbG: 73.1, saltG: 0 }

@@ -71,6 +71,7 @@ hot-cocoa:
     cookedG: 180
   portions:
     - { ja: カップ1杯（180ml）, en: 1 cup (180 ml), grams: 180, usual: true }
+    - { ja: 1缶（190ml）, en: 1 can (190 ml), grams: 190 }
 
 iced-coffee:
   ja: アイスコーヒー

@@ -169,6 +169,8 @@ silken-tofu:
     - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
     - { ja: 1丁, en: 1 block, grams: 300 }
     - { ja: 小1パック, en: 1 small pack, grams: 150 }
+    - { ja: 1切れ, en: 1 piece, grams: 40 }
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 100 }
 
 firm-tofu:
   ja: 木綿豆腐
@@ -182,6 +184,8 @@ firm-tofu:
     - { ja: 1/2丁, en: Half a block, grams: 150, usual: true }
     - { ja: 1丁, en: 1 block, grams: 300 }
     - { ja: 小1パック, en: 1 small pack, grams: 150 }
+    - { ja: 1切れ, en: 1 piece, grams: 40 }
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 100 }
 
 grilled-tofu:
   ja: 焼き豆腐
@@ -206,6 +210,7 @@ atsuage:
   portions:
     - { ja: 1枚, en: 1 piece, grams: 150, usual: true }
     - { ja: 1/2枚, en: Half, grams: 75 }
+    - { ja: 1切れ, en: 1 slice, grams: 25 }
 
 aburaage:
   ja: 油揚げ
@@ -309,6 +314,7 @@ soybeans:
   portions:
     - { ja: 1/2袋, en: Half a bag, grams: 50, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 12 }
+    - { ja: 10粒, en: 10 beans, grams: 8 }
 
 chickpeas:
   ja: ひよこ豆
@@ -466,6 +472,7 @@ cream-cheese:
   portions:
     - { ja: 1個, en: 1 portion, grams: 18, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 1箱, en: 1 box, grams: 200 }
 
 mozzarella:
   ja: モッツァレラチーズ
@@ -479,6 +486,7 @@ mozzarella:
     - { ja: 1個, en: 1 ball, grams: 100 }
     - { ja: 大さじ1, en: 1 tbsp, grams: 7 }
     - { ja: 1切れ, en: 1 slice, grams: 17 }
+    - { ja: 1袋, en: 1 bag, grams: 100 }
 
 cheddar:
   ja: チェダーチーズ
@@ -577,6 +585,7 @@ greek-yogurt:
   portions:
     - { ja: 1個, en: 1 cup, grams: 110, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 15 }
+    - { ja: 小1パック, en: 1 small pack, grams: 110 }
 
 low-fat-yogurt:
   ja: 低脂肪ヨーグルト

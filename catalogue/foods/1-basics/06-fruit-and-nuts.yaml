@@ -13,6 +13,7 @@ banana:
     - { ja: 小1本, en: 1 small, grams: 70 }
     - { ja: 大1本, en: 1 large, grams: 130 }
     - { ja: 1房（4本）, en: 1 bunch (4 bananas), grams: 400 }
+    - { ja: 1切れ, en: 1 slice, grams: 10 }
 
 apple:
   ja: りんご
@@ -99,6 +100,7 @@ shine-muscat:
   portions:
     - { ja: 10粒, en: 10 grapes, grams: 120, usual: true }
     - { ja: 1房, en: 1 bunch, grams: 500 }
+    - { ja: 1パック, en: 1 pack, grams: 350 }
 
 peach:
   ja: 桃
@@ -197,6 +199,7 @@ pineapple:
     - { ja: 1カップ, en: 1 cup, grams: 130 }
     - { ja: 1個, en: 1 whole, grams: 800 }
     - { ja: 輪切り1枚, en: 1 slice, grams: 80 }
+    - { ja: 1パック, en: 1 pack, grams: 180 }
 
 orange:
   ja: オレンジ
@@ -208,6 +211,7 @@ orange:
   portions:
     - { ja: 1個, en: 1 fruit, grams: 130, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 20 }
+    - { ja: 1房, en: 1 segment, grams: 13 }
 
 grapefruit:
   ja: グレープフルーツ

@@ -12,6 +12,7 @@ potato:
   portions:
     - { ja: 1個, en: 1 potato, grams: 135, usual: true }
     - { ja: 1カップ, en: 1 cup, grams: 130 }
+    - { ja: 1切れ, en: 1 chunk, grams: 25 }
 
 sweet-potato:
   ja: さつまいも（蒸し）
@@ -49,6 +50,7 @@ dried-sweet-potato:
   portions:
     - { ja: 1枚, en: 1 slice, grams: 25, usual: true }
     - { ja: 1袋, en: 1 bag, grams: 100 }
+    - { ja: 1本, en: 1 stick, grams: 15 }
 
 taro:
   ja: 里芋
@@ -86,6 +88,7 @@ konjac:
   portions:
     - { ja: 1/2枚, en: Half a block, grams: 125, usual: true }
     - { ja: 玉こんにゃく1個, en: 1 ball, grams: 20 }
+    - { ja: 1切れ, en: 1 piece, grams: 20 }
 
 shirataki:
   ja: しらたき
@@ -277,6 +280,7 @@ kimchi:
     - { ja: 小皿1杯, en: 1 small dish, grams: 40, usual: true }
     - { ja: 大さじ1, en: 1 tbsp, grams: 18 }
     - { ja: 1パック, en: 1 pack, grams: 300 }
+    - { ja: 1切れ, en: 1 piece, grams: 8 }
 
 takuan:
   ja: たくあん

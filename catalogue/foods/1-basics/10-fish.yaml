@@ -193,7 +193,8 @@ canned-mackerel:
   per100g: { kcal: 174, proteinG: 20.9, fatG: 10.7, carbG: 0.2, saltG: 0.9 }
   more: { fibreG: 0, netCarbG: 0.2, alcoholG: 0, vegetablesG: 0, calciumMg: 260, ironMg: 1.6 }
   portions:
-    - { ja: 1缶（汁を除く）, en: '1 can, drained', grams: 140, usual: true }
+    - { ja: 1缶（汁を除く）, en: '1 can, drained', grams: 140 }
+    - { ja: 1缶, en: 1 can, grams: 190, usual: true }
 
 canned-miso-mackerel:
   ja: さば缶（みそ煮）
@@ -337,6 +338,7 @@ eel:
     - { ja: 1串, en: 1 skewer, grams: 100, usual: true }
     - { ja: 1尾, en: 1 whole eel, grams: 160 }
     - { ja: 1切れ, en: 1 slice, grams: 50 }
+    - { ja: 1枚, en: 1 whole, grams: 160 }
 
 whitebait:
   ja: しらす

@@ -54,6 +54,7 @@ pound-cake:
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 40, usual: true }
     - { ja: 1本, en: 1 loaf, grams: 280 }
+    - { ja: 1個, en: 1 piece, grams: 40 }
 
 sponge-cake:
   ja: スポンジケーキ
@@ -129,6 +130,7 @@ castella:
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 45, usual: true }
     - { ja: 1本, en: 1 loaf, grams: 315 }
+    - { ja: 1個, en: 1 piece, grams: 45 }
 
 pudding:
   ja: プリン
@@ -253,6 +255,7 @@ swiss-roll:
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 75, usual: true }
     - { ja: 1本, en: 1 loaf, grams: 525 }
+    - { ja: 1個, en: 1 piece, grams: 75 }
 
 chocolate-cake:
   ja: チョコレートケーキ

@@ -49,6 +49,7 @@ dark-chocolate:
   portions:
     - { ja: 3枚, en: 3 squares, grams: 15, usual: true }
     - { ja: 1枚, en: 1 square, grams: 5 }
+    - { ja: 板チョコ1枚, en: 1 bar, grams: 50 }
 
 white-chocolate:
   ja: ホワイトチョコレート
@@ -505,6 +506,7 @@ jelly-drink:
     cookedG: 180
   portions:
     - { ja: 1個, en: 1 pouch, grams: 180, usual: true }
+    - { ja: 1袋, en: 1 packet, grams: 180 }
 
 stacked-chips:
   ja: 成形ポテトチップス

@@ -87,6 +87,7 @@ yokan:
   portions:
     - { ja: 1切れ, en: 1 slice, grams: 50, usual: true }
     - { ja: 1本, en: 1 loaf, grams: 350 }
+    - { ja: 小1個, en: 1 small, grams: 55 }
 
 mizu-yokan:
   ja: 水ようかん

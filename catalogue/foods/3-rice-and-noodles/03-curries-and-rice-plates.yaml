@@ -108,6 +108,7 @@ fried-rice:
     - { ja: 1皿, en: 1 plate, grams: 350, usual: true }
     - { ja: 半チャーハン, en: Half serving, grams: 175 }
     - { ja: 大盛り, en: Large serving, grams: 455 }
+    - { ja: 1袋（冷凍）, en: 1 bag (frozen), grams: 450 }
 
 chicken-rice:
   ja: チキンライス
@@ -262,6 +263,7 @@ curry-sauce:
     cookedG: 260
   portions:
     - { ja: 1皿分, en: 1 serving, grams: 260, usual: true }
+    - { ja: 1袋（レトルト）, en: 1 pouch, grams: 190 }
 
 vegetable-curry:
   ja: 野菜カレー

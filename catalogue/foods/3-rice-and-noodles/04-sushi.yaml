@@ -317,6 +317,7 @@ egg-nigiri:
   ja: 玉子の握り
   reading: たまごのにぎり
   en: Omelette nigiri
+  also: [たまご寿司]
   keywords: [寿司, すし, sushi]
   recipe:
     ingredientsG: { sushi-rice: 40, rolled-omelette: 40, nori: 0.3 }
@@ -342,7 +343,7 @@ ikura-gunkan:
   ja: いくらの軍艦
   reading: いくらのぐんかん
   en: Salmon roe gunkan
-  also: [いくら軍艦, 軍艦巻き, ぐんかんまき]
+  also: [いくら軍艦, 軍艦巻き, ぐんかんまき, いくら寿司]
   keywords: [寿司, すし, sushi]
   recipe:
     ingredientsG: { sushi-rice: 40, salmon-roe: 18, nori: 1 }
@@ -404,7 +405,7 @@ tuna-salad-gunkan:
   ja: ツナサラダの軍艦
   reading: つなさらだのぐんかん
   en: Tuna salad gunkan
-  also: [ツナ軍艦]
+  also: [ツナ軍艦, ツナ寿司]
   keywords: [寿司, すし, sushi]
   recipe:
     ingredientsG: { sushi-rice: 40, canned-tuna: 15, mayonnaise: 6, nori: 1 }

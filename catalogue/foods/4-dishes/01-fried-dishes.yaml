@@ -158,6 +158,7 @@ fried-horse-mackerel:
   more: { fibreG: null, netCarbG: 7.9, alcoholG: 0, vegetablesG: 0, calciumMg: 100, ironMg: 0.8 }
   portions:
     - { ja: 1枚, en: 1 piece, grams: 80, usual: true }
+    - { ja: 1尾, en: 1 fish, grams: 80 }
 
 fried-white-fish:
   ja: 白身魚のフライ

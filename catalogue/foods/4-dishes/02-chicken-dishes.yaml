@@ -44,6 +44,8 @@ salad-chicken:
   portions:
     - { ja: 1個, en: 1 piece, grams: 105, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 15 }
+    - { ja: 1枚, en: 1 breast, grams: 105 }
+    - { ja: 1パック, en: 1 pack, grams: 105 }
 
 yakitori:
   ja: 焼き鳥

@@ -178,6 +178,7 @@ chili-shrimp:
     cookedG: 195
   portions:
     - { ja: 1皿, en: 1 plate, grams: 195, usual: true }
+    - { ja: 1尾, en: 1 shrimp, grams: 24 }
 
 liver-and-chives:
   ja: レバニラ炒め

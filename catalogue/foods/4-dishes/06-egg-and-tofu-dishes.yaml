@@ -9,6 +9,7 @@ omelette:
     cookedG: 115
   portions:
     - { ja: 卵2個分, en: 2 eggs, grams: 115, usual: true }
+    - { ja: 1皿, en: 1 omelette, grams: 115 }
 
 scrambled-eggs:
   ja: スクランブルエッグ
@@ -77,6 +78,7 @@ hiyayakko:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 160, usual: true }
     - { ja: 1/2丁, en: Half a block, grams: 160 }
+    - { ja: 小鉢1杯, en: 1 small bowl, grams: 105 }
 
 yudofu:
   ja: 湯豆腐

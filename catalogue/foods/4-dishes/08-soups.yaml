@@ -134,6 +134,8 @@ corn-soup:
   more: { fibreG: 0.6, netCarbG: 7.9, alcoholG: 0, vegetablesG: null, calciumMg: 36, ironMg: 0.2 }
   portions:
     - { ja: カップ1杯, en: 1 cup, grams: 180, usual: true }
+    - { ja: 1袋分, en: '1 packet, prepared', grams: 150 }
+    - { ja: 1缶, en: 1 can, grams: 185 }
 
 pumpkin-soup:
   ja: かぼちゃのスープ

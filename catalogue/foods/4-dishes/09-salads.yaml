@@ -25,6 +25,7 @@ plain-salad:
   portions:
     - { ja: 1皿, en: 1 plate, grams: 115, usual: true }
     - { ja: ボウル1杯, en: 1 salad bowl, grams: 180 }
+    - { ja: 1袋, en: 1 bag, grams: 120 }
 
 potato-salad:
   ja: ポテトサラダ

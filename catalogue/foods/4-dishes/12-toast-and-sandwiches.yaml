@@ -36,6 +36,7 @@ french-toast:
     cookedG: 150
   portions:
     - { ja: 1枚, en: 1 slice, grams: 150, usual: true }
+    - { ja: 1切れ, en: 1 half slice, grams: 75 }
 
 sandwich:
   ja: ミックスサンドイッチ

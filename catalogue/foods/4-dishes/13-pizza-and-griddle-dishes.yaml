@@ -11,6 +11,8 @@ pizza:
   portions:
     - { ja: 1枚（25cm）, en: 1 pizza (25 cm), grams: 280, usual: true }
     - { ja: 1切れ, en: 1 slice, grams: 56 }
+    - { ja: Mサイズ1枚, en: 1 medium pizza, grams: 450 }
+    - { ja: Lサイズ1枚, en: 1 large pizza, grams: 670 }
 
 okonomiyaki:
   ja: お好み焼き

@@ -500,6 +500,7 @@ jam:
   more: { fibreG: 1.3, netCarbG: 62, alcoholG: 0, vegetablesG: 0, calciumMg: 9, ironMg: 0.2 }
   portions:
     - { ja: 大さじ1, en: 1 tbsp, grams: 21, usual: true }
+    - { ja: 小袋1個, en: 1 packet, grams: 14 }
 
 blueberry-jam:
   ja: ブルーベリージャム

@@ -2,8 +2,10 @@
 
 /** Everyday words, under the survey's name. Model-written. */
 export const SPELLINGS: Partial<Record<string, string[]>> = {
+  'Bean salad, yellow and/or green string beans': ['three bean salad'],
   'Beef, ground, patty': ['burger patty', 'hamburger patty', 'beef patty'],
   'Carrots, raw': ['baby carrots'],
+  'Muffin, fruit': ['blueberry muffin', 'banana muffin'],
   'Turkey, prepackaged or deli, luncheon meat': ['deli turkey', 'sliced turkey'],
 };
 
