@@ -29,5 +29,9 @@ export function withPortion(serving: Serving, chosen: Portion): Serving {
 
   const { min, max, decimals } = QUANTITY.portion;
   const quantity = roundTo(quantityIn(serving, chosen), decimals);
-  return quantity >= min && quantity <= max ? { ...oneOf(chosen), quantity } : oneOf(chosen);
+  if (quantity >= min && quantity <= max) return { ...oneOf(chosen), quantity };
+
+  // Two onions are more slices than can be logged.
+  const grams = chosen.grams && gramsOf(serving);
+  return grams ? { portion: chosen, unit: 'gram', quantity: grams } : oneOf(chosen);
 }

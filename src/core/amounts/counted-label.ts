@@ -10,7 +10,7 @@ const OF_PART = /(?:[飯麺汁]|rice |noodles |soup )\d/;
 
 /** Words that have no plural, or stand for a noun that is left out. */
 const UNCHANGING =
-  /\b(?:tbsp|tsp|oz|go|cm|fish|shrimp|squid|small|medium|large|regular|mini|whole|thin|thick|size|naan|cooked) ?$/;
+  /\b(?:tbsp|tsp|oz|go|cm|\w*fish|shrimp|squid|small|medium|large|regular|mini|whole|thin|thick|size|naan|cooked) ?$/;
 
 function inflect(words: string, wasPlural: boolean, isPlural: boolean): string {
   if (wasPlural === isPlural || UNCHANGING.test(words)) return words;

@@ -1,6 +1,6 @@
 import { isBareWeight, type Food, type Portion } from '../foods/food';
 import { inGrams, type Serving } from '../foods/serving';
-import { sizedPortion, times, type Wish } from './portion-choice';
+import { counted, sizedPortion, times, type Wish } from './portion-choice';
 import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
 import { MEANINGS, PACKS, SERVED_IN } from './unit-meanings';
@@ -53,6 +53,11 @@ export function guessedServing(wish: Wish, count: TypedCount): Serving {
   if (unit === 'kcal') return times(portion, portion.kcal > 0 ? quantity / portion.kcal : 1);
   if (unit === 'gram' || unit === 'ml') return times(portion, 1);
   if (unit === 'vague') return times(portion, quantity);
+
+  // かっぱ巻き 6個 is likelier six slices than six rolls.
+  const mayBeSlices = unit === 'item' || unit === 'nigiri';
+  const sliced = mayBeSlices ? counted(wish, { quantity, unit: 'slice' }) : null;
+  if (sliced) return sliced;
 
   const meaning = MEANINGS[unit];
   const heldMl = meaning?.drinkMl ?? mlOf(unit, text);

@@ -18,11 +18,12 @@ const IMPLIED: readonly [isTelling: (count: Count) => boolean, words: RegExp, me
 
   [isIn('can'), /^(?:さば|サバ|鯖|いわし|イワシ|さんま|サンマ|鮭)$/, '$&缶'],
   [isIn('stick', 'skewer'), /^(?:鶏|鳥|とり)?の?(皮|砂肝|レバー|ハツ|なんこつ|軟骨)$/, '$1串'],
+  [isIn('plate', 'nigiri'), /^(?:スシロー|くら寿司|はま寿司|かっぱ寿司|魚べい)$/, '寿司'],
   [isIn('nigiri'), /^(?!.*(?:寿司|[すず]し|スシ|鮨|握|にぎり|軍艦|いなり)).+/, '$&寿司'],
   [isIn('ml'), /^プロテイン$/, '$&ドリンク'],
   [isIn('ml', 'stick'), /^ザバス$/, '$& ミルクプロテイン'],
   [isIn('piece'), /^チキン$/, 'フライドチキン'],
-  [isIn('share'), /^chicken$/i, 'rotisserie chicken'],
+  [isIn('share', 'piece'), /^(?:(?:roast|roasted|grilled) )?chicken$/i, 'rotisserie chicken'],
   [isIn('helping', 'tankard'), /^生$/, '生ビール'],
 ];
 

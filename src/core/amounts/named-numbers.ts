@@ -4,6 +4,7 @@ import { QUANTITY } from '../foods/serving';
 import { foldWidthAndCase } from '../text/characters';
 import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
+import { PACKS, PIECES, SERVED_IN } from './unit-meanings';
 import { isDrink, weighed } from './volumes';
 import type { Unit } from './words/counts';
 
@@ -62,6 +63,13 @@ export function meantCounts(food: Food, counts: readonly TypedCount[], wording: 
     // In 鯛 1尾(20cm), the length only describes what is counted.
     if (unit === 'cm' && counts.some((other) => LONG_PIECES.includes(other.unit))) return [];
 
+    // プロテイン20 1本 is one, and not twenty.
+    const isLarge = place !== undefined && quantity > QUANTITY.portion.max;
+    const isCountedLater = counts.some((other) =>
+      [...PIECES, ...PACKS, ...SERVED_IN].includes(other.unit),
+    );
+    if (place === 'joined' && !isLarge && isCountedLater) return [];
+
     // ベーコン ハーフ 4枚 names a portion.
     if (text === 'ハーフ' && food.portions.some(({ id }) => id.includes(text)) && counts.length > 1)
       return [];
@@ -74,7 +82,6 @@ export function meantCounts(food: Food, counts: readonly TypedCount[], wording: 
           : countsOf(food).some((each) => each.unit === unit && each.quantity > 1);
       return isMeasurable ? count : [];
     }
-    const isLarge = place !== undefined && quantity > QUANTITY.portion.max;
     return isLarge ? (largeNumber(food, count, /[^ -~]/.test(wording)) ?? []) : count;
   });
 }

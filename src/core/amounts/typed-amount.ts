@@ -33,7 +33,7 @@ const SIZE_BEFORE_UNIT = /\b(mini|small|medium|(?:extra[ -])?large|big|huge|doub
 
 /** Beside an amount, these say how the food was cut or weighed, and not what it is. */
 const OF_THE_AMOUNT =
-  /^生の|(?<=.)(?: (?:生|[足脚葉]|スライス|スティック|全形)|(?<=キャベツ|きゃべつ|レタス|白菜)の?葉(?:っぱ)?|の房|[ のを]?(?:(?:焼く|調理|加熱)前|炊いた(?:もの|後)|炊き上がり|(?:みじん|千|せん|輪|[薄厚]|乱|小口)切り|すりおろし))で?$/;
+  /^生の|(?<=.)(?: (?:生|[足脚葉]|スライス|スティック|全形)|(?<=キャベツ|きゃべつ|レタス|白菜)の?葉(?:っぱ)?|の房|[ のを]?(?:(?:焼く|調理|加熱)前|炊いた(?:後|あと|も?の|やつ|状態)?|炊き上がり|(?:みじん|千|せん|輪|[薄厚]|乱|小口)切り|すりおろし))で?$/;
 
 function takeOffAll(text: string) {
   const terms: Term[] = [];

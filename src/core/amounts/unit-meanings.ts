@@ -15,8 +15,17 @@ interface Meaning {
 }
 
 /** What one of a food may be called. */
-const SINGLES = ['ball', 'stick', 'fish', 'grain', 'block', 'nigiri', 'skewer', 'section'] as const;
-const ONE_OF_IT = [...SINGLES, 'clove', 'head', 'sheet', 'piece', 'slice', 'pack', 'can'] as const;
+const SINGLES = ['ball', 'clove', 'stick', 'fish', 'grain', 'block', 'nigiri', 'skewer'] as const;
+const ONE_OF_IT = [
+  ...SINGLES,
+  'section',
+  'head',
+  'sheet',
+  'piece',
+  'slice',
+  'pack',
+  'can',
+] as const;
 const GLASSES = ['glass', 'tankard', 'mug', 'teacup', 'shot'] as const;
 
 export const MEANINGS: Partial<Record<Unit, Meaning>> = {
@@ -41,7 +50,7 @@ export const MEANINGS: Partial<Record<Unit, Meaning>> = {
   pack: { same: ['bag', 'block', 'box', 'carton'] },
   box: { same: ['pack'] },
   can: { drinkMl: 350, typicalG: 150 },
-  block: { same: ['sheet', 'pack'], typicalG: 300 },
+  block: { same: ['sheet', 'stick', 'pack'], typicalG: 300 },
   bunch: { same: ['bag', 'cluster'], typicalG: 150 },
   cluster: { same: ['head'], typicalG: 150 },
   head: { same: ['ball', 'item', 'pack'], typicalG: 100 },

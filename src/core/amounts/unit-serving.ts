@@ -77,11 +77,15 @@ function byVolume(food: Food, { quantity, unit, text }: TypedCount): Serving | n
   return inVessel && scaled(inVessel, quantity);
 }
 
-/** A measure that only this food's label has: a wheel of camembert, a sprig of parsley. */
-function byOwnWord({ portions }: Food, { quantity, text }: TypedCount): Serving | null {
-  const word = / ([a-z]+?)s?$/i.exec(text)?.[1]?.toLowerCase();
-  const portion = portions.find(({ label }) => label === `1 ${word ?? ''}`);
-  return portion ? times(portion, quantity) : null;
+/** By the portion whose English label counts in the text's last word: a wheel, a sprig, 2 eggs. */
+function byLastWord({ portions }: Food, quantity: number, text: string): Serving | null {
+  const word = /([a-z]+?)s?$/.exec(text.toLowerCase())?.[1];
+
+  for (const portion of word ? portions : []) {
+    const [, count, noun] = /^(\d+) ([a-z]+?)s?$/.exec(portion.label) ?? [];
+    if (noun === word) return times(portion, quantity / Number(count));
+  }
+  return null;
 }
 
 function exactly(food: Food, { quantity, unit, text }: TypedCount): Serving | null {
@@ -91,45 +95,49 @@ function exactly(food: Food, { quantity, unit, text }: TypedCount): Serving | nu
   return isFluid ? poured(food, quantity * ML_PER_G_OF_OUNCES) : weighed(food, quantity);
 }
 
+/** Two helpings are two of the usual plate, although only the "Large serving" has the word. */
+function isOddServing(wish: Wish, count: TypedCount): boolean {
+  const named = count.unit === 'serving' && !wish.size ? counted(wish, count) : null;
+  return (
+    named !== null &&
+    measureOf(named.portion).sizes.some((size) => size === 'large' || size === 'small')
+  );
+}
+
 function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
-  const { food } = wish;
-  const { quantity, unit } = count;
+  const { food, size } = wish;
+  const { quantity, unit, place } = count;
+  const [usual] = food.portions;
   if (unit === 'kcal') return null;
-  if (unit === 'vague') return byOwnWord(food, count);
+  if (unit === 'vague') return byLastWord(food, quantity, count.text);
   if (unit === 'gram' || unit === 'ml') return exactly(food, count);
   if (unit === 'share') return shareOf(wish, quantity);
+  if (isOddServing(wish, count)) return times(usual, quantity);
+
+  // "5 fish sticks" are five of "1 stick", although they come as nuggets too.
+  const byName = unit === 'any' && !size ? byLastWord(food, quantity, wish.wording) : null;
+  if (byName) return byName;
 
   // Two wines are two glasses, although wine also comes in bottles.
   const isByTheGlass = unit === 'any' && unitsOfUsual(wish).includes('helping') && isDrink(food);
-  if (isByTheGlass) return times(sizedPortion(wish) ?? food.portions[0], quantity);
-
-  // Two helpings are two of the usual plate, although only the "Large serving" has the word.
-  const named = unit === 'serving' && !wish.size ? counted(wish, count) : null;
-  if (named && measureOf(named.portion).sizes.some((size) => size === 'large' || size === 'small'))
-    return times(food.portions[0], quantity);
-
-  // One sandwich is its pack, although it also comes in pieces.
-  const usualUnit = measureOf(food.portions[0]).counts.find((each) => each.quantity === 1)?.unit;
-  const isOneOfUsual =
-    usualUnit &&
-    SOLD_AS.includes(usualUnit) &&
-    unit !== 'piece' &&
-    MEANINGS[unit]?.same?.includes(usualUnit);
-  const asUsual = isOneOfUsual && !wish.size ? counted(wish, { quantity, unit: usualUnit }) : null;
+  if (isByTheGlass) return times(sizedPortion(wish) ?? usual, quantity);
 
   // A 個 of crisps may be a bag or a crisp, and so may each of "6 crisps".
-  const mayBePieces = unit === 'item' || (count.place === 'before' && quantity > MAX_WHOLE_ORDERS);
-  const isEither = mayBePieces && (usualUnit === 'bag' || usualUnit === 'box');
-  if (isEither) return inFirstOf(wish, quantity, unit === 'any' ? PIECES : ['item', 'grain']);
+  const usualUnit = measureOf(usual).counts.find((each) => each.quantity === 1)?.unit;
+  const mayBePieces = unit === 'item' || (place === 'before' && quantity > MAX_WHOLE_ORDERS);
+  if (mayBePieces && (usualUnit === 'bag' || usualUnit === 'box'))
+    return inFirstOf(wish, quantity, unit === 'any' ? PIECES : ['item', 'grain']);
 
-  if (asUsual && unit === 'any') return asUsual;
-
-  const isBites = asUsual && mayBeBites(food, count, asUsual);
-  if (isBites) return counted(wish, count);
+  // One sandwich is its pack, although it also comes in pieces. A piece of an apple is not the apple.
+  const soldAs = SOLD_AS.find((each) => each === usualUnit && MEANINGS[unit]?.same?.includes(each));
+  const asSold =
+    soldAs && !size && unit !== 'piece' ? counted(wish, { quantity, unit: soldAs }) : null;
+  if (asSold && unit === 'any') return asSold;
+  if (asSold && mayBeBites(food, count, asSold)) return counted(wish, count);
 
   return (
     counted(wish, count) ??
-    asUsual ??
+    asSold ??
     inLikeUnit(wish, count) ??
     byVolume(food, count) ??
     asOrders(wish, count)

@@ -23,7 +23,8 @@ export const mlOf = (unit: Unit, text: string) =>
 
 /** By the source's own label, since the "1 cup" that translates a yogurt's 1個 measures nothing. */
 function measuredMl({ id }: Portion): number | undefined {
-  const [count] = readLabel(id).counts;
+  // Of カップ1杯, the cup tells how much it is, and not the 杯.
+  const count = readLabel(id).counts.find(({ unit }) => unit !== 'helping');
   const ml = count && count.unit !== 'go' && count.unit !== 'pinch' && mlOf(count.unit, id);
   return ml ? ml * count.quantity : undefined;
 }

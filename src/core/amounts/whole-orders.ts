@@ -1,5 +1,6 @@
 // Whether a count is of whole orders or packs, or may be of the pieces in one.
-import { isBareWeight, type Food } from '../foods/food';
+import { isBareWeight, isEstimate, type Food, type Portion } from '../foods/food';
+import { foodKindOf, type FoodKind } from '../foods/kinds/food-kind';
 import { kcalOf, type Serving } from '../foods/serving';
 import { sizedPortion, times, type Wish } from './portion-choice';
 import { countsIn, measureOf } from './portion-label';
@@ -48,6 +49,66 @@ export function mayBeBites(food: Food, { quantity, unit }: Count, serving: Servi
   return unit === 'stick' && isSnack && quantity > 1 && kcal / quantity > MAX_KCAL.ofStick;
 }
 
+/** A dish of these kinds has no pieces, so that ドリア 1個 and パフェ 1杯 are each a whole one. */
+const SERVED_WHOLE: readonly FoodKind[] = [
+  'riceBowl',
+  'curry',
+  'friedRice',
+  'ramen',
+  'udon',
+  'pasta',
+  'friedNoodles',
+  'gratin',
+  'patty',
+  'soup',
+  'salad',
+  'omelette',
+  'pancake',
+  'iceCream',
+  'pudding',
+];
+const WHOLE_DISH: readonly Unit[] = ['item', 'sheet', 'helping', 'pack'];
+
+/** A packet's label may give a serving that is far less than the packet. */
+const isPacket = ({ origin }: Food) =>
+  origin?.publisher === 'openFoodFacts' || origin?.publisher === 'usdaBranded';
+
+/** Of what is sold with no more on its label than "1 serving". */
+function countsWhatIsSold(wish: Wish, { quantity, unit }: Count): boolean {
+  const { food } = wish;
+  if (!isPacket(food) && SOLD_SINGLY.test(food.name) && SINGLES.includes(unit)) return true;
+
+  const mayCountPieces = unit === 'item' && IN_PIECES.test(food.name);
+  if (!SOLD_AS.includes(unit) || quantity > (mayCountPieces ? 1 : MAX_WHOLE_ORDERS)) return false;
+  if (!isPacket(food)) return true;
+
+  if (PACKS.includes(unit)) return unitsOfUsual(wish).includes('meal');
+  return unit !== 'stick' || isDrink(food) || STICKS.test(food.name);
+}
+
+function countsOrders(wish: Wish, portion: Portion, count: Count): boolean {
+  const { food } = wish;
+  const { quantity, unit } = count;
+  const isFew = quantity <= MAX_WHOLE_ORDERS;
+  if (unit === 'serving' || unit === 'meal' || unit === 'plate') return true;
+
+  // "2 biscuits" are not twice a label's "1 cup".
+  const units = unitsOfUsual(wish);
+  const isScooped = isPacket(food) && !isDrink(food) && units.some((each) => MEANINGS[each]?.ml);
+  if (unit === 'any' && (isFew || food.parts)) return !isScooped;
+
+  const isDish = isFew && isEstimate(food) && WHOLE_DISH.includes(unit);
+  if (isDish && SERVED_WHOLE.includes(foodKindOf(food.name))) return true;
+
+  const isUnmeasured = units.every((each) => ['serving', 'meal', 'gram', 'ml'].includes(each));
+  if (!isUnmeasured) return false;
+
+  const isSold = food.brand !== null || food.source === 'custom' || !units.includes('serving');
+  if (SERVED_IN.includes(unit))
+    return (portion.grams ?? Infinity) >= MIN_HELPING_G && (isSold || unit === 'helping');
+  return isSold && countsWhatIsSold(wish, count);
+}
+
 /** Where the count can only be of whole orders: 牛丼 2杯, コーヒー 2つ, ビッグマック 2個. */
 export function asOrders(wish: Wish, { quantity, unit }: TypedCount): Serving | null {
   const { food } = wish;
@@ -60,29 +121,5 @@ export function asOrders(wish: Wish, { quantity, unit }: TypedCount): Serving | 
   );
   if (inName && /\d/.test(food.name)) return times(portion, quantity / inName.quantity);
 
-  const units = unitsOfUsual(wish);
-  const isUnmeasured = units.every((each) => ['serving', 'meal', 'gram', 'ml'].includes(each));
-  const isSold =
-    isUnmeasured && (food.brand !== null || food.source === 'custom' || !units.includes('serving'));
-  const mayFillBowl = isUnmeasured && (portion.grams ?? Infinity) >= MIN_HELPING_G;
-  const mayCountPieces = unit === 'item' && IN_PIECES.test(food.name);
-  const isFew = quantity <= (mayCountPieces ? 1 : MAX_WHOLE_ORDERS);
-
-  // A packet's label may give a serving that is far less than the packet.
-  const isPacket = ['openFoodFacts', 'usdaBranded'].includes(food.origin?.publisher ?? '');
-  const isPartOfPack = isPacket && PACKS.includes(unit) && !units.includes('meal');
-
-  const isNoStick = unit === 'stick' && isPacket && !isDrink(food) && !STICKS.test(food.name);
-
-  const isSingle = isSold && !isPacket && SOLD_SINGLY.test(food.name) && SINGLES.includes(unit);
-  const isBowl = food.parts !== undefined && unit === 'any';
-
-  const isOrder =
-    isSingle ||
-    isBowl ||
-    ['serving', 'meal', 'plate'].includes(unit) ||
-    (mayFillBowl && SERVED_IN.includes(unit) && (isSold || unit === 'helping')) ||
-    (isFew &&
-      (unit === 'any' || (isSold && SOLD_AS.includes(unit) && !isPartOfPack && !isNoStick)));
-  return isOrder ? times(portion, quantity) : null;
+  return countsOrders(wish, portion, { quantity, unit }) ? times(portion, quantity) : null;
 }

@@ -22,7 +22,7 @@ const ADDS_TO_FOOD =
 
 /** Words that make it another food, and so cannot go unanswered. */
 const CHANGES_FOOD =
-  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|^(?:干し(?=りんご|みかん|あんず|いちじく|[梅桃梨杏]|バナナ|マンゴー|キウイ)|揚げ|プチ|厚切り)(?=[^、])|フライド|ダブル|トリプル|ジャンボ|^(?:キング|ギガ|デカ)|練乳|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
+  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|^(?:(?:干し|乾燥)(?=りんご|みかん|あんず|いちじく|[梅桃梨杏]|バナナ|マンゴー|キウイ)|揚げ|プチ|厚切り)(?=[^、])|フライド|ダブル|トリプル|ジャンボ|^(?:キング|ギガ|デカ)|練乳|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d\/\d(?!日)|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
 
 const saysBeyond = (name: string, words: string, kind: RegExp) =>
   (words.match(kind) ?? []).some((word) => !name.toLowerCase().includes(word.toLowerCase()));
@@ -61,10 +61,6 @@ function untypedLength(food: SearchText, { words }: Phrase): number {
   const untyped = (head: string) => pieces.reduce((rest, piece) => rest.replace(piece, ''), head);
   return Math.min(...headsOf(food).map((head) => untyped(head).length));
 }
-
-/** A hot dog sandwich has both words of "turkey sandwich", and others that make it another food. */
-export const hasUntypedWords = (food: SearchText, meanings: readonly Phrase[]) =>
-  meanings.every((phrase) => untypedLength(food, phrase) > 0);
 
 /** Search takes "no" for the start of "not", but a meal's words are finished. */
 const hasLatinWords = (food: SearchText, { words }: Phrase) =>

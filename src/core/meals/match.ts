@@ -22,3 +22,11 @@ export function matchOf(food: Food, amount: TypedAmount | null, eater: Eater): M
 }
 
 export const doubted = (match: Match): Match => ({ ...match, doubt: 'food' });
+
+/** In kcal per gram. Two foods that are further apart are not forms of the same one. */
+const MAX_ENERGY_GAP = 0.7;
+
+const kcalPerG = ({ helping: { portion } }: Match) => portion.kcal / (portion.grams ?? NaN);
+
+export const areFarApart = (a: Match, b: Match) =>
+  Math.abs(kcalPerG(a) - kcalPerG(b)) > MAX_ENERGY_GAP;

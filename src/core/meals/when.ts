@@ -36,13 +36,14 @@ const DAYS: readonly [words: RegExp, daysAgo: number][] = [
 const phrases = lazy(() => {
   const [ja, en] = [japaneseMeals.pattern, englishMeals.pattern];
   const day = '(?:おととい|おとつい|一昨日|きのう|昨日|きょう|今日|本日)';
-  const particle = '(?:には|では|[はに]|も(?![ぁ-ゖ])|で(?=[^ぁ-ゖ])|(?=[\\s、,:]))';
+  const particle = '(?:には|では|[はに]|も(?![ぁ-ゖ])|で(?=[^ぁ-ゖ])|(?=[\\s、,:=]))';
   const noun = `${en}(?: (?:${en}|meal|break|time))?\\b`;
 
   // 朝マック, ランチパック, 昨日のカレー, "dinner roll" and "breakfast burrito" are foods.
   return new RegExp(
     [
-      `(?<=^|[\\s、。,])(?:${day}[のは、 ]?)?${ja}${particle}`,
+      `[【[<]${ja}[】\\]>]`,
+      `(?<=^|[\\s、。,])(?:${day}[のは、 ]?)?${ja}${particle}=?`,
       `^(?:${day}の?)?(?!朝食|夜食|おやつ|ブ?ランチ|ディナー|.{2,6}(?:飯|はん)$)${ja}(?!マ(?!ック[ので ].)|[定鮮採白ご御飯食セ])(?=[^ぁ-ゖ]|お)`,
       `(?<=^|[\\s、。,])(?:${day}|今朝|けさ|昨[夜晩]|ゆうべ)(?!の)${particle}?`,
       `(?<=[\\s、,を])(?:${day}の?)?${ja}(?:に|$)`,

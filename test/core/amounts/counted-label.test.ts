@@ -43,3 +43,13 @@ test.each([
     quantity: expected,
   });
 });
+
+test('an amount that is too many of the chosen portion is kept in grams', () => {
+  const [portion, chosen] = [190, 15].map((grams) => portionOf(10, { label: `${grams}`, grams }));
+
+  expect(withPortion({ portion, unit: 'portion', quantity: 2 }, chosen)).toEqual({
+    portion: chosen,
+    unit: 'gram',
+    quantity: 380,
+  });
+});

@@ -6,7 +6,7 @@ import { wordTable } from './word-table';
 /** Units that follow their number. */
 const COUNTERS = {
   kcal: 'k?cals?|calories?|(?:キロ)?カロリー|かろりー',
-  gram: 'k?g|gr|(?:kilo)?grams?|kilos?|(?:キロ)?グラム|ぐらむ|キロ|オンス|ポンド|oz|ounces?|lbs?|pounds?(?! cake)',
+  gram: 'k?g|gr|gms?|(?:kilo)?grams?|kilos?|(?:キロ)?グラム|ぐらむ|キロ|オンス|ポンド|oz|ounces?|lbs?|pounds?(?! cake)',
   ml: '[mcd]?l|cc|fl oz|(?:milli)?lit(?:er|re)s?|quarts?|gallons?|(?:ミリ)?リットル|ミリ|シーシー',
   cm: 'cm角?|センチ',
   /** The measure of rice and sake. */
@@ -61,10 +61,10 @@ const VESSELS = {
   spoon: '(?:付属の?)?スプーン|さじ',
   ladle: 'おたま|お玉|ladles?',
   cup: 'カップ|cups?(?! noodle)',
-  glass: '紙?コップ|(?:フルート|ロック)?グラス|glass(?:es)?',
+  glass: '紙?コップ|(?:フルート|ロック)?グラス|glass(?:es)?|flutes?',
   mug: 'マグ(?:カップ)?|タンブラー|mugs?',
   teacup: '湯[の呑飲]み|ティーカップ',
-  tankard: 'ジョッキ',
+  tankard: 'ジョッキ|steins?',
   pint: 'パイント|pints?',
   shot: 'ショット|(?:shot|jigger)s?',
   sakeCup: 'おちょこ|お猪口',
@@ -78,7 +78,7 @@ const VESSELS = {
   carton: '(?:紙|小|ミニ)パック',
   smallBag: '小袋|個包装',
   riceBowl: 'お?茶(?:碗|わん)|(?<![御お薬])膳',
-  soupBowl: 'お椀|おわん',
+  soupBowl: 'お?椀|おわん',
   largeBowl: '(?<=^| )(?:丼|どんぶり|ボウル)(?=[にで ]?[\\d一二半]|$)',
   smallDish: '小[鉢皿]|取り?皿',
 };

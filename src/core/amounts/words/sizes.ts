@@ -2,10 +2,12 @@ import { wordTable } from './word-table';
 
 const WORDS = {
   mini: "ミニ盛?り?|キッズ(?=サイズ|$)|mini(?:ature)?|tiny|(?:fun|bite|snack)[ -]sized?|personal|child|kid'?s[ -]size",
-  small: '小盛り?|こもり|少な[め目]|すくなめ|軽[くめ]|小さ[めいな]|小玉|小ぶり|小|スモール|s|small',
+  small:
+    '小盛り?|こもり|少な[め目]|すくなめ|軽[くめ]|小さ[めいな]|小玉|小ぶり|小|スモール|s|sm|small',
   regular: '並盛?り?|なみもり|普通盛?り?|ふつう|レギュラー|r|regular|standard',
-  medium: '中盛り?|中|ミディアム|m|medium',
-  large: '大盛り?|おおもり|山盛り?|多[め目]|おおめ|大き[めいな]|大ぶり|大玉|大|ラージ|l|large|big',
+  medium: '中盛り?|中|ミディアム|m|med|medium',
+  large:
+    '大盛り?|おおもり|山盛り?|多[め目]|おおめ|大き[めいな]|大ぶり|大玉|大|ラージ|l|lg|large|big',
   extraLarge:
     '特盛り?|とくもり|特大|得盛?|ll|xl|extra[ -]large|jumbo|huge|giant|(?:king|family|party|share|sharing)[ -]sized?',
   superLarge: '超特盛り?',

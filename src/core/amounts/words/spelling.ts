@@ -35,6 +35,7 @@ const punctuation = (): Respelling[] => [
 ];
 
 const japanese = (): Respelling[] => [
+  [/(?<=カカオ ?[5-9]\d)(?![\d%g])/, '%'],
   [/(?<=セブン)[ -]?11(?!\d)/, 'イレブン'],
   [/(?<=.)[ の]?(?:ルー|ルウ|具|おかず|頭|アタマ|ネタ)(?:だけ|のみ)$/, ' ご飯なし'],
   [/(?<=.)[ の]麺(?:だけ|のみ)$/, ' 汁なし'],
@@ -94,7 +95,8 @@ const japanese = (): Respelling[] => [
     '$1 ゆで ',
   ],
   [/ ロング(?= ?\d|$)/, ' ロング缶'],
-  [/(?<=\d\/\d{1,2})カット$/, ''],
+  [/(?<=\d\/\d{1,2})カット(?=$|[をの])/, ''],
+  [/(?<=\d\/\d{1,2})を(\d)(?:切れ|[個枚つ]|ピース)$/, ' ×$1'],
   [/(\d+)等分(?:に?した|のうちの?|[のを])? ?(\d+)(?:切れ|[個つ]|ピース)$/, ' $2/$1'],
   [/ ([缶袋箱]|パック)(?: ?(\d+)[本個つ])?$/, (_, pack, count = '1') => ` ${count}${pack}`],
   // What a pack holds is the amount only where no other count follows: 12個入り餃子 半分.
@@ -105,8 +107,8 @@ const japanese = (): Respelling[] => [
   [/^(炒め|もどし|戻し)た(?!干)([^\d ]+)/, '$2$1 '],
   [/^(厚切り|薄切り)の?(食パン|トースト)/, '$2 $1'],
   [/(?<=食パン|トースト) ?([厚薄])切り/, (_, cut) => (cut === '厚' ? ' 4枚切り' : ' 8枚切り')],
-  [/[ を]?(?:ゆで|茹で)(?:た(?:後|あと|もの|状態)|後|上がり|て)で?| 茹で(?= |$)/, ' ゆで '],
-  [/[ を]?焼い(?:た(?:後|あと|もの|状態)で?|て)/, ' 焼き '],
+  [/[ を]?(?:ゆで|茹で)(?:た(?:後|あと|も?の|やつ|状態)|後|上がり|て)で?| 茹で(?= |$)/, ' ゆで '],
+  [/[ を]?焼い(?:た(?:後|あと|も?の|やつ|状態)で?|て)/, ' 焼き '],
   [/(?<=(?:パスタ|ティー?|そば|うどん|めん|麺).{0,8}) ?(?:ゆで|茹で)る?前で?/, ' 乾麺 '],
   // 醤油大1, but not 特大1個.
   [/(?<=[一-鿿])(?<![特極超最])(?=[大小]\d)/g, ' '],
@@ -134,7 +136,7 @@ const english = (): Respelling[] => [
   [leading('(?:a )?(?:couple|pair) (?:of )?'), '2 '],
   [leading('a single (?!serv)'), '1 '],
   [leading('(?:a )?(?:6|six)[ -]pack '), '6 cans '],
-  [/^(?:an? )?(\w+)[ -]egg (?=omelet)/i, '$1 '],
+  [/^(?:an? )?(\w+)[ -]egg (?=omelet)/i, '$1 eggs of '],
   [
     new RegExp(
       `${leading(ENGLISH_NUMERAL).source}(?=[ -])|\\b${ENGLISH_NUMERAL}(?=[ -]${UNIT}\\b)`,
@@ -145,7 +147,11 @@ const english = (): Respelling[] => [
   [leading('an? (?=(?:whole|entire) (?:[a-z]+ )?[a-z]*(?:cake|pie|tart)$)'), ''],
   // Not in "a & w" or "an pan".
   [leading('a (?=[a-z]{2}|\\d)(?!few|bit |little|lot)|an (?=[aeiou81])'), '1 '],
-  [/^(\d+)((?: [a-z]+)?) and a half/i, '$1.5$2'],
+  [
+    /^(\d+)((?: [a-z]+)?) and a (half|third|quarter)/i,
+    (_, whole, unit, part) => `${whole} 1/${FRACTIONS[part.toLowerCase()] ?? 1}${unit}`,
+  ],
+  [/(?<=^\d+) and (?=\d\/\d)/i, ' '],
   [new RegExp(` half an? (?=${UNIT}$)`, 'i'), ' 1/2 '],
   [/(?<=carrot|cucumber|pineapple) (?:stick|ring)(?=s?$)/i, ' slice'],
   [new RegExp(`^(\\d+) (?!(?:.* )?(?:of|${UNIT}) )([a-z ]+) (${CUTS})$`, 'i'), '$1 $3 of $2'],

@@ -62,8 +62,8 @@ const BREAK = `(?: |(?<=${JAPANESE}))`;
 /** A size may come between: ポテトM2個. */
 const BEFORE_NUMBER = `(?:${BREAK}|(?<=[a-z%])(?=\\d+${JAPANESE}))`;
 
-/** Not the 中 of 最中. */
-const BEFORE_SIZE = `(?: |(?<=[ぁ-ヿ丼飯麺汁卵個本枚杯食])|(?<=${JAPANESE})(?![大中小]$))`;
+/** Not the 中 of 最中, nor the トール of ドトール. */
+const BEFORE_SIZE = `(?<!(?:^| )[ァ-ヶ])(?: |(?<=[ぁ-ヿ丼飯麺汁卵個本枚杯食])|(?<=${JAPANESE})(?![大中小]$))`;
 
 /** As in "short ribs", "double cheeseburger" and ミニ トマト. */
 const STARTS_NAMES = 'short|mini |mega|double(?! espresso| whisk)|child|ショート|ミニ|メガ|ダブル';
@@ -113,7 +113,8 @@ const PLACES: readonly Place[] = [
   [atEnd(`${BREAK}(?![a-z]|カップ|丼|どんぶり)`, VESSEL), counted],
   [atEnd(BEFORE_SIZE, SIZE), sized],
   [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after'), HAS.numeral],
-  [atEnd(`(?<=${JAPANESE})`, DIGITS), bare('joined'), HAS.numeral],
+  // Nobody eats 4.2 of anything, so that of 特濃4.2 stays in the name.
+  [atEnd(`(?<=${JAPANESE})(?![1-9]\\.[^5]$)`, DIGITS), bare('joined'), HAS.numeral],
   [
     atEnd(BREAK, `${DIGITS}(?![辛年]|.*[とやに])(?:${JAPANESE}{1,3}|(?<= \\d)[ァ-ー]{4,5})`),
     vague,
@@ -126,8 +127,12 @@ const PLACES: readonly Place[] = [
     (text) => (sizeOf(text) ? sized(text) : counted(text)),
     HAS.no,
   ],
+  [atStart('\\d/\\d+', 'の'), bare('before')],
   [atStart('半分|ハーフ(?:サイズ)?', 'の'), half],
-  [atStart('半', '(?=ライス|チャーハン|炒飯|ラーメン|カレー|ご飯|ごはん|うどん|そば)'), half],
+  [
+    atStart('半|ハーフ', '(?=ライス|チャーハン|炒飯|ラーメン|カレー|ご飯|ごはん|うどん|そば)'),
+    half,
+  ],
   [atStart('[大中小]', '(?=ライス|ご飯|ごはん)'), sized],
   [atStart(vagueWords.pattern, '(?:の| (?:of )?)'), vague],
   [atStart(OTHER_MEASURE, ' of (?:an? |the )?'), inOtherMeasure, HAS.of],

@@ -4,7 +4,7 @@ import type { Market } from '../../foods/market';
 import { leastBy } from '../../numbers/least-by';
 import { sum } from '../../numbers/numbers';
 import { TIER, type Candidate } from '../../search/ranking/rank';
-import { foldText, isCompound } from '../../search/words/fold';
+import { foldText, foldWords, isCompound } from '../../search/words/fold';
 import { namesIn } from '../../search/words/search-text';
 import { nounOf, type Description } from './details';
 import type { FoodPhrase } from './phrases';
@@ -58,6 +58,12 @@ function untypedCosts(name: readonly string[], typed: ReadonlySet<string>): numb
   });
 }
 
+/** A hot dog sandwich has both words of "turkey sandwich", and one that makes it another food. */
+export function namesMore(name: string, text: string): boolean {
+  const head = foldWords(name.replace(/[,(].*/, ''));
+  return untypedCosts([...head, ','], new Set(foldWords(text))).includes(COST.untyped.head);
+}
+
 function sourceCost({ tier, market, brand }: Candidate<unknown>, home: Market): number {
   const { plain, table, branded } = COST.otherMarket;
   const isAbroad = tier !== TIER.custom && (market ?? 'jp') !== home;
@@ -82,15 +88,19 @@ export function fitterOf({ head, details }: Description, home: Market) {
   const told = foldText(head.text);
   const allWords = new Set([...headWords, ...details.flatMap(({ words }) => words)]);
 
-  function fitOfName(name: readonly string[], others: readonly string[]): DescriptionFit {
+  function fitOfName(
+    name: readonly string[],
+    others: readonly string[],
+    isOfTable: boolean,
+  ): DescriptionFit {
     const has = (word: string) => name.includes(word) || others.includes(word);
 
-    // "Rice and soup" is no rice soup, but "rice and beans" is one dish.
+    // "Rice and soup" is no rice soup, but "rice and beans" is one dish, which a table may name "with".
     const isJoining = (word: string) => word === 'and' || word === 'with';
     const after = name.slice(name.indexOf(noun));
     const untilJoint = after.slice(0, after.findIndex(isJoining));
     const goesOn =
-      after.some(isJoining) &&
+      (isOfTable ? after.some(isJoining) : after.includes('and')) &&
       !details[0]?.words.includes(after[1] ?? '') &&
       untilJoint.every((word) => word === ',' || allWords.has(word) || isUnsaid(word));
     const allowed =
@@ -155,7 +165,8 @@ export function fitterOf({ head, details }: Description, home: Market) {
         .filter((name) => !isCompound(name))
         .map((name) => name.split(' '));
     const brand = wordsOf(food.brand).find((name) => name.every((word) => allWords.has(word)));
-    const fitsOf = (list?: string) => wordsOf(list).map((name) => fitOfName(name, brand ?? []));
+    const fitsOf = (list?: string) =>
+      wordsOf(list).map((name) => fitOfName(name, brand ?? [], food.market !== null));
     const bySpelling = fitsOf(food.spellings).map((each) => ({
       ...each,
       cost: each.cost + (food.market ? COST.tableSpelling : 0),

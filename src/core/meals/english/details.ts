@@ -2,7 +2,7 @@
 import type { TypedAmount } from '../../amounts/typed-amount';
 import { kcalIn } from '../../entries/bare-kcal';
 import { isMeasured, type FoodPhrase } from './phrases';
-import { isBase, isFilledDish, isFilling, isManner } from './word-kinds';
+import { isBase, isFilledDish, isFilling, isManner, isRich, isTelling } from './word-kinds';
 
 /** A phrase that names a food, and those after it that may describe it. */
 export interface Description {
@@ -34,12 +34,20 @@ export function runsOf(phrases: readonly FoodPhrase[]): FoodPhrase[][] {
 
 /** "A taco, weighing 148 g" has its amount in a phrase of its own. */
 export function amountOf({ head, details }: Description): TypedAmount | null {
-  const later = details.find(({ words, amount }) => words.length === 0 && amount)?.amount;
+  const later = details.find((detail) =>
+    detail.words.length === 0 ? detail.amount : detail.words.every(isManner) && isMeasured(detail),
+  )?.amount;
   if (!later || !head.amount) return head.amount ?? later ?? null;
 
   const isExact = later.counts.some(({ unit }) => unit === 'gram' || unit === 'ml');
   return isExact || !isMeasured(head) ? { ...head.amount, counts: later.counts } : head.amount;
 }
+
+/** Whether a detail that was taken for a part of the food says what its name does not: "in oil", "without". */
+export const changesFood = ({ link, words }: FoodPhrase, name: string) =>
+  words.some(
+    (word) => (isTelling(word) || (link === 'about' && isRich(word))) && !name.includes(word),
+  );
 
 /**
  * The details that are no foods of their own.

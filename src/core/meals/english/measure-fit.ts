@@ -3,6 +3,7 @@ import { measureOf, readLabel } from '../../amounts/portion-label';
 import type { TypedAmount } from '../../amounts/typed-amount';
 import type { Count } from '../../amounts/words/counts';
 import type { Market } from '../../foods/market';
+import { areFarApart } from '../match';
 import type { Match } from '../meal';
 import type { DescriptionFit } from './description';
 
@@ -15,12 +16,7 @@ const COST = {
   unknownSize: 1.5,
 };
 
-/** In kcal per gram. Two foods that are further apart are not forms of the same one. */
-const MAX_ENERGY_GAP = 0.7;
-
 const lacksMeasure = ({ doubt }: Match) => doubt !== null && doubt !== 'wild';
-
-const kcalPerG = ({ helping: { portion } }: Match) => portion.kcal / (portion.grams ?? NaN);
 
 function portionCost({ food, helping }: Match, amount: TypedAmount | null, home: Market): number {
   const size = amount?.sizes[0]?.size;
@@ -46,8 +42,7 @@ export function rankByMeasure<Ranked extends DescriptionFit & { match: Match }>(
 ): Ranked[] {
   const [best] = byWords;
   const named = best?.missing.length === 0 && !best.saysMore ? best.match : null;
-  const isOtherFood = (match: Match) =>
-    named && lacksMeasure(named) && Math.abs(kcalPerG(match) - kcalPerG(named)) > MAX_ENERGY_GAP;
+  const isOtherFood = (match: Match) => named && lacksMeasure(named) && areFarApart(match, named);
 
   const costOf = ({ match, cost }: Ranked) =>
     cost +

@@ -6,7 +6,7 @@ import { NUMBERED_NAME } from '../../amounts/words/spelling';
 import { paraphrases } from '../../search/meanings/rewordings';
 import { foldWords } from '../../search/words/fold';
 import { lazy } from '../../text/lazy';
-import { isFilledDish, isFilling, isManner, isWeak } from './word-kinds';
+import { isBase, isFilledDish, isFilling, isManner, isWeak } from './word-kinds';
 import words from './words.json';
 
 /** How a phrase follows the one before: as another food, after "and" or "with", or describing it. */
@@ -30,7 +30,7 @@ const isNarrative = (word: string) => narrative().has(word);
 
 const patterns = lazy(() => ({
   link: new RegExp(
-    `((?:[;:!?\\n—–+]|\\.(?!\\d)|\\b(?:${words.alongside})\\b)|(?:,(?!\\d{3})|&| and | but )| (?:${words.describing}) | (?:(?:topped|spread|drizzled|slathered|smothered|garnished|sprinkled|adorned|dressed|enhanced|combined|layered) )?with )`,
+    `((?:[;:!?\\n—–+]|\\.(?!\\d)|\\b(?:${words.alongside})\\b)|(?:(?<!\\d),|,(?!\\d)|&| and | but )| (?:${words.describing}) | (?:(?:topped|spread|drizzled|slathered|smothered|garnished|sprinkled|adorned|dressed|enhanced|combined|layered) )?with )`,
   ),
   numberedName: new RegExp(`^(?:${NUMBERED_NAME})`),
   describing: new RegExp(`^ (?:${words.describing}) $`),
@@ -48,6 +48,7 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
     '$1_and_',
   ],
   [/ and a half\b/g, '_and_a_half'],
+  [/(?<=\b(?:\d|one|two|three)) and (?=a quarter|a third|\d\/\d)/g, '_and_'],
   [/\b(snack|fun|bite|king) size/g, '$1-size'],
   [/\bextra large/g, 'extra-large'],
   [/\bside of\b/g, 'serving of'],
@@ -59,6 +60,7 @@ const REWRITES: readonly [typed: RegExp, plain: string][] = [
   [/\bpb ?(?:&|and) ?j\b(?: sandwich)?/g, 'peanut butter and jelly sandwich'],
   [/\bgrilled cheese\b(?! sandwich)/g, '$& sandwich'],
   [/\bskim(?:med)? milk/g, 'fat free skim milk'],
+  [/\b(?:[579]|12|five|seven|nine|twelve)[ -]grain\b/g, 'multigrain'],
   [/\bdecaf\b/g, 'decaffeinated'],
   [/ at (?=[a-z]+(?: [a-z]+)?(?:$|[,.;]))/g, ' from '],
   [/\b100[ -]calorie pack/g, 'lowcalorie pack'],
@@ -155,7 +157,10 @@ function runsOn(earlier: FoodPhrase, phrase: FoodPhrase): boolean {
 
   const [first = ''] = phrase.words;
   const isListOfFillings =
-    earlier.words.length <= 2 && isFilling(lastWord(earlier)) && isFilling(first);
+    earlier.words.length <= 2 &&
+    isFilling(lastWord(earlier)) &&
+    !isBase(lastWord(earlier)) &&
+    isFilling(first);
   return isListOfFillings && phrase.words.length > 1 && isFilledDish(lastWord(phrase));
 }
 

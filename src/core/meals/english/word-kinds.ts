@@ -23,6 +23,9 @@ export const isTelling = listed(words.telling);
 /** Names often leave it unsaid, but a food that was said to be so must say so too. */
 export const isClaim = listed(words.claims);
 
+/** A food that is served or cooked in it has far more energy. */
+export const isRich = listed(words.rich);
+
 /** Tables have it in their names, and people leave it out. */
 export const isUnsaid = listed(words.unsaid);
 

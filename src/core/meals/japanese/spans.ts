@@ -4,7 +4,7 @@ import { oneOf } from '../../search/words/dictionary';
 import { lazy } from '../../text/lazy';
 import { COST, nameOf, spansBetween, type Cut, type Span } from '../division';
 import { isOnlyAmount } from './clauses';
-import { isManner, isSubstitute } from './dish-names';
+import { isManner, isOtherDish, isSubstitute } from './dish-names';
 import { withoutRemarks } from './remarks';
 import words from './words.json';
 
@@ -65,10 +65,13 @@ export const spansOf = (clause: string) =>
   spansBetween(clause, cutsIn(clause), (text) => {
     const { words: written, amount } = splitAmount(text.replace(/\([^()]*\)/g, ''));
     const name = withoutRemarks(written);
-    const spaces = name.split(' ').length - 1;
+    const [first = '', ...later] = name.split(' ');
+    const spaces = later.length;
     const furtherAmounts = Math.max((amount?.counts.length ?? 0) - 1, 0);
     const spaceCost =
-      COST.firstSpace + (spaces - 1) * COST.furtherSpace + furtherAmounts * COST.furtherAmount;
+      (spaces > 0 && isOtherDish(first, later.join(' ')) ? COST.furtherSpace : COST.firstSpace) +
+      (spaces - 1) * COST.furtherSpace +
+      furtherAmounts * COST.furtherAmount;
     const isNoFood = text !== clause && (isManner(name) || isOnlyAmount(name));
 
     return {

@@ -3,14 +3,22 @@ import { lookUpCandidates } from '../../catalogue/store/candidates';
 import { findById } from '../../offers/pantry-store';
 import { nameOf } from '../division';
 import { fitterOf } from '../english/description';
-import { amountOf, nounOf, partsOfFood, runsOf, type Description } from '../english/details';
+import {
+  amountOf,
+  changesFood,
+  nounOf,
+  partsOfFood,
+  runsOf,
+  type Description,
+} from '../english/details';
 import { lookupsFor } from '../english/lookups';
 import { rankByMeasure } from '../english/measure-fit';
 import { isMeasured, isSentence, phrasesOf, type FoodPhrase } from '../english/phrases';
 import { isList, listSpansOf, mayBeList, startsWithMeasure } from '../english/spans';
+import { isAnswered, isSettled } from '../finding';
 import { doubted, matchOf, MAX_MATCHES } from '../match';
 import type { MealItem } from '../meal';
-import { findNamed, isAnswered, isSettled } from './named-food';
+import { findNamed } from './named-food';
 import { dividePlainly, readNames } from './names';
 import { outrightItems } from './outright';
 import type { Reader } from './reader';
@@ -118,11 +126,12 @@ async function readRun(
   const description = { head, details };
   const ranked = await rankDescribed(reader, description);
   const fromSource = await findFromSource(reader, description);
-  const matches = fromSource ?? (await bestMatches(reader, description, ranked));
+  const found = fromSource ?? (await bestMatches(reader, description, ranked));
 
   const [best] = ranked;
   const name = best?.match.helping.name.toLowerCase() ?? '';
   const parts = partsOfFood(description, name, best?.answered ?? []);
+  const matches = parts.some((part) => changesFood(part, name)) ? found.map(doubted) : found;
   const text = [head, ...parts].map((phrase) => phrase.text).join(', ');
   const others = details.filter((phrase) => !parts.includes(phrase));
 

@@ -1,11 +1,19 @@
 import { splitAmount } from '../../amounts/typed-amount';
 import { PARTY } from '../../amounts/words/own-share';
 import { isEstimate } from '../../foods/food';
+import { foodKindOf } from '../../foods/kinds/food-kind';
 import { divide, type Span } from '../division';
-import { garnishes, isFamily, isIngredient, standsAlone } from '../japanese/dish-names';
+import { isAnswered, isSettled } from '../finding';
+import {
+  garnishes,
+  isFamily,
+  isIngredient,
+  makesDishName,
+  standsAlone,
+} from '../japanese/dish-names';
 import { runTogetherSpansOf, spansOf } from '../japanese/spans';
 import { withKinds } from './later-kinds';
-import { findNamed, isAnswered, isSettled } from './named-food';
+import { findNamed } from './named-food';
 import { dividePlainly, readSpans } from './names';
 import type { Reader } from './reader';
 import { sideBySide } from './side-by-side';
@@ -27,14 +35,20 @@ async function isOneFood(reader: Reader, run: readonly string[], gap: string): P
   if (gap !== '' && !isFamily(first) && [first, ...later].every(standsAlone)) return false;
 
   const found = await findNamed(reader, run.join(gap));
-  const isOfLine = found.matches[0]?.food?.brand !== null && found.namedBrand === null;
-  if (isSettled(found) && (found.answers === 'name' || !isOfLine || run.length === 2)) return true;
+  const { brand, name = '' } = found.matches[0]?.food ?? {};
+  // ヤクルト 牛乳 is no ice cream, although one has both words.
+  const isLost = (word: string) =>
+    standsAlone(word) &&
+    !isIngredient(word) &&
+    !name.includes(word) &&
+    foodKindOf(word) !== foodKindOf(name);
+  const isProduct = brand !== null || found.isUnasked;
+  if (!isAnswered(found) || (isProduct && later.some(isLost))) return false;
+
+  const isOfLine = brand !== null && found.namedBrand === null;
+  if (found.answers === 'name' || (isSettled(found) && !(isOfLine && run.length > 2))) return true;
 
   // Some product has nearly any two names. グミ ぶどう is one with its flavour, but ラーメン 餃子 is not.
-  if (!isAnswered(found) || later.some((name) => standsAlone(name) && !isIngredient(name)))
-    return false;
-  if (found.answers === 'name') return true;
-
   const [flavour = '', third] = later;
   const food = third ? null : (await findNamed(reader, flavour)).matches[0]?.food;
   return food ? !isEstimate(food) : false;
@@ -45,12 +59,16 @@ async function foodsOfRun(reader: Reader, run: readonly Span[], gap: string): Pr
   const texts = run.map(({ text }) => text);
   if (await isOneFood(reader, texts, gap)) return [texts.join(gap)];
 
+  const [first, second] = run;
+  if (!first || !second) return texts;
+
   // Some item is named 吉野家 or きつね, but here they are a shop and a flavour: どん兵衛 きつね おにぎり.
-  const pair = texts.slice(0, 2);
-  const mayBePair = run.length > 2 && run.slice(0, 2).some(({ named }) => named !== 'plain');
-  return mayBePair && (await isOneFood(reader, pair, gap))
-    ? [pair.join(gap), ...withGarnishes(texts.slice(2))]
-    : withGarnishes(texts);
+  const pair = [first.text, second.text];
+  const mayBePair = first.named !== 'plain' || second.named !== 'plain';
+  const isPair =
+    (mayBePair && (await isOneFood(reader, pair, gap))) ||
+    (await findNamed(reader, first.text)).isShopAlone;
+  return isPair ? [pair.join(gap), ...withGarnishes(texts.slice(2))] : withGarnishes(texts);
 }
 
 async function rejoined(reader: Reader, spans: readonly Span[], gap: string): Promise<string[]> {
@@ -94,7 +112,9 @@ async function foodsOfClause(reader: Reader, clause: string, division: readonly 
 
   const mayRunTogether = !second && !first.named && !reader.isRecipe;
   const names = mayRunTogether ? await dividePlainly(reader, runTogetherSpansOf(first)) : [];
-  if (names.length > 0) return rejoined(reader, names, '');
+  const [head, tail, third] = names;
+  if (head && tail && (third || !makesDishName(head.text, tail.text)))
+    return rejoined(reader, names, '');
 
   return withParty(await rejoined(reader, await withKinds(reader, division), ' '), clause);
 }

@@ -4,8 +4,9 @@ import { splitAmount } from '../../amounts/typed-amount';
 import { isDrink } from '../../amounts/volumes';
 import { isEstimate } from '../../foods/food';
 import type { Span } from '../division';
+import { isAnswered, isSettled, type Finding } from '../finding';
 import { isFamily, mayTellKind } from '../japanese/dish-names';
-import { findNamed, isAnswered, isSettled, type Finding } from './named-food';
+import { findNamed } from './named-food';
 import type { Reader } from './reader';
 
 /** The shop's latte comes in トール, but its egg comes in no 並. */

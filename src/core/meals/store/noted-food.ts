@@ -4,13 +4,15 @@ import { isCooksMeasure } from '../../amounts/unit-meanings';
 import { takeOffPart } from '../../amounts/words/part-words';
 import { changesFood } from '../certainty';
 import { nameOf } from '../division';
+import { inDoubt, isSettled, type Finding } from '../finding';
 import { isOnlyAmount } from '../japanese/clauses';
 import { isIngredient } from '../japanese/dish-names';
 import { withoutRemarks } from '../japanese/remarks';
-import { doubted } from '../match';
-import { findNamed, isSettled, type Finding } from './named-food';
+import { areFarApart } from '../match';
+import { findNamed } from './named-food';
+import { isNoticedBeside } from './open-questions';
 import type { Reader } from './reader';
-import { findReworded, isNoticedBeside } from './reworded-food';
+import { findReworded } from './reworded-food';
 
 const NOTE = /\(([^()]*)\)/g;
 const MAX_NOTED_FOODS = 4;
@@ -54,13 +56,17 @@ export async function findNoted(reader: Reader, text: string): Promise<Finding> 
   if (isSettled(whole) && !/\d/.test(note) && !whole.matches[0]?.doubt) return whole;
 
   const bare = await findReworded(reader, plain);
+  // バナナ(乾) has no portion of its own, but is far from a fresh one.
+  const [noted, fresh] = [whole.matches[0], bare.matches[0]];
+  if (whole.answers === 'name' && noted && fresh && areFarApart(noted, fresh)) return whole;
+
   const isChanged =
     changesFood(note.replace(/[\dを]/g, ''), '') ||
     (!reader.isRecipe &&
       !counts.some(isCooksMeasure) &&
       bare.answers !== 'hardly' &&
       (await addsFood(reader, note, bare)));
-  if (isChanged) return { ...bare, matches: bare.matches.map(doubted) };
+  if (isChanged) return inDoubt(bare);
   if (bare.answers !== 'hardly') return bare;
 
   const renamed = await findNamed(reader, note.replace(OR_ELSE, ''), amount);

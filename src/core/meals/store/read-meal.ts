@@ -2,6 +2,7 @@ import { familiarity, type Pantry } from '../../offers/pantry-store';
 import { foldWidth } from '../../text/characters';
 import { isJapanese, withoutChatter } from '../chatter';
 import { nameOf } from '../division';
+import { namesMore } from '../english/description';
 import { phrasesOf, type FoodPhrase } from '../english/phrases';
 import { isJapaneseDish } from '../english/word-kinds';
 import { clausesOf } from '../japanese/clauses';
@@ -41,6 +42,7 @@ const isTooLong = (text: string) => text.length > MEAL_LIMITS.characters;
 const plainWidth = (text: string) =>
   foldWidth(text.replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, ' ').replace(/[①-⑳]/g, '\n'))
     .replaceAll('⁄', '/')
+    .replace(/ ?[→⇒] ?/g, ', ')
     .replace(/\r\n?/g, '\n');
 
 /** A food has few places at which its words might divide. Past this, a text is refused unread. */
@@ -70,18 +72,15 @@ const isPlain = ({ matches: [match] }: Pick<MealItem, 'matches'>) => !match?.foo
 
 /** Where search has only a guess, a longer name or some brand's item, a table may have the very food. */
 async function readEnglishName(reader: Reader, text: string): Promise<MealItem[]> {
-  const { matches, saysMore, isUnasked, isHabit } = await findNoted(reader, text);
+  const { matches, answers, isUnasked, isHabit } = await findNoted(reader, text);
   const named = { text, matches };
-  const isLoose = isPlain(named) ? saysMore && !isHabit : isUnasked;
+  const isLonger =
+    answers !== 'name' && !isHabit && namesMore(matches[0]?.helping.name ?? '', text);
+  const isLoose = isPlain(named) ? isLonger : isUnasked;
   if (!isLoose && !isAsking(named)) return [named];
 
   const [described, another] = await readDescribedItems(reader, phrasesOf(text));
-  if (!described || another || !isPlain(described) || isAsking(described)) return [named];
-
-  const fitsToo = described.matches.some(
-    ({ food, doubt }) => !doubt && food?.id === matches[0]?.food?.id,
-  );
-  return [fitsToo && isPlain(named) && !isAsking(named) ? named : described];
+  return [described && !another && isPlain(described) && !isAsking(described) ? described : named];
 }
 
 async function readEnglish(reader: Reader, text: string, skipsOneFood: boolean): Read {

@@ -1,23 +1,22 @@
 // Other ways to put a food's words, for when search has no sound answer to them as they are.
 import { stateIn } from '../../amounts/food-state';
 import { isCountedIn, splitAmount } from '../../amounts/typed-amount';
-import { isCooksMeasure, PACKS, PIECES } from '../../amounts/unit-meanings';
-import { isEstimate, lacksServing } from '../../foods/food';
-import { foodKindOf } from '../../foods/kinds/food-kind';
-import { kindWordsIn, plainSpelling, type NamedKind } from '../../foods/kinds/kind-words';
-import { gramsOf, kcalOf, nutrientIn } from '../../foods/serving';
+import { PACKS, PIECES } from '../../amounts/unit-meanings';
+import { lacksServing } from '../../foods/food';
+import { gramsOf, nutrientIn } from '../../foods/serving';
 import { withStandInId } from '../../foods/stand-in';
 import { findById } from '../../offers/pantry-store';
 import { addsToFood, changesFood, mayBeFlavour } from '../certainty';
 import { isJapanese } from '../chatter';
 import { nameOf } from '../division';
+import { inDoubt, isAnswered, isSettled, type Finding } from '../finding';
 import { isFilledDish, isSubstitute } from '../japanese/dish-names';
 import { plainerNamesOf } from '../japanese/plainer-names';
 import { UNSWEETENED, withoutRemarks } from '../japanese/remarks';
-import { doubted, matchOf } from '../match';
-import type { Match } from '../meal';
-import { findNamed, isAnswered, isSettled, type Finding } from './named-food';
+import { matchOf } from '../match';
+import { findNamed } from './named-food';
 import { readNames, standInFor } from './names';
+import { leavesQuestion } from './open-questions';
 import type { Reader } from './reader';
 
 /** Gives a better finding than the one so far, or `null`. */
@@ -42,6 +41,16 @@ const unremarked: Rewording = async (reader, text, found) => {
   const lacksTopping = addsToFood(words, name) && Boolean(bare.leftOver);
   const isSound = bare.answers !== 'hardly' && !lacksTopping;
   return isSound && (!UNSWEETENED.test(words) || isUnsweetened(bare)) ? bare : null;
+};
+
+/** A size stays among the words in case it is part of a name, but "sukiya mini gyudon" has none such. */
+const unsized: Rewording = async (reader, text, found) => {
+  const { words, amount } = splitAmount(text);
+  const size = amount?.sizes.find((each) => each.text.length > 1 && words.includes(each.text));
+  if (!size || isAnswered(found)) return null;
+
+  const bare = await findNamed(reader, words.replace(size.text, ''), amount);
+  return isSettled(bare) ? bare : null;
 };
 
 /** The 鮭 of 鮭 生 100g finds the grilled one, since the raw one is named 生鮭. */
@@ -84,16 +93,14 @@ const asStandIn: Rewording = async (reader, text, { matches }) => {
 const plainer: Rewording = async (reader, text, found) => {
   const { food, doubt = 'food' } = found.matches[0] ?? {};
   const { words, amount } = splitAmount(text);
-  // A listed food is one of its own, as 麻婆豆腐 is.
+  // A plain food with a portion, as 麻婆豆腐 is, is no variety of another.
   const isVariety = food?.brand !== null || lacksServing(food);
-  const mayBePlainer =
-    (doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'))) &&
-    !(food?.brand && isSettled(found)) &&
-    found.namedBrand === null &&
-    !(doubt === 'food' && food?.name.startsWith(`${words} `)) &&
-    !isSubstitute(words) &&
-    isJapanese(words);
-  if (!mayBePlainer || changesFood(words, '') || mayBeFlavour(words) || isFilledDish(words))
+  const isUnfit = doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'));
+
+  const lacksOnlyFlavour = doubt === 'food' && food?.name.startsWith(`${words} `) === true;
+  const isOfBrand = found.namedBrand !== null || (food?.brand !== null && isSettled(found));
+  if (!isUnfit || isOfBrand || lacksOnlyFlavour || !isJapanese(words)) return null;
+  if (changesFood(words, '') || mayBeFlavour(words) || isFilledDish(words) || isSubstitute(words))
     return null;
 
   const endings = plainerNamesOf(words);
@@ -106,72 +113,11 @@ const plainer: Rewording = async (reader, text, found) => {
   return plain?.matches[0]?.doubt === null ? { ...plain, leftOver: ending?.leftOver } : null;
 };
 
-/** More letters than this before a name make another dish of it: チキンかあさん煮定食. */
-const MAX_VARIETY_LENGTH = 7;
-
-/** A food that adds less than both of these to another is only its flavour. */
-const NOTICED = { kcal: 25, share: 0.15 };
-
-/** Whether these folded letters name a food that would be missed beside the match. */
-export async function isNoticedBeside(reader: Reader, name: string, match: Match) {
-  if ((await readNames(reader, [name])).get(name) !== 'plain') return false;
-
-  const [other] = (await findNamed(reader, name)).matches;
-  const lostKcal = other && other.food?.id !== match.food?.id ? kcalOf(other.helping) : 0;
-  return lostKcal > Math.max(NOTICED.kcal, kcalOf(match.helping) * NOTICED.share);
-}
-
-/** The 深谷 of 深谷ねぎ tells its kind, but the 明太子 of 明太子ごはん is a food that would go uncounted. */
-const withNothingLost: Rewording = async (reader, _, found) => {
-  const { leftOver, matches } = found;
-  const [match] = matches;
-  // What a dish is made of, as in 鮭の炊き込みご飯, takes the place of something in its recipe.
-  if (!match || !leftOver || leftOver.length < 2 || leftOver.endsWith('の')) return null;
-
-  const isLost =
-    leftOver.length > MAX_VARIETY_LENGTH ||
-    (await isNoticedBeside(reader, leftOver.replace('たっぷり', ''), match));
-  return isLost ? { ...found, matches: matches.map(doubted) } : null;
-};
-
-/** Meat or fish would add more to a lighter dish than all that is in it. A soup has only a little. */
-const MAX_LIGHT_DISH_KCAL = 100;
-const HEARTY: readonly (NamedKind | undefined)[] = [
-  'meat',
-  'chicken',
-  'sausage',
-  'fish',
-  'cheese',
-  'avocado',
-];
-
-const isHearty = (name: string) =>
-  kindWordsIn(plainSpelling(name)).some(({ kind }) => HEARTY.includes(kind));
-
-/** 豚肉と大根の煮物 is much like 大根の煮物, but has several times its energy. */
-function lacksFilling(words: string, { answers, matches: [match] }: Finding): boolean {
-  if (answers !== 'nearly' || !match?.food || !isEstimate(match.food)) return false;
-
-  const { name, portions } = match.food;
-  const isLight = portions[0].kcal < MAX_LIGHT_DISH_KCAL && foodKindOf(name) !== 'soup';
-  return isLight && isHearty(words) && !isHearty(name);
-}
-
-/** Each stands for dishes that are far apart. Hardly anyone means bare noodles by パスタ. */
-const TOO_GENERAL = /^(?:パスタ|スパゲッ?ティー?|お?[肉魚]|麺類?|丼|定食|中華|おかず)$/;
-
-function askedIfOpen({ isRecipe }: Reader, text: string, found: Finding): Finding {
-  const { words, amount } = splitAmount(text);
-  const isIngredient = isRecipe || amount?.counts.some(isCooksMeasure);
-  const isOpen =
-    (TOO_GENERAL.test(words) && !isIngredient && !found.isHabit) || lacksFilling(words, found);
-  return isOpen ? { ...found, matches: found.matches.map(doubted) } : found;
-}
+const REWORDINGS = [unremarked, unsized, uncooked, reordered, asStandIn, plainer];
 
 export async function findReworded(reader: Reader, text: string): Promise<Finding> {
   let found = await findNamed(reader, text);
-  for (const rewording of [unremarked, uncooked, reordered, asStandIn, plainer, withNothingLost])
-    found = (await rewording(reader, text, found)) ?? found;
+  for (const rewording of REWORDINGS) found = (await rewording(reader, text, found)) ?? found;
 
-  return askedIfOpen(reader, text, found);
+  return (await leavesQuestion(reader, text, found)) ? inDoubt(found) : found;
 }

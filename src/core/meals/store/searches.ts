@@ -5,13 +5,8 @@ import { findByQuery, type Pantry } from '../../offers/pantry-store';
 import { ownCandidate } from '../../search/own-foods';
 import type { Candidate } from '../../search/ranking/rank';
 import { oncePerItem } from '../../text/lazy';
+import type { Found } from '../likeliest-result';
 import { MAX_MATCHES } from '../match';
-
-/** A result of search, and the text by which it was ranked. */
-export interface Found {
-  food: Food;
-  text: Candidate<unknown>;
-}
 
 const plainIdOf = ({ id }: Food) => splitStandInId(id).plainId;
 

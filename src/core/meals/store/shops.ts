@@ -1,7 +1,8 @@
 // A food is from the shop that was named before it, if that sells it.
 import { splitAmount } from '../../amounts/typed-amount';
+import { isSettled } from '../finding';
 import type { MealItem } from '../meal';
-import { findNamed, isSettled } from './named-food';
+import { findNamed } from './named-food';
 import { findNoted } from './noted-food';
 import type { Reader } from './reader';
 import { sideBySide } from './side-by-side';
@@ -37,9 +38,14 @@ async function findAt(reader: Reader, text: string, { brand, isNamed }: Shop) {
   const query = `${brand.replace(/ ?[(（].*/, '')} ${hasSize ? words : text}`;
   const found = await (hasSize ? findNamed(reader, query, amount) : findNoted(reader, query));
   const isSized = hasSize && found.answers === 'kind' && !found.matches[0]?.doubt;
-  return (found.answers === 'name' || isSized) && isSettled(found) && found.namedBrand === brand
-    ? found
-    : null;
+  if (!(found.answers === 'name' || isSized) || !isSettled(found) || !found.namedBrand) return null;
+
+  // A chain has the same item on its menu in each country.
+  const name = found.matches[0]?.helping.name.toLowerCase();
+  const match = found.matches.find(
+    ({ helping }) => helping.brand === brand && helping.name.toLowerCase() === name,
+  );
+  return match ? [match, ...found.matches.filter((other) => other !== match)] : null;
 }
 
 export function fromTheirShops(reader: Reader, lone: readonly LoneItem[]): Promise<MealItem[]> {
@@ -52,7 +58,7 @@ export function fromTheirShops(reader: Reader, lone: readonly LoneItem[]): Promi
   });
 
   return sideBySide(orders, async ({ item, order, earlierShop }) => {
-    const found = order && earlierShop && (await findAt(reader, order, earlierShop));
-    return found ? { ...item, matches: found.matches } : item;
+    const matches = order && earlierShop && (await findAt(reader, order, earlierShop));
+    return matches ? { ...item, matches } : item;
   });
 }
