@@ -37,11 +37,12 @@ function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): S
   return null;
 }
 
-/** 300 ml of a powder is the drink that was made of it, and not so much powder. */
+/** 300 ml of a powder is the drink that was made of it, unless it is one that cooks measure by the cup. */
 function inMl(food: Food, ml: number): Serving | null {
   const byDensity = poured(food, ml);
   const serving = byDensity ?? weighed(food, ml);
-  if (!serving || ml <= MAX_SPOONFULS_ML || isDrink(food)) return serving;
+  const isByVolume = isDrink(food) || food.portions.some(({ id }) => id.endsWith('カップ'));
+  if (!serving || ml <= MAX_SPOONFULS_ML || isByVolume) return serving;
 
   const isRich = kcalOf(serving) > (gramsOf(serving) ?? ml) * LIQUID.maxKcalPerG;
   const isLight = (gramsOf(serving) ?? ml) < ml * LIQUID.minGPerMl;

@@ -14,9 +14,13 @@ export interface Description {
 export const nounOf = ({ words }: FoodPhrase) =>
   words.filter((word) => !isManner(word)).at(-1) ?? words.at(-1) ?? '';
 
+/** "Cooked" and "low fat" name no food, but "a soft drink" does. */
+const onlyDescribes = ({ words, text }: FoodPhrase) =>
+  words.every(isManner) && !/\b(?:drink|beverage|sub)s?$/.test(text);
+
 const isAnotherFood = (phrase: FoodPhrase) =>
   phrase.words.length > 0 &&
-  !phrase.words.every(isManner) &&
+  !onlyDescribes(phrase) &&
   (phrase.link === 'new' ||
     isMeasured(phrase) ||
     (phrase.link === 'and' && phrase.amount !== null));
@@ -34,9 +38,12 @@ export function runsOf(phrases: readonly FoodPhrase[]): FoodPhrase[][] {
 
 /** "A taco, weighing 148 g" has its amount in a phrase of its own. */
 export function amountOf({ head, details }: Description): TypedAmount | null {
-  const later = details.find((detail) =>
-    detail.words.length === 0 ? detail.amount : detail.words.every(isManner) && isMeasured(detail),
-  )?.amount;
+  const givesAmount = (detail: FoodPhrase) =>
+    detail.words.length === 0
+      ? detail.amount
+      : onlyDescribes(detail) && isMeasured(detail) && !head.amount;
+
+  const later = details.find(givesAmount)?.amount;
   if (!later || !head.amount) return head.amount ?? later ?? null;
 
   const isExact = later.counts.some(({ unit }) => unit === 'gram' || unit === 'ml');
@@ -72,11 +79,7 @@ export function partsOfFood(
     // The bagel of "butter on a bagel" is eaten too.
     if (detail.link === 'about') return isFilled || !isBase(noun) || name.includes(noun);
 
-    return (
-      detail.words.every(isManner) ||
-      (listsFillings && isFilling(noun)) ||
-      answered.includes(detail)
-    );
+    return onlyDescribes(detail) || (listsFillings && isFilling(noun)) || answered.includes(detail);
   }
 
   return details.filter(isPartOfIt);

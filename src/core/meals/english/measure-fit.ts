@@ -1,6 +1,6 @@
 // How well a food suits the measure in which it was eaten.
 import { measureOf, readLabel } from '../../amounts/portion-label';
-import type { TypedAmount } from '../../amounts/typed-amount';
+import { isCountedIn, type TypedAmount } from '../../amounts/typed-amount';
 import type { Count } from '../../amounts/words/counts';
 import type { Market } from '../../foods/market';
 import { areFarApart } from '../match';
@@ -42,7 +42,10 @@ export function rankByMeasure<Ranked extends DescriptionFit & { match: Match }>(
 ): Ranked[] {
   const [best] = byWords;
   const named = best?.missing.length === 0 && !best.saysMore ? best.match : null;
-  const isOtherFood = (match: Match) => named && lacksMeasure(named) && areFarApart(match, named);
+  // What is canned is often in oil or syrup.
+  const isInCans = amount !== null && isCountedIn(amount, ['can']);
+  const isOtherFood = (match: Match) =>
+    named && lacksMeasure(named) && !isInCans && areFarApart(match, named);
 
   const costOf = ({ match, cost }: Ranked) =>
     cost +
