@@ -83,7 +83,7 @@ test('a diary from a newer release is refused with the reason', async () => {
 });
 
 test('a catalogue that could not be copied at launch is copied when it is needed', async () => {
-  install(4);
+  install(5);
   device.isFull = true;
   launch();
   await find('button', 'Add food');
@@ -95,7 +95,7 @@ test('a catalogue that could not be copied at launch is copied when it is needed
 });
 
 test('while the catalogue cannot be copied, own foods are offered beside the reason', async () => {
-  install(4);
+  install(5);
   device.isFull = true;
   launch();
   await tap('Add food');

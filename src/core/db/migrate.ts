@@ -15,6 +15,7 @@ import { addNutrients } from './migrations/003/nutrients';
 import { addPortionIds } from './migrations/003/portions';
 import { indexGivenAmounts } from './migrations/004/given-amounts';
 import { addPastIndex } from './migrations/004/past-index';
+import { correctEachSize } from './migrations/005/corrections';
 
 type Migration = readonly Sql[];
 
@@ -32,6 +33,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...addKeptFoods,
   ],
   [...addPastIndex, ...indexGivenAmounts],
+  correctEachSize,
 ];
 
 /** 0 for a file that is still empty. */

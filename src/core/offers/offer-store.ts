@@ -93,10 +93,7 @@ async function mine(browsing: Browsing): Promise<OfferSection[]> {
     { title: 'custom', offers: editable(custom) },
     {
       title: 'corrected',
-      offers: await searchAmong(
-        corrections.map(({ foodId }) => foodId),
-        browsing,
-      ),
+      offers: await searchAmong([...new Set(corrections.map(({ foodId }) => foodId))], browsing),
     },
   ];
 }

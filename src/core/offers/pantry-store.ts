@@ -37,9 +37,9 @@ export interface Pantry extends PantrySources {
 /** A food from any source, as this user has it. */
 export function personalized({ own, formerIds }: Pantry, found: Food): Food {
   const food = formerIds.has(found.id) ? { ...found, formerIds: formerIds.get(found.id) } : found;
-  const correction = own.corrections.find(({ foodId }) => foodId === food.id);
+  const corrections = own.corrections.filter(({ foodId }) => foodId === food.id);
 
-  return withStandInId(correction ? corrected(food, correction) : food);
+  return withStandInId(corrections.reduce(corrected, food));
 }
 
 /** The foods in the order of their ids. One that no longer exists is left out. */

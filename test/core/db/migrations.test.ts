@@ -11,6 +11,7 @@ import { readActivityChoices } from '../../../src/core/exercise/activity-store';
 import { failureKindOf } from '../../../src/core/failures/failure';
 import { readDieter } from '../../../src/core/goals/dieter-store';
 import { readColorGroups } from '../../../src/core/groups/color-group-store';
+import { readCorrections } from '../../../src/core/own-foods/store/corrections';
 import { readCustomFoods } from '../../../src/core/own-foods/store/custom-foods';
 import { readPeriods } from '../../../src/core/periods/period-store';
 import { readSettings } from '../../../src/core/settings/settings-store';
@@ -36,6 +37,8 @@ test.each([
   [1, 'a77926b3c6cabc6777b490eb6b148b2c13dd70160bda277e4ea5f81024f04d27'],
   [2, '59d851b67e0961f57a15db4e9b3a0cc34dbef207fb390f69b41569c023a74ff2'],
   [3, '636ac2048c5251ff7c4cdbff886ed56ce3077d0ed1c5d8f14880bee5bcd5006f'],
+  [4, '2460dcad67d9e5bdd6dea38448ba8e02b8c077f6e0e4531a06f8dcfaa3edcd86'],
+  [5, '4221c9959af84e4d1d368333c82aff5e879a8dc9131cb46fe35c7fbe0eb527b8'],
 ])('the migration to format %i is as it was released', (format, digest) => {
   const text = MIGRATIONS[format - 1].map((statement) => statement.sql).join(';');
 
@@ -72,6 +75,12 @@ describe.each(FORMATS)('a diary of format %i', (format) => {
   test('ends up with the schema of a new diary', async () => {
     expect(await schemaOf(diaryOfFormat(format))).toEqual(await schemaOf(sqliteFile()));
   });
+});
+
+test('a correction of format 4 is kept', async () => {
+  const diary = await openDiary(diaryOfFormat(4).connect());
+
+  expect(await readCorrections(diary)).toMatchObject([{ portion: { label: '1 bag', kcal: 180 } }]);
 });
 
 test('a diary from a newer release is refused, and not a byte of it changes', async () => {

@@ -181,6 +181,18 @@ describe('a correction', () => {
     expect(await user.rows(CODE)).toEqual(['星クッキー 1枚 50']);
   });
 
+  test('of one size outlasts that of another, and gives way to a later one of its own', async () => {
+    await correct('流星丼', { label: '並盛', kcal: 640, fatG: 21 });
+    await correct('流星丼', { label: '並盛', kcal: 650, fatG: 21 });
+    const food = await correct('流星丼', { label: '大盛', kcal: 850, fatG: 23 });
+
+    expect(food.portions.map(({ kcal }) => kcal)).toEqual([650, 850]);
+    expect(await user.rows('', 'mine')).toEqual(['流星丼 並盛 650']);
+
+    await deleteCorrection(diary, food);
+    expect((await user.first('流星丼')).food.portions.map(({ kcal }) => kcal)).toEqual([600, 800]);
+  });
+
   test.each([
     ['星クッキー', { label: '1箱', grams: 80, kcal: 480 }, '1枚 60,1箱 480'],
     ['星クッキー', { label: '1枚', kcal: 60 }, '1枚 60,1箱 480'],

@@ -5,11 +5,11 @@ import { idsOf, type Food } from '../../foods/food';
 import type { Correction } from '../correction';
 import { keepFood } from './kept-foods';
 
-/** The latest comes first. */
+/** In the order in which they were made, and are applied. A portion has at most one. */
 export function readCorrections(db: Statements): Promise<Correction[]> {
   const corrections = sql`
     SELECT json_object('foodId', foodId, 'portion', json(portion), 'correctedOn', correctedOn) AS json
-    FROM foodCorrections ORDER BY rowid DESC`;
+    FROM foodCorrections ORDER BY rowid`;
 
   return jsonRows(db, corrections);
 }
