@@ -3,6 +3,7 @@ import { compact, countBy, groupBy, maxBy, memoize, uniqBy } from 'es-toolkit';
 import { estimatedLabel } from '../../src/core/foods/portion-label';
 import { brandKey, ONE_SERVING } from '../catalogue-food';
 import { KINDS, UNKNOWN_KIND } from '../kinds/kinds';
+import { lacksEnergy } from './false-zeros';
 import { hasSize, ratioOf, type Pack } from './pack';
 import { helpingOf, isHelping, usualOf, type Size } from './portions';
 import { isOtherSize } from './variety';
@@ -88,7 +89,7 @@ const asEstimate = ({ label, size }: Size): Size => ({ label: estimatedLabel(lab
 
 function exampleOf(pack: Pack): Example | null {
   const { label, size } = usualOf(pack) ?? {};
-  if (!label || !size || !pack.per100 || isOtherSize(pack)) return null;
+  if (!label || !size || !pack.per100 || isOtherSize(pack) || lacksEnergy(pack)) return null;
 
   // Bowls of crackers must not outvote the one cracker that a source has weighed.
   if (pack.kind.isEatenByPiece && isHelping({ label }, pack)) return null;

@@ -57,6 +57,16 @@ test.each([
   expect(usual).toBe('小皿1皿 40g: 132');
 });
 
+test('no size is taken from a row with too little energy for such a food', async () => {
+  const [usual] = await portionsOfFirst(
+    '石屋製菓',
+    ['白い恋人', 550],
+    ['白い恋人 月', 130, '70 g'],
+  );
+
+  expect(usual).toBe('小皿1杯 30g: 165');
+});
+
 test("a line with no size at all goes by its kind's household measure", async () => {
   expect(await portionsOfFirst('岩塚製菓', ['田舎のおかき', 450])).toEqual([
     '小皿1杯 30g: 135',
