@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { noop, queryOptions, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { mendDiary } from '../../core/backup/store/mend';
 import { findLatestSoundCopy } from '../../core/safety/store/copies';
@@ -38,7 +38,11 @@ export function useMendOrFindCopy() {
 
   return useQuery({
     queryKey: [DIARY_KEY, 'latestSoundCopy'],
-    queryFn: ({ client }) => client.query(mending).then(() => findLatestSoundCopy(diaryFiles)),
+    async queryFn({ client }) {
+      // However the mending fails, the other ways on must still be offered.
+      await client.query(mending).catch(noop);
+      return findLatestSoundCopy(diaryFiles);
+    },
   });
 }
 

@@ -78,6 +78,14 @@ test('damage to the index of the past alone is mended without a question', async
   expect(await find('button', /^Stew.*January 7/)).toBeOnTheScreen();
 });
 
+test('a diary that fails to be mended can still give way to a backup', async () => {
+  install(MIGRATIONS.length, 'DROP TABLE customActivities');
+  await damage('exerciseEntries');
+  launch();
+
+  expect(await find('button', 'Restore from a backup')).toBeOnTheScreen();
+});
+
 test.each([
   ['at launch', 'sqlite_schema'],
   ['only when the calendar is read', 'exerciseEntries'],
