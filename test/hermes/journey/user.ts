@@ -104,7 +104,7 @@ export async function tapQuickly(...names) {
 export const choose = (name) => tap(name, 'radio');
 
 /** iOS has no role for a tab, so its name says that it is one. */
-export const openTab = (name) => tap(new RegExp(`^${name}, tab`));
+export const openTab = (name) => tap(new RegExp(`^${name}, (tab|タブ)`));
 
 export const replaceText = (field, text) =>
   send(field, 'Change', { text, eventCount: field.props.mostRecentEventCount + 1 }, 'discrete');
