@@ -1,6 +1,7 @@
 // A label gives the bag, and people count its sticks or its box. The table has what one typically holds.
 import path from 'node:path';
 import { z } from 'zod';
+import { estimatedLabel } from '../../src/core/foods/portion-label';
 import { roundTo } from '../../src/core/numbers/numbers';
 import { weighedPortion, type CatalogueFood, type CataloguePortion } from '../catalogue-food';
 import { countLabel } from '../packs/wording/counters';
@@ -34,8 +35,7 @@ function withPortion(portions: CataloguePortion[], { counter, holds }: Piece): C
   const base = unit === 'g' ? portions.find(({ grams }) => grams) : oneIn(unit);
   if (!base || oneIn(counter)) return portions;
 
-  const one = countLabel(1, counter);
-  const label = { ja: `${one.ja}（目安）`, en: `${one.en}, estimated` };
+  const label = estimatedLabel(countLabel(1, counter));
   const times = unit === 'g' ? figure / (base.grams ?? figure) : figure;
   const grams = base.grams && roundTo(base.grams * times, 1);
   return [...portions, { ...weighedPortion(label, 100 * times, base), grams }];

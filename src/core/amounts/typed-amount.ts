@@ -4,7 +4,7 @@ import { impliedFood } from './implied-food';
 import type { Unit } from './words/counts';
 import { takeOffPart } from './words/part-words';
 import { sizeOf, type Size } from './words/sizes';
-import { respellAmount } from './words/spelling';
+import { respellAmount } from './spelling/respell';
 import { namesNothing, takeOffTerm, type Term } from './words/terms';
 
 export type TypedCount = Extract<Term, { unit: string }>;

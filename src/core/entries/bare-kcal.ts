@@ -1,6 +1,6 @@
 import { productOf, splitAmount } from '../amounts/typed-amount';
 import { KCAL } from '../amounts/words/counts';
-import { respellAmount } from '../amounts/words/spelling';
+import { respellAmount } from '../amounts/spelling/respell';
 import { oneOf } from '../foods/serving';
 import { roundTo, type NumberRange } from '../numbers/numbers';
 import { parseNumber } from '../text/number-text';

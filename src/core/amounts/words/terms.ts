@@ -1,10 +1,10 @@
 // Where in a query the words of an amount may stand.
 import { lazy } from '../../text/lazy';
+import { NUMBERED_NAME } from '../spelling/english';
+import { PARTY } from '../spelling/own-share';
 import { countOf, NUMBER_FIRST, UNIT, UNIT_FIRST, VESSEL, type Count } from './counts';
 import { DIGITS, NUMERAL, valueOf } from './numerals';
-import { PARTY } from './own-share';
 import { SIZE, sizeOf, type Size } from './sizes';
-import { NUMBERED_NAME } from './spelling';
 import { wordTable } from './word-table';
 
 /** One thing that was said of the amount. */

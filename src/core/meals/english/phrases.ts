@@ -1,8 +1,9 @@
 // An English sentence as the phrases that name or describe its foods.
+import { NUMBERED_NAME } from '../../amounts/spelling/english';
+import { respell, type Respelling } from '../../amounts/spelling/respelling';
 import { splitAmount, type TypedAmount } from '../../amounts/typed-amount';
 import { takeOffPart } from '../../amounts/words/part-words';
 import { sizeOf } from '../../amounts/words/sizes';
-import { NUMBERED_NAME } from '../../amounts/words/spelling';
 import { paraphrases } from '../../search/meanings/rewordings';
 import { foldWords } from '../../search/words/fold';
 import { lazy } from '../../text/lazy';
@@ -37,7 +38,7 @@ const patterns = lazy(() => ({
 }));
 
 /** One spelling for what a sentence may put in several ways, and names that hold a joining word. */
-const REWRITES: readonly [typed: RegExp, plain: string][] = [
+const REWRITES: readonly Respelling[] = [
   [/['’"“”]/g, ''],
   [/\b(fl|oz|dr|mr|st|tbsp|tsp|lb)\./g, '$1'],
   [/[()]/g, ' '],
@@ -177,33 +178,31 @@ const reworded = (phrase: FoodPhrase): FoodPhrase => ({
 export const isSentence = (text: string) =>
   patterns().link.test(text.toLowerCase()) || /^(?:i|we|had|ate|drank|just)\b/i.test(text);
 
+/** How `next` is linked, once the words before it have turned out to name nothing. */
+function linkPast(written: string, link: Link, markAfter: string, next: FoodPhrase): Link {
+  // The "on" of "snacked on an apple" belongs to the verb.
+  if (/^ (?:on|in) $/.test(markAfter) && /ed\b|ing\b/.test(written)) return 'new';
+
+  const startsFood = link === 'new' && (next.link !== 'about' || next.amount !== null);
+  return next.link === 'and' || startsFood ? link : next.link;
+}
+
 export function phrasesOf(sentence: string): FoodPhrase[] {
-  const text = REWRITES.reduce(
-    (soFar, [typed, plain]) => soFar.replace(typed, plain),
-    sentence.toLowerCase(),
-  );
-  const pieces = text.split(patterns().link);
+  // The words and the marks between them alternate.
+  const pieces = REWRITES.reduce(respell, sentence.toLowerCase()).split(patterns().link);
 
   const phrases: FoodPhrase[] = [];
   for (let at = pieces.length - 1; at >= 0; at -= 2) {
-    const link = linkOf(pieces[at - 1] ?? ';');
-    const phrase = { ...phraseOf(pieces[at] ?? '', link), isSource: pieces[at - 1] === ' from ' };
+    const [written = '', markAfter = ''] = pieces.slice(at);
+    const markBefore = pieces[at - 1] ?? ';';
+    const link = linkOf(markBefore);
+    const phrase = { ...phraseOf(written, link), isSource: markBefore === ' from ' };
     const [next] = phrases;
 
     if (next && phrase.text !== '' && runsOn(phrase, next))
       phrases[0] = phraseOf(`${phrase.text} ${next.text}`, link);
     else if (phrase.words.length > 0 || isMeasured(phrase)) phrases.unshift(phrase);
-    else if (
-      next &&
-      /^ (?:on|in) $/.test(pieces[at + 1] ?? '') &&
-      /ed\b|ing\b/.test(pieces[at] ?? '')
-    )
-      next.link = 'new';
-    else if (
-      next &&
-      (next.link === 'and' || (link === 'new' && (next.link !== 'about' || next.amount)))
-    )
-      next.link = link;
+    else if (next) next.link = linkPast(written, link, markAfter, next);
   }
   return phrases.map(reworded);
 }

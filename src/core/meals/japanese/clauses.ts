@@ -1,4 +1,5 @@
 // A Japanese text as the runs of words that its punctuation and verbs set apart.
+import { respell, type Respelling } from '../../amounts/spelling/respelling';
 import { splitAmount } from '../../amounts/typed-amount';
 import { oneOf } from '../../search/words/dictionary';
 import { lazy } from '../../text/lazy';
@@ -14,7 +15,7 @@ export const isOnlyAmount = (text: string) => splitAmount(`${ANY_FOOD} ${text}`)
 
 const nameIn = (text: string) => withoutRemarks(splitAmount(text).words);
 
-const rewrites = lazy((): [typed: RegExp, plain: string][] => {
+const rewrites = lazy((): Respelling[] => {
   const ending = oneOf(words.verbEndings);
   const putting = oneOf(words.puttingVerbs);
 
@@ -108,7 +109,7 @@ const ifEaten = (clause: string) => (clause === '' || UNEATEN.test(nameIn(clause
 
 /** Each is read only when it is asked for, so that a long text need not be read in one go. */
 export function* clausesOf(text: string): Iterable<string> {
-  const plain = rewrites().reduce((soFar, [typed, put]) => soFar.replace(typed, put), text);
+  const plain = rewrites().reduce(respell, text);
   let earlier = '';
 
   for (const written of withVarietiesNamed(withoutHeadings(plain)).split(BETWEEN_CLAUSES)) {

@@ -50,6 +50,9 @@ const MAX_CUTS = 4 * MEAL_LIMITS.foods;
 
 const CUTS = /[、。,;\n]+|[とやに]|(?<=[^ -~]) (?=[^ -~])/g;
 
+/** 昼 800 has no food of which it could be an amount. */
+const LONE_NUMBER = /^[\s:]*;[\s:,]*(\d{2,4})\s*$/;
+
 type Read = Promise<MealItem[] | Refusal>;
 
 async function readJapanese(reader: Reader, text: string, skipsOneFood: boolean): Read {
@@ -115,7 +118,11 @@ export async function readMeal(pantry: Pantry, request: MealRequest): Promise<Me
   const items: MealItem[] = [];
 
   for (const { text, when } of sittingsOf(withoutChatter(whole))) {
-    const read = await readItems(reader, text, request.skipsOneFood && text === whole);
+    const read = await readItems(
+      reader,
+      text.replace(LONE_NUMBER, '$1kcal'),
+      request.skipsOneFood && text === whole,
+    );
     if (typeof read === 'string' || items.length + read.length > MEAL_LIMITS.foods)
       return resultOf('tooMany');
     items.push(...read.map((item) => ({ ...item, when })));

@@ -1,8 +1,6 @@
 // What the writer ate of a dish that was shared, partly left or had again, as a plain amount.
-import { ENGLISH_NUMERAL, englishValueOf, NUMERAL, valueOf } from './numerals';
-
-type Plain = string | ((typed: string, ...groups: string[]) => string);
-export type Respelling = readonly [typed: RegExp, plain: Plain];
+import { ENGLISH_NUMERAL, englishValueOf, NUMERAL, valueOf } from '../words/numerals';
+import type { Respelling } from './respelling';
 
 const PIECE = '(?:[個枚本貫粒皿杯缶袋]|切れ|ピース)';
 const PEOPLE = `(${NUMERAL})[人り](?:[で ] ?|$)`;
@@ -36,6 +34,7 @@ export const ownShare = (): Respelling[] => [
     (_, people) => oneIn(Number(people) || englishValueOf(people)),
   ],
 
+  // 8切れ中3切れ, and 6個 2個残した.
   [
     new RegExp(
       `(${NUMERAL})(${PIECE})(?:(?:入り|パック)? ?(?:のうちの?|中)|(?:入り|パック)[のを]?|(?= ?${NUMERAL}${PIECE} ?残)) ?(${NUMERAL})\\2( ?残(?:す|した?))?$`,
@@ -43,6 +42,12 @@ export const ownShare = (): Respelling[] => [
     (_, all, unit, some, left) =>
       ` ${left ? Math.abs(valueOf(all) - valueOf(some)) : valueOf(some)}${unit}`,
   ],
+  // What was eaten is the rest.
+  [
+    /(\d)\/(\d+) ?残(?:す|した?)$/,
+    (_, part, whole) => `${Math.abs(Number(whole) - Number(part))}/${whole}`,
+  ],
+  [/(?<=半分) ?残(?:す|した?)$/, ''],
   [/(?<=\d[個枚本缶])(?:入り|パック)(?=[ のを]|$)/, ''],
   [/^(\d+) (?:out )?of (?:the )?\d+ (?=slices|pieces)/i, '$1 '],
 
