@@ -28,7 +28,7 @@ const isExact = ({ unit }: Count) => unit === 'gram' || unit === 'ml' || unit ==
 /** In "1 small single serving bag", the number counts each unit. "5 shrimp" counts the food itself. */
 function englishCounts(text: string): Count[] {
   const { englishUnit, leadingNumber } = patterns();
-  const outside = text.replace(/\(.*/, '');
+  const outside = text.replace(/\(.*|^a few .*/, '');
   const number = leadingNumber.exec(outside)?.[0];
   const quantity = number ? valueOf(number) : 1;
   const units = (outside.match(englishUnit) ?? []).map(countOf).filter((each) => !isExact(each));

@@ -123,6 +123,11 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   const isByTheGlass = unit === 'any' && unitsOfUsual(wish).includes('helping') && isDrink(food);
   if (isByTheGlass) return times(sizedPortion(wish) ?? usual, quantity);
 
+  // ポテトL 2個 is two large orders, and not two large fries.
+  const sized = unit === 'any' || unit === 'item' ? sizedPortion(wish) : undefined;
+  const isSizedOrder = sized && measureOf(sized).counts.every((each) => each.unit === 'ml');
+  if (isSizedOrder && !counted(wish, count)) return asOrders(wish, { ...count, unit: 'any' });
+
   // A 個 of crisps may be a bag or a crisp, and so may each of "6 crisps".
   const usualUnit = measureOf(usual).counts.find((each) => each.quantity === 1)?.unit;
   const mayBePieces = unit === 'item' || (place === 'before' && quantity > MAX_WHOLE_ORDERS);

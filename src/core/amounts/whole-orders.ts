@@ -69,6 +69,8 @@ const SERVED_WHOLE: readonly FoodKind[] = [
 ];
 const WHOLE_DISH: readonly Unit[] = ['item', 'sheet', 'helping', 'pack'];
 
+const HEAPS: readonly Unit[] = ['cup', 'tablespoon', 'teaspoon', 'helping', 'smallDish', 'handful'];
+
 /** A packet's label may give a serving that is far less than the packet. */
 const isPacket = ({ origin }: Food) =>
   origin?.publisher === 'openFoodFacts' || origin?.publisher === 'usdaBranded';
@@ -94,7 +96,7 @@ function countsOrders(wish: Wish, portion: Portion, count: Count): boolean {
 
   // "2 biscuits" are not twice a label's "1 cup".
   const units = unitsOfUsual(wish);
-  const isScooped = isPacket(food) && !isDrink(food) && units.some((each) => MEANINGS[each]?.ml);
+  const isScooped = isPacket(food) && !isDrink(food) && units.some((each) => HEAPS.includes(each));
   if (unit === 'any' && (isFew || food.parts)) return !isScooped;
 
   const isDish = isFew && isEstimate(food) && WHOLE_DISH.includes(unit);

@@ -88,7 +88,8 @@ export function likeliestOf(found: readonly Found[], words: string, meanings: re
   const lacksFlavour = first?.food.brand && first.food.name.startsWith(`${words} `);
   if (lacksFlavour && likeliest && !isAnswered(answerTo(likeliest))) return first;
 
-  if (!likeliest || !isStray(meanings, likeliest) || isWholeName(likeliest)) return likeliest;
+  if (!likeliest || !isStray(meanings, likeliest)) return likeliest;
+  if (isWholeName(likeliest)) return found.find(isAsTyped) ?? likeliest;
 
   // "M&M's, Vanilla Yogurt" has the name only before its comma.
   const plain = found.find((each) => each.food.brand === null && isAnswered(answerTo(each)));

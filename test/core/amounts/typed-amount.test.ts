@@ -169,6 +169,17 @@ test('pieces are not taken for whole packs', () => {
   expect(served('からあげ 2個', { '1食分': null }, at('からあげ'))).toBe('asks: unit');
 });
 
+test('things that are counted are not so many of a packet’s heaps or containers', () => {
+  const packet = { brand: 'Maker', origin: { publisher: 'usdaBranded' } };
+
+  expect(served('2 biscuits', { '1 cup': 40 }, packet)).toBe('asks: unit');
+  expect(served('2 truffles', { '1 small bowl': 30 }, packet)).toBe('asks: unit');
+  expect(served('3 sweets', { 'A few pieces': 10 }, packet)).toBe('asks: unit');
+  expect(served('10 carrots', { 'Typical serving': 90, '1 jar': 110 })).toBe('asks: unit');
+  expect(served('4 slices of turkey', { '1 tail': 60 })).toBe('asks: unit');
+  expect(served('5 fish sticks', { '1 nugget': 10, '1 stick': 20 })).toBe('1 stick × 5');
+});
+
 test('a product is searched for with its number, also beside a count', () => {
   expect(interpret('みるく1000 2本').map(({ letters }) => letters)).toContain('みるく1000');
 });

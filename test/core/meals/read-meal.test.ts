@@ -14,7 +14,15 @@ import { onboardedDiary } from '../../support/sqlite';
 
 let catalogue, diary;
 beforeAll(async () => {
-  catalogue = catalogueIn(await host.ownListBytes());
+  const ownList = catalogueIn(await host.ownListBytes());
+
+  // As on a phone, each answer comes in a turn of its own. Searches that run side by side then ask in
+  // the same order on both engines, although their promises take different numbers of steps.
+  async function value(statement) {
+    await new Promise((resolve) => setImmediate(resolve));
+    return ownList.value(statement);
+  }
+  catalogue = { ...ownList, value };
 });
 beforeEach(async () => {
   diary = await onboardedDiary();
@@ -244,6 +252,8 @@ describe.each([
       ['1 and 1/2 bananas', 'Banana 150'],
       ['鮭 生 100g', '生鮭 100'],
       ['素麺 3束、お米 2合、砂糖 100cc', 'そうめん（乾麺） 150, 米（炊く前） 300, 砂糖 65'],
+      ['ポテト L 2個、生 大 2杯', 'フライドポテト 340, 生ビール 1200'],
+      ['1ポンドステーキ、ハーフベーコン 4枚', 'ステーキ 453.6, ベーコン 36'],
       ['青汁 200ml', '青汁 3 unit?'],
       ['3 apple slices', 'Apple 90'],
       ['5 pieces of apple', 'Apple 150'],

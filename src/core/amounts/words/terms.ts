@@ -93,7 +93,7 @@ const OTHER_MEASURE = `${DIGITS} (?!(?:${UNIT}|cream|leg|breast|loin|shoulder|he
 
 /** ルー半分 and 麺2倍 change a part of the dish by an amount that no recipe here can tell. */
 const OF_OTHER_PART =
-  '(?:ルー|ルウ|具|おかず|衣)[はを]?(?:半分|少な[め目]|多[め目]|大盛り?)|(?:ルー|具|肉|麺|ご飯|ごはん|ライス)(?:[\\d.]+倍|増量)';
+  '(?:ルー|ルウ|具|おかず|衣|(?<=丼 )(?:カツ|肉))[はを]?(?:半分|少な[め目]|多[め目]|大盛り?)|(?:ルー|具|肉|麺|ご飯|ごはん|ライス)(?:[\\d.]+倍|増量)';
 
 /** Quick tests, which spare most queries the compiling and trying of the long patterns. */
 const HAS = { numeral: new RegExp(NUMERAL), no: /の/, of: / of /i, space: / / };
@@ -130,7 +130,10 @@ const PLACES: readonly Place[] = [
   [atStart('\\d/\\d+', 'の'), bare('before')],
   [atStart('半分|ハーフ(?:サイズ)?', 'の'), half],
   [
-    atStart('半|ハーフ', '(?=ライス|チャーハン|炒飯|ラーメン|カレー|ご飯|ごはん|うどん|そば)'),
+    atStart(
+      '半|ハーフ',
+      '(?=ライス|チャーハン|炒飯|ラーメン|カレー|ご飯|ごはん|うどん|そば|ベーコン)',
+    ),
     half,
   ],
   [atStart('[大中小]', '(?=ライス|ご飯|ごはん)'), sized],
@@ -149,7 +152,7 @@ const PLACES: readonly Place[] = [
   // 150gごはん, 8枚切り食パン, 大盛り牛丼 and 小さいおにぎり, but not 大根 or 三つ葉.
   [atStart(`(?=\\d|.盛|.枚切|特大|[大小][きさ])${SIZE}`, `(?![切り盛])(?=${JAPANESE})`), sized],
   [
-    atStart(`${DIGITS}(?:g|ml|グラム|[個枚杯本])`, `(?![切入])(?=${JAPANESE})`),
+    atStart(`${DIGITS}(?:k?g|ml|グラム|ポンド|[個枚杯本])`, `(?![切入])(?=${JAPANESE})`),
     counted,
     HAS.numeral,
   ],
