@@ -89,9 +89,11 @@ export function likeliestOf(found: readonly Found[], words: string, meanings: re
   if (lacksFlavour && likeliest && !isAnswered(answerTo(likeliest))) return first;
 
   if (!likeliest || !isStray(meanings, likeliest)) return likeliest;
-  if (isWholeName(likeliest)) return found.find(isAsTyped) ?? likeliest;
+
+  const plain = found.find((each) => each.food.brand === null && isAnswered(answerTo(each)));
+  if (isWholeName(likeliest))
+    return plain && answerTo(plain).answers === 'name' ? plain : likeliest;
 
   // "M&M's, Vanilla Yogurt" has the name only before its comma.
-  const plain = found.find((each) => each.food.brand === null && isAnswered(answerTo(each)));
   return plain ?? found.find(isWholeName) ?? likeliest;
 }

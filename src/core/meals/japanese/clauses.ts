@@ -81,6 +81,9 @@ const rewrites = lazy((): Respelling[] => {
       '$2$1',
     ],
     [/食パン ?((?:\d枚切り? ?)?\d枚)[ でをの]トースト(?:し[てた])?(?! ?\d)/g, 'トースト $1'],
+    // Left as they are, these would be taken for the name of some shop or variety.
+    [/(?<![A-Za-z])W(?=チーズ|バーガー)/g, 'ダブル'],
+    [/7プレミアムの? ?/g, 'セブン '],
     // By the glass, 生 is beer, and does not say that the food before it was raw.
     [/(?<=[;、。とで ])生(?= ?[大中小]? ?[\d一二三]杯)/g, '生ビール '],
     // すき家で牛丼 names the shop, as すき家の牛丼 does.
