@@ -48,7 +48,7 @@ function Caretaker() {
   return null;
 }
 
-/** The host comes with the one toast that no tap causes, which could otherwise be too early for it. */
+/** The host, with the one toast that no tap causes. */
 function Toasts() {
   useRecoverPhoto();
   return <ToastHost />;

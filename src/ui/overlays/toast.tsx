@@ -2,7 +2,7 @@ import { startTransition, useEffect } from 'react';
 import { AccessibilityInfo, Easing } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { describeFailedSave } from '../../i18n/describe-failure';
 import { useMessages } from '../../i18n/language-context';
 import type { Mood } from '../characters/art/moods';
@@ -67,12 +67,32 @@ const config = {
     isVisible && <ToastCard {...props} />,
 };
 
+/** The host is drawn after the first frame. A toast that comes sooner, as at an unlock, waits. */
+let hasHost = false;
+let waiting: ToastShowParams | null = null;
+
+function present(toast: ToastShowParams) {
+  // A transition, so that the changed screen is drawn before the toast.
+  if (hasHost) startTransition(() => Toast.show(toast));
+  waiting = hasHost ? null : toast;
+}
+
+function startHosting() {
+  hasHost = true;
+  if (waiting) present(waiting);
+
+  return () => {
+    hasHost = false;
+    setUndoOnShow(null);
+  };
+}
+
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const offset = Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET);
-  useEffect(() => () => setUndoOnShow(null), []);
+  useEffect(() => startHosting(), []);
 
   return (
     <Toast
@@ -102,10 +122,7 @@ function setUndoOnShow(offer: UndoOffer | null) {
 function show(notice: Notice, visibilityTime: number, offer = undoOnShow) {
   whenUncovered(() => {
     setUndoOnShow(offer);
-    // A transition, so that the changed screen is drawn before the toast.
-    startTransition(() =>
-      Toast.show({ props: notice, visibilityTime, onHide: () => setUndoOnShow(null) }),
-    );
+    present({ props: notice, visibilityTime, onHide: () => setUndoOnShow(null) });
     AccessibilityInfo.announceForAccessibility(notice.text);
   });
 }
