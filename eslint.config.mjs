@@ -72,6 +72,16 @@ export default defineConfig(
     },
   },
   {
+    name: 'browser tests share a tab',
+    files: ['test/browser/**/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'addInitScript', message: 'It would outlast the test. Use app.runAtEachLoad.' },
+      ],
+    },
+  },
+  {
     name: 'CommonJS configuration and test support',
     files: ['**/*.{js,cjs}'],
     languageOptions: { sourceType: 'commonjs', globals: { ...globals.node, ...globals.jest } },

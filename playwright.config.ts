@@ -23,7 +23,8 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/serve.ts',
   fullyParallel: true,
-  workers: '100%',
+  // A test spends part of its time waiting for frames, which another can use.
+  workers: '150%',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   reporter: 'list',
@@ -43,8 +44,8 @@ export default defineConfig({
         `--disable-features=${UNWANTED_FEATURES.join()}`,
         // Each test's page then finds the app already compiled.
         '--process-per-site',
-        // A page lives for seconds, so optimising its code costs more than it saves.
-        '--js-flags=--disable-optimizing-compilers',
+        // A page lives for seconds, so optimising its JavaScript costs more than it saves.
+        '--js-flags=--no-maglev --no-turbofan',
       ],
     },
   },

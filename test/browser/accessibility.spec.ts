@@ -16,7 +16,7 @@ const PATHS = [
   ['Log', 'Rice', 'Time'],
   ['Log', 'Weekly review'],
   ['Log', 'Nutrient balance', 'Protein', 'Change the target', '% of energy'],
-  ['Log', 'Nutrient balance', 'What can I still eat?', 'Shops', '7-Eleven'],
+  ['Log', 'Nutrient balance', 'What can I still eat?', 'Shops', /^7-Eleven/],
   ['Log', 'Nutrient balance', 'Nutrient targets', 'Shown on the day'],
   ['Log', 'Add exercise', 'Walking'],
   ['Log', 'Walking', 'Back', 'Delete this day'],
@@ -75,7 +75,7 @@ async function expectAccessible(app, control = /./) {
 }
 
 test.use({ viewport: { width: 320, height: 640 } });
-test.beforeEach(({ page }) => page.addInitScript({ path: require.resolve('axe-core/axe.min.js') }));
+test.beforeEach(({ app }) => app.runAtEachLoad({ path: require.resolve('axe-core/axe.min.js') }));
 
 /** Paths that begin alike pass the same screens, which the first of them checks. */
 const firstPathThrough = (screen) =>

@@ -75,6 +75,7 @@ test('a full disk at launch is called one, offers another try, and costs nothing
   await expect(app.text('storage is full')).toBeVisible();
   await limitTo(undefined);
   await app.tap('Try again');
+  await expect(app.find('tab', 'Calendar')).toBeVisible();
   await app.logRice();
 
   await limitTo(1);

@@ -98,7 +98,7 @@ test('the graph and range are remembered, and echarts is fetched after the launc
     ).some((text) => text.includes('_echarts_instance_'));
 
   // The page is idle only when the test says so.
-  await app.page.addInitScript(() => {
+  await app.runAtEachLoad(() => {
     window.requestIdleCallback = (run) => addEventListener('idle', run, { once: true });
   });
 

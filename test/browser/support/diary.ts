@@ -117,15 +117,15 @@ const isFault = (message) =>
 
 /** Each test gets a fresh install in Tokyo, and fails if the page reports any error. */
 export const test = base.extend({
-  app: async ({ page, context }, use) => {
+  app: async ({ page, profile }, use) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => isFault(message) && errors.push(message.text()));
 
-    const app = new Diary(page, await context.newCDPSession(page));
-    await app.moveTo('Asia/Tokyo');
+    const app = new Diary(page, profile.devTools);
+    await app.pickUp();
     await use(app);
-    await app.setOffline(false);
+    await app.putAway();
 
     expect(errors).toEqual([]);
   },

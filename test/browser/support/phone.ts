@@ -26,7 +26,23 @@ export class Phone {
   constructor(page, devTools) {
     this.page = page;
     this.devTools = devTools;
-    void page.addInitScript(lookBeforeTouching);
+    this.initScripts = [];
+  }
+
+  async pickUp() {
+    await this.runAtEachLoad(lookBeforeTouching);
+    await this.moveTo('Asia/Tokyo');
+  }
+
+  /** Leaves the tab as it was found, for the next test. */
+  async putAway() {
+    for (const script of this.initScripts) await script.dispose();
+    await this.setOffline(false);
+    await this.devTools.send('Network.disable');
+  }
+
+  async runAtEachLoad(script) {
+    this.initScripts.push(await this.page.addInitScript(script));
   }
 
   /** Starts the app, or starts it again, with the clock at that local time. */
@@ -49,7 +65,7 @@ export class Phone {
 
   /** Lets React finish drawing, or a name could be found on the screen that is being left. */
   settled = () =>
-    this.page.waitForFunction(() => scheduler.postTask(() => true, { priority: 'background' }));
+    this.page.evaluate(() => scheduler.postTask(() => null, { priority: 'background' }));
 
   tap = (name) => this.settled().then(() => this.button(name).first().tap());
   choose = (name) => this.settled().then(() => this.find('radio', name).tap());

@@ -1,32 +1,55 @@
 import { test as base, chromium } from '@playwright/test';
+import { readdirSync } from 'node:fs';
+import { EXPORT_DIR } from '../../../scripts/serve-web-export';
+
+/** Goes to an address of the app's site at which nothing runs. */
+const park = (page) => page.goto(`${process.env.APP_URL}metadata.json`);
+
+/** Chromium keeps compiled WebAssembly only for as long as some tab holds its module. */
+async function holdSqlite(tab) {
+  const wasm = readdirSync(EXPORT_DIR, { recursive: true }).find((file) => file.endsWith('.wasm'));
+
+  await park(tab);
+  await tab.evaluate(async (url) => {
+    globalThis.sqlite = await WebAssembly.compileStreaming(fetch(url));
+  }, wasm);
+}
 
 /**
- * A browser profile that a worker's tests use in turn, because a new one has to compile the app and
- * SQLite again. One tab stays on the app's site, which keeps its process and compiled code alive.
+ * A browser profile and a tab that a worker's tests use in turn, because new ones have to read and
+ * compile the app, its fonts and SQLite again.
  */
 class Profile {
   async open(locale) {
     if (locale !== this.locale) await this.close();
-    if (this.context) return this.context;
+    if (this.context) return this.page;
 
     this.locale = locale;
     this.context = await chromium.launchPersistentContext('');
-    [this.tab] = this.context.pages();
-    this.devTools = await this.context.newCDPSession(this.tab);
-    await this.tab.goto(`${process.env.APP_URL}metadata.json`);
-    return this.context;
+    await holdSqlite(this.context.pages()[0]);
+    this.page = await this.context.newPage();
+    this.devTools = await this.context.newCDPSession(this.page);
+    this.ownTabs = this.context.pages();
+    return this.page;
   }
 
   /** Leaves nothing of a test to the next. */
   async wipe() {
+    const { context, page } = this;
+
+    await page.removeAllListeners();
+    await page.unrouteAll();
+    await park(page);
+    await page.mouse.move(-1, -1);
+
     // Playwright cannot take its clock out of a context again.
-    const hasRealClock = await this.tab.evaluate(() => String(setTimeout).includes('native code'));
+    const hasRealClock = await page.evaluate(() => String(setTimeout).includes('native code'));
     if (!hasRealClock) return this.close();
 
-    for (const page of this.context.pages()) if (page !== this.tab) await page.close();
-    await this.context.unrouteAll();
-    await this.context.clearPermissions();
-    await this.context.setOffline(false);
+    for (const tab of context.pages()) if (!this.ownTabs.includes(tab)) await tab.close();
+    await context.unrouteAll();
+    await context.clearPermissions();
+    await context.setOffline(false);
     await this.devTools.send('Storage.clearDataForOrigin', {
       origin: new URL(process.env.APP_URL).origin,
       storageTypes: 'file_systems,local_storage,indexeddb,cache_storage,cookies',
@@ -39,7 +62,7 @@ class Profile {
   }
 }
 
-/** Each test has a new page and empty storage. */
+/** Each test loads the app anew, with empty storage. */
 export const test = base.extend({
   profile: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
@@ -51,14 +74,13 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  context: async ({ profile, locale }, use) => {
-    await use(await profile.open(locale));
+  page: async ({ profile, locale, viewport, colorScheme, reducedMotion }, use) => {
+    const page = await profile.open(locale);
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme, reducedMotion });
+    await use(page);
     await profile.wipe();
   },
 
-  page: async ({ page, viewport, reducedMotion }, use) => {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ reducedMotion });
-    await use(page);
-  },
+  context: ({ page }, use) => use(page.context()),
 });
