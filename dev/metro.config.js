@@ -10,5 +10,6 @@ config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm', 'txt');
 
 config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+config.transformer.minifierPath = require.resolve('./minifier');
 
 module.exports = config;
