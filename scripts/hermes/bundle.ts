@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit';
 import { loadConfig, runBuild } from 'metro';
-import { execFile } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -75,15 +75,16 @@ async function transform(entry: string) {
 
 /** Compiling takes longer than most runs, so each program's last bytecode is kept. */
 async function compile(dir: string, code: string): Promise<string> {
-  const hermesc = (...options: string[]) => promisify(execFile)(HERMESC, options, { cwd: dir });
-  const { stdout: version } = await hermesc('-version');
+  // Not awaited, so that the compiler is under way before the caller keeps this thread busy.
+  const version = execFileSync(HERMESC, ['-version']);
   const hash = createHash('sha256').update(version).update(code).digest('hex');
   const bytecodeFile = path.join(dir, `${hash}.hbc`);
   if (existsSync(bytecodeFile)) return bytecodeFile;
 
   for (const file of readdirSync(dir)) if (file.endsWith('.hbc')) rmSync(path.join(dir, file));
   writeFileSync(path.join(dir, BUNDLE_NAME), code);
-  await hermesc('-emit-binary', '-O', '-w', '-out', 'draft.hbc', BUNDLE_NAME);
+  const options = ['-emit-binary', '-O', '-w', '-out', 'draft.hbc', BUNDLE_NAME];
+  await promisify(execFile)(HERMESC, options, { cwd: dir });
   renameSync(path.join(dir, 'draft.hbc'), bytecodeFile);
   return bytecodeFile;
 }
