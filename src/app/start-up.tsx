@@ -5,7 +5,6 @@ import { ChosenLook } from '../features/appearance/looks';
 import { RecoveryStack } from '../features/backup/recovery-stack';
 import { LockGate } from '../features/lock/lock-gate';
 import { LockProvider } from '../features/lock/lock-provider';
-import { useRecoverPhoto } from '../features/memo/use-recover-photo';
 import { LanguageContext } from '../i18n/language-context';
 import { UnitsContext } from '../i18n/units-context';
 import { useKeepAlertsPlanned } from '../queries/alerts';
@@ -48,12 +47,6 @@ function Caretaker() {
   return null;
 }
 
-/** The host, with the one toast that no tap causes. */
-function Toasts() {
-  useRecoverPhoto();
-  return <ToastHost />;
-}
-
 /** The setup holds the weight as of today, so another day reads it again. */
 function DayFollower({ readAgain }: { readAgain: () => Promise<unknown> }) {
   const today = useToday();
@@ -82,7 +75,7 @@ function OpenDiary() {
                 <LockGate design={setup.settings.lockDesign}>
                   <RootStack isOnboarded={setup.dieter !== null} />
                   <AfterFirstFrame>
-                    <Toasts />
+                    <ToastHost />
                   </AfterFirstFrame>
                 </LockGate>
               </UnitsContext>

@@ -27,6 +27,7 @@ import { MeasureScreen } from '../../features/measures/measure-screen';
 import { MeasuresScreen } from '../../features/measures/measures-screen';
 import { MemoScreen } from '../../features/memo/memo-screen';
 import { PhotosScreen } from '../../features/memo/photos-screen';
+import { useRecoverPhoto } from '../../features/memo/use-recover-photo';
 import { BalanceScreen } from '../../features/nutrition/balance-screen';
 import { NutrientScreen } from '../../features/nutrition/nutrient-screen';
 import { SuggestionsScreen } from '../../features/nutrition/suggestions/suggestions-screen';
@@ -57,6 +58,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 /** With Metro's inline requires, `getComponent` keeps a screen's modules from running at launch. */
 export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
   const { isDark, colors } = useTheme();
+  useRecoverPhoto();
 
   const theme = {
     ...DefaultTheme,
