@@ -6,7 +6,9 @@ import { readIsPremium } from '../../../src/core/purchases/store/purchases';
 import { renewDailyCopy } from '../../../src/core/safety/store/daily-copy';
 import { TODAY } from '../../support/examples';
 import { foundIn } from '../../support/past';
-import { damage, grantPremium, phoneWith, stateOf } from './diaries';
+import { diaryScript } from '../../support/sqlite';
+import { damage, grantPremium, launchedPhone, phoneWith, stateOf } from './diaries';
+import { simulatedPhone } from './simulated-phone';
 
 const breakPageOf = (name) => async (phone) => {
   const { start, end } = await phone.diary.first(sql`
@@ -52,6 +54,26 @@ test.each([
   expect(await stateOf(phone)).toEqual(sound);
   expect(await readIsPremium(diary)).toBe(true);
   expect(await foundIn(diary, 'rice')).toEqual(['Rice again', 'rice']);
+});
+
+test('damage to the index that an update comes upon costs no record', async () => {
+  const phone = simulatedPhone();
+  phone.file('diary.db').exec(`${diaryScript(4)}; DELETE FROM pastFoodTokens_config`);
+  expect(await phone.launch()).toBeNull();
+
+  expect(await mendDiary(phone)).toBe(true);
+
+  await phone.launch();
+  expect(await stateOf(phone)).toEqual(await stateOf(await launchedPhone(4)));
+});
+
+test('mending removes no photo', async () => {
+  const { phone } = await harmedPhone(breakPageOf('pastFoods'));
+  await phone.photoFiles.write('unlisted.jpg', new Uint8Array([1]));
+
+  await mendDiary(phone);
+
+  expect(await phone.photoFiles.list()).toContain('unlisted.jpg');
 });
 
 test.each(['memos', 'foodEntriesByName', 'purchases'])(

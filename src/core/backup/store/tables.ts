@@ -7,7 +7,7 @@ import { INDEX_NAMES } from '../../db/tables';
 import { DiaryError } from '../../failures/failure';
 
 /** These belong to the phone: no backup holds them, and a restore leaves them as they are. */
-const PHONE_TABLES = ['purchases', 'loosePhotos'];
+export const PHONE_TABLES = ['purchases', 'loosePhotos'];
 
 /** The last id of each table. Without it a new custom food could take a deleted one's id. */
 const LAST_IDS = 'sqlite_sequence';
@@ -40,7 +40,7 @@ export async function listTables(db: Statements): Promise<string[]> {
 const listColumns = (db: Statements, table: string) =>
   db.column<string>(sql`SELECT name FROM pragma_table_info(${table})`);
 
-async function listPagesOf(db: Statements, table: string): Promise<Page[]> {
+export async function listPagesOf(db: Statements, table: string): Promise<Page[]> {
   const columns = await listColumns(db, table);
   const filter = table === LAST_IDS ? sql`WHERE name NOT IN (${join(PHONE_TABLES)})` : empty;
   const source = sql`${raw(table)} NOT INDEXED ${filter}`;
@@ -62,10 +62,6 @@ export async function listPages(db: Statements): Promise<Page[]> {
   for (const table of await listTables(db)) pages.push(...(await listPagesOf(db, table)));
   return pages;
 }
-
-/** What `listPages` leaves out. */
-export const listPhonePages = async (db: Statements) =>
-  (await Promise.all(PHONE_TABLES.map((table) => listPagesOf(db, table)))).flat();
 
 async function insertPage(tx: Statements, page: Page) {
   const { columns, rowsJson } = await page.read();

@@ -2,7 +2,6 @@ import sql, { raw } from 'sql-template-tag';
 import type { Services } from '../../../platform/services';
 import type { DiaryFiles } from '../../../platform/sqlite/sqlite';
 import { createDatabase, type Database, type Statements } from '../../db/database';
-import type { Table } from '../../db/tables';
 import { DiaryError } from '../../failures/failure';
 
 /** The services that backup, restore and erasing need, with every place that holds diary data. */
@@ -38,7 +37,7 @@ export async function copyInto(db: Statements, files: DiaryFiles, name: string) 
 }
 
 /** Checks the whole file, or one table with its indexes. */
-export async function checkSoundness(db: Statements, table?: Table) {
+export async function checkSoundness(db: Statements, table?: string) {
   const verdict = await db.value<string>(raw(`PRAGMA integrity_check(${table ?? 1})`));
   if (verdict !== 'ok') throw new DiaryError('damaged');
 }
