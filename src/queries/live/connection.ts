@@ -23,7 +23,10 @@ async function closeDiary(queryClient: QueryClient) {
 
 /** Nothing more is written to a damaged diary, since that could spread the damage. */
 function giveUpDiary(queryClient: QueryClient) {
-  void ifPossible(closeDiary(queryClient));
+  // Saves that are under way end first. Mending waits for them, or it would leave them behind.
+  const closing = ifPossible(closeDiary(queryClient));
+  void inTurn(() => closing);
+
   queryClient.setQueryData<Diary | null>(CONNECTION_KEY, (diary) => diary && null);
 }
 
