@@ -86,15 +86,13 @@ async function mine(browsing: Browsing): Promise<OfferSection[]> {
   const { meals, dishes, custom, corrections } = pantry.own;
   const editable = (own: readonly (typeof dishes | typeof custom)[number][]) =>
     searchOwnFoods(own, words).map(({ food, record }) => ({ ...offer(food), record }));
+  const latestCorrectedIds = new Set(corrections.map(({ foodId }) => foodId).reverse());
 
   return [
     { title: 'meals', offers: searchOwnFoods(meals, words).map(offerMeal) },
     { title: 'ownDishes', offers: editable(dishes) },
     { title: 'custom', offers: editable(custom) },
-    {
-      title: 'corrected',
-      offers: await searchAmong([...new Set(corrections.map(({ foodId }) => foodId))], browsing),
-    },
+    { title: 'corrected', offers: await searchAmong([...latestCorrectedIds], browsing) },
   ];
 }
 

@@ -193,6 +193,13 @@ describe('a correction', () => {
     expect((await user.first('流星丼')).food.portions.map(({ kcal }) => kcal)).toEqual([600, 800]);
   });
 
+  test('that was made last is listed first', async () => {
+    await correct('星クッキー', { label: '1枚', grams: 10, kcal: 45 });
+    await correct('流星丼', { label: '並盛', kcal: 650 });
+
+    expect(await user.rows('', 'mine')).toEqual(['流星丼 並盛 650', '星クッキー 1枚 45']);
+  });
+
   test.each([
     ['星クッキー', { label: '1箱', grams: 80, kcal: 480 }, '1枚 60,1箱 480'],
     ['星クッキー', { label: '1枚', kcal: 60 }, '1枚 60,1箱 480'],
