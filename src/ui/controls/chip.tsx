@@ -21,11 +21,12 @@ export function Chip({ label, color, icon, selected, onPress }: ChipProps) {
   const pill = [styles.pill, selected && styles.selected];
   const hasMark = (color ?? icon) !== undefined;
 
-  // Words alone are their own pill, which saves a view.
+  // With no dot or icon, the text itself is styled as the pill, which saves a view.
   const words = (
     <Text
       variant="label"
       color={selected ? 'onInverse' : 'text'}
+      centered={!hasMark}
       style={hasMark ? styles.label : pill}
     >
       {label}
