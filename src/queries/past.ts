@@ -14,7 +14,7 @@ import { currentRevision, DIARY_KEY, readOptions, useDiary, useReadAhead } from 
 
 const PROGRESS_KEY = [DIARY_KEY, 'pastIndexProgress'];
 
-/** Gives a way to await a whole index, which is at once until the next write, and its revision. */
+/** Gives a function that brings the index up to date, and resolves to the diary's revision then. */
 function useCatchUp() {
   const diary = useDiary();
   const queryClient = useQueryClient();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 /** Names the diary as it was when the latest results were read. */
 export const RevisionContext = createContext(0);
 
-/** A list draws its lower rows late. Until then, one from before a write keeps only its room. */
+/** A list updates its lower rows late. Until then, a row from before a write is hidden in place. */
 export function WhileCurrent({ revision, children }: { revision: number; children: ReactNode }) {
   const isOutdated = revision !== use(RevisionContext);
 

@@ -21,7 +21,7 @@ export function IconDisc({ icon, emphasis = 'plain', size = 36 }: IconDiscProps)
   const look = { name: icon, color: ink, size: iconSizeIn(size) };
   const disc = [stylesAt(size).disc, fill && fills[fill]];
 
-  // A letter can be its own disc, which saves every row of a list a view.
+  // An icon from the font is text, and is itself styled as the disc. That saves each row a view.
   if (!isDrawn(icon)) return <Icon {...look} style={disc} />;
 
   return (

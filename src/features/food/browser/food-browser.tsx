@@ -68,7 +68,7 @@ export function FoodBrowser({
   function browse(next: Shelf) {
     setShelf(next);
 
-    // What found a chain finds nothing on its menu, and the reverse.
+    // A chain's name finds nothing on its menu, nor a dish's name among the chains.
     const isOtherSearch = typeof (next === 'chains' ? shelf : next) === 'object';
     if (isOtherSearch && searchRef.current?.query) clear();
   }
