@@ -18,7 +18,8 @@ export async function previewImport(sheets: Sheet[], answers: Answers, destinati
   const skip: Task['skip'] = (source, cause, text) => {
     const reason = source.doubt === 'cutOff' && cause !== 'summary' ? source.doubt : cause;
     const lines = skipped.get(reason) ?? new Set();
-    skipped.set(reason, lines.add(text ? { line: source.line, text } : source));
+    const isOfCell = text && !lines.has(source);
+    skipped.set(reason, lines.add(isOfCell ? { line: source.line, text } : source));
     return null;
   };
 

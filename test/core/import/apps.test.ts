@@ -115,6 +115,31 @@ test.each([
     ['2026-09-05 Squats 15 min 90'],
   ],
   [
+    'Garmin’s activities',
+    [
+      'Activity Type,Date,Favorite,Title,Distance,Calories,Time,Avg HR,Elapsed Time',
+      'Running,2026-09-05 07:00:00,false,Tokyo Running,5.01,320,00:30:12.5,150,00:36:00',
+    ],
+    ['2026-09-05 Running 30 min 320'],
+  ],
+  [
+    'Garmin’s activities in Japanese',
+    [
+      'アクティビティタイプ,日付,タイトル,距離,カロリー,タイム',
+      'ラン,2026-09-05 07:00:00,皇居 ラン,5.01,320,00:30:12',
+    ],
+    ['2026-09-05 ラン 30 min 320'],
+  ],
+  [
+    'Strava, whose times are seconds and whose weights are no weigh-ins',
+    [
+      'Activity ID,Activity Date,Activity Name,Activity Type,Elapsed Time,Distance,Athlete Weight,Bike Weight,Elapsed Time,Calories,Type',
+      '1,"Sep 5, 2026, 7:00:00 AM",To the shop,Walk,540,0.8,60,,540.0,30,',
+      '2,"Sep 6, 2026, 7:00:00 AM",Morning Ride,Ride,1800,12.1,60,9.5,1800.0,320,',
+    ],
+    ['2026-09-05 Walk 9 min 30', '2026-09-06 Ride 30 min 320'],
+  ],
+  [
     'Lose It’s log',
     [
       'Date,Name,Icon,Type,Quantity,Units,Calories,Deleted,Fat (g)',

@@ -2,7 +2,7 @@ import { Buffer } from 'buffer';
 import { openFile } from '../../../src/core/import/sheet/open-file';
 import { cellsOf } from '../../../src/core/import/sheet/sheet';
 import { pickedFile, unwatched } from '../backup/diaries';
-import { decodeText, eucJp, shiftJis } from './files';
+import { decodeText, eucJp, preview, shiftJis } from './files';
 
 const windows1252 = (text) => Buffer.from(text.replace('’', '\x92').replace('–', '\x96'), 'latin1');
 const utf16 = (text) => Buffer.from(`\uFEFF${text}`, 'utf16le');
@@ -72,4 +72,17 @@ test.each([
     expect([...new Set(lines.map((line) => cellsOf(line).join()))]).toEqual(['1/7,丼\n"大"']);
     expect([lines.length, lines.at(-1).line]).toEqual([900, 1800]);
   }
+});
+
+test.each([
+  ['the sign for an unreadable letter', Buffer.from('親\uFFFD丼')],
+  ['another encoding', shiftJis('親子丼')],
+])('a name with %s is taken, and doubted', async (_, name) => {
+  const start = Buffer.from('\uFEFF日付,食品名,カロリー\n2026/9/5,パン,200\n2026/9/5,');
+  const { taken } = await preview(Buffer.concat([start, name, Buffer.from(',650\n')]));
+
+  expect(taken.map(({ entry, doubt }) => [entry.portion.kcal, doubt])).toEqual([
+    [200, undefined],
+    [650, 'garbled'],
+  ]);
 });

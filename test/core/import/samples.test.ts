@@ -112,7 +112,8 @@ test('a weight that is guessed from the cells alone leads to a question about it
 
 test.each([
   ['2026/12/5,1850', 'kcal', '2026-12-05 kcal 1850'],
-  ['2026/12/5,トースト,160', 'kcal', '2026-12-05 kcal 160'],
+  ['2026/12/5,トースト,160', 'kcal', '2026-12-05 トースト 160'],
+  ['2026/12/5,Apple,95', 'kcal', '2026-12-05 Apple 95'],
   ['1,2026/12/5,8012', 'steps', '2026-12-05 steps 8012'],
   ['2026/12/5,57.3,26.1', 'bodyFat', '2026-12-05 57.3 kg 26.1%'],
   ['2026/12/5,Sat,77,38.5', null, '2026-12-05 77 kg'],
@@ -124,6 +125,19 @@ test.each([
 });
 
 test.each([
+  [
+    ['Datum,Gewicht (kg),Fettmasse (kg)', '2026-12-05,60,15'],
+    ['fatMass', 'weight', ''],
+  ],
+  [
+    ['Date,Food,Brennwert', '2026-12-05,Apple,95'],
+    ['kcal', ''],
+  ],
+])('the last column of %j is offered as %j', async (lines, choices) => {
+  expect(await read(lines)).toMatchObject({ about: 'leftover', choices });
+});
+
+test.each([
   'User Number',
   'Profile Name',
   'Member ID',
@@ -131,6 +145,7 @@ test.each([
   '使用者',
   '登録No.',
   '測定した人',
+  'Benutzer',
 ])('“%s” tells apart two people of much the same weight', async (heading) => {
   const lines = [`Date,${heading},kg`, '2026-12-05,1,56', '2026-12-06,2,55'];
   expect(await read(lines)).toMatchObject({ about: 'person', choices: ['1', '2'] });
@@ -204,6 +219,17 @@ describe('two people under no known heading', () => {
       choices: ['P1', 'P2'],
     });
   });
+
+  test.each(['Platz', 'Name'])(
+    'are told apart by “%s” beside a foreign weight',
+    async (heading) => {
+      const [, ...rows] = weighed('78.1,A', '54.2,B', '78.4,A', '54.1,B');
+      expect(await read([`Datum,Gewicht (kg),${heading}`, ...rows])).toMatchObject({
+        about: 'person',
+        choices: ['A', 'B'],
+      });
+    },
+  );
 
   test('are not seen in a slip', async () => {
     expect(await read(weighed('54,21.1', '45,17.6', '54,21.1'))).toHaveLength(3);

@@ -80,6 +80,28 @@ test('a weigh-in from before onboarding does not weigh the exercise after it', a
   ]);
 });
 
+test.each([
+  ['in pounds', [132, 132.4], 'weightJump'],
+  ['of someone else', [66, 66.2], 'weightJump'],
+  ['of the same person', [61, 60.6], undefined],
+])('weights %s are judged by the diary’s own', async (_, [before, after], doubt) => {
+  await weighIn(60);
+  const { taken } = await preview(`日付,体重\n2026/8/30,${before}\n2026/9/8,${after}`, { diary });
+
+  expect(taken.map((each) => each.doubt)).toEqual([doubt, doubt]);
+});
+
+test('an evening weigh-in that an earlier diary filed under the morning is not offered again', async () => {
+  const evening = ['日付,体重', '2026/9/5 21:00,60'];
+  await weighIn(60);
+
+  expect(await read(evening, { diary })).toEqual(['line 2 known']);
+  expect(await read([...evening, '2026/9/5 7:00,60'], { diary })).toEqual([
+    '2026-09-05 60 kg evening',
+    'line 3 known',
+  ]);
+});
+
 test('a weight is overwritten only when that is asked for, and a memo never', async () => {
   const scale = '日付,体重,コメント\n2026/9/5,79,手入力';
   await importInto(diary, LOG);

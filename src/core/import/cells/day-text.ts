@@ -23,7 +23,7 @@ export function dateOf({ year = NO_YEAR, month = 1, day = 0 }: WrittenDay): Date
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = new RegExp(`(${MONTHS.join('|')})[a-z]*`);
 /** Weekdays, and the endings of ordinals. */
-const DECORATION =
+export const DECORATION =
   /\(.*\)|[月火水木金土日]曜日?|(?<=[日 ]|[/.-]\d\d?)[月火水木金土日]$|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b( of)?/g;
 const ERA = /(令和|平成|^[rh])\.? ?(\d\d?|元)/;
 const SEPARATORS = /[\s,./_・年月日ー-]+/;

@@ -36,7 +36,7 @@ const SIMPLE = /^(\d+(\.\d\d?)?|-?\d(\.\d+)?e[+-]?\d\d?)$/i;
 const WITH_UNIT =
   /^(?:約|~|about )?([+-]?[\d.,。、 ]*\d\.?) ?(\D*?)(?:\.|[くぐ]らい|ほど|程度|位)?$/;
 const STONES_AND_POUNDS = /^(\d+) ?st[a-z]* ?(\d+(?:\.\d+)?) ?(?:lbs?)?$/;
-const HOURS_AND_MINUTES = /^(\d+) ?(?::|時間|h[a-z]*) ?(\d\d?) ?(?::\d\d|分|m[a-z]*)?$/;
+const HOURS_AND_MINUTES = /^(\d+) ?(?::|時間|h[a-z]*) ?(\d\d?) ?(?::[\d.]+|分|m[a-z]*)?$/;
 
 /** `1,240` and `1.240` are over a thousand in one country and under two in another. */
 const EITHER_WAY = /^-?[1-9]\d{0,2}([.,])\d{3}$/;

@@ -73,3 +73,7 @@ export type Stamp = ReturnType<typeof splitStamp>;
 export const isDate = (cell: string) =>
   !/^(\d\d?[.,]\d+|[0-25-9]\d{4})$/.test(cell.trim()) &&
   compact(Object.values(readDay(splitStamp(cell).dayText))).some(({ month }) => month);
+
+/** Also a mistyped date, a time alone and an empty cell, but not a food or its `1/2 cup`. */
+export const mayBeDate = (cell: string) =>
+  isDate(cell) || /^[^\p{L}]*$|\d月|\d[/.-]\d+[/.(-]|\b20\d\d$/u.test(splitStamp(cell).dayText);

@@ -25,7 +25,8 @@ function additionOf(subject: Subject, offer: Offer<Subject>, task: Task) {
   const isMeasured = subject === 'body' || subject === 'measures' || subject === 'cycles';
   if (isMeasured && row.date > task.today) return row.skip('futureWeight');
 
-  const { line, doubt: ofLine } = row.source;
+  const { line, text } = row.source;
+  const ofLine = row.source.doubt ?? (text.includes('\uFFFD') ? 'garbled' : undefined);
   const ofClash = replaces && (subject === 'memos' ? 'joinsMemo' : 'differs');
   const doubt = ofLine === 'cutOff' ? ofLine : (ofClash ?? offer.doubt ?? ofLine);
   return { subject, line, entry, replaces, doubt } as Addition;

@@ -11,7 +11,7 @@ import type { createFiling, Kinds } from './filing';
 
 /** An entry with one of these doubts is left out unless the user takes it. */
 const GRAVE_DOUBTS = ['cutOff', 'total', 'differs', 'joinsMemo'] as const;
-export const DOUBTS = [...GRAVE_DOUBTS, 'shortLine', 'weightJump', 'dateJump'] as const;
+export const DOUBTS = [...GRAVE_DOUBTS, 'shortLine', 'garbled', 'weightJump', 'dateJump'] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
 export const isGrave = (doubt?: Doubt): doubt is (typeof GRAVE_DOUBTS)[number] =>
@@ -44,6 +44,7 @@ export interface Diary extends Kinds {
   activities: ActivityChoices;
   entriesOn: <Kind extends Subject>(subject: Kind, date: DateKey) => Promise<NewEntry<Kind>[]>;
   weightOn: (date: DateKey, unsaved?: NewEntry<'body'>) => Promise<number>;
+  weightsAround: (date: DateKey) => Promise<{ weights: { date?: DateKey; weightKg: number }[] }>;
   recall: (headingsKey: string) => Promise<Habit | null>;
 }
 

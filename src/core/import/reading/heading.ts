@@ -16,7 +16,7 @@ const MEAL_WORD = new RegExp(
 
 /** Remarks that make a column something other than what was weighed or eaten. */
 export const DERIVED =
-  /目標|前[日回週月]|差|増減|平均|消費|あたり|100|標準|適正|理想|除脂肪|使った|体重(計|メモ)|最[大小高低]|goal|target|change|diff|avg|average|trend|burn|saturated|\b(max|ideal|standard|lean|bone|free|los[st]|start|lifted|used|unit|control|(muscle|water|fat) weight)/i;
+  /目標|前[日回週月]|差|増減|平均|消費|あたり|100|標準|適正|理想|除脂肪|使った|体重(計|メモ)|最[大小高低]|goal|target|change|diff|avg|average|trend|burn|saturated|\b(max|ideal|standard|lean|bone|free|los[st]|start|lifted|used|unit|control|(muscle|water|fat|bike|athlete) weight)/i;
 
 const FILLER =
   /^(my|daily|total|current|actual|scale|recorded|measured|estimated|est|測定|計測|推定|今日|本日|現在|[1一]日|合計|総|の)+|(摂取量|の?記録|^\d)$/g;

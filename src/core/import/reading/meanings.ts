@@ -21,7 +21,7 @@ const PER_PORTION = Object.fromEntries(
 ) as Record<`${NutrientKey}Each`, ReturnType<typeof text>>;
 
 const PEOPLE = `familymember member user person profile account owner 家族 メンバー 家族メンバー
-  家族のメンバー ユーザー ユーザ 利用者 使用者 登録者 測定者 対象者`;
+  家族のメンバー ユーザー ユーザ 利用者 使用者 登録者 測定者 対象者 benutzer utilisateur usuario`;
 const NAMED_OR_NUMBERED = PEOPLE.replace(/\S+/g, '$& $&s $&name $&名 $&id $&no $&number $&番号');
 
 /**
@@ -30,14 +30,15 @@ const NAMED_OR_NUMBERED = PEOPLE.replace(/\S+/g, '$& $&s $&name $&名 $&id $&no 
  */
 export const COLUMNS = {
   date: text(`date datetime dateandtime measurementdate measurementdatetime timeofmeasurement measuredat
-    recordedat logdate entrydate weighindate datelogged daterecorded timestamp startdate day starttime
-    日付 日時 年月日 測定日 測定日時 測定年月日 計測日 計測日時 記録日 記録日時 食事日 食べた日
-    月日 日にち 日付け 日 入力日 登録日 タイムスタンプ`),
+    recordedat logdate entrydate weighindate datelogged daterecorded timestamp startdate activitydate
+    day starttime 日付 日時 年月日 測定日 測定日時 測定年月日 計測日 計測日時 記録日 記録日時
+    食事日 食べた日 月日 日にち 日付け 日 入力日 登録日 タイムスタンプ`),
   /** Dates, with each day's meals and foods listed beneath. */
   outline: text('-'),
   year: text('year 年'),
   month: text('month 月 年月'),
-  time: text('time timeofday measurementtime 時刻 測定時刻 測定時間 計測時刻 食事時間 時間'),
+  time: text(`time timeofday measurementtime elapsedtime
+    時刻 測定時刻 測定時間 計測時刻 食事時間 時間`),
   /** Beside a time in UTC, how far ahead the clock was. */
   utcOffset: text('timeoffset'),
   person: text(`${NAMED_OR_NUMBERED} nickname who 個人番号 個人no 登録番号 登録no 氏名 お名前
@@ -86,8 +87,9 @@ export const COLUMNS = {
   kcalEach: energy('caloriesperportion 1食分のカロリー'),
   ...PER_PORTION,
 
-  exercise: text('exercise exercisename activity workout 運動 運動名 運動内容 種目'),
-  minutes: figure('min', 'h', 's')('min duration exercise time 運動時間 時間'),
+  exercise: text(`exercise exercisename activity activitytype workout 運動 運動名 運動内容 種目
+    アクティビティタイプ`),
+  minutes: figure('min', 'h', 's')('min duration exercise time 運動時間 時間 タイム'),
   met: figure()('met mets メッツ'),
   weightUsed: mass('weightused 計算に使った体重'),
   burned: energy(`caloriesburned caloriesburnt exercisecalories burned

@@ -16,7 +16,7 @@ import { chooseSheets, runsAcross, splitTables, type Table } from './tables';
 const SAMPLE_ROWS = 100;
 /** One `1.240` among thousands of whole numbers may be all that shows the decimal mark. */
 const MAY_BE_THOUSANDS = /\b\d[.,]\d{3}(?!\d)/;
-const USUAL_FIGURES = ['bodyFat', 'kcal', 'weight', 'steps', null] as const;
+const USUAL_FIGURES = ['bodyFat', 'fatMass', 'kcal', 'steps', 'weight'] as const;
 
 /** The columns under one header, with their first cells and others from all over as a sample. */
 async function sampleOf(tables: Table[], pause: OnProgress) {
@@ -46,6 +46,10 @@ const isJapanese = (columns: Candidate[]) =>
 const textsOf = (columns: Candidate[], ...meanings: Meaning[]) =>
   columnsOf(columns, ...meanings).flatMap(({ texts }) => texts);
 
+/** Strava counts seconds without saying so. */
+const isInSeconds = ({ name, texts }: Candidate) =>
+  name === 'elapsedtime' && texts.some((text) => Number(text) > 600);
+
 /** The one value that is given, if there is one and no other. */
 function theOnly<Value>(values: readonly (Value | undefined)[]) {
   const given = [...new Set(values)].filter(Boolean);
@@ -62,7 +66,8 @@ function settleUnits(columns: Candidate[], titles: string[], answers: Answers, a
   const inTitles = titles.map((title) => unitIn(STATED_UNIT.exec(plain(title))?.[1] ?? ''));
   const own = masses.flatMap(({ unit, texts }) => unit ?? texts.map(unitIn));
   const stated = theOnly([...own, ...inCells, ...inTitles].filter((it) => comesIn('weight', it)));
-  const isNamed = weight?.meal ?? find('metric') ?? /体重|weight/.exec(weight?.name ?? '');
+  const words = [weight?.name, ...titles].join();
+  const isNamed = weight?.meal ?? find('metric') ?? /体重|weight/.exec(words);
   const unit = stated ?? (isNamed && isJapanese(columns) ? 'kg' : answers.unit);
 
   for (const column of masses) column.unit ??= unit;
@@ -76,8 +81,8 @@ function settleUnits(columns: Candidate[], titles: string[], answers: Answers, a
 
 /** The order that the dates prove, or else the one that is remembered or Japanese, if they allow it. */
 function settleOrder(columns: Candidate[], habit: Habit | null, ask: Ask) {
-  const texts = [...new Set(textsOf(columns, 'date').map((text) => splitStamp(text).dayText))];
-  const written = texts.map((example) => ({ example, ...readDay(example) }));
+  const texts = textsOf(columns, 'date', 'outline').map((text) => splitStamp(text).dayText);
+  const written = [...new Set(texts)].map((example) => ({ example, ...readDay(example) }));
   const dates = written.filter((days) => days.ymd ?? days.mdy ?? days.dmy);
   const likely = habit?.order ?? (isJapanese(columns) ? 'ymd' : undefined);
   const possible = DATE_ORDERS.filter((order) => dates.every((days) => days[order]));
@@ -145,13 +150,16 @@ export async function proposeReading(book: Sheet[], answers: Answers, task: Task
   if (!settled && !tables.map((it) => guessMeanings(it.columns, !tables[1])).includes(true)) {
     // Small figures are counts or the numbers of rows.
     const open = columns.find((it) => !it.meaning && Number(parseFigure(it.texts[0])?.value) >= 5);
+    const usual = USUAL_FIGURES.filter((meaning) => !open?.unit || comesIn(meaning, open.unit));
+    const choices = [...(columnsOf(columns, 'name')[0] ? ['kcal' as const] : usual), null];
     if (open && answers.leftover !== undefined) open.meaning = answers.leftover;
-    else if (open) ask('leftover', open.texts[0] ?? '', USUAL_FIGURES, (meaning) => meaning ?? '');
+    else if (open) ask('leftover', open.texts[0] ?? '', choices, (meaning) => meaning ?? '');
   }
 
   // Correcting one column says nothing of another's unit, which may still have to be asked for.
   const titles = found[0]?.above.slice(0, -1).map((line) => filled(cellsOf(line)).join(' ')) ?? [];
   for (const table of tables) settleUnits(table.columns, titles, answers, ask);
+  for (const column of columns.filter(isInSeconds)) column.unit ??= 's';
   await pause();
 
   const order = answers.order ?? settleOrder(columns, habit, ask);

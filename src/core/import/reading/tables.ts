@@ -20,7 +20,10 @@ const namesDate = (cells: string[]) =>
 export const isKnownHeader = (cells: string[]) =>
   namesDate(cells) && meaningsIn(cells).some((meaning) => meaning && !isDating(meaning));
 
-export const isDatedRow = (cells: string[]) => isWide(cells) && cells.some(isDate);
+/** A header may have no word for its dates, or no column of them. */
+const namesOthers = (cells: string[]) =>
+  !cells.some((cell) => parseFigure(cell) ?? isDate(cell)) &&
+  new Set(meaningsIn(cells).filter(Boolean)).size > 1;
 
 const topRows = (lines: Line[]) => lines.slice(0, HEADER_WITHIN_LINES).map(cellsOf);
 
@@ -35,11 +38,12 @@ export function runsAcross(lines: Line[]) {
 /** Headings that mean nothing to the diary stand above the first dated row, if there are any. */
 function firstHeaderAt(lines: Line[]) {
   const rows = topRows(lines);
-  const named = [isKnownHeader, namesDate].map((is) => rows.findIndex(is)).find((at) => at >= 0);
-  const datedAt = rows.findIndex((cells) => isDatedRow(cells) || parseFigure(cells[1]));
-  const mayHead = (cells: string[]) => filled(cells.slice(1)).length > 0;
+  const named = [isKnownHeader, namesDate, namesOthers].find((is) => rows.some(is));
+  if (named) return rows.findIndex(named);
 
-  return named ?? rows.slice(0, Math.max(datedAt, 0)).map(mayHead).lastIndexOf(true);
+  const datedAt = rows.findIndex((row) => parseFigure(row[1]) ?? (isWide(row) && row.some(isDate)));
+  const mayHead = (cells: string[]) => filled(cells.slice(1)).length > 0;
+  return rows.slice(0, Math.max(datedAt, 0)).map(mayHead).lastIndexOf(true);
 }
 
 /** Sheets with the same headings are several people's or copies, unless they are named for months. */
@@ -58,10 +62,11 @@ export function chooseSheets(book: Sheet[], ask: Ask) {
 /** A header may go on in the row beneath, or have the row above tell its equal headings apart. */
 function headerAt(lines: Line[], index: number) {
   const [above = [], cells = [], below = []] = [-1, 0, 1].map((by) => cellsOf(lines[index + by]));
-  const mayJoin = (other: string[]) => !/\p{Nd}/u.test(other.join());
+  const mayJoin = (other: string[]) => !/(?<![a-z])\p{Nd}/u.test(other.join());
   const isSubheading = (cell: string, at: number) => meaningIn(cell) ?? (cell && !cells[at]);
 
-  const isUndated = isBlank(below[meaningsIn(cells).findIndex(isDating)] ?? '');
+  const underDate = below[meaningsIn(cells).findIndex(isDating)] ?? '';
+  const isUndated = isBlank(underDate) || meaningIn(underDate) === 'unit';
   if (isUndated && mayJoin(below) && below.some(isSubheading)) return [cells, below];
 
   const repeats = new Set(filled(cells)).size < filled(cells).length;
@@ -89,12 +94,16 @@ export async function splitTables(sheet: Sheet, isAcross: boolean, onProgress: O
   return flatMapPaced([first, ...later], onProgress, (start, nth) => {
     const rows = start < 0 ? [] : headerAt(lines, start);
     const length = Math.max(0, ...(start < 0 ? topRows(lines) : rows).map((row) => row.length));
+    // Each day may have a table of its own, beneath its date.
+    const isDated = nth === 0 && isDate(filled(cellsOf(lines[start - 1])).join());
+    const from = isDated && !rows.some(namesDate) ? start - 1 : start + 1;
+    const header = rows.map((cells) => lineOf(0, cells).text);
 
     return {
-      header: rows.map((cells) => lineOf(0, cells).text),
+      header,
       headings: Array.from({ length }, (_, at) => headingAt(rows, at)),
       above: nth > 0 ? lines.slice(start, start + 1) : top,
-      lines: lines.slice(start + 1, later[nth]),
+      lines: lines.slice(from, later[nth]).filter(({ text }) => !header.includes(text)),
     };
   });
 }

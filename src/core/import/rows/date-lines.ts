@@ -35,7 +35,7 @@ const titlesIn = (texts: string[], { end }: Part) => [texts.join(' '), ...texts.
 
 /** What may give a date its year or month: words to its left, and columns of those. */
 const labelsBeside = (texts: string[], { date, year, month }: Cells) => [
-  ...texts.slice(0, date?.index).filter((text) => /[^\d\s]/.test(text)),
+  ...texts.slice(0, date?.index ?? 0).filter((text) => /[^\d\s]/.test(text)),
   textOf(year).replace(/^\d\d$/, '20$&'),
   textOf(month).replace(/^\p{Nd}{1,2}$/u, '$&月'),
 ];
@@ -95,7 +95,7 @@ export async function dateLines(tables: Table[], reading: Reading, task: Task) {
     const timeMin = isClock ? timeOf(time) : wall.timeMin;
     const own = textOf(cells.slot) || textOf(cells.meal) || (isClock ? '' : time);
     // In an outline, a food has the meal of the line above.
-    const meal = cells.outline && cells.name ? (days.get(day)?.at(-1)?.meal ?? '') : own;
+    const meal = !own && cells.outline && cells.name ? (days.get(day)?.at(-1)?.meal ?? '') : own;
 
     // A row with a meal is dated by its diary's day already, and 00:00 sharp stands for no time.
     if (meal || !timeMin || timeMin >= dayEndMin) return { date: wall.date, timeMin, meal };
@@ -141,7 +141,7 @@ export async function dateLines(tables: Table[], reading: Reading, task: Task) {
       for (const title of table.above) calendarOf(nth).note(titlesIn(cellsOf(title), part));
     }
     await inBatches(table.lines, (batch) => {
-      for (const line of batch.filter(({ text }) => !table.header.includes(text))) {
+      for (const line of batch) {
         if (parts.length === 0) skip(line, 'noDate');
         for (const part of parts) take(line, part, parts);
       }

@@ -5,7 +5,7 @@ import { groupBy } from '../../numbers/group-by';
 import { unguardText } from '../../text/text-guard';
 import { readTitle } from '../cells/day-text';
 import { parseFigure, unitNamed } from '../cells/figure-text';
-import { isDate } from '../cells/time-text';
+import { mayBeDate } from '../cells/time-text';
 import { mealNamed, plain } from '../cells/words';
 import { columnsOf } from '../reading/columns';
 import { meaningIn, personIn } from '../reading/heading';
@@ -30,7 +30,7 @@ export function ownersOf(columns: Column[]) {
   });
 }
 
-const SHARED = ['date', 'year', 'month', 'person', 'deleted'] as const;
+const SHARED = ['date', 'outline', 'year', 'month', 'person', 'deleted'] as const;
 
 type Placed = Column & { meaning: Meaning; index: number };
 
@@ -67,8 +67,11 @@ function relabelled(cells: Cells): Cells {
   const { metric, amount, weight, name, kcal, slot, outline } = cells;
   const unit = cells.unit && unitNamed(plain(cells.unit.text));
 
-  if (outline && isDate(outline.text)) return { ...cells, date: outline };
-  if (outline) return { ...cells, [mealNamed(outline.text) ? 'meal' : 'name']: outline };
+  if (outline) {
+    const isDay = name ? /\p{Nd}/u.test(outline.text) : !kcal || mayBeDate(outline.text);
+    const isMeal = mealNamed(outline.text) ?? (name && !isDay);
+    cells[isMeal ? 'meal' : isDay ? 'date' : 'name'] ??= outline;
+  }
   if (metric && amount) {
     const named = metricIn(metric.text);
     const figure = { ...amount, heading: metric.text, unit: undefined };

@@ -10,8 +10,8 @@ import type { Line } from '../sheet/sheet';
 type DateFault = 'noDate' | 'badDate' | 'outsideCalendar' | 'futureWeight';
 type RowFault = 'cutOff' | 'extraCells' | 'summary' | 'deleted' | 'someoneElse' | 'nothing';
 type CellFault = 'notANumber' | 'outOfRange' | 'detailLeftOut' | 'tooLong';
-type EntryFault = 'noKcal' | 'noWeight' | 'noMinutes' | 'noEffort' | 'laterWeighIn' | 'known';
-export type SkipReason = DateFault | RowFault | CellFault | EntryFault;
+type EntryFault = 'noKcal' | 'noWeight' | 'noActivity' | 'noMinutes' | 'noEffort';
+export type SkipReason = DateFault | RowFault | CellFault | EntryFault | 'laterWeighIn' | 'known';
 
 /** A meaning is missing where the table has no such column. */
 export type Cells = Partial<Record<Meaning, Column & { text: string; index: number }>>;
@@ -39,6 +39,9 @@ export const isLonger = (text: string, most = 300) =>
 
 export const textOf = (cell?: { text: string }) => cell?.text ?? '';
 
+export const quoted = (cell?: { heading: string; text: string }) =>
+  [cell?.heading, cell?.text].filter(Boolean).join(': ');
+
 /** Only these run into thousands, so only here can `1,240` or `1.240` be a whole number. */
 const IN_THOUSANDS = /^(kcal|totalKcal|burned|sodium|steps|water)$|[MU]g$/;
 
@@ -64,7 +67,6 @@ export function within(value: number, { min, max, decimals }: NumberRange): numb
 export function checked(row: Row, of: Meaning, range: NumberRange, value = figureOf(row, of)) {
   if (value === null) return null;
 
-  const { heading, text } = row.cells[of] ?? {};
   const reason = Number.isNaN(value) ? 'notANumber' : 'outOfRange';
-  return within(value, range) ?? row.skip(reason, [heading, text].filter(Boolean).join(': '));
+  return within(value, range) ?? row.skip(reason, quoted(row.cells[of]));
 }

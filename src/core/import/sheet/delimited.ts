@@ -4,7 +4,8 @@ import type { OnProgress } from '../../tasks/progress';
 import { decoderFor, encodingOf, evenLines, type TextEncoding } from '../../text/decode-text';
 import { findDelimiter } from '../../text/delimiters';
 import { CONTROL_CODES } from '../../text/text-guard';
-import { isDatedRow, isKnownHeader } from '../reading/tables';
+import { isDate } from '../cells/time-text';
+import { isKnownHeader } from '../reading/tables';
 import { cellsOf, isWide, lineOf, MAX_ROWS, type Line, type Refusal, type Sheet } from './sheet';
 
 /** As much as a phone can scan, and parse, between two frames. */
@@ -21,6 +22,8 @@ function encodingFrom(bytes: Uint8Array, start: number) {
 
 const linesIn = (text: string) => text.split('\n').length;
 
+const isDatedRow = (cells: string[]) =>
+  cells.some(isDate) && cells.filter((cell) => /\p{Nd}/u.test(cell)).length > 1;
 const isSplit = (cells: string[]) => cells.length > 1 && cells.some((cell) => /^\d/.test(cell));
 
 function rowsIn(text: string, delimiter: string) {
@@ -62,7 +65,7 @@ export async function readDelimited(
     const waiting = stream && piece.endsWith('\r') ? '\r' : '';
     text = evenLines(waiting ? piece.slice(0, -1) : piece);
 
-    const faultAt = Math.max(text.slice(0, -1).indexOf('\uFFFD'), text.search(CONTROL_CODES));
+    const faultAt = text.search(CONTROL_CODES);
     if (faultAt >= 0) return { cause: 'notText', line: line + linesIn(text.slice(0, faultAt)) - 1 };
 
     delimiter ??= findDelimiter(text, isKnownHeader, isDatedRow, isSplit);

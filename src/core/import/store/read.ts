@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit/function/memoize';
 import sql, { raw } from 'sql-template-tag';
+import { readWeightsAround } from '../../body/body-store';
 import { readWeightKgWith } from '../../body/weight-store';
 import type { Statements } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
@@ -10,7 +11,7 @@ import { SUBJECT_TABLES, type Subject } from '../../export/subjects';
 import { readColorGroups } from '../../groups/color-group-store';
 import { readMeasures } from '../../measures/measure-store';
 import { readPeriods } from '../../periods/period-store';
-import type { DateKey } from '../../time/dates';
+import { monthOf, type DateKey } from '../../time/dates';
 import type { Diary, NewEntry } from '../plan/plan';
 import { habitSchema, headingsKey, type Reading } from '../reading/reading';
 import { NOTED } from './ledger';
@@ -68,6 +69,7 @@ export async function readDiary(db: Statements): Promise<Diary> {
     activities: await readActivityChoices(db),
     entriesOn,
     weightOn: (date, unsaved) => readWeightKgWith(db, date, unsaved),
+    weightsAround: memoize((date) => readWeightsAround(db, date), { getCacheKey: monthOf }),
     recall: (headings) => recallReading(db, headings),
   };
 }

@@ -9,11 +9,12 @@ import { KG_PER_POUND, POUNDS_PER_STONE } from '../../units/units';
 import { usualTimeMin } from '../cells/time-text';
 import { plain } from '../cells/words';
 import type { Importer, NewEntry, Offer } from '../plan/plan';
-import { checked, figureOf, textOf, type Row } from '../rows/row';
+import { checked, figureOf, quoted, textOf, type Row } from '../rows/row';
 
 /** More than water explains overnight, and more than a diet adds to that with each day. */
-const isFar = (from: { date: DateKey; weightKg: number } | undefined, to: NewEntry<'body'>) =>
-  from && Math.abs(to.weightKg - from.weightKg) > 3 + 0.15 * daysBetween(from.date, to.date);
+const isFar = (from: { date?: DateKey; weightKg: number } | undefined, to: NewEntry<'body'>) =>
+  from?.date !== undefined &&
+  Math.abs(to.weightKg - from.weightKg) > 3 + 0.15 * Math.abs(daysBetween(from.date, to.date));
 
 const timeOf = ({ timeMin, meal }: Row) => timeMin ?? usualTimeMin(meal);
 const slotOf = (row: Row) => slotAt(Math.max(timeOf(row), DAWN_MIN));
@@ -25,7 +26,7 @@ export const body: Importer<'body', { row: Row; kg: number | null; fatPct: numbe
   read(row) {
     const { weight, bodyFat, slot } = row.cells;
     const pounds = weight?.unit === 'st' ? (figureOf(row, 'pounds') ?? 0) : 0;
-    const oddKg = pounds < POUNDS_PER_STONE ? pounds * KG_PER_POUND : 0;
+    const oddKg = pounds >= POUNDS_PER_STONE ? 0 : pounds * KG_PER_POUND;
     const exactKg = (figureOf(row, 'weight') ?? 0) + oddKg;
 
     // Pounds are kept to the gram, also in the diary's own export, so that they read back the same.
@@ -43,7 +44,8 @@ export const body: Importer<'body', { row: Row; kg: number | null; fatPct: numbe
   },
 
   /** The earliest weigh-in of the morning and of the evening. */
-  plan(found, logged, { weighIns }) {
+  async plan(found, logged, { diary, weighIns }) {
+    const around = found[0] ? (await diary.weightsAround(found[0].row.date)).weights : [];
     const slots = groupBy(found.sort(byTime), ({ row }) => slotOf(row));
 
     return [...slots].map(([slot, all]) => {
@@ -55,16 +57,21 @@ export const body: Importer<'body', { row: Row; kg: number | null; fatPct: numbe
 
       const { row, kg } = first;
       const replaces = logged.find((old) => old.slot === slot);
-      const isSame = replaces && roundTo(replaces.weightKg, 1) === roundTo(kg, 1);
+      // A diary that held one weigh-in a day has filed each under the morning.
+      const twin = replaces ?? (slots.has('morning') ? undefined : logged[0]);
+      const isSame = twin && roundTo(twin.weightKg, 1) === roundTo(kg, 1);
+      if (isSame && !replaces) return row.skip('known');
+
       const bodyFatPct = fat?.fatPct ?? replaces?.bodyFatPct ?? null;
-      const entry = { date: row.date, slot, weightKg: isSame ? replaces.weightKg : kg, bodyFatPct };
+      const entry = { date: row.date, slot, weightKg: isSame ? twin.weightKg : kg, bodyFatPct };
 
       // The return from a slip is no jump, and nor is the second weigh-in at a new level.
       const isJump =
         others.some((other) => isFar({ ...entry, weightKg: other.kg ?? kg }, entry)) ||
+        around.some((old) => isFar(old, entry)) ||
         (isFar(weighIns.last, entry) && isFar(weighIns.sure, entry));
       weighIns.last = entry;
-      if (!isJump && isSame !== false) weighIns.sure = entry;
+      if (!isJump && (isSame || !replaces)) weighIns.sure = entry;
       return { row, entry, replaces, doubt: isJump ? 'weightJump' : undefined };
     });
   },
@@ -74,7 +81,9 @@ const PAIR = /^(\d+) ?\/ ?(\d+)/;
 
 const keyOf = ({ measureId, slot }: NewEntry<'measures'>) => measureId + slot;
 
-export const measures: Importer<'measures', Offer<'measures'> & { measure: Measure }> = {
+type Measured = Offer<'measures'> & { measure: Measure; text: string };
+
+export const measures: Importer<'measures', Measured> = {
   read(row, { filing }) {
     const { ownMeasure, unit } = row.cells;
     const own = ownMeasure && filing.ownMeasureOf(ownMeasure.heading, textOf(unit));
@@ -94,7 +103,8 @@ export const measures: Importer<'measures', Offer<'measures'> & { measure: Measu
       if (value === null || (secondRange && !secondValue)) return [];
 
       const slot = slotFor(measure, slotOf(row));
-      return { row, measure, entry: { date: row.date, measureId, slot, value, secondValue } };
+      const entry = { date: row.date, measureId, slot, value, secondValue };
+      return { row, measure, entry, text: quoted(row.cells[meaning]) };
     });
   },
 
@@ -103,13 +113,13 @@ export const measures: Importer<'measures', Offer<'measures'> & { measure: Measu
     const alike = groupBy(found.sort(byTime), ({ entry }) => keyOf(entry));
 
     return [...alike].map(([key, all]) => {
-      const [first, ...later] = uniqBy(all, ({ row, entry }) => `${timeOf(row)} ${entry.value}`);
+      const [first, ...addends] = uniqBy(all, ({ row, entry }) => `${timeOf(row)} ${entry.value}`);
       if (!first) return null;
 
-      for (const { row, entry, measure } of later) {
-        if (measure.isTotal) first.entry.value += entry.value;
-        // A scale's later row is listed once, for its weight.
-        else if (!textOf(row.cells.weight)) row.skip('laterWeighIn');
+      const summed = new Set(first.measure.isTotal ? addends : []);
+      for (const later of all.slice(1)) {
+        if (summed.has(later)) first.entry.value += later.entry.value;
+        else later.row.skip('laterWeighIn', later.text);
       }
       if (first.entry.value > first.measure.range.max) return first.row.skip('outOfRange');
       return { ...first, replaces: logged.find((old) => keyOf(old) === key) };

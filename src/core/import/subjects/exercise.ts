@@ -13,7 +13,8 @@ type Session = Pick<ExerciseEntry, 'name' | 'minutes'>;
 export const exercise: Importer<'exercise', { row: Row; entry: Session }> = {
   read(row) {
     const [name, length] = [textOf(row.cells.exercise), figureOf(row, 'minutes') ?? 0];
-    if (!name) return null;
+    const figure = length || (row.cells.exercise && figureOf(row, 'burned'));
+    if (!name) return figure ? row.skip('noActivity', String(figure)) : null;
     if (isLonger(name)) return row.skip('tooLong');
     if (length === 0) return isBlank(name) ? null : row.skip('noMinutes', name);
 
