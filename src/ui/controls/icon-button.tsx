@@ -22,10 +22,10 @@ export function IconDisc({ icon, emphasis = 'plain', size = 36 }: IconDiscProps)
   const disc = [stylesAt(size).disc, fill && fills[fill]];
 
   // An icon from the font is text, and is itself styled as the disc. That saves each row a view.
-  if (!isDrawn(icon)) return <Icon {...look} style={disc} />;
+  if (!isDrawn(icon)) return <Icon {...look} style={[disc, styles.letter]} />;
 
   return (
-    <View style={disc}>
+    <View style={[disc, styles.drawing]}>
       <Icon {...look} />
     </View>
   );
@@ -58,13 +58,16 @@ export function StepButton(props: IconButtonProps) {
 
 const styles = StyleSheet.create({
   target: { ...CENTERED, minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
+  letter: { textAlign: 'center' },
+  drawing: { alignItems: 'center' },
 });
 
 const stylesAt = sheetsBy((size: number) => ({
   disc: {
+    flexShrink: 0,
     width: size,
     height: size,
-    padding: (size - iconSizeIn(size)) / 2,
+    paddingTop: (size - iconSizeIn(size)) / 2,
     borderRadius: radius.pill,
   },
 }));
