@@ -37,9 +37,8 @@ export interface Pantry extends PantrySources {
 /** A food from any source, as this user has it. */
 export function personalized({ own, formerIds }: Pantry, found: Food): Food {
   const food = formerIds.has(found.id) ? { ...found, formerIds: formerIds.get(found.id) } : found;
-  const corrections = own.corrections.filter(({ foodId }) => foodId === food.id);
 
-  return withStandInId(corrections.reduce(corrected, food));
+  return withStandInId(corrected(food, own.corrections));
 }
 
 /** The foods in the order of their ids. One that no longer exists is left out. */

@@ -54,13 +54,14 @@ function shareOf(portion: Portion, labelled: Portion, published?: Portion): numb
 
 const BARE_MEASURE = /^[\d.]+ (g|ml)$/;
 
-/** The food with the user's figures in every portion that they say something about. */
-export function corrected(food: Food, { portion, correctedOn }: Correction): Food {
+function withCorrection(food: Food, correction: Correction, earlier: readonly Correction[]): Food {
+  const { portion, correctedOn } = correction;
   const published = food.portions.find(({ id }) => id === portion.id);
   const labelled = { ...portion, label: published?.label ?? portion.label };
 
   const others = food.portions.flatMap((other) => {
     if (other === published) return labelled;
+    if (earlier.some((each) => each.portion.id === other.id)) return other;
 
     const share = shareOf(other, labelled, published);
     // Another size of a dish has figures of its own. An unrelated basis would only contradict the label.
@@ -77,3 +78,9 @@ export function corrected(food: Food, { portion, correctedOn }: Correction): Foo
   const [usual = portion, ...rest] = published ? others : added;
   return { ...food, correctedOn, portions: [usual, ...rest] };
 }
+
+/** The food with the user's figures. A portion that has none of its own follows the latest, if it can. */
+export const corrected = (food: Food, corrections: readonly Correction[]) =>
+  corrections
+    .filter(({ foodId }) => foodId === food.id)
+    .reduce((soFar, each, at, all) => withCorrection(soFar, each, all.slice(0, at)), food);

@@ -23,25 +23,21 @@ function inPortion(helping: Helping, portion: Portion): Helping {
   return { ...helping, portion, unit: 'portion', quantity };
 }
 
-function correctedPortion(portion: Portion, correction: Correction): Portion {
-  const { portions } = corrected(userFood(correction.foodId, '', portion), correction);
-  return portions.find(({ id }) => id === portion.id) ?? portion;
-}
-
 /** Meals and dishes with the figures that the user has since given to any of their foods. */
 export function currentSets(records: FoodRecords): FoodSet[] {
   const { customFoods, foodSets, corrections } = records;
   const customs = new Map(customFoods.map(foodOfCustom).map((food) => [food.id, food]));
 
   /** @param within The sets that are being worked out, since a dish can be put into itself. */
-  function currentPortion({ foodId, portion }: Helping, within: readonly FoodSet[]) {
+  function currentPortion({ foodId, name, portion }: Helping, within: readonly FoodSet[]) {
     const dish = foodSets.find((set) => setFoodId(set) === foodId && !within.includes(set));
     if (dish) return foodOfSet(current(dish, within), portion.label).portions[0];
 
     const custom = customs.get(foodId ?? '');
     if (custom) return custom.portions[0];
 
-    return corrections.filter((each) => each.foodId === foodId).reduce(correctedPortion, portion);
+    const { portions } = corrected(userFood(foodId ?? '', name, portion), corrections);
+    return portions.find(({ id }) => id === portion.id) ?? portion;
   }
 
   function current(set: FoodSet, within: readonly FoodSet[]): FoodSet {

@@ -181,6 +181,13 @@ describe('a correction', () => {
     expect(await user.rows(CODE)).toEqual(['星クッキー 1枚 50']);
   });
 
+  test('is not scaled by a later one of a size that was in proportion', async () => {
+    await correct('星クッキー', { label: '1枚', grams: 10, kcal: 45 });
+    const food = await correct('星クッキー', { label: '1箱', grams: 80, kcal: 480 });
+
+    expect(food.portions.map(({ kcal }) => kcal)).toEqual([45, 480]);
+  });
+
   test('of one size outlasts that of another, and gives way to a later one of its own', async () => {
     await correct('流星丼', { label: '並盛', kcal: 640, fatG: 21 });
     await correct('流星丼', { label: '並盛', kcal: 650, fatG: 21 });
