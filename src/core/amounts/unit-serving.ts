@@ -29,6 +29,9 @@ const MIN_LONE_PIECE_KCAL = 15;
 /** A drink's ounces are fluid ones. */
 const ML_PER_G_OF_OUNCES = 29.57 / 28.35;
 
+/** A label's "1 cup" is a volume and its "1 pie" feeds eight, which a peanut butter cup or a pie does not. */
+const OTHER_SENSE = /\b(?:cup|cake|pie)s?$/;
+
 function inFirstOf(wish: Wish, quantity: number, units: readonly Unit[] = []): Serving | null {
   for (const unit of units) {
     const serving = counted(wish, { quantity, unit });
@@ -61,11 +64,13 @@ function inLikeUnit(wish: Wish, { quantity, unit }: TypedCount): Serving | null 
     return isNoHelping || mayBeBites(food, { quantity, unit }, alike) ? null : alike;
   }
 
-  // A 個 may be any shape, but an English label names what it counts, and a "tail" is no slice.
-  const isJapanese = /[^ -~]/.test(food.portions.at(-1)?.id ?? '');
-  const units = sameIfLight?.filter((each) => isJapanese || each !== 'item' || unit === 'clove');
-  const light = inFirstOf(wish, quantity, units);
-  return light && (gramsOf(light) ?? Infinity) <= quantity * typicalG * LIGHT_UP_TO ? light : null;
+  const light = inFirstOf(wish, quantity, sameIfLight);
+  if (!light || (gramsOf(light) ?? Infinity) > quantity * typicalG * LIGHT_UP_TO) return null;
+
+  // A 個 may be of any shape, but an English label names what it counts, and a "tail" is no slice.
+  const isNamedItem =
+    /^[ -~]+$/.test(light.portion.id) && measureOf(light.portion).counts[0]?.unit === 'item';
+  return isNamedItem && (unit === 'slice' || unit === 'sheet') ? null : light;
 }
 
 /** By what the spoon or the vessel holds. */
@@ -106,7 +111,7 @@ function isOddServing(wish: Wish, count: TypedCount): boolean {
 }
 
 function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
-  const { food, size } = wish;
+  const { food, size, wording } = wish;
   const { quantity, unit, place } = count;
   const [usual] = food.portions;
   if (unit === 'kcal') return null;
@@ -116,7 +121,8 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   if (isOddServing(wish, count)) return times(usual, quantity);
 
   // "5 fish sticks" are five of "1 stick", although they come as nuggets too.
-  const byName = unit === 'any' && !size ? byLastWord(food, quantity, wish.wording) : null;
+  const byName =
+    unit === 'any' && !size && !OTHER_SENSE.test(wording) && byLastWord(food, quantity, wording);
   if (byName) return byName;
 
   // Two wines are two glasses, although wine also comes in bottles.

@@ -24,11 +24,13 @@ export const withoutHeadings = (text: string) =>
       soFar.replace(pattern, (whole, count?: string, list?: string, next?: string) => {
         const foods = list ?? next ?? '';
         const kind = foodKindOf(foods.replace(/[、と].*/, ''));
-        if (!(kinds?.includes(kind) ?? kind !== 'plate')) return whole;
-        if (!count || /\d/.test(foods)) return foods;
+        const isOfKind = kinds?.includes(kind) ?? kind !== 'plate';
+
+        // The パン of パン 6枚切り and of パン2枚 メロンパン1個 was eaten itself.
+        if (!isOfKind || (count ? /\d/ : /^\d/).test(foods)) return whole;
 
         // How a count divides among several foods is not known, so each is taken once.
-        return /[、と]/.test(foods) ? foods : foods + count;
+        return count && !/[、と]/.test(foods) ? foods + count : foods;
       }),
     text,
   );

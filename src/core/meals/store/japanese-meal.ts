@@ -1,5 +1,5 @@
-import { splitAmount } from '../../amounts/typed-amount';
 import { PARTY } from '../../amounts/spelling/own-share';
+import { splitAmount } from '../../amounts/typed-amount';
 import { isEstimate } from '../../foods/food';
 import { foodKindOf } from '../../foods/kinds/food-kind';
 import { divide, type Span } from '../division';

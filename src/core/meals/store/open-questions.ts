@@ -61,7 +61,8 @@ function lacksFilling(words: string, { answers, matches: [match] }: Finding): bo
 }
 
 /** Each stands for dishes that are far apart. Hardly anyone means bare noodles by パスタ. */
-const TOO_GENERAL = /^(?:パスタ|スパゲッ?ティー?|お?[肉魚]|麺類?|丼|定食|中華|おかず)$/;
+const TOO_GENERAL =
+  /^(?:パスタ|スパゲッ?ティー?|お?[肉魚]|麺類?|丼|定食|中華|おかず|デザート|お菓子)$/;
 
 function isTooGeneral(
   { isRecipe }: Reader,
