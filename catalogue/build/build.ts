@@ -2,6 +2,7 @@ import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { countingIn } from '../checks/left-out';
 import { tableRows } from '../database/table-rows';
 import { writeDatabase } from '../database/write-database';
+import { withPieceForServing } from '../kinds/sold-singly';
 import { withChainsRice } from '../measures/chain-rice';
 import { withPieces } from '../measures/pieces';
 import { importersOf } from '../sources/importers';
@@ -48,7 +49,7 @@ export async function buildCatalogue(
     foods = merged;
   }
 
-  const rows = tableRows(withChainsRice(foods).map(withPieces));
+  const rows = tableRows(withChainsRice(foods).map(withPieces).map(withPieceForServing));
   const fitted = withinRoom(rows.foods);
   const database = writeDatabase(sqlite3, { ...rows, foods: fitted }, edition);
   const completeDatabase =

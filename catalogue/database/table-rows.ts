@@ -68,6 +68,10 @@ const nameOrder = (food: CatalogueFood) =>
 const byStanding = (a: CatalogueFood, b: CatalogueFood) =>
   marketOrder(a) - marketOrder(b) || a.tier - b.tier || nameOrder(a) - nameOrder(b);
 
+/** Such a name is seldom the one on the pack, so these come last in a Japanese menu. */
+const isNamedByVisitor = ({ name, origin }: CatalogueFood) =>
+  origin.publisher === 'openFoodFacts' && !name.ja;
+
 /** Every row of the catalogue, with the likeliest foods first. */
 export function tableRows(foods: readonly CatalogueFood[]): CatalogueRows {
   const brands = brandRows(foods);
@@ -98,7 +102,7 @@ export function tableRows(foods: readonly CatalogueFood[]): CatalogueRows {
       market,
       ...text,
       brand: brand?.number ?? null,
-      menu_position: isOnMenu ? position : null,
+      menu_position: isOnMenu ? position + (isNamedByVisitor(food) ? foods.length : 0) : null,
       category: isOnMenu ? MENU_CATEGORIES.indexOf(categoryOf(food)) : null,
       name_ja: name.ja ?? null,
       name_en: name.en ?? null,

@@ -25,8 +25,8 @@ const ANY_WORD = new RegExp(`${anyWordOf(JAPANESE)}|${ENGLISH_WORD}`, 'g');
 const ASIDES =
   /[(（].*?[)）]|[〜~].*[〜~]$| \S+(味|仕立て|入り|付き?)(?= |$)| with .*|[中大激]辛|[甘辛]口|大盛り?|無糖|ミニ|ビッグ|ゼロ|セット/g;
 
-/** These have ライス or ルー in them by chance. */
-const FALSE_FRIENDS = /[スプ]ライス|フルーツ/g;
+/** These have a kind's word in them by chance, such as ライス, ルー or ロール. */
+const FALSE_FRIENDS = /[スプ]ライス|フルーツ|コレステロール|(?<![ァ-ヶ])ラ・?フランス|のきもち/g;
 
 const comparable = (name: string) => name.toLowerCase().replace(FALSE_FRIENDS, ' ');
 

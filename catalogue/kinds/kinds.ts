@@ -29,10 +29,14 @@ const kindSchema = z.strictObject({
   /** Every pack of it is larger, whoever makes it. */
   isMeasuredOut: z.boolean().default(false),
   isEatenByPiece: z.boolean().default(false),
+  /** A convenience store packs it one by one. */
+  isSoldSingly: z.boolean().default(false),
   /** It is never made without salt, unless its name says so. */
   isSalted: z.boolean().default(false),
   /** The least and the most that 100 g can hold, unless it is sold both dried and ready. */
   kcalPer100g: range.optional(),
+  /** Beyond these, 100 g of nothing with such a name can be, whether dried, light or a mix for it. */
+  kcalLimits: range.optional(),
   /** The most kcal in 100 g that it has without a flavour. */
   maxPlainKcal: z.number().default(Infinity),
   /** Its words also name other foods' flavours, so a pack is of the kind only if 100 g has these. */

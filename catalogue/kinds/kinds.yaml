@@ -6,6 +6,8 @@ riceBall:
   leadsName: true
   counter: 個
   maxSitting: 400
+  isSoldSingly: true
+  kcalLimits: [90, 400]
   kcalPer100g: [120, 270]
   isSalted: true
   words: おにぎり おむすび むすび 握り飯 onigiri
@@ -14,6 +16,7 @@ sushi:
   category: sushi
   counter: パック
   maxSitting: 600
+  kcalLimits: [70, 500]
   kcalPer100g: [100, 270]
   isSalted: true
   words:
@@ -43,6 +46,7 @@ friedRice:
   category: riceDishes
   counter: 食
   maxSitting: 360
+  kcalLimits: [70, 500]
   helping: *plate
   kcalPer100g: [100, 300]
   isSalted: true
@@ -85,6 +89,7 @@ sandwich:
   leadsName: true
   counter: 個
   maxSitting: 400
+  isSoldSingly: true
   isSalted: true
   words: サンド サンドイッチ バーガー ワッパー ドッグ ドック ブリトー トルティーヤ マフィン ラップ
     sandwich burger cheeseburger hamburger whopper sub wrap
@@ -93,6 +98,8 @@ sandwich:
 bread:
   category: bread
   maxSitting: 200
+  isSoldSingly: true
+  kcalLimits: [105, 700]
   kcalPer100g: [150, 520]
   isSalted: true
   words:
@@ -125,7 +132,7 @@ dish:
   isSalted: true
   words:
     ハンバーグ ロールキャベツ 油淋鶏 牛皿 豚皿 ハッシュブラウン 茶碗蒸し チキ レバニラ もつ 砂肝 じゃがバター 丼の具
-    バーグ ステーキ チキン から揚げ からあげ 唐揚 竜田 揚げ フライ カツ かつ コロッケ メンチ
+    バーグ 豆腐バーグ ステーキ チキン から揚げ からあげ 唐揚 竜田 揚げ フライ カツ かつ コロッケ メンチ
     天ぷら 天 餃子 ギョーザ ぎょうざ 焼売 シュウマイ シューマイ しゅうまい 春巻 小籠包 焼き 焼 炒め 煮
     煮物 煮込み グリル ソテー ナゲット ポテト 串 焼鳥 やきとり 焼肉 カルビ ホルモン 南蛮 おでん 鍋
     麻婆豆腐 酢豚 ミートボール 肉団子 つくね オムレツ ローストビーフ チャーシュー 焼豚 肉 刺身 さば
@@ -136,6 +143,7 @@ dish:
 curedMeat:
   category: dishes
   maxSitting: 80
+  kcalLimits: [60, 700]
   helping: &smallPlate { ja: 小皿1皿, en: 1 small plate, size: 40, unit: g }
   isEatenByPiece: true
   isSalted: true
@@ -152,6 +160,7 @@ wieners:
 preparedFood:
   category: dishes
   maxSitting: 130
+  kcalLimits: [45, 700]
   isSalted: true
   words: ソーセージ フランク ちくわ 竹輪 かまぼこ 蒲鉾 カニカマ はんぺん
     さつま揚 しらす sausage
@@ -166,6 +175,8 @@ saladChicken:
   leadsName: true
   counter: 個
   maxSitting: 150
+  isSoldSingly: true
+  kcalLimits: [50, 300]
   kcalPer100g: [75, 200]
   isSalted: true
   words: サラダチキン
@@ -173,13 +184,22 @@ saladChicken:
 tofu:
   category: dishes
   maxSitting: 200
+  kcalLimits: [25, 600]
   words: 豆腐 とうふ 豆富 どうふ 木綿 もめん 絹 冷奴 やっこ tofu
+
+tofuBar:
+  category: dishes
+  leadsName: true
+  counter: 本
+  maxSitting: 100
+  words: 豆腐バー
 
 natto:
   category: dishes
   leadsName: true
   counter: パック
   maxSitting: 100
+  kcalLimits: [50, 600]
   kcalPer100g: [130, 480]
   words: 納豆 なっとう natto
 
@@ -266,6 +286,7 @@ iceCream:
   leadsName: true
   counter: 個
   maxSitting: 260
+  isSoldSingly: true
   words:
     アイス アイスクリーム アイスバー アイスキャンディー ソフトクリーム ジェラート シャーベット かき氷
     サンデー ソルベ アフォガート キッズソフト ミルクソフト sundae gelato blizzard cone
@@ -275,6 +296,7 @@ dessert:
   leadsName: true
   counter: 個
   maxSitting: 320
+  isSoldSingly: true
   words:
     プリン ぷりん ゼリー ムース パフェ 杏仁豆腐 ティラミス あんみつ ぜんざい しるこ シュークリーム シュー
     エクレア クレープ パルフェ グラニータ ブリュレ パンナコッタ 白玉 pudding jelly parfait
@@ -282,6 +304,8 @@ dessert:
 cake:
   category: sweets
   maxSitting: 160
+  isSoldSingly: true
+  kcalLimits: [58, 700]
   kcalPer100g: [130, 620]
   words:
     ケーキ バウム バームクーヘン クーヘン タルト パイ モンブラン ドーナツ ドーナッツ ワッフル カステラ
@@ -322,6 +346,7 @@ crisps:
   leadsName: true
   packCounter: 袋
   maxSitting: 90
+  kcalLimits: [150, 800]
   helping: *smallDish
   kcalPer100g: [320, 640]
   words: ポテトチップス ポテトチップ チップス スナック ポップコーン かりんとう けんぴ chip crisp snack popcorn
@@ -331,6 +356,7 @@ riceCrackers:
   leadsName: true
   packCounter: 袋
   maxSitting: 55
+  kcalLimits: [150, 700]
   helping: *smallDish
   isEatenByPiece: true
   kcalPer100g: [320, 640]
@@ -351,6 +377,7 @@ gummy:
   leadsName: true
   packCounter: 袋
   maxSitting: 110
+  kcalLimits: [100, 600]
   kcalPer100g: [200, 450]
   helping: *smallDish
   isEatenByPiece: true

@@ -4,18 +4,25 @@ import { claimsIn } from '../../src/core/search/ranking/claims';
 import { foldText } from '../../src/core/search/words/fold';
 import { brandKey } from '../catalogue-food';
 import { faultPer100g } from '../checks/plausibility';
-import { KINDS } from '../kinds/kinds';
+import { KINDS, type Kind } from '../kinds/kinds';
 import { isMakersOwn, per100Of, ratioOf, type Pack } from './pack';
 
 /** Ratios between two energies. */
 const RATIO = { alike: 1.2, apart: 1.45 };
 
-const MIN_SIBLINGS = 4;
+/** It takes more of them to change a row's figures than to choose between two rows. */
+const MIN_SIBLINGS = { toMend: 4, toDoubt: 3 };
 const MIN_SHARE_ALIKE = 0.7;
 
 /** A bento, a bowl or a sandwich is one serving, so its figures are of use without its weight. */
 const MEAL_KCAL = { min: 150, max: 1300 };
 const MEALS = ['riceBalls', 'sushi', 'setMeals', 'riceDishes', 'noodles', 'sandwiches', 'dishes'];
+
+export const isOneMeal = ({ counter, category }: Kind, kcal: number) =>
+  counter !== undefined &&
+  MEALS.includes(category) &&
+  kcal >= MEAL_KCAL.min &&
+  kcal <= MEAL_KCAL.max;
 
 /** A kind without a range is sold both dried and ready, so only a line's packs are alike. */
 const familyOf = ({ brand, line, kind }: Pack) =>
@@ -29,12 +36,12 @@ function familyFinder(packs: readonly Pack[]) {
 }
 
 /** The energy in 100 g that most of the pack's siblings have, if they agree. */
-function kcalOfSiblings(pack: Pack, family: readonly Pack[]): number | null {
+function kcalOfSiblings(pack: Pack, family: readonly Pack[], minCount: number): number | null {
   const siblings = family.filter(
     (other) => other !== pack && (!pack.barcode || other.barcode !== pack.barcode),
   );
   const energies = siblings.flatMap(({ per100 }) => per100?.kcal ?? []);
-  if (energies.length < MIN_SIBLINGS) return null;
+  if (energies.length < minCount) return null;
 
   const typical = median(energies);
   const alike = energies.filter((kcal) => ratioOf(kcal, typical) <= RATIO.alike);
@@ -51,11 +58,7 @@ function withPackFigures(pack: Pack, family: readonly Pack[]): Pack {
   const size = serving?.size ?? contents.each ?? contents.total;
 
   if (!size) {
-    const isMeal =
-      kind.counter &&
-      MEALS.includes(kind.category) &&
-      figures.kcal >= MEAL_KCAL.min &&
-      figures.kcal <= MEAL_KCAL.max;
+    const isMeal = isOneMeal(kind, figures.kcal);
     // Only a line's kind is sure: a name with チョコ in it may be a drink's.
     return (isMeal && isTooMuch) || (pack.line && kind.category === 'snacks' && isTooLittle)
       ? { ...pack, per100: null, serving: { label: null, size: null, figures } }
@@ -66,7 +69,7 @@ function withPackFigures(pack: Pack, family: readonly Pack[]): Pack {
   const isPossible = per100.kcal >= least && per100.kcal <= most && !faultPer100g(per100);
   if (!isPossible || ratioOf(size, 100) < RATIO.apart) return pack;
 
-  const typical = kcalOfSiblings(pack, family);
+  const typical = kcalOfSiblings(pack, family, MIN_SIBLINGS.toMend);
   const isLikeSiblings =
     typical !== null &&
     ratioOf(per100.kcal, typical) <= RATIO.alike &&
@@ -95,7 +98,7 @@ export function outlierFinder(packs: readonly Pack[]) {
     // One that is called sugar-free is meant to differ.
     if (claimsIn(foldText(pack.name)).length > 0) return false;
 
-    const typical = kcalOfSiblings(pack, familyFor(pack));
+    const typical = kcalOfSiblings(pack, familyFor(pack), MIN_SIBLINGS.toDoubt);
     return typical !== null && ratioOf(pack.per100.kcal, typical) >= RATIO.apart;
   };
 }

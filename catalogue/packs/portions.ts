@@ -42,8 +42,13 @@ export function helpingOf({ kind, unit, per100 }: Pack): Size | null {
 export const isHelping = ({ label }: Pick<CataloguePortion, 'label'>, pack: Pack) =>
   label.ja === pack.kind.helping?.ja;
 
-const maxSizeOf = (size: keyof typeof LEEWAY, pack: Pack) =>
-  pack.kind.maxSitting * (helpingOf(pack) ? 1 : LEEWAY[size]);
+function maxSizeOf(size: keyof typeof LEEWAY, pack: Pack): number {
+  const { counter, maxSitting } = pack.kind;
+  if (helpingOf(pack)) return maxSitting;
+
+  // Of what is sold by the serving, the public enters any pack as one: also a tub of ice cream.
+  return maxSitting * LEEWAY[counter && !isMakersOwn(pack) ? 'pack' : size];
+}
 
 function oneContainer(size: number, { kind, contents }: Pack): Localized {
   const ofServing = kind.isDrunk || size <= kind.maxSitting ? kind.counter : undefined;
