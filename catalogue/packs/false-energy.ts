@@ -1,10 +1,12 @@
 // The public's rows whose energy cannot be true: empty forms, and figures set against a wrong weight.
+import { estimatedLabel } from '../../src/core/foods/portion-label';
 import { weighedPortion } from '../catalogue-food';
 import { kindOf } from '../kinds/kind-of';
 import { isWithin, UNKNOWN_KIND, type Kind } from '../kinds/kinds';
 import { isJapanese } from '../names/tidy-text';
-import { isMakersOwn, type Pack } from './pack';
+import { isMakersOwn, type Pack, type Serving } from './pack';
 import { isOneMeal } from './pack-figures';
+import { countLabel } from './wording/counters';
 
 const NEXT_TO_NO_ENERGY =
   /カロリー ?(ゼロ|0)|(ゼロ|ノン|\b0) ?(カロリー|kcal)|zero.?cal|ノンアル|フリー$|寒天|こんにゃく|蒟蒻|しらたき|konja|shirataki/i;
@@ -50,15 +52,26 @@ const isEnergyAsWeight = (size: number, kcalPer100: number) =>
   kcalPer100 === 100 && size > 100 && size % 5 !== 0;
 
 const MAX_MEAL_G = 1000;
+const MAX_PIECE_KCAL = 80;
 
 /** Keeps a serving's figures, which are the label's, where only the weight beside them is false. */
 export function withoutFalseWeight(pack: Pack): Pack {
   const { per100, serving, contents, kind } = pack;
-  if (isMakersOwn(pack) || !per100 || !serving?.size || contents.total) return pack;
+  if (isMakersOwn(pack) || !per100?.kcal || !serving?.size || contents.total) return pack;
 
   const figures = weighedPortion({}, serving.size, per100);
-  const isFalse =
-    isEnergyAsWeight(serving.size, per100.kcal) ||
-    (isOneMeal(kind, figures.kcal) && (serving.size > MAX_MEAL_G || hasFalseEnergy(pack)));
-  return isFalse ? { ...pack, per100: null, serving: { ...serving, size: null, figures } } : pack;
+  const unweighed = (label: Serving['label']) => ({
+    ...pack,
+    per100: null,
+    serving: { label, size: null, figures },
+  });
+
+  const isMeal =
+    isOneMeal(kind, figures.kcal) && (serving.size > MAX_MEAL_G || hasFalseEnergy(pack));
+  if (isMeal || isEnergyAsWeight(serving.size, per100.kcal)) return unweighed(serving.label);
+
+  // A box of small sweets gives the figures of one, and the weight of them all.
+  const isPiece =
+    kind.category === 'snacks' && kind.isEatenByPiece && figures.kcal <= MAX_PIECE_KCAL;
+  return isPiece && hasFalseEnergy(pack) ? unweighed(estimatedLabel(countLabel(1, '個'))) : pack;
 }

@@ -6,7 +6,7 @@ import type { Listing } from './pack';
 
 /** Most words after a line's name are flavours, but these make it another kind of food. */
 const OTHER_FORM =
-  /アイス(?![コテカ]|.*ラテ$)|ドリンク(タイプ)?|のむヨーグルト|ヨーグルト(?= |$)|粉末|パウダー|ゼリー|グミ|プロテインバー|の素$|\bDip\b/g;
+  /アイス(?![コテカ])|ドリンク(タイプ)?|のむヨーグルト|ヨーグルト(?= |$)|粉末|パウダー|ゼリー|グミ|プロテインバー|の素$|\bDip\b/g;
 
 const otherFormIn = (name: string) => withJapaneseWords(name).match(OTHER_FORM)?.at(-1);
 
