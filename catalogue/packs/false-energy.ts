@@ -52,7 +52,15 @@ const isEnergyAsWeight = (size: number, kcalPer100: number) =>
   kcalPer100 === 100 && size > 100 && size % 5 !== 0;
 
 const MAX_MEAL_G = 1000;
-const MAX_PIECE_KCAL = 80;
+const MIN_PIECES_AT_SITTING = 4;
+
+function isOneSmallSweet(kind: Kind, kcal: number): boolean {
+  const [least = 0] = kind.kcalPer100g ?? [];
+  const sittingKcal = (kind.maxSitting * least) / 100;
+  return (
+    kind.category === 'snacks' && kind.isEatenByPiece && kcal * MIN_PIECES_AT_SITTING <= sittingKcal
+  );
+}
 
 /** Keeps a serving's figures, which are the label's, where only the weight beside them is false. */
 export function withoutFalseWeight(pack: Pack): Pack {
@@ -71,7 +79,6 @@ export function withoutFalseWeight(pack: Pack): Pack {
   if (isMeal || isEnergyAsWeight(serving.size, per100.kcal)) return unweighed(serving.label);
 
   // A box of small sweets gives the figures of one, and the weight of them all.
-  const isPiece =
-    kind.category === 'snacks' && kind.isEatenByPiece && figures.kcal <= MAX_PIECE_KCAL;
-  return isPiece && hasFalseEnergy(pack) ? unweighed(estimatedLabel(countLabel(1, '個'))) : pack;
+  const isPiece = isOneSmallSweet(kind, figures.kcal) && hasFalseEnergy(pack);
+  return isPiece ? unweighed(estimatedLabel(countLabel(1, '個'))) : pack;
 }
