@@ -11,6 +11,8 @@ test('months turn by swipe, and one tap returns to today', async ({ app }) => {
   await app.tap('Today');
   await expect(app.cell('2027-01-07')).toBeInViewport({ ratio: 1 });
 
+  // While the month still slides, the finger could land on a neighbour that is being redrawn.
+  await app.spotOf(app.cell('2027-01-07'));
   await app.swipe(80, 320);
   await expect(app.cell('2026-12-01')).toBeInViewport({ ratio: 1 });
 });

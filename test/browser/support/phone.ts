@@ -140,6 +140,7 @@ export class Phone {
     const touch = (type, touchPoints) =>
       this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
 
+    await this.settled();
     await touch('touchStart', [{ x: fromX, y: 300 }]);
     for (let step = 1; step <= 8; step += 1) {
       await touch('touchMove', [{ x: fromX + ((toX - fromX) * step) / 8, y: 300 }]);
