@@ -1,5 +1,6 @@
 // What a size comes to for a food that has no portion of that size.
 import type { Portion } from '../foods/food';
+import { foodKindOf } from '../foods/kinds/food-kind';
 import { inGrams, type Serving } from '../foods/serving';
 import { roundTo } from '../numbers/numbers';
 import { knownFigures } from '../nutrients/nutrients';
@@ -12,6 +13,9 @@ import { SIZE_FACTORS, type Size } from './words/sizes';
 
 /** These mean the same in every café. */
 const CAFE_ML: Partial<Record<Size, number>> = { short: 240, tall: 350, grande: 470, venti: 590 };
+
+/** What a bar pours for these words in English. */
+const WINE_GLASS_ML: Partial<Record<Size, number>> = { small: 125, medium: 175, large: 250 };
 
 /** Each shop means another amount by these. */
 const OUTSIZE: readonly Size[] = ['extraLarge', 'superLarge', 'mega', 'double'];
@@ -34,7 +38,8 @@ export function inSize(wish: Wish, serving: Serving, count?: TypedCount) {
   if (isServedSo && sized.kcal * 2 >= serving.portion.kcal)
     return known(times(sized, count.quantity));
 
-  const cupMl = CAFE_ML[size];
+  const isWine = wish.wording.includes('glass') && foodKindOf(food.name) === 'wine';
+  const cupMl = (isWine ? WINE_GLASS_ML : CAFE_ML)[size];
   const cup = cupMl && food.brand === null && isDrink(food) ? poured(food, cupMl) : null;
   if (cup) return known(scaled(cup, count?.quantity ?? 1));
 
@@ -43,7 +48,10 @@ export function inSize(wish: Wish, serving: Serving, count?: TypedCount) {
 
   const [itsSize = 'regular'] = measureOf(serving.portion).sizes;
   const factor = wanted / (SIZE_FACTORS[itsSize] ?? 1);
-  const isPacked = count !== undefined && PACKS.includes(count.unit);
+  const isBagged = measureOf(serving.portion).counts.some(
+    ({ unit, quantity }) => unit === 'bag' && quantity === 1,
+  );
+  const isPacked = isBagged || (count !== undefined && PACKS.includes(count.unit));
   const isKnown =
     food.brand === null && !isPacked && (!OUTSIZE.includes(size) || itsSize === 'single');
   return {

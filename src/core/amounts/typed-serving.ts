@@ -8,11 +8,14 @@ import { guessedServing } from './guessed-serving';
 import { withPiecesCounted } from './multiplied-pieces';
 import { isInName, meantCounts } from './named-numbers';
 import { scaled, sizedPortion, times, type Wish } from './portion-choice';
+import { measureOf } from './portion-label';
 import { inSize } from './sized-serving';
 import { withSpoons } from './spoon-shorthand';
 import { productOf, type TypedAmount, type TypedCount } from './typed-amount';
-import { PACKS } from './unit-meanings';
+import { PACKS, PIECES } from './unit-meanings';
 import { servingOfCount } from './unit-serving';
+import { isDrink } from './volumes';
+import { withWholePack } from './whole-pack';
 import { isWild } from './wild-amount';
 import type { Unit } from './words/counts';
 
@@ -126,7 +129,10 @@ function withinLimits(serving: Serving): Serving | null {
 function ofAmount(food: Food, amount: TypedAmount): ServingReading {
   const { wording } = amount;
   const sizes = amount.sizes.map(({ size, text }) => ({ food, size, wording, text }));
-  const sized = sizes.find(sizedPortion) ?? sizes.find(({ text }) => !isInName(food, text));
+  // The 大 of 大福 大 is in the name too, but is said once more.
+  const isNamed = (text: string) =>
+    isInName(food, text) && !wording.includes(`${food.standsInFor ?? food.name} ${text}`);
+  const sized = sizes.find(sizedPortion) ?? sizes.find(({ text }) => !isNamed(text));
 
   // A set meal's 大盛り is of its rice.
   const size = sized?.size ?? null;
@@ -152,13 +158,31 @@ function ofAmount(food: Food, amount: TypedAmount): ServingReading {
 /** The figures are for the edible part, which is far less than what was weighed. */
 const WITH_REFUSE = /(?:[殻骨]|さや)(?:[付つ]き|ごと|込み?)|bone[ -]in|in (?:the )?(?:shell|pod)/;
 
+/** A plain food tells what a gram of the product holds, but not how large its pieces are. */
+function borrowsPiece(food: Food, amount: TypedAmount, { portion }: Serving): boolean {
+  if (food.standsInFor === undefined || food.brand !== null || isDrink(food)) return false;
+  if (amount.counts.some(isExact) || measureOf(portion).sizes.length > 0) return false;
+
+  const counts = meantCounts(food, amount.counts, amount.wording);
+  const isSized = amount.sizes.some(({ text }) => !food.standsInFor?.startsWith(text));
+  return isSized || counts.some(({ unit }) => unit === 'any' || PIECES.includes(unit));
+}
+
 /** What a typed amount comes to for this food, and whether the user must be asked about it. */
-export function readServing(food: Food, typed: TypedAmount): ServingReading {
+export function readServing(labelled: Food, typed: TypedAmount): ServingReading {
+  // ピノ 半分 is half the box, and ピノ 1個 may be the box or one of its pieces.
+  const [count] = typed.counts;
+  const isOne = count?.quantity === 1 && (count.unit === 'item' || count.unit === 'any');
+  const food = isOne || count?.unit === 'share' ? withWholePack(labelled) : labelled;
+  if (isOne && food !== labelled && typed.counts.length === 1)
+    return { serving: usualServing(food), doubt: 'unit' };
+
   const amount = withPiecesCounted(food, typed);
   const spooned = withSpoons(food, amount);
   const reading = ofAmount(food, spooned.amount);
   const isUnsure =
     spooned.isAmbiguous ||
+    borrowsPiece(food, amount, reading.serving) ||
     amount.counts.some(
       (count) => count.isUnsure ?? (count.unit === 'gram' && WITH_REFUSE.test(amount.wording)),
     );

@@ -1,5 +1,6 @@
 // What one count, such as 2切れ or 半分, comes to for one food.
 import type { Food } from '../foods/food';
+import { foodKindOf } from '../foods/kinds/food-kind';
 import { gramsOf, kcalOf, type Serving } from '../foods/serving';
 import { counted, scaled, sizedPortion, times, type Wish } from './portion-choice';
 import { measureOf } from './portion-label';
@@ -25,6 +26,8 @@ const LIQUID = { maxKcalPerG: 2.3, minGPerMl: 0.7 };
 
 /** One of a pack's pieces that are smaller than this is seldom worth logging. */
 const MIN_LONE_PIECE_KCAL = 15;
+
+const CUPS_IN_BOWL = 1.5;
 
 /** A drink's ounces are fluid ones. */
 const ML_PER_G_OF_OUNCES = 29.57 / 28.35;
@@ -110,6 +113,21 @@ function isOddServing(wish: Wish, count: TypedCount): boolean {
   );
 }
 
+/** A bowl of soup is more than the cup in which it is listed. */
+function inBowls(wish: Wish, { quantity, text }: TypedCount): Serving | null {
+  const { name, portions } = wish.food;
+  const lacksBowl = /bowl/i.test(text) && !portions.some(({ label }) => label.includes('bowl'));
+  return lacksBowl && foodKindOf(name) === 'soup'
+    ? counted(wish, { quantity: quantity * CUPS_IN_BOWL, unit: 'cup' })
+    : null;
+}
+
+/** A mini pack is the food's small portion, and never its usual pack. */
+function inSmallPacks(wish: Wish, count: TypedCount): Serving | null {
+  const small = sizedPortion({ ...wish, size: 'mini' }) ?? sizedPortion({ ...wish, size: 'small' });
+  return counted(wish, count) ?? (small ? times(small, count.quantity) : null);
+}
+
 function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   const { food, size, wording } = wish;
   const { quantity, unit, place } = count;
@@ -118,6 +136,7 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   if (unit === 'vague') return byLastWord(food, quantity, count.text);
   if (unit === 'gram' || unit === 'ml') return exactly(food, count);
   if (unit === 'share') return shareOf(wish, quantity);
+  if (unit === 'carton' && !isDrink(food)) return inSmallPacks(wish, count);
   if (isOddServing(wish, count)) return times(usual, quantity);
 
   // "5 fish sticks" are five of "1 stick", although they come as nuggets too.
@@ -148,6 +167,7 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   if (asSold && mayBeBites(food, count, asSold)) return counted(wish, count);
 
   return (
+    inBowls(wish, count) ??
     counted(wish, count) ??
     asSold ??
     inLikeUnit(wish, count) ??

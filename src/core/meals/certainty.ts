@@ -1,5 +1,6 @@
 // Whether a food that search found is what the words meant. Search also answers half-typed words and
 // guesses, which a person can judge in a list, but which must not be logged unseen.
+import type { Food } from '../foods/food';
 import { leastBy } from '../numbers/least-by';
 import type { Phrase } from '../search/meanings/query';
 import { asksForBrand, withoutBrand } from '../search/ranking/fit-brand';
@@ -22,7 +23,11 @@ const ADDS_TO_FOOD =
 
 /** Words that make it another food, and so cannot go unanswered. */
 const CHANGES_FOOD =
-  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|^(?:(?:干し|乾燥)(?=りんご|みかん|あんず|いちじく|[梅桃梨杏]|バナナ|マンゴー|キウイ)|揚げ|プチ|厚切り)(?=[^、])|フライド|ダブル|トリプル|ジャンボ|^(?:キング|ギガ|デカ)|練乳|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d\/\d(?!日)|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
+  /低|無|減塩|微糖|加糖|ゼロ|オフ|ノン|フリー|ライト|ダイエット|なし|(?<![塩油血砂クく])抜き|だけ|以外|凍り|ドライ|^(?:(?:干し|乾燥)(?=りんご|みかん|あんず|いちじく|[梅桃梨杏]|バナナ|マンゴー|キウイ)|揚げ|プチ|厚切り)(?=[^、])|フライド|ダブル|トリプル|ロカボ|糖質|[ヴビ]ィ?ーガン|背脂|練乳|ベーコン|ウインナー|チーズ|マヨ|[一二三四五六半][個杯皿]|\d\/\d(?!日)|\d(?![\d/.×]* ?(?:[^ -~]|[cm]m))/gi;
+
+/** Sizes by which each shop and maker means another amount. */
+const OTHER_SIZE =
+  /ジャンボ|ビッグ|(?<![ァ-ヶ])(?:キング|ギガ|デカ|チビ|キッズ)|[巨特]大|爆弾|[爆鬼激超倍]盛|でか盛|お子(?:様|さま)|(?<=^| )(?:ちび|でっ?か)|まめ(?=うどん|そば)|わんこ|ハーフ|ファミリー|パーティー?|徳用|大袋/g;
 
 const saysBeyond = (name: string, words: string, kind: RegExp) =>
   (words.match(kind) ?? []).some((word) => !name.toLowerCase().includes(word.toLowerCase()));
@@ -30,7 +35,12 @@ const saysBeyond = (name: string, words: string, kind: RegExp) =>
 export const addsToFood = (words: string, name: string) => saysBeyond(name, words, ADDS_TO_FOOD);
 
 export const changesFood = (words: string, name: string) =>
-  addsToFood(words, name) || saysBeyond(name, words, CHANGES_FOOD);
+  [ADDS_TO_FOOD, CHANGES_FOOD, OTHER_SIZE].some((kind) => saysBeyond(name, words, kind));
+
+/** A plain food was chosen for the whole of a product's name, as for ジャンボモナカ, but not for more. */
+export const changesStandIn = (words: string, { name, brand }: Food) =>
+  addsToFood(words, name) ||
+  saysBeyond(name, brand === null ? words.replace(/^\S+/, '') : words, OTHER_SIZE);
 
 /** ビタミンレモン is no lemon, but a product that tastes of one. */
 export const mayBeFlavour = (words: string) => /[ァ-ヶーa-z]{6}/i.test(words);

@@ -12,6 +12,8 @@ export interface Finding {
   isShopAlone?: boolean;
   /** It is some brand's item or a stand-in, and nothing says that the user meant that. */
   isUnasked?: boolean;
+  /** It is a maker's product, and on no shop's menu. */
+  isPacket?: boolean;
   /** Where it answers only nearly, the folded letters that its name lacks. */
   leftOver?: string;
   /** The user's habits picked it. */

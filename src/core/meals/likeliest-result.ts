@@ -6,15 +6,16 @@ import { fitOfFood } from '../search/ranking/fit-food';
 import { TIER, type Candidate } from '../search/ranking/rank';
 import { namesIn } from '../search/words/search-text';
 import {
-  addsToFood,
   answersAll,
   changesFood,
+  changesStandIn,
   isKindOf,
   isMuchLike,
   mayBeFlavour,
 } from './certainty';
 import { isAnswered, type Finding } from './finding';
 import { isFilledDish, isSubstitute } from './japanese/dish-names';
+import { isMixFor } from './packets';
 
 /** A result of search, and the text by which it was ranked. */
 export interface Found {
@@ -27,7 +28,7 @@ export function answerOf(
   words: string,
   meanings: readonly Phrase[],
 ): Finding['answers'] {
-  if (food.standsInFor !== undefined && addsToFood(words, food.name)) return 'hardly';
+  if (food.standsInFor !== undefined && changesStandIn(words, food)) return 'hardly';
   if (food.standsInFor === undefined && !answersAll(text, meanings)) {
     if (isSubstitute(words)) return 'hardly';
 
@@ -88,7 +89,8 @@ export function likeliestOf(found: readonly Found[], words: string, meanings: re
   const lacksFlavour = first?.food.brand && first.food.name.startsWith(`${words} `);
   if (lacksFlavour && likeliest && !isAnswered(answerTo(likeliest))) return first;
 
-  if (!likeliest || !isStray(meanings, likeliest)) return likeliest;
+  if (!likeliest || !(isStray(meanings, likeliest) || isMixFor(words, likeliest.food)))
+    return likeliest;
 
   const plain = found.find((each) => each.food.brand === null && isAnswered(answerTo(each)));
   if (isWholeName(likeliest))

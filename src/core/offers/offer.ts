@@ -1,5 +1,6 @@
 import { timesIn, type TypedAmount } from '../amounts/typed-amount';
 import { readServing, type AmountDoubt } from '../amounts/typed-serving';
+import { withWholePack } from '../amounts/whole-pack';
 import type { Chain } from '../catalogue/chain';
 import type { MenuCategory } from '../catalogue/menu-category';
 import type { TypedKcal } from '../entries/bare-kcal';
@@ -88,7 +89,7 @@ export const foodOfferer =
       const { wording } = amount;
       return { kind: 'food', food, serving, needsAmount: doubt !== null, doubt, wording };
     }
-    const serving = lastServing(food, habits, dayPeriod?.periodId);
+    const serving = lastServing(withWholePack(food), habits, dayPeriod?.periodId);
     const isUnmeasured =
       (lacksServing(food) || hasBorrowedServing(food)) &&
       !habits.some(({ foodId }) => foodId === food.id);

@@ -62,6 +62,7 @@ const REWRITES: readonly Respelling[] = [
   [/\bgrilled cheese\b(?! sandwich)/g, '$& sandwich'],
   [/\bskim(?:med)? milk/g, 'fat free skim milk'],
   [/\b(?:[579]|12|five|seven|nine|twelve)[ -]grain\b/g, 'multigrain'],
+  [/\b3[ -]in[ -]1(?= coffee)/g, 'instant pre-lightened pre-sweetened sugar'],
   [/\bdecaf\b/g, 'decaffeinated'],
   [/ at (?=[a-z]+(?: [a-z]+)?(?:$|[,.;]))/g, ' from '],
   [/\b100[ -]calorie pack/g, 'lowcalorie pack'],

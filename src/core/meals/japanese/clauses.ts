@@ -83,6 +83,7 @@ const rewrites = lazy((): Respelling[] => {
     [/食パン ?((?:\d枚切り? ?)?\d枚)[ でをの]トースト(?:し[てた])?(?! ?\d)/g, 'トースト $1'],
     // Left as they are, these would be taken for the name of some shop or variety.
     [/(?<![A-Za-z])W(?=チーズ|バーガー)/g, 'ダブル'],
+    [/(?:果汁)?100% ?の?(?=[^\s;、。と]{2,8}ジュース)/g, ''],
     [/7プレミアムの? ?/g, 'セブン '],
     // By the glass, 生 is beer, and does not say that the food before it was raw.
     [/(?<=[;、。とで ])生(?= ?[大中小]? ?[\d一二三]杯)/g, '生ビール '],
@@ -100,7 +101,7 @@ const rewrites = lazy((): Respelling[] => {
 
 /** Not inside brackets, a number or a name such as コカ・コーラ. */
 const BETWEEN_CLAUSES =
-  /(?:[;\n。!?+]|(?<!\d)[、,]|[、,](?!\d)|(?<![\dァ-ヿ])[・/]|[・/](?![\d ァ-ヿ]))(?![^()\n]*\))/;
+  /(?:[;\n。!?+]|(?<!\d)[、,]|[、,](?!\d)|(?<![\dァ-ヿ])[・/]|\/(?=[ァ-ヿ])|[・/](?![\d ァ-ヿ]))(?![^()\n]*\))/;
 
 const LOOSE_ENDS = /^\s*(?:[とや](?=[^ぁ-ゖ])|:)?\s*|(?:(?<![ぁ-ゖ])[とやに]|を)?\s*$/g;
 

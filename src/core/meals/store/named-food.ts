@@ -4,6 +4,7 @@ import { splitAmount } from '../../amounts/typed-amount';
 import { leastBy } from '../../numbers/least-by';
 import { interpret, type Phrase } from '../../search/meanings/query';
 import { fitOfFood } from '../../search/ranking/fit-food';
+import { TIER } from '../../search/ranking/rank';
 import { beforeName, isKindOf } from '../certainty';
 import type { Finding } from '../finding';
 import {
@@ -74,6 +75,7 @@ export async function findNamed(
     isShopAlone: isShopAlone(meanings, first),
     isUnasked:
       (isStray(meanings, first) || food.standsInFor !== undefined) && !reader.eaten.has(food.id),
+    isPacket: text.tier === TIER.product,
     leftOver:
       answers === 'nearly' ? meanings.map((each) => beforeName(text, each)).find(Boolean) : '',
     isHabit: habitFor(reader, first, words, meanings) > 0,

@@ -11,11 +11,11 @@ import { isJapanese } from '../chatter';
 import { nameOf } from '../division';
 import { inDoubt, isAnswered, isSettled, type Finding } from '../finding';
 import { isFilledDish, isSubstitute } from '../japanese/dish-names';
-import { plainerNamesOf } from '../japanese/plainer-names';
 import { UNSWEETENED, withoutRemarks } from '../japanese/remarks';
 import { matchOf } from '../match';
+import { findPlainer, madeFromMix, unpacked } from './home-dish';
 import { findNamed } from './named-food';
-import { readNames, standInFor } from './names';
+import { standInFor } from './names';
 import { leavesQuestion } from './open-questions';
 import type { Reader } from './reader';
 
@@ -92,7 +92,7 @@ const asStandIn: Rewording = async (reader, text, { matches }) => {
 /** Where the words' own food is missing or cannot be measured so, the plain food that they name. */
 const plainer: Rewording = async (reader, text, found) => {
   const { food, doubt = 'food' } = found.matches[0] ?? {};
-  const { words, amount } = splitAmount(text);
+  const { words } = splitAmount(text);
   // A plain food with a portion, as 麻婆豆腐 is, is no variety of another.
   const isVariety = food?.brand !== null || lacksServing(food);
   const isUnfit = doubt === 'food' || (isVariety && (doubt === 'unit' || doubt === 'wild'));
@@ -103,17 +103,19 @@ const plainer: Rewording = async (reader, text, found) => {
   if (changesFood(words, '') || mayBeFlavour(words) || isFilledDish(words) || isSubstitute(words))
     return null;
 
-  const endings = plainerNamesOf(words);
-  const names = await readNames(
-    reader,
-    endings.map(({ name }) => name),
-  );
-  const ending = endings.find(({ name }) => names.get(name) === 'plain');
-  const plain = ending && (await findNamed(reader, ending.name, amount));
-  return plain?.matches[0]?.doubt === null ? { ...plain, leftOver: ending?.leftOver } : null;
+  return findPlainer(reader, text);
 };
 
-const REWORDINGS = [unremarked, unsized, uncooked, reordered, asStandIn, plainer];
+const REWORDINGS = [
+  unremarked,
+  unsized,
+  uncooked,
+  reordered,
+  asStandIn,
+  plainer,
+  unpacked,
+  madeFromMix,
+];
 
 export async function findReworded(reader: Reader, text: string): Promise<Finding> {
   let found = await findNamed(reader, text);
