@@ -5,7 +5,7 @@ import { measureOf } from './portion-label';
 import type { TypedCount } from './typed-amount';
 import { MEANINGS, PACKS, SERVED_IN } from './unit-meanings';
 import { isDrink, mlOf, weighed } from './volumes';
-import { IN_PIECES, STICKS } from './whole-orders';
+import { countsAnimals, IN_PIECES, mayBeNoServings, STICKS } from './whole-orders';
 import type { Unit } from './words/counts';
 
 /** A label's serving that is this small is likely one sweet. */
@@ -51,8 +51,8 @@ export function guessedServing(wish: Wish, count: TypedCount): Serving {
   const { quantity, unit, text } = count;
   const portion = sizedPortion(wish) ?? food.portions[0];
   if (unit === 'kcal') return times(portion, portion.kcal > 0 ? quantity / portion.kcal : 1);
-  if (unit === 'gram' || unit === 'ml') return times(portion, 1);
-  if (unit === 'vague') return times(portion, quantity);
+  if (unit === 'gram' || unit === 'ml' || countsAnimals(food, count)) return times(portion, 1);
+  if (unit === 'vague' || mayBeNoServings(food, count, portion)) return times(portion, quantity);
 
   // かっぱ巻き 6個 is likelier six slices than six rolls.
   const mayBeSlices = unit === 'item' || unit === 'nigiri';

@@ -12,8 +12,10 @@ import {
   asOrders,
   MAX_WHOLE_ORDERS,
   mayBeBites,
+  mayBeNoServings,
   MIN_HELPING_G,
   SOLD_AS,
+  STICKS,
   unitsOfUsual,
 } from './whole-orders';
 import type { Unit } from './words/counts';
@@ -128,6 +130,12 @@ function inSmallPacks(wish: Wish, count: TypedCount): Serving | null {
   return counted(wish, count) ?? (small ? times(small, count.quantity) : null);
 }
 
+/** A survey's cookie may be usually eaten as a bar, which nobody means without saying so. */
+function isUnsaidBar({ food: { name, brand, portions }, wording }: Wish): boolean {
+  const isBar = brand === null && STICKS.test(portions[0].id);
+  return isBar && !/\bbars?\b/i.test(`${name} ${wording}`) && foodKindOf(name) === 'cookie';
+}
+
 function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   const { food, size, wording } = wish;
   const { quantity, unit, place } = count;
@@ -143,6 +151,9 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
   const byName =
     unit === 'any' && !size && !OTHER_SENSE.test(wording) && byLastWord(food, quantity, wording);
   if (byName) return byName;
+
+  const inItems = unit === 'any' && isUnsaidBar(wish) && counted(wish, { quantity, unit: 'item' });
+  if (inItems) return inItems;
 
   // Two wines are two glasses, although wine also comes in bottles.
   const isByTheGlass = unit === 'any' && unitsOfUsual(wish).includes('helping') && isDrink(food);
@@ -180,6 +191,7 @@ function likeliestServing(wish: Wish, count: TypedCount): Serving | null {
 export function servingOfCount(wish: Wish, count: TypedCount): Serving | null {
   const serving = likeliestServing(wish, count);
   const { brand, portions } = wish.food;
+  if (serving && mayBeNoServings(wish.food, count, serving.portion)) return null;
 
   // きのこの山 1個 may as well be the box.
   const isOne = count.quantity === 1 && (count.unit === 'item' || count.unit === 'any');

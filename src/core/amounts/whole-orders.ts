@@ -22,6 +22,9 @@ export const MIN_HELPING_G = 15;
 /** A product that is labelled only "1 serving" is sold as one of these. */
 export const SOLD_AS: readonly Unit[] = ['item', 'stick', ...PACKS];
 
+/** A label with only these does not say what the food comes in. */
+const UNMEASURED: readonly Unit[] = ['serving', 'meal', 'gram', 'ml'];
+
 /** An order of these is several pieces, so that even two may be pieces. */
 export const IN_PIECES =
   /(?:からあげ|から揚げ|唐揚げ?|ナゲット|餃子|ぎょうざ|焼売|シュウマイ|たこ焼き?)(?:クン|$|[ （(])/;
@@ -47,6 +50,20 @@ export function mayBeBites(food: Food, { quantity, unit }: Count, serving: Servi
 
   const isSnack = food.brand !== null && !isDrink(food);
   return unit === 'stick' && isSnack && quantity > 1 && kcal / quantity > MAX_KCAL.ofStick;
+}
+
+/** 杯 also counts squid, octopuses and crabs, which are of these kinds. */
+const COUNTED_LIKE_BOWLS: readonly FoodKind[] = ['squid', 'shrimp'];
+
+export const countsAnimals = ({ name }: Food, { unit, text }: TypedCount) =>
+  unit === 'helping' && !/bowl/i.test(text) && COUNTED_LIKE_BOWLS.includes(foodKindOf(name));
+
+/** A 1食分 will do for each of a few bowls, but not for a squid, nor for each of ten 杯. */
+export function mayBeNoServings(food: Food, count: TypedCount, portion: Portion): boolean {
+  if (count.unit !== 'helping' || isDrink(food)) return false;
+
+  const isBareServing = measureOf(portion).counts.every(({ unit }) => UNMEASURED.includes(unit));
+  return isBareServing && (count.quantity > MAX_UNNAMED_PACKS || countsAnimals(food, count));
 }
 
 /** A dish of these kinds has no pieces, so that ドリア 1個 and パフェ 1杯 are each a whole one. */
@@ -102,7 +119,7 @@ function countsOrders(wish: Wish, portion: Portion, count: Count): boolean {
   const isDish = isFew && isEstimate(food) && WHOLE_DISH.includes(unit);
   if (isDish && SERVED_WHOLE.includes(foodKindOf(food.name))) return true;
 
-  const isUnmeasured = units.every((each) => ['serving', 'meal', 'gram', 'ml'].includes(each));
+  const isUnmeasured = units.every((each) => UNMEASURED.includes(each));
   if (!isUnmeasured) return false;
 
   const isSold = food.brand !== null || food.source === 'custom' || !units.includes('serving');

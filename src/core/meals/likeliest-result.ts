@@ -1,5 +1,6 @@
 // Which of search's results the words most likely mean, and how well it answers them.
 import { isEstimate, type Food } from '../foods/food';
+import { leastBy } from '../numbers/least-by';
 import type { Phrase } from '../search/meanings/query';
 import { asksForBrand, withoutBrand } from '../search/ranking/fit-brand';
 import { fitOfFood } from '../search/ranking/fit-food';
@@ -7,6 +8,7 @@ import { TIER, type Candidate } from '../search/ranking/rank';
 import { namesIn } from '../search/words/search-text';
 import {
   answersAll,
+  beforeName,
   changesFood,
   changesStandIn,
   isKindOf,
@@ -16,6 +18,7 @@ import {
 import { isAnswered, type Finding } from './finding';
 import { isFilledDish, isSubstitute } from './japanese/dish-names';
 import { isMixFor } from './packets';
+import { hasUntypedClaim } from './untyped-claims';
 
 /** A result of search, and the text by which it was ranked. */
 export interface Found {
@@ -64,7 +67,7 @@ export const isStray = (meanings: readonly Phrase[], each: Found) =>
   !fitOfFood(meanings, each.text)?.namesLine;
 
 /** The first that answers the words. Further down, a stray item does not count. */
-export function likeliestOf(found: readonly Found[], words: string, meanings: readonly Phrase[]) {
+function firstAnswer(found: readonly Found[], words: string, meanings: readonly Phrase[]) {
   const answerTo = (each: Found) => ({ answers: answerOf(each, words, meanings) });
   const isWholeName = ({ text }: Found) => fitOfFood(meanings, text)?.spells === 'name';
 
@@ -98,4 +101,35 @@ export function likeliestOf(found: readonly Found[], words: string, meanings: re
 
   // "M&M's, Vanilla Yogurt" has the name only before its comma.
   return plain ?? found.find(isWholeName) ?? likeliest;
+}
+
+/** A plain food's or a line's name alone means its usual one, as ヨーグルト means the 無糖. */
+export function claimsMore({ food, text }: Found, words: string, meanings: readonly Phrase[]) {
+  if (food.standsInFor !== undefined || !hasUntypedClaim(food, words)) return false;
+
+  const fit = fitOfFood(meanings, text);
+  return !fit || fit.spells === 'part' || (food.brand !== null && !fit.namesLine);
+}
+
+export const leftOverBy = ({ text }: Found, meanings: readonly Phrase[]) =>
+  meanings.map((each) => beforeName(text, each)).find(Boolean);
+
+/** The first answer, unless another of its brand claims less or has more of the words. */
+export function likeliestOf(found: readonly Found[], words: string, meanings: readonly Phrase[]) {
+  const first = firstAnswer(found, words, meanings);
+  if (!first) return undefined;
+
+  const answerTo = (each: Found) => answerOf(each, words, meanings);
+  const siblings = found.filter(
+    (each) => each.food.brand === first.food.brand && !claimsMore(each, words, meanings),
+  );
+  if (!siblings.includes(first))
+    return siblings.find(({ text }) => fitOfFood(meanings, text)) ?? first;
+  if (!leftOverBy(first, meanings) || answerTo(first) !== 'nearly') return first;
+
+  // とり五目ごはん is a 五目ごはん before it is a ごはん.
+  return leastBy(
+    siblings.filter((each) => answerTo(each) === 'nearly'),
+    (each) => leftOverBy(each, meanings)?.length ?? Infinity,
+  );
 }

@@ -113,8 +113,12 @@ const PLACES: readonly Place[] = [
   [atEnd(`${BREAK}(?![a-z]|カップ|丼|どんぶり)`, VESSEL), counted],
   [atEnd(BEFORE_SIZE, SIZE), sized],
   [atEnd(` (?!${NUMBERED_NAME})`, DIGITS), bare('after'), HAS.numeral],
-  // Nobody eats 4.2 of anything, so that of 特濃4.2 stays in the name.
-  [atEnd(`(?<=${JAPANESE})(?![1-9]\\.[^5]$)`, DIGITS), bare('joined'), HAS.numeral],
+  // Nobody eats 4.2 of anything, so that of 特濃4.2 stays in the name. So does the 0 of 脂肪0.
+  [
+    atEnd(`(?<=${JAPANESE})(?![1-9]\\.[^5]$|(?<=脂肪|糖質)0$)`, DIGITS),
+    bare('joined'),
+    HAS.numeral,
+  ],
   [
     atEnd(BREAK, `${DIGITS}(?![辛年]|.*[とやに])(?:${JAPANESE}{1,3}|(?<= \\d)[ァ-ー]{4,5})`),
     vague,

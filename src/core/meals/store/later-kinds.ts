@@ -1,11 +1,12 @@
 // An amount may stand between a food's words: ラーメン 1杯 味噌, スタバ トール ラテ.
+import { isInName } from '../../amounts/named-numbers';
 import { measureOf } from '../../amounts/portion-label';
 import { splitAmount } from '../../amounts/typed-amount';
 import { isDrink } from '../../amounts/volumes';
 import { isEstimate } from '../../foods/food';
 import type { Span } from '../division';
 import { isAnswered, isSettled, type Finding } from '../finding';
-import { isFamily, mayTellKind } from '../japanese/dish-names';
+import { isFamily, mayTellKind, standsAlone } from '../japanese/dish-names';
 import { findNamed } from './named-food';
 import type { Reader } from './reader';
 
@@ -38,13 +39,28 @@ async function tellsKind(reader: Reader, earlier: Span, later: string): Promise<
   return !alone || alone.id === match.food?.id || !(isEstimate(alone) || isDrink(alone));
 }
 
+/** The number of 北海道100 カマンベール is no amount, since one product's name runs on through it. */
+async function continuesName(reader: Reader, earlier: string, later: string): Promise<boolean> {
+  const { words } = splitAmount(later);
+  if (!/[^ -~]\d{2,}$/.test(earlier) || standsAlone(words)) return false;
+
+  const food = (await findNamed(reader, `${earlier} ${later}`)).matches[0]?.food;
+  return food ? isInName(food, earlier.replace(/.* /, '')) && isInName(food, words) : false;
+}
+
+async function belongsTo(reader: Reader, earlier: Span, later: Span): Promise<boolean> {
+  if (!earlier.hasAmount || !later.isLoose) return false;
+  if (await continuesName(reader, earlier.text, later.text)) return true;
+
+  return !later.hasAmount && tellsKind(reader, earlier, later.text);
+}
+
 export async function withKinds(reader: Reader, spans: readonly Span[]): Promise<Span[]> {
   const joined: Span[] = [];
 
   for (const span of spans) {
     const earlier = joined.at(-1);
-    const mayJoin = earlier?.hasAmount && span.isLoose && !span.hasAmount;
-    if (mayJoin && (await tellsKind(reader, earlier, span.text)))
+    if (earlier && (await belongsTo(reader, earlier, span)))
       joined.splice(-1, 1, { ...earlier, text: `${earlier.text} ${span.text}` });
     else joined.push(span);
   }

@@ -5,13 +5,15 @@ import { leastBy } from '../../numbers/least-by';
 import { interpret, type Phrase } from '../../search/meanings/query';
 import { fitOfFood } from '../../search/ranking/fit-food';
 import { TIER } from '../../search/ranking/rank';
-import { beforeName, isKindOf } from '../certainty';
+import { isKindOf } from '../certainty';
 import type { Finding } from '../finding';
 import {
   answerOf,
   brandNamedIn,
+  claimsMore,
   isShopAlone,
   isStray,
+  leftOverBy,
   likeliestOf,
   type Found,
 } from '../likeliest-result';
@@ -64,20 +66,21 @@ export async function findNamed(
   const { food, text } = first;
   const namedBrand = brandNamedIn(meanings, first);
   const answers = answerOf(first, words, meanings);
+  const isHabit = habitFor(reader, first, words, meanings) > 0;
+  const isInDoubt = answers === 'hardly' || (!isHabit && claimsMore(first, words, meanings));
 
   const proposed = matchOf(food, amount, reader);
   const others = foods.filter((each) => each !== food).map((each) => matchOf(each, amount, reader));
 
   return {
-    matches: [answers === 'hardly' ? doubted(proposed) : proposed, ...others],
+    matches: [isInDoubt ? doubted(proposed) : proposed, ...others],
     answers,
     namedBrand,
     isShopAlone: isShopAlone(meanings, first),
     isUnasked:
       (isStray(meanings, first) || food.standsInFor !== undefined) && !reader.eaten.has(food.id),
     isPacket: text.tier === TIER.product,
-    leftOver:
-      answers === 'nearly' ? meanings.map((each) => beforeName(text, each)).find(Boolean) : '',
-    isHabit: habitFor(reader, first, words, meanings) > 0,
+    leftOver: answers === 'nearly' ? leftOverBy(first, meanings) : '',
+    isHabit,
   };
 }
