@@ -1,16 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
 import { device } from '../support/modules/op-sqlite';
 import { otherApps } from '../support/modules/other-apps';
-import { find, install, launch, openTab, tap, type } from './phone';
+import { find, findText, install, launch, openTab, tap, type } from './phone';
 
 const MONTH_OF_MEMOS = `
   WITH RECURSIVE days (ago) AS (SELECT 1 UNION SELECT ago + 1 FROM days WHERE ago < 30)
   INSERT INTO memos SELECT date('2026-06-30', -ago || ' days'), 'Drizzle', '[]' FROM days`;
 
-beforeEach(() => {
+beforeEach(async () => {
   Object.assign(globalThis, { requestIdleCallback: setTimeout, cancelIdleCallback: clearTimeout });
   install(2, MONTH_OF_MEMOS);
   launch();
+  await findText('Calendar');
 });
 
 async function countIndexed(word) {
