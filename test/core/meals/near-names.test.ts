@@ -30,6 +30,8 @@ const catalogue = catalogueOf([
   product('off:5', 'まきば100 チーズ', [sized('1個', 64)]),
   product('off:6', 'まきば100 カマンベール', [sized('1切れ', 50)]),
   product('off:7', '月夜ミルク 脂肪0 ココア', [sized('1本', 70)]),
+  product('off:8', 'ホシコス', [sized('1個', 95)], { lines: ['ホシコス'] }),
+  product('off:9', 'ホシコス カマンベールヨーグルト', [sized('1個', 87)], { lines: ['ホシコス'] }),
 ]);
 
 async function shown(text) {
@@ -68,6 +70,11 @@ test.each([
   ['ごはん150 カマンベール', ['351', '55']],
 ])('a number in a name does not divide the text: %s', async (text, kcals) => {
   expect(await shown(text)).toEqual(kcals);
+});
+
+test('three names that start with a line are one of its products, if it has them all', async () => {
+  expect(await shown('ホシコス ヨーグルト カマンベール')).toEqual(['87']);
+  expect(await shown('ホシコス もずく ごはん')).toEqual(['95', '5', '234']);
 });
 
 test('an unknown dish is the longest name that it ends with', async () => {

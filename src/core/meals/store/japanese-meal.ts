@@ -45,8 +45,10 @@ async function isOneFood(reader: Reader, run: readonly string[], gap: string): P
   const isProduct = brand !== null || found.isUnasked;
   if (!isAnswered(found) || (isProduct && later.some(isLost))) return false;
 
+  // Three names are more often a list than a product, unless its maker or its line comes first.
   const isOfLine = brand !== null && found.namedBrand === null;
-  if (found.answers === 'name' || (isSettled(found) && !(isOfLine && run.length > 2))) return true;
+  const mayBeList = isOfLine && run.length > 2 && !name.startsWith(`${first} `);
+  if (found.answers === 'name' || (isSettled(found) && !mayBeList)) return true;
 
   // Some product has nearly any two names. グミ ぶどう is one with its flavour, but ラーメン 餃子 is not.
   const [flavour = '', third] = later;
