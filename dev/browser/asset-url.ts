@@ -1,10 +1,7 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { Asset } from 'expo-asset';
 
-const urls = new Map<number, string>();
-
-/** Every row of a list asks for its picture's. */
-export function urlOf(asset: number) {
-  const url = urls.get(asset) ?? new URL(Asset.fromModule(asset).uri, location.href).href;
-  urls.set(asset, url);
-  return url;
-}
+/** Each address is kept, since every row of a list asks for its picture's. */
+export const urlOf = memoize(
+  (asset: number) => new URL(Asset.fromModule(asset).uri, location.href).href,
+);
